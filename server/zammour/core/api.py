@@ -1,0 +1,49 @@
+"""flask-smorest set-up: routes declare their schemas, and openapi.json follows from them."""
+
+from functools import wraps
+from typing import Any
+
+import flask_smorest
+
+from zammour.core.database import db
+from zammour.core.schemas import ErrorSchema
+from zammour.core.text import convert_to_camel_case
+
+SPEC_OPTIONS = {
+    "title": "Zammour API",
+    "version": "1",
+    "openapi_version": "3.0.3",
+    "components": {"securitySchemes": {"bearerToken": {"type": "http", "scheme": "bearer"}}},
+}
+
+
+class Api(flask_smorest.Api):
+    ERROR_SCHEMA = ErrorSchema
+
+
+class Blueprint(flask_smorest.Blueprint):
+    """Names each operation after its view function: `get_ride` becomes `useGetRideQuery`."""
+
+    def add_url_rule(
+        self, rule: str, endpoint: str | None = None, view_func: Any = None, **options: Any
+    ) -> None:
+        documented_view = self.doc(
+            operationId=convert_to_camel_case(view_func.__name__),
+            security=[] if view_func.access_rule.allows_anonymous else [{"bearerToken": []}],
+        )(view_func)
+        super().add_url_rule(rule, endpoint, documented_view, **options)
+
+    def response(self, status_code: int, schema: Any = None, **options: Any) -> Any:
+        """Flush before serialising, so that a response carries each row's new version."""
+        serialize_response = super().response(status_code, schema, **options)
+
+        def decorate(view: Any) -> Any:
+            @wraps(view)
+            def call_and_flush(*args: Any, **kwargs: Any) -> Any:
+                result = view(*args, **kwargs)
+                db.session.flush()
+                return result
+
+            return serialize_response(call_and_flush)
+
+        return decorate

@@ -1,0 +1,23 @@
+"""Socket.IO events. A socket is in one room, its user's, which the server assigns."""
+
+from typing import Any
+from uuid import UUID
+
+from flask_socketio import SocketIO
+
+from zammour.core.database import db
+from zammour.core.schemas import Schema
+from zammour.core.transactions import run_after_commit
+
+socketio = SocketIO()
+
+
+def get_user_room(user_id: UUID | str) -> str:
+    return f"user:{user_id}"
+
+
+def publish_event(user_id: UUID, event_name: str, schema: Schema, source: Any) -> None:
+    """Serialise `source` now, and send it to the user's sockets after the commit."""
+    db.session.flush()  # Increments the version of each changed row.
+    payload = schema.dump(source)
+    run_after_commit(lambda: socketio.emit(event_name, payload, to=get_user_room(user_id)))

@@ -1,0 +1,53 @@
+"""Replays a user's first successful response to a request with the same Idempotency-Key."""
+
+from functools import wraps
+from typing import Any
+from uuid import UUID
+
+from flask import Response, jsonify, make_response, request
+from flask_jwt_extended import get_current_user
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from zammour.core.access import View
+from zammour.core.database import db
+from zammour.core.errors import InvalidInputError
+from zammour.core.models import IdempotencyRecord
+
+MAX_KEY_LENGTH = 128
+
+
+def make_idempotent(view: View) -> View:
+    """Decorate a route, between its access rule and its `arguments` and `response`."""
+
+    @wraps(view)
+    def replay_or_call(*args: Any, **kwargs: Any) -> Any:
+        key = request.headers.get("Idempotency-Key")
+        if not key:
+            return view(*args, **kwargs)
+
+        record = _claim_record(get_current_user().id, request.path, key)
+        if record.status_code is not None:
+            return jsonify(record.response_body), record.status_code
+
+        response: Response = make_response(view(*args, **kwargs))
+        record.status_code = response.status_code
+        record.response_body = response.get_json()
+        return response
+
+    return replay_or_call
+
+
+def _claim_record(user_id: UUID, path: str, key: str) -> IdempotencyRecord:
+    """Insert the record, or wait for the concurrent request that did and return its record.
+
+    A request that fails rolls its record back, so only successful responses are replayed.
+    """
+    if len(key) > MAX_KEY_LENGTH or not key.isprintable():
+        raise InvalidInputError(
+            "invalid_input",
+            f"Idempotency-Key must be at most {MAX_KEY_LENGTH} printable characters",
+        )
+    identity = {"user_id": user_id, "path": path, "key": key}
+    db.session.execute(insert(IdempotencyRecord).values(identity).on_conflict_do_nothing())
+    return db.session.scalars(select(IdempotencyRecord).filter_by(**identity)).one()

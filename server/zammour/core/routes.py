@@ -1,0 +1,35 @@
+from marshmallow import fields
+
+from zammour.core.access import allow_anonymous
+from zammour.core.api import Blueprint
+from zammour.core.config import Settings, get_settings
+from zammour.core.schemas import Schema
+
+blueprint = Blueprint("config", __name__)
+
+
+class ConfigSchema(Schema):
+    code_resend_seconds = fields.Integer(required=True)
+    search_radius_meters = fields.Integer(required=True)
+    location_interval_seconds = fields.Integer(required=True)
+    stale_position_seconds = fields.Integer(required=True)
+    offer_timeout_seconds = fields.Integer(required=True)
+    pin_max_attempts = fields.Integer(required=True)
+    pin_lock_seconds = fields.Integer(required=True)
+    delivery_link_lifetime_hours = fields.Integer(required=True)
+    delivery_warning_minutes = fields.Integer(required=True)
+    delivery_search_minutes = fields.Integer(required=True)
+    points_per_ride = fields.Integer(required=True)
+    lbp_per_point = fields.Integer(required=True)
+    referral_points = fields.Integer(required=True)
+    reservation_lifetime_days = fields.Integer(required=True)
+    max_photo_bytes = fields.Integer(required=True)
+    trace_retention_days = fields.Integer(required=True)
+
+
+@blueprint.get("/config")
+@allow_anonymous
+@blueprint.response(200, ConfigSchema)
+def get_config() -> Settings:
+    """Get the settings that the app displays."""
+    return get_settings()

@@ -1,0 +1,86 @@
+"""Row operations within the current transaction, and work deferred until it commits."""
+
+import logging
+from collections.abc import Callable
+from typing import TypeVar
+
+from flask import Response
+from sqlalchemy import ColumnElement, event, select
+from sqlalchemy.orm import Session, SessionTransaction
+
+from zammour.core.database import Base, db
+from zammour.core.errors import NotFoundError
+
+RowT = TypeVar("RowT", bound=Base)
+
+CALLBACKS_KEY = "after_commit_callbacks"
+
+logger = logging.getLogger(__name__)
+
+
+def insert_row(row: RowT) -> RowT:
+    """Insert `row` at once, so that its defaults are set and its constraints are checked."""
+    db.session.add(row)
+    db.session.flush()
+    return row
+
+
+def get_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
+    """Return the row of `model` that matches `conditions`, or raise NotFoundError."""
+    return _require_row(model, db.session.scalar(select(model).where(*conditions)))
+
+
+def lock_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
+    """Like get_row, but reload the row and lock it until the transaction ends.
+
+    The lock is FOR NO KEY UPDATE, so it does not block inserts that reference the row.
+    """
+    statement = (
+        select(model)
+        .where(*conditions)
+        .with_for_update(of=model, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return _require_row(model, db.session.scalar(statement))
+
+
+def _require_row(model: type[RowT], row: RowT | None) -> RowT:
+    if row is None:
+        raise NotFoundError("not_found", f"No matching {model.__name__} exists")
+    return row
+
+
+def finish_request_transaction(response: Response) -> Response:
+    """Commit after a successful response, and roll back after an error response."""
+    if response.status_code < 400:
+        db.session.commit()
+    else:
+        db.session.rollback()
+    return response
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the transaction commits. It must not use the session."""
+    session = db.session()
+    if not session.in_transaction():
+        session.begin()
+    session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+@event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop(CALLBACKS_KEY, []):
+        try:
+            callback()
+        except Exception:
+            # The data is committed, so the request succeeds. Clients refetch missed events, and
+            # periodic tasks cover missed countdowns.
+            logger.exception("After-commit callback failed")
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(CALLBACKS_KEY, None)
