@@ -1,0 +1,27 @@
+"""The application with fake adapters and the /dev routes."""
+
+from flask import Flask
+from flask_cors import CORS
+from werkzeug.utils import find_modules, import_string
+
+from dev.adapters import AdjustableClock, FakeCodeSender, FakePushSender
+from dev.settings import DevSettings
+from zammour.app import create_app
+from zammour.core.adapters import Adapters
+from zammour.core.config import Settings
+from zammour.core.redis_client import create_redis_client
+
+
+def create_fake_adapters(settings: Settings) -> Adapters:
+    redis = create_redis_client(settings.redis_url)
+    return Adapters(AdjustableClock(redis), FakeCodeSender(redis), FakePushSender(redis))
+
+
+def create_dev_app() -> Flask:
+    settings = DevSettings()
+    app = create_app(settings, create_fake_adapters(settings))
+    # The browser preview is served from another port.
+    CORS(app, expose_headers=["X-Server-Time"], max_age=600)
+    for module_name in find_modules("dev.routes"):
+        app.register_blueprint(import_string(module_name).blueprint, url_prefix="/dev")
+    return app

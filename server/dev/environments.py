@@ -1,0 +1,22 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from tempfile import TemporaryDirectory
+
+from dev.databases import create_temporary_database
+from dev.processes import run_redis
+from dev.settings import DevSettings
+
+
+@contextmanager
+def create_temporary_environment() -> Iterator[dict[str, str]]:
+    """Yield environment variables that name a new database, Redis server and data directory."""
+    with (
+        create_temporary_database(DevSettings().database_url) as database_url,
+        run_redis() as redis_url,
+        TemporaryDirectory() as data_directory,
+    ):
+        yield {
+            "DATABASE_URL": database_url,
+            "REDIS_URL": redis_url,
+            "DATA_DIRECTORY": data_directory,
+        }

@@ -1,0 +1,36 @@
+"""Creates, migrates and seeds the development database: `python -m dev.prepare`."""
+
+import sys
+
+from flask_migrate import upgrade
+from redis import RedisError
+from sqlalchemy.exc import OperationalError
+from werkzeug.utils import find_modules, import_string
+
+from dev.app import create_dev_app
+from dev.databases import ensure_database
+from dev.settings import DevSettings
+from zammour.core.database import db
+from zammour.core.redis_client import create_redis_client
+
+
+def main() -> None:
+    settings = DevSettings()
+    try:
+        ensure_database(settings.database_url)
+        create_redis_client(settings.redis_url).ping()
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(f"PostgreSQL is not reachable; start it or set DATABASE_URL ({reason})")
+    except RedisError as error:
+        sys.exit(f"Redis is not reachable; start it or set REDIS_URL ({error})")
+
+    with create_dev_app().app_context():
+        upgrade()
+        for module_name in find_modules("dev.seeds"):
+            import_string(module_name).seed_data()
+            db.session.commit()
+
+
+if __name__ == "__main__":
+    main()

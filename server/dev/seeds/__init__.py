@@ -1,0 +1,1 @@
+"""Sample data. `dev.prepare` calls the idempotent `seed_data()` of each module, by name order."""

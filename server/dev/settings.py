@@ -1,0 +1,14 @@
+from pathlib import Path
+
+from zammour.core.config import Settings
+
+
+class DevSettings(Settings):
+    """Local defaults for the settings that production requires."""
+
+    database_url: str = "postgresql:///zammour_dev"
+    redis_url: str = "redis://localhost:6379/0"
+    secret_key: str = "development-secret-key-not-for-production"
+    public_url: str = "http://localhost:8000"
+    data_directory: Path = Path(__file__).parent.parent / ".data"
+    sign_in_requests_per_ip_per_hour: int = 1_000_000

@@ -1,0 +1,75 @@
+import pytest
+from socketio.exceptions import ConnectionError as SocketConnectionError
+
+from dev.factories.accounts import create_user
+from dev.processes import wait_until
+from tests.helpers.clients import create_client, get_error
+from tests.helpers.clock import advance_clock
+from zammour.accounts.sessions import issue_token
+
+
+def test_request_without_token_returns_401():
+    assert get_error(create_client().get("/me")) == (401, "unauthorized")
+
+
+def test_request_with_malformed_token_returns_401():
+    assert get_error(create_client(token="not.a.token").get("/me")) == (401, "unauthorized")
+
+
+def test_unused_token_expires_after_30_days():
+    client = create_client(create_user())
+    advance_clock(days=30)
+
+    assert client.get("/me").status_code == 401
+
+
+def test_token_is_renewed_while_in_use():
+    client = create_client(create_user())
+    advance_clock(days=20)
+    client.get("/me")
+    advance_clock(days=20)
+
+    assert client.get("/me").status_code == 200
+
+
+def test_sign_out_revokes_token():
+    client = create_client(create_user())
+
+    client.post("/auth/sign-out")
+
+    assert client.get("/me").status_code == 401
+
+
+def test_sign_out_keeps_other_sessions():
+    user = create_user()
+    other_client = create_client(user)
+
+    create_client(user).post("/auth/sign-out")
+
+    assert other_client.get("/me").status_code == 200
+
+
+def test_socket_receives_user_update(connect_socket):
+    user = create_user()
+    socket = connect_socket(issue_token(user))
+
+    create_client(user).patch("/me", json={"name": "Nour"})
+
+    assert socket.wait_for_event("user:update")["name"] == "Nour"
+
+
+def test_sign_out_disconnects_socket(connect_socket):
+    token = issue_token(create_user())
+    socket = connect_socket(token)
+
+    create_client(token=token).post("/auth/sign-out")
+
+    assert wait_until(lambda: not socket.client.connected)
+
+
+def test_socket_refuses_revoked_token(connect_socket):
+    token = issue_token(create_user())
+    create_client(token=token).post("/auth/sign-out")
+
+    with pytest.raises(SocketConnectionError):
+        connect_socket(token)

@@ -1,0 +1,92 @@
+"""Every test runs in an application context, on a migrated PostgreSQL database and real Redis."""
+
+from dataclasses import dataclass
+
+import pytest
+from flask_migrate import upgrade
+
+from dev.app import create_fake_adapters
+from dev.environments import create_temporary_environment
+from dev.processes import run_api_server
+from dev.settings import DevSettings
+from dev.translations import compile_translations
+from tests.helpers.sockets import RecordingSocket
+from zammour.app import create_app
+from zammour.core.database import db, metadata
+from zammour.core.events import get_user_room, socketio
+from zammour.core.redis_client import get_redis
+
+
+def pytest_sessionstart(session):
+    is_xdist_worker = hasattr(session.config, "workerinput")
+    if not is_xdist_worker:
+        compile_translations()
+
+
+@pytest.fixture(scope="session")
+def environment():
+    with create_temporary_environment() as variables:
+        yield variables
+
+
+@pytest.fixture(scope="session")
+def app(environment):
+    settings = DevSettings(**{name.lower(): value for name, value in environment.items()})
+    app = create_app(settings, create_fake_adapters(settings))
+    # A task runs in the test's process as soon as it is enqueued, whatever its countdown.
+    app.extensions["celery"].conf.task_always_eager = True
+    with app.app_context():
+        upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    with app.app_context():
+        yield
+        db.session.rollback()
+        for table in reversed(metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+        get_redis().flushall()
+
+
+@dataclass
+class EventLog:
+    events: list
+
+    def get_payloads(self, user, event_name):
+        expected_key = (get_user_room(user.id), event_name)
+        return [payload for key, payload in self.events if key == expected_key]
+
+
+@pytest.fixture
+def event_log(monkeypatch):
+    """Records the Socket.IO events that the test's process emits."""
+    events = []
+    monkeypatch.setattr(
+        socketio, "emit", lambda event_name, payload, to: events.append(((to, event_name), payload))
+    )
+    return EventLog(events)
+
+
+@pytest.fixture(scope="session")
+def server_url(app, environment):
+    """A gunicorn server on the tests' database, Redis and clock."""
+    with run_api_server(environment) as url:
+        yield url
+
+
+@pytest.fixture
+def connect_socket(server_url):
+    """Returns a function that opens a real Socket.IO connection with a session token."""
+    sockets = []
+
+    def connect_with_token(token):
+        db.session.commit()
+        sockets.append(RecordingSocket(server_url, token))
+        return sockets[-1]
+
+    yield connect_with_token
+    for socket in sockets:
+        socket.client.disconnect()

@@ -1,0 +1,10 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from zammour.core.database import db, metadata
+
+
+def test_migrations_match_models():
+    context = MigrationContext.configure(db.session.connection())
+
+    assert compare_metadata(context, metadata) == []

@@ -1,0 +1,34 @@
+from flask import current_app, has_app_context
+from flask.testing import FlaskClient
+
+from zammour.accounts.sessions import issue_token
+from zammour.core.database import db
+
+
+class IsolatedClient(FlaskClient):
+    """Gives each request a database session of its own, as a real server does."""
+
+    def open(self, *args, **kwargs):
+        is_test_thread = has_app_context()
+        if is_test_thread:
+            db.session.commit()
+        with self.application.app_context():
+            response = super().open(*args, **kwargs)
+        if is_test_thread:
+            db.session.expire_all()
+        return response
+
+
+def create_client(user=None, *, token=None):
+    """Return an HTTP client signed in as `user` or with `token`, or else an anonymous one."""
+    app = current_app._get_current_object()
+    client = IsolatedClient(app, app.response_class)
+    if user or token:
+        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token or issue_token(user)}"
+    db.session.commit()
+    return client
+
+
+def get_error(response):
+    """Return the status and the error code of a refusal."""
+    return response.status_code, response.json["error"]["code"]

@@ -1,0 +1,63 @@
+from flask_babel import get_locale
+
+from dev.factories.accounts import create_user
+from tests.helpers.clients import create_client
+from zammour.core.adapters import get_adapters
+from zammour.core.database import db
+from zammour.push.service import enqueue_push
+
+
+def register_token(user, token="phone-1"):
+    return create_client(user).put("/me/push-token", json={"token": token})
+
+
+def build_payload():
+    return {"title": str(get_locale()), "body": "", "data": {}}
+
+
+def send_push(user):
+    enqueue_push(user.id, build_payload)
+    db.session.commit()
+    return get_adapters().push_sender.get_sent_payloads(user.id)
+
+
+def raise_connection_error(*arguments):
+    raise ConnectionError
+
+
+def test_register_token_calls_push_sender():
+    register_token(create_user())
+
+    assert get_adapters().push_sender.get_registered_tokens() == {"phone-1"}
+
+
+def test_register_token_removes_it_from_previous_user():
+    previous_user = create_user(push_token="phone-1")
+
+    register_token(create_user())
+
+    assert previous_user.push_token is None
+
+
+def test_register_token_succeeds_when_push_sender_fails(monkeypatch):
+    monkeypatch.setattr(get_adapters().push_sender, "register", raise_connection_error)
+
+    assert register_token(create_user()).status_code == 204
+
+
+def test_sign_out_clears_token():
+    user = create_user(push_token="phone-1")
+
+    create_client(user).post("/auth/sign-out")
+
+    assert user.push_token is None
+
+
+def test_push_uses_recipient_language():
+    [payload] = send_push(create_user(push_token="phone-1", locale="ar"))
+
+    assert payload["title"] == "ar"
+
+
+def test_user_without_token_gets_no_push():
+    assert send_push(create_user()) == []

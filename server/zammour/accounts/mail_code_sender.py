@@ -1,0 +1,49 @@
+"""Sends sign-in codes through the operator's email-to-SMS gateway."""
+
+import logging
+from smtplib import SMTPException
+
+from flask import Flask
+from flask_babel import gettext
+from flask_mail import Mail, Message
+from gevent import Timeout
+from pydantic_settings import BaseSettings
+
+from zammour.core.adapters import CodeDeliveryError
+
+# Below the app's 10 s request timeout, so that the user learns that no code was sent.
+SMTP_TIMEOUT_SECONDS = 8
+
+logger = logging.getLogger(__name__)
+
+
+class MailSettings(BaseSettings):
+    """Flask-Mail's settings, and the gateway address, in which `{phone}` is replaced."""
+
+    sms_gateway_address: str
+    mail_server: str
+    mail_default_sender: str
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: str | None = None
+
+
+class MailCodeSender:
+    def __init__(self, settings: MailSettings) -> None:
+        self.settings = settings
+        self.mail = Mail()
+
+    def init_app(self, app: Flask) -> None:
+        app.config.update({name.upper(): value for name, value in self.settings})
+        self.mail.init_app(app)
+
+    def send(self, phone: str, code: str) -> None:
+        recipient = self.settings.sms_gateway_address.format(phone=phone.removeprefix("+"))
+        body = gettext("Your Zammour code is %(code)s", code=code)
+        try:
+            with Timeout(SMTP_TIMEOUT_SECONDS, TimeoutError):
+                self.mail.send(Message(subject="Zammour", recipients=[recipient], body=body))
+        except (SMTPException, OSError) as error:
+            logger.error("The SMS gateway failed: %s", type(error).__name__)
+            raise CodeDeliveryError from error

@@ -1,0 +1,75 @@
+from typing import Any
+
+from flask_jwt_extended import get_current_user
+
+from zammour.accounts import service
+from zammour.accounts.models import User
+from zammour.accounts.schemas import (
+    PhoneSchema,
+    ProfileUpdateSchema,
+    RegistrationSchema,
+    SessionSchema,
+    UserSchema,
+    VerificationSchema,
+)
+from zammour.accounts.sessions import issue_token
+from zammour.accounts.sign_in_codes import limit_sign_in_requests
+from zammour.core.access import allow_anonymous, require_user
+from zammour.core.api import Blueprint
+
+blueprint = Blueprint("accounts", __name__)
+
+
+@blueprint.post("/auth/code")
+@allow_anonymous
+@limit_sign_in_requests
+@blueprint.arguments(PhoneSchema)
+@blueprint.response(200, PhoneSchema)
+def request_code(body: dict[str, Any]) -> dict[str, Any]:
+    """Send a one-time sign-in code."""
+    return {"phone": service.request_sign_in_code(**body)}
+
+
+@blueprint.post("/auth/verify")
+@allow_anonymous
+@limit_sign_in_requests
+@blueprint.arguments(VerificationSchema)
+@blueprint.response(200, SessionSchema)
+def verify_code(body: dict[str, Any]) -> dict[str, Any]:
+    """Exchange a sign-in code for a session token."""
+    user = service.verify_sign_in_code(**body)
+    return {"token": issue_token(user), "user": user}
+
+
+@blueprint.post("/auth/sign-out")
+@require_user
+@blueprint.response(204)
+def sign_out() -> None:
+    """Revoke the session token and clear the push token."""
+    service.sign_out(get_current_user())
+
+
+@blueprint.get("/me")
+@require_user
+@blueprint.response(200, UserSchema)
+def get_profile() -> User:
+    """Get the signed-in user."""
+    return get_current_user()
+
+
+@blueprint.patch("/me")
+@require_user
+@blueprint.arguments(ProfileUpdateSchema)
+@blueprint.response(200, UserSchema)
+def update_profile(body: dict[str, Any]) -> User:
+    """Change the name or the language."""
+    return service.update_profile(get_current_user(), **body)
+
+
+@blueprint.post("/me/registration")
+@require_user
+@blueprint.arguments(RegistrationSchema)
+@blueprint.response(200, UserSchema)
+def register_user(body: dict[str, Any]) -> User:
+    """Give a new account its name and, optionally, its inviter."""
+    return service.register_user(get_current_user(), **body)

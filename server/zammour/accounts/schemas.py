@@ -1,0 +1,47 @@
+from marshmallow import fields, validate
+
+from zammour.accounts.sign_in_codes import CODE_LENGTH
+from zammour.core.access import Role
+from zammour.core.locales import Locale
+from zammour.core.schemas import Code, Schema, Text
+
+MAX_NAME_LENGTH = 60
+MAX_PHONE_LENGTH = 40
+
+
+class UserSchema(Schema):
+    id = fields.UUID(required=True)
+    version = fields.Integer(required=True)
+    phone = fields.String(required=True)
+    name = fields.String(required=True, allow_none=True)
+    locale = fields.Enum(Locale, by_value=True, required=True)
+    roles = fields.List(
+        fields.String(validate=validate.OneOf([role.value for role in Role])), required=True
+    )
+    invite_code = fields.String(required=True)
+    invited_by = fields.UUID(required=True, allow_none=True)
+    points_balance = fields.Integer(required=True)
+    created_at = fields.DateTime(required=True)
+
+
+class PhoneSchema(Schema):
+    phone = Text(required=True, max_length=MAX_PHONE_LENGTH)
+
+
+class VerificationSchema(PhoneSchema):
+    code = Code(required=True, min_length=CODE_LENGTH, max_length=CODE_LENGTH)
+
+
+class SessionSchema(Schema):
+    token = fields.String(required=True)
+    user = fields.Nested(UserSchema, required=True)
+
+
+class RegistrationSchema(Schema):
+    name = Text(required=True, max_length=MAX_NAME_LENGTH)
+    invite_code = Code(min_length=0, max_length=20, allow_none=True)
+
+
+class ProfileUpdateSchema(Schema):
+    name = Text(max_length=MAX_NAME_LENGTH)
+    locale = fields.Enum(Locale, by_value=True)

@@ -1,0 +1,101 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from zammour.accounts.models import User
+from zammour.accounts.phone_numbers import normalize_phone
+from zammour.accounts.schemas import UserSchema
+from zammour.accounts.sessions import revoke_current_session
+from zammour.accounts.sign_in_codes import consume_code, send_code
+from zammour.core.access import Role
+from zammour.core.database import db
+from zammour.core.errors import ForbiddenError, InvalidInputError
+from zammour.core.events import publish_event
+from zammour.core.locales import Locale, get_request_locale
+from zammour.core.text import generate_code
+from zammour.core.transactions import insert_row, lock_row
+
+INVITE_CODE_LENGTH = 6
+
+user_schema = UserSchema()
+
+
+def request_sign_in_code(phone: str) -> str:
+    """Send a code to `phone`, in any format, and return the number in E.164."""
+    normalized_phone = normalize_phone(phone)
+    send_code(normalized_phone)
+    return normalized_phone
+
+
+def verify_sign_in_code(phone: str, code: str) -> User:
+    """Return the account of `phone`, created if it is new, when `code` is correct."""
+    normalized_phone = normalize_phone(phone)
+    consume_code(normalized_phone, code)
+    user = find_user_by_phone(normalized_phone) or create_account(normalized_phone)
+    if user.suspended_at:
+        raise ForbiddenError("account_suspended", f"User {user.id} is suspended")
+    return user
+
+
+def sign_out(user: User) -> None:
+    user.push_token = None
+    revoke_current_session()
+
+
+def find_user_by_phone(normalized_phone: str) -> User | None:
+    return db.session.scalar(select(User).where(User.phone == normalized_phone))
+
+
+def lock_user(user_id: UUID) -> User:
+    return lock_row(User, User.id == user_id)
+
+
+def create_account(normalized_phone: str) -> User:
+    invite_code = generate_code(INVITE_CODE_LENGTH)
+    while _find_user_by_invite_code(invite_code):
+        invite_code = generate_code(INVITE_CODE_LENGTH)
+    return insert_row(
+        User(phone=normalized_phone, invite_code=invite_code, locale=get_request_locale())
+    )
+
+
+def register_user(user: User, name: str, invite_code: str | None = None) -> User:
+    """Set the name. Only the first registration can record an inviter, and never the user."""
+    lock_user(user.id)
+    if invite_code and user.name is None:
+        inviter = _find_user_by_invite_code(invite_code)
+        if inviter is None or inviter.deleted_at:
+            raise InvalidInputError("unknown_invite_code", f"No user has inviteCode {invite_code}")
+        if inviter.id != user.id:
+            user.invited_by = inviter.id
+    return update_profile(user, name=name)
+
+
+def update_profile(user: User, name: str | None = None, locale: Locale | None = None) -> User:
+    if name:
+        user.name = " ".join(name.split())
+    if locale:
+        user.locale = locale
+    publish_user(user)
+    return user
+
+
+def grant_role(user: User, role: Role) -> None:
+    if role not in lock_user(user.id).roles:
+        user.roles = [*user.roles, role]
+        publish_user(user)
+
+
+def revoke_role(user: User, role: Role) -> None:
+    if role in lock_user(user.id).roles:
+        user.roles = [other_role for other_role in user.roles if other_role != role]
+        publish_user(user)
+
+
+def publish_user(user: User) -> None:
+    """Send the user's name, roles and points balance to their phones."""
+    publish_event(user.id, "user:update", user_schema, user)
+
+
+def _find_user_by_invite_code(invite_code: str) -> User | None:
+    return db.session.scalar(select(User).where(User.invite_code == invite_code))

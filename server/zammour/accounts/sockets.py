@@ -1,0 +1,44 @@
+"""Socket authentication. The client sends its session token as `auth.token`."""
+
+from typing import Any
+from uuid import UUID
+
+from flask import request
+from flask_jwt_extended import decode_token
+from flask_socketio import ConnectionRefusedError, join_room
+from jwt import PyJWTError
+from sqlalchemy import delete
+
+from zammour.accounts.models import AuthSession, SocketConnection
+from zammour.accounts.sessions import SESSION_CLAIM, authenticate_session
+from zammour.core.database import db
+from zammour.core.errors import UnauthorizedError
+from zammour.core.events import get_user_room, socketio
+
+
+@socketio.on("connect")
+def handle_connect(auth: Any = None) -> None:
+    session = _authenticate_socket(auth)
+    socket_id = _get_socket_id()
+    db.session.add(SocketConnection(socket_id=socket_id, session_id=session.id))
+    db.session.commit()
+    socketio.server.save_session(socket_id, {"user_id": session.user_id})
+    join_room(get_user_room(session.user_id))
+
+
+@socketio.on("disconnect")
+def handle_disconnect(_reason: str) -> None:
+    socket_id = _get_socket_id()
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
+    db.session.commit()
+
+
+def _authenticate_socket(auth: Any) -> AuthSession:
+    try:
+        return authenticate_session(UUID(decode_token(auth["token"])[SESSION_CLAIM]))
+    except (TypeError, KeyError, ValueError, PyJWTError, UnauthorizedError) as error:
+        raise ConnectionRefusedError("unauthorized") from error
+
+
+def _get_socket_id() -> str:
+    return request.sid  # type: ignore[attr-defined]

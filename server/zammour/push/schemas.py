@@ -1,0 +1,5 @@
+from zammour.core.schemas import Schema, Text
+
+
+class PushTokenSchema(Schema):
+    token = Text(required=True, max_length=500)
