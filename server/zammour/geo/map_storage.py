@@ -1,0 +1,54 @@
+"""Imported maps on disk: one directory per version, and a `current` link to the one in use."""
+
+import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from uuid import uuid4
+
+from zammour.core.config import get_settings
+
+CURRENT_LINK_NAME = "current"
+
+
+def get_maps_directory() -> Path:
+    return get_settings().data_directory / "maps"
+
+
+def get_map_directory() -> Path | None:
+    """Return the directory of the current map version, or None before the first import.
+
+    The path changes with every import, so callers cache what they load by this path.
+    """
+    maps_directory = get_maps_directory()
+    try:
+        return maps_directory / (maps_directory / CURRENT_LINK_NAME).readlink()
+    except FileNotFoundError:
+        return None
+
+
+@contextmanager
+def create_map_version() -> Iterator[Path]:
+    """Yield an empty directory, which becomes the current map unless the block raises."""
+    version_id = uuid4().hex
+    build_directory = get_maps_directory() / f"build-{version_id}"
+    build_directory.mkdir(parents=True)
+    try:
+        yield build_directory
+    except BaseException:
+        shutil.rmtree(build_directory)
+        raise
+    previous_directory = get_map_directory()
+    version_directory = build_directory.rename(build_directory.with_name(f"version-{version_id}"))
+    activate_map_version(version_directory)
+    # The previous version stays, because a request in progress may still be reading it.
+    for directory in get_maps_directory().glob("version-*"):
+        if directory not in (get_map_directory(), previous_directory):
+            shutil.rmtree(directory)
+
+
+def activate_map_version(version_directory: Path) -> None:
+    """Point the `current` link at `version_directory` in one atomic rename."""
+    new_link = version_directory.with_name(f"link-{version_directory.name}")
+    new_link.symlink_to(version_directory.name)
+    new_link.replace(version_directory.with_name(CURRENT_LINK_NAME))
