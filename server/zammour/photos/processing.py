@@ -1,0 +1,56 @@
+"""Converts an uploaded image to an upright JPEG without metadata."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+
+from zammour.core.errors import InvalidInputError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_EDGE_PIXELS = 2000
+JPEG_QUALITY = 85
+SHRINK_FACTOR = 0.8
+
+
+def convert_to_jpeg(content: bytes, max_pixels: int, max_output_bytes: int) -> bytes:
+    """Return `content` as a JPEG smaller than `max_output_bytes`, or raise InvalidInputError."""
+    image = _decode_image(content, max_pixels)
+    while len(jpeg := _encode_jpeg(image)) >= max_output_bytes:
+        image = ImageOps.scale(image, SHRINK_FACTOR)
+    return jpeg
+
+
+def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
+    try:
+        # Image.open reads only the header, so the pixel count is checked before any decoding.
+        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+        if image.width * image.height > max_pixels:
+            raise Image.DecompressionBombError
+        image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+        return _copy_pixels(ImageOps.exif_transpose(image))
+    except Image.DecompressionBombError as error:
+        raise InvalidInputError(
+            "photo_too_many_pixels",
+            f"file must have at most {max_pixels} pixels",
+            {"maxMegapixels": max_pixels // 1_000_000},
+        ) from error
+    except UnidentifiedImageError as error:
+        raise InvalidInputError(
+            "photo_unsupported_type", "file must be a JPEG, PNG or WebP image"
+        ) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidInputError("photo_corrupt", f"file cannot be decoded: {error}") from error
+
+
+def _copy_pixels(image: Image.Image) -> Image.Image:
+    """Draw `image` on a new white image, which has no metadata and no transparency."""
+    rgba_image = image.convert("RGBA")
+    rgb_image = Image.new("RGB", image.size, "white")
+    rgb_image.paste(rgba_image, mask=rgba_image)
+    return rgb_image
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
