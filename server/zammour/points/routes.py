@@ -1,0 +1,21 @@
+from typing import Any
+
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import require_user
+from zammour.core.api import Blueprint
+from zammour.core.pagination import Page, PageQuerySchema
+from zammour.points import service
+from zammour.points.models import PointsEntry
+from zammour.points.schemas import PointsEntryPageSchema
+
+blueprint = Blueprint("points", __name__)
+
+
+@blueprint.get("/points/entries")
+@require_user
+@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.response(200, PointsEntryPageSchema)
+def list_points_entries(query: dict[str, Any]) -> Page[PointsEntry]:
+    """List the user's ledger, newest first."""
+    return service.list_entries(get_current_user(), **query)

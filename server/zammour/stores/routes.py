@@ -1,0 +1,26 @@
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import Role, require_role
+from zammour.core.api import Blueprint
+from zammour.core.pagination import Page
+from zammour.stores import service
+from zammour.stores.models import Store
+from zammour.stores.schemas import StorePageSchema, StoreSchema
+
+blueprint = Blueprint("stores", __name__)
+
+
+@blueprint.get("/stores")
+@require_role(Role.STORE)
+@blueprint.response(200, StorePageSchema)
+def list_stores() -> Page[Store]:
+    """List all of the owner's branches, oldest first."""
+    return Page(service.list_owned_stores(get_current_user()))
+
+
+@blueprint.get("/counter/store")
+@require_role(Role.COUNTER)
+@blueprint.response(200, StoreSchema)
+def get_counter_store() -> Store:
+    """Get the store at whose counter the user works."""
+    return service.get_counter_store(get_current_user())

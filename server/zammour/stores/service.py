@@ -1,0 +1,78 @@
+"""Stores and their counter staff. The store and counter roles follow from these rows."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from zammour.accounts.models import User
+from zammour.accounts.service import grant_role, lock_user, revoke_role
+from zammour.core.access import Role
+from zammour.core.coordinates import Coordinate
+from zammour.core.database import db
+from zammour.core.errors import ForbiddenError
+from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.stores.models import StaffMembership, Store
+
+
+def create_store(owner: User, name: str, coordinate: Coordinate, is_gift_pickup: bool) -> Store:
+    grant_role(owner, Role.STORE)
+    lat, lng = coordinate
+    return insert_row(
+        Store(owner=owner, name=name, lat=lat, lng=lng, is_gift_pickup=is_gift_pickup)
+    )
+
+
+def update_store(
+    store_id: UUID, owner: User, name: str, coordinate: Coordinate, is_gift_pickup: bool
+) -> Store:
+    store = lock_row(Store, Store.id == store_id)
+    store.name = name
+    store.lat, store.lng = coordinate
+    store.is_gift_pickup = is_gift_pickup
+    if store.owner_id != owner.id:
+        _transfer_store(store, owner)
+    return store
+
+
+def list_owned_stores(owner: User) -> Sequence[Store]:
+    statement = select(Store).where(Store.owner_id == owner.id).order_by(Store.created_at)
+    return db.session.scalars(statement).all()
+
+
+def get_owned_store(store_id: UUID, owner: User) -> Store:
+    return get_row(Store, Store.id == store_id, Store.owner_id == owner.id)
+
+
+def add_counter_staff(store: Store, user: User) -> None:
+    """Make `user` counter staff of `store`, in place of any other store."""
+    grant_role(user, Role.COUNTER)
+    db.session.merge(StaffMembership(user_id=user.id, store_id=store.id))
+
+
+def remove_counter_staff(user: User) -> None:
+    revoke_role(user, Role.COUNTER)
+    db.session.execute(delete(StaffMembership).where(StaffMembership.user_id == user.id))
+
+
+def list_counter_staff(store: Store) -> Sequence[User]:
+    statement = select(User).join(StaffMembership).where(StaffMembership.store_id == store.id)
+    return db.session.scalars(statement.order_by(User.name)).all()
+
+
+def get_counter_store(user: User) -> Store:
+    statement = select(Store).join(StaffMembership).where(StaffMembership.user_id == user.id)
+    store = db.session.scalar(statement)
+    if store is None:
+        raise ForbiddenError("no_counter_store", f"User {user.id} is not staff of any store")
+    return store
+
+
+def _transfer_store(store: Store, new_owner: User) -> None:
+    previous_owner = store.owner
+    for user_id in sorted([previous_owner.id, new_owner.id]):
+        lock_user(user_id)
+    store.owner = new_owner
+    grant_role(new_owner, Role.STORE)
+    if not list_owned_stores(previous_owner):
+        revoke_role(previous_owner, Role.STORE)
