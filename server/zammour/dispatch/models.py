@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, column
+from sqlalchemy.orm import Mapped, mapped_column
+
+from zammour.core.database import Entity
+from zammour.core.state_machine import StateMachine
+
+
+class OfferState(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+    EXPIRED = "expired"
+    WITHDRAWN = "withdrawn"
+    FINISHED = "finished"
+
+
+OPEN_OFFER_STATES = (OfferState.PENDING, OfferState.ACCEPTED)
+
+OFFER_TRANSITIONS = {
+    OfferState.PENDING: {
+        OfferState.ACCEPTED,
+        OfferState.DECLINED,
+        OfferState.EXPIRED,
+        OfferState.WITHDRAWN,
+    },
+    OfferState.ACCEPTED: {OfferState.DECLINED, OfferState.WITHDRAWN, OfferState.FINISHED},
+}
+
+
+def _build_open_offer_index(column_name: str) -> Index:
+    return Index(
+        f"uq_offers_open_{column_name}",
+        column_name,
+        unique=True,
+        postgresql_where=column("state").in_([state.value for state in OPEN_OFFER_STATES]),
+    )
+
+
+class Offer(StateMachine, Entity):
+    """A ride or delivery proposed to one driver. It stays `accepted` until that job ends."""
+
+    __tablename__ = "offers"
+    __table_args__ = (
+        CheckConstraint("num_nonnulls(ride_id, delivery_id) = 1", name="has_one_job"),
+        _build_open_offer_index("driver_id"),
+        _build_open_offer_index("ride_id"),
+        _build_open_offer_index("delivery_id"),
+    )
+    TRANSITIONS = OFFER_TRANSITIONS
+
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"))
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
+    delivery_id: Mapped[UUID | None] = mapped_column(index=True)
+    state: Mapped[OfferState] = mapped_column(default=OfferState.PENDING)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,49 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from zammour.accounts.models import User
+from zammour.core.database import Base
+from zammour.core.state_machine import Versioned
+
+
+class DriverStatus(StrEnum):
+    OFFLINE = "offline"
+    ONLINE = "online"
+    BUSY = "busy"
+
+
+class VehicleColour(StrEnum):
+    ORANGE = "orange"
+    RED = "red"
+    BLUE = "blue"
+    GREEN = "green"
+    YELLOW = "yellow"
+    WHITE = "white"
+    BLACK = "black"
+    PURPLE = "purple"
+
+
+class DriverProfile(Versioned, Base):
+    """The `last_*` columns are a periodic copy of the live position, which is in Redis."""
+
+    __tablename__ = "driver_profiles"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    status: Mapped[DriverStatus] = mapped_column(default=DriverStatus.OFFLINE)
+    plate: Mapped[str]
+    vehicle_colour: Mapped[VehicleColour]
+    rating_sum: Mapped[int] = mapped_column(default=0)
+    rating_count: Mapped[int] = mapped_column(default=0)
+    last_lat: Mapped[float | None]
+    last_lng: Mapped[float | None]
+    last_seen_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def rating(self) -> float | None:
+        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None

@@ -1,0 +1,24 @@
+from marshmallow import fields
+
+from zammour.core.schemas import LatLngSchema, Schema
+from zammour.drivers.models import DriverStatus, VehicleColour
+
+
+class DriverCardSchema(Schema):
+    id = fields.UUID(required=True, attribute="user_id")
+    name = fields.String(required=True, allow_none=True, attribute="user.name")
+    plate = fields.String(required=True)
+    vehicle_colour = fields.Enum(VehicleColour, by_value=True, required=True)
+    rating = fields.Float(required=True, allow_none=True)
+
+
+class DriverProfileSchema(DriverCardSchema):
+    user_id = fields.UUID(required=True, dump_only=True)
+    version = fields.Integer(required=True)
+    status = fields.Enum(DriverStatus, by_value=True, required=True)
+
+
+class DriverPositionSchema(LatLngSchema):
+    heading = fields.Integer(required=True, allow_none=True)
+    recorded_at = fields.DateTime(required=True)
+    eta_seconds = fields.Integer(required=True)

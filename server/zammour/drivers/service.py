@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from zammour.accounts.models import User
+from zammour.core.database import db
+from zammour.core.events import publish_event
+from zammour.core.transactions import insert_row, lock_row
+from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour
+from zammour.drivers.schemas import DriverProfileSchema
+
+profile_schema = DriverProfileSchema()
+
+
+def create_driver_profile(user: User, plate: str, vehicle_colour: VehicleColour) -> DriverProfile:
+    """Create the profile of `user`, or change the vehicle of an existing profile."""
+    profile = db.session.get(DriverProfile, user.id) or DriverProfile(user=user)
+    profile.plate = plate
+    profile.vehicle_colour = vehicle_colour
+    return insert_row(profile)
+
+
+def lock_driver_profile(driver_id: UUID) -> DriverProfile:
+    return lock_row(DriverProfile, DriverProfile.user_id == driver_id)
+
+
+def set_driver_status(profile: DriverProfile, status: DriverStatus) -> None:
+    """Change the status of the locked `profile`, and send it to the driver's phones."""
+    profile.status = status
+    publish_event(profile.user_id, "driver:update", profile_schema, profile)
+
+
+def add_driver_rating(driver_id: UUID, rating: int) -> None:
+    profile = lock_driver_profile(driver_id)
+    profile.rating_sum += rating
+    profile.rating_count += 1

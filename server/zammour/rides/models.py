@@ -1,0 +1,156 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
+
+from zammour.accounts.models import User
+from zammour.core.coordinates import Coordinate
+from zammour.core.database import Base, Entity
+from zammour.core.locales import LocalizedText
+from zammour.core.state_machine import StateMachine
+from zammour.dispatch.stored_routes import RouteType
+from zammour.drivers.models import DriverProfile
+from zammour.geo.routing import Route
+from zammour.pricing.fares import Fare, Tariff, calculate_fare, calculate_fare_cap
+
+PIN_LENGTH = 4
+
+
+class RideState(StrEnum):
+    REQUESTED = "requested"
+    ACCEPTED = "accepted"
+    ARRIVING = "arriving"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+    CANCELLED = "cancelled"
+    EXPIRED = "expired"
+
+
+class RideActor(StrEnum):
+    RIDER = "rider"
+    DRIVER = "driver"
+    REVIEWER = "reviewer"
+
+
+class RideCancelReason(StrEnum):
+    DECLINED = "declined"
+    CANCELLED = "cancelled"
+    SUSPENDED = "suspended"
+    CLOSED = "closed"
+
+
+class DistanceSource(StrEnum):
+    GPS = "gps"
+    ESTIMATE = "estimate"
+
+
+ASSIGNED_RIDE_STATES = (RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS)
+ACTIVE_RIDE_STATES = (RideState.REQUESTED, *ASSIGNED_RIDE_STATES)
+
+RIDE_TRANSITIONS = {
+    RideState.REQUESTED: {RideState.ACCEPTED, RideState.CANCELLED, RideState.EXPIRED},
+    RideState.ACCEPTED: {RideState.ARRIVING, RideState.CANCELLED},
+    RideState.ARRIVING: {RideState.IN_PROGRESS, RideState.CANCELLED},
+    # Only a reviewer cancels a ride in progress.
+    RideState.IN_PROGRESS: {RideState.COMPLETED, RideState.CANCELLED},
+}
+
+
+class Ride(StateMachine, Entity):
+    __tablename__ = "rides"
+    __table_args__ = (
+        CheckConstraint("rider_id <> driver_id", name="rider_is_not_driver"),
+        Index(
+            "uq_rides_active_rider_id",
+            "rider_id",
+            unique=True,
+            postgresql_where=text("ended_at IS NULL AND rider_left_at IS NULL"),
+        ),
+        Index("ix_rides_active", "created_at", "id", postgresql_where=text("ended_at IS NULL")),
+        Index(None, "rider_id", "created_at", "id"),
+        Index(None, "driver_id", "created_at", "id"),
+        Index(None, "driver_id", "ended_at"),
+    )
+    TRANSITIONS = RIDE_TRANSITIONS
+
+    rider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"))
+    state: Mapped[RideState] = mapped_column(default=RideState.REQUESTED)
+
+    pickup_lat: Mapped[float]
+    pickup_lng: Mapped[float]
+    drop_lat: Mapped[float]
+    drop_lng: Mapped[float]
+    pickup_name: Mapped[LocalizedText] = mapped_column(JSONB)
+    destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
+    trip: Mapped[Route] = mapped_column(RouteType)
+    approach: Mapped[Route | None] = mapped_column(RouteType)
+
+    tariff: Mapped[Tariff] = composite(Tariff)
+    # The billed distance: estimated until drop-off, and actual afterwards.
+    distance_meters: Mapped[int]
+    distance_source: Mapped[DistanceSource | None]
+    est_fare_lbp: Mapped[int]
+    final_fare_lbp: Mapped[int | None]
+    points_earned: Mapped[int | None]
+    rating: Mapped[int | None]
+
+    pin: Mapped[str]
+    failed_pin_count: Mapped[int] = mapped_column(default=0)
+    pin_locked_until: Mapped[datetime | None]
+
+    share_token: Mapped[str | None] = mapped_column(unique=True)
+    share_expires_at: Mapped[datetime | None]
+
+    cancelled_by: Mapped[RideActor | None]
+    cancel_reason: Mapped[RideCancelReason | None]
+    cancel_note: Mapped[str | None]
+
+    offer_expires_at: Mapped[datetime]
+    accepted_at: Mapped[datetime | None]
+    arrived_at: Mapped[datetime | None]
+    started_at: Mapped[datetime | None]
+    dropped_off_at: Mapped[datetime | None]
+    rider_left_at: Mapped[datetime | None]
+    ended_at: Mapped[datetime | None]
+
+    rider: Mapped[User] = relationship()
+    driver: Mapped[DriverProfile] = relationship()
+
+    @property
+    def pickup(self) -> Coordinate:
+        return Coordinate(self.pickup_lat, self.pickup_lng)
+
+    @property
+    def destination(self) -> Coordinate:
+        return Coordinate(self.drop_lat, self.drop_lng)
+
+    @property
+    def max_fare_lbp(self) -> int:
+        return calculate_fare_cap(self.est_fare_lbp, self.tariff)
+
+    @property
+    def fare(self) -> Fare:
+        return calculate_fare(self.distance_meters, self.tariff, self.max_fare_lbp)
+
+    @property
+    def tracked_route(self) -> Route | None:
+        """The route that the driver is on, or None while the driver's position is private."""
+        if self.state not in ASSIGNED_RIDE_STATES or self.rider_left_at:
+            return None
+        return self.trip if self.state == RideState.IN_PROGRESS else self.approach
+
+
+class RideFix(Base):
+    """A GPS fix that the driver's phone recorded during a ride."""
+
+    __tablename__ = "ride_fixes"
+
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
+    recorded_at: Mapped[datetime] = mapped_column(primary_key=True, index=True)
+    lat: Mapped[float]
+    lng: Mapped[float]
+    accuracy_meters: Mapped[float]
