@@ -12,10 +12,12 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.database import db
 from zammour.core.errors import ForbiddenError
 from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.geo.coverage import require_coverage
 from zammour.stores.models import StaffMembership, Store
 
 
 def create_store(owner: User, name: str, coordinate: Coordinate, is_gift_pickup: bool) -> Store:
+    require_coverage(coordinate)
     grant_role(owner, Role.STORE)
     lat, lng = coordinate
     return insert_row(
@@ -26,6 +28,7 @@ def create_store(owner: User, name: str, coordinate: Coordinate, is_gift_pickup:
 def update_store(
     store_id: UUID, owner: User, name: str, coordinate: Coordinate, is_gift_pickup: bool
 ) -> Store:
+    require_coverage(coordinate)
     store = lock_row(Store, Store.id == store_id)
     store.name = name
     store.lat, store.lng = coordinate

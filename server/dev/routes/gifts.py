@@ -1,0 +1,29 @@
+from typing import Any
+
+from marshmallow import fields, validate
+
+from dev.factories.gifts import create_gift
+from zammour.core.access import allow_anonymous
+from zammour.core.api import Blueprint
+from zammour.core.schemas import Schema
+from zammour.core.transactions import get_row
+from zammour.gifts.models import Gift
+from zammour.gifts.schemas import GiftSchema
+from zammour.stores.models import Store
+
+blueprint = Blueprint("dev_gifts", __name__)
+
+
+class TestGiftSchema(Schema):
+    store_id = fields.UUID(required=True)
+    cost_points = fields.Integer(required=True, validate=validate.Range(min=1))
+    stock = fields.Integer(required=True, validate=validate.Range(min=0))
+
+
+@blueprint.post("/gifts")
+@allow_anonymous
+@blueprint.arguments(TestGiftSchema)
+@blueprint.response(201, GiftSchema)
+def create_test_gift(body: dict[str, Any]) -> Gift:
+    store = get_row(Store, Store.id == body["store_id"])
+    return create_gift(store, cost_points=body["cost_points"], stock=body["stock"])

@@ -1,0 +1,95 @@
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import selectinload
+from werkzeug.datastructures import FileStorage
+
+from zammour.core.database import db
+from zammour.core.errors import ConflictError, InvalidInputError, NotFoundError
+from zammour.core.locales import LocalizedText
+from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.gifts.models import Gift, GiftIcon
+from zammour.photos.service import delete_photo, get_photo_version, save_photo
+from zammour.stores.models import Store
+
+PICTURE_DIRECTORY_NAME = "gifts"
+
+
+def list_gifts() -> Sequence[Gift]:
+    """Return the listed gifts that have a pickup store, cheapest first."""
+    statement = (
+        select(Gift)
+        .where(Gift.is_listed, Gift.stores.any(Store.is_gift_pickup))
+        .options(selectinload(Gift.stores))
+        .order_by(Gift.cost_points, Gift.created_at)
+    )
+    return db.session.scalars(statement).all()
+
+
+def get_picture_path(gift_id: UUID, version: str) -> str:
+    """`version` is random and only signed-in users receive it, so it authorises the download."""
+    picture_path = get_row(Gift, Gift.id == gift_id).picture_path
+    if picture_path is None or get_photo_version(picture_path) != version:
+        raise NotFoundError("not_found", f"Gift {gift_id} has no picture of this version")
+    return picture_path
+
+
+def create_gift(
+    name: LocalizedText,
+    icon: GiftIcon,
+    cost_points: int,
+    stock: int,
+    store_ids: Collection[UUID],
+    picture: FileStorage | None = None,
+    is_listed: bool = True,
+) -> Gift:
+    return insert_row(
+        Gift(
+            name=name,
+            icon=icon,
+            cost_points=cost_points,
+            stock=stock,
+            stores=_get_stores(store_ids),
+            picture_path=save_photo(picture, PICTURE_DIRECTORY_NAME) if picture else None,
+            is_listed=is_listed,
+        )
+    )
+
+
+def update_gift(
+    gift_id: UUID,
+    name: LocalizedText,
+    icon: GiftIcon,
+    cost_points: int,
+    stock_delta: int,
+    store_ids: Collection[UUID],
+    picture: FileStorage | None = None,
+    is_listed: bool = True,
+) -> Gift:
+    """Stock changes by a delta, because a total would undo reservations made since it was read."""
+    gift = lock_row(Gift, Gift.id == gift_id)
+    if gift.stock + stock_delta < 0:
+        raise ConflictError(
+            "insufficient_stock",
+            f"stock is {gift.stock} and cannot change by {stock_delta}",
+            {"stock": gift.stock},
+        )
+    gift.stock += stock_delta
+    gift.name = name
+    gift.icon = icon
+    gift.cost_points = cost_points
+    gift.stores = _get_stores(store_ids)
+    gift.is_listed = is_listed
+    if picture:
+        if gift.picture_path:
+            delete_photo(gift.picture_path)
+        gift.picture_path = save_photo(picture, PICTURE_DIRECTORY_NAME)
+    return gift
+
+
+def _get_stores(store_ids: Collection[UUID]) -> list[Store]:
+    stores = list(db.session.scalars(select(Store).where(Store.id.in_(store_ids))))
+    if len(stores) != len(set(store_ids)):
+        raise InvalidInputError("unknown_store", "store_ids contains an ID that no store has")
+    return stores

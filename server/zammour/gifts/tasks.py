@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from zammour.core.task_queue import enqueue_task, register_periodic_task
+from zammour.gifts import reservations
+
+EXPIRY_BATCH_SIZE = 200
+
+
+@register_periodic_task(interval_seconds=10)
+def expire_overdue_reservations() -> None:
+    """Use one transaction per reservation, because several refunds would break the lock order."""
+    for reservation_id in reservations.find_overdue_reservation_ids(EXPIRY_BATCH_SIZE):
+        enqueue_task(expire_reservation, reservation_id)
+
+
+@shared_task
+def expire_reservation(reservation_id: UUID) -> None:
+    reservations.expire_reservation(reservation_id)
