@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "a9378160e51c"
-down_revision = "9524fdb85ab8"
+down_revision = "6cbf7ec2301b"
 
 
 def upgrade() -> None:
