@@ -38,7 +38,7 @@ def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
         raise InvalidInputError(
             "photo_unsupported_type", "file must be a JPEG, PNG or WebP image"
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:  # Damaged pixel or EXIF data raises many unrelated types.
         raise InvalidInputError("photo_corrupt", f"file cannot be decoded: {error}") from error
 
 

@@ -1,0 +1,61 @@
+from collections.abc import Mapping
+from datetime import date
+from typing import Any
+
+from zammour.drivers.models import VehicleColour
+
+from dev.factories.accounts import create_user
+from dev.factories.photos import create_upload
+from dev.specimen_photos import draw_specimen_photo
+from zammour.accounts.models import User
+from zammour.applications import review, service
+from zammour.applications.models import DriverApplication, PhotoKind
+from zammour.core.access import Role
+from zammour.core.database import db
+
+DEFAULT_FIELD_VALUES = {
+    "full_name": "Samir Youssef Daher",
+    "date_of_birth": date(1994, 3, 17),
+    "town": "Tripoli",
+    "licence_number": "2841937",
+    "plate": "M 482193",
+    "vehicle_colour": VehicleColour.RED,
+}
+
+
+def create_draft_application(user: User | None = None, **field_values: Any) -> DriverApplication:
+    """Create a draft that has every field and photo."""
+    user = user or create_user()
+    application = service.create_application(user, **{**DEFAULT_FIELD_VALUES, **field_values})
+    for kind in PhotoKind:
+        content = draw_specimen_photo(kind, **application.field_values)
+        service.set_photo(application.id, user, kind, create_upload(content))
+    db.session.flush()
+    return application
+
+
+def create_application(user: User | None = None, **field_values: Any) -> DriverApplication:
+    """Create a submitted application."""
+    application = create_draft_application(user, **field_values)
+    return service.submit_application(application.id, application.user)
+
+
+def flag_application(
+    application: DriverApplication, notes_by_item: Mapping[str, str]
+) -> DriverApplication:
+    reviewer = create_reviewer()
+    return review.flag_application(application.id, reviewer, application.version, notes_by_item)
+
+
+def approve_application(application: DriverApplication) -> DriverApplication:
+    return review.approve_application(application.id, create_reviewer(), application.version)
+
+
+def reject_application(
+    application: DriverApplication, note: str = "The licence has expired."
+) -> DriverApplication:
+    return review.reject_application(application.id, create_reviewer(), application.version, note)
+
+
+def create_reviewer() -> User:
+    return create_user(name="Lara Aoun", roles=[Role.REVIEWER])

@@ -1,0 +1,77 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response
+from flask_jwt_extended import get_current_user
+
+from zammour.applications import service
+from zammour.applications.models import DriverApplication, PhotoKind
+from zammour.applications.schemas import (
+    ApplicationFieldsSchema,
+    ApplicationSchema,
+    CurrentApplicationSchema,
+    PhotoUploadSchema,
+)
+from zammour.core.access import require_user
+from zammour.core.api import Blueprint
+from zammour.core.idempotency import make_idempotent
+from zammour.photos.service import allow_photo_upload, send_photo
+
+PHOTO_RULE = f"/applications/<uuid:application_id>/photos/<any({', '.join(PhotoKind)}):kind>"
+
+blueprint = Blueprint("applications", __name__)
+
+
+@blueprint.get("/applications/current")
+@require_user
+@blueprint.response(200, CurrentApplicationSchema)
+def get_current_application() -> dict[str, Any]:
+    """Get the user's newest driver application, in any state."""
+    return {"application": service.find_current_application(get_current_user())}
+
+
+@blueprint.post("/applications")
+@require_user
+@make_idempotent
+@blueprint.arguments(ApplicationFieldsSchema)
+@blueprint.response(201, ApplicationSchema)
+def create_application(body: dict[str, Any]) -> DriverApplication:
+    """Start a draft."""
+    return service.create_application(get_current_user(), **body)
+
+
+@blueprint.patch("/applications/<uuid:application_id>")
+@require_user
+@blueprint.arguments(ApplicationFieldsSchema)
+@blueprint.response(200, ApplicationSchema)
+def update_application(body: dict[str, Any], application_id: UUID) -> DriverApplication:
+    """Change fields of a draft, or flagged fields."""
+    return service.update_application(application_id, get_current_user(), **body)
+
+
+@blueprint.put(PHOTO_RULE)
+@require_user
+@allow_photo_upload
+@blueprint.arguments(PhotoUploadSchema, location="files")
+@blueprint.response(200, ApplicationSchema)
+def upload_application_photo(
+    files: dict[str, Any], application_id: UUID, kind: str
+) -> DriverApplication:
+    """Add or replace a photo of a draft, or a flagged photo."""
+    return service.set_photo(application_id, get_current_user(), PhotoKind(kind), files["file"])
+
+
+@blueprint.get(PHOTO_RULE)
+@require_user
+@blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
+def download_application_photo(application_id: UUID, kind: str) -> Response:
+    """Get a photo, as its applicant or as a reviewer."""
+    return send_photo(service.get_photo_path(application_id, get_current_user(), kind))
+
+
+@blueprint.post("/applications/<uuid:application_id>/submit")
+@require_user
+@blueprint.response(200, ApplicationSchema)
+def submit_application(application_id: UUID) -> DriverApplication:
+    """Send a complete draft, or a corrected application, for review."""
+    return service.submit_application(application_id, get_current_user())

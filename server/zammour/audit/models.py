@@ -1,0 +1,55 @@
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from zammour.accounts.models import User
+from zammour.core.database import Entity
+
+
+class AuditAction(StrEnum):
+    """Each value is `<subject type>.<change>`."""
+
+    APPLICATION_APPROVED = "application.approved"
+    APPLICATION_FLAGGED = "application.flagged"
+    APPLICATION_REJECTED = "application.rejected"
+    TICKET_ANSWERED = "ticket.answered"
+    TICKET_CLOSED = "ticket.closed"
+    RIDE_COMPLETED = "ride.completed"
+    RIDE_CANCELLED = "ride.cancelled"
+    STORE_CREATED = "store.created"
+    STORE_UPDATED = "store.updated"
+    STAFF_ADDED = "store.staff_added"
+    STAFF_REMOVED = "store.staff_removed"
+    GIFT_CREATED = "gift.created"
+    GIFT_UPDATED = "gift.updated"
+    ROLE_GRANTED = "user.role_granted"
+    ROLE_REVOKED = "user.role_revoked"
+    USER_SUSPENDED = "user.suspended"
+    USER_REINSTATED = "user.reinstated"
+
+    @property
+    def subject_type(self) -> str:
+        return self.partition(".")[0]
+
+
+class AuditEntry(Entity):
+    """A change by operations staff. People are referenced by ID, so deletion anonymises them."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "affected_user_id", "created_at", "id"),
+    )
+
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))  # None for a command.
+    action: Mapped[AuditAction]
+    subject_id: Mapped[UUID]
+    affected_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB)
+
+    actor: Mapped[User | None] = relationship(foreign_keys=actor_id)
+    affected_user: Mapped[User | None] = relationship(foreign_keys=affected_user_id)

@@ -1,0 +1,41 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from zammour.accounts.models import User
+from zammour.audit.models import AuditAction, AuditEntry
+from zammour.core.database import Entity
+from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.transactions import insert_row
+
+
+def record_audit_entry(
+    actor: User | None,
+    action: AuditAction,
+    subject: Entity,
+    affected_user: User | None = None,
+    **details: Any,
+) -> None:
+    """Record a change of `subject`. `details` holds JSON values, never personal data."""
+    insert_row(
+        AuditEntry(
+            actor=actor,
+            action=action,
+            subject_id=subject.id,
+            affected_user=affected_user,
+            details=details,
+        )
+    )
+
+
+def list_audit_entries(
+    cursor: Cursor | None = None, affected_user_id: UUID | None = None
+) -> Page[AuditEntry]:
+    statement = select(AuditEntry).options(
+        joinedload(AuditEntry.actor), joinedload(AuditEntry.affected_user)
+    )
+    if affected_user_id:
+        statement = statement.where(AuditEntry.affected_user_id == affected_user_id)
+    return fetch_page(statement, cursor)
