@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "f16c121a60dc"
-down_revision = "6cbf7ec2301b"
+down_revision = "a9378160e51c"
 
 
 def upgrade() -> None:
