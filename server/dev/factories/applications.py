@@ -2,8 +2,6 @@ from collections.abc import Mapping
 from datetime import date
 from typing import Any
 
-from zammour.drivers.models import VehicleColour
-
 from dev.factories.accounts import create_user
 from dev.factories.photos import create_upload
 from dev.specimen_photos import draw_specimen_photo
@@ -12,6 +10,7 @@ from zammour.applications import review, service
 from zammour.applications.models import DriverApplication, PhotoKind
 from zammour.core.access import Role
 from zammour.core.database import db
+from zammour.drivers.models import VehicleColour
 
 DEFAULT_FIELD_VALUES = {
     "full_name": "Samir Youssef Daher",

@@ -2,11 +2,10 @@
 
 from datetime import date
 
-from zammour.drivers.models import VehicleColour
-
 from dev.factories.accounts import create_user
 from dev.factories.applications import create_application
 from zammour.accounts.service import find_user_by_phone
+from zammour.drivers.models import VehicleColour
 
 FIRST_APPLICANT_PHONE = "+96170000061"
 

@@ -1,5 +1,4 @@
 import pytest
-from zammour.drivers.models import DriverProfile
 
 from dev.factories.accounts import create_user
 from dev.factories.applications import (
@@ -17,6 +16,7 @@ from zammour.core.adapters import get_adapters
 from zammour.core.database import db
 from zammour.core.errors import ConflictError, ForbiddenError
 from zammour.core.locales import Locale
+from zammour.drivers.models import DriverProfile
 
 
 class TestFlaggedApplication:

@@ -14,20 +14,8 @@ SHRINK_FACTOR = 0.8
 
 def convert_to_jpeg(content: bytes, max_pixels: int, max_output_bytes: int) -> bytes:
     """Return `content` as a JPEG smaller than `max_output_bytes`, or raise InvalidInputError."""
-    image = _decode_image(content, max_pixels)
-    while len(jpeg := _encode_jpeg(image)) >= max_output_bytes:
-        image = ImageOps.scale(image, SHRINK_FACTOR)
-    return jpeg
-
-
-def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
     try:
-        # Image.open reads only the header, so the pixel count is checked before any decoding.
-        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-        if image.width * image.height > max_pixels:
-            raise Image.DecompressionBombError
-        image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        return _copy_pixels(ImageOps.exif_transpose(image))
+        return _encode_jpeg(_decode_image(content, max_pixels), max_output_bytes)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
             "photo_too_many_pixels",
@@ -42,6 +30,15 @@ def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
         raise InvalidInputError("photo_corrupt", f"file cannot be decoded: {error}") from error
 
 
+def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
+    # Image.open reads only the header, so the pixel count is checked before any decoding.
+    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    if image.width * image.height > max_pixels:
+        raise Image.DecompressionBombError
+    image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+    return _copy_pixels(ImageOps.exif_transpose(image))
+
+
 def _copy_pixels(image: Image.Image) -> Image.Image:
     """Draw `image` on a new white image, which has no metadata and no transparency."""
     rgba_image = image.convert("RGBA")
@@ -50,7 +47,10 @@ def _copy_pixels(image: Image.Image) -> Image.Image:
     return rgb_image
 
 
-def _encode_jpeg(image: Image.Image) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+def _encode_jpeg(image: Image.Image, max_output_bytes: int) -> bytes:
+    while True:
+        output = BytesIO()
+        image.save(output, "JPEG", quality=JPEG_QUALITY)
+        if output.tell() < max_output_bytes:
+            return output.getvalue()
+        image = ImageOps.scale(image, SHRINK_FACTOR)
