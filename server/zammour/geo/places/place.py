@@ -1,0 +1,51 @@
+from enum import StrEnum
+from typing import NamedTuple
+
+from zammour.core.coordinates import Coordinate
+from zammour.core.locales import LocalizedText
+
+
+class PlaceKind(StrEnum):
+    TOWN = "town"
+    NEIGHBOURHOOD = "neighbourhood"
+    STREET = "street"
+    AIRPORT = "airport"
+    HEALTH = "health"
+    EDUCATION = "education"
+    SHOP = "shop"
+    FOOD = "food"
+    HOTEL = "hotel"
+    WORSHIP = "worship"
+    LANDMARK = "landmark"
+
+
+class Place(NamedTuple):
+    """A named point. One of its two names may be empty, and `importance` is from 0 to 1."""
+
+    name_en: str
+    name_ar: str
+    kind: PlaceKind
+    importance: float
+    lat: float
+    lng: float
+    aliases: tuple[str, ...] = ()
+
+    @property
+    def name(self) -> LocalizedText:
+        return {"en": self.name_en or self.name_ar, "ar": self.name_ar or self.name_en}
+
+    @property
+    def all_names(self) -> list[str]:
+        return [name for name in dict.fromkeys([self.name_en, self.name_ar, *self.aliases]) if name]
+
+    @property
+    def coordinate(self) -> Coordinate:
+        return Coordinate(self.lat, self.lng)
+
+    @property
+    def is_settlement(self) -> bool:
+        return self.kind in (PlaceKind.TOWN, PlaceKind.NEIGHBOURHOOD)
+
+    @property
+    def is_point_of_interest(self) -> bool:
+        return not self.is_settlement and self.kind != PlaceKind.STREET
