@@ -1,0 +1,118 @@
+"""Merges records of one place: the ways of a street, a node and its building, a bundled copy."""
+
+from functools import lru_cache
+
+import numpy as np
+from scipy.sparse import coo_array
+from scipy.sparse.csgraph import connected_components
+from scipy.spatial import KDTree
+
+from zammour.geo.places.normalization import (
+    build_phonetic_key,
+    build_skeleton,
+    get_category_keys,
+    remove_arabic_article,
+    remove_stop_words,
+    split_words,
+)
+from zammour.geo.places.place import Place, PlaceKind
+from zammour.geo.places.projection import project_to_meters
+
+SETTLEMENT_RADIUS_METERS = 3_000
+STREET_RADIUS_METERS = 1_500
+AIRPORT_RADIUS_METERS = 2_500
+POINT_OF_INTEREST_RADIUS_METERS = 400
+MIN_SKELETON_LENGTH = 3
+
+
+def merge_duplicates(
+    imported_places: list[Place], bundled_places: list[Place]
+) -> tuple[list[Place], np.ndarray]:
+    """Return the merged places, and the index among them of each of `imported_places`."""
+    imported_count = len(imported_places)
+    group_count, group_indices = _group_duplicates(imported_places + bundled_places)
+    imported_groups = _collect_groups(imported_places, group_indices[:imported_count], group_count)
+    bundled_groups = _collect_groups(bundled_places, group_indices[imported_count:], group_count)
+    merged_places = [
+        _merge_group(_sort_by_preference(imported_group) + bundled_group)
+        for imported_group, bundled_group in zip(imported_groups, bundled_groups, strict=True)
+    ]
+    return merged_places, group_indices[:imported_count]
+
+
+def _group_duplicates(places: list[Place]) -> tuple[int, np.ndarray]:
+    """Connect the places of one type that share a name and lie within that type's radius."""
+    positions = project_to_meters([place.coordinate for place in places]).tolist()
+    identity_numbers: dict[tuple[str, str], int] = {}
+    points, place_indices = [], []
+    for place_index, (place, (north, east)) in enumerate(zip(places, positions, strict=True)):
+        radius = _get_merge_radius(place)
+        place_type = "settlement" if place.is_settlement else place.kind
+        # A way's alternative name is often the name of the street that continues it.
+        names = place.name.values() if place.kind == PlaceKind.STREET else place.all_names
+        for identity in {(place_type, _build_identity_key(name)) for name in names}:
+            # The third axis keeps different identities more than one radius apart.
+            identity_number = identity_numbers.setdefault(identity, len(identity_numbers))
+            points.append((north / radius, east / radius, 2 * identity_number))
+            place_indices.append(place_index)
+
+    pairs = np.array(place_indices)[KDTree(points).query_pairs(1, output_type="ndarray")]
+    graph = coo_array((np.ones(len(pairs)), pairs.T), shape=(len(places), len(places)))
+    return connected_components(graph, directed=False)
+
+
+def _get_merge_radius(place: Place) -> int:
+    if place.is_settlement:
+        return SETTLEMENT_RADIUS_METERS
+    if place.kind == PlaceKind.STREET:
+        return STREET_RADIUS_METERS
+    if place.kind == PlaceKind.AIRPORT:
+        return AIRPORT_RADIUS_METERS
+    return POINT_OF_INTEREST_RADIUS_METERS
+
+
+@lru_cache(maxsize=1024)
+def _build_identity_key(name: str) -> str:
+    """Return a key that "Hamra Street", "Rue Hamra" and "شارع الحمرا" share."""
+    words = remove_stop_words(split_words(name))
+    category_keys = sorted(keys[0] for keys in map(get_category_keys, words) if keys)
+    key = build_phonetic_key(
+        "".join(remove_arabic_article(word) for word in words if not get_category_keys(word))
+    )
+    skeleton = build_skeleton(key)
+    numbers = filter(str.isdigit, words)
+    return " ".join(
+        [skeleton if len(skeleton) >= MIN_SKELETON_LENGTH else key, *category_keys, *numbers]
+    )
+
+
+def _collect_groups(
+    places: list[Place], group_indices: np.ndarray, group_count: int
+) -> list[list[Place]]:
+    groups: list[list[Place]] = [[] for _ in range(group_count)]
+    for place, group_index in zip(places, group_indices, strict=True):
+        groups[group_index].append(place)
+    return groups
+
+
+def _sort_by_preference(places: list[Place]) -> list[Place]:
+    """Order `places` by importance, and then by distance from their centre."""
+    if len(places) < 2:
+        return places
+    positions = project_to_meters([place.coordinate for place in places])
+    distances = np.linalg.norm(positions - positions.mean(axis=0), axis=1)
+    order = np.lexsort((distances, [-place.importance for place in places]))
+    return [places[index] for index in order]
+
+
+def _merge_group(places: list[Place]) -> Place:
+    """Keep the first of `places`, with the names and the importance that the others add."""
+    name_en = next((place.name_en for place in places if place.name_en), "")
+    name_ar = next((place.name_ar for place in places if place.name_ar), "")
+    names = dict.fromkeys(name for place in places for name in place.all_names)
+    return places[0]._replace(
+        name_en=name_en,
+        name_ar=name_ar,
+        importance=max(place.importance for place in places),
+        aliases=tuple(name for name in names if name not in (name_en, name_ar)),
+    )

@@ -1,0 +1,127 @@
+"""Scores the indexed names against the words of a query, in any order."""
+
+from dataclasses import dataclass
+from typing import NamedTuple
+
+import numpy as np
+
+from zammour.geo.places.normalization import (
+    get_category_keys,
+    remove_arabic_article,
+    remove_stop_words,
+    split_words,
+)
+from zammour.geo.places.term_index import TermIndex, list_compound_spans
+from zammour.geo.places.word_matching import match_word
+
+MAX_WORD_COUNT = 8
+GENERIC_WORD_WEIGHT = 0.5
+FULL_WEIGHT_WORD_LENGTH = 3
+MIN_QUERY_SIMILARITY = 0.6
+COVERAGE_WEIGHT = 0.3
+
+
+class SpanMatches(NamedTuple):
+    """The postings that match the query's words from `start` up to `end`, written as one word."""
+
+    start: int
+    end: int
+    name_indices: np.ndarray
+    similarities: np.ndarray
+    coverages: np.ndarray
+
+
+@dataclass(frozen=True)
+class NameMatches:
+    """The two matrices have a row for each query word and a column for each candidate name."""
+
+    name_indices: np.ndarray
+    word_weights: np.ndarray
+    similarities: np.ndarray
+    coverages: np.ndarray
+
+    def calculate_scores(self, rows: slice, columns: np.ndarray | slice) -> np.ndarray:
+        """Return 1 where the words in `rows` are the whole name, and 0 where too few match."""
+        weights = self.word_weights[rows, np.newaxis] / self.word_weights[rows].sum()
+        similarity = (weights * self.similarities[rows, columns]).sum(axis=0)
+        coverage = np.minimum(self.coverages[rows, columns].sum(axis=0), 1)
+        scores = similarity * (1 - COVERAGE_WEIGHT * (1 - coverage))
+        return np.where(similarity >= MIN_QUERY_SIMILARITY, scores, 0)
+
+
+def match_names(index: TermIndex, query: str) -> NameMatches | None:
+    """Return the candidate names for `query`, or None if it has no words."""
+    all_words = split_words(query)[:MAX_WORD_COUNT]
+    words = remove_stop_words(all_words)
+    if not words:
+        return None
+    spans = [
+        _match_span(index, text, start, end, allows_prefix=end == len(words))
+        for text, start, end in _list_spans(words, all_words)
+    ]
+    name_indices = _select_candidates(spans, words)
+    similarities, coverages = _build_matrices(spans, name_indices, len(words))
+    word_weights = np.array([_calculate_word_weight(word) for word in words])
+    return NameMatches(name_indices, word_weights, similarities, coverages)
+
+
+def _calculate_word_weight(word: str) -> float:
+    if get_category_keys(word):
+        return GENERIC_WORD_WEIGHT
+    return 1 if word.isdigit() else min(len(word) / FULL_WEIGHT_WORD_LENGTH, 1)
+
+
+def _list_spans(words: list[str], all_words: list[str]) -> list[tuple[str, int, int]]:
+    spans = [(word, position, position + 1) for position, word in enumerate(words)]
+    for start, end in list_compound_spans(words):
+        spans.append(("".join(map(remove_arabic_article, words[start:end])), start, end))
+    if all_words != words:  # "Beit ed Dine" is Beiteddine, and "mar el" starts Mar Elias.
+        spans.append(("".join(all_words), 0, len(words)))
+    return spans
+
+
+def _match_span(
+    index: TermIndex, text: str, start: int, end: int, *, allows_prefix: bool
+) -> SpanMatches:
+    term_indices, similarities = match_word(index, text, allows_prefix=allows_prefix)
+    postings, posting_counts = index.find_postings(term_indices)
+    return SpanMatches(
+        start,
+        end,
+        name_indices=index.posting_names[postings],
+        similarities=np.repeat(similarities, posting_counts),
+        coverages=index.posting_coverages[postings] / (end - start),
+    )
+
+
+def _select_candidates(spans: list[SpanMatches], words: list[str]) -> np.ndarray:
+    """Skip the thousands of names that share only a generic word with a more specific query."""
+    specific_spans = [
+        span for span in spans if not all(map(get_category_keys, words[span.start : span.end]))
+    ]
+    name_indices = np.concatenate([span.name_indices for span in specific_spans or spans])
+    is_candidate = np.zeros(name_indices.max(initial=0) + 1, bool)
+    is_candidate[name_indices] = True
+    return np.flatnonzero(is_candidate)
+
+
+def _build_matrices(
+    spans: list[SpanMatches], name_indices: np.ndarray, word_count: int
+) -> tuple[np.ndarray, np.ndarray]:
+    """Return the similarity and the coverage of each word's best posting in each name."""
+    name_count = max(span.name_indices.max(initial=0) for span in spans) + 1
+    columns_by_name = np.full(name_count, -1, np.int32)
+    columns_by_name[name_indices] = np.arange(len(name_indices))
+
+    similarity_matrix, coverage_matrix = np.zeros((2, word_count, len(name_indices)))
+    for row in range(word_count):
+        row_spans = [span for span in spans if span.start <= row < span.end]
+        columns = columns_by_name[np.concatenate([span.name_indices for span in row_spans])]
+        similarities = np.concatenate([span.similarities for span in row_spans])
+        coverages = np.concatenate([span.coverages for span in row_spans])
+        kept = np.flatnonzero(columns >= 0)
+        # Where a column repeats, NumPy assigns the last value, which this order makes the best.
+        kept = kept[np.argsort(similarities[kept] + COVERAGE_WEIGHT * coverages[kept])]
+        similarity_matrix[row, columns[kept]] = similarities[kept]
+        coverage_matrix[row, columns[kept]] = coverages[kept]
+    return similarity_matrix, coverage_matrix

@@ -1,0 +1,109 @@
+"""Reads named settlements, streets and points of interest from an OpenStreetMap extract."""
+
+import re
+from collections.abc import Iterator
+from pathlib import Path
+from statistics import fmean
+from typing import Any
+
+import osmium
+
+from zammour.core.coordinates import Coordinate
+from zammour.geo.places.normalization import is_arabic
+from zammour.geo.places.place import Place, PlaceKind
+
+Polyline = list[tuple[float, float]]
+
+# In order of preference for the displayed name.
+NAME_TAGS = ("name:en", "name:ar", "name", "name:fr", "int_name")
+ALIAS_TAG = re.compile("(alt|short|official|old|loc)_name(:(en|ar|fr))?")
+MAX_NAME_LENGTH = 90
+
+# The kind and importance of the first key that an object has. "*" stands for any other value.
+CLASSIFICATIONS: dict[str, dict[str, tuple[PlaceKind, float]]] = {
+    "place": {
+        "city": (PlaceKind.TOWN, 0.9),
+        "town": (PlaceKind.TOWN, 0.65),
+        "village": (PlaceKind.TOWN, 0.45),
+        "hamlet": (PlaceKind.TOWN, 0.35),
+        "suburb": (PlaceKind.NEIGHBOURHOOD, 0.55),
+        "quarter": (PlaceKind.NEIGHBOURHOOD, 0.45),
+        "neighbourhood": (PlaceKind.NEIGHBOURHOOD, 0.45),
+        "locality": (PlaceKind.NEIGHBOURHOOD, 0.25),
+        "square": (PlaceKind.LANDMARK, 0.4),
+    },
+    "aeroway": {"aerodrome": (PlaceKind.AIRPORT, 0.5), "terminal": (PlaceKind.AIRPORT, 0.5)},
+    "amenity": {
+        "hospital": (PlaceKind.HEALTH, 0.45),
+        **dict.fromkeys(["clinic", "doctors", "dentist", "pharmacy"], (PlaceKind.HEALTH, 0.2)),
+        "university": (PlaceKind.EDUCATION, 0.45),
+        **dict.fromkeys(["college", "school", "kindergarten"], (PlaceKind.EDUCATION, 0.25)),
+        **dict.fromkeys(["restaurant", "cafe", "fast_food", "bar", "pub"], (PlaceKind.FOOD, 0.2)),
+        "place_of_worship": (PlaceKind.WORSHIP, 0.3),
+        "bus_station": (PlaceKind.LANDMARK, 0.4),
+        "*": (PlaceKind.LANDMARK, 0.2),
+    },
+    "shop": {"mall": (PlaceKind.SHOP, 0.45), "*": (PlaceKind.SHOP, 0.2)},
+    "tourism": {
+        **dict.fromkeys(["hotel", "hostel", "guest_house"], (PlaceKind.HOTEL, 0.3)),
+        **dict.fromkeys(["museum", "attraction"], (PlaceKind.LANDMARK, 0.4)),
+        "*": (PlaceKind.LANDMARK, 0.2),
+    },
+    "healthcare": {"*": (PlaceKind.HEALTH, 0.2)},
+    "highway": {
+        **dict.fromkeys(["motorway", "trunk", "primary", "secondary"], (PlaceKind.STREET, 0.35)),
+        "*": (PlaceKind.STREET, 0.25),
+    },
+    "historic": {"*": (PlaceKind.LANDMARK, 0.3)},
+    "leisure": {"*": (PlaceKind.LANDMARK, 0.25)},
+    "office": {"*": (PlaceKind.LANDMARK, 0.2)},
+    "building": {"*": (PlaceKind.LANDMARK, 0.15)},
+}
+
+
+def read_osm_places(extract_path: Path) -> Iterator[tuple[Place, Polyline]]:
+    """Yield each named node and way. The polyline is empty unless the place is a street."""
+    processor = (
+        osmium.FileProcessor(extract_path, osmium.osm.NODE | osmium.osm.WAY)
+        .with_locations()
+        .with_filter(osmium.filter.KeyFilter(*NAME_TAGS))
+    )
+    for osm_object in processor:
+        tags = dict(osm_object.tags)
+        classification = _classify_tags(tags)
+        names = _read_names(tags)
+        polyline = _read_polyline(osm_object)
+        if classification and names and polyline:
+            kind, importance = classification
+            is_street = kind == PlaceKind.STREET and len(polyline) > 1
+            lat, lng = polyline[len(polyline) // 2] if is_street else _calculate_centre(polyline)
+            name_en = next((name for name in names if not is_arabic(name)), "")
+            name_ar = next((name for name in names if is_arabic(name)), "")
+            aliases = tuple(name for name in names if name not in (name_en, name_ar))
+            place = Place(name_en, name_ar, kind, importance, lat, lng, aliases)
+            yield place, polyline if is_street else []
+
+
+def _classify_tags(tags: dict[str, str]) -> tuple[PlaceKind, float] | None:
+    for key, classifications in CLASSIFICATIONS.items():
+        if key in tags and (result := classifications.get(tags[key], classifications.get("*"))):
+            return result
+    return None
+
+
+def _read_names(tags: dict[str, str]) -> list[str]:
+    keys = [*NAME_TAGS, *filter(ALIAS_TAG.fullmatch, tags)]
+    names = (name.strip() for key in keys if key in tags for name in tags[key].split(";"))
+    return [name for name in dict.fromkeys(names) if 0 < len(name) <= MAX_NAME_LENGTH]
+
+
+def _read_polyline(node_or_way: Any) -> Polyline:
+    nodes = node_or_way.nodes if node_or_way.is_way() else [node_or_way]
+    locations = [node.location for node in nodes]
+    # A way that crosses the edge of the extract refers to nodes that the file lacks.
+    return [(location.lat, location.lon) for location in locations if location.valid()]
+
+
+def _calculate_centre(polyline: Polyline) -> Coordinate:
+    lats, lngs = zip(*set(polyline), strict=True)
+    return Coordinate(round(fmean(lats), 7), round(fmean(lngs), 7))
