@@ -4,6 +4,7 @@ from uuid import UUID
 from marshmallow import fields
 
 from dev.factories.accounts import create_user
+from dev.factories.drivers import add_driver_profile
 from dev.factories.points import credit_points
 from dev.factories.stores import create_store
 from zammour.accounts.models import User
@@ -41,6 +42,8 @@ def create_test_user(body: dict[str, Any]) -> dict[str, Any]:
     store_id = body.pop("store_id")
     user = create_user(**body)
     credit_points(user, points_balance)
+    if Role.DRIVER in user.roles:
+        add_driver_profile(user)
     return {"token": issue_token(user), "user": user, "store_id": _assign_store(user, store_id)}
 
 
