@@ -1,0 +1,28 @@
+"""Imports the extract at OSM_EXTRACT_PATH, or else the demo grid."""
+
+import os
+import sys
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from dev.demo_map import write_demo_map
+from zammour.geo.extract import InvalidExtractError
+from zammour.geo.importer import import_map, is_extract_imported
+
+
+def ensure_map(extract_path: Path) -> None:
+    try:
+        if not is_extract_imported(extract_path):
+            import_map(extract_path, report_progress=print)
+    except (InvalidExtractError, OSError) as error:
+        sys.exit(f"Cannot import {extract_path}: {error}")
+
+
+def seed_data() -> None:
+    if configured_path := os.environ.get("OSM_EXTRACT_PATH"):
+        ensure_map(Path(configured_path))
+        return
+    with TemporaryDirectory() as directory:
+        demo_path = Path(directory) / "demo.osm.pbf"
+        write_demo_map(demo_path)
+        ensure_map(demo_path)

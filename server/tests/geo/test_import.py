@@ -1,0 +1,120 @@
+import pytest
+
+from dev.osm_writer import write_extract
+from dev.seeds.demo_map import seed_data
+from tests.helpers.maps import build_coordinate, build_road
+from zammour.core.coordinates import Coordinate
+from zammour.geo.importer import is_extract_imported
+from zammour.geo.map_storage import get_map_directory, get_maps_directory
+from zammour.geo.routing import find_route
+
+ROAD = build_road((0, 0), (1000, 0))
+
+
+@pytest.fixture(autouse=True)
+def previous_map(import_ways):
+    import_ways(build_road((0, 0), (0, 500), (1000, 500), (1000, 0)))
+
+
+@pytest.fixture
+def extract_path(tmp_path):
+    path = tmp_path / "new.osm.pbf"
+    write_extract(path, [ROAD])
+    return path
+
+
+@pytest.fixture(params=["empty", "html", "truncated", "roadless", "unconnected"])
+def bad_extract_path(request, extract_path):
+    match request.param:
+        case "empty":
+            extract_path.write_bytes(b"")
+        case "html":
+            extract_path.write_text("<html>404 Not Found</html>")
+        case "truncated":
+            extract_path.write_bytes(extract_path.read_bytes()[:-10])
+        case "roadless":
+            write_extract(extract_path, [build_road((0, 0), (100, 0), highway="footway")])
+        case "unconnected":
+            write_extract(extract_path, [build_road((0, 0), (100, 0), oneway="yes")])
+    return extract_path
+
+
+def run_import(app, path):
+    return app.test_cli_runner().invoke(args=["map", "import", str(path)])
+
+
+def measure_route():
+    return find_route(build_coordinate(0, 0), build_coordinate(1000, 0)).distance_meters
+
+
+def test_import_replaces_a_loaded_map(app, extract_path):
+    assert measure_route() == 2000
+
+    run_import(app, extract_path)
+
+    assert measure_route() == 1000
+
+
+def test_import_reports_its_totals(app, extract_path):
+    assert "Imported 1 km of roads, 2 junctions" in run_import(app, extract_path).stdout
+
+
+def test_import_keeps_only_current_and_previous_versions(app, extract_path):
+    run_import(app, extract_path)
+    previous_directory = get_map_directory()
+
+    run_import(app, extract_path)
+
+    assert set(get_maps_directory().glob("version-*")) == {previous_directory, get_map_directory()}
+
+
+def test_bad_extract_fails_with_one_line(app, bad_extract_path):
+    result = run_import(app, bad_extract_path)
+
+    [message] = result.stderr.splitlines()
+    assert result.exit_code == 1
+    assert message.startswith(f"Error: Cannot import {bad_extract_path}: ")
+
+
+def test_bad_extract_changes_nothing(app, bad_extract_path):
+    expected_entries = set(get_maps_directory().iterdir())
+
+    run_import(app, bad_extract_path)
+
+    assert set(get_maps_directory().iterdir()) == expected_entries
+    assert measure_route() == 2000
+
+
+def test_way_is_cut_at_a_node_missing_from_the_extract(app, tmp_path):
+    path = tmp_path / "clipped.opl"
+    path.write_text(
+        "n1 x35.5 y33.88\nn2 x35.5 y33.889\nn4 x35.5 y33.95\nw1 Thighway=primary Nn1,n2,n3,n4\n"
+    )
+
+    assert "Imported 1 km of roads" in run_import(app, path).stdout
+
+
+def test_seed_imports_demo_grid_from_hamra_to_achrafieh(monkeypatch):
+    monkeypatch.delenv("OSM_EXTRACT_PATH", raising=False)
+
+    seed_data()
+
+    assert not find_route(Coordinate(33.8959, 35.4822), Coordinate(33.8869, 35.52)).is_approximate
+
+
+def test_seed_imports_configured_extract(monkeypatch, extract_path):
+    monkeypatch.setenv("OSM_EXTRACT_PATH", str(extract_path))
+
+    seed_data()
+
+    assert is_extract_imported(extract_path)
+
+
+def test_repeated_seed_keeps_the_map_version(monkeypatch):
+    monkeypatch.delenv("OSM_EXTRACT_PATH", raising=False)
+    seed_data()
+    expected_directory = get_map_directory()
+
+    seed_data()
+
+    assert get_map_directory() == expected_directory

@@ -1,0 +1,95 @@
+import gzip
+
+import mapbox_vector_tile
+import pytest
+
+from tests.helpers.clients import create_client, get_error
+from tests.helpers.maps import build_road
+from zammour.geo.basemap.feature_store import FILE_NAME
+from zammour.geo.map_storage import get_map_directory
+
+COUNTRY_TILE_URL = "/tiles/7/76/51.mvt"
+STREET_TILE_URL = "/tiles/14/9807/6551.mvt"
+ROAD = build_road((0, 0), (200, 0))
+
+
+def fetch_properties(url, layer_name):
+    layers = mapbox_vector_tile.decode(create_client().get(url).data)
+    return [feature["properties"] for feature in layers[layer_name]["features"]]
+
+
+@pytest.mark.parametrize("layer_name", ["land", "sea"])
+def test_tile_without_map_has_bundled_polygons(layer_name):
+    assert len(fetch_properties(COUNTRY_TILE_URL, layer_name)) == 1
+
+
+def test_country_tile_labels_cities_in_both_languages():
+    places = fetch_properties(COUNTRY_TILE_URL, "places")
+
+    assert ("Beirut", "بيروت") in [(place["name_en"], place["name_ar"]) for place in places]
+
+
+def test_country_tile_omits_minor_roads(import_ways):
+    import_ways(build_road((0, 0), (5000, 0)), build_road((0, 0), (0, -5000), highway="trunk"))
+
+    assert fetch_properties(COUNTRY_TILE_URL, "roads") == [{"class": "highway"}]
+
+
+@pytest.mark.parametrize(
+    ("tags", "expected_names"),
+    [
+        ({"name": "شارع بلس", "name:en": "Bliss Street"}, ("Bliss Street", "شارع بلس")),
+        ({"name": "Rue Gouraud"}, ("Rue Gouraud", "Rue Gouraud")),
+    ],
+)
+def test_street_has_a_label_for_each_language(import_ways, tags, expected_names):
+    import_ways(build_road((0, 0), (200, 0), **tags))
+
+    [label] = fetch_properties(STREET_TILE_URL, "road_labels")
+
+    assert (label["name_en"], label["name_ar"]) == expected_names
+
+
+def test_street_tile_has_parks(import_ways):
+    outline = build_road((0, 10), (100, 10), (100, 100), (0, 10))
+    import_ways(ROAD, outline._replace(tags={"leisure": "park"}))
+
+    assert fetch_properties(STREET_TILE_URL, "areas") == [{"kind": "park"}]
+
+
+def test_repeated_tile_is_served_from_the_disk_cache(import_ways):
+    import_ways(ROAD)
+    create_client().get(STREET_TILE_URL)
+
+    (get_map_directory() / FILE_NAME).unlink()
+
+    assert fetch_properties(STREET_TILE_URL, "roads") == [{"class": "street"}]
+
+
+def test_import_invalidates_cached_tiles(import_ways):
+    import_ways(ROAD)
+    create_client().get(STREET_TILE_URL)
+
+    import_ways(build_road((0, 0), (200, 0), highway="primary"))
+
+    assert fetch_properties(STREET_TILE_URL, "roads") == [{"class": "primary"}]
+
+
+def test_tile_is_compressed_when_client_accepts_gzip():
+    response = create_client().get(COUNTRY_TILE_URL, headers={"Accept-Encoding": "gzip"})
+
+    assert response.content_encoding == "gzip"
+    assert gzip.decompress(response.data) == create_client().get(COUNTRY_TILE_URL).data
+
+
+def test_unchanged_tile_returns_304():
+    etag = create_client().get(COUNTRY_TILE_URL).headers["ETag"]
+
+    assert create_client().get(COUNTRY_TILE_URL, headers={"If-None-Match": etag}).status_code == 304
+
+
+@pytest.mark.parametrize(
+    "tile", ["15/19615/13102", "14/0/0", "2/4/1", "7/-1/51", f"{10**30}/0/0", f"7/{10**400}/0"]
+)
+def test_tile_outside_served_range_returns_404(tile):
+    assert get_error(create_client().get(f"/tiles/{tile}.mvt")) == (404, "not_found")

@@ -1,0 +1,48 @@
+"""Labels of towns, neighbourhoods and landmarks."""
+
+from functools import lru_cache
+from pathlib import Path
+
+import shapely
+
+from zammour.geo.basemap.feature_store import MAX_ZOOM, Bounds, Feature
+from zammour.geo.map_storage import get_map_directory
+from zammour.geo.places.labels import get_place_labels
+from zammour.geo.places.place import Place, PlaceKind
+from zammour.geo.projection import project_coordinates
+
+# Pairs of a minimum importance and the zoom level from which such a town is labelled.
+TOWN_MIN_ZOOMS = ((0.9, 6), (0.7, 7), (0.6, 9), (0.5, 10), (0, 11))
+MIN_ZOOMS_BY_KIND = {PlaceKind.AIRPORT: 11, PlaceKind.NEIGHBOURHOOD: 12}
+
+
+def find_place_features(bounds: Bounds, zoom: int) -> list[Feature]:
+    places, tree = _index_places(get_map_directory())
+    return [
+        Feature(tree.geometries[index], _build_properties(places[index]))
+        for index in tree.query(shapely.box(*bounds))
+        if _get_min_zoom(places[index]) <= zoom
+    ]
+
+
+@lru_cache(maxsize=1)
+def _index_places(_map_directory: Path | None) -> tuple[list[Place], shapely.STRtree]:
+    """`_map_directory` is the cache key: each map version has its own places."""
+    places = get_place_labels()
+    points = project_coordinates([place.coordinate for place in places])
+    return places, shapely.STRtree(shapely.points(points))
+
+
+def _get_min_zoom(place: Place) -> int:
+    if place.kind == PlaceKind.TOWN:
+        return next(zoom for importance, zoom in TOWN_MIN_ZOOMS if place.importance >= importance)
+    return MIN_ZOOMS_BY_KIND.get(place.kind, MAX_ZOOM)
+
+
+def _build_properties(place: Place) -> dict[str, object]:
+    return {
+        "name_en": place.name["en"],
+        "name_ar": place.name["ar"],
+        "kind": place.kind.value,
+        "importance": place.importance,
+    }

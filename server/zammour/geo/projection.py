@@ -1,0 +1,33 @@
+"""Web Mercator. A "point" is a projected (x, y), in metres at the equator's scale."""
+
+import numpy as np
+from numpy.typing import ArrayLike
+
+from zammour.core.coordinates import EARTH_RADIUS_METERS, Coordinate
+
+WORLD_SIZE = 2 * np.pi * EARTH_RADIUS_METERS
+COORDINATE_DECIMALS = 6
+
+
+def project_positions(positions: ArrayLike) -> np.ndarray:
+    """Convert rows of (lng, lat) to rows of (x, y)."""
+    angles = np.radians(positions)
+    angles[:, 1] = np.arcsinh(np.tan(angles[:, 1]))
+    return angles * EARTH_RADIUS_METERS
+
+
+def project_coordinates(coordinates: ArrayLike) -> np.ndarray:
+    """Convert rows of (lat, lng) to rows of (x, y)."""
+    return project_positions(np.fliplr(coordinates))
+
+
+def unproject_points(points: np.ndarray) -> list[Coordinate]:
+    angles = points / EARTH_RADIUS_METERS
+    angles[:, 1] = np.arctan(np.sinh(angles[:, 1]))
+    positions = np.degrees(angles).round(COORDINATE_DECIMALS)
+    return [Coordinate(lat, lng) for lng, lat in positions.tolist()]
+
+
+def calculate_ground_scale(y: np.ndarray) -> np.ndarray:
+    """Return the metres on the ground that one projected unit covers at `y`."""
+    return 1 / np.cosh(y / EARTH_RADIUS_METERS)
