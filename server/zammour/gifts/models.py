@@ -8,7 +8,6 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.config import get_settings
 from zammour.core.database import Entity, metadata
 from zammour.core.locales import LocalizedText
 from zammour.core.state_machine import StateMachine
@@ -74,8 +73,7 @@ class Gift(Entity):
     def picture_url(self) -> str | None:
         if self.picture_path is None:
             return None
-        version = get_photo_version(self.picture_path)
-        return f"{get_settings().public_url}/gifts/{self.id}/pictures/{version}"
+        return f"/gifts/{self.id}/pictures/{get_photo_version(self.picture_path)}"
 
 
 class Reservation(StateMachine, Entity):

@@ -13,7 +13,9 @@ class GiftSummarySchema(Schema):
     id = fields.UUID(required=True)
     name = fields.Nested(LocalizedTextSchema, required=True)
     icon = fields.Enum(GiftIcon, by_value=True, required=True)
-    picture_url = fields.String(required=True, allow_none=True)
+    picture_url = fields.String(
+        required=True, allow_none=True, metadata={"description": "Relative to the API's base URL."}
+    )
 
 
 class GiftSchema(GiftSummarySchema):
