@@ -1,0 +1,34 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from flask import current_app, render_template_string
+
+from zammour.core.clock import get_now
+
+SUMMER_NIGHT = datetime(2026, 7, 4, 21, 30, tzinfo=UTC)
+
+
+def apply_filter(filter_name, value, language):
+    with current_app.test_request_context(headers={"Accept-Language": language}):
+        return render_template_string("{{ value | " + filter_name + " }}", value=value)
+
+
+@pytest.mark.parametrize(
+    ("filter_name", "value", "language", "expected_text"),
+    [
+        ("format_money", 220_000, "en", "220,000 LBP"),
+        ("format_money", 220_000, "ar", "220,000 ل.ل."),
+        ("format_distance", 4_200, "ar", "4.2 كم"),
+        ("format_phone", "+96170123456", "ar", "+961 70 123 456"),
+        ("format_datetime", SUMMER_NIGHT, "en", "5 Jul 2026 · 00:30"),
+        ("format_datetime", SUMMER_NIGHT, "ar", "5 تموز 2026 · 00:30"),
+    ],
+)
+def test_filter_formats_value(filter_name, value, language, expected_text):
+    assert apply_filter(filter_name, value, language) == expected_text
+
+
+def test_arabic_relative_time_uses_western_digits():
+    past_time = get_now() - timedelta(minutes=5)
+
+    assert apply_filter("format_relative_time", past_time, "ar") == "قبل 5 دقائق"

@@ -1,0 +1,62 @@
+"""What every web page shares: security headers, the language choice and template helpers."""
+
+from datetime import timedelta
+from urllib.parse import urlencode
+
+from flask import Blueprint, Response, g, request
+
+from zammour.core.locales import Locale, get_request_locale
+from zammour.web.formatting import TEMPLATE_FILTERS
+
+# The name of both the query parameter and the cookie.
+LANGUAGE_KEY = "lang"
+LANGUAGE_COOKIE_LIFETIME = timedelta(days=365)
+
+SECURITY_HEADERS = {
+    "Content-Security-Policy": "; ".join(
+        [
+            "default-src 'self'",
+            # MapLibre's control icons are data URLs, and a chosen file's preview is a blob URL.
+            "img-src 'self' data: blob:",
+            "object-src 'none'",
+            "base-uri 'none'",
+            "form-action 'self'",
+            "frame-ancestors 'none'",
+        ]
+    ),
+    # A public page's path holds its token. Flask-WTF's check over HTTPS needs only the origin.
+    "Referrer-Policy": "strict-origin",
+    "X-Content-Type-Options": "nosniff",
+    "X-Robots-Tag": "noindex",
+    "Cache-Control": "no-store",
+}
+
+blueprint = Blueprint("web", __name__, template_folder="templates")
+blueprint.add_app_template_global(get_request_locale)
+for template_filter in TEMPLATE_FILTERS:
+    blueprint.add_app_template_filter(template_filter)
+
+
+@blueprint.app_template_global()
+def build_query_string(**changes: str | None) -> str:
+    """Return the request's query string with `changes`. None removes a parameter."""
+    parameters = {**request.args.to_dict(), **changes}
+    return "?" + urlencode({name: value for name, value in parameters.items() if value})
+
+
+@blueprint.before_app_request
+def select_language() -> None:
+    language = request.args.get(LANGUAGE_KEY) or request.cookies.get(LANGUAGE_KEY, "")
+    if language in list(Locale):
+        g.locale = Locale(language)
+
+
+@blueprint.after_app_request
+def add_page_headers(response: Response) -> Response:
+    if response.mimetype == "text/html":
+        response.headers.update(SECURITY_HEADERS)
+        if LANGUAGE_KEY in request.args and "locale" in g:
+            response.set_cookie(
+                LANGUAGE_KEY, g.locale, LANGUAGE_COOKIE_LIFETIME, httponly=True, samesite="Lax"
+            )
+    return response

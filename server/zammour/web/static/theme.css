@@ -1,0 +1,85 @@
+@font-face {
+  font-family: 'Poppins';
+  font-weight: 400;
+  font-display: swap;
+  src: url('vendor/fonts/poppins-latin-400-normal.woff2');
+}
+
+@font-face {
+  font-family: 'Poppins';
+  font-weight: 600;
+  font-display: swap;
+  src: url('vendor/fonts/poppins-latin-600-normal.woff2');
+}
+
+@font-face {
+  font-family: 'Poppins';
+  font-weight: 700;
+  font-display: swap;
+  src: url('vendor/fonts/poppins-latin-700-normal.woff2');
+}
+
+@font-face {
+  font-family: 'Readex Pro';
+  font-weight: 400;
+  font-display: swap;
+  src: url('vendor/fonts/readex-pro-arabic-400-normal.woff2');
+  unicode-range: U+0600-06FF, U+FB50-FDFF, U+FE70-FEFC;
+}
+
+@font-face {
+  font-family: 'Readex Pro';
+  font-weight: 600;
+  font-display: swap;
+  src: url('vendor/fonts/readex-pro-arabic-600-normal.woff2');
+  unicode-range: U+0600-06FF, U+FB50-FDFF, U+FE70-FEFC;
+}
+
+@font-face {
+  font-family: 'Readex Pro';
+  font-weight: 700;
+  font-display: swap;
+  src: url('vendor/fonts/readex-pro-arabic-700-normal.woff2');
+  unicode-range: U+0600-06FF, U+FB50-FDFF, U+FE70-FEFC;
+}
+
+:root {
+  --color-orange: #ff5c00;
+  --color-amber: #ff991c;
+  --color-selected: #ffeddc;
+  --color-orange-text: #c2410c;
+  --color-text: #111827;
+  --color-text-secondary: #5b6472;
+  --color-surface: #fff;
+  --color-panel: #f6f7f9;
+  --color-border: #e5e7eb;
+  --color-input-border: #8b93a1;
+  --color-backdrop: #11182780;
+  --color-success-text: #047857;
+  --color-success-fill: #d1fae5;
+  --color-danger: #dc2626;
+  --color-danger-text: #b91c1c;
+  --color-danger-fill: #fee2e2;
+  --color-warning: #f59e0b;
+  --color-warning-text: #92400e;
+  --color-warning-fill: #fef3c7;
+  --gradient-brand: linear-gradient(100deg, var(--color-orange), var(--color-amber));
+  --shadow-raised: 0 8px 28px #11182724;
+
+  --font-size-title: 1.5625rem;
+  --font-size-heading: 1.1875rem;
+  --font-size-button: 1.0625rem;
+  --font-size-body: 0.9375rem;
+  --font-size-secondary: 0.8125rem;
+  --font-size-caption: 0.75rem;
+
+  --radius-input: 12px;
+  --radius-card: 16px;
+  --radius-dialog: 30px;
+  --radius-pill: 999px;
+
+  --gutter: 20px;
+  --gap: 12px;
+  --button-height: 56px;
+  --touch-target: 44px;
+}
