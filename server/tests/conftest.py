@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import pytest
 from flask_migrate import upgrade
+from sqlalchemy import text
 
 from dev.app import create_fake_adapters
 from dev.environments import create_temporary_environment
@@ -15,6 +16,8 @@ from zammour.app import create_app
 from zammour.core.database import db, metadata
 from zammour.core.events import get_user_room, socketio
 from zammour.core.redis_client import get_redis
+
+pytest_plugins = ["tests.helpers.maps"]
 
 
 def pytest_sessionstart(session):
@@ -45,6 +48,7 @@ def app_context(app):
     with app.app_context():
         yield
         db.session.rollback()
+        db.session.execute(text("TRUNCATE points_entries"))  # The ledger rejects DELETE.
         for table in reversed(metadata.sorted_tables):
             db.session.execute(table.delete())
         db.session.commit()

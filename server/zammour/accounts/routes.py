@@ -5,6 +5,7 @@ from flask_jwt_extended import get_current_user
 from zammour.accounts import service
 from zammour.accounts.models import User
 from zammour.accounts.schemas import (
+    CodeRequestSchema,
     PhoneSchema,
     ProfileUpdateSchema,
     RegistrationSchema,
@@ -16,6 +17,7 @@ from zammour.accounts.sessions import issue_token
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
 from zammour.core.access import allow_anonymous, require_user
 from zammour.core.api import Blueprint
+from zammour.core.config import get_settings
 
 blueprint = Blueprint("accounts", __name__)
 
@@ -24,10 +26,13 @@ blueprint = Blueprint("accounts", __name__)
 @allow_anonymous
 @limit_sign_in_requests
 @blueprint.arguments(PhoneSchema)
-@blueprint.response(200, PhoneSchema)
+@blueprint.response(200, CodeRequestSchema)
 def request_code(body: dict[str, Any]) -> dict[str, Any]:
     """Send a one-time sign-in code."""
-    return {"phone": service.request_sign_in_code(**body)}
+    return {
+        "phone": service.request_sign_in_code(**body),
+        "resend_after_seconds": get_settings().code_resend_seconds,
+    }
 
 
 @blueprint.post("/auth/verify")

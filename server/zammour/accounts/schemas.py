@@ -28,6 +28,10 @@ class PhoneSchema(Schema):
     phone = Text(required=True, max_length=MAX_PHONE_LENGTH)
 
 
+class CodeRequestSchema(PhoneSchema):
+    resend_after_seconds = fields.Integer(required=True)
+
+
 class VerificationSchema(PhoneSchema):
     code = Code(required=True, min_length=CODE_LENGTH, max_length=CODE_LENGTH)
 

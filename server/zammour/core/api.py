@@ -31,6 +31,8 @@ class Blueprint(flask_smorest.Blueprint):
             operationId=convert_to_camel_case(view_func.__name__),
             security=[] if view_func.access_rule.allows_anonymous else [{"bearerToken": []}],
         )(view_func)
+        if hasattr(view_func, "header_parameters"):
+            documented_view = self.doc(parameters=view_func.header_parameters)(documented_view)
         super().add_url_rule(rule, endpoint, documented_view, **options)
 
     def response(self, status_code: int, schema: Any = None, **options: Any) -> Any:

@@ -15,6 +15,11 @@ from zammour.core.errors import InvalidInputError
 from zammour.core.models import IdempotencyRecord
 
 MAX_KEY_LENGTH = 128
+KEY_PARAMETER = {
+    "name": "Idempotency-Key",
+    "in": "header",
+    "schema": {"type": "string", "maxLength": MAX_KEY_LENGTH},
+}
 
 
 def make_idempotent(view: View) -> View:
@@ -35,6 +40,7 @@ def make_idempotent(view: View) -> View:
         record.response_body = response.get_json()
         return response
 
+    replay_or_call.header_parameters = [KEY_PARAMETER]  # type: ignore[attr-defined]
     return replay_or_call
 
 

@@ -60,20 +60,22 @@ def fetch_page(
     limit: int = DEFAULT_PAGE_SIZE,
     *,
     oldest_first: bool = False,
+    time_column_name: str = "created_at",
 ) -> Page[EntityT]:
     """Return up to `limit` rows of `statement` that follow `cursor`, newest first by default."""
     model = statement.column_descriptions[0]["entity"]
-    sort_key = tuple_(model.created_at, model.id)
+    time_column = getattr(model, time_column_name)
+    sort_key = tuple_(time_column, model.id)
     if cursor:
         statement = statement.where(sort_key > cursor if oldest_first else sort_key < cursor)
     if oldest_first:
-        statement = statement.order_by(model.created_at, model.id)
+        statement = statement.order_by(time_column, model.id)
     else:
-        statement = statement.order_by(model.created_at.desc(), model.id.desc())
+        statement = statement.order_by(time_column.desc(), model.id.desc())
 
     rows = db.session.scalars(statement.limit(limit + 1)).all()
     if len(rows) <= limit:
         return Page(rows)
     last_row = rows[limit - 1]
-    time_text = last_row.created_at.astimezone(UTC).strftime(CURSOR_TIME_FORMAT)
+    time_text = getattr(last_row, time_column_name).astimezone(UTC).strftime(CURSOR_TIME_FORMAT)
     return Page(rows[:limit], f"{time_text}_{last_row.id.hex}")

@@ -9,7 +9,6 @@ blueprint = Blueprint("config", __name__)
 
 
 class ConfigSchema(Schema):
-    code_resend_seconds = fields.Integer(required=True)
     search_radius_meters = fields.Integer(required=True)
     location_interval_seconds = fields.Integer(required=True)
     stale_position_seconds = fields.Integer(required=True)
