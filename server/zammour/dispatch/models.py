@@ -9,6 +9,11 @@ from zammour.core.database import Entity
 from zammour.core.state_machine import StateMachine
 
 
+class JobType(StrEnum):
+    RIDE = "ride"
+    DELIVERY = "delivery"
+
+
 class OfferState(StrEnum):
     PENDING = "pending"
     ACCEPTED = "accepted"
@@ -54,6 +59,10 @@ class Offer(StateMachine, Entity):
 
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"))
     ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
-    delivery_id: Mapped[UUID | None] = mapped_column(index=True)
+    delivery_id: Mapped[UUID | None] = mapped_column(ForeignKey("delivery_orders.id"), index=True)
     state: Mapped[OfferState] = mapped_column(default=OfferState.PENDING)
     expires_at: Mapped[datetime]
+
+    @property
+    def type(self) -> JobType:
+        return JobType.RIDE if self.ride_id else JobType.DELIVERY

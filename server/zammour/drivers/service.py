@@ -4,6 +4,7 @@ from zammour.accounts.models import User
 from zammour.core.database import db
 from zammour.core.events import publish_event
 from zammour.core.transactions import insert_row, lock_row
+from zammour.drivers.live_positions import delete_live_position
 from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour
 from zammour.drivers.schemas import DriverProfileSchema
 
@@ -32,3 +33,19 @@ def add_driver_rating(driver_id: UUID, rating: int) -> None:
     profile = lock_driver_profile(driver_id)
     profile.rating_sum += rating
     profile.rating_count += 1
+
+
+def take_driver_offline(user: User) -> None:
+    """Stop new requests to `user`, if a driver. A driver on a job stays offline after it."""
+    if db.session.get(DriverProfile, user.id):
+        set_driver_status(lock_driver_profile(user.id), DriverStatus.OFFLINE)
+
+
+def erase_driver_profile(user: User) -> None:
+    """Remove the plate and positions of `user`, if a driver. Past jobs still refer to the row."""
+    if db.session.get(DriverProfile, user.id):
+        profile = lock_driver_profile(user.id)
+        profile.status = DriverStatus.OFFLINE
+        profile.plate = ""
+        profile.last_lat = profile.last_lng = profile.last_seen_at = None
+        delete_live_position(user.id)

@@ -7,10 +7,12 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from zammour.accounts.models import User
+from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate
 from zammour.core.database import Base, Entity
 from zammour.core.locales import LocalizedText
 from zammour.core.state_machine import StateMachine
+from zammour.dispatch.progress import DriverPosition, find_driver_position
 from zammour.dispatch.stored_routes import RouteType
 from zammour.drivers.models import DriverProfile
 from zammour.geo.routing import Route
@@ -142,6 +144,23 @@ class Ride(StateMachine, Entity):
         if self.state not in ASSIGNED_RIDE_STATES or self.rider_left_at:
             return None
         return self.trip if self.state == RideState.IN_PROGRESS else self.approach
+
+    @property
+    def driver_position(self) -> DriverPosition | None:
+        return find_driver_position(self.driver_id, self.tracked_route)
+
+    @property
+    def accepted_approach(self) -> Route | None:
+        """The approach starts at the driver's exact position, which is private until acceptance."""
+        return self.approach if self.accepted_at else None
+
+    @property
+    def driver_phone(self) -> str | None:
+        return self.driver.user.phone if self.state in ASSIGNED_RIDE_STATES else None
+
+    @property
+    def remaining_pin_attempts(self) -> int:
+        return get_settings().pin_max_attempts - self.failed_pin_count
 
 
 class RideFix(Base):

@@ -1,0 +1,57 @@
+from typing import Any
+
+from dev.factories.drivers import create_driver
+from dev.factories.rides import ACHRAFIEH, HAMRA, SAMPLE_APPROACH
+from dev.factories.stores import create_store
+from zammour.accounts.models import User
+from zammour.core.coordinates import Coordinate
+from zammour.core.database import db
+from zammour.deliveries import courier
+from zammour.deliveries.cancellation import cancel_delivery
+from zammour.deliveries.links import service as links
+from zammour.deliveries.models import DeliveryOrder, DeliveryState
+from zammour.deliveries.ordering import create_order
+from zammour.dispatch.offers import calculate_offer_deadline, create_offer
+from zammour.stores.models import Store
+
+
+def create_delivery(
+    *,
+    state: DeliveryState = DeliveryState.AWAITING_LOCATION,
+    store: Store | None = None,
+    driver: User | None = None,
+    destination: Coordinate = ACHRAFIEH,
+    **columns: Any,
+) -> DeliveryOrder:
+    """Take a new order to `state` through the services. `columns` sets DeliveryOrder columns."""
+    store = store or create_store(coordinate=HAMRA)
+    order = create_order(store.owner, store.id, "Nour Hamdan", "03123456", "2 manakish", None)
+    if state == DeliveryState.CANCELLED:
+        cancel_delivery(order.id, store.owner)
+    if state == DeliveryState.DECLINED:
+        links.decline_fee(order.link_token)
+    while order.state != state:
+        _advance_order(order, driver, destination)
+    for column_name, value in columns.items():
+        setattr(order, column_name, value)
+    db.session.flush()
+    return order
+
+
+def _advance_order(order: DeliveryOrder, driver: User | None, destination: Coordinate) -> None:
+    match order.state:
+        case DeliveryState.AWAITING_LOCATION:
+            links.set_drop_location(order.link_token, *destination)
+        case DeliveryState.AWAITING_ACCEPTANCE:
+            links.accept_fee(order.link_token, order.fee_lbp)
+        case DeliveryState.SEARCHING:
+            driver = driver or create_driver()
+            create_offer(driver.id, calculate_offer_deadline(), delivery_id=order.id)
+            order.approach = SAMPLE_APPROACH
+            courier.accept_delivery(order.id, driver)
+        case DeliveryState.ASSIGNED:
+            courier.pick_up_delivery(order.id, order.driver.user)
+        case DeliveryState.PICKED_UP:
+            courier.complete_delivery(order.id, order.driver.user)
+        case _:
+            raise ValueError(f"An order in state {order.state} has no next state")

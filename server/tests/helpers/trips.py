@@ -1,0 +1,77 @@
+"""HTTP calls that the tests of rides, deliveries and tracking share."""
+
+from datetime import timedelta
+
+from dev.factories.accounts import create_user
+from dev.factories.rides import ACHRAFIEH, HAMRA
+from tests.helpers.clients import create_client
+from zammour.core.clock import get_now
+from zammour.core.coordinates import Coordinate
+from zammour.core.database import db
+
+AIRPORT = Coordinate(33.8209, 35.4884)
+METERS_PER_LATITUDE_DEGREE = 111_195
+
+
+def move_south(meters, origin=HAMRA):
+    return Coordinate(origin.lat - meters / METERS_PER_LATITUDE_DEGREE, origin.lng)
+
+
+def build_location(coordinate, *, age_seconds=0, accuracy_meters=10):
+    return {
+        **coordinate._asdict(),
+        "accuracyMeters": accuracy_meters,
+        "recordedAt": (get_now() - timedelta(seconds=age_seconds)).isoformat(),
+    }
+
+
+def upload_locations(driver, *locations):
+    return create_client(driver).post("/driver/locations", json={"locations": locations})
+
+
+def list_nearby_drivers(rider=None, pickup=HAMRA):
+    client = create_client(rider or create_user())
+    return client.get("/drivers/nearby", query_string=pickup._asdict()).json["items"]
+
+
+def get_driver_state(driver):
+    return create_client(driver).get("/driver/state").json
+
+
+def build_ride_body(driver):
+    return {
+        "driverId": str(driver.id),
+        "pickup": HAMRA._asdict(),
+        "destination": ACHRAFIEH._asdict(),
+    }
+
+
+def request_ride(rider, driver, **fields):
+    return create_client(rider).post("/rides", json=build_ride_body(driver) | fields)
+
+
+def post_as_rider(ride, action, **body):
+    return create_client(ride.rider).post(f"/rides/{ride.id}/{action}", json=body)
+
+
+def post_as_driver(ride, action, **body):
+    return create_client(ride.driver.user).post(f"/rides/{ride.id}/{action}", json=body)
+
+
+def fetch_ride(ride, user):
+    return create_client(user).get(f"/rides/{ride.id}").json
+
+
+def post_to_delivery(order, user, action, **body):
+    return create_client(user).post(f"/deliveries/{order.id}/{action}", json=body)
+
+
+def post_to_link(order, action, **body):
+    return create_client().post(f"/delivery-links/{order.link_token}/{action}", json=body)
+
+
+def run_task(task):
+    """Run `task` in a transaction of its own, as the worker does."""
+    db.session.commit()
+    task()
+    db.session.expire_all()

@@ -1,0 +1,47 @@
+from sqlalchemy import select
+
+from dev.factories.rides import HAMRA, create_ride
+from tests.helpers.trips import build_location, fetch_ride, post_as_driver, upload_locations
+from zammour.core.clock import get_now
+from zammour.core.database import db
+from zammour.rides.models import RideFix
+from zammour.rides.retention import anonymize_rides, delete_fixes_before
+
+
+def create_traced_ride():
+    ride = create_ride(state="in_progress")
+    upload_locations(ride.driver.user, build_location(HAMRA))
+    post_as_driver(ride, "complete")
+    return ride
+
+
+def list_traced_ride_ids():
+    return db.session.scalars(select(RideFix.ride_id)).all()
+
+
+def test_anonymize_rides_deletes_only_traces_of_user():
+    ride, other_ride = create_traced_ride(), create_traced_ride()
+
+    anonymize_rides(ride.driver.user)
+
+    assert list_traced_ride_ids() == [other_ride.id]
+
+
+def test_anonymize_rides_removes_rider_addresses():
+    ride = create_ride(state="completed")
+
+    anonymize_rides(ride.rider)
+
+    snapshot = fetch_ride(ride, ride.driver.user)
+    assert snapshot["route"] == [{"lat": 33.9, "lng": 35.48}, {"lat": 33.89, "lng": 35.52}]
+    assert "Hamra" not in str(snapshot)
+
+
+def test_delete_fixes_before_keeps_later_fixes():
+    create_traced_ride()
+    cutoff = get_now()
+    later_ride = create_traced_ride()
+
+    delete_fixes_before(cutoff)
+
+    assert list_traced_ride_ids() == [later_ride.id]

@@ -1,0 +1,52 @@
+"""Cancellation by the store and by operations staff."""
+
+from uuid import UUID
+
+from zammour.accounts.models import User
+from zammour.core.errors import ConflictError
+from zammour.core.transactions import lock_row
+from zammour.deliveries.courier import decline_delivery
+from zammour.deliveries.lifecycle import cancel_order, end_delivery
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.deliveries.notifications import announce_to_store
+from zammour.deliveries.ordering import lock_owned_order
+from zammour.deliveries.queries import build_participant_condition, lock_open_orders
+from zammour.dispatch.offers import find_open_offer
+
+
+def cancel_delivery(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    order = lock_owned_order(delivery_id, owner)
+    if order.state == DeliveryState.PICKED_UP:
+        raise ConflictError("already_picked_up", f"Order {order.id} has been picked up")
+    if order.state != DeliveryState.CANCELLED:
+        cancel_order(order, DeliveryCancelReason.STORE_CANCELLED)
+    return order
+
+
+def close_delivery(delivery_id: UUID, is_delivered: bool) -> DeliveryOrder:
+    """End a stuck order for a reviewer. Only a picked-up order can be marked as delivered."""
+    order = lock_row(DeliveryOrder, DeliveryOrder.id == delivery_id)
+    if is_delivered:
+        end_delivery(order, DeliveryState.DELIVERED)
+        announce_to_store(order)
+    else:
+        cancel_order(order, DeliveryCancelReason.CLOSED)
+    return order
+
+
+def cancel_unstarted_deliveries(suspended_user: User) -> list[DeliveryOrder]:
+    """Cancel an owner's orders and reassign a courier's. Return those already picked up."""
+    is_affected = build_participant_condition(suspended_user)
+    offer = find_open_offer(suspended_user.id)
+    if offer and offer.delivery_id:
+        is_affected |= DeliveryOrder.id == offer.delivery_id
+
+    picked_up_orders = []
+    for order in lock_open_orders(is_affected):
+        if order.state == DeliveryState.PICKED_UP:
+            picked_up_orders.append(order)
+        elif order.owner_id == suspended_user.id:
+            cancel_order(order, DeliveryCancelReason.CLOSED)
+        else:
+            decline_delivery(order.id, suspended_user)
+    return picked_up_orders

@@ -1,0 +1,97 @@
+"""The driver's steps in a delivery. Repeating a step changes nothing."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists
+
+from zammour.accounts.models import User
+from zammour.core.clock import get_now
+from zammour.core.database import db
+from zammour.core.errors import ConflictError
+from zammour.core.task_queue import enqueue_task
+from zammour.core.transactions import lock_row
+from zammour.deliveries.lifecycle import cancel_order, end_delivery, reset_warning
+from zammour.deliveries.models import (
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+    FailureReason,
+)
+from zammour.deliveries.notifications import announce_to_store, publish_to_courier
+from zammour.deliveries.search import start_search
+from zammour.deliveries.tasks import dispatch_deliveries
+from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.models import Offer, OfferState
+from zammour.dispatch.offers import accept_offer, close_offer
+from zammour.drivers.models import DriverProfile
+
+
+def accept_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
+    order = _lock_offered_order(delivery_id, driver)
+    if order.driver_id != driver.id:
+        accept_offer(_build_offer_condition(delivery_id, driver))
+        order.apply_transition(DeliveryState.ASSIGNED)
+        order.driver = db.session.get_one(DriverProfile, driver.id)
+        order.assigned_at = get_now()
+        reset_warning(order)
+        announce_to_store(order)
+    return order
+
+
+def decline_delivery(delivery_id: UUID, driver: User) -> None:
+    """Refuse the offer, or give the order back before pickup. Another driver is then asked."""
+    order = _lock_offered_order(delivery_id, driver)
+    if close_offer(_build_offer_condition(delivery_id, driver), OfferState.DECLINED) is None:
+        return
+    if order.driver_id == driver.id:
+        start_search(order)
+        announce_to_store(order)
+        publish_to_courier(order, driver.id)
+    else:
+        enqueue_task(dispatch_deliveries)
+
+
+def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
+    order = _lock_assigned_order(delivery_id, driver)
+    if order.picked_up_at is None:
+        order.apply_transition(DeliveryState.PICKED_UP)
+        order.picked_up_at = get_now()
+        invalidate_assignment(driver.id)
+        announce_to_store(order)
+    return order
+
+
+def complete_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
+    order = _lock_assigned_order(delivery_id, driver)
+    if order.state != DeliveryState.DELIVERED:
+        end_delivery(order, DeliveryState.DELIVERED)
+        announce_to_store(order)
+    return order
+
+
+def fail_delivery(
+    delivery_id: UUID, driver: User, reason: FailureReason, note: str | None = None
+) -> DeliveryOrder:
+    order = _lock_assigned_order(delivery_id, driver)
+    if order.picked_up_at is None:
+        raise ConflictError("not_picked_up", f"Order {order.id} has not been picked up")
+    if order.failure_reason is None:
+        order.failure_reason = reason
+        order.failure_note = note or None
+        cancel_order(order, DeliveryCancelReason.NOT_DELIVERED)
+    return order
+
+
+def _build_offer_condition(delivery_id: UUID, driver: User) -> ColumnElement[bool]:
+    return (Offer.delivery_id == delivery_id) & (Offer.driver_id == driver.id)
+
+
+def _lock_offered_order(delivery_id: UUID, driver: User) -> DeliveryOrder:
+    was_offered = exists().where(_build_offer_condition(delivery_id, driver))
+    return lock_row(DeliveryOrder, DeliveryOrder.id == delivery_id, was_offered)
+
+
+def _lock_assigned_order(delivery_id: UUID, driver: User) -> DeliveryOrder:
+    return lock_row(
+        DeliveryOrder, DeliveryOrder.id == delivery_id, DeliveryOrder.driver_id == driver.id
+    )

@@ -1,0 +1,40 @@
+"""State changes that several actors share. The caller holds the order's lock."""
+
+from datetime import datetime, timedelta
+
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.deliveries.notifications import publish_delivery, push_delivery_state
+from zammour.dispatch.models import Offer, OfferState
+from zammour.dispatch.offers import close_offer
+
+
+def calculate_warning_deadline() -> datetime:
+    return get_now() + timedelta(minutes=get_settings().delivery_warning_minutes)
+
+
+def reset_warning(order: DeliveryOrder, due_at: datetime | None = None) -> None:
+    order.needs_attention = False
+    order.warning_due_at = due_at
+
+
+def end_delivery(order: DeliveryOrder, final_state: DeliveryState) -> None:
+    """Move `order` to `final_state`, and free its courier or withdraw its pending offer."""
+    order.apply_transition(final_state)
+    order.ended_at = get_now()
+    order.approach = None
+    reset_warning(order)
+    offer_state = OfferState.FINISHED if order.picked_up_at else OfferState.WITHDRAWN
+    close_offer(Offer.delivery_id == order.id, offer_state)
+
+
+def cancel_order(order: DeliveryOrder, reason: DeliveryCancelReason) -> None:
+    """Cancel `order`, and push that to each participant who did not cause it."""
+    end_delivery(order, DeliveryState.CANCELLED)
+    order.cancel_reason = reason
+    publish_delivery(order)
+    if reason != DeliveryCancelReason.STORE_CANCELLED:
+        push_delivery_state(order, order.owner_id)
+    if order.driver_id and reason != DeliveryCancelReason.NOT_DELIVERED:
+        push_delivery_state(order, order.driver_id)

@@ -1,0 +1,148 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from zammour.core.database import Entity
+from zammour.core.locales import LocalizedText
+from zammour.core.state_machine import StateMachine
+from zammour.dispatch.link_tokens import build_public_url, generate_link_token
+from zammour.dispatch.progress import DriverPosition, find_driver_position
+from zammour.dispatch.stored_routes import RouteType
+from zammour.drivers.models import DriverProfile
+from zammour.geo.routing import Route
+from zammour.stores.models import Store
+
+
+class DeliveryState(StrEnum):
+    AWAITING_LOCATION = "awaiting_location"
+    AWAITING_ACCEPTANCE = "awaiting_acceptance"
+    DECLINED = "declined"
+    SEARCHING = "searching"
+    ASSIGNED = "assigned"
+    PICKED_UP = "picked_up"
+    DELIVERED = "delivered"
+    CANCELLED = "cancelled"
+
+
+class DeliveryCancelReason(StrEnum):
+    STORE_CANCELLED = "store_cancelled"
+    LINK_EXPIRED = "link_expired"
+    NO_DRIVER = "no_driver"
+    NOT_DELIVERED = "not_delivered"
+    CLOSED = "closed"
+
+
+class FailureReason(StrEnum):
+    CUSTOMER_UNREACHABLE = "customer_unreachable"
+    CUSTOMER_REFUSED = "customer_refused"
+    WRONG_ADDRESS = "wrong_address"
+    OTHER = "other"
+
+
+UNANSWERED_STATES = (DeliveryState.AWAITING_LOCATION, DeliveryState.AWAITING_ACCEPTANCE)
+COURIER_STATES = (DeliveryState.ASSIGNED, DeliveryState.PICKED_UP)
+
+DELIVERY_TRANSITIONS = {
+    DeliveryState.AWAITING_LOCATION: {
+        DeliveryState.AWAITING_ACCEPTANCE,
+        DeliveryState.DECLINED,
+        DeliveryState.CANCELLED,
+    },
+    DeliveryState.AWAITING_ACCEPTANCE: {
+        DeliveryState.AWAITING_ACCEPTANCE,
+        DeliveryState.SEARCHING,
+        DeliveryState.DECLINED,
+        DeliveryState.CANCELLED,
+    },
+    DeliveryState.SEARCHING: {DeliveryState.ASSIGNED, DeliveryState.CANCELLED},
+    DeliveryState.ASSIGNED: {
+        DeliveryState.PICKED_UP,
+        DeliveryState.SEARCHING,
+        DeliveryState.CANCELLED,
+    },
+    DeliveryState.PICKED_UP: {DeliveryState.DELIVERED, DeliveryState.CANCELLED},
+    # The store sends an order again after no driver was found.
+    DeliveryState.CANCELLED: {DeliveryState.SEARCHING},
+}
+
+
+class DeliveryOrder(StateMachine, Entity):
+    __tablename__ = "delivery_orders"
+    __table_args__ = (
+        Index("ix_delivery_orders_active", "owner_id", postgresql_where=text("ended_at IS NULL")),
+        Index(None, "owner_id", "created_at", "id"),
+        Index(None, "driver_id", "ended_at"),
+    )
+    TRANSITIONS = DELIVERY_TRANSITIONS
+
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    # The store's owner at creation. One index on it serves the lists of all branches.
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
+    number: Mapped[int]
+    state: Mapped[DeliveryState] = mapped_column(default=DeliveryState.AWAITING_LOCATION)
+
+    customer_name: Mapped[str]
+    customer_phone: Mapped[str]
+    note: Mapped[str]
+    collect_amount_lbp: Mapped[int | None]
+    link_token: Mapped[str] = mapped_column(unique=True, default=generate_link_token)
+
+    drop_lat: Mapped[float | None]
+    drop_lng: Mapped[float | None]
+    destination_name: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
+    building_note: Mapped[str] = mapped_column(default="")
+    trip: Mapped[Route | None] = mapped_column(RouteType)
+    approach: Mapped[Route | None] = mapped_column(RouteType)
+    distance_meters: Mapped[int | None]
+    fee_lbp: Mapped[int | None]
+
+    needs_attention: Mapped[bool] = mapped_column(default=False)
+    cancel_reason: Mapped[DeliveryCancelReason | None]
+    failure_reason: Mapped[FailureReason | None]
+    failure_note: Mapped[str | None]
+
+    link_expires_at: Mapped[datetime]
+    warning_due_at: Mapped[datetime | None]
+    search_expires_at: Mapped[datetime | None]
+    accepted_at: Mapped[datetime | None]
+    assigned_at: Mapped[datetime | None]
+    picked_up_at: Mapped[datetime | None]
+    ended_at: Mapped[datetime | None]
+
+    store: Mapped[Store] = relationship()
+    driver: Mapped[DriverProfile | None] = relationship()
+
+    @property
+    def link_url(self) -> str:
+        return build_public_url(f"/d/{self.link_token}")
+
+    @property
+    def can_send_again(self) -> bool:
+        return self.state in (DeliveryState.DECLINED, DeliveryState.CANCELLED)
+
+    @property
+    def assigned_approach(self) -> Route | None:
+        """The approach starts at the driver's exact position, which is private until assignment."""
+        return self.approach if self.state == DeliveryState.ASSIGNED else None
+
+    @property
+    def tracked_route(self) -> Route | None:
+        """The route that the courier is on, or None while the courier's position is private."""
+        return self.trip if self.state == DeliveryState.PICKED_UP else self.assigned_approach
+
+    @property
+    def driver_position(self) -> DriverPosition | None:
+        return find_driver_position(self.driver_id, self.tracked_route)
+
+    @property
+    def driver_phone(self) -> str | None:
+        return self.driver.user.phone if self.driver and self.state in COURIER_STATES else None
+
+    @property
+    def customer_phone_for_courier(self) -> str | None:
+        return self.customer_phone if self.state in COURIER_STATES else None

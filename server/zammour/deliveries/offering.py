@@ -1,0 +1,61 @@
+"""Chooses the driver to whom a searching order is offered next."""
+
+from collections import Counter
+
+from sqlalchemy import select
+
+from zammour.core.database import db
+from zammour.deliveries.models import DeliveryOrder
+from zammour.dispatch.availability import find_available_drivers
+from zammour.dispatch.job_requests import JobRequest, publish_job_request
+from zammour.dispatch.models import Offer, OfferState
+from zammour.dispatch.offers import (
+    build_overdue_condition,
+    calculate_offer_deadline,
+    close_offer,
+    create_offer,
+)
+from zammour.geo.routing import find_route
+
+
+def offer_order(order: DeliveryOrder) -> Offer | None:
+    """Return a new offer of the locked `order`, unless one is pending or no driver is free."""
+    close_offer((Offer.delivery_id == order.id) & build_overdue_condition(), OfferState.EXPIRED)
+    earlier_offers = db.session.scalars(select(Offer).where(Offer.delivery_id == order.id)).all()
+    if any(offer.state == OfferState.PENDING for offer in earlier_offers):
+        return None
+
+    declined_ids = {
+        offer.driver_id for offer in earlier_offers if offer.state == OfferState.DECLINED
+    }
+    offer_counts = Counter(offer.driver_id for offer in earlier_offers)
+    drivers = find_available_drivers(order.store.coordinate, {order.owner_id, *declined_ids})
+    # The sort is stable, so the nearest of the least often asked drivers comes first.
+    for driver in sorted(drivers, key=lambda driver: offer_counts[driver.profile.user_id]):
+        offer = create_offer(
+            driver.profile.user_id, calculate_offer_deadline(), delivery_id=order.id
+        )
+        if offer:
+            order.approach = find_route(driver.coordinate, order.store.coordinate)
+            publish_job_request(build_delivery_request(order, offer))
+            return offer
+    return None
+
+
+def build_delivery_request(order: DeliveryOrder, offer: Offer) -> JobRequest:
+    if (
+        order.fee_lbp is None
+        or order.distance_meters is None
+        or not (order.destination_name and order.trip and order.approach)
+    ):
+        raise ValueError(f"Order {order.id} in state {order.state} has no fee or no routes")
+    return JobRequest(
+        offer=offer,
+        fare_lbp=order.fee_lbp,
+        distance_meters=order.distance_meters,
+        pickup_name={"en": order.store.name, "ar": order.store.name},
+        destination_name=order.destination_name,
+        approach=order.approach,
+        trip=order.trip,
+        collect_amount_lbp=order.collect_amount_lbp,
+    )

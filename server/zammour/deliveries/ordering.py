@@ -1,0 +1,104 @@
+"""How a store creates an order, and sends one again."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from zammour.accounts.models import User
+from zammour.accounts.phone_numbers import normalize_phone
+from zammour.accounts.service import lock_user
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.core.database import db
+from zammour.core.errors import ConflictError
+from zammour.core.transactions import insert_row, lock_row
+from zammour.deliveries.lifecycle import calculate_warning_deadline
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.deliveries.notifications import publish_delivery
+from zammour.deliveries.search import start_search
+from zammour.stores.service import get_owned_store
+
+MAX_OPEN_ORDERS = 100
+MAX_ORDER_NUMBER = 999
+
+
+def create_order(
+    owner: User,
+    store_id: UUID,
+    customer_name: str,
+    customer_phone: str,
+    note: str,
+    collect_amount_lbp: int | None,
+) -> DeliveryOrder:
+    store = get_owned_store(store_id, owner)
+    normalized_phone = normalize_phone(customer_phone, allow_landline=True)
+    lock_user(owner.id)  # Serialises the limit check and the numbering.
+    _enforce_open_order_limit(owner)
+    link_lifetime = timedelta(hours=get_settings().delivery_link_lifetime_hours)
+    order = DeliveryOrder(
+        store_id=store.id,
+        owner_id=owner.id,
+        number=_get_next_order_number(owner),
+        customer_name=customer_name,
+        customer_phone=normalized_phone,
+        note=note,
+        collect_amount_lbp=collect_amount_lbp or None,
+        link_expires_at=get_now() + link_lifetime,
+        warning_due_at=calculate_warning_deadline(),
+    )
+    publish_delivery(insert_row(order))
+    return order
+
+
+def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    """Search again if only a driver was missing. Otherwise return a copy with a new link."""
+    order = lock_owned_order(delivery_id, owner)
+    if order.state == DeliveryState.SEARCHING:
+        return order
+    if not order.can_send_again:
+        raise ConflictError(
+            "invalid_transition",
+            f"An order in state {order.state} cannot be sent again",
+            {"state": order.state},
+        )
+    if order.cancel_reason == DeliveryCancelReason.NO_DRIVER and order.link_expires_at > get_now():
+        start_search(order)
+        publish_delivery(order)
+        return order
+    return create_order(
+        owner,
+        order.store_id,
+        order.customer_name,
+        order.customer_phone,
+        order.note,
+        order.collect_amount_lbp,
+    )
+
+
+def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    return lock_row(
+        DeliveryOrder, DeliveryOrder.id == delivery_id, DeliveryOrder.owner_id == owner.id
+    )
+
+
+def _enforce_open_order_limit(owner: User) -> None:
+    statement = select(func.count()).where(
+        DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_(None)
+    )
+    if db.session.scalars(statement).one() >= MAX_OPEN_ORDERS:
+        raise ConflictError(
+            "too_many_open_orders",
+            f"An owner may have at most {MAX_OPEN_ORDERS} open orders",
+            {"limit": MAX_OPEN_ORDERS},
+        )
+
+
+def _get_next_order_number(owner: User) -> int:
+    last_number = db.session.scalar(
+        select(DeliveryOrder.number)
+        .where(DeliveryOrder.owner_id == owner.id)
+        .order_by(DeliveryOrder.created_at.desc())
+        .limit(1)
+    )
+    return (last_number or 0) % MAX_ORDER_NUMBER + 1

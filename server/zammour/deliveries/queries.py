@@ -1,0 +1,71 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import defer, joinedload
+
+from zammour.accounts.models import User
+from zammour.core.database import db
+from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.transactions import get_row
+from zammour.deliveries.models import DeliveryOrder, DeliveryState
+
+
+def get_delivery(delivery_id: UUID, user: User) -> DeliveryOrder:
+    """Return an order whose owner or courier is `user`, or raise NotFoundError."""
+    return get_row(
+        DeliveryOrder, DeliveryOrder.id == delivery_id, build_participant_condition(user)
+    )
+
+
+def list_active_deliveries(user: User) -> Sequence[DeliveryOrder]:
+    """Return the unfinished orders whose owner or courier is `user`."""
+    statement = select(DeliveryOrder).where(
+        build_participant_condition(user), DeliveryOrder.ended_at.is_(None)
+    )
+    return db.session.scalars(statement).all()
+
+
+def list_open_orders(owner: User) -> list[DeliveryOrder]:
+    """Return delayed orders, then those without a location, then the rest, each newest first."""
+    statement = (
+        _select_owned_orders(owner)
+        .where(DeliveryOrder.ended_at.is_(None))
+        .order_by(
+            DeliveryOrder.needs_attention.desc(),
+            DeliveryOrder.state != DeliveryState.AWAITING_LOCATION,
+            DeliveryOrder.created_at.desc(),
+        )
+    )
+    return list(db.session.scalars(statement))
+
+
+def list_finished_orders(owner: User, cursor: Cursor | None, limit: int) -> Page[DeliveryOrder]:
+    statement = _select_owned_orders(owner).where(DeliveryOrder.ended_at.is_not(None))
+    return fetch_page(statement.options(defer(DeliveryOrder.trip)), cursor, limit)
+
+
+def lock_open_orders(
+    condition: ColumnElement[bool], *, skip_locked: bool = False
+) -> Sequence[DeliveryOrder]:
+    """Lock and return the unfinished orders that match `condition`, oldest first."""
+    statement = (
+        select(DeliveryOrder)
+        .where(condition, DeliveryOrder.ended_at.is_(None))
+        .order_by(DeliveryOrder.created_at, DeliveryOrder.id)
+        .with_for_update(key_share=True, skip_locked=skip_locked)
+        .execution_options(populate_existing=True)
+    )
+    return db.session.scalars(statement).all()
+
+
+def build_participant_condition(user: User) -> ColumnElement[bool]:
+    return (DeliveryOrder.owner_id == user.id) | (DeliveryOrder.driver_id == user.id)
+
+
+def _select_owned_orders(owner: User) -> Select[DeliveryOrder]:
+    return (
+        select(DeliveryOrder)
+        .where(DeliveryOrder.owner_id == owner.id)
+        .options(joinedload(DeliveryOrder.store), joinedload(DeliveryOrder.driver))
+    )

@@ -1,0 +1,111 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response, jsonify
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import Role, require_role, require_user
+from zammour.core.api import Blueprint
+from zammour.core.idempotency import make_idempotent
+from zammour.core.pagination import Page, PageQuerySchema
+from zammour.deliveries import cancellation, courier, ordering, queries, schemas
+from zammour.deliveries.models import DeliveryOrder
+from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
+
+blueprint = Blueprint("deliveries", __name__)
+
+
+@blueprint.post("/deliveries")
+@require_role(Role.STORE)
+@make_idempotent
+@blueprint.arguments(schemas.DeliveryRequestSchema)
+@blueprint.response(201, schemas.StoreDeliverySchema)
+def create_delivery(body: dict[str, Any]) -> DeliveryOrder:
+    """Create an order, with the link for its customer."""
+    return ordering.create_order(get_current_user(), **body)
+
+
+@blueprint.get("/deliveries/active")
+@require_role(Role.STORE)
+@blueprint.response(200, schemas.ActiveDeliveryPageSchema)
+def list_active_deliveries() -> Page[DeliveryOrder]:
+    """List every open order of the caller's branches, those that need action first."""
+    return Page(queries.list_open_orders(get_current_user()))
+
+
+@blueprint.get("/deliveries/finished")
+@require_role(Role.STORE)
+@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.response(200, schemas.FinishedDeliveryPageSchema)
+def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
+    """List delivered, declined and cancelled orders, newest first."""
+    return queries.list_finished_orders(get_current_user(), **query)
+
+
+@blueprint.get("/deliveries/<uuid:delivery_id>")
+@require_user
+@blueprint.response(200, {"oneOf": [schemas.StoreDeliverySchema, schemas.CourierDeliverySchema]})
+def get_delivery(delivery_id: UUID) -> Response:
+    """Get an order as its store or its courier."""
+    user = get_current_user()
+    order = queries.get_delivery(delivery_id, user)
+    schema = store_delivery_schema if order.owner_id == user.id else courier_delivery_schema
+    return jsonify(schema.dump(order))
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/cancel")
+@require_role(Role.STORE)
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def cancel_delivery(delivery_id: UUID) -> DeliveryOrder:
+    """Cancel an order before pickup, as its store."""
+    return cancellation.cancel_delivery(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/resend")
+@require_role(Role.STORE)
+@make_idempotent
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def resend_delivery(delivery_id: UUID) -> DeliveryOrder:
+    """Send again. An order that found no driver searches again; any other gets a new copy."""
+    return ordering.resend_order(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/accept")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.CourierDeliverySchema)
+def accept_delivery(delivery_id: UUID) -> DeliveryOrder:
+    """Accept a delivery request."""
+    return courier.accept_delivery(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/decline")
+@require_role(Role.DRIVER)
+@blueprint.response(204)
+def decline_delivery(delivery_id: UUID) -> None:
+    """Decline a delivery request, or cancel an accepted one before pickup, as the driver."""
+    courier.decline_delivery(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/pickup")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.CourierDeliverySchema)
+def pick_up_delivery(delivery_id: UUID) -> DeliveryOrder:
+    """Confirm that the courier has the package."""
+    return courier.pick_up_delivery(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/complete")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.CourierDeliverySchema)
+def complete_delivery(delivery_id: UUID) -> DeliveryOrder:
+    """Confirm that the package was delivered and the cash collected."""
+    return courier.complete_delivery(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/fail")
+@require_role(Role.DRIVER)
+@blueprint.arguments(schemas.DeliveryFailureSchema)
+@blueprint.response(200, schemas.CourierDeliverySchema)
+def fail_delivery(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
+    """Report that a picked-up order could not be delivered."""
+    return courier.fail_delivery(delivery_id, get_current_user(), **body)

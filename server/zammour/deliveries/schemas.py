@@ -1,0 +1,117 @@
+from marshmallow import fields, validate
+
+from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
+from zammour.core.pagination import PageSchema
+from zammour.core.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryState, FailureReason
+from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
+from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
+from zammour.stores.schemas import StoreSchema
+
+MAX_NOTE_LENGTH = 200
+MAX_AMOUNT_LBP = 1_000_000_000
+
+
+class DeliveryRequestSchema(Schema):
+    store_id = fields.UUID(required=True)
+    customer_name = Text(required=True, max_length=MAX_NAME_LENGTH)
+    customer_phone = Text(required=True, max_length=MAX_PHONE_LENGTH)
+    note = Text(load_default="", min_length=0, max_length=MAX_NOTE_LENGTH)
+    collect_amount_lbp = fields.Integer(
+        load_default=None, strict=True, validate=validate.Range(0, MAX_AMOUNT_LBP)
+    )
+
+
+class DeliveryLocationSchema(LatLngSchema):
+    building_note = Text(min_length=0, max_length=MAX_NOTE_LENGTH)
+    destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
+
+
+class FeeAcceptanceSchema(Schema):
+    fee_lbp = fields.Integer(required=True, strict=True)
+    building_note = Text(min_length=0, max_length=MAX_NOTE_LENGTH)
+
+
+class DeliveryFailureSchema(Schema):
+    reason = fields.Enum(FailureReason, by_value=True, required=True)
+    note = Text(min_length=0, max_length=MAX_NOTE_LENGTH)
+
+
+class DeliveryProgressSchema(Schema):
+    """The fields that every audience and every list receives."""
+
+    version = fields.Integer(required=True)
+    number = fields.Integer(required=True)
+    state = fields.Enum(DeliveryState, by_value=True, required=True)
+    store = fields.Nested(StoreSchema, required=True)
+    drop_lat = fields.Float(required=True, allow_none=True)
+    drop_lng = fields.Float(required=True, allow_none=True)
+    destination_name = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
+    building_note = fields.String(required=True)
+    distance_km = Kilometers(required=True, allow_none=True, attribute="distance_meters")
+    fee_lbp = fields.Integer(required=True, allow_none=True)
+    collect_amount_lbp = fields.Integer(required=True, allow_none=True)
+    driver = fields.Nested(DriverCardSchema, required=True, allow_none=True)
+    cancel_reason = fields.Enum(DeliveryCancelReason, by_value=True, required=True, allow_none=True)
+    created_at = fields.DateTime(required=True)
+    accepted_at = fields.DateTime(required=True, allow_none=True)
+    assigned_at = fields.DateTime(required=True, allow_none=True)
+    picked_up_at = fields.DateTime(required=True, allow_none=True)
+    ended_at = fields.DateTime(required=True, allow_none=True)
+
+
+class DeliveryMapSchema(Schema):
+    route = Path(required=True, attribute="trip.path")
+    duration_seconds = fields.Integer(
+        required=True, allow_none=True, attribute="trip.duration_seconds", dump_default=None
+    )
+    approach = fields.Nested(
+        ApproachSchema, required=True, allow_none=True, attribute="assigned_approach"
+    )
+    driver_position = fields.Nested(DriverPositionSchema, required=True, allow_none=True)
+
+
+class ParticipantDeliverySchema(DeliveryProgressSchema):
+    """The fields that both the store and the courier receive."""
+
+    id = fields.UUID(required=True)
+    store_id = fields.UUID(required=True)
+    driver_id = fields.UUID(required=True, allow_none=True)
+    customer_name = fields.String(required=True)
+    note = fields.String(required=True)
+    failure_reason = fields.Enum(FailureReason, by_value=True, required=True, allow_none=True)
+    failure_note = fields.String(required=True, allow_none=True)
+
+
+class DeliverySummarySchema(ParticipantDeliverySchema):
+    customer_phone = fields.String(required=True)
+    needs_attention = fields.Boolean(required=True)
+    can_send_again = fields.Boolean(required=True)
+
+
+class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
+    viewer_role = fields.String(required=True, dump_default="store")
+    link_token = fields.String(required=True)
+    link_url = fields.String(required=True)
+    link_expires_at = fields.DateTime(required=True)
+    search_expires_at = fields.DateTime(required=True, allow_none=True)
+    driver_phone = fields.String(required=True, allow_none=True)
+
+
+class CourierDeliverySchema(ParticipantDeliverySchema, DeliveryMapSchema):
+    viewer_role = fields.String(required=True, dump_default="driver")
+    customer_phone = fields.String(
+        required=True, allow_none=True, attribute="customer_phone_for_courier"
+    )
+
+
+class PublicDeliverySchema(DeliveryProgressSchema, DeliveryMapSchema):
+    link_expires_at = fields.DateTime(required=True)
+
+
+class ActiveDeliveryPageSchema(PageSchema):
+    items = fields.List(fields.Nested(StoreDeliverySchema), required=True)
+
+
+class FinishedDeliveryPageSchema(PageSchema):
+    items = fields.List(fields.Nested(DeliverySummarySchema), required=True)

@@ -1,0 +1,50 @@
+"""Background work. It skips an order that a request has locked, until the next run."""
+
+from sqlalchemy import func, select
+
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.core.database import db
+from zammour.core.task_queue import enqueue_task, register_periodic_task
+from zammour.deliveries.lifecycle import cancel_order
+from zammour.deliveries.models import (
+    UNANSWERED_STATES,
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+)
+from zammour.deliveries.notifications import announce_to_store
+from zammour.deliveries.offering import offer_order
+from zammour.deliveries.queries import lock_open_orders
+
+
+@register_periodic_task(interval_seconds=5)
+def dispatch_deliveries() -> None:
+    """Offer each searching order to a driver, oldest first, or cancel it after its deadline."""
+    # Concurrent runs would each take some of the orders, and a newer one could get the driver.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("dispatch_deliveries"))))
+    has_new_offer = False
+    for order in lock_open_orders(DeliveryOrder.state == DeliveryState.SEARCHING, skip_locked=True):
+        if order.search_expires_at and order.search_expires_at <= get_now():
+            cancel_order(order, DeliveryCancelReason.NO_DRIVER)
+        elif offer_order(order):
+            has_new_offer = True
+    if has_new_offer:
+        enqueue_task(dispatch_deliveries, countdown_seconds=get_settings().offer_timeout_seconds)
+
+
+@register_periodic_task(interval_seconds=10)
+def warn_about_delayed_orders() -> None:
+    for order in lock_open_orders(DeliveryOrder.warning_due_at <= get_now(), skip_locked=True):
+        order.needs_attention = True
+        order.warning_due_at = None
+        announce_to_store(order)
+
+
+@register_periodic_task(interval_seconds=30)
+def cancel_unanswered_orders() -> None:
+    is_overdue = DeliveryOrder.state.in_(UNANSWERED_STATES) & (
+        DeliveryOrder.link_expires_at <= get_now()
+    )
+    for order in lock_open_orders(is_overdue, skip_locked=True):
+        cancel_order(order, DeliveryCancelReason.LINK_EXPIRED)

@@ -1,0 +1,51 @@
+"""What a driver sees of a pending offer."""
+
+from dataclasses import dataclass
+
+from flask_babel import gettext
+
+from zammour.core.adapters import PushPayload
+from zammour.core.coordinates import Coordinate
+from zammour.core.events import publish_event
+from zammour.core.locales import LocalizedText
+from zammour.dispatch.models import Offer
+from zammour.dispatch.schemas import JobRequestSchema
+from zammour.geo.routing import Route
+from zammour.push.service import enqueue_push
+
+job_request_schema = JobRequestSchema()
+
+
+@dataclass(frozen=True)
+class JobRequest:
+    offer: Offer
+    fare_lbp: int
+    distance_meters: int
+    pickup_name: LocalizedText
+    destination_name: LocalizedText
+    approach: Route
+    trip: Route
+    collect_amount_lbp: int | None = None
+
+    @property
+    def pickup(self) -> Coordinate:
+        return self.trip.path[0]
+
+    @property
+    def destination(self) -> Coordinate:
+        return self.trip.path[-1]
+
+
+def publish_job_request(job_request: JobRequest) -> None:
+    driver_id = job_request.offer.driver_id
+    publish_event(driver_id, "request:new", job_request_schema, job_request)
+    enqueue_push(driver_id, lambda: _build_push_payload(job_request))
+
+
+def _build_push_payload(job_request: JobRequest) -> PushPayload:
+    offer = job_request.offer
+    return {
+        "title": gettext("New ride request") if offer.ride_id else gettext("New delivery request"),
+        "body": gettext("%(fare)s LBP. Open Zammour to answer.", fare=f"{job_request.fare_lbp:,}"),
+        "data": {"type": "request", "offerId": str(offer.id)},
+    }

@@ -1,0 +1,24 @@
+"""Secret tokens in the public links of shared trips and deliveries."""
+
+import re
+import secrets
+
+from zammour.core.config import get_settings
+from zammour.core.errors import NotFoundError
+
+TOKEN_LENGTH = 32
+TOKEN_PATTERN = re.compile(f"[0-9a-f]{{{TOKEN_LENGTH}}}")
+
+
+def generate_link_token() -> str:
+    # Hexadecimal, because chat apps treat `_` as markup and drop a trailing `-` from a link.
+    return secrets.token_hex(TOKEN_LENGTH // 2)
+
+
+def validate_link_token(token: str) -> None:
+    if not TOKEN_PATTERN.fullmatch(token):
+        raise NotFoundError("not_found", f"token must be {TOKEN_LENGTH} hexadecimal characters")
+
+
+def build_public_url(path: str) -> str:
+    return get_settings().public_url.rstrip("/") + path

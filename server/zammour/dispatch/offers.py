@@ -1,0 +1,94 @@
+"""Offers of rides and deliveries. The caller holds the lock on the ride or delivery order."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.core.database import db
+from zammour.core.errors import ConflictError
+from zammour.core.events import publish_event
+from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.models import OPEN_OFFER_STATES, Offer, OfferState
+from zammour.dispatch.schemas import OfferStatusSchema
+from zammour.drivers.models import DriverStatus
+from zammour.drivers.service import lock_driver_profile, set_driver_status
+
+offer_status_schema = OfferStatusSchema()
+
+
+def calculate_offer_deadline() -> datetime:
+    return get_now() + timedelta(seconds=get_settings().offer_timeout_seconds)
+
+
+def build_overdue_condition() -> ColumnElement[bool]:
+    return (Offer.state == OfferState.PENDING) & (Offer.expires_at <= get_now())
+
+
+def find_open_offer(driver_id: UUID) -> Offer | None:
+    """Return the driver's accepted offer, or the pending one unless it is overdue."""
+    statement = select(Offer).where(
+        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~build_overdue_condition()
+    )
+    return db.session.scalar(statement)
+
+
+def create_offer(
+    driver_id: UUID,
+    expires_at: datetime,
+    *,
+    ride_id: UUID | None = None,
+    delivery_id: UUID | None = None,
+) -> Offer | None:
+    """Return the new offer, or None when a concurrent offer to the driver won."""
+    close_offer((Offer.driver_id == driver_id) & build_overdue_condition(), OfferState.EXPIRED)
+    invalidate_assignment(driver_id)
+    statement = insert(Offer).values(
+        driver_id=driver_id, expires_at=expires_at, ride_id=ride_id, delivery_id=delivery_id
+    )
+    return db.session.scalar(statement.on_conflict_do_nothing().returning(Offer))
+
+
+def accept_offer(condition: ColumnElement[bool]) -> None:
+    """Accept the pending offer that matches `condition`, which makes its driver busy."""
+    offer = _lock_open_offer(condition)
+    if offer is None or offer.expires_at <= get_now():
+        raise ConflictError("offer_closed", "The offer has expired or was withdrawn")
+    offer.apply_transition(OfferState.ACCEPTED)
+    invalidate_assignment(offer.driver_id)
+    set_driver_status(lock_driver_profile(offer.driver_id), DriverStatus.BUSY)
+
+
+def close_offer(condition: ColumnElement[bool], final_state: OfferState) -> Offer | None:
+    """Close and return the open offer that matches `condition`, if any, and free its driver."""
+    offer = _lock_open_offer(condition)
+    if offer is None:
+        return None
+    was_pending = offer.state == OfferState.PENDING
+    offer.apply_transition(final_state)
+    invalidate_assignment(offer.driver_id)
+    if was_pending:
+        publish_event(offer.driver_id, "request:closed", offer_status_schema, offer)
+    else:
+        _release_driver(offer.driver_id)
+    return offer
+
+
+def delete_closed_offers_before(cutoff: datetime) -> None:
+    db.session.execute(
+        delete(Offer).where(Offer.state.not_in(OPEN_OFFER_STATES), Offer.created_at < cutoff)
+    )
+
+
+def _lock_open_offer(condition: ColumnElement[bool]) -> Offer | None:
+    statement = select(Offer).where(condition, Offer.state.in_(OPEN_OFFER_STATES))
+    return db.session.scalar(statement.with_for_update().execution_options(populate_existing=True))
+
+
+def _release_driver(driver_id: UUID) -> None:
+    profile = lock_driver_profile(driver_id)
+    if profile.status == DriverStatus.BUSY:
+        set_driver_status(profile, DriverStatus.ONLINE)

@@ -1,0 +1,51 @@
+"""A driver's position on a job, with an ETA that needs no route search."""
+
+from datetime import UTC, datetime
+from typing import NamedTuple
+from uuid import UUID
+
+import shapely
+
+from zammour.core.coordinates import Coordinate
+from zammour.drivers.live_positions import load_tracks
+from zammour.drivers.tracks import Track
+from zammour.geo.projection import calculate_ground_scale, project_coordinates
+from zammour.geo.routing import OFF_ROAD_METERS_PER_SECOND, Route
+
+
+class DriverPosition(NamedTuple):
+    lat: float
+    lng: float
+    heading: int | None
+    recorded_at: datetime
+    eta_seconds: int
+
+
+def find_driver_position(driver_id: UUID | None, route: Route | None) -> DriverPosition | None:
+    """Return the live position of a driver who is on `route`, if both exist."""
+    if driver_id is None or route is None:
+        return None
+    track = load_tracks([driver_id]).get(driver_id)
+    return build_driver_position(track, route) if track else None
+
+
+def build_driver_position(track: Track, route: Route) -> DriverPosition:
+    coordinate = track.fix.coordinate
+    return DriverPosition(
+        lat=coordinate.lat,
+        lng=coordinate.lng,
+        heading=track.heading,
+        recorded_at=datetime.fromtimestamp(track.fix.timestamp, UTC),
+        eta_seconds=estimate_remaining_seconds(route, coordinate),
+    )
+
+
+def estimate_remaining_seconds(route: Route, coordinate: Coordinate) -> int:
+    """Add the time to rejoin `route` at its nearest point to the time for the rest of it."""
+    line = shapely.LineString(project_coordinates(route.path))
+    point = shapely.Point(project_coordinates([coordinate])[0])
+    remaining_fraction = 1 - line.project(point) / line.length if line.length else 0
+    off_route_meters = line.distance(point) * calculate_ground_scale(point.y)
+    return round(
+        route.duration_seconds * remaining_fraction + off_route_meters / OFF_ROAD_METERS_PER_SECOND
+    )

@@ -1,0 +1,20 @@
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import require_user
+from zammour.core.api import Blueprint
+from zammour.core.coordinates import Coordinate
+from zammour.core.pagination import Page
+from zammour.core.schemas import CoordinateSchema
+from zammour.dispatch import availability
+from zammour.dispatch.schemas import NearbyDriverPageSchema
+
+blueprint = Blueprint("dispatch", __name__)
+
+
+@blueprint.get("/drivers/nearby")
+@require_user
+@blueprint.arguments(CoordinateSchema, location="query")
+@blueprint.response(200, NearbyDriverPageSchema)
+def list_nearby_drivers(pickup: Coordinate) -> Page[availability.NearbyDriver]:
+    """List up to 20 available drivers, by road ETA, with positions rounded to about 100 m."""
+    return Page(availability.list_nearby_drivers(get_current_user(), pickup))

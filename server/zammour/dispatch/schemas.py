@@ -1,0 +1,73 @@
+from typing import Any
+
+from marshmallow import fields
+
+from zammour.core.pagination import PageSchema
+from zammour.core.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
+from zammour.dispatch.models import JobType, OfferState
+from zammour.drivers.models import VehicleColour
+from zammour.pricing.fares import METERS_PER_KM
+
+
+class Kilometers(fields.Float):
+    """Serialises an attribute that is in metres."""
+
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return None if value is None else value / METERS_PER_KM
+
+
+class Path(fields.List):
+    """Serialises coordinates directly, because a nested schema is slow on a long route."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(fields.Nested(CoordinateSchema), dump_default=list, **kwargs)
+
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return [{"lat": lat, "lng": lng} for lat, lng in value]
+
+
+class ApproachSchema(Schema):
+    route = Path(required=True, attribute="path")
+    distance_km = Kilometers(required=True, attribute="distance_meters")
+    duration_seconds = fields.Integer(required=True)
+
+
+class OfferStatusSchema(Schema):
+    id = fields.UUID(required=True)
+    ride_id = fields.UUID(required=True, allow_none=True)
+    delivery_id = fields.UUID(required=True, allow_none=True)
+    state = fields.Enum(OfferState, by_value=True, required=True)
+
+
+class JobRequestSchema(Schema):
+    id = fields.UUID(required=True, attribute="offer.id")
+    type = fields.Enum(JobType, by_value=True, required=True, attribute="offer.type")
+    ride_id = fields.UUID(required=True, allow_none=True, attribute="offer.ride_id")
+    delivery_id = fields.UUID(required=True, allow_none=True, attribute="offer.delivery_id")
+    expires_at = fields.DateTime(required=True, attribute="offer.expires_at")
+    fare_lbp = fields.Integer(required=True)
+    collect_amount_lbp = fields.Integer(required=True, allow_none=True)
+    pickup = fields.Nested(CoordinateSchema, required=True)
+    destination = fields.Nested(CoordinateSchema, required=True)
+    pickup_name = fields.Nested(LocalizedTextSchema, required=True)
+    destination_name = fields.Nested(LocalizedTextSchema, required=True)
+    distance_km = Kilometers(required=True, attribute="distance_meters")
+    duration_seconds = fields.Integer(required=True, attribute="trip.duration_seconds")
+    route = Path(required=True, attribute="trip.path")
+    approach = fields.Nested(ApproachSchema, required=True)
+
+
+class NearbyDriverSchema(LatLngSchema):
+    id = fields.UUID(required=True, attribute="profile.user_id")
+    name = fields.String(required=True, attribute="profile.user.name")
+    plate = fields.String(required=True, attribute="profile.plate")
+    vehicle_colour = fields.Enum(
+        VehicleColour, by_value=True, required=True, attribute="profile.vehicle_colour"
+    )
+    rating = fields.Float(required=True, allow_none=True, attribute="profile.rating")
+    heading = fields.Integer(required=True, allow_none=True)
+    eta_seconds = fields.Integer(required=True)
+
+
+class NearbyDriverPageSchema(PageSchema):
+    items = fields.List(fields.Nested(NearbyDriverSchema), required=True)

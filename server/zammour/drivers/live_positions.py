@@ -1,0 +1,108 @@
+"""Drivers' live positions in Redis. If Redis loses them, the next fixes rebuild them."""
+
+import json
+from collections.abc import Mapping, Sequence
+from typing import Any
+from uuid import UUID
+
+from zammour.core.coordinates import Coordinate
+from zammour.core.redis_client import get_redis
+from zammour.drivers.tracks import OutlierRun, Track
+from zammour.pricing.fixes import Fix
+
+SEEN_TIMES_KEY = "drivers:seen_times"
+FIX_TIMES_KEY = "drivers:fix_times"
+TRACKS_KEY = "drivers:tracks"
+GEO_INDEX_KEY = "drivers:geo_index"
+
+# A search reads every driver within its radius, so a crowded area tries small radii first.
+RADIUS_FRACTIONS = (0.1, 0.33, 1)
+
+# Two server processes may write one driver's track at once. The one with the later fix wins.
+SAVE_TRACKS_SCRIPT = """
+local seen_times_key, fix_times_key, tracks_key, geo_index_key = unpack(KEYS)
+for _, row in ipairs(cjson.decode(ARGV[2])) do
+  local driver_id, timestamp, lat, lng, track = unpack(row)
+  redis.call('ZADD', seen_times_key, ARGV[1], driver_id)
+  if track and redis.call('ZADD', fix_times_key, 'GT', 'CH', timestamp, driver_id) == 1 then
+    redis.call('HSET', tracks_key, driver_id, track)
+    redis.call('GEOADD', geo_index_key, lng, lat, driver_id)
+  end
+end
+"""
+
+
+def save_tracks(tracks: Mapping[UUID, Track | None], seen_timestamp: float) -> None:
+    """Mark each driver as seen, and store the track of those who have one."""
+    rows = [
+        [str(driver_id), track.latest_timestamp, *track.fix.coordinate, json.dumps(track)]
+        if track
+        else [str(driver_id)]
+        for driver_id, track in tracks.items()
+    ]
+    keys = (SEEN_TIMES_KEY, FIX_TIMES_KEY, TRACKS_KEY, GEO_INDEX_KEY)
+    get_redis().eval(SAVE_TRACKS_SCRIPT, len(keys), *keys, str(seen_timestamp), json.dumps(rows))
+
+
+def load_tracks(driver_ids: Sequence[UUID]) -> dict[UUID, Track]:
+    if not driver_ids:
+        return {}
+    documents: Any = get_redis().hmget(TRACKS_KEY, list(map(str, driver_ids)))
+    return {
+        driver_id: _parse_track(document)
+        for driver_id, document in zip(driver_ids, documents, strict=True)
+        if document
+    }
+
+
+def find_nearest_driver_ids(centre: Coordinate, radius_meters: int, count: int) -> list[UUID]:
+    """Return up to `count` drivers of any status, nearest first."""
+    for fraction in RADIUS_FRACTIONS:
+        members: Any = get_redis().geosearch(
+            GEO_INDEX_KEY,
+            latitude=centre.lat,
+            longitude=centre.lng,
+            radius=radius_meters * fraction,
+            sort="ASC",
+            count=count,
+        )
+        if len(members) == count:
+            break
+    return list(map(UUID, members))
+
+
+def filter_seen_drivers(driver_ids: Sequence[UUID], since_timestamp: float) -> list[UUID]:
+    if not driver_ids:
+        return []
+    timestamps: Any = get_redis().zmscore(SEEN_TIMES_KEY, list(map(str, driver_ids)))
+    return [
+        driver_id
+        for driver_id, timestamp in zip(driver_ids, timestamps, strict=True)
+        if timestamp and timestamp >= since_timestamp
+    ]
+
+
+def load_seen_timestamps(min_timestamp: float, max_timestamp: float) -> dict[UUID, float]:
+    rows: Any = get_redis().zrangebyscore(
+        SEEN_TIMES_KEY, min_timestamp, max_timestamp, withscores=True
+    )
+    return {UUID(member): timestamp for member, timestamp in rows}
+
+
+def delete_live_position(driver_id: UUID) -> None:
+    pipeline = get_redis().pipeline()
+    pipeline.hdel(TRACKS_KEY, str(driver_id))
+    for sorted_set_key in (SEEN_TIMES_KEY, FIX_TIMES_KEY, GEO_INDEX_KEY):
+        pipeline.zrem(sorted_set_key, str(driver_id))
+    pipeline.execute()
+
+
+def _parse_track(document: str) -> Track:
+    fix, heading, is_confirmed, run = json.loads(document)
+    outlier_run = OutlierRun(run[0], _parse_fix(run[1])) if run else None
+    return Track(_parse_fix(fix), heading, is_confirmed, outlier_run)
+
+
+def _parse_fix(values: list[Any]) -> Fix:
+    timestamp, coordinate, accuracy_meters = values
+    return Fix(timestamp, Coordinate(*coordinate), accuracy_meters)

@@ -1,0 +1,41 @@
+from datetime import UTC, datetime
+
+from sqlalchemy import update
+
+from zammour.core.clock import get_now
+from zammour.core.database import db
+from zammour.core.task_queue import register_periodic_task
+from zammour.drivers.live_positions import delete_live_position, load_seen_timestamps, load_tracks
+from zammour.drivers.models import DriverProfile
+
+PERSIST_INTERVAL_SECONDS = 60
+PERSIST_BATCH_SIZE = 100
+LIVE_POSITION_LIFETIME_SECONDS = 3_600
+
+
+@register_periodic_task(PERSIST_INTERVAL_SECONDS)
+def persist_last_positions() -> None:
+    now_timestamp = get_now().timestamp()
+    seen_timestamps = load_seen_timestamps(
+        now_timestamp - 2 * PERSIST_INTERVAL_SECONDS, now_timestamp
+    )
+    rows = [
+        {
+            "user_id": driver_id,
+            "last_lat": track.fix.coordinate.lat,
+            "last_lng": track.fix.coordinate.lng,
+            "last_seen_at": datetime.fromtimestamp(seen_timestamps[driver_id], UTC),
+        }
+        for driver_id, track in load_tracks(sorted(seen_timestamps)).items()
+    ]
+    # Each batch commits, because accepting or ending a job waits for the profile's row lock.
+    for offset in range(0, len(rows), PERSIST_BATCH_SIZE):
+        db.session.execute(update(DriverProfile), rows[offset : offset + PERSIST_BATCH_SIZE])
+        db.session.commit()
+
+
+@register_periodic_task(interval_seconds=600)
+def delete_stale_positions() -> None:
+    cutoff_timestamp = get_now().timestamp() - LIVE_POSITION_LIFETIME_SECONDS
+    for driver_id in load_seen_timestamps(0, cutoff_timestamp):
+        delete_live_position(driver_id)

@@ -1,0 +1,16 @@
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import Role, require_role
+from zammour.core.api import Blueprint
+from zammour.earnings.schemas import DailyEarningsSchema
+from zammour.earnings.service import DailyEarnings, calculate_today_earnings
+
+blueprint = Blueprint("earnings", __name__)
+
+
+@blueprint.get("/driver/earnings/today")
+@require_role(Role.DRIVER)
+@blueprint.response(200, DailyEarningsSchema)
+def get_today_earnings() -> DailyEarnings:
+    """Get the cash from today's rides and deliveries."""
+    return calculate_today_earnings(get_current_user())

@@ -1,0 +1,10 @@
+from marshmallow import fields
+
+from zammour.core.schemas import Schema
+
+
+class DailyEarningsSchema(Schema):
+    date = fields.Date(required=True)
+    cash_lbp = fields.Integer(required=True)
+    ride_count = fields.Integer(required=True)
+    delivery_count = fields.Integer(required=True)

@@ -1,0 +1,147 @@
+"""The rider's side of a ride: estimate, request and rating."""
+
+import string
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+
+from zammour.accounts.models import User
+from zammour.core.config import get_settings
+from zammour.core.coordinates import Coordinate
+from zammour.core.errors import ConflictError, InvalidInputError
+from zammour.core.locales import LocalizedText
+from zammour.core.task_queue import enqueue_task
+from zammour.core.text import generate_code
+from zammour.core.transactions import insert_row
+from zammour.dispatch.availability import find_available_driver
+from zammour.dispatch.job_requests import JobRequest, publish_job_request
+from zammour.dispatch.models import Offer
+from zammour.dispatch.offers import calculate_offer_deadline, create_offer
+from zammour.drivers.service import add_driver_rating
+from zammour.geo.coverage import require_coverage
+from zammour.geo.places.reverse_geocoding import describe_location
+from zammour.geo.routing import Route, find_route
+from zammour.pricing.fares import Tariff, calculate_fare, calculate_fare_cap, get_current_tariff
+from zammour.rides.ending import expire_overdue_rides
+from zammour.rides.models import PIN_LENGTH, Ride, RideActor, RideState
+from zammour.rides.notifications import publish_ride
+from zammour.rides.queries import get_ride, list_active_rides, lock_ride_as
+from zammour.rides.tasks import expire_ride_requests
+
+
+@dataclass(frozen=True)
+class Estimate:
+    trip: Route
+    tariff: Tariff
+    distance_meters: int
+    est_fare_lbp: int
+    max_fare_lbp: int
+
+
+def estimate_ride(pickup: Coordinate, destination: Coordinate) -> Estimate:
+    require_coverage(pickup, destination)
+    trip = find_route(pickup, destination)
+    tariff = get_current_tariff()
+    fare = calculate_fare(trip.distance_meters, tariff)
+    max_fare_lbp = calculate_fare_cap(fare.total_lbp, tariff)
+    return Estimate(trip, tariff, fare.distance_meters, fare.total_lbp, max_fare_lbp)
+
+
+def request_ride(
+    rider: User,
+    driver_id: UUID,
+    pickup: Coordinate,
+    destination: Coordinate,
+    pickup_name: LocalizedText | None = None,
+    destination_name: LocalizedText | None = None,
+) -> Ride:
+    if driver_id == rider.id:
+        raise InvalidInputError("self_booking", "driverId must differ from the rider's ID")
+    estimate = estimate_ride(pickup, destination)
+    if find_active_ride(rider):
+        raise _build_active_ride_error(rider.id)
+    driver = find_available_driver(driver_id, pickup)
+    if driver is None:
+        raise _build_unavailable_error(driver_id)
+
+    ride = Ride(
+        rider_id=rider.id,
+        driver_id=driver_id,
+        pickup_lat=pickup.lat,
+        pickup_lng=pickup.lng,
+        drop_lat=destination.lat,
+        drop_lng=destination.lng,
+        pickup_name=pickup_name or describe_location(pickup).name,
+        destination_name=destination_name or describe_location(destination).name,
+        trip=estimate.trip,
+        approach=find_route(driver.coordinate, pickup),
+        tariff=estimate.tariff,
+        distance_meters=estimate.distance_meters,
+        est_fare_lbp=estimate.est_fare_lbp,
+        pin=generate_code(PIN_LENGTH, string.digits),
+        offer_expires_at=calculate_offer_deadline(),
+    )
+    _insert_and_offer_ride(ride)
+    return ride
+
+
+def get_current_ride(ride_id: UUID, user: User) -> Ride:
+    """Like get_ride, but first expire the ride if its request is overdue."""
+    ride = get_ride(ride_id, user)
+    if ride.state == RideState.REQUESTED:
+        expire_overdue_rides(Ride.id == ride.id)
+    return ride
+
+
+def find_active_ride(rider: User) -> Ride | None:
+    expire_overdue_rides(Ride.rider_id == rider.id)
+    return next((ride for ride in list_active_rides(rider) if ride.rider_id == rider.id), None)
+
+
+def rate_ride(ride_id: UUID, rider: User, rating: int) -> Ride:
+    ride = lock_ride_as(RideActor.RIDER, ride_id, rider)
+    if ride.state != RideState.COMPLETED:
+        raise ConflictError("ride_not_completed", f"A ride in state {ride.state} cannot be rated")
+    if ride.rating is None:
+        ride.rating = rating
+        add_driver_rating(ride.driver_id, rating)
+        publish_ride(ride)
+    elif ride.rating != rating:
+        raise ConflictError("already_rated", f"Ride {ride.id} already has rating {ride.rating}")
+    return ride
+
+
+def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
+    assert ride.approach, f"Ride {ride.id} in state {ride.state} has no approach"
+    return JobRequest(
+        offer=offer,
+        fare_lbp=ride.est_fare_lbp,
+        distance_meters=ride.distance_meters,
+        pickup_name=ride.pickup_name,
+        destination_name=ride.destination_name,
+        approach=ride.approach,
+        trip=ride.trip,
+    )
+
+
+def _insert_and_offer_ride(ride: Ride) -> None:
+    """Unique indexes decide the races for one rider and for one driver."""
+    try:
+        insert_row(ride)
+    except IntegrityError as error:
+        raise _build_active_ride_error(ride.rider_id) from error
+    offer = create_offer(ride.driver_id, ride.offer_expires_at, ride_id=ride.id)
+    if offer is None:
+        raise _build_unavailable_error(ride.driver_id)
+    publish_job_request(build_ride_request(ride, offer))
+    publish_ride(ride)
+    enqueue_task(expire_ride_requests, countdown_seconds=get_settings().offer_timeout_seconds)
+
+
+def _build_active_ride_error(rider_id: UUID) -> ConflictError:
+    return ConflictError("ride_already_active", f"Rider {rider_id} already has an active ride")
+
+
+def _build_unavailable_error(driver_id: UUID) -> ConflictError:
+    return ConflictError("driver_unavailable", f"Driver {driver_id} is not available near pickup")

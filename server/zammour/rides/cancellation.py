@@ -1,0 +1,73 @@
+"""The ways in which a ride ends early."""
+
+from uuid import UUID
+
+from zammour.accounts.models import User
+from zammour.core.clock import get_now
+from zammour.core.transactions import lock_row
+from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.models import OfferState
+from zammour.rides.ending import end_ride
+from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
+from zammour.rides.notifications import announce_ride_state, publish_ride
+from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
+from zammour.rides.trip import require_ride_state, settle_ride
+
+UNSTARTED_STATES = (RideState.REQUESTED, RideState.ACCEPTED, RideState.ARRIVING)
+
+
+def decline_ride(ride_id: UUID, driver: User) -> Ride:
+    """Refuse a request. Declining one that has already expired or been cancelled is harmless."""
+    ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    if ride.state not in (RideState.CANCELLED, RideState.EXPIRED):
+        require_ride_state(ride, RideState.REQUESTED)
+        _cancel_locked_ride(ride, RideActor.DRIVER, RideCancelReason.DECLINED)
+    return ride
+
+
+def cancel_ride(ride_id: UUID, user: User, note: str | None = None) -> Ride:
+    ride = lock_ride(ride_id, user)
+    actor = get_actor(ride, user)
+    if ride.cancelled_by != actor:
+        require_ride_state(ride, *UNSTARTED_STATES)
+        ride.cancel_note = note or None
+        _cancel_locked_ride(ride, actor, RideCancelReason.CANCELLED)
+    return ride
+
+
+def leave_ride(ride_id: UUID, rider: User) -> Ride:
+    """Stop sharing the position and let `rider` book again. The ride stays in progress."""
+    ride = lock_ride_as(RideActor.RIDER, ride_id, rider)
+    if ride.rider_left_at is None:
+        require_ride_state(ride, RideState.IN_PROGRESS)
+        ride.rider_left_at = get_now()
+        invalidate_assignment(ride.driver_id)
+        publish_ride(ride)
+    return ride
+
+
+def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
+    """End a stuck ride for a reviewer. Only a ride in progress can be completed."""
+    ride = lock_row(Ride, Ride.id == ride_id)
+    if is_completed:
+        settle_ride(ride)
+    else:
+        _cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
+    return ride
+
+
+def cancel_unstarted_rides(suspended_user: User) -> list[Ride]:
+    """Cancel the user's rides that have not started, and return those in progress."""
+    rides = [lock_ride(ride.id, suspended_user) for ride in list_active_rides(suspended_user)]
+    for ride in rides:
+        if ride.state in UNSTARTED_STATES:
+            _cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.SUSPENDED)
+    return [ride for ride in rides if ride.state == RideState.IN_PROGRESS]
+
+
+def _cancel_locked_ride(ride: Ride, actor: RideActor, reason: RideCancelReason) -> None:
+    offer_state = OfferState.DECLINED if actor == RideActor.DRIVER else OfferState.WITHDRAWN
+    end_ride(ride, RideState.CANCELLED, offer_state)
+    ride.cancelled_by = actor
+    ride.cancel_reason = reason
+    announce_ride_state(ride)

@@ -1,0 +1,42 @@
+"""The steps that every final state of a ride shares, and the expiry of requests."""
+
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, select
+
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.core.database import db
+from zammour.dispatch.models import Offer, OfferState
+from zammour.dispatch.offers import close_offer
+from zammour.rides.models import Ride, RideState
+from zammour.rides.notifications import announce_ride_state
+
+
+def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> None:
+    """Move the locked `ride` to `final_state`, and free its driver."""
+    ride.apply_transition(final_state)
+    ride.ended_at = get_now()
+    grace_period = timedelta(seconds=get_settings().share_link_grace_seconds)
+    ride.share_expires_at = ride.ended_at + grace_period
+    ride.approach = None
+    close_offer(Offer.ride_id == ride.id, offer_state)
+
+
+def expire_overdue_rides(*conditions: ColumnElement[bool]) -> None:
+    """Expire the unanswered requests that match `conditions`."""
+    statement = (
+        select(Ride)
+        .where(
+            *conditions,
+            Ride.ended_at.is_(None),  # Selects the partial index of active rides.
+            Ride.state == RideState.REQUESTED,
+            Ride.offer_expires_at <= get_now(),
+        )
+        .order_by(Ride.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    for ride in db.session.scalars(statement).all():
+        end_ride(ride, RideState.EXPIRED, OfferState.EXPIRED)
+        announce_ride_state(ride)

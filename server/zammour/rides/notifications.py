@@ -1,0 +1,66 @@
+from uuid import UUID
+
+from flask_babel import gettext
+
+from zammour.core.adapters import PushPayload
+from zammour.core.events import publish_event
+from zammour.push.service import enqueue_push
+from zammour.rides.models import Ride, RideActor, RideState
+from zammour.rides.schemas import DriverRideSchema, RiderRideSchema
+
+rider_ride_schema = RiderRideSchema()
+driver_ride_schema = DriverRideSchema()
+
+
+def publish_ride(ride: Ride) -> None:
+    publish_event(ride.rider_id, "ride:update", rider_ride_schema, ride)
+    publish_event(ride.driver_id, "ride:update", driver_ride_schema, ride)
+
+
+def announce_ride_state(ride: Ride) -> None:
+    """Publish the ride's new state, and push it to each participant who did not cause it."""
+    publish_ride(ride)
+    if ride.cancelled_by != RideActor.RIDER:
+        _push_ride_state(ride, ride.rider_id)
+    if ride.cancelled_by in (RideActor.RIDER, RideActor.REVIEWER):
+        _push_ride_state(ride, ride.driver_id)
+
+
+def _push_ride_state(ride: Ride, user_id: UUID) -> None:
+    def build_payload() -> PushPayload:
+        title, body = _describe_state(ride)
+        return {"title": title, "body": body, "data": {"type": "ride", "rideId": str(ride.id)}}
+
+    enqueue_push(user_id, build_payload)
+
+
+def _describe_state(ride: Ride) -> tuple[str, str]:
+    """Return the title and the body of a push."""
+    name = ride.driver.user.name
+    match ride.state:
+        case RideState.ACCEPTED:
+            return (
+                gettext("%(name)s accepted your request", name=name),
+                gettext("Look for plate %(plate)s.", plate=ride.driver.plate),
+            )
+        case RideState.ARRIVING:
+            return (
+                gettext("Your tuk-tuk is here"),
+                gettext("Tell %(name)s your ride PIN when you get in.", name=name),
+            )
+        case RideState.IN_PROGRESS:
+            return (
+                gettext("Your trip has started"),
+                gettext("You can share it with someone you trust."),
+            )
+        case RideState.COMPLETED:
+            return (
+                gettext("Your trip is complete"),
+                gettext("The fare was %(fare)s LBP.", fare=f"{ride.final_fare_lbp:,}"),
+            )
+        case RideState.EXPIRED:
+            return gettext("The driver didn't answer"), gettext("Choose another driver.")
+        case _ if ride.cancelled_by == RideActor.DRIVER:
+            return gettext("The driver can't take your ride"), gettext("Choose another driver.")
+        case _:
+            return gettext("The ride was cancelled"), gettext("Open Zammour for the details.")

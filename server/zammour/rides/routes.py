@@ -1,0 +1,149 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response, jsonify
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import Role, allow_anonymous, require_role, require_user
+from zammour.core.api import Blueprint
+from zammour.core.idempotency import make_idempotent
+from zammour.core.pagination import Page
+from zammour.rides import booking, cancellation, queries, schemas, sharing, trip
+from zammour.rides.models import Ride
+from zammour.rides.notifications import driver_ride_schema, rider_ride_schema
+
+RIDE_FOR_CALLER = {"oneOf": [schemas.RiderRideSchema, schemas.DriverRideSchema]}
+
+blueprint = Blueprint("rides", __name__)
+
+
+@blueprint.post("/estimates")
+@require_user
+@blueprint.arguments(schemas.EstimateRequestSchema)
+@blueprint.response(200, schemas.EstimateSchema)
+def estimate_ride(body: dict[str, Any]) -> booking.Estimate:
+    """Get the route, the estimated fare and the fare cap of a trip."""
+    return booking.estimate_ride(**body)
+
+
+@blueprint.post("/rides")
+@require_user
+@make_idempotent
+@blueprint.arguments(schemas.RideRequestSchema)
+@blueprint.response(201, schemas.RiderRideSchema)
+def create_ride(body: dict[str, Any]) -> Ride:
+    """Send a ride request to one driver."""
+    return booking.request_ride(get_current_user(), **body)
+
+
+@blueprint.get("/rides")
+@require_user
+@blueprint.arguments(schemas.RideHistoryQuerySchema, location="query")
+@blueprint.response(200, schemas.RidePageSchema)
+def list_rides(query: dict[str, Any]) -> Page[Ride]:
+    """List the caller's accepted rides as a rider or as a driver, newest first."""
+    return queries.list_ride_history(get_current_user(), **query)
+
+
+@blueprint.get("/rides/active")
+@require_user
+@blueprint.response(200, schemas.ActiveRideSchema)
+def get_active_ride() -> dict[str, Any]:
+    """Get the caller's active ride as a rider, if any."""
+    return {"ride": booking.find_active_ride(get_current_user())}
+
+
+@blueprint.get("/rides/<uuid:ride_id>")
+@require_user
+@blueprint.response(200, RIDE_FOR_CALLER)
+def get_ride(ride_id: UUID) -> Response:
+    """Get a ride. Only its rider receives the PIN."""
+    return _serialize_for_caller(booking.get_current_ride(ride_id, get_current_user()))
+
+
+@blueprint.post("/rides/<uuid:ride_id>/accept")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.DriverRideSchema)
+def accept_ride_offer(ride_id: UUID) -> Ride:
+    """Accept a ride request."""
+    return trip.accept_ride(ride_id, get_current_user())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/decline")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.DriverRideSchema)
+def decline_ride_offer(ride_id: UUID) -> Ride:
+    """Decline a ride request."""
+    return cancellation.decline_ride(ride_id, get_current_user())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/arrive")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.DriverRideSchema)
+def arrive_at_pickup(ride_id: UUID) -> Ride:
+    """Report that the driver is at the pickup."""
+    return trip.arrive_at_pickup(ride_id, get_current_user())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/pin")
+@require_role(Role.DRIVER)
+@blueprint.arguments(schemas.RidePinSchema)
+@blueprint.response(200, schemas.DriverRideSchema)
+def submit_ride_pin(body: dict[str, Any], ride_id: UUID) -> Ride:
+    """Start the trip with the rider's PIN."""
+    return trip.start_ride(ride_id, get_current_user(), **body)
+
+
+@blueprint.post("/rides/<uuid:ride_id>/dropoff")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.DriverRideSchema)
+def drop_off_rider(ride_id: UUID) -> Ride:
+    """Fix the final fare from the fixes uploaded so far."""
+    return trip.drop_off_rider(ride_id, get_current_user())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/complete")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.DriverRideSchema)
+def complete_ride(ride_id: UUID) -> Ride:
+    """Confirm that the cash was collected. Without a drop-off, the ride costs the estimate."""
+    return trip.complete_ride(ride_id, get_current_user())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/cancel")
+@require_user
+@blueprint.arguments(schemas.RideCancellationSchema, required=False)
+@blueprint.response(200, RIDE_FOR_CALLER)
+def cancel_booked_ride(body: dict[str, Any], ride_id: UUID) -> Response:
+    """Cancel a ride that has not started, as its rider or its driver."""
+    return _serialize_for_caller(cancellation.cancel_ride(ride_id, get_current_user(), **body))
+
+
+@blueprint.post("/rides/<uuid:ride_id>/rating")
+@require_user
+@blueprint.arguments(schemas.RideRatingSchema)
+@blueprint.response(200, schemas.RiderRideSchema)
+def rate_ride(body: dict[str, Any], ride_id: UUID) -> Ride:
+    """Rate a completed ride, once."""
+    return booking.rate_ride(ride_id, get_current_user(), **body)
+
+
+@blueprint.post("/rides/<uuid:ride_id>/share")
+@require_user
+@blueprint.response(200, schemas.ShareLinkSchema)
+def share_ride(ride_id: UUID) -> dict[str, Any]:
+    """Get the public tracking link of an active ride."""
+    return {"url": sharing.create_share_url(ride_id, get_current_user())}
+
+
+@blueprint.get("/shared-trips/<token>")
+@allow_anonymous
+@blueprint.response(200, schemas.SharedTripSchema)
+def get_shared_trip(token: str) -> Ride:
+    """Get the public view of a shared ride, until one hour after its end."""
+    return sharing.get_shared_ride(token)
+
+
+def _serialize_for_caller(ride: Ride) -> Response:
+    is_rider = get_current_user().id == ride.rider_id
+    return jsonify((rider_ride_schema if is_rider else driver_ride_schema).dump(ride))

@@ -1,0 +1,137 @@
+from marshmallow import fields, validate
+
+from zammour.core.pagination import PageQuerySchema, PageSchema
+from zammour.core.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
+from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
+from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
+from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState
+
+
+class EstimateRequestSchema(Schema):
+    pickup = fields.Nested(CoordinateSchema, required=True)
+    destination = fields.Nested(CoordinateSchema, required=True)
+
+
+class RideRequestSchema(EstimateRequestSchema):
+    driver_id = fields.UUID(required=True)
+    pickup_name = fields.Nested(LocalizedTextSchema, allow_none=True)
+    destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
+
+
+class RidePinSchema(Schema):
+    pin = Code(required=True, min_length=PIN_LENGTH, max_length=PIN_LENGTH)
+
+
+class RideCancellationSchema(Schema):
+    note = Text(min_length=0, max_length=200, allow_none=True)
+
+
+class RideRatingSchema(Schema):
+    rating = fields.Integer(required=True, strict=True, validate=validate.Range(1, 5))
+
+
+class RideHistoryQuerySchema(PageQuerySchema):
+    role = fields.String(load_default="rider", validate=validate.OneOf(["rider", "driver"]))
+
+
+class EstimateSchema(Schema):
+    distance_km = Kilometers(required=True, attribute="distance_meters")
+    duration_seconds = fields.Integer(required=True, attribute="trip.duration_seconds")
+    est_fare_lbp = fields.Integer(required=True)
+    max_fare_lbp = fields.Integer(required=True)
+    is_approximate = fields.Boolean(required=True, attribute="trip.is_approximate")
+    route = Path(required=True, attribute="trip.path")
+
+
+class FareBreakdownSchema(Schema):
+    base_lbp = fields.Integer(required=True)
+    per_km_lbp = fields.Integer(required=True)
+    distance_lbp = fields.Integer(required=True)
+    rounding_lbp = fields.Integer(required=True)
+    total_lbp = fields.Integer(required=True)
+    is_minimum_applied = fields.Boolean(required=True)
+    is_cap_applied = fields.Boolean(required=True)
+
+
+class RideSummarySchema(Schema):
+    id = fields.UUID(required=True)
+    version = fields.Integer(required=True)
+    state = fields.Enum(RideState, by_value=True, required=True)
+    pickup_lat = fields.Float(required=True)
+    pickup_lng = fields.Float(required=True)
+    drop_lat = fields.Float(required=True)
+    drop_lng = fields.Float(required=True)
+    pickup_name = fields.Nested(LocalizedTextSchema, required=True)
+    destination_name = fields.Nested(LocalizedTextSchema, required=True)
+    distance_km = Kilometers(required=True, attribute="distance_meters")
+    est_fare_lbp = fields.Integer(required=True)
+    final_fare_lbp = fields.Integer(required=True, allow_none=True)
+    points_earned = fields.Integer(required=True, allow_none=True)
+    cancelled_by = fields.Enum(RideActor, by_value=True, required=True, allow_none=True)
+    created_at = fields.DateTime(required=True)
+    ended_at = fields.DateTime(required=True, allow_none=True)
+
+
+class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
+    """The fields that both the rider and the driver receive."""
+
+    rider_id = fields.UUID(required=True)
+    driver_id = fields.UUID(required=True)
+    rider_name = fields.String(required=True, allow_none=True, attribute="rider.name")
+    driver = fields.Nested(DriverCardSchema, required=True)
+    driver_position = fields.Nested(DriverPositionSchema, required=True, allow_none=True)
+    fare_breakdown = fields.Nested(FareBreakdownSchema, required=True, attribute="fare")
+    distance_source = fields.Enum(DistanceSource, by_value=True, required=True, allow_none=True)
+    pin_locked_until = fields.DateTime(required=True, allow_none=True)
+    remaining_pin_attempts = fields.Integer(required=True)
+    cancel_reason = fields.Enum(RideCancelReason, by_value=True, required=True, allow_none=True)
+    cancel_note = fields.String(required=True, allow_none=True)
+    offer_expires_at = fields.DateTime(required=True)
+    accepted_at = fields.DateTime(required=True, allow_none=True)
+    arrived_at = fields.DateTime(required=True, allow_none=True)
+    started_at = fields.DateTime(required=True, allow_none=True)
+    dropped_off_at = fields.DateTime(required=True, allow_none=True)
+
+
+class RiderRideSchema(ParticipantRideSchema):
+    viewer_role = fields.String(required=True, dump_default="rider")
+    pin = fields.String(required=True)
+    driver_phone = fields.String(required=True, allow_none=True)
+    approach = fields.Nested(
+        ApproachSchema, required=True, allow_none=True, attribute="accepted_approach"
+    )
+    rider_left_at = fields.DateTime(required=True, allow_none=True)
+    rating = fields.Integer(required=True, allow_none=True)
+
+
+class DriverRideSchema(ParticipantRideSchema):
+    viewer_role = fields.String(required=True, dump_default="driver")
+    approach = fields.Nested(ApproachSchema, required=True, allow_none=True)
+
+
+class ActiveRideSchema(Schema):
+    ride = fields.Nested(RiderRideSchema, required=True, allow_none=True)
+
+
+class RidePageSchema(PageSchema):
+    items = fields.List(fields.Nested(RideSummarySchema), required=True)
+
+
+class ShareLinkSchema(Schema):
+    url = fields.String(required=True)
+
+
+class SharedTripSchema(Schema):
+    version = fields.Integer(required=True)
+    state = fields.Enum(RideState, by_value=True, required=True)
+    rider_name = fields.String(required=True, allow_none=True, attribute="rider.name")
+    driver = fields.Nested(DriverCardSchema, required=True)
+    driver_position = fields.Nested(DriverPositionSchema, required=True, allow_none=True)
+    pickup = fields.Nested(CoordinateSchema, required=True)
+    destination = fields.Nested(CoordinateSchema, required=True)
+    pickup_name = fields.Nested(LocalizedTextSchema, required=True)
+    destination_name = fields.Nested(LocalizedTextSchema, required=True)
+    route = Path(required=True, attribute="trip.path")
+    started_at = fields.DateTime(required=True, allow_none=True)
+    rider_left_at = fields.DateTime(required=True, allow_none=True)
+    ended_at = fields.DateTime(required=True, allow_none=True)

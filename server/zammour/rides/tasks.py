@@ -1,0 +1,8 @@
+from zammour.core.task_queue import register_periodic_task
+from zammour.rides.ending import expire_overdue_rides
+
+
+@register_periodic_task(interval_seconds=10)
+def expire_ride_requests() -> None:
+    """Each request also enqueues this task with a countdown to its deadline."""
+    expire_overdue_rides()

@@ -1,0 +1,115 @@
+"""The driver's steps, from acceptance to completion. Repeating a step changes nothing."""
+
+from datetime import datetime, timedelta
+from typing import NoReturn
+from uuid import UUID
+
+from zammour.accounts.models import User
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.core.database import db
+from zammour.core.errors import ApiError, ConflictError, InvalidInputError
+from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.models import Offer, OfferState
+from zammour.dispatch.offers import accept_offer
+from zammour.points.service import award_ride_points
+from zammour.rides.ending import end_ride
+from zammour.rides.metering import measure_ride_distance, set_final_fare
+from zammour.rides.models import Ride, RideActor, RideState
+from zammour.rides.notifications import announce_ride_state, publish_ride
+from zammour.rides.queries import lock_ride_as
+
+
+def accept_ride(ride_id: UUID, driver: User) -> Ride:
+    ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    if ride.accepted_at is None:
+        accept_offer(Offer.ride_id == ride.id)
+        ride.apply_transition(RideState.ACCEPTED)
+        ride.accepted_at = get_now()
+        announce_ride_state(ride)
+    return ride
+
+
+def arrive_at_pickup(ride_id: UUID, driver: User) -> Ride:
+    ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    if ride.arrived_at is None:
+        ride.apply_transition(RideState.ARRIVING)
+        ride.arrived_at = get_now()
+        announce_ride_state(ride)
+    return ride
+
+
+def start_ride(ride_id: UUID, driver: User, pin: str) -> Ride:
+    ride = arrive_at_pickup(ride_id, driver)
+    if ride.started_at:
+        return ride
+    require_ride_state(ride, RideState.ARRIVING)
+    if ride.pin_locked_until and ride.pin_locked_until > get_now():
+        raise _build_pin_lock_error(ride.pin_locked_until)
+    ride.pin_locked_until = None
+    if pin != ride.pin:
+        _reject_pin(ride)
+
+    ride.apply_transition(RideState.IN_PROGRESS)
+    ride.started_at = get_now()
+    invalidate_assignment(ride.driver_id)
+    announce_ride_state(ride)
+    return ride
+
+
+def drop_off_rider(ride_id: UUID, driver: User) -> Ride:
+    ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    if ride.final_fare_lbp is None:
+        require_ride_state(ride, RideState.IN_PROGRESS)
+        set_final_fare(ride, measure_ride_distance(ride))
+        publish_ride(ride)
+    return ride
+
+
+def complete_ride(ride_id: UUID, driver: User) -> Ride:
+    ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    if ride.state != RideState.COMPLETED:
+        settle_ride(ride)
+    return ride
+
+
+def settle_ride(ride: Ride) -> None:
+    """Complete the locked `ride`. Without an earlier drop-off, it costs the estimate."""
+    end_ride(ride, RideState.COMPLETED, OfferState.FINISHED)
+    if ride.final_fare_lbp is None:
+        set_final_fare(ride, measured_meters=None)
+    ride.points_earned = award_ride_points(
+        ride.rider_id, ride.id, ride.fare.total_lbp, ride.destination_name
+    )
+    announce_ride_state(ride)
+
+
+def require_ride_state(ride: Ride, *expected_states: RideState) -> None:
+    if ride.state not in expected_states:
+        raise ConflictError(
+            "invalid_transition",
+            f"Ride state must be {' or '.join(expected_states)}, got {ride.state}",
+            {"state": ride.state},
+        )
+
+
+def _reject_pin(ride: Ride) -> NoReturn:
+    ride.failed_pin_count += 1
+    error: ApiError
+    if ride.remaining_pin_attempts > 0:
+        details = {"remainingAttempts": ride.remaining_pin_attempts}
+        error = InvalidInputError("wrong_pin", "pin does not match the ride's PIN", details)
+    else:
+        ride.failed_pin_count = 0
+        ride.pin_locked_until = get_now() + timedelta(seconds=get_settings().pin_lock_seconds)
+        error = _build_pin_lock_error(ride.pin_locked_until)
+    publish_ride(ride)
+    db.session.commit()  # The attempt counts although the request fails.
+    raise error
+
+
+def _build_pin_lock_error(locked_until: datetime) -> ConflictError:
+    deadline = locked_until.isoformat()
+    return ConflictError(
+        "pin_locked", f"PIN entry is locked until {deadline}", {"lockedUntil": deadline}
+    )

@@ -1,0 +1,37 @@
+from typing import Any
+
+from flask_jwt_extended import get_current_user
+
+from zammour.core.access import Role, require_role
+from zammour.core.api import Blueprint
+from zammour.drivers.models import DriverProfile, DriverStatus
+from zammour.drivers.schemas import DriverProfileSchema
+from zammour.tracking import driver_state, schemas
+
+blueprint = Blueprint("tracking", __name__)
+
+
+@blueprint.get("/driver/state")
+@require_role(Role.DRIVER)
+@blueprint.response(200, schemas.DriverStateSchema)
+def get_driver_state() -> driver_state.DriverState:
+    """Get the driver's profile, with the pending offer or the current ride or delivery."""
+    return driver_state.get_driver_state(get_current_user())
+
+
+@blueprint.put("/driver/status")
+@require_role(Role.DRIVER)
+@blueprint.arguments(schemas.DriverStatusUpdateSchema)
+@blueprint.response(200, DriverProfileSchema)
+def change_driver_status(body: dict[str, Any]) -> DriverProfile:
+    """Go online or offline."""
+    return driver_state.change_driver_status(get_current_user(), DriverStatus(body["status"]))
+
+
+@blueprint.post("/driver/locations")
+@require_role(Role.DRIVER)
+@blueprint.arguments(schemas.FixUploadSchema)
+@blueprint.response(200, schemas.PendingOfferSchema)
+def upload_driver_locations(body: dict[str, Any]) -> dict[str, Any]:
+    """Upload up to 100 fixes, and get the pending offer. An empty list only marks presence."""
+    return {"offer": driver_state.upload_fixes(get_current_user(), body["locations"])}

@@ -1,0 +1,48 @@
+"""The inbound `driver:location` event: one fix, or `{locations: [...]}`.
+
+The acknowledgement is `{error: null}` once the fixes are committed, or `{error: {code, message}}`.
+"""
+
+from typing import Any
+
+from flask import Flask
+from marshmallow import ValidationError
+
+from zammour.core.error_handlers import OUTAGE_ERRORS
+from zammour.core.events import socketio
+from zammour.pricing.fixes import Fix
+from zammour.tracking.batching import FixBatcher
+from zammour.tracking.schemas import FixSchema, FixUploadSchema
+
+fix_schema = FixSchema()
+fix_upload_schema = FixUploadSchema()
+
+
+def register_location_handler(app: Flask) -> None:
+    """Register on the underlying server, which builds no Flask request context per event."""
+    server = socketio.server
+    batcher = FixBatcher(app)
+
+    def handle_location(socket_id: str, payload: Any = None, *_extra_arguments: Any) -> Any:
+        try:
+            fixes = _parse_fixes(payload)
+            is_driver = batcher.submit_fixes(server.get_session(socket_id)["user_id"], fixes)
+        except ValidationError as error:
+            return _build_refusal("invalid_input", f"Validation failed: {error.messages}")
+        except OUTAGE_ERRORS:
+            return _build_refusal("service_unavailable", "PostgreSQL or Redis is unavailable")
+        if not is_driver:
+            return _build_refusal("role_required", "This event requires the driver role")
+        return {"error": None}
+
+    server.on("driver:location", handle_location)
+
+
+def _parse_fixes(payload: Any) -> list[Fix]:
+    if isinstance(payload, dict) and "locations" in payload:
+        return fix_upload_schema.load(payload)["locations"]
+    return [fix_schema.load(payload)]
+
+
+def _build_refusal(code: str, message: str) -> dict[str, Any]:
+    return {"error": {"code": code, "message": message}}
