@@ -18,6 +18,7 @@ from dev.factories.gifts import create_gift
 from dev.factories.points import DESTINATION_NAME, create_member
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clock import advance_clock
+from tests.helpers.trips import run_task
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.gifts.models import Reservation, ReservationState
@@ -91,8 +92,7 @@ class RewardsMachine(RuleBasedStateMachine):
     def advance_days(self, days, is_worker_stopped):
         advance_clock(days=days)
         if not is_worker_stopped:
-            expire_overdue_reservations()
-            db.session.expire_all()
+            run_task(expire_overdue_reservations)
 
     @invariant()
     def check_balance_equals_ledger_sum(self):

@@ -8,8 +8,8 @@ from dev.factories.points import create_member
 from dev.factories.stores import create_store
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
+from tests.helpers.trips import run_task
 from zammour.core.adapters import get_adapters
-from zammour.core.database import db
 from zammour.core.locales import Locale
 from zammour.gifts.reservations import cancel_reservation
 from zammour.gifts.tasks import expire_overdue_reservations
@@ -22,12 +22,6 @@ def post_reservation(member, gift, headers=None, **fields):
 
 def post_cancellation(reservation):
     return create_client(reservation.user).post(f"/reservations/{reservation.id}/cancel")
-
-
-def run_expiry_task():
-    db.session.commit()
-    expire_overdue_reservations()
-    db.session.expire_all()
 
 
 def test_reserve_deducts_points_and_stock():
@@ -142,7 +136,7 @@ def test_reservation_is_kept_until_14_days_have_passed():
     reservation = create_reservation()
     advance_clock(days=13, hours=23)
 
-    run_expiry_task()
+    run_task(expire_overdue_reservations)
 
     assert reservation.state == "reserved"
 
@@ -152,8 +146,8 @@ def test_expiry_returns_points_and_stock_once():
     reservation = create_reservation(member, gift)
     advance_clock(days=14)
 
-    run_expiry_task()
-    run_expiry_task()
+    run_task(expire_overdue_reservations)
+    run_task(expire_overdue_reservations)
 
     assert (reservation.state, member.points_balance, gift.stock) == ("expired", 120, 5)
 
@@ -163,7 +157,7 @@ def test_expiry_sends_push_in_member_language():
     member.locale, member.push_token = Locale.AR, "device-1"
     advance_clock(days=14)
 
-    run_expiry_task()
+    run_task(expire_overdue_reservations)
 
     [payload] = get_adapters().push_sender.get_sent_payloads(member.id)
     assert payload["title"] == "انتهت مدة حجز هديتك"

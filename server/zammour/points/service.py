@@ -28,9 +28,6 @@ def award_ride_points(
     inviter_id = rider.invited_by if rider.invited_by and not _has_ride_entry(rider_id) else None
     for user_id in sorted(filter(None, [rider_id, inviter_id])):
         lock_user(user_id)
-    # A rider who has left a ride can delete the account before the driver completes it.
-    if rider.deleted_at:
-        return 0
 
     points = calculate_ride_points(fare_lbp)
     append_entry(rider_id, points, PointsReason.RIDE, ride_id, destination_name)

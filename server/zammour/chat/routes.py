@@ -1,0 +1,30 @@
+from typing import Any
+from uuid import UUID
+
+from flask_jwt_extended import get_current_user
+
+from zammour.chat import service
+from zammour.chat.models import Message
+from zammour.chat.schemas import MessagePageSchema, MessageRequestSchema, MessageSchema
+from zammour.core.access import require_user
+from zammour.core.api import Blueprint
+from zammour.core.pagination import Page
+
+blueprint = Blueprint("chat", __name__)
+
+
+@blueprint.get("/rides/<uuid:ride_id>/messages")
+@require_user
+@blueprint.response(200, MessagePageSchema)
+def list_messages(ride_id: UUID) -> Page[Message]:
+    """List all of a ride's messages, oldest first."""
+    return Page(service.list_messages(ride_id, get_current_user()))
+
+
+@blueprint.post("/rides/<uuid:ride_id>/messages")
+@require_user
+@blueprint.arguments(MessageRequestSchema)
+@blueprint.response(201, MessageSchema)
+def send_message(body: dict[str, Any], ride_id: UUID) -> Message:
+    """Send a message. Repeating a clientId returns the stored message."""
+    return service.send_message(ride_id, get_current_user(), **body)

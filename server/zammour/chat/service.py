@@ -1,0 +1,82 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from flask_babel import gettext
+from sqlalchemy import func, select
+
+from zammour.accounts.models import User
+from zammour.chat.models import Message
+from zammour.chat.schemas import MessageSchema
+from zammour.core.adapters import PushPayload
+from zammour.core.database import db
+from zammour.core.errors import ConflictError
+from zammour.core.events import publish_event
+from zammour.core.transactions import insert_row
+from zammour.push.service import enqueue_push
+from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
+from zammour.rides.queries import get_ride, lock_ride
+
+# The limit is per sender, so that one side cannot use up the other side's messages.
+MAX_MESSAGES_PER_SENDER = 250
+
+message_schema = MessageSchema()
+
+
+def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Message:
+    """Store and deliver a message. A resend returns the stored one, even after the ride."""
+    ride = lock_ride(ride_id, sender)
+    identity = {"ride_id": ride.id, "sender_id": sender.id, "client_id": client_id}
+    stored_message = db.session.scalar(select(Message).filter_by(**identity))
+    if stored_message:
+        return stored_message
+
+    _check_chat_open(ride)
+    _check_message_limit(ride, sender)
+    sequence_number = _get_last_sequence_number(ride) + 1
+    message = insert_row(Message(**identity, sequence_number=sequence_number, body=body))
+
+    recipient_id = ride.driver_id if sender.id == ride.rider_id else ride.rider_id
+    for user_id in (recipient_id, sender.id):
+        publish_event(user_id, "chat:message", message_schema, message)
+    enqueue_push(recipient_id, lambda: _build_push_payload(ride, message))
+    return message
+
+
+def list_messages(ride_id: UUID, user: User) -> Sequence[Message]:
+    ride = get_ride(ride_id, user)
+    statement = select(Message).where(Message.ride_id == ride.id)
+    return db.session.scalars(statement.order_by(Message.sequence_number)).all()
+
+
+def _check_chat_open(ride: Ride) -> None:
+    if ride.state not in ASSIGNED_RIDE_STATES or ride.rider_left_at:
+        raise ConflictError(
+            "chat_closed", f"Ride {ride.id} is not accepted, has ended or was left by the rider"
+        )
+
+
+def _check_message_limit(ride: Ride, sender: User) -> None:
+    statement = select(func.count()).where(
+        Message.ride_id == ride.id, Message.sender_id == sender.id
+    )
+    if db.session.scalars(statement).one() >= MAX_MESSAGES_PER_SENDER:
+        raise ConflictError(
+            "too_many_messages",
+            f"A sender may send at most {MAX_MESSAGES_PER_SENDER} messages per ride",
+            {"maxMessages": MAX_MESSAGES_PER_SENDER},
+        )
+
+
+def _get_last_sequence_number(ride: Ride) -> int:
+    statement = select(func.max(Message.sequence_number)).where(Message.ride_id == ride.id)
+    return db.session.scalar(statement) or 0
+
+
+def _build_push_payload(ride: Ride, message: Message) -> PushPayload:
+    if message.sender_id == ride.driver_id:
+        title = gettext("Message from your driver")
+    else:
+        title = gettext("Message from your rider")
+    return PushPayload(
+        title=title, body=message.body, data={"type": "chat", "rideId": str(ride.id)}
+    )

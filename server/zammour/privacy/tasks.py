@@ -1,0 +1,44 @@
+"""Retention: GPS traces and expired rows are deleted after their configured periods."""
+
+from datetime import datetime, timedelta
+from functools import partial
+
+from sqlalchemy import delete
+
+from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.core.database import db
+from zammour.core.events import socketio
+from zammour.core.models import IdempotencyRecord
+from zammour.core.task_queue import register_periodic_task
+from zammour.core.transactions import run_after_commit
+from zammour.dispatch.offers import delete_closed_offers_before
+from zammour.rides.retention import delete_fixes_before
+
+RETENTION_INTERVAL_SECONDS = 3_600
+
+
+@register_periodic_task(RETENTION_INTERVAL_SECONDS)
+def delete_expired_traces() -> None:
+    delete_fixes_before(get_now() - timedelta(days=get_settings().trace_retention_days))
+
+
+@register_periodic_task(RETENTION_INTERVAL_SECONDS)
+def delete_expired_rows() -> None:
+    cutoff = get_now() - timedelta(days=get_settings().expired_row_retention_days)
+    _disconnect_sockets_before(cutoff)
+    db.session.execute(delete(AuthSession).where(AuthSession.expires_at < cutoff))
+    db.session.execute(delete(SignInCode).where(SignInCode.expires_at < cutoff))
+    db.session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff))
+    delete_closed_offers_before(cutoff)
+
+
+def _disconnect_sockets_before(cutoff: datetime) -> None:
+    """Delete the rows that a killed server process leaves behind.
+
+    A socket that is still open is disconnected, because revocation cannot find it without its row.
+    """
+    statement = delete(SocketConnection).where(SocketConnection.created_at < cutoff)
+    for socket_id in db.session.scalars(statement.returning(SocketConnection.socket_id)):
+        run_after_commit(partial(socketio.server.disconnect, socket_id))

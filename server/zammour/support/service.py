@@ -1,0 +1,120 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from flask_babel import gettext
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import joinedload, selectinload
+
+from zammour.accounts.models import User
+from zammour.accounts.service import lock_user
+from zammour.core.adapters import PushPayload
+from zammour.core.clock import get_now
+from zammour.core.database import db
+from zammour.core.errors import ConflictError
+from zammour.core.events import publish_event
+from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.deliveries.models import DeliveryOrder
+from zammour.push.service import enqueue_push
+from zammour.rides.cancellation import leave_ride
+from zammour.rides.models import Ride
+from zammour.rides.queries import get_ride
+from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
+from zammour.support.schemas import TicketSchema
+
+MAX_OPEN_TICKETS = 20
+
+ticket_schema = TicketSchema()
+
+
+def create_ticket(
+    user: User, body: str, ride_id: UUID | None = None, is_urgent: bool = False
+) -> Ticket:
+    ride = get_ride(ride_id, user) if ride_id else None
+    _check_open_ticket_limit(lock_user(user.id))
+    ticket = insert_row(Ticket(user=user, ride=ride, body=body, is_urgent=is_urgent))
+    _publish_ticket(ticket)
+    return ticket
+
+
+def report_left_ride(ride_id: UUID, rider: User) -> Ticket:
+    """Release the rider from a ride in progress, and open one urgent ticket for that ride."""
+    ride = leave_ride(ride_id, rider)
+    identity = {"user_id": rider.id, "ride_id": ride.id, "kind": TicketKind.LEFT_RIDE}
+    ticket = db.session.scalar(select(Ticket).filter_by(**identity))
+    if ticket is None:
+        ticket = insert_row(Ticket(**identity, is_urgent=True))
+        _publish_ticket(ticket)
+    return ticket
+
+
+def create_suspension_tickets(
+    user: User, rides: Iterable[Ride], orders: Iterable[DeliveryOrder]
+) -> None:
+    columns = {"user": user, "kind": TicketKind.SUSPENSION, "is_urgent": True}
+    db.session.add_all(Ticket(**columns, ride=ride) for ride in rides)
+    db.session.add_all(Ticket(**columns, delivery_order=order) for order in orders)
+
+
+def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
+    ticket = lock_row(Ticket, Ticket.id == ticket_id)
+    if ticket.state == TicketState.CLOSED:
+        raise ConflictError("ticket_closed", f"Ticket {ticket.id} is closed")
+    ticket.replies.append(TicketReply(author=reviewer, body=body))
+    ticket.replied_at = get_now()
+    _publish_ticket(ticket)
+    if ticket.is_visible_to_user:
+        enqueue_push(ticket.user_id, lambda: _build_reply_payload(ticket))
+    return ticket
+
+
+def close_ticket(ticket_id: UUID) -> Ticket:
+    ticket = lock_row(Ticket, Ticket.id == ticket_id)
+    ticket.apply_transition(TicketState.CLOSED)
+    _publish_ticket(ticket)
+    return ticket
+
+
+def get_ticket(ticket_id: UUID, user: User) -> Ticket:
+    return get_row(Ticket, Ticket.id == ticket_id, _build_visibility_condition(user))
+
+
+def list_tickets(user: User, cursor: Cursor | None, limit: int) -> Page[Ticket]:
+    statement = (
+        select(Ticket)
+        .where(_build_visibility_condition(user))
+        .options(
+            joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
+            selectinload(Ticket.replies),
+        )
+    )
+    return fetch_page(statement, cursor, limit)
+
+
+def _build_visibility_condition(user: User) -> ColumnElement[bool]:
+    return (Ticket.user_id == user.id) & Ticket.is_visible_to_user
+
+
+def _check_open_ticket_limit(user: User) -> None:
+    statement = select(func.count()).where(
+        _build_visibility_condition(user), Ticket.state == TicketState.OPEN
+    )
+    if db.session.scalars(statement).one() >= MAX_OPEN_TICKETS:
+        raise ConflictError(
+            "too_many_open_tickets",
+            f"A user may have at most {MAX_OPEN_TICKETS} open tickets",
+            {"maxOpenTickets": MAX_OPEN_TICKETS},
+        )
+
+
+def _publish_ticket(ticket: Ticket) -> None:
+    if ticket.is_visible_to_user:
+        publish_event(ticket.user_id, "ticket:update", ticket_schema, ticket)
+
+
+def _build_reply_payload(ticket: Ticket) -> PushPayload:
+    return PushPayload(
+        title=gettext("We replied to your help request"),
+        body=gettext("Open Help and safety to read the reply."),
+        data={"type": "ticket", "ticketId": str(ticket.id)},
+    )
