@@ -5,12 +5,15 @@ from scipy.spatial import KDTree
 
 from zammour.core.locales import LocalizedText
 from zammour.geo.places.place import Place, PlaceKind
+from zammour.geo.places.projection import project_to_meters
 
 COUNTRY_NAME: LocalizedText = {"en": "Lebanon", "ar": "لبنان"}
 RADIUS_METERS_BY_IMPORTANCE = {0.45: 1_000, 0.7: 1_500, 0.9: 2_500, 1: 4_000}
-CANDIDATE_TOWN_COUNT = 8
+CANDIDATE_COUNT = 8
 NEIGHBOURHOOD_RADIUS_METERS = 1_000
+VILLAGE_IMPORTANCE = 0.6
 MAIN_TOWN_IMPORTANCE = 0.8
+CITY_IMPORTANCE = 0.9
 
 
 def estimate_radius_meters(importances: np.ndarray) -> np.ndarray:
@@ -24,40 +27,75 @@ def format_near(name: LocalizedText) -> LocalizedText:
     return {"en": f"Near {name['en']}", "ar": f"قرب {name['ar']}"}
 
 
+def reclassify_city_districts(places: list[Place]) -> list[Place]:
+    """Turn villages inside a city into neighbourhoods, so that their addresses name the city."""
+    cities = [
+        place
+        for place in places
+        if place.kind == PlaceKind.TOWN and place.importance >= CITY_IMPORTANCE
+    ]
+    tree = KDTree(project_to_meters([place.coordinate for place in places]))
+    indices_by_city = tree.query_ball_point(
+        project_to_meters([city.coordinate for city in cities]),
+        estimate_radius_meters(np.array([city.importance for city in cities])),
+    )
+    urban_indices = set().union(*indices_by_city)
+    return [
+        place._replace(kind=PlaceKind.NEIGHBOURHOOD)
+        if index in urban_indices and place.is_settlement and place.importance <= VILLAGE_IMPORTANCE
+        else place
+        for index, place in enumerate(places)
+    ]
+
+
+class WeightedTree:
+    """Finds the nearest of `place_indices`, with each distance divided by the place's weight."""
+
+    def __init__(
+        self, place_indices: np.ndarray, positions: np.ndarray, weights: np.ndarray
+    ) -> None:
+        self._place_indices = place_indices
+        self._tree = KDTree(positions[place_indices])
+        self._weights = weights[place_indices]
+
+    def find_nearest(self, positions: np.ndarray) -> np.ndarray:
+        distances, candidates = self._tree.query(positions, CANDIDATE_COUNT)
+        best_columns = (distances / self._weights[candidates]).argmin(axis=1)
+        return self._place_indices[candidates[np.arange(len(positions)), best_columns]]
+
+
 class AreaLocator:
+    """A city reaches further than a village, and a well-known neighbourhood than an obscure one."""
+
     def __init__(self, places: list[Place], positions: np.ndarray) -> None:
-        self._places = places
+        importances = np.array([place.importance for place in places])
+        towns = np.flatnonzero([place.kind == PlaceKind.TOWN for place in places])
+        main_towns = towns[importances[towns] >= MAIN_TOWN_IMPORTANCE]
+        neighbourhoods = np.flatnonzero([place.kind == PlaceKind.NEIGHBOURHOOD for place in places])
+        # The town alone is a better address than a neighbourhood in the other script.
+        is_bilingual = [places[index].is_bilingual for index in neighbourhoods]
         self._positions = positions
-        self._towns = self._find_indices(PlaceKind.TOWN)
-        self._neighbourhoods = self._find_indices(PlaceKind.NEIGHBOURHOOD)
-        town_importances = np.array([places[index].importance for index in self._towns])
-        self._town_radii = estimate_radius_meters(town_importances)
-        self._main_towns = self._towns[town_importances >= MAIN_TOWN_IMPORTANCE]
-        self._town_tree = KDTree(positions[self._towns])
-        self._neighbourhood_tree = KDTree(positions[self._neighbourhoods])
+        self._towns = towns
+        self._neighbourhoods = neighbourhoods
+        self._town_tree = WeightedTree(towns, positions, estimate_radius_meters(importances))
+        self._main_town_tree = WeightedTree(main_towns, positions, importances)
+        self._neighbourhood_tree = WeightedTree(
+            neighbourhoods[is_bilingual], positions, importances**2
+        )
 
     def find_settlements(self, positions: np.ndarray) -> np.ndarray:
         """Return the place index of each position's neighbourhood, or else of its town."""
-        distances, nearest = self._neighbourhood_tree.query(positions)
-        neighbourhoods = self._neighbourhoods[nearest]
-        towns = self._find_towns(positions)
-        is_same_town = self._find_towns(self._positions[neighbourhoods]) == towns
-        is_inside = is_same_town & (distances <= NEIGHBOURHOOD_RADIUS_METERS)
-        return np.where(is_inside, neighbourhoods, towns)
+        towns = self._town_tree.find_nearest(positions)
+        neighbourhoods = self._neighbourhood_tree.find_nearest(positions)
+        centres = self._positions[neighbourhoods]
+        is_same_town = self._town_tree.find_nearest(centres) == towns
+        is_close = np.linalg.norm(centres - positions, axis=1) <= NEIGHBOURHOOD_RADIUS_METERS
+        return np.where(is_same_town & is_close, neighbourhoods, towns)
 
     def find_parents(self) -> np.ndarray:
         """Return the index of each place's settlement. A town's is the nearest main town."""
         parents = self.find_settlements(self._positions)
-        parents[self._neighbourhoods] = self._find_towns(self._positions[self._neighbourhoods])
-        _, nearest = KDTree(self._positions[self._main_towns]).query(self._positions[self._towns])
-        parents[self._towns] = self._main_towns[nearest]
+        neighbourhoods, towns = self._neighbourhoods, self._towns
+        parents[neighbourhoods] = self._town_tree.find_nearest(self._positions[neighbourhoods])
+        parents[towns] = self._main_town_tree.find_nearest(self._positions[towns])
         return parents
-
-    def _find_towns(self, positions: np.ndarray) -> np.ndarray:
-        """Measure in radii, so that a city's edge is not assigned to the village beside it."""
-        distances, candidates = self._town_tree.query(positions, CANDIDATE_TOWN_COUNT)
-        best_columns = (distances / self._town_radii[candidates]).argmin(axis=1)
-        return self._towns[candidates[np.arange(len(positions)), best_columns]]
-
-    def _find_indices(self, kind: PlaceKind) -> np.ndarray:
-        return np.flatnonzero([place.kind == kind for place in self._places])

@@ -1,7 +1,5 @@
 """Merges records of one place: the ways of a street, a node and its building, a bundled copy."""
 
-from functools import lru_cache
-
 import numpy as np
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
@@ -30,7 +28,10 @@ def merge_duplicates(
 ) -> tuple[list[Place], np.ndarray]:
     """Return the merged places, and the index among them of each of `imported_places`."""
     imported_count = len(imported_places)
-    group_count, group_indices = _group_duplicates(imported_places + bundled_places)
+    # An alternative name in OpenStreetMap is often that of the adjoining street or village.
+    names_by_place = [[place.name["en"], place.name["ar"]] for place in imported_places]
+    names_by_place += [place.all_names for place in bundled_places]
+    group_count, group_indices = _group_duplicates(imported_places + bundled_places, names_by_place)
     imported_groups = _collect_groups(imported_places, group_indices[:imported_count], group_count)
     bundled_groups = _collect_groups(bundled_places, group_indices[imported_count:], group_count)
     merged_places = [
@@ -40,20 +41,21 @@ def merge_duplicates(
     return merged_places, group_indices[:imported_count]
 
 
-def _group_duplicates(places: list[Place]) -> tuple[int, np.ndarray]:
+def _group_duplicates(
+    places: list[Place], names_by_place: list[list[str]]
+) -> tuple[int, np.ndarray]:
     """Connect the places of one type that share a name and lie within that type's radius."""
     positions = project_to_meters([place.coordinate for place in places]).tolist()
     identity_numbers: dict[tuple[str, str], int] = {}
     points, place_indices = [], []
-    for place_index, (place, (north, east)) in enumerate(zip(places, positions, strict=True)):
+    for place_index, (place, (x, y)) in enumerate(zip(places, positions, strict=True)):
         radius = _get_merge_radius(place)
         place_type = "settlement" if place.is_settlement else place.kind
-        # A way's alternative name is often the name of the street that continues it.
-        names = place.name.values() if place.kind == PlaceKind.STREET else place.all_names
+        names = names_by_place[place_index]
         for identity in {(place_type, _build_identity_key(name)) for name in names}:
             # The third axis keeps different identities more than one radius apart.
             identity_number = identity_numbers.setdefault(identity, len(identity_numbers))
-            points.append((north / radius, east / radius, 2 * identity_number))
+            points.append((x / radius, y / radius, 2 * identity_number))
             place_indices.append(place_index)
 
     pairs = np.array(place_indices)[KDTree(points).query_pairs(1, output_type="ndarray")]
@@ -71,7 +73,6 @@ def _get_merge_radius(place: Place) -> int:
     return POINT_OF_INTEREST_RADIUS_METERS
 
 
-@lru_cache(maxsize=1024)
 def _build_identity_key(name: str) -> str:
     """Return a key that "Hamra Street", "Rue Hamra" and "شارع الحمرا" share."""
     words = remove_stop_words(split_words(name))

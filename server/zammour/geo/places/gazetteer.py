@@ -9,7 +9,12 @@ import shapely
 from scipy.spatial import KDTree
 
 from zammour.core.locales import LocalizedText
-from zammour.geo.places.areas import COUNTRY_NAME, AreaLocator, format_near
+from zammour.geo.places.areas import (
+    COUNTRY_NAME,
+    AreaLocator,
+    format_near,
+    reclassify_city_districts,
+)
 from zammour.geo.places.bundled_places import read_bundled_places
 from zammour.geo.places.deduplication import merge_duplicates
 from zammour.geo.places.osm_places import Polyline
@@ -79,6 +84,7 @@ def build_gazetteer(imported_records: Iterable[tuple[Place, Polyline]] = ()) -> 
     """Merge `imported_records` with the bundled places, and index the result."""
     records = list(imported_records)
     places, place_indices = merge_duplicates([place for place, _ in records], read_bundled_places())
+    places = reclassify_city_districts(places)
     positions = project_to_meters([place.coordinate for place in places])
     names_by_place = [place.all_names for place in places]
     vertex_counts = np.array([len(polyline) for _, polyline in records], int)

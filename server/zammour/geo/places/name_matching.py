@@ -15,10 +15,12 @@ from zammour.geo.places.term_index import TermIndex, list_compound_spans
 from zammour.geo.places.word_matching import match_word
 
 MAX_WORD_COUNT = 8
-GENERIC_WORD_WEIGHT = 0.5
+GENERIC_QUERY_WORD_WEIGHT = 0.5
 FULL_WEIGHT_WORD_LENGTH = 3
 MIN_QUERY_SIMILARITY = 0.6
 COVERAGE_WEIGHT = 0.3
+GENERIC_QUERY_COVERAGE = 0.5
+MIN_ABBREVIATION_LENGTH = 4
 
 
 class SpanMatches(NamedTuple):
@@ -37,6 +39,8 @@ class NameMatches:
 
     name_indices: np.ndarray
     word_weights: np.ndarray
+    is_generic_word: np.ndarray
+    names_by_word: list[np.ndarray]  # Every name that each word matches, candidate or not.
     similarities: np.ndarray
     coverages: np.ndarray
 
@@ -45,6 +49,9 @@ class NameMatches:
         weights = self.word_weights[rows, np.newaxis] / self.word_weights[rows].sum()
         similarity = (weights * self.similarities[rows, columns]).sum(axis=0)
         coverage = np.minimum(self.coverages[rows, columns].sum(axis=0), 1)
+        if self.is_generic_word[rows].all():
+            # "Pharmacy" means any pharmacy, not one that has no other name.
+            coverage[:] = GENERIC_QUERY_COVERAGE
         scores = similarity * (1 - COVERAGE_WEIGHT * (1 - coverage))
         return np.where(similarity >= MIN_QUERY_SIMILARITY, scores, 0)
 
@@ -55,23 +62,25 @@ def match_names(index: TermIndex, query: str) -> NameMatches | None:
     words = remove_stop_words(all_words)
     if not words:
         return None
-    spans = [
-        _match_span(index, text, start, end, allows_prefix=end == len(words))
-        for text, start, end in _list_spans(words, all_words)
-    ]
-    name_indices = _select_candidates(spans, words)
+    spans = [_match_span(index, *span, len(words)) for span in _list_spans(words, all_words)]
+    is_generic_word = np.array([bool(get_category_keys(word)) for word in words])
+    name_indices = _select_candidates(spans, is_generic_word)
     similarities, coverages = _build_matrices(spans, name_indices, len(words))
     word_weights = np.array([_calculate_word_weight(word) for word in words])
-    return NameMatches(name_indices, word_weights, similarities, coverages)
+    names_by_word = [span.name_indices for span in spans[: len(words)]]
+    return NameMatches(
+        name_indices, word_weights, is_generic_word, names_by_word, similarities, coverages
+    )
 
 
 def _calculate_word_weight(word: str) -> float:
     if get_category_keys(word):
-        return GENERIC_WORD_WEIGHT
+        return GENERIC_QUERY_WORD_WEIGHT
     return 1 if word.isdigit() else min(len(word) / FULL_WEIGHT_WORD_LENGTH, 1)
 
 
 def _list_spans(words: list[str], all_words: list[str]) -> list[tuple[str, int, int]]:
+    """Return the text and the bounds of each word, followed by those of the compounds."""
     spans = [(word, position, position + 1) for position, word in enumerate(words)]
     for start, end in list_compound_spans(words):
         spans.append(("".join(map(remove_arabic_article, words[start:end])), start, end))
@@ -80,9 +89,9 @@ def _list_spans(words: list[str], all_words: list[str]) -> list[tuple[str, int, 
     return spans
 
 
-def _match_span(
-    index: TermIndex, text: str, start: int, end: int, *, allows_prefix: bool
-) -> SpanMatches:
+def _match_span(index: TermIndex, text: str, start: int, end: int, word_count: int) -> SpanMatches:
+    # The last word may be unfinished, and an earlier one abbreviated, as in "univ libanaise".
+    allows_prefix = end == word_count or (end - start == 1 and len(text) >= MIN_ABBREVIATION_LENGTH)
     term_indices, similarities = match_word(index, text, allows_prefix=allows_prefix)
     postings, posting_counts = index.find_postings(term_indices)
     return SpanMatches(
@@ -94,11 +103,9 @@ def _match_span(
     )
 
 
-def _select_candidates(spans: list[SpanMatches], words: list[str]) -> np.ndarray:
+def _select_candidates(spans: list[SpanMatches], is_generic_word: np.ndarray) -> np.ndarray:
     """Skip the thousands of names that share only a generic word with a more specific query."""
-    specific_spans = [
-        span for span in spans if not all(map(get_category_keys, words[span.start : span.end]))
-    ]
+    specific_spans = [span for span in spans if not is_generic_word[span.start : span.end].all()]
     name_indices = np.concatenate([span.name_indices for span in specific_spans or spans])
     is_candidate = np.zeros(name_indices.max(initial=0) + 1, bool)
     is_candidate[name_indices] = True

@@ -55,6 +55,11 @@ def remove_arabic_article(word: str) -> str:
     return ARABIC_ARTICLE.sub("", word)
 
 
+def convert_to_construct_state(word: str) -> str:
+    """Sound a final ta marbuta as before another noun: the حارة of حارة حريك is "Haret"."""
+    return f"{word[:-1]}ات" if word.endswith("ه") else word
+
+
 def remove_stop_words(words: list[str]) -> list[str]:
     """Return `words` without articles and prepositions, unless nothing else would remain."""
     return [word for word in words if word not in NORMALIZED_STOP_WORDS] or words

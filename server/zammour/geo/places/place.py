@@ -43,6 +43,10 @@ class Place(NamedTuple):
         return Coordinate(self.lat, self.lng)
 
     @property
+    def is_bilingual(self) -> bool:
+        return bool(self.name_en and self.name_ar)
+
+    @property
     def is_settlement(self) -> bool:
         return self.kind in (PlaceKind.TOWN, PlaceKind.NEIGHBOURHOOD)
 

@@ -3,12 +3,11 @@ from math import cos, radians
 
 import numpy as np
 
-from zammour.core.coordinates import EARTH_RADIUS_METERS
+from zammour.geo.projection import project_coordinates
 
-REFERENCE_LAT = 33.9
-METERS_PER_DEGREE = radians(EARTH_RADIUS_METERS) * np.array([1, cos(radians(REFERENCE_LAT))])
+LEBANON_GROUND_SCALE = cos(radians(33.9))
 
 
 def project_to_meters(coordinates: Sequence[tuple[float, float]]) -> np.ndarray:
     """Convert (lat, lng) pairs to a plane whose distances are within 1% throughout Lebanon."""
-    return np.array(coordinates).reshape(-1, 2) * METERS_PER_DEGREE
+    return project_coordinates(np.reshape(coordinates, (-1, 2))) * LEBANON_GROUND_SCALE

@@ -19,8 +19,12 @@ MIN_AREA_SCORE = 0.75
 MAX_AREA_COUNT = 3
 AREA_RADIUS_FACTOR = 1.5
 AREA_QUERY_FACTOR = 0.95
+CATEGORY_SCORE = 0.9
 
 ALL = slice(None)
+
+# Place indices, and the score of each.
+ScoredPlaces = tuple[np.ndarray, np.ndarray]
 
 
 def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> list[int]:
@@ -28,12 +32,8 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
     matches = match_names(gazetteer.term_index, query)
     if matches is None:
         return []
-    place_indices = gazetteer.name_places[matches.name_indices]
-    scores = matches.calculate_scores(ALL, ALL)
-    for columns, area_scores in _score_area_readings(gazetteer, matches, place_indices):
-        scores[columns] = np.maximum(scores[columns], area_scores)
-
-    place_indices, scores = place_indices[scores > 0], scores[scores > 0]
+    readings = [_score_names(gazetteer, matches, ALL), *_score_area_readings(gazetteer, matches)]
+    place_indices, scores = map(np.concatenate, zip(*readings, strict=True))
     scores += IMPORTANCE_WEIGHT * gazetteer.importances[place_indices]
     if origin:
         distances = gazetteer.measure_distances(place_indices, project_to_meters([origin])[0])
@@ -42,31 +42,58 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
     return list(dict.fromkeys(place_indices[best_first].tolist()))
 
 
-def _score_area_readings(
-    gazetteer: Gazetteer, matches: NameMatches, place_indices: np.ndarray
-) -> Iterator[tuple[np.ndarray, np.ndarray]]:
-    """Read the query as a name and an area, as in "pharmacy Hamra". Yield columns and scores."""
-    is_settlement = gazetteer.is_settlement[place_indices]
-    importances = gazetteer.importances[place_indices]
+def _score_names(
+    gazetteer: Gazetteer, matches: NameMatches, rows: slice, columns: np.ndarray | slice = ALL
+) -> ScoredPlaces:
+    scores = matches.calculate_scores(rows, columns)
+    return gazetteer.name_places[matches.name_indices[columns][scores > 0]], scores[scores > 0]
+
+
+def _score_area_readings(gazetteer: Gazetteer, matches: NameMatches) -> Iterator[ScoredPlaces]:
+    """Read the query as a name and an area, in either order, as in "Nini Hospital Tripoli"."""
+    is_settlement = gazetteer.is_settlement[gazetteer.name_places[matches.name_indices]]
     settlement_columns = np.flatnonzero(is_settlement)
     for name_rows, area_rows in _list_splits(len(matches.word_weights)):
-        area_scores = matches.calculate_scores(area_rows, settlement_columns)
-        area_ranks = area_scores + IMPORTANCE_WEIGHT * importances[settlement_columns]
-        for area in np.argsort(-area_ranks)[:MAX_AREA_COUNT]:
-            if area_scores[area] < MIN_AREA_SCORE:
-                continue
-            area_index = place_indices[settlement_columns[area]]
-            area_importance = gazetteer.importances[area_index]
-            distances = gazetteer.measure_distances(place_indices, gazetteer.positions[area_index])
-            is_close = distances <= AREA_RADIUS_FACTOR * estimate_radius_meters(area_importance)
-            # Hamra is in Beirut, but Beirut is not in Hamra.
-            columns = np.flatnonzero(is_close & ~(is_settlement & (importances >= area_importance)))
-            name_scores = matches.calculate_scores(name_rows, columns)
-            yield columns, AREA_QUERY_FACTOR * np.sqrt(name_scores * area_scores[area])
+        areas = _score_names(gazetteer, matches, area_rows, settlement_columns)
+        for area_index, area_score in _select_best_areas(gazetteer, *areas):
+            place_indices, scores = _score_names_or_category(gazetteer, matches, name_rows)
+            is_inside = _is_inside_area(gazetteer, place_indices, area_index)
+            combined_scores = AREA_QUERY_FACTOR * np.sqrt(scores[is_inside] * area_score)
+            yield place_indices[is_inside], combined_scores
 
 
 def _list_splits(word_count: int) -> Iterator[tuple[slice, slice]]:
     for position in range(1, word_count):
-        head, tail = slice(position), slice(position, None)
+        head, tail = slice(0, position), slice(position, word_count)
         yield head, tail
         yield tail, head
+
+
+def _select_best_areas(
+    gazetteer: Gazetteer, place_indices: np.ndarray, scores: np.ndarray
+) -> list[tuple[int, float]]:
+    ranks = scores + IMPORTANCE_WEIGHT * gazetteer.importances[place_indices]
+    scores_by_area: dict[int, float] = {}
+    for position in np.argsort(-ranks):
+        if scores[position] >= MIN_AREA_SCORE:
+            scores_by_area.setdefault(place_indices[position], scores[position])
+    return list(scores_by_area.items())[:MAX_AREA_COUNT]
+
+
+def _score_names_or_category(
+    gazetteer: Gazetteer, matches: NameMatches, rows: slice
+) -> ScoredPlaces:
+    """Like _score_names, but one generic word, as in "pharmacy Hamra", means all of its kind."""
+    if matches.is_generic_word[rows].tolist() != [True]:
+        return _score_names(gazetteer, matches, rows)
+    place_indices = gazetteer.name_places[matches.names_by_word[rows.start]]
+    return place_indices, np.full(len(place_indices), CATEGORY_SCORE)
+
+
+def _is_inside_area(gazetteer: Gazetteer, place_indices: np.ndarray, area_index: int) -> np.ndarray:
+    area_importance = gazetteer.importances[area_index]
+    distances = gazetteer.measure_distances(place_indices, gazetteer.positions[area_index])
+    is_close = distances <= AREA_RADIUS_FACTOR * estimate_radius_meters(area_importance)
+    # Hamra is in Beirut, but Beirut is not in Hamra.
+    is_smaller = gazetteer.importances[place_indices] < area_importance
+    return is_close & (is_smaller | ~gazetteer.is_settlement[place_indices])

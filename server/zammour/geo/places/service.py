@@ -10,6 +10,7 @@ from zammour.geo.places.reverse_geocoding import reverse_geocode
 from zammour.geo.places.search import rank_places
 
 MAX_RESULT_COUNT = 10
+UNCOVERED_NAME: LocalizedText = {"en": "Outside service area", "ar": "خارج منطقة الخدمة"}
 
 
 @dataclass(frozen=True)
@@ -52,5 +53,9 @@ def search_places(query: str, origin: Coordinate | None, locale: Locale) -> Page
 
 def find_place_at(coordinate: Coordinate, locale: Locale) -> PlaceResult:
     """Return the description of `coordinate`, which keeps its exact position."""
+    if not is_covered(coordinate):
+        position_text = f"{coordinate.lat:.4f}, {coordinate.lng:.4f}"
+        areas = LocalizedText(en=position_text, ar=position_text)
+        return PlaceResult(UNCOVERED_NAME, areas, PlaceKind.LANDMARK, *coordinate, locale)
     place, address = reverse_geocode(get_gazetteer(), coordinate)
-    return PlaceResult(address.name, address.area, place.kind, address.lat, address.lng, locale)
+    return PlaceResult(address.name, address.area, place.kind, *coordinate, locale)

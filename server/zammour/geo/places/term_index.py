@@ -14,6 +14,7 @@ import numpy as np
 from zammour.geo.places.normalization import (
     build_phonetic_key,
     build_skeleton,
+    convert_to_construct_state,
     get_category_keys,
     remove_arabic_article,
     remove_stop_words,
@@ -44,15 +45,15 @@ class TermIndex:
         return np.fromiter(map(len, self.terms), np.int32)
 
     def find_by_prefix(self, prefix: str) -> np.ndarray:
-        return np.arange(*_find_range(self.terms, prefix, prefix + LAST_CHARACTER))
+        """Return the terms that start with `prefix` and are longer."""
+        start = bisect_right(self.terms, prefix)
+        return np.arange(start, bisect_right(self.terms, prefix + LAST_CHARACTER))
 
     def find_by_skeleton(self, skeleton: str) -> np.ndarray:
-        start, end = _find_range(self.skeletons, skeleton, skeleton)
-        return self.skeleton_terms[start:end]
+        return self._find_by_skeleton_range(skeleton, skeleton)
 
     def find_by_skeleton_prefix(self, prefix: str) -> np.ndarray:
-        start, end = _find_range(self.skeletons, prefix, prefix + LAST_CHARACTER)
-        return self.skeleton_terms[start:end]
+        return self._find_by_skeleton_range(prefix, prefix + LAST_CHARACTER)
 
     def find_postings(self, term_indices: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
         """Return the posting indices of all `term_indices` in order, and the count per term."""
@@ -60,6 +61,10 @@ class TermIndex:
         counts = self.posting_offsets[term_indices + 1] - starts
         output_starts = counts.cumsum() - counts
         return np.arange(counts.sum()) + np.repeat(starts - output_starts, counts), counts
+
+    def _find_by_skeleton_range(self, first: str, last: str) -> np.ndarray:
+        start, end = bisect_left(self.skeletons, first), bisect_right(self.skeletons, last)
+        return self.skeleton_terms[start:end]
 
 
 def build_term_index(names: list[str]) -> TermIndex:
@@ -99,7 +104,8 @@ def _extract_terms(name: str) -> dict[str, float]:
 
     coverages = {}
     for word, weight in zip(words, weights, strict=True):
-        for term in [build_phonetic_key(word), *get_category_keys(word)]:
+        keys = map(build_phonetic_key, {word, convert_to_construct_state(word)})
+        for term in [*keys, *get_category_keys(word)]:
             coverages[term] = weight / total_weight
     for start, end in list_compound_spans(words):
         term = build_phonetic_key("".join(words[start:end]))
@@ -107,7 +113,3 @@ def _extract_terms(name: str) -> dict[str, float]:
     if all_words != words and not any(map(str.isdigit, words)):
         coverages[build_phonetic_key("".join(all_words))] = 1
     return coverages
-
-
-def _find_range(sorted_keys: list[str], first_key: str, last_key: str) -> tuple[int, int]:
-    return bisect_left(sorted_keys, first_key), bisect_right(sorted_keys, last_key)

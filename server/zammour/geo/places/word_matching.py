@@ -11,6 +11,7 @@ from zammour.geo.places.normalization import (
     KEY_ALPHABET,
     build_phonetic_key,
     build_skeleton,
+    convert_to_construct_state,
     get_category_keys,
     remove_arabic_article,
 )
@@ -20,6 +21,8 @@ from zammour.geo.places.term_index import TermIndex
 TermMatches = tuple[np.ndarray, np.ndarray]
 
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
+# The key of "zzzz" has one letter, and would match initials and prefixes.
+ONE_REPEATED_LETTER = re.compile(r"(.)\1{2,}")
 ALTERNATIVE_READING_FACTOR = 0.95
 TYPO_SIMILARITY = 0.8
 MIN_SPELLING_RATIO = 0.6
@@ -27,18 +30,30 @@ MIN_PREFIX_LENGTH = 2
 MIN_SKELETON_LENGTH = 2
 MIN_SKELETON_PREFIX_LENGTH = 3
 TYPO_WORD_LENGTHS = range(4, 21)
+WILDCARD = "?"
+# These change the sound of an adjacent letter, so the wildcard cannot stand for them.
+DIGRAPH_LETTERS = "chk"
 
 
 def match_word(index: TermIndex, word: str, *, allows_prefix: bool) -> TermMatches:
     """Return the matches of `word`, in which a term may appear more than once."""
-    matches = [_match_terms(index, set(get_category_keys(word)), 1)]
+    term_indices, similarities = zip(*_generate_matches(index, word, allows_prefix), strict=True)
+    return np.concatenate(term_indices), np.concatenate(similarities)
+
+
+def _generate_matches(index: TermIndex, word: str, allows_prefix: bool) -> Iterator[TermMatches]:
+    category_keys = get_category_keys(word)
+    yield _match_terms(index, {word} if word.isdigit() else set(category_keys), 1)
+    if word.isdigit() or ONE_REPEATED_LETTER.fullmatch(word):
+        return
+    # A generic word is spelled correctly: "port" is not an attempt at Beirut.
+    is_specific = not category_keys
+    allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
     for key, factor in _list_readings(word).items():
-        for term_indices, similarities in _match_key(index, key, word, allows_prefix):
-            matches.append((term_indices, similarities * factor))
-    if len(word) in TYPO_WORD_LENGTHS and _is_pronounceable(word):
-        matches.append(_match_terms(index, _list_typo_keys(word), TYPO_SIMILARITY))
-    term_index_arrays, similarity_arrays = zip(*matches, strict=True)
-    return np.concatenate(term_index_arrays), np.concatenate(similarity_arrays)
+        for term_indices, similarities in _match_key(index, key, allows_prefix, is_specific):
+            yield term_indices, similarities * factor
+    if is_specific and len(word) in TYPO_WORD_LENGTHS:
+        yield _match_terms(index, _list_typo_keys(word), TYPO_SIMILARITY)
 
 
 def _list_readings(word: str) -> dict[str, float]:
@@ -46,28 +61,26 @@ def _list_readings(word: str) -> dict[str, float]:
     alternatives = {
         word,  # The ال of الياس is not an article.
         ATTACHED_LATIN_ARTICLE.sub("", word),
-        word if word.isdigit() else word.replace("2", ""),  # In Arabizi, 2 is a qaf or a hamza.
+        convert_to_construct_state(word),
+        word.replace("2", ""),  # In Arabizi, 2 is a qaf or a hamza.
     }
     readings = dict.fromkeys(map(build_phonetic_key, alternatives), ALTERNATIVE_READING_FACTOR)
-    return readings | {build_phonetic_key(remove_arabic_article(word)): 1}
+    readings[build_phonetic_key(remove_arabic_article(word))] = 1
+    return {key: factor for key, factor in readings.items() if key}
 
 
-def _is_pronounceable(word: str) -> bool:
-    """Reject numbers, and repeated letters such as "zzzz", whose short key matches anything."""
-    return not word.isdigit() and len(word) <= 2 * len(build_phonetic_key(word)) + 1
-
-
-def _match_key(index: TermIndex, key: str, word: str, allows_prefix: bool) -> Iterator[TermMatches]:
-    yield _match_terms(index, {key}, 1)
-    if not _is_pronounceable(word):
-        return
+def _match_key(
+    index: TermIndex, key: str, allows_prefix: bool, is_specific: bool
+) -> Iterator[TermMatches]:
     skeleton = build_skeleton(key)
-    if len(skeleton) >= MIN_SKELETON_LENGTH:
-        yield _compare_spellings(index, key, index.find_by_skeleton(skeleton))
-    if allows_prefix and len(word) >= MIN_PREFIX_LENGTH:
+    if is_specific:
+        yield _match_terms(index, {key}, 1)
+    if allows_prefix:
         term_indices = index.find_by_prefix(key)
         yield term_indices, _score_prefix(index, key, term_indices)
-    if allows_prefix and len(skeleton) >= MIN_SKELETON_PREFIX_LENGTH:
+    if is_specific and len(skeleton) >= MIN_SKELETON_LENGTH:
+        yield _compare_spellings(index, key, index.find_by_skeleton(skeleton))
+    if allows_prefix and is_specific and len(skeleton) >= MIN_SKELETON_PREFIX_LENGTH:
         term_indices, similarities = _compare_spellings(
             index, key, index.find_by_skeleton_prefix(skeleton), max_length=len(key)
         )
@@ -97,14 +110,17 @@ def _score_prefix(index: TermIndex, key: str, term_indices: np.ndarray) -> np.nd
 def _list_typo_keys(word: str) -> set[str]:
     """Return the keys within one insertion, deletion, substitution or transposition."""
     word = remove_arabic_article(word)
-    key = build_phonetic_key(word)
-    key_splits = [(key[:position], key[position:]) for position in range(len(key) + 1)]
-    word_splits = [(word[:position], word[position:]) for position in range(len(word))]
-    # Deleting or swapping a letter can restore a digraph, so those edits precede the conversion.
-    edited_words = [head + tail[1:] for head, tail in word_splits]
-    edited_words += [head + tail[1] + tail[0] + tail[2:] for head, tail in word_splits[:-1]]
-    return {
-        *map(build_phonetic_key, edited_words),
-        *[head + letter + tail for head, tail in key_splits for letter in KEY_ALPHABET],
-        *[head + letter + tail[1:] for head, tail in key_splits for letter in KEY_ALPHABET],
+    edited_words = [word + WILDCARD]
+    for position, letter in enumerate(word):
+        head, tail = word[:position], word[position + 1 :]
+        edited_words += [
+            head + tail,
+            head + tail[:1] + letter + tail[1:],
+            head + WILDCARD + letter + tail,
+            *[head + replacement + tail for replacement in WILDCARD + DIGRAPH_LETTERS],
+        ]
+    keys = set(map(build_phonetic_key, edited_words))
+    patterns = [key for key in keys if WILDCARD in key]
+    return keys | {
+        pattern.replace(WILDCARD, sound) for pattern in patterns for sound in KEY_ALPHABET
     }

@@ -1,0 +1,185 @@
+"""Matching and ranking, on the bundled places unless a test imports its own."""
+
+import pytest
+from hypothesis import HealthCheck, given, settings, strategies
+
+from tests.helpers.maps import build_coordinate
+from zammour.core.coordinates import Coordinate
+from zammour.core.locales import Locale
+from zammour.geo.places.gazetteer import build_gazetteer
+from zammour.geo.places.place import Place, PlaceKind
+from zammour.geo.places.search import rank_places
+from zammour.geo.places.service import MAX_RESULT_COUNT, search_places
+
+BEIRUT = Coordinate(33.8938, 35.5018)
+TRIPOLI = Coordinate(34.4367, 35.8497)
+
+
+def search_names(query):
+    return [result.name for result in search_places(query, BEIRUT, Locale.EN).items]
+
+
+def build_place(name_en="", name_ar="", coordinate=BEIRUT, importance=0.2):
+    return Place(name_en, name_ar, PlaceKind.SHOP, importance, *coordinate)
+
+
+def find_first_place(places, query, origin=BEIRUT):
+    gazetteer = build_gazetteer((place, []) for place in places)
+    return gazetteer.places[rank_places(gazetteer, query, origin)[0]]
+
+
+@pytest.mark.parametrize("query", ["Zahlé", "ZAHLEH", "Zahlah", "زحلة"])
+def test_finds_french_english_and_arabic_spellings(query):
+    assert search_names(query)[0] == "Zahle"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("3ersal", "Arsal"),
+        ("2ana", "Qana"),
+        ("5alde", "Khaldeh"),
+        ("7amra", "Hamra"),
+        ("8azir", "Ghazir"),
+        ("bi2r 7asan", "Bir Hassan"),
+    ],
+)
+def test_reads_arabizi_digits_as_letters(query, expected):
+    assert search_names(query)[0] == expected
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "الأَشْرَفِيَّة",
+        "الاشرفية",
+        "الأشرفيه",
+        "أشرفية",
+        "الأشـــرفية",
+        "\u200fالأشرفية\u202c",
+        "ﺍﻷﺷﺮﻓﻴﺔ",
+    ],
+    ids=["diacritics", "hamza", "ta_marbuta", "article", "tatweel", "direction", "ligatures"],
+)
+def test_ignores_arabic_orthographic_differences(query):
+    assert search_names(query)[0] == "Achrafieh"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("sinelfil", "Sin el Fil"),
+        ("برجحمود", "Bourj Hammoud"),
+        ("Kfar Chima", "Kfarchima"),
+        ("Beit-ed-Dine", "Beiteddine"),
+        (" A.U.B. ", "American University of Beirut"),
+    ],
+)
+def test_ignores_spacing_and_punctuation(query, expected):
+    assert search_names(query)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [("tripo", "Tripoli"), ("طراب", "Tripoli"), ("furn el ch", "Furn el Chebbak")],
+)
+def test_finds_prefix(query, expected):
+    assert search_names(query)[0] == expected
+
+
+def test_finds_abbreviated_first_word():
+    assert search_names("univ balamand")[0] == "University of Balamand"
+
+
+@pytest.mark.parametrize("query", ["Anelias", "Antelkias", "Anteliad", "Atnelias", "انطلباس"])
+def test_tolerates_one_typo(query):
+    assert search_names(query)[0] == "Antelias"
+
+
+@pytest.mark.parametrize("query", ["Cjoueifat", "Xhoueifat", "Hcoueifat", "Coueifat"])
+def test_tolerates_typo_in_digraph(query):
+    assert search_names(query)[0] == "Choueifat"
+
+
+@pytest.mark.parametrize("query", ["hospital makassed", "hôpital Makassed", "مستشفى makassed"])
+def test_generic_word_matches_in_any_language_and_order(query):
+    assert search_names(query)[0] == "Makassed Hospital"
+
+
+def test_generic_word_is_not_read_as_misspelled_name():
+    assert search_names("port de Beyrouth")[0] == "Port of Beirut"
+
+
+def test_latin_query_finds_place_named_only_in_arabic():
+    place = build_place(name_ar="صيدلية الياسمين")
+
+    assert find_first_place([place], "yasmine pharmacy") == place
+
+
+def test_arabic_query_finds_place_named_only_in_latin():
+    place = build_place("Pharmacie Khoury")
+
+    assert find_first_place([place], "صيدلية خوري") == place
+
+
+@pytest.mark.parametrize(
+    ("place", "query"),
+    [
+        (build_place(name_ar="مزرعة الزنبق"), "mazraat el zanbak"),
+        (build_place("Mazraat el Zanbak"), "مزرعة الزنبق"),
+    ],
+)
+def test_ta_marbuta_matches_its_spoken_t(place, query):
+    assert find_first_place([place], query) == place
+
+
+def test_number_matches_exactly_in_either_digit_script():
+    places = [build_place("Block 57"), build_place("Block 75"), build_place("Block 5")]
+
+    assert find_first_place(places, "block ٧٥").name_en == "Block 75"
+
+
+def test_ranks_whole_name_above_longer_name():
+    assert search_names("baabda")[:2] == ["Baabda", "Baabdat"]
+
+
+def test_ranks_important_place_first():
+    minor = build_place("Yasmine", coordinate=build_coordinate(-1000, 0))
+    major = build_place("Yasmine", coordinate=build_coordinate(1100, 0), importance=0.45)
+
+    assert find_first_place([minor, major], "yasmine", build_coordinate(0, 0)) == major
+
+
+@pytest.mark.parametrize("origin", [BEIRUT, TRIPOLI])
+def test_ranks_nearest_namesake_first(origin):
+    places = [build_place("Yasmine", coordinate=coordinate) for coordinate in (BEIRUT, TRIPOLI)]
+
+    assert find_first_place(places, "yasmine", origin).coordinate == origin
+
+
+@pytest.mark.parametrize("query", ["yasmine tripoli", "طرابلس yasmine", "yasmine in trablos"])
+def test_area_in_query_outweighs_distance(query):
+    places = [build_place("Yasmine", coordinate=coordinate) for coordinate in (BEIRUT, TRIPOLI)]
+
+    assert find_first_place(places, query).coordinate == TRIPOLI
+
+
+def test_generic_word_with_area_finds_that_kind_there():
+    assert search_names("مستشفى طرابلس")[0] == "Nini Hospital"
+
+
+def test_neighbourhood_with_its_city_finds_the_neighbourhood():
+    assert search_names("hamra beirut")[0] == "Hamra"
+
+
+@pytest.mark.parametrize(
+    "query", ["xkqzvw", "asdfgh", "zzzz", "ضصثقف", "xkqzvw street", "?!", "🛺"]
+)
+def test_gibberish_finds_nothing(query):
+    assert search_names(query) == []
+
+
+@settings(derandomize=True, deadline=None, database=None, suppress_health_check=list(HealthCheck))
+@given(strategies.text() | strategies.text("ael23 7'-ءالةـ"))
+def test_any_text_gives_bounded_result(query):
+    assert len(search_names(query)) <= MAX_RESULT_COUNT
