@@ -1,0 +1,100 @@
+import pytest
+
+from dev.factories.deliveries import create_delivery
+from dev.factories.drivers import create_driver
+from tests.helpers.clients import create_client, get_error
+from tests.helpers.trips import get_driver_state, post_to_delivery
+from zammour.deliveries.cancellation import cancel_unstarted_deliveries, close_delivery
+
+
+def post_as_courier(order, action, **body):
+    return post_to_delivery(order, order.driver.user, action, **body)
+
+
+def fetch_delivery(order, user):
+    return create_client(user).get(f"/deliveries/{order.id}").json
+
+
+@pytest.mark.parametrize(
+    ("state", "action", "expected_state"),
+    [
+        ("assigned", "accept", "assigned"),
+        ("assigned", "pickup", "picked_up"),
+        ("picked_up", "complete", "delivered"),
+        ("picked_up", "fail", "cancelled"),
+    ],
+)
+def test_repeated_step_returns_current_state(state, action, expected_state):
+    order = create_delivery(state=state)
+    post_as_courier(order, action, reason="other")
+
+    assert post_as_courier(order, action, reason="other").json["state"] == expected_state
+
+
+@pytest.mark.parametrize(
+    ("state", "action"), [("assigned", "complete"), ("assigned", "fail"), ("picked_up", "decline")]
+)
+def test_step_in_wrong_state_is_refused(state, action):
+    assert post_as_courier(create_delivery(state=state), action, reason="other").status_code == 409
+
+
+@pytest.mark.parametrize("action", ["accept", "decline", "pickup", "complete", "fail"])
+def test_another_driver_cannot_change_order(action):
+    order = create_delivery(state="assigned")
+
+    response = post_to_delivery(order, create_driver(), action, reason="other")
+
+    assert get_error(response) == (404, "not_found")
+
+
+def test_courier_cancellation_returns_order_to_searching():
+    order = create_delivery(state="assigned")
+
+    post_as_courier(order, "decline")
+
+    assert (order.state, order.driver_id) == ("searching", None)
+
+
+def test_failure_reason_reaches_store():
+    order = create_delivery(state="picked_up")
+
+    post_as_courier(order, "fail", reason="wrong_address")
+
+    assert fetch_delivery(order, order.store.owner)["failureReason"] == "wrong_address"
+
+
+@pytest.mark.parametrize(("state", "expected"), [("picked_up", "+9613123456"), ("delivered", None)])
+def test_courier_receives_customer_phone_only_during_job(state, expected):
+    order = create_delivery(state=state)
+
+    assert fetch_delivery(order, order.driver.user)["customerPhone"] == expected
+
+
+def test_courier_never_receives_link_token():
+    order = create_delivery(state="assigned")
+
+    assert order.link_token not in str(fetch_delivery(order, order.driver.user))
+
+
+def test_events_equal_refetched_snapshots(event_log):
+    order = create_delivery(state="assigned")
+
+    post_as_courier(order, "pickup")
+
+    for user in (order.store.owner, order.driver.user):
+        assert event_log.get_payloads(user, "delivery:update")[-1] == fetch_delivery(order, user)
+
+
+def test_courier_suspension_returns_order_to_searching():
+    order = create_delivery(state="assigned")
+
+    cancel_unstarted_deliveries(order.driver.user)
+
+    assert order.state == "searching"
+
+
+@pytest.mark.parametrize("is_delivered", [True, False])
+def test_reviewer_closure_frees_courier(is_delivered):
+    order = close_delivery(create_delivery(state="picked_up").id, is_delivered)
+
+    assert get_driver_state(order.driver.user)["delivery"] is None

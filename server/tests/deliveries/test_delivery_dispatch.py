@@ -1,0 +1,139 @@
+from random import Random
+
+import pytest
+
+from dev.factories.accounts import create_user
+from dev.factories.deliveries import create_delivery
+from dev.factories.drivers import create_online_driver
+from dev.factories.rides import HAMRA, create_ride
+from dev.factories.stores import create_store
+from tests.helpers.clients import get_error
+from tests.helpers.clock import advance_clock
+from tests.helpers.trips import (
+    get_driver_state,
+    move_south,
+    post_to_delivery,
+    post_to_link,
+    request_ride,
+    run_task,
+    upload_locations,
+)
+from zammour.deliveries.tasks import dispatch_deliveries
+
+
+def get_offered_delivery_id(driver):
+    offer = get_driver_state(driver)["offer"]
+    return offer and offer["deliveryId"]
+
+
+def take_random_step(driver, orders_by_id, random):
+    upload_locations(driver)
+    state = get_driver_state(driver)
+    if state["delivery"]:
+        order = orders_by_id[state["delivery"]["id"]]
+        action = "pickup" if order.state == "assigned" else "complete"
+        assert post_to_delivery(order, driver, action).status_code == 200
+    elif state["offer"] and (action := random.choice(["accept", "decline", None])):
+        order = orders_by_id[state["offer"]["deliveryId"]]
+        assert post_to_delivery(order, driver, action).status_code in (200, 204)
+
+
+def test_accepted_fee_sends_request_to_nearest_driver(event_log):
+    far_driver, near_driver = create_online_driver(move_south(900)), create_online_driver(HAMRA)
+    order = create_delivery(state="awaiting_acceptance")
+
+    post_to_link(order, "accept", feeLbp=order.fee_lbp)
+
+    [offer] = event_log.get_payloads(near_driver, "request:new")
+    assert (offer["type"], offer["fareLbp"]) == ("delivery", order.fee_lbp)
+    assert event_log.get_payloads(far_driver, "request:new") == []
+
+
+def test_oldest_order_is_offered_first():
+    oldest_order, _ = create_delivery(state="searching"), create_delivery(state="searching")
+    driver = create_online_driver(HAMRA)
+
+    run_task(dispatch_deliveries)
+
+    assert get_offered_delivery_id(driver) == str(oldest_order.id)
+
+
+def test_driver_who_declined_is_not_asked_again():
+    driver, order = create_online_driver(HAMRA), create_delivery(state="searching")
+
+    post_to_delivery(order, driver, "decline")
+
+    assert get_offered_delivery_id(driver) is None
+
+
+def test_ignored_offer_moves_to_next_driver():
+    create_online_driver(HAMRA)
+    far_driver, order = create_online_driver(move_south(900)), create_delivery(state="searching")
+    run_task(dispatch_deliveries)
+    advance_clock(seconds=31)
+
+    run_task(dispatch_deliveries)
+
+    assert get_offered_delivery_id(far_driver) == str(order.id)
+
+
+def test_accept_after_offer_timeout_is_refused():
+    driver, order = create_online_driver(HAMRA), create_delivery(state="searching")
+    run_task(dispatch_deliveries)
+    advance_clock(seconds=31)
+
+    assert get_error(post_to_delivery(order, driver, "accept")) == (409, "offer_closed")
+
+
+def test_driver_with_ride_offer_gets_no_delivery_offer():
+    driver = create_online_driver(HAMRA)
+    create_ride(driver=driver)
+
+    create_delivery(state="searching")
+
+    assert get_offered_delivery_id(driver) is None
+
+
+def test_driver_with_delivery_offer_gets_no_ride_offer():
+    driver = create_online_driver(HAMRA)
+    create_delivery(state="searching")
+
+    assert get_error(request_ride(create_user(), driver)) == (409, "driver_unavailable")
+
+
+def test_store_cancellation_withdraws_offer(event_log):
+    driver, order = create_online_driver(HAMRA), create_delivery(state="searching")
+
+    post_to_delivery(order, order.store.owner, "cancel")
+
+    [offer] = event_log.get_payloads(driver, "request:closed")
+    assert offer["state"] == "withdrawn"
+
+
+def test_search_is_cancelled_after_twenty_minutes():
+    order = create_delivery(state="searching")
+    advance_clock(minutes=20)
+
+    run_task(dispatch_deliveries)
+
+    assert (order.state, order.cancel_reason) == ("cancelled", "no_driver")
+
+
+@pytest.mark.parametrize("seed", [1, 2])
+def test_fifteen_orders_with_five_random_drivers_all_end_visibly(seed, event_log):
+    random = Random(seed)
+    store = create_store(coordinate=HAMRA)
+    drivers = [create_online_driver(move_south(200 * index)) for index in range(5)]
+    orders = [create_delivery(state="searching", store=store) for _ in range(15)]
+    orders_by_id = {str(order.id): order for order in orders}
+
+    for _ in range(45):
+        run_task(dispatch_deliveries)
+        for driver in drivers:
+            take_random_step(driver, orders_by_id, random)
+        advance_clock(seconds=31)
+
+    updates = event_log.get_payloads(store.owner, "delivery:update")
+    last_states = {update["id"]: update["state"] for update in updates}
+    assert last_states.keys() == orders_by_id.keys()
+    assert {"delivered"} <= set(last_states.values()) <= {"delivered", "cancelled"}

@@ -1,0 +1,172 @@
+import pytest
+
+from dev.factories.accounts import create_user
+from dev.factories.deliveries import create_delivery
+from dev.factories.rides import HAMRA
+from dev.factories.stores import create_store
+from tests.helpers.clients import create_client, get_error
+from tests.helpers.clock import advance_clock
+from tests.helpers.trips import post_to_delivery, run_task
+from zammour.core.adapters import get_adapters
+from zammour.deliveries import ordering
+from zammour.deliveries.cancellation import cancel_unstarted_deliveries
+from zammour.deliveries.retention import anonymize_deliveries
+from zammour.deliveries.tasks import dispatch_deliveries, warn_about_delayed_orders
+
+
+def submit_order(store, caller=None, headers=None, **fields):
+    body = {"storeId": str(store.id), "customerName": "Nour", "customerPhone": "03 123 456"}
+    client = create_client(caller or store.owner)
+    return client.post("/deliveries", json=body | fields, headers=headers)
+
+
+def list_order_numbers(owner, list_name):
+    page = create_client(owner).get(f"/deliveries/{list_name}").json
+    return [order["number"] for order in page["items"]]
+
+
+def test_new_order_has_customer_link():
+    order = submit_order(create_store()).json
+
+    assert len(order["linkToken"]) == 32
+    assert order["linkUrl"].endswith(f"/d/{order['linkToken']}")
+
+
+def test_customer_phone_may_be_landline():
+    order = submit_order(create_store(), customerPhone="٠١ ٣٤٥ ٦٧٨").json
+
+    assert order["customerPhone"] == "+9611345678"
+
+
+def test_order_numbers_continue_across_branches():
+    store = create_store()
+    submit_order(store)
+
+    assert submit_order(create_store(store.owner)).json["number"] == 2
+
+
+def test_retried_submission_creates_one_order():
+    store = create_store()
+
+    for _ in range(2):
+        submit_order(store, headers={"Idempotency-Key": "tap-1"})
+
+    assert list_order_numbers(store.owner, "active") == [1]
+
+
+def test_open_orders_are_limited(monkeypatch):
+    monkeypatch.setattr(ordering, "MAX_OPEN_ORDERS", 1)
+
+    assert get_error(submit_order(create_delivery().store)) == (409, "too_many_open_orders")
+
+
+def test_active_list_starts_with_orders_that_need_action():
+    store = create_store(coordinate=HAMRA)
+    create_delivery(store=store)
+    create_delivery(store=store, state="searching", needs_attention=True)
+    create_delivery(store=store, state="assigned")
+
+    assert list_order_numbers(store.owner, "active") == [2, 1, 3]
+
+
+def test_finished_list_holds_ended_orders():
+    store = create_store(coordinate=HAMRA)
+    for state in ("delivered", "picked_up", "declined", "cancelled"):
+        create_delivery(store=store, state=state)
+
+    assert list_order_numbers(store.owner, "finished") == [4, 3, 1]
+
+
+def test_store_is_warned_once_after_five_minutes():
+    owner = create_user(push_token="phone-1")
+    create_delivery(store=create_store(owner))
+    advance_clock(minutes=5)
+
+    run_task(warn_about_delayed_orders)
+    run_task(warn_about_delayed_orders)
+
+    assert len(get_adapters().push_sender.get_sent_payloads(owner.id)) == 1
+
+
+def test_long_search_needs_attention():
+    order = create_delivery(state="searching")
+    advance_clock(minutes=5)
+
+    run_task(warn_about_delayed_orders)
+
+    assert order.needs_attention
+
+
+def test_cancel_before_pickup_frees_courier():
+    order = create_delivery(state="assigned")
+
+    post_to_delivery(order, order.store.owner, "cancel")
+
+    assert (order.state, order.driver.status) == ("cancelled", "online")
+
+
+def test_cancel_after_pickup_is_refused():
+    order = create_delivery(state="picked_up")
+
+    response = post_to_delivery(order, order.store.owner, "cancel")
+
+    assert get_error(response) == (409, "already_picked_up")
+
+
+def test_resend_restarts_search_that_found_no_driver():
+    order = create_delivery(state="searching")
+    advance_clock(minutes=20)
+    run_task(dispatch_deliveries)
+
+    post_to_delivery(order, order.store.owner, "resend")
+
+    assert (order.state, order.ended_at) == ("searching", None)
+
+
+def test_resend_copies_declined_order():
+    order = create_delivery(state="declined")
+
+    copy = post_to_delivery(order, order.store.owner, "resend").json
+
+    assert (copy["number"], copy["state"], copy["note"]) == (2, "awaiting_location", order.note)
+
+
+def test_store_cannot_order_from_another_store():
+    assert get_error(submit_order(create_store(), create_store().owner)) == (404, "not_found")
+
+
+def test_store_cannot_read_order_of_another_store():
+    response = create_client(create_store().owner).get(f"/deliveries/{create_delivery().id}")
+
+    assert get_error(response) == (404, "not_found")
+
+
+@pytest.mark.parametrize("action", ["cancel", "resend"])
+def test_store_cannot_change_order_of_another_store(action):
+    response = post_to_delivery(create_delivery(), create_store().owner, action)
+
+    assert get_error(response) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("state", "list_name"), [("assigned", "active"), ("declined", "finished")])
+def test_lists_omit_orders_of_another_store(state, list_name):
+    create_delivery(state=state)
+
+    assert list_order_numbers(create_store().owner, list_name) == []
+
+
+def test_owner_suspension_cancels_only_orders_before_pickup():
+    assigned_order = create_delivery(state="assigned")
+    picked_up_order = create_delivery(state="picked_up", store=assigned_order.store)
+
+    assert cancel_unstarted_deliveries(assigned_order.store.owner) == [picked_up_order]
+    assert assigned_order.state == "cancelled"
+
+
+def test_anonymize_deliveries_erases_customer():
+    order = create_delivery(state="delivered")
+
+    anonymize_deliveries(order.store.owner)
+
+    snapshot = create_client(order.store.owner).get(f"/deliveries/{order.id}").json
+    assert (snapshot["customerName"], snapshot["customerPhone"], snapshot["route"]) == ("", "", [])

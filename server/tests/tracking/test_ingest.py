@@ -1,0 +1,179 @@
+from functools import partial
+
+import pytest
+from sqlalchemy import select
+
+from dev.factories.accounts import create_user
+from dev.factories.deliveries import create_delivery
+from dev.factories.drivers import create_driver, create_online_driver
+from dev.factories.rides import HAMRA, create_ride
+from tests.helpers.clients import get_error
+from tests.helpers.clock import advance_clock
+from tests.helpers.concurrency import run_concurrently
+from tests.helpers.trips import (
+    AIRPORT,
+    build_location,
+    list_nearby_drivers,
+    move_south,
+    post_as_driver,
+    upload_locations,
+)
+from zammour.accounts.sessions import issue_token
+from zammour.core.clock import get_now
+from zammour.core.coordinates import Coordinate
+from zammour.core.database import db
+from zammour.core.redis_client import get_redis
+from zammour.dispatch.assignment_cache import Assignment, cache_assignments
+from zammour.pricing.fixes import Fix
+from zammour.rides.models import RideFix
+from zammour.tracking.ingest import record_fixes
+
+use_bad_fixes = pytest.mark.parametrize(
+    ("coordinate", "options"),
+    [
+        pytest.param(move_south(90), {"age_seconds": 20}, id="older"),
+        pytest.param(move_south(90), {"age_seconds": -600}, id="future-dated"),
+        pytest.param(move_south(90), {"accuracy_meters": 200}, id="inaccurate"),
+        pytest.param(AIRPORT, {}, id="implausible"),
+    ],
+)
+
+
+def list_stored_ride_ids():
+    return sorted(db.session.scalars(select(RideFix.ride_id)))
+
+
+@use_bad_fixes
+def test_bad_fix_does_not_move_driver_in_picker(coordinate, options):
+    driver = create_online_driver(HAMRA)
+    advance_clock(seconds=5)
+
+    upload_locations(driver, build_location(coordinate, **options))
+
+    assert list_nearby_drivers()[0]["lat"] == round(HAMRA.lat, 3)
+
+
+@use_bad_fixes
+def test_bad_fix_is_not_relayed(coordinate, options, event_log):
+    ride = create_ride(state="accepted", driver=create_online_driver(HAMRA))
+    advance_clock(seconds=5)
+
+    upload_locations(ride.driver.user, build_location(coordinate, **options))
+
+    assert event_log.get_payloads(ride.rider, "driver:location") == []
+
+
+def test_driver_with_poor_gps_counts_as_seen():
+    driver = create_online_driver(HAMRA)
+    advance_clock(seconds=61)
+
+    upload_locations(driver, build_location(HAMRA, accuracy_meters=300))
+
+    assert len(list_nearby_drivers()) == 1
+
+
+def test_fix_at_pole_is_ignored():
+    assert upload_locations(create_driver(), build_location(Coordinate(90, 0))).status_code == 200
+
+
+def test_upload_of_over_100_fixes_is_refused():
+    response = upload_locations(create_driver(), *[build_location(HAMRA)] * 101)
+
+    assert get_error(response) == (422, "invalid_input")
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_count"),
+    [("requested", 0), ("accepted", 1), ("in_progress", 1), ("completed", 0)],
+)
+def test_rider_receives_position_only_while_assigned(state, expected_count, event_log):
+    ride = create_ride(state=state)
+
+    upload_locations(ride.driver.user, build_location(HAMRA))
+
+    assert len(event_log.get_payloads(ride.rider, "driver:location")) == expected_count
+
+
+def test_store_receives_courier_position_with_eta(event_log):
+    order = create_delivery(state="picked_up")
+
+    upload_locations(order.driver.user, build_location(HAMRA))
+
+    [position] = event_log.get_payloads(order.store.owner, "driver:location")
+    assert position["deliveryId"] == str(order.id)
+    assert position["etaSeconds"] == order.trip.duration_seconds
+
+
+def test_fix_of_cached_idle_driver_needs_no_sql():
+    driver_id = create_driver().id
+    record_fixes({driver_id: []})
+    db.session.commit()
+
+    record_fixes({driver_id: [Fix(get_now().timestamp(), HAMRA, 10)]})
+
+    assert not db.session().in_transaction()
+
+
+def test_repeated_upload_stores_fix_once():
+    ride, location = create_ride(state="in_progress"), build_location(HAMRA)
+
+    for _ in range(2):
+        upload_locations(ride.driver.user, location)
+
+    assert list_stored_ride_ids() == [ride.id]
+
+
+def test_stale_cache_write_does_not_hide_started_ride():
+    ride = create_ride(state="arriving")
+    post_as_driver(ride, "pin", pin=ride.pin)
+    cache_assignments({ride.driver_id: Assignment()})
+
+    upload_locations(ride.driver.user, build_location(HAMRA))
+
+    assert list_stored_ride_ids() == [ride.id]
+
+
+def test_fix_is_stored_after_redis_loses_data():
+    ride = create_ride(state="in_progress")
+    upload_locations(ride.driver.user)
+    get_redis().flushall()
+
+    upload_locations(ride.driver.user, build_location(HAMRA))
+
+    assert list_stored_ride_ids() == [ride.id]
+
+
+def test_socket_fix_reaches_rider(connect_socket):
+    ride = create_ride(state="accepted")
+    rider_socket = connect_socket(issue_token(ride.rider))
+    driver_socket = connect_socket(issue_token(ride.driver.user))
+
+    driver_socket.client.emit("driver:location", build_location(HAMRA))
+
+    assert rider_socket.wait_for_event("driver:location")["rideId"] == str(ride.id)
+
+
+def test_acknowledged_fixes_of_concurrent_sockets_are_committed(connect_socket):
+    rides = [create_ride(state="in_progress") for _ in range(4)]
+    sockets = [connect_socket(issue_token(ride.driver.user)) for ride in rides]
+    payload = {"locations": [build_location(HAMRA)]}
+
+    acknowledgements = run_concurrently(
+        [partial(socket.client.call, "driver:location", payload) for socket in sockets]
+    )
+
+    assert acknowledgements == [{"error": None}] * 4
+    assert list_stored_ride_ids() == sorted(ride.id for ride in rides)
+
+
+def test_socket_refuses_fix_of_rider(connect_socket):
+    client = connect_socket(issue_token(create_user())).client
+
+    assert client.call("driver:location", build_location(HAMRA))["error"]["code"] == "role_required"
+
+
+@pytest.mark.parametrize("payload", [None, "text", {"lat": "NaN"}, {"locations": [{}]}])
+def test_socket_refuses_malformed_fix(payload, connect_socket):
+    client = connect_socket(issue_token(create_driver())).client
+
+    assert client.call("driver:location", payload)["error"]["code"] == "invalid_input"
