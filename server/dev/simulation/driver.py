@@ -1,0 +1,109 @@
+"""A driver who cruises near Hamra and carries out every ride and delivery offered."""
+
+import random
+import time
+from typing import Any
+
+from dev.simulation.accounts import SimulatedAccount
+from dev.simulation.client import STEP_SECONDS, SimulatedClient
+from dev.simulation.vehicle import Vehicle, choose_coordinate
+from zammour.core.coordinates import Coordinate
+
+CRUISING_CENTRE = Coordinate(33.8935, 35.4865)
+CRUISING_RADIUS_METERS = 550
+CRUISING_METERS_PER_SECOND = 5
+JOB_METERS_PER_SECOND = 11
+PAUSE_STEPS = 2
+PIN_PAUSE_STEPS = 5
+CHAT_REPLIES = ["Okay, no problem.", "Sure, got it.", "أكيد، تكرم عينك"]
+
+
+class SimulatedDriver(SimulatedClient):
+    def __init__(self, server_url: str, account: SimulatedAccount) -> None:
+        super().__init__(server_url, account)
+        self.vehicle = Vehicle(choose_coordinate(CRUISING_CENTRE, CRUISING_RADIUS_METERS))
+        self.phase: tuple[str, str] | None = None
+        self.waited_step_count = 0
+        self.socket.on("chat:message", self._answer_message)
+
+    def take_step(self) -> None:
+        state = self.call_api("GET", "/driver/state")
+        if state["profile"]["status"] == "offline":
+            self.call_api("PUT", "/driver/status", status="online")
+        if state["offer"]:
+            self._accept_offer(state["offer"])
+        elif state["ride"]:
+            self._advance_ride(state["ride"])
+        elif state["delivery"]:
+            self._advance_delivery(state["delivery"])
+        else:
+            self._cruise_streets()
+        fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
+        self.socket.emit("driver:location", {**fix, "recordedAt": self.server_time})
+
+    def _accept_offer(self, offer: dict[str, Any]) -> None:
+        self._enter_phase((offer["id"], "offered"), route=[])
+        if self._drive_then_wait(PAUSE_STEPS):
+            collection = "rides" if offer["rideId"] else "deliveries"
+            self.call_api("POST", f"/{collection}/{offer['rideId'] or offer['deliveryId']}/accept")
+
+    def _advance_ride(self, ride: dict[str, Any]) -> None:
+        path = f"/rides/{ride['id']}"
+        if ride["state"] == "accepted":
+            if self._drive_job(ride, ride["approach"]["route"]):
+                self.call_api("POST", f"{path}/arrive")
+        elif ride["state"] == "arriving":
+            if self._drive_job(ride, [], PIN_PAUSE_STEPS):
+                self.call_api("POST", f"{path}/pin", **self.call_api("GET", f"/dev{path}/pin"))
+        elif ride["finalFareLbp"] is None:
+            if self._drive_job(ride, ride["route"]):
+                self.call_api("POST", f"{path}/dropoff")
+        elif self._drive_then_wait(2 * PAUSE_STEPS):
+            self.call_api("POST", f"{path}/complete")
+
+    def _advance_delivery(self, order: dict[str, Any]) -> None:
+        is_picked_up = order["state"] == "picked_up"
+        route = order["route"] if is_picked_up else order["approach"]["route"]
+        if self._drive_job(order, route, PAUSE_STEPS):
+            action = "complete" if is_picked_up else "pickup"
+            self.call_api("POST", f"/deliveries/{order['id']}/{action}")
+
+    def _cruise_streets(self) -> None:
+        self._enter_phase(None, route=[])
+        if not self.vehicle.waypoints:
+            estimate = self.call_api(
+                "POST",
+                "/estimates",
+                pickup=self.vehicle.position._asdict(),
+                destination=choose_coordinate(CRUISING_CENTRE, CRUISING_RADIUS_METERS)._asdict(),
+            )
+            # The last point is the random destination, which is not on a road.
+            self.vehicle.follow_route(estimate["route"][:-1])
+        self.vehicle.drive_distance(CRUISING_METERS_PER_SECOND * STEP_SECONDS)
+
+    def _drive_job(self, job: dict[str, Any], route: list[Any], pause_steps: int = 0) -> bool:
+        if self.phase is None and (position := job["driverPosition"]):
+            # The simulation was restarted during this job.
+            self.phase = (job["id"], job["state"])
+            self.vehicle.resume_route(route, Coordinate(position["lat"], position["lng"]))
+        self._enter_phase((job["id"], job["state"]), route)
+        return self._drive_then_wait(pause_steps)
+
+    def _enter_phase(self, phase: tuple[str, str] | None, route: list[Any]) -> None:
+        if phase != self.phase:
+            self.phase = phase
+            self.waited_step_count = 0
+            self.vehicle.follow_route(route)
+
+    def _drive_then_wait(self, pause_steps: int) -> bool:
+        """Return True once the vehicle has stood at the end of its route for `pause_steps`."""
+        if self.vehicle.waypoints:
+            self.vehicle.drive_distance(JOB_METERS_PER_SECOND * STEP_SECONDS)
+            return False
+        self.waited_step_count += 1
+        return self.waited_step_count > pause_steps
+
+    def _answer_message(self, message: dict[str, Any]) -> None:
+        if message["senderId"] != self.user_id:
+            time.sleep(STEP_SECONDS)
+            self.send_message(message["rideId"], random.choice(CHAT_REPLIES))
