@@ -18,6 +18,8 @@ class AuditAction(StrEnum):
     APPLICATION_REJECTED = "application.rejected"
     TICKET_ANSWERED = "ticket.answered"
     TICKET_CLOSED = "ticket.closed"
+    DELIVERY_COMPLETED = "ticket.delivery_completed"
+    DELIVERY_CANCELLED = "ticket.delivery_cancelled"
     RIDE_COMPLETED = "ride.completed"
     RIDE_CANCELLED = "ride.cancelled"
     STORE_CREATED = "store.created"

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
@@ -28,6 +29,17 @@ def record_audit_entry(
             details=details,
         )
     )
+
+
+def describe_changes(
+    previous_values: Mapping[str, Any], values: Mapping[str, Any]
+) -> dict[str, list[int]]:
+    """Map each changed key to its old and new value, or to [] for text, which may be personal."""
+    return {
+        key: [previous_value, values[key]] if isinstance(previous_value, int) else []
+        for key, previous_value in previous_values.items()
+        if previous_value != values[key]
+    }
 
 
 def list_audit_entries(

@@ -41,7 +41,8 @@ for template_filter in TEMPLATE_FILTERS:
 def build_query_string(**changes: str | None) -> str:
     """Return the request's query string with `changes`. None removes a parameter."""
     parameters = {**request.args.to_dict(), **changes}
-    return "?" + urlencode({name: value for name, value in parameters.items() if value})
+    query_string = urlencode({name: value for name, value in parameters.items() if value})
+    return f"?{query_string}" if query_string else ""
 
 
 @blueprint.before_app_request

@@ -12,7 +12,7 @@ body {
   margin: 0;
   background: var(--color-surface);
   color: var(--color-text);
-  font-family: 'Poppins', 'Readex Pro', system-ui, sans-serif;
+  font-family: "Poppins", "Readex Pro", system-ui, sans-serif;
   font-size: var(--font-size-body);
   line-height: 1.5;
   overflow-wrap: anywhere;
@@ -96,7 +96,7 @@ textarea {
 }
 
 .icon-globe-outline {
-  mask-image: url('vendor/icons/globe-outline.svg');
+  mask-image: url("vendor/icons/globe-outline.svg");
 }
 
 .brand {
@@ -175,7 +175,7 @@ textarea {
   outline-offset: -1px;
 }
 
-.input[aria-invalid='true'] {
+.input[aria-invalid="true"] {
   border-color: var(--color-danger);
 }
 
@@ -207,7 +207,7 @@ textarea {
   place-items: end center;
   inline-size: 240px;
   aspect-ratio: 7 / 6;
-  background: url('village-backdrop.svg') center / contain no-repeat;
+  background: url("village-backdrop.svg") center / contain no-repeat;
 }
 
 .illustration img {

@@ -1,45 +1,45 @@
 @font-face {
-  font-family: 'Poppins';
+  font-family: "Poppins";
   font-weight: 400;
   font-display: swap;
-  src: url('vendor/fonts/poppins-latin-400-normal.woff2');
+  src: url("vendor/fonts/poppins-latin-400-normal.woff2");
 }
 
 @font-face {
-  font-family: 'Poppins';
+  font-family: "Poppins";
   font-weight: 600;
   font-display: swap;
-  src: url('vendor/fonts/poppins-latin-600-normal.woff2');
+  src: url("vendor/fonts/poppins-latin-600-normal.woff2");
 }
 
 @font-face {
-  font-family: 'Poppins';
+  font-family: "Poppins";
   font-weight: 700;
   font-display: swap;
-  src: url('vendor/fonts/poppins-latin-700-normal.woff2');
+  src: url("vendor/fonts/poppins-latin-700-normal.woff2");
 }
 
 @font-face {
-  font-family: 'Readex Pro';
+  font-family: "Readex Pro";
   font-weight: 400;
   font-display: swap;
-  src: url('vendor/fonts/readex-pro-arabic-400-normal.woff2');
+  src: url("vendor/fonts/readex-pro-arabic-400-normal.woff2");
   unicode-range: U+0600-06FF, U+FB50-FDFF, U+FE70-FEFC;
 }
 
 @font-face {
-  font-family: 'Readex Pro';
+  font-family: "Readex Pro";
   font-weight: 600;
   font-display: swap;
-  src: url('vendor/fonts/readex-pro-arabic-600-normal.woff2');
+  src: url("vendor/fonts/readex-pro-arabic-600-normal.woff2");
   unicode-range: U+0600-06FF, U+FB50-FDFF, U+FE70-FEFC;
 }
 
 @font-face {
-  font-family: 'Readex Pro';
+  font-family: "Readex Pro";
   font-weight: 700;
   font-display: swap;
-  src: url('vendor/fonts/readex-pro-arabic-700-normal.woff2');
+  src: url("vendor/fonts/readex-pro-arabic-700-normal.woff2");
   unicode-range: U+0600-06FF, U+FB50-FDFF, U+FE70-FEFC;
 }
 

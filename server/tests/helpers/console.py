@@ -1,0 +1,51 @@
+import re
+from html import unescape
+
+from flask import current_app
+
+from tests.helpers.clients import IsolatedClient
+from zammour.accounts.sessions import create_session
+from zammour.core.database import db
+from zammour.web.console.access import SESSION_ID_KEY
+
+
+class ConsoleClient(IsolatedClient):
+    def load_csrf_token(self):
+        page_text = self.get("/console/sign-in").text
+        self.csrf_token = re.search(r'name="csrf_token" value="([^"]+)"', page_text)[1]
+
+    def submit_form(self, path, fields=None):
+        """Post `fields` with a CSRF token, and return the page that the browser would show."""
+        data = {"csrf_token": self.csrf_token, **(fields or {})}
+        return self.post(path, data=data, follow_redirects=True)
+
+
+def create_console_client(user=None):
+    """Return a client with the console's cookie session of `user`, or else an anonymous one."""
+    app = current_app._get_current_object()
+    client = ConsoleClient(app, app.response_class)
+    if user:
+        session_id = create_session(user).id
+        db.session.commit()
+        with client.session_transaction("/console") as session:
+            session[SESSION_ID_KEY] = session_id
+    client.load_csrf_token()
+    return client
+
+
+def get_alerts(response):
+    """Return the text of each field error and error notice on a page."""
+    alerts = re.findall(r'role="alert">(.*?)</p>', response.text)
+    return [unescape(re.sub("<[^>]+>", "", alert)) for alert in alerts]
+
+
+def get_listed_ids(client, path):
+    """Return the ID of each item in a section's list, following Next page to the end."""
+    page_text = client.get(path).text
+    ids = re.findall(r'class="list-item" href="/console/\w+/([\w-]+)', page_text)
+    next_link = re.search(r'rel="next" href="([^"]+)"', page_text)
+    return ids + (get_listed_ids(client, unescape(next_link[1])) if next_link else [])
+
+
+def get_ids(rows):
+    return [str(row.id) for row in rows]

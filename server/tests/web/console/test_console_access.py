@@ -1,0 +1,155 @@
+from uuid import uuid4
+
+import pytest
+from flask import Flask
+
+from dev.factories.accounts import create_user
+from tests.helpers.clients import create_client, get_error
+from tests.helpers.clock import advance_clock
+from tests.helpers.console import create_console_client, get_alerts
+from zammour.accounts.service import find_user_by_phone
+from zammour.core.access import Role
+from zammour.core.adapters import get_adapters
+from zammour.core.clock import get_now
+from zammour.core.config import get_settings
+from zammour.web.console.routes import blueprint
+
+NEW_PHONE = "+96171234567"
+
+
+def sign_in(client, phone):
+    client.submit_form("/console/sign-in", {"phone": phone})
+    code = get_adapters().code_sender.get_last_code(phone)
+    return client.submit_form("/console/sign-in/code", {"code": code})
+
+
+@pytest.fixture
+def protected_requests(app):
+    """The method and a path of every console route but the sign-in pages."""
+    values = {"kind": "selfie", "role": "reviewer", "outcome": "cancel"}
+    return [
+        (method, rule.build({name: values.get(name, uuid4()) for name in rule.arguments})[1])
+        for rule in app.url_map.iter_rules()
+        if rule.rule.startswith("/console") and not rule.rule.startswith("/console/sign-in")
+        for method in rule.methods & {"GET", "POST"}
+    ]
+
+
+def test_every_route_redirects_anonymous_visitor_to_sign_in(protected_requests):
+    client = create_console_client()
+
+    locations = {client.open(path, method=method).location for method, path in protected_requests}
+
+    assert locations == {"/console/sign-in"}
+
+
+def test_every_route_refuses_session_without_reviewer_role(protected_requests):
+    user = create_user(roles=[Role.DRIVER, Role.STORE, Role.COUNTER])
+
+    status_codes = {
+        create_console_client(user).open(path, method=method).status_code
+        for method, path in protected_requests
+    }
+
+    assert status_codes == {403}
+
+
+def test_every_post_requires_csrf_token(console, protected_requests):
+    paths = [path for method, path in protected_requests if method == "POST"]
+
+    assert {console.post(path).status_code for path in [*paths, "/console/sign-in"]} == {400}
+
+
+def test_sign_in_returns_to_requested_page(reviewer):
+    client = create_console_client()
+    client.get("/console/gifts")
+
+    assert sign_in(client, reviewer.phone).request.path == "/console/gifts"
+
+
+def test_sign_in_refuses_user_without_reviewer_role():
+    response = sign_in(create_console_client(), create_user().phone)
+
+    assert response.status_code == 403
+    assert get_alerts(response) == ["This account does not have access to the console."]
+
+
+def test_sign_in_creates_no_account():
+    sign_in(create_console_client(), NEW_PHONE)
+
+    assert find_user_by_phone(NEW_PHONE) is None
+
+
+def test_wrong_codes_lock_sign_in(reviewer):
+    client = create_console_client()
+    client.submit_form("/console/sign-in", {"phone": reviewer.phone})
+
+    responses = [client.submit_form("/console/sign-in/code", {"code": "1"}) for _ in range(5)]
+
+    assert get_alerts(responses[3]) == ["That code is not right."]
+    assert get_alerts(responses[4]) == ["Too many wrong tries. Ask for a new code."]
+
+
+def test_code_can_be_resent_after_one_minute(reviewer):
+    client = create_console_client()
+    client.submit_form("/console/sign-in", {"phone": reviewer.phone})
+    advance_clock(seconds=61)
+
+    assert "We sent a new code." in client.submit_form("/console/sign-in/resend").text
+
+
+def test_sign_out_revokes_copied_cookie(console):
+    cookie = console.get_cookie("console_session", path="/console")
+
+    console.submit_form("/console/sign-out")
+
+    console.set_cookie(cookie.key, cookie.value, path="/console")
+    assert console.get("/console/users").location == "/console/sign-in"
+
+
+def test_suspension_ends_session(reviewer, console):
+    reviewer.suspended_at = get_now()
+
+    assert console.get("/console/users").location == "/console/sign-in"
+
+
+def test_bearer_token_does_not_open_console(reviewer):
+    assert create_client(reviewer).get("/console/users").location == "/console/sign-in"
+
+
+def test_cookie_does_not_authorize_api(console):
+    assert get_error(console.get("/me")) == (401, "unauthorized")
+
+
+def test_cookie_is_secure_when_public_url_is_https():
+    https_app = Flask(__name__)
+    https_app.extensions["settings"] = get_settings().model_copy(
+        update={"public_url": "https://zammour.example"}
+    )
+
+    https_app.register_blueprint(blueprint)
+
+    assert https_app.config["SESSION_COOKIE_SECURE"]
+
+
+def test_form_is_accepted_over_https_with_origin_only_referrer(console):
+    response = console.post(
+        "https://localhost/console/sign-out",
+        data={"csrf_token": console.csrf_token},
+        headers={"Referer": "https://localhost/"},
+    )
+
+    assert response.status_code == 302
+
+
+def test_grant_command_lets_new_phone_sign_in(app):
+    app.test_cli_runner().invoke(args=["reviewers", "grant", "71 234 567"])
+
+    assert sign_in(create_console_client(), NEW_PHONE).request.path == "/console/applications"
+
+
+def test_grant_command_refuses_invalid_phone(app):
+    result = app.test_cli_runner().invoke(args=["reviewers", "grant", "12"])
+
+    assert result.exit_code == 2
+    assert "Invalid value for PHONE" in result.output

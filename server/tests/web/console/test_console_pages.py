@@ -1,0 +1,128 @@
+import re
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import event
+
+from dev.factories.accounts import create_user
+from dev.factories.applications import create_application
+from dev.factories.gifts import create_gift
+from dev.factories.rides import create_ride
+from dev.factories.stores import create_store
+from dev.factories.support import create_ticket
+from zammour.applications.models import APPLICATION_ITEMS
+from zammour.audit.models import AuditAction
+from zammour.audit.service import record_audit_entry
+from zammour.core.access import Role
+from zammour.core.database import db
+from zammour.drivers.models import VehicleColour
+from zammour.gifts.models import GiftIcon
+from zammour.rides.models import RideState
+from zammour.web.console import labels
+
+SECTIONS = ["applications", "tickets", "rides", "stores", "gifts", "users", "audit"]
+
+
+def create_row_in_each_section(text="Sample"):
+    user = create_user(name=text)
+    create_application(user, full_name=text, town=text)
+    create_ticket(body=text, ride=create_ride(rider=user))
+    store = create_store(user, name=text)
+    create_gift(store).name = {"en": text, "ar": text}
+    record_audit_entry(create_user(name=text), AuditAction.STORE_CREATED, store, user, name=text)
+
+
+def count_queries(client, path):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *other_arguments):
+        statements.append(statement)
+
+    db.session.commit()
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    client.get(path)
+    event.remove(db.engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+@pytest.mark.parametrize("section", SECTIONS)
+def test_section_without_rows_shows_empty_state(console, section):
+    assert 'class="empty-state"' in console.get(f"/console/{section}?query=nobody").text
+
+
+@pytest.mark.parametrize("section", SECTIONS)
+def test_section_escapes_user_text(console, section):
+    create_row_in_each_section("<b>Bold</b>")
+
+    page_text = console.get(f"/console/{section}").text
+
+    assert "&lt;b&gt;Bold" in page_text
+    assert "<b>" not in page_text
+
+
+@pytest.mark.parametrize("section", SECTIONS)
+def test_section_query_count_is_constant(console, section):
+    create_row_in_each_section()
+    expected_count = count_queries(console, f"/console/{section}")
+
+    for _ in range(3):
+        create_row_in_each_section()
+
+    assert count_queries(console, f"/console/{section}") == expected_count
+
+
+@pytest.mark.parametrize(
+    "path",
+    ["/console/unknown", f"/console/stores/{uuid4()}", "/console/audit?cursor=1"],
+    ids=["route", "row", "cursor"],
+)
+def test_unknown_address_shows_html_error_page(console, path):
+    response = console.get(path)
+
+    assert (response.status_code, response.mimetype) == (404, "text/html")
+
+
+def test_page_policy_forbids_inline_and_foreign_code(console):
+    policy = console.get("/console/users").headers["Content-Security-Policy"]
+
+    assert policy.startswith("default-src 'self';")
+    assert not re.search(r"unsafe|http|\*", policy)
+
+
+def test_page_follows_accept_language(console):
+    response = console.get("/console/users", headers={"Accept-Language": "ar-LB,ar;q=0.9"})
+
+    assert '<html lang="ar" dir="rtl">' in response.text
+
+
+def test_language_choice_persists_across_pages(console):
+    console.get("/console/users?lang=ar")
+
+    assert "<h1>الهدايا</h1>" in console.get("/console/gifts").text
+
+
+def test_unknown_language_is_ignored(console):
+    assert '<html lang="en" dir="ltr">' in console.get("/console/users?lang=xx").text
+
+
+def test_audit_log_links_to_subject_of_every_action(console, reviewer):
+    subject = create_user()
+    for action in AuditAction:
+        record_audit_entry(reviewer, action, subject)
+
+    assert console.get("/console/audit").text.count(f's/{subject.id}"') == len(AuditAction)
+
+
+@pytest.mark.parametrize(
+    ("labels_by_value", "values"),
+    [
+        (labels.APPLICATION_ITEMS, APPLICATION_ITEMS),
+        (labels.AUDIT_ACTIONS, AuditAction),
+        (labels.GIFT_ICONS, GiftIcon),
+        (labels.RIDE_STATES, RideState),
+        (labels.ROLES, Role),
+        (labels.VEHICLE_COLOURS, VehicleColour),
+    ],
+)
+def test_every_value_has_label(labels_by_value, values):
+    assert set(labels_by_value) == set(values)

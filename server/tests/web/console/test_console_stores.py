@@ -1,0 +1,104 @@
+import pytest
+
+from dev.factories.stores import create_counter_staff, create_store
+from tests.helpers.console import get_alerts
+from zammour.audit.service import list_audit_entries
+from zammour.core.transactions import get_row
+from zammour.stores.models import Store
+from zammour.stores.service import list_counter_staff
+from zammour.web.console.pasted_coordinates import parse_coordinate
+
+STORE_FIELDS = {
+    "name": "Port Bakery",
+    "owner_phone": "٧١ ٢٣٤ ٥٦٧",
+    "location": "34.4367, 35.8497",
+    "is_gift_pickup": "y",
+}
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "34.4367, 35.8497",
+        " (34.4367 35.8497) ",
+        "34.4367° N, 35.8497° E",
+        "34,4367; 35,8497",
+        "\u200f٣٤٫٤٣٦٧، ٣٥٫٨٤٩٧",
+        "34°26'12.1\"N 35°50'58.9\"E",
+        "geo:34.4367,35.8497?z=17",
+        "https://maps.google.com/?q=34.4367%2C35.8497",
+        "https://www.google.com/maps/@34.4367,35.8497,17.5z",
+        "https://www.google.com/maps/place/Port/@34.4,35.8,14z/data=!8m2!3d34.4367!4d35.8497",
+        "https://www.openstreetmap.org/#map=17/34.4367/35.8497",
+        "https://www.openstreetmap.org/?mlat=34.4367&mlon=35.8497#map=12/34.4/35.8",
+    ],
+)
+def test_pasted_coordinate_is_parsed(text):
+    assert parse_coordinate(text) == pytest.approx((34.4367, 35.8497), abs=1e-4)
+
+
+def test_store_is_created_for_owner_without_account(console):
+    console.submit_form("/console/stores/new", STORE_FIELDS)
+
+    store = get_row(Store)
+    assert (store.coordinate, store.is_gift_pickup) == ((34.4367, 35.8497), True)
+    assert (store.owner.phone, store.owner.roles) == ("+96171234567", ["rider", "store"])
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_alert"),
+    [
+        ("owner_phone", "12", "Check the phone number."),
+        ("owner_phone", "01 345 678", "Use a mobile number. A landline cannot receive the code."),
+        ("location", "Near the port", "We found no coordinates here. Click the map instead."),
+        ("location", "48.8566, 2.3522", "This point is outside the service area."),
+        ("location", "999.9, 999.9", "This point is outside the service area."),
+    ],
+)
+def test_invalid_store_field_is_explained_and_kept(console, field, value, expected_alert):
+    response = console.submit_form("/console/stores/new", {**STORE_FIELDS, field: value})
+
+    assert get_alerts(response) == [expected_alert]
+    assert f'value="{value}"' in response.text
+
+
+def test_store_update_is_audited_without_phone_number(console):
+    store = create_store()
+
+    console.submit_form(f"/console/stores/{store.id}", {**STORE_FIELDS, "is_gift_pickup": ""})
+
+    [entry] = list_audit_entries().items
+    assert entry.details["changes"] == {"owner_phone": [], "is_gift_pickup": [True, False]}
+
+
+def test_staff_member_is_added_by_phone(console):
+    store = create_store()
+
+    console.submit_form(f"/console/stores/{store.id}/staff", {"phone": "03 123 456"})
+
+    assert [user.phone for user in list_counter_staff(store)] == ["+9613123456"]
+
+
+def test_invalid_staff_phone_leaves_store_form_filled(console):
+    store = create_store(name="Cedar Books")
+
+    response = console.submit_form(f"/console/stores/{store.id}/staff", {"phone": "3"})
+
+    assert 'value="Cedar Books"' in response.text
+
+
+def test_removed_staff_member_loses_counter_role(console):
+    store = create_store()
+    user = create_counter_staff(store)
+
+    console.submit_form(f"/console/stores/{store.id}/staff/{user.id}/remove")
+
+    assert user.roles == ["rider"]
+
+
+def test_staff_member_of_other_store_is_not_removed(console):
+    user = create_counter_staff(create_store())
+
+    console.submit_form(f"/console/stores/{create_store().id}/staff/{user.id}/remove")
+
+    assert "counter" in user.roles

@@ -1,0 +1,105 @@
+import pytest
+
+from dev.factories.deliveries import create_delivery
+from dev.factories.rides import create_ride
+from dev.factories.support import create_ticket
+from tests.helpers.console import get_alerts, get_ids, get_listed_ids
+from zammour.audit.service import list_audit_entries
+from zammour.core.pagination import DEFAULT_PAGE_SIZE
+from zammour.deliveries.models import DeliveryState
+from zammour.rides.models import RideState
+from zammour.support.service import close_ticket
+
+
+@pytest.mark.parametrize("urgent_count", [1, DEFAULT_PAGE_SIZE + 1])
+def test_inbox_pages_through_urgent_tickets_first(console, urgent_count):
+    regular_tickets = [create_ticket() for _ in range(DEFAULT_PAGE_SIZE + 1)]
+    urgent_tickets = [create_ticket(is_urgent=True) for _ in range(urgent_count)]
+
+    assert get_listed_ids(console, "/console/tickets") == get_ids(urgent_tickets + regular_tickets)
+
+
+def test_ticket_shows_linked_ride(console):
+    ticket = create_ticket(ride=create_ride(state=RideState.COMPLETED))
+
+    assert "220,000 LBP" in console.get(f"/console/tickets/{ticket.id}").text
+
+
+def test_reply_leaves_ticket_open(console):
+    ticket = create_ticket()
+
+    console.submit_form(f"/console/tickets/{ticket.id}", {"body": "We have\r\nyour bag.\0"})
+
+    assert [reply.body for reply in ticket.replies] == ["We have\nyour bag."]
+    assert ticket.state == "open"
+
+
+def test_empty_reply_is_refused(console):
+    response = console.submit_form(f"/console/tickets/{create_ticket().id}", {"body": " "})
+
+    assert get_alerts(response) == ["Write a reply first."]
+
+
+def test_closing_sends_typed_reply(console):
+    ticket = create_ticket()
+
+    console.submit_form(f"/console/tickets/{ticket.id}", {"body": "Found.", "closes_ticket": "y"})
+
+    assert (ticket.state, [reply.body for reply in ticket.replies]) == ("closed", ["Found."])
+
+
+def test_reply_to_closed_ticket_is_refused_and_kept(console):
+    ticket = close_ticket(create_ticket().id)
+
+    response = console.submit_form(f"/console/tickets/{ticket.id}", {"body": "Found."})
+
+    assert get_alerts(response) == ["This ticket is already closed."]
+    assert "Found.</textarea>" in response.text
+
+
+def test_ride_list_has_only_active_rides_oldest_first(console):
+    create_ride(state=RideState.COMPLETED)
+    active_rides = [create_ride(state=RideState.IN_PROGRESS), create_ride()]
+
+    assert get_listed_ids(console, "/console/rides") == get_ids(active_rides)
+
+
+@pytest.mark.parametrize(
+    ("outcome", "expected_state"), [("complete", "completed"), ("cancel", "cancelled")]
+)
+def test_reviewer_closes_stuck_ride(console, outcome, expected_state):
+    ride = create_ride(state=RideState.IN_PROGRESS)
+
+    console.submit_form(f"/console/rides/{ride.id}/{outcome}")
+
+    assert ride.state == expected_state
+    assert [entry.action for entry in list_audit_entries().items] == [f"ride.{expected_state}"]
+
+
+def test_closing_ride_returns_to_its_ticket(console):
+    ticket = create_ticket(ride=create_ride(state=RideState.IN_PROGRESS))
+
+    response = console.submit_form(f"/console/rides/{ticket.ride_id}/cancel?ticket_id={ticket.id}")
+
+    assert response.request.path == f"/console/tickets/{ticket.id}"
+
+
+def test_cancelling_completed_ride_is_refused(console):
+    ride = create_ride(state=RideState.COMPLETED)
+
+    response = console.submit_form(f"/console/rides/{ride.id}/cancel")
+
+    assert get_alerts(response) == ["The status has changed, so this is no longer possible."]
+
+
+@pytest.mark.parametrize(
+    ("outcome", "expected_state"), [("complete", "delivered"), ("cancel", "cancelled")]
+)
+def test_reviewer_closes_delivery_of_suspended_courier(console, outcome, expected_state):
+    order = create_delivery(state=DeliveryState.PICKED_UP)
+    console.submit_form(f"/console/users/{order.driver_id}/suspend")
+    [ticket_id] = get_listed_ids(console, "/console/tickets")
+
+    console.submit_form(f"/console/tickets/{ticket_id}/delivery/{outcome}")
+
+    assert order.state == expected_state

@@ -1,0 +1,61 @@
+"""The console's cookie holds the ID of an AuthSession, so revoking that row ends the session."""
+
+from urllib.parse import quote
+
+from flask import g, redirect, request, session, url_for
+from flask.typing import ResponseReturnValue
+
+from zammour.accounts.models import User
+from zammour.accounts.sessions import authenticate_session, create_session, revoke_session
+from zammour.core.access import AccessRule, Role, View, attach_access_rule
+from zammour.core.errors import ForbiddenError, UnauthorizedError
+
+SESSION_ID_KEY = "auth_session_id"
+RETURN_PATH_KEY = "return_path"
+
+
+def require_reviewer(view: View) -> View:
+    """Declare the rule that the console blueprint enforces before each request."""
+    return attach_access_rule(view, AccessRule(role=Role.REVIEWER))
+
+
+def authenticate_reviewer() -> ResponseReturnValue | None:
+    """Set `g.reviewer`, or return a redirect to the sign-in page."""
+    user = _find_session_user()
+    if user is None:
+        if request.method == "GET":
+            session[RETURN_PATH_KEY] = quote(request.path)
+        return redirect(url_for("console.sign_in.request_code"))
+    if Role.REVIEWER not in user.roles:
+        session.clear()  # The role was removed during the session.
+    _require_reviewer_role(user)
+    g.reviewer = user
+    return None
+
+
+def start_session(user: User) -> str:
+    """Sign `user` in, and return the path that they were opening."""
+    _require_reviewer_role(user)
+    return_path = session.get(RETURN_PATH_KEY, url_for("console.redirect_to_queue"))
+    session.clear()
+    session[SESSION_ID_KEY] = create_session(user).id
+    return return_path
+
+
+def end_session() -> None:
+    revoke_session(session[SESSION_ID_KEY])
+    session.clear()
+
+
+def _find_session_user() -> User | None:
+    if SESSION_ID_KEY not in session:
+        return None
+    try:
+        return authenticate_session(session[SESSION_ID_KEY]).user
+    except UnauthorizedError:
+        return None
+
+
+def _require_reviewer_role(user: User) -> None:
+    if Role.REVIEWER not in user.roles:
+        raise ForbiddenError("role_required", "The console requires the reviewer role")

@@ -1,0 +1,84 @@
+"""Form fields that accept input as people type or paste it."""
+
+import re
+from contextlib import suppress
+from typing import Any
+
+from flask_babel import gettext, lazy_gettext
+from wtforms import IntegerField, StringField, ValidationError
+from wtforms.validators import DataRequired, InputRequired, Length
+from wtforms.widgets import TelInput, TextArea, TextInput
+
+from zammour.accounts.phone_numbers import normalize_phone
+from zammour.accounts.schemas import MAX_PHONE_LENGTH
+from zammour.core.errors import InvalidInputError
+from zammour.core.text import normalize_digits
+from zammour.web.console.errors import MESSAGES_BY_CODE
+from zammour.web.formatting import format_number
+
+REQUIRED_MESSAGE = lazy_gettext("Fill in this field.")
+THOUSANDS_SEPARATORS = re.compile(r"[,٬ ](?=\d{3})")
+
+
+class TextField(StringField):
+    """Trimmed text of bounded length that PostgreSQL can store."""
+
+    def __init__(
+        self, label: Any, max_length: int, is_required: bool = True, **options: Any
+    ) -> None:
+        validators = [DataRequired(REQUIRED_MESSAGE)] if is_required else []
+        super().__init__(label, [*validators, Length(max=max_length)], **options)
+
+    def process_formdata(self, values: list[str]) -> None:
+        # Browsers count a line break as one character, but send two.
+        text = "".join(map(str, values[:1])).replace("\r\n", "\n").replace("\0", "").strip()
+        self.data = text if normalize_digits(text).strip() else ""
+
+
+class MultilineTextField(TextField):
+    widget = TextArea()
+
+
+class PhoneField(TextField):
+    """A mobile number. Validation converts `data` to E.164."""
+
+    widget = TelInput()
+
+    def __init__(self, label: Any, **options: Any) -> None:
+        render_kw = {"dir": "ltr", "placeholder": "70 123 456"}
+        super().__init__(label, MAX_PHONE_LENGTH, render_kw=render_kw, **options)
+
+    def post_validate(self, form: Any, validation_stopped: bool) -> None:
+        if self.errors:
+            return
+        try:
+            self.data = normalize_phone(self.data)
+        except InvalidInputError as error:
+            raise ValidationError(MESSAGES_BY_CODE[error.code]) from error
+
+
+class WholeNumberField(IntegerField):
+    # A number input would reject Arabic-Indic digits and thousands separators.
+    widget = TextInput()
+    data: Any
+
+    def __init__(self, label: Any, minimum: int, maximum: int, **options: Any) -> None:
+        render_kw = {"dir": "ltr", "inputmode": "numeric"}
+        super().__init__(label, [InputRequired(REQUIRED_MESSAGE)], render_kw=render_kw, **options)
+        self.minimum = minimum
+        self.maximum = maximum
+
+    def process_formdata(self, values: list[str]) -> None:
+        self.data = None
+        with suppress(IndexError, ValueError):
+            self.data = int(THOUSANDS_SEPARATORS.sub("", normalize_digits(str(values[0]))))
+
+    def pre_validate(self, form: Any) -> None:
+        if self.data is None or not self.minimum <= self.data <= self.maximum:
+            raise ValidationError(
+                gettext(
+                    "Enter a whole number from %(minimum)s to %(maximum)s.",
+                    minimum=format_number(self.minimum),
+                    maximum=format_number(self.maximum),
+                )
+            )

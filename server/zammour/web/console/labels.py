@@ -1,0 +1,115 @@
+"""The words that the console shows for stored values. Templates receive this module."""
+
+from flask_babel import lazy_gettext
+
+APPLICATION_STATES = {
+    "submitted": lazy_gettext("To review"),
+    "needs_changes": lazy_gettext("Flagged"),
+    "approved": lazy_gettext("Approved"),
+    "rejected": lazy_gettext("Rejected"),
+}
+
+APPLICATION_ITEMS = {
+    "fullName": lazy_gettext("Full name"),
+    "dateOfBirth": lazy_gettext("Date of birth"),
+    "town": lazy_gettext("Town"),
+    "licenceNumber": lazy_gettext("Licence number"),
+    "plate": lazy_gettext("Plate"),
+    "vehicleColour": lazy_gettext("Colour"),
+    "id_front": lazy_gettext("ID front"),
+    "id_back": lazy_gettext("ID back"),
+    "licence": lazy_gettext("Licence photo"),
+    "vehicle": lazy_gettext("Vehicle photo"),
+    "selfie": lazy_gettext("Selfie"),
+}
+
+VEHICLE_COLOURS = {
+    "orange": lazy_gettext("Orange"),
+    "red": lazy_gettext("Red"),
+    "blue": lazy_gettext("Blue"),
+    "green": lazy_gettext("Green"),
+    "yellow": lazy_gettext("Yellow"),
+    "white": lazy_gettext("White"),
+    "black": lazy_gettext("Black"),
+    "purple": lazy_gettext("Purple"),
+}
+
+TICKET_STATES = {"open": lazy_gettext("Open"), "closed": lazy_gettext("Closed")}
+
+TICKET_DESCRIPTIONS = {
+    "left_ride": lazy_gettext("The rider says they have left this ride. Call them now."),
+    "suspension": lazy_gettext("This account was suspended during a ride or delivery."),
+}
+
+RIDE_STATES = {
+    "requested": lazy_gettext("Waiting for the driver"),
+    "accepted": lazy_gettext("Driver on the way"),
+    "arriving": lazy_gettext("Driver at pickup"),
+    "in_progress": lazy_gettext("In progress"),
+    "completed": lazy_gettext("Completed"),
+    "cancelled": lazy_gettext("Cancelled"),
+    "expired": lazy_gettext("Not answered"),
+}
+
+DELIVERY_STATES = {
+    "picked_up": lazy_gettext("In progress"),
+    "delivered": lazy_gettext("Completed"),
+    "cancelled": lazy_gettext("Cancelled"),
+}
+
+GIFT_ICONS = {
+    "gift": lazy_gettext("Gift box"),
+    "cup": lazy_gettext("Cup"),
+    "bag": lazy_gettext("Bag"),
+    "umbrella": lazy_gettext("Umbrella"),
+    "headphones": lazy_gettext("Headphones"),
+    "shirt": lazy_gettext("Shirt"),
+    "battery": lazy_gettext("Battery"),
+    "ticket": lazy_gettext("Voucher"),
+}
+
+ROLES = {
+    "rider": lazy_gettext("Rider"),
+    "driver": lazy_gettext("Driver"),
+    "store": lazy_gettext("Store owner"),
+    "counter": lazy_gettext("Counter staff"),
+    "reviewer": lazy_gettext("Reviewer"),
+}
+
+AUDIT_ACTIONS = {
+    "application.approved": lazy_gettext("Approved an application"),
+    "application.flagged": lazy_gettext("Requested changes"),
+    "application.rejected": lazy_gettext("Rejected an application"),
+    "ticket.answered": lazy_gettext("Replied to a ticket"),
+    "ticket.closed": lazy_gettext("Closed a ticket"),
+    "ticket.delivery_completed": lazy_gettext("Marked an order as delivered"),
+    "ticket.delivery_cancelled": lazy_gettext("Cancelled an order"),
+    "ride.completed": lazy_gettext("Completed a ride"),
+    "ride.cancelled": lazy_gettext("Cancelled a ride"),
+    "store.created": lazy_gettext("Added a store"),
+    "store.updated": lazy_gettext("Edited a store"),
+    "store.staff_added": lazy_gettext("Added counter staff"),
+    "store.staff_removed": lazy_gettext("Removed counter staff"),
+    "gift.created": lazy_gettext("Added a gift"),
+    "gift.updated": lazy_gettext("Edited a gift"),
+    "user.role_granted": lazy_gettext("Granted a role"),
+    "user.role_revoked": lazy_gettext("Removed a role"),
+    "user.suspended": lazy_gettext("Suspended an account"),
+    "user.reinstated": lazy_gettext("Reinstated an account"),
+}
+
+# The store and gift form fields, whose changes the audit log lists.
+FIELDS = {
+    "name": lazy_gettext("Store name"),
+    "owner_phone": lazy_gettext("Owner's mobile number"),
+    "location": lazy_gettext("Location"),
+    "is_gift_pickup": lazy_gettext("Gift pickup"),
+    "name_en": lazy_gettext("Name in English"),
+    "name_ar": lazy_gettext("Name in Arabic"),
+    "cost_points": lazy_gettext("Cost in points"),
+    "stock": lazy_gettext("Stock"),
+    "icon": lazy_gettext("Icon"),
+    "picture": lazy_gettext("Picture"),
+    "store_ids": lazy_gettext("Pickup stores"),
+    "is_listed": lazy_gettext("Shown in the app"),
+}

@@ -1,0 +1,77 @@
+"""The reviewer console: its sections, cookie session, CSRF protection and error pages."""
+
+from typing import Any, NoReturn
+
+from flask import Blueprint, abort, current_app, redirect, request, url_for
+from flask.blueprints import BlueprintSetupState
+from flask.typing import ResponseReturnValue
+from flask_wtf import CSRFProtect
+
+from zammour.photos.service import limit_upload_size
+from zammour.web.console import labels
+from zammour.web.console.access import authenticate_reviewer, require_reviewer
+from zammour.web.console.errors import register_error_pages
+from zammour.web.console.sections import (
+    applications,
+    audit,
+    gifts,
+    rides,
+    sign_in,
+    stores,
+    tickets,
+    users,
+)
+
+blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
+for section in (sign_in, applications, tickets, rides, stores, gifts, users, audit):
+    blueprint.register_blueprint(section.blueprint)
+register_error_pages(blueprint)
+
+csrf = CSRFProtect()
+
+
+@blueprint.record_once
+def configure_session(state: BlueprintSetupState) -> None:
+    state.app.config.update(
+        SESSION_COOKIE_NAME="console_session",
+        SESSION_COOKIE_PATH=blueprint.url_prefix,
+        SESSION_COOKIE_SAMESITE="Lax",
+        SESSION_COOKIE_SECURE=state.app.extensions["settings"].public_url.startswith("https://"),
+        # The JSON API uses no cookies, so only the console checks CSRF tokens.
+        WTF_CSRF_CHECK_DEFAULT=False,
+        # A form that stays open keeps working for as long as the session does.
+        WTF_CSRF_TIME_LIMIT=None,
+    )
+    csrf.init_app(state.app)
+
+
+@blueprint.before_request
+def enforce_access_rule() -> ResponseReturnValue | None:
+    view: Any = current_app.view_functions[str(request.endpoint)]
+    return None if view.access_rule.allows_anonymous else authenticate_reviewer()
+
+
+@blueprint.before_request
+def check_csrf_token() -> None:
+    # The check parses the form, so the body limit is raised first.
+    if request.blueprint == "console.gifts":
+        limit_upload_size(gifts.MAX_PICTURE_BYTES)
+    csrf.protect()
+
+
+@blueprint.context_processor
+def provide_labels() -> dict[str, Any]:
+    return {"labels": labels}
+
+
+@blueprint.get("/", strict_slashes=False)
+@require_reviewer
+def redirect_to_queue() -> ResponseReturnValue:
+    return redirect(url_for(".applications.show_applications"))
+
+
+@blueprint.get("/<path:unknown_path>")
+@require_reviewer
+def reject_unknown_path(unknown_path: str) -> NoReturn:
+    """Give unknown console paths the HTML error page instead of the API's JSON error."""
+    abort(404)

@@ -1,0 +1,144 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Blueprint, Response, abort, flash, g, redirect, url_for
+from flask.typing import ResponseReturnValue
+from flask_babel import gettext
+from flask_wtf import FlaskForm
+from flask_wtf.file import FileField
+from sqlalchemy import select
+from wtforms import (
+    BooleanField,
+    Field,
+    RadioField,
+    SelectChoice,
+    SelectMultipleField,
+    ValidationError,
+)
+from wtforms.widgets import CheckboxInput, HiddenInput
+
+from zammour.audit.models import AuditAction
+from zammour.audit.service import describe_changes, record_audit_entry
+from zammour.core.database import db
+from zammour.core.locales import LocalizedText
+from zammour.core.pagination import Page, fetch_page
+from zammour.core.transactions import get_row, lock_row
+from zammour.gifts import catalogue
+from zammour.gifts.models import Gift, GiftIcon
+from zammour.photos.service import send_photo
+from zammour.stores.models import Store
+from zammour.web.console.access import require_reviewer
+from zammour.web.console.errors import report_refusal
+from zammour.web.console.fields import TextField, WholeNumberField
+from zammour.web.console.labels import FIELDS, GIFT_ICONS
+from zammour.web.console.pages import get_request_cursor, render_page, select_item
+
+# Unlike the app, a browser uploads the picture uncompressed.
+MAX_PICTURE_BYTES = 10 * 1024 * 1024
+MAX_NAME_LENGTH = 80
+MAX_QUANTITY = 1_000_000
+
+blueprint = Blueprint("gifts", __name__, url_prefix="/gifts")
+
+
+class GiftForm(FlaskForm):
+    name_en = TextField(FIELDS["name_en"], MAX_NAME_LENGTH)
+    name_ar = TextField(FIELDS["name_ar"], MAX_NAME_LENGTH)
+    cost_points = WholeNumberField(FIELDS["cost_points"], 1, MAX_QUANTITY)
+    stock = WholeNumberField(FIELDS["stock"], 0, MAX_QUANTITY)
+    # The stock when the form was opened. Saving applies the difference from it, which keeps the
+    # reservations that members have made since.
+    shown_stock = WholeNumberField("", 0, MAX_QUANTITY, default=0, widget=HiddenInput())
+    picture = FileField(FIELDS["picture"], render_kw={"data-max-bytes": MAX_PICTURE_BYTES})
+    icon = RadioField(
+        FIELDS["icon"],
+        choices=[SelectChoice(icon, label) for icon, label in GIFT_ICONS.items()],
+        coerce=GiftIcon,
+        default=GiftIcon.GIFT,
+    )
+    store_ids = SelectMultipleField(FIELDS["store_ids"], option_widget=CheckboxInput())
+    is_listed = BooleanField(FIELDS["is_listed"], default=True)
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(**options)
+        stores = db.session.scalars(select(Store).where(Store.is_gift_pickup).order_by(Store.name))
+        self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
+
+    def validate_store_ids(self, field: Field) -> None:
+        if self.is_listed.data and not field.data:
+            raise ValidationError(gettext("Choose at least one pickup store."))
+
+    def build_gift_arguments(self) -> dict[str, Any]:
+        return {
+            "name": LocalizedText(en=self.name_en.data, ar=self.name_ar.data),
+            "icon": self.icon.data,
+            "cost_points": self.cost_points.data,
+            "store_ids": [UUID(store_id) for store_id in self.store_ids.data],
+            "picture": self.picture.data,
+            "is_listed": self.is_listed.data,
+        }
+
+
+@blueprint.get("")
+@blueprint.get("/<uuid:gift_id>")
+@require_reviewer
+def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
+    page = _list_gifts()
+    gift = select_item(Gift, gift_id, page)
+    form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
+    return render_page("gifts.html", page=page, gift=gift, form=form)
+
+
+@blueprint.get("/<uuid:gift_id>/picture")
+@require_reviewer
+def show_picture(gift_id: UUID) -> Response:
+    return send_photo(get_row(Gift, Gift.id == gift_id).picture_path or abort(404))
+
+
+@blueprint.route("/new", methods=["GET", "POST"])
+@require_reviewer
+def create_gift() -> ResponseReturnValue:
+    form = GiftForm()
+    if form.validate_on_submit():
+        with report_refusal(form.picture):
+            gift = catalogue.create_gift(stock=form.stock.data, **form.build_gift_arguments())
+            record_audit_entry(g.reviewer, AuditAction.GIFT_CREATED, gift, name=gift.name)
+            flash(gettext("Gift added."))
+            return redirect(url_for(".show_gifts", gift_id=gift.id))
+    return render_page("gifts.html", page=_list_gifts(), gift=None, form=form)
+
+
+@blueprint.post("/<uuid:gift_id>")
+@require_reviewer
+def update_gift(gift_id: UUID) -> ResponseReturnValue:
+    gift = lock_row(Gift, Gift.id == gift_id)
+    form = GiftForm()
+    if form.validate():
+        with report_refusal(form.picture, insufficient_stock=form.stock):
+            previous_values = _get_form_values(gift)
+            stock_delta = form.stock.data - form.shown_stock.data
+            catalogue.update_gift(gift_id, stock_delta=stock_delta, **form.build_gift_arguments())
+            changes = describe_changes(previous_values, _get_form_values(gift))
+            record_audit_entry(
+                g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
+            )
+            flash(gettext("Changes saved."))
+            return redirect(url_for(".show_gifts", gift_id=gift.id))
+    return render_page("gifts.html", page=_list_gifts(), gift=gift, form=form)
+
+
+def _list_gifts() -> Page[Gift]:
+    return fetch_page(select(Gift), get_request_cursor())
+
+
+def _get_form_values(gift: Gift) -> dict[str, Any]:
+    return {
+        "name_en": gift.name["en"],
+        "name_ar": gift.name["ar"],
+        "cost_points": gift.cost_points,
+        "stock": gift.stock,
+        "picture": gift.picture_path,
+        "icon": gift.icon,
+        "store_ids": sorted(map(str, gift.store_ids)),
+        "is_listed": gift.is_listed,
+    }

@@ -1,0 +1,137 @@
+{% from "macros.html" import render_icon %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+{% set is_own = application.user == g.reviewer %}
+{% set is_in_review = application.state == "submitted" and not is_own %}
+{% set version_input %}<input type="hidden" name="version" value="{{ application.version }}">{% endset %}
+
+{% macro render_item_value(item, value) %}
+  {% if item == "vehicleColour" %}
+    <svg class="swatch" viewBox="0 0 16 16" aria-hidden="true"><circle cx="8" cy="8" r="7" fill="{{ value }}"/></svg>
+    {{ labels.VEHICLE_COLOURS[value] }}
+  {% elif item in ["dateOfBirth", "licenceNumber", "plate"] %}
+    <bdi dir="ltr">{{ value }}</bdi>
+  {% else %}
+    <bdi>{{ value }}</bdi>
+  {% endif %}
+{% endmacro %}
+
+{# A field or a photo, with its flag control and the notes on it. #}
+{% macro render_item(item) %}
+  {% set label = labels.APPLICATION_ITEMS[item] %}
+  {% set is_photo = item in application.photo_paths %}
+  <div class="review-item" role="group" aria-label="{{ label }}">
+    <div class="row spread">
+      <span class="secondary">{{ label }}</span>
+      {% if is_in_review %}
+        <label class="chip flag-toggle">
+          {{ flags_form[item].is_flagged() }}{{ render_icon("flag") }}{{ flags_form[item].is_flagged.label.text }}
+        </label>
+      {% endif %}
+    </div>
+
+    {% if is_photo %}
+      {% set photo_url = url_for(".show_photo", application_id=application.id, kind=item) %}
+      <a class="review-photo" href="{{ photo_url }}" target="_blank" title="{{ _('Open full size') }}">
+        <img src="{{ photo_url }}" alt="{{ label }}">
+      </a>
+    {% else %}
+      <p>
+        <strong>{{ render_item_value(item, application.item_values[item]) }}</strong>
+        {% if item == "dateOfBirth" %}
+          <span class="secondary">· {{ _("Age %(age)s", age=calculate_age(application.date_of_birth)) }}</span>
+        {% endif %}
+      </p>
+    {% endif %}
+
+    {% for flag in application.flags if flag.field == item %}
+      <p class="review-note tone-warning" dir="auto">{{ flag.note }}</p>
+    {% endfor %}
+    {% for flag in application.resolved_flags if flag.field == item %}
+      <div class="review-note tone-success">
+        <strong>
+          {{ _("New photo") if is_photo else _("Changed from %(value)s", value=render_item_value(item, flag.flagged_value)) }}
+        </strong>
+        <p>{{ _("The reviewer had asked:") }} <bdi>{{ flag.note }}</bdi></p>
+      </div>
+    {% endfor %}
+    {% if is_in_review %}
+      <div class="flag-note">{{ forms.render_field(flags_form[item].note, rows=2, dir="auto") }}</div>
+    {% endif %}
+  </div>
+{% endmacro %}
+
+<div class="row spread">
+  <div>
+    <h2 class="title"><bdi>{{ application.full_name }}</bdi></h2>
+    <p class="secondary">
+      {{ display.render_user_link(application.user) }} · {{ display.render_user_caption(application.user) }} ·
+      {{ _("Sent %(time)s", time=application.submitted_at | format_datetime) }}
+    </p>
+  </div>
+  {{ display.render_state_badge(application.state, labels.APPLICATION_STATES) }}
+</div>
+
+{% if application.user.suspended_at %}
+  <p class="notice tone-danger">{{ render_icon("alert-circle") }}{{ _("This account is suspended.") }}</p>
+{% endif %}
+{% if application.rejection_note %}
+  <p class="notice tone-danger">{{ render_icon("alert-circle") }}<bdi>{{ application.rejection_note }}</bdi></p>
+{% elif is_own and application.state == "submitted" %}
+  <p class="notice tone-warning">{{ render_icon("alert-circle") }}{{ _("Another reviewer must decide your own application.") }}</p>
+{% elif application.resolved_flags %}
+  <p class="notice tone-success">
+    {{ render_icon("checkmark-circle") }}{{ _("Changed since the last review:") }}
+    {% for flag in application.resolved_flags %}{{ labels.APPLICATION_ITEMS[flag.field] }}{{ " · " if not loop.last }}{% endfor %}
+  </p>
+{% endif %}
+
+<form class="stack" id="flags" method="post" action="{{ url_for('.flag_application', application_id=application.id) }}" data-warn-unsaved>
+  {{ forms.render_csrf_token() }}{{ version_input }}
+  {% for title, field_items, photo_items in [
+    (_("Identity"), ["fullName", "dateOfBirth", "town"], ["id_front", "id_back", "selfie"]),
+    (_("Driving licence"), ["licenceNumber"], ["licence"]),
+    (_("Vehicle"), ["plate", "vehicleColour"], ["vehicle"]),
+  ] %}
+    <div class="card review-group">
+      <div class="review-fields">
+        <h3 class="heading">{{ title }}</h3>
+        {% for item in field_items %}{{ render_item(item) }}{% endfor %}
+      </div>
+      <div class="review-photos">
+        {% for item in photo_items %}{{ render_item(item) }}{% endfor %}
+      </div>
+    </div>
+  {% endfor %}
+</form>
+
+{% if application.state in ["submitted", "needs_changes"] and not is_own %}
+  <div class="action-bar">
+    {% call forms.render_confirmed_action(
+      "reject",
+      _("Reject"),
+      _("Reject this application?"),
+      url_for(".reject_application", application_id=application.id),
+      is_open=rejection_form.errors
+    ) %}
+      {{ version_input }}
+      {{ forms.render_field(rejection_form.note, _("The applicant reads this, and may apply again."), rows=3, dir="auto") }}
+    {% endcall %}
+    <p class="secondary fill">
+      {{ _("Flag a field or photo to ask for a change.") if is_in_review else _("Waiting for the applicant's changes.") }}
+    </p>
+    {% if is_in_review %}
+      <button class="button button-primary request-changes" form="flags">{{ _("Request changes") }}</button>
+      {% call forms.render_confirmed_action(
+        "approve",
+        _("Approve"),
+        _("Approve this application?"),
+        url_for(".approve_application", application_id=application.id),
+        is_destructive=false
+      ) %}
+        {{ version_input }}
+        <p>{{ _("The applicant can then go online and take rides.") }}</p>
+      {% endcall %}
+    {% endif %}
+  </div>
+{% endif %}

@@ -1,0 +1,49 @@
+{# Lists `entries`. A subject of type `gift` is shown by `gifts.show_gifts(gift_id)`, and so on. #}
+{% import "console/macros/display.html" as display %}
+
+{% macro render_change(field_name, values) %}
+  {{- labels.FIELDS[field_name] -}}
+  {% if values and values[1] is boolean -%}
+    : {{ _("on") if values[1] else _("off") }}
+  {%- elif values -%}
+    : {{ _("from %(old)s to %(new)s", old=values[0] | format_number, new=values[1] | format_number) }}
+  {%- endif %}
+{% endmacro %}
+
+<div class="card table-card">
+  <table class="table">
+    <thead>
+      <tr>
+        <th>{{ _("Action") }}</th>
+        <th>{{ _("Account") }}</th>
+        <th>{{ _("Reviewer") }}</th>
+        <th>{{ _("Time") }}</th>
+      </tr>
+    </thead>
+    <tbody>
+      {% for entry in entries %}
+        {% set subject_type = entry.action.subject_type %}
+        {% set details = entry.details %}
+        <tr>
+          <td>
+            <a href="{{ url_for('console.{0}s.show_{0}s'.format(subject_type), **{subject_type ~ '_id': entry.subject_id}) }}">
+              <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
+            </a>
+            <p class="secondary">
+              {% set separator = joiner(" · ") %}
+              {% if details.name %}
+                {{ separator() }}<bdi>{{ details.name[get_request_locale()] if details.name is mapping else details.name }}</bdi>
+              {% endif %}
+              {% if details.role %}{{ separator() }}{{ labels.ROLES[details.role] }}{% endif %}
+              {% for item in details.flagged_items %}{{ separator() }}{{ labels.APPLICATION_ITEMS[item] }}{% endfor %}
+              {% for field_name in details.changes %}{{ separator() }}{{ render_change(field_name, details.changes[field_name]) }}{% endfor %}
+            </p>
+          </td>
+          <td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>
+          <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
+          <td class="secondary unbroken">{{ entry.created_at | format_datetime }}</td>
+        </tr>
+      {% endfor %}
+    </tbody>
+  </table>
+</div>

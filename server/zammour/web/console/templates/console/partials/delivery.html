@@ -1,0 +1,36 @@
+{# Shows `order`, which a courier had picked up when `ticket` was opened. #}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+
+<div class="card stack">
+  <div class="row spread">
+    <h3 class="heading">{{ _("Order %(number)s", number=order.number) }}</h3>
+    {{ display.render_state_badge(order.state, labels.DELIVERY_STATES) }}
+  </div>
+  <dl class="facts">
+    {{ display.render_fact(_("Store name"), order.store.name) }}
+    {{ display.render_user_fact(_("Store owner"), order.store.owner) }}
+    {{ display.render_user_fact(_("Driver"), order.driver.user) }}
+  </dl>
+  {% if not order.ended_at %}
+    <div class="row end">
+      {% call forms.render_confirmed_action(
+        "cancel-order",
+        _("Cancel order"),
+        _("Cancel this order?"),
+        url_for(".close_linked_delivery", ticket_id=ticket.id, outcome="cancel")
+      ) %}
+        <p>{{ _("Arrange the return of the package with the store.") }}</p>
+      {% endcall %}
+      {% call forms.render_confirmed_action(
+        "complete-order",
+        _("Mark as delivered"),
+        _("Was this order delivered?"),
+        url_for(".close_linked_delivery", ticket_id=ticket.id, outcome="complete"),
+        is_destructive=false
+      ) %}
+        <p>{{ _("The delivery fee counts as paid.") }}</p>
+      {% endcall %}
+    </div>
+  {% endif %}
+</div>

@@ -1,0 +1,54 @@
+"""Finds accounts by the start of each word of the name, or the start of the phone number."""
+
+import re
+from typing import Any
+
+from sqlalchemy import ColumnElement, Index, func, select, text
+
+from zammour.accounts.models import User
+from zammour.accounts.service import create_account, find_user_by_phone
+from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.text import normalize_digits
+
+COUNTRY_CODE = "961"
+SEARCH_CONFIGURATION = text("'simple'")
+
+
+def _fold_arabic_letters(value: Any) -> ColumnElement[str]:
+    """Treat the spellings of alef, of final yeh and of teh marbuta as one letter each."""
+    return func.translate(value, "أإآىة", "ااايه")
+
+
+SEARCH_VECTOR = func.to_tsvector(
+    SEARCH_CONFIGURATION,
+    _fold_arabic_letters(func.coalesce(User.name, "") + func.replace(User.phone, "+", " ")),
+)
+Index("ix_users_search", SEARCH_VECTOR, postgresql_using="gin")
+
+
+def search_users(query: str, cursor: Cursor | None) -> Page[User]:
+    """List the accounts that match `query`, or all of them if it is empty, newest first."""
+    statement = select(User).where(User.deleted_at.is_(None))
+    if search_terms := _build_search_terms(query):
+        search_query = func.to_tsquery(SEARCH_CONFIGURATION, _fold_arabic_letters(search_terms))
+        # Without MATERIALIZED, PostgreSQL may walk the whole table in page order for a rare name.
+        matches = (
+            select(User.id)
+            .where(SEARCH_VECTOR.bool_op("@@")(search_query))
+            .cte()
+            .prefix_with("MATERIALIZED")
+        )
+        statement = statement.join(matches, matches.c.id == User.id)
+    return fetch_page(statement, cursor)
+
+
+def ensure_account(normalized_phone: str) -> User:
+    """Return the account of a phone, created if needed, so that roles await its first sign-in."""
+    return find_user_by_phone(normalized_phone) or create_account(normalized_phone)
+
+
+def _build_search_terms(query: str) -> str:
+    words = re.findall(r"[^\W_]+", normalize_digits(query))
+    if "".join(words).isdecimal() and (digits := "".join(words).lstrip("0")):
+        return f"{digits}:* | {COUNTRY_CODE}{digits}:*"
+    return " & ".join(f"{word}:*" for word in words)

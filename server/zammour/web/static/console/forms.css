@@ -1,0 +1,158 @@
+.button {
+  flex: none;
+  white-space: nowrap;
+}
+
+.button[aria-busy="true"] {
+  opacity: 0.6;
+  cursor: progress;
+}
+
+.link-button {
+  padding: 3px 0;
+  border: 0;
+  background: none;
+  color: var(--color-orange-text);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.link-button:hover {
+  text-decoration: underline;
+}
+
+.field {
+  text-align: start;
+}
+
+fieldset.field {
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+fieldset.field legend {
+  margin-block-end: 8px;
+  padding: 0;
+}
+
+textarea.input {
+  resize: vertical;
+}
+
+/* Numbers run left to right in Arabic too, but still line up with their label. */
+[dir="rtl"] .input[dir="ltr"] {
+  text-align: end;
+}
+
+.input::file-selector-button {
+  margin-inline-end: var(--gap);
+  padding: 2px 14px;
+  border: 0;
+  border-radius: var(--radius-pill);
+  background: var(--color-selected);
+  color: var(--color-orange-text);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.checkboxes {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
+  gap: 8px var(--gutter);
+}
+
+.checkbox {
+  display: flex;
+  gap: 10px;
+  cursor: pointer;
+}
+
+.checkbox input {
+  flex: none;
+  inline-size: 20px;
+  block-size: 20px;
+  margin: 2px 0;
+  accent-color: var(--color-orange-text);
+}
+
+.checkbox .secondary {
+  display: block;
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.chip {
+  position: relative;
+  isolation: isolate;
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 6px;
+  padding: 9px 14px;
+  border-radius: var(--radius-pill);
+  background: var(--color-panel);
+  color: var(--color-text-secondary);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+}
+
+.chip input {
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  inline-size: 100%;
+  block-size: 100%;
+  margin: 0;
+  border-radius: inherit;
+  appearance: none;
+  cursor: pointer;
+}
+
+.chip:hover {
+  color: var(--color-orange-text);
+}
+
+.chip:has(:checked) {
+  background: var(--color-selected);
+  color: var(--color-orange-text);
+  box-shadow: inset 0 0 0 1px;
+}
+
+.search {
+  position: relative;
+}
+
+.search .input {
+  padding-inline-end: 48px;
+}
+
+.search button {
+  position: absolute;
+  inset-block: 0;
+  inset-inline-end: 0;
+  inline-size: 48px;
+  border: 0;
+  background: none;
+  color: var(--color-orange-text);
+  cursor: pointer;
+}
+
+.inline-form {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: center;
+  gap: var(--gap);
+}
+
+.form-footer {
+  padding-block-start: 16px;
+  border-block-start: 1px solid var(--color-border);
+}

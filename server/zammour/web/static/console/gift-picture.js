@@ -1,0 +1,16 @@
+const input = document.getElementById("picture");
+const preview = document.getElementById("picture-preview");
+const savedPicture = preview.firstElementChild;
+
+input.addEventListener("change", () => {
+  const [file] = input.files;
+
+  // The server refuses an oversized body without reading it, which would lose the other fields.
+  const isTooLarge = file?.size > Number(input.dataset.maxBytes);
+  input.setCustomValidity(isTooLarge ? input.dataset.sizeError : "");
+  input.reportValidity();
+
+  preview.replaceChildren(
+    file ? Object.assign(new Image(), { src: URL.createObjectURL(file), alt: "" }) : savedPicture,
+  );
+});

@@ -1,0 +1,81 @@
+.icon-add {
+  mask-image: url("../vendor/icons/add.svg");
+}
+
+.icon-alert-circle {
+  mask-image: url("../vendor/icons/alert-circle.svg");
+}
+
+.icon-chatbubbles {
+  mask-image: url("../vendor/icons/chatbubbles.svg");
+}
+
+.icon-checkmark-circle {
+  mask-image: url("../vendor/icons/checkmark-circle.svg");
+}
+
+.icon-flag {
+  mask-image: url("../vendor/icons/flag.svg");
+}
+
+.icon-id-card {
+  mask-image: url("../vendor/icons/id-card.svg");
+}
+
+.icon-navigate {
+  mask-image: url("../vendor/icons/navigate.svg");
+}
+
+.icon-people {
+  mask-image: url("../vendor/icons/people.svg");
+}
+
+.icon-person {
+  mask-image: url("../vendor/icons/person.svg");
+}
+
+.icon-search {
+  mask-image: url("../vendor/icons/search.svg");
+}
+
+.icon-storefront {
+  mask-image: url("../vendor/icons/storefront.svg");
+}
+
+.icon-time {
+  mask-image: url("../vendor/icons/time.svg");
+}
+
+/* One for each GiftIcon. */
+
+.icon-gift {
+  mask-image: url("../vendor/icons/gift.svg");
+}
+
+.icon-cup {
+  mask-image: url("../vendor/icons/cafe.svg");
+}
+
+.icon-bag {
+  mask-image: url("../vendor/icons/bag-handle.svg");
+}
+
+.icon-umbrella {
+  mask-image: url("../vendor/icons/umbrella.svg");
+}
+
+.icon-headphones {
+  mask-image: url("../vendor/icons/headset.svg");
+}
+
+.icon-shirt {
+  mask-image: url("../vendor/icons/shirt.svg");
+}
+
+.icon-battery {
+  mask-image: url("../vendor/icons/battery-charging.svg");
+}
+
+.icon-ticket {
+  mask-image: url("../vendor/icons/ticket.svg");
+}

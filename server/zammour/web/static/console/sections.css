@@ -1,0 +1,136 @@
+/* Applications */
+
+.review-group {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
+  align-items: start;
+  gap: 4px;
+  padding: 10px;
+}
+
+.review-fields {
+  position: sticky;
+  inset-block-start: 0;
+  display: grid;
+  gap: 4px;
+}
+
+.review-fields h3 {
+  padding: 10px 10px 0;
+}
+
+.review-photos {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  align-items: start;
+  gap: 4px;
+}
+
+.review-photos > :first-child {
+  grid-column: 1 / -1;
+}
+
+.review-item {
+  padding: 10px;
+  border-radius: var(--radius-card);
+}
+
+.review-item:has(.flag-toggle :checked, .tone-warning) {
+  box-shadow: inset 0 0 0 1.5px var(--color-warning);
+}
+
+.review-photo,
+.review-note,
+.flag-note {
+  display: block;
+  margin-block-start: 8px;
+  border-radius: var(--radius-input);
+}
+
+.review-photo img {
+  display: block;
+  inline-size: 100%;
+  aspect-ratio: 4 / 3;
+  border-radius: inherit;
+  background: var(--color-panel);
+  object-fit: contain;
+  cursor: zoom-in;
+}
+
+.review-note {
+  padding: 8px var(--gap);
+  font-size: var(--font-size-secondary);
+}
+
+.flag-toggle {
+  padding: 5px 10px;
+  font-size: var(--font-size-caption);
+}
+
+/* A flag reveals its note, and replaces Approve with Request changes. */
+.review-item:not(:has(.flag-toggle :checked)) .flag-note,
+.detail-pane:not(:has(.flag-toggle :checked)) .request-changes,
+.detail-pane:has(.flag-toggle :checked) [data-dialog="approve"] {
+  display: none;
+}
+
+.swatch {
+  inline-size: 16px;
+  stroke: var(--color-input-border);
+  vertical-align: -2px;
+}
+
+/* Tickets and rides */
+
+.message {
+  align-self: flex-start;
+  max-inline-size: 80%;
+  padding: var(--gap) 16px;
+  border-radius: var(--radius-card);
+  background: var(--color-panel);
+}
+
+.message p {
+  white-space: pre-wrap;
+}
+
+.message-reply {
+  align-self: flex-end;
+  background: var(--color-selected);
+}
+
+.timeline {
+  padding: 8px 16px;
+  border-radius: var(--radius-card);
+  background: var(--color-panel);
+  font-size: var(--font-size-secondary);
+}
+
+.timeline li {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding-block: 4px;
+}
+
+.timeline li::before {
+  content: "";
+  padding: 2px;
+  border: 3px solid var(--color-orange);
+  border-radius: 50%;
+}
+
+/* Stores and gifts */
+
+.store-map {
+  min-block-size: 360px;
+  border-radius: var(--radius-card);
+  background: var(--color-panel);
+  font-family: inherit;
+}
+
+.gift-picture {
+  --tile-size: 100px;
+
+  font-size: var(--font-size-title);
+}

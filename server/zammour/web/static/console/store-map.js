@@ -1,0 +1,49 @@
+import { buildMapStyle, MAP_BOUNDS } from "../map-style.js";
+import { Map as MapView, Marker, NavigationControl } from "../vendor/maplibre/maplibre-gl.mjs";
+
+const COUNTRY_CAMERA = { center: [35.85, 33.88], zoom: 7 };
+const STREET_ZOOM = 14;
+const COORDINATE_DECIMALS = 6;
+
+const container = document.getElementById("store-map");
+const input = document.getElementById("location");
+
+const map = new MapView({
+  container,
+  style: buildMapStyle({ serverUrl: location.origin, language: document.documentElement.lang }),
+  maxBounds: MAP_BOUNDS,
+  attributionControl: { compact: false },
+  dragRotate: false,
+  locale: JSON.parse(container.dataset.labels),
+  ...COUNTRY_CAMERA,
+}).addControl(new NavigationControl({ showCompass: false }));
+
+const marker = new Marker({
+  color: getComputedStyle(container).getPropertyValue("--color-orange"),
+  draggable: true,
+});
+
+function selectCoordinate({ lat, lng }) {
+  marker.setLngLat({ lat, lng }).addTo(map);
+  input.value = `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
+  input.form.dispatchEvent(new Event("input"));
+}
+
+async function showTypedCoordinate() {
+  const text = input.value;
+  const response = await fetch(`${container.dataset.resolveUrl}?${new URLSearchParams({ text })}`);
+  const { coordinate } = await response.json();
+  if (text !== input.value) return;
+
+  if (coordinate) {
+    marker.setLngLat(coordinate).addTo(map);
+    map.jumpTo({ center: coordinate, zoom: Math.max(map.getZoom(), STREET_ZOOM) });
+  } else {
+    marker.remove();
+  }
+}
+
+map.on("click", (event) => selectCoordinate(event.lngLat));
+marker.on("dragend", () => selectCoordinate(marker.getLngLat()));
+input.addEventListener("input", showTypedCoordinate);
+showTypedCoordinate();
