@@ -62,8 +62,8 @@ def match_names(index: TermIndex, query: str) -> NameMatches | None:
     words = remove_stop_words(all_words)
     if not words:
         return None
-    spans = [_match_span(index, *span, len(words)) for span in _list_spans(words, all_words)]
     is_generic_word = np.array([bool(get_category_keys(word)) for word in words])
+    spans = [_match_span(index, *span, is_generic_word) for span in _list_spans(words, all_words)]
     name_indices = _select_candidates(spans, is_generic_word)
     similarities, coverages = _build_matrices(spans, name_indices, len(words))
     word_weights = np.array([_calculate_word_weight(word) for word in words])
@@ -89,10 +89,18 @@ def _list_spans(words: list[str], all_words: list[str]) -> list[tuple[str, int, 
     return spans
 
 
-def _match_span(index: TermIndex, text: str, start: int, end: int, word_count: int) -> SpanMatches:
+def _match_span(
+    index: TermIndex, text: str, start: int, end: int, is_generic_word: np.ndarray
+) -> SpanMatches:
     # The last word may be unfinished, and an earlier one abbreviated, as in "univ libanaise".
-    allows_prefix = end == word_count or (end - start == 1 and len(text) >= MIN_ABBREVIATION_LENGTH)
-    term_indices, similarities = match_word(index, text, allows_prefix=allows_prefix)
+    is_last = end == len(is_generic_word)
+    may_be_abbreviated = end - start == 1 and len(text) >= MIN_ABBREVIATION_LENGTH
+    term_indices, similarities = match_word(
+        index,
+        text,
+        allows_prefix=is_last or may_be_abbreviated,
+        allows_typo=not is_generic_word[start:end].any(),
+    )
     postings, posting_counts = index.find_postings(term_indices)
     return SpanMatches(
         start,

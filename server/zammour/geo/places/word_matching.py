@@ -35,25 +35,27 @@ WILDCARD = "?"
 DIGRAPH_LETTERS = "chk"
 
 
-def match_word(index: TermIndex, word: str, *, allows_prefix: bool) -> TermMatches:
+def match_word(
+    index: TermIndex, word: str, *, allows_prefix: bool, allows_typo: bool
+) -> TermMatches:
     """Return the matches of `word`, in which a term may appear more than once."""
-    term_indices, similarities = zip(*_generate_matches(index, word, allows_prefix), strict=True)
+    if word.isdigit() or ONE_REPEATED_LETTER.fullmatch(word):
+        return _match_terms(index, {word}, 1)
+    matches = list(_match_readings(index, word, allows_prefix and len(word) >= MIN_PREFIX_LENGTH))
+    if allows_typo and len(word) in TYPO_WORD_LENGTHS:
+        matches.append(_match_terms(index, _list_typo_keys(word), TYPO_SIMILARITY))
+    term_indices, similarities = zip(*matches, strict=True)
     return np.concatenate(term_indices), np.concatenate(similarities)
 
 
-def _generate_matches(index: TermIndex, word: str, allows_prefix: bool) -> Iterator[TermMatches]:
+def _match_readings(index: TermIndex, word: str, allows_prefix: bool) -> Iterator[TermMatches]:
     category_keys = get_category_keys(word)
-    yield _match_terms(index, {word} if word.isdigit() else set(category_keys), 1)
-    if word.isdigit() or ONE_REPEATED_LETTER.fullmatch(word):
-        return
+    yield _match_terms(index, set(category_keys), 1)
     # A generic word is spelled correctly: "port" is not an attempt at Beirut.
     is_specific = not category_keys
-    allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
     for key, factor in _list_readings(word).items():
         for term_indices, similarities in _match_key(index, key, allows_prefix, is_specific):
             yield term_indices, similarities * factor
-    if is_specific and len(word) in TYPO_WORD_LENGTHS:
-        yield _match_terms(index, _list_typo_keys(word), TYPO_SIMILARITY)
 
 
 def _list_readings(word: str) -> dict[str, float]:
