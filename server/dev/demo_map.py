@@ -19,7 +19,7 @@ CITY_BOX = shapely.box(35.45, 33.861, 35.565, 33.92)
 COLUMN_COUNT, ROW_COUNT = 64, 40
 BLOCK_WIDTH, BLOCK_HEIGHT = 185, 170
 COAST_SETBACK = 45
-CORNER_RADIUS = 350
+CORNER_RADIUS, BAY_RADIUS = 600, 150
 
 # The class of each row and column, repeating.
 ROAD_CLASS_PATTERN = (
@@ -52,7 +52,8 @@ def _build_city_outline() -> shapely.Polygon:
     land = load_bundled_area("lebanon_land.geojson").intersection(CITY_BOX)
     land = shapely.transform(land, project_positions)
     # Shrinking and growing again removes piers and rounds the corners.
-    return land.buffer(-CORNER_RADIUS - COAST_SETBACK).buffer(CORNER_RADIUS).simplify(1)
+    city = land.buffer(-CORNER_RADIUS - COAST_SETBACK).buffer(CORNER_RADIUS + BAY_RADIUS)
+    return city.buffer(-BAY_RADIUS).simplify(1)
 
 
 def _build_grid_line(cells: list[tuple[int, int]]) -> shapely.LineString:

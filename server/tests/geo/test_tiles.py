@@ -2,11 +2,14 @@ import gzip
 
 import mapbox_vector_tile
 import pytest
+import shapely
 
 from tests.helpers.clients import create_client, get_error
-from tests.helpers.maps import build_road
+from tests.helpers.maps import ORIGIN, build_road
+from zammour.geo.basemap.coast import fit_sea_to_roads, load_sea
 from zammour.geo.basemap.feature_store import FILE_NAME
 from zammour.geo.map_storage import get_map_directory
+from zammour.geo.projection import project_coordinates
 
 COUNTRY_TILE_URL = "/tiles/7/76/51.mvt"
 STREET_TILE_URL = "/tiles/14/9807/6551.mvt"
@@ -55,6 +58,14 @@ def test_street_tile_has_parks(import_ways):
     import_ways(ROAD, outline._replace(tags={"leisure": "park"}))
 
     assert fetch_properties(STREET_TILE_URL, "areas") == [{"kind": "park"}]
+
+
+def test_sea_does_not_cover_a_road_on_the_shore():
+    shore = load_sea().buffer(-20).boundary
+    road_line = shore.intersection(shapely.Point(project_coordinates([ORIGIN])).buffer(2700))
+
+    assert road_line.intersects(load_sea())
+    assert not road_line.intersects(fit_sea_to_roads(shapely.get_parts(road_line)))
 
 
 def test_repeated_tile_is_served_from_the_disk_cache(import_ways):

@@ -1,7 +1,8 @@
 """Reads roads, barriers, parks and water from an OpenStreetMap extract."""
 
+from array import array
 from collections.abc import Callable, Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from itertools import groupby
 from pathlib import Path
 from typing import NamedTuple
@@ -30,37 +31,48 @@ class InvalidExtractError(Exception):
     pass
 
 
-class Road(NamedTuple):
-    tags: Tags
-    node_ids: np.ndarray
-    points: np.ndarray
-
-
 class Area(NamedTuple):
     kind: str
     polygon: shapely.Polygon
 
 
-@dataclass
+@dataclass(frozen=True)
 class Extract:
-    roads: list[Road] = field(default_factory=list)
-    areas: list[Area] = field(default_factory=list)
-    barrier_node_ids: list[int] = field(default_factory=list)
+    road_tags: list[Tags]
+    # The nodes of all roads in sequence: each one's index in `road_tags`, ID and point.
+    node_roads: np.ndarray
+    node_ids: np.ndarray
+    node_points: np.ndarray
+    barrier_node_ids: list[int]
+    areas: list[Area]
 
 
 def read_extract(path: Path, report_progress: Callable[[str], None]) -> Extract:
-    extract = Extract()
+    road_tags: list[Tags] = []
+    areas: list[Area] = []
+    barrier_node_ids = []
+    # Typed arrays take a fraction of the memory of lists, and a country has millions of nodes.
+    node_roads, node_ids, node_degrees = array("q"), array("q"), array("d")
     for entity_count, entity in enumerate(_read_entities(path), start=1):
         tags = dict(entity.tags)
         if isinstance(entity, osmium.osm.Node) and is_blocking_barrier(tags):
-            extract.barrier_node_ids.append(entity.id)
-        elif isinstance(entity, osmium.osm.Way) and get_road_class(tags):
-            extract.roads.extend(_convert_way(entity, tags))
+            barrier_node_ids.append(entity.id)
         elif isinstance(entity, osmium.osm.Area) and (kind := _get_area_kind(tags)):
-            extract.areas.extend(_convert_area(entity, kind))
+            areas.extend(_convert_area(entity, kind))
+        elif isinstance(entity, osmium.osm.Way) and get_road_class(tags):
+            for nodes in _split_at_missing_nodes(entity):
+                for node in nodes:
+                    node_roads.append(len(road_tags))
+                    node_ids.append(node.ref)
+                    node_degrees.extend((node.lon, node.lat))
+                road_tags.append(tags)
         if entity_count % PROGRESS_INTERVAL == 0:
-            report_progress(f"  {len(extract.roads):,} roads read")
-    return extract
+            report_progress(f"  {entity_count:,} objects read")
+
+    node_points = project_positions(np.reshape(node_degrees, (-1, 2)))
+    return Extract(
+        road_tags, np.array(node_roads), np.array(node_ids), node_points, barrier_node_ids, areas
+    )
 
 
 def _read_entities(path: Path) -> Iterator[osmium.osm.types.OSMEntity]:
@@ -72,12 +84,12 @@ def _read_entities(path: Path) -> Iterator[osmium.osm.types.OSMEntity]:
         raise InvalidExtractError(f"not a readable OpenStreetMap file ({error})") from error
 
 
-def _convert_way(way: osmium.osm.Way, tags: Tags) -> Iterator[Road]:
+def _split_at_missing_nodes(way: osmium.osm.Way) -> Iterator[list[osmium.osm.NodeRef]]:
     """Yield each run of located nodes: a clipped extract lacks the nodes outside its boundary."""
     for is_located, run in groupby(way.nodes, key=lambda node: node.location.valid()):
         nodes = list(run)
         if is_located and len(nodes) > 1:
-            yield Road(tags, np.array([node.ref for node in nodes]), _project_nodes(nodes))
+            yield nodes
 
 
 def _get_area_kind(tags: Tags) -> str | None:

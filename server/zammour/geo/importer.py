@@ -21,7 +21,7 @@ def import_map(extract_path: Path, report_progress: Callable[[str], None]) -> No
         report_progress(f"Reading {extract_path.name}")
         extract = read_extract(extract_path, report_progress)
 
-        report_progress(f"Building the road network from {len(extract.roads):,} roads")
+        report_progress(f"Building the road network from {len(extract.road_tags):,} roads")
         road_map = build_road_map(extract, get_settings().max_vehicle_speed_kmh)
         save_road_map(road_map, map_directory)
 

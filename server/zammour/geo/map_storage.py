@@ -44,7 +44,7 @@ def create_map_version() -> Iterator[Path]:
     # The previous version stays, because a request in progress may still be reading it.
     for directory in get_maps_directory().glob("version-*"):
         if directory not in (get_map_directory(), previous_directory):
-            shutil.rmtree(directory)
+            shutil.rmtree(directory, ignore_errors=True)
 
 
 def activate_map_version(version_directory: Path) -> None:

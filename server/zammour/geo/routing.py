@@ -14,10 +14,11 @@ from zammour.geo.roads.graph import RoadGraph
 from zammour.geo.roads.network import RoadPath, RoadPosition
 from zammour.geo.roads.road_map import RoadMap, get_road_map
 from zammour.geo.roads.search import PathSearch
-from zammour.geo.roads.segment_index import find_road_position
+from zammour.geo.roads.segment_index import find_road_positions
 from zammour.geo.roads.tags import KMH_PER_METER_PER_SECOND
 
 OFF_ROAD_METERS_PER_SECOND = 20 / KMH_PER_METER_PER_SECOND
+# In projected units: about 2.5 m.
 PATH_TOLERANCE = 3
 
 # Beyond this off-road distance the map probably lacks the local roads, so a route that is more
@@ -34,6 +35,8 @@ class SearchLimit(NamedTuple):
 
 
 TIME_SEARCH_LIMIT = SearchLimit(base_cost=240, cost_per_meter=0.16)
+# Wider, because one of many origins usually has a detour.
+MANY_ORIGINS_SEARCH_LIMIT = SearchLimit(base_cost=400, cost_per_meter=0.16)
 DISTANCE_SEARCH_LIMIT = SearchLimit(base_cost=500, cost_per_meter=1.5)
 
 
@@ -88,7 +91,7 @@ def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -
     trips: list[RoadTrip | None] = [None] * len(origins)
     if road_map and origins:
         graph = road_map.reversed_time_graph
-        trips = _find_trips(road_map, graph, TIME_SEARCH_LIMIT, destination, origins)
+        trips = _find_trips(road_map, graph, MANY_ORIGINS_SEARCH_LIMIT, destination, origins)
     return [
         round(trip.total_seconds)
         if trip
@@ -111,10 +114,10 @@ def _find_trips(
     ends: Sequence[Coordinate],
 ) -> list[RoadTrip | None]:
     """Return the trip to each of `ends`, or None where the straight line is a better estimate."""
-    network, segment_index = road_map.network, road_map.segment_index
-    start_point, *end_points = project_coordinates([start, *ends])
-    source = find_road_position(network, segment_index, start_point)
-    if source is None:
+    network = road_map.network
+    points = project_coordinates([start, *ends])
+    source, *targets = find_road_positions(network, road_map.segment_index, points)
+    if source is None or not any(targets):
         return [None] * len(ends)
 
     off_road_factor = get_settings().off_road_distance_factor
@@ -122,8 +125,7 @@ def _find_trips(
     cost_limit = limit.base_cost + limit.cost_per_meter * max(straight_distances)
     search = PathSearch(network, graph, source, cost_limit)
 
-    def find_trip(end_point: np.ndarray, straight_meters: float) -> RoadTrip | None:
-        target = find_road_position(network, segment_index, end_point)
+    def find_trip(target: RoadPosition | None, straight_meters: float) -> RoadTrip | None:
         if target is None or source.snap_meters + target.snap_meters >= straight_meters:
             return None
         path = search.find_path(target)
@@ -136,4 +138,4 @@ def _find_trips(
             return None
         return RoadTrip(source, target, path, total_meters, total_seconds, off_road_meters)
 
-    return list(map(find_trip, end_points, straight_distances))
+    return list(map(find_trip, targets, straight_distances))

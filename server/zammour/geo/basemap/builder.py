@@ -1,15 +1,16 @@
 """Chooses what the basemap draws of an extract, and from which zoom level."""
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from itertools import filterfalse
 from pathlib import Path
 
 import numpy as np
 import shapely
 
+from zammour.geo.basemap.coast import fit_sea_to_roads
 from zammour.geo.basemap.feature_store import MAX_ZOOM, Feature, write_features
-from zammour.geo.extract import Area, Extract, Road
+from zammour.geo.extract import Area, Extract
 from zammour.geo.places.normalization import is_arabic
 from zammour.geo.places.osm_places import NAME_TAGS
 from zammour.geo.projection import WORLD_SIZE
@@ -38,10 +39,12 @@ MIN_AREA_FRACTION = 1e-4
 
 
 def write_basemap(extract: Extract, map_directory: Path) -> None:
-    layers = {
+    road_lines = shapely.linestrings(extract.node_points, indices=extract.node_roads)
+    layers: dict[str, Iterable[Feature]] = {
+        "sea": [Feature(fit_sea_to_roads(road_lines), {})],
         "areas": _build_areas(extract.areas),
-        "roads": _build_roads(extract.roads),
-        "road_labels": _build_road_labels(extract.roads),
+        "roads": _build_roads(extract.road_tags, road_lines),
+        "road_labels": _build_road_labels(extract.road_tags, road_lines),
     }
     write_features(map_directory, layers)
 
@@ -53,25 +56,25 @@ def _build_areas(areas: list[Area]) -> Iterator[Feature]:
         yield Feature(polygon, {"kind": kind}, next(zooms, MAX_ZOOM))
 
 
-def _build_roads(roads: list[Road]) -> Iterator[Feature]:
-    shapes_by_class = defaultdict(list)
-    for road in roads:
-        shapes_by_class[_get_display_class(road.tags)].append(road.points)
-    for display_class, shapes in shapes_by_class.items():
-        for line in _merge_shapes(shapes):
+def _build_roads(road_tags: list[Tags], road_lines: np.ndarray) -> Iterator[Feature]:
+    lines_by_class = defaultdict(list)
+    for tags, line in zip(road_tags, road_lines, strict=True):
+        lines_by_class[_get_display_class(tags)].append(line)
+    for display_class, lines in lines_by_class.items():
+        for line in _merge_lines(lines):
             yield Feature(line, {"class": display_class}, ROAD_MIN_ZOOMS[display_class])
 
 
-def _build_road_labels(roads: list[Road]) -> Iterator[Feature]:
-    shapes_by_label = defaultdict(list)
-    for road in roads:
-        if names := [road.tags[key] for key in NAME_TAGS if key in road.tags]:
+def _build_road_labels(road_tags: list[Tags], road_lines: np.ndarray) -> Iterator[Feature]:
+    lines_by_label = defaultdict(list)
+    for tags, line in zip(road_tags, road_lines, strict=True):
+        if names := [tags[key] for key in NAME_TAGS if key in tags]:
             name_en = next(filterfalse(is_arabic, names), names[0])
             name_ar = next(filter(is_arabic, names), names[0])
-            min_zoom = LABEL_MIN_ZOOMS.get(_get_display_class(road.tags), MAX_ZOOM)
-            shapes_by_label[name_en, name_ar, min_zoom].append(road.points)
-    for (name_en, name_ar, min_zoom), shapes in shapes_by_label.items():
-        for line in _merge_shapes(shapes):
+            min_zoom = LABEL_MIN_ZOOMS.get(_get_display_class(tags), MAX_ZOOM)
+            lines_by_label[name_en, name_ar, min_zoom].append(line)
+    for (name_en, name_ar, min_zoom), lines in lines_by_label.items():
+        for line in _merge_lines(lines):
             yield Feature(line, {"name_en": name_en, "name_ar": name_ar}, min_zoom)
 
 
@@ -79,6 +82,6 @@ def _get_display_class(tags: Tags) -> str:
     return DISPLAY_CLASSES.get(get_road_class(tags), "street")
 
 
-def _merge_shapes(shapes: list[np.ndarray]) -> np.ndarray:
+def _merge_lines(lines: list[shapely.LineString]) -> np.ndarray:
     """Join ways end to end: a street is mapped in pieces that are too short for its label."""
-    return shapely.get_parts(shapely.line_merge(shapely.MultiLineString(shapes)))
+    return shapely.get_parts(shapely.line_merge(shapely.multilinestrings(lines)))

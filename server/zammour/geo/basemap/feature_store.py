@@ -25,19 +25,25 @@ class Feature(NamedTuple):
 def write_features(map_directory: Path, layers: Mapping[str, Iterable[Feature]]) -> None:
     with closing(sqlite3.connect(map_directory / FILE_NAME)) as connection, connection:
         for layer_name, features in layers.items():
-            connection.execute(
-                f"CREATE VIRTUAL TABLE {layer_name} USING rtree"
-                "(id, min_x, max_x, min_y, max_y, min_zoom, max_zoom, +wkb, +properties)"
-            )
-            connection.executemany(
-                f"INSERT INTO {layer_name}"
-                "(min_x, min_y, max_x, max_y, min_zoom, max_zoom, wkb, properties)"
-                " VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
-                (
-                    (*geometry.bounds, min_zoom, MAX_ZOOM, geometry.wkb, json.dumps(properties))
-                    for geometry, properties, min_zoom in features
-                ),
-            )
+            _write_layer(connection, layer_name, list(features))
+
+
+def _write_layer(connection: sqlite3.Connection, layer_name: str, features: list[Feature]) -> None:
+    geometries = [feature.geometry for feature in features]
+    columns = zip(features, shapely.bounds(geometries), shapely.to_wkb(geometries), strict=True)
+    rows = (
+        (*bounds.tolist(), feature.min_zoom, MAX_ZOOM, wkb, json.dumps(feature.properties))
+        for feature, bounds, wkb in columns
+    )
+    connection.execute(
+        f"CREATE VIRTUAL TABLE {layer_name} USING rtree"
+        "(id, min_x, max_x, min_y, max_y, min_zoom, max_zoom, +wkb, +properties)"
+    )
+    connection.executemany(
+        f"INSERT INTO {layer_name}(min_x, min_y, max_x, max_y, min_zoom, max_zoom, wkb, properties)"
+        " VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
+        rows,
+    )
 
 
 def read_features(

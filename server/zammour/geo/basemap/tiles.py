@@ -2,7 +2,6 @@
 
 import gzip
 from collections.abc import Iterable, Iterator
-from functools import cache
 from itertools import islice
 from pathlib import Path
 from typing import Any, NamedTuple
@@ -12,9 +11,9 @@ import gevent
 import mapbox_vector_tile
 import shapely
 
+from zammour.geo.basemap.coast import load_land, load_sea
 from zammour.geo.basemap.feature_store import MAX_ZOOM, Bounds, Feature, read_features
 from zammour.geo.basemap.place_features import find_place_features
-from zammour.geo.bundled_data import load_bundled_area
 from zammour.geo.map_storage import get_map_directory
 from zammour.geo.projection import WORLD_SIZE, project_positions
 
@@ -27,9 +26,10 @@ TILE_EXTENT = 4096
 TILE_BUFFER = 64
 TILE_TOLERANCE = 2
 
-BUNDLED_LAYERS = {"land": "lebanon_land.geojson", "sea": "mediterranean_sea.geojson"}
-IMPORTED_LAYERS = ("areas", "roads", "road_labels")
+IMPORTED_LAYERS = ("sea", "areas", "roads", "road_labels")
 FEATURE_BATCH_SIZE = 50
+# Above zero, because sleep(0) may resume without polling the sockets.
+BATCH_PAUSE_SECONDS = 0.0001
 
 
 class Tile(NamedTuple):
@@ -72,10 +72,10 @@ def get_compressed_tile(tile: Tile) -> bytes:
 
 def _render_tile(tile: Tile, map_directory: Path | None) -> bytes:
     layers: dict[str, Iterable[Feature]] = {
-        "places": find_place_features(tile.get_bounds(), tile.zoom)
+        "land": [Feature(load_land(), {})],
+        "sea": [Feature(load_sea(), {})],
+        "places": find_place_features(tile.get_bounds(), tile.zoom),
     }
-    for layer_name, file_name in BUNDLED_LAYERS.items():
-        layers[layer_name] = [_load_bundled_feature(file_name)]
     if map_directory:
         bounds = tile.get_bounds(TILE_BUFFER)
         for layer_name in IMPORTED_LAYERS:
@@ -102,9 +102,4 @@ def _fit_features(features: Iterable[Feature], tile: Tile) -> Iterator[dict[str,
         for feature, geometry in zip(batch, geometries, strict=True):
             yield {"geometry": geometry, "properties": feature.properties}
         # A dense tile takes long to encode, so sockets and other requests run between batches.
-        gevent.sleep(0.0001)
-
-
-@cache
-def _load_bundled_feature(file_name: str) -> Feature:
-    return Feature(shapely.transform(load_bundled_area(file_name), project_positions), {})
+        gevent.sleep(BATCH_PAUSE_SECONDS)

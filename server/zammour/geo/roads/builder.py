@@ -7,7 +7,7 @@ import shapely
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
-from zammour.geo.extract import Extract, InvalidExtractError, Road
+from zammour.geo.extract import Extract, InvalidExtractError
 from zammour.geo.projection import calculate_ground_scale
 from zammour.geo.roads.arrays import expand_ranges
 from zammour.geo.roads.graph import build_road_graph
@@ -18,9 +18,10 @@ from zammour.geo.roads.segment_index import (
     build_segment_index,
     calculate_cell_keys,
 )
-from zammour.geo.roads.tags import KMH_PER_METER_PER_SECOND, parse_road_profile
+from zammour.geo.roads.tags import KMH_PER_METER_PER_SECOND, RoadProfile, parse_road_profile
 
-SHAPE_TOLERANCE = 0.5
+SHAPE_TOLERANCE = 1
+CLOSED_PROFILE = RoadProfile(speed_kmh=1, penalty=1, allows_forward=False, allows_backward=False)
 
 
 class Links(NamedTuple):
@@ -33,12 +34,8 @@ class Links(NamedTuple):
 
 
 def build_road_map(extract: Extract, max_speed_kmh: int) -> RoadMap:
-    roads, profiles = [], []
-    for road in extract.roads:
-        if profile := parse_road_profile(road.tags):
-            roads.append(road)
-            profiles.append(profile)
-    if not roads:
+    profiles = [parse_road_profile(tags) or CLOSED_PROFILE for tags in extract.road_tags]
+    if all(profile is CLOSED_PROFILE for profile in profiles):
         raise InvalidExtractError("it contains no road that a tuk-tuk may use")
     speeds_kmh = np.array([min(profile.speed_kmh, max_speed_kmh) for profile in profiles])
     speeds = speeds_kmh / KMH_PER_METER_PER_SECOND
@@ -46,7 +43,7 @@ def build_road_map(extract: Extract, max_speed_kmh: int) -> RoadMap:
     is_legal = np.array([(profile.allows_forward, profile.allows_backward) for profile in profiles])
     road_cost_rates = np.where(is_legal, (penalties / speeds)[:, np.newaxis], np.inf)
 
-    links = _split_roads(roads, extract.barrier_node_ids)
+    links = _split_roads(extract, is_road_open=is_legal[:, 0] | is_legal[:, 1])
     links = _keep_largest_component(links, is_legal[links.road_indices])
     links = _sort_by_location(links)
     network = _build_network(links, speeds[links.road_indices])
@@ -60,19 +57,18 @@ def build_road_map(extract: Extract, max_speed_kmh: int) -> RoadMap:
     )
 
 
-def _split_roads(roads: list[Road], barrier_node_ids: list[int]) -> Links:
-    """Cut `roads` into links at their ends, at shared nodes and at barriers."""
-    node_ids = np.concatenate([road.node_ids for road in roads])
-    points = np.concatenate([road.points for road in roads])
-    node_counts = np.array([len(road.node_ids) for road in roads])
-    road_indices = np.arange(len(roads)).repeat(node_counts)
+def _split_roads(extract: Extract, is_road_open: np.ndarray) -> Links:
+    """Cut the open roads into links at their ends, at shared nodes and at barriers."""
+    is_node_used = is_road_open[extract.node_roads]
+    node_ids = extract.node_ids[is_node_used]
+    points = extract.node_points[is_node_used]
+    road_indices = extract.node_roads[is_node_used]
     _, vertices, use_counts = np.unique(node_ids, return_inverse=True, return_counts=True)
 
-    is_barrier = np.isin(node_ids, barrier_node_ids)
-    is_junction = is_barrier | (use_counts[vertices] > 1)
-    is_junction[node_counts.cumsum() - node_counts] = True
-    is_junction[node_counts.cumsum() - 1] = True
-    cuts = np.flatnonzero(is_junction)
+    is_barrier = np.isin(node_ids, extract.barrier_node_ids)
+    is_road_start = np.diff(road_indices, prepend=-1) != 0
+    is_road_end = np.diff(road_indices, append=-1) != 0
+    cuts = np.flatnonzero(is_road_start | is_road_end | is_barrier | (use_counts[vertices] > 1))
     is_same_road = road_indices[cuts[:-1]] == road_indices[cuts[1:]]
     link_ends = np.column_stack((cuts[:-1], cuts[1:]))[is_same_road]
 
@@ -121,9 +117,9 @@ def _build_network(links: Links, link_meters_per_second: np.ndarray) -> RoadNetw
 
     steps = np.diff(points, axis=0, prepend=points[:1])
     total_meters = (np.hypot(*steps.T) * calculate_ground_scale(points[:, 1])).cumsum()
-    point_offsets = total_meters - total_meters[point_starts[point_links]]
+    point_offsets = (total_meters - total_meters[point_starts[point_links]]).astype(np.float32)
     return RoadNetwork(
-        link_junctions=links.junctions,
+        link_junctions=links.junctions.astype(np.int32),
         link_meters=point_offsets[point_starts[1:] - 1],
         link_meters_per_second=link_meters_per_second,
         link_point_starts=point_starts,

@@ -71,12 +71,12 @@ def build_road_graph(network: RoadNetwork, link_cost_rates: np.ndarray) -> RoadG
     junction_count = network.junction_count
     row_starts = tails[edges].searchsorted(np.arange(junction_count + 1))
     return RoadGraph(
-        link_cost_rates=link_cost_rates,
+        link_cost_rates=link_cost_rates.astype(np.float32),
         row_starts=np.append(row_starts, len(edges) + 2).astype(np.int32),
         edge_heads=np.append(heads[edges], [junction_count, junction_count]).astype(np.int32),
         edge_costs=np.append(costs[edges], [np.inf, np.inf]),
         edge_keys=keys,
-        edge_links=links[edges],
+        edge_links=links[edges].astype(np.int32),
     )
 
 

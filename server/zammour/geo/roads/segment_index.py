@@ -1,7 +1,7 @@
 """Finds the nearest point on a road, with a grid that is used straight from its files."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
-from math import sqrt
 
 import numpy as np
 
@@ -12,7 +12,7 @@ from zammour.geo.roads.network import RoadNetwork, RoadPosition
 # Lengths are in projected units, of about 0.83 m in Lebanon.
 CELL_SIZE = 128
 MAX_SEGMENT_LENGTH = 100
-SEARCH_RADII_CELLS = (1, 3, 8, 20, 48)
+SEARCH_RADII_CELLS = (1, 4, 16, 48)
 # Exceeds the number of cells around the equator, so that each row has its own range of keys.
 ROW_STRIDE = 2**20
 
@@ -35,51 +35,60 @@ def build_segment_index(network: RoadNetwork) -> SegmentIndex:
     segments, _ = expand_ranges(point_starts[:-1], point_starts[1:] - 1)
     cell_keys = calculate_cell_keys((network.points[segments] + network.points[segments + 1]) / 2)
     order = cell_keys.argsort(kind="stable")
-    return SegmentIndex(cell_keys[order], segments[order])
+    return SegmentIndex(cell_keys[order], segments[order].astype(np.int32))
 
 
-def find_road_position(
-    network: RoadNetwork, index: SegmentIndex, point: np.ndarray
-) -> RoadPosition | None:
-    """Return the position nearest to `point`, or None when no road is within about 5 km."""
+def find_road_positions(
+    network: RoadNetwork, index: SegmentIndex, points: np.ndarray
+) -> list[RoadPosition | None]:
+    """Return the position nearest to each point, or None when no road is within about 5 km."""
+    positions: list[RoadPosition | None] = [None] * len(points)
     for radius in SEARCH_RADII_CELLS:
-        segments = _find_segments(index, point, radius)
-        if len(segments) == 0:
-            continue
-        position = _find_nearest_position(network, segments, point)
-        # A segment whose midpoint is outside the searched cells is at least this far away.
-        searched_distance = radius * CELL_SIZE - MAX_SEGMENT_LENGTH / 2
-        if position.snap_meters <= searched_distance * calculate_ground_scale(point[1]):
-            return position
-    return None
+        pending_rows = np.flatnonzero([position is None for position in positions])
+        if len(pending_rows) == 0:
+            break
+        for row, position in _snap_points(network, index, points[pending_rows], radius):
+            positions[pending_rows[row]] = position
+    return positions
 
 
-def _find_segments(index: SegmentIndex, point: np.ndarray, radius: int) -> np.ndarray:
-    row_center_keys = calculate_cell_keys(point) + np.arange(-radius, radius + 1) * ROW_STRIDE
-    entries, _ = expand_ranges(
-        index.cell_keys.searchsorted(row_center_keys - radius),
-        index.cell_keys.searchsorted(row_center_keys + radius, side="right"),
+def _find_segments(
+    index: SegmentIndex, points: np.ndarray, radius: int
+) -> tuple[np.ndarray, np.ndarray]:
+    """Return the segments within `radius` cells of each point, and that point's row."""
+    grid_row_offsets = np.arange(-radius, radius + 1) * ROW_STRIDE
+    center_keys = np.add.outer(calculate_cell_keys(points), grid_row_offsets).ravel()
+    entries, range_indices = expand_ranges(
+        index.cell_keys.searchsorted(center_keys - radius),
+        index.cell_keys.searchsorted(center_keys + radius, side="right"),
     )
-    return index.segments[entries]
+    return index.segments[entries], range_indices // len(grid_row_offsets)
 
 
-def _find_nearest_position(
-    network: RoadNetwork, segments: np.ndarray, point: np.ndarray
-) -> RoadPosition:
-    starts = network.points[segments]
-    vectors = network.points[segments + 1] - starts
+def _snap_points(
+    network: RoadNetwork, index: SegmentIndex, points: np.ndarray, radius: int
+) -> Iterator[tuple[int, RoadPosition]]:
+    """Return the row and the nearest position of each point that has one within `radius` cells."""
+    segments, rows = _find_segments(index, points, radius)
+    starts = network.points[segments] - points[rows]
+    vectors = network.points[segments + 1] - network.points[segments]
     # Two nodes at one location make a segment without length.
     squared_lengths = np.maximum(np.vecdot(vectors, vectors), 1e-9)
-    fractions = (np.vecdot(point - starts, vectors) / squared_lengths).clip(0, 1)
-    displacements = starts + fractions[:, np.newaxis] * vectors - point
-    squared_distances = np.vecdot(displacements, displacements)
+    fractions = (-np.vecdot(starts, vectors) / squared_lengths).clip(0, 1)
+    displacements = starts + fractions[:, np.newaxis] * vectors
+    distances = np.hypot(*displacements.T)
 
-    nearest = squared_distances.argmin()
-    segment = segments[nearest]
-    start_offset, end_offset = network.point_offsets[segment : segment + 2].tolist()
-    return RoadPosition(
-        link=int(network.link_point_starts.searchsorted(segment, side="right")) - 1,
-        offset=start_offset + fractions.item(nearest) * (end_offset - start_offset),
-        point=point + displacements[nearest],
-        snap_meters=sqrt(squared_distances[nearest]) * float(calculate_ground_scale(point[1])),
-    )
+    # Beyond this distance, a nearer segment could have its midpoint outside the searched cells.
+    candidates = np.flatnonzero(distances <= radius * CELL_SIZE - MAX_SEGMENT_LENGTH / 2)
+    candidates = candidates[distances[candidates].argsort()]
+    found_rows, first_indices = np.unique(rows[candidates], return_index=True)
+    nearest = candidates[first_indices]
+
+    links = network.link_point_starts.searchsorted(segments[nearest], side="right") - 1
+    start_offsets = network.point_offsets[segments[nearest]]
+    end_offsets = network.point_offsets[segments[nearest] + 1]
+    offsets = start_offsets + fractions[nearest] * (end_offsets - start_offsets)
+    road_points = points[found_rows] + displacements[nearest]
+    meters = distances[nearest] * calculate_ground_scale(road_points[:, 1])
+    positions = map(RoadPosition, links.tolist(), offsets.tolist(), road_points, meters.tolist())
+    return zip(found_rows.tolist(), positions, strict=True)

@@ -87,7 +87,7 @@ function buildLabelLayers(language) {
       minzoom: 13.5,
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 420,
+        'symbol-spacing': 300,
         'text-padding': 14,
         'text-size': ['interpolate', ['linear'], ['zoom'], 14, 10, 18, 13],
       },
