@@ -21,7 +21,8 @@ def load_land() -> shapely.Geometry:
 @cache
 def load_sea() -> shapely.Geometry:
     sea = shapely.transform(load_bundled_area("mediterranean_sea.geojson"), project_positions)
-    return _round_corners(sea)
+    # Shrinking first fills narrow inlets, and growing twice as far then removes thin spikes.
+    return sea.buffer(-SMOOTHING_RADIUS).buffer(2 * SMOOTHING_RADIUS).buffer(-SMOOTHING_RADIUS)
 
 
 def fit_sea_to_roads(road_lines: np.ndarray) -> shapely.Geometry:
@@ -30,9 +31,6 @@ def fit_sea_to_roads(road_lines: np.ndarray) -> shapely.Geometry:
     shapely.prepare(shore)
     coastal_lines = road_lines[shore.intersects(road_lines)]
     coastal_land = shapely.union_all(shapely.buffer(coastal_lines, SHORE_WIDTH))
-    return _round_corners(load_sea().difference(coastal_land))
-
-
-def _round_corners(area: shapely.Geometry) -> shapely.Geometry:
-    # Shrinking first fills narrow inlets, and growing twice as far then removes thin spikes.
-    return area.buffer(-SMOOTHING_RADIUS).buffer(2 * SMOOTHING_RADIUS).buffer(-SMOOTHING_RADIUS)
+    sea = load_sea().difference(coastal_land).buffer(-SMOOTHING_RADIUS).buffer(SMOOTHING_RADIUS)
+    # The smaller parts are enclosed by roads, so they are land too.
+    return max(shapely.get_parts(sea), key=shapely.area)
