@@ -22,6 +22,7 @@ from zammour.core.rate_limits import limiter
 from zammour.core.redis_client import create_redis_client
 from zammour.core.task_queue import create_celery
 from zammour.core.transactions import finish_request_transaction
+from zammour.tracking.sockets import register_location_handler
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 
@@ -57,6 +58,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
+    register_location_handler(app)
 
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
