@@ -1,0 +1,28 @@
+// Runs every check, the quickest first, and stops at the first failure.
+import { CHROMIUM_PATH } from "./chromium.mjs";
+import {
+  requireProgram,
+  requireServerPackages,
+  runCommand,
+  runServerCommand,
+} from "./commands.mjs";
+
+requireServerPackages();
+requireProgram("redis-server", "Redis");
+requireProgram(CHROMIUM_PATH, "Chromium (or CHROMIUM_PATH)");
+
+const STEPS = [
+  [runCommand, "node scripts/build-web.mjs"],
+  [runServerCommand, "ruff check && ruff format --check && lint-imports && mypy"],
+  [runCommand, "node scripts/generate-api.mjs --check"],
+  [runCommand, "npm run --silent lint"],
+  [runServerCommand, "pytest --quiet --numprocesses=2"],
+  [runCommand, "jest"],
+  [runCommand, "node scripts/check-bundles.mjs"],
+  [runCommand, "node scripts/build-preview.mjs && playwright test"],
+];
+
+for (const [runStep, command] of STEPS) {
+  console.log(`\n> ${command}`);
+  runStep(command);
+}
