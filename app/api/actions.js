@@ -1,0 +1,17 @@
+import { createAction } from "@reduxjs/toolkit";
+
+/** Returns the action that carries the payload of the server's `eventName` event. */
+export function createSocketEventAction(eventName) {
+  return createAction(`socket/${eventName}`);
+}
+
+export const connectivityChanged = createAction("connection/connectivityChanged");
+export const socketStatusChanged = createAction("connection/socketStatusChanged");
+export const foregroundChanged = createAction("connection/foregroundChanged");
+export const serverTimeReceived = createAction("connection/serverTimeReceived");
+
+/** The server no longer accepts the session token. */
+export const tokenRejected = createAction("connection/tokenRejected");
+
+/** Events may have been missed: refetch live state and send whatever is queued. */
+export const syncRequested = createAction("connection/syncRequested");

@@ -1,0 +1,156 @@
+import { responsiveHeight, responsiveWidth } from "react-native-responsive-dimensions";
+
+export const COLORS = {
+  brand: "#FF5C00",
+  amber: "#FF991C",
+  brandText: "#C2410C",
+  brandTextStrong: "#9A3412",
+  brandFill: "#FFEDDC",
+  brandFillLight: "#FFF6EE",
+  brandFillStrong: "#FFD9B8",
+  text: "#111827",
+  textSecondary: "#5B6472",
+  textInverse: "#FFFFFF",
+  textInverseSecondary: "#D1D5DB",
+  surface: "#FFFFFF",
+  surfaceInverse: "#111827",
+  panel: "#F6F7F9",
+  control: "#F1F2F5",
+  border: "#E5E7EB",
+  borderStrong: "#CDD2DA",
+  muted: "#8B93A1",
+  success: "#10B981",
+  successText: "#047857",
+  successFill: "#D1FAE5",
+  danger: "#DC2626",
+  dangerText: "#B91C1C",
+  dangerFill: "#FEE2E2",
+  warning: "#F59E0B",
+  warningText: "#92400E",
+  warningFill: "#FEF3C7",
+  accentText: "#5B21B6",
+  accentFill: "#E7E6FB",
+  infoText: "#1D4ED8",
+  infoFill: "#DDEBF5",
+  mapLand: "#E6EAEB",
+  mapHighway: "#C1D1D6",
+  mapWater: "#A6CBE3",
+  mapPark: "#C1E5A4",
+  backdrop: "rgba(17, 24, 39, 0.55)",
+  halo: "rgba(255, 92, 0, 0.18)",
+  highlight: "rgba(255, 255, 255, 0.2)",
+  transparent: "transparent",
+};
+
+export const BRAND_GRADIENT = ["#FF6A14", COLORS.amber];
+
+/** Pairs of COLORS keys whose contrast is at least 4.5:1. */
+export const TONES = {
+  brand: { background: "brandFill", foreground: "brandTextStrong" },
+  neutral: { background: "control", foreground: "textSecondary" },
+  success: { background: "successFill", foreground: "successText" },
+  danger: { background: "dangerFill", foreground: "dangerText" },
+  warning: { background: "warningFill", foreground: "warningText" },
+  accent: { background: "accentFill", foreground: "accentText" },
+  info: { background: "infoFill", foreground: "infoText" },
+};
+
+/** Body paint of the tuk-tuk artwork, keyed by the API's `vehicleColour`. */
+export const VEHICLE_COLORS = {
+  orange: { light: "#FF7A1A", base: "#F04E00", dark: "#8F2E00" },
+  red: { light: "#EF4444", base: "#C81E1E", dark: "#7F1D1D" },
+  blue: { light: "#3B82F6", base: "#1D4ED8", dark: "#1E3A8A" },
+  green: { light: "#22B573", base: "#0F8A52", dark: "#0B5231" },
+  yellow: { light: "#FDE047", base: "#EAB308", dark: "#854D0E" },
+  white: { light: "#FFFFFF", base: "#E4E1DC", dark: "#9CA3AF" },
+  black: { light: "#4B5563", base: "#1F2937", dark: "#030712" },
+  purple: { light: "#A855F7", base: "#7E22CE", dark: "#4C1D95" },
+};
+
+export const ART_COLORS = {
+  white: "#FFFFFF",
+  ink: "#111827",
+  charcoal: "#1F2937",
+  slate: "#3B4658",
+  steel: "#6B7280",
+  silver: "#E5E7EB",
+  sky: "#FFEDDC",
+  sun: "#FFC46B",
+  gold: "#FFB23E",
+  paleGold: "#FFD08A",
+  lamp: "#FFF7D6",
+  mountain: "#FFD2AE",
+  hill: "#FFC293",
+  wall: "#FFF8EF",
+  roof: "#E4572E",
+  stone: "#D9A77C",
+  wood: "#8A5A36",
+  leather: "#9A4A17",
+  darkLeather: "#7C3A12",
+  cedar: "#2F8F63",
+  window: "#7FB2CF",
+  glass: "#A6CBE3",
+  paleGlass: "#EAF6FD",
+  tailLight: "#B91C1C",
+};
+
+export const FONTS = {
+  en: {
+    regular: "Poppins_400Regular",
+    medium: "Poppins_500Medium",
+    semiBold: "Poppins_600SemiBold",
+    bold: "Poppins_700Bold",
+  },
+  ar: {
+    regular: "ReadexPro_400Regular",
+    medium: "ReadexPro_500Medium",
+    semiBold: "ReadexPro_600SemiBold",
+    bold: "ReadexPro_700Bold",
+  },
+};
+
+export const TEXT_VARIANTS = {
+  display: { fontSize: 38, lineHeight: 50, weight: "bold" },
+  amount: { fontSize: 32, lineHeight: 44, weight: "bold" },
+  title: { fontSize: 25, lineHeight: 36, weight: "bold" },
+  figure: { fontSize: 22, lineHeight: 30, weight: "bold" },
+  heading: { fontSize: 19, lineHeight: 28, weight: "bold" },
+  button: { fontSize: 17, lineHeight: 25, weight: "semiBold" },
+  label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
+  body: { fontSize: 15, lineHeight: 23, weight: "regular" },
+  secondary: { fontSize: 13, lineHeight: 20, weight: "regular", color: "textSecondary" },
+  caption: { fontSize: 12, lineHeight: 18, weight: "regular", color: "textSecondary" },
+};
+
+export const MAX_FONT_SCALE = 1.5;
+
+export const RADII = {
+  small: 6,
+  input: 12,
+  card: 16,
+  banner: 22,
+  sheet: 28,
+  dialog: 30,
+  pill: 999,
+};
+
+export const SPACING = { tiny: 4, small: 8, gap: 12, medium: 16, gutter: 20, large: 28 };
+
+export const SIZES = {
+  button: 56,
+  touchTarget: 44,
+  header: 68,
+  drawerWidth: Math.min(responsiveWidth(80), 320),
+  illustrationWidth: Math.min(responsiveHeight(24), 200),
+  heroIllustrationWidth: Math.min(responsiveWidth(88), responsiveHeight(44)),
+};
+
+export const SHADOWS = {
+  card: "0 1px 3px rgba(17, 24, 39, 0.06)",
+  thumb: "0 1px 3px rgba(17, 24, 39, 0.18)",
+  raised: "0 3px 10px rgba(17, 24, 39, 0.16)",
+  sheet: "0 -6px 20px rgba(17, 24, 39, 0.12)",
+  brand: "0 6px 14px rgba(255, 92, 0, 0.24)",
+};
+
+export const OPACITY = { pressed: 0.7, disabled: 0.45 };

@@ -1,0 +1,14 @@
+export { default as application } from "./application.json";
+export { default as auth } from "./auth.json";
+export { default as chat } from "./chat.json";
+export { default as common } from "./common.json";
+export { default as counter } from "./counter.json";
+export { default as courier } from "./courier.json";
+export { default as driver } from "./driver.json";
+export { default as help } from "./help.json";
+export { default as places } from "./places.json";
+export { default as rewards } from "./rewards.json";
+export { default as rider } from "./rider.json";
+export { default as settings } from "./settings.json";
+export { default as store } from "./store.json";
+export { default as trip } from "./trip.json";

@@ -1,0 +1,3 @@
+export function convertToLatLng({ lat, lng }) {
+  return { latitude: lat, longitude: lng };
+}

@@ -1,0 +1,5 @@
+import * as Notifications from "expo-notifications";
+
+export async function requestPermission() {
+  return (await Notifications.requestPermissionsAsync()).granted;
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as SecureStore from "expo-secure-store";
+
+const TOKEN_KEY = "sessionToken";
+// The iOS keychain survives a reinstall and AsyncStorage does not, so a token without this
+// marker belongs to an earlier installation.
+const MARKER_KEY = "hasSessionToken";
+// The location task reads the token while the screen is locked.
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+export async function loadToken() {
+  if (await AsyncStorage.getItem(MARKER_KEY)) {
+    return SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS);
+  }
+  await clearToken();
+  return null;
+}
+
+export async function saveToken(token) {
+  await SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS);
+  await AsyncStorage.setItem(MARKER_KEY, "true");
+}
+
+export async function clearToken() {
+  await AsyncStorage.removeItem(MARKER_KEY);
+  await SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS);
+}

@@ -1,0 +1,3 @@
+export const persistedSlices = [];
+export const transientSlices = [];
+export const listenerRegistrars = [];

@@ -1,0 +1,29 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { createSocketEventAction } from "../../api/actions";
+
+function pickLaterPosition(first, second) {
+  if (!first || !second) return first ?? second ?? null;
+  return Date.parse(second.recordedAt) > Date.parse(first.recordedAt) ? second : first;
+}
+
+/**
+ * Drivers' live positions by ride or delivery ID. They are kept apart from the snapshots, so that
+ * a fix re-renders only the components that select it.
+ */
+export const positionsSlice = createSlice({
+  name: "positions",
+  initialState: {},
+  reducers: {},
+  extraReducers: (builder) =>
+    builder.addCase(createSocketEventAction("driver:location"), (state, { payload: position }) => {
+      const jobId = position.rideId ?? position.deliveryId;
+      state[jobId] = pickLaterPosition(state[jobId], position);
+    }),
+  selectors: {
+    /** Returns the later of the last event's position and the position in the job's snapshot. */
+    selectDriverPosition: (positions, jobId, snapshotPosition) =>
+      pickLaterPosition(positions[jobId], snapshotPosition),
+  },
+});
+
+export const { selectDriverPosition } = positionsSlice.selectors;

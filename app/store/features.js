@@ -1,0 +1,13 @@
+import * as application from "./application";
+import * as chat from "./chat";
+import * as core from "./core";
+import * as deliveries from "./deliveries";
+import * as driver from "./driver";
+import * as rewards from "./rewards";
+import * as rider from "./rider";
+
+/**
+ * A feature exports `persistedSlices`, which survive a restart, `transientSlices`, which do not,
+ * and `listenerRegistrars`, which receive the listener middleware's `startListening`.
+ */
+export const FEATURES = [core, rider, driver, chat, rewards, deliveries, application];

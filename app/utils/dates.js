@@ -1,0 +1,37 @@
+import { i18n } from "../locales/i18n";
+import { normalizeDigits } from "./text";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function createFormat(locale, options) {
+  return new Intl.DateTimeFormat(locale, { timeZone: "Asia/Beirut", ...options });
+}
+
+const timeFormat = createFormat("en-GB", { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
+const calendarDayFormat = createFormat("en-GB", {});
+// ar-LB has the Levantine month names, and Arabic-Indic digits that formatDate converts.
+const dateFormats = {
+  en: createFormat("en-GB", { day: "numeric", month: "short" }),
+  ar: createFormat("ar-LB", { day: "numeric", month: "long" }),
+};
+
+/** Each `time` here is an ISO 8601 string or epoch milliseconds, shown in Beirut time. */
+export function formatTime(time) {
+  return timeFormat.format(new Date(time));
+}
+
+export function formatDate(time) {
+  return normalizeDigits(dateFormats[i18n.language].format(new Date(time)));
+}
+
+/** Returns "Today", "Yesterday" or the date. */
+export function formatDay(time, nowMs) {
+  const calendarDay = calendarDayFormat.format(new Date(time));
+  if (calendarDay === calendarDayFormat.format(nowMs)) return i18n.t("dates.today");
+  if (calendarDay === calendarDayFormat.format(nowMs - DAY_MS)) return i18n.t("dates.yesterday");
+  return formatDate(time);
+}
+
+export function formatDayAndTime(time, nowMs) {
+  return i18n.t("dates.dayAndTime", { day: formatDay(time, nowMs), time: formatTime(time) });
+}

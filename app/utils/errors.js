@@ -1,0 +1,21 @@
+import { i18n, NAMESPACES } from "../locales/i18n";
+
+/**
+ * @typedef {object} ApiError
+ * @property {string} code The server's code, or `offline`, `timeout` or `network`.
+ * @property {number} [status] Absent when no response arrived.
+ * @property {object} [details] Values for the translated message.
+ */
+
+/** Tells whether sending the same request again may succeed. */
+export function isTransientError(error) {
+  return !error.status || error.status >= 500;
+}
+
+/** Translates `errors.<code>` from whichever namespace declares it. */
+export function getErrorMessage({ code, details = {} }) {
+  const key = i18n.exists(`errors.${code}`, { ns: NAMESPACES, count: 1 }) ? code : "internal_error";
+  // A message has at most one number that selects its plural form.
+  const count = Object.values(details).find(Number.isInteger);
+  return i18n.t(`errors.${key}`, { ns: NAMESPACES, count, replace: { count, ...details } });
+}

@@ -1,0 +1,51 @@
+import { i18n } from "../locales/i18n";
+
+// en-US gives Western digits and comma grouping, which both languages use.
+const numberFormat = new Intl.NumberFormat("en-US");
+
+export function formatNumber(value) {
+  return numberFormat.format(value);
+}
+
+export function formatCurrency(amountLbp) {
+  return i18n.t("units.amount", { amount: formatNumber(amountLbp) });
+}
+
+export function formatPoints(count) {
+  return i18n.t("units.points", { count, value: formatNumber(count) });
+}
+
+export function formatKilometers(distanceKm) {
+  return i18n.t("units.kilometers", { value: distanceKm.toFixed(1) });
+}
+
+/** Formats an informative distance. A billed distance uses formatKilometers. */
+export function formatDistance(distanceMeters) {
+  const roundedMeters = Math.round(distanceMeters / 10) * 10;
+  if (roundedMeters < 1000) return i18n.t("units.meters", { value: roundedMeters });
+  if (roundedMeters < 10_000) return formatKilometers(distanceMeters / 1000);
+  return i18n.t("units.kilometers", { value: Math.round(distanceMeters / 1000) });
+}
+
+export function roundToMinutes(durationSeconds) {
+  return Math.max(1, Math.round(durationSeconds / 60));
+}
+
+export function formatDuration(durationSeconds) {
+  const minutes = roundToMinutes(durationSeconds);
+  if (minutes < 60) return i18n.t("units.minutes", { count: minutes });
+  return i18n.t("units.hoursAndMinutes", {
+    hours: Math.floor(minutes / 60),
+    minutes: minutes % 60,
+  });
+}
+
+/** Formats 65 as "1:05". */
+export function formatCountdown(remainingSeconds) {
+  return `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, "0")}`;
+}
+
+/** Picks the current language from the API's `{ en, ar }` text. */
+export function getLocalizedText(localizedText) {
+  return localizedText?.[i18n.language] ?? "";
+}
