@@ -1,0 +1,15 @@
+import Icon from "./Icon";
+import Row from "./Row";
+import Text from "./Text";
+
+export default function FieldError({ message, isCentered }) {
+  if (!message) return null;
+  return (
+    <Row role="alert" aria-live="polite" gap="small" justify={isCentered ? "center" : undefined}>
+      <Icon name="alert-circle" size={16} color="dangerText" />
+      <Text variant="secondary" color="dangerText">
+        {message}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,69 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { COLORS, SPACING } from "../constants/theme";
+import { useLayoutHeight } from "../hooks/useLayoutHeight";
+import ScreenHeader from "./ScreenHeader";
+import SheetContent from "./SheetContent";
+import MapCanvas from "./map/MapCanvas";
+import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./sheetProps";
+
+// The sheet adds its content's height as a second snap point.
+const COLLAPSED_HEIGHT = 110;
+const SNAP_POINTS = [COLLAPSED_HEIGHT];
+
+/**
+ * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
+ * `map` holds MapCanvas's props, `mapContent` its markers and routes, and `notice` floats under
+ * the header.
+ */
+export default function MapScreen({ header, map, mapContent, notice, footer, children }) {
+  const [screenHeight, measureScreen] = useLayoutHeight();
+  const [headerHeight, measureHeader] = useLayoutHeight();
+  const [contentHeight, measureContent] = useLayoutHeight();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={styles.screen} onLayout={measureScreen}>
+        <MapCanvas {...map} topInset={headerHeight} bottomInset={sheetHeight}>
+          {mapContent}
+        </MapCanvas>
+        <View style={styles.header} onLayout={measureHeader}>
+          <ScreenHeader {...header} isFloating />
+          {notice && <View style={styles.notice}>{notice}</View>}
+        </View>
+        {screenHeight > 0 && (
+          <BottomSheet
+            {...SHEET_PROPS}
+            index={1}
+            snapPoints={SNAP_POINTS}
+            onChange={(index) => setIsCollapsed(index === 0)}
+          >
+            <SheetContent
+              maxHeight={screenHeight - headerHeight - SHEET_HANDLE_HEIGHT}
+              minHeight={COLLAPSED_HEIGHT}
+              footer={footer}
+              onLayout={measureContent}
+            >
+              {children}
+            </SheetContent>
+          </BottomSheet>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.surface },
+  header: { pointerEvents: "box-none" },
+  notice: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.small,
+    pointerEvents: "box-none",
+  },
+});

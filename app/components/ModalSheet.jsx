@@ -1,0 +1,80 @@
+import { BottomSheetBackdrop, BottomSheetModal } from "@gorhom/bottom-sheet";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLORS, SPACING } from "../constants/theme";
+import Column from "./Column";
+import SheetContent from "./SheetContent";
+import Text from "./Text";
+import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./sheetProps";
+
+function Backdrop(backdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      style={[backdropProps.style, styles.backdrop]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t("actions.close")}
+      accessibilityHint=""
+    />
+  );
+}
+
+/**
+ * A sheet above the whole app, shown while it is mounted. The backdrop, a swipe down and
+ * Android's back button call `onClose`.
+ */
+export default function ModalSheet({ title, subtitle, footer, onClose, children }) {
+  const sheetRef = useRef(null);
+  const { height } = useSafeAreaFrame();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      sheetRef.current.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      {...SHEET_PROPS}
+      stackBehavior="push"
+      backdropComponent={Backdrop}
+      onDismiss={onClose}
+    >
+      <SheetContent
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        maxHeight={height - top - SHEET_HANDLE_HEIGHT - SPACING.large}
+        footer={footer}
+      >
+        <Column>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        </Column>
+        {children}
+      </SheetContent>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: COLORS.backdrop },
+});

@@ -1,0 +1,11 @@
+import ErrorState from "./ErrorState";
+import Skeleton from "./Skeleton";
+
+/** Renders `children(data)` once `query` has data, even cached, and until then its state. */
+export default function QueryContent({ query, skeleton = <Skeleton />, isCompact, children }) {
+  if (query.currentData !== undefined) return children(query.currentData);
+  if (query.isError && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;
+  }
+  return skeleton;
+}

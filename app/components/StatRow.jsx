@@ -1,0 +1,41 @@
+import { Fragment, isValidElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADII, SPACING } from "../constants/theme";
+import Column from "./Column";
+import Row from "./Row";
+import Text from "./Text";
+
+/** A grey panel of `{ label, value }` figures. A value is text or an element. */
+export default function StatRow({ stats }) {
+  return (
+    <Row gap="tiny" style={styles.panel}>
+      {stats.map(({ label, value }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <View style={styles.separator} />}
+          <Column accessible isFlexible align="center">
+            <Text variant="caption" isCentered>
+              {label}
+            </Text>
+            {isValidElement(value) ? (
+              value
+            ) : (
+              <Text variant="label" weight="bold" isCentered>
+                {value}
+              </Text>
+            )}
+          </Column>
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.gap,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.panel,
+  },
+  separator: { width: 1, alignSelf: "stretch", backgroundColor: COLORS.border },
+});

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { COLORS, RADII, SIZES, SPACING } from "../constants/theme";
+import Column from "./Column";
+import FieldError from "./FieldError";
+import Input from "./Input";
+import LeftToRightRow from "./LeftToRightRow";
+import Row from "./Row";
+import Text from "./Text";
+
+/** A labelled input with its hint or error. `prefix` and `suffix` are drawn inside the border. */
+export default function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const Frame = inputProps.isLeftToRight ? LeftToRightRow : Row;
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Column gap="small">
+      {!isLabelHidden && (
+        <Text variant="secondary" weight="semiBold" color="text">
+          {label}
+        </Text>
+      )}
+      <Frame style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+        {prefix}
+        <Input
+          label={label}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {suffix}
+      </Frame>
+      <FieldError message={error} />
+      {Boolean(hint) && !error && <Text variant="caption">{hint}</Text>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    paddingHorizontal: SPACING.medium,
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    borderRadius: RADII.input,
+    backgroundColor: COLORS.surface,
+  },
+  focused: { borderColor: COLORS.brand },
+  invalid: { borderColor: COLORS.danger },
+  input: { flex: 1, minHeight: SIZES.button - 2 },
+  multiline: { minHeight: 104, paddingVertical: SPACING.gap, textAlignVertical: "top" },
+});

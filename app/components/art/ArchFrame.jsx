@@ -1,0 +1,23 @@
+import { useId } from "react";
+import { ClipPath, Defs, G, Path, Rect } from "react-native-svg";
+import { ART_COLORS, SIZES } from "../../constants/theme";
+import Artwork from "./Artwork";
+
+/** The arch that frames every illustration: a 350 by 300 box with the ground at y = 288. */
+export default function ArchFrame({ width = SIZES.illustrationWidth, children }) {
+  const clipId = useId();
+  return (
+    <Artwork viewWidth={350} viewHeight={300} width={width}>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d="M10 290V170a165 165 0 0 1 330 0v120z" />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        <Rect width="350" height="300" fill={ART_COLORS.sky} />
+        {children}
+      </G>
+      <Rect y="288" width="350" height="4" rx="2" fill={ART_COLORS.charcoal} />
+    </Artwork>
+  );
+}

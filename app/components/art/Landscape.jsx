@@ -1,0 +1,16 @@
+import { Path } from "react-native-svg";
+import { ART_COLORS } from "../../constants/theme";
+
+/** A cloud, mountains and hills, as the background inside an ArchFrame. */
+export default function Landscape() {
+  return (
+    <>
+      <Path
+        d="M52 104h56a9 9 0 0 0-7-15 15 15 0 0 0-28-4 12 12 0 0 0-21 19z"
+        fill={ART_COLORS.white}
+      />
+      <Path d="M-20 230l92-80 62 50 128-82 110 112z" fill={ART_COLORS.mountain} />
+      <Path d="M0 226q90-36 180-10t170-12v100H0z" fill={ART_COLORS.hill} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { Circle, G, Path, Rect } from "react-native-svg";
+import { ART_COLORS, COLORS } from "../../constants/theme";
+import ArchFrame from "./ArchFrame";
+import Landscape from "./Landscape";
+
+const PIN_BOX_OFFSETS = [126, 150, 174, 198];
+
+export default function SafetyIllustration({ width }) {
+  return (
+    <ArchFrame width={width}>
+      <Landscape />
+      <Rect x="108" y="56" width="128" height="250" rx="22" fill={ART_COLORS.charcoal} />
+      <Rect x="116" y="64" width="112" height="240" rx="15" fill={COLORS.mapLand} />
+      <Path
+        d="M116 112h112M116 166h112M146 64v150M198 64v150"
+        stroke={ART_COLORS.white}
+        strokeWidth="8"
+      />
+      <Path
+        d="M146 188v-22h52v-54"
+        fill="none"
+        stroke={COLORS.brand}
+        strokeWidth="6"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Circle
+        cx="146"
+        cy="188"
+        r="8"
+        fill={COLORS.brand}
+        stroke={ART_COLORS.white}
+        strokeWidth="3"
+      />
+      <Circle
+        cx="198"
+        cy="110"
+        r="10"
+        fill={ART_COLORS.ink}
+        stroke={ART_COLORS.white}
+        strokeWidth="3"
+      />
+      <Rect x="154" y="70" width="36" height="8" rx="4" fill={ART_COLORS.charcoal} />
+      <Rect x="116" y="208" width="112" height="96" rx="14" fill={ART_COLORS.white} />
+      {PIN_BOX_OFFSETS.map((x) => (
+        <G key={x}>
+          <Rect x={x} y="222" width="20" height="28" rx="6" fill={ART_COLORS.sky} />
+          <Circle cx={x + 10} cy="236" r="4" fill={ART_COLORS.ink} />
+        </G>
+      ))}
+      <Rect x="126" y="260" width="92" height="18" rx="9" fill={COLORS.brand} />
+      <Path
+        d="M262 128q20 14 42 15v36q0 38-42 56-42-18-42-56v-36q22-1 42-15z"
+        fill={ART_COLORS.cedar}
+        stroke={ART_COLORS.white}
+        strokeWidth="6"
+        strokeLinejoin="round"
+      />
+      <Path
+        d="M244 181l13 13 24-27"
+        fill="none"
+        stroke={ART_COLORS.white}
+        strokeWidth="8"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Circle cx="66" cy="186" r="28" fill={ART_COLORS.white} />
+      <Path
+        d="M66 202q-17-11-17-21a9 9 0 0 1 17-4 9 9 0 0 1 17 4q0 10-17 21z"
+        fill={ART_COLORS.roof}
+      />
+    </ArchFrame>
+  );
+}

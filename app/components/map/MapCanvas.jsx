@@ -1,0 +1,78 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DEFAULT_MAP_CENTER } from "../../constants/map";
+import { COLORS, SPACING } from "../../constants/theme";
+import { useServices } from "../../hooks/useServices";
+import { calculateRegion } from "../../utils/geometry";
+import IconButton from "../IconButton";
+
+/**
+ * A map that fills its parent. The camera frames the `focus` coordinates between the insets until
+ * the user pans, and then a button brings it back. `centerOverlay` stays on the framed centre.
+ */
+export default function MapCanvas({
+  focus = [],
+  topInset = 0,
+  bottomInset = 0,
+  isInteractive = true,
+  centerOverlay,
+  onPan,
+  onCenterChange,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { MapView } = useServices().map;
+  const [isFollowing, setIsFollowing] = useState(true);
+
+  const coordinates = focus.filter(Boolean);
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = calculateRegion(
+    coordinates.length > 0 ? coordinates : [DEFAULT_MAP_CENTER],
+  );
+  const region = useMemo(
+    () => ({ latitude, longitude, latitudeDelta, longitudeDelta }),
+    [latitude, longitude, latitudeDelta, longitudeDelta],
+  );
+
+  function handlePan() {
+    setIsFollowing(false);
+    onPan?.();
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.canvas]}>
+      <MapView
+        region={region}
+        topInset={topInset}
+        bottomInset={bottomInset}
+        isFollowing={isFollowing}
+        isInteractive={isInteractive}
+        onPan={isInteractive ? handlePan : undefined}
+        onCenterChange={onCenterChange}
+      >
+        {children}
+      </MapView>
+      <View
+        style={[StyleSheet.absoluteFill, styles.overlay, { top: topInset, bottom: bottomInset }]}
+      >
+        <View style={styles.centerOverlay}>{centerOverlay}</View>
+        {!isFollowing && (
+          <IconButton
+            icon="locate"
+            label={t("actions.recenter")}
+            variant="floating"
+            onPress={() => setIsFollowing(true)}
+            style={styles.recenterButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { backgroundColor: COLORS.mapLand },
+  overlay: { alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  centerOverlay: { pointerEvents: "none" },
+  recenterButton: { position: "absolute", end: SPACING.gutter, bottom: SPACING.large },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADII, SHADOWS } from "../../constants/theme";
+import Icon from "../Icon";
+
+const PIN_KINDS = {
+  pickup: { icon: "person", color: COLORS.brand },
+  destination: { icon: "flag", color: COLORS.surfaceInverse },
+  store: { icon: "storefront", color: COLORS.brand },
+  customer: { icon: "home", color: COLORS.surfaceInverse },
+};
+
+/** A map pin whose tip is at the centre of its box. `kind` is a key of PIN_KINDS. */
+export default function Pin({ kind }) {
+  const { icon, color } = PIN_KINDS[kind];
+  return (
+    <View collapsable={false} style={styles.box}>
+      <View style={styles.tip} />
+      <View style={[styles.head, { backgroundColor: color }]}>
+        <Icon name={icon} size={15} color="textInverse" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { width: 52, height: 100, alignItems: "center", paddingTop: 6 },
+  head: {
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 3,
+    borderColor: COLORS.surface,
+    borderRadius: RADII.pill,
+    boxShadow: SHADOWS.raised,
+  },
+  tip: {
+    position: "absolute",
+    top: 35,
+    width: 12,
+    height: 12,
+    backgroundColor: COLORS.surface,
+    transform: [{ rotate: "45deg" }],
+    boxShadow: SHADOWS.raised,
+  },
+});

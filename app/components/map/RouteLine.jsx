@@ -1,0 +1,29 @@
+import { memo } from "react";
+import { COLORS } from "../../constants/theme";
+import { useServices } from "../../hooks/useServices";
+
+/** The current leg in orange on a white casing, or with `isUpcoming` the next one, dashed. */
+function RouteLine({ coordinates, isUpcoming }) {
+  const { Polyline } = useServices().map;
+  if (!coordinates || coordinates.length < 2) return null;
+  if (isUpcoming) {
+    return (
+      <Polyline
+        key="upcoming"
+        coordinates={coordinates}
+        color={COLORS.muted}
+        width={3}
+        zIndex={1}
+        isDashed
+      />
+    );
+  }
+  return (
+    <>
+      <Polyline coordinates={coordinates} color={COLORS.surface} width={9} zIndex={2} />
+      <Polyline coordinates={coordinates} color={COLORS.brand} width={5} zIndex={3} />
+    </>
+  );
+}
+
+export default memo(RouteLine);
