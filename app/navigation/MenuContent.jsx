@@ -1,0 +1,91 @@
+import { useDrawerStatus } from "@react-navigation/drawer";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDispatch, useSelector } from "react-redux";
+import Avatar from "../components/Avatar";
+import Column from "../components/Column";
+import GradientCard from "../components/GradientCard";
+import LanguageSwitch from "../components/LanguageSwitch";
+import Row from "../components/Row";
+import SosButton from "../components/SosButton";
+import Text from "../components/Text";
+import Touchable from "../components/Touchable";
+import TukTukSide from "../components/art/TukTukSide";
+import { COLORS, RADII, SPACING } from "../constants/theme";
+import { useBottomPadding } from "../hooks/useBottomPadding";
+import { homeRouteSelected, selectUser } from "../store/core/sessionSlice";
+import { formatPhone } from "../utils/phone";
+import MenuItem from "./MenuItem";
+
+export default function MenuContent({ routes, activeRouteName, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const user = useSelector(selectUser);
+  const isClosed = useDrawerStatus() === "closed";
+  const paddingTop = useSafeAreaInsets().top + SPACING.gutter;
+  const paddingBottom = useBottomPadding();
+
+  function openRoute({ name, isHome }) {
+    if (isHome) dispatch(homeRouteSelected(name));
+    navigation.closeDrawer();
+    navigation.navigate(name);
+  }
+
+  return (
+    <ScrollView
+      aria-hidden={isClosed}
+      style={styles.menu}
+      contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
+    >
+      <Row>
+        <View style={styles.avatarRing}>
+          <Avatar name={user.name} size={50} />
+        </View>
+        <Column isFlexible align="flex-start">
+          <Text variant="label" numberOfLines={2}>
+            {user.name}
+          </Text>
+          <Text variant="secondary" isLeftToRight>
+            {formatPhone(user.phone)}
+          </Text>
+        </Column>
+      </Row>
+      <Column role="navigation" gap="tiny" style={styles.items}>
+        {routes.map((route) => (
+          <MenuItem
+            key={route.name}
+            title={t(route.titleKey)}
+            icon={route.icon}
+            isActive={route.name === activeRouteName}
+            onPress={() => openRoute(route)}
+          />
+        ))}
+      </Column>
+      {!user.roles.includes("driver") && (
+        <Touchable onPress={() => openRoute({ name: "Application" })}>
+          <GradientCard artwork={<TukTukSide color="white" width={92} />}>
+            <Text variant="button" weight="bold">
+              {t("drawer.driveWithUs")}
+            </Text>
+          </GradientCard>
+        </Touchable>
+      )}
+      <Row gap="tiny" justify="space-between">
+        <LanguageSwitch />
+        <SosButton />
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    borderTopEndRadius: RADII.sheet,
+    borderBottomEndRadius: RADII.sheet,
+    backgroundColor: COLORS.surface,
+  },
+  content: { flexGrow: 1, gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
+  avatarRing: { padding: 2, borderWidth: 2, borderColor: COLORS.brand, borderRadius: RADII.pill },
+  items: { flexGrow: 1 },
+});

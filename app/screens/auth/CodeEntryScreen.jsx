@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { useVerifyCodeMutation } from "../../api/generated/endpoints";
+import { INPUT_RULES } from "../../api/generated/inputRules";
+import Button from "../../components/Button";
+import Column from "../../components/Column";
+import DigitInput from "../../components/DigitInput";
+import FieldError from "../../components/FieldError";
+import IconTile from "../../components/IconTile";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import { useCommand } from "../../hooks/useCommand";
+import { startSession } from "../../store/core/sessionThunks";
+import { getErrorMessage } from "../../utils/errors";
+import { formatPhone } from "../../utils/phone";
+import ResendControl from "./ResendControl";
+
+const CODE_LENGTH = INPUT_RULES.verifyCode.code.maxLength;
+
+export default function CodeEntryScreen({ route }) {
+  const { phone, resendAfterSeconds } = route.params;
+  const { t } = useTranslation("auth");
+  const dispatch = useDispatch();
+  const [code, setCode] = useState("");
+  const [refusal, setRefusal] = useState(null);
+
+  const verifyCode = useCommand(useVerifyCodeMutation(), {
+    onSuccess: (session) => dispatch(startSession(session)),
+    onRefusal: (error) => {
+      setRefusal(error);
+      setCode("");
+    },
+  });
+
+  function handleCodeChange(newCode) {
+    setCode(newCode);
+    setRefusal(null);
+    if (newCode.length === CODE_LENGTH) verifyCode.send({ body: { phone, code: newCode } });
+  }
+
+  return (
+    <Screen
+      header={{ title: t("code.header") }}
+      footer={
+        <Button
+          title={t("code.submit")}
+          isDisabled={code.length < CODE_LENGTH}
+          isLoading={verifyCode.isPending}
+          onPress={() => handleCodeChange(code)}
+        />
+      }
+    >
+      <Column gap="large">
+        <Column gap="tiny" align="center">
+          <IconTile name="chatbubble-ellipses" size={64} isRound />
+          <Text role="heading" variant="title">
+            {t("code.title")}
+          </Text>
+          <Text color="textSecondary">{t("code.sentTo")}</Text>
+          <Text variant="button" color="brandText" isLeftToRight>
+            {formatPhone(phone)}
+          </Text>
+        </Column>
+        <Column gap="gap">
+          <DigitInput
+            label={t("code.label")}
+            length={CODE_LENGTH}
+            value={code}
+            onChange={handleCodeChange}
+            isInvalid={Boolean(refusal)}
+            autoComplete="one-time-code"
+            autoFocus
+          />
+          <FieldError message={refusal && getErrorMessage(refusal)} isCentered />
+        </Column>
+        <ResendControl phone={phone} initialSeconds={resendAfterSeconds} />
+      </Column>
+    </Screen>
+  );
+}

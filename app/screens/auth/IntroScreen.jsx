@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useDispatch } from "react-redux";
+import Button from "../../components/Button";
+import Column from "../../components/Column";
+import IconButton from "../../components/IconButton";
+import LanguageSwitch from "../../components/LanguageSwitch";
+import Row from "../../components/Row";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import GiftIllustration from "../../components/art/GiftIllustration";
+import RideIllustration from "../../components/art/RideIllustration";
+import SafetyIllustration from "../../components/art/SafetyIllustration";
+import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
+import { useIsRtl } from "../../hooks/useIsRtl";
+import { onboardingFinished } from "../../store/core/preferencesSlice";
+
+const PAGES = [
+  { name: "rides", Illustration: RideIllustration },
+  { name: "safety", Illustration: SafetyIllustration },
+  { name: "rewards", Illustration: GiftIllustration },
+];
+const MIN_SWIPE_DISTANCE = 30;
+
+export default function IntroScreen() {
+  const { t } = useTranslation("auth");
+  const dispatch = useDispatch();
+  const isRtl = useIsRtl();
+  const [pageIndex, setPageIndex] = useState(0);
+  const { name, Illustration } = PAGES[pageIndex];
+  const isLastPage = pageIndex === PAGES.length - 1;
+
+  const finishOnboarding = () => dispatch(onboardingFinished());
+  const showNextPage = () => (isLastPage ? finishOnboarding() : setPageIndex(pageIndex + 1));
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => {
+      const isForward = isRtl ? translationX > 0 : translationX < 0;
+      if (isForward) showNextPage();
+      else setPageIndex(Math.max(0, pageIndex - 1));
+    });
+
+  return (
+    <Screen
+      header={{
+        navigationButton: "none",
+        content: <LanguageSwitch />,
+        actions: (
+          <Button
+            title={t("onboarding.skip")}
+            variant="link"
+            isCompact
+            onPress={finishOnboarding}
+            style={styles.skipButton}
+          />
+        ),
+      }}
+      footer={
+        <Row justify="space-between">
+          <Row gap="small">
+            {PAGES.map((page) => (
+              <View key={page.name} style={[styles.dot, page.name === name && styles.activeDot]} />
+            ))}
+          </Row>
+          <IconButton
+            icon="arrow-forward"
+            label={t(isLastPage ? "onboarding.start" : "onboarding.next")}
+            variant="primary"
+            size={58}
+            onPress={showNextPage}
+          />
+        </Row>
+      }
+    >
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} style={styles.swipeArea}>
+          <Animated.View key={name} entering={FadeIn} style={styles.page}>
+            <Illustration width={SIZES.heroIllustrationWidth} />
+            <Column gap="small">
+              <Text role="heading" variant="title" isCentered>
+                {t(`onboarding.${name}.title`)}
+              </Text>
+              <Text color="textSecondary" isCentered>
+                {t(`onboarding.${name}.message`)}
+              </Text>
+            </Column>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skipButton: { paddingHorizontal: SPACING.tiny },
+  swipeArea: { flexGrow: 1, justifyContent: "center" },
+  page: { alignItems: "center", gap: SPACING.large },
+  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: COLORS.border },
+  activeDot: { width: 26, backgroundColor: COLORS.brand },
+});

@@ -1,0 +1,73 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { useRegisterUserMutation } from "../../api/generated/endpoints";
+import { INPUT_RULES } from "../../api/generated/inputRules";
+import Button from "../../components/Button";
+import Column from "../../components/Column";
+import FormField from "../../components/FormField";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import RideIllustration from "../../components/art/RideIllustration";
+import { useCommand } from "../../hooks/useCommand";
+import { signOut } from "../../store/core/sessionThunks";
+import { getErrorMessage } from "../../utils/errors";
+import { buildFieldRules } from "../../utils/validation";
+
+export default function RegistrationScreen() {
+  const { t } = useTranslation("auth");
+  const dispatch = useDispatch();
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { name: "", inviteCode: "" },
+  });
+
+  const registerUser = useCommand(useRegisterUserMutation(), {
+    onRefusal: (error) => {
+      const fieldName = error.code === "unknown_invite_code" ? "inviteCode" : "name";
+      setError(fieldName, { message: getErrorMessage(error) });
+    },
+  });
+  const submitForm = handleSubmit((body) => registerUser.send({ body }));
+
+  return (
+    <Screen
+      header={{ onNavigate: () => dispatch(signOut()) }}
+      footer={
+        <Button
+          title={t("registration.submit")}
+          isLoading={registerUser.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Column gap="tiny" align="center">
+        <RideIllustration />
+        <Text role="heading" variant="title" isCentered>
+          {t("registration.title")}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {t("registration.message")}
+        </Text>
+      </Column>
+      <FormField
+        control={control}
+        name="name"
+        rules={buildFieldRules(INPUT_RULES.registerUser.name)}
+        label={t("registration.nameLabel")}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="inviteCode"
+        rules={buildFieldRules(INPUT_RULES.registerUser.inviteCode)}
+        label={t("registration.inviteLabel")}
+        hint={t("registration.inviteHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isLeftToRight
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useRequestCodeMutation } from "../../api/generated/endpoints";
+import Button from "../../components/Button";
+import Column from "../../components/Column";
+import CountdownRing from "../../components/CountdownRing";
+import Text from "../../components/Text";
+import { useCommand } from "../../hooks/useCommand";
+import { useCountdown } from "../../hooks/useCountdown";
+import { selectClockOffsetMs } from "../../store/core/clockSlice";
+import { showToast } from "../../utils/toast";
+
+/** Counts down to the moment when `phone` can receive another code, and then offers one. */
+export default function ResendControl({ phone, initialSeconds }) {
+  const { t } = useTranslation("auth");
+  const offsetMs = useSelector(selectClockOffsetMs);
+  const createTimer = (seconds) => ({ seconds, deadline: Date.now() + offsetMs + seconds * 1000 });
+  const [timer, setTimer] = useState(() => createTimer(initialSeconds));
+  const remainingSeconds = useCountdown(timer.deadline);
+
+  const requestCode = useCommand(useRequestCodeMutation(), {
+    onSuccess: ({ resendAfterSeconds }) => {
+      setTimer(createTimer(resendAfterSeconds));
+      showToast("success", t("code.resent"));
+    },
+  });
+
+  if (remainingSeconds === 0) {
+    return (
+      <Button
+        title={t("code.resend")}
+        icon="refresh"
+        variant="link"
+        isLoading={requestCode.isPending}
+        onPress={() => requestCode.send({ body: { phone } })}
+      />
+    );
+  }
+  return (
+    <Column gap="gap" align="center">
+      <CountdownRing
+        label={t("code.resendTimer")}
+        remainingSeconds={remainingSeconds}
+        totalSeconds={timer.seconds}
+        size={88}
+      />
+      <Text variant="secondary" isCentered>
+        {t("code.resendHint")}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,91 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useRequestCodeMutation } from "../../api/generated/endpoints";
+import { INPUT_RULES } from "../../api/generated/inputRules";
+import Button from "../../components/Button";
+import Column from "../../components/Column";
+import GradientCard from "../../components/GradientCard";
+import LanguageSwitch from "../../components/LanguageSwitch";
+import PhoneField from "../../components/PhoneField";
+import Row from "../../components/Row";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import Touchable from "../../components/Touchable";
+import TukTukSide from "../../components/art/TukTukSide";
+import { SPACING } from "../../constants/theme";
+import { useCommand } from "../../hooks/useCommand";
+import { getErrorMessage } from "../../utils/errors";
+import { buildFieldRules } from "../../utils/validation";
+
+export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation("auth");
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: "" } });
+
+  const requestCode = useCommand(useRequestCodeMutation(), {
+    onSuccess: (codeRequest) => navigation.navigate("CodeEntry", codeRequest),
+    onRefusal: (error, { body }) => {
+      if (error.code === "code_resend_too_soon") {
+        // The code that was just sent is still valid.
+        const resendAfterSeconds = error.details.retryAfterSeconds;
+        navigation.navigate("CodeEntry", { phone: body.phone, resendAfterSeconds });
+      } else {
+        setError("phone", { message: getErrorMessage(error) });
+      }
+    },
+  });
+  const submitForm = handleSubmit((body) => requestCode.send({ body }));
+
+  return (
+    <Screen
+      header={{ navigationButton: "none", content: <LanguageSwitch /> }}
+      footer={
+        <>
+          <Touchable role="link" onPress={() => navigation.navigate("PrivacyNotice")}>
+            <Text variant="caption" isCentered>
+              {t("signIn.consent")}{" "}
+              <Text variant="caption" weight="semiBold" color="brandText">
+                {t("signIn.privacyNotice")}
+              </Text>
+            </Text>
+          </Touchable>
+          <Button
+            title={t("signIn.submit")}
+            isLoading={requestCode.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <GradientCard style={styles.banner}>
+        <Text variant="amount">{t("common:appName")}</Text>
+        <Row justify="space-between" style={styles.bannerBody}>
+          <Text variant="button" weight="medium">
+            {t("signIn.tagline")}
+          </Text>
+          <TukTukSide color="white" width={156} />
+        </Row>
+      </GradientCard>
+      <Column>
+        <Text role="heading" variant="title">
+          {t("signIn.title")}
+        </Text>
+        <Text color="textSecondary">{t("signIn.message")}</Text>
+      </Column>
+      <PhoneField
+        control={control}
+        name="phone"
+        rules={buildFieldRules(INPUT_RULES.requestCode.phone)}
+        label={t("signIn.phoneLabel")}
+        isLabelHidden
+        autoComplete="tel"
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginVertical: SPACING.small, paddingBottom: SPACING.small },
+  bannerBody: { alignItems: "flex-start" },
+});

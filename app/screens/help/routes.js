@@ -1,0 +1,2 @@
+export const drawerRoutes = [];
+export const stackRoutes = [];
