@@ -1,0 +1,73 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { api } from "../app/api/generated/endpoints";
+import Badge from "../app/components/Badge";
+import Button from "../app/components/Button";
+import Column from "../app/components/Column";
+import { SPACING } from "../app/constants/theme";
+import { useCommand } from "../app/hooks/useCommand";
+import { selectIsSignedIn } from "../app/store/core/sessionSlice";
+import { startSession } from "../app/store/core/sessionThunks";
+
+const ROLES = ["rider", "driver", "store", "counter", "reviewer"];
+
+const { useGetSignInCodeQuery, useSignInTestUserMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    getSignInCode: build.query({
+      query: (phone) => ({ url: "/dev/sign-in-code", params: { phone } }),
+      providesTags: ["accounts"],
+    }),
+    signInTestUser: build.mutation({
+      query: ({ role }) => ({ url: "/dev/test-login", method: "POST", body: { role } }),
+    }),
+  }),
+});
+
+function selectCodeRecipient(state) {
+  const mutations = Object.values(state[api.reducerPath].mutations);
+  return mutations.findLast(({ endpointName, data }) => endpointName === "requestCode" && data)
+    ?.data.phone;
+}
+
+function SignedOutPanel() {
+  const dispatch = useDispatch();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { data: sentCode } = useGetSignInCodeQuery(useSelector(selectCodeRecipient) ?? skipToken);
+  const signIn = useCommand(useSignInTestUserMutation(), {
+    onSuccess: (session) => dispatch(startSession(session)),
+  });
+
+  return (
+    <Column testID="test-login-panel" gap="tiny" align="flex-end" style={styles.panel}>
+      {sentCode && <Badge title={`Code ${sentCode.code}`} tone="info" />}
+      <Button
+        title="Test login"
+        icon="flask"
+        variant="dark"
+        isCompact
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        ROLES.map((role) => (
+          <Button
+            key={role}
+            title={`Test ${role}`}
+            variant="dark"
+            isCompact
+            onPress={() => signIn.send({ role })}
+          />
+        ))}
+    </Column>
+  );
+}
+
+/** Offers one test account for each role, and shows the code that the fake sender received. */
+export default function TestLoginPanel() {
+  return useSelector(selectIsSignedIn) ? null : <SignedOutPanel />;
+}
+
+const styles = StyleSheet.create({
+  panel: { position: "absolute", top: "13%", end: SPACING.small, pointerEvents: "box-none" },
+});

@@ -1,0 +1,3 @@
+const { name, slug, scheme, platforms } = require("../../app.config");
+
+module.exports = { name, slug, scheme, platforms };

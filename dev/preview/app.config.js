@@ -1,0 +1,3 @@
+const { name, slug } = require("../../app.config");
+
+module.exports = { name, slug, platforms: ["web"] };

@@ -1,0 +1,4 @@
+import { registerDevApp } from "../registerDevApp";
+import { browserServices } from "./services/browserServices";
+
+registerDevApp(browserServices);

@@ -1,0 +1,1 @@
+module.exports = require("../createMetroConfig")(__dirname);

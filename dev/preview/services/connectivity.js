@@ -1,0 +1,8 @@
+export function subscribe(onChange) {
+  const controller = new AbortController();
+  const reportStatus = () => onChange(navigator.onLine);
+  window.addEventListener("online", reportStatus, { signal: controller.signal });
+  window.addEventListener("offline", reportStatus, { signal: controller.signal });
+  reportStatus();
+  return () => controller.abort();
+}

@@ -1,0 +1,25 @@
+import { showToast } from "../../../app/utils/toast";
+
+/** Shows what a phone would hand to another app, and lists it in `window.handoffs` for tests. */
+async function recordHandoff(target, value) {
+  window.handoffs = [...(window.handoffs ?? []), { target, value }];
+  showToast("info", `${target}: ${value}`);
+}
+
+export function openDialer(phone) {
+  return recordHandoff("dialer", phone);
+}
+
+export function openDirections({ lat, lng }) {
+  return recordHandoff("maps", `${lat},${lng}`);
+}
+
+export function openAppSettings() {
+  return recordHandoff("settings", "use the browser's site settings");
+}
+
+export function shareText(message) {
+  // The clipboard lets a developer open a shared link. A browser may refuse access to it.
+  navigator.clipboard?.writeText(message).catch(() => {});
+  return recordHandoff("share", message);
+}

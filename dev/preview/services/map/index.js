@@ -1,0 +1,3 @@
+export { default as MapView } from "./MapView";
+export { default as Marker } from "./Marker";
+export { default as Polyline } from "./Polyline";

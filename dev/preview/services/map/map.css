@@ -1,0 +1,7 @@
+/* Keeps the OpenStreetMap credit above the bottom sheet. */
+[data-map-state] .maplibregl-ctrl-bottom-right {
+  right: 24px;
+  bottom: var(--bottom-inset);
+  font-size: 9px;
+  line-height: 14px;
+}

@@ -1,0 +1,3 @@
+export async function requestPermission() {
+  return true;
+}

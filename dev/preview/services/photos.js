@@ -1,0 +1,1 @@
+export { requestCameraPermissionsAsync as requestCameraPermission } from "expo-image-picker";

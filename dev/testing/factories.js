@@ -1,0 +1,35 @@
+export function buildUser(overrides) {
+  return {
+    id: "user-1",
+    version: 1,
+    phone: "+96171654321",
+    name: "Maya Khoury",
+    locale: "en",
+    roles: ["rider"],
+    inviteCode: "K7M2QX",
+    pointsBalance: 0,
+    ...overrides,
+  };
+}
+
+export function buildPage(items = []) {
+  return { items, nextCursor: null };
+}
+
+export const CONFIG = {
+  searchRadiusMeters: 3000,
+  locationIntervalSeconds: 5,
+  stalePositionSeconds: 15,
+  offerTimeoutSeconds: 30,
+  pinMaxAttempts: 3,
+  pinLockSeconds: 120,
+  deliveryLinkLifetimeHours: 24,
+  deliveryWarningMinutes: 5,
+  deliverySearchMinutes: 20,
+  pointsPerRide: 10,
+  lbpPerPoint: 50_000,
+  referralPoints: 50,
+  reservationLifetimeDays: 14,
+  maxPhotoBytes: 1_048_576,
+  traceRetentionDays: 90,
+};

@@ -1,0 +1,3 @@
+export function createFakeDriverServices() {
+  return { notifications: { requestPermission: jest.fn(async () => true) } };
+}

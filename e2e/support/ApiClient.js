@@ -1,0 +1,52 @@
+/** Calls the server directly, to prepare a test or to play a user who has no screen in it. */
+export class ApiClient {
+  constructor(url, session = {}) {
+    this.url = url;
+    this.token = session.token;
+    this.user = session.user;
+    this.storeId = session.storeId;
+  }
+
+  /** Resolves to the response's JSON, and throws on a refusal. */
+  async sendRequest(method, path, body) {
+    const response = await fetch(this.url + path, {
+      method,
+      headers: {
+        "Content-Type": "application/json",
+        // gunicorn closes an idle connection after 2 s, which would race with its reuse.
+        Connection: "close",
+        ...(this.token && { Authorization: `Bearer ${this.token}` }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+    return text ? JSON.parse(text) : null;
+  }
+
+  get(path) {
+    return this.sendRequest("GET", path);
+  }
+
+  post(path, body = {}) {
+    return this.sendRequest("POST", path, body);
+  }
+
+  put(path, body) {
+    return this.sendRequest("PUT", path, body);
+  }
+
+  /** Creates a user through POST /dev/users, and returns a client signed in as that user. */
+  async createUser(options) {
+    return new ApiClient(this.url, await this.post("/dev/users", options));
+  }
+
+  /** Moves the server's clock, and resolves to its new time in ISO 8601. */
+  async advanceClock(advanceSeconds) {
+    return (await this.post("/dev/clock", { advanceSeconds })).now;
+  }
+
+  getServerTime() {
+    return this.advanceClock(0);
+  }
+}

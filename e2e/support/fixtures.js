@@ -1,0 +1,88 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { ApiClient } from "./ApiClient.js";
+import { captureScreen, DESKTOP_VIEWPORTS, PHONE_VIEWPORTS } from "./captureScreen.js";
+import { startApiServer, startPreviewServer } from "./servers.js";
+import { createTranslator } from "./translations.js";
+
+const BROWSER_LOCALES = { en: "en-GB", ar: "ar-LB" };
+// Long enough for an earlier test's drivers, offers and delivery searches to expire.
+const ISOLATION_SECONDS = 30 * 60;
+
+function buildStorageState(origin, values) {
+  const entries = Object.entries(values).filter(([, value]) => value !== undefined);
+  return { origins: [{ origin, localStorage: entries.map(([name, value]) => ({ name, value })) }] };
+}
+
+function defineServerFixture(startServer) {
+  async function provideUrl({}, use) {
+    const server = await startServer();
+    await use(server.url);
+    await server.stop();
+  }
+  return [provideUrl, { scope: "worker", timeout: 180_000 }];
+}
+
+export const test = baseTest.extend({
+  language: ["en", { option: true }],
+  apiUrl: defineServerFixture(startApiServer),
+  previewUrl: defineServerFixture(startPreviewServer),
+
+  t: async ({ language }, use) => use(await createTranslator(language)),
+
+  /** An anonymous ApiClient. */
+  api: async ({ apiUrl }, use) => {
+    const api = new ApiClient(apiUrl);
+    await api.advanceClock(ISOLATION_SECONDS);
+    await use(api);
+  },
+
+  /** Opens a blank page in a new browser context. An uncaught exception fails the test. */
+  openPage: async ({ browser, language }, use) => {
+    const contexts = [];
+    const pageErrors = [];
+    await use(async ({ isDesktop, ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        locale: BROWSER_LOCALES[language],
+        viewport: isDesktop ? DESKTOP_VIEWPORTS.desktop : PHONE_VIEWPORTS["390x844"],
+        reducedMotion: "reduce",
+        ...contextOptions,
+      });
+      contexts.push(context);
+      context.on("weberror", (webError) => pageErrors.push(webError.error().stack));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** Opens the app on a new phone: signed in as `client`'s user, or freshly installed. */
+  openApp: async ({ openPage, api, previewUrl }, use) => {
+    await use(async (client, { position, locationPermission = "granted", beforeStart } = {}) => {
+      const storageState = buildStorageState(previewUrl, {
+        apiUrl: api.url,
+        sessionToken: client?.token,
+        position: JSON.stringify(position),
+        locationPermission,
+      });
+      const page = await openPage({ storageState });
+      await beforeStart?.(page);
+      await page.goto(previewUrl);
+      return page;
+    });
+  },
+
+  captureScreen: async ({ language }, use) =>
+    use((page, name) => captureScreen(page, name, language)),
+});
+
+/** Declares the tests of `declareTests` once for each language, tagged `@en` and `@ar`. */
+export function describeEachLanguage(declareTests) {
+  for (const language of Object.keys(BROWSER_LOCALES)) {
+    test.describe(`@${language}`, () => {
+      test.use({ language });
+      declareTests();
+    });
+  }
+}
+
+export { expect };

@@ -1,0 +1,28 @@
+// These packages ship ES modules or Flow, which Jest must transform.
+const TRANSFORMED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "@reduxjs",
+  "react-redux",
+  "immer",
+  "intl-pluralrules",
+];
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/app", "<rootDir>/dev/testing"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.js"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    // Jest has no XMLHttpRequest, so axios uses its Node build to reach the scripted server.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
