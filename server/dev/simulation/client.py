@@ -49,6 +49,8 @@ class SimulatedClient(ABC):
             time.sleep(STEP_SECONDS)
 
     def sign_in(self) -> None:
+        # A starting server queues requests, and would then run the timed-out sign-ins at once.
+        self.call_api("GET", "/config")
         body = {convert_to_camel_case(key): value for key, value in self.account._asdict().items()}
         session = self.call_api("POST", "/dev/simulation/sessions", **body)
         self.user_id = session["user"]["id"]

@@ -45,6 +45,7 @@ class FailureReason(StrEnum):
 
 UNANSWERED_STATES = (DeliveryState.AWAITING_LOCATION, DeliveryState.AWAITING_ACCEPTANCE)
 COURIER_STATES = (DeliveryState.ASSIGNED, DeliveryState.PICKED_UP)
+RESENDABLE_STATES = (DeliveryState.DECLINED, DeliveryState.CANCELLED)
 
 DELIVERY_TRANSITIONS = {
     DeliveryState.AWAITING_LOCATION: {
@@ -123,7 +124,7 @@ class DeliveryOrder(StateMachine, Entity):
 
     @property
     def can_send_again(self) -> bool:
-        return self.state in (DeliveryState.DECLINED, DeliveryState.CANCELLED)
+        return self.state in RESENDABLE_STATES
 
     @property
     def assigned_approach(self) -> Route | None:

@@ -14,9 +14,15 @@ from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.transactions import insert_row, lock_row
 from zammour.deliveries.lifecycle import calculate_warning_deadline
-from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.deliveries.models import (
+    RESENDABLE_STATES,
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+)
 from zammour.deliveries.notifications import publish_delivery
 from zammour.deliveries.search import start_search
+from zammour.dispatch.job_states import require_job_state
 from zammour.stores.service import get_owned_store
 
 MAX_OPEN_ORDERS = 100
@@ -56,13 +62,9 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
     order = lock_owned_order(delivery_id, owner)
     if order.state == DeliveryState.SEARCHING:
         return order
-    if not order.can_send_again:
-        raise ConflictError(
-            "invalid_transition",
-            f"An order in state {order.state} cannot be sent again",
-            {"state": order.state},
-        )
+    require_job_state(order, *RESENDABLE_STATES)
     if order.cancel_reason == DeliveryCancelReason.NO_DRIVER and order.link_expires_at > get_now():
+        _enforce_open_order_limit(owner)
         start_search(order)
         publish_delivery(order)
         return order

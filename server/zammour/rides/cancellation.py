@@ -6,12 +6,13 @@ from zammour.accounts.models import User
 from zammour.core.clock import get_now
 from zammour.core.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
 from zammour.rides.ending import end_ride
 from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import announce_ride_state, publish_ride
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
-from zammour.rides.trip import require_ride_state, settle_ride
+from zammour.rides.trip import settle_ride
 
 UNSTARTED_STATES = (RideState.REQUESTED, RideState.ACCEPTED, RideState.ARRIVING)
 
@@ -20,7 +21,7 @@ def decline_ride(ride_id: UUID, driver: User) -> Ride:
     """Refuse a request. Declining one that has already expired or been cancelled is harmless."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
     if ride.state not in (RideState.CANCELLED, RideState.EXPIRED):
-        require_ride_state(ride, RideState.REQUESTED)
+        require_job_state(ride, RideState.REQUESTED)
         _cancel_locked_ride(ride, RideActor.DRIVER, RideCancelReason.DECLINED)
     return ride
 
@@ -29,7 +30,7 @@ def cancel_ride(ride_id: UUID, user: User, note: str | None = None) -> Ride:
     ride = lock_ride(ride_id, user)
     actor = get_actor(ride, user)
     if ride.cancelled_by != actor:
-        require_ride_state(ride, *UNSTARTED_STATES)
+        require_job_state(ride, *UNSTARTED_STATES)
         ride.cancel_note = note or None
         _cancel_locked_ride(ride, actor, RideCancelReason.CANCELLED)
     return ride
@@ -39,7 +40,7 @@ def leave_ride(ride_id: UUID, rider: User) -> Ride:
     """Stop sharing the position and let `rider` book again. The ride stays in progress."""
     ride = lock_ride_as(RideActor.RIDER, ride_id, rider)
     if ride.rider_left_at is None:
-        require_ride_state(ride, RideState.IN_PROGRESS)
+        require_job_state(ride, RideState.IN_PROGRESS)
         ride.rider_left_at = get_now()
         invalidate_assignment(ride.driver_id)
         publish_ride(ride)

@@ -23,7 +23,7 @@ def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> Non
     close_offer(Offer.ride_id == ride.id, offer_state)
 
 
-def expire_overdue_rides(*conditions: ColumnElement[bool]) -> None:
+def expire_overdue_rides(*conditions: ColumnElement[bool], skip_locked: bool = False) -> None:
     """Expire the unanswered requests that match `conditions`."""
     statement = (
         select(Ride)
@@ -34,7 +34,7 @@ def expire_overdue_rides(*conditions: ColumnElement[bool]) -> None:
             Ride.offer_expires_at <= get_now(),
         )
         .order_by(Ride.id)
-        .with_for_update(key_share=True)
+        .with_for_update(key_share=True, skip_locked=skip_locked)
         .execution_options(populate_existing=True)
     )
     for ride in db.session.scalars(statement).all():

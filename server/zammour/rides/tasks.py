@@ -5,4 +5,5 @@ from zammour.rides.ending import expire_overdue_rides
 @register_periodic_task(interval_seconds=10)
 def expire_ride_requests() -> None:
     """Each request also enqueues this task with a countdown to its deadline."""
-    expire_overdue_rides()
+    # Waiting for a locked ride could deadlock with a request that needs an offer expired here.
+    expire_overdue_rides(skip_locked=True)

@@ -10,6 +10,7 @@ from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import ApiError, ConflictError, InvalidInputError
 from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import accept_offer
 from zammour.points.service import award_ride_points
@@ -43,7 +44,7 @@ def start_ride(ride_id: UUID, driver: User, pin: str) -> Ride:
     ride = arrive_at_pickup(ride_id, driver)
     if ride.started_at:
         return ride
-    require_ride_state(ride, RideState.ARRIVING)
+    require_job_state(ride, RideState.ARRIVING)
     if ride.pin_locked_until and ride.pin_locked_until > get_now():
         raise _build_pin_lock_error(ride.pin_locked_until)
     ride.pin_locked_until = None
@@ -60,7 +61,7 @@ def start_ride(ride_id: UUID, driver: User, pin: str) -> Ride:
 def drop_off_rider(ride_id: UUID, driver: User) -> Ride:
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
     if ride.final_fare_lbp is None:
-        require_ride_state(ride, RideState.IN_PROGRESS)
+        require_job_state(ride, RideState.IN_PROGRESS)
         set_final_fare(ride, measure_ride_distance(ride))
         publish_ride(ride)
     return ride
@@ -82,15 +83,6 @@ def settle_ride(ride: Ride) -> None:
         ride.rider_id, ride.id, ride.fare.total_lbp, ride.destination_name
     )
     announce_ride_state(ride)
-
-
-def require_ride_state(ride: Ride, *expected_states: RideState) -> None:
-    if ride.state not in expected_states:
-        raise ConflictError(
-            "invalid_transition",
-            f"Ride state must be {' or '.join(expected_states)}, got {ride.state}",
-            {"state": ride.state},
-        )
 
 
 def _reject_pin(ride: Ride) -> NoReturn:

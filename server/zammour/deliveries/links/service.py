@@ -9,6 +9,7 @@ from zammour.deliveries.lifecycle import calculate_warning_deadline, end_deliver
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import announce_to_store, publish_delivery
 from zammour.deliveries.search import start_search
+from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.link_tokens import validate_link_token
 from zammour.geo.coverage import require_coverage
 from zammour.geo.places.reverse_geocoding import describe_location
@@ -54,12 +55,7 @@ def accept_fee(token: str, fee_lbp: int, building_note: str | None = None) -> De
     order = _lock_linked_order(token)
     if order.accepted_at and order.fee_lbp == fee_lbp:
         return order
-    if order.state != DeliveryState.AWAITING_ACCEPTANCE:
-        raise ConflictError(
-            "invalid_transition",
-            f"The fee of an order in state {order.state} cannot be accepted",
-            {"state": order.state},
-        )
+    require_job_state(order, DeliveryState.AWAITING_ACCEPTANCE)
     if order.fee_lbp != fee_lbp:
         raise ConflictError(
             "fee_changed", f"feeLbp must be {order.fee_lbp}", {"feeLbp": order.fee_lbp}
