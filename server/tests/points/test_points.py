@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -6,7 +7,9 @@ from sqlalchemy.exc import IntegrityError
 
 from dev.factories.accounts import create_user
 from dev.factories.points import DESTINATION_NAME, create_member, credit_points
+from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client
+from tests.helpers.concurrency import run_concurrently
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.points.models import PointsEntry, ReferredPhone
@@ -76,13 +79,19 @@ def test_second_ride_awards_inviter_nothing():
     assert inviter.points_balance == 50
 
 
-def test_each_invitee_awards_inviter():
+def test_concurrent_first_rides_each_award_inviter():
     inviter = create_user()
+    invitees = [create_user(invited_by=inviter.id) for _ in range(10)]
+    rides = [create_ride(state="in_progress", rider=invitee) for invitee in invitees]
 
-    award_ride(create_user(invited_by=inviter.id))
-    award_ride(create_user(invited_by=inviter.id))
+    run_concurrently(
+        [
+            partial(create_client(ride.driver.user).post, f"/rides/{ride.id}/complete")
+            for ride in rides
+        ]
+    )
 
-    assert inviter.points_balance == 100
+    assert inviter.points_balance == 500
 
 
 def test_referral_record_omits_phone_number():
