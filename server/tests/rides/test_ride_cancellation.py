@@ -6,7 +6,7 @@ from dev.factories.drivers import create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.concurrency import run_concurrently
-from tests.helpers.trips import fetch_ride, post_as_driver, post_as_rider, request_ride
+from tests.helpers.trips import fetch_ride, post_as_driver, post_as_rider, request_ride, run_task
 from zammour.core.adapters import get_adapters
 from zammour.rides.cancellation import cancel_unstarted_rides, close_ride, leave_ride
 from zammour.rides.tasks import expire_ride_requests
@@ -73,6 +73,7 @@ def test_accept_racing_expiry_has_one_outcome(repetition):
     response, _ = run_concurrently(
         [prepare_action(ride, ride.driver.user, "accept"), expire_request]
     )
+    run_task(expire_ride_requests)  # The racing run skips the ride if the request has locked it.
 
     outcome = (response.status_code, ride.state, ride.driver.status)
     assert outcome in [(200, "accepted", "busy"), (409, "expired", "online")]
