@@ -1,3 +1,5 @@
-export const persistedSlices = [];
-export const transientSlices = [];
-export const listenerRegistrars = [];
+import { deliveriesSlice } from "./deliveriesSlice";
+import { registerDeliveryListeners } from "./deliveryListeners";
+
+export const persistedSlices = [deliveriesSlice];
+export const listenerRegistrars = [registerDeliveryListeners];

@@ -1,0 +1,34 @@
+import { api } from "../../api/generated/endpoints";
+import { selectActiveCourierDeliveries, selectOpenOrders } from "./deliveriesSlice";
+
+/**
+ * Refetches each of `heldDeliveries` that is missing from `listedDeliveries`. It has either ended
+ * while the phone was disconnected or started after the server built the list.
+ */
+function refetchUnlistedDeliveries(dispatch, heldDeliveries, listedDeliveries) {
+  const listedIds = listedDeliveries.map(({ id }) => id);
+  for (const { id: deliveryId } of heldDeliveries) {
+    if (listedIds.includes(deliveryId)) continue;
+    dispatch(
+      api.endpoints.getDelivery.initiate({ deliveryId }, { subscribe: false, forceRefetch: true }),
+    );
+  }
+}
+
+export function registerDeliveryListeners(startListening) {
+  startListening({
+    matcher: api.endpoints.listActiveDeliveries.matchFulfilled,
+    effect: ({ payload }, { dispatch, getState }) =>
+      refetchUnlistedDeliveries(dispatch, selectOpenOrders(getState()), payload.items),
+  });
+
+  startListening({
+    matcher: api.endpoints.getDriverState.matchFulfilled,
+    effect: ({ payload: { delivery } }, { dispatch, getState }) =>
+      refetchUnlistedDeliveries(
+        dispatch,
+        selectActiveCourierDeliveries(getState()),
+        delivery ? [delivery] : [],
+      ),
+  });
+}
