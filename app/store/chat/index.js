@@ -1,3 +1,6 @@
-export const persistedSlices = [];
-export const transientSlices = [];
-export const listenerRegistrars = [];
+import { registerChatListeners } from "./chatListeners";
+import { chatSlice } from "./chatSlice";
+import { registerOutboxListener } from "./outbox";
+
+export const persistedSlices = [chatSlice];
+export const listenerRegistrars = [registerChatListeners, registerOutboxListener];

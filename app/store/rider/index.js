@@ -1,3 +1,5 @@
-export const persistedSlices = [];
-export const transientSlices = [];
-export const listenerRegistrars = [];
+import { registerRideListeners } from "./rideListeners";
+import { ridesSlice } from "./ridesSlice";
+
+export const persistedSlices = [ridesSlice];
+export const listenerRegistrars = [registerRideListeners];

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import IconButton from "../../components/IconButton";
+import { SPACING } from "../../constants/theme";
+import UnreadBadge from "./UnreadBadge";
+
+export default function ChatButton({ rideId }) {
+  const { t } = useTranslation("chat");
+  const navigation = useNavigation();
+  return (
+    <View style={styles.container}>
+      <IconButton
+        icon="chatbubble-ellipses"
+        label={t("title")}
+        variant="tinted"
+        onPress={() => navigation.navigate("Chat", { rideId })}
+      />
+      <UnreadBadge rideId={rideId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A scroll view would clip the badge of a button in its first row.
+  container: { marginVertical: SPACING.tiny },
+});

@@ -1,0 +1,79 @@
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSocketEventAction } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
+import { selectUser } from "../core/sessionSlice";
+import { MAX_STORED_RIDES } from "../rider/ridesSlice";
+
+/**
+ * `messages` are those that the server has stored, by sequence number. `localMessages` exist only
+ * on this phone, in the order of writing, with a `status` of `queued` or `unsent`.
+ */
+const EMPTY_CHAT = { messages: [], localMessages: [] };
+
+const messageReceived = isAnyOf(
+  createSocketEventAction("chat:message"),
+  api.endpoints.sendMessage.matchFulfilled,
+);
+
+function isQueued(message) {
+  return message.status === "queued";
+}
+
+function findChat(state, rideId) {
+  return state.chats.find((chat) => chat.rideId === rideId);
+}
+
+function ensureChat(state, rideId) {
+  if (!findChat(state, rideId)) {
+    state.chats = [{ rideId, messages: [], localMessages: [] }, ...state.chats].filter(
+      (chat, index) => index < MAX_STORED_RIDES || chat.localMessages.some(isQueued),
+    );
+  }
+  return findChat(state, rideId);
+}
+
+function storeMessage(state, message) {
+  const chat = ensureChat(state, message.rideId);
+  if (chat.messages.some(({ id }) => id === message.id)) return;
+  chat.localMessages = chat.localMessages.filter(({ clientId }) => clientId !== message.clientId);
+  chat.messages.push({ ...message, isSeen: false });
+  chat.messages.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+}
+
+export const chatSlice = createSlice({
+  name: "chat",
+  initialState: { chats: [] },
+  reducers: {
+    messageQueued(state, { payload: message }) {
+      ensureChat(state, message.rideId).localMessages.push({ ...message, status: "queued" });
+    },
+    messageRefused(state, { payload: { rideId, clientId } }) {
+      const { localMessages } = findChat(state, rideId) ?? EMPTY_CHAT;
+      const refusedMessage = localMessages.find((message) => message.clientId === clientId);
+      if (refusedMessage) refusedMessage.status = "unsent";
+    },
+    chatSeen(state, { payload: rideId }) {
+      for (const message of (findChat(state, rideId) ?? EMPTY_CHAT).messages) message.isSeen = true;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(messageReceived, (state, { payload: message }) => storeMessage(state, message))
+      .addMatcher(api.endpoints.listMessages.matchFulfilled, (state, { payload: page }) => {
+        for (const message of page.items) storeMessage(state, message);
+      }),
+  selectors: {
+    selectChat: (state, rideId) => findChat(state, rideId) ?? EMPTY_CHAT,
+    selectNextQueuedMessage: (state) =>
+      state.chats.flatMap((chat) => chat.localMessages).find(isQueued),
+  },
+});
+
+export const { messageQueued, messageRefused, chatSeen } = chatSlice.actions;
+export const { selectChat, selectNextQueuedMessage } = chatSlice.selectors;
+
+export function selectUnreadCount(state, rideId) {
+  const userId = selectUser(state)?.id;
+  const { messages } = selectChat(state, rideId);
+  return messages.filter(({ isSeen, senderId }) => !isSeen && senderId !== userId).length;
+}

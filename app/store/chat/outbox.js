@@ -1,0 +1,56 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { randomUUID } from "expo-crypto";
+import { syncRequested } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
+import { isTransientError } from "../../utils/errors";
+import { selectClockOffsetMs } from "../core/clockSlice";
+import { selectIsOnline } from "../core/connectionSlice";
+import { selectUser } from "../core/sessionSlice";
+import { messageQueued, messageRefused, selectNextQueuedMessage } from "./chatSlice";
+
+const INITIAL_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15_000;
+
+export function queueMessage(rideId, body) {
+  return (dispatch, getState) => {
+    const senderId = selectUser(getState()).id;
+    const sentAt = new Date(Date.now() + selectClockOffsetMs(getState())).toISOString();
+    dispatch(messageQueued({ clientId: randomUUID(), rideId, senderId, body, sentAt }));
+  };
+}
+
+/** Sends one message at a time, so that the server stores them in the order of writing. */
+async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  while (selectIsOnline(getState()) && selectNextQueuedMessage(getState())) {
+    const { rideId, clientId, body } = selectNextQueuedMessage(getState());
+    await extra.flushStorage();
+    const { error } = await dispatch(
+      api.endpoints.sendMessage.initiate({ rideId, body: { clientId, body } }, { track: false }),
+    );
+    if (!error) {
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    } else if (isTransientError(error) || error.code === "rate_limited") {
+      await condition(syncRequested.match, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    } else {
+      dispatch(messageRefused({ rideId, clientId }));
+    }
+  }
+}
+
+export function registerOutboxListener(startListening) {
+  let isSending = false;
+  startListening({
+    matcher: isAnyOf(messageQueued, syncRequested),
+    effect: async (_action, listenerApi) => {
+      if (isSending) return;
+      isSending = true;
+      try {
+        await sendQueuedMessages(listenerApi);
+      } finally {
+        isSending = false;
+      }
+    },
+  });
+}

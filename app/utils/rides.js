@@ -1,0 +1,22 @@
+const ASSIGNED_STATES = ["accepted", "arriving", "in_progress"];
+
+/**
+ * Tells whether the ride occupies its viewer. A request is only an offer to the driver, and a ride
+ * that the rider has left occupies only the driver.
+ */
+export function isRideActive(ride) {
+  if (ride.viewerRole === "driver") return ASSIGNED_STATES.includes(ride.state);
+  return ["requested", ...ASSIGNED_STATES].includes(ride.state) && !ride.riderLeftAt;
+}
+
+export function isChatOpen(ride) {
+  return isRideActive(ride) && ride.state !== "requested";
+}
+
+/** Returns the ride's `pickup` and `destination`, each as `{ lat, lng, names }`. */
+export function getRideEndpoints(ride) {
+  return {
+    pickup: { lat: ride.pickupLat, lng: ride.pickupLng, names: ride.pickupName },
+    destination: { lat: ride.dropLat, lng: ride.dropLng, names: ride.destinationName },
+  };
+}
