@@ -4,7 +4,7 @@ export function createConnectivity(apiUrl) {
   // "Online" means that our server answers, and no third-party host is polled.
   NetInfo.configure({
     useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/config`,
+    reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.status === 200,
   });
 

@@ -1,0 +1,40 @@
+import * as Linking from "expo-linking";
+import { Platform, Share } from "react-native";
+import { showErrorToast } from "../utils/toast";
+import { openDialer, openDirections, shareText } from "./links";
+
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
+jest.mock("../utils/toast");
+
+test("the dialer opens with the number", async () => {
+  await openDialer("140");
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith("tel:140");
+});
+
+test("directions open in the platform's maps app", async () => {
+  const expectedUrls = {
+    ios: "maps://?daddr=33.9,35.5&dirflg=d",
+    android: "geo:33.9,35.5?q=33.9,35.5",
+  };
+
+  await openDirections({ lat: 33.9, lng: 35.5 });
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrls[Platform.OS]);
+});
+
+test("a missing maps app is reported", async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error("No activity found"));
+
+  await openDirections({ lat: 33.9, lng: 35.5 });
+
+  expect(showErrorToast).toHaveBeenCalledWith({ code: "cannot_open_link" });
+});
+
+test("text goes to the system share sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+
+  await shareText("Follow my trip");
+
+  expect(share).toHaveBeenCalledWith({ message: "Follow my trip" });
+});

@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as SecureStore from "expo-secure-store";
+import { clearToken, loadToken, saveToken } from "./tokenStorage";
+
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    AFTER_FIRST_UNLOCK: "afterFirstUnlock",
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
+
+beforeEach(() => saveToken("token"));
+
+test("a saved token is loaded", async () => {
+  expect(await loadToken()).toBe("token");
+});
+
+test("a token is readable while the screen is locked", () => {
+  expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({
+    keychainAccessible: "afterFirstUnlock",
+  });
+});
+
+test("a cleared token leaves the keychain", async () => {
+  await clearToken();
+
+  expect(await SecureStore.getItemAsync("sessionToken")).toBeNull();
+});
+
+test("a token from an earlier installation is discarded", async () => {
+  await AsyncStorage.clear();
+
+  expect(await loadToken()).toBeNull();
+});

@@ -1,0 +1,48 @@
+import { i18n } from "../locales/i18n";
+import {
+  formatCountdown,
+  formatCurrency,
+  formatDistance,
+  formatDuration,
+  formatPoints,
+} from "./format";
+
+test("an Arabic amount has Western digits and comma grouping", async () => {
+  await i18n.changeLanguage("ar");
+
+  expect(formatCurrency(220_000)).toBe("220,000 ل.ل.");
+});
+
+test.each([
+  [0, "0 نقطة"],
+  [1, "نقطة واحدة"],
+  [2, "نقطتان"],
+  [3, "3 نقاط"],
+  [14, "14 نقطة"],
+  [100, "100 نقطة"],
+])("%i points take their Arabic plural form", async (count, expectedText) => {
+  await i18n.changeLanguage("ar");
+
+  expect(formatPoints(count)).toBe(expectedText);
+});
+
+test.each([
+  [234, "230 m"],
+  [996, "1.0 km"],
+  [2440, "2.4 km"],
+  [14_400, "14 km"],
+])("a distance of %i m is shown as %s", (distanceMeters, expectedText) => {
+  expect(formatDistance(distanceMeters)).toBe(expectedText);
+});
+
+test.each([
+  [5, "1 min"],
+  [660, "11 min"],
+  [4500, "1 h 15 min"],
+])("a duration of %i s is shown as %s", (durationSeconds, expectedText) => {
+  expect(formatDuration(durationSeconds)).toBe(expectedText);
+});
+
+test("a countdown pads its seconds", () => {
+  expect(formatCountdown(65)).toBe("1:05");
+});
