@@ -1,12 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import ListRow from "../../components/ListRow";
 import ModalSheet from "../../components/ModalSheet";
+import Plate from "../../components/Plate";
+import Row from "../../components/Row";
+import TukTukSide from "../../components/art/TukTukSide";
+import { useServices } from "../../hooks/useServices";
+import { selectCanLocate } from "../../store/core/locationSlice";
+import { selectUser } from "../../store/core/sessionSlice";
+import { selectActiveRide } from "../../store/rider/ridesSlice";
 import EmergencyNumbers from "./EmergencyNumbers";
+import NoLocationBanner from "./NoLocationBanner";
+import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
+import { useOwnLocation } from "./useOwnLocation";
+
+/** Returns the driver and vehicle of the accepted ride that the user is on, in either role. */
+function selectRideDriver(state) {
+  const ride = selectActiveRide(state, "driver") ?? selectActiveRide(state, "rider");
+  return ride && ride.state !== "requested" ? ride.driver : null;
+}
 
 export default function SosSheet({ onClose }) {
   const { t } = useTranslation("help");
+  const navigation = useNavigation();
+  const { links } = useServices();
+  const { position, address } = useOwnLocation();
+  const canLocate = useSelector(selectCanLocate);
+  const driver = useSelector(selectRideDriver);
+  const isRegistered = Boolean(useSelector(selectUser)?.name);
+
+  function shareLocation() {
+    links.shareText(buildEmergencyMessage({ position, address, plate: driver?.plate }));
+  }
+
+  function openHelp() {
+    onClose();
+    navigation.navigate("EmergencyHelp");
+  }
+
   return (
-    <ModalSheet title={t("sos.title")} onClose={onClose}>
+    <ModalSheet
+      title={t("sos.title")}
+      subtitle={position ? describeLocation({ position, address }) : canLocate && t("sos.locating")}
+      onClose={onClose}
+      footer={
+        <Row gap="small" style={styles.actions}>
+          {position && (
+            <Button
+              title={t("sos.shareLocation")}
+              variant="secondary"
+              onPress={shareLocation}
+              style={styles.action}
+            />
+          )}
+          {isRegistered && (
+            <Button
+              title={t("sos.getHelp")}
+              variant="secondary"
+              onPress={openHelp}
+              style={styles.action}
+            />
+          )}
+        </Row>
+      }
+    >
       <EmergencyNumbers />
+      {driver && (
+        <Card variant="panel">
+          <ListRow
+            leading={<TukTukSide color={driver.vehicleColour} width={56} />}
+            title={driver.name}
+            subtitle={t("sos.vehicle", {
+              color: t(`common:vehicleColors.${driver.vehicleColour}`),
+            })}
+            trailing={<Plate plate={driver.plate} />}
+          />
+        </Card>
+      )}
+      {!canLocate && <NoLocationBanner />}
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: "wrap" },
+  action: { flexGrow: 1 },
+});

@@ -1,2 +1,19 @@
-export const drawerRoutes = [];
-export const stackRoutes = [];
+import HelpScreen from "./HelpScreen";
+import NewTicketScreen from "./NewTicketScreen";
+import TicketListScreen from "./TicketListScreen";
+import TicketObserver from "./TicketObserver";
+import TicketScreen from "./TicketScreen";
+
+export const drawerRoutes = [
+  { name: "Help", component: HelpScreen, icon: "help-buoy", titleKey: "help:title" },
+];
+
+export const stackRoutes = [
+  // SOS opens Help above the current screen, so that going back returns to the ride or the form.
+  { name: "EmergencyHelp", component: HelpScreen },
+  { name: "NewTicket", component: NewTicketScreen },
+  { name: "Tickets", component: TicketListScreen },
+  { name: "Ticket", component: TicketScreen },
+];
+
+export const observers = [TicketObserver];

@@ -1,0 +1,32 @@
+import { i18n } from "../../locales/i18n";
+import { isolateLeftToRight, joinDetails } from "../../utils/text";
+
+// About 10 m, and short enough to read aloud.
+const COORDINATE_DECIMALS = 4;
+const MAX_PRECISE_ACCURACY_METERS = 100;
+
+function formatCoordinates({ lat, lng }, separator) {
+  return [lat, lng].map((degrees) => degrees.toFixed(COORDINATE_DECIMALS)).join(separator);
+}
+
+function describeCoordinates(position) {
+  const coordinates = isolateLeftToRight(formatCoordinates(position, ",\u00a0"));
+  const isApproximate = position.accuracyMeters > MAX_PRECISE_ACCURACY_METERS;
+  return isApproximate ? i18n.t("help:sos.approximate", { coordinates }) : coordinates;
+}
+
+/** Returns what to tell an operator: the address when it is known, and always the coordinates. */
+export function describeLocation({ position, address }) {
+  const nearAddress = address && i18n.t("help:sos.near", { address });
+  return joinDetails(nearAddress, describeCoordinates(position));
+}
+
+export function buildEmergencyMessage({ position, address, plate }) {
+  const location = joinDetails(address, describeCoordinates(position));
+  const lines = [
+    i18n.t("help:sos.shareMessage", { location }),
+    plate && i18n.t("help:sos.sharePlate", { plate: isolateLeftToRight(plate) }),
+    `geo:${formatCoordinates(position, ",")}`,
+  ];
+  return lines.filter(Boolean).join("\n");
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import { useDeleteAccountMutation } from "../../api/generated/endpoints";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import IconParagraph from "../../components/IconParagraph";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import { useCommand } from "../../hooks/useCommand";
+import { useConfirm } from "../../hooks/useConfirm";
+import { selectUser } from "../../store/core/sessionSlice";
+import { endSession } from "../../store/core/sessionThunks";
+import { formatPoints } from "../../utils/format";
+import { showToast } from "../../utils/toast";
+
+const CONSEQUENCES = [
+  { name: "erased", icon: "trash", tone: "danger" },
+  { name: "rewards", icon: "gift", tone: "danger" },
+  { name: "kept", icon: "receipt", tone: "neutral" },
+  { name: "phone", icon: "call", tone: "neutral" },
+];
+
+export default function DeleteAccountScreen() {
+  const { t } = useTranslation("settings");
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { pointsBalance } = useSelector(selectUser);
+  const deleteAccount = useCommand(useDeleteAccountMutation(), {
+    onSuccess: async () => {
+      await dispatch(endSession());
+      showToast("success", t("deletion.done"));
+    },
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      icon: "trash",
+      title: t("deletion.confirmTitle"),
+      message: t("deletion.confirmMessage"),
+      confirmLabel: t("deletion.confirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteAccount.send();
+  }
+
+  return (
+    <Screen
+      header={{ title: t("deletion.title") }}
+      footer={
+        <Button
+          title={t("deletion.action")}
+          variant="danger"
+          isLoading={deleteAccount.isPending}
+          onPress={confirmDeletion}
+        />
+      }
+    >
+      <Text color="textSecondary">{t("deletion.introduction")}</Text>
+      {pointsBalance > 0 && (
+        <Banner
+          icon="star"
+          message={t("deletion.balance", { points: formatPoints(pointsBalance) })}
+        />
+      )}
+      {CONSEQUENCES.map(({ name, icon, tone }) => (
+        <IconParagraph
+          key={name}
+          icon={icon}
+          tone={tone}
+          title={t(`deletion.${name}.title`)}
+          text={t(`deletion.${name}.text`)}
+        />
+      ))}
+    </Screen>
+  );
+}

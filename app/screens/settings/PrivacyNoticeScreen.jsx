@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useGetConfigQuery } from "../../api/generated/endpoints";
+import GradientCard from "../../components/GradientCard";
+import IconParagraph from "../../components/IconParagraph";
+import IconTile from "../../components/IconTile";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import { selectConfig } from "../../store/core/configSlice";
+
+const TOPIC_ICONS = {
+  account: "person",
+  location: "location",
+  visibility: "eye",
+  links: "link",
+  documents: "id-card",
+  retention: "time",
+  deletion: "trash",
+};
+
+export default function PrivacyNoticeScreen() {
+  const { t } = useTranslation("settings");
+  // Before the first sign-in the settings may be missing, and the notice is shown without them.
+  const config = useSelector(selectConfig);
+  useGetConfigQuery(undefined, { skip: Boolean(config) });
+  const tracePeriod = config
+    ? t("privacy.afterDays", { count: config.traceRetentionDays })
+    : t("privacy.afterLimitedTime");
+
+  return (
+    <Screen header={{ title: t("privacy.title") }}>
+      <GradientCard artwork={<IconTile name="shield-checkmark" size={64} isRound />}>
+        <Text variant="heading">{t("privacy.bannerTitle")}</Text>
+        <Text variant="secondary" color="text">
+          {t("privacy.bannerMessage")}
+        </Text>
+      </GradientCard>
+      {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
+        <IconParagraph
+          key={topic}
+          icon={icon}
+          title={t(`privacy.${topic}.title`)}
+          text={t(`privacy.${topic}.text`, { tracePeriod })}
+        />
+      ))}
+    </Screen>
+  );
+}

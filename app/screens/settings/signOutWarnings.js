@@ -1,0 +1,16 @@
+import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
+import { selectCurrentDelivery } from "../../store/deliveries/deliveriesSlice";
+import { selectActiveRide } from "../../store/rider/ridesSlice";
+
+const WARNING_SELECTORS = {
+  activeJob: (state) =>
+    selectActiveRide(state, "rider") ??
+    selectActiveRide(state, "driver") ??
+    selectCurrentDelivery(state),
+  unsentMessages: selectNextQueuedMessage,
+};
+
+/** Returns the keys of `signOut.warnings` that say what signing out would interrupt or lose. */
+export function selectSignOutWarnings(state) {
+  return Object.keys(WARNING_SELECTORS).filter((name) => WARNING_SELECTORS[name](state));
+}
