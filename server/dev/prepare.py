@@ -2,6 +2,7 @@
 
 import sys
 
+from flask import Flask
 from flask_migrate import upgrade
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
@@ -12,6 +13,14 @@ from dev.databases import ensure_database
 from dev.settings import DevSettings
 from zammour.core.database import db
 from zammour.core.redis_client import create_redis_client
+
+
+def migrate_and_seed(app: Flask) -> None:
+    with app.app_context():
+        upgrade()
+        for module_name in find_modules("dev.seeds"):
+            import_string(module_name).seed_data()
+            db.session.commit()
 
 
 def main() -> None:
@@ -25,11 +34,7 @@ def main() -> None:
     except RedisError as error:
         sys.exit(f"Redis is not reachable; start it or set REDIS_URL ({error})")
 
-    with create_dev_app().app_context():
-        upgrade()
-        for module_name in find_modules("dev.seeds"):
-            import_string(module_name).seed_data()
-            db.session.commit()
+    migrate_and_seed(create_dev_app())
 
 
 if __name__ == "__main__":

@@ -5,11 +5,10 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Callable, Iterator, Mapping
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from pathlib import Path
-from tempfile import TemporaryDirectory
-from typing import TypeVar
+from typing import Any, TypeVar
 from urllib.request import urlopen
 
 ResultT = TypeVar("ResultT")
@@ -37,13 +36,18 @@ def is_port_open(port: int) -> bool:
         return client.connect_ex(("127.0.0.1", port)) == 0
 
 
+def start_process(
+    command: Sequence[str], environment: Mapping[str, str] | None = None, **popen_options: Any
+) -> subprocess.Popen[bytes]:
+    options = {"cwd": SERVER_DIRECTORY, "env": {**os.environ, **(environment or {})}}
+    return subprocess.Popen(command, **options | popen_options)
+
+
 @contextmanager
 def run_process(
-    command: list[str], environment: Mapping[str, str] | None = None
+    command: Sequence[str], environment: Mapping[str, str] | None = None, **popen_options: Any
 ) -> Iterator[subprocess.Popen[bytes]]:
-    process = subprocess.Popen(
-        command, cwd=SERVER_DIRECTORY, env={**os.environ, **(environment or {})}
-    )
+    process = start_process(command, environment, **popen_options)
     try:
         yield process
     finally:
@@ -51,37 +55,44 @@ def run_process(
         process.wait()
 
 
+def build_redis_command(port: int) -> list[str]:
+    options = ["--bind", "127.0.0.1", "--port", str(port), "--save", "", "--logfile", os.devnull]
+    return ["redis-server", *options]
+
+
+def build_server_command(port: int, entry: str = "dev.wsgi:app") -> list[str]:
+    command = [sys.executable, "-m", "gunicorn", "-c", "python:zammour.gunicorn_config", entry]
+    return [*command, f"--bind=127.0.0.1:{port}", "--log-level=warning"]
+
+
+def build_worker_command(entry: str = "dev.worker") -> list[str]:
+    """Return the command of a Celery worker with an embedded scheduler."""
+    command = [sys.executable, "-m", "celery", "--quiet", f"--app={entry}", "worker"]
+    return [*command, "--concurrency=1", "--beat", "--scheduler=celery.beat:Scheduler"]
+
+
+def wait_for_server(port: int) -> str:
+    """Return the URL of the server on `port` once it answers."""
+    url = f"http://127.0.0.1:{port}"
+    wait_until(lambda: is_port_open(port))
+    # gunicorn listens before its worker has loaded the application.
+    urlopen(f"{url}/health", timeout=120).close()
+    return url
+
+
 @contextmanager
 def run_redis() -> Iterator[str]:
     """Yield the URL of a new, empty Redis server."""
     port = find_free_port()
-    options = ["--bind", "127.0.0.1", "--port", str(port), "--save", "", "--logfile", os.devnull]
-    with run_process(["redis-server", *options]):
+    with run_process(build_redis_command(port)):
         wait_until(lambda: is_port_open(port))
         yield f"redis://127.0.0.1:{port}/0"
 
 
 @contextmanager
-def run_api_server(
-    environment: Mapping[str, str], entry: str = "dev.wsgi:app", port: int | None = None
-) -> Iterator[str]:
+def run_api_server(environment: Mapping[str, str], entry: str = "dev.wsgi:app") -> Iterator[str]:
     """Yield the URL of `entry`, served by one gunicorn worker."""
-    port = port or find_free_port()
-    url = f"http://127.0.0.1:{port}"
-    command = [sys.executable, "-m", "gunicorn", "-c", "python:zammour.gunicorn_config", entry]
-    options = [f"--bind=127.0.0.1:{port}", "--graceful-timeout=1", "--log-level=warning"]
-    with run_process([*command, *options], {**environment, "PUBLIC_URL": url}):
-        wait_until(lambda: is_port_open(port))
-        # gunicorn listens before its worker has loaded the application.
-        urlopen(f"{url}/config", timeout=120).close()
-        yield url
-
-
-@contextmanager
-def run_worker(environment: Mapping[str, str], entry: str = "dev.worker") -> Iterator[None]:
-    """Run a Celery worker with an embedded scheduler."""
-    with TemporaryDirectory() as schedule_directory:
-        command = [sys.executable, "-m", "celery", "--quiet", f"--app={entry}", "worker", "--beat"]
-        options = ["--concurrency=1", f"--schedule={schedule_directory}/schedule"]
-        with run_process([*command, *options], environment):
-            yield
+    port = find_free_port()
+    server_environment = {**environment, "PUBLIC_URL": f"http://127.0.0.1:{port}"}
+    with run_process(build_server_command(port, entry), server_environment):
+        yield wait_for_server(port)

@@ -1,0 +1,32 @@
+from flask import Blueprint, Response
+from sqlalchemy import select
+
+from zammour.core.access import allow_anonymous
+from zammour.core.database import db
+from zammour.core.errors import ServiceUnavailableError
+from zammour.core.rate_limits import limiter
+from zammour.core.redis_client import get_redis
+from zammour.geo.map_storage import get_map_directory
+
+NO_STORE_HEADERS = {"Cache-Control": "no-store"}
+
+blueprint = Blueprint("health", __name__)
+limiter.exempt(blueprint)
+
+
+@blueprint.get("/health")
+@allow_anonymous
+def check_health() -> Response:
+    """Answer without I/O. Phones poll this route to learn whether the server is reachable."""
+    return Response("ok", mimetype="text/plain", headers=NO_STORE_HEADERS)
+
+
+@blueprint.get("/ready")
+@allow_anonymous
+def check_readiness() -> Response:
+    """Answer 503 unless PostgreSQL, Redis and the road map are available."""
+    db.session.execute(select(1))
+    get_redis().ping()
+    if get_map_directory() is None:
+        raise ServiceUnavailableError("service_unavailable", "No road map is imported")
+    return check_health()
