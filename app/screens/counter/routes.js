@@ -1,2 +1,12 @@
-export const drawerRoutes = [];
-export const stackRoutes = [];
+import ScannerScreen from "./ScannerScreen";
+
+export const drawerRoutes = [
+  {
+    name: "Scanner",
+    component: ScannerScreen,
+    icon: "qr-code",
+    titleKey: "counter:title",
+    role: "counter",
+    isHome: true,
+  },
+];

@@ -1,0 +1,29 @@
+import { Path, Rect } from "react-native-svg";
+import { ART_COLORS, COLORS } from "../../constants/theme";
+import ArchFrame from "./ArchFrame";
+import Coin from "./Coin";
+import Landscape from "./Landscape";
+import QrShape from "./QrShape";
+
+/** A member's phone inside the corners of a viewfinder. */
+export default function ScanIllustration() {
+  return (
+    <ArchFrame>
+      <Landscape />
+      <Rect x="115" y="66" width="120" height="240" rx="20" fill={ART_COLORS.charcoal} />
+      <Rect x="123" y="74" width="104" height="224" rx="13" fill={ART_COLORS.white} />
+      <Rect x="159" y="81" width="32" height="7" rx="3.5" fill={ART_COLORS.charcoal} />
+      <QrShape transform="translate(140 140)" />
+      <Rect x="140" y="228" width="70" height="8" rx="4" fill={ART_COLORS.silver} />
+      <Rect x="140" y="254" width="70" height="18" rx="9" fill={ART_COLORS.gold} />
+      <Path
+        d="M84 146v-16q0-12 12-12h8M266 146v-16q0-12-12-12h-8M84 204v16q0 12 12 12h8M266 204v16q0 12-12 12h-8M100 175h150"
+        fill="none"
+        stroke={COLORS.brand}
+        strokeWidth="7"
+        strokeLinecap="round"
+      />
+      <Coin transform="translate(298 256) scale(.8)" />
+    </ArchFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Avatar from "../../components/Avatar";
+import Card from "../../components/Card";
+import Divider from "../../components/Divider";
+import GiftPicture from "../../components/GiftPicture";
+import ListRow from "../../components/ListRow";
+import { formatPoints, getLocalizedText } from "../../utils/format";
+
+/** Which gift to hand over, and to whom. */
+export default function CollectionCard({ reservation, member }) {
+  const { t } = useTranslation("counter");
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<GiftPicture gift={reservation.gift} />}
+        title={getLocalizedText(reservation.gift.name)}
+        subtitle={formatPoints(reservation.costPoints)}
+      />
+      <Divider />
+      <ListRow leading={<Avatar name={member.name} />} title={member.name} subtitle={t("member")} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: "stretch" },
+});

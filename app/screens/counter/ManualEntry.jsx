@@ -1,0 +1,57 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "../../components/Button";
+import Column from "../../components/Column";
+import FormField from "../../components/FormField";
+import Text from "../../components/Text";
+import VoucherIllustration from "../../components/art/VoucherIllustration";
+import { isPlausibleQrToken, QR_TOKEN_LENGTH } from "../../utils/qrToken";
+import CounterLayout from "./CounterLayout";
+
+export default function ManualEntry({ storeQuery, tokenCheck, modeControl, isMistyped }) {
+  const { t } = useTranslation("counter");
+  const { control, handleSubmit } = useForm({ defaultValues: { qrToken: "" } });
+  const submitForm = handleSubmit(({ qrToken }) => tokenCheck.checkToken(qrToken));
+
+  return (
+    <CounterLayout
+      storeQuery={storeQuery}
+      footer={
+        <Button title={t("manual.submit")} isLoading={tokenCheck.isPending} onPress={submitForm} />
+      }
+    >
+      {modeControl}
+      <FormField
+        control={control}
+        name="qrToken"
+        rules={{
+          validate: (text) =>
+            isPlausibleQrToken(text) || t("manual.wrongLength", { length: QR_TOKEN_LENGTH }),
+          onChange: tokenCheck.clearOutcome,
+        }}
+        {...(isMistyped && { error: t("manual.unknown") })}
+        label={t("manual.label")}
+        placeholder="XXXX-XXXX-XXXX"
+        variant="heading"
+        weight="medium"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        isLeftToRight
+        onSubmitEditing={submitForm}
+      />
+      <Column gap="small" align="center" style={styles.hint}>
+        <VoucherIllustration />
+        <Text variant="secondary" isCentered>
+          {t("manual.hint")}
+        </Text>
+      </Column>
+    </CounterLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexGrow: 1, justifyContent: "center" },
+});

@@ -1,0 +1,68 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Path } from "react-native-svg";
+import Icon from "../../components/Icon";
+import Row from "../../components/Row";
+import Spinner from "../../components/Spinner";
+import Text from "../../components/Text";
+import Artwork from "../../components/art/Artwork";
+import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { useServices } from "../../hooks/useServices";
+
+/** Runs the camera while the screen is focused, and reports only the first code that it reads. */
+export default function Viewfinder({ isChecking, onScan, onError }) {
+  const { t } = useTranslation("counter");
+  const { ScannerView } = useServices().scanner;
+  const isFocused = useIsFocused();
+  const hasScannedRef = useRef(false);
+
+  function handleScan(text) {
+    if (hasScannedRef.current) return;
+    hasScannedRef.current = true;
+    onScan(text);
+  }
+
+  return (
+    <View style={styles.frame}>
+      {isFocused && (
+        <ScannerView onScan={handleScan} onError={onError} style={StyleSheet.absoluteFill} />
+      )}
+      <Artwork viewWidth={100} viewHeight={100} width={220}>
+        <Path
+          d="M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76"
+          fill="none"
+          stroke={isChecking ? COLORS.textInverse : COLORS.amber}
+          strokeWidth="2.5"
+          strokeLinecap="round"
+        />
+      </Artwork>
+      <Row role="status" aria-live="polite" gap="small" style={styles.hint}>
+        {isChecking ? <Spinner color="amber" /> : <Icon name="qr-code" size={16} color="amber" />}
+        <Text variant="secondary" weight="medium" color="textInverse">
+          {t(isChecking ? "camera.checking" : "camera.hint")}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.gutter,
+    padding: SPACING.gutter,
+    borderRadius: RADII.banner,
+    overflow: "hidden",
+    backgroundColor: COLORS.surfaceInverse,
+  },
+  hint: {
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.small,
+    borderRadius: RADII.banner,
+    backgroundColor: COLORS.surfaceInverse,
+  },
+});

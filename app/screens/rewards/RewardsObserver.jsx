@@ -1,0 +1,14 @@
+import { useListActiveReservationsQuery, useListGiftsQuery } from "../../api/generated/endpoints";
+import { PAGED_LISTS } from "../../api/generated/pagedLists";
+import { usePagedList } from "../../hooks/usePagedList";
+
+// Saves mobile data: RewardsScreen refetches both lists, and a new balance refetches the ledger.
+const LOAD_ONCE = { refetchOnReconnect: false };
+
+/** Keeps the ledger, the catalogue and the active reservations available offline. */
+export default function RewardsObserver() {
+  usePagedList(PAGED_LISTS.listPointsEntries, {}, LOAD_ONCE);
+  useListGiftsQuery(undefined, LOAD_ONCE);
+  useListActiveReservationsQuery();
+  return null;
+}

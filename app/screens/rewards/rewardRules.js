@@ -1,0 +1,13 @@
+export function calculateMissingPoints(gift, pointsBalance) {
+  return Math.max(0, gift.costPoints - pointsBalance);
+}
+
+/** Returns the first gift in stock that the balance does not cover. `gifts` is cheapest first. */
+export function findNextGift(gifts, pointsBalance) {
+  return gifts.find((gift) => gift.stock > 0 && gift.costPoints > pointsBalance);
+}
+
+/** Applies the deadline, because a phone that is offline receives no event for the expiry. */
+export function getReservationState({ state, expiresAt }, nowMs) {
+  return state === "reserved" && Date.parse(expiresAt) <= nowMs ? "expired" : state;
+}
