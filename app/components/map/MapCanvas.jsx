@@ -17,7 +17,7 @@ export default function MapCanvas({
   bottomInset = 0,
   isInteractive = true,
   centerOverlay,
-  onPan,
+  onMoveStart,
   onCenterChange,
   children,
 }) {
@@ -34,11 +34,6 @@ export default function MapCanvas({
     [latitude, longitude, latitudeDelta, longitudeDelta],
   );
 
-  function handlePan() {
-    setIsFollowing(false);
-    onPan?.();
-  }
-
   return (
     <View style={[StyleSheet.absoluteFill, styles.canvas]}>
       <MapView
@@ -47,7 +42,8 @@ export default function MapCanvas({
         bottomInset={bottomInset}
         isFollowing={isFollowing}
         isInteractive={isInteractive}
-        onPan={isInteractive ? handlePan : undefined}
+        onPan={isInteractive ? () => setIsFollowing(false) : undefined}
+        onMoveStart={onMoveStart}
         onCenterChange={onCenterChange}
       >
         {children}

@@ -5,6 +5,7 @@ import Icon from "../Icon";
 const PIN_KINDS = {
   pickup: { icon: "person", color: COLORS.brand },
   destination: { icon: "flag", color: COLORS.surfaceInverse },
+  saved: { icon: "bookmark", color: COLORS.brand },
   store: { icon: "storefront", color: COLORS.brand },
   customer: { icon: "home", color: COLORS.surfaceInverse },
 };

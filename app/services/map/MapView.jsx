@@ -18,7 +18,8 @@ const GOOGLE_MAP_STYLE = [
 
 /**
  * Fills its parent. The camera frames `region` between the insets whenever one of them changes,
- * unless `isFollowing` is false. `onPan` reports a drag, and `onCenterChange` the resting centre.
+ * unless `isFollowing` is false. `onPan` reports a drag. Any movement of the camera begins with
+ * `onMoveStart`, and ends with `onCenterChange`, which receives the resting centre.
  */
 export default function MapView({
   region,
@@ -27,6 +28,7 @@ export default function MapView({
   isFollowing,
   isInteractive,
   onPan,
+  onMoveStart,
   onCenterChange,
   children,
 }) {
@@ -57,6 +59,8 @@ export default function MapView({
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onPanDrag={onPan}
+      // Until it is ready, iOS reports the start of a movement but not its end.
+      onRegionChangeStart={isReady ? onMoveStart : undefined}
       onRegionChangeComplete={({ latitude, longitude }) =>
         onCenterChange?.({ lat: latitude, lng: longitude })
       }

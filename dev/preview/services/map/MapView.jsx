@@ -25,6 +25,7 @@ export default function MapView({
   isFollowing,
   isInteractive,
   onPan,
+  onMoveStart,
   onCenterChange,
   children,
 }) {
@@ -34,6 +35,7 @@ export default function MapView({
   const [height, setHeight] = useState(0);
 
   const reportPan = useEffectEvent(() => onPan?.());
+  const reportMoveStart = useEffectEvent(() => onMoveStart?.());
   const reportCenter = useEffectEvent(({ lat, lng }) => onCenterChange?.({ lat, lng }));
 
   const createMap = useEffectEvent((maplibre) => {
@@ -51,6 +53,7 @@ export default function MapView({
     map.once("style.load", () => setContext({ map, maplibre }));
     map.on("resize", () => setHeight(container.clientHeight));
     map.on("dragstart", () => reportPan());
+    map.on("movestart", () => reportMoveStart());
     map.on("moveend", () => reportCenter(map.getCenter()));
     // Screenshots wait until no map is drawing.
     map.on("render", () => (container.dataset.mapState = "drawing"));

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import DriverRow from "./DriverRow";
+import { mergeDriverRows } from "./nearbyDrivers";
+
+const SCREEN_HEIGHT_FRACTION = 0.36;
+
+/** `drivers` is ordered by ETA. `requestedDriverId` is set while a request is being sent. */
+export default function DriverList({ drivers, requestedDriverId, onSelect }) {
+  const { t } = useTranslation("rider");
+  // The sheet grows upwards, so a list that grew with its rows would move them under the thumb.
+  const height = Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
+  const [merged, setMerged] = useState({ drivers: null, rows: [] });
+  if (merged.drivers !== drivers) {
+    setMerged({ drivers, rows: mergeDriverRows(merged.rows, drivers) });
+  }
+
+  return (
+    <ScrollView nestedScrollEnabled style={{ height }} contentContainerStyle={styles.content}>
+      {merged.rows.map(({ driver, isAvailable }) => (
+        <DriverRow
+          key={driver.id}
+          driver={driver}
+          isAvailable={isAvailable || driver.id === requestedDriverId}
+          isHighlighted={driver.id === (requestedDriverId ?? drivers[0].id)}
+          isRequested={driver.id === requestedDriverId}
+          onPress={() => onSelect(driver)}
+        />
+      ))}
+      <Row gap="small" justify="center" style={styles.placeholder}>
+        <Icon name="radio-outline" size={18} color="muted" />
+        <Text variant="secondary">{t("drivers.searching")}</Text>
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.small },
+  placeholder: {
+    flexGrow: 1,
+    padding: SPACING.gap,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.panel,
+  },
+});

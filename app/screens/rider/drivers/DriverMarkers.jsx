@@ -1,0 +1,12 @@
+import VehicleMarker from "../../../components/map/VehicleMarker";
+
+// Each marker is a native view, and many of them make the map stutter on a cheap phone.
+const MAX_MARKER_COUNT = 8;
+
+export default function DriverMarkers({ drivers = [] }) {
+  return drivers
+    .slice(0, MAX_MARKER_COUNT)
+    .map((driver) => (
+      <VehicleMarker key={driver.id} position={driver} color={driver.vehicleColour} />
+    ));
+}

@@ -1,0 +1,29 @@
+import { calculateBounds, calculateDistanceMeters } from "../../../utils/distance";
+
+const FRAME_STEP_METERS = 400;
+
+/**
+ * Returns bounds that are centred on `center` and contain `drivers`. They grow in steps, so that
+ * the camera does not follow every move of a driver.
+ */
+export function calculateDriverBounds(center, drivers = []) {
+  const distances = drivers.map((driver) => calculateDistanceMeters(center, driver));
+  const stepCount = Math.ceil(Math.max(1, ...distances) / FRAME_STEP_METERS);
+  return calculateBounds(center, stepCount * FRAME_STEP_METERS);
+}
+
+/**
+ * Applies a refreshed list of `drivers` to the displayed `{ driver, isAvailable }` rows, so that no
+ * row moves. A driver who has left keeps a disabled row. A new driver takes a row that was already
+ * disabled, or else a new one at the end.
+ */
+export function mergeDriverRows(rows, drivers) {
+  const newDrivers = drivers.filter(({ id }) => !rows.some((row) => row.driver.id === id));
+  const updatedRows = rows.map((row) => {
+    const driver =
+      drivers.find(({ id }) => id === row.driver.id) ??
+      (row.isAvailable ? undefined : newDrivers.shift());
+    return driver ? { driver, isAvailable: true } : { ...row, isAvailable: false };
+  });
+  return [...updatedRows, ...newDrivers.map((driver) => ({ driver, isAvailable: true }))];
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import Banner from "../../../components/Banner";
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import MapScreen from "../../../components/MapScreen";
+import QueryContent from "../../../components/QueryContent";
+import Skeleton from "../../../components/Skeleton";
+import BarrierIllustration from "../../../components/art/BarrierIllustration";
+import PinMarker from "../../../components/map/PinMarker";
+import RouteLine from "../../../components/map/RouteLine";
+import { selectIsOnline } from "../../../store/core/connectionSlice";
+import DriverMarkers from "../drivers/DriverMarkers";
+import { useNearbyDrivers } from "../drivers/useNearbyDrivers";
+import { isSamePlace } from "../places/places";
+import { editEndpoint } from "../plan/tripNavigation";
+import EditableEndpoints from "./EditableEndpoints";
+import FareSummary from "./FareSummary";
+import { useEstimate } from "./useEstimate";
+
+export default function EstimateScreen({ navigation, route: { params: trip } }) {
+  const { t } = useTranslation("rider");
+  const { pickup, destination } = trip;
+  const isOnline = useSelector(selectIsOnline);
+  const estimateQuery = useEstimate(trip);
+  const estimate = estimateQuery.currentData;
+  const { drivers } = useNearbyDrivers(pickup);
+  const isUncovered = estimateQuery.error?.code === "outside_service_area";
+  const hasEqualEndpoints = isSamePlace(pickup, destination);
+
+  function renderFare() {
+    if (isUncovered) {
+      return (
+        <EmptyState
+          illustration={<BarrierIllustration />}
+          title={t("places:uncovered")}
+          message={t("estimate.uncoveredMessage")}
+        />
+      );
+    }
+    if (hasEqualEndpoints) {
+      return (
+        <Banner
+          icon="walk"
+          title={t("estimate.samePlaceTitle")}
+          message={t("estimate.samePlaceMessage")}
+        />
+      );
+    }
+    return (
+      <QueryContent
+        query={estimateQuery}
+        skeleton={<Skeleton rowCount={2} rowHeight={51} />}
+        isCompact
+      >
+        {() => <FareSummary estimate={estimate} />}
+      </QueryContent>
+    );
+  }
+
+  return (
+    <MapScreen
+      map={{ focus: [pickup, destination, ...(estimate?.route ?? [])] }}
+      mapContent={
+        <>
+          <RouteLine coordinates={estimate?.route} />
+          <DriverMarkers drivers={drivers} />
+          <PinMarker kind="pickup" coordinate={pickup} />
+          <PinMarker kind="destination" coordinate={destination} />
+        </>
+      }
+      footer={
+        isUncovered || hasEqualEndpoints ? (
+          <Button
+            title={t("change.trip")}
+            onPress={() => editEndpoint(navigation, trip, isUncovered ? "pickup" : "destination")}
+          />
+        ) : (
+          <Button
+            title={t(isOnline ? "estimate.submit" : "connectToBook")}
+            isDisabled={!estimate || !isOnline}
+            onPress={() => navigation.navigate("DriverPicker", trip)}
+          />
+        )
+      }
+    >
+      <EditableEndpoints trip={trip} onEdit={(field) => editEndpoint(navigation, trip, field)} />
+      {renderFare()}
+    </MapScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Column from "../../../components/Column";
+import GradientFill from "../../../components/GradientFill";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
+import TukTukSide from "../../../components/art/TukTukSide";
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
+import { getFirstName } from "../../../utils/text";
+
+export default function ActiveRidePill({ ride }) {
+  const { t } = useTranslation("rider");
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("LiveRide", { rideId: ride.id })}
+      style={styles.pill}
+    >
+      <GradientFill borderRadius={RADII.dialog} />
+      <Row>
+        <View style={styles.disc}>
+          <TukTukSide color={ride.driver.vehicleColour} width={36} />
+        </View>
+        <Column isFlexible>
+          <Text variant="label" numberOfLines={1}>
+            {t(`home.rideStates.${ride.state}`, { name: getFirstName(ride.driver.name) })}
+          </Text>
+          <Text variant="caption" color="text">
+            {t("home.openRide")}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    padding: SPACING.small,
+    paddingEnd: SPACING.medium,
+    borderRadius: RADII.dialog,
+    backgroundColor: COLORS.brand,
+    boxShadow: SHADOWS.brand,
+  },
+  disc: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
+});

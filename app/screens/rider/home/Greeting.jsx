@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import Column from "../../../components/Column";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import TukTukSide from "../../../components/art/TukTukSide";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { selectUser } from "../../../store/core/sessionSlice";
+import { formatTime } from "../../../utils/dates";
+import { getFirstName } from "../../../utils/text";
+
+function getDayPeriod(timeMs) {
+  const hour = Number.parseInt(formatTime(timeMs), 10);
+  if (hour < 4 || hour >= 17) return "evening";
+  return hour < 12 ? "morning" : "afternoon";
+}
+
+export default function Greeting({ headline }) {
+  const { t } = useTranslation("rider");
+  const { name } = useSelector(selectUser);
+  const dayPeriod = getDayPeriod(useServerNow());
+  return (
+    <Row gap="small">
+      <Column isFlexible>
+        <Text variant="secondary" numberOfLines={1}>
+          {t(`home.greetings.${dayPeriod}`, { name: getFirstName(name) })}
+        </Text>
+        <Text role="heading" variant="heading">
+          {headline}
+        </Text>
+      </Column>
+      <TukTukSide width={78} />
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import Chip from "../../../components/Chip";
+import Divider from "../../../components/Divider";
+import ListRow from "../../../components/ListRow";
+import { SPACING } from "../../../constants/theme";
+import { getLocalizedText } from "../../../utils/format";
+import RecentDestinations from "./RecentDestinations";
+import SearchResults from "./SearchResults";
+
+const MIN_QUERY_LENGTH = 2;
+const MAX_RECENT_COUNT = 6;
+
+/** The props of a text input whose value is PlaceSuggestions' `text`. */
+export const SEARCH_INPUT_PROPS = {
+  autoCorrect: false,
+  autoComplete: "off",
+  enterKeyHint: "search",
+  maxLength: 200,
+};
+
+function dismissKeyboardOnBlur() {
+  return () => Keyboard.dismiss();
+}
+
+/**
+ * The ways to choose a place under a search field: the map, further `chips`, and the results for
+ * `text`. Without text it offers `currentPlace`, if given, and recent destinations.
+ */
+export default function PlaceSuggestions({
+  text,
+  origin,
+  currentPlace,
+  chips,
+  onSelect,
+  onOpenMap,
+}) {
+  const { t } = useTranslation("places");
+  const query = text.trim();
+  useFocusEffect(dismissKeyboardOnBlur);
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip icon="map" title={t("chooseOnMap")} onPress={onOpenMap} />
+        {chips}
+      </ScrollView>
+      {query.length >= MIN_QUERY_LENGTH ? (
+        <SearchResults query={query} origin={origin} onSelect={onSelect} />
+      ) : (
+        <>
+          {currentPlace && (
+            <>
+              <ListRow
+                icon="locate"
+                tone="brand"
+                title={t("currentLocation")}
+                subtitle={getLocalizedText(currentPlace.names)}
+                onPress={() => onSelect(currentPlace)}
+              />
+              <Divider />
+            </>
+          )}
+          <RecentDestinations maxCount={MAX_RECENT_COUNT} origin={origin} onSelect={onSelect} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
+  chips: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+});

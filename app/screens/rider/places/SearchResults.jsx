@@ -1,0 +1,68 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { useSearchPlacesQuery } from "../../../api/generated/endpoints";
+import Column from "../../../components/Column";
+import Divider from "../../../components/Divider";
+import EmptyState from "../../../components/EmptyState";
+import ErrorState from "../../../components/ErrorState";
+import Row from "../../../components/Row";
+import Skeleton from "../../../components/Skeleton";
+import Spinner from "../../../components/Spinner";
+import Text from "../../../components/Text";
+import SearchIllustration from "../../../components/art/SearchIllustration";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import SearchResultRow from "./SearchResultRow";
+import { getCoordinate } from "./places";
+
+const DEBOUNCE_DELAY_MS = 300;
+// Small enough for the message to stay above an open keyboard.
+const ILLUSTRATION_WIDTH = 130;
+
+export default function SearchResults({ query, origin, onSelect }) {
+  const { t } = useTranslation("places");
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
+  // `data` keeps the previous results until the current query answers, and ignores older queries.
+  const { data, error, isFetching, refetch } = useSearchPlacesQuery(
+    debouncedQuery ? { query: debouncedQuery, ...(origin && getCoordinate(origin)) } : skipToken,
+    { refetchOnMountOrArgChange: false },
+  );
+  const isSearching = isFetching || query !== debouncedQuery;
+  const places = data?.items ?? [];
+
+  if (error && !isSearching) return <ErrorState error={error} onRetry={refetch} isCompact />;
+  if (places.length === 0 && isSearching) return <Skeleton />;
+  if (places.length === 0) {
+    return (
+      <Column>
+        <EmptyState
+          illustration={<SearchIllustration width={ILLUSTRATION_WIDTH} />}
+          title={t("search.emptyTitle")}
+          message={t("search.emptyMessage")}
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <Column gap="small">
+      <Row justify="space-between">
+        <Text role="heading" variant="secondary" weight="semiBold">
+          {t("search.results")}
+        </Text>
+        {isSearching && <Spinner />}
+      </Row>
+      {places.map((place, index) => (
+        <Fragment key={`${place.name}:${place.area}`}>
+          {index > 0 && <Divider />}
+          <SearchResultRow
+            place={place}
+            query={query}
+            origin={origin}
+            onPress={() => onSelect(place)}
+          />
+        </Fragment>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,26 @@
+import { calculateDistanceMeters } from "../../../utils/distance";
+
+const MIN_MOVEMENT_METERS = 40;
+const MAX_PICKUP_ACCURACY_METERS = 100;
+
+function isAccurate(position) {
+  return position.accuracyMeters <= MAX_PICKUP_ACCURACY_METERS;
+}
+
+/** Tells whether `next` is within its own error of `previous`, and no more usable than it. */
+export function isGpsJitter(previous, next) {
+  if (!previous || !next) return previous === next;
+  if (isAccurate(next) && !isAccurate(previous)) return false;
+  const toleranceMeters = Math.max(MIN_MOVEMENT_METERS, next.accuracyMeters);
+  return calculateDistanceMeters(previous, next) < toleranceMeters;
+}
+
+/** Returns why the phone's position cannot serve as the pickup, or null. */
+export function findLocationIssue({ permission, position, address }) {
+  if (!permission.isServiceEnabled) return "disabled";
+  if (permission.status !== "granted") return "denied";
+  if (address && !address.isCovered) return "uncovered";
+  if (!permission.isPrecise) return "approximate";
+  if (position && !isAccurate(position)) return "inaccurate";
+  return null;
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from "@react-navigation/native";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useSelector } from "react-redux";
+import { useReverseGeocodeQuery } from "../../../api/generated/endpoints";
+import { selectLocationPermission, selectOwnPosition } from "../../../store/core/locationSlice";
+import { getCoordinate } from "./places";
+import { findLocationIssue, isGpsJitter } from "./positions";
+
+/**
+ * Returns the phone's `position` inside the service area, the Place there when it is reliable
+ * enough for a pickup, and otherwise the `issue`.
+ */
+export function useCurrentLocation() {
+  const isFocused = useIsFocused();
+  const permission = useSelector(selectLocationPermission);
+  // A fix that counts as equal keeps the previous one, so it causes no render and no request.
+  const position = useSelector(
+    selectOwnPosition,
+    (previous, next) => !isFocused || isGpsJitter(previous, next),
+  );
+  const coordinate = position && getCoordinate(position);
+  const { currentData: address } = useReverseGeocodeQuery(coordinate ?? skipToken, {
+    refetchOnMountOrArgChange: false,
+  });
+  const issue = findLocationIssue({ permission, position, address });
+
+  return {
+    issue,
+    position: issue === "uncovered" ? null : coordinate,
+    place: issue ? null : (address ?? coordinate),
+  };
+}

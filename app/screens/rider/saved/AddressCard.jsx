@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import ListRow from "../../../components/ListRow";
+import MapCanvas from "../../../components/map/MapCanvas";
+import Pin from "../../../components/map/Pin";
+import { SPACING } from "../../../constants/theme";
+import { getLocalizedText } from "../../../utils/format";
+
+export default function AddressCard({ address, onChange }) {
+  const { t } = useTranslation("places");
+  return (
+    <Card style={styles.card}>
+      <View style={styles.map}>
+        <MapCanvas focus={[address]} isInteractive={false} centerOverlay={<Pin kind="saved" />} />
+      </View>
+      <ListRow
+        title={getLocalizedText(address.names)}
+        subtitle={getLocalizedText(address.areas)}
+        trailing={
+          <Button title={t("saved.change")} variant="secondary" isCompact onPress={onChange} />
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, overflow: "hidden" },
+  map: { height: 180, marginHorizontal: -SPACING.medium },
+});

@@ -1,0 +1,21 @@
+import { useListSavedPlacesQuery } from "../../../api/generated/endpoints";
+import { i18n } from "../../../locales/i18n";
+
+export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "bookmark" };
+
+/** Opening a screen sends no request: a change or a reconnection refreshes the list. */
+export function useSavedPlaces() {
+  return useListSavedPlacesQuery(undefined, { refetchOnMountOrArgChange: false });
+}
+
+export function getSavedPlaceTitle({ kind, label }) {
+  return label ?? i18n.t(`places:saved.kinds.${kind}`);
+}
+
+/** Returns home, work and the other places. An unset home or work is `{ kind }`, without an ID. */
+export function includeUnsetPlaces(savedPlaces) {
+  const fixedPlaces = ["home", "work"].map(
+    (kind) => savedPlaces.find((savedPlace) => savedPlace.kind === kind) ?? { kind },
+  );
+  return [...fixedPlaces, ...savedPlaces.filter(({ kind }) => kind === "other")];
+}

@@ -1,0 +1,48 @@
+import { expect } from "@playwright/test";
+import { tapButton } from "./device.js";
+
+/** A bundled place: the text to type, and the name of its search result in each language. */
+export const DESTINATION_SEARCH = { query: "Sassine", name: /^(Sassine Square|ساحة ساسين)/ };
+
+/** Finds a row or card by a part of its text. */
+export function findRow(page, name) {
+  return page.getByRole("button", { name }).first();
+}
+
+/** Types into the text field `label`, and taps the result `name`. */
+export async function searchPlace(page, label, { query, name }) {
+  await page.getByRole("textbox", { name: label }).fill(query);
+  await findRow(page, name).click();
+}
+
+/** Goes from Home to the estimate. */
+export async function planRide(page, t, search = DESTINATION_SEARCH) {
+  await tapButton(page, t("rider:plan.placeholders.destination"));
+  await searchPlace(page, t("destination"), search);
+}
+
+/** Taps `driver`, an ApiClient, in the driver picker. Resolves to the new ride, with its PIN. */
+export async function pickDriver(page, driver) {
+  const responsePromise = page.waitForResponse(
+    (response) => response.url().endsWith("/rides") && response.request().method() === "POST",
+  );
+  await findRow(page, driver.user.name).click();
+  return (await responsePromise).json();
+}
+
+/** Goes from Home to a request for `driver`. Resolves to the new ride. */
+export async function bookRide(page, t, driver) {
+  await planRide(page, t);
+  await tapButton(page, t("rider:estimate.submit"));
+  return pickDriver(page, driver);
+}
+
+/** Drags the current screen's map by `x` and `y` pixels. */
+export async function dragMap(page, { x, y }) {
+  const start = { x: page.viewportSize().width / 2, y: 200 };
+  await expect(page.locator("[data-map-state]").last()).toHaveAttribute("data-map-state", "idle");
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(start.x + x, start.y + y, { steps: 4 });
+  await page.mouse.up();
+}
