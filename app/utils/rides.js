@@ -20,3 +20,8 @@ export function getRideEndpoints(ride) {
     destination: { lat: ride.dropLat, lng: ride.dropLng, names: ride.destinationName },
   };
 }
+
+/** Returns the ride's state, or `dropped_off` for a ride in progress whose fare is fixed. */
+export function getRideStage(ride) {
+  return ride.state === "in_progress" && ride.droppedOffAt ? "dropped_off" : ride.state;
+}

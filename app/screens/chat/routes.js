@@ -1,2 +1,4 @@
-export const drawerRoutes = [];
-export const stackRoutes = [];
+import { withRide } from "../trip/withRide";
+import ConversationScreen from "./ConversationScreen";
+
+export const stackRoutes = [{ name: "Chat", component: withRide(ConversationScreen) }];

@@ -1,2 +1,19 @@
-export const drawerRoutes = [];
-export const stackRoutes = [];
+import HistoryObserver from "./HistoryObserver";
+import LiveRideScreen from "./LiveRideScreen";
+import ReceiptScreen from "./ReceiptScreen";
+import RideDetailScreen from "./RideDetailScreen";
+import RideObserver from "./RideObserver";
+import RidesScreen from "./RidesScreen";
+import { withRide } from "./withRide";
+
+export const drawerRoutes = [
+  { name: "Rides", component: RidesScreen, icon: "time", titleKey: "trip:history.title" },
+];
+
+export const stackRoutes = [
+  { name: "LiveRide", component: withRide(LiveRideScreen) },
+  { name: "Receipt", component: withRide(ReceiptScreen) },
+  { name: "RideDetail", component: withRide(RideDetailScreen) },
+];
+
+export const observers = [RideObserver, HistoryObserver];

@@ -1,6 +1,12 @@
+import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
+import { playHaptic } from "../../services/haptics";
 import { isChatOpen } from "../../utils/rides";
+import { selectUser } from "../core/sessionSlice";
 import { activeRideReceived } from "../rider/ridesSlice";
+
+// The response is the stored message, so sending one does not need to refetch the whole chat.
+api.enhanceEndpoints({ endpoints: { sendMessage: { invalidatesTags: [] } } });
 
 export function registerChatListeners(startListening) {
   // The active ride is refetched whenever events may have been missed, and its messages follow.
@@ -10,6 +16,13 @@ export function registerChatListeners(startListening) {
       if (!ride || !isChatOpen(ride)) return;
       const options = { subscribe: false, forceRefetch: true };
       dispatch(api.endpoints.listMessages.initiate({ rideId: ride.id }, options));
+    },
+  });
+
+  startListening({
+    actionCreator: createSocketEventAction("chat:message"),
+    effect: ({ payload: message }, { getState }) => {
+      if (message.senderId !== selectUser(getState())?.id) playHaptic("success");
     },
   });
 }

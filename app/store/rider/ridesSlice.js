@@ -6,9 +6,9 @@ import { pickNewerSnapshot } from "../snapshots";
 
 export const MAX_STORED_RIDES = 10;
 
-const RIDE_ENDPOINT_NAMES = [
+/** The mutations that respond with the changed ride. */
+export const RIDE_MUTATION_NAMES = [
   "createRide",
-  "getRide",
   "acceptRideOffer",
   "declineRideOffer",
   "arriveAtPickup",
@@ -22,7 +22,8 @@ const RIDE_ENDPOINT_NAMES = [
 /** Matches the actions whose payload is a ride. */
 const rideReceived = isAnyOf(
   createSocketEventAction("ride:update"),
-  ...RIDE_ENDPOINT_NAMES.map((name) => api.endpoints[name].matchFulfilled),
+  api.endpoints.getRide.matchFulfilled,
+  ...RIDE_MUTATION_NAMES.map((name) => api.endpoints[name].matchFulfilled),
 );
 
 /** Matches the actions whose `payload.ride` is the user's active ride in one role, or null. */

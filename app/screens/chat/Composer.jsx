@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { INPUT_RULES } from "../../api/generated/inputRules";
+import Column from "../../components/Column";
+import FieldError from "../../components/FieldError";
+import IconButton from "../../components/IconButton";
+import Input from "../../components/Input";
+import Row from "../../components/Row";
+import { COLORS, SPACING } from "../../constants/theme";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { buildFieldRules } from "../../utils/validation";
+
+const BODY_RULES = buildFieldRules(INPUT_RULES.sendMessage.body);
+const CONTROL_HEIGHT = 52;
+
+export default function Composer({ onSend }) {
+  const { t } = useTranslation("chat");
+  const [draft, setDraft] = useState("");
+  const body = draft.trim();
+  const validationResult = BODY_RULES.validate(body);
+  const isValid = validationResult === true;
+  useDiscardConfirmation(body !== "");
+
+  function sendDraft() {
+    onSend(body);
+    setDraft("");
+  }
+
+  return (
+    <Column gap="small">
+      {body !== "" && !isValid && <FieldError message={validationResult} />}
+      <Row style={styles.controls}>
+        <Input
+          label={t("composer.label")}
+          placeholder={t("composer.label")}
+          multiline
+          value={draft}
+          onChangeText={setDraft}
+          style={[styles.input, draft === "" && styles.emptyInput]}
+        />
+        <IconButton
+          icon="send"
+          label={t("composer.send")}
+          variant="primary"
+          size={CONTROL_HEIGHT}
+          isDisabled={!isValid}
+          onPress={sendDraft}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { alignItems: "flex-end" },
+  input: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    maxHeight: 120,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: 14,
+    paddingBottom: SPACING.small,
+    borderRadius: CONTROL_HEIGHT / 2,
+    backgroundColor: COLORS.surface,
+    textAlignVertical: "top",
+  },
+  emptyInput: { height: CONTROL_HEIGHT },
+});

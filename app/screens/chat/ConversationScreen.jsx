@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useDispatch, useSelector } from "react-redux";
+import Banner from "../../components/Banner";
+import Screen from "../../components/Screen";
+import { COLORS, SPACING } from "../../constants/theme";
+import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { chatSeen, selectUnreadCount } from "../../store/chat/chatSlice";
+import { queueMessage } from "../../store/chat/outbox";
+import { selectIsForeground } from "../../store/core/connectionSlice";
+import { isChatOpen } from "../../utils/rides";
+import ChatTitle from "./ChatTitle";
+import Composer from "./Composer";
+import MessageList from "./MessageList";
+import QuickReplies from "./QuickReplies";
+
+export default function ConversationScreen({ ride }) {
+  const { t } = useTranslation("chat");
+  const dispatch = useDispatch();
+  const listRef = useRef(null);
+  const paddingBottom = useBottomPadding();
+  const isFocused = useIsFocused();
+  const isForeground = useSelector(selectIsForeground);
+  const unreadCount = useSelector((state) => selectUnreadCount(state, ride.id));
+
+  useEffect(() => {
+    if (unreadCount > 0 && isFocused && isForeground) dispatch(chatSeen(ride.id));
+  }, [unreadCount, isFocused, isForeground, dispatch, ride.id]);
+
+  function sendMessage(body) {
+    dispatch(queueMessage(ride.id, body));
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  // Screen's footer would slide over the newest messages, so the whole screen shrinks instead.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={SPACING.small - paddingBottom}
+      style={styles.screen}
+    >
+      <Screen
+        header={{ content: <ChatTitle ride={ride} /> }}
+        background="control"
+        isScrollable={false}
+      >
+        <MessageList ref={listRef} ride={ride} />
+        {isChatOpen(ride) && <QuickReplies ride={ride} onSend={sendMessage} />}
+        <View style={[styles.footer, { paddingBottom }]}>
+          {isChatOpen(ride) ? (
+            <Composer onSend={sendMessage} />
+          ) : (
+            <Banner icon="lock-closed" tone="info" message={t("closed")} />
+          )}
+        </View>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.control },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
+});

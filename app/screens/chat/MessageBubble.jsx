@@ -1,0 +1,59 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import Column from "../../components/Column";
+import Icon from "../../components/Icon";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { selectIsOnline } from "../../store/core/connectionSlice";
+import { formatTime } from "../../utils/dates";
+import { joinDetails } from "../../utils/text";
+
+const STATUS_ICONS = { sending: "time-outline", waiting: "time-outline", unsent: "alert-circle" };
+
+// A message reads in the direction of its first letter, whatever the app's language.
+const STARTS_IN_ARABIC = /^[^a-z]*[\u0621-\u064a]/i;
+
+function getSendStatus({ status = "sent" }, isOnline) {
+  if (status !== "queued") return status;
+  return isOnline ? "sending" : "waiting";
+}
+
+function MessageBubble({ message, isOwn }) {
+  const { t } = useTranslation("chat");
+  const status = useSelector((state) => getSendStatus(message, selectIsOnline(state)));
+  const statusColor = status === "unsent" ? "dangerText" : "textSecondary";
+  const writingDirection = STARTS_IN_ARABIC.test(message.body) ? "rtl" : "ltr";
+  return (
+    <Column accessible testID="message" gap="tiny" align={isOwn ? "flex-end" : "flex-start"}>
+      <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
+        <Text style={{ writingDirection }}>{message.body}</Text>
+      </View>
+      <Row gap="tiny" style={styles.status}>
+        {status !== "sent" && <Icon name={STATUS_ICONS[status]} size={13} color={statusColor} />}
+        <Text variant="caption" color={statusColor}>
+          {joinDetails(
+            status === "sent" && formatTime(message.sentAt),
+            isOwn && t(`statuses.${status}`),
+          )}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+export default memo(MessageBubble);
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: "80%",
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: 10,
+    borderRadius: RADII.banner,
+  },
+  own: { borderBottomEndRadius: RADII.small, backgroundColor: COLORS.brandFillStrong },
+  received: { borderBottomStartRadius: RADII.small, backgroundColor: COLORS.surface },
+  status: { paddingHorizontal: 6 },
+});

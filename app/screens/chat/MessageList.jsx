@@ -1,0 +1,61 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, ScrollView, StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import { useListMessagesQuery } from "../../api/generated/endpoints";
+import EmptyState from "../../components/EmptyState";
+import QueryContent from "../../components/QueryContent";
+import ChatIllustration from "../../components/art/ChatIllustration";
+import { SPACING } from "../../constants/theme";
+import { selectChat } from "../../store/chat/chatSlice";
+import { isChatOpen } from "../../utils/rides";
+import { getCounterpartName } from "../trip/rideText";
+import MessageBubble from "./MessageBubble";
+
+export default function MessageList({ ride, ref }) {
+  const { t } = useTranslation("chat");
+  const query = useListMessagesQuery({ rideId: ride.id });
+  const chat = useSelector((state) => selectChat(state, ride.id));
+  const newestFirst = useMemo(() => [...chat.messages, ...chat.localMessages].reverse(), [chat]);
+  const viewerId = ride.viewerRole === "rider" ? ride.riderId : ride.driverId;
+
+  if (newestFirst.length === 0) {
+    const emptyKey = isChatOpen(ride) ? "empty.open" : "empty.closed";
+    return (
+      <ScrollView tabIndex={0} style={styles.list} contentContainerStyle={styles.content}>
+        <QueryContent query={query}>
+          {() => (
+            <EmptyState
+              illustration={<ChatIllustration />}
+              title={t(`${emptyKey}.title`)}
+              message={t(`${emptyKey}.message`, { name: getCounterpartName(ride) })}
+            />
+          )}
+        </QueryContent>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={ref}
+      inverted
+      tabIndex={0}
+      data={newestFirst}
+      keyExtractor={({ senderId, clientId }) => `${senderId}:${clientId}`}
+      renderItem={({ item }) => <MessageBubble message={item} isOwn={item.senderId === viewerId} />}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.gap,
+  },
+});

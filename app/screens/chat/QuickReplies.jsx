@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import Chip from "../../components/Chip";
+import { SPACING } from "../../constants/theme";
+import { selectChat } from "../../store/chat/chatSlice";
+
+const REPLY_KEYS = {
+  rider: ["here", "coming", "whereAreYou", "pleaseWait"],
+  driver: ["onMyWay", "arrived", "whereAreYou", "traffic"],
+};
+
+/** A reply is disabled while it is queued, so that a second tap does not send it twice. */
+export default function QuickReplies({ ride, onSend }) {
+  const { t } = useTranslation("chat");
+  const { localMessages } = useSelector((state) => selectChat(state, ride.id));
+  const replies = REPLY_KEYS[ride.viewerRole].map((key) => t(`quickReplies.${key}`));
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={styles.replies}
+    >
+      {replies.map((reply) => (
+        <Chip
+          key={reply}
+          title={reply}
+          background="surface"
+          isDisabled={localMessages.some(({ body }) => body === reply)}
+          onPress={() => onSend(reply)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  replies: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+});

@@ -1,0 +1,11 @@
+import { useSelector } from "react-redux";
+import { selectHasRole } from "../../store/core/sessionSlice";
+import { useRideHistory } from "./useRideHistory";
+
+/** Keeps the ride history cached for offline use. */
+export default function HistoryObserver() {
+  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
+  useRideHistory("rider");
+  useRideHistory("driver", { skip: !isDriver });
+  return null;
+}

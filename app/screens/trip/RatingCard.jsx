@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import StarRating from "./StarRating";
+import { useRideRating } from "./useRideRating";
+
+export default function RatingCard({ ride }) {
+  const { t } = useTranslation("trip");
+  const { starProps, canSend, isSending, sendRating } = useRideRating(ride);
+  return (
+    <Card>
+      <StarRating {...starProps} />
+      {canSend && (
+        <Button title={t("rating.send")} isCompact isLoading={isSending} onPress={sendRating} />
+      )}
+    </Card>
+  );
+}

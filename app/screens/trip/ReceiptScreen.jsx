@@ -1,0 +1,106 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+import Amount from "../../components/Amount";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import Column from "../../components/Column";
+import Icon from "../../components/Icon";
+import Row from "../../components/Row";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { rideEndingSeen } from "../../store/rider/ridesSlice";
+import FareBreakdown from "./FareBreakdown";
+import RideFacts from "./RideFacts";
+import StarRating from "./StarRating";
+import { getDriverName } from "./rideText";
+import { useRideRating } from "./useRideRating";
+
+const CHECK_SIZE = 76;
+
+export default function ReceiptScreen({ ride, navigation }) {
+  const { t } = useTranslation("trip");
+  const dispatch = useDispatch();
+  const { starProps, canSend, isSending, sendRating } = useRideRating(ride, closeReceipt);
+
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => dispatch(rideEndingSeen(ride.id))),
+    [navigation, dispatch, ride.id],
+  );
+
+  function closeReceipt() {
+    // A slow rating response can arrive after the rider has closed the receipt.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const footer = canSend ? (
+    <Row>
+      <Button
+        title={t("rating.skip")}
+        variant="surface"
+        onPress={closeReceipt}
+        style={styles.skip}
+      />
+      <Button
+        title={t("rating.send")}
+        isLoading={isSending}
+        onPress={sendRating}
+        style={styles.send}
+      />
+    </Row>
+  ) : (
+    <Button title={t("common:actions.done")} onPress={closeReceipt} />
+  );
+
+  return (
+    <Screen
+      header={{ navigationButton: "none", title: t("receipt.title") }}
+      background="brandFillLight"
+      footer={footer}
+    >
+      <Card style={styles.card}>
+        <View style={styles.check}>
+          <Icon name="checkmark" size={40} color="textInverse" />
+        </View>
+        <Column align="center">
+          <Text role="heading" variant="heading">
+            {t("receipt.heading")}
+          </Text>
+          <Amount amountLbp={ride.finalFareLbp} variant="display" />
+          <Text variant="secondary" isCentered>
+            {t("receipt.paidTo", { name: getDriverName(ride) })}
+          </Text>
+        </Column>
+        <RideFacts ride={ride} />
+        <StarRating {...starProps} />
+      </Card>
+      <FareBreakdown ride={ride} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginTop: CHECK_SIZE / 2,
+    paddingTop: 0,
+    paddingHorizontal: SPACING.gutter,
+    borderRadius: RADII.sheet,
+  },
+  check: {
+    width: CHECK_SIZE,
+    height: CHECK_SIZE,
+    marginTop: -CHECK_SIZE / 2,
+    marginBottom: -SPACING.small,
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 5,
+    borderColor: COLORS.surface,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.success,
+  },
+  skip: { flex: 1 },
+  send: { flex: 2 },
+});

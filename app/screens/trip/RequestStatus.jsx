@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import Badge from "../../components/Badge";
+import Card from "../../components/Card";
+import ProgressBar from "../../components/ProgressBar";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { useConfig } from "../../hooks/useConfig";
+import { useCountdown } from "../../hooks/useCountdown";
+import { formatCountdown, formatCurrency } from "../../utils/format";
+import DriverSummary from "./DriverSummary";
+import StageHeading from "./StageHeading";
+
+export default function RequestStatus({ ride }) {
+  const { t } = useTranslation("trip");
+  const { offerTimeoutSeconds } = useConfig();
+  const remainingSeconds = Math.min(useCountdown(ride.offerExpiresAt), offerTimeoutSeconds);
+  return (
+    <>
+      <StageHeading ride={ride} trailing={<Badge title={formatCurrency(ride.estFareLbp)} />} />
+      <Card variant="selected">
+        <DriverSummary ride={ride} />
+        <ProgressBar fraction={remainingSeconds / offerTimeoutSeconds} />
+        <Row justify="space-between">
+          <Text variant="secondary">
+            {t(remainingSeconds > 0 ? "request.timeLeft" : "request.checking")}
+          </Text>
+          <Text role="timer" variant="label" isLeftToRight>
+            {formatCountdown(remainingSeconds)}
+          </Text>
+        </Row>
+      </Card>
+    </>
+  );
+}

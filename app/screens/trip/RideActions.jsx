@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useShareRideMutation } from "../../api/generated/endpoints";
+import Column from "../../components/Column";
+import Divider from "../../components/Divider";
+import Row from "../../components/Row";
+import { useCommand } from "../../hooks/useCommand";
+import { useServices } from "../../hooks/useServices";
+import { isolateLeftToRight } from "../../utils/text";
+import UnreadBadge from "../chat/UnreadBadge";
+import RideAction from "./RideAction";
+import { getDriverName } from "./rideText";
+import { useRideCancellation } from "./useRideCancellation";
+
+export default function RideActions({ ride }) {
+  const { t } = useTranslation("trip");
+  const navigation = useNavigation();
+  const { links } = useServices();
+  const { cancelRide, isCancelling } = useRideCancellation(ride);
+  const sharing = useCommand(useShareRideMutation(), { onSuccess: openShareSheet });
+
+  function openShareSheet({ url }) {
+    const plate = isolateLeftToRight(ride.driver.plate);
+    links.shareText(t("live.shareMessage", { name: getDriverName(ride), plate, url }));
+  }
+
+  return (
+    <Column gap="gap">
+      <Divider />
+      <Row gap="tiny">
+        <RideAction
+          title={t("chat:title")}
+          icon="chatbubble-ellipses"
+          badge={<UnreadBadge rideId={ride.id} />}
+          onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
+        />
+        <RideAction
+          title={t("live.call")}
+          icon="call"
+          onPress={() => links.openDialer(ride.driverPhone)}
+        />
+        <RideAction
+          title={t("live.share")}
+          icon="share-social"
+          tone="neutral"
+          isLoading={sharing.isPending}
+          onPress={() => sharing.send({ rideId: ride.id })}
+        />
+        {ride.startedAt ? (
+          <RideAction
+            title={t("live.help")}
+            icon="help-buoy"
+            tone="neutral"
+            onPress={() => navigation.popTo("Menu", { screen: "Help" })}
+          />
+        ) : (
+          <RideAction
+            title={t("common:actions.cancel")}
+            icon="close"
+            tone="danger"
+            isLoading={isCancelling}
+            onPress={cancelRide}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}

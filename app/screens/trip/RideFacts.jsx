@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import Banner from "../../components/Banner";
+import StatRow from "../../components/StatRow";
+import Text from "../../components/Text";
+import { formatDuration, formatKilometers, formatNumber } from "../../utils/format";
+import RideEndpoints from "./RideEndpoints";
+
+/** The billed distance, duration, addresses and points of a completed ride. */
+export default function RideFacts({ ride }) {
+  const { t } = useTranslation("trip");
+  const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;
+  const stats = [
+    { label: t("receipt.distance"), value: formatKilometers(ride.distanceKm) },
+    { label: t("receipt.duration"), value: formatDuration(durationSeconds) },
+    { label: t("receipt.estimate"), value: formatNumber(ride.estFareLbp) },
+  ];
+  return (
+    <>
+      <StatRow stats={stats} />
+      <RideEndpoints ride={ride} />
+      {ride.viewerRole === "rider" && (
+        <Banner
+          icon="gift"
+          tone="brand"
+          title={t("receipt.pointsEarned")}
+          action={
+            <Text variant="button" weight="bold" color="brandTextStrong" isLeftToRight>
+              +{ride.pointsEarned}
+            </Text>
+          }
+        />
+      )}
+    </>
+  );
+}

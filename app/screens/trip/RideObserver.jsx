@@ -1,0 +1,39 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { useGetActiveRideQuery } from "../../api/generated/endpoints";
+import { selectClockOffsetMs } from "../../store/core/clockSlice";
+import { selectIsForeground } from "../../store/core/connectionSlice";
+import { rideEndingSeen, selectCurrentRide } from "../../store/rider/ridesSlice";
+import { showToast } from "../../utils/toast";
+import { buildRouteStack, getOutcomePresentation, getRideOutcome } from "./rideNavigation";
+
+/** Opens the rider's ride when it starts or the app restarts, and shows how it ended. */
+export default function RideObserver() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const ride = useSelector(selectCurrentRide);
+  const isForeground = useSelector(selectIsForeground);
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
+  const presentedKeyRef = useRef(null);
+  useGetActiveRideQuery();
+
+  useEffect(() => {
+    if (!ride || !isForeground) return;
+    const outcome = getRideOutcome(ride);
+    const key = `${ride.id}:${outcome}`;
+    if (presentedKeyRef.current === key) return;
+    presentedKeyRef.current = key;
+
+    const { route, message } = getOutcomePresentation(ride, Date.now() + clockOffsetMs);
+    navigation.dispatch((state) => {
+      const routes = buildRouteStack(state.routes, route);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+    if (message) showToast("info", message);
+    // A receipt counts as seen only when the rider closes it.
+    if (outcome !== "active" && outcome !== "completed") dispatch(rideEndingSeen(ride.id));
+  }, [ride, isForeground, clockOffsetMs, navigation, dispatch]);
+
+  return null;
+}

@@ -1,0 +1,22 @@
+import StepProgress from "../../components/StepProgress";
+import { getRideStage } from "../../utils/rides";
+import DriverSummary from "./DriverSummary";
+import EtaTile from "./EtaTile";
+import FareCard from "./FareCard";
+import PinCard from "./PinCard";
+import StageHeading from "./StageHeading";
+
+const STAGES = ["accepted", "arriving", "in_progress", "dropped_off"];
+
+export default function RideStatus({ ride }) {
+  const stage = getRideStage(ride);
+  const isDriving = stage === "accepted" || stage === "in_progress";
+  return (
+    <>
+      <StageHeading ride={ride} trailing={isDriving && <EtaTile ride={ride} />} />
+      <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
+      {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
+      <DriverSummary ride={ride} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import PagedList from "../../components/PagedList";
+import Screen from "../../components/Screen";
+import SegmentedControl from "../../components/SegmentedControl";
+import RoadIllustration from "../../components/art/RoadIllustration";
+import { SPACING } from "../../constants/theme";
+import { selectHasRole } from "../../store/core/sessionSlice";
+import RideCard from "./RideCard";
+import { useRideHistory } from "./useRideHistory";
+
+const HOME_ROUTE_NAMES = { driver: "DriverHome", rider: "Home" };
+
+export default function RidesScreen({ navigation }) {
+  const { t } = useTranslation("trip");
+  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
+  const [selectedRole, setSelectedRole] = useState("driver");
+  const role = isDriver ? selectedRole : "rider";
+  const history = useRideHistory(role);
+
+  const roleOptions = Object.keys(HOME_ROUTE_NAMES).map((value) => ({
+    value,
+    title: t(`history.${value}.tab`),
+  }));
+
+  const emptyState = (
+    <EmptyState
+      illustration={<RoadIllustration />}
+      title={t("history.emptyTitle")}
+      message={t(`history.${role}.emptyMessage`)}
+    >
+      <Button
+        title={t(`history.${role}.emptyAction`)}
+        isCompact
+        onPress={() => navigation.navigate(HOME_ROUTE_NAMES[role])}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen header={{ title: t("history.title"), navigationButton: "menu" }} isScrollable={false}>
+      {isDriver && (
+        <SegmentedControl
+          label={t("history.title")}
+          options={roleOptions}
+          value={role}
+          onChange={setSelectedRole}
+          style={styles.tabs}
+        />
+      )}
+      <PagedList
+        key={role}
+        list={history}
+        emptyState={emptyState}
+        renderItem={({ item }) => <RideCard ride={item} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.small },
+});

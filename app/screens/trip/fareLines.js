@@ -1,0 +1,20 @@
+/** Returns the `{ key, amountLbp }` lines that add up to the breakdown's total. */
+export function listFareLines(breakdown) {
+  const { baseLbp, distanceLbp, roundingLbp, totalLbp } = breakdown;
+  const lines = [
+    { key: "base", amountLbp: baseLbp },
+    { key: "distance", amountLbp: distanceLbp },
+  ];
+  const remainderLbp = totalLbp - baseLbp - distanceLbp;
+  // The cap and the minimum each set the total outright, which makes the rounding irrelevant.
+  if (breakdown.isCapApplied) return [...lines, { key: "cap", amountLbp: remainderLbp }];
+  if (breakdown.isMinimumApplied) return [...lines, { key: "minimum", amountLbp: remainderLbp }];
+  return roundingLbp > 0 ? [...lines, { key: "rounding", amountLbp: roundingLbp }] : lines;
+}
+
+/** Returns the rule that set the final fare: `estimate`, `cap`, `minimum` or `gps`. */
+export function getFareRule({ distanceSource, fareBreakdown }) {
+  if (distanceSource === "estimate") return "estimate";
+  if (fareBreakdown.isCapApplied) return "cap";
+  return fareBreakdown.isMinimumApplied ? "minimum" : "gps";
+}

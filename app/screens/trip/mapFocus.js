@@ -1,0 +1,18 @@
+import { getRideEndpoints, getRideStage } from "../../utils/rides";
+
+/** Returns the coordinates that the camera frames at the ride's stage. */
+export function getMapFocus(ride) {
+  const { pickup, destination } = getRideEndpoints(ride);
+  switch (getRideStage(ride)) {
+    case "requested":
+      return [pickup];
+    case "accepted":
+      return [pickup, ride.driverPosition, ...ride.approach.route];
+    case "arriving":
+      return [pickup, ride.driverPosition];
+    case "dropped_off":
+      return [destination, ride.driverPosition];
+    default:
+      return [pickup, destination, ride.driverPosition, ...ride.route];
+  }
+}

@@ -1,0 +1,19 @@
+import { i18n } from "../../locales/i18n";
+import { getFirstName } from "../../utils/text";
+
+/** A deleted account has no name, so its role stands in. */
+export function getDriverName(ride) {
+  return getFirstName(ride.driver.name) || i18n.t("trip:roles.driver");
+}
+
+export function getRiderName(ride) {
+  return getFirstName(ride.riderName) || i18n.t("trip:roles.rider");
+}
+
+export function getCounterpartName(ride) {
+  return ride.viewerRole === "rider" ? getDriverName(ride) : getRiderName(ride);
+}
+
+export function describeVehicle({ vehicleColour }) {
+  return i18n.t("trip:vehicle", { color: i18n.t(`vehicleColors.${vehicleColour}`) });
+}

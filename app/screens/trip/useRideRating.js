@@ -1,0 +1,24 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useRateRideMutation } from "../../api/generated/endpoints";
+import { useCommand } from "../../hooks/useCommand";
+import { showToast } from "../../utils/toast";
+
+/** A ride is rated once, so the chosen stars stay on the phone until `sendRating`. */
+export function useRideRating(ride, onSent) {
+  const { t } = useTranslation("trip");
+  const [rating, setRating] = useState(0);
+  const { send, isPending } = useCommand(useRateRideMutation(), {
+    onSuccess: () => {
+      showToast("success", t("rating.thanks"));
+      onSent?.();
+    },
+  });
+
+  return {
+    starProps: { sentRating: ride.rating, value: rating, onChange: setRating },
+    canSend: rating > 0 && !ride.rating,
+    isSending: isPending,
+    sendRating: () => send({ rideId: ride.id, body: { rating } }),
+  };
+}
