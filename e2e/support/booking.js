@@ -1,8 +1,11 @@
 import { expect } from "@playwright/test";
 import { tapButton } from "./device.js";
 
-/** A bundled place: the text to type, and the name of its search result in each language. */
-export const DESTINATION_SEARCH = { query: "Sassine", name: /^(Sassine Square|ساحة ساسين)/ };
+/** The text to type and the result's name, for a place 4.2 km by road from PICKUP. */
+export const DESTINATION_SEARCH = {
+  query: "beirut arab univ",
+  name: /Beirut Arab University|جامعة بيروت العربية/,
+};
 
 /** Finds a row or card by a part of its text. */
 export function findRow(page, name) {

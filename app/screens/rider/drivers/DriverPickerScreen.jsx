@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateRideMutation } from "../../../api/generated/endpoints";
 import Badge from "../../../components/Badge";
+import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
 import Column from "../../../components/Column";
 import EmptyState from "../../../components/EmptyState";
@@ -26,9 +27,11 @@ import { useNearbyDrivers } from "./useNearbyDrivers";
 const POLL_INTERVAL_MS = 5000;
 const FRAMED_DRIVER_COUNT = 3;
 
-export default function DriverPickerScreen({ navigation, route: { params: trip } }) {
+/** Route params: `pickup`, `destination`, and a `notice` that says why the last request ended. */
+export default function DriverPickerScreen({ navigation, route }) {
   const { t } = useTranslation("rider");
-  const { pickup, destination } = trip;
+  const { pickup, destination, notice } = route.params;
+  const trip = { pickup, destination };
   const { searchRadiusMeters } = useConfig();
   const estimate = useEstimate(trip).currentData;
   const { drivers, error, refetch } = useNearbyDrivers(pickup, POLL_INTERVAL_MS);
@@ -109,6 +112,7 @@ export default function DriverPickerScreen({ navigation, route: { params: trip }
           <PinMarker kind="pickup" coordinate={pickup} />
         </>
       }
+      notice={notice && <Banner icon="information-circle" message={notice} />}
       footer={
         isEmpty && (
           <>
