@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { createOnlineDriver, sendFix } from "./rides.js";
 
 /** POST /dev/users places each new owner's store here, in Tripoli. */
 export const STORE_POSITION = { lat: 34.4367, lng: 35.8497 };
@@ -9,22 +10,14 @@ export function createStoreOwner(api, options) {
   return api.createUser({ name: "Rima Saab", roles: ["store"], ...options });
 }
 
-export async function reportCourierPosition(courier, position) {
-  const fix = { ...position, accuracyMeters: 10, recordedAt: await courier.getServerTime() };
-  return courier.post("/driver/locations", { locations: [fix] });
-}
-
 /** Creates a driver who is online near the store. */
-export async function createCourier(api, options) {
-  const courier = await api.createUser({ name: "Karim Haddad", roles: ["driver"], ...options });
-  await courier.put("/driver/status", { status: "online" });
-  await reportCourierPosition(courier, COURIER_POSITION);
-  return courier;
+export function createCourier(api, options) {
+  return createOnlineDriver(api, COURIER_POSITION, options);
 }
 
 export async function waitForDeliveryOffer(courier, order) {
   async function getOfferedDeliveryId() {
-    return (await reportCourierPosition(courier, COURIER_POSITION)).offer?.deliveryId;
+    return (await sendFix(courier, COURIER_POSITION)).offer?.deliveryId;
   }
   await expect.poll(getOfferedDeliveryId, { timeout: 20_000 }).toBe(order.id);
 }

@@ -1,0 +1,158 @@
+import {
+  advanceOrder,
+  createCourier,
+  createOrder,
+  createStoreOwner,
+} from "../support/deliveries.js";
+import { setOffline } from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import {
+  createShareUrl,
+  openDeliveryPage,
+  triggerPoll,
+  waitForMap,
+  waitForPanelState,
+} from "../support/linkPages.js";
+import { advanceRide, createRide, moveDriver } from "../support/rides.js";
+
+const DAMASCUS = { latitude: 33.5138, longitude: 36.2765 };
+const HOUR_SECONDS = 3600;
+
+async function pollUntilState(page, state) {
+  await triggerPoll(page);
+  await waitForPanelState(page, state);
+}
+
+describeEachLanguage(() => {
+  test("delivery page from location to delivery", async ({ api, openPage, captureScreen }) => {
+    const owner = await createStoreOwner(api);
+    const order = await createOrder(owner);
+    const page = await openDeliveryPage(openPage, api, order);
+    await waitForMap(page);
+    await captureScreen(page, "link-location");
+
+    await page.locator("#share-location").click();
+    await expect(page.locator("[data-alert=location_denied]")).toBeVisible();
+    await captureScreen(page, "link-location-denied");
+
+    await page.context().grantPermissions(["geolocation"]);
+    await page.context().setGeolocation(DAMASCUS);
+    await page.locator("#share-location").click();
+    await expect(page.locator("[data-alert=outside_service_area]")).toBeVisible();
+    await captureScreen(page, "link-outside-area");
+
+    await page.locator("[data-open-view=search]").click();
+    await page.getByRole("searchbox").fill("qqqqxx");
+    await expect(page.locator("#no-places")).toBeVisible();
+    await captureScreen(page, "link-search-empty");
+    await page.getByRole("searchbox").fill("mina");
+    await expect(page.getByRole("listitem").first()).toBeVisible();
+    await captureScreen(page, "link-search");
+
+    await page.getByRole("listitem").first().click();
+    await captureScreen(page, "link-pin");
+    await page.locator("#confirm-pin").click();
+    await waitForPanelState(page, "awaiting_acceptance");
+    await captureScreen(page, "link-fee");
+
+    await page.getByRole("textbox").fill("Haddad building, 3rd floor");
+    await page.locator("#accept").click();
+    await waitForPanelState(page, "searching");
+    await captureScreen(page, "link-searching");
+
+    const courier = await createCourier(api, { name: "Abdel Rahman Al-Moukaddem" });
+    for (const state of ["assigned", "picked_up", "delivered"]) {
+      await advanceOrder(owner, order, state, courier);
+      await pollUntilState(page, state);
+      await captureScreen(page, `link-${state.replace("_", "-")}`);
+    }
+  });
+
+  test("delivery page without a delivery", async ({ api, openPage, captureScreen }) => {
+    const owner = await createStoreOwner(api);
+    const order = await createOrder(owner, {
+      state: "awaiting_acceptance",
+      collectAmountLbp: 1_250_000,
+    });
+    const page = await openDeliveryPage(openPage, api, order);
+    await waitForMap(page);
+    await captureScreen(page, "link-fee-with-goods");
+
+    await setOffline(page, true);
+    await page.locator("#accept").click();
+    await expect(page.getByRole("alert")).toBeVisible();
+    await captureScreen(page, "link-offline");
+    await setOffline(page, false);
+
+    await page.locator("[data-decline]:visible").click();
+    await captureScreen(page, "link-decline-confirmation");
+    await page.locator("[value=decline]").click();
+    await waitForPanelState(page, "declined");
+    await captureScreen(page, "link-declined");
+
+    const cancelledOrder = await createOrder(owner, { state: "cancelled" });
+    const courier = await createCourier(api);
+    const failedOrder = await createOrder(owner, { state: "picked_up", courier });
+    await courier.post(`/deliveries/${failedOrder.id}/fail`, { reason: "wrong_address" });
+    const unassignedOrder = await createOrder(owner, { state: "searching" });
+    await api.advanceClock(HOUR_SECONDS);
+    await expect
+      .poll(() => owner.get(`/deliveries/${unassignedOrder.id}`))
+      .toMatchObject({ state: "cancelled" });
+    for (const [name, token] of [
+      ["cancelled", cancelledOrder.linkToken],
+      ["not-delivered", failedOrder.linkToken],
+      ["unknown", "unknown"],
+      ["no-driver", unassignedOrder.linkToken],
+    ]) {
+      await page.goto(`${api.url}/d/${token}`);
+      await captureScreen(page, `link-${name}`);
+    }
+
+    await api.advanceClock(24 * HOUR_SECONDS);
+    await page.reload();
+    await captureScreen(page, "link-expired");
+  });
+
+  test("shared trip page", async ({ api, openPage, captureScreen }) => {
+    const trip = await createRide(api, "accepted");
+    const page = await openPage();
+    await page.goto(await createShareUrl(trip));
+    await waitForMap(page);
+    await captureScreen(page, "shared-trip-accepted");
+
+    for (const state of ["arriving", "in_progress"]) {
+      await advanceRide(trip, state);
+      await pollUntilState(page, state);
+      await captureScreen(page, `shared-trip-${state.replace("_", "-")}`);
+    }
+
+    await moveDriver(trip.driver, { lat: 33.8915, lng: 35.497 });
+    await api.advanceClock(120);
+    await triggerPoll(page);
+    await expect(page.locator("#progress .notice")).toBeVisible();
+    await captureScreen(page, "shared-trip-stale");
+
+    await advanceRide(trip, "completed");
+    await pollUntilState(page, "completed");
+    await captureScreen(page, "shared-trip-completed");
+
+    await api.advanceClock(HOUR_SECONDS);
+    await page.reload();
+    await captureScreen(page, "shared-trip-ended");
+  });
+
+  test("link pages on a desktop", async ({ api, openPage, captureScreen }) => {
+    const order = await createOrder(await createStoreOwner(api), { state: "awaiting_acceptance" });
+    const page = await openDeliveryPage(openPage, api, order, { isDesktop: true });
+    await waitForMap(page);
+    await captureScreen(page, "link-fee");
+
+    await page.goto(await createShareUrl(await createRide(api, "in_progress")));
+    await waitForMap(page);
+    await captureScreen(page, "shared-trip-in-progress");
+
+    await page.goto(`${api.url}/t/unknown`);
+    await captureScreen(page, "shared-trip-unknown");
+  });
+});

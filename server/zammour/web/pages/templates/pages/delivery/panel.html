@@ -1,0 +1,55 @@
+{% from "macros.html" import render_icon -%}
+{% from "pages/macros.html" import render_driver, render_outcome, render_panel, render_steps with context -%}
+
+{% macro render_address(details, is_editable=false) -%}
+<div class="card row address">
+  {{ render_icon("location") }}
+  <div class="row-text">
+    <strong><bdi>{{ order.destination_name[get_request_locale()] }}</bdi></strong>
+    <p class="secondary"><bdi>{{ details }}</bdi></p>
+  </div>
+  {%- if is_editable %}
+  <button class="button button-compact button-link" data-open-view="methods">{{ _("Change") }}</button>
+  {%- endif %}
+</div>
+{%- endmacro -%}
+
+{% macro render_payment() -%}
+<dl id="payment" class="payment" data-fee-lbp="{{ order.fee_lbp }}">
+  {%- if order.collect_amount_lbp %}
+  <div><dt>{{ _("Delivery fee") }}</dt><dd>{{ order.fee_lbp | format_money }}</dd></div>
+  <div><dt>{{ _("Your order") }}</dt><dd>{{ order.collect_amount_lbp | format_money }}</dd></div>
+  {%- endif %}
+  <div class="payment-total">
+    <dt>
+      <strong>{{ _("Total") if order.collect_amount_lbp else _("Delivery fee") }}</strong>
+      <small>{{ _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}</small>
+    </dt>
+    <dd>{{ (order.fee_lbp + (order.collect_amount_lbp or 0)) | format_money }}</dd>
+  </div>
+</dl>
+{%- endmacro -%}
+
+{# The store can restart the search of an order that found no driver. -#}
+{% call render_panel(order, is_final=order.ended_at and order.cancel_reason != "no_driver") %}
+  {%- if order.state == "awaiting_acceptance" %}
+    {{ render_address(_("%(distance)s from the store", distance=order.distance_meters | format_distance), is_editable=true) }}
+    {{ render_payment() }}
+  {%- elif order.state in ("searching", "assigned", "picked_up") %}
+    {% include "pages/delivery/progress.html" %}
+    {{ render_steps({"searching": 1, "assigned": 2, "picked_up": 3}[order.state], 3) }}
+    {{ render_driver(order.driver) if order.driver else render_address(order.building_note) }}
+    {{ render_payment() }}
+  {%- elif order.state == "delivered" %}
+    {{ render_outcome("checkmark-circle", "success", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_datetime("HH:mm"))) }}
+    {{ render_payment() }}
+  {%- elif order.state == "declined" %}
+    {{ render_outcome("close-circle", "neutral", _("You declined this delivery"), _("There's no fee to pay. If you change your mind, ask the store for a new link.")) }}
+  {%- elif order.cancel_reason == "no_driver" %}
+    {{ render_outcome("time", "warning", _("No driver was available"), _("We've told the store. If they send your order again, you'll see it here.")) }}
+  {%- elif order.cancel_reason == "not_delivered" %}
+    {{ render_outcome("alert-circle", "danger", _("We couldn't deliver"), _("The driver is taking your order back. Contact the store to arrange another delivery.")) }}
+  {%- elif order.state == "cancelled" %}
+    {{ render_outcome("close-circle", "danger", _("Delivery cancelled"), _("There's no fee to pay. Contact the store if you still want your order.")) }}
+  {%- endif %}
+{% endcall %}

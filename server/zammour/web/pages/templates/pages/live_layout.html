@@ -1,0 +1,27 @@
+{# A page whose sheet has a polled panel, beside a map. #}
+{% extends "pages/layout.html" %}
+{% from "macros.html" import render_icon %}
+
+{% block page_class %}system-fonts{% endblock %}
+
+{% block banner %}
+  <div role="status">
+    <p id="connection-notice" class="notice page-banner" hidden>
+      {{- render_icon("cloud-offline") }}{{ _("No connection. This page will update when it's back.") -}}
+    </p>
+    <p id="announcement" class="visually-hidden"></p>
+    <noscript>
+      <p class="notice page-banner">{{ _("Turn on JavaScript, or open this link in another browser.") }}</p>
+    </noscript>
+  </div>
+{% endblock %}
+
+{% block map %}
+  <div id="map-layer" class="map-layer" hidden>
+    <div id="map" class="map" dir="ltr" data-labels='{{ {"Map.Title": _("Map")} | tojson }}'></div>
+    {% block map_overlay %}{% endblock %}
+    <button id="recenter" class="button icon-button recenter-button" aria-label="{{ _('Recentre the map') }}" hidden>
+      {{- render_icon("navigate") -}}
+    </button>
+  </div>
+{% endblock %}

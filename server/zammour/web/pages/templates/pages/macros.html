@@ -1,0 +1,60 @@
+{% from "macros.html" import render_icon %}
+
+{# The element that pages/panel.js replaces. A final panel ends the polling and has no map. #}
+{% macro render_panel(job, is_final=false) -%}
+<section id="panel" class="stack" data-version="{{ job.version }}" data-state="{{ job.state }}"
+  data-poll-seconds="{{ 30 if job.ended_at else settings.location_interval_seconds }}"{{ " data-final" if is_final }}>
+  {{- caller() -}}
+</section>
+{%- endmacro %}
+
+{% macro render_outcome(icon, tone, heading, message, heading_tag="h2") -%}
+<div class="outcome">
+  <span class="dialog-icon tone-{{ tone }}">{{ render_icon(icon) }}</span>
+  <{{ heading_tag }} class="title">{{ heading }}</{{ heading_tag }}>
+  <p>{{ message }}</p>
+</div>
+{%- endmacro %}
+
+{# The part of a panel that changes with the driver's position. `extra_seconds` is added to the ETA. #}
+{% macro render_progress(position, heading, message, has_eta=true, extra_seconds=0) -%}
+<div id="progress" class="stack"
+  {%- if position %} data-position='{{ {"lat": position.lat, "lng": position.lng, "heading": position.heading} | tojson }}'{% endif %}>
+  <div class="row">
+    <div class="row-text"><h2>{{ heading }}</h2><p class="secondary">{{ message }}</p></div>
+    {%- if position and has_eta %}
+    {%- set minutes = [1, ((position.eta_seconds + extra_seconds) / 60) | round | int] | max %}
+    <p class="eta"><strong>{{ minutes }}</strong> {{ ngettext("min", "min", minutes) }}</p>
+    {%- endif %}
+  </div>
+  {%- if position and (get_now() - position.recorded_at).total_seconds() > settings.stale_position_seconds %}
+  <p class="notice tone-warning">
+    {{- render_icon("time") -}}
+    {{ _("Position last updated %(age)s", age=(position.recorded_at - get_now()) | timedeltaformat(add_direction=true)) -}}
+  </p>
+  {%- endif %}
+</div>
+{%- endmacro %}
+
+{% macro render_steps(current_step, step_count) -%}
+<div class="steps" aria-hidden="true">
+  {%- for step in range(1, step_count + 1) -%}
+  <span class="step{{ ' step-done' if step < current_step }}{{ ' step-current' if step == current_step }}"></span>
+  {%- endfor -%}
+</div>
+{%- endmacro %}
+
+{% macro render_driver(driver) -%}
+{% set name = driver.user.name or _("Driver") -%}
+<div class="card row">
+  <span class="avatar tone-brand" aria-hidden="true">{{ name[0] | upper }}</span>
+  <div class="row-text">
+    <strong><bdi>{{ name }}</bdi></strong>
+    <p class="secondary">
+      {{- _("%(colour)s tuk-tuk", colour=vehicle_colours[driver.vehicle_colour]) }}
+      {%- if driver.rating %} <span class="rating">{{ render_icon("star") }} {{ "%.1f" % driver.rating }}</span>{% endif -%}
+    </p>
+  </div>
+  <p><span class="visually-hidden">{{ _("Plate") }}</span> <span class="plate" dir="ltr">{{ driver.plate }}</span></p>
+</div>
+{%- endmacro %}

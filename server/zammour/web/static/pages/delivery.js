@@ -1,0 +1,25 @@
+import { loadDeferredAssets } from "./deferred-assets.js";
+import { setUpAcceptance } from "./delivery/acceptance.js";
+import { API_PATH } from "./delivery/commands.js";
+import { setUpGeolocation } from "./delivery/geolocation.js";
+import { setUpPinPicker } from "./delivery/pin-picker.js";
+import { setUpPlaceSearch } from "./delivery/place-search.js";
+import { setUpViews } from "./delivery/views.js";
+import { startPolling } from "./panel.js";
+
+function buildMapContent({ store, dropLat, dropLng, route, approach }) {
+  const storePin = { coordinate: store, icon: "storefront" };
+  const customerPin = { coordinate: { lat: dropLat, lng: dropLng }, icon: "home" };
+  return {
+    pins: dropLat === null ? [storePin] : [storePin, customerPin],
+    currentRoute: approach?.route ?? route,
+    upcomingRoute: approach ? route : [],
+  };
+}
+
+setUpViews();
+setUpGeolocation();
+setUpPlaceSearch();
+setUpAcceptance();
+startPolling();
+loadDeferredAssets({ apiPath: API_PATH, buildMapContent }).then(setUpPinPicker);

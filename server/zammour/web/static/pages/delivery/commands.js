@@ -1,0 +1,25 @@
+import { getPanelData, refreshPanel } from "../panel.js";
+import { callApi, LINK_TOKEN } from "../requests.js";
+import { hideAlerts, showAlert, showViewOfState } from "./views.js";
+
+export const API_PATH = `/delivery-links/${LINK_TOKEN}`;
+
+let isSending = false;
+
+/** Posts `location`, `accept` or `decline`, with progress on `button`. Ignores a second tap. */
+export async function sendCommand(name, body, button) {
+  if (isSending) return;
+  isSending = true;
+  button.setAttribute("aria-busy", "true");
+  hideAlerts();
+
+  const previousState = getPanelData().state;
+  const { error } = await callApi(`${API_PATH}/${name}`, { body });
+  if (error?.code !== "request_failed") await refreshPanel();
+  isSending = false;
+  button.removeAttribute("aria-busy");
+
+  // A new state explains a refusal better than an alert does.
+  if (error && getPanelData().state === previousState) showAlert(error.code);
+  else showViewOfState();
+}

@@ -1,0 +1,48 @@
+import { callApi } from "../requests.js";
+import { API_PATH } from "./commands.js";
+import { proposeLocation } from "./pin-picker.js";
+import { getView, hideAlerts, showAlert } from "./views.js";
+
+const DEBOUNCE_MS = 300;
+
+const input = document.getElementById("place-query");
+const list = document.getElementById("places");
+let debounceTimer;
+
+function createPlaceItem({ name, names, area, lat, lng }) {
+  const item = document.getElementById("place-template").content.cloneNode(true);
+  item.querySelector("strong").textContent = name;
+  item.querySelector(".secondary").textContent = area;
+  const button = item.querySelector("button");
+  button.addEventListener("click", () =>
+    proposeLocation({ lat, lng, destinationName: names }, button),
+  );
+  return item;
+}
+
+async function searchPlaces() {
+  const query = input.value.trim();
+  list.setAttribute("aria-busy", "true");
+  const { items = [], error } = query
+    ? await callApi(`${API_PATH}/places`, { query: { query } })
+    : {};
+  if (query !== input.value.trim()) return;
+
+  list.removeAttribute("aria-busy");
+  list.replaceChildren(...items.map(createPlaceItem));
+  document.getElementById("no-places").hidden = !query || Boolean(error) || items.length > 0;
+  if (error && getView() === "search") showAlert(error.code);
+}
+
+function scheduleSearch() {
+  hideAlerts();
+  clearTimeout(debounceTimer);
+  debounceTimer = setTimeout(searchPlaces, DEBOUNCE_MS);
+}
+
+export function setUpPlaceSearch() {
+  input.addEventListener("input", scheduleSearch);
+  input.addEventListener("keydown", ({ key }) => {
+    if (key === "Enter") scheduleSearch();
+  });
+}

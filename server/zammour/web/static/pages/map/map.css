@@ -1,0 +1,110 @@
+.map-layer {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+  transition: opacity 0.3s;
+}
+
+.map-layer[data-map-state="drawing"] {
+  opacity: 0;
+  pointer-events: none;
+}
+
+.map.maplibregl-map {
+  block-size: 100%;
+  font: inherit;
+}
+
+.map .maplibregl-ctrl-bottom-right {
+  inset-block-end: var(--sheet-overlap);
+  font-size: 0.625rem;
+}
+
+.recenter-button {
+  position: absolute;
+  inset-block-start: var(--gap);
+  inset-inline-end: var(--gutter);
+  background: var(--color-surface);
+  box-shadow: var(--shadow-raised);
+}
+
+.pin {
+  position: relative;
+  display: grid;
+  place-items: center;
+  inline-size: 36px;
+  block-size: 36px;
+  margin-block-end: 7px;
+  border: 3px solid var(--color-surface);
+  border-radius: 50%;
+  background: var(--color-orange);
+  color: var(--color-surface);
+  font-size: var(--font-size-caption);
+  filter: drop-shadow(0 2px 3px var(--color-backdrop));
+}
+
+.pin::after {
+  content: "";
+  position: absolute;
+  inset-block-start: 100%;
+  border: 7px solid transparent;
+  border-block-start: 10px solid var(--color-surface);
+}
+
+.pin-end {
+  background: var(--color-text);
+}
+
+/* The tip is on the map's centre. */
+.center-pin {
+  position: absolute;
+  inset: auto 0 50%;
+  margin-inline: auto;
+  pointer-events: none;
+}
+
+[data-view="pin"] :is(.recenter-button, .map .pin-end) {
+  display: none;
+}
+
+.vehicle-marker {
+  display: grid;
+  place-items: center;
+  inline-size: 60px;
+  block-size: 60px;
+  border-radius: 50%;
+  background: color-mix(in srgb, var(--color-orange) 18%, transparent);
+  color: var(--color-orange);
+}
+
+.vehicle-marker svg {
+  inline-size: 28px;
+}
+
+.vehicle-marker[data-colour="red"] {
+  color: #c81e1e;
+}
+
+.vehicle-marker[data-colour="blue"] {
+  color: #1d4ed8;
+}
+
+.vehicle-marker[data-colour="green"] {
+  color: #0f8a52;
+}
+
+.vehicle-marker[data-colour="yellow"] {
+  color: #eab308;
+}
+
+.vehicle-marker[data-colour="white"] {
+  color: #e4e1dc;
+}
+
+.vehicle-marker[data-colour="black"] {
+  color: #1f2937;
+}
+
+.vehicle-marker[data-colour="purple"] {
+  color: #7e22ce;
+}

@@ -1,0 +1,166 @@
+.payment {
+  padding: var(--gap) 14px;
+  border-radius: var(--radius-card);
+  background: var(--color-selected);
+  font-size: var(--font-size-secondary);
+}
+
+.payment div {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: var(--gap);
+}
+
+.payment-total {
+  font-size: var(--font-size-body);
+}
+
+.payment-total:not(:first-child) {
+  margin-block-start: 8px;
+  padding-block-start: 8px;
+  border-block-start: 1px dashed var(--color-amber);
+}
+
+.payment-total small {
+  display: block;
+  color: var(--color-warning-text);
+  font-size: var(--font-size-caption);
+}
+
+dd {
+  font-weight: 600;
+}
+
+.payment-total dd,
+.eta strong {
+  font-size: var(--font-size-heading);
+  font-weight: 700;
+}
+
+.eta {
+  display: grid;
+  min-inline-size: 58px;
+  padding: 8px;
+  border-radius: var(--radius-card);
+  background: var(--color-text);
+  color: var(--color-surface);
+  font-size: var(--font-size-caption);
+  line-height: 1.25;
+  text-align: center;
+}
+
+.steps {
+  display: flex;
+  gap: 4px;
+}
+
+.step {
+  flex: 1;
+  block-size: 5px;
+  border-radius: var(--radius-pill);
+  background: var(--color-border);
+}
+
+.step-done,
+.step-current {
+  background: var(--gradient-brand);
+}
+
+.rating {
+  display: inline-block;
+  margin-inline-start: 4px;
+}
+
+.rating .icon {
+  color: var(--color-warning);
+  font-size: 0.8em;
+  vertical-align: -0.15em;
+}
+
+.plate {
+  display: block;
+  padding: 1px 6px 1px 13px;
+  border: 1px solid var(--color-input-border);
+  border-radius: 6px;
+  background: linear-gradient(90deg, #1d4ed8 7px, transparent 0);
+  font-size: var(--font-size-caption);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.endpoints div {
+  position: relative;
+  padding-block: 2px;
+  padding-inline-start: 28px;
+}
+
+.endpoints div::before {
+  content: "";
+  position: absolute;
+  inset-block-start: 18px;
+  inset-inline-start: 2px;
+  inline-size: 14px;
+  block-size: 14px;
+  border: 4px solid;
+  border-radius: 4px;
+}
+
+.endpoints div:first-child::before {
+  border-radius: 50%;
+  color: var(--color-orange);
+}
+
+.endpoints div:first-child::after {
+  content: "";
+  position: absolute;
+  inset-block: 36px -14px;
+  inset-inline-start: 8px;
+  border-inline-start: 2px dotted var(--color-input-border);
+}
+
+.emergency-numbers {
+  display: flex;
+  gap: 8px;
+  margin-block-start: -4px;
+}
+
+.emergency-numbers .button {
+  flex: auto;
+  flex-direction: column;
+  gap: 0;
+  padding: 6px;
+  border-radius: var(--radius-card);
+  font-size: var(--font-size-caption);
+  font-weight: 400;
+  text-align: center;
+}
+
+.emergency-numbers strong {
+  font-size: var(--font-size-secondary);
+}
+
+.outcome {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding-block: var(--gap);
+  text-align: center;
+}
+
+.outcome p {
+  color: var(--color-text-secondary);
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .step-current {
+    animation: pulse 0.9s ease-in-out infinite alternate;
+  }
+}
+
+@keyframes pulse {
+  to {
+    opacity: 0.35;
+  }
+}

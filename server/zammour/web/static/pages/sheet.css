@@ -1,0 +1,142 @@
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: var(--gap);
+}
+
+.stack > * {
+  flex-shrink: 0;
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: var(--gap);
+}
+
+.row-text {
+  display: grid;
+  flex: 1;
+}
+
+h2,
+.heading {
+  font-weight: 700;
+  line-height: 1.4;
+}
+
+.overline {
+  margin-block-end: -10px;
+  color: var(--color-orange-text);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+}
+
+.card {
+  padding: var(--gap) 14px;
+}
+
+/* iOS zooms in on a field whose text is smaller than 16px. */
+.input {
+  font-size: 1rem;
+  resize: none;
+  field-sizing: content;
+}
+
+.button-row {
+  display: flex;
+  gap: var(--gap);
+}
+
+.button-row .button {
+  flex: auto;
+}
+
+.button-row .button-primary {
+  flex-grow: 6;
+}
+
+.sticky-actions {
+  position: sticky;
+  inset-block-end: 0;
+  background: var(--color-surface);
+  box-shadow: 0 var(--gap) 0 var(--gutter) var(--color-surface);
+}
+
+/* Lets the form's buttons stick to the bottom of the sheet. */
+#acceptance-form {
+  display: contents;
+}
+
+.button-compact {
+  min-block-size: var(--touch-target);
+  padding-inline: var(--gap);
+  font-size: var(--font-size-body);
+}
+
+.button-link {
+  margin-block: -6px;
+  padding-inline: 4px;
+  background: none;
+  color: var(--color-orange-text);
+  white-space: nowrap;
+}
+
+.icon-button {
+  flex: none;
+  inline-size: var(--touch-target);
+  min-block-size: var(--touch-target);
+  padding: 0;
+}
+
+[aria-busy] > .icon {
+  display: none;
+}
+
+button[aria-busy]::before,
+ul[aria-busy]:empty::before {
+  content: "";
+  display: block;
+  inline-size: 1.1em;
+  block-size: 1.1em;
+  border: 2px solid;
+  border-inline-end-color: transparent;
+  border-radius: 50%;
+  animation: spin 0.8s linear infinite;
+}
+
+ul[aria-busy]::before {
+  margin: var(--gutter) auto;
+}
+
+.place {
+  inline-size: 100%;
+  padding: 10px 0;
+  border: 0;
+  border-block-end: 1px solid var(--color-border);
+  background: none;
+  text-align: start;
+  cursor: pointer;
+}
+
+.place:is(:hover, :active) {
+  background: var(--color-panel);
+}
+
+.address > .icon {
+  color: var(--color-orange);
+  font-size: var(--font-size-heading);
+}
+
+/* A second line would resize the map under the pin. */
+#pin-address {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+@keyframes spin {
+  to {
+    transform: rotate(1turn);
+  }
+}

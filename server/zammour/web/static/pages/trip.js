@@ -1,0 +1,17 @@
+import { loadDeferredAssets } from "./deferred-assets.js";
+import { startPolling } from "./panel.js";
+import { LINK_TOKEN } from "./requests.js";
+
+function buildMapContent({ pickup, destination, route, startedAt }) {
+  return {
+    pins: [
+      { coordinate: pickup, icon: "person" },
+      { coordinate: destination, icon: "flag" },
+    ],
+    currentRoute: startedAt ? route : [],
+    upcomingRoute: startedAt ? [] : route,
+  };
+}
+
+startPolling();
+loadDeferredAssets({ apiPath: `/shared-trips/${LINK_TOKEN}`, buildMapContent });
