@@ -4,6 +4,7 @@ import re
 from typing import Any
 
 from sqlalchemy import ColumnElement, Index, func, select, text
+from sqlalchemy.orm import aliased
 
 from zammour.accounts.models import User
 from zammour.accounts.service import create_account, find_user_by_phone
@@ -31,14 +32,9 @@ def search_users(query: str, cursor: Cursor | None) -> Page[User]:
     statement = select(User).where(User.deleted_at.is_(None))
     if search_terms := _build_search_terms(query):
         search_query = func.to_tsquery(SEARCH_CONFIGURATION, _fold_arabic_letters(search_terms))
+        matches = statement.where(SEARCH_VECTOR.bool_op("@@")(search_query))
         # Without MATERIALIZED, PostgreSQL may walk the whole table in page order for a rare name.
-        matches = (
-            select(User.id)
-            .where(SEARCH_VECTOR.bool_op("@@")(search_query))
-            .cte()
-            .prefix_with("MATERIALIZED")
-        )
-        statement = statement.join(matches, matches.c.id == User.id)
+        statement = select(aliased(User, matches.cte().prefix_with("MATERIALIZED")))
     return fetch_page(statement, cursor)
 
 
