@@ -1,0 +1,119 @@
+import { PNG } from "pngjs";
+import { confirmAction, openConsole, requestChange } from "../support/console.js";
+import { tapButton } from "../support/device.js";
+import { expect, test } from "../support/fixtures.js";
+
+function createPicture(buffer = PNG.sync.write(new PNG({ width: 400, height: 300 }))) {
+  return { name: "gift.png", mimeType: "image/png", buffer };
+}
+
+test("a store, counter staff and gift from the console serve a reservation", async ({
+  api,
+  openPage,
+}) => {
+  const staff = await api.createUser();
+  const member = await api.createUser({ pointsBalance: 120 });
+  const page = await openConsole({ api, openPage }, "stores");
+
+  await page.getByRole("link", { name: "New store" }).click();
+  await page.waitForURL("**/stores/new");
+  await page.getByLabel("Store name").fill("Cedar Books");
+  await page.getByLabel("Owner's mobile number").fill("03 123 456");
+  await page.getByLabel("Location").fill("https://maps.google.com/?q=34.4367,35.8497");
+  await page.getByLabel("Gift pickup").check();
+  await tapButton(page, "Add store");
+  await page.getByLabel("Staff member's mobile number").fill(staff.user.phone);
+  await tapButton(page, "Add staff");
+  await expect(page.getByRole("status")).toHaveText("Staff member added.");
+
+  await page.goto(`${api.url}/console/gifts/new`);
+  await page.getByLabel("Name in English").fill("Notebook");
+  await page.getByLabel("Name in Arabic").fill("دفتر");
+  await page.getByLabel("Cost in points").fill("100");
+  await page.getByLabel("Stock").fill("3");
+  await page.getByLabel("Picture", { exact: true }).setInputFiles(createPicture());
+  await page.getByLabel("Cedar Books").check();
+  await tapButton(page, "Add gift");
+  await expect(page.getByRole("status")).toHaveText("Gift added.");
+
+  const gift = (await member.get("/gifts")).items.find(({ name }) => name.en === "Notebook");
+  const { qrToken } = await member.post(`/gifts/${gift.id}/reserve`, { storeId: gift.storeIds[0] });
+  expect(await staff.post("/scan", { qrToken })).toMatchObject({
+    reservation: { state: "collected" },
+  });
+});
+
+test("clicking the map fills the store's location", async ({ api, openPage }) => {
+  const page = await openConsole({ api, openPage }, "stores/new");
+
+  await page.getByRole("region", { name: "Map" }).click();
+
+  await expect(page.getByLabel("Location")).toHaveValue(/^33\.\d{6}, 35\.\d{6}$/);
+});
+
+test("a pasted location puts the pin on the map", async ({ api, openPage }) => {
+  const page = await openConsole({ api, openPage }, "stores/new");
+
+  await page.getByLabel("Location").fill(`34°26'12.1"N 35°50'58.9"E`);
+
+  await expect(page.getByLabel("Store pin")).toBeInViewport();
+});
+
+test("an oversized gift picture is refused before the upload", async ({ api, openPage }) => {
+  const page = await openConsole({ api, openPage }, "gifts/new");
+  const input = page.getByLabel("Picture", { exact: true });
+
+  await input.setInputFiles(createPicture(Buffer.alloc(11_000_000)));
+
+  await expect(input).toHaveJSProperty(
+    "validationMessage",
+    "This picture is too large. Choose a smaller one.",
+  );
+});
+
+test("leaving a form with unsaved input asks first", async ({ api, openPage }) => {
+  const page = await openConsole({ api, openPage }, "gifts/new");
+  await page.getByLabel("Name in English").fill("Notebook");
+  const dialogPromise = page.waitForEvent("dialog").then((dialog) => dialog.dismiss());
+
+  await page.getByRole("link", { name: "Users" }).click({ noWaitAfter: true });
+
+  await dialogPromise;
+  await expect(page.getByLabel("Name in English")).toHaveValue("Notebook");
+});
+
+test("a corrected application shows its change and is approved", async ({ api, openPage }) => {
+  const applicant = await api.createUser();
+  const { id } = await api.post("/dev/applications", {
+    userId: applicant.user.id,
+    plate: "M 48219",
+  });
+  const page = await openConsole({ api, openPage }, `applications/${id}`);
+
+  await requestChange(page, "Plate", "A digit is missing.");
+  await applicant.sendRequest("PATCH", `/applications/${id}`, { plate: "M 482193" });
+  await applicant.post(`/applications/${id}/submit`);
+  await page.goto(`${api.url}/console/applications/${id}`);
+  await expect(page.getByText("Changed from M 48219")).toBeVisible();
+  await confirmAction(page, "Approve");
+
+  await expect(page.getByRole("status")).toContainText("is now a driver");
+  expect((await applicant.get("/me")).roles).toContain("driver");
+});
+
+test("a ticket's author receives the reply and sees it closed", async ({ api, openPage }) => {
+  const rider = await api.createUser();
+  const { id } = await rider.post("/tickets", { body: "I left my bag in the tuk-tuk." });
+  const page = await openConsole({ api, openPage }, `tickets/${id}`);
+
+  await page.getByLabel("Your reply").fill("The driver has your bag.");
+  await tapButton(page, "Send reply");
+  await expect(page.getByRole("status")).toHaveText("Reply sent.");
+  await tapButton(page, "Close ticket");
+
+  await expect(page.getByRole("status")).toHaveText("Ticket closed.");
+  expect(await rider.get(`/tickets/${id}`)).toMatchObject({
+    state: "closed",
+    replies: [{ body: "The driver has your bag." }],
+  });
+});

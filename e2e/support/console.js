@@ -1,0 +1,40 @@
+import { readSignInCode } from "./signIn.js";
+
+/** Submits the phone number on the console's sign-in page, in either language. */
+export async function requestConsoleCode(page, phone) {
+  await page.locator("#phone").fill(phone);
+  await page.locator("#phone").press("Enter");
+  await page.locator("#code").waitFor();
+}
+
+export async function submitConsoleCode(page, code) {
+  await page.locator("#code").fill(code);
+  await page.locator("#code").press("Enter");
+}
+
+/** Opens `/console/<path>` at desktop size, signed in as a new reviewer. */
+export async function openConsole({ api, openPage }, path) {
+  const { user } = await api.createUser({ name: "Lara Aoun", roles: ["reviewer"] });
+  const url = `${api.url}/console/${path}`;
+  const page = await openPage({ isDesktop: true });
+  await page.goto(url);
+  await requestConsoleCode(page, user.phone);
+  await submitConsoleCode(page, await readSignInCode(api, user.phone));
+  await page.waitForURL(url);
+  return page;
+}
+
+/** Clicks the button `name`, and then the button of the same name in the dialog that it opens. */
+export async function confirmAction(page, name) {
+  await page.getByRole("button", { name, exact: true }).click();
+  await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+}
+
+/** Flags one field or photo of the open application by its English label, and sends it back. */
+export async function requestChange(page, itemLabel, note) {
+  const item = page.getByRole("group", { name: itemLabel });
+  await item.getByLabel("Flag").check();
+  await item.getByLabel("What should the applicant change?").fill(note);
+  await page.getByRole("button", { name: "Request changes" }).click();
+  await page.getByRole("status").waitFor();
+}
