@@ -1,11 +1,10 @@
-import { PNG } from "pngjs";
+import path from "node:path";
+import { ROOT_DIRECTORY } from "../../scripts/commands.mjs";
 import { confirmAction, openConsole, requestChange } from "../support/console.js";
 import { tapButton } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 
-function createPicture(buffer = PNG.sync.write(new PNG({ width: 400, height: 300 }))) {
-  return { name: "gift.png", mimeType: "image/png", buffer };
-}
+const PICTURE_PATH = path.join(ROOT_DIRECTORY, "assets/icon.png");
 
 test("a store, counter staff and gift from the console serve a reservation", async ({
   api,
@@ -31,7 +30,7 @@ test("a store, counter staff and gift from the console serve a reservation", asy
   await page.getByLabel("Name in Arabic").fill("دفتر");
   await page.getByLabel("Cost in points").fill("100");
   await page.getByLabel("Stock").fill("3");
-  await page.getByLabel("Picture", { exact: true }).setInputFiles(createPicture());
+  await page.getByLabel("Choose a picture").setInputFiles(PICTURE_PATH);
   await page.getByLabel("Cedar Books").check();
   await tapButton(page, "Add gift");
   await expect(page.getByRole("status")).toHaveText("Gift added.");
@@ -61,9 +60,13 @@ test("a pasted location puts the pin on the map", async ({ api, openPage }) => {
 
 test("an oversized gift picture is refused before the upload", async ({ api, openPage }) => {
   const page = await openConsole({ api, openPage }, "gifts/new");
-  const input = page.getByLabel("Picture", { exact: true });
+  const input = page.getByLabel("Choose a picture");
 
-  await input.setInputFiles(createPicture(Buffer.alloc(11_000_000)));
+  await input.setInputFiles({
+    name: "gift.png",
+    mimeType: "image/png",
+    buffer: Buffer.alloc(11_000_000),
+  });
 
   await expect(input).toHaveJSProperty(
     "validationMessage",

@@ -1,5 +1,5 @@
 import { openConsole, requestConsoleCode, submitConsoleCode } from "../support/console.js";
-import { test } from "../support/fixtures.js";
+import { describeEachLanguage, test } from "../support/fixtures.js";
 import { generatePhone } from "../support/signIn.js";
 
 // The console's strings are in the server's catalogue, so these tests find controls by ID.
@@ -9,98 +9,100 @@ async function confirmDialog(page) {
   await page.getByRole("status").waitFor();
 }
 
-test("console sign-in screens", async ({ api, openPage, captureScreen }) => {
-  const page = await openPage({ isDesktop: true });
-  await page.goto(`${api.url}/console`);
-  await captureScreen(page, "console-sign-in");
+describeEachLanguage(() => {
+  test("console sign-in screens", async ({ api, openPage, captureScreen }) => {
+    const page = await openPage({ isDesktop: true });
+    await page.goto(`${api.url}/console`);
+    await captureScreen(page, "console-sign-in");
 
-  await requestConsoleCode(page, generatePhone());
-  await submitConsoleCode(page, "12345");
-  await page.getByRole("alert").waitFor();
-  await captureScreen(page, "console-sign-in-wrong-code");
-});
-
-test("console application screens", async ({ api, openPage, captureScreen }) => {
-  const applicant = await api.createUser({ name: "Walid Karam" });
-  const { id } = await api.post("/dev/applications", {
-    userId: applicant.user.id,
-    fullName: "Walid Elias Karam",
-    town: "Jbeil",
+    await requestConsoleCode(page, generatePhone());
+    await submitConsoleCode(page, "12345");
+    await page.getByRole("alert").waitFor();
+    await captureScreen(page, "console-sign-in-wrong-code");
   });
-  const page = await openConsole({ api, openPage }, `applications/${id}`);
-  await captureScreen(page, "console-application");
 
-  await page.locator("#town-is_flagged").check();
-  await page.locator("#town-note").fill("Which village?");
-  await captureScreen(page, "console-application-flagging");
+  test("console application screens", async ({ api, openPage, captureScreen }) => {
+    const applicant = await api.createUser({ name: "Walid Karam" });
+    const { id } = await api.post("/dev/applications", {
+      userId: applicant.user.id,
+      fullName: "Walid Elias Karam",
+      town: "Jbeil",
+    });
+    const page = await openConsole({ api, openPage }, `applications/${id}`);
+    await captureScreen(page, "console-application");
 
-  await page.locator(".request-changes").click();
-  await page.getByRole("status").waitFor();
-  await page.goto(`${api.url}/console/applications/${id}?state=needs_changes`);
-  await captureScreen(page, "console-application-flagged");
+    await page.locator("#town-is_flagged").check();
+    await page.locator("#town-note").fill("Which village?");
+    await captureScreen(page, "console-application-flagging");
 
-  await applicant.sendRequest("PATCH", `/applications/${id}`, { town: "Amchit" });
-  await applicant.post(`/applications/${id}/submit`);
-  await page.goto(`${api.url}/console/applications/${id}`);
-  await captureScreen(page, "console-application-corrected");
+    await page.locator(".request-changes").click();
+    await page.getByRole("status").waitFor();
+    await page.goto(`${api.url}/console/applications/${id}?state=needs_changes`);
+    await captureScreen(page, "console-application-flagged");
 
-  await page.locator("[data-dialog=reject]").click();
-  await page.locator("#note").fill("The licence has expired.");
-  await captureScreen(page, "console-application-rejecting");
+    await applicant.sendRequest("PATCH", `/applications/${id}`, { town: "Amchit" });
+    await applicant.post(`/applications/${id}/submit`);
+    await page.goto(`${api.url}/console/applications/${id}`);
+    await captureScreen(page, "console-application-corrected");
 
-  await confirmDialog(page);
-  await page.goto(`${api.url}/console/audit`);
-  await captureScreen(page, "console-audit-log");
-});
+    await page.locator("[data-dialog=reject]").click();
+    await page.locator("#note").fill("The licence has expired.");
+    await captureScreen(page, "console-application-rejecting");
 
-test("console ticket and ride screens", async ({ api, openPage, captureScreen }) => {
-  const { id, rideId } = await api.post("/dev/left-ride-tickets");
-  const page = await openConsole({ api, openPage }, `tickets/${id}`);
-  await page.locator("#body").fill("We are calling you now.");
-  await page.locator("form:has(#body) .button-primary").click();
-  await page.getByRole("status").waitFor();
-  await captureScreen(page, "console-ticket");
-
-  await page.goto(`${api.url}/console/rides/${rideId}`);
-  await captureScreen(page, "console-ride");
-});
-
-test("console store and gift screens", async ({ api, openPage, captureScreen }) => {
-  const { storeId } = await api.createUser({ roles: ["store"] });
-  await api.createUser({ name: "Hadi Nasser", roles: ["counter"], storeId });
-  const page = await openConsole({ api, openPage }, `stores/${storeId}`);
-  await page.waitForLoadState("networkidle");
-  await captureScreen(page, "console-store");
-
-  await page.goto(`${api.url}/console/stores/new`);
-  await page.locator("#name").fill("Cedar Books");
-  await page.locator("#owner_phone").fill("01 345 678");
-  await page.locator("#location").fill("48.8566, 2.3522");
-  await page.locator("#location").press("Enter");
-  await page.getByRole("alert").first().waitFor();
-  await page.waitForLoadState("networkidle");
-  await captureScreen(page, "console-store-refused");
-
-  await page.goto(`${api.url}/console/gifts`);
-  await captureScreen(page, "console-gift");
-});
-
-test("console user screens", async ({ api, openPage, captureScreen }) => {
-  const { user } = await api.createUser({
-    name: "عبد الرحمن مصطفى الحاج حسن الطرابلسي",
-    roles: ["driver"],
+    await confirmDialog(page);
+    await page.goto(`${api.url}/console/audit`);
+    await captureScreen(page, "console-audit-log");
   });
-  const page = await openConsole({ api, openPage }, `users/${user.id}`);
-  await page.locator("[data-dialog=suspend]").click();
-  await captureScreen(page, "console-user-suspending");
 
-  await confirmDialog(page);
-  await captureScreen(page, "console-user-suspended");
+  test("console ticket and ride screens", async ({ api, openPage, captureScreen }) => {
+    const { id, rideId } = await api.post("/dev/left-ride-tickets");
+    const page = await openConsole({ api, openPage }, `tickets/${id}`);
+    await page.locator("#body").fill("We are calling you now.");
+    await page.locator("form:has(#body) .button-primary").click();
+    await page.getByRole("status").waitFor();
+    await captureScreen(page, "console-ticket");
 
-  await page.goto(`${api.url}/console/users?query=nobody`);
-  await captureScreen(page, "console-users-empty");
-});
+    await page.goto(`${api.url}/console/rides/${rideId}`);
+    await captureScreen(page, "console-ride");
+  });
 
-test("console error page", async ({ api, openPage, captureScreen }) => {
-  await captureScreen(await openConsole({ api, openPage }, "unknown"), "console-error");
+  test("console store and gift screens", async ({ api, openPage, captureScreen }) => {
+    const { storeId } = await api.createUser({ roles: ["store"] });
+    await api.createUser({ name: "Hadi Nasser", roles: ["counter"], storeId });
+    const page = await openConsole({ api, openPage }, `stores/${storeId}`);
+    await page.waitForLoadState("networkidle");
+    await captureScreen(page, "console-store");
+
+    await page.goto(`${api.url}/console/stores/new`);
+    await page.locator("#name").fill("Cedar Books");
+    await page.locator("#owner_phone").fill("01 345 678");
+    await page.locator("#location").fill("48.8566, 2.3522");
+    await page.locator("#location").press("Enter");
+    await page.getByRole("alert").first().waitFor();
+    await page.waitForLoadState("networkidle");
+    await captureScreen(page, "console-store-refused");
+
+    await page.goto(`${api.url}/console/gifts`);
+    await captureScreen(page, "console-gift");
+  });
+
+  test("console user screens", async ({ api, openPage, captureScreen }) => {
+    const { user } = await api.createUser({
+      name: "عبد الرحمن مصطفى الحاج حسن الطرابلسي",
+      roles: ["driver"],
+    });
+    const page = await openConsole({ api, openPage }, `users/${user.id}`);
+    await page.locator("[data-dialog=suspend]").click();
+    await captureScreen(page, "console-user-suspending");
+
+    await confirmDialog(page);
+    await captureScreen(page, "console-user-suspended");
+
+    await page.goto(`${api.url}/console/users?query=nobody`);
+    await captureScreen(page, "console-users-empty");
+  });
+
+  test("console error page", async ({ api, openPage, captureScreen }) => {
+    await captureScreen(await openConsole({ api, openPage }, "unknown"), "console-error");
+  });
 });

@@ -5,6 +5,7 @@ from flask import current_app
 
 from tests.helpers.clients import IsolatedClient
 from zammour.accounts.sessions import create_session
+from zammour.core.adapters import get_adapters
 from zammour.core.database import db
 from zammour.web.console.access import SESSION_ID_KEY
 
@@ -18,6 +19,11 @@ class ConsoleClient(IsolatedClient):
         """Post `fields` with a CSRF token, and return the page that the browser would show."""
         data = {"csrf_token": self.csrf_token, **(fields or {})}
         return self.post(path, data=data, follow_redirects=True)
+
+    def sign_in(self, phone):
+        self.submit_form("/console/sign-in", {"phone": phone})
+        code = get_adapters().code_sender.get_last_code(phone)
+        return self.submit_form("/console/sign-in/code", {"code": code})
 
 
 def create_console_client(user=None):

@@ -1,6 +1,6 @@
 """Jinja filters. Each follows the request's language and uses Western digits."""
 
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 
 import phonenumbers
 from babel import dates
@@ -31,10 +31,6 @@ def format_phone(e164_phone: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
-def format_date(value: date) -> str:
-    return dates.format_date(value, "d MMM y", _get_date_locale())
-
-
 def format_datetime(value: datetime, pattern: str = "d MMM y · HH:mm") -> str:
     """Format `value` in the country's time zone."""
     time_zone = dates.get_timezone(get_settings().time_zone)
@@ -57,7 +53,6 @@ TEMPLATE_FILTERS = (
     format_money,
     format_distance,
     format_phone,
-    format_date,
     format_datetime,
     format_relative_time,
 )

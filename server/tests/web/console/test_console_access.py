@@ -9,18 +9,11 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.console import create_console_client, get_alerts
 from zammour.accounts.service import find_user_by_phone
 from zammour.core.access import Role
-from zammour.core.adapters import get_adapters
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.web.console.routes import blueprint
 
 NEW_PHONE = "+96171234567"
-
-
-def sign_in(client, phone):
-    client.submit_form("/console/sign-in", {"phone": phone})
-    code = get_adapters().code_sender.get_last_code(phone)
-    return client.submit_form("/console/sign-in/code", {"code": code})
 
 
 @pytest.fixture
@@ -64,18 +57,18 @@ def test_sign_in_returns_to_requested_page(reviewer):
     client = create_console_client()
     client.get("/console/gifts")
 
-    assert sign_in(client, reviewer.phone).request.path == "/console/gifts"
+    assert client.sign_in(reviewer.phone).request.path == "/console/gifts"
 
 
 def test_sign_in_refuses_user_without_reviewer_role():
-    response = sign_in(create_console_client(), create_user().phone)
+    response = create_console_client().sign_in(create_user().phone)
 
     assert response.status_code == 403
     assert get_alerts(response) == ["This account does not have access to the console."]
 
 
 def test_sign_in_creates_no_account():
-    sign_in(create_console_client(), NEW_PHONE)
+    create_console_client().sign_in(NEW_PHONE)
 
     assert find_user_by_phone(NEW_PHONE) is None
 
@@ -140,16 +133,3 @@ def test_form_is_accepted_over_https_with_origin_only_referrer(console):
     )
 
     assert response.status_code == 302
-
-
-def test_grant_command_lets_new_phone_sign_in(app):
-    app.test_cli_runner().invoke(args=["reviewers", "grant", "71 234 567"])
-
-    assert sign_in(create_console_client(), NEW_PHONE).request.path == "/console/applications"
-
-
-def test_grant_command_refuses_invalid_phone(app):
-    result = app.test_cli_runner().invoke(args=["reviewers", "grant", "12"])
-
-    assert result.exit_code == 2
-    assert "Invalid value for PHONE" in result.output

@@ -56,7 +56,7 @@ def test_uncompressed_picture_is_stored_under_1_mb(console, fields):
     console.submit_form("/console/gifts/new", {**fields, "picture": picture})
 
     [gift] = list_gifts()
-    response = console.get(f"/console/gifts/{gift.id}/picture")
+    response = console.get(gift.picture_url)
     assert response.mimetype == "image/jpeg"
     assert len(response.data) < 1_048_576
 

@@ -21,6 +21,7 @@ def search_user_ids(console, query):
         ("Ahmad El-Khatib", "KHAT ahm"),
         ("Ahmad El-Khatib", "el-khatib"),
         ("أحمد مصطفى", "احمد مصطفي"),
+        ("محمّد", "مُحمد"),
         ("Ahmad", "03 123 456"),
         ("Ahmad", "+961 3 123"),
         (None, "٠٠٩٦١٣١٢٣٤٥٦"),

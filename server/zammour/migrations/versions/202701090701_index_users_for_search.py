@@ -14,7 +14,8 @@ def upgrade() -> None:
         [
             sa.literal_column(
                 "to_tsvector('simple', "
-                "translate(coalesce(name, '') || replace(phone, '+', ' '), 'أإآىة', 'ااايه'))"
+                "translate(coalesce(name, '') || replace(phone, '+', ' '), "
+                "'أإآىة\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652', 'ااايه'))"
             )
         ],
         unique=False,

@@ -39,8 +39,6 @@ MESSAGES_BY_CODE = {
     "own_account": lazy_gettext("You cannot remove your own access."),
     "account_deleted": lazy_gettext("This account was deleted."),
     "driver_profile_required": lazy_gettext("A driver needs an approved application first."),
-    "store_required": lazy_gettext("Assign this role on the page of a store."),
-    "store_owned": lazy_gettext("Give this user's stores to another owner first."),
     "active_job": lazy_gettext("This driver is on a ride or delivery. Try again when it ends."),
 }
 

@@ -11,13 +11,14 @@ from zammour.accounts.service import create_account, find_user_by_phone
 from zammour.core.pagination import Cursor, Page, fetch_page
 from zammour.core.text import normalize_digits
 
+ARABIC_VOWEL_MARKS = "\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652"
 COUNTRY_CODE = "961"
 SEARCH_CONFIGURATION = text("'simple'")
 
 
 def _fold_arabic_letters(value: Any) -> ColumnElement[str]:
-    """Treat the spellings of alef, of final yeh and of teh marbuta as one letter each."""
-    return func.translate(value, "أإآىة", "ااايه")
+    """Merge the spellings of alef, final yeh and teh marbuta, and remove vowel marks."""
+    return func.translate(value, "أإآىة" + ARABIC_VOWEL_MARKS, "ااايه")
 
 
 SEARCH_VECTOR = func.to_tsvector(
@@ -44,7 +45,7 @@ def ensure_account(normalized_phone: str) -> User:
 
 
 def _build_search_terms(query: str) -> str:
-    words = re.findall(r"[^\W_]+", normalize_digits(query))
+    words = re.findall(rf"(?:[^\W_]|[{ARABIC_VOWEL_MARKS}])+", normalize_digits(query))
     if "".join(words).isdecimal() and (digits := "".join(words).lstrip("0")):
         return f"{digits}:* | {COUNTRY_CODE}{digits}:*"
     return " & ".join(f"{word}:*" for word in words)

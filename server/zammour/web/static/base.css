@@ -40,7 +40,7 @@ h1,
 .title {
   font-size: var(--font-size-title);
   font-weight: 700;
-  line-height: 1.3;
+  line-height: 1.45;
 }
 
 h2,
@@ -172,11 +172,13 @@ textarea {
 }
 
 .input:focus-visible {
+  outline-color: var(--color-orange);
   outline-offset: -1px;
 }
 
 .input[aria-invalid="true"] {
   border-color: var(--color-danger);
+  outline-color: var(--color-danger);
 }
 
 .field {

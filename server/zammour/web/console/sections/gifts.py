@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Blueprint, Response, abort, flash, g, redirect, url_for
+from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext
 from flask_wtf import FlaskForm
@@ -22,10 +22,9 @@ from zammour.audit.service import describe_changes, record_audit_entry
 from zammour.core.database import db
 from zammour.core.locales import LocalizedText
 from zammour.core.pagination import Page, fetch_page
-from zammour.core.transactions import get_row, lock_row
+from zammour.core.transactions import lock_row
 from zammour.gifts import catalogue
 from zammour.gifts.models import Gift, GiftIcon
-from zammour.photos.service import send_photo
 from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
@@ -87,12 +86,6 @@ def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
     gift = select_item(Gift, gift_id, page)
     form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
     return render_page("gifts.html", page=page, gift=gift, form=form)
-
-
-@blueprint.get("/<uuid:gift_id>/picture")
-@require_reviewer
-def show_picture(gift_id: UUID) -> Response:
-    return send_photo(get_row(Gift, Gift.id == gift_id).picture_path or abort(404))
 
 
 @blueprint.route("/new", methods=["GET", "POST"])

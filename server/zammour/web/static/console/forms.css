@@ -47,18 +47,6 @@ textarea.input {
   text-align: end;
 }
 
-.input::file-selector-button {
-  margin-inline-end: var(--gap);
-  padding: 2px 14px;
-  border: 0;
-  border-radius: var(--radius-pill);
-  background: var(--color-selected);
-  color: var(--color-orange-text);
-  font: inherit;
-  font-weight: 600;
-  cursor: pointer;
-}
-
 .checkboxes {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
@@ -111,9 +99,13 @@ textarea.input {
   inline-size: 100%;
   block-size: 100%;
   margin: 0;
-  border-radius: inherit;
-  appearance: none;
+  opacity: 0;
   cursor: pointer;
+}
+
+.chip:has(:focus-visible) {
+  outline: 2px solid var(--color-orange-text);
+  outline-offset: 2px;
 }
 
 .chip:hover {

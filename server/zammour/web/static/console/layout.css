@@ -168,7 +168,7 @@ body {
   justify-items: start;
 }
 
-.list-item-text > * {
+.list-item-text > .secondary {
   max-inline-size: 100%;
   overflow: hidden;
   text-overflow: ellipsis;
@@ -188,17 +188,17 @@ body {
   padding-block: 24px;
   padding-inline: max(24px, calc((100vw - 1700px) / 2));
   overflow-y: auto;
-  scroll-padding-block: 120px;
 }
 
+/* Extends over the detail pane's padding. */
 .action-bar {
   position: sticky;
-  inset-block-end: -8px;
+  inset-block-end: -24px;
   display: flex;
   align-items: center;
   gap: 16px;
-  padding: var(--gap);
-  border-radius: var(--radius-pill);
+  margin: auto -24px -24px;
+  padding: 14px 24px;
+  border-block-start: 1px solid var(--color-border);
   background: var(--color-surface);
-  box-shadow: var(--shadow-raised);
 }

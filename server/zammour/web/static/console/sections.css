@@ -62,6 +62,11 @@
   font-size: var(--font-size-secondary);
 }
 
+/* Keeps a focused control clear of the action bar. */
+.review-item :is(input, textarea) {
+  scroll-margin-block: 120px;
+}
+
 .flag-toggle {
   padding: 5px 10px;
   font-size: var(--font-size-caption);
@@ -132,5 +137,6 @@
 .gift-picture {
   --tile-size: 100px;
 
+  border: 1px solid var(--color-border);
   font-size: var(--font-size-title);
 }

@@ -7,8 +7,8 @@
 {% set page_path = url_for(".show_gifts", gift_id=gift.id) if gift else request.path %}
 
 {% macro render_picture(gift) %}
-  {% if gift.picture_path %}
-    <img src="{{ url_for('.show_picture', gift_id=gift.id) }}" alt="" loading="lazy">
+  {% if gift.picture_url %}
+    <img src="{{ gift.picture_url }}" alt="" loading="lazy">
   {% else %}
     {{ render_icon(gift.icon or "gift") }}
   {% endif %}
@@ -58,13 +58,20 @@
 
       <div class="row">
         <span class="icon-tile gift-picture tone-brand" id="picture-preview">{{ render_picture(gift) }}</span>
-        <div class="fill">
-          {{ forms.render_field(
-            form.picture,
-            _("Choose the picture again.") if request.files.picture else _("Optional. JPEG, PNG or WebP, up to 10 MB."),
-            accept="image/jpeg,image/png,image/webp",
-            data_size_error=_("This picture is too large. Choose a smaller one.")
-          ) }}
+        <div class="field">
+          <div>
+            <label class="chip">
+              {{ form.picture(
+                accept="image/jpeg,image/png,image/webp",
+                data_size_error=_("This picture is too large. Choose a smaller one.")
+              ) }}
+              {{- render_icon("add") }}{{ _("Choose a picture") }}
+            </label>
+          </div>
+          {{ forms.render_error(form.picture) }}
+          <p class="secondary">
+            {{ _("Choose the picture again.") if request.files.picture else _("Optional. JPEG, PNG or WebP, up to 10 MB.") }}
+          </p>
         </div>
       </div>
 

@@ -12,7 +12,7 @@
     <a class="list-item" href="{{ path }}{{ build_query_string() }}" aria-current="{{ is_selected | lower }}">
       {{ leading }}
       <span class="list-item-text">
-        <strong dir="auto">{{ title }}</strong>
+        <strong><bdi>{{ title }}</bdi></strong>
         {{ caller() }}
       </span>
       {{ trailing }}

@@ -29,7 +29,7 @@
       (_("Rider left the ride"), ride.rider_left_at),
       (_("Reached the destination"), ride.dropped_off_at),
       (labels.RIDE_STATES[ride.state], ride.ended_at),
-    ] | selectattr(1) | sort(attribute=1) %}
+    ] | selectattr(1) %}
       <li><span class="fill">{{ label }}</span><span class="secondary">{{ time | format_datetime }}</span></li>
     {% endfor %}
   </ol>
