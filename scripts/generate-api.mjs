@@ -33,7 +33,7 @@ function generateEndpointSource(spec) {
     tag: true,
     encodePathParams: true,
     // An estimate is a POST only because its input is a body.
-    endpointOverrides: [{ pattern: (_name, { path: url }) => url === "/estimates", type: "query" }],
+    endpointOverrides: [{ pattern: "estimateRide", type: "query", providesTags: [] }],
   });
 }
 
@@ -64,7 +64,11 @@ function collectInputRules(spec) {
       const fieldRules = Object.entries(properties).map(([name, property]) => {
         const { minLength, maxLength, minimum, maximum, maxItems, pattern } = property;
         const limits = { minLength, maxLength, minimum, maximum, maxItems, pattern };
-        return [name, { isRequired: required.includes(name), ...limits }];
+        const ageLimits = {
+          minimumAge: property["x-minimum-age"],
+          maximumAge: property["x-maximum-age"],
+        };
+        return [name, { isRequired: required.includes(name), ...limits, ...ageLimits }];
       });
       return [[operationId, Object.fromEntries(fieldRules)]];
     });

@@ -11,7 +11,7 @@ import { FEATURES } from "./features";
 const PERSIST_CONFIG = { storage: AsyncStorage, version: 1, timeout: 0 };
 
 // These results describe one moment, and would mislead after a restart.
-const TRANSIENT_ENDPOINTS = ["searchPlaces", "listNearbyDrivers", "createEstimate"];
+const TRANSIENT_ENDPOINTS = ["searchPlaces", "listNearbyDrivers", "estimateRide", "reverseGeocode"];
 
 /** Stores each query's last successful result, also while a refetch is pending or has failed. */
 const queryResultsTransform = createTransform(

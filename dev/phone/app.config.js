@@ -1,3 +1,3 @@
-const { name, slug, scheme, platforms } = require("../../app.config");
+const { name, slug, version, scheme, platforms } = require("../../app.config");
 
-module.exports = { name, slug, scheme, platforms };
+module.exports = { name, slug, version, scheme, platforms };

@@ -1,3 +1,3 @@
-const { name, slug } = require("../../app.config");
+const { name, slug, version } = require("../../app.config");
 
-module.exports = { name, slug, platforms: ["web"] };
+module.exports = { name, slug, version, platforms: ["web"] };

@@ -62,6 +62,7 @@ export function createFakeServices(apiUrl) {
       Marker: (props) => <View testID="marker" {...props} />,
       Polyline: (props) => <View testID="polyline" {...props} />,
     },
+    photos: { deleteAllPhotos: jest.fn() },
     ...createFakeDriverServices(),
   };
 }

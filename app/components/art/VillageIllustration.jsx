@@ -6,7 +6,6 @@ import ArchFrame from "./ArchFrame";
 export default function VillageIllustration({ width, children }) {
   return (
     <ArchFrame width={width}>
-      {" "}
       <Circle cx="236" cy="84" r="30" fill={ART_COLORS.sun} />
       <Path
         d="M70 74h56a9 9 0 0 0-7-15 15 15 0 0 0-28-4 12 12 0 0 0-21 19z"

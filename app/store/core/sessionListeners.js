@@ -1,5 +1,6 @@
 import { setupListeners } from "@reduxjs/toolkit/query";
 import { syncRequested, tokenRejected } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
 import { endSession } from "./sessionThunks";
 
 export function registerSessionListeners(startListening) {
@@ -11,7 +12,10 @@ export function registerSessionListeners(startListening) {
   // RTK Query's `onOnline` action refetches every query that a screen subscribes to.
   startListening({
     actionCreator: syncRequested,
-    effect: (_action, { dispatch }) => {
+    effect: async (_action, { dispatch, cancelActiveListeners, pause }) => {
+      cancelActiveListeners();
+      // A pending query would be skipped, although its response may predate the missed events.
+      await pause(Promise.all(dispatch(api.util.getRunningQueriesThunk())));
       setupListeners(dispatch, (_dispatch, { onOnline }) => dispatch(onOnline()));
     },
   });
