@@ -23,6 +23,12 @@ export function openAppSettings() {
   return Linking.openSettings().catch(reportFailure);
 }
 
+/** Opens the switch for the whole phone's location service. iOS has no link to it. */
+export function openLocationSettings() {
+  if (Platform.OS === "ios") return openAppSettings();
+  return Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS").catch(reportFailure);
+}
+
 export function shareText(message) {
   return Share.share({ message }).catch(reportFailure);
 }

@@ -1,6 +1,7 @@
-import { Circle, G, Path, Rect } from "react-native-svg";
+import { Path, Rect } from "react-native-svg";
 import { ART_COLORS, COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
+import Coin from "./Coin";
 import Landscape from "./Landscape";
 
 const COIN_TRANSFORMS = [
@@ -14,10 +15,7 @@ export default function GiftIllustration({ width }) {
     <ArchFrame width={width}>
       <Landscape />
       {COIN_TRANSFORMS.map((transform) => (
-        <G key={transform} transform={transform}>
-          <Circle r="24" fill={ART_COLORS.gold} stroke={ART_COLORS.white} strokeWidth="4" />
-          <Path d="M0-14l4 9 10 1-7 7 2 10-9-5-9 5 2-10-7-7 10-1z" fill={ART_COLORS.white} />
-        </G>
+        <Coin key={transform} transform={transform} />
       ))}
       <Path
         d="M175 154c-14-40-52-40-48-16 2 12 26 16 48 16 22 0 46-4 48-16 4-24-34-24-48 16z"

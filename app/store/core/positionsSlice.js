@@ -20,9 +20,9 @@ export const positionsSlice = createSlice({
       state[jobId] = pickLaterPosition(state[jobId], position);
     }),
   selectors: {
-    /** Returns the later of the last event's position and the position in the job's snapshot. */
+    /** Returns the later position. The snapshot wins a tie, as its ETA is for the current leg. */
     selectDriverPosition: (positions, jobId, snapshotPosition) =>
-      pickLaterPosition(positions[jobId], snapshotPosition),
+      pickLaterPosition(snapshotPosition, positions[jobId]),
   },
 });
 

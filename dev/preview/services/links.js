@@ -15,8 +15,10 @@ export function openDirections({ lat, lng }) {
 }
 
 export function openAppSettings() {
-  return recordHandoff("settings", "use the browser's site settings");
+  return recordHandoff("settings", "change the permission in localStorage");
 }
+
+export const openLocationSettings = openAppSettings;
 
 export function shareText(message) {
   // The clipboard lets a developer open a shared link. A browser may refuse access to it.
