@@ -64,3 +64,13 @@ export async function createOrder(owner, { state = "awaiting_location", courier,
   });
   return advanceOrder(owner, order, state, courier);
 }
+
+export function findOrderCard(page, customerName) {
+  return page.getByTestId("order-card").filter({ hasText: customerName, visible: true });
+}
+
+export async function fillOrderForm(page, t, valuesByField) {
+  for (const [field, value] of Object.entries(valuesByField)) {
+    await page.getByRole("textbox", { name: t(`store:form.${field}Label`) }).fill(value);
+  }
+}

@@ -8,7 +8,11 @@ export async function openDeliveryPage(
   { position, beforeLoad, ...options } = {},
 ) {
   const page = await openPage({
-    geolocation: position,
+    geolocation: position && {
+      latitude: position.lat,
+      longitude: position.lng,
+      accuracy: position.accuracy,
+    },
     permissions: position ? ["geolocation"] : [],
     ...options,
   });

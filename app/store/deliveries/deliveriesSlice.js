@@ -2,7 +2,7 @@ import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { pickNewerSnapshot } from "../snapshots";
-import { hasActiveCourier, isDeliveryOpen } from "./deliveryStates";
+import { hasActiveCourier, hasFailed, isDeliveryOpen } from "./deliveryStates";
 
 export const MAX_FINISHED_SNAPSHOTS = 20;
 
@@ -28,8 +28,21 @@ function saveSnapshot(snapshots, delivery) {
     .forEach(({ id }) => delete snapshots[id]);
 }
 
+function dismissEnding(state, deliveryId) {
+  state.unhandledEndingIds = state.unhandledEndingIds.filter((id) => id !== deliveryId);
+}
+
+function saveStoreOrder(state, order) {
+  const wasOpen = order.id in state.store && isDeliveryOpen(state.store[order.id]);
+  saveSnapshot(state.store, order);
+  const candidateIds = wasOpen ? [order.id, ...state.unhandledEndingIds] : state.unhandledEndingIds;
+  state.unhandledEndingIds = candidateIds.filter(
+    (id) => id in state.store && hasFailed(state.store[id]),
+  );
+}
+
 function saveDelivery(state, delivery) {
-  if (delivery.viewerRole === "store") saveSnapshot(state.store, delivery);
+  if (delivery.viewerRole === "store") saveStoreOrder(state, delivery);
   // An owner who carries their own order gets the store's view from getDelivery. That view
   // contains every field of the courier's.
   if (delivery.viewerRole === "driver" || delivery.id in state.driver) {
@@ -46,11 +59,16 @@ function compareOpenOrders(first, second) {
   );
 }
 
-/** Delivery snapshots by viewer role and ID. One user can hold both views of an order. */
+/**
+ * Delivery snapshots by viewer role and ID. One user can hold both views of an order.
+ * `unhandledEndingIds` lists the failed orders that the store has not sent again or dismissed.
+ */
 export const deliveriesSlice = createSlice({
   name: "deliveries",
-  initialState: { store: {}, driver: {} },
-  reducers: {},
+  initialState: { store: {}, driver: {}, unhandledEndingIds: [], lastBranchId: null },
+  reducers: {
+    endingDismissed: (state, { payload: deliveryId }) => dismissEnding(state, deliveryId),
+  },
   extraReducers: (builder) =>
     builder
       .addMatcher(deliveryReceived, (state, { payload }) => saveDelivery(state, payload))
@@ -60,6 +78,12 @@ export const deliveriesSlice = createSlice({
       .addMatcher(api.endpoints.getDriverState.matchFulfilled, (state, { payload }) => {
         if (payload.delivery) saveDelivery(state, payload.delivery);
       })
+      .addMatcher(api.endpoints.createDelivery.matchFulfilled, (state, { payload }) => {
+        state.lastBranchId = payload.storeId;
+      })
+      .addMatcher(api.endpoints.resendDelivery.matchFulfilled, (state, { meta }) =>
+        dismissEnding(state, meta.arg.originalArgs.deliveryId),
+      )
       // The response has no body, so the snapshot is advanced as the server advances the order.
       .addMatcher(api.endpoints.declineDelivery.matchFulfilled, (state, { meta }) => {
         const delivery = state.driver[meta.arg.originalArgs.deliveryId];
@@ -69,8 +93,10 @@ export const deliveriesSlice = createSlice({
       })
       .addMatcher(api.endpoints.getDelivery.matchRejected, (state, { payload: error, meta }) => {
         if (error?.status !== 404) return;
-        delete state.store[meta.arg.originalArgs.deliveryId];
-        delete state.driver[meta.arg.originalArgs.deliveryId];
+        const { deliveryId } = meta.arg.originalArgs;
+        delete state.store[deliveryId];
+        delete state.driver[deliveryId];
+        dismissEnding(state, deliveryId);
       }),
   selectors: {
     selectStoreOrder: (deliveries, deliveryId) => deliveries.store[deliveryId],
@@ -78,6 +104,14 @@ export const deliveriesSlice = createSlice({
       (deliveries) => deliveries.store,
       (orders) => Object.values(orders).filter(isDeliveryOpen).sort(compareOpenOrders),
     ),
+    selectUnhandledEndings: createSelector(
+      (deliveries) => deliveries.store,
+      (deliveries) => deliveries.unhandledEndingIds,
+      (orders, ids) => ids.map((id) => orders[id]),
+    ),
+    selectIsEndingUnhandled: (deliveries, deliveryId) =>
+      deliveries.unhandledEndingIds.includes(deliveryId),
+    selectLastBranchId: (deliveries) => deliveries.lastBranchId,
     selectCourierDelivery: (deliveries, deliveryId) => deliveries.driver[deliveryId],
     selectActiveCourierDeliveries: createSelector(
       (deliveries) => deliveries.driver,
@@ -86,12 +120,20 @@ export const deliveriesSlice = createSlice({
   },
 });
 
+export const { endingDismissed } = deliveriesSlice.actions;
 export const {
   selectStoreOrder,
   selectOpenOrders,
+  selectUnhandledEndings,
+  selectIsEndingUnhandled,
+  selectLastBranchId,
   selectCourierDelivery,
   selectActiveCourierDeliveries,
 } = deliveriesSlice.selectors;
+
+export const selectOrdersWithCourier = createSelector(selectOpenOrders, (orders) =>
+  orders.filter(hasActiveCourier),
+);
 
 /** Returns the `assigned` or `picked_up` delivery that the courier accepted last, or null. */
 export function selectCurrentDelivery(state) {

@@ -1,4 +1,7 @@
+import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
+import { i18n } from "../../locales/i18n";
+import { showToast } from "../../utils/toast";
 import { selectActiveCourierDeliveries, selectOpenOrders } from "./deliveriesSlice";
 
 /**
@@ -16,6 +19,16 @@ function refetchUnlistedDeliveries(dispatch, heldDeliveries, listedDeliveries) {
 }
 
 export function registerDeliveryListeners(startListening) {
+  // A delivered order leaves the store's active list, so a notice says why.
+  startListening({
+    actionCreator: createSocketEventAction("delivery:update"),
+    effect: ({ payload: { viewerRole, state, number } }) => {
+      if (viewerRole === "store" && state === "delivered") {
+        showToast("success", i18n.t("store:deliveredNotice", { number }));
+      }
+    },
+  });
+
   startListening({
     matcher: api.endpoints.listActiveDeliveries.matchFulfilled,
     effect: ({ payload }, { dispatch, getState }) =>

@@ -5,3 +5,8 @@ export function isDeliveryOpen(delivery) {
 export function hasActiveCourier(delivery) {
   return delivery.state === "assigned" || delivery.state === "picked_up";
 }
+
+/** Tells whether a store's order ended undelivered, without the store having cancelled it. */
+export function hasFailed(order) {
+  return order.canSendAgain && order.cancelReason !== "store_cancelled";
+}

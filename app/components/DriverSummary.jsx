@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { getFirstName } from "../utils/text";
+import Avatar from "./Avatar";
+import Column from "./Column";
+import Plate from "./Plate";
+import Rating from "./Rating";
+import Row from "./Row";
+import Text from "./Text";
+import TukTukSide from "./art/TukTukSide";
+
+export default function DriverSummary({ driver }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Avatar name={driver.name} size={52} />
+      <Column isFlexible>
+        <Text variant="label" numberOfLines={1}>
+          {getFirstName(driver.name) || t("trip:roles.driver")}
+        </Text>
+        <Row gap="tiny">
+          <Column>
+            <Rating rating={driver.rating} />
+          </Column>
+          <Text variant="secondary" numberOfLines={1}>
+            · {t("trip:vehicle", { color: t(`vehicleColors.${driver.vehicleColour}`) })}
+          </Text>
+        </Row>
+      </Column>
+      <Column align="center">
+        <TukTukSide color={driver.vehicleColour} width={64} />
+        <Plate plate={driver.plate} />
+      </Column>
+    </Row>
+  );
+}

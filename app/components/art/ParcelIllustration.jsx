@@ -1,0 +1,42 @@
+import { Circle, G, Path, Rect } from "react-native-svg";
+import { ART_COLORS, COLORS } from "../../constants/theme";
+import ArchFrame from "./ArchFrame";
+import Landscape from "./Landscape";
+
+const PARCEL_TRANSFORMS = [
+  "translate(70 209)",
+  "translate(184 221) scale(.85)",
+  "translate(92 153) scale(.7)",
+];
+
+export default function ParcelIllustration() {
+  return (
+    <ArchFrame>
+      <Landscape />
+      {PARCEL_TRANSFORMS.map((transform) => (
+        <G key={transform} transform={transform}>
+          <Rect width="108" height="80" rx="6" fill={ART_COLORS.stone} />
+          <Rect width="108" height="14" rx="6" fill={ART_COLORS.wood} />
+          <Path d="M43 0h22v38l-11-7-11 7z" fill={COLORS.brand} />
+          <Rect x="12" y="52" width="34" height="17" rx="3" fill={ART_COLORS.wall} />
+        </G>
+      ))}
+      <Circle
+        cx="226"
+        cy="164"
+        r="34"
+        fill={ART_COLORS.cedar}
+        stroke={ART_COLORS.white}
+        strokeWidth="6"
+      />
+      <Path
+        d="M211 165l11 11 20-22"
+        fill="none"
+        stroke={ART_COLORS.white}
+        strokeWidth="7"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </ArchFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import Column from "../../components/Column";
+import FormField from "../../components/FormField";
+import Text from "../../components/Text";
+import { formatCurrency } from "../../utils/format";
+import { parseAmount, validateAmount } from "./amounts";
+
+/** The amount to collect. Its hint repeats the amount as it was understood. */
+export default function AmountField({ control, name }) {
+  const { t } = useTranslation("store");
+  const amountLbp = parseAmount(useWatch({ control, name }));
+
+  return (
+    <FormField
+      control={control}
+      name={name}
+      rules={{ validate: validateAmount }}
+      label={t("form.amountLabel")}
+      hint={
+        amountLbp
+          ? t("form.amountPreview", { amount: formatCurrency(amountLbp) })
+          : t("form.amountHint")
+      }
+      inputMode="numeric"
+      suffix={
+        <Column>
+          <Text variant="secondary" weight="semiBold">
+            {t("common:units.currency")}
+          </Text>
+        </Column>
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { useListStoresQuery } from "../../api/generated/endpoints";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import QueryContent from "../../components/QueryContent";
+import Screen from "../../components/Screen";
+import StorefrontIllustration from "../../components/art/StorefrontIllustration";
+import OrderForm from "./OrderForm";
+
+export default function NewOrderScreen({ navigation }) {
+  const { t } = useTranslation("store");
+  const branchesQuery = useListStoresQuery();
+  const branches = branchesQuery.currentData?.items ?? [];
+
+  if (branches.length > 0) return <OrderForm branches={branches} />;
+  return (
+    <Screen header={{ title: t("form.title") }}>
+      <QueryContent query={branchesQuery}>
+        {() => (
+          <EmptyState
+            illustration={<StorefrontIllustration />}
+            title={t("noBranch.title")}
+            message={t("noBranch.message")}
+          >
+            <Button
+              title={t("noBranch.contact")}
+              variant="dark"
+              isCompact
+              onPress={() => navigation.replace("NewTicket")}
+            />
+          </EmptyState>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

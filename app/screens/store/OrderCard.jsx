@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import Badge from "../../components/Badge";
+import Card from "../../components/Card";
+import Column from "../../components/Column";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import Touchable from "../../components/Touchable";
+import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { hasActiveCourier } from "../../store/deliveries/deliveryStates";
+import { formatCurrency } from "../../utils/format";
+import CourierRow from "./CourierRow";
+import OrderCardActions from "./OrderCardActions";
+import { describeOrderStatus, formatOrderAge } from "./orderStatus";
+
+function OrderCard({ order, nowMs }) {
+  const navigation = useNavigation();
+  const { badge, tone } = describeOrderStatus(order);
+
+  return (
+    <Card testID="order-card" style={[styles.card, order.needsAttention && styles.delayed]}>
+      <Touchable
+        onPress={() => navigation.navigate("OrderDetail", { deliveryId: order.id }, { pop: true })}
+        style={styles.summary}
+      >
+        <Row gap="small">
+          <Text variant="secondary" weight="bold" color="text" isCentered style={styles.number}>
+            {order.number}
+          </Text>
+          <Column isFlexible>
+            <Text variant="label" numberOfLines={1}>
+              {order.customerName}
+            </Text>
+          </Column>
+          <Badge title={badge} tone={tone} />
+        </Row>
+        <Row gap="small">
+          <Row gap="tiny" style={styles.details}>
+            {Boolean(order.note) && (
+              <Text variant="secondary" numberOfLines={1}>
+                {order.note}
+              </Text>
+            )}
+            {order.feeLbp !== null && (
+              <Text variant="secondary" style={styles.fee}>
+                {order.note && "· "}
+                {formatCurrency(order.feeLbp)}
+              </Text>
+            )}
+          </Row>
+          <Text variant="caption">{formatOrderAge(order, nowMs)}</Text>
+        </Row>
+        {hasActiveCourier(order) && <CourierRow order={order} />}
+      </Touchable>
+      <OrderCardActions order={order} />
+    </Card>
+  );
+}
+
+export default memo(OrderCard);
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  delayed: { borderColor: COLORS.warning },
+  summary: { alignItems: "stretch", gap: SPACING.tiny },
+  number: {
+    minWidth: 28,
+    paddingHorizontal: SPACING.tiny,
+    paddingVertical: 2,
+    borderRadius: RADII.small,
+    backgroundColor: COLORS.control,
+  },
+  details: { flex: 1 },
+  fee: { flexShrink: 0 },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import Button from "../../components/Button";
+import Icon from "../../components/Icon";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { SIZES, SPACING } from "../../constants/theme";
+import { endingDismissed, selectIsEndingUnhandled } from "../../store/deliveries/deliveriesSlice";
+import SendAgainButton from "./SendAgainButton";
+import ShareLinkButton from "./ShareLinkButton";
+import { isAwaitingCustomer } from "./orderStatus";
+
+/** The warning and the next step of an order that is waiting for the store. */
+export default function OrderCardActions({ order }) {
+  const { t } = useTranslation("store");
+  const dispatch = useDispatch();
+  const isEndingUnhandled = useSelector((state) => selectIsEndingUnhandled(state, order.id));
+  const isUnanswered = isAwaitingCustomer(order);
+  const linkProps = { variant: "link", isCompact: true, style: styles.link };
+
+  if (isEndingUnhandled) {
+    return (
+      <Row justify="space-between" style={styles.row}>
+        <SendAgainButton order={order} {...linkProps} />
+        <Button
+          title={t("list.dismiss")}
+          onPress={() => dispatch(endingDismissed(order.id))}
+          {...linkProps}
+        />
+      </Row>
+    );
+  }
+  if (!isUnanswered && !order.needsAttention) return null;
+  return (
+    <Row justify="space-between" style={styles.row}>
+      {isUnanswered && <ShareLinkButton order={order} title={t("link.sendAgain")} {...linkProps} />}
+      {order.needsAttention && (
+        <Row gap="tiny">
+          <Icon name="alert-circle" size={16} color="warningText" />
+          <Text variant="caption" weight="semiBold" color="warningText">
+            {t(isUnanswered ? "warning.noAnswer" : "warning.noDriver")}
+          </Text>
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexWrap: "wrap",
+    alignContent: "center",
+    minHeight: SIZES.touchTarget,
+    marginTop: -SPACING.tiny,
+    marginBottom: -SPACING.small,
+  },
+  link: { paddingHorizontal: 0 },
+});

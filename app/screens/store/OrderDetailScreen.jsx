@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useGetDeliveryQuery } from "../../api/generated/endpoints";
+import ErrorState from "../../components/ErrorState";
+import PositionAgeNotice from "../../components/PositionAgeNotice";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { selectStoreOrder } from "../../store/deliveries/deliveriesSlice";
+import { hasActiveCourier, isDeliveryOpen } from "../../store/deliveries/deliveryStates";
+import CancelOrderButton from "./CancelOrderButton";
+import CourierCard from "./CourierCard";
+import CustomerCard from "./CustomerCard";
+import LinkCard from "./LinkCard";
+import MapPreview from "./MapPreview";
+import OrderHeading from "./OrderHeading";
+import OrderTimeline from "./OrderTimeline";
+import PaymentCard from "./PaymentCard";
+import SendAgainButton from "./SendAgainButton";
+import { canCancelOrder, isAwaitingCustomer } from "./orderStatus";
+import { usePollingInterval } from "./usePollingInterval";
+
+export default function OrderDetailScreen({ navigation, route }) {
+  const { t } = useTranslation("store");
+  const { deliveryId } = route.params;
+  const order = useSelector((state) => selectStoreOrder(state, deliveryId));
+  const pollingInterval = usePollingInterval();
+  // Events and the order list under this screen keep a stored order current.
+  const { error, isFetching, refetch } = useGetDeliveryQuery(
+    { deliveryId },
+    { skip: Boolean(order) && !pollingInterval, pollingInterval },
+  );
+
+  if (!order) {
+    return (
+      <Screen>
+        {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      key={order.id}
+      header={{ title: t("detail.title", { number: order.number }) }}
+      footer={order.canSendAgain && <SendAgainButton order={order} />}
+    >
+      <OrderHeading order={order} />
+      {isAwaitingCustomer(order) && <LinkCard order={order} />}
+      {order.acceptedAt && (
+        <MapPreview
+          orders={[order]}
+          onExpand={() => navigation.navigate("CourierMap", { deliveryId })}
+        />
+      )}
+      {hasActiveCourier(order) && <PositionAgeNotice job={order} />}
+      {order.driver && <CourierCard order={order} />}
+      <CustomerCard order={order} />
+      <PaymentCard order={order} />
+      <OrderTimeline order={order} />
+      {isDeliveryOpen(order) && !isAwaitingCustomer(order) && <LinkCard order={order} />}
+      {canCancelOrder(order) && <CancelOrderButton order={order} />}
+    </Screen>
+  );
+}

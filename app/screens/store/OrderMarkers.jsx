@@ -1,0 +1,26 @@
+import { Fragment } from "react";
+import DriverMarker from "../../components/map/DriverMarker";
+import PinMarker from "../../components/map/PinMarker";
+import RouteLine from "../../components/map/RouteLine";
+import { hasActiveCourier } from "../../store/deliveries/deliveryStates";
+import { getDropCoordinate } from "./orderStatus";
+
+/** The branches, customers, routes and couriers of `orders`, as a map's children. */
+export default function OrderMarkers({ orders }) {
+  const branchesById = new Map(orders.map(({ store }) => [store.id, store]));
+  return (
+    <>
+      {[...branchesById.values()].map((branch) => (
+        <PinMarker key={branch.id} kind="store" coordinate={branch} />
+      ))}
+      {orders.filter(getDropCoordinate).map((order) => (
+        <Fragment key={order.id}>
+          <RouteLine coordinates={order.route} isUpcoming={!order.pickedUpAt} />
+          <RouteLine coordinates={order.approach?.route} />
+          <PinMarker kind="customer" coordinate={getDropCoordinate(order)} />
+          {hasActiveCourier(order) && <DriverMarker job={order} />}
+        </Fragment>
+      ))}
+    </>
+  );
+}

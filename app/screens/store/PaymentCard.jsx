@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import Amount from "../../components/Amount";
+import Card from "../../components/Card";
+import Column from "../../components/Column";
+import Divider from "../../components/Divider";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { formatCurrency, formatKilometers } from "../../utils/format";
+import { joinDetails } from "../../utils/text";
+
+export default function PaymentCard({ order }) {
+  const { t } = useTranslation("store");
+  const { feeLbp, collectAmountLbp, distanceKm } = order;
+  const hasFee = feeLbp !== null;
+  const lines = [
+    [
+      t("payment.goods"),
+      collectAmountLbp ? formatCurrency(collectAmountLbp) : t("payment.nothing"),
+    ],
+    [
+      joinDetails(t("payment.fee"), hasFee && formatKilometers(distanceKm)),
+      hasFee ? formatCurrency(feeLbp) : t("payment.unknownFee"),
+    ],
+  ];
+
+  return (
+    <Card variant="panel">
+      <Column gap="small">
+        {lines.map(([label, value]) => (
+          <Row key={label} accessible justify="space-between">
+            <Text variant="secondary">{label}</Text>
+            <Text variant="secondary" weight="medium" color="text">
+              {value}
+            </Text>
+          </Row>
+        ))}
+        {hasFee && (
+          <>
+            <Divider />
+            <Row accessible justify="space-between">
+              <Text variant="label">{t("payment.total")}</Text>
+              <Amount amountLbp={feeLbp + (collectAmountLbp ?? 0)} variant="heading" />
+            </Row>
+          </>
+        )}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { buildCourierDelivery, buildStoreOrder } from "../../../dev/testing/deliveryFactories";
+import { createSocketEventAction } from "../../api/actions";
+import {
+  deliveriesSlice,
+  MAX_FINISHED_SNAPSHOTS,
+  selectCurrentDelivery,
+  selectOpenOrders,
+  selectStoreOrder,
+  selectUnhandledEndings,
+} from "./deliveriesSlice";
+
+const deliveryUpdated = createSocketEventAction("delivery:update");
+
+function reduceSnapshots(...snapshots) {
+  const deliveries = snapshots.reduce(
+    (state, snapshot) => deliveriesSlice.reducer(state, deliveryUpdated(snapshot)),
+    undefined,
+  );
+  return { deliveries };
+}
+
+function getIds(orders) {
+  return orders.map(({ id }) => id);
+}
+
+function buildFinishedOrders(count) {
+  return Array.from({ length: count }, (_, index) =>
+    buildStoreOrder({ id: `finished-${index}`, state: "delivered" }),
+  );
+}
+
+test("an older version does not replace a newer one", () => {
+  const state = reduceSnapshots(
+    buildStoreOrder({ state: "picked_up" }),
+    buildStoreOrder({ state: "assigned" }),
+  );
+
+  expect(selectStoreOrder(state, "delivery-1").state).toBe("picked_up");
+});
+
+test("open orders are sorted by delay, then by missing location", () => {
+  const state = reduceSnapshots(
+    buildStoreOrder({ id: "assigned", state: "assigned" }),
+    buildStoreOrder({ id: "unanswered" }),
+    buildStoreOrder({ id: "delayed", state: "searching", needsAttention: true }),
+    buildStoreOrder({ id: "delivered", state: "delivered" }),
+  );
+
+  expect(getIds(selectOpenOrders(state))).toEqual(["delayed", "unanswered", "assigned"]);
+});
+
+test("the number of finished snapshots is bounded", () => {
+  const state = reduceSnapshots(...buildFinishedOrders(MAX_FINISHED_SNAPSHOTS + 5));
+
+  expect(Object.keys(state.deliveries.store)).toHaveLength(MAX_FINISHED_SNAPSHOTS);
+});
+
+test("an old order that was just fetched is not evicted", () => {
+  const oldOrder = buildStoreOrder({ state: "delivered", endedAt: "2020-01-01T00:00:00Z" });
+
+  const state = reduceSnapshots(...buildFinishedOrders(MAX_FINISHED_SNAPSHOTS), oldOrder);
+
+  expect(selectStoreOrder(state, oldOrder.id)).toEqual(oldOrder);
+});
+
+test("the courier's view does not replace the store's view of the same order", () => {
+  const state = reduceSnapshots(buildStoreOrder({ state: "assigned" }), buildCourierDelivery());
+
+  expect(selectStoreOrder(state, "delivery-1").viewerRole).toBe("store");
+});
+
+test("a store's order is not the user's own delivery", () => {
+  expect(selectCurrentDelivery(reduceSnapshots(buildStoreOrder({ state: "assigned" })))).toBeNull();
+});
+
+test("the store's view ends the delivery of an owner who carries it", () => {
+  const state = reduceSnapshots(buildCourierDelivery(), buildStoreOrder({ state: "cancelled" }));
+
+  expect(selectCurrentDelivery(state)).toBeNull();
+});
+
+test.each([
+  [{ state: "declined" }, 1],
+  [{ state: "cancelled", cancelReason: "no_driver" }, 1],
+  [{ state: "cancelled", cancelReason: "store_cancelled" }, 0],
+  [{ state: "delivered" }, 0],
+])("an order that ends as %j leaves %i unhandled endings", (ending, expectedCount) => {
+  const state = reduceSnapshots(
+    buildStoreOrder(),
+    buildStoreOrder(ending),
+    buildStoreOrder(ending),
+  );
+
+  expect(selectUnhandledEndings(state)).toHaveLength(expectedCount);
+});
+
+test("an order that is searching again is not an unhandled ending", () => {
+  const state = reduceSnapshots(
+    buildStoreOrder({ state: "searching" }),
+    buildStoreOrder({ state: "cancelled", cancelReason: "no_driver" }),
+    buildStoreOrder({ state: "searching", version: 7 }),
+  );
+
+  expect(selectUnhandledEndings(state)).toEqual([]);
+});

@@ -1,0 +1,134 @@
+import {
+  advanceOrder,
+  createCourier,
+  createOrder,
+  createStoreOwner,
+  fillOrderForm,
+  findOrderCard,
+} from "../support/deliveries.js";
+import { findText, setOffline, tapButton, tapDialogButton } from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+
+const CUSTOMER_NAMES = {
+  en: [
+    "Sami Daher",
+    "Marie-Thérèse Abou Jaoudé El Khoury",
+    "Lina Abboud",
+    "Walid Itani",
+    "Hiba Mansour",
+  ],
+  ar: ["سامي ضاهر", "ماري تيريز أبو جودة الخوري", "لينا عبود", "Walid Itani", "هبة منصور"],
+};
+const PACKAGE_NOTES = { en: "2 manakish and a bag of kaak", ar: "منقوشتان وكيس كعك" };
+
+function selectTab(page, t, tab) {
+  return page.getByRole("tab", { name: t(`store:list.${tab}.tab`) }).click();
+}
+
+describeEachLanguage(() => {
+  test("store: one order from form to delivery", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+    language,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const page = await openApp(owner);
+    async function captureWithText(key, name) {
+      await expect(findText(page, t(key)).first()).toBeVisible();
+      await captureScreen(page, `store-${name}`);
+    }
+    await captureWithText("store:list.active.emptyTitle", "orders-empty");
+    await selectTab(page, t, "finished");
+    await captureWithText("store:list.finished.emptyTitle", "finished-empty");
+
+    await tapButton(page, t("store:form.title"));
+    await fillOrderForm(page, t, { amount: "250" });
+    await tapButton(page, t("store:form.submit"));
+    await captureWithText("store:form.amountAmbiguous", "form-errors");
+    await fillOrderForm(page, t, {
+      name: CUSTOMER_NAMES[language][1],
+      phone: "06 431 200",
+      note: PACKAGE_NOTES[language],
+      amount: "250 000",
+    });
+    await captureScreen(page, "store-form");
+    await tapButton(page, t("store:form.submit"));
+    await captureWithText("store:link.title", "detail-link");
+
+    const [order] = (await owner.get("/deliveries/active")).items;
+    await advanceOrder(owner, order, "awaiting_acceptance");
+    await captureWithText("store:statuses.awaiting_acceptance.title", "detail-fee");
+    await advanceOrder(owner, order, "searching");
+    await api.advanceClock(301);
+    await captureWithText("store:warning.noDriver", "detail-searching");
+    const courier = await createCourier(api);
+    await advanceOrder(owner, order, "assigned", courier);
+    await captureWithText("store:statuses.assigned.title", "detail-assigned");
+
+    await tapButton(page, t("store:cancel.confirm"));
+    await captureWithText("store:cancel.keep", "cancel-confirmation");
+    await tapDialogButton(page, t("store:cancel.keep"));
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await captureScreen(page, "store-detail-end");
+
+    for (const state of ["picked_up", "delivered"]) {
+      await advanceOrder(owner, order, state, courier);
+      await findText(page, t(`store:statuses.${state}.title`)).scrollIntoViewIfNeeded();
+      await captureScreen(page, `store-detail-${state.replace("_", "-")}`);
+    }
+  });
+
+  test("store: fifteen open orders", async ({ api, openApp, captureScreen, t, language }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const names = CUSTOMER_NAMES[language];
+    function createNamedOrder(index, state, courier) {
+      return createOrder(owner, {
+        state,
+        courier,
+        customerName: names[index],
+        note: PACKAGE_NOTES[language],
+      });
+    }
+    const delayedOrder = await createNamedOrder(0);
+    await api.advanceClock(420);
+    const page = await openApp(owner);
+    await createNamedOrder(1);
+    for (let count = 0; count < 10; count += 1) await createNamedOrder(4, "awaiting_acceptance");
+    const courier = await createCourier(api);
+    const carriedOrder = await createNamedOrder(2, "picked_up", courier);
+    await createNamedOrder(
+      3,
+      "assigned",
+      await createCourier(api, { name: "Abdel Rahman Sayegh" }),
+    );
+    await createNamedOrder(4, "searching");
+    await expect(findOrderCard(page, names[0])).toContainText(t("store:warning.noAnswer"));
+    await captureScreen(page, "store-orders");
+    await findOrderCard(page, names[2]).scrollIntoViewIfNeeded();
+    await captureScreen(page, "store-orders-scrolled");
+
+    await tapButton(page, t("store:map.expand"));
+    await expect(findText(page, t("store:map.driverCount", { count: 2 }))).toBeVisible();
+    await captureScreen(page, "store-courier-map");
+    await tapButton(page, t("actions.back"));
+
+    await advanceOrder(owner, delayedOrder, "declined");
+    await courier.post(`/deliveries/${carriedOrder.id}/fail`, { reason: "customer_unreachable" });
+    await expect(findOrderCard(page, names[2])).toContainText(t("store:sendAgain"));
+    await captureScreen(page, "store-orders-failed");
+    await findOrderCard(page, names[2]).getByText(names[2]).click();
+    await expect(findText(page, t("store:failureReasons.customer_unreachable"))).toBeVisible();
+    await captureScreen(page, "store-detail-not-delivered");
+    await tapButton(page, t("actions.back"));
+
+    await setOffline(page, true);
+    await selectTab(page, t, "finished");
+    await expect(findText(page, t("actions.retry")).last()).toBeVisible();
+    await captureScreen(page, "store-finished-offline");
+    await setOffline(page, false);
+    await expect(findOrderCard(page, names[2])).toBeVisible();
+    await captureScreen(page, "store-finished");
+  });
+});
