@@ -1,28 +1,3 @@
-.tone-brand {
-  background: var(--color-selected);
-  color: var(--color-orange-text);
-}
-
-.tone-neutral {
-  background: var(--color-border);
-  color: var(--color-text-secondary);
-}
-
-.tone-success {
-  background: var(--color-success-fill);
-  color: var(--color-success-text);
-}
-
-.tone-warning {
-  background: var(--color-warning-fill);
-  color: var(--color-warning-text);
-}
-
-.tone-danger {
-  background: var(--color-danger-fill);
-  color: var(--color-danger-text);
-}
-
 .badge {
   display: inline-block;
   flex: none;
@@ -41,36 +16,10 @@
   text-align: center;
 }
 
-.avatar,
-.icon-tile {
-  display: flex;
-  flex: none;
-  align-items: center;
-  justify-content: center;
-  inline-size: var(--tile-size, 42px);
-  block-size: var(--tile-size, 42px);
-  overflow: hidden;
-  border-radius: var(--radius-input);
-  font-weight: 700;
-}
-
-.avatar {
-  border-radius: 50%;
-}
-
 .icon-tile img {
   inline-size: 100%;
   block-size: 100%;
   object-fit: cover;
-}
-
-.notice {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  padding: var(--gap) 16px;
-  border-radius: var(--radius-card);
-  text-align: start;
 }
 
 .tabs {
@@ -163,32 +112,4 @@
 
 :is(.table, strong) a:not(:hover) {
   text-decoration: none;
-}
-
-.dialog {
-  inline-size: 440px;
-  padding: 28px;
-  border: 0;
-  border-radius: var(--radius-dialog);
-  color: inherit;
-  text-align: center;
-}
-
-.dialog::backdrop {
-  background: var(--color-backdrop);
-}
-
-.dialog-icon {
-  display: flex;
-  align-self: center;
-  padding: 16px;
-  border-radius: 50%;
-  font-size: var(--font-size-title);
-}
-
-.dialog-actions {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
-  gap: var(--gap);
-  margin-block-start: 4px;
 }

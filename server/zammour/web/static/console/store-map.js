@@ -1,5 +1,5 @@
-import { buildMapStyle, MAP_BOUNDS } from "../map-style.js";
-import { Map as MapView, Marker, NavigationControl } from "../vendor/maplibre/maplibre-gl.mjs";
+import { createBasemap } from "../basemap.js";
+import { Marker, NavigationControl } from "../vendor/maplibre/maplibre-gl.mjs";
 
 const COUNTRY_CAMERA = { center: [35.85, 33.88], zoom: 7 };
 const STREET_ZOOM = 14;
@@ -8,15 +8,8 @@ const COORDINATE_DECIMALS = 6;
 const container = document.getElementById("store-map");
 const input = document.getElementById("location");
 
-const map = new MapView({
-  container,
-  style: buildMapStyle({ serverUrl: location.origin, language: document.documentElement.lang }),
-  maxBounds: MAP_BOUNDS,
-  attributionControl: { compact: false },
-  dragRotate: false,
-  locale: JSON.parse(container.dataset.labels),
-  ...COUNTRY_CAMERA,
-}).addControl(new NavigationControl({ showCompass: false }));
+const map = createBasemap(container, COUNTRY_CAMERA);
+map.addControl(new NavigationControl({ showCompass: false }));
 
 const marker = new Marker({
   color: getComputedStyle(container).getPropertyValue("--color-orange"),
