@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { DirectionRoot } from "../../app/services/layoutDirection";
 import { createFakeDriverServices } from "./fakeDriverServices";
+import { createFakePhotos } from "./fakePhotos";
 
 export const POSITION = { lat: 33.8959, lng: 35.4822, accuracyMeters: 10 };
 
@@ -47,6 +48,7 @@ export function createFakeServices(apiUrl) {
       openDialer: jest.fn(),
       openDirections: jest.fn(),
       openAppSettings: jest.fn(),
+      openLocationSettings: jest.fn(),
       shareText: jest.fn(),
     },
     location: {
@@ -62,7 +64,7 @@ export function createFakeServices(apiUrl) {
       Marker: (props) => <View testID="marker" {...props} />,
       Polyline: (props) => <View testID="polyline" {...props} />,
     },
-    photos: { deleteAllPhotos: jest.fn() },
+    photos: createFakePhotos(),
     ...createFakeDriverServices(),
   };
 }

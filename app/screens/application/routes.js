@@ -1,2 +1,10 @@
-export const drawerRoutes = [];
-export const stackRoutes = [];
+import ApplicationObserver from "./ApplicationObserver";
+import ApplicationScreen from "./ApplicationScreen";
+import PhotoScreen from "./PhotoScreen";
+
+export const stackRoutes = [
+  { name: "Application", component: ApplicationScreen },
+  { name: "ApplicationPhoto", component: PhotoScreen },
+];
+
+export const observers = [ApplicationObserver];

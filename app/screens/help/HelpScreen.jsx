@@ -33,16 +33,16 @@ export default function HelpScreen({ navigation, route }) {
       <Section title={t("emergencyNumbers")}>
         <EmergencyNumbers />
       </Section>
+      <Card label={t("tickets.title")} onPress={() => navigation.navigate("Tickets")}>
+        <ListRow
+          icon="chatbubbles"
+          tone="brand"
+          title={t("tickets.title")}
+          subtitle={t("tickets.subtitle")}
+          trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        />
+      </Card>
       <Section title={t("form.title")}>
-        <Card label={t("tickets.title")} onPress={() => navigation.navigate("Tickets")}>
-          <ListRow
-            icon="chatbubbles"
-            tone="brand"
-            title={t("tickets.title")}
-            subtitle={t("tickets.subtitle")}
-            trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
-          />
-        </Card>
         <TicketForm onSent={openTicket} />
       </Section>
       <Section title={t("questions.title")}>

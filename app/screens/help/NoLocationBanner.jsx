@@ -15,15 +15,18 @@ export default function NoLocationBanner() {
   const { links } = useServices();
   const { isServiceEnabled, canAskAgain } = useSelector(selectLocationPermission);
 
-  if (!isServiceEnabled) return <Banner icon="location" message={t("sos.locationDisabled")} />;
+  function enableLocation() {
+    if (!isServiceEnabled) links.openLocationSettings();
+    else if (canAskAgain) dispatch(requestLocationPermission());
+    else links.openAppSettings();
+  }
 
-  const action = (
-    <Button
-      title={t(canAskAgain ? "sos.allowLocation" : "sos.openSettings")}
-      variant="surface"
-      isCompact
-      onPress={canAskAgain ? () => dispatch(requestLocationPermission()) : links.openAppSettings}
+  const buttonTitle = t(isServiceEnabled && canAskAgain ? "sos.allowLocation" : "sos.openSettings");
+  return (
+    <Banner
+      icon="location"
+      message={t(isServiceEnabled ? "sos.noPermission" : "sos.locationDisabled")}
+      action={<Button title={buttonTitle} variant="surface" isCompact onPress={enableLocation} />}
     />
   );
-  return <Banner icon="location" message={t("sos.noPermission")} action={action} />;
 }

@@ -45,7 +45,11 @@ export default function SosSheet({ onClose }) {
   return (
     <ModalSheet
       title={t("sos.title")}
-      subtitle={position ? describeLocation({ position, address }) : canLocate && t("sos.locating")}
+      subtitle={
+        position
+          ? t("sos.location", { location: describeLocation({ position, address }) })
+          : canLocate && t("sos.locating")
+      }
       onClose={onClose}
       footer={
         <Row gap="small" style={styles.actions}>

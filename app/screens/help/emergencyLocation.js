@@ -17,14 +17,12 @@ function describeCoordinates(position) {
 
 /** Returns what to tell an operator: the address when it is known, and always the coordinates. */
 export function describeLocation({ position, address }) {
-  const nearAddress = address && i18n.t("help:sos.near", { address });
-  return joinDetails(nearAddress, describeCoordinates(position));
+  return joinDetails(address, describeCoordinates(position));
 }
 
 export function buildEmergencyMessage({ position, address, plate }) {
-  const location = joinDetails(address, describeCoordinates(position));
   const lines = [
-    i18n.t("help:sos.shareMessage", { location }),
+    i18n.t("help:sos.shareMessage", { location: describeLocation({ position, address }) }),
     plate && i18n.t("help:sos.sharePlate", { plate: isolateLeftToRight(plate) }),
     `geo:${formatCoordinates(position, ",")}`,
   ];

@@ -4,6 +4,7 @@ import { useReverseGeocodeQuery } from "../../api/generated/endpoints";
 import { selectOwnPosition } from "../../store/core/locationSlice";
 import { selectUser } from "../../store/core/sessionSlice";
 import { getLocalizedText } from "../../utils/format";
+import { joinDetails } from "../../utils/text";
 
 /** Rounds to about 100 m, so that a moving phone does not look up every fix. */
 function roundDegrees(degrees) {
@@ -19,5 +20,6 @@ export function useOwnLocation() {
       ? { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) }
       : skipToken,
   );
-  return { position, address: getLocalizedText(place?.names) };
+  const address = joinDetails(getLocalizedText(place?.names), getLocalizedText(place?.areas));
+  return { position, address };
 }

@@ -1,3 +1,4 @@
+import { selectHasUnsentInput } from "../../store/application/applicationSlice";
 import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
 import { selectCurrentDelivery } from "../../store/deliveries/deliveriesSlice";
 import { selectActiveRide } from "../../store/rider/ridesSlice";
@@ -8,6 +9,7 @@ const WARNING_SELECTORS = {
     selectActiveRide(state, "driver") ??
     selectCurrentDelivery(state),
   unsentMessages: selectNextQueuedMessage,
+  unsentApplication: selectHasUnsentInput,
 };
 
 /** Returns the keys of `signOut.warnings` that say what signing out would interrupt or lose. */

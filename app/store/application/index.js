@@ -1,3 +1,8 @@
-export const persistedSlices = [];
-export const transientSlices = [];
-export const listenerRegistrars = [];
+import { applicationSlice } from "./applicationSlice";
+import { registerPhotoCleanupListeners } from "./photoCleanup";
+import { photoStatusSlice } from "./photoStatusSlice";
+import { registerPhotoUploadListener } from "./photoUploads";
+
+export const persistedSlices = [applicationSlice];
+export const transientSlices = [photoStatusSlice];
+export const listenerRegistrars = [registerPhotoUploadListener, registerPhotoCleanupListeners];

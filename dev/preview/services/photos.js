@@ -1,1 +1,47 @@
-export { requestCameraPermissionsAsync as requestCameraPermission } from "expo-image-picker";
+/**
+ * Runs the app's own picker and compression, and keeps the files in localStorage. To refuse the
+ * camera, set `cameraPermission` to `denied` there.
+ */
+import { randomUUID } from "expo-crypto";
+import { compressPhoto } from "../../../app/services/photoCompression";
+
+export { pickPhoto, recoverPickedPhoto } from "../../../app/services/photoPicker";
+
+const KEY_PREFIX = "photo:";
+
+async function readBytes(uri) {
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
+
+export async function requestCameraPermission() {
+  return localStorage.getItem("cameraPermission") !== "denied";
+}
+
+export async function storePhoto(uri, maxBytes) {
+  const getByteCount = async (jpegUri) => (await readBytes(jpegUri)).length;
+  const bytes = await readBytes(await compressPhoto(uri, maxBytes, getByteCount));
+  const fileName = `${randomUUID()}.jpg`;
+  const binaryString = Array.from(bytes, (byte) => String.fromCharCode(byte)).join("");
+  localStorage.setItem(KEY_PREFIX + fileName, binaryString);
+  return fileName;
+}
+
+export function getPhotoUri(fileName) {
+  return `data:image/jpeg;base64,${btoa(localStorage.getItem(KEY_PREFIX + fileName))}`;
+}
+
+export function createFormPart(fileName) {
+  const binaryString = localStorage.getItem(KEY_PREFIX + fileName);
+  const bytes = Uint8Array.from(binaryString, (character) => character.charCodeAt(0));
+  return new File([bytes], fileName, { type: "image/jpeg" });
+}
+
+export function deletePhoto(fileName) {
+  localStorage.removeItem(KEY_PREFIX + fileName);
+}
+
+export function deleteAllPhotos() {
+  for (const key of Object.keys(localStorage)) {
+    if (key.startsWith(KEY_PREFIX)) localStorage.removeItem(key);
+  }
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useGetCurrentApplicationQuery } from "../../api/generated/endpoints";
+import QueryContent from "../../components/QueryContent";
+import Screen from "../../components/Screen";
+import { selectApplication } from "../../store/application/applicationSlice";
+import ApprovedView from "./ApprovedView";
+import CorrectionsView from "./CorrectionsView";
+import DraftView from "./DraftView";
+import IntroductionView from "./IntroductionView";
+import RejectedView from "./RejectedView";
+import SubmittedView from "./SubmittedView";
+
+const VIEWS_BY_STATE = {
+  draft: DraftView,
+  submitted: SubmittedView,
+  needs_changes: CorrectionsView,
+  approved: ApprovedView,
+  rejected: RejectedView,
+};
+
+export default function ApplicationScreen() {
+  const { t } = useTranslation("application");
+  const applicationQuery = useGetCurrentApplicationQuery();
+  const application = useSelector(selectApplication);
+
+  if (application === undefined) {
+    return (
+      <Screen header={{ title: t("title") }}>
+        <QueryContent query={applicationQuery}>{() => null}</QueryContent>
+      </Screen>
+    );
+  }
+  if (application === null) return <IntroductionView />;
+
+  const StateView = VIEWS_BY_STATE[application.state];
+  return <StateView key={application.reviewedAt ?? application.id} application={application} />;
+}

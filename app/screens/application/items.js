@@ -1,0 +1,24 @@
+export const FIELD_GROUPS = [
+  { name: "personal", icon: "person", fieldNames: ["fullName", "dateOfBirth", "town"] },
+  { name: "vehicle", icon: "card", fieldNames: ["licenceNumber", "plate", "vehicleColour"] },
+];
+
+export const FIELD_NAMES = FIELD_GROUPS.flatMap(({ fieldNames }) => fieldNames);
+
+export const PHOTO_ICONS = {
+  id_front: "id-card",
+  id_back: "barcode",
+  licence: "card",
+  vehicle: "camera",
+  selfie: "happy",
+};
+
+export const PHOTO_KINDS = Object.keys(PHOTO_ICONS);
+
+export const STEP_NAMES = [...FIELD_GROUPS.map(({ name }) => name), "photos", "review"];
+
+/** `itemName` is a field's name or a photo's kind. */
+export function isItemEditable({ state, flags }, itemName) {
+  if (state === "needs_changes") return flags.some(({ field }) => field === itemName);
+  return state === "draft";
+}

@@ -1,0 +1,71 @@
+import { openConsole } from "../support/console.js";
+import {
+  findText,
+  openMenuEntry,
+  readHandoff,
+  restartApp,
+  setOffline,
+  tapButton,
+  tapDialogButton,
+} from "../support/device.js";
+import { expect, test } from "../support/fixtures.js";
+import { openSos, replyToTicket, sendTicket } from "../support/help.js";
+import { createRide } from "../support/rides.js";
+import { readStorage } from "../support/settings.js";
+
+const MARKUP = "<b>My bag</b> <img src=x> & {{count}}";
+
+test("SOS works after an offline cold start during a ride", async ({ api, openApp, t }) => {
+  const { rider, ride } = await createRide(api, "in_progress");
+  const page = await openApp(rider);
+  await expect.poll(() => readStorage(page)).toContain(ride.driver.plate);
+  await setOffline(page, true);
+  await restartApp(page);
+
+  const sheet = await openSos(page, t);
+  await tapButton(sheet, "Call Red Cross on 140");
+  await tapButton(sheet, "Share my location");
+
+  expect(await readHandoff(page, "dialer")).toBe("140");
+  expect(await readHandoff(page, "share")).toContain("geo:33.8959,35.4822");
+  expect(await readHandoff(page, "share")).toContain(ride.driver.plate);
+});
+
+test("a ticket's reply arrives live, as text", async ({ api, openApp, openPage, t }) => {
+  const rider = await api.createUser();
+  const page = await openApp(rider);
+  await openMenuEntry(page, t, "help:title");
+  await sendTicket(page, t, MARKUP);
+  await expect(findText(page, "Awaiting reply")).toBeVisible();
+  const [ticket] = (await rider.get("/tickets")).items;
+
+  await replyToTicket(await openConsole({ api, openPage }, `tickets/${ticket.id}`), "<i>Found</i>");
+
+  await expect(findText(page, "<i>Found</i>")).toBeVisible();
+  await expect(findText(page, MARKUP)).toBeVisible();
+});
+
+test("a ticket that cannot be sent keeps its text", async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser());
+  await openMenuEntry(page, t, "help:title");
+  await setOffline(page, true);
+
+  await sendTicket(page, t, "I left my bag");
+
+  await expect(findText(page, t("errors.offline"))).toBeVisible();
+  await expect(page.getByLabel(t("help:form.bodyLabel"))).toHaveValue("I left my bag");
+});
+
+test("leaving a ride opens an urgent ticket and frees the rider", async ({ api, openApp, t }) => {
+  const { rider, ride } = await createRide(api, "in_progress");
+  const page = await openApp(rider);
+  await findText(page, ride.driver.plate).waitFor();
+  await tapButton(await openSos(page, t), "Get help");
+
+  await tapButton(page, "I have left this ride");
+  await tapDialogButton(page, t("help:leaveRide.confirm"));
+
+  await expect(findText(page, t("help:ticket.received.left_ride"))).toBeVisible();
+  expect((await rider.get("/tickets")).items).toMatchObject([{ rideId: ride.id, isUrgent: true }]);
+  expect(await rider.get("/rides/active")).toEqual({ ride: null });
+});

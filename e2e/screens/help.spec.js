@@ -1,0 +1,109 @@
+import { openConsole } from "../support/console.js";
+import {
+  findButton,
+  findText,
+  openMenuEntry,
+  setOffline,
+  tapButton,
+  tapDialogButton,
+} from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { closeTicket, openSos, replyToTicket } from "../support/help.js";
+import { createRide } from "../support/rides.js";
+
+const CONVERSATIONS = {
+  en: {
+    body: "I left a blue backpack on the back seat. It has my university books in it.",
+    reply: "Karim has your backpack. He can bring it to Hamra Street today after 5 pm.",
+  },
+  ar: {
+    body: "نسيت حقيبة ظهر زرقاء على المقعد الخلفي، وفيها كتبي الجامعية.",
+    reply: "حقيبتك مع كريم، ويمكنه إحضارها إلى شارع الحمرا اليوم بعد الساعة 5.",
+  },
+};
+
+describeEachLanguage(() => {
+  test("SOS before sign-in", async ({ openApp, captureScreen, t }) => {
+    const page = await openApp(null, { locationPermission: "undetermined" });
+    const sheet = await openSos(page, t);
+    await captureScreen(page, "help-sos-no-permission");
+
+    await tapButton(sheet, t("help:sos.allowLocation"));
+    await expect(sheet).toContainText("33.8959");
+    await captureScreen(page, "help-sos-signed-out");
+  });
+
+  test("SOS and Help during a ride", async ({ api, openApp, captureScreen, t }) => {
+    const { rider, ride } = await createRide(api, "in_progress");
+    const page = await openApp(rider);
+    await findText(page, ride.driver.plate).waitFor();
+    const sheet = await openSos(page, t);
+    await expect(sheet).toContainText(ride.driver.plate);
+    await captureScreen(page, "help-sos-ride");
+
+    await tapButton(sheet, t("help:sos.getHelp"));
+    await expect(sheet).toBeHidden();
+    await captureScreen(page, "help-during-ride");
+
+    await tapButton(page, t("help:leaveRide.action"));
+    await findButton(page, t("help:leaveRide.confirm")).click({ trial: true });
+    await captureScreen(page, "help-leave-ride-dialog");
+
+    await tapDialogButton(page, t("help:leaveRide.confirm"));
+    await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
+    await captureScreen(page, "help-ticket-left-ride");
+  });
+
+  test("Help and tickets", async ({ api, openApp, openPage, captureScreen, language, t }) => {
+    const { body, reply } = CONVERSATIONS[language];
+    const { rider, ride } = await createRide(api, "completed");
+    const page = await openApp(rider);
+    await openMenuEntry(page, t, "help:title");
+    await findButton(page, t("actions.openMenu")).click({ trial: true });
+    await captureScreen(page, "help-home");
+
+    await tapButton(page, t("help:questions.points.question"));
+    await findButton(page, t("help:questions.connection.question")).scrollIntoViewIfNeeded();
+    await captureScreen(page, "help-questions");
+
+    await setOffline(page, true);
+    await tapButton(page, t("help:tickets.title"));
+    await expect(findButton(page, t("actions.retry"))).toBeVisible();
+    await captureScreen(page, "help-tickets-offline");
+
+    await setOffline(page, false);
+    await expect(findText(page, t("help:tickets.emptyTitle"))).toBeVisible();
+    await captureScreen(page, "help-tickets-empty");
+
+    await tapButton(page, t("help:tickets.new"));
+    await page.getByRole("textbox", { name: t("help:form.bodyLabel") }).fill(body);
+    await tapButton(page, t("help:form.addRide"));
+    const rideOption = page
+      .getByRole("dialog")
+      .getByRole("button", { name: ride.destinationName[language] });
+    await rideOption.click({ trial: true });
+    await captureScreen(page, "help-ride-picker");
+
+    await rideOption.click();
+    await page.getByRole("checkbox").click();
+    await captureScreen(page, "help-new-ticket");
+
+    await tapButton(page, t("help:form.submit"));
+    await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
+    const [ticket] = (await rider.get("/tickets")).items;
+    const consolePage = await openConsole({ api, openPage }, `tickets/${ticket.id}`);
+    await replyToTicket(consolePage, reply);
+    await expect(findText(page, reply)).toBeVisible();
+    await captureScreen(page, "help-ticket-answered");
+
+    await closeTicket(consolePage);
+    await expect(findText(page, t("help:ticket.closed"))).toBeVisible();
+    await expect(findText(page, t("help:tickets.updated"))).toBeHidden();
+    await captureScreen(page, "help-ticket-closed");
+
+    await rider.post("/tickets", { body: t("help:questions.fare.question") });
+    await tapButton(page, t("actions.back"));
+    await expect(findText(page, t("help:tickets.status.waiting"))).toBeVisible();
+    await captureScreen(page, "help-tickets");
+  });
+});

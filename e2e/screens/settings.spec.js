@@ -1,0 +1,46 @@
+import {
+  findButton,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+} from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+
+const LONG_NAMES = {
+  en: "Marie-Thérèse Abi Nader El Khoury Bou Chaaya",
+  ar: "ماري تريز أبي نادر الخوري بو شعيا عبد المسيح",
+};
+
+describeEachLanguage(() => {
+  test("settings screens", async ({ api, openApp, captureScreen, language, t }) => {
+    const name = LONG_NAMES[language];
+    const page = await openApp(await api.createUser({ name, pointsBalance: 120 }));
+    await openMenuEntry(page, t, "settings:title");
+    await findButton(page, t("actions.openMenu")).click({ trial: true });
+    await captureScreen(page, "settings-home");
+
+    await page.getByRole("button", { name }).click();
+    await expect(findButton(page, t("actions.save"))).toBeVisible();
+    await captureScreen(page, "settings-name");
+
+    await tapButton(page, t("actions.back"));
+    await tapButton(page, t("settings:privacy.title"));
+    await expect(findText(page, t("settings:privacy.afterDays", { count: 90 }))).toBeVisible();
+    await captureScreen(page, "settings-privacy");
+
+    await tapButton(page, t("actions.back"));
+    await tapButton(page, t("settings:signOut.action"));
+    await findButton(page, t("actions.cancel")).click({ trial: true });
+    await captureScreen(page, "settings-sign-out-dialog");
+
+    await tapDialogButton(page, t("actions.cancel"));
+    await tapButton(page, t("settings:deletion.title"));
+    await expect(findButton(page, t("settings:deletion.action"))).toBeVisible();
+    await captureScreen(page, "settings-delete-account");
+
+    await tapButton(page, t("settings:deletion.action"));
+    await findButton(page, t("actions.cancel")).click({ trial: true });
+    await captureScreen(page, "settings-delete-dialog");
+  });
+});

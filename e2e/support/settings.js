@@ -1,0 +1,19 @@
+import { openMenuEntry, tapButton, tapDialogButton } from "./device.js";
+
+/** Resolves to everything that the simulated phone has stored, as one string. */
+export function readStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+export async function signOut(page, t) {
+  await openMenuEntry(page, t, "settings:title");
+  await tapButton(page, t("settings:signOut.action"));
+  await tapDialogButton(page, t("settings:signOut.action"));
+}
+
+export async function deleteAccount(page, t) {
+  await openMenuEntry(page, t, "settings:title");
+  await tapButton(page, t("settings:deletion.title"));
+  await tapButton(page, t("settings:deletion.action"));
+  await tapDialogButton(page, t("settings:deletion.confirm"));
+}
