@@ -20,8 +20,12 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.js"],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
-    // Jest has no XMLHttpRequest, so axios uses its Node build to reach the scripted server.
-    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    moduleNameMapper: {
+      // Jest has no XMLHttpRequest, so axios uses its Node build to reach the scripted server.
+      "^axios$": require.resolve("axios"),
+      // Metro loads this source too. The CommonJS build's worklets capture all of react-native.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    },
   };
 }
 

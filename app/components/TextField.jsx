@@ -14,6 +14,7 @@ export default function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid = Boolean(error),
   prefix,
   suffix,
   onFocus,
@@ -40,7 +41,7 @@ export default function TextField({
           {label}
         </Text>
       )}
-      <Frame style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+      <Frame style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {prefix}
         <Input
           label={label}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "./useConfirm";
 
-const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
+export const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 
 /** Asks before the user goes back from unsaved input. `replace` and `popTo` leave freely. */
 export function useDiscardConfirmation(hasUnsavedInput) {
