@@ -1,3 +1,35 @@
+function createFakeLocationTracker() {
+  let listener = null;
+  return {
+    startTracking: jest.fn(async (_intervalMs, onFixes) => {
+      listener = onFixes;
+      return true;
+    }),
+    stopTracking: async () => (listener = null),
+    isTracking: () => listener !== null,
+    /** Resolves when the app has tried to upload `fixes`. */
+    reportFixes: (fixes) => listener(fixes),
+  };
+}
+
+function createFakeNotifications() {
+  const visibleNotifications = new Map();
+  let isHornPlaying = false;
+  return {
+    requestPermission: jest.fn(async () => true),
+    getPushToken: jest.fn(async () => null),
+    showNotification: jest.fn(async (content) => visibleNotifications.set(content.id, content)),
+    dismissNotification: async (id) => visibleNotifications.delete(id),
+    dismissAllNotifications: async () => visibleNotifications.clear(),
+    listVisibleNotifications: () => [...visibleNotifications.values()],
+    async startHorn() {
+      isHornPlaying = true;
+      return () => (isHornPlaying = false);
+    },
+    isHornPlaying: () => isHornPlaying,
+  };
+}
+
 export function createFakeDriverServices() {
-  return { notifications: { requestPermission: jest.fn(async () => true) } };
+  return { locationTracker: createFakeLocationTracker(), notifications: createFakeNotifications() };
 }

@@ -1,3 +1,21 @@
-export const persistedSlices = [];
-export const transientSlices = [];
-export const listenerRegistrars = [];
+import { registerAlertListeners } from "./alertListeners";
+import { registerCompletionListeners } from "./completionListeners";
+import { driverSlice } from "./driverSlice";
+import { fixBufferSlice } from "./fixBufferSlice";
+import { registerJobListeners } from "./jobListeners";
+import { registerOfferListeners } from "./offerListeners";
+import { offersSlice } from "./offersSlice";
+import { registerPushListeners } from "./pushListeners";
+import { registerTrackingListeners } from "./trackingListeners";
+import { trackingSlice } from "./trackingSlice";
+
+export const persistedSlices = [driverSlice, fixBufferSlice];
+export const transientSlices = [offersSlice, trackingSlice];
+export const listenerRegistrars = [
+  registerOfferListeners,
+  registerJobListeners,
+  registerAlertListeners,
+  registerCompletionListeners,
+  registerTrackingListeners,
+  registerPushListeners,
+];

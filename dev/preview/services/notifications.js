@@ -1,3 +1,29 @@
+import { Asset } from "expo-asset";
+import { joinDetails } from "../../../app/utils/text";
+import { showToast } from "../../../app/utils/toast";
+
+const HORN_URL = Asset.fromModule(require("../../../assets/horn.wav")).uri;
+
 export async function requestPermission() {
   return true;
+}
+
+export async function getPushToken() {
+  return null;
+}
+
+export async function showNotification({ title, body }) {
+  showToast("info", joinDetails(title, body));
+}
+
+export async function dismissNotification() {}
+
+export async function dismissAllNotifications() {}
+
+export async function startHorn() {
+  const audio = new Audio(HORN_URL);
+  audio.loop = true;
+  // A browser refuses to play before the first click on the page.
+  audio.play().catch(() => {});
+  return () => audio.pause();
 }

@@ -1,0 +1,5 @@
+import StageView from "./StageView";
+
+export default function DriverHomeScreen() {
+  return <StageView navigationButton="menu" />;
+}

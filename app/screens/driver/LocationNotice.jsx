@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useDispatch, useSelector } from "react-redux";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import { useServices } from "../../hooks/useServices";
+import { requestLocationPermission } from "../../store/core/locationSlice";
+import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
+import { selectIsSignalLost } from "../../store/driver/trackingSlice";
+import { openSettingsForProblem } from "./locationSettings";
+
+/** Says why the driver's position is not going out. It makes room for the keyboard. */
+export default function LocationNotice() {
+  const { t } = useTranslation("driver");
+  const dispatch = useDispatch();
+  const { links } = useServices();
+  const problem = useSelector(selectLocationProblem);
+  const isOnDuty = useSelector(selectIsOnDuty);
+  const isSignalLost = useSelector(selectIsSignalLost);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const canPrompt = problem === "undetermined";
+
+  function resolveProblem() {
+    if (canPrompt) dispatch(requestLocationPermission());
+    else openSettingsForProblem(links, problem);
+  }
+
+  if (isKeyboardVisible) return null;
+  if (isSignalLost) {
+    return <Banner icon="locate" title={t("signal.title")} message={t("signal.message")} />;
+  }
+  if (!problem || (canPrompt && !isOnDuty)) return null;
+
+  return (
+    <Banner
+      icon="location"
+      message={t(`location.${problem}.title`)}
+      action={
+        <Button
+          title={t(canPrompt ? "common:actions.continue" : "common:actions.openSettings")}
+          variant="surface"
+          isCompact
+          onPress={resolveProblem}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useFailDeliveryMutation } from "../../../api/generated/endpoints";
+import { INPUT_RULES } from "../../../api/generated/inputRules";
+import Button from "../../../components/Button";
+import FieldError from "../../../components/FieldError";
+import FormField from "../../../components/FormField";
+import Screen from "../../../components/Screen";
+import Text from "../../../components/Text";
+import { useCommand } from "../../../hooks/useCommand";
+import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { buildFieldRules } from "../../../utils/validation";
+import FailureReasonPicker from "./FailureReasonPicker";
+
+export default function DeliveryFailureScreen({ navigation, route }) {
+  const { deliveryId } = route.params;
+  const { t } = useTranslation("courier");
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: "", note: "" } });
+  const { field, fieldState } = useController({
+    control,
+    name: "reason",
+    rules: { required: t("failure.reasonRequired") },
+  });
+  const { value: reason, onChange: selectReason } = field;
+  const failDelivery = useCommand(useFailDeliveryMutation(), {
+    onSuccess: () => navigation.popTo("Menu", { screen: "DriverHome" }),
+  });
+  useDiscardConfirmation(Boolean(formState.dirtyFields.note));
+
+  return (
+    <Screen
+      header={{ title: t("failure.title") }}
+      footer={
+        <Button
+          title={t("failure.submit")}
+          variant="danger"
+          isLoading={failDelivery.isPending}
+          onPress={handleSubmit((body) => failDelivery.send({ deliveryId, body }))}
+        />
+      }
+    >
+      <Text color="textSecondary">{t("failure.message")}</Text>
+      <FailureReasonPicker value={reason} onChange={selectReason} />
+      <FieldError message={fieldState.error?.message} />
+      <FormField
+        control={control}
+        name="note"
+        rules={buildFieldRules(INPUT_RULES.failDelivery.note)}
+        label={t("failure.noteLabel")}
+        multiline
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button";
+
+export default function FailureButton({ delivery }) {
+  const { t } = useTranslation("courier");
+  const navigation = useNavigation();
+  return (
+    <Button
+      title={t("failure.title")}
+      variant="dangerLink"
+      isCompact
+      onPress={() => navigation.navigate("DeliveryFailure", { deliveryId: delivery.id })}
+    />
+  );
+}

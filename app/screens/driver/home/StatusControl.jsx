@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useChangeDriverStatusMutation } from "../../../api/generated/endpoints";
+import LocationPermissionSheet from "../../../components/LocationPermissionSheet";
+import { useCommand } from "../../../hooks/useCommand";
+import { useConfirm } from "../../../hooks/useConfirm";
+import { useServices } from "../../../hooks/useServices";
+import { playSelectionHaptic } from "../../../services/haptics";
+import { selectIsOnline } from "../../../store/core/connectionSlice";
+import {
+  getLocationProblem,
+  selectIsOnDuty,
+  selectLocationProblem,
+} from "../../../store/driver/selectors";
+import { openSettingsForProblem } from "../locationSettings";
+import StatusSwitch from "./StatusSwitch";
+
+const STATUS_TONES = {
+  offDuty: "neutral",
+  noLocation: "warning",
+  noConnection: "warning",
+  waiting: "success",
+};
+
+function selectStatus(state) {
+  if (!selectIsOnDuty(state)) return "offDuty";
+  if (selectLocationProblem(state)) return "noLocation";
+  return selectIsOnline(state) ? "waiting" : "noConnection";
+}
+
+/** The online switch, which first obtains precise location. */
+export default function StatusControl() {
+  const { t } = useTranslation("driver");
+  const confirm = useConfirm();
+  const { links } = useServices();
+  const status = useSelector(selectStatus);
+  const locationProblem = useSelector(selectLocationProblem);
+  const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
+  const changeStatus = useCommand(useChangeDriverStatusMutation(), {
+    onSuccess: playSelectionHaptic,
+  });
+  const isOnDuty = status !== "offDuty";
+
+  async function offerSettings(problem) {
+    const isConfirmed = await confirm({
+      icon: "location",
+      title: t(`location.${problem}.title`),
+      message: t(`location.${problem}.message`),
+      confirmLabel: t("common:actions.openSettings"),
+    });
+    if (isConfirmed) openSettingsForProblem(links, problem);
+  }
+
+  function goOnline(problem) {
+    const needsPermission = problem === "undetermined" || problem === "denied";
+    setIsPermissionSheetOpen(needsPermission);
+    if (!problem) changeStatus.send({ body: { status: "online" } });
+    else if (!needsPermission) offerSettings(problem);
+  }
+
+  function toggleStatus() {
+    if (isOnDuty) changeStatus.send({ body: { status: "offline" } });
+    else goOnline(locationProblem);
+  }
+
+  return (
+    <>
+      <StatusSwitch
+        label={t("status.switchLabel")}
+        title={t(isOnDuty ? "status.onlineTitle" : "status.offlineTitle")}
+        message={t(`status.${status}`)}
+        tone={STATUS_TONES[status]}
+        isOn={isOnDuty}
+        isLoading={changeStatus.isPending}
+        onPress={toggleStatus}
+      />
+      {isPermissionSheetOpen && (
+        <LocationPermissionSheet
+          title={t("location.undetermined.title")}
+          message={t("location.undetermined.message")}
+          onGranted={(permission) => goOnline(getLocationProblem(permission))}
+          onClose={() => setIsPermissionSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+import Column from "../../../components/Column";
+import Spinner from "../../../components/Spinner";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
+import { COLORS, RADII, SHADOWS, SPACING, TONES } from "../../../constants/theme";
+
+/** A switch whose whole card is the touch target. `tone` is a key of TONES. */
+export default function StatusSwitch({ label, title, message, tone, isOn, isLoading, onPress }) {
+  const { background, foreground } = TONES[tone];
+  return (
+    <Touchable
+      role="switch"
+      label={label}
+      accessibilityHint={message}
+      aria-checked={isOn}
+      aria-busy={isLoading}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: COLORS[background] }]}
+    >
+      <Column isFlexible>
+        <Text variant="heading">{title}</Text>
+        <Text variant="secondary" color={foreground}>
+          {message}
+        </Text>
+      </Column>
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <View style={styles.thumb}>{isLoading && <Spinner color="textSecondary" />}</View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.gap,
+    borderRadius: RADII.card,
+  },
+  track: {
+    width: 64,
+    padding: SPACING.tiny,
+    alignItems: "flex-start",
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.muted,
+  },
+  activeTrack: { alignItems: "flex-end", backgroundColor: COLORS.successText },
+  thumb: {
+    width: 30,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.thumb,
+  },
+});

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import Amount from "../../../components/Amount";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Text from "../../../components/Text";
+import { calculateCashDueLbp } from "../../../utils/jobs";
+
+export default function CashDueCard({ job, details }) {
+  const { t } = useTranslation("driver");
+  return (
+    <Card variant="tinted">
+      <Column accessible align="center">
+        <Text role="heading" variant="label" color="brandTextStrong">
+          {t("job.collectCash")}
+        </Text>
+        <Amount amountLbp={calculateCashDueLbp(job)} variant="display" isCentered />
+        <Text variant="secondary" color="brandTextStrong" isCentered>
+          {details}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

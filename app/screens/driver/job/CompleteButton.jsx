@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import Button from "../../../components/Button";
+import { playHaptic } from "../../../services/haptics";
+import { completionStored } from "../../../store/driver/driverSlice";
+import { formatCurrency } from "../../../utils/format";
+import { calculateCashDueLbp } from "../../../utils/jobs";
+import { showToast } from "../../../utils/toast";
+
+/** Completes `job` on the phone. A listener sends the completion once the server is reachable. */
+export default function CompleteButton({ job, isDisabled }) {
+  const { t } = useTranslation("driver");
+  const dispatch = useDispatch();
+
+  function completeJob() {
+    const amount = formatCurrency(calculateCashDueLbp(job));
+    dispatch(completionStored(job));
+    playHaptic("success");
+    showToast("success", t("completion.collected", { amount }));
+  }
+
+  return <Button title={t("job.complete")} isDisabled={isDisabled} onPress={completeJob} />;
+}

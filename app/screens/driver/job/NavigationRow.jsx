@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "../../../components/Button";
+import Row from "../../../components/Row";
+import { useServices } from "../../../hooks/useServices";
+
+/** A hand-off of `coordinate` to the maps app, beside the button that ends this leg. */
+export default function NavigationRow({ coordinate, ...buttonProps }) {
+  const { t } = useTranslation("driver");
+  const { links } = useServices();
+  return (
+    <Row>
+      <Button
+        title={t("job.navigate")}
+        icon="navigate"
+        variant="dark"
+        onPress={() => links.openDirections(coordinate)}
+        style={styles.navigateButton}
+      />
+      <Button {...buttonProps} style={styles.mainButton} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigateButton: { minWidth: "40%" },
+  mainButton: { flex: 1 },
+});

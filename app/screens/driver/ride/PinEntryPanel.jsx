@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import Column from "../../../components/Column";
+import Divider from "../../../components/Divider";
+import { getLocalizedText } from "../../../utils/format";
+import CancelRideButton from "./CancelRideButton";
+import PinForm from "./PinForm";
+import RiderRow from "./RiderRow";
+
+/** Above the keyboard of a small phone there is room only for the form. */
+export default function PinEntryPanel({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const place = getLocalizedText(ride.destinationName);
+  return (
+    <>
+      {!isKeyboardVisible && (
+        <>
+          <RiderRow ride={ride} subtitle={t("ride.goingTo", { place })} />
+          <Divider />
+        </>
+      )}
+      <Column gap="tiny">
+        <PinForm ride={ride} />
+        {!isKeyboardVisible && <CancelRideButton ride={ride} />}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSubmitRidePinMutation } from "../../../api/generated/endpoints";
+import { INPUT_RULES } from "../../../api/generated/inputRules";
+import Banner from "../../../components/Banner";
+import Button from "../../../components/Button";
+import Column from "../../../components/Column";
+import DigitInput from "../../../components/DigitInput";
+import FieldError from "../../../components/FieldError";
+import Text from "../../../components/Text";
+import { useCommand } from "../../../hooks/useCommand";
+import { useConfig } from "../../../hooks/useConfig";
+import { useCountdown } from "../../../hooks/useCountdown";
+import { playHaptic } from "../../../services/haptics";
+import { formatCountdown } from "../../../utils/format";
+import { getFirstName } from "../../../utils/text";
+import { showErrorToast } from "../../../utils/toast";
+
+const PIN_LENGTH = INPUT_RULES.submitRidePin.pin.maxLength;
+const PIN_ERROR_CODES = ["wrong_pin", "pin_locked"];
+
+export default function PinForm({ ride }) {
+  const { t } = useTranslation("driver");
+  const { pinMaxAttempts } = useConfig();
+  const [pin, setPin] = useState("");
+  // Without a socket, the last refusal is more recent than the ride's snapshot.
+  const [refusalDetails, setRefusalDetails] = useState(null);
+  const { lockedUntil, remainingAttempts } = refusalDetails ?? {
+    lockedUntil: ride.pinLockedUntil,
+    remainingAttempts: ride.remainingPinAttempts,
+  };
+  const lockSeconds = useCountdown(lockedUntil);
+  const isLocked = lockSeconds > 0;
+  const wasPinWrong = remainingAttempts < pinMaxAttempts;
+
+  const submitPin = useCommand(useSubmitRidePinMutation(), {
+    onSuccess: () => playHaptic("success"),
+    onRefusal: (error) => {
+      playHaptic("error");
+      setPin("");
+      if (PIN_ERROR_CODES.includes(error.code)) setRefusalDetails(error.details);
+      else showErrorToast(error);
+    },
+  });
+
+  return (
+    <Column gap="gap">
+      <Text role="heading" variant="heading" isCentered>
+        {t("pin.title", { name: getFirstName(ride.riderName) })}
+      </Text>
+      <DigitInput
+        label={t("pin.label")}
+        length={PIN_LENGTH}
+        value={pin}
+        onChange={setPin}
+        isInvalid={wasPinWrong && pin === ""}
+        isDisabled={isLocked}
+        autoComplete="off"
+      />
+      {isLocked ? (
+        <Banner
+          icon="lock-closed"
+          tone="danger"
+          title={t("pin.retryIn", { time: formatCountdown(lockSeconds) })}
+          message={t("errors.pin_locked")}
+        />
+      ) : (
+        <>
+          <FieldError
+            message={wasPinWrong && t("errors.wrong_pin", { count: remainingAttempts })}
+            isCentered
+          />
+          <Button
+            title={t("pin.submit")}
+            isDisabled={pin.length < PIN_LENGTH}
+            isLoading={submitPin.isPending}
+            onPress={() => submitPin.send({ rideId: ride.id, body: { pin } })}
+          />
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,14 @@
+import Avatar from "../../../components/Avatar";
+import ListRow from "../../../components/ListRow";
+import ChatButton from "../../chat/ChatButton";
+
+export default function RiderRow({ ride, subtitle }) {
+  return (
+    <ListRow
+      leading={<Avatar name={ride.riderName} />}
+      title={ride.riderName}
+      subtitle={subtitle}
+      trailing={<ChatButton rideId={ride.id} />}
+    />
+  );
+}

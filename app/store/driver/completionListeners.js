@@ -1,0 +1,41 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { syncRequested } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
+import { isTransientError } from "../../utils/errors";
+import { showErrorToast } from "../../utils/toast";
+import { completionAnswered, completionStored, selectPendingCompletion } from "./driverSlice";
+
+const RETRY_DELAY_MS = 10_000;
+
+function sendCompletion({ type, id }) {
+  return type === "ride"
+    ? api.endpoints.completeRide.initiate({ rideId: id }, { track: false })
+    : api.endpoints.completeDelivery.initiate({ deliveryId: id }, { track: false });
+}
+
+async function sendPendingCompletion({ dispatch, getState, condition }) {
+  const completion = selectPendingCompletion(getState());
+  const { error } = await dispatch(sendCompletion(completion));
+  if (error && isTransientError(error)) {
+    await condition(syncRequested.match, RETRY_DELAY_MS);
+    return;
+  }
+  dispatch(completionAnswered(completion.id));
+  if (error) showErrorToast(error);
+}
+
+export function registerCompletionListeners(startListening) {
+  startListening({
+    matcher: isAnyOf(completionStored, syncRequested),
+    effect: async (_action, listenerApi) => {
+      if (!selectPendingCompletion(listenerApi.getState())) return;
+      // Only one instance of this effect runs, so two requests are never in flight.
+      listenerApi.unsubscribe();
+      await listenerApi.extra.flushStorage();
+      while (selectPendingCompletion(listenerApi.getState())) {
+        await sendPendingCompletion(listenerApi);
+      }
+      listenerApi.subscribe();
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import { api } from "../../api/generated/endpoints";
+import { isTransientError } from "../../utils/errors";
+import { selectLastResponseMinuteMs } from "../core/clockSlice";
+import { selectIsForeground, selectIsSocketConnected } from "../core/connectionSlice";
+import { destinationReached } from "./driverSlice";
+import { fixesAcknowledged, selectBufferedFixes } from "./fixBufferSlice";
+import { getServerTimeMs } from "./selectors";
+
+const MAX_FIXES_PER_UPLOAD = 100;
+const MAX_CLOCK_OFFSET_AGE_MS = 120_000;
+
+// By default each upload would refetch the driver's state.
+api.enhanceEndpoints({ endpoints: { uploadDriverLocations: { invalidatesTags: [] } } });
+
+function canUseSocket(state) {
+  // Only an HTTP response renews the clock offset, which a change of the phone's clock breaks.
+  const offsetAgeMs = Math.abs(getServerTimeMs(state) - selectLastResponseMinuteMs(state));
+  return (
+    selectIsForeground(state) &&
+    selectIsSocketConnected(state) &&
+    offsetAgeMs < MAX_CLOCK_OFFSET_AGE_MS
+  );
+}
+
+/** Resolves to `{ error }`. An empty `locations` only marks the driver as seen. */
+export function uploadFixes(locations) {
+  return async (dispatch, getState, { connection }) => {
+    const body = { locations };
+    if (canUseSocket(getState())) {
+      const acknowledgement = await connection.emitEvent("driver:location", body).catch(() => null);
+      if (acknowledgement && !acknowledgement.error) return {};
+    }
+    return dispatch(api.endpoints.uploadDriverLocations.initiate({ body }, { track: false }));
+  };
+}
+
+/** Uploads the buffer in batches, oldest first. Resolves to `{ error }` if fixes remain. */
+export function uploadBufferedFixes() {
+  return async (dispatch, getState) => {
+    let batch;
+    do {
+      batch = selectBufferedFixes(getState()).slice(0, MAX_FIXES_PER_UPLOAD);
+      if (batch.length === 0) break;
+      const { error } = await dispatch(uploadFixes(batch));
+      if (error && isTransientError(error)) return { error };
+      // A refused batch is dropped too, or it would block every later fix.
+      dispatch(fixesAcknowledged(batch));
+    } while (batch.length === MAX_FIXES_PER_UPLOAD);
+    return {};
+  };
+}
+
+/**
+ * Has the server fix the fare from the whole trace. Without an answer, the driver goes on to
+ * collect the estimate. Resolves to `{ error }`.
+ */
+export function requestFinalFare(rideId) {
+  return async (dispatch) => {
+    const upload = await dispatch(uploadBufferedFixes());
+    const { error } = upload.error
+      ? upload
+      : await dispatch(api.endpoints.dropOffRider.initiate({ rideId }, { track: false }));
+    if (error && isTransientError(error)) dispatch(destinationReached(rideId));
+    return { error };
+  };
+}

@@ -1,0 +1,52 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { selectClockOffsetMs } from "../core/clockSlice";
+import { selectLocationPermission } from "../core/locationSlice";
+import { selectHasRole } from "../core/sessionSlice";
+import { selectCurrentDelivery } from "../deliveries/deliveriesSlice";
+import { selectActiveRide } from "../rider/ridesSlice";
+import { selectDriverProfile, selectPendingCompletion } from "./driverSlice";
+
+export function getServerTimeMs(state) {
+  return Date.now() + selectClockOffsetMs(state);
+}
+
+/** The ride or delivery that the server last reported as the driver's, with its `type`. */
+export const selectAssignedJob = createSelector(
+  [(state) => selectActiveRide(state, "driver"), selectCurrentDelivery],
+  (ride, delivery) => {
+    if (ride) return { ...ride, type: "ride" };
+    return delivery && { ...delivery, type: "delivery" };
+  },
+);
+
+/** The assigned job, unless the driver has completed it on the phone. */
+export function selectCurrentJob(state) {
+  const job = selectAssignedJob(state);
+  return job?.id === selectPendingCompletion(state)?.id ? null : job;
+}
+
+/** The ID of the ride whose fare still depends on the driver's fixes, or null. */
+export function selectMeteredRideId(state) {
+  const job = selectCurrentJob(state);
+  return job?.state === "in_progress" && job.finalFareLbp === null ? job.id : null;
+}
+
+/** Tells whether the driver is online or on a job. */
+export function selectIsOnDuty(state) {
+  const status = selectDriverProfile(state)?.status ?? "offline";
+  return (
+    selectHasRole(state, "driver") && (status !== "offline" || selectAssignedJob(state) !== null)
+  );
+}
+
+/** Returns `disabled`, `undetermined`, `denied` or `approximate`, or null if a driver can work. */
+export function getLocationProblem({ isServiceEnabled, status, isPrecise }) {
+  if (!isServiceEnabled) return "disabled";
+  if (status !== "granted") return status;
+  return isPrecise ? null : "approximate";
+}
+
+export function selectLocationProblem(state) {
+  const permission = selectLocationPermission(state);
+  return permission ? getLocationProblem(permission) : "undetermined";
+}

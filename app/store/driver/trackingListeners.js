@@ -1,0 +1,104 @@
+import { foregroundChanged } from "../../api/actions";
+import { selectConfig } from "../core/configSlice";
+import { selectIsForeground } from "../core/connectionSlice";
+import { bufferCleared, fixesBuffered, selectBufferedFixes } from "./fixBufferSlice";
+import { uploadBufferedFixes, uploadFixes } from "./fixUploads";
+import {
+  getServerTimeMs,
+  selectIsOnDuty,
+  selectLocationProblem,
+  selectMeteredRideId,
+} from "./selectors";
+import { fixesReceived, selectHasSessionStarted, signalChecked } from "./trackingSlice";
+
+// The server ignores a less accurate fix.
+const MAX_ACCURACY_METERS = 50;
+const SIGNAL_TIMEOUT_MS = 20_000;
+
+function selectShouldTrack(state) {
+  return (
+    selectHasSessionStarted(state) &&
+    selectIsOnDuty(state) &&
+    selectLocationProblem(state) === null &&
+    selectConfig(state) !== null
+  );
+}
+
+function convertToServerFix({ lat, lng, accuracyMeters, ageMs }, serverTimeMs) {
+  return { lat, lng, accuracyMeters, recordedAt: new Date(serverTimeMs - ageMs).toISOString() };
+}
+
+/** Buffers and uploads the tracker's fixes, one upload at a time. */
+function createFixReporter({ dispatch, getState }) {
+  let isUploading = false;
+  let lastUsableFixAtMs = Date.now();
+
+  async function uploadLatestFixes(fixes) {
+    if (isUploading) return;
+    isUploading = true;
+    const hasBufferedFixes = selectBufferedFixes(getState()).length > 0;
+    await dispatch(hasBufferedFixes ? uploadBufferedFixes() : uploadFixes(fixes.slice(-1)));
+    isUploading = false;
+  }
+
+  return {
+    isSignalLost: () => Date.now() - lastUsableFixAtMs >= SIGNAL_TIMEOUT_MS,
+    sendHeartbeat: () => uploadLatestFixes([]),
+    reportFixes(trackerFixes) {
+      const serverTimeMs = getServerTimeMs(getState());
+      const fixes = trackerFixes.map((fix) => convertToServerFix(fix, serverTimeMs));
+      if (fixes.some(({ accuracyMeters }) => accuracyMeters <= MAX_ACCURACY_METERS)) {
+        lastUsableFixAtMs = Date.now();
+      }
+      if (selectMeteredRideId(getState())) dispatch(fixesBuffered(fixes));
+      dispatch(fixesReceived(trackerFixes));
+      return uploadLatestFixes(fixes);
+    },
+  };
+}
+
+function isTrackingEvent(action, state) {
+  return (
+    fixesReceived.match(action) || foregroundChanged.match(action) || !selectShouldTrack(state)
+  );
+}
+
+async function trackWhileOnDuty(listenerApi) {
+  const { dispatch, getState, condition, extra } = listenerApi;
+  const { locationTracker } = extra.services;
+  const intervalMs = selectConfig(getState()).locationIntervalSeconds * 1000;
+  const reporter = createFixReporter(listenerApi);
+  let hasStarted = false;
+
+  while (selectShouldTrack(getState())) {
+    const nextEvent = condition(isTrackingEvent, 2 * intervalMs);
+    if (!hasStarted && selectIsForeground(getState())) {
+      hasStarted = await locationTracker.startTracking(intervalMs, reporter.reportFixes);
+    }
+    // A parked phone may get no new fix, and must still count as seen.
+    if (!(await nextEvent) && hasStarted) reporter.sendHeartbeat();
+    dispatch(signalChecked({ isSignalLost: reporter.isSignalLost() }));
+  }
+  dispatch(signalChecked({ isSignalLost: false }));
+}
+
+export function registerTrackingListeners(startListening) {
+  startListening({
+    predicate: (_action, state) => selectShouldTrack(state),
+    effect: async (_action, listenerApi) => {
+      listenerApi.unsubscribe();
+      try {
+        await trackWhileOnDuty(listenerApi);
+      } finally {
+        listenerApi.extra.services.locationTracker.stopTracking();
+      }
+      listenerApi.subscribe();
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectMeteredRideId(state) !== selectMeteredRideId(previousState),
+    effect: (_action, { dispatch }) => dispatch(bufferCleared()),
+  });
+}

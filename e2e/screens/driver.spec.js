@@ -1,0 +1,163 @@
+import {
+  COURIER_POSITION,
+  createOrder,
+  createStoreOwner,
+  CUSTOMER_POSITION,
+  STORE_POSITION,
+} from "../support/deliveries.js";
+import {
+  findButton,
+  findText,
+  restartApp,
+  setOffline,
+  setPosition,
+  tapButton,
+  tapDialogButton,
+} from "../support/device.js";
+import {
+  acceptOffer,
+  arriveAtDestination,
+  arriveAtPickup,
+  completeJob,
+  confirmPickup,
+  createDriver,
+  enterPin,
+  findOnlineSwitch,
+  findPinInput,
+  openOnlineDriverApp,
+} from "../support/driver.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { createRide, DESTINATION, DRIVER_START, PICKUP, requestRide } from "../support/rides.js";
+
+const LONG_NAMES = {
+  en: "Marie-Christine Abou Jaoudeh El Khoury",
+  ar: "ماري كريستين أبو جودة الخوري",
+};
+
+/** About 45 m west, so that a pin at `coordinate` does not cover the tuk-tuk. */
+function offsetCoordinate({ lat, lng }) {
+  return { lat, lng: lng - 0.0005 };
+}
+
+describeEachLanguage(() => {
+  test("driver home", async ({ api, openApp, captureScreen, t }) => {
+    const page = await openApp(await createDriver(api), {
+      position: DRIVER_START,
+      locationPermission: "undetermined",
+      beforeStart: (newPage) => newPage.route("**/earnings/today", (route) => route.abort()),
+    });
+    await expect(findButton(page, t("actions.retry"))).toBeVisible();
+    await captureScreen(page, "driver-home-earnings-failed");
+
+    await page.unroute("**/earnings/today");
+    await tapButton(page, t("actions.retry"));
+    await expect(findText(page, t("driver:earnings.cashToday"))).toBeVisible();
+    await captureScreen(page, "driver-home-offline");
+
+    await findOnlineSwitch(page, t).click();
+    await findButton(page, t("actions.continue")).click({ trial: true });
+    await captureScreen(page, "driver-location-reason");
+
+    await setPosition(page, { ...DRIVER_START, accuracyMeters: 400 });
+    await tapDialogButton(page, t("actions.continue"));
+    await expect(findOnlineSwitch(page, t)).toBeChecked();
+    await page.clock.setSystemTime(Date.now() + 20_000);
+    await expect(findText(page, t("driver:signal.title"))).toBeVisible();
+    await captureScreen(page, "driver-home-weak-signal");
+
+    await page.evaluate(() => localStorage.setItem("locationPermission", "approximate"));
+    await restartApp(page);
+    await expect(findText(page, t("driver:status.noLocation"))).toBeVisible();
+    await captureScreen(page, "driver-location-lost");
+
+    await findOnlineSwitch(page, t).click();
+    await expect(findOnlineSwitch(page, t)).not.toBeChecked();
+    await expect(findOnlineSwitch(page, t)).not.toHaveAttribute("aria-busy", "true");
+    await findOnlineSwitch(page, t).click();
+    await findButton(page, t("actions.cancel")).click({ trial: true });
+    await captureScreen(page, "driver-location-approximate");
+  });
+
+  test("driver before pickup", async ({ api, openApp, captureScreen, t, language }) => {
+    const { driver, page } = await openOnlineDriverApp({ api, openApp, t });
+    const rider = await api.createUser({ name: LONG_NAMES[language] });
+    const ride = await requestRide(rider, driver);
+    await expect(findButton(page, t("driver:offer.accept"))).toBeVisible();
+    await captureScreen(page, "driver-ride-offer");
+
+    await acceptOffer(page, t);
+    await captureScreen(page, "driver-ride-to-pickup");
+
+    const wrongPin = ride.pin === "0000" ? "1111" : "0000";
+    await setPosition(page, offsetCoordinate(PICKUP));
+    await arriveAtPickup(page, t);
+    await enterPin(page, t, wrongPin);
+    await findPinInput(page, t).fill("48");
+    await captureScreen(page, "driver-ride-pin");
+
+    await enterPin(page, t, wrongPin);
+    await enterPin(page, t, wrongPin);
+    await captureScreen(page, "driver-ride-pin-locked");
+
+    await rider.post(`/rides/${ride.id}/cancel`);
+    await expect(findText(page, t("driver:cancellation.byRider"))).toBeVisible();
+    await captureScreen(page, "driver-ride-cancelled");
+  });
+
+  test("driver after pickup", async ({ api, openApp, captureScreen, t }) => {
+    const { driver } = await createRide(api, "in_progress");
+    const page = await openApp(driver, { position: PICKUP });
+    await expect(findText(page, t("driver:ride.toDestination"))).toBeVisible();
+    await captureScreen(page, "driver-ride-to-destination");
+
+    await setPosition(page, offsetCoordinate(DESTINATION));
+    await page.route("**/dropoff", (route) => route.abort());
+    await arriveAtDestination(page, t);
+    await captureScreen(page, "driver-ride-payment-estimate");
+
+    await page.unroute("**/dropoff");
+    await tapButton(page, t("driver:ride.getFinalFare"));
+    await expect(findButton(page, t("driver:ride.getFinalFare"))).toBeHidden();
+    await captureScreen(page, "driver-ride-payment");
+
+    await setOffline(page, true);
+    await completeJob(page, t);
+    await captureScreen(page, "driver-home-completion-saved");
+
+    await setOffline(page, false);
+    await expect(findText(page, t("driver:status.waiting"))).toBeVisible();
+    await captureScreen(page, "driver-home-online");
+  });
+
+  test("courier", async ({ api, openApp, captureScreen, t }) => {
+    const { page } = await openOnlineDriverApp({ api, openApp, t }, { position: COURIER_POSITION });
+    const owner = await createStoreOwner(api);
+    await createOrder(owner, { state: "searching", collectAmountLbp: 1_250_000 });
+    await expect(findButton(page, t("driver:offer.accept"))).toBeVisible();
+    await captureScreen(page, "driver-delivery-offer");
+
+    await acceptOffer(page, t);
+    await captureScreen(page, "driver-delivery-to-store");
+
+    await tapButton(page, t("courier:cancel.action"));
+    await findButton(page, t("courier:cancel.keep")).click({ trial: true });
+    await captureScreen(page, "driver-delivery-give-back");
+
+    await tapDialogButton(page, t("courier:cancel.keep"));
+    await setPosition(page, STORE_POSITION);
+    await confirmPickup(page, t);
+    await captureScreen(page, "driver-delivery-to-customer");
+
+    await setPosition(page, offsetCoordinate(CUSTOMER_POSITION));
+    await arriveAtDestination(page, t);
+    await captureScreen(page, "driver-delivery-payment");
+
+    await tapButton(page, t("courier:failure.title"));
+    await page.getByRole("radio", { name: t("courier:failure.reasons.wrong_address") }).click();
+    await captureScreen(page, "driver-delivery-failure");
+
+    await tapButton(page, t("courier:failure.submit"));
+    await expect(findButton(page, t("courier:return.done"))).toBeVisible();
+    await captureScreen(page, "driver-delivery-return");
+  });
+});

@@ -1,0 +1,65 @@
+/** The driver's actions in the app. Each takes the driver's page and the translator. */
+import { expect } from "@playwright/test";
+import { findButton, findText, tapButton } from "./device.js";
+import { DRIVER_START } from "./rides.js";
+
+export function createDriver(api, options) {
+  return api.createUser({ name: "Karim Haddad", roles: ["driver"], ...options });
+}
+
+export function findOnlineSwitch(page, t) {
+  return page.getByRole("switch", { name: t("driver:status.switchLabel") });
+}
+
+export function findPinInput(page, t) {
+  return page.getByRole("textbox", { name: t("driver:pin.label") });
+}
+
+/** Opens a new driver's app and goes online. Resolves to `{ driver, page }` once riders see it. */
+export async function openOnlineDriverApp({ api, openApp, t }, options = {}) {
+  const { position = DRIVER_START } = options;
+  const [driver, rider] = await Promise.all([createDriver(api), api.createUser()]);
+  const page = await openApp(driver, { ...options, position });
+  await findOnlineSwitch(page, t).click();
+
+  async function listNearbyDriverIds() {
+    const { items } = await rider.get(`/drivers/nearby?lat=${position.lat}&lng=${position.lng}`);
+    return items.map(({ id }) => id);
+  }
+  await expect.poll(listNearbyDriverIds).toContain(driver.user.id);
+  return { driver, page };
+}
+
+/** Accepts a ride or a delivery. */
+export async function acceptOffer(page, t) {
+  await tapButton(page, t("driver:offer.accept"));
+  await expect(findButton(page, t("driver:job.navigate"))).toBeVisible();
+}
+
+export async function arriveAtPickup(page, t) {
+  await tapButton(page, t("driver:job.arrived"));
+  await expect(findPinInput(page, t)).toBeVisible();
+}
+
+/** Resolves when the form has been cleared or closed by the server's answer. */
+export async function enterPin(page, t, pin) {
+  const input = findPinInput(page, t);
+  await input.fill(pin);
+  await tapButton(page, t("driver:pin.submit"));
+  await expect(input.and(page.locator(`[value="${pin}"]`))).toHaveCount(0);
+}
+
+export async function confirmPickup(page, t) {
+  await tapButton(page, t("courier:confirmPickup"));
+  await expect(findButton(page, t("courier:callCustomer"))).toBeVisible();
+}
+
+/** Ends the last leg of a ride or a delivery. */
+export async function arriveAtDestination(page, t) {
+  await tapButton(page, t("driver:job.arrived"));
+  await expect(findText(page, t("driver:job.collectCash"))).toBeVisible();
+}
+
+export function completeJob(page, t) {
+  return tapButton(page, t("driver:job.complete"));
+}
