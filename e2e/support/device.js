@@ -36,6 +36,8 @@ export function setOffline(page, isOffline) {
 
 /** Cold-starts the app with its stored data. A phone holds its bundle, so this works offline. */
 export async function restartApp(page) {
+  // Chromium treats an intercepted document as a public site, which needs this to reach loopback.
+  await page.context().grantPermissions(["local-network-access"]);
   const bundlePattern = `${new URL(page.url()).origin}/**`;
   await page.route(bundlePattern, async (route) =>
     route.fulfill({ response: await route.fetch() }),
