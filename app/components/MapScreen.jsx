@@ -18,7 +18,15 @@ const SNAP_POINTS = [COLLAPSED_HEIGHT];
  * `map` holds MapCanvas's props, `mapContent` its markers and routes, and `notice` floats under
  * the header.
  */
-export default function MapScreen({ header, map, mapContent, notice, footer, children }) {
+export default function MapScreen({
+  header,
+  map,
+  mapContent,
+  notice,
+  footer,
+  isCollapsible = true,
+  children,
+}) {
   const [screenHeight, measureScreen] = useLayoutHeight();
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [contentHeight, measureContent] = useLayoutHeight();
@@ -39,6 +47,7 @@ export default function MapScreen({ header, map, mapContent, notice, footer, chi
           <BottomSheet
             {...SHEET_PROPS}
             index={1}
+            enableHandlePanningGesture={isCollapsible}
             snapPoints={SNAP_POINTS}
             onChange={(index) => setIsCollapsed(index === 0)}
           >

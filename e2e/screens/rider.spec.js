@@ -8,7 +8,7 @@ import {
   tapDialogButton,
 } from "../support/device.js";
 import { describeEachLanguage, expect, test as baseTest } from "../support/fixtures.js";
-import { createOnlineDriver, createRide, PICKUP, requestRide } from "../support/rides.js";
+import { createOnlineDriver, createRide, PICKUP } from "../support/rides.js";
 
 const LARNACA = { lat: 34.9, lng: 33.62 };
 // On the coast, so that one drag of the map moves the pin out to sea.
@@ -149,6 +149,10 @@ describeEachLanguage(() => {
       }, permission);
       await captureState(page, `home-${permission}`, `rider:location.${permission}.title`);
     }
+
+    await createRide(api, "accepted", { rider });
+    await tapButton(page, t("actions.back"));
+    await captureState(page, "home-active-ride", "rider:home.openRide");
   });
 
   test("saved place screens", async ({ api, openApp, captureState, t, language }) => {

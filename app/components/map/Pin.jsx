@@ -10,11 +10,12 @@ const PIN_KINDS = {
   customer: { icon: "home", color: COLORS.surfaceInverse },
 };
 
-/** A map pin whose tip is at the centre of its box. `kind` is a key of PIN_KINDS. */
+/** A map pin whose point is at the centre of its box. `kind` is a key of PIN_KINDS. */
 export default function Pin({ kind }) {
   const { icon, color } = PIN_KINDS[kind];
   return (
     <View collapsable={false} style={styles.box}>
+      <View style={styles.point} />
       <View style={styles.tip} />
       <View style={[styles.head, { backgroundColor: color }]}>
         <Icon name={icon} size={15} color="textInverse" />
@@ -24,7 +25,7 @@ export default function Pin({ kind }) {
 }
 
 const styles = StyleSheet.create({
-  box: { width: 52, height: 100, alignItems: "center", paddingTop: 6 },
+  box: { width: 52, height: 108, alignItems: "center", paddingTop: 6 },
   head: {
     width: 36,
     height: 36,
@@ -34,6 +35,14 @@ const styles = StyleSheet.create({
     borderColor: COLORS.surface,
     borderRadius: RADII.pill,
     boxShadow: SHADOWS.raised,
+  },
+  point: {
+    position: "absolute",
+    top: 51,
+    width: 6,
+    height: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.text,
   },
   tip: {
     position: "absolute",

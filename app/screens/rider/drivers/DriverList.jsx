@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
@@ -15,7 +14,7 @@ const SCREEN_HEIGHT_FRACTION = 0.36;
 export default function DriverList({ drivers, requestedDriverId, onSelect }) {
   const { t } = useTranslation("rider");
   // The sheet grows upwards, so a list that grew with its rows would move them under the thumb.
-  const height = Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
+  const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
   const [merged, setMerged] = useState({ drivers: null, rows: [] });
   if (merged.drivers !== drivers) {
     setMerged({ drivers, rows: mergeDriverRows(merged.rows, drivers) });
@@ -34,7 +33,7 @@ export default function DriverList({ drivers, requestedDriverId, onSelect }) {
         />
       ))}
       <Row gap="small" justify="center" style={styles.placeholder}>
-        <Icon name="radio-outline" size={18} color="muted" />
+        <Icon name="radio-outline" size={20} color="brand" />
         <Text variant="secondary">{t("drivers.searching")}</Text>
       </Row>
     </ScrollView>
@@ -47,6 +46,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     padding: SPACING.gap,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.panel,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: COLORS.borderStrong,
   },
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCreateRideMutation } from "../../../api/generated/endpoints";
+import { useDispatch } from "react-redux";
+import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
 import Badge from "../../../components/Badge";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
@@ -25,11 +26,11 @@ import { calculateDriverBounds } from "./nearbyDrivers";
 import { useNearbyDrivers } from "./useNearbyDrivers";
 
 const POLL_INTERVAL_MS = 5000;
-const FRAMED_DRIVER_COUNT = 3;
 
 /** Route params: `pickup`, `destination`, and a `notice` that says why the last request ended. */
 export default function DriverPickerScreen({ navigation, route }) {
   const { t } = useTranslation("rider");
+  const dispatch = useDispatch();
   const { pickup, destination, notice } = route.params;
   const trip = { pickup, destination };
   const { searchRadiusMeters } = useConfig();
@@ -43,7 +44,7 @@ export default function DriverPickerScreen({ navigation, route }) {
   const createRide = useCommand(mutation, {
     onRefusal: (refusal) => {
       showErrorToast(refusal);
-      if (refusal.code === "driver_unavailable" && navigation.isFocused()) refetch();
+      if (refusal.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
     },
   });
   const [, { originalArgs }] = mutation;
@@ -105,7 +106,7 @@ export default function DriverPickerScreen({ navigation, route }) {
 
   return (
     <MapScreen
-      map={{ focus: calculateDriverBounds(pickup, drivers?.slice(0, FRAMED_DRIVER_COUNT)) }}
+      map={{ focus: calculateDriverBounds(pickup, drivers) }}
       mapContent={
         <>
           <DriverMarkers drivers={drivers} />

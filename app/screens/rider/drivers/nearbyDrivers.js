@@ -1,13 +1,16 @@
 import { calculateBounds, calculateDistanceMeters } from "../../../utils/distance";
 
-const FRAME_STEP_METERS = 400;
+const FRAMED_DRIVER_COUNT = 2;
+const FRAME_STEP_METERS = 250;
 
 /**
- * Returns bounds that are centred on `center` and contain `drivers`. They grow in steps, so that
- * the camera does not follow every move of a driver.
+ * Returns bounds that are centred on `center` and contain the first few `drivers`. They grow in
+ * steps, so that the camera does not follow every move of a driver.
  */
 export function calculateDriverBounds(center, drivers = []) {
-  const distances = drivers.map((driver) => calculateDistanceMeters(center, driver));
+  const distances = drivers
+    .slice(0, FRAMED_DRIVER_COUNT)
+    .map((driver) => calculateDistanceMeters(center, driver));
   const stepCount = Math.ceil(Math.max(1, ...distances) / FRAME_STEP_METERS);
   return calculateBounds(center, stepCount * FRAME_STEP_METERS);
 }

@@ -26,7 +26,7 @@ export default function EditableEndpoints({ trip, onEdit }) {
                   {getPlaceName(trip[field])}
                 </Text>
               </Column>
-              <Icon name="pencil" size={16} color="muted" />
+              <Icon name="create-outline" size={20} color="textSecondary" />
             </Row>
           </Touchable>
         ))}

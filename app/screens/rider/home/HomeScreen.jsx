@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 import MapScreen from "../../../components/MapScreen";
 import OwnPositionMarker from "../../../components/map/OwnPositionMarker";
@@ -21,7 +21,7 @@ const TALL_SCREEN_HEIGHT = 760;
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation("rider");
-  const isTallScreen = useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT;
+  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const isOnline = useSelector(selectIsOnline);
   const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
   const { position, place: pickup, issue } = useCurrentLocation();
@@ -46,7 +46,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <MapScreen
       header={{ navigationButton: "menu", actions: <PointsBadge /> }}
-      map={{ focus: position ? calculateDriverBounds(position, drivers?.slice(0, 1)) : [] }}
+      map={{ focus: position ? calculateDriverBounds(position, drivers) : [] }}
       mapContent={
         <>
           <DriverMarkers drivers={drivers} />

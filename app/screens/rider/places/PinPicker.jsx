@@ -40,6 +40,7 @@ export default function PinPicker({ kind, initialCenter, onConfirm }) {
         onMoveStart: () => setIsMoving(true),
         onCenterChange: handleCenterChange,
       }}
+      isCollapsible={false}
       footer={
         <Button
           title={t(`pin.${kind}.confirm`)}

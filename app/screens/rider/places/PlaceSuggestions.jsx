@@ -2,8 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import Chip from "../../../components/Chip";
+import Column from "../../../components/Column";
 import Divider from "../../../components/Divider";
 import ListRow from "../../../components/ListRow";
+import Text from "../../../components/Text";
 import { SPACING } from "../../../constants/theme";
 import { getLocalizedText } from "../../../utils/format";
 import RecentDestinations from "./RecentDestinations";
@@ -68,7 +70,12 @@ export default function PlaceSuggestions({
               <Divider />
             </>
           )}
-          <RecentDestinations maxCount={MAX_RECENT_COUNT} origin={origin} onSelect={onSelect} />
+          <Column gap="small">
+            <Text role="heading" variant="secondary" weight="semiBold">
+              {t("recent.title")}
+            </Text>
+            <RecentDestinations maxCount={MAX_RECENT_COUNT} origin={origin} onSelect={onSelect} />
+          </Column>
         </>
       )}
     </>

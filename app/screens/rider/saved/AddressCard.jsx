@@ -7,6 +7,7 @@ import MapCanvas from "../../../components/map/MapCanvas";
 import Pin from "../../../components/map/Pin";
 import { SPACING } from "../../../constants/theme";
 import { getLocalizedText } from "../../../utils/format";
+import { getPlaceName } from "../places/places";
 
 export default function AddressCard({ address, onChange }) {
   const { t } = useTranslation("places");
@@ -16,7 +17,7 @@ export default function AddressCard({ address, onChange }) {
         <MapCanvas focus={[address]} isInteractive={false} centerOverlay={<Pin kind="saved" />} />
       </View>
       <ListRow
-        title={getLocalizedText(address.names)}
+        title={getPlaceName(address)}
         subtitle={getLocalizedText(address.areas)}
         trailing={
           <Button title={t("saved.change")} variant="secondary" isCompact onPress={onChange} />
