@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { COLORS, SPACING } from "../constants/theme";
 import { useLayoutHeight } from "../hooks/useLayoutHeight";
@@ -16,7 +16,7 @@ const SNAP_POINTS = [COLLAPSED_HEIGHT];
 /**
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
  * `map` holds MapCanvas's props, `mapContent` its markers and routes, and `notice` floats under
- * the header.
+ * the header. A collapsed sheet expands when `contentKey` changes.
  */
 export default function MapScreen({
   header,
@@ -24,14 +24,21 @@ export default function MapScreen({
   mapContent,
   notice,
   footer,
+  contentKey,
   isCollapsible = true,
   children,
 }) {
+  const sheetRef = useRef(null);
+  const { height: windowHeight } = useWindowDimensions();
   const [screenHeight, measureScreen] = useLayoutHeight();
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [contentHeight, measureContent] = useLayoutHeight();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
+
+  useEffect(() => {
+    sheetRef.current.expand();
+  }, [contentKey]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -43,24 +50,23 @@ export default function MapScreen({
           <ScreenHeader {...header} isFloating />
           {notice && <View style={styles.notice}>{notice}</View>}
         </View>
-        {screenHeight > 0 && (
-          <BottomSheet
-            {...SHEET_PROPS}
-            index={1}
-            enableHandlePanningGesture={isCollapsible}
-            snapPoints={SNAP_POINTS}
-            onChange={(index) => setIsCollapsed(index === 0)}
+        <BottomSheet
+          ref={sheetRef}
+          {...SHEET_PROPS}
+          index={1}
+          enableHandlePanningGesture={isCollapsible}
+          snapPoints={SNAP_POINTS}
+          onChange={(index) => setIsCollapsed(index === 0)}
+        >
+          <SheetContent
+            maxHeight={(screenHeight || windowHeight) - headerHeight - SHEET_HANDLE_HEIGHT}
+            minHeight={COLLAPSED_HEIGHT}
+            footer={footer}
+            onLayout={measureContent}
           >
-            <SheetContent
-              maxHeight={screenHeight - headerHeight - SHEET_HANDLE_HEIGHT}
-              minHeight={COLLAPSED_HEIGHT}
-              footer={footer}
-              onLayout={measureContent}
-            >
-              {children}
-            </SheetContent>
-          </BottomSheet>
-        )}
+            {children}
+          </SheetContent>
+        </BottomSheet>
       </View>
     </KeyboardAvoidingView>
   );

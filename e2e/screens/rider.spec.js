@@ -8,7 +8,7 @@ import {
   tapDialogButton,
 } from "../support/device.js";
 import { describeEachLanguage, expect, test as baseTest } from "../support/fixtures.js";
-import { createOnlineDriver, createRide, PICKUP } from "../support/rides.js";
+import { createRide, PICKUP } from "../support/rides.js";
 
 const LARNACA = { lat: 34.9, lng: 33.62 };
 // On the coast, so that one drag of the map moves the pin out to sea.
@@ -151,6 +151,8 @@ describeEachLanguage(() => {
     }
 
     await createRide(api, "accepted", { rider });
+    await expect(findButton(page, t("actions.back"))).toBeVisible();
+    await page.reload();
     await tapButton(page, t("actions.back"));
     await captureState(page, "home-active-ride", "rider:home.openRide");
   });

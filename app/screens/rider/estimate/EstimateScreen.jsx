@@ -27,6 +27,9 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
   const { drivers } = useNearbyDrivers(pickup);
   const isUncovered = estimateQuery.error?.code === "outside_service_area";
   const hasEqualEndpoints = isSamePlace(pickup, destination);
+  // Every place with an address is covered, so the uncovered one is a bare GPS position.
+  const invalidField = isUncovered && !pickup.names ? "pickup" : "destination";
+  const endpoints = [pickup, destination].filter(({ names }) => names || !isUncovered);
 
   function renderFare() {
     if (isUncovered) {
@@ -60,7 +63,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
 
   return (
     <MapScreen
-      map={{ focus: [pickup, destination, ...(estimate?.route ?? [])] }}
+      map={{ focus: [...endpoints, ...(estimate?.route ?? [])] }}
       mapContent={
         <>
           <RouteLine coordinates={estimate?.route} />
@@ -73,7 +76,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
         isUncovered || hasEqualEndpoints ? (
           <Button
             title={t("change.trip")}
-            onPress={() => editEndpoint(navigation, trip, isUncovered ? "pickup" : "destination")}
+            onPress={() => editEndpoint(navigation, trip, invalidField)}
           />
         ) : (
           <Button

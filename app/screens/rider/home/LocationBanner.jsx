@@ -1,20 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
 import LocationPermissionSheet from "../../../components/LocationPermissionSheet";
 import { useServices } from "../../../hooks/useServices";
-import {
-  refreshLocationPermission,
-  selectLocationPermission,
-} from "../../../store/core/locationSlice";
+import { selectLocationPermission } from "../../../store/core/locationSlice";
 
 /** Explains an `issue` of findLocationIssue. A user who was never asked sees the reason at once. */
 export default function LocationBanner({ issue }) {
   const { t } = useTranslation("rider");
-  const dispatch = useDispatch();
   const { links } = useServices();
   const isFocused = useIsFocused();
   const { status } = useSelector(selectLocationPermission);
@@ -23,8 +19,7 @@ export default function LocationBanner({ issue }) {
   const resolveIssue = {
     denied: () => setIsSheetOpen(true),
     approximate: links.openAppSettings,
-    // Android's quick settings switch location on without the app leaving the foreground.
-    disabled: () => dispatch(refreshLocationPermission()),
+    disabled: links.openLocationSettings,
   }[issue];
 
   return (
