@@ -124,7 +124,7 @@ class DeliveryOrder(StateMachine, Entity):
 
     @property
     def can_send_again(self) -> bool:
-        return self.state in RESENDABLE_STATES
+        return self.state in RESENDABLE_STATES and self.customer_phone != ""
 
     @property
     def assigned_approach(self) -> Route | None:

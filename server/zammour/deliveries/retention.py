@@ -1,4 +1,6 @@
-from sqlalchemy import update
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, update
 
 from zammour.accounts.models import User
 from zammour.core.clock import get_now
@@ -7,10 +9,18 @@ from zammour.deliveries.models import DeliveryOrder
 
 
 def anonymize_deliveries(owner: User) -> None:
-    """Erase the customers of the owner's finished orders, and expire their links."""
+    _erase_customers(DeliveryOrder.owner_id == owner.id)
+
+
+def anonymize_deliveries_before(cutoff: datetime) -> None:
+    _erase_customers(DeliveryOrder.ended_at < cutoff)
+
+
+def _erase_customers(condition: ColumnElement[bool]) -> None:
+    """Erase the customers of the finished orders that match `condition`, and expire their links."""
     db.session.execute(
         update(DeliveryOrder)
-        .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_not(None))
+        .where(condition, DeliveryOrder.ended_at.is_not(None), DeliveryOrder.customer_phone != "")
         .values(
             customer_name="",
             customer_phone="",

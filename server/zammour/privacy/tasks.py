@@ -1,4 +1,4 @@
-"""Retention: GPS traces and expired rows are deleted after their configured periods."""
+"""Retention: traces, delivery customers and expired rows are deleted after their periods."""
 
 from datetime import datetime, timedelta
 from functools import partial
@@ -13,6 +13,7 @@ from zammour.core.events import socketio
 from zammour.core.models import IdempotencyRecord
 from zammour.core.task_queue import register_periodic_task
 from zammour.core.transactions import run_after_commit
+from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
 from zammour.rides.retention import delete_fixes_before
 
@@ -22,6 +23,11 @@ RETENTION_INTERVAL_SECONDS = 3_600
 @register_periodic_task(RETENTION_INTERVAL_SECONDS)
 def delete_expired_traces() -> None:
     delete_fixes_before(get_now() - timedelta(days=get_settings().trace_retention_days))
+
+
+@register_periodic_task(RETENTION_INTERVAL_SECONDS)
+def erase_expired_customers() -> None:
+    anonymize_deliveries_before(get_now() - timedelta(days=get_settings().customer_retention_days))
 
 
 @register_periodic_task(RETENTION_INTERVAL_SECONDS)
