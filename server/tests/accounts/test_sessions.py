@@ -1,11 +1,14 @@
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
+from sqlalchemy import delete, select
 
 from dev.factories.accounts import create_user
 from dev.processes import wait_until
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
-from zammour.accounts.sessions import issue_token
+from zammour.accounts.models import AuthSession
+from zammour.accounts.sessions import authenticate_session, create_session, issue_token
+from zammour.core.database import db
 
 
 def test_request_without_token_returns_401():
@@ -73,3 +76,16 @@ def test_socket_refuses_revoked_token(connect_socket):
 
     with pytest.raises(SocketConnectionError):
         connect_socket(token)
+
+
+def test_session_revoked_during_its_renewal_stays_revoked():
+    session = create_session(create_user())
+    db.session.commit()
+    advance_clock(days=2)
+    with db.engine.begin() as other_connection:
+        other_connection.execute(delete(AuthSession))
+
+    authenticate_session(session.id)  # Finds the row that was loaded before the revocation.
+    db.session.commit()
+
+    assert db.session.scalars(select(AuthSession)).all() == []

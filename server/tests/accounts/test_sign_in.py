@@ -6,6 +6,7 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from zammour.core.adapters import CodeDeliveryError, get_adapters
 from zammour.core.clock import get_now
+from zammour.core.database import db
 
 PHONE = "+96171654321"
 
@@ -119,6 +120,19 @@ def test_gateway_failure_does_not_count_against_resend_limit(monkeypatch):
     monkeypatch.undo()
 
     assert post_code_request().status_code == 200
+
+
+def test_gateway_is_called_outside_transaction(monkeypatch):
+    transaction_states = []
+    monkeypatch.setattr(
+        get_adapters().code_sender,
+        "send",
+        lambda *_: transaction_states.append(db.session().in_transaction()),
+    )
+
+    post_code_request()
+
+    assert transaction_states == [False]
 
 
 def test_suspended_user_cannot_sign_in():

@@ -13,6 +13,7 @@ from zammour.core.errors import ConflictError
 from zammour.drivers.models import DriverProfile
 from zammour.moderation.service import add_role, remove_role
 from zammour.stores.service import list_counter_staff
+from zammour.tracking.ingest import record_fixes
 
 
 def expect_conflict(code):
@@ -94,3 +95,12 @@ def test_reviewer_cannot_remove_own_role():
 
     with expect_conflict("own_account"):
         remove_role(reviewer.id, Role.REVIEWER, reviewer)
+
+
+def test_removing_driver_role_stops_location_ingest():
+    driver = create_driver()
+    record_fixes({driver.id: []})
+
+    remove_role(driver.id, Role.DRIVER, create_reviewer())
+
+    assert record_fixes({driver.id: []}) == {}

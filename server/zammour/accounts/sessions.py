@@ -7,7 +7,7 @@ from uuid import UUID
 
 from flask import Response
 from flask_jwt_extended import JWTManager, create_access_token, get_jwt
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, select, update
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
 from zammour.core.clock import get_now
@@ -40,7 +40,9 @@ def authenticate_session(session_id: UUID) -> AuthSession:
     if session is None or session.expires_at <= now or session.user.suspended_at:
         raise UnauthorizedError("unauthorized", "The session has expired or was revoked")
     if now + _get_lifetime() - session.expires_at >= RENEWAL_INTERVAL:
-        session.expires_at = now + _get_lifetime()
+        # Unlike an attribute change, this tolerates a row that a concurrent request has deleted.
+        renewal = update(AuthSession).filter_by(id=session_id)
+        db.session.execute(renewal.values(expires_at=now + _get_lifetime()))
     return session
 
 

@@ -33,10 +33,13 @@ def send_code(phone: str) -> None:
     # scrypt takes about 100 ms, so it runs outside the event loop.
     code_hash = get_hub().threadpool.apply(generate_password_hash, (code,))
     expires_at = get_now() + timedelta(seconds=get_settings().code_lifetime_seconds)
-    insert_row(SignInCode(phone=phone, code_hash=code_hash, expires_at=expires_at))
+    code_row = insert_row(SignInCode(phone=phone, code_hash=code_hash, expires_at=expires_at))
+    db.session.commit()  # Frees the connection, or a slow gateway would exhaust the pool.
     try:
         get_adapters().code_sender.send(phone, code)
     except CodeDeliveryError as error:
+        db.session.delete(code_row)
+        db.session.commit()
         raise ServiceUnavailableError("code_not_sent", "The SMS gateway failed") from error
 
 

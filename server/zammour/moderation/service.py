@@ -12,6 +12,7 @@ from zammour.core.errors import ConflictError
 from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import cancel_unstarted_deliveries
 from zammour.deliveries.queries import list_active_deliveries
+from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.drivers.models import DriverProfile
 from zammour.drivers.service import take_driver_offline
 from zammour.rides.cancellation import cancel_unstarted_rides
@@ -64,6 +65,7 @@ def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
         case Role.DRIVER:
             _check_no_driver_job(user)
             take_driver_offline(user)
+            invalidate_assignment(user.id)
         case Role.COUNTER:
             remove_counter_staff(user)
     revoke_role(user, role)
