@@ -9,6 +9,7 @@ from dev.settings import DevSettings
 from zammour.app import create_app
 from zammour.core.adapters import Adapters
 from zammour.core.config import Settings
+from zammour.core.log_format import configure_logging
 from zammour.core.redis_client import create_redis_client
 
 
@@ -19,6 +20,7 @@ def create_fake_adapters(settings: Settings) -> Adapters:
 
 def create_dev_app() -> Flask:
     settings = DevSettings()
+    configure_logging(settings.log_level)
     app = create_app(settings, create_fake_adapters(settings))
     # The browser preview is served from another port.
     CORS(app, expose_headers=["X-Server-Time"], max_age=600)

@@ -1,3 +1,4 @@
+import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
 from tempfile import TemporaryDirectory
@@ -20,3 +21,16 @@ def create_temporary_environment() -> Iterator[dict[str, str]]:
             "REDIS_URL": redis_url,
             "DATA_DIRECTORY": data_directory,
         }
+
+
+def build_production_variables(smtp_port: int) -> dict[str, str]:
+    """Return what the production entries require, besides storage, to run on loopback."""
+    return {
+        "SECRET_KEY": secrets.token_hex(32),
+        "PUBLIC_URL": "https://zammour.example",
+        "SMS_GATEWAY_ADDRESS": "{phone}@sms.example",
+        "MAIL_DEFAULT_SENDER": "codes@zammour.example",
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(smtp_port),
+        "MAIL_USE_TLS": "false",
+    }

@@ -65,7 +65,7 @@ def build_server_command(port: int, entry: str = "dev.wsgi:app") -> list[str]:
     return [*command, f"--bind=127.0.0.1:{port}", "--log-level=warning"]
 
 
-def build_worker_command(entry: str = "dev.worker") -> list[str]:
+def build_worker_command(entry: str) -> list[str]:
     """Return the command of a Celery worker with an embedded scheduler."""
     command = [sys.executable, "-m", "celery", "--quiet", f"--app={entry}", "worker"]
     return [*command, "--concurrency=1", "--beat", "--scheduler=celery.beat:Scheduler"]

@@ -12,3 +12,6 @@ class DevSettings(Settings):
     public_url: str = "http://localhost:8000"
     data_directory: Path = Path(__file__).parent.parent / ".data"
     sign_in_requests_per_ip_per_hour: int = 1_000_000
+    requests_per_user_per_minute: int = 1_000_000
+    requests_per_ip_per_minute: int = 1_000_000
+    log_level: str = "WARNING"

@@ -16,10 +16,11 @@ from zammour.core.clock import get_now
 from zammour.core.config import Settings
 from zammour.core.database import db, parse_database_url
 from zammour.core.error_handlers import register_error_handlers
-from zammour.core.events import socketio
+from zammour.core.events import create_client_manager, socketio
 from zammour.core.locales import get_request_locale
 from zammour.core.rate_limits import limiter
-from zammour.core.redis_client import create_redis_client
+from zammour.core.redis_client import REDIS_TIMEOUT_OPTIONS, create_redis_client
+from zammour.core.request_logging import assign_request_id, log_response
 from zammour.core.task_queue import create_celery
 from zammour.core.transactions import finish_request_transaction
 from zammour.tracking.sockets import register_location_handler
@@ -38,6 +39,9 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         settings=settings, adapters=adapters, redis=create_redis_client(settings.redis_url)
     )
 
+    # Registered first, these hooks run before and after all others.
+    app.before_request(assign_request_id)
+    app.after_request(log_response)
     db.init_app(app)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
@@ -51,7 +55,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     socketio.init_app(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        message_queue=settings.redis_url,
+        client_manager=create_client_manager(settings.redis_url),
         transports=["websocket"],
         async_handlers=False,
         max_http_buffer_size=settings.max_body_bytes,
@@ -79,6 +83,7 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "hide_parameters": True,
         },
         "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUT_OPTIONS,
         "BABEL_TRANSLATION_DIRECTORIES": ";".join(map(str, translation_directories)),
     }
 

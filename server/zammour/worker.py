@@ -1,5 +1,10 @@
 """Production entry of the Celery worker and scheduler."""
 
-from zammour.wsgi import app as flask_app
+import sys
 
-app = flask_app.extensions["celery"]
+from zammour.production import create_production_app, describe_configuration_errors
+
+if message := describe_configuration_errors(requires_map=True):
+    sys.exit(message)
+
+app = create_production_app().extensions["celery"]

@@ -1,12 +1,14 @@
-"""Production entry of the API server and the `flask` command."""
+"""Production entry of the API server."""
 
-from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
-from zammour.app import create_app
-from zammour.core.adapters import Adapters
-from zammour.core.clock import SystemClock
-from zammour.core.config import Settings
-from zammour.push.null_push_sender import NullPushSender
+from gunicorn.errors import AppImportError
 
-code_sender = MailCodeSender(MailSettings())
-app = create_app(Settings(), Adapters(SystemClock(), code_sender, NullPushSender()))
-code_sender.init_app(app)
+from zammour.geo.preloading import preload_map
+from zammour.production import create_production_app, describe_configuration_errors
+
+if message := describe_configuration_errors(requires_map=True):
+    # gunicorn prints this error and stops, whereas it restarts a worker that calls sys.exit.
+    raise AppImportError(message)
+
+app = create_production_app()
+with app.app_context():
+    preload_map()

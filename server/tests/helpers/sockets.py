@@ -1,6 +1,7 @@
 from collections import defaultdict
 
 import socketio
+from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from dev.processes import wait_until
 
@@ -12,9 +13,15 @@ class RecordingSocket:
         self.payloads = defaultdict(list)
         self.client = socketio.Client(reconnection=False, handle_sigint=False)
         self.client.on("*", lambda event_name, payload: self.payloads[event_name].append(payload))
-        self.client.connect(
-            server_url, auth={"token": token}, transports=["websocket"], wait_timeout=20
-        )
+        refusals = []
+        self.client.on("connect_error", refusals.append)
+        try:
+            self.client.connect(
+                server_url, auth={"token": token}, transports=["websocket"], wait_timeout=20
+            )
+        except SocketConnectionError as error:
+            error.add_note(f"The server's refusal: {refusals}")
+            raise
 
     def wait_for_event(self, event_name):
         """Remove and return the oldest payload of `event_name`."""

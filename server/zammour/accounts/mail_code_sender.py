@@ -1,13 +1,15 @@
 """Sends sign-in codes through the operator's email-to-SMS gateway."""
 
 import logging
+import re
 from smtplib import SMTPException
 
 from flask import Flask
 from flask_babel import gettext
 from flask_mail import Mail, Message
 from gevent import Timeout
-from pydantic_settings import BaseSettings
+from pydantic import ValidationInfo, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from zammour.core.adapters import CodeDeliveryError
 
@@ -20,6 +22,8 @@ logger = logging.getLogger(__name__)
 class MailSettings(BaseSettings):
     """Flask-Mail's settings, and the gateway address, in which `{phone}` is replaced."""
 
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     sms_gateway_address: str
     mail_server: str
     mail_default_sender: str
@@ -27,6 +31,20 @@ class MailSettings(BaseSettings):
     mail_use_tls: bool = True
     mail_username: str | None = None
     mail_password: str | None = None
+
+    @field_validator("sms_gateway_address")
+    @classmethod
+    def validate_gateway_address(cls, address: str) -> str:
+        if not re.fullmatch(r"[^{}@\s]*\{phone\}[^{}@\s]*@[^{}@\s]+", address):
+            raise ValueError("must be a mail address with {phone} before the @")
+        return address
+
+    @field_validator("mail_password")
+    @classmethod
+    def validate_password(cls, password: str | None, info: ValidationInfo) -> str | None:
+        if password and info.data.get("mail_use_tls") is False:
+            raise ValueError("would be sent unencrypted, because MAIL_USE_TLS is false")
+        return password
 
 
 class MailCodeSender:

@@ -1,5 +1,6 @@
 """Socket authentication. The client sends its session token as `auth.token`."""
 
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
@@ -8,20 +9,28 @@ from flask_jwt_extended import decode_token
 from flask_socketio import ConnectionRefusedError, join_room
 from jwt import PyJWTError
 from sqlalchemy import delete
+from sqlalchemy.exc import IntegrityError
 
 from zammour.accounts.models import AuthSession, SocketConnection
 from zammour.accounts.sessions import SESSION_CLAIM, authenticate_session
 from zammour.core.database import db
+from zammour.core.error_handlers import OUTAGE_ERRORS
 from zammour.core.errors import UnauthorizedError
 from zammour.core.events import get_user_room, socketio
 
 
 @socketio.on("connect")
 def handle_connect(auth: Any = None) -> None:
-    session = _authenticate_socket(auth)
+    """Any exception but ConnectionRefusedError would leave the client waiting for an answer."""
     socket_id = _get_socket_id()
-    db.session.add(SocketConnection(socket_id=socket_id, session_id=session.id))
-    db.session.commit()
+    try:
+        session = _authenticate_socket(auth)
+        db.session.add(SocketConnection(socket_id=socket_id, session_id=session.id))
+        db.session.commit()
+    except IntegrityError as error:  # A concurrent request revoked the session.
+        raise ConnectionRefusedError("unauthorized") from error
+    except OUTAGE_ERRORS as error:
+        raise ConnectionRefusedError("service_unavailable") from error
     socketio.server.save_session(socket_id, {"user_id": session.user_id})
     join_room(get_user_room(session.user_id))
 
@@ -29,8 +38,10 @@ def handle_connect(auth: Any = None) -> None:
 @socketio.on("disconnect")
 def handle_disconnect(_reason: str) -> None:
     socket_id = _get_socket_id()
-    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id == socket_id))
-    db.session.commit()
+    # An exception would keep the socket in memory. Retention deletes a row that stays behind.
+    with suppress(*OUTAGE_ERRORS):
+        db.session.execute(delete(SocketConnection).filter_by(socket_id=socket_id))
+        db.session.commit()
 
 
 def _authenticate_socket(auth: Any) -> AuthSession:

@@ -4,6 +4,9 @@ from functools import wraps
 from typing import Any
 
 import flask_smorest
+from flask import Request, abort
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
 
 from zammour.core.database import db
 from zammour.core.schemas import ErrorSchema
@@ -21,8 +24,19 @@ class Api(flask_smorest.Api):
     ERROR_SCHEMA = ErrorSchema
 
 
+class ArgumentsParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        """Refuse the valid JSON that Python's decoder cannot load."""
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError):
+            abort(400, "The JSON body is nested too deeply, or has a number with too many digits")
+
+
 class Blueprint(flask_smorest.Blueprint):
     """Names each operation after its view function: `get_ride` becomes `useGetRideQuery`."""
+
+    ARGUMENTS_PARSER = ArgumentsParser()
 
     def add_url_rule(
         self, rule: str, endpoint: str | None = None, view_func: Any = None, **options: Any

@@ -1,15 +1,19 @@
 """Converts exceptions to `{error: {code, message, details}}` responses."""
 
 import logging
+import time
+from math import ceil
 from typing import Any
 
 from flask import Flask, Response, jsonify
+from flask_limiter import RateLimitExceeded
 from redis import RedisError
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from zammour.core.errors import ApiError
+from zammour.core.rate_limits import limiter
 
 OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError, RedisError)
 
@@ -19,7 +23,6 @@ CODES_BY_STATUS = {
     405: "method_not_allowed",
     413: "payload_too_large",
     422: "invalid_input",
-    429: "rate_limited",
 }
 
 logger = logging.getLogger(__name__)
@@ -37,9 +40,23 @@ def handle_api_error(error: ApiError) -> Response:
     return build_error_response(error.status_code, error.code, error.message, error.details)
 
 
+def log_outage(error: Exception) -> None:
+    cause_class = type(getattr(error, "orig", error))  # SQLAlchemy wraps psycopg2's error.
+    logger.error("Service unavailable: %s.%s", cause_class.__module__, cause_class.__name__)
+
+
 def handle_outage(error: Exception) -> Response:
-    logger.error("PostgreSQL or Redis is unavailable: %s", type(error).__name__)
+    log_outage(error)
     return build_error_response(503, "service_unavailable", "PostgreSQL or Redis is unavailable")
+
+
+def handle_rate_limit(error: RateLimitExceeded) -> Response:
+    assert limiter.current_limit, "A request that exceeds a limit has a current limit"
+    retry_after_seconds = max(1, ceil(limiter.current_limit.reset_at - time.time()))
+    details = {"retryAfterSeconds": retry_after_seconds}
+    response = build_error_response(429, "rate_limited", f"Limit: {error.description}", details)
+    response.headers["Retry-After"] = str(retry_after_seconds)
+    return response
 
 
 def handle_http_exception(error: HTTPException) -> Response:
@@ -47,6 +64,8 @@ def handle_http_exception(error: HTTPException) -> Response:
     cause = getattr(error, "original_exception", None)
     if isinstance(cause, OUTAGE_ERRORS):
         return handle_outage(cause)
+    if isinstance(error, RateLimitExceeded):
+        return handle_rate_limit(error)
 
     status_code = error.code or 500
     code = CODES_BY_STATUS.get(status_code, "internal_error")

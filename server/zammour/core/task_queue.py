@@ -4,10 +4,21 @@ from collections.abc import Callable
 from typing import Any
 
 from celery import Celery, Task, shared_task
-from flask import Flask, current_app
+from flask import Flask, current_app, g
 
 from zammour.core.database import db
+from zammour.core.redis_client import REDIS_TIMEOUT_OPTIONS
+from zammour.core.request_logging import get_request_id
 from zammour.core.transactions import run_after_commit
+
+BROKER_OPTIONS = {
+    **REDIS_TIMEOUT_OPTIONS,
+    # Publishing fails at once while Redis is down. The worker's consumer keeps retrying.
+    "max_retries": 0,
+    # With it, a worker that holds a countdown crashes when it loses Redis. Periodic tasks cover
+    # the countdowns that a killed worker loses.
+    "ack_emulation": False,
+}
 
 beat_schedule: dict[str, dict[str, Any]] = {}
 
@@ -31,13 +42,19 @@ def register_periodic_task(interval_seconds: int) -> Callable[[Callable[[], None
 def enqueue_task(task: Task, *arguments: Any, countdown_seconds: float | None = None) -> None:
     """Enqueue `task` after the commit, so that the worker finds the rows that it needs."""
     bound_task = current_app.extensions["celery"].tasks[task.name]
-    run_after_commit(lambda: bound_task.apply_async(arguments, countdown=countdown_seconds))
+    options = {
+        "countdown": countdown_seconds,
+        "headers": {"request_id": get_request_id()},
+        "argsrepr": "[redacted]",  # What Celery logs in place of the arguments.
+    }
+    run_after_commit(lambda: bound_task.apply_async(arguments, **options))
 
 
 def create_celery(app: Flask, redis_url: str) -> Celery:
     class TransactionalTask(Task):
         def __call__(self, *args: Any, **kwargs: Any) -> None:
             with app.app_context():
+                g.request_id = (self.request.headers or {}).get("request_id") or self.request.id
                 self.run(*args, **kwargs)
                 db.session.commit()
 
@@ -45,8 +62,10 @@ def create_celery(app: Flask, redis_url: str) -> Celery:
     celery.conf.update(
         beat_schedule=beat_schedule,
         broker_connection_max_retries=None,
+        broker_transport_options=BROKER_OPTIONS,
         task_ignore_result=True,
         task_publish_retry=False,
+        worker_hijack_root_logger=False,
     )
     celery.set_default()
     return celery

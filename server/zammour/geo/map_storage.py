@@ -8,11 +8,16 @@ from uuid import uuid4
 
 from zammour.core.config import get_settings
 
+MAPS_DIRECTORY_NAME = "maps"
 CURRENT_LINK_NAME = "current"
 
 
 def get_maps_directory() -> Path:
-    return get_settings().data_directory / "maps"
+    return get_settings().data_directory / MAPS_DIRECTORY_NAME
+
+
+def contains_map(data_directory: Path) -> bool:
+    return (data_directory / MAPS_DIRECTORY_NAME / CURRENT_LINK_NAME).is_dir()
 
 
 def get_map_directory() -> Path | None:

@@ -6,16 +6,18 @@ from zammour.core.database import db
 from zammour.core.errors import ServiceUnavailableError
 from zammour.core.rate_limits import limiter
 from zammour.core.redis_client import get_redis
+from zammour.core.request_logging import skip_access_log
 from zammour.geo.map_storage import get_map_directory
 
 NO_STORE_HEADERS = {"Cache-Control": "no-store"}
 
 blueprint = Blueprint("health", __name__)
-limiter.exempt(blueprint)
 
 
 @blueprint.get("/health")
 @allow_anonymous
+@limiter.exempt
+@skip_access_log
 def check_health() -> Response:
     """Answer without I/O. Phones poll this route to learn whether the server is reachable."""
     return Response("ok", mimetype="text/plain", headers=NO_STORE_HEADERS)
@@ -23,6 +25,7 @@ def check_health() -> Response:
 
 @blueprint.get("/ready")
 @allow_anonymous
+@skip_access_log
 def check_readiness() -> Response:
     """Answer 503 unless PostgreSQL, Redis and the road map are available."""
     db.session.execute(select(1))

@@ -4,6 +4,8 @@ from flask_jwt_extended import get_current_user
 
 from zammour.core.access import Role, require_role
 from zammour.core.api import Blueprint
+from zammour.core.rate_limits import limiter
+from zammour.core.request_logging import skip_access_log
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.schemas import DriverProfileSchema
 from zammour.tracking import driver_state, schemas
@@ -30,6 +32,8 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 @blueprint.post("/driver/locations")
 @require_role(Role.DRIVER)
+@limiter.exempt
+@skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)
 @blueprint.response(200, schemas.PendingOfferSchema)
 def upload_driver_locations(body: dict[str, Any]) -> dict[str, Any]:

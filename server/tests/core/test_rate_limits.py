@@ -1,0 +1,81 @@
+import jwt
+import pytest
+
+from dev.factories.accounts import create_user
+from dev.factories.drivers import create_driver
+from tests.helpers.clients import create_client, get_error
+from zammour.core.config import get_settings
+
+
+@pytest.fixture(autouse=True)
+def limits_of_two_requests(app_context, monkeypatch):
+    monkeypatch.setattr(get_settings(), "requests_per_user_per_minute", 2)
+    monkeypatch.setattr(get_settings(), "requests_per_ip_per_minute", 2)
+
+
+@pytest.fixture
+def trusted_proxy(app, monkeypatch):
+    monkeypatch.setattr(app.wsgi_app, "x_for", 1)
+
+
+def get_statuses(*forwarded_addresses):
+    return [
+        create_client().get("/config", headers={"X-Forwarded-For": addresses}).status_code
+        for addresses in forwarded_addresses
+    ]
+
+
+def exhaust_limit(client):
+    client.get("/me")
+    client.get("/rides")
+
+
+def test_user_limit_spans_routes_and_sessions():
+    user = create_user()
+    exhaust_limit(create_client(user))
+
+    assert get_error(create_client(user).get("/gifts")) == (429, "rate_limited")
+
+
+def test_refusal_says_when_to_retry():
+    exhaust_limit(create_client())
+
+    assert 1 <= int(create_client().get("/config").headers["Retry-After"]) <= 62
+
+
+def test_users_at_one_address_have_separate_limits():
+    exhaust_limit(create_client())
+    exhaust_limit(create_client(create_user()))
+
+    assert create_client(create_user()).get("/me").status_code == 200
+
+
+def test_token_with_wrong_signature_does_not_count_against_its_user():
+    user = create_user()
+    exhaust_limit(create_client(token=jwt.encode({"sub": str(user.id)}, b"k" * 32)))
+
+    assert create_client(user).get("/me").status_code == 200
+
+
+def test_clients_behind_proxy_have_separate_limits(trusted_proxy):
+    statuses = get_statuses("192.0.2.1", "192.0.2.1", "192.0.2.1", "192.0.2.2")
+
+    assert statuses == [200, 200, 429, 200]
+
+
+def test_only_address_appended_by_proxy_counts(trusted_proxy):
+    statuses = get_statuses(*(f"198.51.100.{index}, 192.0.2.1" for index in range(3)))
+
+    assert statuses == [200, 200, 429]
+
+
+def test_forwarded_address_is_ignored_without_trusted_proxy():
+    assert get_statuses("192.0.2.1", "192.0.2.2", "192.0.2.3") == [200, 200, 429]
+
+
+@pytest.mark.parametrize(("method", "path"), [("GET", "/health"), ("POST", "/driver/locations")])
+def test_frequent_route_is_exempt(method, path):
+    client = create_client(create_driver())
+    exhaust_limit(client)
+
+    assert client.open(path, method=method, json={"locations": []}).status_code == 200

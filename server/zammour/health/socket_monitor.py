@@ -1,0 +1,70 @@
+"""Watches one server process's sockets, because Redis can lose events and revocations."""
+
+import logging
+import time
+from collections.abc import Callable
+from itertools import count
+
+from flask import Flask
+from gevent.pool import Pool
+from sqlalchemy import func, select
+
+from zammour.accounts.models import SocketConnection
+from zammour.core.database import db
+from zammour.core.error_handlers import OUTAGE_ERRORS, log_outage
+from zammour.core.events import find_subscription_address, socketio
+
+CHECK_INTERVAL_SECONDS = 5
+# Closing a socket takes a database connection, which requests in progress need too.
+CONCURRENT_CLOSE_COUNT = 5
+
+logger = logging.getLogger(__name__)
+
+
+class SocketMonitor:
+    def __init__(self, app: Flask) -> None:
+        self._app = app
+        self._subscription_address: str | None = None
+
+    def run(self, is_serving: Callable[[], bool]) -> None:
+        """Never returns. At shutdown it closes the sockets, which gunicorn would wait for."""
+        for elapsed_seconds in count(1):
+            time.sleep(1)
+            try:
+                if not is_serving():
+                    _close_transports()
+                elif elapsed_seconds % CHECK_INTERVAL_SECONDS == 0:
+                    self._check_sockets()
+            except OUTAGE_ERRORS as error:
+                log_outage(error)
+            except Exception:
+                logger.exception("Socket check failed")
+
+    def _check_sockets(self) -> None:
+        with self._app.app_context():
+            _disconnect_revoked_sockets()
+            address = find_subscription_address()
+        if address:
+            # Events published between two subscriptions never reached this process.
+            if self._subscription_address not in (None, address):
+                _close_transports()
+            self._subscription_address = address
+
+
+def _disconnect_revoked_sockets() -> None:
+    """Revoking a session deletes the rows of its sockets."""
+    # One text parameter is far cheaper to bind than an array of thousands.
+    socket_ids = func.string_to_array(",".join(_get_transport_ids_by_socket_id()), ",")
+    statement = select(func.unnest(socket_ids)).except_(select(SocketConnection.socket_id))
+    for socket_id in db.session.scalars(statement).all():
+        socketio.server.disconnect(socket_id, ignore_queue=True)
+
+
+def _close_transports() -> None:
+    """Make every client reconnect with backoff, and then refetch its state."""
+    transport_ids = _get_transport_ids_by_socket_id().values()
+    Pool(CONCURRENT_CLOSE_COUNT).map(socketio.server.eio.disconnect, transport_ids)
+
+
+def _get_transport_ids_by_socket_id() -> dict[str, str]:
+    return dict(socketio.server.manager.get_participants("/", None))

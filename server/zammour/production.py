@@ -1,0 +1,75 @@
+"""What the production entries share: the configuration check and the real adapters."""
+
+import os
+from pathlib import Path
+from urllib.parse import urlsplit
+
+from flask import Flask
+from pydantic import ValidationError, field_validator
+from pydantic_settings import BaseSettings
+
+from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
+from zammour.app import create_app
+from zammour.core.adapters import Adapters
+from zammour.core.clock import SystemClock
+from zammour.core.config import Settings
+from zammour.core.log_format import configure_logging
+from zammour.geo.map_storage import contains_map
+from zammour.push.null_push_sender import NullPushSender
+
+MIN_SECRET_KEY_LENGTH = 32
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
+
+
+class ProductionSettings(Settings):
+    @field_validator("secret_key")
+    @classmethod
+    def validate_secret_key(cls, secret_key: str) -> str:
+        if len(secret_key) < MIN_SECRET_KEY_LENGTH:
+            raise ValueError(f"must have at least {MIN_SECRET_KEY_LENGTH} characters")
+        return secret_key
+
+    @field_validator("public_url")
+    @classmethod
+    def validate_public_url(cls, public_url: str) -> str:
+        url = urlsplit(public_url)
+        allowed_schemes = ("http", "https") if url.hostname in LOOPBACK_HOSTS else ("https",)
+        origin = f"{url.scheme}://{url.netloc}"
+        if url.scheme not in allowed_schemes or public_url.rstrip("/") != origin:
+            raise ValueError("must be an https:// URL without a path")
+        return origin
+
+
+def describe_configuration_errors(*, requires_map: bool) -> str | None:
+    """Return one message that names each missing or unsafe setting, but never its value."""
+    errors = [*_list_errors(ProductionSettings), *_list_errors(MailSettings)]
+    data_directory = os.environ.get("DATA_DIRECTORY")
+    if requires_map and not (data_directory and contains_map(Path(data_directory))):
+        errors.append(
+            "Road map: none is in DATA_DIRECTORY; run `flask --app zammour.cli map import FILE`"
+        )
+    return "\n  ".join(["Zammour cannot start:", *errors]) if errors else None
+
+
+def create_production_app() -> Flask:
+    settings = ProductionSettings()
+    configure_logging(settings.log_level)
+    code_sender = MailCodeSender(MailSettings())
+    app = create_app(settings, Adapters(SystemClock(), code_sender, NullPushSender()))
+    code_sender.init_app(app)
+    return app
+
+
+def _list_errors(settings_class: type[BaseSettings]) -> list[str]:
+    try:
+        settings_class()
+    except ValidationError as validation_error:
+        return [
+            f"{str(error['loc'][0]).upper()}: {_get_reason(error['type'], error['msg'])}"
+            for error in validation_error.errors()
+        ]
+    return []
+
+
+def _get_reason(error_type: str, message: str) -> str:
+    return "is not set" if error_type == "missing" else message.removeprefix("Value error, ")
