@@ -1,0 +1,82 @@
+"""A valid request for each route of the reviewer console."""
+
+from dev.factories.accounts import create_user, generate_phone
+from dev.factories.applications import create_reviewer
+from dev.factories.deliveries import create_delivery
+from dev.factories.drivers import create_driver
+from dev.factories.gifts import create_gift
+from dev.factories.photos import create_upload
+from dev.factories.rides import create_ride
+from dev.factories.stores import create_counter_staff, create_store
+from dev.factories.support import create_ticket
+from tests.helpers.sample_requests import SampleRequest, create_complete_draft
+from zammour.applications.service import submit_application
+
+
+def build_reviewer_request(path_values=None, **values):
+    return SampleRequest(create_reviewer(), path_values or {}, values)
+
+
+def build_application_request():
+    draft = create_complete_draft(create_user())
+    application = submit_application(draft.id, draft.user)
+    return build_reviewer_request(
+        {"application_id": application.id, "kind": "selfie"},
+        version=application.version,
+        note="Expired licence",
+        **{"selfie-is_flagged": "y", "selfie-note": "Too dark"},
+    )
+
+
+def build_gift_request():
+    gift = create_gift(picture=create_upload())
+    return build_reviewer_request(
+        {"gift_id": gift.id},
+        name_en="Cup",
+        name_ar="كوب",
+        cost_points=100,
+        stock=5,
+        shown_stock=5,
+        icon="cup",
+        store_ids=str(gift.stores[0].id),
+        picture=create_upload().read(),
+    )
+
+
+def build_ride_request():
+    ride = create_ride(state="in_progress")
+    path_values = {"ride_id": ride.id, "outcome": "cancel"}
+    return build_reviewer_request(path_values)
+
+
+def build_store_request():
+    store = create_store()
+    return build_reviewer_request(
+        {"store_id": store.id, "user_id": create_counter_staff(store).id},
+        name="Port Bakery",
+        owner_phone=store.owner.phone,
+        phone=generate_phone(),
+        location="33.8959, 35.4822",
+        text="33.8959, 35.4822",
+    )
+
+
+def build_ticket_request():
+    ticket = create_ticket()
+    ticket.delivery_order = create_delivery()
+    path_values = {"ticket_id": ticket.id, "outcome": "cancel"}
+    return build_reviewer_request(path_values, body="We found it.")
+
+
+CONSOLE_REQUEST_BUILDERS = {
+    "console.applications.*": build_application_request,
+    "console.gifts.*": build_gift_request,
+    "console.rides.*": build_ride_request,
+    "console.sign_in.*": lambda: build_reviewer_request(phone=generate_phone(), code="123456"),
+    "console.stores.*": build_store_request,
+    "console.tickets.*": build_ticket_request,
+    "console.users.*": lambda: build_reviewer_request(
+        {"user_id": create_driver().id, "role": "driver"}
+    ),
+    "console.*": lambda: build_reviewer_request({"unknown_path": "unknown"}),
+}

@@ -1,0 +1,186 @@
+"""A valid request for each route, on resources that exist."""
+
+from dataclasses import dataclass, field
+from functools import partial
+from uuid import uuid4
+
+from dev.factories.accounts import create_user, generate_phone
+from dev.factories.applications import DEFAULT_FIELD_VALUES
+from dev.factories.deliveries import create_delivery
+from dev.factories.drivers import create_driver, create_online_driver
+from dev.factories.gifts import create_gift, create_reservation
+from dev.factories.photos import create_upload
+from dev.factories.points import create_member
+from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
+from dev.factories.saved_places import create_saved_place
+from dev.factories.stores import create_counter_staff, create_store
+from dev.factories.support import create_ticket
+from tests.helpers.trips import build_location, build_ride_body
+from zammour.accounts.models import User
+from zammour.accounts.sign_in_codes import send_code
+from zammour.applications.models import PhotoKind
+from zammour.applications.service import create_application, set_photo
+from zammour.core.adapters import get_adapters
+from zammour.dispatch.link_tokens import generate_link_token
+
+NAMES = {"en": "Hamra", "ar": "الحمرا"}
+PLACE_QUERY = {"query": "hamra", **HAMRA._asdict()}
+SAVED_PLACE = {"kind": "other", "label": "Gym", "names": NAMES, "areas": NAMES, **HAMRA._asdict()}
+
+
+@dataclass(frozen=True)
+class SampleRequest:
+    """`values` is the query string of a GET request, and otherwise the body."""
+
+    user: User | None
+    path_values: dict = field(default_factory=dict)
+    values: dict = field(default_factory=dict)
+    is_private: bool = False  # The resource belongs to `user`.
+
+
+def create_complete_draft(user):
+    """Use tiny photos, because the tests create hundreds of drafts."""
+    application = create_application(user, **DEFAULT_FIELD_VALUES)
+    for kind in PhotoKind:
+        set_photo(application.id, user, kind, create_upload())
+    return application
+
+
+def build_user_request(create_caller=create_user, **values):
+    return SampleRequest(create_caller(), values=values)
+
+
+def build_ride_request(state, actor, **values):
+    ride = create_ride(state=state)
+    user = ride.rider if actor == "rider" else ride.driver.user
+    return SampleRequest(user, {"ride_id": ride.id}, values, is_private=True)
+
+
+def build_delivery_request(state, actor, **values):
+    order = create_delivery(state=state)
+    user = order.store.owner if actor == "store" else order.driver.user
+    return SampleRequest(user, {"delivery_id": order.id}, values, is_private=True)
+
+
+def build_link_request(**values):
+    order = create_delivery(state="awaiting_acceptance")
+    return SampleRequest(None, {"token": order.link_token}, {"feeLbp": order.fee_lbp, **values})
+
+
+def build_shared_trip_request():
+    ride = create_ride(state="accepted", share_token=generate_link_token())
+    return SampleRequest(None, {"token": ride.share_token})
+
+
+def build_owner_request(parameter_name, create_resource, **values):
+    user = create_member()
+    return SampleRequest(user, {parameter_name: create_resource(user).id}, values, is_private=True)
+
+
+def build_photo_request(**values):
+    application = create_complete_draft(create_user())
+    path_values = {"application_id": application.id, "kind": "selfie"}
+    return SampleRequest(application.user, path_values, values, is_private=True)
+
+
+def build_verification_request():
+    phone = generate_phone()
+    send_code(phone)
+    code = get_adapters().code_sender.get_last_code(phone)
+    return SampleRequest(None, values={"phone": phone, "code": code})
+
+
+def build_booking_request():
+    body = build_ride_body(create_online_driver(HAMRA))
+    return build_user_request(**body, pickupName=NAMES, destinationName=NAMES)
+
+
+def build_order_request():
+    store = create_store()
+    values = {"storeId": str(store.id), "customerName": "Nour", "customerPhone": "03123456"}
+    return SampleRequest(store.owner, values=values, is_private=True)
+
+
+def build_ticket_request():
+    ride = create_ride(state="completed")
+    values = {"body": "I left my bag.", "rideId": str(ride.id)}
+    return SampleRequest(ride.rider, values=values, is_private=True)
+
+
+def build_gift_request():
+    gift = create_gift()
+    return SampleRequest(create_member(), {"gift_id": gift.id}, {"storeId": str(gift.stores[0].id)})
+
+
+def build_gift_picture_request():
+    gift = create_gift(picture=create_upload())
+    return SampleRequest(None, {"gift_id": gift.id, "version": gift.picture_url.split("/")[-1]})
+
+
+def build_scan_request():
+    reservation = create_reservation()
+    staff = create_counter_staff(reservation.store)
+    return SampleRequest(staff, values={"qrToken": reservation.qr_token})
+
+
+build_application_request = partial(build_owner_request, "application_id")
+build_reservation_request = partial(build_owner_request, "reservation_id", create_reservation)
+build_saved_place_request = partial(build_owner_request, "saved_place_id", create_saved_place)
+
+# The first pattern that matches an endpoint applies.
+API_REQUEST_BUILDERS = {
+    "accounts.request_code": lambda: SampleRequest(None, values={"phone": generate_phone()}),
+    "accounts.verify_code": build_verification_request,
+    "accounts.register_user": lambda: build_user_request(partial(create_user, name=None), name="M"),
+    "applications.upload_*": lambda: build_photo_request(file=create_upload().read()),
+    "applications.download_*": build_photo_request,
+    "applications.submit_application": partial(build_application_request, create_complete_draft),
+    "applications.update_application": partial(build_application_request, create_application),
+    "chat.*": lambda: build_ride_request("accepted", "rider", clientId=str(uuid4()), body="Hi"),
+    "deliveries.create_delivery": build_order_request,
+    "deliveries.list_*": lambda: SampleRequest(create_store().owner),
+    "deliveries.get_delivery": partial(build_delivery_request, "assigned", "store"),
+    "deliveries.cancel_delivery": partial(build_delivery_request, "assigned", "store"),
+    "deliveries.resend_delivery": partial(build_delivery_request, "cancelled", "store"),
+    "deliveries.complete_delivery": partial(build_delivery_request, "picked_up", "driver"),
+    "deliveries.fail_*": partial(build_delivery_request, "picked_up", "driver", reason="other"),
+    "deliveries.*": partial(build_delivery_request, "assigned", "driver"),
+    "delivery_links.set_*": partial(build_link_request, destinationName=NAMES, **HAMRA._asdict()),
+    "delivery_links.*": partial(build_link_request, **PLACE_QUERY),
+    "dispatch.*": partial(build_user_request, **HAMRA._asdict()),
+    "earnings.*": partial(build_user_request, create_driver),
+    "gifts.get_gift_picture": build_gift_picture_request,
+    "gifts.reserve_gift": build_gift_request,
+    "gifts.scan_reservation": build_scan_request,
+    "gifts.*_reservation": build_reservation_request,
+    "pages.*delivery*": build_link_request,
+    "pages.*trip*": build_shared_trip_request,
+    "places.*": partial(build_user_request, **PLACE_QUERY),
+    "push.*": partial(build_user_request, token="device-1"),
+    "rides.create_ride": build_booking_request,
+    "rides.estimate_ride": build_booking_request,
+    "rides.get_active_ride": build_user_request,
+    "rides.list_rides": build_user_request,
+    "rides.get_shared_trip": build_shared_trip_request,
+    "rides.*_offer": partial(build_ride_request, "requested", "driver"),
+    "rides.arrive_at_pickup": partial(build_ride_request, "accepted", "driver"),
+    "rides.submit_ride_pin": partial(build_ride_request, "arriving", "driver", pin="4807"),
+    "rides.drop_off_rider": partial(build_ride_request, "in_progress", "driver"),
+    "rides.complete_ride": partial(build_ride_request, "in_progress", "driver"),
+    "rides.rate_ride": partial(build_ride_request, "completed", "rider", rating=5),
+    "rides.*": partial(build_ride_request, "accepted", "rider"),
+    "saved_places.create_*": partial(build_user_request, **SAVED_PLACE),
+    "saved_places.*_place": partial(build_saved_place_request, **SAVED_PLACE),
+    "stores.get_counter_store": build_scan_request,
+    "stores.list_stores": lambda: SampleRequest(create_store().owner),
+    "support.create_ticket": build_ticket_request,
+    "support.get_ticket": partial(build_owner_request, "ticket_id", create_ticket),
+    "support.leave_ride": partial(build_ride_request, "in_progress", "rider"),
+    "tiles.*": lambda: SampleRequest(None, {"zoom": 10, "x": 612, "y": 409}),
+    "tracking.*": lambda: build_user_request(
+        lambda: create_ride(state="in_progress").driver.user,
+        status="online",
+        locations=[build_location(ACHRAFIEH)],
+    ),
+    "*": build_user_request,
+}
