@@ -1,0 +1,1 @@
+"""A seeded simulation that kills and restarts each service while clients keep working."""

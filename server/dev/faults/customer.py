@@ -1,0 +1,76 @@
+"""A user who takes rides, sends deliveries from a store and reserves gifts."""
+
+import time
+from dataclasses import dataclass
+from functools import partial
+from typing import Any
+
+from dev.factories.rides import ACHRAFIEH, HAMRA
+from dev.faults.client import RetryingClient
+from dev.processes import wait_until
+from zammour.deliveries.models import DeliveryOrder
+from zammour.gifts.models import Reservation
+from zammour.rides.models import Ride
+
+POLL_INTERVAL_SECONDS = 0.4
+JOB_TIMEOUT_SECONDS = 150
+CANCEL_PROBABILITY = 0.1
+
+
+@dataclass
+class Customer:
+    client: RetryingClient
+    counter_client: RetryingClient
+    store_id: str
+    gift_id: str
+    gift_store_id: str
+
+    def take_step(self) -> None:
+        self.client.random.choice([self._take_ride, self._send_delivery, self._reserve_gift])()
+
+    def _take_ride(self) -> None:
+        client = self.client
+        drivers = client.fetch_json("/drivers/nearby", **HAMRA._asdict())["items"]
+        if not drivers:
+            return
+        trip = {"pickup": HAMRA._asdict(), "destination": ACHRAFIEH._asdict()}
+        driver_id = client.random.choice(drivers)["id"]
+        ride = client.send_command(Ride, "/rides", driverId=driver_id, **trip)
+        if ride is None:  # Another job got the driver first.
+            return
+        client.journal.pins_by_ride_id[ride["id"]] = ride["pin"]
+        path = f"/rides/{ride['id']}"
+        if client.random.random() < CANCEL_PROBABILITY:
+            client.send_command(Ride, f"{path}/cancel")
+        if self._wait_for_end(path)["state"] == "completed":
+            client.send_command(Ride, f"{path}/rating", rating=client.random.randint(1, 5))
+
+    def _send_delivery(self) -> None:
+        client = self.client
+        customer = {"customerName": "Nour Hamdan", "customerPhone": "03123456"}
+        order = client.send_command(DeliveryOrder, "/deliveries", storeId=self.store_id, **customer)
+        link_path = f"/delivery-links/{order['linkToken']}"
+        send_order_command = partial(client.send_command, DeliveryOrder, row_id=order["id"])
+        quote = send_order_command(f"{link_path}/location", **ACHRAFIEH._asdict())
+        send_order_command(f"{link_path}/accept", feeLbp=quote["feeLbp"])
+        if client.random.random() < CANCEL_PROBABILITY:
+            send_order_command(f"/deliveries/{order['id']}/cancel")
+        self._wait_for_end(f"/deliveries/{order['id']}")
+
+    def _reserve_gift(self) -> None:
+        path = f"/gifts/{self.gift_id}/reserve"
+        reservation = self.client.send_command(Reservation, path, storeId=self.gift_store_id)
+        match self.client.random.choice(["collect", "cancel", "abandon"]):
+            case "collect":
+                qr_token = reservation["qrToken"]
+                self.counter_client.send_command(Reservation, "/scan", qrToken=qr_token)
+            case "cancel":
+                self.client.send_command(Reservation, f"/reservations/{reservation['id']}/cancel")
+
+    def _wait_for_end(self, path: str) -> dict[str, Any]:
+        def fetch_ended_job() -> dict[str, Any] | None:
+            time.sleep(POLL_INTERVAL_SECONDS)
+            job = self.client.fetch_json(path)
+            return job if job["endedAt"] else None
+
+        return wait_until(fetch_ended_job, JOB_TIMEOUT_SECONDS)

@@ -1,0 +1,65 @@
+"""A driver who answers most offers, and sometimes gives a job up."""
+
+import time
+from dataclasses import dataclass, field
+from datetime import UTC, datetime
+from typing import Any
+
+from dev.factories.rides import HAMRA
+from dev.faults.client import RetryingClient
+from dev.faults.customer import CANCEL_PROBABILITY, POLL_INTERVAL_SECONDS
+from zammour.deliveries.models import DeliveryOrder
+from zammour.rides.models import Ride
+
+OFFER_ACTIONS = [*["accept"] * 8, "decline", "ignore"]
+
+
+@dataclass
+class Driver:
+    client: RetryingClient
+    seen_offer_ids: set[str] = field(default_factory=set)
+
+    def take_step(self) -> None:
+        state = self.client.fetch_json("/driver/state")
+        if state["ride"]:
+            self._advance_ride(state["ride"])
+        elif state["delivery"]:
+            self._advance_delivery(state["delivery"])
+        elif state["offer"] and state["offer"]["id"] not in self.seen_offer_ids:
+            self._answer_offer(state["offer"])
+        else:
+            self._upload_location()
+            time.sleep(POLL_INTERVAL_SECONDS)
+
+    def _answer_offer(self, offer: dict[str, Any]) -> None:
+        self.seen_offer_ids.add(offer["id"])
+        action = self.client.random.choice(OFFER_ACTIONS)
+        if action == "ignore":
+            return
+        if offer["rideId"]:
+            self.client.send_command(Ride, f"/rides/{offer['rideId']}/{action}")
+        else:
+            self.client.send_command(DeliveryOrder, f"/deliveries/{offer['deliveryId']}/{action}")
+
+    def _advance_ride(self, ride: dict[str, Any]) -> None:
+        path = f"/rides/{ride['id']}"
+        if ride["state"] == "accepted":
+            action = "cancel" if self.client.random.random() < CANCEL_PROBABILITY else "arrive"
+            self.client.send_command(Ride, f"{path}/{action}")
+        elif ride["state"] == "in_progress":
+            self._upload_location()
+            action = "complete" if ride["finalFareLbp"] else "dropoff"
+            self.client.send_command(Ride, f"{path}/{action}")
+        elif pin := self.client.journal.pins_by_ride_id.get(ride["id"]):
+            self.client.send_command(Ride, f"{path}/pin", pin=pin)
+
+    def _advance_delivery(self, order: dict[str, Any]) -> None:
+        if order["state"] == "picked_up":
+            action = "complete"
+        else:
+            action = "decline" if self.client.random.random() < CANCEL_PROBABILITY else "pickup"
+        self.client.send_command(DeliveryOrder, f"/deliveries/{order['id']}/{action}")
+
+    def _upload_location(self) -> None:
+        fix = {**HAMRA._asdict(), "accuracyMeters": 10, "recordedAt": datetime.now(UTC).isoformat()}
+        self.client.send_request("POST", "/driver/locations", json={"locations": [fix]})

@@ -1,0 +1,31 @@
+from dataclasses import dataclass, field
+from typing import Any, NamedTuple
+
+from zammour.core.database import Entity
+
+
+class Acknowledgement(NamedTuple):
+    model: type[Entity]
+    snapshot: dict[str, Any]
+    is_creation: bool
+
+
+class Attempt(NamedTuple):
+    """`outcome` is a status code, "disconnected" or "timeout"."""
+
+    request_line: str
+    outcome: int | str
+    elapsed_seconds: float
+
+
+@dataclass
+class Journal:
+    """What the clients have seen. Their threads only append to it."""
+
+    acknowledgements: list[Acknowledgement] = field(default_factory=list)
+    attempts: list[Attempt] = field(default_factory=list)
+    # Stands for the rider telling the driver the PIN.
+    pins_by_ride_id: dict[str, str] = field(default_factory=dict)
+
+    def list_creations(self) -> list[Acknowledgement]:
+        return [entry for entry in self.acknowledgements if entry.is_creation]
