@@ -1,3 +1,5 @@
+from sqlalchemy import select
+
 from zammour.core.database import db
 from zammour.core.transactions import run_after_commit
 
@@ -32,3 +34,12 @@ def test_callback_does_not_run_when_savepoint_is_released():
     db.session.begin_nested().commit()
 
     assert calls == []
+
+
+def test_callback_can_run_sql():
+    results = []
+    run_after_commit(lambda: results.append(db.session.scalar(select(1))))
+
+    db.session.commit()
+
+    assert results == [1]

@@ -4,12 +4,13 @@ import logging
 from collections.abc import Callable
 from typing import TypeVar
 
-from flask import Response
+from flask import Response, current_app, g
 from sqlalchemy import ColumnElement, event, select
 from sqlalchemy.orm import Session, SessionTransaction
 
 from zammour.core.database import Base, db
 from zammour.core.errors import NotFoundError
+from zammour.core.request_logging import get_request_id
 
 RowT = TypeVar("RowT", bound=Base)
 
@@ -60,7 +61,7 @@ def finish_request_transaction(response: Response) -> Response:
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
-    """Call `callback` once the transaction commits. It must not use the session."""
+    """Call `callback` once the transaction commits."""
     session = db.session()
     if not session.in_transaction():
         session.begin()
@@ -73,11 +74,19 @@ def _run_callbacks(session: Session) -> None:
         return
     for callback in session.info.pop(CALLBACKS_KEY, []):
         try:
-            callback()
+            _call_in_new_context(callback)
         except Exception:
             # The data is committed, so the request succeeds. Clients refetch missed events, and
             # periodic tasks cover missed countdowns.
             logger.exception("After-commit callback failed")
+
+
+def _call_in_new_context(callback: Callable[[], object]) -> None:
+    """Give `callback` a session of its own, because the committed one cannot run SQL yet."""
+    request_id = get_request_id()
+    with current_app.app_context():
+        g.request_id = request_id
+        callback()
 
 
 @event.listens_for(Session, "after_transaction_end")
