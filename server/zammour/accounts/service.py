@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from blinker import Signal
 from sqlalchemy import select
 
 from zammour.accounts.models import User
@@ -18,6 +19,9 @@ from zammour.core.transactions import insert_row, lock_row
 INVITE_CODE_LENGTH = 6
 
 user_schema = UserSchema()
+
+# Sent with the user, inside the transaction, to the features that this one cannot import.
+user_signing_out = Signal()
 
 
 def request_sign_in_code(phone: str) -> str:
@@ -38,6 +42,7 @@ def verify_sign_in_code(phone: str, code: str) -> User:
 
 
 def sign_out(user: User) -> None:
+    user_signing_out.send(user)
     user.push_token = None
     revoke_current_session()
 

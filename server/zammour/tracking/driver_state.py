@@ -1,9 +1,12 @@
 """A driver's status, pending offer and current job, across rides and deliveries."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 
 from zammour.accounts.models import User
+from zammour.accounts.service import user_signing_out
 from zammour.core.clock import get_now
+from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.transactions import get_row
 from zammour.deliveries.courier import decline_delivery
@@ -56,6 +59,13 @@ def change_driver_status(driver: User, status: DriverStatus) -> DriverProfile:
     elif status == DriverStatus.OFFLINE:
         raise ConflictError("driver_busy", f"Driver {driver.id} cannot go offline during a job")
     return profile
+
+
+@user_signing_out.connect
+def _take_idle_driver_offline(user: User) -> None:
+    if db.session.get(DriverProfile, user.id):
+        with suppress(ConflictError):  # A driver on a job keeps it for the next sign-in.
+            change_driver_status(user, DriverStatus.OFFLINE)
 
 
 def _build_pending_request(job: DriverJob) -> JobRequest | None:
