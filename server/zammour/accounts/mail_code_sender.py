@@ -2,7 +2,8 @@
 
 import logging
 import re
-from smtplib import SMTPException
+import ssl
+from smtplib import SMTP, SMTPException
 
 from flask import Flask
 from flask_babel import gettext
@@ -20,7 +21,7 @@ logger = logging.getLogger(__name__)
 
 
 class MailSettings(BaseSettings):
-    """Flask-Mail's settings, and the gateway address, in which `{phone}` is replaced."""
+    """The SMTP settings, and the gateway address, in which `{phone}` is replaced."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
@@ -53,15 +54,27 @@ class MailCodeSender:
         self.mail = Mail()
 
     def init_app(self, app: Flask) -> None:
-        app.config.update({name.upper(): value for name, value in self.settings})
+        app.config.update(
+            MAIL_SERVER=self.settings.mail_server,
+            MAIL_PORT=self.settings.mail_port,
+            MAIL_DEFAULT_SENDER=self.settings.mail_default_sender,
+        )
         self.mail.init_app(app)
 
     def send(self, phone: str, code: str) -> None:
         recipient = self.settings.sms_gateway_address.format(phone=phone.removeprefix("+"))
         body = gettext("Your Zammour code is %(code)s", code=code)
         try:
-            with Timeout(SMTP_TIMEOUT_SECONDS, TimeoutError):
-                self.mail.send(Message(subject="Zammour", recipients=[recipient], body=body))
+            with Timeout(SMTP_TIMEOUT_SECONDS, TimeoutError), self.mail.connect() as connection:
+                if connection.host and self.settings.mail_use_tls:
+                    self._secure_connection(connection.host)
+                connection.send(Message(subject="Zammour", recipients=[recipient], body=body))
         except (SMTPException, OSError) as error:
             logger.error("The SMS gateway failed: %s", type(error).__name__)
             raise CodeDeliveryError from error
+
+    def _secure_connection(self, smtp: SMTP) -> None:
+        """Flask-Mail's own STARTTLS accepts any certificate, which would expose the password."""
+        smtp.starttls(context=ssl.create_default_context())
+        if self.settings.mail_username and self.settings.mail_password:
+            smtp.login(self.settings.mail_username, self.settings.mail_password)
