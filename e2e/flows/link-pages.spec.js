@@ -1,0 +1,211 @@
+import {
+  advanceOrder,
+  createCourier,
+  createOrder,
+  createStoreOwner,
+  CUSTOMER_POSITION,
+  STORE_POSITION,
+} from "../support/deliveries.js";
+import { findButton, setOffline, tapButton } from "../support/device.js";
+import { describeEachLanguage, expect, test as baseTest } from "../support/fixtures.js";
+import {
+  createShareUrl,
+  openDeliveryPage,
+  triggerPoll,
+  waitForMap,
+  waitForPanelState,
+} from "../support/linkPages.js";
+import { createRide, moveDriver } from "../support/rides.js";
+
+const MAX_INITIAL_BYTES = 60_000;
+
+const test = baseTest.extend({
+  /** Opens the link of a new order. Resolves to `{ page, owner, order, getOrder }`. */
+  openLink: async ({ api, openPage }, use) => {
+    await use(async ({ state, courier, ...pageOptions } = {}) => {
+      const owner = await createStoreOwner(api);
+      const order = await createOrder(owner, { state, courier });
+      const page = await openDeliveryPage(openPage, api, order, pageOptions);
+      return { page, owner, order, getOrder: () => owner.get(`/deliveries/${order.id}`) };
+    });
+  },
+});
+
+function disableWebGl(page) {
+  return page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+}
+
+/** Sums the page and every resource that it requested before its load event. */
+function measureInitialBytes() {
+  const [navigation] = performance.getEntriesByType("navigation");
+  return performance
+    .getEntriesByType("resource")
+    .filter(({ startTime }) => startTime < navigation.loadEventStart)
+    .reduce((sum, { transferSize }) => sum + transferSize, navigation.transferSize);
+}
+
+async function selectSearchResult(page, query) {
+  await tapButton(page, "Search");
+  await page.getByRole("searchbox").fill(query);
+  await page.getByRole("listitem").first().click();
+}
+
+describeEachLanguage(() => {
+  test("the delivery page loads in at most 60 KB", async ({ openLink }) => {
+    const { page } = await openLink();
+    await waitForMap(page);
+
+    console.log("BYTES", await page.evaluate(measureInitialBytes));
+    expect(await page.evaluate(measureInitialBytes)).toBeLessThanOrEqual(MAX_INITIAL_BYTES);
+  });
+});
+
+test("the fee can be accepted while the map and fonts are still loading", async ({ openLink }) => {
+  const stallDownloads = (page) => page.route(/vendor\/(maplibre|fonts)|pages\/map/, () => {});
+  const { page } = await openLink({ position: CUSTOMER_POSITION, beforeLoad: stallDownloads });
+
+  await tapButton(page, "Share my location");
+  await tapButton(page, "Accept");
+
+  await waitForPanelState(page, "searching");
+});
+
+test("neither page contacts another host or sends its token as a referrer", async ({
+  api,
+  openLink,
+}) => {
+  const requests = [];
+  const recordRequests = (page) =>
+    page.context().on("request", (request) => requests.push(request));
+  const { page } = await openLink({ state: "awaiting_acceptance", beforeLoad: recordRequests });
+  await waitForMap(page);
+  await page.goto(await createShareUrl(await createRide(api, "in_progress")));
+  await waitForMap(page);
+
+  const origins = new Set(requests.map((request) => new URL(request.url()).origin));
+  expect(origins).toEqual(new Set([api.url]));
+  expect(requests.map((request) => request.headers().referer).join()).not.toMatch(/[0-9a-f]{32}/);
+});
+
+test("after refusing geolocation, the customer sets the location with the pin", async ({
+  openLink,
+}) => {
+  const { page, getOrder } = await openLink();
+  await tapButton(page, "Share my location");
+  await expect(page.getByRole("alert")).toContainText("didn't allow location access");
+
+  await tapButton(page, "Pick on map");
+  await page.mouse.move(200, 200);
+  await page.mouse.down();
+  await page.mouse.move(200, 400, { steps: 4 });
+  await page.mouse.up();
+  await tapButton(page, "Deliver here");
+
+  await waitForPanelState(page, "awaiting_acceptance");
+  expect((await getOrder()).dropLat).toBeGreaterThan(STORE_POSITION.lat + 0.001);
+});
+
+test("without WebGL, the customer sets the location by search", async ({ openLink }) => {
+  const { page } = await openLink({ beforeLoad: disableWebGl });
+  await expect(page.getByText("The map can't be shown here")).toBeVisible();
+
+  await selectSearchResult(page, "zgharta");
+
+  await expect(page.locator("#panel")).toContainText("Zgharta");
+});
+
+test("an imprecise position must be confirmed on the map", async ({ openLink }) => {
+  const { page } = await openLink({ position: { ...CUSTOMER_POSITION, accuracy: 800 } });
+  await waitForMap(page);
+
+  await tapButton(page, "Share my location");
+
+  await expect(page.getByRole("alert")).toContainText("isn't precise");
+  await expect(findButton(page, "Deliver here")).toBeVisible();
+});
+
+test("accepting an outdated fee is refused and shows the new fee", async ({ api, openLink }) => {
+  const { page, order, getOrder } = await openLink({
+    state: "awaiting_acceptance",
+    beforeLoad: disableWebGl,
+  });
+  await page.route(/\/accept\?/, async (route) => {
+    await api.post(`/delivery-links/${order.linkToken}/location`, { lat: 34.398, lng: 35.895 });
+    await route.continue();
+  });
+
+  await tapButton(page, "Accept");
+
+  await expect(page.getByRole("alert")).toContainText("fee has changed");
+  const { state, feeLbp } = await getOrder();
+  expect(state).toBe("awaiting_acceptance");
+  await expect(page.locator("#payment")).toContainText(feeLbp.toLocaleString("en-US"));
+});
+
+test("a double tap sends one acceptance", async ({ openLink }) => {
+  const { page } = await openLink({ state: "awaiting_acceptance", beforeLoad: disableWebGl });
+  const methods = [];
+  page.on("request", (request) => methods.push(request.method()));
+
+  await findButton(page, "Accept").evaluate((button) => {
+    button.click();
+    button.click();
+  });
+
+  await waitForPanelState(page, "searching");
+  expect(methods.filter((method) => method === "POST")).toHaveLength(1);
+});
+
+test("the building note survives a change of location", async ({ openLink }) => {
+  const { page, getOrder } = await openLink({
+    state: "awaiting_acceptance",
+    beforeLoad: disableWebGl,
+  });
+  await page.getByLabel("Building and floor").fill("Blue gate, 2nd floor");
+
+  await tapButton(page, "Change");
+  await selectSearchResult(page, "zgharta");
+  await tapButton(page, "Accept");
+
+  await expect.poll(getOrder).toMatchObject({ buildingNote: "Blue gate, 2nd floor" });
+});
+
+test("the page reports a lost connection and catches up afterwards", async ({ openLink }) => {
+  const { page, owner, order } = await openLink({ state: "searching", beforeLoad: disableWebGl });
+  await setOffline(page, true);
+  await expect(page.getByText("No connection")).toBeVisible();
+  await advanceOrder(owner, order, "cancelled");
+
+  await setOffline(page, false);
+
+  await waitForPanelState(page, "cancelled");
+  await expect(page.getByText("No connection")).toBeHidden();
+});
+
+test("a hidden page does not poll", async ({ openLink }) => {
+  const beforeLoad = (page) => Promise.all([disableWebGl(page), page.clock.install()]);
+  const { page } = await openLink({ state: "searching", beforeLoad });
+  await page.evaluate(() => {
+    Object.defineProperty(document, "hidden", { value: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+    window.requestCount = 0;
+    window.fetch = () => new Promise(() => (window.requestCount += 1));
+  });
+
+  await page.clock.runFor(60_000);
+
+  expect(await page.evaluate(() => window.requestCount)).toBe(0);
+});
+
+test("the courier's marker follows a new position", async ({ api, openLink }) => {
+  const courier = await createCourier(api);
+  const { page } = await openLink({ state: "picked_up", courier, reducedMotion: "no-preference" });
+  await waitForMap(page);
+  const getMarkerX = async () => (await page.locator(".vehicle-marker").boundingBox()).x;
+  const initialX = await getMarkerX();
+
+  await moveDriver(courier, CUSTOMER_POSITION, 300);
+  await triggerPoll(page);
+
+  await expect.poll(getMarkerX).toBeLessThan(initialX - 100);
+});
