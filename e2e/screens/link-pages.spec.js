@@ -8,6 +8,7 @@ import { setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   createShareUrl,
+  disableWebGl,
   openDeliveryPage,
   triggerPoll,
   waitForMap,
@@ -45,7 +46,7 @@ describeEachLanguage(() => {
     await page.getByRole("searchbox").fill("wollongong plumbing");
     await expect(page.locator("#no-places")).toBeVisible();
     await captureScreen(page, "link-search-empty");
-    await page.getByRole("searchbox").fill("mina");
+    await page.getByRole("searchbox").fill("mar");
     await expect(page.getByRole("listitem").first()).toBeVisible();
     await captureScreen(page, "link-search");
 
@@ -83,6 +84,13 @@ describeEachLanguage(() => {
     await expect(page.getByRole("alert")).toBeVisible();
     await captureScreen(page, "link-offline");
     await setOffline(page, false);
+
+    await disableWebGl(page);
+    await page.reload();
+    await page.locator("#panel [data-open-view]").click();
+    await expect(page.locator("#map-failure")).toBeVisible();
+    await captureScreen(page, "link-change-without-map");
+    await page.locator("[data-open-view=fee]").click();
 
     await page.locator("[data-decline]:visible").click();
     await captureScreen(page, "link-decline-confirmation");
@@ -132,6 +140,11 @@ describeEachLanguage(() => {
     await triggerPoll(page);
     await expect(page.locator("#progress .notice")).toBeVisible();
     await captureScreen(page, "shared-trip-stale");
+
+    await advanceRide(trip, "dropped_off");
+    await page.reload();
+    await waitForMap(page);
+    await captureScreen(page, "shared-trip-arrived");
 
     await advanceRide(trip, "completed");
     await pollUntilState(page, "completed");

@@ -43,6 +43,14 @@ describeEachLanguage(() => {
     await selectTab(page, t, "finished");
     await captureWithText("store:list.finished.emptyTitle", "finished-empty");
 
+    await page.route("**/stores", async (route) =>
+      route.fulfill({ response: await route.fetch(), json: { items: [] } }),
+    );
+    await tapButton(page, t("store:form.title"));
+    await captureWithText("store:noBranch.title", "form-no-branch");
+    await tapButton(page, t("actions.back"));
+    await page.unroute("**/stores");
+
     await tapButton(page, t("store:form.title"));
     await fillOrderForm(page, t, { amount: "250" });
     await tapButton(page, t("store:form.submit"));

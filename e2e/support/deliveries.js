@@ -1,13 +1,25 @@
 import { expect } from "@playwright/test";
 import { createOnlineDriver, sendFix } from "./rides.js";
 
-/** POST /dev/users places each new owner's store here, in Tripoli. */
-export const STORE_POSITION = { lat: 34.4367, lng: 35.8497 };
-export const COURIER_POSITION = { lat: 34.4395, lng: 35.8452 };
-export const CUSTOMER_POSITION = { lat: 34.4478, lng: 35.8275 };
+/** Coordinates on the demo street grid. */
+export const STORE_POSITION = { lat: 33.8959, lng: 35.4822 };
+export const COURIER_POSITION = { lat: 33.8915, lng: 35.488 };
+export const CUSTOMER_POSITION = { lat: 33.8862, lng: 35.5035 };
+const SECOND_BRANCH_POSITION = { lat: 33.8968, lng: 35.5245 };
 
-export function createStoreOwner(api, options) {
-  return api.createUser({ name: "Rima Saab", roles: ["store"], ...options });
+/** Creates an owner of two branches. `storeId` is the one at STORE_POSITION. */
+export async function createStoreOwner(api, options) {
+  const owner = await api.createUser({ name: "Rima Saab", ...options });
+  const branch = await owner.post("/dev/stores", {
+    name: "Port Bakery",
+    coordinate: STORE_POSITION,
+  });
+  await owner.post("/dev/stores", {
+    name: "Port Bakery, Mar Mikhael",
+    coordinate: SECOND_BRANCH_POSITION,
+  });
+  owner.storeId = branch.id;
+  return owner;
 }
 
 /** Creates a driver who is online near the store. */

@@ -38,3 +38,7 @@ export function waitForPanelState(page, state) {
 export function triggerPoll(page) {
   return page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 }
+
+export function disableWebGl(page) {
+  return page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+}

@@ -23,6 +23,7 @@ export default function AmountField({ control, name }) {
           : t("form.amountHint")
       }
       inputMode="numeric"
+      isLeftToRight
       suffix={
         <Column>
           <Text variant="secondary" weight="semiBold">

@@ -9,6 +9,7 @@ import Text from "../../components/Text";
 import { formatDate, formatTime } from "../../utils/dates";
 import { showToast } from "../../utils/toast";
 import ShareLinkButton from "./ShareLinkButton";
+import { isAwaitingCustomer } from "./orderStatus";
 
 export default function LinkCard({ order }) {
   const { t } = useTranslation("store");
@@ -29,7 +30,12 @@ export default function LinkCard({ order }) {
         </Text>
       </Column>
       <Row gap="small">
-        <ShareLinkButton order={order} title={t("link.send")} style={styles.shareButton} />
+        <ShareLinkButton
+          order={order}
+          variant={isAwaitingCustomer(order) ? "primary" : "surface"}
+          title={t("link.send")}
+          style={styles.shareButton}
+        />
         <Button title={t("link.copy")} icon="copy-outline" variant="surface" onPress={copyLink} />
       </Row>
       <Text variant="caption">

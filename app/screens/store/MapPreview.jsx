@@ -13,6 +13,7 @@ export default function MapPreview({ orders, onExpand }) {
       <MapCanvas
         focus={getMapFocus(orders)}
         topInset={SPACING.large + SPACING.small}
+        bottomInset={SPACING.small}
         isInteractive={false}
       >
         <OrderMarkers orders={orders} />

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Badge from "../../components/Badge";
 import Card from "../../components/Card";
@@ -15,8 +16,10 @@ import OrderCardActions from "./OrderCardActions";
 import { describeOrderStatus, formatOrderAge } from "./orderStatus";
 
 function OrderCard({ order, nowMs }) {
+  const { t } = useTranslation("store");
   const navigation = useNavigation();
   const { badge, tone } = describeOrderStatus(order);
+  const age = formatOrderAge(order, nowMs);
 
   return (
     <Card testID="order-card" style={[styles.card, order.needsAttention && styles.delayed]}>
@@ -35,21 +38,17 @@ function OrderCard({ order, nowMs }) {
           </Column>
           <Badge title={badge} tone={tone} />
         </Row>
-        <Row gap="small">
-          <Row gap="tiny" style={styles.details}>
-            {Boolean(order.note) && (
-              <Text variant="secondary" numberOfLines={1}>
-                {order.note}
-              </Text>
-            )}
-            {order.feeLbp !== null && (
-              <Text variant="secondary" style={styles.fee}>
-                {order.note && "· "}
-                {formatCurrency(order.feeLbp)}
-              </Text>
-            )}
-          </Row>
-          <Text variant="caption">{formatOrderAge(order, nowMs)}</Text>
+        <Row>
+          <Column isFlexible>
+            <Text variant="secondary" numberOfLines={1}>
+              {order.note ? t("list.ageAndNote", { age, note: order.note }) : age}
+            </Text>
+          </Column>
+          {order.feeLbp !== null && (
+            <Text variant="secondary" weight="medium" color="text">
+              {formatCurrency(order.feeLbp)}
+            </Text>
+          )}
         </Row>
         {hasActiveCourier(order) && <CourierRow order={order} />}
       </Touchable>
@@ -71,6 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.small,
     backgroundColor: COLORS.control,
   },
-  details: { flex: 1 },
-  fee: { flexShrink: 0 },
 });

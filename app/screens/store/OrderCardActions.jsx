@@ -31,7 +31,7 @@ export default function OrderCardActions({ order }) {
       </Row>
     );
   }
-  if (!isUnanswered && !order.needsAttention) return null;
+  if (order.state !== "awaiting_location" && !order.needsAttention) return null;
   return (
     <Row justify="space-between" style={styles.row}>
       {isUnanswered && <ShareLinkButton order={order} title={t("link.sendAgain")} {...linkProps} />}

@@ -10,6 +10,8 @@ export function createBasemap(container, mapOptions) {
     attributionControl: { compact: false },
     dragRotate: false,
     locale: JSON.parse(container.dataset.labels),
+    // MapLibre's worker would send the page's full URL, which can contain a link's token.
+    transformRequest: (url) => ({ url, referrerPolicy: "no-referrer" }),
     ...mapOptions,
   });
 }

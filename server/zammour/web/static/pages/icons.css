@@ -69,3 +69,9 @@
 [dir="rtl"] .icon-arrow-back {
   transform: scaleX(-1);
 }
+
+/* Fetches the icons of the connection notices while there still is a connection. */
+.page:not(.system-fonts)::after {
+  content: "";
+  mask-image: url("../vendor/icons/cloud-offline.svg"), url("../vendor/icons/alert-circle.svg");
+}

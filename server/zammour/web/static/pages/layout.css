@@ -95,6 +95,11 @@
     padding: 28px;
   }
 
+  .sheet.stack,
+  .sheet .stack {
+    gap: var(--gutter);
+  }
+
   .sheet > .outcome:only-child {
     margin-block: auto;
   }

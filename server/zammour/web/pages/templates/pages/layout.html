@@ -2,7 +2,6 @@
 {% from "macros.html" import render_brand, render_illustration, render_language_toggle %}
 
 {% block head %}
-  <link rel="stylesheet" href="{{ url_for('static', filename='components.css') }}">
   {%- for name in ("layout", "sheet", "panel", "icons") %}
   <link rel="stylesheet" href="{{ url_for('static', filename='pages/%s.css' % name) }}">
   {%- endfor %}

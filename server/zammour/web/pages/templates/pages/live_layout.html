@@ -7,7 +7,7 @@
 {% block banner %}
   <div role="status">
     <p id="connection-notice" class="notice page-banner" hidden>
-      {{- render_icon("cloud-offline") }}{{ _("No connection. This page will update when it's back.") -}}
+      {{- render_icon("cloud-offline") }}{{ _("No connection. Trying again…") -}}
     </p>
     <p id="announcement" class="visually-hidden"></p>
     <noscript>

@@ -62,17 +62,13 @@ export async function createLiveMap({ apiPath, buildMapContent }) {
   }
 
   function drawJob(job) {
-    const isFirstDrawing = !content;
     drawnVersion = job.version;
     content = buildMapContent(job);
     pinMarkers.forEach((marker) => marker.remove());
     pinMarkers = content.pins.map(createPinMarker).map((marker) => marker.addTo(map));
     drawRoutes(map, content);
     vehicle.setColour(job.driver?.vehicleColour);
-    if (isFirstDrawing) {
-      frameContent({ animate: false });
-      map.fire("contentdrawn");
-    }
+    map.fire("jobdrawn");
   }
 
   // Routes are fetched only when the version changes. Each poll brings the driver's position.
@@ -94,7 +90,9 @@ export async function createLiveMap({ apiPath, buildMapContent }) {
   recenterButton.addEventListener("click", () => setFollowing(true));
   addUpdateListener(updateMap);
   updateMap();
-  await map.once("contentdrawn");
+  // After a failed request, a later poll draws the job.
+  await map.once("jobdrawn");
+  frameContent({ animate: false });
   await map.once("idle");
   layer.dataset.mapState = "idle";
 

@@ -1,0 +1,138 @@
+import {
+  COURIER_POSITION,
+  createCourier,
+  createOrder,
+  createStoreOwner,
+  CUSTOMER_POSITION,
+  fillOrderForm,
+  findOrderCard,
+} from "../support/deliveries.js";
+import {
+  findButton,
+  findText,
+  readHandoff,
+  tapButton,
+  tapDialogButton,
+} from "../support/device.js";
+import {
+  acceptOffer,
+  arriveAtDestination,
+  completeJob,
+  confirmPickup,
+  findOnlineSwitch,
+  openOnlineDriverApp,
+} from "../support/driver.js";
+import { expect, test } from "../support/fixtures.js";
+import { openDeliveryPage } from "../support/linkPages.js";
+
+async function openOrderDetail({ api, openApp }, state) {
+  const owner = await createStoreOwner(api);
+  const order = await createOrder(owner, { state, courier: await createCourier(api) });
+  const page = await openApp(owner);
+  await findText(page, order.customerName).click();
+  return { owner, order, page };
+}
+
+test("acceptance check 9: store, customer and driver follow an order to its delivery", async ({
+  api,
+  openApp,
+  openPage,
+  t,
+}) => {
+  const storePage = await openApp(await createStoreOwner(api));
+  const { page: driverPage } = await openOnlineDriverApp(
+    { api, openApp, t },
+    { position: COURIER_POSITION },
+  );
+
+  await tapButton(storePage, t("store:form.title"));
+  await fillOrderForm(storePage, t, {
+    name: "Nour Hamdan",
+    phone: "01 345 678",
+    amount: "250,000",
+  });
+  await tapButton(storePage, t("store:form.submit"));
+  await tapButton(storePage, t("store:link.send"));
+  const [, linkToken] = (await readHandoff(storePage, "share")).split("/d/");
+  const customerPage = await openDeliveryPage(
+    openPage,
+    api,
+    { linkToken },
+    { position: CUSTOMER_POSITION },
+  );
+
+  async function expectState(state, customerText) {
+    await expect(findText(storePage, t(`store:statuses.${state}.title`))).toBeVisible();
+    await expect(customerPage.locator("#panel")).toContainText(customerText);
+  }
+
+  await tapButton(customerPage, "Share my location");
+  await expectState("awaiting_acceptance", "250,000 LBP");
+  const total = await customerPage.locator(".payment-total dd").innerText();
+  await tapButton(customerPage, "Accept");
+  await expectState("searching", "Finding a driver");
+
+  await acceptOffer(driverPage, t);
+  await expectState("assigned", "Karim Haddad");
+  await confirmPickup(driverPage, t);
+  await expectState("picked_up", "Your order is on the way");
+  await expect(storePage.getByTestId("vehicle-marker").last()).toBeVisible();
+  await expect(customerPage.locator(".vehicle-marker")).toBeVisible();
+
+  await arriveAtDestination(driverPage, t);
+  await expect(findText(driverPage, total)).toBeVisible();
+  await completeJob(driverPage, t);
+  await expectState("delivered", "Your order arrived");
+  await expect(findOnlineSwitch(driverPage, t)).toBeChecked();
+});
+
+test("the store's cancellation reaches the customer's open page", async ({
+  api,
+  openApp,
+  openPage,
+  t,
+}) => {
+  const { order, page } = await openOrderDetail({ api, openApp }, "assigned");
+  const customerPage = await openDeliveryPage(openPage, api, order);
+
+  await tapButton(page, t("store:cancel.confirm"));
+  await tapDialogButton(page, t("store:cancel.confirm"));
+
+  await expect(customerPage.getByRole("heading", { name: "Delivery cancelled" })).toBeVisible();
+});
+
+test("sending a declined order again opens a copy with a new link", async ({ api, openApp, t }) => {
+  const owner = await createStoreOwner(api);
+  const order = await createOrder(owner, { state: "declined" });
+  const page = await openApp(owner);
+  await page.getByRole("tab", { name: t("store:list.finished.tab") }).click();
+  await findText(page, order.customerName).click();
+
+  await tapButton(page, t("store:sendAgain"));
+  await tapButton(page, t("store:link.send"));
+
+  const [copy] = (await owner.get("/deliveries/active")).items;
+  expect(await readHandoff(page, "share")).toContain(copy.linkUrl);
+});
+
+test("an order that found no driver is sent again with one tap", async ({ api, openApp, t }) => {
+  const owner = await createStoreOwner(api);
+  const order = await createOrder(owner, { state: "searching" });
+  const page = await openApp(owner);
+  const card = findOrderCard(page, order.customerName);
+  await expect(card).toBeVisible();
+  await api.advanceClock(20 * 60);
+
+  await findButton(card, t("store:sendAgain")).click();
+
+  await expect(findText(page, t("store:statuses.searching.title"))).toBeVisible();
+});
+
+test("the call buttons dial the customer and the courier", async ({ api, openApp, t }) => {
+  const { order, page } = await openOrderDetail({ api, openApp }, "picked_up");
+
+  await tapButton(page, t("store:detail.callCustomer"));
+  expect(await readHandoff(page, "dialer")).toBe(order.customerPhone);
+  await tapButton(page, t("store:detail.callDriver"));
+  expect(await readHandoff(page, "dialer")).toBe(order.driverPhone);
+});
