@@ -127,7 +127,7 @@ describeEachLanguage(() => {
     await expect(findOrderCard(page, names[2])).toContainText(t("store:sendAgain"));
     await captureScreen(page, "store-orders-failed");
     await findOrderCard(page, names[2]).getByText(names[2]).click();
-    await expect(findText(page, t("store:failureReasons.customer_unreachable"))).toBeVisible();
+    await expect(findText(page, t("courier:failure.reasons.customer_unreachable"))).toBeVisible();
     await captureScreen(page, "store-detail-not-delivered");
     await tapButton(page, t("actions.back"));
 

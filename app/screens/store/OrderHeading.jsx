@@ -57,7 +57,7 @@ export default function OrderHeading({ order }) {
         <Banner
           icon="chatbubble-ellipses"
           tone="danger"
-          title={t(`failureReasons.${order.failureReason}`)}
+          title={t(`courier:failure.reasons.${order.failureReason}`)}
           message={order.failureNote}
         />
       )}
