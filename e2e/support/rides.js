@@ -5,6 +5,9 @@ export const PICKUP = { lat: 33.8959, lng: 35.4822 };
 export const DESTINATION = { lat: 33.8869, lng: 35.5197 };
 export const DRIVER_START = { lat: 33.8915, lng: 35.488 };
 
+const SECONDS_PER_JUNCTION = 18;
+const MAX_FIXES_PER_UPLOAD = 100;
+
 // The driver's call that leads to each stage, in order.
 const STAGE_ACTIONS = {
   accepted: "accept",
@@ -31,6 +34,19 @@ export async function sendFix(driver, { lat, lng }) {
 export async function moveDriver(driver, coordinate, travelSeconds = 60) {
   await driver.advanceClock(travelSeconds);
   await sendFix(driver, coordinate);
+}
+
+/** Drives through the junctions of `route`, advancing the server's clock by the time taken. */
+export async function driveRoute(driver, route) {
+  const endTimeMs = Date.parse(await driver.advanceClock(route.length * SECONDS_PER_JUNCTION));
+  const fixes = route.map((coordinate, index) => ({
+    ...coordinate,
+    accuracyMeters: 10,
+    recordedAt: new Date(endTimeMs - (route.length - 1 - index) * SECONDS_PER_JUNCTION * 1000),
+  }));
+  while (fixes.length > 0) {
+    await driver.post("/driver/locations", { locations: fixes.splice(0, MAX_FIXES_PER_UPLOAD) });
+  }
 }
 
 /** Resolves to the ApiClient of a new driver, who stays available for 60 s. */

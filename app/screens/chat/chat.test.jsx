@@ -1,0 +1,136 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { buildPage } from "../../../dev/testing/factories";
+import { buildMessage, buildRiderRide } from "../../../dev/testing/rideFactories";
+import { serveRide } from "../../../dev/testing/rideScripts";
+import { Refusal } from "../../../dev/testing/scriptedServer";
+
+const SEND_ROUTE = "POST /rides/ride-1/messages";
+
+const harness = setUpAppHarness();
+let storedMessages;
+
+beforeEach(async () => {
+  storedMessages = [];
+  serveRide(harness.server, buildRiderRide("accepted"));
+  harness.server.setResponse("GET /rides/ride-1/messages", () => buildPage(storedMessages));
+  harness.server.setResponse(SEND_ROUTE, storeMessage);
+  await harness.startSignedIn();
+  await openChat();
+});
+
+function storeMessage({ body }) {
+  const findMessage = () => storedMessages.find(({ clientId }) => clientId === body.clientId);
+  if (!findMessage()) {
+    storedMessages.push(buildMessage(storedMessages.length + 1, { ...body, senderId: "user-1" }));
+  }
+  return findMessage();
+}
+
+function refuseNextMessage(refusal, { isStored } = {}) {
+  harness.server.setResponse(SEND_ROUTE, (request) => {
+    harness.server.setResponse(SEND_ROUTE, storeMessage);
+    if (isStored) storeMessage(request);
+    throw refusal;
+  });
+}
+
+async function openChat() {
+  fireEvent.press(await screen.findByText("Chat"));
+  await screen.findByLabelText("Message");
+}
+
+function sendMessages(...bodies) {
+  for (const body of bodies) {
+    fireEvent.changeText(screen.getByLabelText("Message"), body);
+    fireEvent.press(screen.getByLabelText("Send"));
+  }
+}
+
+async function expectSentBodies(expectedBodies) {
+  await waitFor(() => expect(screen.getAllByText(/· Sent/)).toHaveLength(expectedBodies.length));
+  expect(storedMessages.map(({ body }) => body)).toEqual(expectedBodies);
+}
+
+test("a message shows as sending until the server answers", async () => {
+  harness.server.setResponse(SEND_ROUTE, () => new Promise(() => {}));
+
+  sendMessages("Hello");
+
+  await waitFor(() => expect(harness.server.getRequests(SEND_ROUTE)).toHaveLength(1));
+  expect(screen.getByText("Sending…")).toBeOnTheScreen();
+});
+
+test("messages written offline are sent in order after a restart", async () => {
+  await harness.setOnline(false);
+  sendMessages("First", "Second", "Third");
+  await waitFor(async () => expect(await AsyncStorage.getItem("persist:chat")).toContain("Third"));
+  await harness.restartApp();
+  await openChat();
+
+  await harness.setOnline(true);
+
+  await expectSentBodies(["First", "Second", "Third"]);
+});
+
+test("a message does not overtake an earlier one that failed", async () => {
+  refuseNextMessage(new Refusal(503, "service_unavailable"));
+
+  sendMessages("First", "Second");
+
+  await expectSentBodies(["First", "Second"]);
+});
+
+test("a message whose acknowledgement was lost is stored once", async () => {
+  refuseNextMessage(new Refusal(504, "service_unavailable"), { isStored: true });
+
+  sendMessages("Hello");
+
+  await expectSentBodies(["Hello"]);
+});
+
+test("a refused message shows as not sent", async () => {
+  refuseNextMessage(new Refusal(409, "chat_closed"));
+
+  sendMessages("Hello");
+
+  expect(await screen.findByText("Not sent")).toBeOnTheScreen();
+});
+
+test("a double tap on a quick reply sends it once", async () => {
+  const reply = screen.getByText("I'm here");
+
+  fireEvent.press(reply);
+  fireEvent.press(reply);
+  sendMessages("Hello");
+
+  await expectSentBodies(["I'm here", "Hello"]);
+});
+
+test("a message of 501 characters stays in the composer", async () => {
+  sendMessages("a".repeat(501));
+
+  expect(screen.getByText("Use at most 500 characters.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("a".repeat(501));
+});
+
+test("messages that were missed offline are counted as unread", async () => {
+  fireEvent.press(screen.getByLabelText("Back"));
+  await harness.setOnline(false);
+  storedMessages.push(buildMessage(1), buildMessage(2));
+
+  await harness.setOnline(true);
+
+  expect(await screen.findByLabelText("2 unread messages")).toBeOnTheScreen();
+});
+
+test("a message that arrives in the open chat is not unread", async () => {
+  harness.server.emitEvent("chat:message", buildMessage(1));
+  await screen.findByText("Message 1");
+
+  fireEvent.press(screen.getByLabelText("Back"));
+
+  await screen.findByText("Chat");
+  expect(screen.queryByLabelText(/unread/)).toBeNull();
+});

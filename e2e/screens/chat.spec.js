@@ -1,0 +1,59 @@
+import { findText, openMenuEntry, setOffline, tapButton } from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import {
+  advanceRide,
+  createOnlineDriver,
+  createRide,
+  DRIVER_START,
+  postMessage,
+} from "../support/rides.js";
+import { findComposer, findMessage, sendMessage } from "../support/trip.js";
+
+const CONVERSATIONS = {
+  en: [
+    "Karim",
+    "I'm by the bakery, next to the pharmacy.",
+    "On my way, 3 minutes.",
+    "I'm wearing a blue jacket.",
+  ],
+  ar: [
+    "كريم",
+    "أنا قرب الفرن، إلى جانب الصيدلية في أول الشارع.",
+    "Yalla jeye, 3 d2aye2.",
+    "ألبس سترة زرقاء.",
+  ],
+};
+
+describeEachLanguage(() => {
+  test("chat screens", async ({ api, openApp, captureScreen, t, language }) => {
+    const [name, firstBody, replyBody, queuedBody] = CONVERSATIONS[language];
+    const driver = await createOnlineDriver(api, DRIVER_START, { name });
+    const trip = await createRide(api, "accepted", { driver });
+    const page = await openApp(trip.rider);
+    await tapButton(page, t("chat:title"));
+    await expect(findText(page, t("chat:empty.open.title"))).toBeVisible();
+    await captureScreen(page, "chat-empty");
+
+    await sendMessage(page, t, firstBody);
+    await expect(findMessage(page, firstBody)).toContainText(t("chat:statuses.sent"));
+    await postMessage(driver, trip.ride, replyBody);
+    await expect(findMessage(page, replyBody)).toBeVisible();
+    await findComposer(page, t).fill(`${firstBody} `.repeat(15));
+    await expect(findText(page, t("validation.maxLength", { maxLength: 500 }))).toBeVisible();
+    await captureScreen(page, "chat-too-long");
+
+    await setOffline(page, true);
+    await sendMessage(page, t, queuedBody);
+    await expect(findMessage(page, queuedBody)).toContainText(t("chat:statuses.waiting"));
+    await captureScreen(page, "chat-queued");
+
+    await advanceRide(trip, "completed");
+    await setOffline(page, false);
+    await tapButton(page, t("actions.done"));
+    await openMenuEntry(page, t, "trip:history.title");
+    await findText(page, t("trip:history.statuses.completed")).click();
+    await tapButton(page, t("chat:title"));
+    await expect(findMessage(page, queuedBody)).toContainText(t("chat:statuses.unsent"));
+    await captureScreen(page, "chat-closed");
+  });
+});

@@ -1,0 +1,138 @@
+import {
+  findButton,
+  findText,
+  openMenuEntry,
+  setOffline,
+  tapButton,
+  tapDialogButton,
+} from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import {
+  advanceRide,
+  createOnlineDriver,
+  createRide,
+  DRIVER_START,
+  driveRoute,
+  moveDriver,
+  postMessage,
+  requestRide,
+  sendFix,
+} from "../support/rides.js";
+import { findRiderHeading } from "../support/trip.js";
+
+const DRIVER_NAMES = { en: "Karim", ar: "كريم" };
+const LONG_DESTINATION_NAME = {
+  en: "American University of Beirut Medical Center, Maamari Street",
+  ar: "المركز الطبي في الجامعة الأميركية في بيروت، شارع المعماري",
+};
+
+describeEachLanguage(() => {
+  test("live ride screens", async ({ api, openApp, captureScreen, t, language }) => {
+    const name = DRIVER_NAMES[language];
+    const rider = await api.createUser();
+    const page = await openApp(rider);
+    await findButton(page, t("actions.openMenu")).waitFor();
+    const driver = await createOnlineDriver(api, DRIVER_START, { name });
+    const trip = await createRide(api, "accepted", { rider, driver });
+    const { ride } = trip;
+
+    async function captureStage(stage) {
+      await advanceRide(trip, stage);
+      await expect(findRiderHeading(page, t, stage, name)).toBeVisible();
+      await captureScreen(page, `trip-${stage}`);
+    }
+
+    await postMessage(driver, ride, t("chat:quickReplies.onMyWay"));
+    await captureStage("accepted");
+
+    await tapButton(page, t("actions.cancel"));
+    await findButton(page, t("trip:cancel.keep")).click({ trial: true });
+    await captureScreen(page, "trip-cancel-dialog");
+    await tapDialogButton(page, t("trip:cancel.keep"));
+
+    await driveRoute(driver, ride.approach.route.slice(0, -1));
+    await captureStage("arriving");
+
+    await advanceRide(trip, "in_progress");
+    await driveRoute(driver, ride.route.slice(0, 12));
+    await captureStage("in_progress");
+
+    await driveRoute(driver, ride.route.slice(12));
+    await captureStage("dropped_off");
+    await captureStage("completed");
+
+    await page.getByRole("radio", { name: t("trip:rating.stars", { count: 4 }) }).click();
+    await findText(page, t("trip:fare.rules.gps")).scrollIntoViewIfNeeded();
+    await captureScreen(page, "trip-receipt-rating");
+  });
+
+  test("waiting and degraded ride screens", async ({ api, openApp, captureScreen, t }) => {
+    const name = "Abdulrahman-Mohammad";
+    const rider = await api.createUser();
+    const page = await openApp(rider);
+    await findButton(page, t("actions.openMenu")).waitFor();
+    const driver = await createOnlineDriver(api, DRIVER_START, { name });
+    const request = await requestRide(rider, driver, { destinationName: LONG_DESTINATION_NAME });
+    await expect(findRiderHeading(page, t, "requested", name)).toBeVisible();
+    await captureScreen(page, "trip-requested");
+
+    await sendFix(driver, DRIVER_START);
+    await driver.post(`/rides/${request.id}/decline`);
+    await expect(findText(page, t("trip:chooseAgain", { reason: "" }))).toBeVisible();
+    await captureScreen(page, "trip-declined");
+
+    await sendFix(driver, DRIVER_START);
+    await api.advanceClock(30);
+    const { ride } = await createRide(api, "arriving", { rider, driver });
+    const pin = ride.pin === "0000" ? "1111" : "0000";
+    for (let attempt = 0; attempt < ride.remainingPinAttempts; attempt++) {
+      await expect(driver.post(`/rides/${ride.id}/pin`, { pin })).rejects.toThrow();
+    }
+    await expect(
+      findText(page, new RegExp(t("trip:pin.locked", { countdown: ".+" }))),
+    ).toBeVisible();
+    await setOffline(page, true);
+    await expect(findText(page, t("offline.title"))).toBeVisible();
+    await captureScreen(page, "trip-offline-stale-locked");
+  });
+
+  test("ride history screens", async ({ api, openApp, captureScreen, t, language }) => {
+    const rider = await api.createUser();
+    const page = await openApp(rider);
+    await openMenuEntry(page, t, "trip:history.title");
+    await findButton(page, t("trip:history.rider.emptyAction")).click({ trial: true });
+    await captureScreen(page, "trip-history-empty");
+
+    const driver = await createOnlineDriver(api, DRIVER_START, { name: DRIVER_NAMES[language] });
+    const ride = await requestRide(rider, driver, { destinationName: LONG_DESTINATION_NAME });
+    await advanceRide({ rider, driver, ride }, "accepted");
+    await driver.post(`/rides/${ride.id}/cancel`);
+    await moveDriver(driver, DRIVER_START);
+    const trip = await createRide(api, "in_progress", { rider, driver });
+    const { route } = trip.ride;
+    await driveRoute(driver, [...route, ...route.toReversed(), ...route]);
+    await advanceRide(trip, "completed");
+    await tapButton(page, t("actions.done"));
+    await expect(findText(page, t("trip:history.statuses.completed"))).toBeVisible();
+    await captureScreen(page, "trip-history");
+
+    await findText(page, t("trip:history.statuses.cancelled")).click();
+    await expect(findText(page, t("trip:detail.cancelledBy.driver"))).toBeVisible();
+    await captureScreen(page, "trip-detail-cancelled");
+    await tapButton(page, t("actions.back"));
+
+    await findText(page, t("trip:history.statuses.completed")).click();
+    await expect(findText(page, t("trip:receipt.pointsEarned"))).toBeVisible();
+    await captureScreen(page, "trip-detail");
+    await findText(page, t("trip:fare.rules.cap")).scrollIntoViewIfNeeded();
+    await captureScreen(page, "trip-detail-capped");
+
+    const driverPage = await openApp(driver);
+    await openMenuEntry(driverPage, t, "trip:history.title");
+    await findText(driverPage, t("trip:history.statuses.completed")).click({ trial: true });
+    await captureScreen(driverPage, "trip-history-driver");
+    await findText(driverPage, t("trip:history.statuses.completed")).click();
+    await expect(findText(driverPage, t("trip:fare.title"))).toBeVisible();
+    await captureScreen(driverPage, "trip-detail-driver");
+  });
+});
