@@ -1,4 +1,4 @@
-import { findText, openMenuEntry, setOffline, tapButton } from "../support/device.js";
+import { findText, setOffline, tapButton } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,
@@ -7,7 +7,7 @@ import {
   DRIVER_START,
   postMessage,
 } from "../support/rides.js";
-import { findComposer, findMessage, sendMessage } from "../support/trip.js";
+import { findComposer, findMessage, openPastChat, sendMessage } from "../support/trip.js";
 
 const CONVERSATIONS = {
   en: [
@@ -47,12 +47,15 @@ describeEachLanguage(() => {
     await expect(findMessage(page, queuedBody)).toContainText(t("chat:statuses.waiting"));
     await captureScreen(page, "chat-queued");
 
+    const driverPage = await openApp(driver, { position: DRIVER_START });
+    await tapButton(driverPage, t("chat:title"));
+    await expect(findMessage(driverPage, firstBody)).toBeVisible();
+    await captureScreen(driverPage, "chat-driver");
+
     await advanceRide(trip, "completed");
     await setOffline(page, false);
     await tapButton(page, t("actions.done"));
-    await openMenuEntry(page, t, "trip:history.title");
-    await findText(page, t("trip:history.statuses.completed")).click();
-    await tapButton(page, t("chat:title"));
+    await openPastChat(page, t);
     await expect(findMessage(page, queuedBody)).toContainText(t("chat:statuses.unsent"));
     await captureScreen(page, "chat-closed");
   });

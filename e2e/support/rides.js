@@ -5,7 +5,8 @@ export const PICKUP = { lat: 33.8959, lng: 35.4822 };
 export const DESTINATION = { lat: 33.8869, lng: 35.5197 };
 export const DRIVER_START = { lat: 33.8915, lng: 35.488 };
 
-const SECONDS_PER_JUNCTION = 18;
+const FIX_INTERVAL_SECONDS = 5;
+const FIX_SPACING_DEGREES = 0.00035;
 const MAX_FIXES_PER_UPLOAD = 100;
 
 // The driver's call that leads to each stage, in order.
@@ -36,13 +37,27 @@ export async function moveDriver(driver, coordinate, travelSeconds = 60) {
   await sendFix(driver, coordinate);
 }
 
-/** Drives through the junctions of `route`, advancing the server's clock by the time taken. */
+function interpolateRoute(route) {
+  return route.flatMap((end, index) => {
+    const start = route[index - 1] ?? end;
+    const [latDelta, lngDelta] = [end.lat - start.lat, end.lng - start.lng];
+    const stepCount = Math.ceil(Math.hypot(latDelta, lngDelta) / FIX_SPACING_DEGREES);
+    return Array.from({ length: stepCount }, (_, stepIndex) => ({
+      lat: start.lat + (latDelta * (stepIndex + 1)) / stepCount,
+      lng: start.lng + (lngDelta * (stepIndex + 1)) / stepCount,
+    }));
+  });
+}
+
+/** Drives along `route` at about 25 km/h, advancing the server's clock by the time taken. */
 export async function driveRoute(driver, route) {
-  const endTimeMs = Date.parse(await driver.advanceClock(route.length * SECONDS_PER_JUNCTION));
-  const fixes = route.map((coordinate, index) => ({
+  const coordinates = interpolateRoute(route);
+  const startTimeMs = Date.parse(await driver.getServerTime());
+  await driver.advanceClock(coordinates.length * FIX_INTERVAL_SECONDS);
+  const fixes = coordinates.map((coordinate, index) => ({
     ...coordinate,
     accuracyMeters: 10,
-    recordedAt: new Date(endTimeMs - (route.length - 1 - index) * SECONDS_PER_JUNCTION * 1000),
+    recordedAt: new Date(startTimeMs + (index + 1) * FIX_INTERVAL_SECONDS * 1000),
   }));
   while (fixes.length > 0) {
     await driver.post("/driver/locations", { locations: fixes.splice(0, MAX_FIXES_PER_UPLOAD) });

@@ -1,9 +1,47 @@
-import { findText, tapButton } from "./device.js";
+import { expect } from "@playwright/test";
+import { findButton, findText, openMenuEntry, tapButton } from "./device.js";
+import { findOnlineSwitch, findPinInput } from "./driver.js";
+import { createRide, DRIVER_START, getStage, PICKUP } from "./rides.js";
 
 /** Finds the heading of the rider's screen at `stage`. */
 export function findRiderHeading(page, t, stage, name = "Karim") {
   const key = stage === "completed" ? "trip:receipt.heading" : `trip:stages.${stage}.title`;
   return page.getByRole("heading", { name: t(key, { name }) });
+}
+
+/** Finds the element that identifies the driver's screen at `stage`. */
+export function findDriverStep(page, t, stage) {
+  return {
+    requested: findButton(page, t("driver:offer.accept")),
+    accepted: findText(page, t("driver:ride.toPickup")),
+    arriving: findPinInput(page, t),
+    in_progress: findText(page, t("driver:ride.toDestination")),
+    dropped_off: findText(page, t("driver:job.collectCash")),
+    completed: findOnlineSwitch(page, t),
+  }[stage];
+}
+
+/** Waits until both phones show `stage`, and checks that the server agrees. */
+export async function expectStage({ rider, ride, riderPage, driverPage }, t, stage) {
+  await expect(findRiderHeading(riderPage, t, stage)).toBeVisible();
+  await expect(findDriverStep(driverPage, t, stage)).toBeVisible();
+  expect(getStage(await rider.get(`/rides/${ride.id}`))).toBe(stage);
+}
+
+/** Creates a ride at `stage`, and adds `riderPage` and `driverPage`, which show it. */
+export async function openRideOnBothPhones({ api, openApp, t }, stage, users) {
+  const { rider, driver, ride } = await createRide(api, stage, users);
+  const [riderPage, driverPage] = await Promise.all([
+    openApp(rider, { position: PICKUP }),
+    openApp(driver, { position: DRIVER_START }),
+  ]);
+  const trip = { rider, driver, ride, riderPage, driverPage };
+  await expectStage(trip, t, stage);
+  return trip;
+}
+
+export function getWrongPin(ride) {
+  return ride.pin === "0000" ? "1111" : "0000";
 }
 
 export function findPin(page, t, pin) {
@@ -26,4 +64,11 @@ export function findComposer(page, t) {
 export async function sendMessage(page, t, body) {
   await findComposer(page, t).fill(body);
   await tapButton(page, t("chat:composer.send"));
+}
+
+/** Goes from a drawer screen to the chat of the user's only completed ride. */
+export async function openPastChat(page, t) {
+  await openMenuEntry(page, t, "trip:history.title");
+  await findText(page, t("trip:history.statuses.completed")).click();
+  await tapButton(page, t("chat:title"));
 }

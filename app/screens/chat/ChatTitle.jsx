@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import Avatar from "../../components/Avatar";
 import Column from "../../components/Column";
+import Row from "../../components/Row";
 import Text from "../../components/Text";
+import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { formatDuration, getLocalizedText } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 import { describeVehicle, getCounterpartName } from "../trip/rideText";
-import { useDriverPosition } from "../trip/useDriverPosition";
 
 export default function ChatTitle({ ride }) {
   const { t } = useTranslation("chat");
@@ -13,8 +15,8 @@ export default function ChatTitle({ ride }) {
   const name = getCounterpartName(ride);
   const eta = ride.state === "accepted" && position && formatDuration(position.etaSeconds);
   return (
-    <>
-      <Avatar name={name} size={40} />
+    <Row gap="small" style={styles.title}>
+      <Avatar name={name} size={36} />
       <Column isFlexible>
         <Text role="heading" variant="label" numberOfLines={1}>
           {name}
@@ -25,6 +27,10 @@ export default function ChatTitle({ ride }) {
             : t("riderSubtitle", { destination: getLocalizedText(ride.destinationName) })}
         </Text>
       </Column>
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

@@ -8,6 +8,9 @@ import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const SEND_ROUTE = "POST /rides/ride-1/messages";
 
+// Jest lays nothing out, and a map screen shows its sheet only once it has a height.
+jest.mock("../../hooks/useLayoutHeight", () => ({ useLayoutHeight: () => [844, jest.fn()] }));
+
 const harness = setUpAppHarness();
 let storedMessages;
 

@@ -1,9 +1,9 @@
 import MapScreen from "../../components/MapScreen";
+import PositionAgeNotice from "../../components/PositionAgeNotice";
 import Skeleton from "../../components/Skeleton";
+import DriverMarker from "../../components/map/DriverMarker";
 import { isRideActive } from "../../utils/rides";
 import CancelRequestButton from "./CancelRequestButton";
-import DriverMarker from "./DriverMarker";
-import PositionAgeNotice from "./PositionAgeNotice";
 import PulsingVehicle from "./PulsingVehicle";
 import RequestStatus from "./RequestStatus";
 import RideActions from "./RideActions";
@@ -46,10 +46,10 @@ export default function LiveRideScreen({ ride }) {
       mapContent={
         <>
           <RideRoute ride={ride} />
-          <DriverMarker ride={ride} />
+          <DriverMarker job={ride} />
         </>
       }
-      notice={<PositionAgeNotice ride={ride} />}
+      notice={<PositionAgeNotice job={ride} />}
       footer={<RideActions ride={ride} />}
     >
       <RideStatus ride={ride} />

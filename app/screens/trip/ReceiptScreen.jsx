@@ -6,6 +6,7 @@ import Amount from "../../components/Amount";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Column from "../../components/Column";
+import Divider from "../../components/Divider";
 import Icon from "../../components/Icon";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
@@ -13,6 +14,7 @@ import Text from "../../components/Text";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
 import { rideEndingSeen } from "../../store/rider/ridesSlice";
 import FareBreakdown from "./FareBreakdown";
+import RideEndpoints from "./RideEndpoints";
 import RideFacts from "./RideFacts";
 import StarRating from "./StarRating";
 import { getDriverName } from "./rideText";
@@ -75,6 +77,8 @@ export default function ReceiptScreen({ ride, navigation }) {
         </Column>
         <RideFacts ride={ride} />
         <StarRating {...starProps} />
+        <Divider />
+        <RideEndpoints ride={ride} />
       </Card>
       <FareBreakdown ride={ride} />
     </Screen>

@@ -4,12 +4,12 @@ import Avatar from "../../components/Avatar";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import DriverSummary from "../../components/DriverSummary";
 import ListRow from "../../components/ListRow";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import MapCanvas from "../../components/map/MapCanvas";
 import { RADII, SPACING } from "../../constants/theme";
-import DriverSummary from "./DriverSummary";
 import FareBreakdown from "./FareBreakdown";
 import RatingCard from "./RatingCard";
 import RideEndpoints from "./RideEndpoints";
@@ -61,10 +61,11 @@ export default function RideDetailScreen({ ride, navigation }) {
         />
       )}
       {ride.riderLeftAt && <Banner icon="exit" title={t("detail.left")} />}
-      {isCompleted ? <RideFacts ride={ride} /> : <RideEndpoints ride={ride} />}
+      <RideEndpoints ride={ride} />
+      {isCompleted && <RideFacts ride={ride} />}
       <Card>
         {isRider ? (
-          <DriverSummary ride={ride} />
+          <DriverSummary driver={ride.driver} />
         ) : (
           <ListRow
             leading={<Avatar name={ride.riderName} />}

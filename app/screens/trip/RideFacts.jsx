@@ -3,9 +3,8 @@ import Banner from "../../components/Banner";
 import StatRow from "../../components/StatRow";
 import Text from "../../components/Text";
 import { formatDuration, formatKilometers, formatNumber } from "../../utils/format";
-import RideEndpoints from "./RideEndpoints";
 
-/** The billed distance, duration, addresses and points of a completed ride. */
+/** The billed distance, duration, estimate and points of a completed ride. */
 export default function RideFacts({ ride }) {
   const { t } = useTranslation("trip");
   const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;
@@ -17,7 +16,6 @@ export default function RideFacts({ ride }) {
   return (
     <>
       <StatRow stats={stats} />
-      <RideEndpoints ride={ride} />
       {ride.viewerRole === "rider" && (
         <Banner
           icon="gift"

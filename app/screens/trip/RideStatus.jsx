@@ -1,7 +1,7 @@
+import DriverSummary from "../../components/DriverSummary";
+import EtaTile from "../../components/EtaTile";
 import StepProgress from "../../components/StepProgress";
 import { getRideStage } from "../../utils/rides";
-import DriverSummary from "./DriverSummary";
-import EtaTile from "./EtaTile";
 import FareCard from "./FareCard";
 import PinCard from "./PinCard";
 import StageHeading from "./StageHeading";
@@ -13,10 +13,10 @@ export default function RideStatus({ ride }) {
   const isDriving = stage === "accepted" || stage === "in_progress";
   return (
     <>
-      <StageHeading ride={ride} trailing={isDriving && <EtaTile ride={ride} />} />
+      <StageHeading ride={ride} trailing={isDriving && <EtaTile job={ride} />} />
       <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
-      <DriverSummary ride={ride} />
+      <DriverSummary driver={ride.driver} />
     </>
   );
 }

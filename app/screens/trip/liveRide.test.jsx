@@ -11,6 +11,9 @@ jest.mock("../../components/Text", () =>
   jest.fn(jest.requireActual("../../components/Text").default),
 );
 
+// Jest lays nothing out, and a map screen shows its sheet only once it has a height.
+jest.mock("../../hooks/useLayoutHeight", () => ({ useLayoutHeight: () => [844, jest.fn()] }));
+
 const harness = setUpAppHarness();
 
 async function startWithRide(stage, overrides) {
