@@ -10,11 +10,14 @@ import { SPACING } from "../../constants/theme";
 import { selectChat } from "../../store/chat/chatSlice";
 import { isChatOpen } from "../../utils/rides";
 import { getCounterpartName } from "../trip/rideText";
+import { useFallbackPolling } from "../trip/useFallbackPolling";
 import MessageBubble from "./MessageBubble";
 
 export default function MessageList({ ride, ref }) {
   const { t } = useTranslation("chat");
-  const query = useListMessagesQuery({ rideId: ride.id });
+  const fallbackIntervalMs = useFallbackPolling();
+  const pollingInterval = isChatOpen(ride) ? fallbackIntervalMs : 0;
+  const query = useListMessagesQuery({ rideId: ride.id }, { pollingInterval });
   const chat = useSelector((state) => selectChat(state, ride.id));
   const newestFirst = useMemo(() => [...chat.messages, ...chat.localMessages].reverse(), [chat]);
   const viewerId = ride.viewerRole === "rider" ? ride.riderId : ride.driverId;

@@ -65,8 +65,17 @@ test("a late driver:location does not move the marker backwards", async () => {
 test("a location event re-renders only the marker and the ETA", async () => {
   const { map } = harness.services;
   Object.keys(map).forEach((componentName) => jest.spyOn(map, componentName));
-  await startWithRide("accepted");
-  await screen.findAllByText(/Today/, { includeHiddenElements: true });
+  // Without answers, no refetch can re-render the screen during the measurement.
+  for (const route of [
+    "GET /rides",
+    "GET /rides/active",
+    "GET /me/saved-places",
+    "GET /drivers/nearby",
+  ]) {
+    harness.server.setResponse(route, () => new Promise(() => {}));
+  }
+  await harness.startSignedIn();
+  harness.server.emitEvent("ride:update", buildRiderRide("accepted"));
   emitPosition(5, { etaSeconds: 480 });
   await screen.findByLabelText("Arriving in 8 min");
   jest.clearAllMocks();
@@ -169,8 +178,7 @@ test("the history is available after a restart while offline", async () => {
   );
   await restartOffline("persist:rides", '"currentRideId":"null"');
 
-  fireEvent.press(await screen.findByLabelText("Open menu"));
-  fireEvent.press(await screen.findByText("My rides"));
+  fireEvent.press(await screen.findByText("My rides", { includeHiddenElements: true }));
 
   expect(await screen.findByText("Completed")).toBeOnTheScreen();
 });

@@ -70,7 +70,7 @@ export const ridesSlice = createSlice({
         if (ride) storeRide(state, ride);
       })
       .addMatcher(api.endpoints.getRide.matchRejected, (state, { payload: error, meta }) => {
-        if (error?.status !== 404) return;
+        if (error?.code !== "not_found") return;
         state.snapshots = state.snapshots.filter(({ id }) => id !== meta.arg.originalArgs.rideId);
       }),
   selectors: {
