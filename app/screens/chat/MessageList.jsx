@@ -7,15 +7,17 @@ import EmptyState from "../../components/EmptyState";
 import QueryContent from "../../components/QueryContent";
 import ChatIllustration from "../../components/art/ChatIllustration";
 import { SPACING } from "../../constants/theme";
+import { useFallbackPolling } from "../../hooks/useFallbackPolling";
 import { selectChat } from "../../store/chat/chatSlice";
 import { isChatOpen } from "../../utils/rides";
 import { getCounterpartName } from "../trip/rideText";
-import { useFallbackPolling } from "../trip/useFallbackPolling";
 import MessageBubble from "./MessageBubble";
+
+const POLLING_INTERVAL_MS = 5000;
 
 export default function MessageList({ ride, ref }) {
   const { t } = useTranslation("chat");
-  const fallbackIntervalMs = useFallbackPolling();
+  const fallbackIntervalMs = useFallbackPolling(POLLING_INTERVAL_MS);
   const pollingInterval = isChatOpen(ride) ? fallbackIntervalMs : 0;
   const query = useListMessagesQuery({ rideId: ride.id }, { pollingInterval });
   const chat = useSelector((state) => selectChat(state, ride.id));

@@ -1,6 +1,8 @@
 import { api } from "../../api/generated/endpoints";
 import { useCountdown } from "../../hooks/useCountdown";
-import { useFallbackPolling } from "./useFallbackPolling";
+import { useFallbackPolling } from "../../hooks/useFallbackPolling";
+
+const POLLING_INTERVAL_MS = 5000;
 
 const { useQueryState, useQuerySubscription } = api.endpoints.getActiveRide;
 
@@ -9,6 +11,7 @@ export function useRidePolling(ride) {
   const { data, isError } = useQueryState();
   const offerDeadline = ride.state === "requested" ? ride.offerExpiresAt : null;
   const isOverdue = useCountdown(offerDeadline) === 0 && offerDeadline !== null;
-  const pollingInterval = useFallbackPolling(isOverdue || isError || data?.ride?.id !== ride.id);
+  const isOutdated = isOverdue || isError || data?.ride?.id !== ride.id;
+  const pollingInterval = useFallbackPolling(POLLING_INTERVAL_MS, isOutdated);
   useQuerySubscription(undefined, { pollingInterval, refetchOnMountOrArgChange: false });
 }

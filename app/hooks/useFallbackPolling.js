@@ -4,14 +4,12 @@ import {
   selectIsForeground,
   selectIsOnline,
   selectIsSocketConnected,
-} from "../../store/core/connectionSlice";
+} from "../store/core/connectionSlice";
 
-const POLLING_INTERVAL_MS = 5000;
-
-/** Returns a `pollingInterval` for a visible screen that has no socket or `isOutdated`, else 0. */
-export function useFallbackPolling(isOutdated) {
+/** Returns `intervalMs` for a visible screen that has no socket or `isOutdated`, and otherwise 0. */
+export function useFallbackPolling(intervalMs, isOutdated = false) {
   const isFocused = useIsFocused();
   const canPoll = useSelector((state) => selectIsOnline(state) && selectIsForeground(state));
   const isSocketConnected = useSelector(selectIsSocketConnected);
-  return isFocused && canPoll && (isOutdated || !isSocketConnected) ? POLLING_INTERVAL_MS : 0;
+  return isFocused && canPoll && (isOutdated || !isSocketConnected) ? intervalMs : 0;
 }
