@@ -8,7 +8,6 @@ import {
 import {
   findButton,
   findText,
-  restartApp,
   setOffline,
   setPosition,
   tapButton,
@@ -27,7 +26,14 @@ import {
   openOnlineDriverApp,
 } from "../support/driver.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { createRide, DESTINATION, DRIVER_START, PICKUP, requestRide } from "../support/rides.js";
+import {
+  createOnlineDriver,
+  createRide,
+  DESTINATION,
+  DRIVER_START,
+  PICKUP,
+  requestRide,
+} from "../support/rides.js";
 
 const LONG_NAMES = {
   en: "Marie-Christine Abou Jaoudeh El Khoury",
@@ -64,18 +70,31 @@ describeEachLanguage(() => {
     await page.clock.setSystemTime(Date.now() + 20_000);
     await expect(findText(page, t("driver:signal.title"))).toBeVisible();
     await captureScreen(page, "driver-home-weak-signal");
+  });
 
-    await page.evaluate(() => localStorage.setItem("locationPermission", "approximate"));
-    await restartApp(page);
+  test("driver without precise location", async ({ api, openApp, captureScreen, t }) => {
+    const page = await openApp(await createOnlineDriver(api), {
+      locationPermission: "approximate",
+      beforeStart: (newPage) => newPage.route("**/driver/state", (route) => route.abort()),
+    });
+    await expect(findButton(page, t("actions.retry"))).toBeVisible();
+    await captureScreen(page, "driver-home-failed");
+
+    await page.unroute("**/driver/state");
+    await tapButton(page, t("actions.retry"));
     await expect(findText(page, t("driver:status.noLocation"))).toBeVisible();
     await captureScreen(page, "driver-location-lost");
 
     await findOnlineSwitch(page, t).click();
     await expect(findOnlineSwitch(page, t)).not.toBeChecked();
-    await expect(findOnlineSwitch(page, t)).not.toHaveAttribute("aria-busy", "true");
-    await findOnlineSwitch(page, t).click();
-    await findButton(page, t("actions.cancel")).click({ trial: true });
-    await captureScreen(page, "driver-location-approximate");
+    for (const problem of ["approximate", "disabled", "denied"]) {
+      await page.evaluate((value) => localStorage.setItem("locationPermission", value), problem);
+      await findOnlineSwitch(page, t).click();
+      const dialog = page.getByRole("dialog").last();
+      await findButton(dialog, t("actions.openSettings")).click({ trial: true });
+      await captureScreen(page, `driver-location-${problem}`);
+      if (problem !== "denied") await tapButton(dialog, t("actions.cancel"));
+    }
   });
 
   test("driver before pickup", async ({ api, openApp, captureScreen, t, language }) => {

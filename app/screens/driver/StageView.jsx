@@ -47,6 +47,7 @@ export default function StageView({ navigationButton }) {
   return (
     <StageMap
       stage={stage}
+      contentKey={stageKey}
       header={{ navigationButton }}
       footer={
         Actions && (

@@ -48,13 +48,12 @@ export function buildMapFeatures({ name, offer, job }) {
     case "toPickup":
     case "toStore":
       return { pins: [pickupPin], route: approach?.route, upcomingRoute: route };
-    case "pinEntry":
-      return { pins: [pickupPin], upcomingRoute: route };
     case "toDestination":
     case "toCustomer":
       return { pins: [destinationPin], route };
+    case "pinEntry":
     case "orderReturn":
-      return { pins: [pickupPin] };
+      return { pins: [pickupPin], upcomingRoute: route };
     default:
       return { pins: [destinationPin] };
   }

@@ -83,16 +83,18 @@ async function trackWhileOnDuty(listenerApi) {
 }
 
 export function registerTrackingListeners(startListening) {
+  let isTracking = false;
+
   startListening({
-    predicate: (_action, state) => selectShouldTrack(state),
+    predicate: (_action, state) => !isTracking && selectShouldTrack(state),
     effect: async (_action, listenerApi) => {
-      listenerApi.unsubscribe();
+      isTracking = true;
       try {
         await trackWhileOnDuty(listenerApi);
       } finally {
         listenerApi.extra.services.locationTracker.stopTracking();
+        isTracking = false;
       }
-      listenerApi.subscribe();
     },
   });
 

@@ -1,13 +1,14 @@
 import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
+import { isolateText } from "../../../utils/bidi";
 
 export default function DeliveryNote({ icon, note }) {
   if (!note) return null;
   return (
     <Row gap="small">
       <Icon name={icon} size={18} color="textSecondary" />
-      <Text>{note}</Text>
+      <Text>{isolateText(note)}</Text>
     </Row>
   );
 }

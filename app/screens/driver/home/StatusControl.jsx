@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { useChangeDriverStatusMutation } from "../../../api/generated/endpoints";
 import LocationPermissionSheet from "../../../components/LocationPermissionSheet";
 import { useCommand } from "../../../hooks/useCommand";
@@ -8,6 +8,7 @@ import { useConfirm } from "../../../hooks/useConfirm";
 import { useServices } from "../../../hooks/useServices";
 import { playSelectionHaptic } from "../../../services/haptics";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
+import { refreshLocationPermission } from "../../../store/core/locationSlice";
 import {
   getLocationProblem,
   selectIsOnDuty,
@@ -35,7 +36,7 @@ export default function StatusControl() {
   const confirm = useConfirm();
   const { links } = useServices();
   const status = useSelector(selectStatus);
-  const locationProblem = useSelector(selectLocationProblem);
+  const store = useStore();
   const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
   const changeStatus = useCommand(useChangeDriverStatusMutation(), {
     onSuccess: playSelectionHaptic,
@@ -59,9 +60,14 @@ export default function StatusControl() {
     else if (!needsPermission) offerSettings(problem);
   }
 
-  function toggleStatus() {
-    if (isOnDuty) changeStatus.send({ body: { status: "offline" } });
-    else goOnline(locationProblem);
+  // Android's quick settings can switch location on or off while the app stays in the foreground.
+  async function checkLocationAndGoOnline() {
+    await store.dispatch(refreshLocationPermission());
+    goOnline(selectLocationProblem(store.getState()));
+  }
+
+  function goOffline() {
+    changeStatus.send({ body: { status: "offline" } });
   }
 
   return (
@@ -73,7 +79,7 @@ export default function StatusControl() {
         tone={STATUS_TONES[status]}
         isOn={isOnDuty}
         isLoading={changeStatus.isPending}
-        onPress={toggleStatus}
+        onPress={isOnDuty ? goOffline : checkLocationAndGoOnline}
       />
       {isPermissionSheetOpen && (
         <LocationPermissionSheet

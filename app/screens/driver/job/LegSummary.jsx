@@ -1,9 +1,9 @@
 import Column from "../../../components/Column";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
-import { formatDistance, formatDuration } from "../../../utils/format";
+import RemainingLeg from "./RemainingLeg";
 
-/** Where the driver goes next. `leg` holds the planned `distanceKm` and `durationSeconds`. */
+/** Where the driver goes next. `leg` holds its `route`, `distanceKm` and `durationSeconds`. */
 export default function LegSummary({ label, placeName, leg }) {
   return (
     <Row>
@@ -15,12 +15,7 @@ export default function LegSummary({ label, placeName, leg }) {
           {placeName}
         </Text>
       </Column>
-      {leg && (
-        <Column accessible align="flex-end">
-          <Text variant="label">{formatDuration(leg.durationSeconds)}</Text>
-          <Text variant="secondary">{formatDistance(leg.distanceKm * 1000)}</Text>
-        </Column>
-      )}
+      {leg && <RemainingLeg leg={leg} />}
     </Row>
   );
 }

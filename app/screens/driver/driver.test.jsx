@@ -1,0 +1,103 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
+import { buildDriverState, buildOffer, DRIVER_USER } from "../../../dev/testing/driverFactories";
+import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
+import { Refusal } from "../../../dev/testing/scriptedServer";
+
+const harness = setUpAppHarness();
+
+function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation((select) => select({ isVisible }));
+}
+
+beforeEach(() => setKeyboardVisible(false));
+
+function startDriverApp(driverState) {
+  harness.server.setResponse("GET /driver/state", buildDriverState(driverState));
+  return harness.startSignedIn(DRIVER_USER);
+}
+
+/** A stage's buttons ignore taps at first, so this taps until `assertEffect` passes. */
+function pressUntil(label, assertEffect) {
+  return waitFor(() => {
+    screen.queryAllByLabelText(label).forEach((button) => fireEvent.press(button));
+    assertEffect();
+  });
+}
+
+test("earnings that failed to load are not shown as zero", async () => {
+  await startDriverApp();
+
+  await screen.findByText("Waiting for requests");
+  expect(await screen.findByText("We couldn't load this")).toBeOnTheScreen();
+  expect(screen.queryByText("Cash today")).toBeNull();
+});
+
+test("earnings of an earlier day are labelled with their date", async () => {
+  const earnings = { date: "2026-03-14", cashLbp: 900_000, rideCount: 4, deliveryCount: 0 };
+  harness.server.setResponse("GET /driver/earnings/today", earnings);
+
+  await startDriverApp();
+
+  expect(await screen.findByText("Cash · 14 Mar")).toBeOnTheScreen();
+});
+
+test("accepting without a connection says so", async () => {
+  await startDriverApp({ offer: buildOffer() });
+  await screen.findByText("Accept");
+  await harness.setOnline(false);
+
+  await pressUntil("Accept", () => expect(screen.getByText(/Connect to the/)).toBeOnTheScreen());
+});
+
+test("a PIN lock is shown from the refusal alone", async () => {
+  const refusal = new Refusal(409, "pin_locked", { lockedUntil: buildTime(120) });
+  harness.server.setResponse("POST /rides/ride-1/pin", () => Promise.reject(refusal));
+  await startDriverApp({ ride: buildDriverRide("arriving") });
+
+  fireEvent.changeText(await screen.findByLabelText("Ride PIN"), "1234");
+  fireEvent.press(screen.getByText("Start trip"));
+
+  expect(await screen.findByText(/^Try again in \d:\d\d$/)).toBeOnTheScreen();
+});
+
+test("the open keyboard leaves only the PIN form in the sheet", async () => {
+  setKeyboardVisible(true);
+
+  await startDriverApp({ ride: buildDriverRide("arriving") });
+
+  expect(await screen.findByText("Start trip")).toBeOnTheScreen();
+  expect(screen.queryByText("Maya Khoury")).toBeNull();
+  expect(screen.queryByText("Cancel ride")).toBeNull();
+});
+
+test("the fixed fare replaces the estimate as the amount to collect", async () => {
+  await startDriverApp({ ride: buildDriverRide("dropped_off", { finalFareLbp: 245_000 }) });
+
+  expect(await screen.findByText("245,000 LBP")).toBeOnTheScreen();
+});
+
+describe("a courier on the way to the customer", () => {
+  beforeEach(() => {
+    const delivery = buildCourierDelivery({ state: "picked_up", collectAmountLbp: 600_000 });
+    return startDriverApp({ delivery });
+  });
+
+  function arriveAtCustomer() {
+    return pressUntil("Arrived", () => screen.getByText("Collect in cash"));
+  }
+
+  test("can call the customer", async () => {
+    fireEvent.press(await screen.findByLabelText("Call the customer"));
+
+    expect(harness.services.links.openDialer).toHaveBeenCalledWith("+96170123456");
+  });
+
+  test("collects the sum of the fee and the goods", async () => {
+    await arriveAtCustomer();
+
+    expect(screen.getByText("750,000 LBP")).toBeOnTheScreen();
+  });
+});

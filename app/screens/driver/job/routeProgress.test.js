@@ -1,0 +1,17 @@
+import { calculateRemainingFraction } from "./routeProgress";
+
+const ROUTE = [33.8, 33.81, 33.84].map((lat) => ({ lat, lng: 35.5 }));
+
+test.each([
+  ["at the start", { lat: 33.8, lng: 35.5 }, 1],
+  ["between two distant points", { lat: 33.82, lng: 35.5 }, 0.5],
+  ["beside the route", { lat: 33.83, lng: 35.5003 }, 0.25],
+  ["at the end", { lat: 33.84, lng: 35.5 }, 0],
+  ["far from the route", { lat: 34.4, lng: 35.8 }, 1],
+])("the remaining fraction %s", (_description, position, expectedFraction) => {
+  expect(calculateRemainingFraction(ROUTE, position)).toBeCloseTo(expectedFraction);
+});
+
+test("nothing remains of a route without length", () => {
+  expect(calculateRemainingFraction([ROUTE[0], ROUTE[0]], ROUTE[0])).toBe(0);
+});

@@ -1,0 +1,96 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { getPushToken, requestPermission, showNotification, startHorn } from "./notifications";
+
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
+}));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidAudioUsage: { ALARM: 4 },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getDevicePushTokenAsync: jest.fn(async () => ({ data: "device-token" })),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+
+const REQUEST = { id: "offer-1", channelId: "requests", title: "New ride request", body: "Hamra" };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+});
+
+test.each([
+  { granted: true, canAskAgain: true, promptCount: 0, expected: true },
+  { granted: false, canAskAgain: true, promptCount: 1, expected: true },
+  { granted: false, canAskAgain: false, promptCount: 0, expected: false },
+])(
+  "granted=$granted and canAskAgain=$canAskAgain lead to $promptCount prompts",
+  async ({ promptCount, expected, ...permission }) => {
+    Notifications.getPermissionsAsync.mockResolvedValue(permission);
+
+    expect(await requestPermission()).toBe(expected);
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(promptCount);
+  },
+);
+
+test("the push token is the device's", async () => {
+  expect(await getPushToken()).toBe("device-token");
+});
+
+test("there is no push token without the permission", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await getPushToken()).toBeNull();
+});
+
+test("there is no push token in a build without push credentials", async () => {
+  Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error("No FirebaseApp"));
+
+  expect(await getPushToken()).toBeNull();
+});
+
+test("a request's notification sounds the horn at once", async () => {
+  await showNotification(REQUEST);
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: "offer-1",
+    content: { title: "New ride request", body: "Hamra", sound: "horn.wav" },
+    trigger: { channelId: "requests" },
+  });
+});
+
+test("only Android gets a channel with the horn", async () => {
+  await showNotification(REQUEST);
+
+  const channel = { name: "Ride and delivery requests", sound: "horn.wav", importance: 7 };
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+    Platform.select({ android: [["requests", channel]], ios: [] }),
+  );
+});
+
+test("the horn loops in silent mode", async () => {
+  await startHorn();
+
+  const player = createAudioPlayer.mock.results[0].value;
+  expect(setAudioModeAsync.mock.calls).toMatchObject([[{ playsInSilentMode: true }]]);
+  expect(player.loop).toBe(true);
+  expect(player.play).toHaveBeenCalled();
+});
+
+test("stopping the horn frees its player", async () => {
+  const stopHorn = await startHorn();
+
+  stopHorn();
+
+  expect(createAudioPlayer.mock.results[0].value.release).toHaveBeenCalled();
+});

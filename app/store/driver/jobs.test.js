@@ -1,0 +1,130 @@
+import { waitFor } from "@testing-library/react-native";
+import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
+import { buildDriverState, buildTrackerFixes } from "../../../dev/testing/driverFactories";
+import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
+import { buildDriverRide } from "../../../dev/testing/rideFactories";
+import { Refusal } from "../../../dev/testing/scriptedServer";
+import { socketStatusChanged, syncRequested } from "../../api/actions";
+import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
+import { completionStored, selectCancelledJob, selectPendingCompletion } from "./driverSlice";
+import { selectBufferedFixes } from "./fixBufferSlice";
+import { selectCurrentJob } from "./selectors";
+
+const COMPLETE_ROUTE = "POST /rides/ride-1/complete";
+
+const harness = setUpDriverStoreHarness();
+
+function completeCurrentJob() {
+  harness.dispatch(completionStored(harness.select(selectCurrentJob)));
+}
+
+function waitForCompletionAnswer() {
+  return waitFor(() => expect(harness.select(selectPendingCompletion)).toBeNull());
+}
+
+describe("a ride's completion", () => {
+  beforeEach(async () => {
+    harness.server.setResponse(COMPLETE_ROUTE, buildDriverRide("completed"));
+    await harness.start({ ride: buildDriverRide("in_progress") });
+  });
+
+  test("ends the job on an offline phone", () => {
+    harness.setOnline(false);
+
+    completeCurrentJob();
+
+    expect(harness.select(selectCurrentJob)).toBeNull();
+  });
+
+  test("discards the fixes that can no longer change the fare", async () => {
+    harness.setOnline(false);
+    await harness.services.locationTracker.reportFixes(buildTrackerFixes(3));
+
+    completeCurrentJob();
+
+    expect(harness.select(selectBufferedFixes)).toEqual([]);
+  });
+
+  test("survives a restart and is sent once on reconnection", async () => {
+    harness.setOnline(false);
+    completeCurrentJob();
+    await harness.restart();
+
+    harness.setOnline(true);
+    harness.dispatch(syncRequested());
+
+    await waitForCompletionAnswer();
+    expect(harness.server.getRequests(COMPLETE_ROUTE)).toHaveLength(1);
+  });
+
+  test("is sent again after an outage", async () => {
+    const respond = jest.fn(async () => buildDriverRide("completed"));
+    respond.mockRejectedValueOnce(new Refusal(503, "service_unavailable"));
+    harness.server.setResponse(COMPLETE_ROUTE, respond);
+
+    completeCurrentJob();
+
+    await waitFor(() => {
+      harness.dispatch(syncRequested());
+      expect(harness.select(selectPendingCompletion)).toBeNull();
+    });
+    expect(respond).toHaveBeenCalledTimes(2);
+  });
+
+  test("is not sent again after a refusal", async () => {
+    const respond = jest.fn().mockRejectedValue(new Refusal(409, "invalid_transition"));
+    harness.server.setResponse(COMPLETE_ROUTE, respond);
+
+    completeCurrentJob();
+
+    await waitForCompletionAnswer();
+    expect(respond).toHaveBeenCalledTimes(1);
+  });
+});
+
+test("a delivery's completion is sent to the delivery's route", async () => {
+  const route = "POST /deliveries/delivery-1/complete";
+  harness.server.setResponse(route, buildCourierDelivery({ state: "delivered" }));
+  await harness.start({ delivery: buildCourierDelivery({ state: "picked_up" }) });
+
+  completeCurrentJob();
+
+  await waitForCompletionAnswer();
+  expect(harness.server.getRequests(route)).toHaveLength(1);
+});
+
+describe("on the way to a pickup", () => {
+  beforeEach(() => harness.start({ ride: buildDriverRide("accepted") }));
+
+  test("a restart opens the driver's home", async () => {
+    harness.dispatch(homeRouteSelected("Home"));
+
+    await harness.restart();
+
+    expect(harness.select(selectHomeRouteName)).toBe("DriverHome");
+  });
+
+  test("a cancellation reaches a background app that has no socket", async () => {
+    harness.setForeground(false);
+    harness.dispatch(socketStatusChanged(false));
+    harness.server.setResponse("GET /driver/state", buildDriverState());
+    harness.server.setResponse("GET /rides/ride-1", buildDriverRide("cancelled"));
+
+    await harness.services.locationTracker.reportFixes(buildTrackerFixes(1));
+
+    await waitFor(() =>
+      expect(harness.services.notifications.listVisibleNotifications()).toMatchObject([
+        { title: "The rider cancelled" },
+      ]),
+    );
+  });
+
+  test("the driver's own cancellation leaves no notice", async () => {
+    const ride = buildDriverRide("cancelled", { cancelledBy: "driver" });
+
+    harness.server.emitEvent("ride:update", ride);
+
+    await waitFor(() => expect(harness.select(selectCurrentJob)).toBeNull());
+    expect(harness.select(selectCancelledJob)).toBeNull();
+  });
+});

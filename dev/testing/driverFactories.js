@@ -1,0 +1,48 @@
+import { buildUser } from "./factories";
+import { buildDriverRide, buildTime } from "./rideFactories";
+
+export const DRIVER_USER = buildUser({ name: "Karim Haddad", roles: ["rider", "driver"] });
+
+export function buildDriverProfile(overrides) {
+  return { ...buildDriverRide("accepted").driver, version: 1, status: "online", ...overrides };
+}
+
+/** The response of GET /driver/state. */
+export function buildDriverState(overrides) {
+  return { profile: buildDriverProfile(), offer: null, ride: null, delivery: null, ...overrides };
+}
+
+/** The offer of buildDriverRide's ride. */
+export function buildOffer(overrides) {
+  const { id, route, approach, pickupName, destinationName } = buildDriverRide("requested");
+  return {
+    id: "offer-1",
+    type: "ride",
+    rideId: id,
+    deliveryId: null,
+    expiresAt: buildTime(30),
+    fareLbp: 220_000,
+    collectAmountLbp: null,
+    pickup: route[0],
+    destination: route.at(-1),
+    pickupName,
+    destinationName,
+    distanceKm: 4.2,
+    durationSeconds: 660,
+    route,
+    approach,
+    ...overrides,
+  };
+}
+
+/** Returns `count` fixes of the location tracker, 5 s apart and ending now. */
+export function buildTrackerFixes(count, overrides) {
+  return Array.from({ length: count }, (_, index) => ({
+    lat: 33.89,
+    lng: 35.48 + index / 10_000,
+    accuracyMeters: 10,
+    heading: 90,
+    ageMs: (count - 1 - index) * 5000,
+    ...overrides,
+  }));
+}

@@ -1,0 +1,59 @@
+import { waitFor } from "@testing-library/react-native";
+import { foregroundChanged } from "../../app/api/actions";
+import { api } from "../../app/api/generated/endpoints";
+import { selectIsSocketConnected } from "../../app/store/core/connectionSlice";
+import { refetchDriverState } from "../../app/store/driver/driverSlice";
+import { createRuntime } from "../../app/store/runtime";
+import { buildDriverState, DRIVER_USER } from "./driverFactories";
+import { CONFIG } from "./factories";
+import { createFakeServices } from "./fakeServices";
+import { startScriptedServer } from "./scriptedServer";
+
+/** Like setUpAppHarness, but runs only a driver's store, which is much faster than rendering. */
+export function setUpDriverStoreHarness() {
+  let runtime;
+  const harness = {
+    dispatch: (action) => runtime.store.dispatch(action),
+    select: (selector) => selector(runtime.store.getState()),
+    setForeground: (isForeground) => harness.dispatch(foregroundChanged(isForeground)),
+    setOnline: (isOnline) => harness.services.connectivity.setOnline(isOnline),
+
+    fetchQuery(endpointName) {
+      const options = { subscribe: false, forceRefetch: true };
+      return harness.dispatch(api.endpoints[endpointName].initiate(undefined, options));
+    },
+
+    /** Starts signed in and connected, with `driverState` merged into buildDriverState's. */
+    async start(driverState) {
+      harness.server.setResponse("GET /driver/state", buildDriverState(driverState));
+      await harness.services.tokenStorage.saveToken("session-token");
+      runtime = createRuntime(harness.services);
+      await runtime.start();
+      await Promise.all(["getProfile", "getConfig"].map(harness.fetchQuery));
+      await waitFor(() => expect(harness.select(selectIsSocketConnected)).toBe(true));
+      await harness.dispatch(refetchDriverState());
+    },
+
+    async restart() {
+      await harness.dispatch((_dispatch, _getState, { flushStorage }) => flushStorage());
+      runtime.stop();
+      runtime = createRuntime(harness.services);
+      await runtime.start();
+    },
+  };
+
+  beforeEach(async () => {
+    harness.server = await startScriptedServer();
+    harness.server.setResponse("GET /config", CONFIG);
+    harness.server.setResponse("GET /me", DRIVER_USER);
+    harness.server.setResponse("POST /driver/locations", { offer: null });
+    harness.services = createFakeServices(harness.server.url);
+  });
+
+  afterEach(async () => {
+    runtime.stop();
+    await harness.server.stop();
+  });
+
+  return harness;
+}
