@@ -72,6 +72,21 @@ test("tapping a driver requests the planned trip", async ({ api, openApp, t }) =
   });
 });
 
+test("a driver's row stays in place when a nearer driver appears", async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser());
+  await planRide(page, t);
+  await createOnlineDriver(api);
+  await tapButton(page, "Choose a driver");
+  const row = findRow(page, "Karim Haddad");
+  await row.click({ trial: true });
+  const initialBox = await row.boundingBox();
+
+  await createOnlineDriver(api, PICKUP, { name: "Rana Saab" });
+
+  await expect(findRow(page, "Rana Saab")).toBeVisible();
+  expect(await row.boundingBox()).toEqual(initialBox);
+});
+
 test("swapping exchanges the pickup and the destination", async ({ api, openApp, t }) => {
   const page = await openApp(await api.createUser());
   await planRide(page, t);
