@@ -11,8 +11,10 @@ import {
 } from "../support/application.js";
 import { createPortraitPhoto, inspectPhoto } from "../support/cameraPhoto.js";
 import { confirmAction, openConsole, requestChange } from "../support/console.js";
-import { findButton, findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { acceptOffer, findOnlineSwitch } from "../support/driver.js";
 import { expect, test } from "../support/fixtures.js";
+import { requestRide } from "../support/rides.js";
 
 const NOTE = "The plate is cut off. Please show the whole tuk-tuk.";
 
@@ -52,7 +54,15 @@ test("acceptance check 10: only a flagged photo is retaken, and the applicant th
 
   await consolePage.goto(`${api.url}/console/applications/${id}`);
   await confirmAction(consolePage, "Approve");
-  await expect(findButton(page, "Start driving")).toBeVisible();
+  await tapButton(page, "Start driving");
+  await findOnlineSwitch(page, t).click();
+  const rider = await api.createUser();
+  // The request is refused until the driver's first fix has arrived.
+  await expect(() => requestRide(rider, applicant)).toPass({ timeout: 30_000 });
+  await acceptOffer(page, t);
+
+  const { ride } = await rider.get("/rides/active");
+  expect(ride).toMatchObject({ state: "accepted", driver: { plate: "M 482193" } });
 });
 
 test("a 12-megapixel portrait photo arrives upright and under 1 MB", async ({

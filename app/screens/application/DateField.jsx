@@ -19,7 +19,7 @@ export default function DateField({ control, name, rules, ...groupProps }) {
     const dateText = replaceDatePart(field.value, index, input);
     field.onChange(dateText);
     const isPartFull = dateText.split("/")[index].length === DATE_PARTS[index].length;
-    if (isPartFull) inputsRef.current[index + 1]?.focus();
+    if (isPartFull && dateText !== field.value) inputsRef.current[index + 1]?.focus();
   }
 
   return (
@@ -35,7 +35,7 @@ export default function DateField({ control, name, rules, ...groupProps }) {
               isLabelHidden
               value={parts[index]}
               inputMode="numeric"
-              selectTextOnFocus
+              isInvalid={fieldState.invalid}
               onChangeText={(input) => changePart(index, input)}
               onBlur={part.name === "year" ? field.onBlur : undefined}
             />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/Button";
 import Screen from "../../components/Screen";
+import { BACK_ACTION_TYPES } from "../../hooks/useDiscardConfirmation";
 import { selectStepIndex, stepOpened } from "../../store/application/applicationSlice";
 import { selectPhotoStatus } from "../../store/application/photoStatusSlice";
 import { showToast } from "../../utils/toast";
@@ -32,7 +33,7 @@ export default function DraftView({ application }) {
   const stepName = STEP_NAMES[stepIndex];
 
   usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
-    if (["GO_BACK", "POP"].includes(action.type)) dispatch(stepOpened(stepIndex - 1));
+    if (BACK_ACTION_TYPES.includes(action.type)) dispatch(stepOpened(stepIndex - 1));
     else navigation.dispatch(action);
   });
 

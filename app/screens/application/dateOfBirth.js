@@ -18,13 +18,24 @@ export function convertToDateText(isoDate) {
   return isoDate ? isoDate.split("-").reverse().join("/") : "//";
 }
 
-/** Puts `input` into one part of `dateText`. A whole date, as when pasted, fills every part. */
+/**
+ * Puts `input` into one part of `dateText`. A whole date, as when pasted, fills every part. Until
+ * the year is begun, excess digits move on, because fast typing can outrun the focus.
+ */
 export function replaceDatePart(dateText, partIndex, input) {
   const numbers = normalizeDigits(input).match(/\d+/g) ?? [];
   let parts = dateText.split("/");
+  const isYearEmpty = parts.at(-1) === "";
   if (numbers.length !== DATE_PARTS.length) parts[partIndex] = numbers.join("");
   else parts = numbers[0].length === 4 ? numbers.reverse() : numbers;
-  return parts.map((part, index) => part.slice(0, DATE_PARTS[index].length)).join("/");
+
+  let excessDigits = "";
+  for (const [index, { length }] of DATE_PARTS.entries()) {
+    const digits = parts[index] + excessDigits;
+    parts[index] = digits.slice(0, length);
+    excessDigits = isYearEmpty ? digits.slice(length) : "";
+  }
+  return parts.join("/");
 }
 
 /** Returns the date in ISO 8601, or null when it is unfinished or not in the calendar. */

@@ -28,12 +28,16 @@ test.each(["03", "٠٣", "۰۳", " 03.", "031"])(
   },
 );
 
-test.each(["14/03/1990", "١٤-٠٣-١٩٩٠", "1990-03-14"])(
+test.each(["14/03/1990", "١٤-٠٣-١٩٩٠", "1990-03-14", "14031990"])(
   "replaceDatePart spreads the pasted date %s over the parts",
   (input) => {
     expect(replaceDatePart("//", 0, input)).toBe("14/03/1990");
   },
 );
+
+test("replaceDatePart moves a digit typed into a full box to the next one", () => {
+  expect(replaceDatePart("14/0/", 0, "143")).toBe("14/03/");
+});
 
 test.each([
   ["2027-01-08T21:59:00Z", 17],

@@ -17,8 +17,10 @@ export function useApplicationForm(application) {
   const { subscribe } = form;
 
   useEffect(() => {
-    const callback = ({ values }) => store.dispatch(valuesTyped(values));
-    return subscribe({ formState: { values: true }, callback });
+    function storeValue({ name, values }) {
+      if (name) store.dispatch(valuesTyped({ [name]: values[name] }));
+    }
+    return subscribe({ formState: { values: true }, callback: storeValue });
   }, [subscribe, store]);
 
   return form;

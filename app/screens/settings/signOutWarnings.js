@@ -1,6 +1,7 @@
 import { selectHasUnsentInput } from "../../store/application/applicationSlice";
 import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
 import { selectCurrentDelivery } from "../../store/deliveries/deliveriesSlice";
+import { selectPendingCompletion } from "../../store/driver/driverSlice";
 import { selectActiveRide } from "../../store/rider/ridesSlice";
 
 const WARNING_SELECTORS = {
@@ -8,6 +9,7 @@ const WARNING_SELECTORS = {
     selectActiveRide(state, "rider") ??
     selectActiveRide(state, "driver") ??
     selectCurrentDelivery(state),
+  unsentCompletion: selectPendingCompletion,
   unsentMessages: selectNextQueuedMessage,
   unsentApplication: selectHasUnsentInput,
 };
