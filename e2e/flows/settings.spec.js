@@ -48,6 +48,7 @@ test("the next user of the phone finds nothing of the previous one", async ({
   await expect.poll(findStoredValues).toEqual(privateValues);
 
   await signOut(page, t);
+  await tapButton(page, t("auth:onboarding.skip"));
   await signIn(page, t, api);
   await registerUser(page, t, { name: "Nour Saade" });
   await openMenuEntry(page, t, "help:title");

@@ -32,7 +32,7 @@ export default function ColorField({ control, name, rules, ...groupProps }) {
         <Row gap="medium">
           <TukTukSide color={field.value || "white"} width={116} />
           <Column gap="tiny" align="flex-start" isFlexible>
-            <Text variant="label">
+            <Text variant="label" color={fieldState.error ? "dangerText" : "text"}>
               {t(field.value ? `vehicleColors.${field.value}` : "application:colorPrompt")}
             </Text>
             {plate !== "" && <Plate plate={plate} />}
