@@ -19,7 +19,7 @@ export default function GiftCard({ gift, pointsBalance, onPress }) {
   const isInStock = gift.stock > 0;
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card testID={`gift-${gift.id}`} onPress={onPress} style={styles.card}>
       <View style={!isInStock && styles.unavailable}>
         <GiftPicture gift={gift} variant="cover" />
       </View>

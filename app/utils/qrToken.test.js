@@ -1,0 +1,19 @@
+import { formatQrToken, isPlausibleQrToken, normalizeQrToken } from "./qrToken";
+
+test.each(["7KQ4-M9XD-2HTW", " 7kq4 m9xd 2htw\n", "٧KQ٤–M٩XD–٢HTW", "\u200e7KQ4M9XD2HTW"])(
+  "%j is normalised to the scanned form",
+  (text) => {
+    expect(normalizeQrToken(text)).toBe("7KQ4M9XD2HTW");
+  },
+);
+
+test.each(["", "---", "7KQ4-M9XD-2HT", "WIFI:S:Bakery;P:manakish;;"])(
+  "%j is not a plausible token",
+  (text) => {
+    expect(isPlausibleQrToken(text)).toBe(false);
+  },
+);
+
+test("a token is formatted in groups of four", () => {
+  expect(formatQrToken("7KQ4M9XD2HTW")).toBe("7KQ4-M9XD-2HTW");
+});

@@ -1,0 +1,97 @@
+import { createCounterStaff, scanCode, setCameraPermission } from "../support/counter.js";
+import { findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import {
+  findSeededGift,
+  RESERVATION_LIFETIME_SECONDS,
+  reserveGift,
+  selectTab,
+} from "../support/rewards.js";
+
+const MEMBER_NAMES = {
+  en: "Marie-Thérèse Abou Jaoudeh El Khoury",
+  ar: "ماري تيريز أبو جودة الخوري",
+};
+
+describeEachLanguage(() => {
+  test("scan outcomes", async ({ api, openApp, captureScreen, t, language }) => {
+    const member = await api.createUser({ name: MEMBER_NAMES[language], pointsBalance: 400 });
+    const gift = await findSeededGift(member, "Coffee cup");
+    const [store, otherStore] = gift.pickupStores;
+    const expired = await reserveGift(member, gift);
+    await api.advanceClock(RESERVATION_LIFETIME_SECONDS);
+    const active = await reserveGift(member, gift);
+    const elsewhere = await reserveGift(member, gift, otherStore);
+    const page = await openApp(await createCounterStaff(api, store.id));
+    await tapButton(page, t("actions.continue"));
+
+    async function captureOutcome(key) {
+      await expect(findText(page, t(`counter:outcomes.${key}.title`))).toBeVisible();
+      await captureScreen(page, `counter-outcome-${key.replaceAll("_", "-")}`);
+    }
+
+    async function captureNextScan(code, outcomeKey) {
+      await tapButton(page, t("counter:nextCode"));
+      await scanCode(page, code);
+      await captureOutcome(outcomeKey);
+    }
+
+    await expect(findText(page, store.name)).toBeVisible();
+    await setOffline(page, true);
+    await scanCode(page, active.qrToken);
+    await expect(findText(page, t("errors.offline"))).toBeHidden();
+    await captureOutcome("unanswered");
+    await setOffline(page, false);
+    await tapButton(page, t("counter:checkAgain"));
+    await expect(findText(page, member.user.name)).toBeVisible();
+    await captureOutcome("collected");
+
+    await captureNextScan(active.qrToken, "reservation_collected");
+    await captureNextScan(expired.qrToken, "reservation_expired");
+    await captureNextScan(elsewhere.qrToken, "wrong_store");
+    await member.post(`/reservations/${elsewhere.id}/cancel`);
+    await captureNextScan(elsewhere.qrToken, "reservation_cancelled");
+    await captureNextScan("7KQ4M9XD2HTW", "unknown_qr_token");
+  });
+
+  test("camera and manual entry", async ({ api, openApp, captureScreen, t }) => {
+    const page = await openApp(await createCounterStaff(api));
+
+    async function captureState(textKey, name) {
+      await expect(findText(page, t(`counter:${textKey}`, { length: 12 }))).toBeVisible();
+      await captureScreen(page, `counter-${name}`);
+    }
+
+    async function submitToken(text) {
+      await page.getByLabel(t("counter:manual.label")).fill(text);
+      await tapButton(page, t("counter:manual.submit"));
+    }
+
+    await expect(findText(page, "Port Bakery")).toBeVisible();
+    await captureState("camera.reasonTitle", "camera-reason");
+    await tapButton(page, t("actions.continue"));
+    await captureState("camera.hint", "camera");
+
+    await selectTab(page, t("counter:modes.manual"));
+    await submitToken("7KQ4-M9XD");
+    await captureState("manual.wrongLength", "manual-incomplete");
+    await submitToken("7KQ4-M9XD-2HTW");
+    await captureState("manual.unknown", "manual-unknown");
+
+    await setCameraPermission(page, "unavailable");
+    await selectTab(page, t("counter:modes.camera"));
+    await captureState("camera.failed", "camera-failed");
+
+    await setCameraPermission(page, "granted");
+    await tapButton(page, t("actions.retry"));
+    await page.route("**/scan", async (route) => {
+      await captureState("camera.checking", "camera-checking");
+      await route.continue();
+    });
+    await scanCode(page, "7KQ4M9XD2HTW");
+
+    await setCameraPermission(page, "denied");
+    await restartApp(page);
+    await captureState("camera.denied", "camera-denied");
+  });
+});
