@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import { useReserveGiftMutation } from "../../api/generated/endpoints";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
@@ -9,15 +10,19 @@ import Text from "../../components/Text";
 import { useCommand } from "../../hooks/useCommand";
 import { useConfig } from "../../hooks/useConfig";
 import { playHaptic } from "../../services/haptics";
+import { selectOwnPosition } from "../../store/core/locationSlice";
 import { formatPoints, getLocalizedText } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 import PickupStoreChoice from "./PickupStoreChoice";
-import { calculateMissingPoints } from "./rewardRules";
+import { calculateMissingPoints, sortStoresByDistance } from "./rewardRules";
 
 export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) {
   const { t } = useTranslation("rewards");
   const { reservationLifetimeDays } = useConfig();
-  const { id: giftId, costPoints, stock, pickupStores } = gift;
+  const { id: giftId, costPoints, stock } = gift;
+  // A later GPS fix must not change the preselected store just before the member taps Reserve.
+  const [initialPosition] = useState(useSelector(selectOwnPosition));
+  const pickupStores = sortStoresByDistance(gift.pickupStores, initialPosition);
   const [selectedStoreId, setSelectedStoreId] = useState(null);
   const store = pickupStores.find(({ id }) => id === selectedStoreId) ?? pickupStores[0];
   const missingPoints = calculateMissingPoints(gift, pointsBalance);

@@ -4,6 +4,7 @@ import Column from "../../components/Column";
 import Icon from "../../components/Icon";
 import ListRow from "../../components/ListRow";
 import Text from "../../components/Text";
+import { formatDistance } from "../../utils/format";
 
 export default function PickupStoreChoice({ stores, selectedId, onSelect }) {
   const { t } = useTranslation("rewards");
@@ -30,6 +31,11 @@ export default function PickupStoreChoice({ stores, selectedId, onSelect }) {
                 />
               }
               title={store.name}
+              trailing={
+                store.distanceMeters > 0 && (
+                  <Text variant="secondary">{formatDistance(store.distanceMeters)}</Text>
+                )
+              }
             />
           </Card>
         );
