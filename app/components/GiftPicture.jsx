@@ -19,7 +19,7 @@ const ICON_SIZES = { tile: 24, cover: 56, hero: 76 };
 
 /**
  * A gift's picture over its icon, which shows until the picture has loaded or when there is none.
- * `variant` is `tile`, `cover` or `hero`.
+ * `variant` is `tile`, `cover` or `hero`, which shows the picture uncropped.
  */
 export default function GiftPicture({ gift, variant = "tile" }) {
   const { apiUrl } = useServices();
@@ -34,7 +34,7 @@ export default function GiftPicture({ gift, variant = "tile" }) {
       {gift.pictureUrl && (
         <Image
           source={apiUrl + gift.pictureUrl}
-          contentFit="cover"
+          contentFit={variant === "hero" ? "contain" : "cover"}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,22 +1,14 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
-import IconTile from "../../components/IconTile";
 import CollectionCard from "./CollectionCard";
 import CounterLayout from "./CounterLayout";
+import OutcomePanel from "./OutcomePanel";
 import { describeOutcome } from "./describeOutcome";
 
 export default function ScanOutcome({ storeQuery, tokenCheck }) {
   const { t } = useTranslation("counter");
   const { outcome, isPending, checkToken, clearOutcome } = tokenCheck;
   const { collection, unansweredToken } = outcome;
-  const { icon, tone, title, message } = describeOutcome(outcome);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
 
   const footer = (
     <>
@@ -38,13 +30,9 @@ export default function ScanOutcome({ storeQuery, tokenCheck }) {
 
   return (
     <CounterLayout storeQuery={storeQuery} footer={footer}>
-      <EmptyState
-        illustration={<IconTile name={icon} tone={tone} size={96} isRound />}
-        title={title}
-        message={message}
-      >
+      <OutcomePanel {...describeOutcome(outcome)}>
         {collection && <CollectionCard {...collection} />}
-      </EmptyState>
+      </OutcomePanel>
     </CounterLayout>
   );
 }

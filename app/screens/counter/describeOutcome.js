@@ -3,13 +3,13 @@ import { formatDate, formatTime } from "../../utils/dates";
 import { getErrorMessage } from "../../utils/errors";
 
 const OUTCOME_TILES = {
-  collected: { icon: "checkmark-circle", tone: "success" },
+  collected: { icon: "checkmark", tone: "success" },
   unanswered: { icon: "cloud-offline", tone: "warning" },
   reservation_collected: { icon: "ban", tone: "danger" },
-  reservation_cancelled: { icon: "close-circle", tone: "danger" },
-  reservation_expired: { icon: "time", tone: "danger" },
+  reservation_cancelled: { icon: "close", tone: "danger" },
+  reservation_expired: { icon: "time-outline", tone: "danger" },
   wrong_store: { icon: "storefront", tone: "warning" },
-  unknown_qr_token: { icon: "help-circle", tone: "danger" },
+  unknown_qr_token: { icon: "help", tone: "danger" },
   refused: { icon: "alert-circle", tone: "danger" },
 };
 

@@ -32,7 +32,7 @@ export default function PickupStoreChoice({ stores, selectedId, onSelect }) {
               }
               title={store.name}
               trailing={
-                store.distanceMeters > 0 && (
+                store.distanceMeters !== undefined && (
                   <Text variant="secondary">{formatDistance(store.distanceMeters)}</Text>
                 )
               }

@@ -4,6 +4,7 @@ import Column from "../../components/Column";
 import Divider from "../../components/Divider";
 import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
+import QueryContent from "../../components/QueryContent";
 import PointsIllustration from "../../components/art/PointsIllustration";
 import { useServerNow } from "../../hooks/useServerNow";
 import BalanceCard from "./BalanceCard";
@@ -37,12 +38,16 @@ export default function PointsTab({ user, ledger, gifts }) {
         }
         renderItem={({ item }) => <LedgerRow entry={item} nowMs={nowMs} />}
         ItemSeparatorComponent={Divider}
-        emptyState={
-          <EmptyState
-            illustration={<PointsIllustration width={140} />}
-            title={t("ledger.emptyTitle")}
-            message={t("ledger.emptyMessage")}
-          />
+        ListEmptyComponent={
+          <QueryContent query={ledger} isCompact>
+            {() => (
+              <EmptyState
+                illustration={<PointsIllustration width={140} />}
+                title={t("ledger.emptyTitle")}
+                message={t("ledger.emptyMessage")}
+              />
+            )}
+          </QueryContent>
         }
       />
       {areRulesOpen && <EarningRulesSheet onClose={() => setAreRulesOpen(false)} />}

@@ -7,7 +7,8 @@ const LOAD_ONCE = { refetchOnReconnect: false };
 
 /** Keeps the ledger, the catalogue and the active reservations available offline. */
 export default function RewardsObserver() {
-  usePagedList(PAGED_LISTS.listPointsEntries, {}, LOAD_ONCE);
+  // A cold start reloads the first page, and not every page that the member once scrolled to.
+  usePagedList(PAGED_LISTS.listPointsEntries, {}, { ...LOAD_ONCE, refetchCachedPages: false });
   useListGiftsQuery(undefined, LOAD_ONCE);
   useListActiveReservationsQuery();
   return null;
