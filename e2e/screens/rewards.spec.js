@@ -60,6 +60,7 @@ describeEachLanguage(() => {
 
     await selectTab(page, t("rewards:tabs.gifts"));
     const picture = findGiftCard(page, pictureGift).locator("img");
+    await picture.scrollIntoViewIfNeeded();
     await expect(picture).not.toHaveJSProperty("naturalWidth", 0);
     await captureScreen(page, "rewards-catalogue");
 
