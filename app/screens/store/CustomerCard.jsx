@@ -14,19 +14,27 @@ export default function CustomerCard({ order }) {
   const { links } = useServices();
   return (
     <Card>
-      <ListRow
-        icon="person"
-        title={order.customerName}
-        subtitle={isolateLeftToRight(formatPhone(order.customerPhone))}
-        trailing={
-          <IconButton
-            icon="call"
-            label={t("detail.callCustomer")}
-            variant="tinted"
-            onPress={() => links.openDialer(order.customerPhone)}
-          />
-        }
-      />
+      {order.customerPhone ? (
+        <ListRow
+          icon="person"
+          title={order.customerName}
+          subtitle={isolateLeftToRight(formatPhone(order.customerPhone))}
+          trailing={
+            <IconButton
+              icon="call"
+              label={t("detail.callCustomer")}
+              variant="tinted"
+              onPress={() => links.openDialer(order.customerPhone)}
+            />
+          }
+        />
+      ) : (
+        <ListRow
+          icon="person"
+          title={t("erasedCustomer.name")}
+          subtitle={t("erasedCustomer.reason")}
+        />
+      )}
       <Divider />
       <IconParagraph icon="storefront" tone="neutral" title={t("branch")} text={order.store.name} />
       {order.destinationName && (

@@ -33,7 +33,7 @@ function OrderCard({ order, nowMs }) {
           </Text>
           <Column isFlexible>
             <Text variant="label" numberOfLines={1}>
-              {order.customerName}
+              {order.customerName || t("erasedCustomer.name")}
             </Text>
           </Column>
           <Badge title={badge} tone={tone} />

@@ -46,7 +46,7 @@ export default function OrderDetailScreen({ navigation, route }) {
     >
       <OrderHeading order={order} />
       {isAwaitingCustomer(order) && <LinkCard order={order} />}
-      {order.acceptedAt && (
+      {order.acceptedAt && order.route.length > 0 && (
         <MapPreview
           orders={[order]}
           onExpand={() => navigation.navigate("CourierMap", { deliveryId })}

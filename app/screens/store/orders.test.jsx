@@ -113,3 +113,24 @@ test("the finished list gains an order that ends while it is open", async () => 
 
   expect(await screen.findByText("Delivered")).toBeOnTheScreen();
 });
+
+test("an order with an erased customer has no call button", async () => {
+  await startWithOrders();
+  const order = buildStoreOrder({
+    state: "delivered",
+    customerName: "",
+    customerPhone: "",
+    dropLat: null,
+    dropLng: null,
+    destinationName: null,
+    route: [],
+  });
+  harness.server.setResponse("GET /deliveries/finished", buildPage([order]));
+  harness.server.setResponse("GET /deliveries/delivery-1", order);
+  fireEvent.press(screen.getByText("Finished"));
+
+  fireEvent.press(await screen.findByText("Past customer"));
+
+  await screen.findByText("Details removed for privacy");
+  expect(screen.queryByLabelText("Call the customer")).toBeNull();
+});
