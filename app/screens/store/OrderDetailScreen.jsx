@@ -5,6 +5,7 @@ import ErrorState from "../../components/ErrorState";
 import PositionAgeNotice from "../../components/PositionAgeNotice";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
+import { useFallbackPolling } from "../../hooks/useFallbackPolling";
 import { selectStoreOrder } from "../../store/deliveries/deliveriesSlice";
 import { hasActiveCourier, isDeliveryOpen } from "../../store/deliveries/deliveryStates";
 import CancelOrderButton from "./CancelOrderButton";
@@ -17,13 +18,13 @@ import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
 import SendAgainButton from "./SendAgainButton";
 import { canCancelOrder, isAwaitingCustomer } from "./orderStatus";
-import { usePollingInterval } from "./usePollingInterval";
+import { ORDER_POLLING_INTERVAL_MS } from "./polling";
 
 export default function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation("store");
   const { deliveryId } = route.params;
   const order = useSelector((state) => selectStoreOrder(state, deliveryId));
-  const pollingInterval = usePollingInterval();
+  const pollingInterval = useFallbackPolling(ORDER_POLLING_INTERVAL_MS);
   // Events and the order list under this screen keep a stored order current.
   const { error, isFetching, refetch } = useGetDeliveryQuery(
     { deliveryId },

@@ -11,6 +11,7 @@ import Screen from "../../components/Screen";
 import SegmentedControl from "../../components/SegmentedControl";
 import ParcelIllustration from "../../components/art/ParcelIllustration";
 import StorefrontIllustration from "../../components/art/StorefrontIllustration";
+import { useFallbackPolling } from "../../hooks/useFallbackPolling";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useServerNow } from "../../hooks/useServerNow";
 import {
@@ -21,7 +22,7 @@ import {
 import { joinDetails } from "../../utils/text";
 import MapPreview from "./MapPreview";
 import OrderCard from "./OrderCard";
-import { usePollingInterval } from "./usePollingInterval";
+import { ORDER_POLLING_INTERVAL_MS } from "./polling";
 
 export default function OrdersScreen({ navigation }) {
   const { t } = useTranslation("store");
@@ -33,7 +34,7 @@ export default function OrdersScreen({ navigation }) {
   const unhandledEndings = useSelector(selectUnhandledEndings);
   const ordersWithCourier = useSelector(selectOrdersWithCourier);
   const activeQuery = useListActiveDeliveriesQuery(undefined, {
-    pollingInterval: usePollingInterval(),
+    pollingInterval: useFallbackPolling(ORDER_POLLING_INTERVAL_MS),
   });
   const activeList = { ...activeQuery, items: [...unhandledEndings, ...openOrders] };
   const finishedList = usePagedList(PAGED_LISTS.listFinishedDeliveries, {}, { skip: isActiveTab });
