@@ -5,11 +5,12 @@ from pathlib import Path
 
 from flask import Flask, Response
 from flask_babel import Babel
+from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from gevent.monkey import is_module_patched
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from zammour.accounts.sessions import jwt_manager
+from zammour.accounts.sessions import load_user
 from zammour.core.adapters import Adapters
 from zammour.core.api import SPEC_OPTIONS, Api, Blueprint
 from zammour.core.clock import get_now
@@ -36,7 +37,10 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app = Flask("zammour", static_folder="web/static", static_url_path="/static")
     app.config.update(_build_flask_config(settings))
     app.extensions.update(
-        settings=settings, adapters=adapters, redis=create_redis_client(settings.redis_url)
+        settings=settings,
+        adapters=adapters,
+        redis=create_redis_client(settings.redis_url),
+        user_loader=load_user,
     )
 
     # Registered first, these hooks run before and after all others.
@@ -45,7 +49,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
-    jwt_manager.init_app(app)
+    JWTManager(app)
     limiter.init_app(app)
     _register_features(app)
     register_error_handlers(app)

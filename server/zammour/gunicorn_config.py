@@ -1,5 +1,7 @@
 """gunicorn settings, selected with `-c python:zammour.gunicorn_config`."""
 
+import gc
+import resource
 from typing import Any
 
 import gevent
@@ -16,7 +18,17 @@ graceful_timeout = 10
 control_socket_disable = True
 
 
+def raise_open_file_limit() -> None:
+    """Each connection takes a file descriptor, and the usual soft limit is 1,024."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    limit = max(soft_limit, 2 * worker_connections)
+    if hard_limit != resource.RLIM_INFINITY:
+        limit = min(limit, hard_limit)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (limit, hard_limit))
+
+
 def post_fork(_server: object, _worker: object) -> None:
+    raise_open_file_limit()
     set_wait_callback(_wait_for_postgres)
 
 
@@ -25,6 +37,8 @@ def post_worker_init(worker: Any) -> None:
     from zammour.health.socket_monitor import SocketMonitor
 
     gevent.spawn(SocketMonitor(worker.wsgi).run, is_serving=lambda: worker.alive)
+    # Modules and the map live as long as the process, so collections need not traverse them.
+    gc.freeze()
 
 
 def _wait_for_postgres(connection: Any) -> None:

@@ -1,10 +1,9 @@
 from typing import Any
 
-from flask_jwt_extended import get_current_user
 from marshmallow import fields
 
 from dev.factories.stores import create_store
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.schemas import CoordinateSchema, Schema
 from zammour.stores.models import Store

@@ -1,7 +1,5 @@
 from typing import Any
 
-from flask_jwt_extended import get_current_user
-
 from zammour.accounts import service
 from zammour.accounts.models import User
 from zammour.accounts.schemas import (
@@ -15,7 +13,7 @@ from zammour.accounts.schemas import (
 )
 from zammour.accounts.sessions import issue_token
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
-from zammour.core.access import allow_anonymous, require_user
+from zammour.core.access import allow_anonymous, get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.config import get_settings
 

@@ -1,27 +1,23 @@
-"""Session tokens. A token names an AuthSession row, which holds its expiry."""
+"""Sessions. Every request reads its AuthSession row, so a revocation takes effect at once."""
 
 from datetime import timedelta
 from functools import partial
-from typing import Any
 from uuid import UUID
 
-from flask import Response
-from flask_jwt_extended import JWTManager, create_access_token, get_jwt
+from flask import current_app
 from sqlalchemy import ColumnElement, delete, select, update
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
+from zammour.core.batching import Batcher
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.database import db
-from zammour.core.error_handlers import build_error_response
 from zammour.core.errors import UnauthorizedError
 from zammour.core.events import socketio
+from zammour.core.tokens import TokenClaims, sign_token, verify_request_token
 from zammour.core.transactions import insert_row, run_after_commit
 
-SESSION_CLAIM = "sid"
 RENEWAL_INTERVAL = timedelta(days=1)
-
-jwt_manager = JWTManager()
 
 
 def create_session(user: User) -> AuthSession:
@@ -29,21 +25,37 @@ def create_session(user: User) -> AuthSession:
 
 
 def issue_token(user: User) -> str:
-    claims = {SESSION_CLAIM: str(create_session(user).id)}
-    return create_access_token(str(user.id), additional_claims=claims, expires_delta=False)
+    return sign_token(TokenClaims(user.id, create_session(user).id))
 
 
 def authenticate_session(session_id: UUID) -> AuthSession:
     """Return the unexpired session and renew it, or raise UnauthorizedError."""
-    now = get_now()
     session = db.session.get(AuthSession, session_id)
-    if session is None or session.expires_at <= now or session.user.suspended_at:
-        raise UnauthorizedError("unauthorized", "The session has expired or was revoked")
-    if now + _get_lifetime() - session.expires_at >= RENEWAL_INTERVAL:
-        # Unlike an attribute change, this tolerates a row that a concurrent request has deleted.
-        renewal = update(AuthSession).filter_by(id=session_id)
-        db.session.execute(renewal.values(expires_at=now + _get_lifetime()))
+    if session is None or not _renew_if_valid(session):
+        raise _build_session_error()
     return session
+
+
+def load_user(session_id: UUID) -> User:
+    return authenticate_session(session_id).user
+
+
+def _load_users(session_ids: list[UUID]) -> dict[UUID, User]:
+    # The order keeps the renewals of two batches from deadlocking.
+    statement = select(AuthSession).where(AuthSession.id.in_(session_ids)).order_by(AuthSession.id)
+    sessions = db.session.scalars(statement).all()
+    return {session.id: session.user for session in sessions if _renew_if_valid(session)}
+
+
+session_batcher = Batcher(_load_users)
+
+
+def load_user_in_batch(session_id: UUID) -> User:
+    """Like load_user, but concurrent requests share one query, and the user is detached."""
+    users_by_session_id = session_batcher.submit_item(current_app, session_id)
+    if session_id not in users_by_session_id:
+        raise _build_session_error()
+    return users_by_session_id[session_id]
 
 
 def revoke_session(session_id: UUID) -> None:
@@ -51,7 +63,7 @@ def revoke_session(session_id: UUID) -> None:
 
 
 def revoke_current_session() -> None:
-    revoke_session(UUID(get_jwt()[SESSION_CLAIM]))
+    revoke_session(verify_request_token().session_id)
 
 
 def revoke_user_sessions(user: User) -> None:
@@ -65,16 +77,21 @@ def _revoke_sessions(condition: ColumnElement[bool]) -> None:
     db.session.execute(delete(AuthSession).where(condition))
 
 
+def _renew_if_valid(session: AuthSession) -> bool:
+    now = get_now()
+    if session.expires_at <= now or session.user.suspended_at:
+        return False
+    expires_at = now + _get_lifetime()
+    if expires_at - session.expires_at >= RENEWAL_INTERVAL:
+        # Unlike an attribute change, this tolerates a row that a concurrent request has deleted.
+        renewal = update(AuthSession).filter_by(id=session.id)
+        db.session.execute(renewal.values(expires_at=expires_at))
+    return True
+
+
+def _build_session_error() -> UnauthorizedError:
+    return UnauthorizedError("unauthorized", "The session has expired or was revoked")
+
+
 def _get_lifetime() -> timedelta:
     return timedelta(days=get_settings().session_lifetime_days)
-
-
-@jwt_manager.user_lookup_loader
-def _load_user(_header: dict[str, Any], claims: dict[str, Any]) -> User:
-    return authenticate_session(UUID(claims[SESSION_CLAIM])).user
-
-
-@jwt_manager.unauthorized_loader
-@jwt_manager.invalid_token_loader
-def _reject_token(reason: str) -> Response:
-    return build_error_response(401, "unauthorized", reason)

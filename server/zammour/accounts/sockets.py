@@ -2,21 +2,19 @@
 
 from contextlib import suppress
 from typing import Any
-from uuid import UUID
 
 from flask import request
-from flask_jwt_extended import decode_token
 from flask_socketio import ConnectionRefusedError, join_room
-from jwt import PyJWTError
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 
 from zammour.accounts.models import AuthSession, SocketConnection
-from zammour.accounts.sessions import SESSION_CLAIM, authenticate_session
+from zammour.accounts.sessions import authenticate_session
 from zammour.core.database import db
 from zammour.core.error_handlers import OUTAGE_ERRORS
 from zammour.core.errors import UnauthorizedError
 from zammour.core.events import get_user_room, socketio
+from zammour.core.tokens import verify_token
 
 
 @socketio.on("connect")
@@ -46,8 +44,8 @@ def handle_disconnect(_reason: str) -> None:
 
 def _authenticate_socket(auth: Any) -> AuthSession:
     try:
-        return authenticate_session(UUID(decode_token(auth["token"])[SESSION_CLAIM]))
-    except (TypeError, KeyError, ValueError, PyJWTError, UnauthorizedError) as error:
+        return authenticate_session(verify_token(auth["token"]).session_id)
+    except (TypeError, KeyError, ValueError, UnauthorizedError) as error:
         raise ConnectionRefusedError("unauthorized") from error
 
 

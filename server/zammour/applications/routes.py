@@ -2,7 +2,6 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response
-from flask_jwt_extended import get_current_user
 
 from zammour.applications import service
 from zammour.applications.models import DriverApplication, PhotoKind
@@ -12,7 +11,7 @@ from zammour.applications.schemas import (
     CurrentApplicationSchema,
     PhotoUploadSchema,
 )
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.idempotency import make_idempotent
 from zammour.photos.service import allow_photo_upload, send_photo

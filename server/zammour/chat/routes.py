@@ -1,12 +1,10 @@
 from typing import Any
 from uuid import UUID
 
-from flask_jwt_extended import get_current_user
-
 from zammour.chat import service
 from zammour.chat.models import Message
 from zammour.chat.schemas import MessagePageSchema, MessageRequestSchema, MessageSchema
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.pagination import Page
 

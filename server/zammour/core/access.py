@@ -5,12 +5,16 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import wraps
 from typing import Any
+from uuid import UUID
 
-from flask_jwt_extended import get_current_user, verify_jwt_in_request
+from flask import current_app, g
 
 from zammour.core.errors import ForbiddenError
+from zammour.core.tokens import verify_request_token
 
 View = Callable[..., Any]
+# Returns the User of a session ID, or raises UnauthorizedError.
+UserLoader = Callable[[UUID], Any]
 
 
 class Role(StrEnum):
@@ -36,14 +40,24 @@ def allow_anonymous(view: View) -> View:
     return attach_access_rule(view, AccessRule(allows_anonymous=True))
 
 
-def require_role(role: Role | None) -> Callable[[View], View]:
+def get_current_user() -> Any:
+    """Return the User that the route's access rule authenticated."""
+    return g.current_user
+
+
+def _load_user(session_id: UUID) -> Any:
+    # create_app supplies the loader, because core does not import accounts.
+    return current_app.extensions["user_loader"](session_id)
+
+
+def require_role(role: Role | None, load_user: UserLoader = _load_user) -> Callable[[View], View]:
     """Require a valid Bearer token and, unless `role` is None, that role."""
 
     def decorate(view: View) -> View:
         @wraps(view)
         def authorize_request(*args: Any, **kwargs: Any) -> Any:
-            verify_jwt_in_request()
-            if role and role not in get_current_user().roles:
+            g.current_user = load_user(verify_request_token().session_id)
+            if role and role not in g.current_user.roles:
                 raise ForbiddenError("role_required", f"This call requires the {role} role")
             return view(*args, **kwargs)
 

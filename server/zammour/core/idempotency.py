@@ -5,11 +5,10 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, jsonify, make_response, request
-from flask_jwt_extended import get_current_user
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from zammour.core.access import View
+from zammour.core.access import View, get_current_user
 from zammour.core.database import db
 from zammour.core.errors import InvalidInputError
 from zammour.core.models import IdempotencyRecord

@@ -1,24 +1,19 @@
 """Rate limits. Every route shares one: per user, or per address for anonymous callers."""
 
-from contextlib import suppress
-
-from flask import g, request
-from flask_jwt_extended import decode_token
 from flask_limiter import ApplicationLimit, Limiter
 from flask_limiter.util import get_remote_address
-from jwt import PyJWTError
 
 from zammour.core.config import get_settings
+from zammour.core.errors import UnauthorizedError
+from zammour.core.tokens import verify_request_token
 
 
 def _get_token_user_id() -> str | None:
     """Check the signature, or a forged token could use up another user's allowance."""
-    if "token_user_id" not in g:
-        g.token_user_id = None
-        token = request.headers.get("Authorization", "").removeprefix("Bearer ")
-        with suppress(PyJWTError):
-            g.token_user_id = decode_token(token)["sub"]
-    return g.token_user_id
+    try:
+        return str(verify_request_token().user_id)
+    except UnauthorizedError:
+        return None
 
 
 def _get_caller_key() -> str:

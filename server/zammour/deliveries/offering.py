@@ -10,7 +10,7 @@ from zammour.dispatch.availability import find_available_drivers
 from zammour.dispatch.job_requests import JobRequest, publish_job_request
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import (
-    build_overdue_condition,
+    IS_OVERDUE,
     calculate_offer_deadline,
     close_offer,
     create_offer,
@@ -20,7 +20,7 @@ from zammour.geo.routing import find_route
 
 def offer_order(order: DeliveryOrder) -> Offer | None:
     """Return a new offer of the locked `order`, unless one is pending or no driver is free."""
-    close_offer((Offer.delivery_id == order.id) & build_overdue_condition(), OfferState.EXPIRED)
+    close_offer((Offer.delivery_id == order.id) & IS_OVERDUE, OfferState.EXPIRED)
     earlier_offers = db.session.scalars(select(Offer).where(Offer.delivery_id == order.id)).all()
     if any(offer.state == OfferState.PENDING for offer in earlier_offers):
         return None

@@ -3,6 +3,7 @@
 import json
 from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +14,8 @@ from zammour.geo.routing import Route
 ENTRY_LIFETIME_SECONDS = 300
 TOMBSTONE = ""
 TOMBSTONE_LIFETIME_SECONDS = 10
+# One for each job in progress. Idle drivers share an entry.
+PARSED_ENTRY_COUNT = 2_000
 
 
 @dataclass(frozen=True)
@@ -53,6 +56,7 @@ def cache_assignments(assignments: Mapping[UUID, Assignment]) -> None:
     pipeline.execute()
 
 
+@lru_cache(PARSED_ENTRY_COUNT)
 def _parse_assignment(document: str) -> Assignment:
     values = json.loads(document)
     route = values.pop("tracked_route")

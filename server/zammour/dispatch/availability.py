@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ARRAY, Uuid, bindparam, exists, func, select
 from sqlalchemy.orm import contains_eager
 
 from zammour.accounts.models import User
@@ -14,7 +14,7 @@ from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
-from zammour.dispatch.offers import build_overdue_condition
+from zammour.dispatch.offers import IS_OVERDUE
 from zammour.drivers.live_positions import filter_seen_drivers, find_nearest_driver_ids, load_tracks
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.geo.coverage import is_covered
@@ -23,6 +23,30 @@ from zammour.geo.routing import estimate_durations
 MAX_NEARBY_DRIVERS = 20
 # Three decimals are about 100 m.
 PUBLIC_COORDINATE_DECIMALS = 3
+
+CANDIDATES = (
+    func.unnest(bindparam("driver_ids", type_=ARRAY(Uuid)))
+    .table_valued("driver_id", with_ordinality="position")
+    .render_derived()
+)
+HAS_OPEN_OFFER = exists().where(
+    Offer.driver_id == DriverProfile.user_id,
+    Offer.state.in_(OPEN_OFFER_STATES),
+    ~IS_OVERDUE,
+)
+AVAILABLE_PROFILES_STATEMENT = (
+    select(DriverProfile)
+    .join(CANDIDATES, CANDIDATES.c.driver_id == DriverProfile.user_id)
+    .join(DriverProfile.user)
+    .options(contains_eager(DriverProfile.user))
+    .where(
+        DriverProfile.status == DriverStatus.ONLINE,
+        User.roles.contains([Role.DRIVER]),
+        ~HAS_OPEN_OFFER,
+    )
+    .order_by(CANDIDATES.c.position)
+    .limit(MAX_NEARBY_DRIVERS)
+)
 
 
 class AvailableDriver(NamedTuple):
@@ -70,7 +94,7 @@ def find_available_drivers(
             [driver_id for driver_id in candidate_ids if driver_id not in excluded_ids]
         )
         if len(drivers) >= MAX_NEARBY_DRIVERS or len(candidate_ids) < candidate_count:
-            return drivers[:MAX_NEARBY_DRIVERS]
+            return drivers
         candidate_count *= 4
 
 
@@ -84,29 +108,15 @@ def find_available_driver(driver_id: UUID, pickup: Coordinate) -> AvailableDrive
 
 
 def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDriver]:
+    """Return the first MAX_NEARBY_DRIVERS available drivers, in the order of `driver_ids`."""
     since_timestamp = get_now().timestamp() - get_settings().driver_presence_seconds
-    tracks = load_tracks(filter_seen_drivers(driver_ids, since_timestamp))
-    if not tracks:
+    seen_ids = filter_seen_drivers(driver_ids, since_timestamp)
+    if not seen_ids:
         return []
-    has_open_offer = exists().where(
-        Offer.driver_id == DriverProfile.user_id,
-        Offer.state.in_(OPEN_OFFER_STATES),
-        ~build_overdue_condition(),
-    )
-    statement = (
-        select(DriverProfile)
-        .join(DriverProfile.user)
-        .options(contains_eager(DriverProfile.user))
-        .where(
-            DriverProfile.user_id.in_(tracks),
-            DriverProfile.status == DriverStatus.ONLINE,
-            User.roles.contains([Role.DRIVER]),
-            ~has_open_offer,
-        )
-    )
-    profiles = {profile.user_id: profile for profile in db.session.scalars(statement)}
+    profiles = db.session.scalars(AVAILABLE_PROFILES_STATEMENT, {"driver_ids": seen_ids}).all()
+    tracks = load_tracks([profile.user_id for profile in profiles])
     return [
-        AvailableDriver(profiles[driver_id], track.fix.coordinate, track.heading)
-        for driver_id, track in tracks.items()
-        if driver_id in profiles
+        AvailableDriver(profile, track.fix.coordinate, track.heading)
+        for profile in profiles
+        if (track := tracks.get(profile.user_id))
     ]

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.core.clock import get_now
@@ -17,6 +17,11 @@ from zammour.dispatch.schemas import OfferStatusSchema
 from zammour.drivers.models import DriverStatus
 from zammour.drivers.service import lock_driver_profile, set_driver_status
 
+# The clock is read each time a statement runs.
+IS_OVERDUE = (Offer.state == OfferState.PENDING) & (
+    Offer.expires_at <= bindparam("now", callable_=get_now)
+)
+
 offer_status_schema = OfferStatusSchema()
 
 
@@ -24,14 +29,10 @@ def calculate_offer_deadline() -> datetime:
     return get_now() + timedelta(seconds=get_settings().offer_timeout_seconds)
 
 
-def build_overdue_condition() -> ColumnElement[bool]:
-    return (Offer.state == OfferState.PENDING) & (Offer.expires_at <= get_now())
-
-
 def find_open_offer(driver_id: UUID) -> Offer | None:
     """Return the driver's accepted offer, or the pending one unless it is overdue."""
     statement = select(Offer).where(
-        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~build_overdue_condition()
+        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~IS_OVERDUE
     )
     return db.session.scalar(statement)
 
@@ -44,7 +45,7 @@ def create_offer(
     delivery_id: UUID | None = None,
 ) -> Offer | None:
     """Return the new offer, or None when a concurrent offer to the driver won."""
-    close_offer((Offer.driver_id == driver_id) & build_overdue_condition(), OfferState.EXPIRED)
+    close_offer((Offer.driver_id == driver_id) & IS_OVERDUE, OfferState.EXPIRED)
     invalidate_assignment(driver_id)
     statement = insert(Offer).values(
         driver_id=driver_id, expires_at=expires_at, ride_id=ride_id, delivery_id=delivery_id

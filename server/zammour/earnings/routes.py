@@ -1,6 +1,4 @@
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import Role, require_role
+from zammour.core.access import Role, get_current_user, require_role
 from zammour.core.api import Blueprint
 from zammour.earnings.schemas import DailyEarningsSchema
 from zammour.earnings.service import DailyEarnings, calculate_today_earnings

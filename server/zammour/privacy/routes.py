@@ -1,6 +1,4 @@
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.privacy import deletion
 

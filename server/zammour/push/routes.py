@@ -1,8 +1,6 @@
 from typing import Any
 
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.push import service
 from zammour.push.schemas import PushTokenSchema

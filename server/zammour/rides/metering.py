@@ -19,6 +19,8 @@ from zammour.rides.models import DistanceSource, Ride, RideFix
 # A rider often boards or alights a short walk from the pin.
 ENDPOINT_ACCURACY_METERS = 200
 
+INSERT_FIXES_STATEMENT = insert(RideFix).on_conflict_do_nothing()
+
 
 def store_ride_fixes(fixes_by_ride_id: Mapping[UUID, Iterable[Fix]]) -> None:
     """Insert the fixes, skipping those that an earlier upload already stored."""
@@ -34,7 +36,7 @@ def store_ride_fixes(fixes_by_ride_id: Mapping[UUID, Iterable[Fix]]) -> None:
         for fix in fixes
     ]
     if rows:
-        db.session.execute(insert(RideFix).on_conflict_do_nothing(), rows)
+        db.session.connection().execute(INSERT_FIXES_STATEMENT, rows)
 
 
 def measure_ride_distance(ride: Ride) -> int | None:

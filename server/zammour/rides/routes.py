@@ -2,9 +2,8 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response, jsonify
-from flask_jwt_extended import get_current_user
 
-from zammour.core.access import Role, allow_anonymous, require_role, require_user
+from zammour.core.access import Role, allow_anonymous, get_current_user, require_role, require_user
 from zammour.core.api import Blueprint
 from zammour.core.idempotency import make_idempotent
 from zammour.core.pagination import Page

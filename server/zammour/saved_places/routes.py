@@ -1,8 +1,6 @@
 from uuid import UUID
 
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.pagination import Page
 from zammour.saved_places import service

@@ -1,6 +1,4 @@
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import Role, require_role
+from zammour.core.access import Role, get_current_user, require_role
 from zammour.core.api import Blueprint
 from zammour.core.pagination import Page
 from zammour.stores import service

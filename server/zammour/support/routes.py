@@ -1,9 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.idempotency import make_idempotent
 from zammour.core.pagination import Page, PageQuerySchema

@@ -3,6 +3,8 @@
 from contextlib import suppress
 from dataclasses import dataclass
 
+from flask import current_app
+
 from zammour.accounts.models import User
 from zammour.accounts.service import user_signing_out
 from zammour.core.clock import get_now
@@ -22,7 +24,7 @@ from zammour.rides.booking import build_ride_request
 from zammour.rides.cancellation import decline_ride
 from zammour.rides.models import Ride
 from zammour.tracking.assignments import DriverJob, fetch_driver_jobs
-from zammour.tracking.ingest import record_fixes
+from zammour.tracking.ingest import submit_fixes
 
 
 @dataclass(frozen=True)
@@ -43,7 +45,7 @@ def get_driver_state(driver: User) -> DriverState:
 
 def upload_fixes(driver: User, fixes: list[Fix]) -> JobRequest | None:
     """Record `fixes`, and return the pending offer for a phone that has no socket."""
-    assignment = record_fixes({driver.id: fixes}).get(driver.id)
+    assignment = submit_fixes(current_app, driver.id, fixes)
     if assignment and assignment.has_pending_offer:
         return _build_pending_request(fetch_driver_jobs([driver.id])[driver.id])
     return None

@@ -1,8 +1,12 @@
-"""Location ingest. The socket event and the HTTP route both call `record_fixes`."""
+"""Location ingest. The socket event and the HTTP route both call `submit_fixes`."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
+from flask import Flask
+
+from zammour.core.batching import Batcher
 from zammour.core.clock import get_now
 from zammour.core.events import get_user_room, socketio
 from zammour.dispatch.assignment_cache import Assignment
@@ -20,6 +24,21 @@ MAX_FIX_AGE_SECONDS = 86_400
 MAX_LATITUDE = 85
 
 position_schema = DriverPositionSchema()
+
+
+def _record_uploads(uploads: list[tuple[UUID, list[Fix]]]) -> dict[UUID, Assignment]:
+    fixes_by_user_id = defaultdict(list)
+    for user_id, fixes in uploads:
+        fixes_by_user_id[user_id].extend(fixes)
+    return record_fixes(fixes_by_user_id)
+
+
+upload_batcher = Batcher(_record_uploads)
+
+
+def submit_fixes(app: Flask, user_id: UUID, fixes: list[Fix]) -> Assignment | None:
+    """Block until `fixes` are committed. Return None when the user is not a driver."""
+    return upload_batcher.submit_item(app, (user_id, fixes)).get(user_id)
 
 
 def record_fixes(fixes_by_user_id: Mapping[UUID, Iterable[Fix]]) -> dict[UUID, Assignment]:

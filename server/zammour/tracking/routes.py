@@ -1,8 +1,7 @@
 from typing import Any
 
-from flask_jwt_extended import get_current_user
-
-from zammour.core.access import Role, require_role
+from zammour.accounts.sessions import load_user_in_batch
+from zammour.core.access import Role, get_current_user, require_role
 from zammour.core.api import Blueprint
 from zammour.core.rate_limits import limiter
 from zammour.core.request_logging import skip_access_log
@@ -31,7 +30,7 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 
 @blueprint.post("/driver/locations")
-@require_role(Role.DRIVER)
+@require_role(Role.DRIVER, load_user_in_batch)
 @limiter.exempt
 @skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)

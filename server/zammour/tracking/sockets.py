@@ -11,7 +11,7 @@ from marshmallow import ValidationError
 from zammour.core.error_handlers import OUTAGE_ERRORS
 from zammour.core.events import socketio
 from zammour.pricing.fixes import Fix
-from zammour.tracking.batching import FixBatcher
+from zammour.tracking.ingest import submit_fixes
 from zammour.tracking.schemas import FixSchema, FixUploadSchema
 
 fix_schema = FixSchema()
@@ -21,17 +21,16 @@ fix_upload_schema = FixUploadSchema()
 def register_location_handler(app: Flask) -> None:
     """Register on the underlying server, which builds no Flask request context per event."""
     server = socketio.server
-    batcher = FixBatcher(app)
 
     def handle_location(socket_id: str, payload: Any = None, *_extra_arguments: Any) -> Any:
         try:
             fixes = _parse_fixes(payload)
-            is_driver = batcher.submit_fixes(server.get_session(socket_id)["user_id"], fixes)
+            assignment = submit_fixes(app, server.get_session(socket_id)["user_id"], fixes)
         except ValidationError as error:
             return _build_refusal("invalid_input", f"Validation failed: {error.messages}")
         except OUTAGE_ERRORS:
             return _build_refusal("service_unavailable", "PostgreSQL or Redis is unavailable")
-        if not is_driver:
+        if assignment is None:
             return _build_refusal("role_required", "This event requires the driver role")
         return {"error": None}
 

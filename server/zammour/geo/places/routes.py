@@ -1,9 +1,8 @@
 from typing import Any
 
 from flask import request
-from flask_jwt_extended import get_current_user
 
-from zammour.core.access import require_user
+from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import Locale

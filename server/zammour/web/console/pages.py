@@ -16,18 +16,31 @@ from zammour.support.models import Ticket, TicketState
 
 EntityT = TypeVar("EntityT", bound=Entity)
 
+PENDING_CONDITIONS_BY_SECTION = {
+    "applications": DriverApplication.state == ApplicationState.SUBMITTED,
+    "tickets": Ticket.state == TicketState.OPEN,
+}
+PENDING_COUNTS_STATEMENT = select(
+    *(
+        select(func.count()).where(condition).label(section)
+        for section, condition in PENDING_CONDITIONS_BY_SECTION.items()
+    )
+)
+
+page_query_schema = PageQuerySchema()
+
 
 def render_page(template_name: str, **context: Any) -> ResponseReturnValue:
     """Render a page. A successful POST redirects, so a POST that renders one was refused."""
     if "reviewer" in g:
-        context["pending_counts"] = _count_pending_items()
+        context["pending_counts"] = db.session.execute(PENDING_COUNTS_STATEMENT).mappings().one()
     status_code = g.get("refusal_status_code", 422) if request.method == "POST" else 200
     return render_template(f"console/{template_name}", **context), status_code
 
 
 def get_request_cursor() -> Cursor | None:
     try:
-        return PageQuerySchema().load(request.args)["cursor"]
+        return page_query_schema.load(request.args)["cursor"]
     except ValidationError:
         abort(404)
 
@@ -35,14 +48,3 @@ def get_request_cursor() -> Cursor | None:
 def select_item(model: type[EntityT], row_id: UUID | None, page: Page[EntityT]) -> EntityT | None:
     """Return the row for the detail pane: the requested one, or else the first of `page`."""
     return get_row(model, model.id == row_id) if row_id else next(iter(page.items), None)
-
-
-def _count_pending_items() -> dict[str, int]:
-    conditions_by_section = {
-        "applications": DriverApplication.state == ApplicationState.SUBMITTED,
-        "tickets": Ticket.state == TicketState.OPEN,
-    }
-    return {
-        section: db.session.scalars(select(func.count()).where(condition)).one()
-        for section, condition in conditions_by_section.items()
-    }
