@@ -97,6 +97,32 @@ def test_villages_that_share_an_alternative_name_stay_separate(import_ways):
     assert {"Zanbak", "Tulipe"} <= {result.name for result in find_results("tulipe")}
 
 
+@pytest.mark.parametrize(
+    ("amenity", "name", "expected_count"),
+    [("hospital", "Zanbak", 1), ("pharmacy", "Zanbak Pharmacy", 2)],
+)
+def test_generic_word_separates_only_minor_places(import_ways, amenity, name, expected_count):
+    node_tags = {
+        build_coordinate(0, 100): {"amenity": "hospital", "name": "Zanbak Hospital"},
+        build_coordinate(0, 200): {"amenity": amenity, "name": name},
+    }
+
+    import_ways(ROAD, node_tags=node_tags)
+
+    assert len(find_results("zanbak")) == expected_count
+
+
+def test_results_omit_name_that_differs_only_by_accents(import_ways):
+    node_tags = {
+        build_coordinate(0, 100): {"amenity": "cafe", "name": "Zanbak"},
+        build_coordinate(0, 110): {"shop": "bakery", "name": "Zânbak"},
+    }
+
+    import_ways(ROAD, node_tags=node_tags)
+
+    assert len(find_results("zanbak")) == 1
+
+
 def test_imported_place_replaces_its_bundled_duplicate(import_node):
     import_node({"place": "city", "name": "Tyre"}, IMPORTED_TYRE)
 

@@ -172,6 +172,39 @@ def test_neighbourhood_with_its_city_finds_the_neighbourhood():
     assert search_names("hamra beirut")[0] == "Hamra"
 
 
+@pytest.mark.parametrize("query", ["3al hamra", "7ad el hamra", "ع الحمرا"])
+def test_ignores_colloquial_prepositions(query):
+    assert search_names(query)[0] == "Hamra"
+
+
+@pytest.mark.parametrize("query", ["mar", "مار"])
+def test_short_generic_word_is_read_as_prefix(query):
+    assert "Mar Mikhael" in search_names(query)[:4]
+
+
+def test_short_prefix_ranks_nearby_neighbourhood_above_distant_town():
+    names = search_names("mar")
+
+    assert names.index("Mar Mikhael") < names.index("Marjayoun")
+
+
+def test_short_prefix_ranks_displayed_name_above_alias():
+    named = build_place("Zanbak")
+    aliased = build_place("Lily", importance=0.3)._replace(aliases=("Zanzour",))
+
+    assert find_first_place([aliased, named], "zan") == named
+
+
+@pytest.mark.parametrize("query", ["qqqqxx", "jjjkkk", "aaaaab", "qwerty", "asdf", "poiuy", "شسيب"])
+def test_keyboard_noise_finds_nothing(query):
+    assert search_names(query) == []
+
+
+@pytest.mark.parametrize("query", ["hamraaaa", "الحمراااا"])
+def test_finds_name_with_repeated_letter(query):
+    assert search_names(query)[0] == "Hamra"
+
+
 @pytest.mark.parametrize(
     "query", ["xkqzvw", "asdfgh", "zzzz", "ضصثقف", "xkqzvw street", "?!", "🛺"]
 )

@@ -46,13 +46,11 @@ def _group_duplicates(
 ) -> tuple[int, np.ndarray]:
     """Connect the places of one type that share a name and lie within that type's radius."""
     positions = project_to_meters([place.coordinate for place in places]).tolist()
-    identity_numbers: dict[tuple[str, str], int] = {}
+    identity_numbers: dict[tuple[str, ...], int] = {}
     points, place_indices = [], []
     for place_index, (place, (x, y)) in enumerate(zip(places, positions, strict=True)):
         radius = _get_merge_radius(place)
-        place_type = "settlement" if place.is_settlement else place.kind
-        names = names_by_place[place_index]
-        for identity in {(place_type, _build_identity_key(name)) for name in names}:
+        for identity in _list_identities(place, names_by_place[place_index]):
             # The third axis keeps different identities more than one radius apart.
             identity_number = identity_numbers.setdefault(identity, len(identity_numbers))
             points.append((x / radius, y / radius, 2 * identity_number))
@@ -73,18 +71,28 @@ def _get_merge_radius(place: Place) -> int:
     return POINT_OF_INTEREST_RADIUS_METERS
 
 
-def _build_identity_key(name: str) -> str:
-    """Return a key that "Hamra Street", "Rue Hamra" and "شارع الحمرا" share."""
-    words = remove_stop_words(split_words(name))
-    category_keys = sorted(keys[0] for keys in map(get_category_keys, words) if keys)
+def _list_identities(place: Place, names: list[str]) -> set[tuple[str, ...]]:
+    """Return keys such as the one that "Hamra Street", "Rue Hamra" and "شارع الحمرا" share."""
+    place_type = "settlement" if place.is_settlement else place.kind
+    identities: set[tuple[str, ...]] = set()
+    for name in names:
+        words = remove_stop_words(split_words(name))
+        specific_key = _build_specific_key(words)
+        category_keys = sorted(keys[0] for keys in map(get_category_keys, words) if keys)
+        identities.add((place_type, specific_key, *category_keys))
+        if place.is_major_landmark:  # The hospital "Rizk" is Rizk Hospital, not Rizk Pharmacy.
+            identities.add((place_type, specific_key, "major"))
+    return identities
+
+
+def _build_specific_key(words: list[str]) -> str:
+    """Return one key for all spellings of the `words` that are not generic."""
     key = build_phonetic_key(
         "".join(remove_arabic_article(word) for word in words if not get_category_keys(word))
     )
     skeleton = build_skeleton(key)
     numbers = filter(str.isdigit, words)
-    return " ".join(
-        [skeleton if len(skeleton) >= MIN_SKELETON_LENGTH else key, *category_keys, *numbers]
-    )
+    return " ".join([skeleton if len(skeleton) >= MIN_SKELETON_LENGTH else key, *numbers])
 
 
 def _collect_groups(

@@ -21,6 +21,7 @@ MIN_QUERY_SIMILARITY = 0.6
 COVERAGE_WEIGHT = 0.3
 GENERIC_QUERY_COVERAGE = 0.5
 MIN_ABBREVIATION_LENGTH = 4
+MAX_SHORT_PREFIX_LENGTH = 3
 
 
 class SpanMatches(NamedTuple):
@@ -43,6 +44,7 @@ class NameMatches:
     names_by_word: list[np.ndarray]  # Every name that each word matches, candidate or not.
     similarities: np.ndarray
     coverages: np.ndarray
+    short_prefix: str | None  # The whole query, if it is too short to identify a name.
 
     def calculate_scores(self, rows: slice, columns: np.ndarray | slice) -> np.ndarray:
         """Return 1 where the words in `rows` are the whole name, and 0 where too few match."""
@@ -62,14 +64,22 @@ def match_names(index: TermIndex, query: str) -> NameMatches | None:
     words = remove_stop_words(all_words)
     if not words:
         return None
-    is_generic_word = np.array([bool(get_category_keys(word)) for word in words])
+    is_short = len(words) == 1 and len(words[0]) <= MAX_SHORT_PREFIX_LENGTH
+    # Alone, "mar" starts Mar Mikhael or Marjayoun, and does not ask for every saint.
+    is_generic_word = np.array([bool(get_category_keys(word)) and not is_short for word in words])
     spans = [_match_span(index, *span, is_generic_word) for span in _list_spans(words, all_words)]
     name_indices = _select_candidates(spans, is_generic_word)
     similarities, coverages = _build_matrices(spans, name_indices, len(words))
     word_weights = np.array([_calculate_word_weight(word) for word in words])
     names_by_word = [span.name_indices for span in spans[: len(words)]]
     return NameMatches(
-        name_indices, word_weights, is_generic_word, names_by_word, similarities, coverages
+        name_indices,
+        word_weights,
+        is_generic_word,
+        names_by_word,
+        similarities,
+        coverages,
+        short_prefix=words[0] if is_short else None,
     )
 
 
@@ -98,6 +108,7 @@ def _match_span(
     term_indices, similarities = match_word(
         index,
         text,
+        is_generic=end - start == 1 and is_generic_word[start],
         allows_prefix=is_last or may_be_abbreviated,
         allows_typo=not is_generic_word[start:end].any(),
     )

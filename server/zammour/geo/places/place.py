@@ -4,6 +4,8 @@ from typing import NamedTuple
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
 
+MAJOR_LANDMARK_IMPORTANCE = 0.45
+
 
 class PlaceKind(StrEnum):
     TOWN = "town"
@@ -53,3 +55,8 @@ class Place(NamedTuple):
     @property
     def is_point_of_interest(self) -> bool:
         return not self.is_settlement and self.kind != PlaceKind.STREET
+
+    @property
+    def is_major_landmark(self) -> bool:
+        """A hospital, a university, a mall, or a point of interest that is as well known."""
+        return self.is_point_of_interest and self.importance >= MAJOR_LANDMARK_IMPORTANCE

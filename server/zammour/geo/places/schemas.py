@@ -10,11 +10,6 @@ from zammour.geo.places.place import PlaceKind
 MAX_QUERY_LENGTH = 200
 
 
-class AddressSchema(LatLngSchema):
-    name = fields.Nested(LocalizedTextSchema, required=True)
-    area = fields.Nested(LocalizedTextSchema, required=True)
-
-
 class PlaceQuerySchema(Schema):
     """Loads the `query` and `origin` arguments of `search_places`."""
 

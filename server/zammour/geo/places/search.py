@@ -1,6 +1,7 @@
 """Ranks places by how well they match a query, their importance and their distance."""
 
 from collections.abc import Iterator
+from typing import NamedTuple
 
 import numpy as np
 
@@ -8,11 +9,27 @@ from zammour.core.coordinates import Coordinate
 from zammour.geo.places.areas import estimate_radius_meters
 from zammour.geo.places.gazetteer import Gazetteer
 from zammour.geo.places.name_matching import NameMatches, match_names
+from zammour.geo.places.normalization import (
+    is_arabic,
+    remove_arabic_article,
+    remove_stop_words,
+    split_words,
+)
+from zammour.geo.places.place import Place
 from zammour.geo.places.projection import project_to_meters
 
-IMPORTANCE_WEIGHT = 0.25
-PROXIMITY_WEIGHT = 0.08
+
+class RankWeights(NamedTuple):
+    importance: float
+    proximity: float
+
+
+DEFAULT_WEIGHTS = RankWeights(importance=0.25, proximity=0.08)
+# Hundreds of names match a short prefix about equally well.
+SHORT_PREFIX_WEIGHTS = RankWeights(importance=0.35, proximity=0.16)
 HALF_PROXIMITY_METERS = 5_000
+DISPLAYED_PREFIX_BONUS = 0.12
+MAX_BONUS_CANDIDATE_COUNT = 50
 MAX_RANKED_NAME_COUNT = 100
 
 MIN_AREA_SCORE = 0.75
@@ -34,12 +51,23 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
         return []
     readings = [_score_names(gazetteer, matches, ALL), *_score_area_readings(gazetteer, matches)]
     place_indices, scores = map(np.concatenate, zip(*readings, strict=True))
-    scores += IMPORTANCE_WEIGHT * gazetteer.importances[place_indices]
+    weights = SHORT_PREFIX_WEIGHTS if matches.short_prefix else DEFAULT_WEIGHTS
+    scores += weights.importance * gazetteer.importances[place_indices]
     if origin:
         distances = gazetteer.measure_distances(place_indices, project_to_meters([origin])[0])
-        scores += PROXIMITY_WEIGHT / (1 + distances / HALF_PROXIMITY_METERS)
+        scores += weights.proximity / (1 + distances / HALF_PROXIMITY_METERS)
+    if matches.short_prefix:
+        for index in np.argsort(-scores)[:MAX_BONUS_CANDIDATE_COUNT]:
+            if _has_displayed_prefix(gazetteer.places[place_indices[index]], matches.short_prefix):
+                scores[index] += DISPLAYED_PREFIX_BONUS
     best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
     return list(dict.fromkeys(place_indices[best_first].tolist()))
+
+
+def _has_displayed_prefix(place: Place, prefix: str) -> bool:
+    """Return whether `prefix` starts the displayed name, rather than an alias or a later word."""
+    words = remove_stop_words(split_words(place.name_ar if is_arabic(prefix) else place.name_en))
+    return remove_arabic_article("".join(words)).startswith(prefix)
 
 
 def _score_names(
@@ -72,7 +100,7 @@ def _list_splits(word_count: int) -> Iterator[tuple[slice, slice]]:
 def _select_best_areas(
     gazetteer: Gazetteer, place_indices: np.ndarray, scores: np.ndarray
 ) -> list[tuple[int, float]]:
-    ranks = scores + IMPORTANCE_WEIGHT * gazetteer.importances[place_indices]
+    ranks = scores + DEFAULT_WEIGHTS.importance * gazetteer.importances[place_indices]
     scores_by_area: dict[int, float] = {}
     for position in np.argsort(-ranks):
         if scores[position] >= MIN_AREA_SCORE:

@@ -5,6 +5,7 @@ from zammour.core.locales import Locale, LocalizedText
 from zammour.core.pagination import Page
 from zammour.geo.coverage import is_covered
 from zammour.geo.places.indexing import get_gazetteer
+from zammour.geo.places.normalization import split_words
 from zammour.geo.places.place import PlaceKind
 from zammour.geo.places.reverse_geocoding import reverse_geocode
 from zammour.geo.places.search import rank_places
@@ -39,13 +40,13 @@ class PlaceResult:
 def search_places(query: str, origin: Coordinate | None, locale: Locale) -> Page[PlaceResult]:
     """Return the best matches for `query`, without two that read the same in `locale`."""
     gazetteer = get_gazetteer()
-    results: dict[tuple[str, str], PlaceResult] = {}
+    results: dict[tuple[str, ...], PlaceResult] = {}
     for place_index in rank_places(gazetteer, query, origin):
         place = gazetteer.places[place_index]
         areas = gazetteer.describe_area(place_index)
         distance = round(calculate_distance_meters(origin, place.coordinate)) if origin else None
         result = PlaceResult(place.name, areas, place.kind, place.lat, place.lng, locale, distance)
-        results.setdefault((result.name.casefold(), result.area), result)
+        results.setdefault((*split_words(result.name), result.area), result)
         if len(results) == MAX_RESULT_COUNT:
             break
     return Page(list(results.values()))

@@ -3,7 +3,7 @@
 # Articles, with their forms before Arabic sun letters, and prepositions.
 STOP_WORDS = (
     "al el il ul ad ed an en ar er as es at et az ez ash ech esh ej "
-    "the of in and near de du des la le les ال في قرب"
+    "the of in and near de du des la le les ال في قرب ع حد جنب عند 3a 3al 7ad janb 3end"
 )
 
 # Each line lists synonyms. Its first word names the category.

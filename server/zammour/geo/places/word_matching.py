@@ -7,6 +7,7 @@ import numpy as np
 from rapidfuzz.distance import Indel
 from rapidfuzz.process import cdist
 
+from zammour.geo.places.keyboard_noise import is_keyboard_noise
 from zammour.geo.places.normalization import (
     KEY_ALPHABET,
     build_phonetic_key,
@@ -21,12 +22,13 @@ from zammour.geo.places.term_index import TermIndex
 TermMatches = tuple[np.ndarray, np.ndarray]
 
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
-# The key of "zzzz" has one letter, and would match initials and prefixes.
-ONE_REPEATED_LETTER = re.compile(r"(.)\1{2,}")
 ALTERNATIVE_READING_FACTOR = 0.95
 TYPO_SIMILARITY = 0.8
 MIN_SPELLING_RATIO = 0.6
+MIN_PREFIX_SPELLING_RATIO = 0.7
 MIN_PREFIX_LENGTH = 2
+# A shorter key, such as that of "zzzz", would match initials.
+MIN_CORRECTED_KEY_LENGTH = 3
 MIN_SKELETON_LENGTH = 2
 MIN_SKELETON_PREFIX_LENGTH = 3
 TYPO_WORD_LENGTHS = range(4, 21)
@@ -36,23 +38,28 @@ DIGRAPH_LETTERS = "chk"
 
 
 def match_word(
-    index: TermIndex, word: str, *, allows_prefix: bool, allows_typo: bool
+    index: TermIndex, word: str, *, is_generic: bool, allows_prefix: bool, allows_typo: bool
 ) -> TermMatches:
     """Return the matches of `word`, in which a term may appear more than once."""
-    if word.isdigit() or ONE_REPEATED_LETTER.fullmatch(word):
+    if word.isdigit():
         return _match_terms(index, {word}, 1)
-    matches = list(_match_readings(index, word, allows_prefix and len(word) >= MIN_PREFIX_LENGTH))
+    if is_keyboard_noise(word):  # "Hamraaa" is Hamra, but "qwerty" is not an attempt at Qraita.
+        return _match_corrected_keys(index, {build_phonetic_key(remove_arabic_article(word))}, 1)
+    allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
+    matches = list(_match_readings(index, word, allows_prefix, is_generic))
     if allows_typo and len(word) in TYPO_WORD_LENGTHS:
-        matches.append(_match_terms(index, _list_typo_keys(word), TYPO_SIMILARITY))
+        matches.append(_match_corrected_keys(index, _list_typo_keys(word), TYPO_SIMILARITY))
     term_indices, similarities = zip(*matches, strict=True)
     return np.concatenate(term_indices), np.concatenate(similarities)
 
 
-def _match_readings(index: TermIndex, word: str, allows_prefix: bool) -> Iterator[TermMatches]:
-    category_keys = get_category_keys(word)
+def _match_readings(
+    index: TermIndex, word: str, allows_prefix: bool, is_generic: bool
+) -> Iterator[TermMatches]:
+    category_keys = get_category_keys(word) if is_generic else []
     yield _match_terms(index, set(category_keys), 1)
     # A generic word is spelled correctly: "port" is not an attempt at Beirut.
-    is_specific = not category_keys
+    is_specific = not is_generic
     for key, factor in _list_readings(word).items():
         for term_indices, similarities in _match_key(index, key, allows_prefix, is_specific):
             yield term_indices, similarities * factor
@@ -94,13 +101,19 @@ def _match_terms(index: TermIndex, terms: set[str], similarity: float) -> TermMa
     return np.array(term_indices, int), np.full(len(term_indices), similarity)
 
 
+def _match_corrected_keys(index: TermIndex, keys: set[str], similarity: float) -> TermMatches:
+    term_indices, similarities = _match_terms(index, keys, similarity)
+    is_long_enough = index.term_lengths[term_indices] >= MIN_CORRECTED_KEY_LENGTH
+    return term_indices[is_long_enough], similarities[is_long_enough]
+
+
 def _compare_spellings(
     index: TermIndex, key: str, term_indices: np.ndarray, max_length: int | None = None
 ) -> TermMatches:
     """Score terms that have the consonants of `key` by how well their vowels agree."""
     terms = [index.terms[term_index][:max_length] for term_index in term_indices.tolist()]
     ratios = cdist([key], terms, scorer=Indel.normalized_similarity)[0]
-    is_similar = ratios >= MIN_SPELLING_RATIO
+    is_similar = ratios >= (MIN_PREFIX_SPELLING_RATIO if max_length else MIN_SPELLING_RATIO)
     return term_indices[is_similar], 0.5 + 0.47 * ratios[is_similar]
 
 
