@@ -1,6 +1,5 @@
 import pytest
-from hypothesis import given, settings
-from hypothesis import strategies as st
+from hypothesis import given, settings, strategies
 
 from tests.helpers.trips import AIRPORT, move_south
 from zammour.core.coordinates import calculate_distance_meters
@@ -46,21 +45,21 @@ def calculate_final_fare(fixes):
     return ride.final_fare_lbp
 
 
-@st.composite
+@strategies.composite
 def generate_trace(draw):
     """Return a trip at any speed, plus arbitrary fixes that may share its timestamps."""
-    meters_per_second = draw(st.integers(0, 30))
+    meters_per_second = draw(strategies.integers(0, 30))
     trace = [
         Fix(timestamp, move_south(timestamp * meters_per_second), 10)
         for timestamp in range(0, TRIP_SECONDS + 1, 20)
     ]
-    arbitrary_fixes = st.builds(
+    arbitrary_fixes = strategies.builds(
         Fix,
-        st.sampled_from(range(-20, TRIP_SECONDS + 21, 10)),
-        st.integers(0, 9_000).map(move_south),
-        st.integers(0, 80),
+        strategies.sampled_from(range(-20, TRIP_SECONDS + 21, 10)),
+        strategies.integers(0, 9_000).map(move_south),
+        strategies.integers(0, 80),
     )
-    return trace + draw(st.lists(arbitrary_fixes, max_size=8))
+    return trace + draw(strategies.lists(arbitrary_fixes, max_size=8))
 
 
 def test_clean_trace_measures_true_distance():
@@ -69,6 +68,12 @@ def test_clean_trace_measures_true_distance():
 
 def test_drift_while_parked_adds_nothing():
     drift = [Fix(time, move_south(1_200 + time % 10 * 3), 10) for time in range(205, 501, 5)]
+
+    assert measure_trace(build_trace(0, 200) + drift) == 1_200
+
+
+def test_drift_within_reported_accuracy_adds_nothing():
+    drift = [Fix(time, move_south(1_180 + time % 10 * 8), 35) for time in range(205, 501, 5)]
 
     assert measure_trace(build_trace(0, 200) + drift) == 1_200
 
@@ -119,10 +124,10 @@ def test_poorly_covered_trip_is_not_measured(fixes):
 
 
 @use_seeded_examples
-@given(generate_trace(), st.data())
+@given(generate_trace(), strategies.data())
 def test_duplicated_or_reordered_fixes_never_change_fare(trace, data):
-    duplicates = data.draw(st.lists(st.sampled_from(trace)))
-    altered_trace = data.draw(st.permutations(trace + duplicates))
+    duplicates = data.draw(strategies.lists(strategies.sampled_from(trace)))
+    altered_trace = data.draw(strategies.permutations(trace + duplicates))
 
     assert calculate_final_fare(altered_trace) == calculate_final_fare(trace)
 

@@ -30,10 +30,11 @@ def measure_trip_distance(
         return None
 
     trace = [fix for segment in segments for fix in segment]
+    # The endpoints are pins, not measurements, so their accuracy must not hide a short bridge.
     if _is_gap(start, trace[0], limits):
-        trace.insert(0, start)
+        trace.insert(0, start._replace(accuracy_meters=0))
     if _is_gap(trace[-1], end, limits):
-        trace.append(end)
+        trace.append(end._replace(accuracy_meters=0))
     return round(_sum_movements(trace, limits, measure_road_distance))
 
 
@@ -74,17 +75,18 @@ def _drop_unreachable_segments(
 def _sum_movements(
     trace: list[Fix], limits: GpsLimits, measure_road_distance: RoadDistanceFunction
 ) -> float:
-    """Measure from the last counted position, so that drift around a stop adds nothing."""
+    """Measure from the last counted fix, so that drift around a stop adds nothing."""
     total_meters = 0.0
-    counted_position = trace[0].coordinate
+    counted_fix = trace[0]
     for previous_fix, fix in pairwise(trace):
-        movement_meters = calculate_distance_meters(counted_position, fix.coordinate)
-        if movement_meters < limits.min_movement_meters:
+        movement_meters = calculate_distance_meters(counted_fix.coordinate, fix.coordinate)
+        error_meters = counted_fix.accuracy_meters + fix.accuracy_meters
+        if movement_meters < max(limits.min_movement_meters, error_meters):
             continue
         if _is_gap(previous_fix, fix, limits):
-            movement_meters = measure_road_distance(counted_position, fix.coordinate)
+            movement_meters = measure_road_distance(counted_fix.coordinate, fix.coordinate)
         total_meters += movement_meters
-        counted_position = fix.coordinate
+        counted_fix = fix
     return total_meters
 
 
