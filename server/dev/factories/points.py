@@ -6,6 +6,7 @@ from zammour.core.locales import LocalizedText
 from zammour.points.models import PointsReason
 from zammour.points.service import append_entry
 
+MAX_POINTS = 1_000_000_000
 DESTINATION_NAME = LocalizedText(en="Old Souk", ar="السوق القديم")
 
 

@@ -3,6 +3,7 @@ from typing import Any
 from marshmallow import fields, validate
 
 from dev.factories.gifts import create_gift
+from dev.factories.points import MAX_POINTS
 from zammour.core.access import allow_anonymous
 from zammour.core.api import Blueprint
 from zammour.core.schemas import Schema
@@ -11,13 +12,15 @@ from zammour.gifts.models import Gift
 from zammour.gifts.schemas import GiftSchema
 from zammour.stores.models import Store
 
+MAX_STOCK = 1_000_000_000
+
 blueprint = Blueprint("dev_gifts", __name__)
 
 
 class TestGiftSchema(Schema):
     store_id = fields.UUID(required=True)
-    cost_points = fields.Integer(required=True, validate=validate.Range(min=1))
-    stock = fields.Integer(required=True, validate=validate.Range(min=0))
+    cost_points = fields.Integer(required=True, validate=validate.Range(1, MAX_POINTS))
+    stock = fields.Integer(required=True, validate=validate.Range(0, MAX_STOCK))
 
 
 @blueprint.post("/gifts")

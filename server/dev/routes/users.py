@@ -1,11 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from dev.factories.accounts import create_user
 from dev.factories.drivers import add_driver_profile
-from dev.factories.points import credit_points
+from dev.factories.points import MAX_POINTS, credit_points
 from dev.factories.stores import create_store
 from zammour.accounts.models import User
 from zammour.accounts.schemas import SessionSchema
@@ -25,7 +25,7 @@ class TestUserSchema(Schema):
     name = fields.String()
     locale = fields.Enum(Locale, by_value=True)
     roles = fields.List(fields.Enum(Role, by_value=True))
-    points_balance = fields.Integer(load_default=0)
+    points_balance = fields.Integer(load_default=0, validate=validate.Range(0, MAX_POINTS))
     store_id = fields.UUID(load_default=None)
 
 

@@ -6,10 +6,12 @@ from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from dev.factories.stores import create_counter_staff, create_store
+from tests.helpers.clock import advance_clock
 from zammour.core.access import Role
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
+from zammour.dispatch.offers import find_open_offer
 from zammour.drivers.models import DriverProfile
 from zammour.moderation.service import add_role, remove_role
 from zammour.stores.service import list_counter_staff
@@ -66,6 +68,24 @@ def test_driver_role_is_kept_during_delivery():
 
     with expect_conflict("active_job"):
         remove_role(order.driver_id, Role.DRIVER, create_reviewer())
+
+
+def test_overdue_request_does_not_keep_driver_role():
+    ride = create_ride()
+    advance_clock(seconds=31)
+
+    assert remove_role(ride.driver_id, Role.DRIVER, create_reviewer()).roles == ["rider"]
+
+
+def test_removing_driver_role_declines_pending_delivery():
+    driver = create_online_driver(HAMRA)
+    create_delivery(state="searching")
+    db.session.commit()
+    offer = find_open_offer(driver.id)
+
+    remove_role(driver.id, Role.DRIVER, create_reviewer())
+
+    assert offer.state == "declined"
 
 
 def test_removing_counter_role_removes_membership():

@@ -6,14 +6,15 @@ from sqlalchemy import select
 from dev.factories.accounts import create_user
 from dev.factories.applications import approve_application, create_application
 from dev.factories.deliveries import create_delivery
-from dev.factories.drivers import create_driver
+from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.gifts import create_gift, create_reservation
 from dev.factories.points import DESTINATION_NAME, create_member
 from dev.factories.rides import HAMRA, create_ride
 from dev.factories.saved_places import create_saved_place
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clients import create_client, get_error
-from tests.helpers.trips import post_as_driver
+from tests.helpers.clock import advance_clock
+from tests.helpers.trips import get_driver_state, move_south, post_as_driver
 from zammour.accounts.sign_in_codes import send_code
 from zammour.chat.service import send_message
 from zammour.core.clock import get_now
@@ -180,3 +181,19 @@ def test_active_delivery_prevents_deletion_of_either_side():
 
     assert get_error(delete_account(order.store.owner)) == (409, "active_delivery")
     assert get_error(delete_account(driver)) == (409, "active_delivery")
+
+
+def test_overdue_request_does_not_prevent_deletion():
+    ride = create_ride()
+    advance_clock(seconds=31)
+
+    assert delete_account(ride.rider).status_code == 204
+
+
+def test_deletion_passes_pending_delivery_to_next_driver():
+    near_driver, far_driver = create_online_driver(HAMRA), create_online_driver(move_south(900))
+    order = create_delivery(state="searching")
+
+    delete_account(near_driver)
+
+    assert get_driver_state(far_driver)["offer"]["deliveryId"] == str(order.id)

@@ -5,6 +5,7 @@ import pytest
 from dev.factories.drivers import create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
+from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import fetch_ride, post_as_driver, post_as_rider, request_ride, run_task
 from zammour.core.adapters import get_adapters
@@ -35,6 +36,13 @@ def test_decline_records_actor_and_reason():
     ride = post_as_driver(create_ride(), "decline").json
 
     assert (ride["cancelledBy"], ride["cancelReason"]) == ("driver", "declined")
+
+
+def test_declining_overdue_request_expires_it():
+    ride = create_ride()
+    advance_clock(seconds=31)
+
+    assert post_as_driver(ride, "decline").json["state"] == "expired"
 
 
 def test_cancel_withdraws_driver_request(event_log):

@@ -22,7 +22,7 @@ from zammour.deliveries.search import start_search
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.models import Offer, OfferState
-from zammour.dispatch.offers import accept_offer, close_offer
+from zammour.dispatch.offers import accept_offer, close_offer, find_open_offer
 from zammour.drivers.models import DriverProfile
 
 
@@ -49,6 +49,13 @@ def decline_delivery(delivery_id: UUID, driver: User) -> None:
         publish_to_courier(order, driver.id)
     else:
         enqueue_task(dispatch_deliveries)
+
+
+def decline_pending_delivery(driver: User) -> None:
+    """Pass on the order that is offered to `driver`, if any, without waiting for the timeout."""
+    offer = find_open_offer(driver.id)
+    if offer and offer.delivery_id and offer.state == OfferState.PENDING:
+        decline_delivery(offer.delivery_id, driver)
 
 
 def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:

@@ -11,11 +11,14 @@ from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import cancel_unstarted_deliveries
+from zammour.deliveries.courier import decline_pending_delivery
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.drivers.models import DriverProfile
 from zammour.drivers.service import take_driver_offline
 from zammour.rides.cancellation import cancel_unstarted_rides
+from zammour.rides.ending import expire_overdue_rides
+from zammour.rides.models import Ride
 from zammour.rides.queries import list_active_rides
 from zammour.stores.service import list_owned_stores, remove_counter_staff
 from zammour.support.service import create_suspension_tickets
@@ -64,6 +67,7 @@ def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
             _check_not_own_account(user, reviewer)
         case Role.DRIVER:
             _check_no_driver_job(user)
+            decline_pending_delivery(user)
             take_driver_offline(user)
             invalidate_assignment(user.id)
         case Role.COUNTER:
@@ -85,6 +89,7 @@ def _check_not_own_account(user: User, reviewer: User) -> None:
 
 
 def _check_no_driver_job(user: User) -> None:
+    expire_overdue_rides(Ride.driver_id == user.id)
     has_ride = any(ride.driver_id == user.id for ride in list_active_rides(user))
     has_delivery = any(order.driver_id == user.id for order in list_active_deliveries(user))
     if has_ride or has_delivery:

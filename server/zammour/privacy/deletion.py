@@ -11,11 +11,13 @@ from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.models import IdempotencyRecord
+from zammour.deliveries.courier import decline_pending_delivery
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.deliveries.retention import anonymize_deliveries
 from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
 from zammour.points.service import erase_entry_subjects
+from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.models import Ride
 from zammour.rides.retention import anonymize_rides
 from zammour.saved_places.service import delete_saved_places
@@ -27,6 +29,7 @@ from zammour.support.models import Ticket
 def delete_account(user: User) -> None:
     """Erase the user's personal data. The steps follow the lock order, so the user comes last."""
     _check_no_active_job(user)
+    decline_pending_delivery(user)
 
     anonymize_rides(user)
     anonymize_deliveries(user)
@@ -44,11 +47,10 @@ def delete_account(user: User) -> None:
 
 
 def _check_no_active_job(user: User) -> None:
+    is_participant = (Ride.rider_id == user.id) | (Ride.driver_id == user.id)
+    expire_overdue_rides(is_participant)
     # A ride that the rider has left counts too: its fare and its ticket still need the trace.
-    unfinished_ride_ids = select(Ride.id).where(
-        (Ride.rider_id == user.id) | (Ride.driver_id == user.id), Ride.ended_at.is_(None)
-    )
-    if db.session.scalar(unfinished_ride_ids):
+    if db.session.scalar(select(Ride.id).where(is_participant, Ride.ended_at.is_(None))):
         raise ConflictError("active_ride", f"User {user.id} has an unfinished ride")
     if list_active_deliveries(user):
         raise ConflictError("active_delivery", f"User {user.id} has an active delivery")

@@ -8,7 +8,7 @@ from zammour.core.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
-from zammour.rides.ending import end_ride
+from zammour.rides.ending import end_ride, expire_overdue_rides
 from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import announce_ride_state, publish_ride
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
@@ -20,6 +20,7 @@ UNSTARTED_STATES = (RideState.REQUESTED, RideState.ACCEPTED, RideState.ARRIVING)
 def decline_ride(ride_id: UUID, driver: User) -> Ride:
     """Refuse a request. Declining one that has already expired or been cancelled is harmless."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    expire_overdue_rides(Ride.id == ride.id)
     if ride.state not in (RideState.CANCELLED, RideState.EXPIRED):
         require_job_state(ride, RideState.REQUESTED)
         _cancel_locked_ride(ride, RideActor.DRIVER, RideCancelReason.DECLINED)
