@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -104,9 +105,7 @@ def test_concurrent_requests_create_one_application():
     user = create_user()
     clients = [create_client(user) for _ in range(4)]
 
-    responses = run_concurrently(
-        [lambda client=client: client.post("/applications") for client in clients]
-    )
+    responses = run_concurrently([partial(client.post, "/applications") for client in clients])
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
 

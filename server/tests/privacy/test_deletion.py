@@ -21,7 +21,7 @@ from zammour.core.clock import get_now
 from zammour.core.database import db, metadata
 from zammour.core.transactions import insert_row
 from zammour.gifts.catalogue import list_gifts
-from zammour.gifts.reservations import collect_reservation
+from zammour.gifts.counter import collect_reservation
 from zammour.photos.storage import get_photo_storage
 from zammour.points.service import award_ride_points
 from zammour.rides.models import RideFix

@@ -1,10 +1,10 @@
 import pytest
-from sqlalchemy import func, select
 
 from dev.factories.accounts import create_user
 from dev.factories.rides import HAMRA, create_ride
 from dev.processes import wait_until
 from tests.helpers.clock import advance_clock
+from tests.helpers.rows import count_rows
 from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
 from zammour.accounts.sessions import create_session, issue_token
 from zammour.accounts.sign_in_codes import send_code
@@ -41,10 +41,6 @@ def run_retention_tasks():
     db.session.commit()
     delete_expired_traces()
     delete_expired_rows()
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
 
 
 @pytest.mark.parametrize(("model", "retention_days"), RETENTION_DAYS_BY_MODEL.items())

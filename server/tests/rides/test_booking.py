@@ -2,7 +2,6 @@ from functools import partial
 from math import ceil
 
 import pytest
-from sqlalchemy import func, select
 
 from dev.factories.accounts import create_user
 from dev.factories.drivers import create_driver, create_online_driver
@@ -10,9 +9,9 @@ from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
+from tests.helpers.rows import count_rows
 from tests.helpers.trips import AIRPORT, build_ride_body, fetch_ride, request_ride, run_task
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.rides.models import Ride
@@ -28,10 +27,6 @@ def request_estimate(pickup, destination):
 
 def prepare_request(rider, driver, **options):
     return partial(create_client(rider).post, "/rides", json=build_ride_body(driver), **options)
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
 
 
 @pytest.mark.usefixtures("demo_map")

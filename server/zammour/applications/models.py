@@ -1,7 +1,6 @@
-from collections.abc import Mapping
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Any, ClassVar, TypedDict
+from typing import Any, TypedDict
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
@@ -46,6 +45,17 @@ class PhotoKind(StrEnum):
 APPLICATION_ITEMS = tuple(item.value for item in (*ApplicationField, *PhotoKind))
 
 
+APPLICATION_TRANSITIONS = {
+    ApplicationState.DRAFT: {ApplicationState.SUBMITTED},
+    ApplicationState.SUBMITTED: {
+        ApplicationState.NEEDS_CHANGES,
+        ApplicationState.APPROVED,
+        ApplicationState.REJECTED,
+    },
+    ApplicationState.NEEDS_CHANGES: {ApplicationState.SUBMITTED, ApplicationState.REJECTED},
+}
+
+
 class Flag(TypedDict):
     field: str
     note: str
@@ -65,15 +75,7 @@ class DriverApplication(StateMachine, Entity):
         Index(None, "state", "submitted_at", "id"),
     )
 
-    TRANSITIONS: ClassVar[Mapping[Any, set[Any]]] = {
-        ApplicationState.DRAFT: {ApplicationState.SUBMITTED},
-        ApplicationState.SUBMITTED: {
-            ApplicationState.NEEDS_CHANGES,
-            ApplicationState.APPROVED,
-            ApplicationState.REJECTED,
-        },
-        ApplicationState.NEEDS_CHANGES: {ApplicationState.SUBMITTED, ApplicationState.REJECTED},
-    }
+    TRANSITIONS = APPLICATION_TRANSITIONS
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     state: Mapped[ApplicationState] = mapped_column(default=ApplicationState.DRAFT)

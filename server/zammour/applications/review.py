@@ -5,7 +5,6 @@ that another reviewer has decided or the applicant has changed since.
 """
 
 from collections.abc import Mapping
-from functools import partial
 from uuid import UUID
 
 from flask_babel import gettext
@@ -87,7 +86,7 @@ def _record_decision(application: DriverApplication, state: ApplicationState) ->
     application.resolved_flags = []
     application.reviewed_at = get_now()
     publish_application(application)
-    enqueue_push(application.user_id, partial(_build_push_payload, application))
+    enqueue_push(application.user_id, lambda: _build_push_payload(application))
 
 
 def _build_push_payload(application: DriverApplication) -> PushPayload:

@@ -6,11 +6,7 @@ from zoneinfo import ZoneInfo
 from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields, validate
 
-from zammour.applications.models import (
-    APPLICATION_ITEMS,
-    ApplicationState,
-    PhotoKind,
-)
+from zammour.applications.models import APPLICATION_ITEMS, ApplicationState, PhotoKind
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.schemas import Code, Schema, Text
@@ -56,15 +52,12 @@ class ApplicationFieldsSchema(Schema):
     vehicle_colour = fields.Enum(VehicleColour, by_value=True)
 
 
-class PhotoPathSchema(Schema):
-    kind = fields.Enum(PhotoKind, by_value=True, required=True)
-
-
 class PhotoUploadSchema(Schema):
     file = Upload(required=True)
 
 
-class ApplicationPhotoSchema(PhotoPathSchema):
+class ApplicationPhotoSchema(Schema):
+    kind = fields.Enum(PhotoKind, by_value=True, required=True)
     url = fields.String(
         required=True, metadata={"description": "A path on the API that needs the Bearer token"}
     )

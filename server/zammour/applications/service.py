@@ -51,7 +51,7 @@ def update_application(application_id: UUID, user: User, **field_values: Any) ->
     application = _lock_own_application(application_id, user)
     for column_name, value in field_values.items():
         if value != getattr(application, column_name):
-            _require_editable(application, ApplicationField[column_name.upper()])
+            _require_editable_item(application, ApplicationField[column_name.upper()])
             setattr(application, column_name, value)
     return application
 
@@ -60,7 +60,7 @@ def set_photo(
     application_id: UUID, user: User, kind: PhotoKind, file: FileStorage
 ) -> DriverApplication:
     application = _lock_own_application(application_id, user)
-    _require_editable(application, kind)
+    _require_editable_item(application, kind)
     if previous_path := application.photo_paths.get(kind):
         delete_photo(previous_path)
     storage_path = save_photo(file, PHOTO_DIRECTORY_NAME)
@@ -113,7 +113,7 @@ def _lock_own_application(application_id: UUID, user: User) -> DriverApplication
     )
 
 
-def _require_editable(application: DriverApplication, item: str) -> None:
+def _require_editable_item(application: DriverApplication, item: str) -> None:
     if application.state == ApplicationState.DRAFT:
         return
     if application.state != ApplicationState.NEEDS_CHANGES:

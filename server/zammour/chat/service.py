@@ -30,8 +30,8 @@ def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Mes
     if stored_message:
         return stored_message
 
-    _check_chat_open(ride)
-    _check_message_limit(ride, sender)
+    _require_open_chat(ride)
+    _enforce_message_limit(ride, sender)
     sequence_number = _get_last_sequence_number(ride) + 1
     message = insert_row(Message(**identity, sequence_number=sequence_number, body=body))
 
@@ -48,14 +48,14 @@ def list_messages(ride_id: UUID, user: User) -> Sequence[Message]:
     return db.session.scalars(statement.order_by(Message.sequence_number)).all()
 
 
-def _check_chat_open(ride: Ride) -> None:
+def _require_open_chat(ride: Ride) -> None:
     if ride.state not in ASSIGNED_RIDE_STATES or ride.rider_left_at:
         raise ConflictError(
             "chat_closed", f"Ride {ride.id} is not accepted, has ended or was left by the rider"
         )
 
 
-def _check_message_limit(ride: Ride, sender: User) -> None:
+def _enforce_message_limit(ride: Ride, sender: User) -> None:
     statement = select(func.count()).where(
         Message.ride_id == ride.id, Message.sender_id == sender.id
     )

@@ -29,16 +29,17 @@ def announce_to_store(order: DeliveryOrder) -> None:
 
 
 def push_delivery_state(order: DeliveryOrder, user_id: UUID) -> None:
-    def build_payload() -> PushPayload:
-        return {
-            "title": gettext(
-                "Order %(number)s for %(name)s", number=order.number, name=order.customer_name
-            ),
-            "body": _describe_state(order),
-            "data": {"type": "delivery", "deliveryId": str(order.id)},
-        }
+    enqueue_push(user_id, lambda: _build_push_payload(order))
 
-    enqueue_push(user_id, build_payload)
+
+def _build_push_payload(order: DeliveryOrder) -> PushPayload:
+    return PushPayload(
+        title=gettext(
+            "Order %(number)s for %(name)s", number=order.number, name=order.customer_name
+        ),
+        body=_describe_state(order),
+        data={"type": "delivery", "deliveryId": str(order.id)},
+    )
 
 
 def _describe_state(order: DeliveryOrder) -> str:

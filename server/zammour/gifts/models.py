@@ -1,6 +1,5 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table, text
@@ -8,6 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
+from zammour.core.clock import get_now
 from zammour.core.database import Entity, metadata
 from zammour.core.locales import LocalizedText
 from zammour.core.state_machine import StateMachine
@@ -33,6 +33,15 @@ class ReservationState(StrEnum):
     COLLECTED = "collected"
     CANCELLED = "cancelled"
     EXPIRED = "expired"
+
+
+RESERVATION_TRANSITIONS = {
+    ReservationState.RESERVED: {
+        ReservationState.COLLECTED,
+        ReservationState.CANCELLED,
+        ReservationState.EXPIRED,
+    }
+}
 
 
 gift_stores = Table(
@@ -83,13 +92,7 @@ class Reservation(StateMachine, Entity):
         Index(None, "expires_at", postgresql_where=text("state = 'reserved'")),
     )
 
-    TRANSITIONS: ClassVar = {
-        ReservationState.RESERVED: {
-            ReservationState.COLLECTED,
-            ReservationState.CANCELLED,
-            ReservationState.EXPIRED,
-        }
-    }
+    TRANSITIONS = RESERVATION_TRANSITIONS
 
     gift_id: Mapped[UUID] = mapped_column(ForeignKey("gifts.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
@@ -105,3 +108,7 @@ class Reservation(StateMachine, Entity):
     gift: Mapped[Gift] = relationship(lazy="joined", innerjoin=True)
     store: Mapped[Store] = relationship(lazy="joined", innerjoin=True)
     user: Mapped[User] = relationship(foreign_keys=user_id)
+
+    @property
+    def is_overdue(self) -> bool:
+        return self.state == ReservationState.RESERVED and self.expires_at <= get_now()

@@ -7,7 +7,7 @@ from zammour.core.access import Role, allow_anonymous, get_current_user, require
 from zammour.core.api import Blueprint
 from zammour.core.idempotency import make_idempotent
 from zammour.core.pagination import Page, PageQuerySchema
-from zammour.gifts import catalogue, reservations
+from zammour.gifts import catalogue, counter, queries, reservations
 from zammour.gifts.models import Gift, Reservation
 from zammour.gifts.schemas import (
     GiftPageSchema,
@@ -56,7 +56,7 @@ def reserve_gift(body: dict[str, Any], gift_id: UUID) -> Reservation:
 @blueprint.response(200, ReservationPageSchema)
 def list_reservations(query: dict[str, Any]) -> Page[Reservation]:
     """List the member's reservations in every state, newest first."""
-    return reservations.list_reservations(get_current_user(), **query)
+    return queries.list_reservations(get_current_user(), **query)
 
 
 @blueprint.get("/reservations/active")
@@ -64,7 +64,7 @@ def list_reservations(query: dict[str, Any]) -> Page[Reservation]:
 @blueprint.response(200, ReservationPageSchema)
 def list_active_reservations() -> Page[Reservation]:
     """List every reservation that the member can still collect, earliest expiry first."""
-    return Page(reservations.list_active_reservations(get_current_user()))
+    return Page(queries.list_active_reservations(get_current_user()))
 
 
 @blueprint.get("/reservations/<uuid:reservation_id>")
@@ -72,7 +72,7 @@ def list_active_reservations() -> Page[Reservation]:
 @blueprint.response(200, ReservationSchema)
 def get_reservation(reservation_id: UUID) -> Reservation:
     """Get one of the member's reservations."""
-    return reservations.get_reservation(reservation_id, get_current_user())
+    return queries.get_reservation(reservation_id, get_current_user())
 
 
 @blueprint.post("/reservations/<uuid:reservation_id>/cancel")
@@ -91,5 +91,5 @@ def cancel_reservation(reservation_id: UUID) -> Reservation:
 @blueprint.response(200, ScanResultSchema)
 def scan_reservation(body: dict[str, Any]) -> dict[str, Any]:
     """Mark the reservation of a scanned or typed token as collected."""
-    reservation = reservations.collect_reservation(body["qr_token"], get_current_user())
+    reservation = counter.collect_reservation(body["qr_token"], get_current_user())
     return {"reservation": reservation, "member": reservation.user}

@@ -3,7 +3,7 @@ from uuid import UUID
 from celery import shared_task
 
 from zammour.core.task_queue import enqueue_task, register_periodic_task
-from zammour.gifts import reservations
+from zammour.gifts import queries, reservations
 
 EXPIRY_BATCH_SIZE = 200
 
@@ -11,7 +11,7 @@ EXPIRY_BATCH_SIZE = 200
 @register_periodic_task(interval_seconds=10)
 def expire_overdue_reservations() -> None:
     """Use one transaction per reservation, because several refunds would break the lock order."""
-    for reservation_id in reservations.find_overdue_reservation_ids(EXPIRY_BATCH_SIZE):
+    for reservation_id in queries.find_overdue_reservation_ids(EXPIRY_BATCH_SIZE):
         enqueue_task(expire_reservation, reservation_id)
 
 

@@ -27,7 +27,7 @@ from zammour.support.service import create_suspension_tickets
 def suspend_user(user_id: UUID, reviewer: User) -> User:
     """Sign the user out, cancel jobs that have not started, and open a ticket for the others."""
     user = _get_existing_user(user_id)
-    _check_not_own_account(user, reviewer)
+    _require_other_account(user, reviewer)
     started_rides = cancel_unstarted_rides(user)
     started_orders = cancel_unstarted_deliveries(user)
     take_driver_offline(user)
@@ -64,9 +64,9 @@ def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
         case Role.STORE if list_owned_stores(user):
             raise ConflictError("store_owned", f"User {user.id} still owns a store")
         case Role.REVIEWER:
-            _check_not_own_account(user, reviewer)
+            _require_other_account(user, reviewer)
         case Role.DRIVER:
-            _check_no_driver_job(user)
+            _require_no_driver_job(user)
             decline_pending_delivery(user)
             take_driver_offline(user)
             invalidate_assignment(user.id)
@@ -83,12 +83,12 @@ def _get_existing_user(user_id: UUID) -> User:
     return user
 
 
-def _check_not_own_account(user: User, reviewer: User) -> None:
+def _require_other_account(user: User, reviewer: User) -> None:
     if user.id == reviewer.id:
         raise ConflictError("own_account", "A reviewer cannot revoke their own access")
 
 
-def _check_no_driver_job(user: User) -> None:
+def _require_no_driver_job(user: User) -> None:
     expire_overdue_rides(Ride.driver_id == user.id)
     has_ride = any(ride.driver_id == user.id for ride in list_active_rides(user))
     has_delivery = any(order.driver_id == user.id for order in list_active_deliveries(user))

@@ -28,7 +28,7 @@ from zammour.support.models import Ticket
 
 def delete_account(user: User) -> None:
     """Erase the user's personal data. The steps follow the lock order, so the user comes last."""
-    _check_no_active_job(user)
+    _require_no_active_job(user)
     decline_pending_delivery(user)
 
     anonymize_rides(user)
@@ -46,7 +46,7 @@ def delete_account(user: User) -> None:
     _erase_identity(lock_user(user.id))
 
 
-def _check_no_active_job(user: User) -> None:
+def _require_no_active_job(user: User) -> None:
     is_participant = (Ride.rider_id == user.id) | (Ride.driver_id == user.id)
     expire_overdue_rides(is_participant)
     # A ride that the rider has left counts too: its fare and its ticket still need the trace.

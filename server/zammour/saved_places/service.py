@@ -5,12 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from zammour.accounts.models import User
+from zammour.accounts.service import lock_user
 from zammour.core.coordinates import Coordinate
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.locales import LocalizedText
-from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.core.transactions import get_row, insert_row
 from zammour.geo.coverage import require_coverage
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.saved_places.models import SavedPlace, SavedPlaceKind
@@ -39,10 +39,10 @@ def list_saved_places(user_id: UUID) -> list[SavedPlace]:
 
 def save_place(user_id: UUID, place_input: SavedPlaceInput) -> SavedPlace:
     """Add a saved place, or update the one that `place_input` replaces."""
-    lock_row(User, User.id == user_id)
+    lock_user(user_id)
     saved_place = _find_replaced_place(user_id, place_input)
     if saved_place is None:
-        _require_capacity(user_id, place_input.kind)
+        _enforce_place_limit(user_id, place_input.kind)
         saved_place = SavedPlace(user_id=user_id)
     _apply_input(saved_place, place_input)
     return insert_row(saved_place)
@@ -57,7 +57,7 @@ def update_saved_place(
         db.session.delete(replaced_place)
         db.session.flush()
     if place_input.kind != saved_place.kind:
-        _require_capacity(user_id, place_input.kind)
+        _enforce_place_limit(user_id, place_input.kind)
     _apply_input(saved_place, place_input)
     return saved_place
 
@@ -71,7 +71,7 @@ def delete_saved_places(user_id: UUID) -> None:
 
 
 def _lock_saved_place(user_id: UUID, saved_place_id: UUID) -> SavedPlace:
-    lock_row(User, User.id == user_id)
+    lock_user(user_id)
     return get_row(SavedPlace, SavedPlace.id == saved_place_id, SavedPlace.user_id == user_id)
 
 
@@ -85,7 +85,7 @@ def _find_replaced_place(user_id: UUID, place_input: SavedPlaceInput) -> SavedPl
     return db.session.scalar(statement)
 
 
-def _require_capacity(user_id: UUID, kind: SavedPlaceKind) -> None:
+def _enforce_place_limit(user_id: UUID, kind: SavedPlaceKind) -> None:
     place_count = sum(place.kind == kind for place in list_saved_places(user_id))
     if place_count >= MAX_OTHER_PLACE_COUNT:
         raise ConflictError(

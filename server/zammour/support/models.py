@@ -1,6 +1,5 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -26,6 +25,9 @@ class TicketState(StrEnum):
     CLOSED = "closed"
 
 
+TICKET_TRANSITIONS = {TicketState.OPEN: {TicketState.CLOSED}}
+
+
 class TicketReply(Entity):
     __tablename__ = "ticket_replies"
 
@@ -45,7 +47,7 @@ class Ticket(StateMachine, Entity):
         Index(None, "state", "is_urgent", "created_at", "id"),
     )
 
-    TRANSITIONS: ClassVar = {TicketState.OPEN: {TicketState.CLOSED}}
+    TRANSITIONS = TICKET_TRANSITIONS
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))

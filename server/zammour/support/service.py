@@ -31,7 +31,7 @@ def create_ticket(
     user: User, body: str, ride_id: UUID | None = None, is_urgent: bool = False
 ) -> Ticket:
     ride = get_ride(ride_id, user) if ride_id else None
-    _check_open_ticket_limit(lock_user(user.id))
+    _enforce_open_ticket_limit(lock_user(user.id))
     ticket = insert_row(Ticket(user=user, ride=ride, body=body, is_urgent=is_urgent))
     _publish_ticket(ticket)
     return ticket
@@ -95,7 +95,7 @@ def _build_visibility_condition(user: User) -> ColumnElement[bool]:
     return (Ticket.user_id == user.id) & Ticket.is_visible_to_user
 
 
-def _check_open_ticket_limit(user: User) -> None:
+def _enforce_open_ticket_limit(user: User) -> None:
     statement = select(func.count()).where(
         _build_visibility_condition(user), Ticket.state == TicketState.OPEN
     )
