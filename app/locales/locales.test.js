@@ -1,6 +1,9 @@
+import { listUsedKeyPatterns } from "../../dev/testing/translationUsage";
 import { i18n, LANGUAGES, NAMESPACES } from "./i18n";
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+const USER_TEXT_PLACEHOLDER =
+  /{{(name|place|pickup|destination|subject|gift|title|store|storeName|note|reply)}}/;
 
 function flattenStrings(node, prefix = "") {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -45,4 +48,26 @@ test("Arabic strings contain no English words", () => {
   const containsEnglish = (text) => /[a-z]{3}/.test(text.replace(/{{.*?}}|<.*?>|\$t\(.*?\)/g, ""));
 
   expect(listStrings("ar").filter(([, text]) => containsEnglish(text))).toEqual([]);
+});
+
+test("Arabic strings isolate the direction of users' text", () => {
+  const containsBareUserText = (text) =>
+    USER_TEXT_PLACEHOLDER.test(text.replace(/\u2068.*?\u2069/g, ""));
+
+  expect(listStrings("ar").filter(([, text]) => containsBareUserText(text))).toEqual([]);
+});
+
+describe("the app's source", () => {
+  const usedKeyPatterns = listUsedKeyPatterns();
+  const keys = listBaseKeys("en");
+
+  test("uses only keys that exist", () => {
+    expect(usedKeyPatterns.filter((pattern) => !keys.some((key) => pattern.test(key)))).toEqual([]);
+  });
+
+  test("uses every key that is not an error code", () => {
+    const isUsed = (key) => usedKeyPatterns.some((pattern) => pattern.test(key));
+
+    expect(keys.filter((key) => !key.includes(":errors.") && !isUsed(key))).toEqual([]);
+  });
 });

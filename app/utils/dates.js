@@ -9,6 +9,7 @@ function createFormat(locale, options) {
 
 const timeFormat = createFormat("en-GB", { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
 const calendarDayFormat = createFormat("en-GB", {});
+const yearFormat = createFormat("en-GB", { year: "numeric" });
 // ar-LB has the Levantine month names, and Arabic-Indic digits that formatDate converts.
 const dateFormats = {
   en: createFormat("en-GB", { day: "numeric", month: "short" }),
@@ -24,12 +25,18 @@ export function formatDate(time) {
   return normalizeDigits(dateFormats[i18n.language].format(new Date(time)));
 }
 
-/** Returns "Today", "Yesterday" or the date. */
+export function isSameDay(firstTime, secondTime) {
+  return (
+    calendarDayFormat.format(new Date(firstTime)) === calendarDayFormat.format(new Date(secondTime))
+  );
+}
+
+/** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
 export function formatDay(time, nowMs) {
-  const calendarDay = calendarDayFormat.format(new Date(time));
-  if (calendarDay === calendarDayFormat.format(nowMs)) return i18n.t("dates.today");
-  if (calendarDay === calendarDayFormat.format(nowMs - DAY_MS)) return i18n.t("dates.yesterday");
-  return formatDate(time);
+  if (isSameDay(time, nowMs)) return i18n.t("dates.today");
+  if (isSameDay(time, nowMs - DAY_MS)) return i18n.t("dates.yesterday");
+  const year = yearFormat.format(new Date(time));
+  return year === yearFormat.format(nowMs) ? formatDate(time) : `${formatDate(time)} ${year}`;
 }
 
 export function formatDayAndTime(time, nowMs) {

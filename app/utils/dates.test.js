@@ -7,6 +7,7 @@ test.each([
   ["2027-01-08T22:05:00Z", "Today, 00:05"],
   ["2027-01-08T21:55:00Z", "Yesterday, 23:55"],
   ["2027-01-04T07:12:00Z", "4 Jan, 09:12"],
+  ["2026-01-04T07:12:00Z", "4 Jan 2026, 09:12"],
 ])("%s is shown by the Beirut day as %s", (time, expectedText) => {
   expect(formatDayAndTime(time, NOW_MS)).toBe(expectedText);
 });

@@ -12,6 +12,11 @@ export function isTransientError(error) {
   return !error.status || error.status >= 500;
 }
 
+/** Tells whether queued work must be kept and sent again later. */
+export function isRetryableError(error) {
+  return isTransientError(error) || error.code === "rate_limited";
+}
+
 /** Translates `errors.<code>` from whichever namespace declares it. */
 export function getErrorMessage({ code, details = {} }) {
   const key = i18n.exists(`errors.${code}`, { ns: NAMESPACES, count: 1 }) ? code : "internal_error";

@@ -32,4 +32,5 @@ export const CONFIG = {
   reservationLifetimeDays: 14,
   maxPhotoBytes: 1_048_576,
   traceRetentionDays: 90,
+  customerRetentionDays: 90,
 };

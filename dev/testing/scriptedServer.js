@@ -59,6 +59,8 @@ export async function startScriptedServer() {
     receivedEvents,
     /** Answers `route`, such as "GET /me", with a JSON value or a function of the request. */
     setResponse: (route, response) => responses.set(route, response),
+    setRefusal: (route, status, code, details) =>
+      responses.set(route, () => Promise.reject(new Refusal(status, code, details))),
     getRequests: (route) => requests.filter((request) => request.route === route),
     emitEvent: (name, payload) => socketServer.emit(name, payload),
     countSockets: () => socketServer.sockets.sockets.size,

@@ -81,7 +81,7 @@ describeEachLanguage(() => {
     await expect(findText(page, t("application:photos.uploaded"))).toHaveCount(5);
     await tapButton(page, t("actions.continue"));
     await captureWithText("application:review.submit", "step-4");
-    const viewLabel = t("application:photos.view", { name: t("application:items.vehicle") });
+    const viewLabel = t("application:photos.view", { item: t("application:items.vehicle") });
     await findButton(page, viewLabel).scrollIntoViewIfNeeded();
     await captureScreen(page, "application-step-4-photos");
     await tapButton(page, viewLabel);

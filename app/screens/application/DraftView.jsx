@@ -44,7 +44,7 @@ export default function DraftView({ application }) {
   function reportMissingPhoto() {
     openStep("photos");
     setAreMissingPhotosMarked(true);
-    showToast("error", t("photos.missingNotice", { name: t(`items.${missingKind}`) }));
+    showToast("error", t("photos.missingNotice", { item: t(`items.${missingKind}`) }));
   }
 
   // handleSubmit validates the mounted fields, which are those of the current step.

@@ -37,7 +37,7 @@ export default function LockedItems({ application }) {
           <ListRow
             accessible
             role="group"
-            aria-label={t("corrections.locked", { name: title })}
+            aria-label={t("corrections.locked", { item: title })}
             icon={icon}
             title={title}
             trailing={<Icon name="lock-closed" size={16} color="textSecondary" />}

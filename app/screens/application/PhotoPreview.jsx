@@ -9,7 +9,7 @@ export default function PhotoPreview({ kind, aspectRatio, contentFit = "contain"
   const navigation = useNavigation();
   return (
     <Touchable
-      label={t("photos.view", { name: t(`items.${kind}`) })}
+      label={t("photos.view", { item: t(`items.${kind}`) })}
       onPress={() => navigation.navigate("ApplicationPhoto", { kind })}
       style={{ aspectRatio }}
     >

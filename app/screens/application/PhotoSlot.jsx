@@ -29,7 +29,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
     <Column gap="small">
       {status === "empty" && (
         <ListRow
-          label={t("photos.addNamed", { name: t(`items.${kind}`) })}
+          label={t("photos.addNamed", { item: t(`items.${kind}`) })}
           icon={PHOTO_ICONS[kind]}
           tone="brand"
           title={t("photos.add")}
@@ -50,7 +50,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
           <PhotoPreview kind={kind} aspectRatio={ASPECT_RATIO} />
           <Button
             title={t("photos.retake")}
-            label={t("photos.retakeNamed", { name: t(`items.${kind}`) })}
+            label={t("photos.retakeNamed", { item: t(`items.${kind}`) })}
             icon="camera"
             variant="surface"
             isCompact

@@ -7,6 +7,7 @@ import IconParagraph from "../../components/IconParagraph";
 import Screen from "../../components/Screen";
 import ClipboardIllustration from "../../components/art/ClipboardIllustration";
 import { useCommand } from "../../hooks/useCommand";
+import { isolateText } from "../../utils/bidi";
 import Headline from "./Headline";
 
 export default function RejectedView({ application }) {
@@ -34,7 +35,7 @@ export default function RejectedView({ application }) {
         <IconParagraph
           icon="chatbox-ellipses"
           title={t("rejected.note")}
-          text={application.rejectionNote}
+          text={isolateText(application.rejectionNote)}
         />
       </Card>
       <Button

@@ -10,7 +10,7 @@ export default function SummaryCard({ stepName, icon, onEdit, children }) {
   const editButton = onEdit && (
     <Button
       title={t("review.edit")}
-      label={t("review.editNamed", { name: title })}
+      label={t("review.editNamed", { item: title })}
       variant="secondary"
       isCompact
       onPress={() => onEdit(stepName)}

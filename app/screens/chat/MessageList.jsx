@@ -25,15 +25,15 @@ export default function MessageList({ ride, ref }) {
   const viewerId = ride.viewerRole === "rider" ? ride.riderId : ride.driverId;
 
   if (newestFirst.length === 0) {
-    const emptyKey = isChatOpen(ride) ? "empty.open" : "empty.closed";
+    const status = isChatOpen(ride) ? "open" : "closed";
     return (
       <ScrollView tabIndex={0} style={styles.list} contentContainerStyle={styles.content}>
         <QueryContent query={query}>
           {() => (
             <EmptyState
               illustration={<ChatIllustration />}
-              title={t(`${emptyKey}.title`)}
-              message={t(`${emptyKey}.message`, { name: getCounterpartName(ride) })}
+              title={t(`empty.${status}.title`)}
+              message={t(`empty.${status}.message`, { name: getCounterpartName(ride) })}
             />
           )}
         </QueryContent>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Chip from "../../components/Chip";
 import { SPACING } from "../../constants/theme";
-import { selectChat } from "../../store/chat/chatSlice";
+import { isQueued, selectChat } from "../../store/chat/chatSlice";
 
 const REPLY_KEYS = {
   rider: ["here", "coming", "whereAreYou", "pleaseWait"],
@@ -14,6 +14,7 @@ const REPLY_KEYS = {
 export default function QuickReplies({ ride, onSend }) {
   const { t } = useTranslation("chat");
   const { localMessages } = useSelector((state) => selectChat(state, ride.id));
+  const queuedBodies = localMessages.filter(isQueued).map(({ body }) => body);
   const replies = REPLY_KEYS[ride.viewerRole].map((key) => t(`quickReplies.${key}`));
   return (
     <ScrollView
@@ -28,7 +29,7 @@ export default function QuickReplies({ ride, onSend }) {
           key={reply}
           title={reply}
           background="surface"
-          isDisabled={localMessages.some(({ body }) => body === reply)}
+          isDisabled={queuedBodies.includes(reply)}
           onPress={() => onSend(reply)}
         />
       ))}

@@ -101,6 +101,25 @@ test("a refused message shows as not sent", async () => {
   expect(await screen.findByText("Not sent")).toBeOnTheScreen();
 });
 
+test("a refused message shows the reason", async () => {
+  refuseNextMessage(new Refusal(409, "too_many_messages"));
+
+  sendMessages("Hello");
+
+  expect(await screen.findByText(/reached the message limit/)).toBeOnTheScreen();
+});
+
+test("a refused quick reply can be sent again", async () => {
+  refuseNextMessage(new Refusal(422, "invalid_input"));
+  const reply = screen.getByText("I'm here");
+  fireEvent.press(reply);
+  await screen.findByText("Not sent");
+
+  fireEvent.press(reply);
+
+  await expectSentBodies(["I'm here"]);
+});
+
 test("a double tap on a quick reply sends it once", async () => {
   const reply = screen.getByText("I'm here");
 

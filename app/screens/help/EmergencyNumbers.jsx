@@ -22,7 +22,7 @@ export default function EmergencyNumbers() {
         trailing={
           <Button
             title={number}
-            label={t("sos.call", { name: t(nameKey), number })}
+            label={t("sos.call", { service: t(nameKey), number })}
             icon="call"
             variant="danger"
             isCompact

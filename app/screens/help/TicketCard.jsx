@@ -3,6 +3,7 @@ import Card from "../../components/Card";
 import Column from "../../components/Column";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
+import { isolateText } from "../../utils/bidi";
 import { formatDay } from "../../utils/dates";
 import TicketBadges from "./TicketBadges";
 import { getTicketText } from "./tickets";
@@ -18,7 +19,7 @@ export default function TicketCard({ ticket, nowMs, onPress }) {
       </Row>
       <Column gap="tiny">
         <Text variant="label" numberOfLines={2}>
-          {getTicketText(ticket)}
+          {isolateText(getTicketText(ticket))}
         </Text>
         {lastReply && (
           <Text variant="secondary" numberOfLines={2}>

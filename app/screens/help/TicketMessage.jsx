@@ -5,6 +5,7 @@ import Row from "../../components/Row";
 import Text from "../../components/Text";
 import { SPACING } from "../../constants/theme";
 import { useServerNow } from "../../hooks/useServerNow";
+import { isolateText } from "../../utils/bidi";
 import { formatDayAndTime } from "../../utils/dates";
 
 export default function TicketMessage({ text, createdAt, isOwn }) {
@@ -21,7 +22,7 @@ export default function TicketMessage({ text, createdAt, isOwn }) {
         </Text>
         <Text variant="caption">{formatDayAndTime(createdAt, nowMs)}</Text>
       </Row>
-      <Text selectable>{text}</Text>
+      <Text selectable>{isolateText(text)}</Text>
     </Card>
   );
 }

@@ -23,9 +23,15 @@ export default function PrivacyNoticeScreen() {
   // Before the first sign-in the settings may be missing, and the notice is shown without them.
   const config = useSelector(selectConfig);
   useGetConfigQuery(undefined, { skip: Boolean(config) });
-  const tracePeriod = config
-    ? t("privacy.afterDays", { count: config.traceRetentionDays })
-    : t("privacy.afterLimitedTime");
+
+  function describePeriod(dayCount) {
+    return dayCount ? t("privacy.afterDays", { count: dayCount }) : t("privacy.afterLimitedTime");
+  }
+
+  const periods = {
+    tracePeriod: describePeriod(config?.traceRetentionDays),
+    customerPeriod: describePeriod(config?.customerRetentionDays),
+  };
 
   return (
     <Screen header={{ title: t("privacy.title") }}>
@@ -40,7 +46,7 @@ export default function PrivacyNoticeScreen() {
           key={topic}
           icon={icon}
           title={t(`privacy.${topic}.title`)}
-          text={t(`privacy.${topic}.text`, { tracePeriod })}
+          text={t(`privacy.${topic}.text`, periods)}
         />
       ))}
     </Screen>

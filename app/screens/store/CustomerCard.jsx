@@ -5,6 +5,7 @@ import IconButton from "../../components/IconButton";
 import IconParagraph from "../../components/IconParagraph";
 import ListRow from "../../components/ListRow";
 import { useServices } from "../../hooks/useServices";
+import { isolateText } from "../../utils/bidi";
 import { getLocalizedText } from "../../utils/format";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
@@ -42,11 +43,16 @@ export default function CustomerCard({ order }) {
           icon="location"
           tone="neutral"
           title={getLocalizedText(order.destinationName)}
-          text={order.buildingNote || t("detail.noBuildingNote")}
+          text={order.buildingNote ? isolateText(order.buildingNote) : t("detail.noBuildingNote")}
         />
       )}
       {Boolean(order.note) && (
-        <IconParagraph icon="cube" tone="neutral" title={t("detail.package")} text={order.note} />
+        <IconParagraph
+          icon="cube"
+          tone="neutral"
+          title={t("detail.package")}
+          text={isolateText(order.note)}
+        />
       )}
     </Card>
   );

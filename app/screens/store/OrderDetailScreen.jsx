@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetDeliveryQuery } from "../../api/generated/endpoints";
-import ErrorState from "../../components/ErrorState";
 import PositionAgeNotice from "../../components/PositionAgeNotice";
+import QueryContent from "../../components/QueryContent";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
 import { useFallbackPolling } from "../../hooks/useFallbackPolling";
@@ -25,16 +25,14 @@ export default function OrderDetailScreen({ navigation, route }) {
   const { deliveryId } = route.params;
   const order = useSelector((state) => selectStoreOrder(state, deliveryId));
   const pollingInterval = useFallbackPolling(ORDER_POLLING_INTERVAL_MS);
-  // Events and the order list under this screen keep a stored order current.
-  const { error, isFetching, refetch } = useGetDeliveryQuery(
-    { deliveryId },
-    { skip: Boolean(order) && !pollingInterval, pollingInterval },
-  );
+  // Events and the order list keep an open order current. A finished one's customer gets erased.
+  const isCurrent = Boolean(order) && isDeliveryOpen(order) && !pollingInterval;
+  const query = useGetDeliveryQuery({ deliveryId }, { skip: isCurrent, pollingInterval });
 
   if (!order) {
     return (
       <Screen>
-        {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+        <QueryContent query={query}>{() => <Skeleton />}</QueryContent>
       </Screen>
     );
   }

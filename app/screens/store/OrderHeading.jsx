@@ -7,6 +7,7 @@ import Row from "../../components/Row";
 import StepProgress from "../../components/StepProgress";
 import Text from "../../components/Text";
 import { hasActiveCourier, isDeliveryOpen } from "../../store/deliveries/deliveryStates";
+import { isolateText } from "../../utils/bidi";
 import { formatTime } from "../../utils/dates";
 import { describeOrderStatus, isAwaitingCustomer, OPEN_STATES } from "./orderStatus";
 
@@ -58,7 +59,7 @@ export default function OrderHeading({ order }) {
           icon="chatbubble-ellipses"
           tone="danger"
           title={t(`courier:failure.reasons.${order.failureReason}`)}
-          message={order.failureNote}
+          message={order.failureNote && isolateText(order.failureNote)}
         />
       )}
     </Column>

@@ -31,11 +31,11 @@ export function canCancelOrder({ state }) {
 
 /** Returns the `badge`, `title`, `message` and `tone` that describe the order's state. */
 export function describeOrderStatus(order) {
-  const key = `store:statuses.${order.state === "cancelled" ? order.cancelReason : order.state}`;
+  const status = order.state === "cancelled" ? order.cancelReason : order.state;
   return {
-    badge: i18n.t(`${key}.badge`),
-    title: i18n.t(`${key}.title`),
-    message: i18n.t(`${key}.message`),
+    badge: i18n.t(`store:statuses.${status}.badge`),
+    title: i18n.t(`store:statuses.${status}.title`),
+    message: i18n.t(`store:statuses.${status}.message`),
     tone: order.needsAttention ? "warning" : STATE_TONES[order.state],
   };
 }

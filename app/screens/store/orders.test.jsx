@@ -134,3 +134,18 @@ test("an order with an erased customer has no call button", async () => {
   await screen.findByText("Details removed for privacy");
   expect(screen.queryByLabelText("Call the customer")).toBeNull();
 });
+
+test("a stored finished order shows that its customer has since been erased", async () => {
+  await startWithOrders(buildStoreOrder());
+  const order = buildStoreOrder({ state: "declined" });
+  harness.server.emitEvent("delivery:update", order);
+  harness.server.setResponse("GET /deliveries/delivery-1", {
+    ...order,
+    customerName: "",
+    customerPhone: "",
+  });
+
+  fireEvent.press(await screen.findByText("Declined"));
+
+  expect(await screen.findByText("Details removed for privacy")).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import MapCanvas from "../../components/map/MapCanvas";
 import { RADII, SPACING } from "../../constants/theme";
+import { isolateText } from "../../utils/bidi";
 import FareBreakdown from "./FareBreakdown";
 import RatingCard from "./RatingCard";
 import RideEndpoints from "./RideEndpoints";
@@ -57,7 +58,7 @@ export default function RideDetailScreen({ ride, navigation }) {
           icon="close-circle"
           tone="neutral"
           title={t(`detail.cancelledBy.${cancelActor}`)}
-          message={ride.cancelNote}
+          message={ride.cancelNote && isolateText(ride.cancelNote)}
         />
       )}
       {ride.riderLeftAt && <Banner icon="exit" title={t("detail.left")} />}

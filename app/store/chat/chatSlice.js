@@ -15,7 +15,7 @@ const messageReceived = isAnyOf(
   api.endpoints.sendMessage.matchFulfilled,
 );
 
-function isQueued(message) {
+export function isQueued(message) {
   return message.status === "queued";
 }
 

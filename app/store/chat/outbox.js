@@ -2,10 +2,11 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
-import { isTransientError } from "../../utils/errors";
-import { selectClockOffsetMs } from "../core/clockSlice";
+import { isRetryableError } from "../../utils/errors";
+import { showErrorToast } from "../../utils/toast";
 import { selectIsOnline } from "../core/connectionSlice";
 import { selectUser } from "../core/sessionSlice";
+import { getServerTimeMs } from "../serverTime";
 import { messageQueued, messageRefused, selectNextQueuedMessage } from "./chatSlice";
 
 const INITIAL_RETRY_DELAY_MS = 1000;
@@ -14,7 +15,7 @@ const MAX_RETRY_DELAY_MS = 15_000;
 export function queueMessage(rideId, body) {
   return (dispatch, getState) => {
     const senderId = selectUser(getState()).id;
-    const sentAt = new Date(Date.now() + selectClockOffsetMs(getState())).toISOString();
+    const sentAt = new Date(getServerTimeMs(getState())).toISOString();
     dispatch(messageQueued({ clientId: randomUUID(), rideId, senderId, body, sentAt }));
   };
 }
@@ -30,11 +31,12 @@ async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
     );
     if (!error) {
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
-    } else if (isTransientError(error) || error.code === "rate_limited") {
+    } else if (isRetryableError(error)) {
       await condition(syncRequested.match, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     } else {
       dispatch(messageRefused({ rideId, clientId }));
+      if (selectUser(getState())) showErrorToast(error);
     }
   }
 }

@@ -5,6 +5,7 @@ import { pickNewerSnapshot } from "../snapshots";
 import { hasActiveCourier, hasFailed, isDeliveryOpen } from "./deliveryStates";
 
 export const MAX_FINISHED_SNAPSHOTS = 20;
+export const MAX_FINISHED_AGE_MS = 24 * 60 * 60 * 1000;
 
 const deliveryReceived = isAnyOf(
   createSocketEventAction("delivery:update"),
@@ -30,6 +31,18 @@ function saveSnapshot(snapshots, delivery) {
 
 function dismissEnding(state, deliveryId) {
   state.unhandledEndingIds = state.unhandledEndingIds.filter((id) => id !== deliveryId);
+}
+
+/** Keeps customers' details off the phone once the store or the courier no longer needs them. */
+function pruneSnapshots(state, nowMs) {
+  for (const order of Object.values(state.store)) {
+    if (isDeliveryOpen(order) || nowMs - Date.parse(order.endedAt) < MAX_FINISHED_AGE_MS) continue;
+    delete state.store[order.id];
+    dismissEnding(state, order.id);
+  }
+  for (const delivery of Object.values(state.driver)) {
+    if (!hasActiveCourier(delivery)) delete state.driver[delivery.id];
+  }
 }
 
 function saveStoreOrder(state, order) {
@@ -68,6 +81,7 @@ export const deliveriesSlice = createSlice({
   initialState: { store: {}, driver: {}, unhandledEndingIds: [], lastBranchId: null },
   reducers: {
     endingDismissed: (state, { payload: deliveryId }) => dismissEnding(state, deliveryId),
+    snapshotsPruned: (state, { payload: nowMs }) => pruneSnapshots(state, nowMs),
   },
   extraReducers: (builder) =>
     builder
@@ -120,7 +134,7 @@ export const deliveriesSlice = createSlice({
   },
 });
 
-export const { endingDismissed } = deliveriesSlice.actions;
+export const { endingDismissed, snapshotsPruned } = deliveriesSlice.actions;
 export const {
   selectStoreOrder,
   selectOpenOrders,

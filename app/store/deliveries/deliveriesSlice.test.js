@@ -2,11 +2,13 @@ import { buildCourierDelivery, buildStoreOrder } from "../../../dev/testing/deli
 import { createSocketEventAction } from "../../api/actions";
 import {
   deliveriesSlice,
+  MAX_FINISHED_AGE_MS,
   MAX_FINISHED_SNAPSHOTS,
   selectCurrentDelivery,
   selectOpenOrders,
   selectStoreOrder,
   selectUnhandledEndings,
+  snapshotsPruned,
 } from "./deliveriesSlice";
 
 const deliveryUpdated = createSocketEventAction("delivery:update");
@@ -102,4 +104,27 @@ test("an order that is searching again is not an unhandled ending", () => {
   );
 
   expect(selectUnhandledEndings(state)).toEqual([]);
+});
+
+describe("snapshotsPruned", () => {
+  function pruneSnapshots(ageMs, ...snapshots) {
+    const { deliveries } = reduceSnapshots(...snapshots);
+    return deliveriesSlice.reducer(deliveries, snapshotsPruned(Date.now() + ageMs));
+  }
+
+  test.each([
+    ["keeps an old open order", "searching", MAX_FINISHED_AGE_MS, ["delivery-1"]],
+    ["keeps a recently finished order", "delivered", 0, ["delivery-1"]],
+    ["removes an old finished order", "delivered", MAX_FINISHED_AGE_MS, []],
+  ])("%s", (_name, state, ageMs, expectedIds) => {
+    expect(Object.keys(pruneSnapshots(ageMs, buildStoreOrder({ state })).store)).toEqual(
+      expectedIds,
+    );
+  });
+
+  test("dismisses the ending of a removed order", () => {
+    const snapshots = [buildStoreOrder(), buildStoreOrder({ state: "declined" })];
+
+    expect(pruneSnapshots(MAX_FINISHED_AGE_MS, ...snapshots).unhandledEndingIds).toEqual([]);
+  });
 });

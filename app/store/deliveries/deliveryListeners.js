@@ -2,7 +2,13 @@ import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
 import { showToast } from "../../utils/toast";
-import { selectActiveCourierDeliveries, selectOpenOrders } from "./deliveriesSlice";
+import { sessionStarted } from "../core/sessionSlice";
+import { getServerTimeMs } from "../serverTime";
+import {
+  selectActiveCourierDeliveries,
+  selectOpenOrders,
+  snapshotsPruned,
+} from "./deliveriesSlice";
 
 /**
  * Refetches each of `heldDeliveries` that is missing from `listedDeliveries`. It has either ended
@@ -19,6 +25,13 @@ function refetchUnlistedDeliveries(dispatch, heldDeliveries, listedDeliveries) {
 }
 
 export function registerDeliveryListeners(startListening) {
+  // At launch no response is in flight that an ended snapshot would have to supersede.
+  startListening({
+    actionCreator: sessionStarted,
+    effect: (_action, { dispatch, getState }) =>
+      dispatch(snapshotsPruned(getServerTimeMs(getState()))),
+  });
+
   // A delivered order leaves the store's active list, so a notice says why.
   startListening({
     actionCreator: createSocketEventAction("delivery:update"),

@@ -1,8 +1,10 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
-import { isTransientError } from "../../utils/errors";
-import { showErrorToast } from "../../utils/toast";
+import { i18n } from "../../locales/i18n";
+import { isRetryableError } from "../../utils/errors";
+import { formatCurrency } from "../../utils/format";
+import { showErrorToast, showToast } from "../../utils/toast";
 import { completionAnswered, completionStored, selectPendingCompletion } from "./driverSlice";
 
 const RETRY_DELAY_MS = 10_000;
@@ -15,13 +17,20 @@ function sendCompletion({ type, id }) {
 
 async function sendPendingCompletion({ dispatch, getState, condition }) {
   const completion = selectPendingCompletion(getState());
-  const { error } = await dispatch(sendCompletion(completion));
-  if (error && isTransientError(error)) {
+  const { data: job, error } = await dispatch(sendCompletion(completion));
+  if (error && isRetryableError(error)) {
     await condition(syncRequested.match, RETRY_DELAY_MS);
     return;
   }
+
   dispatch(completionAnswered(completion.id));
-  if (error) showErrorToast(error);
+  if (error) {
+    showErrorToast(error);
+  } else if (completion.type === "ride" && job.finalFareLbp !== completion.cashDueLbp) {
+    // The server fixed the fare at a drop-off whose response was lost.
+    const amount = formatCurrency(job.finalFareLbp);
+    showToast("info", i18n.t("driver:completion.fareDiffers", { amount }));
+  }
 }
 
 export function registerCompletionListeners(startListening) {

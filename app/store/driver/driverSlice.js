@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
+import { calculateCashDueLbp } from "../../utils/jobs";
 import { pickNewerSnapshot } from "../snapshots";
 
 const profileReceived = isAnyOf(
@@ -25,8 +26,12 @@ export const driverSlice = createSlice({
     destinationReached(state, { payload: jobId }) {
       state.arrivedJobId = jobId;
     },
-    completionStored(state, { payload: { type, id } }) {
-      state.pendingCompletion = { type, id };
+    completionStored(state, { payload: job }) {
+      state.pendingCompletion = {
+        type: job.type,
+        id: job.id,
+        cashDueLbp: calculateCashDueLbp(job),
+      };
     },
     completionAnswered(state, { payload: jobId }) {
       if (state.pendingCompletion?.id === jobId) state.pendingCompletion = null;

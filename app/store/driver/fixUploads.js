@@ -1,10 +1,10 @@
 import { api } from "../../api/generated/endpoints";
-import { isTransientError } from "../../utils/errors";
+import { isRetryableError, isTransientError } from "../../utils/errors";
 import { selectLastResponseMinuteMs } from "../core/clockSlice";
 import { selectIsForeground, selectIsSocketConnected } from "../core/connectionSlice";
+import { getServerTimeMs } from "../serverTime";
 import { destinationReached } from "./driverSlice";
 import { fixesAcknowledged, selectBufferedFixes } from "./fixBufferSlice";
-import { getServerTimeMs } from "./selectors";
 
 const MAX_FIXES_PER_UPLOAD = 100;
 const MAX_CLOCK_OFFSET_AGE_MS = 120_000;
@@ -42,7 +42,7 @@ export function uploadBufferedFixes() {
       batch = selectBufferedFixes(getState()).slice(0, MAX_FIXES_PER_UPLOAD);
       if (batch.length === 0) break;
       const { error } = await dispatch(uploadFixes(batch));
-      if (error && isTransientError(error)) return { error };
+      if (error && isRetryableError(error)) return { error };
       // A refused batch is dropped too, or it would block every later fix.
       dispatch(fixesAcknowledged(batch));
     } while (batch.length === MAX_FIXES_PER_UPLOAD);

@@ -1,9 +1,10 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
+import { getServerTimeMs } from "../serverTime";
 import { jobStarted, refetchDriverState } from "./driverSlice";
 import { offerClosed, offerReceived, selectOffer } from "./offersSlice";
-import { getServerTimeMs, selectAssignedJob } from "./selectors";
+import { selectAssignedJob } from "./selectors";
 
 const { getDriverState, uploadDriverLocations } = api.endpoints;
 

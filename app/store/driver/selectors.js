@@ -1,14 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { selectClockOffsetMs } from "../core/clockSlice";
 import { selectLocationPermission } from "../core/locationSlice";
 import { selectHasRole } from "../core/sessionSlice";
 import { selectCurrentDelivery } from "../deliveries/deliveriesSlice";
 import { selectActiveRide } from "../rider/ridesSlice";
 import { selectDriverProfile, selectPendingCompletion } from "./driverSlice";
-
-export function getServerTimeMs(state) {
-  return Date.now() + selectClockOffsetMs(state);
-}
 
 /** The ride or delivery that the server last reported as the driver's, with its `type`. */
 export const selectAssignedJob = createSelector(

@@ -168,6 +168,7 @@ describe("the fixes of a ride in progress", () => {
   test.each([
     ["leave the buffer once acknowledged", () => ({ offer: null }), 0],
     ["stay buffered during an outage", () => Promise.reject(new Refusal(503, "unavailable")), 2],
+    ["stay buffered when rate-limited", () => Promise.reject(new Refusal(429, "rate_limited")), 2],
     ["are dropped when invalid", () => Promise.reject(new Refusal(422, "invalid_input")), 0],
   ])("%s", async (_behaviour, respond, expectedCount) => {
     harness.server.setResponse(UPLOAD_ROUTE, respond);

@@ -1,14 +1,10 @@
 import { foregroundChanged } from "../../api/actions";
 import { selectConfig } from "../core/configSlice";
 import { selectIsForeground } from "../core/connectionSlice";
+import { getServerTimeMs } from "../serverTime";
 import { bufferCleared, fixesBuffered, selectBufferedFixes } from "./fixBufferSlice";
 import { uploadBufferedFixes, uploadFixes } from "./fixUploads";
-import {
-  getServerTimeMs,
-  selectIsOnDuty,
-  selectLocationProblem,
-  selectMeteredRideId,
-} from "./selectors";
+import { selectIsOnDuty, selectLocationProblem, selectMeteredRideId } from "./selectors";
 import { fixesReceived, selectHasSessionStarted, signalChecked } from "./trackingSlice";
 
 // The server ignores a less accurate fix.

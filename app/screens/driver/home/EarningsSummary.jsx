@@ -5,13 +5,14 @@ import Rating from "../../../components/Rating";
 import StatRow from "../../../components/StatRow";
 import Text from "../../../components/Text";
 import { useServerNow } from "../../../hooks/useServerNow";
-import { formatDay } from "../../../utils/dates";
+import { formatDay, isSameDay } from "../../../utils/dates";
 
 export default function EarningsSummary({ earnings, rating }) {
   const { t } = useTranslation("driver");
+  const nowMs = useServerNow();
   // A cached result can be from an earlier day.
-  const day = formatDay(earnings.date, useServerNow());
-  const isToday = day === t("common:dates.today");
+  const isToday = isSameDay(earnings.date, nowMs);
+  const day = formatDay(earnings.date, nowMs);
 
   return (
     <>

@@ -1,34 +1,21 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button";
-import { useCommand } from "../../../hooks/useCommand";
-import { useConfirm } from "../../../hooks/useConfirm";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { showToast } from "../../../utils/toast";
 
-/** Sends `mutation` with `args` after a confirmation. `namespace` holds its `cancel` texts. */
-export default function CancelJobButton({ namespace, mutation, args }) {
-  const { t } = useTranslation(namespace);
-  const confirm = useConfirm();
-  const cancelJob = useCommand(mutation, { onSuccess: () => showToast("info", t("cancel.done")) });
-
-  async function confirmCancellation() {
-    const isConfirmed = await confirm({
-      icon: "close-circle",
-      title: t("cancel.title"),
-      message: t("cancel.message"),
-      confirmLabel: t("cancel.action"),
-      cancelLabel: t("cancel.keep"),
-      isDestructive: true,
-    });
-    if (isConfirmed) cancelJob.send(args);
-  }
+/** Sends `mutation` with `args` once the driver has confirmed `dialog`. */
+export default function CancelJobButton({ mutation, args, dialog, successMessage }) {
+  const cancelJob = useDestructiveCommand(mutation, {
+    dialog: { icon: "close-circle", ...dialog },
+    onSuccess: () => showToast("info", successMessage),
+  });
 
   return (
     <Button
-      title={t("cancel.action")}
+      title={dialog.confirmLabel}
       variant="dangerLink"
       isCompact
       isLoading={cancelJob.isPending}
-      onPress={confirmCancellation}
+      onPress={() => cancelJob.send(args)}
     />
   );
 }

@@ -33,17 +33,17 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
   });
   useDiscardConfirmation(formState.isDirty || Boolean(newAddress));
 
-  function returnToList(messageKey) {
-    showToast("success", t(messageKey));
+  function returnToList(message) {
+    showToast("success", message);
     navigation.popTo("SavedPlaces");
   }
 
-  const saveOptions = { onSuccess: () => returnToList("saved.savedToast") };
+  const saveOptions = { onSuccess: () => returnToList(t("saved.savedToast")) };
   const createPlace = useCommand(useCreateSavedPlaceMutation(), saveOptions);
   const updatePlace = useCommand(useUpdateSavedPlaceMutation(), saveOptions);
   const savePlace = savedPlaceId ? updatePlace : createPlace;
   const deletePlace = useCommand(useDeleteSavedPlaceMutation(), {
-    onSuccess: () => returnToList("saved.deletedToast"),
+    onSuccess: () => returnToList(t("saved.deletedToast")),
   });
 
   const submitForm = handleSubmit(({ label }) => {
