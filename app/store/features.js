@@ -3,11 +3,21 @@ import * as chat from "./chat";
 import * as core from "./core";
 import * as deliveries from "./deliveries";
 import * as driver from "./driver";
+import * as notifications from "./notifications";
 import * as rewards from "./rewards";
-import * as rider from "./rider";
+import * as rides from "./rides";
 
 /**
  * A feature exports `persistedSlices`, which survive a restart, `transientSlices`, which do not,
  * and `listenerRegistrars`, which receive the listener middleware's `startListening`.
  */
-export const FEATURES = [core, rider, driver, chat, rewards, deliveries, application];
+export const FEATURES = [
+  core,
+  rides,
+  driver,
+  chat,
+  rewards,
+  deliveries,
+  application,
+  notifications,
+];

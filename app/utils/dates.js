@@ -21,6 +21,10 @@ export function formatTime(time) {
   return timeFormat.format(new Date(time));
 }
 
+export function getHourOfDay(time) {
+  return Number(formatTime(time).split(":")[0]);
+}
+
 export function formatDate(time) {
   return normalizeDigits(dateFormats[i18n.language].format(new Date(time)));
 }

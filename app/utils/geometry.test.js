@@ -10,6 +10,6 @@ test("a region is centred between its extreme coordinates", () => {
   expect(region).toMatchObject({ latitude: 33.5, longitude: 35.5 });
 });
 
-test("a marker turns the short way across north", () => {
+test("unwrapHeading takes the smaller rotation across 0°", () => {
   expect(unwrapHeading(350, 10)).toBe(370);
 });

@@ -1,15 +1,16 @@
 /** A job is a driver's ride or delivery snapshot, with a `type` of `ride` or `delivery`. */
 import { i18n } from "../locales/i18n";
+import { calculateDeliveryTotalLbp, getDropCoordinate } from "./deliveries";
 import { getRideEndpoints } from "./rides";
 
 export function getJobEndpoints(job) {
   if (job.type === "ride") return getRideEndpoints(job);
-  return { pickup: job.store, destination: { lat: job.dropLat, lng: job.dropLng } };
+  return { pickup: job.store, destination: getDropCoordinate(job) };
 }
 
 export function calculateCashDueLbp(job) {
   if (job.type === "ride") return job.finalFareLbp ?? job.estFareLbp;
-  return job.feeLbp + (job.collectAmountLbp ?? 0);
+  return calculateDeliveryTotalLbp(job);
 }
 
 export function describeCancellation(job) {

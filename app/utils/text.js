@@ -11,6 +11,11 @@ export function getFirstName(name) {
   return name?.split(" ")[0] ?? "";
 }
 
+/** Returns the direction of the first letter of `text`, whatever the app's language. */
+export function getWritingDirection(text) {
+  return /^[^a-z]*[\u0621-\u064a]/i.test(text) ? "rtl" : "ltr";
+}
+
 /** Keeps a phone number, plate or code left to right inside an Arabic sentence. */
 export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;

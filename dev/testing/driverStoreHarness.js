@@ -3,6 +3,7 @@ import { foregroundChanged } from "../../app/api/actions";
 import { api } from "../../app/api/generated/endpoints";
 import { selectIsSocketConnected } from "../../app/store/core/connectionSlice";
 import { refetchDriverState } from "../../app/store/driver/driverSlice";
+import { refetchQuery } from "../../app/store/requests";
 import { createRuntime } from "../../app/store/runtime";
 import { buildDriverState, DRIVER_USER } from "./driverFactories";
 import { CONFIG } from "./factories";
@@ -19,8 +20,7 @@ export function setUpDriverStoreHarness() {
     setOnline: (isOnline) => harness.services.connectivity.setOnline(isOnline),
 
     fetchQuery(endpointName) {
-      const options = { subscribe: false, forceRefetch: true };
-      return harness.dispatch(api.endpoints[endpointName].initiate(undefined, options));
+      return harness.dispatch(refetchQuery(api.endpoints[endpointName]));
     },
 
     /** Starts signed in and connected, with `driverState` merged into buildDriverState's. */

@@ -1,10 +1,6 @@
-export const PICKUP_STORE = {
-  id: "store-1",
-  name: "Saab Bakery, Hamra",
-  lat: 33.8959,
-  lng: 35.4822,
-  isGiftPickup: true,
-};
+import { buildBranch } from "./deliveryFactories";
+
+export const PICKUP_STORE = buildBranch();
 
 export function buildGift(overrides) {
   return {

@@ -131,7 +131,7 @@ test("an order that found no driver is sent again with one tap", async ({ api, o
 test("the call buttons dial the customer and the courier", async ({ api, openApp, t }) => {
   const { order, page } = await openOrderDetail({ api, openApp }, "picked_up");
 
-  await tapButton(page, t("store:detail.callCustomer"));
+  await tapButton(page, t("actions.callCustomer"));
   expect(await readHandoff(page, "dialer")).toBe(order.customerPhone);
   await tapButton(page, t("store:detail.callDriver"));
   expect(await readHandoff(page, "dialer")).toBe(order.driverPhone);

@@ -51,7 +51,7 @@ export async function enterPin(page, t, pin) {
 
 export async function confirmPickup(page, t) {
   await tapButton(page, t("courier:confirmPickup"));
-  await expect(findButton(page, t("courier:callCustomer"))).toBeVisible();
+  await expect(findButton(page, t("actions.callCustomer"))).toBeVisible();
 }
 
 /** Ends the last leg of a ride or a delivery. */

@@ -4,12 +4,12 @@ import { useDispatch, useSelector } from "react-redux";
 import { useGetProfileQuery } from "../../api/generated/endpoints";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
+import Headline from "../../components/Headline";
 import IconParagraph from "../../components/IconParagraph";
 import Screen from "../../components/Screen";
 import DrivingIllustration from "../../components/art/DrivingIllustration";
 import { SIZES } from "../../constants/theme";
 import { homeRouteSelected, selectHasRole } from "../../store/core/sessionSlice";
-import Headline from "./Headline";
 
 const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../api/generated/endpoints";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import Headline from "../../components/Headline";
 import Icon from "../../components/Icon";
 import IconParagraph from "../../components/IconParagraph";
 import Row from "../../components/Row";
@@ -9,7 +10,6 @@ import Screen from "../../components/Screen";
 import Text from "../../components/Text";
 import DrivingIllustration from "../../components/art/DrivingIllustration";
 import { useCommand } from "../../hooks/useCommand";
-import Headline from "./Headline";
 import { MINIMUM_AGE } from "./fieldValues";
 
 const BENEFITS = [

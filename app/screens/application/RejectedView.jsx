@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../api/generated/endpoints";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import Headline from "../../components/Headline";
 import IconParagraph from "../../components/IconParagraph";
 import Screen from "../../components/Screen";
 import ClipboardIllustration from "../../components/art/ClipboardIllustration";
 import { useCommand } from "../../hooks/useCommand";
 import { isolateText } from "../../utils/bidi";
-import Headline from "./Headline";
 
 export default function RejectedView({ application }) {
   const { t } = useTranslation("application");

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Divider from "../../components/Divider";
+import Headline from "../../components/Headline";
 import IconParagraph from "../../components/IconParagraph";
 import Screen from "../../components/Screen";
 import ClipboardIllustration from "../../components/art/ClipboardIllustration";
 import { useServerNow } from "../../hooks/useServerNow";
 import { formatDayAndTime } from "../../utils/dates";
 import ApplicationSummary from "./ApplicationSummary";
-import Headline from "./Headline";
 
 export default function SubmittedView({ application }) {
   const { t } = useTranslation("application");

@@ -18,7 +18,7 @@ import {
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { getErrorMessage } from "../../utils/errors";
 
-/** What became of the last photo that this phone added to the slot `kind`. */
+/** The upload state of the last photo that this phone added to the slot `kind`. */
 export default function UploadStatus({ kind }) {
   const { t } = useTranslation("application");
   const dispatch = useDispatch();

@@ -20,7 +20,7 @@ export function convertToDateText(isoDate) {
 
 /**
  * Puts `input` into one part of `dateText`. A whole date, as when pasted, fills every part. Until
- * the year is begun, excess digits move on, because fast typing can outrun the focus.
+ * the year is begun, excess digits carry over, because input can arrive before the focus moves.
  */
 export function replaceDatePart(dateText, partIndex, input) {
   const numbers = normalizeDigits(input).match(/\d+/g) ?? [];

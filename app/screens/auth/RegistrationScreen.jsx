@@ -4,10 +4,9 @@ import { useDispatch } from "react-redux";
 import { useRegisterUserMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import Button from "../../components/Button";
-import Column from "../../components/Column";
 import FormField from "../../components/FormField";
+import Headline from "../../components/Headline";
 import Screen from "../../components/Screen";
-import Text from "../../components/Text";
 import RideIllustration from "../../components/art/RideIllustration";
 import { useCommand } from "../../hooks/useCommand";
 import { signOut } from "../../store/core/sessionThunks";
@@ -40,15 +39,12 @@ export default function RegistrationScreen() {
         />
       }
     >
-      <Column gap="tiny" align="center">
-        <RideIllustration />
-        <Text role="heading" variant="title" isCentered>
-          {t("registration.title")}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {t("registration.message")}
-        </Text>
-      </Column>
+      <Headline
+        illustration={<RideIllustration />}
+        title={t("registration.title")}
+        message={t("registration.message")}
+        gap="tiny"
+      />
       <FormField
         control={control}
         name="name"

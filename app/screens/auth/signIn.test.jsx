@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildUser } from "../../../dev/testing/factories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const harness = setUpAppHarness();
 
@@ -15,10 +14,6 @@ beforeEach(async () => {
   fireEvent.press(screen.getByText("Skip"));
   fireEvent.changeText(await screen.findByLabelText("Mobile number"), "71 654 321");
 });
-
-function refuseRoute(route, ...refusal) {
-  harness.server.setResponse(route, () => Promise.reject(new Refusal(...refusal)));
-}
 
 async function enterCode(code) {
   fireEvent.press(screen.getByText("Send code"));
@@ -40,7 +35,7 @@ test("a new user is asked for a name", async () => {
 });
 
 test("a wrong code shows the remaining attempts", async () => {
-  refuseRoute("POST /auth/verify", 422, "wrong_code", { remainingAttempts: 4 });
+  harness.server.setRefusal("POST /auth/verify", 422, "wrong_code", { remainingAttempts: 4 });
 
   await enterCode("123456");
 
@@ -57,7 +52,7 @@ test("a request while offline fails without reaching the server", async () => {
 });
 
 test("a server failure offers a retry that sends the request again", async () => {
-  refuseRoute("POST /auth/code", 503, "code_not_sent");
+  harness.server.setRefusal("POST /auth/code", 503, "code_not_sent");
   fireEvent.press(screen.getByText("Send code"));
 
   fireEvent.press(await screen.findByText("Try again"));

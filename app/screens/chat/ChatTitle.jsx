@@ -6,8 +6,8 @@ import Row from "../../components/Row";
 import Text from "../../components/Text";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { formatDuration, getLocalizedText } from "../../utils/format";
+import { describeVehicle, getCounterpartName } from "../../utils/rideText";
 import { joinDetails } from "../../utils/text";
-import { describeVehicle, getCounterpartName } from "../trip/rideText";
 
 export default function ChatTitle({ ride }) {
   const { t } = useTranslation("chat");

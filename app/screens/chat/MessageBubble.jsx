@@ -9,12 +9,9 @@ import Text from "../../components/Text";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { formatTime } from "../../utils/dates";
-import { joinDetails } from "../../utils/text";
+import { getWritingDirection, joinDetails } from "../../utils/text";
 
 const STATUS_ICONS = { sending: "time-outline", waiting: "time-outline", unsent: "alert-circle" };
-
-// A message reads in the direction of its first letter, whatever the app's language.
-const STARTS_IN_ARABIC = /^[^a-z]*[\u0621-\u064a]/i;
 
 function getSendStatus({ status = "sent" }, isOnline) {
   if (status !== "queued") return status;
@@ -25,7 +22,7 @@ function MessageBubble({ message, isOwn }) {
   const { t } = useTranslation("chat");
   const status = useSelector((state) => getSendStatus(message, selectIsOnline(state)));
   const statusColor = status === "unsent" ? "dangerText" : "textSecondary";
-  const writingDirection = STARTS_IN_ARABIC.test(message.body) ? "rtl" : "ltr";
+  const writingDirection = getWritingDirection(message.body);
   return (
     <Column accessible testID="message" gap="tiny" align={isOwn ? "flex-end" : "flex-start"}>
       <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>

@@ -9,8 +9,8 @@ import ChatIllustration from "../../components/art/ChatIllustration";
 import { SPACING } from "../../constants/theme";
 import { useFallbackPolling } from "../../hooks/useFallbackPolling";
 import { selectChat } from "../../store/chat/chatSlice";
+import { getCounterpartName } from "../../utils/rideText";
 import { isChatOpen } from "../../utils/rides";
-import { getCounterpartName } from "../trip/rideText";
 import MessageBubble from "./MessageBubble";
 
 const POLLING_INTERVAL_MS = 5000;
@@ -21,10 +21,13 @@ export default function MessageList({ ride, ref }) {
   const pollingInterval = isChatOpen(ride) ? fallbackIntervalMs : 0;
   const query = useListMessagesQuery({ rideId: ride.id }, { pollingInterval });
   const chat = useSelector((state) => selectChat(state, ride.id));
-  const newestFirst = useMemo(() => [...chat.messages, ...chat.localMessages].reverse(), [chat]);
+  const reversedMessages = useMemo(
+    () => [...chat.messages, ...chat.localMessages].reverse(),
+    [chat],
+  );
   const viewerId = ride.viewerRole === "rider" ? ride.riderId : ride.driverId;
 
-  if (newestFirst.length === 0) {
+  if (reversedMessages.length === 0) {
     const status = isChatOpen(ride) ? "open" : "closed";
     return (
       <ScrollView tabIndex={0} style={styles.list} contentContainerStyle={styles.content}>
@@ -46,7 +49,7 @@ export default function MessageList({ ride, ref }) {
       ref={ref}
       inverted
       tabIndex={0}
-      data={newestFirst}
+      data={reversedMessages}
       keyExtractor={({ senderId, clientId }) => `${senderId}:${clientId}`}
       renderItem={({ item }) => <MessageBubble message={item} isOwn={item.senderId === viewerId} />}
       style={styles.list}

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Chip from "../../components/Chip";
-import { SPACING } from "../../constants/theme";
+import ChipRow from "../../components/ChipRow";
 import { isQueued, selectChat } from "../../store/chat/chatSlice";
 
 const REPLY_KEYS = {
@@ -17,13 +16,7 @@ export default function QuickReplies({ ride, onSend }) {
   const queuedBodies = localMessages.filter(isQueued).map(({ body }) => body);
   const replies = REPLY_KEYS[ride.viewerRole].map((key) => t(`quickReplies.${key}`));
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.scroller}
-      contentContainerStyle={styles.replies}
-    >
+    <ChipRow>
       {replies.map((reply) => (
         <Chip
           key={reply}
@@ -33,11 +26,6 @@ export default function QuickReplies({ ride, onSend }) {
           onPress={() => onSend(reply)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  replies: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
-});

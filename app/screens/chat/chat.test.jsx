@@ -8,9 +8,6 @@ import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const SEND_ROUTE = "POST /rides/ride-1/messages";
 
-// Jest lays nothing out, and a map screen shows its sheet only once it has a height.
-jest.mock("../../hooks/useLayoutHeight", () => ({ useLayoutHeight: () => [844, jest.fn()] }));
-
 const harness = setUpAppHarness();
 let storedMessages;
 
@@ -77,7 +74,7 @@ test("messages written offline are sent in order after a restart", async () => {
   await expectSentBodies(["First", "Second", "Third"]);
 });
 
-test("a message does not overtake an earlier one that failed", async () => {
+test("messages keep their order when an earlier one is retried", async () => {
   refuseNextMessage(new Refusal(503, "service_unavailable"));
 
   sendMessages("First", "Second");

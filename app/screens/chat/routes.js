@@ -1,4 +1,4 @@
-import { withRide } from "../trip/withRide";
+import { withRide } from "../../components/withRide";
 import ConversationScreen from "./ConversationScreen";
 
 export const stackRoutes = [{ name: "Chat", component: withRide(ConversationScreen) }];

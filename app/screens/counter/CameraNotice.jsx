@@ -10,7 +10,7 @@ function getRecoveryAction(camera, links) {
   return { titleKey: "camera.settings", onPress: links.openAppSettings };
 }
 
-/** Says why the camera is unusable, and offers the way to get it back. */
+/** Shows why `camera` is unusable, with the action that restores it. */
 export default function CameraNotice({ camera }) {
   const { t } = useTranslation("counter");
   const { titleKey, onPress } = getRecoveryAction(camera, useServices().links);

@@ -9,7 +9,7 @@ import VoucherIllustration from "../../components/art/VoucherIllustration";
 import { isPlausibleQrToken, QR_TOKEN_LENGTH } from "../../utils/qrToken";
 import CounterLayout from "./CounterLayout";
 
-export default function ManualEntry({ storeQuery, tokenCheck, modeControl, isMistyped }) {
+export default function ManualEntry({ storeQuery, tokenCheck, modeControl, isTokenUnknown }) {
   const { t } = useTranslation("counter");
   const { control, handleSubmit } = useForm({ defaultValues: { qrToken: "" } });
   const submitForm = handleSubmit(({ qrToken }) => tokenCheck.checkToken(qrToken));
@@ -30,7 +30,7 @@ export default function ManualEntry({ storeQuery, tokenCheck, modeControl, isMis
             isPlausibleQrToken(text) || t("manual.wrongLength", { length: QR_TOKEN_LENGTH }),
           onChange: tokenCheck.clearOutcome,
         }}
-        {...(isMistyped && { error: t("manual.unknown") })}
+        {...(isTokenUnknown && { error: t("manual.unknown") })}
         label={t("manual.label")}
         placeholder="XXXX-XXXX-XXXX"
         variant="heading"

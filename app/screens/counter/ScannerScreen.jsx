@@ -21,14 +21,14 @@ export default function ScannerScreen() {
   const isCameraUnusable = camera.status === "denied" || camera.status === "failed";
   const isManual = isCameraUnusable || mode === "manual";
   // The form stays open for an unknown token, so that a typing error can be corrected.
-  const isMistyped = isManual && tokenCheck.outcome?.refusal?.code === "unknown_qr_token";
+  const isTokenUnknown = isManual && tokenCheck.outcome?.refusal?.code === "unknown_qr_token";
 
   function selectMode(newMode) {
     tokenCheck.clearOutcome();
     setMode(newMode);
   }
 
-  if (tokenCheck.outcome && !isMistyped) {
+  if (tokenCheck.outcome && !isTokenUnknown) {
     return <ScanOutcome storeQuery={storeQuery} tokenCheck={tokenCheck} />;
   }
 
@@ -45,7 +45,7 @@ export default function ScannerScreen() {
   const entryProps = { storeQuery, tokenCheck, modeControl };
 
   return isManual ? (
-    <ManualEntry {...entryProps} isMistyped={isMistyped} />
+    <ManualEntry {...entryProps} isTokenUnknown={isTokenUnknown} />
   ) : (
     <CameraEntry {...entryProps} camera={camera} />
   );

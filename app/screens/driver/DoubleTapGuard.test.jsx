@@ -7,7 +7,7 @@ jest.useFakeTimers();
 test.each([
   ["ignores the second tap of a double tap", 200, 0],
   ["passes a later tap", 500, 1],
-])("a new stage's button %s", (_behaviour, elapsedMs, expectedCount) => {
+])("a new stage's button %s", (_name, elapsedMs, expectedCount) => {
   const onPress = jest.fn();
   render(
     <DoubleTapGuard>

@@ -7,9 +7,9 @@ import { useServices } from "../../hooks/useServices";
 import { requestLocationPermission } from "../../store/core/locationSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
 import { selectIsSignalLost } from "../../store/driver/trackingSlice";
-import { openSettingsForProblem } from "./locationSettings";
+import { openSettingsForProblem } from "../../utils/locationPermission";
 
-/** Says why the driver's position is not going out. It makes room for the keyboard. */
+/** Shows why the driver's fixes are not being uploaded. It is hidden while the keyboard is open. */
 export default function LocationNotice() {
   const { t } = useTranslation("driver");
   const dispatch = useDispatch();

@@ -37,7 +37,7 @@ const STAGE_COMPONENTS = {
   cancelled: { Panel: CancellationPanel },
 };
 
-/** One map for the driver's whole day, under a sheet that changes with the stage. */
+/** One map for all of the driver's stages, under a sheet that changes with the stage. */
 export default function StageView({ navigationButton }) {
   const stage = useSelector(selectStage);
   const { name, offer, job } = stage;

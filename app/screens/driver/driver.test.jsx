@@ -4,7 +4,6 @@ import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
 import { buildDriverState, buildOffer, DRIVER_USER } from "../../../dev/testing/driverFactories";
 import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const harness = setUpAppHarness();
 
@@ -53,8 +52,8 @@ test("accepting without a connection says so", async () => {
 });
 
 test("a PIN lock is shown from the refusal alone", async () => {
-  const refusal = new Refusal(409, "pin_locked", { lockedUntil: buildTime(120) });
-  harness.server.setResponse("POST /rides/ride-1/pin", () => Promise.reject(refusal));
+  const details = { lockedUntil: buildTime(120) };
+  harness.server.setRefusal("POST /rides/ride-1/pin", 409, "pin_locked", details);
   await startDriverApp({ ride: buildDriverRide("arriving") });
 
   fireEvent.changeText(await screen.findByLabelText("Ride PIN"), "1234");

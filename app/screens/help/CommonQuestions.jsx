@@ -17,7 +17,7 @@ export default function CommonQuestions() {
   const { t } = useTranslation("help");
   const config = useConfig();
   const [openTopic, setOpenTopic] = useState(null);
-  const figures = {
+  const answerValues = {
     ridePoints: formatPoints(config.pointsPerRide),
     amountPerPoint: formatCurrency(config.lbpPerPoint),
     referralPoints: formatPoints(config.referralPoints),
@@ -42,7 +42,7 @@ export default function CommonQuestions() {
             </Touchable>
             {isOpen && (
               <Text variant="secondary" style={styles.answer}>
-                {t(`questions.${topic}.answer`, figures)}
+                {t(`questions.${topic}.answer`, answerValues)}
               </Text>
             )}
           </Fragment>

@@ -8,7 +8,7 @@ import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
 import Section from "../../components/Section";
 import Text from "../../components/Text";
-import { selectActiveRide } from "../../store/rider/ridesSlice";
+import { selectActiveRide } from "../../store/rides/ridesSlice";
 import CommonQuestions from "./CommonQuestions";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideCard from "./LeaveRideCard";

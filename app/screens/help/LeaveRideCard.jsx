@@ -1,36 +1,23 @@
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
-import { api, useLeaveRideMutation } from "../../api/generated/endpoints";
+import { useLeaveRideMutation } from "../../api/generated/endpoints";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Column from "../../components/Column";
 import Text from "../../components/Text";
-import { useCommand } from "../../hooks/useCommand";
-import { useConfirm } from "../../hooks/useConfirm";
+import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
 
 /** Releases the rider from a ride that the driver has not ended. `onLeft` receives the ticket. */
 export default function LeaveRideCard({ rideId, onLeft }) {
   const { t } = useTranslation("help");
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const leaveRide = useCommand(useLeaveRideMutation(), {
-    onSuccess: (ticket) => {
-      // The response is the ticket, and the socket that carries the changed ride may be down.
-      dispatch(api.util.invalidateTags(["rides"]));
-      onLeft(ticket);
-    },
-  });
-
-  async function confirmLeaving() {
-    const isConfirmed = await confirm({
+  const leaveRide = useDestructiveCommand(useLeaveRideMutation(), {
+    dialog: {
       icon: "exit",
       title: t("leaveRide.confirmTitle"),
       message: t("leaveRide.confirmMessage"),
       confirmLabel: t("leaveRide.confirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await leaveRide.send({ rideId });
-  }
+    },
+    onSuccess: onLeft,
+  });
 
   return (
     <Card>
@@ -44,7 +31,7 @@ export default function LeaveRideCard({ rideId, onLeft }) {
         variant="dangerTint"
         isCompact
         isLoading={leaveRide.isPending}
-        onPress={confirmLeaving}
+        onPress={() => leaveRide.send({ rideId })}
       />
     </Card>
   );

@@ -4,7 +4,7 @@ import { useGetRideQuery } from "../../api/generated/endpoints";
 import QueryContent from "../../components/QueryContent";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
-import { selectRide } from "../../store/rider/ridesSlice";
+import { selectRide } from "../../store/rides/ridesSlice";
 import TicketForm from "./TicketForm";
 
 export default function NewTicketScreen({ navigation, route }) {

@@ -12,7 +12,8 @@ import TukTukSide from "../../components/art/TukTukSide";
 import { useServices } from "../../hooks/useServices";
 import { selectCanLocate } from "../../store/core/locationSlice";
 import { selectUser } from "../../store/core/sessionSlice";
-import { selectActiveRide } from "../../store/rider/ridesSlice";
+import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { describeVehicle } from "../../utils/rideText";
 import EmergencyNumbers from "./EmergencyNumbers";
 import NoLocationBanner from "./NoLocationBanner";
 import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
@@ -78,9 +79,7 @@ export default function SosSheet({ onClose }) {
           <ListRow
             leading={<TukTukSide color={driver.vehicleColour} width={56} />}
             title={driver.name}
-            subtitle={t("sos.vehicle", {
-              color: t(`common:vehicleColors.${driver.vehicleColour}`),
-            })}
+            subtitle={describeVehicle(driver)}
             trailing={<Plate plate={driver.plate} />}
           />
         </Card>

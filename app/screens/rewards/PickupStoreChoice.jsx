@@ -1,45 +1,24 @@
 import { useTranslation } from "react-i18next";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import Icon from "../../components/Icon";
-import ListRow from "../../components/ListRow";
+import RadioGroup from "../../components/RadioGroup";
 import Text from "../../components/Text";
 import { formatDistance } from "../../utils/format";
 
 export default function PickupStoreChoice({ stores, selectedId, onSelect }) {
   const { t } = useTranslation("rewards");
+  const options = stores.map(({ id, name, distanceMeters }) => ({
+    value: id,
+    title: name,
+    trailing: distanceMeters !== undefined && (
+      <Text variant="secondary">{formatDistance(distanceMeters)}</Text>
+    ),
+  }));
+
   return (
-    <Column role="radiogroup" aria-label={t("gift.storeChoice")} gap="small">
-      <Text variant="secondary" weight="semiBold" color="text">
-        {t("gift.storeChoice")}
-      </Text>
-      {stores.map((store) => {
-        const isSelected = store.id === selectedId;
-        return (
-          <Card
-            key={store.id}
-            role="radio"
-            aria-checked={isSelected}
-            variant={isSelected ? "selected" : "outlined"}
-            onPress={() => onSelect(store.id)}
-          >
-            <ListRow
-              leading={
-                <Icon
-                  name={isSelected ? "radio-button-on" : "radio-button-off"}
-                  color={isSelected ? "brand" : "muted"}
-                />
-              }
-              title={store.name}
-              trailing={
-                store.distanceMeters !== undefined && (
-                  <Text variant="secondary">{formatDistance(store.distanceMeters)}</Text>
-                )
-              }
-            />
-          </Card>
-        );
-      })}
-    </Column>
+    <RadioGroup
+      label={t("gift.storeChoice")}
+      options={options}
+      value={selectedId}
+      onChange={onSelect}
+    />
   );
 }

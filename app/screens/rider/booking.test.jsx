@@ -3,7 +3,6 @@ import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildPage } from "../../../dev/testing/factories";
 import { POSITION } from "../../../dev/testing/fakeServices";
 import { buildRiderRide } from "../../../dev/testing/rideFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const RIDE = buildRiderRide("requested");
 const DRIVER = { ...RIDE.driver, lat: 33.892, lng: 35.488, heading: 0, etaSeconds: 180 };
@@ -18,10 +17,6 @@ function buildPlace(name, coordinate = { lat: 33.8868, lng: 35.5197 }) {
 
 function listSearchQueries() {
   return harness.server.getRequests("GET /places").map(({ query }) => query.query);
-}
-
-function refuseRideRequest(status, code) {
-  harness.server.setResponse("POST /rides", () => Promise.reject(new Refusal(status, code)));
 }
 
 async function pressText(text) {
@@ -155,7 +150,7 @@ test("the pin cannot be confirmed while the map moves", async () => {
 
 describe("ride request", () => {
   test("a retry keeps its Idempotency-Key", async () => {
-    refuseRideRequest(503, "service_unavailable");
+    harness.server.setRefusal("POST /rides", 503, "service_unavailable");
     await openDriverPicker();
 
     await pressText(DRIVER.name);
@@ -168,7 +163,7 @@ describe("ride request", () => {
   });
 
   test("driver_unavailable asks for another driver", async () => {
-    refuseRideRequest(409, "driver_unavailable");
+    harness.server.setRefusal("POST /rides", 409, "driver_unavailable");
     await openDriverPicker();
 
     await pressText(DRIVER.name);
@@ -177,7 +172,7 @@ describe("ride request", () => {
   });
 
   test("ride_already_active opens the existing ride", async () => {
-    refuseRideRequest(409, "ride_already_active");
+    harness.server.setRefusal("POST /rides", 409, "ride_already_active");
     await openDriverPicker();
     harness.server.setResponse("GET /rides/active", { ride: buildRiderRide("accepted") });
 

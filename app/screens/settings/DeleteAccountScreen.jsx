@@ -6,8 +6,7 @@ import Button from "../../components/Button";
 import IconParagraph from "../../components/IconParagraph";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
-import { useCommand } from "../../hooks/useCommand";
-import { useConfirm } from "../../hooks/useConfirm";
+import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
 import { selectUser } from "../../store/core/sessionSlice";
 import { endSession } from "../../store/core/sessionThunks";
 import { formatPoints } from "../../utils/format";
@@ -23,25 +22,19 @@ const CONSEQUENCES = [
 export default function DeleteAccountScreen() {
   const { t } = useTranslation("settings");
   const dispatch = useDispatch();
-  const confirm = useConfirm();
   const { pointsBalance } = useSelector(selectUser);
-  const deleteAccount = useCommand(useDeleteAccountMutation(), {
+  const deleteAccount = useDestructiveCommand(useDeleteAccountMutation(), {
+    dialog: {
+      icon: "trash",
+      title: t("deletion.confirmTitle"),
+      message: t("deletion.confirmMessage"),
+      confirmLabel: t("deletion.confirm"),
+    },
     onSuccess: async () => {
       await dispatch(endSession());
       showToast("success", t("deletion.done"));
     },
   });
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      icon: "trash",
-      title: t("deletion.confirmTitle"),
-      message: t("deletion.confirmMessage"),
-      confirmLabel: t("deletion.confirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteAccount.send();
-  }
 
   return (
     <Screen
@@ -51,7 +44,7 @@ export default function DeleteAccountScreen() {
           title={t("deletion.action")}
           variant="danger"
           isLoading={deleteAccount.isPending}
-          onPress={confirmDeletion}
+          onPress={() => deleteAccount.send()}
         />
       }
     >

@@ -1,14 +1,11 @@
 import { selectHasUnsentInput } from "../../store/application/applicationSlice";
 import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
-import { selectCurrentDelivery } from "../../store/deliveries/deliveriesSlice";
 import { selectPendingCompletion } from "../../store/driver/driverSlice";
-import { selectActiveRide } from "../../store/rider/ridesSlice";
+import { selectAssignedJob } from "../../store/driver/selectors";
+import { selectActiveRide } from "../../store/rides/ridesSlice";
 
 const WARNING_SELECTORS = {
-  activeJob: (state) =>
-    selectActiveRide(state, "rider") ??
-    selectActiveRide(state, "driver") ??
-    selectCurrentDelivery(state),
+  activeJob: (state) => selectActiveRide(state, "rider") ?? selectAssignedJob(state),
   unsentCompletion: selectPendingCompletion,
   unsentMessages: selectNextQueuedMessage,
   unsentApplication: selectHasUnsentInput,

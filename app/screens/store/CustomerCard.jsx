@@ -1,34 +1,18 @@
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card";
+import CustomerRow from "../../components/CustomerRow";
 import Divider from "../../components/Divider";
-import IconButton from "../../components/IconButton";
 import IconParagraph from "../../components/IconParagraph";
 import ListRow from "../../components/ListRow";
-import { useServices } from "../../hooks/useServices";
 import { isolateText } from "../../utils/bidi";
 import { getLocalizedText } from "../../utils/format";
-import { formatPhone } from "../../utils/phone";
-import { isolateLeftToRight } from "../../utils/text";
 
 export default function CustomerCard({ order }) {
   const { t } = useTranslation("store");
-  const { links } = useServices();
   return (
     <Card>
       {order.customerPhone ? (
-        <ListRow
-          icon="person"
-          title={order.customerName}
-          subtitle={isolateLeftToRight(formatPhone(order.customerPhone))}
-          trailing={
-            <IconButton
-              icon="call"
-              label={t("detail.callCustomer")}
-              variant="tinted"
-              onPress={() => links.openDialer(order.customerPhone)}
-            />
-          }
-        />
+        <CustomerRow delivery={order} icon="person" />
       ) : (
         <ListRow
           icon="person"

@@ -9,7 +9,7 @@ import Row from "../../components/Row";
 import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
-import { hasActiveCourier } from "../../store/deliveries/deliveryStates";
+import { hasActiveCourier } from "../../utils/deliveries";
 import { formatCurrency } from "../../utils/format";
 import CourierRow from "./CourierRow";
 import OrderCardActions from "./OrderCardActions";

@@ -17,16 +17,16 @@ export default function OrderCardActions({ order }) {
   const dispatch = useDispatch();
   const isEndingUnhandled = useSelector((state) => selectIsEndingUnhandled(state, order.id));
   const isUnanswered = isAwaitingCustomer(order);
-  const linkProps = { variant: "link", isCompact: true, style: styles.link };
+  const linkButtonProps = { variant: "link", isCompact: true, style: styles.link };
 
   if (isEndingUnhandled) {
     return (
       <Row justify="space-between" style={styles.row}>
-        <SendAgainButton order={order} {...linkProps} />
+        <SendAgainButton order={order} {...linkButtonProps} />
         <Button
           title={t("list.dismiss")}
           onPress={() => dispatch(endingDismissed(order.id))}
-          {...linkProps}
+          {...linkButtonProps}
         />
       </Row>
     );
@@ -34,7 +34,9 @@ export default function OrderCardActions({ order }) {
   if (order.state !== "awaiting_location" && !order.needsAttention) return null;
   return (
     <Row justify="space-between" style={styles.row}>
-      {isUnanswered && <ShareLinkButton order={order} title={t("link.sendAgain")} {...linkProps} />}
+      {isUnanswered && (
+        <ShareLinkButton order={order} title={t("link.sendAgain")} {...linkButtonProps} />
+      )}
       {order.needsAttention && (
         <Row gap="tiny">
           <Icon name="alert-circle" size={16} color="warningText" />

@@ -5,9 +5,8 @@ import PositionAgeNotice from "../../components/PositionAgeNotice";
 import QueryContent from "../../components/QueryContent";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
-import { useFallbackPolling } from "../../hooks/useFallbackPolling";
 import { selectStoreOrder } from "../../store/deliveries/deliveriesSlice";
-import { hasActiveCourier, isDeliveryOpen } from "../../store/deliveries/deliveryStates";
+import { hasActiveCourier, isDeliveryOpen } from "../../utils/deliveries";
 import CancelOrderButton from "./CancelOrderButton";
 import CourierCard from "./CourierCard";
 import CustomerCard from "./CustomerCard";
@@ -18,13 +17,13 @@ import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
 import SendAgainButton from "./SendAgainButton";
 import { canCancelOrder, isAwaitingCustomer } from "./orderStatus";
-import { ORDER_POLLING_INTERVAL_MS } from "./polling";
+import { useOrderPolling } from "./useOrderPolling";
 
 export default function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation("store");
   const { deliveryId } = route.params;
   const order = useSelector((state) => selectStoreOrder(state, deliveryId));
-  const pollingInterval = useFallbackPolling(ORDER_POLLING_INTERVAL_MS);
+  const pollingInterval = useOrderPolling();
   // Events and the order list keep an open order current. A finished one's customer gets erased.
   const isCurrent = Boolean(order) && isDeliveryOpen(order) && !pollingInterval;
   const query = useGetDeliveryQuery({ deliveryId }, { skip: isCurrent, pollingInterval });

@@ -2,8 +2,7 @@ import { Fragment } from "react";
 import DriverMarker from "../../components/map/DriverMarker";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
-import { hasActiveCourier } from "../../store/deliveries/deliveryStates";
-import { getDropCoordinate } from "./orderStatus";
+import { getDropCoordinate, hasActiveCourier } from "../../utils/deliveries";
 
 /** The branches, customers, routes and couriers of `orders`, as a map's children. */
 export default function OrderMarkers({ orders }) {

@@ -11,7 +11,6 @@ import Screen from "../../components/Screen";
 import SegmentedControl from "../../components/SegmentedControl";
 import ParcelIllustration from "../../components/art/ParcelIllustration";
 import StorefrontIllustration from "../../components/art/StorefrontIllustration";
-import { useFallbackPolling } from "../../hooks/useFallbackPolling";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useServerNow } from "../../hooks/useServerNow";
 import {
@@ -22,7 +21,7 @@ import {
 import { joinDetails } from "../../utils/text";
 import MapPreview from "./MapPreview";
 import OrderCard from "./OrderCard";
-import { ORDER_POLLING_INTERVAL_MS } from "./polling";
+import { useOrderPolling } from "./useOrderPolling";
 
 export default function OrdersScreen({ navigation }) {
   const { t } = useTranslation("store");
@@ -34,7 +33,7 @@ export default function OrdersScreen({ navigation }) {
   const unhandledEndings = useSelector(selectUnhandledEndings);
   const ordersWithCourier = useSelector(selectOrdersWithCourier);
   const activeQuery = useListActiveDeliveriesQuery(undefined, {
-    pollingInterval: useFallbackPolling(ORDER_POLLING_INTERVAL_MS),
+    pollingInterval: useOrderPolling(),
   });
   const activeList = { ...activeQuery, items: [...unhandledEndings, ...openOrders] };
   const finishedList = usePagedList(PAGED_LISTS.listFinishedDeliveries, {}, { skip: isActiveTab });

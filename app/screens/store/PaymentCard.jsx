@@ -5,6 +5,7 @@ import Column from "../../components/Column";
 import Divider from "../../components/Divider";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
+import { calculateDeliveryTotalLbp } from "../../utils/deliveries";
 import { formatCurrency, formatKilometers } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 
@@ -39,7 +40,7 @@ export default function PaymentCard({ order }) {
             <Divider />
             <Row accessible justify="space-between">
               <Text variant="label">{t("payment.total")}</Text>
-              <Amount amountLbp={feeLbp + (collectAmountLbp ?? 0)} variant="heading" />
+              <Amount amountLbp={calculateDeliveryTotalLbp(order)} variant="heading" />
             </Row>
           </>
         )}

@@ -1,5 +1,6 @@
 import { i18n } from "../../locales/i18n";
 import { formatDayAndTime } from "../../utils/dates";
+import { getDropCoordinate } from "../../utils/deliveries";
 
 /** The states of an open order, in sequence. */
 export const OPEN_STATES = [
@@ -44,10 +45,6 @@ export function formatOrderAge({ createdAt, endedAt }, nowMs) {
   const minutes = Math.floor((nowMs - Date.parse(createdAt)) / 60_000);
   if (endedAt || minutes >= 60) return formatDayAndTime(createdAt, nowMs);
   return minutes < 1 ? i18n.t("store:list.justNow") : i18n.t("store:list.age", { count: minutes });
-}
-
-export function getDropCoordinate({ dropLat, dropLng }) {
-  return dropLat === null ? null : { lat: dropLat, lng: dropLng };
 }
 
 /** Returns the coordinates that a map of `orders` frames. */

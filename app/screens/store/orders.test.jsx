@@ -3,7 +3,6 @@ import { setStringAsync } from "expo-clipboard";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildBranch, buildStoreOrder } from "../../../dev/testing/deliveryFactories";
 import { buildPage, buildUser } from "../../../dev/testing/factories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
@@ -41,9 +40,7 @@ test("the form sends the selected branch and the parsed amount", async () => {
 
 test("a refused phone number is reported without clearing the form", async () => {
   await startWithOrders();
-  harness.server.setResponse("POST /deliveries", () =>
-    Promise.reject(new Refusal(422, "invalid_phone")),
-  );
+  harness.server.setRefusal("POST /deliveries", 422, "invalid_phone");
   await fillOrderForm();
 
   fireEvent.press(screen.getByText("Create order"));

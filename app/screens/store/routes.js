@@ -8,7 +8,7 @@ export const drawerRoutes = [
     name: "Orders",
     component: OrdersScreen,
     icon: "storefront",
-    titleKey: "store:menuTitle",
+    titleKey: "store:drawerTitle",
     role: "store",
     isHome: true,
   },

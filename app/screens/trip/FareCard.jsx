@@ -7,7 +7,7 @@ import Icon from "../../components/Icon";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
 import { formatCurrency } from "../../utils/format";
-import { getDriverName } from "./rideText";
+import { getDriverName } from "../../utils/rideText";
 
 /** The estimate during the trip, and the amount to pay once the fare is fixed. */
 export default function FareCard({ ride }) {

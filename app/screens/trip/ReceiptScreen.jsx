@@ -12,12 +12,12 @@ import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
-import { rideEndingSeen } from "../../store/rider/ridesSlice";
+import { rideEndingSeen } from "../../store/rides/ridesSlice";
+import { getDriverName } from "../../utils/rideText";
 import FareBreakdown from "./FareBreakdown";
 import RideEndpoints from "./RideEndpoints";
 import RideFacts from "./RideFacts";
 import StarRating from "./StarRating";
-import { getDriverName } from "./rideText";
 import { useRideRating } from "./useRideRating";
 
 const CHECK_SIZE = 76;

@@ -4,12 +4,12 @@ import { useShareRideMutation } from "../../api/generated/endpoints";
 import Column from "../../components/Column";
 import Divider from "../../components/Divider";
 import Row from "../../components/Row";
+import UnreadBadge from "../../components/UnreadBadge";
 import { useCommand } from "../../hooks/useCommand";
 import { useServices } from "../../hooks/useServices";
+import { getDriverName } from "../../utils/rideText";
 import { isolateLeftToRight } from "../../utils/text";
-import UnreadBadge from "../chat/UnreadBadge";
 import RideAction from "./RideAction";
-import { getDriverName } from "./rideText";
 import { useRideCancellation } from "./useRideCancellation";
 
 export default function RideActions({ ride }) {
@@ -17,7 +17,7 @@ export default function RideActions({ ride }) {
   const navigation = useNavigation();
   const { links } = useServices();
   const { cancelRide, isCancelling } = useRideCancellation(ride);
-  const sharing = useCommand(useShareRideMutation(), { onSuccess: openShareSheet });
+  const shareRide = useCommand(useShareRideMutation(), { onSuccess: openShareSheet });
 
   function openShareSheet({ url }) {
     const plate = isolateLeftToRight(ride.driver.plate);
@@ -43,8 +43,8 @@ export default function RideActions({ ride }) {
           title={t("live.share")}
           icon="share-social"
           tone="neutral"
-          isLoading={sharing.isPending}
-          onPress={() => sharing.send({ rideId: ride.id })}
+          isLoading={shareRide.isPending}
+          onPress={() => shareRide.send({ rideId: ride.id })}
         />
         {ride.startedAt ? (
           <RideAction

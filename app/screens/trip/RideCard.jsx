@@ -3,7 +3,7 @@ import { memo } from "react";
 import { useSelector } from "react-redux";
 import Card from "../../components/Card";
 import Divider from "../../components/Divider";
-import { selectActiveRide } from "../../store/rider/ridesSlice";
+import { selectActiveRide } from "../../store/rides/ridesSlice";
 import RideEndpoints from "./RideEndpoints";
 import RideHeadline from "./RideHeadline";
 

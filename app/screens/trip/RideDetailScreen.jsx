@@ -11,6 +11,7 @@ import Screen from "../../components/Screen";
 import MapCanvas from "../../components/map/MapCanvas";
 import { RADII, SPACING } from "../../constants/theme";
 import { isolateText } from "../../utils/bidi";
+import { getRiderName } from "../../utils/rideText";
 import FareBreakdown from "./FareBreakdown";
 import RatingCard from "./RatingCard";
 import RideEndpoints from "./RideEndpoints";
@@ -18,7 +19,6 @@ import RideFacts from "./RideFacts";
 import RideHeadline from "./RideHeadline";
 import RideRoute from "./RideRoute";
 import { getMapFocus } from "./mapFocus";
-import { getRiderName } from "./rideText";
 
 export default function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("trip");

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { useGetActiveRideQuery } from "../../api/generated/endpoints";
 import { selectClockOffsetMs } from "../../store/core/clockSlice";
 import { selectIsForeground } from "../../store/core/connectionSlice";
-import { rideEndingSeen, selectCurrentRide } from "../../store/rider/ridesSlice";
+import { rideEndingSeen, selectCurrentRide } from "../../store/rides/ridesSlice";
 import { showToast } from "../../utils/toast";
 import { buildRouteStack, getOutcomePresentation, getRideOutcome } from "./rideNavigation";
 

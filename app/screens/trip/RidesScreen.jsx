@@ -9,9 +9,9 @@ import Screen from "../../components/Screen";
 import SegmentedControl from "../../components/SegmentedControl";
 import RoadIllustration from "../../components/art/RoadIllustration";
 import { SPACING } from "../../constants/theme";
+import { useRideHistory } from "../../hooks/useRideHistory";
 import { selectHasRole } from "../../store/core/sessionSlice";
 import RideCard from "./RideCard";
-import { useRideHistory } from "./useRideHistory";
 
 const HOME_ROUTE_NAMES = { driver: "DriverHome", rider: "Home" };
 

@@ -3,8 +3,8 @@ import Column from "../../components/Column";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
 import { getLocalizedText } from "../../utils/format";
+import { getDriverName } from "../../utils/rideText";
 import { getRideStage } from "../../utils/rides";
-import { getDriverName } from "./rideText";
 
 export default function StageHeading({ ride, trailing }) {
   const { t } = useTranslation("trip");

@@ -11,9 +11,6 @@ jest.mock("../../components/Text", () =>
   jest.fn(jest.requireActual("../../components/Text").default),
 );
 
-// Jest lays nothing out, and a map screen shows its sheet only once it has a height.
-jest.mock("../../hooks/useLayoutHeight", () => ({ useLayoutHeight: () => [844, jest.fn()] }));
-
 const harness = setUpAppHarness();
 
 async function startWithRide(stage, overrides) {
@@ -39,7 +36,7 @@ function emitPosition(offsetSeconds, overrides) {
   harness.server.emitEvent("driver:location", position);
 }
 
-test("a late ride:update does not move the ride backwards", async () => {
+test("a late ride:update does not revert the ride's state", async () => {
   await startWithRide("in_progress");
 
   harness.server.emitEvent("ride:update", buildRiderRide("accepted"));
@@ -68,7 +65,7 @@ test("a location event re-renders only the marker and the ETA", async () => {
   await startWithRide("accepted");
   let etaMinutes = 3;
 
-  // A response to a startup request can spoil a measurement, which is then repeated.
+  // A response to a startup request can invalidate a measurement, which is then repeated.
   await waitFor(async () => {
     jest.clearAllMocks();
     etaMinutes += 1;

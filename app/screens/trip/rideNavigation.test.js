@@ -1,7 +1,7 @@
 import { buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
 import { buildRouteStack, getOutcomePresentation } from "./rideNavigation";
 
-function presentRide(stage, overrides) {
+function buildPresentation(stage, overrides) {
   return getOutcomePresentation(buildRiderRide(stage, overrides), Date.now());
 }
 
@@ -11,7 +11,7 @@ function buildStackNames(routeNames, newRouteName) {
 }
 
 test("an expired request returns to the picker with the same trip", () => {
-  expect(presentRide("expired").route).toMatchObject({
+  expect(buildPresentation("expired").route).toMatchObject({
     name: "DriverPicker",
     params: {
       pickup: { lat: 33.8959, lng: 35.4822, names: { en: "Hamra Street" } },
@@ -24,25 +24,25 @@ test.each([
   ["declined", "Karim can't take this ride."],
   ["cancelled", "Karim cancelled the ride."],
 ])("the picker says that the driver %s", (cancelReason, expectedText) => {
-  const { route } = presentRide("cancelled", { cancelledBy: "driver", cancelReason });
+  const { route } = buildPresentation("cancelled", { cancelledBy: "driver", cancelReason });
 
   expect(route.params.notice).toContain(expectedText);
 });
 
 test.each(["rider", "reviewer"])("a cancellation by the %s opens no picker", (cancelledBy) => {
-  expect(presentRide("cancelled", { cancelledBy })).toEqual({
+  expect(buildPresentation("cancelled", { cancelledBy })).toEqual({
     message: expect.stringContaining("cancelled"),
   });
 });
 
 test("a request that expired an hour ago opens no picker", () => {
-  expect(presentRide("expired", { endedAt: buildTime(-3600) })).toEqual({
+  expect(buildPresentation("expired", { endedAt: buildTime(-3600) })).toEqual({
     message: "Karim didn't answer in time.",
   });
 });
 
 test("a ride that the rider left opens no receipt", () => {
-  expect(presentRide("completed", { riderLeftAt: buildTime() })).toEqual({});
+  expect(buildPresentation("completed", { riderLeftAt: buildTime() })).toEqual({});
 });
 
 test("a new ride closes the booking screens", () => {

@@ -1,4 +1,5 @@
 import { api } from "../../api/generated/endpoints";
+import { sendMutation } from "../requests";
 
 export const { useSaveAndSubmitApplicationMutation } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -6,12 +7,9 @@ export const { useSaveAndSubmitApplicationMutation } = api.injectEndpoints({
     saveAndSubmitApplication: build.mutation({
       async queryFn({ applicationId, body }, { dispatch }) {
         const { updateApplication, submitApplication } = api.endpoints;
-        const options = { track: false };
-        const { error } = await dispatch(
-          updateApplication.initiate({ applicationId, body }, options),
-        );
+        const { error } = await dispatch(sendMutation(updateApplication, { applicationId, body }));
         if (error) return { error };
-        return dispatch(submitApplication.initiate({ applicationId }, options));
+        return dispatch(sendMutation(submitApplication, { applicationId }));
       },
     }),
   }),

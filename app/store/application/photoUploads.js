@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { syncRequested } from "../../api/actions";
-import { isTransientError } from "../../utils/errors";
+import { isRetryableError } from "../../utils/errors";
+import { createExclusiveEffect } from "../effects";
 import {
   photoRefused,
   photoStored,
@@ -52,8 +53,7 @@ async function uploadPhoto(kind, listenerApi) {
   // The user may have replaced the photo or signed out in the meantime.
   if (selectLocalPhotos(getState())[kind]?.fileName !== fileName) return;
   if (!error) dispatch(photoUploaded({ kind, application }));
-  else if (isTransientError(error) || error.code === "rate_limited")
-    dispatch(uploadFailed(fileName));
+  else if (isRetryableError(error)) dispatch(uploadFailed(fileName));
   else dispatch(photoRefused({ kind, error }));
 }
 
@@ -62,20 +62,15 @@ function selectNextKind(state) {
 }
 
 /** Uploads one photo at a time, so that a dropped connection wastes at most one. */
-export function registerPhotoUploadListener(startListening) {
-  let isUploading = false;
+async function uploadQueuedPhotos(listenerApi) {
+  while (selectNextKind(listenerApi.getState())) {
+    await uploadPhoto(selectNextKind(listenerApi.getState()), listenerApi);
+  }
+}
+
+export function registerPhotoUploadListeners(startListening) {
   startListening({
     matcher: isAnyOf(photoStored, preparationFailed, uploadsRetried, syncRequested),
-    effect: async (_action, listenerApi) => {
-      if (isUploading) return;
-      isUploading = true;
-      try {
-        while (selectNextKind(listenerApi.getState())) {
-          await uploadPhoto(selectNextKind(listenerApi.getState()), listenerApi);
-        }
-      } finally {
-        isUploading = false;
-      }
-    },
+    effect: createExclusiveEffect(uploadQueuedPhotos),
   });
 }

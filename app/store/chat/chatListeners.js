@@ -3,7 +3,8 @@ import { api } from "../../api/generated/endpoints";
 import { playHaptic } from "../../services/haptics";
 import { isChatOpen } from "../../utils/rides";
 import { selectUser } from "../core/sessionSlice";
-import { activeRideReceived } from "../rider/ridesSlice";
+import { refetchQuery } from "../requests";
+import { activeRideReceived } from "../rides/ridesSlice";
 
 // The response is the stored message, so sending one does not need to refetch the whole chat.
 api.enhanceEndpoints({ endpoints: { sendMessage: { invalidatesTags: [] } } });
@@ -14,8 +15,7 @@ export function registerChatListeners(startListening) {
     matcher: activeRideReceived,
     effect: ({ payload: { ride } }, { dispatch }) => {
       if (!ride || !isChatOpen(ride)) return;
-      const options = { subscribe: false, forceRefetch: true };
-      dispatch(api.endpoints.listMessages.initiate({ rideId: ride.id }, options));
+      dispatch(refetchQuery(api.endpoints.listMessages, { rideId: ride.id }));
     },
   });
 

@@ -2,7 +2,7 @@ import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { selectUser } from "../core/sessionSlice";
-import { MAX_STORED_RIDES } from "../rider/ridesSlice";
+import { MAX_STORED_RIDES } from "../rides/ridesSlice";
 
 /**
  * `messages` are those that the server has stored, by sequence number. `localMessages` exist only

@@ -1,7 +1,7 @@
 import { buildUser } from "../../../dev/testing/factories";
 import { buildMessage } from "../../../dev/testing/rideFactories";
 import { createSocketEventAction } from "../../api/actions";
-import { MAX_STORED_RIDES } from "../rider/ridesSlice";
+import { MAX_STORED_RIDES } from "../rides/ridesSlice";
 import {
   chatSeen,
   chatSlice,

@@ -1,6 +1,6 @@
 import { registerChatListeners } from "./chatListeners";
 import { chatSlice } from "./chatSlice";
-import { registerOutboxListener } from "./outbox";
+import { registerOutboxListeners } from "./outbox";
 
 export const persistedSlices = [chatSlice];
-export const listenerRegistrars = [registerChatListeners, registerOutboxListener];
+export const listenerRegistrars = [registerChatListeners, registerOutboxListeners];

@@ -6,6 +6,8 @@ import { isRetryableError } from "../../utils/errors";
 import { showErrorToast } from "../../utils/toast";
 import { selectIsOnline } from "../core/connectionSlice";
 import { selectUser } from "../core/sessionSlice";
+import { createExclusiveEffect } from "../effects";
+import { sendMutation } from "../requests";
 import { getServerTimeMs } from "../serverTime";
 import { messageQueued, messageRefused, selectNextQueuedMessage } from "./chatSlice";
 
@@ -27,7 +29,7 @@ async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
     const { rideId, clientId, body } = selectNextQueuedMessage(getState());
     await extra.flushStorage();
     const { error } = await dispatch(
-      api.endpoints.sendMessage.initiate({ rideId, body: { clientId, body } }, { track: false }),
+      sendMutation(api.endpoints.sendMessage, { rideId, body: { clientId, body } }),
     );
     if (!error) {
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -41,18 +43,9 @@ async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
   }
 }
 
-export function registerOutboxListener(startListening) {
-  let isSending = false;
+export function registerOutboxListeners(startListening) {
   startListening({
     matcher: isAnyOf(messageQueued, syncRequested),
-    effect: async (_action, listenerApi) => {
-      if (isSending) return;
-      isSending = true;
-      try {
-        await sendQueuedMessages(listenerApi);
-      } finally {
-        isSending = false;
-      }
-    },
+    effect: createExclusiveEffect(sendQueuedMessages),
   });
 }

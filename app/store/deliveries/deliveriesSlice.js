@@ -1,8 +1,8 @@
 import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
+import { hasActiveCourier, hasFailed, isDeliveryOpen } from "../../utils/deliveries";
 import { pickNewerSnapshot } from "../snapshots";
-import { hasActiveCourier, hasFailed, isDeliveryOpen } from "./deliveryStates";
 
 export const MAX_FINISHED_SNAPSHOTS = 20;
 export const MAX_FINISHED_AGE_MS = 24 * 60 * 60 * 1000;

@@ -3,6 +3,7 @@ import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
 import { showToast } from "../../utils/toast";
 import { sessionStarted } from "../core/sessionSlice";
+import { refetchQuery } from "../requests";
 import { getServerTimeMs } from "../serverTime";
 import {
   selectActiveCourierDeliveries,
@@ -18,9 +19,7 @@ function refetchUnlistedDeliveries(dispatch, heldDeliveries, listedDeliveries) {
   const listedIds = listedDeliveries.map(({ id }) => id);
   for (const { id: deliveryId } of heldDeliveries) {
     if (listedIds.includes(deliveryId)) continue;
-    dispatch(
-      api.endpoints.getDelivery.initiate({ deliveryId }, { subscribe: false, forceRefetch: true }),
-    );
+    dispatch(refetchQuery(api.endpoints.getDelivery, { deliveryId }));
   }
 }
 

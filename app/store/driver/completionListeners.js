@@ -5,18 +5,21 @@ import { i18n } from "../../locales/i18n";
 import { isRetryableError } from "../../utils/errors";
 import { formatCurrency } from "../../utils/format";
 import { showErrorToast, showToast } from "../../utils/toast";
+import { createExclusiveEffect } from "../effects";
+import { sendMutation } from "../requests";
 import { completionAnswered, completionStored, selectPendingCompletion } from "./driverSlice";
 
 const RETRY_DELAY_MS = 10_000;
 
 function sendCompletion({ type, id }) {
   return type === "ride"
-    ? api.endpoints.completeRide.initiate({ rideId: id }, { track: false })
-    : api.endpoints.completeDelivery.initiate({ deliveryId: id }, { track: false });
+    ? sendMutation(api.endpoints.completeRide, { rideId: id })
+    : sendMutation(api.endpoints.completeDelivery, { deliveryId: id });
 }
 
-async function sendPendingCompletion({ dispatch, getState, condition }) {
+async function sendPendingCompletion({ dispatch, getState, condition, extra }) {
   const completion = selectPendingCompletion(getState());
+  await extra.flushStorage();
   const { data: job, error } = await dispatch(sendCompletion(completion));
   if (error && isRetryableError(error)) {
     await condition(syncRequested.match, RETRY_DELAY_MS);
@@ -33,18 +36,13 @@ async function sendPendingCompletion({ dispatch, getState, condition }) {
   }
 }
 
+async function sendCompletionUntilAnswered(listenerApi) {
+  while (selectPendingCompletion(listenerApi.getState())) await sendPendingCompletion(listenerApi);
+}
+
 export function registerCompletionListeners(startListening) {
   startListening({
     matcher: isAnyOf(completionStored, syncRequested),
-    effect: async (_action, listenerApi) => {
-      if (!selectPendingCompletion(listenerApi.getState())) return;
-      // Only one instance of this effect runs, so two requests are never in flight.
-      listenerApi.unsubscribe();
-      await listenerApi.extra.flushStorage();
-      while (selectPendingCompletion(listenerApi.getState())) {
-        await sendPendingCompletion(listenerApi);
-      }
-      listenerApi.subscribe();
-    },
+    effect: createExclusiveEffect(sendCompletionUntilAnswered),
   });
 }

@@ -2,6 +2,7 @@ import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { calculateCashDueLbp } from "../../utils/jobs";
+import { refetchQuery } from "../requests";
 import { pickNewerSnapshot } from "../snapshots";
 
 const profileReceived = isAnyOf(
@@ -36,7 +37,7 @@ export const driverSlice = createSlice({
     completionAnswered(state, { payload: jobId }) {
       if (state.pendingCompletion?.id === jobId) state.pendingCompletion = null;
     },
-    /** Somebody other than the driver cancelled the job. */
+    /** The rider, the store or a reviewer cancelled the job. */
     jobCancelled(state, { payload: job }) {
       state.cancelledJob = job;
     },
@@ -86,8 +87,5 @@ export const {
 } = driverSlice.selectors;
 
 export function refetchDriverState() {
-  return api.endpoints.getDriverState.initiate(undefined, {
-    subscribe: false,
-    forceRefetch: true,
-  });
+  return refetchQuery(api.endpoints.getDriverState);
 }

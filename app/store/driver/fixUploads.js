@@ -2,6 +2,7 @@ import { api } from "../../api/generated/endpoints";
 import { isRetryableError, isTransientError } from "../../utils/errors";
 import { selectLastResponseMinuteMs } from "../core/clockSlice";
 import { selectIsForeground, selectIsSocketConnected } from "../core/connectionSlice";
+import { sendMutation } from "../requests";
 import { getServerTimeMs } from "../serverTime";
 import { destinationReached } from "./driverSlice";
 import { fixesAcknowledged, selectBufferedFixes } from "./fixBufferSlice";
@@ -30,7 +31,7 @@ export function uploadFixes(locations) {
       const acknowledgement = await connection.emitEvent("driver:location", body).catch(() => null);
       if (acknowledgement && !acknowledgement.error) return {};
     }
-    return dispatch(api.endpoints.uploadDriverLocations.initiate({ body }, { track: false }));
+    return dispatch(sendMutation(api.endpoints.uploadDriverLocations, { body }));
   };
 }
 
@@ -59,7 +60,7 @@ export function requestFinalFare(rideId) {
     const upload = await dispatch(uploadBufferedFixes());
     const { error } = upload.error
       ? upload
-      : await dispatch(api.endpoints.dropOffRider.initiate({ rideId }, { track: false }));
+      : await dispatch(sendMutation(api.endpoints.dropOffRider, { rideId }));
     if (error && isTransientError(error)) dispatch(destinationReached(rideId));
     return { error };
   };

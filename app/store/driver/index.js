@@ -5,7 +5,6 @@ import { fixBufferSlice } from "./fixBufferSlice";
 import { registerJobListeners } from "./jobListeners";
 import { registerOfferListeners } from "./offerListeners";
 import { offersSlice } from "./offersSlice";
-import { registerPushListeners } from "./pushListeners";
 import { registerTrackingListeners } from "./trackingListeners";
 import { trackingSlice } from "./trackingSlice";
 
@@ -17,5 +16,4 @@ export const listenerRegistrars = [
   registerAlertListeners,
   registerCompletionListeners,
   registerTrackingListeners,
-  registerPushListeners,
 ];

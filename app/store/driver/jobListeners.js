@@ -3,11 +3,11 @@ import { api } from "../../api/generated/endpoints";
 import { selectIsSocketConnected } from "../core/connectionSlice";
 import { homeRouteSelected, selectIsSignedIn, sessionStarted } from "../core/sessionSlice";
 import { selectCourierDelivery } from "../deliveries/deliveriesSlice";
-import { selectRide } from "../rider/ridesSlice";
+import { selectRide } from "../rides/ridesSlice";
 import { deliveryFailed, jobCancelled, jobStarted, refetchDriverState } from "./driverSlice";
 import { selectAssignedJob, selectIsOnDuty } from "./selectors";
 
-const JOB_POLL_INTERVAL_MS = 15_000;
+const JOB_POLLING_INTERVAL_MS = 15_000;
 const CANCELLABLE_STATES = ["accepted", "arriving", "assigned"];
 const STALE_STATE_STATUSES = [404, 409];
 
@@ -65,7 +65,7 @@ export function registerJobListeners(startListening) {
       !selectIsSocketConnected(state) &&
       CANCELLABLE_STATES.includes(selectAssignedJob(state)?.state),
     effect: (_action, { dispatch }) => {
-      if (Math.abs(Date.now() - lastPollAtMs) < JOB_POLL_INTERVAL_MS) return;
+      if (Math.abs(Date.now() - lastPollAtMs) < JOB_POLLING_INTERVAL_MS) return;
       lastPollAtMs = Date.now();
       dispatch(refetchDriverState());
     },

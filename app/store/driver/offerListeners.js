@@ -26,7 +26,7 @@ function receiveOffer(offer, { dispatch, getState }) {
   }
 }
 
-/** Every action wakes the loop, because a response can change the clock offset. */
+/** Every action resumes the loop, because a response can change the clock offset. */
 async function closeOfferAtDeadline(_action, { dispatch, getState, condition }) {
   const offer = selectOffer(getState());
   while (selectOffer(getState()) === offer) {

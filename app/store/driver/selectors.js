@@ -1,8 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { getLocationProblem } from "../../utils/locationPermission";
 import { selectLocationPermission } from "../core/locationSlice";
 import { selectHasRole } from "../core/sessionSlice";
 import { selectCurrentDelivery } from "../deliveries/deliveriesSlice";
-import { selectActiveRide } from "../rider/ridesSlice";
+import { selectActiveRide } from "../rides/ridesSlice";
 import { selectDriverProfile, selectPendingCompletion } from "./driverSlice";
 
 /** The ride or delivery that the server last reported as the driver's, with its `type`. */
@@ -32,13 +33,6 @@ export function selectIsOnDuty(state) {
   return (
     selectHasRole(state, "driver") && (status !== "offline" || selectAssignedJob(state) !== null)
   );
-}
-
-/** Returns `disabled`, `undetermined`, `denied` or `approximate`, or null if a driver can work. */
-export function getLocationProblem({ isServiceEnabled, status, isPrecise }) {
-  if (!isServiceEnabled) return "disabled";
-  if (status !== "granted") return status;
-  return isPrecise ? null : "approximate";
 }
 
 export function selectLocationProblem(state) {

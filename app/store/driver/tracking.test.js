@@ -170,7 +170,7 @@ describe("the fixes of a ride in progress", () => {
     ["stay buffered during an outage", () => Promise.reject(new Refusal(503, "unavailable")), 2],
     ["stay buffered when rate-limited", () => Promise.reject(new Refusal(429, "rate_limited")), 2],
     ["are dropped when invalid", () => Promise.reject(new Refusal(422, "invalid_input")), 0],
-  ])("%s", async (_behaviour, respond, expectedCount) => {
+  ])("%s", async (_name, respond, expectedCount) => {
     harness.server.setResponse(UPLOAD_ROUTE, respond);
 
     await reportFixes(2);
@@ -212,7 +212,7 @@ describe("the fixes of a ride in progress", () => {
   });
 
   test("leave the estimate to collect when their upload fails", async () => {
-    harness.server.setResponse(UPLOAD_ROUTE, () => Promise.reject(new Refusal(503, "unavailable")));
+    harness.server.setRefusal(UPLOAD_ROUTE, 503, "unavailable");
     await reportFixes(2);
 
     await harness.dispatch(requestFinalFare("ride-1"));

@@ -1,7 +1,11 @@
 import { api } from "../../api/generated/endpoints";
 import { PAGED_LISTS } from "../../api/generated/pagedLists";
 import { selectUser } from "../core/sessionSlice";
+import { refetchQuery } from "../requests";
 import { selectActiveReservations } from "./reservationsSlice";
+
+// A scan changes a member's reservation, and nothing that the counter's phone has loaded.
+api.enhanceEndpoints({ endpoints: { scanReservation: { invalidatesTags: [] } } });
 
 function hasBalanceChanged(_action, state, previousState) {
   const [user, previousUser] = [selectUser(state), selectUser(previousState)];
@@ -10,10 +14,9 @@ function hasBalanceChanged(_action, state, previousState) {
 
 /** A held reservation that the list omits has ended, or is newer than the list. */
 function refetchUnlistedReservations({ payload }, { dispatch, getState }) {
-  const options = { subscribe: false, forceRefetch: true };
   for (const { id: reservationId } of selectActiveReservations(getState())) {
     if (payload.items.some(({ id }) => id === reservationId)) continue;
-    dispatch(api.endpoints.getReservation.initiate({ reservationId }, options));
+    dispatch(refetchQuery(api.endpoints.getReservation, { reservationId }));
   }
 }
 

@@ -5,12 +5,14 @@ import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/Button";
 import FieldError from "../../../components/FieldError";
 import FormField from "../../../components/FormField";
+import RadioGroup from "../../../components/RadioGroup";
 import Screen from "../../../components/Screen";
 import Text from "../../../components/Text";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { buildFieldRules } from "../../../utils/validation";
-import FailureReasonPicker from "./FailureReasonPicker";
+
+const REASONS = ["customer_unreachable", "customer_refused", "wrong_address", "other"];
 
 export default function DeliveryFailureScreen({ navigation, route }) {
   const { deliveryId } = route.params;
@@ -40,7 +42,13 @@ export default function DeliveryFailureScreen({ navigation, route }) {
       }
     >
       <Text color="textSecondary">{t("failure.message")}</Text>
-      <FailureReasonPicker value={reason} onChange={selectReason} />
+      <RadioGroup
+        label={t("failure.reasonLabel")}
+        isLabelHidden
+        options={REASONS.map((value) => ({ value, title: t(`failure.reasons.${value}`) }))}
+        value={reason}
+        onChange={selectReason}
+      />
       <FieldError message={fieldState.error?.message} />
       <FormField
         control={control}

@@ -9,12 +9,8 @@ import { useServices } from "../../../hooks/useServices";
 import { playSelectionHaptic } from "../../../services/haptics";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
 import { refreshLocationPermission } from "../../../store/core/locationSlice";
-import {
-  getLocationProblem,
-  selectIsOnDuty,
-  selectLocationProblem,
-} from "../../../store/driver/selectors";
-import { openSettingsForProblem } from "../locationSettings";
+import { selectIsOnDuty, selectLocationProblem } from "../../../store/driver/selectors";
+import { getLocationProblem, openSettingsForProblem } from "../../../utils/locationPermission";
 import StatusSwitch from "./StatusSwitch";
 
 const STATUS_TONES = {

@@ -8,7 +8,7 @@ test.each([
   ["beside the route", { lat: 33.83, lng: 35.5003 }, 0.25],
   ["at the end", { lat: 33.84, lng: 35.5 }, 0],
   ["far from the route", { lat: 34.4, lng: 35.8 }, 1],
-])("the remaining fraction %s", (_description, position, expectedFraction) => {
+])("the remaining fraction %s", (_name, position, expectedFraction) => {
   expect(calculateRemainingFraction(ROUTE, position)).toBeCloseTo(expectedFraction);
 });
 

@@ -1,6 +1,6 @@
 import Avatar from "../../../components/Avatar";
 import ListRow from "../../../components/ListRow";
-import ChatButton from "../../chat/ChatButton";
+import ChatButton from "./ChatButton";
 
 export default function RiderRow({ ride, subtitle }) {
   return (

@@ -13,7 +13,7 @@ const SCREEN_HEIGHT_FRACTION = 0.36;
 /** `drivers` is ordered by ETA. `requestedDriverId` is set while a request is being sent. */
 export default function DriverList({ drivers, requestedDriverId, onSelect }) {
   const { t } = useTranslation("rider");
-  // The sheet grows upwards, so a list that grew with its rows would move them under the thumb.
+  // The sheet grows upwards, so a list that grew with its rows would move them during a tap.
   const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
   const [merged, setMerged] = useState({ drivers: null, rows: [] });
   if (merged.drivers !== drivers) {

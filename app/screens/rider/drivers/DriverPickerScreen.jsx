@@ -25,7 +25,7 @@ import DriverMarkers from "./DriverMarkers";
 import { calculateDriverBounds } from "./nearbyDrivers";
 import { useNearbyDrivers } from "./useNearbyDrivers";
 
-const POLL_INTERVAL_MS = 5000;
+const POLLING_INTERVAL_MS = 5000;
 
 /** Route params: `pickup`, `destination`, and a `notice` that says why the last request ended. */
 export default function DriverPickerScreen({ navigation, route }) {
@@ -35,7 +35,7 @@ export default function DriverPickerScreen({ navigation, route }) {
   const trip = { pickup, destination };
   const { searchRadiusMeters } = useConfig();
   const estimate = useEstimate(trip).currentData;
-  const { drivers, error, refetch } = useNearbyDrivers(pickup, POLL_INTERVAL_MS);
+  const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
   const [isRetrying, setIsRetrying] = useState(false);
 
   // The ride observer opens the rider's active ride: the new one, or after `ride_already_active`

@@ -23,10 +23,11 @@ export function calculateDriverBounds(center, drivers = []) {
 export function mergeDriverRows(rows, drivers) {
   const newDrivers = drivers.filter(({ id }) => !rows.some((row) => row.driver.id === id));
   const updatedRows = rows.map((row) => {
-    const driver =
-      drivers.find(({ id }) => id === row.driver.id) ??
-      (row.isAvailable ? undefined : newDrivers.shift());
-    return driver ? { driver, isAvailable: true } : { ...row, isAvailable: false };
+    const listedDriver = drivers.find(({ id }) => id === row.driver.id);
+    if (listedDriver) return { driver: listedDriver, isAvailable: true };
+    const isReusable = !row.isAvailable && newDrivers.length > 0;
+    if (isReusable) return { driver: newDrivers.shift(), isAvailable: true };
+    return { ...row, isAvailable: false };
   });
   return [...updatedRows, ...newDrivers.map((driver) => ({ driver, isAvailable: true }))];
 }

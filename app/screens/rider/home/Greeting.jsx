@@ -6,11 +6,11 @@ import Text from "../../../components/Text";
 import TukTukSide from "../../../components/art/TukTukSide";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectUser } from "../../../store/core/sessionSlice";
-import { formatTime } from "../../../utils/dates";
+import { getHourOfDay } from "../../../utils/dates";
 import { getFirstName } from "../../../utils/text";
 
 function getDayPeriod(timeMs) {
-  const hour = Number.parseInt(formatTime(timeMs), 10);
+  const hour = getHourOfDay(timeMs);
   if (hour < 4 || hour >= 17) return "evening";
   return hour < 12 ? "morning" : "afternoon";
 }

@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import MapScreen from "../../../components/MapScreen";
 import OwnPositionMarker from "../../../components/map/OwnPositionMarker";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
-import { selectActiveRide } from "../../../store/rider/ridesSlice";
+import { selectActiveRide } from "../../../store/rides/ridesSlice";
 import DriverMarkers from "../drivers/DriverMarkers";
 import { calculateDriverBounds } from "../drivers/nearbyDrivers";
 import { useNearbyDrivers } from "../drivers/useNearbyDrivers";
@@ -24,15 +24,15 @@ export default function HomeScreen({ navigation }) {
   const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const isOnline = useSelector(selectIsOnline);
   const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
-  const { position, place: pickup, issue } = useCurrentLocation();
+  const { position, place: pickup, problem } = useCurrentLocation();
   const { drivers } = useNearbyDrivers(activeRide ? null : position);
   const canBook = isOnline && !activeRide;
-  const firstField = issue ? "pickup" : "destination";
+  const firstField = problem ? "pickup" : "destination";
 
   function getHeadline() {
     if (activeRide) return t("home.rideActive");
     if (!isOnline) return t("connectToBook");
-    if (!position && !issue) return t("home.locating");
+    if (!position && !problem) return t("home.locating");
     if (!drivers) return t("home.headline");
     if (drivers.length === 0) return t("drivers.emptyTitle");
     return t("home.driverCount", { count: drivers.length });
@@ -57,7 +57,7 @@ export default function HomeScreen({ navigation }) {
         activeRide ? (
           <ActiveRidePill ride={activeRide} />
         ) : (
-          issue && <LocationBanner issue={issue} />
+          problem && <LocationBanner problem={problem} />
         )
       }
     >

@@ -8,33 +8,33 @@ import LocationPermissionSheet from "../../../components/LocationPermissionSheet
 import { useServices } from "../../../hooks/useServices";
 import { selectLocationPermission } from "../../../store/core/locationSlice";
 
-/** Explains an `issue` of findLocationIssue. A user who was never asked sees the reason at once. */
-export default function LocationBanner({ issue }) {
+/** Explains a `problem` of findPickupProblem. A user who was never asked sees the reason at once. */
+export default function LocationBanner({ problem }) {
   const { t } = useTranslation("rider");
   const { links } = useServices();
   const isFocused = useIsFocused();
   const { status } = useSelector(selectLocationPermission);
   const [isSheetOpen, setIsSheetOpen] = useState(status === "undetermined");
 
-  const resolveIssue = {
+  const resolveProblem = {
     denied: () => setIsSheetOpen(true),
     approximate: links.openAppSettings,
     disabled: links.openLocationSettings,
-  }[issue];
+  }[problem];
 
   return (
     <>
       <Banner
-        icon={resolveIssue ? "location" : "warning"}
-        title={t(`location.${issue}.title`)}
-        message={t(`location.${issue}.message`)}
+        icon={resolveProblem ? "location" : "warning"}
+        title={t(`location.${problem}.title`)}
+        message={t(`location.${problem}.message`)}
         action={
-          resolveIssue && (
+          resolveProblem && (
             <Button
-              title={t(`location.${issue}.action`)}
+              title={t(`location.${problem}.action`)}
               variant="surface"
               isCompact
-              onPress={resolveIssue}
+              onPress={resolveProblem}
             />
           )
         }

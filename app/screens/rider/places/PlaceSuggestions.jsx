@@ -1,7 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import Chip from "../../../components/Chip";
+import ChipRow from "../../../components/ChipRow";
 import Column from "../../../components/Column";
 import Divider from "../../../components/Divider";
 import ListRow from "../../../components/ListRow";
@@ -44,16 +45,10 @@ export default function PlaceSuggestions({
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipRow}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow style={styles.chipRow}>
         <Chip icon="map" title={t("chooseOnMap")} onPress={onOpenMap} />
         {chips}
-      </ScrollView>
+      </ChipRow>
       {query.length >= MIN_QUERY_LENGTH ? (
         <SearchResults query={query} origin={origin} onSelect={onSelect} />
       ) : (
@@ -83,6 +78,5 @@ export default function PlaceSuggestions({
 }
 
 const styles = StyleSheet.create({
-  chipRow: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
-  chips: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+  chipRow: { marginHorizontal: -SPACING.gutter },
 });

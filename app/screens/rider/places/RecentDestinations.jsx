@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { PAGED_LISTS } from "../../../api/generated/pagedLists";
 import Column from "../../../components/Column";
 import ListRow from "../../../components/ListRow";
 import QueryContent from "../../../components/QueryContent";
 import Skeleton from "../../../components/Skeleton";
 import { SIZES } from "../../../constants/theme";
-import { usePagedList } from "../../../hooks/usePagedList";
+import { useRideHistory } from "../../../hooks/useRideHistory";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDay } from "../../../utils/dates";
 import { joinDetails } from "../../../utils/text";
@@ -14,8 +13,8 @@ import { formatDistanceFrom, getPlaceName, listRecentDestinations } from "./plac
 export default function RecentDestinations({ maxCount, origin, isDisabled, onSelect }) {
   const { t } = useTranslation("places");
   const nowMs = useServerNow();
-  // The ride observer keeps this list current.
-  const rides = usePagedList(PAGED_LISTS.listRides, {}, { refetchOnMountOrArgChange: false });
+  // HistoryObserver keeps this list current.
+  const rides = useRideHistory("rider", { refetchOnMountOrArgChange: false });
 
   if (rides.items?.length === 0) {
     return (

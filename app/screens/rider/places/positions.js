@@ -16,7 +16,7 @@ export function isGpsJitter(previous, next) {
 }
 
 /** Returns why the phone's position cannot serve as the pickup, or null. */
-export function findLocationIssue({ permission, position, address }) {
+export function findPickupProblem({ permission, position, address }) {
   if (!permission.isServiceEnabled) return "disabled";
   if (permission.status !== "granted") return "denied";
   if (address && !address.isCovered) return "uncovered";

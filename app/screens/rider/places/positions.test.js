@@ -1,4 +1,4 @@
-import { findLocationIssue, isGpsJitter } from "./positions";
+import { findPickupProblem, isGpsJitter } from "./positions";
 
 const METERS_PER_DEGREE = 111_195;
 const PERMISSION = { status: "granted", isPrecise: true, isServiceEnabled: true };
@@ -20,7 +20,7 @@ describe("isGpsJitter", () => {
   });
 });
 
-describe("findLocationIssue", () => {
+describe("findPickupProblem", () => {
   test.each([
     ["an accurate position", {}, null],
     ["no fix yet", { position: null }, null],
@@ -33,6 +33,6 @@ describe("findLocationIssue", () => {
   ])("classifies %s", (_name, overrides, expected) => {
     const location = { permission: PERMISSION, position: buildPosition(0, 10), ...overrides };
 
-    expect(findLocationIssue(location)).toBe(expected);
+    expect(findPickupProblem(location)).toBe(expected);
   });
 });

@@ -4,11 +4,11 @@ import { useSelector } from "react-redux";
 import { useReverseGeocodeQuery } from "../../../api/generated/endpoints";
 import { selectLocationPermission, selectOwnPosition } from "../../../store/core/locationSlice";
 import { getCoordinate } from "./places";
-import { findLocationIssue, isGpsJitter } from "./positions";
+import { findPickupProblem, isGpsJitter } from "./positions";
 
 /**
  * Returns the phone's `position` inside the service area, the Place there when it is reliable
- * enough for a pickup, and otherwise the `issue`.
+ * enough for a pickup, and otherwise the `problem`.
  */
 export function useCurrentLocation() {
   const isFocused = useIsFocused();
@@ -22,11 +22,11 @@ export function useCurrentLocation() {
   const { currentData: address } = useReverseGeocodeQuery(coordinate ?? skipToken, {
     refetchOnMountOrArgChange: false,
   });
-  const issue = findLocationIssue({ permission, position, address });
+  const problem = findPickupProblem({ permission, position, address });
 
   return {
-    issue,
-    position: issue === "uncovered" ? null : coordinate,
-    place: issue ? null : (address ?? coordinate),
+    problem,
+    position: problem === "uncovered" ? null : coordinate,
+    place: problem ? null : (address ?? coordinate),
   };
 }

@@ -10,7 +10,7 @@ import Button from "../../../components/Button";
 import FormField from "../../../components/FormField";
 import Screen from "../../../components/Screen";
 import { useCommand } from "../../../hooks/useCommand";
-import { useConfirm } from "../../../hooks/useConfirm";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { showToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
@@ -23,7 +23,6 @@ const LABEL_RULES = buildFieldRules({ ...INPUT_RULES.createSavedPlace.label, isR
 /** Route params: `savedPlace`, which is only `{ kind }` for a new one, and any `newAddress`. */
 export default function SavedPlaceFormScreen({ navigation, route }) {
   const { t } = useTranslation("places");
-  const confirm = useConfirm();
   const { savedPlace, newAddress } = route.params;
   const { id: savedPlaceId, kind } = savedPlace;
   const address = newAddress ?? savedPlace;
@@ -42,7 +41,13 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
   const createPlace = useCommand(useCreateSavedPlaceMutation(), saveOptions);
   const updatePlace = useCommand(useUpdateSavedPlaceMutation(), saveOptions);
   const savePlace = savedPlaceId ? updatePlace : createPlace;
-  const deletePlace = useCommand(useDeleteSavedPlaceMutation(), {
+  const deletePlace = useDestructiveCommand(useDeleteSavedPlaceMutation(), {
+    dialog: {
+      icon: "trash",
+      title: t("saved.deleteTitle"),
+      message: t("saved.deleteMessage", { title }),
+      confirmLabel: t("saved.deleteConfirm"),
+    },
     onSuccess: () => returnToList(t("saved.deletedToast")),
   });
 
@@ -50,17 +55,6 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
     const { lat, lng, names, areas } = address;
     return savePlace.send({ savedPlaceId, body: { kind, label, lat, lng, names, areas } });
   });
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      icon: "trash",
-      title: t("saved.deleteTitle"),
-      message: t("saved.deleteMessage", { title }),
-      confirmLabel: t("saved.deleteConfirm"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletePlace.send({ savedPlaceId });
-  }
 
   return (
     <Screen
@@ -94,7 +88,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
           variant="dangerLink"
           isCompact
           isLoading={deletePlace.isPending}
-          onPress={confirmDeletion}
+          onPress={() => deletePlace.send({ savedPlaceId })}
         />
       )}
     </Screen>

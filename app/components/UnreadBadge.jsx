@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import Text from "../../components/Text";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
-import { selectUnreadCount } from "../../store/chat/chatSlice";
+import { COLORS, RADII, SPACING } from "../constants/theme";
+import { selectUnreadCount } from "../store/chat/chatSlice";
+import Text from "./Text";
 
 /** The ride's count of unread messages, on the top end corner of its parent. */
 export default function UnreadBadge({ rideId }) {

@@ -1,7 +1,7 @@
-import { i18n } from "../../locales/i18n";
-import { getFirstName } from "../../utils/text";
+import { i18n } from "../locales/i18n";
+import { getFirstName } from "./text";
 
-/** A deleted account has no name, so its role stands in. */
+/** A deleted account has no name, so its role is the fallback. */
 export function getDriverName(ride) {
   return getFirstName(ride.driver.name) || i18n.t("trip:roles.driver");
 }

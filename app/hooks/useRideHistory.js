@@ -1,5 +1,5 @@
-import { PAGED_LISTS } from "../../api/generated/pagedLists";
-import { usePagedList } from "../../hooks/usePagedList";
+import { PAGED_LISTS } from "../api/generated/pagedLists";
+import { usePagedList } from "./usePagedList";
 
 /** The rider's list omits the default `role`, so that every screen shares one cache entry. */
 export function useRideHistory(role, options) {

@@ -1,5 +1,6 @@
 import { api } from "../../api/generated/endpoints";
 import { playHaptic } from "../../services/haptics";
+import { refetchQuery } from "../requests";
 import {
   activeRideReceived,
   RIDE_MUTATION_NAMES,
@@ -16,6 +17,7 @@ api.enhanceEndpoints({
   endpoints: {
     ...Object.fromEntries(RIDE_MUTATION_NAMES.map((name) => [name, REFETCH_ON_FAILURE])),
     shareRide: REFETCH_ON_FAILURE,
+    // The response is the ticket, and the socket that carries the changed ride may be down.
     leaveRide: { invalidatesTags: ["support", "rides"] },
   },
 });
@@ -25,7 +27,7 @@ function refetchUnreportedRides(action, { dispatch, getState }) {
   const viewerRole = api.endpoints.getActiveRide.matchFulfilled(action) ? "rider" : "driver";
   for (const { id: rideId } of selectActiveRides(getState(), viewerRole)) {
     if (rideId === action.payload.ride?.id) continue;
-    dispatch(api.endpoints.getRide.initiate({ rideId }, { subscribe: false, forceRefetch: true }));
+    dispatch(refetchQuery(api.endpoints.getRide, { rideId }));
   }
 }
 

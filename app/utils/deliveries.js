@@ -10,3 +10,11 @@ export function hasActiveCourier(delivery) {
 export function hasFailed(order) {
   return order.canSendAgain && order.cancelReason !== "store_cancelled";
 }
+
+export function getDropCoordinate({ dropLat, dropLng }) {
+  return dropLat === null ? null : { lat: dropLat, lng: dropLng };
+}
+
+export function calculateDeliveryTotalLbp({ feeLbp, collectAmountLbp }) {
+  return feeLbp + (collectAmountLbp ?? 0);
+}

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import IconButton from "../../components/IconButton";
-import { SPACING } from "../../constants/theme";
-import UnreadBadge from "./UnreadBadge";
+import IconButton from "../../../components/IconButton";
+import UnreadBadge from "../../../components/UnreadBadge";
+import { SPACING } from "../../../constants/theme";
 
 export default function ChatButton({ rideId }) {
   const { t } = useTranslation("chat");

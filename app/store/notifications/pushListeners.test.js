@@ -2,7 +2,6 @@ import { waitFor } from "@testing-library/react-native";
 import { buildDriverProfile } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { buildRiderRide } from "../../../dev/testing/rideFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
 import { api } from "../../api/generated/endpoints";
 import { endSession } from "../core/sessionThunks";
 
@@ -58,7 +57,7 @@ test("an unchanged token is registered once", async () => {
 });
 
 test("a failed registration is repeated with the next profile", async () => {
-  harness.server.setResponse(TOKEN_ROUTE, () => Promise.reject(new Refusal(503, "unavailable")));
+  harness.server.setRefusal(TOKEN_ROUTE, 503, "unavailable");
 
   await waitFor(async () => {
     await harness.fetchQuery("getProfile");

@@ -2,7 +2,8 @@ import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
 import { showToast } from "../../utils/toast";
 import { sessionEnded } from "../core/sessionSlice";
-import { selectActiveRide } from "../rider/ridesSlice";
+import { sendMutation } from "../requests";
+import { selectActiveRide } from "../rides/ridesSlice";
 
 function selectIsOwnRideAccepted(state) {
   return selectActiveRide(state, "rider")?.state === "accepted";
@@ -17,7 +18,7 @@ export function registerPushListeners(startListening) {
     if (!token || token === registeredToken) return;
     registeredToken = token;
     const { error } = await dispatch(
-      api.endpoints.registerPushToken.initiate({ body: { token } }, { track: false }),
+      sendMutation(api.endpoints.registerPushToken, { body: { token } }),
     );
     if (error) registeredToken = null;
   }

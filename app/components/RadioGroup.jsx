@@ -1,0 +1,40 @@
+import Card from "./Card";
+import Column from "./Column";
+import Icon from "./Icon";
+import ListRow from "./ListRow";
+import Text from "./Text";
+
+/** One card for each `{ value, title, trailing }` of `options`. */
+export default function RadioGroup({ label, isLabelHidden, options, value, onChange }) {
+  function renderOption(option) {
+    const isSelected = option.value === value;
+    const radio = (
+      <Icon
+        name={isSelected ? "radio-button-on" : "radio-button-off"}
+        color={isSelected ? "brand" : "muted"}
+      />
+    );
+    return (
+      <Card
+        key={option.value}
+        role="radio"
+        aria-checked={isSelected}
+        variant={isSelected ? "selected" : "outlined"}
+        onPress={() => onChange(option.value)}
+      >
+        <ListRow leading={radio} title={option.title} trailing={option.trailing} />
+      </Card>
+    );
+  }
+
+  return (
+    <Column role="radiogroup" aria-label={label} gap="small">
+      {!isLabelHidden && (
+        <Text variant="secondary" weight="semiBold" color="text">
+          {label}
+        </Text>
+      )}
+      {options.map(renderOption)}
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+import { registerPushListeners } from "./pushListeners";
+
+export const listenerRegistrars = [registerPushListeners];
