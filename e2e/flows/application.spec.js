@@ -11,7 +11,8 @@ import {
 } from "../support/application.js";
 import { createPortraitPhoto, inspectPhoto } from "../support/cameraPhoto.js";
 import { confirmAction, openConsole, requestChange } from "../support/console.js";
-import { findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { findText, tapButton } from "../support/controls.js";
+import { restartApp, setOffline } from "../support/device.js";
 import { acceptOffer, findOnlineSwitch } from "../support/driver.js";
 import { expect, test } from "../support/fixtures.js";
 import { requestRide } from "../support/rides.js";

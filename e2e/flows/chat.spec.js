@@ -1,4 +1,5 @@
-import { findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { findText, tapButton } from "../support/controls.js";
+import { restartApp, setOffline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { advanceRide } from "../support/rides.js";
 import {

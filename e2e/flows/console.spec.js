@@ -1,7 +1,8 @@
 import path from "node:path";
 import { ROOT_DIRECTORY } from "../../scripts/commands.mjs";
+import { createApplicant } from "../support/application.js";
 import { confirmAction, openConsole, requestChange } from "../support/console.js";
-import { tapButton } from "../support/device.js";
+import { tapButton } from "../support/controls.js";
 import { expect, test } from "../support/fixtures.js";
 
 const PICTURE_PATH = path.join(ROOT_DIRECTORY, "assets/icon.png");
@@ -86,11 +87,10 @@ test("leaving a form with unsaved input asks first", async ({ api, openPage }) =
 });
 
 test("a corrected application shows its change and is approved", async ({ api, openPage }) => {
-  const applicant = await api.createUser();
-  const { id } = await api.post("/dev/applications", {
-    userId: applicant.user.id,
-    plate: "M 48219",
-  });
+  const {
+    applicant,
+    application: { id },
+  } = await createApplicant(api, { plate: "M 48219" });
   const page = await openConsole({ api, openPage }, `applications/${id}`);
 
   await requestChange(page, "Plate", "A digit is missing.");

@@ -1,27 +1,22 @@
 import {
+  findButton,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
+import {
   COURIER_POSITION,
   createCourier,
   createOrder,
   createStoreOwner,
   STORE_POSITION,
 } from "../support/deliveries.js";
-import {
-  findButton,
-  findText,
-  openMenuEntry,
-  readHandoff,
-  restartApp,
-  tapButton,
-  tapDialogButton,
-} from "../support/device.js";
-import {
-  acceptOffer,
-  createDriver,
-  findOnlineSwitch,
-  openOnlineDriverApp,
-} from "../support/driver.js";
+import { readHandoff, restartApp } from "../support/device.js";
+import { acceptOffer, findOnlineSwitch, openOnlineDriverApp } from "../support/driver.js";
 import { expect, test } from "../support/fixtures.js";
-import { requestRide } from "../support/rides.js";
+import { createDriver, requestRide } from "../support/rides.js";
 
 async function openCourierApp({ api, openApp }, state) {
   const [owner, courier] = await Promise.all([createStoreOwner(api), createCourier(api)]);
@@ -114,7 +109,7 @@ test("a failed delivery leads back to the store after a restart", async ({ api, 
   await page.getByRole("radio", { name: t("courier:failure.reasons.customer_refused") }).click();
   await page.getByLabel(t("courier:failure.noteLabel")).fill("She ordered cheese, not zaatar");
   await tapButton(page, t("courier:failure.submit"));
-  await findButton(page, t("courier:return.done")).click({ trial: true });
+  await waitUntilTappable(findButton(page, t("courier:return.done")));
   await restartApp(page);
   await tapButton(page, t("driver:job.navigate"));
 

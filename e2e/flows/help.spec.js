@@ -1,26 +1,17 @@
-import { openConsole } from "../support/console.js";
-import {
-  findText,
-  openMenuEntry,
-  readHandoff,
-  restartApp,
-  setOffline,
-  tapButton,
-  tapDialogButton,
-} from "../support/device.js";
+import { openConsole, replyToTicket } from "../support/console.js";
+import { findText, openMenuEntry, tapButton, tapDialogButton } from "../support/controls.js";
+import { readHandoff, restartOffline, setOffline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { openSos, replyToTicket, sendTicket } from "../support/help.js";
+import { openSos, sendTicket } from "../support/help.js";
 import { createRide } from "../support/rides.js";
-import { readStorage } from "../support/settings.js";
 
 const MARKUP = "<b>My bag</b> <img src=x> & {{count}}";
 
 test("SOS works after an offline cold start during a ride", async ({ api, openApp, t }) => {
   const { rider, ride } = await createRide(api, "in_progress");
   const page = await openApp(rider);
-  await expect.poll(() => readStorage(page)).toContain(ride.driver.plate);
-  await setOffline(page, true);
-  await restartApp(page);
+
+  await restartOffline(page, [ride.driver.plate]);
 
   const sheet = await openSos(page, t);
   await tapButton(sheet, "Call Red Cross on 140");

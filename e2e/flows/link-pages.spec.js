@@ -1,3 +1,4 @@
+import { findButton, tapButton } from "../support/controls.js";
 import {
   advanceOrder,
   createCourier,
@@ -6,7 +7,7 @@ import {
   CUSTOMER_POSITION,
   STORE_POSITION,
 } from "../support/deliveries.js";
-import { findButton, setOffline, tapButton } from "../support/device.js";
+import { setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test as baseTest } from "../support/fixtures.js";
 import {
   createShareUrl,
@@ -26,7 +27,7 @@ const test = baseTest.extend({
     await use(async ({ state, courier, ...pageOptions } = {}) => {
       const owner = await createStoreOwner(api);
       const order = await createOrder(owner, { state, courier });
-      const page = await openDeliveryPage(openPage, api, order, pageOptions);
+      const page = await openDeliveryPage({ api, openPage }, order, pageOptions);
       return { page, owner, order, getOrder: () => owner.get(`/deliveries/${order.id}`) };
     });
   },

@@ -1,4 +1,5 @@
-import { findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { findText, tapButton } from "../support/controls.js";
+import { restartOffline, setOffline } from "../support/device.js";
 import {
   acceptOffer,
   arriveAtDestination,
@@ -35,14 +36,14 @@ async function listMessageBodies({ rider, ride }) {
 }
 
 /** Cuts the connection, queues `messageBody` if there is one, and cold-starts the app. */
-async function restartOffline(page, t, messageBody) {
+async function queueMessageAndRestart(page, t, messageBody) {
   await setOffline(page, true);
   if (messageBody) {
     await tapButton(page, t("chat:title"));
     await sendMessage(page, t, messageBody);
     await expect(findMessage(page, messageBody)).toContainText(t("chat:statuses.waiting"));
   }
-  await restartApp(page);
+  await restartOffline(page, messageBody ? [messageBody] : []);
   await expect(findText(page, /^Offline$/)).toBeVisible();
 }
 
@@ -63,8 +64,8 @@ test("both phones survive an offline restart in every ride state", async ({ api,
       expectedBodies.push(...bodies);
 
       await Promise.all([
-        restartOffline(riderPage, t, bodies[0]),
-        restartOffline(driverPage, t, bodies[1]),
+        queueMessageAndRestart(riderPage, t, bodies[0]),
+        queueMessageAndRestart(driverPage, t, bodies[1]),
       ]);
       await expect(findRiderHeading(riderPage, t, stage)).toBeVisible();
       await Promise.all([setOffline(riderPage, false), setOffline(driverPage, false)]);
@@ -88,7 +89,7 @@ test("a ride completed offline is charged the estimate, once", async ({ api, ope
   await expect(findAmount(driverPage, ride.estFareLbp)).toBeVisible();
   await completeJob(driverPage, t);
   await expect(findText(driverPage, t("driver:completion.savedTitle"))).toBeVisible();
-  await restartApp(driverPage);
+  await restartOffline(driverPage, ["cashDueLbp"]);
   await setOffline(driverPage, false);
 
   await expectStage(trip, t, "completed");

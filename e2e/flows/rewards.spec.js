@@ -1,17 +1,16 @@
 import { ApiClient } from "../support/ApiClient.js";
-import { createCounterStaff, scanCode, setCameraPermission } from "../support/counter.js";
 import {
   findButton,
   findText,
   openMenuEntry,
-  readHandoff,
-  restartApp,
-  setOffline,
+  selectTab,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+} from "../support/controls.js";
+import { createCounterStaff, scanCode } from "../support/counter.js";
+import { readHandoff, restartOffline, setCameraPermission } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { findGiftCard, readQrCode, reserveGift, selectTab } from "../support/rewards.js";
+import { findGiftCard, readQrCode, reserveGift } from "../support/rewards.js";
 import { createRide } from "../support/rides.js";
 import { registerUser, signIn } from "../support/signIn.js";
 
@@ -31,15 +30,6 @@ async function openGiftsTab(page, t) {
 async function openActiveReservation(page, t) {
   await openGiftsTab(page, t);
   await findText(page, "Waiting for you: Coffee cup").click();
-}
-
-/** Waits until the phone has stored each of `expectedTexts`, then cold-starts in airplane mode. */
-async function restartOffline(page, expectedTexts) {
-  for (const text of expectedTexts) {
-    await page.waitForFunction((value) => Object.values(localStorage).join().includes(value), text);
-  }
-  await setOffline(page, true);
-  await restartApp(page);
 }
 
 test("acceptance check 7: only a friend's first ride earns the inviter 50 points", async ({

@@ -2,18 +2,18 @@ import {
   bookRide,
   DESTINATION_SEARCH,
   dragMap,
-  findRow,
   planRide,
   searchPlace,
 } from "../support/booking.js";
 import {
   findButton,
+  findRow,
   findText,
-  restartApp,
-  setOffline,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+  waitUntilTappable,
+} from "../support/controls.js";
+import { restartOffline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { createOnlineDriver, DESTINATION, PICKUP } from "../support/rides.js";
 import { registerUser, signIn } from "../support/signIn.js";
@@ -78,7 +78,7 @@ test("a driver's row stays in place when a nearer driver appears", async ({ api,
   await createOnlineDriver(api);
   await tapButton(page, "Choose a driver");
   const row = findRow(page, "Karim Haddad");
-  await row.click({ trial: true });
+  await waitUntilTappable(row);
   const initialBox = await row.boundingBox();
 
   await createOnlineDriver(api, PICKUP, { name: "Rana Saab" });
@@ -155,10 +155,8 @@ test("an offline start shows the cached Home with booking disabled", async ({ ap
   const rider = await api.createUser({ pointsBalance: 120 });
   await rider.post("/me/saved-places", GYM);
   const page = await openApp(rider);
-  await page.waitForFunction(() => localStorage.getItem("persist:api")?.includes("Gym"));
 
-  await setOffline(page, true);
-  await restartApp(page);
+  await restartOffline(page, [GYM.label]);
 
   await expect(findButton(page, "120 points")).toBeVisible();
   await expect(findButton(page, "Where to?")).toBeDisabled();

@@ -1,9 +1,10 @@
 import { addPhoto, downloadSpecimenPhotos, openPhotosStep } from "../support/application.js";
-import { findText, openMenuEntry, tapButton } from "../support/device.js";
+import { findText, openMenuEntry, tapButton } from "../support/controls.js";
+import { readStorage } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { sendTicket } from "../support/help.js";
 import { createRide } from "../support/rides.js";
-import { deleteAccount, readStorage, signOut } from "../support/settings.js";
+import { deleteAccount, signOut } from "../support/settings.js";
 import { registerUser, signIn } from "../support/signIn.js";
 
 async function openHomeDuringRide({ api, openApp, t }) {

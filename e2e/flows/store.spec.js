@@ -1,4 +1,11 @@
 import {
+  findButton,
+  findText,
+  selectTab,
+  tapButton,
+  tapDialogButton,
+} from "../support/controls.js";
+import {
   COURIER_POSITION,
   createCourier,
   createOrder,
@@ -7,13 +14,7 @@ import {
   fillOrderForm,
   findOrderCard,
 } from "../support/deliveries.js";
-import {
-  findButton,
-  findText,
-  readHandoff,
-  tapButton,
-  tapDialogButton,
-} from "../support/device.js";
+import { readHandoff } from "../support/device.js";
 import {
   acceptOffer,
   arriveAtDestination,
@@ -55,8 +56,7 @@ test("acceptance check 9: store, customer and driver follow an order to its deli
   await tapButton(storePage, t("store:link.send"));
   const [, linkToken] = (await readHandoff(storePage, "share")).split("/d/");
   const customerPage = await openDeliveryPage(
-    openPage,
-    api,
+    { api, openPage },
     { linkToken },
     { position: CUSTOMER_POSITION },
   );
@@ -93,7 +93,7 @@ test("the store's cancellation reaches the customer's open page", async ({
   t,
 }) => {
   const { order, page } = await openOrderDetail({ api, openApp }, "assigned");
-  const customerPage = await openDeliveryPage(openPage, api, order);
+  const customerPage = await openDeliveryPage({ api, openPage }, order);
 
   await tapButton(page, t("store:cancel.confirm"));
   await tapDialogButton(page, t("store:cancel.confirm"));
@@ -105,7 +105,7 @@ test("sending a declined order again opens a copy with a new link", async ({ api
   const owner = await createStoreOwner(api);
   const order = await createOrder(owner, { state: "declined" });
   const page = await openApp(owner);
-  await page.getByRole("tab", { name: t("store:list.finished.tab") }).click();
+  await selectTab(page, t("store:list.finished.tab"));
   await findText(page, order.customerName).click();
 
   await tapButton(page, t("store:sendAgain"));
@@ -134,5 +134,5 @@ test("the call buttons dial the customer and the courier", async ({ api, openApp
   await tapButton(page, t("actions.callCustomer"));
   expect(await readHandoff(page, "dialer")).toBe(order.customerPhone);
   await tapButton(page, t("store:detail.callDriver"));
-  expect(await readHandoff(page, "dialer")).toBe(order.driverPhone);
+  await expect.poll(() => readHandoff(page, "dialer")).toBe(order.driverPhone);
 });

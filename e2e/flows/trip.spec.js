@@ -1,12 +1,12 @@
-import { bookRide, findRow, pickDriver } from "../support/booking.js";
+import { bookRide, pickDriver } from "../support/booking.js";
 import {
+  findRow,
   findText,
   openMenuEntry,
-  readHandoff,
-  restartApp,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+} from "../support/controls.js";
+import { readHandoff, restartApp } from "../support/device.js";
 import {
   acceptOffer,
   arriveAtDestination,
@@ -17,14 +17,20 @@ import {
   openOnlineDriverApp,
 } from "../support/driver.js";
 import { expect, test } from "../support/fixtures.js";
-import { advanceRide, createRide, DRIVER_START, moveDriver, PICKUP } from "../support/rides.js";
+import {
+  advanceRide,
+  createRide,
+  DRIVER_START,
+  getWrongPin,
+  moveDriver,
+  PICKUP,
+} from "../support/rides.js";
 import {
   expectStage,
   findAmount,
   findDriverStep,
   findPin,
   findRiderHeading,
-  getWrongPin,
   openRideOnBothPhones,
 } from "../support/trip.js";
 

@@ -11,7 +11,8 @@ import {
   openApplication,
   waitForImages,
 } from "../support/application.js";
-import { findButton, findText, setOffline, tapButton, tapDialogButton } from "../support/device.js";
+import { findButton, findText, tapButton, tapDialogButton } from "../support/controls.js";
+import { setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
 const NOTES = {
@@ -29,37 +30,43 @@ const NOTES = {
 const UPLOAD_PATTERN = "**/photos/id_back";
 
 describeEachLanguage(() => {
-  test("application form", async ({ api, openApp, captureScreen, language, t }) => {
+  test("application form", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    language,
+    t,
+  }) => {
     const photos = await downloadSpecimenPhotos(api);
     const page = await openApp(await api.createUser());
-
-    async function captureWithText(textKey, name) {
-      await expect(findText(page, t(textKey)).first()).toBeVisible();
-      await captureScreen(page, `application-${name}`);
-    }
 
     await findButton(page, t("actions.openMenu")).waitFor();
     await setOffline(page, true);
     await openApplication(page, t);
-    await captureWithText("errors.offline", "offline");
+    await captureWithText(page, "application-offline", "errors.offline");
     await setOffline(page, false);
-    await captureWithText("application:introduction.start", "introduction");
+    await captureWithText(page, "application-introduction", "application:introduction.start");
 
     await tapButton(page, t("application:introduction.start"));
     await tapButton(page, t("actions.continue"));
-    await captureWithText("application:validation.invalidDate", "step-1-errors");
+    await captureWithText(page, "application-step-1-errors", "application:validation.invalidDate");
     await fillPersonalDetails(page, t, APPLICANTS[language]);
     await captureScreen(page, "application-step-1");
     await tapButton(page, t("actions.continue"));
     await fillVehicleDetails(page, t);
     await captureScreen(page, "application-step-2");
     await tapButton(page, t("actions.continue"));
-    await captureWithText("application:photos.privacyNote", "step-3");
+    await captureWithText(page, "application-step-3", "application:photos.privacyNote");
 
-    await page.evaluate(() => localStorage.setItem("cameraPermission", "denied"));
+    await setCameraPermission(page, "denied");
     await findItem(page, t, "id_front").getByRole("button").click();
     await tapDialogButton(page, t("application:photos.useCamera"));
-    await captureWithText("application:photos.cameraRefused", "step-3-camera-refused");
+    await captureWithText(
+      page,
+      "application-step-3-camera-refused",
+      "application:photos.cameraRefused",
+    );
     await chooseFromGallery(page, t, photos.id_front);
 
     const heldUpload = new Promise((resolve) => page.route(UPLOAD_PATTERN, resolve));
@@ -73,19 +80,19 @@ describeEachLanguage(() => {
     await page.unroute(UPLOAD_PATTERN);
     await tapButton(page, t("actions.continue"));
     await findItem(page, t, "licence").scrollIntoViewIfNeeded();
-    await captureWithText("application:photos.uploadFailed", "step-3-errors");
+    await captureWithText(page, "application-step-3-errors", "application:photos.uploadFailed");
 
     await tapButton(page, t("actions.retry"));
     for (const kind of ["licence", "vehicle", "selfie"])
       await addPhoto(page, t, kind, photos[kind]);
     await expect(findText(page, t("application:photos.uploaded"))).toHaveCount(5);
     await tapButton(page, t("actions.continue"));
-    await captureWithText("application:review.submit", "step-4");
+    await captureWithText(page, "application-step-4", "application:review.submit");
     const viewLabel = t("application:photos.view", { item: t("application:items.vehicle") });
     await findButton(page, viewLabel).scrollIntoViewIfNeeded();
     await captureScreen(page, "application-step-4-photos");
     await tapButton(page, viewLabel);
-    await captureWithText("application:photos.zoomHint", "photo");
+    await captureWithText(page, "application-photo", "application:photos.zoomHint");
   });
 
   test("application status", async ({ api, openApp, captureScreen, language, t }) => {

@@ -1,9 +1,16 @@
-import { findButton, findText, tapButton } from "../support/device.js";
+import {
+  findButton,
+  findText,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
+import { blockRequests } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { generatePhone, readSignInCode, requestCode } from "../support/signIn.js";
 
 describeEachLanguage(() => {
-  test("onboarding screens", async ({ openApp, captureScreen, t }) => {
+  test("onboarding and sign-in screens", async ({ api, openApp, captureScreen, t }) => {
     const page = await openApp();
     for (const [name, buttonKey] of [
       ["rides", "next"],
@@ -14,16 +21,18 @@ describeEachLanguage(() => {
       await captureScreen(page, `auth-onboarding-${name}`);
       await tapButton(page, t(`auth:onboarding.${buttonKey}`));
     }
-  });
 
-  test("sign-in screens", async ({ api, openApp, captureScreen, t }) => {
     const phone = generatePhone();
-    const page = await openApp();
-    await tapButton(page, t("auth:onboarding.skip"));
     await page.getByLabel(t("auth:signIn.phoneLabel")).fill(phone);
     await captureScreen(page, "auth-sign-in");
 
+    await blockRequests(page, "**/auth/code");
     await requestCode(page, t, "01 654 321");
+    await waitUntilTappable(findButton(page, t("actions.retry")));
+    await captureScreen(page, "common-retry-dialog");
+
+    await page.unroute("**/auth/code");
+    await tapDialogButton(page, t("actions.retry"));
     await expect(findText(page, t("auth:errors.mobile_required"))).toBeVisible();
     await captureScreen(page, "auth-sign-in-refused");
 
@@ -47,14 +56,5 @@ describeEachLanguage(() => {
     await tapButton(page, t("actions.openMenu"));
     await expect(page.getByRole("navigation")).toBeInViewport({ ratio: 1 });
     await captureScreen(page, "common-drawer");
-  });
-
-  test("retry dialog", async ({ openApp, captureScreen, t }) => {
-    const page = await openApp();
-    await page.route("**/auth/code", (route) => route.abort());
-    await tapButton(page, t("auth:onboarding.skip"));
-    await requestCode(page, t, generatePhone());
-    await findButton(page, t("actions.retry")).click({ trial: true });
-    await captureScreen(page, "common-retry-dialog");
   });
 });

@@ -1,4 +1,5 @@
-import { findText, setOffline, tapButton } from "../support/device.js";
+import { findText, tapButton } from "../support/controls.js";
+import { setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,

@@ -1,4 +1,9 @@
-import { openConsole, requestConsoleCode, submitConsoleCode } from "../support/console.js";
+import {
+  openConsole,
+  replyToTicket,
+  requestConsoleCode,
+  submitConsoleCode,
+} from "../support/console.js";
 import { describeEachLanguage, test } from "../support/fixtures.js";
 import { generatePhone } from "../support/signIn.js";
 
@@ -57,9 +62,7 @@ describeEachLanguage(() => {
   test("console ticket and ride screens", async ({ api, openPage, captureScreen }) => {
     const { id, rideId } = await api.post("/dev/left-ride-tickets");
     const page = await openConsole({ api, openPage }, `tickets/${id}`);
-    await page.locator("#body").fill("We are calling you now.");
-    await page.locator("form:has(#body) .button-primary").click();
-    await page.getByRole("status").waitFor();
+    await replyToTicket(page, "We are calling you now.");
     await captureScreen(page, "console-ticket");
 
     await page.goto(`${api.url}/console/rides/${rideId}`);

@@ -1,12 +1,8 @@
-import { createCounterStaff, scanCode, setCameraPermission } from "../support/counter.js";
-import { findText, restartApp, setOffline, tapButton } from "../support/device.js";
+import { findText, selectTab, tapButton } from "../support/controls.js";
+import { createCounterStaff, scanCode } from "../support/counter.js";
+import { restartApp, setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import {
-  findSeededGift,
-  RESERVATION_LIFETIME_SECONDS,
-  reserveGift,
-  selectTab,
-} from "../support/rewards.js";
+import { findSeededGift, RESERVATION_LIFETIME_SECONDS, reserveGift } from "../support/rewards.js";
 
 const MEMBER_NAMES = {
   en: "Marie-Thérèse Abou Jaoudeh El Khoury",
@@ -54,13 +50,8 @@ describeEachLanguage(() => {
     await captureNextScan("7KQ4M9XD2HTW", "unknown_qr_token");
   });
 
-  test("camera and manual entry", async ({ api, openApp, captureScreen, t }) => {
+  test("camera and manual entry", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp(await createCounterStaff(api));
-
-    async function captureState(textKey, name) {
-      await expect(findText(page, t(`counter:${textKey}`, { length: 12 }))).toBeVisible();
-      await captureScreen(page, `counter-${name}`);
-    }
 
     async function submitToken(text) {
       await page.getByLabel(t("counter:manual.label")).fill(text);
@@ -68,30 +59,32 @@ describeEachLanguage(() => {
     }
 
     await expect(findText(page, "Port Bakery")).toBeVisible();
-    await captureState("camera.reasonTitle", "camera-reason");
+    await captureWithText(page, "counter-camera-reason", "counter:camera.reasonTitle");
     await tapButton(page, t("actions.continue"));
-    await captureState("camera.hint", "camera");
+    await captureWithText(page, "counter-camera", "counter:camera.hint");
 
     await selectTab(page, t("counter:modes.manual"));
     await submitToken("7KQ4-M9XD");
-    await captureState("manual.wrongLength", "manual-incomplete");
+    await captureWithText(page, "counter-manual-incomplete", "counter:manual.wrongLength", {
+      length: 12,
+    });
     await submitToken("7KQ4-M9XD-2HTW");
-    await captureState("manual.unknown", "manual-unknown");
+    await captureWithText(page, "counter-manual-unknown", "counter:manual.unknown");
 
     await setCameraPermission(page, "unavailable");
     await selectTab(page, t("counter:modes.camera"));
-    await captureState("camera.failed", "camera-failed");
+    await captureWithText(page, "counter-camera-failed", "counter:camera.failed");
 
     await setCameraPermission(page, "granted");
     await tapButton(page, t("actions.retry"));
     await page.route("**/scan", async (route) => {
-      await captureState("camera.checking", "camera-checking");
+      await captureWithText(page, "counter-camera-checking", "counter:camera.checking");
       await route.continue();
     });
     await scanCode(page, "7KQ4M9XD2HTW");
 
     await setCameraPermission(page, "denied");
     await restartApp(page);
-    await captureState("camera.denied", "camera-denied");
+    await captureWithText(page, "counter-camera-denied", "counter:camera.denied");
   });
 });

@@ -1,4 +1,11 @@
 import {
+  findButton,
+  findText,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
+import {
   COURIER_POSITION,
   createOrder,
   createStoreOwner,
@@ -6,12 +13,10 @@ import {
   STORE_POSITION,
 } from "../support/deliveries.js";
 import {
-  findButton,
-  findText,
+  blockRequests,
+  setLocationPermission,
   setOffline,
   setPosition,
-  tapButton,
-  tapDialogButton,
 } from "../support/device.js";
 import {
   acceptOffer,
@@ -19,7 +24,6 @@ import {
   arriveAtPickup,
   completeJob,
   confirmPickup,
-  createDriver,
   enterPin,
   findOnlineSwitch,
   findPinInput,
@@ -27,10 +31,12 @@ import {
 } from "../support/driver.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
+  createDriver,
   createOnlineDriver,
   createRide,
   DESTINATION,
   DRIVER_START,
+  getWrongPin,
   PICKUP,
   requestRide,
 } from "../support/rides.js";
@@ -50,7 +56,7 @@ describeEachLanguage(() => {
     const page = await openApp(await createDriver(api), {
       position: DRIVER_START,
       locationPermission: "undetermined",
-      beforeStart: (newPage) => newPage.route("**/earnings/today", (route) => route.abort()),
+      beforeStart: (newPage) => blockRequests(newPage, "**/earnings/today"),
     });
     await expect(findButton(page, t("actions.retry"))).toBeVisible();
     await captureScreen(page, "driver-home-earnings-failed");
@@ -61,7 +67,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-home-offline");
 
     await findOnlineSwitch(page, t).click();
-    await findButton(page, t("actions.continue")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("actions.continue")));
     await captureScreen(page, "driver-location-reason");
 
     await setPosition(page, { ...DRIVER_START, accuracyMeters: 400 });
@@ -75,7 +81,7 @@ describeEachLanguage(() => {
   test("driver without precise location", async ({ api, openApp, captureScreen, t }) => {
     const page = await openApp(await createOnlineDriver(api), {
       locationPermission: "approximate",
-      beforeStart: (newPage) => newPage.route("**/driver/state", (route) => route.abort()),
+      beforeStart: (newPage) => blockRequests(newPage, "**/driver/state"),
     });
     await expect(findButton(page, t("actions.retry"))).toBeVisible();
     await captureScreen(page, "driver-home-failed");
@@ -88,10 +94,10 @@ describeEachLanguage(() => {
     await findOnlineSwitch(page, t).click();
     await expect(findOnlineSwitch(page, t)).not.toBeChecked();
     for (const problem of ["approximate", "disabled", "denied"]) {
-      await page.evaluate((value) => localStorage.setItem("locationPermission", value), problem);
+      await setLocationPermission(page, problem);
       await findOnlineSwitch(page, t).click();
       const dialog = page.getByRole("dialog").last();
-      await findButton(dialog, t("actions.openSettings")).click({ trial: true });
+      await waitUntilTappable(findButton(dialog, t("actions.openSettings")));
       await captureScreen(page, `driver-location-${problem}`);
       if (problem !== "denied") await tapButton(dialog, t("actions.cancel"));
     }
@@ -107,7 +113,7 @@ describeEachLanguage(() => {
     await acceptOffer(page, t);
     await captureScreen(page, "driver-ride-to-pickup");
 
-    const wrongPin = ride.pin === "0000" ? "1111" : "0000";
+    const wrongPin = getWrongPin(ride);
     await setPosition(page, offsetCoordinate(PICKUP));
     await arriveAtPickup(page, t);
     await enterPin(page, t, wrongPin);
@@ -130,7 +136,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-ride-to-destination");
 
     await setPosition(page, offsetCoordinate(DESTINATION));
-    await page.route("**/dropoff", (route) => route.abort());
+    await blockRequests(page, "**/dropoff");
     await arriveAtDestination(page, t);
     await captureScreen(page, "driver-ride-payment-estimate");
 
@@ -159,7 +165,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-delivery-to-store");
 
     await tapButton(page, t("courier:cancel.action"));
-    await findButton(page, t("courier:cancel.keep")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("courier:cancel.keep")));
     await captureScreen(page, "driver-delivery-give-back");
 
     await tapDialogButton(page, t("courier:cancel.keep"));

@@ -1,14 +1,15 @@
-import { openConsole } from "../support/console.js";
+import { closeTicket, openConsole, replyToTicket } from "../support/console.js";
 import {
   findButton,
   findText,
   openMenuEntry,
-  setOffline,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+  waitUntilTappable,
+} from "../support/controls.js";
+import { setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { closeTicket, openSos, replyToTicket } from "../support/help.js";
+import { openSos } from "../support/help.js";
 import { createRide } from "../support/rides.js";
 
 const CONVERSATIONS = {
@@ -46,7 +47,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-during-ride");
 
     await tapButton(page, t("help:leaveRide.action"));
-    await findButton(page, t("help:leaveRide.confirm")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("help:leaveRide.confirm")));
     await captureScreen(page, "help-leave-ride-dialog");
 
     await tapDialogButton(page, t("help:leaveRide.confirm"));
@@ -59,7 +60,7 @@ describeEachLanguage(() => {
     const { rider, ride } = await createRide(api, "completed");
     const page = await openApp(rider);
     await openMenuEntry(page, t, "help:title");
-    await findButton(page, t("actions.openMenu")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("actions.openMenu")));
     await captureScreen(page, "help-home");
 
     await tapButton(page, t("help:questions.points.question"));
@@ -81,7 +82,7 @@ describeEachLanguage(() => {
     const rideOption = page
       .getByRole("dialog")
       .getByRole("button", { name: ride.destinationName[language] });
-    await rideOption.click({ trial: true });
+    await waitUntilTappable(rideOption);
     await captureScreen(page, "help-ride-picker");
 
     await rideOption.click();

@@ -28,7 +28,7 @@ describeEachLanguage(() => {
   test("delivery page from location to delivery", async ({ api, openPage, captureScreen }) => {
     const owner = await createStoreOwner(api);
     const order = await createOrder(owner);
-    const page = await openDeliveryPage(openPage, api, order);
+    const page = await openDeliveryPage({ api, openPage }, order);
     await waitForMap(page);
     await captureScreen(page, "link-location");
 
@@ -75,7 +75,7 @@ describeEachLanguage(() => {
       state: "awaiting_acceptance",
       collectAmountLbp: 1_250_000,
     });
-    const page = await openDeliveryPage(openPage, api, order);
+    const page = await openDeliveryPage({ api, openPage }, order);
     await waitForMap(page);
     await captureScreen(page, "link-fee-with-goods");
 
@@ -157,7 +157,7 @@ describeEachLanguage(() => {
 
   test("link pages on a desktop", async ({ api, openPage, captureScreen }) => {
     const order = await createOrder(await createStoreOwner(api), { state: "awaiting_acceptance" });
-    const page = await openDeliveryPage(openPage, api, order, { isDesktop: true });
+    const page = await openDeliveryPage({ api, openPage }, order, { isDesktop: true });
     await waitForMap(page);
     await captureScreen(page, "link-fee");
 

@@ -1,22 +1,23 @@
 import path from "node:path";
 import { ROOT_DIRECTORY } from "../../scripts/commands.mjs";
 import { openConsole } from "../support/console.js";
-import { createCounterStaff } from "../support/counter.js";
 import {
   findButton,
   findText,
   openMenuEntry,
-  setOffline,
+  selectTab,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+  waitUntilTappable,
+} from "../support/controls.js";
+import { createCounterStaff } from "../support/counter.js";
+import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   findGiftCard,
   findSeededGift,
   RESERVATION_LIFETIME_SECONDS,
   reserveGift,
-  selectTab,
 } from "../support/rewards.js";
 
 /** Adds a gift with an uploaded picture through the reviewer console, and resolves to its ID. */
@@ -54,7 +55,7 @@ describeEachLanguage(() => {
     await expect(findText(page, "+220")).toBeVisible();
     await captureScreen(page, "rewards-points");
     await tapButton(page, t("rewards:earning.open"));
-    await findButton(page, t("actions.done")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("actions.done")));
     await captureScreen(page, "rewards-points-rules");
     await tapDialogButton(page, t("actions.done"));
 
@@ -119,7 +120,7 @@ describeEachLanguage(() => {
     await openReservation("reserved");
     const points = t("units.points", { count: 100, value: 100 });
     await tapButton(page, t("rewards:cancellation.open", { points }));
-    await findButton(page, t("rewards:cancellation.confirm")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("rewards:cancellation.confirm")));
     await captureScreen(page, "rewards-reservation-cancel-dialog");
     await tapDialogButton(page, t("rewards:cancellation.confirm"));
     await captureOutcome("cancelled");
@@ -139,7 +140,7 @@ describeEachLanguage(() => {
     await expect(findText(page, t("rewards:ledger.title"))).toBeVisible();
     await captureScreen(page, "rewards-points-loading");
 
-    await page.route(listUrl, (route) => route.abort());
+    await blockRequests(page, listUrl);
     await Promise.all(pendingRoutes.map((route) => route.abort()));
     await expect(findText(page, t("loadFailure.title"))).toBeVisible();
     await captureScreen(page, "rewards-points-error");

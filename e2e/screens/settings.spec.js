@@ -4,7 +4,8 @@ import {
   openMenuEntry,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+  waitUntilTappable,
+} from "../support/controls.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
 const LONG_NAMES = {
@@ -17,7 +18,7 @@ describeEachLanguage(() => {
     const name = LONG_NAMES[language];
     const page = await openApp(await api.createUser({ name, pointsBalance: 120 }));
     await openMenuEntry(page, t, "settings:title");
-    await findButton(page, t("actions.openMenu")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("actions.openMenu")));
     await captureScreen(page, "settings-home");
 
     await page.getByRole("button", { name }).click();
@@ -31,7 +32,7 @@ describeEachLanguage(() => {
 
     await tapButton(page, t("actions.back"));
     await tapButton(page, t("settings:signOut.action"));
-    await findButton(page, t("actions.cancel")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("actions.cancel")));
     await captureScreen(page, "settings-sign-out-dialog");
 
     await tapDialogButton(page, t("actions.cancel"));
@@ -40,7 +41,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "settings-delete-account");
 
     await tapButton(page, t("settings:deletion.action"));
-    await findButton(page, t("actions.cancel")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("actions.cancel")));
     await captureScreen(page, "settings-delete-dialog");
   });
 });

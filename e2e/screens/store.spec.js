@@ -1,3 +1,4 @@
+import { findText, selectTab, tapButton, tapDialogButton } from "../support/controls.js";
 import {
   advanceOrder,
   createCourier,
@@ -6,7 +7,7 @@ import {
   fillOrderForm,
   findOrderCard,
 } from "../support/deliveries.js";
-import { findText, setOffline, tapButton, tapDialogButton } from "../support/device.js";
+import { setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
 const CUSTOMER_NAMES = {
@@ -21,40 +22,34 @@ const CUSTOMER_NAMES = {
 };
 const PACKAGE_NOTES = { en: "2 manakish and a bag of kaak", ar: "منقوشتان وكيس كعك" };
 
-function selectTab(page, t, tab) {
-  return page.getByRole("tab", { name: t(`store:list.${tab}.tab`) }).click();
-}
-
 describeEachLanguage(() => {
-  test("store: one order from form to delivery", async ({
+  test("one order from form to delivery", async ({
     api,
     openApp,
     captureScreen,
+    captureWithText,
     t,
     language,
   }) => {
     const owner = await createStoreOwner(api, { locale: language });
     const page = await openApp(owner);
-    async function captureWithText(key, name) {
-      await expect(findText(page, t(key)).first()).toBeVisible();
-      await captureScreen(page, `store-${name}`);
-    }
-    await captureWithText("store:list.active.emptyTitle", "orders-empty");
-    await selectTab(page, t, "finished");
-    await captureWithText("store:list.finished.emptyTitle", "finished-empty");
+
+    await captureWithText(page, "store-orders-empty", "store:list.active.emptyTitle");
+    await selectTab(page, t("store:list.finished.tab"));
+    await captureWithText(page, "store-finished-empty", "store:list.finished.emptyTitle");
 
     await page.route("**/stores", async (route) =>
       route.fulfill({ response: await route.fetch(), json: { items: [] } }),
     );
     await tapButton(page, t("store:form.title"));
-    await captureWithText("store:noBranch.title", "form-no-branch");
+    await captureWithText(page, "store-form-no-branch", "store:noBranch.title");
     await tapButton(page, t("actions.back"));
     await page.unroute("**/stores");
 
     await tapButton(page, t("store:form.title"));
     await fillOrderForm(page, t, { amount: "250" });
     await tapButton(page, t("store:form.submit"));
-    await captureWithText("store:form.amountAmbiguous", "form-errors");
+    await captureWithText(page, "store-form-errors", "store:form.amountAmbiguous");
     await fillOrderForm(page, t, {
       name: CUSTOMER_NAMES[language][1],
       phone: "06 431 200",
@@ -63,20 +58,20 @@ describeEachLanguage(() => {
     });
     await captureScreen(page, "store-form");
     await tapButton(page, t("store:form.submit"));
-    await captureWithText("store:link.title", "detail-link");
+    await captureWithText(page, "store-detail-link", "store:link.title");
 
     const [order] = (await owner.get("/deliveries/active")).items;
     await advanceOrder(owner, order, "awaiting_acceptance");
-    await captureWithText("store:statuses.awaiting_acceptance.title", "detail-fee");
+    await captureWithText(page, "store-detail-fee", "store:statuses.awaiting_acceptance.title");
     await advanceOrder(owner, order, "searching");
     await api.advanceClock(301);
-    await captureWithText("store:warning.noDriver", "detail-searching");
+    await captureWithText(page, "store-detail-searching", "store:warning.noDriver");
     const courier = await createCourier(api);
     await advanceOrder(owner, order, "assigned", courier);
-    await captureWithText("store:statuses.assigned.title", "detail-assigned");
+    await captureWithText(page, "store-detail-assigned", "store:statuses.assigned.title");
 
     await tapButton(page, t("store:cancel.confirm"));
-    await captureWithText("store:cancel.keep", "cancel-confirmation");
+    await captureWithText(page, "store-cancel-confirmation", "store:cancel.keep");
     await tapDialogButton(page, t("store:cancel.keep"));
     await expect(page.getByRole("dialog")).toHaveCount(0);
     await captureScreen(page, "store-detail-end");
@@ -88,7 +83,7 @@ describeEachLanguage(() => {
     }
   });
 
-  test("store: fifteen open orders", async ({ api, openApp, captureScreen, t, language }) => {
+  test("fifteen open orders", async ({ api, openApp, captureScreen, t, language }) => {
     const owner = await createStoreOwner(api, { locale: language });
     const names = CUSTOMER_NAMES[language];
     function createNamedOrder(index, state, courier) {
@@ -132,7 +127,7 @@ describeEachLanguage(() => {
     await tapButton(page, t("actions.back"));
 
     await setOffline(page, true);
-    await selectTab(page, t, "finished");
+    await selectTab(page, t("store:list.finished.tab"));
     await expect(findText(page, t("actions.retry")).last()).toBeVisible();
     await captureScreen(page, "store-finished-offline");
     await setOffline(page, false);

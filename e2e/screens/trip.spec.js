@@ -2,10 +2,11 @@ import {
   findButton,
   findText,
   openMenuEntry,
-  setOffline,
   tapButton,
   tapDialogButton,
-} from "../support/device.js";
+  waitUntilTappable,
+} from "../support/controls.js";
+import { setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,
@@ -13,12 +14,13 @@ import {
   createRide,
   DRIVER_START,
   driveRoute,
+  getWrongPin,
   moveDriver,
   postMessage,
   requestRide,
   sendFix,
 } from "../support/rides.js";
-import { findRiderHeading, getWrongPin } from "../support/trip.js";
+import { findRiderHeading } from "../support/trip.js";
 
 const DRIVER_NAMES = { en: "Karim", ar: "كريم" };
 const LONG_DESTINATION_NAME = {
@@ -100,7 +102,7 @@ describeEachLanguage(() => {
     const rider = await api.createUser();
     const page = await openApp(rider);
     await openMenuEntry(page, t, "trip:history.title");
-    await findButton(page, t("trip:history.rider.emptyAction")).click({ trial: true });
+    await waitUntilTappable(findButton(page, t("trip:history.rider.emptyAction")));
     await captureScreen(page, "trip-history-empty");
 
     const driver = await createOnlineDriver(api, DRIVER_START, { name: DRIVER_NAMES[language] });
@@ -129,7 +131,7 @@ describeEachLanguage(() => {
 
     const driverPage = await openApp(driver);
     await openMenuEntry(driverPage, t, "trip:history.title");
-    await findText(driverPage, t("trip:history.statuses.completed")).click({ trial: true });
+    await waitUntilTappable(findText(driverPage, t("trip:history.statuses.completed")));
     await captureScreen(driverPage, "trip-history-driver");
     await findText(driverPage, t("trip:history.statuses.completed")).click();
     await expect(findText(driverPage, t("trip:fare.title"))).toBeVisible();

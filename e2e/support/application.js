@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { tapButton, tapDialogButton } from "./device.js";
+import { tapButton, tapDialogButton } from "./controls.js";
 
 export const APPLICANTS = {
   en: { fullName: "Georges Antoine Abi Nader El Khoury", town: "Batroun" },

@@ -1,16 +1,11 @@
 import { expect } from "@playwright/test";
-import { tapButton } from "./device.js";
+import { findRow, tapButton } from "./controls.js";
 
 /** The text to type and the result's name, for a place 4.2 km by road from PICKUP. */
 export const DESTINATION_SEARCH = {
   query: "beirut arab univ",
   name: /Beirut Arab University|جامعة بيروت العربية/,
 };
-
-/** Finds a row or card by a part of its text. */
-export function findRow(page, name) {
-  return page.getByRole("button", { name }).first();
-}
 
 /** Types into the text field `label`, and taps the result `name`. */
 export async function searchPlace(page, label, { query, name }) {

@@ -10,6 +10,7 @@ export const DESKTOP_VIEWPORTS = { desktop: { width: 1440, height: 900 } };
 
 const TEST_LOGIN_PANEL = "[data-testid=test-login-panel]";
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
+// Only for saved images: a resized sheet has no event for the end of its animation.
 const LAYOUT_DELAY_MS = 500;
 // An unresolved i18next key or placeholder, or a missing value.
 const BROKEN_TEXT = /^[a-z]\w+(\.[a-z]\w+)+$|{{|\b(undefined|NaN|null)\b|\[object/m;
@@ -24,7 +25,18 @@ async function checkLanguage(page, language) {
   if (language === "ar") expect.soft(text).toMatch(/\p{Script=Arabic}/u);
 }
 
+/** A toast or dialog that is still fading in would fail the contrast check. */
+function areOverlaysOpaque() {
+  const isOpaque = (element) =>
+    !element || (getComputedStyle(element).opacity > 0.99 && isOpaque(element.parentElement));
+  const overlays = document.querySelectorAll("[role=alert], [role=dialog]");
+  return [...overlays]
+    .filter((element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"))
+    .every(isOpaque);
+}
+
 async function checkAccessibility(page, name) {
+  await page.waitForFunction(areOverlaysOpaque);
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_TAGS)
     .exclude(TEST_LOGIN_PANEL)

@@ -1,3 +1,4 @@
+import { tapButton, tapDialogButton } from "./controls.js";
 import { readSignInCode } from "./signIn.js";
 
 /** Submits the phone number on the console's sign-in page, in either language. */
@@ -26,8 +27,8 @@ export async function openConsole({ api, openPage }, path) {
 
 /** Clicks the button `name`, and then the button of the same name in the dialog that it opens. */
 export async function confirmAction(page, name) {
-  await page.getByRole("button", { name, exact: true }).click();
-  await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+  await tapButton(page, name);
+  await tapDialogButton(page, name);
 }
 
 /** Flags one field or photo of the open application by its English label, and sends it back. */
@@ -37,4 +38,15 @@ export async function requestChange(page, itemLabel, note) {
   await item.getByLabel("What should the applicant change?").fill(note);
   await page.getByRole("button", { name: "Request changes" }).click();
   await page.getByRole("status").waitFor();
+}
+
+/** Answers the ticket that `consolePage` shows, in either language. */
+export async function replyToTicket(consolePage, reply) {
+  await consolePage.locator("textarea").fill(reply);
+  await consolePage.locator("form:has(textarea) .button-primary").click();
+  await consolePage.getByRole("status").waitFor();
+}
+
+export function closeTicket(consolePage) {
+  return consolePage.locator("button[name=closes_ticket]").click();
 }

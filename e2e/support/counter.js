@@ -2,11 +2,6 @@ export function createCounterStaff(api, storeId) {
   return api.createUser({ name: "Hadi Nasser", roles: ["counter"], storeId });
 }
 
-/** Sets what the simulated camera's permission prompt, or its next check, resolves to. */
-export function setCameraPermission(page, permission) {
-  return page.evaluate((value) => localStorage.setItem("cameraPermission", value), permission);
-}
-
 /** Holds `code` in front of the simulated camera until the viewfinder gives way to the outcome. */
 export async function scanCode(page, code) {
   const camera = page.getByTestId("camera");

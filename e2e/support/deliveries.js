@@ -27,7 +27,7 @@ export function createCourier(api, options) {
   return createOnlineDriver(api, COURIER_POSITION, options);
 }
 
-export async function waitForDeliveryOffer(courier, order) {
+async function waitForDeliveryOffer(courier, order) {
   async function getOfferedDeliveryId() {
     return (await sendFix(courier, COURIER_POSITION)).offer?.deliveryId;
   }

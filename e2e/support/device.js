@@ -1,33 +1,32 @@
 /** Controls of the simulated phone behind a page that `openApp` returned. */
+import { expect } from "@playwright/test";
 
-export function findButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function tapButton(page, name) {
-  return findButton(page, name).click();
-}
-
-/** Finds text on the current screen, and not on the screens that the navigator keeps mounted. */
-export function findText(page, text) {
-  return page
-    .getByText(text)
-    .and(page.locator(":not([aria-hidden=true] *)"))
-    .filter({ visible: true });
-}
-
-/** Taps a button of the topmost dialog or modal sheet. */
-export function tapDialogButton(page, name) {
-  return tapButton(page.getByRole("dialog").last(), name);
-}
-
-export async function openMenuEntry(page, t, titleKey) {
-  await tapButton(page, t("actions.openMenu"));
-  await tapButton(page.getByRole("navigation"), t(titleKey));
+function storeSetting(page, name, value) {
+  return page.evaluate((entry) => localStorage.setItem(...entry), [name, value]);
 }
 
 export function setPosition(page, position) {
-  return page.evaluate((json) => localStorage.setItem("position", json), JSON.stringify(position));
+  return storeSetting(page, "position", JSON.stringify(position));
+}
+
+/** Sets what the location permission's prompt, or its next check, resolves to. */
+export function setLocationPermission(page, permission) {
+  return storeSetting(page, "locationPermission", permission);
+}
+
+/** Sets what the camera permission's prompt, or its next check, resolves to. */
+export function setCameraPermission(page, permission) {
+  return storeSetting(page, "cameraPermission", permission);
+}
+
+/** Resolves to everything that the simulated phone has stored, as one string. */
+export function readStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+/** Fails the requests that match `pattern`, until `page.unroute(pattern)`. */
+export function blockRequests(page, pattern) {
+  return page.route(pattern, (route) => route.abort());
 }
 
 export function setOffline(page, isOffline) {
@@ -43,6 +42,13 @@ export async function restartApp(page) {
     route.fulfill({ response: await route.fetch() }),
   );
   await page.reload();
+}
+
+/** Cuts the connection and cold-starts the app, once it has stored each of `expectedTexts`. */
+export async function restartOffline(page, expectedTexts) {
+  for (const text of expectedTexts) await expect.poll(() => readStorage(page)).toContain(text);
+  await setOffline(page, true);
+  await restartApp(page);
 }
 
 /** Resolves to the last value that the app handed to `dialer`, `maps`, `share` or `settings`. */

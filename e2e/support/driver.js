@@ -1,11 +1,7 @@
 /** The driver's actions in the app. Each takes the driver's page and the translator. */
 import { expect } from "@playwright/test";
-import { findButton, findText, tapButton } from "./device.js";
-import { DRIVER_START } from "./rides.js";
-
-export function createDriver(api, options) {
-  return api.createUser({ name: "Karim Haddad", roles: ["driver"], ...options });
-}
+import { findButton, findText, tapButton } from "./controls.js";
+import { createDriver, DRIVER_START } from "./rides.js";
 
 export function findOnlineSwitch(page, t) {
   return page.getByRole("switch", { name: t("driver:status.switchLabel") });

@@ -1,6 +1,7 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { expect, test as baseTest } from "@playwright/test";
 import { ApiClient } from "./ApiClient.js";
 import { captureScreen, DESKTOP_VIEWPORTS, PHONE_VIEWPORTS } from "./captureScreen.js";
+import { findText } from "./controls.js";
 import { startApiServer, startPreviewServer } from "./servers.js";
 import { createTranslator } from "./translations.js";
 
@@ -73,6 +74,13 @@ export const test = baseTest.extend({
 
   captureScreen: async ({ language }, use) =>
     use((page, name) => captureScreen(page, name, language)),
+
+  /** Like `captureScreen`, once the screen shows the translation of `key`. */
+  captureWithText: async ({ language, t }, use) =>
+    use(async (page, name, key, values) => {
+      await expect(findText(page, t(key, values)).first()).toBeVisible();
+      await captureScreen(page, name, language);
+    }),
 });
 
 /** Declares the tests of `declareTests` once for each language, tagged `@en` and `@ar`. */

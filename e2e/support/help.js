@@ -1,20 +1,9 @@
 import { expect } from "@playwright/test";
-import { tapButton } from "./device.js";
+import { tapButton } from "./controls.js";
 
 export async function sendTicket(page, t, body) {
   await page.getByRole("textbox", { name: t("help:form.bodyLabel") }).fill(body);
   await tapButton(page, t("help:form.submit"));
-}
-
-/** Answers the ticket that `consolePage` shows, in either language. */
-export async function replyToTicket(consolePage, reply) {
-  await consolePage.locator("textarea").fill(reply);
-  await consolePage.locator("form:has(textarea) .button-primary").click();
-  await consolePage.getByRole("status").waitFor();
-}
-
-export function closeTicket(consolePage) {
-  return consolePage.locator("button[name=closes_ticket]").click();
 }
 
 /** Opens the SOS sheet, and resolves to its locator. */

@@ -2,8 +2,7 @@ import { expect } from "@playwright/test";
 
 /** Opens an order's link. With a `position`, the browser grants geolocation and reports it. */
 export async function openDeliveryPage(
-  openPage,
-  api,
+  { api, openPage },
   order,
   { position, beforeLoad, ...options } = {},
 ) {

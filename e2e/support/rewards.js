@@ -1,5 +1,6 @@
 import decodeQrCode from "jsqr";
 import { PNG } from "pngjs";
+import { waitUntilTappable } from "./controls.js";
 
 export const RESERVATION_LIFETIME_SECONDS = 14 * 24 * 60 * 60;
 
@@ -13,17 +14,13 @@ export function reserveGift(member, gift, store = gift.pickupStores[0]) {
   return member.post(`/gifts/${gift.id}/reserve`, { storeId: store.id });
 }
 
-export function selectTab(page, name) {
-  return page.getByRole("tab", { name, exact: true }).click();
-}
-
 export function findGiftCard(page, gift) {
   return page.getByTestId(`gift-${gift.id}`);
 }
 
 /** Decodes the QR code from a screenshot of the whole screen, as a camera would see it. */
 export async function readQrCode(page, t) {
-  await page.getByRole("img", { name: t("rewards:reservation.qrCode") }).click({ trial: true });
+  await waitUntilTappable(page.getByRole("img", { name: t("rewards:reservation.qrCode") }));
   const { data, width, height } = PNG.sync.read(await page.screenshot());
   return decodeQrCode(Uint8ClampedArray.from(data), width, height)?.data;
 }

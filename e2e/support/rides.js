@@ -64,9 +64,13 @@ export async function driveRoute(driver, route) {
   }
 }
 
+export function createDriver(api, options) {
+  return api.createUser({ name: "Karim Haddad", roles: ["driver"], ...options });
+}
+
 /** Resolves to the ApiClient of a new driver, who stays available for 60 s. */
 export async function createOnlineDriver(api, position = DRIVER_START, userOptions = {}) {
-  const driver = await api.createUser({ name: "Karim Haddad", roles: ["driver"], ...userOptions });
+  const driver = await createDriver(api, userOptions);
   await driver.put("/driver/status", { status: "online" });
   await sendFix(driver, position);
   return driver;
@@ -105,4 +109,8 @@ export async function createRide(api, stage, users = {}) {
 
 export function postMessage(sender, ride, body) {
   return sender.post(`/rides/${ride.id}/messages`, { clientId: randomUUID(), body });
+}
+
+export function getWrongPin(ride) {
+  return ride.pin === "0000" ? "1111" : "0000";
 }

@@ -1,9 +1,4 @@
-import { openMenuEntry, tapButton, tapDialogButton } from "./device.js";
-
-/** Resolves to everything that the simulated phone has stored, as one string. */
-export function readStorage(page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
+import { openMenuEntry, tapButton, tapDialogButton } from "./controls.js";
 
 export async function signOut(page, t) {
   await openMenuEntry(page, t, "settings:title");

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { tapButton } from "./device.js";
+import { tapButton } from "./controls.js";
 
 export function generatePhone() {
   return `71 ${randomInt(100, 1000)} ${randomInt(100, 1000)}`;

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { findButton, findText, openMenuEntry, tapButton } from "./device.js";
+import { findButton, findText, openMenuEntry, tapButton } from "./controls.js";
 import { findOnlineSwitch, findPinInput } from "./driver.js";
 import { createRide, DRIVER_START, getStage, PICKUP } from "./rides.js";
 
@@ -38,10 +38,6 @@ export async function openRideOnBothPhones({ api, openApp, t }, stage, users) {
   const trip = { rider, driver, ride, riderPage, driverPage };
   await expectStage(trip, t, stage);
   return trip;
-}
-
-export function getWrongPin(ride) {
-  return ride.pin === "0000" ? "1111" : "0000";
 }
 
 export function findPin(page, t, pin) {
