@@ -1,3 +1,4 @@
+const { withDangerousMod, withInfoPlist } = require("expo/config-plugins");
 const arabicNativeTexts = require("./app/locales/ar/native.json");
 const englishNativeTexts = require("./app/locales/en/native.json");
 const { version } = require("./package.json");
@@ -5,6 +6,27 @@ const { version } = require("./package.json");
 const APP_ID = "com.zammour.app";
 const BRAND_COLOR = "#FF5C00";
 const permissionTexts = englishNativeTexts.ios;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+/** Runs only when the Android project is generated, so bundling and iOS builds need no key. */
+function withMapsKeyCheck(config) {
+  return withDangerousMod(config, [
+    "android",
+    (androidConfig) => {
+      if (androidGoogleMapsApiKey) return androidConfig;
+      throw new Error("GOOGLE_MAPS_ANDROID_API_KEY is empty: the app would crash on its first map");
+    },
+  ]);
+}
+
+/** expo-task-manager adds the `fetch` mode, which the app does not use. */
+function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (iosConfig) => {
+    const infoPlist = iosConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes.filter((mode) => mode !== "fetch");
+    return iosConfig;
+  });
+}
 
 module.exports = {
   name: "Zammour",
@@ -25,11 +47,16 @@ module.exports = {
       backgroundColor: BRAND_COLOR,
     },
     blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
     ],
   },
   plugins: [
+    withMapsKeyCheck,
+    withoutBackgroundFetch,
     "expo-asset",
     "expo-font",
     "expo-image",
@@ -46,7 +73,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the App Store refuses a binary that links CoreMotion without it.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -75,6 +103,6 @@ module.exports = {
       "expo-notifications",
       { icon: "./assets/notification-icon.png", color: BRAND_COLOR, sounds: ["./assets/horn.wav"] },
     ],
-    ["react-native-maps", { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
   ],
 };

@@ -1,3 +1,3 @@
-const { name, slug, version, scheme, platforms } = require("../../app.config");
+const { name, slug, version, scheme, platforms, orientation } = require("../../app.config");
 
-module.exports = { name, slug, version, scheme, platforms };
+module.exports = { name, slug, version, scheme, platforms, orientation };
