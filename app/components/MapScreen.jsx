@@ -43,7 +43,7 @@ export default function MapScreen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={styles.screen} onLayout={measureScreen}>
-        <MapCanvas {...map} topInset={headerHeight} bottomInset={sheetHeight}>
+        <MapCanvas {...map} topInset={headerHeight} bottomInset={sheetHeight} isFullScreen>
           {mapContent}
         </MapCanvas>
         <View style={styles.header} onLayout={measureHeader}>

@@ -16,6 +16,7 @@ export default function MapCanvas({
   topInset = 0,
   bottomInset = 0,
   isInteractive = true,
+  isFullScreen,
   centerOverlay,
   onMoveStart,
   onCenterChange,
@@ -40,6 +41,7 @@ export default function MapCanvas({
         region={region}
         topInset={topInset}
         bottomInset={bottomInset}
+        isFullScreen={isFullScreen}
         isFollowing={isFollowing}
         isInteractive={isInteractive}
         onPan={isInteractive ? () => setIsFollowing(false) : undefined}

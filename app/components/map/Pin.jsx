@@ -14,7 +14,7 @@ const PIN_KINDS = {
 export default function Pin({ kind }) {
   const { icon, color } = PIN_KINDS[kind];
   return (
-    <View collapsable={false} style={styles.box}>
+    <View style={styles.box}>
       <View style={styles.point} />
       <View style={styles.tip} />
       <View style={[styles.head, { backgroundColor: color }]}>

@@ -21,11 +21,7 @@ export default function VehicleMarker({ position, color, hasHalo }) {
 
   return (
     <Marker coordinate={position} appearanceKey={`${color}:${heading}:${hasHalo}`} zIndex={2}>
-      <View
-        testID="vehicle-marker"
-        collapsable={false}
-        style={[styles.box, hasHalo && styles.halo]}
-      >
+      <View testID="vehicle-marker" style={[styles.box, hasHalo && styles.halo]}>
         <Animated.View style={rotation}>
           <TukTukTop color={color} width={28} />
         </Animated.View>

@@ -1,10 +1,13 @@
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import NativeMapView from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../../constants/theme";
 
 const CAMERA_ANIMATION_MS = 450;
+// Google Maps throws when the insets leave no room for a region, as a keyboard under a sheet does.
+const MIN_FRAME_HEIGHT = 40;
 
 const GOOGLE_MAP_STYLE = [
   { elementType: "geometry", stylers: [{ color: COLORS.mapLand }] },
@@ -16,6 +19,18 @@ const GOOGLE_MAP_STYLE = [
   { featureType: "water", elementType: "geometry", stylers: [{ color: COLORS.mapWater }] },
 ];
 
+/** Apple Maps adds the safe area that it covers to its padding, which would shift the centre. */
+function useMapPadding({ topInset, bottomInset, isFullScreen }) {
+  const safeArea = useSafeAreaInsets();
+  const { top, bottom } = Platform.OS === "ios" && isFullScreen ? safeArea : { top: 0, bottom: 0 };
+  return {
+    top: Math.max(0, topInset - top),
+    bottom: Math.max(0, bottomInset - bottom),
+    left: 0,
+    right: 0,
+  };
+}
+
 /**
  * Fills its parent. The camera frames `region` between the insets whenever one of them changes,
  * unless `isFollowing` is false. `onPan` reports a drag. Any movement of the camera begins with
@@ -25,6 +40,7 @@ export default function MapView({
   region,
   topInset,
   bottomInset,
+  isFullScreen,
   isFollowing,
   isInteractive,
   onPan,
@@ -33,14 +49,19 @@ export default function MapView({
   children,
 }) {
   const mapRef = useRef(null);
-  const [isReady, setIsReady] = useState(false);
+  // Android restores a map that another screen has covered, with the camera that it had then.
+  const [readyCount, setReadyCount] = useState(0);
+  const [height, setHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
+  const mapPadding = useMapPadding({ topInset, bottomInset, isFullScreen });
+  const isReady = readyCount > 0;
+  const canFrame = isReady && height - topInset - bottomInset >= MIN_FRAME_HEIGHT;
 
   useEffect(() => {
-    if (isReady && isFollowing) {
+    if (canFrame && isFollowing) {
       mapRef.current.animateToRegion(region, isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
     }
-  }, [isReady, isFollowing, isMotionReduced, region, topInset, bottomInset]);
+  }, [canFrame, isFollowing, isMotionReduced, region, topInset, bottomInset, readyCount]);
 
   return (
     <NativeMapView
@@ -48,7 +69,7 @@ export default function MapView({
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       // Android throws when padding is set before the map is ready.
-      mapPadding={isReady ? { top: topInset, bottom: bottomInset, left: 0, right: 0 } : undefined}
+      mapPadding={isReady ? mapPadding : undefined}
       customMapStyle={GOOGLE_MAP_STYLE}
       userInterfaceStyle="light"
       scrollEnabled={isInteractive}
@@ -57,7 +78,8 @@ export default function MapView({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onPanDrag={onPan}
       // Until it is ready, iOS reports the start of a movement but not its end.
       onRegionChangeStart={isReady ? onMoveStart : undefined}

@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { View } from "react-native";
 import { AnimatedRegion, MarkerAnimated } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import { MARKER_ANIMATION_MS } from "../../constants/map";
@@ -11,11 +12,18 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
  * bitmap, which is refreshed only for a moment after `appearanceKey` changes.
  */
 export default function Marker({ coordinate: { lat, lng }, appearanceKey, zIndex, children }) {
+  const markerRef = useRef(null);
+  const isMountedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const [position] = useState(() => new AnimatedRegion(convertToLatLng({ lat, lng })));
   const [renderedKey, setRenderedKey] = useState(null);
 
   useEffect(() => {
+    // Each frame of a glide is a native update, and a new marker is already in place.
+    if (!isMountedRef.current) {
+      isMountedRef.current = true;
+      return undefined;
+    }
     const duration = isMotionReduced ? 0 : MARKER_ANIMATION_MS;
     const animation = position.timing({
       ...convertToLatLng({ lat, lng }),
@@ -27,18 +35,23 @@ export default function Marker({ coordinate: { lat, lng }, appearanceKey, zIndex
   }, [position, lat, lng, isMotionReduced]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setRenderedKey(appearanceKey), MARKER_ANIMATION_MS);
+    const timer = setTimeout(() => {
+      // Android stops tracking a marker that stands still, even if its children change.
+      markerRef.current.redraw();
+      setRenderedKey(appearanceKey);
+    }, MARKER_ANIMATION_MS);
     return () => clearTimeout(timer);
   }, [appearanceKey]);
 
   return (
     <MarkerAnimated
+      ref={markerRef}
       coordinate={position}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       tracksViewChanges={renderedKey !== appearanceKey}
     >
-      {children}
+      <View collapsable={false}>{children}</View>
     </MarkerAnimated>
   );
 }

@@ -1,14 +1,20 @@
+import { PixelRatio, Platform } from "react-native";
 import { Polyline as NativePolyline } from "react-native-maps";
 import { convertToLatLng } from "./coordinates";
 
-const DASH_PATTERN = [8, 8];
+// Android takes the pattern in pixels, and iOS in points.
+const DASH_LENGTH = Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(8) : 8;
+const DASH_PATTERN = [DASH_LENGTH, DASH_LENGTH];
 
 export default function Polyline({ coordinates, color, width, isDashed, zIndex }) {
   return (
     <NativePolyline
+      // When a covered map returns, Android redraws each line with its first coordinates.
+      key={JSON.stringify(coordinates)}
       coordinates={coordinates.map(convertToLatLng)}
       strokeColor={color}
       strokeWidth={width}
+      lineCap={isDashed ? "butt" : "round"}
       lineDashPattern={isDashed ? DASH_PATTERN : undefined}
       zIndex={zIndex}
     />
