@@ -20,6 +20,7 @@ const MAX_RECONNECTION_DELAY_MS = 15_000;
 export function createConnection({ apiUrl, connectivity }, dispatch) {
   let token = null;
   let isOnline = true;
+  let isForeground = true;
   let reconnectionTimer;
 
   const httpClient = createHttpClient(apiUrl);
@@ -69,7 +70,8 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
   }
 
   function handleAppStateChange(appState) {
-    dispatch(foregroundChanged(appState !== "background"));
+    isForeground = appState !== "background";
+    dispatch(foregroundChanged(isForeground));
     if (appState === "active") resume();
   }
 
@@ -105,13 +107,16 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
 
     /** Sends an axios request. Resolves to `{ data }` or `{ error }`, at once when offline. */
     async sendRequest(config) {
-      if (!isOnline) return { error: { code: "offline" } };
+      // Android stops timers in the background, and the reachability check with them. There the
+      // request is sent in any case, and its response ends the offline state.
+      if (!isOnline && isForeground) return { error: { code: "offline" } };
       const requestToken = token;
       const sentAtMs = Date.now();
       try {
         const headers = { ...getAuthHeaders(), ...config.headers };
         const response = await httpClient.request({ ...config, headers });
         recordServerTime(response, sentAtMs);
+        if (!isOnline) connectivity.refresh();
         // A response that arrives after sign-out must not reach the next user's state.
         if (token !== requestToken) return { error: { status: 401, code: "unauthorized" } };
         return { data: response.data };

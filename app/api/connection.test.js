@@ -1,14 +1,16 @@
 import { waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { Refusal, startScriptedServer } from "../../dev/testing/scriptedServer";
 import { socketStatusChanged, syncRequested, tokenRejected } from "./actions";
 import { createConnection } from "./connection";
 
-let server, dispatch, connection;
+let server, dispatch, connectivity, connection;
 
 beforeEach(async () => {
   server = await startScriptedServer();
   dispatch = jest.fn();
-  connection = createConnection({ apiUrl: server.url }, dispatch);
+  connectivity = { subscribe: jest.fn(), refresh: jest.fn() };
+  connection = createConnection({ apiUrl: server.url, connectivity }, dispatch);
   connection.setToken("token");
   await waitFor(() => expect(dispatch).toHaveBeenCalledWith(socketStatusChanged(true)));
 });
@@ -47,4 +49,34 @@ test("a dropped socket reconnects and requests a sync", async () => {
   server.dropSockets();
 
   await waitFor(() => expect(dispatch).toHaveBeenCalledWith(syncRequested()));
+});
+
+describe("while reported offline", () => {
+  function setAppState(appState) {
+    AppState.addEventListener.mock.lastCall[1](appState);
+  }
+
+  beforeEach(() => {
+    server.setResponse("GET /me", { name: "Maya" });
+    connection.start();
+    connectivity.subscribe.mock.lastCall[0](false);
+  });
+
+  test("a request in the foreground is refused at once", async () => {
+    expect(await connection.sendRequest({ url: "/me" })).toEqual({ error: { code: "offline" } });
+  });
+
+  test("a request in the background is sent", async () => {
+    setAppState("background");
+
+    expect(await connection.sendRequest({ url: "/me" })).toEqual({ data: { name: "Maya" } });
+  });
+
+  test("a response in the background has connectivity checked again", async () => {
+    setAppState("background");
+
+    await connection.sendRequest({ url: "/me" });
+
+    expect(connectivity.refresh).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,19 +1,27 @@
 import NetInfo from "@react-native-community/netinfo";
 
+/** "Online" means that our server answers, and no third-party host is polled. */
 export function createConnectivity(apiUrl) {
-  // "Online" means that our server answers, and no third-party host is polled.
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-  });
-
   return {
-    /** Calls `onChange(isOnline)` now and on each change. Returns the unsubscribe function. */
-    subscribe: (onChange) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    /** Calls `onChange(isOnline)` now and after each check. Returns the unsubscribe function. */
+    subscribe(onChange) {
+      NetInfo.configure({
+        useNativeReachability: false,
+        reachabilityUrl: `${apiUrl}/health`,
+        async reachabilityTest({ status }) {
+          // On a network change, Android's own verdict replaces this one in NetInfo's state, and
+          // NetInfo does not report a check whose result is the same as the last.
+          onChange(status === 200);
+          return status === 200;
+        },
+      });
+      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
         // Both values are null while unknown, which must not block requests.
         onChange(isConnected !== false && isInternetReachable !== false),
-      ),
+      );
+    },
+
+    /** Checks now, without waiting for NetInfo's timer. */
+    refresh: () => NetInfo.refresh(),
   };
 }

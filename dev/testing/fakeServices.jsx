@@ -21,6 +21,7 @@ function createFakeConnectivity() {
       listener(isOnline);
       return () => (listener = undefined);
     },
+    refresh: () => listener?.(isOnline),
     setOnline(value) {
       isOnline = value;
       listener?.(isOnline);

@@ -6,3 +6,6 @@ export function subscribe(onChange) {
   reportStatus();
   return () => controller.abort();
 }
+
+/** The browser reports every change by itself. */
+export function refresh() {}
