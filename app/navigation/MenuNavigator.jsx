@@ -5,6 +5,7 @@ import { useGetConfigQuery, useGetProfileQuery } from "../api/generated/endpoint
 import { COLORS, SIZES } from "../constants/theme";
 import { selectHasRole, selectHomeRouteName } from "../store/core/sessionSlice";
 import MenuContent from "./MenuContent";
+import NotificationObserver from "./NotificationObserver";
 import { DRAWER_ROUTES, OBSERVERS } from "./routes";
 
 const Drawer = createDrawerNavigator();
@@ -61,7 +62,7 @@ export default function MenuNavigator() {
           <Drawer.Screen key={name} name={name} component={component} />
         ))}
       </Drawer.Navigator>
-      {[SessionObserver, ...OBSERVERS].map((Observer, index) => (
+      {[SessionObserver, ...OBSERVERS, NotificationObserver].map((Observer, index) => (
         <Observer key={index} />
       ))}
     </>

@@ -61,6 +61,23 @@ export function dismissAllNotifications() {
   return Notifications.dismissAllNotificationsAsync();
 }
 
+/**
+ * Calls `onTap` with the `data` of each tapped notification, starting with the one that launched
+ * the app. Returns the unsubscribe function.
+ */
+export function subscribeToTaps(onTap) {
+  function reportTap({ notification }) {
+    // The next subscriber would receive the same tap again.
+    Notifications.clearLastNotificationResponse();
+    onTap(notification.request.content.data ?? {});
+  }
+
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) reportTap(launchResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+  return () => subscription.remove();
+}
+
 /** Repeats the horn, also in silent mode. Resolves to the function that stops it. */
 export async function startHorn() {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });

@@ -1,7 +1,13 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { getPushToken, requestPermission, showNotification, startHorn } from "./notifications";
+import {
+  getPushToken,
+  requestPermission,
+  showNotification,
+  startHorn,
+  subscribeToTaps,
+} from "./notifications";
 
 jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(),
@@ -20,9 +26,13 @@ jest.mock("expo-notifications", () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: "device-token" })),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
 }));
 
 const REQUEST = { id: "offer-1", channelId: "requests", title: "New ride request", body: "Hamra" };
+const TAP_RESPONSE = { notification: { request: { content: { data: { type: "chat" } } } } };
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -76,6 +86,32 @@ test("only Android gets a channel with the horn", async () => {
   expect(Notifications.setNotificationChannelAsync.mock.calls).toMatchObject(
     Platform.select({ android: [["requests", channel]], ios: [] }),
   );
+});
+
+test("a tap reports its notification's data", () => {
+  const onTap = jest.fn();
+  subscribeToTaps(onTap);
+
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](TAP_RESPONSE);
+
+  expect(onTap.mock.calls).toEqual([[{ type: "chat" }]]);
+});
+
+test("the tap that launched the app is reported on subscription", () => {
+  const onTap = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
+
+  subscribeToTaps(onTap);
+
+  expect(onTap.mock.calls).toEqual([[{ type: "chat" }]]);
+});
+
+test("a reported tap is cleared", () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
+
+  subscribeToTaps(jest.fn());
+
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 
 test("the horn loops in silent mode", async () => {

@@ -22,6 +22,7 @@ function createFakeNotifications() {
     dismissNotification: async (id) => visibleNotifications.delete(id),
     dismissAllNotifications: async () => visibleNotifications.clear(),
     listVisibleNotifications: () => [...visibleNotifications.values()],
+    subscribeToTaps: jest.fn(),
     async startHorn() {
       isHornPlaying = true;
       return () => (isHornPlaying = false);

@@ -20,6 +20,10 @@ export async function dismissNotification() {}
 
 export async function dismissAllNotifications() {}
 
+export function subscribeToTaps() {
+  return () => {};
+}
+
 export async function startHorn() {
   const audio = new Audio(HORN_URL);
   audio.loop = true;

@@ -1,0 +1,21 @@
+/**
+ * Returns the screen for a push message's `data`. Rides, requests and a courier's deliveries have
+ * none, because their observers open the screen for the current state.
+ */
+export function getNotificationRoute(data, isStoreOwner) {
+  const { type, rideId, ticketId, reservationId, deliveryId } = data;
+  switch (type) {
+    case "chat":
+      return { name: "Chat", params: { rideId } };
+    case "ticket":
+      return { name: "Ticket", params: { ticketId } };
+    case "reservation":
+      return { name: "Reservation", params: { reservationId } };
+    case "application":
+      return { name: "Application" };
+    case "delivery":
+      return isStoreOwner ? { name: "OrderDetail", params: { deliveryId } } : null;
+    default:
+      return null;
+  }
+}
