@@ -1,11 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { COLORS, RADII, SPACING } from "../constants/theme";
 import { useServices } from "../hooks/useServices";
 import Button from "./Button";
 import Column from "./Column";
 import IconTile from "./IconTile";
 import Text from "./Text";
+
+// iOS cannot present a dialog while the previous one fades out, as after a retry that fails at once.
+const ANIMATION_TYPE = Platform.OS === "ios" ? "none" : "fade";
 
 export default function Dialog({
   icon,
@@ -25,13 +28,13 @@ export default function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={() => onAnswer(false)}
     >
       <DirectionRoot>
         <View style={styles.backdrop}>
           <Column gap="gutter" style={styles.dialog}>
-            <Column gap="small" align="center">
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               <IconTile name={icon} tone={isDestructive ? "danger" : "brand"} size={76} isRound />
               <Text role="heading" variant="heading" isCentered>
                 {title}
@@ -39,7 +42,7 @@ export default function Dialog({
               <Text color="textSecondary" isCentered>
                 {message}
               </Text>
-            </Column>
+            </ScrollView>
             <Column gap="small">
               <Button
                 title={confirmLabel}
@@ -66,7 +69,9 @@ const styles = StyleSheet.create({
     padding: SPACING.large,
     backgroundColor: COLORS.backdrop,
   },
+  content: { alignItems: "center", gap: SPACING.small },
   dialog: {
+    flexShrink: 1,
     padding: SPACING.gutter,
     paddingTop: SPACING.large,
     borderRadius: RADII.dialog,
