@@ -10,6 +10,7 @@ import DialogProvider from "./app/components/DialogProvider";
 import ToastHost from "./app/components/ToastHost";
 import { FONT_FILES } from "./app/constants/fonts";
 import { ServicesContext } from "./app/hooks/useServices";
+import { i18n } from "./app/locales/i18n";
 import RootNavigator from "./app/navigation/RootNavigator";
 import { createRuntime } from "./app/store/runtime";
 
@@ -21,12 +22,16 @@ export default function App({ services, children }) {
   const [hasStarted, setHasStarted] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = hasStarted && (areFontsLoaded || Boolean(fontError));
-  const { DirectionRoot } = services.layoutDirection;
+  const { DirectionRoot, applyDirection } = services.layoutDirection;
 
   useEffect(() => {
-    runtime.start().then(() => setHasStarted(true));
+    runtime
+      .start()
+      // React Native starts left to right on an Arabic Android phone, until it is told otherwise.
+      .then(() => applyDirection(i18n.dir()))
+      .then(() => setHasStarted(true));
     return runtime.stop;
-  }, [runtime]);
+  }, [runtime, applyDirection]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();

@@ -1,7 +1,8 @@
-import { StyleSheet, Text as NativeText } from "react-native";
+import { Platform, StyleSheet, Text as NativeText } from "react-native";
 import { MAX_FONT_SCALE } from "../constants/theme";
 import { useIsRtl } from "../hooks/useIsRtl";
 import { useTextStyle } from "../hooks/useTextStyle";
+import { markDirection } from "../utils/bidi";
 
 /**
  * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and COLORS.
@@ -14,16 +15,20 @@ export default function Text({
   isCentered,
   isLeftToRight,
   style,
+  children,
   ...textProps
 }) {
   const textStyle = useTextStyle(variant, { weight, color });
-  const writingDirection = useIsRtl() && !isLeftToRight ? "rtl" : "ltr";
+  const defaultDirection = useIsRtl() && !isLeftToRight ? "rtl" : "ltr";
+  const writingDirection = StyleSheet.flatten(style)?.writingDirection ?? defaultDirection;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.text, textStyle, { writingDirection }, isCentered && styles.centered, style]}
       {...textProps}
-    />
+    >
+      {Platform.OS === "android" ? markDirection(children, writingDirection) : children}
+    </NativeText>
   );
 }
 

@@ -110,10 +110,10 @@ export const FONTS = {
 };
 
 export const TEXT_VARIANTS = {
-  display: { fontSize: 38, lineHeight: 50, weight: "bold" },
-  amount: { fontSize: 32, lineHeight: 44, weight: "bold" },
+  display: { fontSize: 38, lineHeight: 50, weight: "bold", isNumeric: true },
+  amount: { fontSize: 32, lineHeight: 44, weight: "bold", isNumeric: true },
   title: { fontSize: 25, lineHeight: 36, weight: "bold" },
-  figure: { fontSize: 22, lineHeight: 30, weight: "bold" },
+  figure: { fontSize: 22, lineHeight: 30, weight: "bold", isNumeric: true },
   heading: { fontSize: 19, lineHeight: 28, weight: "bold" },
   button: { fontSize: 17, lineHeight: 25, weight: "semiBold" },
   label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
@@ -121,6 +121,9 @@ export const TEXT_VARIANTS = {
   secondary: { fontSize: 13, lineHeight: 20, weight: "regular", color: "textSecondary" },
   caption: { fontSize: 12, lineHeight: 18, weight: "regular", color: "textSecondary" },
 };
+
+/** Readex Pro's final letters descend half an em, and a shorter line clips their tails and dots. */
+export const ARABIC_LINE_HEIGHT_RATIO = 1.72;
 
 export const MAX_FONT_SCALE = 1.5;
 

@@ -1,5 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { COLORS, FONTS, TEXT_VARIANTS } from "../constants/theme";
+import { ARABIC_LINE_HEIGHT_RATIO, COLORS, FONTS, TEXT_VARIANTS } from "../constants/theme";
+
+function getLineHeight({ fontSize, lineHeight, isNumeric }, language) {
+  if (language !== "ar" || isNumeric) return lineHeight;
+  return Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO);
+}
 
 /** Returns the style of a TEXT_VARIANTS entry in the current language's typeface. */
 export function useTextStyle(variantName, { weight, color } = {}) {
@@ -8,7 +13,7 @@ export function useTextStyle(variantName, { weight, color } = {}) {
   return {
     fontFamily: FONTS[i18n.language][weight ?? variant.weight],
     fontSize: variant.fontSize,
-    lineHeight: variant.lineHeight,
+    lineHeight: getLineHeight(variant, i18n.language),
     color: COLORS[color ?? variant.color ?? "text"],
   };
 }

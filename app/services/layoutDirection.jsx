@@ -1,6 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { reloadAppAsync } from "expo";
 import { useTranslation } from "react-i18next";
 import { I18nManager, StyleSheet, View } from "react-native";
+
+const DIRECTION_KEY = "appliedDirection";
 
 export function DirectionRoot({ children }) {
   const { i18n } = useTranslation();
@@ -12,6 +15,9 @@ export async function applyDirection(direction) {
   const isRtl = direction === "rtl";
   I18nManager.allowRTL(isRtl);
   I18nManager.forceRTL(isRtl);
+  // This also runs at launch, so a reload that has no effect must not be repeated.
+  if ((await AsyncStorage.getItem(DIRECTION_KEY)) === direction) return;
+  await AsyncStorage.setItem(DIRECTION_KEY, direction);
   if (I18nManager.isRTL !== isRtl) await reloadAppAsync();
 }
 

@@ -20,6 +20,14 @@ test("a changed direction reloads the app", async () => {
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
+test("a reload that left the native direction unchanged is not repeated", async () => {
+  await applyDirection("rtl");
+
+  await applyDirection("rtl");
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
 test("an unchanged direction does not reload the app", async () => {
   await applyDirection("ltr");
 

@@ -1,4 +1,5 @@
 import { registerDevApp } from "../registerDevApp";
 import { browserServices } from "./services/browserServices";
+import "./preview.css";
 
 registerDevApp(browserServices);

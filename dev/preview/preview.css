@@ -1,0 +1,4 @@
+/* A browser clips an input's text to its line, which cuts the dots under a final Arabic yeh. */
+#root input {
+  line-height: 1.8;
+}
