@@ -2,7 +2,7 @@ import { Platform, StyleSheet, Text as NativeText } from "react-native";
 import { MAX_FONT_SCALE } from "../constants/theme";
 import { useIsRtl } from "../hooks/useIsRtl";
 import { useTextStyle } from "../hooks/useTextStyle";
-import { markDirection } from "../utils/bidi";
+import { markDirection } from "../utils/text";
 
 /**
  * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and COLORS.

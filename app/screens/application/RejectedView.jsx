@@ -8,7 +8,7 @@ import IconParagraph from "../../components/IconParagraph";
 import Screen from "../../components/Screen";
 import ClipboardIllustration from "../../components/art/ClipboardIllustration";
 import { useCommand } from "../../hooks/useCommand";
-import { isolateText } from "../../utils/bidi";
+import { isolateText } from "../../utils/text";
 
 export default function RejectedView({ application }) {
   const { t } = useTranslation("application");

@@ -23,7 +23,7 @@ export default function OutcomePanel({ icon, tone, title, message, children }) {
         <Icon name={icon} size={40} color="textInverse" />
       </View>
       <Column gap="tiny">
-        <Text role="heading" variant="figure" isCentered>
+        <Text role="heading" variant="heading" isCentered>
           {title}
         </Text>
         <Text isCentered>{message}</Text>

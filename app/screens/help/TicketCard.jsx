@@ -3,8 +3,8 @@ import Card from "../../components/Card";
 import Column from "../../components/Column";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
-import { isolateText } from "../../utils/bidi";
 import { formatDay } from "../../utils/dates";
+import { isolateText } from "../../utils/text";
 import TicketBadges from "./TicketBadges";
 import { getTicketText } from "./tickets";
 

@@ -5,8 +5,8 @@ import Row from "../../components/Row";
 import Text from "../../components/Text";
 import { SPACING } from "../../constants/theme";
 import { useServerNow } from "../../hooks/useServerNow";
-import { isolateText } from "../../utils/bidi";
 import { formatDayAndTime } from "../../utils/dates";
+import { isolateText } from "../../utils/text";
 
 export default function TicketMessage({ text, createdAt, isOwn }) {
   const { t } = useTranslation("help");

@@ -17,7 +17,7 @@ export default function BalanceCard({ pointsBalance, gifts = [] }) {
     <GradientCard artwork={<TukTukSide color="white" width={116} />}>
       <Column accessible>
         <Text weight="medium">{t("balance.title")}</Text>
-        <Text testID="points-balance" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <Text testID="points-balance" variant="display" numberOfLines={1}>
           {formatNumber(pointsBalance)}
         </Text>
       </Column>

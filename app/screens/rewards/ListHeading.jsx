@@ -11,7 +11,7 @@ export default function ListHeading({ title, subtitle, action }) {
         <Text role="heading" variant="button">
           {title}
         </Text>
-        {subtitle && (
+        {Boolean(subtitle) && (
           <Text variant="secondary" weight="semiBold" color="brandText">
             {subtitle}
           </Text>

@@ -4,8 +4,8 @@ import CustomerRow from "../../components/CustomerRow";
 import Divider from "../../components/Divider";
 import IconParagraph from "../../components/IconParagraph";
 import ListRow from "../../components/ListRow";
-import { isolateText } from "../../utils/bidi";
 import { getLocalizedText } from "../../utils/format";
+import { isolateText } from "../../utils/text";
 
 export default function CustomerCard({ order }) {
   const { t } = useTranslation("store");

@@ -6,9 +6,9 @@ import IconTile from "../../components/IconTile";
 import Row from "../../components/Row";
 import StepProgress from "../../components/StepProgress";
 import Text from "../../components/Text";
-import { isolateText } from "../../utils/bidi";
 import { formatTime } from "../../utils/dates";
 import { hasActiveCourier, isDeliveryOpen } from "../../utils/deliveries";
+import { isolateText } from "../../utils/text";
 import { describeOrderStatus, isAwaitingCustomer, OPEN_STATES } from "./orderStatus";
 
 export default function OrderHeading({ order }) {

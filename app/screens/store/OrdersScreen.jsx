@@ -40,6 +40,7 @@ export default function OrdersScreen({ navigation }) {
   // The order form opens without waiting for its branches.
   useListStoresQuery();
 
+  // An order that leaves the open list has joined the finished one.
   const refetchFinishedList = useEffectEvent(() => {
     if (!isActiveTab) finishedList.refetch();
   });

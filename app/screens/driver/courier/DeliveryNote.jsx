@@ -1,7 +1,7 @@
 import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
-import { isolateText } from "../../../utils/bidi";
+import { isolateText } from "../../../utils/text";
 
 export default function DeliveryNote({ icon, note }) {
   if (!note) return null;

@@ -12,7 +12,7 @@ import { DEFAULT_MAP_CENTER } from "../../../constants/map";
 import PinAddress from "./PinAddress";
 import { getCoordinate } from "./places";
 
-const ADDRESS_HEIGHT = 70;
+const ADDRESS_HEIGHT = 76;
 
 /** A screen whose map moves under a fixed pin. `kind` is `pickup`, `destination` or `saved`. */
 export default function PinPicker({ kind, initialCenter, onConfirm }) {
