@@ -1,5 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { COLORS, SPACING } from "../constants/theme";
@@ -36,9 +36,11 @@ export default function MapScreen({
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
 
-  useEffect(() => {
-    sheetRef.current.expand();
-  }, [contentKey]);
+  // An expanded sheet follows its content, and `expand` could send it to the previous height.
+  const expandSheet = useEffectEvent(() => {
+    if (isCollapsed) sheetRef.current.expand();
+  });
+  useEffect(() => expandSheet(), [contentKey]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
