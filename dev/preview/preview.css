@@ -2,3 +2,7 @@
 #root input {
   line-height: 1.8;
 }
+
+#root input::placeholder {
+  overflow: visible;
+}
