@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { describeVehicle } from "../utils/rideText";
 import { getFirstName } from "../utils/text";
 import Avatar from "./Avatar";
 import Column from "./Column";
@@ -22,7 +23,7 @@ export default function DriverSummary({ driver }) {
             <Rating rating={driver.rating} />
           </Column>
           <Text variant="secondary" numberOfLines={1}>
-            · {t("trip:vehicle", { color: t(`vehicleColors.${driver.vehicleColour}`) })}
+            · {describeVehicle(driver)}
           </Text>
         </Row>
       </Column>

@@ -1,21 +1,19 @@
 import { StyleSheet } from "react-native";
 import { SPACING } from "../constants/theme";
 import Column from "./Column";
-import Text from "./Text";
+import Headline from "./Headline";
 
 /** An illustration, what is the case, and what to do next. `children` are its buttons. */
 export default function EmptyState({ illustration, title, message, children }) {
   return (
     <Column gap="medium" align="center" style={styles.container}>
-      {illustration}
-      <Column gap="tiny">
-        <Text role="heading" variant="heading" isCentered>
-          {title}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
-      </Column>
+      <Headline
+        illustration={illustration}
+        title={title}
+        message={message}
+        variant="heading"
+        gap="medium"
+      />
       {children}
     </Column>
   );

@@ -1,5 +1,6 @@
 import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
+import { sendMutation } from "../requests";
 import { languageSelected, selectLanguage } from "./preferencesSlice";
 import { selectUser } from "./sessionSlice";
 
@@ -8,7 +9,7 @@ function uploadLanguage({ dispatch, getState }) {
   const locale = selectLanguage(getState());
   const user = selectUser(getState());
   if (user && user.locale !== locale) {
-    dispatch(api.endpoints.updateProfile.initiate({ body: { locale } }, { track: false }));
+    dispatch(sendMutation(api.endpoints.updateProfile, { body: { locale } }));
   }
 }
 

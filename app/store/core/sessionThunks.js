@@ -1,4 +1,5 @@
 import { api } from "../../api/generated/endpoints";
+import { sendMutation } from "../requests";
 import { selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
 
 export function startSession({ token, user }) {
@@ -32,7 +33,7 @@ export function endSession() {
 /** Revokes the token if the server is reachable, and clears the phone in any case. */
 export function signOut() {
   return async (dispatch) => {
-    await dispatch(api.endpoints.signOut.initiate(undefined, { track: false }));
+    await dispatch(sendMutation(api.endpoints.signOut));
     await dispatch(endSession());
   };
 }
