@@ -69,9 +69,8 @@ test("markup in a name and a message appears as text", async ({ api, openApp, t 
   const name = "<b>{{destination}}</b>$t(sos)";
   const body = '<img src=x onerror="throw 1"> &amp; {{name}}';
   const rider = await api.createUser({ name });
-  const { riderPage, driverPage } = await openRideOnBothPhones({ api, openApp, t }, "arriving", {
-    rider,
-  });
+  const trip = await openRideOnBothPhones({ api, openApp, t }, "arriving", { rider });
+  const { riderPage, driverPage } = trip;
   await expect(findText(driverPage, `Ask ${name} for the PIN`)).toBeVisible();
 
   await tapButton(riderPage, t("chat:title"));
@@ -81,4 +80,7 @@ test("markup in a name and a message appears as text", async ({ api, openApp, t 
   await expect(driverPage.getByRole("heading", { name, exact: true })).toBeVisible();
   await expect(findMessage(driverPage, body)).toBeVisible();
   await expect(findMessage(riderPage, body)).toBeVisible();
+
+  await advanceRide(trip, "completed");
+  await rider.deleteAccount();
 });

@@ -34,6 +34,8 @@ test("a ticket's reply arrives live, as text", async ({ api, openApp, openPage, 
 
   await expect(findText(page, "<i>Found</i>")).toBeVisible();
   await expect(findText(page, MARKUP)).toBeVisible();
+
+  await rider.deleteAccount();
 });
 
 test("a ticket that cannot be sent keeps its text", async ({ api, openApp, t }) => {

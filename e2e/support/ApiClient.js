@@ -41,6 +41,11 @@ export class ApiClient {
     return new ApiClient(this.url, await this.post("/dev/users", options));
   }
 
+  /** Erases this user's name and text, which the console would otherwise list in later tests. */
+  deleteAccount() {
+    return this.sendRequest("DELETE", "/me");
+  }
+
   /** Moves the server's clock, and resolves to its new time in ISO 8601. */
   async advanceClock(advanceSeconds) {
     return (await this.post("/dev/clock", { advanceSeconds })).now;
