@@ -24,6 +24,7 @@ class ConfigSchema(Schema):
     reservation_lifetime_days = fields.Integer(required=True)
     max_photo_bytes = fields.Integer(required=True)
     trace_retention_days = fields.Integer(required=True)
+    customer_retention_days = fields.Integer(required=True)
 
 
 @blueprint.get("/config")

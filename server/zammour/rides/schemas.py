@@ -102,6 +102,8 @@ class RiderRideSchema(ParticipantRideSchema):
     )
     rider_left_at = fields.DateTime(required=True, allow_none=True)
     rating = fields.Integer(required=True, allow_none=True)
+    share_token = fields.String(required=True, allow_none=True)
+    share_expires_at = fields.DateTime(required=True, allow_none=True)
 
 
 class DriverRideSchema(ParticipantRideSchema):
