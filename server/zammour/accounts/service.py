@@ -35,7 +35,7 @@ def verify_sign_in_code(phone: str, code: str) -> User:
     """Return the account of `phone`, created if it is new, when `code` is correct."""
     normalized_phone = normalize_phone(phone)
     consume_code(normalized_phone, code)
-    user = find_user_by_phone(normalized_phone) or create_account(normalized_phone)
+    user = ensure_account(normalized_phone)
     if user.suspended_at:
         raise ForbiddenError("account_suspended", f"User {user.id} is suspended")
     return user
@@ -62,6 +62,10 @@ def create_account(normalized_phone: str) -> User:
     return insert_row(
         User(phone=normalized_phone, invite_code=invite_code, locale=get_request_locale())
     )
+
+
+def ensure_account(normalized_phone: str) -> User:
+    return find_user_by_phone(normalized_phone) or create_account(normalized_phone)
 
 
 def register_user(user: User, name: str, invite_code: str | None = None) -> User:

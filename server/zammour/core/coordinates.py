@@ -2,6 +2,7 @@ from math import asin, cos, radians, sin, sqrt
 from typing import NamedTuple
 
 EARTH_RADIUS_METERS = 6_371_000
+KMH_PER_METER_PER_SECOND = 3.6
 
 
 class Coordinate(NamedTuple):

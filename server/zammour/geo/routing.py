@@ -8,14 +8,13 @@ import numpy as np
 import shapely
 
 from zammour.core.config import get_settings
-from zammour.core.coordinates import Coordinate, calculate_distance_meters
+from zammour.core.coordinates import KMH_PER_METER_PER_SECOND, Coordinate, calculate_distance_meters
 from zammour.geo.projection import project_coordinates, unproject_points
 from zammour.geo.roads.graph import RoadGraph
 from zammour.geo.roads.network import RoadPath, RoadPosition
 from zammour.geo.roads.road_map import RoadMap, get_road_map
 from zammour.geo.roads.search import PathSearch
 from zammour.geo.roads.segment_index import find_road_positions
-from zammour.geo.roads.tags import KMH_PER_METER_PER_SECOND
 
 OFF_ROAD_METERS_PER_SECOND = 20 / KMH_PER_METER_PER_SECOND
 # In projected units: about 2.5 m.

@@ -3,9 +3,7 @@
 from typing import NamedTuple
 
 from zammour.core.config import get_settings
-from zammour.core.coordinates import Coordinate, calculate_distance_meters
-
-KMH_PER_METER_PER_SECOND = 3.6
+from zammour.core.coordinates import KMH_PER_METER_PER_SECOND, Coordinate, calculate_distance_meters
 
 
 class Fix(NamedTuple):

@@ -7,6 +7,7 @@ import shapely
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
+from zammour.core.coordinates import KMH_PER_METER_PER_SECOND
 from zammour.geo.extract import Extract, InvalidExtractError
 from zammour.geo.projection import calculate_ground_scale
 from zammour.geo.roads.arrays import expand_ranges
@@ -18,7 +19,7 @@ from zammour.geo.roads.segment_index import (
     build_segment_index,
     calculate_cell_keys,
 )
-from zammour.geo.roads.tags import KMH_PER_METER_PER_SECOND, RoadProfile, parse_road_profile
+from zammour.geo.roads.tags import RoadProfile, parse_road_profile
 
 SHAPE_TOLERANCE = 1
 CLOSED_PROFILE = RoadProfile(speed_kmh=1, penalty=1, allows_forward=False, allows_backward=False)

@@ -2,14 +2,13 @@ import click
 from flask import Blueprint
 
 from zammour.accounts.phone_numbers import normalize_phone
-from zammour.accounts.service import grant_role
+from zammour.accounts.service import ensure_account, grant_role
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.access import Role
 from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import InvalidInputError
-from zammour.web.console.user_lookup import ensure_account
 
 blueprint = Blueprint("reviewers", __name__)
 blueprint.cli.help = "Manage access to the reviewer console."

@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, Index, func, select, text
 from sqlalchemy.orm import aliased
 
 from zammour.accounts.models import User
-from zammour.accounts.service import create_account, find_user_by_phone
 from zammour.core.pagination import Cursor, Page, fetch_page
 from zammour.core.text import normalize_digits
 
@@ -37,11 +36,6 @@ def search_users(query: str, cursor: Cursor | None) -> Page[User]:
         # Without MATERIALIZED, PostgreSQL may walk the whole table in page order for a rare name.
         statement = select(aliased(User, matches.cte().prefix_with("MATERIALIZED")))
     return fetch_page(statement, cursor)
-
-
-def ensure_account(normalized_phone: str) -> User:
-    """Return the account of a phone, created if needed, so that roles await its first sign-in."""
-    return find_user_by_phone(normalized_phone) or create_account(normalized_phone)
 
 
 def _build_search_terms(query: str) -> str:

@@ -10,6 +10,7 @@ from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.accounts.models import User
+from zammour.accounts.service import ensure_account
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
 from zammour.core.pagination import Page, fetch_page
@@ -22,7 +23,6 @@ from zammour.web.console.fields import PhoneField, TextField
 from zammour.web.console.labels import FIELDS
 from zammour.web.console.pages import get_request_cursor, render_page, select_item
 from zammour.web.console.pasted_coordinates import parse_coordinate
-from zammour.web.console.user_lookup import ensure_account
 
 blueprint = Blueprint("stores", __name__, url_prefix="/stores")
 
