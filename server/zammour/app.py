@@ -17,10 +17,10 @@ from zammour.core.clock import get_now
 from zammour.core.config import Settings
 from zammour.core.database import db, parse_database_url
 from zammour.core.error_handlers import register_error_handlers
-from zammour.core.events import create_client_manager, socketio
+from zammour.core.events import create_client_manager, disable_socket_compression, socketio
 from zammour.core.locales import get_request_locale
 from zammour.core.rate_limits import limiter
-from zammour.core.redis_client import REDIS_TIMEOUT_OPTIONS, create_redis_client
+from zammour.core.redis_client import create_connection_pool, create_redis_client
 from zammour.core.request_logging import assign_request_id, log_response
 from zammour.core.task_queue import create_celery
 from zammour.core.transactions import finish_request_transaction
@@ -69,7 +69,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_location_handler(app)
 
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    wsgi_app = disable_socket_compression(app.wsgi_app)
+    app.wsgi_app = ProxyFix(wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
 
 
@@ -87,7 +88,9 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "hide_parameters": True,
         },
         "RATELIMIT_STORAGE_URI": settings.redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUT_OPTIONS,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "connection_pool": create_connection_pool(settings.redis_url)
+        },
         "BABEL_TRANSLATION_DIRECTORIES": ";".join(map(str, translation_directories)),
     }
 

@@ -11,6 +11,8 @@ from psycopg2.extensions import set_wait_callback
 
 # A failed ping and a failed reconnection together stay below the app's 10 s request timeout.
 POSTGRES_TIMEOUT_SECONDS = 4
+# With 5,000 sockets a full collection takes 0.5 s, and the default thresholds make it frequent.
+GC_THRESHOLDS = (50_000, 5, 5)
 
 worker_class = "gevent"
 worker_connections = 10_000
@@ -39,6 +41,7 @@ def post_worker_init(worker: Any) -> None:
     gevent.spawn(SocketMonitor(worker.wsgi).run, is_serving=lambda: worker.alive)
     # Modules and the map live as long as the process, so collections need not traverse them.
     gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
 
 
 def _wait_for_postgres(connection: Any) -> None:

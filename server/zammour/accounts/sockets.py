@@ -3,13 +3,14 @@
 from contextlib import suppress
 from typing import Any
 
-from flask import request
+from flask import current_app, request
 from flask_socketio import ConnectionRefusedError, join_room
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 
 from zammour.accounts.models import AuthSession, SocketConnection
 from zammour.accounts.sessions import authenticate_session
+from zammour.core.batching import Batcher
 from zammour.core.database import db
 from zammour.core.error_handlers import OUTAGE_ERRORS
 from zammour.core.errors import UnauthorizedError
@@ -33,13 +34,19 @@ def handle_connect(auth: Any = None) -> None:
     join_room(get_user_room(session.user_id))
 
 
+def _delete_connections(socket_ids: list[str]) -> None:
+    db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id.in_(socket_ids)))
+
+
+# Thousands of sockets can drop at once, and must leave the pool to the reconnections.
+disconnection_batcher = Batcher(_delete_connections)
+
+
 @socketio.on("disconnect")
 def handle_disconnect(_reason: str) -> None:
-    socket_id = _get_socket_id()
     # An exception would keep the socket in memory. Retention deletes a row that stays behind.
     with suppress(*OUTAGE_ERRORS):
-        db.session.execute(delete(SocketConnection).filter_by(socket_id=socket_id))
-        db.session.commit()
+        disconnection_batcher.submit_item(current_app, _get_socket_id())
 
 
 def _authenticate_socket(auth: Any) -> AuthSession:

@@ -49,6 +49,10 @@ class Blueprint(flask_smorest.Blueprint):
             documented_view = self.doc(parameters=view_func.header_parameters)(documented_view)
         super().add_url_rule(rule, endpoint, documented_view, **options)
 
+    def arguments(self, schema: Any, **options: Any) -> Any:
+        """Instantiate the schema class once. webargs would do so for each request."""
+        return super().arguments(schema(), **options)
+
     def response(self, status_code: int, schema: Any = None, **options: Any) -> Any:
         """Flush before serialising, so that a response carries each row's new version."""
         serialize_response = super().response(status_code, schema, **options)

@@ -30,6 +30,7 @@ class Batcher(Generic[ItemT, ResultT]):
         self._process_items = process_items
         self._lock = threading.Lock()
         self._open_batch: Batch[ItemT, ResultT] | None = None
+        self._running_batch_count = 0
 
     def submit_item(self, app: Flask, item: ItemT) -> ResultT:
         """Return the result of the whole batch, once its transaction has committed.
@@ -41,10 +42,14 @@ class Batcher(Generic[ItemT, ResultT]):
             batch = self._open_batch = self._open_batch or Batch()
             batch.items.append(item)
         if is_first_caller:
-            time.sleep(BATCH_WINDOW_SECONDS)
+            # A server that falls behind makes larger batches, which cost less per item.
+            time.sleep(BATCH_WINDOW_SECONDS * max(1, self._running_batch_count))
             with self._lock:
                 self._open_batch = None
+                self._running_batch_count += 1
             self._commit_batch(app, batch)
+            with self._lock:
+                self._running_batch_count -= 1
         return batch.future.result()
 
     def _commit_batch(self, app: Flask, batch: Batch[ItemT, ResultT]) -> None:

@@ -1,5 +1,5 @@
 from flask import current_app
-from redis import Redis
+from redis import BlockingConnectionPool, Redis
 
 REDIS_TIMEOUT_SECONDS = 2
 REDIS_TIMEOUT_OPTIONS = {
@@ -8,8 +8,20 @@ REDIS_TIMEOUT_OPTIONS = {
 }
 
 
+def create_connection_pool(
+    redis_url: str, *, decode_responses: bool = False
+) -> BlockingConnectionPool:
+    """Return a pool in which a burst of requests waits. The default pool raises when it is full."""
+    return BlockingConnectionPool.from_url(
+        redis_url,
+        decode_responses=decode_responses,
+        timeout=REDIS_TIMEOUT_SECONDS,
+        **REDIS_TIMEOUT_OPTIONS,
+    )
+
+
 def create_redis_client(redis_url: str) -> Redis:
-    return Redis.from_url(redis_url, decode_responses=True, **REDIS_TIMEOUT_OPTIONS)
+    return Redis.from_pool(create_connection_pool(redis_url, decode_responses=True))
 
 
 def get_redis() -> Redis:

@@ -1,6 +1,8 @@
 """A driver's position on a job, with an ETA that needs no route search."""
 
 from datetime import UTC, datetime
+from functools import lru_cache
+from math import cos, radians
 from typing import NamedTuple
 from uuid import UUID
 
@@ -9,8 +11,11 @@ import shapely
 from zammour.core.coordinates import Coordinate
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.tracks import Track
-from zammour.geo.projection import calculate_ground_scale, project_coordinates
+from zammour.geo.projection import project_coordinates
 from zammour.geo.routing import OFF_ROAD_METERS_PER_SECOND, Route
+
+# One for each job in progress.
+CACHED_PATH_COUNT = 2_000
 
 
 class DriverPosition(NamedTuple):
@@ -42,10 +47,16 @@ def build_driver_position(track: Track, route: Route) -> DriverPosition:
 
 def estimate_remaining_seconds(route: Route, coordinate: Coordinate) -> int:
     """Add the time to rejoin `route` at its nearest point to the time for the rest of it."""
-    line = shapely.LineString(project_coordinates(route.path))
-    point = shapely.Point(project_coordinates([coordinate])[0])
-    remaining_fraction = 1 - line.project(point) / line.length if line.length else 0
-    off_route_meters = line.distance(point) * calculate_ground_scale(point.y)
+    line, length = _project_path(tuple(route.path))
+    [point] = shapely.points(project_coordinates([coordinate]))
+    remaining_fraction = 1 - line.project(point) / length if length else 0
+    off_route_meters = line.distance(point) * cos(radians(coordinate.lat))
     return round(
         route.duration_seconds * remaining_fraction + off_route_meters / OFF_ROAD_METERS_PER_SECOND
     )
+
+
+@lru_cache(CACHED_PATH_COUNT)
+def _project_path(path: tuple[Coordinate, ...]) -> tuple[shapely.LineString, float]:
+    line = shapely.LineString(project_coordinates(path))
+    return line, line.length

@@ -15,8 +15,8 @@ from zammour.core.error_handlers import OUTAGE_ERRORS, log_outage
 from zammour.core.events import find_subscription_address, socketio
 
 CHECK_INTERVAL_SECONDS = 5
-# Closing a socket takes a database connection, which requests in progress need too.
-CONCURRENT_CLOSE_COUNT = 5
+# Sockets that close together share one transaction. The limit lets requests run in between.
+CONCURRENT_CLOSE_COUNT = 100
 
 logger = logging.getLogger(__name__)
 
@@ -56,7 +56,9 @@ def _disconnect_revoked_sockets() -> None:
     # One text parameter is far cheaper to bind than an array of thousands.
     socket_ids = func.string_to_array(",".join(_get_transport_ids_by_socket_id()), ",")
     statement = select(func.unnest(socket_ids)).except_(select(SocketConnection.socket_id))
-    for socket_id in db.session.scalars(statement).all():
+    revoked_socket_ids = db.session.scalars(statement).all()
+    db.session.commit()  # The disconnect handler takes a connection of its own.
+    for socket_id in revoked_socket_ids:
         socketio.server.disconnect(socket_id, ignore_queue=True)
 
 
