@@ -16,7 +16,7 @@ const STEPS = [
   [runServerCommand, "ruff check && ruff format --check && lint-imports && mypy"],
   [runCommand, "node scripts/generate-api.mjs --check"],
   [runCommand, "npm run --silent lint"],
-  [runServerCommand, "pytest --quiet --numprocesses=2"],
+  [runServerCommand, "pytest --quiet --numprocesses=auto --maxprocesses=3"],
   [runCommand, "jest"],
   [runCommand, "node scripts/check-bundles.mjs"],
   [runCommand, "node scripts/build-preview.mjs && playwright test"],
