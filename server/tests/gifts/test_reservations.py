@@ -160,7 +160,7 @@ def test_expiry_sends_push_in_member_language():
     run_task(expire_overdue_reservations)
 
     [payload] = get_adapters().push_sender.get_sent_payloads(member.id)
-    assert payload["title"] == "انتهت مدة حجز هديتك"
+    assert payload["title"] == "انتهت مهلة حجز هديتك"
 
 
 def test_active_list_omits_cancelled_and_overdue_reservations():
