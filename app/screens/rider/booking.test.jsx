@@ -80,13 +80,15 @@ describe("search", () => {
 });
 
 describe("location", () => {
+  const UNDETERMINED_PERMISSION = {
+    ...DENIED_PERMISSION,
+    status: "undetermined",
+    canAskAgain: true,
+  };
+
   test("the system prompt waits until the rider has read the reason", async () => {
     const { getPermission, requestPermission } = harness.services.location;
-    getPermission.mockResolvedValue({
-      ...DENIED_PERMISSION,
-      status: "undetermined",
-      canAskAgain: true,
-    });
+    getPermission.mockResolvedValue(UNDETERMINED_PERMISSION);
     await harness.startSignedIn();
     await screen.findByText("Let your driver find you");
     expect(requestPermission).not.toHaveBeenCalled();
@@ -94,6 +96,15 @@ describe("location", () => {
     await pressText("Continue");
 
     expect(await screen.findByText("1 tuk-tuk near you")).toBeOnTheScreen();
+  });
+
+  test("no warning appears before the rider has answered the reason", async () => {
+    harness.services.location.getPermission.mockResolvedValue(UNDETERMINED_PERMISSION);
+    await harness.startSignedIn();
+
+    await screen.findByText("Let your driver find you");
+
+    expect(screen.queryByText("No location access", { includeHiddenElements: true })).toBeNull();
   });
 
   test("a permanent denial links to the Settings app", async () => {

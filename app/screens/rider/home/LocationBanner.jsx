@@ -24,21 +24,23 @@ export default function LocationBanner({ problem }) {
 
   return (
     <>
-      <Banner
-        icon={resolveProblem ? "location" : "warning"}
-        title={t(`location.${problem}.title`)}
-        message={t(`location.${problem}.message`)}
-        action={
-          resolveProblem && (
-            <Button
-              title={t(`location.${problem}.action`)}
-              variant="surface"
-              isCompact
-              onPress={resolveProblem}
-            />
-          )
-        }
-      />
+      {!isSheetOpen && (
+        <Banner
+          icon={resolveProblem ? "location" : "warning"}
+          title={t(`location.${problem}.title`)}
+          message={t(`location.${problem}.message`)}
+          action={
+            resolveProblem && (
+              <Button
+                title={t(`location.${problem}.action`)}
+                variant="surface"
+                isCompact
+                onPress={resolveProblem}
+              />
+            )
+          }
+        />
+      )}
       {isSheetOpen && isFocused && (
         <LocationPermissionSheet
           title={t("location.reason.title")}
