@@ -3,6 +3,7 @@ import { describeVehicle } from "../utils/rideText";
 import { getFirstName } from "../utils/text";
 import Avatar from "./Avatar";
 import Column from "./Column";
+import PersonName from "./PersonName";
 import Plate from "./Plate";
 import Rating from "./Rating";
 import Row from "./Row";
@@ -15,9 +16,7 @@ export default function DriverSummary({ driver }) {
     <Row>
       <Avatar name={driver.name} size={52} />
       <Column isFlexible>
-        <Text variant="label" numberOfLines={1}>
-          {getFirstName(driver.name) || t("trip:roles.driver")}
-        </Text>
+        <PersonName name={getFirstName(driver.name) || t("trip:roles.driver")} />
         <Row gap="tiny">
           <Column>
             <Rating rating={driver.rating} />

@@ -12,6 +12,8 @@ import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./sheetProps";
 // The sheet adds its content's height as a second snap point.
 const COLLAPSED_HEIGHT = 110;
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
+// A pin extends above its coordinate, and would otherwise reach under the header's buttons.
+const PIN_CLEARANCE = 16;
 
 /**
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
@@ -45,7 +47,12 @@ export default function MapScreen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={styles.screen} onLayout={measureScreen}>
-        <MapCanvas {...map} topInset={headerHeight} bottomInset={sheetHeight} isFullScreen>
+        <MapCanvas
+          {...map}
+          topInset={headerHeight + PIN_CLEARANCE}
+          bottomInset={sheetHeight}
+          isFullScreen
+        >
           {mapContent}
         </MapCanvas>
         <View style={styles.header} onLayout={measureHeader}>

@@ -41,6 +41,8 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   card: {
     alignSelf: "stretch",
+    // Covers the offline banner, which has the same position.
+    minHeight: 66,
     marginHorizontal: SPACING.gutter,
     padding: SPACING.medium,
     borderStartWidth: 4,

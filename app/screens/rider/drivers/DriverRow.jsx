@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Card from "../../../components/Card";
 import Column from "../../../components/Column";
+import PersonName from "../../../components/PersonName";
 import Plate from "../../../components/Plate";
 import Rating from "../../../components/Rating";
 import Row from "../../../components/Row";
@@ -26,9 +27,7 @@ export default function DriverRow({ driver, isAvailable, isHighlighted, isReques
         <TukTukSide color={driver.vehicleColour} width={66} />
         <Column isFlexible>
           <Row gap="small">
-            <Text variant="label" numberOfLines={1}>
-              {driver.name}
-            </Text>
+            <PersonName name={driver.name} />
             <Column>
               <Rating rating={driver.rating} />
             </Column>
