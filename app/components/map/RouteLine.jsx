@@ -2,10 +2,21 @@ import { memo } from "react";
 import { COLORS } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 
-/** The current leg in orange on a white casing, or with `isUpcoming` the next one, dashed. */
-function RouteLine({ coordinates, isUpcoming }) {
+/** A leg in orange on a white casing. `isUpcoming` draws it dashed, and `isFaded` pale. */
+function RouteLine({ coordinates, isUpcoming, isFaded }) {
   const { Polyline } = useServices().map;
   if (!coordinates || coordinates.length < 2) return null;
+  if (isFaded) {
+    return (
+      <Polyline
+        key="faded"
+        coordinates={coordinates}
+        color={COLORS.borderStrong}
+        width={4}
+        zIndex={1}
+      />
+    );
+  }
   if (isUpcoming) {
     return (
       <Polyline

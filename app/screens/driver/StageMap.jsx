@@ -7,6 +7,7 @@ import { selectOwnPosition } from "../../store/core/locationSlice";
 import { selectDriverProfile } from "../../store/driver/driverSlice";
 import { selectIsOnDuty } from "../../store/driver/selectors";
 import { selectOwnHeading } from "../../store/driver/trackingSlice";
+import { trimRoute } from "../../utils/routeProgress";
 import LocationNotice from "./LocationNotice";
 import { buildMapFeatures } from "./stages";
 
@@ -24,7 +25,7 @@ export default function StageMap({ stage, ...screenProps }) {
       mapContent={
         <>
           <RouteLine coordinates={upcomingRoute} isUpcoming />
-          <RouteLine coordinates={route} />
+          <RouteLine coordinates={trimRoute(route, position)} />
           {pins.map((pin) => (
             <PinMarker key={pin.kind} {...pin} />
           ))}

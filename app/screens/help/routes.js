@@ -9,7 +9,7 @@ export const drawerRoutes = [
 ];
 
 export const stackRoutes = [
-  // SOS opens Help above the current screen, so that going back returns to the ride or the form.
+  // SOS and a live ride open Help above the current screen, so that going back returns to it.
   { name: "EmergencyHelp", component: HelpScreen },
   { name: "NewTicket", component: NewTicketScreen },
   { name: "Tickets", component: TicketListScreen },

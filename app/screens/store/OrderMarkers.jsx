@@ -1,6 +1,7 @@
 import { Fragment } from "react";
 import DriverMarker from "../../components/map/DriverMarker";
 import PinMarker from "../../components/map/PinMarker";
+import RemainingRouteLine from "../../components/map/RemainingRouteLine";
 import RouteLine from "../../components/map/RouteLine";
 import { getDropCoordinate, hasActiveCourier } from "../../utils/deliveries";
 
@@ -14,8 +15,13 @@ export default function OrderMarkers({ orders }) {
       ))}
       {orders.filter(getDropCoordinate).map((order) => (
         <Fragment key={order.id}>
-          <RouteLine coordinates={order.route} isUpcoming={!order.pickedUpAt} />
-          <RouteLine coordinates={order.approach?.route} />
+          <RouteLine
+            coordinates={order.route}
+            isUpcoming={!order.pickedUpAt}
+            isFaded={order.state === "picked_up"}
+          />
+          {order.state === "picked_up" && <RemainingRouteLine job={order} route={order.route} />}
+          {order.approach && <RemainingRouteLine job={order} route={order.approach.route} />}
           <PinMarker kind="customer" coordinate={getDropCoordinate(order)} />
           {hasActiveCourier(order) && <DriverMarker job={order} />}
         </Fragment>

@@ -51,7 +51,7 @@ export default function RideActions({ ride }) {
             title={t("live.help")}
             icon="help-buoy"
             tone="neutral"
-            onPress={() => navigation.popTo("Menu", { screen: "Help" })}
+            onPress={() => navigation.navigate("EmergencyHelp")}
           />
         ) : (
           <RideAction

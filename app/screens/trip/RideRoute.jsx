@@ -1,15 +1,18 @@
 import PinMarker from "../../components/map/PinMarker";
+import RemainingRouteLine from "../../components/map/RemainingRouteLine";
 import RouteLine from "../../components/map/RouteLine";
-import { getRideEndpoints } from "../../utils/rides";
+import { getRideEndpoints, isRideActive } from "../../utils/rides";
 
 /** The ride's pins and legs. The trip is dashed until the rider is on board. */
 export default function RideRoute({ ride }) {
   const { pickup, destination } = getRideEndpoints(ride);
   const isBeforePickup = ["accepted", "arriving"].includes(ride.state);
+  const isOnBoard = ride.state === "in_progress" && isRideActive(ride);
   return (
     <>
-      <RouteLine coordinates={ride.route} isUpcoming={isBeforePickup} />
-      {ride.state === "accepted" && <RouteLine coordinates={ride.approach.route} />}
+      <RouteLine coordinates={ride.route} isUpcoming={isBeforePickup} isFaded={isOnBoard} />
+      {isOnBoard && <RemainingRouteLine job={ride} route={ride.route} />}
+      {ride.state === "accepted" && <RemainingRouteLine job={ride} route={ride.approach.route} />}
       <PinMarker coordinate={pickup} kind="pickup" />
       <PinMarker coordinate={destination} kind="destination" />
     </>

@@ -3,7 +3,7 @@ import Column from "../../../components/Column";
 import Text from "../../../components/Text";
 import { selectOwnPosition } from "../../../store/core/locationSlice";
 import { formatDistance, formatDuration } from "../../../utils/format";
-import { calculateRemainingFraction } from "./routeProgress";
+import { calculateRemainingFraction } from "../../../utils/routeProgress";
 
 /** The time and distance left, from the phone's own position so that it works offline. */
 export default function RemainingLeg({ leg: { route, durationSeconds, distanceKm } }) {

@@ -1,0 +1,48 @@
+import { calculateDistanceMeters } from "./distance";
+
+function calculateLengthMeters(route) {
+  return route
+    .slice(1)
+    .reduce(
+      (totalMeters, end, index) => totalMeters + calculateDistanceMeters(route[index], end),
+      0,
+    );
+}
+
+/** The nearest segment is the one that passing through `position` lengthens least. */
+function findNearestSegmentIndex(route, position) {
+  const detoursMeters = route.slice(1).map((end, index) => {
+    const start = route[index];
+    return calculateLengthMeters([start, position, end]) - calculateDistanceMeters(start, end);
+  });
+  return detoursMeters.indexOf(Math.min(...detoursMeters));
+}
+
+/** Returns the coordinate between `start` and `end` that is nearest to `position`. */
+function projectOntoSegment(position, start, end) {
+  const segmentMeters = calculateDistanceMeters(start, end);
+  if (segmentMeters === 0) return start;
+  const toStartMeters = calculateDistanceMeters(position, start);
+  const toEndMeters = calculateDistanceMeters(position, end);
+  // Law of cosines.
+  const projection = 0.5 + (toStartMeters ** 2 - toEndMeters ** 2) / (2 * segmentMeters ** 2);
+  const fraction = Math.min(1, Math.max(0, projection));
+  return {
+    lat: start.lat + (end.lat - start.lat) * fraction,
+    lng: start.lng + (end.lng - start.lng) * fraction,
+  };
+}
+
+/** Returns the part of `route` that is ahead of `position`. */
+export function trimRoute(route, position) {
+  if (!position || route.length < 2) return route;
+  const index = findNearestSegmentIndex(route, position);
+  return [projectOntoSegment(position, route[index], route[index + 1]), ...route.slice(index + 1)];
+}
+
+/** Returns the share of `route`, from 0 to 1, that is left from `position`. */
+export function calculateRemainingFraction(route, position) {
+  const totalMeters = calculateLengthMeters(route);
+  const remainingMeters = calculateLengthMeters([position, ...trimRoute(route, position).slice(1)]);
+  return totalMeters > 0 ? Math.min(1, remainingMeters / totalMeters) : 0;
+}
