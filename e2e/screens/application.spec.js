@@ -12,7 +12,7 @@ import {
   waitForImages,
 } from "../support/application.js";
 import { findButton, findText, tapButton, tapDialogButton } from "../support/controls.js";
-import { setCameraPermission, setOffline } from "../support/device.js";
+import { blockRequests, setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
 const NOTES = {
@@ -132,10 +132,13 @@ describeEachLanguage(() => {
     await expect(findInput(page, t, "items.town")).toHaveValue(APPLICANTS[language].town);
   });
 
-  test("approved application", async ({ api, openApp, captureScreen, t }) => {
+  test("approved application", async ({ api, openApp, captureScreen, captureLoadStates, t }) => {
     const { applicant, application } = await createApplicant(api, { vehicleColour: "blue" });
     const page = await openApp(applicant);
+    await blockRequests(page, "**/applications/current");
     await openApplication(page, t);
+    await captureLoadStates(page, "application", "**/applications/current");
+    await expect(findText(page, t("application:submitted.title"))).toBeVisible();
     await api.post(`/dev/applications/${application.id}/review`);
     await expect(findButton(page, t("application:approved.start"))).toBeVisible();
     await captureScreen(page, "application-approved");

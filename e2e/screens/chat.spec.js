@@ -1,5 +1,5 @@
 import { findText, tapButton } from "../support/controls.js";
-import { setOffline } from "../support/device.js";
+import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,
@@ -24,14 +24,18 @@ const CONVERSATIONS = {
     "ألبس سترة زرقاء.",
   ],
 };
+const MESSAGES_PATTERN = "**/messages";
 
 describeEachLanguage(() => {
-  test("chat screens", async ({ api, openApp, captureScreen, t, language }) => {
+  test("chat screens", async ({ api, openApp, captureScreen, captureLoadStates, t, language }) => {
     const [name, firstBody, replyBody, queuedBody] = CONVERSATIONS[language];
     const driver = await createOnlineDriver(api, DRIVER_START, { name });
     const trip = await createRide(api, "accepted", { driver });
-    const page = await openApp(trip.rider);
+    const page = await openApp(trip.rider, {
+      beforeStart: (newPage) => blockRequests(newPage, MESSAGES_PATTERN),
+    });
     await tapButton(page, t("chat:title"));
+    await captureLoadStates(page, "chat", MESSAGES_PATTERN);
     await expect(findText(page, t("chat:empty.open.title"))).toBeVisible();
     await captureScreen(page, "chat-empty");
 

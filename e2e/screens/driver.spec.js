@@ -6,6 +6,7 @@ import {
   waitUntilTappable,
 } from "../support/controls.js";
 import {
+  advanceOrder,
   COURIER_POSITION,
   createOrder,
   createStoreOwner,
@@ -78,16 +79,18 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-home-weak-signal");
   });
 
-  test("driver without precise location", async ({ api, openApp, captureScreen, t }) => {
+  test("driver without precise location", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureLoadStates,
+    t,
+  }) => {
     const page = await openApp(await createOnlineDriver(api), {
       locationPermission: "approximate",
       beforeStart: (newPage) => blockRequests(newPage, "**/driver/state"),
     });
-    await expect(findButton(page, t("actions.retry"))).toBeVisible();
-    await captureScreen(page, "driver-home-failed");
-
-    await page.unroute("**/driver/state");
-    await tapButton(page, t("actions.retry"));
+    await captureLoadStates(page, "driver-home", "**/driver/state");
     await expect(findText(page, t("driver:status.noLocation"))).toBeVisible();
     await captureScreen(page, "driver-location-lost");
 
@@ -157,6 +160,13 @@ describeEachLanguage(() => {
   test("courier", async ({ api, openApp, captureScreen, t }) => {
     const { page } = await openOnlineDriverApp({ api, openApp, t }, { position: COURIER_POSITION });
     const owner = await createStoreOwner(api);
+    const cancelledOrder = await createOrder(owner, { state: "searching" });
+    await acceptOffer(page, t);
+    await advanceOrder(owner, cancelledOrder, "cancelled");
+    await expect(findButton(page, t("driver:cancellation.dismiss"))).toBeVisible();
+    await captureScreen(page, "driver-delivery-cancelled");
+
+    await tapButton(page, t("driver:cancellation.dismiss"));
     await createOrder(owner, { state: "searching", collectAmountLbp: 1_250_000 });
     await expect(findButton(page, t("driver:offer.accept"))).toBeVisible();
     await captureScreen(page, "driver-delivery-offer");

@@ -7,7 +7,7 @@ import {
   tapDialogButton,
   waitUntilTappable,
 } from "../support/controls.js";
-import { setOffline } from "../support/device.js";
+import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openSos } from "../support/help.js";
 import { createRide } from "../support/rides.js";
@@ -55,7 +55,15 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-ticket-left-ride");
   });
 
-  test("Help and tickets", async ({ api, openApp, openPage, captureScreen, language, t }) => {
+  test("Help and tickets", async ({
+    api,
+    openApp,
+    openPage,
+    captureScreen,
+    captureLoadStates,
+    language,
+    t,
+  }) => {
     const { body, reply } = CONVERSATIONS[language];
     const { rider, ride } = await createRide(api, "completed");
     const page = await openApp(rider);
@@ -72,7 +80,10 @@ describeEachLanguage(() => {
     await expect(findButton(page, t("actions.retry"))).toBeVisible();
     await captureScreen(page, "help-tickets-offline");
 
+    await blockRequests(page, "**/tickets");
     await setOffline(page, false);
+    await expect(findText(page, t("loadFailure.title"))).toBeVisible();
+    await captureLoadStates(page, "help-tickets", "**/tickets");
     await expect(findText(page, t("help:tickets.emptyTitle"))).toBeVisible();
     await captureScreen(page, "help-tickets-empty");
 
@@ -105,5 +116,9 @@ describeEachLanguage(() => {
     await tapButton(page, t("actions.back"));
     await expect(findText(page, t("help:tickets.status.waiting"))).toBeVisible();
     await captureScreen(page, "help-tickets");
+
+    await blockRequests(page, "**/tickets/*");
+    await findText(page, t("help:tickets.status.waiting")).click();
+    await captureLoadStates(page, "help-ticket", "**/tickets/*");
   });
 });

@@ -14,7 +14,14 @@ import {
   waitForMap,
   waitForPanelState,
 } from "../support/linkPages.js";
-import { advanceRide, createRide, moveDriver } from "../support/rides.js";
+import {
+  advanceRide,
+  createOnlineDriver,
+  createRide,
+  DESTINATION,
+  moveDriver,
+  requestRide,
+} from "../support/rides.js";
 
 const DAMASCUS = { latitude: 33.5138, longitude: 36.2765 };
 const HOUR_SECONDS = 3600;
@@ -78,6 +85,18 @@ describeEachLanguage(() => {
     const page = await openDeliveryPage({ api, openPage }, order);
     await waitForMap(page);
     await captureScreen(page, "link-fee-with-goods");
+
+    await page.route(
+      "**/accept",
+      async (route) => {
+        await api.post(`/delivery-links/${order.linkToken}/location`, DESTINATION);
+        await route.continue();
+      },
+      { times: 1 },
+    );
+    await page.locator("#accept").click();
+    await expect(page.locator("[data-alert=fee_changed]")).toBeVisible();
+    await captureScreen(page, "link-fee-changed");
 
     await setOffline(page, true);
     await page.locator("#accept").click();
@@ -153,6 +172,25 @@ describeEachLanguage(() => {
     await api.advanceClock(HOUR_SECONDS);
     await page.reload();
     await captureScreen(page, "shared-trip-ended");
+  });
+
+  test("shared trip page without an arrival", async ({ api, openPage, captureScreen }) => {
+    const rider = await api.createUser({ name: "Maya Khoury" });
+    const ride = await requestRide(rider, await createOnlineDriver(api));
+    const page = await openPage();
+    await page.goto(await createShareUrl({ rider, ride }));
+    await waitForMap(page);
+    await captureScreen(page, "shared-trip-requested");
+
+    await rider.post(`/rides/${ride.id}/cancel`);
+    await pollUntilState(page, "cancelled");
+    await captureScreen(page, "shared-trip-cancelled");
+
+    const trip = await createRide(api, "in_progress", { rider });
+    const shareUrl = await createShareUrl(trip);
+    await rider.post(`/rides/${trip.ride.id}/leave`);
+    await page.goto(shareUrl);
+    await captureScreen(page, "shared-trip-rider-left");
   });
 
   test("link pages on a desktop", async ({ api, openPage, captureScreen }) => {

@@ -11,7 +11,7 @@ import {
   waitUntilTappable,
 } from "../support/controls.js";
 import { createCounterStaff } from "../support/counter.js";
-import { blockRequests, setOffline } from "../support/device.js";
+import { blockRequests, holdRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   findGiftCard,
@@ -130,18 +130,23 @@ describeEachLanguage(() => {
     await captureScreen(page, "rewards-reservations");
   });
 
-  test("loading, failed and empty lists", async ({ api, openApp, captureScreen, t }) => {
+  test("loading, failed and empty lists", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureLoadStates,
+    t,
+  }) => {
     const listUrl = /\/(points\/entries|gifts)$/;
-    const pendingRoutes = [];
+    let failRequests;
     const page = await openApp(await api.createUser(), {
-      beforeStart: (newPage) => newPage.route(listUrl, (route) => pendingRoutes.push(route)),
+      beforeStart: async (newPage) => (failRequests = await holdRequests(newPage, listUrl)),
     });
     await openMenuEntry(page, t, "rewards:drawerTitle");
     await expect(findText(page, t("rewards:ledger.title"))).toBeVisible();
     await captureScreen(page, "rewards-points-loading");
 
-    await blockRequests(page, listUrl);
-    await Promise.all(pendingRoutes.map((route) => route.abort()));
+    await failRequests();
     await expect(findText(page, t("loadFailure.title"))).toBeVisible();
     await captureScreen(page, "rewards-points-error");
     await selectTab(page, t("rewards:tabs.gifts"));
@@ -152,7 +157,9 @@ describeEachLanguage(() => {
     await expect(findText(page, t("rewards:catalogue.emptyTitle"))).toBeVisible();
     await captureScreen(page, "rewards-catalogue-empty");
 
+    await blockRequests(page, "**/reservations");
     await tapButton(page, t("rewards:reservations.title"));
+    await captureLoadStates(page, "rewards-reservations", "**/reservations");
     await expect(findText(page, t("rewards:reservations.emptyTitle"))).toBeVisible();
     await captureScreen(page, "rewards-reservations-empty");
     await tapButton(page, t("rewards:reservations.browse"));

@@ -3,6 +3,7 @@ import {
   findButton,
   findRow,
   findText,
+  openMenuEntry,
   tapButton,
   tapDialogButton,
   waitUntilTappable,
@@ -146,9 +147,21 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-home-active-ride", "rider:home.openRide");
   });
 
-  test("saved place screens", async ({ api, openApp, captureWithText, t, language }) => {
-    const page = await openApp(await api.createUser());
-    await tapButton(page, t("places:saved.title"));
+  test("saved place screens", async ({
+    api,
+    openApp,
+    captureWithText,
+    captureLoadStates,
+    t,
+    language,
+  }) => {
+    const page = await openApp(await api.createUser(), {
+      beforeStart: (newPage) => blockRequests(newPage, "**/saved-places"),
+    });
+    await captureWithText(page, "rider-home-load-failed", "loadFailure.title");
+    await openMenuEntry(page, t, "settings:title");
+    await findRow(page, t("settings:savedPlaces")).click();
+    await captureLoadStates(page, "rider-saved", "**/saved-places");
     await captureWithText(page, "rider-saved-empty", "places:saved.emptyTitle");
     await tapButton(page, t("places:saved.add"));
     await captureWithText(page, "rider-saved-search", "places:currentLocation");

@@ -7,7 +7,7 @@ import {
   fillOrderForm,
   findOrderCard,
 } from "../support/deliveries.js";
-import { setOffline } from "../support/device.js";
+import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
 const CUSTOMER_NAMES = {
@@ -28,12 +28,16 @@ describeEachLanguage(() => {
     openApp,
     captureScreen,
     captureWithText,
+    captureLoadStates,
     t,
     language,
   }) => {
     const owner = await createStoreOwner(api, { locale: language });
-    const page = await openApp(owner);
+    const page = await openApp(owner, {
+      beforeStart: (newPage) => blockRequests(newPage, "**/deliveries/active"),
+    });
 
+    await captureLoadStates(page, "store-orders", "**/deliveries/active");
     await captureWithText(page, "store-orders-empty", "store:list.active.emptyTitle");
     await selectTab(page, t("store:list.finished.tab"));
     await captureWithText(page, "store-finished-empty", "store:list.finished.emptyTitle");
@@ -80,6 +84,17 @@ describeEachLanguage(() => {
       await advanceOrder(owner, order, state, courier);
       await findText(page, t(`store:statuses.${state}.title`)).scrollIntoViewIfNeeded();
       await captureScreen(page, `store-detail-${state.replace("_", "-")}`);
+    }
+
+    for (const [state, status, customerName] of [
+      ["declined", "declined", CUSTOMER_NAMES[language][0]],
+      ["cancelled", "store_cancelled", CUSTOMER_NAMES[language][2]],
+    ]) {
+      await tapButton(page, t("actions.back"));
+      const nextOrder = await createOrder(owner, { customerName, note: PACKAGE_NOTES[language] });
+      await findText(page, customerName).click();
+      await advanceOrder(owner, nextOrder, state);
+      await captureWithText(page, `store-detail-${state}`, `store:statuses.${status}.title`);
     }
   });
 

@@ -1,3 +1,4 @@
+import { PHONE_VIEWPORTS } from "../support/captureScreen.js";
 import {
   findButton,
   findText,
@@ -6,7 +7,7 @@ import {
   tapDialogButton,
   waitUntilTappable,
 } from "../support/controls.js";
-import { setOffline } from "../support/device.js";
+import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,
@@ -16,6 +17,7 @@ import {
   driveRoute,
   getWrongPin,
   moveDriver,
+  PICKUP,
   postMessage,
   requestRide,
   sendFix,
@@ -27,6 +29,8 @@ const LONG_DESTINATION_NAME = {
   en: "American University of Beirut Medical Center, Maamari Street",
   ar: "المركز الطبي في الجامعة الأميركية في بيروت، شارع المعماري",
 };
+const NEARBY_DESTINATION = { ...PICKUP, lng: PICKUP.lng + 0.005 };
+const HISTORY_PATTERN = "**/rides";
 
 describeEachLanguage(() => {
   test("live ride screens", async ({ api, openApp, captureScreen, t, language }) => {
@@ -68,6 +72,28 @@ describeEachLanguage(() => {
     await captureScreen(page, "trip-receipt-rating");
   });
 
+  test("receipts with the estimate and the minimum", async ({ api, openApp, captureScreen, t }) => {
+    const untracedTrip = await createRide(api, "in_progress");
+    const { rider } = untracedTrip;
+    const page = await openApp(rider);
+
+    async function captureReceipt(trip, rule) {
+      await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
+      await advanceRide(trip, "completed");
+      await page.setViewportSize(PHONE_VIEWPORTS["360x640"]);
+      await findText(page, t(`trip:fare.rules.${rule}`)).scrollIntoViewIfNeeded();
+      await captureScreen(page, `trip-receipt-${rule}`);
+    }
+
+    await captureReceipt(untracedTrip, "estimate");
+
+    const driver = await createOnlineDriver(api, PICKUP);
+    const ride = await requestRide(rider, driver, { destination: NEARBY_DESTINATION });
+    await advanceRide({ rider, driver, ride }, "in_progress");
+    await driveRoute(driver, ride.route);
+    await captureReceipt({ rider, driver, ride }, "minimum");
+  });
+
   test("waiting and degraded ride screens", async ({ api, openApp, captureScreen, t }) => {
     const name = "Abdulrahman-Mohammad";
     const rider = await api.createUser();
@@ -84,6 +110,13 @@ describeEachLanguage(() => {
     await captureScreen(page, "trip-declined");
 
     await sendFix(driver, DRIVER_START);
+    await requestRide(rider, driver);
+    await expect(findRiderHeading(page, t, "requested", name)).toBeVisible();
+    await api.advanceClock(31);
+    await expect(findText(page, t("trip:outcomes.expired", { name }))).toBeVisible();
+    await captureScreen(page, "trip-expired");
+
+    await sendFix(driver, DRIVER_START);
     await api.advanceClock(30);
     const { ride } = await createRide(api, "arriving", { rider, driver });
     const pin = getWrongPin(ride);
@@ -98,10 +131,20 @@ describeEachLanguage(() => {
     await captureScreen(page, "trip-offline-stale-locked");
   });
 
-  test("ride history screens", async ({ api, openApp, captureScreen, t, language }) => {
+  test("ride history screens", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureLoadStates,
+    t,
+    language,
+  }) => {
     const rider = await api.createUser();
-    const page = await openApp(rider);
+    const page = await openApp(rider, {
+      beforeStart: (newPage) => blockRequests(newPage, HISTORY_PATTERN),
+    });
     await openMenuEntry(page, t, "trip:history.title");
+    await captureLoadStates(page, "trip-history", HISTORY_PATTERN);
     await waitUntilTappable(findButton(page, t("trip:history.rider.emptyAction")));
     await captureScreen(page, "trip-history-empty");
 
@@ -133,7 +176,10 @@ describeEachLanguage(() => {
     await openMenuEntry(driverPage, t, "trip:history.title");
     await waitUntilTappable(findText(driverPage, t("trip:history.statuses.completed")));
     await captureScreen(driverPage, "trip-history-driver");
+    const ridePattern = `**/rides/${trip.ride.id}`;
+    await blockRequests(driverPage, ridePattern);
     await findText(driverPage, t("trip:history.statuses.completed")).click();
+    await captureLoadStates(driverPage, "trip-detail", ridePattern);
     await expect(findText(driverPage, t("trip:fare.title"))).toBeVisible();
     await captureScreen(driverPage, "trip-detail-driver");
   });

@@ -29,6 +29,16 @@ export function blockRequests(page, pattern) {
   return page.route(pattern, (route) => route.abort());
 }
 
+/** Leaves the requests that match `pattern` pending. Resolves to a function that blocks them. */
+export async function holdRequests(page, pattern) {
+  const pendingRoutes = [];
+  await page.route(pattern, (route) => pendingRoutes.push(route));
+  return async () => {
+    await blockRequests(page, pattern);
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+  };
+}
+
 export function setOffline(page, isOffline) {
   return page.context().setOffline(isOffline);
 }

@@ -1,7 +1,8 @@
 import { expect, test as baseTest } from "@playwright/test";
 import { ApiClient } from "./ApiClient.js";
 import { captureScreen, DESKTOP_VIEWPORTS, PHONE_VIEWPORTS } from "./captureScreen.js";
-import { findText } from "./controls.js";
+import { findButton, findText, waitUntilTappable } from "./controls.js";
+import { holdRequests } from "./device.js";
 import { startApiServer, startPreviewServer } from "./servers.js";
 import { createTranslator } from "./translations.js";
 
@@ -80,6 +81,24 @@ export const test = baseTest.extend({
     use(async (page, name, key, values) => {
       await expect(findText(page, t(key, values)).first()).toBeVisible();
       await captureScreen(page, name, language);
+    }),
+
+  /** Captures the failed and loading states of a screen whose `pattern` is blocked, then loads it. */
+  captureLoadStates: async ({ language, t }, use) =>
+    use(async (page, name, pattern) => {
+      const retryButton = findButton(page, t("actions.retry"));
+      await waitUntilTappable(retryButton);
+      await captureScreen(page, `${name}-load-failed`, language);
+
+      const failRequests = await holdRequests(page, pattern);
+      await retryButton.click();
+      await expect(page.getByRole("progressbar", { name: t("loading") })).toBeVisible();
+      await captureScreen(page, `${name}-loading`, language);
+
+      await failRequests();
+      await retryButton.waitFor();
+      await page.unroute(pattern);
+      await retryButton.click();
     }),
 });
 
