@@ -1,5 +1,7 @@
 import { calculateDistanceMeters } from "./distance";
 
+const MAX_OFFSET_METERS = 200;
+
 function calculateLengthMeters(route) {
   return route
     .slice(1)
@@ -33,16 +35,25 @@ function projectOntoSegment(position, start, end) {
   };
 }
 
-/** Returns the part of `route` that is ahead of `position`. */
-export function trimRoute(route, position) {
-  if (!position || route.length < 2) return route;
+function sliceRouteAhead(route, position) {
   const index = findNearestSegmentIndex(route, position);
   return [projectOntoSegment(position, route[index], route[index + 1]), ...route.slice(index + 1)];
+}
+
+/** Returns the part of `route` that is ahead of `position`, or all of it for a position off it. */
+export function trimRoute(route, position) {
+  if (!position || route.length < 2) return route;
+  const routeAhead = sliceRouteAhead(route, position);
+  return calculateDistanceMeters(position, routeAhead[0]) <= MAX_OFFSET_METERS ? routeAhead : route;
 }
 
 /** Returns the share of `route`, from 0 to 1, that is left from `position`. */
 export function calculateRemainingFraction(route, position) {
   const totalMeters = calculateLengthMeters(route);
-  const remainingMeters = calculateLengthMeters([position, ...trimRoute(route, position).slice(1)]);
-  return totalMeters > 0 ? Math.min(1, remainingMeters / totalMeters) : 0;
+  if (totalMeters === 0) return 0;
+  const remainingMeters = calculateLengthMeters([
+    position,
+    ...sliceRouteAhead(route, position).slice(1),
+  ]);
+  return Math.min(1, remainingMeters / totalMeters);
 }

@@ -17,10 +17,10 @@ test("nothing remains of a route without length", () => {
 });
 
 test.each([
-  ["before the start", { lat: 33.79, lng: 35.5 }, [33.8, 33.81, 33.84]],
+  ["before the start", { lat: 33.799, lng: 35.5 }, [33.8, 33.81, 33.84]],
   ["on the first segment", { lat: 33.805, lng: 35.5 }, [33.805, 33.81, 33.84]],
   ["beside the last segment", { lat: 33.83, lng: 35.5003 }, [33.83, 33.84]],
-  ["past the end", { lat: 33.85, lng: 35.5 }, [33.84, 33.84]],
+  ["past the end", { lat: 33.841, lng: 35.5 }, [33.84, 33.84]],
 ])(
   "a route trimmed at a position %s starts at its nearest point",
   (_name, position, expectedLats) => {
@@ -29,6 +29,10 @@ test.each([
     );
   },
 );
+
+test("a route is not trimmed at a position far from it", () => {
+  expect(trimRoute(ROUTE, { lat: 33.83, lng: 35.51 })).toBe(ROUTE);
+});
 
 test("a route is not trimmed without a position", () => {
   expect(trimRoute(ROUTE, null)).toBe(ROUTE);
