@@ -9,6 +9,9 @@ import SheetContent from "./SheetContent";
 import Text from "./Text";
 import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./sheetProps";
 
+// The index runs from -1 (closed) to 0 (open), and drops below 0 when an open sheet is resized.
+const OPAQUE_BACKDROP_INDEX = -0.7;
+
 function Backdrop(backdropProps) {
   const { t } = useTranslation();
   return (
@@ -16,7 +19,7 @@ function Backdrop(backdropProps) {
       {...backdropProps}
       style={[backdropProps.style, styles.backdrop]}
       opacity={1}
-      appearsOnIndex={0}
+      appearsOnIndex={OPAQUE_BACKDROP_INDEX}
       disappearsOnIndex={-1}
       accessibilityLabel={t("actions.close")}
       accessibilityHint=""
