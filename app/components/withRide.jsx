@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetRideQuery } from "../api/generated/endpoints";
 import { selectRide } from "../store/rides/ridesSlice";
@@ -7,8 +8,9 @@ import Screen from "./Screen";
 import Skeleton from "./Skeleton";
 
 /** Gives `RideScreen` the `ride` of its route's `rideId`, and loads it first if necessary. */
-export function withRide(RideScreen) {
+export function withRide(RideScreen, titleKey) {
   return function RideLoader({ route, navigation }) {
+    const { t } = useTranslation();
     const { rideId } = route.params;
     const ride = useSelector((state) => selectRide(state, rideId));
     // The observers keep an active ride current, and an ended one no longer changes.
@@ -17,7 +19,7 @@ export function withRide(RideScreen) {
 
     if (ride) return <RideScreen ride={ride} navigation={navigation} />;
     return (
-      <Screen>
+      <Screen header={{ title: titleKey && t(titleKey) }}>
         <QueryContent query={query}>{() => <Skeleton />}</QueryContent>
       </Screen>
     );

@@ -1,4 +1,6 @@
 import { withRide } from "../../components/withRide";
 import ConversationScreen from "./ConversationScreen";
 
-export const stackRoutes = [{ name: "Chat", component: withRide(ConversationScreen) }];
+export const stackRoutes = [
+  { name: "Chat", component: withRide(ConversationScreen, "chat:title") },
+];

@@ -31,12 +31,7 @@ export default function ReservationListScreen({ navigation }) {
             title={t("reservations.emptyTitle")}
             message={t("reservations.emptyMessage")}
           >
-            <Button
-              title={t("reservations.browse")}
-              variant="dark"
-              isCompact
-              onPress={navigation.goBack}
-            />
+            <Button title={t("reservations.browse")} isCompact onPress={navigation.goBack} />
           </EmptyState>
         }
       />

@@ -24,7 +24,6 @@ export default function NewOrderScreen({ navigation }) {
           >
             <Button
               title={t("noBranch.contact")}
-              variant="dark"
               isCompact
               onPress={() => navigation.replace("NewTicket")}
             />

@@ -46,6 +46,11 @@ export default function OrdersScreen({ navigation }) {
   });
   useEffect(() => refetchFinishedList(), [openOrders.length]);
 
+  function openOrderForm() {
+    setTab("active");
+    navigation.navigate("NewOrder");
+  }
+
   const listHeader = (
     <Column gap="gap">
       {ordersWithCourier.length > 0 && (
@@ -67,13 +72,7 @@ export default function OrdersScreen({ navigation }) {
     <Screen
       header={{ title: t("list.title"), navigationButton: "menu" }}
       isScrollable={false}
-      footer={
-        <Button
-          title={t("form.title")}
-          icon="add"
-          onPress={() => navigation.navigate("NewOrder")}
-        />
-      }
+      footer={<Button title={t("form.title")} icon="add" onPress={openOrderForm} />}
     >
       <PagedList
         list={isActiveTab ? activeList : finishedList}

@@ -12,8 +12,8 @@ export const drawerRoutes = [
 
 export const stackRoutes = [
   { name: "LiveRide", component: withRide(LiveRideScreen) },
-  { name: "Receipt", component: withRide(ReceiptScreen) },
-  { name: "RideDetail", component: withRide(RideDetailScreen) },
+  { name: "Receipt", component: withRide(ReceiptScreen, "trip:receipt.title") },
+  { name: "RideDetail", component: withRide(RideDetailScreen, "trip:detail.title") },
 ];
 
 export const observers = [RideObserver, HistoryObserver];
