@@ -36,6 +36,8 @@ function areOverlaysOpaque() {
 }
 
 async function checkAccessibility(page, name) {
+  // react-native-web gives a modal its role only after it has faded in.
+  await expect(page.locator("[aria-modal]:not([role])")).toHaveCount(0);
   await page.waitForFunction(areOverlaysOpaque);
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_TAGS)
