@@ -87,7 +87,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "link-fee-with-goods");
 
     await page.route(
-      "**/accept",
+      "**/accept?*",
       async (route) => {
         await api.post(`/delivery-links/${order.linkToken}/location`, DESTINATION);
         await route.continue();
@@ -190,6 +190,7 @@ describeEachLanguage(() => {
     const shareUrl = await createShareUrl(trip);
     await rider.post(`/rides/${trip.ride.id}/leave`);
     await page.goto(shareUrl);
+    await waitForMap(page);
     await captureScreen(page, "shared-trip-rider-left");
   });
 
