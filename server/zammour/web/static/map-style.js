@@ -1,27 +1,27 @@
 /** The area that the server has tiles for, as [west, south, east, north]. Use it as `maxBounds`. */
 export const MAP_BOUNDS = [34.0, 32.5, 37.5, 35.2];
 
-const SOURCE_ID = 'basemap';
+const SOURCE_ID = "basemap";
 const MAX_TILE_ZOOM = 14;
 const ATTRIBUTION =
   '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noopener noreferrer" dir="ltr">© OpenStreetMap contributors</a>';
 
 const COLORS = {
-  foreignLand: '#F3F5F6',
-  land: '#E6EAEB',
-  water: '#A6CBE3',
-  park: '#C2E4A6',
-  forest: '#D7E7D0',
-  road: '#FFFFFF',
-  highway: '#C1D1D6',
-  townLabel: '#374151',
-  label: '#5B6472',
-  labelHalo: 'rgba(255, 255, 255, 0.9)',
+  foreignLand: "#F3F5F6",
+  land: "#E6EAEB",
+  water: "#A6CBE3",
+  park: "#C2E4A6",
+  forest: "#D7E7D0",
+  road: "#FFFFFF",
+  highway: "#C1D1D6",
+  townLabel: "#374151",
+  label: "#5B6472",
+  labelHalo: "rgba(255, 255, 255, 0.9)",
 };
 
 // Without a glyph server, MapLibre draws labels with the first of these CSS font families that the
 // page has loaded.
-const FONT_FAMILIES = { en: ['Poppins', 'Readex Pro'], ar: ['Readex Pro', 'Poppins'] };
+const FONT_FAMILIES = { en: ["Poppins", "Readex Pro"], ar: ["Readex Pro", "Poppins"] };
 
 // Line widths in pixels at each of ROAD_WIDTH_ZOOMS, in drawing order.
 const ROAD_WIDTH_ZOOMS = [7, 12, 14, 18];
@@ -37,10 +37,10 @@ const ROAD_WIDTHS = {
 function buildFillLayer(sourceLayer, color) {
   return {
     id: sourceLayer,
-    type: 'fill',
+    type: "fill",
     source: SOURCE_ID,
-    'source-layer': sourceLayer,
-    paint: { 'fill-color': color },
+    "source-layer": sourceLayer,
+    paint: { "fill-color": color },
   };
 }
 
@@ -48,72 +48,75 @@ function buildRoadLayer([roadClass, widths]) {
   const widthStops = ROAD_WIDTH_ZOOMS.flatMap((zoom, index) => [zoom, widths[index]]);
   return {
     id: `road-${roadClass}`,
-    type: 'line',
+    type: "line",
     source: SOURCE_ID,
-    'source-layer': 'roads',
-    filter: ['==', ['get', 'class'], roadClass],
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    "source-layer": "roads",
+    filter: ["==", ["get", "class"], roadClass],
+    layout: { "line-cap": "round", "line-join": "round" },
     paint: {
-      'line-color': roadClass === 'highway' ? COLORS.highway : COLORS.road,
-      'line-width': ['interpolate', ['exponential', 1.4], ['zoom'], ...widthStops],
+      "line-color": roadClass === "highway" ? COLORS.highway : COLORS.road,
+      "line-width": ["interpolate", ["exponential", 1.4], ["zoom"], ...widthStops],
     },
   };
 }
 
 function buildLabelLayer({ language, color = COLORS.label, layout, ...layer }) {
   return {
-    type: 'symbol',
+    type: "symbol",
     source: SOURCE_ID,
-    'source-layer': 'places',
+    "source-layer": "places",
     layout: {
-      'text-field': ['get', `name_${language}`],
-      'text-font': FONT_FAMILIES[language],
-      'text-max-width': 8,
+      "text-field": ["get", `name_${language}`],
+      "text-font": FONT_FAMILIES[language],
+      "text-max-width": 8,
       ...layout,
     },
-    paint: { 'text-color': color, 'text-halo-color': COLORS.labelHalo, 'text-halo-width': 1.3 },
+    paint: { "text-color": color, "text-halo-color": COLORS.labelHalo, "text-halo-width": 1.3 },
     ...layer,
   };
 }
 
 // Where labels collide, the later layer wins, and within a layer the more important place.
 function buildLabelLayers(language) {
-  const placeLayout = { 'symbol-sort-key': ['-', ['get', 'importance']], 'text-padding': 12 };
+  const placeLayout = { "symbol-sort-key": ["-", ["get", "importance"]], "text-padding": 12 };
   return [
     buildLabelLayer({
-      id: 'road-labels',
+      id: "road-labels",
       language,
-      'source-layer': 'road_labels',
+      "source-layer": "road_labels",
       minzoom: 13.5,
       layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 300,
-        'text-padding': 14,
-        'text-size': ['interpolate', ['linear'], ['zoom'], 14, 10, 18, 13],
+        "symbol-placement": "line",
+        "symbol-spacing": 300,
+        "text-padding": 14,
+        "text-size": ["interpolate", ["linear"], ["zoom"], 14, 10, 18, 13],
       },
     }),
     buildLabelLayer({
-      id: 'landmark-labels',
+      id: "landmark-labels",
       language,
-      filter: ['match', ['get', 'kind'], ['town', 'neighbourhood'], false, true],
-      layout: { ...placeLayout, 'text-size': 11 },
+      filter: ["match", ["get", "kind"], ["town", "neighbourhood"], false, true],
+      layout: { ...placeLayout, "text-size": 11 },
     }),
     buildLabelLayer({
-      id: 'neighbourhood-labels',
+      id: "neighbourhood-labels",
       language,
-      filter: ['==', ['get', 'kind'], 'neighbourhood'],
+      filter: ["==", ["get", "kind"], "neighbourhood"],
       layout: {
         ...placeLayout,
-        'text-transform': 'uppercase',
-        'text-size': ['interpolate', ['linear'], ['zoom'], 12, 10.5, 16, 14],
+        "text-transform": "uppercase",
+        "text-size": ["interpolate", ["linear"], ["zoom"], 12, 10.5, 16, 14],
       },
     }),
     buildLabelLayer({
-      id: 'town-labels',
+      id: "town-labels",
       language,
       color: COLORS.townLabel,
-      filter: ['==', ['get', 'kind'], 'town'],
-      layout: { ...placeLayout, 'text-size': ['step', ['get', 'importance'], 11, 0.7, 12, 0.9, 15] },
+      filter: ["==", ["get", "kind"], "town"],
+      layout: {
+        ...placeLayout,
+        "text-size": ["step", ["get", "importance"], 11, 0.7, 12, 0.9, 15],
+      },
     }),
   ];
 }
@@ -130,7 +133,7 @@ export function buildMapStyle({ serverUrl, language }) {
     version: 8,
     sources: {
       [SOURCE_ID]: {
-        type: 'vector',
+        type: "vector",
         tiles: [`${serverUrl}/tiles/{z}/{x}/{y}.mvt`],
         bounds: MAP_BOUNDS,
         maxzoom: MAX_TILE_ZOOM,
@@ -138,10 +141,10 @@ export function buildMapStyle({ serverUrl, language }) {
       },
     },
     layers: [
-      { id: 'background', type: 'background', paint: { 'background-color': COLORS.foreignLand } },
-      buildFillLayer('land', COLORS.land),
-      buildFillLayer('sea', water),
-      buildFillLayer('areas', ['match', ['get', 'kind'], 'water', water, 'forest', forest, park]),
+      { id: "background", type: "background", paint: { "background-color": COLORS.foreignLand } },
+      buildFillLayer("land", COLORS.land),
+      buildFillLayer("sea", water),
+      buildFillLayer("areas", ["match", ["get", "kind"], "water", water, "forest", forest, park]),
       ...Object.entries(ROAD_WIDTHS).map(buildRoadLayer),
       ...buildLabelLayers(language),
     ],

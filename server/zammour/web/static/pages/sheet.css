@@ -25,6 +25,11 @@ h2,
   line-height: 1.4;
 }
 
+/* Arabic diacritics would touch the line above. */
+:is(h2, .heading):lang(ar) {
+  line-height: 1.65;
+}
+
 .overline {
   margin-block-end: -10px;
   color: var(--color-orange-text);

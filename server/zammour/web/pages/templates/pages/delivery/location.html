@@ -28,7 +28,10 @@
     <span class="field-label">{{ _("Street, landmark or town") }}</span>
     <input id="place-query" class="input" type="search" maxlength="{{ max_query_length }}" autocomplete="off">
   </label>
-  <p id="no-places" class="secondary" role="status" hidden>{{ _("No places found. Try another spelling, or a landmark nearby.") }}</p>
+  <div id="no-places" class="outcome" role="status" hidden>
+    <span class="dialog-icon tone-brand">{{ render_icon("search") }}</span>
+    <p>{{ _("No places found. Try another spelling, or a landmark nearby.") }}</p>
+  </div>
   <ul id="places"></ul>
   <template id="place-template">
     <li>
