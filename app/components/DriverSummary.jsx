@@ -21,9 +21,7 @@ export default function DriverSummary({ driver }) {
           <Column>
             <Rating rating={driver.rating} />
           </Column>
-          <Text variant="secondary" numberOfLines={1}>
-            · {describeVehicle(driver)}
-          </Text>
+          <Text variant="secondary">· {describeVehicle(driver)}</Text>
         </Row>
       </Column>
       <Column align="center">

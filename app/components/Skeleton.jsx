@@ -47,9 +47,9 @@ const styles = StyleSheet.create({
     height: "80%",
     aspectRatio: 1,
     borderRadius: RADII.input,
-    backgroundColor: COLORS.border,
+    backgroundColor: COLORS.skeleton,
   },
-  line: { height: 12, borderRadius: RADII.pill, backgroundColor: COLORS.border },
+  line: { height: 12, borderRadius: RADII.pill, backgroundColor: COLORS.skeleton },
   title: { width: "70%" },
   subtitle: { width: "40%" },
 });

@@ -32,6 +32,8 @@ export default function StatRow({ stats }) {
 
 const styles = StyleSheet.create({
   panel: {
+    // Keeps the values on one line when a label wraps.
+    alignItems: "flex-end",
     paddingHorizontal: SPACING.small,
     paddingVertical: SPACING.gap,
     borderRadius: RADII.card,

@@ -36,6 +36,8 @@ export const COLORS = {
   mapHighway: "#C1D1D6",
   mapWater: "#A6CBE3",
   mapPark: "#C1E5A4",
+  routeFaded: "#B4BBC6",
+  skeleton: "rgba(17, 24, 39, 0.1)",
   backdrop: "rgba(17, 24, 39, 0.55)",
   halo: "rgba(255, 92, 0, 0.18)",
   highlight: "rgba(255, 255, 255, 0.2)",

@@ -86,6 +86,7 @@ describeEachLanguage(() => {
       await captureScreen(page, `store-detail-${state.replace("_", "-")}`);
     }
 
+    await expect(page.getByRole("alert")).toBeHidden();
     for (const [state, status, customerName] of [
       ["declined", "declined", CUSTOMER_NAMES[language][0]],
       ["cancelled", "store_cancelled", CUSTOMER_NAMES[language][2]],

@@ -11,7 +11,7 @@ function RouteLine({ coordinates, isUpcoming, isFaded }) {
       <Polyline
         key="faded"
         coordinates={coordinates}
-        color={COLORS.borderStrong}
+        color={COLORS.routeFaded}
         width={4}
         zIndex={1}
       />

@@ -20,7 +20,7 @@ export default function CancelReservationButton({ reservation }) {
   return (
     <Button
       title={t("cancellation.open", { points })}
-      variant="secondary"
+      variant="dangerTint"
       isLoading={cancelReservation.isPending}
       onPress={() => cancelReservation.send({ reservationId: reservation.id })}
     />

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import Badge from "../../components/Badge";
 import Card from "../../components/Card";
 import Column from "../../components/Column";
+import PersonName from "../../components/PersonName";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
@@ -32,9 +33,7 @@ function OrderCard({ order, nowMs }) {
             {order.number}
           </Text>
           <Column isFlexible>
-            <Text variant="label" numberOfLines={1}>
-              {order.customerName || t("erasedCustomer.name")}
-            </Text>
+            <PersonName name={order.customerName || t("erasedCustomer.name")} />
           </Column>
           <Badge title={badge} tone={tone} />
         </Row>

@@ -38,7 +38,7 @@ export default function OrderCardActions({ order }) {
         <ShareLinkButton order={order} title={t("link.sendAgain")} {...linkButtonProps} />
       )}
       {order.needsAttention && (
-        <Row gap="tiny">
+        <Row gap="tiny" style={styles.warning}>
           <Icon name="alert-circle" size={16} color="warningText" />
           <Text variant="caption" weight="semiBold" color="warningText">
             {t(isUnanswered ? "warning.noAnswer" : "warning.noDriver")}
@@ -52,10 +52,12 @@ export default function OrderCardActions({ order }) {
 const styles = StyleSheet.create({
   row: {
     flexWrap: "wrap",
+    rowGap: 0,
     alignContent: "center",
     minHeight: SIZES.touchTarget,
     marginTop: -SPACING.tiny,
     marginBottom: -SPACING.small,
   },
+  warning: { paddingVertical: SPACING.small },
   link: { paddingHorizontal: 0 },
 });

@@ -25,7 +25,9 @@ export default function FareCard({ ride }) {
       <Column>
         <Row justify="space-between">
           <Text variant="label">{t("live.estimatedFare")}</Text>
-          <Amount amountLbp={ride.estFareLbp} variant="figure" />
+          <Column>
+            <Amount amountLbp={ride.estFareLbp} variant="figure" />
+          </Column>
         </Row>
         <Text variant="caption" color="brandTextStrong">
           {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}

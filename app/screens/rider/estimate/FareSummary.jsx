@@ -20,10 +20,12 @@ export default function FareSummary({ estimate }) {
     <>
       <Card variant="selected" accessible>
         <Row>
-          <TukTukSide width={76} />
+          <TukTukSide width={70} />
           <Column isFlexible>
             <Row gap="tiny" justify="space-between">
-              <Text variant="label">{t("estimate.vehicle")}</Text>
+              <Text variant="label" numberOfLines={1}>
+                {t("estimate.vehicle")}
+              </Text>
               <Column>
                 <Text variant="figure">{formatNumber(estFareLbp)}</Text>
               </Column>
