@@ -1,5 +1,6 @@
 """The application factory."""
 
+import json
 from importlib import import_module
 from pathlib import Path
 
@@ -17,11 +18,12 @@ from zammour.core.clock import get_now
 from zammour.core.config import Settings
 from zammour.core.database import db, parse_database_url
 from zammour.core.error_handlers import register_error_handlers
-from zammour.core.events import create_client_manager, disable_socket_compression, socketio
+from zammour.core.events import create_client_manager, socketio
 from zammour.core.locales import get_request_locale
 from zammour.core.rate_limits import limiter
 from zammour.core.redis_client import create_connection_pool, create_redis_client
 from zammour.core.request_logging import assign_request_id, log_response
+from zammour.core.socket_gate import SocketGate
 from zammour.core.task_queue import create_celery
 from zammour.core.transactions import finish_request_transaction
 from zammour.tracking.sockets import register_location_handler
@@ -62,6 +64,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         client_manager=create_client_manager(settings.redis_url),
         transports=["websocket"],
         async_handlers=False,
+        json=json,  # The default builds a new decoder for each packet.
         max_http_buffer_size=settings.max_body_bytes,
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
@@ -69,8 +72,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_location_handler(app)
 
     proxy_count = settings.trusted_proxy_count
-    wsgi_app = disable_socket_compression(app.wsgi_app)
-    app.wsgi_app = ProxyFix(wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = ProxyFix(SocketGate(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
 
 

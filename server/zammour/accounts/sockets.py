@@ -1,11 +1,10 @@
 """Socket authentication. The client sends its session token as `auth.token`."""
 
 from contextlib import suppress
-from threading import Semaphore
 from typing import Any
 
 from flask import current_app, request
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import ConnectionRefusedError, join_room, leave_room
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 
@@ -18,19 +17,13 @@ from zammour.core.errors import UnauthorizedError
 from zammour.core.events import get_user_room, socketio
 from zammour.core.tokens import verify_token
 
-# In a reconnection storm, handshakes queue here. In the pool they would time out and start over.
-CONCURRENT_HANDSHAKE_COUNT = 10
-HANDSHAKE_QUEUE_TIMEOUT_SECONDS = 30
-
-handshake_semaphore = Semaphore(CONCURRENT_HANDSHAKE_COUNT)
-
 
 @socketio.on("connect")
 def handle_connect(auth: Any = None) -> None:
     """Any exception but ConnectionRefusedError would leave the client waiting for an answer."""
     socket_id = _get_socket_id()
-    if not handshake_semaphore.acquire(timeout=HANDSHAKE_QUEUE_TIMEOUT_SECONDS):
-        raise ConnectionRefusedError("service_unavailable")
+    # Each disconnection scans all rooms, and no event goes to a socket's own room.
+    leave_room(socket_id)
     try:
         session = _authenticate_socket(auth)
         db.session.add(SocketConnection(socket_id=socket_id, session_id=session.id))
@@ -39,8 +32,6 @@ def handle_connect(auth: Any = None) -> None:
         raise ConnectionRefusedError("unauthorized") from error
     except OUTAGE_ERRORS as error:
         raise ConnectionRefusedError("service_unavailable") from error
-    finally:
-        handshake_semaphore.release()
     socketio.server.save_session(socket_id, {"user_id": session.user_id})
     join_room(get_user_room(session.user_id))
 

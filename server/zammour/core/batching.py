@@ -3,8 +3,6 @@
 import threading
 import time
 from collections.abc import Callable
-from concurrent.futures import Future
-from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 
 from flask import Flask
@@ -17,10 +15,21 @@ ResultT = TypeVar("ResultT")
 BATCH_WINDOW_SECONDS = 0.01
 
 
-@dataclass
 class Batch(Generic[ItemT, ResultT]):
-    items: list[ItemT] = field(default_factory=list)
-    future: Future[ResultT] = field(default_factory=Future)
+    result: ResultT
+
+    def __init__(self) -> None:
+        self.items: list[ItemT] = []
+        self.error: Exception | None = None
+        # Held until the batch ends. Under gevent, waiting for a lock is cheaper than for a Future.
+        self.pending_lock = threading.Lock()
+        self.pending_lock.acquire()
+
+    def wait_for_result(self) -> ResultT:
+        with self.pending_lock:
+            if self.error:
+                raise self.error
+            return self.result
 
 
 class Batcher(Generic[ItemT, ResultT]):
@@ -50,14 +59,13 @@ class Batcher(Generic[ItemT, ResultT]):
             self._commit_batch(app, batch)
             with self._lock:
                 self._running_batch_count -= 1
-        return batch.future.result()
+        return batch.wait_for_result()
 
     def _commit_batch(self, app: Flask, batch: Batch[ItemT, ResultT]) -> None:
         try:
             with app.app_context():
-                result = self._process_items(batch.items)
+                batch.result = self._process_items(batch.items)
                 db.session.commit()
         except Exception as error:
-            batch.future.set_exception(error)
-        else:
-            batch.future.set_result(result)
+            batch.error = error
+        batch.pending_lock.release()

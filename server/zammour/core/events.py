@@ -1,9 +1,7 @@
 """Socket.IO events. A socket is in one room, its user's, which the server assigns."""
 
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID, uuid4
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask_socketio import SocketIO
 from socketio import RedisManager
@@ -22,18 +20,6 @@ def create_client_manager(redis_url: str) -> RedisManager:
     """Return the manager that relays events between processes."""
     options = {**REDIS_TIMEOUT_OPTIONS, "client_name": REDIS_CLIENT_NAME, "socket_keepalive": True}
     return RedisManager(redis_url, redis_options=options)
-
-
-def disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
-    """Ignore offers of permessage-deflate, whose zlib state takes about 100 KB per socket."""
-
-    def call_without_extensions(
-        environ: WSGIEnvironment, start_response: StartResponse
-    ) -> Iterable[bytes]:
-        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
-        return wsgi_app(environ, start_response)
-
-    return call_without_extensions
 
 
 def find_subscription_address() -> str | None:

@@ -19,7 +19,8 @@ from zammour.rides.models import DistanceSource, Ride, RideFix
 # A rider often boards or alights a short walk from the pin.
 ENDPOINT_ACCURACY_METERS = 200
 
-INSERT_FIXES_STATEMENT = insert(RideFix).on_conflict_do_nothing()
+# Without RETURNING, SQLAlchemy sends an ON CONFLICT statement once per row.
+INSERT_FIXES_STATEMENT = insert(RideFix).on_conflict_do_nothing().returning(RideFix.ride_id)
 
 
 def store_ride_fixes(fixes_by_ride_id: Mapping[UUID, Iterable[Fix]]) -> None:

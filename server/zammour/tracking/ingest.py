@@ -83,9 +83,10 @@ def _select_valid_fixes(fixes: Iterable[Fix], now_timestamp: float) -> list[Fix]
 def _relay_position(assignment: Assignment, track: Track) -> None:
     """Emit at once: the event refers to no row that the current transaction writes."""
     if assignment.watcher_id and assignment.tracked_route:
+        position = build_driver_position(track, assignment.tracked_route)
         payload = {
             "rideId": assignment.ride_id,
             "deliveryId": assignment.delivery_id,
-            **position_schema.dump(build_driver_position(track, assignment.tracked_route)),
+            **position_schema.dump(position._asdict()),
         }
         socketio.emit("driver:location", payload, to=get_user_room(assignment.watcher_id))

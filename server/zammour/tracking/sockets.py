@@ -10,12 +10,8 @@ from marshmallow import ValidationError
 
 from zammour.core.error_handlers import OUTAGE_ERRORS
 from zammour.core.events import socketio
-from zammour.pricing.fixes import Fix
+from zammour.tracking.fix_parsing import parse_fixes
 from zammour.tracking.ingest import submit_fixes
-from zammour.tracking.schemas import FixSchema, FixUploadSchema
-
-fix_schema = FixSchema()
-fix_upload_schema = FixUploadSchema()
 
 
 def register_location_handler(app: Flask) -> None:
@@ -24,7 +20,7 @@ def register_location_handler(app: Flask) -> None:
 
     def handle_location(socket_id: str, payload: Any = None, *_extra_arguments: Any) -> Any:
         try:
-            fixes = _parse_fixes(payload)
+            fixes = parse_fixes(payload)
             assignment = submit_fixes(app, server.get_session(socket_id)["user_id"], fixes)
         except ValidationError as error:
             return _build_refusal("invalid_input", f"Validation failed: {error.messages}")
@@ -35,12 +31,6 @@ def register_location_handler(app: Flask) -> None:
         return {"error": None}
 
     server.on("driver:location", handle_location)
-
-
-def _parse_fixes(payload: Any) -> list[Fix]:
-    if isinstance(payload, dict) and "locations" in payload:
-        return fix_upload_schema.load(payload)["locations"]
-    return [fix_schema.load(payload)]
 
 
 def _build_refusal(code: str, message: str) -> dict[str, Any]:

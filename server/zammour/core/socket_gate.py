@@ -1,0 +1,36 @@
+"""WSGI middleware that paces WebSocket upgrades and declines their compression."""
+
+import time
+from collections.abc import Iterable
+from threading import Lock
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+from werkzeug.exceptions import ServiceUnavailable
+
+SOCKET_PATH = "/socket.io/"
+UPGRADE_INTERVAL_SECONDS = 0.001
+# Well below the app's 10 s timeout, so that no work goes to a client that has given up.
+QUEUE_TIMEOUT_SECONDS = 6
+
+
+class SocketGate:
+    """Admits one upgrade per turn of the event loop, so a busy process admits fewer.
+
+    Thousands of handshakes that start together would all time out, and all start over.
+    """
+
+    def __init__(self, wsgi_app: WSGIApplication) -> None:
+        self._wsgi_app = wsgi_app
+        self._lock = Lock()
+
+    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        if environ["PATH_INFO"].startswith(SOCKET_PATH):
+            if not self._lock.acquire(timeout=QUEUE_TIMEOUT_SECONDS):
+                return ServiceUnavailable()(environ, start_response)
+            try:
+                time.sleep(UPGRADE_INTERVAL_SECONDS)
+            finally:
+                self._lock.release()
+            # The zlib state of permessage-deflate takes about 100 KB per socket.
+            environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return self._wsgi_app(environ, start_response)
