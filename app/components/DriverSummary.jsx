@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { describeVehicle } from "../utils/rideText";
 import { getFirstName } from "../utils/text";
 import Avatar from "./Avatar";
@@ -17,7 +18,7 @@ export default function DriverSummary({ driver }) {
       <Avatar name={driver.name} size={52} />
       <Column isFlexible>
         <PersonName name={getFirstName(driver.name) || t("trip:roles.driver")} />
-        <Row gap="tiny">
+        <Row gap="tiny" style={styles.details}>
           <Column>
             <Rating rating={driver.rating} />
           </Column>
@@ -31,3 +32,7 @@ export default function DriverSummary({ driver }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { alignItems: "flex-start" },
+});

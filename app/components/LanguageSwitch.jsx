@@ -27,5 +27,5 @@ export default function LanguageSwitch() {
 }
 
 const styles = StyleSheet.create({
-  control: { width: 136 },
+  control: { width: 116 },
 });

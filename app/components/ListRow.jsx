@@ -26,7 +26,7 @@ export default function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

@@ -37,7 +37,7 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: RADII.pill, backgroundColor: COLORS.control },
-  segment: { flex: 1, paddingHorizontal: SPACING.small },
+  segment: { flex: 1, paddingHorizontal: SPACING.tiny },
   thumb: {
     position: "absolute",
     inset: SPACING.tiny,

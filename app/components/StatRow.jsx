@@ -12,7 +12,7 @@ export default function StatRow({ stats }) {
       {stats.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={styles.separator} />}
-          <Column accessible isFlexible align="center">
+          <Column accessible isFlexible align="center" style={styles.stat}>
             <Text variant="caption" isCentered>
               {label}
             </Text>
@@ -32,12 +32,12 @@ export default function StatRow({ stats }) {
 
 const styles = StyleSheet.create({
   panel: {
-    // Keeps the values on one line when a label wraps.
-    alignItems: "flex-end",
     paddingHorizontal: SPACING.small,
     paddingVertical: SPACING.gap,
     borderRadius: RADII.card,
     backgroundColor: COLORS.panel,
   },
+  // Labels align at the top and values at the bottom, whichever of them wraps.
+  stat: { alignSelf: "stretch", justifyContent: "space-between" },
   separator: { width: 1, alignSelf: "stretch", backgroundColor: COLORS.border },
 });

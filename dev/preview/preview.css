@@ -6,3 +6,8 @@
 #root input::placeholder {
   overflow: visible;
 }
+
+/* A phone's multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}

@@ -1,6 +1,6 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useRequestCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import Button from "../../components/Button";
@@ -18,8 +18,12 @@ import { useCommand } from "../../hooks/useCommand";
 import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
 
+// On a shorter screen, the banner would push the phone field's error out of view.
+const MIN_HEIGHT_FOR_BANNER = 580;
+
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation("auth");
+  const { height, fontScale } = useWindowDimensions();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: "" } });
 
   const requestCode = useCommand(useRequestCodeMutation(), {
@@ -57,15 +61,17 @@ export default function SignInScreen({ navigation }) {
         </>
       }
     >
-      <GradientCard style={styles.banner}>
-        <Text variant="amount">{t("common:appName")}</Text>
-        <Row justify="space-between" style={styles.bannerBody}>
-          <Text variant="button" weight="medium">
-            {t("signIn.tagline")}
-          </Text>
-          <TukTukSide color="white" width={156} />
-        </Row>
-      </GradientCard>
+      {height / fontScale >= MIN_HEIGHT_FOR_BANNER && (
+        <GradientCard style={styles.banner}>
+          <Text variant="amount">{t("common:appName")}</Text>
+          <Row justify="space-between" style={styles.bannerBody}>
+            <Text variant="button" weight="medium">
+              {t("signIn.tagline")}
+            </Text>
+            <TukTukSide color="white" width={156} />
+          </Row>
+        </GradientCard>
+      )}
       <Column>
         <Text role="heading" variant="title">
           {t("signIn.title")}
