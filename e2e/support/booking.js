@@ -24,7 +24,8 @@ export async function pickDriver(page, driver) {
   const responsePromise = page.waitForResponse(
     (response) => response.url().endsWith("/rides") && response.request().method() === "POST",
   );
-  await findRow(page, driver.user.name).click();
+  const [firstName] = driver.user.name.split(" ");
+  await findRow(page, firstName).click();
   return (await responsePromise).json();
 }
 

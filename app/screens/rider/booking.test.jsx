@@ -34,7 +34,7 @@ async function openDriverPicker() {
   await pressText("Work");
   await screen.findByText("220,000");
   await pressText("Choose a driver");
-  await screen.findByText(DRIVER.name);
+  await screen.findByText("Karim");
 }
 
 beforeEach(() => {
@@ -164,7 +164,7 @@ describe("ride request", () => {
     harness.server.setRefusal("POST /rides", 503, "service_unavailable");
     await openDriverPicker();
 
-    await pressText(DRIVER.name);
+    await pressText("Karim");
     await pressText("Try again");
 
     await waitFor(() => expect(harness.server.getRequests("POST /rides")).toHaveLength(2));
@@ -177,7 +177,7 @@ describe("ride request", () => {
     harness.server.setRefusal("POST /rides", 409, "driver_unavailable");
     await openDriverPicker();
 
-    await pressText(DRIVER.name);
+    await pressText("Karim");
 
     expect(await screen.findByText(/Choose another one/)).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe("ride request", () => {
     await openDriverPicker();
     harness.server.setResponse("GET /rides/active", { ride: buildRiderRide("accepted") });
 
-    await pressText(DRIVER.name);
+    await pressText("Karim");
 
     expect(await screen.findByText("Your ride PIN")).toBeOnTheScreen();
   });

@@ -11,6 +11,7 @@ import Text from "../../../components/Text";
 import TukTukSide from "../../../components/art/TukTukSide";
 import { SPACING } from "../../../constants/theme";
 import { roundToMinutes } from "../../../utils/format";
+import { getFirstName } from "../../../utils/text";
 
 export default function DriverRow({ driver, isAvailable, isHighlighted, isRequested, onPress }) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export default function DriverRow({ driver, isAvailable, isHighlighted, isReques
         <TukTukSide color={driver.vehicleColour} width={66} />
         <Column isFlexible>
           <Row gap="small">
-            <PersonName name={driver.name} />
+            <PersonName name={getFirstName(driver.name)} />
             <Column>
               <Rating rating={driver.rating} />
             </Column>
