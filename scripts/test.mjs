@@ -13,7 +13,7 @@ requireProgram(CHROMIUM_PATH, "Chromium (or CHROMIUM_PATH)");
 
 const STEPS = [
   [runCommand, "node scripts/build-web.mjs"],
-  [runServerCommand, "ruff check && ruff format --check && lint-imports && mypy"],
+  [runServerCommand, "ruff check && ruff format --check && lint-imports --no-logo && mypy"],
   [runCommand, "node scripts/generate-api.mjs --check"],
   [runCommand, "npm run --silent lint"],
   [runServerCommand, "pytest --quiet --numprocesses=auto --maxprocesses=3"],
