@@ -11,6 +11,7 @@ import IconTile from "../../components/IconTile";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
 import { useCommand } from "../../hooks/useCommand";
+import { useServices } from "../../hooks/useServices";
 import { startSession } from "../../store/core/sessionThunks";
 import { getErrorMessage } from "../../utils/errors";
 import { formatPhone } from "../../utils/phone";
@@ -24,6 +25,8 @@ export default function CodeEntryScreen({ route }) {
   const dispatch = useDispatch();
   const [code, setCode] = useState("");
   const [refusal, setRefusal] = useState(null);
+  const { links } = useServices();
+  const supportPhone = refusal?.details?.supportPhone;
 
   const verifyCode = useCommand(useVerifyCodeMutation(), {
     onSuccess: (session) => dispatch(startSession(session)),
@@ -74,7 +77,16 @@ export default function CodeEntryScreen({ route }) {
           />
           <FieldError message={refusal && getErrorMessage(refusal)} isCentered />
         </Column>
-        <ResendControl phone={phone} initialSeconds={resendAfterSeconds} />
+        {supportPhone ? (
+          <Button
+            title={t("code.callSupport")}
+            icon="call"
+            variant="dark"
+            onPress={() => links.openDialer(supportPhone)}
+          />
+        ) : (
+          <ResendControl phone={phone} initialSeconds={resendAfterSeconds} />
+        )}
       </Column>
     </Screen>
   );

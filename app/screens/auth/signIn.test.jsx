@@ -59,3 +59,14 @@ test("a server failure offers a retry that sends the request again", async () =>
 
   await waitFor(() => expect(harness.server.getRequests("POST /auth/code")).toHaveLength(2));
 });
+
+test("a suspended user can call support", async () => {
+  harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", {
+    supportPhone: "+9611654321",
+  });
+  await enterCode("123456");
+
+  fireEvent.press(await screen.findByText("Call Zammour support"));
+
+  expect(harness.services.links.openDialer).toHaveBeenCalledWith("+9611654321");
+});

@@ -6,6 +6,7 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from zammour.core.adapters import CodeDeliveryError, get_adapters
 from zammour.core.clock import get_now
+from zammour.core.config import get_settings
 from zammour.core.database import db
 
 PHONE = "+96171654321"
@@ -139,3 +140,10 @@ def test_suspended_user_cannot_sign_in():
     create_user(phone=PHONE, suspended_at=get_now())
 
     assert get_error(verify_code(request_code())) == (403, "account_suspended")
+
+
+def test_suspended_user_receives_support_phone(monkeypatch):
+    monkeypatch.setattr(get_settings(), "support_phone", "+9611654321")
+    create_user(phone=PHONE, suspended_at=get_now())
+
+    assert verify_code(request_code()).json["error"]["details"] == {"supportPhone": "+9611654321"}

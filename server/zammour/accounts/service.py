@@ -9,6 +9,7 @@ from zammour.accounts.schemas import UserSchema
 from zammour.accounts.sessions import revoke_current_session
 from zammour.accounts.sign_in_codes import consume_code, send_code
 from zammour.core.access import Role
+from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import ForbiddenError, InvalidInputError
 from zammour.core.events import publish_event
@@ -37,7 +38,8 @@ def verify_sign_in_code(phone: str, code: str) -> User:
     consume_code(normalized_phone, code)
     user = ensure_account(normalized_phone)
     if user.suspended_at:
-        raise ForbiddenError("account_suspended", f"User {user.id} is suspended")
+        details = {"supportPhone": get_settings().support_phone}
+        raise ForbiddenError("account_suspended", f"User {user.id} is suspended", details)
     return user
 
 

@@ -31,6 +31,7 @@ class Settings(BaseSettings):
     codes_per_phone_per_hour: PositiveInt = 5
     sign_in_requests_per_ip_per_hour: PositiveInt = 1000
     session_lifetime_days: PositiveInt = 30
+    support_phone: str | None = Field(default=None, pattern=r"^\+\d{8,15}$")
 
     # Fares
     base_fare_lbp: NonNegativeInt = 50_000
