@@ -4,6 +4,7 @@ import { LAUNCH_OPTIONS } from "./scripts/chromium.mjs";
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },
