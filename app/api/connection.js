@@ -90,7 +90,7 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
 
     /** Starts watching connectivity and app state. Returns the function that stops it. */
     start() {
-      const unsubscribe = connectivity.subscribe(handleConnectivityChange);
+      const unsubscribe = connectivity.subscribeToStatus(handleConnectivityChange);
       const appStateSubscription = AppState.addEventListener("change", handleAppStateChange);
       return () => {
         unsubscribe();
@@ -116,7 +116,7 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
         const headers = { ...getAuthHeaders(), ...config.headers };
         const response = await httpClient.request({ ...config, headers });
         recordServerTime(response, sentAtMs);
-        if (!isOnline) connectivity.refresh();
+        if (!isOnline) connectivity.refreshStatus();
         // A response that arrives after sign-out must not reach the next user's state.
         if (token !== requestToken) return { error: { status: 401, code: "unauthorized" } };
         return { data: response.data };

@@ -9,7 +9,7 @@ let server, dispatch, connectivity, connection;
 beforeEach(async () => {
   server = await startScriptedServer();
   dispatch = jest.fn();
-  connectivity = { subscribe: jest.fn(), refresh: jest.fn() };
+  connectivity = { subscribeToStatus: jest.fn(), refreshStatus: jest.fn() };
   connection = createConnection({ apiUrl: server.url, connectivity }, dispatch);
   connection.setToken("token");
   await waitFor(() => expect(dispatch).toHaveBeenCalledWith(socketStatusChanged(true)));
@@ -59,7 +59,7 @@ describe("while reported offline", () => {
   beforeEach(() => {
     server.setResponse("GET /me", { name: "Maya" });
     connection.start();
-    connectivity.subscribe.mock.lastCall[0](false);
+    connectivity.subscribeToStatus.mock.lastCall[0](false);
   });
 
   test("a request in the foreground is refused at once", async () => {
@@ -77,6 +77,6 @@ describe("while reported offline", () => {
 
     await connection.sendRequest({ url: "/me" });
 
-    expect(connectivity.refresh).toHaveBeenCalledTimes(1);
+    expect(connectivity.refreshStatus).toHaveBeenCalledTimes(1);
   });
 });

@@ -4,7 +4,7 @@ import NetInfo from "@react-native-community/netinfo";
 export function createConnectivity(apiUrl) {
   return {
     /** Calls `onChange(isOnline)` now and after each check. Returns the unsubscribe function. */
-    subscribe(onChange) {
+    subscribeToStatus(onChange) {
       NetInfo.configure({
         useNativeReachability: false,
         reachabilityUrl: `${apiUrl}/health`,
@@ -22,6 +22,6 @@ export function createConnectivity(apiUrl) {
     },
 
     /** Checks now, without waiting for NetInfo's timer. */
-    refresh: () => NetInfo.refresh(),
+    refreshStatus: () => NetInfo.refresh(),
   };
 }

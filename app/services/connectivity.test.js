@@ -25,7 +25,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   globalThis.fetch = jest.fn(async () => ({ status: 200 }));
   connectivity = createConnectivity("https://zammour.example");
-  connectivity.subscribe((value) => (isOnline = value));
+  connectivity.subscribeToStatus((value) => (isOnline = value));
   await jest.advanceTimersByTimeAsync(0);
 });
 
@@ -62,11 +62,11 @@ test("a network that Android has not validated is online once our server answers
   expect(isOnline).toBe(true);
 });
 
-test("refresh ends the offline state without a timer", async () => {
+test("refreshStatus ends the offline state without a timer", async () => {
   await failChecks();
   fetch.mockResolvedValue({ status: 200 });
 
-  await connectivity.refresh();
+  await connectivity.refreshStatus();
 
   expect(isOnline).toBe(true);
 });

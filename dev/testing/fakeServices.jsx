@@ -16,12 +16,12 @@ function createFakeConnectivity() {
   let isOnline = true;
   let listener;
   return {
-    subscribe(onChange) {
+    subscribeToStatus(onChange) {
       listener = onChange;
       listener(isOnline);
       return () => (listener = undefined);
     },
-    refresh: () => listener?.(isOnline),
+    refreshStatus: () => listener?.(isOnline),
     setOnline(value) {
       isOnline = value;
       listener?.(isOnline);

@@ -1,4 +1,4 @@
-export function subscribe(onChange) {
+export function subscribeToStatus(onChange) {
   const controller = new AbortController();
   const reportStatus = () => onChange(navigator.onLine);
   window.addEventListener("online", reportStatus, { signal: controller.signal });
@@ -8,4 +8,4 @@ export function subscribe(onChange) {
 }
 
 /** The browser reports every change by itself. */
-export function refresh() {}
+export function refreshStatus() {}
