@@ -1,10 +1,10 @@
 import { withRide } from "../../components/withRide";
-import HistoryObserver from "./HistoryObserver";
-import LiveRideScreen from "./LiveRideScreen";
-import ReceiptScreen from "./ReceiptScreen";
-import RideDetailScreen from "./RideDetailScreen";
-import RideObserver from "./RideObserver";
-import RidesScreen from "./RidesScreen";
+import HistoryObserver from "./history/HistoryObserver";
+import RideDetailScreen from "./history/RideDetailScreen";
+import RidesScreen from "./history/RidesScreen";
+import LiveRideScreen from "./live/LiveRideScreen";
+import RideObserver from "./live/RideObserver";
+import ReceiptScreen from "./receipt/ReceiptScreen";
 
 export const drawerRoutes = [
   { name: "Rides", component: RidesScreen, icon: "time", titleKey: "trip:history.title" },

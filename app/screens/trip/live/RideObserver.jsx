@@ -1,11 +1,11 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { useGetActiveRideQuery } from "../../api/generated/endpoints";
-import { selectClockOffsetMs } from "../../store/core/clockSlice";
-import { selectIsForeground } from "../../store/core/connectionSlice";
-import { rideEndingSeen, selectCurrentRide } from "../../store/rides/ridesSlice";
-import { showToast } from "../../utils/toast";
+import { useGetActiveRideQuery } from "../../../api/generated/endpoints";
+import { selectClockOffsetMs } from "../../../store/core/clockSlice";
+import { selectIsForeground } from "../../../store/core/connectionSlice";
+import { rideEndingSeen, selectCurrentRide } from "../../../store/rides/ridesSlice";
+import { showToast } from "../../../utils/toast";
 import { buildRouteStack, getOutcomePresentation, getRideOutcome } from "./rideNavigation";
 
 /** Opens the rider's ride when it starts or the app restarts, and shows how it ended. */

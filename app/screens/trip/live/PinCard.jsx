@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import LeftToRightRow from "../../components/LeftToRightRow";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
-import { useCountdown } from "../../hooks/useCountdown";
-import { formatCountdown } from "../../utils/format";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import LeftToRightRow from "../../../components/LeftToRightRow";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { useCountdown } from "../../../hooks/useCountdown";
+import { formatCountdown } from "../../../utils/format";
 
 export default function PinCard({ ride }) {
   const { t } = useTranslation("trip");

@@ -1,4 +1,4 @@
-import { buildRiderRide } from "../../../dev/testing/rideFactories";
+import { buildRiderRide } from "../../../../dev/testing/rideFactories";
 import { getFareRule, listFareLines } from "./fareLines";
 
 const METERED_FARE = buildRiderRide("completed").fareBreakdown;

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { INPUT_RULES } from "../../api/generated/inputRules";
-import Column from "../../components/Column";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
-import { playSelectionHaptic } from "../../services/haptics";
+import { INPUT_RULES } from "../../../api/generated/inputRules";
+import Column from "../../../components/Column";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
+import { playSelectionHaptic } from "../../../services/haptics";
 
 const RATINGS = Array.from(
   { length: INPUT_RULES.rateRide.rating.maximum },

@@ -1,15 +1,15 @@
-import MapScreen from "../../components/MapScreen";
-import PositionAgeNotice from "../../components/PositionAgeNotice";
-import Skeleton from "../../components/Skeleton";
-import DriverMarker from "../../components/map/DriverMarker";
-import { isRideActive } from "../../utils/rides";
+import MapScreen from "../../../components/MapScreen";
+import PositionAgeNotice from "../../../components/PositionAgeNotice";
+import Skeleton from "../../../components/Skeleton";
+import DriverMarker from "../../../components/map/DriverMarker";
+import { isRideActive } from "../../../utils/rides";
+import RideRoute from "../RideRoute";
+import { getMapFocus } from "../mapFocus";
 import CancelRequestButton from "./CancelRequestButton";
 import PulsingVehicle from "./PulsingVehicle";
 import RequestStatus from "./RequestStatus";
 import RideActions from "./RideActions";
-import RideRoute from "./RideRoute";
 import RideStatus from "./RideStatus";
-import { getMapFocus } from "./mapFocus";
 import { useRidePolling } from "./useRidePolling";
 
 const HEADER = { navigationButton: "minimize" };

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useSelector } from "react-redux";
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import { selectActiveRide } from "../../store/rides/ridesSlice";
-import RideEndpoints from "./RideEndpoints";
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import { selectActiveRide } from "../../../store/rides/ridesSlice";
+import RideEndpoints from "../RideEndpoints";
 import RideHeadline from "./RideHeadline";
 
 function RideCard({ ride }) {

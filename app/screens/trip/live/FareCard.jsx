@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import Amount from "../../components/Amount";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import GradientCard from "../../components/GradientCard";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { formatCurrency } from "../../utils/format";
-import { getDriverName } from "../../utils/rideText";
+import Amount from "../../../components/Amount";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import GradientCard from "../../../components/GradientCard";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { formatCurrency } from "../../../utils/format";
+import { getDriverName } from "../../../utils/rideText";
 
 /** The estimate during the trip, and the amount to pay once the fare is fixed. */
 export default function FareCard({ ride }) {

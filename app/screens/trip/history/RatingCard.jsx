@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import StarRating from "./StarRating";
-import { useRideRating } from "./useRideRating";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import StarRating from "../receipt/StarRating";
+import { useRideRating } from "../receipt/useRideRating";
 
 export default function RatingCard({ ride }) {
   const { t } = useTranslation("trip");

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import Column from "../../components/Column";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { getLocalizedText } from "../../utils/format";
-import { getDriverName } from "../../utils/rideText";
-import { getRideStage } from "../../utils/rides";
+import Column from "../../../components/Column";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { getLocalizedText } from "../../../utils/format";
+import { getDriverName } from "../../../utils/rideText";
+import { getRideStage } from "../../../utils/rides";
 
 export default function StageHeading({ ride, trailing }) {
   const { t } = useTranslation("trip");

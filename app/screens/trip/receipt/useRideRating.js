@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useRateRideMutation } from "../../api/generated/endpoints";
-import { useCommand } from "../../hooks/useCommand";
-import { showToast } from "../../utils/toast";
+import { useRateRideMutation } from "../../../api/generated/endpoints";
+import { useCommand } from "../../../hooks/useCommand";
+import { showToast } from "../../../utils/toast";
 
 /** A ride is rated once, so the chosen stars stay on the phone until `sendRating`. */
 export function useRideRating(ride, onSent) {

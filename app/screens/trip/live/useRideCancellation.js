@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useCancelBookedRideMutation } from "../../api/generated/endpoints";
-import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
-import { getDriverName } from "../../utils/rideText";
+import { useCancelBookedRideMutation } from "../../../api/generated/endpoints";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
+import { getDriverName } from "../../../utils/rideText";
 
 /** `cancelRide` asks for confirmation first. */
 export function useRideCancellation(ride) {

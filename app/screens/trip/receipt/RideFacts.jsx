@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner";
-import StatRow from "../../components/StatRow";
-import Text from "../../components/Text";
-import { formatDuration, formatKilometers, formatNumber } from "../../utils/format";
+import Banner from "../../../components/Banner";
+import StatRow from "../../../components/StatRow";
+import Text from "../../../components/Text";
+import { formatDuration, formatKilometers, formatNumber } from "../../../utils/format";
 
 /** The billed distance, duration, estimate and points of a completed ride. */
 export default function RideFacts({ ride }) {

@@ -1,6 +1,6 @@
-import { i18n } from "../../locales/i18n";
-import { getDriverName } from "../../utils/rideText";
-import { getRideEndpoints, isRideActive } from "../../utils/rides";
+import { i18n } from "../../../locales/i18n";
+import { getDriverName } from "../../../utils/rideText";
+import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 
 // After this long, the rider is unlikely to be waiting at the same pickup.
 const MAX_REBOOKING_AGE_MS = 15 * 60_000;

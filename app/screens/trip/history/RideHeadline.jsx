@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import Badge from "../../components/Badge";
-import Column from "../../components/Column";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { useServerNow } from "../../hooks/useServerNow";
-import { formatDayAndTime } from "../../utils/dates";
-import { formatCurrency } from "../../utils/format";
+import Badge from "../../../components/Badge";
+import Column from "../../../components/Column";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDayAndTime } from "../../../utils/dates";
+import { formatCurrency } from "../../../utils/format";
 
 const STATUS_TONES = {
   active: "brand",

@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
-import { useRideHistory } from "../../hooks/useRideHistory";
-import { selectHasRole } from "../../store/core/sessionSlice";
+import { useRideHistory } from "../../../hooks/useRideHistory";
+import { selectHasRole } from "../../../store/core/sessionSlice";
 
 /** Keeps the ride history cached for offline use. */
 export default function HistoryObserver() {

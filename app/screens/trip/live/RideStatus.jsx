@@ -1,7 +1,7 @@
-import DriverSummary from "../../components/DriverSummary";
-import EtaTile from "../../components/EtaTile";
-import StepProgress from "../../components/StepProgress";
-import { getRideStage } from "../../utils/rides";
+import DriverSummary from "../../../components/DriverSummary";
+import EtaTile from "../../../components/EtaTile";
+import StepProgress from "../../../components/StepProgress";
+import { getRideStage } from "../../../utils/rides";
 import FareCard from "./FareCard";
 import PinCard from "./PinCard";
 import StageHeading from "./StageHeading";

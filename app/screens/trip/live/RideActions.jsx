@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useShareRideMutation } from "../../api/generated/endpoints";
-import Column from "../../components/Column";
-import Divider from "../../components/Divider";
-import Row from "../../components/Row";
-import UnreadBadge from "../../components/UnreadBadge";
-import { useCommand } from "../../hooks/useCommand";
-import { useServices } from "../../hooks/useServices";
-import { getDriverName } from "../../utils/rideText";
-import { isolateLeftToRight } from "../../utils/text";
+import { useShareRideMutation } from "../../../api/generated/endpoints";
+import Column from "../../../components/Column";
+import Divider from "../../../components/Divider";
+import Row from "../../../components/Row";
+import UnreadBadge from "../../../components/UnreadBadge";
+import { useCommand } from "../../../hooks/useCommand";
+import { useServices } from "../../../hooks/useServices";
+import { getDriverName } from "../../../utils/rideText";
+import { isolateLeftToRight } from "../../../utils/text";
 import RideAction from "./RideAction";
 import { useRideCancellation } from "./useRideCancellation";
 

@@ -6,8 +6,8 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import TukTukSide from "../../components/art/TukTukSide";
-import { COLORS, RADII, SHADOWS, SPACING } from "../../constants/theme";
+import TukTukSide from "../../../components/art/TukTukSide";
+import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme";
 
 const PULSE_DURATION_MS = 1800;
 const DISC_SIZE = 96;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import IconTile from "../../components/IconTile";
-import Spinner from "../../components/Spinner";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
-import { SPACING } from "../../constants/theme";
+import IconTile from "../../../components/IconTile";
+import Spinner from "../../../components/Spinner";
+import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
+import { SPACING } from "../../../constants/theme";
 
 const DISC_SIZE = 52;
 

@@ -1,14 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { setUpAppHarness } from "../../../dev/testing/appHarness";
-import { buildDriverPosition, buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
-import { publishRide, serveRide } from "../../../dev/testing/rideScripts";
-import Text from "../../components/Text";
-import { playHaptic } from "../../services/haptics";
+import { setUpAppHarness } from "../../../../dev/testing/appHarness";
+import {
+  buildDriverPosition,
+  buildRiderRide,
+  buildTime,
+} from "../../../../dev/testing/rideFactories";
+import { publishRide, serveRide } from "../../../../dev/testing/rideScripts";
+import Text from "../../../components/Text";
+import { playHaptic } from "../../../services/haptics";
 
-jest.mock("../../services/haptics");
-jest.mock("../../components/Text", () =>
-  jest.fn(jest.requireActual("../../components/Text").default),
+jest.mock("../../../services/haptics");
+jest.mock("../../../components/Text", () =>
+  jest.fn(jest.requireActual("../../../components/Text").default),
 );
 
 const harness = setUpAppHarness();

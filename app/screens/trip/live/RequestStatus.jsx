@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import Badge from "../../components/Badge";
-import Card from "../../components/Card";
-import DriverSummary from "../../components/DriverSummary";
-import ProgressBar from "../../components/ProgressBar";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { useConfig } from "../../hooks/useConfig";
-import { useCountdown } from "../../hooks/useCountdown";
-import { formatCountdown, formatCurrency } from "../../utils/format";
+import Badge from "../../../components/Badge";
+import Card from "../../../components/Card";
+import DriverSummary from "../../../components/DriverSummary";
+import ProgressBar from "../../../components/ProgressBar";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { useConfig } from "../../../hooks/useConfig";
+import { useCountdown } from "../../../hooks/useCountdown";
+import { formatCountdown, formatCurrency } from "../../../utils/format";
 import StageHeading from "./StageHeading";
 
 export default function RequestStatus({ ride }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import Divider from "../../components/Divider";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { formatCurrency, formatKilometers, formatNumber } from "../../utils/format";
+import Banner from "../../../components/Banner";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Divider from "../../../components/Divider";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { formatCurrency, formatKilometers, formatNumber } from "../../../utils/format";
 import { getFareRule, listFareLines } from "./fareLines";
 
 const RULE_BANNERS = {

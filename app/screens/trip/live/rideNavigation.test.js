@@ -1,4 +1,4 @@
-import { buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
+import { buildRiderRide, buildTime } from "../../../../dev/testing/rideFactories";
 import { buildRouteStack, getOutcomePresentation } from "./rideNavigation";
 
 function buildPresentation(stage, overrides) {

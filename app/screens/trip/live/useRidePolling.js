@@ -1,6 +1,6 @@
-import { api } from "../../api/generated/endpoints";
-import { useCountdown } from "../../hooks/useCountdown";
-import { useFallbackPolling } from "../../hooks/useFallbackPolling";
+import { api } from "../../../api/generated/endpoints";
+import { useCountdown } from "../../../hooks/useCountdown";
+import { useFallbackPolling } from "../../../hooks/useFallbackPolling";
 
 const POLLING_INTERVAL_MS = 5000;
 
