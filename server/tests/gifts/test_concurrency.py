@@ -3,15 +3,12 @@
 from collections import Counter
 from functools import partial
 
-from flask import current_app
-
 from dev.factories.gifts import GIFT_NAME, create_gift, create_reservation
 from dev.factories.points import create_member
 from dev.factories.stores import create_counter_staff
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
-from tests.helpers.concurrency import run_concurrently
-from zammour.core.database import db
+from tests.helpers.concurrency import prepare_transaction, run_concurrently
 from zammour.gifts.catalogue import update_gift
 from zammour.gifts.reservations import expire_reservation
 
@@ -31,17 +28,6 @@ def prepare_scan(reservation):
 
 def prepare_cancellation(reservation):
     return partial(create_client(reservation.user).post, f"/reservations/{reservation.id}/cancel")
-
-
-def prepare_transaction(function, *arguments):
-    app_context = current_app.app_context()
-
-    def call_and_commit():
-        with app_context:
-            function(*arguments)
-            db.session.commit()
-
-    return call_and_commit
 
 
 def advance_clock_and_expire(reservation_id):

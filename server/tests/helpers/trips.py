@@ -1,6 +1,7 @@
 """HTTP calls that the tests of rides, deliveries and tracking share."""
 
 from datetime import timedelta
+from functools import partial
 
 from dev.factories.accounts import create_user
 from dev.factories.rides import ACHRAFIEH, HAMRA
@@ -44,6 +45,10 @@ def build_ride_body(driver):
         "pickup": HAMRA._asdict(),
         "destination": ACHRAFIEH._asdict(),
     }
+
+
+def prepare_ride_request(rider, driver, **options):
+    return partial(create_client(rider).post, "/rides", json=build_ride_body(driver), **options)
 
 
 def request_ride(rider, driver, **fields):

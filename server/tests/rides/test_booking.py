@@ -1,4 +1,3 @@
-from functools import partial
 from math import ceil
 
 import pytest
@@ -10,7 +9,13 @@ from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.rows import count_rows
-from tests.helpers.trips import AIRPORT, build_ride_body, fetch_ride, request_ride, run_task
+from tests.helpers.trips import (
+    AIRPORT,
+    fetch_ride,
+    prepare_ride_request,
+    request_ride,
+    run_task,
+)
 from zammour.core.coordinates import Coordinate
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_location
@@ -23,10 +28,6 @@ DAMASCUS = Coordinate(33.5138, 36.2765)
 def request_estimate(pickup, destination):
     body = {"pickup": pickup._asdict(), "destination": destination._asdict()}
     return create_client(create_user()).post("/estimates", json=body)
-
-
-def prepare_request(rider, driver, **options):
-    return partial(create_client(rider).post, "/rides", json=build_ride_body(driver), **options)
 
 
 @pytest.mark.usefixtures("demo_map")
@@ -92,7 +93,7 @@ def test_second_active_ride_is_refused():
 def test_twenty_concurrent_riders_produce_one_offer():
     driver = create_online_driver(HAMRA)
 
-    responses = run_concurrently([prepare_request(create_user(), driver) for _ in range(20)])
+    responses = run_concurrently([prepare_ride_request(create_user(), driver) for _ in range(20)])
 
     assert sorted(response.status_code for response in responses) == [201] + [409] * 19
     assert (count_rows(Ride), count_rows(Offer)) == (1, 1)
@@ -102,7 +103,7 @@ def test_concurrent_requests_of_one_rider_create_one_ride():
     rider = create_user()
 
     responses = run_concurrently(
-        [prepare_request(rider, create_online_driver(HAMRA)) for _ in range(5)]
+        [prepare_ride_request(rider, create_online_driver(HAMRA)) for _ in range(5)]
     )
 
     assert sorted(response.status_code for response in responses) == [201] + [409] * 4
@@ -113,7 +114,7 @@ def test_retried_request_creates_one_ride():
     headers = {"Idempotency-Key": "tap-1"}
 
     responses = run_concurrently(
-        [prepare_request(rider, driver, headers=headers) for _ in range(3)]
+        [prepare_ride_request(rider, driver, headers=headers) for _ in range(3)]
     )
 
     assert len({response.json["id"] for response in responses}) == count_rows(Ride) == 1

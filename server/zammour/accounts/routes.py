@@ -13,7 +13,8 @@ from zammour.accounts.schemas import (
 )
 from zammour.accounts.sessions import issue_token
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
-from zammour.core.access import allow_anonymous, get_current_user, require_user
+from zammour.core.access import allow_anonymous, get_current_user, require_role, require_user
+from zammour.core.account_locks import LockMode
 from zammour.core.api import Blueprint
 from zammour.core.config import get_settings
 
@@ -45,7 +46,7 @@ def verify_code(body: dict[str, Any]) -> dict[str, Any]:
 
 
 @blueprint.post("/auth/sign-out")
-@require_user
+@require_role(None, lock_mode=LockMode.EXCLUSIVE)
 @blueprint.response(204)
 def sign_out() -> None:
     """Revoke the session token and clear the push token."""

@@ -9,6 +9,7 @@ from zammour.accounts.schemas import UserSchema
 from zammour.accounts.sessions import revoke_current_session
 from zammour.accounts.sign_in_codes import consume_code, send_code
 from zammour.core.access import Role
+from zammour.core.account_locks import LockMode, lock_account
 from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import ForbiddenError, InvalidInputError
@@ -35,6 +36,7 @@ def request_sign_in_code(phone: str) -> str:
 def verify_sign_in_code(phone: str, code: str) -> User:
     """Return the account of `phone`, created if it is new, when `code` is correct."""
     normalized_phone = normalize_phone(phone)
+    _lock_account_by_phone(normalized_phone)  # Before the code's row, which a deletion needs too.
     consume_code(normalized_phone, code)
     user = ensure_account(normalized_phone)
     if user.suspended_at:
@@ -67,7 +69,8 @@ def create_account(normalized_phone: str) -> User:
 
 
 def ensure_account(normalized_phone: str) -> User:
-    return find_user_by_phone(normalized_phone) or create_account(normalized_phone)
+    """Return the account of `normalized_phone`, created if needed, and delay its deletion."""
+    return _lock_account_by_phone(normalized_phone) or create_account(normalized_phone)
 
 
 def register_user(user: User, name: str, invite_code: str | None = None) -> User:
@@ -106,6 +109,15 @@ def revoke_role(user: User, role: Role) -> None:
 def publish_user(user: User) -> None:
     """Send the user's name, roles and points balance to their phones."""
     publish_event(user.id, "user:update", user_schema, user)
+
+
+def _lock_account_by_phone(normalized_phone: str) -> User | None:
+    user = find_user_by_phone(normalized_phone)
+    if user is None:
+        return None
+    lock_account(user.id, LockMode.SHARED)
+    db.session.refresh(user)
+    return None if user.deleted_at else user
 
 
 def _find_user_by_invite_code(invite_code: str) -> User | None:

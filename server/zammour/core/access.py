@@ -7,8 +7,9 @@ from functools import wraps
 from typing import Any
 from uuid import UUID
 
-from flask import current_app, g
+from flask import current_app, g, request
 
+from zammour.core.account_locks import LockMode, lock_account
 from zammour.core.errors import ForbiddenError
 from zammour.core.tokens import verify_request_token
 
@@ -50,13 +51,23 @@ def _load_user(session_id: UUID) -> Any:
     return current_app.extensions["user_loader"](session_id)
 
 
-def require_role(role: Role | None, load_user: UserLoader = _load_user) -> Callable[[View], View]:
-    """Require a valid Bearer token and, unless `role` is None, that role."""
+def require_role(
+    role: Role | None,
+    load_user: UserLoader = _load_user,
+    lock_mode: LockMode | None = LockMode.SHARED,
+) -> Callable[[View], View]:
+    """Require a valid Bearer token and, unless `role` is None, that role.
+
+    A request other than GET or HEAD holds the user's account lock in `lock_mode`.
+    """
 
     def decorate(view: View) -> View:
         @wraps(view)
         def authorize_request(*args: Any, **kwargs: Any) -> Any:
-            g.current_user = load_user(verify_request_token().session_id)
+            claims = verify_request_token()
+            if lock_mode and request.method not in ("GET", "HEAD"):
+                lock_account(claims.user_id, lock_mode)
+            g.current_user = load_user(claims.session_id)
             if role and role not in g.current_user.roles:
                 raise ForbiddenError("role_required", f"This call requires the {role} role")
             return view(*args, **kwargs)

@@ -6,6 +6,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from zammour.accounts.models import User
+from zammour.core.access import Role
+from zammour.core.account_locks import try_lock_account
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.database import db
@@ -44,7 +47,9 @@ def create_offer(
     ride_id: UUID | None = None,
     delivery_id: UUID | None = None,
 ) -> Offer | None:
-    """Return the new offer, or None when a concurrent offer to the driver won."""
+    """Return the new offer, or None if the driver has just got another one or lost access."""
+    if not (try_lock_account(driver_id) and _is_active_driver(driver_id)):
+        return None
     close_offer((Offer.driver_id == driver_id) & IS_OVERDUE, OfferState.EXPIRED)
     invalidate_assignment(driver_id)
     statement = insert(Offer).values(
@@ -82,6 +87,11 @@ def delete_closed_offers_before(cutoff: datetime) -> None:
     db.session.execute(
         delete(Offer).where(Offer.state.not_in(OPEN_OFFER_STATES), Offer.created_at < cutoff)
     )
+
+
+def _is_active_driver(user_id: UUID) -> bool:
+    is_active = User.roles.contains([Role.DRIVER]) & User.suspended_at.is_(None)
+    return db.session.scalars(select(is_active).where(User.id == user_id)).one()
 
 
 def _lock_open_offer(condition: ColumnElement[bool]) -> Offer | None:

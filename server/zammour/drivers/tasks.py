@@ -11,6 +11,12 @@ from zammour.drivers.models import DriverProfile
 PERSIST_INTERVAL_SECONDS = 60
 PERSIST_BATCH_SIZE = 100
 LIVE_POSITION_LIFETIME_SECONDS = 3_600
+# A deleted driver has no plate, but a fix that was in flight can leave a live position.
+PERSIST_STATEMENT = (
+    update(DriverProfile)
+    .where(DriverProfile.plate != "")
+    .execution_options(synchronize_session=False)
+)
 
 
 @register_periodic_task(PERSIST_INTERVAL_SECONDS)
@@ -30,7 +36,7 @@ def persist_last_positions() -> None:
     ]
     # Each batch commits, because accepting or ending a job waits for the profile's row lock.
     for offset in range(0, len(rows), PERSIST_BATCH_SIZE):
-        db.session.execute(update(DriverProfile), rows[offset : offset + PERSIST_BATCH_SIZE])
+        db.session.execute(PERSIST_STATEMENT, rows[offset : offset + PERSIST_BATCH_SIZE])
         db.session.commit()
 
 

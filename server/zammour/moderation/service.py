@@ -6,6 +6,7 @@ from zammour.accounts.models import User
 from zammour.accounts.service import grant_role, lock_user, revoke_role
 from zammour.accounts.sessions import revoke_user_sessions
 from zammour.core.access import Role
+from zammour.core.account_locks import LockMode, lock_account
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
@@ -26,7 +27,7 @@ from zammour.support.service import create_suspension_tickets
 
 def suspend_user(user_id: UUID, reviewer: User) -> User:
     """Sign the user out, cancel jobs that have not started, and open a ticket for the others."""
-    user = _get_existing_user(user_id)
+    user = _lock_existing_account(user_id)
     _require_other_account(user, reviewer)
     started_rides = cancel_unstarted_rides(user)
     started_orders = cancel_unstarted_deliveries(user)
@@ -41,13 +42,13 @@ def suspend_user(user_id: UUID, reviewer: User) -> User:
 
 
 def reinstate_user(user_id: UUID) -> User:
-    user = _get_existing_user(user_id)
+    user = _lock_existing_account(user_id)
     user.suspended_at = None
     return user
 
 
 def add_role(user_id: UUID, role: Role) -> User:
-    user = _get_existing_user(user_id)
+    user = _lock_existing_account(user_id)
     if role in (Role.STORE, Role.COUNTER):
         raise ConflictError("store_required", f"The {role} role is granted by assigning a store")
     if role == Role.DRIVER and db.session.get(DriverProfile, user.id) is None:
@@ -57,7 +58,7 @@ def add_role(user_id: UUID, role: Role) -> User:
 
 
 def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
-    user = _get_existing_user(user_id)
+    user = _lock_existing_account(user_id)
     match role:
         case Role.RIDER:
             raise ConflictError("rider_role_fixed", "Every account has the rider role")
@@ -76,7 +77,8 @@ def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
     return user
 
 
-def _get_existing_user(user_id: UUID) -> User:
+def _lock_existing_account(user_id: UUID) -> User:
+    lock_account(user_id, LockMode.EXCLUSIVE)
     user = get_row(User, User.id == user_id)
     if user.deleted_at:
         raise ConflictError("account_deleted", f"User {user.id} has deleted the account")

@@ -27,7 +27,10 @@ from zammour.support.models import Ticket
 
 
 def delete_account(user: User) -> None:
-    """Erase the user's personal data. The steps follow the lock order, so the user comes last."""
+    """Erase the user's personal data. The caller holds the exclusive account lock.
+
+    The steps follow the order of row locks, so the user's row comes last.
+    """
     _require_no_active_job(user)
     decline_pending_delivery(user)
 

@@ -1,4 +1,5 @@
-from zammour.core.access import get_current_user, require_user
+from zammour.core.access import get_current_user, require_role
+from zammour.core.account_locks import LockMode
 from zammour.core.api import Blueprint
 from zammour.privacy import deletion
 
@@ -6,7 +7,7 @@ blueprint = Blueprint("privacy", __name__)
 
 
 @blueprint.delete("/me")
-@require_user
+@require_role(None, lock_mode=LockMode.EXCLUSIVE)
 @blueprint.response(204)
 def delete_account() -> None:
     """Delete the account and its personal data. An active ride or delivery prevents it."""

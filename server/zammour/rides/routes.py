@@ -17,7 +17,7 @@ blueprint = Blueprint("rides", __name__)
 
 
 @blueprint.post("/estimates")
-@require_user
+@require_role(None, lock_mode=None)
 @blueprint.arguments(schemas.EstimateRequestSchema)
 @blueprint.response(200, schemas.EstimateSchema)
 def estimate_ride(body: dict[str, Any]) -> booking.Estimate:

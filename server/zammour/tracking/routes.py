@@ -30,7 +30,7 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 
 @blueprint.post("/driver/locations")
-@require_role(Role.DRIVER, load_user_in_batch)
+@require_role(Role.DRIVER, load_user_in_batch, lock_mode=None)
 @limiter.exempt
 @skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)
