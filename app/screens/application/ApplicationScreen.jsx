@@ -4,12 +4,12 @@ import { useGetCurrentApplicationQuery } from "../../api/generated/endpoints";
 import QueryContent from "../../components/QueryContent";
 import Screen from "../../components/Screen";
 import { selectApplication } from "../../store/application/applicationSlice";
-import ApprovedView from "./ApprovedView";
-import CorrectionsView from "./CorrectionsView";
-import DraftView from "./DraftView";
-import IntroductionView from "./IntroductionView";
-import RejectedView from "./RejectedView";
-import SubmittedView from "./SubmittedView";
+import ApprovedView from "./views/ApprovedView";
+import CorrectionsView from "./views/CorrectionsView";
+import DraftView from "./views/DraftView";
+import IntroductionView from "./views/IntroductionView";
+import RejectedView from "./views/RejectedView";
+import SubmittedView from "./views/SubmittedView";
 
 const VIEWS_BY_STATE = {
   draft: DraftView,

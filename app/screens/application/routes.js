@@ -1,6 +1,6 @@
 import ApplicationObserver from "./ApplicationObserver";
 import ApplicationScreen from "./ApplicationScreen";
-import PhotoScreen from "./PhotoScreen";
+import PhotoScreen from "./photos/PhotoScreen";
 
 export const stackRoutes = [
   { name: "Application", component: ApplicationScreen },

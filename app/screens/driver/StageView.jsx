@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import DoubleTapGuard from "./DoubleTapGuard";
+import DoubleTapGuard from "../../components/DoubleTapGuard";
 import StageMap from "./StageMap";
 import DeliveryPaymentActions from "./courier/DeliveryPaymentActions";
 import DeliveryPaymentPanel from "./courier/DeliveryPaymentPanel";

@@ -12,7 +12,7 @@ import { selectActiveRide } from "../../store/rides/ridesSlice";
 import CommonQuestions from "./CommonQuestions";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideCard from "./LeaveRideCard";
-import TicketForm from "./TicketForm";
+import TicketForm from "./tickets/TicketForm";
 
 export default function HelpScreen({ navigation, route }) {
   const { t } = useTranslation("help");

@@ -1,8 +1,8 @@
 import HelpScreen from "./HelpScreen";
-import NewTicketScreen from "./NewTicketScreen";
-import TicketListScreen from "./TicketListScreen";
-import TicketObserver from "./TicketObserver";
-import TicketScreen from "./TicketScreen";
+import NewTicketScreen from "./tickets/NewTicketScreen";
+import TicketListScreen from "./tickets/TicketListScreen";
+import TicketObserver from "./tickets/TicketObserver";
+import TicketScreen from "./tickets/TicketScreen";
 
 export const drawerRoutes = [
   { name: "Help", component: HelpScreen, icon: "help-buoy", titleKey: "help:title" },

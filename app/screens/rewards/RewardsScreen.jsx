@@ -9,8 +9,8 @@ import SegmentedControl from "../../components/SegmentedControl";
 import { SPACING } from "../../constants/theme";
 import { usePagedList } from "../../hooks/usePagedList";
 import { selectUser } from "../../store/core/sessionSlice";
-import GiftsTab from "./GiftsTab";
-import PointsTab from "./PointsTab";
+import GiftsTab from "./gifts/GiftsTab";
+import PointsTab from "./points/PointsTab";
 
 const TABS = ["points", "gifts"];
 

@@ -1,7 +1,7 @@
-import ReservationListScreen from "./ReservationListScreen";
-import ReservationScreen from "./ReservationScreen";
 import RewardsObserver from "./RewardsObserver";
 import RewardsScreen from "./RewardsScreen";
+import ReservationListScreen from "./reservations/ReservationListScreen";
+import ReservationScreen from "./reservations/ReservationScreen";
 
 export const drawerRoutes = [
   { name: "Rewards", component: RewardsScreen, icon: "gift", titleKey: "rewards:drawerTitle" },

@@ -1,0 +1,58 @@
+/** The form holds a date as the text `day/month/year`, any part of which may be unfinished. */
+import { normalizeDigits } from "../../../utils/text";
+
+export const DATE_PARTS = [
+  { name: "day", length: 2 },
+  { name: "month", length: 2 },
+  { name: "year", length: 4 },
+];
+
+const beirutDateFormat = new Intl.DateTimeFormat("en-GB", {
+  timeZone: "Asia/Beirut",
+  day: "2-digit",
+  month: "2-digit",
+  year: "numeric",
+});
+
+export function convertToDateText(isoDate) {
+  return isoDate ? isoDate.split("-").reverse().join("/") : "//";
+}
+
+/**
+ * Puts `input` into one part of `dateText`. A whole date, as when pasted, fills every part. Until
+ * the year is begun, excess digits carry over, because input can arrive before the focus moves.
+ */
+export function replaceDatePart(dateText, partIndex, input) {
+  const numbers = normalizeDigits(input).match(/\d+/g) ?? [];
+  let parts = dateText.split("/");
+  const isYearEmpty = parts.at(-1) === "";
+  if (numbers.length !== DATE_PARTS.length) parts[partIndex] = numbers.join("");
+  else parts = numbers[0].length === 4 ? numbers.reverse() : numbers;
+
+  let excessDigits = "";
+  for (const [index, { length }] of DATE_PARTS.entries()) {
+    const digits = parts[index] + excessDigits;
+    parts[index] = digits.slice(0, length);
+    excessDigits = isYearEmpty ? digits.slice(length) : "";
+  }
+  return parts.join("/");
+}
+
+/** Returns the date in ISO 8601, or null when it is unfinished or not in the calendar. */
+export function parseDateText(dateText) {
+  if (!/^\d{1,2}\/\d{1,2}\/\d{4}$/.test(dateText)) return null;
+  const [day, month, year] = dateText.split("/").map((part) => part.padStart(2, "0"));
+  const isoDate = `${year}-${month}-${day}`;
+  // Date.UTC carries an overflowing day or month into the next month or year.
+  return new Date(Date.UTC(year, month - 1, day)).toISOString().startsWith(isoDate)
+    ? isoDate
+    : null;
+}
+
+/** Counts whole years up to the date in Beirut, as the server does. */
+export function calculateAge(isoDate, nowMs) {
+  const [birthYear, birthMonth, birthDay] = isoDate.split("-").map(Number);
+  const [day, month, year] = beirutDateFormat.format(nowMs).split("/").map(Number);
+  const isBeforeBirthday = month < birthMonth || (month === birthMonth && day < birthDay);
+  return year - birthYear - (isBeforeBirthday ? 1 : 0);
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import Button from "../../../components/Button";
+import Screen from "../../../components/Screen";
+import Text from "../../../components/Text";
+import { selectApplication } from "../../../store/application/applicationSlice";
+import { isItemEditable } from "../items";
+import PhotoImage from "./PhotoImage";
+import PhotoSourceSheet from "./PhotoSourceSheet";
+import UploadStatus from "./UploadStatus";
+import ZoomableView from "./ZoomableView";
+
+export default function PhotoScreen({ route }) {
+  const { t } = useTranslation("application");
+  const { kind } = route.params;
+  const isEditable = isItemEditable(useSelector(selectApplication), kind);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Screen
+      header={{ title: t(`items.${kind}`) }}
+      footer={
+        isEditable && (
+          <Button
+            title={t("photos.retake")}
+            icon="camera"
+            variant="secondary"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+    >
+      <ZoomableView>
+        <PhotoImage kind={kind} allowDownscaling={false} />
+      </ZoomableView>
+      <Text variant="secondary" isCentered>
+        {t("photos.zoomHint")}
+      </Text>
+      <UploadStatus kind={kind} />
+      {isSheetOpen && <PhotoSourceSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import Button from "../../../components/Button";
+import Column from "../../../components/Column";
+import FieldError from "../../../components/FieldError";
+import Icon from "../../../components/Icon";
+import ListRow from "../../../components/ListRow";
+import Spinner from "../../../components/Spinner";
+import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { selectPhotoRefusal, selectPhotoStatus } from "../../../store/application/photoStatusSlice";
+import { PHOTO_ICONS } from "../items";
+import PhotoPreview from "./PhotoPreview";
+import PhotoSourceSheet from "./PhotoSourceSheet";
+import UploadStatus from "./UploadStatus";
+
+const ASPECT_RATIO = 16 / 10;
+
+/** A dashed slot that becomes the photo's preview, above the state of its upload. */
+export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
+  const { t } = useTranslation("application");
+  const status = useSelector((state) => selectPhotoStatus(state, kind));
+  const refusal = useSelector((state) => selectPhotoRefusal(state, kind));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isMissing = isMarkedWhenEmpty && status === "empty";
+
+  return (
+    <Column gap="small">
+      {status === "empty" && (
+        <ListRow
+          label={t("photos.addNamed", { item: t(`items.${kind}`) })}
+          icon={PHOTO_ICONS[kind]}
+          tone="brand"
+          title={t("photos.add")}
+          titleColor="brandText"
+          subtitle={t(`photoTips.${kind}`)}
+          trailing={<Icon name="add-circle" size={26} color="brand" />}
+          onPress={() => setIsSheetOpen(true)}
+          style={[styles.slot, isMissing && styles.missing]}
+        />
+      )}
+      {status === "preparing" && (
+        <View style={[styles.slot, styles.preparing]}>
+          <Spinner />
+        </View>
+      )}
+      {!["empty", "preparing"].includes(status) && (
+        <View>
+          <PhotoPreview kind={kind} aspectRatio={ASPECT_RATIO} />
+          <Button
+            title={t("photos.retake")}
+            label={t("photos.retakeNamed", { item: t(`items.${kind}`) })}
+            icon="camera"
+            variant="surface"
+            isCompact
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.retakeButton}
+          />
+        </View>
+      )}
+      <UploadStatus kind={kind} />
+      {isMissing && !refusal && <FieldError message={t("photos.missing")} />}
+      {isSheetOpen && <PhotoSourceSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    padding: SPACING.medium,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: COLORS.amber,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.brandFillLight,
+  },
+  missing: { borderColor: COLORS.danger },
+  preparing: { aspectRatio: ASPECT_RATIO, justifyContent: "center" },
+  retakeButton: {
+    position: "absolute",
+    end: SPACING.small,
+    bottom: SPACING.small,
+    boxShadow: SHADOWS.thumb,
+  },
+});

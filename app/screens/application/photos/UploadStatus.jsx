@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import Banner from "../../../components/Banner";
+import Button from "../../../components/Button";
+import Column from "../../../components/Column";
+import FieldError from "../../../components/FieldError";
+import Icon from "../../../components/Icon";
+import ProgressBar from "../../../components/ProgressBar";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { selectLocalPhotos } from "../../../store/application/applicationSlice";
+import {
+  selectPhotoRefusal,
+  selectPhotoStatus,
+  selectUploadFraction,
+  uploadsRetried,
+} from "../../../store/application/photoStatusSlice";
+import { selectIsOnline } from "../../../store/core/connectionSlice";
+import { getErrorMessage } from "../../../utils/errors";
+
+/** The upload state of the last photo that this phone added to the slot `kind`. */
+export default function UploadStatus({ kind }) {
+  const { t } = useTranslation("application");
+  const dispatch = useDispatch();
+  const status = useSelector((state) => selectPhotoStatus(state, kind));
+  const fraction = useSelector((state) => selectUploadFraction(state, kind));
+  const refusal = useSelector((state) => selectPhotoRefusal(state, kind));
+  const isLocal = kind in useSelector(selectLocalPhotos);
+  const isOnline = useSelector(selectIsOnline);
+  const progressText = t("photos.uploading", { percent: Math.round(fraction * 100) });
+
+  return (
+    <>
+      {refusal && <FieldError message={getErrorMessage(refusal)} />}
+      {status === "preparing" && <Text variant="secondary">{t("photos.preparing")}</Text>}
+      {status === "uploading" && (
+        <Column gap="tiny">
+          <ProgressBar fraction={fraction} label={progressText} />
+          <Text variant="secondary">{progressText}</Text>
+        </Column>
+      )}
+      {status === "failed" && !isOnline && (
+        <Banner icon="cloud-offline" message={t("photos.awaitingConnection")} />
+      )}
+      {status === "failed" && isOnline && (
+        <Banner
+          icon="cloud-offline"
+          message={t("photos.uploadFailed")}
+          action={
+            <Button
+              title={t("common:actions.retry")}
+              variant="surface"
+              isCompact
+              onPress={() => dispatch(uploadsRetried())}
+            />
+          }
+        />
+      )}
+      {status === "uploaded" && isLocal && !refusal && (
+        <Row gap="small">
+          <Icon name="checkmark-circle" size={16} color="successText" />
+          <Text variant="secondary" color="successText">
+            {t("photos.uploaded")}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import { useGetProfileQuery } from "../../../api/generated/endpoints";
+import Banner from "../../../components/Banner";
+import Button from "../../../components/Button";
+import Headline from "../../../components/Headline";
+import IconParagraph from "../../../components/IconParagraph";
+import Screen from "../../../components/Screen";
+import DrivingIllustration from "../../../components/art/DrivingIllustration";
+import { SIZES } from "../../../constants/theme";
+import { homeRouteSelected, selectHasRole } from "../../../store/core/sessionSlice";
+
+const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
+
+export default function ApprovedView({ application }) {
+  const { t } = useTranslation("application");
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  // The role is missing when its event was lost, or when a reviewer has since revoked it.
+  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
+  const { isFetching } = useGetProfileQuery(undefined, { skip: isDriver });
+
+  function openDriverHome() {
+    dispatch(homeRouteSelected("DriverHome"));
+    navigation.popTo("Menu", { screen: "DriverHome" });
+  }
+
+  const footer =
+    isDriver || isFetching ? (
+      <Button title={t("approved.start")} isLoading={!isDriver} onPress={openDriverHome} />
+    ) : (
+      <>
+        <Banner icon="information-circle" message={t("approved.roleMissing")} />
+        <Button title={t("help:form.title")} onPress={() => navigation.navigate("NewTicket")} />
+      </>
+    );
+
+  return (
+    <Screen header={{ title: t("title") }} footer={footer}>
+      <Headline
+        illustration={
+          <DrivingIllustration
+            color={application.fields.vehicleColour}
+            width={SIZES.heroIllustrationWidth}
+          />
+        }
+        title={t("approved.title")}
+        message={t("approved.message")}
+      />
+      {Object.entries(TIP_ICONS).map(([name, icon]) => (
+        <IconParagraph
+          key={name}
+          icon={icon}
+          title={t(`approved.${name}.title`)}
+          text={t(`approved.${name}.text`)}
+        />
+      ))}
+    </Screen>
+  );
+}

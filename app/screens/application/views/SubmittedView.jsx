@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import Divider from "../../../components/Divider";
+import Headline from "../../../components/Headline";
+import IconParagraph from "../../../components/IconParagraph";
+import Screen from "../../../components/Screen";
+import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDayAndTime } from "../../../utils/dates";
+import ApplicationSummary from "./ApplicationSummary";
+
+export default function SubmittedView({ application }) {
+  const { t } = useTranslation("application");
+  const nowMs = useServerNow();
+  // The summary downloads five photos, so it waits for a tap.
+  const [isSummaryShown, setIsSummaryShown] = useState(false);
+
+  return (
+    <Screen header={{ title: t("title") }}>
+      <Headline
+        illustration={<ClipboardIllustration mark="clock" />}
+        title={t("submitted.title")}
+        message={t("submitted.message")}
+      />
+      <Card>
+        <IconParagraph
+          icon="checkmark"
+          tone="success"
+          title={t("submitted.sent")}
+          text={formatDayAndTime(application.submittedAt, nowMs)}
+        />
+        <Divider />
+        <IconParagraph
+          icon="search"
+          title={t("submitted.reviewTitle")}
+          text={t("submitted.reviewText")}
+        />
+        <Divider />
+        <IconParagraph
+          icon="flag"
+          tone="neutral"
+          title={t("submitted.decisionTitle")}
+          text={t("submitted.decisionText")}
+        />
+      </Card>
+      {isSummaryShown ? (
+        <ApplicationSummary fields={application.fields} />
+      ) : (
+        <Button
+          title={t("submitted.showSummary")}
+          variant="secondary"
+          onPress={() => setIsSummaryShown(true)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useGetRideQuery } from "../../../api/generated/endpoints";
+import QueryContent from "../../../components/QueryContent";
+import Screen from "../../../components/Screen";
+import Text from "../../../components/Text";
+import { selectRide } from "../../../store/rides/ridesSlice";
+import TicketForm from "./TicketForm";
+
+export default function NewTicketScreen({ navigation, route }) {
+  const { t } = useTranslation("help");
+  const rideId = route.params?.rideId;
+  const ride = useSelector((state) => (rideId ? selectRide(state, rideId) : null));
+  const rideQuery = useGetRideQuery({ rideId }, { skip: ride !== undefined });
+
+  return (
+    <Screen header={{ title: t("form.title") }}>
+      <Text color="textSecondary">{t("form.introduction")}</Text>
+      <QueryContent query={{ ...rideQuery, currentData: ride }}>
+        {() => (
+          <TicketForm
+            initialRide={ride}
+            onSent={(ticket) => navigation.replace("Ticket", { ticketId: ticket.id })}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useListRidesQuery } from "../../../api/generated/endpoints";
+import Banner from "../../../components/Banner";
+import ModalSheet from "../../../components/ModalSheet";
+import QueryContent from "../../../components/QueryContent";
+import SegmentedControl from "../../../components/SegmentedControl";
+import Skeleton from "../../../components/Skeleton";
+import { selectHasRole } from "../../../store/core/sessionSlice";
+import RideRow from "./RideRow";
+
+const ROLES = ["driver", "rider"];
+
+/** Offers the newest page of rides. An older ride is attached from its own detail screen. */
+export default function RidePickerSheet({ onSelect, onClose }) {
+  const { t } = useTranslation("help");
+  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
+  const [role, setRole] = useState(isDriver ? "driver" : "rider");
+  const ridesQuery = useListRidesQuery({ role });
+
+  function renderRides({ items: rides }) {
+    if (rides.length === 0) {
+      return <Banner icon="navigate" tone="neutral" message={t("ridePicker.empty")} />;
+    }
+    return rides.map((ride) => (
+      <RideRow key={ride.id} ride={ride} onPress={() => onSelect(ride)} />
+    ));
+  }
+
+  return (
+    <ModalSheet title={t("ridePicker.title")} onClose={onClose}>
+      {isDriver && (
+        <SegmentedControl
+          label={t("ridePicker.title")}
+          options={ROLES.map((value) => ({ value, title: t(`ridePicker.${value}`) }))}
+          value={role}
+          onChange={setRole}
+        />
+      )}
+      <QueryContent query={ridesQuery} skeleton={<Skeleton rowCount={2} />} isCompact>
+        {renderRides}
+      </QueryContent>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import ListRow from "../../../components/ListRow";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDayAndTime } from "../../../utils/dates";
+import { getLocalizedText } from "../../../utils/format";
+
+export default function RideRow({ ride, ...rowProps }) {
+  const { t } = useTranslation("help");
+  const nowMs = useServerNow();
+  return (
+    <ListRow
+      icon="navigate"
+      tone="brand"
+      title={t("rideTo", { destination: getLocalizedText(ride.destinationName) })}
+      subtitle={formatDayAndTime(ride.createdAt, nowMs)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import Badge from "../../../components/Badge";
+import Row from "../../../components/Row";
+import { getTicketStatus } from "./tickets";
+
+const STATUS_TONES = { waiting: "warning", answered: "success", closed: "neutral" };
+
+export default function TicketBadges({ ticket }) {
+  const { t } = useTranslation("help");
+  const status = getTicketStatus(ticket);
+  return (
+    <Row gap="small">
+      <Badge title={t(`tickets.status.${status}`)} tone={STATUS_TONES[status]} />
+      {ticket.isUrgent && <Badge title={t("tickets.urgent")} tone="danger" />}
+    </Row>
+  );
+}

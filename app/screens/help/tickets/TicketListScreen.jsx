@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { PAGED_LISTS } from "../../../api/generated/pagedLists";
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import PagedList from "../../../components/PagedList";
+import Screen from "../../../components/Screen";
+import MailIllustration from "../../../components/art/MailIllustration";
+import { usePagedList } from "../../../hooks/usePagedList";
+import { useServerNow } from "../../../hooks/useServerNow";
+import TicketCard from "./TicketCard";
+
+export default function TicketListScreen({ navigation }) {
+  const { t } = useTranslation("help");
+  const tickets = usePagedList(PAGED_LISTS.listTickets);
+  const nowMs = useServerNow();
+
+  return (
+    <Screen
+      header={{ title: t("tickets.title") }}
+      isScrollable={false}
+      footer={<Button title={t("tickets.new")} onPress={() => navigation.navigate("NewTicket")} />}
+    >
+      <PagedList
+        list={tickets}
+        renderItem={({ item: ticket }) => (
+          <TicketCard
+            ticket={ticket}
+            nowMs={nowMs}
+            onPress={() => navigation.navigate("Ticket", { ticketId: ticket.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            illustration={<MailIllustration />}
+            title={t("tickets.emptyTitle")}
+            message={t("tickets.emptyMessage")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

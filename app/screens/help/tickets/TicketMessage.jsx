@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Card from "../../../components/Card";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { SPACING } from "../../../constants/theme";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDayAndTime } from "../../../utils/dates";
+import { isolateText } from "../../../utils/text";
+
+export default function TicketMessage({ text, createdAt, isOwn }) {
+  const { t } = useTranslation("help");
+  const nowMs = useServerNow();
+  return (
+    <Card
+      variant={isOwn ? "tinted" : "panel"}
+      style={[styles.message, isOwn ? styles.own : styles.reply]}
+    >
+      <Row justify="space-between">
+        <Text variant="secondary" weight="semiBold" color="brandTextStrong">
+          {t(isOwn ? "ticket.you" : "ticket.team")}
+        </Text>
+        <Text variant="caption">{formatDayAndTime(createdAt, nowMs)}</Text>
+      </Row>
+      <Text selectable>{isolateText(text)}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: SPACING.tiny },
+  own: { marginStart: SPACING.large },
+  reply: { marginEnd: SPACING.large },
+});

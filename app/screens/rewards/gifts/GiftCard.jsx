@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import GiftPicture from "../../../components/GiftPicture";
+import ProgressBar from "../../../components/ProgressBar";
+import Text from "../../../components/Text";
+import { OPACITY, SPACING } from "../../../constants/theme";
+import { formatPoints, getLocalizedText } from "../../../utils/format";
+import { joinDetails } from "../../../utils/text";
+
+function getProgressColor(gift, pointsBalance) {
+  if (gift.stock === 0) return "borderStrong";
+  return pointsBalance >= gift.costPoints ? "success" : "amber";
+}
+
+export default function GiftCard({ gift, pointsBalance, onPress }) {
+  const { t } = useTranslation("rewards");
+  const isInStock = gift.stock > 0;
+
+  return (
+    <Card testID={`gift-${gift.id}`} onPress={onPress} style={styles.card}>
+      <View style={!isInStock && styles.unavailable}>
+        <GiftPicture gift={gift} variant="cover" />
+      </View>
+      <Column gap="tiny" style={styles.details}>
+        <Column style={styles.description}>
+          <Text variant="label" numberOfLines={2}>
+            {getLocalizedText(gift.name)}
+          </Text>
+          {isInStock ? (
+            <Text variant="caption">
+              {joinDetails(
+                t("gift.stock", { count: gift.stock }),
+                t("gift.storeCount", { count: gift.pickupStores.length }),
+              )}
+            </Text>
+          ) : (
+            <Text variant="caption" weight="medium" color="dangerText">
+              {t("gift.outOfStock")}
+            </Text>
+          )}
+        </Column>
+        <Text variant="label" weight="bold" color={isInStock ? "brandText" : "textSecondary"}>
+          {formatPoints(gift.costPoints)}
+        </Text>
+        <ProgressBar
+          fraction={pointsBalance / gift.costPoints}
+          color={getProgressColor(gift, pointsBalance)}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed share keeps the last card of an odd count from filling its row.
+  card: { width: "48.2%", gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
+  unavailable: { opacity: OPACITY.disabled },
+  details: { flexGrow: 1, padding: SPACING.gap },
+  description: { flexGrow: 1 },
+});

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Column from "../../../components/Column";
+import GradientCard from "../../../components/GradientCard";
+import ProgressBar from "../../../components/ProgressBar";
+import Text from "../../../components/Text";
+import TukTukSide from "../../../components/art/TukTukSide";
+import { COLORS } from "../../../constants/theme";
+import { formatNumber, formatPoints, getLocalizedText } from "../../../utils/format";
+import { calculateMissingPoints, findNextGift } from "../rewardRules";
+
+export default function BalanceCard({ pointsBalance, gifts = [] }) {
+  const { t } = useTranslation("rewards");
+  const nextGift = findNextGift(gifts, pointsBalance);
+
+  return (
+    <GradientCard artwork={<TukTukSide color="white" width={116} />}>
+      <Column accessible>
+        <Text weight="medium">{t("balance.title")}</Text>
+        <Text testID="points-balance" variant="display" numberOfLines={1}>
+          {formatNumber(pointsBalance)}
+        </Text>
+      </Column>
+      {nextGift && (
+        <Column gap="small">
+          <ProgressBar
+            fraction={pointsBalance / nextGift.costPoints}
+            color="text"
+            style={styles.track}
+          />
+          <Text variant="secondary" weight="medium" color="text">
+            {t("balance.nextGift", {
+              gift: getLocalizedText(nextGift.name),
+              points: formatPoints(calculateMissingPoints(nextGift, pointsBalance)),
+            })}
+          </Text>
+        </Column>
+      )}
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { backgroundColor: COLORS.brandFillStrong },
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "../../../components/Button";
+import Column from "../../../components/Column";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { useConfig } from "../../../hooks/useConfig";
+import { useServices } from "../../../hooks/useServices";
+import { formatPoints } from "../../../utils/format";
+
+export default function InviteCard({ inviteCode }) {
+  const { t } = useTranslation("rewards");
+  const { referralPoints } = useConfig();
+  const { links } = useServices();
+
+  return (
+    <Row gap="small" style={styles.card}>
+      <Column isFlexible align="flex-start">
+        <Text variant="caption">{t("invite.title", { points: formatPoints(referralPoints) })}</Text>
+        <Text variant="figure" isLeftToRight selectable style={styles.code}>
+          {inviteCode}
+        </Text>
+      </Column>
+      <Button
+        title={t("invite.share")}
+        icon="share-social"
+        variant="dark"
+        isCompact
+        onPress={() => links.shareText(t("invite.message", { inviteCode }))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: SPACING.gap,
+    paddingStart: SPACING.medium,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: COLORS.brand,
+    borderRadius: RADII.card,
+  },
+  code: { letterSpacing: 3 },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import ListRow from "../../../components/ListRow";
+import Text from "../../../components/Text";
+import { SPACING } from "../../../constants/theme";
+import { formatDayAndTime } from "../../../utils/dates";
+import { formatNumber, getLocalizedText } from "../../../utils/format";
+
+const REASON_TILES = {
+  ride: { icon: "navigate", tone: "brand" },
+  referral: { icon: "people", tone: "success" },
+  gift_reserve: { icon: "gift", tone: "accent" },
+  gift_refund: { icon: "refresh", tone: "info" },
+};
+
+export default function LedgerRow({ entry, nowMs }) {
+  const { t } = useTranslation("rewards");
+  const subject = getLocalizedText(entry.subject);
+  const isCredit = entry.delta > 0;
+
+  return (
+    <ListRow
+      accessible
+      {...REASON_TILES[entry.reason]}
+      title={t(`ledger.reasons.${entry.reason}`, { subject, context: subject && "named" })}
+      subtitle={formatDayAndTime(entry.createdAt, nowMs)}
+      trailing={
+        <Text
+          variant="button"
+          weight="bold"
+          color={isCredit ? "successText" : "text"}
+          isLeftToRight
+        >
+          {(isCredit ? "+" : "−") + formatNumber(Math.abs(entry.delta))}
+        </Text>
+      }
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { COLORS } from "../../../constants/theme";
+import { formatDate } from "../../../utils/dates";
+import { getLocalizedText } from "../../../utils/format";
+
+/** A shortcut to the QR code of a reservation that can be collected. */
+export default function ReservationBanner({ reservation, onPress }) {
+  const { t } = useTranslation("rewards");
+  return (
+    <Card variant="panel" onPress={onPress} style={styles.banner}>
+      <Row>
+        <Icon name="qr-code" size={28} color="amber" />
+        <Column isFlexible>
+          <Text variant="label" color="textInverse" numberOfLines={2}>
+            {t("reservation.waiting", { gift: getLocalizedText(reservation.gift.name) })}
+          </Text>
+          <Text variant="caption" color="textInverseSecondary">
+            {t("reservation.collectBy", { date: formatDate(reservation.expiresAt) })}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={20} color="textInverse" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { backgroundColor: COLORS.surfaceInverse },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Divider from "../../../components/Divider";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { selectReservation } from "../../../store/rewards/reservationsSlice";
+import { formatDate } from "../../../utils/dates";
+import { getReservationState } from "../rewardRules";
+import ReservationSummary from "./ReservationSummary";
+
+export default function ReservationCard({ listedReservation, nowMs, onPress }) {
+  const { t } = useTranslation("rewards");
+  // Events update the snapshot, and not the list's pages.
+  const reservation =
+    useSelector((state) => selectReservation(state, listedReservation.id)) ?? listedReservation;
+  const state = getReservationState(reservation, nowMs);
+
+  return (
+    <Card onPress={onPress}>
+      <ReservationSummary reservation={reservation} state={state} />
+      <Divider />
+      <Row gap="small">
+        <Icon name="storefront-outline" size={16} color="textSecondary" />
+        <Column isFlexible>
+          <Text variant="caption" numberOfLines={2}>
+            {reservation.store.name}
+          </Text>
+        </Column>
+        <Text variant="caption" weight="medium" color="text">
+          {state === "reserved"
+            ? t("reservation.collectBy", { date: formatDate(reservation.expiresAt) })
+            : formatDate(reservation.collectedAt ?? reservation.createdAt)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { PAGED_LISTS } from "../../../api/generated/pagedLists";
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import PagedList from "../../../components/PagedList";
+import Screen from "../../../components/Screen";
+import VoucherIllustration from "../../../components/art/VoucherIllustration";
+import { usePagedList } from "../../../hooks/usePagedList";
+import { useServerNow } from "../../../hooks/useServerNow";
+import ReservationCard from "./ReservationCard";
+
+export default function ReservationListScreen({ navigation }) {
+  const { t } = useTranslation("rewards");
+  const nowMs = useServerNow();
+  const reservations = usePagedList(PAGED_LISTS.listReservations);
+
+  return (
+    <Screen header={{ title: t("reservations.title") }} background="panel" isScrollable={false}>
+      <PagedList
+        list={reservations}
+        renderItem={({ item }) => (
+          <ReservationCard
+            listedReservation={item}
+            nowMs={nowMs}
+            onPress={() => navigation.navigate("Reservation", { reservationId: item.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            illustration={<VoucherIllustration />}
+            title={t("reservations.emptyTitle")}
+            message={t("reservations.emptyMessage")}
+          >
+            <Button title={t("reservations.browse")} isCompact onPress={navigation.goBack} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { useGetReservationQuery } from "../../../api/generated/endpoints";
+import Button from "../../../components/Button";
+import QueryContent from "../../../components/QueryContent";
+import Screen from "../../../components/Screen";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { selectReservation } from "../../../store/rewards/reservationsSlice";
+import { getReservationState } from "../rewardRules";
+import CancelReservationButton from "./CancelReservationButton";
+import ReservationTicket from "./ReservationTicket";
+
+export default function ReservationScreen({ navigation, route }) {
+  const { t } = useTranslation("rewards");
+  const { reservationId } = route.params;
+  const nowMs = useServerNow();
+  const reservation = useSelector((state) => selectReservation(state, reservationId));
+  const query = useGetReservationQuery({ reservationId }, { skip: Boolean(reservation) });
+  const state = reservation && getReservationState(reservation, nowMs);
+
+  const footer =
+    state === "reserved" ? (
+      <CancelReservationButton reservation={reservation} />
+    ) : (
+      <Button title={t("common:actions.done")} onPress={navigation.goBack} />
+    );
+
+  return (
+    <Screen
+      header={{ title: t("reservation.title") }}
+      background="panel"
+      footer={reservation && footer}
+    >
+      <QueryContent query={{ ...query, currentData: reservation }}>
+        {() => <ReservationTicket reservation={reservation} state={state} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import Badge from "../../../components/Badge";
+import GiftPicture from "../../../components/GiftPicture";
+import ListRow from "../../../components/ListRow";
+import { formatPoints, getLocalizedText } from "../../../utils/format";
+
+const STATE_TONES = {
+  reserved: "success",
+  collected: "accent",
+  cancelled: "neutral",
+  expired: "warning",
+};
+
+export default function ReservationSummary({ reservation, state }) {
+  const { t } = useTranslation("rewards");
+  return (
+    <ListRow
+      leading={<GiftPicture gift={reservation.gift} />}
+      title={getLocalizedText(reservation.gift.name)}
+      subtitle={formatPoints(reservation.costPoints)}
+      trailing={<Badge title={t(`states.${state}`)} tone={STATE_TONES[state]} />}
+    />
+  );
+}
