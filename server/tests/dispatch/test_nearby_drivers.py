@@ -7,7 +7,7 @@ from tests.helpers.trips import list_nearby_drivers, move_south
 from zammour.accounts.service import revoke_role
 from zammour.core.access import Role
 from zammour.core.coordinates import Coordinate
-from zammour.drivers.service import take_driver_offline
+from zammour.drivers.service import add_driver_rating, take_driver_offline
 
 
 def test_nearby_drivers_are_sorted_by_eta():
@@ -15,6 +15,14 @@ def test_nearby_drivers_are_sorted_by_eta():
     create_online_driver(move_south(1_000), name="Near")
 
     assert [driver["name"] for driver in list_nearby_drivers()] == ["Near", "Far"]
+
+
+def test_nearby_driver_has_average_rating():
+    driver = create_online_driver(HAMRA)
+    for rating in (5, 4, 4):
+        add_driver_rating(driver.id, rating)
+
+    assert list_nearby_drivers()[0]["rating"] == 4.3
 
 
 def test_nearby_position_is_rounded():

@@ -31,10 +31,8 @@ def offer_order(order: DeliveryOrder) -> Offer | None:
     offer_counts = Counter(offer.driver_id for offer in earlier_offers)
     drivers = find_available_drivers(order.store.coordinate, {order.owner_id, *declined_ids})
     # The sort is stable, so the nearest of the least often asked drivers comes first.
-    for driver in sorted(drivers, key=lambda driver: offer_counts[driver.profile.user_id]):
-        offer = create_offer(
-            driver.profile.user_id, calculate_offer_deadline(), delivery_id=order.id
-        )
+    for driver in sorted(drivers, key=lambda driver: offer_counts[driver.id]):
+        offer = create_offer(driver.id, calculate_offer_deadline(), delivery_id=order.id)
         if offer:
             order.approach = find_route(driver.coordinate, order.store.coordinate)
             publish_job_request(build_delivery_request(order, offer))

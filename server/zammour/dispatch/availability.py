@@ -1,11 +1,10 @@
 """A driver is available when online, recently seen, and without an open offer."""
 
 from collections.abc import Collection, Sequence
-from typing import NamedTuple
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, bindparam, exists, func, select
-from sqlalchemy.orm import contains_eager
 
 from zammour.accounts.models import User
 from zammour.core.access import Role
@@ -16,13 +15,9 @@ from zammour.core.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
 from zammour.dispatch.offers import IS_OVERDUE
 from zammour.drivers.live_positions import filter_seen_drivers, find_nearest_driver_ids, load_tracks
-from zammour.drivers.models import DriverProfile, DriverStatus
-from zammour.geo.coverage import is_covered
-from zammour.geo.routing import estimate_durations
+from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour, calculate_rating
 
 MAX_NEARBY_DRIVERS = 20
-# Three decimals are about 100 m.
-PUBLIC_COORDINATE_DECIMALS = 3
 
 CANDIDATES = (
     func.unnest(bindparam("driver_ids", type_=ARRAY(Uuid)))
@@ -34,11 +29,17 @@ HAS_OPEN_OFFER = exists().where(
     Offer.state.in_(OPEN_OFFER_STATES),
     ~IS_OVERDUE,
 )
-AVAILABLE_PROFILES_STATEMENT = (
-    select(DriverProfile)
+AVAILABLE_DRIVERS_STATEMENT = (
+    select(
+        DriverProfile.user_id,
+        User.name,
+        DriverProfile.plate,
+        DriverProfile.vehicle_colour,
+        DriverProfile.rating_sum,
+        DriverProfile.rating_count,
+    )
     .join(CANDIDATES, CANDIDATES.c.driver_id == DriverProfile.user_id)
     .join(DriverProfile.user)
-    .options(contains_eager(DriverProfile.user))
     .where(
         DriverProfile.status == DriverStatus.ONLINE,
         User.roles.contains([Role.DRIVER]),
@@ -49,37 +50,15 @@ AVAILABLE_PROFILES_STATEMENT = (
 )
 
 
-class AvailableDriver(NamedTuple):
-    profile: DriverProfile
+@dataclass
+class AvailableDriver:
+    id: UUID
+    name: str | None
+    plate: str
+    vehicle_colour: VehicleColour
+    rating: float | None
     coordinate: Coordinate
     heading: int | None
-
-
-class NearbyDriver(NamedTuple):
-    profile: DriverProfile
-    lat: float
-    lng: float
-    heading: int | None
-    eta_seconds: int
-
-
-def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
-    """Return the drivers whom `rider` can request, by road ETA, with rounded positions."""
-    if not is_covered(pickup):
-        return []
-    drivers = find_available_drivers(pickup, excluded_ids={rider.id})
-    durations = estimate_durations([driver.coordinate for driver in drivers], pickup)
-    nearby_drivers = [
-        NearbyDriver(
-            profile=driver.profile,
-            lat=round(driver.coordinate.lat, PUBLIC_COORDINATE_DECIMALS),
-            lng=round(driver.coordinate.lng, PUBLIC_COORDINATE_DECIMALS),
-            heading=driver.heading,
-            eta_seconds=duration_seconds,
-        )
-        for driver, duration_seconds in zip(drivers, durations, strict=True)
-    ]
-    return sorted(nearby_drivers, key=lambda driver: driver.eta_seconds)
 
 
 def find_available_drivers(
@@ -113,10 +92,14 @@ def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDrive
     seen_ids = filter_seen_drivers(driver_ids, since_timestamp)
     if not seen_ids:
         return []
-    profiles = db.session.scalars(AVAILABLE_PROFILES_STATEMENT, {"driver_ids": seen_ids}).all()
-    tracks = load_tracks([profile.user_id for profile in profiles])
-    return [
-        AvailableDriver(profile, track.fix.coordinate, track.heading)
-        for profile in profiles
-        if (track := tracks.get(profile.user_id))
-    ]
+    rows = db.session.execute(AVAILABLE_DRIVERS_STATEMENT, {"driver_ids": seen_ids}).all()
+    tracks = load_tracks([row.user_id for row in rows])
+    drivers = []
+    for driver_id, name, plate, colour, rating_sum, rating_count in rows:
+        if track := tracks.get(driver_id):
+            rating = calculate_rating(rating_sum, rating_count)
+            coordinate, heading = track.fix.coordinate, track.heading
+            drivers.append(
+                AvailableDriver(driver_id, name, plate, colour, rating, coordinate, heading)
+            )
+    return drivers

@@ -3,7 +3,7 @@ from zammour.core.api import Blueprint
 from zammour.core.coordinates import Coordinate
 from zammour.core.pagination import Page
 from zammour.core.schemas import CoordinateSchema
-from zammour.dispatch import availability
+from zammour.dispatch import nearby_drivers
 from zammour.dispatch.schemas import NearbyDriverPageSchema
 
 blueprint = Blueprint("dispatch", __name__)
@@ -13,6 +13,6 @@ blueprint = Blueprint("dispatch", __name__)
 @require_user
 @blueprint.arguments(CoordinateSchema, location="query")
 @blueprint.response(200, NearbyDriverPageSchema)
-def list_nearby_drivers(pickup: Coordinate) -> Page[availability.NearbyDriver]:
+def list_nearby_drivers(pickup: Coordinate) -> Page[nearby_drivers.NearbyDriver]:
     """List up to 20 available drivers, by road ETA, with positions rounded to about 100 m."""
-    return Page(availability.list_nearby_drivers(get_current_user(), pickup))
+    return Page(nearby_drivers.list_nearby_drivers(get_current_user(), pickup))

@@ -16,7 +16,16 @@ TRACKS_KEY = "drivers:tracks"
 GEO_INDEX_KEY = "drivers:geo_index"
 
 # A search reads every driver within its radius, so a crowded area tries small radii first.
-RADIUS_FRACTIONS = (0.1, 0.33, 1)
+FIND_NEAREST_SCRIPT = """
+local lat, lng, radius_meters, count = unpack(ARGV)
+local driver_ids
+for _, fraction in ipairs({0.1, 0.33, 1}) do
+  driver_ids = redis.call('GEOSEARCH', KEYS[1], 'FROMLONLAT', lng, lat,
+    'BYRADIUS', radius_meters * fraction, 'm', 'ASC', 'COUNT', count)
+  if #driver_ids == tonumber(count) then break end
+end
+return driver_ids
+"""
 
 # Two server processes may write one driver's track at once. The one with the later fix wins.
 SAVE_TRACKS_SCRIPT = """
@@ -57,17 +66,8 @@ def load_tracks(driver_ids: Sequence[UUID]) -> dict[UUID, Track]:
 
 def find_nearest_driver_ids(centre: Coordinate, radius_meters: int, count: int) -> list[UUID]:
     """Return up to `count` drivers of any status, nearest first."""
-    for fraction in RADIUS_FRACTIONS:
-        members: Any = get_redis().geosearch(
-            GEO_INDEX_KEY,
-            latitude=centre.lat,
-            longitude=centre.lng,
-            radius=radius_meters * fraction,
-            sort="ASC",
-            count=count,
-        )
-        if len(members) == count:
-            break
+    arguments = map(str, (centre.lat, centre.lng, radius_meters, count))
+    members: Any = get_redis().eval(FIND_NEAREST_SCRIPT, 1, GEO_INDEX_KEY, *arguments)
     return list(map(UUID, members))
 
 

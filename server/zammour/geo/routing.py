@@ -11,7 +11,7 @@ from zammour.core.config import get_settings
 from zammour.core.coordinates import KMH_PER_METER_PER_SECOND, Coordinate, calculate_distance_meters
 from zammour.geo.projection import project_coordinates, unproject_points
 from zammour.geo.roads.graph import RoadGraph
-from zammour.geo.roads.network import RoadPath, RoadPosition
+from zammour.geo.roads.network import RoadPaths, RoadPosition
 from zammour.geo.roads.road_map import RoadMap, get_road_map
 from zammour.geo.roads.search import PathSearch
 from zammour.geo.roads.segment_index import find_road_positions
@@ -33,10 +33,10 @@ class SearchLimit(NamedTuple):
     cost_per_meter: float
 
 
-TIME_SEARCH_LIMIT = SearchLimit(base_cost=240, cost_per_meter=0.16)
+TIME_LIMIT = SearchLimit(base_cost=240, cost_per_meter=0.16)
 # Wider, because one of many origins usually has a detour.
-MANY_ORIGINS_SEARCH_LIMIT = SearchLimit(base_cost=400, cost_per_meter=0.16)
-DISTANCE_SEARCH_LIMIT = SearchLimit(base_cost=500, cost_per_meter=1.5)
+MANY_ORIGINS_TIME_LIMIT = SearchLimit(base_cost=400, cost_per_meter=0.16)
+DISTANCE_LIMIT = SearchLimit(base_cost=500, cost_per_meter=1.5)
 
 
 @dataclass(frozen=True)
@@ -47,62 +47,70 @@ class Route:
     is_approximate: bool
 
 
-class RoadTrip(NamedTuple):
-    """A path on the roads. The totals include the off-road legs to and from it."""
+class Totals(NamedTuple):
+    meters: int
+    seconds: int
+    is_approximate: bool
+
+
+class RoadTrips(NamedTuple):
+    """The trips from one start, by the index of their end. `paths` follows the order of `targets`.
+
+    `totals` includes the legs off the road, and omits an end whose straight line is more credible.
+    """
 
     source: RoadPosition
-    target: RoadPosition
-    path: RoadPath
-    total_meters: float
-    total_seconds: float
-    off_road_meters: float
+    targets: dict[int, RoadPosition]
+    paths: RoadPaths
+    totals: dict[int, Totals]
 
 
-def find_route(start: Coordinate, end: Coordinate, *, ignore_one_way: bool = False) -> Route:
-    """Return the fastest legal route, or with `ignore_one_way` the shortest one in metres."""
+def find_route(start: Coordinate, end: Coordinate) -> Route:
+    """Return the fastest legal route."""
     road_map = get_road_map()
-    if road_map is None:
-        return _build_straight_route(start, end)
-    if ignore_one_way:
-        [trip] = _find_trips(road_map, road_map.distance_graph, DISTANCE_SEARCH_LIMIT, start, [end])
+    trips = road_map and _find_trips(road_map, road_map.time_graph, TIME_LIMIT, start, [end])
+    if road_map and trips:
+        totals = trips.totals[0]
+        road_points = road_map.network.get_path_points(trips.paths)
+        points = np.concatenate(([trips.source.point], road_points, [trips.targets[0].point]))
+        path = _simplify_path(start, points, end)
     else:
-        [trip] = _find_trips(road_map, road_map.time_graph, TIME_SEARCH_LIMIT, start, [end])
-    if trip is None:
-        return _build_straight_route(start, end)
+        totals, path = _estimate_straight_totals(start, end), [start, end]
+    return Route(totals.meters, totals.seconds, path, totals.is_approximate)
 
-    start_point, end_point = project_coordinates([start, end])
-    road_points = road_map.network.get_path_points(trip.path)
-    line = shapely.linestrings(
-        np.vstack((start_point, trip.source.point, road_points, trip.target.point, end_point))
+
+def measure_shortest_distance(start: Coordinate, end: Coordinate) -> int:
+    """Return the metres of the shortest route, with every road two-way."""
+    road_map = get_road_map()
+    trips = road_map and _find_trips(
+        road_map, road_map.distance_graph, DISTANCE_LIMIT, start, [end]
     )
-    points = shapely.get_coordinates(line.simplify(PATH_TOLERANCE, preserve_topology=False))
-    return Route(
-        distance_meters=round(trip.total_meters),
-        duration_seconds=round(trip.total_seconds),
-        path=[start, *unproject_points(points[1:-1]), end],
-        is_approximate=trip.off_road_meters > trip.total_meters / 2,
-    )
+    return (trips.totals[0] if trips else _estimate_straight_totals(start, end)).meters
 
 
 def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -> list[int]:
     """Return the travel time in seconds from each of `origins` to `destination`."""
     road_map = get_road_map()
-    trips: list[RoadTrip | None] = [None] * len(origins)
-    if road_map and origins:
-        graph = road_map.reversed_time_graph
-        trips = _find_trips(road_map, graph, MANY_ORIGINS_SEARCH_LIMIT, destination, origins)
+    trips = road_map and _find_trips(
+        road_map, road_map.reversed_time_graph, MANY_ORIGINS_TIME_LIMIT, destination, origins
+    )
+    totals = trips.totals if trips else {}
     return [
-        round(trip.total_seconds)
-        if trip
-        else _build_straight_route(origin, destination).duration_seconds
-        for origin, trip in zip(origins, trips, strict=True)
+        (totals.get(index) or _estimate_straight_totals(origin, destination)).seconds
+        for index, origin in enumerate(origins)
     ]
 
 
-def _build_straight_route(start: Coordinate, end: Coordinate) -> Route:
+def _estimate_straight_totals(start: Coordinate, end: Coordinate) -> Totals:
     meters = calculate_distance_meters(start, end) * get_settings().off_road_distance_factor
-    seconds = meters / OFF_ROAD_METERS_PER_SECOND
-    return Route(round(meters), round(seconds), [start, end], is_approximate=True)
+    return Totals(round(meters), round(meters / OFF_ROAD_METERS_PER_SECOND), is_approximate=True)
+
+
+def _simplify_path(start: Coordinate, points: np.ndarray, end: Coordinate) -> list[Coordinate]:
+    start_point, end_point = project_coordinates([start, end])
+    line = shapely.linestrings(np.concatenate(([start_point], points, [end_point])))
+    kept_points = shapely.get_coordinates(line.simplify(PATH_TOLERANCE, preserve_topology=False))
+    return [start, *unproject_points(kept_points[1:-1]), end]
 
 
 def _find_trips(
@@ -111,30 +119,30 @@ def _find_trips(
     limit: SearchLimit,
     start: Coordinate,
     ends: Sequence[Coordinate],
-) -> list[RoadTrip | None]:
-    """Return the trip to each of `ends`, or None where the straight line is a better estimate."""
-    network = road_map.network
+) -> RoadTrips | None:
+    """Return the trips to `ends`, or None when the straight line is more credible for each."""
     points = project_coordinates([start, *ends])
-    source, *targets = find_road_positions(network, road_map.segment_index, points)
-    if source is None or not any(targets):
-        return [None] * len(ends)
+    source, *positions = find_road_positions(road_map.network, road_map.segment_index, points)
+    straight_meters = [calculate_distance_meters(start, end) for end in ends]
+    targets = {
+        index: target
+        for index, target in enumerate(positions)
+        if source and target and source.snap_meters + target.snap_meters < straight_meters[index]
+    }
+    if source is None or not targets:
+        return None
 
+    cost_limit = limit.base_cost + limit.cost_per_meter * max(straight_meters)
+    search = PathSearch(road_map.network, graph, source)
+    paths = search.find_paths(list(targets.values()), cost_limit)
     off_road_factor = get_settings().off_road_distance_factor
-    straight_distances = [calculate_distance_meters(start, end) for end in ends]
-    cost_limit = limit.base_cost + limit.cost_per_meter * max(straight_distances)
-    search = PathSearch(network, graph, source, cost_limit)
-
-    def find_trip(target: RoadPosition | None, straight_meters: float) -> RoadTrip | None:
-        if target is None or source.snap_meters + target.snap_meters >= straight_meters:
-            return None
-        path = search.find_path(target)
-        road_meters, road_seconds = network.measure_path(path)
-        off_road_meters = (source.snap_meters + target.snap_meters) * off_road_factor
-        total_meters = road_meters + off_road_meters
-        total_seconds = road_seconds + off_road_meters / OFF_ROAD_METERS_PER_SECOND
-        is_detour = total_meters > straight_meters * off_road_factor * MAX_DETOUR_RATIO
-        if is_detour and off_road_meters > UNMAPPED_AREA_METERS:
-            return None
-        return RoadTrip(source, target, path, total_meters, total_seconds, off_road_meters)
-
-    return list(map(find_trip, targets, straight_distances))
+    totals = {}
+    measurements = road_map.network.measure_paths(paths)
+    for index, (road_meters, road_seconds) in zip(targets, measurements, strict=True):
+        off_road_meters = (source.snap_meters + targets[index].snap_meters) * off_road_factor
+        meters = road_meters + off_road_meters
+        seconds = road_seconds + off_road_meters / OFF_ROAD_METERS_PER_SECOND
+        is_detour = meters > straight_meters[index] * off_road_factor * MAX_DETOUR_RATIO
+        if not (is_detour and off_road_meters > UNMAPPED_AREA_METERS):
+            totals[index] = Totals(round(meters), round(seconds), off_road_meters > road_meters)
+    return RoadTrips(source, targets, paths, totals) if totals else None

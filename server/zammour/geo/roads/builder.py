@@ -8,9 +8,9 @@ from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
 from zammour.core.coordinates import KMH_PER_METER_PER_SECOND
+from zammour.geo.arrays import expand_ranges
 from zammour.geo.extract import Extract, InvalidExtractError
 from zammour.geo.projection import calculate_ground_scale
-from zammour.geo.roads.arrays import expand_ranges
 from zammour.geo.roads.graph import build_road_graph
 from zammour.geo.roads.network import RoadNetwork
 from zammour.geo.roads.road_map import RoadMap

@@ -1,5 +1,6 @@
 """A weighted directed graph of junctions, in the sparse form that SciPy searches."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cached_property
 from threading import Lock
@@ -14,6 +15,24 @@ _source_lock = Lock()
 
 
 @dataclass(frozen=True)
+class SearchTree:
+    """Each vertex's least cost (infinite beyond the search's limit) and its predecessor."""
+
+    source_vertex: int
+    costs: np.ndarray
+    predecessors: np.ndarray
+
+    def trace_junctions(self, last_junction: int) -> list[int]:
+        """Return the junctions on the way to `last_junction`, in travel order."""
+        junctions = []
+        vertex = last_junction
+        while vertex != self.source_vertex:
+            junctions.append(vertex)
+            vertex = self.predecessors.item(vertex)
+        return junctions[::-1]
+
+
+@dataclass(frozen=True)
 class RoadGraph:
     """The last vertex is not a junction. It is the source of every search, and its two edges are
     set to the ends of the link on which the search starts.
@@ -21,7 +40,7 @@ class RoadGraph:
 
     # The forward and the backward cost per metre of each link; infinite where travel is illegal.
     link_cost_rates: np.ndarray
-    # Edges in compressed sparse row form.
+    # The edges that leave junction i are those from row_starts[i] up to row_starts[i + 1].
     row_starts: np.ndarray
     edge_heads: np.ndarray
     edge_costs: np.ndarray
@@ -38,21 +57,19 @@ class RoadGraph:
         shape = (self.source_vertex + 1, self.source_vertex + 1)
         return csr_array((self.edge_costs, self.edge_heads, self.row_starts), shape=shape)
 
-    def search_from(
-        self, junctions: list[int], initial_costs: list[float], cost_limit: float
-    ) -> tuple[np.ndarray, np.ndarray]:
-        """Return each vertex's least cost (infinite beyond `cost_limit`) and its predecessor."""
+    def search_from(self, initial_costs: Mapping[int, float], cost_limit: float) -> SearchTree:
+        """Search from the one or two junctions of `initial_costs`."""
         with _source_lock:
-            self.matrix.indices[-2:] = junctions
-            self.matrix.data[-2:] = initial_costs
-            return dijkstra(
+            self.matrix.indices[-2:] = list(initial_costs)
+            self.matrix.data[-2:] = list(initial_costs.values())
+            costs, predecessors = dijkstra(
                 self.matrix, indices=self.source_vertex, limit=cost_limit, return_predecessors=True
             )
+        return SearchTree(self.source_vertex, costs, predecessors)
 
-    def get_links(self, junctions: np.ndarray) -> np.ndarray:
-        """Return the link between each pair of consecutive `junctions`."""
-        keys = _calculate_edge_keys(junctions[:-1], junctions[1:])
-        return self.edge_links[self.edge_keys.searchsorted(keys)]
+    def get_links(self, tails: np.ndarray, heads: np.ndarray) -> np.ndarray:
+        """Return the link that leads from each junction of `tails` to that of `heads`."""
+        return self.edge_links[self.edge_keys.searchsorted(_calculate_edge_keys(tails, heads))]
 
 
 def build_road_graph(network: RoadNetwork, link_cost_rates: np.ndarray) -> RoadGraph:
@@ -68,12 +85,12 @@ def build_road_graph(network: RoadNetwork, link_cost_rates: np.ndarray) -> RoadG
     )
     edges = cost_order[first_indices]
 
-    junction_count = network.junction_count
-    row_starts = tails[edges].searchsorted(np.arange(junction_count + 1))
+    source_vertex = network.junction_count
+    row_starts = tails[edges].searchsorted(np.arange(source_vertex + 1))
     return RoadGraph(
         link_cost_rates=link_cost_rates.astype(np.float32),
         row_starts=np.append(row_starts, len(edges) + 2).astype(np.int32),
-        edge_heads=np.append(heads[edges], [junction_count, junction_count]).astype(np.int32),
+        edge_heads=np.append(heads[edges], [source_vertex, source_vertex]).astype(np.int32),
         edge_costs=np.append(costs[edges], [np.inf, np.inf]),
         edge_keys=keys,
         edge_links=links[edges].astype(np.int32),
@@ -81,4 +98,5 @@ def build_road_graph(network: RoadNetwork, link_cost_rates: np.ndarray) -> RoadG
 
 
 def _calculate_edge_keys(tails: np.ndarray, heads: np.ndarray) -> np.ndarray:
+    """Pack each pair of junctions into one integer, which sorts by tail and then by head."""
     return tails.astype(np.int64) << 32 | heads

@@ -1,11 +1,12 @@
-"""Everything that routing reads from one map version."""
+"""Everything that routing reads from one map version, stored as one file for each array."""
 
 from dataclasses import dataclass, fields
 from functools import lru_cache
 from pathlib import Path
 
+import numpy as np
+
 from zammour.geo.map_storage import get_map_directory
-from zammour.geo.roads.arrays import load_arrays, save_arrays
 from zammour.geo.roads.graph import RoadGraph
 from zammour.geo.roads.network import RoadNetwork
 from zammour.geo.roads.segment_index import SegmentIndex
@@ -26,8 +27,11 @@ class RoadMap:
 
 
 def save_road_map(road_map: RoadMap, map_directory: Path) -> None:
-    for field in fields(road_map):
-        save_arrays(getattr(road_map, field.name), map_directory / DIRECTORY_NAME / field.name)
+    for part_name, part in vars(road_map).items():
+        directory = map_directory / DIRECTORY_NAME / part_name
+        directory.mkdir(parents=True)
+        for field in fields(part):
+            np.save(directory / f"{field.name}.npy", getattr(part, field.name))
 
 
 def get_road_map() -> RoadMap | None:
@@ -39,9 +43,14 @@ def get_road_map() -> RoadMap | None:
 def _load_road_map(map_directory: Path) -> RoadMap:
     directory = map_directory / DIRECTORY_NAME
     return RoadMap(
-        network=load_arrays(RoadNetwork, directory / "network"),
-        segment_index=load_arrays(SegmentIndex, directory / "segment_index"),
-        time_graph=load_arrays(RoadGraph, directory / "time_graph"),
-        reversed_time_graph=load_arrays(RoadGraph, directory / "reversed_time_graph"),
-        distance_graph=load_arrays(RoadGraph, directory / "distance_graph"),
+        network=RoadNetwork(**_load_arrays(directory / "network")),
+        segment_index=SegmentIndex(**_load_arrays(directory / "segment_index")),
+        time_graph=RoadGraph(**_load_arrays(directory / "time_graph")),
+        reversed_time_graph=RoadGraph(**_load_arrays(directory / "reversed_time_graph")),
+        distance_graph=RoadGraph(**_load_arrays(directory / "distance_graph")),
     )
+
+
+def _load_arrays(directory: Path) -> dict[str, np.ndarray]:
+    """Memory-map the files copy-on-write: loading is instant, and processes share the pages."""
+    return {path.stem: np.asarray(np.load(path, mmap_mode="c")) for path in directory.glob("*.npy")}

@@ -1,12 +1,11 @@
 """Finds the nearest point on a road, with a grid that is used straight from its files."""
 
-from collections.abc import Iterator
 from dataclasses import dataclass
 
 import numpy as np
 
+from zammour.geo.arrays import expand_ranges
 from zammour.geo.projection import calculate_ground_scale
-from zammour.geo.roads.arrays import expand_ranges
 from zammour.geo.roads.network import RoadNetwork, RoadPosition
 
 # Lengths are in projected units, of about 0.83 m in Lebanon.
@@ -44,12 +43,31 @@ def find_road_positions(
     """Return the position nearest to each point, or None when no road is within about 5 km."""
     positions: list[RoadPosition | None] = [None] * len(points)
     for radius in SEARCH_RADII_CELLS:
-        pending_rows = np.flatnonzero([position is None for position in positions])
-        if len(pending_rows) == 0:
-            break
-        for row, position in _snap_points(network, index, points[pending_rows], radius):
-            positions[pending_rows[row]] = position
+        if pending_rows := [row for row, position in enumerate(positions) if position is None]:
+            for row, position in _snap_points(network, index, points[pending_rows], radius).items():
+                positions[pending_rows[row]] = position
     return positions
+
+
+def _snap_points(
+    network: RoadNetwork, index: SegmentIndex, points: np.ndarray, radius: int
+) -> dict[int, RoadPosition]:
+    """Return, by row, the nearest position of each point that has one within `radius` cells."""
+    segments, rows = _find_segments(index, points, radius)
+    fractions, displacements = _project_onto_segments(network, segments, points.take(rows, axis=0))
+    distances = np.hypot(displacements[:, 0], displacements[:, 1])
+    # Beyond this distance, a nearer segment could have its midpoint outside the searched cells.
+    nearest = _select_nearest(rows, distances, radius * CELL_SIZE - MAX_SEGMENT_LENGTH / 2)
+    segments, rows = segments[nearest], rows[nearest]
+
+    links = network.link_point_starts.searchsorted(segments, side="right") - 1
+    start_offsets = network.point_offsets[segments]
+    end_offsets = network.point_offsets[segments + 1]
+    offsets = start_offsets + fractions[nearest] * (end_offsets - start_offsets)
+    road_points = points[rows] + displacements[nearest]
+    meters = distances[nearest] * calculate_ground_scale(road_points[:, 1])
+    positions = map(RoadPosition, links.tolist(), offsets.tolist(), road_points, meters.tolist())
+    return dict(zip(rows.tolist(), positions, strict=True))
 
 
 def _find_segments(
@@ -57,38 +75,30 @@ def _find_segments(
 ) -> tuple[np.ndarray, np.ndarray]:
     """Return the segments within `radius` cells of each point, and that point's row."""
     grid_row_offsets = np.arange(-radius, radius + 1) * ROW_STRIDE
-    center_keys = np.add.outer(calculate_cell_keys(points), grid_row_offsets).ravel()
+    centre_keys = np.add.outer(calculate_cell_keys(points), grid_row_offsets).ravel()
     entries, range_indices = expand_ranges(
-        index.cell_keys.searchsorted(center_keys - radius),
-        index.cell_keys.searchsorted(center_keys + radius, side="right"),
+        index.cell_keys.searchsorted(centre_keys - radius),
+        index.cell_keys.searchsorted(centre_keys + radius, side="right"),
     )
     return index.segments[entries], range_indices // len(grid_row_offsets)
 
 
-def _snap_points(
-    network: RoadNetwork, index: SegmentIndex, points: np.ndarray, radius: int
-) -> Iterator[tuple[int, RoadPosition]]:
-    """Return the row and the nearest position of each point that has one within `radius` cells."""
-    segments, rows = _find_segments(index, points, radius)
-    starts = network.points[segments] - points[rows]
-    vectors = network.points[segments + 1] - network.points[segments]
+def _project_onto_segments(
+    network: RoadNetwork, segments: np.ndarray, points: np.ndarray
+) -> tuple[np.ndarray, np.ndarray]:
+    """Return where each segment is nearest to its point: as a fraction, and as a vector from it."""
+    starts = network.points.take(segments, axis=0)
+    vectors = network.points.take(segments + 1, axis=0) - starts
+    from_starts = points - starts
     # Two nodes at one location make a segment without length.
     squared_lengths = np.maximum(np.vecdot(vectors, vectors), 1e-9)
-    fractions = (-np.vecdot(starts, vectors) / squared_lengths).clip(0, 1)
-    displacements = starts + fractions[:, np.newaxis] * vectors
-    distances = np.hypot(*displacements.T)
+    fractions = (np.vecdot(from_starts, vectors) / squared_lengths).clip(0, 1)
+    return fractions, fractions[:, np.newaxis] * vectors - from_starts
 
-    # Beyond this distance, a nearer segment could have its midpoint outside the searched cells.
-    candidates = np.flatnonzero(distances <= radius * CELL_SIZE - MAX_SEGMENT_LENGTH / 2)
-    candidates = candidates[distances[candidates].argsort()]
-    found_rows, first_indices = np.unique(rows[candidates], return_index=True)
-    nearest = candidates[first_indices]
 
-    links = network.link_point_starts.searchsorted(segments[nearest], side="right") - 1
-    start_offsets = network.point_offsets[segments[nearest]]
-    end_offsets = network.point_offsets[segments[nearest] + 1]
-    offsets = start_offsets + fractions[nearest] * (end_offsets - start_offsets)
-    road_points = points[found_rows] + displacements[nearest]
-    meters = distances[nearest] * calculate_ground_scale(road_points[:, 1])
-    positions = map(RoadPosition, links.tolist(), offsets.tolist(), road_points, meters.tolist())
-    return zip(found_rows.tolist(), positions, strict=True)
+def _select_nearest(rows: np.ndarray, distances: np.ndarray, max_distance: float) -> np.ndarray:
+    """Return the index of each row's least distance, unless that exceeds `max_distance`."""
+    [candidates] = (distances <= max_distance).nonzero()
+    nearest_first = candidates[distances[candidates].argsort()]
+    _, first_indices = np.unique(rows[nearest_first], return_index=True)
+    return nearest_first[first_indices]

@@ -1,0 +1,38 @@
+"""What a rider sees of the available drivers before requesting one."""
+
+from dataclasses import dataclass
+
+from zammour.accounts.models import User
+from zammour.core.coordinates import Coordinate
+from zammour.dispatch.availability import AvailableDriver, find_available_drivers
+from zammour.geo.coverage import is_covered
+from zammour.geo.routing import estimate_durations
+
+# Three decimals are about 100 m.
+PUBLIC_COORDINATE_DECIMALS = 3
+
+
+@dataclass
+class NearbyDriver(AvailableDriver):
+    eta_seconds: int
+
+    @property
+    def lat(self) -> float:
+        return round(self.coordinate.lat, PUBLIC_COORDINATE_DECIMALS)
+
+    @property
+    def lng(self) -> float:
+        return round(self.coordinate.lng, PUBLIC_COORDINATE_DECIMALS)
+
+
+def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
+    """Return the drivers whom `rider` can request, by road ETA."""
+    if not is_covered(pickup):
+        return []
+    drivers = find_available_drivers(pickup, excluded_ids={rider.id})
+    durations = estimate_durations([driver.coordinate for driver in drivers], pickup)
+    nearby_drivers = [
+        NearbyDriver(**vars(driver), eta_seconds=duration_seconds)
+        for driver, duration_seconds in zip(drivers, durations, strict=True)
+    ]
+    return sorted(nearby_drivers, key=lambda driver: driver.eta_seconds)
