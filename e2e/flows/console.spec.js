@@ -112,7 +112,7 @@ test("a ticket's author receives the reply and sees it closed", async ({ api, op
   await page.getByLabel("Your reply").fill("The driver has your bag.");
   await tapButton(page, "Send reply");
   await expect(page.getByRole("status")).toHaveText("Reply sent.");
-  await tapButton(page, "Close ticket");
+  await confirmAction(page, "Close ticket");
 
   await expect(page.getByRole("status")).toHaveText("Ticket closed.");
   expect(await rider.get(`/tickets/${id}`)).toMatchObject({

@@ -1,4 +1,5 @@
 import {
+  confirmDialog,
   openConsole,
   replyToTicket,
   requestConsoleCode,
@@ -8,11 +9,6 @@ import { describeEachLanguage, test } from "../support/fixtures.js";
 import { generatePhone } from "../support/signIn.js";
 
 // The console's strings are in the server's catalogue, so these tests find controls by ID.
-
-async function confirmDialog(page) {
-  await page.getByRole("dialog").getByRole("button").last().click();
-  await page.getByRole("status").waitFor();
-}
 
 describeEachLanguage(() => {
   test("console sign-in screens", async ({ api, openPage, captureScreen }) => {
@@ -36,8 +32,8 @@ describeEachLanguage(() => {
     const page = await openConsole({ api, openPage }, `applications/${id}`);
     await captureScreen(page, "console-application");
 
-    await page.locator("#town-is_flagged").check();
-    await page.locator("#town-note").fill("Which village?");
+    await page.locator("[name=town-is_flagged]").check();
+    await page.locator("[name=town-note]").fill("Which village?");
     await captureScreen(page, "console-application-flagging");
 
     await page.locator(".request-changes").click();

@@ -31,6 +31,14 @@ export async function confirmAction(page, name) {
   await tapDialogButton(page, name);
 }
 
+/** Confirms the open dialog in either language, and waits for the notice of success. */
+export async function confirmDialog(page) {
+  const loadPromise = page.waitForEvent("load");
+  await page.getByRole("dialog").getByRole("button").last().click();
+  await loadPromise;
+  await page.getByRole("status").waitFor();
+}
+
 /** Flags one field or photo of the open application by its English label, and sends it back. */
 export async function requestChange(page, itemLabel, note) {
   const item = page.getByRole("group", { name: itemLabel });
@@ -43,10 +51,11 @@ export async function requestChange(page, itemLabel, note) {
 /** Answers the ticket that `consolePage` shows, in either language. */
 export async function replyToTicket(consolePage, reply) {
   await consolePage.locator("textarea").fill(reply);
-  await consolePage.locator("form:has(textarea) .button-primary").click();
+  await consolePage.locator(".button-primary[form=answer]").click();
   await consolePage.getByRole("status").waitFor();
 }
 
-export function closeTicket(consolePage) {
-  return consolePage.locator("button[name=closes_ticket]").click();
+export async function closeTicket(consolePage) {
+  await consolePage.locator("[data-dialog=close]").click();
+  await confirmDialog(consolePage);
 }

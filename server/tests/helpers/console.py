@@ -2,9 +2,11 @@ import re
 from html import unescape
 
 from flask import current_app
+from sqlalchemy import select
 
 from tests.helpers.clients import IsolatedClient
 from zammour.accounts.sessions import create_session
+from zammour.audit.models import AuditEntry
 from zammour.core.adapters import get_adapters
 from zammour.core.database import db
 from zammour.web.console.access import SESSION_ID_KEY
@@ -12,7 +14,7 @@ from zammour.web.console.access import SESSION_ID_KEY
 
 class ConsoleClient(IsolatedClient):
     def load_csrf_token(self):
-        page_text = self.get("/console/sign-in").text
+        page_text = self.get("/console/sign-in", follow_redirects=True).text
         self.csrf_token = re.search(r'name="csrf_token" value="([^"]+)"', page_text)[1]
 
     def submit_form(self, path, fields=None):
@@ -55,3 +57,12 @@ def get_listed_ids(client, path):
 
 def get_ids(rows):
     return [str(row.id) for row in rows]
+
+
+def get_form_action(response, path):
+    """Return the URL, with its query string, of the page's form that posts to `path`."""
+    return unescape(re.search(rf'action="({path}(\?[^"]*)?)"', response.text)[1])
+
+
+def list_audit_entries():
+    return db.session.scalars(select(AuditEntry).order_by(AuditEntry.created_at)).all()

@@ -20,6 +20,7 @@ def apply_filter(filter_name, value, language):
         ("format_money", 220_000, "ar", "220,000 ل.ل."),
         ("format_distance", 4_200, "ar", "4.2 كم"),
         ("format_phone", "+96170123456", "ar", "+961 70 123 456"),
+        ("format_time", SUMMER_NIGHT, "ar", "00:30"),
         ("format_datetime", SUMMER_NIGHT, "en", "5 Jul 2026 · 00:30"),
         ("format_datetime", SUMMER_NIGHT, "ar", "5 تموز 2026 · 00:30"),
     ],
@@ -28,7 +29,17 @@ def test_filter_formats_value(filter_name, value, language, expected_text):
     assert apply_filter(filter_name, value, language) == expected_text
 
 
-def test_arabic_relative_time_uses_western_digits():
-    past_time = get_now() - timedelta(minutes=5)
+@pytest.mark.parametrize(
+    ("elapsed_time", "language", "expected_text"),
+    [
+        (timedelta(seconds=5), "en", "Just now"),
+        (timedelta(minutes=55), "en", "55 minutes ago"),
+        (timedelta(minutes=110), "en", "1 hour ago"),
+        (timedelta(days=15), "en", "2 weeks ago"),
+        (timedelta(minutes=5), "ar", "قبل 5 دقائق"),
+    ],
+)
+def test_relative_time_has_largest_whole_unit(elapsed_time, language, expected_text):
+    past_time = get_now() - elapsed_time
 
-    assert apply_filter("format_relative_time", past_time, "ar") == "قبل 5 دقائق"
+    assert apply_filter("format_relative_time", past_time, language) == expected_text

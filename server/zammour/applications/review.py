@@ -8,7 +8,6 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from flask_babel import gettext
-from sqlalchemy import select
 
 from zammour.accounts.models import User
 from zammour.accounts.service import grant_role
@@ -18,22 +17,9 @@ from zammour.core.access import Role
 from zammour.core.adapters import PushPayload
 from zammour.core.clock import get_now
 from zammour.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from zammour.core.pagination import Cursor, Page, fetch_page
 from zammour.core.transactions import lock_row
 from zammour.drivers.service import create_driver_profile
 from zammour.push.service import enqueue_push
-
-
-def list_applications(state: ApplicationState, cursor: Cursor | None) -> Page[DriverApplication]:
-    """List the review queue oldest first, and decided applications newest first."""
-    return fetch_page(
-        select(DriverApplication).where(
-            DriverApplication.state == state, DriverApplication.submitted_at.is_not(None)
-        ),
-        cursor,
-        oldest_first=state == ApplicationState.SUBMITTED,
-        time_column_name="submitted_at",
-    )
 
 
 def approve_application(application_id: UUID, reviewer: User, version: int) -> DriverApplication:

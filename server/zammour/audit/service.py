@@ -1,14 +1,9 @@
 from collections.abc import Mapping
 from typing import Any
-from uuid import UUID
-
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
 
 from zammour.accounts.models import User
 from zammour.audit.models import AuditAction, AuditEntry
 from zammour.core.database import Entity
-from zammour.core.pagination import Cursor, Page, fetch_page
 from zammour.core.transactions import insert_row
 
 
@@ -40,14 +35,3 @@ def describe_changes(
         for key, previous_value in previous_values.items()
         if previous_value != values[key]
     }
-
-
-def list_audit_entries(
-    cursor: Cursor | None = None, affected_user_id: UUID | None = None
-) -> Page[AuditEntry]:
-    statement = select(AuditEntry).options(
-        joinedload(AuditEntry.actor), joinedload(AuditEntry.affected_user)
-    )
-    if affected_user_id:
-        statement = statement.where(AuditEntry.affected_user_id == affected_user_id)
-    return fetch_page(statement, cursor)

@@ -7,13 +7,12 @@ from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import Select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, select, tuple_
 
-from zammour.core.database import Entity, db
+from zammour.core.database import db
 from zammour.core.schemas import Schema
 
 ItemT = TypeVar("ItemT")
-EntityT = TypeVar("EntityT", bound=Entity)
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -54,28 +53,54 @@ class PageSchema(Schema):
     next_cursor = fields.String(required=True, allow_none=True)
 
 
-def fetch_page(
-    statement: Select[EntityT],
-    cursor: Cursor | None = None,
-    limit: int = DEFAULT_PAGE_SIZE,
-    *,
-    oldest_first: bool = False,
-    time_column_name: str = "created_at",
-) -> Page[EntityT]:
-    """Return up to `limit` rows of `statement` that follow `cursor`, newest first by default."""
-    model = statement.column_descriptions[0]["entity"]
-    time_column = getattr(model, time_column_name)
-    sort_key = tuple_(time_column, model.id)
-    if cursor:
-        statement = statement.where(sort_key > cursor if oldest_first else sort_key < cursor)
-    if oldest_first:
-        statement = statement.order_by(time_column, model.id)
-    else:
-        statement = statement.order_by(time_column.desc(), model.id.desc())
+class PagedQuery:
+    """The pages of `statement`, newest first by default.
 
-    rows = db.session.scalars(statement.limit(limit + 1)).all()
-    if len(rows) <= limit:
-        return Page(rows)
-    last_row = rows[limit - 1]
-    time_text = getattr(last_row, time_column_name).astimezone(UTC).strftime(CURSOR_TIME_FORMAT)
-    return Page(rows[:limit], f"{time_text}_{last_row.id.hex}")
+    `statement` selects one model, or columns that include the first model's time and ID. Build it
+    once, with bind parameters, because building a statement costs as much as executing it.
+    `rank` is an expression of the first model that orders the rows before their time does.
+    """
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        *,
+        oldest_first: bool = False,
+        time_column_name: str = "created_at",
+        rank: ColumnElement[Any] | None = None,
+    ) -> None:
+        first_column, *other_columns = statement.column_descriptions
+        model = first_column["entity"]
+        columns = [getattr(model, time_column_name), model.id]
+        cursor_id = bindparam("cursor_id", type_=model.id.type)
+        cursor_values: list[ColumnElement[Any]] = [bindparam("cursor_time"), cursor_id]
+        if rank is not None:
+            cursor_rank = select(rank).where(model.id == cursor_id).correlate(None)
+            columns.insert(0, rank)
+            cursor_values.insert(0, cursor_rank.scalar_subquery())
+        sort_key, cursor = tuple_(*columns), tuple_(*cursor_values)
+        order = columns if oldest_first else [column.desc() for column in columns]
+
+        self._has_columns = bool(other_columns)
+        self._time_column_name = time_column_name
+        self._first_statement = statement.order_by(*order).limit(bindparam("row_limit"))
+        self._next_statement = self._first_statement.where(
+            sort_key > cursor if oldest_first else sort_key < cursor
+        )
+
+    def fetch_page(
+        self, cursor: Cursor | None = None, limit: int = DEFAULT_PAGE_SIZE, **parameters: Any
+    ) -> Page[Any]:
+        """Return up to `limit` rows that follow `cursor`."""
+        parameters["row_limit"] = limit + 1
+        if cursor:
+            parameters["cursor_time"], parameters["cursor_id"] = cursor
+        statement = self._next_statement if cursor else self._first_statement
+        result = db.session.execute(statement, parameters)
+        rows = result.all() if self._has_columns else result.scalars().all()
+
+        if len(rows) <= limit:
+            return Page(rows)
+        last_row = rows[limit - 1]
+        last_time = getattr(last_row, self._time_column_name).astimezone(UTC)
+        return Page(rows[:limit], f"{last_time:{CURSOR_TIME_FORMAT}}_{last_row.id.hex}")

@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.pagination import PageSchema
 from zammour.core.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.serializers import Items
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryState, FailureReason
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
@@ -114,4 +115,4 @@ class ActiveDeliveryPageSchema(PageSchema):
 
 
 class FinishedDeliveryPageSchema(PageSchema):
-    items = fields.List(fields.Nested(DeliverySummarySchema), required=True)
+    items = Items(DeliverySummarySchema)

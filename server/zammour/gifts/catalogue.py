@@ -82,10 +82,15 @@ def update_gift(
     gift.stores = _get_stores(store_ids)
     gift.is_listed = is_listed
     if picture:
-        if gift.picture_path:
-            delete_photo(gift.picture_path)
+        remove_picture(gift)
         gift.picture_path = save_photo(picture, PICTURE_DIRECTORY_NAME)
     return gift
+
+
+def remove_picture(gift: Gift) -> None:
+    if gift.picture_path:
+        delete_photo(gift.picture_path)
+        gift.picture_path = None
 
 
 def _get_stores(store_ids: Collection[UUID]) -> list[Store]:

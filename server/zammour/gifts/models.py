@@ -52,6 +52,10 @@ gift_stores = Table(
 )
 
 
+def build_picture_url(gift_id: UUID, picture_path: str | None) -> str | None:
+    return picture_path and f"/gifts/{gift_id}/pictures/{get_photo_version(picture_path)}"
+
+
 class Gift(Entity):
     __tablename__ = "gifts"
     __table_args__ = (
@@ -80,9 +84,7 @@ class Gift(Entity):
 
     @property
     def picture_url(self) -> str | None:
-        if self.picture_path is None:
-            return None
-        return f"/gifts/{self.id}/pictures/{get_photo_version(self.picture_path)}"
+        return build_picture_url(self.id, self.picture_path)
 
 
 class Reservation(StateMachine, Entity):

@@ -1,14 +1,16 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from zammour.accounts.models import User
 from zammour.core.clock import get_now
 from zammour.core.database import db
-from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.pagination import Cursor, Page, PagedQuery
 from zammour.core.transactions import get_row
 from zammour.gifts.models import Reservation, ReservationState
+
+RESERVATIONS_QUERY = PagedQuery(select(Reservation).filter_by(user_id=bindparam("user_id")))
 
 
 def get_reservation(reservation_id: UUID, user: User) -> Reservation:
@@ -16,7 +18,7 @@ def get_reservation(reservation_id: UUID, user: User) -> Reservation:
 
 
 def list_reservations(user: User, cursor: Cursor | None, limit: int) -> Page[Reservation]:
-    return fetch_page(select(Reservation).where(Reservation.user_id == user.id), cursor, limit)
+    return RESERVATIONS_QUERY.fetch_page(cursor, limit, user_id=user.id)
 
 
 def list_active_reservations(user: User) -> Sequence[Reservation]:

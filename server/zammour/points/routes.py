@@ -4,7 +4,6 @@ from zammour.core.access import get_current_user, require_user
 from zammour.core.api import Blueprint
 from zammour.core.pagination import Page, PageQuerySchema
 from zammour.points import service
-from zammour.points.models import PointsEntry
 from zammour.points.schemas import PointsEntryPageSchema
 
 blueprint = Blueprint("points", __name__)
@@ -14,6 +13,6 @@ blueprint = Blueprint("points", __name__)
 @require_user
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, PointsEntryPageSchema)
-def list_points_entries(query: dict[str, Any]) -> Page[PointsEntry]:
+def list_points_entries(query: dict[str, Any]) -> Page[Any]:
     """List the user's ledger, newest first."""
     return service.list_entries(get_current_user(), **query)

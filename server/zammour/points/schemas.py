@@ -2,6 +2,7 @@ from marshmallow import fields
 
 from zammour.core.pagination import PageSchema
 from zammour.core.schemas import LocalizedTextSchema, Schema
+from zammour.core.serializers import Items
 from zammour.points.models import PointsReason
 
 
@@ -16,4 +17,4 @@ class PointsEntrySchema(Schema):
 
 
 class PointsEntryPageSchema(PageSchema):
-    items = fields.List(fields.Nested(PointsEntrySchema), required=True)
+    items = Items(PointsEntrySchema)

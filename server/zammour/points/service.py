@@ -1,7 +1,7 @@
 import hmac
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import Row, bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.accounts.models import User
@@ -10,9 +10,21 @@ from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.locales import LocalizedText
-from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.pagination import Cursor, Page, PagedQuery
 from zammour.core.transactions import insert_row
 from zammour.points.models import PointsEntry, PointsReason, ReferredPhone
+
+LEDGER_QUERY = PagedQuery(
+    select(
+        PointsEntry.id,
+        PointsEntry.user_id,
+        PointsEntry.delta,
+        PointsEntry.reason,
+        PointsEntry.ref_id,
+        PointsEntry.subject,
+        PointsEntry.created_at,
+    ).where(PointsEntry.user_id == bindparam("user_id"))
+)
 
 
 def calculate_ride_points(fare_lbp: int) -> int:
@@ -59,8 +71,8 @@ def append_entry(
     )
 
 
-def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[PointsEntry]:
-    return fetch_page(select(PointsEntry).where(PointsEntry.user_id == user.id), cursor, limit)
+def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[Row]:
+    return LEDGER_QUERY.fetch_page(cursor, limit, user_id=user.id)
 
 
 def erase_entry_subjects(user_id: UUID) -> None:

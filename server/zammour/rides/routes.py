@@ -39,7 +39,7 @@ def create_ride(body: dict[str, Any]) -> Ride:
 @require_user
 @blueprint.arguments(schemas.RideHistoryQuerySchema, location="query")
 @blueprint.response(200, schemas.RidePageSchema)
-def list_rides(query: dict[str, Any]) -> Page[Ride]:
+def list_rides(query: dict[str, Any]) -> Page[Any]:
     """List the caller's accepted rides as a rider or as a driver, newest first."""
     return queries.list_ride_history(get_current_user(), **query)
 

@@ -2,6 +2,7 @@ from marshmallow import fields, validate
 
 from zammour.core.pagination import PageQuerySchema, PageSchema
 from zammour.core.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.serializers import Items
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState
@@ -116,7 +117,7 @@ class ActiveRideSchema(Schema):
 
 
 class RidePageSchema(PageSchema):
-    items = fields.List(fields.Nested(RideSummarySchema), required=True)
+    items = Items(RideSummarySchema)
 
 
 class ShareLinkSchema(Schema):

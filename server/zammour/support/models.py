@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -44,7 +44,14 @@ class Ticket(StateMachine, Entity):
     __tablename__ = "tickets"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "state", "is_urgent", "created_at", "id"),
+        Index(None, "state", "created_at", "id"),
+        Index(
+            "ix_tickets_open",
+            text("(NOT is_urgent)"),
+            "created_at",
+            "id",
+            postgresql_where=text("state = 'open'"),
+        ),
     )
 
     TRANSITIONS = TICKET_TRANSITIONS

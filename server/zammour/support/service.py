@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from flask_babel import gettext
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
@@ -12,7 +12,7 @@ from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.events import publish_event
-from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.pagination import Cursor, Page, PagedQuery
 from zammour.core.transactions import get_row, insert_row, lock_row
 from zammour.deliveries.models import DeliveryOrder
 from zammour.push.service import enqueue_push
@@ -23,6 +23,15 @@ from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
 from zammour.support.schemas import TicketSchema
 
 MAX_OPEN_TICKETS = 20
+
+USER_TICKETS_QUERY = PagedQuery(
+    select(Ticket)
+    .where(Ticket.user_id == bindparam("user_id"), Ticket.is_visible_to_user)
+    .options(
+        joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
+        selectinload(Ticket.replies),
+    )
+)
 
 ticket_schema = TicketSchema()
 
@@ -80,15 +89,7 @@ def get_ticket(ticket_id: UUID, user: User) -> Ticket:
 
 
 def list_tickets(user: User, cursor: Cursor | None, limit: int) -> Page[Ticket]:
-    statement = (
-        select(Ticket)
-        .where(_build_visibility_condition(user))
-        .options(
-            joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
-            selectinload(Ticket.replies),
-        )
-    )
-    return fetch_page(statement, cursor, limit)
+    return USER_TICKETS_QUERY.fetch_page(cursor, limit, user_id=user.id)
 
 
 def _build_visibility_condition(user: User) -> ColumnElement[bool]:

@@ -1,17 +1,25 @@
 """Jinja filters. Each follows the request's language and uses Western digits."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
+from zoneinfo import ZoneInfo
 
 import phonenumbers
 from babel import dates
-from flask_babel import gettext
 
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.locales import Locale, get_request_locale
+from zammour.pricing.fares import METERS_PER_KM
+from zammour.web.messages import gettext
 
 # ar_LB has the month names that Lebanon uses.
 DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
+MONTH_NAMES = {
+    locale: dict(dates.get_month_names("abbreviated", locale=date_locale))
+    for locale, date_locale in DATE_LOCALES.items()
+}
+RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=1))
 
 
 def format_number(number: int) -> str:
@@ -23,29 +31,44 @@ def format_money(amount_lbp: int) -> str:
 
 
 def format_distance(distance_meters: int) -> str:
-    return gettext("%(distance)s km", distance=f"{distance_meters / 1000:.1f}")
+    distance = f"{distance_meters / METERS_PER_KM:.1f}"
+    return gettext("%(distance)s km", distance=distance)
 
 
+# A console list is rendered again for each item that the reviewer opens.
+@lru_cache(maxsize=256)
 def format_phone(e164_phone: str) -> str:
     number = phonenumbers.parse(e164_phone)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
-def format_datetime(value: datetime, pattern: str = "d MMM y · HH:mm") -> str:
-    """Format `value` in the country's time zone."""
-    time_zone = dates.get_timezone(get_settings().time_zone)
-    return dates.format_datetime(value, pattern, time_zone, _get_date_locale())
+def format_time(value: datetime) -> str:
+    return f"{_convert_to_local_time(value):%H:%M}"
+
+
+def format_datetime(value: datetime) -> str:
+    time = _convert_to_local_time(value)
+    month_name = MONTH_NAMES[get_request_locale()][time.month]
+    return f"{time.day} {month_name} {time.year} · {time.hour:02}:{time.minute:02}"
 
 
 def format_relative_time(past_time: datetime) -> str:
     elapsed_time = get_now() - past_time
-    if elapsed_time < timedelta(minutes=1):
-        return gettext("Just now")
-    return dates.format_timedelta(-elapsed_time, add_direction=True, locale=_get_date_locale())
+    for unit in RELATIVE_TIME_UNITS:
+        if elapsed_time >= unit:
+            return _format_elapsed_time(elapsed_time // unit, unit, get_request_locale())
+    return gettext("Just now")
 
 
-def _get_date_locale() -> str:
-    return DATE_LOCALES[get_request_locale()]
+def _convert_to_local_time(value: datetime) -> datetime:
+    return value.astimezone(ZoneInfo(get_settings().time_zone))
+
+
+@lru_cache(maxsize=1024)
+def _format_elapsed_time(unit_count: int, unit: timedelta, locale: Locale) -> str:
+    return dates.format_timedelta(
+        -unit_count * unit, threshold=1, add_direction=True, locale=DATE_LOCALES[locale]
+    )
 
 
 TEMPLATE_FILTERS = (
@@ -53,6 +76,7 @@ TEMPLATE_FILTERS = (
     format_money,
     format_distance,
     format_phone,
+    format_time,
     format_datetime,
     format_relative_time,
 )

@@ -7,6 +7,7 @@ from flask import Blueprint, Response, g, request
 
 from zammour.core.locales import Locale, get_request_locale
 from zammour.web.formatting import TEMPLATE_FILTERS
+from zammour.web.messages import gettext, ngettext
 
 # The name of both the query parameter and the cookie.
 LANGUAGE_KEY = "lang"
@@ -33,6 +34,8 @@ SECURITY_HEADERS = {
 
 blueprint = Blueprint("web", __name__, template_folder="templates")
 blueprint.add_app_template_global(get_request_locale)
+blueprint.add_app_template_global(gettext, "_")
+blueprint.add_app_template_global(ngettext)
 for template_filter in TEMPLATE_FILTERS:
     blueprint.add_app_template_filter(template_filter)
 
@@ -56,7 +59,7 @@ def select_language() -> None:
 def add_page_headers(response: Response) -> Response:
     if response.mimetype == "text/html":
         response.headers.update(SECURITY_HEADERS)
-        if LANGUAGE_KEY in request.args and "locale" in g:
+        if request.args.get(LANGUAGE_KEY) in list(Locale):
             response.set_cookie(
                 LANGUAGE_KEY, g.locale, LANGUAGE_COOKIE_LIFETIME, httponly=True, samesite="Lax"
             )

@@ -5,15 +5,11 @@ from flask import Flask
 
 from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client, get_error
-from tests.helpers.clock import advance_clock
-from tests.helpers.console import create_console_client, get_alerts
-from zammour.accounts.service import find_user_by_phone
+from tests.helpers.console import create_console_client
 from zammour.core.access import Role
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.web.console.routes import blueprint
-
-NEW_PHONE = "+96171234567"
 
 
 @pytest.fixture
@@ -51,44 +47,6 @@ def test_every_post_requires_csrf_token(console, protected_requests):
     paths = [path for method, path in protected_requests if method == "POST"]
 
     assert {console.post(path).status_code for path in [*paths, "/console/sign-in"]} == {400}
-
-
-def test_sign_in_returns_to_requested_page(reviewer):
-    client = create_console_client()
-    client.get("/console/gifts")
-
-    assert client.sign_in(reviewer.phone).request.path == "/console/gifts"
-
-
-def test_sign_in_refuses_user_without_reviewer_role():
-    response = create_console_client().sign_in(create_user().phone)
-
-    assert response.status_code == 403
-    assert get_alerts(response) == ["This account does not have access to the console."]
-
-
-def test_sign_in_creates_no_account():
-    create_console_client().sign_in(NEW_PHONE)
-
-    assert find_user_by_phone(NEW_PHONE) is None
-
-
-def test_wrong_codes_lock_sign_in(reviewer):
-    client = create_console_client()
-    client.submit_form("/console/sign-in", {"phone": reviewer.phone})
-
-    responses = [client.submit_form("/console/sign-in/code", {"code": "1"}) for _ in range(5)]
-
-    assert get_alerts(responses[3]) == ["That code is not right."]
-    assert get_alerts(responses[4]) == ["Too many wrong tries. Ask for a new code."]
-
-
-def test_code_can_be_resent_after_one_minute(reviewer):
-    client = create_console_client()
-    client.submit_form("/console/sign-in", {"phone": reviewer.phone})
-    advance_clock(seconds=61)
-
-    assert "We sent a new code." in client.submit_form("/console/sign-in/resend").text
 
 
 def test_sign_out_revokes_copied_cookie(console):

@@ -9,9 +9,14 @@ from dev.factories.applications import (
     flag_application,
 )
 from tests.helpers.concurrency import run_concurrently
-from tests.helpers.console import create_console_client, get_alerts, get_ids, get_listed_ids
+from tests.helpers.console import (
+    create_console_client,
+    get_alerts,
+    get_ids,
+    get_listed_ids,
+    list_audit_entries,
+)
 from zammour.applications.service import submit_application, update_application
-from zammour.audit.service import list_audit_entries
 
 
 @pytest.fixture
@@ -35,6 +40,15 @@ def test_queue_is_ordered_by_submission_time(console):
     assert get_listed_ids(console, "/console/applications") == get_ids(submitted)
 
 
+def test_link_to_flagged_application_lists_flagged_applications(console, application):
+    create_application()
+    flag_application(application, {"plate": "A digit is missing."})
+
+    listed_ids = get_listed_ids(console, f"/console/applications/{application.id}")
+
+    assert listed_ids == get_ids([application])
+
+
 def test_draft_is_hidden(console):
     assert console.get(f"/console/applications/{create_draft_application().id}").status_code == 404
 
@@ -54,7 +68,7 @@ def test_approval_grants_driver_role(console, application):
 def test_decision_is_audited(console, reviewer, application):
     submit_decision(console, application, "reject", {"note": "The licence has expired."})
 
-    [entry] = list_audit_entries().items
+    [entry] = list_audit_entries()
     assert (entry.actor, entry.action) == (reviewer, "application.rejected")
     assert (entry.subject_id, entry.affected_user) == (application.id, application.user)
 
@@ -117,5 +131,5 @@ def test_two_concurrent_reviewers_produce_one_decision(console, application):
     )
 
     assert sorted([approval.status_code, rejection.status_code]) == [200, 409]
-    assert len(list_audit_entries().items) == 1
+    assert len(list_audit_entries()) == 1
     assert ("driver" in application.user.roles) == (approval.status_code == 200)

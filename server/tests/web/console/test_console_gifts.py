@@ -3,9 +3,8 @@ import pytest
 from dev.factories.gifts import create_gift, create_reservation
 from dev.factories.photos import create_upload, encode_image
 from dev.factories.stores import create_store
-from tests.helpers.console import get_alerts
+from tests.helpers.console import get_alerts, list_audit_entries
 from tests.helpers.images import create_noise_image
-from zammour.audit.service import list_audit_entries
 from zammour.gifts.catalogue import list_gifts
 from zammour.web.console.sections.gifts import MAX_PICTURE_BYTES
 
@@ -29,7 +28,7 @@ def fields(store):
     }
 
 
-@pytest.mark.parametrize("typed_cost", ["1500", " 1,500 ", "١٬٥٠٠"])
+@pytest.mark.parametrize("typed_cost", ["1500", " 1,500 ", "1.500", "1\u00a0500", "١٬٥٠٠"])
 def test_created_gift_is_in_catalogue(console, fields, typed_cost):
     console.submit_form("/console/gifts/new", {**fields, "cost_points": typed_cost})
 
@@ -102,5 +101,30 @@ def test_gift_update_audits_changed_fields(console, store, fields):
 
     console.submit_form(f"/console/gifts/{gift.id}", {**fields, "cost_points": "120"})
 
-    [entry] = list_audit_entries().items
+    [entry] = list_audit_entries()
     assert entry.details["changes"] == {"cost_points": [100, 120]}
+
+
+def test_picture_is_removed(console, store, fields):
+    gift = create_gift(store, picture=create_upload())
+
+    console.submit_form(f"/console/gifts/{gift.id}", {**fields, "removes_picture": "y"})
+
+    assert gift.picture_url is None
+
+
+def test_listed_gift_without_pickup_store_shows_warning(console, store):
+    gift = create_gift(store)
+    store.is_gift_pickup = False
+
+    assert "it has no pickup store" in console.get(f"/console/gifts/{gift.id}").text
+
+
+def test_store_that_stopped_gift_pickup_is_explained(console, store, fields):
+    store.is_gift_pickup = False
+
+    response = console.submit_form("/console/gifts/new", fields)
+
+    assert get_alerts(response) == [
+        "A store that you chose has stopped gift pickup. Check the list."
+    ]

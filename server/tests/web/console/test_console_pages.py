@@ -82,6 +82,14 @@ def test_unknown_address_shows_html_error_page(console, path):
     assert (response.status_code, response.mimetype) == (404, "text/html")
 
 
+def test_error_page_of_failed_action_links_to_its_item(console):
+    path = f"/console/users/{create_user().id}"
+
+    response = console.post(f"{path}/suspend", data={"csrf_token": "outdated"})
+
+    assert f'href="{path}">Try again' in response.text
+
+
 def test_page_policy_forbids_inline_and_foreign_code(console):
     policy = console.get("/console/users").headers["Content-Security-Policy"]
 

@@ -1,9 +1,9 @@
 import pytest
 
 from dev.factories.stores import create_counter_staff, create_store
-from tests.helpers.console import get_alerts
-from zammour.audit.service import list_audit_entries
+from tests.helpers.console import get_alerts, get_ids, get_listed_ids, list_audit_entries
 from zammour.core.transactions import get_row
+from zammour.privacy.deletion import delete_account
 from zammour.stores.models import Store
 from zammour.stores.service import list_counter_staff
 from zammour.web.console.pasted_coordinates import parse_coordinate
@@ -67,7 +67,7 @@ def test_store_update_is_audited_without_phone_number(console):
 
     console.submit_form(f"/console/stores/{store.id}", {**STORE_FIELDS, "is_gift_pickup": ""})
 
-    [entry] = list_audit_entries().items
+    [entry] = list_audit_entries()
     assert entry.details["changes"] == {"owner_phone": [], "is_gift_pickup": [True, False]}
 
 
@@ -102,3 +102,28 @@ def test_staff_member_of_other_store_is_not_removed(console):
     console.submit_form(f"/console/stores/{create_store().id}/staff/{user.id}/remove")
 
     assert "counter" in user.roles
+
+
+def test_repeated_staff_removal_returns_to_store(console):
+    store = create_store()
+    path = f"/console/stores/{store.id}/staff/{create_counter_staff(store).id}/remove"
+    console.submit_form(path)
+
+    assert console.submit_form(path).request.path == f"/console/stores/{store.id}"
+
+
+@pytest.mark.parametrize(
+    ("name", "query"), [("Cedar Books, Jbeil", "jbeil BOOK"), ("مكتبة الأرز", "الارز")]
+)
+def test_search_finds_store_by_part_of_name(console, name, query):
+    create_store()
+    store = create_store(name=name)
+
+    assert get_listed_ids(console, f"/console/stores?query={query}") == get_ids([store])
+
+
+def test_store_of_deleted_owner_asks_for_new_owner(console):
+    store = create_store()
+    delete_account(store.owner)
+
+    assert "Enter a new owner" in console.get(f"/console/stores/{store.id}").text

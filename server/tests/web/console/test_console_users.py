@@ -1,12 +1,19 @@
+import re
 from urllib.parse import urlencode
 
 import pytest
 
 from dev.factories.accounts import create_user
 from dev.factories.applications import create_reviewer
+from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clients import create_client
-from tests.helpers.console import get_alerts, get_ids, get_listed_ids
-from zammour.audit.service import list_audit_entries
+from tests.helpers.console import (
+    get_alerts,
+    get_form_action,
+    get_ids,
+    get_listed_ids,
+    list_audit_entries,
+)
 from zammour.core.clock import get_now
 from zammour.core.pagination import DEFAULT_PAGE_SIZE
 
@@ -24,6 +31,7 @@ def search_user_ids(console, query):
         ("محمّد", "مُحمد"),
         ("Ahmad", "03 123 456"),
         ("Ahmad", "+961 3 123"),
+        ("Ahmad", "+961 03 123 456"),
         (None, "٠٠٩٦١٣١٢٣٤٥٦"),
     ],
 )
@@ -46,6 +54,23 @@ def test_next_page_keeps_search_query(console):
     assert search_user_ids(console, "ziad") == get_ids(reversed(users))
 
 
+def test_action_keeps_search_query(console):
+    path = f"/console/users/{create_user(name='Ziad').id}"
+    form_url = get_form_action(console.get(f"{path}?query=ziad"), f"{path}/suspend")
+
+    assert console.submit_form(form_url).request.full_path == f"{path}?query=ziad"
+
+
+def test_user_page_links_to_owned_store_and_counter(console):
+    counter_store = create_store()
+    owned_store = create_store(create_counter_staff(counter_store))
+
+    page_text = console.get(f"/console/users/{owned_store.owner_id}").text
+
+    store_ids = re.findall(r"/console/stores/([\w-]+)", page_text)
+    assert store_ids == get_ids([owned_store, counter_store])
+
+
 def test_reviewer_role_is_granted(console):
     user = create_user()
 
@@ -66,7 +91,7 @@ def test_refused_change_is_not_audited(console):
     response = console.submit_form(f"/console/users/{create_user().id}/roles/driver/grant")
 
     assert get_alerts(response) == ["A driver needs an approved application first."]
-    assert list_audit_entries().items == []
+    assert list_audit_entries() == []
 
 
 @pytest.mark.parametrize("action", ["suspend", "roles/reviewer/revoke"])

@@ -1,14 +1,15 @@
 """The console's cookie holds the ID of an AuthSession, so revoking that row ends the session."""
 
-from urllib.parse import quote
-
-from flask import g, redirect, request, session, url_for
+from flask import flash, g, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
 
 from zammour.accounts.models import User
 from zammour.accounts.sessions import authenticate_session, create_session, revoke_session
 from zammour.core.access import AccessRule, Role, View, attach_access_rule
 from zammour.core.errors import ForbiddenError, UnauthorizedError
+from zammour.web.console.navigation import get_page_path
+from zammour.web.messages import gettext
+from zammour.web.routes import build_query_string
 
 SESSION_ID_KEY = "auth_session_id"
 RETURN_PATH_KEY = "return_path"
@@ -23,14 +24,19 @@ def authenticate_reviewer() -> ResponseReturnValue | None:
     """Set `g.reviewer`, or return a redirect to the sign-in page."""
     user = _find_session_user()
     if user is None:
-        if request.method == "GET":
-            session[RETURN_PATH_KEY] = quote(request.path)
+        if request.headers.get("Sec-Fetch-Mode", "navigate") == "navigate":
+            _remember_interrupted_page()
         return redirect(url_for("console.sign_in.request_code"))
     if Role.REVIEWER not in user.roles:
         session.clear()  # The role was removed during the session.
     _require_reviewer_role(user)
     g.reviewer = user
     return None
+
+
+def is_reviewer_signed_in() -> bool:
+    user = _find_session_user()
+    return user is not None and Role.REVIEWER in user.roles
 
 
 def start_session(user: User) -> str:
@@ -54,6 +60,15 @@ def _find_session_user() -> User | None:
         return authenticate_session(session[SESSION_ID_KEY]).user
     except UnauthorizedError:
         return None
+
+
+def _remember_interrupted_page() -> None:
+    session[RETURN_PATH_KEY] = get_page_path() + build_query_string(lang=None)
+    had_session = session.pop(SESSION_ID_KEY, None)
+    if request.method == "POST":
+        flash(gettext("Your session ended, so nothing was saved. Sign in to continue."), "error")
+    elif had_session:
+        flash(gettext("Your session ended. Sign in to continue."), "error")
 
 
 def _require_reviewer_role(user: User) -> None:

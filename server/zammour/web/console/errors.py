@@ -5,13 +5,13 @@ from contextlib import contextmanager
 
 from flask import Blueprint, flash, g, render_template
 from flask.typing import ResponseReturnValue
-from flask_babel import lazy_gettext
 from werkzeug.exceptions import HTTPException
 from wtforms import Field
 
 from zammour.core.database import db
 from zammour.core.error_handlers import OUTAGE_ERRORS, handle_outage
 from zammour.core.errors import ApiError
+from zammour.web.messages import lazy_gettext
 
 MESSAGES_BY_CODE = {
     "invalid_phone": lazy_gettext("Check the phone number."),
@@ -43,13 +43,13 @@ MESSAGES_BY_CODE = {
 }
 
 MESSAGES_BY_STATUS = {
-    400: lazy_gettext("This page has expired. Go back, reload it and try again."),
+    400: lazy_gettext("This page was out of date, so nothing was saved."),
     404: lazy_gettext("We could not find this page."),
     413: lazy_gettext("What you sent is too large. Go back and shorten it."),
     429: lazy_gettext("Too many tries. Wait a while and try again."),
     503: lazy_gettext("Zammour is unavailable right now. Try again in a moment."),
 }
-DEFAULT_MESSAGE = lazy_gettext("Something went wrong. Go back and try again.")
+DEFAULT_MESSAGE = lazy_gettext("Something went wrong on our side.")
 
 
 @contextmanager
@@ -94,4 +94,5 @@ def _handle_outage(error: Exception) -> ResponseReturnValue:
 
 def _render_error_page(status_code: int, code: str = "") -> ResponseReturnValue:
     message = MESSAGES_BY_CODE.get(code, MESSAGES_BY_STATUS.get(status_code, DEFAULT_MESSAGE))
-    return render_template("console/error.html", message=message), status_code
+    page = render_template("console/error.html", message=message, status_code=status_code)
+    return page, status_code

@@ -1,6 +1,16 @@
 """The words that the console shows for stored values. Templates receive this module."""
 
-from flask_babel import lazy_gettext
+from zammour.web.messages import lazy_gettext
+
+SECTIONS = {
+    "applications": lazy_gettext("Applications"),
+    "tickets": lazy_gettext("Tickets"),
+    "rides": lazy_gettext("Active rides"),
+    "stores": lazy_gettext("Stores"),
+    "gifts": lazy_gettext("Gifts"),
+    "users": lazy_gettext("Users"),
+    "audit": lazy_gettext("Audit log"),
+}
 
 APPLICATION_STATES = {
     "submitted": lazy_gettext("To review"),

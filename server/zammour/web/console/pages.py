@@ -1,50 +1,61 @@
-"""What the sections' views share: rendering, paging and selecting a list item."""
+"""What the sections' views share: rendering, paging and loading the selected item."""
 
-from typing import Any, TypeVar
+from collections.abc import Callable
+from typing import Any
 from uuid import UUID
 
 from flask import abort, g, render_template, request
 from flask.typing import ResponseReturnValue
 from marshmallow import ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import Select
 
-from zammour.applications.models import ApplicationState, DriverApplication
-from zammour.core.database import Entity, db
-from zammour.core.pagination import Cursor, Page, PageQuerySchema
-from zammour.core.transactions import get_row
-from zammour.support.models import Ticket, TicketState
-
-EntityT = TypeVar("EntityT", bound=Entity)
-
-PENDING_CONDITIONS_BY_SECTION = {
-    "applications": DriverApplication.state == ApplicationState.SUBMITTED,
-    "tickets": Ticket.state == TicketState.OPEN,
-}
-PENDING_COUNTS_STATEMENT = select(
-    *(
-        select(func.count()).where(condition).label(section)
-        for section, condition in PENDING_CONDITIONS_BY_SECTION.items()
-    )
-)
+from zammour.core.database import db
+from zammour.core.pagination import Cursor, Page, PagedQuery, PageQuerySchema
+from zammour.web.console.list_items import ListItem
+from zammour.web.console.navigation import count_pending_items
 
 page_query_schema = PageQuerySchema()
 
 
 def render_page(template_name: str, **context: Any) -> ResponseReturnValue:
     """Render a page. A successful POST redirects, so a POST that renders one was refused."""
-    if "reviewer" in g:
-        context["pending_counts"] = db.session.execute(PENDING_COUNTS_STATEMENT).mappings().one()
     status_code = g.get("refusal_status_code", 422) if request.method == "POST" else 200
     return render_template(f"console/{template_name}", **context), status_code
 
 
+def render_section(section: str, page: Page[Any], **context: Any) -> ResponseReturnValue:
+    return render_page(
+        f"{section}.html",
+        section=section,
+        page=page,
+        reviewer=g.reviewer,
+        pending_counts=count_pending_items(),
+        **context,
+    )
+
+
 def get_request_cursor() -> Cursor | None:
     try:
-        return page_query_schema.load(request.args)["cursor"]
+        return page_query_schema.load(request.args)["cursor"] if "cursor" in request.args else None
     except ValidationError:
         abort(404)
 
 
-def select_item(model: type[EntityT], row_id: UUID | None, page: Page[EntityT]) -> EntityT | None:
-    """Return the row for the detail pane: the requested one, or else the first of `page`."""
-    return get_row(model, model.id == row_id) if row_id else next(iter(page.items), None)
+def fetch_list(
+    query: PagedQuery, build_item: Callable[[Any], ListItem], **parameters: Any
+) -> Page[ListItem]:
+    page = query.fetch_page(get_request_cursor(), **parameters)
+    return Page([build_item(row) for row in page.items], page.next_cursor)
+
+
+def load_item(statement: Select[*tuple[Any, ...]], item_id: UUID | None) -> Any:
+    """Return the model or the columns that `statement` selects by `id`, or None without an ID."""
+    if item_id is None:
+        return None
+    row = db.session.execute(statement, {"id": item_id}).first() or abort(404)
+    return row[0] if len(row) == 1 else row
+
+
+def get_first_id(page: Page[ListItem]) -> UUID | None:
+    """A list opens its first item, unless the path names another."""
+    return page.items[0].id if page.items else None

@@ -2,15 +2,18 @@
 
 from typing import Any, NoReturn
 
-from flask import Blueprint, abort, current_app, redirect, request, url_for
+from flask import Blueprint, abort, current_app, g, redirect, request, url_for
 from flask.blueprints import BlueprintSetupState
 from flask.typing import ResponseReturnValue
 from flask_wtf import CSRFProtect
 
+from zammour.core.locales import get_request_locale
 from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
 from zammour.web.console.access import authenticate_reviewer, require_reviewer
 from zammour.web.console.errors import register_error_pages
+from zammour.web.console.navigation import count_pending_items, get_page_path, keep_list_parameters
+from zammour.web.console.people import format_user_name
 from zammour.web.console.sections import (
     applications,
     audit,
@@ -26,6 +29,8 @@ blueprint = Blueprint("console", __name__, url_prefix="/console", template_folde
 for section in (sign_in, applications, tickets, rides, stores, gifts, users, audit):
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
+blueprint.add_app_template_filter(format_user_name)
+blueprint.url_defaults(keep_list_parameters)
 
 csrf = CSRFProtect()
 
@@ -60,14 +65,21 @@ def check_csrf_token() -> None:
 
 
 @blueprint.context_processor
-def provide_labels() -> dict[str, Any]:
-    return {"labels": labels}
+def provide_page_context() -> dict[str, Any]:
+    g.locale = get_request_locale()  # Spares each string the negotiation of Accept-Language.
+    return {"labels": labels, "locale": g.locale, "page_path": get_page_path()}
 
 
 @blueprint.get("/", strict_slashes=False)
 @require_reviewer
 def redirect_to_queue() -> ResponseReturnValue:
     return redirect(url_for(".applications.show_applications"))
+
+
+@blueprint.get("/pending-counts")
+@require_reviewer
+def get_pending_counts() -> dict[str, int]:
+    return count_pending_items()
 
 
 @blueprint.get("/<path:unknown_path>")

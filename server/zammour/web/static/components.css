@@ -40,6 +40,18 @@
   border-radius: 50%;
 }
 
+.plate {
+  display: inline-block;
+  padding: 1px 6px 1px 13px;
+  border: 1px solid var(--color-input-border);
+  border-radius: 6px;
+  background: linear-gradient(90deg, var(--color-plate-band) 7px, transparent 0);
+  color: var(--color-text);
+  font-size: var(--font-size-caption);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
 .notice {
   display: flex;
   align-items: center;

@@ -5,7 +5,7 @@
 
 {% macro render_brand() -%}
   <span class="brand">
-    <img src="{{ url_for('static', filename='logo.svg') }}" alt="" width="36" height="36">
+    <img src="/static/logo.svg" alt="" width="36" height="36">
     {{ _("Zammour") }}
   </span>
 {%- endmacro %}
@@ -20,6 +20,6 @@
 
 {% macro render_illustration() -%}
   <div class="illustration">
-    <img src="{{ url_for('static', filename='tuk-tuk-side.svg') }}" alt="">
+    <img src="/static/tuk-tuk-side.svg" alt="">
   </div>
 {%- endmacro %}

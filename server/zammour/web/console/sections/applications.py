@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, abort, flash, g, redirect, request, url_for
+from flask import Blueprint, Response, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext, lazy_gettext
-from flask_wtf import FlaskForm
-from wtforms import BooleanField, Field, Form, FormField, ValidationError
+from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy.orm import joinedload
+from wtforms import Field, ValidationError
 
 from zammour.applications import review
 from zammour.applications.models import APPLICATION_ITEMS, ApplicationState, DriverApplication
@@ -12,50 +12,60 @@ from zammour.applications.schemas import calculate_age
 from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
+from zammour.core.pagination import PagedQuery
 from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.fields import MultilineTextField
-from zammour.web.console.pages import get_request_cursor, render_page, select_item
+from zammour.web.console.fields import ConsoleForm, TextField
+from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.pages import (
+    fetch_list,
+    get_first_id,
+    load_item,
+    render_section,
+)
+from zammour.web.messages import gettext, lazy_gettext
 
 MAX_NOTE_LENGTH = 300
+
+LIST_STATEMENT = select(
+    DriverApplication.id,
+    DriverApplication.submitted_at,
+    DriverApplication.full_name,
+    DriverApplication.town,
+    func.jsonb_array_length(DriverApplication.resolved_flags).label("correction_count"),
+).where(DriverApplication.state == bindparam("state"), DriverApplication.submitted_at.is_not(None))
+QUEUE_QUERY = PagedQuery(LIST_STATEMENT, oldest_first=True, time_column_name="submitted_at")
+DECIDED_QUERY = PagedQuery(LIST_STATEMENT, time_column_name="submitted_at")
+ITEM_STATEMENT = (
+    select(DriverApplication)
+    .filter_by(id=bindparam("id"))
+    .where(DriverApplication.state != ApplicationState.DRAFT)
+    .options(joinedload(DriverApplication.user, innerjoin=True))
+)
 
 blueprint = Blueprint("applications", __name__, url_prefix="/applications")
 
 
-class ItemFlagForm(Form):
-    is_flagged = BooleanField(lazy_gettext("Flag"))
-    note = MultilineTextField(
-        lazy_gettext("What should the applicant change?"), MAX_NOTE_LENGTH, is_required=False
-    )
+class FlagForm(ConsoleForm):
+    """The note on one flagged item. The form's prefix is the item."""
+
+    note = TextField("", MAX_NOTE_LENGTH, is_required=False)
 
     def validate_note(self, field: Field) -> None:
-        if self.is_flagged.data and not field.data:
+        if not field.data:
             raise ValidationError(gettext("Tell the applicant what to change."))
 
 
-class FlagsForm(FlaskForm):
-    """Has one ItemFlagForm for each of APPLICATION_ITEMS."""
-
-    def get_notes_by_item(self) -> dict[str, str]:
-        return {
-            item: self[item].note.data for item in APPLICATION_ITEMS if self[item].is_flagged.data
-        }
-
-
-for application_item in APPLICATION_ITEMS:
-    setattr(FlagsForm, application_item, FormField(ItemFlagForm))
-
-
-class RejectionForm(FlaskForm):
-    note = MultilineTextField(lazy_gettext("Reason"), MAX_NOTE_LENGTH)
+class RejectionForm(ConsoleForm):
+    note = TextField(lazy_gettext("Reason"), MAX_NOTE_LENGTH)
 
 
 @blueprint.get("")
 @blueprint.get("/<uuid:application_id>")
 @require_reviewer
 def show_applications(application_id: UUID | None = None) -> ResponseReturnValue:
-    return _render_applications(application_id, FlagsForm(), RejectionForm())
+    return _render_applications(application_id, {}, RejectionForm())
 
 
 @blueprint.get("/<uuid:application_id>/photos/<kind>")
@@ -77,15 +87,18 @@ def approve_application(application_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:application_id>/flag")
 @require_reviewer
 def flag_application(application_id: UUID) -> ResponseReturnValue:
-    form = FlagsForm()
-    if form.validate():
+    flagged_items = [item for item in APPLICATION_ITEMS if f"{item}-is_flagged" in request.form]
+    flag_forms = {item: FlagForm(prefix=item) for item in flagged_items}
+    invalid_forms = [form for form in flag_forms.values() if not form.validate()]
+    if not invalid_forms:
+        notes_by_item = {item: form.note.data for item, form in flag_forms.items()}
         with report_refusal():
             application = review.flag_application(
-                application_id, g.reviewer, _get_shown_version(), form.get_notes_by_item()
+                application_id, g.reviewer, _get_shown_version(), notes_by_item
             )
             flash(gettext("We asked %(name)s for the changes.", name=application.full_name))
             return _finish_decision(AuditAction.APPLICATION_FLAGGED, application)
-    return _render_applications(application_id, form, RejectionForm())
+    return _render_applications(application_id, flag_forms, RejectionForm())
 
 
 @blueprint.post("/<uuid:application_id>/reject")
@@ -99,7 +112,7 @@ def reject_application(application_id: UUID) -> ResponseReturnValue:
             )
             flash(gettext("The application of %(name)s is rejected.", name=application.full_name))
             return _finish_decision(AuditAction.APPLICATION_REJECTED, application)
-    return _render_applications(application_id, FlagsForm(), form)
+    return _render_applications(application_id, {}, form)
 
 
 def _get_shown_version() -> int:
@@ -112,23 +125,29 @@ def _finish_decision(action: AuditAction, application: DriverApplication) -> Res
     record_audit_entry(
         g.reviewer, action, application, application.user, flagged_items=flagged_items
     )
-    return redirect(url_for(".show_applications"))
+    return redirect(url_for(".show_applications", cursor=None))
 
 
 def _render_applications(
-    application_id: UUID | None, flags_form: FlagsForm, rejection_form: RejectionForm
+    application_id: UUID | None, flag_forms: dict[str, FlagForm], rejection_form: RejectionForm
 ) -> ResponseReturnValue:
-    state = request.args.get("state", ApplicationState.SUBMITTED, type=ApplicationState)
-    page = review.list_applications(state, get_request_cursor())
-    application = select_item(DriverApplication, application_id, page)
-    if application and application.state == ApplicationState.DRAFT:
-        abort(404)
-    return render_page(
-        "applications.html",
+    application = load_item(ITEM_STATEMENT, application_id)
+    default_state = application.state if application else ApplicationState.SUBMITTED
+    state = request.args.get("state", default_state, type=ApplicationState)
+    query = QUEUE_QUERY if state == ApplicationState.SUBMITTED else DECIDED_QUERY
+    page = fetch_list(query, _build_list_item, state=state)
+    return render_section(
+        "applications",
+        page,
         state=state,
-        page=page,
-        application=application,
+        application=application or load_item(ITEM_STATEMENT, get_first_id(page)),
         calculate_age=calculate_age,
-        flags_form=flags_form,
+        max_note_length=MAX_NOTE_LENGTH,
+        flag_forms=flag_forms,
         rejection_form=rejection_form,
     )
+
+
+def _build_list_item(row: Row) -> ListItem:
+    badge = Badge("success", gettext("Corrected")) if row.correction_count else None
+    return ListItem(row.id, row.full_name, row.town, row.submitted_at, badge)

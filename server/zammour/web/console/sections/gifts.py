@@ -3,10 +3,8 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext
-from flask_wtf import FlaskForm
 from flask_wtf.file import FileField
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from wtforms import (
     BooleanField,
     Field,
@@ -15,52 +13,82 @@ from wtforms import (
     SelectMultipleField,
     ValidationError,
 )
-from wtforms.widgets import CheckboxInput, HiddenInput
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
 from zammour.core.database import db
-from zammour.core.locales import LocalizedText
-from zammour.core.pagination import Page, fetch_page
+from zammour.core.locales import LocalizedText, get_request_locale
+from zammour.core.pagination import Page, PagedQuery
 from zammour.core.transactions import lock_row
 from zammour.gifts import catalogue
-from zammour.gifts.models import Gift, GiftIcon
+from zammour.gifts.models import Gift, GiftIcon, build_picture_url
 from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.fields import TextField, WholeNumberField
+from zammour.web.console.fields import ConsoleForm, TextField, WholeNumberField
 from zammour.web.console.labels import FIELDS, GIFT_ICONS
-from zammour.web.console.pages import get_request_cursor, render_page, select_item
+from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.pages import (
+    fetch_list,
+    get_first_id,
+    load_item,
+    render_section,
+)
+from zammour.web.formatting import format_number
+from zammour.web.messages import gettext, lazy_gettext, ngettext
 
 # Unlike the app, a browser uploads the picture uncompressed.
 MAX_PICTURE_BYTES = 10 * 1024 * 1024
 MAX_NAME_LENGTH = 80
 MAX_QUANTITY = 1_000_000
 
+LIST_QUERY = PagedQuery(
+    select(
+        Gift.id,
+        Gift.created_at,
+        Gift.name,
+        Gift.icon,
+        Gift.picture_path,
+        Gift.cost_points,
+        Gift.stock,
+        Gift.is_listed,
+    )
+)
+ITEM_STATEMENT = select(Gift).filter_by(id=bindparam("id"))
+PICKUP_STORES_STATEMENT = (
+    select(Store.id, Store.name).where(Store.is_gift_pickup).order_by(Store.name)
+)
+
 blueprint = Blueprint("gifts", __name__, url_prefix="/gifts")
 
 
-class GiftForm(FlaskForm):
+class GiftForm(ConsoleForm):
     name_en = TextField(FIELDS["name_en"], MAX_NAME_LENGTH)
     name_ar = TextField(FIELDS["name_ar"], MAX_NAME_LENGTH)
     cost_points = WholeNumberField(FIELDS["cost_points"], 1, MAX_QUANTITY)
     stock = WholeNumberField(FIELDS["stock"], 0, MAX_QUANTITY)
     # The stock when the form was opened. Saving applies the difference from it, which keeps the
     # reservations that members have made since.
-    shown_stock = WholeNumberField("", 0, MAX_QUANTITY, default=0, widget=HiddenInput())
+    shown_stock = WholeNumberField("", 0, MAX_QUANTITY, default=0)
     picture = FileField(FIELDS["picture"], render_kw={"data-max-bytes": MAX_PICTURE_BYTES})
+    removes_picture = BooleanField(lazy_gettext("Remove the picture"))
     icon = RadioField(
         FIELDS["icon"],
         choices=[SelectChoice(icon, label) for icon, label in GIFT_ICONS.items()],
         coerce=GiftIcon,
         default=GiftIcon.GIFT,
     )
-    store_ids = SelectMultipleField(FIELDS["store_ids"], option_widget=CheckboxInput())
+    store_ids = SelectMultipleField(
+        FIELDS["store_ids"],
+        invalid_choice_message=lazy_gettext(
+            "A store that you chose has stopped gift pickup. Check the list."
+        ),
+    )
     is_listed = BooleanField(FIELDS["is_listed"], default=True)
 
     def __init__(self, **options: Any) -> None:
         super().__init__(**options)
-        stores = db.session.scalars(select(Store).where(Store.is_gift_pickup).order_by(Store.name))
+        stores = db.session.execute(PICKUP_STORES_STATEMENT).all()
         self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
 
     def validate_store_ids(self, field: Field) -> None:
@@ -83,9 +111,9 @@ class GiftForm(FlaskForm):
 @require_reviewer
 def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
     page = _list_gifts()
-    gift = select_item(Gift, gift_id, page)
+    gift = load_item(ITEM_STATEMENT, gift_id or get_first_id(page))
     form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
-    return render_page("gifts.html", page=page, gift=gift, form=form)
+    return render_section("gifts", page, gift=gift, form=form)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])
@@ -98,7 +126,7 @@ def create_gift() -> ResponseReturnValue:
             record_audit_entry(g.reviewer, AuditAction.GIFT_CREATED, gift, name=gift.name)
             flash(gettext("Gift added."))
             return redirect(url_for(".show_gifts", gift_id=gift.id))
-    return render_page("gifts.html", page=_list_gifts(), gift=None, form=form)
+    return render_section("gifts", _list_gifts(), gift=None, form=form)
 
 
 @blueprint.post("/<uuid:gift_id>")
@@ -109,6 +137,8 @@ def update_gift(gift_id: UUID) -> ResponseReturnValue:
     if form.validate():
         with report_refusal(form.picture, insufficient_stock=form.stock):
             previous_values = _get_form_values(gift)
+            if form.removes_picture.data:
+                catalogue.remove_picture(gift)
             stock_delta = form.stock.data - form.shown_stock.data
             catalogue.update_gift(gift_id, stock_delta=stock_delta, **form.build_gift_arguments())
             changes = describe_changes(previous_values, _get_form_values(gift))
@@ -117,11 +147,29 @@ def update_gift(gift_id: UUID) -> ResponseReturnValue:
             )
             flash(gettext("Changes saved."))
             return redirect(url_for(".show_gifts", gift_id=gift.id))
-    return render_page("gifts.html", page=_list_gifts(), gift=gift, form=form)
+    return render_section("gifts", _list_gifts(), gift=gift, form=form)
 
 
-def _list_gifts() -> Page[Gift]:
-    return fetch_page(select(Gift), get_request_cursor())
+def _list_gifts() -> Page[ListItem]:
+    return fetch_list(LIST_QUERY, _build_list_item)
+
+
+def _build_list_item(row: Row) -> ListItem:
+    badge = None
+    if not row.is_listed:
+        badge = Badge("neutral", gettext("Hidden"))
+    elif not row.stock:
+        badge = Badge("warning", gettext("None left"))
+    caption = ngettext(
+        "%(points)s point · %(stock)s in stock",
+        "%(points)s points · %(stock)s in stock",
+        row.cost_points,
+        points=format_number(row.cost_points),
+        stock=format_number(row.stock),
+    )
+    name = row.name[get_request_locale()]
+    picture_url = build_picture_url(row.id, row.picture_path)
+    return ListItem(row.id, name, caption, badge=badge, icon=row.icon, picture_url=picture_url)
 
 
 def _get_form_values(gift: Gift) -> dict[str, Any]:

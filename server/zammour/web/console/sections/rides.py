@@ -2,18 +2,60 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext
-from sqlalchemy import select
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy import Row, bindparam, select
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.pagination import fetch_page
+from zammour.core.pagination import PagedQuery
+from zammour.drivers.models import DriverProfile
 from zammour.rides import cancellation
 from zammour.rides.models import Ride
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.pages import get_request_cursor, render_page, select_item
+from zammour.web.console.labels import RIDE_STATES
+from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.pages import (
+    fetch_list,
+    get_first_id,
+    load_item,
+    render_section,
+)
+from zammour.web.console.people import format_user_name, select_person
+from zammour.web.messages import gettext
+
+RIDER = select_person(Ride.rider_id).label("rider")
+# Oldest first, which puts stuck rides at the top.
+LIST_QUERY = PagedQuery(
+    select(Ride.id, Ride.created_at, Ride.state, Ride.rider_left_at, RIDER).where(
+        Ride.ended_at.is_(None)
+    ),
+    oldest_first=True,
+)
+ITEM_STATEMENT = (
+    select(
+        Ride.id,
+        Ride.state,
+        Ride.pickup_name,
+        Ride.destination_name,
+        Ride.distance_meters,
+        Ride.est_fare_lbp,
+        Ride.final_fare_lbp,
+        Ride.created_at,
+        Ride.accepted_at,
+        Ride.arrived_at,
+        Ride.started_at,
+        Ride.rider_left_at,
+        Ride.dropped_off_at,
+        Ride.ended_at,
+        RIDER,
+        select_person(Ride.driver_id).label("driver"),
+        DriverProfile.plate,
+        DriverProfile.vehicle_colour,
+        DriverProfile.last_seen_at,
+    )
+    .join(Ride.driver)
+    .where(Ride.id == bindparam("id"))
+)
 
 blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 
@@ -22,14 +64,9 @@ blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 @blueprint.get("/<uuid:ride_id>")
 @require_reviewer
 def show_rides(ride_id: UUID | None = None) -> ResponseReturnValue:
-    """List active rides oldest first, which puts stuck rides at the top."""
-    statement = (
-        select(Ride)
-        .where(Ride.ended_at.is_(None))
-        .options(joinedload(Ride.rider), defer(Ride.trip), defer(Ride.approach))
-    )
-    page = fetch_page(statement, get_request_cursor(), oldest_first=True)
-    return render_page("rides.html", page=page, ride=select_item(Ride, ride_id, page))
+    page = fetch_list(LIST_QUERY, _build_list_item)
+    ride = load_item(ITEM_STATEMENT, ride_id or get_first_id(page))
+    return render_section("rides", page, ride=ride)
 
 
 @blueprint.post("/<uuid:ride_id>/<any(complete, cancel):outcome>")
@@ -45,3 +82,9 @@ def close_ride(ride_id: UUID, outcome: str) -> ResponseReturnValue:
     if ticket_id := request.args.get("ticket_id", type=UUID):
         return redirect(url_for("console.tickets.show_tickets", ticket_id=ticket_id))
     return redirect(url_for(".show_rides", ride_id=ride_id))
+
+
+def _build_list_item(row: Row) -> ListItem:
+    badge = Badge("danger", gettext("Rider left")) if row.rider_left_at else None
+    caption = str(RIDE_STATES[row.state])
+    return ListItem(row.id, format_user_name(row.rider), caption, row.created_at, badge)

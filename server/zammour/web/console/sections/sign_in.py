@@ -1,38 +1,46 @@
-from flask import Blueprint, flash, redirect, session, url_for
+from flask import Blueprint, flash, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext, lazy_gettext
-from flask_wtf import FlaskForm
 
 from zammour.accounts.service import request_sign_in_code, verify_sign_in_code
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
 from zammour.core.access import allow_anonymous
+from zammour.core.errors import RateLimitError
 from zammour.core.text import normalize_code
-from zammour.web.console.access import end_session, require_reviewer, start_session
+from zammour.web.console.access import (
+    end_session,
+    is_reviewer_signed_in,
+    require_reviewer,
+    start_session,
+)
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.fields import PhoneField, TextField
+from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.pages import render_page
+from zammour.web.messages import gettext, lazy_gettext
 
 PENDING_PHONE_KEY = "pending_phone"
+MAX_CODE_LENGTH = 20
 
 blueprint = Blueprint("sign_in", __name__)
 
 
-class PhoneForm(FlaskForm):
+class PhoneForm(ConsoleForm):
     phone = PhoneField(lazy_gettext("Mobile number"))
 
 
-class CodeForm(FlaskForm):
-    code = TextField(lazy_gettext("Sign-in code"), max_length=20)
+class CodeForm(ConsoleForm):
+    code = TextField(lazy_gettext("Sign-in code"), MAX_CODE_LENGTH)
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
 @allow_anonymous
 @limit_sign_in_requests
 def request_code() -> ResponseReturnValue:
+    if request.method == "GET" and is_reviewer_signed_in():
+        return redirect(url_for("console.redirect_to_queue"))
     form = PhoneForm()
     if form.validate_on_submit():
         with report_refusal(form.phone):
-            session[PENDING_PHONE_KEY] = request_sign_in_code(form.phone.data)
+            _send_code(form.phone.data)
             return redirect(url_for(".verify_code"))
     return render_page("sign_in_phone.html", form=form)
 
@@ -68,3 +76,12 @@ def resend_code() -> ResponseReturnValue:
 def sign_out() -> ResponseReturnValue:
     end_session()
     return redirect(url_for(".request_code"))
+
+
+def _send_code(phone: str) -> None:
+    """A reviewer who goes back and repeats their number can still enter the code that was sent."""
+    try:
+        session[PENDING_PHONE_KEY] = request_sign_in_code(phone)
+    except RateLimitError:
+        if session.get(PENDING_PHONE_KEY) != phone:
+            raise

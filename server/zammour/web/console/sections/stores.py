@@ -3,9 +3,7 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext, lazy_gettext
-from flask_wtf import FlaskForm
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Field, ValidationError
 
@@ -13,24 +11,44 @@ from zammour.accounts.models import User
 from zammour.accounts.service import ensure_account
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.core.pagination import Page, fetch_page
+from zammour.core.pagination import Page, PagedQuery
 from zammour.core.transactions import get_row
 from zammour.geo.coverage import is_covered
 from zammour.stores import service
-from zammour.stores.models import StaffMembership, Store
+from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
-from zammour.web.console.fields import PhoneField, TextField
+from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.labels import FIELDS
-from zammour.web.console.pages import get_request_cursor, render_page, select_item
+from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
 from zammour.web.console.pasted_coordinates import parse_coordinate
+from zammour.web.console.people import format_user_name, select_person
+from zammour.web.console.search import build_store_conditions, get_search_words
+from zammour.web.formatting import format_phone
+from zammour.web.messages import gettext, lazy_gettext
+
+MAX_NAME_LENGTH = 80
+MAX_LOCATION_LENGTH = 2000
+
+LIST_STATEMENT = select(
+    Store.id,
+    Store.created_at,
+    Store.name,
+    Store.is_gift_pickup,
+    select_person(Store.owner_id).label("owner"),
+)
+LIST_QUERY = PagedQuery(LIST_STATEMENT)
+ITEM_STATEMENT = (
+    select(Store).filter_by(id=bindparam("id")).options(joinedload(Store.owner, innerjoin=True))
+)
 
 blueprint = Blueprint("stores", __name__, url_prefix="/stores")
 
 
-class StoreForm(FlaskForm):
-    name = TextField(FIELDS["name"], max_length=80)
+class StoreForm(ConsoleForm):
+    name = TextField(FIELDS["name"], MAX_NAME_LENGTH)
     owner_phone = PhoneField(FIELDS["owner_phone"])
-    location = TextField(FIELDS["location"], max_length=2000)
+    location = TextField(FIELDS["location"], MAX_LOCATION_LENGTH)
     is_gift_pickup = BooleanField(FIELDS["is_gift_pickup"])
 
     def validate_location(self, field: Field) -> None:
@@ -42,7 +60,7 @@ class StoreForm(FlaskForm):
         field.data = f"{coordinate.lat}, {coordinate.lng}"
 
 
-class StaffForm(FlaskForm):
+class StaffForm(ConsoleForm):
     phone = PhoneField(lazy_gettext("Staff member's mobile number"))
 
 
@@ -51,7 +69,7 @@ class StaffForm(FlaskForm):
 @require_reviewer
 def show_stores(store_id: UUID | None = None) -> ResponseReturnValue:
     page = _list_stores()
-    return _render_stores(page, select_item(Store, store_id, page))
+    return _render_stores(page, load_item(ITEM_STATEMENT, store_id or get_first_id(page)))
 
 
 @blueprint.route("/new", methods=["GET", "POST"])
@@ -59,7 +77,7 @@ def show_stores(store_id: UUID | None = None) -> ResponseReturnValue:
 def create_store() -> ResponseReturnValue:
     form = StoreForm()
     if not form.validate_on_submit():
-        return render_page("stores.html", page=_list_stores(), store=None, form=form)
+        return render_section("stores", _list_stores(), store=None, form=form)
 
     store = service.create_store(**_build_store_arguments(form))
     record_audit_entry(g.reviewer, AuditAction.STORE_CREATED, store, store.owner, name=store.name)
@@ -99,11 +117,12 @@ def add_staff(store_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:store_id>/staff/<uuid:user_id>/remove")
 @require_reviewer
 def remove_staff(store_id: UUID, user_id: UUID) -> ResponseReturnValue:
-    membership = select(StaffMembership).filter_by(store_id=store_id, user_id=user_id)
-    user = get_row(User, User.id == user_id, membership.exists())
     store = get_row(Store, Store.id == store_id)
-    service.remove_counter_staff(user)
-    record_audit_entry(g.reviewer, AuditAction.STAFF_REMOVED, store, user, name=store.name)
+    user = get_row(User, User.id == user_id)
+    # Another reviewer may have removed the user, or moved them to another store.
+    if user in service.list_counter_staff(store):
+        service.remove_counter_staff(user)
+        record_audit_entry(g.reviewer, AuditAction.STAFF_REMOVED, store, user, name=store.name)
     return _redirect_to_store(store, gettext("Staff member removed."))
 
 
@@ -115,8 +134,15 @@ def resolve_coordinate() -> dict[str, Any]:
     return {"coordinate": coordinate._asdict() if coordinate and is_covered(coordinate) else None}
 
 
-def _list_stores() -> Page[Store]:
-    return fetch_page(select(Store).options(joinedload(Store.owner)), get_request_cursor())
+def _list_stores() -> Page[ListItem]:
+    conditions = build_store_conditions(get_search_words())
+    query = PagedQuery(LIST_STATEMENT.where(*conditions)) if conditions else LIST_QUERY
+    return fetch_list(query, _build_list_item)
+
+
+def _build_list_item(row: Row) -> ListItem:
+    badge = Badge("success", gettext("Gifts")) if row.is_gift_pickup else None
+    return ListItem(row.id, row.name, format_user_name(row.owner), badge=badge, icon="stores")
 
 
 def _get_form_values(store: Store) -> dict[str, Any]:
@@ -143,18 +169,20 @@ def _redirect_to_store(store: Store, message: str) -> ResponseReturnValue:
 
 
 def _render_stores(
-    page: Page[Store],
+    page: Page[ListItem],
     store: Store | None,
     form: StoreForm | None = None,
     staff_form: StaffForm | None = None,
 ) -> ResponseReturnValue:
     if store is None:
-        return render_page("stores.html", page=page, store=None, form=None)
-    return render_page(
-        "stores.html",
-        page=page,
+        return render_section("stores", page, store=None, form=None)
+    owner_phone = store.owner.phone and format_phone(store.owner.phone)
+    shown_values = _get_form_values(store) | {"owner_phone": owner_phone}
+    return render_section(
+        "stores",
+        page,
         store=store,
         staff=service.list_counter_staff(store),
-        form=form or StoreForm(formdata=None, data=_get_form_values(store)),
+        form=form or StoreForm(formdata=None, data=shown_values),
         staff_form=staff_form or StaffForm(),
     )

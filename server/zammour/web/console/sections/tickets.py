@@ -2,16 +2,13 @@ from uuid import UUID
 
 from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext, lazy_gettext
-from flask_wtf import FlaskForm
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.database import db
-from zammour.core.pagination import Cursor, Page, fetch_page
+from zammour.core.pagination import PagedQuery
 from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
 from zammour.support.models import Ticket, TicketState
@@ -19,17 +16,41 @@ from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.support.service import close_ticket, reply_to_ticket
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.fields import MultilineTextField
-from zammour.web.console.pages import get_request_cursor, render_page, select_item
+from zammour.web.console.fields import ConsoleForm, TextField
+from zammour.web.console.labels import TICKET_DESCRIPTIONS
+from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.people import format_user_name, select_person
+from zammour.web.console.sections import rides
+from zammour.web.messages import gettext, lazy_gettext
+
+LIST_STATEMENT = select(
+    Ticket.id,
+    Ticket.created_at,
+    Ticket.kind,
+    Ticket.body,
+    Ticket.is_urgent,
+    Ticket.replied_at,
+    select_person(Ticket.user_id).label("user"),
+)
+OPEN_QUERY = PagedQuery(
+    LIST_STATEMENT.where(Ticket.state == TicketState.OPEN),
+    oldest_first=True,
+    rank=~Ticket.is_urgent,
+)
+CLOSED_QUERY = PagedQuery(LIST_STATEMENT.where(Ticket.state == TicketState.CLOSED))
+ITEM_STATEMENT = (
+    select(Ticket).filter_by(id=bindparam("id")).options(joinedload(Ticket.user, innerjoin=True))
+)
 
 blueprint = Blueprint("tickets", __name__, url_prefix="/tickets")
 
 
-class AnswerForm(FlaskForm):
+class AnswerForm(ConsoleForm):
     """Both buttons submit this form, so closing a ticket also sends a reply that was typed."""
 
-    body = MultilineTextField(lazy_gettext("Your reply"), MAX_BODY_LENGTH, is_required=False)
-    closes_ticket = BooleanField()
+    body = TextField(lazy_gettext("Your reply"), MAX_BODY_LENGTH, is_required=False)
+    closes_ticket = BooleanField("")
 
     def validate_body(self, field: Field) -> None:
         if not field.data and not self.closes_ticket.data:
@@ -77,31 +98,25 @@ def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
     ticket = close_ticket(ticket_id)
     record_audit_entry(g.reviewer, AuditAction.TICKET_CLOSED, ticket, ticket.user)
     flash(gettext("Ticket closed."))
-    return redirect(url_for(".show_tickets"))
+    return redirect(url_for(".show_tickets", cursor=None))
 
 
 def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnValue:
-    state = request.args.get("state", TicketState.OPEN, type=TicketState)
-    page = _list_tickets(state, get_request_cursor())
-    ticket = select_item(Ticket, ticket_id, page)
-    return render_page("tickets.html", state=state, page=page, ticket=ticket, form=form)
+    ticket = load_item(ITEM_STATEMENT, ticket_id)
+    default_state = ticket.state if ticket else TicketState.OPEN
+    state = request.args.get("state", default_state, type=TicketState)
+    query = OPEN_QUERY if state == TicketState.OPEN else CLOSED_QUERY
+    page = fetch_list(query, _build_list_item)
+    ticket = ticket or load_item(ITEM_STATEMENT, get_first_id(page))
+    ride = ticket and load_item(rides.ITEM_STATEMENT, ticket.ride_id)
+    return render_section("tickets", page, state=state, ticket=ticket, ride=ride, form=form)
 
 
-def _list_tickets(state: TicketState, cursor: Cursor | None) -> Page[Ticket]:
-    """Page through the urgent tickets and then the others. Open ones come oldest first."""
-
-    def fetch_group(is_urgent: bool, group_cursor: Cursor | None) -> Page[Ticket]:
-        statement = select(Ticket).filter_by(state=state, is_urgent=is_urgent)
-        return fetch_page(
-            statement.options(joinedload(Ticket.user)),
-            group_cursor,
-            oldest_first=state == TicketState.OPEN,
-        )
-
-    if cursor and not db.session.scalar(select(Ticket.is_urgent).filter_by(id=cursor.id)):
-        return fetch_group(is_urgent=False, group_cursor=cursor)
-    urgent_page = fetch_group(is_urgent=True, group_cursor=cursor)
-    if urgent_page.next_cursor:
-        return urgent_page
-    regular_page = fetch_group(is_urgent=False, group_cursor=None)
-    return Page([*urgent_page.items, *regular_page.items], regular_page.next_cursor)
+def _build_list_item(row: Row) -> ListItem:
+    badge = None
+    if row.is_urgent:
+        badge = Badge("danger", gettext("Urgent"))
+    elif row.replied_at:
+        badge = Badge("success", gettext("Replied"))
+    caption = row.body or str(TICKET_DESCRIPTIONS[row.kind])
+    return ListItem(row.id, format_user_name(row.user), caption, row.created_at, badge)

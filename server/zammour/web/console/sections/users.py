@@ -1,29 +1,74 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, request, url_for
+from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext
-from sqlalchemy import select
+from sqlalchemy import Row, bindparam, select
 
 from zammour.accounts.models import User
-from zammour.applications.service import find_current_application
+from zammour.applications.models import DriverApplication
 from zammour.audit.models import AuditAction
-from zammour.audit.service import list_audit_entries, record_audit_entry
+from zammour.audit.service import record_audit_entry
 from zammour.core.access import Role
 from zammour.core.database import db
+from zammour.core.pagination import PagedQuery
 from zammour.drivers.models import DriverProfile
 from zammour.moderation import service as moderation
 from zammour.stores.models import StaffMembership, Store
-from zammour.stores.service import list_owned_stores
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.pages import get_request_cursor, render_page, select_item
-from zammour.web.console.user_lookup import search_users
+from zammour.web.console.labels import ROLES
+from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.people import format_user_name
+from zammour.web.console.search import build_matching_users, get_search_words
+from zammour.web.console.sections.audit import USER_LOG_QUERY
+from zammour.web.formatting import format_phone
+from zammour.web.messages import gettext
 
-MAX_QUERY_LENGTH = 80
 # The store and counter roles follow from a store's owner and staff.
 ROLE_RULE = "/<uuid:user_id>/roles/<any(driver, reviewer):role>"
+
+
+def _build_list_query(model: type[User]) -> PagedQuery:
+    statement = select(
+        model.id, model.created_at, model.name, model.phone, model.roles, model.suspended_at
+    )
+    return PagedQuery(statement.where(model.deleted_at.is_(None)))
+
+
+LIST_QUERY = _build_list_query(User)
+# The user, their driver profile and their last submitted application.
+ITEM_STATEMENT = (
+    select(
+        User.id,
+        User.created_at,
+        User.name,
+        User.phone,
+        User.roles,
+        User.points_balance,
+        User.suspended_at,
+        User.deleted_at,
+        DriverProfile.plate,
+        DriverProfile.vehicle_colour,
+        DriverApplication.id.label("application_id"),
+        DriverApplication.state.label("application_state"),
+    )
+    .where(User.id == bindparam("id"))
+    .outerjoin(DriverProfile, DriverProfile.user_id == User.id)
+    .outerjoin(
+        DriverApplication,
+        (DriverApplication.user_id == User.id) & DriverApplication.submitted_at.is_not(None),
+    )
+    .order_by(DriverApplication.submitted_at.desc())
+    .limit(1)
+)
+STORE_STATEMENTS_BY_ROLE = {
+    Role.STORE: select(Store.id, Store.name).where(Store.owner_id == bindparam("user_id")),
+    Role.COUNTER: select(Store.id, Store.name)
+    .join(StaffMembership)
+    .where(StaffMembership.user_id == bindparam("user_id")),
+}
 
 blueprint = Blueprint("users", __name__, url_prefix="/users")
 
@@ -32,11 +77,11 @@ blueprint = Blueprint("users", __name__, url_prefix="/users")
 @blueprint.get("/<uuid:user_id>")
 @require_reviewer
 def show_users(user_id: UUID | None = None) -> ResponseReturnValue:
-    query = request.args.get("query", "")[:MAX_QUERY_LENGTH]
-    page = search_users(query, get_request_cursor())
-    user = select_item(User, user_id, page)
-    user_details = _load_user_details(user) if user else {}
-    return render_page("users.html", query=query, page=page, user=user, **user_details)
+    words = get_search_words()
+    query = _build_list_query(build_matching_users(words)) if words else LIST_QUERY
+    page = fetch_list(query, _build_list_item)
+    user = load_item(ITEM_STATEMENT, user_id or get_first_id(page))
+    return render_section("users", page, user=user, **(_load_user_details(user) if user else {}))
 
 
 @blueprint.post(f"{ROLE_RULE}/grant")
@@ -79,12 +124,23 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
     return redirect(url_for(".show_users", user_id=user_id))
 
 
-def _load_user_details(user: User) -> dict[str, Any]:
-    counter_stores = select(Store).join(StaffMembership).where(StaffMembership.user_id == user.id)
+def _build_list_item(row: Any) -> ListItem:
+    badge = None
+    if row.suspended_at:
+        badge = Badge("danger", gettext("Suspended"))
+    elif row.roles[-1] != Role.RIDER:
+        badge = Badge("neutral", str(ROLES[row.roles[-1]]))
+    caption = format_phone(row.phone) if row.name else gettext("Not registered yet")
+    return ListItem(row.id, format_user_name(row), caption, badge=badge)
+
+
+def _load_user_details(user: Row) -> dict[str, Any]:
+    stores_by_role = {
+        role: db.session.execute(statement, {"user_id": user.id}).all()
+        for role, statement in STORE_STATEMENTS_BY_ROLE.items()
+        if role in user.roles
+    }
     return {
-        "driver_profile": db.session.get(DriverProfile, user.id),
-        "application": find_current_application(user),
-        "owned_stores": list_owned_stores(user),
-        "counter_stores": db.session.scalars(counter_stores).all(),
-        "audit_page": list_audit_entries(affected_user_id=user.id),
+        "stores_by_role": stores_by_role,
+        "audit_page": USER_LOG_QUERY.fetch_page(user_id=user.id),
     }

@@ -16,10 +16,20 @@
   text-align: center;
 }
 
-.icon-tile img {
-  inline-size: 100%;
-  block-size: 100%;
+.count:empty {
+  display: none;
+}
+
+[data-urgent] [data-count="tickets"] {
+  background: var(--color-danger);
+}
+
+img {
   object-fit: cover;
+}
+
+.phone-link {
+  color: inherit;
 }
 
 .tabs {
@@ -41,11 +51,11 @@
   white-space: nowrap;
 }
 
-.tabs a:is(:hover, [aria-current="true"]) {
+.tabs a:is(:hover, [aria-current]) {
   color: var(--color-orange-text);
 }
 
-.tabs a[aria-current="true"] {
+.tabs a[aria-current] {
   background: var(--color-surface);
   box-shadow: 0 0 0 1px var(--color-border);
 }
@@ -70,7 +80,7 @@
   text-align: center;
 }
 
-.empty-state .illustration {
+.empty-state .artwork {
   margin-block-end: var(--gap);
 }
 
@@ -78,6 +88,10 @@
   display: grid;
   grid-template-columns: repeat(3, minmax(0, 1fr));
   gap: 16px var(--gutter);
+}
+
+.facts dd {
+  font-weight: 600;
 }
 
 .table-card {
@@ -110,6 +124,6 @@
   color: inherit;
 }
 
-:is(.table, strong) a:not(:hover) {
+:is(.table a, strong a, .phone-link):not(:hover) {
   text-decoration: none;
 }

@@ -143,8 +143,3 @@ textarea.input {
   align-items: center;
   gap: var(--gap);
 }
-
-.form-footer {
-  padding-block-start: 16px;
-  border-block-start: 1px solid var(--color-border);
-}

@@ -1,17 +1,9 @@
+// Ignores a second submission, and asks before the reviewer leaves unsaved input.
 const editedForms = new Set();
-
-for (const button of document.querySelectorAll("[data-dialog]")) {
-  button.addEventListener("click", () =>
-    document.getElementById(button.dataset.dialog).showModal(),
-  );
-}
-
-for (const button of document.querySelectorAll("[data-dismiss]")) {
-  button.addEventListener("click", () => button.closest("dialog").close());
-}
 
 for (const form of document.querySelectorAll("[data-warn-unsaved]")) {
   form.addEventListener("input", () => editedForms.add(form));
+  if (form.querySelector(".field-error")) editedForms.add(form);
 }
 
 document.addEventListener("submit", (event) => {
@@ -32,7 +24,3 @@ window.addEventListener("beforeunload", (event) => {
 window.addEventListener("pageshow", () => {
   document.querySelector(".button[aria-busy]")?.removeAttribute("aria-busy");
 });
-
-document.querySelector('.list-item[aria-current="true"]')?.scrollIntoView({ block: "nearest" });
-document.querySelector("dialog[data-open]")?.showModal();
-document.querySelector('[aria-invalid="true"]')?.focus();

@@ -6,28 +6,12 @@
   mask-image: url("../vendor/icons/alert-circle.svg");
 }
 
-.icon-chatbubbles {
-  mask-image: url("../vendor/icons/chatbubbles.svg");
-}
-
 .icon-checkmark-circle {
   mask-image: url("../vendor/icons/checkmark-circle.svg");
 }
 
 .icon-flag {
   mask-image: url("../vendor/icons/flag.svg");
-}
-
-.icon-id-card {
-  mask-image: url("../vendor/icons/id-card.svg");
-}
-
-.icon-navigate {
-  mask-image: url("../vendor/icons/navigate.svg");
-}
-
-.icon-people {
-  mask-image: url("../vendor/icons/people.svg");
 }
 
 .icon-person {
@@ -38,11 +22,33 @@
   mask-image: url("../vendor/icons/search.svg");
 }
 
-.icon-storefront {
+/* One for each section. */
+
+.icon-applications {
+  mask-image: url("../vendor/icons/id-card.svg");
+}
+
+.icon-tickets {
+  mask-image: url("../vendor/icons/chatbubbles.svg");
+}
+
+.icon-rides {
+  mask-image: url("../vendor/icons/navigate.svg");
+}
+
+.icon-stores {
   mask-image: url("../vendor/icons/storefront.svg");
 }
 
-.icon-time {
+.icon-gifts {
+  mask-image: url("../vendor/icons/gift.svg");
+}
+
+.icon-users {
+  mask-image: url("../vendor/icons/people.svg");
+}
+
+.icon-audit {
   mask-image: url("../vendor/icons/time.svg");
 }
 

@@ -33,6 +33,11 @@ body {
   gap: 16px var(--gutter);
 }
 
+.divided {
+  padding-block-start: 16px;
+  border-block-start: 1px solid var(--color-border);
+}
+
 .unbroken {
   white-space: nowrap;
 }
@@ -59,7 +64,7 @@ body {
   text-align: center;
 }
 
-.standalone-card .illustration {
+.standalone-card :is(.illustration, .artwork) {
   align-self: center;
 }
 
@@ -108,11 +113,11 @@ body {
   background: var(--color-panel);
 }
 
-:is(.sidebar-link, .list-item)[aria-current="true"] {
+:is(.sidebar-link, .list-item)[aria-current] {
   background: var(--color-selected);
 }
 
-[aria-current="true"] > :is(.icon-tile, .avatar) {
+[aria-current] > :is(.icon-tile, .avatar) {
   background: var(--gradient-brand);
   color: var(--color-text);
 }
@@ -124,7 +129,7 @@ body {
   padding: 7px 8px;
 }
 
-.sidebar-link[aria-current="true"] {
+.sidebar-link[aria-current] {
   font-weight: 600;
 }
 
@@ -136,7 +141,7 @@ body {
 
 .list-detail {
   display: grid;
-  grid-template-columns: 350px minmax(0, 1fr);
+  grid-template-columns: clamp(330px, 27vw, 400px) minmax(0, 1fr);
   min-block-size: 0;
 }
 
@@ -173,6 +178,15 @@ body {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+.list-item-status {
+  display: grid;
+  flex: none;
+  justify-items: end;
+  gap: 2px;
+  color: var(--color-text-secondary);
+  font-size: var(--font-size-caption);
 }
 
 .list-empty {

@@ -104,6 +104,49 @@
   background: var(--color-selected);
 }
 
+.route div {
+  position: relative;
+  padding-block: 4px;
+  padding-inline-start: 54px;
+}
+
+.route div::before {
+  content: "";
+  position: absolute;
+  inset-block-start: 18px;
+  inset-inline-start: 13px;
+  padding: 4px;
+  border: 4px solid var(--color-text);
+  border-radius: 4px;
+}
+
+.route div:first-child::before {
+  border-color: var(--color-orange);
+  border-radius: 50%;
+}
+
+.route div:first-child::after {
+  content: "";
+  position: absolute;
+  inset-block: 38px -14px;
+  inset-inline-start: 20px;
+  border-inline-start: 2px dotted var(--color-input-border);
+}
+
+.fare {
+  align-self: start;
+  padding: var(--gap) 16px;
+  border-radius: var(--radius-card);
+  background: var(--color-selected);
+}
+
+.driver-details {
+  display: grid;
+  gap: 4px;
+  padding-block-start: 4px;
+  padding-inline-start: 54px;
+}
+
 .timeline {
   padding: 8px 16px;
   border-radius: var(--radius-card);
@@ -139,4 +182,9 @@
 
   border: 1px solid var(--color-border);
   font-size: var(--font-size-title);
+}
+
+.gift-picture img {
+  inline-size: 100%;
+  block-size: 100%;
 }

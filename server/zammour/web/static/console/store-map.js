@@ -24,7 +24,9 @@ function selectCoordinate({ lat, lng }) {
 
 async function showTypedCoordinate() {
   const text = input.value;
-  const response = await fetch(`${container.dataset.resolveUrl}?${new URLSearchParams({ text })}`);
+  const url = `/console/stores/coordinate?${new URLSearchParams({ text })}`;
+  const response = await fetch(url, { redirect: "error" }).catch(() => null);
+  if (!response?.ok) return;
   const { coordinate } = await response.json();
   if (text !== input.value) return;
 

@@ -1,12 +1,10 @@
 {% extends "console/layouts/standalone.html" %}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
 
 {% block title %}{{ _("Enter the code") }}{% endblock %}
 
 {% block content %}
-  <p class="secondary">{{ _("We sent it to %(phone)s.", phone=display.render_phone({"phone": phone})) }}</p>
-  {{ display.render_notices() }}
+  <p class="secondary">{{ _("We sent it to %(phone)s.", phone=display.render_phone(phone)) }}</p>
+  {{ display.render_flashed_messages() }}
   <form class="stack" method="post">
     {{ forms.render_csrf_token() }}
     {{ forms.render_field(form.code, autocomplete="one-time-code", inputmode="numeric", dir="ltr", autofocus=true) }}

@@ -1,38 +1,28 @@
 {% extends "console/layouts/list_detail.html" %}
-{% from "macros.html" import render_icon %}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
-{% import "console/macros/lists.html" as lists %}
-{% set list_path = url_for(".show_stores") %}
-{% set page_path = url_for(".show_stores", store_id=store.id) if store else request.path %}
-
-{% block title %}{{ _("Stores") }}{% endblock %}
+{% set selected_item = store %}
 
 {% block head %}
   {{ super() }}
   {% if form %}
-    <link rel="stylesheet" href="{{ url_for('static', filename='vendor/maplibre/maplibre-gl.css') }}">
-    <script type="module" src="{{ url_for('static', filename='console/store-map.js') }}"></script>
+    <link rel="stylesheet" href="/static/vendor/maplibre/maplibre-gl.css">
+    <script type="module" src="/static/console/store-map.js"></script>
   {% endif %}
 {% endblock %}
 
 {% block list_action %}
-  <a class="button button-primary" href="{{ url_for('.create_store') }}">{{ render_icon("add") }}{{ _("New store") }}</a>
+  <a class="button button-primary" href="{{ url_for('.create_store', query=none, cursor=none) }}">{{ render_icon("add") }}{{ _("New store") }}</a>
 {% endblock %}
 
-{% block list_item %}
-  {% set tile %}<span class="icon-tile tone-brand">{{ render_icon("storefront") }}</span>{% endset %}
-  {% call lists.render_list_item(url_for(".show_stores", store_id=item.id), item == store, tile, item.name) %}
-    <span class="secondary">
-      {{ display.render_user_name(item.owner) }}{% if item.is_gift_pickup %} · {{ _("Gift pickup") }}{% endif %}
-    </span>
-  {% endcall %}
-{% endblock %}
+{% block list_filter %}{{ lists.render_search(list_path, _("Search by name")) }}{% endblock %}
 
 {% block detail %}
   {% if form %}
     <h2 class="title"><bdi>{{ store.name if store else _("New store") }}</bdi></h2>
-    <form class="card stack" method="post" action="{{ page_path }}" data-warn-unsaved>
+    {% if store and store.owner.deleted_at %}
+      {{ display.render_notice("warning", _("The owner deleted their account. Enter a new owner's number.")) }}
+    {% endif %}
+    {% set form_url = url_for(".update_store", store_id=store.id) if store else url_for(".create_store") %}
+    <form class="card stack" method="post" action="{{ form_url }}" data-warn-unsaved>
       {{ forms.render_csrf_token() }}
       <div class="columns">
         <div class="stack">
@@ -50,7 +40,6 @@
           class="store-map"
           id="store-map"
           dir="ltr"
-          data-resolve-url="{{ url_for('.resolve_coordinate') }}"
           data-labels='{{ {
             "Map.Title": _("Map"),
             "Marker.Title": _("Store pin"),
@@ -63,8 +52,10 @@
         <button class="button button-primary">{{ _("Save changes") if store else _("Add store") }}</button>
       </div>
     </form>
+  {% elif request.args.get("query") %}
+    {{ display.render_empty_state("search", _("No store found"), _("Check the spelling, or search for a part of the name.")) }}
   {% else %}
-    {{ display.render_empty_state(_("No stores yet"), _("A store sends orders with drivers, and can hand over gifts.")) }}
+    {{ display.render_empty_state("storefront", _("No stores yet"), _("A store sends orders with drivers, and can hand over gifts.")) }}
   {% endif %}
 
   {% if store %}
@@ -72,11 +63,7 @@
       <h3 class="heading">{{ _("Gift counter") }}</h3>
       {% for user in staff %}
         <div class="row">
-          {{ display.render_avatar(user.name) }}
-          <div class="fill">
-            <p><strong>{{ display.render_user_link(user) }}</strong></p>
-            <p class="secondary">{{ display.render_user_caption(user) }}</p>
-          </div>
+          {{ display.render_person(user) }}
           {% call forms.render_confirmed_action(
             "remove-" ~ user.id,
             _("Remove"),

@@ -1,23 +1,20 @@
-{# A paged list beside a detail pane. A page sets `list_path`, and the view passes `page`. #}
+{# A paged list beside a detail pane. A page sets `selected_item` to the item in that pane. #}
 {% extends "console/layouts/navigation.html" %}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/lists.html" as lists %}
+{% set list_path = "/console/" ~ section %}
 
 {% block main %}
   <main class="list-detail">
     <div class="list-pane">
       <div class="list-header stack">
         <div class="row spread">
-          <h1>{{ self.title() }}</h1>
+          <h1>{{ labels.SECTIONS[section] }}</h1>
           {% block list_action %}{% endblock %}
         </div>
         {% block list_filter %}{% endblock %}
       </div>
       <div class="list-body">
         {% if page.items %}
-          <ul>
-            {% for item in page.items %}{% block list_item scoped %}{% endblock %}{% endfor %}
-          </ul>
+          {{ lists.render_items(list_path, page.items, selected_item and selected_item.id) }}
         {% else %}
           <p class="list-empty secondary">{{ _("This list is empty.") }}</p>
         {% endif %}
@@ -25,7 +22,10 @@
       </div>
     </div>
     <section class="detail-pane" aria-label="{{ _('Details') }}">
-      {{ display.render_notices() }}
+      {{ display.render_flashed_messages() }}
+      <p class="notice tone-warning" id="restored-input-notice" hidden>
+        {{ render_icon("alert-circle") }}{{ _("We kept what you typed. It is not saved yet.") }}
+      </p>
       {% block detail %}{% endblock %}
     </section>
   </main>

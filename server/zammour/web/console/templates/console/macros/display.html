@@ -1,73 +1,81 @@
-{% from "macros.html" import render_icon, render_illustration %}
+{% from "macros.html" import render_icon %}
 
-{% macro render_notices() -%}
-  {% for category, message in get_flashed_messages(with_categories=true) %}
-    {% if category == "error" %}
-      <p class="notice tone-danger" role="alert">{{ render_icon("alert-circle") }}{{ message }}</p>
-    {% else %}
-      <p class="notice tone-success" role="status">{{ render_icon("checkmark-circle") }}{{ message }}</p>
-    {% endif %}
+{% set TONES_BY_STATE = {
+  "needs_changes": "warning",
+  "approved": "success",
+  "completed": "success",
+  "delivered": "success",
+  "rejected": "danger",
+  "cancelled": "neutral",
+  "closed": "neutral",
+  "expired": "neutral",
+} %}
+
+{# Keyword arguments become attributes. #}
+{% macro render_notice(tone, message) -%}
+  <p class="notice tone-{{ tone }}"{{ kwargs | xmlattr }}>
+    {{- render_icon("checkmark-circle" if tone == "success" else "alert-circle") }}<span dir="auto">{{ message -}}
+  </span></p>
+{%- endmacro %}
+
+{% macro render_flashed_messages() -%}
+  {% for category, message in get_flashed_messages(with_categories=true) | unique %}
+    {{ render_notice("danger", message, role="alert") if category == "error" else render_notice("success", message, role="status") }}
   {% endfor %}
 {%- endmacro %}
 
 {% macro render_state_badge(state, labels_by_state) -%}
-  {% set tones_by_state = {
-    "needs_changes": "warning",
-    "approved": "success",
-    "completed": "success",
-    "delivered": "success",
-    "rejected": "danger",
-    "cancelled": "neutral",
-    "closed": "neutral",
-    "expired": "neutral",
-  } %}
-  <span class="badge tone-{{ tones_by_state.get(state, 'brand') }}">{{ labels_by_state[state] }}</span>
-{%- endmacro %}
-
-{% macro render_relative_time(time) -%}
-  <time datetime="{{ time.isoformat(timespec='seconds') }}" title="{{ time | format_datetime }}">
-    {{- time | format_relative_time -}}
-  </time>
+  <span class="badge tone-{{ TONES_BY_STATE.get(state, 'brand') }}">{{ labels_by_state[state] }}</span>
 {%- endmacro %}
 
 {% macro render_avatar(name) -%}
-  <span class="avatar tone-brand" aria-hidden="true">{{ name[0] | upper if name else render_icon("person") }}</span>
+  <span class="avatar tone-brand" aria-hidden="true">{{ name[0] if name else render_icon("person") }}</span>
 {%- endmacro %}
 
-{% macro render_phone(user) -%}
-  {% if user.phone %}<bdi class="unbroken" dir="ltr">{{ user.phone | format_phone }}</bdi>{% endif %}
+{% macro render_phone(phone) -%}
+  <bdi class="unbroken" dir="ltr">{{ phone | format_phone }}</bdi>
 {%- endmacro %}
 
-{% macro render_user_name(user) -%}
-  {% if user.deleted_at %}{{ _("Deleted account") }}
-  {%- elif user.name %}<bdi>{{ user.name }}</bdi>
-  {%- else %}{{ render_phone(user) }}{% endif %}
+{% macro render_user_link(user) -%}
+  <a href="/console/users/{{ user.id }}"><bdi>{{ user | format_user_name }}</bdi></a>
 {%- endmacro %}
 
 {# The line below a name. An account without a name already shows its phone as the name. #}
 {% macro render_user_caption(user) -%}
-  {{ render_phone(user) if user.name or user.deleted_at else _("Not registered yet") }}
+  {% if user.name %}<a class="phone-link" href="tel:{{ user.phone }}">{{ render_phone(user.phone) }}</a>
+  {%- elif user.phone %}{{ _("Not registered yet") }}{% endif %}
 {%- endmacro %}
 
-{% macro render_user_link(user) -%}
-  <a href="{{ url_for('console.users.show_users', user_id=user.id) }}">{{ render_user_name(user) }}</a>
-{%- endmacro %}
-
-{% macro render_fact(label, value, caption=none) -%}
-  <div>
-    <dt class="secondary">{{ label }}</dt>
-    <dd><strong>{{ value }}</strong></dd>
-    {% if caption %}<dd class="secondary">{{ caption }}</dd>{% endif %}
+{% macro render_person(user, role_label=none) -%}
+  <div class="row fill">
+    {{ render_avatar(user.name) }}
+    <div class="fill">
+      <p><strong>{{ render_user_link(user) }}</strong></p>
+      <p class="secondary">{% if role_label %}{{ role_label }} · {% endif %}{{ render_user_caption(user) }}</p>
+    </div>
   </div>
 {%- endmacro %}
 
-{% macro render_user_fact(label, user) -%}
-  {{ render_fact(label, render_user_link(user), render_user_caption(user)) }}
+{# The heading of an item that `user` sent. The caller gives its badges. #}
+{% macro render_item_header(title, user) -%}
+  <div class="row">
+    <div class="fill">
+      <h2 class="title"><bdi>{{ title }}</bdi></h2>
+      {% if user.phone %}
+        <p class="secondary">{{ render_user_caption(user) }} · <a href="/console/users/{{ user.id }}">{{ _("View account") }}</a></p>
+      {% endif %}
+    </div>
+    {{ caller() }}
+  </div>
 {%- endmacro %}
 
-{% macro render_empty_state(title, message) -%}
+{% macro render_artwork(name) -%}
+  <img class="artwork" src="/static/console/art/{{ name }}.svg" alt="" width="240" height="206">
+{%- endmacro %}
+
+{% macro render_empty_state(artwork_name, title, message) -%}
   <div class="empty-state">
-    {{ render_illustration() }}
+    {{ render_artwork(artwork_name) }}
     <h2>{{ title }}</h2>
     <p class="secondary">{{ message }}</p>
   </div>

@@ -10,34 +10,42 @@
   {% endif %}
 {%- endmacro %}
 
-{# Keyword arguments become attributes of the input. #}
+{# Keyword arguments become attributes of the control, which is a text area if it has `rows`. #}
 {% macro render_field(field, hint=none) -%}
+  {% set name = field.name %}
+  {% set value = field.raw_data[0] if field.raw_data else "" if field.data is none else field.data %}
+  {% set attributes -%}
+    class="input" id="{{ name }}" name="{{ name }}"{{ field.render_kw | xmlattr }}{{ kwargs | xmlattr }}
+    {%- if field.errors %} aria-invalid="true"{% endif %}
+    {%- if field.errors or hint %} aria-describedby="{{ name }}-message"{% endif %}
+  {%- endset %}
   <div class="field">
-    {{ field.label(class="field-label") }}
-    {{ field(
-      class="input",
-      aria_invalid="true" if field.errors else false,
-      aria_describedby=field.id ~ "-message" if field.errors or hint else false,
-      **kwargs
-    ) }}
-    {{ render_error(field) }}
-    {% if hint and not field.errors %}
-      <p class="secondary" id="{{ field.id }}-message">{{ hint }}</p>
+    <label class="field-label" for="{{ name }}">{{ field.label.text }}</label>
+    {% if "rows" in kwargs %}
+      <textarea {{ attributes }}>{{ value }}</textarea>
+    {% else %}
+      <input {{ attributes }} value="{{ value }}">
+    {% endif %}
+    {% if field.errors %}
+      {{ render_error(field) }}
+    {% elif hint %}
+      <p class="secondary" id="{{ name }}-message">{{ hint }}</p>
     {% endif %}
   </div>
 {%- endmacro %}
 
 {% macro render_checkbox(field, hint=none) -%}
   <label class="checkbox">
-    {{ field() }}
+    <input type="checkbox" name="{{ field.name }}" value="y"{% if field.data %} checked{% endif %}>
     <span>
-      <bdi>{{ field.label.text }}</bdi>
+      {{ field.label.text }}
       {% if hint %}<span class="secondary">{{ hint }}</span>{% endif %}
     </span>
   </label>
 {%- endmacro %}
 
-{# A button that opens a dialog, which posts to `url`. The caller gives the dialog's content. #}
+{# A button that opens a dialog, which posts to `url`. The caller gives the dialog's content.
+   Keyword arguments become attributes of the button that confirms. #}
 {% macro render_confirmed_action(id, label, title, url, is_destructive=true, is_open=false) -%}
   {% set button_class = "button-danger" if is_destructive else "button-primary" %}
   <button class="button {{ button_class }}" type="button" data-dialog="{{ id }}">{{ label }}</button>
@@ -51,7 +59,7 @@
       {{ caller() }}
       <div class="dialog-actions">
         <button class="button" type="button" data-dismiss>{{ _("Go back") }}</button>
-        <button class="button {{ button_class }}">{{ label }}</button>
+        <button class="button {{ button_class }}"{{ kwargs | xmlattr }}>{{ label }}</button>
       </div>
     </form>
   </dialog>

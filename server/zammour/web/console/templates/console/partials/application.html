@@ -1,8 +1,6 @@
-{% from "macros.html" import render_icon %}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
-{% set is_own = application.user == g.reviewer %}
+{% set is_own = application.user == reviewer %}
 {% set is_in_review = application.state == "submitted" and not is_own %}
+{% set item_values = application.item_values %}
 {% set version_input %}<input type="hidden" name="version" value="{{ application.version }}">{% endset %}
 
 {% macro render_item_value(item, value) %}
@@ -25,7 +23,8 @@
       <span class="secondary">{{ label }}</span>
       {% if is_in_review %}
         <label class="chip flag-toggle">
-          {{ flags_form[item].is_flagged() }}{{ render_icon("flag") }}{{ flags_form[item].is_flagged.label.text }}
+          <input type="checkbox" name="{{ item }}-is_flagged"{% if item in flag_forms %} checked{% endif %}>
+          <span class="icon icon-flag"></span>{{ _("Flag") }}
         </label>
       {% endif %}
     </div>
@@ -37,7 +36,7 @@
       </a>
     {% else %}
       <p>
-        <strong>{{ render_item_value(item, application.item_values[item]) }}</strong>
+        <strong>{{ render_item_value(item, item_values[item]) }}</strong>
         {% if item == "dateOfBirth" %}
           <span class="secondary">· {{ _("Age %(age)s", age=calculate_age(application.date_of_birth)) }}</span>
         {% endif %}
@@ -56,34 +55,39 @@
       </div>
     {% endfor %}
     {% if is_in_review %}
-      <div class="flag-note">{{ forms.render_field(flags_form[item].note, rows=2, dir="auto") }}</div>
+      {% set note = flag_forms[item].note if item in flag_forms else none %}
+      <div class="flag-note field">
+        <label class="field">
+          <span class="field-label">{{ _("What should the applicant change?") }}</span>
+          <textarea
+            class="input" name="{{ item }}-note" maxlength="{{ max_note_length }}" rows="3" dir="auto"
+            {% if note and note.errors %}aria-invalid="true" aria-describedby="{{ note.id }}-message"{% endif %}
+          >{% if note %}{{ note.data }}{% endif %}</textarea>
+        </label>
+        {% if note %}{{ forms.render_error(note) }}{% endif %}
+      </div>
     {% endif %}
   </div>
 {% endmacro %}
 
-<div class="row spread">
-  <div>
-    <h2 class="title"><bdi>{{ application.full_name }}</bdi></h2>
-    <p class="secondary">
-      {{ display.render_user_link(application.user) }} · {{ display.render_user_caption(application.user) }} ·
-      {{ _("Sent %(time)s", time=application.submitted_at | format_datetime) }}
-    </p>
-  </div>
+{% call display.render_item_header(application.full_name, application.user) %}
+  <span class="secondary">{{ _("Sent %(time)s", time=application.submitted_at | format_datetime) }}</span>
   {{ display.render_state_badge(application.state, labels.APPLICATION_STATES) }}
-</div>
+{% endcall %}
 
 {% if application.user.suspended_at %}
-  <p class="notice tone-danger">{{ render_icon("alert-circle") }}{{ _("This account is suspended.") }}</p>
+  {{ display.render_notice("danger", _("This account is suspended.")) }}
 {% endif %}
 {% if application.rejection_note %}
-  <p class="notice tone-danger">{{ render_icon("alert-circle") }}<bdi>{{ application.rejection_note }}</bdi></p>
+  {{ display.render_notice("danger", application.rejection_note) }}
 {% elif is_own and application.state == "submitted" %}
-  <p class="notice tone-warning">{{ render_icon("alert-circle") }}{{ _("Another reviewer must decide your own application.") }}</p>
+  {{ display.render_notice("warning", _("Another reviewer must decide your own application.")) }}
 {% elif application.resolved_flags %}
-  <p class="notice tone-success">
-    {{ render_icon("checkmark-circle") }}{{ _("Changed since the last review:") }}
+  {% set changes %}
+    {{ _("Changed since the last review:") }}
     {% for flag in application.resolved_flags %}{{ labels.APPLICATION_ITEMS[flag.field] }}{{ " · " if not loop.last }}{% endfor %}
-  </p>
+  {% endset %}
+  {{ display.render_notice("success", changes) }}
 {% endif %}
 
 <form class="stack" id="flags" method="post" action="{{ url_for('.flag_application', application_id=application.id) }}" data-warn-unsaved>

@@ -1,5 +1,4 @@
-{# Lists `entries`. A subject of type `gift` is shown by `gifts.show_gifts(gift_id)`, and so on. #}
-{% import "console/macros/display.html" as display %}
+{# Lists `entries`. A subject's section is the plural of its type. #}
 
 {% macro render_change(field_name, values) %}
   {{- labels.FIELDS[field_name] -}}
@@ -8,6 +7,16 @@
   {%- elif values -%}
     : {{ _("from %(old)s to %(new)s", old=values[0] | format_number, new=values[1] | format_number) }}
   {%- endif %}
+{% endmacro %}
+
+{% macro render_details(details) %}
+  {% set separator = joiner(" · ") %}
+  {% if details.name %}
+    {{ separator() }}<bdi>{{ details.name[locale] if details.name is mapping else details.name }}</bdi>
+  {% endif %}
+  {% if details.role %}{{ separator() }}{{ labels.ROLES[details.role] }}{% endif %}
+  {% for item in details.flagged_items %}{{ separator() }}{{ labels.APPLICATION_ITEMS[item] }}{% endfor %}
+  {% for field_name in details.changes %}{{ separator() }}{{ render_change(field_name, details.changes[field_name]) }}{% endfor %}
 {% endmacro %}
 
 <div class="card table-card">
@@ -22,22 +31,12 @@
     </thead>
     <tbody>
       {% for entry in entries %}
-        {% set subject_type = entry.action.subject_type %}
-        {% set details = entry.details %}
         <tr>
           <td>
-            <a href="{{ url_for('console.{0}s.show_{0}s'.format(subject_type), **{subject_type ~ '_id': entry.subject_id}) }}">
+            <a href="/console/{{ entry.action.subject_type }}s/{{ entry.subject_id }}">
               <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
             </a>
-            <p class="secondary">
-              {% set separator = joiner(" · ") %}
-              {% if details.name %}
-                {{ separator() }}<bdi>{{ details.name[get_request_locale()] if details.name is mapping else details.name }}</bdi>
-              {% endif %}
-              {% if details.role %}{{ separator() }}{{ labels.ROLES[details.role] }}{% endif %}
-              {% for item in details.flagged_items %}{{ separator() }}{{ labels.APPLICATION_ITEMS[item] }}{% endfor %}
-              {% for field_name in details.changes %}{{ separator() }}{{ render_change(field_name, details.changes[field_name]) }}{% endfor %}
-            </p>
+            {% if entry.details %}<p class="secondary">{{ render_details(entry.details) }}</p>{% endif %}
           </td>
           <td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>
           <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>

@@ -1,17 +1,15 @@
-{# Shows `order`, which a courier had picked up when `ticket` was opened. #}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
+{# Shows the order that a courier had picked up when `ticket` was opened. #}
+{% set order = ticket.delivery_order %}
 
 <div class="card stack">
   <div class="row spread">
-    <h3 class="heading">{{ _("Order %(number)s", number=order.number) }}</h3>
+    <h3 class="heading">{{ _("Order %(number)s", number=order.number) }} · <bdi>{{ order.store.name }}</bdi></h3>
     {{ display.render_state_badge(order.state, labels.DELIVERY_STATES) }}
   </div>
-  <dl class="facts">
-    {{ display.render_fact(_("Store name"), order.store.name) }}
-    {{ display.render_user_fact(_("Store owner"), order.store.owner) }}
-    {{ display.render_user_fact(_("Driver"), order.driver.user) }}
-  </dl>
+  <div class="columns">
+    {{ display.render_person(order.store.owner, _("Store owner")) }}
+    {{ display.render_person(order.driver.user, _("Driver")) }}
+  </div>
   {% if not order.ended_at %}
     <div class="row end">
       {% call forms.render_confirmed_action(

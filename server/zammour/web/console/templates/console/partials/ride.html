@@ -1,25 +1,40 @@
-{# Shows `ride`. Closing it returns to the ticket `ticket_id`, or to the ride if that is none. #}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
+{# Shows `ride`. Closing it returns to `ticket`, if the page has one. #}
+{% set ticket_id = ticket.id if ticket else none %}
 
 <div class="card stack">
   <div class="row spread">
     <h3 class="heading">{{ _("Ride") }}</h3>
     {{ display.render_state_badge(ride.state, labels.RIDE_STATES) }}
   </div>
-  <dl class="facts">
-    {{ display.render_user_fact(_("Rider"), ride.rider) }}
-    {{ display.render_user_fact(_("Driver"), ride.driver.user) }}
-    {% set plate %}<bdi dir="ltr">{{ ride.driver.plate }}</bdi>{% endset %}
-    {{ display.render_fact(_("Vehicle"), plate, labels.VEHICLE_COLOURS[ride.driver.vehicle_colour]) }}
-    {{ display.render_fact(_("Pickup"), ride.pickup_name[get_request_locale()]) }}
-    {{ display.render_fact(_("Destination"), ride.destination_name[get_request_locale()]) }}
-    {{ display.render_fact(
-      _("Final fare") if ride.final_fare_lbp else _("Estimated fare"),
-      (ride.final_fare_lbp or ride.est_fare_lbp) | format_money,
-      ride.distance_meters | format_distance
-    ) }}
-  </dl>
+  <div class="columns">
+    <dl class="route">
+      <div>
+        <dt class="secondary">{{ _("Pickup") }}</dt>
+        <dd><strong><bdi>{{ ride.pickup_name[locale] }}</bdi></strong></dd>
+      </div>
+      <div>
+        <dt class="secondary">{{ _("Destination") }}</dt>
+        <dd><strong><bdi>{{ ride.destination_name[locale] }}</bdi></strong></dd>
+      </div>
+    </dl>
+    <dl class="fare">
+      <dt class="secondary">{{ _("Final fare") if ride.final_fare_lbp else _("Estimated fare") }}</dt>
+      <dd class="title">{{ (ride.final_fare_lbp or ride.est_fare_lbp) | format_money }}</dd>
+      <dd class="secondary">{{ ride.distance_meters | format_distance }}</dd>
+    </dl>
+  </div>
+  <div class="columns divided">
+    <div>{{ display.render_person(ride.rider, _("Rider")) }}</div>
+    <div>
+      {{ display.render_person(ride.driver, _("Driver")) }}
+      <div class="driver-details secondary">
+        <p><bdi class="plate" dir="ltr">{{ ride.plate }}</bdi> {{ labels.VEHICLE_COLOURS[ride.vehicle_colour] }}</p>
+        {% if ride.last_seen_at and not ride.ended_at %}
+          <p>{{ _("Last position:") }} {{ ride.last_seen_at | format_relative_time }}</p>
+        {% endif %}
+      </div>
+    </div>
+  </div>
   <ol class="timeline">
     {% for label, time in [
       (_("Requested"), ride.created_at),
@@ -29,7 +44,7 @@
       (_("Rider left the ride"), ride.rider_left_at),
       (_("Reached the destination"), ride.dropped_off_at),
       (labels.RIDE_STATES[ride.state], ride.ended_at),
-    ] | selectattr(1) %}
+    ] if time %}
       <li><span class="fill">{{ label }}</span><span class="secondary">{{ time | format_datetime }}</span></li>
     {% endfor %}
   </ol>

@@ -1,7 +1,3 @@
-{% from "macros.html" import render_icon %}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
-
 {% macro render_role(role, icon, description, is_editable=false) %}
   {% set label = labels.ROLES[role] %}
   <div class="row" role="group" aria-label="{{ label }}">
@@ -17,7 +13,7 @@
       {% call forms.render_confirmed_action(
         "revoke-" ~ role, _("Remove"), _("Remove this role?"), url_for(".revoke_role", user_id=user.id, role=role)
       ) %}
-        <p>{{ label }} · {{ display.render_user_name(user) }}</p>
+        <p>{{ label }} · <bdi>{{ user | format_user_name }}</bdi></p>
       {% endcall %}
     {% elif is_editable %}
       {% call forms.render_confirmed_action(
@@ -27,7 +23,7 @@
         url_for(".grant_role", user_id=user.id, role=role),
         is_destructive=false
       ) %}
-        <p>{{ label }} · {{ display.render_user_name(user) }}</p>
+        <p>{{ label }} · <bdi>{{ user | format_user_name }}</bdi></p>
       {% endcall %}
     {% endif %}
   </div>
@@ -35,7 +31,7 @@
 
 {% macro render_store_links(stores) %}
   {% for store in stores %}
-    <a href="{{ url_for('console.stores.show_stores', store_id=store.id) }}"><bdi>{{ store.name }}</bdi></a>{{ " · " if not loop.last }}
+    <a href="/console/stores/{{ store.id }}"><bdi>{{ store.name }}</bdi></a>{{ " · " if not loop.last }}
   {% else %}
     {{ _("Assign this role on the page of a store.") }}
   {% endfor %}
@@ -43,7 +39,7 @@
 
 <div class="row">
   <div class="fill">
-    <h2 class="title">{{ display.render_user_name(user) }}</h2>
+    <h2 class="title"><bdi>{{ user | format_user_name }}</bdi></h2>
     <p class="secondary">{{ display.render_user_caption(user) }}</p>
   </div>
   {% if user.suspended_at %}
@@ -52,7 +48,7 @@
     ) %}
       <p>{{ _("They will be able to sign in again.") }}</p>
     {% endcall %}
-  {% elif user != g.reviewer %}
+  {% elif user.id != reviewer.id %}
     {% call forms.render_confirmed_action("suspend", _("Suspend"), _("Suspend this account?"), url_for(".suspend_user", user_id=user.id)) %}
       <p>{{ _("They are signed out at once. A ride or delivery that has not started is cancelled.") }}</p>
     {% endcall %}
@@ -60,44 +56,48 @@
 </div>
 
 {% if user.suspended_at %}
-  <p class="notice tone-danger">
-    {{ render_icon("alert-circle") }}{{ _("Suspended since %(time)s", time=user.suspended_at | format_datetime) }}
-  </p>
+  {{ display.render_notice("danger", _("Suspended since %(time)s", time=user.suspended_at | format_datetime)) }}
 {% endif %}
 
 <dl class="card facts">
-  {{ display.render_fact(_("Joined"), user.created_at | format_datetime) }}
-  {{ display.render_fact(_("Points"), user.points_balance | format_number) }}
-  {% set application_status %}
-    {% if application.submitted_at %}
-      <a href="{{ url_for('console.applications.show_applications', application_id=application.id, state=application.state) }}">
-        {{- labels.APPLICATION_STATES[application.state] -}}
-      </a>
-    {% else %}
-      {{ _("Not submitted") }}
-    {% endif %}
-  {% endset %}
-  {{ display.render_fact(_("Driver application"), application_status) }}
+  <div>
+    <dt class="secondary">{{ _("Joined") }}</dt>
+    <dd>{{ user.created_at | format_datetime }}</dd>
+  </div>
+  <div>
+    <dt class="secondary">{{ _("Points") }}</dt>
+    <dd>{{ user.points_balance | format_number }}</dd>
+  </div>
+  <div>
+    <dt class="secondary">{{ _("Driver application") }}</dt>
+    <dd>
+      {% if user.application_id %}
+        <a href="/console/applications/{{ user.application_id }}">{{ labels.APPLICATION_STATES[user.application_state] }}</a>
+      {% else %}
+        {{ _("Not submitted") }}
+      {% endif %}
+    </dd>
+  </div>
 </dl>
 
 <div class="card stack">
   <h3 class="heading">{{ _("Roles") }}</h3>
   {% set vehicle %}
-    {% if driver_profile %}
-      <bdi dir="ltr">{{ driver_profile.plate }}</bdi> · {{ labels.VEHICLE_COLOURS[driver_profile.vehicle_colour] }}
+    {% if user.plate %}
+      <bdi class="plate" dir="ltr">{{ user.plate }}</bdi> {{ labels.VEHICLE_COLOURS[user.vehicle_colour] }}
     {% else %}
       {{ _("A driver needs an approved application first.") }}
     {% endif %}
   {% endset %}
-  {{ render_role("driver", "navigate", vehicle, is_editable=driver_profile) }}
-  {{ render_role("store", "storefront", render_store_links(owned_stores)) }}
-  {{ render_role("counter", "gift", render_store_links(counter_stores)) }}
-  {{ render_role("reviewer", "id-card", _("Can use this whole console, and see applicants' documents."), is_editable=user != g.reviewer) }}
+  {{ render_role("driver", "rides", vehicle, is_editable=user.plate) }}
+  {{ render_role("store", "stores", render_store_links(stores_by_role["store"])) }}
+  {{ render_role("counter", "gifts", render_store_links(stores_by_role["counter"])) }}
+  {{ render_role("reviewer", "applications", _("Can use this whole console, and see applicants' documents."), is_editable=user.id != reviewer.id) }}
 </div>
 
 {% if audit_page.items %}
   {% with entries = audit_page.items %}{% include "console/partials/audit_table.html" %}{% endwith %}
   {% if audit_page.next_cursor %}
-    <a href="{{ url_for('console.audit.show_audit_log', user_id=user.id, cursor=audit_page.next_cursor) }}">{{ _("Next page") }}</a>
+    <a class="link-button" href="{{ url_for('console.audit.show_audit_log', user_id=user.id, cursor=audit_page.next_cursor) }}">{{ _("Next page") }}</a>
   {% endif %}
 {% endif %}

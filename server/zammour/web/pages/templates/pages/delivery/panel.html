@@ -41,7 +41,7 @@
     {{ render_driver(order.driver) if order.driver else render_address(order.building_note) }}
     {{ render_payment() }}
   {%- elif order.state == "delivered" %}
-    {{ render_outcome("checkmark-circle", "success", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_datetime("HH:mm"))) }}
+    {{ render_outcome("checkmark-circle", "success", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_time)) }}
     {{ render_payment() }}
   {%- elif order.state == "declined" %}
     {{ render_outcome("close-circle", "neutral", _("You declined this delivery"), _("There's no fee to pay. If you change your mind, ask the store for a new link.")) }}

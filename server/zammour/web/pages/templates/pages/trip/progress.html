@@ -1,9 +1,9 @@
 {% from "pages/macros.html" import render_progress with context -%}
 
 {% if ride.state == "completed" -%}
-  {{ render_progress(none, _("Trip completed"), _("Finished at %(time)s", time=ride.ended_at | format_datetime("HH:mm"))) }}
+  {{ render_progress(none, _("Trip completed"), _("Finished at %(time)s", time=ride.ended_at | format_time)) }}
 {%- elif ride.state == "cancelled" -%}
-  {{ render_progress(none, _("Trip cancelled"), _("Cancelled at %(time)s", time=ride.ended_at | format_datetime("HH:mm"))) }}
+  {{ render_progress(none, _("Trip cancelled"), _("Cancelled at %(time)s", time=ride.ended_at | format_time)) }}
 {%- elif ride.state == "expired" -%}
   {{ render_progress(none, _("Trip cancelled"), _("The driver didn't answer the request.")) }}
 {%- elif ride.rider_left_at -%}
@@ -15,7 +15,7 @@
 {%- elif ride.state == "arriving" -%}
   {{ render_progress(ride.driver_position, _("Driver at pickup"), _("The trip is about to start."), has_eta=false) }}
 {%- elif ride.dropped_off_at -%}
-  {{ render_progress(ride.driver_position, _("At the destination"), _("Arrived at %(time)s", time=ride.dropped_off_at | format_datetime("HH:mm")), has_eta=false) }}
+  {{ render_progress(ride.driver_position, _("At the destination"), _("Arrived at %(time)s", time=ride.dropped_off_at | format_time), has_eta=false) }}
 {%- else -%}
-  {{ render_progress(ride.driver_position, _("Trip in progress"), _("Started at %(time)s", time=ride.started_at | format_datetime("HH:mm"))) }}
+  {{ render_progress(ride.driver_position, _("Trip in progress"), _("Started at %(time)s", time=ride.started_at | format_time)) }}
 {%- endif %}

@@ -1,0 +1,17 @@
+// Keeps the navigation's counts current, so that an urgent ticket is seen without a reload.
+const REFRESH_INTERVAL_MS = 15_000;
+
+const navigation = document.querySelector(".sidebar nav");
+
+async function refreshCounts() {
+  const response = await fetch("/console/pending-counts", { redirect: "error" }).catch(() => null);
+  if (!response?.ok) return;
+
+  const counts = await response.json();
+  navigation.toggleAttribute("data-urgent", counts.urgentTickets > 0);
+  for (const badge of navigation.querySelectorAll("[data-count]")) {
+    badge.textContent = counts[badge.dataset.count] || "";
+  }
+}
+
+if (navigation) setInterval(refreshCounts, REFRESH_INTERVAL_MS);
