@@ -11,6 +11,9 @@ const TRANSFORMED_PACKAGES = [
   "intl-pluralrules",
 ];
 
+// Only these tests run code that depends on the platform. The others run once, under Android.
+const PLATFORM_TESTS = ["**/*.test.jsx", "**/app/services/**/*.test.js", "**/connection.test.js"];
+
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -29,4 +32,7 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject("android"), { ...createProject("ios"), testMatch: PLATFORM_TESTS }],
+  testTimeout: 60_000,
+};

@@ -1,13 +1,9 @@
 import { act, cleanup, render, screen, waitFor } from "@testing-library/react-native";
 import App from "../../App";
-import { buildUser, CONFIG } from "./factories";
-import { createFakeServices } from "./fakeServices";
-import { startScriptedServer } from "./scriptedServer";
+import { buildUser } from "./factories";
+import { setUpHarness } from "./harness";
 
-/**
- * Gives each test of the calling file a scripted `server` and fake `services`, with which the
- * harness renders the whole app.
- */
+/** Returns a harness that renders the whole app. */
 export function setUpAppHarness() {
   const harness = {
     /** Starts the app with whatever the phone has stored, and waits for its first screen. */
@@ -33,18 +29,10 @@ export function setUpAppHarness() {
     setOnline: (isOnline) => act(async () => harness.services.connectivity.setOnline(isOnline)),
   };
 
-  beforeEach(async () => {
+  beforeEach(() => {
     // Responses and events arrive from real sockets, at moments that no act() call can wrap.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    harness.server = await startScriptedServer();
-    harness.server.setResponse("GET /config", CONFIG);
-    harness.services = createFakeServices(harness.server.url);
   });
 
-  afterEach(async () => {
-    cleanup();
-    await harness.server.stop();
-  });
-
-  return harness;
+  return setUpHarness(harness, cleanup);
 }

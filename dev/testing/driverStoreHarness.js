@@ -6,11 +6,9 @@ import { refetchDriverState } from "../../app/store/driver/driverSlice";
 import { refetchQuery } from "../../app/store/requests";
 import { createRuntime } from "../../app/store/runtime";
 import { buildDriverState, DRIVER_USER } from "./driverFactories";
-import { CONFIG } from "./factories";
-import { createFakeServices } from "./fakeServices";
-import { startScriptedServer } from "./scriptedServer";
+import { setUpHarness } from "./harness";
 
-/** Like setUpAppHarness, but runs only a driver's store, which is much faster than rendering. */
+/** Returns a harness that runs only a driver's store, which is much faster than rendering. */
 export function setUpDriverStoreHarness() {
   let runtime;
   const harness = {
@@ -42,17 +40,11 @@ export function setUpDriverStoreHarness() {
     },
   };
 
-  beforeEach(async () => {
-    harness.server = await startScriptedServer();
-    harness.server.setResponse("GET /config", CONFIG);
+  setUpHarness(harness, () => runtime.stop());
+
+  beforeEach(() => {
     harness.server.setResponse("GET /me", DRIVER_USER);
     harness.server.setResponse("POST /driver/locations", { offer: null });
-    harness.services = createFakeServices(harness.server.url);
-  });
-
-  afterEach(async () => {
-    runtime.stop();
-    await harness.server.stop();
   });
 
   return harness;

@@ -1,11 +1,12 @@
 import { View } from "react-native";
 import { DirectionRoot } from "../../app/services/layoutDirection";
-import { createFakeDriverServices } from "./fakeDriverServices";
+import { createFakeLocationTracker } from "./fakeLocationTracker";
+import { createFakeNotifications } from "./fakeNotifications";
 import { createFakePhotos } from "./fakePhotos";
 
 export const POSITION = { lat: 33.8959, lng: 35.4822, accuracyMeters: 10 };
 
-const GRANTED_PERMISSION = {
+export const GRANTED_PERMISSION = {
   status: "granted",
   isPrecise: true,
   canAskAgain: true,
@@ -21,7 +22,7 @@ function createFakeConnectivity() {
       listener(isOnline);
       return () => (listener = undefined);
     },
-    refreshStatus: () => listener?.(isOnline),
+    refreshStatus: jest.fn(),
     setOnline(value) {
       isOnline = value;
       listener?.(isOnline);
@@ -65,7 +66,8 @@ export function createFakeServices(apiUrl) {
       Marker: (props) => <View testID="marker" {...props} />,
       Polyline: (props) => <View testID="polyline" {...props} />,
     },
+    locationTracker: createFakeLocationTracker(),
+    notifications: createFakeNotifications(),
     photos: createFakePhotos(),
-    ...createFakeDriverServices(),
   };
 }

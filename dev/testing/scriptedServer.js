@@ -17,6 +17,8 @@ export async function startScriptedServer() {
   const responses = new Map();
   const requests = [];
   const receivedEvents = [];
+  const handshakeErrors = [];
+  let isAcknowledging = true;
 
   async function resolveResponse(request) {
     if (!responses.has(request.route)) throw new Refusal(404, "not_found");
@@ -46,10 +48,11 @@ export async function startScriptedServer() {
   });
 
   const socketServer = new SocketServer(httpServer);
+  socketServer.use((_socket, next) => next(handshakeErrors.shift()));
   socketServer.on("connection", (socket) =>
     socket.onAny((name, payload, acknowledge) => {
       receivedEvents.push({ name, payload });
-      acknowledge?.({});
+      if (isAcknowledging) acknowledge?.({});
     }),
   );
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
@@ -64,8 +67,11 @@ export async function startScriptedServer() {
     getRequests: (route) => requests.filter((request) => request.route === route),
     emitEvent: (name, payload) => socketServer.emit(name, payload),
     countSockets: () => socketServer.sockets.sockets.size,
+    refuseNextHandshake: (code) => handshakeErrors.push(new Error(code)),
+    withholdAcknowledgements: () => (isAcknowledging = false),
     /** Breaks each socket's transport, as a lost signal does. */
     dropSockets: () => socketServer.sockets.sockets.forEach((socket) => socket.conn.close()),
+    dropRequests: () => httpServer.closeAllConnections(),
     async stop() {
       const closing = socketServer.close();
       httpServer.closeAllConnections();

@@ -1,18 +1,4 @@
-function createFakeLocationTracker() {
-  let listener = null;
-  return {
-    startTracking: jest.fn(async (_intervalMs, onFixes) => {
-      listener = onFixes;
-      return true;
-    }),
-    stopTracking: async () => (listener = null),
-    isTracking: () => listener !== null,
-    /** Resolves when the app has tried to upload `fixes`. */
-    reportFixes: (fixes) => listener(fixes),
-  };
-}
-
-function createFakeNotifications() {
+export function createFakeNotifications() {
   const visibleNotifications = new Map();
   let isHornPlaying = false;
   return {
@@ -29,8 +15,4 @@ function createFakeNotifications() {
     },
     isHornPlaying: () => isHornPlaying,
   };
-}
-
-export function createFakeDriverServices() {
-  return { locationTracker: createFakeLocationTracker(), notifications: createFakeNotifications() };
 }
