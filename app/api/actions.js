@@ -10,6 +10,9 @@ export const socketStatusChanged = createAction("connection/socketStatusChanged"
 export const foregroundChanged = createAction("connection/foregroundChanged");
 export const serverTimeReceived = createAction("connection/serverTimeReceived");
 
+/** Android only: the notification shade or a system dialog has closed. */
+export const windowFocused = createAction("connection/windowFocused");
+
 /** The server no longer accepts the session token. */
 export const tokenRejected = createAction("connection/tokenRejected");
 

@@ -1,84 +1,55 @@
-import { AppState } from "react-native";
-import { io } from "socket.io-client";
+import { AppState, Platform } from "react-native";
 import {
   connectivityChanged,
-  createSocketEventAction,
   foregroundChanged,
-  serverTimeReceived,
-  socketStatusChanged,
   syncRequested,
   tokenRejected,
+  windowFocused,
 } from "./actions";
-import { convertToApiError, createHttpClient, REQUEST_TIMEOUT_MS } from "./httpClient";
-
-const MAX_RECONNECTION_DELAY_MS = 15_000;
+import { createHttpClient } from "./httpClient";
+import { createSocketClient } from "./socketClient";
 
 /**
- * The app's link to the server. It holds the session token, owns the socket, watches connectivity
- * and app state, and reports all of them as Redux actions.
+ * The app's link to the server. It holds the session token, and keeps the socket open while there
+ * is a token and a network. It reports connectivity and app state as actions.
  */
 export function createConnection({ apiUrl, connectivity }, dispatch) {
+  const httpClient = createHttpClient(apiUrl, dispatch);
+  const socketClient = createSocketClient(apiUrl, dispatch);
   let token = null;
+  let isRunning = false;
   let isOnline = true;
   let isForeground = true;
-  let reconnectionTimer;
+  let wasLastRequestAnswered = true;
 
-  const httpClient = createHttpClient(apiUrl);
-  const socket = io(apiUrl, {
-    autoConnect: false,
-    forceNew: true,
-    transports: ["websocket"],
-    timeout: REQUEST_TIMEOUT_MS,
-    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-    auth: (sendAuth) => sendAuth({ token }),
-  });
-
-  socket.onAny((eventName, payload) => dispatch(createSocketEventAction(eventName)(payload)));
-  socket.on("connect", () => {
-    dispatch(socketStatusChanged(true));
+  function resumeSession() {
+    if (!isRunning || !token || !isOnline) return;
+    socketClient.open(token);
     dispatch(syncRequested());
-  });
-  socket.on("disconnect", (reason) => {
-    dispatch(socketStatusChanged(false));
-    // The server closes a revoked session's socket. The next handshake tells whether it was that.
-    if (reason === "io server disconnect") socket.connect();
-  });
-  socket.on("connect_error", (error) => {
-    if (error.message === "unauthorized") dispatch(tokenRejected());
-    // Socket.IO retries transport failures with backoff, but not a refused handshake.
-    else if (!socket.active) reconnectionTimer = setTimeout(resume, MAX_RECONNECTION_DELAY_MS);
-  });
-
-  function resume() {
-    if (!token || !isOnline) return;
-    // Disconnecting first cancels a pending backoff delay.
-    if (!socket.connected) socket.disconnect().connect();
-    dispatch(syncRequested());
-  }
-
-  function closeSocket() {
-    clearTimeout(reconnectionTimer);
-    socket.disconnect();
   }
 
   function handleConnectivityChange(isNowOnline) {
     if (isNowOnline === isOnline) return;
     isOnline = isNowOnline;
     dispatch(connectivityChanged(isOnline));
-    if (isOnline) resume();
-    else closeSocket();
+    if (isOnline) resumeSession();
+    else socketClient.close();
   }
 
   function handleAppStateChange(appState) {
     isForeground = appState !== "background";
     dispatch(foregroundChanged(isForeground));
-    if (appState === "active") resume();
+    if (appState !== "active") return;
+    if (isOnline) resumeSession();
+    // iOS does not report a network that returned while the app was suspended.
+    else connectivity.refreshStatus();
   }
 
-  function recordServerTime(response, sentAtMs) {
-    const serverTimeMs = Date.parse(response?.headers["x-server-time"]);
-    if (serverTimeMs)
-      dispatch(serverTimeReceived({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() }));
+  /** The periodic check notices a lost signal only after a minute, and a request does so sooner. */
+  function reconcileConnectivity(isAnswered) {
+    const isStatusInDoubt = isOnline ? wasLastRequestAnswered && !isAnswered : isAnswered;
+    wasLastRequestAnswered = isAnswered;
+    if (isStatusInDoubt) connectivity.refreshStatus();
   }
 
   function getAuthHeaders() {
@@ -87,49 +58,45 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
 
   return {
     getAuthHeaders,
+    emitEvent: socketClient.emitEvent,
 
     /** Starts watching connectivity and app state. Returns the function that stops it. */
     start() {
-      const unsubscribe = connectivity.subscribeToStatus(handleConnectivityChange);
-      const appStateSubscription = AppState.addEventListener("change", handleAppStateChange);
+      isRunning = true;
+      const unsubscribeFromStatus = connectivity.subscribeToStatus(handleConnectivityChange);
+      const subscriptions = [AppState.addEventListener("change", handleAppStateChange)];
+      if (Platform.OS === "android") {
+        subscriptions.push(AppState.addEventListener("focus", () => dispatch(windowFocused())));
+      }
       return () => {
-        unsubscribe();
-        appStateSubscription.remove();
-        closeSocket();
+        isRunning = false;
+        unsubscribeFromStatus();
+        subscriptions.forEach((subscription) => subscription.remove());
+        socketClient.close();
       };
     },
 
     setToken(newToken) {
       token = newToken;
-      closeSocket();
-      resume();
+      socketClient.close();
+      resumeSession();
     },
 
-    /** Sends an axios request. Resolves to `{ data }` or `{ error }`, at once when offline. */
+    /** Takes an axios `config`. Resolves to `{ data }` or `{ error }`, at once when offline. */
     async sendRequest(config) {
       // Android stops timers in the background, and the reachability check with them. There the
       // request is sent in any case, and its response ends the offline state.
       if (!isOnline && isForeground) return { error: { code: "offline" } };
-      const requestToken = token;
-      const sentAtMs = Date.now();
-      try {
-        const headers = { ...getAuthHeaders(), ...config.headers };
-        const response = await httpClient.request({ ...config, headers });
-        recordServerTime(response, sentAtMs);
-        if (!isOnline) connectivity.refreshStatus();
-        // A response that arrives after sign-out must not reach the next user's state.
-        if (token !== requestToken) return { error: { status: 401, code: "unauthorized" } };
-        return { data: response.data };
-      } catch (error) {
-        recordServerTime(error.response, sentAtMs);
-        if (error.status === 401 && token && token === requestToken) dispatch(tokenRejected());
-        return { error: convertToApiError(error) };
-      }
-    },
 
-    /** Emits a socket event and resolves to its acknowledgement. Rejects on a timeout. */
-    emitEvent(eventName, payload) {
-      return socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(eventName, payload);
+      const requestToken = token;
+      const headers = { ...getAuthHeaders(), ...config.headers };
+      const result = await httpClient.sendRequest({ ...config, headers });
+      reconcileConnectivity(!result.error || Boolean(result.error.status));
+
+      // A response that arrives after sign-out must not reach the next user's state.
+      if (token !== requestToken) return { error: { status: 401, code: "unauthorized" } };
+      if (token && result.error?.status === 401) dispatch(tokenRejected());
+      return result;
     },
   };
 }

@@ -2,12 +2,29 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { FLUSH, PERSIST, persistStore, REHYDRATE } from "redux-persist";
 import { createConnection } from "../api/connection";
 import { api } from "../api/generated/endpoints";
-import { i18n } from "../locales/i18n";
+import { applyLanguage } from "./core/languageThunks";
 import { refreshLocationPermission } from "./core/locationSlice";
-import { selectLanguage } from "./core/preferencesSlice";
 import { restoreSession } from "./core/sessionThunks";
 import { FEATURES } from "./features";
 import { createRootReducer } from "./rootReducer";
+
+function createStore(extra, listenerMiddleware) {
+  return configureStore({
+    reducer: createRootReducer(),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+          ignoreState: true,
+          warnAfter: Infinity,
+        },
+      })
+        .prepend(listenerMiddleware)
+        .concat(api.middleware),
+  });
+}
 
 /**
  * Creates the store and the server connection. Thunks, listeners and the API's base query receive
@@ -17,19 +34,10 @@ export function createRuntime(services) {
   const connection = createConnection(services, (action) => store.dispatch(action));
   const extra = { services, connection, flushStorage: () => persistor.flush() };
   const listeners = createListenerMiddleware({ extra });
-  const store = configureStore({
-    reducer: createRootReducer(),
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: extra },
-        immutableCheck: false,
-        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], ignoreState: true },
-      })
-        .prepend(listeners.middleware)
-        .concat(api.middleware),
-  });
+  const store = createStore(extra, listeners.middleware);
   let persistor;
   let stopConnection;
+  let isStopped = false;
 
   return {
     store,
@@ -37,7 +45,9 @@ export function createRuntime(services) {
     /** Resolves when stored state is loaded, without waiting for the network. */
     async start() {
       await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
-      await i18n.changeLanguage(selectLanguage(store.getState()));
+      await store.dispatch(applyLanguage());
+      // Android can destroy the activity during a launch, and keeps JavaScript running.
+      if (isStopped) return;
       for (const { listenerRegistrars = [] } of FEATURES) {
         listenerRegistrars.forEach((register) => register(listeners.startListening));
       }
@@ -47,6 +57,8 @@ export function createRuntime(services) {
     },
 
     stop() {
+      isStopped = true;
+      persistor.flush();
       persistor.pause();
       listeners.clearListeners();
       stopConnection?.();

@@ -8,6 +8,7 @@ export const configSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder.addMatcher(api.endpoints.getConfig.matchFulfilled, (state, { payload }) => {
+      // Unchanged settings keep their identity, so that a refetch re-renders nothing.
       state.values = Object.assign(state.values ?? {}, payload);
     }),
   selectors: { selectConfig: (config) => config.values },

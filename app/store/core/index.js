@@ -8,11 +8,13 @@ import { positionsSlice } from "./positionsSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { registerSessionListeners } from "./sessionListeners";
 import { sessionSlice } from "./sessionSlice";
+import { registerSyncListeners } from "./syncListeners";
 
 export const persistedSlices = [sessionSlice, preferencesSlice, configSlice, clockSlice];
 export const transientSlices = [connectionSlice, locationSlice, positionsSlice];
 export const listenerRegistrars = [
   registerSessionListeners,
+  registerSyncListeners,
   registerLanguageListeners,
   registerLocationListeners,
 ];

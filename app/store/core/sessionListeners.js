@@ -1,22 +1,19 @@
-import { setupListeners } from "@reduxjs/toolkit/query";
-import { syncRequested, tokenRejected } from "../../api/actions";
+import { tokenRejected } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
+import { showErrorToast } from "../../utils/toast";
 import { endSession } from "./sessionThunks";
 
-export function registerSessionListeners(startListening) {
-  startListening({
-    actionCreator: tokenRejected,
-    effect: (_action, { dispatch }) => dispatch(endSession()),
-  });
+// The socket can report the token that one of these has revoked before their response arrives.
+const REVOKING_ENDPOINTS = ["signOut", "deleteAccount"];
 
-  // RTK Query's `onOnline` action refetches every query that a screen subscribes to.
-  startListening({
-    actionCreator: syncRequested,
-    effect: async (_action, { dispatch, cancelActiveListeners, pause }) => {
-      cancelActiveListeners();
-      // A pending query would be skipped, although its response may predate the missed events.
-      await pause(Promise.all(dispatch(api.util.getRunningQueriesThunk())));
-      setupListeners(dispatch, (_dispatch, { onOnline }) => dispatch(onOnline()));
-    },
-  });
+function endRejectedSession(_action, { dispatch }) {
+  const isRequestedByUser = dispatch(api.util.getRunningMutationsThunk()).some(({ arg }) =>
+    REVOKING_ENDPOINTS.includes(arg.endpointName),
+  );
+  if (!isRequestedByUser) showErrorToast({ code: "unauthorized" });
+  return dispatch(endSession());
+}
+
+export function registerSessionListeners(startListening) {
+  startListening({ actionCreator: tokenRejected, effect: endRejectedSession });
 }

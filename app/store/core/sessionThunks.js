@@ -4,16 +4,17 @@ import { selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
 
 export function startSession({ token, user }) {
   return async (dispatch, _getState, { services, connection }) => {
-    await services.tokenStorage.saveToken(token);
+    // The sign-in code is spent, so without a working keystore the session lasts until the app closes.
+    await services.tokenStorage.saveToken(token).catch(console.error);
     dispatch(sessionStarted(user));
     connection.setToken(token);
   };
 }
 
+/** Rejects when the keystore fails, which can be temporary and must not erase unsent work. */
 export function restoreSession() {
   return async (dispatch, getState, { services, connection }) => {
-    // A token that the keystore can no longer decrypt is as good as none.
-    const token = await services.tokenStorage.loadToken().catch(() => null);
+    const token = await services.tokenStorage.loadToken();
     if (!token) return dispatch(endSession());
     dispatch(sessionStarted(selectUser(getState())));
     connection.setToken(token);

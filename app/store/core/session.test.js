@@ -1,0 +1,75 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { silenceConsoleErrors } from "../../../dev/testing/consoleErrors";
+import { DRIVER_USER } from "../../../dev/testing/driverFactories";
+import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
+import { tokenRejected } from "../../api/actions";
+import { showErrorToast } from "../../utils/toast";
+import { languageSelected, selectLanguage } from "./preferencesSlice";
+import { selectIsSignedIn } from "./sessionSlice";
+import { endSession, signOut, startSession } from "./sessionThunks";
+
+jest.mock("../../utils/toast");
+
+const harness = setUpDriverStoreHarness();
+
+beforeEach(async () => {
+  showErrorToast.mockClear();
+  await harness.start();
+});
+
+test("a rejected token ends the session", () => {
+  harness.dispatch(tokenRejected());
+
+  expect(harness.select(selectIsSignedIn)).toBe(false);
+});
+
+test("a rejected token is explained to the user", () => {
+  harness.dispatch(tokenRejected());
+
+  expect(showErrorToast).toHaveBeenCalledWith({ code: "unauthorized" });
+});
+
+test("a token that is rejected during the user's own sign-out needs no explanation", async () => {
+  const signingOut = harness.dispatch(signOut());
+
+  harness.dispatch(tokenRejected());
+  await signingOut;
+
+  expect(showErrorToast).not.toHaveBeenCalled();
+});
+
+test("signing out without a connection removes the token", async () => {
+  harness.setOnline(false);
+
+  await harness.dispatch(signOut());
+
+  expect(await harness.services.tokenStorage.loadToken()).toBeNull();
+});
+
+test("an ended session leaves nothing of its user in storage", async () => {
+  await harness.dispatch(endSession());
+
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain(DRIVER_USER.name);
+});
+
+test("an ended session keeps the language", async () => {
+  harness.dispatch(languageSelected("ar"));
+
+  await harness.dispatch(endSession());
+
+  expect(harness.select(selectLanguage)).toBe("ar");
+});
+
+describe("when the keystore cannot save", () => {
+  silenceConsoleErrors();
+
+  test("the session still starts", async () => {
+    await harness.dispatch(endSession());
+    jest.spyOn(harness.services.tokenStorage, "saveToken").mockRejectedValue(new Error("Busy"));
+
+    await harness.dispatch(startSession({ token: "token", user: DRIVER_USER }));
+
+    expect(harness.select(selectIsSignedIn)).toBe(true);
+  });
+});
