@@ -1,4 +1,10 @@
-const { withDangerousMod, withInfoPlist } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  withDangerousMod,
+  withInfoPlist,
+} = require("expo/config-plugins");
 const arabicNativeTexts = require("./app/locales/ar/native.json");
 const englishNativeTexts = require("./app/locales/en/native.json");
 const { version } = require("./package.json");
@@ -28,6 +34,30 @@ function withoutBackgroundFetch(config) {
   });
 }
 
+/** Xiaomi's dark mode inverts a light app that does not opt out, its map and QR codes included. */
+function withoutForcedDarkMode(config) {
+  return withAndroidStyles(config, (androidConfig) => {
+    androidConfig.modResults = AndroidConfig.Styles.assignStylesValue(androidConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: "android:forceDarkAllowed",
+      value: "false",
+    });
+    return androidConfig;
+  });
+}
+
+/** The CAMERA permission implies these, and Google Play would hide the app from other phones. */
+function withOptionalCamera(config) {
+  return withAndroidManifest(config, (androidConfig) => {
+    androidConfig.modResults.manifest["uses-feature"] = [
+      "android.hardware.camera",
+      "android.hardware.camera.autofocus",
+    ].map((name) => ({ $: { "android:name": name, "android:required": "false" } }));
+    return androidConfig;
+  });
+}
+
 module.exports = {
   name: "Zammour",
   slug: "zammour",
@@ -37,7 +67,11 @@ module.exports = {
   orientation: "portrait",
   icon: "./assets/icon.png",
   locales: { en: englishNativeTexts, ar: arabicNativeTexts },
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -57,6 +91,8 @@ module.exports = {
   plugins: [
     withMapsKeyCheck,
     withoutBackgroundFetch,
+    withoutForcedDarkMode,
+    withOptionalCamera,
     "expo-asset",
     "expo-font",
     "expo-image",
@@ -101,7 +137,12 @@ module.exports = {
     ],
     [
       "expo-notifications",
-      { icon: "./assets/notification-icon.png", color: BRAND_COLOR, sounds: ["./assets/horn.wav"] },
+      {
+        icon: "./assets/notification-icon.png",
+        color: BRAND_COLOR,
+        sounds: ["./assets/horn.wav"],
+        defaultChannel: "updates",
+      },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey }],
   ],

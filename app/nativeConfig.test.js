@@ -70,6 +70,27 @@ test("the Android manifest takes the Google Maps key from the environment", () =
   });
 });
 
+test("Android does not require a camera with autofocus", () => {
+  expect(manifest["uses-feature"]).toContainEqual({
+    $: { "android:name": "android.hardware.camera.autofocus", "android:required": "false" },
+  });
+});
+
+test("Android's theme opts out of forced dark mode", () => {
+  const { style: themes } = config._internal.modResults.android.styles.resources;
+
+  expect(themes.find(({ $ }) => $.name === "AppTheme").item).toContainEqual({
+    $: { name: "android:forceDarkAllowed" },
+    _: "false",
+  });
+});
+
+test("iOS allows time-sensitive notifications", () => {
+  expect(config._internal.modResults.ios.entitlements).toMatchObject({
+    "com.apple.developer.usernotifications.time-sensitive": true,
+  });
+});
+
 test("iOS declares only the expected usage descriptions", () => {
   const usageKeys = Object.keys(infoPlist).filter(
     (key) => key.endsWith("UsageDescription") && key !== DEV_CLIENT_USAGE_KEY,

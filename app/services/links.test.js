@@ -1,9 +1,13 @@
 import * as Linking from "expo-linking";
 import { Platform, Share } from "react-native";
 import { showErrorToast } from "../utils/toast";
-import { openDialer, openDirections, shareText } from "./links";
+import { openDialer, openDirections, openLocationSettings, shareText } from "./links";
 
-jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+  sendIntent: jest.fn(async () => {}),
+}));
 jest.mock("../utils/toast");
 
 test("the dialer opens with the number", async () => {
@@ -29,6 +33,20 @@ test("a missing maps app is reported", async () => {
   await openDirections({ lat: 33.9, lng: 35.5 });
 
   expect(showErrorToast).toHaveBeenCalledWith({ code: "cannot_open_link" });
+});
+
+test("location settings are the phone's switch on Android and the app's page on iOS", async () => {
+  await openLocationSettings();
+
+  expect({
+    intents: Linking.sendIntent.mock.calls.flat(),
+    appSettingsCount: Linking.openSettings.mock.calls.length,
+  }).toEqual(
+    Platform.select({
+      android: { intents: ["android.settings.LOCATION_SOURCE_SETTINGS"], appSettingsCount: 0 },
+      ios: { intents: [], appSettingsCount: 1 },
+    }),
+  );
 });
 
 test("text goes to the system share sheet", async () => {

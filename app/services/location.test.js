@@ -1,13 +1,17 @@
 import * as Location from "expo-location";
-import { getPermission, watchPosition } from "./location";
+import { getPermission, requestPermission, watchPosition } from "./location";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
   getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+
+const LOCATION = { coords: { latitude: 33.9, longitude: 35.5, accuracy: 12 } };
+const POSITION = { lat: 33.9, lng: 35.5, accuracyMeters: 12 };
 
 test.each([
   [{ status: "granted", android: { accuracy: "fine" } }, true],
@@ -21,13 +25,35 @@ test.each([
   expect((await getPermission()).isPrecise).toBe(expectedIsPrecise);
 });
 
+test("a permission tells when location is switched off for the whole phone", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+
+  expect(await getPermission()).toMatchObject({ status: "granted", isServiceEnabled: false });
+});
+
+test("a request resolves to the answer to the prompt", async () => {
+  const answer = { status: "denied", canAskAgain: false };
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(answer);
+
+  expect(await requestPermission()).toMatchObject(answer);
+});
+
 test("a recent position is reported before the first fix", async () => {
   const onPosition = jest.fn();
-  Location.getLastKnownPositionAsync.mockResolvedValue({
-    coords: { latitude: 33.9, longitude: 35.5, accuracy: 12 },
-  });
+  Location.getLastKnownPositionAsync.mockResolvedValueOnce(LOCATION);
 
   await watchPosition(onPosition);
 
-  expect(onPosition).toHaveBeenCalledWith({ lat: 33.9, lng: 35.5, accuracyMeters: 12 });
+  expect(onPosition.mock.calls).toEqual([[POSITION]]);
+});
+
+test("a fix is reported as a position", async () => {
+  const onPosition = jest.fn();
+  await watchPosition(onPosition);
+  const [, reportLocation] = Location.watchPositionAsync.mock.lastCall;
+
+  reportLocation(LOCATION);
+
+  expect(onPosition.mock.calls).toEqual([[POSITION]]);
 });

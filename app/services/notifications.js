@@ -1,26 +1,34 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { i18n } from "../locales/i18n";
 
-const HORN_SOURCE = require("../../assets/horn.wav");
+export { startHorn } from "./horn";
 
-// Android takes a notification's sound from its channel, and iOS from its content.
+const HORN_SOUND = "horn.wav";
+
+// Android takes a notification's sound and urgency from its channel, and iOS from its content.
 const CHANNELS = {
   requests: {
-    importance: Notifications.AndroidImportance.MAX,
-    sound: "horn.wav",
-    // The alarm stream is not muted with the ringer.
-    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
-    vibrationPattern: [0, 400, 200, 400],
+    androidOptions: {
+      importance: Notifications.AndroidImportance.MAX,
+      sound: HORN_SOUND,
+      // The alarm stream is not muted with the ringer.
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+      vibrationPattern: [0, 400, 200, 400],
+    },
+    // A Focus or the scheduled summary would hold a lower level back until the request expires.
+    content: { sound: HORN_SOUND, interruptionLevel: "timeSensitive" },
   },
-  updates: { importance: Notifications.AndroidImportance.HIGH },
+  updates: {
+    androidOptions: { importance: Notifications.AndroidImportance.HIGH },
+    content: { sound: true },
+  },
 };
 
 async function createChannel(channelId) {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(channelId, {
-    ...CHANNELS[channelId],
+    ...CHANNELS[channelId].androidOptions,
     name: i18n.t(`driver:notifications.channels.${channelId}`),
   });
 }
@@ -37,6 +45,8 @@ export async function requestPermission() {
 /** Resolves to null without the permission, and in a build that has no push credentials. */
 export async function getPushToken() {
   if (!(await Notifications.getPermissionsAsync()).granted) return null;
+  // A push arrives on this channel, which app.config.js names as the default.
+  await createChannel("updates");
   return Notifications.getDevicePushTokenAsync().then(
     (token) => token.data,
     () => null,
@@ -48,7 +58,7 @@ export async function showNotification({ id, channelId, title, body }) {
   await createChannel(channelId);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: CHANNELS[channelId].sound ?? true },
+    content: { title, body, ...CHANNELS[channelId].content },
     trigger: { channelId },
   });
 }
@@ -76,17 +86,4 @@ export function subscribeToTaps(onTap) {
   if (launchResponse) reportTap(launchResponse);
   const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
   return () => subscription.remove();
-}
-
-/** Repeats the horn, also in silent mode. Resolves to the function that stops it. */
-export async function startHorn() {
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
-  const player = createAudioPlayer(HORN_SOURCE);
-  player.loop = true;
-  player.play();
-  return () => {
-    player.pause();
-    player.remove();
-    player.release();
-  };
 }

@@ -1,23 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import {
   getPushToken,
   requestPermission,
   showNotification,
-  startHorn,
   subscribeToTaps,
 } from "./notifications";
 
-jest.mock("expo-audio", () => ({
-  setAudioModeAsync: jest.fn(),
-  createAudioPlayer: jest.fn(() => ({
-    play: jest.fn(),
-    pause: jest.fn(),
-    remove: jest.fn(),
-    release: jest.fn(),
-  })),
-}));
+jest.mock("expo-audio", () => ({}));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6, MAX: 7 },
   AndroidAudioUsage: { ALARM: 4 },
@@ -72,11 +62,26 @@ test("there is no push token in a build without push credentials", async () => {
 test("a request's notification sounds the horn at once", async () => {
   await showNotification(REQUEST);
 
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: "offer-1",
     content: { title: "New ride request", body: "Hamra", sound: "horn.wav" },
     trigger: { channelId: "requests" },
   });
+});
+
+test("a request's notification is time-sensitive", async () => {
+  await showNotification(REQUEST);
+
+  const [{ content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(content.interruptionLevel).toBe("timeSensitive");
+});
+
+test("only Android gets a channel for pushes with its push token", async () => {
+  await getPushToken();
+
+  expect(Notifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+    Platform.select({ android: [["updates", { importance: 6 }]], ios: [] }),
+  );
 });
 
 test("only Android gets a channel with the horn", async () => {
@@ -112,21 +117,4 @@ test("a reported tap is cleared", () => {
   subscribeToTaps(jest.fn());
 
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
-});
-
-test("the horn loops in silent mode", async () => {
-  await startHorn();
-
-  const player = createAudioPlayer.mock.results[0].value;
-  expect(setAudioModeAsync.mock.calls).toMatchObject([[{ playsInSilentMode: true }]]);
-  expect(player.loop).toBe(true);
-  expect(player.play).toHaveBeenCalled();
-});
-
-test("stopping the horn frees its player", async () => {
-  const stopHorn = await startHorn();
-
-  stopHorn();
-
-  expect(createAudioPlayer.mock.results[0].value.release).toHaveBeenCalled();
 });

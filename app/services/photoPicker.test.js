@@ -1,4 +1,5 @@
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 import { pickPhoto, recoverPickedPhoto, requestCameraPermission } from "./photoPicker";
 
 jest.mock("expo-image-picker", () => ({
@@ -6,6 +7,7 @@ jest.mock("expo-image-picker", () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 
 const URI = "file:///cache/ImagePicker/1.jpg";
@@ -15,6 +17,17 @@ test.each([true, false])("requestCameraPermission reports granted = %s", async (
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 
   expect(await requestCameraPermission()).toBe(granted);
+});
+
+test.each([
+  [28, Platform.OS !== "android"],
+  [29, true],
+])("on version %i without write access, the camera may open: %s", async (version, expected) => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await requestCameraPermission()).toBe(expected);
 });
 
 test("pickPhoto returns the URI of a gallery photo", async () => {

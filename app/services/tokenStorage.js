@@ -5,15 +5,13 @@ const TOKEN_KEY = "sessionToken";
 // The iOS keychain survives a reinstall and AsyncStorage does not, so a token without this
 // marker belongs to an earlier installation.
 const MARKER_KEY = "hasSessionToken";
-// The location task reads the token while the screen is locked.
-const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// iOS can start the app while the screen is locked. A backup must not sign another phone in.
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** Resolves to null without a token, and for one whose encryption key is lost for good. */
 export async function loadToken() {
-  if (await AsyncStorage.getItem(MARKER_KEY)) {
-    return SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS);
-  }
-  await clearToken();
-  return null;
+  if (!(await AsyncStorage.getItem(MARKER_KEY))) return null;
+  return SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS);
 }
 
 export async function saveToken(token) {

@@ -5,7 +5,7 @@ import { clearToken, loadToken, saveToken } from "./tokenStorage";
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
   return {
-    AFTER_FIRST_UNLOCK: "afterFirstUnlock",
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "afterFirstUnlockThisDeviceOnly",
     getItemAsync: async (key) => keychain.get(key) ?? null,
     setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
     deleteItemAsync: async (key) => keychain.delete(key),
@@ -18,9 +18,9 @@ test("a saved token is loaded", async () => {
   expect(await loadToken()).toBe("token");
 });
 
-test("a token is readable while the screen is locked", () => {
+test("a token is readable on this phone only, also while it is locked", () => {
   expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({
-    keychainAccessible: "afterFirstUnlock",
+    keychainAccessible: "afterFirstUnlockThisDeviceOnly",
   });
 });
 

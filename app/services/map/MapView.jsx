@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { Fragment, useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import NativeMapView from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
@@ -87,7 +87,8 @@ export default function MapView({
         onCenterChange?.({ lat: latitude, lng: longitude })
       }
     >
-      {children}
+      {/* A restored map draws each line with its first coordinates, so the lines are replaced. */}
+      {isReady && <Fragment key={readyCount}>{children}</Fragment>}
     </NativeMapView>
   );
 }

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { animateToRegion } from "../../../dev/testing/nativeMapsMock";
 import MapView from "./MapView";
+import Polyline from "./Polyline";
 
 jest.mock("react-native-maps", () => jest.requireActual("../../../dev/testing/nativeMapsMock"));
 
@@ -77,6 +78,15 @@ test("a restored map frames its region again", () => {
   emitMapEvent("mapReady");
 
   expect(animateToRegion).toHaveBeenCalledTimes(2);
+});
+
+test("a restored map replaces its lines", () => {
+  renderReadyMap({ children: <Polyline coordinates={[]} /> });
+  const firstLine = screen.getByTestId("native-polyline");
+
+  emitMapEvent("mapReady");
+
+  expect(screen.getByTestId("native-polyline") === firstLine).toBe(false);
 });
 
 test("a map that is not ready has no padding", () => {

@@ -9,8 +9,6 @@ const DASH_PATTERN = [DASH_LENGTH, DASH_LENGTH];
 export default function Polyline({ coordinates, color, width, isDashed, zIndex }) {
   return (
     <NativePolyline
-      // When a covered map returns, Android redraws each line with its first coordinates.
-      key={JSON.stringify(coordinates)}
       coordinates={coordinates.map(convertToLatLng)}
       strokeColor={color}
       strokeWidth={width}
