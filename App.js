@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -10,28 +10,19 @@ import DialogProvider from "./app/components/DialogProvider";
 import ToastHost from "./app/components/ToastHost";
 import { FONT_FILES } from "./app/constants/fonts";
 import { ServicesContext } from "./app/hooks/useServices";
-import { i18n } from "./app/locales/i18n";
 import RootNavigator from "./app/navigation/RootNavigator";
-import { createRuntime } from "./app/store/runtime";
+import ErrorBoundary from "./app/screens/recovery/ErrorBoundary";
+import RecoveryScreen from "./app/screens/recovery/RecoveryScreen";
+import { useRuntime } from "./app/store/useRuntime";
 
 SplashScreen.preventAutoHideAsync();
 
 /** `services` comes from createPhoneServices. `children` are drawn above the screens. */
 export default function App({ services, children }) {
-  const [runtime] = useState(() => createRuntime(services));
-  const [hasStarted, setHasStarted] = useState(false);
+  const { store, status, hasRestarted, restartRuntime, restartSignedOut } = useRuntime(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const isReady = hasStarted && (areFontsLoaded || Boolean(fontError));
-  const { DirectionRoot, applyDirection } = services.layoutDirection;
-
-  useEffect(() => {
-    runtime
-      .start()
-      // React Native starts left to right on an Arabic Android phone, until it is told otherwise.
-      .then(() => applyDirection(i18n.dir()))
-      .then(() => setHasStarted(true));
-    return runtime.stop;
-  }, [runtime, applyDirection]);
+  const isReady = status !== "starting" && (areFontsLoaded || Boolean(fontError));
+  const { DirectionRoot } = services.layoutDirection;
 
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
@@ -39,24 +30,38 @@ export default function App({ services, children }) {
 
   if (!isReady) return null;
 
+  const recoveryScreen = (
+    <RecoveryScreen
+      hasFailedAgain={hasRestarted}
+      onRestart={restartRuntime}
+      onSignOut={restartSignedOut}
+    />
+  );
+  const screens = (
+    <ErrorBoundary fallback={recoveryScreen}>
+      <StoreProvider store={store}>
+        <DialogProvider>
+          <RootNavigator />
+          {children}
+        </DialogProvider>
+        <ToastHost />
+      </StoreProvider>
+    </ErrorBoundary>
+  );
+
   return (
     <ServicesContext value={services}>
-      <StoreProvider store={runtime.store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <DirectionRoot>
-                <StatusBar style="dark" />
-                <DialogProvider>
-                  <RootNavigator />
-                  {children}
-                </DialogProvider>
-                <ToastHost />
-              </DirectionRoot>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </StoreProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          {/* Preloading can flash the keyboard at launch on iOS. */}
+          <KeyboardProvider preload={false}>
+            <DirectionRoot>
+              <StatusBar style="dark" />
+              {status === "failed" ? recoveryScreen : screens}
+            </DirectionRoot>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </ServicesContext>
   );
 }

@@ -7,6 +7,7 @@ export { default as courier } from "./courier.json";
 export { default as driver } from "./driver.json";
 export { default as help } from "./help.json";
 export { default as places } from "./places.json";
+export { default as recovery } from "./recovery.json";
 export { default as rewards } from "./rewards.json";
 export { default as rider } from "./rider.json";
 export { default as settings } from "./settings.json";

@@ -1,0 +1,58 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import App from "../../../App";
+import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { silenceConsoleErrors } from "../../../dev/testing/consoleErrors";
+import { buildUser } from "../../../dev/testing/factories";
+
+const harness = setUpAppHarness();
+silenceConsoleErrors();
+
+beforeEach(async () => {
+  harness.server.setResponse("GET /me", buildUser());
+  await harness.services.tokenStorage.saveToken("session-token");
+});
+
+/** Starts the app with a `methodName` of `service` that throws. Resolves to its mock. */
+async function startFailingApp(service, methodName) {
+  const failingMethod = jest.spyOn(service, methodName).mockImplementation(() => {
+    throw new Error(`${methodName} failed`);
+  });
+  render(<App services={harness.services} />);
+  await screen.findByText("Zammour has stalled");
+  return failingMethod;
+}
+
+describe.each([
+  ["a screen throws", "map", "MapView"],
+  ["the keystore cannot be read", "tokenStorage", "loadToken"],
+])("when %s", (_cause, serviceName, methodName) => {
+  let failingMethod;
+
+  beforeEach(async () => {
+    failingMethod = await startFailingApp(harness.services[serviceName], methodName);
+  });
+
+  test("an emergency number is one tap away", () => {
+    fireEvent.press(screen.getByText("140"));
+
+    expect(harness.services.links.openDialer).toHaveBeenCalledWith("140");
+  });
+
+  test("a restart keeps the user signed in", async () => {
+    failingMethod.mockRestore();
+
+    fireEvent.press(screen.getByText("Restart Zammour"));
+
+    expect(await screen.findByText("Where to?")).toBeOnTheScreen();
+  });
+
+  test("a second failure offers to sign out", async () => {
+    fireEvent.press(screen.getByText("Restart Zammour"));
+    const signOutButton = await screen.findByText("Sign out");
+    failingMethod.mockRestore();
+
+    fireEvent.press(signOutButton);
+
+    expect(await screen.findByText("Skip")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,23 @@
+import { findButton, tapButton } from "../support/controls.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+
+/** Answers with a profile that lacks `roles`, which no screen can render. */
+function corruptProfile(page) {
+  return page.route("**/me", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), roles: null } });
+  });
+}
+
+describeEachLanguage(() => {
+  test("recovery screens", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await api.createUser(), { beforeStart: corruptProfile });
+    await captureWithText(page, "recovery-first", "recovery:first.title");
+
+    await tapButton(page, t("recovery:restart"));
+    await captureWithText(page, "recovery-repeated", "recovery:repeated.title");
+
+    await tapButton(page, t("recovery:signOut"));
+    await expect(findButton(page, t("sos"))).toBeVisible();
+  });
+});
