@@ -2,20 +2,20 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADII, TONES } from "../constants/theme";
 import { useServices } from "../hooks/useServices";
-import Icon from "./Icon";
+import GiftArtwork from "./art/GiftArtwork";
 
-const GIFT_ICONS = {
-  gift: { name: "gift", tone: "accent" },
-  cup: { name: "cafe", tone: "brand" },
-  bag: { name: "bag-handle", tone: "success" },
-  umbrella: { name: "umbrella", tone: "accent" },
-  headphones: { name: "headset", tone: "danger" },
-  shirt: { name: "shirt", tone: "info" },
-  battery: { name: "battery-charging", tone: "warning" },
-  ticket: { name: "ticket", tone: "info" },
+const ICON_TONES = {
+  gift: "accent",
+  cup: "brand",
+  bag: "success",
+  umbrella: "accent",
+  headphones: "danger",
+  shirt: "info",
+  battery: "warning",
+  ticket: "info",
 };
 
-const ICON_SIZES = { tile: 24, cover: 56, hero: 76 };
+const ARTWORK_WIDTHS = { tile: 38, cover: 84, hero: 124 };
 
 /**
  * A gift's picture over its icon, which shows until the picture has loaded or when there is none.
@@ -23,14 +23,13 @@ const ICON_SIZES = { tile: 24, cover: 56, hero: 76 };
  */
 export default function GiftPicture({ gift, variant = "tile" }) {
   const { apiUrl } = useServices();
-  const icon = GIFT_ICONS[gift.icon] ?? GIFT_ICONS.gift;
-  const { background, foreground } = TONES[icon.tone];
+  const { background } = TONES[ICON_TONES[gift.icon] ?? ICON_TONES.gift];
   return (
     <View
       aria-hidden
       style={[styles.frame, styles[variant], { backgroundColor: COLORS[background] }]}
     >
-      <Icon name={icon.name} size={ICON_SIZES[variant]} color={foreground} />
+      <GiftArtwork icon={gift.icon} width={ARTWORK_WIDTHS[variant]} />
       {gift.pictureUrl && (
         <Image
           source={apiUrl + gift.pictureUrl}

@@ -1,7 +1,8 @@
-import { Circle, G, Path, Rect } from "react-native-svg";
+import { G, Path, Rect } from "react-native-svg";
 import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
+import StatusMark from "./StatusMark";
 import TukTukShape from "./TukTukShape";
 
 /** A tuk-tuk that has stopped at a road barrier. */
@@ -18,15 +19,7 @@ export default function BarrierIllustration() {
         d="M230 208h18l-16 34h-18zm36 0h18l-16 34h-18zm36 0h18l-16 34h-18z"
         fill={ART_COLORS.roof}
       />
-      <Circle
-        cx="266"
-        cy="146"
-        r="34"
-        fill={ART_COLORS.roof}
-        stroke={ART_COLORS.white}
-        strokeWidth="6"
-      />
-      <Rect x="246" y="140" width="40" height="12" rx="3" fill={ART_COLORS.white} />
+      <StatusMark kind="minus" transform="translate(266 146)" />
     </ArchFrame>
   );
 }

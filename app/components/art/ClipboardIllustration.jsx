@@ -2,15 +2,10 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 import { ART_COLORS, COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
-
-const MARKS = {
-  clock: { color: COLORS.brand, path: "M250 198v22l15 9" },
-  cross: { color: ART_COLORS.slate, path: "M237 205l26 26m0-26l-26 26" },
-};
+import StatusMark from "./StatusMark";
 
 /** A filled-in form. `mark` is `clock` or `cross`. */
 export default function ClipboardIllustration({ mark }) {
-  const { color, path } = MARKS[mark];
   return (
     <ArchFrame>
       <Landscape />
@@ -20,15 +15,14 @@ export default function ClipboardIllustration({ mark }) {
       <Rect x="120" y="114" width="44" height="52" rx="8" fill={ART_COLORS.glass} />
       <Circle cx="142" cy="134" r="11" fill={ART_COLORS.stone} />
       <Path d="M124 166a18 18 0 0 1 36 0z" fill={ART_COLORS.slate} />
-      <G fill="none" strokeWidth="8" strokeLinecap="round" strokeLinejoin="round">
+      <G fill="none" strokeWidth="8" strokeLinecap="round">
         <Path d="M180 128h38" stroke={COLORS.brand} />
         <Path
           d="M180 150h26M124 192h94M124 218h72M124 244h84M124 270h54"
           stroke={ART_COLORS.silver}
         />
-        <Circle cx="250" cy="218" r="40" fill={color} stroke={ART_COLORS.white} />
-        <Path d={path} stroke={ART_COLORS.white} />
       </G>
+      <StatusMark kind={mark} transform="translate(250 218) scale(1.15)" />
     </ArchFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
 import { ART_COLORS, COLORS } from "../../constants/theme";
+import StatusMark from "./StatusMark";
 import TukTukShape from "./TukTukShape";
 import VillageIllustration from "./VillageIllustration";
 
@@ -19,22 +20,7 @@ export default function DrivingIllustration({ color, width }) {
           strokeWidth="7"
           strokeLinecap="round"
         />
-        <Circle
-          cx="122"
-          cy="6"
-          r="19"
-          fill={ART_COLORS.cedar}
-          stroke={ART_COLORS.white}
-          strokeWidth="4"
-        />
-        <Path
-          d="M114 6l6 6 11-12"
-          fill="none"
-          stroke={ART_COLORS.white}
-          strokeWidth="5"
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <StatusMark kind="check" transform="translate(122 6) scale(.58)" />
       </G>
       <G transform="translate(62 145) scale(.7)">
         <TukTukShape color={color} />

@@ -1,10 +1,9 @@
 import { Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
+import Awning from "./Awning";
 import Coin from "./Coin";
 import Landscape from "./Landscape";
-
-const STRIPE_OFFSETS = [70, 100, 130, 160, 190, 220, 250];
 
 /** A market stall with an empty shelf and one parcel still to unpack. */
 export default function GiftStallIllustration() {
@@ -13,13 +12,7 @@ export default function GiftStallIllustration() {
       <Landscape />
       <Rect x="84" y="130" width="182" height="110" fill={ART_COLORS.wall} />
       <Path d="M84 130v110M266 130v110M84 190h96" stroke={ART_COLORS.wood} strokeWidth="7" />
-      {STRIPE_OFFSETS.map((x, index) => (
-        <Path
-          key={x}
-          d={`M${x} 108h30v30a15 15 0 0 1-30 0z`}
-          fill={index % 2 ? ART_COLORS.paleGold : COLORS.brand}
-        />
-      ))}
+      <Awning transform="translate(70 108) scale(1.25)" stripeColor={ART_COLORS.paleGold} />
       <Rect x="64" y="100" width="222" height="12" rx="6" fill={ART_COLORS.roof} />
       <Coin transform="translate(175 72)" />
       <Rect x="198" y="196" width="46" height="38" rx="3" fill={ART_COLORS.cedar} />

@@ -2,6 +2,7 @@ import { Circle, G, Path } from "react-native-svg";
 import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
+import StatusMark from "./StatusMark";
 
 export default function NoSignalIllustration() {
   return (
@@ -20,20 +21,7 @@ export default function NoSignalIllustration() {
         />
       </G>
       <Circle cx="175" cy="116" r="14" fill={ART_COLORS.charcoal} />
-      <Circle
-        cx="250"
-        cy="178"
-        r="30"
-        fill={ART_COLORS.roof}
-        stroke={ART_COLORS.white}
-        strokeWidth="6"
-      />
-      <Path
-        d="M240 168l20 20m0-20l-20 20"
-        stroke={ART_COLORS.white}
-        strokeWidth="7"
-        strokeLinecap="round"
-      />
+      <StatusMark kind="cross" transform="translate(250 178) scale(.9)" />
     </ArchFrame>
   );
 }

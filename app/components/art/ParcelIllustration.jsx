@@ -1,7 +1,8 @@
-import { Circle, G, Path, Rect } from "react-native-svg";
+import { G, Path, Rect } from "react-native-svg";
 import { ART_COLORS, COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
+import StatusMark from "./StatusMark";
 
 const PARCEL_TRANSFORMS = [
   "translate(70 209)",
@@ -21,22 +22,7 @@ export default function ParcelIllustration() {
           <Rect x="12" y="52" width="34" height="17" rx="3" fill={ART_COLORS.wall} />
         </G>
       ))}
-      <Circle
-        cx="226"
-        cy="164"
-        r="34"
-        fill={ART_COLORS.cedar}
-        stroke={ART_COLORS.white}
-        strokeWidth="6"
-      />
-      <Path
-        d="M211 165l11 11 20-22"
-        fill="none"
-        stroke={ART_COLORS.white}
-        strokeWidth="7"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <StatusMark kind="check" transform="translate(226 164)" />
     </ArchFrame>
   );
 }

@@ -3,6 +3,7 @@ import { ART_COLORS, COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Coin from "./Coin";
 import Landscape from "./Landscape";
+import PhoneShape from "./PhoneShape";
 import QrShape from "./QrShape";
 
 /** A member's phone inside the corners of a viewfinder. */
@@ -10,9 +11,7 @@ export default function ScanIllustration() {
   return (
     <ArchFrame>
       <Landscape />
-      <Rect x="115" y="66" width="120" height="240" rx="20" fill={ART_COLORS.charcoal} />
-      <Rect x="123" y="74" width="104" height="224" rx="13" fill={ART_COLORS.white} />
-      <Rect x="159" y="81" width="32" height="7" rx="3.5" fill={ART_COLORS.charcoal} />
+      <PhoneShape />
       <QrShape transform="translate(140 140)" />
       <Rect x="140" y="228" width="70" height="8" rx="4" fill={ART_COLORS.silver} />
       <Rect x="140" y="254" width="70" height="18" rx="9" fill={ART_COLORS.gold} />

@@ -1,10 +1,10 @@
 import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
+import Awning from "./Awning";
 import Landscape from "./Landscape";
 import TukTukShape from "./TukTukShape";
 
-const AWNING_STRIPE_OFFSETS = [26, 50, 74, 98, 122, 146, 170];
 const LOAF_OFFSETS = [66, 90, 114];
 
 export default function StorefrontIllustration() {
@@ -23,13 +23,7 @@ export default function StorefrontIllustration() {
       <Rect x="44" y="252" width="92" height="6" rx="3" fill={ART_COLORS.stone} />
       <Path d="M144 290v-74a16 16 0 0 1 32 0v74z" fill={ART_COLORS.wood} />
       <Circle cx="151" cy="250" r="2.5" fill={ART_COLORS.gold} />
-      {AWNING_STRIPE_OFFSETS.map((x, index) => (
-        <Path
-          key={x}
-          d={`M${x} 158h24v24a12 12 0 0 1-24 0z`}
-          fill={index % 2 ? ART_COLORS.white : COLORS.brand}
-        />
-      ))}
+      <Awning transform="translate(26 158)" />
       <G transform="translate(186 192) scale(.47)">
         <TukTukShape />
       </G>
