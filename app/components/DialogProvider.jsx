@@ -1,27 +1,32 @@
 import { useCallback, useState } from "react";
-import { ConfirmContext } from "../hooks/useConfirm";
+import { ShowDialogContext } from "../hooks/useConfirm";
 import Dialog from "./Dialog";
 
 /** Shows the dialogs that useConfirm requests, one at a time. */
 export default function DialogProvider({ children }) {
-  const [requests, setRequests] = useState([]);
-  const [currentRequest] = requests;
+  const [dialogs, setDialogs] = useState([]);
+  const [currentDialog] = dialogs;
 
-  const confirm = useCallback(
-    (dialogProps) =>
-      new Promise((resolve) => setRequests((queue) => [...queue, { dialogProps, resolve }])),
+  const showDialog = useCallback(
+    (dialogProps, abortSignal) =>
+      new Promise((resolve) => {
+        const dialog = { ...dialogProps, onAnswer: closeDialog };
+
+        function closeDialog(isConfirmed) {
+          setDialogs((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));
+          resolve(isConfirmed);
+        }
+
+        abortSignal.addEventListener("abort", () => closeDialog(false));
+        setDialogs((queue) => [...queue, dialog]);
+      }),
     [],
   );
 
-  function handleAnswer(isConfirmed) {
-    setRequests((queue) => queue.filter((request) => request !== currentRequest));
-    currentRequest.resolve(isConfirmed);
-  }
-
   return (
-    <ConfirmContext value={confirm}>
+    <ShowDialogContext value={showDialog}>
       {children}
-      {currentRequest && <Dialog {...currentRequest.dialogProps} onAnswer={handleAnswer} />}
-    </ConfirmContext>
+      {currentDialog && <Dialog {...currentDialog} />}
+    </ShowDialogContext>
   );
 }
