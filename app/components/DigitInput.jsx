@@ -41,6 +41,7 @@ export default function DigitInput({
         readOnly={isDisabled}
         inputMode="numeric"
         caretHidden
+        selection={{ start: value.length, end: value.length }}
         isLeftToRight
         style={[StyleSheet.absoluteFill, styles.input]}
         {...inputProps}

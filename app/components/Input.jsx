@@ -1,7 +1,11 @@
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { COLORS, MAX_FONT_SCALE } from "../constants/theme";
 import { useIsRtl } from "../hooks/useIsRtl";
 import { useTextStyle } from "../hooks/useTextStyle";
+
+const LATIN_KEYBOARD_TYPE = Platform.select({ ios: "ascii-capable", android: "visible-password" });
+// On iOS this colours the caret. Android would paint the selection opaque.
+const SELECTION_COLOR = Platform.select({ ios: COLORS.brand });
 
 /** A borderless text input in the theme's typeface. Its parent shows the focus state. */
 export default function Input({
@@ -21,6 +25,8 @@ export default function Input({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={COLORS.textSecondary}
       cursorColor={COLORS.brand}
+      selectionColor={SELECTION_COLOR}
+      keyboardType={isLeftToRight ? LATIN_KEYBOARD_TYPE : undefined}
       style={[
         styles.input,
         isRtl ? styles.rtl : styles.ltr,

@@ -1,4 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -32,6 +33,8 @@ export default function MapScreen({
 }) {
   const sheetRef = useRef(null);
   const { height: windowHeight } = useWindowDimensions();
+  // A covered screen ignores the keyboard. `enabled={false}` would keep its last padding.
+  const keyboardOffset = useIsFocused() ? 0 : -windowHeight;
   const [screenHeight, measureScreen] = useLayoutHeight();
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [contentHeight, measureContent] = useLayoutHeight();
@@ -45,7 +48,11 @@ export default function MapScreen({
   useEffect(() => expandSheet(), [contentKey]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}
+    >
       <View style={styles.screen} onLayout={measureScreen}>
         <MapCanvas
           {...map}

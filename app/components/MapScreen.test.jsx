@@ -6,6 +6,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }));
 jest.mock("./ScreenHeader", () => () => null);
 jest.mock("./map/MapCanvas", () => () => null);
 

@@ -22,7 +22,7 @@ function Backdrop(backdropProps) {
       appearsOnIndex={OPAQUE_BACKDROP_INDEX}
       disappearsOnIndex={-1}
       accessibilityLabel={t("actions.close")}
-      accessibilityHint=""
+      accessibilityHint={t("closeSheetHint")}
     />
   );
 }

@@ -5,6 +5,9 @@ import { useBottomPadding } from "../hooks/useBottomPadding";
 import { useLayoutHeight } from "../hooks/useLayoutHeight";
 import ScreenHeader from "./ScreenHeader";
 
+// Room for the rest of the focused field and for its error or hint.
+const CARET_CLEARANCE = 72;
+
 /**
  * A screen without a full-size map. `header` holds ScreenHeader's props, and `footer` stays above
  * the keyboard. Pass `isScrollable={false}` when the content is a list, which pads itself.
@@ -26,7 +29,7 @@ export default function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           tabIndex={0}
-          bottomOffset={footerHeight + SPACING.large}
+          bottomOffset={footerHeight + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
