@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../constants/theme";
@@ -33,9 +34,19 @@ const TOAST_CONFIG = {
   info: (toast) => <ToastCard {...toast} icon="information-circle" color="brand" />,
 };
 
+const NO_ANIMATION = { type: "timing", duration: 0 };
+
 /** Draws toasts below the header, so that they never cover SOS. */
 export default function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SIZES.header} />;
+  const { top } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + SIZES.header}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
