@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, Text as NativeText } from "react-native";
-import { MAX_FONT_SCALE } from "../constants/theme";
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../constants/theme";
 import { useIsRtl } from "../hooks/useIsRtl";
 import { useTextStyle } from "../hooks/useTextStyle";
 import { markDirection } from "../utils/text";
@@ -12,6 +12,7 @@ export default function Text({
   variant = "body",
   weight,
   color,
+  maxScale = TEXT_VARIANTS[variant].maxScale ?? MAX_FONT_SCALE,
   isCentered,
   isLeftToRight,
   style,
@@ -23,7 +24,7 @@ export default function Text({
   const writingDirection = StyleSheet.flatten(style)?.writingDirection ?? defaultDirection;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       style={[styles.text, textStyle, { writingDirection }, isCentered && styles.centered, style]}
       {...textProps}
     >

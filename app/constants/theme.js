@@ -111,9 +111,14 @@ export const FONTS = {
   },
 };
 
+export const MAX_FONT_SCALE = 1.5;
+
+// At a larger scale, seven digits and the currency exceed one line of a small phone.
+const AMOUNT_TEXT = { weight: "bold", isNumeric: true, maxScale: 1.15 };
+
 export const TEXT_VARIANTS = {
-  display: { fontSize: 38, lineHeight: 50, weight: "bold", isNumeric: true },
-  amount: { fontSize: 32, lineHeight: 44, weight: "bold", isNumeric: true },
+  display: { fontSize: 38, lineHeight: 50, ...AMOUNT_TEXT },
+  amount: { fontSize: 32, lineHeight: 44, ...AMOUNT_TEXT },
   title: { fontSize: 25, lineHeight: 36, weight: "bold" },
   figure: { fontSize: 22, lineHeight: 30, weight: "bold", isNumeric: true },
   heading: { fontSize: 19, lineHeight: 28, weight: "bold" },
@@ -127,8 +132,6 @@ export const TEXT_VARIANTS = {
 /** Readex Pro's final letters descend half an em, and a shorter line clips their tails and dots. */
 export const ARABIC_LINE_HEIGHT_RATIO = 1.72;
 
-export const MAX_FONT_SCALE = 1.5;
-
 export const RADII = {
   small: 6,
   input: 12,
@@ -141,14 +144,16 @@ export const RADII = {
 
 export const SPACING = { tiny: 4, small: 8, gap: 12, medium: 16, gutter: 20, large: 28 };
 
-export const SIZES = {
-  button: 56,
-  touchTarget: 44,
-  header: 68,
-  drawerWidth: Math.min(responsiveWidth(80), 320),
-  illustrationWidth: Math.min(responsiveHeight(24), 200),
-  heroIllustrationWidth: Math.min(responsiveWidth(88), responsiveHeight(44)),
-};
+export const SIZES = { button: 56, touchTarget: 44, header: 68 };
+
+/** Components read these through useWindowSizes. */
+export function calculateWindowSizes() {
+  return {
+    drawerWidth: Math.min(responsiveWidth(80), 320),
+    illustrationWidth: Math.min(responsiveHeight(24), 200),
+    heroIllustrationWidth: Math.min(responsiveWidth(88), responsiveHeight(44)),
+  };
+}
 
 export const SHADOWS = {
   card: "0 1px 3px rgba(17, 24, 39, 0.06)",

@@ -2,7 +2,8 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
 import { shallowEqual, useSelector } from "react-redux";
 import { useGetConfigQuery, useGetProfileQuery } from "../api/generated/endpoints";
-import { COLORS, SIZES } from "../constants/theme";
+import { COLORS } from "../constants/theme";
+import { useWindowSizes } from "../hooks/useWindowSizes";
 import { selectHasRole, selectHomeRouteName } from "../store/core/sessionSlice";
 import MenuContent from "./MenuContent";
 import NotificationObserver from "./NotificationObserver";
@@ -14,7 +15,6 @@ const SCREEN_OPTIONS = {
   headerShown: false,
   drawerType: "front",
   overlayColor: COLORS.backdrop,
-  drawerStyle: { width: SIZES.drawerWidth, backgroundColor: COLORS.transparent },
   // An edge swipe would compete with panning the map. The open drawer still closes by swipe.
   swipeEdgeWidth: 0,
 };
@@ -41,6 +41,7 @@ function SessionObserver() {
 
 export default function MenuNavigator() {
   const { t } = useTranslation();
+  const { drawerWidth } = useWindowSizes();
   const routes = useSelector(selectAllowedRoutes, shallowEqual);
   const homeRoute = findHomeRoute(routes, useSelector(selectHomeRouteName));
 
@@ -49,7 +50,11 @@ export default function MenuNavigator() {
       <Drawer.Navigator
         initialRouteName={homeRoute.name}
         backBehavior="initialRoute"
-        screenOptions={{ ...SCREEN_OPTIONS, overlayAccessibilityLabel: t("actions.close") }}
+        screenOptions={{
+          ...SCREEN_OPTIONS,
+          drawerStyle: { width: drawerWidth, backgroundColor: COLORS.transparent },
+          overlayAccessibilityLabel: t("actions.close"),
+        }}
         drawerContent={({ state, navigation }) => (
           <MenuContent
             routes={routes}

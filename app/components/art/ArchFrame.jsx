@@ -1,13 +1,15 @@
 import { useId } from "react";
 import { ClipPath, Defs, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, SIZES } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
+import { useWindowSizes } from "../../hooks/useWindowSizes";
 import Artwork from "./Artwork";
 
 /** The arch that frames every illustration: a 350 by 300 box with the ground at y = 288. */
-export default function ArchFrame({ width = SIZES.illustrationWidth, children }) {
+export default function ArchFrame({ width, children }) {
   const clipId = useId();
+  const { illustrationWidth } = useWindowSizes();
   return (
-    <Artwork viewWidth={350} viewHeight={300} width={width}>
+    <Artwork viewWidth={350} viewHeight={300} width={width ?? illustrationWidth}>
       <Defs>
         <ClipPath id={clipId}>
           <Path d="M10 290V170a165 165 0 0 1 330 0v120z" />

@@ -14,7 +14,8 @@ import Text from "../../components/Text";
 import GiftIllustration from "../../components/art/GiftIllustration";
 import RideIllustration from "../../components/art/RideIllustration";
 import SafetyIllustration from "../../components/art/SafetyIllustration";
-import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
+import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { useWindowSizes } from "../../hooks/useWindowSizes";
 import { useIsRtl } from "../../hooks/useIsRtl";
 import { onboardingFinished } from "../../store/core/preferencesSlice";
 
@@ -30,6 +31,7 @@ export default function IntroScreen() {
   const dispatch = useDispatch();
   const isRtl = useIsRtl();
   const [pageIndex, setPageIndex] = useState(0);
+  const { heroIllustrationWidth } = useWindowSizes();
   const { name, Illustration } = PAGES[pageIndex];
   const isLastPage = pageIndex === PAGES.length - 1;
 
@@ -80,7 +82,7 @@ export default function IntroScreen() {
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={styles.swipeArea}>
           <Animated.View key={name} entering={FadeIn} style={styles.page}>
-            <Illustration width={SIZES.heroIllustrationWidth} />
+            <Illustration width={heroIllustrationWidth} />
             <Column gap="small">
               <Text role="heading" variant="title" isCentered>
                 {t(`onboarding.${name}.title`)}

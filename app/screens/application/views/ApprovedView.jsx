@@ -8,13 +8,14 @@ import Headline from "../../../components/Headline";
 import IconParagraph from "../../../components/IconParagraph";
 import Screen from "../../../components/Screen";
 import DrivingIllustration from "../../../components/art/DrivingIllustration";
-import { SIZES } from "../../../constants/theme";
+import { useWindowSizes } from "../../../hooks/useWindowSizes";
 import { homeRouteSelected, selectHasRole } from "../../../store/core/sessionSlice";
 
 const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
 
 export default function ApprovedView({ application }) {
   const { t } = useTranslation("application");
+  const { heroIllustrationWidth } = useWindowSizes();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   // The role is missing when its event was lost, or when a reviewer has since revoked it.
@@ -42,7 +43,7 @@ export default function ApprovedView({ application }) {
         illustration={
           <DrivingIllustration
             color={application.fields.vehicleColour}
-            width={SIZES.heroIllustrationWidth}
+            width={heroIllustrationWidth}
           />
         }
         title={t("approved.title")}
