@@ -3,8 +3,29 @@ import which from "which";
 export const CHROMIUM_PATH =
   process.env.CHROMIUM_PATH ?? which.sync("chromium", { nothrow: true }) ?? "chromium";
 
-/** Playwright's launch options. MapLibre needs WebGL, which SwiftShader provides without a GPU. */
+const DISABLED_FEATURES = [
+  // These start extra renderer processes for each browser context.
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // Playwright disables these too, but Chromium reads only the last --disable-features switch.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+];
+
+/** Playwright's launch options. */
 export const LAUNCH_OPTIONS = {
   executablePath: CHROMIUM_PATH,
-  args: ["--enable-unsafe-swiftshader", "--disable-gpu-compositing"],
+  args: [
+    // MapLibre needs WebGL, which SwiftShader provides without a GPU.
+    "--enable-unsafe-swiftshader",
+    "--disable-gpu-compositing",
+    `--disable-features=${DISABLED_FEATURES.join(",")}`,
+  ],
 };

@@ -1,5 +1,5 @@
 // Captures every screen into screenshots/, and joins the images into contact sheets.
-// Arguments go to Playwright: `npm run screenshots -- screens/auth` captures one file's screens.
+// `--large-text` selects that display. Other arguments go to Playwright, such as `screens/auth`.
 import { mkdirSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 import { chromium } from "@playwright/test";
@@ -9,6 +9,7 @@ import { ROOT_DIRECTORY, runCommand } from "./commands.mjs";
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, "sheets");
 const ROW_COUNT = 2;
+const LARGE_TEXT_FLAG = "--large-text";
 
 function renderFigure(imagePath) {
   const imageUrl = `data:image/png;base64,${readFileSync(imagePath, "base64")}`;
@@ -31,9 +32,12 @@ async function writeContactSheets(page, variant) {
   }
 }
 
+const playwrightArguments = process.argv.slice(2).filter((value) => value !== LARGE_TEXT_FLAG);
+const displays = process.argv.includes(LARGE_TEXT_FLAG) ? "large-text" : undefined;
+
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-runCommand(`npm run test:e2e -- ${process.argv.slice(2).join(" ") || "e2e/screens"}`, {
-  env: { SCREENSHOT_DIRECTORY: OUTPUT_DIRECTORY },
+runCommand(`npm run test:e2e -- ${playwrightArguments.join(" ") || "e2e/screens"}`, {
+  env: { SCREENSHOT_DIRECTORY: OUTPUT_DIRECTORY, SCREENSHOT_DISPLAYS: displays },
 });
 
 const variants = readdirSync(OUTPUT_DIRECTORY);

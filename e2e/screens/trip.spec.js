@@ -1,4 +1,3 @@
-import { PHONE_VIEWPORTS } from "../support/captureScreen.js";
 import {
   findButton,
   findText,
@@ -8,6 +7,7 @@ import {
   waitUntilTappable,
 } from "../support/controls.js";
 import { blockRequests, setOffline } from "../support/device.js";
+import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,
@@ -80,7 +80,7 @@ describeEachLanguage(() => {
     async function captureReceipt(trip, rule) {
       await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
       await advanceRide(trip, "completed");
-      await page.setViewportSize(PHONE_VIEWPORTS["360x640"]);
+      await page.setViewportSize(DISPLAYS["360x640"].viewport);
       await findText(page, t(`trip:fare.rules.${rule}`)).scrollIntoViewIfNeeded();
       await captureScreen(page, `trip-receipt-${rule}`);
     }

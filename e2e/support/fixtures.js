@@ -1,8 +1,9 @@
 import { expect, test as baseTest } from "@playwright/test";
 import { ApiClient } from "./ApiClient.js";
-import { captureScreen, DESKTOP_VIEWPORTS, PHONE_VIEWPORTS } from "./captureScreen.js";
+import { captureScreen } from "./captureScreen.js";
 import { findButton, findText, waitUntilTappable } from "./controls.js";
 import { holdRequests } from "./device.js";
+import { DISPLAYS } from "./displays.js";
 import { startApiServer, startPreviewServer } from "./servers.js";
 import { createTranslator } from "./translations.js";
 
@@ -45,7 +46,7 @@ export const test = baseTest.extend({
     await use(async ({ isDesktop, ...contextOptions } = {}) => {
       const context = await browser.newContext({
         locale: BROWSER_LOCALES[language],
-        viewport: isDesktop ? DESKTOP_VIEWPORTS.desktop : PHONE_VIEWPORTS["390x844"],
+        viewport: DISPLAYS[isDesktop ? "desktop" : "390x844"].viewport,
         reducedMotion: "reduce",
         ...contextOptions,
       });
