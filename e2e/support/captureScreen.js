@@ -9,7 +9,8 @@ import {
 } from "./screenChecks.js";
 
 // scripts/screenshots.mjs sets both.
-const { SCREENSHOT_DIRECTORY, SCREENSHOT_DISPLAYS = "360x640,390x844" } = process.env;
+export const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
+const PHONE_DISPLAY_NAMES = process.env.SCREENSHOT_DISPLAYS?.split(",") ?? ["360x640", "390x844"];
 // A resized sheet has no event for the end of its animation.
 const LAYOUT_DELAY_MS = 500;
 
@@ -32,7 +33,7 @@ export async function captureScreen(page, name, language) {
 
   if (!SCREENSHOT_DIRECTORY) return;
   const isDesktop = page.viewportSize().width === DISPLAYS.desktop.viewport.width;
-  for (const displayName of isDesktop ? ["desktop"] : SCREENSHOT_DISPLAYS.split(",")) {
+  for (const displayName of isDesktop ? ["desktop"] : PHONE_DISPLAY_NAMES) {
     await saveScreenshot(page, name, language, displayName);
   }
 }

@@ -1,6 +1,6 @@
 import { expect, test as baseTest } from "@playwright/test";
 import { ApiClient } from "./ApiClient.js";
-import { captureScreen } from "./captureScreen.js";
+import { captureScreen, SCREENSHOT_DIRECTORY } from "./captureScreen.js";
 import { findButton, findText, waitUntilTappable } from "./controls.js";
 import { holdRequests } from "./device.js";
 import { DISPLAYS } from "./displays.js";
@@ -66,6 +66,8 @@ export const test = baseTest.extend({
         sessionToken: client?.token,
         position: JSON.stringify(position),
         locationPermission,
+        // Software WebGL is slow. The link pages' and the console's tests still draw the tiles.
+        basemap: SCREENSHOT_DIRECTORY ? "visible" : "hidden",
       });
       const page = await openPage({ storageState });
       await beforeStart?.(page);

@@ -15,8 +15,8 @@ import GiftIllustration from "../../components/art/GiftIllustration";
 import RideIllustration from "../../components/art/RideIllustration";
 import SafetyIllustration from "../../components/art/SafetyIllustration";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
-import { useWindowSizes } from "../../hooks/useWindowSizes";
 import { useIsRtl } from "../../hooks/useIsRtl";
+import { useWindowSizes } from "../../hooks/useWindowSizes";
 import { onboardingFinished } from "../../store/core/preferencesSlice";
 
 const PAGES = [

@@ -11,6 +11,11 @@ const MIN_VISIBLE_HEIGHT = 40;
 // MapLibre finds its worker beside its own module, so it is loaded from the server unbundled.
 const MAPLIBRE_URL = `${apiUrl}/static/vendor/maplibre/maplibre-gl.mjs`;
 
+function getMapStyle(language) {
+  const style = buildMapStyle({ serverUrl: apiUrl, language });
+  return localStorage.getItem("basemap") === "hidden" ? { ...style, layers: [] } : style;
+}
+
 function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return [-0.5, 0.5].map((side) => [
     longitude + side * longitudeDelta,
@@ -42,7 +47,7 @@ export default function MapView({
     const container = containerRef.current;
     const map = new maplibre.Map({
       container,
-      style: buildMapStyle({ serverUrl: apiUrl, language: i18n.language }),
+      style: getMapStyle(i18n.language),
       bounds: convertToBounds(region),
       interactive: isInteractive,
       dragRotate: false,
