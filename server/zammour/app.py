@@ -12,6 +12,7 @@ from gevent.monkey import is_module_patched
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from zammour.accounts.sessions import load_user
+from zammour.accounts.sockets import register_connection_handlers
 from zammour.core.adapters import Adapters
 from zammour.core.api import SPEC_OPTIONS, Api, Blueprint
 from zammour.core.clock import get_now
@@ -30,9 +31,8 @@ from zammour.tracking.sockets import register_location_handler
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 
-# Importing a feature's modules of these names registers its tables, routes, tasks, socket
-# handlers and commands.
-FEATURE_MODULE_NAMES = ("models", "routes", "tasks", "sockets", "commands")
+# Importing a feature's modules of these names registers its tables, routes, tasks and commands.
+FEATURE_MODULE_NAMES = ("models", "routes", "tasks", "commands")
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
@@ -69,6 +69,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
+    register_connection_handlers(app)
     register_location_handler(app)
 
     proxy_count = settings.trusted_proxy_count
@@ -86,7 +87,6 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_timeout": 5,
-            "pool_pre_ping": True,
             "hide_parameters": True,
         },
         "RATELIMIT_STORAGE_URI": settings.redis_url,

@@ -9,10 +9,11 @@ from psycogreen.gevent import gevent_wait_callback
 from psycopg2 import OperationalError
 from psycopg2.extensions import set_wait_callback
 
-# A failed ping and a failed reconnection together stay below the app's 10 s request timeout.
+# With the wait for a pooled connection, this stays below the app's 10 s request timeout.
 POSTGRES_TIMEOUT_SECONDS = 4
-# With 5,000 sockets a full collection takes 0.5 s, and the default thresholds make it frequent.
-GC_THRESHOLDS = (50_000, 5, 5)
+# A collection stops every socket. Young ones are frequent, and therefore short. A full one takes
+# 0.5 s with 5,000 sockets, and is therefore rare.
+GC_THRESHOLDS = (700, 0, 2_000)
 
 worker_class = "gevent"
 worker_connections = 10_000
@@ -32,6 +33,8 @@ def raise_open_file_limit() -> None:
 def post_fork(_server: object, _worker: object) -> None:
     raise_open_file_limit()
     set_wait_callback(_wait_for_postgres)
+    # Each socket has four greenlets, and each would keep a copy of the stack that spawned it.
+    gevent.config.track_greenlet_tree = False
 
 
 def post_worker_init(worker: Any) -> None:

@@ -3,7 +3,6 @@ from functools import partial
 import pytest
 
 from tests.helpers.concurrency import run_concurrently
-from zammour.core import batching
 from zammour.core.batching import Batcher
 from zammour.core.errors import ConflictError
 
@@ -15,9 +14,8 @@ def refuse_negative_items(items):
 
 
 @pytest.fixture
-def submit_concurrently(app, monkeypatch):
-    monkeypatch.setattr(batching, "BATCH_WINDOW_SECONDS", 0.5)
-    batcher = Batcher(refuse_negative_items)
+def submit_concurrently(app):
+    batcher = Batcher(refuse_negative_items, window_seconds=0.5)
 
     def get_result_or_error(item):
         try:

@@ -15,7 +15,7 @@ from zammour.dispatch.offers import find_open_offer
 from zammour.drivers.models import DriverProfile
 from zammour.moderation.service import add_role, remove_role
 from zammour.stores.service import list_counter_staff
-from zammour.tracking.ingest import record_fixes
+from zammour.tracking.ingest import update_positions
 
 
 def expect_conflict(code):
@@ -119,8 +119,8 @@ def test_reviewer_cannot_remove_own_role():
 
 def test_removing_driver_role_stops_location_ingest():
     driver = create_driver()
-    record_fixes({driver.id: []})
+    update_positions([(driver.id, [])])
 
     remove_role(driver.id, Role.DRIVER, create_reviewer())
 
-    assert record_fixes({driver.id: []}) == {}
+    assert update_positions([(driver.id, [])]) == {}

@@ -26,7 +26,7 @@ from zammour.core.redis_client import get_redis
 from zammour.dispatch.assignment_cache import Assignment, cache_assignments
 from zammour.pricing.fixes import Fix
 from zammour.rides.models import RideFix
-from zammour.tracking.ingest import record_fixes
+from zammour.tracking.ingest import update_positions
 
 use_bad_fixes = pytest.mark.parametrize(
     ("coordinate", "options"),
@@ -106,10 +106,10 @@ def test_store_receives_courier_position_with_eta(event_log):
 
 def test_fix_of_cached_idle_driver_needs_no_sql():
     driver_id = create_driver().id
-    record_fixes({driver_id: []})
+    update_positions([(driver_id, [])])
     db.session.commit()
 
-    record_fixes({driver_id: [Fix(get_now().timestamp(), HAMRA, 10)]})
+    update_positions([(driver_id, [Fix(get_now().timestamp(), HAMRA, 10)])])
 
     assert not db.session().in_transaction()
 

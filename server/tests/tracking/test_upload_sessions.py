@@ -8,7 +8,7 @@ from dev.factories.drivers import create_driver
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
-from zammour.core import batching
+from zammour.accounts.sessions import session_batcher
 from zammour.core.access import Role
 from zammour.moderation.service import remove_role
 
@@ -58,7 +58,7 @@ def test_upload_renews_session():
 
 
 def test_each_caller_in_one_batch_gets_own_status(monkeypatch):
-    monkeypatch.setattr(batching, "BATCH_WINDOW_SECONDS", 0.5)
+    monkeypatch.setattr(session_batcher, "window_seconds", 0.5)
     clients = [create_client(user) for user in (create_driver(), create_driver(), create_user())]
     clients[1].post("/auth/sign-out")
 

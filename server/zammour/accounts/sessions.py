@@ -1,11 +1,23 @@
 """Sessions. Every request reads its AuthSession row, so a revocation takes effect at once."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from functools import partial
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    select,
+    update,
+)
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
 from zammour.core.batching import Batcher
@@ -19,6 +31,29 @@ from zammour.core.transactions import insert_row, run_after_commit
 
 RENEWAL_INTERVAL = timedelta(days=1)
 
+VALID_SESSIONS_STATEMENT = (
+    select(AuthSession.id.label("session_id"), AuthSession.expires_at)
+    .join(AuthSession.user)
+    .where(
+        AuthSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+        AuthSession.expires_at > bindparam("now"),
+        User.suspended_at.is_(None),
+    )
+    .order_by(AuthSession.id)  # Keeps the renewals of two batches from deadlocking.
+)
+USERS_STATEMENT = VALID_SESSIONS_STATEMENT.add_columns(User)
+IDENTITIES_STATEMENT = VALID_SESSIONS_STATEMENT.add_columns(User.id, User.roles)
+LOCKED_IDENTITIES_STATEMENT = IDENTITIES_STATEMENT.with_for_update(
+    of=AuthSession, read=True, key_share=True
+)
+
+
+class Identity(NamedTuple):
+    """The columns of a User that an access check needs."""
+
+    id: UUID
+    roles: list[str]
+
 
 def create_session(user: User) -> AuthSession:
     return insert_row(AuthSession(user=user, expires_at=get_now() + _get_lifetime()))
@@ -28,34 +63,30 @@ def issue_token(user: User) -> str:
     return sign_token(TokenClaims(user.id, create_session(user).id))
 
 
-def authenticate_session(session_id: UUID) -> AuthSession:
-    """Return the unexpired session and renew it, or raise UnauthorizedError."""
-    session = db.session.get(AuthSession, session_id)
-    if session is None or not _renew_if_valid(session):
-        raise _build_session_error()
-    return session
-
-
 def load_user(session_id: UUID) -> User:
-    return authenticate_session(session_id).user
-
-
-def _load_users(session_ids: list[UUID]) -> dict[UUID, User]:
-    # The order keeps the renewals of two batches from deadlocking.
-    statement = select(AuthSession).where(AuthSession.id.in_(session_ids)).order_by(AuthSession.id)
-    sessions = db.session.scalars(statement).all()
-    return {session.id: session.user for session in sessions if _renew_if_valid(session)}
-
-
-session_batcher = Batcher(_load_users)
-
-
-def load_user_in_batch(session_id: UUID) -> User:
-    """Like load_user, but concurrent requests share one query, and the user is detached."""
-    users_by_session_id = session_batcher.submit_item(current_app, session_id)
-    if session_id not in users_by_session_id:
+    """Return the user of a valid session and renew it, or raise UnauthorizedError."""
+    rows = _fetch_and_renew_sessions(USERS_STATEMENT, [session_id])
+    if not rows:
         raise _build_session_error()
-    return users_by_session_id[session_id]
+    return rows[0].User
+
+
+def load_identities(session_ids: list[UUID], *, lock: bool = False) -> dict[UUID, Identity]:
+    """Renew the valid sessions, and omit the others. With `lock`, revoking them has to wait."""
+    statement = LOCKED_IDENTITIES_STATEMENT if lock else IDENTITIES_STATEMENT
+    rows = _fetch_and_renew_sessions(statement, session_ids)
+    return {session_id: Identity(user_id, roles) for session_id, _, user_id, roles in rows}
+
+
+session_batcher = Batcher(load_identities, window_seconds=0.01)
+
+
+def load_identity_in_batch(session_id: UUID) -> Identity:
+    """Like load_user, but concurrent requests share one query."""
+    identities = session_batcher.submit_item(current_app, session_id)
+    if session_id not in identities:
+        raise _build_session_error()
+    return identities[session_id]
 
 
 def revoke_session(session_id: UUID) -> None:
@@ -77,16 +108,15 @@ def _revoke_sessions(condition: ColumnElement[bool]) -> None:
     db.session.execute(delete(AuthSession).where(condition))
 
 
-def _renew_if_valid(session: AuthSession) -> bool:
+def _fetch_and_renew_sessions(statement: Executable, session_ids: list[UUID]) -> Sequence[Any]:
     now = get_now()
-    if session.expires_at <= now or session.user.suspended_at:
-        return False
+    rows = db.session.execute(statement, {"session_ids": session_ids, "now": now}).all()
     expires_at = now + _get_lifetime()
-    if expires_at - session.expires_at >= RENEWAL_INTERVAL:
-        # Unlike an attribute change, this tolerates a row that a concurrent request has deleted.
-        renewal = update(AuthSession).filter_by(id=session.id)
-        db.session.execute(renewal.values(expires_at=expires_at))
-    return True
+    for row in rows:
+        if expires_at - row.expires_at >= RENEWAL_INTERVAL:
+            renewal = update(AuthSession).filter_by(id=row.session_id)
+            db.session.execute(renewal.values(expires_at=expires_at))
+    return rows
 
 
 def _build_session_error() -> UnauthorizedError:

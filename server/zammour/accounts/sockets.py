@@ -1,15 +1,19 @@
-"""Socket authentication. The client sends its session token as `auth.token`."""
+"""Socket authentication. The client sends its session token as `auth.token`.
+
+Thousands of sockets can drop and reconnect at once, so both steps are batched.
+"""
 
 from contextlib import suppress
+from functools import partial
 from typing import Any
+from uuid import UUID
 
-from flask import current_app, request
-from flask_socketio import ConnectionRefusedError, join_room, leave_room
-from sqlalchemy import delete
-from sqlalchemy.exc import IntegrityError
+from flask import Flask
+from flask_socketio import ConnectionRefusedError
+from sqlalchemy import delete, insert
 
-from zammour.accounts.models import AuthSession, SocketConnection
-from zammour.accounts.sessions import authenticate_session
+from zammour.accounts.models import SocketConnection
+from zammour.accounts.sessions import load_identities
 from zammour.core.batching import Batcher
 from zammour.core.database import db
 from zammour.core.error_handlers import OUTAGE_ERRORS
@@ -18,45 +22,58 @@ from zammour.core.events import get_user_room, socketio
 from zammour.core.tokens import verify_token
 
 
-@socketio.on("connect")
-def handle_connect(auth: Any = None) -> None:
+def register_connection_handlers(app: Flask) -> None:
+    """Register on the underlying server, which builds no Flask request context per event."""
+    socketio.server.on("connect", partial(_handle_connect, app))
+    socketio.server.on("disconnect", partial(_handle_disconnect, app))
+
+
+def get_socket_user_id(socket_id: str) -> UUID:
+    return socketio.server.get_session(socket_id)["user_id"]
+
+
+def _handle_connect(app: Flask, socket_id: str, _environ: Any, auth: Any = None) -> None:
     """Any exception but ConnectionRefusedError would leave the client waiting for an answer."""
-    socket_id = _get_socket_id()
-    # Each disconnection scans all rooms, and no event goes to a socket's own room.
-    leave_room(socket_id)
     try:
-        session = _authenticate_socket(auth)
-        db.session.add(SocketConnection(socket_id=socket_id, session_id=session.id))
-        db.session.commit()
-    except IntegrityError as error:  # A concurrent request revoked the session.
-        raise ConnectionRefusedError("unauthorized") from error
+        user_id = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
     except OUTAGE_ERRORS as error:
         raise ConnectionRefusedError("service_unavailable") from error
-    socketio.server.save_session(socket_id, {"user_id": session.user_id})
-    join_room(get_user_room(session.user_id))
+    if user_id is None:
+        raise ConnectionRefusedError("unauthorized")
+    # Each disconnection scans all rooms, and no event goes to a socket's own room.
+    socketio.server.leave_room(socket_id, socket_id)
+    socketio.server.enter_room(socket_id, get_user_room(user_id))
+    with suppress(KeyError):  # The transport has closed, and the disconnect handler runs next.
+        socketio.server.save_session(socket_id, {"user_id": user_id})
+
+
+def _handle_disconnect(app: Flask, socket_id: str, _reason: str) -> None:
+    # An exception would keep the socket in memory. Retention deletes a row that stays behind.
+    with suppress(*OUTAGE_ERRORS):
+        disconnection_batcher.submit_item(app, socket_id)
+
+
+def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, UUID]:
+    """Record the sockets that have a valid session, and return their user IDs by socket ID."""
+    session_ids = {}
+    for socket_id, auth in handshakes:
+        with suppress(TypeError, KeyError, ValueError, UnauthorizedError):
+            session_ids[socket_id] = verify_token(auth["token"]).session_id
+    identities = load_identities(list(session_ids.values()), lock=True)
+
+    rows, user_ids = [], {}
+    for socket_id, session_id in session_ids.items():
+        if session_id in identities:
+            rows.append({"socket_id": socket_id, "session_id": session_id})
+            user_ids[socket_id] = identities[session_id].id
+    if rows:
+        db.session.execute(insert(SocketConnection), rows)
+    return user_ids
 
 
 def _delete_connections(socket_ids: list[str]) -> None:
     db.session.execute(delete(SocketConnection).where(SocketConnection.socket_id.in_(socket_ids)))
 
 
-# Thousands of sockets can drop at once, and must leave the pool to the reconnections.
-disconnection_batcher = Batcher(_delete_connections)
-
-
-@socketio.on("disconnect")
-def handle_disconnect(_reason: str) -> None:
-    # An exception would keep the socket in memory. Retention deletes a row that stays behind.
-    with suppress(*OUTAGE_ERRORS):
-        disconnection_batcher.submit_item(current_app, _get_socket_id())
-
-
-def _authenticate_socket(auth: Any) -> AuthSession:
-    try:
-        return authenticate_session(verify_token(auth["token"]).session_id)
-    except (TypeError, KeyError, ValueError, UnauthorizedError) as error:
-        raise ConnectionRefusedError("unauthorized") from error
-
-
-def _get_socket_id() -> str:
-    return request.sid  # type: ignore[attr-defined]
+connection_batcher = Batcher(_insert_connections, window_seconds=0.05)
+disconnection_batcher = Batcher(_delete_connections, window_seconds=0.01)

@@ -11,6 +11,7 @@ from webargs.flaskparser import FlaskParser
 from zammour.core.database import db
 from zammour.core.schemas import ErrorSchema
 from zammour.core.text import convert_to_camel_case
+from zammour.core.transactions import has_open_session
 
 SPEC_OPTIONS = {
     "title": "Zammour API",
@@ -61,7 +62,8 @@ class Blueprint(flask_smorest.Blueprint):
             @wraps(view)
             def call_and_flush(*args: Any, **kwargs: Any) -> Any:
                 result = view(*args, **kwargs)
-                db.session.flush()
+                if has_open_session():
+                    db.session.flush()
                 return result
 
             return serialize_response(call_and_flush)

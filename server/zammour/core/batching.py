@@ -7,12 +7,10 @@ from typing import Generic, TypeVar
 
 from flask import Flask
 
-from zammour.core.database import db
+from zammour.core.transactions import commit_open_session
 
 ItemT = TypeVar("ItemT")
 ResultT = TypeVar("ResultT")
-
-BATCH_WINDOW_SECONDS = 0.01
 
 
 class Batch(Generic[ItemT, ResultT]):
@@ -33,9 +31,12 @@ class Batch(Generic[ItemT, ResultT]):
 
 
 class Batcher(Generic[ItemT, ResultT]):
-    """The first caller opens a batch, waits for others to join it, and commits it for all."""
+    """The first caller opens a batch, waits `window_seconds` for others, and commits it for all."""
 
-    def __init__(self, process_items: Callable[[list[ItemT]], ResultT]) -> None:
+    def __init__(
+        self, process_items: Callable[[list[ItemT]], ResultT], window_seconds: float
+    ) -> None:
+        self.window_seconds = window_seconds
         self._process_items = process_items
         self._lock = threading.Lock()
         self._open_batch: Batch[ItemT, ResultT] | None = None
@@ -52,7 +53,7 @@ class Batcher(Generic[ItemT, ResultT]):
             batch.items.append(item)
         if is_first_caller:
             # A server that falls behind makes larger batches, which cost less per item.
-            time.sleep(BATCH_WINDOW_SECONDS * max(1, self._running_batch_count))
+            time.sleep(self.window_seconds * max(1, self._running_batch_count))
             with self._lock:
                 self._open_batch = None
                 self._running_batch_count += 1
@@ -65,7 +66,7 @@ class Batcher(Generic[ItemT, ResultT]):
         try:
             with app.app_context():
                 batch.result = self._process_items(batch.items)
-                db.session.commit()
+                commit_open_session()
         except Exception as error:
             batch.error = error
         batch.pending_lock.release()

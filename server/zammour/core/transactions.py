@@ -51,10 +51,20 @@ def _require_row(model: type[RowT], row: RowT | None) -> RowT:
     return row
 
 
+def has_open_session() -> bool:
+    """Any other use of db.session creates a session, which a location upload does not need."""
+    return db.session.registry.has()
+
+
+def commit_open_session() -> None:
+    if has_open_session():
+        db.session.commit()
+
+
 def finish_request_transaction(response: Response) -> Response:
     """Commit after a successful response, and roll back after an error response."""
     if response.status_code < 400:
-        db.session.commit()
+        commit_open_session()
     else:
         db.session.rollback()
     return response

@@ -2,7 +2,7 @@
 
 import json
 from collections.abc import Mapping, Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
@@ -51,7 +51,7 @@ def read_cached_assignments(driver_ids: Sequence[UUID]) -> dict[UUID, Assignment
 def cache_assignments(assignments: Mapping[UUID, Assignment]) -> None:
     pipeline = get_redis().pipeline(transaction=False)
     for driver_id, assignment in assignments.items():
-        document = json.dumps(asdict(assignment))
+        document = json.dumps(assignment, default=vars)
         pipeline.set(_get_key(driver_id), document, ex=ENTRY_LIFETIME_SECONDS, nx=True)
     pipeline.execute()
 

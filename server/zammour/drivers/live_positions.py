@@ -1,14 +1,14 @@
 """Drivers' live positions in Redis. If Redis loses them, the next fixes rebuild them."""
 
-import json
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
+import msgspec
+
 from zammour.core.coordinates import Coordinate
 from zammour.core.redis_client import get_redis
-from zammour.drivers.tracks import OutlierRun, Track
-from zammour.pricing.fixes import Fix
+from zammour.drivers.tracks import Track
 
 SEEN_TIMES_KEY = "drivers:seen_times"
 FIX_TIMES_KEY = "drivers:fix_times"
@@ -40,17 +40,19 @@ for _, row in ipairs(cjson.decode(ARGV[2])) do
 end
 """
 
+track_decoder = msgspec.json.Decoder(Track)
+
 
 def save_tracks(tracks: Mapping[UUID, Track | None], seen_timestamp: float) -> None:
     """Mark each driver as seen, and store the track of those who have one."""
     rows = [
-        [str(driver_id), track.latest_timestamp, *track.fix.coordinate, json.dumps(track)]
+        [str(driver_id), track.latest_timestamp, *track.fix.coordinate, _encode_json(track)]
         if track
         else [str(driver_id)]
         for driver_id, track in tracks.items()
     ]
     keys = (SEEN_TIMES_KEY, FIX_TIMES_KEY, TRACKS_KEY, GEO_INDEX_KEY)
-    get_redis().eval(SAVE_TRACKS_SCRIPT, len(keys), *keys, str(seen_timestamp), json.dumps(rows))
+    get_redis().eval(SAVE_TRACKS_SCRIPT, len(keys), *keys, str(seen_timestamp), _encode_json(rows))
 
 
 def load_tracks(driver_ids: Sequence[UUID]) -> dict[UUID, Track]:
@@ -58,7 +60,7 @@ def load_tracks(driver_ids: Sequence[UUID]) -> dict[UUID, Track]:
         return {}
     documents: Any = get_redis().hmget(TRACKS_KEY, list(map(str, driver_ids)))
     return {
-        driver_id: _parse_track(document)
+        driver_id: track_decoder.decode(document)
         for driver_id, document in zip(driver_ids, documents, strict=True)
         if document
     }
@@ -97,12 +99,5 @@ def delete_live_position(driver_id: UUID) -> None:
     pipeline.execute()
 
 
-def _parse_track(document: str) -> Track:
-    fix, heading, is_confirmed, run = json.loads(document)
-    outlier_run = OutlierRun(run[0], _parse_fix(run[1])) if run else None
-    return Track(_parse_fix(fix), heading, is_confirmed, outlier_run)
-
-
-def _parse_fix(values: list[Any]) -> Fix:
-    timestamp, coordinate, accuracy_meters = values
-    return Fix(timestamp, Coordinate(*coordinate), accuracy_meters)
+def _encode_json(value: object) -> str:
+    return msgspec.json.encode(value).decode()

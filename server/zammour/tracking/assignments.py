@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from zammour.accounts.models import User
 from zammour.core.access import Role
@@ -15,14 +15,18 @@ from zammour.dispatch.models import OPEN_OFFER_STATES, Offer, OfferState
 from zammour.drivers.models import DriverProfile
 from zammour.rides.models import Ride, RideState
 
+IS_OPEN_OFFER_OF_DRIVER = (Offer.driver_id == DriverProfile.user_id) & Offer.state.in_(
+    OPEN_OFFER_STATES
+)
+
 # One statement, so that an offer and its job come from the same snapshot.
 DRIVER_JOBS_STATEMENT = (
     select(DriverProfile.user_id, Offer, Ride, DeliveryOrder)
     .join(DriverProfile.user)
-    .outerjoin(Offer, (Offer.driver_id == User.id) & Offer.state.in_(OPEN_OFFER_STATES))
+    .outerjoin(Offer, IS_OPEN_OFFER_OF_DRIVER)
     .outerjoin(Ride, Ride.id == Offer.ride_id)
     .outerjoin(DeliveryOrder, DeliveryOrder.id == Offer.delivery_id)
-    .where(User.roles.contains([Role.DRIVER]))
+    .where(User.id.in_(bindparam("user_ids")), User.roles.contains([Role.DRIVER]))
 )
 
 
@@ -36,7 +40,7 @@ class DriverJob(NamedTuple):
 
 def fetch_driver_jobs(user_ids: Sequence[UUID]) -> dict[UUID, DriverJob]:
     """Omit the users who are not drivers."""
-    rows = db.session.execute(DRIVER_JOBS_STATEMENT.where(User.id.in_(user_ids)))
+    rows = db.session.execute(DRIVER_JOBS_STATEMENT, {"user_ids": user_ids})
     return {driver_id: DriverJob(offer, ride, order) for driver_id, offer, ride, order in rows}
 
 

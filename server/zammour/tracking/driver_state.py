@@ -2,15 +2,16 @@
 
 from contextlib import suppress
 from dataclasses import dataclass
+from uuid import UUID
 
 from flask import current_app
+from sqlalchemy import bindparam, exists, select
 
 from zammour.accounts.models import User
 from zammour.accounts.service import user_signing_out
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import get_row
 from zammour.deliveries.courier import decline_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.offering import build_delivery_request
@@ -23,8 +24,12 @@ from zammour.pricing.fixes import Fix
 from zammour.rides.booking import build_ride_request
 from zammour.rides.cancellation import decline_ride
 from zammour.rides.models import Ride
-from zammour.tracking.assignments import DriverJob, fetch_driver_jobs
+from zammour.tracking.assignments import IS_OPEN_OFFER_OF_DRIVER, DriverJob, fetch_driver_jobs
 from zammour.tracking.ingest import submit_fixes
+
+PROFILE_STATEMENT = select(DriverProfile, exists().where(IS_OPEN_OFFER_OF_DRIVER)).where(
+    DriverProfile.user_id == bindparam("driver_id")
+)
 
 
 @dataclass(frozen=True)
@@ -36,18 +41,20 @@ class DriverState:
 
 
 def get_driver_state(driver: User) -> DriverState:
-    profile = get_row(DriverProfile, DriverProfile.user_id == driver.id)
+    profile, has_open_offer = db.session.execute(PROFILE_STATEMENT, {"driver_id": driver.id}).one()
+    if not has_open_offer:
+        return DriverState(profile)
     job = fetch_driver_jobs([driver.id])[driver.id]
     if job.offer and job.offer.state == OfferState.ACCEPTED:
         return DriverState(profile, ride=job.ride, delivery=job.order)
     return DriverState(profile, offer=_build_pending_request(job))
 
 
-def upload_fixes(driver: User, fixes: list[Fix]) -> JobRequest | None:
+def upload_fixes(driver_id: UUID, fixes: list[Fix]) -> JobRequest | None:
     """Record `fixes`, and return the pending offer for a phone that has no socket."""
-    assignment = submit_fixes(current_app, driver.id, fixes)
+    assignment = submit_fixes(current_app, driver_id, fixes)
     if assignment and assignment.has_pending_offer:
-        return _build_pending_request(fetch_driver_jobs([driver.id])[driver.id])
+        return _build_pending_request(fetch_driver_jobs([driver_id])[driver_id])
     return None
 
 

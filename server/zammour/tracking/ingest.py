@@ -1,7 +1,6 @@
 """Location ingest. The socket event and the HTTP route both call `submit_fixes`."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
 from uuid import UUID
 
 from flask import Flask
@@ -23,61 +22,62 @@ MAX_FIX_AGE_SECONDS = 86_400
 # The Redis geospatial index rejects latitudes nearer to the poles.
 MAX_LATITUDE = 85
 
+# Fixes, with the ID of the user or the ride that they belong to.
+Upload = tuple[UUID, list[Fix]]
+
 position_schema = DriverPositionSchema()
 
 
-def _record_uploads(uploads: list[tuple[UUID, list[Fix]]]) -> dict[UUID, Assignment]:
-    fixes_by_user_id = defaultdict(list)
-    for user_id, fixes in uploads:
-        fixes_by_user_id[user_id].extend(fixes)
-    return record_fixes(fixes_by_user_id)
-
-
-upload_batcher = Batcher(_record_uploads)
-
-
 def submit_fixes(app: Flask, user_id: UUID, fixes: list[Fix]) -> Assignment | None:
-    """Block until `fixes` are committed. Return None when the user is not a driver."""
-    return upload_batcher.submit_item(app, (user_id, fixes)).get(user_id)
+    """Block until `fixes` are stored. Return None when the user is not a driver."""
+    assignment = position_batcher.submit_item(app, (user_id, fixes)).get(user_id)
+    if assignment and assignment.is_metered:
+        trace_batcher.submit_item(app, (UUID(assignment.ride_id), fixes))
+    return assignment
 
 
-def record_fixes(fixes_by_user_id: Mapping[UUID, Iterable[Fix]]) -> dict[UUID, Assignment]:
-    """Record the fixes of several drivers with three Redis calls, and return their assignments.
+def update_positions(user_uploads: list[Upload]) -> dict[UUID, Assignment]:
+    """Move several drivers with three Redis calls, and return their assignments.
 
     A user who is not a driver is ignored, and is missing from the result.
     """
-    now_timestamp = get_now().timestamp()
-    limits = get_gps_limits()
+    fixes_by_user_id = _group_valid_fixes(user_uploads)
     assignments = load_assignments(list(fixes_by_user_id))
     previous_tracks = load_tracks(list(assignments))
+    limits = get_gps_limits()
 
     tracks: dict[UUID, Track | None] = {}
-    fixes_by_ride_id = {}
     for driver_id, assignment in assignments.items():
-        fixes = _select_valid_fixes(fixes_by_user_id[driver_id], now_timestamp)
-        track = previous_tracks.get(driver_id)
-        for fix in fixes:
+        track = previous_track = previous_tracks.get(driver_id)
+        for fix in sorted(fixes_by_user_id[driver_id]):
             track = advance_track(track, fix, limits)
         tracks[driver_id] = track
-        if assignment.is_metered:
-            fixes_by_ride_id[UUID(assignment.ride_id)] = fixes
-
-    save_tracks(tracks, now_timestamp)
-    for driver_id, track in tracks.items():
-        previous_track = previous_tracks.get(driver_id)
         if track and (previous_track is None or track.fix != previous_track.fix):
-            _relay_position(assignments[driver_id], track)
-    store_ride_fixes(fixes_by_ride_id)
+            _relay_position(assignment, track)
+    save_tracks(tracks, get_now().timestamp())
     return assignments
 
 
-def _select_valid_fixes(fixes: Iterable[Fix], now_timestamp: float) -> list[Fix]:
-    return sorted(
-        fix
-        for fix in fixes
-        if -MAX_CLOCK_SKEW_SECONDS <= now_timestamp - fix.timestamp <= MAX_FIX_AGE_SECONDS
-        and abs(fix.coordinate.lat) <= MAX_LATITUDE
-    )
+def _store_traces(ride_uploads: list[Upload]) -> None:
+    store_ride_fixes(_group_valid_fixes(ride_uploads))
+
+
+position_batcher = Batcher(update_positions, window_seconds=0.01)
+# Only the acknowledgement waits for a trace, so more of them can share a transaction.
+trace_batcher = Batcher(_store_traces, window_seconds=0.1)
+
+
+def _group_valid_fixes(uploads: list[Upload]) -> dict[UUID, list[Fix]]:
+    now_timestamp = get_now().timestamp()
+    fixes_by_id: dict[UUID, list[Fix]] = defaultdict(list)
+    for owner_id, fixes in uploads:
+        fixes_by_id[owner_id] += [
+            fix
+            for fix in fixes
+            if -MAX_CLOCK_SKEW_SECONDS <= now_timestamp - fix.timestamp <= MAX_FIX_AGE_SECONDS
+            and abs(fix.coordinate.lat) <= MAX_LATITUDE
+        ]
+    return fixes_by_id
 
 
 def _relay_position(assignment: Assignment, track: Track) -> None:

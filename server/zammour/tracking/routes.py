@@ -1,6 +1,6 @@
 from typing import Any
 
-from zammour.accounts.sessions import load_user_in_batch
+from zammour.accounts.sessions import load_identity_in_batch
 from zammour.core.access import Role, get_current_user, require_role
 from zammour.core.api import Blueprint
 from zammour.core.rate_limits import limiter
@@ -30,11 +30,11 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 
 @blueprint.post("/driver/locations")
-@require_role(Role.DRIVER, load_user_in_batch, lock_mode=None)
+@require_role(Role.DRIVER, load_identity_in_batch, lock_mode=None)
 @limiter.exempt
 @skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)
 @blueprint.response(200, schemas.PendingOfferSchema)
 def upload_driver_locations(body: dict[str, Any]) -> dict[str, Any]:
     """Upload up to 100 fixes, and get the pending offer. An empty list only marks presence."""
-    return {"offer": driver_state.upload_fixes(get_current_user(), body["locations"])}
+    return {"offer": driver_state.upload_fixes(get_current_user().id, body["locations"])}

@@ -4,7 +4,7 @@ from flask import flash, g, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
 
 from zammour.accounts.models import User
-from zammour.accounts.sessions import authenticate_session, create_session, revoke_session
+from zammour.accounts.sessions import create_session, load_user, revoke_session
 from zammour.core.access import AccessRule, Role, View, attach_access_rule
 from zammour.core.errors import ForbiddenError, UnauthorizedError
 from zammour.web.console.navigation import get_page_path
@@ -57,7 +57,7 @@ def _find_session_user() -> User | None:
     if SESSION_ID_KEY not in session:
         return None
     try:
-        return authenticate_session(session[SESSION_ID_KEY]).user
+        return load_user(session[SESSION_ID_KEY])
     except UnauthorizedError:
         return None
 
