@@ -69,6 +69,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
+    # These use the underlying server, which builds no Flask request context per event.
     register_connection_handlers(app)
     register_location_handler(app)
 

@@ -8,6 +8,7 @@ from dev.processes import wait_until
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
+from tests.helpers.sockets import RecordingSocket
 from zammour.accounts.sessions import issue_token
 
 
@@ -78,15 +79,16 @@ def test_socket_refuses_revoked_token(connect_socket):
         connect_socket(token)
 
 
-def test_each_socket_in_one_batch_is_authenticated_separately(connect_socket):
+def test_each_socket_in_one_batch_is_authenticated_separately(server_url):
     valid_token, revoked_token = issue_token(create_user()), issue_token(create_user())
     create_client(token=revoked_token).post("/auth/sign-out")
 
     def is_accepted(token):
         try:
-            return connect_socket(token).client.connected
+            RecordingSocket(server_url, token).client.disconnect()
         except SocketConnectionError:
             return False
+        return True
 
     tokens = [valid_token, revoked_token, "malformed"]
     assert run_concurrently([partial(is_accepted, token) for token in tokens]) == [

@@ -1,9 +1,9 @@
 from math import inf, nan
 
 import pytest
-from marshmallow import ValidationError
+from marshmallow import Schema, ValidationError
 
-from zammour.tracking.fix_parsing import load_fixes, parse_fixes
+from zammour.tracking.schemas import FixUploadSchema
 
 LOCATION = {"lat": 33.9, "lng": 35.5, "accuracyMeters": 8, "recordedAt": "2026-07-04T21:30:00.250Z"}
 VALUES = [
@@ -13,21 +13,21 @@ VALUES = [
 ]
 
 
-def get_outcome(parse, locations):
+def get_outcome(load, locations):
     try:
-        return parse({"locations": locations})
+        return load(FixUploadSchema(), {"locations": locations})
     except ValidationError as error:
         return error.messages
 
 
 @pytest.mark.parametrize("key", LOCATION)
-def test_parser_agrees_with_schema_on_field_values(key):
+def test_fast_path_agrees_with_schema_on_field_values(key):
     for value in VALUES:
         locations = [{**LOCATION, key: value}]
 
-        assert get_outcome(parse_fixes, locations) == get_outcome(load_fixes, locations)
+        assert get_outcome(FixUploadSchema.load, locations) == get_outcome(Schema.load, locations)
 
 
-def test_parser_agrees_with_schema_on_list_shapes():
+def test_fast_path_agrees_with_schema_on_list_shapes():
     for locations in [*VALUES, *([value] for value in VALUES), [LOCATION] * 100, [LOCATION] * 101]:
-        assert get_outcome(parse_fixes, locations) == get_outcome(load_fixes, locations)
+        assert get_outcome(FixUploadSchema.load, locations) == get_outcome(Schema.load, locations)

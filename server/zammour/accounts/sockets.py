@@ -23,7 +23,6 @@ from zammour.core.tokens import verify_token
 
 
 def register_connection_handlers(app: Flask) -> None:
-    """Register on the underlying server, which builds no Flask request context per event."""
     socketio.server.on("connect", partial(_handle_connect, app))
     socketio.server.on("disconnect", partial(_handle_disconnect, app))
 

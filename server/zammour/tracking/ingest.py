@@ -64,7 +64,7 @@ def _store_traces(ride_uploads: list[Upload]) -> None:
 
 position_batcher = Batcher(update_positions, window_seconds=0.01)
 # Only the acknowledgement waits for a trace, so more of them can share a transaction.
-trace_batcher = Batcher(_store_traces, window_seconds=0.1)
+trace_batcher = Batcher(_store_traces, window_seconds=0.05)
 
 
 def _group_valid_fixes(uploads: list[Upload]) -> dict[UUID, list[Fix]]:

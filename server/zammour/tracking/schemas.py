@@ -9,6 +9,7 @@ from zammour.dispatch.schemas import JobRequestSchema
 from zammour.drivers.schemas import DriverProfileSchema
 from zammour.pricing.fixes import Fix
 from zammour.rides.schemas import DriverRideSchema
+from zammour.tracking.fix_parsing import parse_ordinary_upload
 
 MAX_FIXES_PER_UPLOAD = 100
 
@@ -27,6 +28,10 @@ class FixUploadSchema(Schema):
     locations = fields.List(
         fields.Nested(FixSchema), required=True, validate=validate.Length(max=MAX_FIXES_PER_UPLOAD)
     )
+
+    def load(self, data: Any, **options: Any) -> Any:
+        fixes = parse_ordinary_upload(data, MAX_FIXES_PER_UPLOAD)
+        return super().load(data, **options) if fixes is None else {"locations": fixes}
 
 
 class PendingOfferSchema(Schema):

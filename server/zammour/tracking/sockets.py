@@ -1,8 +1,9 @@
 """The inbound `driver:location` event: one fix, or `{locations: [...]}`.
 
-The acknowledgement is `{error: null}` once the fixes are committed, or `{error: {code, message}}`.
+The acknowledgement is `{error: null}` once the fixes are stored, or `{error: {code, message}}`.
 """
 
+from functools import partial
 from typing import Any
 
 from flask import Flask
@@ -11,26 +12,36 @@ from marshmallow import ValidationError
 from zammour.accounts.sockets import get_socket_user_id
 from zammour.core.error_handlers import OUTAGE_ERRORS
 from zammour.core.events import socketio
-from zammour.tracking.fix_parsing import parse_fixes
+from zammour.pricing.fixes import Fix
 from zammour.tracking.ingest import submit_fixes
+from zammour.tracking.schemas import FixSchema, FixUploadSchema
+
+fix_schema = FixSchema()
+fix_upload_schema = FixUploadSchema()
 
 
 def register_location_handler(app: Flask) -> None:
-    """Register on the underlying server, which builds no Flask request context per event."""
+    socketio.server.on("driver:location", partial(_handle_location, app))
 
-    def handle_location(socket_id: str, payload: Any = None, *_extra_arguments: Any) -> Any:
-        try:
-            fixes = parse_fixes(payload)
-            assignment = submit_fixes(app, get_socket_user_id(socket_id), fixes)
-        except ValidationError as error:
-            return _build_refusal("invalid_input", f"Validation failed: {error.messages}")
-        except OUTAGE_ERRORS:
-            return _build_refusal("service_unavailable", "PostgreSQL or Redis is unavailable")
-        if assignment is None:
-            return _build_refusal("role_required", "This event requires the driver role")
-        return {"error": None}
 
-    socketio.server.on("driver:location", handle_location)
+def load_fixes(payload: Any) -> list[Fix]:
+    if isinstance(payload, dict) and "locations" in payload:
+        return fix_upload_schema.load(payload)["locations"]
+    return [fix_schema.load(payload)]
+
+
+def _handle_location(
+    app: Flask, socket_id: str, payload: Any = None, *_extra_arguments: Any
+) -> dict[str, Any]:
+    try:
+        assignment = submit_fixes(app, get_socket_user_id(socket_id), load_fixes(payload))
+    except ValidationError as error:
+        return _build_refusal("invalid_input", f"Validation failed: {error.messages}")
+    except OUTAGE_ERRORS:
+        return _build_refusal("service_unavailable", "PostgreSQL or Redis is unavailable")
+    if assignment is None:
+        return _build_refusal("role_required", "This event requires the driver role")
+    return {"error": None}
 
 
 def _build_refusal(code: str, message: str) -> dict[str, Any]:
