@@ -6,7 +6,7 @@ import pytest
 from tests.helpers.maps import build_coordinate, build_road
 from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
-from zammour.geo.routing import estimate_durations, find_route, measure_shortest_distance
+from zammour.geo.routing import estimate_durations, find_route
 
 # Three sides of a block of 1,000 by 200 m. A test adds the side from (0, 0) to (1000, 0).
 BYPASS = build_road((0, 0), (0, 200), (1000, 200), (1000, 0))
@@ -60,12 +60,6 @@ def test_route_against_one_way_street_circles_the_block(import_ways):
     import_ways(build_road((0, 0), (1000, 0), oneway="yes"), BYPASS)
 
     assert find_route_between((600, 0), (400, 0)).distance_meters == 2200
-
-
-def test_shortest_distance_ignores_speeds_and_one_way_streets(import_ways):
-    import_ways(build_road((0, 0), (1000, 0), highway="track", oneway="yes"), BYPASS)
-
-    assert measure_shortest_distance(build_coordinate(1000, 20), build_coordinate(0, 20)) == 1040
 
 
 def test_route_circles_a_roundabout_in_its_direction(import_ways):

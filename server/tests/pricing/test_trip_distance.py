@@ -78,6 +78,29 @@ def test_drift_within_reported_accuracy_adds_nothing():
     assert measure_trace(build_trace(0, 200) + drift) == 1_200
 
 
+def test_stray_fixes_while_parked_add_nothing():
+    drift = [
+        Fix(time, move_south(1_240 if time % 30 == 0 else 1_200), 10) for time in range(205, 501, 5)
+    ]
+
+    assert measure_trace(build_trace(0, 200) + drift) == 1_200
+
+
+def test_slow_traffic_is_measured():
+    trace = [Fix(time, move_south(time * 0.6), 10) for time in range(0, TRIP_SECONDS + 1, 5)]
+
+    assert measure_trace(trace) == pytest.approx(300, abs=25)
+
+
+def test_return_journey_is_measured():
+    trace = [
+        Fix(time, move_south(min(time, TRIP_SECONDS - time) * METERS_PER_SECOND), 10)
+        for time in range(0, TRIP_SECONDS + 1, 5)
+    ]
+
+    assert measure_trace(trace) == pytest.approx(TRIP_METERS, rel=0.02)
+
+
 def test_inaccurate_fix_is_ignored():
     assert measure_trace([*build_trace(), Fix(102, move_south(700), 51)]) == TRIP_METERS
 

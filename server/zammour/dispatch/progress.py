@@ -12,7 +12,8 @@ from zammour.core.coordinates import Coordinate
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.tracks import Track
 from zammour.geo.projection import project_coordinates
-from zammour.geo.routing import OFF_ROAD_METERS_PER_SECOND, Route
+from zammour.geo.roads.trips import OFF_ROAD_METERS_PER_SECOND
+from zammour.geo.routing import Route
 
 # One for each job in progress.
 CACHED_PATH_COUNT = 2_000

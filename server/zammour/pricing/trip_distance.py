@@ -1,12 +1,14 @@
 """The distance driven, from fixes that may drift, drop out or be spoofed."""
 
 from collections.abc import Callable, Iterable
-from itertools import pairwise
 
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.pricing.fixes import Fix, GpsLimits, is_accurate, is_reachable
 
 MIN_COVERED_FRACTION = 0.5
+# A movement of less than this many drift radii counts only if this many fixes in a row show it.
+CERTAIN_MOVEMENT_RADII = 2
+CONFIRMING_FIX_COUNT = 4
 
 Segment = list[Fix]
 RoadDistanceFunction = Callable[[Coordinate, Coordinate], float]
@@ -78,16 +80,23 @@ def _sum_movements(
     """Measure from the last counted fix, so that drift around a stop adds nothing."""
     total_meters = 0.0
     counted_fix = trace[0]
-    for previous_fix, fix in pairwise(trace):
-        movement_meters = calculate_distance_meters(counted_fix.coordinate, fix.coordinate)
-        error_meters = counted_fix.accuracy_meters + fix.accuracy_meters
-        if movement_meters < max(limits.min_movement_meters, error_meters):
-            continue
-        if _is_gap(previous_fix, fix, limits):
-            movement_meters = measure_road_distance(counted_fix.coordinate, fix.coordinate)
-        total_meters += movement_meters
-        counted_fix = fix
+    for index, fix in enumerate(trace[1:], start=1):
+        confirming_fixes = trace[index : index + CONFIRMING_FIX_COUNT]
+        is_movement = _exceeds_drift(counted_fix, fix, limits, CERTAIN_MOVEMENT_RADII) or all(
+            _exceeds_drift(counted_fix, later_fix, limits) for later_fix in confirming_fixes
+        )
+        if is_movement:
+            is_bridged = _is_gap(trace[index - 1], fix, limits)
+            measure_distance = measure_road_distance if is_bridged else calculate_distance_meters
+            total_meters += measure_distance(counted_fix.coordinate, fix.coordinate)
+            counted_fix = fix
     return total_meters
+
+
+def _exceeds_drift(start: Fix, end: Fix, limits: GpsLimits, radius_count: int = 1) -> bool:
+    radius_meters = max(limits.min_movement_meters, start.accuracy_meters + end.accuracy_meters)
+    distance_meters = calculate_distance_meters(start.coordinate, end.coordinate)
+    return distance_meters >= radius_count * radius_meters
 
 
 def _is_gap(earlier_fix: Fix, later_fix: Fix, limits: GpsLimits) -> bool:

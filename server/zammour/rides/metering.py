@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from zammour.core.clock import get_now
 from zammour.core.coordinates import Coordinate
 from zammour.core.database import db
-from zammour.geo.routing import measure_shortest_distance
+from zammour.geo.gap_bridging import measure_gap_distance
 from zammour.pricing.fares import calculate_fare
 from zammour.pricing.fixes import Fix, get_gps_limits
 from zammour.pricing.trip_distance import measure_trip_distance
@@ -49,7 +49,7 @@ def measure_ride_distance(ride: Ride) -> int | None:
     ]
     start = Fix(ride.started_at.timestamp(), ride.pickup, ENDPOINT_ACCURACY_METERS)
     end = Fix(get_now().timestamp(), ride.destination, ENDPOINT_ACCURACY_METERS)
-    return measure_trip_distance(fixes, start, end, get_gps_limits(), measure_shortest_distance)
+    return measure_trip_distance(fixes, start, end, get_gps_limits(), measure_gap_distance)
 
 
 def set_final_fare(ride: Ride, measured_meters: int | None) -> None:

@@ -45,6 +45,9 @@ class RoadNetwork:
     def junction_count(self) -> int:
         return int(self.link_junctions.max()) + 1
 
+    def find_links(self, point_indices: np.ndarray) -> np.ndarray:
+        return self.link_point_starts.searchsorted(point_indices, side="right") - 1
+
     def get_link_ends(self, link: int) -> list[tuple[int, float]]:
         """Return the junction and the offset of each end of `link`."""
         first_junction, last_junction = self.link_junctions[link].tolist()
