@@ -1,9 +1,9 @@
 import pytest
 
+from dev.factories.rides import ACHRAFIEH, HAMRA
 from dev.osm_writer import write_extract
 from dev.seeds.demo_map import seed_data
 from tests.helpers.maps import build_coordinate, build_road
-from zammour.core.coordinates import Coordinate
 from zammour.geo.importer import is_extract_imported
 from zammour.geo.map_storage import get_map_directory, get_maps_directory
 from zammour.geo.routing import find_route
@@ -68,6 +68,15 @@ def test_import_keeps_only_current_and_previous_versions(app, extract_path):
     assert set(get_maps_directory().glob("version-*")) == {previous_directory, get_map_directory()}
 
 
+def test_import_deletes_the_directory_of_a_killed_import(app, extract_path):
+    abandoned_directory = get_maps_directory() / "version-abandoned"
+    abandoned_directory.mkdir()
+
+    run_import(app, extract_path)
+
+    assert not abandoned_directory.exists()
+
+
 def test_bad_extract_fails_with_one_line(app, bad_extract_path):
     result = run_import(app, bad_extract_path)
 
@@ -76,19 +85,27 @@ def test_bad_extract_fails_with_one_line(app, bad_extract_path):
     assert message.startswith(f"Error: Cannot import {bad_extract_path}: ")
 
 
-def test_bad_extract_changes_nothing(app, bad_extract_path):
+def test_bad_extract_leaves_no_files(app, bad_extract_path):
     expected_entries = set(get_maps_directory().iterdir())
 
     run_import(app, bad_extract_path)
 
     assert set(get_maps_directory().iterdir()) == expected_entries
+
+
+def test_bad_extract_keeps_the_current_map(app, extract_path):
+    extract_path.write_bytes(b"")
+
+    run_import(app, extract_path)
+
     assert measure_route() == 2000
 
 
-def test_way_is_cut_at_a_node_missing_from_the_extract(app, tmp_path):
+@pytest.mark.parametrize("way_nodes", ["n1,n2,n3,n4", "n4,n3,n2,n1", "n3,n1,n2,n3"])
+def test_way_is_cut_at_a_node_missing_from_the_extract(app, tmp_path, way_nodes):
     path = tmp_path / "clipped.opl"
     path.write_text(
-        "n1 x35.5 y33.88\nn2 x35.5 y33.889\nn4 x35.5 y33.95\nw1 Thighway=primary Nn1,n2,n3,n4\n"
+        f"n1 x35.5 y33.88\nn2 x35.5 y33.889\nn4 x35.5 y33.95\nw1 Thighway=primary N{way_nodes}\n"
     )
 
     assert "Imported 1 km of roads" in run_import(app, path).stdout
@@ -99,7 +116,7 @@ def test_seed_imports_demo_grid_from_hamra_to_achrafieh(monkeypatch):
 
     seed_data()
 
-    assert not find_route(Coordinate(33.8959, 35.4822), Coordinate(33.8869, 35.52)).is_approximate
+    assert not find_route(HAMRA, ACHRAFIEH).is_approximate
 
 
 def test_seed_imports_configured_extract(monkeypatch, extract_path):

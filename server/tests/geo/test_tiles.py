@@ -43,6 +43,7 @@ def test_country_tile_omits_minor_roads(import_ways):
     [
         ({"name": "شارع بلس", "name:en": "Bliss Street"}, ("Bliss Street", "شارع بلس")),
         ({"name": "Rue Gouraud"}, ("Rue Gouraud", "Rue Gouraud")),
+        ({"name": "Rue Gouraud;Rue 69"}, ("Rue Gouraud", "Rue Gouraud")),
     ],
 )
 def test_street_has_a_label_for_each_language(import_ways, tags, expected_names):
@@ -51,6 +52,15 @@ def test_street_has_a_label_for_each_language(import_ways, tags, expected_names)
     [label] = fetch_properties(STREET_TILE_URL, "road_labels")
 
     assert (label["name_en"], label["name_ar"]) == expected_names
+
+
+@pytest.mark.parametrize(("amenity", "expected_count"), [("hospital", 1), ("cafe", 0)])
+def test_street_tile_labels_only_major_landmarks(import_ways, amenity, expected_count):
+    import_ways(ROAD, node_tags={ORIGIN: {"amenity": amenity, "name": "Zanbak"}})
+
+    names = [place["name_en"] for place in fetch_properties(STREET_TILE_URL, "places")]
+
+    assert names.count("Zanbak") == expected_count
 
 
 def test_street_tile_has_parks(import_ways):

@@ -4,6 +4,7 @@ from marshmallow import fields
 
 from zammour.core.pagination import PageSchema
 from zammour.core.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
+from zammour.core.serializers import Items
 from zammour.dispatch.models import JobType, OfferState
 from zammour.drivers.models import VehicleColour
 from zammour.pricing.fares import METERS_PER_KM
@@ -68,4 +69,4 @@ class NearbyDriverSchema(LatLngSchema):
 
 
 class NearbyDriverPageSchema(PageSchema):
-    items = fields.List(fields.Nested(NearbyDriverSchema), required=True)
+    items = Items(NearbyDriverSchema)

@@ -1,9 +1,8 @@
 """Reads roads, barriers, parks and water from an OpenStreetMap extract."""
 
 from array import array
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
-from itertools import groupby
 from pathlib import Path
 from typing import NamedTuple
 
@@ -12,8 +11,9 @@ import osmium
 import shapely
 from osmium.filter import KeyFilter, TagFilter
 
+from zammour.geo.osm_tags import TagItems, Tags, read_tag_items
 from zammour.geo.projection import project_positions
-from zammour.geo.roads.tags import Tags, get_road_class, is_blocking_barrier
+from zammour.geo.roads.tags import get_road_class, is_blocking_barrier
 
 AREA_KINDS_BY_TAG = {
     ("natural", "water"): "water",
@@ -25,6 +25,7 @@ AREA_KINDS_BY_TAG = {
     ("natural", "wood"): "forest",
 }
 PROGRESS_INTERVAL = 50_000
+LOCATION_UNITS_PER_DEGREE = 10_000_000
 
 
 class InvalidExtractError(Exception):
@@ -38,8 +39,10 @@ class Area(NamedTuple):
 
 @dataclass(frozen=True)
 class Extract:
-    road_tags: list[Tags]
-    # The nodes of all roads in sequence: each one's index in `road_tags`, ID and point.
+    # Many roads have equal tags, so each road has an index into the distinct sets.
+    tag_sets: list[Tags]
+    road_tag_sets: np.ndarray
+    # The nodes of all roads in sequence: each one's road index, ID and point.
     node_roads: np.ndarray
     node_ids: np.ndarray
     node_points: np.ndarray
@@ -48,30 +51,42 @@ class Extract:
 
 
 def read_extract(path: Path, report_progress: Callable[[str], None]) -> Extract:
-    road_tags: list[Tags] = []
+    tag_set_indices: dict[TagItems, int] = {}
+    way_tag_sets: list[int] = []
     areas: list[Area] = []
     barrier_node_ids = []
-    # Typed arrays take a fraction of the memory of lists, and a country has millions of nodes.
-    node_roads, node_ids, node_degrees = array("q"), array("q"), array("d")
+    # A typed array takes a fraction of the memory of a list, and a country has millions of nodes.
+    node_values = array("q")
     for entity_count, entity in enumerate(_read_entities(path), start=1):
-        tags = dict(entity.tags)
-        if isinstance(entity, osmium.osm.Node) and is_blocking_barrier(tags):
+        tag_items = read_tag_items(entity)
+        tags = dict(tag_items)
+        if isinstance(entity, osmium.osm.Way) and get_road_class(tags):
+            way_index = len(way_tag_sets)
+            way_tag_sets.append(tag_set_indices.setdefault(tag_items, len(tag_set_indices)))
+            for node in entity.nodes:
+                node_values.fromlist([way_index, node.ref, node.location.x, node.location.y])
+        elif isinstance(entity, osmium.osm.Node) and is_blocking_barrier(tags):
             barrier_node_ids.append(entity.id)
         elif isinstance(entity, osmium.osm.Area) and (kind := _get_area_kind(tags)):
             areas.extend(_convert_area(entity, kind))
-        elif isinstance(entity, osmium.osm.Way) and get_road_class(tags):
-            for nodes in _split_at_missing_nodes(entity):
-                for node in nodes:
-                    node_roads.append(len(road_tags))
-                    node_ids.append(node.ref)
-                    node_degrees.extend((node.lon, node.lat))
-                road_tags.append(tags)
         if entity_count % PROGRESS_INTERVAL == 0:
             report_progress(f"  {entity_count:,} objects read")
 
-    node_points = project_positions(np.reshape(node_degrees, (-1, 2)))
+    nodes = np.reshape(node_values, (-1, 4))
+    node_ways, node_ids, degrees = (
+        nodes[:, 0],
+        nodes[:, 1],
+        nodes[:, 2:] / LOCATION_UNITS_PER_DEGREE,
+    )
+    kept_nodes, node_roads, road_ways = _split_at_missing_nodes(node_ways, degrees)
     return Extract(
-        road_tags, np.array(node_roads), np.array(node_ids), node_points, barrier_node_ids, areas
+        tag_sets=[dict(tag_items) for tag_items in tag_set_indices],
+        road_tag_sets=np.array(way_tag_sets, int)[road_ways],
+        node_roads=node_roads,
+        node_ids=node_ids[kept_nodes],
+        node_points=project_positions(degrees[kept_nodes]),
+        barrier_node_ids=barrier_node_ids,
+        areas=areas,
     )
 
 
@@ -84,12 +99,21 @@ def _read_entities(path: Path) -> Iterator[osmium.osm.types.OSMEntity]:
         raise InvalidExtractError(f"not a readable OpenStreetMap file ({error})") from error
 
 
-def _split_at_missing_nodes(way: osmium.osm.Way) -> Iterator[list[osmium.osm.NodeRef]]:
-    """Yield each run of located nodes: a clipped extract lacks the nodes outside its boundary."""
-    for is_located, run in groupby(way.nodes, key=lambda node: node.location.valid()):
-        nodes = list(run)
-        if is_located and len(nodes) > 1:
-            yield nodes
+def _split_at_missing_nodes(
+    node_ways: np.ndarray, node_degrees: np.ndarray
+) -> tuple[np.ndarray, np.ndarray, np.ndarray]:
+    """Make a road of each run of located nodes: a clipped extract lacks those beyond its boundary.
+
+    Return the indices of the nodes on roads, the road of each, and the way of each road.
+    """
+    # osmium gives a missing node a location that is out of range.
+    is_located = (np.abs(node_degrees) <= (180, 90)).all(axis=1)
+    is_way_start = np.diff(node_ways, prepend=-1) != 0
+    node_runs = (is_way_start | ~is_located).cumsum()
+    located_counts = np.bincount(node_runs, weights=is_located)
+    kept_nodes = np.flatnonzero(is_located & (located_counts[node_runs] > 1))
+    is_road_start = np.diff(node_runs[kept_nodes], prepend=-1) != 0
+    return kept_nodes, is_road_start.cumsum() - 1, node_ways[kept_nodes[is_road_start]]
 
 
 def _get_area_kind(tags: Tags) -> str | None:
@@ -98,9 +122,9 @@ def _get_area_kind(tags: Tags) -> str | None:
 
 def _convert_area(area: osmium.osm.Area, kind: str) -> Iterator[Area]:
     for outer_ring in area.outer_rings():
-        holes = [_project_nodes(list(ring)) for ring in area.inner_rings(outer_ring)]
-        yield Area(kind, shapely.Polygon(_project_nodes(list(outer_ring)), holes))
+        holes = [_project_nodes(ring) for ring in area.inner_rings(outer_ring)]
+        yield Area(kind, shapely.Polygon(_project_nodes(outer_ring), holes))
 
 
-def _project_nodes(nodes: list[osmium.osm.NodeRef]) -> np.ndarray:
+def _project_nodes(nodes: Iterable[osmium.osm.NodeRef]) -> np.ndarray:
     return project_positions([(node.lon, node.lat) for node in nodes])

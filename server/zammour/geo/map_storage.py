@@ -1,5 +1,6 @@
 """Imported maps on disk: one directory per version, and a `current` link to the one in use."""
 
+import fcntl
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -10,6 +11,7 @@ from zammour.core.config import get_settings
 
 MAPS_DIRECTORY_NAME = "maps"
 CURRENT_LINK_NAME = "current"
+LOCK_FILE_NAME = "import.lock"
 
 
 def get_maps_directory() -> Path:
@@ -35,21 +37,24 @@ def get_map_directory() -> Path | None:
 @contextmanager
 def create_map_version() -> Iterator[Path]:
     """Yield an empty directory, which becomes the current map unless the block raises."""
-    version_id = uuid4().hex
-    build_directory = get_maps_directory() / f"build-{version_id}"
-    build_directory.mkdir(parents=True)
-    try:
-        yield build_directory
-    except BaseException:
-        shutil.rmtree(build_directory)
-        raise
-    previous_directory = get_map_directory()
-    version_directory = build_directory.rename(build_directory.with_name(f"version-{version_id}"))
-    activate_map_version(version_directory)
-    # The previous version stays, because a request in progress may still be reading it.
-    for directory in get_maps_directory().glob("version-*"):
-        if directory not in (get_map_directory(), previous_directory):
-            shutil.rmtree(directory, ignore_errors=True)
+    maps_directory = get_maps_directory()
+    maps_directory.mkdir(parents=True, exist_ok=True)
+    with (maps_directory / LOCK_FILE_NAME).open("w") as lock_file:
+        # Imports take turns, so that none deletes a version that another is writing.
+        fcntl.flock(lock_file, fcntl.LOCK_EX)
+        version_directory = maps_directory / f"version-{uuid4().hex}"
+        version_directory.mkdir()
+        try:
+            yield version_directory
+        except BaseException:
+            shutil.rmtree(version_directory)
+            raise
+        # The previous version stays, because a request in progress may still be reading it.
+        kept_directories = {get_map_directory(), version_directory}
+        activate_map_version(version_directory)
+        for directory in maps_directory.glob("version-*"):
+            if directory not in kept_directories:
+                shutil.rmtree(directory, ignore_errors=True)
 
 
 def activate_map_version(version_directory: Path) -> None:

@@ -1,5 +1,8 @@
 """Matching and ranking, on the bundled places unless a test imports its own."""
 
+from random import Random
+from string import ascii_lowercase
+
 import pytest
 from hypothesis import HealthCheck, given, settings, strategies
 
@@ -198,6 +201,32 @@ def test_short_prefix_ranks_displayed_name_above_alias():
 @pytest.mark.parametrize("query", ["qqqqxx", "jjjkkk", "aaaaab", "qwerty", "asdf", "poiuy", "شسيب"])
 def test_keyboard_noise_finds_nothing(query):
     assert search_names(query) == []
+
+
+@pytest.mark.parametrize("query", ["pakvu", "jownip", "pcoryq", "snaalev", "قذظذكج"])
+def test_random_letters_that_sound_like_a_name_find_nothing(query):
+    assert search_names(query) == []
+
+
+@pytest.mark.parametrize("alphabet", [ascii_lowercase, "ابتثجحخدذرزسشصضطظعغفقكلمنهوي"])
+def test_few_random_words_find_a_place(alphabet):
+    random = Random(0)
+    queries = ["".join(random.choices(alphabet, k=6)) for _ in range(300)]
+
+    assert sum(bool(search_names(query)) for query in queries) <= 3
+
+
+@pytest.mark.parametrize("query", ["kpmg", "kpmgq", "kpmgv audit"])
+def test_name_of_unlikely_letters_is_found(query):
+    place = build_place("KPMGV Audit")
+
+    assert find_first_place([place], query) == place
+
+
+def test_unlikely_letters_find_a_name_in_the_other_script():
+    place = build_place("Aafs")
+
+    assert find_first_place([place], "عفص") == place
 
 
 @pytest.mark.parametrize("query", ["hamraaaa", "الحمراااا"])

@@ -1,20 +1,19 @@
 """Chooses what the basemap draws of an extract, and from which zoom level."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from itertools import filterfalse
 from pathlib import Path
 
 import numpy as np
 import shapely
 
 from zammour.geo.basemap.coast import fit_sea_to_roads
-from zammour.geo.basemap.feature_store import MAX_ZOOM, Feature, write_features
+from zammour.geo.basemap.feature_store import Feature, write_features
+from zammour.geo.basemap.tiles import MAX_ZOOM
 from zammour.geo.extract import Area, Extract
-from zammour.geo.places.normalization import is_arabic
-from zammour.geo.places.osm_places import NAME_TAGS
+from zammour.geo.osm_tags import Tags
+from zammour.geo.places.osm_places import read_names
 from zammour.geo.projection import WORLD_SIZE
-from zammour.geo.roads.tags import Tags, get_road_class
+from zammour.geo.roads.tags import get_road_class
 
 DISPLAY_CLASSES: dict[str | None, str] = {
     "motorway": "highway",
@@ -34,6 +33,10 @@ ROAD_MIN_ZOOMS = {
     "service": 14,
 }
 LABEL_MIN_ZOOMS = {"highway": 13, "primary": 13, "secondary": 13}
+NO_LABEL = -1
+# The roads of a class are stored as one feature for each cell. A cell is a tile of this many zoom
+# levels beyond the first on which the class is drawn.
+CELL_ZOOM_OFFSET = 4
 # An area is drawn once it covers this fraction of a tile: about 5 by 5 pixels.
 MIN_AREA_FRACTION = 1e-4
 
@@ -43,8 +46,8 @@ def write_basemap(extract: Extract, map_directory: Path) -> None:
     layers: dict[str, Iterable[Feature]] = {
         "sea": [Feature(fit_sea_to_roads(road_lines), {})],
         "areas": _build_areas(extract.areas),
-        "roads": _build_roads(extract.road_tags, road_lines),
-        "road_labels": _build_road_labels(extract.road_tags, road_lines),
+        "roads": _build_roads(extract, road_lines),
+        "road_labels": _build_road_labels(extract, road_lines),
     }
     write_features(map_directory, layers)
 
@@ -56,32 +59,42 @@ def _build_areas(areas: list[Area]) -> Iterator[Feature]:
         yield Feature(polygon, {"kind": kind}, next(zooms, MAX_ZOOM))
 
 
-def _build_roads(road_tags: list[Tags], road_lines: np.ndarray) -> Iterator[Feature]:
-    lines_by_class = defaultdict(list)
-    for tags, line in zip(road_tags, road_lines, strict=True):
-        lines_by_class[_get_display_class(tags)].append(line)
-    for display_class, lines in lines_by_class.items():
-        for line in _merge_lines(lines):
-            yield Feature(line, {"class": display_class}, ROAD_MIN_ZOOMS[display_class])
+def _build_roads(extract: Extract, road_lines: np.ndarray) -> Iterator[Feature]:
+    road_classes = np.array(list(map(_get_display_class, extract.tag_sets)))[extract.road_tag_sets]
+    for display_class, min_zoom in ROAD_MIN_ZOOMS.items():
+        lines = road_lines[road_classes == display_class]
+        cell_size = WORLD_SIZE / 2 ** (min_zoom + CELL_ZOOM_OFFSET)
+        cells = shapely.bounds(lines)[:, :2] // cell_size
+        _, cell_indices = np.unique(cells, axis=0, return_inverse=True)
+        for geometry in _merge_lines(lines, cell_indices):
+            yield Feature(geometry, {"class": display_class}, min_zoom)
 
 
-def _build_road_labels(road_tags: list[Tags], road_lines: np.ndarray) -> Iterator[Feature]:
-    lines_by_label = defaultdict(list)
-    for tags, line in zip(road_tags, road_lines, strict=True):
-        if names := [tags[key] for key in NAME_TAGS if key in tags]:
-            name_en = next(filterfalse(is_arabic, names), names[0])
-            name_ar = next(filter(is_arabic, names), names[0])
+def _build_road_labels(extract: Extract, road_lines: np.ndarray) -> Iterator[Feature]:
+    label_indices: dict[tuple[str, str, int], int] = {}
+    tag_set_labels = np.full(len(extract.tag_sets), NO_LABEL)
+    for tag_set, tags in enumerate(extract.tag_sets):
+        name_en, name_ar, _ = read_names(tags)
+        if name_en or name_ar:
             min_zoom = LABEL_MIN_ZOOMS.get(_get_display_class(tags), MAX_ZOOM)
-            lines_by_label[name_en, name_ar, min_zoom].append(line)
-    for (name_en, name_ar, min_zoom), lines in lines_by_label.items():
-        for line in _merge_lines(lines):
-            yield Feature(line, {"name_en": name_en, "name_ar": name_ar}, min_zoom)
+            label = (name_en or name_ar, name_ar or name_en, min_zoom)
+            tag_set_labels[tag_set] = label_indices.setdefault(label, len(label_indices))
+
+    road_labels = tag_set_labels[extract.road_tag_sets]
+    has_label = road_labels != NO_LABEL
+    streets = _merge_lines(road_lines[has_label], road_labels[has_label])
+    labels = list(label_indices)
+    # Streets of one name may be far apart, so each part is a feature.
+    for line, label_index in zip(*shapely.get_parts(streets, return_index=True), strict=True):
+        name_en, name_ar, min_zoom = labels[label_index]
+        yield Feature(line, {"name_en": name_en, "name_ar": name_ar}, min_zoom)
 
 
 def _get_display_class(tags: Tags) -> str:
     return DISPLAY_CLASSES.get(get_road_class(tags), "street")
 
 
-def _merge_lines(lines: list[shapely.LineString]) -> np.ndarray:
-    """Join ways end to end: a street is mapped in pieces that are too short for its label."""
-    return shapely.get_parts(shapely.line_merge(shapely.multilinestrings(lines)))
+def _merge_lines(lines: np.ndarray, group_indices: np.ndarray) -> np.ndarray:
+    """Return one geometry for each group, with its lines joined end to end where they meet."""
+    order = group_indices.argsort(kind="stable")
+    return shapely.line_merge(shapely.multilinestrings(lines[order], indices=group_indices[order]))

@@ -9,11 +9,9 @@ from typing import NamedTuple
 
 import shapely
 
-FILE_NAME = "basemap.sqlite"
-# Clients enlarge the tiles of this level for closer views.
-MAX_ZOOM = 14
+from zammour.geo.basemap.tiles import MAX_ZOOM, Bounds
 
-Bounds = tuple[float, float, float, float]
+FILE_NAME = "basemap.sqlite"
 
 
 class Feature(NamedTuple):

@@ -5,9 +5,9 @@ from pathlib import Path
 
 import shapely
 
-from zammour.geo.basemap.feature_store import MAX_ZOOM, Bounds, Feature
-from zammour.geo.map_storage import get_map_directory
-from zammour.geo.places.labels import get_place_labels
+from zammour.geo.basemap.feature_store import Feature
+from zammour.geo.basemap.tiles import MAX_ZOOM, Tile
+from zammour.geo.places.indexing import load_gazetteer
 from zammour.geo.places.place import Place, PlaceKind
 from zammour.geo.projection import project_coordinates
 
@@ -16,19 +16,19 @@ TOWN_MIN_ZOOMS = ((0.9, 6), (0.7, 7), (0.6, 9), (0.5, 10), (0, 11))
 MIN_ZOOMS_BY_KIND = {PlaceKind.AIRPORT: 11, PlaceKind.NEIGHBOURHOOD: 12}
 
 
-def find_place_features(bounds: Bounds, zoom: int) -> list[Feature]:
-    places, tree = _index_places(get_map_directory())
+def find_place_features(tile: Tile, map_directory: Path | None) -> list[Feature]:
+    places, tree = _index_labelled_places(map_directory)
     return [
         Feature(tree.geometries[index], _build_properties(places[index]))
-        for index in tree.query(shapely.box(*bounds))
-        if _get_min_zoom(places[index]) <= zoom
+        for index in tree.query(shapely.box(*tile.get_bounds()))
+        if _get_min_zoom(places[index]) <= tile.zoom
     ]
 
 
 @lru_cache(maxsize=1)
-def _index_places(_map_directory: Path | None) -> tuple[list[Place], shapely.STRtree]:
-    """`_map_directory` is the cache key: each map version has its own places."""
-    places = get_place_labels()
+def _index_labelled_places(map_directory: Path | None) -> tuple[list[Place], shapely.STRtree]:
+    all_places = load_gazetteer(map_directory).places
+    places = [place for place in all_places if place.is_settlement or place.is_major_landmark]
     points = project_coordinates([place.coordinate for place in places])
     return places, shapely.STRtree(shapely.points(points))
 

@@ -4,7 +4,8 @@ from flask import Blueprint, Response, request
 
 from zammour.core.access import allow_anonymous
 from zammour.core.errors import NotFoundError
-from zammour.geo.basemap.tiles import Tile, get_compressed_tile, is_tile_served
+from zammour.geo.basemap.tile_cache import get_compressed_tile
+from zammour.geo.basemap.tiles import Tile, is_tile_served
 
 CACHE_SECONDS = 24 * 60 * 60
 

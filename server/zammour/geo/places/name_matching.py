@@ -1,6 +1,7 @@
 """Scores the indexed names against the words of a query, in any order."""
 
 from dataclasses import dataclass
+from itertools import compress
 from typing import NamedTuple
 
 import numpy as np
@@ -25,22 +26,25 @@ MAX_SHORT_PREFIX_LENGTH = 3
 
 
 class SpanMatches(NamedTuple):
-    """The postings that match the query's words from `start` up to `end`, written as one word."""
+    """The terms that match the query's words from `start` up to `end`, written as one word."""
 
     start: int
     end: int
+    term_similarities: np.ndarray
+    # The postings of those terms, with each one's name and its term's row in `term_similarities`.
+    postings: np.ndarray
     name_indices: np.ndarray
-    similarities: np.ndarray
-    coverages: np.ndarray
+    term_rows: np.ndarray
 
 
 @dataclass(frozen=True)
 class NameMatches:
     """The two matrices have a row for each query word and a column for each candidate name."""
 
+    words: list[str]
     name_indices: np.ndarray
     word_weights: np.ndarray
-    is_generic_word: np.ndarray
+    is_generic_word: list[bool]
     names_by_word: list[np.ndarray]  # Every name that each word matches, candidate or not.
     similarities: np.ndarray
     coverages: np.ndarray
@@ -51,7 +55,7 @@ class NameMatches:
         weights = self.word_weights[rows, np.newaxis] / self.word_weights[rows].sum()
         similarity = (weights * self.similarities[rows, columns]).sum(axis=0)
         coverage = np.minimum(self.coverages[rows, columns].sum(axis=0), 1)
-        if self.is_generic_word[rows].all():
+        if all(self.is_generic_word[rows]):
             # "Pharmacy" means any pharmacy, not one that has no other name.
             coverage[:] = GENERIC_QUERY_COVERAGE
         scores = similarity * (1 - COVERAGE_WEIGHT * (1 - coverage))
@@ -66,13 +70,14 @@ def match_names(index: TermIndex, query: str) -> NameMatches | None:
         return None
     is_short = len(words) == 1 and len(words[0]) <= MAX_SHORT_PREFIX_LENGTH
     # Alone, "mar" starts Mar Mikhael or Marjayoun, and does not ask for every saint.
-    is_generic_word = np.array([bool(get_category_keys(word)) and not is_short for word in words])
+    is_generic_word = [bool(get_category_keys(word)) and not is_short for word in words]
     spans = [_match_span(index, *span, is_generic_word) for span in _list_spans(words, all_words)]
-    name_indices = _select_candidates(spans, is_generic_word)
-    similarities, coverages = _build_matrices(spans, name_indices, len(words))
+    name_indices = _select_candidates(index, spans, is_generic_word)
+    similarities, coverages = _build_matrices(index, spans, name_indices, len(words))
     word_weights = np.array([_calculate_word_weight(word) for word in words])
     names_by_word = [span.name_indices for span in spans[: len(words)]]
     return NameMatches(
+        words,
         name_indices,
         word_weights,
         is_generic_word,
@@ -100,7 +105,7 @@ def _list_spans(words: list[str], all_words: list[str]) -> list[tuple[str, int, 
 
 
 def _match_span(
-    index: TermIndex, text: str, start: int, end: int, is_generic_word: np.ndarray
+    index: TermIndex, text: str, start: int, end: int, is_generic_word: list[bool]
 ) -> SpanMatches:
     # The last word may be unfinished, and an earlier one abbreviated, as in "univ libanaise".
     is_last = end == len(is_generic_word)
@@ -110,44 +115,47 @@ def _match_span(
         text,
         is_generic=end - start == 1 and is_generic_word[start],
         allows_prefix=is_last or may_be_abbreviated,
-        allows_typo=not is_generic_word[start:end].any(),
+        allows_typo=not any(is_generic_word[start:end]),
     )
-    postings, posting_counts = index.find_postings(term_indices)
-    return SpanMatches(
-        start,
-        end,
-        name_indices=index.posting_names[postings],
-        similarities=np.repeat(similarities, posting_counts),
-        coverages=index.posting_coverages[postings] / (end - start),
-    )
+    postings, term_rows = index.find_postings(term_indices)
+    return SpanMatches(start, end, similarities, postings, index.posting_names[postings], term_rows)
 
 
-def _select_candidates(spans: list[SpanMatches], is_generic_word: np.ndarray) -> np.ndarray:
+def _select_candidates(
+    index: TermIndex, spans: list[SpanMatches], is_generic_word: list[bool]
+) -> np.ndarray:
     """Skip the thousands of names that share only a generic word with a more specific query."""
-    specific_spans = [span for span in spans if not is_generic_word[span.start : span.end].all()]
-    name_indices = np.concatenate([span.name_indices for span in specific_spans or spans])
-    is_candidate = np.zeros(name_indices.max(initial=0) + 1, bool)
-    is_candidate[name_indices] = True
+    specific_spans = [span for span in spans if not all(is_generic_word[span.start : span.end])]
+    is_candidate = np.zeros(index.name_count, bool)
+    for span in specific_spans or spans:
+        is_candidate[span.name_indices] = True
     return np.flatnonzero(is_candidate)
 
 
 def _build_matrices(
-    spans: list[SpanMatches], name_indices: np.ndarray, word_count: int
+    index: TermIndex, spans: list[SpanMatches], name_indices: np.ndarray, word_count: int
 ) -> tuple[np.ndarray, np.ndarray]:
     """Return the similarity and the coverage of each word's best posting in each name."""
-    name_count = max(span.name_indices.max(initial=0) for span in spans) + 1
-    columns_by_name = np.full(name_count, -1, np.int32)
+    columns_by_name = np.full(index.name_count, -1, np.int32)
     columns_by_name[name_indices] = np.arange(len(name_indices))
+    cells = [_list_cells(index, span, columns_by_name) for span in spans]
 
     similarity_matrix, coverage_matrix = np.zeros((2, word_count, len(name_indices)))
     for row in range(word_count):
-        row_spans = [span for span in spans if span.start <= row < span.end]
-        columns = columns_by_name[np.concatenate([span.name_indices for span in row_spans])]
-        similarities = np.concatenate([span.similarities for span in row_spans])
-        coverages = np.concatenate([span.coverages for span in row_spans])
-        kept = np.flatnonzero(columns >= 0)
+        row_cells = compress(cells, [span.start <= row < span.end for span in spans])
+        columns, similarities, coverages = map(np.concatenate, zip(*row_cells, strict=True))
         # Where a column repeats, NumPy assigns the last value, which this order makes the best.
-        kept = kept[np.argsort(similarities[kept] + COVERAGE_WEIGHT * coverages[kept])]
-        similarity_matrix[row, columns[kept]] = similarities[kept]
-        coverage_matrix[row, columns[kept]] = coverages[kept]
+        order = (similarities + COVERAGE_WEIGHT * coverages).argsort()
+        similarity_matrix[row, columns[order]] = similarities[order]
+        coverage_matrix[row, columns[order]] = coverages[order]
     return similarity_matrix, coverage_matrix
+
+
+def _list_cells(
+    index: TermIndex, span: SpanMatches, columns_by_name: np.ndarray
+) -> tuple[np.ndarray, np.ndarray, np.ndarray]:
+    """Return the column, similarity and coverage of the postings of `span` in candidate names."""
+    columns = columns_by_name.take(span.name_indices)
+    [kept] = (columns >= 0).nonzero()
+    coverages = index.posting_coverages[span.postings[kept]] / (span.end - span.start)
+    return columns[kept], span.term_similarities[span.term_rows[kept]], coverages

@@ -7,6 +7,7 @@ have the keys `zahla` and `zhla`, and share the skeleton `zhl`.
 
 import re
 import unicodedata
+from collections.abc import Iterable
 
 from zammour.core.text import normalize_digits
 from zammour.geo.places.vocabulary import GENERIC_WORDS, STOP_WORDS
@@ -18,7 +19,8 @@ IGNORED_CHARACTERS = re.compile("[\u0300-\u036f\u064b-\u065f\u0670\u0640'’‘`
 FRENCH_ELISION = re.compile(r"\b[ld]['’]")
 WORD = re.compile(r"[^\W_]+")
 ARABIC_LETTER = re.compile("[\u0621-\u064a]")
-ARABIC_ARTICLE = re.compile("^ال(?=..)")
+ARABIC_ARTICLE = "ال"
+MIN_STEM_LENGTH = 2
 LETTER_VARIANTS = str.maketrans({"ة": "ه", "ى": "ي", "ی": "ي", "ک": "ك", "ٱ": "ا", "œ": "oe"})
 
 LATIN_SOUNDS = {
@@ -35,7 +37,9 @@ LETTERS_BY_SOUND = {
 LETTER_SOUNDS = {
     ord(letter): sound for sound, letters in LETTERS_BY_SOUND.items() for letter in letters
 }
-REDUNDANT_LETTER = re.compile(r"(.)(?=\1)|(?<=[aiu])h$")
+REDUNDANT_LETTER = re.compile(r"(.)(?=\1)|(?<=[aiu])h$", re.MULTILINE)
+# Usually a ta marbuta, which sounds as a vowel.
+FINAL_HA = re.compile("ه$", re.MULTILINE)
 VOWEL_DELETIONS = str.maketrans("", "", "aiu")
 
 
@@ -52,7 +56,8 @@ def split_words(text: str) -> list[str]:
 
 
 def remove_arabic_article(word: str) -> str:
-    return ARABIC_ARTICLE.sub("", word)
+    stem = word.removeprefix(ARABIC_ARTICLE)
+    return stem if len(stem) >= MIN_STEM_LENGTH else word
 
 
 def convert_to_construct_state(word: str) -> str:
@@ -65,13 +70,18 @@ def remove_stop_words(words: list[str]) -> list[str]:
     return [word for word in words if word not in NORMALIZED_STOP_WORDS] or words
 
 
+def split_name(name: str) -> list[str]:
+    """Return the words of `name`, without articles and prepositions."""
+    return [remove_arabic_article(word) for word in remove_stop_words(split_words(name))]
+
+
 def build_phonetic_key(word: str) -> str:
-    if word.isdigit():
-        return word
-    if word.endswith("ه"):  # Usually a ta marbuta, which sounds as a vowel.
-        word = word[:-1] + "a"
-    sounds = LATIN_SOUND.sub(lambda match: LATIN_SOUNDS[match[0]], word).translate(LETTER_SOUNDS)
-    return REDUNDANT_LETTER.sub("", sounds)
+    return word if word.isdigit() else _transcribe_lines(word)
+
+
+def build_phonetic_keys(words: Iterable[str]) -> list[str]:
+    """Return the keys of many words that are not numbers, faster than one at a time."""
+    return _transcribe_lines("\n".join(words)).split("\n")
 
 
 def build_skeleton(key: str) -> str:
@@ -83,6 +93,11 @@ def build_skeleton(key: str) -> str:
 def get_category_keys(word: str) -> list[str]:
     """Return the keys that a generic `word` shares with its synonyms, such as `#street`."""
     return CATEGORY_KEYS.get(remove_arabic_article(word), [])
+
+
+def _transcribe_lines(text: str) -> str:
+    sounds = LATIN_SOUND.sub(lambda match: LATIN_SOUNDS[match[0]], FINAL_HA.sub("a", text))
+    return REDUNDANT_LETTER.sub("", sounds.translate(LETTER_SOUNDS))
 
 
 def _build_category_keys() -> dict[str, list[str]]:

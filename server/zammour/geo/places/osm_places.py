@@ -2,13 +2,15 @@
 
 import re
 from collections.abc import Iterator
+from itertools import filterfalse
 from pathlib import Path
 from statistics import fmean
-from typing import Any
+from typing import Any, NamedTuple
 
 import osmium
 
 from zammour.core.coordinates import Coordinate
+from zammour.geo.osm_tags import Tags, read_tag_items
 from zammour.geo.places.normalization import is_arabic
 from zammour.geo.places.place import Place, PlaceKind
 
@@ -61,6 +63,14 @@ CLASSIFICATIONS: dict[str, dict[str, tuple[PlaceKind, float]]] = {
 }
 
 
+class Names(NamedTuple):
+    """A name is empty where the object has none in that script."""
+
+    name_en: str
+    name_ar: str
+    aliases: tuple[str, ...]
+
+
 def read_osm_places(extract_path: Path) -> Iterator[tuple[Place, Polyline]]:
     """Yield each named node and way. The polyline is empty unless the place is a street."""
     processor = (
@@ -69,32 +79,32 @@ def read_osm_places(extract_path: Path) -> Iterator[tuple[Place, Polyline]]:
         .with_filter(osmium.filter.KeyFilter(*NAME_TAGS))
     )
     for osm_object in processor:
-        tags = dict(osm_object.tags)
+        tags = dict(read_tag_items(osm_object))
         classification = _classify_tags(tags)
-        names = _read_names(tags)
+        name_en, name_ar, aliases = read_names(tags)
         polyline = _read_polyline(osm_object)
-        if classification and names and polyline:
+        if classification and (name_en or name_ar) and polyline:
             kind, importance = classification
             is_street = kind == PlaceKind.STREET and len(polyline) > 1
             lat, lng = polyline[len(polyline) // 2] if is_street else _calculate_centre(polyline)
-            name_en = next((name for name in names if not is_arabic(name)), "")
-            name_ar = next((name for name in names if is_arabic(name)), "")
-            aliases = tuple(name for name in names if name not in (name_en, name_ar))
             place = Place(name_en, name_ar, kind, importance, lat, lng, aliases)
             yield place, polyline if is_street else []
 
 
-def _classify_tags(tags: dict[str, str]) -> tuple[PlaceKind, float] | None:
+def read_names(tags: Tags) -> Names:
+    keys = [*NAME_TAGS, *filter(ALIAS_TAG.fullmatch, tags)]
+    values = [value.strip() for key in keys if key in tags for value in tags[key].split(";")]
+    names = [name for name in dict.fromkeys(values) if 0 < len(name) <= MAX_NAME_LENGTH]
+    name_en = next(filterfalse(is_arabic, names), "")
+    name_ar = next(filter(is_arabic, names), "")
+    return Names(name_en, name_ar, tuple(name for name in names if name not in (name_en, name_ar)))
+
+
+def _classify_tags(tags: Tags) -> tuple[PlaceKind, float] | None:
     for key, classifications in CLASSIFICATIONS.items():
         if key in tags and (result := classifications.get(tags[key], classifications.get("*"))):
             return result
     return None
-
-
-def _read_names(tags: dict[str, str]) -> list[str]:
-    keys = [*NAME_TAGS, *filter(ALIAS_TAG.fullmatch, tags)]
-    names = (name.strip() for key in keys if key in tags for name in tags[key].split(";"))
-    return [name for name in dict.fromkeys(names) if 0 < len(name) <= MAX_NAME_LENGTH]
 
 
 def _read_polyline(node_or_way: Any) -> Polyline:

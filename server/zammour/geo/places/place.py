@@ -3,6 +3,7 @@ from typing import NamedTuple
 
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
+from zammour.geo.places.normalization import is_arabic
 
 MAJOR_LANDMARK_IMPORTANCE = 0.45
 
@@ -60,3 +61,6 @@ class Place(NamedTuple):
     def is_major_landmark(self) -> bool:
         """A hospital, a university, a mall, or a point of interest that is as well known."""
         return self.is_point_of_interest and self.importance >= MAJOR_LANDMARK_IMPORTANCE
+
+    def get_name_in_script_of(self, text: str) -> str:
+        return self.name_ar if is_arabic(text) else self.name_en

@@ -5,6 +5,7 @@ from marshmallow import ValidationError, fields, post_load, validate
 from zammour.core.coordinates import Coordinate
 from zammour.core.pagination import PageSchema
 from zammour.core.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.serializers import Items
 from zammour.geo.places.place import PlaceKind
 
 MAX_QUERY_LENGTH = 200
@@ -35,7 +36,7 @@ class PlaceSchema(LatLngSchema):
 
 
 class PlacePageSchema(PageSchema):
-    items = fields.List(fields.Nested(PlaceSchema), required=True)
+    items = Items(PlaceSchema)
 
 
 class ReverseGeocodedPlaceSchema(PlaceSchema):

@@ -9,14 +9,10 @@ from zammour.core.coordinates import Coordinate
 from zammour.geo.places.areas import estimate_radius_meters
 from zammour.geo.places.gazetteer import Gazetteer
 from zammour.geo.places.name_matching import NameMatches, match_names
-from zammour.geo.places.normalization import (
-    is_arabic,
-    remove_arabic_article,
-    remove_stop_words,
-    split_words,
-)
+from zammour.geo.places.normalization import split_name
 from zammour.geo.places.place import Place
 from zammour.geo.places.projection import project_to_meters
+from zammour.geo.places.random_words import has_close_spelling
 
 
 class RankWeights(NamedTuple):
@@ -49,6 +45,20 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
     matches = match_names(gazetteer.term_index, query)
     if matches is None:
         return []
+    place_indices, scores = _score_places(gazetteer, matches, origin)
+    best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
+    ranking = list(dict.fromkeys(place_indices[best_first].tolist()))
+    # Several random words hardly ever match one name, so only a single word is examined.
+    [word, *other_words] = matches.words
+    if other_words or matches.short_prefix or not gazetteer.letter_model.is_random(word):
+        return ranking
+    return [index for index in ranking if has_close_spelling(gazetteer.places[index], word)]
+
+
+def _score_places(
+    gazetteer: Gazetteer, matches: NameMatches, origin: Coordinate | None
+) -> ScoredPlaces:
+    """Add importance and proximity to each match. A place appears once for each of its matches."""
     readings = [_score_names(gazetteer, matches, ALL), *_score_area_readings(gazetteer, matches)]
     place_indices, scores = map(np.concatenate, zip(*readings, strict=True))
     weights = SHORT_PREFIX_WEIGHTS if matches.short_prefix else DEFAULT_WEIGHTS
@@ -60,14 +70,12 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
         for index in np.argsort(-scores)[:MAX_BONUS_CANDIDATE_COUNT]:
             if _has_displayed_prefix(gazetteer.places[place_indices[index]], matches.short_prefix):
                 scores[index] += DISPLAYED_PREFIX_BONUS
-    best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
-    return list(dict.fromkeys(place_indices[best_first].tolist()))
+    return place_indices, scores
 
 
 def _has_displayed_prefix(place: Place, prefix: str) -> bool:
     """Return whether `prefix` starts the displayed name, rather than an alias or a later word."""
-    words = remove_stop_words(split_words(place.name_ar if is_arabic(prefix) else place.name_en))
-    return remove_arabic_article("".join(words)).startswith(prefix)
+    return "".join(split_name(place.get_name_in_script_of(prefix))).startswith(prefix)
 
 
 def _score_names(
@@ -81,7 +89,7 @@ def _score_area_readings(gazetteer: Gazetteer, matches: NameMatches) -> Iterator
     """Read the query as a name and an area, in either order, as in "Nini Hospital Tripoli"."""
     is_settlement = gazetteer.is_settlement[gazetteer.name_places[matches.name_indices]]
     settlement_columns = np.flatnonzero(is_settlement)
-    for name_rows, area_rows in _list_splits(len(matches.word_weights)):
+    for name_rows, area_rows in _list_splits(len(matches.words)):
         areas = _score_names(gazetteer, matches, area_rows, settlement_columns)
         for area_index, area_score in _select_best_areas(gazetteer, *areas):
             place_indices, scores = _score_names_or_category(gazetteer, matches, name_rows)
@@ -112,7 +120,7 @@ def _score_names_or_category(
     gazetteer: Gazetteer, matches: NameMatches, rows: slice
 ) -> ScoredPlaces:
     """Like _score_names, but one generic word, as in "pharmacy Hamra", means all of its kind."""
-    if matches.is_generic_word[rows].tolist() != [True]:
+    if matches.is_generic_word[rows] != [True]:
         return _score_names(gazetteer, matches, rows)
     place_indices = gazetteer.name_places[matches.names_by_word[rows.start]]
     return place_indices, np.full(len(place_indices), CATEGORY_SCORE)

@@ -11,6 +11,7 @@ from itertools import pairwise
 
 import numpy as np
 
+from zammour.geo.arrays import expand_ranges
 from zammour.geo.places.normalization import (
     build_phonetic_key,
     build_skeleton,
@@ -44,6 +45,10 @@ class TermIndex:
     def term_lengths(self) -> np.ndarray:
         return np.fromiter(map(len, self.terms), np.int32)
 
+    @cached_property
+    def name_count(self) -> int:
+        return int(self.posting_names.max()) + 1
+
     def find_by_prefix(self, prefix: str) -> np.ndarray:
         """Return the terms that start with `prefix` and are longer."""
         start = bisect_right(self.terms, prefix)
@@ -56,11 +61,9 @@ class TermIndex:
         return self._find_by_skeleton_range(prefix, prefix + LAST_CHARACTER)
 
     def find_postings(self, term_indices: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
-        """Return the posting indices of all `term_indices` in order, and the count per term."""
-        starts = self.posting_offsets[term_indices]
-        counts = self.posting_offsets[term_indices + 1] - starts
-        output_starts = counts.cumsum() - counts
-        return np.arange(counts.sum()) + np.repeat(starts - output_starts, counts), counts
+        """Return the postings of all `term_indices`, and each one's position in `term_indices`."""
+        offsets = self.posting_offsets
+        return expand_ranges(offsets[term_indices], offsets[term_indices + 1])
 
     def _find_by_skeleton_range(self, first: str, last: str) -> np.ndarray:
         start, end = bisect_left(self.skeletons, first), bisect_right(self.skeletons, last)

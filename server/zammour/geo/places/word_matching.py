@@ -11,6 +11,7 @@ from zammour.geo.places.keyboard_noise import is_keyboard_noise
 from zammour.geo.places.normalization import (
     KEY_ALPHABET,
     build_phonetic_key,
+    build_phonetic_keys,
     build_skeleton,
     convert_to_construct_state,
     get_category_keys,
@@ -24,6 +25,9 @@ TermMatches = tuple[np.ndarray, np.ndarray]
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
 ALTERNATIVE_READING_FACTOR = 0.95
 TYPO_SIMILARITY = 0.8
+# The lowest and the highest similarity of another spelling, and of a prefix.
+SPELLING_SIMILARITIES = (0.5, 0.97)
+PREFIX_SIMILARITIES = (0.8, 0.95)
 MIN_SPELLING_RATIO = 0.6
 MIN_PREFIX_SPELLING_RATIO = 0.7
 MIN_PREFIX_LENGTH = 2
@@ -46,7 +50,8 @@ def match_word(
     if is_keyboard_noise(word):  # "Hamraaa" is Hamra, but "qwerty" is not an attempt at Qraita.
         return _match_corrected_keys(index, {build_phonetic_key(remove_arabic_article(word))}, 1)
     allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
-    matches = list(_match_readings(index, word, allows_prefix, is_generic))
+    matches = [_match_terms(index, set(get_category_keys(word) if is_generic else []), 1)]
+    matches += _match_readings(index, word, allows_prefix, is_generic)
     if allows_typo and len(word) in TYPO_WORD_LENGTHS:
         matches.append(_match_corrected_keys(index, _list_typo_keys(word), TYPO_SIMILARITY))
     term_indices, similarities = zip(*matches, strict=True)
@@ -56,8 +61,6 @@ def match_word(
 def _match_readings(
     index: TermIndex, word: str, allows_prefix: bool, is_generic: bool
 ) -> Iterator[TermMatches]:
-    category_keys = get_category_keys(word) if is_generic else []
-    yield _match_terms(index, set(category_keys), 1)
     # A generic word is spelled correctly: "port" is not an attempt at Beirut.
     is_specific = not is_generic
     for key, factor in _list_readings(word).items():
@@ -114,12 +117,17 @@ def _compare_spellings(
     terms = [index.terms[term_index][:max_length] for term_index in term_indices.tolist()]
     ratios = cdist([key], terms, scorer=Indel.normalized_similarity)[0]
     is_similar = ratios >= (MIN_PREFIX_SPELLING_RATIO if max_length else MIN_SPELLING_RATIO)
-    return term_indices[is_similar], 0.5 + 0.47 * ratios[is_similar]
+    return term_indices[is_similar], _scale_to_range(SPELLING_SIMILARITIES, ratios[is_similar])
 
 
 def _score_prefix(index: TermIndex, key: str, term_indices: np.ndarray) -> np.ndarray:
     typed_fractions = np.minimum(len(key) / index.term_lengths[term_indices], 1)
-    return 0.8 + 0.15 * typed_fractions
+    return _scale_to_range(PREFIX_SIMILARITIES, typed_fractions)
+
+
+def _scale_to_range(bounds: tuple[float, float], fractions: np.ndarray) -> np.ndarray:
+    lowest, highest = bounds
+    return lowest + (highest - lowest) * fractions
 
 
 def _list_typo_keys(word: str) -> set[str]:
@@ -132,10 +140,9 @@ def _list_typo_keys(word: str) -> set[str]:
             head + tail,
             head + tail[:1] + letter + tail[1:],
             head + WILDCARD + letter + tail,
-            *[head + replacement + tail for replacement in WILDCARD + DIGRAPH_LETTERS],
         ]
-    keys = set(map(build_phonetic_key, edited_words))
-    patterns = [key for key in keys if WILDCARD in key]
-    return keys | {
-        pattern.replace(WILDCARD, sound) for pattern in patterns for sound in KEY_ALPHABET
-    }
+        for replacement in WILDCARD + DIGRAPH_LETTERS:
+            edited_words.append(head + replacement + tail)
+    keys = set(build_phonetic_keys(edited_words))
+    patterns = " ".join([key for key in keys if WILDCARD in key])
+    return keys.union(*(patterns.replace(WILDCARD, sound).split() for sound in KEY_ALPHABET))

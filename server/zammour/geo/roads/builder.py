@@ -21,40 +21,45 @@ from zammour.geo.roads.segment_index import (
 )
 from zammour.geo.roads.tags import RoadProfile, parse_road_profile
 
+# In projected units: about 0.8 m.
 SHAPE_TOLERANCE = 1
 CLOSED_PROFILE = RoadProfile(speed_kmh=1, penalty=1, allows_forward=False, allows_backward=False)
 
 
 class Links(NamedTuple):
-    road_indices: np.ndarray
+    """Each link's index into the tag sets, its first and last junction, and its shape."""
+
+    tag_sets: np.ndarray
     junctions: np.ndarray
     lines: np.ndarray
 
     def select_rows(self, rows: np.ndarray) -> "Links":
-        return Links(self.road_indices[rows], self.junctions[rows], self.lines[rows])
+        return Links(self.tag_sets[rows], self.junctions[rows], self.lines[rows])
 
 
 def build_road_map(extract: Extract, max_speed_kmh: int) -> RoadMap:
-    profiles = [parse_road_profile(tags) or CLOSED_PROFILE for tags in extract.road_tags]
-    if all(profile is CLOSED_PROFILE for profile in profiles):
+    # These have a row for each tag set. Two columns are the forward and the backward direction.
+    profiles = [parse_road_profile(tags) or CLOSED_PROFILE for tags in extract.tag_sets]
+    is_open = np.array([profile is not CLOSED_PROFILE for profile in profiles])
+    if not is_open[extract.road_tag_sets].any():
         raise InvalidExtractError("it contains no road that a tuk-tuk may use")
     speeds_kmh = np.array([min(profile.speed_kmh, max_speed_kmh) for profile in profiles])
-    speeds = speeds_kmh / KMH_PER_METER_PER_SECOND
+    meters_per_second = speeds_kmh / KMH_PER_METER_PER_SECOND
     penalties = np.array([profile.penalty for profile in profiles])
     is_legal = np.array([(profile.allows_forward, profile.allows_backward) for profile in profiles])
-    road_cost_rates = np.where(is_legal, (penalties / speeds)[:, np.newaxis], np.inf)
+    cost_rates = np.where(is_legal, (penalties / meters_per_second)[:, np.newaxis], np.inf)
 
-    links = _split_roads(extract, is_road_open=is_legal[:, 0] | is_legal[:, 1])
-    links = _keep_largest_component(links, is_legal[links.road_indices])
+    links = _split_roads(extract, is_road_open=is_open[extract.road_tag_sets])
+    links = _keep_largest_component(links, is_legal[links.tag_sets])
     links = _sort_by_location(links)
-    network = _build_network(links, speeds[links.road_indices])
-    cost_rates = road_cost_rates[links.road_indices]
+    network = _build_network(links, meters_per_second[links.tag_sets])
+    link_cost_rates = cost_rates[links.tag_sets]
     return RoadMap(
         network=network,
         segment_index=build_segment_index(network),
-        time_graph=build_road_graph(network, cost_rates),
-        reversed_time_graph=build_road_graph(network, np.fliplr(cost_rates)),
-        distance_graph=build_road_graph(network, np.ones_like(cost_rates)),
+        time_graph=build_road_graph(network, link_cost_rates),
+        reversed_time_graph=build_road_graph(network, np.fliplr(link_cost_rates)),
+        distance_graph=build_road_graph(network, np.ones_like(link_cost_rates)),
     )
 
 
@@ -80,7 +85,7 @@ def _split_roads(extract: Extract, is_road_open: np.ndarray) -> Links:
 
     point_indices, point_links = expand_ranges(link_ends[:, 0], link_ends[:, 1] + 1)
     lines = shapely.linestrings(points[point_indices], indices=point_links)
-    return Links(road_indices[link_ends[:, 0]], junctions, lines)
+    return Links(extract.road_tag_sets[road_indices[link_ends[:, 0]]], junctions, lines)
 
 
 def _keep_largest_component(links: Links, is_legal: np.ndarray) -> Links:
@@ -104,6 +109,7 @@ def _sort_by_location(links: Links) -> Links:
     south_west_corners = shapely.bounds(links.lines)[:, :2]
     links = links.select_rows(calculate_cell_keys(south_west_corners).argsort(kind="stable"))
     _, first_uses, junctions = np.unique(links.junctions, return_index=True, return_inverse=True)
+    # The second argsort turns the order of first use into each junction's rank.
     ranks = first_uses.argsort().argsort()
     return links._replace(junctions=ranks[junctions])
 
@@ -116,6 +122,7 @@ def _build_network(links: Links, link_meters_per_second: np.ndarray) -> RoadNetw
     points, point_links = shapely.get_coordinates(lines, return_index=True)
     point_starts = point_links.searchsorted(np.arange(len(lines) + 1))
 
+    # One running total covers all links, and each link subtracts its value at the link's start.
     steps = np.diff(points, axis=0, prepend=points[:1])
     total_meters = (np.hypot(*steps.T) * calculate_ground_scale(points[:, 1])).cumsum()
     point_offsets = (total_meters - total_meters[point_starts[point_links]]).astype(np.float32)

@@ -1,11 +1,10 @@
 """What OpenStreetMap tags mean for a tuk-tuk."""
 
 import re
-from collections.abc import Mapping
 from math import inf
 from typing import NamedTuple
 
-Tags = Mapping[str, str]
+from zammour.geo.osm_tags import Tags
 
 # Average speeds in traffic, by `highway` value. A `_link` road counts as its parent class.
 SPEEDS_KMH = {
