@@ -91,7 +91,7 @@ test("after refusing geolocation, the customer sets the location with the pin", 
   await tapButton(page, "Share my location");
   await expect(page.getByRole("alert")).toContainText("didn't allow location access");
 
-  await tapButton(page, "Pick on map");
+  await tapButton(page, "Choose on map");
   await page.mouse.move(200, 200);
   await page.mouse.down();
   await page.mouse.move(200, 400, { steps: 4 });

@@ -15,7 +15,7 @@
   <button id="share-location" class="button button-primary">{{ render_icon("navigate") }}{{ _("Share my location") }}</button>
   <div class="button-row">
     <button class="button button-compact" data-open-view="search">{{ render_icon("search") }}{{ _("Search") }}</button>
-    <button id="open-pin" class="button button-compact" disabled aria-busy="true">{{ render_icon("map") }}{{ _("Pick on map") }}</button>
+    <button id="open-pin" class="button button-compact" disabled aria-busy="true">{{ render_icon("map") }}{{ _("Choose on map") }}</button>
   </div>
   <p id="map-failure" class="secondary" hidden>{{ _("The map can't be shown here. Share your location or search instead.") }}</p>
   <button class="button button-compact button-link" data-decline data-order-state="awaiting_location">{{ _("Decline this delivery") }}</button>
