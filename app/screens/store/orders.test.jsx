@@ -98,6 +98,16 @@ test("Dismiss removes a declined order from the active list", async () => {
   await waitFor(() => expect(screen.queryByText("Nour Hamdan")).toBeNull());
 });
 
+test("the courier map closes when its last order is delivered", async () => {
+  await startWithOrders(buildStoreOrder({ state: "picked_up" }));
+  fireEvent.press(screen.getByLabelText("Open the full map"));
+  await screen.findByText("1 driver on the road");
+
+  harness.server.emitEvent("delivery:update", buildStoreOrder({ state: "delivered" }));
+
+  expect(await screen.findByText("No active orders")).toBeOnTheScreen();
+});
+
 test("the finished list gains an order that ends while it is open", async () => {
   await startWithOrders(buildStoreOrder({ state: "picked_up" }));
   harness.server.setResponse("GET /deliveries/finished", buildPage());

@@ -1,7 +1,7 @@
-import CourierMapScreen from "./CourierMapScreen";
-import NewOrderScreen from "./NewOrderScreen";
-import OrderDetailScreen from "./OrderDetailScreen";
-import OrdersScreen from "./OrdersScreen";
+import OrderDetailScreen from "./detail/OrderDetailScreen";
+import NewOrderScreen from "./form/NewOrderScreen";
+import OrdersScreen from "./list/OrdersScreen";
+import CourierMapScreen from "./map/CourierMapScreen";
 
 export const drawerRoutes = [
   {

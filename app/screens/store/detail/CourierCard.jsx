@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import DriverSummary from "../../components/DriverSummary";
-import { useServices } from "../../hooks/useServices";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import DriverSummary from "../../../components/DriverSummary";
+import { useServices } from "../../../hooks/useServices";
 
 export default function CourierCard({ order }) {
   const { t } = useTranslation("store");

@@ -1,14 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import MapScreen from "../../components/MapScreen";
-import Text from "../../components/Text";
-import { SPACING } from "../../constants/theme";
-import { useServerNow } from "../../hooks/useServerNow";
-import { selectOrdersWithCourier, selectStoreOrder } from "../../store/deliveries/deliveriesSlice";
-import OrderCard from "./OrderCard";
+import { useListActiveDeliveriesQuery } from "../../../api/generated/endpoints";
+import MapScreen from "../../../components/MapScreen";
+import Text from "../../../components/Text";
+import { SPACING } from "../../../constants/theme";
+import { useAutoClose } from "../../../hooks/useAutoClose";
+import { useServerNow } from "../../../hooks/useServerNow";
+import {
+  selectOrdersWithCourier,
+  selectStoreOrder,
+} from "../../../store/deliveries/deliveriesSlice";
+import OrderCard from "../list/OrderCard";
+import { getMapFocus } from "../orderStatus";
+import { useOrderPolling } from "../useOrderPolling";
 import OrderMarkers from "./OrderMarkers";
-import { getMapFocus } from "./orderStatus";
 
 /** Shows the order of the route's `deliveryId`, or else every order that has a courier. */
 export default function CourierMapScreen({ route }) {
@@ -17,6 +23,9 @@ export default function CourierMapScreen({ route }) {
   const selectedOrder = useSelector((state) => selectStoreOrder(state, route.params?.deliveryId));
   const ordersWithCourier = useSelector(selectOrdersWithCourier);
   const orders = selectedOrder ? [selectedOrder] : ordersWithCourier;
+  const pollingInterval = useOrderPolling();
+  useListActiveDeliveriesQuery(undefined, { skip: !pollingInterval, pollingInterval });
+  useAutoClose(orders.length === 0);
 
   return (
     <MapScreen map={{ focus: getMapFocus(orders) }} mapContent={<OrderMarkers orders={orders} />}>

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner";
-import Column from "../../components/Column";
-import EtaTile from "../../components/EtaTile";
-import IconTile from "../../components/IconTile";
-import Row from "../../components/Row";
-import StepProgress from "../../components/StepProgress";
-import Text from "../../components/Text";
-import { formatTime } from "../../utils/dates";
-import { hasActiveCourier, isDeliveryOpen } from "../../utils/deliveries";
-import { isolateText } from "../../utils/text";
-import { describeOrderStatus, isAwaitingCustomer, OPEN_STATES } from "./orderStatus";
+import Banner from "../../../components/Banner";
+import Column from "../../../components/Column";
+import EtaTile from "../../../components/EtaTile";
+import IconTile from "../../../components/IconTile";
+import Row from "../../../components/Row";
+import StepProgress from "../../../components/StepProgress";
+import Text from "../../../components/Text";
+import { formatTime } from "../../../utils/dates";
+import { hasActiveCourier, isDeliveryOpen } from "../../../utils/deliveries";
+import { isolateText } from "../../../utils/text";
+import { describeOrderStatus, isAwaitingCustomer, OPEN_STATES } from "../orderStatus";
 
 export default function OrderHeading({ order }) {
   const { t } = useTranslation("store");

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import Card from "../../components/Card";
-import CustomerRow from "../../components/CustomerRow";
-import Divider from "../../components/Divider";
-import IconParagraph from "../../components/IconParagraph";
-import ListRow from "../../components/ListRow";
-import { getLocalizedText } from "../../utils/format";
-import { isolateText } from "../../utils/text";
+import Card from "../../../components/Card";
+import CustomerRow from "../../../components/CustomerRow";
+import Divider from "../../../components/Divider";
+import IconParagraph from "../../../components/IconParagraph";
+import ListRow from "../../../components/ListRow";
+import { getLocalizedText } from "../../../utils/format";
+import { isolateText } from "../../../utils/text";
 
 export default function CustomerCard({ order }) {
   const { t } = useTranslation("store");

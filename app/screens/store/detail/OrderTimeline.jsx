@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { useServerNow } from "../../hooks/useServerNow";
-import { formatDayAndTime } from "../../utils/dates";
-import { describeOrderStatus } from "./orderStatus";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDayAndTime } from "../../../utils/dates";
+import { describeOrderStatus } from "../orderStatus";
 
 const TIME_FIELDS = ["createdAt", "acceptedAt", "assignedAt", "pickedUpAt", "endedAt"];
 

@@ -1,15 +1,15 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { formatDate, formatTime } from "../../utils/dates";
-import { showToast } from "../../utils/toast";
-import ShareLinkButton from "./ShareLinkButton";
-import { isAwaitingCustomer } from "./orderStatus";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { formatDate, formatTime } from "../../../utils/dates";
+import { showToast } from "../../../utils/toast";
+import ShareLinkButton from "../ShareLinkButton";
+import { isAwaitingCustomer } from "../orderStatus";
 
 export default function LinkCard({ order }) {
   const { t } = useTranslation("store");

@@ -1,23 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { useGetDeliveryQuery } from "../../api/generated/endpoints";
-import PositionAgeNotice from "../../components/PositionAgeNotice";
-import QueryContent from "../../components/QueryContent";
-import Screen from "../../components/Screen";
-import Skeleton from "../../components/Skeleton";
-import { selectStoreOrder } from "../../store/deliveries/deliveriesSlice";
-import { hasActiveCourier, isDeliveryOpen } from "../../utils/deliveries";
+import { useGetDeliveryQuery } from "../../../api/generated/endpoints";
+import PositionAgeNotice from "../../../components/PositionAgeNotice";
+import QueryContent from "../../../components/QueryContent";
+import Screen from "../../../components/Screen";
+import Skeleton from "../../../components/Skeleton";
+import { selectStoreOrder } from "../../../store/deliveries/deliveriesSlice";
+import { hasActiveCourier, isDeliveryOpen } from "../../../utils/deliveries";
+import SendAgainButton from "../SendAgainButton";
+import MapPreview from "../map/MapPreview";
+import { canCancelOrder, isAwaitingCustomer } from "../orderStatus";
+import { useOrderPolling } from "../useOrderPolling";
 import CancelOrderButton from "./CancelOrderButton";
 import CourierCard from "./CourierCard";
 import CustomerCard from "./CustomerCard";
 import LinkCard from "./LinkCard";
-import MapPreview from "./MapPreview";
 import OrderHeading from "./OrderHeading";
 import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
-import SendAgainButton from "./SendAgainButton";
-import { canCancelOrder, isAwaitingCustomer } from "./orderStatus";
-import { useOrderPolling } from "./useOrderPolling";
 
 export default function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation("store");
@@ -30,7 +30,7 @@ export default function OrderDetailScreen({ navigation, route }) {
 
   if (!order) {
     return (
-      <Screen>
+      <Screen header={{ title: t("detail.loadingTitle") }}>
         <QueryContent query={query}>{() => <Skeleton />}</QueryContent>
       </Screen>
     );

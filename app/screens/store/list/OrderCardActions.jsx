@@ -1,15 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import Button from "../../components/Button";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { SIZES, SPACING } from "../../constants/theme";
-import { endingDismissed, selectIsEndingUnhandled } from "../../store/deliveries/deliveriesSlice";
-import SendAgainButton from "./SendAgainButton";
-import ShareLinkButton from "./ShareLinkButton";
-import { isAwaitingCustomer } from "./orderStatus";
+import Button from "../../../components/Button";
+import Icon from "../../../components/Icon";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { SIZES, SPACING } from "../../../constants/theme";
+import {
+  endingDismissed,
+  selectIsEndingUnhandled,
+} from "../../../store/deliveries/deliveriesSlice";
+import SendAgainButton from "../SendAgainButton";
+import ShareLinkButton from "../ShareLinkButton";
+import { isAwaitingCustomer } from "../orderStatus";
 
 /** The warning and the next step of an order that is waiting for the store. */
 export default function OrderCardActions({ order }) {

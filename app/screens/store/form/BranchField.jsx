@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import RadioGroup from "../../components/RadioGroup";
+import RadioGroup from "../../../components/RadioGroup";
 
 export default function BranchField({ control, branches }) {
   const { t } = useTranslation("store");

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useListStoresQuery } from "../../api/generated/endpoints";
-import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
-import QueryContent from "../../components/QueryContent";
-import Screen from "../../components/Screen";
-import StorefrontIllustration from "../../components/art/StorefrontIllustration";
+import { useListStoresQuery } from "../../../api/generated/endpoints";
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import QueryContent from "../../../components/QueryContent";
+import Screen from "../../../components/Screen";
+import StorefrontIllustration from "../../../components/art/StorefrontIllustration";
 import OrderForm from "./OrderForm";
 
 export default function NewOrderScreen({ navigation }) {

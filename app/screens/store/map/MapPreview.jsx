@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import IconButton from "../../components/IconButton";
-import MapCanvas from "../../components/map/MapCanvas";
-import { RADII, SIZES, SPACING } from "../../constants/theme";
+import IconButton from "../../../components/IconButton";
+import MapCanvas from "../../../components/map/MapCanvas";
+import { RADII, SIZES, SPACING } from "../../../constants/theme";
+import { getMapFocus } from "../orderStatus";
 import OrderMarkers from "./OrderMarkers";
-import { getMapFocus } from "./orderStatus";
 
 export default function MapPreview({ orders, onExpand }) {
   const { t } = useTranslation("store");

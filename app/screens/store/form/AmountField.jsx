@@ -1,9 +1,9 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import Column from "../../components/Column";
-import FormField from "../../components/FormField";
-import Text from "../../components/Text";
-import { formatCurrency } from "../../utils/format";
+import Column from "../../../components/Column";
+import FormField from "../../../components/FormField";
+import Text from "../../../components/Text";
+import { formatCurrency } from "../../../utils/format";
 import { parseAmount, validateAmount } from "./amounts";
 
 /** The amount to collect. Its hint repeats the amount as it was understood. */

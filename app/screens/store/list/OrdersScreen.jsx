@@ -1,27 +1,27 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { useListActiveDeliveriesQuery, useListStoresQuery } from "../../api/generated/endpoints";
-import { PAGED_LISTS } from "../../api/generated/pagedLists";
-import Button from "../../components/Button";
-import Column from "../../components/Column";
-import EmptyState from "../../components/EmptyState";
-import PagedList from "../../components/PagedList";
-import Screen from "../../components/Screen";
-import SegmentedControl from "../../components/SegmentedControl";
-import ParcelIllustration from "../../components/art/ParcelIllustration";
-import StorefrontIllustration from "../../components/art/StorefrontIllustration";
-import { usePagedList } from "../../hooks/usePagedList";
-import { useServerNow } from "../../hooks/useServerNow";
+import { useListActiveDeliveriesQuery, useListStoresQuery } from "../../../api/generated/endpoints";
+import { PAGED_LISTS } from "../../../api/generated/pagedLists";
+import Button from "../../../components/Button";
+import Column from "../../../components/Column";
+import EmptyState from "../../../components/EmptyState";
+import PagedList from "../../../components/PagedList";
+import Screen from "../../../components/Screen";
+import SegmentedControl from "../../../components/SegmentedControl";
+import ParcelIllustration from "../../../components/art/ParcelIllustration";
+import StorefrontIllustration from "../../../components/art/StorefrontIllustration";
+import { usePagedList } from "../../../hooks/usePagedList";
+import { useServerNow } from "../../../hooks/useServerNow";
 import {
   selectOpenOrders,
   selectOrdersWithCourier,
   selectUnhandledEndings,
-} from "../../store/deliveries/deliveriesSlice";
-import { joinDetails } from "../../utils/text";
-import MapPreview from "./MapPreview";
+} from "../../../store/deliveries/deliveriesSlice";
+import { joinDetails } from "../../../utils/text";
+import MapPreview from "../map/MapPreview";
+import { useOrderPolling } from "../useOrderPolling";
 import OrderCard from "./OrderCard";
-import { useOrderPolling } from "./useOrderPolling";
 
 export default function OrdersScreen({ navigation }) {
   const { t } = useTranslation("store");

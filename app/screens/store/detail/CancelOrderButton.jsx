@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useCancelDeliveryMutation } from "../../api/generated/endpoints";
-import Button from "../../components/Button";
-import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
+import { useCancelDeliveryMutation } from "../../../api/generated/endpoints";
+import Button from "../../../components/Button";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 
 export default function CancelOrderButton({ order }) {
   const { t } = useTranslation("store");

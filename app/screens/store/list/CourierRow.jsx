@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
-import Avatar from "../../components/Avatar";
-import Column from "../../components/Column";
-import Plate from "../../components/Plate";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { useConfig } from "../../hooks/useConfig";
-import { useDriverPosition } from "../../hooks/useDriverPosition";
-import { useServerNow } from "../../hooks/useServerNow";
-import { formatDuration } from "../../utils/format";
-import { getFirstName } from "../../utils/text";
+import Avatar from "../../../components/Avatar";
+import Column from "../../../components/Column";
+import Plate from "../../../components/Plate";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { useConfig } from "../../../hooks/useConfig";
+import { useDriverPosition } from "../../../hooks/useDriverPosition";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDuration } from "../../../utils/format";
+import { getFirstName } from "../../../utils/text";
 
 export default function CourierRow({ order }) {
   const { t } = useTranslation("store");

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import Amount from "../../components/Amount";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import Divider from "../../components/Divider";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import { calculateDeliveryTotalLbp } from "../../utils/deliveries";
-import { formatCurrency, formatKilometers } from "../../utils/format";
-import { joinDetails } from "../../utils/text";
+import Amount from "../../../components/Amount";
+import Card from "../../../components/Card";
+import Column from "../../../components/Column";
+import Divider from "../../../components/Divider";
+import Row from "../../../components/Row";
+import Text from "../../../components/Text";
+import { calculateDeliveryTotalLbp } from "../../../utils/deliveries";
+import { formatCurrency, formatKilometers } from "../../../utils/format";
+import { joinDetails } from "../../../utils/text";
 
 export default function PaymentCard({ order }) {
   const { t } = useTranslation("store");

@@ -1,7 +1,7 @@
-import { INPUT_RULES } from "../../api/generated/inputRules";
-import { i18n } from "../../locales/i18n";
-import { formatCurrency } from "../../utils/format";
-import { normalizeDigits } from "../../utils/text";
+import { INPUT_RULES } from "../../../api/generated/inputRules";
+import { i18n } from "../../../locales/i18n";
+import { formatCurrency } from "../../../utils/format";
+import { normalizeDigits } from "../../../utils/text";
 
 // The smallest banknote. People who type less mean thousands, or dollars.
 const MIN_AMOUNT_LBP = 1000;

@@ -1,9 +1,9 @@
 import { Fragment } from "react";
-import DriverMarker from "../../components/map/DriverMarker";
-import PinMarker from "../../components/map/PinMarker";
-import RemainingRouteLine from "../../components/map/RemainingRouteLine";
-import RouteLine from "../../components/map/RouteLine";
-import { getDropCoordinate, hasActiveCourier } from "../../utils/deliveries";
+import DriverMarker from "../../../components/map/DriverMarker";
+import PinMarker from "../../../components/map/PinMarker";
+import RemainingRouteLine from "../../../components/map/RemainingRouteLine";
+import RouteLine from "../../../components/map/RouteLine";
+import { getDropCoordinate, hasActiveCourier } from "../../../utils/deliveries";
 
 /** The branches, customers, routes and couriers of `orders`, as a map's children. */
 export default function OrderMarkers({ orders }) {
