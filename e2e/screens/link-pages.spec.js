@@ -24,7 +24,13 @@ import {
 } from "../support/rides.js";
 
 const DAMASCUS = { latitude: 33.5138, longitude: 36.2765 };
+const IMPRECISE_POSITION = { latitude: 33.8862, longitude: 35.5035, accuracy: 800 };
+const RATE_LIMIT_RESPONSE = { status: 429, json: { error: { code: "rate_limited" } } };
 const HOUR_SECONDS = 3600;
+
+function waitForAlert(page, code) {
+  return expect(page.locator(`[data-alert=${code}]`)).toBeVisible();
+}
 
 async function pollUntilState(page, state) {
   await triggerPoll(page);
@@ -40,16 +46,28 @@ describeEachLanguage(() => {
     await captureScreen(page, "link-location");
 
     await page.locator("#share-location").click();
-    await expect(page.locator("[data-alert=location_denied]")).toBeVisible();
+    await waitForAlert(page, "location_denied");
     await captureScreen(page, "link-location-denied");
 
     await page.context().grantPermissions(["geolocation"]);
-    await page.context().setGeolocation(DAMASCUS);
-    await page.locator("#share-location").click();
-    await expect(page.locator("[data-alert=outside_service_area]")).toBeVisible();
-    await captureScreen(page, "link-outside-area");
+    for (const [geolocation, alertCode] of [
+      [null, "location_unavailable"],
+      [DAMASCUS, "outside_service_area"],
+      [IMPRECISE_POSITION, "location_imprecise"],
+    ]) {
+      await page.context().setGeolocation(geolocation);
+      await page.locator("#share-location").click();
+      await waitForAlert(page, alertCode);
+      await captureScreen(page, `link-${alertCode.replaceAll("_", "-")}`);
+    }
 
+    await page.goBack();
     await page.locator("[data-open-view=search]").click();
+    await captureScreen(page, "link-search-prompt");
+    await page.route("**/places?*", (route) => route.fulfill(RATE_LIMIT_RESPONSE), { times: 1 });
+    await page.getByRole("searchbox").fill("hamra");
+    await waitForAlert(page, "rate_limited");
+    await captureScreen(page, "link-rate-limited");
     await page.getByRole("searchbox").fill("wollongong plumbing");
     await expect(page.locator("#no-places")).toBeVisible();
     await captureScreen(page, "link-search-empty");
@@ -95,12 +113,12 @@ describeEachLanguage(() => {
       { times: 1 },
     );
     await page.locator("#accept").click();
-    await expect(page.locator("[data-alert=fee_changed]")).toBeVisible();
+    await waitForAlert(page, "fee_changed");
     await captureScreen(page, "link-fee-changed");
 
     await setOffline(page, true);
     await page.locator("#accept").click();
-    await expect(page.getByRole("alert")).toBeVisible();
+    await waitForAlert(page, "request_failed");
     await captureScreen(page, "link-offline");
     await setOffline(page, false);
 
@@ -109,7 +127,7 @@ describeEachLanguage(() => {
     await page.locator("#panel [data-open-view]").click();
     await expect(page.locator("#map-failure")).toBeVisible();
     await captureScreen(page, "link-change-without-map");
-    await page.locator("[data-open-view=fee]").click();
+    await page.locator("[data-close-view]:visible").click();
 
     await page.locator("[data-decline]:visible").click();
     await captureScreen(page, "link-decline-confirmation");

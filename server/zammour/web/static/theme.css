@@ -63,15 +63,28 @@
   --color-warning: #f59e0b;
   --color-warning-text: #92400e;
   --color-warning-fill: #fef3c7;
+  --color-route-faded: #b4bbc6;
+  --color-plate-band: #1d4ed8;
+  --color-vehicle-orange: #f04e00;
+  --color-vehicle-red: #c81e1e;
+  --color-vehicle-blue: #1d4ed8;
+  --color-vehicle-green: #0f8a52;
+  --color-vehicle-yellow: #eab308;
+  --color-vehicle-white: #e4e1dc;
+  --color-vehicle-black: #1f2937;
+  --color-vehicle-purple: #7e22ce;
   --gradient-brand: linear-gradient(100deg, var(--color-orange), var(--color-amber));
   --shadow-raised: 0 8px 28px #11182724;
 
   --font-size-title: 1.5625rem;
   --font-size-heading: 1.1875rem;
   --font-size-button: 1.0625rem;
+  /* iOS zooms in on a field whose text is smaller than 16px. */
+  --font-size-input: 1rem;
   --font-size-body: 0.9375rem;
   --font-size-secondary: 0.8125rem;
   --font-size-caption: 0.75rem;
+  --font-size-attribution: 0.625rem;
 
   --radius-input: 12px;
   --radius-card: 16px;

@@ -10,10 +10,6 @@
   mask-image: url("../vendor/icons/call.svg");
 }
 
-.icon-checkmark-circle {
-  mask-image: url("../vendor/icons/checkmark-circle.svg");
-}
-
 .icon-close-circle {
   mask-image: url("../vendor/icons/close-circle.svg");
 }
@@ -24,10 +20,6 @@
 
 .icon-flag {
   mask-image: url("../vendor/icons/flag.svg");
-}
-
-.icon-help-circle {
-  mask-image: url("../vendor/icons/help-circle.svg");
 }
 
 .icon-home {

@@ -100,11 +100,25 @@
     gap: var(--gutter);
   }
 
-  .sheet > .outcome:only-child {
-    margin-block: auto;
-  }
-
   .map-area .illustration {
     block-size: min(100% - 52px, 34vw, 400px);
   }
+}
+
+/* An error or a final outcome has no map, and fills the page. */
+.map-area:has(+ .sheet [data-final]) {
+  display: none;
+}
+
+.sheet:is(:first-child, :has([data-final])) {
+  --sheet-overlap: 0px;
+
+  position: absolute;
+  inset: 0;
+  margin-inline: auto;
+  box-shadow: none;
+}
+
+[data-final] {
+  flex-grow: 1;
 }

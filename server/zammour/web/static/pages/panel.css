@@ -75,7 +75,8 @@ dd {
 
 .rating .icon {
   color: var(--color-warning);
-  font-size: 0.8em;
+  inline-size: 1em;
+  block-size: 1em;
   vertical-align: -0.15em;
 }
 
@@ -84,7 +85,7 @@ dd {
   padding: 1px 6px 1px 13px;
   border: 1px solid var(--color-input-border);
   border-radius: 6px;
-  background: linear-gradient(90deg, #1d4ed8 7px, transparent 0);
+  background: linear-gradient(90deg, var(--color-plate-band) 7px, transparent 0);
   font-size: var(--font-size-caption);
   font-weight: 600;
   white-space: nowrap;
@@ -143,10 +144,19 @@ dd {
 
 .outcome {
   display: grid;
+  flex-grow: 1;
+  place-content: center;
   justify-items: center;
   gap: 8px;
   padding-block: var(--gap);
   text-align: center;
+}
+
+.artwork {
+  inline-size: min(240px, 28vh);
+  block-size: auto;
+  margin-block-end: 8px;
+  background: url("art/arch.svg") center / contain no-repeat;
 }
 
 .outcome p {

@@ -41,9 +41,8 @@ h2,
   padding: var(--gap) 14px;
 }
 
-/* iOS zooms in on a field whose text is smaller than 16px. */
 .input {
-  font-size: 1rem;
+  font-size: var(--font-size-input);
   resize: none;
   field-sizing: content;
 }
@@ -68,8 +67,8 @@ h2,
   box-shadow: 0 var(--gap) 0 var(--gutter) var(--color-surface);
 }
 
-/* Lets the form's buttons stick to the bottom of the sheet. */
-#acceptance-form {
+/* Its children are laid out by the sheet, so that they can fill it or stick to its bottom. */
+.contents {
   display: contents;
 }
 

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "macros.html" import render_brand, render_illustration, render_language_toggle %}
+{% from "macros.html" import render_brand, render_language_toggle %}
 
 {% block head %}
   {%- for name in ("layout", "sheet", "panel", "icons") %}
@@ -12,10 +12,7 @@
     <header class="page-header">{{ render_brand() }}{{ render_language_toggle() }}</header>
     {% block banner %}{% endblock %}
     <main class="page-content">
-      <div class="map-area">
-        {{ render_illustration() }}
-        {% block map %}{% endblock %}
-      </div>
+      {% block map %}{% endblock %}
       <div id="sheet" class="sheet stack" tabindex="0">{% block sheet %}{% endblock %}</div>
     </main>
   </div>

@@ -1,6 +1,6 @@
 {# A page whose sheet has a polled panel, beside a map. #}
 {% extends "pages/layout.html" %}
-{% from "macros.html" import render_icon %}
+{% from "macros.html" import render_icon, render_illustration %}
 
 {% block page_class %}system-fonts{% endblock %}
 
@@ -17,11 +17,14 @@
 {% endblock %}
 
 {% block map %}
-  <div id="map-layer" class="map-layer" hidden>
-    <div id="map" class="map" dir="ltr" data-labels='{{ {"Map.Title": _("Map")} | tojson }}'></div>
-    {% block map_overlay %}{% endblock %}
-    <button id="recenter" class="button icon-button recenter-button" aria-label="{{ _('Recentre the map') }}" hidden>
-      {{- render_icon("navigate") -}}
-    </button>
+  <div class="map-area">
+    {{ render_illustration() }}
+    <div id="map-layer" class="map-layer" hidden>
+      <div id="map" class="map" dir="ltr" data-labels='{{ {"Map.Title": _("Map")} | tojson }}'></div>
+      {% block map_overlay %}{% endblock %}
+      <button id="recenter" class="button icon-button recenter-button" aria-label="{{ _('Recentre the map') }}" hidden>
+        {{- render_icon("navigate") -}}
+      </button>
+    </div>
   </div>
 {% endblock %}

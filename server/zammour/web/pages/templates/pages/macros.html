@@ -8,18 +8,29 @@
 </section>
 {%- endmacro %}
 
-{% macro render_outcome(icon, tone, heading, message, heading_tag="h2") -%}
+{% macro render_artwork(name) -%}
+<img class="artwork" src="{{ url_for('static', filename='pages/art/%s.svg' % name) }}" alt="" width="350" height="300" loading="lazy">
+{%- endmacro %}
+
+{% macro render_outcome(artwork_name, heading, message, heading_tag="h2") -%}
 <div class="outcome">
-  <span class="dialog-icon tone-{{ tone }}">{{ render_icon(icon) }}</span>
+  {{ render_artwork(artwork_name) }}
   <{{ heading_tag }} class="title">{{ heading }}</{{ heading_tag }}>
   <p>{{ message }}</p>
 </div>
 {%- endmacro %}
 
+{# The map's data for a driver who is at `position` on `route`. #}
+{% macro render_position_data(position, route) -%}
+{% set driven_fraction = [0, 1 - position.eta_seconds / (route.duration_seconds or 1)] | max -%}
+{{ {"lat": position.lat, "lng": position.lng, "heading": position.heading, "drivenFraction": driven_fraction | round(3)} | tojson }}
+{%- endmacro %}
+
 {# The part of a panel that changes with the driver's position. `extra_seconds` is added to the ETA. #}
-{% macro render_progress(position, heading, message, has_eta=true, extra_seconds=0) -%}
+{% macro render_progress(job, heading, message, has_eta=true, extra_seconds=0) -%}
+{% set position = job.driver_position -%}
 <div id="progress" class="stack"
-  {%- if position %} data-position='{{ {"lat": position.lat, "lng": position.lng, "heading": position.heading} | tojson }}'{% endif %}>
+  {%- if position %} data-position='{{ render_position_data(position, job.tracked_route) }}'{% endif %}>
   <div class="row">
     <div class="row-text"><h2>{{ heading }}</h2><p class="secondary">{{ message }}</p></div>
     {%- if position and has_eta %}

@@ -1,6 +1,7 @@
 import { getPanelData, refreshPanel } from "../panel.js";
 import { callApi, LINK_TOKEN } from "../requests.js";
-import { hideAlerts, showAlert, showViewOfState } from "./views.js";
+import { hideAlerts, showAlert } from "./alerts.js";
+import { resetViews } from "./views.js";
 
 export const API_PATH = `/delivery-links/${LINK_TOKEN}`;
 
@@ -21,5 +22,5 @@ export async function sendCommand(name, body, button) {
 
   // A new state explains a refusal better than an alert does.
   if (error && getPanelData().state === previousState) showAlert(error.code);
-  else showViewOfState();
+  else resetViews();
 }

@@ -1,32 +1,34 @@
+import { hideAlerts, showAlert } from "./alerts.js";
 import { sendCommand } from "./commands.js";
 import { proposeLocation } from "./pin-picker.js";
-import { getView, showAlert } from "./views.js";
+import { getView } from "./views.js";
 
 const MAX_ACCURACY_METERS = 100;
-const GEOLOCATION_OPTIONS = { enableHighAccuracy: true, timeout: 15_000, maximumAge: 60_000 };
+const GEOLOCATION_OPTIONS = { enableHighAccuracy: true, timeout: 15_000 };
+// A chat app's browser can leave the permission prompt unanswered, which `timeout` excludes.
+const PROMPT_TIMEOUT_MS = 30_000;
+const PERMISSION_DENIED = 1;
 
 const button = document.getElementById("share-location");
 
 function readPosition() {
-  return new Promise((resolve) =>
-    navigator.geolocation.getCurrentPosition(
-      resolve,
-      (error) => resolve({ error }),
-      GEOLOCATION_OPTIONS,
-    ),
-  );
+  return new Promise((resolve, reject) => {
+    setTimeout(reject, PROMPT_TIMEOUT_MS, new Error("Geolocation timed out"));
+    navigator.geolocation.getCurrentPosition(resolve, reject, GEOLOCATION_OPTIONS);
+  }).catch((error) => ({ error }));
 }
 
 async function shareLocation() {
   if (button.hasAttribute("aria-busy")) return;
   button.setAttribute("aria-busy", "true");
+  hideAlerts();
   const { coords, error } = await readPosition();
   button.removeAttribute("aria-busy");
   // The customer has chosen another method while waiting.
   if (getView() !== "methods") return;
 
   if (error) {
-    showAlert(error.code === error.PERMISSION_DENIED ? "location_denied" : "location_unavailable");
+    showAlert(error.code === PERMISSION_DENIED ? "location_denied" : "location_unavailable");
     return;
   }
   const coordinate = { lat: coords.latitude, lng: coords.longitude };

@@ -1,6 +1,6 @@
 import { callApi } from "../requests.js";
 import { API_PATH, sendCommand } from "./commands.js";
-import { addViewListener, getView, showView } from "./views.js";
+import { addViewListener, getView, openView } from "./views.js";
 
 const openButton = document.getElementById("open-pin");
 const confirmButton = document.getElementById("confirm-pin");
@@ -19,7 +19,7 @@ async function describeCenter() {
 }
 
 function openPicker(coordinate) {
-  showView("pin");
+  openView("pin");
   liveMap.zoomTo(coordinate);
 }
 

@@ -1,12 +1,14 @@
 import { callApi } from "../requests.js";
+import { hideAlerts, showAlert } from "./alerts.js";
 import { API_PATH } from "./commands.js";
 import { proposeLocation } from "./pin-picker.js";
-import { getView, hideAlerts, showAlert } from "./views.js";
+import { addViewListener, getView } from "./views.js";
 
 const DEBOUNCE_MS = 300;
 
 const input = document.getElementById("place-query");
 const list = document.getElementById("places");
+const noPlacesNotice = document.getElementById("no-places");
 let debounceTimer;
 
 function createPlaceItem({ name, names, area, lat, lng }) {
@@ -22,6 +24,8 @@ function createPlaceItem({ name, names, area, lat, lng }) {
 
 async function searchPlaces() {
   const query = input.value.trim();
+  document.getElementById("search-prompt").hidden = Boolean(query);
+  noPlacesNotice.hidden = true;
   list.setAttribute("aria-busy", "true");
   const { items = [], error } = query
     ? await callApi(`${API_PATH}/places`, { query: { query } })
@@ -30,7 +34,7 @@ async function searchPlaces() {
 
   list.removeAttribute("aria-busy");
   list.replaceChildren(...items.map(createPlaceItem));
-  document.getElementById("no-places").hidden = !query || Boolean(error) || items.length > 0;
+  noPlacesNotice.hidden = !query || Boolean(error) || items.length > 0;
   if (error && getView() === "search") showAlert(error.code);
 }
 
@@ -41,6 +45,7 @@ function scheduleSearch() {
 }
 
 export function setUpPlaceSearch() {
+  addViewListener((view) => view === "search" && input.focus());
   input.addEventListener("input", scheduleSearch);
   input.addEventListener("keydown", ({ key }) => {
     if (key === "Enter") scheduleSearch();

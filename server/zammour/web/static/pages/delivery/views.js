@@ -1,6 +1,7 @@
 // The sheet shows one view: methods, search, pin, fee or status. An element's `data-views` lists
 // the views that include it.
 import { addUpdateListener, getPanelData } from "../panel.js";
+import { hideAlerts } from "./alerts.js";
 
 const VIEWS_BY_STATE = { awaiting_location: "methods", awaiting_acceptance: "fee" };
 
@@ -17,45 +18,52 @@ export function getView() {
   return page.dataset.view;
 }
 
-export function hideAlerts() {
-  for (const alert of document.querySelectorAll("[data-alert]")) alert.hidden = true;
-}
-
-export function showAlert(code) {
-  hideAlerts();
-  const alert =
-    document.querySelector(`[data-alert="${code}"]`) ??
-    document.querySelector('[data-alert="request_failed"]');
-  alert.hidden = false;
-  sheet.scrollTo(0, 0);
-}
-
-export function showView(view) {
+function showView(view) {
+  if (view === getView()) return;
   page.dataset.view = view;
   hideAlerts();
   for (const element of document.querySelectorAll("[data-views]")) {
     element.hidden = !element.dataset.views.split(" ").includes(view);
   }
-  if (view === "search") document.getElementById("place-query").focus();
-  else if (document.activeElement.closest("[hidden]")) sheet.focus();
+  if (document.activeElement.closest("[hidden]")) sheet.focus();
   viewListeners.forEach((listener) => listener(view));
 }
 
-export function showViewOfState() {
+/** Adds a history entry, so that the phone's back button closes `view` and not the page. */
+export function openView(view) {
+  if (view === getView()) return;
+  history.pushState({ view, depth: (history.state?.depth ?? 0) + 1 }, "");
+  showView(view);
+}
+
+function showViewOfHistory(entry) {
+  const baseView = VIEWS_BY_STATE[displayedState];
+  showView(baseView ? (entry?.view ?? baseView) : "status");
+}
+
+/** Closes the opened views, and shows the view of the order's state. */
+export function resetViews() {
   displayedState = getPanelData().state;
   for (const element of document.querySelectorAll("[data-order-state]")) {
     element.hidden = element.dataset.orderState !== displayedState;
   }
-  showView(VIEWS_BY_STATE[displayedState] ?? "status");
+  showViewOfHistory(null);
+  if (!history.state) return;
+  // `go` is asynchronous, and a second call must not go back again.
+  const { depth } = history.state;
+  history.replaceState(null, "");
+  history.go(-depth);
 }
 
 export function setUpViews() {
-  showViewOfState();
+  resetViews();
   addUpdateListener(() => {
-    if (getPanelData().state !== displayedState) showViewOfState();
+    if (getPanelData().state !== displayedState) resetViews();
   });
+  window.addEventListener("popstate", ({ state }) => showViewOfHistory(state));
   sheet.addEventListener("click", ({ target }) => {
     const view = target.closest("[data-open-view]")?.dataset.openView;
-    if (view) showView(view);
+    if (view) openView(view);
+    else if (target.closest("[data-close-view]")) history.back();
   });
 }

@@ -2,7 +2,7 @@ import { createBasemap } from "../../basemap.js";
 import { LngLatBounds, Marker } from "../../vendor/maplibre/maplibre-gl.mjs";
 import { addUpdateListener, getPanelData, isPanelFinal } from "../panel.js";
 import { callApi } from "../requests.js";
-import { addRouteLayers, drawRoutes } from "./routes.js";
+import { addRouteLayers, drawRoutes, fadeDrivenRoute } from "./routes.js";
 import { createVehicleMarker } from "./vehicle-marker.js";
 
 const STREET_ZOOM = 16;
@@ -67,7 +67,7 @@ export async function createLiveMap({ apiPath, buildMapContent }) {
     pinMarkers.forEach((marker) => marker.remove());
     pinMarkers = content.pins.map(createPinMarker).map((marker) => marker.addTo(map));
     drawRoutes(map, content);
-    vehicle.setColour(job.driver?.vehicleColour);
+    vehicle.setColor(job.driver?.vehicleColour);
     map.fire("jobdrawn");
   }
 
@@ -79,7 +79,9 @@ export async function createLiveMap({ apiPath, buildMapContent }) {
       const job = await callApi(apiPath);
       if (!job.error && job.version > drawnVersion) drawJob(job);
     }
-    vehicle.moveTo(readDriverPosition());
+    const position = readDriverPosition();
+    vehicle.moveTo(position);
+    fadeDrivenRoute(map, position?.drivenFraction);
     frameContent();
   }
 

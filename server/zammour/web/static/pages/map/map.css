@@ -17,7 +17,7 @@
 
 .map .maplibregl-ctrl-bottom-right {
   inset-block-end: var(--sheet-overlap);
-  font-size: 0.625rem;
+  font-size: var(--font-size-attribution);
 }
 
 .recenter-button {
@@ -74,37 +74,8 @@
   block-size: 60px;
   border-radius: 50%;
   background: color-mix(in srgb, var(--color-orange) 18%, transparent);
-  color: var(--color-orange);
 }
 
 .vehicle-marker svg {
   inline-size: 28px;
-}
-
-.vehicle-marker[data-colour="red"] {
-  color: #c81e1e;
-}
-
-.vehicle-marker[data-colour="blue"] {
-  color: #1d4ed8;
-}
-
-.vehicle-marker[data-colour="green"] {
-  color: #0f8a52;
-}
-
-.vehicle-marker[data-colour="yellow"] {
-  color: #eab308;
-}
-
-.vehicle-marker[data-colour="white"] {
-  color: #e4e1dc;
-}
-
-.vehicle-marker[data-colour="black"] {
-  color: #1f2937;
-}
-
-.vehicle-marker[data-colour="purple"] {
-  color: #7e22ce;
 }

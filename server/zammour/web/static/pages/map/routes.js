@@ -1,33 +1,45 @@
-// In drawing order: the next leg dashed, and the current leg on a white casing.
-const ROUTE_LAYERS = [
-  { source: "upcomingRoute", color: "--color-input-border", width: 3, dashes: [1, 2] },
-  { source: "currentRoute", color: "--color-surface", width: 9 },
-  { source: "currentRoute", color: "--color-orange", width: 5 },
-];
-const SOURCE_IDS = new Set(ROUTE_LAYERS.map(({ source }) => source));
+const SOURCE_IDS = ["upcomingRoute", "currentRoute"];
+
+function getThemeColor(name) {
+  return getComputedStyle(document.documentElement).getPropertyValue(`--color-${name}`).trim();
+}
 
 function buildLineString(route) {
   return { type: "LineString", coordinates: route.map(({ lat, lng }) => [lng, lat]) };
 }
 
+function buildLineLayer(id, source, { color, width, ...paint }) {
+  return {
+    id,
+    type: "line",
+    source,
+    layout: { "line-cap": "round", "line-join": "round" },
+    paint: { "line-color": getThemeColor(color), "line-width": width, ...paint },
+  };
+}
+
+/** Adds the next leg dashed, under the current leg on a white casing. */
 export function addRouteLayers(map) {
-  const theme = getComputedStyle(document.documentElement);
-  for (const id of SOURCE_IDS) map.addSource(id, { type: "geojson", data: buildLineString([]) });
-  for (const { source, color, width, dashes } of ROUTE_LAYERS) {
-    map.addLayer({
-      id: source + color,
-      type: "line",
-      source,
-      layout: { "line-cap": "round", "line-join": "round" },
-      paint: {
-        "line-color": theme.getPropertyValue(color).trim(),
-        "line-width": width,
-        ...(dashes && { "line-dasharray": dashes }),
-      },
+  for (const id of SOURCE_IDS) {
+    map.addSource(id, {
+      type: "geojson",
+      data: buildLineString([]),
+      lineMetrics: id === "currentRoute",
     });
   }
+  const dashedStyle = { color: "input-border", width: 3, "line-dasharray": [1, 2] };
+  map.addLayer(buildLineLayer("upcoming-leg", "upcomingRoute", dashedStyle));
+  map.addLayer(buildLineLayer("casing", "currentRoute", { color: "surface", width: 9 }));
+  map.addLayer(buildLineLayer("current-leg", "currentRoute", { color: "orange", width: 5 }));
 }
 
 export function drawRoutes(map, routesBySourceId) {
   for (const id of SOURCE_IDS) map.getSource(id).setData(buildLineString(routesBySourceId[id]));
+}
+
+/** Fades the first `drivenFraction` of the current leg, which is behind the driver. */
+export function fadeDrivenRoute(map, drivenFraction = 0) {
+  const [drivenColor, remainingColor] = ["route-faded", "orange"].map(getThemeColor);
+  const gradient = ["step", ["line-progress"], drivenColor, drivenFraction, remainingColor];
+  map.setPaintProperty("current-leg", "line-gradient", gradient);
 }

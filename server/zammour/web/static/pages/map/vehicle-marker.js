@@ -31,8 +31,8 @@ export function createVehicleMarker(map) {
   }
 
   return {
-    setColour(colour = "orange") {
-      element.dataset.colour = colour;
+    setColor(vehicleColor = "orange") {
+      element.style.color = `var(--color-vehicle-${vehicleColor})`;
     },
 
     /** A `position` of null removes the marker. */

@@ -1,8 +1,9 @@
 {% from "macros.html" import render_icon -%}
+{% from "pages/macros.html" import render_artwork -%}
 
 {% macro render_view_header(heading) -%}
 <div class="row">
-  <button class="button icon-button" data-open-view="methods" aria-label="{{ _('Back') }}">{{ render_icon("arrow-back") }}</button>
+  <button class="button icon-button" data-close-view aria-label="{{ _('Back') }}">{{ render_icon("arrow-back") }}</button>
   <h2>{{ heading }}</h2>
 </div>
 {%- endmacro -%}
@@ -19,7 +20,7 @@
   </div>
   <p id="map-failure" class="secondary" hidden>{{ _("The map can't be shown here. Share your location or search instead.") }}</p>
   <button class="button button-compact button-link" data-decline data-order-state="awaiting_location">{{ _("Decline this delivery") }}</button>
-  <button class="button button-compact button-link" data-open-view="fee" data-order-state="awaiting_acceptance" hidden>{{ _("Keep the same place") }}</button>
+  <button class="button button-compact button-link" data-close-view data-order-state="awaiting_acceptance" hidden>{{ _("Keep the same place") }}</button>
 </section>
 
 <section class="stack" data-views="search" hidden>
@@ -28,8 +29,12 @@
     <span class="field-label">{{ _("Street, landmark or town") }}</span>
     <input id="place-query" class="input" type="search" maxlength="{{ max_query_length }}" autocomplete="off">
   </label>
+  <div id="search-prompt" class="outcome">
+    {{ render_artwork("signpost") }}
+    <p>{{ _("Type a place near you, like a school, a hospital or a square.") }}</p>
+  </div>
   <div id="no-places" class="outcome" role="status" hidden>
-    <span class="dialog-icon tone-brand">{{ render_icon("search") }}</span>
+    {{ render_artwork("magnifier") }}
     <p>{{ _("No places found. Try another spelling, or a landmark nearby.") }}</p>
   </div>
   <ul id="places"></ul>

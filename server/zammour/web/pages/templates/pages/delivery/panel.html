@@ -41,15 +41,15 @@
     {{ render_driver(order.driver) if order.driver else render_address(order.building_note) }}
     {{ render_payment() }}
   {%- elif order.state == "delivered" %}
-    {{ render_outcome("checkmark-circle", "success", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_time)) }}
+    {{ render_outcome("doorstep", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_time)) }}
     {{ render_payment() }}
   {%- elif order.state == "declined" %}
-    {{ render_outcome("close-circle", "neutral", _("You declined this delivery"), _("There's no fee to pay. If you change your mind, ask the store for a new link.")) }}
+    {{ render_outcome("cancelled-parcel", _("You declined this delivery"), _("There's no fee to pay. If you change your mind, ask the store for a new link.")) }}
   {%- elif order.cancel_reason == "no_driver" %}
-    {{ render_outcome("time", "warning", _("No driver was available"), _("We've told the store. If they send your order again, you'll see it here.")) }}
+    {{ render_outcome("waiting-parcel", _("No driver was available"), _("We've told the store. If they send your order again, you'll see it here.")) }}
   {%- elif order.cancel_reason == "not_delivered" %}
-    {{ render_outcome("alert-circle", "danger", _("We couldn't deliver"), _("The driver is taking your order back. Contact the store to arrange another delivery.")) }}
+    {{ render_outcome("returned-parcel", _("We couldn't deliver"), _("The driver is taking your order back. Contact the store to arrange another delivery.")) }}
   {%- elif order.state == "cancelled" %}
-    {{ render_outcome("close-circle", "danger", _("Delivery cancelled"), _("There's no fee to pay. Contact the store if you still want your order.")) }}
+    {{ render_outcome("cancelled-parcel", _("Delivery cancelled"), _("There's no fee to pay. Contact the store if you still want your order.")) }}
   {%- endif %}
 {% endcall %}

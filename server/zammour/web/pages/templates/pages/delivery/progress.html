@@ -1,11 +1,11 @@
 {% from "pages/macros.html" import render_progress with context -%}
 
 {% if order.state == "searching" and order.needs_attention -%}
-  {{ render_progress(none, _("Finding a driver"), _("It's taking longer than usual. We're still looking.")) }}
+  {{ render_progress(order, _("Finding a driver"), _("It's taking longer than usual. We're still looking.")) }}
 {%- elif order.state == "searching" -%}
-  {{ render_progress(none, _("Finding a driver"), _("We're asking the tuk-tuks near the store.")) }}
+  {{ render_progress(order, _("Finding a driver"), _("We're asking the tuk-tuks near the store.")) }}
 {%- elif order.state == "assigned" -%}
-  {{ render_progress(order.driver_position, _("Driver found"), _("Heading to the store for your order"), extra_seconds=order.trip.duration_seconds) }}
+  {{ render_progress(order, _("Driver found"), _("Heading to the store for your order"), extra_seconds=order.trip.duration_seconds) }}
 {%- else -%}
-  {{ render_progress(order.driver_position, _("Your order is on the way"), _("Keep your phone close. The driver may call.")) }}
+  {{ render_progress(order, _("Your order is on the way"), _("Keep your phone close. The driver may call.")) }}
 {%- endif %}

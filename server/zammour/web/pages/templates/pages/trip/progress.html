@@ -1,21 +1,21 @@
 {% from "pages/macros.html" import render_progress with context -%}
 
 {% if ride.state == "completed" -%}
-  {{ render_progress(none, _("Trip completed"), _("Finished at %(time)s", time=ride.ended_at | format_time)) }}
+  {{ render_progress(ride, _("Trip completed"), _("Finished at %(time)s", time=ride.ended_at | format_time)) }}
 {%- elif ride.state == "cancelled" -%}
-  {{ render_progress(none, _("Trip cancelled"), _("Cancelled at %(time)s", time=ride.ended_at | format_time)) }}
+  {{ render_progress(ride, _("Trip cancelled"), _("Cancelled at %(time)s", time=ride.ended_at | format_time)) }}
 {%- elif ride.state == "expired" -%}
-  {{ render_progress(none, _("Trip cancelled"), _("The driver didn't answer the request.")) }}
+  {{ render_progress(ride, _("Trip cancelled"), _("The driver didn't answer the request.")) }}
 {%- elif ride.rider_left_at -%}
-  {{ render_progress(none, _("The rider has left this tuk-tuk"), _("Its position is no longer shared. Our support team has been told.")) }}
+  {{ render_progress(ride, _("The rider has left this tuk-tuk"), _("Its position is no longer shared. Our support team has been told.")) }}
 {%- elif ride.state == "requested" -%}
-  {{ render_progress(none, _("Waiting for the driver"), _("The tuk-tuk appears once the driver accepts.")) }}
+  {{ render_progress(ride, _("Waiting for the driver"), _("The tuk-tuk appears once the driver accepts.")) }}
 {%- elif ride.state == "accepted" -%}
-  {{ render_progress(ride.driver_position, _("Driver on the way"), _("Heading to the pickup")) }}
+  {{ render_progress(ride, _("Driver on the way"), _("Heading to the pickup")) }}
 {%- elif ride.state == "arriving" -%}
-  {{ render_progress(ride.driver_position, _("Driver at pickup"), _("The trip is about to start."), has_eta=false) }}
+  {{ render_progress(ride, _("Driver at pickup"), _("The trip is about to start."), has_eta=false) }}
 {%- elif ride.dropped_off_at -%}
-  {{ render_progress(ride.driver_position, _("At the destination"), _("Arrived at %(time)s", time=ride.dropped_off_at | format_time), has_eta=false) }}
+  {{ render_progress(ride, _("At the destination"), _("Arrived at %(time)s", time=ride.dropped_off_at | format_time), has_eta=false) }}
 {%- else -%}
-  {{ render_progress(ride.driver_position, _("Trip in progress"), _("Started at %(time)s", time=ride.started_at | format_time)) }}
+  {{ render_progress(ride, _("Trip in progress"), _("Started at %(time)s", time=ride.started_at | format_time)) }}
 {%- endif %}
