@@ -75,8 +75,8 @@ test("a driver cancels an accepted ride after confirming", async ({ api, openApp
   const ride = await requestRide(await api.createUser(), driver);
   await acceptOffer(page, t);
 
-  await tapButton(page, t("driver:cancel.action"));
-  await tapDialogButton(page, t("driver:cancel.action"));
+  await tapButton(page, t("driver:cancel.ride.action"));
+  await tapDialogButton(page, t("driver:cancel.ride.action"));
 
   await expect(findOnlineSwitch(page, t)).toBeChecked();
   expect(await driver.get(`/rides/${ride.id}`)).toMatchObject({ cancelledBy: "driver" });
@@ -85,8 +85,8 @@ test("a driver cancels an accepted ride after confirming", async ({ api, openApp
 test("an order given back before pickup searches again", async ({ api, openApp, t }) => {
   const { owner, order, page } = await openCourierApp({ api, openApp }, "assigned");
 
-  await tapButton(page, t("courier:cancel.action"));
-  await tapDialogButton(page, t("courier:cancel.action"));
+  await tapButton(page, t("driver:cancel.delivery.action"));
+  await tapDialogButton(page, t("driver:cancel.delivery.action"));
 
   await expect(findOnlineSwitch(page, t)).toBeChecked();
   expect(await owner.get(`/deliveries/${order.id}`)).toMatchObject({ state: "searching" });

@@ -132,16 +132,20 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-ride-cancelled");
   });
 
-  test("driver after pickup", async ({ api, openApp, captureScreen, t }) => {
+  test("driver after pickup", async ({ api, openApp, captureScreen, captureWithText, t }) => {
     const { driver } = await createRide(api, "in_progress");
     const page = await openApp(driver, { position: PICKUP });
-    await expect(findText(page, t("driver:ride.toDestination"))).toBeVisible();
-    await captureScreen(page, "driver-ride-to-destination");
+    await captureWithText(page, "driver-ride-to-destination", "driver:ride.toDestination");
 
     await setPosition(page, offsetCoordinate(DESTINATION));
-    await blockRequests(page, "**/dropoff");
+    await setOffline(page, true);
     await arriveAtDestination(page, t);
     await captureScreen(page, "driver-ride-payment-estimate");
+
+    await blockRequests(page, "**/dropoff");
+    await setOffline(page, false);
+    await tapButton(page, t("driver:ride.getFinalFare"));
+    await captureWithText(page, "driver-ride-payment-unknown", "driver:ride.unknownFare.title");
 
     await page.unroute("**/dropoff");
     await tapButton(page, t("driver:ride.getFinalFare"));
@@ -153,12 +157,14 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-home-completion-saved");
 
     await setOffline(page, false);
-    await expect(findText(page, t("driver:status.waiting"))).toBeVisible();
-    await captureScreen(page, "driver-home-online");
+    await captureWithText(page, "driver-home-online", "driver:status.waiting");
   });
 
   test("courier", async ({ api, openApp, captureScreen, t }) => {
-    const { page } = await openOnlineDriverApp({ api, openApp, t }, { position: COURIER_POSITION });
+    const { driver, page } = await openOnlineDriverApp(
+      { api, openApp, t },
+      { position: COURIER_POSITION },
+    );
     const owner = await createStoreOwner(api);
     const cancelledOrder = await createOrder(owner, { state: "searching" });
     await acceptOffer(page, t);
@@ -174,11 +180,11 @@ describeEachLanguage(() => {
     await acceptOffer(page, t);
     await captureScreen(page, "driver-delivery-to-store");
 
-    await tapButton(page, t("courier:cancel.action"));
-    await waitUntilTappable(findButton(page, t("courier:cancel.keep")));
+    await tapButton(page, t("driver:cancel.delivery.action"));
+    await waitUntilTappable(findButton(page, t("driver:cancel.delivery.keep")));
     await captureScreen(page, "driver-delivery-give-back");
 
-    await tapDialogButton(page, t("courier:cancel.keep"));
+    await tapDialogButton(page, t("driver:cancel.delivery.keep"));
     await setPosition(page, STORE_POSITION);
     await confirmPickup(page, t);
     await captureScreen(page, "driver-delivery-to-customer");
@@ -194,5 +200,12 @@ describeEachLanguage(() => {
     await tapButton(page, t("courier:failure.submit"));
     await expect(findButton(page, t("courier:return.done"))).toBeVisible();
     await captureScreen(page, "driver-delivery-return");
+
+    await tapButton(page, t("courier:return.done"));
+    await createOrder(owner, { state: "picked_up", courier: driver, collectAmountLbp: 1_250_000 });
+    await arriveAtDestination(page, t);
+    await completeJob(page, t);
+    await expect(findOnlineSwitch(page, t)).toBeVisible();
+    await captureScreen(page, "driver-home-store-debt");
   });
 });

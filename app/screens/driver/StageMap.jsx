@@ -9,7 +9,7 @@ import { selectIsOnDuty } from "../../store/driver/selectors";
 import { selectOwnHeading } from "../../store/driver/trackingSlice";
 import { trimRoute } from "../../utils/routeProgress";
 import LocationNotice from "./LocationNotice";
-import { buildMapFeatures } from "./stages";
+import { buildMapFeatures } from "./mapFeatures";
 
 /** A MapScreen with the driver's own tuk-tuk and the pins and routes of `stage`. */
 export default function StageMap({ stage, ...screenProps }) {

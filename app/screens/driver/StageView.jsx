@@ -1,25 +1,17 @@
 import { useSelector } from "react-redux";
 import DoubleTapGuard from "../../components/DoubleTapGuard";
 import StageMap from "./StageMap";
-import DeliveryPaymentActions from "./courier/DeliveryPaymentActions";
-import DeliveryPaymentPanel from "./courier/DeliveryPaymentPanel";
-import OrderReturnActions from "./courier/OrderReturnActions";
-import OrderReturnPanel from "./courier/OrderReturnPanel";
-import ToCustomerActions from "./courier/ToCustomerActions";
-import ToCustomerPanel from "./courier/ToCustomerPanel";
-import ToStoreActions from "./courier/ToStoreActions";
-import ToStorePanel from "./courier/ToStorePanel";
-import IdlePanel from "./home/IdlePanel";
-import CancellationPanel from "./job/CancellationPanel";
-import OfferActions from "./offer/OfferActions";
-import OfferPanel from "./offer/OfferPanel";
-import PinEntryPanel from "./ride/PinEntryPanel";
-import RidePaymentActions from "./ride/RidePaymentActions";
-import RidePaymentPanel from "./ride/RidePaymentPanel";
-import ToDestinationActions from "./ride/ToDestinationActions";
-import ToDestinationPanel from "./ride/ToDestinationPanel";
-import ToPickupActions from "./ride/ToPickupActions";
-import ToPickupPanel from "./ride/ToPickupPanel";
+import { DeliveryPaymentActions, DeliveryPaymentPanel } from "./courier/DeliveryPaymentStage";
+import { OrderReturnActions, OrderReturnPanel } from "./courier/OrderReturnStage";
+import { ToCustomerActions, ToCustomerPanel } from "./courier/ToCustomerStage";
+import { ToStoreActions, ToStorePanel } from "./courier/ToStoreStage";
+import { IdlePanel } from "./home/IdleStage";
+import { CancellationActions, CancellationPanel } from "./job/CancellationStage";
+import { OfferActions, OfferPanel } from "./job/OfferStage";
+import { PinEntryPanel } from "./ride/PinEntryStage";
+import { RidePaymentActions, RidePaymentPanel } from "./ride/RidePaymentStage";
+import { ToDestinationActions, ToDestinationPanel } from "./ride/ToDestinationStage";
+import { ToPickupActions, ToPickupPanel } from "./ride/ToPickupStage";
 import { selectStage } from "./stages";
 
 // A Panel scrolls on a small screen, while its Actions stay visible.
@@ -34,7 +26,7 @@ const STAGE_COMPONENTS = {
   toCustomer: { Panel: ToCustomerPanel, Actions: ToCustomerActions },
   deliveryPayment: { Panel: DeliveryPaymentPanel, Actions: DeliveryPaymentActions },
   orderReturn: { Panel: OrderReturnPanel, Actions: OrderReturnActions },
-  cancelled: { Panel: CancellationPanel },
+  cancelled: { Panel: CancellationPanel, Actions: CancellationActions },
 };
 
 /** One map for all of the driver's stages, under a sheet that changes with the stage. */

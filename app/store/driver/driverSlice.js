@@ -10,15 +10,23 @@ const profileReceived = isAnyOf(
   api.endpoints.changeDriverStatus.matchFulfilled,
 );
 
+function addStoreDebt(storeDebts, { store, collectAmountLbp }) {
+  const existingDebt = storeDebts.find((debt) => debt.store.id === store.id);
+  if (existingDebt) existingDebt.amountLbp += collectAmountLbp;
+  else storeDebts.push({ store, amountLbp: collectAmountLbp });
+}
+
 /** The driver's profile, and the steps of a job (a ride or a delivery) that the server lacks. */
 export const driverSlice = createSlice({
   name: "driver",
   initialState: {
     profile: null,
     arrivedJobId: null,
+    sentDropoffRideId: null,
     pendingCompletion: null,
     cancelledJob: null,
     undeliveredOrder: null,
+    storeDebts: [],
   },
   reducers: {
     jobStarted(state) {
@@ -27,12 +35,17 @@ export const driverSlice = createSlice({
     destinationReached(state, { payload: jobId }) {
       state.arrivedJobId = jobId;
     },
+    dropoffSent(state, { payload: rideId }) {
+      state.sentDropoffRideId = rideId;
+    },
     completionStored(state, { payload: job }) {
+      if (state.pendingCompletion?.id === job.id) return;
       state.pendingCompletion = {
         type: job.type,
         id: job.id,
         cashDueLbp: calculateCashDueLbp(job),
       };
+      if (job.collectAmountLbp) addStoreDebt(state.storeDebts, job);
     },
     completionAnswered(state, { payload: jobId }) {
       if (state.pendingCompletion?.id === jobId) state.pendingCompletion = null;
@@ -50,6 +63,9 @@ export const driverSlice = createSlice({
     orderReturned(state) {
       state.undeliveredOrder = null;
     },
+    storeDebtPaid(state, { payload: storeId }) {
+      state.storeDebts = state.storeDebts.filter((debt) => debt.store.id !== storeId);
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -62,28 +78,34 @@ export const driverSlice = createSlice({
   selectors: {
     selectDriverProfile: (driver) => driver.profile,
     selectArrivedJobId: (driver) => driver.arrivedJobId,
+    selectSentDropoffRideId: (driver) => driver.sentDropoffRideId,
     selectPendingCompletion: (driver) => driver.pendingCompletion,
     selectCancelledJob: (driver) => driver.cancelledJob,
     selectUndeliveredOrder: (driver) => driver.undeliveredOrder,
+    selectStoreDebts: (driver) => driver.storeDebts,
   },
 });
 
 export const {
   jobStarted,
   destinationReached,
+  dropoffSent,
   completionStored,
   completionAnswered,
   jobCancelled,
   cancellationSeen,
   deliveryFailed,
   orderReturned,
+  storeDebtPaid,
 } = driverSlice.actions;
 export const {
   selectDriverProfile,
   selectArrivedJobId,
+  selectSentDropoffRideId,
   selectPendingCompletion,
   selectCancelledJob,
   selectUndeliveredOrder,
+  selectStoreDebts,
 } = driverSlice.selectors;
 
 export function refetchDriverState() {

@@ -1,10 +1,9 @@
 import { api } from "../../api/generated/endpoints";
-import { isRetryableError, isTransientError } from "../../utils/errors";
+import { isRetryableError } from "../../utils/errors";
 import { selectLastResponseMinuteMs } from "../core/clockSlice";
 import { selectIsForeground, selectIsSocketConnected } from "../core/connectionSlice";
 import { sendMutation } from "../requests";
 import { getServerTimeMs } from "../serverTime";
-import { destinationReached } from "./driverSlice";
 import { fixesAcknowledged, selectBufferedFixes } from "./fixBufferSlice";
 
 const MAX_FIXES_PER_UPLOAD = 100;
@@ -48,20 +47,5 @@ export function uploadBufferedFixes() {
       dispatch(fixesAcknowledged(batch));
     } while (batch.length === MAX_FIXES_PER_UPLOAD);
     return {};
-  };
-}
-
-/**
- * Has the server fix the fare from the whole trace. Without an answer, the driver goes on to
- * collect the estimate. Resolves to `{ error }`.
- */
-export function requestFinalFare(rideId) {
-  return async (dispatch) => {
-    const upload = await dispatch(uploadBufferedFixes());
-    const { error } = upload.error
-      ? upload
-      : await dispatch(sendMutation(api.endpoints.dropOffRider, { rideId }));
-    if (error && isTransientError(error)) dispatch(destinationReached(rideId));
-    return { error };
   };
 }

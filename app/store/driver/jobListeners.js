@@ -5,7 +5,7 @@ import { homeRouteSelected, selectIsSignedIn, sessionStarted } from "../core/ses
 import { selectCourierDelivery } from "../deliveries/deliveriesSlice";
 import { selectRide } from "../rides/ridesSlice";
 import { deliveryFailed, jobCancelled, jobStarted, refetchDriverState } from "./driverSlice";
-import { selectAssignedJob, selectIsOnDuty } from "./selectors";
+import { selectAssignedJob, selectIsDropoffUnanswered, selectIsOnDuty } from "./selectors";
 
 const JOB_POLLING_INTERVAL_MS = 15_000;
 const CANCELLABLE_STATES = ["accepted", "arriving", "assigned"];
@@ -24,6 +24,11 @@ const jobCommandRejected = isAnyOf(
     "failDelivery",
   ].map((name) => api.endpoints[name].matchRejected),
 );
+
+function selectIsAwaitingEvent(state) {
+  const canBeCancelled = CANCELLABLE_STATES.includes(selectAssignedJob(state)?.state);
+  return canBeCancelled || selectIsDropoffUnanswered(state);
+}
 
 function handleJobEnd({ type, id }, { dispatch, getState }) {
   const job = (type === "ride" ? selectRide : selectCourierDelivery)(getState(), id);
@@ -57,13 +62,13 @@ export function registerJobListeners(startListening) {
     effect: (_action, { dispatch }) => dispatch(refetchDriverState()),
   });
 
-  // Without a socket, nothing else would report a cancellation.
+  // Without a socket, nothing else would report a cancellation or a missed final fare.
   let lastPollAtMs = 0;
   startListening({
     predicate: (action, state) =>
       api.endpoints.uploadDriverLocations.matchFulfilled(action) &&
       !selectIsSocketConnected(state) &&
-      CANCELLABLE_STATES.includes(selectAssignedJob(state)?.state),
+      selectIsAwaitingEvent(state),
     effect: (_action, { dispatch }) => {
       if (Math.abs(Date.now() - lastPollAtMs) < JOB_POLLING_INTERVAL_MS) return;
       lastPollAtMs = Date.now();

@@ -8,6 +8,7 @@ import { createSocketEventAction, socketStatusChanged, syncRequested } from "../
 import { showToast } from "../../utils/toast";
 import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
 import { completionStored, selectCancelledJob, selectPendingCompletion } from "./driverSlice";
+import { requestFinalFare } from "./finalFare";
 import { selectBufferedFixes } from "./fixBufferSlice";
 import { selectCurrentJob } from "./selectors";
 
@@ -98,6 +99,19 @@ describe("a ride's completion", () => {
     await waitForCompletionAnswer();
     expect(respond).toHaveBeenCalledTimes(1);
   });
+});
+
+test("the fare of a lost drop-off response is fetched without a socket", async () => {
+  harness.server.setRefusal("POST /rides/ride-1/dropoff", 504, "service_unavailable");
+  await harness.start({ ride: buildDriverRide("in_progress") });
+  harness.dispatch(socketStatusChanged(false));
+  await harness.dispatch(requestFinalFare("ride-1"));
+  const ride = buildDriverRide("dropped_off", { finalFareLbp: 245_000 });
+  harness.server.setResponse("GET /driver/state", buildDriverState({ ride }));
+
+  await harness.services.locationTracker.reportFixes(buildTrackerFixes(1));
+
+  await waitFor(() => expect(harness.select(selectCurrentJob).finalFareLbp).toBe(245_000));
 });
 
 test("a delivery's completion is sent to the delivery's route", async () => {

@@ -4,7 +4,11 @@ import { selectLocationPermission } from "../core/locationSlice";
 import { selectHasRole } from "../core/sessionSlice";
 import { selectCurrentDelivery } from "../deliveries/deliveriesSlice";
 import { selectActiveRide } from "../rides/ridesSlice";
-import { selectDriverProfile, selectPendingCompletion } from "./driverSlice";
+import {
+  selectDriverProfile,
+  selectPendingCompletion,
+  selectSentDropoffRideId,
+} from "./driverSlice";
 
 /** The ride or delivery that the server last reported as the driver's, with its `type`. */
 export const selectAssignedJob = createSelector(
@@ -25,6 +29,12 @@ export function selectCurrentJob(state) {
 export function selectMeteredRideId(state) {
   const job = selectCurrentJob(state);
   return job?.state === "in_progress" && job.finalFareLbp === null ? job.id : null;
+}
+
+/** Tells whether the server may have fixed a final fare that this phone has not received. */
+export function selectIsDropoffUnanswered(state) {
+  const rideId = selectMeteredRideId(state);
+  return rideId !== null && rideId === selectSentDropoffRideId(state);
 }
 
 /** Tells whether the driver is online or on a job. */

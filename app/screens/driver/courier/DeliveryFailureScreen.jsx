@@ -1,5 +1,6 @@
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import { useFailDeliveryMutation } from "../../../api/generated/endpoints";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/Button";
@@ -8,13 +9,15 @@ import FormField from "../../../components/FormField";
 import RadioGroup from "../../../components/RadioGroup";
 import Screen from "../../../components/Screen";
 import Text from "../../../components/Text";
+import { useAutoClose } from "../../../hooks/useAutoClose";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { selectCurrentJob } from "../../../store/driver/selectors";
 import { buildFieldRules } from "../../../utils/validation";
 
 const REASONS = ["customer_unreachable", "customer_refused", "wrong_address", "other"];
 
-export default function DeliveryFailureScreen({ navigation, route }) {
+export default function DeliveryFailureScreen({ route }) {
   const { deliveryId } = route.params;
   const { t } = useTranslation("courier");
   const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: "", note: "" } });
@@ -24,10 +27,11 @@ export default function DeliveryFailureScreen({ navigation, route }) {
     rules: { required: t("failure.reasonRequired") },
   });
   const { value: reason, onChange: selectReason } = field;
-  const failDelivery = useCommand(useFailDeliveryMutation(), {
-    onSuccess: () => navigation.popTo("Menu", { screen: "DriverHome" }),
-  });
-  useDiscardConfirmation(Boolean(formState.dirtyFields.note));
+  const failDelivery = useCommand(useFailDeliveryMutation());
+  // An event also ends the delivery: after a lost response, or when a reviewer closes it.
+  const hasEnded = useSelector(selectCurrentJob)?.id !== deliveryId;
+  useDiscardConfirmation(!hasEnded && Boolean(formState.dirtyFields.note));
+  useAutoClose(hasEnded);
 
   return (
     <Screen

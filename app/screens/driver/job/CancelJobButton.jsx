@@ -1,21 +1,37 @@
+import { useTranslation } from "react-i18next";
+import {
+  useCancelBookedRideMutation,
+  useDeclineDeliveryMutation,
+} from "../../../api/generated/endpoints";
 import Button from "../../../components/Button";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { showToast } from "../../../utils/toast";
 
-/** Sends `mutation` with `args` once the driver has confirmed `dialog`. */
-export default function CancelJobButton({ mutation, args, dialog, successMessage }) {
-  const cancelJob = useDestructiveCommand(mutation, {
-    dialog: { icon: "close-circle", ...dialog },
-    onSuccess: () => showToast("info", successMessage),
+/** Cancels a ride before the PIN, or returns a delivery to the search before the pickup. */
+export default function CancelJobButton({ job: { type, id } }) {
+  const { t } = useTranslation("driver");
+  const isRide = type === "ride";
+  const cancelRideMutation = useCancelBookedRideMutation();
+  const declineDeliveryMutation = useDeclineDeliveryMutation();
+  const title = t(`cancel.${type}.action`);
+  const cancelJob = useDestructiveCommand(isRide ? cancelRideMutation : declineDeliveryMutation, {
+    dialog: {
+      icon: "close-circle",
+      title: t(`cancel.${type}.title`),
+      message: t(`cancel.${type}.message`),
+      confirmLabel: title,
+      cancelLabel: t(`cancel.${type}.keep`),
+    },
+    onSuccess: () => showToast("info", t(`cancel.${type}.done`)),
   });
 
   return (
     <Button
-      title={dialog.confirmLabel}
+      title={title}
       variant="dangerLink"
       isCompact
       isLoading={cancelJob.isPending}
-      onPress={() => cancelJob.send(args)}
+      onPress={() => cancelJob.send(isRide ? { rideId: id } : { deliveryId: id })}
     />
   );
 }

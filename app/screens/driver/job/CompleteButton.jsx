@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/Button";
 import { playHaptic } from "../../../services/haptics";
 import { completionStored } from "../../../store/driver/driverSlice";
+import { selectIsDropoffUnanswered } from "../../../store/driver/selectors";
 import { formatCurrency } from "../../../utils/format";
 import { calculateCashDueLbp } from "../../../utils/jobs";
 import { showToast } from "../../../utils/toast";
@@ -11,12 +12,16 @@ import { showToast } from "../../../utils/toast";
 export default function CompleteButton({ job, isDisabled }) {
   const { t } = useTranslation("driver");
   const dispatch = useDispatch();
+  const isAmountUnknown = useSelector(selectIsDropoffUnanswered);
 
   function completeJob() {
     const amount = formatCurrency(calculateCashDueLbp(job));
     dispatch(completionStored(job));
     playHaptic("success");
-    showToast("success", t("completion.collected", { amount }));
+    showToast(
+      "success",
+      t(isAmountUnknown ? "completion.done" : "completion.collected", { amount }),
+    );
   }
 
   return <Button title={t("job.complete")} isDisabled={isDisabled} onPress={completeJob} />;

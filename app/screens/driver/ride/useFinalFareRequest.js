@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
-import { requestFinalFare } from "../../../store/driver/fixUploads";
+import { requestFinalFare } from "../../../store/driver/finalFare";
 
 /** `send` uploads the buffered fixes, reports the drop-off and resolves to `{ error }`. */
 export function useFinalFareRequest(rideId) {

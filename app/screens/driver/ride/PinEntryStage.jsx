@@ -3,12 +3,14 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import Column from "../../../components/Column";
 import Divider from "../../../components/Divider";
 import { getLocalizedText } from "../../../utils/format";
-import CancelRideButton from "./CancelRideButton";
+import { getRideEndpoints } from "../../../utils/rides";
+import ArrivalLinks from "../job/ArrivalLinks";
+import CancelJobButton from "../job/CancelJobButton";
 import PinForm from "./PinForm";
 import RiderRow from "./RiderRow";
 
 /** Above the keyboard of a small phone there is room only for the form. */
-export default function PinEntryPanel({ job: ride }) {
+export function PinEntryPanel({ job: ride }) {
   const { t } = useTranslation("driver");
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const place = getLocalizedText(ride.destinationName);
@@ -22,7 +24,11 @@ export default function PinEntryPanel({ job: ride }) {
       )}
       <Column gap="tiny">
         <PinForm ride={ride} />
-        {!isKeyboardVisible && <CancelRideButton ride={ride} />}
+        {!isKeyboardVisible && (
+          <ArrivalLinks coordinate={getRideEndpoints(ride).pickup}>
+            <CancelJobButton job={ride} />
+          </ArrivalLinks>
+        )}
       </Column>
     </>
   );

@@ -4,17 +4,23 @@ import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../../api/g
 import Banner from "../../../components/Banner";
 import QueryContent from "../../../components/QueryContent";
 import Skeleton from "../../../components/Skeleton";
-import { selectDriverProfile, selectPendingCompletion } from "../../../store/driver/driverSlice";
+import {
+  selectDriverProfile,
+  selectPendingCompletion,
+  selectStoreDebts,
+} from "../../../store/driver/driverSlice";
 import EarningsSummary from "./EarningsSummary";
 import StatusControl from "./StatusControl";
+import StoreDebtRow from "./StoreDebtRow";
 
 // DriverObserver keeps both results current.
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
-export default function IdlePanel() {
+export function IdlePanel() {
   const { t } = useTranslation("driver");
   const profile = useSelector(selectDriverProfile);
   const pendingCompletion = useSelector(selectPendingCompletion);
+  const storeDebts = useSelector(selectStoreDebts);
   const stateQuery = useGetDriverStateQuery(undefined, QUERY_OPTIONS);
   const earningsQuery = useGetTodayEarningsQuery(undefined, QUERY_OPTIONS);
 
@@ -34,6 +40,9 @@ export default function IdlePanel() {
       ) : (
         <StatusControl />
       )}
+      {storeDebts.map((debt) => (
+        <StoreDebtRow key={debt.store.id} debt={debt} />
+      ))}
       <QueryContent
         query={earningsQuery}
         skeleton={<Skeleton rowCount={3} rowHeight={52} />}

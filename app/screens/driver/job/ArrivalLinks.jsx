@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import Button from "../../../components/Button";
+import Row from "../../../components/Row";
+import { useServices } from "../../../hooks/useServices";
+import { selectOwnPosition } from "../../../store/core/locationSlice";
+import { calculateDistanceMeters } from "../../../utils/distance";
+
+const ARRIVAL_RADIUS_METERS = 100;
+
+function selectIsNear(state, coordinate) {
+  const position = selectOwnPosition(state);
+  return Boolean(position) && calculateDistanceMeters(position, coordinate) < ARRIVAL_RADIUS_METERS;
+}
+
+/**
+ * The link buttons of a stage that follows Arrived. Arrived cannot be undone, so Navigate precedes
+ * `children` until the phone is near `coordinate`.
+ */
+export default function ArrivalLinks({ coordinate, children }) {
+  const { t } = useTranslation("driver");
+  const { links } = useServices();
+  const isNear = useSelector((state) => selectIsNear(state, coordinate));
+  return (
+    <Row justify="space-evenly" style={styles.row}>
+      {!isNear && (
+        <Button
+          title={t("job.navigate")}
+          icon="navigate"
+          variant="link"
+          isCompact
+          onPress={() => links.openDirections(coordinate)}
+        />
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: "wrap", gap: 0 },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import Button from "../../../components/Button";
+import EmptyState from "../../../components/EmptyState";
+import UTurnIllustration from "../../../components/art/UTurnIllustration";
+import { cancellationSeen } from "../../../store/driver/driverSlice";
+import { describeCancellation } from "../../../utils/jobs";
+
+export function CancellationPanel({ job }) {
+  const { t } = useTranslation("driver");
+  return (
+    <EmptyState
+      illustration={<UTurnIllustration vehicleColor={job.driver?.vehicleColour} />}
+      title={describeCancellation(job)}
+      message={t("cancellation.message")}
+    />
+  );
+}
+
+export function CancellationActions() {
+  const { t } = useTranslation("driver");
+  const dispatch = useDispatch();
+  return <Button title={t("cancellation.dismiss")} onPress={() => dispatch(cancellationSeen())} />;
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import Button from "../../../components/Button";
+import { selectIsOnline } from "../../../store/core/connectionSlice";
+import { selectIsDropoffUnanswered } from "../../../store/driver/selectors";
+import { formatKilometers, getLocalizedText } from "../../../utils/format";
+import { getRideEndpoints } from "../../../utils/rides";
+import { showErrorToast } from "../../../utils/toast";
+import ArrivalLinks from "../job/ArrivalLinks";
+import CashDueCard from "../job/CashDueCard";
+import CompleteButton from "../job/CompleteButton";
+import RiderRow from "./RiderRow";
+import UnknownFareCard from "./UnknownFareCard";
+import { useFinalFareRequest } from "./useFinalFareRequest";
+
+export function RidePaymentPanel({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const isDropoffUnanswered = useSelector(selectIsDropoffUnanswered);
+  const details = t(`ride.fareBasis.${ride.distanceSource ?? "noConnection"}`, {
+    distance: formatKilometers(ride.distanceKm),
+  });
+  return (
+    <>
+      <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
+      {isDropoffUnanswered ? (
+        <UnknownFareCard ride={ride} />
+      ) : (
+        <CashDueCard job={ride} details={details} />
+      )}
+    </>
+  );
+}
+
+export function RidePaymentActions({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const isOnline = useSelector(selectIsOnline);
+  const fareRequest = useFinalFareRequest(ride.id);
+
+  // The retry is never automatic, because the rider may already have paid the estimate.
+  async function retryFareRequest() {
+    const { error } = await fareRequest.send();
+    if (error) showErrorToast(error);
+  }
+
+  return (
+    <>
+      <CompleteButton job={ride} isDisabled={fareRequest.isPending} />
+      <ArrivalLinks coordinate={getRideEndpoints(ride).destination}>
+        {isOnline && ride.finalFareLbp === null && (
+          <Button
+            title={t("ride.getFinalFare")}
+            icon="refresh"
+            variant="link"
+            isCompact
+            isLoading={fareRequest.isPending}
+            onPress={retryFareRequest}
+          />
+        )}
+      </ArrivalLinks>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { buildBranch, buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
+import { completionStored, driverSlice, storeDebtPaid } from "./driverSlice";
+
+const OTHER_BRANCH = buildBranch({ id: "store-2" });
+
+function buildCompletion(overrides) {
+  const fields = { state: "picked_up", collectAmountLbp: 600_000, ...overrides };
+  return completionStored({ ...buildCourierDelivery(fields), type: "delivery" });
+}
+
+function listDebtAmounts(actions) {
+  const { storeDebts } = actions.reduce(driverSlice.reducer, driverSlice.getInitialState());
+  return storeDebts.map(({ amountLbp }) => amountLbp);
+}
+
+describe("the debt to a store", () => {
+  test("sums the goods of its orders", () => {
+    const actions = [buildCompletion(), buildCompletion({ id: "delivery-2" })];
+
+    expect(listDebtAmounts(actions)).toEqual([1_200_000]);
+  });
+
+  test("counts a repeated completion once", () => {
+    expect(listDebtAmounts([buildCompletion(), buildCompletion()])).toEqual([600_000]);
+  });
+
+  test("is not created by a prepaid order", () => {
+    expect(listDebtAmounts([buildCompletion({ collectAmountLbp: null })])).toEqual([]);
+  });
+
+  test("remains when another store is paid", () => {
+    const actions = [
+      buildCompletion(),
+      buildCompletion({ id: "delivery-2", store: OTHER_BRANCH, collectAmountLbp: 90_000 }),
+      storeDebtPaid(OTHER_BRANCH.id),
+    ];
+
+    expect(listDebtAmounts(actions)).toEqual([600_000]);
+  });
+});
