@@ -157,6 +157,9 @@ describeEachLanguage(() => {
     await api.advanceClock(24 * HOUR_SECONDS);
     await page.reload();
     await captureScreen(page, "link-expired");
+
+    await page.goto(`${api.url}/dev/outage-page`);
+    await captureScreen(page, "link-outage");
   });
 
   test("shared trip page", async ({ api, openPage, captureScreen }) => {

@@ -1,3 +1,4 @@
+import json
 import re
 
 import pytest
@@ -5,7 +6,7 @@ from redis import RedisError
 
 from dev.factories.accounts import create_user
 from dev.factories.drivers import create_online_driver
-from dev.factories.rides import HAMRA, create_ride
+from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import post_as_driver
@@ -61,6 +62,15 @@ def test_page_omits_pin_and_phone_numbers():
 
     private_values = [ride.pin, ride.rider.phone[-6:], ride.driver_phone[-6:]]
     assert [value for value in private_values if value in page_text] == []
+
+
+@pytest.mark.parametrize(("coordinate", "expected_fraction"), [(HAMRA, 0), (ACHRAFIEH, 1)])
+def test_position_states_driven_fraction_of_route(coordinate, expected_fraction):
+    create_shared_ride(driver=create_online_driver(coordinate))
+
+    position = json.loads(re.search("data-position='(.*?)'", get_page().text)[1])
+
+    assert position["drivenFraction"] == expected_fraction
 
 
 def test_stale_position_shows_its_age():

@@ -40,7 +40,7 @@
 
 .map-area {
   position: relative;
-  flex: 1 0 min(160px, 25vh);
+  flex: 1 0 min(200px, 27vh);
   overflow: hidden;
   background: linear-gradient(var(--color-surface), var(--color-selected));
 }

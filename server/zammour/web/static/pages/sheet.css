@@ -65,6 +65,9 @@ h2,
   inset-block-end: 0;
   background: var(--color-surface);
   box-shadow: 0 var(--gap) 0 var(--gutter) var(--color-surface);
+
+  /* Accept appears where Deliver here was, and must not receive the second tap of a double tap. */
+  animation: ignore-taps 0.6s;
 }
 
 /* Its children are laid out by the sheet, so that they can fill it or stick to its bottom. */
@@ -123,7 +126,7 @@ ul[aria-busy]::before {
   cursor: pointer;
 }
 
-.place:is(:hover, :active) {
+.place:active {
   background: var(--color-panel);
 }
 
@@ -137,6 +140,29 @@ ul[aria-busy]::before {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+/* A short screen needs the height for the map and the note. */
+@media (max-height: 700px) {
+  .store-heading {
+    margin-block-end: -4px;
+  }
+
+  .store-heading .icon-tile {
+    display: none;
+  }
+
+  .store-heading h1 {
+    display: block;
+    font-size: var(--font-size-body);
+  }
+}
+
+@keyframes ignore-taps {
+  from,
+  to {
+    pointer-events: none;
+  }
 }
 
 @keyframes spin {

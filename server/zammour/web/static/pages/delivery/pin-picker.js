@@ -2,6 +2,8 @@ import { callApi } from "../requests.js";
 import { API_PATH, sendCommand } from "./commands.js";
 import { addViewListener, getView, openView } from "./views.js";
 
+const MIN_DISTANCE_METERS = 5;
+
 const openButton = document.getElementById("open-pin");
 const confirmButton = document.getElementById("confirm-pin");
 const address = document.getElementById("pin-address");
@@ -10,8 +12,13 @@ let latestRequestId = 0;
 
 async function describeCenter() {
   const requestId = ++latestRequestId;
-  address.textContent = address.dataset.unnamed;
-  confirmButton.disabled = false;
+  // The picker opens on the store, which is never where the customer wants the order.
+  const isOnStore =
+    liveMap.measureDistanceFromCenter(liveMap.getPinCoordinates()[0]) < MIN_DISTANCE_METERS;
+  address.textContent = isOnStore ? address.dataset.unmoved : address.dataset.unnamed;
+  confirmButton.disabled = isOnStore;
+  if (isOnStore) return;
+
   const place = await callApi(`${API_PATH}/places/reverse`, { query: liveMap.getCenter() });
   if (requestId !== latestRequestId || place.error) return;
   address.textContent = place.isCovered ? place.name : address.dataset.outside;
@@ -37,7 +44,7 @@ export function setUpPinPicker(loadedMap) {
 
   openButton.disabled = false;
   openButton.removeAttribute("aria-busy");
-  openButton.addEventListener("click", () => openPicker(liveMap.getLastPinCoordinate()));
+  openButton.addEventListener("click", () => openPicker(liveMap.getPinCoordinates().at(-1)));
   confirmButton.addEventListener("click", () =>
     sendCommand("location", liveMap.getCenter(), confirmButton),
   );

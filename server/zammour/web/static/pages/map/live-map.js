@@ -102,7 +102,8 @@ export async function createLiveMap({ apiPath, buildMapContent }) {
     setFollowing,
     contains: (coordinate) => map.getMaxBounds().contains(coordinate),
     getCenter: () => ({ ...map.getCenter() }),
-    getLastPinCoordinate: () => content.pins.at(-1).coordinate,
+    getPinCoordinates: () => content.pins.map(({ coordinate }) => coordinate),
+    measureDistanceFromCenter: (coordinate) => map.getCenter().distanceTo(coordinate),
     zoomTo: (center) => map.jumpTo({ center, zoom: STREET_ZOOM }),
     addMoveListener: (listener) => map.on("moveend", listener),
   };

@@ -27,7 +27,7 @@
   {{ render_view_header(_("Search for a place")) }}
   <label class="field">
     <span class="field-label">{{ _("Street, landmark or town") }}</span>
-    <input id="place-query" class="input" type="search" maxlength="{{ max_query_length }}" autocomplete="off">
+    <input id="place-query" class="input" type="search" enterkeyhint="search" maxlength="{{ max_query_length }}" autocomplete="off">
   </label>
   <div id="search-prompt" class="outcome">
     {{ render_artwork("signpost") }}
@@ -52,7 +52,8 @@
   {{ render_view_header(_("Move the map to your door")) }}
   <p class="card row address" role="status">
     {{- render_icon("location") -}}
-    <strong id="pin-address" data-unnamed="{{ _('The place under the pin') }}" data-outside="{{ _('Outside service area') }}"></strong>
+    <strong id="pin-address" data-unnamed="{{ _('The place under the pin') }}" data-unmoved="{{ _('The pin is still on the store') }}"
+      data-outside="{{ _('Outside service area') }}"></strong>
   </p>
   <button id="confirm-pin" class="button button-primary">{{ _("Deliver here") }}</button>
 </section>

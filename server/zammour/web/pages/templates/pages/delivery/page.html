@@ -14,7 +14,7 @@
 {% endblock %}
 
 {% block sheet %}
-  <div class="row" data-views="methods fee status">
+  <div class="row store-heading" data-views="methods fee status">
     <span class="icon-tile tone-brand">{{ render_icon("storefront") }}</span>
     <h1 class="row-text heading">
       <span class="secondary">{{ _("Your order from") }}</span>
