@@ -21,6 +21,24 @@ const CUSTOMER_NAMES = {
   ar: ["سامي ضاهر", "ماري تيريز أبو جودة الخوري", "لينا عبود", "Walid Itani", "هبة منصور"],
 };
 const PACKAGE_NOTES = { en: "2 manakish and a bag of kaak", ar: "منقوشتان وكيس كعك" };
+const DAY_SECONDS = 24 * 3600;
+const FAILURE_STATUSES = ["declined", "store_cancelled", "no_driver", "link_expired"];
+const ERASED_CUSTOMER = {
+  customerName: "",
+  customerPhone: "",
+  note: "",
+  dropLat: null,
+  destinationName: null,
+  route: [],
+};
+
+/** Replaces `fields` in the JSON responses of `pattern`. */
+function overrideResponse(page, pattern, fields) {
+  return page.route(pattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
 
 describeEachLanguage(() => {
   test("one order from form to delivery", async ({
@@ -42,9 +60,7 @@ describeEachLanguage(() => {
     await selectTab(page, t("store:list.finished.tab"));
     await captureWithText(page, "store-finished-empty", "store:list.finished.emptyTitle");
 
-    await page.route("**/stores", async (route) =>
-      route.fulfill({ response: await route.fetch(), json: { items: [] } }),
-    );
+    await overrideResponse(page, "**/stores", { items: [] });
     await tapButton(page, t("store:form.title"));
     await captureWithText(page, "store-form-no-branch", "store:noBranch.title");
     await tapButton(page, t("actions.back"));
@@ -65,6 +81,8 @@ describeEachLanguage(() => {
     await captureWithText(page, "store-detail-link", "store:link.title");
 
     const [order] = (await owner.get("/deliveries/active")).items;
+    await api.advanceClock(301);
+    await captureWithText(page, "store-detail-no-answer", "store:warning.noAnswerAdvice");
     await advanceOrder(owner, order, "awaiting_acceptance");
     await captureWithText(page, "store-detail-fee", "store:statuses.awaiting_acceptance.title");
     await advanceOrder(owner, order, "searching");
@@ -85,17 +103,40 @@ describeEachLanguage(() => {
       await findText(page, t(`store:statuses.${state}.title`)).scrollIntoViewIfNeeded();
       await captureScreen(page, `store-detail-${state.replace("_", "-")}`);
     }
+  });
 
-    await expect(page.getByRole("alert")).toBeHidden();
-    for (const [state, status, customerName] of [
-      ["declined", "declined", CUSTOMER_NAMES[language][0]],
-      ["cancelled", "store_cancelled", CUSTOMER_NAMES[language][2]],
-    ]) {
+  test("finished orders", async ({
+    api,
+    openApp,
+    captureWithText,
+    captureLoadStates,
+    t,
+    language,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const names = CUSTOMER_NAMES[language];
+    const orders = [];
+    for (const state of ["declined", "declined", "cancelled", "searching", "awaiting_location"]) {
+      const fields = { customerName: names[orders.length], note: PACKAGE_NOTES[language] };
+      orders.push(await createOrder(owner, { state, ...fields }));
+    }
+    await api.advanceClock(DAY_SECONDS);
+    await expect.poll(() => owner.get("/deliveries/active")).toMatchObject({ items: [] });
+    const page = await openApp(owner);
+    await selectTab(page, t("store:list.finished.tab"));
+
+    const erasedOrderPattern = `**/deliveries/${orders[0].id}`;
+    await overrideResponse(page.context(), erasedOrderPattern, ERASED_CUSTOMER);
+    await blockRequests(page, erasedOrderPattern);
+    await findText(page, names[0]).click();
+    await captureLoadStates(page, "store-detail", erasedOrderPattern);
+    await captureWithText(page, "store-detail-erased", "store:erasedCustomer.reason");
+
+    for (const [index, status] of FAILURE_STATUSES.entries()) {
       await tapButton(page, t("actions.back"));
-      const nextOrder = await createOrder(owner, { customerName, note: PACKAGE_NOTES[language] });
-      await findText(page, customerName).click();
-      await advanceOrder(owner, nextOrder, state);
-      await captureWithText(page, `store-detail-${state}`, `store:statuses.${status}.title`);
+      await findText(page, names[index + 1]).click();
+      const name = `store-detail-${status.replace("_", "-")}`;
+      await captureWithText(page, name, `store:statuses.${status}.title`);
     }
   });
 

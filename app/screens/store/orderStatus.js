@@ -1,6 +1,4 @@
 import { i18n } from "../../locales/i18n";
-import { formatDayAndTime } from "../../utils/dates";
-import { getDropCoordinate } from "../../utils/deliveries";
 
 /** The states of an open order, in sequence. */
 export const OPEN_STATES = [
@@ -39,20 +37,4 @@ export function describeOrderStatus(order) {
     message: i18n.t(`store:statuses.${status}.message`),
     tone: order.needsAttention ? "warning" : STATE_TONES[order.state],
   };
-}
-
-export function formatOrderAge({ createdAt, endedAt }, nowMs) {
-  const minutes = Math.floor((nowMs - Date.parse(createdAt)) / 60_000);
-  if (endedAt || minutes >= 60) return formatDayAndTime(createdAt, nowMs);
-  return minutes < 1 ? i18n.t("store:list.justNow") : i18n.t("store:list.age", { count: minutes });
-}
-
-/** Returns the coordinates that a map of `orders` frames. */
-export function getMapFocus(orders) {
-  return orders.flatMap((order) => [
-    order.store,
-    getDropCoordinate(order),
-    order.driverPosition,
-    ...order.route,
-  ]);
 }

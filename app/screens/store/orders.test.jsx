@@ -59,6 +59,18 @@ test("Copy puts the link on the clipboard", async () => {
   expect(setStringAsync).toHaveBeenCalledWith(order.linkUrl);
 });
 
+test.each([
+  ["Call the customer", "+96170123456"],
+  ["Call the driver", "+96171222333"],
+])("%s dials %s", async (label, expectedPhone) => {
+  await startWithOrders(buildStoreOrder({ state: "picked_up" }));
+  fireEvent.press(screen.getByText("Nour Hamdan"));
+
+  fireEvent.press(await screen.findByLabelText(label));
+
+  expect(harness.services.links.openDialer).toHaveBeenCalledWith(expectedPhone);
+});
+
 test("open orders are shown after a restart without a connection", async () => {
   await startWithOrders(buildStoreOrder({ state: "searching" }));
   await harness.setOnline(false);

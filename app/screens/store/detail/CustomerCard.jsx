@@ -21,7 +21,7 @@ export default function CustomerCard({ order }) {
         />
       )}
       <Divider />
-      <IconParagraph icon="storefront" tone="neutral" title={t("branch")} text={order.store.name} />
+      <IconParagraph icon="storefront" tone="neutral" title={order.store.name} text={t("branch")} />
       {order.destinationName && (
         <IconParagraph
           icon="location"
@@ -34,8 +34,8 @@ export default function CustomerCard({ order }) {
         <IconParagraph
           icon="cube"
           tone="neutral"
-          title={t("detail.package")}
-          text={isolateText(order.note)}
+          title={isolateText(order.note)}
+          text={t("detail.package")}
         />
       )}
     </Card>

@@ -2,9 +2,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import RadioGroup from "../../../components/RadioGroup";
 
-export default function BranchField({ control, branches }) {
+export default function BranchField({ control, name, branches }) {
   const { t } = useTranslation("store");
-  const { field } = useController({ control, name: "storeId" });
+  const { field } = useController({ control, name });
   const { value, onChange } = field;
   const options = branches.map(({ id, name }) => ({ value: id, title: name }));
 

@@ -72,18 +72,15 @@ export default function OrderForm({ branches }) {
         hint={t("form.phoneHint")}
         autoComplete="off"
       />
-      <BranchField control={control} branches={branches} />
+      <AmountField control={control} name="amountText" />
+      <BranchField control={control} name="storeId" branches={branches} />
       <FormField
         control={control}
         name="note"
         rules={buildFieldRules(RULES.note)}
         label={t("form.noteLabel")}
         placeholder={t("form.notePlaceholder")}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("amountText")}
       />
-      <AmountField control={control} name="amountText" />
     </Screen>
   );
 }

@@ -10,17 +10,24 @@ import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { formatDayAndTime } from "../../../utils/dates";
 import { hasActiveCourier } from "../../../utils/deliveries";
 import { formatCurrency } from "../../../utils/format";
-import { describeOrderStatus, formatOrderAge } from "../orderStatus";
+import { describeOrderStatus } from "../orderStatus";
 import CourierRow from "./CourierRow";
 import OrderCardActions from "./OrderCardActions";
+
+function formatOrderAge(t, { createdAt, endedAt }, nowMs) {
+  const minutes = Math.floor((nowMs - Date.parse(createdAt)) / 60_000);
+  if (endedAt || minutes >= 60) return formatDayAndTime(createdAt, nowMs);
+  return minutes < 1 ? t("list.justNow") : t("list.age", { count: minutes });
+}
 
 function OrderCard({ order, nowMs }) {
   const { t } = useTranslation("store");
   const navigation = useNavigation();
   const { badge, tone } = describeOrderStatus(order);
-  const age = formatOrderAge(order, nowMs);
+  const age = formatOrderAge(t, order, nowMs);
 
   return (
     <Card testID="order-card" style={[styles.card, order.needsAttention && styles.delayed]}>

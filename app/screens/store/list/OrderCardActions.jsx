@@ -38,7 +38,11 @@ export default function OrderCardActions({ order }) {
   return (
     <Row justify="space-between" style={styles.row}>
       {isUnanswered && (
-        <ShareLinkButton order={order} title={t("link.sendAgain")} {...linkButtonProps} />
+        <ShareLinkButton
+          order={order}
+          title={t(order.needsAttention ? "link.sendAgain" : "link.send")}
+          {...linkButtonProps}
+        />
       )}
       {order.needsAttention && (
         <Row gap="tiny" style={styles.warning}>

@@ -12,9 +12,9 @@ import {
   selectStoreOrder,
 } from "../../../store/deliveries/deliveriesSlice";
 import OrderCard from "../list/OrderCard";
-import { getMapFocus } from "../orderStatus";
 import { useOrderPolling } from "../useOrderPolling";
 import OrderMarkers from "./OrderMarkers";
+import { getMapFocus } from "./mapFocus";
 
 /** Shows the order of the route's `deliveryId`, or else every order that has a courier. */
 export default function CourierMapScreen({ route }) {

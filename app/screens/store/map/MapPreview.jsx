@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import IconButton from "../../../components/IconButton";
 import MapCanvas from "../../../components/map/MapCanvas";
 import { RADII, SIZES, SPACING } from "../../../constants/theme";
-import { getMapFocus } from "../orderStatus";
 import OrderMarkers from "./OrderMarkers";
+import { getMapFocus } from "./mapFocus";
 
 export default function MapPreview({ orders, onExpand }) {
   const { t } = useTranslation("store");
