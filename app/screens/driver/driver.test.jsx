@@ -87,6 +87,26 @@ test("the fixed fare replaces the estimate as the amount to collect", async () =
   expect(await screen.findByText("245,000 LBP")).toBeOnTheScreen();
 });
 
+test("another screen of the drawer leads back to the current ride", async () => {
+  await startDriverApp({ ride: buildDriverRide("accepted") });
+  await screen.findByText("Go to the pickup");
+  fireEvent.press(screen.getByLabelText("Open menu"));
+  fireEvent.press(await screen.findByText("Settings"));
+
+  fireEvent.press(await screen.findByText("Back to your ride"));
+
+  expect(await screen.findByText("Go to the pickup")).toBeOnTheScreen();
+});
+
+test("a courier is told when the store cancels", async () => {
+  await startDriverApp({ delivery: buildCourierDelivery() });
+  await screen.findByText("Confirm pickup");
+
+  harness.server.emitEvent("delivery:update", buildCourierDelivery({ state: "cancelled" }));
+
+  expect(await screen.findByText("The store cancelled order 12")).toBeOnTheScreen();
+});
+
 test("a driver who tapped Arrived far from the pickup can still navigate to it", async () => {
   const ride = buildDriverRide("arriving");
   await startDriverApp({ ride });

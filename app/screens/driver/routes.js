@@ -1,3 +1,4 @@
+import ActiveJobBar from "./ActiveJobBar";
 import DriverHomeScreen from "./DriverHomeScreen";
 import DriverJobScreen from "./DriverJobScreen";
 import DriverObserver from "./DriverObserver";
@@ -19,4 +20,4 @@ export const stackRoutes = [
   { name: "DeliveryFailure", component: DeliveryFailureScreen },
 ];
 
-export const observers = [DriverObserver];
+export const observers = [DriverObserver, ActiveJobBar];

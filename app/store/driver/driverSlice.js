@@ -4,6 +4,7 @@ import { api } from "../../api/generated/endpoints";
 import { calculateCashDueLbp } from "../../utils/jobs";
 import { refetchQuery } from "../requests";
 import { pickNewerSnapshot } from "../snapshots";
+import { offerClosed } from "./offersSlice";
 
 const profileReceived = isAnyOf(
   createSocketEventAction("driver:update"),
@@ -69,6 +70,10 @@ export const driverSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      // A notice that reappeared after a declined offer would seem to be about that offer.
+      .addCase(offerClosed, (state, { payload: offer }) => {
+        if (offer.state === "declined") state.cancelledJob = null;
+      })
       .addMatcher(profileReceived, (state, { payload: profile }) => {
         state.profile = pickNewerSnapshot(state.profile, profile);
       })

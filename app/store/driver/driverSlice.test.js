@@ -1,5 +1,6 @@
 import { buildBranch, buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
-import { completionStored, driverSlice, storeDebtPaid } from "./driverSlice";
+import { completionStored, driverSlice, jobCancelled, storeDebtPaid } from "./driverSlice";
+import { offerClosed } from "./offersSlice";
 
 const OTHER_BRANCH = buildBranch({ id: "store-2" });
 
@@ -8,10 +9,29 @@ function buildCompletion(overrides) {
   return completionStored({ ...buildCourierDelivery(fields), type: "delivery" });
 }
 
-function listDebtAmounts(actions) {
-  const { storeDebts } = actions.reduce(driverSlice.reducer, driverSlice.getInitialState());
-  return storeDebts.map(({ amountLbp }) => amountLbp);
+function reduceActions(actions) {
+  return actions.reduce(driverSlice.reducer, driverSlice.getInitialState());
 }
+
+function listDebtAmounts(actions) {
+  return reduceActions(actions).storeDebts.map(({ amountLbp }) => amountLbp);
+}
+
+describe("a cancellation notice", () => {
+  const job = buildCourierDelivery({ state: "cancelled" });
+
+  test("is removed by declining a later offer", () => {
+    const actions = [jobCancelled(job), offerClosed({ id: "offer-2", state: "declined" })];
+
+    expect(reduceActions(actions).cancelledJob).toBeNull();
+  });
+
+  test("outlasts a later offer that expired unseen", () => {
+    const actions = [jobCancelled(job), offerClosed({ id: "offer-2", state: "expired" })];
+
+    expect(reduceActions(actions).cancelledJob).toEqual(job);
+  });
+});
 
 describe("the debt to a store", () => {
   test("sums the goods of its orders", () => {

@@ -33,7 +33,8 @@ export default function StatusControl() {
   const { links } = useServices();
   const status = useSelector(selectStatus);
   const store = useStore();
-  const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(false);
+  // The permission sheet is open while this is `undetermined` or `denied`.
+  const [missingPermission, setMissingPermission] = useState(null);
   const changeStatus = useCommand(useChangeDriverStatusMutation(), {
     onSuccess: playSelectionHaptic,
   });
@@ -51,7 +52,7 @@ export default function StatusControl() {
 
   function goOnline(problem) {
     const needsPermission = problem === "undetermined" || problem === "denied";
-    setIsPermissionSheetOpen(needsPermission);
+    setMissingPermission(needsPermission ? problem : null);
     if (!problem) changeStatus.send({ body: { status: "online" } });
     else if (!needsPermission) offerSettings(problem);
   }
@@ -77,12 +78,12 @@ export default function StatusControl() {
         isLoading={changeStatus.isPending}
         onPress={isOnDuty ? goOffline : checkLocationAndGoOnline}
       />
-      {isPermissionSheetOpen && (
+      {missingPermission && (
         <LocationPermissionSheet
-          title={t("location.undetermined.title")}
-          message={t("location.undetermined.message")}
+          title={t(`location.${missingPermission}.title`)}
+          message={t(`location.${missingPermission}.message`)}
           onGranted={(permission) => goOnline(getLocationProblem(permission))}
-          onClose={() => setIsPermissionSheetOpen(false)}
+          onClose={() => setMissingPermission(null)}
         />
       )}
     </>

@@ -1,0 +1,53 @@
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { useCallback, useContext, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import Icon from "../../components/Icon";
+import ListRow from "../../components/ListRow";
+import { COLORS, SPACING } from "../../constants/theme";
+import { selectOffer } from "../../store/driver/offersSlice";
+import { selectCurrentJob } from "../../store/driver/selectors";
+
+/** Returns the drawer's current screen, even under a stack screen, once the drawer has mounted. */
+function useDrawerRouteName(rootNavigation) {
+  const subscribe = useCallback(
+    (onChange) => rootNavigation.addListener("state", onChange),
+    [rootNavigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const drawerState = rootNavigation.getRootState()?.routes[0].state;
+    return drawerState?.routes[drawerState.index].name;
+  });
+}
+
+/** Leads back to the pending offer or the current job from every other screen of the drawer. */
+export default function ActiveJobBar() {
+  const { t } = useTranslation("driver");
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  const drawerRouteName = useDrawerRouteName(rootNavigation);
+  const { bottom } = useSafeAreaInsets();
+  const offer = useSelector(selectOffer);
+  const job = useSelector(selectCurrentJob);
+  if (!(offer ?? job) || !drawerRouteName || drawerRouteName === "DriverHome") return null;
+
+  return (
+    <ListRow
+      leading={<Icon name="speedometer" color="amber" />}
+      title={t(offer ? `offer.title.${offer.type}` : `job.resume.${job.type}`)}
+      titleColor="textInverse"
+      trailing={<Icon name="chevron-up" color="textInverse" />}
+      onPress={() => rootNavigation.navigate("DriverJob")}
+      style={[styles.bar, { paddingBottom: bottom + SPACING.gap }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gap,
+    backgroundColor: COLORS.surfaceInverse,
+  },
+});
