@@ -1,4 +1,4 @@
-import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { hasActiveCourier, hasFailed, isDeliveryOpen } from "../../utils/deliveries";
@@ -63,15 +63,6 @@ function saveDelivery(state, delivery) {
   }
 }
 
-/** Sorts delayed orders first, then those whose link is unanswered, each group newest first. */
-function compareOpenOrders(first, second) {
-  return (
-    second.needsAttention - first.needsAttention ||
-    (second.state === "awaiting_location") - (first.state === "awaiting_location") ||
-    Date.parse(second.createdAt) - Date.parse(first.createdAt)
-  );
-}
-
 /**
  * Delivery snapshots by viewer role and ID. One user can hold both views of an order.
  * `unhandledEndingIds` lists the failed orders that the store has not sent again or dismissed.
@@ -112,44 +103,6 @@ export const deliveriesSlice = createSlice({
         delete state.driver[deliveryId];
         dismissEnding(state, deliveryId);
       }),
-  selectors: {
-    selectStoreOrder: (deliveries, deliveryId) => deliveries.store[deliveryId],
-    selectOpenOrders: createSelector(
-      (deliveries) => deliveries.store,
-      (orders) => Object.values(orders).filter(isDeliveryOpen).sort(compareOpenOrders),
-    ),
-    selectUnhandledEndings: createSelector(
-      (deliveries) => deliveries.store,
-      (deliveries) => deliveries.unhandledEndingIds,
-      (orders, ids) => ids.map((id) => orders[id]),
-    ),
-    selectIsEndingUnhandled: (deliveries, deliveryId) =>
-      deliveries.unhandledEndingIds.includes(deliveryId),
-    selectLastBranchId: (deliveries) => deliveries.lastBranchId,
-    selectCourierDelivery: (deliveries, deliveryId) => deliveries.driver[deliveryId],
-    selectActiveCourierDeliveries: createSelector(
-      (deliveries) => deliveries.driver,
-      (snapshots) => Object.values(snapshots).filter(hasActiveCourier),
-    ),
-  },
 });
 
 export const { endingDismissed, snapshotsPruned } = deliveriesSlice.actions;
-export const {
-  selectStoreOrder,
-  selectOpenOrders,
-  selectUnhandledEndings,
-  selectIsEndingUnhandled,
-  selectLastBranchId,
-  selectCourierDelivery,
-  selectActiveCourierDeliveries,
-} = deliveriesSlice.selectors;
-
-export const selectOrdersWithCourier = createSelector(selectOpenOrders, (orders) =>
-  orders.filter(hasActiveCourier),
-);
-
-/** Returns the `assigned` or `picked_up` delivery that the courier accepted last, or null. */
-export function selectCurrentDelivery(state) {
-  return selectActiveCourierDeliveries(state).at(-1) ?? null;
-}

@@ -4,12 +4,14 @@ import {
   deliveriesSlice,
   MAX_FINISHED_AGE_MS,
   MAX_FINISHED_SNAPSHOTS,
+  snapshotsPruned,
+} from "./deliveriesSlice";
+import {
   selectCurrentDelivery,
   selectOpenOrders,
   selectStoreOrder,
   selectUnhandledEndings,
-  snapshotsPruned,
-} from "./deliveriesSlice";
+} from "./selectors";
 
 const deliveryUpdated = createSocketEventAction("delivery:update");
 

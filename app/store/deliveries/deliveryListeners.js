@@ -5,11 +5,8 @@ import { showToast } from "../../utils/toast";
 import { sessionStarted } from "../core/sessionSlice";
 import { refetchQuery } from "../requests";
 import { getServerTimeMs } from "../serverTime";
-import {
-  selectActiveCourierDeliveries,
-  selectOpenOrders,
-  snapshotsPruned,
-} from "./deliveriesSlice";
+import { snapshotsPruned } from "./deliveriesSlice";
+import { selectActiveCourierDeliveries, selectOpenOrders } from "./selectors";
 
 /**
  * Refetches each of `heldDeliveries` that is missing from `listedDeliveries`. It has either ended

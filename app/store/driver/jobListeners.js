@@ -2,7 +2,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { api } from "../../api/generated/endpoints";
 import { selectIsSocketConnected } from "../core/connectionSlice";
 import { homeRouteSelected, selectIsSignedIn, sessionStarted } from "../core/sessionSlice";
-import { selectCourierDelivery } from "../deliveries/deliveriesSlice";
+import { selectCourierDelivery } from "../deliveries/selectors";
 import { selectRide } from "../rides/ridesSlice";
 import { deliveryFailed, jobCancelled, jobStarted, refetchDriverState } from "./driverSlice";
 import { selectAssignedJob, selectIsDropoffUnanswered, selectIsOnDuty } from "./selectors";

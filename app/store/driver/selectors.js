@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { getLocationProblem } from "../../utils/locationPermission";
 import { selectLocationPermission } from "../core/locationSlice";
 import { selectHasRole } from "../core/sessionSlice";
-import { selectCurrentDelivery } from "../deliveries/deliveriesSlice";
+import { selectCurrentDelivery } from "../deliveries/selectors";
 import { selectActiveRide } from "../rides/ridesSlice";
 import {
   selectDriverProfile,

@@ -5,7 +5,7 @@ import PositionAgeNotice from "../../../components/PositionAgeNotice";
 import QueryContent from "../../../components/QueryContent";
 import Screen from "../../../components/Screen";
 import Skeleton from "../../../components/Skeleton";
-import { selectStoreOrder } from "../../../store/deliveries/deliveriesSlice";
+import { selectStoreOrder } from "../../../store/deliveries/selectors";
 import { hasActiveCourier, isDeliveryOpen } from "../../../utils/deliveries";
 import SendAgainButton from "../SendAgainButton";
 import MapPreview from "../map/MapPreview";

@@ -4,7 +4,7 @@ import Button from "../../../components/Button";
 import EmptyState from "../../../components/EmptyState";
 import QueryContent from "../../../components/QueryContent";
 import Screen from "../../../components/Screen";
-import StorefrontIllustration from "../../../components/art/StorefrontIllustration";
+import ShutteredStoreIllustration from "../../../components/art/ShutteredStoreIllustration";
 import OrderForm from "./OrderForm";
 
 export default function NewOrderScreen({ navigation }) {
@@ -18,7 +18,7 @@ export default function NewOrderScreen({ navigation }) {
       <QueryContent query={branchesQuery}>
         {() => (
           <EmptyState
-            illustration={<StorefrontIllustration />}
+            illustration={<ShutteredStoreIllustration />}
             title={t("noBranch.title")}
             message={t("noBranch.message")}
           >

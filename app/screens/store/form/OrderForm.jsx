@@ -10,7 +10,7 @@ import PhoneField from "../../../components/PhoneField";
 import Screen from "../../../components/Screen";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
-import { selectLastBranchId } from "../../../store/deliveries/deliveriesSlice";
+import { selectLastBranchId } from "../../../store/deliveries/selectors";
 import { showErrorToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
 import AmountField from "./AmountField";

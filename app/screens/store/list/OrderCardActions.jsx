@@ -6,10 +6,8 @@ import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import { SIZES, SPACING } from "../../../constants/theme";
-import {
-  endingDismissed,
-  selectIsEndingUnhandled,
-} from "../../../store/deliveries/deliveriesSlice";
+import { endingDismissed } from "../../../store/deliveries/deliveriesSlice";
+import { selectIsEndingUnhandled } from "../../../store/deliveries/selectors";
 import SendAgainButton from "../SendAgainButton";
 import ShareLinkButton from "../ShareLinkButton";
 import { isAwaitingCustomer } from "../orderStatus";

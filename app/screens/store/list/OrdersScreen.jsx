@@ -17,7 +17,7 @@ import {
   selectOpenOrders,
   selectOrdersWithCourier,
   selectUnhandledEndings,
-} from "../../../store/deliveries/deliveriesSlice";
+} from "../../../store/deliveries/selectors";
 import { joinDetails } from "../../../utils/text";
 import MapPreview from "../map/MapPreview";
 import { useOrderPolling } from "../useOrderPolling";

@@ -7,10 +7,7 @@ import Text from "../../../components/Text";
 import { SPACING } from "../../../constants/theme";
 import { useAutoClose } from "../../../hooks/useAutoClose";
 import { useServerNow } from "../../../hooks/useServerNow";
-import {
-  selectOrdersWithCourier,
-  selectStoreOrder,
-} from "../../../store/deliveries/deliveriesSlice";
+import { selectOrdersWithCourier, selectStoreOrder } from "../../../store/deliveries/selectors";
 import OrderCard from "../list/OrderCard";
 import { useOrderPolling } from "../useOrderPolling";
 import OrderMarkers from "./OrderMarkers";
