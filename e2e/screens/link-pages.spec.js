@@ -32,6 +32,10 @@ function waitForAlert(page, code) {
   return expect(page.locator(`[data-alert=${code}]`)).toBeVisible();
 }
 
+function moveToMidpoint(driver, route) {
+  return moveDriver(driver, route[Math.floor(route.length / 2)], 200);
+}
+
 async function pollUntilState(page, state) {
   await triggerPoll(page);
   await waitForPanelState(page, state);
@@ -88,7 +92,8 @@ describeEachLanguage(() => {
 
     const courier = await createCourier(api, { name: "Abdel Rahman Al-Moukaddem" });
     for (const state of ["assigned", "picked_up", "delivered"]) {
-      await advanceOrder(owner, order, state, courier);
+      const { route } = await advanceOrder(owner, order, state, courier);
+      if (state === "picked_up") await moveToMidpoint(courier, route);
       await pollUntilState(page, state);
       await captureScreen(page, `link-${state.replace("_", "-")}`);
     }
@@ -175,12 +180,13 @@ describeEachLanguage(() => {
       await captureScreen(page, `shared-trip-${state.replace("_", "-")}`);
     }
 
-    await moveDriver(trip.driver, { lat: 33.8915, lng: 35.497 });
+    await moveToMidpoint(trip.driver, trip.ride.route);
     await api.advanceClock(120);
     await triggerPoll(page);
     await expect(page.locator("#progress .notice")).toBeVisible();
     await captureScreen(page, "shared-trip-stale");
 
+    await moveDriver(trip.driver, DESTINATION);
     await advanceRide(trip, "dropped_off");
     await page.reload();
     await waitForMap(page);

@@ -105,12 +105,12 @@
   }
 }
 
-/* An error or a final outcome has no map, and fills the page. */
-.map-area:has(+ .sheet [data-final]) {
-  display: none;
+/* An error or an order's outcome needs no map, and fills the page. */
+.map-area:has(+ .sheet #panel .outcome) {
+  visibility: hidden;
 }
 
-.sheet:is(:first-child, :has([data-final])) {
+.sheet:is(:first-child, :has(#panel .outcome)) {
   --sheet-overlap: 0px;
 
   position: absolute;
@@ -119,6 +119,6 @@
   box-shadow: none;
 }
 
-[data-final] {
+#panel:has(.outcome) {
   flex-grow: 1;
 }

@@ -30,13 +30,6 @@ h2,
   line-height: 1.65;
 }
 
-.overline {
-  margin-block-end: -10px;
-  color: var(--color-orange-text);
-  font-size: var(--font-size-secondary);
-  font-weight: 600;
-}
-
 .card {
   padding: var(--gap) 14px;
 }
@@ -45,6 +38,15 @@ h2,
   font-size: var(--font-size-input);
   resize: none;
   field-sizing: content;
+}
+
+.input::-webkit-search-cancel-button {
+  filter: grayscale(1);
+}
+
+/* Above the search field, an alert would move it while the customer types. */
+[data-view="search"] [data-alert] {
+  order: 1;
 }
 
 .button-row {
@@ -65,8 +67,10 @@ h2,
   inset-block-end: 0;
   background: var(--color-surface);
   box-shadow: 0 var(--gap) 0 var(--gutter) var(--color-surface);
+}
 
-  /* Accept appears where Deliver here was, and must not receive the second tap of a double tap. */
+/* Accept appears where Deliver here was, and must not receive the second tap of a double tap. */
+#acceptance-form .sticky-actions {
   animation: ignore-taps 0.6s;
 }
 

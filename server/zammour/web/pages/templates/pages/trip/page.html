@@ -6,6 +6,7 @@
 {% block head %}
   {{- super() }}
   <meta property="og:description" content="{{ _('Follow this tuk-tuk trip live.') }}">
+  <link rel="stylesheet" href="{{ url_for('static', filename='pages/trip.css') }}">
   <script type="module" src="{{ url_for('static', filename='pages/trip.js') }}"></script>
 {% endblock %}
 
@@ -15,7 +16,7 @@
   </h1>
   {% include "pages/trip/panel.html" %}
   <h2 class="field-label">{{ _("In an emergency") }}</h2>
-  <div class="emergency-numbers">
+  <div class="emergency-numbers sticky-actions">
     {%- for number, name in (("112", _("Police")), ("140", _("Red Cross")), ("125", _("Civil Defence"))) %}
     <a class="button button-danger" href="tel:{{ number }}"><strong>{{ render_icon("call") }} {{ number }}</strong> {{ name }}</a>
     {%- endfor %}

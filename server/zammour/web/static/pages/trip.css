@@ -1,0 +1,57 @@
+.overline {
+  margin-block-end: -10px;
+  color: var(--color-orange-text);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+}
+
+.endpoints div {
+  position: relative;
+  padding-block: 2px;
+  padding-inline-start: 28px;
+}
+
+.endpoints div::before {
+  content: "";
+  position: absolute;
+  inset-block-start: 18px;
+  inset-inline-start: 2px;
+  inline-size: 14px;
+  block-size: 14px;
+  border: 4px solid;
+  border-radius: 4px;
+}
+
+.endpoints div:first-child::before {
+  border-radius: 50%;
+  color: var(--color-orange);
+}
+
+.endpoints div:first-child::after {
+  content: "";
+  position: absolute;
+  inset-block: 36px -14px;
+  inset-inline-start: 8px;
+  border-inline-start: 2px dotted var(--color-input-border);
+}
+
+.emergency-numbers {
+  display: flex;
+  gap: 8px;
+  margin-block-start: -4px;
+}
+
+.emergency-numbers .button {
+  flex: auto;
+  flex-direction: column;
+  gap: 0;
+  padding: 6px;
+  border-radius: var(--radius-card);
+  font-size: var(--font-size-caption);
+  font-weight: 400;
+  text-align: center;
+}
+
+.emergency-numbers strong {
+  font-size: var(--font-size-secondary);
+}
