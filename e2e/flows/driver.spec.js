@@ -82,7 +82,7 @@ test("a driver cancels an accepted ride after confirming", async ({ api, openApp
   expect(await driver.get(`/rides/${ride.id}`)).toMatchObject({ cancelledBy: "driver" });
 });
 
-test("an order given back before pickup searches again", async ({ api, openApp, t }) => {
+test("an order passed on before pickup searches again", async ({ api, openApp, t }) => {
   const { owner, order, page } = await openCourierApp({ api, openApp }, "assigned");
 
   await tapButton(page, t("driver:cancel.delivery.action"));

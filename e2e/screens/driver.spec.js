@@ -1,6 +1,7 @@
 import {
   findButton,
   findText,
+  openMenuEntry,
   tapButton,
   tapDialogButton,
   waitUntilTappable,
@@ -116,6 +117,12 @@ describeEachLanguage(() => {
     await acceptOffer(page, t);
     await captureScreen(page, "driver-ride-to-pickup");
 
+    await openMenuEntry(page, t, "rider:drawerTitle");
+    const jobBar = findText(page, t("driver:job.resume.ride"));
+    await waitUntilTappable(jobBar);
+    await captureScreen(page, "driver-job-bar");
+    await jobBar.click();
+
     const wrongPin = getWrongPin(ride);
     await setPosition(page, offsetCoordinate(PICKUP));
     await arriveAtPickup(page, t);
@@ -182,7 +189,7 @@ describeEachLanguage(() => {
 
     await tapButton(page, t("driver:cancel.delivery.action"));
     await waitUntilTappable(findButton(page, t("driver:cancel.delivery.keep")));
-    await captureScreen(page, "driver-delivery-give-back");
+    await captureScreen(page, "driver-delivery-cancel-confirmation");
 
     await tapDialogButton(page, t("driver:cancel.delivery.keep"));
     await setPosition(page, STORE_POSITION);

@@ -90,8 +90,7 @@ test("the fixed fare replaces the estimate as the amount to collect", async () =
 test("another screen of the drawer leads back to the current ride", async () => {
   await startDriverApp({ ride: buildDriverRide("accepted") });
   await screen.findByText("Go to the pickup");
-  fireEvent.press(screen.getByLabelText("Open menu"));
-  fireEvent.press(await screen.findByText("Settings"));
+  fireEvent.press(screen.getByText("Settings", { includeHiddenElements: true }));
 
   fireEvent.press(await screen.findByText("Back to your ride"));
 
@@ -108,12 +107,18 @@ test("a courier is told when the store cancels", async () => {
 });
 
 test("a driver who tapped Arrived far from the pickup can still navigate to it", async () => {
-  const ride = buildDriverRide("arriving");
-  await startDriverApp({ ride });
+  await startDriverApp({ ride: buildDriverRide("arriving", { pickupLat: 33.9, pickupLng: 35.5 }) });
 
   fireEvent.press(await screen.findByText("Navigate"));
 
-  expect(harness.services.links.openDirections).toHaveBeenCalledWith(ride.route[0]);
+  expect(harness.services.links.openDirections).toHaveBeenCalledWith({ lat: 33.9, lng: 35.5 });
+});
+
+test("a driver at the pickup is not offered Navigate", async () => {
+  await startDriverApp({ ride: buildDriverRide("arriving") });
+  await screen.findByText("Cancel ride");
+
+  await waitFor(() => expect(screen.queryByText("Navigate")).toBeNull());
 });
 
 test("a driver who arrives without a connection collects the estimate", async () => {

@@ -11,8 +11,8 @@ import { Refusal } from "../../../dev/testing/scriptedServer";
 import { permissionReceived } from "../core/locationSlice";
 import { endSession } from "../core/sessionThunks";
 import { selectArrivedJobId } from "./driverSlice";
+import { requestFinalFare } from "./finalFare";
 import { MAX_BUFFERED_FIXES, selectBufferedFixes } from "./fixBufferSlice";
-import { requestFinalFare } from "./fixUploads";
 import { selectIsSignalLost } from "./trackingSlice";
 
 const UPLOAD_ROUTE = "POST /driver/locations";
@@ -135,13 +135,20 @@ describe("an online driver's fix", () => {
     expect(harness.select(selectBufferedFixes)).toEqual([]);
   });
 
-  test("leaves the signal lost until it is accurate", async () => {
+  test("counts as a lost signal when inaccurate for 20 s", async () => {
     shiftPhoneClock(20_000);
 
     await reportFixes(1, { accuracyMeters: 400 });
+
     expect(harness.select(selectIsSignalLost)).toBe(true);
+  });
+
+  test("restores the signal when accurate", async () => {
+    shiftPhoneClock(20_000);
+    await reportFixes(1, { accuracyMeters: 400 });
 
     await reportFixes(1);
+
     expect(harness.select(selectIsSignalLost)).toBe(false);
   });
 });

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { useFailDeliveryMutation } from "../../../api/generated/endpoints";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/Button";
+import Card from "../../../components/Card";
 import FieldError from "../../../components/FieldError";
 import FormField from "../../../components/FormField";
 import RadioGroup from "../../../components/RadioGroup";
@@ -14,6 +15,7 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { selectCurrentJob } from "../../../store/driver/selectors";
 import { buildFieldRules } from "../../../utils/validation";
+import CustomerDetails from "./CustomerDetails";
 
 const REASONS = ["customer_unreachable", "customer_refused", "wrong_address", "other"];
 
@@ -28,8 +30,9 @@ export default function DeliveryFailureScreen({ route }) {
   });
   const { value: reason, onChange: selectReason } = field;
   const failDelivery = useCommand(useFailDeliveryMutation());
+  const job = useSelector(selectCurrentJob);
   // An event also ends the delivery: after a lost response, or when a reviewer closes it.
-  const hasEnded = useSelector(selectCurrentJob)?.id !== deliveryId;
+  const hasEnded = job?.id !== deliveryId;
   useDiscardConfirmation(!hasEnded && Boolean(formState.dirtyFields.note));
   useAutoClose(hasEnded);
 
@@ -45,6 +48,11 @@ export default function DeliveryFailureScreen({ route }) {
         />
       }
     >
+      {!hasEnded && (
+        <Card variant="panel">
+          <CustomerDetails delivery={job} />
+        </Card>
+      )}
       <Text color="textSecondary">{t("failure.message")}</Text>
       <RadioGroup
         label={t("failure.reasonLabel")}

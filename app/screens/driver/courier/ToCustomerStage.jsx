@@ -27,13 +27,13 @@ export function ToCustomerPanel({ job: delivery }) {
 }
 
 export function ToCustomerActions({ job: delivery }) {
-  const { t } = useTranslation("driver");
+  const { t } = useTranslation("courier");
   const dispatch = useDispatch();
   return (
     <>
       <NavigationRow
         coordinate={getDropCoordinate(delivery)}
-        title={t("job.arrived")}
+        title={t("driver:job.arrived")}
         onPress={() => dispatch(destinationReached(delivery.id))}
       />
       <FailureButton delivery={delivery} />
