@@ -1,3 +1,4 @@
+import gevent
 import pytest
 
 from tests.helpers.maps import build_coordinate, build_road
@@ -54,3 +55,11 @@ def test_gap_with_an_end_far_beyond_the_map_is_a_straight_line(import_ways, step
     import_ways(STREET)
 
     assert measure_gap(*[(0, 0), (0, 60_000)][::step]) == 87_000
+
+
+def test_bridging_lets_other_greenlets_run():
+    greenlet = gevent.spawn(lambda: None)
+
+    measure_gap((0, 0), (1000, 0))
+
+    assert greenlet.ready()

@@ -8,15 +8,15 @@ from uuid import UUID
 
 import shapely
 
-from zammour.core.coordinates import Coordinate
+from zammour.core.coordinates import EARTH_RADIUS_METERS, Coordinate
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.tracks import Track
-from zammour.geo.projection import project_coordinates
 from zammour.geo.roads.trips import OFF_ROAD_METERS_PER_SECOND
 from zammour.geo.routing import Route
 
 # One for each job in progress.
 CACHED_PATH_COUNT = 2_000
+METERS_PER_DEGREE = EARTH_RADIUS_METERS * radians(1)
 
 
 class DriverPosition(NamedTuple):
@@ -48,16 +48,20 @@ def build_driver_position(track: Track, route: Route) -> DriverPosition:
 
 def estimate_remaining_seconds(route: Route, coordinate: Coordinate) -> int:
     """Add the time to rejoin `route` at its nearest point to the time for the rest of it."""
-    line, length = _project_path(tuple(route.path))
-    [point] = shapely.points(project_coordinates([coordinate]))
-    remaining_fraction = 1 - line.project(point) / length if length else 0
-    off_route_meters = line.distance(point) * cos(radians(coordinate.lat))
-    return round(
-        route.duration_seconds * remaining_fraction + off_route_meters / OFF_ROAD_METERS_PER_SECOND
-    )
+    line, line_meters = _project_path(tuple(route.path))
+    point = shapely.points(_project_coordinate(coordinate, route.path[0]))
+    remaining_fraction = 1 - line.project(point) / line_meters if line_meters else 0
+    off_route_seconds = line.distance(point) / OFF_ROAD_METERS_PER_SECOND
+    return round(route.duration_seconds * remaining_fraction + off_route_seconds)
 
 
 @lru_cache(CACHED_PATH_COUNT)
 def _project_path(path: tuple[Coordinate, ...]) -> tuple[shapely.LineString, float]:
-    line = shapely.LineString(project_coordinates(path))
+    line = shapely.linestrings([_project_coordinate(coordinate, path[0]) for coordinate in path])
     return line, line.length
+
+
+def _project_coordinate(coordinate: Coordinate, origin: Coordinate) -> tuple[float, float]:
+    """Return the metres east and north of `origin`. For one point, NumPy would take far longer."""
+    east_degrees = (coordinate.lng - origin.lng) * cos(radians(origin.lat))
+    return east_degrees * METERS_PER_DEGREE, (coordinate.lat - origin.lat) * METERS_PER_DEGREE

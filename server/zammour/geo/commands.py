@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 
 import click
@@ -5,6 +6,9 @@ from flask import Blueprint
 
 from zammour.geo.extract import InvalidExtractError
 from zammour.geo.importer import import_map
+
+# At the default of 700 allocations, garbage collection takes a tenth of an import.
+GC_THRESHOLD = 100_000
 
 blueprint = Blueprint("map", __name__)
 blueprint.cli.help = "Manage the road map."
@@ -14,6 +18,7 @@ blueprint.cli.help = "Manage the road map."
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 def import_extract(file: Path) -> None:
     """Replace the map with FILE, an OpenStreetMap .osm.pbf extract."""
+    gc.set_threshold(GC_THRESHOLD)
     try:
         import_map(file, report_progress=click.echo)
     except (InvalidExtractError, OSError) as error:

@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
+from zammour.geo.event_loop import yield_to_event_loop
 from zammour.geo.projection import project_coordinates
 from zammour.geo.roads.network import RoadPosition
 from zammour.geo.roads.road_map import RoadMap, get_road_map
@@ -24,6 +25,7 @@ def measure_gap_distance(start: Coordinate, end: Coordinate) -> int:
     The road nearest to a fix may be a flyover or the other carriageway, and a route to it would
     bill a detour. So every road within the accuracy limit of a fix is a candidate.
     """
+    yield_to_event_loop()  # A trace may have hundreds of gaps.
     straight_meters = calculate_distance_meters(start, end)
     road_map = get_road_map()
     if road_map and (sources := _find_candidates(road_map, start)):

@@ -14,10 +14,7 @@ from zammour.geo.roads.trips import SearchLimit, estimate_straight_totals, find_
 
 # In projected units: about 2.5 m.
 PATH_TOLERANCE = 3
-
-TIME_LIMIT = SearchLimit(base_cost=240, cost_per_meter=0.16)
-# Wider, because one of many origins usually has a detour.
-MANY_ORIGINS_TIME_LIMIT = SearchLimit(base_cost=400, cost_per_meter=0.16)
+TIME_LIMIT = SearchLimit(base_cost=400, cost_per_meter=0.16)
 
 
 @dataclass(frozen=True)
@@ -45,9 +42,7 @@ def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -
         network, graph = road_map.network, road_map.reversed_time_graph
         points = project_coordinates([destination, *origins])
         source, *targets = find_road_positions(network, road_map.segment_index, points)
-        trips = find_trips(
-            network, graph, MANY_ORIGINS_TIME_LIMIT, source, targets, straight_meters
-        )
+        trips = find_trips(network, graph, TIME_LIMIT, source, targets, straight_meters)
         road_totals = trips.totals if trips else {}
     return [
         (road_totals.get(index) or estimate_straight_totals(meters)).seconds

@@ -9,6 +9,7 @@ from zammour.geo.bundled_data import load_bundled_area
 from zammour.geo.projection import project_positions
 
 SMOOTHING_RADIUS = 90
+# The land that is drawn on each side of a coastal road.
 SHORE_WIDTH = 40
 
 

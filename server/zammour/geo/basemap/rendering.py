@@ -7,7 +7,6 @@ from itertools import islice
 from pathlib import Path
 from typing import Any
 
-import gevent
 import mapbox_vector_tile
 import shapely
 
@@ -15,6 +14,7 @@ from zammour.geo.basemap.coast import load_land, load_sea
 from zammour.geo.basemap.feature_store import Feature, read_features
 from zammour.geo.basemap.place_features import find_place_features
 from zammour.geo.basemap.tiles import Tile
+from zammour.geo.event_loop import yield_to_event_loop
 
 # In tile units.
 TILE_EXTENT = 4096
@@ -26,8 +26,6 @@ IMPORTED_LAYERS = ("sea", "areas", "roads", "road_labels")
 FEATURE_BATCH_SIZE = 20
 # A dense tile takes long to encode, so sockets and other requests run at this interval.
 PAUSE_INTERVAL_SECONDS = 0.003
-# Above zero, because sleep(0) may resume without polling the sockets.
-PAUSE_SECONDS = 0.0001
 
 
 def render_tile(tile: Tile, map_directory: Path | None) -> bytes:
@@ -70,5 +68,5 @@ def _pause_periodically(features: Iterable[dict[str, Any]]) -> Iterator[dict[str
     for feature in features:
         yield feature
         if time.monotonic() - resume_time > PAUSE_INTERVAL_SECONDS:
-            gevent.sleep(PAUSE_SECONDS)
+            yield_to_event_loop()
             resume_time = time.monotonic()
