@@ -223,6 +223,12 @@ def test_name_of_unlikely_letters_is_found(query):
     assert find_first_place([place], query) == place
 
 
+def test_generic_word_is_never_taken_for_random_letters():
+    place = build_place("Zanbak Street", importance=1)
+
+    assert find_first_place([place], "blvd") == place
+
+
 def test_unlikely_letters_find_a_name_in_the_other_script():
     place = build_place("Aafs")
 

@@ -118,7 +118,8 @@ def _match_span(
         allows_typo=not any(is_generic_word[start:end]),
     )
     postings, term_rows = index.find_postings(term_indices)
-    return SpanMatches(start, end, similarities, postings, index.posting_names[postings], term_rows)
+    name_indices = index.posting_names.take(postings)
+    return SpanMatches(start, end, similarities, postings, name_indices, term_rows)
 
 
 def _select_candidates(

@@ -49,10 +49,11 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
     best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
     ranking = list(dict.fromkeys(place_indices[best_first].tolist()))
     # Several random words hardly ever match one name, so only a single word is examined.
-    [word, *other_words] = matches.words
-    if other_words or matches.short_prefix or not gazetteer.letter_model.is_random(word):
-        return ranking
-    return [index for index in ranking if has_close_spelling(gazetteer.places[index], word)]
+    is_single_name = matches.is_generic_word == [False] and not matches.short_prefix
+    word = matches.words[0]
+    if is_single_name and gazetteer.letter_model.is_random(word):
+        return [index for index in ranking if has_close_spelling(gazetteer.places[index], word)]
+    return ranking
 
 
 def _score_places(
@@ -88,11 +89,15 @@ def _score_names(
 def _score_area_readings(gazetteer: Gazetteer, matches: NameMatches) -> Iterator[ScoredPlaces]:
     """Read the query as a name and an area, in either order, as in "Nini Hospital Tripoli"."""
     is_settlement = gazetteer.is_settlement[gazetteer.name_places[matches.name_indices]]
-    settlement_columns = np.flatnonzero(is_settlement)
+    [settlement_columns] = is_settlement.nonzero()
+    if len(settlement_columns) == 0:
+        return
     for name_rows, area_rows in _list_splits(len(matches.words)):
         areas = _score_names(gazetteer, matches, area_rows, settlement_columns)
-        for area_index, area_score in _select_best_areas(gazetteer, *areas):
-            place_indices, scores = _score_names_or_category(gazetteer, matches, name_rows)
+        if not (best_areas := _select_best_areas(gazetteer, *areas)):
+            continue
+        place_indices, scores = _score_names_or_category(gazetteer, matches, name_rows)
+        for area_index, area_score in best_areas:
             is_inside = _is_inside_area(gazetteer, place_indices, area_index)
             combined_scores = AREA_QUERY_FACTOR * np.sqrt(scores[is_inside] * area_score)
             yield place_indices[is_inside], combined_scores
@@ -108,11 +113,12 @@ def _list_splits(word_count: int) -> Iterator[tuple[slice, slice]]:
 def _select_best_areas(
     gazetteer: Gazetteer, place_indices: np.ndarray, scores: np.ndarray
 ) -> list[tuple[int, float]]:
+    is_close_match = scores >= MIN_AREA_SCORE
+    place_indices, scores = place_indices[is_close_match], scores[is_close_match]
     ranks = scores + DEFAULT_WEIGHTS.importance * gazetteer.importances[place_indices]
     scores_by_area: dict[int, float] = {}
-    for position in np.argsort(-ranks):
-        if scores[position] >= MIN_AREA_SCORE:
-            scores_by_area.setdefault(place_indices[position], scores[position])
+    for position in np.argsort(-ranks, kind="stable"):
+        scores_by_area.setdefault(place_indices[position], scores[position])
     return list(scores_by_area.items())[:MAX_AREA_COUNT]
 
 

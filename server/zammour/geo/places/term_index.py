@@ -54,10 +54,10 @@ class TermIndex:
         start = bisect_right(self.terms, prefix)
         return np.arange(start, bisect_right(self.terms, prefix + LAST_CHARACTER))
 
-    def find_by_skeleton(self, skeleton: str) -> np.ndarray:
+    def find_by_skeleton(self, skeleton: str) -> list[int]:
         return self._find_by_skeleton_range(skeleton, skeleton)
 
-    def find_by_skeleton_prefix(self, prefix: str) -> np.ndarray:
+    def find_by_skeleton_prefix(self, prefix: str) -> list[int]:
         return self._find_by_skeleton_range(prefix, prefix + LAST_CHARACTER)
 
     def find_postings(self, term_indices: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
@@ -65,9 +65,9 @@ class TermIndex:
         offsets = self.posting_offsets
         return expand_ranges(offsets[term_indices], offsets[term_indices + 1])
 
-    def _find_by_skeleton_range(self, first: str, last: str) -> np.ndarray:
+    def _find_by_skeleton_range(self, first: str, last: str) -> list[int]:
         start, end = bisect_left(self.skeletons, first), bisect_right(self.skeletons, last)
-        return self.skeleton_terms[start:end]
+        return self.skeleton_terms[start:end].tolist()
 
 
 def build_term_index(names: list[str]) -> TermIndex:

@@ -1,11 +1,11 @@
 """Finds the index terms that one typed word may mean, each with a similarity from 0 to 1."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from typing import TypeVar
 
 import numpy as np
 from rapidfuzz.distance import Indel
-from rapidfuzz.process import cdist
 
 from zammour.geo.places.keyboard_noise import is_keyboard_noise
 from zammour.geo.places.normalization import (
@@ -19,8 +19,9 @@ from zammour.geo.places.normalization import (
 )
 from zammour.geo.places.term_index import TermIndex
 
-# Term indices, and the similarity of each.
-TermMatches = tuple[np.ndarray, np.ndarray]
+# A term's index and its similarity.
+TermMatch = tuple[int, float]
+NumberT = TypeVar("NumberT", float, np.ndarray)
 
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
 ALTERNATIVE_READING_FACTOR = 0.95
@@ -43,29 +44,33 @@ DIGRAPH_LETTERS = "chk"
 
 def match_word(
     index: TermIndex, word: str, *, is_generic: bool, allows_prefix: bool, allows_typo: bool
-) -> TermMatches:
-    """Return the matches of `word`, in which a term may appear more than once."""
+) -> tuple[np.ndarray, np.ndarray]:
+    """Return term indices and their similarities. A term may appear more than once."""
     if word.isdigit():
-        return _match_terms(index, {word}, 1)
+        return _convert_to_arrays(_match_terms(index, [word], 1))
     if is_keyboard_noise(word):  # "Hamraaa" is Hamra, but "qwerty" is not an attempt at Qraita.
-        return _match_corrected_keys(index, {build_phonetic_key(remove_arabic_article(word))}, 1)
+        key = build_phonetic_key(remove_arabic_article(word))
+        return _convert_to_arrays(_match_corrected_keys(index, {key}, 1))
+
     allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
-    matches = [_match_terms(index, set(get_category_keys(word) if is_generic else []), 1)]
-    matches += _match_readings(index, word, allows_prefix, is_generic)
+    readings = _list_readings(word)
+    if is_generic:  # It is spelled correctly: "port" is not an attempt at Beirut.
+        matches = _match_terms(index, get_category_keys(word), 1)
+    else:
+        matches = [
+            (term_index, similarity * factor)
+            for key, factor in readings.items()
+            for term_index, similarity in _match_spellings(index, key, allows_prefix)
+        ]
     if allows_typo and len(word) in TYPO_WORD_LENGTHS:
-        matches.append(_match_corrected_keys(index, _list_typo_keys(word), TYPO_SIMILARITY))
-    term_indices, similarities = zip(*matches, strict=True)
+        matches += _match_corrected_keys(index, _list_typo_keys(word), TYPO_SIMILARITY)
+
+    # The matches above are few, but a short prefix starts thousands of terms.
+    arrays = [_convert_to_arrays(matches)]
+    if allows_prefix:
+        arrays += [_match_prefix(index, key, factor) for key, factor in readings.items()]
+    term_indices, similarities = zip(*arrays, strict=True)
     return np.concatenate(term_indices), np.concatenate(similarities)
-
-
-def _match_readings(
-    index: TermIndex, word: str, allows_prefix: bool, is_generic: bool
-) -> Iterator[TermMatches]:
-    # A generic word is spelled correctly: "port" is not an attempt at Beirut.
-    is_specific = not is_generic
-    for key, factor in _list_readings(word).items():
-        for term_indices, similarities in _match_key(index, key, allows_prefix, is_specific):
-            yield term_indices, similarities * factor
 
 
 def _list_readings(word: str) -> dict[str, float]:
@@ -81,53 +86,54 @@ def _list_readings(word: str) -> dict[str, float]:
     return {key: factor for key, factor in readings.items() if key}
 
 
-def _match_key(
-    index: TermIndex, key: str, allows_prefix: bool, is_specific: bool
-) -> Iterator[TermMatches]:
+def _match_terms(index: TermIndex, terms: Iterable[str], similarity: float) -> list[TermMatch]:
+    return [(index.term_indices[term], similarity) for term in terms if term in index.term_indices]
+
+
+def _match_corrected_keys(index: TermIndex, keys: set[str], similarity: float) -> list[TermMatch]:
+    terms = [
+        key for key in index.term_indices.keys() & keys if len(key) >= MIN_CORRECTED_KEY_LENGTH
+    ]
+    return _match_terms(index, terms, similarity)
+
+
+def _match_spellings(index: TermIndex, key: str, allows_prefix: bool) -> Iterator[TermMatch]:
+    """Match `key` itself, and the terms that have or start with its consonants."""
+    yield from _match_terms(index, [key], 1)
     skeleton = build_skeleton(key)
-    if is_specific:
-        yield _match_terms(index, {key}, 1)
-    if allows_prefix:
-        term_indices = index.find_by_prefix(key)
-        yield term_indices, _score_prefix(index, key, term_indices)
-    if is_specific and len(skeleton) >= MIN_SKELETON_LENGTH:
-        yield _compare_spellings(index, key, index.find_by_skeleton(skeleton))
-    if allows_prefix and is_specific and len(skeleton) >= MIN_SKELETON_PREFIX_LENGTH:
-        term_indices, similarities = _compare_spellings(
-            index, key, index.find_by_skeleton_prefix(skeleton), max_length=len(key)
-        )
-        yield term_indices, similarities * _score_prefix(index, key, term_indices)
+    if len(skeleton) >= MIN_SKELETON_LENGTH:
+        yield from _compare_vowels(index, key, index.find_by_skeleton(skeleton))
+    if allows_prefix and len(skeleton) >= MIN_SKELETON_PREFIX_LENGTH:
+        candidates = index.find_by_skeleton_prefix(skeleton)
+        for term_index, similarity in _compare_vowels(index, key, candidates, max_length=len(key)):
+            typed_fraction = min(len(key) / len(index.terms[term_index]), 1)
+            yield term_index, similarity * _scale_to_range(PREFIX_SIMILARITIES, typed_fraction)
 
 
-def _match_terms(index: TermIndex, terms: set[str], similarity: float) -> TermMatches:
-    term_indices = [index.term_indices[term] for term in index.term_indices.keys() & terms]
-    return np.array(term_indices, int), np.full(len(term_indices), similarity)
+def _compare_vowels(
+    index: TermIndex, key: str, term_indices: list[int], max_length: int | None = None
+) -> Iterator[TermMatch]:
+    min_ratio = MIN_PREFIX_SPELLING_RATIO if max_length else MIN_SPELLING_RATIO
+    for term_index in term_indices:
+        ratio = Indel.normalized_similarity(key, index.terms[term_index][:max_length])
+        if ratio >= min_ratio:
+            yield term_index, _scale_to_range(SPELLING_SIMILARITIES, ratio)
 
 
-def _match_corrected_keys(index: TermIndex, keys: set[str], similarity: float) -> TermMatches:
-    term_indices, similarities = _match_terms(index, keys, similarity)
-    is_long_enough = index.term_lengths[term_indices] >= MIN_CORRECTED_KEY_LENGTH
-    return term_indices[is_long_enough], similarities[is_long_enough]
+def _match_prefix(index: TermIndex, key: str, factor: float) -> tuple[np.ndarray, np.ndarray]:
+    term_indices = index.find_by_prefix(key)
+    typed_fractions = len(key) / index.term_lengths[term_indices]
+    return term_indices, factor * _scale_to_range(PREFIX_SIMILARITIES, typed_fractions)
 
 
-def _compare_spellings(
-    index: TermIndex, key: str, term_indices: np.ndarray, max_length: int | None = None
-) -> TermMatches:
-    """Score terms that have the consonants of `key` by how well their vowels agree."""
-    terms = [index.terms[term_index][:max_length] for term_index in term_indices.tolist()]
-    ratios = cdist([key], terms, scorer=Indel.normalized_similarity)[0]
-    is_similar = ratios >= (MIN_PREFIX_SPELLING_RATIO if max_length else MIN_SPELLING_RATIO)
-    return term_indices[is_similar], _scale_to_range(SPELLING_SIMILARITIES, ratios[is_similar])
-
-
-def _score_prefix(index: TermIndex, key: str, term_indices: np.ndarray) -> np.ndarray:
-    typed_fractions = np.minimum(len(key) / index.term_lengths[term_indices], 1)
-    return _scale_to_range(PREFIX_SIMILARITIES, typed_fractions)
-
-
-def _scale_to_range(bounds: tuple[float, float], fractions: np.ndarray) -> np.ndarray:
+def _scale_to_range(bounds: tuple[float, float], fraction: NumberT) -> NumberT:
     lowest, highest = bounds
-    return lowest + (highest - lowest) * fractions
+    return lowest + (highest - lowest) * fraction
+
+
+def _convert_to_arrays(matches: list[TermMatch]) -> tuple[np.ndarray, np.ndarray]:
+    term_indices = np.array([term_index for term_index, _ in matches], int)
+    return term_indices, np.array([similarity for _, similarity in matches], float)
 
 
 def _list_typo_keys(word: str) -> set[str]:
