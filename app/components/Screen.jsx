@@ -3,6 +3,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { COLORS, SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
 import { useLayoutHeight } from "../hooks/useLayoutHeight";
+import { useScrollOverflow } from "../hooks/useScrollOverflow";
+import Footer from "./Footer";
 import ScreenHeader from "./ScreenHeader";
 
 // Room for the rest of the focused field and for its error or hint.
@@ -21,6 +23,7 @@ export default function Screen({
 }) {
   const bottomPadding = useBottomPadding();
   const [footerHeight, measureFooter] = useLayoutHeight();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
   const backgroundColor = COLORS[background];
 
   return (
@@ -28,6 +31,7 @@ export default function Screen({
       <ScreenHeader {...header} />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          {...scrollProps}
           tabIndex={0}
           bottomOffset={footerHeight + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
@@ -41,12 +45,13 @@ export default function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.gap }}>
-          <View
-            style={[styles.footer, { backgroundColor, paddingBottom: bottomPadding }]}
+          <Footer
+            hasDivider={hasOverflow}
+            style={{ backgroundColor, paddingBottom: bottomPadding }}
             onLayout={measureFooter}
           >
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       )}
     </View>
@@ -62,5 +67,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.tiny,
     paddingBottom: SPACING.gap,
   },
-  footer: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.small },
 });

@@ -2,14 +2,18 @@ import { BottomSheetView } from "@gorhom/bottom-sheet";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
+import { useScrollOverflow } from "../hooks/useScrollOverflow";
+import Footer from "./Footer";
 
 /** The inside of a bottom sheet. Beyond `maxHeight`, `children` scroll and `footer` stays. */
 export default function SheetContent({ minHeight, maxHeight, footer, children, ...viewProps }) {
   const paddingBottom = useBottomPadding();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
   return (
     <BottomSheetView>
       <View style={{ minHeight, maxHeight, paddingBottom }} {...viewProps}>
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
@@ -17,7 +21,7 @@ export default function SheetContent({ minHeight, maxHeight, footer, children, .
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer hasDivider={hasOverflow}>{footer}</Footer>}
       </View>
     </BottomSheetView>
   );
@@ -25,5 +29,4 @@ export default function SheetContent({ minHeight, maxHeight, footer, children, .
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingVertical: 2 },
-  footer: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
 });
