@@ -11,6 +11,7 @@ export default function Avatar({ name, size = 48 }) {
       {initial ? (
         <Text
           variant={size < SIZES.touchTarget ? "secondary" : "heading"}
+          maxScale={1}
           weight="semiBold"
           color="brandTextStrong"
         >

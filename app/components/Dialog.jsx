@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, RADII, SPACING } from "../constants/theme";
 import { useServices } from "../hooks/useServices";
 import Button from "./Button";
@@ -20,6 +21,7 @@ export default function Dialog({
   onAnswer,
 }) {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   // A modal is a separate native root, which does not inherit the app's direction.
   const { DirectionRoot } = useServices().layoutDirection;
   return (
@@ -33,7 +35,7 @@ export default function Dialog({
     >
       <DirectionRoot>
         <View style={styles.backdrop}>
-          <Column gap="gutter" style={styles.dialog}>
+          <Column gap="gutter" style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               <IconTile name={icon} tone={isDestructive ? "danger" : "brand"} size={76} isRound />
               <Text role="heading" variant="heading" isCentered>

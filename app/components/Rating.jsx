@@ -4,13 +4,20 @@ import Row from "./Row";
 import Text from "./Text";
 
 /** A driver's average rating, or "New" when `rating` is null. */
-export default function Rating({ rating, variant = "secondary" }) {
+export default function Rating({ rating, variant = "secondary", weight }) {
   const { t } = useTranslation();
-  if (!rating) return <Text variant={variant}>{t("newDriver")}</Text>;
+  const value = rating?.toFixed(1);
   return (
-    <Row gap="tiny">
-      <Icon name="star" size={14} color="warning" />
-      <Text variant={variant}>{rating.toFixed(1)}</Text>
+    <Row
+      accessible
+      role="img"
+      aria-label={rating ? t("rating.label", { value }) : t("rating.unratedLabel")}
+      gap="tiny"
+    >
+      {Boolean(rating) && <Icon name="star" size={14} color="warning" />}
+      <Text variant={variant} weight={weight}>
+        {value ?? t("newDriver")}
+      </Text>
     </Row>
   );
 }

@@ -7,7 +7,11 @@ import { COLORS, RADII, SPACING } from "../constants/theme";
 export default function MenuItem({ title, icon, isActive, onPress }) {
   const color = isActive ? "brandTextStrong" : "text";
   return (
-    <Touchable onPress={onPress} style={[styles.item, isActive && styles.active]}>
+    <Touchable
+      accessibilityState={{ selected: isActive }}
+      onPress={onPress}
+      style={[styles.item, isActive && styles.active]}
+    >
       <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
       <Text variant="label" color={color}>
         {title}
