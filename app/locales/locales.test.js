@@ -25,6 +25,13 @@ function listBaseKeys(language) {
   return [...new Set(listKeys(language).map((key) => key.replace(PLURAL_SUFFIX, "")))].sort();
 }
 
+function listPlaceholders(language) {
+  const placeholders = listStrings(language).flatMap(([key, text]) =>
+    Array.from(text.matchAll(/{{\w+}}/g), ([name]) => `${key.replace(PLURAL_SUFFIX, "")} ${name}`),
+  );
+  return [...new Set(placeholders)].sort();
+}
+
 test("English and Arabic have the same keys", () => {
   expect(listBaseKeys("ar")).toEqual(listBaseKeys("en"));
 });
@@ -38,6 +45,16 @@ test.each(LANGUAGES)("each plural string has every form of %s", (language) => {
   );
 
   expect(new Set(pluralKeys)).toEqual(new Set(expectedKeys));
+});
+
+test.each(LANGUAGES)("each %s string with a count has plural forms", (language) => {
+  const lacksPluralForm = ([key, text]) => text.includes("{{count}}") && !PLURAL_SUFFIX.test(key);
+
+  expect(listStrings(language).filter(lacksPluralForm)).toEqual([]);
+});
+
+test("English and Arabic have the same placeholders", () => {
+  expect(listPlaceholders("ar")).toEqual(listPlaceholders("en"));
 });
 
 test("Arabic strings use Western digits", () => {
