@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { describeVehicle } from "../utils/rideText";
 import { getFirstName } from "../utils/text";
 import Avatar from "./Avatar";
@@ -15,13 +14,11 @@ export default function DriverSummary({ driver }) {
   const { t } = useTranslation();
   return (
     <Row>
-      <Avatar name={driver.name} size={52} />
+      <Avatar name={driver.name} />
       <Column isFlexible>
         <PersonName name={getFirstName(driver.name) || t("trip:roles.driver")} />
-        <Row gap="tiny" style={styles.details}>
-          <Column>
-            <Rating rating={driver.rating} />
-          </Column>
+        <Row gap="tiny" align="flex-start">
+          <Rating rating={driver.rating} />
           <Text variant="secondary">· {describeVehicle(driver)}</Text>
         </Row>
       </Column>
@@ -32,7 +29,3 @@ export default function DriverSummary({ driver }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { alignItems: "flex-start" },
-});

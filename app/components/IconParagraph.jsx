@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import Column from "./Column";
 import IconTile from "./IconTile";
 import Row from "./Row";
@@ -7,7 +6,7 @@ import Text from "./Text";
 /** A titled explanation beside an icon tile. Unlike ListRow, it never truncates its text. */
 export default function IconParagraph({ icon, tone, title, text }) {
   return (
-    <Row style={styles.paragraph}>
+    <Row align="flex-start">
       <IconTile name={icon} tone={tone} />
       <Column isFlexible>
         <Text role="heading" variant="label">
@@ -18,7 +17,3 @@ export default function IconParagraph({ icon, tone, title, text }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  paragraph: { alignItems: "flex-start" },
-});

@@ -1,8 +1,8 @@
 import Card from "./Card";
 import Column from "./Column";
+import FieldLabel from "./FieldLabel";
 import Icon from "./Icon";
 import ListRow from "./ListRow";
-import Text from "./Text";
 
 /** One card for each `{ value, title, trailing }` of `options`. */
 export default function RadioGroup({ label, isLabelHidden, options, value, onChange }) {
@@ -29,11 +29,7 @@ export default function RadioGroup({ label, isLabelHidden, options, value, onCha
 
   return (
     <Column role="radiogroup" aria-label={label} gap="small">
-      {!isLabelHidden && (
-        <Text variant="secondary" weight="semiBold" color="text">
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       {options.map(renderOption)}
     </Column>
   );

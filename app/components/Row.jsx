@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../constants/theme";
 
-/** Lays children out in reading order, centred vertically. `gap` is a key of SPACING. */
-export default function Row({ gap = "gap", justify, style, ...viewProps }) {
+/** Lays children out in reading order. `gap` is a key of SPACING. */
+export default function Row({ gap = "gap", align = "center", justify, style, ...viewProps }) {
   return (
     <View
-      style={[styles.row, { gap: SPACING[gap], justifyContent: justify }, style]}
+      style={[styles.row, { gap: SPACING[gap], alignItems: align, justifyContent: justify }, style]}
       {...viewProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row" },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { COLORS, RADII, SIZES, SPACING } from "../constants/theme";
 import Column from "./Column";
 import FieldError from "./FieldError";
+import FieldLabel from "./FieldLabel";
 import Input from "./Input";
 import LeftToRightRow from "./LeftToRightRow";
 import Row from "./Row";
@@ -36,11 +37,7 @@ export default function TextField({
 
   return (
     <Column gap="small">
-      {!isLabelHidden && (
-        <Text variant="secondary" weight="semiBold" color="text">
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <Frame style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {prefix}
         <Input

@@ -2,6 +2,7 @@ import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
+import PinShape from "./PinShape";
 import TukTukShape from "./TukTukShape";
 
 export default function RoadIllustration() {
@@ -22,11 +23,7 @@ export default function RoadIllustration() {
         strokeLinecap="round"
       />
       <Ellipse cx="258" cy="165" rx="16" ry="5" fill={ART_COLORS.stone} />
-      <Path
-        d="M258 164c-16-20-27-34-27-50a27 27 0 0 1 54 0c0 16-11 30-27 50z"
-        fill={ART_COLORS.roof}
-      />
-      <Circle cx="258" cy="114" r="10" fill={ART_COLORS.white} />
+      <PinShape transform="translate(258 164) scale(.47)" />
       <Rect x="309" y="262" width="7" height="28" fill={ART_COLORS.wood} />
       <Path d="M312 218l16 24h-8l16 24h-47l16-24h-8z" fill={ART_COLORS.cedar} />
       <G transform="translate(22 190) scale(.48)">
