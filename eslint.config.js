@@ -22,6 +22,17 @@ const layerZones = APP_LAYERS.slice(1).map((target, index) => ({
   from: APP_LAYERS.slice(0, index + 1),
 }));
 
+// Chromium and Node have these, so no test would fail.
+const UNSUPPORTED_ON_PHONE = "Hermes or React Native lacks this.";
+const unsupportedProperties = [
+  { property: "toSorted" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: UNSUPPORTED_ON_PHONE }));
+const unsupportedGlobals = ["crypto", "document", "localStorage"].map((name) => ({
+  name,
+  message: UNSUPPORTED_ON_PHONE,
+}));
+
 module.exports = defineConfig([
   globalIgnores(["build", "screenshots", "test-results", "**/.venv", "**/.expo", "**/vendor"]),
   expoConfig,
@@ -46,6 +57,8 @@ module.exports = defineConfig([
         "error",
         { zones: [{ target: ".", from: ["./dev", "./e2e"] }, ...layerZones] },
       ],
+      "no-restricted-globals": ["error", ...unsupportedGlobals],
+      "no-restricted-properties": ["error", ...unsupportedProperties],
     },
   },
   {

@@ -1,12 +1,12 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
 import { shallowEqual, useSelector } from "react-redux";
-import { useGetConfigQuery, useGetProfileQuery } from "../api/generated/endpoints";
 import { COLORS } from "../constants/theme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
 import { selectHasRole, selectHomeRouteName } from "../store/core/sessionSlice";
 import MenuContent from "./MenuContent";
 import NotificationObserver from "./NotificationObserver";
+import SessionObserver from "./SessionObserver";
 import { DRAWER_ROUTES, OBSERVERS } from "./routes";
 
 const Drawer = createDrawerNavigator();
@@ -31,12 +31,6 @@ function findHomeRoute(routes, selectedName) {
     homeRoutes.find(({ role }) => role) ??
     homeRoutes[0]
   );
-}
-
-function SessionObserver() {
-  useGetProfileQuery();
-  useGetConfigQuery();
-  return null;
 }
 
 export default function MenuNavigator() {
