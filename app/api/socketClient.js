@@ -7,7 +7,7 @@ import {
 } from "./actions";
 import { REQUEST_TIMEOUT_MS } from "./httpClient";
 
-const MAX_RECONNECTION_DELAY_MS = 15_000;
+const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 /** A socket that reconnects until it is closed, and reports its status and events as actions. */
 export function createSocketClient(apiUrl, dispatch) {
