@@ -19,9 +19,7 @@ def connect_to_server(database_url: str) -> Iterator[Connection]:
 def ensure_database(database_url: str) -> None:
     name = parse_database_url(database_url).database
     with connect_to_server(database_url) as server:
-        if not server.scalar(
-            text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}
-        ):
+        if name not in server.scalars(text("SELECT datname FROM pg_database")).all():
             quoted_name = server.dialect.identifier_preparer.quote(name)
             server.execute(
                 text(f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'")

@@ -36,7 +36,7 @@ def draw_specimen_photo(
         case PhotoKind.VEHICLE:
             _draw_vehicle(draw, plate, vehicle_colour)
         case PhotoKind.SELFIE:
-            _draw_portrait(draw, center_x=400, bottom=600, radius=135)
+            _draw_portrait(draw, centre_x=400, bottom=600, radius=135)
     draw.rectangle((0, 545, *IMAGE_SIZE), fill="#B91C1C")
     draw.text((400, 572), "SPECIMEN", fill="white", anchor="mm", font_size=34)
     return encode_image(image, quality=90)
@@ -47,22 +47,22 @@ def _draw_card(draw: ImageDraw, title: str, values_by_label: dict[str, str]) -> 
     draw.rounded_rectangle((50, 60, 750, 150), 28, "#35605A", corners=(True, True, False, False))
     draw.text((85, 105), title, fill="white", anchor="lm", font_size=36)
     draw.rectangle((85, 195, 285, 445), fill="#E5E7EB")
-    _draw_portrait(draw, center_x=185, bottom=445, radius=55)
+    _draw_portrait(draw, centre_x=185, bottom=445, radius=55)
     for index, (label, value) in enumerate(values_by_label.items()):
         top = 220 + index * 110
         draw.text((320, top), label, fill="#5B6472", font_size=24)
         draw.text((320, top + 32), value, fill=TEXT_COLOUR, font_size=38)
 
 
-def _draw_portrait(draw: ImageDraw, center_x: int, bottom: int, radius: int) -> None:
+def _draw_portrait(draw: ImageDraw, centre_x: int, bottom: int, radius: int) -> None:
     shoulder_box = (
-        center_x - radius * 1.7,
+        centre_x - radius * 1.7,
         bottom - radius * 1.5,
-        center_x + radius * 1.7,
+        centre_x + radius * 1.7,
         bottom + radius * 1.5,
     )
     draw.pieslice(shoulder_box, 180, 360, fill="#64748B")
-    draw.circle((center_x, bottom - radius * 2.6), radius, fill="#94A3B8")
+    draw.circle((centre_x, bottom - radius * 2.6), radius, fill="#94A3B8")
 
 
 def _draw_vehicle(draw: ImageDraw, plate: str, colour: str) -> None:
@@ -73,7 +73,7 @@ def _draw_vehicle(draw: ImageDraw, plate: str, colour: str) -> None:
     draw.rounded_rectangle((245, 50, 555, 300), 60, fill=TEXT_COLOUR)
     draw.rounded_rectangle((275, 100, 525, 230), 24, fill="#A6CBE3")
     draw.rounded_rectangle((230, 245, 570, 435), 40, fill=colour)
-    for center_x in (290, 510):
-        draw.circle((center_x, 298), 25, fill="#FFF7D6", outline=TEXT_COLOUR, width=5)
+    for centre_x in (290, 510):
+        draw.circle((centre_x, 298), 25, fill="#FFF7D6", outline=TEXT_COLOUR, width=5)
     draw.rounded_rectangle((305, 350, 495, 408), 8, fill="white", outline=TEXT_COLOUR, width=3)
     draw.text((400, 379), plate, fill=TEXT_COLOUR, anchor="mm", font_size=34)

@@ -3,6 +3,7 @@
 import os
 from pathlib import Path
 from urllib.parse import urlsplit
+from zoneinfo import available_timezones
 
 from flask import Flask
 from pydantic import ValidationError, field_validator
@@ -39,6 +40,13 @@ class ProductionSettings(Settings):
             raise ValueError("must be an https:// URL without a path")
         return origin
 
+    @field_validator("time_zone")
+    @classmethod
+    def validate_time_zone(cls, time_zone: str) -> str:
+        if time_zone not in available_timezones():
+            raise ValueError("must be an IANA time zone, such as Asia/Beirut")
+        return time_zone
+
 
 def describe_configuration_errors(*, requires_map: bool) -> str | None:
     """Return one message that names each missing or unsafe setting, but never its value."""
@@ -65,11 +73,11 @@ def _list_errors(settings_class: type[BaseSettings]) -> list[str]:
         settings_class()
     except ValidationError as validation_error:
         return [
-            f"{str(error['loc'][0]).upper()}: {_get_reason(error['type'], error['msg'])}"
+            f"{str(error['loc'][0]).upper()}: {_describe_error(error['type'], error['msg'])}"
             for error in validation_error.errors()
         ]
     return []
 
 
-def _get_reason(error_type: str, message: str) -> str:
+def _describe_error(error_type: str, message: str) -> str:
     return "is not set" if error_type == "missing" else message.removeprefix("Value error, ")

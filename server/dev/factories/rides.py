@@ -13,7 +13,7 @@ from zammour.drivers.models import DriverStatus
 from zammour.geo.routing import Route
 from zammour.pricing.fares import calculate_fare, get_current_tariff
 from zammour.rides.models import (
-    ACTIVE_RIDE_STATES,
+    ASSIGNED_RIDE_STATES,
     DistanceSource,
     Ride,
     RideActor,
@@ -23,6 +23,7 @@ from zammour.rides.models import (
 
 HAMRA = Coordinate(33.8959, 35.4822)
 ACHRAFIEH = Coordinate(33.8869, 35.5200)
+ACTIVE_RIDE_STATES = (RideState.REQUESTED, *ASSIGNED_RIDE_STATES)
 SAMPLE_TRIP = Route(4_200, 660, [HAMRA, ACHRAFIEH], is_approximate=False)
 SAMPLE_APPROACH = Route(300, 60, [Coordinate(33.8959, 35.4790), HAMRA], is_approximate=False)
 

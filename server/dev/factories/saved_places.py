@@ -13,4 +13,4 @@ def create_saved_place(
     label: str | None = None,
     coordinate: Coordinate = SASSINE_SQUARE,
 ) -> SavedPlace:
-    return save_place(user.id, SavedPlaceInput(kind, coordinate.lat, coordinate.lng, label))
+    return save_place(user, SavedPlaceInput(kind, coordinate.lat, coordinate.lng, label))

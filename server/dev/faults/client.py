@@ -57,9 +57,8 @@ class RetryingClient:
         return snapshot
 
     def _attempt_request(self, method: str, path: str, **options: Any) -> requests.Response | None:
-        url = (
-            self.random.choice([server.url for server in self.servers if server.is_running]) + path
-        )
+        server_urls = [server.url for server in self.servers if server.is_running]
+        url = self.random.choice(server_urls) + path
         response = None
         start_time = time.monotonic()
         try:

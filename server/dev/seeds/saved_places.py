@@ -12,6 +12,6 @@ BEIRUT_SOUKS = Coordinate(33.8995, 35.5030)
 
 def seed_data() -> None:
     rider = ensure_test_user(Role.RIDER)
-    if not list_saved_places(rider.id):
+    if not list_saved_places(rider):
         create_saved_place(rider, SavedPlaceKind.HOME, coordinate=SASSINE_SQUARE)
         create_saved_place(rider, SavedPlaceKind.WORK, coordinate=BEIRUT_SOUKS)

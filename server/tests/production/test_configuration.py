@@ -54,6 +54,7 @@ def test_server_requires_road_map():
         ("SMS_GATEWAY_ADDRESS", "{phone}@{carrier}.example"),
         ("MAIL_PASSWORD", "sent-without-tls"),
         ("FARE_ROUNDING_LBP", "0"),
+        ("TIME_ZONE", "Beirut"),
     ],
 )
 def test_unsafe_setting_is_named(name, value, monkeypatch):

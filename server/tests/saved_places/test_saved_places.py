@@ -12,7 +12,7 @@ from zammour.core.access import Role
 from zammour.saved_places.models import SavedPlaceKind
 from zammour.saved_places.service import (
     MAX_OTHER_PLACE_COUNT,
-    delete_saved_places,
+    delete_user_places,
     list_saved_places,
 )
 
@@ -73,7 +73,7 @@ def test_create_replaces_previous_home_or_work(kind):
 
     post_place(user, kind=kind)
 
-    assert [place.lat for place in list_saved_places(user.id)] == [MARTYRS_SQUARE["lat"]]
+    assert [place.lat for place in list_saved_places(user)] == [MARTYRS_SQUARE["lat"]]
 
 
 def test_concurrent_requests_leave_one_home():
@@ -85,7 +85,7 @@ def test_concurrent_requests_leave_one_home():
     )
 
     assert {response.status_code for response in responses} == {201}
-    assert len(list_saved_places(user.id)) == 1
+    assert len(list_saved_places(user)) == 1
 
 
 def test_repeated_create_adds_one_other_place():
@@ -94,7 +94,7 @@ def test_repeated_create_adds_one_other_place():
     post_place(user, kind="other", label="Gym")
     post_place(user, kind="other", label="Gym")
 
-    assert len(list_saved_places(user.id)) == 1
+    assert len(list_saved_places(user)) == 1
 
 
 @pytest.mark.parametrize("label", [None, "  ", "x" * 41])
@@ -118,7 +118,7 @@ def test_limit_does_not_apply_to_home():
 
 def test_update_changes_label_at_the_limit():
     user = create_user_at_limit()
-    saved_place = list_saved_places(user.id)[0]
+    saved_place = list_saved_places(user)[0]
 
     put_place(user, saved_place, kind="other", label="بيت جدتي")
 
@@ -132,7 +132,7 @@ def test_update_to_home_replaces_previous_home():
 
     put_place(user, work, kind="home")
 
-    assert [(place.id, place.kind) for place in list_saved_places(user.id)] == [(work.id, "home")]
+    assert [(place.id, place.kind) for place in list_saved_places(user)] == [(work.id, "home")]
 
 
 def test_refused_update_keeps_previous_home():
@@ -142,7 +142,7 @@ def test_refused_update_keeps_previous_home():
 
     put_place(user, work, kind="home", **DAMASCUS)
 
-    assert list_saved_places(user.id) == [home, work]
+    assert list_saved_places(user) == [home, work]
 
 
 def test_update_returns_404_for_another_users_place():
@@ -155,7 +155,7 @@ def test_delete_removes_the_place():
 
     create_client(user).delete(f"{URL}/{saved_place.id}")
 
-    assert list_saved_places(user.id) == []
+    assert list_saved_places(user) == []
 
 
 def test_delete_returns_404_for_another_users_place():
@@ -164,20 +164,20 @@ def test_delete_returns_404_for_another_users_place():
     assert create_client(create_user()).delete(f"{URL}/{saved_place.id}").status_code == 404
 
 
-def test_delete_saved_places_affects_one_user():
+def test_delete_user_places_affects_one_user():
     user, other_user = create_user(), create_user()
     create_saved_place(user)
     other_place = create_saved_place(other_user)
 
-    delete_saved_places(user.id)
+    delete_user_places(user)
 
-    assert list_saved_places(user.id) == []
-    assert list_saved_places(other_user.id) == [other_place]
+    assert list_saved_places(user) == []
+    assert list_saved_places(other_user) == [other_place]
 
 
 def test_repeated_seeding_creates_one_home_and_one_work():
     seed_data()
     seed_data()
 
-    saved_places = list_saved_places(ensure_test_user(Role.RIDER).id)
+    saved_places = list_saved_places(ensure_test_user(Role.RIDER))
     assert [place.kind for place in saved_places] == ["home", "work"]

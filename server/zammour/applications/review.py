@@ -7,19 +7,15 @@ that another reviewer has decided or the applicant has changed since.
 from collections.abc import Mapping
 from uuid import UUID
 
-from flask_babel import gettext
-
 from zammour.accounts.models import User
 from zammour.accounts.service import grant_role
 from zammour.applications.models import ApplicationState, DriverApplication, Flag
-from zammour.applications.service import publish_application
+from zammour.applications.notifications import announce_decision
 from zammour.core.access import Role
-from zammour.core.adapters import PushPayload
 from zammour.core.clock import get_now
 from zammour.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from zammour.core.transactions import lock_row
 from zammour.drivers.service import create_driver_profile
-from zammour.push.service import enqueue_push
 
 
 def approve_application(application_id: UUID, reviewer: User, version: int) -> DriverApplication:
@@ -71,18 +67,4 @@ def _record_decision(application: DriverApplication, state: ApplicationState) ->
     application.apply_transition(state)
     application.resolved_flags = []
     application.reviewed_at = get_now()
-    publish_application(application)
-    enqueue_push(application.user_id, lambda: _build_push_payload(application))
-
-
-def _build_push_payload(application: DriverApplication) -> PushPayload:
-    bodies_by_state = {
-        ApplicationState.APPROVED: gettext("You are approved. Go online to receive requests."),
-        ApplicationState.NEEDS_CHANGES: gettext("Some items need a change. See what to fix."),
-        ApplicationState.REJECTED: gettext("We could not accept it this time. See the reason."),
-    }
-    return PushPayload(
-        title=gettext("Your driver application"),
-        body=bodies_by_state[application.state],
-        data={"type": "application", "applicationId": str(application.id)},
-    )
+    announce_decision(application)

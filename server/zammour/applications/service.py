@@ -15,18 +15,15 @@ from zammour.applications.models import (
     DriverApplication,
     PhotoKind,
 )
-from zammour.applications.schemas import ApplicationSchema
+from zammour.applications.notifications import publish_application
 from zammour.core.access import Role
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError, InvalidInputError, NotFoundError
-from zammour.core.events import publish_event
 from zammour.core.transactions import get_row, insert_row, lock_row
 from zammour.photos.service import delete_photo, save_photo
 
 PHOTO_DIRECTORY_NAME = "applications"
-
-application_schema = ApplicationSchema()
 
 
 def find_current_application(user: User) -> DriverApplication | None:
@@ -42,7 +39,7 @@ def create_application(user: User, **field_values: Any) -> DriverApplication:
         return insert_row(DriverApplication(user_id=user.id, **field_values))
     except IntegrityError as error:
         raise ConflictError(
-            "active_application_exists", "The user already has an active application"
+            "active_application_exists", f"User {user.id} already has an active application"
         ) from error
 
 
@@ -75,7 +72,7 @@ def get_photo_path(application_id: UUID, viewer: User, kind: str) -> str:
         conditions.append(DriverApplication.user_id == viewer.id)
     storage_path = get_row(DriverApplication, *conditions).photo_paths.get(kind)
     if storage_path is None:
-        raise NotFoundError("not_found", f"Application {application_id} has no such photo")
+        raise NotFoundError("not_found", f"Application {application_id} has no {kind} photo")
     return storage_path
 
 
@@ -93,16 +90,12 @@ def submit_application(application_id: UUID, user: User) -> DriverApplication:
     return application
 
 
-def delete_user_applications(user_id: UUID) -> None:
+def delete_user_applications(user: User) -> None:
     """Erase the user's applications and their photos."""
-    statement = delete(DriverApplication).where(DriverApplication.user_id == user_id)
+    statement = delete(DriverApplication).where(DriverApplication.user_id == user.id)
     for photo_paths in db.session.scalars(statement.returning(DriverApplication.photo_paths)):
         for storage_path in photo_paths.values():
             delete_photo(storage_path)
-
-
-def publish_application(application: DriverApplication) -> None:
-    publish_event(application.user_id, "application:update", application_schema, application)
 
 
 def _lock_own_application(application_id: UUID, user: User) -> DriverApplication:

@@ -47,7 +47,7 @@ class AuditEntry(Entity):
         Index(None, "affected_user_id", "created_at", "id"),
     )
 
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))  # None for a command.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))  # None for the CLI.
     action: Mapped[AuditAction]
     subject_id: Mapped[UUID]
     affected_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -1,25 +1,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from flask_babel import gettext
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from zammour.accounts.models import User
 from zammour.chat.models import Message
-from zammour.chat.schemas import MessageSchema
-from zammour.core.adapters import PushPayload
+from zammour.chat.notifications import announce_message
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.events import publish_event
 from zammour.core.transactions import insert_row
-from zammour.push.service import enqueue_push
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
 from zammour.rides.queries import get_ride, lock_ride
 
 # The limit is per sender, so that one side cannot use up the other side's messages.
 MAX_MESSAGES_PER_SENDER = 250
-
-message_schema = MessageSchema()
 
 
 def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Message:
@@ -35,10 +29,7 @@ def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Mes
     sequence_number = _get_last_sequence_number(ride) + 1
     message = insert_row(Message(**identity, sequence_number=sequence_number, body=body))
 
-    recipient_id = ride.driver_id if sender.id == ride.rider_id else ride.rider_id
-    for user_id in (recipient_id, sender.id):
-        publish_event(user_id, "chat:message", message_schema, message)
-    enqueue_push(recipient_id, lambda: _build_push_payload(ride, message))
+    announce_message(ride, message)
     return message
 
 
@@ -46,6 +37,10 @@ def list_messages(ride_id: UUID, user: User) -> Sequence[Message]:
     ride = get_ride(ride_id, user)
     statement = select(Message).where(Message.ride_id == ride.id)
     return db.session.scalars(statement.order_by(Message.sequence_number)).all()
+
+
+def delete_user_messages(user: User) -> None:
+    db.session.execute(delete(Message).where(Message.sender_id == user.id))
 
 
 def _require_open_chat(ride: Ride) -> None:
@@ -70,13 +65,3 @@ def _enforce_message_limit(ride: Ride, sender: User) -> None:
 def _get_last_sequence_number(ride: Ride) -> int:
     statement = select(func.max(Message.sequence_number)).where(Message.ride_id == ride.id)
     return db.session.scalar(statement) or 0
-
-
-def _build_push_payload(ride: Ride, message: Message) -> PushPayload:
-    if message.sender_id == ride.driver_id:
-        title = gettext("Message from your driver")
-    else:
-        title = gettext("Message from your rider")
-    return PushPayload(
-        title=title, body=message.body, data={"type": "chat", "rideId": str(ride.id)}
-    )

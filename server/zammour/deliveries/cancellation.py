@@ -6,7 +6,7 @@ from zammour.accounts.models import User
 from zammour.core.errors import ConflictError
 from zammour.core.transactions import lock_row
 from zammour.deliveries.courier import decline_delivery
-from zammour.deliveries.lifecycle import cancel_order, end_delivery
+from zammour.deliveries.lifecycle import cancel_order, end_order
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import announce_to_store
 from zammour.deliveries.ordering import lock_owned_order
@@ -27,7 +27,7 @@ def close_delivery(delivery_id: UUID, is_delivered: bool) -> DeliveryOrder:
     """End a stuck order for a reviewer. Only a picked-up order can be marked as delivered."""
     order = lock_row(DeliveryOrder, DeliveryOrder.id == delivery_id)
     if is_delivered:
-        end_delivery(order, DeliveryState.DELIVERED)
+        end_order(order, DeliveryState.DELIVERED)
         announce_to_store(order)
     else:
         cancel_order(order, DeliveryCancelReason.CLOSED)

@@ -10,7 +10,7 @@ from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.task_queue import enqueue_task
 from zammour.core.transactions import lock_row
-from zammour.deliveries.lifecycle import cancel_order, end_delivery, reset_warning
+from zammour.deliveries.lifecycle import cancel_order, end_order, reset_warning
 from zammour.deliveries.models import (
     DeliveryCancelReason,
     DeliveryOrder,
@@ -71,7 +71,7 @@ def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
 def complete_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
     order = _lock_assigned_order(delivery_id, driver)
     if order.state != DeliveryState.DELIVERED:
-        end_delivery(order, DeliveryState.DELIVERED)
+        end_order(order, DeliveryState.DELIVERED)
         announce_to_store(order)
     return order
 

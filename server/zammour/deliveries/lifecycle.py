@@ -19,7 +19,7 @@ def reset_warning(order: DeliveryOrder, due_at: datetime | None = None) -> None:
     order.warning_due_at = due_at
 
 
-def end_delivery(order: DeliveryOrder, final_state: DeliveryState) -> None:
+def end_order(order: DeliveryOrder, final_state: DeliveryState) -> None:
     """Move `order` to `final_state`, and free its courier or withdraw its pending offer."""
     order.apply_transition(final_state)
     order.ended_at = get_now()
@@ -31,7 +31,7 @@ def end_delivery(order: DeliveryOrder, final_state: DeliveryState) -> None:
 
 def cancel_order(order: DeliveryOrder, reason: DeliveryCancelReason) -> None:
     """Cancel `order`, and push that to each participant who did not cause it."""
-    end_delivery(order, DeliveryState.CANCELLED)
+    end_order(order, DeliveryState.CANCELLED)
     order.cancel_reason = reason
     publish_delivery(order)
     if reason != DeliveryCancelReason.STORE_CANCELLED:

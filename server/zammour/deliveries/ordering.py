@@ -39,7 +39,6 @@ def create_order(
 ) -> DeliveryOrder:
     store = get_owned_store(store_id, owner)
     normalized_phone = normalize_phone(customer_phone, allow_landline=True)
-    lock_user(owner.id)  # Serialises the limit check and the numbering.
     _enforce_open_order_limit(owner)
     link_lifetime = timedelta(hours=get_settings().delivery_link_lifetime_hours)
     order = DeliveryOrder(
@@ -64,6 +63,7 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
         return order
     require_job_state(order, *RESENDABLE_STATES)
     if order.cancel_reason == DeliveryCancelReason.NO_DRIVER and order.link_expires_at > get_now():
+        get_owned_store(order.store_id, owner)  # The branch may have changed owner since.
         _enforce_open_order_limit(owner)
         start_search(order)
         publish_delivery(order)
@@ -85,6 +85,7 @@ def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
 
 
 def _enforce_open_order_limit(owner: User) -> None:
+    lock_user(owner.id)  # Serialises this check, and the numbering that follows it.
     statement = select(func.count()).where(
         DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_(None)
     )

@@ -1,7 +1,7 @@
 from zammour.core.access import Role, get_current_user, require_role
 from zammour.core.api import Blueprint
+from zammour.earnings import service
 from zammour.earnings.schemas import DailyEarningsSchema
-from zammour.earnings.service import DailyEarnings, calculate_today_earnings
 
 blueprint = Blueprint("earnings", __name__)
 
@@ -9,6 +9,6 @@ blueprint = Blueprint("earnings", __name__)
 @blueprint.get("/driver/earnings/today")
 @require_role(Role.DRIVER)
 @blueprint.response(200, DailyEarningsSchema)
-def get_today_earnings() -> DailyEarnings:
+def get_today_earnings() -> service.DailyEarnings:
     """Get the cash from today's rides and deliveries."""
-    return calculate_today_earnings(get_current_user())
+    return service.calculate_today_earnings(get_current_user())

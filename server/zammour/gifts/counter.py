@@ -5,7 +5,8 @@ from zammour.core.clock import get_now
 from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.transactions import lock_row
 from zammour.gifts.models import Reservation, ReservationState
-from zammour.gifts.reservations import publish_reservation, require_active_reservation
+from zammour.gifts.notifications import publish_reservation
+from zammour.gifts.reservations import require_active_reservation
 from zammour.stores.service import get_counter_store
 
 
@@ -19,7 +20,7 @@ def collect_reservation(qr_token: str, staff: User) -> Reservation:
     if reservation.store_id != counter_store.id:
         raise ConflictError(
             "wrong_store",
-            f"The reservation is for store {reservation.store_id}, not {counter_store.id}",
+            f"Reservation {reservation.id} is for store {reservation.store_id}",
             {"storeName": reservation.store.name},
         )
 

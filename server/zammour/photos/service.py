@@ -2,6 +2,7 @@
 
 from functools import partial, wraps
 from io import BytesIO
+from pathlib import PurePosixPath
 from typing import Any
 from uuid import uuid4
 
@@ -84,7 +85,7 @@ def send_photo(storage_path: str) -> Response:
 
 def get_photo_version(storage_path: str) -> str:
     """Return a value for a photo's URL that changes whenever the photo is replaced."""
-    return storage_path.rpartition("/")[2].removesuffix(".jpg")
+    return PurePosixPath(storage_path).stem
 
 
 @event.listens_for(Session, "after_transaction_end")

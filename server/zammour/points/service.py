@@ -38,6 +38,7 @@ def award_ride_points(
     """Credit a completed ride and, for a first ride, the inviter. Return the rider's points."""
     rider = db.session.get_one(User, rider_id)
     inviter_id = rider.invited_by if rider.invited_by and not _has_ride_entry(rider_id) else None
+    # Sorted, so that concurrent transactions take the two row locks in the same order.
     for user_id in sorted(filter(None, [rider_id, inviter_id])):
         lock_user(user_id)
 
@@ -75,9 +76,9 @@ def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[Row]:
     return LEDGER_QUERY.fetch_page(cursor, limit, user_id=user.id)
 
 
-def erase_entry_subjects(user_id: UUID) -> None:
+def erase_entry_subjects(user: User) -> None:
     db.session.execute(
-        update(PointsEntry).where(PointsEntry.user_id == user_id).values(subject=None)
+        update(PointsEntry).where(PointsEntry.user_id == user.id).values(subject=None)
     )
 
 

@@ -1,12 +1,12 @@
 """Account deletion. Rides and the ledger keep referring to the emptied User row."""
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete
 
 from zammour.accounts.models import SignInCode, User
 from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import revoke_user_sessions
 from zammour.applications.service import delete_user_applications
-from zammour.chat.models import Message
+from zammour.chat.service import delete_user_messages
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
@@ -18,12 +18,11 @@ from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
 from zammour.points.service import erase_entry_subjects
 from zammour.rides.ending import expire_overdue_rides
-from zammour.rides.models import Ride
+from zammour.rides.queries import build_participant_condition, has_unfinished_ride
 from zammour.rides.retention import anonymize_rides
-from zammour.saved_places.service import delete_saved_places
-from zammour.stores.models import Store
-from zammour.stores.service import remove_counter_staff
-from zammour.support.models import Ticket
+from zammour.saved_places.service import delete_user_places
+from zammour.stores.service import disable_gift_pickup, remove_counter_staff
+from zammour.support.service import delete_user_tickets
 
 
 def delete_account(user: User) -> None:
@@ -36,24 +35,22 @@ def delete_account(user: User) -> None:
 
     anonymize_rides(user)
     anonymize_deliveries(user)
-    delete_user_applications(user.id)
-    delete_saved_places(user.id)
-    db.session.execute(delete(Message).where(Message.sender_id == user.id))
-    db.session.execute(delete(Ticket).where(Ticket.user_id == user.id))
-    # Existing reservations stay collectable, and a reviewer can give the store a new owner.
-    db.session.execute(update(Store).where(Store.owner_id == user.id).values(is_gift_pickup=False))
+    delete_user_applications(user)
+    delete_user_places(user)
+    delete_user_messages(user)
+    delete_user_tickets(user)
+    disable_gift_pickup(user)
     erase_driver_profile(user)
-    cancel_user_reservations(user.id)
-    erase_entry_subjects(user.id)
+    cancel_user_reservations(user)
+    erase_entry_subjects(user)
     remove_counter_staff(user)
     _erase_identity(lock_user(user.id))
 
 
 def _require_no_active_job(user: User) -> None:
-    is_participant = (Ride.rider_id == user.id) | (Ride.driver_id == user.id)
-    expire_overdue_rides(is_participant)
+    expire_overdue_rides(build_participant_condition(user))
     # A ride that the rider has left counts too: its fare and its ticket still need the trace.
-    if db.session.scalar(select(Ride.id).where(is_participant, Ride.ended_at.is_(None))):
+    if has_unfinished_ride(user):
         raise ConflictError("active_ride", f"User {user.id} has an unfinished ride")
     if list_active_deliveries(user):
         raise ConflictError("active_delivery", f"User {user.id} has an active delivery")

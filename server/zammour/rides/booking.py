@@ -1,7 +1,6 @@
-"""The rider's side of a ride: estimate, request and rating."""
+"""A rider's request to one driver. Reading an overdue request expires it."""
 
 import string
-from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -18,34 +17,14 @@ from zammour.dispatch.availability import find_available_driver
 from zammour.dispatch.job_requests import JobRequest, publish_job_request
 from zammour.dispatch.models import Offer
 from zammour.dispatch.offers import calculate_offer_deadline, create_offer
-from zammour.drivers.service import add_driver_rating
-from zammour.geo.coverage import require_coverage
 from zammour.geo.places.reverse_geocoding import describe_location
-from zammour.geo.routing import Route, find_route
-from zammour.pricing.fares import Tariff, calculate_fare, calculate_fare_cap, get_current_tariff
+from zammour.geo.routing import find_route
 from zammour.rides.ending import expire_overdue_rides
-from zammour.rides.models import PIN_LENGTH, Ride, RideActor, RideState
+from zammour.rides.estimates import estimate_ride
+from zammour.rides.models import PIN_LENGTH, Ride, RideState
 from zammour.rides.notifications import publish_ride
-from zammour.rides.queries import get_ride, list_active_rides, lock_ride_as
+from zammour.rides.queries import get_ride, list_active_rides
 from zammour.rides.tasks import expire_ride_requests
-
-
-@dataclass(frozen=True)
-class Estimate:
-    trip: Route
-    tariff: Tariff
-    distance_meters: int
-    est_fare_lbp: int
-    max_fare_lbp: int
-
-
-def estimate_ride(pickup: Coordinate, destination: Coordinate) -> Estimate:
-    require_coverage(pickup, destination)
-    trip = find_route(pickup, destination)
-    tariff = get_current_tariff()
-    fare = calculate_fare(trip.distance_meters, tariff)
-    max_fare_lbp = calculate_fare_cap(fare.total_lbp, tariff)
-    return Estimate(trip, tariff, fare.distance_meters, fare.total_lbp, max_fare_lbp)
 
 
 def request_ride(
@@ -97,19 +76,6 @@ def get_current_ride(ride_id: UUID, user: User) -> Ride:
 def find_active_ride(rider: User) -> Ride | None:
     expire_overdue_rides(Ride.rider_id == rider.id)
     return next((ride for ride in list_active_rides(rider) if ride.rider_id == rider.id), None)
-
-
-def rate_ride(ride_id: UUID, rider: User, rating: int) -> Ride:
-    ride = lock_ride_as(RideActor.RIDER, ride_id, rider)
-    if ride.state != RideState.COMPLETED:
-        raise ConflictError("ride_not_completed", f"A ride in state {ride.state} cannot be rated")
-    if ride.rating is None:
-        ride.rating = rating
-        add_driver_rating(ride.driver_id, rating)
-        publish_ride(ride)
-    elif ride.rating != rating:
-        raise ConflictError("already_rated", f"Ride {ride.id} already has rating {ride.rating}")
-    return ride
 
 
 def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:

@@ -9,12 +9,10 @@ from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
 from zammour.rides.ending import end_ride, expire_overdue_rides
-from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
+from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import announce_ride_state, publish_ride
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
 from zammour.rides.trip import settle_ride
-
-UNSTARTED_STATES = (RideState.REQUESTED, RideState.ACCEPTED, RideState.ARRIVING)
 
 
 def decline_ride(ride_id: UUID, driver: User) -> Ride:
@@ -31,7 +29,7 @@ def cancel_ride(ride_id: UUID, user: User, note: str | None = None) -> Ride:
     ride = lock_ride(ride_id, user)
     actor = get_actor(ride, user)
     if ride.cancelled_by != actor:
-        require_job_state(ride, *UNSTARTED_STATES)
+        require_job_state(ride, *UNSTARTED_RIDE_STATES)
         ride.cancel_note = note or None
         _cancel_locked_ride(ride, actor, RideCancelReason.CANCELLED)
     return ride
@@ -62,7 +60,7 @@ def cancel_unstarted_rides(suspended_user: User) -> list[Ride]:
     """Cancel the user's rides that have not started, and return those in progress."""
     rides = [lock_ride(ride.id, suspended_user) for ride in list_active_rides(suspended_user)]
     for ride in rides:
-        if ride.state in UNSTARTED_STATES:
+        if ride.state in UNSTARTED_RIDE_STATES:
             _cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.SUSPENDED)
     return [ride for ride in rides if ride.state == RideState.IN_PROGRESS]
 

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from flask_babel import gettext
 
 from zammour.core.adapters import PushPayload
@@ -21,17 +19,14 @@ def announce_ride_state(ride: Ride) -> None:
     """Publish the ride's new state, and push it to each participant who did not cause it."""
     publish_ride(ride)
     if ride.cancelled_by != RideActor.RIDER:
-        _push_ride_state(ride, ride.rider_id)
+        enqueue_push(ride.rider_id, lambda: _build_push_payload(ride))
     if ride.cancelled_by in (RideActor.RIDER, RideActor.REVIEWER):
-        _push_ride_state(ride, ride.driver_id)
+        enqueue_push(ride.driver_id, lambda: _build_push_payload(ride))
 
 
-def _push_ride_state(ride: Ride, user_id: UUID) -> None:
-    def build_payload() -> PushPayload:
-        title, body = _describe_state(ride)
-        return {"title": title, "body": body, "data": {"type": "ride", "rideId": str(ride.id)}}
-
-    enqueue_push(user_id, build_payload)
+def _build_push_payload(ride: Ride) -> PushPayload:
+    title, body = _describe_state(ride)
+    return PushPayload(title=title, body=body, data={"type": "ride", "rideId": str(ride.id)})
 
 
 def _describe_state(ride: Ride) -> tuple[str, str]:
@@ -55,7 +50,7 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
             )
         case RideState.COMPLETED:
             return (
-                gettext("Your trip is complete"),
+                gettext("Your ride is complete"),
                 gettext("The fare was %(fare)s LBP.", fare=f"{ride.final_fare_lbp:,}"),
             )
         case RideState.EXPIRED:

@@ -34,11 +34,11 @@ DRIVER_HISTORY_QUERY = PagedQuery(SUMMARY_STATEMENT.where(Ride.driver_id == bind
 
 def get_ride(ride_id: UUID, user: User) -> Ride:
     """Return a ride whose rider or driver is `user`, or raise NotFoundError."""
-    return get_row(Ride, Ride.id == ride_id, _build_participant_condition(user))
+    return get_row(Ride, Ride.id == ride_id, build_participant_condition(user))
 
 
 def lock_ride(ride_id: UUID, user: User) -> Ride:
-    return lock_row(Ride, Ride.id == ride_id, _build_participant_condition(user))
+    return lock_row(Ride, Ride.id == ride_id, build_participant_condition(user))
 
 
 def lock_ride_as(actor: RideActor, ride_id: UUID, user: User) -> Ride:
@@ -51,6 +51,12 @@ def lock_ride_as(actor: RideActor, ride_id: UUID, user: User) -> Ride:
 
 def get_actor(ride: Ride, participant: User) -> RideActor:
     return RideActor.RIDER if participant.id == ride.rider_id else RideActor.DRIVER
+
+
+def has_unfinished_ride(user: User) -> bool:
+    """Unlike list_active_rides, this counts a ride that the rider has left."""
+    statement = select(Ride.id).where(build_participant_condition(user), Ride.ended_at.is_(None))
+    return db.session.scalar(statement) is not None
 
 
 def list_active_rides(user: User) -> Sequence[Ride]:
@@ -68,5 +74,5 @@ def list_ride_history(user: User, role: str, cursor: Cursor | None, limit: int) 
     return query.fetch_page(cursor, limit, user_id=user.id)
 
 
-def _build_participant_condition(user: User) -> ColumnElement[bool]:
+def build_participant_condition(user: User) -> ColumnElement[bool]:
     return (Ride.rider_id == user.id) | (Ride.driver_id == user.id)

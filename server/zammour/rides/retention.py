@@ -1,12 +1,13 @@
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from zammour.accounts.models import User
 from zammour.core.database import db
 from zammour.core.locales import LocalizedText
 from zammour.rides.models import Ride, RideFix
+from zammour.rides.queries import build_participant_condition
 
 ERASED_NAME: LocalizedText = {"en": "—", "ar": "—"}
 # Two decimals are about 1 km, which identifies no address.
@@ -14,9 +15,11 @@ ANONYMOUS_COORDINATE_DECIMALS = 2
 
 
 def anonymize_rides(user: User) -> None:
-    """Delete the traces of the user's rides, and the addresses of those taken as the rider."""
-    ride_ids = select(Ride.id).where((Ride.rider_id == user.id) | (Ride.driver_id == user.id))
+    """Erase the traces and notes of the user's rides, and the addresses of those as the rider."""
+    ride_ids = select(Ride.id).where(build_participant_condition(user))
     db.session.execute(delete(RideFix).where(RideFix.ride_id.in_(ride_ids)))
+    has_note = build_participant_condition(user) & Ride.cancel_note.is_not(None)
+    db.session.execute(update(Ride).where(has_note).values(cancel_note=None))
     for ride in db.session.scalars(select(Ride).where(Ride.rider_id == user.id)).all():
         ride.pickup_lat, ride.pickup_lng, ride.drop_lat, ride.drop_lng = (
             round(degrees, ANONYMOUS_COORDINATE_DECIMALS)
@@ -24,7 +27,7 @@ def anonymize_rides(user: User) -> None:
         )
         ride.pickup_name = ride.destination_name = ERASED_NAME
         ride.trip = replace(ride.trip, path=[ride.pickup, ride.destination])
-        ride.approach = ride.share_token = ride.cancel_note = None
+        ride.share_token = None
 
 
 def delete_fixes_before(cutoff: datetime) -> None:

@@ -7,7 +7,7 @@ from zammour.core.access import Role, allow_anonymous, get_current_user, require
 from zammour.core.api import Blueprint
 from zammour.core.idempotency import make_idempotent
 from zammour.core.pagination import Page
-from zammour.rides import booking, cancellation, queries, schemas, sharing, trip
+from zammour.rides import booking, cancellation, estimates, queries, rating, schemas, sharing, trip
 from zammour.rides.models import Ride
 from zammour.rides.notifications import driver_ride_schema, rider_ride_schema
 
@@ -20,9 +20,9 @@ blueprint = Blueprint("rides", __name__)
 @require_role(None, lock_mode=None)
 @blueprint.arguments(schemas.EstimateRequestSchema)
 @blueprint.response(200, schemas.EstimateSchema)
-def estimate_ride(body: dict[str, Any]) -> booking.Estimate:
+def estimate_ride(body: dict[str, Any]) -> estimates.Estimate:
     """Get the route, the estimated fare and the fare cap of a trip."""
-    return booking.estimate_ride(**body)
+    return estimates.estimate_ride(**body)
 
 
 @blueprint.post("/rides")
@@ -124,7 +124,7 @@ def cancel_booked_ride(body: dict[str, Any], ride_id: UUID) -> Response:
 @blueprint.response(200, schemas.RiderRideSchema)
 def rate_ride(body: dict[str, Any], ride_id: UUID) -> Ride:
     """Rate a completed ride, once."""
-    return booking.rate_ride(ride_id, get_current_user(), **body)
+    return rating.rate_ride(ride_id, get_current_user(), **body)
 
 
 @blueprint.post("/rides/<uuid:ride_id>/share")

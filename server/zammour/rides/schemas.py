@@ -7,6 +7,8 @@ from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState
 
+MAX_NOTE_LENGTH = 200
+
 
 class EstimateRequestSchema(Schema):
     pickup = fields.Nested(CoordinateSchema, required=True)
@@ -24,7 +26,7 @@ class RidePinSchema(Schema):
 
 
 class RideCancellationSchema(Schema):
-    note = Text(min_length=0, max_length=200, allow_none=True)
+    note = Text(min_length=0, max_length=MAX_NOTE_LENGTH, allow_none=True)
 
 
 class RideRatingSchema(Schema):
@@ -135,6 +137,9 @@ class SharedTripSchema(Schema):
     pickup_name = fields.Nested(LocalizedTextSchema, required=True)
     destination_name = fields.Nested(LocalizedTextSchema, required=True)
     route = Path(required=True, attribute="trip.path")
+    approach = fields.Nested(
+        ApproachSchema, required=True, allow_none=True, attribute="accepted_approach"
+    )
     started_at = fields.DateTime(required=True, allow_none=True)
     rider_left_at = fields.DateTime(required=True, allow_none=True)
     ended_at = fields.DateTime(required=True, allow_none=True)

@@ -20,7 +20,7 @@ blueprint = Blueprint("saved_places", __name__)
 @blueprint.response(200, SavedPlacePageSchema)
 def list_saved_places() -> Page[SavedPlace]:
     """List all saved places: home, work, and then the others."""
-    return Page(service.list_saved_places(get_current_user().id))
+    return Page(service.list_saved_places(get_current_user()))
 
 
 @blueprint.post("/me/saved-places")
@@ -29,7 +29,7 @@ def list_saved_places() -> Page[SavedPlace]:
 @blueprint.response(201, SavedPlaceSchema)
 def create_saved_place(place_input: SavedPlaceInput) -> SavedPlace:
     """Save a place. A new home or work replaces the previous one."""
-    return service.save_place(get_current_user().id, place_input)
+    return service.save_place(get_current_user(), place_input)
 
 
 @blueprint.put("/me/saved-places/<uuid:saved_place_id>")
@@ -38,7 +38,7 @@ def create_saved_place(place_input: SavedPlaceInput) -> SavedPlace:
 @blueprint.response(200, SavedPlaceSchema)
 def update_saved_place(place_input: SavedPlaceInput, saved_place_id: UUID) -> SavedPlace:
     """Change a saved place's kind, label or location."""
-    return service.update_saved_place(get_current_user().id, saved_place_id, place_input)
+    return service.update_saved_place(get_current_user(), saved_place_id, place_input)
 
 
 @blueprint.delete("/me/saved-places/<uuid:saved_place_id>")
@@ -46,4 +46,4 @@ def update_saved_place(place_input: SavedPlaceInput, saved_place_id: UUID) -> Sa
 @blueprint.response(204)
 def delete_saved_place(saved_place_id: UUID) -> None:
     """Delete a saved place."""
-    service.delete_saved_place(get_current_user().id, saved_place_id)
+    service.delete_saved_place(get_current_user(), saved_place_id)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
 from zammour.core.coordinates import Coordinate
 from zammour.core.database import db
@@ -30,54 +31,54 @@ class SavedPlaceInput:
     areas: LocalizedText | None = None
 
 
-def list_saved_places(user_id: UUID) -> list[SavedPlace]:
+def list_saved_places(user: User) -> list[SavedPlace]:
     """Return home, work, and then the other places, oldest first."""
-    saved_places = db.session.scalars(select(SavedPlace).where(SavedPlace.user_id == user_id))
+    saved_places = db.session.scalars(select(SavedPlace).where(SavedPlace.user_id == user.id))
     kinds = list(SavedPlaceKind)
     return sorted(saved_places, key=lambda place: (kinds.index(place.kind), place.created_at))
 
 
-def save_place(user_id: UUID, place_input: SavedPlaceInput) -> SavedPlace:
+def save_place(user: User, place_input: SavedPlaceInput) -> SavedPlace:
     """Add a saved place, or update the one that `place_input` replaces."""
-    lock_user(user_id)
-    saved_place = _find_replaced_place(user_id, place_input)
+    lock_user(user.id)
+    saved_place = _find_replaced_place(user, place_input)
     if saved_place is None:
-        _enforce_place_limit(user_id, place_input.kind)
-        saved_place = SavedPlace(user_id=user_id)
+        _enforce_place_limit(user, place_input.kind)
+        saved_place = SavedPlace(user_id=user.id)
     _apply_input(saved_place, place_input)
     return insert_row(saved_place)
 
 
 def update_saved_place(
-    user_id: UUID, saved_place_id: UUID, place_input: SavedPlaceInput
+    user: User, saved_place_id: UUID, place_input: SavedPlaceInput
 ) -> SavedPlace:
-    saved_place = _lock_saved_place(user_id, saved_place_id)
-    replaced_place = _find_replaced_place(user_id, place_input)
+    saved_place = _lock_saved_place(user, saved_place_id)
+    replaced_place = _find_replaced_place(user, place_input)
     if replaced_place and replaced_place is not saved_place:
         db.session.delete(replaced_place)
         db.session.flush()
     if place_input.kind != saved_place.kind:
-        _enforce_place_limit(user_id, place_input.kind)
+        _enforce_place_limit(user, place_input.kind)
     _apply_input(saved_place, place_input)
     return saved_place
 
 
-def delete_saved_place(user_id: UUID, saved_place_id: UUID) -> None:
-    db.session.delete(_lock_saved_place(user_id, saved_place_id))
+def delete_saved_place(user: User, saved_place_id: UUID) -> None:
+    db.session.delete(_lock_saved_place(user, saved_place_id))
 
 
-def delete_saved_places(user_id: UUID) -> None:
-    db.session.execute(delete(SavedPlace).where(SavedPlace.user_id == user_id))
+def delete_user_places(user: User) -> None:
+    db.session.execute(delete(SavedPlace).where(SavedPlace.user_id == user.id))
 
 
-def _lock_saved_place(user_id: UUID, saved_place_id: UUID) -> SavedPlace:
-    lock_user(user_id)
-    return get_row(SavedPlace, SavedPlace.id == saved_place_id, SavedPlace.user_id == user_id)
+def _lock_saved_place(user: User, saved_place_id: UUID) -> SavedPlace:
+    lock_user(user.id)
+    return get_row(SavedPlace, SavedPlace.id == saved_place_id, SavedPlace.user_id == user.id)
 
 
-def _find_replaced_place(user_id: UUID, place_input: SavedPlaceInput) -> SavedPlace | None:
+def _find_replaced_place(user: User, place_input: SavedPlaceInput) -> SavedPlace | None:
     """Return the current home or work, or an identical other place, as a retry would send."""
-    statement = select(SavedPlace).filter_by(user_id=user_id, kind=place_input.kind)
+    statement = select(SavedPlace).filter_by(user_id=user.id, kind=place_input.kind)
     if place_input.kind == SavedPlaceKind.OTHER:
         statement = statement.filter_by(
             label=place_input.label, lat=place_input.lat, lng=place_input.lng
@@ -85,9 +86,9 @@ def _find_replaced_place(user_id: UUID, place_input: SavedPlaceInput) -> SavedPl
     return db.session.scalar(statement)
 
 
-def _enforce_place_limit(user_id: UUID, kind: SavedPlaceKind) -> None:
-    place_count = sum(place.kind == kind for place in list_saved_places(user_id))
-    if place_count >= MAX_OTHER_PLACE_COUNT:
+def _enforce_place_limit(user: User, kind: SavedPlaceKind) -> None:
+    place_count = sum(place.kind == kind for place in list_saved_places(user))
+    if kind == SavedPlaceKind.OTHER and place_count >= MAX_OTHER_PLACE_COUNT:
         raise ConflictError(
             "saved_place_limit_reached",
             f"A user may have at most {MAX_OTHER_PLACE_COUNT} saved places of kind other",

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from zammour.accounts.models import User
 from zammour.accounts.service import grant_role, lock_user, revoke_role
@@ -36,6 +36,11 @@ def update_store(
     if store.owner_id != owner.id:
         _transfer_store(store, owner)
     return store
+
+
+def disable_gift_pickup(owner: User) -> None:
+    """Stop new reservations at the owner's stores. Existing ones stay collectable."""
+    db.session.execute(update(Store).where(Store.owner_id == owner.id).values(is_gift_pickup=False))
 
 
 def list_owned_stores(owner: User) -> Sequence[Store]:

@@ -1,26 +1,22 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from flask_babel import gettext
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
-from zammour.core.adapters import PushPayload
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.events import publish_event
 from zammour.core.pagination import Cursor, Page, PagedQuery
 from zammour.core.transactions import get_row, insert_row, lock_row
 from zammour.deliveries.models import DeliveryOrder
-from zammour.push.service import enqueue_push
 from zammour.rides.cancellation import leave_ride
 from zammour.rides.models import Ride
 from zammour.rides.queries import get_ride
 from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
-from zammour.support.schemas import TicketSchema
+from zammour.support.notifications import announce_reply, publish_ticket
 
 MAX_OPEN_TICKETS = 20
 
@@ -33,8 +29,6 @@ USER_TICKETS_QUERY = PagedQuery(
     )
 )
 
-ticket_schema = TicketSchema()
-
 
 def create_ticket(
     user: User, body: str, ride_id: UUID | None = None, is_urgent: bool = False
@@ -42,7 +36,7 @@ def create_ticket(
     ride = get_ride(ride_id, user) if ride_id else None
     _enforce_open_ticket_limit(lock_user(user.id))
     ticket = insert_row(Ticket(user=user, ride=ride, body=body, is_urgent=is_urgent))
-    _publish_ticket(ticket)
+    publish_ticket(ticket)
     return ticket
 
 
@@ -53,7 +47,7 @@ def report_left_ride(ride_id: UUID, rider: User) -> Ticket:
     ticket = db.session.scalar(select(Ticket).filter_by(**identity))
     if ticket is None:
         ticket = insert_row(Ticket(**identity, is_urgent=True))
-        _publish_ticket(ticket)
+        publish_ticket(ticket)
     return ticket
 
 
@@ -71,17 +65,19 @@ def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
         raise ConflictError("ticket_closed", f"Ticket {ticket.id} is closed")
     ticket.replies.append(TicketReply(author=reviewer, body=body))
     ticket.replied_at = get_now()
-    _publish_ticket(ticket)
-    if ticket.is_visible_to_user:
-        enqueue_push(ticket.user_id, lambda: _build_reply_payload(ticket))
+    announce_reply(ticket)
     return ticket
 
 
 def close_ticket(ticket_id: UUID) -> Ticket:
     ticket = lock_row(Ticket, Ticket.id == ticket_id)
     ticket.apply_transition(TicketState.CLOSED)
-    _publish_ticket(ticket)
+    publish_ticket(ticket)
     return ticket
+
+
+def delete_user_tickets(user: User) -> None:
+    db.session.execute(delete(Ticket).where(Ticket.user_id == user.id))
 
 
 def get_ticket(ticket_id: UUID, user: User) -> Ticket:
@@ -106,16 +102,3 @@ def _enforce_open_ticket_limit(user: User) -> None:
             f"A user may have at most {MAX_OPEN_TICKETS} open tickets",
             {"maxOpenTickets": MAX_OPEN_TICKETS},
         )
-
-
-def _publish_ticket(ticket: Ticket) -> None:
-    if ticket.is_visible_to_user:
-        publish_event(ticket.user_id, "ticket:update", ticket_schema, ticket)
-
-
-def _build_reply_payload(ticket: Ticket) -> PushPayload:
-    return PushPayload(
-        title=gettext("We replied to your help request"),
-        body=gettext("Open Help and safety to read the reply."),
-        data={"type": "ticket", "ticketId": str(ticket.id)},
-    )

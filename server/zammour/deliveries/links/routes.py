@@ -27,11 +27,12 @@ blueprint = Blueprint("delivery_links", __name__)
 
 def _hash_link_token() -> str:
     """Return the rate limit's key. Flask-Limiter logs it, so it must not be the token itself."""
-    return sha256(str(request.view_args).encode()).hexdigest()
+    token = (request.view_args or {})["token"]
+    return sha256(token.encode()).hexdigest()
 
 
 limit_map_queries = limiter.shared_limit(
-    f"{MAP_QUERIES_PER_MINUTE}/minute", scope="delivery_link", key_func=_hash_link_token
+    lambda: f"{MAP_QUERIES_PER_MINUTE}/minute", scope="delivery_link", key_func=_hash_link_token
 )
 
 
@@ -75,11 +76,11 @@ def decline_delivery_fee(token: str) -> DeliveryOrder:
 @limit_map_queries
 @blueprint.arguments(PlaceQuerySchema, location="query")
 @blueprint.response(200, PlacePageSchema)
-def search_delivery_places(arguments: dict[str, Any], token: str) -> Page[PlaceResult]:
+def search_delivery_places(query: dict[str, Any], token: str) -> Page[PlaceResult]:
     """Search places by name, near the store unless `lat` and `lng` are given."""
     order = service.get_linked_order(token)
-    origin = arguments["origin"] or order.store.coordinate
-    return search_places(arguments["query"], origin, get_request_locale())
+    origin = query["origin"] or order.store.coordinate
+    return search_places(query["query"], origin, get_request_locale())
 
 
 @blueprint.get("/delivery-links/<token>/places/reverse")

@@ -5,7 +5,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.locales import LocalizedText
 from zammour.core.transactions import get_row, lock_row
-from zammour.deliveries.lifecycle import calculate_warning_deadline, end_delivery, reset_warning
+from zammour.deliveries.lifecycle import calculate_warning_deadline, end_order, reset_warning
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import announce_to_store, publish_delivery
 from zammour.deliveries.search import start_search
@@ -71,7 +71,7 @@ def accept_fee(token: str, fee_lbp: int, building_note: str | None = None) -> De
 def decline_fee(token: str) -> DeliveryOrder:
     order = _lock_linked_order(token)
     if order.state != DeliveryState.DECLINED:
-        end_delivery(order, DeliveryState.DECLINED)
+        end_order(order, DeliveryState.DECLINED)
         announce_to_store(order)
     return order
 
