@@ -2,23 +2,26 @@
 
 import json
 import logging
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from redis import Redis
 
-from zammour.core.adapters import PushPayload
+from zammour.core.adapters import Clock, PushPayload
 
 logger = logging.getLogger(__name__)
 
 
 class AdjustableClock:
-    def __init__(self, redis: Redis) -> None:
+    """Adds an offset to the time of `base_clock`."""
+
+    def __init__(self, redis: Redis, base_clock: Clock) -> None:
         self.redis = redis
+        self.base_clock = base_clock
 
     def get_now(self) -> datetime:
         offset_seconds = float(self.redis.get("dev:clock_offset") or 0)
-        return datetime.now(UTC) + timedelta(seconds=offset_seconds)
+        return self.base_clock.get_now() + timedelta(seconds=offset_seconds)
 
     def advance(self, seconds: float) -> None:
         self.redis.incrbyfloat("dev:clock_offset", seconds)

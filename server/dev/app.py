@@ -8,6 +8,7 @@ from dev.adapters import AdjustableClock, FakeCodeSender, FakePushSender
 from dev.settings import DevSettings
 from zammour.app import create_app
 from zammour.core.adapters import Adapters
+from zammour.core.clock import SystemClock
 from zammour.core.config import Settings
 from zammour.core.log_format import configure_logging
 from zammour.core.redis_client import create_redis_client
@@ -15,7 +16,8 @@ from zammour.core.redis_client import create_redis_client
 
 def create_fake_adapters(settings: Settings) -> Adapters:
     redis = create_redis_client(settings.redis_url)
-    return Adapters(AdjustableClock(redis), FakeCodeSender(redis), FakePushSender(redis))
+    clock = AdjustableClock(redis, SystemClock())
+    return Adapters(clock, FakeCodeSender(redis), FakePushSender(redis))
 
 
 def create_dev_app() -> Flask:

@@ -11,8 +11,10 @@ from dev.environments import create_temporary_environment
 from dev.processes import run_api_server
 from dev.settings import DevSettings
 from dev.translations import compile_translations
+from tests.helpers.clock import SteppingClock
 from tests.helpers.sockets import RecordingSocket
 from zammour.app import create_app
+from zammour.core.adapters import get_adapters
 from zammour.core.database import db, metadata
 from zammour.core.events import get_user_room, socketio
 from zammour.core.redis_client import get_redis
@@ -46,6 +48,7 @@ def app(environment):
 @pytest.fixture(autouse=True)
 def app_context(app):
     with app.app_context():
+        get_adapters().clock.base_clock = SteppingClock()
         yield
         db.session.rollback()
         db.session.execute(text("TRUNCATE points_entries"))  # The ledger rejects DELETE.

@@ -84,9 +84,9 @@ def list_expected_refusals(route, sample):
     return statuses
 
 
-def send_as(user, route, sample):
+def send_as_user(user, route, sample):
     """Return the status code, counting the console's redirect to its sign-in page as 401."""
-    response = route.send(route.create_client(user), sample)
+    response = route.send_sample(route.create_client(user), sample)
     return 401 if response.location == "/console/sign-in" else response.status_code
 
 
@@ -105,10 +105,10 @@ def test_every_route_serves_only_its_intended_caller(demo_map):
     for route in list_routes():
         sample = route.build_sample()
         for role, expected_status in list_expected_refusals(route, sample).items():
-            status = send_as(users_by_role.get(role), route, sample)
+            status = send_as_user(users_by_role.get(role), route, sample)
             if status != expected_status:
                 unexpected_results.append(f"{route} as {role or 'anonymous'}: {status}")
-        status = send_as(sample.user, route, sample)
+        status = send_as_user(sample.user, route, sample)
         if status not in route.match_endpoint(SUCCESS_STATUSES):
             unexpected_results.append(f"{route} as its intended caller: {status}")
 
@@ -119,12 +119,22 @@ def test_every_link_route_refuses_unknown_token():
     path_values = {"token": generate_link_token()}
 
     statuses = {
-        send_as(None, route, replace(route.build_sample(), path_values=path_values))
+        send_as_user(None, route, replace(route.build_sample(), path_values=path_values))
         for route in list_routes()
         if "token" in route.parameter_names
     }
 
     assert statuses == {404}
+
+
+def test_every_link_page_sends_content_security_policy():
+    responses = [
+        route.send_sample(route.create_client(None), route.build_sample())
+        for route in list_routes()
+        if route.endpoint.startswith("pages.")
+    ]
+
+    assert {response.content_security_policy.default_src for response in responses} == {"'self'"}
 
 
 def test_every_socket_event_has_expected_role():

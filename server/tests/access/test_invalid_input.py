@@ -5,12 +5,15 @@ from copy import deepcopy
 from dataclasses import replace
 from functools import partial, reduce
 from operator import getitem
+from urllib.parse import quote
 
 import pytest
+import requests
 from flask import current_app
 
 from dev.factories.rides import HAMRA, create_ride
 from dev.processes import SERVER_DIRECTORY
+from tests.helpers.clients import create_client
 from tests.helpers.routes import PATH_PARAMETER_PATTERN, list_routes
 from tests.helpers.trips import build_location
 from zammour.accounts.sessions import issue_token
@@ -162,7 +165,7 @@ def send_mutations(route, mutations):
         if sample is None:
             sample = route.build_sample()
             client = route.create_client(sample.user)
-        status_code = route.send(client, **mutate(sample)).status_code
+        status_code = route.send_sample(client, **mutate(sample)).status_code
         yield f"{route} {mutate.args!a:.100}", status_code
         if route.method != "GET" and status_code < 400:
             sample = None  # The request has changed the resource.
@@ -189,6 +192,32 @@ def test_invalid_input_causes_no_server_error(list_mutations):
     assert not failures, "\n".join(failures)
 
 
+def test_invalid_static_path_is_not_found():
+    responses = [create_client().get(f"/static/{quote(text)}") for text in UNUSUAL_TEXTS]
+
+    assert {response.status_code for response in responses} == {404}
+
+
+@pytest.mark.parametrize("method", ["GET", "POST"])
+@pytest.mark.parametrize("headers", [{}, {"Connection": "Upgrade", "Upgrade": "websocket"}])
+def test_invalid_socket_handshake_causes_no_server_error(method, headers, server_url):
+    valid_query = {"EIO": "4", "transport": "websocket"}
+    queries = [
+        valid_query | {name: text}
+        for name in [*valid_query, "sid", "j"]
+        for text in ["", "a\0b", "-1"]
+    ]
+
+    responses = [
+        requests.request(
+            method, f"{server_url}/socket.io/", params=query, headers=headers, timeout=60
+        )
+        for query in [valid_query, *queries]
+    ]
+
+    assert {response.status_code for response in responses} == {400}
+
+
 def test_invalid_location_event_is_acknowledged(connect_socket):
     client = connect_socket(issue_token(create_ride(state="in_progress").driver.user)).client
     location = build_location(HAMRA)
@@ -196,7 +225,7 @@ def test_invalid_location_event_is_acknowledged(connect_socket):
     fragments = [fragment for fragment in JSON_FRAGMENTS if len(fragment) < 100]
 
     errors = [
-        client.call("driver:location", location | {name: json.loads(fragment)}, timeout=20)["error"]
+        client.call("driver:location", location | {name: json.loads(fragment)})["error"]
         for name in [*location, "locations"]
         for fragment in fragments
     ]

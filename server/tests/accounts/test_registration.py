@@ -9,9 +9,9 @@ def register_user(user, **body):
 
 
 def test_registration_collapses_whitespace_in_name():
-    assert (
-        register_user(create_user(name=None), name=" Nour \n Fares ").json["name"] == "Nour Fares"
-    )
+    response = register_user(create_user(name=None), name=" Nour \n Fares ")
+
+    assert response.json["name"] == "Nour Fares"
 
 
 @pytest.mark.parametrize("name", ["", "  ", "\u200f", "a\0b", "\ud800", "x" * 61])

@@ -120,7 +120,7 @@ def test_search_is_cancelled_after_twenty_minutes():
 
 
 @pytest.mark.parametrize("seed", [1, 2])
-def test_fifteen_orders_with_five_random_drivers_all_end_visibly(seed, event_log):
+def test_store_receives_final_state_of_every_order_with_random_drivers(seed, event_log):
     random = Random(seed)
     store = create_store(coordinate=HAMRA)
     drivers = [create_online_driver(move_south(200 * index)) for index in range(5)]

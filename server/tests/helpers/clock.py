@@ -1,6 +1,18 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from itertools import count
 
 from zammour.core.adapters import get_adapters
+
+
+class SteppingClock:
+    """Advances by 1 ms per reading, so that a slow machine cannot reach a deadline."""
+
+    def __init__(self):
+        self.start_time = datetime.now(UTC)
+        self.reading_counter = count()
+
+    def get_now(self):
+        return self.start_time + timedelta(milliseconds=next(self.reading_counter))
 
 
 def advance_clock(**duration):

@@ -47,7 +47,7 @@ class Route(NamedTuple):
     def create_client(self, user):
         return create_console_client(user) if self.is_console else create_client(user)
 
-    def send(self, client, sample, **options):
+    def send_sample(self, client, sample, **options):
         """`options` are passed to the test client. Their `data` replaces the sample's body."""
         path = PATH_PARAMETER_PATTERN.sub(
             lambda match: quote(str(sample.path_values[match[1]]), safe=""), self.rule

@@ -11,6 +11,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.database import db
 
 AIRPORT = Coordinate(33.8209, 35.4884)
+DAMASCUS = Coordinate(33.5138, 36.2765)
 METERS_PER_LATITUDE_DEGREE = 111_195
 
 
@@ -65,6 +66,10 @@ def post_as_driver(ride, action, **body):
 
 def fetch_ride(ride, user):
     return create_client(user).get(f"/rides/{ride.id}").json
+
+
+def fetch_delivery(order, user):
+    return create_client(user).get(f"/deliveries/{order.id}").json
 
 
 def post_to_delivery(order, user, action, **body):

@@ -1,7 +1,7 @@
 from dev.factories.deliveries import create_delivery
-from tests.helpers.clients import create_client, get_error
+from tests.helpers.clients import get_error
 from tests.helpers.clock import advance_clock
-from tests.helpers.trips import post_to_delivery, run_task
+from tests.helpers.trips import fetch_delivery, post_to_delivery, run_task
 from zammour.privacy.tasks import erase_expired_customers
 
 
@@ -15,7 +15,7 @@ def test_customer_is_erased_after_retention_period():
 
     run_retention_after(days=91)
 
-    snapshot = create_client(order.store.owner).get(f"/deliveries/{order.id}").json
+    snapshot = fetch_delivery(order, order.store.owner)
     names = ["customerName", "customerPhone", "note", "buildingNote", "dropLat", "route"]
     assert [name for name in names if snapshot[name]] == []
 

@@ -78,4 +78,4 @@ def test_open_socket_is_disconnected_with_its_row(connect_socket):
 
     run_retention_tasks()
 
-    assert wait_until(lambda: not socket.client.connected, timeout_seconds=20)
+    assert wait_until(lambda: not socket.client.connected)

@@ -35,22 +35,23 @@ class RecordingMailHandler(Message):
 @dataclass
 class Deployment:
     url: str
-    database_url: str
+    variables: dict[str, str]
     log_path: Path
     mail_handler: RecordingMailHandler
 
-    def send(self, method, path, token=None, **body):
+    def send_request(self, method, path, token=None, **body):
         headers = {"Authorization": f"Bearer {token}"} if token else {}
-        return requests.request(method, self.url + path, headers=headers, json=body or None)
+        options = {"headers": headers, "json": body or None, "timeout": 60}
+        return requests.request(method, self.url + path, **options)
 
     def get_mailed_code(self, phone):
         body = self.mail_handler.bodies_by_recipient[f"{phone.removeprefix('+')}@sms.example"]
         return re.search(r"\d{6}", body)[0]
 
     def sign_in(self, phone):
-        self.send("POST", "/auth/code", phone=phone).raise_for_status()
+        self.send_request("POST", "/auth/code", phone=phone).raise_for_status()
         code = self.get_mailed_code(phone)
-        return self.send("POST", "/auth/verify", phone=phone, code=code).json()
+        return self.send_request("POST", "/auth/verify", phone=phone, code=code).json()
 
 
 @pytest.fixture(scope="package")
@@ -92,4 +93,4 @@ def deployment(installation_directory, smtp_server):
         command = build_server_command(port, "zammour.wsgi:app")
         with run_process(command, variables, cwd=installation_directory, stderr=log_file):
             url = wait_for_server(port)
-            yield Deployment(url, variables["DATABASE_URL"], log_path, smtp_server.handler)
+            yield Deployment(url, variables, log_path, smtp_server.handler)

@@ -4,7 +4,9 @@ from itertools import count
 from typing import NamedTuple
 from urllib.parse import urlsplit
 
+import psutil
 import pytest
+from redis import Redis
 from sqlalchemy import NullPool, create_engine
 from sqlalchemy.orm import Session
 
@@ -27,30 +29,44 @@ class StartedRide(NamedTuple):
 
 def sign_in_online_driver(deployment):
     driver = deployment.sign_in(next(phones))
-    engine = create_engine(parse_database_url(deployment.database_url), poolclass=NullPool)
+    database_url = parse_database_url(deployment.variables["DATABASE_URL"])
+    engine = create_engine(database_url, poolclass=NullPool)
     with Session(engine) as session, session.begin():
         user = session.get_one(User, driver["user"]["id"])
         user.name, user.roles = "Karim Haddad", ["rider", "driver"]
         session.add(DriverProfile(user=user, plate="M 482913", vehicle_colour=VehicleColour.RED))
     fix = {**HAMRA._asdict(), "accuracyMeters": 5, "recordedAt": datetime.now(UTC).isoformat()}
-    deployment.send("PUT", "/driver/status", driver["token"], status="online")
-    deployment.send("POST", "/driver/locations", driver["token"], locations=[fix])
+    deployment.send_request("PUT", "/driver/status", driver["token"], status="online")
+    deployment.send_request("POST", "/driver/locations", driver["token"], locations=[fix])
     return driver
 
 
 @pytest.fixture
 def ride(deployment):
     driver, rider = sign_in_online_driver(deployment), deployment.sign_in(next(phones))
-    deployment.send("POST", "/me/registration", rider["token"], name="Maya Khoury")
+    deployment.send_request("POST", "/me/registration", rider["token"], name="Maya Khoury")
     trip = {"pickup": HAMRA._asdict(), "destination": ACHRAFIEH._asdict()}
     driver_id = driver["user"]["id"]
-    ride = deployment.send("POST", "/rides", rider["token"], driverId=driver_id, **trip).json()
-    deployment.send("POST", f"/rides/{ride['id']}/accept", driver["token"])
-    deployment.send("POST", f"/rides/{ride['id']}/pin", driver["token"], pin=ride["pin"])
-    share_url = deployment.send("POST", f"/rides/{ride['id']}/share", rider["token"]).json()["url"]
+    ride = deployment.send_request(
+        "POST", "/rides", rider["token"], driverId=driver_id, **trip
+    ).json()
+    deployment.send_request("POST", f"/rides/{ride['id']}/accept", driver["token"])
+    deployment.send_request("POST", f"/rides/{ride['id']}/pin", driver["token"], pin=ride["pin"])
+    share_url = deployment.send_request(
+        "POST", f"/rides/{ride['id']}/share", rider["token"]
+    ).json()["url"]
     return StartedRide(
         ride["id"], ride["pin"], urlsplit(share_url).path, rider["user"]["phone"], driver["token"]
     )
+
+
+@pytest.fixture
+def frozen_redis(deployment):
+    with Redis.from_url(deployment.variables["REDIS_URL"]) as redis:
+        process = psutil.Process(redis.info()["process_id"])
+    process.suspend()
+    yield
+    process.resume()
 
 
 def list_package_files(directory):
@@ -65,51 +81,57 @@ def test_wheel_holds_every_file_of_package(installation_directory):
 
 
 def test_server_is_ready(deployment):
-    assert deployment.send("GET", "/ready").status_code == 200
+    assert deployment.send_request("GET", "/ready").status_code == 200
+
+
+def test_request_gets_503_while_redis_is_frozen(deployment, frozen_redis):
+    assert deployment.send_request("GET", "/config").status_code == 503
 
 
 def test_granted_reviewer_signs_in_with_code_from_smtp_server(deployment):
     token = deployment.sign_in("+96170000005")["token"]
 
-    assert deployment.send("GET", "/me", token).json()["roles"] == ["rider", "reviewer"]
+    assert deployment.send_request("GET", "/me", token).json()["roles"] == ["rider", "reviewer"]
 
 
 @pytest.mark.parametrize("path", ["/dev/users", "/dev/test-login", "/dev/sign-in-code"])
 def test_dev_route_does_not_exist(deployment, path):
-    assert deployment.send("POST", path).status_code == 404
+    assert deployment.send_request("POST", path).status_code == 404
 
 
 def test_ride_completes_on_imported_map(deployment, ride):
-    snapshot = deployment.send("POST", f"/rides/{ride.id}/complete", ride.driver_token).json()
+    snapshot = deployment.send_request(
+        "POST", f"/rides/{ride.id}/complete", ride.driver_token
+    ).json()
 
     assert (snapshot["state"], snapshot["isApproximate"]) == ("completed", False)
 
 
 def test_web_pages_load_with_their_static_files(deployment, ride):
-    pages = [deployment.send("GET", path) for path in (ride.share_path, "/console/sign-in")]
+    pages = [deployment.send_request("GET", path) for path in (ride.share_path, "/console/sign-in")]
     static_paths = re.findall(r'"(/static/[^"]+)"', "".join(page.text for page in pages))
 
     assert [page.status_code for page in pages] == [200, 200]
-    assert {deployment.send("GET", path).status_code for path in static_paths} == {200}
+    assert {deployment.send_request("GET", path).status_code for path in static_paths} == {200}
 
 
 def test_web_page_is_translated(deployment):
-    assert "زمّور" in deployment.send("GET", "/console/sign-in?lang=ar").text
+    assert "زمّور" in deployment.send_request("GET", "/console/sign-in?lang=ar").text
 
 
 def test_log_line_carries_request_id_of_response(deployment):
-    request_id = deployment.send("GET", "/config").headers["X-Request-ID"]
+    request_id = deployment.send_request("GET", "/config").headers["X-Request-ID"]
 
     assert f"[{request_id}] zammour.access: GET /config 200" in deployment.log_path.read_text()
 
 
 def test_log_holds_no_code_pin_or_token(deployment, ride):
-    deployment.send("GET", ride.share_path)
+    deployment.send_request("GET", ride.share_path)
     share_token = ride.share_path.removeprefix("/t/")
     code = deployment.get_mailed_code(ride.rider_phone)
 
-    # A PIN can equal the year, or occur inside a request ID.
-    log_text = re.sub(r"(?m)^\d{4}-.*?\]", "", deployment.log_path.read_text())
+    # A PIN can equal the year or a duration, or occur inside a request ID or a process ID.
+    log_text = re.sub(r"(?m)^\d{4}-.*?\]|\d+ ms|pid: ?\d+", "", deployment.log_path.read_text())
 
     secrets = [code, ride.pin, share_token, ride.driver_token]
     assert [secret for secret in secrets if secret in log_text] == []

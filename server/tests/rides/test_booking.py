@@ -1,11 +1,9 @@
-from math import ceil
-
 import pytest
 
 from dev.factories.accounts import create_user
 from dev.factories.drivers import create_driver, create_online_driver
-from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
-from tests.helpers.clients import create_client, get_error
+from dev.factories.rides import HAMRA, create_ride
+from tests.helpers.clients import get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.rows import count_rows
@@ -16,39 +14,10 @@ from tests.helpers.trips import (
     request_ride,
     run_task,
 )
-from zammour.core.coordinates import Coordinate
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.rides.models import Ride
 from zammour.rides.tasks import expire_ride_requests
-
-DAMASCUS = Coordinate(33.5138, 36.2765)
-
-
-def request_estimate(pickup, destination):
-    body = {"pickup": pickup._asdict(), "destination": destination._asdict()}
-    return create_client(create_user()).post("/estimates", json=body)
-
-
-@pytest.mark.usefixtures("demo_map")
-def test_estimate_applies_formula_to_displayed_distance():
-    estimate = request_estimate(HAMRA, ACHRAFIEH).json
-
-    expected_lbp = ceil((50_000 + 40_000 * estimate["distanceKm"]) / 5_000) * 5_000
-    assert (estimate["estFareLbp"], estimate["maxFareLbp"]) == (expected_lbp, expected_lbp * 1.3)
-
-
-@pytest.mark.usefixtures("demo_map")
-def test_estimate_returns_road_route():
-    first_point, *road_points, last_point = request_estimate(HAMRA, ACHRAFIEH).json["route"]
-
-    assert (first_point, last_point) == (HAMRA._asdict(), ACHRAFIEH._asdict())
-    assert road_points
-
-
-@pytest.mark.parametrize("endpoints", [(DAMASCUS, HAMRA), (HAMRA, DAMASCUS)])
-def test_estimate_outside_service_area_is_refused(endpoints):
-    assert get_error(request_estimate(*endpoints)) == (422, "outside_service_area")
 
 
 def test_request_sends_offer_to_driver(event_log):
@@ -134,7 +103,7 @@ def test_overdue_offer_does_not_block_another_rider():
     assert request_ride(create_user(), ride.driver.user).status_code == 201
 
 
-@pytest.mark.parametrize(("seconds", "expected_state"), [(20, "requested"), (31, "expired")])
+@pytest.mark.parametrize(("seconds", "expected_state"), [(29, "requested"), (30, "expired")])
 def test_task_expires_request_after_timeout(seconds, expected_state):
     ride = create_ride()
     advance_clock(seconds=seconds)

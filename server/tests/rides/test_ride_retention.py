@@ -37,6 +37,15 @@ def test_anonymize_rides_removes_rider_addresses():
     assert "Hamra" not in str(snapshot)
 
 
+def test_anonymize_rides_removes_cancellation_note_of_driver():
+    ride = create_ride(state="accepted")
+    post_as_driver(ride, "cancel", note="I am at the clinic")
+
+    anonymize_rides(ride.driver.user)
+
+    assert fetch_ride(ride, ride.rider)["cancelNote"] is None
+
+
 def test_delete_fixes_before_keeps_later_fixes():
     create_traced_ride()
     cutoff = get_now()

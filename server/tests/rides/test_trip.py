@@ -66,16 +66,23 @@ def test_wrong_pin_reports_remaining_attempts():
 def test_three_wrong_pins_lock_entry():
     ride = create_ride(state="accepted")
     lock_pin_entry(ride)
-    advance_clock(seconds=110)
+    advance_clock(seconds=119)
 
     assert get_error(post_as_driver(ride, "pin", pin=ride.pin)) == (409, "pin_locked")
+
+
+def test_wrong_pin_counts_as_arrival():
+    ride = create_ride(state="accepted")
+
+    post_as_driver(ride, "pin", pin=WRONG_PIN)
+
     assert ride.state == "arriving"
 
 
 def test_pin_lock_ends_after_two_minutes():
     ride = create_ride(state="accepted")
     lock_pin_entry(ride)
-    advance_clock(seconds=121)
+    advance_clock(seconds=120)
 
     assert post_as_driver(ride, "pin", pin=ride.pin).json["state"] == "in_progress"
 

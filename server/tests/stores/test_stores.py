@@ -3,8 +3,8 @@ import pytest
 from dev.factories.accounts import create_user
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clients import create_client, get_error
+from tests.helpers.trips import DAMASCUS
 from zammour.core.access import Role
-from zammour.core.coordinates import Coordinate
 from zammour.core.errors import InvalidInputError
 from zammour.stores.service import (
     add_counter_staff,
@@ -12,8 +12,6 @@ from zammour.stores.service import (
     remove_counter_staff,
     update_store,
 )
-
-DAMASCUS = Coordinate(33.5138, 36.2765)
 
 
 def transfer_store(store, new_owner):
