@@ -35,11 +35,12 @@ def find_current_application(user: User) -> DriverApplication | None:
 def create_application(user: User, **field_values: Any) -> DriverApplication:
     if Role.DRIVER in user.roles:
         raise ConflictError("already_driver", f"User {user.id} already has the driver role")
+    application = DriverApplication(user_id=user.id, **field_values)
     try:
-        return insert_row(DriverApplication(user_id=user.id, **field_values))
+        return insert_row(application)
     except IntegrityError as error:
         raise ConflictError(
-            "active_application_exists", f"User {user.id} already has an active application"
+            "active_application_exists", f"User {application.user_id} has an active application"
         ) from error
 
 
