@@ -9,6 +9,7 @@ from urllib.parse import quote
 
 import pytest
 import requests
+import websocket
 from flask import current_app
 
 from dev.factories.rides import HAMRA, create_ride
@@ -46,6 +47,12 @@ PARSED_HEADER_NAMES = [
     *("If-Modified-Since", "If-None-Match", "Referer", "X-Forwarded-For", "X-Request-ID"),
 ]
 HEADER_VALUES = ["\0\xff", "bytes=9-1;q=NaN,*", "9" * 5000]
+UPGRADE_HEADERS = {"Connection": "Upgrade", "Upgrade": "websocket"}
+INVALID_HANDSHAKE_HEADERS = [
+    {},
+    UPGRADE_HEADERS,
+    UPGRADE_HEADERS | {"Sec-WebSocket-Protocol": "\xff"},
+]
 PAGE_PARAMETER_NAMES = ["lang", "query", "state", "text", "ticket_id", "user_id", "version"]
 PLACEHOLDER = "invalid-value-placeholder"
 
@@ -199,7 +206,7 @@ def test_invalid_static_path_is_not_found():
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
-@pytest.mark.parametrize("headers", [{}, {"Connection": "Upgrade", "Upgrade": "websocket"}])
+@pytest.mark.parametrize("headers", INVALID_HANDSHAKE_HEADERS)
 def test_invalid_socket_handshake_causes_no_server_error(method, headers, server_url):
     valid_query = {"EIO": "4", "transport": "websocket"}
     queries = [
@@ -216,6 +223,19 @@ def test_invalid_socket_handshake_causes_no_server_error(method, headers, server
     ]
 
     assert {response.status_code for response in responses} == {400}
+
+
+@pytest.mark.parametrize("packet", ["x", "4" + "[" * 20_000], ids=["unknown type", "deep nesting"])
+def test_unparsable_socket_packet_causes_no_server_error(packet, server_url):
+    url = f"ws{server_url.removeprefix('http')}/socket.io/?EIO=4&transport=websocket"
+    connection = websocket.create_connection(url, timeout=60)
+    connection.recv()
+
+    connection.send(packet)
+
+    # The request that carried the WebSocket ends, and its status line follows the last frame.
+    with connection.sock as raw_socket:
+        assert raw_socket.recv(12) == b"HTTP/1.1 400"
 
 
 def test_invalid_location_event_is_acknowledged(connect_socket):

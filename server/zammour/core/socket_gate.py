@@ -5,12 +5,15 @@ from collections.abc import Iterable
 from threading import Lock
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from werkzeug.exceptions import ServiceUnavailable
+from werkzeug.exceptions import BadRequest, ServiceUnavailable
+from wsproto.utilities import RemoteProtocolError
 
 SOCKET_PATH = "/socket.io/"
 UPGRADE_INTERVAL_SECONDS = 0.001
 # Well below the app's 10 s timeout, so that no work goes to a client that has given up.
 QUEUE_TIMEOUT_SECONDS = 6
+# Engine.IO lets these escape when it cannot parse a handshake or a packet.
+MALFORMED_INPUT_ERRORS = (RemoteProtocolError, ValueError, RecursionError)
 
 
 class SocketGate:
@@ -24,13 +27,17 @@ class SocketGate:
         self._lock = Lock()
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        if environ["PATH_INFO"].startswith(SOCKET_PATH):
-            if not self._lock.acquire(timeout=QUEUE_TIMEOUT_SECONDS):
-                return ServiceUnavailable()(environ, start_response)
-            try:
-                time.sleep(UPGRADE_INTERVAL_SECONDS)
-            finally:
-                self._lock.release()
-            # The zlib state of permessage-deflate takes about 100 KB per socket.
-            environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
-        return self._wsgi_app(environ, start_response)
+        if not environ["PATH_INFO"].startswith(SOCKET_PATH):
+            return self._wsgi_app(environ, start_response)
+        if not self._lock.acquire(timeout=QUEUE_TIMEOUT_SECONDS):
+            return ServiceUnavailable()(environ, start_response)
+        try:
+            time.sleep(UPGRADE_INTERVAL_SECONDS)
+        finally:
+            self._lock.release()
+        # The zlib state of permessage-deflate takes about 100 KB per socket.
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        try:
+            return self._wsgi_app(environ, start_response)
+        except MALFORMED_INPUT_ERRORS:
+            return BadRequest()(environ, start_response)
