@@ -153,6 +153,16 @@ def test_deletion_leaves_no_counter_membership_added_concurrently(run_race):
     assert db.session.get(StaffMembership, user.id) is None
 
 
+def test_suspended_reviewer_cannot_submit_form_concurrently():
+    reviewer, user = create_reviewer(), create_user()
+    client = create_console_client(reviewer)
+    grant_role = partial(client.submit_form, f"/console/users/{user.id}/roles/reviewer/grant")
+
+    run_overlapping(prepare_suspension(reviewer), grant_role)
+
+    assert user.roles == ["rider"]
+
+
 def test_fix_in_flight_during_deletion_is_not_persisted():
     driver = create_online_driver(HAMRA)
     tracks = load_tracks([driver.id])

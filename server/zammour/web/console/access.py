@@ -2,10 +2,13 @@
 
 from flask import flash, g, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
+from sqlalchemy import select
 
-from zammour.accounts.models import User
+from zammour.accounts.models import AuthSession, User
 from zammour.accounts.sessions import create_session, load_user, revoke_session
 from zammour.core.access import AccessRule, Role, View, attach_access_rule
+from zammour.core.account_locks import LockMode, lock_account
+from zammour.core.database import db
 from zammour.core.errors import ForbiddenError, UnauthorizedError
 from zammour.web.console.navigation import get_page_path
 from zammour.web.messages import gettext
@@ -56,6 +59,10 @@ def end_session() -> None:
 def _find_session_user() -> User | None:
     if SESSION_ID_KEY not in session:
         return None
+    if request.method == "POST":
+        statement = select(AuthSession.user_id).where(AuthSession.id == session[SESSION_ID_KEY])
+        if user_id := db.session.scalar(statement):
+            lock_account(user_id, LockMode.SHARED)
     try:
         return load_user(session[SESSION_ID_KEY])
     except UnauthorizedError:
