@@ -4,14 +4,13 @@ from dev.factories.accounts import create_user
 from dev.factories.rides import HAMRA, create_ride
 from dev.processes import wait_until
 from tests.helpers.clock import advance_clock
-from tests.helpers.rows import count_rows
 from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
 from zammour.accounts.sessions import create_session, issue_token
 from zammour.accounts.sign_in_codes import send_code
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.models import IdempotencyRecord
-from zammour.core.transactions import insert_row
+from zammour.core.transactions import count_rows, insert_row
 from zammour.dispatch.models import Offer, OfferState
 from zammour.privacy.tasks import delete_expired_rows, delete_expired_traces
 from zammour.rides.models import RideFix

@@ -6,7 +6,6 @@ from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
-from tests.helpers.rows import count_rows
 from tests.helpers.trips import (
     AIRPORT,
     fetch_ride,
@@ -14,6 +13,7 @@ from tests.helpers.trips import (
     request_ride,
     run_task,
 )
+from zammour.core.transactions import count_rows
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.rides.models import Ride

@@ -8,7 +8,7 @@ from zammour.chat.models import Message
 from zammour.chat.notifications import announce_message
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import insert_row
+from zammour.core.transactions import count_rows, insert_row
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
 from zammour.rides.queries import get_ride, lock_ride
 
@@ -51,10 +51,8 @@ def _require_open_chat(ride: Ride) -> None:
 
 
 def _enforce_message_limit(ride: Ride, sender: User) -> None:
-    statement = select(func.count()).where(
-        Message.ride_id == ride.id, Message.sender_id == sender.id
-    )
-    if db.session.scalars(statement).one() >= MAX_MESSAGES_PER_SENDER:
+    message_count = count_rows(Message, Message.ride_id == ride.id, Message.sender_id == sender.id)
+    if message_count >= MAX_MESSAGES_PER_SENDER:
         raise ConflictError(
             "too_many_messages",
             f"A sender may send at most {MAX_MESSAGES_PER_SENDER} messages per ride",

@@ -5,7 +5,7 @@ from collections.abc import Callable
 from typing import TypeVar
 
 from flask import Response, current_app, g
-from sqlalchemy import ColumnElement, event, select
+from sqlalchemy import ColumnElement, Select, event, func, select
 from sqlalchemy.orm import Session, SessionTransaction
 
 from zammour.core.database import Base, db
@@ -31,18 +31,25 @@ def get_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
     return _require_row(model, db.session.scalar(select(model).where(*conditions)))
 
 
-def lock_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
-    """Like get_row, but reload the row and lock it until the transaction ends.
+def count_rows(model: type[Base], *conditions: ColumnElement[bool]) -> int:
+    return db.session.scalars(select(func.count()).select_from(model).where(*conditions)).one()
 
-    The lock is FOR NO KEY UPDATE, so it does not block inserts that reference the row.
+
+def lock_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
+    """Like get_row, but reload the row and lock it until the transaction ends."""
+    return _require_row(model, db.session.scalar(select_for_update(model).where(*conditions)))
+
+
+def select_for_update(model: type[RowT], *, skip_locked: bool = False) -> Select[RowT]:
+    """Start a statement that reloads and locks its rows.
+
+    The lock is FOR NO KEY UPDATE, so it does not block inserts that reference a row.
     """
-    statement = (
+    return (
         select(model)
-        .where(*conditions)
-        .with_for_update(of=model, key_share=True)
+        .with_for_update(of=model, key_share=True, skip_locked=skip_locked)
         .execution_options(populate_existing=True)
     )
-    return _require_row(model, db.session.scalar(statement))
 
 
 def _require_row(model: type[RowT], row: RowT | None) -> RowT:

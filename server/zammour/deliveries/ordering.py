@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_phone
@@ -12,7 +12,7 @@ from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import insert_row, lock_row
+from zammour.core.transactions import count_rows, insert_row, lock_row
 from zammour.deliveries.lifecycle import calculate_warning_deadline
 from zammour.deliveries.models import (
     RESENDABLE_STATES,
@@ -86,10 +86,10 @@ def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
 
 def _enforce_open_order_limit(owner: User) -> None:
     lock_user(owner.id)  # Serialises this check, and the numbering that follows it.
-    statement = select(func.count()).where(
-        DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_(None)
+    order_count = count_rows(
+        DeliveryOrder, DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_(None)
     )
-    if db.session.scalars(statement).one() >= MAX_OPEN_ORDERS:
+    if order_count >= MAX_OPEN_ORDERS:
         raise ConflictError(
             "too_many_open_orders",
             f"An owner may have at most {MAX_OPEN_ORDERS} open orders",

@@ -7,7 +7,7 @@ from sqlalchemy.orm import defer, joinedload
 from zammour.accounts.models import User
 from zammour.core.database import db
 from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import get_row
+from zammour.core.transactions import get_row, select_for_update
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 
 OWNED_ORDERS_STATEMENT = (
@@ -56,11 +56,9 @@ def lock_open_orders(
 ) -> Sequence[DeliveryOrder]:
     """Lock and return the unfinished orders that match `condition`, oldest first."""
     statement = (
-        select(DeliveryOrder)
+        select_for_update(DeliveryOrder, skip_locked=skip_locked)
         .where(condition, DeliveryOrder.ended_at.is_(None))
         .order_by(DeliveryOrder.created_at, DeliveryOrder.id)
-        .with_for_update(key_share=True, skip_locked=skip_locked)
-        .execution_options(populate_existing=True)
     )
     return db.session.scalars(statement).all()
 

@@ -3,15 +3,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
 from zammour.accounts.models import User
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import ConflictError, InvalidInputError
 from zammour.core.text import generate_code
-from zammour.core.transactions import insert_row, lock_row
+from zammour.core.transactions import insert_row, lock_row, select_for_update
 from zammour.gifts.models import Gift, Reservation, ReservationState
 from zammour.gifts.notifications import publish_reservation, push_expiry
 from zammour.points.models import PointsReason
@@ -54,10 +52,9 @@ def cancel_reservation(reservation_id: UUID, user: User) -> Reservation:
 def cancel_user_reservations(user: User) -> None:
     """Return the stock of everything that the user has reserved."""
     statement = (
-        select(Reservation)
+        select_for_update(Reservation)
         .where(Reservation.user_id == user.id, Reservation.state == ReservationState.RESERVED)
         .order_by(Reservation.gift_id, Reservation.id)
-        .with_for_update(of=Reservation, key_share=True)
     )
     reservations = db.session.scalars(statement).all()
     # The first refund locks the user, so the lock order requires every gift before it.

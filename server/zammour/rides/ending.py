@@ -2,11 +2,12 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.database import db
+from zammour.core.transactions import select_for_update
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import close_offer
 from zammour.rides.models import Ride, RideState
@@ -26,7 +27,7 @@ def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> Non
 def expire_overdue_rides(*conditions: ColumnElement[bool], skip_locked: bool = False) -> None:
     """Expire the unanswered requests that match `conditions`."""
     statement = (
-        select(Ride)
+        select_for_update(Ride, skip_locked=skip_locked)
         .where(
             *conditions,
             Ride.ended_at.is_(None),  # Selects the partial index of active rides.
@@ -34,8 +35,6 @@ def expire_overdue_rides(*conditions: ColumnElement[bool], skip_locked: bool = F
             Ride.offer_expires_at <= get_now(),
         )
         .order_by(Ride.id)
-        .with_for_update(key_share=True, skip_locked=skip_locked)
-        .execution_options(populate_existing=True)
     )
     for ride in db.session.scalars(statement).all():
         end_ride(ride, RideState.EXPIRED, OfferState.EXPIRED)

@@ -7,7 +7,7 @@ from zammour.accounts.models import User
 from zammour.core.database import db
 from zammour.core.errors import ForbiddenError
 from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import get_row, lock_row
+from zammour.core.transactions import count_rows, get_row, lock_row
 from zammour.rides.models import Ride, RideActor
 
 SUMMARY_STATEMENT = select(
@@ -55,8 +55,7 @@ def get_actor(ride: Ride, participant: User) -> RideActor:
 
 def has_unfinished_ride(user: User) -> bool:
     """Unlike list_active_rides, this counts a ride that the rider has left."""
-    statement = select(Ride.id).where(build_participant_condition(user), Ride.ended_at.is_(None))
-    return db.session.scalar(statement) is not None
+    return count_rows(Ride, build_participant_condition(user), Ride.ended_at.is_(None)) > 0
 
 
 def list_active_rides(user: User) -> Sequence[Ride]:

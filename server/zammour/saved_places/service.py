@@ -11,7 +11,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.locales import LocalizedText
-from zammour.core.transactions import get_row, insert_row
+from zammour.core.transactions import count_rows, get_row, insert_row
 from zammour.geo.coverage import require_coverage
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.saved_places.models import SavedPlace, SavedPlaceKind
@@ -87,7 +87,7 @@ def _find_replaced_place(user: User, place_input: SavedPlaceInput) -> SavedPlace
 
 
 def _enforce_place_limit(user: User, kind: SavedPlaceKind) -> None:
-    place_count = sum(place.kind == kind for place in list_saved_places(user))
+    place_count = count_rows(SavedPlace, SavedPlace.user_id == user.id, SavedPlace.kind == kind)
     if kind == SavedPlaceKind.OTHER and place_count >= MAX_OTHER_PLACE_COUNT:
         raise ConflictError(
             "saved_place_limit_reached",

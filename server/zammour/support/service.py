@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
@@ -10,7 +10,7 @@ from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.core.transactions import count_rows, get_row, insert_row, lock_row
 from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.cancellation import leave_ride
 from zammour.rides.models import Ride
@@ -93,10 +93,10 @@ def _build_visibility_condition(user: User) -> ColumnElement[bool]:
 
 
 def _enforce_open_ticket_limit(user: User) -> None:
-    statement = select(func.count()).where(
-        _build_visibility_condition(user), Ticket.state == TicketState.OPEN
+    ticket_count = count_rows(
+        Ticket, _build_visibility_condition(user), Ticket.state == TicketState.OPEN
     )
-    if db.session.scalars(statement).one() >= MAX_OPEN_TICKETS:
+    if ticket_count >= MAX_OPEN_TICKETS:
         raise ConflictError(
             "too_many_open_tickets",
             f"A user may have at most {MAX_OPEN_TICKETS} open tickets",
