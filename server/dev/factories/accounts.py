@@ -32,3 +32,7 @@ def create_user(
         setattr(user, column_name, value)
     db.session.flush()
     return user
+
+
+def create_reviewer() -> User:
+    return create_user(name="Lara Aoun", roles=[Role.REVIEWER])

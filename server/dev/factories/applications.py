@@ -2,13 +2,12 @@ from collections.abc import Mapping
 from datetime import date
 from typing import Any
 
-from dev.factories.accounts import create_user
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.photos import create_upload
 from dev.specimen_photos import draw_specimen_photo
 from zammour.accounts.models import User
 from zammour.applications import review, service
 from zammour.applications.models import DriverApplication, PhotoKind
-from zammour.core.access import Role
 from zammour.core.database import db
 from zammour.drivers.models import VehicleColour
 
@@ -54,7 +53,3 @@ def reject_application(
     application: DriverApplication, note: str = "The licence has expired."
 ) -> DriverApplication:
     return review.reject_application(application.id, create_reviewer(), application.version, note)
-
-
-def create_reviewer() -> User:
-    return create_user(name="Lara Aoun", roles=[Role.REVIEWER])

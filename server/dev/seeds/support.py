@@ -7,7 +7,7 @@ from dev.seeds.accounts import ensure_test_user
 from zammour.core.access import Role
 from zammour.core.database import db
 from zammour.support.models import Ticket
-from zammour.support.service import close_ticket, reply_to_ticket
+from zammour.support.review import close_ticket, reply_to_ticket
 
 
 def seed_data() -> None:

@@ -4,8 +4,7 @@ from functools import partial
 
 import pytest
 
-from dev.factories.accounts import create_user
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA

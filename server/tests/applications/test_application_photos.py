@@ -1,7 +1,8 @@
 import pytest
 from PIL import ExifTags, Image
 
-from dev.factories.applications import create_draft_application, create_reviewer
+from dev.factories.accounts import create_reviewer
+from dev.factories.applications import create_draft_application
 from dev.factories.photos import create_upload, encode_image
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.images import (

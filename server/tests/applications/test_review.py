@@ -1,11 +1,10 @@
 import pytest
 
-from dev.factories.accounts import create_user
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.applications import (
     approve_application,
     create_application,
     create_draft_application,
-    create_reviewer,
     reject_application,
 )
 from tests.helpers.clients import create_client

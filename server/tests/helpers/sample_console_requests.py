@@ -1,7 +1,6 @@
 """A valid request for each route of the reviewer console."""
 
-from dev.factories.accounts import create_user, generate_phone
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user, generate_phone
 from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.gifts import create_gift

@@ -1,8 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from dev.factories.accounts import create_user
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.rides import create_ride

@@ -26,7 +26,7 @@ from zammour.photos.storage import get_photo_storage
 from zammour.points.service import award_ride_points
 from zammour.rides.models import RideFix
 from zammour.stores.service import list_counter_staff
-from zammour.support.service import reply_to_ticket
+from zammour.support.review import reply_to_ticket
 
 PHONE = "+96171123456"
 

@@ -1,7 +1,6 @@
 import pytest
 
-from dev.factories.accounts import create_user
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.rides import create_ride
 from dev.factories.support import create_ticket
 from tests.helpers.clients import create_client, get_error
@@ -10,12 +9,8 @@ from zammour.core.adapters import get_adapters
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.locales import Locale
-from zammour.support.service import (
-    MAX_OPEN_TICKETS,
-    close_ticket,
-    create_suspension_tickets,
-    reply_to_ticket,
-)
+from zammour.support.review import close_ticket, create_suspension_tickets, reply_to_ticket
+from zammour.support.service import MAX_OPEN_TICKETS
 
 
 @pytest.fixture

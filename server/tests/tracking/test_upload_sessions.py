@@ -2,8 +2,7 @@
 
 from functools import partial
 
-from dev.factories.accounts import create_user
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.drivers import create_driver
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock

@@ -1,6 +1,6 @@
 from typing import Any
 
-from zammour.accounts import service
+from zammour.accounts import service, sign_in
 from zammour.accounts.models import User
 from zammour.accounts.schemas import (
     CodeRequestSchema,
@@ -29,7 +29,7 @@ blueprint = Blueprint("accounts", __name__)
 def request_code(body: dict[str, Any]) -> dict[str, Any]:
     """Send a one-time sign-in code."""
     return {
-        "phone": service.request_sign_in_code(**body),
+        "phone": sign_in.request_sign_in_code(**body),
         "resend_after_seconds": get_settings().code_resend_seconds,
     }
 
@@ -41,7 +41,7 @@ def request_code(body: dict[str, Any]) -> dict[str, Any]:
 @blueprint.response(200, SessionSchema)
 def verify_code(body: dict[str, Any]) -> dict[str, Any]:
     """Exchange a sign-in code for a session token."""
-    user = service.verify_sign_in_code(**body)
+    user = sign_in.verify_sign_in_code(**body)
     return {"token": issue_token(user), "user": user}
 
 
@@ -50,7 +50,7 @@ def verify_code(body: dict[str, Any]) -> dict[str, Any]:
 @blueprint.response(204)
 def sign_out() -> None:
     """Revoke the session token and clear the push token."""
-    service.sign_out(get_current_user())
+    sign_in.sign_out(get_current_user())
 
 
 @blueprint.get("/me")

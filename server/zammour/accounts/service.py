@@ -1,18 +1,13 @@
 from uuid import UUID
 
-from blinker import Signal
 from sqlalchemy import select
 
 from zammour.accounts.models import User
-from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.schemas import UserSchema
-from zammour.accounts.sessions import revoke_current_session
-from zammour.accounts.sign_in_codes import consume_code, send_code
 from zammour.core.access import Role
 from zammour.core.account_locks import LockMode, lock_account
-from zammour.core.config import get_settings
 from zammour.core.database import db
-from zammour.core.errors import ForbiddenError, InvalidInputError
+from zammour.core.errors import InvalidInputError
 from zammour.core.events import publish_event
 from zammour.core.locales import Locale, get_request_locale
 from zammour.core.text import generate_code
@@ -22,34 +17,6 @@ INVITE_CODE_LENGTH = 6
 
 user_schema = UserSchema()
 
-# Sent with the user, inside the transaction, to the features that this one cannot import.
-user_signing_out = Signal()
-
-
-def request_sign_in_code(phone: str) -> str:
-    """Send a code to `phone`, in any format, and return the number in E.164."""
-    normalized_phone = normalize_phone(phone)
-    send_code(normalized_phone)
-    return normalized_phone
-
-
-def verify_sign_in_code(phone: str, code: str) -> User:
-    """Return the account of `phone`, created if it is new, when `code` is correct."""
-    normalized_phone = normalize_phone(phone)
-    _lock_account_by_phone(normalized_phone)  # Before the code's row, which a deletion needs too.
-    consume_code(normalized_phone, code)
-    user = ensure_account(normalized_phone)
-    if user.suspended_at:
-        details = {"supportPhone": get_settings().support_phone}
-        raise ForbiddenError("account_suspended", f"User {user.id} is suspended", details)
-    return user
-
-
-def sign_out(user: User) -> None:
-    user_signing_out.send(user)
-    user.push_token = None
-    revoke_current_session()
-
 
 def find_user_by_phone(normalized_phone: str) -> User | None:
     return db.session.scalar(select(User).where(User.phone == normalized_phone))
@@ -57,6 +24,15 @@ def find_user_by_phone(normalized_phone: str) -> User | None:
 
 def lock_user(user_id: UUID) -> User:
     return lock_row(User, User.id == user_id)
+
+
+def lock_account_by_phone(normalized_phone: str) -> User | None:
+    user = find_user_by_phone(normalized_phone)
+    if user is None:
+        return None
+    lock_account(user.id, LockMode.SHARED)
+    db.session.refresh(user)
+    return None if user.deleted_at else user
 
 
 def create_account(normalized_phone: str) -> User:
@@ -70,7 +46,7 @@ def create_account(normalized_phone: str) -> User:
 
 def ensure_account(normalized_phone: str) -> User:
     """Return the account of `normalized_phone`, created if needed, and delay its deletion."""
-    return _lock_account_by_phone(normalized_phone) or create_account(normalized_phone)
+    return lock_account_by_phone(normalized_phone) or create_account(normalized_phone)
 
 
 def register_user(user: User, name: str, invite_code: str | None = None) -> User:
@@ -109,15 +85,6 @@ def revoke_role(user: User, role: Role) -> None:
 def publish_user(user: User) -> None:
     """Send the user's name, roles and points balance to their phones."""
     publish_event(user.id, "user:update", user_schema, user)
-
-
-def _lock_account_by_phone(normalized_phone: str) -> User | None:
-    user = find_user_by_phone(normalized_phone)
-    if user is None:
-        return None
-    lock_account(user.id, LockMode.SHARED)
-    db.session.refresh(user)
-    return None if user.deleted_at else user
 
 
 def _find_user_by_invite_code(invite_code: str) -> User | None:

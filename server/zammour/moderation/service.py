@@ -22,7 +22,7 @@ from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.models import Ride
 from zammour.rides.queries import list_active_rides
 from zammour.stores.service import list_owned_stores, remove_counter_staff
-from zammour.support.service import create_suspension_tickets
+from zammour.support.review import create_suspension_tickets
 
 
 def suspend_user(user_id: UUID, reviewer: User) -> User:

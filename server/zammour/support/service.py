@@ -1,4 +1,5 @@
-from collections.abc import Iterable
+"""What a user does with tickets."""
+
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, delete, select
@@ -6,17 +7,15 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
-from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import count_rows, get_row, insert_row, lock_row
-from zammour.deliveries.models import DeliveryOrder
+from zammour.core.transactions import count_rows, get_row, insert_row
 from zammour.rides.cancellation import leave_ride
 from zammour.rides.models import Ride
 from zammour.rides.queries import get_ride
-from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
-from zammour.support.notifications import announce_reply, publish_ticket
+from zammour.support.models import Ticket, TicketKind, TicketState
+from zammour.support.notifications import publish_ticket
 
 MAX_OPEN_TICKETS = 20
 
@@ -48,31 +47,6 @@ def report_left_ride(ride_id: UUID, rider: User) -> Ticket:
     if ticket is None:
         ticket = insert_row(Ticket(**identity, is_urgent=True))
         publish_ticket(ticket)
-    return ticket
-
-
-def create_suspension_tickets(
-    user: User, rides: Iterable[Ride], orders: Iterable[DeliveryOrder]
-) -> None:
-    columns = {"user": user, "kind": TicketKind.SUSPENSION, "is_urgent": True}
-    db.session.add_all(Ticket(**columns, ride=ride) for ride in rides)
-    db.session.add_all(Ticket(**columns, delivery_order=order) for order in orders)
-
-
-def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
-    ticket = lock_row(Ticket, Ticket.id == ticket_id)
-    if ticket.state == TicketState.CLOSED:
-        raise ConflictError("ticket_closed", f"Ticket {ticket.id} is closed")
-    ticket.replies.append(TicketReply(author=reviewer, body=body))
-    ticket.replied_at = get_now()
-    announce_reply(ticket)
-    return ticket
-
-
-def close_ticket(ticket_id: UUID) -> Ticket:
-    ticket = lock_row(Ticket, Ticket.id == ticket_id)
-    ticket.apply_transition(TicketState.CLOSED)
-    publish_ticket(ticket)
     return ticket
 
 

@@ -8,7 +8,7 @@ from flask import current_app
 from sqlalchemy import bindparam, exists, select
 
 from zammour.accounts.models import User
-from zammour.accounts.service import user_signing_out
+from zammour.accounts.sign_in import user_signing_out
 from zammour.core.clock import get_now
 from zammour.core.database import db
 from zammour.core.errors import ConflictError

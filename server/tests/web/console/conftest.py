@@ -1,6 +1,6 @@
 import pytest
 
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer
 from tests.helpers.console import create_console_client
 
 

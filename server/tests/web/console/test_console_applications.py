@@ -2,10 +2,10 @@ from functools import partial
 
 import pytest
 
+from dev.factories.accounts import create_reviewer
 from dev.factories.applications import (
     create_application,
     create_draft_application,
-    create_reviewer,
     flag_application,
 )
 from tests.helpers.concurrency import run_concurrently

@@ -7,7 +7,7 @@ from tests.helpers.console import get_alerts, get_ids, get_listed_ids
 from zammour.core.pagination import DEFAULT_PAGE_SIZE
 from zammour.deliveries.models import DeliveryState
 from zammour.rides.models import RideState
-from zammour.support.service import close_ticket
+from zammour.support.review import close_ticket
 
 
 @pytest.mark.parametrize("urgent_count", [1, DEFAULT_PAGE_SIZE + 1])

@@ -1,7 +1,7 @@
 from flask import Blueprint, flash, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
 
-from zammour.accounts.service import request_sign_in_code, verify_sign_in_code
+from zammour.accounts.sign_in import request_sign_in_code, verify_sign_in_code
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
 from zammour.core.access import allow_anonymous
 from zammour.core.errors import RateLimitError

@@ -12,8 +12,8 @@ from zammour.core.pagination import PagedQuery
 from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
 from zammour.support.models import Ticket, TicketState
+from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
-from zammour.support.service import close_ticket, reply_to_ticket
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField

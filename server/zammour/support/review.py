@@ -1,0 +1,39 @@
+"""What a reviewer does with tickets."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from zammour.accounts.models import User
+from zammour.core.clock import get_now
+from zammour.core.database import db
+from zammour.core.errors import ConflictError
+from zammour.core.transactions import lock_row
+from zammour.deliveries.models import DeliveryOrder
+from zammour.rides.models import Ride
+from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
+from zammour.support.notifications import announce_reply, publish_ticket
+
+
+def create_suspension_tickets(
+    user: User, rides: Iterable[Ride], orders: Iterable[DeliveryOrder]
+) -> None:
+    columns = {"user": user, "kind": TicketKind.SUSPENSION, "is_urgent": True}
+    db.session.add_all(Ticket(**columns, ride=ride) for ride in rides)
+    db.session.add_all(Ticket(**columns, delivery_order=order) for order in orders)
+
+
+def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
+    ticket = lock_row(Ticket, Ticket.id == ticket_id)
+    if ticket.state == TicketState.CLOSED:
+        raise ConflictError("ticket_closed", f"Ticket {ticket.id} is closed")
+    ticket.replies.append(TicketReply(author=reviewer, body=body))
+    ticket.replied_at = get_now()
+    announce_reply(ticket)
+    return ticket
+
+
+def close_ticket(ticket_id: UUID) -> Ticket:
+    ticket = lock_row(Ticket, Ticket.id == ticket_id)
+    ticket.apply_transition(TicketState.CLOSED)
+    publish_ticket(ticket)
+    return ticket
