@@ -1,58 +1,67 @@
-import {
-  findButton,
-  findText,
-  tapButton,
-  tapDialogButton,
-  waitUntilTappable,
-} from "../support/controls.js";
+import { findButton, tapButton, tapDialogButton, waitUntilTappable } from "../support/controls.js";
 import { blockRequests } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { generatePhone, readSignInCode, requestCode } from "../support/signIn.js";
+import { generatePhone, readSignInCode, registerUser, requestCode } from "../support/signIn.js";
+
+const SUSPENSION = { code: "account_suspended", details: { supportPhone: "+9611654321" } };
+
+/** Answers the next request that matches `pattern`, which then does not reach the server. */
+function mockNextResponse(page, pattern, response) {
+  return page.route(pattern, (route) => route.fulfill(response), { times: 1 });
+}
 
 describeEachLanguage(() => {
-  test("onboarding and sign-in screens", async ({ api, openApp, captureScreen, t }) => {
+  test("onboarding and sign-in screens", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp();
-    for (const [name, buttonKey] of [
-      ["rides", "next"],
-      ["safety", "next"],
-      ["rewards", "start"],
-    ]) {
-      await expect(findText(page, t(`auth:onboarding.${name}.title`))).toBeVisible();
-      await captureScreen(page, `auth-onboarding-${name}`);
-      await tapButton(page, t(`auth:onboarding.${buttonKey}`));
+    for (const name of ["rides", "safety", "rewards"]) {
+      await captureWithText(page, `auth-onboarding-${name}`, `auth:onboarding.${name}.title`);
+      await tapButton(page, t(`auth:onboarding.${name === "rewards" ? "start" : "next"}`));
     }
 
     const phone = generatePhone();
     await page.getByLabel(t("auth:signIn.phoneLabel")).fill(phone);
-    await captureScreen(page, "auth-sign-in");
-
+    await captureWithText(page, "auth-sign-in", "auth:signIn.title");
     await blockRequests(page, "**/auth/code");
     await requestCode(page, t, "01 654 321");
     await waitUntilTappable(findButton(page, t("actions.retry")));
-    await captureScreen(page, "common-retry-dialog");
-
+    await captureWithText(page, "common-retry-dialog", "commandFailure.title");
     await page.unroute("**/auth/code");
     await tapDialogButton(page, t("actions.retry"));
-    await expect(findText(page, t("auth:errors.mobile_required"))).toBeVisible();
-    await captureScreen(page, "auth-sign-in-refused");
+    await captureWithText(page, "auth-sign-in-refused", "auth:errors.mobile_required");
 
     await requestCode(page, t, phone);
     const codeInput = page.getByLabel(t("auth:code.label"));
     await codeInput.fill("482");
-    await captureScreen(page, "auth-code");
-
+    await captureWithText(page, "auth-code", "auth:code.resendHint");
     const code = await readSignInCode(api, phone);
+    await mockNextResponse(page, "**/auth/verify", { status: 403, json: { error: SUSPENSION } });
+    await codeInput.fill(code);
+    await captureWithText(page, "auth-suspended", "auth:suspended.callSupport");
+
+    await tapButton(page, t("auth:code.changeNumber"));
+    await mockNextResponse(page, "**/auth/code", { json: { phone, resendAfterSeconds: 0 } });
+    await requestCode(page, t, phone);
     await codeInput.fill(code === "000000" ? "111111" : "000000");
-    await expect(findText(page, t("auth:errors.wrong_code", { count: 4 }))).toBeVisible();
-    await captureScreen(page, "auth-code-wrong");
+    await captureWithText(page, "auth-code-wrong", "auth:errors.wrong_code", { count: 4 });
 
     await codeInput.fill(code);
-    await expect(findButton(page, t("auth:registration.submit"))).toBeVisible();
-    await captureScreen(page, "auth-registration");
+    await captureWithText(page, "auth-registration", "auth:registration.title");
+    await registerUser(page, t, { name: "Maya Khoury", inviteCode: "ZZZZZ" });
+    await captureWithText(page, "auth-registration-refused", "auth:errors.unknown_invite_code");
   });
 
-  test("drawer", async ({ api, openApp, captureScreen, t }) => {
-    const page = await openApp(await api.createUser());
+  test("profile loading and the drawer", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureLoadStates,
+    t,
+  }) => {
+    const page = await openApp(await api.createUser(), {
+      beforeStart: (newPage) => blockRequests(newPage, "**/config"),
+    });
+    await captureLoadStates(page, "auth-profile", "**/config");
+
     await tapButton(page, t("actions.openMenu"));
     await expect(page.getByRole("navigation")).toBeInViewport({ ratio: 1 });
     await captureScreen(page, "common-drawer");

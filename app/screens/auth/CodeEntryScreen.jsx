@@ -7,26 +7,27 @@ import Button from "../../components/Button";
 import Column from "../../components/Column";
 import DigitInput from "../../components/DigitInput";
 import FieldError from "../../components/FieldError";
+import Icon from "../../components/Icon";
 import IconTile from "../../components/IconTile";
+import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
+import Touchable from "../../components/Touchable";
 import { useCommand } from "../../hooks/useCommand";
-import { useServices } from "../../hooks/useServices";
 import { startSession } from "../../store/core/sessionThunks";
 import { getErrorMessage } from "../../utils/errors";
 import { formatPhone } from "../../utils/phone";
 import ResendControl from "./ResendControl";
+import SuspendedView from "./SuspendedView";
 
 const CODE_LENGTH = INPUT_RULES.verifyCode.code.maxLength;
 
-export default function CodeEntryScreen({ route }) {
+export default function CodeEntryScreen({ navigation, route }) {
   const { phone, resendAfterSeconds } = route.params;
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
   const [code, setCode] = useState("");
   const [refusal, setRefusal] = useState(null);
-  const { links } = useServices();
-  const supportPhone = refusal?.details?.supportPhone;
 
   const verifyCode = useCommand(useVerifyCodeMutation(), {
     onSuccess: (session) => dispatch(startSession(session)),
@@ -42,6 +43,10 @@ export default function CodeEntryScreen({ route }) {
     if (newCode.length === CODE_LENGTH) verifyCode.send({ body: { phone, code: newCode } });
   }
 
+  if (refusal?.code === "account_suspended") {
+    return <SuspendedView supportPhone={refusal.details.supportPhone} />;
+  }
+
   return (
     <Screen
       header={{ title: t("code.header") }}
@@ -54,16 +59,21 @@ export default function CodeEntryScreen({ route }) {
         />
       }
     >
-      <Column gap="large">
+      <Column gap="medium">
         <Column gap="tiny" align="center">
           <IconTile name="chatbubble-ellipses" size={64} isRound />
           <Text role="heading" variant="title">
             {t("code.title")}
           </Text>
           <Text color="textSecondary">{t("code.sentTo")}</Text>
-          <Text variant="button" color="brandText" isLeftToRight>
-            {formatPhone(phone)}
-          </Text>
+          <Touchable accessibilityHint={t("code.changeNumber")} onPress={() => navigation.goBack()}>
+            <Row gap="small">
+              <Text variant="button" color="brandText" isLeftToRight>
+                {formatPhone(phone)}
+              </Text>
+              <Icon name="create-outline" size={20} color="brandText" />
+            </Row>
+          </Touchable>
         </Column>
         <Column gap="gap">
           <DigitInput
@@ -77,16 +87,11 @@ export default function CodeEntryScreen({ route }) {
           />
           <FieldError message={refusal && getErrorMessage(refusal)} isCentered />
         </Column>
-        {supportPhone ? (
-          <Button
-            title={t("code.callSupport")}
-            icon="call"
-            variant="dark"
-            onPress={() => links.openDialer(supportPhone)}
-          />
-        ) : (
-          <ResendControl phone={phone} initialSeconds={resendAfterSeconds} />
-        )}
+        <ResendControl
+          phone={phone}
+          initialSeconds={resendAfterSeconds}
+          onResent={() => handleCodeChange("")}
+        />
       </Column>
     </Screen>
   );

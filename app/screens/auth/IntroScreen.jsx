@@ -15,6 +15,7 @@ import GiftIllustration from "../../components/art/GiftIllustration";
 import RideIllustration from "../../components/art/RideIllustration";
 import SafetyIllustration from "../../components/art/SafetyIllustration";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useIsRtl } from "../../hooks/useIsRtl";
 import { useWindowSizes } from "../../hooks/useWindowSizes";
 import { onboardingFinished } from "../../store/core/preferencesSlice";
@@ -37,6 +38,8 @@ export default function IntroScreen() {
 
   const finishOnboarding = () => dispatch(onboardingFinished());
   const showNextPage = () => (isLastPage ? finishOnboarding() : setPageIndex(pageIndex + 1));
+  const showPreviousPage = () => setPageIndex(Math.max(0, pageIndex - 1));
+  useHardwareBack(showPreviousPage, pageIndex > 0);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -44,7 +47,7 @@ export default function IntroScreen() {
     .onEnd(({ translationX }) => {
       const isForward = isRtl ? translationX > 0 : translationX < 0;
       if (isForward) showNextPage();
-      else setPageIndex(Math.max(0, pageIndex - 1));
+      else showPreviousPage();
     });
 
   return (

@@ -7,7 +7,7 @@ import Button from "../../components/Button";
 import FormField from "../../components/FormField";
 import Headline from "../../components/Headline";
 import Screen from "../../components/Screen";
-import RideIllustration from "../../components/art/RideIllustration";
+import WelcomeIllustration from "../../components/art/WelcomeIllustration";
 import { useCommand } from "../../hooks/useCommand";
 import { signOut } from "../../store/core/sessionThunks";
 import { getErrorMessage } from "../../utils/errors";
@@ -16,7 +16,7 @@ import { buildFieldRules } from "../../utils/validation";
 export default function RegistrationScreen() {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { name: "", inviteCode: "" },
   });
 
@@ -40,7 +40,7 @@ export default function RegistrationScreen() {
       }
     >
       <Headline
-        illustration={<RideIllustration />}
+        illustration={<WelcomeIllustration />}
         title={t("registration.title")}
         message={t("registration.message")}
         gap="tiny"
@@ -52,6 +52,8 @@ export default function RegistrationScreen() {
         label={t("registration.nameLabel")}
         autoComplete="name"
         autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus("inviteCode")}
       />
       <FormField
         control={control}

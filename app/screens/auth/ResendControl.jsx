@@ -12,7 +12,7 @@ import { selectClockOffsetMs } from "../../store/core/clockSlice";
 import { showToast } from "../../utils/toast";
 
 /** Counts down to the moment when `phone` can receive another code, and then offers one. */
-export default function ResendControl({ phone, initialSeconds }) {
+export default function ResendControl({ phone, initialSeconds, onResent }) {
   const { t } = useTranslation("auth");
   const offsetMs = useSelector(selectClockOffsetMs);
   const createTimer = (seconds) => ({ seconds, deadline: Date.now() + offsetMs + seconds * 1000 });
@@ -23,6 +23,7 @@ export default function ResendControl({ phone, initialSeconds }) {
     onSuccess: ({ resendAfterSeconds }) => {
       setTimer(createTimer(resendAfterSeconds));
       showToast("success", t("code.resent"));
+      onResent();
     },
   });
 

@@ -1,22 +1,19 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useRequestCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import Button from "../../components/Button";
 import Column from "../../components/Column";
-import GradientCard from "../../components/GradientCard";
 import LanguageSwitch from "../../components/LanguageSwitch";
 import PhoneField from "../../components/PhoneField";
-import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
-import TukTukSide from "../../components/art/TukTukSide";
-import { SPACING } from "../../constants/theme";
 import { useCommand } from "../../hooks/useCommand";
 import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
+import BrandBanner from "./BrandBanner";
 
 // On a shorter screen, the banner would push the phone field's error out of view.
 const MIN_HEIGHT_FOR_BANNER = 580;
@@ -61,17 +58,7 @@ export default function SignInScreen({ navigation }) {
         </>
       }
     >
-      {height / fontScale >= MIN_HEIGHT_FOR_BANNER && (
-        <GradientCard style={styles.banner}>
-          <Text variant="amount">{t("common:appName")}</Text>
-          <Row justify="space-between" style={styles.bannerBody}>
-            <Text variant="button" weight="medium">
-              {t("signIn.tagline")}
-            </Text>
-            <TukTukSide color="white" width={156} />
-          </Row>
-        </GradientCard>
-      )}
+      {height / fontScale >= MIN_HEIGHT_FOR_BANNER && <BrandBanner />}
       <Column>
         <Text role="heading" variant="title">
           {t("signIn.title")}
@@ -90,8 +77,3 @@ export default function SignInScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginVertical: SPACING.small, paddingBottom: SPACING.small },
-  bannerBody: { alignItems: "flex-start" },
-});

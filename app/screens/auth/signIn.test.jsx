@@ -1,72 +1,148 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildUser } from "../../../dev/testing/factories";
+import { pressLabel, pressText } from "../../../dev/testing/riderActions";
+
+const CODE_REQUEST = { phone: "+96171654321", resendAfterSeconds: 60 };
 
 const harness = setUpAppHarness();
 
 beforeEach(async () => {
-  harness.server.setResponse("POST /auth/code", { phone: "+96171654321", resendAfterSeconds: 60 });
-  harness.server.setResponse("POST /auth/verify", {
-    token: "token",
-    user: buildUser({ name: null }),
-  });
+  const session = { token: "token", user: buildUser({ name: null }) };
+  harness.server.setResponse("POST /auth/code", CODE_REQUEST);
+  harness.server.setResponse("POST /auth/verify", session);
   await harness.startApp();
-  fireEvent.press(screen.getByText("Skip"));
-  fireEvent.changeText(await screen.findByLabelText("Mobile number"), "71 654 321");
 });
 
-async function enterCode(code) {
-  fireEvent.press(screen.getByText("Send code"));
+async function requestCode() {
+  await pressText("Skip");
+  fireEvent.changeText(await screen.findByLabelText("Mobile number"), "71 654 321");
+  await pressText("Send code");
+}
+
+async function signIn(code = "123456") {
+  await requestCode();
   fireEvent.changeText(await screen.findByLabelText("Sign-in code"), code);
 }
 
-test("a full code in Arabic-Indic digits is submitted in Western digits", async () => {
-  await enterCode("١٢٣ ٤٥٦");
+if (Platform.OS === "android") {
+  test("the back button returns to the previous onboarding page", async () => {
+    await pressLabel("Next");
+    await screen.findByText("Safe from start to finish");
 
-  await waitFor(() =>
-    expect(harness.server.getRequests("POST /auth/verify")[0].body.code).toBe("123456"),
-  );
-});
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
-test("a new user is asked for a name", async () => {
-  await enterCode("123456");
-
-  expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
-});
-
-test("a wrong code shows the remaining attempts", async () => {
-  harness.server.setRefusal("POST /auth/verify", 422, "wrong_code", { remainingAttempts: 4 });
-
-  await enterCode("123456");
-
-  expect(await screen.findByText("Wrong code. 4 tries left.")).toBeOnTheScreen();
-});
-
-test("a request while offline fails without reaching the server", async () => {
-  await harness.setOnline(false);
-
-  fireEvent.press(screen.getByText("Send code"));
-
-  await screen.findByText(/You're offline/);
-  expect(harness.server.getRequests("POST /auth/code")).toEqual([]);
-});
-
-test("a server failure offers a retry that sends the request again", async () => {
-  harness.server.setRefusal("POST /auth/code", 503, "code_not_sent");
-  fireEvent.press(screen.getByText("Send code"));
-
-  fireEvent.press(await screen.findByText("Try again"));
-
-  await waitFor(() => expect(harness.server.getRequests("POST /auth/code")).toHaveLength(2));
-});
-
-test("a suspended user can call support", async () => {
-  harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", {
-    supportPhone: "+9611654321",
+    expect(screen.getByText("A tuk-tuk at your door")).toBeOnTheScreen();
   });
-  await enterCode("123456");
+}
 
-  fireEvent.press(await screen.findByText("Call Zammour support"));
+describe("code request", () => {
+  test("fails offline without reaching the server", async () => {
+    await harness.setOnline(false);
 
-  expect(harness.services.links.openDialer).toHaveBeenCalledWith("+9611654321");
+    await requestCode();
+
+    await screen.findByText(/Connect to the internet/);
+    expect(harness.server.getRequests("POST /auth/code")).toEqual([]);
+  });
+
+  test("can be retried after a server failure", async () => {
+    harness.server.setRefusal("POST /auth/code", 503, "code_not_sent");
+    await requestCode();
+
+    await pressText("Try again");
+
+    await waitFor(() => expect(harness.server.getRequests("POST /auth/code")).toHaveLength(2));
+  });
+
+  test("opens code entry when a code was just sent", async () => {
+    harness.server.setRefusal("POST /auth/code", 429, "code_resend_too_soon", {
+      retryAfterSeconds: 40,
+    });
+
+    await requestCode();
+
+    expect(await screen.findByLabelText("Sign-in code")).toBeOnTheScreen();
+  });
+});
+
+describe("code entry", () => {
+  test("submits Arabic-Indic digits as Western digits", async () => {
+    await signIn("١٢٣ ٤٥٦");
+
+    await waitFor(() =>
+      expect(harness.server.getRequests("POST /auth/verify")[0].body.code).toBe("123456"),
+    );
+  });
+
+  test("shows the remaining attempts after a wrong code", async () => {
+    harness.server.setRefusal("POST /auth/verify", 422, "wrong_code", { remainingAttempts: 4 });
+
+    await signIn();
+
+    expect(await screen.findByText("Wrong code. 4 tries left.")).toBeOnTheScreen();
+  });
+
+  test("clears the previous code's error when a new code is sent", async () => {
+    harness.server.setResponse("POST /auth/code", { ...CODE_REQUEST, resendAfterSeconds: 0 });
+    harness.server.setRefusal("POST /auth/verify", 422, "code_expired");
+    await signIn();
+    await screen.findByText(/This code has expired/);
+
+    await pressText("Send a new code");
+
+    await waitFor(() => expect(screen.queryByText(/This code has expired/)).toBeNull());
+  });
+
+  test("returns to the typed number when the number is tapped", async () => {
+    await requestCode();
+
+    await pressText("+961 71 654 321");
+
+    expect(await screen.findByLabelText("Mobile number")).toHaveDisplayValue("71 654 321");
+  });
+});
+
+describe("a suspended user", () => {
+  test("can call support", async () => {
+    const supportPhone = "+9611654321";
+    harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", { supportPhone });
+    await signIn();
+
+    await pressText("Call Zammour support");
+
+    expect(harness.services.links.openDialer).toHaveBeenCalledWith(supportPhone);
+  });
+
+  test("has no call button without a support number", async () => {
+    harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", {
+      supportPhone: null,
+    });
+
+    await signIn();
+
+    await screen.findByText("This account is suspended");
+    expect(screen.queryByText("Call Zammour support")).toBeNull();
+  });
+});
+
+describe("registration", () => {
+  test("follows a new user's sign-in", async () => {
+    await signIn();
+
+    expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
+  });
+
+  test("keeps the name when the invite code is unknown", async () => {
+    harness.server.setRefusal("POST /me/registration", 422, "unknown_invite_code");
+    await signIn();
+    fireEvent.changeText(await screen.findByLabelText("Your name"), "Maya");
+    fireEvent.changeText(screen.getByLabelText("Invite code (optional)"), "XXXXXX");
+
+    await pressText("Start riding");
+
+    await screen.findByText(/We don't know this invite code/);
+    expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Maya");
+  });
 });

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import GradientCard from "../../components/GradientCard";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import TukTukSide from "../../components/art/TukTukSide";
+import { SPACING } from "../../constants/theme";
+
+export default function BrandBanner() {
+  const { t } = useTranslation("auth");
+  return (
+    <GradientCard style={styles.banner}>
+      <Text variant="amount">{t("common:appName")}</Text>
+      <Row justify="space-between" style={styles.body}>
+        <Text variant="button" weight="medium">
+          {t("signIn.tagline")}
+        </Text>
+        <TukTukSide color="white" width={156} />
+      </Row>
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginVertical: SPACING.small, paddingBottom: SPACING.small },
+  body: { alignItems: "flex-start" },
+});
