@@ -1,4 +1,4 @@
-import { findText, tapButton } from "../support/controls.js";
+import { tapButton } from "../support/controls.js";
 import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
@@ -27,7 +27,15 @@ const CONVERSATIONS = {
 const MESSAGES_PATTERN = "**/messages";
 
 describeEachLanguage(() => {
-  test("chat screens", async ({ api, openApp, captureScreen, captureLoadStates, t, language }) => {
+  test("chat screens", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    captureLoadStates,
+    t,
+    language,
+  }) => {
     const [name, firstBody, replyBody, queuedBody] = CONVERSATIONS[language];
     const driver = await createOnlineDriver(api, DRIVER_START, { name });
     const trip = await createRide(api, "accepted", { driver });
@@ -36,16 +44,14 @@ describeEachLanguage(() => {
     });
     await tapButton(page, t("chat:title"));
     await captureLoadStates(page, "chat", MESSAGES_PATTERN);
-    await expect(findText(page, t("chat:empty.open.title"))).toBeVisible();
-    await captureScreen(page, "chat-empty");
+    await captureWithText(page, "chat-empty", "chat:empty.open.title");
 
     await sendMessage(page, t, firstBody);
     await expect(findMessage(page, firstBody)).toContainText(t("chat:statuses.sent"));
     await postMessage(driver, trip.ride, replyBody);
     await expect(findMessage(page, replyBody)).toBeVisible();
     await findComposer(page, t).fill(`${firstBody} `.repeat(15));
-    await expect(findText(page, t("validation.maxLength", { maxLength: 500 }))).toBeVisible();
-    await captureScreen(page, "chat-too-long");
+    await captureWithText(page, "chat-too-long", "validation.maxLength", { maxLength: 500 });
 
     await setOffline(page, true);
     await sendMessage(page, t, queuedBody);

@@ -2,6 +2,7 @@ import {
   findButton,
   findText,
   openMenuEntry,
+  selectTab,
   tapButton,
   tapDialogButton,
   waitUntilTappable,
@@ -31,6 +32,7 @@ const LONG_DESTINATION_NAME = {
 };
 const NEARBY_DESTINATION = { ...PICKUP, lng: PICKUP.lng + 0.005 };
 const HISTORY_PATTERN = "**/rides";
+const DRIVER_HISTORY_PATTERN = "**/rides?role=driver";
 
 describeEachLanguage(() => {
   test("live ride screens", async ({ api, openApp, captureScreen, t, language }) => {
@@ -94,31 +96,29 @@ describeEachLanguage(() => {
     await captureReceipt({ rider, driver, ride }, "minimum");
   });
 
-  test("waiting and degraded ride screens", async ({ api, openApp, captureScreen, t }) => {
+  test("waiting and degraded ride screens", async ({ api, openApp, captureWithText, t }) => {
     const name = "Abdulrahman-Mohammad";
     const rider = await api.createUser();
     const page = await openApp(rider);
     await findButton(page, t("actions.openMenu")).waitFor();
     const driver = await createOnlineDriver(api, DRIVER_START, { name });
     const request = await requestRide(rider, driver, { destinationName: LONG_DESTINATION_NAME });
-    await expect(findRiderHeading(page, t, "requested", name)).toBeVisible();
-    await captureScreen(page, "trip-requested");
+    await captureWithText(page, "trip-requested", "trip:stages.requested.title");
 
     await sendFix(driver, DRIVER_START);
     await driver.post(`/rides/${request.id}/decline`);
-    await expect(findText(page, t("trip:chooseAgain", { reason: "" }))).toBeVisible();
-    await captureScreen(page, "trip-declined");
+    await captureWithText(page, "trip-declined", "trip:outcomes.declined", { name });
 
     await sendFix(driver, DRIVER_START);
     await requestRide(rider, driver);
-    await expect(findRiderHeading(page, t, "requested", name)).toBeVisible();
+    await expect(findRiderHeading(page, t, "requested")).toBeVisible();
     await api.advanceClock(31);
-    await expect(findText(page, t("trip:outcomes.expired", { name }))).toBeVisible();
-    await captureScreen(page, "trip-expired");
+    await captureWithText(page, "trip-expired", "trip:outcomes.expired", { name });
 
     await sendFix(driver, DRIVER_START);
     await api.advanceClock(30);
-    const { ride } = await createRide(api, "arriving", { rider, driver });
+    const { ride } = await createRide(api, "accepted", { rider, driver });
+    await captureWithText(page, "trip-accepted-long-name", "trip:pin.title");
     const pin = getWrongPin(ride);
     for (let attempt = 0; attempt < ride.remainingPinAttempts; attempt++) {
       await expect(driver.post(`/rides/${ride.id}/pin`, { pin })).rejects.toThrow();
@@ -127,14 +127,14 @@ describeEachLanguage(() => {
       findText(page, new RegExp(t("trip:pin.locked", { countdown: ".+" }))),
     ).toBeVisible();
     await setOffline(page, true);
-    await expect(findText(page, t("offline.title"))).toBeVisible();
-    await captureScreen(page, "trip-offline-stale-locked");
+    await captureWithText(page, "trip-offline-stale-locked", "offline.title");
   });
 
   test("ride history screens", async ({
     api,
     openApp,
     captureScreen,
+    captureWithText,
     captureLoadStates,
     t,
     language,
@@ -154,33 +154,45 @@ describeEachLanguage(() => {
     await driver.post(`/rides/${ride.id}/cancel`);
     await moveDriver(driver, DRIVER_START);
     const trip = await createRide(api, "in_progress", { rider, driver });
+    await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
+    await tapButton(page, t("actions.back"));
+    await captureWithText(page, "trip-history-active", "trip:history.statuses.active");
+
     const { route } = trip.ride;
     await driveRoute(driver, [...route, ...route.toReversed(), ...route]);
     await advanceRide(trip, "completed");
     await tapButton(page, t("actions.done"));
-    await expect(findText(page, t("trip:history.statuses.completed"))).toBeVisible();
-    await captureScreen(page, "trip-history");
+    await captureWithText(page, "trip-history", "trip:history.statuses.completed");
 
     await findText(page, t("trip:history.statuses.cancelled")).click();
-    await expect(findText(page, t("trip:detail.cancelledBy.driver"))).toBeVisible();
-    await captureScreen(page, "trip-detail-cancelled");
+    await captureWithText(page, "trip-detail-cancelled", "trip:detail.cancelledBy.driver");
     await tapButton(page, t("actions.back"));
 
     await findText(page, t("trip:history.statuses.completed")).click();
-    await expect(findText(page, t("trip:receipt.pointsEarned"))).toBeVisible();
-    await captureScreen(page, "trip-detail");
+    await captureWithText(page, "trip-detail", "trip:receipt.pointsEarned");
+    await rider.post(`/rides/${trip.ride.id}/rating`, { rating: 4 });
+    await findButton(page, t("trip:detail.getHelp")).scrollIntoViewIfNeeded();
+    await captureWithText(page, "trip-detail-rated", "trip:rating.sent");
     await findText(page, t("trip:fare.rules.cap")).scrollIntoViewIfNeeded();
     await captureScreen(page, "trip-detail-capped");
 
-    const driverPage = await openApp(driver);
+    const driverPage = await openApp(driver, {
+      beforeStart: (newPage) =>
+        newPage.route(DRIVER_HISTORY_PATTERN, (request) =>
+          request.fulfill({ json: { items: [] } }),
+        ),
+    });
     await openMenuEntry(driverPage, t, "trip:history.title");
-    await waitUntilTappable(findText(driverPage, t("trip:history.statuses.completed")));
-    await captureScreen(driverPage, "trip-history-driver");
+    await waitUntilTappable(findButton(driverPage, t("trip:history.driver.emptyAction")));
+    await captureScreen(driverPage, "trip-history-driver-empty");
+    await driverPage.unroute(DRIVER_HISTORY_PATTERN);
+    await selectTab(driverPage, t("trip:history.rider.tab"));
+    await selectTab(driverPage, t("trip:history.driver.tab"));
+    await captureWithText(driverPage, "trip-history-driver", "trip:history.statuses.completed");
     const ridePattern = `**/rides/${trip.ride.id}`;
     await blockRequests(driverPage, ridePattern);
     await findText(driverPage, t("trip:history.statuses.completed")).click();
     await captureLoadStates(driverPage, "trip-detail", ridePattern);
-    await expect(findText(driverPage, t("trip:fare.title"))).toBeVisible();
-    await captureScreen(driverPage, "trip-detail-driver");
+    await captureWithText(driverPage, "trip-detail-driver", "trip:fare.title");
   });
 });

@@ -48,7 +48,7 @@ export default function ConversationScreen({ ride }) {
         isScrollable={false}
       >
         <MessageList ref={listRef} ride={ride} />
-        {isChatOpen(ride) && <QuickReplies ride={ride} onSend={sendMessage} />}
+        {isChatOpen(ride) && !ride.startedAt && <QuickReplies ride={ride} onSend={sendMessage} />}
         <View style={[styles.footer, { paddingBottom }]}>
           {isChatOpen(ride) ? (
             <Composer onSend={sendMessage} />

@@ -9,7 +9,7 @@ const REPLY_KEYS = {
   driver: ["onMyWay", "arrived", "whereAreYou", "traffic"],
 };
 
-/** A reply is disabled while it is queued, so that a second tap does not send it twice. */
+/** Replies for meeting at the pickup. A queued one is disabled, so a second tap sends nothing. */
 export default function QuickReplies({ ride, onSend }) {
   const { t } = useTranslation("chat");
   const { localMessages } = useSelector((state) => selectChat(state, ride.id));

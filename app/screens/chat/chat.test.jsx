@@ -1,9 +1,14 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildPage } from "../../../dev/testing/factories";
 import { buildMessage, buildRiderRide } from "../../../dev/testing/rideFactories";
-import { serveRide } from "../../../dev/testing/rideScripts";
+import { publishRide } from "../../../dev/testing/rideScripts";
+import {
+  pressLabel,
+  pressText,
+  restartOffline,
+  startWithRide,
+} from "../../../dev/testing/riderActions";
 import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const SEND_ROUTE = "POST /rides/ride-1/messages";
@@ -13,10 +18,9 @@ let storedMessages;
 
 beforeEach(async () => {
   storedMessages = [];
-  serveRide(harness.server, buildRiderRide("accepted"));
   harness.server.setResponse("GET /rides/ride-1/messages", () => buildPage(storedMessages));
   harness.server.setResponse(SEND_ROUTE, storeMessage);
-  await harness.startSignedIn();
+  await startWithRide(harness, "accepted");
   await openChat();
 });
 
@@ -37,7 +41,7 @@ function refuseNextMessage(refusal, { isStored } = {}) {
 }
 
 async function openChat() {
-  fireEvent.press(await screen.findByText("Chat"));
+  await pressText("Chat");
   await screen.findByLabelText("Message");
 }
 
@@ -65,8 +69,7 @@ test("a message shows as sending until the server answers", async () => {
 test("messages written offline are sent in order after a restart", async () => {
   await harness.setOnline(false);
   sendMessages("First", "Second", "Third");
-  await waitFor(async () => expect(await AsyncStorage.getItem("persist:chat")).toContain("Third"));
-  await harness.restartApp();
+  await restartOffline(harness, "persist:chat", "Third");
   await openChat();
 
   await harness.setOnline(true);
@@ -127,6 +130,14 @@ test("a double tap on a quick reply sends it once", async () => {
   await expectSentBodies(["I'm here", "Hello"]);
 });
 
+test("the quick replies disappear when the trip starts", async () => {
+  const reply = screen.getByText("I'm here");
+
+  publishRide(harness.server, buildRiderRide("in_progress"));
+
+  await waitFor(() => expect(reply).not.toBeOnTheScreen());
+});
+
 test("a message of 501 characters stays in the composer", async () => {
   sendMessages("a".repeat(501));
 
@@ -135,7 +146,7 @@ test("a message of 501 characters stays in the composer", async () => {
 });
 
 test("messages that were missed offline are counted as unread", async () => {
-  fireEvent.press(screen.getByLabelText("Back"));
+  await pressLabel("Back");
   await harness.setOnline(false);
   storedMessages.push(buildMessage(1), buildMessage(2));
 
@@ -148,7 +159,7 @@ test("a message that arrives in the open chat is not unread", async () => {
   harness.server.emitEvent("chat:message", buildMessage(1));
   await screen.findByText("Message 1");
 
-  fireEvent.press(screen.getByLabelText("Back"));
+  await pressLabel("Back");
 
   await screen.findByText("Chat");
   expect(screen.queryByLabelText(/unread/)).toBeNull();

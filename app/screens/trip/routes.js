@@ -4,6 +4,7 @@ import RideDetailScreen from "./history/RideDetailScreen";
 import RidesScreen from "./history/RidesScreen";
 import LiveRideScreen from "./live/LiveRideScreen";
 import RideObserver from "./live/RideObserver";
+import RideToastObserver from "./live/RideToastObserver";
 import ReceiptScreen from "./receipt/ReceiptScreen";
 
 export const drawerRoutes = [
@@ -16,4 +17,5 @@ export const stackRoutes = [
   { name: "RideDetail", component: withRide(RideDetailScreen, "trip:detail.title") },
 ];
 
-export const observers = [RideObserver, HistoryObserver];
+// RideObserver opens a new ride first, so that RideToastObserver does not announce it.
+export const observers = [RideObserver, RideToastObserver, HistoryObserver];

@@ -72,8 +72,16 @@ export const chatSlice = createSlice({
 export const { messageQueued, messageRefused, chatSeen } = chatSlice.actions;
 export const { selectChat, selectNextQueuedMessage } = chatSlice.selectors;
 
-export function selectUnreadCount(state, rideId) {
+function listUnreadMessages(state, rideId) {
   const userId = selectUser(state)?.id;
   const { messages } = selectChat(state, rideId);
-  return messages.filter(({ isSeen, senderId }) => !isSeen && senderId !== userId).length;
+  return messages.filter(({ isSeen, senderId }) => !isSeen && senderId !== userId);
+}
+
+export function selectUnreadCount(state, rideId) {
+  return listUnreadMessages(state, rideId).length;
+}
+
+export function selectLastUnreadMessage(state, rideId) {
+  return listUnreadMessages(state, rideId).at(-1);
 }

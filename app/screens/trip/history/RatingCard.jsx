@@ -11,7 +11,13 @@ export default function RatingCard({ ride }) {
     <Card>
       <StarRating {...starProps} />
       {canSend && (
-        <Button title={t("rating.send")} isCompact isLoading={isSending} onPress={sendRating} />
+        <Button
+          title={t("rating.send")}
+          variant="dark"
+          isCompact
+          isLoading={isSending}
+          onPress={sendRating}
+        />
       )}
     </Card>
   );

@@ -1,54 +1,49 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Avatar from "../../../components/Avatar";
+import { useSelector } from "react-redux";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import DriverSummary from "../../../components/DriverSummary";
-import ListRow from "../../../components/ListRow";
-import Row from "../../../components/Row";
 import Screen from "../../../components/Screen";
 import MapCanvas from "../../../components/map/MapCanvas";
-import { RADII, SPACING } from "../../../constants/theme";
-import { getRiderName } from "../../../utils/rideText";
+import { RADII } from "../../../constants/theme";
+import { selectActiveRide } from "../../../store/rides/ridesSlice";
+import { getRideEndpoints } from "../../../utils/rides";
 import { isolateText } from "../../../utils/text";
 import RideEndpoints from "../RideEndpoints";
 import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
 import FareBreakdown from "../receipt/FareBreakdown";
 import RideFacts from "../receipt/RideFacts";
+import ParticipantCard from "./ParticipantCard";
 import RatingCard from "./RatingCard";
 import RideHeadline from "./RideHeadline";
 
+// A pin extends above its coordinate.
+const PIN_CLEARANCE = 36;
+
 export default function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("trip");
+  const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
   const isRider = ride.viewerRole === "rider";
   const isCompleted = ride.state === "completed";
   const cancelActor = ride.cancelledBy === ride.viewerRole ? "viewer" : ride.cancelledBy;
 
-  const footer = (
-    <Row>
-      <Button
-        title={t("chat:title")}
-        icon="chatbubble-ellipses"
-        variant="secondary"
-        onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
-        style={styles.action}
-      />
-      <Button
-        title={t("detail.getHelp")}
-        icon="help-buoy"
-        variant="secondary"
-        onPress={() => navigation.navigate("NewTicket", { rideId: ride.id })}
-        style={styles.action}
-      />
-    </Row>
-  );
-
   return (
-    <Screen header={{ title: t("detail.title") }} footer={footer}>
+    <Screen
+      header={{ title: t("detail.title") }}
+      footer={
+        isRider &&
+        !activeRide && (
+          <Button
+            title={t("detail.bookAgain")}
+            icon="repeat"
+            onPress={() => navigation.navigate("Estimate", getRideEndpoints(ride))}
+          />
+        )
+      }
+    >
       <View style={styles.map}>
-        <MapCanvas focus={getMapFocus(ride)} topInset={SPACING.large} isInteractive={false}>
+        <MapCanvas focus={getMapFocus(ride)} topInset={PIN_CLEARANCE} isInteractive={false}>
           <RideRoute ride={ride} />
         </MapCanvas>
       </View>
@@ -63,19 +58,9 @@ export default function RideDetailScreen({ ride, navigation }) {
       )}
       {ride.riderLeftAt && <Banner icon="exit" title={t("detail.left")} />}
       <RideEndpoints ride={ride} />
-      {isCompleted && <RideFacts ride={ride} />}
-      <Card>
-        {isRider ? (
-          <DriverSummary driver={ride.driver} />
-        ) : (
-          <ListRow
-            leading={<Avatar name={ride.riderName} />}
-            title={getRiderName(ride)}
-            subtitle={t("roles.rider")}
-          />
-        )}
-      </Card>
       {isCompleted && isRider && <RatingCard ride={ride} />}
+      <ParticipantCard ride={ride} />
+      {isCompleted && <RideFacts ride={ride} />}
       {isCompleted && <FareBreakdown ride={ride} />}
     </Screen>
   );

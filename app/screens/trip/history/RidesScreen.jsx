@@ -7,13 +7,17 @@ import EmptyState from "../../../components/EmptyState";
 import PagedList from "../../../components/PagedList";
 import Screen from "../../../components/Screen";
 import SegmentedControl from "../../../components/SegmentedControl";
+import HandlebarIllustration from "../../../components/art/HandlebarIllustration";
 import RoadIllustration from "../../../components/art/RoadIllustration";
 import { SPACING } from "../../../constants/theme";
 import { useRideHistory } from "../../../hooks/useRideHistory";
 import { selectHasRole } from "../../../store/core/sessionSlice";
 import RideCard from "./RideCard";
 
-const HOME_ROUTE_NAMES = { driver: "DriverHome", rider: "Home" };
+const ROLES = {
+  driver: { homeRouteName: "DriverHome", Illustration: HandlebarIllustration },
+  rider: { homeRouteName: "Home", Illustration: RoadIllustration },
+};
 
 export default function RidesScreen({ navigation }) {
   const { t } = useTranslation("trip");
@@ -21,22 +25,23 @@ export default function RidesScreen({ navigation }) {
   const [selectedRole, setSelectedRole] = useState("driver");
   const role = isDriver ? selectedRole : "rider";
   const history = useRideHistory(role);
+  const { homeRouteName, Illustration } = ROLES[role];
 
-  const roleOptions = Object.keys(HOME_ROUTE_NAMES).map((value) => ({
+  const roleOptions = Object.keys(ROLES).map((value) => ({
     value,
     title: t(`history.${value}.tab`),
   }));
 
   const emptyState = (
     <EmptyState
-      illustration={<RoadIllustration />}
+      illustration={<Illustration />}
       title={t("history.emptyTitle")}
       message={t(`history.${role}.emptyMessage`)}
     >
       <Button
         title={t(`history.${role}.emptyAction`)}
         isCompact
-        onPress={() => navigation.navigate(HOME_ROUTE_NAMES[role])}
+        onPress={() => navigation.navigate(homeRouteName)}
       />
     </EmptyState>
   );

@@ -2,7 +2,7 @@ import MapScreen from "../../../components/MapScreen";
 import PositionAgeNotice from "../../../components/PositionAgeNotice";
 import Skeleton from "../../../components/Skeleton";
 import DriverMarker from "../../../components/map/DriverMarker";
-import { isRideActive } from "../../../utils/rides";
+import { getRideStage, isRideActive } from "../../../utils/rides";
 import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
 import CancelRequestButton from "./CancelRequestButton";
@@ -51,6 +51,7 @@ export default function LiveRideScreen({ ride }) {
       }
       notice={<PositionAgeNotice job={ride} />}
       footer={<RideActions ride={ride} />}
+      contentKey={getRideStage(ride)}
     >
       <RideStatus ride={ride} />
     </MapScreen>

@@ -6,7 +6,8 @@ import { selectClockOffsetMs } from "../../../store/core/clockSlice";
 import { selectIsForeground } from "../../../store/core/connectionSlice";
 import { rideEndingSeen, selectCurrentRide } from "../../../store/rides/ridesSlice";
 import { showToast } from "../../../utils/toast";
-import { buildRouteStack, getOutcomePresentation, getRideOutcome } from "./rideNavigation";
+import { getOutcomePresentation, getRideOutcome } from "./rideOutcomes";
+import { buildRouteStack } from "./routeStack";
 
 /** Opens the rider's ride when it starts or the app restarts, and shows how it ended. */
 export default function RideObserver() {
@@ -25,9 +26,9 @@ export default function RideObserver() {
     if (presentedKeyRef.current === key) return;
     presentedKeyRef.current = key;
 
-    const { route, message } = getOutcomePresentation(ride, Date.now() + clockOffsetMs);
+    const { routes: newRoutes, message } = getOutcomePresentation(ride, Date.now() + clockOffsetMs);
     navigation.dispatch((state) => {
-      const routes = buildRouteStack(state.routes, route);
+      const routes = buildRouteStack(state.routes, newRoutes);
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
     if (message) showToast("info", message);

@@ -1,12 +1,20 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../../dev/testing/appHarness";
+import { buildNearbyDriver } from "../../../../dev/testing/bookingScripts";
+import { buildPage } from "../../../../dev/testing/factories";
 import {
   buildDriverPosition,
+  buildMessage,
   buildRiderRide,
   buildTime,
 } from "../../../../dev/testing/rideFactories";
 import { publishRide, serveRide } from "../../../../dev/testing/rideScripts";
+import {
+  pressLabel,
+  pressText,
+  restartOffline,
+  startWithRide,
+} from "../../../../dev/testing/riderActions";
 import Text from "../../../components/Text";
 import { playHaptic } from "../../../services/haptics";
 
@@ -17,31 +25,13 @@ jest.mock("../../../components/Text", () =>
 
 const harness = setUpAppHarness();
 
-async function startWithRide(stage, overrides) {
-  serveRide(harness.server, buildRiderRide(stage, overrides));
-  await harness.startSignedIn();
-  await screen.findByLabelText("Plate M 482913");
-}
-
-async function startWithReceipt(overrides) {
-  await startWithRide("in_progress");
-  publishRide(harness.server, buildRiderRide("completed", overrides));
-  await screen.findByText("You've arrived");
-}
-
-async function restartOffline(storageKey, storedText) {
-  await waitFor(async () => expect(await AsyncStorage.getItem(storageKey)).toContain(storedText));
-  await harness.setOnline(false);
-  await harness.restartApp();
-}
-
 function emitPosition(offsetSeconds, overrides) {
   const position = buildDriverPosition({ recordedAt: buildTime(offsetSeconds), ...overrides });
   harness.server.emitEvent("driver:location", position);
 }
 
 test("a late ride:update does not revert the ride's state", async () => {
-  await startWithRide("in_progress");
+  await startWithRide(harness, "in_progress");
 
   harness.server.emitEvent("ride:update", buildRiderRide("accepted"));
   emitPosition(5, { etaSeconds: 420 });
@@ -51,7 +41,7 @@ test("a late ride:update does not revert the ride's state", async () => {
 });
 
 test("a late driver:location does not move the marker backwards", async () => {
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
 
   emitPosition(10, { lat: 33.8941 });
   emitPosition(5, { lat: 33.8931 });
@@ -66,7 +56,7 @@ test("a late driver:location does not move the marker backwards", async () => {
 test("a location event re-renders only the marker, the current leg and the ETA", async () => {
   const { map } = harness.services;
   Object.keys(map).forEach((componentName) => jest.spyOn(map, componentName));
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
   let etaMinutes = 3;
 
   // A response to a startup request can invalidate a measurement, which is then repeated.
@@ -88,7 +78,7 @@ test("a location event re-renders only the marker, the current leg and the ETA",
 test("the current leg's line starts at the driver's position", async () => {
   const drawLine = jest.spyOn(harness.services.map, "Polyline");
   const route = [33.89, 33.893, 33.896].map((lat) => ({ lat, lng: 35.48 }));
-  await startWithRide("in_progress", { route });
+  await startWithRide(harness, "in_progress", { route });
 
   emitPosition(5, { lat: 33.894, lng: 35.48, etaSeconds: 60 });
 
@@ -98,17 +88,17 @@ test("the current leg's line starts at the driver's position", async () => {
 });
 
 test("going back from Help returns to the ride", async () => {
-  await startWithRide("in_progress");
-  fireEvent.press(screen.getByText("Help"));
+  await startWithRide(harness, "in_progress");
+  await pressText("Help");
   await screen.findByText("How can we help?");
 
-  fireEvent.press(screen.getByLabelText("Back"));
+  await pressLabel("Back");
 
   expect(await screen.findByText("You're on your way")).toBeOnTheScreen();
 });
 
 test("a stale position shows its age", async () => {
-  await startWithRide("accepted", {
+  await startWithRide(harness, "accepted", {
     driverPosition: buildDriverPosition({ recordedAt: buildTime(-130) }),
   });
 
@@ -116,7 +106,7 @@ test("a stale position shows its age", async () => {
 });
 
 test("the driver's arrival plays a haptic", async () => {
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
   playHaptic.mockClear();
 
   publishRide(harness.server, buildRiderRide("arriving"));
@@ -125,15 +115,15 @@ test("the driver's arrival plays a haptic", async () => {
 });
 
 test("Call opens the dialer with the driver's number", async () => {
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
 
-  fireEvent.press(screen.getByText("Call"));
+  await pressText("Call");
 
   expect(harness.services.links.openDialer).toHaveBeenCalledWith("+96170111222");
 });
 
 test("a reconnected socket refetches the ride", async () => {
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
   serveRide(harness.server, buildRiderRide("arriving"));
 
   harness.server.dropSockets();
@@ -142,7 +132,7 @@ test("a reconnected socket refetches the ride", async () => {
 });
 
 test("a completion that was missed offline opens the receipt", async () => {
-  await startWithRide("in_progress");
+  await startWithRide(harness, "in_progress");
   await harness.setOnline(false);
   serveRide(harness.server, buildRiderRide("completed"));
 
@@ -152,7 +142,7 @@ test("a completion that was missed offline opens the receipt", async () => {
 });
 
 test("an overdue request returns to the picker without an event", async () => {
-  await startWithRide("requested", { offerExpiresAt: buildTime() });
+  await startWithRide(harness, "requested", { offerExpiresAt: buildTime() });
 
   serveRide(harness.server, buildRiderRide("expired"));
 
@@ -160,66 +150,92 @@ test("an overdue request returns to the picker without an event", async () => {
 });
 
 test("a confirmed cancellation closes the ride", async () => {
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
   harness.server.setResponse("POST /rides/ride-1/cancel", () =>
-    serveRide(harness.server, buildRiderRide("cancelled")),
+    serveRide(harness.server, buildRiderRide("cancelled", { acceptedAt: buildTime() })),
   );
 
-  fireEvent.press(screen.getByText("Cancel"));
-  fireEvent.press(await screen.findByText("Cancel ride"));
+  await pressText("Cancel");
+  await pressText("Cancel ride");
 
   await screen.findByText("Your ride is cancelled.");
   expect(await screen.findByLabelText("Open menu")).toBeOnTheScreen();
 });
 
 test("a restart while offline shows the PIN", async () => {
-  await startWithRide("accepted");
+  await startWithRide(harness, "accepted");
 
-  await restartOffline("persist:rides", "accepted");
+  await restartOffline(harness, "persist:rides", "accepted");
 
   expect(await screen.findByLabelText("Your ride PIN is 4 8 0 7")).toBeOnTheScreen();
 });
 
-test("a restart returns to a receipt that was not closed", async () => {
-  await startWithReceipt();
+test("a driver who declined is listed after the others", async () => {
+  const drivers = [buildNearbyDriver(), buildNearbyDriver({ id: "user-3", name: "Rana Saab" })];
+  harness.server.setResponse("GET /drivers/nearby", buildPage(drivers));
+  await startWithRide(harness, "requested");
 
-  await restartOffline("persist:rides", "completed");
-
-  expect(await screen.findByText("You've arrived")).toBeOnTheScreen();
-});
-
-test("the history is available after a restart while offline", async () => {
-  await startWithReceipt();
-  fireEvent.press(screen.getByText("Done"));
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem("persist:api")).toContain("completed"),
-  );
-  await restartOffline("persist:rides", '"currentRideId":"null"');
-
-  fireEvent.press(await screen.findByText("My rides", { includeHiddenElements: true }));
-
-  expect(await screen.findByText("Completed")).toBeOnTheScreen();
-});
-
-test("the receipt says when the estimate was charged", async () => {
-  await startWithReceipt({ distanceSource: "estimate" });
-
-  expect(screen.getByText(/so the estimate was charged/)).toBeOnTheScreen();
-});
-
-test("only the last chosen rating is sent", async () => {
-  await startWithReceipt();
-  harness.server.setResponse(
-    "POST /rides/ride-1/rating",
-    buildRiderRide("completed", { rating: 5 }),
+  publishRide(
+    harness.server,
+    buildRiderRide("cancelled", { cancelledBy: "driver", cancelReason: "declined" }),
   );
 
-  fireEvent.press(screen.getByLabelText("1 star"));
-  fireEvent.press(screen.getByLabelText("5 stars"));
-  fireEvent.press(screen.getByText("Send rating"));
+  await screen.findByText("Rana");
+  expect(screen.getAllByText(/^(Karim|Rana)$/)[0]).toHaveTextContent("Rana");
+});
 
-  await screen.findByText("Thanks for rating your ride.");
-  expect(harness.server.getRequests("POST /rides/ride-1/rating")).toMatchObject([
-    { body: { rating: 5 } },
-  ]);
+describe("a minimised ride", () => {
+  beforeEach(async () => {
+    await startWithRide(harness, "accepted");
+    await pressLabel("Back");
+    await screen.findByText("Back to your ride");
+  });
+
+  test("reopens from Home", async () => {
+    await pressText("Back to your ride");
+
+    expect(await screen.findByText("Your ride PIN")).toBeOnTheScreen();
+  });
+
+  test("shows its unread messages on Home", async () => {
+    harness.server.emitEvent("chat:message", buildMessage(1));
+
+    expect(await screen.findByLabelText("1 unread message")).toBeOnTheScreen();
+  });
+});
+
+describe("a toast", () => {
+  test("tells a rider in the chat that the driver has arrived", async () => {
+    await startWithRide(harness, "accepted");
+    await pressText("Chat");
+
+    publishRide(harness.server, buildRiderRide("arriving"));
+
+    expect(await screen.findByText("Your tuk-tuk is here")).toBeOnTheScreen();
+  });
+
+  test("does not repeat the live ride's heading", async () => {
+    await startWithRide(harness, "accepted");
+
+    await restartOffline(harness, "persist:rides", "accepted");
+
+    await screen.findByText("Your ride PIN");
+    expect(screen.getAllByText("Karim is on the way")).toHaveLength(1);
+  });
+
+  test("shows the driver's message outside the chat", async () => {
+    await startWithRide(harness, "accepted");
+
+    harness.server.emitEvent("chat:message", buildMessage(1));
+
+    expect(await screen.findByText("Karim: Message 1")).toBeOnTheScreen();
+  });
+
+  test("shortens a long message", async () => {
+    await startWithRide(harness, "accepted");
+
+    harness.server.emitEvent("chat:message", buildMessage(1, { body: "a".repeat(500) }));
+
+    expect(await screen.findByText(/^Karim: a{60}…$/)).toBeOnTheScreen();
+  });
 });

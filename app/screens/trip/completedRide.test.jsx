@@ -1,0 +1,102 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { serveBooking } from "../../../dev/testing/bookingScripts";
+import { buildRiderRide } from "../../../dev/testing/rideFactories";
+import { publishRide, serveRide } from "../../../dev/testing/rideScripts";
+import {
+  pressLabel,
+  pressText,
+  restartOffline,
+  startWithRide,
+} from "../../../dev/testing/riderActions";
+
+const RATING_ROUTE = "POST /rides/ride-1/rating";
+
+const harness = setUpAppHarness();
+
+beforeEach(() => {
+  serveBooking(harness.server);
+  harness.server.setResponse(RATING_ROUTE, ({ body: { rating } }) =>
+    buildRiderRide("completed", { rating, version: 7 }),
+  );
+});
+
+describe("the receipt", () => {
+  async function openReceipt(overrides) {
+    await startWithRide(harness, "in_progress");
+    publishRide(harness.server, buildRiderRide("completed", overrides));
+    await screen.findByText("You've arrived");
+  }
+
+  test("reopens after a restart until it is closed", async () => {
+    await openReceipt();
+
+    await restartOffline(harness, "persist:rides", "completed");
+
+    expect(await screen.findByText("You've arrived")).toBeOnTheScreen();
+  });
+
+  test("says when the estimate was charged", async () => {
+    await openReceipt({ distanceSource: "estimate" });
+
+    expect(screen.getByText(/so the estimate was charged/)).toBeOnTheScreen();
+  });
+
+  test("sends only the last chosen rating", async () => {
+    await openReceipt();
+
+    await pressLabel("1 star");
+    await pressLabel("5 stars");
+    await pressText("Send rating");
+
+    await screen.findByText("Thanks for rating your ride.");
+    expect(harness.server.getRequests(RATING_ROUTE)).toMatchObject([{ body: { rating: 5 } }]);
+  });
+});
+
+describe("a past ride", () => {
+  const RIDE = buildRiderRide("completed");
+
+  async function openHistory() {
+    fireEvent.press(await screen.findByText("My rides", { includeHiddenElements: true }));
+  }
+
+  async function openDetails() {
+    await openHistory();
+    await pressText("Completed");
+  }
+
+  beforeEach(async () => {
+    serveRide(harness.server, RIDE);
+    await harness.startSignedIn();
+  });
+
+  test("is listed after a restart while offline", async () => {
+    await restartOffline(harness, "persist:api", "completed");
+
+    await openHistory();
+
+    expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  });
+
+  test("can be rated", async () => {
+    await openDetails();
+
+    await pressLabel("4 stars");
+    await pressText("Send rating");
+
+    expect(await screen.findByRole("img", { name: "4 stars" })).toBeOnTheScreen();
+  });
+
+  test("can be booked again between the same places", async () => {
+    await openDetails();
+
+    await pressText("Book this trip again");
+
+    await screen.findByText(/Never more than/);
+    expect(harness.server.getRequests("POST /estimates")[0].body).toEqual({
+      pickup: { lat: RIDE.pickupLat, lng: RIDE.pickupLng },
+      destination: { lat: RIDE.dropLat, lng: RIDE.dropLng },
+    });
+  });
+});

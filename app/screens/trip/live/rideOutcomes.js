@@ -1,0 +1,45 @@
+import { i18n } from "../../../locales/i18n";
+import { getDriverName } from "../../../utils/rideText";
+import { getRideEndpoints, isRideActive } from "../../../utils/rides";
+
+// After this long, the rider is unlikely to be waiting at the same pickup.
+const MAX_REBOOKING_AGE_MS = 15 * 60_000;
+
+const REBOOKABLE_OUTCOMES = ["expired", "declined", "withdrawn", "cancelledByDriver"];
+const OUTCOMES_BY_ACTOR = {
+  rider: "cancelledByRider",
+  driver: "cancelledByDriver",
+  reviewer: "cancelledByReviewer",
+};
+
+/** Returns `active`, or the way in which the ride ended for its rider. */
+export function getRideOutcome(ride) {
+  if (isRideActive(ride)) return "active";
+  if (ride.riderLeftAt) return "left";
+  if (ride.state !== "cancelled") return ride.state;
+  if (ride.cancelReason === "declined") return "declined";
+  if (ride.cancelledBy === "rider" && !ride.acceptedAt) return "withdrawn";
+  return OUTCOMES_BY_ACTOR[ride.cancelledBy];
+}
+
+/** Returns the `routes` that present the ride's outcome, or else a `message` that explains it. */
+export function getOutcomePresentation(ride, nowMs) {
+  const outcome = getRideOutcome(ride);
+  const params = { rideId: ride.id };
+  if (outcome === "active") return { routes: [{ name: "LiveRide", params }] };
+  if (outcome === "completed") return { routes: [{ name: "Receipt", params }] };
+  if (outcome === "left") return {};
+
+  const message = i18n.t(`trip:outcomes.${outcome}`, { name: getDriverName(ride) });
+  const isRecent = nowMs - Date.parse(ride.endedAt) < MAX_REBOOKING_AGE_MS;
+  if (!isRecent || !REBOOKABLE_OUTCOMES.includes(outcome)) return { message };
+
+  const trip = getRideEndpoints(ride);
+  const pickerParams = { ...trip, notice: message, previousDriverId: ride.driverId };
+  return {
+    routes: [
+      { name: "Estimate", params: trip },
+      { name: "DriverPicker", params: pickerParams },
+    ],
+  };
+}

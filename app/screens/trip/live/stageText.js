@@ -1,0 +1,21 @@
+import { i18n } from "../../../locales/i18n";
+import { getLocalizedText } from "../../../utils/format";
+import { getDriverName } from "../../../utils/rideText";
+import { getRideStage } from "../../../utils/rides";
+
+// A longer name would wrap the headline to a third line on a small phone.
+const MAX_NAME_LENGTH = 14;
+
+/** Returns the rider's headline for an active ride, such as "Karim is on the way". */
+export function getStageTitle(ride) {
+  const driverName = getDriverName(ride);
+  const name = driverName.length > MAX_NAME_LENGTH ? i18n.t("trip:roles.driver") : driverName;
+  return i18n.t(`trip:stages.${getRideStage(ride)}.title`, { name });
+}
+
+export function getStageSubtitle(ride) {
+  return i18n.t(`trip:stages.${getRideStage(ride)}.subtitle`, {
+    pickup: getLocalizedText(ride.pickupName),
+    destination: getLocalizedText(ride.destinationName),
+  });
+}

@@ -1,0 +1,28 @@
+import { buildPage } from "./factories";
+import { POSITION } from "./fakeServices";
+import { buildRiderRide } from "./rideFactories";
+
+export const BADARO = buildPlace("Badaro", { lat: 33.874, lng: 35.516 });
+export const WORK = { id: "place-1", kind: "work", label: null, ...buildPlace("Sassine Square") };
+
+export function buildPlace(name, coordinate = { lat: 33.8868, lng: 35.5197 }) {
+  const areas = { en: "Beirut", ar: "بيروت" };
+  return { ...coordinate, name, names: { en: name, ar: name }, area: "Beirut", areas };
+}
+
+/** An entry of the driver picker. By default it is the driver of buildRiderRide. */
+export function buildNearbyDriver(overrides) {
+  const { driver } = buildRiderRide("requested");
+  return { ...driver, lat: 33.892, lng: 35.488, heading: 0, etaSeconds: 180, ...overrides };
+}
+
+/** Makes the scripted `server` answer a rider who has WORK saved, no rides and one driver nearby. */
+export function serveBooking({ setResponse }) {
+  setResponse("GET /me/saved-places", buildPage([WORK]));
+  setResponse("GET /rides", buildPage());
+  setResponse("GET /rides/active", { ride: null });
+  setResponse("GET /drivers/nearby", buildPage([buildNearbyDriver()]));
+  setResponse("GET /places/reverse", { ...buildPlace("Hamra Street", POSITION), isCovered: true });
+  setResponse("GET /places", buildPage([BADARO]));
+  setResponse("POST /estimates", buildRiderRide("requested"));
+}
