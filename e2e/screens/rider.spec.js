@@ -10,12 +10,13 @@ import {
 } from "../support/controls.js";
 import {
   blockRequests,
+  holdRequests,
   setLocationPermission,
   setOffline,
   setPosition,
 } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { createRide, PICKUP } from "../support/rides.js";
+import { createRide, PICKUP, postMessage } from "../support/rides.js";
 
 const LARNACA = { lat: 34.9, lng: 33.62 };
 // On the coast, so that one drag of the map moves the pin out to sea.
@@ -58,8 +59,10 @@ describeEachLanguage(() => {
     const input = page.getByRole("textbox", { name: t("destination") });
     await input.fill("xxxxzzzz");
     await captureWithText(page, "rider-search-empty", "places:search.emptyTitle");
-    await blockRequests(page, "**/places?*");
+    const failSearch = await holdRequests(page, "**/places?*");
     await input.fill(language === "ar" ? "بيروت" : "beirut");
+    await captureWithText(page, "rider-search-loading", "places:chooseOnMap");
+    await failSearch();
     await captureWithText(page, "rider-search-error", "loadFailure.title");
     await page.unroute("**/places?*");
     await tapButton(page, t("actions.retry"));
@@ -67,6 +70,9 @@ describeEachLanguage(() => {
 
     await findRow(page, DESTINATION_SEARCH.name).click();
     await captureWithText(page, "rider-estimate", "rider:estimate.vehicle");
+    await setOffline(page, true);
+    await captureWithText(page, "rider-estimate-offline", "rider:connectToBook");
+    await setOffline(page, false);
     await tapButton(page, t("rider:estimate.submit"));
     await captureWithText(page, "rider-drivers", "rider:drivers.searching");
     await mockNearbyDrivers(page, DRIVERS.slice(1));
@@ -85,9 +91,11 @@ describeEachLanguage(() => {
     await tapButton(page, t("places:saved.kinds.home"));
     await captureWithText(page, "rider-estimate-same-place", "rider:estimate.samePlaceTitle");
 
-    await blockRequests(page, "**/estimates");
+    const failEstimate = await holdRequests(page, "**/estimates");
     await tapButton(page, t("rider:change.trip"));
     await tapButton(page, t("places:saved.kinds.work"));
+    await captureWithText(page, "rider-estimate-loading", "rider:estimate.submit");
+    await failEstimate();
     await captureWithText(page, "rider-estimate-error", "loadFailure.title");
     await page.unroute("**/estimates");
     await tapButton(page, t("actions.retry"));
@@ -108,8 +116,10 @@ describeEachLanguage(() => {
     await tapButton(page, t("places:chooseOnMap"));
     await expect(findButton(page, t("places:pin.pickup.confirm"))).toBeEnabled();
     await captureWithText(page, "rider-pin", "places:pin.hint");
-    await blockRequests(page, "**/places/reverse?*");
+    const failGeocoding = await holdRequests(page, "**/places/reverse?*");
     await dragMap(page, { x: 60, y: 0 });
+    await captureWithText(page, "rider-pin-resolving", "places:pin.resolving");
+    await failGeocoding();
     await captureWithText(page, "rider-pin-error", "loadFailure.title");
 
     // Without reverse geocoding, only the estimate tells that the position is outside Lebanon.
@@ -140,9 +150,12 @@ describeEachLanguage(() => {
       await captureWithText(page, `rider-home-${permission}`, `rider:location.${permission}.title`);
     }
 
-    await createRide(api, "accepted", { rider });
-    await expect(findButton(page, t("actions.back"))).toBeVisible();
-    await page.reload();
+    await tapButton(page, t("rider:plan.placeholders.pickup"));
+    await captureWithText(page, "rider-plan-new-user", "places:search.promptTitle");
+
+    const { driver, ride } = await createRide(api, "accepted", { rider });
+    await postMessage(driver, ride, t("chat:quickReplies.onMyWay"));
+    await expect(findText(page, t("trip:pin.title"))).toBeVisible();
     await tapButton(page, t("actions.back"));
     await captureWithText(page, "rider-home-active-ride", "rider:home.openRide");
   });

@@ -6,18 +6,19 @@ import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
 import DriverRow from "./DriverRow";
-import { mergeDriverRows } from "./nearbyDrivers";
+import { mergeDriverRows, moveDriverLast } from "./nearbyDrivers";
 
 const SCREEN_HEIGHT_FRACTION = 0.36;
 
-/** `drivers` is ordered by ETA. `requestedDriverId` is set while a request is being sent. */
-export default function DriverList({ drivers, requestedDriverId, onSelect }) {
+/** `drivers` is ordered by ETA, and the driver of a failed request is not recommended again. */
+export default function DriverList({ drivers, previousDriverId, requestedDriverId, onSelect }) {
   const { t } = useTranslation("rider");
   // The sheet grows upwards, so a list that grew with its rows would move them during a tap.
   const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
+  const rankedDrivers = moveDriverLast(drivers, previousDriverId);
   const [merged, setMerged] = useState({ drivers: null, rows: [] });
   if (merged.drivers !== drivers) {
-    setMerged({ drivers, rows: mergeDriverRows(merged.rows, drivers) });
+    setMerged({ drivers, rows: mergeDriverRows(merged.rows, rankedDrivers) });
   }
 
   return (
@@ -27,7 +28,7 @@ export default function DriverList({ drivers, requestedDriverId, onSelect }) {
           key={driver.id}
           driver={driver}
           isAvailable={isAvailable || driver.id === requestedDriverId}
-          isHighlighted={driver.id === (requestedDriverId ?? drivers[0].id)}
+          isHighlighted={driver.id === (requestedDriverId ?? rankedDrivers[0].id)}
           isRequested={driver.id === requestedDriverId}
           onPress={() => onSelect(driver)}
         />

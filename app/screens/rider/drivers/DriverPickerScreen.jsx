@@ -1,10 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
-import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
 import Badge from "../../../components/Badge";
 import Banner from "../../../components/Banner";
-import Button from "../../../components/Button";
 import Column from "../../../components/Column";
 import EmptyState from "../../../components/EmptyState";
 import ErrorState from "../../../components/ErrorState";
@@ -12,68 +8,40 @@ import MapScreen from "../../../components/MapScreen";
 import Row from "../../../components/Row";
 import Skeleton from "../../../components/Skeleton";
 import Text from "../../../components/Text";
-import VillageIllustration from "../../../components/art/VillageIllustration";
+import EmptyStandIllustration from "../../../components/art/EmptyStandIllustration";
 import PinMarker from "../../../components/map/PinMarker";
-import { useCommand } from "../../../hooks/useCommand";
 import { useConfig } from "../../../hooks/useConfig";
 import { formatCurrency } from "../../../utils/format";
-import { showErrorToast } from "../../../utils/toast";
-import { buildTripBody, useEstimate } from "../estimate/useEstimate";
-import { editEndpoint } from "../plan/tripNavigation";
+import { useEstimate } from "../estimate/useEstimate";
 import DriverList from "./DriverList";
 import DriverMarkers from "./DriverMarkers";
+import NoDriversActions from "./NoDriversActions";
 import { calculateDriverBounds } from "./nearbyDrivers";
 import { useNearbyDrivers } from "./useNearbyDrivers";
+import { useRideRequest } from "./useRideRequest";
 
 const POLLING_INTERVAL_MS = 5000;
 
-/** Route params: `pickup`, `destination`, and a `notice` that says why the last request ended. */
-export default function DriverPickerScreen({ navigation, route }) {
+/**
+ * Route params: `pickup` and `destination`. After a failed request, also its `previousDriverId` and
+ * a `notice` that says why it ended.
+ */
+export default function DriverPickerScreen({ route }) {
   const { t } = useTranslation("rider");
-  const dispatch = useDispatch();
-  const { pickup, destination, notice } = route.params;
+  const { pickup, destination, notice, previousDriverId } = route.params;
   const trip = { pickup, destination };
   const { searchRadiusMeters } = useConfig();
   const estimate = useEstimate(trip).currentData;
   const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
-  const [isRetrying, setIsRetrying] = useState(false);
-
-  // The ride observer opens the rider's active ride: the new one, or after `ride_already_active`
-  // the existing one.
-  const mutation = useCreateRideMutation();
-  const createRide = useCommand(mutation, {
-    onRefusal: (refusal) => {
-      showErrorToast(refusal);
-      if (refusal.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
-    },
-  });
-  const [, { originalArgs }] = mutation;
-  const requestedDriverId = createRide.isPending ? originalArgs.body.driverId : undefined;
+  const { requestDriver, requestedDriverId } = useRideRequest(trip);
   // A requested driver leaves the list, which may be refreshed before the response arrives.
-  const isEmpty = drivers?.length === 0 && !createRide.isPending;
-
-  function requestDriver(driver) {
-    createRide.send({
-      body: {
-        ...buildTripBody(trip),
-        driverId: driver.id,
-        pickupName: pickup.names,
-        destinationName: destination.names,
-      },
-    });
-  }
-
-  async function retrySearch() {
-    setIsRetrying(true);
-    await refetch();
-    setIsRetrying(false);
-  }
+  const isEmpty = drivers?.length === 0 && !requestedDriverId;
 
   function renderContent() {
     if (isEmpty) {
       return (
         <EmptyState
-          illustration={<VillageIllustration />}
+          illustration={<EmptyStandIllustration />}
           title={t("drivers.emptyTitle")}
           message={t("drivers.emptyMessage", { radiusKm: searchRadiusMeters / 1000 })}
         />
@@ -94,6 +62,7 @@ export default function DriverPickerScreen({ navigation, route }) {
         {drivers ? (
           <DriverList
             drivers={drivers}
+            previousDriverId={previousDriverId}
             requestedDriverId={requestedDriverId}
             onSelect={requestDriver}
           />
@@ -114,22 +83,8 @@ export default function DriverPickerScreen({ navigation, route }) {
         </>
       }
       notice={notice && <Banner icon="information-circle" message={notice} />}
-      footer={
-        isEmpty && (
-          <>
-            <Button
-              title={t("common:actions.retry")}
-              isLoading={isRetrying}
-              onPress={retrySearch}
-            />
-            <Button
-              title={t("change.pickup")}
-              variant="secondary"
-              onPress={() => editEndpoint(navigation, trip, "pickup")}
-            />
-          </>
-        )
-      }
+      footer={isEmpty && <NoDriversActions trip={trip} onRetry={refetch} />}
+      contentKey={isEmpty}
     >
       {renderContent()}
     </MapScreen>

@@ -15,6 +15,13 @@ export function calculateDriverBounds(center, drivers = []) {
   return calculateBounds(center, stepCount * FRAME_STEP_METERS);
 }
 
+export function moveDriverLast(drivers, driverId) {
+  return [
+    ...drivers.filter(({ id }) => id !== driverId),
+    ...drivers.filter(({ id }) => id === driverId),
+  ];
+}
+
 /**
  * Applies a refreshed list of `drivers` to the displayed `{ driver, isAvailable }` rows, so that no
  * row moves. A driver who has left keeps a disabled row. A new driver takes a row that was already

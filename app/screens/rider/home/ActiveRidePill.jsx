@@ -7,9 +7,10 @@ import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import Touchable from "../../../components/Touchable";
+import UnreadBadge from "../../../components/UnreadBadge";
 import TukTukSide from "../../../components/art/TukTukSide";
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
-import { getFirstName } from "../../../utils/text";
+import { getStageTitle } from "../../trip/live/stageText";
 
 export default function ActiveRidePill({ ride }) {
   const { t } = useTranslation("rider");
@@ -23,11 +24,10 @@ export default function ActiveRidePill({ ride }) {
       <Row>
         <View style={styles.disc}>
           <TukTukSide color={ride.driver.vehicleColour} width={36} />
+          <UnreadBadge rideId={ride.id} />
         </View>
         <Column isFlexible>
-          <Text variant="label" numberOfLines={1}>
-            {t(`home.rideStates.${ride.state}`, { name: getFirstName(ride.driver.name) })}
-          </Text>
+          <Text variant="label">{getStageTitle(ride)}</Text>
           <Text variant="caption" color="text">
             {t("home.openRide")}
           </Text>

@@ -1,33 +1,38 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
+import LocationPermissionSheet from "../../../components/LocationPermissionSheet";
 import MapScreen from "../../../components/MapScreen";
 import OwnPositionMarker from "../../../components/map/OwnPositionMarker";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
+import { selectLocationPermission } from "../../../store/core/locationSlice";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
+import { getRideEndpoints } from "../../../utils/rides";
+import RideEndpoints from "../../trip/RideEndpoints";
 import DriverMarkers from "../drivers/DriverMarkers";
 import { calculateDriverBounds } from "../drivers/nearbyDrivers";
 import { useNearbyDrivers } from "../drivers/useNearbyDrivers";
-import RecentDestinations from "../places/RecentDestinations";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import ActiveRidePill from "./ActiveRidePill";
+import BookingShortcuts from "./BookingShortcuts";
 import Greeting from "./Greeting";
 import LocationBanner from "./LocationBanner";
 import PointsBadge from "./PointsBadge";
-import SavedPlaceShortcuts from "./SavedPlaceShortcuts";
-import SearchButton from "./SearchButton";
 
-const TALL_SCREEN_HEIGHT = 760;
-
-export default function HomeScreen({ navigation }) {
+export default function HomeScreen() {
   const { t } = useTranslation("rider");
-  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const isFocused = useIsFocused();
   const isOnline = useSelector(selectIsOnline);
+  const permission = useSelector(selectLocationPermission);
   const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
-  const { position, place: pickup, problem } = useCurrentLocation();
+  const location = useCurrentLocation();
+  const { position, problem } = location;
   const { drivers } = useNearbyDrivers(activeRide ? null : position);
-  const canBook = isOnline && !activeRide;
-  const firstField = problem ? "pickup" : "destination";
+  // A user who was never asked for the permission sees the reason at once.
+  const [isReasonOpen, setIsReasonOpen] = useState(permission.status === "undetermined");
+  const mapCenter = position ?? (activeRide && getRideEndpoints(activeRide).pickup);
+  const hasLocationBanner = problem && !activeRide && !isReasonOpen;
 
   function getHeadline() {
     if (activeRide) return t("home.rideActive");
@@ -38,42 +43,40 @@ export default function HomeScreen({ navigation }) {
     return t("home.driverCount", { count: drivers.length });
   }
 
-  function selectDestination(destination) {
-    if (pickup) navigation.navigate("Estimate", { pickup, destination });
-    else navigation.navigate("PlanRide", { destination, field: "pickup" });
-  }
-
   return (
-    <MapScreen
-      header={{ navigationButton: "menu", actions: <PointsBadge /> }}
-      map={{ focus: position ? calculateDriverBounds(position, drivers) : [] }}
-      mapContent={
-        <>
-          <DriverMarkers drivers={drivers} />
-          {position && <OwnPositionMarker coordinate={position} />}
-        </>
-      }
-      notice={
-        activeRide ? (
-          <ActiveRidePill ride={activeRide} />
+    <>
+      <MapScreen
+        header={{ navigationButton: "menu", actions: <PointsBadge /> }}
+        map={{ focus: mapCenter ? calculateDriverBounds(mapCenter, drivers) : [] }}
+        mapContent={
+          <>
+            <DriverMarkers drivers={drivers} />
+            {position && <OwnPositionMarker coordinate={position} />}
+          </>
+        }
+        notice={
+          hasLocationBanner && (
+            <LocationBanner problem={problem} onAllow={() => setIsReasonOpen(true)} />
+          )
+        }
+        footer={activeRide && <ActiveRidePill ride={activeRide} />}
+        contentKey={activeRide?.id}
+      >
+        <Greeting headline={getHeadline()} />
+        {activeRide ? (
+          <RideEndpoints ride={activeRide} />
         ) : (
-          problem && <LocationBanner problem={problem} />
-        )
-      }
-    >
-      <Greeting headline={getHeadline()} />
-      <SearchButton
-        title={t(`plan.placeholders.${firstField}`)}
-        isDisabled={!canBook}
-        onPress={() => navigation.navigate("PlanRide", { field: firstField })}
-      />
-      <SavedPlaceShortcuts isDisabled={!canBook} onSelect={selectDestination} />
-      <RecentDestinations
-        maxCount={isTallScreen ? 2 : 1}
-        origin={position}
-        isDisabled={!canBook}
-        onSelect={selectDestination}
-      />
-    </MapScreen>
+          <BookingShortcuts location={location} isDisabled={!isOnline} />
+        )}
+      </MapScreen>
+      {isReasonOpen && isFocused && !activeRide && (
+        <LocationPermissionSheet
+          title={t("location.reason.title")}
+          message={t("location.reason.message")}
+          onGranted={() => setIsReasonOpen(false)}
+          onClose={() => setIsReasonOpen(false)}
+        />
+      )}
+    </>
   );
 }

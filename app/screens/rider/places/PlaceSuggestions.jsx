@@ -3,25 +3,17 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import Chip from "../../../components/Chip";
 import ChipRow from "../../../components/ChipRow";
-import Column from "../../../components/Column";
 import Divider from "../../../components/Divider";
 import ListRow from "../../../components/ListRow";
-import Text from "../../../components/Text";
+import CountryIllustration from "../../../components/art/CountryIllustration";
 import { SPACING } from "../../../constants/theme";
 import { getLocalizedText } from "../../../utils/format";
-import RecentDestinations from "./RecentDestinations";
+import RecentPlaceList from "./RecentPlaceList";
+import SearchEmptyState from "./SearchEmptyState";
 import SearchResults from "./SearchResults";
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_RECENT_COUNT = 6;
-
-/** The props of a text input whose value is PlaceSuggestions' `text`. */
-export const SEARCH_INPUT_PROPS = {
-  autoCorrect: false,
-  autoComplete: "off",
-  enterKeyHint: "search",
-  maxLength: 200,
-};
 
 function dismissKeyboardOnBlur() {
   return () => Keyboard.dismiss();
@@ -29,11 +21,12 @@ function dismissKeyboardOnBlur() {
 
 /**
  * The ways to choose a place under a search field: the map, further `chips`, and the results for
- * `text`. Without text it offers `currentPlace`, if given, and recent destinations.
+ * `text`. Without text it offers `currentPlace`, if given, and recent places.
  */
 export default function PlaceSuggestions({
   text,
   origin,
+  otherEndpoint,
   currentPlace,
   chips,
   onSelect,
@@ -65,12 +58,20 @@ export default function PlaceSuggestions({
               <Divider />
             </>
           )}
-          <Column gap="small">
-            <Text role="heading" variant="secondary" weight="semiBold">
-              {t("recent.title")}
-            </Text>
-            <RecentDestinations maxCount={MAX_RECENT_COUNT} origin={origin} onSelect={onSelect} />
-          </Column>
+          <RecentPlaceList
+            title={t("recentTitle")}
+            maxCount={MAX_RECENT_COUNT}
+            origin={origin}
+            otherEndpoint={otherEndpoint}
+            emptyState={
+              <SearchEmptyState
+                Illustration={CountryIllustration}
+                title={t("search.promptTitle")}
+                message={t("search.promptMessage")}
+              />
+            }
+            onSelect={onSelect}
+          />
         </>
       )}
     </>

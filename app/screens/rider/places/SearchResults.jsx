@@ -4,20 +4,18 @@ import { useTranslation } from "react-i18next";
 import { useSearchPlacesQuery } from "../../../api/generated/endpoints";
 import Column from "../../../components/Column";
 import Divider from "../../../components/Divider";
-import EmptyState from "../../../components/EmptyState";
 import ErrorState from "../../../components/ErrorState";
 import Row from "../../../components/Row";
 import Skeleton from "../../../components/Skeleton";
 import Spinner from "../../../components/Spinner";
-import Text from "../../../components/Text";
 import SearchIllustration from "../../../components/art/SearchIllustration";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import ListHeading from "./ListHeading";
+import SearchEmptyState from "./SearchEmptyState";
 import SearchResultRow from "./SearchResultRow";
 import { getCoordinate } from "./places";
 
 const DEBOUNCE_DELAY_MS = 300;
-// Small enough for the message to stay above an open keyboard.
-const ILLUSTRATION_WIDTH = 130;
 
 export default function SearchResults({ query, origin, onSelect }) {
   const { t } = useTranslation("places");
@@ -34,22 +32,18 @@ export default function SearchResults({ query, origin, onSelect }) {
   if (places.length === 0 && isSearching) return <Skeleton />;
   if (places.length === 0) {
     return (
-      <Column>
-        <EmptyState
-          illustration={<SearchIllustration width={ILLUSTRATION_WIDTH} />}
-          title={t("search.emptyTitle")}
-          message={t("search.emptyMessage")}
-        />
-      </Column>
+      <SearchEmptyState
+        Illustration={SearchIllustration}
+        title={t("search.emptyTitle")}
+        message={t("search.emptyMessage")}
+      />
     );
   }
 
   return (
     <Column gap="small">
       <Row justify="space-between">
-        <Text role="heading" variant="secondary" weight="semiBold">
-          {t("search.results")}
-        </Text>
+        <ListHeading title={t("search.results")} />
         {isSearching && <Spinner />}
       </Row>
       {places.map((place, index) => (

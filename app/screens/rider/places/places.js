@@ -1,7 +1,6 @@
 import { i18n } from "../../../locales/i18n";
 import { calculateDistanceMeters } from "../../../utils/distance";
 import { formatDistance, getLocalizedText } from "../../../utils/format";
-import { getRideEndpoints } from "../../../utils/rides";
 
 const SAME_PLACE_METERS = 50;
 // Five decimals are about 1 m.
@@ -33,16 +32,4 @@ export function isSamePlace(first, second) {
 
 export function formatDistanceFrom(origin, place) {
   return origin ? formatDistance(calculateDistanceMeters(origin, place)) : "";
-}
-
-/** Returns each destination of `rides` once, with the time of its latest ride as `visitedAt`. */
-export function listRecentDestinations(rides) {
-  const destinations = [];
-  for (const ride of rides) {
-    const { destination } = getRideEndpoints(ride);
-    if (!destinations.some((place) => isSamePlace(place, destination))) {
-      destinations.push({ ...destination, visitedAt: ride.createdAt });
-    }
-  }
-  return destinations;
 }

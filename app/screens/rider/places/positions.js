@@ -16,11 +16,11 @@ export function isGpsJitter(previous, next) {
 }
 
 /** Returns why the phone's position cannot serve as the pickup, or null. */
-export function findPickupProblem({ permission, position, address }) {
+export function findPickupProblem({ permission, position, address, isFixOverdue }) {
   if (!permission.isServiceEnabled) return "disabled";
   if (permission.status !== "granted") return "denied";
   if (address && !address.isCovered) return "uncovered";
   if (!permission.isPrecise) return "approximate";
-  if (position && !isAccurate(position)) return "inaccurate";
+  if (position ? !isAccurate(position) : isFixOverdue) return "inaccurate";
   return null;
 }

@@ -24,6 +24,7 @@ describe("findPickupProblem", () => {
   test.each([
     ["an accurate position", {}, null],
     ["no fix yet", { position: null }, null],
+    ["no fix after the timeout", { position: null, isFixOverdue: true }, "inaccurate"],
     ["a refusal", { permission: { ...PERMISSION, status: "denied" } }, "denied"],
     // iOS reports the permission as denied while location is off for the whole phone.
     ["location off", { permission: { status: "denied", isServiceEnabled: false } }, "disabled"],

@@ -2,9 +2,16 @@ import { useIsFocused } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useSelector } from "react-redux";
 import { useReverseGeocodeQuery } from "../../../api/generated/endpoints";
-import { selectLocationPermission, selectOwnPosition } from "../../../store/core/locationSlice";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import {
+  selectCanLocate,
+  selectLocationPermission,
+  selectOwnPosition,
+} from "../../../store/core/locationSlice";
 import { getCoordinate } from "./places";
 import { findPickupProblem, isGpsJitter } from "./positions";
+
+const FIRST_FIX_TIMEOUT_MS = 15_000;
 
 /**
  * Returns the phone's `position` inside the service area, the Place there when it is reliable
@@ -22,7 +29,9 @@ export function useCurrentLocation() {
   const { currentData: address } = useReverseGeocodeQuery(coordinate ?? skipToken, {
     refetchOnMountOrArgChange: false,
   });
-  const problem = findPickupProblem({ permission, position, address });
+  const isAwaitingFix = useSelector(selectCanLocate) && !position;
+  const isFixOverdue = useDebouncedValue(isAwaitingFix, FIRST_FIX_TIMEOUT_MS);
+  const problem = findPickupProblem({ permission, position, address, isFixOverdue });
 
   return {
     problem,

@@ -7,8 +7,8 @@ import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import { COLORS, SIZES, SPACING } from "../../../constants/theme";
 import ClearButton from "../places/ClearButton";
-import { SEARCH_INPUT_PROPS } from "../places/PlaceSuggestions";
 import { getPlaceName } from "../places/places";
+import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
 
 /** The `pickup` or `destination` input. Its chosen `place` is the placeholder, ready to type over. */
 export default function EndpointField({ field, place, isActive, text, onChangeText, onActivate }) {

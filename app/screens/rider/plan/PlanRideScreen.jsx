@@ -26,7 +26,7 @@ export default function PlanRideScreen({ navigation, route }) {
   // An absent pickup follows the phone's position. A swap can leave it null, which means empty.
   const { field: activeField, pickup = location.place, destination = null } = route.params;
   const trip = { pickup, destination };
-  const origin = pickup ?? location.position;
+  const origin = pickup ?? location.position ?? destination;
 
   function activateField(field) {
     setText("");
@@ -45,7 +45,7 @@ export default function PlanRideScreen({ navigation, route }) {
 
   function openMap() {
     setText("");
-    const initialCenter = trip[activeField] ?? origin;
+    const initialCenter = trip[activeField] ?? origin ?? savedPlaces[0];
     navigation.navigate("EndpointPin", { trip, field: activeField, initialCenter });
   }
 
@@ -92,6 +92,7 @@ export default function PlanRideScreen({ navigation, route }) {
       <PlaceSuggestions
         text={text}
         origin={origin}
+        otherEndpoint={activeField === "pickup" ? destination : pickup}
         currentPlace={activeField === "pickup" ? location.place : null}
         chips={savedPlaces.map((savedPlace) => (
           <Chip

@@ -4,7 +4,8 @@ import Icon from "../../../components/Icon";
 import Screen from "../../../components/Screen";
 import TextField from "../../../components/TextField";
 import ClearButton from "../places/ClearButton";
-import PlaceSuggestions, { SEARCH_INPUT_PROPS } from "../places/PlaceSuggestions";
+import PlaceSuggestions from "../places/PlaceSuggestions";
+import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import { getSavedPlaceTitle } from "./savedPlaces";
 

@@ -32,12 +32,13 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
   });
   useDiscardConfirmation(formState.isDirty || Boolean(newAddress));
 
-  function returnToList(message) {
+  function closeForm(message) {
     showToast("success", message);
-    navigation.popTo("SavedPlaces");
+    // Unlike `goBack`, this does not ask to discard the input.
+    if (navigation.isFocused()) navigation.popTo(navigation.getState().routes.at(-2).name);
   }
 
-  const saveOptions = { onSuccess: () => returnToList(t("saved.savedToast")) };
+  const saveOptions = { onSuccess: () => closeForm(t("saved.savedToast")) };
   const createPlace = useCommand(useCreateSavedPlaceMutation(), saveOptions);
   const updatePlace = useCommand(useUpdateSavedPlaceMutation(), saveOptions);
   const savePlace = savedPlaceId ? updatePlace : createPlace;
@@ -48,7 +49,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
       message: t("saved.deleteMessage", { title }),
       confirmLabel: t("saved.deleteConfirm"),
     },
-    onSuccess: () => returnToList(t("saved.deletedToast")),
+    onSuccess: () => closeForm(t("saved.deletedToast")),
   });
 
   const submitForm = handleSubmit(({ label }) => {

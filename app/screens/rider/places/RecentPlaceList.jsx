@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Column from "../../../components/Column";
 import ListRow from "../../../components/ListRow";
 import QueryContent from "../../../components/QueryContent";
@@ -8,28 +7,30 @@ import { useRideHistory } from "../../../hooks/useRideHistory";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDay } from "../../../utils/dates";
 import { joinDetails } from "../../../utils/text";
-import { formatDistanceFrom, getPlaceName, listRecentDestinations } from "./places";
+import ListHeading from "./ListHeading";
+import { formatDistanceFrom, getPlaceName } from "./places";
+import { listRecentPlaces } from "./recentPlaces";
 
-export default function RecentDestinations({ maxCount, origin, isDisabled, onSelect }) {
-  const { t } = useTranslation("places");
+/** Distances are measured from `origin`, and places at `otherEndpoint` are omitted. */
+export default function RecentPlaceList({
+  title,
+  maxCount,
+  origin,
+  otherEndpoint,
+  emptyState,
+  isDisabled,
+  onSelect,
+}) {
   const nowMs = useServerNow();
   // HistoryObserver keeps this list current.
   const rides = useRideHistory("rider", { refetchOnMountOrArgChange: false });
-
-  if (rides.items?.length === 0) {
-    return (
-      <ListRow
-        icon="time-outline"
-        title={t("recent.emptyTitle")}
-        subtitle={t("recent.emptyMessage")}
-      />
-    );
-  }
+  const places = rides.items && listRecentPlaces(rides.items, otherEndpoint).slice(0, maxCount);
+  if (rides.items?.length === 0) return emptyState;
 
   function renderRow(place) {
     return (
       <ListRow
-        key={place.visitedAt}
+        key={`${place.lat},${place.lng}`}
         icon="time-outline"
         title={getPlaceName(place)}
         subtitle={joinDetails(formatDay(place.visitedAt, nowMs), formatDistanceFrom(origin, place))}
@@ -47,7 +48,8 @@ export default function RecentDestinations({ maxCount, origin, isDisabled, onSel
     >
       {() => (
         <Column gap="gap">
-          {listRecentDestinations(rides.items).slice(0, maxCount).map(renderRow)}
+          {title && <ListHeading title={title} />}
+          {places.map(renderRow)}
         </Column>
       )}
     </QueryContent>
