@@ -27,10 +27,9 @@ const DRIVERS = [
   ["رنا عبد الله", "blue", "M 115207", 4.8, 290, 33.894, 35.485, 350],
   ["Abdel Rahman Abou Chakra el Husseini", "orange", "M 730664", null, 480, 33.893, 35.479, 80],
   ["Elie Nassar", "green", "B 90412", 4.6, 660, 33.899, 35.486, 260],
-].map(([name, vehicleColour, plate, rating, etaSeconds, lat, lng, heading]) => ({
-  id: plate,
-  ...{ name, vehicleColour, plate, rating, etaSeconds, lat, lng, heading },
-}));
+].map(([name, vehicleColour, plate, rating, etaSeconds, lat, lng, heading]) => {
+  return { id: plate, name, vehicleColour, plate, rating, etaSeconds, lat, lng, heading };
+});
 
 /** Real test drivers all have the same vehicle, and stay available for only a minute. */
 function mockNearbyDrivers(page, items) {

@@ -11,7 +11,7 @@ export default function BrandBanner() {
   return (
     <GradientCard style={styles.banner}>
       <Text variant="amount">{t("common:appName")}</Text>
-      <Row justify="space-between" style={styles.body}>
+      <Row justify="space-between" align="flex-start">
         <Text variant="button" weight="medium">
           {t("signIn.tagline")}
         </Text>
@@ -23,5 +23,4 @@ export default function BrandBanner() {
 
 const styles = StyleSheet.create({
   banner: { marginVertical: SPACING.small, paddingBottom: SPACING.small },
-  body: { alignItems: "flex-start" },
 });

@@ -59,7 +59,7 @@ export default function CodeEntryScreen({ navigation, route }) {
         />
       }
     >
-      <Column gap="medium">
+      <Column gap="gutter">
         <Column gap="tiny" align="center">
           <IconTile name="chatbubble-ellipses" size={64} isRound />
           <Text role="heading" variant="title">

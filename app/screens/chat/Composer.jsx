@@ -30,7 +30,7 @@ export default function Composer({ onSend }) {
   return (
     <Column gap="small">
       {body !== "" && !isValid && <FieldError message={validationResult} />}
-      <Row style={styles.controls}>
+      <Row align="flex-end">
         <Input
           label={t("composer.label")}
           placeholder={t("composer.label")}
@@ -53,7 +53,6 @@ export default function Composer({ onSend }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { alignItems: "flex-end" },
   input: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,

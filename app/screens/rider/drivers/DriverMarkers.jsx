@@ -3,9 +3,9 @@ import VehicleMarker from "../../../components/map/VehicleMarker";
 // Each marker is a native view, and many of them drop frames on a low-end phone.
 const MAX_MARKER_COUNT = 8;
 
-export default function DriverMarkers({ drivers = [] }) {
+export default function DriverMarkers({ drivers = [], maxCount = MAX_MARKER_COUNT }) {
   return drivers
-    .slice(0, MAX_MARKER_COUNT)
+    .slice(0, maxCount)
     .map((driver) => (
       <VehicleMarker key={driver.id} position={driver} color={driver.vehicleColour} />
     ));

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
+import Card from "../../../components/Card";
 import EmptyState from "../../../components/EmptyState";
 import MapScreen from "../../../components/MapScreen";
 import QueryContent from "../../../components/QueryContent";
@@ -17,6 +18,9 @@ import { editEndpoint } from "../plan/tripNavigation";
 import EditableEndpoints from "./EditableEndpoints";
 import FareSummary from "./FareSummary";
 import { useEstimate } from "./useEstimate";
+
+// The map frames the whole trip, and at that scale more markers would hide the pickup.
+const MAX_MARKER_COUNT = 2;
 
 export default function EstimateScreen({ navigation, route: { params: trip } }) {
   const { t } = useTranslation("rider");
@@ -53,7 +57,11 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
     return (
       <QueryContent
         query={estimateQuery}
-        skeleton={<Skeleton rowCount={2} rowHeight={51} />}
+        skeleton={
+          <Card variant="panel">
+            <Skeleton rowCount={1} rowHeight={86} />
+          </Card>
+        }
         isCompact
       >
         {() => <FareSummary estimate={estimate} />}
@@ -67,7 +75,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
       mapContent={
         <>
           <RouteLine coordinates={estimate?.route} />
-          <DriverMarkers drivers={drivers} />
+          <DriverMarkers drivers={drivers} maxCount={MAX_MARKER_COUNT} />
           <PinMarker kind="pickup" coordinate={pickup} />
           <PinMarker kind="destination" coordinate={destination} />
         </>

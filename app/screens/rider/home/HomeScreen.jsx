@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import LocationPermissionSheet from "../../../components/LocationPermissionSheet";
 import MapScreen from "../../../components/MapScreen";
+import DriverMarker from "../../../components/map/DriverMarker";
 import OwnPositionMarker from "../../../components/map/OwnPositionMarker";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
 import { selectLocationPermission } from "../../../store/core/locationSlice";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
-import { getRideEndpoints } from "../../../utils/rides";
 import RideEndpoints from "../../trip/RideEndpoints";
+import RideRoute from "../../trip/RideRoute";
+import { getMapFocus } from "../../trip/mapFocus";
 import DriverMarkers from "../drivers/DriverMarkers";
 import { calculateDriverBounds } from "../drivers/nearbyDrivers";
 import { useNearbyDrivers } from "../drivers/useNearbyDrivers";
@@ -31,7 +33,7 @@ export default function HomeScreen() {
   const { drivers } = useNearbyDrivers(activeRide ? null : position);
   // A user who was never asked for the permission sees the reason at once.
   const [isReasonOpen, setIsReasonOpen] = useState(permission.status === "undetermined");
-  const mapCenter = position ?? (activeRide && getRideEndpoints(activeRide).pickup);
+  const nearbyBounds = position ? calculateDriverBounds(position, drivers) : [];
   const hasLocationBanner = problem && !activeRide && !isReasonOpen;
 
   function getHeadline() {
@@ -47,10 +49,17 @@ export default function HomeScreen() {
     <>
       <MapScreen
         header={{ navigationButton: "menu", actions: <PointsBadge /> }}
-        map={{ focus: mapCenter ? calculateDriverBounds(mapCenter, drivers) : [] }}
+        map={{ focus: activeRide ? getMapFocus(activeRide) : nearbyBounds }}
         mapContent={
           <>
             <DriverMarkers drivers={drivers} />
+            {/* Every fix redraws these, which is wasted while the live ride covers Home. */}
+            {activeRide && isFocused && (
+              <>
+                <RideRoute ride={activeRide} />
+                <DriverMarker job={activeRide} />
+              </>
+            )}
             {position && <OwnPositionMarker coordinate={position} />}
           </>
         }
