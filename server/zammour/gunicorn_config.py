@@ -11,9 +11,9 @@ from psycopg2.extensions import set_wait_callback
 
 # With the wait for a pooled connection, this stays below the app's 10 s request timeout.
 POSTGRES_TIMEOUT_SECONDS = 4
-# A collection stops every socket. Young ones are frequent, and therefore short. A full one takes
-# 0.5 s with 5,000 sockets, and is therefore rare.
-GC_THRESHOLDS = (700, 0, 2_000)
+# Each message replaces some of its socket's objects, so with 5,000 sockets even a young collection
+# takes 0.2 s, and frequent ones take an eighth of the CPU. Little of that is cyclic garbage.
+GC_THRESHOLDS = (500_000, 2, 2)
 
 worker_class = "gevent"
 worker_connections = 10_000

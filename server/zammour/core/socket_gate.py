@@ -5,13 +5,12 @@ from collections.abc import Iterable
 from threading import Lock
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from werkzeug.exceptions import BadRequest, ServiceUnavailable
 from wsproto.utilities import RemoteProtocolError
 
 SOCKET_PATH = "/socket.io/"
 UPGRADE_INTERVAL_SECONDS = 0.001
-# Well below the app's 10 s timeout, so that no work goes to a client that has given up.
-QUEUE_TIMEOUT_SECONDS = 6
+# Below the app's 10 s timeout, so that no work goes to a client that has given up.
+QUEUE_TIMEOUT_SECONDS = 8
 # Engine.IO lets these escape when it cannot parse a handshake or a packet.
 MALFORMED_INPUT_ERRORS = (RemoteProtocolError, ValueError, RecursionError)
 
@@ -30,7 +29,7 @@ class SocketGate:
         if not environ["PATH_INFO"].startswith(SOCKET_PATH):
             return self._wsgi_app(environ, start_response)
         if not self._lock.acquire(timeout=QUEUE_TIMEOUT_SECONDS):
-            return ServiceUnavailable()(environ, start_response)
+            return _refuse_upgrade(start_response, "503 Service Unavailable")
         try:
             time.sleep(UPGRADE_INTERVAL_SECONDS)
         finally:
@@ -40,4 +39,9 @@ class SocketGate:
         try:
             return self._wsgi_app(environ, start_response)
         except MALFORMED_INPUT_ERRORS:
-            return BadRequest()(environ, start_response)
+            return _refuse_upgrade(start_response, "400 Bad Request")
+
+
+def _refuse_upgrade(start_response: StartResponse, status: str) -> Iterable[bytes]:
+    start_response(status, [("Content-Length", "0")])
+    return []
