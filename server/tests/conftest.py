@@ -71,9 +71,11 @@ class EventLog:
 def event_log(monkeypatch):
     """Records the Socket.IO events that the test's process emits."""
     events = []
-    monkeypatch.setattr(
-        socketio, "emit", lambda event_name, payload, to: events.append(((to, event_name), payload))
-    )
+
+    def record_event(event_name, payload, to, **_options):
+        events.append(((to, event_name), payload))
+
+    monkeypatch.setattr(socketio, "emit", record_event)
     return EventLog(events)
 
 

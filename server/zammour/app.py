@@ -19,7 +19,8 @@ from zammour.core.clock import get_now
 from zammour.core.config import Settings
 from zammour.core.database import db, parse_database_url
 from zammour.core.error_handlers import register_error_handlers
-from zammour.core.events import create_client_manager, socketio
+from zammour.core.event_queue import create_client_manager
+from zammour.core.events import socketio
 from zammour.core.locales import get_request_locale
 from zammour.core.rate_limits import limiter
 from zammour.core.redis_client import create_connection_pool, create_redis_client

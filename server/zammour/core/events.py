@@ -1,31 +1,16 @@
 """Socket.IO events. A socket is in one room, its user's, which the server assigns."""
 
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from flask_socketio import SocketIO
-from socketio import RedisManager
 
 from zammour.core.database import db
-from zammour.core.redis_client import REDIS_TIMEOUT_OPTIONS, get_redis
+from zammour.core.event_queue import subscriptions
 from zammour.core.schemas import Schema
 from zammour.core.transactions import run_after_commit
 
-REDIS_CLIENT_NAME = f"events-{uuid4()}"
-
 socketio = SocketIO()
-
-
-def create_client_manager(redis_url: str) -> RedisManager:
-    """Return the manager that relays events between processes."""
-    options = {**REDIS_TIMEOUT_OPTIONS, "client_name": REDIS_CLIENT_NAME, "socket_keepalive": True}
-    return RedisManager(redis_url, redis_options=options)
-
-
-def find_subscription_address() -> str | None:
-    """Identify the connection on which this process receives the other processes' events."""
-    clients: Any = get_redis().client_list("pubsub")
-    return next((client["addr"] for client in clients if client["name"] == REDIS_CLIENT_NAME), None)
 
 
 def get_user_room(user_id: UUID | str) -> str:
@@ -37,3 +22,12 @@ def publish_event(user_id: UUID, event_name: str, schema: Schema, source: Any) -
     db.session.flush()  # Increments the version of each changed row.
     payload = schema.dump(source)
     run_after_commit(lambda: socketio.emit(event_name, payload, to=get_user_room(user_id)))
+
+
+def emit_transient_event(user_id: UUID | str, event_name: str, payload: Any) -> None:
+    """Send at once an event that the next one replaces, and skip Redis on a single process.
+
+    A process that has just started therefore misses these events until `subscriptions` lists it.
+    """
+    room = get_user_room(user_id)
+    socketio.emit(event_name, payload, to=room, ignore_queue=not subscriptions.has_other_processes)

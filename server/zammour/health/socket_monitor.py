@@ -12,7 +12,8 @@ from sqlalchemy import func, select
 from zammour.accounts.models import SocketConnection
 from zammour.core.database import db
 from zammour.core.error_handlers import OUTAGE_ERRORS, log_outage
-from zammour.core.events import find_subscription_address, socketio
+from zammour.core.event_queue import subscriptions
+from zammour.core.events import socketio
 
 CHECK_INTERVAL_SECONDS = 5
 # Sockets that close together share one transaction. The limit lets requests run in between.
@@ -43,8 +44,8 @@ class SocketMonitor:
     def _check_sockets(self) -> None:
         with self._app.app_context():
             _disconnect_revoked_sockets()
-            address = find_subscription_address()
-        if address:
+            subscriptions.refresh()
+        if address := subscriptions.own_address:
             # Events published between two subscriptions never reached this process.
             if self._subscription_address not in (None, address):
                 _close_transports()

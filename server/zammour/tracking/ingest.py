@@ -7,7 +7,7 @@ from flask import Flask
 
 from zammour.core.batching import Batcher
 from zammour.core.clock import get_now
-from zammour.core.events import get_user_room, socketio
+from zammour.core.events import emit_transient_event
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.progress import build_driver_position
 from zammour.drivers.live_positions import load_tracks, save_tracks
@@ -81,7 +81,6 @@ def _group_valid_fixes(uploads: list[Upload]) -> dict[UUID, list[Fix]]:
 
 
 def _relay_position(assignment: Assignment, track: Track) -> None:
-    """Emit at once: the event refers to no row that the current transaction writes."""
     if assignment.watcher_id and assignment.tracked_route:
         position = build_driver_position(track, assignment.tracked_route)
         payload = {
@@ -89,4 +88,4 @@ def _relay_position(assignment: Assignment, track: Track) -> None:
             "deliveryId": assignment.delivery_id,
             **position_schema.dump(position._asdict()),
         }
-        socketio.emit("driver:location", payload, to=get_user_room(assignment.watcher_id))
+        emit_transient_event(assignment.watcher_id, "driver:location", payload)

@@ -1,0 +1,18 @@
+from dev.factories.accounts import create_user
+from zammour.accounts.sessions import issue_token
+from zammour.core import events
+from zammour.core.event_queue import Subscriptions
+from zammour.core.events import emit_transient_event
+
+
+def test_transient_events_reach_other_process_from_next_refresh(connect_socket, monkeypatch):
+    subscriptions = Subscriptions(has_other_processes=False)
+    monkeypatch.setattr(events, "subscriptions", subscriptions)
+    user = create_user()
+    socket = connect_socket(issue_token(user))
+
+    emit_transient_event(user.id, "position", "before refresh")
+    subscriptions.refresh()
+    emit_transient_event(user.id, "position", "after refresh")
+
+    assert socket.wait_for_event("position") == "after refresh"
