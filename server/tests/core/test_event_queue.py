@@ -1,8 +1,14 @@
 from dev.factories.accounts import create_user
+from dev.processes import wait_until
 from zammour.accounts.sessions import issue_token
 from zammour.core import events
 from zammour.core.event_queue import Subscriptions
 from zammour.core.events import emit_transient_event
+
+
+def detect_other_process(subscriptions):
+    subscriptions.refresh()
+    return subscriptions.has_other_processes
 
 
 def test_transient_events_reach_other_process_from_next_refresh(connect_socket, monkeypatch):
@@ -12,7 +18,7 @@ def test_transient_events_reach_other_process_from_next_refresh(connect_socket, 
     socket = connect_socket(issue_token(user))
 
     emit_transient_event(user.id, "position", "before refresh")
-    subscriptions.refresh()
+    wait_until(lambda: detect_other_process(subscriptions))
     emit_transient_event(user.id, "position", "after refresh")
 
     assert socket.wait_for_event("position") == "after refresh"
