@@ -171,6 +171,16 @@ def test_estimate_durations_equals_route_durations():
     assert estimate_durations(origins, destination) == expected_durations
 
 
+@pytest.mark.parametrize("end_meters", [100, 4_400, 6_100, 9_900, 29_900])
+def test_route_continues_beyond_the_region_of_its_start(import_ways, monkeypatch, end_meters):
+    monkeypatch.setattr("zammour.geo.roads.graph.LINKS_PER_REGION", 2)
+    import_ways(*(build_road((0, north), (0, north + 500)) for north in range(0, 30_000, 500)))
+
+    route = find_route_between((0, 10_100), (0, end_meters))
+
+    assert route.distance_meters == abs(end_meters - 10_100)
+
+
 def test_estimate_durations_without_map_uses_straight_lines():
     assert estimate_durations([build_coordinate(0, 1000)], build_coordinate(0, 0)) == [261]
 

@@ -1,42 +1,24 @@
 """A weighted directed graph of junctions, in the sparse form that SciPy searches."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cached_property
-from threading import Lock
 
 import numpy as np
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 
 from zammour.geo.roads.network import RoadNetwork
+from zammour.geo.roads.subgraph import Subgraph, add_source_vertex
 
-_source_lock = Lock()
-
-
-@dataclass(frozen=True)
-class SearchTree:
-    """Each vertex's least cost (infinite beyond the search's limit) and its predecessor."""
-
-    source_vertex: int
-    costs: np.ndarray
-    predecessors: np.ndarray
-
-    def trace_junctions(self, last_junction: int) -> list[int]:
-        """Return the junctions on the way to `last_junction`, in travel order."""
-        junctions = []
-        vertex = last_junction
-        while vertex != self.source_vertex:
-            junctions.append(vertex)
-            vertex = self.predecessors.item(vertex)
-        return junctions[::-1]
+# Links are numbered from south to north, so a region is a strip across the country.
+LINKS_PER_REGION = 40_000
+# How far a region's subgraph extends beyond its links, on roads of the median cost.
+REGION_MARGIN_METERS = 6_000
 
 
 @dataclass(frozen=True)
 class RoadGraph:
-    """The last vertex is not a junction. It is the source of every search, and its two edges are
-    set to the ends of the link on which the search starts.
-    """
+    """The vertices are the junctions, followed by the source vertex of a Subgraph."""
 
     # The forward and the backward cost per metre of each link; infinite where travel is illegal.
     link_cost_rates: np.ndarray
@@ -48,28 +30,46 @@ class RoadGraph:
     edge_keys: np.ndarray
     edge_links: np.ndarray
 
-    @property
-    def source_vertex(self) -> int:
-        return len(self.row_starts) - 2
+    def select_subgraph(self, network: RoadNetwork, link: int, cost_limit: float) -> Subgraph:
+        """Return a subgraph that has every junction within `cost_limit` of `link`.
 
-    @cached_property
-    def matrix(self) -> csr_array:
-        shape = (self.source_vertex + 1, self.source_vertex + 1)
-        return csr_array((self.edge_costs, self.edge_heads, self.row_starts), shape=shape)
-
-    def search_from(self, initial_costs: Mapping[int, float], cost_limit: float) -> SearchTree:
-        """Search from the one or two junctions of `initial_costs`."""
-        with _source_lock:
-            self.matrix.indices[-2:] = list(initial_costs)
-            self.matrix.data[-2:] = list(initial_costs.values())
-            costs, predecessors = dijkstra(
-                self.matrix, indices=self.source_vertex, limit=cost_limit, return_predecessors=True
-            )
-        return SearchTree(self.source_vertex, costs, predecessors)
+        SciPy reads every edge and initialises every vertex that it is given, which for the whole
+        country takes longer than a short search.
+        """
+        if cost_limit > self._margin_cost:
+            return self._whole_graph
+        region = link // LINKS_PER_REGION
+        if region not in self._subgraphs_by_region:
+            self._subgraphs_by_region[region] = self._build_subgraph(network, region)
+        return self._subgraphs_by_region[region]
 
     def get_links(self, tails: np.ndarray, heads: np.ndarray) -> np.ndarray:
         """Return the link that leads from each junction of `tails` to that of `heads`."""
         return self.edge_links[self.edge_keys.searchsorted(_calculate_edge_keys(tails, heads))]
+
+    @cached_property
+    def _whole_graph(self) -> Subgraph:
+        vertex_count = len(self.row_starts) - 1
+        arrays = (self.edge_costs, self.edge_heads, self.row_starts)
+        matrix = csr_array(arrays, shape=(vertex_count, vertex_count))
+        return Subgraph(np.arange(vertex_count - 1), matrix)
+
+    @cached_property
+    def _subgraphs_by_region(self) -> dict[int, Subgraph]:
+        return {}
+
+    @cached_property
+    def _margin_cost(self) -> float:
+        legal_rates = self.link_cost_rates[np.isfinite(self.link_cost_rates)]
+        return REGION_MARGIN_METERS * float(np.median(legal_rates))
+
+    def _build_subgraph(self, network: RoadNetwork, region: int) -> Subgraph:
+        links = slice(region * LINKS_PER_REGION, (region + 1) * LINKS_PER_REGION)
+        starts = np.unique(network.link_junctions[links])
+        matrix = self._whole_graph.matrix
+        costs = dijkstra(matrix, indices=starts, limit=self._margin_cost, min_only=True)
+        junctions = np.flatnonzero(np.isfinite(costs))
+        return Subgraph(junctions, add_source_vertex(matrix[junctions][:, junctions]))
 
 
 def build_road_graph(network: RoadNetwork, link_cost_rates: np.ndarray) -> RoadGraph:
@@ -85,13 +85,15 @@ def build_road_graph(network: RoadNetwork, link_cost_rates: np.ndarray) -> RoadG
     )
     edges = cost_order[first_indices]
 
-    source_vertex = network.junction_count
-    row_starts = tails[edges].searchsorted(np.arange(source_vertex + 1))
+    junction_count = network.junction_count
+    row_starts = tails[edges].searchsorted(np.arange(junction_count + 1))
+    arrays = (costs[edges], heads[edges], row_starts)
+    matrix = add_source_vertex(csr_array(arrays, shape=(junction_count, junction_count)))
     return RoadGraph(
         link_cost_rates=link_cost_rates.astype(np.float32),
-        row_starts=np.append(row_starts, len(edges) + 2).astype(np.int32),
-        edge_heads=np.append(heads[edges], [source_vertex, source_vertex]).astype(np.int32),
-        edge_costs=np.append(costs[edges], [np.inf, np.inf]),
+        row_starts=matrix.indptr,
+        edge_heads=matrix.indices,
+        edge_costs=matrix.data,
         edge_keys=keys,
         edge_links=links[edges].astype(np.int32),
     )

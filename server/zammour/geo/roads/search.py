@@ -8,8 +8,9 @@ from typing import NamedTuple
 
 import numpy as np
 
-from zammour.geo.roads.graph import RoadGraph, SearchTree
+from zammour.geo.roads.graph import RoadGraph
 from zammour.geo.roads.network import RoadNetwork, RoadPaths, RoadPosition
+from zammour.geo.roads.subgraph import SearchTree
 
 # A position this close to a junction is on it, and may leave it by any road.
 SAME_POSITION_METERS = 2
@@ -41,7 +42,8 @@ class PathSearch:
             for junction, offset in exit_offsets.items()
         }
         while True:
-            tree = self.graph.search_from(initial_costs, cost_limit)
+            subgraph = self.graph.select_subgraph(self.network, self.source.link, cost_limit)
+            tree = subgraph.search_from(initial_costs, cost_limit)
             arrivals = [self._find_best_arrival(tree, target) for target in targets]
             if all(arrival.cost <= cost_limit for arrival in arrivals):
                 return self._trace_paths(tree, exit_offsets, targets, arrivals)
@@ -60,7 +62,7 @@ class PathSearch:
             arrivals.append(Arrival(cost, None, self.source.offset))
         for junction, offset in self.network.get_link_ends(target.link):
             link_cost = self._calculate_link_cost(target.link, offset, target.offset)
-            arrivals.append(Arrival(tree.costs.item(junction) + link_cost, junction, offset))
+            arrivals.append(Arrival(tree.get_cost(junction) + link_cost, junction, offset))
         return min(arrivals, key=attrgetter("cost"))
 
     def _trace_paths(
