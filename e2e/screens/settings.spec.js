@@ -25,7 +25,13 @@ describeEachLanguage(() => {
     await expect(findButton(page, t("actions.save"))).toBeVisible();
     await captureScreen(page, "settings-name");
 
+    await page.getByRole("textbox").fill(" ");
+    await tapButton(page, t("actions.save"));
+    await expect(findText(page, t("validation.required"))).toBeVisible();
+    await captureScreen(page, "settings-name-error");
+
     await tapButton(page, t("actions.back"));
+    await tapDialogButton(page, t("discard.confirm"));
     await tapButton(page, t("settings:privacy.title"));
     await expect(findText(page, t("settings:privacy.afterDays", { count: 90 }))).toBeVisible();
     await captureScreen(page, "settings-privacy");

@@ -1,7 +1,8 @@
-import Icon from "../../components/Icon";
-import ListRow from "../../components/ListRow";
+import Icon from "./Icon";
+import ListRow from "./ListRow";
 
-export default function SettingsLink(rowProps) {
+/** A ListRow that opens another screen or app. */
+export default function LinkRow(rowProps) {
   return (
     <ListRow
       tone="brand"

@@ -1,0 +1,31 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { openMenuEntry, tapText } from "../../../dev/testing/controls";
+import { buildUser } from "../../../dev/testing/factories";
+
+const harness = setUpAppHarness();
+
+beforeEach(async () => {
+  await harness.startSignedIn();
+  openMenuEntry("Settings");
+});
+
+test("a changed name is saved and shown", async () => {
+  harness.server.setResponse("PATCH /me", ({ body }) => buildUser({ version: 2, ...body }));
+  await tapText("Edit");
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Maya Aoun");
+
+  await tapText("Save");
+
+  expect(await screen.findByText("Maya Aoun")).toBeOnTheScreen();
+});
+
+test("a refused deletion shows the reason", async () => {
+  harness.server.setRefusal("DELETE /me", 409, "active_ride");
+  await tapText("Delete account");
+  await tapText("Delete my account");
+
+  await tapText("Delete for good");
+
+  expect(await screen.findByText(/once your current ride has been closed/)).toBeOnTheScreen();
+});
