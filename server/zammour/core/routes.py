@@ -25,6 +25,7 @@ class ConfigSchema(Schema):
     max_photo_bytes = fields.Integer(required=True)
     trace_retention_days = fields.Integer(required=True)
     customer_retention_days = fields.Integer(required=True)
+    support_phone = fields.String(required=True, allow_none=True)
 
 
 @blueprint.get("/config")
