@@ -1,11 +1,13 @@
 import * as application from "./application";
 import * as chat from "./chat";
 import * as core from "./core";
+import * as counter from "./counter";
 import * as deliveries from "./deliveries";
 import * as driver from "./driver";
 import * as notifications from "./notifications";
 import * as rewards from "./rewards";
 import * as rides from "./rides";
+import * as support from "./support";
 
 /**
  * A feature exports `persistedSlices`, which survive a restart, `transientSlices`, which do not,
@@ -17,7 +19,9 @@ export const FEATURES = [
   driver,
   chat,
   rewards,
+  counter,
   deliveries,
   application,
+  support,
   notifications,
 ];

@@ -1,6 +1,7 @@
 import { closeTicket, openConsole, replyToTicket } from "../support/console.js";
 import {
   findButton,
+  findRow,
   findText,
   openMenuEntry,
   tapButton,
@@ -12,6 +13,7 @@ import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openSos } from "../support/help.js";
 import { createRide } from "../support/rides.js";
 
+const RIDES_PATTERN = /\/rides\?role=/;
 const CONVERSATIONS = {
   en: {
     body: "I left a blue backpack on the back seat. It has my university books in it.",
@@ -22,6 +24,16 @@ const CONVERSATIONS = {
     reply: "حقيبتك مع كريم، ويمكنه إحضارها إلى شارع الحمرا اليوم بعد الساعة 5.",
   },
 };
+
+function addSupportPhone(page) {
+  return page.route("**/config", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), supportPhone: "+9611654321" },
+    });
+  });
+}
 
 describeEachLanguage(() => {
   test("SOS before sign-in", async ({ openApp, captureScreen, t }) => {
@@ -66,7 +78,7 @@ describeEachLanguage(() => {
   }) => {
     const { body, reply } = CONVERSATIONS[language];
     const { rider, ride } = await createRide(api, "completed");
-    const page = await openApp(rider);
+    const page = await openApp(rider, { beforeStart: addSupportPhone });
     await openMenuEntry(page, t, "help:title");
     await waitUntilTappable(findButton(page, t("actions.openMenu")));
     await captureScreen(page, "help-home");
@@ -76,7 +88,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-questions");
 
     await setOffline(page, true);
-    await tapButton(page, t("help:tickets.title"));
+    await findRow(page, t("help:tickets.title")).click();
     await expect(findButton(page, t("actions.retry"))).toBeVisible();
     await captureScreen(page, "help-tickets-offline");
 
@@ -88,7 +100,20 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-tickets-empty");
 
     await tapButton(page, t("help:tickets.new"));
+    await tapButton(page, t("help:form.submit"));
+    await expect(findText(page, t("validation.required"))).toBeVisible();
+    await captureScreen(page, "help-new-ticket-error");
+
     await page.getByRole("textbox", { name: t("help:form.bodyLabel") }).fill(body);
+    await page.route(RIDES_PATTERN, (route) => route.fulfill({ json: { items: [] } }), {
+      times: 1,
+    });
+    await tapButton(page, t("help:form.addRide"));
+    await waitUntilTappable(findButton(page, t("actions.continue")));
+    await captureScreen(page, "help-ride-picker-empty");
+    await tapDialogButton(page, t("actions.continue"));
+    await expect(page.getByRole("dialog")).toBeHidden();
+
     await tapButton(page, t("help:form.addRide"));
     const rideOption = page
       .getByRole("dialog")
@@ -104,21 +129,25 @@ describeEachLanguage(() => {
     await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
     const [ticket] = (await rider.get("/tickets")).items;
     const consolePage = await openConsole({ api, openPage }, `tickets/${ticket.id}`);
+    await rider.post("/tickets", { body: t("help:questions.fare.question") });
+    await tapButton(page, t("actions.back"));
+    await tapButton(page, t("actions.back"));
     await replyToTicket(consolePage, reply);
+    await findText(page, t("help:tickets.unreadSubtitle")).scrollIntoViewIfNeeded();
+    await captureScreen(page, "help-unread-reply");
+
+    await findRow(page, t("help:tickets.title")).click();
+    await expect(findText(page, t("help:tickets.status.waiting"))).toBeVisible();
+    await expect(findText(page, t("help:tickets.replyNotice"))).toBeHidden();
+    await captureScreen(page, "help-tickets");
+
+    await findRow(page, t("help:tickets.status.unread")).click();
+    await findButton(page, t("help:ticket.writeAgain")).waitFor();
     await expect(findText(page, reply)).toBeVisible();
     await captureScreen(page, "help-ticket-answered");
 
     await closeTicket(consolePage);
     await expect(findText(page, t("help:ticket.closed"))).toBeVisible();
     await captureScreen(page, "help-ticket-closed");
-
-    await rider.post("/tickets", { body: t("help:questions.fare.question") });
-    await tapButton(page, t("actions.back"));
-    await expect(findText(page, t("help:tickets.status.waiting"))).toBeVisible();
-    await captureScreen(page, "help-tickets");
-
-    await blockRequests(page, "**/tickets/*");
-    await findText(page, t("help:tickets.status.waiting")).click();
-    await captureLoadStates(page, "help-ticket", "**/tickets/*");
   });
 });

@@ -6,20 +6,19 @@ import CounterLayout from "./CounterLayout";
 import Viewfinder from "./Viewfinder";
 
 /** The reason for the camera permission, and the viewfinder once it is granted. */
-export default function CameraEntry({ storeQuery, tokenCheck, modeControl, camera }) {
+export default function CameraEntry({ heading, scan, camera }) {
   const { t } = useTranslation("counter");
   const needsPermission = camera.status === "undetermined";
 
   return (
     <CounterLayout
-      storeQuery={storeQuery}
       footer={
         needsPermission && (
           <Button title={t("common:actions.continue")} onPress={camera.requestPermission} />
         )
       }
     >
-      {modeControl}
+      {heading}
       {needsPermission && (
         <EmptyState
           illustration={<ScanIllustration />}
@@ -29,8 +28,8 @@ export default function CameraEntry({ storeQuery, tokenCheck, modeControl, camer
       )}
       {camera.status === "granted" && (
         <Viewfinder
-          isChecking={tokenCheck.isPending}
-          onScan={tokenCheck.checkToken}
+          isChecking={scan.isPending}
+          onScan={scan.sendToken}
           onError={camera.reportFailure}
         />
       )}

@@ -4,8 +4,9 @@ import Button from "../../components/Button";
 import { useServices } from "../../hooks/useServices";
 
 function getRecoveryAction(camera, links) {
-  if (camera.status === "failed")
+  if (camera.status === "failed") {
     return { titleKey: "common:actions.retry", onPress: camera.clearFailure };
+  }
   if (camera.canAskAgain) return { titleKey: "camera.allow", onPress: camera.requestPermission };
   return { titleKey: "camera.settings", onPress: links.openAppSettings };
 }

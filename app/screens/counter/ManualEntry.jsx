@@ -5,30 +5,27 @@ import Button from "../../components/Button";
 import Column from "../../components/Column";
 import FormField from "../../components/FormField";
 import Text from "../../components/Text";
-import VoucherIllustration from "../../components/art/VoucherIllustration";
+import GiftCodeIllustration from "../../components/art/GiftCodeIllustration";
 import { isPlausibleQrToken, QR_TOKEN_LENGTH } from "../../utils/qrToken";
 import CounterLayout from "./CounterLayout";
 
-export default function ManualEntry({ storeQuery, tokenCheck, modeControl, isTokenUnknown }) {
+export default function ManualEntry({ heading, scan, isTokenUnknown }) {
   const { t } = useTranslation("counter");
   const { control, handleSubmit } = useForm({ defaultValues: { qrToken: "" } });
-  const submitForm = handleSubmit(({ qrToken }) => tokenCheck.checkToken(qrToken));
+  const submitForm = handleSubmit(({ qrToken }) => scan.sendToken(qrToken));
 
   return (
     <CounterLayout
-      storeQuery={storeQuery}
-      footer={
-        <Button title={t("manual.submit")} isLoading={tokenCheck.isPending} onPress={submitForm} />
-      }
+      footer={<Button title={t("manual.submit")} isLoading={scan.isPending} onPress={submitForm} />}
     >
-      {modeControl}
+      {heading}
       <FormField
         control={control}
         name="qrToken"
         rules={{
           validate: (text) =>
             isPlausibleQrToken(text) || t("manual.wrongLength", { length: QR_TOKEN_LENGTH }),
-          onChange: tokenCheck.clearOutcome,
+          onChange: scan.clearOutcome,
         }}
         {...(isTokenUnknown && { error: t("manual.unknown") })}
         label={t("manual.label")}
@@ -43,7 +40,7 @@ export default function ManualEntry({ storeQuery, tokenCheck, modeControl, isTok
         onSubmitEditing={submitForm}
       />
       <Column gap="small" align="center" style={styles.hint}>
-        <VoucherIllustration />
+        <GiftCodeIllustration />
         <Text variant="secondary" isCentered>
           {t("manual.hint")}
         </Text>

@@ -1,37 +1,37 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
-import CollectionCard from "./CollectionCard";
+import Column from "../../components/Column";
 import CounterLayout from "./CounterLayout";
+import HandoverCard from "./HandoverCard";
 import OutcomePanel from "./OutcomePanel";
 import { describeOutcome } from "./describeOutcome";
 
-export default function ScanOutcome({ storeQuery, tokenCheck }) {
+export default function ScanOutcome({ scan: { outcome, isPending, sendToken, clearOutcome } }) {
   const { t } = useTranslation("counter");
-  const { outcome, isPending, checkToken, clearOutcome } = tokenCheck;
-  const { collection, unansweredToken } = outcome;
+  const isUnanswered = outcome.code === "unanswered";
 
   const footer = (
-    <>
-      {unansweredToken && (
+    <Column gap="small">
+      {isUnanswered && (
         <Button
           title={t("checkAgain")}
           isLoading={isPending}
-          onPress={() => checkToken(unansweredToken)}
+          onPress={() => sendToken(outcome.qrToken)}
         />
       )}
       <Button
         title={t("nextCode")}
-        variant={unansweredToken ? "secondary" : "primary"}
+        variant={isUnanswered ? "secondary" : "primary"}
         isDisabled={isPending}
         onPress={clearOutcome}
       />
-    </>
+    </Column>
   );
 
   return (
-    <CounterLayout storeQuery={storeQuery} footer={footer}>
+    <CounterLayout footer={footer}>
       <OutcomePanel {...describeOutcome(outcome)}>
-        {collection && <CollectionCard {...collection} />}
+        {outcome.handover && <HandoverCard handover={outcome.handover} />}
       </OutcomePanel>
     </CounterLayout>
   );

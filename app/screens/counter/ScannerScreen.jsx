@@ -1,13 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetCounterStoreQuery } from "../../api/generated/endpoints";
+import QueryContent from "../../components/QueryContent";
 import SegmentedControl from "../../components/SegmentedControl";
+import Skeleton from "../../components/Skeleton";
+import { SIZES } from "../../constants/theme";
 import CameraEntry from "./CameraEntry";
 import CameraNotice from "./CameraNotice";
 import ManualEntry from "./ManualEntry";
 import ScanOutcome from "./ScanOutcome";
+import StoreRow from "./StoreRow";
 import { useCameraAccess } from "./useCameraAccess";
-import { useTokenCheck } from "./useTokenCheck";
+import { useScan } from "./useScan";
 
 const MODES = ["camera", "manual"];
 
@@ -15,38 +19,46 @@ export default function ScannerScreen() {
   const { t } = useTranslation("counter");
   const storeQuery = useGetCounterStoreQuery();
   const camera = useCameraAccess();
-  const tokenCheck = useTokenCheck();
+  const scan = useScan();
   const [mode, setMode] = useState("camera");
 
   const isCameraUnusable = camera.status === "denied" || camera.status === "failed";
   const isManual = isCameraUnusable || mode === "manual";
   // The form stays open for an unknown token, so that a typing error can be corrected.
-  const isTokenUnknown = isManual && tokenCheck.outcome?.refusal?.code === "unknown_qr_token";
+  const isTokenUnknown = isManual && scan.outcome?.code === "unknown_qr_token";
 
   function selectMode(newMode) {
-    tokenCheck.clearOutcome();
+    scan.clearOutcome();
     setMode(newMode);
   }
 
-  if (tokenCheck.outcome && !isTokenUnknown) {
-    return <ScanOutcome storeQuery={storeQuery} tokenCheck={tokenCheck} />;
-  }
+  if (scan.outcome && !isTokenUnknown) return <ScanOutcome scan={scan} />;
 
-  const modeControl = isCameraUnusable ? (
-    <CameraNotice camera={camera} />
-  ) : (
-    <SegmentedControl
-      label={t("title")}
-      options={MODES.map((value) => ({ value, title: t(`modes.${value}`) }))}
-      value={mode}
-      onChange={selectMode}
-    />
+  const heading = (
+    <>
+      <QueryContent
+        query={storeQuery}
+        skeleton={<Skeleton rowCount={1} rowHeight={SIZES.touchTarget} />}
+        isCompact
+      >
+        {(store) => <StoreRow store={store} />}
+      </QueryContent>
+      {isCameraUnusable ? (
+        <CameraNotice camera={camera} />
+      ) : (
+        <SegmentedControl
+          label={t("title")}
+          options={MODES.map((value) => ({ value, title: t(`modes.${value}`) }))}
+          value={mode}
+          onChange={selectMode}
+        />
+      )}
+    </>
   );
-  const entryProps = { storeQuery, tokenCheck, modeControl };
 
   return isManual ? (
-    <ManualEntry {...entryProps} isTokenUnknown={isTokenUnknown} />
+    <ManualEntry heading={heading} scan={scan} isTokenUnknown={isTokenUnknown} />
   ) : (
-    <CameraEntry {...entryProps} camera={camera} />
+    <CameraEntry heading={heading} scan={scan} camera={camera} />
   );
 }

@@ -11,7 +11,7 @@ import Artwork from "../../components/art/Artwork";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 
-/** Runs the camera while the screen is focused, and reports only the first code that it reads. */
+/** Runs the camera while the screen is focused, and calls `onScan` for its first code only. */
 export default function Viewfinder({ isChecking, onScan, onError }) {
   const { t } = useTranslation("counter");
   const { ScannerView } = useServices().scanner;

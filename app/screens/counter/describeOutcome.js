@@ -10,28 +10,23 @@ const OUTCOME_TILES = {
   reservation_expired: { icon: "time-outline", tone: "danger" },
   wrong_store: { icon: "storefront", tone: "warning" },
   unknown_qr_token: { icon: "help", tone: "danger" },
-  refused: { icon: "alert-circle", tone: "danger" },
 };
 
-function buildDescription(key, values) {
+/** Returns the `{ icon, tone, title, message }` of a ScanOutcome. */
+export function describeOutcome({ code, details = {} }) {
+  if (!(code in OUTCOME_TILES)) {
+    return {
+      icon: "alert-circle",
+      tone: "danger",
+      title: i18n.t("counter:refusedTitle"),
+      message: getErrorMessage({ code, details }),
+    };
+  }
+  const endedAt = details.collectedAt ?? details.expiresAt;
+  const values = endedAt ? { date: formatDate(endedAt), time: formatTime(endedAt) } : details;
   return {
-    ...OUTCOME_TILES[key],
-    title: i18n.t(`counter:outcomes.${key}.title`),
-    message: i18n.t(`counter:outcomes.${key}.message`, values),
+    ...OUTCOME_TILES[code],
+    title: i18n.t(`counter:outcomes.${code}.title`),
+    message: i18n.t(`counter:outcomes.${code}.message`, { replace: values }),
   };
-}
-
-/** Returns the `{ icon, tone, title, message }` of an outcome of useTokenCheck. */
-export function describeOutcome({ collection, refusal }) {
-  if (collection) return buildDescription("collected");
-  if (!refusal) return buildDescription("unanswered");
-  if (!(refusal.code in OUTCOME_TILES))
-    return buildDescription("refused", { reason: getErrorMessage(refusal) });
-
-  const { collectedAt, expiresAt, storeName } = refusal.details ?? {};
-  const endedAt = collectedAt ?? expiresAt;
-  return buildDescription(
-    refusal.code,
-    endedAt ? { date: formatDate(endedAt), time: formatTime(endedAt) } : { storeName },
-  );
 }

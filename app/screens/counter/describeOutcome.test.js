@@ -10,7 +10,7 @@ test.each([
   ["unknown_qr_token", undefined, "Not a Zammour gift code", "open their reservation"],
   ["no_counter_store", undefined, "Code not accepted", "isn't linked to a store"],
 ])("%s has its own title and message", (code, details, expectedTitle, expectedText) => {
-  expect(describeOutcome({ refusal: { code, details } })).toMatchObject({
+  expect(describeOutcome({ code, details })).toMatchObject({
     title: expectedTitle,
     message: expect.stringContaining(expectedText),
   });

@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
+import { StyleSheet } from "react-native";
 import Card from "../../components/Card";
+import Icon from "../../components/Icon";
 import ListRow from "../../components/ListRow";
+import Row from "../../components/Row";
+import Text from "../../components/Text";
+import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 
 const EMERGENCY_CONTACTS = [
@@ -10,26 +14,39 @@ const EMERGENCY_CONTACTS = [
   { nameKey: "sos.civilDefence", number: "125", icon: "flame" },
 ];
 
+/** One card for each service. A tap anywhere on a card opens the dialer. */
 export default function EmergencyNumbers() {
   const { t } = useTranslation("help");
   const { links } = useServices();
   return EMERGENCY_CONTACTS.map(({ nameKey, number, icon }) => (
-    <Card key={number}>
+    <Card
+      key={number}
+      label={t("sos.call", { service: t(nameKey), number })}
+      onPress={() => links.openDialer(number)}
+    >
       <ListRow
         icon={icon}
         tone="danger"
         title={t(nameKey)}
         trailing={
-          <Button
-            title={number}
-            label={t("sos.call", { service: t(nameKey), number })}
-            icon="call"
-            variant="danger"
-            isCompact
-            onPress={() => links.openDialer(number)}
-          />
+          <Row gap="small" justify="center" style={styles.number}>
+            <Icon name="call" size={17} color="textInverse" />
+            <Text variant="button" color="textInverse">
+              {number}
+            </Text>
+          </Row>
         }
       />
     </Card>
   ));
 }
+
+const styles = StyleSheet.create({
+  number: {
+    minWidth: 88,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.danger,
+  },
+});

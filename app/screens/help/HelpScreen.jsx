@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import Card from "../../components/Card";
 import GradientCard from "../../components/GradientCard";
-import Icon from "../../components/Icon";
 import IconTile from "../../components/IconTile";
-import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
 import Section from "../../components/Section";
 import Text from "../../components/Text";
@@ -12,6 +9,7 @@ import { selectActiveRide } from "../../store/rides/ridesSlice";
 import CommonQuestions from "./CommonQuestions";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideCard from "./LeaveRideCard";
+import SupportLinks from "./SupportLinks";
 import TicketForm from "./tickets/TicketForm";
 
 export default function HelpScreen({ navigation, route }) {
@@ -33,15 +31,7 @@ export default function HelpScreen({ navigation, route }) {
       <Section title={t("emergencyNumbers")}>
         <EmergencyNumbers />
       </Section>
-      <Card label={t("tickets.title")} onPress={() => navigation.navigate("Tickets")}>
-        <ListRow
-          icon="chatbubbles"
-          tone="brand"
-          title={t("tickets.title")}
-          subtitle={t("tickets.subtitle")}
-          trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
-        />
-      </Card>
+      <SupportLinks />
       <Section title={t("form.title")}>
         <TicketForm onSent={openTicket} />
       </Section>

@@ -43,6 +43,27 @@ export default function SosSheet({ onClose }) {
     navigation.navigate("EmergencyHelp");
   }
 
+  const actions = (
+    <Row gap="small" style={styles.actions}>
+      {position && (
+        <Button
+          title={t("sos.shareLocation")}
+          variant="secondary"
+          onPress={shareLocation}
+          style={styles.action}
+        />
+      )}
+      {isRegistered && (
+        <Button
+          title={t("sos.getHelp")}
+          variant="secondary"
+          onPress={openHelp}
+          style={styles.action}
+        />
+      )}
+    </Row>
+  );
+
   return (
     <ModalSheet
       title={t("sos.title")}
@@ -52,26 +73,7 @@ export default function SosSheet({ onClose }) {
           : canLocate && t("sos.locating")
       }
       onClose={onClose}
-      footer={
-        <Row gap="small" style={styles.actions}>
-          {position && (
-            <Button
-              title={t("sos.shareLocation")}
-              variant="secondary"
-              onPress={shareLocation}
-              style={styles.action}
-            />
-          )}
-          {isRegistered && (
-            <Button
-              title={t("sos.getHelp")}
-              variant="secondary"
-              onPress={openHelp}
-              style={styles.action}
-            />
-          )}
-        </Row>
-      }
+      footer={(position || isRegistered) && actions}
     >
       <EmergencyNumbers />
       {driver && (

@@ -4,15 +4,12 @@ import { selectUser } from "../core/sessionSlice";
 import { refetchQuery } from "../requests";
 import { selectActiveReservations } from "./reservationsSlice";
 
-// A scan changes a member's reservation, and nothing that the counter's phone has loaded.
-api.enhanceEndpoints({ endpoints: { scanReservation: { invalidatesTags: [] } } });
-
 function hasBalanceChanged(_action, state, previousState) {
   const [user, previousUser] = [selectUser(state), selectUser(previousState)];
   return Boolean(user && previousUser) && user.pointsBalance !== previousUser.pointsBalance;
 }
 
-/** A held reservation that the list omits has ended, or is newer than the list. */
+/** A stored reservation that the list omits has ended, or is newer than the list. */
 function refetchUnlistedReservations({ payload }, { dispatch, getState }) {
   for (const { id: reservationId } of selectActiveReservations(getState())) {
     if (payload.items.some(({ id }) => id === reservationId)) continue;

@@ -2,11 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useListRidesQuery } from "../../../api/generated/endpoints";
-import Banner from "../../../components/Banner";
+import Button from "../../../components/Button";
+import Card from "../../../components/Card";
+import EmptyState from "../../../components/EmptyState";
+import Icon from "../../../components/Icon";
 import ModalSheet from "../../../components/ModalSheet";
 import QueryContent from "../../../components/QueryContent";
 import SegmentedControl from "../../../components/SegmentedControl";
 import Skeleton from "../../../components/Skeleton";
+import SignpostIllustration from "../../../components/art/SignpostIllustration";
 import { selectHasRole } from "../../../store/core/sessionSlice";
 import RideRow from "./RideRow";
 
@@ -21,10 +25,20 @@ export default function RidePickerSheet({ onSelect, onClose }) {
 
   function renderRides({ items: rides }) {
     if (rides.length === 0) {
-      return <Banner icon="navigate" tone="neutral" message={t("ridePicker.empty")} />;
+      return (
+        <EmptyState
+          illustration={<SignpostIllustration />}
+          title={t("ridePicker.emptyTitle")}
+          message={t("ridePicker.emptyMessage")}
+        >
+          <Button title={t("common:actions.continue")} variant="dark" isCompact onPress={onClose} />
+        </EmptyState>
+      );
     }
     return rides.map((ride) => (
-      <RideRow key={ride.id} ride={ride} onPress={() => onSelect(ride)} />
+      <Card key={ride.id} onPress={() => onSelect(ride)}>
+        <RideRow ride={ride} trailing={<Icon name="add" color="textSecondary" />} />
+      </Card>
     ));
   }
 

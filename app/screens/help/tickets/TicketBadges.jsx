@@ -3,11 +3,16 @@ import Badge from "../../../components/Badge";
 import Row from "../../../components/Row";
 import { getTicketStatus } from "./tickets";
 
-const STATUS_TONES = { waiting: "warning", answered: "success", closed: "neutral" };
+const STATUS_TONES = {
+  waiting: "warning",
+  unread: "accent",
+  answered: "success",
+  closed: "neutral",
+};
 
-export default function TicketBadges({ ticket }) {
+export default function TicketBadges({ ticket, isUnread }) {
   const { t } = useTranslation("help");
-  const status = getTicketStatus(ticket);
+  const status = isUnread ? "unread" : getTicketStatus(ticket);
   return (
     <Row gap="small">
       <Badge title={t(`tickets.status.${status}`)} tone={STATUS_TONES[status]} />

@@ -1,20 +1,26 @@
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import Card from "../../../components/Card";
 import Column from "../../../components/Column";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
+import { selectTicket, selectUnreadTicketIds } from "../../../store/support/ticketsSlice";
 import { formatDay } from "../../../utils/dates";
 import { isolateText } from "../../../utils/text";
 import TicketBadges from "./TicketBadges";
 import { getTicketText } from "./tickets";
 
-export default function TicketCard({ ticket, nowMs, onPress }) {
+export default function TicketCard({ listedTicket, nowMs, onPress }) {
   const { t } = useTranslation("help");
+  // Events update the snapshot, and not the list's pages.
+  const ticket = useSelector((state) => selectTicket(state, listedTicket.id)) ?? listedTicket;
+  const isUnread = useSelector(selectUnreadTicketIds).includes(ticket.id);
   const lastReply = ticket.replies.at(-1);
+
   return (
-    <Card onPress={onPress}>
+    <Card variant={isUnread ? "selected" : "outlined"} onPress={onPress}>
       <Row justify="space-between">
-        <TicketBadges ticket={ticket} />
+        <TicketBadges ticket={ticket} isUnread={isUnread} />
         <Text variant="caption">{formatDay(ticket.createdAt, nowMs)}</Text>
       </Row>
       <Column gap="tiny">

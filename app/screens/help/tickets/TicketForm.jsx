@@ -1,32 +1,38 @@
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
 import { useCreateTicketMutation } from "../../../api/generated/endpoints";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/Button";
 import Column from "../../../components/Column";
 import FormField from "../../../components/FormField";
-import Icon from "../../../components/Icon";
-import ListRow from "../../../components/ListRow";
 import { useCommand } from "../../../hooks/useCommand";
-import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { draftChanged, selectDraftBody } from "../../../store/support/ticketsSlice";
 import { buildFieldRules } from "../../../utils/validation";
 import RideField from "./RideField";
+import UrgencyField from "./UrgencyField";
 
-/** `initialRide` is attached from the start, and `onSent` receives the new ticket. */
+/**
+ * The text is stored on the phone until it is sent. `initialRide` is attached from the start, and
+ * `onSent` receives the new ticket.
+ */
 export default function TicketForm({ initialRide = null, onSent }) {
   const { t } = useTranslation("help");
-  const { control, handleSubmit, reset } = useForm({
-    defaultValues: { body: "", ride: initialRide, isUrgent: false },
-  });
-  useDiscardConfirmation(useWatch({ control, name: "body" }).trim() !== "");
+  const dispatch = useDispatch();
+  const body = useSelector(selectDraftBody);
+  const { control, handleSubmit } = useForm({ values: { body } });
+  const [ride, setRide] = useState(initialRide);
+  const [isUrgent, setIsUrgent] = useState(false);
 
   const createTicket = useCommand(useCreateTicketMutation(), {
     onSuccess: (ticket) => {
-      reset();
+      setRide(null);
+      setIsUrgent(false);
       onSent(ticket);
     },
   });
-  const submitForm = handleSubmit(({ body, ride, isUrgent }) =>
+  const submitForm = handleSubmit(() =>
     createTicket.send({ body: { body, rideId: ride?.id, isUrgent } }),
   );
 
@@ -35,36 +41,16 @@ export default function TicketForm({ initialRide = null, onSent }) {
       <FormField
         control={control}
         name="body"
-        rules={buildFieldRules(INPUT_RULES.createTicket.body)}
+        rules={{
+          ...buildFieldRules(INPUT_RULES.createTicket.body),
+          onChange: ({ target }) => dispatch(draftChanged(target.value)),
+        }}
         label={t("form.bodyLabel")}
         placeholder={t("form.bodyPlaceholder")}
         multiline
       />
-      <Controller
-        control={control}
-        name="ride"
-        render={({ field }) => <RideField ride={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={control}
-        name="isUrgent"
-        render={({ field: { value: isUrgent, onChange } }) => (
-          <ListRow
-            role="checkbox"
-            aria-checked={isUrgent}
-            leading={
-              <Icon
-                name={isUrgent ? "checkbox" : "square-outline"}
-                size={26}
-                color={isUrgent ? "brandText" : "textSecondary"}
-              />
-            }
-            title={t("form.urgentLabel")}
-            subtitle={t("form.urgentHint")}
-            onPress={() => onChange(!isUrgent)}
-          />
-        )}
-      />
+      <RideField ride={ride} onChange={setRide} />
+      <UrgencyField isUrgent={isUrgent} onChange={setIsUrgent} />
       <Button title={t("form.submit")} isLoading={createTicket.isPending} onPress={submitForm} />
     </Column>
   );

@@ -22,11 +22,11 @@ export default function TicketListScreen({ navigation }) {
     >
       <PagedList
         list={tickets}
-        renderItem={({ item: ticket }) => (
+        renderItem={({ item }) => (
           <TicketCard
-            ticket={ticket}
+            listedTicket={item}
             nowMs={nowMs}
-            onPress={() => navigation.navigate("Ticket", { ticketId: ticket.id })}
+            onPress={() => navigation.navigate("Ticket", { ticketId: item.id })}
           />
         )}
         emptyState={

@@ -1,27 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { addListener } from "@reduxjs/toolkit";
 import { useEffect } from "react";
-import { useDispatch } from "react-redux";
-import { createSocketEventAction } from "../../../api/actions";
-import { api } from "../../../api/generated/endpoints";
+import { useSelector } from "react-redux";
+import { PAGED_LISTS } from "../../../api/generated/pagedLists";
+import { usePagedList } from "../../../hooks/usePagedList";
 import { i18n } from "../../../locales/i18n";
+import { selectHasOpenTicket, selectUnreadTicketIds } from "../../../store/support/ticketsSlice";
 import { showToast } from "../../../utils/toast";
 
-const ticketUpdated = createSocketEventAction("ticket:update");
-
-/** Refetches the tickets on screen when one changes, and announces an answer on other screens. */
+/** Fetches the replies that were sent while the app was closed, and announces an unread one. */
 export default function TicketObserver() {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
+  const hasOpenTicket = useSelector(selectHasOpenTicket);
+  const unreadId = useSelector(selectUnreadTicketIds).at(-1);
+  usePagedList(PAGED_LISTS.listTickets, {}, { skip: !hasOpenTicket });
 
   useEffect(() => {
-    function handleUpdate({ payload: ticket }) {
-      dispatch(api.util.invalidateTags(["support"]));
-      const isOnScreen = navigation.getState().routes.at(-1).params?.ticketId === ticket.id;
-      if (ticket.repliedAt && !isOnScreen) showToast("info", i18n.t("help:tickets.updated"));
-    }
-    return dispatch(addListener({ actionCreator: ticketUpdated, effect: handleUpdate }));
-  }, [dispatch, navigation]);
+    if (!unreadId) return;
+    const isOnScreen = navigation.getState().routes.at(-1).params?.ticketId === unreadId;
+    if (!isOnScreen) showToast("info", i18n.t("help:tickets.replyNotice"));
+  }, [unreadId, navigation]);
 
   return null;
 }

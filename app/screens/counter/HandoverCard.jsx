@@ -8,7 +8,7 @@ import ListRow from "../../components/ListRow";
 import { formatPoints, getLocalizedText } from "../../utils/format";
 
 /** Which gift to hand over, and to whom. */
-export default function CollectionCard({ reservation, member }) {
+export default function HandoverCard({ handover: { reservation, member } }) {
   const { t } = useTranslation("counter");
   return (
     <Card style={styles.card}>

@@ -1,0 +1,107 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { openMenuEntry, tapText } from "../../../dev/testing/controls";
+import { buildPage, CONFIG } from "../../../dev/testing/factories";
+import { buildAnsweredTicket, buildTicket } from "../../../dev/testing/ticketFactories";
+
+const BODY_LABEL = "What do you need help with?";
+
+const harness = setUpAppHarness();
+
+async function openHelp() {
+  await harness.startSignedIn();
+  openMenuEntry("Help and safety");
+}
+
+async function restartInHelp() {
+  await harness.restartApp();
+  openMenuEntry("Help and safety");
+}
+
+async function typeTicket() {
+  await openHelp();
+  fireEvent.changeText(await screen.findByLabelText(BODY_LABEL), "I left my bag");
+}
+
+async function sendTicket() {
+  harness.server.setResponse("POST /tickets", buildTicket());
+  await typeTicket();
+  await tapText("Send");
+  await screen.findByText("We have your request");
+}
+
+test("a ticket that cannot be sent keeps its text", async () => {
+  await typeTicket();
+  await harness.setOnline(false);
+
+  await tapText("Send");
+
+  await screen.findByText(/Connect to the internet/);
+  expect(screen.getByLabelText(BODY_LABEL)).toHaveDisplayValue("I left my bag");
+});
+
+test("an unsent ticket's text survives a restart", async () => {
+  await typeTicket();
+
+  await restartInHelp();
+
+  expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue("I left my bag");
+});
+
+test("a sent ticket empties the form", async () => {
+  await sendTicket();
+
+  fireEvent.press(screen.getByLabelText("Back"));
+
+  expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue("");
+});
+
+test("a reply sent while the app was closed is announced at the next start", async () => {
+  await sendTicket();
+  await harness.setOnline(false);
+  await harness.restartApp();
+  harness.server.setResponse("GET /tickets", buildPage([buildAnsweredTicket()]));
+
+  await harness.setOnline(true);
+
+  expect(await screen.findByText(/We've replied to your request/)).toBeOnTheScreen();
+});
+
+describe("with an earlier ticket", () => {
+  beforeEach(async () => {
+    harness.server.setResponse("GET /tickets", buildPage([buildAnsweredTicket()]));
+    await openHelp();
+    await tapText("Your requests");
+    await screen.findByText(/I left my bag/);
+  });
+
+  test("its reply is not marked as new after sign-in", () => {
+    expect(screen.getByText("Answered")).toBeOnTheScreen();
+  });
+
+  test("it opens from the list without a connection", async () => {
+    await harness.setOnline(false);
+
+    await tapText(/I left my bag/);
+
+    expect(await screen.findByText("Zammour support")).toBeOnTheScreen();
+  });
+});
+
+test("the server's support number opens the dialer", async () => {
+  harness.server.setResponse("GET /config", { ...CONFIG, supportPhone: "+9611654321" });
+  await openHelp();
+
+  await tapText("Call Zammour support");
+
+  expect(harness.services.links.openDialer).toHaveBeenCalledWith("+9611654321");
+});
+
+test("an emergency service's name opens the dialer", async () => {
+  await harness.startApp();
+  await tapText("SOS");
+
+  await tapText("Red Cross");
+
+  expect(harness.services.links.openDialer).toHaveBeenCalledWith("140");
+});

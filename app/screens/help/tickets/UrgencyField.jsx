@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import Icon from "../../../components/Icon";
+import ListRow from "../../../components/ListRow";
+
+export default function UrgencyField({ isUrgent, onChange }) {
+  const { t } = useTranslation("help");
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isUrgent}
+      leading={
+        <Icon
+          name={isUrgent ? "checkbox" : "square-outline"}
+          size={26}
+          color={isUrgent ? "brandText" : "textSecondary"}
+        />
+      }
+      title={t("form.urgentLabel")}
+      subtitle={t("form.urgentHint")}
+      onPress={() => onChange(!isUrgent)}
+    />
+  );
+}

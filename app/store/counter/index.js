@@ -1,0 +1,3 @@
+import { counterSlice } from "./counterSlice";
+
+export const persistedSlices = [counterSlice];

@@ -1,0 +1,3 @@
+import { ticketsSlice } from "./ticketsSlice";
+
+export const persistedSlices = [ticketsSlice];

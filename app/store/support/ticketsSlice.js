@@ -1,0 +1,58 @@
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSocketEventAction } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
+import { PAGED_LISTS } from "../../api/generated/pagedLists";
+import { pickNewerSnapshot } from "../snapshots";
+
+const ticketReceived = isAnyOf(
+  createSocketEventAction("ticket:update"),
+  api.endpoints.createTicket.matchFulfilled,
+  api.endpoints.getTicket.matchFulfilled,
+  api.endpoints.leaveRide.matchFulfilled,
+);
+
+function saveSnapshot({ snapshots, unreadIds }, ticket) {
+  const storedTicket = snapshots[ticket.id];
+  const hasNewReply = ticket.replies.length > (storedTicket?.replies.length ?? 0);
+  if (hasNewReply && !unreadIds.includes(ticket.id)) unreadIds.push(ticket.id);
+  snapshots[ticket.id] = pickNewerSnapshot(storedTicket, ticket);
+}
+
+/** The user's help tickets by ID, those with an unread reply, and the text of an unsent one. */
+export const ticketsSlice = createSlice({
+  name: "tickets",
+  initialState: { snapshots: {}, unreadIds: [], draftBody: "" },
+  reducers: {
+    draftChanged(state, { payload: body }) {
+      state.draftBody = body;
+    },
+    ticketRead(state, { payload: ticketId }) {
+      state.unreadIds = state.unreadIds.filter((id) => id !== ticketId);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(ticketReceived, (state, { payload }) => saveSnapshot(state, payload))
+      .addMatcher(api.endpoints.createTicket.matchFulfilled, (state) => {
+        state.draftBody = "";
+      })
+      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, { payload, meta }) => {
+        if (meta.arg.originalArgs.url !== PAGED_LISTS.listTickets.url) return;
+        for (const ticket of payload.pages.flatMap((page) => page.items)) {
+          // After a new sign-in, the replies to earlier tickets count as read.
+          state.snapshots[ticket.id] ??= ticket;
+          saveSnapshot(state, ticket);
+        }
+      }),
+  selectors: {
+    selectTicket: ({ snapshots }, ticketId) => snapshots[ticketId],
+    selectHasOpenTicket: ({ snapshots }) =>
+      Object.values(snapshots).some(({ state }) => state === "open"),
+    selectUnreadTicketIds: ({ unreadIds }) => unreadIds,
+    selectDraftBody: ({ draftBody }) => draftBody,
+  },
+});
+
+export const { draftChanged, ticketRead } = ticketsSlice.actions;
+export const { selectTicket, selectHasOpenTicket, selectUnreadTicketIds, selectDraftBody } =
+  ticketsSlice.selectors;
