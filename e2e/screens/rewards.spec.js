@@ -3,6 +3,7 @@ import { ROOT_DIRECTORY } from "../../scripts/commands.mjs";
 import { openConsole } from "../support/console.js";
 import {
   findButton,
+  findRow,
   findText,
   openMenuEntry,
   selectTab,
@@ -72,7 +73,7 @@ describeEachLanguage(() => {
       [await findSeededGift(member, "Zammour T-shirt"), "out-of-stock"],
     ]) {
       await findGiftCard(page, gift).click();
-      await page.getByRole("radio").first().click();
+      await waitUntilTappable(page.getByRole("dialog").getByRole("button"));
       await captureScreen(page, `rewards-gift-${name}`);
       await closeSheet(page, t);
     }
@@ -82,9 +83,9 @@ describeEachLanguage(() => {
     await captureScreen(page, "rewards-points-offline");
   });
 
-  test("reservations", async ({ api, openApp, captureScreen, t }) => {
+  test("reservations", async ({ api, openApp, captureScreen, captureLoadStates, t }) => {
     const member = await api.createUser({ pointsBalance: 1250 });
-    await reserveGift(member, await findSeededGift(member, "Power bank"));
+    const expired = await reserveGift(member, await findSeededGift(member, "Power bank"));
     await api.advanceClock(RESERVATION_LIFETIME_SECONDS);
     await reserveGift(member, await findSeededGift(member, "Coffee cup"));
     await reserveGift(member, await findSeededGift(member, "Coffee cup"));
@@ -95,8 +96,6 @@ describeEachLanguage(() => {
     const staff = await createCounterStaff(api, storeId);
     const page = await openApp(member);
     await openMenuEntry(page, t, "rewards:drawerTitle");
-    await selectTab(page, t("rewards:tabs.gifts"));
-    await tapButton(page, t("rewards:reservations.title"));
 
     function openReservation(state) {
       return page
@@ -111,6 +110,14 @@ describeEachLanguage(() => {
       await tapButton(page, t("actions.done"));
     }
 
+    await blockRequests(page, `**/reservations/${expired.id}`);
+    await findRow(page, `−${expired.costPoints}`).click();
+    await captureLoadStates(page, "rewards-reservation", `**/reservations/${expired.id}`);
+    await captureOutcome("expired");
+
+    await selectTab(page, t("rewards:tabs.gifts"));
+    await captureScreen(page, "rewards-catalogue-reservations");
+    await tapButton(page, t("rewards:reservations.title"));
     await openReservation("reserved");
     await expect(findText(page, t("rewards:reservation.instruction"))).toBeVisible();
     await captureScreen(page, "rewards-reservation");
@@ -124,9 +131,6 @@ describeEachLanguage(() => {
     await captureScreen(page, "rewards-reservation-cancel-dialog");
     await tapDialogButton(page, t("rewards:cancellation.confirm"));
     await captureOutcome("cancelled");
-
-    await openReservation("expired");
-    await captureOutcome("expired");
     await captureScreen(page, "rewards-reservations");
   });
 
@@ -145,6 +149,9 @@ describeEachLanguage(() => {
     await openMenuEntry(page, t, "rewards:drawerTitle");
     await expect(findText(page, t("rewards:ledger.title"))).toBeVisible();
     await captureScreen(page, "rewards-points-loading");
+    await selectTab(page, t("rewards:tabs.gifts"));
+    await captureScreen(page, "rewards-catalogue-loading");
+    await selectTab(page, t("rewards:tabs.points"));
 
     await failRequests();
     await expect(findText(page, t("loadFailure.title"))).toBeVisible();

@@ -1,12 +1,14 @@
 import { calculateDistanceMeters } from "../../utils/distance";
 
-export function calculateMissingPoints(gift, pointsBalance) {
-  return Math.max(0, gift.costPoints - pointsBalance);
+/** @returns {"affordable" | "unaffordable" | "outOfStock"} */
+export function getGiftStatus({ stock, costPoints }, pointsBalance) {
+  if (stock === 0) return "outOfStock";
+  return pointsBalance >= costPoints ? "affordable" : "unaffordable";
 }
 
 /** Returns the first gift in stock that the balance does not cover. `gifts` is cheapest first. */
 export function findNextGift(gifts, pointsBalance) {
-  return gifts.find((gift) => gift.stock > 0 && gift.costPoints > pointsBalance);
+  return gifts.find((gift) => getGiftStatus(gift, pointsBalance) === "unaffordable");
 }
 
 /** Adds `distanceMeters` and puts the nearest store first, when `position` is known. */

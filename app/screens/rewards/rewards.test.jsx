@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildPage, buildUser } from "../../../dev/testing/factories";
 import { buildGift, buildReservation, PICKUP_STORE } from "../../../dev/testing/rewardFactories";
 import { Refusal } from "../../../dev/testing/scriptedServer";
@@ -14,13 +15,13 @@ beforeEach(async () => {
   harness.server.setResponse("GET /gifts", buildPage([gift]));
   harness.server.setResponse(RESERVE_ROUTE, buildReservation());
   await harness.startSignedIn(buildUser({ pointsBalance: 120 }));
-  fireEvent.press(screen.getByText("Points and gifts", { includeHiddenElements: true }));
-  fireEvent.press(await screen.findByText("Gifts"));
-  fireEvent.press(await screen.findByText("Coffee cup"));
+  openMenuEntry("Points and gifts");
+  await tapText("Gifts");
+  await tapText("Coffee cup");
 });
 
 async function reserveGift() {
-  fireEvent.press(await screen.findByText("Reserve for 100 points"));
+  await tapText("Reserve for 100 points");
   await screen.findByText("7KQ4-M9XD-2HTW");
   return harness.server.getRequests(RESERVE_ROUTE)[0].body;
 }
@@ -30,7 +31,7 @@ test("the nearest store is preselected", async () => {
 });
 
 test("the request carries the chosen store and the shown cost", async () => {
-  fireEvent.press(await screen.findByText(DISTANT_STORE.name));
+  await tapText(DISTANT_STORE.name);
 
   expect(await reserveGift()).toEqual({ storeId: DISTANT_STORE.id, costPoints: 100 });
 });
@@ -41,9 +42,47 @@ test("the open sheet shows the new cost after gift_cost_changed", async () => {
     throw new Refusal(409, "gift_cost_changed", { costPoints: 110 });
   });
 
-  fireEvent.press(await screen.findByText("Reserve for 100 points"));
+  await tapText("Reserve for 100 points");
 
   expect(await screen.findByText("Reserve for 110 points")).toBeOnTheScreen();
+});
+
+test("the last item being taken leads back to the catalogue", async () => {
+  harness.server.setResponse(RESERVE_ROUTE, () => {
+    harness.server.setResponse("GET /gifts", buildPage([buildGift({ stock: 0 })]));
+    throw new Refusal(409, "out_of_stock");
+  });
+
+  await tapText("Reserve for 100 points");
+
+  expect(await screen.findByText("See other gifts")).toBeOnTheScreen();
+});
+
+test("a member with too few points can share the invite code", async () => {
+  harness.server.emitEvent("user:update", buildUser({ version: 2, pointsBalance: 20 }));
+
+  await tapText("Invite a friend");
+
+  expect(harness.services.links.shareText).toHaveBeenCalledWith(expect.stringContaining("K7M2QX"));
+});
+
+test("a reservation hands its store to the maps app", async () => {
+  await reserveGift();
+
+  fireEvent.press(screen.getByLabelText("Directions to the store"));
+
+  expect(harness.services.links.openDirections).toHaveBeenCalledWith(PICKUP_STORE);
+});
+
+test("My reservations offers a stored code when its list cannot load", async () => {
+  await reserveGift();
+  fireEvent.press(screen.getByLabelText("Back"));
+  await harness.setOnline(false);
+
+  await tapText("My reservations");
+
+  await screen.findByText("This needs a connection");
+  expect(screen.getByText("Waiting for you: Coffee cup")).toBeOnTheScreen();
 });
 
 test("a reservation that was collected while offline updates on reconnection", async () => {

@@ -8,15 +8,18 @@ import Text from "../../../components/Text";
 import { OPACITY, SPACING } from "../../../constants/theme";
 import { formatPoints, getLocalizedText } from "../../../utils/format";
 import { joinDetails } from "../../../utils/text";
+import { getGiftStatus } from "../rewardRules";
 
-function getProgressColor(gift, pointsBalance) {
-  if (gift.stock === 0) return "borderStrong";
-  return pointsBalance >= gift.costPoints ? "success" : "amber";
-}
+const PROGRESS_COLORS = {
+  affordable: "success",
+  unaffordable: "amber",
+  outOfStock: "borderStrong",
+};
 
 export default function GiftCard({ gift, pointsBalance, onPress }) {
   const { t } = useTranslation("rewards");
-  const isInStock = gift.stock > 0;
+  const status = getGiftStatus(gift, pointsBalance);
+  const isInStock = status !== "outOfStock";
 
   return (
     <Card testID={`gift-${gift.id}`} onPress={onPress} style={styles.card}>
@@ -44,10 +47,7 @@ export default function GiftCard({ gift, pointsBalance, onPress }) {
         <Text variant="label" weight="bold" color={isInStock ? "brandText" : "textSecondary"}>
           {formatPoints(gift.costPoints)}
         </Text>
-        <ProgressBar
-          fraction={pointsBalance / gift.costPoints}
-          color={getProgressColor(gift, pointsBalance)}
-        />
+        <ProgressBar fraction={pointsBalance / gift.costPoints} color={PROGRESS_COLORS[status]} />
       </Column>
     </Card>
   );

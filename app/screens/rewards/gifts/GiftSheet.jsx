@@ -13,19 +13,20 @@ import { playHaptic } from "../../../services/haptics";
 import { selectOwnPosition } from "../../../store/core/locationSlice";
 import { formatPoints, getLocalizedText } from "../../../utils/format";
 import { joinDetails } from "../../../utils/text";
-import { calculateMissingPoints, sortStoresByDistance } from "../rewardRules";
+import { getGiftStatus, sortStoresByDistance } from "../rewardRules";
+import { useShareInvite } from "../useShareInvite";
 import PickupStoreChoice from "./PickupStoreChoice";
 
 export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) {
   const { t } = useTranslation("rewards");
   const { reservationLifetimeDays } = useConfig();
+  const shareInvite = useShareInvite();
   const { id: giftId, costPoints, stock } = gift;
   // A later GPS fix must not change the preselected store just before the member taps Reserve.
   const [initialPosition] = useState(useSelector(selectOwnPosition));
   const pickupStores = sortStoresByDistance(gift.pickupStores, initialPosition);
   const [selectedStoreId, setSelectedStoreId] = useState(null);
   const store = pickupStores.find(({ id }) => id === selectedStoreId) ?? pickupStores[0];
-  const missingPoints = calculateMissingPoints(gift, pointsBalance);
 
   const reserveGift = useCommand(useReserveGiftMutation(), {
     onSuccess: (reservation) => {
@@ -33,37 +34,22 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
       onReserved(reservation);
     },
   });
+  // The lower balance can arrive by socket before the reservation's response.
+  const status = reserveGift.isPending ? "affordable" : getGiftStatus(gift, pointsBalance);
 
-  function renderFooter() {
-    // The lower balance can arrive by socket before the reservation's response.
-    if (reserveGift.isPending || (stock > 0 && missingPoints === 0)) {
-      return (
-        <Button
-          title={t("gift.reserve", { points: formatPoints(costPoints) })}
-          isLoading={reserveGift.isPending}
-          onPress={() => reserveGift.send({ giftId, body: { storeId: store.id, costPoints } })}
-        />
-      );
-    }
-    if (stock === 0) {
-      return (
-        <Banner
-          icon="cube"
-          tone="neutral"
-          title={t("gift.outOfStock")}
-          message={t("gift.outOfStockMessage")}
-        />
-      );
-    }
-    return (
-      <Banner
-        icon="lock-closed"
-        tone="brand"
-        title={t("gift.missingPoints", { points: formatPoints(missingPoints) })}
-        message={t("gift.missingPointsMessage")}
+  const footers = {
+    affordable: (
+      <Button
+        title={t("gift.reserve", { points: formatPoints(costPoints) })}
+        isLoading={reserveGift.isPending}
+        onPress={() => reserveGift.send({ giftId, body: { storeId: store.id, costPoints } })}
       />
-    );
-  }
+    ),
+    unaffordable: (
+      <Button title={t("gift.invite")} icon="share-social" variant="dark" onPress={shareInvite} />
+    ),
+    outOfStock: <Button title={t("gift.browseOthers")} variant="secondary" onPress={onClose} />,
+  };
 
   return (
     <ModalSheet
@@ -72,16 +58,35 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
         formatPoints(costPoints),
         stock > 0 && t("gift.stock", { count: stock }),
       )}
-      footer={renderFooter()}
+      footer={footers[status]}
       onClose={onClose}
     >
       <GiftPicture gift={gift} variant="hero" />
-      <PickupStoreChoice
-        stores={pickupStores}
-        selectedId={store.id}
-        onSelect={setSelectedStoreId}
-      />
-      <Text variant="caption">{t("gift.terms", { count: reservationLifetimeDays })}</Text>
+      {status === "unaffordable" && (
+        <Banner
+          icon="lock-closed"
+          tone="brand"
+          title={t("gift.missingPoints", { points: formatPoints(costPoints - pointsBalance) })}
+          message={t("gift.missingPointsMessage")}
+        />
+      )}
+      {status === "outOfStock" ? (
+        <Banner
+          icon="cube"
+          tone="neutral"
+          title={t("gift.outOfStock")}
+          message={t("gift.outOfStockMessage")}
+        />
+      ) : (
+        <PickupStoreChoice
+          stores={pickupStores}
+          selectedId={store.id}
+          onSelect={setSelectedStoreId}
+        />
+      )}
+      {status === "affordable" && (
+        <Text variant="caption">{t("gift.terms", { count: reservationLifetimeDays })}</Text>
+      )}
     </ModalSheet>
   );
 }

@@ -2,27 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
 import Column from "../../../components/Column";
 import EmptyState from "../../../components/EmptyState";
 import PagedList from "../../../components/PagedList";
 import GiftStallIllustration from "../../../components/art/GiftStallIllustration";
-import { useServerNow } from "../../../hooks/useServerNow";
-import { selectActiveReservations } from "../../../store/rewards/reservationsSlice";
 import { formatPoints } from "../../../utils/format";
 import ListHeading from "../ListHeading";
-import ReservationBanner from "../reservations/ReservationBanner";
-import { getReservationState } from "../rewardRules";
+import ActiveReservations from "../reservations/ActiveReservations";
 import GiftCard from "./GiftCard";
 import GiftSheet from "./GiftSheet";
 
 export default function GiftsTab({ catalogue, pointsBalance }) {
   const { t } = useTranslation("rewards");
   const navigation = useNavigation();
-  const nowMs = useServerNow();
-  const reservations = useSelector(selectActiveReservations).filter(
-    (reservation) => getReservationState(reservation, nowMs) === "reserved",
-  );
   // Holding the ID lets an open sheet follow a refetched cost or stock.
   const [selectedGiftId, setSelectedGiftId] = useState(null);
   const selectedGift = catalogue.items?.find(({ id }) => id === selectedGiftId);
@@ -40,13 +32,7 @@ export default function GiftsTab({ catalogue, pointsBalance }) {
         columnWrapperStyle={styles.row}
         ListHeaderComponent={
           <Column gap="gap">
-            {reservations.map((reservation) => (
-              <ReservationBanner
-                key={reservation.id}
-                reservation={reservation}
-                onPress={() => openReservation(reservation)}
-              />
-            ))}
+            <ActiveReservations />
             <ListHeading
               title={t("catalogue.title")}
               subtitle={t("catalogue.balance", { points: formatPoints(pointsBalance) })}

@@ -7,7 +7,7 @@ import Text from "../../../components/Text";
 import TukTukSide from "../../../components/art/TukTukSide";
 import { COLORS } from "../../../constants/theme";
 import { formatNumber, formatPoints, getLocalizedText } from "../../../utils/format";
-import { calculateMissingPoints, findNextGift } from "../rewardRules";
+import { findNextGift } from "../rewardRules";
 
 export default function BalanceCard({ pointsBalance, gifts = [] }) {
   const { t } = useTranslation("rewards");
@@ -28,12 +28,16 @@ export default function BalanceCard({ pointsBalance, gifts = [] }) {
             color="text"
             style={styles.track}
           />
-          <Text variant="secondary" weight="medium" color="text">
-            {t("balance.nextGift", {
-              gift: getLocalizedText(nextGift.name),
-              points: formatPoints(calculateMissingPoints(nextGift, pointsBalance)),
-            })}
-          </Text>
+          <Column accessible>
+            <Text variant="secondary" weight="semiBold" color="text" numberOfLines={1}>
+              {getLocalizedText(nextGift.name)}
+            </Text>
+            <Text variant="secondary" color="text">
+              {t("balance.missingPoints", {
+                points: formatPoints(nextGift.costPoints - pointsBalance),
+              })}
+            </Text>
+          </Column>
         </Column>
       )}
     </GradientCard>

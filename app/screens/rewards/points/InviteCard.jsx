@@ -6,13 +6,13 @@ import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
 import { useConfig } from "../../../hooks/useConfig";
-import { useServices } from "../../../hooks/useServices";
 import { formatPoints } from "../../../utils/format";
+import { useShareInvite } from "../useShareInvite";
 
 export default function InviteCard({ inviteCode }) {
   const { t } = useTranslation("rewards");
   const { referralPoints } = useConfig();
-  const { links } = useServices();
+  const shareInvite = useShareInvite();
 
   return (
     <Row gap="small" style={styles.card}>
@@ -27,7 +27,7 @@ export default function InviteCard({ inviteCode }) {
         icon="share-social"
         variant="dark"
         isCompact
-        onPress={() => links.shareText(t("invite.message", { inviteCode }))}
+        onPress={shareInvite}
       />
     </Row>
   );

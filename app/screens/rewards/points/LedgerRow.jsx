@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import ListRow from "../../../components/ListRow";
@@ -13,10 +14,15 @@ const REASON_TILES = {
   gift_refund: { icon: "refresh", tone: "info" },
 };
 
+const GIFT_REASONS = ["gift_reserve", "gift_refund"];
+
+/** An entry for a gift opens its reservation. */
 export default function LedgerRow({ entry, nowMs }) {
   const { t } = useTranslation("rewards");
+  const navigation = useNavigation();
   const subject = getLocalizedText(entry.subject);
   const isCredit = entry.delta > 0;
+  const openReservation = () => navigation.navigate("Reservation", { reservationId: entry.refId });
 
   return (
     <ListRow
@@ -34,6 +40,7 @@ export default function LedgerRow({ entry, nowMs }) {
           {(isCredit ? "+" : "−") + formatNumber(Math.abs(entry.delta))}
         </Text>
       }
+      onPress={GIFT_REASONS.includes(entry.reason) ? openReservation : undefined}
       style={styles.row}
     />
   );

@@ -7,7 +7,7 @@ import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import { selectReservation } from "../../../store/rewards/reservationsSlice";
-import { formatDate } from "../../../utils/dates";
+import { formatDate, formatDay } from "../../../utils/dates";
 import { getReservationState } from "../rewardRules";
 import ReservationSummary from "./ReservationSummary";
 
@@ -32,7 +32,7 @@ export default function ReservationCard({ listedReservation, nowMs, onPress }) {
         <Text variant="caption" weight="medium" color="text">
           {state === "reserved"
             ? t("reservation.collectBy", { date: formatDate(reservation.expiresAt) })
-            : formatDate(reservation.collectedAt ?? reservation.createdAt)}
+            : formatDay(reservation.collectedAt ?? reservation.createdAt, nowMs)}
         </Text>
       </Row>
     </Card>

@@ -7,6 +7,7 @@ import Screen from "../../../components/Screen";
 import VoucherIllustration from "../../../components/art/VoucherIllustration";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useServerNow } from "../../../hooks/useServerNow";
+import ActiveReservations from "./ActiveReservations";
 import ReservationCard from "./ReservationCard";
 
 export default function ReservationListScreen({ navigation }) {
@@ -18,6 +19,7 @@ export default function ReservationListScreen({ navigation }) {
     <Screen header={{ title: t("reservations.title") }} background="panel" isScrollable={false}>
       <PagedList
         list={reservations}
+        ListHeaderComponent={reservations.isError && !reservations.items && <ActiveReservations />}
         renderItem={({ item }) => (
           <ReservationCard
             listedReservation={item}

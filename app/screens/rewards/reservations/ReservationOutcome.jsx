@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import EmptyState from "../../../components/EmptyState";
-import GiftIllustration from "../../../components/art/GiftIllustration";
-import PointsIllustration from "../../../components/art/PointsIllustration";
+import OpenGiftIllustration from "../../../components/art/OpenGiftIllustration";
+import RefundIllustration from "../../../components/art/RefundIllustration";
 import { formatDate, formatTime } from "../../../utils/dates";
 import { formatPoints } from "../../../utils/format";
 
@@ -11,7 +11,7 @@ export default function ReservationOutcome({ reservation: { collectedAt, costPoi
   const isCollected = state === "collected";
   return (
     <EmptyState
-      illustration={isCollected ? <GiftIllustration /> : <PointsIllustration />}
+      illustration={isCollected ? <OpenGiftIllustration /> : <RefundIllustration />}
       title={t(`outcomes.${state}`)}
       message={
         isCollected

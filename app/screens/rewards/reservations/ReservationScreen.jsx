@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetReservationQuery } from "../../../api/generated/endpoints";
 import Button from "../../../components/Button";
+import DoubleTapGuard from "../../../components/DoubleTapGuard";
 import QueryContent from "../../../components/QueryContent";
 import Screen from "../../../components/Screen";
 import { useServerNow } from "../../../hooks/useServerNow";
@@ -15,7 +16,10 @@ export default function ReservationScreen({ navigation, route }) {
   const { reservationId } = route.params;
   const nowMs = useServerNow();
   const reservation = useSelector((state) => selectReservation(state, reservationId));
-  const query = useGetReservationQuery({ reservationId }, { skip: Boolean(reservation) });
+  const reservationQuery = useGetReservationQuery(
+    { reservationId },
+    { skip: Boolean(reservation) },
+  );
   const state = reservation && getReservationState(reservation, nowMs);
 
   const footer =
@@ -29,9 +33,9 @@ export default function ReservationScreen({ navigation, route }) {
     <Screen
       header={{ title: t("reservation.title") }}
       background="panel"
-      footer={reservation && footer}
+      footer={reservation && <DoubleTapGuard>{footer}</DoubleTapGuard>}
     >
-      <QueryContent query={{ ...query, currentData: reservation }}>
+      <QueryContent query={{ ...reservationQuery, currentData: reservation }}>
         {() => <ReservationTicket reservation={reservation} state={state} />}
       </QueryContent>
     </Screen>
