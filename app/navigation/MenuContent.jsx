@@ -5,15 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import Avatar from "../components/Avatar";
 import Column from "../components/Column";
-import GradientCard from "../components/GradientCard";
 import LanguageSwitch from "../components/LanguageSwitch";
 import Row from "../components/Row";
 import SosButton from "../components/SosButton";
 import Text from "../components/Text";
-import Touchable from "../components/Touchable";
-import TukTukSide from "../components/art/TukTukSide";
 import { COLORS, RADII, SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
+import ApplicationCard from "../screens/application/ApplicationCard";
 import { homeRouteSelected, selectUser } from "../store/core/sessionSlice";
 import { formatPhone } from "../utils/phone";
 import MenuItem from "./MenuItem";
@@ -63,13 +61,7 @@ export default function MenuContent({ routes, activeRouteName, navigation }) {
         ))}
       </Column>
       {!user.roles.includes("driver") && (
-        <Touchable onPress={() => openRoute({ name: "Application" })}>
-          <GradientCard artwork={<TukTukSide color="white" width={92} />}>
-            <Text variant="button" weight="bold">
-              {t("drawer.driveWithUs")}
-            </Text>
-          </GradientCard>
-        </Touchable>
+        <ApplicationCard onPress={() => openRoute({ name: "Application" })} />
       )}
       <Row gap="tiny" justify="space-between">
         <LanguageSwitch />

@@ -9,9 +9,17 @@ import {
   findInput,
   findItem,
   openApplication,
+  pauseCompression,
   waitForImages,
 } from "../support/application.js";
-import { findButton, findText, tapButton, tapDialogButton } from "../support/controls.js";
+import {
+  findButton,
+  findRow,
+  findText,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
 import { blockRequests, setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
@@ -27,7 +35,13 @@ const NOTES = {
     rejection: "رخصة السوق منتهية الصلاحية. يرجى التقدّم مجددًا بعد تجديدها.",
   },
 };
+const APPLICATION_PATTERN = "**/applications/current";
 const UPLOAD_PATTERN = "**/photos/id_back";
+
+/** Opens the app on a phone that has not been able to load the application. */
+function openAppWithoutApplication(openApp, applicant) {
+  return openApp(applicant, { beforeStart: (page) => blockRequests(page, APPLICATION_PATTERN) });
+}
 
 describeEachLanguage(() => {
   test("application form", async ({
@@ -39,12 +53,13 @@ describeEachLanguage(() => {
     t,
   }) => {
     const photos = await downloadSpecimenPhotos(api);
-    const page = await openApp(await api.createUser());
+    const page = await openAppWithoutApplication(openApp, await api.createUser());
 
     await findButton(page, t("actions.openMenu")).waitFor();
     await setOffline(page, true);
     await openApplication(page, t);
     await captureWithText(page, "application-offline", "errors.offline");
+    await page.unroute(APPLICATION_PATTERN);
     await setOffline(page, false);
     await captureWithText(page, "application-introduction", "application:introduction.start");
 
@@ -54,6 +69,9 @@ describeEachLanguage(() => {
     await fillPersonalDetails(page, t, APPLICANTS[language]);
     await captureScreen(page, "application-step-1");
     await tapButton(page, t("actions.continue"));
+    await findInput(page, t, "items.plate").waitFor();
+    await tapButton(page, t("actions.continue"));
+    await captureWithText(page, "application-step-2-errors", "application:validation.chooseColor");
     await fillVehicleDetails(page, t);
     await captureScreen(page, "application-step-2");
     await tapButton(page, t("actions.continue"));
@@ -61,13 +79,29 @@ describeEachLanguage(() => {
 
     await setCameraPermission(page, "denied");
     await findItem(page, t, "id_front").getByRole("button").click();
+    await waitUntilTappable(findButton(page, t("application:photos.useGallery")));
+    await captureScreen(page, "application-step-3-source");
     await tapDialogButton(page, t("application:photos.useCamera"));
     await captureWithText(
       page,
       "application-step-3-camera-refused",
       "application:photos.cameraRefused",
     );
-    await chooseFromGallery(page, t, photos.id_front);
+    await chooseFromGallery(page, t, Buffer.from("This is not a photo."));
+    await captureWithText(
+      page,
+      "application-step-3-unreadable",
+      "application:errors.photo_unreadable",
+    );
+    const resumeCompression = await pauseCompression(page);
+    await addPhoto(page, t, "id_front", photos.id_front);
+    await captureWithText(page, "application-step-3-preparing", "application:photos.preparing");
+    await setOffline(page, true);
+    await resumeCompression();
+    await findText(page, t("application:photos.awaitingConnection")).scrollIntoViewIfNeeded();
+    await captureScreen(page, "application-step-3-offline");
+    await setOffline(page, false);
+    await expect(findText(page, t("application:photos.uploaded"))).toBeVisible();
 
     const heldUpload = new Promise((resolve) => page.route(UPLOAD_PATTERN, resolve));
     await addPhoto(page, t, "id_back", photos.id_back);
@@ -101,11 +135,16 @@ describeEachLanguage(() => {
     const review = (decision) => api.post(`/dev/applications/${application.id}/review`, decision);
     const page = await openApp(applicant);
     const submittedTitle = findText(page, t("application:submitted.title"));
-    await openApplication(page, t);
+    await tapButton(page, t("actions.openMenu"));
+    const applicationCard = findRow(page, t("application:states.submitted"));
+    await waitUntilTappable(applicationCard);
+    await captureScreen(page, "application-menu");
+    await applicationCard.click();
     await expect(submittedTitle).toBeVisible();
     await captureScreen(page, "application-submitted");
     await tapButton(page, t("application:submitted.showSummary"));
     await waitForImages(page, 5);
+    await captureScreen(page, "application-submitted-summary");
 
     await review({ flags: { vehicle: notes.vehicle } });
     await waitForImages(findItem(page, t, "vehicle"), 1);
@@ -124,6 +163,13 @@ describeEachLanguage(() => {
     await tapButton(page, t("application:corrections.submit"));
     await expect(submittedTitle).toBeVisible();
 
+    await blockRequests(page, "**/photos/selfie*");
+    await review({ flags: { selfie: notes.mismatch } });
+    await tapButton(page, t("application:corrections.submit"));
+    await expect(findText(page, t("application:corrections.unchangedPhoto"))).toBeVisible();
+    await expect(findText(page, t("application:photos.loadFailed"))).toBeVisible();
+    await captureScreen(page, "application-preview-failed");
+
     await review({ rejectionNote: notes.rejection });
     await expect(findText(page, notes.rejection)).toBeVisible();
     await expect(page.getByRole("alert")).toBeHidden();
@@ -134,10 +180,9 @@ describeEachLanguage(() => {
 
   test("approved application", async ({ api, openApp, captureScreen, captureLoadStates, t }) => {
     const { applicant, application } = await createApplicant(api, { vehicleColour: "blue" });
-    const page = await openApp(applicant);
-    await blockRequests(page, "**/applications/current");
+    const page = await openAppWithoutApplication(openApp, applicant);
     await openApplication(page, t);
-    await captureLoadStates(page, "application", "**/applications/current");
+    await captureLoadStates(page, "application", APPLICATION_PATTERN);
     await expect(findText(page, t("application:submitted.title"))).toBeVisible();
     await api.post(`/dev/applications/${application.id}/review`);
     await expect(findButton(page, t("application:approved.start"))).toBeVisible();

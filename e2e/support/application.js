@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { tapButton, tapDialogButton } from "./controls.js";
+import { findRow, tapButton, tapDialogButton } from "./controls.js";
 
 export const APPLICANTS = {
   en: { fullName: "Georges Antoine Abi Nader El Khoury", town: "Batroun" },
@@ -8,7 +8,7 @@ export const APPLICANTS = {
 
 export async function openApplication(page, t) {
   await tapButton(page, t("actions.openMenu"));
-  await tapButton(page, t("drawer.driveWithUs"));
+  await findRow(page, t("drawer.driveWithUs")).click();
 }
 
 /** `labelKey` is a key of the `application` strings. */
@@ -58,6 +58,19 @@ export async function addPhoto(page, t, kind, buffer) {
   const name = new RegExp(`${addLabel}|${retakeLabel}`);
   await findItem(page, t, kind).getByRole("button", { name }).click();
   await chooseFromGallery(page, t, buffer);
+}
+
+/** Pauses the browser's image encoder. Resolves to the function that resumes it. */
+export async function pauseCompression(page) {
+  const pause = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { toBlob } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      promise.then(() => toBlob.apply(this, args));
+    };
+    return { resolve };
+  });
+  return () => pause.evaluate(({ resolve }) => resolve());
 }
 
 export async function waitForImages(scope, expectedCount) {

@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetCurrentApplicationQuery } from "../../api/generated/endpoints";
 import QueryContent from "../../components/QueryContent";
-import Screen from "../../components/Screen";
 import { selectApplication } from "../../store/application/applicationSlice";
+import ApplicationLayout from "./views/ApplicationLayout";
 import ApprovedView from "./views/ApprovedView";
 import CorrectionsView from "./views/CorrectionsView";
 import DraftView from "./views/DraftView";
@@ -20,15 +19,14 @@ const VIEWS_BY_STATE = {
 };
 
 export default function ApplicationScreen() {
-  const { t } = useTranslation("application");
   const applicationQuery = useGetCurrentApplicationQuery();
   const application = useSelector(selectApplication);
 
   if (application === undefined) {
     return (
-      <Screen header={{ title: t("title") }}>
+      <ApplicationLayout>
         <QueryContent query={applicationQuery}>{() => null}</QueryContent>
-      </Screen>
+      </ApplicationLayout>
     );
   }
   if (application === null) return <IntroductionView />;

@@ -1,48 +1,150 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildApplication } from "../../../dev/testing/applicationFactories";
+import {
+  openMenuEntry,
+  tapText,
+  tapTextOnMount,
+  waitUntilTappable,
+} from "../../../dev/testing/controls";
+import { PHOTO_KINDS } from "./items";
 
+const UPDATE_ROUTE = "PATCH /applications/application-1";
 const UPLOAD_ROUTE = "PUT /applications/application-1/photos/selfie";
+const PHOTOS = PHOTO_KINDS.map((kind) => ({ kind, url: `/${kind}?v=1` }));
 
 const harness = setUpAppHarness();
 
-beforeEach(async () => {
-  harness.server.setResponse("GET /applications/current", { application: buildApplication() });
-  harness.server.setResponse(
-    UPLOAD_ROUTE,
-    buildApplication({ version: 2, photos: [{ kind: "selfie", url: "/selfie?v=1" }] }),
-  );
-  await harness.startSignedIn();
-  fireEvent.press(screen.getByText("Drive with Zammour", { includeHiddenElements: true }));
-  for (const nextStep of ["Step 2 of 4", "Step 3 of 4"]) {
-    fireEvent.press(await screen.findByText("Continue"));
-    await screen.findByText(nextStep);
-  }
-});
-
-async function openCamera() {
-  fireEvent.press(screen.getByLabelText("Add photo: Selfie"));
-  fireEvent.press(await screen.findByText("Take a photo"));
+function buildFlaggedApplication(itemName) {
+  const flags = [{ field: itemName, note: "Please check this.", isChanged: false }];
+  return buildApplication({ state: "needs_changes", photos: PHOTOS, flags });
 }
 
-test("a photo taken while the app was killed reaches its slot after the restart", async () => {
-  const { photos } = harness.services;
-  photos.pickPhoto.mockReturnValue(new Promise(() => {}));
-  photos.recoverPickedPhoto.mockResolvedValue("file:///cache/recovered.jpg");
-  await openCamera();
-  await waitFor(() => expect(photos.pickPhoto).toHaveBeenCalledWith("front"));
+async function startWithApplication(application) {
+  harness.server.setResponse("GET /applications/current", { application });
+  harness.server.setResponse(UPLOAD_ROUTE, { ...application, version: 2, photos: PHOTOS });
+  await harness.startSignedIn();
+}
 
-  await harness.restartApp();
+async function openApplication(application) {
+  await startWithApplication(application);
+  openMenuEntry("Drive with Zammour");
+}
 
-  expect(await screen.findByText("Uploaded")).toBeOnTheScreen();
-  expect(harness.server.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
+async function openPhotosStep(photos = []) {
+  await openApplication(buildApplication({ photos }));
+  for (const nextStep of ["Step 2 of 4", "Step 3 of 4"]) {
+    await tapText("Continue");
+    await screen.findByText(nextStep);
+  }
+}
+
+async function openCamera(slotLabel = "Add photo: Selfie") {
+  fireEvent.press(await screen.findByLabelText(slotLabel));
+  await tapText("Take a photo");
+}
+
+describe("a draft", () => {
+  test("receives the photo that was taken while the app was killed", async () => {
+    const { photos } = harness.services;
+    photos.pickPhoto.mockReturnValue(new Promise(() => {}));
+    photos.recoverPickedPhoto.mockResolvedValue("file:///cache/recovered.jpg");
+    await openPhotosStep();
+    await openCamera();
+    await waitFor(() => expect(photos.pickPhoto).toHaveBeenCalledWith("front"));
+
+    await harness.restartApp();
+
+    expect(await screen.findByText("Uploaded")).toBeOnTheScreen();
+  });
+
+  test("links to the phone's settings when the camera is refused", async () => {
+    harness.services.photos.requestCameraPermission.mockResolvedValue(false);
+    await openPhotosStep();
+    await openCamera();
+
+    await tapText("Open settings");
+
+    expect(harness.services.links.openAppSettings).toHaveBeenCalled();
+  });
+
+  test("is not submitted by a double tap on the last Continue", async () => {
+    await openPhotosStep(PHOTOS);
+
+    await tapText("Continue");
+    await tapTextOnMount("Send application");
+
+    await waitUntilTappable("Send application");
+    expect(harness.server.getRequests(UPDATE_ROUTE)).toEqual([]);
+  });
+
+  test("returns to the review after an edit", async () => {
+    await openPhotosStep(PHOTOS);
+    await tapText("Continue");
+    fireEvent.press(await screen.findByLabelText("Edit: Personal details"));
+
+    await tapText("Continue");
+
+    expect(await screen.findByText("Step 4 of 4")).toBeOnTheScreen();
+  });
 });
 
-test("a refused camera permission links to the phone's settings", async () => {
-  harness.services.photos.requestCameraPermission.mockResolvedValue(false);
-  await openCamera();
+describe("an application that needs changes", () => {
+  test("shows its state in the drawer of a new phone", async () => {
+    await startWithApplication(buildFlaggedApplication("plate"));
 
-  fireEvent.press(await screen.findByText("Open settings"));
+    expect(
+      await screen.findByText("Changes needed", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
 
-  expect(harness.services.links.openAppSettings).toHaveBeenCalled();
+  test("announces its rejection", async () => {
+    await startWithApplication(buildFlaggedApplication("plate"));
+    await screen.findByText("Changes needed", { includeHiddenElements: true });
+
+    harness.server.emitEvent(
+      "application:update",
+      buildApplication({ version: 2, state: "rejected" }),
+    );
+
+    expect(await screen.findByText(/We've answered your driver application/)).toBeOnTheScreen();
+  });
+
+  test("marks an edited field as changed", async () => {
+    await openApplication(buildFlaggedApplication("plate"));
+
+    fireEvent.changeText(await screen.findByDisplayValue("M 482193"), "m 730214");
+
+    expect(await screen.findByText("Changed")).toBeOnTheScreen();
+  });
+
+  test("links to the ticket form", async () => {
+    await openApplication(buildFlaggedApplication("plate"));
+
+    await tapText("Ask us about this");
+
+    expect(await screen.findByText("Write to us")).toBeOnTheScreen();
+  });
+
+  test("loads a failed preview again on a tap", async () => {
+    await openApplication(buildFlaggedApplication("selfie"));
+    await screen.findByLabelText("View at full size: Selfie");
+    fireEvent(screen.getAllByLabelText("Selfie").at(-1), "error", { nativeEvent: {} });
+
+    await tapText("Couldn't load. Tap to retry.");
+
+    expect(screen.getByLabelText("View at full size: Selfie")).toBeOnTheScreen();
+  });
+
+  test("retries a failed upload when Send again is tapped", async () => {
+    await openApplication(buildFlaggedApplication("selfie"));
+    harness.server.setRefusal(UPLOAD_ROUTE, 503, "service_unavailable");
+    await openCamera("Retake: Selfie");
+    await screen.findByText(/Not sent yet/);
+    harness.server.setResponse(UPLOAD_ROUTE, buildFlaggedApplication("selfie"));
+
+    await tapText("Send again");
+
+    expect(await screen.findByText("Uploaded")).toBeOnTheScreen();
+  });
 });

@@ -5,15 +5,7 @@ export const FIELD_GROUPS = [
 
 export const FIELD_NAMES = FIELD_GROUPS.flatMap(({ fieldNames }) => fieldNames);
 
-export const PHOTO_ICONS = {
-  id_front: "id-card",
-  id_back: "barcode",
-  licence: "card",
-  vehicle: "camera",
-  selfie: "happy",
-};
-
-export const PHOTO_KINDS = Object.keys(PHOTO_ICONS);
+export const PHOTO_KINDS = ["id_front", "id_back", "licence", "vehicle", "selfie"];
 
 export const STEP_NAMES = [...FIELD_GROUPS.map(({ name }) => name), "photos", "review"];
 

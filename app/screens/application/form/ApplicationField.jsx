@@ -16,7 +16,7 @@ const FIELD_PROPS = {
 
 const FIELD_COMPONENTS = { dateOfBirth: DateField, vehicleColour: ColorField };
 
-export default function ApplicationField({ control, name, isLabelHidden }) {
+export default function ApplicationField({ control, name, ...fieldProps }) {
   const { t } = useTranslation("application");
   const nowMs = useServerNow();
   const Field = FIELD_COMPONENTS[name] ?? FormField;
@@ -26,8 +26,8 @@ export default function ApplicationField({ control, name, isLabelHidden }) {
       name={name}
       rules={{ validate: (text) => validateField(name, text, nowMs) }}
       label={t(`items.${name}`)}
-      isLabelHidden={isLabelHidden}
       {...FIELD_PROPS[name]}
+      {...fieldProps}
     />
   );
 }

@@ -30,6 +30,7 @@ export default function DateField({ control, name, rules, ...groupProps }) {
             <TextField
               ref={(input) => {
                 inputsRef.current[index] = input;
+                if (index === 0) field.ref(input);
               }}
               label={t(`dateParts.${part.name}`)}
               isLabelHidden

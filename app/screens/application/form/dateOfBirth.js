@@ -2,8 +2,8 @@
 import { normalizeDigits } from "../../../utils/text";
 
 export const DATE_PARTS = [
-  { name: "day", length: 2 },
-  { name: "month", length: 2 },
+  { name: "day", length: 2, maxFirstDigit: 3 },
+  { name: "month", length: 2, maxFirstDigit: 1 },
   { name: "year", length: 4 },
 ];
 
@@ -18,6 +18,12 @@ export function convertToDateText(isoDate) {
   return isoDate ? isoDate.split("-").reverse().join("/") : "//";
 }
 
+/** Pads a day or month of one digit when a separator ends it, or no second digit can follow. */
+function completePart(digits, { maxFirstDigit }, hasSeparator) {
+  if (!maxFirstDigit || !/^[1-9]$/.test(digits)) return digits;
+  return hasSeparator || Number(digits) > maxFirstDigit ? `0${digits}` : digits;
+}
+
 /**
  * Puts `input` into one part of `dateText`. A whole date, as when pasted, fills every part. Until
  * the year is begun, excess digits carry over, because input can arrive before the focus moves.
@@ -30,10 +36,11 @@ export function replaceDatePart(dateText, partIndex, input) {
   else parts = numbers[0].length === 4 ? numbers.reverse() : numbers;
 
   let excessDigits = "";
-  for (const [index, { length }] of DATE_PARTS.entries()) {
+  for (const [index, part] of DATE_PARTS.entries()) {
     const digits = parts[index] + excessDigits;
-    parts[index] = digits.slice(0, length);
-    excessDigits = isYearEmpty ? digits.slice(length) : "";
+    const hasSeparator = index === partIndex && /[-/., ]$/.test(input);
+    parts[index] = completePart(digits.slice(0, part.length), part, hasSeparator);
+    excessDigits = isYearEmpty ? digits.slice(part.length) : "";
   }
   return parts.join("/");
 }

@@ -35,6 +35,24 @@ test.each(["14/03/1990", "١٤-٠٣-١٩٩٠", "1990-03-14", "14031990"])(
   },
 );
 
+test.each([
+  [0, "5", "05//"],
+  [0, "1/", "01//"],
+  [1, "٣", "/03/"],
+  [1, "1-", "/01/"],
+])("replaceDatePart completes part %i from the single digit %j", (partIndex, input, expected) => {
+  expect(replaceDatePart("//", partIndex, input)).toBe(expected);
+});
+
+test.each([
+  [0, "3", "3//"],
+  [0, "0/", "0//"],
+  [1, "1", "/1/"],
+  [2, "2", "//2"],
+])("replaceDatePart leaves part %i open after %j", (partIndex, input, expected) => {
+  expect(replaceDatePart("//", partIndex, input)).toBe(expected);
+});
+
 test("replaceDatePart moves a digit typed into a full box to the next one", () => {
   expect(replaceDatePart("14/0/", 0, "143")).toBe("14/03/");
 });

@@ -23,7 +23,7 @@ const PARSERS = { dateOfBirth: parseDateText, licenceNumber: normalizeCode, plat
 
 /** Returns the value that the server stores for the typed `text`. */
 export function parseField(name, text) {
-  return PARSERS[name] ? PARSERS[name](text) : text.trim();
+  return PARSERS[name] ? PARSERS[name](text) : text.trim().replace(/\s+/g, " ");
 }
 
 export function convertToFormValues(fields) {
@@ -38,8 +38,9 @@ export function convertToApiFields(formValues, fieldNames = FIELD_NAMES) {
 function validateDateOfBirth(isoDate, nowMs) {
   if (!isoDate) return i18n.t("application:validation.invalidDate");
   const age = calculateAge(isoDate, nowMs);
-  if (age < 0 || age > RULES.dateOfBirth.maximumAge)
+  if (age < 0 || age > RULES.dateOfBirth.maximumAge) {
     return i18n.t("application:validation.checkYear");
+  }
   return (
     age >= MINIMUM_AGE || i18n.t("application:validation.tooYoung", { minimumAge: MINIMUM_AGE })
   );

@@ -12,6 +12,7 @@ test.each([
   ["plate", "\u200fم 123 456", "م 123456"],
   ["licenceNumber", " ab 12/٣٤ ", "AB1234"],
   ["town", " Batroun ", "Batroun"],
+  ["fullName", "Ali  Hassan", "Ali Hassan"],
 ])("parseField normalises the %s %j", (name, text, expected) => {
   expect(parseField(name, text)).toBe(expected);
 });

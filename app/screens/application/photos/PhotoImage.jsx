@@ -1,61 +1,49 @@
 import { Image } from "expo-image";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import Icon from "../../../components/Icon";
 import Spinner from "../../../components/Spinner";
 import Text from "../../../components/Text";
+import Touchable from "../../../components/Touchable";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
-import { useServices } from "../../../hooks/useServices";
-import {
-  findPhotoUrl,
-  selectApplication,
-  selectLocalPhotos,
-} from "../../../store/application/applicationSlice";
-import { getRemotePhotoSource } from "../../../store/application/photoThunks";
 import { selectIsSocketConnected } from "../../../store/core/connectionSlice";
+import { usePhotoSource } from "./usePhotoSource";
 
-/** Prefers the phone's copy, unless another phone has replaced the photo since its upload. */
-function usePhotoSource(kind) {
-  const dispatch = useDispatch();
-  const { photos } = useServices();
-  const url = findPhotoUrl(useSelector(selectApplication), kind);
-  const { fileName, uploadedUrl } = useSelector(selectLocalPhotos)[kind] ?? {};
-
-  return useMemo(() => {
-    if (fileName && (!uploadedUrl || uploadedUrl === url))
-      return { uri: photos.getPhotoUri(fileName) };
-    return url && dispatch(getRemotePhotoSource(url));
-  }, [fileName, uploadedUrl, url, photos, dispatch]);
-}
-
-/** Fills its parent with the photo of `kind`, which no image cache keeps. */
-export default function PhotoImage({ kind, ...imageProps }) {
+/**
+ * The photo of `kind`, which no image cache keeps. With `onPress` it is a button named `label`.
+ * After a failed load, a tap loads it again.
+ */
+export default function PhotoImage({ kind, label, onPress, style, ...imageProps }) {
   const { t } = useTranslation("application");
   const source = usePhotoSource(kind);
   const isConnected = useSelector(selectIsSocketConnected);
   const [isLoaded, setIsLoaded] = useState(false);
   const [failure, setFailure] = useState(null);
   // A new photo or a change of the connection starts another attempt.
-  if (failure && (failure.source !== source || failure.isConnected !== isConnected))
+  if (failure && (failure.source !== source || failure.isConnected !== isConnected)) {
     setFailure(null);
+  }
 
   if (failure) {
     return (
-      <View style={styles.frame}>
-        <Icon name="cloud-offline" color="textSecondary" />
+      <Touchable onPress={() => setFailure(null)} style={[styles.frame, style]}>
+        <Icon name="refresh" color="brandText" />
         <Text variant="caption" isCentered>
           {t("photos.loadFailed")}
         </Text>
-      </View>
+      </Touchable>
     );
   }
+
+  const Frame = onPress ? Touchable : View;
   return (
-    <View style={styles.frame}>
+    <Frame label={label} onPress={onPress} style={[styles.frame, style]}>
       {source ? !isLoaded && <Spinner /> : <Icon name="image" color="muted" />}
       <Image
         source={source}
+        accessible
         accessibilityLabel={t(`items.${kind}`)}
         cachePolicy="none"
         contentFit="contain"
@@ -64,13 +52,12 @@ export default function PhotoImage({ kind, ...imageProps }) {
         style={StyleSheet.absoluteFill}
         {...imageProps}
       />
-    </View>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.tiny,

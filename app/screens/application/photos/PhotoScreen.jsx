@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../../components/Button";
 import Screen from "../../../components/Screen";
@@ -32,7 +33,7 @@ export default function PhotoScreen({ route }) {
       }
     >
       <ZoomableView>
-        <PhotoImage kind={kind} allowDownscaling={false} />
+        <PhotoImage kind={kind} allowDownscaling={false} style={StyleSheet.absoluteFill} />
       </ZoomableView>
       <Text variant="secondary" isCentered>
         {t("photos.zoomHint")}

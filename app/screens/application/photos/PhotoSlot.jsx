@@ -5,12 +5,12 @@ import { useSelector } from "react-redux";
 import Button from "../../../components/Button";
 import Column from "../../../components/Column";
 import FieldError from "../../../components/FieldError";
-import Icon from "../../../components/Icon";
 import ListRow from "../../../components/ListRow";
 import Spinner from "../../../components/Spinner";
+import Text from "../../../components/Text";
 import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme";
 import { selectPhotoRefusal, selectPhotoStatus } from "../../../store/application/photoStatusSlice";
-import { PHOTO_ICONS } from "../items";
+import PhotoExample from "./PhotoExample";
 import PhotoPreview from "./PhotoPreview";
 import PhotoSourceSheet from "./PhotoSourceSheet";
 import UploadStatus from "./UploadStatus";
@@ -30,12 +30,10 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
       {status === "empty" && (
         <ListRow
           label={t("photos.addNamed", { item: t(`items.${kind}`) })}
-          icon={PHOTO_ICONS[kind]}
-          tone="brand"
+          leading={<PhotoExample kind={kind} width={92} />}
           title={t("photos.add")}
           titleColor="brandText"
           subtitle={t(`photoTips.${kind}`)}
-          trailing={<Icon name="add-circle" size={26} color="brand" />}
           onPress={() => setIsSheetOpen(true)}
           style={[styles.slot, isMissing && styles.missing]}
         />
@@ -43,6 +41,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
       {status === "preparing" && (
         <View style={[styles.slot, styles.preparing]}>
           <Spinner />
+          <Text variant="secondary">{t("photos.preparing")}</Text>
         </View>
       )}
       {!["empty", "preparing"].includes(status) && (
@@ -59,7 +58,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
           />
         </View>
       )}
-      <UploadStatus kind={kind} />
+      {status !== "preparing" && <UploadStatus kind={kind} />}
       {isMissing && !refusal && <FieldError message={t("photos.missing")} />}
       {isSheetOpen && <PhotoSourceSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
     </Column>
@@ -68,7 +67,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
 
 const styles = StyleSheet.create({
   slot: {
-    padding: SPACING.medium,
+    padding: SPACING.gap,
     borderWidth: 1.5,
     borderStyle: "dashed",
     borderColor: COLORS.amber,
@@ -76,7 +75,12 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.brandFillLight,
   },
   missing: { borderColor: COLORS.danger },
-  preparing: { aspectRatio: ASPECT_RATIO, justifyContent: "center" },
+  preparing: {
+    aspectRatio: ASPECT_RATIO,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.small,
+  },
   retakeButton: {
     position: "absolute",
     end: SPACING.small,

@@ -4,10 +4,12 @@ import { useDispatch } from "react-redux";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
-import ListRow from "../../../components/ListRow";
+import Column from "../../../components/Column";
+import LinkRow from "../../../components/LinkRow";
 import ModalSheet from "../../../components/ModalSheet";
 import { useServices } from "../../../hooks/useServices";
 import { addPhoto } from "../../../store/application/photoThunks";
+import PhotoExample from "./PhotoExample";
 
 export default function PhotoSourceSheet({ kind, onClose }) {
   const { t } = useTranslation("application");
@@ -27,22 +29,27 @@ export default function PhotoSourceSheet({ kind, onClose }) {
 
   return (
     <ModalSheet title={t(`items.${kind}`)} subtitle={t(`photoTips.${kind}`)} onClose={onClose}>
-      <Card onPress={openCamera}>
-        <ListRow icon="camera" tone="brand" title={t("photos.useCamera")} />
-      </Card>
-      <Card onPress={() => openSource("gallery")}>
-        <ListRow icon="images" tone="brand" title={t("photos.useGallery")} />
-      </Card>
-      {isCameraRefused && (
+      {isCameraRefused ? (
         <>
-          <Banner icon="camera" message={t("photos.cameraRefused")} />
+          <Banner icon="videocam-off" message={t("photos.cameraRefused")} />
           <Button
             title={t("common:actions.openSettings")}
             variant="secondary"
+            isCompact
             onPress={links.openAppSettings}
           />
         </>
+      ) : (
+        <Column align="center">
+          <PhotoExample kind={kind} width={240} />
+        </Column>
       )}
+      <Card onPress={openCamera}>
+        <LinkRow icon="camera" title={t("photos.useCamera")} />
+      </Card>
+      <Card onPress={() => openSource("gallery")}>
+        <LinkRow icon="images" title={t("photos.useGallery")} />
+      </Card>
     </ModalSheet>
   );
 }

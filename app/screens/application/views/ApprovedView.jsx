@@ -4,12 +4,13 @@ import { useDispatch, useSelector } from "react-redux";
 import { useGetProfileQuery } from "../../../api/generated/endpoints";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
+import Column from "../../../components/Column";
 import Headline from "../../../components/Headline";
 import IconParagraph from "../../../components/IconParagraph";
-import Screen from "../../../components/Screen";
 import DrivingIllustration from "../../../components/art/DrivingIllustration";
 import { useWindowSizes } from "../../../hooks/useWindowSizes";
 import { homeRouteSelected, selectHasRole } from "../../../store/core/sessionSlice";
+import ApplicationLayout from "./ApplicationLayout";
 
 const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
 
@@ -31,14 +32,14 @@ export default function ApprovedView({ application }) {
     isDriver || isFetching ? (
       <Button title={t("approved.start")} isLoading={!isDriver} onPress={openDriverHome} />
     ) : (
-      <>
+      <Column gap="small">
         <Banner icon="information-circle" message={t("approved.roleMissing")} />
         <Button title={t("help:form.title")} onPress={() => navigation.navigate("NewTicket")} />
-      </>
+      </Column>
     );
 
   return (
-    <Screen header={{ title: t("title") }} footer={footer}>
+    <ApplicationLayout footer={footer}>
       <Headline
         illustration={
           <DrivingIllustration
@@ -57,6 +58,6 @@ export default function ApprovedView({ application }) {
           text={t(`approved.${name}.text`)}
         />
       ))}
-    </Screen>
+    </ApplicationLayout>
   );
 }

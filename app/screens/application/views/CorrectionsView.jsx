@@ -1,25 +1,25 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
 import FieldError from "../../../components/FieldError";
-import Screen from "../../../components/Screen";
-import Text from "../../../components/Text";
-import { COLORS } from "../../../constants/theme";
 import { showErrorToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
+import { parseField } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
 import { useSubmission } from "../form/useSubmission";
 import { FIELD_NAMES, PHOTO_KINDS } from "../items";
 import PhotoSlot from "../photos/PhotoSlot";
+import ApplicationLayout from "./ApplicationLayout";
+import FlaggedItem from "./FlaggedItem";
 import LockedItems from "./LockedItems";
+import SupportLink from "./SupportLink";
 
 export default function CorrectionsView({ application }) {
   const { t } = useTranslation("application");
   const { control, handleSubmit, setError } = useApplicationForm(application);
+  const formValues = useWatch({ control });
   const [unchangedItems, setUnchangedItems] = useState([]);
 
   function handleRefusal(error) {
@@ -33,9 +33,27 @@ export default function CorrectionsView({ application }) {
 
   const { submitValues, isPending } = useSubmission(application, { onRefusal: handleRefusal });
 
+  function renderFlag({ field: name, note, isChanged }) {
+    if (PHOTO_KINDS.includes(name)) {
+      return (
+        <FlaggedItem key={name} name={name} note={note} isChanged={isChanged}>
+          <PhotoSlot kind={name} />
+          {unchangedItems.includes(name) && !isChanged && (
+            <FieldError message={t("corrections.unchangedPhoto")} />
+          )}
+        </FlaggedItem>
+      );
+    }
+    const isEdited = parseField(name, formValues[name]) !== application.fields[name];
+    return (
+      <FlaggedItem key={name} name={name} note={note} isChanged={isChanged || isEdited}>
+        <ApplicationField control={control} name={name} isLabelHidden />
+      </FlaggedItem>
+    );
+  }
+
   return (
-    <Screen
-      header={{ title: t("title") }}
+    <ApplicationLayout
       footer={
         <Button
           title={t("corrections.submit")}
@@ -49,37 +67,9 @@ export default function CorrectionsView({ application }) {
         title={t("corrections.title", { count: application.flags.length })}
         message={t("corrections.message")}
       />
-      {application.flags.map(({ field: name, note, isChanged }) => (
-        <Card
-          key={name}
-          role="group"
-          aria-label={t(`items.${name}`)}
-          style={isChanged ? styles.changed : styles.flagged}
-        >
-          <Column>
-            <Text role="heading" variant="label">
-              {t(`items.${name}`)}
-            </Text>
-            <Text variant="secondary">{t("corrections.note", { note })}</Text>
-          </Column>
-          {PHOTO_KINDS.includes(name) ? (
-            <>
-              <PhotoSlot kind={name} />
-              {unchangedItems.includes(name) && !isChanged && (
-                <FieldError message={t("corrections.unchangedPhoto")} />
-              )}
-            </>
-          ) : (
-            <ApplicationField control={control} name={name} isLabelHidden />
-          )}
-        </Card>
-      ))}
+      {application.flags.map(renderFlag)}
       <LockedItems application={application} />
-    </Screen>
+      <SupportLink />
+    </ApplicationLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  flagged: { borderColor: COLORS.warning },
-  changed: { borderColor: COLORS.success },
-});

@@ -1,19 +1,20 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/Button";
-import Screen from "../../../components/Screen";
 import { BACK_ACTION_TYPES } from "../../../hooks/useDiscardConfirmation";
 import { selectStepIndex, stepOpened } from "../../../store/application/applicationSlice";
 import { selectPhotoStatus } from "../../../store/application/photoStatusSlice";
 import { showToast } from "../../../utils/toast";
-import ApplicationField from "../form/ApplicationField";
+import FieldsStep from "../form/FieldsStep";
 import { convertToApiFields } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
 import { useSubmission } from "../form/useSubmission";
 import { FIELD_GROUPS, PHOTO_KINDS, STEP_NAMES } from "../items";
 import PhotosStep from "../photos/PhotosStep";
+import ApplicationLayout from "./ApplicationLayout";
 import ApplicationSummary from "./ApplicationSummary";
 import StepHeading from "./StepHeading";
 
@@ -28,18 +29,21 @@ export default function DraftView({ application }) {
   const stepIndex = useSelector(selectStepIndex);
   const missingKind = useSelector(selectFirstMissingKind);
   const [areMissingPhotosMarked, setAreMissingPhotosMarked] = useState(false);
-  const { control, handleSubmit, getValues } = useApplicationForm(application);
+  const [isEditingFromReview, setIsEditingFromReview] = useState(false);
+  const form = useApplicationForm(application);
   const { submitValues, isPending } = useSubmission(application);
   const stepName = STEP_NAMES[stepIndex];
+  const fieldGroup = FIELD_GROUPS[stepIndex];
 
-  usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) dispatch(stepOpened(stepIndex - 1));
-    else navigation.dispatch(action);
-  });
-
-  function openStep(name) {
+  function openStep(name, { isFromReview = false } = {}) {
+    setIsEditingFromReview(isFromReview);
     dispatch(stepOpened(STEP_NAMES.indexOf(name)));
   }
+
+  usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) openStep(STEP_NAMES[stepIndex - 1]);
+    else navigation.dispatch(action);
+  });
 
   function reportMissingPhoto() {
     openStep("photos");
@@ -47,33 +51,36 @@ export default function DraftView({ application }) {
     showToast("error", t("photos.missingNotice", { item: t(`items.${missingKind}`) }));
   }
 
-  // handleSubmit validates the mounted fields, which are those of the current step.
-  const finishStep = handleSubmit((formValues) => {
+  function finishStep(formValues) {
     if (missingKind && ["photos", "review"].includes(stepName)) reportMissingPhoto();
     else if (stepName === "review") submitValues(formValues);
-    else dispatch(stepOpened(stepIndex + 1));
-  });
+    else openStep(isEditingFromReview ? "review" : STEP_NAMES[stepIndex + 1]);
+  }
+
+  // Only the mounted fields are validated. The keyboard would hide the error of the last one.
+  const submitStep = form.handleSubmit(finishStep, () => Keyboard.dismiss());
 
   return (
-    <Screen
+    <ApplicationLayout
       key={stepName}
-      header={{ title: t("title") }}
+
       footer={
         <Button
           title={t(stepName === "review" ? "review.submit" : "common:actions.continue")}
           isLoading={isPending}
-          onPress={finishStep}
+          onPress={submitStep}
         />
       }
     >
       <StepHeading stepIndex={stepIndex} />
-      {FIELD_GROUPS[stepIndex]?.fieldNames.map((name) => (
-        <ApplicationField key={name} control={control} name={name} />
-      ))}
+      {fieldGroup && <FieldsStep form={form} fieldNames={fieldGroup.fieldNames} />}
       {stepName === "photos" && <PhotosStep areMissingPhotosMarked={areMissingPhotosMarked} />}
       {stepName === "review" && (
-        <ApplicationSummary fields={convertToApiFields(getValues())} onEdit={openStep} />
+        <ApplicationSummary
+          fields={convertToApiFields(form.getValues())}
+          onEdit={(name) => openStep(name, { isFromReview: true })}
+        />
       )}
-    </Screen>
+    </ApplicationLayout>
   );
 }

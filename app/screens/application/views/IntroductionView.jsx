@@ -8,7 +8,7 @@ import IconParagraph from "../../../components/IconParagraph";
 import Row from "../../../components/Row";
 import Screen from "../../../components/Screen";
 import Text from "../../../components/Text";
-import DrivingIllustration from "../../../components/art/DrivingIllustration";
+import EarningsIllustration from "../../../components/art/EarningsIllustration";
 import { useCommand } from "../../../hooks/useCommand";
 import { MINIMUM_AGE } from "../form/fieldValues";
 
@@ -34,7 +34,7 @@ export default function IntroductionView() {
       }
     >
       <Headline
-        illustration={<DrivingIllustration />}
+        illustration={<EarningsIllustration />}
         title={t("common:drawer.driveWithUs")}
         message={t("introduction.message")}
       />

@@ -1,23 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../../api/generated/endpoints";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import Headline from "../../../components/Headline";
 import IconParagraph from "../../../components/IconParagraph";
-import Screen from "../../../components/Screen";
 import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
 import { useCommand } from "../../../hooks/useCommand";
 import { isolateText } from "../../../utils/text";
+import ApplicationLayout from "./ApplicationLayout";
+import SupportLink from "./SupportLink";
 
 export default function RejectedView({ application }) {
   const { t } = useTranslation("application");
-  const navigation = useNavigation();
   const createApplication = useCommand(useCreateApplicationMutation());
 
   return (
-    <Screen
-      header={{ title: t("title") }}
+    <ApplicationLayout
       footer={
         <Button
           title={t("rejected.applyAgain")}
@@ -38,12 +36,7 @@ export default function RejectedView({ application }) {
           text={isolateText(application.rejectionNote)}
         />
       </Card>
-      <Button
-        title={t("rejected.askUs")}
-        variant="link"
-        isCompact
-        onPress={() => navigation.navigate("NewTicket")}
-      />
-    </Screen>
+      <SupportLink />
+    </ApplicationLayout>
   );
 }

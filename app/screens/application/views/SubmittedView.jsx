@@ -5,10 +5,10 @@ import Card from "../../../components/Card";
 import Divider from "../../../components/Divider";
 import Headline from "../../../components/Headline";
 import IconParagraph from "../../../components/IconParagraph";
-import Screen from "../../../components/Screen";
 import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";
+import ApplicationLayout from "./ApplicationLayout";
 import ApplicationSummary from "./ApplicationSummary";
 
 export default function SubmittedView({ application }) {
@@ -18,7 +18,7 @@ export default function SubmittedView({ application }) {
   const [isSummaryShown, setIsSummaryShown] = useState(false);
 
   return (
-    <Screen header={{ title: t("title") }}>
+    <ApplicationLayout>
       <Headline
         illustration={<ClipboardIllustration mark="clock" />}
         title={t("submitted.title")}
@@ -54,6 +54,6 @@ export default function SubmittedView({ application }) {
           onPress={() => setIsSummaryShown(true)}
         />
       )}
-    </Screen>
+    </ApplicationLayout>
   );
 }

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import GradientCard from "../../components/GradientCard";
+import Text from "../../components/Text";
+import Touchable from "../../components/Touchable";
+import TukTukSide from "../../components/art/TukTukSide";
+import { selectApplication } from "../../store/application/applicationSlice";
+
+/** The drawer's link to the application, with its state. */
+export default function ApplicationCard({ onPress }) {
+  const { t } = useTranslation("application");
+  const state = useSelector(selectApplication)?.state;
+  return (
+    <Touchable onPress={onPress}>
+      <GradientCard artwork={<TukTukSide color="white" width={92} />}>
+        <Text variant="button" weight="bold">
+          {t("common:drawer.driveWithUs")}
+        </Text>
+        {state && state !== "approved" && (
+          <Text variant="caption" weight="medium" color="text">
+            {t(`states.${state}`)}
+          </Text>
+        )}
+      </GradientCard>
+    </Touchable>
+  );
+}

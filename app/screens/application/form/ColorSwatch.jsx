@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Icon from "../../../components/Icon";
+import Touchable from "../../../components/Touchable";
+import { COLORS, RADII, SIZES, VEHICLE_COLORS } from "../../../constants/theme";
+
+const LIGHT_COLORS = ["white", "yellow"];
+
+/** `color` is a key of VEHICLE_COLORS. */
+export default function ColorSwatch({ color, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const isLight = LIGHT_COLORS.includes(color);
+  const backgroundColor = VEHICLE_COLORS[color][isLight ? "light" : "base"];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={t(`vehicleColors.${color}`)}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+        <View style={[styles.swatch, { backgroundColor }]}>
+          {isSelected && (
+            <Icon name="checkmark" size={18} color={isLight ? "text" : "textInverse"} />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: "25%", alignItems: "center" },
+  ring: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: COLORS.transparent,
+    borderRadius: RADII.pill,
+  },
+  selectedRing: { borderColor: COLORS.text },
+  swatch: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    borderRadius: RADII.pill,
+  },
+});

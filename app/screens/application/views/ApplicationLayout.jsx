@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+import DoubleTapGuard from "../../../components/DoubleTapGuard";
+import Screen from "../../../components/Screen";
+
+export default function ApplicationLayout({ footer, children }) {
+  const { t } = useTranslation("application");
+  return (
+    <Screen
+      header={{ title: t("title") }}
+      footer={footer && <DoubleTapGuard>{footer}</DoubleTapGuard>}
+    >
+      {children}
+    </Screen>
+  );
+}

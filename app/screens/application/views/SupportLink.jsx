@@ -1,0 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/Button";
+
+/** Lets an applicant question a reviewer's decision. */
+export default function SupportLink() {
+  const { t } = useTranslation("application");
+  const navigation = useNavigation();
+  return (
+    <Button
+      title={t("askUs")}
+      variant="link"
+      isCompact
+      onPress={() => navigation.navigate("NewTicket")}
+    />
+  );
+}
