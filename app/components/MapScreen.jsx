@@ -14,7 +14,7 @@ import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./sheetProps";
 const COLLAPSED_HEIGHT = 110;
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
 // A pin extends above its coordinate, and would otherwise reach under the header's buttons.
-const PIN_CLEARANCE = 16;
+const PIN_CLEARANCE = 28;
 
 /**
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.

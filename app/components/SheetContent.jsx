@@ -6,11 +6,18 @@ import { useScrollOverflow } from "../hooks/useScrollOverflow";
 import Footer from "./Footer";
 
 /** The inside of a bottom sheet. Beyond `maxHeight`, `children` scroll and `footer` stays. */
-export default function SheetContent({ minHeight, maxHeight, footer, children, ...viewProps }) {
+export default function SheetContent({
+  minHeight,
+  maxHeight,
+  footer,
+  onLayout,
+  children,
+  ...viewProps
+}) {
   const paddingBottom = useBottomPadding();
   const [hasOverflow, scrollProps] = useScrollOverflow();
   return (
-    <BottomSheetView>
+    <BottomSheetView onLayout={onLayout}>
       <View style={{ minHeight, maxHeight, paddingBottom }} {...viewProps}>
         <ScrollView
           {...scrollProps}

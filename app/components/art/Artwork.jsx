@@ -1,10 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Svg } from "react-native-svg";
 
 /** A decorative drawing in a `viewWidth` by `viewHeight` coordinate system, scaled to `width`. */
-export default function Artwork({ viewWidth, viewHeight, width, isMirrored, children }) {
+export default function Artwork({ viewWidth, viewHeight, width, style, children }) {
   return (
-    <View aria-hidden style={isMirrored && styles.mirrored}>
+    <View aria-hidden style={style}>
       <Svg
         viewBox={`0 0 ${viewWidth} ${viewHeight}`}
         width={width}
@@ -15,7 +15,3 @@ export default function Artwork({ viewWidth, viewHeight, width, isMirrored, chil
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  mirrored: { transform: [{ scaleX: -1 }] },
-});
