@@ -1,9 +1,10 @@
 import { BottomSheetBackdrop, BottomSheetModal } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, SPACING } from "../constants/theme";
+import { useHardwareBack } from "../hooks/useHardwareBack";
 import Column from "./Column";
 import SheetContent from "./SheetContent";
 import Text from "./Text";
@@ -41,14 +42,7 @@ export default function ModalSheet({ title, subtitle, footer, onClose, children 
     sheetRef.current.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheetRef.current.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(() => sheetRef.current.dismiss());
 
   return (
     <BottomSheetModal
