@@ -1,6 +1,5 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { COLORS, RADII, SPACING, TONES } from "../constants/theme";
-import Column from "./Column";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
@@ -9,17 +8,17 @@ import Text from "./Text";
 export default function Banner({ icon, title, message, tone = "warning", action }) {
   const { background, foreground } = TONES[tone];
   return (
-    <Row role="status" style={[styles.banner, { backgroundColor: COLORS[background] }]}>
+    <Row role="status" canWrap style={[styles.banner, { backgroundColor: COLORS[background] }]}>
       <Icon name={icon} color={foreground} />
-      <Column isFlexible>
+      <View style={styles.text}>
         {Boolean(title) && <Text variant="label">{title}</Text>}
         {Boolean(message) && (
           <Text variant="secondary" color={foreground}>
             {message}
           </Text>
         )}
-      </Column>
-      {action}
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
@@ -30,4 +29,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
     borderRadius: RADII.card,
   },
+  // The action moves to a line of its own when it would leave the text less than this basis.
+  text: { flexGrow: 1, flexBasis: 100 },
+  action: { marginStart: "auto" },
 });

@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, RADII, SPACING } from "../constants/theme";
+import { useScrollOverflow } from "../hooks/useScrollOverflow";
 import { useServices } from "../hooks/useServices";
 import Button from "./Button";
-import Column from "./Column";
+import Footer from "./Footer";
 import IconTile from "./IconTile";
 import Text from "./Text";
 
@@ -22,6 +23,7 @@ export default function Dialog({
 }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
   // A modal is a separate native root, which does not inherit the app's direction.
   const { DirectionRoot } = useServices().layoutDirection;
   return (
@@ -35,8 +37,13 @@ export default function Dialog({
     >
       <DirectionRoot>
         <View style={styles.backdrop}>
-          <Column gap="gutter" style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
+            <ScrollView
+              {...scrollProps}
+              tabIndex={hasOverflow ? 0 : undefined}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
               <IconTile name={icon} tone={isDestructive ? "danger" : "brand"} size={76} isRound />
               <Text role="heading" variant="heading" isCentered>
                 {title}
@@ -45,7 +52,7 @@ export default function Dialog({
                 {message}
               </Text>
             </ScrollView>
-            <Column gap="small">
+            <Footer hasDivider={hasOverflow}>
               <Button
                 title={confirmLabel}
                 variant={isDestructive ? "danger" : "primary"}
@@ -56,8 +63,8 @@ export default function Dialog({
                 variant="secondary"
                 onPress={() => onAnswer(false)}
               />
-            </Column>
-          </Column>
+            </Footer>
+          </View>
         </View>
       </DirectionRoot>
     </Modal>
@@ -68,14 +75,19 @@ const styles = StyleSheet.create({
   backdrop: {
     flex: 1,
     justifyContent: "center",
-    padding: SPACING.large,
+    padding: SPACING.gutter,
     backgroundColor: COLORS.backdrop,
   },
-  content: { alignItems: "center", gap: SPACING.small },
+  content: {
+    alignItems: "center",
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.small,
+  },
   dialog: {
     flexShrink: 1,
-    padding: SPACING.gutter,
     paddingTop: SPACING.large,
+    paddingBottom: SPACING.gutter,
     borderRadius: RADII.dialog,
     backgroundColor: COLORS.surface,
   },

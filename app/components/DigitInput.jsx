@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS, OPACITY, RADII } from "../constants/theme";
+import { COLORS, OPACITY, RADII, SHADOWS } from "../constants/theme";
 import { extractDigits } from "../utils/text";
 import Input from "./Input";
 import LeftToRightRow from "./LeftToRightRow";
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
   },
   filled: { borderColor: COLORS.brand, backgroundColor: COLORS.brandFillLight },
-  active: { borderWidth: 2, borderColor: COLORS.brand },
-  invalid: { borderColor: COLORS.danger },
+  active: { borderColor: COLORS.brand, boxShadow: SHADOWS.focus },
+  invalid: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
   // iOS ignores touches on a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: COLORS.transparent },
 });

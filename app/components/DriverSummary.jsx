@@ -17,9 +17,12 @@ export default function DriverSummary({ driver }) {
       <Avatar name={driver.name} />
       <Column isFlexible>
         <PersonName name={getFirstName(driver.name) || t("trip:roles.driver")} />
-        <Row gap="tiny" align="flex-start">
+        <Row gap="tiny" canWrap>
           <Rating rating={driver.rating} />
-          <Text variant="secondary">· {describeVehicle(driver)}</Text>
+          <Text aria-hidden variant="secondary">
+            ·
+          </Text>
+          <Text variant="secondary">{describeVehicle(driver)}</Text>
         </Row>
       </Column>
       <Column align="center">

@@ -2,10 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../constants/theme";
 
 /** Lays children out in reading order. `gap` is a key of SPACING. */
-export default function Row({ gap = "gap", align = "center", justify, style, ...viewProps }) {
+export default function Row({
+  gap = "gap",
+  align = "center",
+  justify,
+  canWrap,
+  style,
+  ...viewProps
+}) {
   return (
     <View
-      style={[styles.row, { gap: SPACING[gap], alignItems: align, justifyContent: justify }, style]}
+      style={[
+        styles.row,
+        canWrap && styles.wrapping,
+        { gap: SPACING[gap], alignItems: align, justifyContent: justify },
+        style,
+      ]}
       {...viewProps}
     />
   );
@@ -13,4 +25,5 @@ export default function Row({ gap = "gap", align = "center", justify, style, ...
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
+  wrapping: { flexWrap: "wrap" },
 });

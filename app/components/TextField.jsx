@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { COLORS, RADII, SIZES, SPACING } from "../constants/theme";
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../constants/theme";
 import Column from "./Column";
 import FieldError from "./FieldError";
 import FieldLabel from "./FieldLabel";
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     backgroundColor: COLORS.surface,
   },
-  focused: { borderColor: COLORS.brand },
-  invalid: { borderColor: COLORS.danger },
+  focused: { borderColor: COLORS.brand, boxShadow: SHADOWS.focus },
+  invalid: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
   input: { flex: 1, minHeight: SIZES.button - 2 },
   multiline: { minHeight: 104, paddingVertical: SPACING.gap, textAlignVertical: "top" },
 });

@@ -18,7 +18,7 @@ export default function UnreadBadge({ rideId }) {
       aria-label={t("unreadCount", { count })}
       style={styles.badge}
     >
-      <Text variant="caption" weight="semiBold" color="textInverse" isCentered>
+      <Text variant="caption" weight="semiBold" color="textInverse" maxScale={1} isCentered>
         {count}
       </Text>
     </View>

@@ -25,6 +25,7 @@ export const COLORS = {
   danger: "#DC2626",
   dangerText: "#B91C1C",
   dangerFill: "#FEE2E2",
+  dangerFillLight: "#FEF5F5",
   warning: "#F59E0B",
   warningText: "#92400E",
   warningFill: "#FEF3C7",
@@ -113,16 +114,18 @@ export const FONTS = {
 
 export const MAX_FONT_SCALE = 1.5;
 
-// At a larger scale, seven digits and the currency exceed one line of a small phone.
-const AMOUNT_TEXT = { weight: "bold", isNumeric: true, maxScale: 1.15 };
+// Large text grows less. Beyond this, seven digits and the currency exceed a small phone's line.
+const MAX_LARGE_FONT_SCALE = 1.15;
+
+const NUMERIC_TEXT = { weight: "bold", isNumeric: true, maxScale: MAX_LARGE_FONT_SCALE };
 
 export const TEXT_VARIANTS = {
-  display: { fontSize: 38, lineHeight: 50, ...AMOUNT_TEXT },
-  amount: { fontSize: 32, lineHeight: 44, ...AMOUNT_TEXT },
-  title: { fontSize: 25, lineHeight: 36, weight: "bold" },
-  figure: { fontSize: 22, lineHeight: 30, weight: "bold", isNumeric: true },
-  heading: { fontSize: 19, lineHeight: 28, weight: "bold" },
-  button: { fontSize: 17, lineHeight: 25, weight: "semiBold" },
+  display: { fontSize: 38, lineHeight: 50, ...NUMERIC_TEXT },
+  amount: { fontSize: 32, lineHeight: 44, ...NUMERIC_TEXT },
+  title: { fontSize: 25, lineHeight: 36, weight: "bold", maxScale: MAX_LARGE_FONT_SCALE },
+  figure: { fontSize: 22, lineHeight: 30, ...NUMERIC_TEXT },
+  heading: { fontSize: 19, lineHeight: 28, weight: "bold", maxScale: 1.2 },
+  button: { fontSize: 17, lineHeight: 25, weight: "semiBold", maxScale: 1.2 },
   label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
   body: { fontSize: 15, lineHeight: 23, weight: "regular" },
   secondary: { fontSize: 13, lineHeight: 20, weight: "regular", color: "textSecondary" },
@@ -160,6 +163,7 @@ export const SHADOWS = {
   thumb: "0 1px 3px rgba(17, 24, 39, 0.18)",
   raised: "0 3px 10px rgba(17, 24, 39, 0.16)",
   sheet: "0 -6px 20px rgba(17, 24, 39, 0.12)",
+  focus: `0 0 0 3px ${COLORS.halo}`,
   brand: "0 6px 14px rgba(255, 92, 0, 0.24)",
 };
 
