@@ -2,12 +2,12 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 import { ART_COLORS, COLORS } from "../../constants/theme";
 import StatusMark from "./StatusMark";
 import TukTukShape from "./TukTukShape";
-import VillageIllustration from "./VillageIllustration";
+import VillageFrame from "./VillageFrame";
 
 /** A tuk-tuk under its driver's licence. `color` is a key of VEHICLE_COLORS. */
 export default function DrivingIllustration({ color, width }) {
   return (
-    <VillageIllustration width={width}>
+    <VillageFrame width={width}>
       <G transform="translate(128 62) rotate(-7)">
         <Rect width="124" height="78" rx="12" fill={ART_COLORS.white} />
         <Rect x="12" y="14" width="40" height="50" rx="8" fill={ART_COLORS.glass} />
@@ -25,6 +25,6 @@ export default function DrivingIllustration({ color, width }) {
       <G transform="translate(62 145) scale(.7)">
         <TukTukShape color={color} />
       </G>
-    </VillageIllustration>
+    </VillageFrame>
   );
 }

@@ -1,12 +1,12 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
 import { ART_COLORS, COLORS } from "../../constants/theme";
 import TukTukShape from "./TukTukShape";
-import VillageIllustration from "./VillageIllustration";
+import VillageFrame from "./VillageFrame";
 
 /** A tuk-tuk stand at which only a cat is waiting. */
 export default function EmptyStandIllustration() {
   return (
-    <VillageIllustration>
+    <VillageFrame>
       <Rect x="226" y="170" width="7" height="120" fill={ART_COLORS.charcoal} />
       <Circle
         cx="229"
@@ -43,6 +43,6 @@ export default function EmptyStandIllustration() {
         strokeWidth="4"
         strokeLinecap="round"
       />
-    </VillageIllustration>
+    </VillageFrame>
   );
 }

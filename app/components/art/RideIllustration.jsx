@@ -1,13 +1,13 @@
 import { G } from "react-native-svg";
 import TukTukShape from "./TukTukShape";
-import VillageIllustration from "./VillageIllustration";
+import VillageFrame from "./VillageFrame";
 
 export default function RideIllustration({ width }) {
   return (
-    <VillageIllustration width={width}>
+    <VillageFrame width={width}>
       <G transform="translate(70 153) scale(.66)">
         <TukTukShape />
       </G>
-    </VillageIllustration>
+    </VillageFrame>
   );
 }

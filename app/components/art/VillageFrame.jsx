@@ -2,8 +2,8 @@ import { Circle, Path, Rect } from "react-native-svg";
 import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 
-/** An empty village street. `children` are SVG elements drawn in front of it. */
-export default function VillageIllustration({ width, children }) {
+/** An ArchFrame with a village street behind `children`. */
+export default function VillageFrame({ width, children }) {
   return (
     <ArchFrame width={width}>
       <Circle cx="236" cy="84" r="30" fill={ART_COLORS.sun} />
