@@ -2,6 +2,7 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import "./map.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { FONTS } from "../../../../app/constants/theme";
 import { buildMapStyle } from "../../../../server/zammour/web/static/map-style";
 import { apiUrl } from "../apiUrl";
 import { MapContext } from "./MapContext";
@@ -13,7 +14,12 @@ const MAPLIBRE_URL = `${apiUrl}/static/vendor/maplibre/maplibre-gl.mjs`;
 
 function getMapStyle(language) {
   const style = buildMapStyle({ serverUrl: apiUrl, language });
-  return localStorage.getItem("basemap") === "hidden" ? { ...style, layers: [] } : style;
+  if (localStorage.getItem("basemap") === "hidden") return { ...style, layers: [] };
+  // expo-font registers the typefaces under other family names than the web pages use.
+  for (const { type, layout } of style.layers) {
+    if (type === "symbol") layout["text-font"] = [FONTS[language].regular];
+  }
+  return style;
 }
 
 function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
