@@ -111,6 +111,16 @@ def test_way_is_cut_at_a_node_missing_from_the_extract(app, tmp_path, way_nodes)
     assert "Imported 1 km of roads" in run_import(app, path).stdout
 
 
+def test_named_way_whose_nodes_are_all_missing_is_skipped(app, tmp_path):
+    path = tmp_path / "clipped.opl"
+    path.write_text(
+        "n1 x35.5 y33.88\nn2 x35.5 y33.889\n"
+        "w1 Thighway=primary,name=Outside Nn3,n4\nw2 Thighway=primary,name=Inside Nn1,n2\n"
+    )
+
+    assert "Imported 1 km of roads" in run_import(app, path).stdout
+
+
 def test_seed_imports_demo_grid_from_hamra_to_achrafieh(monkeypatch):
     monkeypatch.delenv("OSM_EXTRACT_PATH", raising=False)
 

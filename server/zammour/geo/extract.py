@@ -39,7 +39,8 @@ class Area(NamedTuple):
 
 @dataclass(frozen=True)
 class Extract:
-    # Many roads have equal tags, so each road has an index into the distinct sets.
+    # Many roads have equal tags, so each road has an index into the distinct sets. The set of a
+    # way whose nodes are missing may have no road.
     tag_sets: list[Tags]
     road_tag_sets: np.ndarray
     # The nodes of all roads in sequence: each one's road index, ID and point.

@@ -33,7 +33,6 @@ ROAD_MIN_ZOOMS = {
     "service": 14,
 }
 LABEL_MIN_ZOOMS = {"highway": 13, "primary": 13, "secondary": 13}
-NO_LABEL = -1
 # The roads of a class are stored as one feature for each cell. A cell is a tile of this many zoom
 # levels beyond the first on which the class is drawn.
 CELL_ZOOM_OFFSET = 4
@@ -71,23 +70,23 @@ def _build_roads(extract: Extract, road_lines: np.ndarray) -> Iterator[Feature]:
 
 
 def _build_road_labels(extract: Extract, road_lines: np.ndarray) -> Iterator[Feature]:
-    label_indices: dict[tuple[str, str, int], int] = {}
-    tag_set_labels = np.full(len(extract.tag_sets), NO_LABEL)
-    for tag_set, tags in enumerate(extract.tag_sets):
-        name_en, name_ar, _ = read_names(tags)
-        if name_en or name_ar:
-            min_zoom = LABEL_MIN_ZOOMS.get(_get_display_class(tags), MAX_ZOOM)
-            label = (name_en or name_ar, name_ar or name_en, min_zoom)
-            tag_set_labels[tag_set] = label_indices.setdefault(label, len(label_indices))
-
-    road_labels = tag_set_labels[extract.road_tag_sets]
-    has_label = road_labels != NO_LABEL
-    streets = _merge_lines(road_lines[has_label], road_labels[has_label])
-    labels = list(label_indices)
+    tag_set_labels = list(map(_build_label, extract.tag_sets))
+    road_labels = [tag_set_labels[tag_set] for tag_set in extract.road_tag_sets.tolist()]
+    labels = list(dict.fromkeys(filter(None, road_labels)))
+    indices_by_label = {label: index for index, label in enumerate(labels)}
+    label_indices = np.array([indices_by_label[label] for label in road_labels if label], int)
+    streets = _merge_lines(road_lines[list(map(bool, road_labels))], label_indices)
     # Streets of one name may be far apart, so each part is a feature.
     for line, label_index in zip(*shapely.get_parts(streets, return_index=True), strict=True):
         name_en, name_ar, min_zoom = labels[label_index]
         yield Feature(line, {"name_en": name_en, "name_ar": name_ar}, min_zoom)
+
+
+def _build_label(tags: Tags) -> tuple[str, str, int] | None:
+    """Return the English name, the Arabic name and the minimum zoom of a named road."""
+    name_en, name_ar, _ = read_names(tags)
+    min_zoom = LABEL_MIN_ZOOMS.get(_get_display_class(tags), MAX_ZOOM)
+    return (name_en or name_ar, name_ar or name_en, min_zoom) if name_en or name_ar else None
 
 
 def _get_display_class(tags: Tags) -> str:
