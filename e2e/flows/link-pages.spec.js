@@ -213,6 +213,31 @@ test("the page reports a lost connection and catches up afterwards", async ({ op
   await expect(page.getByText("No connection")).toBeHidden();
 });
 
+test("a failed search is repeated when the connection returns", async ({ openLink }) => {
+  const { page } = await openLink({ beforeLoad: disableWebGl });
+  await setOffline(page, true);
+  await tapButton(page, "Search");
+  await page.getByRole("searchbox").fill("jounieh");
+  await expect(page.getByRole("alert")).toBeVisible();
+
+  await setOffline(page, false);
+
+  await expect(page.getByRole("listitem").first()).toContainText("Jounieh");
+});
+
+test("a link that expires under a typed note says so without a prompt", async ({
+  api,
+  openLink,
+}) => {
+  const { page } = await openLink({ state: "awaiting_acceptance", beforeLoad: disableWebGl });
+  page.on("dialog", (dialog) => dialog.dismiss());
+  await page.getByLabel("Building and floor").pressSequentially("Blue gate");
+
+  await api.advanceClock(24 * 3600);
+
+  await expect(page.getByRole("heading", { name: "This link has expired" })).toBeVisible();
+});
+
 test("a hidden page does not poll", async ({ openLink }) => {
   const { page } = await openLink({ state: "searching", beforeLoad: installClockWithoutMap });
   await page.evaluate(() => {

@@ -68,10 +68,11 @@ describeEachLanguage(() => {
     await page.goBack();
     await page.locator("[data-open-view=search]").click();
     await captureScreen(page, "link-search-prompt");
-    await page.route("**/places?*", (route) => route.fulfill(RATE_LIMIT_RESPONSE), { times: 1 });
+    await page.route("**/places?*", (route) => route.fulfill(RATE_LIMIT_RESPONSE));
     await page.getByRole("searchbox").fill("hamra");
     await waitForAlert(page, "rate_limited");
     await captureScreen(page, "link-rate-limited");
+    await page.unroute("**/places?*");
     await page.getByRole("searchbox").fill("wollongong plumbing");
     await expect(page.locator("#no-places")).toBeVisible();
     await captureScreen(page, "link-search-empty");

@@ -80,17 +80,6 @@ dd {
   vertical-align: -0.15em;
 }
 
-.plate {
-  display: block;
-  padding: 1px 6px 1px 13px;
-  border: 1px solid var(--color-input-border);
-  border-radius: 6px;
-  background: linear-gradient(90deg, var(--color-plate-band) 7px, transparent 0);
-  font-size: var(--font-size-caption);
-  font-weight: 600;
-  white-space: nowrap;
-}
-
 .outcome {
   display: grid;
   flex-grow: 1;
@@ -103,10 +92,10 @@ dd {
 }
 
 .artwork {
+  display: grid;
   inline-size: min(240px, 28vh);
-  block-size: auto;
   margin-block-end: 8px;
-  background: url("art/arch.svg") center / contain no-repeat;
+  background: url("arch.svg") center / contain no-repeat;
 }
 
 .outcome p {

@@ -17,12 +17,17 @@ export function addUpdateListener(listener) {
   updateListeners.push(listener);
 }
 
+/** The link has expired, and the server now has another page for it. */
+function loadExpiryPage() {
+  getPanelData().final = "";
+  location.reload();
+}
+
 /** Resolves to the update's HTML, which is empty if nothing has changed. */
 async function fetchUpdate() {
   const query = { version: getPanelData().version };
   const response = await sendRequest(`${location.pathname}/update`, { query });
-  // The link has expired, and the server now has another page for it.
-  if (response.status === 404) location.reload();
+  if (response.status === 404) loadExpiryPage();
   else if (!response.ok) throw new Error(`The update request returned ${response.status}`);
   return response.ok ? response.text() : "";
 }

@@ -8,8 +8,9 @@
 </section>
 {%- endmacro %}
 
+{# Inline, because an image that fails to load offline would show as a broken icon. #}
 {% macro render_artwork(name) -%}
-<img class="artwork" src="{{ url_for('static', filename='pages/art/%s.svg' % name) }}" alt="" width="350" height="300" loading="lazy">
+<div class="artwork" aria-hidden="true">{% include "pages/art/%s.svg" % name %}</div>
 {%- endmacro %}
 
 {% macro render_outcome(artwork_name, heading, message, heading_tag="h2") -%}

@@ -1,4 +1,4 @@
-import { getPanelData } from "../panel.js";
+import { getPanelData, isPanelFinal } from "../panel.js";
 import { sendCommand } from "./commands.js";
 
 const noteInput = document.getElementById("building-note");
@@ -17,7 +17,8 @@ function acceptFee(event) {
 
 function warnOfUnsentNote(event) {
   const isEdited = noteInput.value !== noteInput.defaultValue;
-  if (isEdited && getPanelData().state === "awaiting_acceptance") event.preventDefault();
+  const canAccept = getPanelData().state === "awaiting_acceptance" && !isPanelFinal();
+  if (isEdited && canAccept) event.preventDefault();
 }
 
 export function setUpAcceptance() {

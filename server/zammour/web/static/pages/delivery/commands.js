@@ -1,4 +1,4 @@
-import { getPanelData, refreshPanel } from "../panel.js";
+import { getPanelData, isPanelFinal, refreshPanel } from "../panel.js";
 import { callApi, LINK_TOKEN } from "../requests.js";
 import { hideAlerts, showAlert } from "./alerts.js";
 import { resetViews } from "./views.js";
@@ -19,6 +19,7 @@ export async function sendCommand(name, body, button) {
   if (error?.code !== "request_failed") await refreshPanel();
   isSending = false;
   button.removeAttribute("aria-busy");
+  if (isPanelFinal()) return;
 
   // A new state explains a refusal better than an alert does.
   if (error && getPanelData().state === previousState) showAlert(error.code);

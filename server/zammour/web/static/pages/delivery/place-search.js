@@ -1,3 +1,4 @@
+import { addUpdateListener } from "../panel.js";
 import { callApi } from "../requests.js";
 import { hideAlerts, showAlert } from "./alerts.js";
 import { API_PATH } from "./commands.js";
@@ -10,6 +11,7 @@ const input = document.getElementById("place-query");
 const list = document.getElementById("places");
 const noPlacesNotice = document.getElementById("no-places");
 let debounceTimer;
+let hasSearchFailed = false;
 
 function createPlaceItem({ name, names, area, lat, lng }) {
   const item = document.getElementById("place-template").content.cloneNode(true);
@@ -32,10 +34,13 @@ async function searchPlaces() {
     : {};
   if (query !== input.value.trim()) return;
 
+  hasSearchFailed = Boolean(error);
   list.removeAttribute("aria-busy");
   list.replaceChildren(...items.map(createPlaceItem));
-  noPlacesNotice.hidden = !query || Boolean(error) || items.length > 0;
-  if (error && getView() === "search") showAlert(error.code);
+  noPlacesNotice.hidden = !query || hasSearchFailed || items.length > 0;
+  if (getView() !== "search") return;
+  if (error) showAlert(error.code);
+  else hideAlerts();
 }
 
 function scheduleSearch() {
@@ -46,6 +51,10 @@ function scheduleSearch() {
 
 export function setUpPlaceSearch() {
   addViewListener((view) => view === "search" && input.focus());
+  // A successful poll shows that the connection is back.
+  addUpdateListener(() => {
+    if (hasSearchFailed && getView() === "search") searchPlaces();
+  });
   input.addEventListener("input", scheduleSearch);
   input.addEventListener("keydown", ({ key }) => {
     if (key === "Enter") scheduleSearch();
