@@ -2,7 +2,12 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
-import { buildDriverState, buildOffer, DRIVER_USER } from "../../../dev/testing/driverFactories";
+import {
+  buildDriverProfile,
+  buildDriverState,
+  buildOffer,
+  DRIVER_USER,
+} from "../../../dev/testing/driverFactories";
 import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
 
 const harness = setUpAppHarness();
@@ -16,6 +21,12 @@ beforeEach(() => setKeyboardVisible(false));
 function startDriverApp(driverState) {
   harness.server.setResponse("GET /driver/state", buildDriverState(driverState));
   return harness.startSignedIn(DRIVER_USER);
+}
+
+async function startOffDuty(permissionOverrides) {
+  const { getPermission } = harness.services.location;
+  getPermission.mockResolvedValue({ ...(await getPermission()), ...permissionOverrides });
+  await startDriverApp({ profile: buildDriverProfile({ status: "offline" }) });
 }
 
 /** A stage's buttons ignore taps at first, so this taps until `assertEffect` passes. */
@@ -50,6 +61,30 @@ test("earnings of an earlier day are labelled with their date", async () => {
   await startDriverApp();
 
   expect(await screen.findByText("Cash · 14 Mar 2024")).toBeOnTheScreen();
+});
+
+test.each([
+  ["denied", { status: "denied", canAskAgain: false }, /allow it while you use the app/],
+  ["approximate", { isPrecise: false }, /turn on precise location/],
+  ["disabled", { isServiceEnabled: false }, /Turn on location in your phone's settings/],
+])("%s location gives advice instead of going online", async (_problem, overrides, advice) => {
+  await startOffDuty(overrides);
+
+  fireEvent.press(await screen.findByLabelText("Online"));
+
+  expect(await screen.findByText(advice)).toBeOnTheScreen();
+  expect(harness.server.getRequests("PUT /driver/status")).toEqual([]);
+});
+
+test.each([
+  ["approximate", { isPrecise: false }, "openAppSettings"],
+  ["disabled", { isServiceEnabled: false }, "openLocationSettings"],
+])("the notice of %s location opens its Settings page", async (_problem, overrides, linkName) => {
+  await startOffDuty(overrides);
+
+  fireEvent.press(await screen.findByText("Open settings"));
+
+  expect(harness.services.links[linkName]).toHaveBeenCalled();
 });
 
 test("accepting without a connection says so", async () => {

@@ -54,6 +54,7 @@ export default function DeliveryFailureScreen({ route }) {
         </Card>
       )}
       <Text color="textSecondary">{t("failure.message")}</Text>
+      <FieldError message={fieldState.error?.message} />
       <RadioGroup
         label={t("failure.reasonLabel")}
         isLabelHidden
@@ -61,7 +62,6 @@ export default function DeliveryFailureScreen({ route }) {
         value={reason}
         onChange={selectReason}
       />
-      <FieldError message={fieldState.error?.message} />
       <FormField
         control={control}
         name="note"
