@@ -34,12 +34,12 @@ export default function ActiveJobBar() {
 
   return (
     <ListRow
-      leading={<Icon name="speedometer" color="amber" />}
+      leading={<Icon name="speedometer" />}
       title={t(offer ? `offer.title.${offer.type}` : `job.resume.${job.type}`)}
-      titleColor="textInverse"
-      trailing={<Icon name="chevron-up" color="textInverse" />}
+      trailing={<Icon name="chevron-up" />}
       onPress={() => rootNavigation.navigate("DriverJob")}
-      style={[styles.bar, { paddingBottom: bottom + SPACING.gap }]}
+      // The bar covers the safe-area padding of the screen above it.
+      style={[styles.bar, { marginTop: -bottom, paddingBottom: bottom + SPACING.gap }]}
     />
   );
 }
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   bar: {
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.gap,
-    backgroundColor: COLORS.surfaceInverse,
+    backgroundColor: COLORS.amber,
   },
 });

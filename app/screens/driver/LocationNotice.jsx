@@ -36,12 +36,7 @@ export default function LocationNotice() {
       icon="location"
       message={t(`location.${problem}.title`)}
       action={
-        <Button
-          title={t(canPrompt ? "common:actions.continue" : "common:actions.openSettings")}
-          variant="surface"
-          isCompact
-          onPress={resolveProblem}
-        />
+        <Button title={t("location.enable")} variant="surface" isCompact onPress={resolveProblem} />
       }
     />
   );

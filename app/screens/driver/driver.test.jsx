@@ -65,7 +65,7 @@ test("earnings of an earlier day are labelled with their date", async () => {
 
 test.each([
   ["denied", { status: "denied", canAskAgain: false }, /allow it while you use the app/],
-  ["approximate", { isPrecise: false }, /turn on precise location/],
+  ["approximate", { isPrecise: false }, /Turn on precise location/],
   ["disabled", { isServiceEnabled: false }, /Turn on location in your phone's settings/],
 ])("%s location gives advice instead of going online", async (_problem, overrides, advice) => {
   await startOffDuty(overrides);
@@ -82,7 +82,7 @@ test.each([
 ])("the notice of %s location opens its Settings page", async (_problem, overrides, linkName) => {
   await startOffDuty(overrides);
 
-  fireEvent.press(await screen.findByText("Open settings"));
+  fireEvent.press(await screen.findByText("Turn on"));
 
   expect(harness.services.links[linkName]).toHaveBeenCalled();
 });

@@ -10,7 +10,7 @@ import ArrivalLinks from "../job/ArrivalLinks";
 import CashDueCard from "../job/CashDueCard";
 import CompleteButton from "../job/CompleteButton";
 import RiderRow from "./RiderRow";
-import UnknownFareCard from "./UnknownFareCard";
+import UnknownFareNotice from "./UnknownFareNotice";
 import { useFinalFareRequest } from "./useFinalFareRequest";
 
 export function RidePaymentPanel({ job: ride }) {
@@ -23,7 +23,7 @@ export function RidePaymentPanel({ job: ride }) {
     <>
       <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
       {isDropoffUnanswered ? (
-        <UnknownFareCard ride={ride} />
+        <UnknownFareNotice ride={ride} />
       ) : (
         <CashDueCard job={ride} details={details} />
       )}
