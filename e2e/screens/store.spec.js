@@ -30,6 +30,7 @@ const ERASED_CUSTOMER = {
   dropLat: null,
   destinationName: null,
   route: [],
+  canSendAgain: false,
 };
 
 /** Replaces `fields` in the JSON responses of `pattern`. */

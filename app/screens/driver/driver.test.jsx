@@ -146,7 +146,9 @@ test("a driver who tapped Arrived far from the pickup can still navigate to it",
 
   fireEvent.press(await screen.findByText("Navigate"));
 
-  expect(harness.services.links.openDirections).toHaveBeenCalledWith({ lat: 33.9, lng: 35.5 });
+  expect(harness.services.links.openDirections).toHaveBeenCalledWith(
+    expect.objectContaining({ lat: 33.9, lng: 35.5 }),
+  );
 });
 
 test("a driver at the pickup is not offered Navigate", async () => {

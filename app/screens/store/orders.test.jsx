@@ -71,6 +71,28 @@ test.each([
   expect(harness.services.links.openDialer).toHaveBeenCalledWith(expectedPhone);
 });
 
+describe("a delivered order", () => {
+  beforeEach(async () => {
+    const order = buildStoreOrder({ state: "delivered", collectAmountLbp: 600_000 });
+    harness.server.setResponse("GET /deliveries/finished", buildPage([order]));
+    harness.server.setResponse("GET /deliveries/delivery-1", order);
+    await startWithOrders();
+    fireEvent.press(screen.getByText("Finished"));
+    fireEvent.press(await screen.findByText("Nour Hamdan"));
+    await screen.findByText("Order delivered");
+  });
+
+  test("states that the driver collected the store's cash", () => {
+    expect(screen.getByText("The driver collected this for your goods.")).toBeOnTheScreen();
+  });
+
+  test("leads to support, because its driver can no longer be called", async () => {
+    fireEvent.press(screen.getByText("Get help"));
+
+    expect(await screen.findByText("Write to us")).toBeOnTheScreen();
+  });
+});
+
 test("open orders are shown after a restart without a connection", async () => {
   await startWithOrders(buildStoreOrder({ state: "searching" }));
   await harness.setOnline(false);

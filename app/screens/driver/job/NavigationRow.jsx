@@ -9,7 +9,7 @@ export default function NavigationRow({ coordinate, ...buttonProps }) {
   const { t } = useTranslation("driver");
   const { links } = useServices();
   return (
-    <Row>
+    <Row align="stretch">
       <Button
         title={t("job.navigate")}
         icon="navigate"

@@ -1,22 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/Button";
 import Card from "../../../components/Card";
 import DriverSummary from "../../../components/DriverSummary";
 import { useServices } from "../../../hooks/useServices";
 
+/** The driver's number is private once the order has ended, so support takes the call's place. */
 export default function CourierCard({ order }) {
   const { t } = useTranslation("store");
+  const navigation = useNavigation();
   const { links } = useServices();
   return (
     <Card>
       <DriverSummary driver={order.driver} />
-      {order.driverPhone && (
+      {order.driverPhone ? (
         <Button
           title={t("detail.callDriver")}
           icon="call"
           variant="secondary"
           isCompact
           onPress={() => links.openDialer(order.driverPhone)}
+        />
+      ) : (
+        <Button
+          title={t("detail.getHelp")}
+          icon="help-buoy"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("NewTicket")}
         />
       )}
     </Card>

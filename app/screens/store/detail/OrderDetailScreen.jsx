@@ -16,6 +16,7 @@ import CourierCard from "./CourierCard";
 import CustomerCard from "./CustomerCard";
 import LinkCard from "./LinkCard";
 import OrderHeading from "./OrderHeading";
+import OrderNotice from "./OrderNotice";
 import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
 
@@ -43,6 +44,7 @@ export default function OrderDetailScreen({ navigation, route }) {
       footer={order.canSendAgain && <SendAgainButton order={order} />}
     >
       <OrderHeading order={order} />
+      <OrderNotice order={order} />
       {isAwaitingCustomer(order) && <LinkCard order={order} />}
       {order.acceptedAt && order.route.length > 0 && (
         <MapPreview
@@ -53,7 +55,7 @@ export default function OrderDetailScreen({ navigation, route }) {
       {hasActiveCourier(order) && <PositionAgeNotice job={order} />}
       {order.driver && <CourierCard order={order} />}
       <CustomerCard order={order} />
-      <PaymentCard order={order} />
+      {(isDeliveryOpen(order) || order.feeLbp !== null) && <PaymentCard order={order} />}
       <OrderTimeline order={order} />
       {isDeliveryOpen(order) && !isAwaitingCustomer(order) && <LinkCard order={order} />}
       {canCancelOrder(order) && <CancelOrderButton order={order} />}

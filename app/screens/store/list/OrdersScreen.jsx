@@ -53,9 +53,6 @@ export default function OrdersScreen({ navigation }) {
 
   const listHeader = (
     <Column gap="gap">
-      {ordersWithCourier.length > 0 && (
-        <MapPreview orders={ordersWithCourier} onExpand={() => navigation.navigate("CourierMap")} />
-      )}
       <SegmentedControl
         label={t("list.title")}
         options={[
@@ -65,6 +62,9 @@ export default function OrdersScreen({ navigation }) {
         value={tab}
         onChange={setTab}
       />
+      {isActiveTab && ordersWithCourier.length > 0 && (
+        <MapPreview orders={ordersWithCourier} onExpand={() => navigation.navigate("CourierMap")} />
+      )}
     </Column>
   );
 
