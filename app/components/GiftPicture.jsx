@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADII, TONES } from "../constants/theme";
 import { useServices } from "../hooks/useServices";
@@ -18,22 +19,25 @@ const ICON_TONES = {
 const ARTWORK_WIDTHS = { tile: 38, cover: 84, hero: 124 };
 
 /**
- * A gift's picture over its icon, which shows until the picture has loaded or when there is none.
+ * A gift's picture, or its icon's artwork until the picture has loaded or when there is none.
  * `variant` is `tile`, `cover` or `hero`, which shows the picture uncropped.
  */
 export default function GiftPicture({ gift, variant = "tile" }) {
   const { apiUrl } = useServices();
-  const { background } = TONES[ICON_TONES[gift.icon] ?? ICON_TONES.gift];
+  const [loadedUrl, setLoadedUrl] = useState("");
+  const isLoaded = loadedUrl === gift.pictureUrl;
+  const { background } = TONES[isLoaded ? "neutral" : (ICON_TONES[gift.icon] ?? ICON_TONES.gift)];
   return (
     <View
       aria-hidden
       style={[styles.frame, styles[variant], { backgroundColor: COLORS[background] }]}
     >
-      <GiftArtwork icon={gift.icon} width={ARTWORK_WIDTHS[variant]} />
+      {!isLoaded && <GiftArtwork icon={gift.icon} width={ARTWORK_WIDTHS[variant]} />}
       {gift.pictureUrl && (
         <Image
           source={apiUrl + gift.pictureUrl}
           contentFit={variant === "hero" ? "contain" : "cover"}
+          onLoad={() => setLoadedUrl(gift.pictureUrl)}
           style={StyleSheet.absoluteFill}
         />
       )}

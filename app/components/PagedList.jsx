@@ -4,6 +4,7 @@ import { SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
 import ErrorState from "./ErrorState";
 import QueryContent from "./QueryContent";
+import Skeleton from "./Skeleton";
 import Spinner from "./Spinner";
 
 function PageStatus({ list }) {
@@ -35,7 +36,11 @@ export default function PagedList({ list, emptyState, ...flatListProps }) {
       onRefresh={refreshList}
       onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={<QueryContent query={list}>{() => emptyState}</QueryContent>}
+      ListEmptyComponent={
+        <QueryContent query={list} skeleton={<Skeleton columnCount={flatListProps.numColumns} />}>
+          {() => emptyState}
+        </QueryContent>
+      }
       ListFooterComponent={<PageStatus list={list} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       {...flatListProps}

@@ -46,7 +46,7 @@ export default function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.gap }}>
           <Footer
-            hasDivider={hasOverflow}
+            hasDivider={hasOverflow || !isScrollable}
             style={{ backgroundColor, paddingBottom: bottomPadding }}
             onLayout={measureFooter}
           >

@@ -11,8 +11,41 @@ import { COLORS, RADII, SPACING } from "../constants/theme";
 import Column from "./Column";
 import Row from "./Row";
 
+function TextLines() {
+  return (
+    <>
+      <View style={[styles.line, styles.title]} />
+      <View style={[styles.line, styles.subtitle]} />
+    </>
+  );
+}
+
+function ListItem({ height }) {
+  return (
+    <Row style={{ height }}>
+      <View style={styles.tile} />
+      <Column gap="small" isFlexible>
+        <TextLines />
+      </Column>
+    </Row>
+  );
+}
+
+function GridRow({ columnCount }) {
+  return (
+    <Row style={styles.gridRow}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Column key={index} gap="small" isFlexible>
+          <View style={styles.cover} />
+          <TextLines />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 /** Pulsing placeholder rows for content that is loading. */
-export default function Skeleton({ rowCount = 4, rowHeight = 56 }) {
+export default function Skeleton({ rowCount = 4, rowHeight = 56, columnCount = 1 }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -28,15 +61,13 @@ export default function Skeleton({ rowCount = 4, rowHeight = 56 }) {
       aria-label={t("loading")}
       style={[styles.rows, pulse]}
     >
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} style={{ height: rowHeight }}>
-          <View style={styles.tile} />
-          <Column gap="small" isFlexible>
-            <View style={[styles.line, styles.title]} />
-            <View style={[styles.line, styles.subtitle]} />
-          </Column>
-        </Row>
-      ))}
+      {Array.from({ length: rowCount }, (_, index) =>
+        columnCount > 1 ? (
+          <GridRow key={index} columnCount={columnCount} />
+        ) : (
+          <ListItem key={index} height={rowHeight} />
+        ),
+      )}
     </Animated.View>
   );
 }
@@ -49,6 +80,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     backgroundColor: COLORS.skeleton,
   },
+  gridRow: { paddingBottom: SPACING.gap },
+  cover: { aspectRatio: 3 / 2, borderRadius: RADII.card, backgroundColor: COLORS.skeleton },
   line: { height: 12, borderRadius: RADII.pill, backgroundColor: COLORS.skeleton },
   title: { width: "70%" },
   subtitle: { width: "40%" },

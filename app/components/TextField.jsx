@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../constants/theme";
+import { useTextStyle } from "../hooks/useTextStyle";
 import Column from "./Column";
 import FieldError from "./FieldError";
 import FieldLabel from "./FieldLabel";
@@ -23,6 +24,7 @@ export default function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const { lineHeight } = useTextStyle("body");
   const Frame = inputProps.isLeftToRight ? LeftToRightRow : Row;
 
   function handleFocus(event) {
@@ -44,7 +46,7 @@ export default function TextField({
           label={label}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { lineHeight }]]}
           {...inputProps}
         />
         {suffix}
