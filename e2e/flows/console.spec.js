@@ -1,7 +1,7 @@
 import path from "node:path";
 import { ROOT_DIRECTORY } from "../../scripts/commands.mjs";
 import { createApplicant } from "../support/application.js";
-import { confirmAction, openConsole, requestChange } from "../support/console.js";
+import { confirmAction, openConsole, requestChange, signInReviewer } from "../support/console.js";
 import { tapButton } from "../support/controls.js";
 import { expect, test } from "../support/fixtures.js";
 
@@ -119,4 +119,51 @@ test("a ticket's author receives the reply and sees it closed", async ({ api, op
     state: "closed",
     replies: [{ body: "The driver has your bag." }],
   });
+});
+
+test("a reply survives the end of the session", async ({ api, openPage }) => {
+  const { id } = await api.post("/dev/left-ride-tickets");
+  const page = await openConsole({ api, openPage }, `tickets/${id}`);
+  await page.getByLabel("Your reply").fill("We are calling you now.");
+  await page.context().clearCookies();
+
+  await tapButton(page, "Send reply");
+  await signInReviewer(api, page);
+
+  await expect(page.getByLabel("Your reply")).toHaveValue("We are calling you now.");
+});
+
+test("an unsent reply survives closing the ticket's ride", async ({ api, openPage }) => {
+  const { id } = await api.post("/dev/left-ride-tickets");
+  const page = await openConsole({ api, openPage }, `tickets/${id}`);
+  await page.getByLabel("Your reply").fill("We cancelled the ride.");
+
+  await confirmAction(page, "Cancel ride");
+
+  await expect(page.getByRole("status")).toHaveText("Ride closed.");
+  await expect(page.getByLabel("Your reply")).toHaveValue("We cancelled the ride.");
+});
+
+test("a new ticket is counted without a reload", async ({ api, openPage }) => {
+  const page = await openConsole({ api, openPage }, "audit");
+  await page.clock.install();
+  await page.reload();
+  const badge = page.locator("[data-count=tickets]");
+  const previousCount = Number(await badge.textContent());
+
+  await api.post("/dev/left-ride-tickets");
+  await page.clock.fastForward("00:15");
+
+  await expect(badge).toHaveText(String(previousCount + 1));
+});
+
+test("a refused decision keeps the application's address", async ({ api, openPage }) => {
+  const { application } = await createApplicant(api);
+  const page = await openConsole({ api, openPage }, `applications/${application.id}`);
+  await page.getByRole("group", { name: "Town" }).getByLabel("Flag").check();
+
+  await tapButton(page, "Request changes");
+
+  await page.getByRole("alert").waitFor();
+  await expect(page).toHaveURL(`${api.url}/console/applications/${application.id}`);
 });

@@ -8,7 +8,10 @@ import {
 import { describeEachLanguage, test } from "../support/fixtures.js";
 import { generatePhone } from "../support/signIn.js";
 
-// The console's strings are in the server's catalogue, so these tests find controls by ID.
+// The console's strings are in the server's catalogue, so these tests find controls by selector.
+
+// No row follows this cursor, so the queue is empty whatever other tests have added.
+const FUTURE_CURSOR = `99990101000000000000_${"0".repeat(32)}`;
 
 describeEachLanguage(() => {
   test("console sign-in screens", async ({ api, openPage, captureScreen }) => {
@@ -61,6 +64,9 @@ describeEachLanguage(() => {
     await replyToTicket(page, "We are calling you now.");
     await captureScreen(page, "console-ticket");
 
+    await page.locator("[data-dialog=close]").click();
+    await captureScreen(page, "console-ticket-closing");
+
     await page.goto(`${api.url}/console/rides/${rideId}`);
     await captureScreen(page, "console-ride");
   });
@@ -80,6 +86,10 @@ describeEachLanguage(() => {
     await page.getByRole("alert").first().waitFor();
     await page.waitForLoadState("networkidle");
     await captureScreen(page, "console-store-refused");
+
+    page.on("dialog", (dialog) => dialog.accept());
+    await page.goto(`${api.url}/console/stores?query=nothing`);
+    await captureScreen(page, "console-stores-empty");
 
     await page.goto(`${api.url}/console/gifts`);
     await captureScreen(page, "console-gift");
@@ -101,7 +111,16 @@ describeEachLanguage(() => {
     await captureScreen(page, "console-users-empty");
   });
 
-  test("console error page", async ({ api, openPage, captureScreen }) => {
-    await captureScreen(await openConsole({ api, openPage }, "unknown"), "console-error");
+  test("console empty and error screens", async ({ api, openPage, captureScreen }) => {
+    const page = await openConsole({ api, openPage }, `applications?cursor=${FUTURE_CURSOR}`);
+    await captureScreen(page, "console-applications-empty");
+
+    await page.locator("[name=csrf_token]").evaluate((input) => input.remove());
+    await page.locator(".sidebar button").click();
+    await page.locator(".standalone").waitFor();
+    await captureScreen(page, "console-error");
+
+    await page.goto(`${api.url}/console/unknown`);
+    await captureScreen(page, "console-not-found");
   });
 });

@@ -13,14 +13,19 @@ export async function submitConsoleCode(page, code) {
   await page.locator("#code").press("Enter");
 }
 
+/** Signs a new reviewer in on the sign-in page that `page` shows. */
+export async function signInReviewer(api, page) {
+  const { user } = await api.createUser({ name: "Lara Aoun", roles: ["reviewer"] });
+  await requestConsoleCode(page, user.phone);
+  await submitConsoleCode(page, await readSignInCode(api, user.phone));
+}
+
 /** Opens `/console/<path>` at desktop size, signed in as a new reviewer. */
 export async function openConsole({ api, openPage }, path) {
-  const { user } = await api.createUser({ name: "Lara Aoun", roles: ["reviewer"] });
   const url = `${api.url}/console/${path}`;
   const page = await openPage({ isDesktop: true });
   await page.goto(url);
-  await requestConsoleCode(page, user.phone);
-  await submitConsoleCode(page, await readSignInCode(api, user.phone));
+  await signInReviewer(api, page);
   await page.waitForURL(url);
   return page;
 }
@@ -43,7 +48,7 @@ export async function confirmDialog(page) {
 export async function requestChange(page, itemLabel, note) {
   const item = page.getByRole("group", { name: itemLabel });
   await item.getByLabel("Flag").check();
-  await item.getByLabel("What should the applicant change?").fill(note);
+  await page.keyboard.insertText(note); // Flagging focuses the note.
   await page.getByRole("button", { name: "Request changes" }).click();
   await page.getByRole("status").waitFor();
 }

@@ -14,8 +14,8 @@ from zammour.web.console.access import SESSION_ID_KEY
 
 class ConsoleClient(IsolatedClient):
     def load_csrf_token(self):
-        page_text = self.get("/console/sign-in", follow_redirects=True).text
-        self.csrf_token = re.search(r'name="csrf_token" value="([^"]+)"', page_text)[1]
+        response = self.get("/console/sign-in", follow_redirects=True)
+        self.csrf_token = get_hidden_value(response, "csrf_token")
 
     def submit_form(self, path, fields=None):
         """Post `fields` with a CSRF token, and return the page that the browser would show."""
@@ -57,6 +57,10 @@ def get_listed_ids(client, path):
 
 def get_ids(rows):
     return [str(row.id) for row in rows]
+
+
+def get_hidden_value(response, name):
+    return re.search(rf'name="{name}" value="([^"]+)"', response.text)[1]
 
 
 def get_form_action(response, path):

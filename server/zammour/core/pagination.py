@@ -53,6 +53,13 @@ class PageSchema(Schema):
     next_cursor = fields.String(required=True, allow_none=True)
 
 
+def fetch_rows(statement: Select[*tuple[Any, ...]], **parameters: Any) -> Sequence[Any]:
+    """Execute a statement of columns on the session's connection, which skips the ORM's loader."""
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters).all()
+
+
 class PagedQuery:
     """The pages of `statement`, newest first by default.
 
@@ -96,8 +103,10 @@ class PagedQuery:
         if cursor:
             parameters["cursor_time"], parameters["cursor_id"] = cursor
         statement = self._next_statement if cursor else self._first_statement
-        result = db.session.execute(statement, parameters)
-        rows = result.all() if self._has_columns else result.scalars().all()
+        if self._has_columns:
+            rows = fetch_rows(statement, **parameters)
+        else:
+            rows = db.session.scalars(statement, parameters).all()
 
         if len(rows) <= limit:
             return Page(rows)

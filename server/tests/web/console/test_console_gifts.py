@@ -3,7 +3,7 @@ import pytest
 from dev.factories.gifts import create_gift, create_reservation
 from dev.factories.photos import create_upload, encode_image
 from dev.factories.stores import create_store
-from tests.helpers.console import get_alerts, list_audit_entries
+from tests.helpers.console import get_alerts, get_hidden_value, list_audit_entries
 from tests.helpers.images import create_noise_image
 from zammour.gifts.catalogue import list_gifts
 from zammour.web.console.sections.gifts import MAX_PICTURE_BYTES
@@ -80,9 +80,11 @@ def test_oversized_picture_shows_error_page(console, fields):
 
 def test_stock_change_keeps_reservation_made_while_form_was_open(console, store, fields):
     gift = create_gift(store, stock=5)
+    path = f"/console/gifts/{gift.id}"
+    checksum = get_hidden_value(console.get(path), "checksum")
     create_reservation(gift=gift)
 
-    console.submit_form(f"/console/gifts/{gift.id}", {**fields, "stock": "15"})
+    console.submit_form(path, {**fields, "stock": "15", "checksum": checksum})
 
     assert gift.stock == 14
 
@@ -96,6 +98,17 @@ def test_stock_change_below_zero_is_explained_beside_stock(console, store, field
     assert 'id="stock-message" role="alert"' in response.text
 
 
+def test_gift_form_opened_before_other_edit_is_refused(console, store, fields):
+    gift = create_gift(store)
+    path = f"/console/gifts/{gift.id}"
+    checksum = get_hidden_value(console.get(path), "checksum")
+    gift.is_listed = False
+
+    response = console.submit_form(path, {**fields, "checksum": checksum})
+
+    assert (response.status_code, gift.is_listed) == (409, False)
+
+
 def test_gift_update_audits_changed_fields(console, store, fields):
     gift = create_gift(store)
 
@@ -103,6 +116,12 @@ def test_gift_update_audits_changed_fields(console, store, fields):
 
     [entry] = list_audit_entries()
     assert entry.details["changes"] == {"cost_points": [100, 120]}
+
+
+def test_unchanged_gift_is_not_audited(console, store, fields):
+    console.submit_form(f"/console/gifts/{create_gift(store).id}", fields)
+
+    assert list_audit_entries() == []
 
 
 def test_picture_is_removed(console, store, fields):

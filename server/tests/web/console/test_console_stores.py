@@ -1,7 +1,13 @@
 import pytest
 
 from dev.factories.stores import create_counter_staff, create_store
-from tests.helpers.console import get_alerts, get_ids, get_listed_ids, list_audit_entries
+from tests.helpers.console import (
+    get_alerts,
+    get_hidden_value,
+    get_ids,
+    get_listed_ids,
+    list_audit_entries,
+)
 from zammour.core.transactions import get_row
 from zammour.privacy.deletion import delete_account
 from zammour.stores.models import Store
@@ -23,6 +29,7 @@ STORE_FIELDS = {
         " (34.4367 35.8497) ",
         "34.4367° N, 35.8497° E",
         "34,4367; 35,8497",
+        "Lat: 34.4367 Long: 35.8497",
         "\u200f٣٤٫٤٣٦٧، ٣٥٫٨٤٩٧",
         "34°26'12.1\"N 35°50'58.9\"E",
         "geo:34.4367,35.8497?z=17",
@@ -51,6 +58,11 @@ def test_store_is_created_for_owner_without_account(console):
         ("owner_phone", "12", "Check the phone number."),
         ("owner_phone", "01 345 678", "Use a mobile number. A landline cannot receive the code."),
         ("location", "Near the port", "We found no coordinates here. Click the map instead."),
+        (
+            "location",
+            "https://maps.app.goo.gl/AbC123",
+            "This link has no coordinates. Open it, and paste the address it leads to.",
+        ),
         ("location", "48.8566, 2.3522", "This point is outside the service area."),
         ("location", "999.9, 999.9", "This point is outside the service area."),
     ],
@@ -69,6 +81,38 @@ def test_store_update_is_audited_without_phone_number(console):
 
     [entry] = list_audit_entries()
     assert entry.details["changes"] == {"owner_phone": [], "is_gift_pickup": [True, False]}
+
+
+def test_unchanged_store_is_not_audited(console):
+    console.submit_form("/console/stores/new", STORE_FIELDS)
+
+    console.submit_form(f"/console/stores/{get_row(Store).id}", STORE_FIELDS)
+
+    assert [entry.action for entry in list_audit_entries()] == ["store.created"]
+
+
+def submit_after_other_edit(console, store):
+    path = f"/console/stores/{store.id}"
+    checksum = get_hidden_value(console.get(path), "checksum")
+    store.name = "Renamed"
+    return console.submit_form(path, {**STORE_FIELDS, "checksum": checksum})
+
+
+def test_store_form_opened_before_other_edit_is_refused(console):
+    store = create_store()
+
+    response = submit_after_other_edit(console, store)
+
+    assert (response.status_code, store.name) == (409, "Renamed")
+
+
+def test_saving_again_replaces_other_edit(console):
+    store = create_store()
+    checksum = get_hidden_value(submit_after_other_edit(console, store), "checksum")
+
+    console.submit_form(f"/console/stores/{store.id}", {**STORE_FIELDS, "checksum": checksum})
+
+    assert store.name == STORE_FIELDS["name"]
 
 
 def test_staff_member_is_added_by_phone(console):

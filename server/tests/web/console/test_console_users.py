@@ -3,7 +3,9 @@ from urllib.parse import urlencode
 
 import pytest
 
-from dev.factories.accounts import create_reviewer, create_user
+from dev.factories.accounts import create_user
+from dev.factories.applications import create_reviewer
+from dev.factories.rides import create_ride
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clients import create_client
 from tests.helpers.console import (
@@ -68,6 +70,15 @@ def test_user_page_links_to_owned_store_and_counter(console):
 
     store_ids = re.findall(r"/console/stores/([\w-]+)", page_text)
     assert store_ids == get_ids([owned_store, counter_store])
+
+
+@pytest.mark.parametrize("column_name", ["rider_id", "driver_id"])
+def test_user_page_links_to_active_ride(console, column_name):
+    ride = create_ride()
+
+    page_text = console.get(f"/console/users/{getattr(ride, column_name)}").text
+
+    assert f'href="/console/rides/{ride.id}"' in page_text
 
 
 def test_reviewer_role_is_granted(console):

@@ -28,6 +28,9 @@ MESSAGES_BY_CODE = {
     "stale_application": lazy_gettext(
         "This application changed after you opened it. Check it again."
     ),
+    "stale_form": lazy_gettext(
+        "Another reviewer changed this meanwhile. Reload to see it, or save again to replace it."
+    ),
     "flag_required": lazy_gettext("Flag at least one field or photo first."),
     "invalid_transition": lazy_gettext("The status has changed, so this is no longer possible."),
     "ticket_closed": lazy_gettext("This ticket is already closed."),
@@ -44,7 +47,7 @@ MESSAGES_BY_CODE = {
 
 MESSAGES_BY_STATUS = {
     400: lazy_gettext("This page was out of date, so nothing was saved."),
-    404: lazy_gettext("We could not find this page."),
+    404: lazy_gettext("The link is wrong, or what it led to no longer exists."),
     413: lazy_gettext("What you sent is too large. Go back and shorten it."),
     429: lazy_gettext("Too many tries. Wait a while and try again."),
     503: lazy_gettext("Zammour is unavailable right now. Try again in a moment."),

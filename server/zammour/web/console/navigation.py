@@ -11,7 +11,7 @@ from flask import request
 from sqlalchemy import func, select
 
 from zammour.applications.models import ApplicationState, DriverApplication
-from zammour.core.database import db
+from zammour.core.pagination import fetch_rows
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
 
@@ -42,4 +42,4 @@ def keep_list_parameters(endpoint: str, values: dict[str, Any]) -> None:
 
 
 def count_pending_items() -> dict[str, int]:
-    return db.session.execute(PENDING_COUNTS_STATEMENT).one()._asdict()
+    return fetch_rows(PENDING_COUNTS_STATEMENT)[0]._asdict()

@@ -9,8 +9,7 @@ from flask.typing import ResponseReturnValue
 from marshmallow import ValidationError
 from sqlalchemy import Select
 
-from zammour.core.database import db
-from zammour.core.pagination import Cursor, Page, PagedQuery, PageQuerySchema
+from zammour.core.pagination import Cursor, Page, PagedQuery, PageQuerySchema, fetch_rows
 from zammour.web.console.list_items import ListItem
 from zammour.web.console.navigation import count_pending_items
 
@@ -49,11 +48,11 @@ def fetch_list(
 
 
 def load_item(statement: Select[*tuple[Any, ...]], item_id: UUID | None) -> Any:
-    """Return the model or the columns that `statement` selects by `id`, or None without an ID."""
+    """Return the row that `statement` selects by `id`, or None without an ID."""
     if item_id is None:
         return None
-    row = db.session.execute(statement, {"id": item_id}).first() or abort(404)
-    return row[0] if len(row) == 1 else row
+    rows = fetch_rows(statement, id=item_id)
+    return rows[0] if rows else abort(404)
 
 
 def get_first_id(page: Page[ListItem]) -> UUID | None:

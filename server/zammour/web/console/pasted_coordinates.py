@@ -14,6 +14,7 @@ DECIMAL_PATTERNS = [
     re.compile(rf"!3d{NUMBER}!4d{NUMBER}"),  # A Google Maps pin.
     re.compile(rf"mlat={NUMBER}&mlon={NUMBER}"),  # An OpenStreetMap marker.
     re.compile(rf"{NUMBER}[°N,;/\s]+{NUMBER}"),
+    re.compile(rf"^\D*?{NUMBER}\D+?{NUMBER}\D*$"),  # Two numbers with labels.
     re.compile(r"^(\d{1,2},\d+)[,;\s]+(\d{1,3},\d+)$"),  # Decimal commas.
 ]
 DEGREES_MINUTES_SECONDS = re.compile(r"(\d{1,3})°\s*(\d{1,2})['′’]\s*(\d{1,2}(?:\.\d+)?)")

@@ -2,7 +2,7 @@
 
 from typing import Any, NamedTuple
 
-from sqlalchemy import ARRAY, Dialect, ScalarSelect, Text, TypeDecorator, select, type_coerce
+from sqlalchemy import ARRAY, Dialect, Row, ScalarSelect, Text, TypeDecorator, select, type_coerce
 from sqlalchemy.dialects.postgresql import array
 
 from zammour.accounts.models import User
@@ -30,6 +30,6 @@ def select_person(user_id_column: Any) -> ScalarSelect[Person]:
     return select(person).where(User.id == user_id_column).scalar_subquery()
 
 
-def format_user_name(user: User | Person) -> str:
+def format_user_name(user: User | Person | Row) -> str:
     """An account has no name before registration, and no phone either after deletion."""
     return user.name or (format_phone(user.phone) if user.phone else gettext("Deleted account"))

@@ -51,6 +51,12 @@ def configure_session(state: BlueprintSetupState) -> None:
 
 
 @blueprint.before_request
+def store_locale() -> None:
+    """Negotiate Accept-Language once, instead of for each string."""
+    g.locale = get_request_locale()
+
+
+@blueprint.before_request
 def enforce_access_rule() -> ResponseReturnValue | None:
     view: Any = current_app.view_functions[str(request.endpoint)]
     return None if view.access_rule.allows_anonymous else authenticate_reviewer()
@@ -66,8 +72,7 @@ def check_csrf_token() -> None:
 
 @blueprint.context_processor
 def provide_page_context() -> dict[str, Any]:
-    g.locale = get_request_locale()  # Spares each string the negotiation of Accept-Language.
-    return {"labels": labels, "locale": g.locale, "page_path": get_page_path()}
+    return {"labels": labels, "locale": get_request_locale(), "page_path": get_page_path()}
 
 
 @blueprint.get("/", strict_slashes=False)

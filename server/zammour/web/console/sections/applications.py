@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, flash, g, redirect, request, url_for
+from flask import Blueprint, Response, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.orm import joinedload
@@ -12,6 +12,7 @@ from zammour.applications.schemas import calculate_age
 from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
+from zammour.core.database import db
 from zammour.core.pagination import PagedQuery
 from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
@@ -21,7 +22,6 @@ from zammour.web.console.list_items import Badge, ListItem
 from zammour.web.console.pages import (
     fetch_list,
     get_first_id,
-    load_item,
     render_section,
 )
 from zammour.web.messages import gettext, lazy_gettext
@@ -131,7 +131,7 @@ def _finish_decision(action: AuditAction, application: DriverApplication) -> Res
 def _render_applications(
     application_id: UUID | None, flag_forms: dict[str, FlagForm], rejection_form: RejectionForm
 ) -> ResponseReturnValue:
-    application = load_item(ITEM_STATEMENT, application_id)
+    application = _load_application(application_id)
     default_state = application.state if application else ApplicationState.SUBMITTED
     state = request.args.get("state", default_state, type=ApplicationState)
     query = QUEUE_QUERY if state == ApplicationState.SUBMITTED else DECIDED_QUERY
@@ -140,12 +140,18 @@ def _render_applications(
         "applications",
         page,
         state=state,
-        application=application or load_item(ITEM_STATEMENT, get_first_id(page)),
+        application=application or _load_application(get_first_id(page)),
         calculate_age=calculate_age,
         max_note_length=MAX_NOTE_LENGTH,
         flag_forms=flag_forms,
         rejection_form=rejection_form,
     )
+
+
+def _load_application(application_id: UUID | None) -> DriverApplication | None:
+    if application_id is None:
+        return None
+    return db.session.scalar(ITEM_STATEMENT, {"id": application_id}) or abort(404)
 
 
 def _build_list_item(row: Row) -> ListItem:

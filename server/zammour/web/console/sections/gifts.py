@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
 from flask_wtf.file import FileField
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row, bindparam, func, select
 from wtforms import (
     BooleanField,
     Field,
@@ -16,14 +16,14 @@ from wtforms import (
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.core.database import db
 from zammour.core.locales import LocalizedText, get_request_locale
-from zammour.core.pagination import Page, PagedQuery
+from zammour.core.pagination import Page, PagedQuery, fetch_rows
 from zammour.core.transactions import lock_row
 from zammour.gifts import catalogue
-from zammour.gifts.models import Gift, GiftIcon, build_picture_url
+from zammour.gifts.models import Gift, GiftIcon, build_picture_url, gift_stores
 from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
+from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField, WholeNumberField
 from zammour.web.console.labels import FIELDS, GIFT_ICONS
@@ -42,19 +42,26 @@ MAX_PICTURE_BYTES = 10 * 1024 * 1024
 MAX_NAME_LENGTH = 80
 MAX_QUANTITY = 1_000_000
 
-LIST_QUERY = PagedQuery(
-    select(
-        Gift.id,
-        Gift.created_at,
-        Gift.name,
-        Gift.icon,
-        Gift.picture_path,
-        Gift.cost_points,
-        Gift.stock,
-        Gift.is_listed,
-    )
+LIST_STATEMENT = select(
+    Gift.id,
+    Gift.created_at,
+    Gift.name,
+    Gift.icon,
+    Gift.picture_path,
+    Gift.cost_points,
+    Gift.stock,
+    Gift.is_listed,
 )
-ITEM_STATEMENT = select(Gift).filter_by(id=bindparam("id"))
+LIST_QUERY = PagedQuery(LIST_STATEMENT)
+CHOSEN_STORE_IDS = (
+    select(Store.id)
+    .join(gift_stores)
+    .where(gift_stores.c.gift_id == Gift.id, Store.is_gift_pickup)
+    .scalar_subquery()
+)
+ITEM_STATEMENT = LIST_STATEMENT.where(Gift.id == bindparam("id")).add_columns(
+    func.array(CHOSEN_STORE_IDS).label("store_ids")
+)
 PICKUP_STORES_STATEMENT = (
     select(Store.id, Store.name).where(Store.is_gift_pickup).order_by(Store.name)
 )
@@ -88,7 +95,7 @@ class GiftForm(ConsoleForm):
 
     def __init__(self, **options: Any) -> None:
         super().__init__(**options)
-        stores = db.session.execute(PICKUP_STORES_STATEMENT).all()
+        stores = fetch_rows(PICKUP_STORES_STATEMENT)
         self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
 
     def validate_store_ids(self, field: Field) -> None:
@@ -113,7 +120,7 @@ def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
     page = _list_gifts()
     gift = load_item(ITEM_STATEMENT, gift_id or get_first_id(page))
     form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
-    return render_section("gifts", page, gift=gift, form=form)
+    return _render_gifts(page, gift, form)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])
@@ -126,28 +133,47 @@ def create_gift() -> ResponseReturnValue:
             record_audit_entry(g.reviewer, AuditAction.GIFT_CREATED, gift, name=gift.name)
             flash(gettext("Gift added."))
             return redirect(url_for(".show_gifts", gift_id=gift.id))
-    return render_section("gifts", _list_gifts(), gift=None, form=form)
+    return _render_gifts(_list_gifts(), None, form)
 
 
 @blueprint.post("/<uuid:gift_id>")
 @require_reviewer
 def update_gift(gift_id: UUID) -> ResponseReturnValue:
     gift = lock_row(Gift, Gift.id == gift_id)
+    row = load_item(ITEM_STATEMENT, gift_id)
     form = GiftForm()
-    if form.validate():
-        with report_refusal(form.picture, insufficient_stock=form.stock):
-            previous_values = _get_form_values(gift)
-            if form.removes_picture.data:
-                catalogue.remove_picture(gift)
-            stock_delta = form.stock.data - form.shown_stock.data
-            catalogue.update_gift(gift_id, stock_delta=stock_delta, **form.build_gift_arguments())
-            changes = describe_changes(previous_values, _get_form_values(gift))
-            record_audit_entry(
-                g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
-            )
+    with report_refusal(form.picture, insufficient_stock=form.stock, stale_form=None):
+        require_shown_checksum(_calculate_gift_checksum(row))
+        if form.validate():
+            _save_gift(gift, form, previous_values=_get_form_values(row))
             flash(gettext("Changes saved."))
             return redirect(url_for(".show_gifts", gift_id=gift.id))
-    return render_section("gifts", _list_gifts(), gift=gift, form=form)
+    return _render_gifts(_list_gifts(), row, form)
+
+
+def _save_gift(gift: Gift, form: GiftForm, previous_values: dict[str, Any]) -> None:
+    if form.removes_picture.data:
+        catalogue.remove_picture(gift)
+    stock_delta = form.stock.data - form.shown_stock.data
+    catalogue.update_gift(gift.id, stock_delta=stock_delta, **form.build_gift_arguments())
+    values = _get_form_values(load_item(ITEM_STATEMENT, gift.id))
+    if changes := describe_changes(previous_values, values):
+        record_audit_entry(
+            g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
+        )
+
+
+def _render_gifts(
+    page: Page[ListItem], gift: Row | None, form: GiftForm | None
+) -> ResponseReturnValue:
+    return render_section(
+        "gifts",
+        page,
+        gift=gift,
+        form=form,
+        picture_url=gift and build_picture_url(gift.id, gift.picture_path),
+        checksum=gift and _calculate_gift_checksum(gift),
+    )
 
 
 def _list_gifts() -> Page[ListItem]:
@@ -172,7 +198,12 @@ def _build_list_item(row: Row) -> ListItem:
     return ListItem(row.id, name, caption, badge=badge, icon=row.icon, picture_url=picture_url)
 
 
-def _get_form_values(gift: Gift) -> dict[str, Any]:
+def _calculate_gift_checksum(gift: Row) -> str:
+    """Leave out the stock, which reservations change too."""
+    return calculate_checksum(_get_form_values(gift) | {"stock": None})
+
+
+def _get_form_values(gift: Row) -> dict[str, Any]:
     return {
         "name_en": gift.name["en"],
         "name_ar": gift.name["ar"],

@@ -4,19 +4,20 @@ from uuid import UUID
 from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.accounts.models import User
 from zammour.accounts.service import ensure_account
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.core.pagination import Page, PagedQuery
-from zammour.core.transactions import get_row
+from zammour.core.pagination import Page, PagedQuery, fetch_rows
+from zammour.core.transactions import get_row, lock_row
 from zammour.geo.coverage import is_covered
 from zammour.stores import service
-from zammour.stores.models import Store
+from zammour.stores.models import StaffMembership, Store
 from zammour.web.console.access import require_reviewer
+from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
+from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.labels import FIELDS
 from zammour.web.console.list_items import Badge, ListItem
@@ -38,8 +39,12 @@ LIST_STATEMENT = select(
     select_person(Store.owner_id).label("owner"),
 )
 LIST_QUERY = PagedQuery(LIST_STATEMENT)
-ITEM_STATEMENT = (
-    select(Store).filter_by(id=bindparam("id")).options(joinedload(Store.owner, innerjoin=True))
+ITEM_STATEMENT = LIST_STATEMENT.add_columns(Store.lat, Store.lng).where(Store.id == bindparam("id"))
+STAFF_STATEMENT = (
+    select(User.id, User.name, User.phone)
+    .join(StaffMembership)
+    .where(StaffMembership.store_id == bindparam("id"))
+    .order_by(User.name)
 )
 
 blueprint = Blueprint("stores", __name__, url_prefix="/stores")
@@ -53,6 +58,10 @@ class StoreForm(ConsoleForm):
 
     def validate_location(self, field: Field) -> None:
         coordinate = parse_coordinate(field.data)
+        if coordinate is None and "://" in field.data:
+            raise ValidationError(
+                gettext("This link has no coordinates. Open it, and paste the address it leads to.")
+            )
         if coordinate is None:
             raise ValidationError(gettext("We found no coordinates here. Click the map instead."))
         if not is_covered(coordinate):
@@ -68,8 +77,7 @@ class StaffForm(ConsoleForm):
 @blueprint.get("/<uuid:store_id>")
 @require_reviewer
 def show_stores(store_id: UUID | None = None) -> ResponseReturnValue:
-    page = _list_stores()
-    return _render_stores(page, load_item(ITEM_STATEMENT, store_id or get_first_id(page)))
+    return _render_stores(store_id)
 
 
 @blueprint.route("/new", methods=["GET", "POST"])
@@ -87,17 +95,14 @@ def create_store() -> ResponseReturnValue:
 @blueprint.post("/<uuid:store_id>")
 @require_reviewer
 def update_store(store_id: UUID) -> ResponseReturnValue:
-    store = get_row(Store, Store.id == store_id)
+    store = lock_row(Store, Store.id == store_id)
     form = StoreForm()
-    if not form.validate():
-        return _render_stores(_list_stores(), store, form=form)
-
-    changes = describe_changes(_get_form_values(store), form.data)
-    service.update_store(store_id, **_build_store_arguments(form))
-    record_audit_entry(
-        g.reviewer, AuditAction.STORE_UPDATED, store, store.owner, name=store.name, changes=changes
-    )
-    return _redirect_to_store(store, gettext("Changes saved."))
+    with report_refusal():
+        require_shown_checksum(calculate_checksum(_get_form_values(store)))
+        if form.validate():
+            _save_store(store, form)
+            return _redirect_to_store(store, gettext("Changes saved."))
+    return _render_stores(store_id, form=form)
 
 
 @blueprint.post("/<uuid:store_id>/staff")
@@ -106,7 +111,7 @@ def add_staff(store_id: UUID) -> ResponseReturnValue:
     store = get_row(Store, Store.id == store_id)
     form = StaffForm()
     if not form.validate():
-        return _render_stores(_list_stores(), store, staff_form=form)
+        return _render_stores(store_id, staff_form=form)
 
     user = ensure_account(form.phone.data)
     service.add_counter_staff(store, user)
@@ -134,6 +139,16 @@ def resolve_coordinate() -> dict[str, Any]:
     return {"coordinate": coordinate._asdict() if coordinate and is_covered(coordinate) else None}
 
 
+def _save_store(store: Store, form: StoreForm) -> None:
+    changes = describe_changes(_get_form_values(store), form.data)
+    if not changes:
+        return
+    service.update_store(store.id, **_build_store_arguments(form))
+    record_audit_entry(
+        g.reviewer, AuditAction.STORE_UPDATED, store, store.owner, name=store.name, changes=changes
+    )
+
+
 def _list_stores() -> Page[ListItem]:
     conditions = build_store_conditions(get_search_words())
     query = PagedQuery(LIST_STATEMENT.where(*conditions)) if conditions else LIST_QUERY
@@ -145,7 +160,7 @@ def _build_list_item(row: Row) -> ListItem:
     return ListItem(row.id, row.name, format_user_name(row.owner), badge=badge, icon="stores")
 
 
-def _get_form_values(store: Store) -> dict[str, Any]:
+def _get_form_values(store: Store | Row) -> dict[str, Any]:
     return {
         "name": store.name,
         "owner_phone": store.owner.phone,
@@ -169,11 +184,10 @@ def _redirect_to_store(store: Store, message: str) -> ResponseReturnValue:
 
 
 def _render_stores(
-    page: Page[ListItem],
-    store: Store | None,
-    form: StoreForm | None = None,
-    staff_form: StaffForm | None = None,
+    store_id: UUID | None, form: StoreForm | None = None, staff_form: StaffForm | None = None
 ) -> ResponseReturnValue:
+    page = _list_stores()
+    store = load_item(ITEM_STATEMENT, store_id or get_first_id(page))
     if store is None:
         return render_section("stores", page, store=None, form=None)
     owner_phone = store.owner.phone and format_phone(store.owner.phone)
@@ -182,7 +196,8 @@ def _render_stores(
         "stores",
         page,
         store=store,
-        staff=service.list_counter_staff(store),
+        checksum=calculate_checksum(_get_form_values(store)),
+        staff=fetch_rows(STAFF_STATEMENT, id=store.id),
         form=form or StoreForm(formdata=None, data=shown_values),
         staff_form=staff_form or StaffForm(),
     )

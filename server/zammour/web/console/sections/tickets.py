@@ -1,18 +1,20 @@
+from typing import Any
 from uuid import UUID
 
 from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Field, ValidationError
 
+from zammour.accounts.models import User
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.pagination import PagedQuery
+from zammour.core.database import db
+from zammour.core.pagination import PagedQuery, fetch_rows
 from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
-from zammour.support.models import Ticket, TicketState
-from zammour.support.review import close_ticket, reply_to_ticket
+from zammour.deliveries.models import DeliveryOrder
+from zammour.support.models import Ticket, TicketReply, TicketState
 from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
@@ -39,8 +41,21 @@ OPEN_QUERY = PagedQuery(
     rank=~Ticket.is_urgent,
 )
 CLOSED_QUERY = PagedQuery(LIST_STATEMENT.where(Ticket.state == TicketState.CLOSED))
-ITEM_STATEMENT = (
-    select(Ticket).filter_by(id=bindparam("id")).options(joinedload(Ticket.user, innerjoin=True))
+ITEM_STATEMENT = LIST_STATEMENT.add_columns(
+    Ticket.state,
+    Ticket.ride_id,
+    Ticket.delivery_order_id,
+    Ticket.is_visible_to_user.label("is_visible_to_user"),
+    select(User.locale).where(User.id == Ticket.user_id).label("user_locale"),
+).where(Ticket.id == bindparam("id"))
+REPLIES_STATEMENT = (
+    select(
+        TicketReply.body,
+        TicketReply.created_at,
+        select_person(TicketReply.author_id).label("author"),
+    )
+    .where(TicketReply.ticket_id == bindparam("id"))
+    .order_by(TicketReply.created_at)
 )
 
 blueprint = Blueprint("tickets", __name__, url_prefix="/tickets")
@@ -108,8 +123,17 @@ def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnV
     query = OPEN_QUERY if state == TicketState.OPEN else CLOSED_QUERY
     page = fetch_list(query, _build_list_item)
     ticket = ticket or load_item(ITEM_STATEMENT, get_first_id(page))
-    ride = ticket and load_item(rides.ITEM_STATEMENT, ticket.ride_id)
-    return render_section("tickets", page, state=state, ticket=ticket, ride=ride, form=form)
+    details = _load_ticket_details(ticket) if ticket else {}
+    return render_section("tickets", page, state=state, ticket=ticket, form=form, **details)
+
+
+def _load_ticket_details(ticket: Row) -> dict[str, Any]:
+    order_id = ticket.delivery_order_id
+    return {
+        "replies": fetch_rows(REPLIES_STATEMENT, id=ticket.id) if ticket.replied_at else [],
+        "ride": load_item(rides.ITEM_STATEMENT, ticket.ride_id),
+        "order": order_id and db.session.get(DeliveryOrder, order_id),
+    }
 
 
 def _build_list_item(row: Row) -> ListItem:

@@ -10,17 +10,16 @@ from zammour.applications.models import DriverApplication
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.access import Role
-from zammour.core.database import db
-from zammour.core.pagination import PagedQuery
+from zammour.core.pagination import PagedQuery, fetch_rows
 from zammour.drivers.models import DriverProfile
 from zammour.moderation import service as moderation
+from zammour.rides.models import Ride
 from zammour.stores.models import StaffMembership, Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.labels import ROLES
 from zammour.web.console.list_items import Badge, ListItem
 from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
-from zammour.web.console.people import format_user_name
 from zammour.web.console.search import build_matching_users, get_search_words
 from zammour.web.console.sections.audit import USER_LOG_QUERY
 from zammour.web.formatting import format_phone
@@ -38,6 +37,11 @@ def _build_list_query(model: type[User]) -> PagedQuery:
 
 
 LIST_QUERY = _build_list_query(User)
+ACTIVE_RIDE_ID = (
+    select(Ride.id)
+    .where((Ride.rider_id == User.id) | (Ride.driver_id == User.id), Ride.ended_at.is_(None))
+    .limit(1)
+)
 # The user, their driver profile and their last submitted application.
 ITEM_STATEMENT = (
     select(
@@ -53,6 +57,7 @@ ITEM_STATEMENT = (
         DriverProfile.vehicle_colour,
         DriverApplication.id.label("application_id"),
         DriverApplication.state.label("application_state"),
+        ACTIVE_RIDE_ID.label("active_ride_id"),
     )
     .where(User.id == bindparam("id"))
     .outerjoin(DriverProfile, DriverProfile.user_id == User.id)
@@ -124,19 +129,21 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
     return redirect(url_for(".show_users", user_id=user_id))
 
 
-def _build_list_item(row: Any) -> ListItem:
+def _build_list_item(row: Row) -> ListItem:
     badge = None
     if row.suspended_at:
         badge = Badge("danger", gettext("Suspended"))
     elif row.roles[-1] != Role.RIDER:
         badge = Badge("neutral", str(ROLES[row.roles[-1]]))
-    caption = format_phone(row.phone) if row.name else gettext("Not registered yet")
-    return ListItem(row.id, format_user_name(row), caption, badge=badge)
+    if row.name:
+        return ListItem(row.id, row.name, format_phone(row.phone), badge=badge)
+    caption = gettext("Not registered yet")
+    return ListItem(row.id, format_phone(row.phone), caption, badge=badge, icon="person")
 
 
 def _load_user_details(user: Row) -> dict[str, Any]:
     stores_by_role = {
-        role: db.session.execute(statement, {"user_id": user.id}).all()
+        role: fetch_rows(statement, user_id=user.id)
         for role, statement in STORE_STATEMENTS_BY_ROLE.items()
         if role in user.roles
     }

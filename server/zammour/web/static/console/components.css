@@ -28,6 +28,10 @@ img {
   object-fit: cover;
 }
 
+.plate {
+  margin: 2px;
+}
+
 .phone-link {
   color: inherit;
 }
@@ -99,6 +103,8 @@ img {
 }
 
 .table {
+  --tile-size: 36px;
+
   inline-size: 100%;
   border-collapse: collapse;
 }

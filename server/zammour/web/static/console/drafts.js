@@ -1,9 +1,8 @@
-// Keeps a submitted form's input in the tab. If the answer is a sign-in or error page, the form
-// gets its input back when the reviewer returns to it.
-const STORAGE_KEY = "draft";
+// Carries unsaved input across a submission, in the tab's storage.
+const STORAGE_KEY = "drafts";
 
-function saveDraft(draft) {
-  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(draft));
+function storeDrafts(drafts) {
+  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(drafts));
 }
 
 function getActionPath(form) {
@@ -12,11 +11,6 @@ function getActionPath(form) {
 
 function getDraftControls(form) {
   return [...form.querySelectorAll("textarea, input:not([type=file], [name=csrf_token])")];
-}
-
-function saveSubmittedForm({ target: form }) {
-  if (form.method !== "post" || !form.querySelector(".input")) return;
-  saveDraft({ path: getActionPath(form), body: String(new URLSearchParams(new FormData(form))) });
 }
 
 function restoreForm({ path, body }) {
@@ -36,11 +30,26 @@ function restoreForm({ path, body }) {
   document.getElementById("restored-input-notice").hidden = false;
 }
 
-const draft = JSON.parse(sessionStorage.getItem(STORAGE_KEY));
-if (document.querySelector(".standalone")) {
-  if (draft) saveDraft({ ...draft, isInterrupted: true });
-} else {
-  sessionStorage.removeItem(STORAGE_KEY);
-  if (draft?.isInterrupted) restoreForm(draft);
-  document.addEventListener("submit", saveSubmittedForm);
+export function saveDrafts(submittedForm, editedForms) {
+  const forms = [...new Set([submittedForm, ...editedForms])];
+  storeDrafts(
+    forms
+      .filter((form) => form.querySelector(".input"))
+      .map((form) => ({
+        path: getActionPath(form),
+        body: String(new URLSearchParams(new FormData(form))),
+        isSubmitted: form === submittedForm,
+      })),
+  );
+}
+
+/** A sign-in or error page means that the submission failed, so it keeps every draft for later. */
+export function restoreDrafts() {
+  const drafts = JSON.parse(sessionStorage.getItem(STORAGE_KEY)) ?? [];
+  if (document.querySelector(".standalone")) {
+    storeDrafts(drafts.map((draft) => ({ ...draft, isSubmitted: false })));
+  } else {
+    storeDrafts([]);
+    drafts.filter((draft) => !draft.isSubmitted).forEach(restoreForm);
+  }
 }

@@ -1,4 +1,6 @@
 // Ignores a second submission, and asks before the reviewer leaves unsaved input.
+import { restoreDrafts, saveDrafts } from "./drafts.js";
+
 const editedForms = new Set();
 
 for (const form of document.querySelectorAll("[data-warn-unsaved]")) {
@@ -11,8 +13,11 @@ document.addEventListener("submit", (event) => {
     event.preventDefault();
     return;
   }
-  editedForms.delete(event.target);
-  // With unsaved input in another form the browser asks first, and the user may stay on the page.
+  if (event.target.closest(".detail-pane")) {
+    saveDrafts(event.target, editedForms);
+    editedForms.clear();
+  }
+  // With unsaved input the browser asks first, and the reviewer may stay on the page.
   if (editedForms.size === 0) event.submitter.ariaBusy = "true";
 });
 
@@ -22,5 +27,7 @@ window.addEventListener("beforeunload", (event) => {
 
 // Going back can restore the page as it was during a submission.
 window.addEventListener("pageshow", () => {
-  document.querySelector(".button[aria-busy]")?.removeAttribute("aria-busy");
+  document.querySelector("[aria-busy]")?.removeAttribute("aria-busy");
 });
+
+restoreDrafts();

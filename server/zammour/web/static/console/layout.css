@@ -141,7 +141,7 @@ body {
 
 .list-detail {
   display: grid;
-  grid-template-columns: clamp(330px, 27vw, 400px) minmax(0, 1fr);
+  grid-template-columns: clamp(330px, 26vw, 420px) minmax(0, 1fr);
   min-block-size: 0;
 }
 
@@ -195,6 +195,7 @@ body {
 }
 
 .detail-pane {
+  container-type: inline-size;
   position: relative;
   display: flex;
   flex-direction: column;

@@ -2,7 +2,7 @@
 
 .review-group {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
+  grid-template-columns: minmax(0, 3fr) minmax(0, 5fr);
   align-items: start;
   gap: 4px;
   padding: 10px;
@@ -16,7 +16,20 @@
 }
 
 .review-fields h3 {
+  grid-column: 1 / -1;
   padding: 10px 10px 0;
+}
+
+@container (inline-size < 600px) {
+  .review-group {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .review-fields {
+    position: static;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+  }
 }
 
 .review-photos {
@@ -42,7 +55,7 @@
 .review-photo,
 .review-note,
 .flag-note {
-  display: block;
+  display: grid;
   margin-block-start: 8px;
   border-radius: var(--radius-input);
 }

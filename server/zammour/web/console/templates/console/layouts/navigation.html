@@ -3,7 +3,7 @@
 {% block title %}{{ labels.SECTIONS[section] }}{% endblock %}
 
 {% block body %}
-  <div class="shell">
+  <div class="shell" data-page-path="{{ page_path }}">
     <header class="sidebar">
       {{ render_brand() }}
       <nav aria-label="{{ _('Reviewer console') }}" {{ "data-urgent" if pending_counts["urgentTickets"] }}>

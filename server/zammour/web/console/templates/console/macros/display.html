@@ -57,12 +57,15 @@
 {%- endmacro %}
 
 {# The heading of an item that `user` sent. The caller gives its badges. #}
-{% macro render_item_header(title, user) -%}
+{% macro render_item_header(title, user, note=none) -%}
   <div class="row">
     <div class="fill">
       <h2 class="title"><bdi>{{ title }}</bdi></h2>
       {% if user.phone %}
-        <p class="secondary">{{ render_user_caption(user) }} · <a href="/console/users/{{ user.id }}">{{ _("View account") }}</a></p>
+        <p class="secondary">
+          {{ render_user_caption(user) }} · {% if note %}{{ note }} · {% endif %}
+          <a class="unbroken" href="/console/users/{{ user.id }}">{{ _("View account") }}</a>
+        </p>
       {% endif %}
     </div>
     {{ caller() }}

@@ -46,20 +46,20 @@
 
 {# A button that opens a dialog, which posts to `url`. The caller gives the dialog's content.
    Keyword arguments become attributes of the button that confirms. #}
-{% macro render_confirmed_action(id, label, title, url, is_destructive=true, is_open=false) -%}
-  {% set button_class = "button-danger" if is_destructive else "button-primary" %}
+{% macro render_confirmed_action(id, label, title, url, tone="danger", is_open=false) -%}
+  {% set button_class = {"danger": "button-danger", "brand": "button-primary", "neutral": ""}[tone] %}
   <button class="button {{ button_class }}" type="button" data-dialog="{{ id }}">{{ label }}</button>
   <dialog class="dialog" id="{{ id }}" aria-labelledby="{{ id }}-title" {{ "data-open" if is_open }}>
     <form class="stack" method="post" action="{{ url }}">
       {{ render_csrf_token() }}
-      <span class="dialog-icon {{ 'tone-danger' if is_destructive else 'tone-brand' }}">
-        {{ render_icon("alert-circle" if is_destructive else "checkmark-circle") }}
+      <span class="dialog-icon tone-{{ tone }}">
+        {{ render_icon("alert-circle" if tone == "danger" else "checkmark-circle") }}
       </span>
       <h2 id="{{ id }}-title">{{ title }}</h2>
       {{ caller() }}
       <div class="dialog-actions">
         <button class="button" type="button" data-dismiss>{{ _("Go back") }}</button>
-        <button class="button {{ button_class }}"{{ kwargs | xmlattr }}>{{ label }}</button>
+        <button class="button {{ button_class or 'button-primary' }}"{{ kwargs | xmlattr }}>{{ label }}</button>
       </div>
     </form>
   </dialog>

@@ -38,7 +38,7 @@
       <p>
         <strong>{{ render_item_value(item, item_values[item]) }}</strong>
         {% if item == "dateOfBirth" %}
-          <span class="secondary">· {{ _("Age %(age)s", age=calculate_age(application.date_of_birth)) }}</span>
+          <span class="secondary unbroken">· {{ _("Age %(age)s", age=calculate_age(application.date_of_birth)) }}</span>
         {% endif %}
       </p>
     {% endif %}
@@ -70,8 +70,8 @@
   </div>
 {% endmacro %}
 
-{% call display.render_item_header(application.full_name, application.user) %}
-  <span class="secondary">{{ _("Sent %(time)s", time=application.submitted_at | format_datetime) }}</span>
+{% set submission_note = _("Sent %(time)s", time=application.submitted_at | format_datetime) %}
+{% call display.render_item_header(application.full_name, application.user, submission_note) %}
   {{ display.render_state_badge(application.state, labels.APPLICATION_STATES) }}
 {% endcall %}
 
@@ -131,7 +131,7 @@
         _("Approve"),
         _("Approve this application?"),
         url_for(".approve_application", application_id=application.id),
-        is_destructive=false
+        tone="brand"
       ) %}
         {{ version_input }}
         <p>{{ _("The applicant can then go online and take rides.") }}</p>

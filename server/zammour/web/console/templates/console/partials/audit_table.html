@@ -31,12 +31,16 @@
     </thead>
     <tbody>
       {% for entry in entries %}
+        {% set subject_section = entry.action.subject_type ~ "s" %}
         <tr>
           <td>
-            <a href="/console/{{ entry.action.subject_type }}s/{{ entry.subject_id }}">
-              <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
+            <a class="row" href="/console/{{ subject_section }}/{{ entry.subject_id }}">
+              <span class="icon-tile tone-brand"><span class="icon icon-{{ subject_section }}"></span></span>
+              <div>
+                <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
+                {% if entry.details %}<p class="secondary">{{ render_details(entry.details) }}</p>{% endif %}
+              </div>
             </a>
-            {% if entry.details %}<p class="secondary">{{ render_details(entry.details) }}</p>{% endif %}
           </td>
           <td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>
           <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>

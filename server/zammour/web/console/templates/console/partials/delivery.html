@@ -1,6 +1,4 @@
-{# Shows the order that a courier had picked up when `ticket` was opened. #}
-{% set order = ticket.delivery_order %}
-
+{# Shows `order`, which a courier had picked up when `ticket` was opened. #}
 <div class="card stack">
   <div class="row spread">
     <h3 class="heading">{{ _("Order %(number)s", number=order.number) }} · <bdi>{{ order.store.name }}</bdi></h3>
@@ -25,7 +23,7 @@
         _("Mark as delivered"),
         _("Was this order delivered?"),
         url_for(".close_linked_delivery", ticket_id=ticket.id, outcome="complete"),
-        is_destructive=false
+        tone="brand"
       ) %}
         <p>{{ _("The delivery fee counts as paid.") }}</p>
       {% endcall %}

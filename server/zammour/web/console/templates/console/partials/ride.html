@@ -65,7 +65,7 @@
           _("Complete ride"),
           _("Complete this ride?"),
           url_for("console.rides.close_ride", ride_id=ride.id, outcome="complete", ticket_id=ticket_id),
-          is_destructive=false
+          tone="brand"
         ) %}
           <p>{{ _("The fare counts as paid, and the rider earns points.") }}</p>
         {% endcall %}

@@ -21,7 +21,7 @@
         _("Grant"),
         _("Grant this role?"),
         url_for(".grant_role", user_id=user.id, role=role),
-        is_destructive=false
+        tone="brand"
       ) %}
         <p>{{ label }} · <bdi>{{ user | format_user_name }}</bdi></p>
       {% endcall %}
@@ -44,7 +44,7 @@
   </div>
   {% if user.suspended_at %}
     {% call forms.render_confirmed_action(
-      "reinstate", _("Reinstate"), _("Reinstate this account?"), url_for(".reinstate_user", user_id=user.id), is_destructive=false
+      "reinstate", _("Reinstate"), _("Reinstate this account?"), url_for(".reinstate_user", user_id=user.id), tone="brand"
     ) %}
       <p>{{ _("They will be able to sign in again.") }}</p>
     {% endcall %}
@@ -57,6 +57,13 @@
 
 {% if user.suspended_at %}
   {{ display.render_notice("danger", _("Suspended since %(time)s", time=user.suspended_at | format_datetime)) }}
+{% endif %}
+
+{% if user.active_ride_id %}
+  <p class="notice tone-brand">
+    {{ render_icon("rides") }}<span class="fill">{{ _("This account has an active ride.") }}</span>
+    <a href="/console/rides/{{ user.active_ride_id }}">{{ _("View ride") }}</a>
+  </p>
 {% endif %}
 
 <dl class="card facts">

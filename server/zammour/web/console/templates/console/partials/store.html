@@ -1,0 +1,62 @@
+<h2 class="title"><bdi>{{ store.name if store else _("New store") }}</bdi></h2>
+{% if store and not store.owner.phone %}
+  {{ display.render_notice("warning", _("The owner deleted their account. Enter a new owner's number.")) }}
+{% endif %}
+{% set form_url = url_for(".update_store", store_id=store.id) if store else url_for(".create_store") %}
+<form class="card stack" method="post" action="{{ form_url }}" data-warn-unsaved>
+  {{ forms.render_csrf_token() }}
+  {% if checksum %}<input type="hidden" name="checksum" value="{{ checksum }}">{% endif %}
+  <div class="columns">
+    <div class="stack">
+      {{ forms.render_field(form.name, _("Add each branch as a store of its own."), dir="auto") }}
+      {{ forms.render_field(form.owner_phone, _("The owner signs in to the app with this number.")) }}
+      {{ forms.render_field(
+        form.location,
+        _("Click the map, or paste coordinates or a full map link."),
+        dir="ltr",
+        placeholder="34.4367, 35.8497"
+      ) }}
+      {{ forms.render_checkbox(form.is_gift_pickup, _("Members can collect their gifts here.")) }}
+    </div>
+    <div
+      class="store-map"
+      id="store-map"
+      dir="ltr"
+      data-labels='{{ {
+        "Map.Title": _("Map"),
+        "Marker.Title": _("Store pin"),
+        "NavigationControl.ZoomIn": _("Zoom in"),
+        "NavigationControl.ZoomOut": _("Zoom out"),
+      } | tojson }}'
+    ></div>
+  </div>
+  <div class="row end">
+    <button class="button button-primary">{{ _("Save changes") if store else _("Add store") }}</button>
+  </div>
+</form>
+
+{% if store %}
+  <div class="card stack">
+    <h3 class="heading">{{ _("Gift counter") }}</h3>
+    {% for user in staff %}
+      <div class="row">
+        {{ display.render_person(user) }}
+        {% call forms.render_confirmed_action(
+          "remove-" ~ user.id,
+          _("Remove"),
+          _("Remove this staff member?"),
+          url_for(".remove_staff", store_id=store.id, user_id=user.id)
+        ) %}
+          <p>{{ _("They will no longer be able to scan gift codes.") }}</p>
+        {% endcall %}
+      </div>
+    {% else %}
+      <p class="secondary">{{ _("Nobody can scan gift codes here yet.") }}</p>
+    {% endfor %}
+    <form class="inline-form" method="post" action="{{ url_for('.add_staff', store_id=store.id) }}">
+      {{ forms.render_csrf_token() }}
+      {{ forms.render_field(staff_form.phone, _("Someone who works at another store moves to this one.")) }}
+      <button class="button">{{ _("Add staff") }}</button>
+    </form>
+  </div>
+{% endif %}
