@@ -1,4 +1,4 @@
-"""Keyset pagination over (created_at, id), so that a page costs the same at any depth."""
+"""Keyset pagination over (time, id), so that a page costs the same at any depth."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -20,7 +20,7 @@ CURSOR_TIME_FORMAT = "%Y%m%d%H%M%S%f"
 
 
 class Cursor(NamedTuple):
-    created_at: datetime
+    time: datetime
     id: UUID
 
 
@@ -30,12 +30,17 @@ class Page(Generic[ItemT]):
     next_cursor: str | None = None
 
 
+def parse_cursor(text: str) -> Cursor:
+    """Raise ValueError unless `text` has the format of a page's `next_cursor`."""
+    time_text, id_text = text.split("_")
+    time = datetime.strptime(time_text, CURSOR_TIME_FORMAT).replace(tzinfo=UTC)
+    return Cursor(time, UUID(id_text))
+
+
 class CursorField(fields.String):
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> Any:
         try:
-            time_text, id_text = super()._deserialize(value, attr, data, **kwargs).split("_")
-            created_at = datetime.strptime(time_text, CURSOR_TIME_FORMAT).replace(tzinfo=UTC)
-            return Cursor(created_at, UUID(id_text))
+            return parse_cursor(super()._deserialize(value, attr, data, **kwargs))
         except ValueError as error:
             raise ValidationError("Must be the nextCursor of an earlier page.") from error
 

@@ -1,8 +1,18 @@
-"""What a list shows of each row. Templates are slow at logic, so views prepare these."""
+"""What each section's list shows of a row."""
 
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
+
+from sqlalchemy import Row
+
+from zammour.core.access import Role
+from zammour.core.locales import get_request_locale
+from zammour.gifts.models import build_picture_url
+from zammour.web.console.labels import RIDE_STATES, ROLES, TICKET_DESCRIPTIONS
+from zammour.web.console.people import format_user_name
+from zammour.web.formatting import format_number, format_phone
+from zammour.web.messages import gettext, ngettext
 
 
 class Badge(NamedTuple):
@@ -11,7 +21,7 @@ class Badge(NamedTuple):
 
 
 class ListItem(NamedTuple):
-    """It leads with its picture, or else its icon, or else the initial of its title."""
+    """Its tile shows `picture_url`, or else `icon`, or else the initial of `title`."""
 
     id: UUID
     title: str
@@ -20,3 +30,59 @@ class ListItem(NamedTuple):
     badge: Badge | None = None
     icon: str | None = None
     picture_url: str | None = None
+
+
+def build_application_item(row: Row) -> ListItem:
+    badge = Badge("success", gettext("Corrected")) if row.correction_count else None
+    return ListItem(row.id, row.full_name, row.town, row.submitted_at, badge)
+
+
+def build_ticket_item(row: Row) -> ListItem:
+    badge = None
+    if row.is_urgent:
+        badge = Badge("danger", gettext("Urgent"))
+    elif row.replied_at:
+        badge = Badge("success", gettext("Replied"))
+    caption = row.body or str(TICKET_DESCRIPTIONS[row.kind])
+    return ListItem(row.id, format_user_name(row.user), caption, row.created_at, badge)
+
+
+def build_ride_item(row: Row) -> ListItem:
+    badge = Badge("danger", gettext("Rider left")) if row.rider_left_at else None
+    caption = str(RIDE_STATES[row.state])
+    return ListItem(row.id, format_user_name(row.rider), caption, row.created_at, badge)
+
+
+def build_store_item(row: Row) -> ListItem:
+    badge = Badge("success", gettext("Gifts")) if row.is_gift_pickup else None
+    return ListItem(row.id, row.name, format_user_name(row.owner), badge=badge, icon="stores")
+
+
+def build_gift_item(row: Row) -> ListItem:
+    badge = None
+    if not row.is_listed:
+        badge = Badge("neutral", gettext("Hidden"))
+    elif not row.stock:
+        badge = Badge("warning", gettext("None left"))
+    caption = ngettext(
+        "%(points)s point · %(stock)s in stock",
+        "%(points)s points · %(stock)s in stock",
+        row.cost_points,
+        points=format_number(row.cost_points),
+        stock=format_number(row.stock),
+    )
+    name = row.name[get_request_locale()]
+    picture_url = build_picture_url(row.id, row.picture_path)
+    return ListItem(row.id, name, caption, badge=badge, icon=row.icon, picture_url=picture_url)
+
+
+def build_user_item(row: Row) -> ListItem:
+    badge = None
+    if row.suspended_at:
+        badge = Badge("danger", gettext("Suspended"))
+    elif row.roles[-1] != Role.RIDER:
+        badge = Badge("neutral", str(ROLES[row.roles[-1]]))
+    if row.name:
+        return ListItem(row.id, row.name, format_phone(row.phone), badge=badge)
+    caption = gettext("Not registered yet")
+    return ListItem(row.id, format_phone(row.phone), caption, badge=badge, icon="person")

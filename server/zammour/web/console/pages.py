@@ -6,14 +6,11 @@ from uuid import UUID
 
 from flask import abort, g, render_template, request
 from flask.typing import ResponseReturnValue
-from marshmallow import ValidationError
 from sqlalchemy import Select
 
-from zammour.core.pagination import Cursor, Page, PagedQuery, PageQuerySchema, fetch_rows
+from zammour.core.pagination import Cursor, Page, PagedQuery, fetch_rows, parse_cursor
 from zammour.web.console.list_items import ListItem
 from zammour.web.console.navigation import count_pending_items
-
-page_query_schema = PageQuerySchema()
 
 
 def render_page(template_name: str, **context: Any) -> ResponseReturnValue:
@@ -34,9 +31,11 @@ def render_section(section: str, page: Page[Any], **context: Any) -> ResponseRet
 
 
 def get_request_cursor() -> Cursor | None:
+    if "cursor" not in request.args:
+        return None
     try:
-        return page_query_schema.load(request.args)["cursor"] if "cursor" in request.args else None
-    except ValidationError:
+        return parse_cursor(request.args["cursor"])
+    except ValueError:
         abort(404)
 
 

@@ -2,8 +2,6 @@ from uuid import UUID
 
 from flask import Blueprint, Response, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import Row, bindparam, func, select
-from sqlalchemy.orm import joinedload
 from wtforms import Field, ValidationError
 
 from zammour.applications import review
@@ -13,36 +11,16 @@ from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.database import db
-from zammour.core.pagination import PagedQuery
 from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField
-from zammour.web.console.list_items import Badge, ListItem
-from zammour.web.console.pages import (
-    fetch_list,
-    get_first_id,
-    render_section,
-)
+from zammour.web.console.list_items import build_application_item
+from zammour.web.console.pages import fetch_list, get_first_id, render_section
+from zammour.web.console.queries import applications as queries
 from zammour.web.messages import gettext, lazy_gettext
 
 MAX_NOTE_LENGTH = 300
-
-LIST_STATEMENT = select(
-    DriverApplication.id,
-    DriverApplication.submitted_at,
-    DriverApplication.full_name,
-    DriverApplication.town,
-    func.jsonb_array_length(DriverApplication.resolved_flags).label("correction_count"),
-).where(DriverApplication.state == bindparam("state"), DriverApplication.submitted_at.is_not(None))
-QUEUE_QUERY = PagedQuery(LIST_STATEMENT, oldest_first=True, time_column_name="submitted_at")
-DECIDED_QUERY = PagedQuery(LIST_STATEMENT, time_column_name="submitted_at")
-ITEM_STATEMENT = (
-    select(DriverApplication)
-    .filter_by(id=bindparam("id"))
-    .where(DriverApplication.state != ApplicationState.DRAFT)
-    .options(joinedload(DriverApplication.user, innerjoin=True))
-)
 
 blueprint = Blueprint("applications", __name__, url_prefix="/applications")
 
@@ -134,8 +112,8 @@ def _render_applications(
     application = _load_application(application_id)
     default_state = application.state if application else ApplicationState.SUBMITTED
     state = request.args.get("state", default_state, type=ApplicationState)
-    query = QUEUE_QUERY if state == ApplicationState.SUBMITTED else DECIDED_QUERY
-    page = fetch_list(query, _build_list_item, state=state)
+    query = queries.QUEUE_QUERY if state == ApplicationState.SUBMITTED else queries.DECIDED_QUERY
+    page = fetch_list(query, build_application_item, state=state)
     return render_section(
         "applications",
         page,
@@ -151,9 +129,4 @@ def _render_applications(
 def _load_application(application_id: UUID | None) -> DriverApplication | None:
     if application_id is None:
         return None
-    return db.session.scalar(ITEM_STATEMENT, {"id": application_id}) or abort(404)
-
-
-def _build_list_item(row: Row) -> ListItem:
-    badge = Badge("success", gettext("Corrected")) if row.correction_count else None
-    return ListItem(row.id, row.full_name, row.town, row.submitted_at, badge)
+    return db.session.scalar(queries.ITEM_STATEMENT, {"id": application_id}) or abort(404)

@@ -4,7 +4,7 @@ from uuid import UUID
 from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
 from flask_wtf.file import FileField
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import Row
 from wtforms import (
     BooleanField,
     Field,
@@ -16,55 +16,25 @@ from wtforms import (
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.core.locales import LocalizedText, get_request_locale
-from zammour.core.pagination import Page, PagedQuery, fetch_rows
+from zammour.core.locales import LocalizedText
+from zammour.core.pagination import Page, fetch_rows
 from zammour.core.transactions import lock_row
 from zammour.gifts import catalogue
-from zammour.gifts.models import Gift, GiftIcon, build_picture_url, gift_stores
-from zammour.stores.models import Store
+from zammour.gifts.models import Gift, GiftIcon, build_picture_url
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField, WholeNumberField
 from zammour.web.console.labels import FIELDS, GIFT_ICONS
-from zammour.web.console.list_items import Badge, ListItem
-from zammour.web.console.pages import (
-    fetch_list,
-    get_first_id,
-    load_item,
-    render_section,
-)
-from zammour.web.formatting import format_number
-from zammour.web.messages import gettext, lazy_gettext, ngettext
+from zammour.web.console.list_items import ListItem, build_gift_item
+from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.queries import gifts as queries
+from zammour.web.messages import gettext, lazy_gettext
 
 # Unlike the app, a browser uploads the picture uncompressed.
 MAX_PICTURE_BYTES = 10 * 1024 * 1024
 MAX_NAME_LENGTH = 80
 MAX_QUANTITY = 1_000_000
-
-LIST_STATEMENT = select(
-    Gift.id,
-    Gift.created_at,
-    Gift.name,
-    Gift.icon,
-    Gift.picture_path,
-    Gift.cost_points,
-    Gift.stock,
-    Gift.is_listed,
-)
-LIST_QUERY = PagedQuery(LIST_STATEMENT)
-CHOSEN_STORE_IDS = (
-    select(Store.id)
-    .join(gift_stores)
-    .where(gift_stores.c.gift_id == Gift.id, Store.is_gift_pickup)
-    .scalar_subquery()
-)
-ITEM_STATEMENT = LIST_STATEMENT.where(Gift.id == bindparam("id")).add_columns(
-    func.array(CHOSEN_STORE_IDS).label("store_ids")
-)
-PICKUP_STORES_STATEMENT = (
-    select(Store.id, Store.name).where(Store.is_gift_pickup).order_by(Store.name)
-)
 
 blueprint = Blueprint("gifts", __name__, url_prefix="/gifts")
 
@@ -95,7 +65,7 @@ class GiftForm(ConsoleForm):
 
     def __init__(self, **options: Any) -> None:
         super().__init__(**options)
-        stores = fetch_rows(PICKUP_STORES_STATEMENT)
+        stores = fetch_rows(queries.PICKUP_STORES_STATEMENT)
         self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
 
     def validate_store_ids(self, field: Field) -> None:
@@ -118,7 +88,7 @@ class GiftForm(ConsoleForm):
 @require_reviewer
 def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
     page = _list_gifts()
-    gift = load_item(ITEM_STATEMENT, gift_id or get_first_id(page))
+    gift = load_item(queries.ITEM_STATEMENT, gift_id or get_first_id(page))
     form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
     return _render_gifts(page, gift, form)
 
@@ -140,7 +110,7 @@ def create_gift() -> ResponseReturnValue:
 @require_reviewer
 def update_gift(gift_id: UUID) -> ResponseReturnValue:
     gift = lock_row(Gift, Gift.id == gift_id)
-    row = load_item(ITEM_STATEMENT, gift_id)
+    row = load_item(queries.ITEM_STATEMENT, gift_id)
     form = GiftForm()
     with report_refusal(form.picture, insufficient_stock=form.stock, stale_form=None):
         require_shown_checksum(_calculate_gift_checksum(row))
@@ -156,7 +126,7 @@ def _save_gift(gift: Gift, form: GiftForm, previous_values: dict[str, Any]) -> N
         catalogue.remove_picture(gift)
     stock_delta = form.stock.data - form.shown_stock.data
     catalogue.update_gift(gift.id, stock_delta=stock_delta, **form.build_gift_arguments())
-    values = _get_form_values(load_item(ITEM_STATEMENT, gift.id))
+    values = _get_form_values(load_item(queries.ITEM_STATEMENT, gift.id))
     if changes := describe_changes(previous_values, values):
         record_audit_entry(
             g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
@@ -177,25 +147,7 @@ def _render_gifts(
 
 
 def _list_gifts() -> Page[ListItem]:
-    return fetch_list(LIST_QUERY, _build_list_item)
-
-
-def _build_list_item(row: Row) -> ListItem:
-    badge = None
-    if not row.is_listed:
-        badge = Badge("neutral", gettext("Hidden"))
-    elif not row.stock:
-        badge = Badge("warning", gettext("None left"))
-    caption = ngettext(
-        "%(points)s point · %(stock)s in stock",
-        "%(points)s points · %(stock)s in stock",
-        row.cost_points,
-        points=format_number(row.cost_points),
-        stock=format_number(row.stock),
-    )
-    name = row.name[get_request_locale()]
-    picture_url = build_picture_url(row.id, row.picture_path)
-    return ListItem(row.id, name, caption, badge=badge, icon=row.icon, picture_url=picture_url)
+    return fetch_list(queries.LIST_QUERY, build_gift_item)
 
 
 def _calculate_gift_checksum(gift: Row) -> str:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.accounts.models import User
@@ -14,38 +14,22 @@ from zammour.core.pagination import Page, PagedQuery, fetch_rows
 from zammour.core.transactions import get_row, lock_row
 from zammour.geo.coverage import is_covered
 from zammour.stores import service
-from zammour.stores.models import StaffMembership, Store
+from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.labels import FIELDS
-from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.list_items import ListItem, build_store_item
 from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
 from zammour.web.console.pasted_coordinates import parse_coordinate
-from zammour.web.console.people import format_user_name, select_person
+from zammour.web.console.queries import stores as queries
 from zammour.web.console.search import build_store_conditions, get_search_words
 from zammour.web.formatting import format_phone
 from zammour.web.messages import gettext, lazy_gettext
 
 MAX_NAME_LENGTH = 80
 MAX_LOCATION_LENGTH = 2000
-
-LIST_STATEMENT = select(
-    Store.id,
-    Store.created_at,
-    Store.name,
-    Store.is_gift_pickup,
-    select_person(Store.owner_id).label("owner"),
-)
-LIST_QUERY = PagedQuery(LIST_STATEMENT)
-ITEM_STATEMENT = LIST_STATEMENT.add_columns(Store.lat, Store.lng).where(Store.id == bindparam("id"))
-STAFF_STATEMENT = (
-    select(User.id, User.name, User.phone)
-    .join(StaffMembership)
-    .where(StaffMembership.store_id == bindparam("id"))
-    .order_by(User.name)
-)
 
 blueprint = Blueprint("stores", __name__, url_prefix="/stores")
 
@@ -151,13 +135,10 @@ def _save_store(store: Store, form: StoreForm) -> None:
 
 def _list_stores() -> Page[ListItem]:
     conditions = build_store_conditions(get_search_words())
-    query = PagedQuery(LIST_STATEMENT.where(*conditions)) if conditions else LIST_QUERY
-    return fetch_list(query, _build_list_item)
-
-
-def _build_list_item(row: Row) -> ListItem:
-    badge = Badge("success", gettext("Gifts")) if row.is_gift_pickup else None
-    return ListItem(row.id, row.name, format_user_name(row.owner), badge=badge, icon="stores")
+    query = (
+        PagedQuery(queries.LIST_STATEMENT.where(*conditions)) if conditions else queries.LIST_QUERY
+    )
+    return fetch_list(query, build_store_item)
 
 
 def _get_form_values(store: Store | Row) -> dict[str, Any]:
@@ -187,7 +168,7 @@ def _render_stores(
     store_id: UUID | None, form: StoreForm | None = None, staff_form: StaffForm | None = None
 ) -> ResponseReturnValue:
     page = _list_stores()
-    store = load_item(ITEM_STATEMENT, store_id or get_first_id(page))
+    store = load_item(queries.ITEM_STATEMENT, store_id or get_first_id(page))
     if store is None:
         return render_section("stores", page, store=None, form=None)
     owner_phone = store.owner.phone and format_phone(store.owner.phone)
@@ -197,7 +178,7 @@ def _render_stores(
         page,
         store=store,
         checksum=calculate_checksum(_get_form_values(store)),
-        staff=fetch_rows(STAFF_STATEMENT, id=store.id),
+        staff=fetch_rows(queries.STAFF_STATEMENT, id=store.id),
         form=form or StoreForm(formdata=None, data=shown_values),
         staff_form=staff_form or StaffForm(),
     )

@@ -3,60 +3,26 @@ from uuid import UUID
 
 from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import Row
 from wtforms import BooleanField, Field, ValidationError
 
-from zammour.accounts.models import User
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.database import db
-from zammour.core.pagination import PagedQuery, fetch_rows
+from zammour.core.pagination import fetch_rows
 from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
 from zammour.deliveries.models import DeliveryOrder
-from zammour.support.models import Ticket, TicketReply, TicketState
+from zammour.support.models import Ticket, TicketState
 from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField
-from zammour.web.console.labels import TICKET_DESCRIPTIONS
-from zammour.web.console.list_items import Badge, ListItem
+from zammour.web.console.list_items import build_ticket_item
 from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
-from zammour.web.console.people import format_user_name, select_person
-from zammour.web.console.sections import rides
+from zammour.web.console.queries import rides as ride_queries
+from zammour.web.console.queries import tickets as queries
 from zammour.web.messages import gettext, lazy_gettext
-
-LIST_STATEMENT = select(
-    Ticket.id,
-    Ticket.created_at,
-    Ticket.kind,
-    Ticket.body,
-    Ticket.is_urgent,
-    Ticket.replied_at,
-    select_person(Ticket.user_id).label("user"),
-)
-OPEN_QUERY = PagedQuery(
-    LIST_STATEMENT.where(Ticket.state == TicketState.OPEN),
-    oldest_first=True,
-    rank=~Ticket.is_urgent,
-)
-CLOSED_QUERY = PagedQuery(LIST_STATEMENT.where(Ticket.state == TicketState.CLOSED))
-ITEM_STATEMENT = LIST_STATEMENT.add_columns(
-    Ticket.state,
-    Ticket.ride_id,
-    Ticket.delivery_order_id,
-    Ticket.is_visible_to_user.label("is_visible_to_user"),
-    select(User.locale).where(User.id == Ticket.user_id).label("user_locale"),
-).where(Ticket.id == bindparam("id"))
-REPLIES_STATEMENT = (
-    select(
-        TicketReply.body,
-        TicketReply.created_at,
-        select_person(TicketReply.author_id).label("author"),
-    )
-    .where(TicketReply.ticket_id == bindparam("id"))
-    .order_by(TicketReply.created_at)
-)
 
 blueprint = Blueprint("tickets", __name__, url_prefix="/tickets")
 
@@ -117,12 +83,12 @@ def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
 
 
 def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnValue:
-    ticket = load_item(ITEM_STATEMENT, ticket_id)
+    ticket = load_item(queries.ITEM_STATEMENT, ticket_id)
     default_state = ticket.state if ticket else TicketState.OPEN
     state = request.args.get("state", default_state, type=TicketState)
-    query = OPEN_QUERY if state == TicketState.OPEN else CLOSED_QUERY
-    page = fetch_list(query, _build_list_item)
-    ticket = ticket or load_item(ITEM_STATEMENT, get_first_id(page))
+    query = queries.OPEN_QUERY if state == TicketState.OPEN else queries.CLOSED_QUERY
+    page = fetch_list(query, build_ticket_item)
+    ticket = ticket or load_item(queries.ITEM_STATEMENT, get_first_id(page))
     details = _load_ticket_details(ticket) if ticket else {}
     return render_section("tickets", page, state=state, ticket=ticket, form=form, **details)
 
@@ -130,17 +96,7 @@ def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnV
 def _load_ticket_details(ticket: Row) -> dict[str, Any]:
     order_id = ticket.delivery_order_id
     return {
-        "replies": fetch_rows(REPLIES_STATEMENT, id=ticket.id) if ticket.replied_at else [],
-        "ride": load_item(rides.ITEM_STATEMENT, ticket.ride_id),
+        "replies": fetch_rows(queries.REPLIES_STATEMENT, id=ticket.id) if ticket.replied_at else [],
+        "ride": load_item(ride_queries.ITEM_STATEMENT, ticket.ride_id),
         "order": order_id and db.session.get(DeliveryOrder, order_id),
     }
-
-
-def _build_list_item(row: Row) -> ListItem:
-    badge = None
-    if row.is_urgent:
-        badge = Badge("danger", gettext("Urgent"))
-    elif row.replied_at:
-        badge = Badge("success", gettext("Replied"))
-    caption = row.body or str(TICKET_DESCRIPTIONS[row.kind])
-    return ListItem(row.id, format_user_name(row.user), caption, row.created_at, badge)
