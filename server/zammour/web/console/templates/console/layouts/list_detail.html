@@ -1,4 +1,4 @@
-{# A paged list beside a detail pane. A page sets `selected_item` to the item in that pane. #}
+{# A paged list beside a detail pane. A page defines that pane's `detail` block and `selected_item`. #}
 {% extends "console/layouts/navigation.html" %}
 {% set list_path = "/console/" ~ section %}
 
@@ -26,7 +26,7 @@
       <p class="notice tone-warning" id="restored-input-notice" hidden>
         {{ render_icon("alert-circle") }}{{ _("We kept what you typed. It is not saved yet.") }}
       </p>
-      {% block detail %}{% endblock %}
+      {{ self.detail() }}
     </section>
   </main>
 {% endblock %}

@@ -1,3 +1,4 @@
+{# The side navigation, beside a page's `main` block. #}
 {% extends "console/layouts/root.html" %}
 
 {% block title %}{{ labels.SECTIONS[section] }}{% endblock %}
@@ -29,6 +30,6 @@
         </form>
       </div>
     </header>
-    {% block main %}{% endblock %}
+    {{ self.main() }}
   </div>
 {% endblock %}

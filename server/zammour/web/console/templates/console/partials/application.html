@@ -1,6 +1,7 @@
 {% set is_own = application.user == reviewer %}
 {% set is_in_review = application.state == "submitted" and not is_own %}
 {% set item_values = application.item_values %}
+{% set flag_label, note_label = _("Flag"), _("What should the applicant change?") %}
 {% set version_input %}<input type="hidden" name="version" value="{{ application.version }}">{% endset %}
 
 {% macro render_item_value(item, value) %}
@@ -16,7 +17,7 @@
 
 {# A field or a photo, with its flag control and the notes on it. #}
 {% macro render_item(item) %}
-  {% set label = labels.APPLICATION_ITEMS[item] %}
+  {% set label = labels.APPLICATION_ITEMS[item] | escape %}
   {% set is_photo = item in application.photo_paths %}
   <div class="review-item" role="group" aria-label="{{ label }}">
     <div class="row spread">
@@ -24,7 +25,7 @@
       {% if is_in_review %}
         <label class="chip flag-toggle">
           <input type="checkbox" name="{{ item }}-is_flagged"{% if item in flag_forms %} checked{% endif %}>
-          <span class="icon icon-flag"></span>{{ _("Flag") }}
+          <span class="icon icon-flag"></span>{{ flag_label }}
         </label>
       {% endif %}
     </div>
@@ -58,7 +59,7 @@
       {% set note = flag_forms[item].note if item in flag_forms else none %}
       <div class="flag-note field">
         <label class="field">
-          <span class="field-label">{{ _("What should the applicant change?") }}</span>
+          <span class="field-label">{{ note_label }}</span>
           <textarea
             class="input" name="{{ item }}-note" maxlength="{{ max_note_length }}" rows="3" dir="auto"
             {% if note and note.errors %}aria-invalid="true" aria-describedby="{{ note.id }}-message"{% endif %}
