@@ -3,8 +3,7 @@ from urllib.parse import urlencode
 
 import pytest
 
-from dev.factories.accounts import create_user
-from dev.factories.applications import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.rides import create_ride
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clients import create_client

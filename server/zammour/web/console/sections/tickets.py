@@ -14,6 +14,7 @@ from zammour.core.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.support.models import Ticket, TicketState
+from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
