@@ -56,7 +56,7 @@ export async function requestChange(page, itemLabel, note) {
 /** Answers the ticket that `consolePage` shows, in either language. */
 export async function replyToTicket(consolePage, reply) {
   await consolePage.locator("textarea").fill(reply);
-  await consolePage.locator(".button-primary[form=answer]").click();
+  await consolePage.locator("[form=answer]:visible").click();
   await consolePage.getByRole("status").waitFor();
 }
 

@@ -81,6 +81,16 @@ def test_finished_list_holds_ended_orders():
     assert list_order_numbers(store.owner, "finished") == [4, 3, 1]
 
 
+@pytest.mark.parametrize("state", ["delivered", "declined"])
+def test_finished_list_item_agrees_with_order(state):
+    order = create_delivery(state=state)
+    client = create_client(order.store.owner)
+
+    [item] = client.get("/deliveries/finished").json["items"]
+
+    assert item.items() <= client.get(f"/deliveries/{order.id}").json.items()
+
+
 def test_store_is_warned_once_after_five_minutes():
     owner = create_user(push_token="phone-1")
     create_delivery(store=create_store(owner))

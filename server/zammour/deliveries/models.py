@@ -71,6 +71,10 @@ DELIVERY_TRANSITIONS = {
 }
 
 
+def is_resendable(state: DeliveryState, customer_phone: str) -> bool:
+    return state in RESENDABLE_STATES and customer_phone != ""
+
+
 class DeliveryOrder(StateMachine, Entity):
     __tablename__ = "delivery_orders"
     __table_args__ = (
@@ -124,7 +128,7 @@ class DeliveryOrder(StateMachine, Entity):
 
     @property
     def can_send_again(self) -> bool:
-        return self.state in RESENDABLE_STATES and self.customer_phone != ""
+        return is_resendable(self.state, self.customer_phone)
 
     @property
     def assigned_approach(self) -> Route | None:

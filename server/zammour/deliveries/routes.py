@@ -7,7 +7,7 @@ from zammour.core.access import Role, get_current_user, require_role, require_us
 from zammour.core.api import Blueprint
 from zammour.core.idempotency import make_idempotent
 from zammour.core.pagination import Page, PageQuerySchema
-from zammour.deliveries import cancellation, courier, ordering, queries, schemas
+from zammour.deliveries import cancellation, courier, history, ordering, queries, schemas
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
 
@@ -36,9 +36,9 @@ def list_active_deliveries() -> Page[DeliveryOrder]:
 @require_role(Role.STORE)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, schemas.FinishedDeliveryPageSchema)
-def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
+def list_finished_deliveries(query: dict[str, Any]) -> Page[Any]:
     """List delivered, declined and cancelled orders, newest first."""
-    return queries.list_finished_orders(get_current_user(), **query)
+    return history.list_finished_orders(get_current_user(), **query)
 
 
 @blueprint.get("/deliveries/<uuid:delivery_id>")
