@@ -92,6 +92,8 @@ describeEachLanguage(() => {
     await captureScreen(page, "console-stores-empty");
 
     await page.goto(`${api.url}/console/gifts`);
+    await page.locator("[name=icon][value=cup]").check();
+    await page.locator("#picture-preview .icon-cup").waitFor();
     await captureScreen(page, "console-gift");
   });
 

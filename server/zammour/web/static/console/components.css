@@ -32,6 +32,10 @@ img {
   margin: 2px;
 }
 
+.dialog p {
+  text-wrap: pretty;
+}
+
 .phone-link {
   color: inherit;
 }

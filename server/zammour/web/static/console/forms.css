@@ -42,9 +42,9 @@ textarea.input {
   resize: vertical;
 }
 
-/* Numbers run left to right in Arabic too, but still line up with their label. */
-[dir="rtl"] .input[dir="ltr"] {
-  text-align: end;
+/* Numbers and Latin text run left to right, but still line up with their Arabic label. */
+[dir="rtl"] input.input {
+  text-align: right;
 }
 
 .checkboxes {
@@ -72,8 +72,8 @@ textarea.input {
 }
 
 .chips {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(max(140px, 22%), 1fr));
   gap: 8px;
 }
 

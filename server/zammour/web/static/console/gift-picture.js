@@ -2,6 +2,12 @@ const input = document.getElementById("picture");
 const preview = document.getElementById("picture-preview");
 const savedPicture = preview.firstElementChild;
 
+input.form.addEventListener("input", () => {
+  if (savedPicture.matches(".icon")) {
+    savedPicture.className = `icon icon-${input.form.elements.icon.value}`;
+  }
+});
+
 input.addEventListener("change", () => {
   const [file] = input.files;
 

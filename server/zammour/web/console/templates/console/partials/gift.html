@@ -16,7 +16,7 @@
 
   <div class="row">
     <span class="icon-tile gift-picture tone-brand" id="picture-preview">
-      {% if picture_url %}<img src="{{ picture_url }}" alt="">{% else %}{{ render_icon(gift.icon or "gift") }}{% endif %}
+      {% if picture_url %}<img src="{{ picture_url }}" alt="">{% else %}{{ render_icon(form.icon.data) }}{% endif %}
     </span>
     <div class="field">
       <div class="row">
