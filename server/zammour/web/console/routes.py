@@ -2,10 +2,10 @@
 
 from typing import Any, NoReturn
 
-from flask import Blueprint, abort, current_app, g, redirect, request, url_for
+from flask import Blueprint, abort, current_app, g, redirect, request, session, url_for
 from flask.blueprints import BlueprintSetupState
 from flask.typing import ResponseReturnValue
-from flask_wtf import CSRFProtect
+from flask_wtf.csrf import CSRFProtect, generate_csrf
 
 from zammour.core.locales import get_request_locale
 from zammour.photos.service import limit_upload_size
@@ -24,6 +24,8 @@ from zammour.web.console.sections import (
     tickets,
     users,
 )
+
+SIGNED_TOKEN_KEY = "signed_csrf_token"
 
 blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
 for section in (sign_in, applications, tickets, rides, stores, gifts, users, audit):
@@ -68,6 +70,14 @@ def check_csrf_token() -> None:
     if request.blueprint == "console.gifts":
         limit_upload_size(gifts.MAX_PICTURE_BYTES)
     csrf.protect()
+
+
+@blueprint.app_template_global()
+def get_csrf_token() -> str:
+    """The token has no time limit, so it is signed once per session instead of for each page."""
+    if SIGNED_TOKEN_KEY not in session:
+        session[SIGNED_TOKEN_KEY] = generate_csrf()
+    return session[SIGNED_TOKEN_KEY]
 
 
 @blueprint.context_processor

@@ -32,7 +32,7 @@ img {
   margin: 2px;
 }
 
-.dialog p {
+:is(.dialog, .standalone) p {
   text-wrap: pretty;
 }
 

@@ -1,7 +1,7 @@
 {% from "macros.html" import render_icon %}
 
 {% macro render_csrf_token() -%}
-  <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+  <input type="hidden" name="csrf_token" value="{{ get_csrf_token() }}">
 {%- endmacro %}
 
 {% macro render_error(field) -%}

@@ -1,4 +1,4 @@
-{# Lists `entries`. A subject's section is the plural of its type. #}
+{# Lists `entries`, which all concern `user` if that is set. A subject's section is the plural of its type. #}
 
 {% macro render_change(field_name, values) %}
   {{- labels.FIELDS[field_name] -}}
@@ -24,7 +24,7 @@
     <thead>
       <tr>
         <th>{{ _("Action") }}</th>
-        <th>{{ _("Account") }}</th>
+        {% if not user %}<th>{{ _("Account") }}</th>{% endif %}
         <th>{{ _("Reviewer") }}</th>
         <th>{{ _("Time") }}</th>
       </tr>
@@ -42,7 +42,7 @@
               </div>
             </a>
           </td>
-          <td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>
+          {% if not user %}<td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>{% endif %}
           <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
           <td class="secondary unbroken">{{ entry.created_at | format_datetime }}</td>
         </tr>
