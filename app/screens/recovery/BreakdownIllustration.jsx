@@ -5,9 +5,9 @@ import TukTukShape from "../../components/art/TukTukShape";
 import { ART_COLORS } from "../../constants/theme";
 
 /** A steaming tuk-tuk behind a warning triangle. */
-export default function BreakdownIllustration() {
+export default function BreakdownIllustration({ width }) {
   return (
-    <ArchFrame>
+    <ArchFrame width={width}>
       <Landscape />
       <G transform="translate(116 152) scale(.66)">
         <TukTukShape />

@@ -3,18 +3,20 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../../components/Button";
-import Column from "../../components/Column";
 import EmptyState from "../../components/EmptyState";
-import { COLORS, SPACING } from "../../constants/theme";
+import Footer from "../../components/Footer";
+import { COLORS, SIZES, SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { useWindowSizes } from "../../hooks/useWindowSizes";
 import EmergencyNumbers from "../help/EmergencyNumbers";
 import BreakdownIllustration from "./BreakdownIllustration";
 
-/** Replaces the whole app after an unexpected error, so it uses neither the store nor a navigator. */
+/** Replaces the whole app after an error, so it uses neither the store nor a navigator. */
 export default function RecoveryScreen({ hasFailedAgain, onRestart, onSignOut }) {
   const { t } = useTranslation("recovery");
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomPadding();
+  const { illustrationWidth } = useWindowSizes();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   function startSignOut() {
@@ -26,13 +28,19 @@ export default function RecoveryScreen({ hasFailedAgain, onRestart, onSignOut })
     <View style={[styles.screen, { paddingTop, paddingBottom }]}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <EmptyState
-          illustration={!hasFailedAgain && <BreakdownIllustration />}
+          illustration={
+            <BreakdownIllustration
+              width={illustrationWidth - (hasFailedAgain ? SIZES.button : 0)}
+            />
+          }
           title={t(hasFailedAgain ? "repeated.title" : "first.title")}
           message={t(hasFailedAgain ? "repeated.message" : "first.message")}
         />
-        <EmergencyNumbers />
       </ScrollView>
-      <Column gap="small" style={styles.footer}>
+      <Footer>
+        <EmergencyNumbers />
+      </Footer>
+      <Footer>
         <Button title={t("restart")} icon="refresh" isDisabled={isSigningOut} onPress={onRestart} />
         {hasFailedAgain && (
           <Button
@@ -42,18 +50,12 @@ export default function RecoveryScreen({ hasFailedAgain, onRestart, onSignOut })
             onPress={startSignOut}
           />
         )}
-      </Column>
+      </Footer>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.surface },
-  content: {
-    flexGrow: 1,
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.small,
-  },
-  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.small },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
 });
