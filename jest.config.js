@@ -11,8 +11,12 @@ const TRANSFORMED_PACKAGES = [
   "intl-pluralrules",
 ];
 
-// Only these tests run code that depends on the platform. The others run once, under Android.
-const PLATFORM_TESTS = ["**/*.test.jsx", "**/app/services/**/*.test.js", "**/connection.test.js"];
+// Every test runs under Android. These also run under iOS: the directories that hold code for one
+// platform, and the tests at the top of app/, which render the whole app.
+const IOS_TESTS = [
+  "<rootDir>/app/{api,components,hooks,services}/**/*.test.{js,jsx}",
+  "<rootDir>/app/*.test.jsx",
+];
 
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -33,6 +37,6 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject("android"), { ...createProject("ios"), testMatch: PLATFORM_TESTS }],
+  projects: [createProject("android"), { ...createProject("ios"), testMatch: IOS_TESTS }],
   testTimeout: 60_000,
 };

@@ -3,7 +3,7 @@ import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { pickNewerSnapshot } from "../snapshots";
 
-export const userReceived = isAnyOf(
+const userReceived = isAnyOf(
   createSocketEventAction("user:update"),
   api.endpoints.getProfile.matchFulfilled,
   api.endpoints.updateProfile.matchFulfilled,
