@@ -91,9 +91,10 @@ describeEachLanguage(() => {
     await page.goto(`${api.url}/console/stores?query=nothing`);
     await captureScreen(page, "console-stores-empty");
 
-    await page.goto(`${api.url}/console/gifts`);
-    await page.locator("[name=icon][value=cup]").check();
-    await page.locator("#picture-preview .icon-cup").waitFor();
+    const gift = await api.post("/dev/gifts", { storeId, costPoints: 100, stock: 5 });
+    await page.goto(`${api.url}/console/gifts/${gift.id}`);
+    await page.locator("[name=icon][value=bag]").check();
+    await page.locator("#picture-preview .icon-bag").waitFor();
     await captureScreen(page, "console-gift");
   });
 
