@@ -9,9 +9,9 @@ from babel import dates
 
 from zammour.core.clock import get_now
 from zammour.core.config import get_settings
-from zammour.core.locales import Locale, get_request_locale
+from zammour.core.locales import Locale
 from zammour.pricing.fares import METERS_PER_KM
-from zammour.web.messages import gettext
+from zammour.web.messages import get_page_locale, gettext
 
 # ar_LB has the month names that Lebanon uses.
 DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
@@ -48,7 +48,7 @@ def format_time(value: datetime) -> str:
 
 def format_datetime(value: datetime) -> str:
     time = _convert_to_local_time(value)
-    month_name = MONTH_NAMES[get_request_locale()][time.month]
+    month_name = MONTH_NAMES[get_page_locale()][time.month]
     return f"{time.day} {month_name} {time.year} · {time.hour:02}:{time.minute:02}"
 
 
@@ -56,7 +56,7 @@ def format_relative_time(past_time: datetime) -> str:
     elapsed_time = get_now() - past_time
     for unit in RELATIVE_TIME_UNITS:
         if elapsed_time >= unit:
-            return _format_elapsed_time(elapsed_time // unit, unit, get_request_locale())
+            return _format_elapsed_time(elapsed_time // unit, unit, get_page_locale())
     return gettext("Just now")
 
 

@@ -1,5 +1,8 @@
 """gettext for HTML. Flask-Babel finds its catalogue anew for each string, so these are memoised."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+from contextvars import ContextVar
 from functools import cache, lru_cache
 
 import flask_babel
@@ -7,15 +10,31 @@ from markupsafe import Markup
 
 from zammour.core.locales import Locale, get_request_locale
 
+page_locale: ContextVar[Locale | None] = ContextVar("page_locale", default=None)
+
+
+def get_page_locale() -> Locale:
+    return page_locale.get() or get_request_locale()
+
+
+@contextmanager
+def bind_page_locale() -> Iterator[None]:
+    """Spare a page's hundred strings and times the lookup through Flask's context proxies."""
+    token = page_locale.set(get_request_locale())
+    try:
+        yield
+    finally:
+        page_locale.reset(token)
+
 
 def gettext(message: str, **values: object) -> Markup:
     """Translate `message` into the request's language, and insert the escaped `values`."""
-    translation = _get_translation(get_request_locale(), message)
+    translation = _get_translation(get_page_locale(), message)
     return translation % values if values else translation
 
 
 def ngettext(singular: str, plural: str, count: int, **values: object) -> Markup:
-    translation = _get_plural_translation(get_request_locale(), singular, plural, count)
+    translation = _get_plural_translation(get_page_locale(), singular, plural, count)
     return translation % {"num": count, **values}
 
 

@@ -71,6 +71,16 @@ def test_section_query_count_is_constant(console, section):
     assert count_queries(console, f"/console/{section}") == expected_count
 
 
+@pytest.mark.parametrize("section", SECTIONS)
+def test_section_shows_pending_counts(console, section):
+    create_row_in_each_section()
+    create_ticket()
+
+    counts = re.findall(r'data-count="(\w+)">(\d+)', console.get(f"/console/{section}").text)
+
+    assert counts == [("applications", "1"), ("tickets", "2")]
+
+
 @pytest.mark.parametrize(
     "path",
     ["/console/unknown", f"/console/stores/{uuid4()}", "/console/audit?cursor=1"],

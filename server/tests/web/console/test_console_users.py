@@ -88,6 +88,12 @@ def test_reviewer_role_is_granted(console):
     assert user.roles == ["rider", "reviewer"]
 
 
+def test_user_page_lists_audit_entries(console):
+    response = console.submit_form(f"/console/users/{create_user().id}/suspend")
+
+    assert "Suspended an account" in response.text
+
+
 def test_other_reviewers_role_is_revoked(console):
     user = create_reviewer()
 

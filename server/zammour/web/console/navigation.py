@@ -8,7 +8,7 @@ import re
 from typing import Any
 
 from flask import request
-from sqlalchemy import func, select
+from sqlalchemy import Row, func, select
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.core.pagination import fetch_rows
@@ -18,13 +18,16 @@ from zammour.web.console.labels import SECTIONS
 PAGE_PATH = re.compile(rf"/console(/({'|'.join(SECTIONS)})(/(new|[0-9a-f-]{{36}}))?)?")
 LIST_PARAMETERS = ("state", "query", "cursor")
 
-PENDING_COUNTS_STATEMENT = select(
-    select(func.count())
-    .where(DriverApplication.state == ApplicationState.SUBMITTED)
-    .label("applications"),
-    func.count().label("tickets"),
-    func.count().filter(Ticket.is_urgent).label("urgentTickets"),
-).where(Ticket.state == TicketState.OPEN)
+PENDING_CONDITIONS = {
+    "applications": DriverApplication.state == ApplicationState.SUBMITTED,
+    "tickets": Ticket.state == TicketState.OPEN,
+    "urgentTickets": (Ticket.state == TicketState.OPEN) & Ticket.is_urgent,
+}
+# Each section's list selects these columns too, which saves its page a query.
+PENDING_COUNT_COLUMNS = [
+    select(func.count()).where(condition).correlate(None).label(name)
+    for name, condition in PENDING_CONDITIONS.items()
+]
 
 
 def get_page_path() -> str:
@@ -41,5 +44,7 @@ def keep_list_parameters(endpoint: str, values: dict[str, Any]) -> None:
             values.setdefault(name, request.args.get(name))
 
 
-def count_pending_items() -> dict[str, int]:
-    return fetch_rows(PENDING_COUNTS_STATEMENT)[0]._asdict()
+def get_pending_counts(list_row: Row | None = None) -> dict[str, int]:
+    """Read the counts from a row of a section's list, or query them if there is none."""
+    row = list_row or fetch_rows(select(*PENDING_COUNT_COLUMNS))[0]
+    return {name: getattr(row, name) for name in PENDING_CONDITIONS}

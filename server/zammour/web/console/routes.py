@@ -12,7 +12,8 @@ from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
 from zammour.web.console.access import authenticate_reviewer, require_reviewer
 from zammour.web.console.errors import register_error_pages
-from zammour.web.console.navigation import count_pending_items, get_page_path, keep_list_parameters
+from zammour.web.console.list_items import build_list_items
+from zammour.web.console.navigation import get_page_path, get_pending_counts, keep_list_parameters
 from zammour.web.console.people import format_user_name
 from zammour.web.console.sections import (
     applications,
@@ -32,6 +33,7 @@ for section in (sign_in, applications, tickets, rides, stores, gifts, users, aud
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
 blueprint.add_app_template_filter(format_user_name)
+blueprint.add_app_template_filter(build_list_items)
 blueprint.url_defaults(keep_list_parameters)
 
 csrf = CSRFProtect()
@@ -54,7 +56,7 @@ def configure_session(state: BlueprintSetupState) -> None:
 
 @blueprint.before_request
 def store_locale() -> None:
-    """Negotiate Accept-Language once, instead of for each string."""
+    """Negotiate Accept-Language once per request."""
     g.locale = get_request_locale()
 
 
@@ -82,7 +84,12 @@ def get_csrf_token() -> str:
 
 @blueprint.context_processor
 def provide_page_context() -> dict[str, Any]:
-    return {"labels": labels, "locale": get_request_locale(), "page_path": get_page_path()}
+    # An `import` tag would compare the template globals again for each page.
+    macros = {
+        name: current_app.jinja_env.get_template(f"console/macros/{name}.html").module
+        for name in ("display", "forms", "lists")
+    }
+    return dict(macros, labels=labels, locale=get_request_locale(), page_path=get_page_path())
 
 
 @blueprint.get("/", strict_slashes=False)
@@ -93,8 +100,8 @@ def redirect_to_queue() -> ResponseReturnValue:
 
 @blueprint.get("/pending-counts")
 @require_reviewer
-def get_pending_counts() -> dict[str, int]:
-    return count_pending_items()
+def show_pending_counts() -> dict[str, int]:
+    return get_pending_counts()
 
 
 @blueprint.get("/<path:unknown_path>")

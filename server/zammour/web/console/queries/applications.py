@@ -3,6 +3,7 @@ from sqlalchemy.orm import joinedload
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.core.pagination import PagedQuery
+from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 
 LIST_STATEMENT = select(
     DriverApplication.id,
@@ -10,6 +11,7 @@ LIST_STATEMENT = select(
     DriverApplication.full_name,
     DriverApplication.town,
     func.jsonb_array_length(DriverApplication.resolved_flags).label("correction_count"),
+    *PENDING_COUNT_COLUMNS,
 ).where(DriverApplication.state == bindparam("state"), DriverApplication.submitted_at.is_not(None))
 QUEUE_QUERY = PagedQuery(LIST_STATEMENT, oldest_first=True, time_column_name="submitted_at")
 DECIDED_QUERY = PagedQuery(LIST_STATEMENT, time_column_name="submitted_at")

@@ -2,6 +2,7 @@ from sqlalchemy import bindparam, select
 
 from zammour.audit.models import AuditEntry
 from zammour.core.pagination import PagedQuery
+from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 from zammour.web.console.people import select_person
 
 LOG_STATEMENT = select(
@@ -13,7 +14,7 @@ LOG_STATEMENT = select(
     select_person(AuditEntry.actor_id).label("actor"),
     select_person(AuditEntry.affected_user_id).label("affected_user"),
 )
-LOG_QUERY = PagedQuery(LOG_STATEMENT)
+LOG_QUERY = PagedQuery(LOG_STATEMENT.add_columns(*PENDING_COUNT_COLUMNS))
 USER_LOG_QUERY = PagedQuery(
     LOG_STATEMENT.where(AuditEntry.affected_user_id == bindparam("user_id"))
 )

@@ -3,6 +3,7 @@ from sqlalchemy import bindparam, func, select
 from zammour.core.pagination import PagedQuery
 from zammour.gifts.models import Gift, gift_stores
 from zammour.stores.models import Store
+from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 
 LIST_STATEMENT = select(
     Gift.id,
@@ -14,7 +15,7 @@ LIST_STATEMENT = select(
     Gift.stock,
     Gift.is_listed,
 )
-LIST_QUERY = PagedQuery(LIST_STATEMENT)
+LIST_QUERY = PagedQuery(LIST_STATEMENT.add_columns(*PENDING_COUNT_COLUMNS))
 CHOSEN_STORE_IDS = (
     select(Store.id)
     .join(gift_stores)

@@ -3,14 +3,15 @@ from sqlalchemy import bindparam, select
 from zammour.core.pagination import PagedQuery
 from zammour.drivers.models import DriverProfile
 from zammour.rides.models import Ride
+from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 from zammour.web.console.people import select_person
 
 RIDER = select_person(Ride.rider_id).label("rider")
 # Oldest first, which puts stuck rides at the top.
 LIST_QUERY = PagedQuery(
-    select(Ride.id, Ride.created_at, Ride.state, Ride.rider_left_at, RIDER).where(
-        Ride.ended_at.is_(None)
-    ),
+    select(
+        Ride.id, Ride.created_at, Ride.state, Ride.rider_left_at, RIDER, *PENDING_COUNT_COLUMNS
+    ).where(Ride.ended_at.is_(None)),
     oldest_first=True,
 )
 ITEM_STATEMENT = (

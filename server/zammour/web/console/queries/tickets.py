@@ -3,6 +3,7 @@ from sqlalchemy import bindparam, select
 from zammour.accounts.models import User
 from zammour.core.pagination import PagedQuery
 from zammour.support.models import Ticket, TicketReply, TicketState
+from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 from zammour.web.console.people import select_person
 
 LIST_STATEMENT = select(
@@ -13,6 +14,12 @@ LIST_STATEMENT = select(
     Ticket.is_urgent,
     Ticket.replied_at,
     select_person(Ticket.user_id).label("user"),
+    Ticket.state,
+    Ticket.ride_id,
+    Ticket.delivery_order_id,
+    Ticket.is_visible_to_user.label("is_visible_to_user"),
+    select(User.locale).where(User.id == Ticket.user_id).label("user_locale"),
+    *PENDING_COUNT_COLUMNS,
 )
 OPEN_QUERY = PagedQuery(
     LIST_STATEMENT.where(Ticket.state == TicketState.OPEN),
@@ -20,13 +27,7 @@ OPEN_QUERY = PagedQuery(
     rank=~Ticket.is_urgent,
 )
 CLOSED_QUERY = PagedQuery(LIST_STATEMENT.where(Ticket.state == TicketState.CLOSED))
-ITEM_STATEMENT = LIST_STATEMENT.add_columns(
-    Ticket.state,
-    Ticket.ride_id,
-    Ticket.delivery_order_id,
-    Ticket.is_visible_to_user.label("is_visible_to_user"),
-    select(User.locale).where(User.id == Ticket.user_id).label("user_locale"),
-).where(Ticket.id == bindparam("id"))
+ITEM_STATEMENT = LIST_STATEMENT.where(Ticket.id == bindparam("id"))
 REPLIES_STATEMENT = (
     select(
         TicketReply.body,

@@ -1,17 +1,25 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 
 from zammour.accounts.models import User
 from zammour.applications.models import DriverApplication
+from zammour.audit.models import AuditEntry
 from zammour.core.access import Role
 from zammour.core.pagination import PagedQuery
 from zammour.drivers.models import DriverProfile
 from zammour.rides.models import Ride
 from zammour.stores.models import StaffMembership, Store
+from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 
 
 def build_list_query(model: type[User]) -> PagedQuery:
     statement = select(
-        model.id, model.created_at, model.name, model.phone, model.roles, model.suspended_at
+        model.id,
+        model.created_at,
+        model.name,
+        model.phone,
+        model.roles,
+        model.suspended_at,
+        *PENDING_COUNT_COLUMNS,
     )
     return PagedQuery(statement.where(model.deleted_at.is_(None)))
 
@@ -38,6 +46,7 @@ ITEM_STATEMENT = (
         DriverApplication.id.label("application_id"),
         DriverApplication.state.label("application_state"),
         ACTIVE_RIDE_ID.label("active_ride_id"),
+        exists().where(AuditEntry.affected_user_id == User.id).label("has_audit_entries"),
     )
     .where(User.id == bindparam("id"))
     .outerjoin(DriverProfile, DriverProfile.user_id == User.id)

@@ -15,8 +15,7 @@ from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField
-from zammour.web.console.list_items import build_application_item
-from zammour.web.console.pages import fetch_list, get_first_id, render_section
+from zammour.web.console.pages import get_first_id, get_request_cursor, render_section
 from zammour.web.console.queries import applications as queries
 from zammour.web.messages import gettext, lazy_gettext
 
@@ -113,7 +112,7 @@ def _render_applications(
     default_state = application.state if application else ApplicationState.SUBMITTED
     state = request.args.get("state", default_state, type=ApplicationState)
     query = queries.QUEUE_QUERY if state == ApplicationState.SUBMITTED else queries.DECIDED_QUERY
-    page = fetch_list(query, build_application_item, state=state)
+    page = query.fetch_page(get_request_cursor(), state=state)
     return render_section(
         "applications",
         page,

@@ -26,8 +26,7 @@ from zammour.web.console.edit_conflicts import calculate_checksum, require_shown
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField, WholeNumberField
 from zammour.web.console.labels import FIELDS, GIFT_ICONS
-from zammour.web.console.list_items import ListItem, build_gift_item
-from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import gifts as queries
 from zammour.web.messages import gettext, lazy_gettext
 
@@ -133,9 +132,7 @@ def _save_gift(gift: Gift, form: GiftForm, previous_values: dict[str, Any]) -> N
         )
 
 
-def _render_gifts(
-    page: Page[ListItem], gift: Row | None, form: GiftForm | None
-) -> ResponseReturnValue:
+def _render_gifts(page: Page[Row], gift: Row | None, form: GiftForm | None) -> ResponseReturnValue:
     return render_section(
         "gifts",
         page,
@@ -146,8 +143,8 @@ def _render_gifts(
     )
 
 
-def _list_gifts() -> Page[ListItem]:
-    return fetch_list(queries.LIST_QUERY, build_gift_item)
+def _list_gifts() -> Page[Row]:
+    return queries.LIST_QUERY.fetch_page(get_request_cursor())
 
 
 def _calculate_gift_checksum(gift: Row) -> str:

@@ -8,8 +8,7 @@ from zammour.audit.service import record_audit_entry
 from zammour.rides import cancellation
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.list_items import build_ride_item
-from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import rides as queries
 from zammour.web.messages import gettext
 
@@ -20,7 +19,7 @@ blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 @blueprint.get("/<uuid:ride_id>")
 @require_reviewer
 def show_rides(ride_id: UUID | None = None) -> ResponseReturnValue:
-    page = fetch_list(queries.LIST_QUERY, build_ride_item)
+    page = queries.LIST_QUERY.fetch_page(get_request_cursor())
     ride = load_item(queries.ITEM_STATEMENT, ride_id or get_first_id(page))
     return render_section("rides", page, ride=ride)
 

@@ -20,8 +20,7 @@ from zammour.web.console.edit_conflicts import calculate_checksum, require_shown
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.labels import FIELDS
-from zammour.web.console.list_items import ListItem, build_store_item
-from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.pages import get_first_row, get_request_cursor, load_item, render_section
 from zammour.web.console.pasted_coordinates import parse_coordinate
 from zammour.web.console.queries import stores as queries
 from zammour.web.console.search import build_store_conditions, get_search_words
@@ -133,12 +132,12 @@ def _save_store(store: Store, form: StoreForm) -> None:
     )
 
 
-def _list_stores() -> Page[ListItem]:
+def _list_stores() -> Page[Row]:
     conditions = build_store_conditions(get_search_words())
     query = (
         PagedQuery(queries.LIST_STATEMENT.where(*conditions)) if conditions else queries.LIST_QUERY
     )
-    return fetch_list(query, build_store_item)
+    return query.fetch_page(get_request_cursor())
 
 
 def _get_form_values(store: Store | Row) -> dict[str, Any]:
@@ -168,7 +167,7 @@ def _render_stores(
     store_id: UUID | None, form: StoreForm | None = None, staff_form: StaffForm | None = None
 ) -> ResponseReturnValue:
     page = _list_stores()
-    store = load_item(queries.ITEM_STATEMENT, store_id or get_first_id(page))
+    store = load_item(queries.ITEM_STATEMENT, store_id) or get_first_row(page)
     if store is None:
         return render_section("stores", page, store=None, form=None)
     owner_phone = store.owner.phone and format_phone(store.owner.phone)

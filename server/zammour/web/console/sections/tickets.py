@@ -19,8 +19,7 @@ from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
 from zammour.web.console.fields import ConsoleForm, TextField
-from zammour.web.console.list_items import build_ticket_item
-from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.pages import get_first_row, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import rides as ride_queries
 from zammour.web.console.queries import tickets as queries
 from zammour.web.messages import gettext, lazy_gettext
@@ -88,8 +87,8 @@ def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnV
     default_state = ticket.state if ticket else TicketState.OPEN
     state = request.args.get("state", default_state, type=TicketState)
     query = queries.OPEN_QUERY if state == TicketState.OPEN else queries.CLOSED_QUERY
-    page = fetch_list(query, build_ticket_item)
-    ticket = ticket or load_item(queries.ITEM_STATEMENT, get_first_id(page))
+    page = query.fetch_page(get_request_cursor())
+    ticket = ticket or get_first_row(page)
     details = _load_ticket_details(ticket) if ticket else {}
     return render_section("tickets", page, state=state, ticket=ticket, form=form, **details)
 

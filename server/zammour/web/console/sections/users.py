@@ -12,8 +12,7 @@ from zammour.core.pagination import fetch_rows
 from zammour.moderation import service as moderation
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_refusal
-from zammour.web.console.list_items import build_user_item
-from zammour.web.console.pages import fetch_list, get_first_id, load_item, render_section
+from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import users as queries
 from zammour.web.console.queries.audit import USER_LOG_QUERY
 from zammour.web.console.search import build_matching_users, get_search_words
@@ -32,7 +31,7 @@ blueprint = Blueprint("users", __name__, url_prefix="/users")
 def show_users(user_id: UUID | None = None) -> ResponseReturnValue:
     words = get_search_words()
     query = queries.build_list_query(build_matching_users(words)) if words else queries.LIST_QUERY
-    page = fetch_list(query, build_user_item)
+    page = query.fetch_page(get_request_cursor())
     user = load_item(queries.ITEM_STATEMENT, user_id or get_first_id(page))
     return render_section("users", page, user=user, **(_load_user_details(user) if user else {}))
 
@@ -85,5 +84,5 @@ def _load_user_details(user: Row) -> dict[str, Any]:
     }
     return {
         "stores_by_role": stores_by_role,
-        "audit_page": USER_LOG_QUERY.fetch_page(user_id=user.id),
+        "audit_page": user.has_audit_entries and USER_LOG_QUERY.fetch_page(user_id=user.id),
     }

@@ -14,7 +14,7 @@
       </div>
       <div class="list-body">
         {% if page.items %}
-          {{ lists.render_items(list_path, page.items, selected_item and selected_item.id) }}
+          {{ lists.render_items(list_path, page.items | build_list_items(section), selected_item and selected_item.id) }}
         {% else %}
           <p class="list-empty secondary">{{ _("This list is empty.") }}</p>
         {% endif %}

@@ -1,9 +1,7 @@
-{# Every console page, and each partial that it includes, can use these macros. #}
+{# Every console page, and each partial that it includes, can use these macros.
+   routes.py supplies those of macros/, as `display`, `forms` and `lists`. #}
 {% extends "base.html" %}
 {% from "macros.html" import render_brand, render_icon, render_illustration, render_language_toggle %}
-{% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
-{% import "console/macros/lists.html" as lists %}
 
 {% block head %}
   <link rel="stylesheet" href="/static/console/layout.css">

@@ -102,7 +102,7 @@
   {{ render_role("reviewer", "applications", _("Can use this whole console, and see applicants' documents."), is_editable=user.id != reviewer.id) }}
 </div>
 
-{% if audit_page.items %}
+{% if audit_page %}
   {% with entries = audit_page.items %}{% include "console/partials/audit_table.html" %}{% endwith %}
   {% if audit_page.next_cursor %}
     <a class="link-button" href="{{ url_for('console.audit.show_audit_log', user_id=user.id, cursor=audit_page.next_cursor) }}">{{ _("Next page") }}</a>
