@@ -59,8 +59,8 @@ def select_language() -> None:
 def add_page_headers(response: Response) -> Response:
     if response.mimetype == "text/html":
         response.headers.update(SECURITY_HEADERS)
-        if request.args.get(LANGUAGE_KEY) in list(Locale):
+        if (language := request.args.get(LANGUAGE_KEY, "")) in list(Locale):
             response.set_cookie(
-                LANGUAGE_KEY, g.locale, LANGUAGE_COOKIE_LIFETIME, httponly=True, samesite="Lax"
+                LANGUAGE_KEY, language, LANGUAGE_COOKIE_LIFETIME, httponly=True, samesite="Lax"
             )
     return response

@@ -14,6 +14,7 @@ from zammour.applications.models import APPLICATION_ITEMS
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.access import Role
+from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.drivers.models import VehicleColour
 from zammour.gifts.models import GiftIcon
@@ -98,6 +99,15 @@ def test_error_page_of_failed_action_links_to_its_item(console):
     response = console.post(f"{path}/suspend", data={"csrf_token": "outdated"})
 
     assert f'href="{path}">Try again' in response.text
+
+
+def test_rate_limited_language_switch_shows_error_page(console, monkeypatch):
+    monkeypatch.setattr(get_settings(), "requests_per_ip_per_minute", 1)
+    console.get("/console/users")
+
+    response = console.get("/console/users?lang=ar")
+
+    assert (response.status_code, response.mimetype) == (429, "text/html")
 
 
 def test_page_policy_forbids_inline_and_foreign_code(console):
