@@ -3,11 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildRiderRide } from "./rideFactories";
 import { serveRide } from "./rideScripts";
 
-export async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
-export async function pressLabel(label) {
+export async function tapLabel(label) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 

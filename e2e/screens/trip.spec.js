@@ -50,7 +50,6 @@ describeEachLanguage(() => {
       await captureScreen(page, `trip-${stage}`);
     }
 
-    await postMessage(driver, ride, t("chat:quickReplies.onMyWay"));
     await captureStage("accepted");
 
     await tapButton(page, t("actions.cancel"));
@@ -128,6 +127,11 @@ describeEachLanguage(() => {
     ).toBeVisible();
     await setOffline(page, true);
     await captureWithText(page, "trip-offline-stale-locked", "offline.title");
+
+    await postMessage(driver, ride, t("chat:quickReplies.whereAreYou"));
+    await setOffline(page, false);
+    await expect(page.getByLabel(t("chat:unreadCount", { count: 1 })).last()).toBeVisible();
+    await captureWithText(page, "trip-unread-message", "trip:pin.title");
   });
 
   test("ride history screens", async ({
@@ -157,6 +161,7 @@ describeEachLanguage(() => {
     await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
     await tapButton(page, t("actions.back"));
     await captureWithText(page, "trip-history-active", "trip:history.statuses.active");
+    await findText(page, t("trip:history.statuses.active")).click();
 
     const { route } = trip.ride;
     await driveRoute(driver, [...route, ...route.toReversed(), ...route]);
@@ -166,12 +171,14 @@ describeEachLanguage(() => {
 
     await findText(page, t("trip:history.statuses.cancelled")).click();
     await captureWithText(page, "trip-detail-cancelled", "trip:detail.cancelledBy.driver");
+    await tapButton(page, t("chat:title"));
+    await captureWithText(page, "chat-closed-empty", "chat:empty.closed.message");
+    await tapButton(page, t("actions.back"));
     await tapButton(page, t("actions.back"));
 
     await findText(page, t("trip:history.statuses.completed")).click();
     await captureWithText(page, "trip-detail", "trip:receipt.pointsEarned");
     await rider.post(`/rides/${trip.ride.id}/rating`, { rating: 4 });
-    await findButton(page, t("trip:detail.getHelp")).scrollIntoViewIfNeeded();
     await captureWithText(page, "trip-detail-rated", "trip:rating.sent");
     await findText(page, t("trip:fare.rules.cap")).scrollIntoViewIfNeeded();
     await captureScreen(page, "trip-detail-capped");

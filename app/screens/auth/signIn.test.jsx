@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { tapText } from "../../../dev/testing/controls";
 import { buildUser } from "../../../dev/testing/factories";
-import { pressLabel, pressText } from "../../../dev/testing/riderActions";
+import { tapLabel } from "../../../dev/testing/riderActions";
 
 const CODE_REQUEST = { phone: "+96171654321", resendAfterSeconds: 60 };
 
@@ -16,9 +17,9 @@ beforeEach(async () => {
 });
 
 async function requestCode() {
-  await pressText("Skip");
+  await tapText("Skip");
   fireEvent.changeText(await screen.findByLabelText("Mobile number"), "71 654 321");
-  await pressText("Send code");
+  await tapText("Send code");
 }
 
 async function signIn(code = "123456") {
@@ -28,7 +29,7 @@ async function signIn(code = "123456") {
 
 if (Platform.OS === "android") {
   test("the back button returns to the previous onboarding page", async () => {
-    await pressLabel("Next");
+    await tapLabel("Next");
     await screen.findByText("Safe from start to finish");
 
     await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
@@ -51,7 +52,7 @@ describe("code request", () => {
     harness.server.setRefusal("POST /auth/code", 503, "code_not_sent");
     await requestCode();
 
-    await pressText("Try again");
+    await tapText("Try again");
 
     await waitFor(() => expect(harness.server.getRequests("POST /auth/code")).toHaveLength(2));
   });
@@ -90,7 +91,7 @@ describe("code entry", () => {
     await signIn();
     await screen.findByText(/This code has expired/);
 
-    await pressText("Send a new code");
+    await tapText("Send a new code");
 
     await waitFor(() => expect(screen.queryByText(/This code has expired/)).toBeNull());
   });
@@ -98,7 +99,7 @@ describe("code entry", () => {
   test("returns to the typed number when the number is tapped", async () => {
     await requestCode();
 
-    await pressText("+961 71 654 321");
+    await tapText("+961 71 654 321");
 
     expect(await screen.findByLabelText("Mobile number")).toHaveDisplayValue("71 654 321");
   });
@@ -110,7 +111,7 @@ describe("a suspended user", () => {
     harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", { supportPhone });
     await signIn();
 
-    await pressText("Call Zammour support");
+    await tapText("Call Zammour support");
 
     expect(harness.services.links.openDialer).toHaveBeenCalledWith(supportPhone);
   });
@@ -140,7 +141,7 @@ describe("registration", () => {
     fireEvent.changeText(await screen.findByLabelText("Your name"), "Maya");
     fireEvent.changeText(screen.getByLabelText("Invite code (optional)"), "XXXXXX");
 
-    await pressText("Start riding");
+    await tapText("Start riding");
 
     await screen.findByText(/Unknown code/);
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Maya");

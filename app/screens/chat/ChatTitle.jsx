@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Avatar from "../../components/Avatar";
 import Column from "../../components/Column";
+import PersonName from "../../components/PersonName";
 import Row from "../../components/Row";
 import Text from "../../components/Text";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
@@ -18,9 +19,9 @@ export default function ChatTitle({ ride }) {
     <Row gap="small" style={styles.title}>
       <Avatar name={name} size={36} />
       <Column isFlexible>
-        <Text role="heading" variant="label" numberOfLines={1}>
-          {name}
-        </Text>
+        <View accessible role="heading">
+          <PersonName name={name} />
+        </View>
         <Text variant="caption" numberOfLines={1}>
           {ride.viewerRole === "rider"
             ? joinDetails(describeVehicle(ride.driver), eta)

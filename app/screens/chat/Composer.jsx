@@ -10,11 +10,12 @@ import Row from "../../components/Row";
 import { COLORS, SPACING } from "../../constants/theme";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { buildFieldRules } from "../../utils/validation";
+import QuickReplies from "./QuickReplies";
 
 const BODY_RULES = buildFieldRules(INPUT_RULES.sendMessage.body);
 const CONTROL_HEIGHT = 52;
 
-export default function Composer({ onSend }) {
+export default function Composer({ ride, onSend }) {
   const { t } = useTranslation("chat");
   const [draft, setDraft] = useState("");
   const body = draft.trim();
@@ -28,7 +29,8 @@ export default function Composer({ onSend }) {
   }
 
   return (
-    <Column gap="small">
+    <Column gap="gap">
+      {draft === "" && !ride.startedAt && <QuickReplies ride={ride} onSend={onSend} />}
       {body !== "" && !isValid && <FieldError message={validationResult} />}
       <Row align="flex-end">
         <Input

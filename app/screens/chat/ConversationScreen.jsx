@@ -15,7 +15,6 @@ import { isChatOpen } from "../../utils/rides";
 import ChatTitle from "./ChatTitle";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
-import QuickReplies from "./QuickReplies";
 
 export default function ConversationScreen({ ride }) {
   const { t } = useTranslation("chat");
@@ -48,10 +47,9 @@ export default function ConversationScreen({ ride }) {
         isScrollable={false}
       >
         <MessageList ref={listRef} ride={ride} />
-        {isChatOpen(ride) && !ride.startedAt && <QuickReplies ride={ride} onSend={sendMessage} />}
         <View style={[styles.footer, { paddingBottom }]}>
           {isChatOpen(ride) ? (
-            <Composer onSend={sendMessage} />
+            <Composer ride={ride} onSend={sendMessage} />
           ) : (
             <Banner icon="lock-closed" tone="info" message={t("closed")} />
           )}
@@ -63,5 +61,5 @@ export default function ConversationScreen({ ride }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.control },
-  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
+  footer: { paddingHorizontal: SPACING.gutter },
 });

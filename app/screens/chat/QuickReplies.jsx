@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import Chip from "../../components/Chip";
 import ChipRow from "../../components/ChipRow";
+import { SPACING } from "../../constants/theme";
 import { isQueued, selectChat } from "../../store/chat/chatSlice";
 
 const REPLY_KEYS = {
@@ -16,7 +18,7 @@ export default function QuickReplies({ ride, onSend }) {
   const queuedBodies = localMessages.filter(isQueued).map(({ body }) => body);
   const replies = REPLY_KEYS[ride.viewerRole].map((key) => t(`quickReplies.${key}`));
   return (
-    <ChipRow>
+    <ChipRow style={styles.row}>
       {replies.map((reply) => (
         <Chip
           key={reply}
@@ -29,3 +31,7 @@ export default function QuickReplies({ ride, onSend }) {
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.gutter },
+});

@@ -1,14 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { tapText } from "../../../dev/testing/controls";
 import { buildPage } from "../../../dev/testing/factories";
 import { buildMessage, buildRiderRide } from "../../../dev/testing/rideFactories";
 import { publishRide } from "../../../dev/testing/rideScripts";
-import {
-  pressLabel,
-  pressText,
-  restartOffline,
-  startWithRide,
-} from "../../../dev/testing/riderActions";
+import { tapLabel, restartOffline, startWithRide } from "../../../dev/testing/riderActions";
 import { Refusal } from "../../../dev/testing/scriptedServer";
 
 const SEND_ROUTE = "POST /rides/ride-1/messages";
@@ -41,7 +37,7 @@ function refuseNextMessage(refusal, { isStored } = {}) {
 }
 
 async function openChat() {
-  await pressText("Chat");
+  await tapText("Chat");
   await screen.findByLabelText("Message");
 }
 
@@ -138,6 +134,12 @@ test("the quick replies disappear when the trip starts", async () => {
   await waitFor(() => expect(reply).not.toBeOnTheScreen());
 });
 
+test("the quick replies make room while the user types", () => {
+  fireEvent.changeText(screen.getByLabelText("Message"), "H");
+
+  expect(screen.queryByText("I'm here")).toBeNull();
+});
+
 test("a message of 501 characters stays in the composer", async () => {
   sendMessages("a".repeat(501));
 
@@ -146,7 +148,7 @@ test("a message of 501 characters stays in the composer", async () => {
 });
 
 test("messages that were missed offline are counted as unread", async () => {
-  await pressLabel("Back");
+  await tapLabel("Back");
   await harness.setOnline(false);
   storedMessages.push(buildMessage(1), buildMessage(2));
 
@@ -159,7 +161,7 @@ test("a message that arrives in the open chat is not unread", async () => {
   harness.server.emitEvent("chat:message", buildMessage(1));
   await screen.findByText("Message 1");
 
-  await pressLabel("Back");
+  await tapLabel("Back");
 
   await screen.findByText("Chat");
   expect(screen.queryByLabelText(/unread/)).toBeNull();

@@ -7,11 +7,12 @@ import {
   serveBooking,
   WORK,
 } from "../../../dev/testing/bookingScripts";
+import { tapText, waitUntilTappable } from "../../../dev/testing/controls";
 import { buildPage } from "../../../dev/testing/factories";
 import { POSITION } from "../../../dev/testing/fakeServices";
 import { buildRiderRide } from "../../../dev/testing/rideFactories";
 import { publishRide, serveRide } from "../../../dev/testing/rideScripts";
-import { pressLabel, pressText } from "../../../dev/testing/riderActions";
+import { tapLabel } from "../../../dev/testing/riderActions";
 
 const DENIED_PERMISSION = { status: "denied", canAskAgain: false, isServiceEnabled: true };
 
@@ -23,20 +24,20 @@ function listSearchQueries() {
 
 async function openDestinationSearch() {
   await harness.startSignedIn();
-  await pressText("Where to?");
+  await tapText("Where to?");
   return screen.findByLabelText("Destination");
 }
 
 async function openEstimate() {
   await harness.startSignedIn();
-  await pressText("Work");
+  await tapText("Work");
   await screen.findByText("220,000");
 }
 
 async function openDriverPicker() {
   await openEstimate();
-  await pressText("Choose a driver");
-  await screen.findByText("Karim");
+  await tapText("Choose a driver");
+  await waitUntilTappable("Karim");
 }
 
 beforeEach(() => serveBooking(harness.server));
@@ -84,7 +85,7 @@ describe("location", () => {
     await screen.findByText("Let your driver find you");
     expect(requestPermission).not.toHaveBeenCalled();
 
-    await pressText("Continue");
+    await tapText("Continue");
 
     expect(await screen.findByText("1 tuk-tuk near you")).toBeOnTheScreen();
   });
@@ -103,13 +104,13 @@ describe("location", () => {
     getPermission.mockResolvedValue(UNDETERMINED_PERMISSION);
     requestPermission.mockResolvedValue(UNDETERMINED_PERMISSION);
     await harness.startSignedIn();
-    await pressText("Continue");
+    await tapText("Continue");
     await screen.findByText("No location access");
 
     publishRide(harness.server, buildRiderRide("in_progress"));
     await screen.findByText("You're on your way");
     publishRide(harness.server, buildRiderRide("completed"));
-    await pressText("Done");
+    await tapText("Done");
 
     expect(await screen.findByText("No location access")).toBeOnTheScreen();
   });
@@ -118,8 +119,8 @@ describe("location", () => {
     harness.services.location.getPermission.mockResolvedValue(DENIED_PERMISSION);
     await harness.startSignedIn();
 
-    await pressText("Allow");
-    await pressText("Open settings");
+    await tapText("Allow");
+    await tapText("Open settings");
 
     expect(harness.services.links.openAppSettings).toHaveBeenCalled();
   });
@@ -128,9 +129,9 @@ describe("location", () => {
     harness.services.location.getPermission.mockResolvedValue(DENIED_PERMISSION);
     await harness.startSignedIn();
 
-    await pressText("Work");
+    await tapText("Work");
     fireEvent.changeText(await screen.findByLabelText("Pickup"), "badaro");
-    await pressText("Badaro");
+    await tapText("Badaro");
 
     await screen.findByText("220,000");
     const [{ body }] = harness.server.getRequests("POST /estimates");
@@ -144,9 +145,9 @@ describe("location", () => {
     harness.services.location.getPermission.mockResolvedValue(DENIED_PERMISSION);
     await harness.startSignedIn();
     await screen.findByText("Work");
-    await pressText(buttonText);
+    await tapText(buttonText);
 
-    await pressText("Choose on map");
+    await tapText("Choose on map");
 
     await screen.findByText("Hamra Street");
     const [{ query }] = harness.server.getRequests("GET /places/reverse");
@@ -174,7 +175,7 @@ describe("location", () => {
 
 test("the pin cannot be confirmed while the map moves", async () => {
   await openDestinationSearch();
-  await pressText("Choose on map");
+  await tapText("Choose on map");
   await screen.findByText("Hamra Street");
 
   fireEvent(screen.getByTestId("map"), "moveStart");
@@ -184,10 +185,10 @@ test("the pin cannot be confirmed while the map moves", async () => {
 
 test("swapping exchanges the pickup and the destination", async () => {
   await openEstimate();
-  await pressText("Pickup");
+  await tapText("Pickup");
 
-  await pressLabel("Swap pickup and destination");
-  await pressText("See the fare");
+  await tapLabel("Swap pickup and destination");
+  await tapText("See the fare");
 
   await waitFor(() =>
     expect(harness.server.getRequests("POST /estimates").at(-1).body).toEqual({
@@ -201,10 +202,10 @@ describe("saved places", () => {
   test("a place that is added from Home returns to Home", async () => {
     harness.server.setResponse("POST /me/saved-places", { ...WORK, kind: "home" });
     await harness.startSignedIn();
-    await pressText("Add");
-    await pressText("Current location");
+    await tapText("Add");
+    await tapText("Current location");
 
-    await pressText("Save");
+    await tapText("Save");
 
     expect(await screen.findByText("Where to?")).toBeOnTheScreen();
   });
@@ -214,11 +215,11 @@ describe("saved places", () => {
       harness.server.setResponse("GET /me/saved-places", buildPage());
     });
     await harness.startSignedIn();
-    await pressLabel("Saved places");
-    await pressText("Sassine Square · Beirut");
+    await tapLabel("Saved places");
+    await tapText("Sassine Square · Beirut");
 
-    await pressText("Delete this place");
-    await pressText("Delete");
+    await tapText("Delete this place");
+    await tapText("Delete");
 
     expect(await screen.findByText("Your places, one tap away")).toBeOnTheScreen();
   });
@@ -243,8 +244,8 @@ describe("ride request", () => {
     harness.server.setRefusal("POST /rides", 503, "service_unavailable");
     await openDriverPicker();
 
-    await pressText("Karim");
-    await pressText("Try again");
+    await tapText("Karim");
+    await tapText("Try again");
 
     await waitFor(() => expect(harness.server.getRequests("POST /rides")).toHaveLength(2));
     const [first, second] = harness.server.getRequests("POST /rides");
@@ -256,7 +257,7 @@ describe("ride request", () => {
     harness.server.setRefusal("POST /rides", 409, "driver_unavailable");
     await openDriverPicker();
 
-    await pressText("Karim");
+    await tapText("Karim");
 
     expect(await screen.findByText(/Choose another one/)).toBeOnTheScreen();
   });
@@ -266,7 +267,7 @@ describe("ride request", () => {
     await openDriverPicker();
     serveRide(harness.server, buildRiderRide("accepted"));
 
-    await pressText("Karim");
+    await tapText("Karim");
 
     expect(await screen.findByText("Your ride PIN")).toBeOnTheScreen();
   });

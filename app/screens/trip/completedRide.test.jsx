@@ -1,14 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { serveBooking } from "../../../dev/testing/bookingScripts";
+import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildRiderRide } from "../../../dev/testing/rideFactories";
 import { publishRide, serveRide } from "../../../dev/testing/rideScripts";
-import {
-  pressLabel,
-  pressText,
-  restartOffline,
-  startWithRide,
-} from "../../../dev/testing/riderActions";
+import { tapLabel, restartOffline, startWithRide } from "../../../dev/testing/riderActions";
 
 const RATING_ROUTE = "POST /rides/ride-1/rating";
 
@@ -45,9 +41,9 @@ describe("the receipt", () => {
   test("sends only the last chosen rating", async () => {
     await openReceipt();
 
-    await pressLabel("1 star");
-    await pressLabel("5 stars");
-    await pressText("Send rating");
+    await tapLabel("1 star");
+    await tapLabel("5 stars");
+    await tapText("Send rating");
 
     await screen.findByText("Thanks for rating your ride.");
     expect(harness.server.getRequests(RATING_ROUTE)).toMatchObject([{ body: { rating: 5 } }]);
@@ -57,13 +53,9 @@ describe("the receipt", () => {
 describe("a past ride", () => {
   const RIDE = buildRiderRide("completed");
 
-  async function openHistory() {
-    fireEvent.press(await screen.findByText("My rides", { includeHiddenElements: true }));
-  }
-
   async function openDetails() {
-    await openHistory();
-    await pressText("Completed");
+    openMenuEntry("My rides");
+    await tapText("Completed");
   }
 
   beforeEach(async () => {
@@ -74,7 +66,7 @@ describe("a past ride", () => {
   test("is listed after a restart while offline", async () => {
     await restartOffline(harness, "persist:api", "completed");
 
-    await openHistory();
+    openMenuEntry("My rides");
 
     expect(await screen.findByText("Completed")).toBeOnTheScreen();
   });
@@ -82,8 +74,8 @@ describe("a past ride", () => {
   test("can be rated", async () => {
     await openDetails();
 
-    await pressLabel("4 stars");
-    await pressText("Send rating");
+    await tapLabel("4 stars");
+    await tapText("Send rating");
 
     expect(await screen.findByRole("img", { name: "4 stars" })).toBeOnTheScreen();
   });
@@ -91,7 +83,7 @@ describe("a past ride", () => {
   test("can be booked again between the same places", async () => {
     await openDetails();
 
-    await pressText("Book this trip again");
+    await tapText("Book this trip again");
 
     await screen.findByText(/Never more than/);
     expect(harness.server.getRequests("POST /estimates")[0].body).toEqual({

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import DoubleTapGuard from "../../../components/DoubleTapGuard";
 import Icon from "../../../components/Icon";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
@@ -21,23 +22,26 @@ export default function DriverList({ drivers, previousDriverId, requestedDriverI
     setMerged({ drivers, rows: mergeDriverRows(merged.rows, rankedDrivers) });
   }
 
+  // A row appears where the previous screen had its button, and one tap on it sends a request.
   return (
-    <ScrollView nestedScrollEnabled style={{ height }} contentContainerStyle={styles.content}>
-      {merged.rows.map(({ driver, isAvailable }) => (
-        <DriverRow
-          key={driver.id}
-          driver={driver}
-          isAvailable={isAvailable || driver.id === requestedDriverId}
-          isHighlighted={driver.id === (requestedDriverId ?? rankedDrivers[0].id)}
-          isRequested={driver.id === requestedDriverId}
-          onPress={() => onSelect(driver)}
-        />
-      ))}
-      <Row gap="small" justify="center" style={styles.placeholder}>
-        <Icon name="radio-outline" size={20} color="brand" />
-        <Text variant="secondary">{t("drivers.searching")}</Text>
-      </Row>
-    </ScrollView>
+    <DoubleTapGuard>
+      <ScrollView nestedScrollEnabled style={{ height }} contentContainerStyle={styles.content}>
+        {merged.rows.map(({ driver, isAvailable }) => (
+          <DriverRow
+            key={driver.id}
+            driver={driver}
+            isAvailable={isAvailable || driver.id === requestedDriverId}
+            isHighlighted={driver.id === (requestedDriverId ?? rankedDrivers[0].id)}
+            isRequested={driver.id === requestedDriverId}
+            onPress={() => onSelect(driver)}
+          />
+        ))}
+        <Row gap="small" justify="center" style={styles.placeholder}>
+          <Icon name="radio-outline" size={20} color="brand" />
+          <Text variant="secondary">{t("drivers.searching")}</Text>
+        </Row>
+      </ScrollView>
+    </DoubleTapGuard>
   );
 }
 

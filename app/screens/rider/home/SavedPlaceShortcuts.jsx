@@ -75,7 +75,7 @@ export default function SavedPlaceShortcuts({ isDisabled, onSelect }) {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
   cards: { flexGrow: 1, gap: SPACING.small, paddingHorizontal: SPACING.gutter },
-  card: { flexGrow: 1, paddingStart: SPACING.small, paddingVertical: SPACING.tiny },
+  card: { flexGrow: 1, paddingHorizontal: SPACING.small, paddingVertical: SPACING.tiny },
   text: { maxWidth: 140 },
   addCard: {
     width: SIZES.button,

@@ -24,7 +24,7 @@ export default function ParticipantCard({ ride }) {
           subtitle={t("roles.rider")}
         />
       )}
-      <Row gap="small" style={styles.actions}>
+      <Row gap="small" canWrap>
         <Button
           title={t("chat:title")}
           icon="chatbubble-ellipses"
@@ -47,6 +47,5 @@ export default function ParticipantCard({ ride }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexWrap: "wrap" },
   action: { flexGrow: 1 },
 });

@@ -57,8 +57,8 @@ export default function RideDetailScreen({ ride, navigation }) {
         />
       )}
       {ride.riderLeftAt && <Banner icon="exit" title={t("detail.left")} />}
-      <RideEndpoints ride={ride} />
       {isCompleted && isRider && <RatingCard ride={ride} />}
+      <RideEndpoints ride={ride} />
       <ParticipantCard ride={ride} />
       {isCompleted && <RideFacts ride={ride} />}
       {isCompleted && <FareBreakdown ride={ride} />}

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useShareRideMutation } from "../../../api/generated/endpoints";
-import Column from "../../../components/Column";
-import Divider from "../../../components/Divider";
 import Row from "../../../components/Row";
 import UnreadBadge from "../../../components/UnreadBadge";
 import { useCommand } from "../../../hooks/useCommand";
@@ -25,44 +23,41 @@ export default function RideActions({ ride }) {
   }
 
   return (
-    <Column gap="gap">
-      <Divider />
-      <Row gap="tiny">
+    <Row gap="tiny">
+      <RideAction
+        title={t("chat:title")}
+        icon="chatbubble-ellipses"
+        badge={<UnreadBadge rideId={ride.id} />}
+        onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
+      />
+      <RideAction
+        title={t("live.call")}
+        icon="call"
+        onPress={() => links.openDialer(ride.driverPhone)}
+      />
+      <RideAction
+        title={t("live.share")}
+        icon="share-social"
+        tone="neutral"
+        isLoading={shareRide.isPending}
+        onPress={() => shareRide.send({ rideId: ride.id })}
+      />
+      {ride.startedAt ? (
         <RideAction
-          title={t("chat:title")}
-          icon="chatbubble-ellipses"
-          badge={<UnreadBadge rideId={ride.id} />}
-          onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
-        />
-        <RideAction
-          title={t("live.call")}
-          icon="call"
-          onPress={() => links.openDialer(ride.driverPhone)}
-        />
-        <RideAction
-          title={t("live.share")}
-          icon="share-social"
+          title={t("live.help")}
+          icon="help-buoy"
           tone="neutral"
-          isLoading={shareRide.isPending}
-          onPress={() => shareRide.send({ rideId: ride.id })}
+          onPress={() => navigation.navigate("EmergencyHelp")}
         />
-        {ride.startedAt ? (
-          <RideAction
-            title={t("live.help")}
-            icon="help-buoy"
-            tone="neutral"
-            onPress={() => navigation.navigate("EmergencyHelp")}
-          />
-        ) : (
-          <RideAction
-            title={t("common:actions.cancel")}
-            icon="close"
-            tone="danger"
-            isLoading={isCancelling}
-            onPress={cancelRide}
-          />
-        )}
-      </Row>
-    </Column>
+      ) : (
+        <RideAction
+          title={t("common:actions.cancel")}
+          icon="close"
+          tone="danger"
+          isLoading={isCancelling}
+          onPress={cancelRide}
+        />
+      )}
+    </Row>
   );
 }

@@ -1,3 +1,4 @@
+import Divider from "../../../components/Divider";
 import DriverSummary from "../../../components/DriverSummary";
 import EtaTile from "../../../components/EtaTile";
 import StepProgress from "../../../components/StepProgress";
@@ -17,6 +18,7 @@ export default function RideStatus({ ride }) {
       <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />
+      <Divider />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../../dev/testing/appHarness";
 import { buildNearbyDriver } from "../../../../dev/testing/bookingScripts";
+import { tapText } from "../../../../dev/testing/controls";
 import { buildPage } from "../../../../dev/testing/factories";
 import {
   buildDriverPosition,
@@ -9,12 +10,8 @@ import {
   buildTime,
 } from "../../../../dev/testing/rideFactories";
 import { publishRide, serveRide } from "../../../../dev/testing/rideScripts";
-import {
-  pressLabel,
-  pressText,
-  restartOffline,
-  startWithRide,
-} from "../../../../dev/testing/riderActions";
+import { tapLabel, restartOffline, startWithRide } from "../../../../dev/testing/riderActions";
+import MapScreen from "../../../components/MapScreen";
 import Text from "../../../components/Text";
 import { playHaptic } from "../../../services/haptics";
 
@@ -89,12 +86,23 @@ test("the current leg's line starts at the driver's position", async () => {
 
 test("going back from Help returns to the ride", async () => {
   await startWithRide(harness, "in_progress");
-  await pressText("Help");
+  await tapText("Help");
   await screen.findByText("How can we help?");
 
-  await pressLabel("Back");
+  await tapLabel("Back");
 
   expect(await screen.findByText("You're on your way")).toBeOnTheScreen();
+});
+
+test("the drop-off changes the contentKey that expands a collapsed sheet", async () => {
+  await startWithRide(harness, "in_progress");
+  const getContentKey = () => screen.UNSAFE_getAllByType(MapScreen).at(-1).props.contentKey;
+  const initialKey = getContentKey();
+
+  publishRide(harness.server, buildRiderRide("dropped_off"));
+
+  await screen.findByText("Time to pay");
+  expect(getContentKey()).not.toBe(initialKey);
 });
 
 test("a stale position shows its age", async () => {
@@ -117,7 +125,7 @@ test("the driver's arrival plays a haptic", async () => {
 test("Call opens the dialer with the driver's number", async () => {
   await startWithRide(harness, "accepted");
 
-  await pressText("Call");
+  await tapText("Call");
 
   expect(harness.services.links.openDialer).toHaveBeenCalledWith("+96170111222");
 });
@@ -155,11 +163,21 @@ test("a confirmed cancellation closes the ride", async () => {
     serveRide(harness.server, buildRiderRide("cancelled", { acceptedAt: buildTime() })),
   );
 
-  await pressText("Cancel");
-  await pressText("Cancel ride");
+  await tapText("Cancel");
+  await tapText("Cancel ride");
 
   await screen.findByText("Your ride is cancelled.");
   expect(await screen.findByLabelText("Open menu")).toBeOnTheScreen();
+});
+
+test("the cancellation dialog closes when the request expires", async () => {
+  await startWithRide(harness, "requested");
+  await tapText("Cancel request");
+  const dialogTitle = await screen.findByText("Cancel this ride?");
+
+  publishRide(harness.server, buildRiderRide("expired"));
+
+  await waitFor(() => expect(dialogTitle).not.toBeOnTheScreen());
 });
 
 test("a restart while offline shows the PIN", async () => {
@@ -187,12 +205,12 @@ test("a driver who declined is listed after the others", async () => {
 describe("a minimised ride", () => {
   beforeEach(async () => {
     await startWithRide(harness, "accepted");
-    await pressLabel("Back");
+    await tapLabel("Back");
     await screen.findByText("Back to your ride");
   });
 
   test("reopens from Home", async () => {
-    await pressText("Back to your ride");
+    await tapText("Back to your ride");
 
     expect(await screen.findByText("Your ride PIN")).toBeOnTheScreen();
   });
@@ -207,7 +225,7 @@ describe("a minimised ride", () => {
 describe("a toast", () => {
   test("tells a rider in the chat that the driver has arrived", async () => {
     await startWithRide(harness, "accepted");
-    await pressText("Chat");
+    await tapText("Chat");
 
     publishRide(harness.server, buildRiderRide("arriving"));
 
