@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { tapText } from "../../../dev/testing/controls";
 import { buildUser } from "../../../dev/testing/factories";
@@ -27,16 +27,14 @@ async function signIn(code = "123456") {
   fireEvent.changeText(await screen.findByLabelText("Sign-in code"), code);
 }
 
-if (Platform.OS === "android") {
-  test("the back button returns to the previous onboarding page", async () => {
-    await tapLabel("Next");
-    await screen.findByText("Safe from start to finish");
+test("Android's back button returns to the previous onboarding page", async () => {
+  await tapLabel("Next");
+  await screen.findByText("Safe from start to finish");
 
-    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
-    expect(screen.getByText("A tuk-tuk at your door")).toBeOnTheScreen();
-  });
-}
+  expect(screen.getByText("A tuk-tuk at your door")).toBeOnTheScreen();
+});
 
 describe("code request", () => {
   test("fails offline without reaching the server", async () => {
