@@ -105,7 +105,7 @@ describeEachLanguage(() => {
     await tapButton(page, t("places:chooseOnMap"));
     await expect(findButton(page, t("places:pin.destination.confirm"))).toBeEnabled();
     await expect(async () => {
-      await dragMap(page, { x: 190, y: 0 });
+      await dragMap(page, { x: 170, y: 0 });
       await expect(findText(page, t("places:pin.uncoveredMessage"))).toBeVisible({ timeout: 1000 });
     }).toPass();
     await captureWithText(page, "rider-pin-uncovered", "places:pin.uncoveredMessage");
