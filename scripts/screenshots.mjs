@@ -32,7 +32,10 @@ async function writeContactSheets(page, variant) {
   }
 }
 
-const playwrightArguments = process.argv.slice(2).filter((value) => value !== LARGE_TEXT_FLAG);
+const playwrightArguments = process.argv
+  .slice(2)
+  .filter((value) => value !== LARGE_TEXT_FLAG)
+  .map((value) => JSON.stringify(value));
 const displays = process.argv.includes(LARGE_TEXT_FLAG) ? "large-text" : undefined;
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
