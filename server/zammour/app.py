@@ -22,8 +22,8 @@ from zammour.core.error_handlers import register_error_handlers
 from zammour.core.event_queue import create_client_manager
 from zammour.core.events import socketio
 from zammour.core.locales import get_request_locale
-from zammour.core.rate_limits import limiter
-from zammour.core.redis_client import create_connection_pool, create_redis_client
+from zammour.core.rate_limits import create_rate_limiter, enforce_shared_limit
+from zammour.core.redis_client import create_redis_client
 from zammour.core.request_logging import assign_request_id, log_response
 from zammour.core.socket_gate import SocketGate
 from zammour.core.task_queue import create_celery
@@ -43,6 +43,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         settings=settings,
         adapters=adapters,
         redis=create_redis_client(settings.redis_url),
+        rate_limiter=create_rate_limiter(settings.redis_url),
         user_loader=load_user,
     )
 
@@ -53,7 +54,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
     JWTManager(app)
-    limiter.init_app(app)
+    app.before_request(enforce_shared_limit)
     _register_features(app)
     register_error_handlers(app)
     app.after_request(_add_server_time_header)
@@ -90,10 +91,6 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "max_overflow": 0,
             "pool_timeout": 5,
             "hide_parameters": True,
-        },
-        "RATELIMIT_STORAGE_URI": settings.redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": {
-            "connection_pool": create_connection_pool(settings.redis_url)
         },
         "BABEL_TRANSLATION_DIRECTORIES": ";".join(map(str, translation_directories)),
     }

@@ -4,7 +4,9 @@ import string
 from datetime import timedelta
 from math import ceil
 
+from flask import request
 from gevent import get_hub
+from limits import RateLimitItemPerHour
 from sqlalchemy import func, select
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -14,15 +16,19 @@ from zammour.core.clock import get_now
 from zammour.core.config import get_settings
 from zammour.core.database import db
 from zammour.core.errors import InvalidInputError, RateLimitError, ServiceUnavailableError
-from zammour.core.rate_limits import limiter
+from zammour.core.rate_limits import create_limit_decorator, enforce_limit
 from zammour.core.text import generate_code
 from zammour.core.transactions import insert_row
 
 CODE_LENGTH = 6
 
-limit_sign_in_requests = limiter.shared_limit(
-    lambda: f"{get_settings().sign_in_requests_per_ip_per_hour}/hour", scope="sign_in"
-)
+
+def _enforce_sign_in_limit() -> None:
+    limit = RateLimitItemPerHour(get_settings().sign_in_requests_per_ip_per_hour)
+    enforce_limit(limit, "sign_in", request.remote_addr)
+
+
+limit_sign_in_requests = create_limit_decorator(_enforce_sign_in_limit)
 
 
 def send_code(phone: str) -> None:

@@ -1,19 +1,15 @@
 """Converts exceptions to `{error: {code, message, details}}` responses."""
 
 import logging
-import time
-from math import ceil
 from typing import Any
 
 from flask import Flask, Response, jsonify
-from flask_limiter import RateLimitExceeded
 from redis import RedisError
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from zammour.core.errors import ApiError
-from zammour.core.rate_limits import limiter
 
 OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError, RedisError)
 
@@ -37,7 +33,10 @@ def build_error_response(
 
 
 def handle_api_error(error: ApiError) -> Response:
-    return build_error_response(error.status_code, error.code, error.message, error.details)
+    response = build_error_response(error.status_code, error.code, error.message, error.details)
+    if "retryAfterSeconds" in error.details:
+        response.retry_after = error.details["retryAfterSeconds"]
+    return response
 
 
 def log_outage(error: Exception) -> None:
@@ -50,22 +49,11 @@ def handle_outage(error: Exception) -> Response:
     return build_error_response(503, "service_unavailable", "PostgreSQL or Redis is unavailable")
 
 
-def handle_rate_limit(error: RateLimitExceeded) -> Response:
-    assert limiter.current_limit, "A request that exceeds a limit has a current limit"
-    retry_after_seconds = max(1, ceil(limiter.current_limit.reset_at - time.time()))
-    details = {"retryAfterSeconds": retry_after_seconds}
-    response = build_error_response(429, "rate_limited", f"Limit: {error.description}", details)
-    response.headers["Retry-After"] = str(retry_after_seconds)
-    return response
-
-
 def handle_http_exception(error: HTTPException) -> Response:
     # A failed commit arrives here wrapped in an InternalServerError.
     cause = getattr(error, "original_exception", None)
     if isinstance(cause, OUTAGE_ERRORS):
         return handle_outage(cause)
-    if isinstance(error, RateLimitExceeded):
-        return handle_rate_limit(error)
 
     status_code = error.code or 500
     code = CODES_BY_STATUS.get(status_code, "internal_error")

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from zammour.core.access import allow_anonymous
 from zammour.core.database import db
 from zammour.core.errors import ServiceUnavailableError
-from zammour.core.rate_limits import limiter
+from zammour.core.rate_limits import skip_shared_limit
 from zammour.core.redis_client import get_redis
 from zammour.core.request_logging import skip_access_log
 from zammour.geo.map_storage import get_map_directory
@@ -16,7 +16,7 @@ blueprint = Blueprint("health", __name__)
 
 @blueprint.get("/health")
 @allow_anonymous
-@limiter.exempt
+@skip_shared_limit
 @skip_access_log
 def check_health() -> Response:
     """Answer without I/O. Phones poll this route to learn whether the server is reachable."""

@@ -3,7 +3,7 @@ from typing import Any
 from zammour.accounts.sessions import load_identity_in_batch
 from zammour.core.access import Role, get_current_user, require_role
 from zammour.core.api import Blueprint
-from zammour.core.rate_limits import limiter
+from zammour.core.rate_limits import skip_shared_limit
 from zammour.core.request_logging import skip_access_log
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.schemas import DriverProfileSchema
@@ -31,7 +31,7 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 @blueprint.post("/driver/locations")
 @require_role(Role.DRIVER, load_identity_in_batch, lock_mode=None)
-@limiter.exempt
+@skip_shared_limit
 @skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)
 @blueprint.response(200, schemas.PendingOfferSchema)

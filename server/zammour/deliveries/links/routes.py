@@ -2,13 +2,14 @@ from hashlib import sha256
 from typing import Any
 
 from flask import request
+from limits import RateLimitItemPerMinute
 
 from zammour.core.access import allow_anonymous
 from zammour.core.api import Blueprint
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import get_request_locale
 from zammour.core.pagination import Page
-from zammour.core.rate_limits import limiter
+from zammour.core.rate_limits import create_limit_decorator, enforce_limit
 from zammour.core.schemas import CoordinateSchema
 from zammour.deliveries.links import service
 from zammour.deliveries.models import DeliveryOrder
@@ -25,15 +26,12 @@ MAP_QUERIES_PER_MINUTE = 120
 blueprint = Blueprint("delivery_links", __name__)
 
 
-def _hash_link_token() -> str:
-    """Return the rate limit's key. Flask-Limiter logs it, so it must not be the token itself."""
-    token = (request.view_args or {})["token"]
-    return sha256(token.encode()).hexdigest()
+def _enforce_map_query_limit() -> None:
+    token_digest = sha256(str(request.view_args).encode()).hexdigest()  # Keeps tokens out of Redis.
+    enforce_limit(RateLimitItemPerMinute(MAP_QUERIES_PER_MINUTE), "delivery_link", token_digest)
 
 
-limit_map_queries = limiter.shared_limit(
-    lambda: f"{MAP_QUERIES_PER_MINUTE}/minute", scope="delivery_link", key_func=_hash_link_token
-)
+limit_map_queries = create_limit_decorator(_enforce_map_query_limit)
 
 
 @blueprint.get("/delivery-links/<token>")
