@@ -44,7 +44,6 @@ export default function App({ services, children }) {
           <RootNavigator />
           {children}
         </DialogProvider>
-        <ToastHost />
       </StoreProvider>
     </ErrorBoundary>
   );
@@ -58,6 +57,7 @@ export default function App({ services, children }) {
             <DirectionRoot>
               <StatusBar style="dark" />
               {status === "failed" ? recoveryScreen : screens}
+              <ToastHost />
             </DirectionRoot>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,7 +1,8 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import App from "../../../App";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { silenceConsoleErrors } from "../../../dev/testing/consoleErrors";
+import { buildDriverState, DRIVER_USER } from "../../../dev/testing/driverFactories";
 import { buildUser } from "../../../dev/testing/factories";
 
 const harness = setUpAppHarness();
@@ -12,14 +13,10 @@ beforeEach(async () => {
   await harness.services.tokenStorage.saveToken("session-token");
 });
 
-/** Starts the app with a `methodName` of `service` that throws. Resolves to its mock. */
-async function startFailingApp(service, methodName) {
-  const failingMethod = jest.spyOn(service, methodName).mockImplementation(() => {
+function mockFailure(service, methodName) {
+  return jest.spyOn(service, methodName).mockImplementation(() => {
     throw new Error(`${methodName} failed`);
   });
-  render(<App services={harness.services} />);
-  await screen.findByText("Zammour has stalled");
-  return failingMethod;
 }
 
 describe.each([
@@ -29,7 +26,9 @@ describe.each([
   let failingMethod;
 
   beforeEach(async () => {
-    failingMethod = await startFailingApp(harness.services[serviceName], methodName);
+    failingMethod = mockFailure(harness.services[serviceName], methodName);
+    render(<App services={harness.services} />);
+    await screen.findByText("Zammour has stalled");
   });
 
   test("an emergency number is one tap away", () => {
@@ -55,4 +54,17 @@ describe.each([
 
     expect(await screen.findByText("Skip")).toBeOnTheScreen();
   });
+});
+
+test("a driver is still tracked behind the recovery screen", async () => {
+  const { locationTracker, map } = harness.services;
+  harness.server.setResponse("GET /driver/state", buildDriverState());
+  await harness.startSignedIn(DRIVER_USER);
+  await waitFor(() => expect(locationTracker.isTracking()).toBe(true));
+
+  mockFailure(map, "MapView");
+  screen.rerender(<App services={{ ...harness.services }} />);
+  await screen.findByText("Zammour has stalled");
+
+  expect(locationTracker.isTracking()).toBe(true);
 });
