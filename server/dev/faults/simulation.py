@@ -71,6 +71,8 @@ class Simulation:
             self._check_outage_responses()
         time.sleep(self._random.uniform(*DOWNTIME_RANGE_SECONDS))
         service.start()
+        if service is self._cluster.postgres:
+            db.engine.dispose()  # The simulation's own pooled connection is dead.
         wait_until(is_worker_responding)  # It must survive the other services' faults.
 
     def _check_outage_responses(self) -> None:
