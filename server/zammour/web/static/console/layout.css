@@ -33,6 +33,12 @@ body {
   gap: 16px var(--gutter);
 }
 
+@container (inline-size < 600px) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
 .divided {
   padding-block-start: 16px;
   border-block-start: 1px solid var(--color-border);
