@@ -22,6 +22,7 @@ const CONSOLE_CODES = [
   "own_application",
   "rider_role_fixed",
   "stale_application",
+  "stale_form",
   "store_owned",
   "store_required",
   "ticket_closed",
