@@ -54,19 +54,17 @@ function offsetCoordinate({ lat, lng }) {
 }
 
 describeEachLanguage(() => {
-  test("driver home", async ({ api, openApp, captureScreen, t }) => {
+  test("driver home", async ({ api, openApp, captureScreen, captureWithText, t }) => {
     const page = await openApp(await createDriver(api), {
       position: DRIVER_START,
       locationPermission: "undetermined",
       beforeStart: (newPage) => blockRequests(newPage, "**/earnings/today"),
     });
-    await expect(findButton(page, t("actions.retry"))).toBeVisible();
-    await captureScreen(page, "driver-home-earnings-failed");
+    await captureWithText(page, "driver-home-earnings-failed", "actions.retry");
 
     await page.unroute("**/earnings/today");
     await tapButton(page, t("actions.retry"));
-    await expect(findText(page, t("driver:earnings.cashToday"))).toBeVisible();
-    await captureScreen(page, "driver-home-offline");
+    await captureWithText(page, "driver-home-offline", "driver:earnings.cashToday");
 
     await findOnlineSwitch(page, t).click();
     await waitUntilTappable(findButton(page, t("actions.continue")));
@@ -76,14 +74,17 @@ describeEachLanguage(() => {
     await tapDialogButton(page, t("actions.continue"));
     await expect(findOnlineSwitch(page, t)).toBeChecked();
     await page.clock.setSystemTime(Date.now() + 20_000);
-    await expect(findText(page, t("driver:signal.title"))).toBeVisible();
-    await captureScreen(page, "driver-home-weak-signal");
+    await captureWithText(page, "driver-home-weak-signal", "driver:signal.title");
+
+    await setOffline(page, true);
+    await captureWithText(page, "driver-home-no-connection", "driver:status.noConnection");
   });
 
   test("driver without precise location", async ({
     api,
     openApp,
     captureScreen,
+    captureWithText,
     captureLoadStates,
     t,
   }) => {
@@ -92,8 +93,7 @@ describeEachLanguage(() => {
       beforeStart: (newPage) => blockRequests(newPage, "**/driver/state"),
     });
     await captureLoadStates(page, "driver-home", "**/driver/state");
-    await expect(findText(page, t("driver:status.noLocation"))).toBeVisible();
-    await captureScreen(page, "driver-location-lost");
+    await captureWithText(page, "driver-location-lost", "driver:status.noLocation");
 
     await findOnlineSwitch(page, t).click();
     await expect(findOnlineSwitch(page, t)).not.toBeChecked();
@@ -107,12 +107,18 @@ describeEachLanguage(() => {
     }
   });
 
-  test("driver before pickup", async ({ api, openApp, captureScreen, t, language }) => {
+  test("driver before pickup", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+    language,
+  }) => {
     const { driver, page } = await openOnlineDriverApp({ api, openApp, t });
     const rider = await api.createUser({ name: LONG_NAMES[language] });
     const ride = await requestRide(rider, driver);
-    await expect(findButton(page, t("driver:offer.accept"))).toBeVisible();
-    await captureScreen(page, "driver-ride-offer");
+    await captureWithText(page, "driver-ride-offer", "driver:offer.accept");
 
     await acceptOffer(page, t);
     await captureScreen(page, "driver-ride-to-pickup");
@@ -135,8 +141,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-ride-pin-locked");
 
     await rider.post(`/rides/${ride.id}/cancel`);
-    await expect(findText(page, t("driver:cancellation.byRider"))).toBeVisible();
-    await captureScreen(page, "driver-ride-cancelled");
+    await captureWithText(page, "driver-ride-cancelled", "driver:cancellation.byRider");
   });
 
   test("driver after pickup", async ({ api, openApp, captureScreen, captureWithText, t }) => {
@@ -167,7 +172,7 @@ describeEachLanguage(() => {
     await captureWithText(page, "driver-home-online", "driver:status.waiting");
   });
 
-  test("courier", async ({ api, openApp, captureScreen, t }) => {
+  test("courier", async ({ api, openApp, captureScreen, captureWithText, t }) => {
     const { driver, page } = await openOnlineDriverApp(
       { api, openApp, t },
       { position: COURIER_POSITION },
@@ -176,13 +181,11 @@ describeEachLanguage(() => {
     const cancelledOrder = await createOrder(owner, { state: "searching" });
     await acceptOffer(page, t);
     await advanceOrder(owner, cancelledOrder, "cancelled");
-    await expect(findButton(page, t("driver:cancellation.dismiss"))).toBeVisible();
-    await captureScreen(page, "driver-delivery-cancelled");
+    await captureWithText(page, "driver-delivery-cancelled", "driver:cancellation.dismiss");
 
     await tapButton(page, t("driver:cancellation.dismiss"));
     await createOrder(owner, { state: "searching", collectAmountLbp: 1_250_000 });
-    await expect(findButton(page, t("driver:offer.accept"))).toBeVisible();
-    await captureScreen(page, "driver-delivery-offer");
+    await captureWithText(page, "driver-delivery-offer", "driver:offer.accept");
 
     await acceptOffer(page, t);
     await captureScreen(page, "driver-delivery-to-store");
@@ -205,8 +208,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-delivery-failure");
 
     await tapButton(page, t("courier:failure.submit"));
-    await expect(findButton(page, t("courier:return.done"))).toBeVisible();
-    await captureScreen(page, "driver-delivery-return");
+    await captureWithText(page, "driver-delivery-return", "courier:return.done");
 
     await tapButton(page, t("courier:return.done"));
     await createOrder(owner, { state: "picked_up", courier: driver, collectAmountLbp: 1_250_000 });
@@ -214,5 +216,8 @@ describeEachLanguage(() => {
     await completeJob(page, t);
     await expect(findOnlineSwitch(page, t)).toBeVisible();
     await captureScreen(page, "driver-home-store-debt");
+
+    await tapButton(page, t("courier:debt.paid"));
+    await captureWithText(page, "driver-store-debt-confirmation", "courier:debt.confirmTitle");
   });
 });

@@ -91,6 +91,14 @@ describeEachLanguage(() => {
     await waitForPanelState(page, "searching");
     await captureScreen(page, "link-searching");
 
+    await api.advanceClock(301);
+    await expect
+      .poll(() => owner.get(`/deliveries/${order.id}`))
+      .toMatchObject({ needsAttention: true });
+    await page.reload();
+    await waitForMap(page);
+    await captureScreen(page, "link-searching-delayed");
+
     const courier = await createCourier(api, { name: "Abdel Rahman Al-Moukaddem" });
     for (const state of ["assigned", "picked_up", "delivered"]) {
       const { route } = await advanceOrder(owner, order, state, courier);

@@ -5,7 +5,7 @@ import Card from "../../../components/Card";
 import DriverSummary from "../../../components/DriverSummary";
 import { useServices } from "../../../hooks/useServices";
 
-/** The driver's number is private once the order has ended, so support takes the call's place. */
+/** `driverPhone` is null once the order has ended, and the button then opens a ticket. */
 export default function CourierCard({ order }) {
   const { t } = useTranslation("store");
   const navigation = useNavigation();
