@@ -55,7 +55,7 @@ export default function OrderDetailScreen({ navigation, route }) {
       {hasActiveCourier(order) && <PositionAgeNotice job={order} />}
       {order.driver && <CourierCard order={order} />}
       <CustomerCard order={order} />
-      {(isDeliveryOpen(order) || order.feeLbp !== null) && <PaymentCard order={order} />}
+      <PaymentCard order={order} />
       <OrderTimeline order={order} />
       {isDeliveryOpen(order) && !isAwaitingCustomer(order) && <LinkCard order={order} />}
       {canCancelOrder(order) && <CancelOrderButton order={order} />}

@@ -25,7 +25,8 @@ export default function OrderHeading({ order }) {
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          <Text variant="secondary">{message}</Text>
+          {/* The advice does not apply to an order whose customer has been erased. */}
+          {Boolean(order.customerPhone) && <Text variant="secondary">{message}</Text>}
         </Column>
         {hasActiveCourier(order) && <EtaTile job={order} />}
       </Row>

@@ -5,7 +5,7 @@ import Column from "../../../components/Column";
 import Divider from "../../../components/Divider";
 import Row from "../../../components/Row";
 import Text from "../../../components/Text";
-import { calculateDeliveryTotalLbp } from "../../../utils/deliveries";
+import { calculateDeliveryTotalLbp, isDeliveryOpen } from "../../../utils/deliveries";
 import { formatCurrency, formatKilometers } from "../../../utils/format";
 import { joinDetails } from "../../../utils/text";
 
@@ -13,6 +13,8 @@ export default function PaymentCard({ order }) {
   const { t } = useTranslation("store");
   const { feeLbp, collectAmountLbp, distanceKm } = order;
   const hasFee = feeLbp !== null;
+  if (!hasFee && !collectAmountLbp && !isDeliveryOpen(order)) return null;
+
   const lines = [
     [
       t("payment.goods"),
