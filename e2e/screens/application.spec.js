@@ -22,6 +22,7 @@ import {
 } from "../support/controls.js";
 import { blockRequests, setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { overrideResponse } from "../support/responses.js";
 
 const NOTES = {
   en: {
@@ -187,5 +188,12 @@ describeEachLanguage(() => {
     await api.post(`/dev/applications/${application.id}/review`);
     await expect(findButton(page, t("application:approved.start"))).toBeVisible();
     await captureScreen(page, "application-approved");
+
+    await overrideResponse(page, "**/me", { roles: ["rider"], version: 1000 });
+    await setOffline(page, true);
+    await findText(page, t("offline.title")).waitFor();
+    await setOffline(page, false);
+    await expect(findText(page, t("application:approved.roleMissing"))).toBeVisible();
+    await captureScreen(page, "application-approved-without-role");
   });
 });

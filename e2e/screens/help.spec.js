@@ -8,9 +8,10 @@ import {
   tapDialogButton,
   waitUntilTappable,
 } from "../support/controls.js";
-import { blockRequests, setOffline } from "../support/device.js";
+import { blockRequests, restartApp, setLocationPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openSos } from "../support/help.js";
+import { overrideResponse } from "../support/responses.js";
 import { createRide } from "../support/rides.js";
 
 const RIDES_PATTERN = /\/rides\?role=/;
@@ -25,16 +26,6 @@ const CONVERSATIONS = {
   },
 };
 
-function addSupportPhone(page) {
-  return page.route("**/config", async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({
-      response,
-      json: { ...(await response.json()), supportPhone: "+9611654321" },
-    });
-  });
-}
-
 describeEachLanguage(() => {
   test("SOS before sign-in", async ({ openApp, captureScreen, t }) => {
     const page = await openApp(null, { locationPermission: "undetermined" });
@@ -44,6 +35,11 @@ describeEachLanguage(() => {
     await tapButton(sheet, t("help:sos.allowLocation"));
     await expect(sheet).toContainText("33.8959");
     await captureScreen(page, "help-sos-signed-out");
+
+    await setLocationPermission(page, "disabled");
+    await restartApp(page);
+    await expect(await openSos(page, t)).toContainText(t("help:sos.locationDisabled"));
+    await captureScreen(page, "help-sos-location-off");
   });
 
   test("SOS and Help during a ride", async ({ api, openApp, captureScreen, t }) => {
@@ -78,7 +74,10 @@ describeEachLanguage(() => {
   }) => {
     const { body, reply } = CONVERSATIONS[language];
     const { rider, ride } = await createRide(api, "completed");
-    const page = await openApp(rider, { beforeStart: addSupportPhone });
+    const page = await openApp(rider, {
+      beforeStart: (newPage) =>
+        overrideResponse(newPage, "**/config", { supportPhone: "+9611654321" }),
+    });
     await openMenuEntry(page, t, "help:title");
     await waitUntilTappable(findButton(page, t("actions.openMenu")));
     await captureScreen(page, "help-home");
@@ -105,15 +104,19 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-new-ticket-error");
 
     await page.getByRole("textbox", { name: t("help:form.bodyLabel") }).fill(body);
-    await page.route(RIDES_PATTERN, (route) => route.fulfill({ json: { items: [] } }), {
-      times: 1,
-    });
+    await blockRequests(page, RIDES_PATTERN);
     await tapButton(page, t("help:form.addRide"));
+    await waitUntilTappable(findButton(page, t("actions.retry")));
+    await captureScreen(page, "help-ride-picker-load-failed");
+
+    await page.route(RIDES_PATTERN, (route) => route.fulfill({ json: { items: [] } }));
+    await tapDialogButton(page, t("actions.retry"));
     await waitUntilTappable(findButton(page, t("actions.continue")));
     await captureScreen(page, "help-ride-picker-empty");
     await tapDialogButton(page, t("actions.continue"));
     await expect(page.getByRole("dialog")).toBeHidden();
 
+    await page.unroute(RIDES_PATTERN);
     await tapButton(page, t("help:form.addRide"));
     const rideOption = page
       .getByRole("dialog")

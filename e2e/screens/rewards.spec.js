@@ -117,7 +117,12 @@ describeEachLanguage(() => {
 
     await selectTab(page, t("rewards:tabs.gifts"));
     await captureScreen(page, "rewards-catalogue-reservations");
+    await setOffline(page, true);
     await tapButton(page, t("rewards:reservations.title"));
+    await expect(findButton(page, t("actions.retry"))).toBeVisible();
+    await captureScreen(page, "rewards-reservations-offline");
+    await setOffline(page, false);
+
     await openReservation("reserved");
     await expect(findText(page, t("rewards:reservation.instruction"))).toBeVisible();
     await captureScreen(page, "rewards-reservation");

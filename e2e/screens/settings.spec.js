@@ -49,5 +49,14 @@ describeEachLanguage(() => {
     await tapButton(page, t("settings:deletion.action"));
     await waitUntilTappable(findButton(page, t("actions.cancel")));
     await captureScreen(page, "settings-delete-dialog");
+
+    await tapDialogButton(page, t("actions.cancel"));
+    await tapButton(page, t("actions.back"));
+    await openMenuEntry(page, t, "help:title");
+    await page.getByRole("textbox").fill(t("help:questions.fare.question"));
+    await openMenuEntry(page, t, "settings:title");
+    await tapButton(page, t("settings:signOut.action"));
+    await waitUntilTappable(findText(page, t("settings:signOut.warnings.unsentMessages")));
+    await captureScreen(page, "settings-sign-out-warning");
   });
 });

@@ -5,13 +5,11 @@ import { buildUser } from "../../../dev/testing/factories";
 
 const harness = setUpAppHarness();
 
-beforeEach(async () => {
-  await harness.startSignedIn();
-  openMenuEntry("Settings");
-});
+beforeEach(() => harness.startSignedIn());
 
 test("a changed name is saved and shown", async () => {
   harness.server.setResponse("PATCH /me", ({ body }) => buildUser({ version: 2, ...body }));
+  openMenuEntry("Settings");
   await tapText("Edit");
   fireEvent.changeText(await screen.findByLabelText("Name"), "Maya Aoun");
 
@@ -20,8 +18,19 @@ test("a changed name is saved and shown", async () => {
   expect(await screen.findByText("Maya Aoun")).toBeOnTheScreen();
 });
 
+test("sign-out warns about an unsent ticket", async () => {
+  openMenuEntry("Help and safety");
+  fireEvent.changeText(await screen.findByLabelText("What do you need help with?"), "My bag");
+  openMenuEntry("Settings");
+
+  await tapText("Sign out");
+
+  expect(await screen.findByText(/haven't been sent will be lost/)).toBeOnTheScreen();
+});
+
 test("a refused deletion shows the reason", async () => {
   harness.server.setRefusal("DELETE /me", 409, "active_ride");
+  openMenuEntry("Settings");
   await tapText("Delete account");
   await tapText("Delete my account");
 

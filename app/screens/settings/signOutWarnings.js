@@ -3,11 +3,12 @@ import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
 import { selectPendingCompletion } from "../../store/driver/driverSlice";
 import { selectAssignedJob } from "../../store/driver/selectors";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { selectDraftBody } from "../../store/support/ticketsSlice";
 
 const WARNING_SELECTORS = {
   activeJob: (state) => selectActiveRide(state, "rider") ?? selectAssignedJob(state),
   unsentCompletion: selectPendingCompletion,
-  unsentMessages: selectNextQueuedMessage,
+  unsentMessages: (state) => selectNextQueuedMessage(state) || selectDraftBody(state).trim(),
   unsentApplication: selectHasUnsentInput,
 };
 

@@ -2,6 +2,7 @@ import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { PAGED_LISTS } from "../../api/generated/pagedLists";
+import { getLoadedItems } from "../pages";
 import { pickNewerSnapshot } from "../snapshots";
 
 const reservationReceived = isAnyOf(
@@ -28,10 +29,9 @@ export const reservationsSlice = createSlice({
       .addMatcher(api.endpoints.listActiveReservations.matchFulfilled, (state, { payload }) =>
         saveSnapshots(state, payload.items),
       )
-      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, { payload, meta }) => {
-        if (meta.arg.originalArgs.url !== PAGED_LISTS.listReservations.url) return;
-        payload.pages.forEach((page) => saveSnapshots(state, page.items));
-      }),
+      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, action) =>
+        saveSnapshots(state, getLoadedItems(action, PAGED_LISTS.listReservations)),
+      ),
   selectors: {
     selectReservation: ({ snapshots }, reservationId) => snapshots[reservationId],
     /** Returns the reservations in the `reserved` state, earliest expiry first. */

@@ -2,6 +2,7 @@ import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { createSocketEventAction } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { PAGED_LISTS } from "../../api/generated/pagedLists";
+import { getLoadedItems } from "../pages";
 import { pickNewerSnapshot } from "../snapshots";
 
 const ticketReceived = isAnyOf(
@@ -36,9 +37,8 @@ export const ticketsSlice = createSlice({
       .addMatcher(api.endpoints.createTicket.matchFulfilled, (state) => {
         state.draftBody = "";
       })
-      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, { payload, meta }) => {
-        if (meta.arg.originalArgs.url !== PAGED_LISTS.listTickets.url) return;
-        for (const ticket of payload.pages.flatMap((page) => page.items)) {
+      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, action) => {
+        for (const ticket of getLoadedItems(action, PAGED_LISTS.listTickets)) {
           // After a new sign-in, the replies to earlier tickets count as read.
           state.snapshots[ticket.id] ??= ticket;
           saveSnapshot(state, ticket);

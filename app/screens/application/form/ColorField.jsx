@@ -51,6 +51,6 @@ export default function ColorField({ control, name, rules, ...groupProps }) {
 }
 
 const styles = StyleSheet.create({
-  invalid: { borderWidth: 1, borderColor: COLORS.danger },
+  invalid: { borderWidth: 1, borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
   swatches: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.tiny },
 });

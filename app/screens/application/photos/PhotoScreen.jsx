@@ -32,12 +32,10 @@ export default function PhotoScreen({ route }) {
         )
       }
     >
+      <Text color="textSecondary">{t("photos.zoomHint")}</Text>
       <ZoomableView>
         <PhotoImage kind={kind} allowDownscaling={false} style={StyleSheet.absoluteFill} />
       </ZoomableView>
-      <Text variant="secondary" isCentered>
-        {t("photos.zoomHint")}
-      </Text>
       <UploadStatus kind={kind} />
       {isSheetOpen && <PhotoSourceSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
     </Screen>

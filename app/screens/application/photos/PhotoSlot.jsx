@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.brandFillLight,
   },
-  missing: { borderColor: COLORS.danger },
+  missing: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
   preparing: {
     aspectRatio: ASPECT_RATIO,
     alignItems: "center",

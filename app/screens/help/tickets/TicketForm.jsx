@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { useCreateTicketMutation } from "../../../api/generated/endpoints";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
@@ -37,7 +38,7 @@ export default function TicketForm({ initialRide = null, onSent }) {
   );
 
   return (
-    <Column gap="medium">
+    <Column gap="medium" style={styles.form}>
       <FormField
         control={control}
         name="body"
@@ -51,7 +52,17 @@ export default function TicketForm({ initialRide = null, onSent }) {
       />
       <RideField ride={ride} onChange={setRide} />
       <UrgencyField isUrgent={isUrgent} onChange={setIsUrgent} />
-      <Button title={t("form.submit")} isLoading={createTicket.isPending} onPress={submitForm} />
+      <Button
+        title={t("form.submit")}
+        isLoading={createTicket.isPending}
+        onPress={submitForm}
+        style={styles.submitButton}
+      />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1 },
+  submitButton: { marginTop: "auto" },
+});
