@@ -8,7 +8,13 @@ import {
   tapDialogButton,
   waitUntilTappable,
 } from "../support/controls.js";
-import { blockRequests, restartApp, setLocationPermission, setOffline } from "../support/device.js";
+import {
+  blockRequests,
+  restartApp,
+  setLocationPermission,
+  setOffline,
+  tapNotification,
+} from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openSos } from "../support/help.js";
 import { overrideResponse } from "../support/responses.js";
@@ -42,7 +48,13 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-sos-location-off");
   });
 
-  test("SOS and Help during a ride", async ({ api, openApp, captureScreen, t }) => {
+  test("SOS and Help during a ride", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureLoadStates,
+    t,
+  }) => {
     const { rider, ride } = await createRide(api, "in_progress");
     const page = await openApp(rider);
     await findText(page, ride.driver.plate).waitFor();
@@ -61,6 +73,10 @@ describeEachLanguage(() => {
     await tapDialogButton(page, t("help:leaveRide.confirm"));
     await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
     await captureScreen(page, "help-ticket-left-ride");
+
+    await blockRequests(page, "**/tickets/*");
+    await tapNotification(page, { type: "ticket", ticketId: crypto.randomUUID() });
+    await captureLoadStates(page, "help-ticket", "**/tickets/*");
   });
 
   test("Help and tickets", async ({

@@ -19,6 +19,14 @@ export function setCameraPermission(page, permission) {
   return storeSetting(page, "cameraPermission", permission);
 }
 
+/** Taps the notification of a push message that carries `data`. */
+export function tapNotification(page, data) {
+  return page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent("notificationTap", { detail })),
+    data,
+  );
+}
+
 /** Resolves to everything that the simulated phone has stored, as one string. */
 export function readStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));

@@ -20,8 +20,11 @@ export async function dismissNotification() {}
 
 export async function dismissAllNotifications() {}
 
-export function subscribeToTaps() {
-  return () => {};
+/** To simulate a tap, dispatch a `notificationTap` event whose `detail` is the push data. */
+export function subscribeToTaps(onTap) {
+  const reportTap = ({ detail }) => onTap(detail);
+  window.addEventListener("notificationTap", reportTap);
+  return () => window.removeEventListener("notificationTap", reportTap);
 }
 
 export async function startHorn() {
