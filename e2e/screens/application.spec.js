@@ -193,7 +193,7 @@ describeEachLanguage(() => {
     await setOffline(page, true);
     await findText(page, t("offline.title")).waitFor();
     await setOffline(page, false);
-    await expect(findText(page, t("application:approved.roleMissing"))).toBeVisible();
+    await expect(findText(page, t("application:missingRole.title"))).toBeVisible();
     await captureScreen(page, "application-approved-without-role");
   });
 });

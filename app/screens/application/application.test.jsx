@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
-import { buildApplication } from "../../../dev/testing/applicationFactories";
+import { APPLICATION_FIELDS, buildApplication } from "../../../dev/testing/applicationFactories";
 import {
   openMenuEntry,
   tapText,
@@ -76,6 +76,34 @@ describe("a draft", () => {
 
     await waitUntilTappable("Send application");
     expect(harness.server.getRequests(UPDATE_ROUTE)).toEqual([]);
+  });
+
+  test("announces a missing colour, whose field may be out of view", async () => {
+    await openApplication(
+      buildApplication({ fields: { ...APPLICATION_FIELDS, vehicleColour: null } }),
+    );
+    await tapText("Continue");
+    await screen.findByText("Step 2 of 4");
+
+    await tapText("Continue");
+
+    await waitFor(() =>
+      expect(screen.getAllByText("Choose your tuk-tuk's colour.")).toHaveLength(2),
+    );
+  });
+
+  test("continues from a valid step after going back from an invalid one", async () => {
+    await openApplication(buildApplication({ fields: { ...APPLICATION_FIELDS, plate: null } }));
+    await tapText("Continue");
+    await screen.findByText("Step 2 of 4");
+    await tapText("Continue");
+    await screen.findByText("Please fill this in.");
+    fireEvent.press(screen.getByLabelText("Back"));
+    await screen.findByText("Step 1 of 4");
+
+    await tapText("Continue");
+
+    expect(await screen.findByText("Step 2 of 4")).toBeOnTheScreen();
   });
 
   test("returns to the review after an edit", async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ListRow from "../../components/ListRow";
@@ -70,7 +71,7 @@ export default function SosSheet({ onClose }) {
       subtitle={
         position
           ? t("sos.location", { location: describeLocation({ position, address }) })
-          : canLocate && t("sos.locating")
+          : t("sos.landmarkAdvice")
       }
       onClose={onClose}
       footer={(position || isRegistered) && actions}
@@ -85,6 +86,9 @@ export default function SosSheet({ onClose }) {
             trailing={<Plate plate={driver.plate} />}
           />
         </Card>
+      )}
+      {canLocate && !position && (
+        <Banner icon="location" tone="neutral" message={t("sos.locating")} />
       )}
       {!canLocate && <NoLocationBanner />}
     </ModalSheet>

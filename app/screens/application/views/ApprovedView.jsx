@@ -2,15 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useGetProfileQuery } from "../../../api/generated/endpoints";
-import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
-import Column from "../../../components/Column";
 import Headline from "../../../components/Headline";
 import IconParagraph from "../../../components/IconParagraph";
 import DrivingIllustration from "../../../components/art/DrivingIllustration";
 import { useWindowSizes } from "../../../hooks/useWindowSizes";
 import { homeRouteSelected, selectHasRole } from "../../../store/core/sessionSlice";
 import ApplicationLayout from "./ApplicationLayout";
+import MissingRoleView from "./MissingRoleView";
 
 const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
 
@@ -28,18 +27,12 @@ export default function ApprovedView({ application }) {
     navigation.popTo("Menu", { screen: "DriverHome" });
   }
 
-  const footer =
-    isDriver || isFetching ? (
-      <Button title={t("approved.start")} isLoading={!isDriver} onPress={openDriverHome} />
-    ) : (
-      <Column gap="small">
-        <Banner icon="information-circle" message={t("approved.roleMissing")} />
-        <Button title={t("help:form.title")} onPress={() => navigation.navigate("NewTicket")} />
-      </Column>
-    );
+  if (!isDriver && !isFetching) return <MissingRoleView />;
 
   return (
-    <ApplicationLayout footer={footer}>
+    <ApplicationLayout
+      footer={<Button title={t("approved.start")} isLoading={!isDriver} onPress={openDriverHome} />}
+    >
       <Headline
         illustration={
           <DrivingIllustration

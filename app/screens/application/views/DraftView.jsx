@@ -57,8 +57,15 @@ export default function DraftView({ application }) {
     else openStep(isEditingFromReview ? "review" : STEP_NAMES[stepIndex + 1]);
   }
 
-  // Only the mounted fields are validated. The keyboard would hide the error of the last one.
-  const submitStep = form.handleSubmit(finishStep, () => Keyboard.dismiss());
+  // A text field scrolls into view when it takes the focus, and the swatches cannot take it.
+  function reportInvalidFields({ vehicleColour: colorError, ...otherErrors }) {
+    if (Object.keys(otherErrors).length > 0) return;
+    Keyboard.dismiss();
+    showToast("error", colorError.message);
+  }
+
+  // handleSubmit validates the mounted fields, which are those of the current step.
+  const submitStep = form.handleSubmit(finishStep, reportInvalidFields);
 
   return (
     <ApplicationLayout

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Card from "../../../components/Card";
-import Row from "../../../components/Row";
 import Text from "../../../components/Text";
 import { SPACING } from "../../../constants/theme";
 import { useServerNow } from "../../../hooks/useServerNow";
@@ -16,19 +15,20 @@ export default function TicketMessage({ text, createdAt, isOwn }) {
       variant={isOwn ? "tinted" : "panel"}
       style={[styles.message, isOwn ? styles.own : styles.reply]}
     >
-      <Row justify="space-between">
-        <Text variant="secondary" weight="semiBold" color="brandTextStrong">
-          {t(isOwn ? "ticket.you" : "ticket.team")}
-        </Text>
-        <Text variant="caption">{formatDayAndTime(createdAt, nowMs)}</Text>
-      </Row>
+      <Text variant="secondary" weight="semiBold" color="brandTextStrong">
+        {t(isOwn ? "ticket.you" : "ticket.team")}
+      </Text>
       <Text selectable>{isolateText(text)}</Text>
+      <Text variant="caption" style={styles.time}>
+        {formatDayAndTime(createdAt, nowMs)}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   message: { gap: SPACING.tiny },
+  time: { alignSelf: "flex-end" },
   own: { marginStart: SPACING.large },
   reply: { marginEnd: SPACING.large },
 });
