@@ -9,6 +9,7 @@ import {
 } from "../support/deliveries.js";
 import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { overrideResponse } from "../support/responses.js";
 
 const CUSTOMER_NAMES = {
   en: [
@@ -32,14 +33,6 @@ const ERASED_CUSTOMER = {
   route: [],
   canSendAgain: false,
 };
-
-/** Replaces `fields` in the JSON responses of `pattern`. */
-function overrideResponse(page, pattern, fields) {
-  return page.route(pattern, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-  });
-}
 
 describeEachLanguage(() => {
   test("one order from form to delivery", async ({
