@@ -59,7 +59,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={{ title }}
+      header={{ title: savedPlace.label ? t("saved.editTitle") : title }}
       footer={
         <Button
           title={t("common:actions.save")}
