@@ -7,7 +7,7 @@ from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import ColumnElement, Select, bindparam, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, tuple_
 
 from zammour.core.database import db
 from zammour.core.schemas import Schema
@@ -70,7 +70,7 @@ class PagedQuery:
 
     `statement` selects one model, or columns that include the first model's time and ID. Build it
     once, with bind parameters, because building a statement costs as much as executing it.
-    `rank` is an expression of the first model that orders the rows before their time does.
+    `rank` is a Boolean expression of the first model that orders the rows before their time does.
     """
 
     def __init__(
@@ -89,7 +89,8 @@ class PagedQuery:
         if rank is not None:
             cursor_rank = select(rank).where(model.id == cursor_id).correlate(None)
             columns.insert(0, rank)
-            cursor_values.insert(0, cursor_rank.scalar_subquery())
+            # After the deletion of the cursor's row, a page may repeat rows but omits none.
+            cursor_values.insert(0, func.coalesce(cursor_rank.scalar_subquery(), False))
         sort_key, cursor = tuple_(*columns), tuple_(*cursor_values)
         order = columns if oldest_first else [column.desc() for column in columns]
 

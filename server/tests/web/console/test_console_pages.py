@@ -133,6 +133,16 @@ def test_unknown_language_is_ignored(console):
     assert '<html lang="en" dir="ltr">' in console.get("/console/users?lang=xx").text
 
 
+def test_audit_log_of_one_account_omits_other_accounts(console, reviewer):
+    users = [create_user(), create_user()]
+    for user in users:
+        record_audit_entry(reviewer, AuditAction.USER_SUSPENDED, user, user)
+
+    page = console.get(f"/console/audit?user_id={users[0].id}").text
+
+    assert [str(user.id) in page for user in users] == [True, False]
+
+
 def test_audit_log_links_to_subject_of_every_action(console, reviewer):
     subject = create_user()
     for action in AuditAction:

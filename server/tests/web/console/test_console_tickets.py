@@ -4,10 +4,12 @@ from dev.factories.deliveries import create_delivery
 from dev.factories.rides import create_ride
 from dev.factories.support import create_ticket
 from tests.helpers.console import get_alerts, get_ids, get_listed_ids
-from zammour.core.pagination import DEFAULT_PAGE_SIZE
+from zammour.core.pagination import DEFAULT_PAGE_SIZE, parse_cursor
 from zammour.deliveries.models import DeliveryState
+from zammour.privacy.deletion import delete_account
 from zammour.rides.models import RideState
 from zammour.support.review import close_ticket
+from zammour.web.console.queries.tickets import OPEN_QUERY
 
 
 @pytest.mark.parametrize("urgent_count", [1, DEFAULT_PAGE_SIZE + 1])
@@ -16,6 +18,15 @@ def test_inbox_pages_through_urgent_tickets_first(console, urgent_count):
     urgent_tickets = [create_ticket(is_urgent=True) for _ in range(urgent_count)]
 
     assert get_listed_ids(console, "/console/tickets") == get_ids(urgent_tickets + regular_tickets)
+
+
+def test_inbox_continues_after_deleted_ticket():
+    tickets = [create_ticket(), create_ticket()]
+    cursor = parse_cursor(OPEN_QUERY.fetch_page(limit=1).next_cursor)
+
+    delete_account(tickets[0].user)
+
+    assert [row.id for row in OPEN_QUERY.fetch_page(cursor).items] == [tickets[1].id]
 
 
 def test_closed_tickets_are_newest_first_whatever_their_urgency(console):

@@ -13,8 +13,9 @@ LOG_STATEMENT = select(
     AuditEntry.details,
     select_person(AuditEntry.actor_id).label("actor"),
     select_person(AuditEntry.affected_user_id).label("affected_user"),
+    *PENDING_COUNT_COLUMNS,
 )
-LOG_QUERY = PagedQuery(LOG_STATEMENT.add_columns(*PENDING_COUNT_COLUMNS))
+LOG_QUERY = PagedQuery(LOG_STATEMENT)
 USER_LOG_QUERY = PagedQuery(
     LOG_STATEMENT.where(AuditEntry.affected_user_id == bindparam("user_id"))
 )

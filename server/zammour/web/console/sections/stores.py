@@ -7,7 +7,7 @@ from sqlalchemy import Row
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.accounts.models import User
-from zammour.accounts.service import ensure_account
+from zammour.accounts.service import ensure_account, lock_account_by_phone
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
 from zammour.core.pagination import Page, PagedQuery, fetch_rows
@@ -78,11 +78,13 @@ def create_store() -> ResponseReturnValue:
 @blueprint.post("/<uuid:store_id>")
 @require_reviewer
 def update_store(store_id: UUID) -> ResponseReturnValue:
-    store = lock_row(Store, Store.id == store_id)
     form = StoreForm()
+    if is_valid := form.validate():
+        lock_account_by_phone(form.owner_phone.data)  # An account is locked before any row.
+    store = lock_row(Store, Store.id == store_id)
     with report_refusal():
         require_shown_checksum(calculate_checksum(_get_form_values(store)))
-        if form.validate():
+        if is_valid:
             _save_store(store, form)
             return _redirect_to_store(store, gettext("Changes saved."))
     return _render_stores(store_id, form=form)
