@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage, isTransientError } from "../utils/errors";
 import { showErrorToast } from "../utils/toast";
@@ -20,6 +20,14 @@ export function useCommand(
   const confirm = useConfirm();
   const isSendingRef = useRef(false);
   const unansweredRequestRef = useRef(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function getIdempotencyKey(args) {
     const serializedArgs = JSON.stringify(args);
@@ -47,7 +55,8 @@ export function useCommand(
     if (error?.code === "offline") {
       showErrorToast(error);
     } else if (error && isTransientError(error)) {
-      if (await confirmRetry(error)) await send(args);
+      if (!isMountedRef.current) showErrorToast(error);
+      else if (await confirmRetry(error)) await send(args);
     } else {
       unansweredRequestRef.current = null;
       await (error ? onRefusal(error, args) : onSuccess?.(data, args));

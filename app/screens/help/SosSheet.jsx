@@ -45,7 +45,7 @@ export default function SosSheet({ onClose }) {
   }
 
   const actions = (
-    <Row gap="small" style={styles.actions}>
+    <Row gap="small" canWrap>
       {position && (
         <Button
           title={t("sos.shareLocation")}
@@ -96,6 +96,5 @@ export default function SosSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexWrap: "wrap" },
   action: { flexGrow: 1 },
 });

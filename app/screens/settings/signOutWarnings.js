@@ -1,6 +1,6 @@
 import { selectHasUnsentInput } from "../../store/application/applicationSlice";
 import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
-import { selectPendingCompletion } from "../../store/driver/driverSlice";
+import { selectPendingCompletion, selectStoreDebts } from "../../store/driver/driverSlice";
 import { selectAssignedJob } from "../../store/driver/selectors";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { selectDraftBody } from "../../store/support/ticketsSlice";
@@ -8,6 +8,7 @@ import { selectDraftBody } from "../../store/support/ticketsSlice";
 const WARNING_SELECTORS = {
   activeJob: (state) => selectActiveRide(state, "rider") ?? selectAssignedJob(state),
   unsentCompletion: selectPendingCompletion,
+  storeDebts: (state) => selectStoreDebts(state).length > 0,
   unsentMessages: (state) => selectNextQueuedMessage(state) || selectDraftBody(state).trim(),
   unsentApplication: selectHasUnsentInput,
 };

@@ -3,6 +3,7 @@ import { silenceConsoleErrors } from "../../../dev/testing/consoleErrors";
 import { DRIVER_USER } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { tokenRejected } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
 import { showErrorToast } from "../../utils/toast";
 import { languageSelected, selectLanguage } from "./preferencesSlice";
 import { selectIsSignedIn } from "./sessionSlice";
@@ -36,6 +37,15 @@ test("a token that is rejected during the user's own sign-out needs no explanati
   await signingOut;
 
   expect(showErrorToast).not.toHaveBeenCalled();
+});
+
+test("a token that is rejected during a deletion does not discard its response", async () => {
+  harness.server.setResponse("DELETE /me", {});
+  const deletion = harness.dispatch(api.endpoints.deleteAccount.initiate());
+
+  harness.dispatch(tokenRejected());
+
+  expect((await deletion).error).toBeUndefined();
 });
 
 test("signing out without a connection removes the token", async () => {

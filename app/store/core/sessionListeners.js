@@ -6,11 +6,12 @@ import { endSession } from "./sessionThunks";
 // The socket can report the token that one of these has revoked before their response arrives.
 const REVOKING_ENDPOINTS = ["signOut", "deleteAccount"];
 
-function endRejectedSession(_action, { dispatch }) {
-  const isRequestedByUser = dispatch(api.util.getRunningMutationsThunk()).some(({ arg }) =>
+async function endRejectedSession(_action, { dispatch }) {
+  const revokingRequest = dispatch(api.util.getRunningMutationsThunk()).find(({ arg }) =>
     REVOKING_ENDPOINTS.includes(arg.endpointName),
   );
-  if (!isRequestedByUser) showErrorToast({ code: "unauthorized" });
+  if (revokingRequest) await revokingRequest;
+  else showErrorToast({ code: "unauthorized" });
   return dispatch(endSession());
 }
 

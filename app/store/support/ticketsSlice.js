@@ -22,7 +22,7 @@ function saveSnapshot({ snapshots, unreadIds }, ticket) {
 /** The user's help tickets by ID, those with an unread reply, and the text of an unsent one. */
 export const ticketsSlice = createSlice({
   name: "tickets",
-  initialState: { snapshots: {}, unreadIds: [], draftBody: "" },
+  initialState: { snapshots: {}, hasLoadedList: false, unreadIds: [], draftBody: "" },
   reducers: {
     draftChanged(state, { payload: body }) {
       state.draftBody = body;
@@ -38,6 +38,7 @@ export const ticketsSlice = createSlice({
         state.draftBody = "";
       })
       .addMatcher(api.endpoints.getPages.matchFulfilled, (state, action) => {
+        state.hasLoadedList ||= action.meta.arg.originalArgs.url === PAGED_LISTS.listTickets.url;
         for (const ticket of getLoadedItems(action, PAGED_LISTS.listTickets)) {
           // After a new sign-in, the replies to earlier tickets count as read.
           state.snapshots[ticket.id] ??= ticket;
@@ -46,13 +47,13 @@ export const ticketsSlice = createSlice({
       }),
   selectors: {
     selectTicket: ({ snapshots }, ticketId) => snapshots[ticketId],
-    selectHasOpenTicket: ({ snapshots }) =>
-      Object.values(snapshots).some(({ state }) => state === "open"),
+    selectMayHaveOpenTicket: ({ snapshots, hasLoadedList }) =>
+      !hasLoadedList || Object.values(snapshots).some(({ state }) => state === "open"),
     selectUnreadTicketIds: ({ unreadIds }) => unreadIds,
     selectDraftBody: ({ draftBody }) => draftBody,
   },
 });
 
 export const { draftChanged, ticketRead } = ticketsSlice.actions;
-export const { selectTicket, selectHasOpenTicket, selectUnreadTicketIds, selectDraftBody } =
+export const { selectTicket, selectMayHaveOpenTicket, selectUnreadTicketIds, selectDraftBody } =
   ticketsSlice.selectors;

@@ -1,6 +1,11 @@
 import { buildAnsweredTicket, buildTicket } from "../../../dev/testing/ticketFactories";
 import { createSocketEventAction } from "../../api/actions";
-import { selectUnreadTicketIds, ticketRead, ticketsSlice } from "./ticketsSlice";
+import {
+  selectMayHaveOpenTicket,
+  selectUnreadTicketIds,
+  ticketRead,
+  ticketsSlice,
+} from "./ticketsSlice";
 
 const ticketUpdated = createSocketEventAction("ticket:update");
 
@@ -25,4 +30,8 @@ test("closing a read ticket leaves it read", () => {
   );
 
   expect(unreadIds).toEqual([]);
+});
+
+test("a user whose tickets have never been listed may have an open one", () => {
+  expect(selectMayHaveOpenTicket({ tickets: ticketsSlice.getInitialState() })).toBe(true);
 });

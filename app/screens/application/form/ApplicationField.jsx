@@ -5,7 +5,12 @@ import ColorField from "./ColorField";
 import DateField from "./DateField";
 import { validateField } from "./fieldValues";
 
-const CODE_INPUT = { autoCapitalize: "characters", autoCorrect: false, isLeftToRight: true };
+const CODE_INPUT = {
+  autoCapitalize: "characters",
+  autoCorrect: false,
+  isLeftToRight: true,
+  keyboardType: "default", // A plate's letter can be Arabic.
+};
 
 const FIELD_PROPS = {
   fullName: { autoComplete: "name", autoCapitalize: "words" },

@@ -23,7 +23,7 @@ export default function ArrivalLinks({ coordinate, children }) {
   const { links } = useServices();
   const isNear = useSelector((state) => selectIsNear(state, coordinate));
   return (
-    <Row justify="space-evenly" style={styles.row}>
+    <Row justify="space-evenly" canWrap style={styles.row}>
       {!isNear && (
         <Button
           title={t("job.navigate")}
@@ -39,5 +39,5 @@ export default function ArrivalLinks({ coordinate, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: "wrap", gap: 0 },
+  row: { gap: 0 },
 });

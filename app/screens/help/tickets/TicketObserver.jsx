@@ -4,15 +4,18 @@ import { useSelector } from "react-redux";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { i18n } from "../../../locales/i18n";
-import { selectHasOpenTicket, selectUnreadTicketIds } from "../../../store/support/ticketsSlice";
+import {
+  selectMayHaveOpenTicket,
+  selectUnreadTicketIds,
+} from "../../../store/support/ticketsSlice";
 import { showToast } from "../../../utils/toast";
 
 /** Fetches the replies that were sent while the app was closed, and announces an unread one. */
 export default function TicketObserver() {
   const navigation = useNavigation();
-  const hasOpenTicket = useSelector(selectHasOpenTicket);
+  const mayHaveOpenTicket = useSelector(selectMayHaveOpenTicket);
   const unreadId = useSelector(selectUnreadTicketIds).at(-1);
-  usePagedList(PAGED_LISTS.listTickets, {}, { skip: !hasOpenTicket });
+  usePagedList(PAGED_LISTS.listTickets, {}, { skip: !mayHaveOpenTicket });
 
   useEffect(() => {
     if (!unreadId) return;

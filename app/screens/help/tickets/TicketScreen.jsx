@@ -13,8 +13,8 @@ export default function TicketScreen({ navigation, route }) {
   const { t } = useTranslation("help");
   const dispatch = useDispatch();
   const { ticketId } = route.params;
-  const ticket = useSelector((state) => selectTicket(state, ticketId));
   const ticketQuery = useGetTicketQuery({ ticketId });
+  const ticket = useSelector((state) => selectTicket(state, ticketId)) ?? ticketQuery.currentData;
 
   useEffect(() => {
     if (ticket) dispatch(ticketRead(ticket.id));

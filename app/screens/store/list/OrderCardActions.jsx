@@ -22,7 +22,7 @@ export default function OrderCardActions({ order }) {
 
   if (isEndingUnhandled) {
     return (
-      <Row justify="space-between" style={styles.row}>
+      <Row justify="space-between" canWrap style={styles.row}>
         <SendAgainButton order={order} {...linkButtonProps} />
         <Button
           title={t("list.dismiss")}
@@ -34,7 +34,7 @@ export default function OrderCardActions({ order }) {
   }
   if (order.state !== "awaiting_location" && !order.needsAttention) return null;
   return (
-    <Row justify="space-between" style={styles.row}>
+    <Row justify="space-between" canWrap style={styles.row}>
       {isUnanswered && (
         <ShareLinkButton
           order={order}
@@ -56,7 +56,6 @@ export default function OrderCardActions({ order }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexWrap: "wrap",
     rowGap: 0,
     alignContent: "center",
     minHeight: SIZES.touchTarget,

@@ -68,5 +68,4 @@ export default function RideDetailScreen({ ride, navigation }) {
 
 const styles = StyleSheet.create({
   map: { height: 180, borderRadius: RADII.banner, overflow: "hidden" },
-  action: { flex: 1 },
 });

@@ -18,6 +18,12 @@ test.each([
     ["Receipt"],
     ["Receipt", "NewTicket"],
   ],
+  [
+    "an expiry replaces booking screens that are still open",
+    ["PlanRide", "Estimate", "DriverPicker"],
+    ["Estimate", "DriverPicker"],
+    ["Estimate", "DriverPicker"],
+  ],
 ])("%s", (_name, upperNames, newNames, expectedNames) => {
   const stack = buildRouteStack(buildRoutes(["Menu", ...upperNames]), buildRoutes(newNames));
 
