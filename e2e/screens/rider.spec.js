@@ -177,6 +177,10 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-saved-empty", "places:saved.emptyTitle");
     await tapButton(page, t("places:saved.add"));
     await captureWithText(page, "rider-saved-search", "places:currentLocation");
+    await tapButton(page, t("places:chooseOnMap"));
+    await expect(findButton(page, t("places:pin.saved.confirm"))).toBeEnabled();
+    await captureWithText(page, "rider-saved-pin", "places:pin.saved.title");
+    await tapButton(page, t("actions.back"));
 
     await searchPlace(page, t("places:saved.address"), DESTINATION_SEARCH);
     await tapButton(page, t("actions.save"));

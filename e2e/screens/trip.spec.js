@@ -1,5 +1,6 @@
 import {
   findButton,
+  findRow,
   findText,
   openMenuEntry,
   selectTab,
@@ -201,5 +202,11 @@ describeEachLanguage(() => {
     await findText(driverPage, t("trip:history.statuses.completed")).click();
     await captureLoadStates(driverPage, "trip-detail", ridePattern);
     await captureWithText(driverPage, "trip-detail-driver", "trip:fare.title");
+
+    const { ride: leftRide } = await createRide(api, "in_progress", { rider });
+    await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
+    await rider.post(`/rides/${leftRide.id}/leave`);
+    await findRow(page, t("trip:history.statuses.active")).click();
+    await captureWithText(page, "trip-detail-left", "trip:detail.left");
   });
 });
