@@ -10,9 +10,27 @@ import { playHaptic } from "../../services/haptics";
 
 jest.mock("../../services/haptics");
 
-const RESERVATION = buildReservation({ state: "collected", collectedAt: new Date().toISOString() });
+const BEIRUT_NOON = "2026-06-15T09:00:00Z";
+const RESERVATION = buildReservation({ state: "collected", collectedAt: BEIRUT_NOON });
+// Only Date is faked, because the scripted server needs real timers.
+const REAL_TIMER_APIS = [
+  "setTimeout",
+  "clearTimeout",
+  "setInterval",
+  "clearInterval",
+  "setImmediate",
+  "clearImmediate",
+  "nextTick",
+  "queueMicrotask",
+  "requestAnimationFrame",
+  "cancelAnimationFrame",
+  "performance",
+  "hrtime",
+];
 
 const harness = setUpAppHarness();
+
+afterEach(() => jest.useRealTimers());
 
 /** Like the server, accepts the first Idempotency-Key, replays it, and refuses any other. */
 function scriptScanRoute({ isFirstResponseLost = false } = {}) {
@@ -87,6 +105,7 @@ test("a double tap on Check code leaves the outcome on the screen", async () => 
 });
 
 test("the day's handovers are listed after a restart", async () => {
+  jest.useFakeTimers({ now: new Date(BEIRUT_NOON), doNotFake: REAL_TIMER_APIS });
   await acceptCode();
   await harness.restartApp();
 
