@@ -1,14 +1,10 @@
 import { findButton, tapButton, tapDialogButton, waitUntilTappable } from "../support/controls.js";
 import { blockRequests } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { mockNextResponse } from "../support/responses.js";
 import { generatePhone, readSignInCode, registerUser, requestCode } from "../support/signIn.js";
 
 const SUSPENSION = { code: "account_suspended", details: { supportPhone: "+9611654321" } };
-
-/** Answers the next request that matches `pattern`, which then does not reach the server. */
-function mockNextResponse(page, pattern, response) {
-  return page.route(pattern, (route) => route.fulfill(response), { times: 1 });
-}
 
 describeEachLanguage(() => {
   test("onboarding and sign-in screens", async ({ api, openApp, captureWithText, t }) => {

@@ -5,13 +5,22 @@ import {
   requestConsoleCode,
   submitConsoleCode,
 } from "../support/console.js";
+import { createCourier, createOrder, createStoreOwner } from "../support/deliveries.js";
 import { describeEachLanguage, test } from "../support/fixtures.js";
 import { generatePhone } from "../support/signIn.js";
 
 // The console's strings are in the server's catalogue, so these tests find controls by selector.
 
-// No row follows this cursor, so the queue is empty whatever other tests have added.
 const FUTURE_CURSOR = `99990101000000000000_${"0".repeat(32)}`;
+const PAST_CURSOR = `19700101000000000000_${"0".repeat(32)}`;
+// No row follows a section's cursor, so its list is empty whatever other tests have added.
+const END_CURSORS = {
+  applications: FUTURE_CURSOR,
+  tickets: FUTURE_CURSOR,
+  rides: FUTURE_CURSOR,
+  gifts: PAST_CURSOR,
+  audit: PAST_CURSOR,
+};
 
 describeEachLanguage(() => {
   test("console sign-in screens", async ({ api, openPage, captureScreen }) => {
@@ -99,24 +108,37 @@ describeEachLanguage(() => {
   });
 
   test("console user screens", async ({ api, openPage, captureScreen }) => {
-    const { user } = await api.createUser({
-      name: "عبد الرحمن مصطفى الحاج حسن الطرابلسي",
-      roles: ["driver"],
-    });
-    const page = await openConsole({ api, openPage }, `users/${user.id}`);
+    const courier = await createCourier(api, { name: "عبد الرحمن مصطفى الحاج حسن الطرابلسي" });
+    await createOrder(await createStoreOwner(api), { state: "picked_up", courier });
+    const page = await openConsole({ api, openPage }, `users/${courier.user.id}`);
     await page.locator("[data-dialog=suspend]").click();
     await captureScreen(page, "console-user-suspending");
 
     await confirmDialog(page);
     await captureScreen(page, "console-user-suspended");
 
+    await page.goto(`${api.url}/console/tickets`);
+    await page.locator(".list-item", { hasText: courier.user.name }).last().click();
+    await page.waitForURL("**/tickets/*");
+    await page.locator("[data-dialog=cancel-order]").waitFor();
+    await captureScreen(page, "console-ticket-order");
+
+    const formerMember = await api.createUser();
+    await formerMember.deleteAccount();
+    await page.goto(`${api.url}/console/users/${formerMember.user.id}`);
+    await captureScreen(page, "console-user-deleted");
+
     await page.goto(`${api.url}/console/users?query=nobody`);
     await captureScreen(page, "console-users-empty");
   });
 
   test("console empty and error screens", async ({ api, openPage, captureScreen }) => {
-    const page = await openConsole({ api, openPage }, `applications?cursor=${FUTURE_CURSOR}`);
-    await captureScreen(page, "console-applications-empty");
+    const page = await openConsole({ api, openPage }, "audit");
+    for (const [section, cursor] of Object.entries(END_CURSORS)) {
+      await page.goto(`${api.url}/console/${section}?cursor=${cursor}`);
+      await page.locator(".empty-state").waitFor();
+      await captureScreen(page, `console-${section}-empty`);
+    }
 
     await page.locator("[name=csrf_token]").evaluate((input) => input.remove());
     await page.locator(".sidebar button").click();

@@ -9,12 +9,21 @@ import {
 import { createCounterStaff, scanCode } from "../support/counter.js";
 import { blockRequests, restartApp, setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { mockNextResponse } from "../support/responses.js";
 import { findSeededGift, RESERVATION_LIFETIME_SECONDS, reserveGift } from "../support/rewards.js";
 
 const MEMBER_NAMES = {
   en: "Marie-Thérèse Abou Jaoudeh El Khoury",
   ar: "ماري تيريز أبو جودة الخوري",
 };
+const NO_STORE_RESPONSE = { status: 403, json: { error: { code: "no_counter_store" } } };
+
+/** Advances the clock to the next day's 09:00 UTC, far from midnight in Beirut. */
+async function advanceToNextMidday(api) {
+  const now = new Date(await api.getServerTime());
+  const middayMs = Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), now.getUTCDate() + 1, 9);
+  await api.advanceClock((middayMs - now) / 1000);
+}
 
 describeEachLanguage(() => {
   test("scan outcomes", async ({ api, openApp, captureScreen, t, language }) => {
@@ -23,6 +32,8 @@ describeEachLanguage(() => {
     const [store, otherStore] = gift.pickupStores;
     const expired = await reserveGift(member, gift);
     await api.advanceClock(RESERVATION_LIFETIME_SECONDS);
+    // The handover list empties at midnight.
+    await advanceToNextMidday(api);
     const active = await reserveGift(member, gift);
     const elsewhere = await reserveGift(member, gift, otherStore);
     const page = await openApp(await createCounterStaff(api, store.id));
@@ -54,6 +65,12 @@ describeEachLanguage(() => {
     await member.post(`/reservations/${elsewhere.id}/cancel`);
     await captureNextScan(elsewhere.qrToken, "reservation_cancelled");
     await captureNextScan("7KQ4M9XD2HTW", "unknown_qr_token");
+
+    await tapButton(page, t("counter:nextCode"));
+    await mockNextResponse(page, "**/scan", NO_STORE_RESPONSE);
+    await scanCode(page, expired.qrToken);
+    await expect(findText(page, t("counter:errors.no_counter_store"))).toBeVisible();
+    await captureScreen(page, "counter-outcome-refused");
 
     await tapButton(page, t("counter:nextCode"));
     await findRow(page, store.name).click();

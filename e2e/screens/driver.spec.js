@@ -1,3 +1,4 @@
+import { confirmDialog, openConsole } from "../support/console.js";
 import {
   findButton,
   findText,
@@ -110,6 +111,7 @@ describeEachLanguage(() => {
   test("driver before pickup", async ({
     api,
     openApp,
+    openPage,
     captureScreen,
     captureWithText,
     t,
@@ -123,6 +125,11 @@ describeEachLanguage(() => {
     await acceptOffer(page, t);
     await captureScreen(page, "driver-ride-to-pickup");
 
+    await tapButton(page, t("driver:cancel.ride.action"));
+    await waitUntilTappable(findButton(page, t("driver:cancel.ride.keep")));
+    await captureScreen(page, "driver-ride-cancel-confirmation");
+
+    await tapDialogButton(page, t("driver:cancel.ride.keep"));
     await openMenuEntry(page, t, "rider:drawerTitle");
     const jobBar = findText(page, t("driver:job.resume.ride"));
     await waitUntilTappable(jobBar);
@@ -142,6 +149,18 @@ describeEachLanguage(() => {
 
     await rider.post(`/rides/${ride.id}/cancel`);
     await captureWithText(page, "driver-ride-cancelled", "driver:cancellation.byRider");
+
+    await tapButton(page, t("driver:cancellation.dismiss"));
+    const nextRide = await requestRide(await api.createUser(), driver);
+    await acceptOffer(page, t);
+    const consolePage = await openConsole({ api, openPage }, `rides/${nextRide.id}`);
+    await consolePage.locator("[data-dialog=cancel-ride]").click();
+    await confirmDialog(consolePage);
+    await captureWithText(
+      page,
+      "driver-ride-cancelled-by-support",
+      "driver:cancellation.bySupport",
+    );
   });
 
   test("driver after pickup", async ({ api, openApp, captureScreen, captureWithText, t }) => {

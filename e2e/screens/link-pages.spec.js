@@ -222,6 +222,16 @@ describeEachLanguage(() => {
     await pollUntilState(page, "cancelled");
     await captureScreen(page, "shared-trip-cancelled");
 
+    const unansweredRide = await requestRide(rider, await createOnlineDriver(api));
+    const unansweredUrl = await createShareUrl({ rider, ride: unansweredRide });
+    await api.advanceClock(60);
+    await expect
+      .poll(() => rider.get(`/rides/${unansweredRide.id}`))
+      .toMatchObject({ state: "expired" });
+    await page.goto(unansweredUrl);
+    await waitForPanelState(page, "expired");
+    await captureScreen(page, "shared-trip-unanswered");
+
     const trip = await createRide(api, "in_progress", { rider });
     const shareUrl = await createShareUrl(trip);
     await rider.post(`/rides/${trip.ride.id}/leave`);

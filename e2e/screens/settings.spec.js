@@ -7,11 +7,13 @@ import {
   waitUntilTappable,
 } from "../support/controls.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { mockNextResponse } from "../support/responses.js";
 
 const LONG_NAMES = {
   en: "Marie-Thérèse Abi Nader El Khoury Bou Chaaya",
   ar: "ماري تريز أبي نادر الخوري بو شعيا عبد المسيح",
 };
+const ACTIVE_RIDE_RESPONSE = { status: 409, json: { error: { code: "active_ride" } } };
 
 describeEachLanguage(() => {
   test("settings screens", async ({ api, openApp, captureScreen, language, t }) => {
@@ -50,7 +52,18 @@ describeEachLanguage(() => {
     await waitUntilTappable(findButton(page, t("actions.cancel")));
     await captureScreen(page, "settings-delete-dialog");
 
-    await tapDialogButton(page, t("actions.cancel"));
+    await mockNextResponse(page, "**/me", ACTIVE_RIDE_RESPONSE);
+    await tapDialogButton(page, t("settings:deletion.confirm"));
+    const toast = findText(page, t("settings:errors.active_ride"));
+    // A toast does not time out while it is pressed.
+    await toast.hover();
+    await page.mouse.down();
+    await captureScreen(page, "settings-delete-refused");
+    await expect(toast).toBeVisible();
+    await page.mouse.move(0, 0, { steps: 5 });
+    await page.mouse.up();
+    await expect(toast).toBeHidden();
+
     await tapButton(page, t("actions.back"));
     await openMenuEntry(page, t, "help:title");
     await page.getByRole("textbox").fill(t("help:questions.fare.question"));

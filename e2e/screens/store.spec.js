@@ -46,7 +46,11 @@ describeEachLanguage(() => {
   }) => {
     const owner = await createStoreOwner(api, { locale: language });
     const page = await openApp(owner, {
-      beforeStart: (newPage) => blockRequests(newPage, "**/deliveries/active"),
+      beforeStart: async (newPage) => {
+        await blockRequests(newPage, "**/deliveries/active");
+        // The order list prefetches the form's branches.
+        await blockRequests(newPage, "**/stores");
+      },
     });
 
     await captureLoadStates(page, "store-orders", "**/deliveries/active");
@@ -54,11 +58,12 @@ describeEachLanguage(() => {
     await selectTab(page, t("store:list.finished.tab"));
     await captureWithText(page, "store-finished-empty", "store:list.finished.emptyTitle");
 
-    await overrideResponse(page, "**/stores", { items: [] });
+    await overrideResponse(page.context(), "**/stores", { items: [] });
     await tapButton(page, t("store:form.title"));
+    await captureLoadStates(page, "store-form", "**/stores");
     await captureWithText(page, "store-form-no-branch", "store:noBranch.title");
     await tapButton(page, t("actions.back"));
-    await page.unroute("**/stores");
+    await page.context().unroute("**/stores");
 
     await tapButton(page, t("store:form.title"));
     await fillOrderForm(page, t, { amount: "250" });

@@ -5,3 +5,8 @@ export function overrideResponse(page, pattern, fields) {
     await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
   });
 }
+
+/** Answers the next request that matches `pattern`, which then does not reach the server. */
+export function mockNextResponse(page, pattern, response) {
+  return page.route(pattern, (route) => route.fulfill(response), { times: 1 });
+}

@@ -25,10 +25,12 @@ export async function requestPermission() {
   return getPermission();
 }
 
+/** Reports no position while `gpsSignal` is `none`. */
 export async function watchPosition(onPosition) {
   let reportedJson;
 
   function reportChange() {
+    if (localStorage.getItem("gpsSignal") === "none") return;
     const position = readPosition();
     if (JSON.stringify(position) !== reportedJson) onPosition(position);
     reportedJson = JSON.stringify(position);
