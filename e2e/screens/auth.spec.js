@@ -4,7 +4,10 @@ import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { mockNextResponse } from "../support/responses.js";
 import { generatePhone, readSignInCode, registerUser, requestCode } from "../support/signIn.js";
 
-const SUSPENSION = { code: "account_suspended", details: { supportPhone: "+9611654321" } };
+function mockSuspension(page, supportPhone) {
+  const error = { code: "account_suspended", details: { supportPhone } };
+  return mockNextResponse(page, "**/auth/verify", { status: 403, json: { error } });
+}
 
 describeEachLanguage(() => {
   test("onboarding and sign-in screens", async ({ api, openApp, captureWithText, t }) => {
@@ -30,13 +33,18 @@ describeEachLanguage(() => {
     await codeInput.fill("482");
     await captureWithText(page, "auth-code", "auth:code.resendHint");
     const code = await readSignInCode(api, phone);
-    await mockNextResponse(page, "**/auth/verify", { status: 403, json: { error: SUSPENSION } });
-    await codeInput.fill(code);
-    await captureWithText(page, "auth-suspended", "auth:suspended.callSupport");
+    for (const [name, supportPhone, key] of [
+      ["auth-suspended", "+9611654321", "auth:suspended.callSupport"],
+      ["auth-suspended-no-support-phone", null, "auth:suspended.title"],
+    ]) {
+      await mockSuspension(page, supportPhone);
+      await codeInput.fill(code);
+      await captureWithText(page, name, key);
 
-    await tapButton(page, t("auth:code.changeNumber"));
-    await mockNextResponse(page, "**/auth/code", { json: { phone, resendAfterSeconds: 0 } });
-    await requestCode(page, t, phone);
+      await tapButton(page, t("auth:code.changeNumber"));
+      await mockNextResponse(page, "**/auth/code", { json: { phone, resendAfterSeconds: 0 } });
+      await requestCode(page, t, phone);
+    }
     await codeInput.fill(code === "000000" ? "111111" : "000000");
     await captureWithText(page, "auth-code-wrong", "auth:errors.wrong_code", { count: 4 });
 

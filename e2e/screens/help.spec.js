@@ -12,6 +12,7 @@ import {
   blockRequests,
   holdRequests,
   restartApp,
+  setGpsSignal,
   setLocationPermission,
   setOffline,
   tapNotification,
@@ -39,12 +40,12 @@ describeEachLanguage(() => {
     const sheet = await openSos(page, t);
     await captureScreen(page, "help-sos-no-permission");
 
-    await page.evaluate(() => localStorage.setItem("gpsSignal", "none"));
+    await setGpsSignal(page, false);
     await tapButton(sheet, t("help:sos.allowLocation"));
     await expect(sheet).toContainText(t("help:sos.locating"));
     await captureScreen(page, "help-sos-locating");
 
-    await page.evaluate(() => localStorage.removeItem("gpsSignal"));
+    await setGpsSignal(page, true);
     await expect(sheet).toContainText("33.8959");
     await captureScreen(page, "help-sos-signed-out");
 

@@ -11,6 +11,7 @@ import {
 import {
   blockRequests,
   holdRequests,
+  setGpsSignal,
   setLocationPermission,
   setOffline,
   setPosition,
@@ -18,6 +19,7 @@ import {
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { createRide, PICKUP, postMessage } from "../support/rides.js";
 
+const NEARBY_DRIVERS_PATTERN = "**/drivers/nearby?*";
 const LARNACA = { lat: 34.9, lng: 33.62 };
 // On the coast, so that one drag of the map moves the pin out to sea.
 const WORK = { kind: "work", lat: 34.1205, lng: 35.6425 };
@@ -33,7 +35,7 @@ const DRIVERS = [
 
 /** Real test drivers all have the same vehicle, and stay available for only a minute. */
 function mockNearbyDrivers(page, items) {
-  return page.route("**/drivers/nearby?*", (route) => route.fulfill({ json: { items } }));
+  return page.route(NEARBY_DRIVERS_PATTERN, (route) => route.fulfill({ json: { items } }));
 }
 
 async function createRegularRider(api) {
@@ -83,6 +85,13 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-drivers-empty", "rider:drivers.emptyTitle");
     await mockNearbyDrivers(page, DRIVERS.slice(0, 1));
     await captureWithText(page, "rider-drivers-one", "rider:drivers.searching");
+
+    // A reload drops the cached drivers.
+    await holdRequests(page, NEARBY_DRIVERS_PATTERN);
+    await page.reload();
+    await tapButton(page, t("places:saved.kinds.work"));
+    await tapButton(page, t("rider:estimate.submit"));
+    await captureWithText(page, "rider-drivers-loading", "rider:drivers.hint");
   });
 
   test("pin picker and estimate states", async ({ api, openApp, captureWithText, t }) => {
@@ -132,7 +141,11 @@ describeEachLanguage(() => {
     const rider = await api.createUser({ name: "Marie-Christine Abou Jaoude" });
     const page = await openApp(rider, { locationPermission: "undetermined" });
     await captureWithText(page, "rider-home-location-reason", "rider:location.reason.title");
+    await setGpsSignal(page, false);
     await tapDialogButton(page, t("actions.continue"));
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await captureWithText(page, "rider-home-locating", "rider:home.locating");
+    await setGpsSignal(page, true);
     await captureWithText(page, "rider-home-new-user", "rider:drivers.emptyTitle");
 
     await setOffline(page, true);

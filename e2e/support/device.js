@@ -9,6 +9,11 @@ export function setPosition(page, position) {
   return storeSetting(page, "position", JSON.stringify(position));
 }
 
+/** Without a signal, the app receives no position. */
+export function setGpsSignal(page, hasSignal) {
+  return storeSetting(page, "gpsSignal", hasSignal ? "available" : "none");
+}
+
 /** Sets what the location permission's prompt, or its next check, resolves to. */
 export function setLocationPermission(page, permission) {
   return storeSetting(page, "locationPermission", permission);
