@@ -98,8 +98,10 @@ describeEachLanguage(() => {
     const { body, reply } = CONVERSATIONS[language];
     const { rider, driver, ride } = await createRide(api, "completed");
     const page = await openApp(rider, {
-      beforeStart: (newPage) =>
-        overrideResponse(newPage, "**/config", { supportPhone: "+9611654321" }),
+      async beforeStart(newPage) {
+        await overrideResponse(newPage, "**/config", { supportPhone: "+9611654321" });
+        await blockRequests(newPage, "**/tickets");
+      },
     });
     await openMenuEntry(page, t, "help:title");
     await waitUntilTappable(findButton(page, t("actions.openMenu")));
@@ -114,7 +116,6 @@ describeEachLanguage(() => {
     await expect(findButton(page, t("actions.retry"))).toBeVisible();
     await captureScreen(page, "help-tickets-offline");
 
-    await blockRequests(page, "**/tickets");
     await setOffline(page, false);
     await expect(findText(page, t("loadFailure.title"))).toBeVisible();
     await captureLoadStates(page, "help-tickets", "**/tickets");

@@ -87,6 +87,7 @@ describeEachLanguage(() => {
     const member = await api.createUser({ pointsBalance: 1250 });
     const expired = await reserveGift(member, await findSeededGift(member, "Power bank"));
     await api.advanceClock(RESERVATION_LIFETIME_SECONDS);
+    await api.runPeriodicTasks();
     await reserveGift(member, await findSeededGift(member, "Coffee cup"));
     await reserveGift(member, await findSeededGift(member, "Coffee cup"));
     const { qrToken, storeId } = await reserveGift(

@@ -51,6 +51,10 @@ export class ApiClient {
     return (await this.post("/dev/clock", { advanceSeconds })).now;
   }
 
+  runPeriodicTasks() {
+    return this.post("/dev/periodic-tasks");
+  }
+
   getServerTime() {
     return this.advanceClock(0);
   }

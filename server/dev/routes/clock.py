@@ -1,5 +1,6 @@
 from typing import Any
 
+from flask import current_app
 from marshmallow import fields
 
 from zammour.core.access import allow_anonymous
@@ -7,6 +8,7 @@ from zammour.core.adapters import get_adapters
 from zammour.core.api import Blueprint
 from zammour.core.clock import get_now
 from zammour.core.schemas import Schema
+from zammour.core.task_queue import beat_schedule
 
 blueprint = Blueprint("dev_clock", __name__)
 
@@ -21,3 +23,12 @@ class ClockAdvanceSchema(Schema):
 def advance_clock(body: dict[str, Any]) -> dict[str, Any]:
     get_adapters().clock.advance(body["advance_seconds"])
     return {"now": get_now().isoformat()}
+
+
+@blueprint.post("/periodic-tasks")
+@allow_anonymous
+def run_periodic_tasks() -> dict[str, Any]:
+    """Apply the deadlines that have passed, without waiting for the scheduler."""
+    for task_name in beat_schedule:
+        current_app.extensions["celery"].tasks[task_name]()
+    return {}
