@@ -11,15 +11,15 @@ import { generatePhone } from "../support/signIn.js";
 
 // The console's strings are in the server's catalogue, so these tests find controls by selector.
 
-const FUTURE_CURSOR = `99990101000000000000_${"0".repeat(32)}`;
-const PAST_CURSOR = `19700101000000000000_${"0".repeat(32)}`;
-// No row follows a section's cursor, so its list is empty whatever other tests have added.
-const END_CURSORS = {
-  applications: FUTURE_CURSOR,
-  tickets: FUTURE_CURSOR,
-  rides: FUTURE_CURSOR,
-  gifts: PAST_CURSOR,
-  audit: PAST_CURSOR,
+const FUTURE_TIME = "99990101000000000000";
+const PAST_TIME = "19700101000000000000";
+// No row follows a cursor at these times, so the list is empty whatever other tests have added.
+const END_CURSOR_TIMES = {
+  applications: FUTURE_TIME,
+  tickets: FUTURE_TIME,
+  rides: FUTURE_TIME,
+  gifts: PAST_TIME,
+  audit: PAST_TIME,
 };
 
 describeEachLanguage(() => {
@@ -134,8 +134,11 @@ describeEachLanguage(() => {
 
   test("console empty and error screens", async ({ api, openPage, captureScreen }) => {
     const page = await openConsole({ api, openPage }, "audit");
-    for (const [section, cursor] of Object.entries(END_CURSORS)) {
-      await page.goto(`${api.url}/console/${section}?cursor=${cursor}`);
+    // The inbox reads the urgency of the cursor's ticket, and non-urgent tickets come last.
+    const author = await api.createUser();
+    const ticket = await author.post("/tickets", { body: "Where is my bag?" });
+    for (const [section, time] of Object.entries(END_CURSOR_TIMES)) {
+      await page.goto(`${api.url}/console/${section}?cursor=${time}_${ticket.id}`);
       await page.locator(".empty-state").waitFor();
       await captureScreen(page, `console-${section}-empty`);
     }
