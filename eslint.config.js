@@ -34,7 +34,17 @@ const unsupportedGlobals = ["crypto", "document", "localStorage"].map((name) => 
 }));
 
 module.exports = defineConfig([
-  globalIgnores(["build", "screenshots", "test-results", "**/.venv", "**/.expo", "**/vendor"]),
+  globalIgnores([
+    "android",
+    "ios",
+    "build",
+    "**/dist",
+    "screenshots",
+    "test-results",
+    "**/.venv",
+    "**/.expo",
+    "**/vendor",
+  ]),
   expoConfig,
   prettierConfig,
   {
