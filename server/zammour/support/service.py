@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import BindParameter, ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
@@ -19,9 +19,14 @@ from zammour.support.notifications import publish_ticket
 
 MAX_OPEN_TICKETS = 20
 
+
+def _build_visibility_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    return (Ticket.user_id == user_id) & Ticket.is_visible_to_user
+
+
 USER_TICKETS_QUERY = PagedQuery(
     select(Ticket)
-    .where(Ticket.user_id == bindparam("user_id"), Ticket.is_visible_to_user)
+    .where(_build_visibility_condition(bindparam("user_id")))
     .options(
         joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
         selectinload(Ticket.replies),
@@ -55,20 +60,16 @@ def delete_user_tickets(user: User) -> None:
 
 
 def get_ticket(ticket_id: UUID, user: User) -> Ticket:
-    return get_row(Ticket, Ticket.id == ticket_id, _build_visibility_condition(user))
+    return get_row(Ticket, Ticket.id == ticket_id, _build_visibility_condition(user.id))
 
 
 def list_tickets(user: User, cursor: Cursor | None, limit: int) -> Page[Ticket]:
     return USER_TICKETS_QUERY.fetch_page(cursor, limit, user_id=user.id)
 
 
-def _build_visibility_condition(user: User) -> ColumnElement[bool]:
-    return (Ticket.user_id == user.id) & Ticket.is_visible_to_user
-
-
 def _enforce_open_ticket_limit(user: User) -> None:
     ticket_count = count_rows(
-        Ticket, _build_visibility_condition(user), Ticket.state == TicketState.OPEN
+        Ticket, _build_visibility_condition(user.id), Ticket.state == TicketState.OPEN
     )
     if ticket_count >= MAX_OPEN_TICKETS:
         raise ConflictError(
