@@ -2,14 +2,17 @@ from functools import partial
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
+from sqlalchemy import select
 
 from dev.factories.accounts import create_user
 from dev.processes import wait_until
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
-from tests.helpers.concurrency import run_concurrently
+from tests.helpers.concurrency import prepare_transaction, run_concurrently, run_overlapping
 from tests.helpers.sockets import RecordingSocket
-from zammour.accounts.sessions import issue_token
+from zammour.accounts.models import AuthSession
+from zammour.accounts.sessions import create_session, issue_token, load_user, revoke_session
+from zammour.core.database import db
 
 
 def test_request_without_token_returns_401():
@@ -96,3 +99,14 @@ def test_each_socket_in_one_batch_is_authenticated_separately(server_url):
         False,
         False,
     ]
+
+
+def test_session_revoked_during_its_renewal_stays_revoked():
+    session_id = create_session(create_user()).id
+    advance_clock(days=2)
+
+    run_overlapping(
+        prepare_transaction(revoke_session, session_id), prepare_transaction(load_user, session_id)
+    )
+
+    assert db.session.scalars(select(AuthSession)).all() == []
