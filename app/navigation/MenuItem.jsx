@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import Icon from "../components/Icon";
-import Text from "../components/Text";
-import Touchable from "../components/Touchable";
+import Touchable from "../components/buttons/Touchable";
+import Icon from "../components/text/Icon";
+import Text from "../components/text/Text";
 import { COLORS, RADII, SPACING } from "../constants/theme";
 
 export default function MenuItem({ title, icon, isActive, onPress }) {

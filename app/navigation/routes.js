@@ -1,13 +1,13 @@
 import * as application from "../screens/application/routes";
+import * as rider from "../screens/booking/routes";
 import * as chat from "../screens/chat/routes";
 import * as counter from "../screens/counter/routes";
 import * as driver from "../screens/driver/routes";
 import * as help from "../screens/help/routes";
+import * as store from "../screens/orders/routes";
 import * as rewards from "../screens/rewards/routes";
-import * as rider from "../screens/rider/routes";
+import * as trip from "../screens/ride/routes";
 import * as settings from "../screens/settings/routes";
-import * as store from "../screens/store/routes";
-import * as trip from "../screens/trip/routes";
 
 // In the order of the drawer's entries.
 const FEATURES = [rider, driver, trip, chat, rewards, store, counter, application, help, settings];

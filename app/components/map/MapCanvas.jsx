@@ -5,7 +5,7 @@ import { DEFAULT_MAP_CENTER } from "../../constants/map";
 import { COLORS, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 import { calculateRegion } from "../../utils/geometry";
-import IconButton from "../IconButton";
+import IconButton from "../buttons/IconButton";
 
 /**
  * A map that fills its parent. The camera frames the `focus` coordinates between the insets until

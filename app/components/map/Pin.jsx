@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADII, SHADOWS } from "../../constants/theme";
-import Icon from "../Icon";
+import Icon from "../text/Icon";
 
 const PIN_KINDS = {
   pickup: { icon: "person", color: COLORS.brand },

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import GradientCard from "../../components/GradientCard";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
 import TukTukSide from "../../components/art/TukTukSide";
+import Touchable from "../../components/buttons/Touchable";
+import GradientCard from "../../components/layout/GradientCard";
+import Text from "../../components/text/Text";
 import { selectApplication } from "../../store/application/applicationSlice";
 
 /** The drawer's link to the application, with its state. */

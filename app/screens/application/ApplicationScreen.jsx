@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
 import { useGetCurrentApplicationQuery } from "../../api/generated/endpoints";
-import QueryContent from "../../components/QueryContent";
+import QueryContent from "../../components/status/QueryContent";
 import { selectApplication } from "../../store/application/applicationSlice";
 import ApplicationLayout from "./views/ApplicationLayout";
 import ApprovedView from "./views/ApprovedView";

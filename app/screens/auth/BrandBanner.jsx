@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import GradientCard from "../../components/GradientCard";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
 import TukTukSide from "../../components/art/TukTukSide";
+import GradientCard from "../../components/layout/GradientCard";
+import Row from "../../components/layout/Row";
+import Text from "../../components/text/Text";
 import { SPACING } from "../../constants/theme";
 
 export default function BrandBanner() {

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 import { useGetConfigQuery, useGetProfileQuery } from "../../api/generated/endpoints";
-import Column from "../../components/Column";
-import QueryContent from "../../components/QueryContent";
-import Screen from "../../components/Screen";
-import Spinner from "../../components/Spinner";
 import TukTukSide from "../../components/art/TukTukSide";
+import Column from "../../components/layout/Column";
+import Screen from "../../components/screen/Screen";
+import QueryContent from "../../components/status/QueryContent";
+import Spinner from "../../components/status/Spinner";
 
 /** Shown after sign-in until the user and the server's settings are on the phone. */
 export default function ProfileLoadingScreen() {

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
-import Screen from "../../components/Screen";
 import LockedIllustration from "../../components/art/LockedIllustration";
+import Button from "../../components/buttons/Button";
+import Screen from "../../components/screen/Screen";
+import EmptyState from "../../components/status/EmptyState";
 import { useServices } from "../../hooks/useServices";
 
 /** `supportPhone` is null when the operator has configured none. */

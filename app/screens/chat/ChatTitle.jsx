@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Avatar from "../../components/Avatar";
-import Column from "../../components/Column";
-import PersonName from "../../components/PersonName";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Column from "../../components/layout/Column";
+import Row from "../../components/layout/Row";
+import Avatar from "../../components/people/Avatar";
+import PersonName from "../../components/people/PersonName";
+import Text from "../../components/text/Text";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { formatDuration, getLocalizedText } from "../../utils/format";
 import { describeVehicle, getCounterpartName } from "../../utils/rideText";

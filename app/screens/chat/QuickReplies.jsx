@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import Chip from "../../components/Chip";
-import ChipRow from "../../components/ChipRow";
+import Chip from "../../components/buttons/Chip";
+import ChipRow from "../../components/buttons/ChipRow";
 import { SPACING } from "../../constants/theme";
 import { isQueued, selectChat } from "../../store/chat/chatSlice";
 

@@ -1,4 +1,4 @@
-import { withRide } from "../../components/withRide";
+import { withRide } from "../../components/screen/withRide";
 import ConversationScreen from "./ConversationScreen";
 
 export const stackRoutes = [

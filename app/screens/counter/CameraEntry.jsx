@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
 import ScanIllustration from "../../components/art/ScanIllustration";
+import Button from "../../components/buttons/Button";
+import EmptyState from "../../components/status/EmptyState";
 import CounterLayout from "./CounterLayout";
 import Viewfinder from "./Viewfinder";
 

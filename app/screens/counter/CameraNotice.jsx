@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
+import Button from "../../components/buttons/Button";
+import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
 
 function getRecoveryAction(camera, links) {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import DoubleTapGuard from "../../components/DoubleTapGuard";
-import Screen from "../../components/Screen";
+import DoubleTapGuard from "../../components/buttons/DoubleTapGuard";
+import Screen from "../../components/screen/Screen";
 
 export default function CounterLayout({ footer, children }) {
   const { t } = useTranslation("counter");

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Avatar from "../../components/Avatar";
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import GiftPicture from "../../components/GiftPicture";
-import ListRow from "../../components/ListRow";
+import GiftPicture from "../../components/art/GiftPicture";
+import Card from "../../components/layout/Card";
+import Divider from "../../components/layout/Divider";
+import ListRow from "../../components/lists/ListRow";
+import Avatar from "../../components/people/Avatar";
 import { formatPoints, getLocalizedText } from "../../utils/format";
 
 /** Which gift to hand over, and to whom. */

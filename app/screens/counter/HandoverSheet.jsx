@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
-import GiftPicture from "../../components/GiftPicture";
-import ListRow from "../../components/ListRow";
-import ModalSheet from "../../components/ModalSheet";
-import Text from "../../components/Text";
+import GiftPicture from "../../components/art/GiftPicture";
+import Button from "../../components/buttons/Button";
+import ListRow from "../../components/lists/ListRow";
+import ModalSheet from "../../components/overlays/ModalSheet";
+import Text from "../../components/text/Text";
 import { formatTime } from "../../utils/dates";
 import { getLocalizedText } from "../../utils/format";
 

@@ -1,11 +1,11 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Button from "../../components/Button";
-import Column from "../../components/Column";
-import FormField from "../../components/FormField";
-import Text from "../../components/Text";
 import GiftCodeIllustration from "../../components/art/GiftCodeIllustration";
+import Button from "../../components/buttons/Button";
+import FormField from "../../components/forms/FormField";
+import Column from "../../components/layout/Column";
+import Text from "../../components/text/Text";
 import { isPlausibleQrToken, QR_TOKEN_LENGTH } from "../../utils/qrToken";
 import CounterLayout from "./CounterLayout";
 

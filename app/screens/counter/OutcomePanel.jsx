@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import Column from "../../components/Column";
-import Icon from "../../components/Icon";
-import Text from "../../components/Text";
+import Column from "../../components/layout/Column";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
 import { COLORS, RADII, SPACING, TONES } from "../../constants/theme";
 
 /** Fills the viewfinder's area with one colour, so that staff can read the outcome at a glance. */

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../components/Button";
-import Column from "../../components/Column";
+import Button from "../../components/buttons/Button";
+import Column from "../../components/layout/Column";
 import CounterLayout from "./CounterLayout";
 import HandoverCard from "./HandoverCard";
 import OutcomePanel from "./OutcomePanel";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetCounterStoreQuery } from "../../api/generated/endpoints";
-import QueryContent from "../../components/QueryContent";
-import SegmentedControl from "../../components/SegmentedControl";
-import Skeleton from "../../components/Skeleton";
+import SegmentedControl from "../../components/buttons/SegmentedControl";
+import QueryContent from "../../components/status/QueryContent";
+import Skeleton from "../../components/status/Skeleton";
 import { SIZES } from "../../constants/theme";
 import CameraEntry from "./CameraEntry";
 import CameraNotice from "./CameraNotice";

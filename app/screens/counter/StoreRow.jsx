@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual, useSelector } from "react-redux";
-import LinkRow from "../../components/LinkRow";
-import ListRow from "../../components/ListRow";
+import LinkRow from "../../components/lists/LinkRow";
+import ListRow from "../../components/lists/ListRow";
 import { useServerNow } from "../../hooks/useServerNow";
 import { selectHandoversOfDay } from "../../store/counter/counterSlice";
 import HandoverSheet from "./HandoverSheet";

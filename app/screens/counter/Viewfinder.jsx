@@ -3,11 +3,11 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Path } from "react-native-svg";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Spinner from "../../components/Spinner";
-import Text from "../../components/Text";
 import Artwork from "../../components/art/Artwork";
+import Row from "../../components/layout/Row";
+import Spinner from "../../components/status/Spinner";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
 import { COLORS, RADII, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 

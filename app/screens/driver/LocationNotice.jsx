@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
+import Button from "../../components/buttons/Button";
+import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
 import { requestLocationPermission } from "../../store/core/locationSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";

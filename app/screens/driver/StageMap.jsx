@@ -1,8 +1,8 @@
 import { useSelector } from "react-redux";
-import MapScreen from "../../components/MapScreen";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
 import VehicleMarker from "../../components/map/VehicleMarker";
+import MapScreen from "../../components/screen/MapScreen";
 import { selectOwnPosition } from "../../store/core/locationSlice";
 import { selectDriverProfile } from "../../store/driver/driverSlice";
 import { selectIsOnDuty } from "../../store/driver/selectors";

@@ -1,5 +1,5 @@
 import { useSelector } from "react-redux";
-import DoubleTapGuard from "../../components/DoubleTapGuard";
+import DoubleTapGuard from "../../components/buttons/DoubleTapGuard";
 import StageMap from "./StageMap";
 import { DeliveryPaymentActions, DeliveryPaymentPanel } from "./courier/DeliveryPaymentStage";
 import { OrderReturnActions, OrderReturnPanel } from "./courier/OrderReturnStage";

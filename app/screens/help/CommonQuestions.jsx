@@ -1,12 +1,12 @@
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import Icon from "../../components/Icon";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
-import Touchable from "../../components/Touchable";
+import Touchable from "../../components/buttons/Touchable";
+import Card from "../../components/layout/Card";
+import Divider from "../../components/layout/Divider";
+import Row from "../../components/layout/Row";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
 import { SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
 import { formatCurrency, formatPoints } from "../../utils/format";

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Card from "../../components/Card";
-import Icon from "../../components/Icon";
-import ListRow from "../../components/ListRow";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Card from "../../components/layout/Card";
+import Row from "../../components/layout/Row";
+import ListRow from "../../components/lists/ListRow";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
 import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import GradientCard from "../../components/GradientCard";
-import IconTile from "../../components/IconTile";
-import Screen from "../../components/Screen";
-import Section from "../../components/Section";
-import Text from "../../components/Text";
+import GradientCard from "../../components/layout/GradientCard";
+import Section from "../../components/layout/Section";
+import Screen from "../../components/screen/Screen";
+import IconTile from "../../components/text/IconTile";
+import Text from "../../components/text/Text";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import CommonQuestions from "./CommonQuestions";
 import EmergencyNumbers from "./EmergencyNumbers";

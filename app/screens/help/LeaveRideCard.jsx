@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useLeaveRideMutation } from "../../api/generated/endpoints";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import Column from "../../components/Column";
-import Text from "../../components/Text";
+import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
+import Column from "../../components/layout/Column";
+import Text from "../../components/text/Text";
 import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
 
 /** Releases the rider from a ride that the driver has not ended. `onLeft` receives the ticket. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
+import Button from "../../components/buttons/Button";
+import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
 import {
   requestLocationPermission,

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import Card from "../../components/Card";
-import Divider from "../../components/Divider";
-import LinkRow from "../../components/LinkRow";
+import Card from "../../components/layout/Card";
+import Divider from "../../components/layout/Divider";
+import LinkRow from "../../components/lists/LinkRow";
 import { useConfig } from "../../hooks/useConfig";
 import { useServices } from "../../hooks/useServices";
 import { selectUnreadTicketIds } from "../../store/support/ticketsSlice";

@@ -1,7 +1,7 @@
-import Chip from "../../components/Chip";
-import Column from "../../components/Column";
-import Row from "../../components/Row";
-import Text from "../../components/Text";
+import Chip from "../../components/buttons/Chip";
+import Column from "../../components/layout/Column";
+import Row from "../../components/layout/Row";
+import Text from "../../components/text/Text";
 
 /** `action` holds the props of the Chip at the end. */
 export default function ListHeading({ title, subtitle, action }) {

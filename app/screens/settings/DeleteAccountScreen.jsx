@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useDeleteAccountMutation } from "../../api/generated/endpoints";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
-import IconParagraph from "../../components/IconParagraph";
-import Screen from "../../components/Screen";
-import Text from "../../components/Text";
+import Button from "../../components/buttons/Button";
+import Screen from "../../components/screen/Screen";
+import Banner from "../../components/status/Banner";
+import IconParagraph from "../../components/text/IconParagraph";
+import Text from "../../components/text/Text";
 import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
 import { selectUser } from "../../store/core/sessionSlice";
 import { endSession } from "../../store/core/sessionThunks";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetConfigQuery } from "../../api/generated/endpoints";
-import GradientCard from "../../components/GradientCard";
-import IconParagraph from "../../components/IconParagraph";
-import IconTile from "../../components/IconTile";
-import Screen from "../../components/Screen";
-import Text from "../../components/Text";
+import GradientCard from "../../components/layout/GradientCard";
+import Screen from "../../components/screen/Screen";
+import IconParagraph from "../../components/text/IconParagraph";
+import IconTile from "../../components/text/IconTile";
+import Text from "../../components/text/Text";
 import { selectConfig } from "../../store/core/configSlice";
 
 const TOPIC_ICONS = {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
-import ListRow from "../../components/ListRow";
-import Spinner from "../../components/Spinner";
+import ListRow from "../../components/lists/ListRow";
+import Spinner from "../../components/status/Spinner";
 import { useConfirm } from "../../hooks/useConfirm";
 import { signOut } from "../../store/core/sessionThunks";
 import { selectSignOutWarnings } from "./signOutWarnings";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import FormField from "../../../components/FormField";
+import FormField from "../../../components/forms/FormField";
 import { useServerNow } from "../../../hooks/useServerNow";
 import ColorField from "./ColorField";
 import DateField from "./DateField";

@@ -1,12 +1,12 @@
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import Plate from "../../../components/Plate";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
 import TukTukSide from "../../../components/art/TukTukSide";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Plate from "../../../components/people/Plate";
+import Text from "../../../components/text/Text";
 import { COLORS, SPACING, VEHICLE_COLORS } from "../../../constants/theme";
 import ColorSwatch from "./ColorSwatch";
 import FieldGroup from "./FieldGroup";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Icon from "../../../components/Icon";
-import Touchable from "../../../components/Touchable";
+import Touchable from "../../../components/buttons/Touchable";
+import Icon from "../../../components/text/Icon";
 import { COLORS, RADII, SIZES, VEHICLE_COLORS } from "../../../constants/theme";
 
 const LIGHT_COLORS = ["white", "yellow"];

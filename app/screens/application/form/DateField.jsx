@@ -1,10 +1,10 @@
 import { useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import Column from "../../../components/Column";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
-import TextField from "../../../components/TextField";
+import TextField from "../../../components/forms/TextField";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Text from "../../../components/text/Text";
 import FieldGroup from "./FieldGroup";
 import { DATE_PARTS, replaceDatePart } from "./dateOfBirth";
 

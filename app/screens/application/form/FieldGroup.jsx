@@ -1,6 +1,6 @@
-import Column from "../../../components/Column";
-import FieldError from "../../../components/FieldError";
-import FieldLabel from "../../../components/FieldLabel";
+import FieldError from "../../../components/forms/FieldError";
+import FieldLabel from "../../../components/forms/FieldLabel";
+import Column from "../../../components/layout/Column";
 
 /** The label and error of a field that has several controls. */
 export default function FieldGroup({ label, isLabelHidden, error, children }) {

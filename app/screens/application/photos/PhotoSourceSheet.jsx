@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import Banner from "../../../components/Banner";
-import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import LinkRow from "../../../components/LinkRow";
-import ModalSheet from "../../../components/ModalSheet";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import LinkRow from "../../../components/lists/LinkRow";
+import ModalSheet from "../../../components/overlays/ModalSheet";
+import Banner from "../../../components/status/Banner";
 import { useServices } from "../../../hooks/useServices";
 import { addPhoto } from "../../../store/application/photoThunks";
 import PhotoExample from "./PhotoExample";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../../components/Banner";
-import Column from "../../../components/Column";
-import Text from "../../../components/Text";
+import Column from "../../../components/layout/Column";
+import Banner from "../../../components/status/Banner";
+import Text from "../../../components/text/Text";
 import { PHOTO_KINDS } from "../items";
 import PhotoSlot from "./PhotoSlot";
 

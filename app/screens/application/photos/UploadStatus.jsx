@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import Banner from "../../../components/Banner";
-import Button from "../../../components/Button";
-import Column from "../../../components/Column";
-import FieldError from "../../../components/FieldError";
-import Icon from "../../../components/Icon";
-import ProgressBar from "../../../components/ProgressBar";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Button from "../../../components/buttons/Button";
+import FieldError from "../../../components/forms/FieldError";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Banner from "../../../components/status/Banner";
+import ProgressBar from "../../../components/status/ProgressBar";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
 import { selectLocalPhotos } from "../../../store/application/applicationSlice";
 import {
   selectPhotoRefusal,

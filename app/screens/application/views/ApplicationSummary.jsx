@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
-import Column from "../../../components/Column";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { selectPhotoStatus } from "../../../store/application/photoStatusSlice";
 import { isolateLeftToRight } from "../../../utils/text";

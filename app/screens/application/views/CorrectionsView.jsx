@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import Banner from "../../../components/Banner";
-import Button from "../../../components/Button";
-import FieldError from "../../../components/FieldError";
+import Button from "../../../components/buttons/Button";
+import FieldError from "../../../components/forms/FieldError";
+import Banner from "../../../components/status/Banner";
 import { showErrorToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
 import { parseField } from "../form/fieldValues";

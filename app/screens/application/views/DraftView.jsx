@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import Button from "../../../components/Button";
+import Button from "../../../components/buttons/Button";
 import { BACK_ACTION_TYPES } from "../../../hooks/useDiscardConfirmation";
 import { selectStepIndex, stepOpened } from "../../../store/application/applicationSlice";
 import { selectPhotoStatus } from "../../../store/application/photoStatusSlice";

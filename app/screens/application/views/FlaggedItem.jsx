@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import Icon from "../../../components/Icon";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
 import { COLORS } from "../../../constants/theme";
 
 /** The reviewer's `note` on the item `name`, above the control that changes the item. */

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../../api/generated/endpoints";
-import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import Headline from "../../../components/Headline";
-import Icon from "../../../components/Icon";
-import IconParagraph from "../../../components/IconParagraph";
-import Row from "../../../components/Row";
-import Screen from "../../../components/Screen";
-import Text from "../../../components/Text";
 import EarningsIllustration from "../../../components/art/EarningsIllustration";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Row from "../../../components/layout/Row";
+import Screen from "../../../components/screen/Screen";
+import Headline from "../../../components/text/Headline";
+import Icon from "../../../components/text/Icon";
+import IconParagraph from "../../../components/text/IconParagraph";
+import Text from "../../../components/text/Text";
 import { useCommand } from "../../../hooks/useCommand";
 import { MINIMUM_AGE } from "../form/fieldValues";
 

@@ -1,9 +1,9 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
-import Column from "../../../components/Column";
-import Divider from "../../../components/Divider";
-import Icon from "../../../components/Icon";
-import ListRow from "../../../components/ListRow";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import ListRow from "../../../components/lists/ListRow";
+import Icon from "../../../components/text/Icon";
 import { joinDetails } from "../../../utils/text";
 import { FIELD_GROUPS, isItemEditable, PHOTO_KINDS } from "../items";
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button";
-import EmptyState from "../../../components/EmptyState";
 import BarrierIllustration from "../../../components/art/BarrierIllustration";
+import Button from "../../../components/buttons/Button";
+import EmptyState from "../../../components/status/EmptyState";
 import ApplicationLayout from "./ApplicationLayout";
 
 /** An approved application whose user does not have the driver role. */

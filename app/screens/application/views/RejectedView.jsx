@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../../api/generated/endpoints";
-import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import Headline from "../../../components/Headline";
-import IconParagraph from "../../../components/IconParagraph";
 import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Headline from "../../../components/text/Headline";
+import IconParagraph from "../../../components/text/IconParagraph";
 import { useCommand } from "../../../hooks/useCommand";
 import { isolateText } from "../../../utils/text";
 import ApplicationLayout from "./ApplicationLayout";

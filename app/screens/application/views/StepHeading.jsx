@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Button from "../../../components/Button";
-import Column from "../../../components/Column";
-import Row from "../../../components/Row";
-import StepProgress from "../../../components/StepProgress";
-import Text from "../../../components/Text";
+import Button from "../../../components/buttons/Button";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import StepProgress from "../../../components/status/StepProgress";
+import Text from "../../../components/text/Text";
 import { STEP_NAMES } from "../items";
 
 export default function StepHeading({ stepIndex }) {

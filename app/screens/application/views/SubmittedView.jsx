@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import Divider from "../../../components/Divider";
-import Headline from "../../../components/Headline";
-import IconParagraph from "../../../components/IconParagraph";
 import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Divider from "../../../components/layout/Divider";
+import Headline from "../../../components/text/Headline";
+import IconParagraph from "../../../components/text/IconParagraph";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";
 import ApplicationLayout from "./ApplicationLayout";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button";
-import Card from "../../../components/Card";
-import ListRow from "../../../components/ListRow";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import ListRow from "../../../components/lists/ListRow";
 
 /** The answers of one step. With `onEdit` it has a button that reopens the step. */
 export default function SummaryCard({ stepName, icon, onEdit, children }) {

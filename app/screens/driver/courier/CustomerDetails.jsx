@@ -1,5 +1,5 @@
-import Avatar from "../../../components/Avatar";
-import CustomerRow from "../../../components/CustomerRow";
+import Avatar from "../../../components/people/Avatar";
+import CustomerRow from "../../../components/people/CustomerRow";
 import DeliveryNote from "./DeliveryNote";
 
 export default function CustomerDetails({ delivery }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import StatRow from "../../../components/StatRow";
+import StatRow from "../../../components/lists/StatRow";
 import { formatCurrency } from "../../../utils/format";
 
 export default function DeliveryAmounts({ delivery: { feeLbp, collectAmountLbp } }) {

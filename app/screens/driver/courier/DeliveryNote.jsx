@@ -1,6 +1,6 @@
-import Icon from "../../../components/Icon";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Row from "../../../components/layout/Row";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
 import { isolateText } from "../../../utils/text";
 
 export default function DeliveryNote({ icon, note }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button";
+import Button from "../../../components/buttons/Button";
 
 export default function FailureButton({ delivery }) {
   const { t } = useTranslation("courier");

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import Banner from "../../../components/Banner";
+import Banner from "../../../components/status/Banner";
 import { orderReturned } from "../../../store/driver/driverSlice";
 import LegSummary from "../job/LegSummary";
 import NavigationRow from "../job/NavigationRow";

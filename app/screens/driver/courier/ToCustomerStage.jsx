@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import Divider from "../../../components/Divider";
+import Divider from "../../../components/layout/Divider";
 import { destinationReached } from "../../../store/driver/driverSlice";
 import { getDropCoordinate } from "../../../utils/deliveries";
 import { getLocalizedText } from "../../../utils/format";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { usePickUpDeliveryMutation } from "../../../api/generated/endpoints";
-import Divider from "../../../components/Divider";
-import ListRow from "../../../components/ListRow";
+import Divider from "../../../components/layout/Divider";
+import ListRow from "../../../components/lists/ListRow";
 import { useCommand } from "../../../hooks/useCommand";
 import { playHaptic } from "../../../services/haptics";
 import { getLocalizedText } from "../../../utils/format";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import Amount from "../../../components/Amount";
-import GradientCard from "../../../components/GradientCard";
-import Rating from "../../../components/Rating";
-import StatRow from "../../../components/StatRow";
-import Text from "../../../components/Text";
+import GradientCard from "../../../components/layout/GradientCard";
+import StatRow from "../../../components/lists/StatRow";
+import Rating from "../../../components/people/Rating";
+import Amount from "../../../components/text/Amount";
+import Text from "../../../components/text/Text";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDay, isSameDay } from "../../../utils/dates";
 

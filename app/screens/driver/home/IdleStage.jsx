@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../../api/generated/endpoints";
-import Banner from "../../../components/Banner";
-import QueryContent from "../../../components/QueryContent";
-import Skeleton from "../../../components/Skeleton";
+import Banner from "../../../components/status/Banner";
+import QueryContent from "../../../components/status/QueryContent";
+import Skeleton from "../../../components/status/Skeleton";
 import {
   selectDriverProfile,
   selectPendingCompletion,

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector, useStore } from "react-redux";
 import { useChangeDriverStatusMutation } from "../../../api/generated/endpoints";
-import LocationPermissionSheet from "../../../components/LocationPermissionSheet";
+import LocationPermissionSheet from "../../../components/overlays/LocationPermissionSheet";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfirm } from "../../../hooks/useConfirm";
 import { useServices } from "../../../hooks/useServices";

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import Column from "../../../components/Column";
-import Spinner from "../../../components/Spinner";
-import Text from "../../../components/Text";
-import Touchable from "../../../components/Touchable";
+import Touchable from "../../../components/buttons/Touchable";
+import Column from "../../../components/layout/Column";
+import Spinner from "../../../components/status/Spinner";
+import Text from "../../../components/text/Text";
 import { COLORS, RADII, SHADOWS, SPACING, TONES } from "../../../constants/theme";
 
 /** A switch whose whole card is the touch target. `tone` is a key of TONES. */

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import Card from "../../../components/Card";
-import IconButton from "../../../components/IconButton";
-import ListRow from "../../../components/ListRow";
-import Row from "../../../components/Row";
+import IconButton from "../../../components/buttons/IconButton";
+import Card from "../../../components/layout/Card";
+import Row from "../../../components/layout/Row";
+import ListRow from "../../../components/lists/ListRow";
 import { useConfirm } from "../../../hooks/useConfirm";
 import { useServices } from "../../../hooks/useServices";
 import { storeDebtPaid } from "../../../store/driver/driverSlice";

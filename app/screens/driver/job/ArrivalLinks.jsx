@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import Button from "../../../components/Button";
-import Row from "../../../components/Row";
+import Button from "../../../components/buttons/Button";
+import Row from "../../../components/layout/Row";
 import { useServices } from "../../../hooks/useServices";
 import { selectOwnPosition } from "../../../store/core/locationSlice";
 import { calculateDistanceMeters } from "../../../utils/distance";

@@ -3,7 +3,7 @@ import {
   useCancelBookedRideMutation,
   useDeclineDeliveryMutation,
 } from "../../../api/generated/endpoints";
-import Button from "../../../components/Button";
+import Button from "../../../components/buttons/Button";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { showToast } from "../../../utils/toast";
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import Button from "../../../components/Button";
-import EmptyState from "../../../components/EmptyState";
 import UTurnIllustration from "../../../components/art/UTurnIllustration";
+import Button from "../../../components/buttons/Button";
+import EmptyState from "../../../components/status/EmptyState";
 import { cancellationSeen } from "../../../store/driver/driverSlice";
 import { describeCancellation } from "../../../utils/jobs";
 

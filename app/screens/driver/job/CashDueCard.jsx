@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import Amount from "../../../components/Amount";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import Text from "../../../components/Text";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Amount from "../../../components/text/Amount";
+import Text from "../../../components/text/Text";
 import { calculateCashDueLbp } from "../../../utils/jobs";
 
 export default function CashDueCard({ job, details }) {

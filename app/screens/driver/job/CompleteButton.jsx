@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
-import Button from "../../../components/Button";
+import Button from "../../../components/buttons/Button";
 import { playHaptic } from "../../../services/haptics";
 import { completionStored } from "../../../store/driver/driverSlice";
 import { selectIsDropoffUnanswered } from "../../../store/driver/selectors";

@@ -1,6 +1,6 @@
-import Column from "../../../components/Column";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Text from "../../../components/text/Text";
 import RemainingLeg from "./RemainingLeg";
 
 /** Where the driver goes next. `leg` holds its `route`, `distanceKm` and `durationSeconds`. */

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Button from "../../../components/Button";
-import Row from "../../../components/Row";
+import Button from "../../../components/buttons/Button";
+import Row from "../../../components/layout/Row";
 import { useServices } from "../../../hooks/useServices";
 
 /** A hand-off of `coordinate` to the maps app, beside the button that ends this leg. */

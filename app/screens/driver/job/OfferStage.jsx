@@ -7,15 +7,15 @@ import {
   useDeclineDeliveryMutation,
   useDeclineRideOfferMutation,
 } from "../../../api/generated/endpoints";
-import Amount from "../../../components/Amount";
-import Badge from "../../../components/Badge";
-import Button from "../../../components/Button";
-import Column from "../../../components/Column";
-import CountdownRing from "../../../components/CountdownRing";
-import Row from "../../../components/Row";
-import StatRow from "../../../components/StatRow";
-import Text from "../../../components/Text";
-import TripEndpoints from "../../../components/TripEndpoints";
+import Button from "../../../components/buttons/Button";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import StatRow from "../../../components/lists/StatRow";
+import Badge from "../../../components/status/Badge";
+import CountdownRing from "../../../components/status/CountdownRing";
+import Amount from "../../../components/text/Amount";
+import Text from "../../../components/text/Text";
+import TripEndpoints from "../../../components/trip/TripEndpoints";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfig } from "../../../hooks/useConfig";
 import { useCountdown } from "../../../hooks/useCountdown";

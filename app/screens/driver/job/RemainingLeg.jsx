@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
-import Column from "../../../components/Column";
-import Text from "../../../components/Text";
+import Column from "../../../components/layout/Column";
+import Text from "../../../components/text/Text";
 import { selectOwnPosition } from "../../../store/core/locationSlice";
 import { formatDistance, formatDuration } from "../../../utils/format";
 import { calculateRemainingFraction } from "../../../utils/routeProgress";

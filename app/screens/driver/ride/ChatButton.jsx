@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import IconButton from "../../../components/IconButton";
-import UnreadBadge from "../../../components/UnreadBadge";
+import IconButton from "../../../components/buttons/IconButton";
+import UnreadBadge from "../../../components/status/UnreadBadge";
 import { SPACING } from "../../../constants/theme";
 
 export default function ChatButton({ rideId }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import Column from "../../../components/Column";
-import Divider from "../../../components/Divider";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
 import { getLocalizedText } from "../../../utils/format";
 import { getRideEndpoints } from "../../../utils/rides";
 import ArrivalLinks from "../job/ArrivalLinks";

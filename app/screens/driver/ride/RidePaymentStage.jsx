@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import Button from "../../../components/Button";
+import Button from "../../../components/buttons/Button";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
 import { selectIsDropoffUnanswered } from "../../../store/driver/selectors";
 import { formatKilometers, getLocalizedText } from "../../../utils/format";

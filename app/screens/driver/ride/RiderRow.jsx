@@ -1,5 +1,5 @@
-import Avatar from "../../../components/Avatar";
-import ListRow from "../../../components/ListRow";
+import ListRow from "../../../components/lists/ListRow";
+import Avatar from "../../../components/people/Avatar";
 import ChatButton from "./ChatButton";
 
 export default function RiderRow({ ride, subtitle }) {

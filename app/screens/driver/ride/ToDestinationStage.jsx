@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import Divider from "../../../components/Divider";
+import Divider from "../../../components/layout/Divider";
 import { playHaptic } from "../../../services/haptics";
 import { isTransientError } from "../../../utils/errors";
 import { formatCurrency, getLocalizedText } from "../../../utils/format";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useArriveAtPickupMutation } from "../../../api/generated/endpoints";
-import Divider from "../../../components/Divider";
+import Divider from "../../../components/layout/Divider";
 import { useCommand } from "../../../hooks/useCommand";
 import { playHaptic } from "../../../services/haptics";
 import { getLocalizedText } from "../../../utils/format";

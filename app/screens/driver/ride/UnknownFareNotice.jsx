@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../../components/Banner";
-import StatRow from "../../../components/StatRow";
+import StatRow from "../../../components/lists/StatRow";
+import Banner from "../../../components/status/Banner";
 import { formatCurrency } from "../../../utils/format";
 
 /** States no amount due, because the rider may have a final fare that this phone never received. */

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetRideQuery } from "../../../api/generated/endpoints";
-import QueryContent from "../../../components/QueryContent";
-import Screen from "../../../components/Screen";
-import Text from "../../../components/Text";
+import Screen from "../../../components/screen/Screen";
+import QueryContent from "../../../components/status/QueryContent";
+import Text from "../../../components/text/Text";
 import { selectRide } from "../../../store/rides/ridesSlice";
 import TicketForm from "./TicketForm";
 

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Card from "../../../components/Card";
-import Icon from "../../../components/Icon";
-import IconButton from "../../../components/IconButton";
-import ListRow from "../../../components/ListRow";
+import IconButton from "../../../components/buttons/IconButton";
+import Card from "../../../components/layout/Card";
+import ListRow from "../../../components/lists/ListRow";
+import Icon from "../../../components/text/Icon";
 import RidePickerSheet from "./RidePickerSheet";
 import RideRow from "./RideRow";
 

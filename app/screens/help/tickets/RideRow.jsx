@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import ListRow from "../../../components/ListRow";
+import ListRow from "../../../components/lists/ListRow";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";
 import { getLocalizedText } from "../../../utils/format";

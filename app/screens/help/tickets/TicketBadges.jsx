@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import Badge from "../../../components/Badge";
-import Row from "../../../components/Row";
+import Row from "../../../components/layout/Row";
+import Badge from "../../../components/status/Badge";
 import { getTicketStatus } from "./tickets";
 
 const STATUS_TONES = {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Text from "../../../components/text/Text";
 import { selectTicket, selectUnreadTicketIds } from "../../../store/support/ticketsSlice";
 import { formatDay } from "../../../utils/dates";
 import { isolateText } from "../../../utils/text";

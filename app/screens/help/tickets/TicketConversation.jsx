@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import Banner from "../../../components/Banner";
-import Card from "../../../components/Card";
+import Card from "../../../components/layout/Card";
+import Banner from "../../../components/status/Banner";
 import RideRow from "./RideRow";
 import TicketBadges from "./TicketBadges";
 import TicketMessage from "./TicketMessage";

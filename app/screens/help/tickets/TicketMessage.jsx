@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Card from "../../../components/Card";
-import Text from "../../../components/Text";
+import Card from "../../../components/layout/Card";
+import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";

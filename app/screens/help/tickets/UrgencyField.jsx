@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import Icon from "../../../components/Icon";
-import ListRow from "../../../components/ListRow";
+import ListRow from "../../../components/lists/ListRow";
+import Icon from "../../../components/text/Icon";
 
 export default function UrgencyField({ isUrgent, onChange }) {
   const { t } = useTranslation("help");

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import GiftPicture from "../../../components/GiftPicture";
-import ProgressBar from "../../../components/ProgressBar";
-import Text from "../../../components/Text";
+import GiftPicture from "../../../components/art/GiftPicture";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import ProgressBar from "../../../components/status/ProgressBar";
+import Text from "../../../components/text/Text";
 import { OPACITY, SPACING } from "../../../constants/theme";
 import { formatPoints, getLocalizedText } from "../../../utils/format";
 import { joinDetails } from "../../../utils/text";

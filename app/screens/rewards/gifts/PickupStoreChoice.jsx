@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import RadioGroup from "../../../components/RadioGroup";
-import Text from "../../../components/Text";
+import RadioGroup from "../../../components/forms/RadioGroup";
+import Text from "../../../components/text/Text";
 import { formatDistance } from "../../../utils/format";
 
 export default function PickupStoreChoice({ stores, selectedId, onSelect }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Column from "../../../components/Column";
-import GradientCard from "../../../components/GradientCard";
-import ProgressBar from "../../../components/ProgressBar";
-import Text from "../../../components/Text";
 import TukTukSide from "../../../components/art/TukTukSide";
+import Column from "../../../components/layout/Column";
+import GradientCard from "../../../components/layout/GradientCard";
+import ProgressBar from "../../../components/status/ProgressBar";
+import Text from "../../../components/text/Text";
 import { COLORS } from "../../../constants/theme";
 import { formatNumber, formatPoints, getLocalizedText } from "../../../utils/format";
 import { findNextGift } from "../rewardRules";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import Button from "../../../components/Button";
-import ListRow from "../../../components/ListRow";
-import ModalSheet from "../../../components/ModalSheet";
+import Button from "../../../components/buttons/Button";
+import ListRow from "../../../components/lists/ListRow";
+import ModalSheet from "../../../components/overlays/ModalSheet";
 import { useConfig } from "../../../hooks/useConfig";
 import { formatCurrency, formatPoints } from "../../../utils/format";
 

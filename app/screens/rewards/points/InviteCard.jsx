@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Button from "../../../components/Button";
-import Column from "../../../components/Column";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Button from "../../../components/buttons/Button";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Text from "../../../components/text/Text";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
 import { useConfig } from "../../../hooks/useConfig";
 import { formatPoints } from "../../../utils/format";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import ListRow from "../../../components/ListRow";
-import Text from "../../../components/Text";
+import ListRow from "../../../components/lists/ListRow";
+import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { formatDayAndTime } from "../../../utils/dates";
 import { formatNumber, getLocalizedText } from "../../../utils/format";

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Column from "../../../components/Column";
-import Divider from "../../../components/Divider";
-import EmptyState from "../../../components/EmptyState";
-import PagedList from "../../../components/PagedList";
-import QueryContent from "../../../components/QueryContent";
 import PointsIllustration from "../../../components/art/PointsIllustration";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import PagedList from "../../../components/lists/PagedList";
+import EmptyState from "../../../components/status/EmptyState";
+import QueryContent from "../../../components/status/QueryContent";
 import { useServerNow } from "../../../hooks/useServerNow";
 import ListHeading from "../ListHeading";
 import BalanceCard from "./BalanceCard";

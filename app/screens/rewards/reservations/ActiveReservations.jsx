@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
-import Column from "../../../components/Column";
+import Column from "../../../components/layout/Column";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectActiveReservations } from "../../../store/rewards/reservationsSlice";
 import { getReservationState } from "../rewardRules";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useCancelReservationMutation } from "../../../api/generated/endpoints";
-import Button from "../../../components/Button";
+import Button from "../../../components/buttons/Button";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { formatPoints } from "../../../utils/format";
 

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import Card from "../../../components/Card";
-import Column from "../../../components/Column";
-import Divider from "../../../components/Divider";
-import Icon from "../../../components/Icon";
-import Row from "../../../components/Row";
-import Text from "../../../components/Text";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import Row from "../../../components/layout/Row";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
 import { selectReservation } from "../../../store/rewards/reservationsSlice";
 import { formatDate, formatDay } from "../../../utils/dates";
 import { getReservationState } from "../rewardRules";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import Column from "../../../components/Column";
-import Text from "../../../components/Text";
+import Column from "../../../components/layout/Column";
+import Text from "../../../components/text/Text";
 import { formatQrToken } from "../../../utils/qrToken";
 
 const CODE_SIZE = 224;

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
-import Button from "../../../components/Button";
-import EmptyState from "../../../components/EmptyState";
-import PagedList from "../../../components/PagedList";
-import Screen from "../../../components/Screen";
 import VoucherIllustration from "../../../components/art/VoucherIllustration";
+import Button from "../../../components/buttons/Button";
+import PagedList from "../../../components/lists/PagedList";
+import Screen from "../../../components/screen/Screen";
+import EmptyState from "../../../components/status/EmptyState";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useServerNow } from "../../../hooks/useServerNow";
 import ActiveReservations from "./ActiveReservations";

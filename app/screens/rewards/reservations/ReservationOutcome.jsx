@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../../components/EmptyState";
 import OpenGiftIllustration from "../../../components/art/OpenGiftIllustration";
 import RefundIllustration from "../../../components/art/RefundIllustration";
+import EmptyState from "../../../components/status/EmptyState";
 import { formatDate, formatTime } from "../../../utils/dates";
 import { formatPoints } from "../../../utils/format";
 

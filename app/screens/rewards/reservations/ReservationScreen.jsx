@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetReservationQuery } from "../../../api/generated/endpoints";
-import Button from "../../../components/Button";
-import DoubleTapGuard from "../../../components/DoubleTapGuard";
-import QueryContent from "../../../components/QueryContent";
-import Screen from "../../../components/Screen";
+import Button from "../../../components/buttons/Button";
+import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
+import Screen from "../../../components/screen/Screen";
+import QueryContent from "../../../components/status/QueryContent";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectReservation } from "../../../store/rewards/reservationsSlice";
 import { getReservationState } from "../rewardRules";

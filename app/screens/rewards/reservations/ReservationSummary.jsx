@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import Badge from "../../../components/Badge";
-import GiftPicture from "../../../components/GiftPicture";
-import ListRow from "../../../components/ListRow";
+import GiftPicture from "../../../components/art/GiftPicture";
+import ListRow from "../../../components/lists/ListRow";
+import Badge from "../../../components/status/Badge";
 import { formatPoints, getLocalizedText } from "../../../utils/format";
 
 const STATE_TONES = {

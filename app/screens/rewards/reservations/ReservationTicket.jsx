@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Line, Svg } from "react-native-svg";
-import Card from "../../../components/Card";
-import IconButton from "../../../components/IconButton";
-import ListRow from "../../../components/ListRow";
+import IconButton from "../../../components/buttons/IconButton";
+import Card from "../../../components/layout/Card";
+import ListRow from "../../../components/lists/ListRow";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
 import { useServices } from "../../../hooks/useServices";
 import { formatDate } from "../../../utils/dates";

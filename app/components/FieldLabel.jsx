@@ -1,9 +1,0 @@
-import Text from "./Text";
-
-export default function FieldLabel({ children }) {
-  return (
-    <Text variant="secondary" weight="semiBold" color="text">
-      {children}
-    </Text>
-  );
-}

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADII, SHADOWS, SPACING } from "../../constants/theme";
+import Text from "../text/Text";
+import Touchable from "./Touchable";
+
+/** `options` is a list of `{ value, title }`. */
+export default function SegmentedControl({ options, value, onChange, label, style }) {
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            {isSelected && <View style={styles.thumb} />}
+            <Text
+              variant="secondary"
+              weight="semiBold"
+              color={isSelected ? "text" : "textSecondary"}
+              isCentered
+              numberOfLines={1}
+              style={option.textStyle}
+            >
+              {option.title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", borderRadius: RADII.pill, backgroundColor: COLORS.control },
+  segment: { flex: 1, paddingHorizontal: SPACING.tiny },
+  thumb: {
+    position: "absolute",
+    inset: SPACING.tiny,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.thumb,
+  },
+});

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { COLORS, OPACITY, RADII, SHADOWS } from "../../constants/theme";
+import { extractDigits } from "../../utils/text";
+import LeftToRightRow from "../layout/LeftToRightRow";
+import Text from "../text/Text";
+import Input from "./Input";
+
+/** One box for each digit, under a single invisible input so that paste and autofill work. */
+export default function DigitInput({
+  length,
+  value,
+  onChange,
+  isInvalid,
+  isDisabled,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={isDisabled && styles.disabled}>
+      <LeftToRightRow aria-hidden gap="small" justify="center">
+        {Array.from({ length }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.box,
+              index < value.length && styles.filled,
+              isFocused && index === value.length && styles.active,
+              isInvalid && styles.invalid,
+            ]}
+          >
+            <Text variant="title">{value[index]}</Text>
+          </View>
+        ))}
+      </LeftToRightRow>
+      <Input
+        value={value}
+        onChangeText={(text) => onChange(extractDigits(text).slice(0, length))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        readOnly={isDisabled}
+        inputMode="numeric"
+        caretHidden
+        selection={{ start: value.length, end: value.length }}
+        isLeftToRight
+        style={[StyleSheet.absoluteFill, styles.input]}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: OPACITY.disabled },
+  box: {
+    flex: 1,
+    maxWidth: 60,
+    height: 62,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    borderRadius: RADII.input,
+  },
+  filled: { borderColor: COLORS.brand, backgroundColor: COLORS.brandFillLight },
+  active: { borderColor: COLORS.brand, boxShadow: SHADOWS.focus },
+  invalid: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
+  // iOS ignores touches on a view whose opacity is 0.01 or less.
+  input: { opacity: 0.02, color: COLORS.transparent },
+});

@@ -1,0 +1,15 @@
+import Row from "../layout/Row";
+import Icon from "../text/Icon";
+import Text from "../text/Text";
+
+export default function FieldError({ message, isCentered }) {
+  if (!message) return null;
+  return (
+    <Row role="alert" aria-live="polite" gap="small" justify={isCentered ? "center" : undefined}>
+      <Icon name="alert-circle" size={16} color="dangerText" />
+      <Text variant="secondary" color="dangerText">
+        {message}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { Platform, StyleSheet, TextInput } from "react-native";
+import { COLORS, MAX_FONT_SCALE } from "../../constants/theme";
+import { useIsRtl } from "../../hooks/useIsRtl";
+import { useTextStyle } from "../../hooks/useTextStyle";
+
+const LATIN_KEYBOARD_TYPE = Platform.select({ ios: "ascii-capable", android: "visible-password" });
+// On iOS this colours the caret. Android would paint the selection opaque.
+const SELECTION_COLOR = Platform.select({ ios: COLORS.brand });
+
+/** A borderless text input in the theme's typeface. Its parent shows the focus state. */
+export default function Input({
+  label,
+  variant = "body",
+  weight,
+  isLeftToRight,
+  style,
+  ...inputProps
+}) {
+  // A line height would misplace the text of a single-line input on iOS.
+  const { fontFamily, fontSize, color } = useTextStyle(variant, { weight });
+  const isRtl = useIsRtl() && !isLeftToRight;
+  return (
+    <TextInput
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={COLORS.textSecondary}
+      cursorColor={COLORS.brand}
+      selectionColor={SELECTION_COLOR}
+      keyboardType={isLeftToRight ? LATIN_KEYBOARD_TYPE : undefined}
+      style={[
+        styles.input,
+        isRtl ? styles.rtl : styles.ltr,
+        { fontFamily, fontSize, color },
+        style,
+      ]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: "solid" },
+  ltr: { textAlign: "left", writingDirection: "ltr" },
+  rtl: { textAlign: "right", writingDirection: "rtl" },
+});

@@ -1,0 +1,42 @@
+import { useFormState, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../constants/theme";
+import { hasCountryCode, isPlausiblePhone } from "../../utils/phone";
+import Icon from "../text/Icon";
+import Text from "../text/Text";
+import FormField from "./FormField";
+
+/** A FormField for a phone number, which is Lebanese unless it is typed with a country code. */
+export default function PhoneField({ control, name, ...fieldProps }) {
+  const phone = useWatch({ control, name });
+  const hasError = name in useFormState({ control, name }).errors;
+  const countryCode = (
+    <>
+      <Text variant="label" isLeftToRight style={styles.countryCode}>
+        +961
+      </Text>
+      <View style={styles.separator} />
+    </>
+  );
+  return (
+    <FormField
+      control={control}
+      name={name}
+      inputMode="tel"
+      placeholder="71 123 456"
+      variant="button"
+      weight="regular"
+      isLeftToRight
+      prefix={!hasCountryCode(phone) && countryCode}
+      suffix={
+        isPlausiblePhone(phone) && !hasError && <Icon name="checkmark-circle" color="successText" />
+      }
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  countryCode: { flexShrink: 0 },
+  separator: { width: 1, height: 24, backgroundColor: COLORS.borderStrong },
+});

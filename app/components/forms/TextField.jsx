@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { useTextStyle } from "../../hooks/useTextStyle";
+import Column from "../layout/Column";
+import LeftToRightRow from "../layout/LeftToRightRow";
+import Row from "../layout/Row";
+import Text from "../text/Text";
+import FieldError from "./FieldError";
+import FieldLabel from "./FieldLabel";
+import Input from "./Input";
+
+/** A labelled input with its hint or error. `prefix` and `suffix` are drawn inside the border. */
+export default function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  isInvalid = Boolean(error),
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const { lineHeight } = useTextStyle("body");
+  const Frame = inputProps.isLeftToRight ? LeftToRightRow : Row;
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Column gap="small">
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      <Frame style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+        {prefix}
+        <Input
+          label={label}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { lineHeight }]]}
+          {...inputProps}
+        />
+        {suffix}
+      </Frame>
+      <FieldError message={error} />
+      {Boolean(hint) && !error && <Text variant="caption">{hint}</Text>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    paddingHorizontal: SPACING.medium,
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    borderRadius: RADII.input,
+    backgroundColor: COLORS.surface,
+  },
+  focused: { borderColor: COLORS.brand, boxShadow: SHADOWS.focus },
+  invalid: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
+  input: { flex: 1, minHeight: SIZES.button - 2 },
+  multiline: { minHeight: 104, paddingVertical: SPACING.gap, textAlignVertical: "top" },
+});

@@ -1,0 +1,64 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import Row from "../layout/Row";
+import Icon from "../text/Icon";
+import Text from "../text/Text";
+
+function ToastCard({ icon, color, text1: message, isVisible }) {
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(message);
+  }, [isVisible, message]);
+
+  if (!message) return null;
+  return (
+    <Row
+      role="alert"
+      aria-hidden={!isVisible}
+      style={[styles.card, { borderStartColor: COLORS[color] }]}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="secondary" weight="medium" color="text">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const TOAST_CONFIG = {
+  success: (toast) => <ToastCard {...toast} icon="checkmark-circle" color="success" />,
+  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="danger" />,
+  info: (toast) => <ToastCard {...toast} icon="information-circle" color="brand" />,
+};
+
+const NO_ANIMATION = { type: "timing", duration: 0 };
+
+/** Draws toasts below the header, so that they never cover SOS. */
+export default function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + SIZES.header}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: "stretch",
+    // Covers the offline banner, which has the same position.
+    minHeight: 66,
+    marginHorizontal: SPACING.gutter,
+    padding: SPACING.medium,
+    borderStartWidth: 4,
+    borderRadius: RADII.input,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.raised,
+  },
+});

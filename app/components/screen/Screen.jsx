@@ -1,0 +1,70 @@
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { COLORS, SPACING } from "../../constants/theme";
+import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { useLayoutHeight } from "../../hooks/useLayoutHeight";
+import { useScrollOverflow } from "../../hooks/useScrollOverflow";
+import Footer from "../layout/Footer";
+import ScreenHeader from "./ScreenHeader";
+
+// Room for the rest of the focused field and for its error or hint.
+const CARET_CLEARANCE = 72;
+
+/**
+ * A screen without a full-size map. `header` holds ScreenHeader's props, and `footer` stays above
+ * the keyboard. Pass `isScrollable={false}` when the content is a list, which pads itself.
+ */
+export default function Screen({
+  header,
+  footer,
+  background = "surface",
+  isScrollable = true,
+  children,
+}) {
+  const bottomPadding = useBottomPadding();
+  const [footerHeight, measureFooter] = useLayoutHeight();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
+  const backgroundColor = COLORS[background];
+
+  return (
+    <View style={[styles.fill, { backgroundColor }]}>
+      <ScreenHeader {...header} />
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          {...scrollProps}
+          tabIndex={0}
+          bottomOffset={footerHeight + CARET_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomPadding - SPACING.gap }}>
+          <Footer
+            hasDivider={hasOverflow || !isScrollable}
+            style={{ backgroundColor, paddingBottom: bottomPadding }}
+            onLayout={measureFooter}
+          >
+            {footer}
+          </Footer>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.medium,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.tiny,
+    paddingBottom: SPACING.gap,
+  },
+});

@@ -1,0 +1,39 @@
+import { Platform, StyleSheet, Text as NativeText } from "react-native";
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../../constants/theme";
+import { useIsRtl } from "../../hooks/useIsRtl";
+import { useTextStyle } from "../../hooks/useTextStyle";
+import { markDirection } from "../../utils/text";
+
+/**
+ * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and COLORS.
+ * `isLeftToRight` is for phone numbers, plates and codes.
+ */
+export default function Text({
+  variant = "body",
+  weight,
+  color,
+  maxScale = TEXT_VARIANTS[variant].maxScale ?? MAX_FONT_SCALE,
+  isCentered,
+  isLeftToRight,
+  style,
+  children,
+  ...textProps
+}) {
+  const textStyle = useTextStyle(variant, { weight, color });
+  const defaultDirection = useIsRtl() && !isLeftToRight ? "rtl" : "ltr";
+  const writingDirection = StyleSheet.flatten(style)?.writingDirection ?? defaultDirection;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.text, textStyle, { writingDirection }, isCentered && styles.centered, style]}
+      {...textProps}
+    >
+      {Platform.OS === "android" ? markDirection(children, writingDirection) : children}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: "center" },
+});

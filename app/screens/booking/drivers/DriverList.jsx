@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
+import Row from "../../../components/layout/Row";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
+import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import DriverRow from "./DriverRow";
+import { mergeDriverRows, moveDriverLast } from "./nearbyDrivers";
+
+const SCREEN_HEIGHT_FRACTION = 0.36;
+
+/** `drivers` is ordered by ETA, and the driver of a failed request is not recommended again. */
+export default function DriverList({ drivers, previousDriverId, requestedDriverId, onSelect }) {
+  const { t } = useTranslation("rider");
+  // The sheet grows upwards, so a list that grew with its rows would move them during a tap.
+  const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
+  const rankedDrivers = moveDriverLast(drivers, previousDriverId);
+  const [merged, setMerged] = useState({ drivers: null, rows: [] });
+  if (merged.drivers !== drivers) {
+    setMerged({ drivers, rows: mergeDriverRows(merged.rows, rankedDrivers) });
+  }
+
+  // A row appears where the previous screen had its button, and one tap on it sends a request.
+  return (
+    <DoubleTapGuard>
+      <ScrollView nestedScrollEnabled style={{ height }} contentContainerStyle={styles.content}>
+        {merged.rows.map(({ driver, isAvailable }) => (
+          <DriverRow
+            key={driver.id}
+            driver={driver}
+            isAvailable={isAvailable || driver.id === requestedDriverId}
+            isHighlighted={driver.id === (requestedDriverId ?? rankedDrivers[0].id)}
+            isRequested={driver.id === requestedDriverId}
+            onPress={() => onSelect(driver)}
+          />
+        ))}
+        <Row gap="small" justify="center" style={styles.placeholder}>
+          <Icon name="radio-outline" size={20} color="brand" />
+          <Text variant="secondary">{t("drivers.searching")}</Text>
+        </Row>
+      </ScrollView>
+    </DoubleTapGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.small },
+  placeholder: {
+    flexGrow: 1,
+    padding: SPACING.gap,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: COLORS.borderStrong,
+  },
+});

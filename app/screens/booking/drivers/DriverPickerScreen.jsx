@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import EmptyStandIllustration from "../../../components/art/EmptyStandIllustration";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import PinMarker from "../../../components/map/PinMarker";
+import MapScreen from "../../../components/screen/MapScreen";
+import Badge from "../../../components/status/Badge";
+import Banner from "../../../components/status/Banner";
+import EmptyState from "../../../components/status/EmptyState";
+import ErrorState from "../../../components/status/ErrorState";
+import Skeleton from "../../../components/status/Skeleton";
+import Text from "../../../components/text/Text";
+import { useConfig } from "../../../hooks/useConfig";
+import { formatCurrency } from "../../../utils/format";
+import { useEstimate } from "../estimate/useEstimate";
+import DriverList from "./DriverList";
+import DriverMarkers from "./DriverMarkers";
+import NoDriversActions from "./NoDriversActions";
+import { calculateDriverBounds } from "./nearbyDrivers";
+import { useNearbyDrivers } from "./useNearbyDrivers";
+import { useRideRequest } from "./useRideRequest";
+
+const POLLING_INTERVAL_MS = 5000;
+
+/**
+ * Route params: `pickup` and `destination`. After a failed request, also its `previousDriverId` and
+ * a `notice` that says why it ended.
+ */
+export default function DriverPickerScreen({ route }) {
+  const { t } = useTranslation("rider");
+  const { pickup, destination, notice, previousDriverId } = route.params;
+  const trip = { pickup, destination };
+  const { searchRadiusMeters } = useConfig();
+  const estimate = useEstimate(trip).currentData;
+  const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
+  const { requestDriver, requestedDriverId } = useRideRequest(trip);
+  // A requested driver leaves the list, which may be refreshed before the response arrives.
+  const isEmpty = drivers?.length === 0 && !requestedDriverId;
+
+  function renderContent() {
+    if (isEmpty) {
+      return (
+        <EmptyState
+          illustration={<EmptyStandIllustration />}
+          title={t("drivers.emptyTitle")}
+          message={t("drivers.emptyMessage", { radiusKm: searchRadiusMeters / 1000 })}
+        />
+      );
+    }
+    if (!drivers && error) return <ErrorState error={error} onRetry={refetch} />;
+    return (
+      <>
+        <Row gap="small">
+          <Column isFlexible>
+            <Text role="heading" variant="heading">
+              {t("drivers.title")}
+            </Text>
+            <Text variant="secondary">{t("drivers.hint")}</Text>
+          </Column>
+          {estimate && <Badge title={formatCurrency(estimate.estFareLbp)} />}
+        </Row>
+        {drivers ? (
+          <DriverList
+            drivers={drivers}
+            previousDriverId={previousDriverId}
+            requestedDriverId={requestedDriverId}
+            onSelect={requestDriver}
+          />
+        ) : (
+          <Skeleton />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <MapScreen
+      map={{ focus: calculateDriverBounds(pickup, drivers) }}
+      mapContent={
+        <>
+          <DriverMarkers drivers={drivers} />
+          <PinMarker kind="pickup" coordinate={pickup} />
+        </>
+      }
+      notice={notice && <Banner icon="information-circle" message={notice} />}
+      footer={isEmpty && <NoDriversActions trip={trip} onRetry={refetch} />}
+      contentKey={isEmpty}
+    >
+      {renderContent()}
+    </MapScreen>
+  );
+}

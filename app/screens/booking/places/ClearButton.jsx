@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Touchable from "../../../components/buttons/Touchable";
+import Icon from "../../../components/text/Icon";
+
+export default function ClearButton({ onPress }) {
+  const { t } = useTranslation("places");
+  return (
+    <Touchable label={t("search.clear")} onPress={onPress} style={styles.button}>
+      <Icon name="close-circle" size={20} color="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center" },
+});

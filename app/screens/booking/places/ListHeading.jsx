@@ -1,0 +1,9 @@
+import Text from "../../../components/text/Text";
+
+export default function ListHeading({ title }) {
+  return (
+    <Text role="heading" variant="secondary" weight="semiBold">
+      {title}
+    </Text>
+  );
+}

@@ -1,0 +1,57 @@
+import Column from "../../../components/layout/Column";
+import ListRow from "../../../components/lists/ListRow";
+import QueryContent from "../../../components/status/QueryContent";
+import Skeleton from "../../../components/status/Skeleton";
+import { SIZES } from "../../../constants/theme";
+import { useRideHistory } from "../../../hooks/useRideHistory";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDay } from "../../../utils/dates";
+import { joinDetails } from "../../../utils/text";
+import ListHeading from "./ListHeading";
+import { formatDistanceFrom, getPlaceName } from "./places";
+import { listRecentPlaces } from "./recentPlaces";
+
+/** Distances are measured from `origin`, and places at `otherEndpoint` are omitted. */
+export default function RecentPlaceList({
+  title,
+  maxCount,
+  origin,
+  otherEndpoint,
+  emptyState,
+  isDisabled,
+  onSelect,
+}) {
+  const nowMs = useServerNow();
+  // HistoryObserver keeps this list current.
+  const rides = useRideHistory("rider", { refetchOnMountOrArgChange: false });
+  const places = rides.items && listRecentPlaces(rides.items, otherEndpoint).slice(0, maxCount);
+  if (rides.items?.length === 0) return emptyState;
+
+  function renderRow(place) {
+    return (
+      <ListRow
+        key={`${place.lat},${place.lng}`}
+        icon="time-outline"
+        title={getPlaceName(place)}
+        subtitle={joinDetails(formatDay(place.visitedAt, nowMs), formatDistanceFrom(origin, place))}
+        isDisabled={isDisabled}
+        onPress={() => onSelect(place)}
+      />
+    );
+  }
+
+  return (
+    <QueryContent
+      query={rides}
+      skeleton={<Skeleton rowCount={1} rowHeight={SIZES.touchTarget} />}
+      isCompact
+    >
+      {() => (
+        <Column gap="gap">
+          {title && <ListHeading title={title} />}
+          {places.map(renderRow)}
+        </Column>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,62 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { useSearchPlacesQuery } from "../../../api/generated/endpoints";
+import SearchIllustration from "../../../components/art/SearchIllustration";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import Row from "../../../components/layout/Row";
+import ErrorState from "../../../components/status/ErrorState";
+import Skeleton from "../../../components/status/Skeleton";
+import Spinner from "../../../components/status/Spinner";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import ListHeading from "./ListHeading";
+import SearchEmptyState from "./SearchEmptyState";
+import SearchResultRow from "./SearchResultRow";
+import { getCoordinate } from "./places";
+
+const DEBOUNCE_DELAY_MS = 300;
+
+export default function SearchResults({ query, origin, onSelect }) {
+  const { t } = useTranslation("places");
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
+  // `data` keeps the previous results until the current query answers, and ignores older queries.
+  const { data, error, isFetching, refetch } = useSearchPlacesQuery(
+    debouncedQuery ? { query: debouncedQuery, ...(origin && getCoordinate(origin)) } : skipToken,
+    { refetchOnMountOrArgChange: false },
+  );
+  const isSearching = isFetching || query !== debouncedQuery;
+  const places = data?.items ?? [];
+
+  if (error && !isSearching) return <ErrorState error={error} onRetry={refetch} isCompact />;
+  if (places.length === 0 && isSearching) return <Skeleton />;
+  if (places.length === 0) {
+    return (
+      <SearchEmptyState
+        Illustration={SearchIllustration}
+        title={t("search.emptyTitle")}
+        message={t("search.emptyMessage")}
+      />
+    );
+  }
+
+  return (
+    <Column gap="small">
+      <Row justify="space-between">
+        <ListHeading title={t("search.results")} />
+        {isSearching && <Spinner />}
+      </Row>
+      {places.map((place, index) => (
+        <Fragment key={`${place.name}:${place.area}`}>
+          {index > 0 && <Divider />}
+          <SearchResultRow
+            place={place}
+            query={query}
+            origin={origin}
+            onPress={() => onSelect(place)}
+          />
+        </Fragment>
+      ))}
+    </Column>
+  );
+}

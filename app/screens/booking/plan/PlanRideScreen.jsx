@@ -1,0 +1,114 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import Button from "../../../components/buttons/Button";
+import Chip from "../../../components/buttons/Chip";
+import IconButton from "../../../components/buttons/IconButton";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import Row from "../../../components/layout/Row";
+import Screen from "../../../components/screen/Screen";
+import TripConnector from "../../../components/trip/TripConnector";
+import { COLORS } from "../../../constants/theme";
+import PlaceSuggestions from "../places/PlaceSuggestions";
+import { useCurrentLocation } from "../places/useCurrentLocation";
+import { getSavedPlaceTitle, SAVED_PLACE_ICONS, useSavedPlaces } from "../saved/savedPlaces";
+import EndpointField from "./EndpointField";
+import { continuePlanning } from "./tripNavigation";
+
+/** Route params: the active `field`, and the `pickup` and `destination` chosen so far. */
+export default function PlanRideScreen({ navigation, route }) {
+  const { t } = useTranslation("rider");
+  const [text, setText] = useState("");
+  const location = useCurrentLocation();
+  const savedPlaces = useSavedPlaces().currentData?.items ?? [];
+  // An absent pickup follows the phone's position. A swap can leave it null, which means empty.
+  const { field: activeField, pickup = location.place, destination = null } = route.params;
+  const trip = { pickup, destination };
+  const origin = pickup ?? location.position ?? destination;
+
+  function activateField(field) {
+    setText("");
+    navigation.setParams({ field });
+  }
+
+  function selectPlace(place) {
+    setText("");
+    continuePlanning(navigation, { ...trip, [activeField]: place });
+  }
+
+  function swapEndpoints() {
+    navigation.setParams({ pickup: destination, destination: pickup });
+    activateField(destination ? "destination" : "pickup");
+  }
+
+  function openMap() {
+    setText("");
+    const initialCenter = trip[activeField] ?? origin ?? savedPlaces[0];
+    navigation.navigate("EndpointPin", { trip, field: activeField, initialCenter });
+  }
+
+  function renderField(field) {
+    return (
+      <EndpointField
+        field={field}
+        place={trip[field]}
+        isActive={field === activeField}
+        text={text}
+        onChangeText={setText}
+        onActivate={() => activateField(field)}
+      />
+    );
+  }
+
+  const canContinue = Boolean(pickup && destination) && text === "";
+
+  return (
+    <Screen
+      header={{ title: t("plan.title") }}
+      footer={
+        canContinue && (
+          <Button title={t("plan.submit")} onPress={() => continuePlanning(navigation, trip)} />
+        )
+      }
+    >
+      <Card style={styles.endpoints}>
+        <Row>
+          <TripConnector />
+          <Column gap="tiny" isFlexible>
+            {renderField("pickup")}
+            <Divider />
+            {renderField("destination")}
+          </Column>
+          <IconButton
+            icon="swap-vertical"
+            label={t("plan.swap")}
+            variant="neutral"
+            onPress={swapEndpoints}
+          />
+        </Row>
+      </Card>
+      <PlaceSuggestions
+        text={text}
+        origin={origin}
+        otherEndpoint={activeField === "pickup" ? destination : pickup}
+        currentPlace={activeField === "pickup" ? location.place : null}
+        chips={savedPlaces.map((savedPlace) => (
+          <Chip
+            key={savedPlace.id}
+            icon={SAVED_PLACE_ICONS[savedPlace.kind]}
+            title={getSavedPlaceTitle(savedPlace)}
+            onPress={() => selectPlace(savedPlace)}
+          />
+        ))}
+        onSelect={selectPlace}
+        onOpenMap={openMap}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  endpoints: { borderColor: COLORS.brand },
+});

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import TextField from "../../../components/forms/TextField";
+import Screen from "../../../components/screen/Screen";
+import Icon from "../../../components/text/Icon";
+import ClearButton from "../places/ClearButton";
+import PlaceSuggestions from "../places/PlaceSuggestions";
+import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
+import { useCurrentLocation } from "../places/useCurrentLocation";
+import { getSavedPlaceTitle } from "./savedPlaces";
+
+/** Chooses the address of the `savedPlace` route param, and hands both to the form. */
+export default function AddressSearchScreen({ navigation, route }) {
+  const { t } = useTranslation("places");
+  const { savedPlace } = route.params;
+  const [text, setText] = useState("");
+  const { position, place } = useCurrentLocation();
+  const initialCenter = savedPlace.id ? savedPlace : position;
+
+  return (
+    <Screen header={{ title: getSavedPlaceTitle(savedPlace) }}>
+      <TextField
+        {...SEARCH_INPUT_PROPS}
+        label={t("saved.address")}
+        placeholder={t("search.placeholder")}
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        prefix={<Icon name="search" size={20} color="brand" />}
+        suffix={text !== "" && <ClearButton onPress={() => setText("")} />}
+      />
+      <PlaceSuggestions
+        text={text}
+        origin={position}
+        currentPlace={place}
+        onSelect={(newAddress) => navigation.popTo("SavedPlaceForm", { savedPlace, newAddress })}
+        onOpenMap={() => navigation.navigate("AddressPin", { savedPlace, initialCenter })}
+      />
+    </Screen>
+  );
+}

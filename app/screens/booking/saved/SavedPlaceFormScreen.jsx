@@ -1,0 +1,97 @@
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  useCreateSavedPlaceMutation,
+  useDeleteSavedPlaceMutation,
+  useUpdateSavedPlaceMutation,
+} from "../../../api/generated/endpoints";
+import { INPUT_RULES } from "../../../api/generated/inputRules";
+import Button from "../../../components/buttons/Button";
+import FormField from "../../../components/forms/FormField";
+import Screen from "../../../components/screen/Screen";
+import { useCommand } from "../../../hooks/useCommand";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
+import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { showToast } from "../../../utils/toast";
+import { buildFieldRules } from "../../../utils/validation";
+import AddressCard from "./AddressCard";
+import { getSavedPlaceTitle } from "./savedPlaces";
+
+// Only a place of kind `other` has a label, and there the server requires it.
+const LABEL_RULES = buildFieldRules({ ...INPUT_RULES.createSavedPlace.label, isRequired: true });
+
+/** Route params: `savedPlace`, which is only `{ kind }` for a new one, and any `newAddress`. */
+export default function SavedPlaceFormScreen({ navigation, route }) {
+  const { t } = useTranslation("places");
+  const { savedPlace, newAddress } = route.params;
+  const { id: savedPlaceId, kind } = savedPlace;
+  const address = newAddress ?? savedPlace;
+  const title = getSavedPlaceTitle(savedPlace);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { label: savedPlace.label ?? "" },
+  });
+  useDiscardConfirmation(formState.isDirty || Boolean(newAddress));
+
+  function closeForm(message) {
+    showToast("success", message);
+    // Unlike `goBack`, this does not ask to discard the input.
+    if (navigation.isFocused()) navigation.popTo(navigation.getState().routes.at(-2).name);
+  }
+
+  const saveOptions = { onSuccess: () => closeForm(t("saved.savedToast")) };
+  const createPlace = useCommand(useCreateSavedPlaceMutation(), saveOptions);
+  const updatePlace = useCommand(useUpdateSavedPlaceMutation(), saveOptions);
+  const savePlace = savedPlaceId ? updatePlace : createPlace;
+  const deletePlace = useDestructiveCommand(useDeleteSavedPlaceMutation(), {
+    dialog: {
+      icon: "trash",
+      title: t("saved.deleteTitle"),
+      message: t("saved.deleteMessage", { title }),
+      confirmLabel: t("saved.deleteConfirm"),
+    },
+    onSuccess: () => closeForm(t("saved.deletedToast")),
+  });
+
+  const submitForm = handleSubmit(({ label }) => {
+    const { lat, lng, names, areas } = address;
+    return savePlace.send({ savedPlaceId, body: { kind, label, lat, lng, names, areas } });
+  });
+
+  return (
+    <Screen
+      header={{ title: savedPlace.label ? t("saved.editTitle") : title }}
+      footer={
+        <Button
+          title={t("common:actions.save")}
+          isLoading={savePlace.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AddressCard
+        address={address}
+        onChange={() => navigation.navigate("AddressSearch", { savedPlace })}
+      />
+      {kind === "other" && (
+        <FormField
+          control={control}
+          name="label"
+          rules={LABEL_RULES}
+          label={t("saved.label")}
+          placeholder={t("saved.labelPlaceholder")}
+          onSubmitEditing={submitForm}
+        />
+      )}
+      {savedPlaceId && (
+        <Button
+          title={t("saved.delete")}
+          icon="trash-outline"
+          variant="dangerLink"
+          isCompact
+          isLoading={deletePlace.isPending}
+          onPress={() => deletePlace.send({ savedPlaceId })}
+        />
+      )}
+    </Screen>
+  );
+}

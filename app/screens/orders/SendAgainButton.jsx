@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useResendDeliveryMutation } from "../../api/generated/endpoints";
+import Button from "../../components/buttons/Button";
+import { useCommand } from "../../hooks/useCommand";
+
+/** Opens the resulting order: the same one searching again, or a copy with a new link. */
+export default function SendAgainButton({ order, ...buttonProps }) {
+  const { t } = useTranslation("store");
+  const navigation = useNavigation();
+  const resendOrder = useCommand(useResendDeliveryMutation(), {
+    onSuccess: ({ id }) => navigation.navigate("OrderDetail", { deliveryId: id }),
+  });
+
+  return (
+    <Button
+      title={t("sendAgain")}
+      icon="refresh"
+      isLoading={resendOrder.isPending}
+      onPress={() => resendOrder.send({ deliveryId: order.id })}
+      {...buttonProps}
+    />
+  );
+}

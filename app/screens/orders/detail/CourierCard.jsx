@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import DriverSummary from "../../../components/people/DriverSummary";
+import { useServices } from "../../../hooks/useServices";
+
+/** `driverPhone` is null once the order has ended, and the button then opens a ticket. */
+export default function CourierCard({ order }) {
+  const { t } = useTranslation("store");
+  const navigation = useNavigation();
+  const { links } = useServices();
+  return (
+    <Card>
+      <DriverSummary driver={order.driver} />
+      {order.driverPhone ? (
+        <Button
+          title={t("detail.callDriver")}
+          icon="call"
+          variant="secondary"
+          isCompact
+          onPress={() => links.openDialer(order.driverPhone)}
+        />
+      ) : (
+        <Button
+          title={t("detail.getHelp")}
+          icon="help-buoy"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("NewTicket")}
+        />
+      )}
+    </Card>
+  );
+}

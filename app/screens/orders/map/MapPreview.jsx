@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import IconButton from "../../../components/buttons/IconButton";
+import MapCanvas from "../../../components/map/MapCanvas";
+import { RADII, SIZES, SPACING } from "../../../constants/theme";
+import OrderMarkers from "./OrderMarkers";
+import { getMapFocus } from "./mapFocus";
+
+export default function MapPreview({ orders, onExpand }) {
+  const { t } = useTranslation("store");
+  return (
+    <View style={styles.frame}>
+      <MapCanvas
+        focus={getMapFocus(orders)}
+        topInset={SPACING.large + SPACING.small}
+        bottomInset={SPACING.small}
+        isInteractive={false}
+      >
+        <OrderMarkers orders={orders} />
+      </MapCanvas>
+      <IconButton
+        icon="expand"
+        label={t("map.expand")}
+        variant="floating"
+        size={SIZES.touchTarget}
+        onPress={onExpand}
+        style={styles.expandButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 170, borderRadius: RADII.banner, overflow: "hidden" },
+  expandButton: { position: "absolute", top: SPACING.small, end: SPACING.small },
+});

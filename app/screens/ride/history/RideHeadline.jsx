@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Badge from "../../../components/status/Badge";
+import Text from "../../../components/text/Text";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDayAndTime } from "../../../utils/dates";
+import { formatCurrency } from "../../../utils/format";
+
+const STATUS_TONES = {
+  active: "brand",
+  completed: "success",
+  cancelled: "danger",
+  expired: "neutral",
+};
+
+function describeFare(t, ride) {
+  if (ride.endedAt && ride.state !== "completed") return t("history.noCharge");
+  if (ride.finalFareLbp !== null) return formatCurrency(ride.finalFareLbp);
+  return t("history.estimatedFare", { amount: formatCurrency(ride.estFareLbp) });
+}
+
+/** A ride's fare, date and status. */
+export default function RideHeadline({ ride }) {
+  const { t } = useTranslation("trip");
+  const nowMs = useServerNow();
+  const status = ride.endedAt ? ride.state : "active";
+  return (
+    <Row>
+      <Column isFlexible>
+        <Text variant="button" weight="bold">
+          {describeFare(t, ride)}
+        </Text>
+        <Text variant="secondary">{formatDayAndTime(ride.createdAt, nowMs)}</Text>
+      </Column>
+      <Badge title={t(`history.statuses.${status}`)} tone={STATUS_TONES[status]} />
+    </Row>
+  );
+}

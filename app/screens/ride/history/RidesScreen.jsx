@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import HandlebarIllustration from "../../../components/art/HandlebarIllustration";
+import RoadIllustration from "../../../components/art/RoadIllustration";
+import Button from "../../../components/buttons/Button";
+import SegmentedControl from "../../../components/buttons/SegmentedControl";
+import PagedList from "../../../components/lists/PagedList";
+import Screen from "../../../components/screen/Screen";
+import EmptyState from "../../../components/status/EmptyState";
+import { SPACING } from "../../../constants/theme";
+import { useRideHistory } from "../../../hooks/useRideHistory";
+import { selectHasRole } from "../../../store/core/sessionSlice";
+import RideCard from "./RideCard";
+
+const ROLES = {
+  driver: { homeRouteName: "DriverHome", Illustration: HandlebarIllustration },
+  rider: { homeRouteName: "Home", Illustration: RoadIllustration },
+};
+
+export default function RidesScreen({ navigation }) {
+  const { t } = useTranslation("trip");
+  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
+  const [selectedRole, setSelectedRole] = useState("driver");
+  const role = isDriver ? selectedRole : "rider";
+  const history = useRideHistory(role);
+  const { homeRouteName, Illustration } = ROLES[role];
+
+  const roleOptions = Object.keys(ROLES).map((value) => ({
+    value,
+    title: t(`history.${value}.tab`),
+  }));
+
+  const emptyState = (
+    <EmptyState
+      illustration={<Illustration />}
+      title={t("history.emptyTitle")}
+      message={t(`history.${role}.emptyMessage`)}
+    >
+      <Button
+        title={t(`history.${role}.emptyAction`)}
+        isCompact
+        onPress={() => navigation.navigate(homeRouteName)}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen header={{ title: t("history.title"), navigationButton: "menu" }} isScrollable={false}>
+      {isDriver && (
+        <SegmentedControl
+          label={t("history.title")}
+          options={roleOptions}
+          value={role}
+          onChange={setSelectedRole}
+          style={styles.tabs}
+        />
+      )}
+      <PagedList
+        key={role}
+        list={history}
+        emptyState={emptyState}
+        renderItem={({ item }) => <RideCard ride={item} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.small },
+});

@@ -1,0 +1,259 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { setUpAppHarness } from "../../../../dev/testing/appHarness";
+import { buildNearbyDriver } from "../../../../dev/testing/bookingScripts";
+import { tapText } from "../../../../dev/testing/controls";
+import { buildPage } from "../../../../dev/testing/factories";
+import {
+  buildDriverPosition,
+  buildMessage,
+  buildRiderRide,
+  buildTime,
+} from "../../../../dev/testing/rideFactories";
+import { publishRide, serveRide } from "../../../../dev/testing/rideScripts";
+import { tapLabel, restartOffline, startWithRide } from "../../../../dev/testing/riderActions";
+import MapScreen from "../../../components/screen/MapScreen";
+import Text from "../../../components/text/Text";
+import { playHaptic } from "../../../services/haptics";
+
+jest.mock("../../../services/haptics");
+jest.mock("../../../components/text/Text", () =>
+  jest.fn(jest.requireActual("../../../components/text/Text").default),
+);
+
+const harness = setUpAppHarness();
+
+function emitPosition(offsetSeconds, overrides) {
+  const position = buildDriverPosition({ recordedAt: buildTime(offsetSeconds), ...overrides });
+  harness.server.emitEvent("driver:location", position);
+}
+
+test("a late ride:update does not revert the ride's state", async () => {
+  await startWithRide(harness, "in_progress");
+
+  harness.server.emitEvent("ride:update", buildRiderRide("accepted"));
+  emitPosition(5, { etaSeconds: 420 });
+
+  await screen.findByLabelText("Arriving in 7 min");
+  expect(screen.getByText("You're on your way")).toBeOnTheScreen();
+});
+
+test("a late driver:location does not move the marker backwards", async () => {
+  await startWithRide(harness, "accepted");
+
+  emitPosition(10, { lat: 33.8941 });
+  emitPosition(5, { lat: 33.8931 });
+  publishRide(harness.server, buildRiderRide("arriving"));
+
+  await screen.findByText("Your tuk-tuk is here");
+  expect(screen.getAllByTestId("marker").map(({ props }) => props.coordinate.lat)).toContain(
+    33.8941,
+  );
+});
+
+test("a location event re-renders only the marker, the current leg and the ETA", async () => {
+  const { map } = harness.services;
+  Object.keys(map).forEach((componentName) => jest.spyOn(map, componentName));
+  await startWithRide(harness, "accepted");
+  let etaMinutes = 3;
+
+  // A response to a startup request can invalidate a measurement, which is then repeated.
+  await waitFor(async () => {
+    jest.clearAllMocks();
+    etaMinutes += 1;
+
+    emitPosition(etaMinutes, { etaSeconds: etaMinutes * 60 });
+
+    await screen.findByLabelText(`Arriving in ${etaMinutes} min`);
+    expect(Text.mock.calls.map(([props]) => props.children)).toEqual([etaMinutes, "min"]);
+    expect(map.Marker).toHaveBeenCalledTimes(1);
+    expect(map.MapView).not.toHaveBeenCalled();
+    // The current leg is a line and its casing.
+    expect(map.Polyline).toHaveBeenCalledTimes(2);
+  });
+});
+
+test("the current leg's line starts at the driver's position", async () => {
+  const drawLine = jest.spyOn(harness.services.map, "Polyline");
+  const route = [33.89, 33.893, 33.896].map((lat) => ({ lat, lng: 35.48 }));
+  await startWithRide(harness, "in_progress", { route });
+
+  emitPosition(5, { lat: 33.894, lng: 35.48, etaSeconds: 60 });
+
+  await screen.findByLabelText("Arriving in 1 min");
+  const [{ coordinates }] = drawLine.mock.lastCall;
+  expect(coordinates.map(({ lat }) => lat)).toEqual([expect.closeTo(33.894, 5), 33.896]);
+});
+
+test("going back from Help returns to the ride", async () => {
+  await startWithRide(harness, "in_progress");
+  await tapText("Help");
+  await screen.findByText("How can we help?");
+
+  await tapLabel("Back");
+
+  expect(await screen.findByText("You're on your way")).toBeOnTheScreen();
+});
+
+test("the drop-off changes the contentKey that expands a collapsed sheet", async () => {
+  await startWithRide(harness, "in_progress");
+  const getContentKey = () => screen.UNSAFE_getAllByType(MapScreen).at(-1).props.contentKey;
+  const initialKey = getContentKey();
+
+  publishRide(harness.server, buildRiderRide("dropped_off"));
+
+  await screen.findByText("Time to pay");
+  expect(getContentKey()).not.toBe(initialKey);
+});
+
+test("a stale position shows its age", async () => {
+  await startWithRide(harness, "accepted", {
+    driverPosition: buildDriverPosition({ recordedAt: buildTime(-130) }),
+  });
+
+  expect(screen.getByText("Position updated 2 minutes ago")).toBeOnTheScreen();
+});
+
+test("the driver's arrival plays a haptic", async () => {
+  await startWithRide(harness, "accepted");
+  playHaptic.mockClear();
+
+  publishRide(harness.server, buildRiderRide("arriving"));
+
+  await waitFor(() => expect(playHaptic.mock.calls).toEqual([["success"]]));
+});
+
+test("Call opens the dialer with the driver's number", async () => {
+  await startWithRide(harness, "accepted");
+
+  await tapText("Call");
+
+  expect(harness.services.links.openDialer).toHaveBeenCalledWith("+96170111222");
+});
+
+test("a reconnected socket refetches the ride", async () => {
+  await startWithRide(harness, "accepted");
+  serveRide(harness.server, buildRiderRide("arriving"));
+
+  harness.server.dropSockets();
+
+  expect(await screen.findByText("Your tuk-tuk is here")).toBeOnTheScreen();
+});
+
+test("a completion that was missed offline opens the receipt", async () => {
+  await startWithRide(harness, "in_progress");
+  await harness.setOnline(false);
+  serveRide(harness.server, buildRiderRide("completed"));
+
+  await harness.setOnline(true);
+
+  expect(await screen.findByText("You've arrived")).toBeOnTheScreen();
+});
+
+test("an overdue request returns to the picker without an event", async () => {
+  await startWithRide(harness, "requested", { offerExpiresAt: buildTime() });
+
+  serveRide(harness.server, buildRiderRide("expired"));
+
+  expect(await screen.findByText(/Karim didn't answer in time/)).toBeOnTheScreen();
+});
+
+test("a confirmed cancellation closes the ride", async () => {
+  await startWithRide(harness, "accepted");
+  harness.server.setResponse("POST /rides/ride-1/cancel", () =>
+    serveRide(harness.server, buildRiderRide("cancelled", { acceptedAt: buildTime() })),
+  );
+
+  await tapText("Cancel");
+  await tapText("Cancel ride");
+
+  await screen.findByText("Your ride is cancelled.");
+  expect(await screen.findByLabelText("Open menu")).toBeOnTheScreen();
+});
+
+test("the cancellation dialog closes when the request expires", async () => {
+  await startWithRide(harness, "requested");
+  await tapText("Cancel request");
+  const dialogTitle = await screen.findByText("Cancel this ride?");
+
+  publishRide(harness.server, buildRiderRide("expired"));
+
+  await waitFor(() => expect(dialogTitle).not.toBeOnTheScreen());
+});
+
+test("a restart while offline shows the PIN", async () => {
+  await startWithRide(harness, "accepted");
+
+  await restartOffline(harness, "persist:rides", "accepted");
+
+  expect(await screen.findByLabelText("Your ride PIN is 4 8 0 7")).toBeOnTheScreen();
+});
+
+test("a driver who declined is listed after the others", async () => {
+  const drivers = [buildNearbyDriver(), buildNearbyDriver({ id: "user-3", name: "Rana Saab" })];
+  harness.server.setResponse("GET /drivers/nearby", buildPage(drivers));
+  await startWithRide(harness, "requested");
+
+  publishRide(
+    harness.server,
+    buildRiderRide("cancelled", { cancelledBy: "driver", cancelReason: "declined" }),
+  );
+
+  await screen.findByText("Rana");
+  expect(screen.getAllByText(/^(Karim|Rana)$/)[0]).toHaveTextContent("Rana");
+});
+
+describe("a minimised ride", () => {
+  beforeEach(async () => {
+    await startWithRide(harness, "accepted");
+    await tapLabel("Back");
+    await screen.findByText("Back to your ride");
+  });
+
+  test("reopens from Home", async () => {
+    await tapText("Back to your ride");
+
+    expect(await screen.findByText("Your ride PIN")).toBeOnTheScreen();
+  });
+
+  test("shows its unread messages on Home", async () => {
+    harness.server.emitEvent("chat:message", buildMessage(1));
+
+    expect(await screen.findByLabelText("1 unread message")).toBeOnTheScreen();
+  });
+});
+
+describe("a toast", () => {
+  test("tells a rider in the chat that the driver has arrived", async () => {
+    await startWithRide(harness, "accepted");
+    await tapText("Chat");
+
+    publishRide(harness.server, buildRiderRide("arriving"));
+
+    expect(await screen.findByText("Your tuk-tuk is here")).toBeOnTheScreen();
+  });
+
+  test("does not repeat the live ride's heading", async () => {
+    await startWithRide(harness, "accepted");
+
+    await restartOffline(harness, "persist:rides", "accepted");
+
+    await screen.findByText("Your ride PIN");
+    expect(screen.getAllByText("Karim is on the way")).toHaveLength(1);
+  });
+
+  test("shows the driver's message outside the chat", async () => {
+    await startWithRide(harness, "accepted");
+
+    harness.server.emitEvent("chat:message", buildMessage(1));
+
+    expect(await screen.findByText("Karim: Message 1")).toBeOnTheScreen();
+  });
+
+  test("shortens a long message", async () => {
+    await startWithRide(harness, "accepted");
+
+    harness.server.emitEvent("chat:message", buildMessage(1, { body: "a".repeat(500) }));
+
+    expect(await screen.findByText(/^Karim: a{60}…$/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import StatRow from "../../../components/lists/StatRow";
+import Banner from "../../../components/status/Banner";
+import Text from "../../../components/text/Text";
+import { formatDuration, formatKilometers, formatNumber } from "../../../utils/format";
+
+/** The billed distance, duration, estimate and points of a completed ride. */
+export default function RideFacts({ ride }) {
+  const { t } = useTranslation("trip");
+  const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;
+  const stats = [
+    { label: t("receipt.distance"), value: formatKilometers(ride.distanceKm) },
+    { label: t("receipt.duration"), value: formatDuration(durationSeconds) },
+    { label: t("receipt.estimate"), value: formatNumber(ride.estFareLbp) },
+  ];
+  return (
+    <>
+      <StatRow stats={stats} />
+      {ride.viewerRole === "rider" && (
+        <Banner
+          icon="gift"
+          tone="brand"
+          title={t("receipt.pointsEarned")}
+          action={
+            <Text variant="button" weight="bold" color="brandTextStrong" isLeftToRight>
+              +{ride.pointsEarned}
+            </Text>
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,9 +1,0 @@
-import Text from "../../../components/Text";
-
-export default function ListHeading({ title }) {
-  return (
-    <Text role="heading" variant="secondary" weight="semiBold">
-      {title}
-    </Text>
-  );
-}
