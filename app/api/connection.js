@@ -47,9 +47,9 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
 
   /** The periodic check notices a lost signal only after a minute, and a request does so sooner. */
   function reconcileConnectivity(isAnswered) {
-    const isStatusInDoubt = isOnline ? wasLastRequestAnswered && !isAnswered : isAnswered;
+    const shouldRefreshConnectivity = isOnline ? wasLastRequestAnswered && !isAnswered : isAnswered;
     wasLastRequestAnswered = isAnswered;
-    if (isStatusInDoubt) connectivity.refreshStatus();
+    if (shouldRefreshConnectivity) connectivity.refreshStatus();
   }
 
   function getAuthHeaders() {

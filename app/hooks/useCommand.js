@@ -10,12 +10,9 @@ import { useConfirm } from "./useConfirm";
  *
  * `send(args)` ignores a second tap, reports being offline at once, and offers a retry when no
  * answer arrives. The same `args` keep their Idempotency-Key until the server has answered.
- * A refusal goes to `onRefusal`, which shows its reason in a toast by default.
+ * A refusal goes to `onError`, which shows its reason in a toast by default.
  */
-export function useCommand(
-  [trigger, { isLoading }],
-  { onSuccess, onRefusal = showErrorToast } = {},
-) {
+export function useCommand([trigger, { isLoading }], { onSuccess, onError = showErrorToast } = {}) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isSendingRef = useRef(false);
@@ -59,7 +56,7 @@ export function useCommand(
       else if (await confirmRetry(error)) await send(args);
     } else {
       unansweredRequestRef.current = null;
-      await (error ? onRefusal(error, args) : onSuccess?.(data, args));
+      await (error ? onError(error, args) : onSuccess?.(data, args));
     }
   }
 

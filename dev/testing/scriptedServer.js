@@ -4,7 +4,7 @@ import { text as readText } from "node:stream/consumers";
 import { Server as SocketServer } from "socket.io";
 
 /** Thrown by a response handler to answer with the API's error body. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(status, code, details = {}) {
     super(code);
     this.status = status;
@@ -21,7 +21,7 @@ export async function startScriptedServer() {
   let isAcknowledging = true;
 
   async function resolveResponse(request) {
-    if (!responses.has(request.route)) throw new Refusal(404, "not_found");
+    if (!responses.has(request.route)) throw new ApiError(404, "not_found");
     const response = responses.get(request.route);
     return {
       status: 200,
@@ -63,7 +63,7 @@ export async function startScriptedServer() {
     /** Answers `route`, such as "GET /me", with a JSON value or a function of the request. */
     setResponse: (route, response) => responses.set(route, response),
     setRefusal: (route, status, code, details) =>
-      responses.set(route, () => Promise.reject(new Refusal(status, code, details))),
+      responses.set(route, () => Promise.reject(new ApiError(status, code, details))),
     getRequests: (route) => requests.filter((request) => request.route === route),
     emitEvent: (name, payload) => socketServer.emit(name, payload),
     countSockets: () => socketServer.sockets.sockets.size,

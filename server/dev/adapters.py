@@ -7,7 +7,7 @@ from uuid import UUID
 
 from redis import Redis
 
-from zammour.core.adapters import Clock, PushPayload
+from zammour.core.runtime.adapters import Clock, PushPayload
 
 logger = logging.getLogger(__name__)
 

@@ -7,11 +7,11 @@ from werkzeug.utils import find_modules, import_string
 from dev.adapters import AdjustableClock, FakeCodeSender, FakePushSender
 from dev.settings import DevSettings
 from zammour.app import create_app
-from zammour.core.adapters import Adapters
-from zammour.core.clock import SystemClock
-from zammour.core.config import Settings
-from zammour.core.log_format import configure_logging
-from zammour.core.redis_client import create_redis_client
+from zammour.core.runtime.adapters import Adapters
+from zammour.core.runtime.clock import SystemClock
+from zammour.core.runtime.config import Settings
+from zammour.core.runtime.log_format import configure_logging
+from zammour.core.storage.redis_client import create_redis_client
 
 
 def create_fake_adapters(settings: Settings) -> Adapters:

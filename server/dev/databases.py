@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from sqlalchemy import Connection, NullPool, create_engine, text
 
-from zammour.core.database import parse_database_url
+from zammour.core.storage.database import parse_database_url
 
 
 @contextmanager

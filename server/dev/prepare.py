@@ -11,8 +11,8 @@ from werkzeug.utils import find_modules, import_string
 from dev.app import create_dev_app
 from dev.databases import ensure_database
 from dev.settings import DevSettings
-from zammour.core.database import db
-from zammour.core.redis_client import create_redis_client
+from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import create_redis_client
 
 
 def migrate_and_seed(app: Flask) -> None:

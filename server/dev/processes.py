@@ -16,7 +16,7 @@ ResultT = TypeVar("ResultT")
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
-def wait_until(get_result: Callable[[], ResultT], timeout_seconds: float = 60) -> ResultT:
+def wait_until[ResultT](get_result: Callable[[], ResultT], timeout_seconds: float = 60) -> ResultT:
     """Poll `get_result` until it returns a truthy value, and return that value."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):

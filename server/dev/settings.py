@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from zammour.core.config import Settings
+from zammour.core.runtime.config import Settings
 
 
 class DevSettings(Settings):

@@ -14,10 +14,10 @@ from dev.translations import compile_translations
 from tests.helpers.clock import SteppingClock
 from tests.helpers.sockets import RecordingSocket
 from zammour.app import create_app
-from zammour.core.adapters import get_adapters
-from zammour.core.database import db, metadata
-from zammour.core.events import get_user_room, socketio
-from zammour.core.redis_client import get_redis
+from zammour.core.realtime.events import get_user_room, socketio
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.storage.database import db, metadata
+from zammour.core.storage.redis_client import get_redis
 
 pytest_plugins = ["tests.helpers.maps"]
 

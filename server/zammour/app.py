@@ -13,21 +13,21 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from zammour.accounts.sessions import load_user
 from zammour.accounts.sockets import register_connection_handlers
-from zammour.core.adapters import Adapters
-from zammour.core.api import SPEC_OPTIONS, Api, Blueprint
-from zammour.core.clock import get_now
-from zammour.core.config import Settings
-from zammour.core.database import db, parse_database_url
-from zammour.core.error_handlers import register_error_handlers
-from zammour.core.event_queue import create_client_manager
-from zammour.core.events import socketio
+from zammour.core.http.api import SPEC_OPTIONS, Api, Blueprint
+from zammour.core.http.error_handlers import register_error_handlers
+from zammour.core.http.rate_limits import create_rate_limiter, enforce_shared_limit
+from zammour.core.http.request_logging import assign_request_id, log_response
 from zammour.core.locales import get_request_locale
-from zammour.core.rate_limits import create_rate_limiter, enforce_shared_limit
-from zammour.core.redis_client import create_redis_client
-from zammour.core.request_logging import assign_request_id, log_response
-from zammour.core.socket_gate import SocketGate
-from zammour.core.task_queue import create_celery
-from zammour.core.transactions import finish_request_transaction
+from zammour.core.realtime.event_queue import create_client_manager
+from zammour.core.realtime.events import socketio
+from zammour.core.realtime.handshake_throttle import HandshakeThrottle
+from zammour.core.runtime.adapters import Adapters
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import Settings
+from zammour.core.runtime.task_queue import create_celery
+from zammour.core.storage.database import db, parse_database_url
+from zammour.core.storage.redis_client import create_redis_client
+from zammour.core.storage.transactions import finish_request_transaction
 from zammour.tracking.sockets import register_location_handler
 
 PACKAGE_DIRECTORY = Path(__file__).parent
@@ -76,7 +76,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_location_handler(app)
 
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(SocketGate(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = ProxyFix(HandshakeThrottle(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
 
 

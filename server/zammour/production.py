@@ -11,10 +11,10 @@ from pydantic_settings import BaseSettings
 
 from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
 from zammour.app import create_app
-from zammour.core.adapters import Adapters
-from zammour.core.clock import SystemClock
-from zammour.core.config import Settings
-from zammour.core.log_format import configure_logging
+from zammour.core.runtime.adapters import Adapters
+from zammour.core.runtime.clock import SystemClock
+from zammour.core.runtime.config import Settings
+from zammour.core.runtime.log_format import configure_logging
 from zammour.geo.map_storage import contains_map
 from zammour.push.null_push_sender import NullPushSender
 

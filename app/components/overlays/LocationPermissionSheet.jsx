@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../../hooks/useServices";
-import { requestLocationPermission, selectLocationPermission } from "../../store/core/locationSlice";
+import {
+  requestLocationPermission,
+  selectLocationPermission,
+} from "../../store/core/locationSlice";
 import LocationIllustration from "../art/LocationIllustration";
 import Button from "../buttons/Button";
 import Column from "../layout/Column";

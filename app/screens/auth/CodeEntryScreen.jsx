@@ -31,7 +31,7 @@ export default function CodeEntryScreen({ navigation, route }) {
 
   const verifyCode = useCommand(useVerifyCodeMutation(), {
     onSuccess: (session) => dispatch(startSession(session)),
-    onRefusal: (error) => {
+    onError: (error) => {
       setRefusal(error);
       setCode("");
     },

@@ -21,7 +21,7 @@ export default function RegistrationScreen() {
   });
 
   const registerUser = useCommand(useRegisterUserMutation(), {
-    onRefusal: (error) => {
+    onError: (error) => {
       const fieldName = error.code === "unknown_invite_code" ? "inviteCode" : "name";
       setError(fieldName, { message: getErrorMessage(error) });
     },

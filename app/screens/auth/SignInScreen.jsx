@@ -25,7 +25,7 @@ export default function SignInScreen({ navigation }) {
 
   const requestCode = useCommand(useRequestCodeMutation(), {
     onSuccess: (codeRequest) => navigation.navigate("CodeEntry", codeRequest),
-    onRefusal: (error, { body }) => {
+    onError: (error, { body }) => {
       if (error.code === "code_resend_too_soon") {
         // The code that was just sent is still valid.
         const resendAfterSeconds = error.details.retryAfterSeconds;

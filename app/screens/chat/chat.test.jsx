@@ -5,7 +5,7 @@ import { buildPage } from "../../../dev/testing/factories";
 import { buildMessage, buildRiderRide } from "../../../dev/testing/rideFactories";
 import { publishRide } from "../../../dev/testing/rideScripts";
 import { tapLabel, restartOffline, startWithRide } from "../../../dev/testing/riderActions";
-import { Refusal } from "../../../dev/testing/scriptedServer";
+import { ApiError } from "../../../dev/testing/scriptedServer";
 
 const SEND_ROUTE = "POST /rides/ride-1/messages";
 
@@ -74,7 +74,7 @@ test("messages written offline are sent in order after a restart", async () => {
 });
 
 test("messages keep their order when an earlier one is retried", async () => {
-  refuseNextMessage(new Refusal(503, "service_unavailable"));
+  refuseNextMessage(new ApiError(503, "service_unavailable"));
 
   sendMessages("First", "Second");
 
@@ -82,7 +82,7 @@ test("messages keep their order when an earlier one is retried", async () => {
 });
 
 test("a message whose acknowledgement was lost is stored once", async () => {
-  refuseNextMessage(new Refusal(504, "service_unavailable"), { isStored: true });
+  refuseNextMessage(new ApiError(504, "service_unavailable"), { isStored: true });
 
   sendMessages("Hello");
 
@@ -90,7 +90,7 @@ test("a message whose acknowledgement was lost is stored once", async () => {
 });
 
 test("a refused message shows as not sent", async () => {
-  refuseNextMessage(new Refusal(409, "chat_closed"));
+  refuseNextMessage(new ApiError(409, "chat_closed"));
 
   sendMessages("Hello");
 
@@ -98,7 +98,7 @@ test("a refused message shows as not sent", async () => {
 });
 
 test("a refused message shows the reason", async () => {
-  refuseNextMessage(new Refusal(409, "too_many_messages"));
+  refuseNextMessage(new ApiError(409, "too_many_messages"));
 
   sendMessages("Hello");
 
@@ -106,7 +106,7 @@ test("a refused message shows the reason", async () => {
 });
 
 test("a refused quick reply can be sent again", async () => {
-  refuseNextMessage(new Refusal(422, "invalid_input"));
+  refuseNextMessage(new ApiError(422, "invalid_input"));
   const reply = screen.getByText("I'm here");
   fireEvent.press(reply);
   await screen.findByText("Not sent");

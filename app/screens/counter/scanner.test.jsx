@@ -5,7 +5,7 @@ import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText, tapTextOnMount } from "../../../dev/testing/controls";
 import { buildUser } from "../../../dev/testing/factories";
 import { buildReservation, PICKUP_STORE } from "../../../dev/testing/rewardFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
+import { ApiError } from "../../../dev/testing/scriptedServer";
 import { playHaptic } from "../../services/haptics";
 
 jest.mock("../../services/haptics");
@@ -36,9 +36,9 @@ afterEach(() => jest.useRealTimers());
 function scriptScanRoute({ isFirstResponseLost = false } = {}) {
   harness.server.setResponse("POST /scan", (request) => {
     const [firstRequest] = harness.server.getRequests("POST /scan");
-    if (isFirstResponseLost && request === firstRequest) throw new Refusal(504, "timeout");
+    if (isFirstResponseLost && request === firstRequest) throw new ApiError(504, "timeout");
     if (request.headers["idempotency-key"] !== firstRequest.headers["idempotency-key"]) {
-      throw new Refusal(409, "reservation_collected", { collectedAt: RESERVATION.collectedAt });
+      throw new ApiError(409, "reservation_collected", { collectedAt: RESERVATION.collectedAt });
     }
     return { reservation: RESERVATION, member: { id: "user-2", name: "Nour Hamdan" } };
   });

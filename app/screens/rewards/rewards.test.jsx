@@ -3,7 +3,7 @@ import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildPage, buildUser } from "../../../dev/testing/factories";
 import { buildGift, buildReservation, PICKUP_STORE } from "../../../dev/testing/rewardFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
+import { ApiError } from "../../../dev/testing/scriptedServer";
 
 const RESERVE_ROUTE = "POST /gifts/gift-1/reserve";
 const DISTANT_STORE = { id: "store-2", name: "Port Bakery", lat: 34.4367, lng: 35.8497 };
@@ -39,7 +39,7 @@ test("the request carries the chosen store and the shown cost", async () => {
 test("the open sheet shows the new cost after gift_cost_changed", async () => {
   harness.server.setResponse(RESERVE_ROUTE, () => {
     harness.server.setResponse("GET /gifts", buildPage([buildGift({ costPoints: 110 })]));
-    throw new Refusal(409, "gift_cost_changed", { costPoints: 110 });
+    throw new ApiError(409, "gift_cost_changed", { costPoints: 110 });
   });
 
   await tapText("Reserve for 100 points");
@@ -50,7 +50,7 @@ test("the open sheet shows the new cost after gift_cost_changed", async () => {
 test("the last item being taken leads back to the catalogue", async () => {
   harness.server.setResponse(RESERVE_ROUTE, () => {
     harness.server.setResponse("GET /gifts", buildPage([buildGift({ stock: 0 })]));
-    throw new Refusal(409, "out_of_stock");
+    throw new ApiError(409, "out_of_stock");
   });
 
   await tapText("Reserve for 100 points");

@@ -20,7 +20,7 @@ export default function EditNameScreen({ navigation }) {
 
   const updateProfile = useCommand(useUpdateProfileMutation(), {
     onSuccess: () => navigation.popTo("Menu", { screen: "Settings" }),
-    onRefusal: (error) => setError("name", { message: getErrorMessage(error) }),
+    onError: (error) => setError("name", { message: getErrorMessage(error) }),
   });
   const submitForm = handleSubmit((body) => updateProfile.send({ body }));
 

@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { buildUser } from "../../../dev/testing/factories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
+import { ApiError } from "../../../dev/testing/scriptedServer";
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { selectUser } from "./sessionSlice";
@@ -34,7 +34,7 @@ test("a sync refetches a query that was already pending", async () => {
 });
 
 test("a sync repeats a refetch that failed", async () => {
-  respondWithProfile.mockRejectedValueOnce(new Refusal(503, "service_unavailable"));
+  respondWithProfile.mockRejectedValueOnce(new ApiError(503, "service_unavailable"));
 
   harness.dispatch(syncRequested());
 

@@ -3,7 +3,7 @@ import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
 import { buildDriverState, buildTrackerFixes } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { buildDriverRide } from "../../../dev/testing/rideFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
+import { ApiError } from "../../../dev/testing/scriptedServer";
 import { createSocketEventAction, socketStatusChanged, syncRequested } from "../../api/actions";
 import { showToast } from "../../utils/toast";
 import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
@@ -78,7 +78,7 @@ describe("a ride's completion", () => {
     [429, "rate_limited"],
   ])("is sent again after %i %s", async (status, code) => {
     const respond = jest.fn(async () => buildDriverRide("completed"));
-    respond.mockRejectedValueOnce(new Refusal(status, code));
+    respond.mockRejectedValueOnce(new ApiError(status, code));
     harness.server.setResponse(COMPLETE_ROUTE, respond);
 
     completeCurrentJob();
@@ -91,7 +91,7 @@ describe("a ride's completion", () => {
   });
 
   test("is not sent again after a refusal", async () => {
-    const respond = jest.fn().mockRejectedValue(new Refusal(409, "invalid_transition"));
+    const respond = jest.fn().mockRejectedValue(new ApiError(409, "invalid_transition"));
     harness.server.setResponse(COMPLETE_ROUTE, respond);
 
     completeCurrentJob();

@@ -7,7 +7,7 @@ import {
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { CONFIG } from "../../../dev/testing/factories";
 import { buildDriverRide } from "../../../dev/testing/rideFactories";
-import { Refusal } from "../../../dev/testing/scriptedServer";
+import { ApiError } from "../../../dev/testing/scriptedServer";
 import { permissionReceived } from "../core/locationSlice";
 import { endSession } from "../core/sessionThunks";
 import { selectArrivedJobId } from "./driverSlice";
@@ -174,9 +174,9 @@ describe("the fixes of a ride in progress", () => {
 
   test.each([
     ["leave the buffer once acknowledged", () => ({ offer: null }), 0],
-    ["stay buffered during an outage", () => Promise.reject(new Refusal(503, "unavailable")), 2],
-    ["stay buffered when rate-limited", () => Promise.reject(new Refusal(429, "rate_limited")), 2],
-    ["are dropped when invalid", () => Promise.reject(new Refusal(422, "invalid_input")), 0],
+    ["stay buffered during an outage", () => Promise.reject(new ApiError(503, "unavailable")), 2],
+    ["stay buffered when rate-limited", () => Promise.reject(new ApiError(429, "rate_limited")), 2],
+    ["are dropped when invalid", () => Promise.reject(new ApiError(422, "invalid_input")), 0],
   ])("%s", async (_name, respond, expectedCount) => {
     harness.server.setResponse(UPLOAD_ROUTE, respond);
 

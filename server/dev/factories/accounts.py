@@ -4,8 +4,8 @@ from typing import Any
 
 from zammour.accounts.models import User
 from zammour.accounts.service import create_account, find_user_by_phone
-from zammour.core.access import Role
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.storage.database import db
 from zammour.core.text import generate_code
 
 

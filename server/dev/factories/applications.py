@@ -8,7 +8,7 @@ from dev.specimen_photos import draw_specimen_photo
 from zammour.accounts.models import User
 from zammour.applications import review, service
 from zammour.applications.models import DriverApplication, PhotoKind
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.drivers.models import VehicleColour
 
 DEFAULT_FIELD_VALUES = {

@@ -5,7 +5,7 @@ from dev.factories.rides import ACHRAFIEH, HAMRA, SAMPLE_APPROACH
 from dev.factories.stores import create_store
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.deliveries import courier
 from zammour.deliveries.cancellation import cancel_delivery
 from zammour.deliveries.links import service as links

@@ -2,9 +2,9 @@ from typing import Any
 
 from dev.factories.accounts import create_user
 from zammour.accounts.models import User
-from zammour.core.access import Role
-from zammour.core.clock import get_now
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
+from zammour.core.runtime.clock import get_now
 from zammour.drivers.live_positions import save_tracks
 from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour
 from zammour.drivers.service import create_driver_profile, lock_driver_profile

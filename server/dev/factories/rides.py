@@ -4,10 +4,10 @@ from typing import Any
 from dev.factories.accounts import create_user
 from dev.factories.drivers import create_driver
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate
-from zammour.core.transactions import insert_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.transactions import insert_row
 from zammour.dispatch.models import Offer, OfferState
 from zammour.drivers.models import DriverStatus
 from zammour.geo.routing import Route

@@ -10,7 +10,7 @@ import requests
 
 from dev.faults.journal import Acknowledgement, Attempt, Journal
 from dev.faults.services import Service
-from zammour.core.database import Entity
+from zammour.core.storage.database import Entity
 
 REQUEST_TIMEOUT_SECONDS = 10
 RETRY_INTERVAL_SECONDS = 0.3

@@ -7,7 +7,7 @@ from sqlalchemy import select, text
 
 from dev.faults.journal import Journal
 from dev.faults.population import INITIAL_STOCK
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.core.text import convert_to_camel_case
 from zammour.deliveries.models import DeliveryOrder
 from zammour.gifts.models import Reservation

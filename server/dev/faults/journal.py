@@ -1,7 +1,7 @@
 from dataclasses import dataclass, field
 from typing import Any, NamedTuple
 
-from zammour.core.database import Entity
+from zammour.core.storage.database import Entity
 
 
 class Acknowledgement(NamedTuple):

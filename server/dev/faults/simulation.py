@@ -23,8 +23,8 @@ from dev.faults.socket_recovery import find_socket_failures
 from dev.processes import wait_until
 from zammour.accounts.models import User
 from zammour.accounts.sessions import issue_token
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.gifts.models import Reservation, ReservationState
 
 UPTIME_RANGE_SECONDS = (1, 4)

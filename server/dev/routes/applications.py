@@ -7,10 +7,10 @@ from dev.factories import applications as factories
 from zammour.accounts.models import User
 from zammour.applications.models import DriverApplication
 from zammour.applications.schemas import ApplicationFieldsSchema, ApplicationSchema
-from zammour.core.access import allow_anonymous
-from zammour.core.api import Blueprint
-from zammour.core.schemas import Schema
-from zammour.core.transactions import get_row
+from zammour.core.auth.access import allow_anonymous
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema
+from zammour.core.storage.transactions import get_row
 
 blueprint = Blueprint("dev_applications", __name__)
 

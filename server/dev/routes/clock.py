@@ -3,12 +3,12 @@ from typing import Any
 from flask import current_app
 from marshmallow import fields
 
-from zammour.core.access import allow_anonymous
-from zammour.core.adapters import get_adapters
-from zammour.core.api import Blueprint
-from zammour.core.clock import get_now
-from zammour.core.schemas import Schema
-from zammour.core.task_queue import beat_schedule
+from zammour.core.auth.access import allow_anonymous
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.task_queue import beat_schedule
 
 blueprint = Blueprint("dev_clock", __name__)
 

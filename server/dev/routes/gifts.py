@@ -4,10 +4,10 @@ from marshmallow import fields, validate
 
 from dev.factories.gifts import create_gift
 from dev.factories.points import MAX_POINTS
-from zammour.core.access import allow_anonymous
-from zammour.core.api import Blueprint
-from zammour.core.schemas import Schema
-from zammour.core.transactions import get_row
+from zammour.core.auth.access import allow_anonymous
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema
+from zammour.core.storage.transactions import get_row
 from zammour.gifts.models import Gift
 from zammour.gifts.schemas import GiftSchema
 from zammour.stores.models import Store

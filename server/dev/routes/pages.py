@@ -1,8 +1,8 @@
 from flask.typing import ResponseReturnValue
 from redis import RedisError
 
-from zammour.core.access import allow_anonymous
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import allow_anonymous
+from zammour.core.http.api import Blueprint
 from zammour.web.pages.routes import show_outage
 
 blueprint = Blueprint("dev_pages", __name__)

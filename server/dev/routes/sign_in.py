@@ -6,11 +6,11 @@ from dev.seeds.accounts import ensure_test_user
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.schemas import PhoneSchema, SessionSchema
 from zammour.accounts.sessions import issue_token
-from zammour.core.access import Role, allow_anonymous
-from zammour.core.adapters import get_adapters
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import Role, allow_anonymous
 from zammour.core.errors import NotFoundError
-from zammour.core.schemas import Schema
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema
+from zammour.core.runtime.adapters import get_adapters
 
 blueprint = Blueprint("dev_sign_in", __name__)
 

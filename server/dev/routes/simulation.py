@@ -8,9 +8,9 @@ from dev.seeds.accounts import ensure_test_user
 from zammour.accounts.schemas import PhoneSchema, SessionSchema
 from zammour.accounts.service import find_user_by_phone
 from zammour.accounts.sessions import issue_token
-from zammour.core.access import Role, allow_anonymous
-from zammour.core.api import Blueprint
-from zammour.core.transactions import get_row
+from zammour.core.auth.access import Role, allow_anonymous
+from zammour.core.http.api import Blueprint
+from zammour.core.storage.transactions import get_row
 from zammour.dispatch.availability import find_available_driver
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.models import VehicleColour

@@ -3,9 +3,9 @@ from typing import Any
 from marshmallow import fields
 
 from dev.factories.stores import create_store
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
-from zammour.core.schemas import CoordinateSchema, Schema
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import CoordinateSchema, Schema
 from zammour.stores.models import Store
 from zammour.stores.schemas import StoreSchema
 

@@ -10,11 +10,11 @@ from dev.factories.stores import create_store
 from zammour.accounts.models import User
 from zammour.accounts.schemas import SessionSchema
 from zammour.accounts.sessions import issue_token
-from zammour.core.access import Role, allow_anonymous
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import Role, allow_anonymous
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema
 from zammour.core.locales import Locale
-from zammour.core.schemas import Schema
-from zammour.core.transactions import get_row
+from zammour.core.storage.transactions import get_row
 from zammour.stores.models import Store
 from zammour.stores.service import add_counter_staff
 

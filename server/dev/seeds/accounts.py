@@ -3,7 +3,7 @@
 from dev.factories.accounts import create_user
 from zammour.accounts.models import User
 from zammour.accounts.service import find_user_by_phone
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 
 TEST_ACCOUNTS = {
     Role.RIDER: ("+96170000001", "Maya Khoury"),

@@ -8,10 +8,10 @@ from sqlalchemy import select
 from dev.seeds.accounts import ensure_test_user
 from dev.seeds.stores import ensure_test_stores
 from zammour.accounts.models import User
-from zammour.core.access import Role
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.auth.access import Role
 from zammour.core.locales import LocalizedText
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.gifts.catalogue import create_gift
 from zammour.gifts.models import Gift, GiftIcon
 from zammour.points.models import PointsEntry, PointsReason

@@ -9,9 +9,9 @@ from dev.factories.drivers import add_driver_profile
 from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from dev.seeds.accounts import ensure_test_user
 from zammour.accounts.models import User
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.drivers.models import DriverProfile
 from zammour.drivers.service import add_driver_rating
 from zammour.geo.routing import find_route

@@ -2,7 +2,7 @@
 
 from dev.factories.saved_places import SASSINE_SQUARE, create_saved_place
 from dev.seeds.accounts import ensure_test_user
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.saved_places.models import SavedPlaceKind
 from zammour.saved_places.service import list_saved_places

@@ -7,9 +7,9 @@ from sqlalchemy import select
 from dev.factories.deliveries import create_delivery
 from dev.seeds.accounts import ensure_test_user
 from dev.seeds.stores import ensure_test_stores
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 
 # Age in hours, state, customer, package, drop-off latitude and longitude

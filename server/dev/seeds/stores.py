@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from dev.factories.stores import create_store
 from dev.seeds.accounts import ensure_test_user
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.stores.models import Store
 from zammour.stores.service import add_counter_staff, list_owned_stores

@@ -4,8 +4,8 @@ from sqlalchemy import select
 
 from dev.factories.support import create_ticket
 from dev.seeds.accounts import ensure_test_user
-from zammour.core.access import Role
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.storage.database import db
 from zammour.support.models import Ticket
 from zammour.support.review import close_ticket, reply_to_ticket
 

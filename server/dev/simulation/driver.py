@@ -37,7 +37,7 @@ class SimulatedDriver(SimulatedClient):
         elif state["delivery"]:
             self._advance_delivery(state["delivery"])
         else:
-            self._cruise_streets()
+            self._drive_random_routes()
         fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
         self.socket.emit("driver:location", {**fix, "recordedAt": self.server_time})
 
@@ -68,7 +68,7 @@ class SimulatedDriver(SimulatedClient):
             action = "complete" if is_picked_up else "pickup"
             self.call_api("POST", f"/deliveries/{order['id']}/{action}")
 
-    def _cruise_streets(self) -> None:
+    def _drive_random_routes(self) -> None:
         self._enter_phase(None, route=[])
         if not self.vehicle.waypoints:
             estimate = self.call_api(

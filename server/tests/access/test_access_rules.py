@@ -12,8 +12,8 @@ from dev.factories.stores import create_store
 from tests.helpers.routes import list_routes
 from tests.helpers.trips import build_location
 from zammour.accounts.sessions import issue_token
-from zammour.core.access import AccessRule, Role
-from zammour.core.events import socketio
+from zammour.core.auth.access import AccessRule, Role
+from zammour.core.realtime.events import socketio
 from zammour.dispatch.link_tokens import generate_link_token
 from zammour.stores.service import add_counter_staff
 

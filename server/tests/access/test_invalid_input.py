@@ -18,7 +18,7 @@ from tests.helpers.clients import create_client
 from tests.helpers.routes import PATH_PARAMETER_PATTERN, list_routes
 from tests.helpers.trips import build_location
 from zammour.accounts.sessions import issue_token
-from zammour.core.api import Blueprint
+from zammour.core.http.api import Blueprint
 
 SPECIFICATION = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
 

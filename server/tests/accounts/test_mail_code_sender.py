@@ -8,7 +8,7 @@ from aiosmtpd.smtp import AuthResult
 
 from dev.processes import find_free_port
 from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
-from zammour.core.adapters import CodeDeliveryError
+from zammour.core.runtime.adapters import CodeDeliveryError
 
 authority = trustme.CA()
 

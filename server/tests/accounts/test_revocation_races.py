@@ -15,10 +15,10 @@ from tests.helpers.console import create_console_client
 from tests.helpers.trips import build_ride_body, prepare_ride_request, run_task
 from zammour.accounts.models import AuthSession
 from zammour.accounts.sign_in_codes import send_code
-from zammour.core.adapters import get_adapters
-from zammour.core.clock import get_now
-from zammour.core.database import db
-from zammour.core.transactions import count_rows
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.offers import find_open_offer
 from zammour.drivers.live_positions import load_tracks, save_tracks

@@ -12,7 +12,7 @@ from tests.helpers.concurrency import prepare_transaction, run_concurrently, run
 from tests.helpers.sockets import RecordingSocket
 from zammour.accounts.models import AuthSession
 from zammour.accounts.sessions import create_session, issue_token, load_user, revoke_session
-from zammour.core.database import db
+from zammour.core.storage.database import db
 
 
 def test_request_without_token_returns_401():

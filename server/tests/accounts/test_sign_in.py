@@ -4,10 +4,10 @@ from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
-from zammour.core.adapters import CodeDeliveryError, get_adapters
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.runtime.adapters import CodeDeliveryError, get_adapters
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 
 PHONE = "+96171654321"
 

@@ -12,8 +12,8 @@ from dev.factories.applications import (
 )
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.concurrency import run_concurrently
-from zammour.core.access import Role
-from zammour.core.clock import get_now
+from zammour.core.auth.access import Role
+from zammour.core.runtime.clock import get_now
 
 
 def create_draft(body):

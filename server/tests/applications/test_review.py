@@ -9,10 +9,10 @@ from dev.factories.applications import (
 )
 from tests.helpers.clients import create_client
 from zammour.applications import review
-from zammour.core.adapters import get_adapters
-from zammour.core.database import db
 from zammour.core.errors import ConflictError, ForbiddenError
 from zammour.core.locales import Locale
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.storage.database import db
 from zammour.drivers.models import DriverProfile
 
 

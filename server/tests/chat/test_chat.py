@@ -10,8 +10,8 @@ from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import post_as_driver, post_as_rider
 from zammour.accounts.sessions import issue_token
 from zammour.chat import service
-from zammour.core.adapters import get_adapters
 from zammour.core.locales import Locale
+from zammour.core.runtime.adapters import get_adapters
 from zammour.rides.models import RideState
 
 

@@ -3,8 +3,8 @@ from functools import partial
 import pytest
 
 from tests.helpers.concurrency import run_concurrently
-from zammour.core.batching import Batcher
 from zammour.core.errors import ConflictError
+from zammour.core.storage.batching import Batcher
 
 
 def refuse_negative_items(items):

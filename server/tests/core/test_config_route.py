@@ -1,5 +1,5 @@
 from tests.helpers.clients import create_client
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 
 
 def test_config_includes_support_phone(monkeypatch):

@@ -1,9 +1,9 @@
 from dev.factories.accounts import create_user
 from dev.processes import wait_until
 from zammour.accounts.sessions import issue_token
-from zammour.core import events
-from zammour.core.event_queue import Subscriptions
-from zammour.core.events import emit_transient_event
+from zammour.core.realtime import events
+from zammour.core.realtime.event_queue import Subscriptions
+from zammour.core.realtime.events import emit_transient_event
 
 
 def detect_other_process(subscriptions):

@@ -11,9 +11,9 @@ from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client
 from tests.helpers.trips import post_as_driver
 from zammour.accounts.sessions import issue_token
-from zammour.core.adapters import get_adapters
-from zammour.core.database import db
-from zammour.core.log_format import RedactingFormatter
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.runtime.log_format import RedactingFormatter
+from zammour.core.storage.database import db
 from zammour.dispatch.link_tokens import generate_link_token
 from zammour.gifts.models import Reservation
 from zammour.rides import sharing

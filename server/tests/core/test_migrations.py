@@ -1,7 +1,7 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from zammour.core.database import db, metadata
+from zammour.core.storage.database import db, metadata
 
 
 def test_migrations_match_models():

@@ -4,7 +4,7 @@ import pytest
 from dev.factories.accounts import create_user
 from dev.factories.drivers import create_driver
 from tests.helpers.clients import create_client, get_error
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 
 
 @pytest.fixture(autouse=True)

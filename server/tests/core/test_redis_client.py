@@ -1,7 +1,7 @@
 from functools import partial
 
 from tests.helpers.concurrency import run_concurrently
-from zammour.core.redis_client import get_redis
+from zammour.core.storage.redis_client import get_redis
 
 
 def test_burst_larger_than_pool_waits_for_connections():

@@ -4,7 +4,7 @@ import pytest
 
 from dev.factories.deliveries import create_delivery
 from dev.factories.rides import create_ride
-from zammour.core.serializers import Items
+from zammour.core.http.serializers import Items
 from zammour.deliveries.schemas import DeliverySummarySchema
 from zammour.rides.schemas import RideSummarySchema
 

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
-from zammour.core.database import db
-from zammour.core.transactions import run_after_commit
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import run_after_commit
 
 
 def register_callback():

@@ -7,7 +7,7 @@ from dev.factories.stores import create_store
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import post_to_delivery, run_task
-from zammour.core.adapters import get_adapters
+from zammour.core.runtime.adapters import get_adapters
 from zammour.deliveries import ordering
 from zammour.deliveries.tasks import dispatch_deliveries, warn_about_delayed_orders
 

@@ -5,7 +5,7 @@ from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import list_nearby_drivers, move_south
 from zammour.accounts.service import revoke_role
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.drivers.service import add_driver_rating, take_driver_offline
 

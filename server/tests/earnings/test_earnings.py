@@ -5,7 +5,7 @@ from dev.factories.drivers import create_driver
 from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
-from zammour.core.clock import get_now
+from zammour.core.runtime.clock import get_now
 
 BEIRUT_MIDNIGHT = datetime(2030, 1, 14, 22, tzinfo=UTC)
 

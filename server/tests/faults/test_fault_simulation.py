@@ -8,7 +8,7 @@ from dev.faults import invariants
 from dev.faults.journal import Acknowledgement, Journal
 from dev.processes import SERVER_DIRECTORY
 from tests.helpers.trips import post_as_driver
-from zammour.core.clock import get_now
+from zammour.core.runtime.clock import get_now
 from zammour.rides.models import Ride
 
 

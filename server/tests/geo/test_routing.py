@@ -4,8 +4,8 @@ from random import Random
 import pytest
 
 from tests.helpers.maps import build_coordinate, build_road
-from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
+from zammour.core.runtime.config import get_settings
 from zammour.geo.routing import estimate_durations, find_route
 
 # Three sides of a block of 1,000 by 200 m. A test adds the side from (0, 0) to (1000, 0).

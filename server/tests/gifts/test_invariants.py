@@ -19,8 +19,8 @@ from dev.factories.points import DESTINATION_NAME, create_member
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import run_task
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
+from zammour.core.storage.database import db
 from zammour.gifts.counter import collect_reservation
 from zammour.gifts.models import Reservation, ReservationState
 from zammour.gifts.reservations import cancel_reservation, reserve_gift

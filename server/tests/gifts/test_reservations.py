@@ -6,8 +6,8 @@ from dev.factories.stores import create_store
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import run_task
-from zammour.core.adapters import get_adapters
 from zammour.core.locales import Locale
+from zammour.core.runtime.adapters import get_adapters
 from zammour.gifts.reservations import cancel_reservation
 from zammour.gifts.tasks import expire_overdue_reservations
 

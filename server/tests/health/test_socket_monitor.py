@@ -15,8 +15,8 @@ from tests.helpers.sockets import RecordingSocket
 from zammour.accounts.models import AuthSession
 from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import issue_token
-from zammour.core.database import db
-from zammour.core.redis_client import get_redis
+from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import get_redis
 
 BLOCKED_LOCK_COUNT = text(
     "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"

@@ -2,7 +2,7 @@ from flask import current_app, has_app_context
 from flask.testing import FlaskClient
 
 from zammour.accounts.sessions import issue_token
-from zammour.core.database import db
+from zammour.core.storage.database import db
 
 
 class IsolatedClient(FlaskClient):

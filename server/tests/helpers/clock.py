@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from itertools import count
 
-from zammour.core.adapters import get_adapters
+from zammour.core.runtime.adapters import get_adapters
 
 
 class SteppingClock:

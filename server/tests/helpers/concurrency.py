@@ -5,7 +5,7 @@ from flask import current_app
 from sqlalchemy import event, text
 
 from dev.processes import wait_until
-from zammour.core.database import db
+from zammour.core.storage.database import db
 
 LOCK_WAIT_COUNT = text(
     "SELECT count(*) FROM pg_stat_activity"

@@ -7,8 +7,8 @@ from sqlalchemy import select
 from tests.helpers.clients import IsolatedClient
 from zammour.accounts.sessions import create_session
 from zammour.audit.models import AuditEntry
-from zammour.core.adapters import get_adapters
-from zammour.core.database import db
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.storage.database import db
 from zammour.web.console.access import SESSION_ID_KEY
 
 

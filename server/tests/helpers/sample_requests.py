@@ -20,7 +20,7 @@ from zammour.accounts.models import User
 from zammour.accounts.sign_in_codes import send_code
 from zammour.applications.models import PhotoKind
 from zammour.applications.service import create_application, set_photo
-from zammour.core.adapters import get_adapters
+from zammour.core.runtime.adapters import get_adapters
 from zammour.dispatch.link_tokens import generate_link_token
 
 NAMES = {"en": "Hamra", "ar": "الحمرا"}

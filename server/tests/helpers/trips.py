@@ -6,9 +6,9 @@ from functools import partial
 from dev.factories.accounts import create_user
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from tests.helpers.clients import create_client
-from zammour.core.clock import get_now
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 
 AIRPORT = Coordinate(33.8209, 35.4884)
 DAMASCUS = Coordinate(33.5138, 36.2765)

@@ -6,10 +6,10 @@ from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clock import advance_clock
-from zammour.core.access import Role
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.auth.access import Role
 from zammour.core.errors import ConflictError
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.dispatch.offers import find_open_offer
 from zammour.drivers.models import DriverProfile
 from zammour.moderation.service import add_role, remove_role

@@ -8,8 +8,8 @@ from dev.factories.rides import create_ride
 from dev.processes import wait_until
 from tests.helpers.clients import create_client
 from zammour.accounts.sessions import issue_token
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
+from zammour.core.storage.database import db
 from zammour.moderation.service import reinstate_user, suspend_user
 from zammour.support.models import Ticket
 

@@ -1,8 +1,8 @@
 import pytest
 
 from dev.factories.photos import create_upload
-from zammour.core.database import db
 from zammour.core.errors import NotFoundError
+from zammour.core.storage.database import db
 from zammour.photos.service import delete_photo, save_photo, send_photo
 from zammour.photos.storage import get_photo_storage
 

@@ -10,8 +10,8 @@ from dev.factories.points import DESTINATION_NAME, create_member, credit_points
 from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client
 from tests.helpers.concurrency import run_concurrently
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.points.models import PointsEntry, ReferredPhone
 from zammour.points.service import award_ride_points
 

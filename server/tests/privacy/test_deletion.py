@@ -17,9 +17,9 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.trips import get_driver_state, move_south, post_as_driver
 from zammour.accounts.sign_in_codes import send_code
 from zammour.chat.service import send_message
-from zammour.core.clock import get_now
-from zammour.core.database import db, metadata
-from zammour.core.transactions import insert_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db, metadata
+from zammour.core.storage.transactions import insert_row
 from zammour.gifts.catalogue import list_gifts
 from zammour.gifts.counter import collect_reservation
 from zammour.photos.storage import get_photo_storage

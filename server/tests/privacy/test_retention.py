@@ -7,10 +7,10 @@ from tests.helpers.clock import advance_clock
 from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
 from zammour.accounts.sessions import create_session, issue_token
 from zammour.accounts.sign_in_codes import send_code
-from zammour.core.clock import get_now
-from zammour.core.database import db
-from zammour.core.models import IdempotencyRecord
-from zammour.core.transactions import count_rows, insert_row
+from zammour.core.http.models import IdempotencyRecord
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.dispatch.models import Offer, OfferState
 from zammour.privacy.tasks import delete_expired_rows, delete_expired_traces
 from zammour.rides.models import RideFix

@@ -6,7 +6,7 @@ import pytest
 from dev.environments import build_production_variables
 from dev.processes import SERVER_DIRECTORY, build_server_command, find_free_port
 from zammour.accounts.mail_code_sender import MailSettings
-from zammour.core.config import Settings
+from zammour.core.runtime.config import Settings
 from zammour.production import describe_configuration_errors
 
 REQUIRED_NAMES = [

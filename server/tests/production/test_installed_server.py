@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from dev.processes import SERVER_DIRECTORY
 from zammour.accounts.models import User
-from zammour.core.database import parse_database_url
+from zammour.core.storage.database import parse_database_url
 from zammour.drivers.models import DriverProfile, VehicleColour
 
 phones = (f"+961{number}" for number in count(71_000_001))

@@ -2,8 +2,8 @@ from flask_babel import get_locale
 
 from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client
-from zammour.core.adapters import get_adapters
-from zammour.core.database import db
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.storage.database import db
 from zammour.push.service import enqueue_push
 
 

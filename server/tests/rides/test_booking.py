@@ -13,7 +13,7 @@ from tests.helpers.trips import (
     request_ride,
     run_task,
 )
-from zammour.core.transactions import count_rows
+from zammour.core.storage.transactions import count_rows
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.rides.models import Ride

@@ -2,8 +2,8 @@ from sqlalchemy import select
 
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.trips import build_location, fetch_ride, post_as_driver, upload_locations
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.rides.models import RideFix
 from zammour.rides.retention import anonymize_rides, delete_fixes_before
 

@@ -5,7 +5,7 @@ from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.trips import fetch_ride, post_as_driver, post_as_rider
-from zammour.core.adapters import get_adapters
+from zammour.core.runtime.adapters import get_adapters
 
 
 def list_ride_ids(user, **query):

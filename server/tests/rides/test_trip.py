@@ -7,7 +7,7 @@ from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import build_location, move_south, post_as_driver, upload_locations
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 
 WRONG_PIN = "0000"
 

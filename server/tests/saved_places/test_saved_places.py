@@ -9,7 +9,7 @@ from dev.seeds.saved_places import seed_data
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import DAMASCUS
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.saved_places.models import SavedPlaceKind
 from zammour.saved_places.service import (
     MAX_OTHER_PLACE_COUNT,

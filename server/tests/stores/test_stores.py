@@ -4,7 +4,7 @@ from dev.factories.accounts import create_user
 from dev.factories.stores import create_counter_staff, create_store
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.trips import DAMASCUS
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.errors import InvalidInputError
 from zammour.stores.service import (
     add_counter_staff,

@@ -5,10 +5,10 @@ from dev.factories.rides import create_ride
 from dev.factories.support import create_ticket
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.trips import post_as_rider
-from zammour.core.adapters import get_adapters
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.locales import Locale
+from zammour.core.runtime.adapters import get_adapters
+from zammour.core.storage.database import db
 from zammour.support.review import close_ticket, create_suspension_tickets, reply_to_ticket
 from zammour.support.service import MAX_OPEN_TICKETS
 

@@ -19,10 +19,10 @@ from tests.helpers.trips import (
     upload_locations,
 )
 from zammour.accounts.sessions import issue_token
-from zammour.core.clock import get_now
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
-from zammour.core.redis_client import get_redis
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import get_redis
 from zammour.dispatch.assignment_cache import Assignment, cache_assignments
 from zammour.pricing.fixes import Fix
 from zammour.rides.models import RideFix

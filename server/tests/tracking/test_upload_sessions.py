@@ -8,7 +8,7 @@ from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from zammour.accounts.sessions import session_batcher
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.moderation.service import remove_role
 
 

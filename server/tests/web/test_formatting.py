@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from flask import current_app, render_template_string
 
-from zammour.core.clock import get_now
+from zammour.core.runtime.clock import get_now
 
 SUMMER_NIGHT = datetime(2026, 7, 4, 21, 30, tzinfo=UTC)
 

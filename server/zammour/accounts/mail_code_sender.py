@@ -12,7 +12,7 @@ from gevent import Timeout
 from pydantic import ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from zammour.core.adapters import CodeDeliveryError
+from zammour.core.runtime.adapters import CodeDeliveryError
 
 # Below the app's 10 s request timeout, so that the user learns that no code was sent.
 SMTP_TIMEOUT_SECONDS = 8

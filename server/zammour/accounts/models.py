@@ -5,10 +5,10 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from zammour.core.access import Role
-from zammour.core.database import Entity
+from zammour.core.auth.access import Role
 from zammour.core.locales import Locale
-from zammour.core.state_machine import Versioned
+from zammour.core.storage.database import Entity
+from zammour.core.storage.state_machine import Versioned
 
 
 class User(Versioned, Entity):

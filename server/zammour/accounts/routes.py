@@ -13,10 +13,10 @@ from zammour.accounts.schemas import (
 )
 from zammour.accounts.sessions import issue_token
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
-from zammour.core.access import allow_anonymous, get_current_user, require_role, require_user
-from zammour.core.account_locks import LockMode
-from zammour.core.api import Blueprint
-from zammour.core.config import get_settings
+from zammour.core.auth.access import allow_anonymous, get_current_user, require_role, require_user
+from zammour.core.auth.account_locks import LockMode
+from zammour.core.http.api import Blueprint
+from zammour.core.runtime.config import get_settings
 
 blueprint = Blueprint("accounts", __name__)
 

@@ -1,9 +1,9 @@
 from marshmallow import fields, validate
 
 from zammour.accounts.sign_in_codes import CODE_LENGTH
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
+from zammour.core.http.schemas import Code, Schema, Text
 from zammour.core.locales import Locale
-from zammour.core.schemas import Code, Schema, Text
 
 MAX_NAME_LENGTH = 60
 MAX_PHONE_LENGTH = 40

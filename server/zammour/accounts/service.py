@@ -4,14 +4,14 @@ from sqlalchemy import select
 
 from zammour.accounts.models import User
 from zammour.accounts.schemas import UserSchema
-from zammour.core.access import Role
-from zammour.core.account_locks import LockMode, lock_account
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.errors import InvalidInputError
-from zammour.core.events import publish_event
 from zammour.core.locales import Locale, get_request_locale
+from zammour.core.realtime.events import publish_event
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import insert_row, lock_row
 from zammour.core.text import generate_code
-from zammour.core.transactions import insert_row, lock_row
 
 INVITE_CODE_LENGTH = 6
 

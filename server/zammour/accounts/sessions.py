@@ -20,14 +20,14 @@ from sqlalchemy import (
 )
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
-from zammour.core.batching import Batcher
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.auth.tokens import TokenClaims, sign_token, verify_request_token
 from zammour.core.errors import UnauthorizedError
-from zammour.core.events import socketio
-from zammour.core.tokens import TokenClaims, sign_token, verify_request_token
-from zammour.core.transactions import insert_row, run_after_commit
+from zammour.core.realtime.events import socketio
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.batching import Batcher
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import insert_row, run_after_commit
 
 RENEWAL_INTERVAL = timedelta(days=1)
 

@@ -5,8 +5,8 @@ from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import ensure_account, lock_account_by_phone
 from zammour.accounts.sessions import revoke_current_session
 from zammour.accounts.sign_in_codes import consume_code, send_code
-from zammour.core.config import get_settings
 from zammour.core.errors import ForbiddenError
+from zammour.core.runtime.config import get_settings
 
 # Sent with the user, inside the transaction, to the features that this one cannot import.
 user_signing_out = Signal()

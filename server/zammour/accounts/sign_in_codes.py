@@ -11,14 +11,14 @@ from sqlalchemy import func, select
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from zammour.accounts.models import SignInCode
-from zammour.core.adapters import CodeDeliveryError, get_adapters
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
 from zammour.core.errors import InvalidInputError, RateLimitError, ServiceUnavailableError
-from zammour.core.rate_limits import create_limit_decorator, enforce_limit
+from zammour.core.http.rate_limits import create_limit_decorator, enforce_limit
+from zammour.core.runtime.adapters import CodeDeliveryError, get_adapters
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import insert_row
 from zammour.core.text import generate_code
-from zammour.core.transactions import insert_row
 
 CODE_LENGTH = 6
 

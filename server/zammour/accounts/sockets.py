@@ -14,12 +14,12 @@ from sqlalchemy import delete, insert
 
 from zammour.accounts.models import SocketConnection
 from zammour.accounts.sessions import load_identities
-from zammour.core.batching import Batcher
-from zammour.core.database import db
-from zammour.core.error_handlers import OUTAGE_ERRORS
+from zammour.core.auth.tokens import verify_token
 from zammour.core.errors import UnauthorizedError
-from zammour.core.events import get_user_room, socketio
-from zammour.core.tokens import verify_token
+from zammour.core.http.error_handlers import OUTAGE_ERRORS
+from zammour.core.realtime.events import get_user_room, socketio
+from zammour.core.storage.batching import Batcher
+from zammour.core.storage.database import db
 
 
 def register_connection_handlers(app: Flask) -> None:

@@ -8,8 +8,8 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.database import Entity
-from zammour.core.state_machine import StateMachine
+from zammour.core.storage.database import Entity
+from zammour.core.storage.state_machine import StateMachine
 from zammour.drivers.models import VehicleColour
 from zammour.photos.service import get_photo_version
 

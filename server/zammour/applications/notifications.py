@@ -2,8 +2,8 @@ from flask_babel import gettext
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.applications.schemas import ApplicationSchema
-from zammour.core.adapters import PushPayload
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.push.service import enqueue_push
 
 application_schema = ApplicationSchema()
@@ -13,7 +13,7 @@ def publish_application(application: DriverApplication) -> None:
     publish_event(application.user_id, "application:update", application_schema, application)
 
 
-def announce_decision(application: DriverApplication) -> None:
+def notify_applicant(application: DriverApplication) -> None:
     publish_application(application)
     enqueue_push(application.user_id, lambda: _build_push_payload(application))
 

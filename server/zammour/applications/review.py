@@ -10,11 +10,11 @@ from uuid import UUID
 from zammour.accounts.models import User
 from zammour.accounts.service import grant_role
 from zammour.applications.models import ApplicationState, DriverApplication, Flag
-from zammour.applications.notifications import announce_decision
-from zammour.core.access import Role
-from zammour.core.clock import get_now
+from zammour.applications.notifications import notify_applicant
+from zammour.core.auth.access import Role
 from zammour.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from zammour.core.transactions import lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.transactions import lock_row
 from zammour.drivers.service import create_driver_profile
 
 
@@ -67,4 +67,4 @@ def _record_decision(application: DriverApplication, state: ApplicationState) ->
     application.apply_transition(state)
     application.resolved_flags = []
     application.reviewed_at = get_now()
-    announce_decision(application)
+    notify_applicant(application)

@@ -11,9 +11,9 @@ from zammour.applications.schemas import (
     CurrentApplicationSchema,
     PhotoUploadSchema,
 )
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
-from zammour.core.idempotency import make_idempotent
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.idempotency import make_idempotent
 from zammour.photos.service import allow_photo_upload, send_photo
 
 PHOTO_RULE = f"/applications/<uuid:application_id>/photos/<any({', '.join(PhotoKind)}):kind>"

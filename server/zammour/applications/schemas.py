@@ -7,9 +7,9 @@ from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields, validate
 
 from zammour.applications.models import APPLICATION_ITEMS, ApplicationState, PhotoKind
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.schemas import Code, Schema, Text
+from zammour.core.http.schemas import Code, Schema, Text
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
 from zammour.core.text import normalize_digits
 from zammour.drivers.models import VehicleColour
 

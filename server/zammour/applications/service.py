@@ -16,11 +16,11 @@ from zammour.applications.models import (
     PhotoKind,
 )
 from zammour.applications.notifications import publish_application
-from zammour.core.access import Role
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.auth.access import Role
 from zammour.core.errors import ConflictError, InvalidInputError, NotFoundError
-from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row, insert_row, lock_row
 from zammour.photos.service import delete_photo, save_photo
 
 PHOTO_DIRECTORY_NAME = "applications"

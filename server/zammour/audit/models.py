@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.database import Entity
+from zammour.core.storage.database import Entity
 
 
 class AuditAction(StrEnum):

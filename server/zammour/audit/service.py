@@ -3,8 +3,8 @@ from typing import Any
 
 from zammour.accounts.models import User
 from zammour.audit.models import AuditAction, AuditEntry
-from zammour.core.database import Entity
-from zammour.core.transactions import insert_row
+from zammour.core.storage.database import Entity
+from zammour.core.storage.transactions import insert_row
 
 
 def record_audit_entry(

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from zammour.core.database import Entity
+from zammour.core.storage.database import Entity
 
 
 class Message(Entity):

@@ -2,15 +2,15 @@ from flask_babel import gettext
 
 from zammour.chat.models import Message
 from zammour.chat.schemas import MessageSchema
-from zammour.core.adapters import PushPayload
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.push.service import enqueue_push
 from zammour.rides.models import Ride
 
 message_schema = MessageSchema()
 
 
-def announce_message(ride: Ride, message: Message) -> None:
+def notify_chat_participants(ride: Ride, message: Message) -> None:
     recipient_id = ride.driver_id if message.sender_id == ride.rider_id else ride.rider_id
     for user_id in (recipient_id, message.sender_id):
         publish_event(user_id, "chat:message", message_schema, message)

@@ -4,9 +4,9 @@ from uuid import UUID
 from zammour.chat import service
 from zammour.chat.models import Message
 from zammour.chat.schemas import MessagePageSchema, MessageRequestSchema, MessageSchema
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
-from zammour.core.pagination import Page
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page
 
 blueprint = Blueprint("chat", __name__)
 

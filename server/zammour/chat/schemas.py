@@ -1,7 +1,7 @@
 from marshmallow import fields
 
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import Schema, Text
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import Schema, Text
 
 MAX_BODY_LENGTH = 500
 

@@ -5,10 +5,10 @@ from sqlalchemy import delete, func, select
 
 from zammour.accounts.models import User
 from zammour.chat.models import Message
-from zammour.chat.notifications import announce_message
-from zammour.core.database import db
+from zammour.chat.notifications import notify_chat_participants
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import count_rows, insert_row
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
 from zammour.rides.queries import get_ride, lock_ride
 
@@ -29,7 +29,7 @@ def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Mes
     sequence_number = _get_last_sequence_number(ride) + 1
     message = insert_row(Message(**identity, sequence_number=sequence_number, body=body))
 
-    announce_message(ride, message)
+    notify_chat_participants(ride, message)
     return message
 
 

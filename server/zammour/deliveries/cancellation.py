@@ -4,11 +4,11 @@ from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import lock_row
+from zammour.core.storage.transactions import lock_row
 from zammour.deliveries.courier import decline_delivery
 from zammour.deliveries.lifecycle import cancel_order, end_order
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
-from zammour.deliveries.notifications import announce_to_store
+from zammour.deliveries.notifications import notify_store
 from zammour.deliveries.ordering import lock_owned_order
 from zammour.deliveries.queries import build_participant_condition, lock_open_orders
 from zammour.dispatch.offers import find_open_offer
@@ -28,7 +28,7 @@ def close_delivery(delivery_id: UUID, is_delivered: bool) -> DeliveryOrder:
     order = lock_row(DeliveryOrder, DeliveryOrder.id == delivery_id)
     if is_delivered:
         end_order(order, DeliveryState.DELIVERED)
-        announce_to_store(order)
+        notify_store(order)
     else:
         cancel_order(order, DeliveryCancelReason.CLOSED)
     return order

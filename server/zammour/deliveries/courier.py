@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.task_queue import enqueue_task
-from zammour.core.transactions import lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.task_queue import enqueue_task
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import lock_row
 from zammour.deliveries.lifecycle import cancel_order, end_order, reset_warning
 from zammour.deliveries.models import (
     DeliveryCancelReason,
@@ -17,7 +17,7 @@ from zammour.deliveries.models import (
     DeliveryState,
     FailureReason,
 )
-from zammour.deliveries.notifications import announce_to_store, publish_to_courier
+from zammour.deliveries.notifications import notify_store, publish_to_courier
 from zammour.deliveries.search import start_search
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
@@ -34,7 +34,7 @@ def accept_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
         order.driver = db.session.get_one(DriverProfile, driver.id)
         order.assigned_at = get_now()
         reset_warning(order)
-        announce_to_store(order)
+        notify_store(order)
     return order
 
 
@@ -45,7 +45,7 @@ def decline_delivery(delivery_id: UUID, driver: User) -> None:
         return
     if order.driver_id == driver.id:
         start_search(order)
-        announce_to_store(order)
+        notify_store(order)
         publish_to_courier(order, driver.id)
     else:
         enqueue_task(dispatch_deliveries)
@@ -64,7 +64,7 @@ def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
         order.apply_transition(DeliveryState.PICKED_UP)
         order.picked_up_at = get_now()
         invalidate_assignment(driver.id)
-        announce_to_store(order)
+        notify_store(order)
     return order
 
 
@@ -72,7 +72,7 @@ def complete_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
     order = _lock_assigned_order(delivery_id, driver)
     if order.state != DeliveryState.DELIVERED:
         end_order(order, DeliveryState.DELIVERED)
-        announce_to_store(order)
+        notify_store(order)
     return order
 
 

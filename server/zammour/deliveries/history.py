@@ -5,7 +5,7 @@ from types import SimpleNamespace
 from sqlalchemy import Row, bindparam, select
 
 from zammour.accounts.models import User
-from zammour.core.pagination import Cursor, Page, PagedQuery
+from zammour.core.http.pagination import Cursor, Page, PagedQuery
 from zammour.deliveries.models import DeliveryOrder, is_resendable
 from zammour.drivers.models import DriverProfile, calculate_rating
 from zammour.stores.models import Store

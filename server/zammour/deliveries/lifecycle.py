@@ -2,8 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import publish_delivery, push_delivery_state
 from zammour.dispatch.models import Offer, OfferState

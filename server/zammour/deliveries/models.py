@@ -6,9 +6,9 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from zammour.core.database import Entity
 from zammour.core.locales import LocalizedText
-from zammour.core.state_machine import StateMachine
+from zammour.core.storage.database import Entity
+from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token
 from zammour.dispatch.progress import DriverPosition, find_driver_position
 from zammour.dispatch.stored_routes import RouteType

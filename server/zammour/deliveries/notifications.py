@@ -2,8 +2,8 @@ from uuid import UUID
 
 from flask_babel import gettext
 
-from zammour.core.adapters import PushPayload
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.deliveries.schemas import CourierDeliverySchema, StoreDeliverySchema
 from zammour.push.service import enqueue_push
@@ -22,7 +22,7 @@ def publish_to_courier(order: DeliveryOrder, driver_id: UUID) -> None:
     publish_event(driver_id, "delivery:update", courier_delivery_schema, order)
 
 
-def announce_to_store(order: DeliveryOrder) -> None:
+def notify_store(order: DeliveryOrder) -> None:
     """Publish a change that the store did not make, and push it to the store."""
     publish_delivery(order)
     push_delivery_state(order, order.owner_id)

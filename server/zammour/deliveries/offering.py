@@ -4,7 +4,7 @@ from collections import Counter
 
 from sqlalchemy import select
 
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.availability import find_available_drivers
 from zammour.dispatch.job_requests import JobRequest, publish_job_request

@@ -8,11 +8,11 @@ from sqlalchemy import select
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import lock_user
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import count_rows, insert_row, lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows, insert_row, lock_row
 from zammour.deliveries.lifecycle import calculate_warning_deadline
 from zammour.deliveries.models import (
     RESENDABLE_STATES,

@@ -5,8 +5,8 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
 from zammour.accounts.models import User
-from zammour.core.database import db
-from zammour.core.transactions import get_row, select_for_update
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row, select_for_update
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 
 

@@ -3,8 +3,8 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, update
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
 
 

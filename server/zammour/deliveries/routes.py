@@ -3,10 +3,10 @@ from uuid import UUID
 
 from flask import Response, jsonify
 
-from zammour.core.access import Role, get_current_user, require_role, require_user
-from zammour.core.api import Blueprint
-from zammour.core.idempotency import make_idempotent
-from zammour.core.pagination import Page, PageQuerySchema
+from zammour.core.auth.access import Role, get_current_user, require_role, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.idempotency import make_idempotent
+from zammour.core.http.pagination import Page, PageQuerySchema
 from zammour.deliveries import cancellation, courier, history, ordering, queries, schemas
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema

@@ -1,9 +1,9 @@
 from marshmallow import fields, validate
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
-from zammour.core.serializers import Items
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.http.serializers import Items
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryState, FailureReason
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema

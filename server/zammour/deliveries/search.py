@@ -1,8 +1,8 @@
 from datetime import timedelta
 
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.task_queue import enqueue_task
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.task_queue import enqueue_task
 from zammour.deliveries.lifecycle import calculate_warning_deadline, reset_warning
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.tasks import dispatch_deliveries

@@ -2,10 +2,10 @@
 
 from sqlalchemy import func, select
 
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
-from zammour.core.task_queue import enqueue_task, register_periodic_task
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.task_queue import enqueue_task, register_periodic_task
+from zammour.core.storage.database import db
 from zammour.deliveries.lifecycle import cancel_order
 from zammour.deliveries.models import (
     UNANSWERED_STATES,
@@ -13,7 +13,7 @@ from zammour.deliveries.models import (
     DeliveryOrder,
     DeliveryState,
 )
-from zammour.deliveries.notifications import announce_to_store
+from zammour.deliveries.notifications import notify_store
 from zammour.deliveries.offering import offer_order
 from zammour.deliveries.queries import lock_open_orders
 
@@ -38,7 +38,7 @@ def warn_about_delayed_orders() -> None:
     for order in lock_open_orders(DeliveryOrder.warning_due_at <= get_now(), skip_locked=True):
         order.needs_attention = True
         order.warning_due_at = None
-        announce_to_store(order)
+        notify_store(order)
 
 
 @register_periodic_task(interval_seconds=30)

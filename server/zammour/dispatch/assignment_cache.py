@@ -7,7 +7,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from zammour.core.redis_client import get_redis
+from zammour.core.storage.redis_client import get_redis
 from zammour.dispatch.stored_routes import parse_route
 from zammour.geo.routing import Route
 

@@ -7,11 +7,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, bindparam, exists, func, select
 
 from zammour.accounts.models import User
-from zammour.core.access import Role
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
 from zammour.dispatch.offers import IS_OVERDUE
 from zammour.drivers.live_positions import filter_seen_drivers, find_nearest_driver_ids, load_tracks

@@ -4,10 +4,10 @@ from dataclasses import dataclass
 
 from flask_babel import gettext
 
-from zammour.core.adapters import PushPayload
 from zammour.core.coordinates import Coordinate
-from zammour.core.events import publish_event
 from zammour.core.locales import LocalizedText
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.dispatch.models import Offer
 from zammour.dispatch.schemas import JobRequestSchema
 from zammour.geo.routing import Route

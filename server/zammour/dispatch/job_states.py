@@ -1,7 +1,7 @@
 from enum import StrEnum
 
 from zammour.core.errors import ConflictError
-from zammour.core.state_machine import StateMachine
+from zammour.core.storage.state_machine import StateMachine
 
 
 def require_job_state(job: StateMachine, *expected_states: StrEnum) -> None:

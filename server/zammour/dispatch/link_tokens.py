@@ -3,8 +3,8 @@
 import re
 import secrets
 
-from zammour.core.config import get_settings
 from zammour.core.errors import NotFoundError
+from zammour.core.runtime.config import get_settings
 
 TOKEN_LENGTH = 32
 TOKEN_PATTERN = re.compile(f"[0-9a-f]{{{TOKEN_LENGTH}}}")

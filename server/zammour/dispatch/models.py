@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, column
 from sqlalchemy.orm import Mapped, mapped_column
 
-from zammour.core.database import Entity
-from zammour.core.state_machine import StateMachine
+from zammour.core.storage.database import Entity
+from zammour.core.storage.state_machine import StateMachine
 
 
 class JobType(StrEnum):

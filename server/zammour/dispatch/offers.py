@@ -7,13 +7,13 @@ from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.accounts.models import User
-from zammour.core.access import Role
-from zammour.core.account_locks import try_lock_account
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.auth.account_locks import try_lock_account
 from zammour.core.errors import ConflictError
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer, OfferState
 from zammour.dispatch.schemas import OfferStatusSchema

@@ -1,8 +1,8 @@
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import get_current_user, require_user
 from zammour.core.coordinates import Coordinate
-from zammour.core.pagination import Page
-from zammour.core.schemas import CoordinateSchema
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page
+from zammour.core.http.schemas import CoordinateSchema
 from zammour.dispatch import nearby_drivers
 from zammour.dispatch.schemas import NearbyDriverPageSchema
 

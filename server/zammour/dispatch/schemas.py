@@ -2,9 +2,9 @@ from typing import Any
 
 from marshmallow import fields
 
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
-from zammour.core.serializers import Items
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
+from zammour.core.http.serializers import Items
 from zammour.dispatch.models import JobType, OfferState
 from zammour.drivers.models import VehicleColour
 from zammour.pricing.fares import METERS_PER_KM

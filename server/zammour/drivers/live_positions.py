@@ -7,7 +7,7 @@ from uuid import UUID
 import msgspec
 
 from zammour.core.coordinates import Coordinate
-from zammour.core.redis_client import get_redis
+from zammour.core.storage.redis_client import get_redis
 from zammour.drivers.tracks import Track
 
 SEEN_TIMES_KEY = "drivers:seen_times"

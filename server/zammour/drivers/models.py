@@ -6,8 +6,8 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.database import Base
-from zammour.core.state_machine import Versioned
+from zammour.core.storage.database import Base
+from zammour.core.storage.state_machine import Versioned
 
 
 class DriverStatus(StrEnum):

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from zammour.core.schemas import LatLngSchema, Schema
+from zammour.core.http.schemas import LatLngSchema, Schema
 from zammour.drivers.models import DriverStatus, VehicleColour
 
 

@@ -1,9 +1,9 @@
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.database import db
-from zammour.core.events import publish_event
-from zammour.core.transactions import insert_row, lock_row
+from zammour.core.realtime.events import publish_event
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import insert_row, lock_row
 from zammour.drivers.live_positions import delete_live_position
 from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour
 from zammour.drivers.schemas import DriverProfileSchema

@@ -2,9 +2,9 @@ from datetime import UTC, datetime
 
 from sqlalchemy import update
 
-from zammour.core.clock import get_now
-from zammour.core.database import db
-from zammour.core.task_queue import register_periodic_task
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.task_queue import register_periodic_task
+from zammour.core.storage.database import db
 from zammour.drivers.live_positions import delete_live_position, load_seen_timestamps, load_tracks
 from zammour.drivers.models import DriverProfile
 

@@ -1,5 +1,5 @@
-from zammour.core.access import Role, get_current_user, require_role
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import Role, get_current_user, require_role
+from zammour.core.http.api import Blueprint
 from zammour.earnings import service
 from zammour.earnings.schemas import DailyEarningsSchema
 

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from zammour.core.schemas import Schema
+from zammour.core.http.schemas import Schema
 
 
 class DailyEarningsSchema(Schema):

@@ -5,9 +5,9 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.rides.models import Ride, RideState
 

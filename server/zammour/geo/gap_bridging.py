@@ -2,8 +2,8 @@
 
 from typing import NamedTuple
 
-from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
+from zammour.core.runtime.config import get_settings
 from zammour.geo.event_loop import yield_to_event_loop
 from zammour.geo.projection import project_coordinates
 from zammour.geo.roads.network import RoadPosition

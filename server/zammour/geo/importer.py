@@ -4,7 +4,7 @@ import hashlib
 from collections.abc import Callable
 from pathlib import Path
 
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 from zammour.geo.basemap.builder import write_basemap
 from zammour.geo.extract import read_extract
 from zammour.geo.map_storage import create_map_version, get_map_directory

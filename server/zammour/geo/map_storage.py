@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
 
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 
 MAPS_DIRECTORY_NAME = "maps"
 CURRENT_LINK_NAME = "current"

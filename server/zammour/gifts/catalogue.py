@@ -5,10 +5,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 from werkzeug.datastructures import FileStorage
 
-from zammour.core.database import db
 from zammour.core.errors import ConflictError, InvalidInputError, NotFoundError
 from zammour.core.locales import LocalizedText
-from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row, insert_row, lock_row
 from zammour.gifts.models import Gift, GiftIcon
 from zammour.photos.service import delete_photo, get_photo_version, save_photo
 from zammour.stores.models import Store

@@ -1,9 +1,9 @@
 """What counter staff do with a scanned or typed token."""
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
 from zammour.core.errors import ConflictError, NotFoundError
-from zammour.core.transactions import lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.transactions import lock_row
 from zammour.gifts.models import Reservation, ReservationState
 from zammour.gifts.notifications import publish_reservation
 from zammour.gifts.reservations import require_active_reservation

@@ -7,10 +7,10 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.database import Entity, metadata
 from zammour.core.locales import LocalizedText
-from zammour.core.state_machine import StateMachine
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import Entity, metadata
+from zammour.core.storage.state_machine import StateMachine
 from zammour.photos.service import get_photo_version
 from zammour.stores.models import Store
 

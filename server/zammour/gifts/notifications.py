@@ -1,7 +1,7 @@
 from flask_babel import gettext
 
-from zammour.core.adapters import PushPayload
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.gifts.models import Reservation
 from zammour.gifts.schemas import ReservationSchema
 from zammour.push.service import enqueue_push

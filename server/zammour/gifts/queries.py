@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.database import db
-from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import get_row
+from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row
 from zammour.gifts.models import Reservation, ReservationState
 
 RESERVATIONS_QUERY = PagedQuery(select(Reservation).filter_by(user_id=bindparam("user_id")))

@@ -4,12 +4,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
 from zammour.core.errors import ConflictError, InvalidInputError
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import insert_row, lock_row, select_for_update
 from zammour.core.text import generate_code
-from zammour.core.transactions import insert_row, lock_row, select_for_update
 from zammour.gifts.models import Gift, Reservation, ReservationState
 from zammour.gifts.notifications import publish_reservation, push_expiry
 from zammour.points.models import PointsReason

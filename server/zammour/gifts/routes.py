@@ -3,10 +3,16 @@ from uuid import UUID
 
 from flask import Response
 
-from zammour.core.access import Role, allow_anonymous, get_current_user, require_role, require_user
-from zammour.core.api import Blueprint
-from zammour.core.idempotency import make_idempotent
-from zammour.core.pagination import Page, PageQuerySchema
+from zammour.core.auth.access import (
+    Role,
+    allow_anonymous,
+    get_current_user,
+    require_role,
+    require_user,
+)
+from zammour.core.http.api import Blueprint
+from zammour.core.http.idempotency import make_idempotent
+from zammour.core.http.pagination import Page, PageQuerySchema
 from zammour.gifts import catalogue, counter, queries, reservations
 from zammour.gifts.models import Gift, Reservation
 from zammour.gifts.schemas import (

@@ -1,7 +1,7 @@
 from marshmallow import fields
 
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import Code, LocalizedTextSchema, Schema
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import Code, LocalizedTextSchema, Schema
 from zammour.gifts.models import GiftIcon, ReservationState
 from zammour.stores.schemas import StoreSchema
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from celery import shared_task
 
-from zammour.core.task_queue import enqueue_task, register_periodic_task
+from zammour.core.runtime.task_queue import enqueue_task, register_periodic_task
 from zammour.gifts import queries, reservations
 
 EXPIRY_BATCH_SIZE = 200

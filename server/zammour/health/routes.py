@@ -1,12 +1,12 @@
 from flask import Blueprint, Response
 from sqlalchemy import select
 
-from zammour.core.access import allow_anonymous
-from zammour.core.database import db
+from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import ServiceUnavailableError
-from zammour.core.rate_limits import skip_shared_limit
-from zammour.core.redis_client import get_redis
-from zammour.core.request_logging import skip_access_log
+from zammour.core.http.rate_limits import skip_shared_limit
+from zammour.core.http.request_logging import skip_access_log
+from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import get_redis
 from zammour.geo.map_storage import get_map_directory
 
 NO_STORE_HEADERS = {"Cache-Control": "no-store"}

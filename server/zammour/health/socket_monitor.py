@@ -10,10 +10,10 @@ from gevent.pool import Pool
 from sqlalchemy import func, select
 
 from zammour.accounts.models import SocketConnection
-from zammour.core.database import db
-from zammour.core.error_handlers import OUTAGE_ERRORS, log_outage
-from zammour.core.event_queue import subscriptions
-from zammour.core.events import socketio
+from zammour.core.http.error_handlers import OUTAGE_ERRORS, log_outage
+from zammour.core.realtime.event_queue import subscriptions
+from zammour.core.realtime.events import socketio
+from zammour.core.storage.database import db
 
 CHECK_INTERVAL_SECONDS = 5
 # Sockets that close together share one transaction. The limit lets requests run in between.

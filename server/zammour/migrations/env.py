@@ -2,7 +2,7 @@
 
 from alembic import context
 
-from zammour.core.database import db, metadata
+from zammour.core.storage.database import db, metadata
 
 with db.engine.connect() as connection:
     context.configure(connection=connection, target_metadata=metadata)

@@ -5,12 +5,12 @@ from uuid import UUID
 from zammour.accounts.models import User
 from zammour.accounts.service import grant_role, lock_user, revoke_role
 from zammour.accounts.sessions import revoke_user_sessions
-from zammour.core.access import Role
-from zammour.core.account_locks import LockMode, lock_account
-from zammour.core.clock import get_now
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import get_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row
 from zammour.deliveries.cancellation import cancel_unstarted_deliveries
 from zammour.deliveries.courier import decline_pending_delivery
 from zammour.deliveries.queries import list_active_deliveries

@@ -14,11 +14,11 @@ from sqlalchemy.orm import Session, SessionTransaction
 from werkzeug.datastructures import FileStorage
 from werkzeug.utils import secure_filename
 
-from zammour.core.access import View
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.auth.access import View
 from zammour.core.errors import InvalidInputError, NotFoundError, PayloadTooLargeError
-from zammour.core.transactions import run_after_commit
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import run_after_commit
 from zammour.photos.processing import convert_to_jpeg
 from zammour.photos.storage import get_photo_storage
 

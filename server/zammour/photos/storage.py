@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 
 
 class PhotoStorage:

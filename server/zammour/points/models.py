@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from zammour.core.database import Base, Entity
 from zammour.core.locales import LocalizedText
+from zammour.core.storage.database import Base, Entity
 
 
 class PointsReason(StrEnum):

@@ -1,8 +1,8 @@
 from typing import Any
 
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
-from zammour.core.pagination import Page, PageQuerySchema
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page, PageQuerySchema
 from zammour.points import service
 from zammour.points.schemas import PointsEntryPageSchema
 

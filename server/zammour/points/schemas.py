@@ -1,8 +1,8 @@
 from marshmallow import fields
 
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import LocalizedTextSchema, Schema
-from zammour.core.serializers import Items
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import LocalizedTextSchema, Schema
+from zammour.core.http.serializers import Items
 from zammour.points.models import PointsReason
 
 

@@ -6,12 +6,12 @@ from sqlalchemy.dialects.postgresql import insert
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user, publish_user
-from zammour.core.config import get_settings
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
+from zammour.core.http.pagination import Cursor, Page, PagedQuery
 from zammour.core.locales import LocalizedText
-from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import insert_row
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import insert_row
 from zammour.points.models import PointsEntry, PointsReason, ReferredPhone
 
 LEDGER_QUERY = PagedQuery(

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, fields
 
-from zammour.core.config import get_settings
+from zammour.core.runtime.config import get_settings
 
 METERS_PER_KM = 1_000
 

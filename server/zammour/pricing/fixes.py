@@ -2,8 +2,8 @@
 
 from typing import NamedTuple
 
-from zammour.core.config import get_settings
 from zammour.core.coordinates import KMH_PER_METER_PER_SECOND, Coordinate, calculate_distance_meters
+from zammour.core.runtime.config import get_settings
 
 
 class Fix(NamedTuple):

@@ -7,10 +7,10 @@ from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import revoke_user_sessions
 from zammour.applications.service import delete_user_applications
 from zammour.chat.service import delete_user_messages
-from zammour.core.clock import get_now
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.models import IdempotencyRecord
+from zammour.core.http.models import IdempotencyRecord
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.deliveries.courier import decline_pending_delivery
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.deliveries.retention import anonymize_deliveries

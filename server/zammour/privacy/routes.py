@@ -1,6 +1,6 @@
-from zammour.core.access import get_current_user, require_role
-from zammour.core.account_locks import LockMode
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import get_current_user, require_role
+from zammour.core.auth.account_locks import LockMode
+from zammour.core.http.api import Blueprint
 from zammour.privacy import deletion
 
 blueprint = Blueprint("privacy", __name__)

@@ -6,13 +6,13 @@ from functools import partial
 from sqlalchemy import delete
 
 from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
-from zammour.core.events import socketio
-from zammour.core.models import IdempotencyRecord
-from zammour.core.task_queue import register_periodic_task
-from zammour.core.transactions import run_after_commit
+from zammour.core.http.models import IdempotencyRecord
+from zammour.core.realtime.events import socketio
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.task_queue import register_periodic_task
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import run_after_commit
 from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
 from zammour.rides.retention import delete_fixes_before

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from zammour.core.adapters import PushPayload
+from zammour.core.runtime.adapters import PushPayload
 
 
 class NullPushSender:

@@ -1,7 +1,7 @@
 from typing import Any
 
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
 from zammour.push import service
 from zammour.push.schemas import PushTokenSchema
 

@@ -1,4 +1,4 @@
-from zammour.core.schemas import Schema, Text
+from zammour.core.http.schemas import Schema, Text
 
 
 class PushTokenSchema(Schema):

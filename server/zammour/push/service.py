@@ -5,10 +5,10 @@ from flask_babel import force_locale
 from sqlalchemy import update
 
 from zammour.accounts.models import User
-from zammour.core.adapters import PushPayload, get_adapters
-from zammour.core.database import db
-from zammour.core.task_queue import enqueue_task
-from zammour.core.transactions import run_after_commit
+from zammour.core.runtime.adapters import PushPayload, get_adapters
+from zammour.core.runtime.task_queue import enqueue_task
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import run_after_commit
 from zammour.push.tasks import send_push
 
 

@@ -3,8 +3,8 @@ from uuid import UUID
 from celery import shared_task
 
 from zammour.accounts.models import User
-from zammour.core.adapters import PushPayload, get_adapters
-from zammour.core.database import db
+from zammour.core.runtime.adapters import PushPayload, get_adapters
+from zammour.core.storage.database import db
 
 
 @shared_task

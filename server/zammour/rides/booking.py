@@ -6,13 +6,13 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 
 from zammour.accounts.models import User
-from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError, InvalidInputError
 from zammour.core.locales import LocalizedText
-from zammour.core.task_queue import enqueue_task
+from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.task_queue import enqueue_task
+from zammour.core.storage.transactions import insert_row
 from zammour.core.text import generate_code
-from zammour.core.transactions import insert_row
 from zammour.dispatch.availability import find_available_driver
 from zammour.dispatch.job_requests import JobRequest, publish_job_request
 from zammour.dispatch.models import Offer

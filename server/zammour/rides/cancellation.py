@@ -3,14 +3,14 @@
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.transactions import lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
 from zammour.rides.ending import end_ride, expire_overdue_rides
 from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
-from zammour.rides.notifications import announce_ride_state, publish_ride
+from zammour.rides.notifications import notify_ride_participants, publish_ride
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
 from zammour.rides.trip import settle_ride
 
@@ -70,4 +70,4 @@ def _cancel_locked_ride(ride: Ride, actor: RideActor, reason: RideCancelReason) 
     end_ride(ride, RideState.CANCELLED, offer_state)
     ride.cancelled_by = actor
     ride.cancel_reason = reason
-    announce_ride_state(ride)
+    notify_ride_participants(ride)

@@ -4,14 +4,14 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement
 
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
-from zammour.core.transactions import select_for_update
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import select_for_update
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import close_offer
 from zammour.rides.models import Ride, RideState
-from zammour.rides.notifications import announce_ride_state
+from zammour.rides.notifications import notify_ride_participants
 
 
 def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> None:
@@ -38,4 +38,4 @@ def expire_overdue_rides(*conditions: ColumnElement[bool], skip_locked: bool = F
     )
     for ride in db.session.scalars(statement).all():
         end_ride(ride, RideState.EXPIRED, OfferState.EXPIRED)
-        announce_ride_state(ride)
+        notify_ride_participants(ride)

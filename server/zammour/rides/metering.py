@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from zammour.core.clock import get_now
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.geo.gap_bridging import measure_gap_distance
 from zammour.pricing.fares import calculate_fare
 from zammour.pricing.fixes import Fix, get_gps_limits

@@ -7,11 +7,11 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.config import get_settings
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import Base, Entity
 from zammour.core.locales import LocalizedText
-from zammour.core.state_machine import StateMachine
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import Base, Entity
+from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.progress import DriverPosition, find_driver_position
 from zammour.dispatch.stored_routes import RouteType
 from zammour.drivers.models import DriverProfile

@@ -1,7 +1,7 @@
 from flask_babel import gettext
 
-from zammour.core.adapters import PushPayload
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.push.service import enqueue_push
 from zammour.rides.models import Ride, RideActor, RideState
 from zammour.rides.schemas import DriverRideSchema, RiderRideSchema
@@ -15,7 +15,7 @@ def publish_ride(ride: Ride) -> None:
     publish_event(ride.driver_id, "ride:update", driver_ride_schema, ride)
 
 
-def announce_ride_state(ride: Ride) -> None:
+def notify_ride_participants(ride: Ride) -> None:
     """Publish the ride's new state, and push it to each participant who did not cause it."""
     publish_ride(ride)
     if ride.cancelled_by != RideActor.RIDER:

@@ -4,10 +4,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, bindparam, select
 
 from zammour.accounts.models import User
-from zammour.core.database import db
 from zammour.core.errors import ForbiddenError
-from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import count_rows, get_row, lock_row
+from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows, get_row, lock_row
 from zammour.rides.models import Ride, RideActor
 
 SUMMARY_STATEMENT = select(

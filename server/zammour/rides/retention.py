@@ -4,8 +4,8 @@ from datetime import datetime
 from sqlalchemy import delete, select, update
 
 from zammour.accounts.models import User
-from zammour.core.database import db
 from zammour.core.locales import LocalizedText
+from zammour.core.storage.database import db
 from zammour.rides.models import Ride, RideFix
 from zammour.rides.queries import build_participant_condition
 

@@ -3,10 +3,16 @@ from uuid import UUID
 
 from flask import Response, jsonify
 
-from zammour.core.access import Role, allow_anonymous, get_current_user, require_role, require_user
-from zammour.core.api import Blueprint
-from zammour.core.idempotency import make_idempotent
-from zammour.core.pagination import Page
+from zammour.core.auth.access import (
+    Role,
+    allow_anonymous,
+    get_current_user,
+    require_role,
+    require_user,
+)
+from zammour.core.http.api import Blueprint
+from zammour.core.http.idempotency import make_idempotent
+from zammour.core.http.pagination import Page
 from zammour.rides import booking, cancellation, estimates, queries, rating, schemas, sharing, trip
 from zammour.rides.models import Ride
 from zammour.rides.notifications import driver_ride_schema, rider_ride_schema

@@ -1,8 +1,8 @@
 from marshmallow import fields, validate
 
-from zammour.core.pagination import PageQuerySchema, PageSchema
-from zammour.core.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
-from zammour.core.serializers import Items
+from zammour.core.http.pagination import PageQuerySchema, PageSchema
+from zammour.core.http.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.http.serializers import Items
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState

@@ -1,9 +1,9 @@
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
 from zammour.core.errors import ConflictError, NotFoundError
-from zammour.core.transactions import get_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.transactions import get_row
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token, validate_link_token
 from zammour.rides.models import Ride, RideActor
 from zammour.rides.queries import lock_ride_as

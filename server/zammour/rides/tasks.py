@@ -1,4 +1,4 @@
-from zammour.core.task_queue import register_periodic_task
+from zammour.core.runtime.task_queue import register_periodic_task
 from zammour.rides.ending import expire_overdue_rides
 
 

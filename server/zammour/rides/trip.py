@@ -5,10 +5,10 @@ from typing import NoReturn
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.database import db
 from zammour.core.errors import ApiError, ConflictError, InvalidInputError
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import Offer, OfferState
@@ -17,7 +17,7 @@ from zammour.points.service import award_ride_points
 from zammour.rides.ending import end_ride
 from zammour.rides.metering import measure_ride_distance, set_final_fare
 from zammour.rides.models import Ride, RideActor, RideState
-from zammour.rides.notifications import announce_ride_state, publish_ride
+from zammour.rides.notifications import notify_ride_participants, publish_ride
 from zammour.rides.queries import lock_ride_as
 
 
@@ -27,7 +27,7 @@ def accept_ride(ride_id: UUID, driver: User) -> Ride:
         accept_offer(Offer.ride_id == ride.id)
         ride.apply_transition(RideState.ACCEPTED)
         ride.accepted_at = get_now()
-        announce_ride_state(ride)
+        notify_ride_participants(ride)
     return ride
 
 
@@ -36,7 +36,7 @@ def arrive_at_pickup(ride_id: UUID, driver: User) -> Ride:
     if ride.arrived_at is None:
         ride.apply_transition(RideState.ARRIVING)
         ride.arrived_at = get_now()
-        announce_ride_state(ride)
+        notify_ride_participants(ride)
     return ride
 
 
@@ -54,7 +54,7 @@ def start_ride(ride_id: UUID, driver: User, pin: str) -> Ride:
     ride.apply_transition(RideState.IN_PROGRESS)
     ride.started_at = get_now()
     invalidate_assignment(ride.driver_id)
-    announce_ride_state(ride)
+    notify_ride_participants(ride)
     return ride
 
 
@@ -82,7 +82,7 @@ def settle_ride(ride: Ride) -> None:
     ride.points_earned = award_ride_points(
         ride.rider_id, ride.id, ride.fare.total_lbp, ride.destination_name
     )
-    announce_ride_state(ride)
+    notify_ride_participants(ride)
 
 
 def _reject_pin(ride: Ride) -> NoReturn:

@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from zammour.core.database import Entity
 from zammour.core.locales import LocalizedText
+from zammour.core.storage.database import Entity
 
 
 class SavedPlaceKind(StrEnum):

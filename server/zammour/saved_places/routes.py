@@ -1,8 +1,8 @@
 from uuid import UUID
 
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
-from zammour.core.pagination import Page
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page
 from zammour.saved_places import service
 from zammour.saved_places.models import SavedPlace
 from zammour.saved_places.schemas import (

@@ -2,8 +2,8 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validates_schema
 
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import LatLngSchema, LocalizedTextSchema, Text
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Text
 from zammour.saved_places.models import SavedPlaceKind
 from zammour.saved_places.service import SavedPlaceInput
 

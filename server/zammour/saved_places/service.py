@@ -8,10 +8,10 @@ from sqlalchemy import delete, select
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
 from zammour.core.locales import LocalizedText
-from zammour.core.transactions import count_rows, get_row, insert_row
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows, get_row, insert_row
 from zammour.geo.coverage import require_coverage
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.saved_places.models import SavedPlace, SavedPlaceKind

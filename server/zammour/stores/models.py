@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import Base, Entity
+from zammour.core.storage.database import Base, Entity
 
 
 class Store(Entity):

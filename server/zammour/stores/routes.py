@@ -1,6 +1,6 @@
-from zammour.core.access import Role, get_current_user, require_role
-from zammour.core.api import Blueprint
-from zammour.core.pagination import Page
+from zammour.core.auth.access import Role, get_current_user, require_role
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page
 from zammour.stores import service
 from zammour.stores.models import Store
 from zammour.stores.schemas import StorePageSchema, StoreSchema

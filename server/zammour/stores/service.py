@@ -7,11 +7,11 @@ from sqlalchemy import delete, select, update
 
 from zammour.accounts.models import User
 from zammour.accounts.service import grant_role, lock_user, revoke_role
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
-from zammour.core.database import db
 from zammour.core.errors import ForbiddenError
-from zammour.core.transactions import get_row, insert_row, lock_row
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row, insert_row, lock_row
 from zammour.geo.coverage import require_coverage
 from zammour.stores.models import StaffMembership, Store
 

@@ -7,8 +7,8 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.database import Entity
-from zammour.core.state_machine import StateMachine
+from zammour.core.storage.database import Entity
+from zammour.core.storage.state_machine import StateMachine
 from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.models import Ride
 

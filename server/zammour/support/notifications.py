@@ -1,7 +1,7 @@
 from flask_babel import gettext
 
-from zammour.core.adapters import PushPayload
-from zammour.core.events import publish_event
+from zammour.core.realtime.events import publish_event
+from zammour.core.runtime.adapters import PushPayload
 from zammour.push.service import enqueue_push
 from zammour.support.models import Ticket
 from zammour.support.schemas import TicketSchema
@@ -14,7 +14,7 @@ def publish_ticket(ticket: Ticket) -> None:
         publish_event(ticket.user_id, "ticket:update", ticket_schema, ticket)
 
 
-def announce_reply(ticket: Ticket) -> None:
+def notify_ticket_author(ticket: Ticket) -> None:
     publish_ticket(ticket)
     if ticket.is_visible_to_user:
         enqueue_push(ticket.user_id, lambda: _build_push_payload(ticket))

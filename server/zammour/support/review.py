@@ -4,14 +4,14 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.clock import get_now
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.transactions import lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import lock_row
 from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.models import Ride
 from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
-from zammour.support.notifications import announce_reply, publish_ticket
+from zammour.support.notifications import notify_ticket_author, publish_ticket
 
 
 def create_suspension_tickets(
@@ -28,7 +28,7 @@ def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
         raise ConflictError("ticket_closed", f"Ticket {ticket.id} is closed")
     ticket.replies.append(TicketReply(author=reviewer, body=body))
     ticket.replied_at = get_now()
-    announce_reply(ticket)
+    notify_ticket_author(ticket)
     return ticket
 
 

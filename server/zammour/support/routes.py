@@ -1,10 +1,10 @@
 from typing import Any
 from uuid import UUID
 
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
-from zammour.core.idempotency import make_idempotent
-from zammour.core.pagination import Page, PageQuerySchema
+from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.http.api import Blueprint
+from zammour.core.http.idempotency import make_idempotent
+from zammour.core.http.pagination import Page, PageQuerySchema
 from zammour.support import service
 from zammour.support.models import Ticket
 from zammour.support.schemas import TicketPageSchema, TicketRequestSchema, TicketSchema

@@ -1,7 +1,7 @@
 from marshmallow import fields
 
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import LocalizedTextSchema, Schema, Text
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import LocalizedTextSchema, Schema, Text
 from zammour.support.models import TicketKind, TicketState
 
 MAX_BODY_LENGTH = 2000

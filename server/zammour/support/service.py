@@ -7,10 +7,10 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
-from zammour.core.pagination import Cursor, Page, PagedQuery
-from zammour.core.transactions import count_rows, get_row, insert_row
+from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows, get_row, insert_row
 from zammour.rides.cancellation import leave_ride
 from zammour.rides.models import Ride
 from zammour.rides.queries import get_ride

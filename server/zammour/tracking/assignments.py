@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from zammour.accounts.models import User
-from zammour.core.access import Role
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.assignment_cache import Assignment, cache_assignments, read_cached_assignments
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer, OfferState

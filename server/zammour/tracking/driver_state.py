@@ -9,9 +9,9 @@ from sqlalchemy import bindparam, exists, select
 
 from zammour.accounts.models import User
 from zammour.accounts.sign_in import user_signing_out
-from zammour.core.clock import get_now
-from zammour.core.database import db
 from zammour.core.errors import ConflictError
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.deliveries.courier import decline_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.offering import build_delivery_request

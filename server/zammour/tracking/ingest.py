@@ -5,9 +5,9 @@ from uuid import UUID
 
 from flask import Flask
 
-from zammour.core.batching import Batcher
-from zammour.core.clock import get_now
-from zammour.core.events import emit_transient_event
+from zammour.core.realtime.events import emit_transient_event
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.batching import Batcher
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.progress import build_driver_position
 from zammour.drivers.live_positions import load_tracks, save_tracks

@@ -1,10 +1,10 @@
 from typing import Any
 
 from zammour.accounts.sessions import load_identity_in_batch
-from zammour.core.access import Role, get_current_user, require_role
-from zammour.core.api import Blueprint
-from zammour.core.rate_limits import skip_shared_limit
-from zammour.core.request_logging import skip_access_log
+from zammour.core.auth.access import Role, get_current_user, require_role
+from zammour.core.http.api import Blueprint
+from zammour.core.http.rate_limits import skip_shared_limit
+from zammour.core.http.request_logging import skip_access_log
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.schemas import DriverProfileSchema
 from zammour.tracking import driver_state, schemas

@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import fields, post_load, validate
 
 from zammour.core.coordinates import Coordinate
-from zammour.core.schemas import LatLngSchema, Schema
+from zammour.core.http.schemas import LatLngSchema, Schema
 from zammour.deliveries.schemas import CourierDeliverySchema
 from zammour.dispatch.schemas import JobRequestSchema
 from zammour.drivers.schemas import DriverProfileSchema

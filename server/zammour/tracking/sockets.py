@@ -10,8 +10,8 @@ from flask import Flask
 from marshmallow import ValidationError
 
 from zammour.accounts.sockets import get_socket_user_id
-from zammour.core.error_handlers import OUTAGE_ERRORS
-from zammour.core.events import socketio
+from zammour.core.http.error_handlers import OUTAGE_ERRORS
+from zammour.core.realtime.events import socketio
 from zammour.pricing.fixes import Fix
 from zammour.tracking.ingest import submit_fixes
 from zammour.tracking.schemas import FixSchema, FixUploadSchema
@@ -36,13 +36,13 @@ def _handle_location(
     try:
         assignment = submit_fixes(app, get_socket_user_id(socket_id), load_fixes(payload))
     except ValidationError as error:
-        return _build_refusal("invalid_input", f"Validation failed: {error.messages}")
+        return _build_error_reply("invalid_input", f"Validation failed: {error.messages}")
     except OUTAGE_ERRORS:
-        return _build_refusal("service_unavailable", "PostgreSQL or Redis is unavailable")
+        return _build_error_reply("service_unavailable", "PostgreSQL or Redis is unavailable")
     if assignment is None:
-        return _build_refusal("role_required", "This event requires the driver role")
+        return _build_error_reply("role_required", "This event requires the driver role")
     return {"error": None}
 
 
-def _build_refusal(code: str, message: str) -> dict[str, Any]:
+def _build_error_reply(code: str, message: str) -> dict[str, Any]:
     return {"error": {"code": code, "message": message}}

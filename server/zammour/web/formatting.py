@@ -7,9 +7,9 @@ from zoneinfo import ZoneInfo
 import phonenumbers
 from babel import dates
 
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
 from zammour.core.locales import Locale
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
 from zammour.pricing.fares import METERS_PER_KM
 from zammour.web.messages import get_page_locale, gettext
 

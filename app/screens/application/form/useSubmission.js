@@ -13,13 +13,13 @@ function selectArePhotosUploaded(state) {
 }
 
 /** `submitValues(formValues)` sends the editable fields and submits the application. */
-export function useSubmission(application, { onRefusal } = {}) {
+export function useSubmission(application, { onError } = {}) {
   const { t } = useTranslation("application");
   const dispatch = useDispatch();
   const arePhotosUploaded = useSelector(selectArePhotosUploaded);
   const submitApplication = useCommand(useSaveAndSubmitApplicationMutation(), {
     onSuccess: () => playHaptic("success"),
-    onRefusal,
+    onError,
   });
 
   function submitValues(formValues) {

@@ -31,7 +31,7 @@ export default function CorrectionsView({ application }) {
     }
   }
 
-  const { submitValues, isPending } = useSubmission(application, { onRefusal: handleRefusal });
+  const { submitValues, isPending } = useSubmission(application, { onError: handleRefusal });
 
   function renderFlag({ field: name, note, isChanged }) {
     if (PHOTO_KINDS.includes(name)) {

@@ -13,7 +13,7 @@ export function useRideRequest(trip) {
   const mutation = useCreateRideMutation();
   const [, { originalArgs }] = mutation;
   const { send, isPending } = useCommand(mutation, {
-    onRefusal: (refusal) => {
+    onError: (refusal) => {
       showErrorToast(refusal);
       if (refusal.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
     },

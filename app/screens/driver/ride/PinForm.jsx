@@ -35,7 +35,7 @@ export default function PinForm({ ride }) {
 
   const submitPin = useCommand(useSubmitRidePinMutation(), {
     onSuccess: () => playHaptic("success"),
-    onRefusal: (error) => {
+    onError: (error) => {
       playHaptic("error");
       setPin("");
       if (PIN_ERROR_CODES.includes(error.code)) setRefusalDetails(error.details);

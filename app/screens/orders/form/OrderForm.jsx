@@ -37,7 +37,7 @@ export default function OrderForm({ branches }) {
 
   const createOrder = useCommand(useCreateDeliveryMutation(), {
     onSuccess: ({ id }) => navigation.replace("OrderDetail", { deliveryId: id }),
-    onRefusal: (error) =>
+    onError: (error) =>
       error.code === "invalid_phone"
         ? setError("customerPhone", { message: t("form.phoneInvalid") }, { shouldFocus: true })
         : showErrorToast(error),

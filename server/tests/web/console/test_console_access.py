@@ -6,9 +6,9 @@ from flask import Flask
 from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.console import create_console_client
-from zammour.core.access import Role
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
+from zammour.core.auth.access import Role
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
 from zammour.web.console.routes import blueprint
 
 

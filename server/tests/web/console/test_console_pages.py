@@ -13,9 +13,9 @@ from dev.factories.support import create_ticket
 from zammour.applications.models import APPLICATION_ITEMS
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.access import Role
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.auth.access import Role
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 from zammour.drivers.models import VehicleColour
 from zammour.gifts.models import GiftIcon
 from zammour.rides.models import RideState

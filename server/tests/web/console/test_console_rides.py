@@ -5,7 +5,7 @@ import pytest
 from dev.factories.rides import create_ride
 from dev.factories.support import create_ticket
 from tests.helpers.console import get_alerts, get_ids, get_listed_ids, list_audit_entries
-from zammour.core.clock import get_now
+from zammour.core.runtime.clock import get_now
 from zammour.rides.models import RideState
 
 

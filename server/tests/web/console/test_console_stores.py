@@ -8,7 +8,7 @@ from tests.helpers.console import (
     get_listed_ids,
     list_audit_entries,
 )
-from zammour.core.transactions import get_row
+from zammour.core.storage.transactions import get_row
 from zammour.privacy.deletion import delete_account
 from zammour.stores.models import Store
 from zammour.stores.service import list_counter_staff

@@ -4,7 +4,7 @@ from dev.factories.deliveries import create_delivery
 from dev.factories.rides import create_ride
 from dev.factories.support import create_ticket
 from tests.helpers.console import get_alerts, get_ids, get_listed_ids
-from zammour.core.pagination import DEFAULT_PAGE_SIZE, parse_cursor
+from zammour.core.http.pagination import DEFAULT_PAGE_SIZE, parse_cursor
 from zammour.deliveries.models import DeliveryState
 from zammour.privacy.deletion import delete_account
 from zammour.rides.models import RideState

@@ -14,8 +14,8 @@ from tests.helpers.console import (
     get_listed_ids,
     list_audit_entries,
 )
-from zammour.core.clock import get_now
-from zammour.core.pagination import DEFAULT_PAGE_SIZE
+from zammour.core.http.pagination import DEFAULT_PAGE_SIZE
+from zammour.core.runtime.clock import get_now
 
 
 def search_user_ids(console, query):

@@ -1,6 +1,6 @@
 from dev.factories.applications import create_application
 from tests.helpers.console import create_console_client
-from zammour.core.transactions import get_row
+from zammour.core.storage.transactions import get_row
 from zammour.gifts.catalogue import list_gifts
 from zammour.stores.models import Store
 from zammour.stores.service import list_counter_staff

@@ -10,7 +10,7 @@ from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import post_as_driver
-from zammour.core.clock import get_now
+from zammour.core.runtime.clock import get_now
 from zammour.rides.models import ASSIGNED_RIDE_STATES, RideState
 
 SHARE_TOKEN = "a" * 32

@@ -4,13 +4,13 @@ from typing import Any
 from flask import request
 from limits import RateLimitItemPerMinute
 
-from zammour.core.access import allow_anonymous
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import allow_anonymous
 from zammour.core.coordinates import Coordinate
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page
+from zammour.core.http.rate_limits import create_limit_decorator, enforce_limit
+from zammour.core.http.schemas import CoordinateSchema
 from zammour.core.locales import get_request_locale
-from zammour.core.pagination import Page
-from zammour.core.rate_limits import create_limit_decorator, enforce_limit
-from zammour.core.schemas import CoordinateSchema
 from zammour.deliveries.links import service
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.schemas import (

@@ -1,13 +1,13 @@
 """What the customer does through the link, without an account."""
 
-from zammour.core.clock import get_now
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.locales import LocalizedText
-from zammour.core.transactions import get_row, lock_row
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.transactions import get_row, lock_row
 from zammour.deliveries.lifecycle import calculate_warning_deadline, end_order, reset_warning
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
-from zammour.deliveries.notifications import announce_to_store, publish_delivery
+from zammour.deliveries.notifications import notify_store, publish_delivery
 from zammour.deliveries.search import start_search
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.link_tokens import validate_link_token
@@ -64,7 +64,7 @@ def accept_fee(token: str, fee_lbp: int, building_note: str | None = None) -> De
         order.building_note = building_note
     order.accepted_at = get_now()
     start_search(order)
-    announce_to_store(order)
+    notify_store(order)
     return order
 
 
@@ -72,7 +72,7 @@ def decline_fee(token: str) -> DeliveryOrder:
     order = _lock_linked_order(token)
     if order.state != DeliveryState.DECLINED:
         end_order(order, DeliveryState.DECLINED)
-        announce_to_store(order)
+        notify_store(order)
     return order
 
 

@@ -2,7 +2,7 @@ import gzip
 
 from flask import Blueprint, Response, request
 
-from zammour.core.access import allow_anonymous
+from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import NotFoundError
 from zammour.geo.basemap.tile_cache import get_compressed_tile
 from zammour.geo.basemap.tiles import Tile, is_tile_served

@@ -2,12 +2,12 @@ from typing import Any
 
 from flask import request
 
-from zammour.core.access import get_current_user, require_user
-from zammour.core.api import Blueprint
+from zammour.core.auth.access import get_current_user, require_user
 from zammour.core.coordinates import Coordinate
+from zammour.core.http.api import Blueprint
+from zammour.core.http.pagination import Page
+from zammour.core.http.schemas import CoordinateSchema
 from zammour.core.locales import Locale
-from zammour.core.pagination import Page
-from zammour.core.schemas import CoordinateSchema
 from zammour.geo.places import service
 from zammour.geo.places.schemas import (
     PlacePageSchema,

@@ -3,9 +3,9 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validate
 
 from zammour.core.coordinates import Coordinate
-from zammour.core.pagination import PageSchema
-from zammour.core.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
-from zammour.core.serializers import Items
+from zammour.core.http.pagination import PageSchema
+from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.http.serializers import Items
 from zammour.geo.places.place import PlaceKind
 
 MAX_QUERY_LENGTH = 200

@@ -1,8 +1,8 @@
 from dataclasses import dataclass
 
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
+from zammour.core.http.pagination import Page
 from zammour.core.locales import Locale, LocalizedText
-from zammour.core.pagination import Page
 from zammour.geo.coverage import is_covered
 from zammour.geo.places.indexing import get_gazetteer
 from zammour.geo.places.normalization import split_words

@@ -126,7 +126,9 @@ def _match_prefix(index: TermIndex, key: str, factor: float) -> tuple[np.ndarray
     return term_indices, factor * _scale_to_range(PREFIX_SIMILARITIES, typed_fractions)
 
 
-def _scale_to_range(bounds: tuple[float, float], fraction: NumberT) -> NumberT:
+def _scale_to_range[NumberT: (float, np.ndarray)](
+    bounds: tuple[float, float], fraction: NumberT
+) -> NumberT:
     lowest, highest = bounds
     return lowest + (highest - lowest) * fraction
 

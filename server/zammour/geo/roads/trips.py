@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from zammour.core.config import get_settings
 from zammour.core.coordinates import KMH_PER_METER_PER_SECOND
+from zammour.core.runtime.config import get_settings
 from zammour.geo.roads.graph import RoadGraph
 from zammour.geo.roads.network import RoadNetwork, RoadPaths, RoadPosition
 from zammour.geo.roads.search import PathSearch

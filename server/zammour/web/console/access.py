@@ -6,10 +6,10 @@ from sqlalchemy import select
 
 from zammour.accounts.models import AuthSession, User
 from zammour.accounts.sessions import create_session, load_user, revoke_session
-from zammour.core.access import AccessRule, Role, View, attach_access_rule
-from zammour.core.account_locks import LockMode, lock_account
-from zammour.core.database import db
+from zammour.core.auth.access import AccessRule, Role, View, attach_access_rule
+from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.errors import ForbiddenError, UnauthorizedError
+from zammour.core.storage.database import db
 from zammour.web.console.navigation import get_page_path
 from zammour.web.messages import gettext
 from zammour.web.routes import build_query_string

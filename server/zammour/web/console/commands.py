@@ -5,10 +5,10 @@ from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import ensure_account, grant_role
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.access import Role
-from zammour.core.config import get_settings
-from zammour.core.database import db
+from zammour.core.auth.access import Role
 from zammour.core.errors import InvalidInputError
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
 
 blueprint = Blueprint("reviewers", __name__)
 blueprint.cli.help = "Manage access to the reviewer console."

@@ -8,9 +8,9 @@ from flask.typing import ResponseReturnValue
 from werkzeug.exceptions import HTTPException
 from wtforms import Field
 
-from zammour.core.database import db
-from zammour.core.error_handlers import OUTAGE_ERRORS, handle_outage
 from zammour.core.errors import ApiError
+from zammour.core.http.error_handlers import OUTAGE_ERRORS, handle_outage
+from zammour.core.storage.database import db
 from zammour.web.messages import lazy_gettext
 
 MESSAGES_BY_CODE = {
@@ -56,7 +56,7 @@ DEFAULT_MESSAGE = lazy_gettext("Something went wrong on our side.")
 
 
 @contextmanager
-def report_refusal(field: Field | None = None, **fields_by_code: Field) -> Iterator[None]:
+def report_api_error(field: Field | None = None, **fields_by_code: Field) -> Iterator[None]:
     """Undo the block if a service refuses it, and show why beside `field` or above the page.
 
     `fields_by_code` selects another field for an error code. After a refusal, the view continues

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import Row
 
-from zammour.core.access import Role
+from zammour.core.auth.access import Role
 from zammour.gifts.models import build_picture_url
 from zammour.web.console.labels import RIDE_STATES, ROLES, TICKET_DESCRIPTIONS
 from zammour.web.console.people import format_user_name

@@ -11,7 +11,7 @@ from flask import request
 from sqlalchemy import Row, func, select
 
 from zammour.applications.models import ApplicationState, DriverApplication
-from zammour.core.pagination import fetch_rows
+from zammour.core.http.pagination import fetch_rows
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
 

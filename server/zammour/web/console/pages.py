@@ -7,7 +7,7 @@ from flask import abort, g, render_template, request
 from flask.typing import ResponseReturnValue
 from sqlalchemy import Row, Select
 
-from zammour.core.pagination import Cursor, Page, fetch_rows, parse_cursor
+from zammour.core.http.pagination import Cursor, Page, fetch_rows, parse_cursor
 from zammour.web.console.navigation import get_pending_counts
 from zammour.web.messages import bind_page_locale
 

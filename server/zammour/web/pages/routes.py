@@ -5,11 +5,11 @@ from typing import Any
 from flask import Blueprint, render_template, request
 from flask.typing import ResponseReturnValue
 
-from zammour.core.access import allow_anonymous
-from zammour.core.clock import get_now
-from zammour.core.config import get_settings
-from zammour.core.error_handlers import OUTAGE_ERRORS, handle_outage
+from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import NotFoundError
+from zammour.core.http.error_handlers import OUTAGE_ERRORS, handle_outage
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
 from zammour.deliveries.links.service import get_linked_order
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.schemas import MAX_NOTE_LENGTH

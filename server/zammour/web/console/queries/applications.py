@@ -2,7 +2,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from zammour.applications.models import ApplicationState, DriverApplication
-from zammour.core.pagination import PagedQuery
+from zammour.core.http.pagination import PagedQuery
 from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 
 LIST_STATEMENT = select(

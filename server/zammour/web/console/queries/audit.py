@@ -1,7 +1,7 @@
 from sqlalchemy import bindparam, select
 
 from zammour.audit.models import AuditEntry
-from zammour.core.pagination import PagedQuery
+from zammour.core.http.pagination import PagedQuery
 from zammour.web.console.navigation import PENDING_COUNT_COLUMNS
 from zammour.web.console.people import select_person
 

@@ -1,6 +1,6 @@
 from sqlalchemy import bindparam, func, select
 
-from zammour.core.pagination import PagedQuery
+from zammour.core.http.pagination import PagedQuery
 from zammour.gifts.models import Gift, gift_stores
 from zammour.stores.models import Store
 from zammour.web.console.navigation import PENDING_COUNT_COLUMNS

@@ -1,6 +1,6 @@
 from sqlalchemy import bindparam, select
 
-from zammour.core.pagination import PagedQuery
+from zammour.core.http.pagination import PagedQuery
 from zammour.drivers.models import DriverProfile
 from zammour.rides.models import Ride
 from zammour.web.console.navigation import PENDING_COUNT_COLUMNS

@@ -3,8 +3,8 @@ from sqlalchemy import bindparam, exists, select
 from zammour.accounts.models import User
 from zammour.applications.models import DriverApplication
 from zammour.audit.models import AuditEntry
-from zammour.core.access import Role
-from zammour.core.pagination import PagedQuery
+from zammour.core.auth.access import Role
+from zammour.core.http.pagination import PagedQuery
 from zammour.drivers.models import DriverProfile
 from zammour.rides.models import Ride
 from zammour.stores.models import StaffMembership, Store

@@ -10,10 +10,10 @@ from zammour.applications.schemas import calculate_age
 from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.database import db
+from zammour.core.storage.database import db
 from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import ConsoleForm, TextField
 from zammour.web.console.pages import get_first_id, get_request_cursor, render_section
 from zammour.web.console.queries import applications as queries
@@ -54,7 +54,7 @@ def show_photo(application_id: UUID, kind: str) -> Response:
 @blueprint.post("/<uuid:application_id>/approve")
 @require_reviewer
 def approve_application(application_id: UUID) -> ResponseReturnValue:
-    with report_refusal():
+    with report_api_error():
         application = review.approve_application(application_id, g.reviewer, _get_shown_version())
         flash(gettext("%(name)s is now a driver.", name=application.full_name))
         return _finish_decision(AuditAction.APPLICATION_APPROVED, application)
@@ -69,7 +69,7 @@ def flag_application(application_id: UUID) -> ResponseReturnValue:
     invalid_forms = [form for form in flag_forms.values() if not form.validate()]
     if not invalid_forms:
         notes_by_item = {item: form.note.data for item, form in flag_forms.items()}
-        with report_refusal():
+        with report_api_error():
             application = review.flag_application(
                 application_id, g.reviewer, _get_shown_version(), notes_by_item
             )
@@ -83,7 +83,7 @@ def flag_application(application_id: UUID) -> ResponseReturnValue:
 def reject_application(application_id: UUID) -> ResponseReturnValue:
     form = RejectionForm()
     if form.validate():
-        with report_refusal():
+        with report_api_error():
             application = review.reject_application(
                 application_id, g.reviewer, _get_shown_version(), form.note.data
             )

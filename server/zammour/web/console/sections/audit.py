@@ -4,7 +4,7 @@ from flask import Blueprint, request
 from flask.typing import ResponseReturnValue
 
 from zammour.accounts.models import User
-from zammour.core.transactions import get_row
+from zammour.core.storage.transactions import get_row
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.pages import get_request_cursor, render_section
 from zammour.web.console.queries import audit as queries

@@ -16,14 +16,14 @@ from wtforms import (
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
+from zammour.core.http.pagination import Page, fetch_rows
 from zammour.core.locales import LocalizedText
-from zammour.core.pagination import Page, fetch_rows
-from zammour.core.transactions import lock_row
+from zammour.core.storage.transactions import lock_row
 from zammour.gifts import catalogue
 from zammour.gifts.models import Gift, GiftIcon, build_picture_url
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import ConsoleForm, TextField, WholeNumberField
 from zammour.web.console.labels import FIELDS, GIFT_ICONS
 from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
@@ -97,7 +97,7 @@ def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
 def create_gift() -> ResponseReturnValue:
     form = GiftForm()
     if form.validate_on_submit():
-        with report_refusal(form.picture):
+        with report_api_error(form.picture):
             gift = catalogue.create_gift(stock=form.stock.data, **form.build_gift_arguments())
             record_audit_entry(g.reviewer, AuditAction.GIFT_CREATED, gift, name=gift.name)
             flash(gettext("Gift added."))
@@ -111,7 +111,7 @@ def update_gift(gift_id: UUID) -> ResponseReturnValue:
     gift = lock_row(Gift, Gift.id == gift_id)
     row = load_item(queries.ITEM_STATEMENT, gift_id)
     form = GiftForm()
-    with report_refusal(form.picture, insufficient_stock=form.stock, stale_form=None):
+    with report_api_error(form.picture, insufficient_stock=form.stock, stale_form=None):
         require_shown_checksum(_calculate_gift_checksum(row))
         if form.validate():
             _save_gift(gift, form, previous_values=_get_form_values(row))

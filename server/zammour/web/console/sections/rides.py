@@ -7,7 +7,7 @@ from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.rides import cancellation
 from zammour.web.console.access import require_reviewer
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import rides as queries
 from zammour.web.messages import gettext
@@ -28,7 +28,7 @@ def show_rides(ride_id: UUID | None = None) -> ResponseReturnValue:
 @require_reviewer
 def close_ride(ride_id: UUID, outcome: str) -> ResponseReturnValue:
     is_completed = outcome == "complete"
-    with report_refusal():
+    with report_api_error():
         ride = cancellation.close_ride(ride_id, is_completed)
         action = AuditAction.RIDE_COMPLETED if is_completed else AuditAction.RIDE_CANCELLED
         record_audit_entry(g.reviewer, action, ride, ride.rider)

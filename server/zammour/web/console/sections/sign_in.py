@@ -3,7 +3,7 @@ from flask.typing import ResponseReturnValue
 
 from zammour.accounts.sign_in import request_sign_in_code, verify_sign_in_code
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
-from zammour.core.access import allow_anonymous
+from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import RateLimitError
 from zammour.core.text import normalize_code
 from zammour.web.console.access import (
@@ -12,7 +12,7 @@ from zammour.web.console.access import (
     require_reviewer,
     start_session,
 )
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.pages import render_page
 from zammour.web.messages import gettext, lazy_gettext
@@ -39,7 +39,7 @@ def request_code() -> ResponseReturnValue:
         return redirect(url_for("console.redirect_to_queue"))
     form = PhoneForm()
     if form.validate_on_submit():
-        with report_refusal(form.phone):
+        with report_api_error(form.phone):
             _send_code(form.phone.data)
             return redirect(url_for(".verify_code"))
     return render_page("sign_in_phone.html", form=form)
@@ -54,7 +54,7 @@ def verify_code() -> ResponseReturnValue:
         return redirect(url_for(".request_code"))
     form = CodeForm()
     if form.validate_on_submit():
-        with report_refusal(form.code):
+        with report_api_error(form.code):
             user = verify_sign_in_code(phone, normalize_code(form.code.data))
             return redirect(start_session(user))
     return render_page("sign_in_code.html", form=form, phone=phone)
@@ -65,7 +65,7 @@ def verify_code() -> ResponseReturnValue:
 @limit_sign_in_requests
 def resend_code() -> ResponseReturnValue:
     if phone := session.get(PENDING_PHONE_KEY):
-        with report_refusal():
+        with report_api_error():
             request_sign_in_code(phone)
             flash(gettext("We sent a new code."))
     return redirect(url_for(".verify_code"))

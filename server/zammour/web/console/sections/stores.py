@@ -10,14 +10,14 @@ from zammour.accounts.models import User
 from zammour.accounts.service import ensure_account, lock_account_by_phone
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.core.pagination import Page, PagedQuery, fetch_rows
-from zammour.core.transactions import get_row, lock_row
+from zammour.core.http.pagination import Page, PagedQuery, fetch_rows
+from zammour.core.storage.transactions import get_row, lock_row
 from zammour.geo.coverage import is_covered
 from zammour.stores import service
 from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
 from zammour.web.console.labels import FIELDS
 from zammour.web.console.pages import get_first_row, get_request_cursor, load_item, render_section
@@ -82,7 +82,7 @@ def update_store(store_id: UUID) -> ResponseReturnValue:
     if is_valid := form.validate():
         lock_account_by_phone(form.owner_phone.data)  # An account is locked before any row.
     store = lock_row(Store, Store.id == store_id)
-    with report_refusal():
+    with report_api_error():
         require_shown_checksum(calculate_checksum(_get_form_values(store)))
         if is_valid:
             _save_store(store, form)

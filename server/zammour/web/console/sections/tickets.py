@@ -8,16 +8,16 @@ from wtforms import BooleanField, Field, ValidationError
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.database import db
-from zammour.core.pagination import fetch_rows
-from zammour.core.transactions import get_row
+from zammour.core.http.pagination import fetch_rows
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.support.models import Ticket, TicketState
 from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import ConsoleForm, TextField
 from zammour.web.console.pages import get_first_row, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import rides as ride_queries
@@ -50,7 +50,7 @@ def show_tickets(ticket_id: UUID | None = None) -> ResponseReturnValue:
 def answer_ticket(ticket_id: UUID) -> ResponseReturnValue:
     form = AnswerForm()
     if form.validate():
-        with report_refusal():
+        with report_api_error():
             return _apply_answer(ticket_id, form)
     return _render_tickets(ticket_id, form)
 
@@ -60,7 +60,7 @@ def answer_ticket(ticket_id: UUID) -> ResponseReturnValue:
 def close_linked_delivery(ticket_id: UUID, outcome: str) -> ResponseReturnValue:
     ticket = get_row(Ticket, Ticket.id == ticket_id)
     is_delivered = outcome == "complete"
-    with report_refusal():
+    with report_api_error():
         close_delivery(ticket.delivery_order_id or abort(404), is_delivered)
         action = AuditAction.DELIVERY_COMPLETED if is_delivered else AuditAction.DELIVERY_CANCELLED
         record_audit_entry(g.reviewer, action, ticket, ticket.user)

@@ -7,11 +7,11 @@ from sqlalchemy import Row
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.access import Role
-from zammour.core.pagination import fetch_rows
+from zammour.core.auth.access import Role
+from zammour.core.http.pagination import fetch_rows
 from zammour.moderation import service as moderation
 from zammour.web.console.access import require_reviewer
-from zammour.web.console.errors import report_refusal
+from zammour.web.console.errors import report_api_error
 from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
 from zammour.web.console.queries import users as queries
 from zammour.web.console.queries.audit import USER_LOG_QUERY
@@ -39,7 +39,7 @@ def show_users(user_id: UUID | None = None) -> ResponseReturnValue:
 @blueprint.post(f"{ROLE_PATH}/grant")
 @require_reviewer
 def grant_role(user_id: UUID, role: str) -> ResponseReturnValue:
-    with report_refusal():
+    with report_api_error():
         user = moderation.add_role(user_id, Role(role))
         record_audit_entry(g.reviewer, AuditAction.ROLE_GRANTED, user, user, role=role)
         flash(gettext("Role granted."))
@@ -49,7 +49,7 @@ def grant_role(user_id: UUID, role: str) -> ResponseReturnValue:
 @blueprint.post(f"{ROLE_PATH}/revoke")
 @require_reviewer
 def revoke_role(user_id: UUID, role: str) -> ResponseReturnValue:
-    with report_refusal():
+    with report_api_error():
         user = moderation.remove_role(user_id, Role(role), g.reviewer)
         record_audit_entry(g.reviewer, AuditAction.ROLE_REVOKED, user, user, role=role)
         flash(gettext("Role removed."))
@@ -59,7 +59,7 @@ def revoke_role(user_id: UUID, role: str) -> ResponseReturnValue:
 @blueprint.post("/<uuid:user_id>/suspend")
 @require_reviewer
 def suspend_user(user_id: UUID) -> ResponseReturnValue:
-    with report_refusal():
+    with report_api_error():
         user = moderation.suspend_user(user_id, g.reviewer)
         record_audit_entry(g.reviewer, AuditAction.USER_SUSPENDED, user, user)
         flash(gettext("Account suspended."))
@@ -69,7 +69,7 @@ def suspend_user(user_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:user_id>/reinstate")
 @require_reviewer
 def reinstate_user(user_id: UUID) -> ResponseReturnValue:
-    with report_refusal():
+    with report_api_error():
         user = moderation.reinstate_user(user_id)
         record_audit_entry(g.reviewer, AuditAction.USER_REINSTATED, user, user)
         flash(gettext("Account reinstated."))

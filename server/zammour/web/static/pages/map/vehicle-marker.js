@@ -1,6 +1,6 @@
 import { Marker } from "../../vendor/maplibre/maplibre-gl.mjs";
 
-const GLIDE_MS = 1500;
+const MARKER_ANIMATION_MS = 1500;
 const ARTWORK_URL = new URL("tuk-tuk-top.svg#vehicle", import.meta.url);
 
 /** Creates a tuk-tuk that glides and turns to each new position. */
@@ -12,7 +12,7 @@ export function createVehicleMarker(map) {
   const marker = new Marker({ element, subpixelPositioning: true });
   let animationFrame;
 
-  function glideTo({ lat, lng, heading }) {
+  function animateMarker({ lat, lng, heading }) {
     const start = marker.getLngLat();
     const startRotation = marker.getRotation();
     const headingChange = (heading ?? startRotation) - startRotation;
@@ -20,7 +20,7 @@ export function createVehicleMarker(map) {
     const startTimeMs = performance.now();
 
     function drawFrame() {
-      const fraction = Math.min(1, (performance.now() - startTimeMs) / GLIDE_MS);
+      const fraction = Math.min(1, (performance.now() - startTimeMs) / MARKER_ANIMATION_MS);
       marker.setRotation(startRotation + shortestTurn * fraction).setLngLat({
         lat: start.lat + (lat - start.lat) * fraction,
         lng: start.lng + (lng - start.lng) * fraction,
@@ -38,9 +38,9 @@ export function createVehicleMarker(map) {
     /** A `position` of null removes the marker. */
     moveTo(position) {
       cancelAnimationFrame(animationFrame);
-      const canGlide = element.isConnected && !matchMedia("(prefers-reduced-motion)").matches;
+      const canAnimate = element.isConnected && !matchMedia("(prefers-reduced-motion)").matches;
       if (!position) marker.remove();
-      else if (canGlide) glideTo(position);
+      else if (canAnimate) animateMarker(position);
       else marker.setLngLat(position).setRotation(position.heading).addTo(map);
     },
   };

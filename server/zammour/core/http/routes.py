@@ -1,9 +1,9 @@
 from marshmallow import fields
 
-from zammour.core.access import allow_anonymous
-from zammour.core.api import Blueprint
-from zammour.core.config import Settings, get_settings
-from zammour.core.schemas import Schema
+from zammour.core.auth.access import allow_anonymous
+from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema
+from zammour.core.runtime.config import Settings, get_settings
 
 blueprint = Blueprint("config", __name__)
 

@@ -9,9 +9,9 @@ from uuid import UUID
 
 from flask import current_app, g, request
 
-from zammour.core.account_locks import LockMode, lock_account
+from zammour.core.auth.account_locks import LockMode, lock_account
+from zammour.core.auth.tokens import verify_request_token
 from zammour.core.errors import ForbiddenError
-from zammour.core.tokens import verify_request_token
 
 View = Callable[..., Any]
 # Returns the User of a session ID, or raises UnauthorizedError.

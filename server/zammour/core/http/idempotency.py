@@ -8,10 +8,10 @@ from flask import Response, jsonify, make_response, request
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from zammour.core.access import View, get_current_user
-from zammour.core.database import db
+from zammour.core.auth.access import View, get_current_user
 from zammour.core.errors import InvalidInputError
-from zammour.core.models import IdempotencyRecord
+from zammour.core.http.models import IdempotencyRecord
+from zammour.core.storage.database import db
 
 MAX_KEY_LENGTH = 128
 KEY_PARAMETER = {

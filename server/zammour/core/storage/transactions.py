@@ -8,9 +8,9 @@ from flask import Response, current_app, g
 from sqlalchemy import ColumnElement, Select, event, func, select
 from sqlalchemy.orm import Session, SessionTransaction
 
-from zammour.core.database import Base, db
 from zammour.core.errors import NotFoundError
-from zammour.core.request_logging import get_request_id
+from zammour.core.http.request_logging import get_request_id
+from zammour.core.storage.database import Base, db
 
 RowT = TypeVar("RowT", bound=Base)
 
@@ -19,14 +19,14 @@ CALLBACKS_KEY = "after_commit_callbacks"
 logger = logging.getLogger(__name__)
 
 
-def insert_row(row: RowT) -> RowT:
+def insert_row[RowT: Base](row: RowT) -> RowT:
     """Insert `row` at once, so that its defaults are set and its constraints are checked."""
     db.session.add(row)
     db.session.flush()
     return row
 
 
-def get_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
+def get_row[RowT: Base](model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
     """Return the row of `model` that matches `conditions`, or raise NotFoundError."""
     return _require_row(model, db.session.scalar(select(model).where(*conditions)))
 
@@ -35,12 +35,12 @@ def count_rows(model: type[Base], *conditions: ColumnElement[bool]) -> int:
     return db.session.scalars(select(func.count()).select_from(model).where(*conditions)).one()
 
 
-def lock_row(model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
+def lock_row[RowT: Base](model: type[RowT], *conditions: ColumnElement[bool]) -> RowT:
     """Like get_row, but reload the row and lock it until the transaction ends."""
     return _require_row(model, db.session.scalar(select_for_update(model).where(*conditions)))
 
 
-def select_for_update(model: type[RowT], *, skip_locked: bool = False) -> Select[RowT]:
+def select_for_update[RowT: Base](model: type[RowT], *, skip_locked: bool = False) -> Select[RowT]:
     """Start a statement that reloads and locks its rows.
 
     The lock is FOR NO KEY UPDATE, so it does not block inserts that reference a row.
@@ -52,7 +52,7 @@ def select_for_update(model: type[RowT], *, skip_locked: bool = False) -> Select
     )
 
 
-def _require_row(model: type[RowT], row: RowT | None) -> RowT:
+def _require_row[RowT: Base](model: type[RowT], row: RowT | None) -> RowT:
     if row is None:
         raise NotFoundError("not_found", f"No matching {model.__name__} exists")
     return row

@@ -4,7 +4,7 @@ import logging
 import re
 from logging.config import dictConfig
 
-from zammour.core.request_logging import get_request_id
+from zammour.core.http.request_logging import get_request_id
 
 # Libraries log what this code never does: Flask and gunicorn a failed request's path, and
 # PostgreSQL's errors the values of a rejected row.

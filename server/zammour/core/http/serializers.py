@@ -8,7 +8,7 @@ from typing import Any
 
 from marshmallow import Schema, fields
 
-from zammour.core.schemas import LocalizedTextSchema
+from zammour.core.http.schemas import LocalizedTextSchema
 
 Serializer = Callable[[Any], Any]
 

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from zammour.core.adapters import get_adapters
+from zammour.core.runtime.adapters import get_adapters
 
 
 class SystemClock:

@@ -9,7 +9,7 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
-from zammour.core.clock import get_now
+from zammour.core.runtime.clock import get_now
 
 metadata = MetaData(
     naming_convention={

@@ -8,7 +8,7 @@ from typing import Any
 
 from flask import Response, current_app, g, has_app_context, request
 
-from zammour.core.access import View
+from zammour.core.auth.access import View
 
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{8,64}")

@@ -8,10 +8,10 @@ from flask import Request, abort
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
 
-from zammour.core.database import db
-from zammour.core.schemas import ErrorSchema
+from zammour.core.http.schemas import ErrorSchema
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import has_open_session
 from zammour.core.text import convert_to_camel_case
-from zammour.core.transactions import has_open_session
 
 SPEC_OPTIONS = {
     "title": "Zammour API",

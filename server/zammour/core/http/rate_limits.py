@@ -11,11 +11,11 @@ from limits import RateLimitItem, RateLimitItemPerMinute
 from limits.storage import RedisStorage
 from limits.strategies import FixedWindowRateLimiter, RateLimiter
 
-from zammour.core.access import View
-from zammour.core.config import get_settings
+from zammour.core.auth.access import View
+from zammour.core.auth.tokens import verify_request_token
 from zammour.core.errors import RateLimitError, UnauthorizedError
-from zammour.core.redis_client import create_connection_pool
-from zammour.core.tokens import verify_request_token
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.redis_client import create_connection_pool
 
 
 def create_rate_limiter(redis_url: str) -> RateLimiter:

@@ -6,10 +6,10 @@ from typing import Any
 from celery import Celery, Task, shared_task
 from flask import Flask, current_app, g
 
-from zammour.core.database import db
-from zammour.core.redis_client import REDIS_TIMEOUT_OPTIONS
-from zammour.core.request_logging import get_request_id
-from zammour.core.transactions import run_after_commit
+from zammour.core.http.request_logging import get_request_id
+from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import REDIS_TIMEOUT_OPTIONS
+from zammour.core.storage.transactions import run_after_commit
 
 BROKER_OPTIONS = {
     **REDIS_TIMEOUT_OPTIONS,

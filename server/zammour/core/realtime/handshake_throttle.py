@@ -15,7 +15,7 @@ QUEUE_TIMEOUT_SECONDS = 8
 MALFORMED_INPUT_ERRORS = (RemoteProtocolError, ValueError, RecursionError)
 
 
-class SocketGate:
+class HandshakeThrottle:
     """Admits one upgrade per turn of the event loop, so a busy process admits fewer.
 
     Thousands of handshakes that start together would all time out, and all start over.
@@ -29,7 +29,7 @@ class SocketGate:
         if not environ["PATH_INFO"].startswith(SOCKET_PATH):
             return self._wsgi_app(environ, start_response)
         if not self._lock.acquire(timeout=QUEUE_TIMEOUT_SECONDS):
-            return _refuse_upgrade(start_response, "503 Service Unavailable")
+            return _reject_upgrade(start_response, "503 Service Unavailable")
         try:
             time.sleep(UPGRADE_INTERVAL_SECONDS)
         finally:
@@ -39,9 +39,9 @@ class SocketGate:
         try:
             return self._wsgi_app(environ, start_response)
         except MALFORMED_INPUT_ERRORS:
-            return _refuse_upgrade(start_response, "400 Bad Request")
+            return _reject_upgrade(start_response, "400 Bad Request")
 
 
-def _refuse_upgrade(start_response: StartResponse, status: str) -> Iterable[bytes]:
+def _reject_upgrade(start_response: StartResponse, status: str) -> Iterable[bytes]:
     start_response(status, [("Content-Length", "0")])
     return []

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from zammour.core.database import Entity
+from zammour.core.storage.database import Entity
 
 
 class IdempotencyRecord(Entity):

@@ -3,17 +3,17 @@
 import threading
 import time
 from collections.abc import Callable
-from typing import Generic, TypeVar
+from typing import TypeVar
 
 from flask import Flask
 
-from zammour.core.transactions import commit_open_session
+from zammour.core.storage.transactions import commit_open_session
 
 ItemT = TypeVar("ItemT")
 ResultT = TypeVar("ResultT")
 
 
-class Batch(Generic[ItemT, ResultT]):
+class Batch[ItemT, ResultT]:
     result: ResultT
 
     def __init__(self) -> None:
@@ -30,7 +30,7 @@ class Batch(Generic[ItemT, ResultT]):
             return self.result
 
 
-class Batcher(Generic[ItemT, ResultT]):
+class Batcher[ItemT, ResultT]:
     """The first caller opens a batch, waits `window_seconds` for others, and commits it for all."""
 
     def __init__(

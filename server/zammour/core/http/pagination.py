@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import Any, Generic, NamedTuple, TypeVar
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
 from sqlalchemy import ColumnElement, Select, bindparam, func, select, tuple_
 
-from zammour.core.database import db
-from zammour.core.schemas import Schema
+from zammour.core.http.schemas import Schema
+from zammour.core.storage.database import db
 
 ItemT = TypeVar("ItemT")
 
@@ -25,7 +25,7 @@ class Cursor(NamedTuple):
 
 
 @dataclass(frozen=True)
-class Page(Generic[ItemT]):
+class Page[ItemT]:
     items: Sequence[ItemT]
     next_cursor: str | None = None
 

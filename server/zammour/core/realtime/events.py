@@ -5,10 +5,10 @@ from uuid import UUID
 
 from flask_socketio import SocketIO
 
-from zammour.core.database import db
-from zammour.core.event_queue import subscriptions
-from zammour.core.schemas import Schema
-from zammour.core.transactions import run_after_commit
+from zammour.core.http.schemas import Schema
+from zammour.core.realtime.event_queue import subscriptions
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import run_after_commit
 
 socketio = SocketIO()
 

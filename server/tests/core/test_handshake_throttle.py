@@ -6,7 +6,7 @@ from websocket import create_connection
 from werkzeug import Client, Response
 
 from tests.helpers.concurrency import run_concurrently
-from zammour.core import socket_gate
+from zammour.core.realtime import handshake_throttle
 
 
 def test_socket_handshake_declines_compression(server_url):
@@ -21,9 +21,9 @@ def test_socket_handshake_declines_compression(server_url):
     ("path", "expected_statuses"), [("/socket.io/", [200, 503]), ("/me", [200, 200])]
 )
 def test_only_upgrade_is_refused_after_queue_timeout(path, expected_statuses, monkeypatch):
-    monkeypatch.setattr(socket_gate, "UPGRADE_INTERVAL_SECONDS", 1)
-    monkeypatch.setattr(socket_gate, "QUEUE_TIMEOUT_SECONDS", 0.01)
-    client = Client(socket_gate.SocketGate(Response()))
+    monkeypatch.setattr(handshake_throttle, "UPGRADE_INTERVAL_SECONDS", 1)
+    monkeypatch.setattr(handshake_throttle, "QUEUE_TIMEOUT_SECONDS", 0.01)
+    client = Client(handshake_throttle.HandshakeThrottle(Response()))
 
     responses = run_concurrently([partial(client.get, path)] * 2)
 

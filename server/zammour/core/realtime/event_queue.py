@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from socketio import RedisManager
 
-from zammour.core.redis_client import REDIS_TIMEOUT_OPTIONS, get_redis
+from zammour.core.storage.redis_client import REDIS_TIMEOUT_OPTIONS, get_redis
 
 CLIENT_NAME_PREFIX = "events-"
 CLIENT_NAME = f"{CLIENT_NAME_PREFIX}{uuid4()}"

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from zammour.core.database import db
+from zammour.core.storage.database import db
 
 
 class LockMode(Enum):
