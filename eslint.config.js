@@ -3,7 +3,7 @@ const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
 const globals = require("globals");
 
-// A layer imports only from the layers after it.
+// A layer imports only from the layers after it, and the enums of the API.
 const APP_LAYERS = [
   "navigation",
   "screens",
@@ -20,6 +20,7 @@ const APP_LAYERS = [
 const layerZones = APP_LAYERS.slice(1).map((target, index) => ({
   target,
   from: APP_LAYERS.slice(0, index + 1),
+  except: ["./generated/enums.js"],
 }));
 
 // Chromium and Node have these, so no test would fail.

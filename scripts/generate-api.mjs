@@ -9,6 +9,27 @@ import { exitWithError, ROOT_DIRECTORY, runServerCommand } from "./commands.mjs"
 const HEADER = "// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n\n";
 const WORKING_SPEC_PATH = path.join(ROOT_DIRECTORY, "build/openapi.json");
 
+// Each constant of enums.js, and the "Schema.property" whose `enum` gives its members.
+const ENUM_SOURCES = {
+  ApplicationState: "Application.state",
+  DeliveryCancelReason: "StoreDelivery.cancelReason",
+  DeliveryFailureReason: "DeliveryFailure.reason",
+  DeliveryState: "StoreDelivery.state",
+  DistanceSource: "RiderRide.distanceSource",
+  DriverStatus: "DriverProfile.status",
+  JobType: "JobRequest.type",
+  PhotoKind: "ApplicationPhoto.kind",
+  PointsReason: "PointsEntry.reason",
+  ReservationState: "Reservation.state",
+  RideCancelReason: "RiderRide.cancelReason",
+  RideState: "RiderRide.state",
+  Role: "User.roles",
+  SavedPlaceKind: "SavedPlace.kind",
+  TicketKind: "Ticket.kind",
+  TicketState: "Ticket.state",
+  VehicleColour: "DriverProfile.vehicleColour",
+};
+
 function readSpecText() {
   mkdirSync(path.dirname(WORKING_SPEC_PATH), { recursive: true });
   runServerCommand("flask --app dev.wsgi openapi write ../build/openapi.json");
@@ -78,6 +99,20 @@ function declareConstant(name, entries) {
   return `export const ${name} = ${JSON.stringify(Object.fromEntries(entries))};`;
 }
 
+function declareEnum(name, values) {
+  const members = values.filter(Boolean).map((value) => [value.toUpperCase(), value]);
+  return declareConstant(name, members);
+}
+
+function declareEnums(spec) {
+  const declarations = Object.entries(ENUM_SOURCES).map(([name, source]) => {
+    const [schemaName, propertyName] = source.split(".");
+    const property = spec.components.schemas[schemaName].properties[propertyName];
+    return declareEnum(name, (property.items ?? property).enum);
+  });
+  return declarations.join("\n\n");
+}
+
 function writeOutput(relativePath, text) {
   const outputPath = path.join(ROOT_DIRECTORY, relativePath);
   if (!process.argv.includes("--check")) {
@@ -103,3 +138,4 @@ await writeModule("endpoints.js", extractJavaScript(endpointSource));
 await writeModule("types.d.ts", extractTypes(endpointSource));
 await writeModule("pagedLists.js", declareConstant("PAGED_LISTS", collectPagedLists(spec)));
 await writeModule("inputRules.js", declareConstant("INPUT_RULES", collectInputRules(spec)));
+await writeModule("enums.js", declareEnums(spec));

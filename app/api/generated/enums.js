@@ -1,0 +1,105 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const ApplicationState = {
+  DRAFT: "draft",
+  SUBMITTED: "submitted",
+  NEEDS_CHANGES: "needs_changes",
+  APPROVED: "approved",
+  REJECTED: "rejected",
+};
+
+export const DeliveryCancelReason = {
+  STORE_CANCELLED: "store_cancelled",
+  LINK_EXPIRED: "link_expired",
+  NO_DRIVER: "no_driver",
+  NOT_DELIVERED: "not_delivered",
+  CLOSED: "closed",
+};
+
+export const DeliveryFailureReason = {
+  CUSTOMER_UNREACHABLE: "customer_unreachable",
+  CUSTOMER_REFUSED: "customer_refused",
+  WRONG_ADDRESS: "wrong_address",
+  OTHER: "other",
+};
+
+export const DeliveryState = {
+  AWAITING_LOCATION: "awaiting_location",
+  AWAITING_ACCEPTANCE: "awaiting_acceptance",
+  DECLINED: "declined",
+  SEARCHING: "searching",
+  ASSIGNED: "assigned",
+  PICKED_UP: "picked_up",
+  DELIVERED: "delivered",
+  CANCELLED: "cancelled",
+};
+
+export const DistanceSource = { GPS: "gps", ESTIMATE: "estimate" };
+
+export const DriverStatus = { OFFLINE: "offline", ONLINE: "online", BUSY: "busy" };
+
+export const JobType = { RIDE: "ride", DELIVERY: "delivery" };
+
+export const PhotoKind = {
+  ID_FRONT: "id_front",
+  ID_BACK: "id_back",
+  LICENCE: "licence",
+  VEHICLE: "vehicle",
+  SELFIE: "selfie",
+};
+
+export const PointsReason = {
+  RIDE: "ride",
+  REFERRAL: "referral",
+  GIFT_RESERVE: "gift_reserve",
+  GIFT_REFUND: "gift_refund",
+};
+
+export const ReservationState = {
+  RESERVED: "reserved",
+  COLLECTED: "collected",
+  CANCELLED: "cancelled",
+  EXPIRED: "expired",
+};
+
+export const RideCancelReason = {
+  DECLINED: "declined",
+  CANCELLED: "cancelled",
+  SUSPENDED: "suspended",
+  CLOSED: "closed",
+};
+
+export const RideState = {
+  REQUESTED: "requested",
+  ACCEPTED: "accepted",
+  ARRIVING: "arriving",
+  IN_PROGRESS: "in_progress",
+  COMPLETED: "completed",
+  CANCELLED: "cancelled",
+  EXPIRED: "expired",
+};
+
+export const Role = {
+  RIDER: "rider",
+  DRIVER: "driver",
+  STORE: "store",
+  REVIEWER: "reviewer",
+  COUNTER: "counter",
+};
+
+export const SavedPlaceKind = { HOME: "home", WORK: "work", OTHER: "other" };
+
+export const TicketKind = { HELP: "help", LEFT_RIDE: "left_ride", SUSPENSION: "suspension" };
+
+export const TicketState = { OPEN: "open", CLOSED: "closed" };
+
+export const VehicleColour = {
+  ORANGE: "orange",
+  RED: "red",
+  BLUE: "blue",
+  GREEN: "green",
+  YELLOW: "yellow",
+  WHITE: "white",
+  BLACK: "black",
+  PURPLE: "purple",
+};
