@@ -1,31 +1,62 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import LanguageSwitch from "../components/buttons/LanguageSwitch";
+import Touchable from "../components/buttons/Touchable";
 import Column from "../components/layout/Column";
 import Row from "../components/layout/Row";
 import Avatar from "../components/people/Avatar";
 import SosButton from "../components/screen/SosButton";
+import Icon from "../components/text/Icon";
 import Text from "../components/text/Text";
 import { COLORS, RADII, SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
 import ApplicationCard from "../screens/application/ApplicationCard";
 import { homeRouteSelected, selectUser } from "../store/core/sessionSlice";
 import { formatPhone } from "../utils/phone";
-import MenuItem from "./MenuItem";
 
-export default function MenuContent({ routes, activeRouteName, navigation }) {
-  const { t } = useTranslation();
+// The routes that the app can open on, with the role that each needs, in order of preference.
+const HOME_ROUTE_ROLES = {
+  DriverHome: "driver",
+  Orders: "store",
+  Scanner: "counter",
+  Home: "rider",
+};
+
+/** Returns `lastRouteName` if `roles` still allow it, or else the first home route that they allow. */
+export function findHomeRouteName(roles, lastRouteName) {
+  const names = Object.keys(HOME_ROUTE_ROLES).filter((name) =>
+    roles.includes(HOME_ROUTE_ROLES[name]),
+  );
+  return names.includes(lastRouteName) ? lastRouteName : names[0];
+}
+
+function MenuItem({ title, icon, isActive, onPress }) {
+  const color = isActive ? "brandTextStrong" : "text";
+  return (
+    <Touchable
+      accessibilityState={{ selected: isActive }}
+      onPress={onPress}
+      style={[styles.item, isActive && styles.activeItem]}
+    >
+      <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
+      <Text variant="label" color={color}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function MenuContent({ state, descriptors, navigation }) {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
   const isClosed = useDrawerStatus() === "closed";
   const paddingTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
 
-  function openRoute({ name, isHome }) {
-    if (isHome) dispatch(homeRouteSelected(name));
+  function openRoute(name) {
+    if (name in HOME_ROUTE_ROLES) dispatch(homeRouteSelected(name));
     navigation.closeDrawer();
     navigation.navigate(name);
   }
@@ -50,18 +81,18 @@ export default function MenuContent({ routes, activeRouteName, navigation }) {
         </Column>
       </Row>
       <Column role="navigation" gap="tiny" style={styles.items}>
-        {routes.map((route) => (
+        {state.routes.map(({ key, name }, index) => (
           <MenuItem
-            key={route.name}
-            title={t(route.titleKey)}
-            icon={route.icon}
-            isActive={route.name === activeRouteName}
-            onPress={() => openRoute(route)}
+            key={key}
+            title={descriptors[key].options.title}
+            icon={descriptors[key].options.icon}
+            isActive={index === state.index}
+            onPress={() => openRoute(name)}
           />
         ))}
       </Column>
       {!user.roles.includes("driver") && (
-        <ApplicationCard onPress={() => openRoute({ name: "Application" })} />
+        <ApplicationCard onPress={() => openRoute("Application")} />
       )}
       <Row gap="tiny" justify="space-between">
         <LanguageSwitch />
@@ -80,4 +111,14 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
   avatarRing: { padding: 2, borderWidth: 2, borderColor: COLORS.brand, borderRadius: RADII.pill },
   items: { flexGrow: 1 },
+  item: {
+    minHeight: 50,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-start",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.medium,
+    borderRadius: RADII.input,
+  },
+  activeItem: { backgroundColor: COLORS.brandFill },
 });

@@ -1,4 +1,5 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { createDrawerNavigator } from "@react-navigation/drawer";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useState } from "react";
@@ -6,18 +7,63 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { COLORS } from "../constants/theme";
 import { OpenSosContext } from "../hooks/useOpenSos";
+import { useWindowSizes } from "../hooks/useWindowSizes";
+import ApplicationObserver from "../screens/application/ApplicationObserver";
+import ApplicationScreen from "../screens/application/ApplicationScreen";
+import PhotoScreen from "../screens/application/photos/PhotoScreen";
 import CodeEntryScreen from "../screens/auth/CodeEntryScreen";
 import IntroScreen from "../screens/auth/IntroScreen";
 import ProfileLoadingScreen from "../screens/auth/ProfileLoadingScreen";
 import RegistrationScreen from "../screens/auth/RegistrationScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
-import SosSheet from "../screens/help/SosSheet";
+import DriverPickerScreen from "../screens/booking/drivers/DriverPickerScreen";
+import EstimateScreen from "../screens/booking/estimate/EstimateScreen";
+import HomeScreen from "../screens/booking/home/HomeScreen";
+import EndpointPinScreen from "../screens/booking/plan/EndpointPinScreen";
+import PlanRideScreen from "../screens/booking/plan/PlanRideScreen";
+import AddressPinScreen from "../screens/booking/saved/AddressPinScreen";
+import AddressSearchScreen from "../screens/booking/saved/AddressSearchScreen";
+import SavedPlaceFormScreen from "../screens/booking/saved/SavedPlaceFormScreen";
+import SavedPlacesScreen from "../screens/booking/saved/SavedPlacesScreen";
+import ConversationScreen from "../screens/chat/ConversationScreen";
+import ScannerScreen from "../screens/counter/ScannerScreen";
+import ActiveJobBar from "../screens/driver/ActiveJobBar";
+import DriverHomeScreen from "../screens/driver/DriverHomeScreen";
+import DriverJobScreen from "../screens/driver/DriverJobScreen";
+import DriverObserver from "../screens/driver/DriverObserver";
+import DeliveryFailureScreen from "../screens/driver/courier/DeliveryFailureScreen";
+import HelpScreen from "../screens/help/HelpScreen";
+import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
+import TicketListScreen from "../screens/help/tickets/TicketListScreen";
+import TicketObserver from "../screens/help/tickets/TicketObserver";
+import TicketScreen from "../screens/help/tickets/TicketScreen";
+import OrderDetailScreen from "../screens/orders/detail/OrderDetailScreen";
+import NewOrderScreen from "../screens/orders/form/NewOrderScreen";
+import OrdersScreen from "../screens/orders/list/OrdersScreen";
+import CourierMapScreen from "../screens/orders/map/CourierMapScreen";
+import RewardsObserver from "../screens/rewards/RewardsObserver";
+import RewardsScreen from "../screens/rewards/RewardsScreen";
+import ReservationListScreen from "../screens/rewards/reservations/ReservationListScreen";
+import ReservationScreen from "../screens/rewards/reservations/ReservationScreen";
+import HistoryObserver from "../screens/ride/history/HistoryObserver";
+import RideDetailScreen from "../screens/ride/history/RideDetailScreen";
+import RidesScreen from "../screens/ride/history/RidesScreen";
+import LiveRideScreen from "../screens/ride/live/LiveRideScreen";
+import RideObserver from "../screens/ride/live/RideObserver";
+import RideToastObserver from "../screens/ride/live/RideToastObserver";
+import ReceiptScreen from "../screens/ride/receipt/ReceiptScreen";
+import DeleteAccountScreen from "../screens/settings/DeleteAccountScreen";
+import EditNameScreen from "../screens/settings/EditNameScreen";
+import PrivacyNoticeScreen from "../screens/settings/PrivacyNoticeScreen";
+import SettingsScreen from "../screens/settings/SettingsScreen";
 import { selectConfig } from "../store/core/configSlice";
 import { selectHasSeenOnboarding } from "../store/core/preferencesSlice";
-import { selectIsSignedIn, selectUser } from "../store/core/sessionSlice";
-import MenuNavigator from "./MenuNavigator";
-import { PUBLIC_ROUTES, STACK_ROUTES } from "./routes";
+import { selectHomeRouteName, selectIsSignedIn, selectUser } from "../store/core/sessionSlice";
+import MenuContent, { findHomeRouteName } from "./MenuContent";
+import NotificationObserver from "./NotificationObserver";
+import SessionObserver from "./SessionObserver";
 
+const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 const NAVIGATION_THEME = {
@@ -25,26 +71,100 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: COLORS.brand, background: COLORS.surface },
 };
 
-const ROUTES_BY_STAGE = {
-  onboarding: [{ name: "Intro", component: IntroScreen }],
-  signedOut: [
-    { name: "SignIn", component: SignInScreen },
-    { name: "CodeEntry", component: CodeEntryScreen },
-  ],
-  loading: [{ name: "ProfileLoading", component: ProfileLoadingScreen }],
-  unregistered: [{ name: "Registration", component: RegistrationScreen }],
-  registered: [{ name: "Menu", component: MenuNavigator }, ...STACK_ROUTES],
-};
-
-function selectStage(state) {
+function selectSessionStage(state) {
   if (!selectIsSignedIn(state)) return selectHasSeenOnboarding(state) ? "signedOut" : "onboarding";
   if (!selectUser(state) || !selectConfig(state)) return "loading";
   return selectUser(state).name ? "registered" : "unregistered";
 }
 
+/** The drawer's screens, in menu order. `options.icon` is the name that MenuContent gives Icon. */
+function MenuNavigator() {
+  const { t } = useTranslation();
+  const { drawerWidth } = useWindowSizes();
+  const { roles } = useSelector(selectUser);
+  const lastHomeRouteName = useSelector(selectHomeRouteName);
+
+  return (
+    <>
+      <Drawer.Navigator
+        initialRouteName={findHomeRouteName(roles, lastHomeRouteName)}
+        backBehavior="initialRoute"
+        drawerContent={(props) => <MenuContent {...props} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: "front",
+          drawerStyle: { width: drawerWidth, backgroundColor: COLORS.transparent },
+          overlayColor: COLORS.backdrop,
+          overlayAccessibilityLabel: t("actions.close"),
+          // An edge swipe would compete with panning the map. The open drawer still closes by swipe.
+          swipeEdgeWidth: 0,
+        }}
+      >
+        <Drawer.Screen
+          name="Home"
+          component={HomeScreen}
+          options={{ title: t("booking:drawerTitle"), icon: "home" }}
+        />
+        {roles.includes("driver") && (
+          <Drawer.Screen
+            name="DriverHome"
+            component={DriverHomeScreen}
+            options={{ title: t("driver:drawerTitle"), icon: "speedometer" }}
+          />
+        )}
+        <Drawer.Screen
+          name="Rides"
+          component={RidesScreen}
+          options={{ title: t("ride:history.title"), icon: "time" }}
+        />
+        <Drawer.Screen
+          name="Rewards"
+          component={RewardsScreen}
+          options={{ title: t("rewards:drawerTitle"), icon: "gift" }}
+        />
+        {roles.includes("store") && (
+          <Drawer.Screen
+            name="Orders"
+            component={OrdersScreen}
+            options={{ title: t("orders:drawerTitle"), icon: "storefront" }}
+          />
+        )}
+        {roles.includes("counter") && (
+          <Drawer.Screen
+            name="Scanner"
+            component={ScannerScreen}
+            options={{ title: t("counter:title"), icon: "qr-code" }}
+          />
+        )}
+        <Drawer.Screen
+          name="Help"
+          component={HelpScreen}
+          options={{ title: t("help:title"), icon: "help-buoy" }}
+        />
+        <Drawer.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: t("settings:title"), icon: "settings" }}
+        />
+      </Drawer.Navigator>
+      <SessionObserver />
+      <DriverObserver />
+      <ActiveJobBar />
+      <RideObserver />
+      {/* After RideObserver: a ride whose screen has just been opened needs no toast. */}
+      <RideToastObserver />
+      <HistoryObserver />
+      <RewardsObserver />
+      <ApplicationObserver />
+      <TicketObserver />
+      <NotificationObserver />
+    </>
+  );
+}
+
 export default function RootNavigator() {
   const { i18n } = useTranslation();
-  const stage = useSelector(selectStage);
+  const stage = useSelector(selectSessionStage);
   const [isSosOpen, setIsSosOpen] = useState(false);
   const openSos = useCallback(() => setIsSosOpen(true), []);
 
@@ -53,9 +173,66 @@ export default function RootNavigator() {
       <OpenSosContext value={openSos}>
         <BottomSheetModalProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {[...ROUTES_BY_STAGE[stage], ...PUBLIC_ROUTES].map((route) => (
-              <Stack.Screen key={route.name} navigationKey={stage} {...route} />
-            ))}
+            {stage === "onboarding" && <Stack.Screen name="Intro" component={IntroScreen} />}
+            {stage === "signedOut" && (
+              <>
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+                <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+              </>
+            )}
+            {stage === "loading" && (
+              <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
+            )}
+            {stage === "unregistered" && (
+              <Stack.Screen name="Registration" component={RegistrationScreen} />
+            )}
+            {stage === "registered" && (
+              <>
+                <Stack.Screen name="Menu" component={MenuNavigator} />
+
+                <Stack.Screen name="PlanRide" component={PlanRideScreen} />
+                <Stack.Screen name="EndpointPin" component={EndpointPinScreen} />
+                <Stack.Screen name="Estimate" component={EstimateScreen} />
+                <Stack.Screen name="DriverPicker" component={DriverPickerScreen} />
+                <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+                <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
+                <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
+                <Stack.Screen name="AddressPin" component={AddressPinScreen} />
+
+                <Stack.Screen name="LiveRide" component={LiveRideScreen} />
+                <Stack.Screen name="Receipt" component={ReceiptScreen} />
+                <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+                <Stack.Screen name="Chat" component={ConversationScreen} />
+
+                <Stack.Screen name="DriverJob" component={DriverJobScreen} />
+                <Stack.Screen name="DeliveryFailure" component={DeliveryFailureScreen} />
+
+                <Stack.Screen name="Reservation" component={ReservationScreen} />
+                <Stack.Screen name="Reservations" component={ReservationListScreen} />
+
+                <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+                <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+                <Stack.Screen name="CourierMap" component={CourierMapScreen} />
+
+                <Stack.Screen name="Application" component={ApplicationScreen} />
+                <Stack.Screen name="ApplicationPhoto" component={PhotoScreen} />
+
+                {/* SOS and a live ride push Help onto the stack, so that Back returns to them. */}
+                <Stack.Screen name="EmergencyHelp" component={HelpScreen} />
+                <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+                <Stack.Screen name="Tickets" component={TicketListScreen} />
+                <Stack.Screen name="Ticket" component={TicketScreen} />
+
+                <Stack.Screen name="EditName" component={EditNameScreen} />
+                <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+              </>
+            )}
+            {/* Exists in every stage. `navigationKey` closes it when `stage` changes. */}
+            <Stack.Screen
+              name="PrivacyNotice"
+              component={PrivacyNoticeScreen}
+              navigationKey={stage}
+            />
           </Stack.Navigator>
           {isSosOpen && <SosSheet onClose={() => setIsSosOpen(false)} />}
         </BottomSheetModalProvider>

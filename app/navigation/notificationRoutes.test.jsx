@@ -1,18 +1,18 @@
 import { waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../dev/testing/appHarness";
 import { getNotificationRoute } from "./notificationRoutes";
-import { STACK_ROUTES } from "./routes";
 
 const harness = setUpAppHarness();
 
-test.each(["chat", "ticket", "reservation", "application", "delivery"])(
-  "a store owner's %s notification leads to a stack screen",
-  (type) => {
-    const route = getNotificationRoute({ type }, true);
-
-    expect(STACK_ROUTES.map(({ name }) => name)).toContain(route.name);
-  },
-);
+test.each([
+  ["chat", "Chat"],
+  ["ticket", "Ticket"],
+  ["reservation", "Reservation"],
+  ["application", "Application"],
+  ["delivery", "OrderDetail"],
+])("a store owner's %s notification opens %s", (type, routeName) => {
+  expect(getNotificationRoute({ type }, true).name).toBe(routeName);
+});
 
 test.each(["ride", "request", "delivery"])("a driver's %s notification has no route", (type) => {
   expect(getNotificationRoute({ type }, false)).toBeNull();

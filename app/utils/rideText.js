@@ -3,11 +3,11 @@ import { getFirstName } from "./text";
 
 /** A deleted account has no name, so its role is the fallback. */
 export function getDriverName(ride) {
-  return getFirstName(ride.driver.name) || i18n.t("trip:roles.driver");
+  return getFirstName(ride.driver.name) || i18n.t("ride:roles.driver");
 }
 
 export function getRiderName(ride) {
-  return getFirstName(ride.riderName) || i18n.t("trip:roles.rider");
+  return getFirstName(ride.riderName) || i18n.t("ride:roles.rider");
 }
 
 export function getCounterpartName(ride) {
@@ -15,5 +15,5 @@ export function getCounterpartName(ride) {
 }
 
 export function describeVehicle({ vehicleColour }) {
-  return i18n.t("trip:vehicle", { color: i18n.t(`vehicleColors.${vehicleColour}`) });
+  return i18n.t("ride:vehicle", { color: i18n.t(`vehicleColors.${vehicleColour}`) });
 }

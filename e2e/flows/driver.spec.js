@@ -27,7 +27,7 @@ async function openCourierApp({ api, openApp }, state) {
 
 test("a request declined above another screen returns to it", async ({ api, openApp, t }) => {
   const { driver, page } = await openOnlineDriverApp({ api, openApp, t });
-  await openMenuEntry(page, t, "rider:drawerTitle");
+  await openMenuEntry(page, t, "booking:drawerTitle");
   const rider = await api.createUser();
   const ride = await requestRide(rider, driver);
 

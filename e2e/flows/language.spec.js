@@ -5,11 +5,11 @@ import { createTranslator } from "../support/translations.js";
 
 // e2e/screens checks the Arabic version of the screens that these lead to.
 const MENU_TITLE_KEYS = [
-  "rider:drawerTitle",
+  "booking:drawerTitle",
   "driver:drawerTitle",
-  "trip:history.title",
+  "ride:history.title",
   "rewards:drawerTitle",
-  "store:drawerTitle",
+  "orders:drawerTitle",
   "counter:title",
   "help:title",
   "settings:title",

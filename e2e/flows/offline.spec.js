@@ -93,7 +93,7 @@ test("a ride completed offline is charged the estimate, once", async ({ api, ope
   await setOffline(driverPage, false);
 
   await expectStage(trip, t, "completed");
-  await expect(findText(riderPage, t("trip:fare.rules.estimate"))).toBeVisible();
+  await expect(findText(riderPage, t("ride:fare.rules.estimate"))).toBeVisible();
   expect((await rider.get(`/rides/${ride.id}`)).finalFareLbp).toBe(ride.estFareLbp);
   expect((await rider.get("/points/entries")).items).toHaveLength(1);
 });

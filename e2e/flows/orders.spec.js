@@ -38,14 +38,14 @@ test("acceptance check 9: store, customer and driver follow an order to its deli
     { position: COURIER_POSITION },
   );
 
-  await tapButton(storePage, t("store:form.title"));
+  await tapButton(storePage, t("orders:form.title"));
   await fillOrderForm(storePage, t, {
     name: "Nour Hamdan",
     phone: "01 345 678",
     amount: "250,000",
   });
-  await tapButton(storePage, t("store:form.submit"));
-  await tapButton(storePage, t("store:link.send"));
+  await tapButton(storePage, t("orders:form.submit"));
+  await tapButton(storePage, t("orders:link.send"));
   const [, linkToken] = (await readHandoff(storePage, "share")).split("/d/");
   const customerPage = await openDeliveryPage(
     { api, openPage },
@@ -54,7 +54,7 @@ test("acceptance check 9: store, customer and driver follow an order to its deli
   );
 
   async function expectState(state, customerText) {
-    await expect(findText(storePage, t(`store:statuses.${state}.title`))).toBeVisible();
+    await expect(findText(storePage, t(`orders:statuses.${state}.title`))).toBeVisible();
     await expect(customerPage.locator("#panel")).toContainText(customerText);
   }
 
@@ -90,8 +90,8 @@ test("the store's cancellation reaches the customer's open page", async ({
   await findText(page, order.customerName).click();
   const customerPage = await openDeliveryPage({ api, openPage }, order);
 
-  await tapButton(page, t("store:cancel.confirm"));
-  await tapDialogButton(page, t("store:cancel.confirm"));
+  await tapButton(page, t("orders:cancel.confirm"));
+  await tapDialogButton(page, t("orders:cancel.confirm"));
 
   await expect(customerPage.getByRole("heading", { name: "Delivery cancelled" })).toBeVisible();
 });
@@ -100,11 +100,11 @@ test("sending a declined order again opens a copy with a new link", async ({ api
   const owner = await createStoreOwner(api);
   const order = await createOrder(owner, { state: "declined" });
   const page = await openApp(owner);
-  await selectTab(page, t("store:list.finished.tab"));
+  await selectTab(page, t("orders:list.finished.tab"));
   await findText(page, order.customerName).click();
 
-  await tapButton(page, t("store:sendAgain"));
-  await tapButton(page, t("store:link.send"));
+  await tapButton(page, t("orders:sendAgain"));
+  await tapButton(page, t("orders:link.send"));
 
   const [copy] = (await owner.get("/deliveries/active")).items;
   expect(await readHandoff(page, "share")).toContain(copy.linkUrl);
@@ -118,7 +118,7 @@ test("an order that found no driver is sent again with one tap", async ({ api, o
   await expect(card).toBeVisible();
   await api.advanceClock(20 * 60);
 
-  await findButton(card, t("store:sendAgain")).click();
+  await findButton(card, t("orders:sendAgain")).click();
 
-  await expect(findText(page, t("store:statuses.searching.title"))).toBeVisible();
+  await expect(findText(page, t("orders:statuses.searching.title"))).toBeVisible();
 });

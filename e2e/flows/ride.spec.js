@@ -99,7 +99,7 @@ test("acceptance check 6: a shared link is live, then ends", async ({
 }) => {
   const trip = await createRide(api, "in_progress");
   const riderPage = await openApp(trip.rider);
-  await tapButton(riderPage, t("trip:live.share"));
+  await tapButton(riderPage, t("ride:live.share"));
   const [url] = (await readHandoff(riderPage, "share")).match(/http\S+/);
   const sharedPage = await openPage();
   await sharedPage.goto(url);
@@ -127,7 +127,7 @@ test("an expired request returns to the picker with the trip kept", async ({ api
   // The worker's countdown runs in real time, but reading an overdue request expires it too.
   await driver.get(`/rides/${ride.id}`);
 
-  await expect(findText(page, t("trip:outcomes.expired", { name: "Karim" }))).toBeVisible();
+  await expect(findText(page, t("ride:outcomes.expired", { name: "Karim" }))).toBeVisible();
   const { route, pickupName, destinationName } = ride;
   expect(await pickDriver(page, driver)).toMatchObject({ route, pickupName, destinationName });
 });
@@ -136,7 +136,7 @@ test("the rider's cancellation reaches the driver", async ({ api, openApp, t }) 
   const { riderPage, driverPage } = await openRideOnBothPhones({ api, openApp, t }, "accepted");
 
   await tapButton(riderPage, t("actions.cancel"));
-  await tapDialogButton(riderPage, t("trip:cancel.confirm"));
+  await tapDialogButton(riderPage, t("ride:cancel.confirm"));
 
   await expect(findText(driverPage, t("driver:cancellation.byRider"))).toBeVisible();
 });

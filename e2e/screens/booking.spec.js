@@ -53,9 +53,11 @@ describeEachLanguage(() => {
     const page = await openApp(rider, {
       beforeStart: (newPage) => mockNearbyDrivers(newPage, DRIVERS),
     });
-    await captureWithText(page, "rider-home", "rider:home.driverCount", { count: DRIVERS.length });
+    await captureWithText(page, "rider-home", "booking:home.driverCount", {
+      count: DRIVERS.length,
+    });
 
-    await tapButton(page, t("rider:plan.placeholders.destination"));
+    await tapButton(page, t("booking:plan.placeholders.destination"));
     await captureWithText(page, "rider-plan", "places:chooseOnMap");
     const input = page.getByRole("textbox", { name: t("destination") });
     await input.fill("xxxxzzzz");
@@ -70,47 +72,47 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-search", "places:search.results");
 
     await findRow(page, DESTINATION_SEARCH.name).click();
-    await captureWithText(page, "rider-estimate", "rider:estimate.vehicle");
+    await captureWithText(page, "rider-estimate", "booking:estimate.vehicle");
     await setOffline(page, true);
-    await captureWithText(page, "rider-estimate-offline", "rider:connectToBook");
+    await captureWithText(page, "rider-estimate-offline", "booking:connectToBook");
     await setOffline(page, false);
-    await tapButton(page, t("rider:estimate.submit"));
-    await captureWithText(page, "rider-drivers", "rider:drivers.searching");
+    await tapButton(page, t("booking:estimate.submit"));
+    await captureWithText(page, "rider-drivers", "booking:drivers.searching");
     await mockNearbyDrivers(page, DRIVERS.slice(1));
-    await captureWithText(page, "rider-drivers-unavailable", "rider:drivers.unavailable");
+    await captureWithText(page, "rider-drivers-unavailable", "booking:drivers.unavailable");
     await mockNearbyDrivers(page, []);
     await setOffline(page, true);
     await captureWithText(page, "rider-drivers-offline", "loadFailure.offlineTitle");
     await setOffline(page, false);
-    await captureWithText(page, "rider-drivers-empty", "rider:drivers.emptyTitle");
+    await captureWithText(page, "rider-drivers-empty", "booking:drivers.emptyTitle");
     await mockNearbyDrivers(page, DRIVERS.slice(0, 1));
-    await captureWithText(page, "rider-drivers-one", "rider:drivers.searching");
+    await captureWithText(page, "rider-drivers-one", "booking:drivers.searching");
 
     // A reload drops the cached drivers.
     await holdRequests(page, NEARBY_DRIVERS_PATTERN);
     await page.reload();
     await tapButton(page, t("places:saved.kinds.work"));
-    await tapButton(page, t("rider:estimate.submit"));
-    await captureWithText(page, "rider-drivers-loading", "rider:drivers.hint");
+    await tapButton(page, t("booking:estimate.submit"));
+    await captureWithText(page, "rider-drivers-loading", "booking:drivers.hint");
   });
 
   test("pin picker and estimate states", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp(await createRegularRider(api));
     await tapButton(page, t("places:saved.kinds.home"));
-    await captureWithText(page, "rider-estimate-same-place", "rider:estimate.samePlaceTitle");
+    await captureWithText(page, "rider-estimate-same-place", "booking:estimate.samePlaceTitle");
 
     const failEstimate = await holdRequests(page, "**/estimates");
-    await tapButton(page, t("rider:change.trip"));
+    await tapButton(page, t("booking:change.trip"));
     await tapButton(page, t("places:saved.kinds.work"));
-    await captureWithText(page, "rider-estimate-loading", "rider:estimate.submit");
+    await captureWithText(page, "rider-estimate-loading", "booking:estimate.submit");
     await failEstimate();
     await captureWithText(page, "rider-estimate-error", "loadFailure.title");
     await page.unroute("**/estimates");
     await tapButton(page, t("actions.retry"));
-    await captureWithText(page, "rider-estimate-approximate", "rider:estimate.approximate");
+    await captureWithText(page, "rider-estimate-approximate", "booking:estimate.approximate");
 
     await findRow(page, t("destination")).click();
-    await captureWithText(page, "rider-plan-complete", "rider:plan.submit");
+    await captureWithText(page, "rider-plan-complete", "booking:plan.submit");
     await tapButton(page, t("places:chooseOnMap"));
     await expect(findButton(page, t("places:pin.destination.confirm"))).toBeEnabled();
     await expect(async () => {
@@ -134,42 +136,46 @@ describeEachLanguage(() => {
     await setPosition(page, LARNACA);
     await page.reload();
     await tapButton(page, t("places:saved.kinds.home"));
-    await captureWithText(page, "rider-estimate-uncovered", "rider:estimate.uncoveredMessage");
+    await captureWithText(page, "rider-estimate-uncovered", "booking:estimate.uncoveredMessage");
   });
 
   test("Home states", async ({ api, openApp, captureWithText, t }) => {
     const rider = await api.createUser({ name: "Marie-Christine Abou Jaoude" });
     const page = await openApp(rider, { locationPermission: "undetermined" });
-    await captureWithText(page, "rider-home-location-reason", "rider:location.reason.title");
+    await captureWithText(page, "rider-home-location-reason", "booking:location.reason.title");
     await setGpsSignal(page, false);
     await tapDialogButton(page, t("actions.continue"));
     await expect(page.getByRole("dialog")).toBeHidden();
-    await captureWithText(page, "rider-home-locating", "rider:home.locating");
+    await captureWithText(page, "rider-home-locating", "booking:home.locating");
     await setGpsSignal(page, true);
-    await captureWithText(page, "rider-home-new-user", "rider:drivers.emptyTitle");
+    await captureWithText(page, "rider-home-new-user", "booking:drivers.emptyTitle");
 
     await setOffline(page, true);
-    await captureWithText(page, "rider-home-offline", "rider:connectToBook");
+    await captureWithText(page, "rider-home-offline", "booking:connectToBook");
     await setOffline(page, false);
     await setPosition(page, LARNACA);
-    await captureWithText(page, "rider-home-uncovered", "rider:location.uncovered.title");
+    await captureWithText(page, "rider-home-uncovered", "booking:location.uncovered.title");
     await setPosition(page, { ...PICKUP, accuracyMeters: 600 });
-    await captureWithText(page, "rider-home-inaccurate", "rider:location.inaccurate.title");
+    await captureWithText(page, "rider-home-inaccurate", "booking:location.inaccurate.title");
 
     for (const permission of ["approximate", "disabled", "denied"]) {
       await setLocationPermission(page, permission);
       await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-      await captureWithText(page, `rider-home-${permission}`, `rider:location.${permission}.title`);
+      await captureWithText(
+        page,
+        `rider-home-${permission}`,
+        `booking:location.${permission}.title`,
+      );
     }
 
-    await tapButton(page, t("rider:plan.placeholders.pickup"));
+    await tapButton(page, t("booking:plan.placeholders.pickup"));
     await captureWithText(page, "rider-plan-new-user", "places:search.promptTitle");
 
     const { driver, ride } = await createRide(api, "accepted", { rider });
     await postMessage(driver, ride, t("chat:quickReplies.onMyWay"));
-    await expect(findText(page, t("trip:pin.title"))).toBeVisible();
+    await expect(findText(page, t("ride:pin.title"))).toBeVisible();
     await tapButton(page, t("actions.back"));
-    await captureWithText(page, "rider-home-active-ride", "rider:home.openRide");
+    await captureWithText(page, "rider-home-active-ride", "booking:home.openRide");
   });
 
   test("saved place screens", async ({

@@ -130,7 +130,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "driver-ride-cancel-confirmation");
 
     await tapDialogButton(page, t("driver:cancel.ride.keep"));
-    await openMenuEntry(page, t, "rider:drawerTitle");
+    await openMenuEntry(page, t, "booking:drawerTitle");
     const jobBar = findText(page, t("driver:job.resume.ride"));
     await waitUntilTappable(jobBar);
     await captureScreen(page, "driver-job-bar");

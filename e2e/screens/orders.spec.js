@@ -54,21 +54,21 @@ describeEachLanguage(() => {
     });
 
     await captureLoadStates(page, "store-orders", "**/deliveries/active");
-    await captureWithText(page, "store-orders-empty", "store:list.active.emptyTitle");
-    await selectTab(page, t("store:list.finished.tab"));
-    await captureWithText(page, "store-finished-empty", "store:list.finished.emptyTitle");
+    await captureWithText(page, "store-orders-empty", "orders:list.active.emptyTitle");
+    await selectTab(page, t("orders:list.finished.tab"));
+    await captureWithText(page, "store-finished-empty", "orders:list.finished.emptyTitle");
 
     await overrideResponse(page.context(), "**/stores", { items: [] });
-    await tapButton(page, t("store:form.title"));
+    await tapButton(page, t("orders:form.title"));
     await captureLoadStates(page, "store-form", "**/stores");
-    await captureWithText(page, "store-form-no-branch", "store:noBranch.title");
+    await captureWithText(page, "store-form-no-branch", "orders:noBranch.title");
     await tapButton(page, t("actions.back"));
     await page.context().unroute("**/stores");
 
-    await tapButton(page, t("store:form.title"));
+    await tapButton(page, t("orders:form.title"));
     await fillOrderForm(page, t, { amount: "250" });
-    await tapButton(page, t("store:form.submit"));
-    await captureWithText(page, "store-form-errors", "store:form.amountAmbiguous");
+    await tapButton(page, t("orders:form.submit"));
+    await captureWithText(page, "store-form-errors", "orders:form.amountAmbiguous");
     await fillOrderForm(page, t, {
       name: CUSTOMER_NAMES[language][1],
       phone: "06 431 200",
@@ -76,30 +76,30 @@ describeEachLanguage(() => {
       amount: "250 000",
     });
     await captureScreen(page, "store-form");
-    await tapButton(page, t("store:form.submit"));
-    await captureWithText(page, "store-detail-link", "store:link.title");
+    await tapButton(page, t("orders:form.submit"));
+    await captureWithText(page, "store-detail-link", "orders:link.title");
 
     const [order] = (await owner.get("/deliveries/active")).items;
     await api.advanceClock(301);
-    await captureWithText(page, "store-detail-no-answer", "store:warning.noAnswerAdvice");
+    await captureWithText(page, "store-detail-no-answer", "orders:warning.noAnswerAdvice");
     await advanceOrder(owner, order, "awaiting_acceptance");
-    await captureWithText(page, "store-detail-fee", "store:statuses.awaiting_acceptance.title");
+    await captureWithText(page, "store-detail-fee", "orders:statuses.awaiting_acceptance.title");
     await advanceOrder(owner, order, "searching");
     await api.advanceClock(301);
-    await captureWithText(page, "store-detail-searching", "store:warning.noDriver");
+    await captureWithText(page, "store-detail-searching", "orders:warning.noDriver");
     const courier = await createCourier(api);
     await advanceOrder(owner, order, "assigned", courier);
-    await captureWithText(page, "store-detail-assigned", "store:statuses.assigned.title");
+    await captureWithText(page, "store-detail-assigned", "orders:statuses.assigned.title");
 
-    await tapButton(page, t("store:cancel.confirm"));
-    await captureWithText(page, "store-cancel-confirmation", "store:cancel.keep");
-    await tapDialogButton(page, t("store:cancel.keep"));
+    await tapButton(page, t("orders:cancel.confirm"));
+    await captureWithText(page, "store-cancel-confirmation", "orders:cancel.keep");
+    await tapDialogButton(page, t("orders:cancel.keep"));
     await expect(page.getByRole("dialog")).toHaveCount(0);
     await captureScreen(page, "store-detail-end");
 
     for (const state of ["picked_up", "delivered"]) {
       await advanceOrder(owner, order, state, courier);
-      await findText(page, t(`store:statuses.${state}.title`)).scrollIntoViewIfNeeded();
+      await findText(page, t(`orders:statuses.${state}.title`)).scrollIntoViewIfNeeded();
       await captureScreen(page, `store-detail-${state.replace("_", "-")}`);
     }
   });
@@ -122,20 +122,20 @@ describeEachLanguage(() => {
     await api.advanceClock(DAY_SECONDS);
     await api.runPeriodicTasks();
     const page = await openApp(owner);
-    await selectTab(page, t("store:list.finished.tab"));
+    await selectTab(page, t("orders:list.finished.tab"));
 
     const erasedOrderPattern = `**/deliveries/${orders[0].id}`;
     await overrideResponse(page.context(), erasedOrderPattern, ERASED_CUSTOMER);
     await blockRequests(page, erasedOrderPattern);
     await findText(page, names[0]).click();
     await captureLoadStates(page, "store-detail", erasedOrderPattern);
-    await captureWithText(page, "store-detail-erased", "store:erasedCustomer.reason");
+    await captureWithText(page, "store-detail-erased", "orders:erasedCustomer.reason");
 
     for (const [index, status] of FAILURE_STATUSES.entries()) {
       await tapButton(page, t("actions.back"));
       await findText(page, names[index + 1]).click();
       const name = `store-detail-${status.replace("_", "-")}`;
-      await captureWithText(page, name, `store:statuses.${status}.title`);
+      await captureWithText(page, name, `orders:statuses.${status}.title`);
     }
   });
 
@@ -163,19 +163,19 @@ describeEachLanguage(() => {
       await createCourier(api, { name: "Abdel Rahman Sayegh" }),
     );
     await createNamedOrder(4, "searching");
-    await expect(findOrderCard(page, names[0])).toContainText(t("store:warning.noAnswer"));
+    await expect(findOrderCard(page, names[0])).toContainText(t("orders:warning.noAnswer"));
     await captureScreen(page, "store-orders");
     await findOrderCard(page, names[2]).scrollIntoViewIfNeeded();
     await captureScreen(page, "store-orders-scrolled");
 
-    await tapButton(page, t("store:map.expand"));
-    await expect(findText(page, t("store:map.driverCount", { count: 2 }))).toBeVisible();
+    await tapButton(page, t("orders:map.expand"));
+    await expect(findText(page, t("orders:map.driverCount", { count: 2 }))).toBeVisible();
     await captureScreen(page, "store-courier-map");
     await tapButton(page, t("actions.back"));
 
     await advanceOrder(owner, delayedOrder, "declined");
     await courier.post(`/deliveries/${carriedOrder.id}/fail`, { reason: "customer_unreachable" });
-    await expect(findOrderCard(page, names[2])).toContainText(t("store:sendAgain"));
+    await expect(findOrderCard(page, names[2])).toContainText(t("orders:sendAgain"));
     await captureScreen(page, "store-orders-failed");
     await findOrderCard(page, names[2]).getByText(names[2]).click();
     await expect(findText(page, t("courier:failure.reasons.customer_unreachable"))).toBeVisible();
@@ -183,7 +183,7 @@ describeEachLanguage(() => {
     await tapButton(page, t("actions.back"));
 
     await setOffline(page, true);
-    await selectTab(page, t("store:list.finished.tab"));
+    await selectTab(page, t("orders:list.finished.tab"));
     await expect(findText(page, t("actions.retry")).last()).toBeVisible();
     await captureScreen(page, "store-finished-offline");
     await setOffline(page, false);

@@ -56,7 +56,7 @@ describeEachLanguage(() => {
     await tapButton(page, t("actions.cancel"));
     await expect(page.getByRole("dialog")).toBeVisible();
     await captureScreen(page, "trip-cancel-dialog");
-    await tapDialogButton(page, t("trip:cancel.keep"));
+    await tapDialogButton(page, t("ride:cancel.keep"));
 
     await driveRoute(driver, ride.approach.route.slice(0, -1));
     await captureStage("arriving");
@@ -69,8 +69,8 @@ describeEachLanguage(() => {
     await captureStage("dropped_off");
     await captureStage("completed");
 
-    await page.getByRole("radio", { name: t("trip:rating.stars", { count: 4 }) }).click();
-    await findText(page, t("trip:fare.rules.gps")).scrollIntoViewIfNeeded();
+    await page.getByRole("radio", { name: t("ride:rating.stars", { count: 4 }) }).click();
+    await findText(page, t("ride:fare.rules.gps")).scrollIntoViewIfNeeded();
     await captureScreen(page, "trip-receipt-rating");
   });
 
@@ -83,7 +83,7 @@ describeEachLanguage(() => {
       await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
       await advanceRide(trip, "completed");
       await page.setViewportSize(DISPLAYS["360x640"].viewport);
-      await findText(page, t(`trip:fare.rules.${rule}`)).scrollIntoViewIfNeeded();
+      await findText(page, t(`ride:fare.rules.${rule}`)).scrollIntoViewIfNeeded();
       await captureScreen(page, `trip-receipt-${rule}`);
     }
 
@@ -103,28 +103,28 @@ describeEachLanguage(() => {
     await findButton(page, t("actions.openMenu")).waitFor();
     const driver = await createOnlineDriver(api, DRIVER_START, { name });
     const request = await requestRide(rider, driver, { destinationName: LONG_DESTINATION_NAME });
-    await captureWithText(page, "trip-requested", "trip:stages.requested.title");
+    await captureWithText(page, "trip-requested", "ride:stages.requested.title");
 
     await sendFix(driver, DRIVER_START);
     await driver.post(`/rides/${request.id}/decline`);
-    await captureWithText(page, "trip-declined", "trip:outcomes.declined", { name });
+    await captureWithText(page, "trip-declined", "ride:outcomes.declined", { name });
 
     await sendFix(driver, DRIVER_START);
     await requestRide(rider, driver);
     await expect(findRiderHeading(page, t, "requested")).toBeVisible();
     await api.advanceClock(31);
-    await captureWithText(page, "trip-expired", "trip:outcomes.expired", { name });
+    await captureWithText(page, "trip-expired", "ride:outcomes.expired", { name });
 
     await sendFix(driver, DRIVER_START);
     await api.advanceClock(30);
     const { ride } = await createRide(api, "accepted", { rider, driver });
-    await captureWithText(page, "trip-accepted-long-name", "trip:pin.title");
+    await captureWithText(page, "trip-accepted-long-name", "ride:pin.title");
     const pin = getWrongPin(ride);
     for (let attempt = 0; attempt < ride.remainingPinAttempts; attempt++) {
       await expect(driver.post(`/rides/${ride.id}/pin`, { pin })).rejects.toThrow();
     }
     await expect(
-      findText(page, new RegExp(t("trip:pin.locked", { countdown: ".+" }))),
+      findText(page, new RegExp(t("ride:pin.locked", { countdown: ".+" }))),
     ).toBeVisible();
     await setOffline(page, true);
     await captureWithText(page, "trip-offline-stale-locked", "offline.title");
@@ -132,7 +132,7 @@ describeEachLanguage(() => {
     await postMessage(driver, ride, t("chat:quickReplies.whereAreYou"));
     await setOffline(page, false);
     await expect(page.getByLabel(t("chat:unreadCount", { count: 1 })).last()).toBeVisible();
-    await captureWithText(page, "trip-unread-message", "trip:pin.title");
+    await captureWithText(page, "trip-unread-message", "ride:pin.title");
   });
 
   test("ride history screens", async ({
@@ -148,9 +148,9 @@ describeEachLanguage(() => {
     const page = await openApp(rider, {
       beforeStart: (newPage) => blockRequests(newPage, HISTORY_PATTERN),
     });
-    await openMenuEntry(page, t, "trip:history.title");
+    await openMenuEntry(page, t, "ride:history.title");
     await captureLoadStates(page, "trip-history", HISTORY_PATTERN);
-    await waitUntilTappable(findButton(page, t("trip:history.rider.emptyAction")));
+    await waitUntilTappable(findButton(page, t("ride:history.rider.emptyAction")));
     await captureScreen(page, "trip-history-empty");
 
     const driver = await createOnlineDriver(api, DRIVER_START, { name: DRIVER_NAMES[language] });
@@ -161,27 +161,27 @@ describeEachLanguage(() => {
     const trip = await createRide(api, "in_progress", { rider, driver });
     await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
     await tapButton(page, t("actions.back"));
-    await captureWithText(page, "trip-history-active", "trip:history.statuses.active");
-    await findText(page, t("trip:history.statuses.active")).click();
+    await captureWithText(page, "trip-history-active", "ride:history.statuses.active");
+    await findText(page, t("ride:history.statuses.active")).click();
 
     const { route } = trip.ride;
     await driveRoute(driver, [...route, ...route.toReversed(), ...route]);
     await advanceRide(trip, "completed");
     await tapButton(page, t("actions.done"));
-    await captureWithText(page, "trip-history", "trip:history.statuses.completed");
+    await captureWithText(page, "trip-history", "ride:history.statuses.completed");
 
-    await findText(page, t("trip:history.statuses.cancelled")).click();
-    await captureWithText(page, "trip-detail-cancelled", "trip:detail.cancelledBy.driver");
+    await findText(page, t("ride:history.statuses.cancelled")).click();
+    await captureWithText(page, "trip-detail-cancelled", "ride:detail.cancelledBy.driver");
     await tapButton(page, t("chat:title"));
     await captureWithText(page, "chat-closed-empty", "chat:empty.closed.message");
     await tapButton(page, t("actions.back"));
     await tapButton(page, t("actions.back"));
 
-    await findText(page, t("trip:history.statuses.completed")).click();
-    await captureWithText(page, "trip-detail", "trip:receipt.pointsEarned");
+    await findText(page, t("ride:history.statuses.completed")).click();
+    await captureWithText(page, "trip-detail", "ride:receipt.pointsEarned");
     await rider.post(`/rides/${trip.ride.id}/rating`, { rating: 4 });
-    await captureWithText(page, "trip-detail-rated", "trip:rating.sent");
-    await findText(page, t("trip:fare.rules.cap")).scrollIntoViewIfNeeded();
+    await captureWithText(page, "trip-detail-rated", "ride:rating.sent");
+    await findText(page, t("ride:fare.rules.cap")).scrollIntoViewIfNeeded();
     await captureScreen(page, "trip-detail-capped");
 
     const driverPage = await openApp(driver, {
@@ -190,23 +190,23 @@ describeEachLanguage(() => {
           request.fulfill({ json: { items: [] } }),
         ),
     });
-    await openMenuEntry(driverPage, t, "trip:history.title");
-    await waitUntilTappable(findButton(driverPage, t("trip:history.driver.emptyAction")));
+    await openMenuEntry(driverPage, t, "ride:history.title");
+    await waitUntilTappable(findButton(driverPage, t("ride:history.driver.emptyAction")));
     await captureScreen(driverPage, "trip-history-driver-empty");
     await driverPage.unroute(DRIVER_HISTORY_PATTERN);
-    await selectTab(driverPage, t("trip:history.rider.tab"));
-    await selectTab(driverPage, t("trip:history.driver.tab"));
-    await captureWithText(driverPage, "trip-history-driver", "trip:history.statuses.completed");
+    await selectTab(driverPage, t("ride:history.rider.tab"));
+    await selectTab(driverPage, t("ride:history.driver.tab"));
+    await captureWithText(driverPage, "trip-history-driver", "ride:history.statuses.completed");
     const ridePattern = `**/rides/${trip.ride.id}`;
     await blockRequests(driverPage, ridePattern);
-    await findText(driverPage, t("trip:history.statuses.completed")).click();
+    await findText(driverPage, t("ride:history.statuses.completed")).click();
     await captureLoadStates(driverPage, "trip-detail", ridePattern);
-    await captureWithText(driverPage, "trip-detail-driver", "trip:fare.title");
+    await captureWithText(driverPage, "trip-detail-driver", "ride:fare.title");
 
     const { ride: leftRide } = await createRide(api, "in_progress", { rider });
     await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
     await rider.post(`/rides/${leftRide.id}/leave`);
-    await findRow(page, t("trip:history.statuses.active")).click();
-    await captureWithText(page, "trip-detail-left", "trip:detail.left");
+    await findRow(page, t("ride:history.statuses.active")).click();
+    await captureWithText(page, "trip-detail-left", "ride:detail.left");
   });
 });

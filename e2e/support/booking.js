@@ -15,7 +15,7 @@ export async function searchPlace(page, label, { query, name }) {
 
 /** Goes from Home to the estimate. */
 export async function planRide(page, t, search = DESTINATION_SEARCH) {
-  await tapButton(page, t("rider:plan.placeholders.destination"));
+  await tapButton(page, t("booking:plan.placeholders.destination"));
   await searchPlace(page, t("destination"), search);
 }
 
@@ -32,7 +32,7 @@ export async function pickDriver(page, driver) {
 /** Goes from Home to a request for `driver`. Resolves to the new ride. */
 export async function bookRide(page, t, driver) {
   await planRide(page, t);
-  await tapButton(page, t("rider:estimate.submit"));
+  await tapButton(page, t("booking:estimate.submit"));
   return pickDriver(page, driver);
 }
 

@@ -83,6 +83,6 @@ export function findOrderCard(page, customerName) {
 
 export async function fillOrderForm(page, t, valuesByField) {
   for (const [field, value] of Object.entries(valuesByField)) {
-    await page.getByRole("textbox", { name: t(`store:form.${field}Label`) }).fill(value);
+    await page.getByRole("textbox", { name: t(`orders:form.${field}Label`) }).fill(value);
   }
 }

@@ -5,7 +5,7 @@ import { createRide, DRIVER_START, getStage, PICKUP } from "./rides.js";
 
 /** Finds the heading of the rider's screen at `stage`. */
 export function findRiderHeading(page, t, stage, name = "Karim") {
-  const key = stage === "completed" ? "trip:receipt.heading" : `trip:stages.${stage}.title`;
+  const key = stage === "completed" ? "ride:receipt.heading" : `ride:stages.${stage}.title`;
   return page.getByRole("heading", { name: t(key, { name }) });
 }
 
@@ -41,7 +41,7 @@ export async function openRideOnBothPhones({ api, openApp, t }, stage, users) {
 }
 
 export function findPin(page, t, pin) {
-  return page.getByRole("img", { name: t("trip:pin.label", { digits: [...pin].join(" ") }) });
+  return page.getByRole("img", { name: t("ride:pin.label", { digits: [...pin].join(" ") }) });
 }
 
 export function findAmount(page, amountLbp) {
@@ -64,7 +64,7 @@ export async function sendMessage(page, t, body) {
 
 /** Goes from a drawer screen to the chat of the user's only completed ride. */
 export async function openPastChat(page, t) {
-  await openMenuEntry(page, t, "trip:history.title");
-  await findText(page, t("trip:history.statuses.completed")).click();
+  await openMenuEntry(page, t, "ride:history.title");
+  await findText(page, t("ride:history.statuses.completed")).click();
   await tapButton(page, t("chat:title"));
 }

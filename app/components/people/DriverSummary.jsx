@@ -16,7 +16,7 @@ export default function DriverSummary({ driver }) {
     <Row>
       <Avatar name={driver.name} />
       <Column isFlexible>
-        <PersonName name={getFirstName(driver.name) || t("trip:roles.driver")} />
+        <PersonName name={getFirstName(driver.name) || t("ride:roles.driver")} />
         <Row gap="tiny" canWrap>
           <Rating rating={driver.rating} />
           <Text aria-hidden variant="secondary">

@@ -16,7 +16,7 @@ export default function EtaTile({ job }) {
     <Column
       accessible
       role="timer"
-      aria-label={t("trip:live.eta", { duration: formatDuration(position.etaSeconds) })}
+      aria-label={t("ride:live.eta", { duration: formatDuration(position.etaSeconds) })}
       align="center"
       style={styles.tile}
     >

@@ -18,7 +18,7 @@ function describeAge(t, ageSeconds) {
 
 /** Appears when the driver's position is stale or unknown. */
 export default function PositionAgeNotice({ job }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const { stalePositionSeconds } = useConfig();
   const position = useDriverPosition(job);
   const nowMs = useServerNow(REFRESH_INTERVAL_MS);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
 import Screen from "../../components/screen/Screen";
+import { withRide } from "../../components/screen/withRide";
 import Banner from "../../components/status/Banner";
 import { COLORS, SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
@@ -16,7 +17,7 @@ import ChatTitle from "./ChatTitle";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
 
-export default function ConversationScreen({ ride }) {
+function ConversationScreen({ ride }) {
   const { t } = useTranslation("chat");
   const dispatch = useDispatch();
   const listRef = useRef(null);
@@ -58,6 +59,8 @@ export default function ConversationScreen({ ride }) {
     </KeyboardAvoidingView>
   );
 }
+
+export default withRide(ConversationScreen, "chat:title");
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.control },

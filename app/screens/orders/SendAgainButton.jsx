@@ -6,7 +6,7 @@ import { useCommand } from "../../hooks/useCommand";
 
 /** Opens the resulting order: the same one searching again, or a copy with a new link. */
 export default function SendAgainButton({ order, ...buttonProps }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const resendOrder = useCommand(useResendDeliveryMutation(), {
     onSuccess: ({ id }) => navigation.navigate("OrderDetail", { deliveryId: id }),

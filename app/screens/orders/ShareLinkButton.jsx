@@ -4,7 +4,7 @@ import { useServices } from "../../hooks/useServices";
 import { isAwaitingCustomer } from "./orderStatus";
 
 export default function ShareLinkButton({ order, ...buttonProps }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const { links } = useServices();
 
   function shareLink() {

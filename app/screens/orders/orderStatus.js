@@ -32,9 +32,9 @@ export function canCancelOrder({ state }) {
 export function describeOrderStatus(order) {
   const status = order.state === "cancelled" ? order.cancelReason : order.state;
   return {
-    badge: i18n.t(`store:statuses.${status}.badge`),
-    title: i18n.t(`store:statuses.${status}.title`),
-    message: i18n.t(`store:statuses.${status}.message`),
+    badge: i18n.t(`orders:statuses.${status}.badge`),
+    title: i18n.t(`orders:statuses.${status}.title`),
+    message: i18n.t(`orders:statuses.${status}.message`),
     tone: order.needsAttention ? "warning" : STATE_TONES[order.state],
   };
 }

@@ -33,7 +33,7 @@ export function registerDeliveryListeners(startListening) {
     actionCreator: createSocketEventAction("delivery:update"),
     effect: ({ payload: { viewerRole, state, number } }) => {
       if (viewerRole === "store" && state === "delivered") {
-        showToast("success", i18n.t("store:deliveredNotice", { number }));
+        showToast("success", i18n.t("orders:deliveredNotice", { number }));
       }
     },
   });

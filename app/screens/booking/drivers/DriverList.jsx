@@ -13,7 +13,7 @@ const SCREEN_HEIGHT_FRACTION = 0.36;
 
 /** `drivers` is ordered by ETA, and the driver of a failed request is not recommended again. */
 export default function DriverList({ drivers, previousDriverId, requestedDriverId, onSelect }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   // The sheet grows upwards, so a list that grew with its rows would move them during a tap.
   const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
   const rankedDrivers = moveDriverLast(drivers, previousDriverId);

@@ -27,7 +27,7 @@ const POLLING_INTERVAL_MS = 5000;
  * a `notice` that says why it ended.
  */
 export default function DriverPickerScreen({ route }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const { pickup, destination, notice, previousDriverId } = route.params;
   const trip = { pickup, destination };
   const { searchRadiusMeters } = useConfig();

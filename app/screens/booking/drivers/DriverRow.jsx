@@ -36,7 +36,9 @@ export default function DriverRow({ driver, isAvailable, isHighlighted, isReques
           <Row gap="small" style={styles.vehicle}>
             <Text variant="secondary" numberOfLines={1}>
               {t(
-                isAvailable ? `vehicleColors.${driver.vehicleColour}` : "rider:drivers.unavailable",
+                isAvailable
+                  ? `vehicleColors.${driver.vehicleColour}`
+                  : "booking:drivers.unavailable",
               )}
             </Text>
             {isAvailable && <Plate plate={driver.plate} />}

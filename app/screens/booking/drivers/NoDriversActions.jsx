@@ -6,7 +6,7 @@ import { editEndpoint } from "../plan/tripNavigation";
 
 /** `onRetry` returns a promise, during which its button shows progress. */
 export default function NoDriversActions({ trip, onRetry }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const navigation = useNavigation();
   const [isRetrying, startRetry] = useTransition();
   return (

@@ -16,7 +16,7 @@ export default function EditableEndpoints({ trip, onEdit }) {
         {["pickup", "destination"].map((field) => (
           <Touchable
             key={field}
-            accessibilityHint={t(`rider:change.${field}`)}
+            accessibilityHint={t(`booking:change.${field}`)}
             onPress={() => onEdit(field)}
           >
             <Row>

@@ -23,7 +23,7 @@ import { useEstimate } from "./useEstimate";
 const MAX_MARKER_COUNT = 2;
 
 export default function EstimateScreen({ navigation, route: { params: trip } }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const { pickup, destination } = trip;
   const isOnline = useSelector(selectIsOnline);
   const estimateQuery = useEstimate(trip);

@@ -14,7 +14,7 @@ import {
 import { joinDetails } from "../../../utils/text";
 
 export default function FareSummary({ estimate }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const { distanceKm, durationSeconds, estFareLbp, maxFareLbp, isApproximate } = estimate;
   return (
     <>

@@ -13,7 +13,7 @@ import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme
 import { getStageTitle } from "../../ride/live/stageText";
 
 export default function ActiveRidePill({ ride }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const navigation = useNavigation();
   return (
     <Touchable

@@ -10,7 +10,7 @@ const TALL_SCREEN_HEIGHT = 760;
 
 /** The ways to start a booking. `location` is the result of useCurrentLocation. */
 export default function BookingShortcuts({ location, isDisabled }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const navigation = useNavigation();
   const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const { position, place: pickup, problem } = location;

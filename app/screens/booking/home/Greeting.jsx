@@ -16,7 +16,7 @@ function getDayPeriod(timeMs) {
 }
 
 export default function Greeting({ headline }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const { name } = useSelector(selectUser);
   const dayPeriod = getDayPeriod(useServerNow());
   return (

@@ -23,7 +23,7 @@ import LocationBanner from "./LocationBanner";
 import PointsBadge from "./PointsBadge";
 
 export default function HomeScreen() {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const isFocused = useIsFocused();
   const isOnline = useSelector(selectIsOnline);
   const permission = useSelector(selectLocationPermission);

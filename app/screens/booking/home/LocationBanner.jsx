@@ -5,7 +5,7 @@ import { useServices } from "../../../hooks/useServices";
 
 /** Explains a `problem` of findPickupProblem. `onAllow` asks for a missing permission. */
 export default function LocationBanner({ problem, onAllow }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const { links } = useServices();
   const resolveProblem = {
     denied: onAllow,

@@ -32,7 +32,7 @@ export default function EndpointField({ field, place, isActive, text, onChangeTe
           label={t(field)}
           variant={place || (isActive && text) ? "label" : "body"}
           value={isActive ? text : ""}
-          placeholder={place ? getPlaceName(place) : t(`rider:plan.placeholders.${field}`)}
+          placeholder={place ? getPlaceName(place) : t(`booking:plan.placeholders.${field}`)}
           placeholderTextColor={place && !isActive ? COLORS.text : COLORS.textSecondary}
           numberOfLines={1}
           onChangeText={onChangeText}

@@ -19,7 +19,7 @@ import { continuePlanning } from "./tripNavigation";
 
 /** Route params: the active `field`, and the `pickup` and `destination` chosen so far. */
 export default function PlanRideScreen({ navigation, route }) {
-  const { t } = useTranslation("rider");
+  const { t } = useTranslation("booking");
   const [text, setText] = useState("");
   const location = useCurrentLocation();
   const savedPlaces = useSavedPlaces().currentData?.items ?? [];

@@ -4,7 +4,7 @@ import Button from "../../../components/buttons/Button";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 
 export default function CancelOrderButton({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const cancelOrder = useDestructiveCommand(useCancelDeliveryMutation(), {
     dialog: {
       icon: "close-circle",

@@ -7,7 +7,7 @@ import { useServices } from "../../../hooks/useServices";
 
 /** `driverPhone` is null once the order has ended, and the button then opens a ticket. */
 export default function CourierCard({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const { links } = useServices();
   return (

@@ -8,7 +8,7 @@ import { getLocalizedText } from "../../../utils/format";
 import { isolateText } from "../../../utils/text";
 
 export default function CustomerCard({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   return (
     <Card>
       {order.customerPhone ? (

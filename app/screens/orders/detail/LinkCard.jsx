@@ -12,7 +12,7 @@ import ShareLinkButton from "../ShareLinkButton";
 import { isAwaitingCustomer } from "../orderStatus";
 
 export default function LinkCard({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
 
   async function copyLink() {
     await setStringAsync(order.linkUrl);

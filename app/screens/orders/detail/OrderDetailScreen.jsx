@@ -21,7 +21,7 @@ import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
 
 export default function OrderDetailScreen({ navigation, route }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const { deliveryId } = route.params;
   const order = useSelector((state) => selectStoreOrder(state, deliveryId));
   const pollingInterval = useOrderPolling();

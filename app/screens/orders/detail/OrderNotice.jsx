@@ -34,7 +34,7 @@ function buildBannerProps(t, order) {
 
 /** Why the order is delayed or was not delivered, or the cash that it brought the store. */
 export default function OrderNotice({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const bannerProps = buildBannerProps(t, order);
   return bannerProps && <Banner icon="alert-circle" {...bannerProps} />;
 }

@@ -11,7 +11,7 @@ import { describeOrderStatus } from "../orderStatus";
 const TIME_FIELDS = ["createdAt", "acceptedAt", "assignedAt", "pickedUpAt", "endedAt"];
 
 export default function OrderTimeline({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const nowMs = useServerNow();
 
   return (

@@ -10,7 +10,7 @@ import { formatCurrency, formatKilometers } from "../../../utils/format";
 import { joinDetails } from "../../../utils/text";
 
 export default function PaymentCard({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const { feeLbp, collectAmountLbp, distanceKm } = order;
   const hasFee = feeLbp !== null;
   if (!hasFee && !collectAmountLbp && !isDeliveryOpen(order)) return null;

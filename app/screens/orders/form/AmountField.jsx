@@ -8,7 +8,7 @@ import { parseAmount, validateAmount } from "./amounts";
 
 /** The amount to collect. Its hint repeats the amount as it was understood. */
 export default function AmountField({ control, name }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const amountLbp = parseAmount(useWatch({ control, name }));
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import RadioGroup from "../../../components/forms/RadioGroup";
 
 export default function BranchField({ control, name, branches }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const { field } = useController({ control, name });
   const { value, onChange } = field;
   const options = branches.map(({ id, name }) => ({ value: id, title: name }));

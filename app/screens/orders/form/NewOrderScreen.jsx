@@ -8,7 +8,7 @@ import QueryContent from "../../../components/status/QueryContent";
 import OrderForm from "./OrderForm";
 
 export default function NewOrderScreen({ navigation }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const branchesQuery = useListStoresQuery();
   const branches = branchesQuery.currentData?.items ?? [];
 

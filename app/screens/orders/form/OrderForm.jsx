@@ -20,7 +20,7 @@ import { parseAmount } from "./amounts";
 const RULES = INPUT_RULES.createDelivery;
 
 export default function OrderForm({ branches }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const lastBranchId = useSelector(selectLastBranchId);
   const defaultBranch = branches.find(({ id }) => id === lastBranchId) ?? branches[0];

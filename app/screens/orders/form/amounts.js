@@ -27,9 +27,9 @@ export function parseAmount(text) {
 /** Returns true or the field's error message, as react-hook-form expects. */
 export function validateAmount(text) {
   const amountLbp = parseAmount(text);
-  if (Number.isNaN(amountLbp)) return i18n.t("store:form.amountAmbiguous");
+  if (Number.isNaN(amountLbp)) return i18n.t("orders:form.amountAmbiguous");
   if (amountLbp > MAX_AMOUNT_LBP) {
-    return i18n.t("store:form.amountTooLarge", { amount: formatCurrency(MAX_AMOUNT_LBP) });
+    return i18n.t("orders:form.amountTooLarge", { amount: formatCurrency(MAX_AMOUNT_LBP) });
   }
   return true;
 }

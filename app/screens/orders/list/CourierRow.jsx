@@ -11,7 +11,7 @@ import { formatDuration } from "../../../utils/format";
 import { getFirstName } from "../../../utils/text";
 
 export default function CourierRow({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const staleAgeMs = useConfig().stalePositionSeconds * 1000;
   const nowMs = useServerNow(staleAgeMs);
   const position = useDriverPosition(order);

@@ -24,7 +24,7 @@ function formatOrderAge(t, { createdAt, endedAt }, nowMs) {
 }
 
 function OrderCard({ order, nowMs }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const { badge, tone } = describeOrderStatus(order);
   const age = formatOrderAge(t, order, nowMs);

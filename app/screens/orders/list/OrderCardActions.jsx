@@ -14,7 +14,7 @@ import { isAwaitingCustomer } from "../orderStatus";
 
 /** The warning and the next step of an order that is waiting for the store. */
 export default function OrderCardActions({ order }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const dispatch = useDispatch();
   const isEndingUnhandled = useSelector((state) => selectIsEndingUnhandled(state, order.id));
   const isUnanswered = isAwaitingCustomer(order);

@@ -24,7 +24,7 @@ import { useOrderPolling } from "../useOrderPolling";
 import OrderCard from "./OrderCard";
 
 export default function OrdersScreen({ navigation }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const nowMs = useServerNow();
   const [tab, setTab] = useState("active");
   const isActiveTab = tab === "active";

@@ -15,7 +15,7 @@ import { getMapFocus } from "./mapFocus";
 
 /** Shows the order of the route's `deliveryId`, or else every order that has a courier. */
 export default function CourierMapScreen({ route }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   const nowMs = useServerNow();
   const selectedOrder = useSelector((state) => selectStoreOrder(state, route.params?.deliveryId));
   const ordersWithCourier = useSelector(selectOrdersWithCourier);

@@ -7,7 +7,7 @@ import OrderMarkers from "./OrderMarkers";
 import { getMapFocus } from "./mapFocus";
 
 export default function MapPreview({ orders, onExpand }) {
-  const { t } = useTranslation("store");
+  const { t } = useTranslation("orders");
   return (
     <View style={styles.frame}>
       <MapCanvas

@@ -11,7 +11,7 @@ import { getRiderName } from "../../../utils/rideText";
 
 /** The ride's other participant, with links to the ride's chat and to a help ticket about it. */
 export default function ParticipantCard({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const navigation = useNavigation();
   return (
     <Card>

@@ -5,7 +5,7 @@ import StarRating from "../receipt/StarRating";
 import { useRideRating } from "../receipt/useRideRating";
 
 export default function RatingCard({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const { starProps, canSend, isSending, sendRating } = useRideRating(ride);
   return (
     <Card>

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
 import MapCanvas from "../../../components/map/MapCanvas";
 import Screen from "../../../components/screen/Screen";
+import { withRide } from "../../../components/screen/withRide";
 import Banner from "../../../components/status/Banner";
 import { RADII } from "../../../constants/theme";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
@@ -21,8 +22,8 @@ import RideHeadline from "./RideHeadline";
 // A pin extends above its coordinate.
 const PIN_CLEARANCE = 36;
 
-export default function RideDetailScreen({ ride, navigation }) {
-  const { t } = useTranslation("trip");
+function RideDetailScreen({ ride, navigation }) {
+  const { t } = useTranslation("ride");
   const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
   const isRider = ride.viewerRole === "rider";
   const isCompleted = ride.state === "completed";
@@ -65,6 +66,8 @@ export default function RideDetailScreen({ ride, navigation }) {
     </Screen>
   );
 }
+
+export default withRide(RideDetailScreen, "ride:detail.title");
 
 const styles = StyleSheet.create({
   map: { height: 180, borderRadius: RADII.banner, overflow: "hidden" },

@@ -22,7 +22,7 @@ function describeFare(t, ride) {
 
 /** A ride's fare, date and status. */
 export default function RideHeadline({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const nowMs = useServerNow();
   const status = ride.endedAt ? ride.state : "active";
   return (

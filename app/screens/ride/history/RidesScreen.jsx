@@ -20,7 +20,7 @@ const ROLES = {
 };
 
 export default function RidesScreen({ navigation }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const isDriver = useSelector((state) => selectHasRole(state, "driver"));
   const [selectedRole, setSelectedRole] = useState("driver");
   const role = isDriver ? selectedRole : "rider";

@@ -3,7 +3,7 @@ import Button from "../../../components/buttons/Button";
 import { useRideCancellation } from "./useRideCancellation";
 
 export default function CancelRequestButton({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const { cancelRide, isCancelling } = useRideCancellation(ride);
   return (
     <Button

@@ -11,7 +11,7 @@ import { getDriverName } from "../../../utils/rideText";
 
 /** The estimate during the trip, and the amount to pay once the fare is fixed. */
 export default function FareCard({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   if (ride.finalFareLbp !== null) {
     return (
       <GradientCard artwork={<Icon name="cash-outline" size={40} />}>

@@ -1,5 +1,6 @@
 import DriverMarker from "../../../components/map/DriverMarker";
 import MapScreen from "../../../components/screen/MapScreen";
+import { withRide } from "../../../components/screen/withRide";
 import Skeleton from "../../../components/status/Skeleton";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
 import { getRideStage, isRideActive } from "../../../utils/rides";
@@ -14,7 +15,7 @@ import { useRidePolling } from "./useRidePolling";
 
 const HEADER = { navigationButton: "minimize" };
 
-export default function LiveRideScreen({ ride }) {
+function LiveRideScreen({ ride }) {
   useRidePolling(ride);
   const focus = getMapFocus(ride);
 
@@ -57,3 +58,5 @@ export default function LiveRideScreen({ ride }) {
     </MapScreen>
   );
 }
+
+export default withRide(LiveRideScreen);

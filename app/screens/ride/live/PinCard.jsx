@@ -10,7 +10,7 @@ import { useCountdown } from "../../../hooks/useCountdown";
 import { formatCountdown } from "../../../utils/format";
 
 export default function PinCard({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const lockSeconds = useCountdown(ride.pinLockedUntil);
   const digits = [...ride.pin];
   return (

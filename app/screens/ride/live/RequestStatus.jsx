@@ -11,7 +11,7 @@ import { formatCountdown, formatCurrency } from "../../../utils/format";
 import StageHeading from "./StageHeading";
 
 export default function RequestStatus({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const { offerTimeoutSeconds } = useConfig();
   const remainingSeconds = Math.min(useCountdown(ride.offerExpiresAt), offerTimeoutSeconds);
   return (

@@ -11,7 +11,7 @@ import RideAction from "./RideAction";
 import { useRideCancellation } from "./useRideCancellation";
 
 export default function RideActions({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const navigation = useNavigation();
   const { links } = useServices();
   const { cancelRide, isCancelling } = useRideCancellation(ride);

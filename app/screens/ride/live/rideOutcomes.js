@@ -30,7 +30,7 @@ export function getOutcomePresentation(ride, nowMs) {
   if (outcome === "completed") return { routes: [{ name: "Receipt", params }] };
   if (outcome === "left") return {};
 
-  const message = i18n.t(`trip:outcomes.${outcome}`, { name: getDriverName(ride) });
+  const message = i18n.t(`ride:outcomes.${outcome}`, { name: getDriverName(ride) });
   const isRecent = nowMs - Date.parse(ride.endedAt) < MAX_REBOOKING_AGE_MS;
   if (!isRecent || !REBOOKABLE_OUTCOMES.includes(outcome)) return { message };
 

@@ -9,12 +9,12 @@ const MAX_NAME_LENGTH = 14;
 /** Returns the rider's headline for an active ride, such as "Karim is on the way". */
 export function getStageTitle(ride) {
   const driverName = getDriverName(ride);
-  const name = driverName.length > MAX_NAME_LENGTH ? i18n.t("trip:roles.driver") : driverName;
-  return i18n.t(`trip:stages.${getRideStage(ride)}.title`, { name });
+  const name = driverName.length > MAX_NAME_LENGTH ? i18n.t("ride:roles.driver") : driverName;
+  return i18n.t(`ride:stages.${getRideStage(ride)}.title`, { name });
 }
 
 export function getStageSubtitle(ride) {
-  return i18n.t(`trip:stages.${getRideStage(ride)}.subtitle`, {
+  return i18n.t(`ride:stages.${getRideStage(ride)}.subtitle`, {
     pickup: getLocalizedText(ride.pickupName),
     destination: getLocalizedText(ride.destinationName),
   });

@@ -5,7 +5,7 @@ import { getDriverName } from "../../../utils/rideText";
 
 /** `cancelRide` asks for confirmation first. */
 export function useRideCancellation(ride) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const { send, isPending } = useDestructiveCommand(useCancelBookedRideMutation(), {
     dialog: {
       icon: "close-circle",

@@ -16,7 +16,7 @@ const RULE_BANNERS = {
 };
 
 export default function FareBreakdown({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const rule = getFareRule(ride);
   const distance = formatKilometers(ride.distanceKm);
   const rate = formatNumber(ride.fareBreakdown.perKmLbp);

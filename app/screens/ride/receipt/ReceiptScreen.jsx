@@ -8,6 +8,7 @@ import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
+import { withRide } from "../../../components/screen/withRide";
 import Amount from "../../../components/text/Amount";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
@@ -22,8 +23,8 @@ import { useRideRating } from "./useRideRating";
 
 const CHECK_SIZE = 76;
 
-export default function ReceiptScreen({ ride, navigation }) {
-  const { t } = useTranslation("trip");
+function ReceiptScreen({ ride, navigation }) {
+  const { t } = useTranslation("ride");
   const dispatch = useDispatch();
   const { starProps, canSend, isSending, sendRating } = useRideRating(ride, closeReceipt);
 
@@ -84,6 +85,8 @@ export default function ReceiptScreen({ ride, navigation }) {
     </Screen>
   );
 }
+
+export default withRide(ReceiptScreen, "ride:receipt.title");
 
 const styles = StyleSheet.create({
   card: {

@@ -6,7 +6,7 @@ import { formatDuration, formatKilometers, formatNumber } from "../../../utils/f
 
 /** The billed distance, duration, estimate and points of a completed ride. */
 export default function RideFacts({ ride }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;
   const stats = [
     { label: t("receipt.distance"), value: formatKilometers(ride.distanceKm) },

@@ -25,7 +25,7 @@ function Star({ isFilled, size }) {
 
 /** Lets the rider choose a `value`, or shows the `sentRating`, which can no longer change. */
 export default function StarRating({ sentRating, value, onChange }) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
 
   function selectRating(rating) {
     playSelectionHaptic();

@@ -6,7 +6,7 @@ import { showToast } from "../../../utils/toast";
 
 /** A ride is rated once, so the chosen stars stay on the phone until `sendRating`. */
 export function useRideRating(ride, onSent) {
-  const { t } = useTranslation("trip");
+  const { t } = useTranslation("ride");
   const [rating, setRating] = useState(0);
   const { send, isPending } = useCommand(useRateRideMutation(), {
     onSuccess: () => {
