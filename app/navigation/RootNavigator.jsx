@@ -33,6 +33,7 @@ import DriverJobScreen from "../screens/driver/DriverJobScreen";
 import DriverObserver from "../screens/driver/DriverObserver";
 import DeliveryFailureScreen from "../screens/driver/courier/DeliveryFailureScreen";
 import HelpScreen from "../screens/help/HelpScreen";
+import SosSheet from "../screens/help/SosSheet";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
 import TicketObserver from "../screens/help/tickets/TicketObserver";
