@@ -1,7 +1,6 @@
 """The application factory."""
 
 import json
-from importlib import import_module
 from pathlib import Path
 
 from flask import Flask, Response
@@ -11,12 +10,16 @@ from flask_migrate import Migrate
 from gevent.monkey import is_module_patched
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from zammour.accounts.routes import blueprint as accounts_blueprint
 from zammour.accounts.sessions import load_user
 from zammour.accounts.sockets import register_connection_handlers
-from zammour.core.http.api import SPEC_OPTIONS, Api, Blueprint
+from zammour.applications.routes import blueprint as applications_blueprint
+from zammour.chat.routes import blueprint as chat_blueprint
+from zammour.core.http.api import SPEC_OPTIONS, Api
 from zammour.core.http.error_handlers import register_error_handlers
 from zammour.core.http.rate_limits import create_rate_limiter, enforce_shared_limit
 from zammour.core.http.request_logging import assign_request_id, log_response
+from zammour.core.http.routes import blueprint as config_blueprint
 from zammour.core.locales import get_request_locale
 from zammour.core.realtime.event_queue import create_client_manager
 from zammour.core.realtime.events import socketio
@@ -28,12 +31,79 @@ from zammour.core.runtime.task_queue import create_celery
 from zammour.core.storage.database import db, parse_database_url
 from zammour.core.storage.redis_client import create_redis_client
 from zammour.core.storage.transactions import finish_request_transaction
+from zammour.deliveries import tasks as delivery_tasks
+from zammour.deliveries.links.routes import blueprint as delivery_links_blueprint
+from zammour.deliveries.routes import blueprint as deliveries_blueprint
+from zammour.dispatch.routes import blueprint as dispatch_blueprint
+from zammour.drivers import tasks as driver_tasks
+from zammour.earnings.routes import blueprint as earnings_blueprint
+from zammour.geo.basemap.routes import blueprint as tiles_blueprint
+from zammour.geo.commands import blueprint as map_commands
+from zammour.geo.places.routes import blueprint as places_blueprint
+from zammour.gifts import tasks as gift_tasks
+from zammour.gifts.routes import blueprint as gifts_blueprint
+from zammour.health.routes import blueprint as health_blueprint
+from zammour.points.routes import blueprint as points_blueprint
+from zammour.privacy import tasks as privacy_tasks
+from zammour.privacy.routes import blueprint as privacy_blueprint
+from zammour.push.routes import blueprint as push_blueprint
+from zammour.rides import tasks as ride_tasks
+from zammour.rides.routes import blueprint as rides_blueprint
+from zammour.saved_places.routes import blueprint as saved_places_blueprint
+from zammour.stores.routes import blueprint as stores_blueprint
+from zammour.support.routes import blueprint as support_blueprint
+from zammour.tracking.routes import blueprint as tracking_blueprint
 from zammour.tracking.sockets import register_location_handler
+from zammour.web.console.commands import blueprint as reviewers_commands
+from zammour.web.console.routes import blueprint as console_blueprint
+from zammour.web.pages.routes import blueprint as pages_blueprint
+from zammour.web.routes import blueprint as web_blueprint
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 
-# Importing a feature's modules of these names registers its tables, routes, tasks and commands.
-FEATURE_MODULE_NAMES = ("models", "routes", "tasks", "commands")
+API_BLUEPRINTS = (
+    accounts_blueprint,
+    applications_blueprint,
+    chat_blueprint,
+    config_blueprint,
+    delivery_links_blueprint,
+    deliveries_blueprint,
+    dispatch_blueprint,
+    earnings_blueprint,
+    places_blueprint,
+    gifts_blueprint,
+    points_blueprint,
+    privacy_blueprint,
+    push_blueprint,
+    rides_blueprint,
+    saved_places_blueprint,
+    stores_blueprint,
+    support_blueprint,
+    tracking_blueprint,
+)
+# Web pages, health checks and map tiles are not described in openapi.json.
+WEB_BLUEPRINTS = (
+    tiles_blueprint,
+    health_blueprint,
+    console_blueprint,
+    pages_blueprint,
+    web_blueprint,
+)
+COMMAND_BLUEPRINTS = (map_commands, reviewers_commands)
+
+# Pairs of an idempotent task and its interval in seconds.
+PERIODIC_TASKS = (
+    (delivery_tasks.dispatch_deliveries, 5),
+    (delivery_tasks.warn_about_delayed_orders, 10),
+    (delivery_tasks.cancel_unanswered_orders, 30),
+    (ride_tasks.expire_ride_requests, 10),
+    (driver_tasks.persist_last_positions, driver_tasks.PERSIST_INTERVAL_SECONDS),
+    (driver_tasks.delete_stale_positions, 600),
+    (gift_tasks.expire_overdue_reservations, 10),
+    (privacy_tasks.delete_expired_traces, 3_600),
+    (privacy_tasks.erase_expired_customers, 3_600),
+    (privacy_tasks.delete_expired_rows, 3_600),
+)
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
@@ -55,11 +125,11 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
     JWTManager(app)
     app.before_request(enforce_shared_limit)
-    _register_features(app)
+    _register_blueprints(app)
     register_error_handlers(app)
     app.after_request(_add_server_time_header)
     app.after_request(finish_request_transaction)
-    app.extensions["celery"] = create_celery(app, settings.redis_url)
+    app.extensions["celery"] = create_celery(app, settings.redis_url, PERIODIC_TASKS)
     socketio.init_app(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
@@ -96,17 +166,12 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
     }
 
 
-def _register_features(app: Flask) -> None:
+def _register_blueprints(app: Flask) -> None:
     api = Api(app, spec_kwargs=SPEC_OPTIONS)
-    for module_name in FEATURE_MODULE_NAMES:
-        for path in sorted(PACKAGE_DIRECTORY.rglob(f"{module_name}.py")):
-            package_parts = path.parent.relative_to(PACKAGE_DIRECTORY.parent).parts
-            module = import_module(".".join([*package_parts, module_name]))
-            blueprint = getattr(module, "blueprint", None)
-            if isinstance(blueprint, Blueprint):
-                api.register_blueprint(blueprint)
-            elif blueprint:  # Web pages and commands stay out of openapi.json.
-                app.register_blueprint(blueprint)
+    for api_blueprint in API_BLUEPRINTS:
+        api.register_blueprint(api_blueprint)
+    for blueprint in (*WEB_BLUEPRINTS, *COMMAND_BLUEPRINTS):
+        app.register_blueprint(blueprint)
 
 
 def _add_server_time_header(response: Response) -> Response:

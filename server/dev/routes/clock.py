@@ -8,7 +8,6 @@ from zammour.core.http.api import Blueprint
 from zammour.core.http.schemas import Schema
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.runtime.clock import get_now
-from zammour.core.runtime.task_queue import beat_schedule
 
 blueprint = Blueprint("dev_clock", __name__)
 
@@ -29,6 +28,7 @@ def advance_clock(body: dict[str, Any]) -> dict[str, Any]:
 @allow_anonymous
 def run_periodic_tasks() -> dict[str, Any]:
     """Apply the deadlines that have passed, without waiting for the scheduler."""
-    for task_name in beat_schedule:
-        current_app.extensions["celery"].tasks[task_name]()
+    celery = current_app.extensions["celery"]
+    for task_name in celery.conf.beat_schedule:
+        celery.tasks[task_name]()
     return {}

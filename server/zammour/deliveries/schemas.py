@@ -3,7 +3,6 @@ from marshmallow import fields, validate
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
-from zammour.core.http.serializers import Items
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryState, FailureReason
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
@@ -115,4 +114,4 @@ class ActiveDeliveryPageSchema(PageSchema):
 
 
 class FinishedDeliveryPageSchema(PageSchema):
-    items = Items(DeliverySummarySchema)
+    items = fields.List(fields.Nested(DeliverySummarySchema), required=True)

@@ -1,10 +1,11 @@
 """Background work. It skips an order that a request has locked, until the next run."""
 
+from celery import shared_task
 from sqlalchemy import func, select
 
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
-from zammour.core.runtime.task_queue import enqueue_task, register_periodic_task
+from zammour.core.runtime.task_queue import enqueue_task
 from zammour.core.storage.database import db
 from zammour.deliveries.lifecycle import cancel_order
 from zammour.deliveries.models import (
@@ -18,7 +19,7 @@ from zammour.deliveries.offering import offer_order
 from zammour.deliveries.queries import lock_open_orders
 
 
-@register_periodic_task(interval_seconds=5)
+@shared_task
 def dispatch_deliveries() -> None:
     """Offer each searching order to a driver, oldest first, or cancel it after its deadline."""
     # Concurrent runs would each take some of the orders, and a newer one could get the driver.
@@ -33,7 +34,7 @@ def dispatch_deliveries() -> None:
         enqueue_task(dispatch_deliveries, countdown_seconds=get_settings().offer_timeout_seconds)
 
 
-@register_periodic_task(interval_seconds=10)
+@shared_task
 def warn_about_delayed_orders() -> None:
     for order in lock_open_orders(DeliveryOrder.warning_due_at <= get_now(), skip_locked=True):
         order.needs_attention = True
@@ -41,7 +42,7 @@ def warn_about_delayed_orders() -> None:
         notify_store(order)
 
 
-@register_periodic_task(interval_seconds=30)
+@shared_task
 def cancel_unanswered_orders() -> None:
     is_overdue = DeliveryOrder.state.in_(UNANSWERED_STATES) & (
         DeliveryOrder.link_expires_at <= get_now()

@@ -4,7 +4,6 @@ from marshmallow import fields
 
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
-from zammour.core.http.serializers import Items
 from zammour.dispatch.models import JobType, OfferState
 from zammour.drivers.models import VehicleColour
 from zammour.pricing.fares import METERS_PER_KM
@@ -69,4 +68,4 @@ class NearbyDriverSchema(LatLngSchema):
 
 
 class NearbyDriverPageSchema(PageSchema):
-    items = Items(NearbyDriverSchema)
+    items = fields.List(fields.Nested(NearbyDriverSchema), required=True)

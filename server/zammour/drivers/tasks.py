@@ -1,9 +1,9 @@
 from datetime import UTC, datetime
 
+from celery import shared_task
 from sqlalchemy import update
 
 from zammour.core.runtime.clock import get_now
-from zammour.core.runtime.task_queue import register_periodic_task
 from zammour.core.storage.database import db
 from zammour.drivers.live_positions import delete_live_position, load_seen_timestamps, load_tracks
 from zammour.drivers.models import DriverProfile
@@ -19,7 +19,7 @@ PERSIST_STATEMENT = (
 )
 
 
-@register_periodic_task(PERSIST_INTERVAL_SECONDS)
+@shared_task
 def persist_last_positions() -> None:
     now_timestamp = get_now().timestamp()
     seen_timestamps = load_seen_timestamps(
@@ -40,7 +40,7 @@ def persist_last_positions() -> None:
         db.session.commit()
 
 
-@register_periodic_task(interval_seconds=600)
+@shared_task
 def delete_stale_positions() -> None:
     cutoff_timestamp = get_now().timestamp() - LIVE_POSITION_LIFETIME_SECONDS
     for driver_id in load_seen_timestamps(0, cutoff_timestamp):

@@ -1,16 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from zammour.accounts.models import User
-from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
 from zammour.gifts.models import Reservation, ReservationState
-
-RESERVATIONS_QUERY = PagedQuery(select(Reservation).filter_by(user_id=bindparam("user_id")))
 
 
 def get_reservation(reservation_id: UUID, user: User) -> Reservation:
@@ -18,7 +16,7 @@ def get_reservation(reservation_id: UUID, user: User) -> Reservation:
 
 
 def list_reservations(user: User, cursor: Cursor | None, limit: int) -> Page[Reservation]:
-    return RESERVATIONS_QUERY.fetch_page(cursor, limit, user_id=user.id)
+    return fetch_page(select(Reservation).filter_by(user_id=user.id), cursor, limit)
 
 
 def list_active_reservations(user: User) -> Sequence[Reservation]:

@@ -2,13 +2,13 @@ from uuid import UUID
 
 from celery import shared_task
 
-from zammour.core.runtime.task_queue import enqueue_task, register_periodic_task
+from zammour.core.runtime.task_queue import enqueue_task
 from zammour.gifts import queries, reservations
 
 EXPIRY_BATCH_SIZE = 200
 
 
-@register_periodic_task(interval_seconds=10)
+@shared_task
 def expire_overdue_reservations() -> None:
     """Use one transaction per reservation, because several refunds would break the lock order."""
     for reservation_id in queries.find_overdue_reservation_ids(EXPIRY_BATCH_SIZE):

@@ -2,7 +2,6 @@ from marshmallow import fields
 
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LocalizedTextSchema, Schema
-from zammour.core.http.serializers import Items
 from zammour.points.models import PointsReason
 
 
@@ -17,4 +16,4 @@ class PointsEntrySchema(Schema):
 
 
 class PointsEntryPageSchema(PageSchema):
-    items = Items(PointsEntrySchema)
+    items = fields.List(fields.Nested(PointsEntrySchema), required=True)

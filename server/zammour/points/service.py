@@ -1,30 +1,18 @@
 import hmac
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user, publish_user
 from zammour.core.errors import ConflictError
-from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.locales import LocalizedText
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row
 from zammour.points.models import PointsEntry, PointsReason, ReferredPhone
-
-LEDGER_QUERY = PagedQuery(
-    select(
-        PointsEntry.id,
-        PointsEntry.user_id,
-        PointsEntry.delta,
-        PointsEntry.reason,
-        PointsEntry.ref_id,
-        PointsEntry.subject,
-        PointsEntry.created_at,
-    ).where(PointsEntry.user_id == bindparam("user_id"))
-)
 
 
 def calculate_ride_points(fare_lbp: int) -> int:
@@ -72,8 +60,8 @@ def append_entry(
     )
 
 
-def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[Row]:
-    return LEDGER_QUERY.fetch_page(cursor, limit, user_id=user.id)
+def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[PointsEntry]:
+    return fetch_page(select(PointsEntry).filter_by(user_id=user.id), cursor, limit)
 
 
 def erase_entry_subjects(user: User) -> None:

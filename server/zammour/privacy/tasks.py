@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from functools import partial
 
+from celery import shared_task
 from sqlalchemy import delete
 
 from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
@@ -10,27 +11,24 @@ from zammour.core.http.models import IdempotencyRecord
 from zammour.core.realtime.events import socketio
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
-from zammour.core.runtime.task_queue import register_periodic_task
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import run_after_commit
 from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
 from zammour.rides.retention import delete_fixes_before
 
-RETENTION_INTERVAL_SECONDS = 3_600
 
-
-@register_periodic_task(RETENTION_INTERVAL_SECONDS)
+@shared_task
 def delete_expired_traces() -> None:
     delete_fixes_before(get_now() - timedelta(days=get_settings().trace_retention_days))
 
 
-@register_periodic_task(RETENTION_INTERVAL_SECONDS)
+@shared_task
 def erase_expired_customers() -> None:
     anonymize_deliveries_before(get_now() - timedelta(days=get_settings().customer_retention_days))
 
 
-@register_periodic_task(RETENTION_INTERVAL_SECONDS)
+@shared_task
 def delete_expired_rows() -> None:
     cutoff = get_now() - timedelta(days=get_settings().expired_row_retention_days)
     _disconnect_sockets_before(cutoff)

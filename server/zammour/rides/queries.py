@@ -1,35 +1,15 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, bindparam, select
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import defer
 
 from zammour.accounts.models import User
 from zammour.core.errors import ForbiddenError
-from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, get_row, lock_row
 from zammour.rides.models import Ride, RideActor
-
-SUMMARY_STATEMENT = select(
-    Ride.id,
-    Ride.version,
-    Ride.state,
-    Ride.pickup_lat,
-    Ride.pickup_lng,
-    Ride.drop_lat,
-    Ride.drop_lng,
-    Ride.pickup_name,
-    Ride.destination_name,
-    Ride.distance_meters,
-    Ride.est_fare_lbp,
-    Ride.final_fare_lbp,
-    Ride.points_earned,
-    Ride.cancelled_by,
-    Ride.created_at,
-    Ride.ended_at,
-).where(Ride.accepted_at.is_not(None))
-RIDER_HISTORY_QUERY = PagedQuery(SUMMARY_STATEMENT.where(Ride.rider_id == bindparam("user_id")))
-DRIVER_HISTORY_QUERY = PagedQuery(SUMMARY_STATEMENT.where(Ride.driver_id == bindparam("user_id")))
 
 
 def get_ride(ride_id: UUID, user: User) -> Ride:
@@ -67,10 +47,11 @@ def list_active_rides(user: User) -> Sequence[Ride]:
     return db.session.scalars(statement).all()
 
 
-def list_ride_history(user: User, role: str, cursor: Cursor | None, limit: int) -> Page[Row]:
+def list_ride_history(user: User, role: str, cursor: Cursor | None, limit: int) -> Page[Ride]:
     """Return the rides of `user` in `role`, without the requests that nobody accepted."""
-    query = DRIVER_HISTORY_QUERY if role == RideActor.DRIVER else RIDER_HISTORY_QUERY
-    return query.fetch_page(cursor, limit, user_id=user.id)
+    user_column = Ride.driver_id if role == RideActor.DRIVER else Ride.rider_id
+    statement = select(Ride).where(user_column == user.id, Ride.accepted_at.is_not(None))
+    return fetch_page(statement.options(defer(Ride.trip), defer(Ride.approach)), cursor, limit)
 
 
 def build_participant_condition(user: User) -> ColumnElement[bool]:

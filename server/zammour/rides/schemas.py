@@ -2,7 +2,6 @@ from marshmallow import fields, validate
 
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
-from zammour.core.http.serializers import Items
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState
@@ -119,7 +118,7 @@ class ActiveRideSchema(Schema):
 
 
 class RidePageSchema(PageSchema):
-    items = Items(RideSummarySchema)
+    items = fields.List(fields.Nested(RideSummarySchema), required=True)
 
 
 class ShareLinkSchema(Schema):

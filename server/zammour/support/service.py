@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
 from zammour.core.errors import ConflictError
-from zammour.core.http.pagination import Cursor, Page, PagedQuery
+from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, get_row, insert_row
 from zammour.rides.cancellation import leave_ride
@@ -20,18 +20,8 @@ from zammour.support.notifications import publish_ticket
 MAX_OPEN_TICKETS = 20
 
 
-def _build_visibility_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+def _build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
     return (Ticket.user_id == user_id) & Ticket.is_visible_to_user
-
-
-USER_TICKETS_QUERY = PagedQuery(
-    select(Ticket)
-    .where(_build_visibility_condition(bindparam("user_id")))
-    .options(
-        joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
-        selectinload(Ticket.replies),
-    )
-)
 
 
 def create_ticket(
@@ -64,7 +54,15 @@ def get_ticket(ticket_id: UUID, user: User) -> Ticket:
 
 
 def list_tickets(user: User, cursor: Cursor | None, limit: int) -> Page[Ticket]:
-    return USER_TICKETS_QUERY.fetch_page(cursor, limit, user_id=user.id)
+    statement = (
+        select(Ticket)
+        .where(_build_visibility_condition(user.id))
+        .options(
+            joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
+            selectinload(Ticket.replies),
+        )
+    )
+    return fetch_page(statement, cursor, limit)
 
 
 def _enforce_open_ticket_limit(user: User) -> None:

@@ -1,9 +1,9 @@
 """Celery set-up. A task runs in an application context and owns one transaction."""
 
-from collections.abc import Callable
+from collections.abc import Iterable
 from typing import Any
 
-from celery import Celery, Task, shared_task
+from celery import Celery, Task
 from flask import Flask, current_app, g
 
 from zammour.core.http.request_logging import get_request_id
@@ -20,24 +20,6 @@ BROKER_OPTIONS = {
     "ack_emulation": False,
 }
 
-beat_schedule: dict[str, dict[str, Any]] = {}
-
-
-def register_periodic_task(interval_seconds: int) -> Callable[[Callable[[], None]], Task]:
-    """Declare an idempotent task that the scheduler enqueues every `interval_seconds`."""
-
-    def decorate(function: Callable[[], None]) -> Task:
-        task_name = f"{function.__module__}.{function.__name__}"
-        beat_schedule[task_name] = {
-            "task": task_name,
-            "schedule": interval_seconds,
-            # Runs that accumulate while no worker is alive are discarded.
-            "options": {"expires": interval_seconds * 2},
-        }
-        return shared_task(name=task_name)(function)
-
-    return decorate
-
 
 def enqueue_task(task: Task, *arguments: Any, countdown_seconds: float | None = None) -> None:
     """Enqueue `task` after the commit, so that the worker finds the rows that it needs."""
@@ -50,7 +32,7 @@ def enqueue_task(task: Task, *arguments: Any, countdown_seconds: float | None = 
     run_after_commit(lambda: bound_task.apply_async(arguments, **options))
 
 
-def create_celery(app: Flask, redis_url: str) -> Celery:
+def create_celery(app: Flask, redis_url: str, periodic_tasks: Iterable[tuple[Task, int]]) -> Celery:
     class TransactionalTask(Task):
         def __call__(self, *args: Any, **kwargs: Any) -> None:
             with app.app_context():
@@ -60,7 +42,6 @@ def create_celery(app: Flask, redis_url: str) -> Celery:
 
     celery = Celery(app.name, broker=redis_url, task_cls=TransactionalTask)
     celery.conf.update(
-        beat_schedule=beat_schedule,
         broker_connection_max_retries=None,
         broker_transport_options=BROKER_OPTIONS,
         task_ignore_result=True,
@@ -68,4 +49,13 @@ def create_celery(app: Flask, redis_url: str) -> Celery:
         worker_hijack_root_logger=False,
     )
     celery.set_default()
+    celery.conf.beat_schedule = {
+        task.name: {
+            "task": task.name,
+            "schedule": interval_seconds,
+            # Discards the runs that accumulate in the queue while no worker is running.
+            "options": {"expires": interval_seconds * 2},
+        }
+        for task, interval_seconds in periodic_tasks
+    }
     return celery

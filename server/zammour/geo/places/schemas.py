@@ -5,7 +5,6 @@ from marshmallow import ValidationError, fields, post_load, validate
 from zammour.core.coordinates import Coordinate
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
-from zammour.core.http.serializers import Items
 from zammour.geo.places.place import PlaceKind
 
 MAX_QUERY_LENGTH = 200
@@ -36,7 +35,7 @@ class PlaceSchema(LatLngSchema):
 
 
 class PlacePageSchema(PageSchema):
-    items = Items(PlaceSchema)
+    items = fields.List(fields.Nested(PlaceSchema), required=True)
 
 
 class ReverseGeocodedPlaceSchema(PlaceSchema):
