@@ -36,7 +36,7 @@ test("a request carries the token", async () => {
 });
 
 test("a 401 response reports the token as rejected", async () => {
-  harness.server.setRefusal("GET /me", 401, "unauthorized");
+  harness.server.setErrorResponse("GET /me", 401, "unauthorized");
 
   await requestProfile();
 
@@ -52,7 +52,7 @@ test("a response that arrives after sign-out is discarded", async () => {
 });
 
 test("a 401 response to the previous user's token does not reject the new one", async () => {
-  harness.server.setRefusal("GET /me", 401, "unauthorized");
+  harness.server.setErrorResponse("GET /me", 401, "unauthorized");
   const result = requestProfile();
 
   connection.setToken("new-token");

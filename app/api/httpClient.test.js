@@ -32,7 +32,7 @@ test("a request names the app's language", async () => {
 });
 
 test("a refusal has the server's status, code and details", async () => {
-  harness.server.setRefusal("GET /me", 409, "wrong_pin", { remainingAttempts: 2 });
+  harness.server.setErrorResponse("GET /me", 409, "wrong_pin", { remainingAttempts: 2 });
 
   expect(await requestProfile()).toMatchObject({
     error: { status: 409, code: "wrong_pin", details: { remainingAttempts: 2 } },
@@ -46,7 +46,7 @@ test("a proxy's error page means that the service is unavailable", async () => {
 });
 
 test("a refusal reports the server's time", async () => {
-  harness.server.setRefusal("GET /me", 403, "role_required");
+  harness.server.setErrorResponse("GET /me", 403, "role_required");
 
   await requestProfile();
 

@@ -76,7 +76,7 @@ test("an event without an acknowledgement makes the socket reconnect", async () 
 });
 
 test("an unauthorized handshake reports the token as rejected", async () => {
-  harness.server.refuseNextHandshake("unauthorized");
+  harness.server.rejectNextHandshake("unauthorized");
 
   client.open("token");
   await advanceUntil(() => dispatch.mock.calls.length > 0);
@@ -85,7 +85,7 @@ test("an unauthorized handshake reports the token as rejected", async () => {
 });
 
 test("a handshake that fails for another reason is repeated", async () => {
-  harness.server.refuseNextHandshake("service_unavailable");
+  harness.server.rejectNextHandshake("service_unavailable");
 
   client.open("token");
   await advanceUntilConnected();

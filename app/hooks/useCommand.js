@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage, isTransientError } from "../utils/errors";
+import { getErrorMessage, isNetworkOrServerError } from "../utils/errors";
 import { showErrorToast } from "../utils/toast";
 import { useConfirm } from "./useConfirm";
 
@@ -51,7 +51,7 @@ export function useCommand([trigger, { isLoading }], { onSuccess, onError = show
 
     if (error?.code === "offline") {
       showErrorToast(error);
-    } else if (error && isTransientError(error)) {
+    } else if (error && isNetworkOrServerError(error)) {
       if (!isMountedRef.current) showErrorToast(error);
       else if (await confirmRetry(error)) await send(args);
     } else {

@@ -27,7 +27,7 @@ test("a query's result survives a restart", async () => {
 });
 
 test("a query's result survives a restart after a failed refetch", async () => {
-  harness.server.setRefusal("GET /me/saved-places", 503, "service_unavailable");
+  harness.server.setErrorResponse("GET /me/saved-places", 503, "service_unavailable");
   await harness.fetchQuery("listSavedPlaces");
 
   await restartOffline();

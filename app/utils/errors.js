@@ -8,13 +8,13 @@ import { i18n, NAMESPACES } from "../locales/i18n";
  */
 
 /** Tells whether sending the same request again may succeed. */
-export function isTransientError(error) {
+export function isNetworkOrServerError(error) {
   return !error.status || error.status >= 500;
 }
 
 /** Tells whether queued work must be kept and sent again later. */
 export function isRetryableError(error) {
-  return isTransientError(error) || error.code === "rate_limited";
+  return isNetworkOrServerError(error) || error.code === "rate_limited";
 }
 
 /** Translates `errors.<code>` from whichever namespace declares it. */

@@ -62,12 +62,12 @@ export async function startScriptedServer() {
     receivedEvents,
     /** Answers `route`, such as "GET /me", with a JSON value or a function of the request. */
     setResponse: (route, response) => responses.set(route, response),
-    setRefusal: (route, status, code, details) =>
+    setErrorResponse: (route, status, code, details) =>
       responses.set(route, () => Promise.reject(new ApiError(status, code, details))),
     getRequests: (route) => requests.filter((request) => request.route === route),
     emitEvent: (name, payload) => socketServer.emit(name, payload),
     countSockets: () => socketServer.sockets.sockets.size,
-    refuseNextHandshake: (code) => handshakeErrors.push(new Error(code)),
+    rejectNextHandshake: (code) => handshakeErrors.push(new Error(code)),
     withholdAcknowledgements: () => (isAcknowledging = false),
     /** Breaks each socket's transport, as a lost signal does. */
     dropSockets: () => socketServer.sockets.sockets.forEach((socket) => socket.conn.close()),

@@ -166,7 +166,7 @@ describe("an application that needs changes", () => {
 
   test("retries a failed upload when Send again is tapped", async () => {
     await openApplication(buildFlaggedApplication("selfie"));
-    harness.server.setRefusal(UPLOAD_ROUTE, 503, "service_unavailable");
+    harness.server.setErrorResponse(UPLOAD_ROUTE, 503, "service_unavailable");
     await openCamera("Retake: Selfie");
     await screen.findByText(/Not sent yet/);
     harness.server.setResponse(UPLOAD_ROUTE, buildFlaggedApplication("selfie"));

@@ -27,19 +27,19 @@ export default function CodeEntryScreen({ navigation, route }) {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
   const [code, setCode] = useState("");
-  const [refusal, setRefusal] = useState(null);
+  const [refusal, setErrorResponse] = useState(null);
 
   const verifyCode = useCommand(useVerifyCodeMutation(), {
     onSuccess: (session) => dispatch(startSession(session)),
     onError: (error) => {
-      setRefusal(error);
+      setErrorResponse(error);
       setCode("");
     },
   });
 
   function handleCodeChange(newCode) {
     setCode(newCode);
-    setRefusal(null);
+    setErrorResponse(null);
     if (newCode.length === CODE_LENGTH) verifyCode.send({ body: { phone, code: newCode } });
   }
 

@@ -47,7 +47,7 @@ describe("code request", () => {
   });
 
   test("can be retried after a server failure", async () => {
-    harness.server.setRefusal("POST /auth/code", 503, "code_not_sent");
+    harness.server.setErrorResponse("POST /auth/code", 503, "code_not_sent");
     await requestCode();
 
     await tapText("Try again");
@@ -56,7 +56,7 @@ describe("code request", () => {
   });
 
   test("opens code entry when a code was just sent", async () => {
-    harness.server.setRefusal("POST /auth/code", 429, "code_resend_too_soon", {
+    harness.server.setErrorResponse("POST /auth/code", 429, "code_resend_too_soon", {
       retryAfterSeconds: 40,
     });
 
@@ -76,7 +76,9 @@ describe("code entry", () => {
   });
 
   test("shows the remaining attempts after a wrong code", async () => {
-    harness.server.setRefusal("POST /auth/verify", 422, "wrong_code", { remainingAttempts: 4 });
+    harness.server.setErrorResponse("POST /auth/verify", 422, "wrong_code", {
+      remainingAttempts: 4,
+    });
 
     await signIn();
 
@@ -85,7 +87,7 @@ describe("code entry", () => {
 
   test("clears the previous code's error when a new code is sent", async () => {
     harness.server.setResponse("POST /auth/code", { ...CODE_REQUEST, resendAfterSeconds: 0 });
-    harness.server.setRefusal("POST /auth/verify", 422, "code_expired");
+    harness.server.setErrorResponse("POST /auth/verify", 422, "code_expired");
     await signIn();
     await screen.findByText(/This code has expired/);
 
@@ -106,7 +108,9 @@ describe("code entry", () => {
 describe("a suspended user", () => {
   test("can call support", async () => {
     const supportPhone = "+9611654321";
-    harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", { supportPhone });
+    harness.server.setErrorResponse("POST /auth/verify", 403, "account_suspended", {
+      supportPhone,
+    });
     await signIn();
 
     await tapText("Call Zammour support");
@@ -115,7 +119,7 @@ describe("a suspended user", () => {
   });
 
   test("has no call button without a support number", async () => {
-    harness.server.setRefusal("POST /auth/verify", 403, "account_suspended", {
+    harness.server.setErrorResponse("POST /auth/verify", 403, "account_suspended", {
       supportPhone: null,
     });
 
@@ -134,7 +138,7 @@ describe("registration", () => {
   });
 
   test("keeps the name when the invite code is unknown", async () => {
-    harness.server.setRefusal("POST /me/registration", 422, "unknown_invite_code");
+    harness.server.setErrorResponse("POST /me/registration", 422, "unknown_invite_code");
     await signIn();
     fireEvent.changeText(await screen.findByLabelText("Your name"), "Maya");
     fireEvent.changeText(screen.getByLabelText("Invite code (optional)"), "XXXXXX");

@@ -241,7 +241,7 @@ describe("ride request", () => {
   });
 
   test("a retry keeps its Idempotency-Key", async () => {
-    harness.server.setRefusal("POST /rides", 503, "service_unavailable");
+    harness.server.setErrorResponse("POST /rides", 503, "service_unavailable");
     await openDriverPicker();
 
     await tapText("Karim");
@@ -254,7 +254,7 @@ describe("ride request", () => {
   });
 
   test("driver_unavailable asks for another driver", async () => {
-    harness.server.setRefusal("POST /rides", 409, "driver_unavailable");
+    harness.server.setErrorResponse("POST /rides", 409, "driver_unavailable");
     await openDriverPicker();
 
     await tapText("Karim");
@@ -263,7 +263,7 @@ describe("ride request", () => {
   });
 
   test("ride_already_active opens the existing ride", async () => {
-    harness.server.setRefusal("POST /rides", 409, "ride_already_active");
+    harness.server.setErrorResponse("POST /rides", 409, "ride_already_active");
     await openDriverPicker();
     serveRide(harness.server, buildRiderRide("accepted"));
 

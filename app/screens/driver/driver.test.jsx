@@ -97,7 +97,7 @@ test("accepting without a connection says so", async () => {
 
 test("a PIN lock is shown from the refusal alone", async () => {
   const details = { lockedUntil: buildTime(120) };
-  harness.server.setRefusal("POST /rides/ride-1/pin", 409, "pin_locked", details);
+  harness.server.setErrorResponse("POST /rides/ride-1/pin", 409, "pin_locked", details);
   await startDriverApp({ ride: buildDriverRide("arriving") });
 
   fireEvent.changeText(await screen.findByLabelText("Ride PIN"), "1234");
@@ -170,7 +170,7 @@ test("a driver who arrives without a connection collects the estimate", async ()
 
 describe("after an unanswered drop-off", () => {
   beforeEach(async () => {
-    harness.server.setRefusal("POST /rides/ride-1/dropoff", 504, "service_unavailable");
+    harness.server.setErrorResponse("POST /rides/ride-1/dropoff", 504, "service_unavailable");
     await startDriverApp({ ride: buildDriverRide("in_progress") });
     await pressUntil("Arrived", () => screen.getByText("Check the rider's screen"));
   });

@@ -40,7 +40,7 @@ test("the form sends the selected branch and the parsed amount", async () => {
 
 test("a refused phone number is reported without clearing the form", async () => {
   await startWithOrders();
-  harness.server.setRefusal("POST /deliveries", 422, "invalid_phone");
+  harness.server.setErrorResponse("POST /deliveries", 422, "invalid_phone");
   await fillOrderForm();
 
   fireEvent.press(screen.getByText("Create order"));

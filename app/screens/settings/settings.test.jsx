@@ -29,7 +29,7 @@ test("sign-out warns about an unsent ticket", async () => {
 });
 
 test("a refused deletion shows the reason", async () => {
-  harness.server.setRefusal("DELETE /me", 409, "active_ride");
+  harness.server.setErrorResponse("DELETE /me", 409, "active_ride");
   openMenuEntry("Settings");
   await tapText("Delete account");
   await tapText("Delete my account");

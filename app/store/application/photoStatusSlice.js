@@ -43,7 +43,7 @@ export const photoStatusSlice = createSlice({
         state.refusals[kind] = error;
       }),
   selectors: {
-    selectPhotoRefusal: (state, kind) => state.refusals[kind],
+    selectPhotoError: (state, kind) => state.refusals[kind],
   },
 });
 
@@ -54,7 +54,7 @@ export const {
   uploadFailed,
   uploadsRetried,
 } = photoStatusSlice.actions;
-export const { selectPhotoRefusal } = photoStatusSlice.selectors;
+export const { selectPhotoError } = photoStatusSlice.selectors;
 
 function clearFailedUploads({ uploads }) {
   for (const [fileName, { hasFailed }] of Object.entries(uploads)) {

@@ -4,7 +4,7 @@ import { CONFIG } from "../../../dev/testing/factories";
 import { createFakePhotos } from "../../../dev/testing/fakePhotos";
 import { createSocketEventAction, syncRequested } from "../../api/actions";
 import { sessionEnded } from "../core/sessionSlice";
-import { selectPhotoRefusal, selectPhotoStatus } from "./photoStatusSlice";
+import { selectPhotoError, selectPhotoStatus } from "./photoStatusSlice";
 import { addPhoto } from "./photoThunks";
 import { STALL_TIMEOUT_MS } from "./photoUploads";
 import { listenerRegistrars, persistedSlices, transientSlices } from ".";
@@ -109,7 +109,7 @@ test("a photo that the server refuses reverts to the earlier one, with the reaso
   await answerRequest(0, { error: { status: 422, code: "photo_corrupt" } });
 
   expect(getSelfieStatus()).toBe("uploaded");
-  expect(selectPhotoRefusal(store.getState(), "selfie").code).toBe("photo_corrupt");
+  expect(selectPhotoError(store.getState(), "selfie").code).toBe("photo_corrupt");
 });
 
 test("a cancelled picker leaves the slot empty", async () => {

@@ -1,6 +1,6 @@
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
-import { isTransientError } from "../../utils/errors";
+import { isNetworkOrServerError } from "../../utils/errors";
 import { refetchQuery } from "../requests";
 import { sessionEnded } from "./sessionSlice";
 
@@ -12,7 +12,7 @@ function waitForQueries({ dispatch, pause }) {
 
 /** Such a query still shows its earlier data, so the user sees no error and no retry button. */
 function hasRefetchFailed({ data, error }) {
-  return data !== undefined && error !== undefined && isTransientError(error);
+  return data !== undefined && error !== undefined && isNetworkOrServerError(error);
 }
 
 async function refetchSubscribedQueries(_action, listenerApi) {

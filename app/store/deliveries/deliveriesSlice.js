@@ -71,7 +71,7 @@ export const deliveriesSlice = createSlice({
   name: "deliveries",
   initialState: { store: {}, driver: {}, unhandledEndingIds: [], lastBranchId: null },
   reducers: {
-    endingDismissed: (state, { payload: deliveryId }) => dismissEnding(state, deliveryId),
+    failedOrderDismissed: (state, { payload: deliveryId }) => dismissEnding(state, deliveryId),
     snapshotsPruned: (state, { payload: nowMs }) => pruneSnapshots(state, nowMs),
   },
   extraReducers: (builder) =>
@@ -105,4 +105,4 @@ export const deliveriesSlice = createSlice({
       }),
 });
 
-export const { endingDismissed, snapshotsPruned } = deliveriesSlice.actions;
+export const { failedOrderDismissed, snapshotsPruned } = deliveriesSlice.actions;

@@ -10,7 +10,7 @@ import {
   selectCurrentDelivery,
   selectOpenOrders,
   selectStoreOrder,
-  selectUnhandledEndings,
+  selectFailedOrders,
 } from "./selectors";
 
 const deliveryUpdated = createSocketEventAction("delivery:update");
@@ -95,7 +95,7 @@ test.each([
     buildStoreOrder(ending),
   );
 
-  expect(selectUnhandledEndings(state)).toHaveLength(expectedCount);
+  expect(selectFailedOrders(state)).toHaveLength(expectedCount);
 });
 
 test("an order that is searching again is not an unhandled ending", () => {
@@ -105,7 +105,7 @@ test("an order that is searching again is not an unhandled ending", () => {
     buildStoreOrder({ state: "searching", version: 7 }),
   );
 
-  expect(selectUnhandledEndings(state)).toEqual([]);
+  expect(selectFailedOrders(state)).toEqual([]);
 });
 
 describe("snapshotsPruned", () => {

@@ -26,12 +26,12 @@ export const selectOrdersWithCourier = createSelector(selectOpenOrders, (orders)
   orders.filter(hasActiveCourier),
 );
 
-export const selectUnhandledEndings = createSelector(
+export const selectFailedOrders = createSelector(
   [selectStoreOrders, (state) => state.deliveries.unhandledEndingIds],
   (orders, ids) => ids.map((id) => orders[id]),
 );
 
-export function selectIsEndingUnhandled(state, deliveryId) {
+export function selectIsFailedOrderListed(state, deliveryId) {
   return state.deliveries.unhandledEndingIds.includes(deliveryId);
 }
 

@@ -1,5 +1,5 @@
 import { api } from "../../api/generated/endpoints";
-import { isTransientError } from "../../utils/errors";
+import { isNetworkOrServerError } from "../../utils/errors";
 import { selectIsOnline } from "../core/connectionSlice";
 import { sendMutation } from "../requests";
 import { destinationReached, dropoffSent } from "./driverSlice";
@@ -21,7 +21,7 @@ export function requestFinalFare(rideId) {
   return async (dispatch) => {
     const upload = await dispatch(uploadBufferedFixes());
     const { error } = upload.error ? upload : await dispatch(sendDropoff(rideId));
-    if (error && isTransientError(error)) dispatch(destinationReached(rideId));
+    if (error && isNetworkOrServerError(error)) dispatch(destinationReached(rideId));
     return { error };
   };
 }

@@ -5,7 +5,7 @@ import { homeRouteSelected, selectIsSignedIn, sessionStarted } from "../core/ses
 import { selectCourierDelivery } from "../deliveries/selectors";
 import { selectRide } from "../rides/ridesSlice";
 import { deliveryFailed, jobCancelled, jobStarted, refetchDriverState } from "./driverSlice";
-import { selectAssignedJob, selectIsDropoffUnanswered, selectIsOnDuty } from "./selectors";
+import { selectAssignedJob, selectIsDropoffUnconfirmed, selectIsOnDuty } from "./selectors";
 
 const JOB_POLLING_INTERVAL_MS = 15_000;
 const CANCELLABLE_STATES = ["accepted", "arriving", "assigned"];
@@ -27,7 +27,7 @@ const jobCommandRejected = isAnyOf(
 
 function selectIsAwaitingEvent(state) {
   const canBeCancelled = CANCELLABLE_STATES.includes(selectAssignedJob(state)?.state);
-  return canBeCancelled || selectIsDropoffUnanswered(state);
+  return canBeCancelled || selectIsDropoffUnconfirmed(state);
 }
 
 function handleJobEnd({ type, id }, { dispatch, getState }) {

@@ -102,7 +102,7 @@ describe("a ride's completion", () => {
 });
 
 test("the fare of a lost drop-off response is fetched without a socket", async () => {
-  harness.server.setRefusal("POST /rides/ride-1/dropoff", 504, "service_unavailable");
+  harness.server.setErrorResponse("POST /rides/ride-1/dropoff", 504, "service_unavailable");
   await harness.start({ ride: buildDriverRide("in_progress") });
   harness.dispatch(socketStatusChanged(false));
   await harness.dispatch(requestFinalFare("ride-1"));

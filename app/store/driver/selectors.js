@@ -32,7 +32,7 @@ export function selectMeteredRideId(state) {
 }
 
 /** Tells whether the server may have fixed a final fare that this phone has not received. */
-export function selectIsDropoffUnanswered(state) {
+export function selectIsDropoffUnconfirmed(state) {
   const rideId = selectMeteredRideId(state);
   return rideId !== null && rideId === selectSentDropoffRideId(state);
 }

@@ -219,7 +219,7 @@ describe("the fixes of a ride in progress", () => {
   });
 
   test("leave the estimate to collect when their upload fails", async () => {
-    harness.server.setRefusal(UPLOAD_ROUTE, 503, "unavailable");
+    harness.server.setErrorResponse(UPLOAD_ROUTE, 503, "unavailable");
     await reportFixes(2);
 
     await harness.dispatch(requestFinalFare("ride-1"));

@@ -57,7 +57,7 @@ test("an unchanged token is registered once", async () => {
 });
 
 test("a failed registration is repeated with the next profile", async () => {
-  harness.server.setRefusal(TOKEN_ROUTE, 503, "unavailable");
+  harness.server.setErrorResponse(TOKEN_ROUTE, 503, "unavailable");
 
   await waitFor(async () => {
     await harness.fetchQuery("getProfile");

@@ -59,7 +59,7 @@ export const ridesSlice = createSlice({
   name: "rides",
   initialState: { snapshots: [], currentRideId: null },
   reducers: {
-    rideEndingSeen(state, { payload: rideId }) {
+    rideOutcomeSeen(state, { payload: rideId }) {
       if (state.currentRideId === rideId) state.currentRideId = null;
     },
   },
@@ -83,6 +83,6 @@ export const ridesSlice = createSlice({
   },
 });
 
-export const { rideEndingSeen } = ridesSlice.actions;
+export const { rideOutcomeSeen } = ridesSlice.actions;
 export const { selectRide, selectCurrentRide, selectActiveRide, selectActiveRides } =
   ridesSlice.selectors;

@@ -2,7 +2,7 @@ import { buildDriverRide, buildRiderRide, buildTime } from "../../../dev/testing
 import { createSocketEventAction } from "../../api/actions";
 import {
   MAX_STORED_RIDES,
-  rideEndingSeen,
+  rideOutcomeSeen,
   ridesSlice,
   selectActiveRide,
   selectCurrentRide,
@@ -75,7 +75,7 @@ test("a late event does not reopen a ride whose ending was seen", () => {
   const state = reduceActions(
     rideUpdated(buildRiderRide("in_progress")),
     rideUpdated(buildRiderRide("completed")),
-    rideEndingSeen("ride-1"),
+    rideOutcomeSeen("ride-1"),
     rideUpdated(buildRiderRide("dropped_off")),
   );
 

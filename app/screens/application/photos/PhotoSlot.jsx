@@ -9,7 +9,7 @@ import ListRow from "../../../components/lists/ListRow";
 import Spinner from "../../../components/status/Spinner";
 import Text from "../../../components/text/Text";
 import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme";
-import { selectPhotoRefusal, selectPhotoStatus } from "../../../store/application/photoStatusSlice";
+import { selectPhotoError, selectPhotoStatus } from "../../../store/application/photoStatusSlice";
 import PhotoExample from "./PhotoExample";
 import PhotoPreview from "./PhotoPreview";
 import PhotoSourceSheet from "./PhotoSourceSheet";
@@ -21,7 +21,7 @@ const ASPECT_RATIO = 16 / 10;
 export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
   const { t } = useTranslation("application");
   const status = useSelector((state) => selectPhotoStatus(state, kind));
-  const refusal = useSelector((state) => selectPhotoRefusal(state, kind));
+  const refusal = useSelector((state) => selectPhotoError(state, kind));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isMissing = isMarkedWhenEmpty && status === "empty";
 

@@ -10,7 +10,7 @@ import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { selectLocalPhotos } from "../../../store/application/applicationSlice";
 import {
-  selectPhotoRefusal,
+  selectPhotoError,
   selectPhotoStatus,
   selectUploadFraction,
   uploadsRetried,
@@ -24,7 +24,7 @@ export default function UploadStatus({ kind }) {
   const dispatch = useDispatch();
   const status = useSelector((state) => selectPhotoStatus(state, kind));
   const fraction = useSelector((state) => selectUploadFraction(state, kind));
-  const refusal = useSelector((state) => selectPhotoRefusal(state, kind));
+  const refusal = useSelector((state) => selectPhotoError(state, kind));
   const isLocal = kind in useSelector(selectLocalPhotos);
   const isOnline = useSelector(selectIsOnline);
   const progressText = t("photos.uploading", { percent: Math.round(fraction * 100) });

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
 import { playHaptic } from "../../../services/haptics";
 import { completionStored } from "../../../store/driver/driverSlice";
-import { selectIsDropoffUnanswered } from "../../../store/driver/selectors";
+import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
 import { formatCurrency } from "../../../utils/format";
 import { calculateCashDueLbp } from "../../../utils/jobs";
 import { showToast } from "../../../utils/toast";
@@ -12,7 +12,7 @@ import { showToast } from "../../../utils/toast";
 export default function CompleteButton({ job, isDisabled }) {
   const { t } = useTranslation("driver");
   const dispatch = useDispatch();
-  const isAmountUnknown = useSelector(selectIsDropoffUnanswered);
+  const isAmountUnknown = useSelector(selectIsDropoffUnconfirmed);
 
   function completeJob() {
     const amount = formatCurrency(calculateCashDueLbp(job));

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
-import { selectIsDropoffUnanswered } from "../../../store/driver/selectors";
+import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
 import { formatKilometers, getLocalizedText } from "../../../utils/format";
 import { getRideEndpoints } from "../../../utils/rides";
 import { showErrorToast } from "../../../utils/toast";
@@ -15,7 +15,7 @@ import { useFinalFareRequest } from "./useFinalFareRequest";
 
 export function RidePaymentPanel({ job: ride }) {
   const { t } = useTranslation("driver");
-  const isDropoffUnanswered = useSelector(selectIsDropoffUnanswered);
+  const isDropoffUnanswered = useSelector(selectIsDropoffUnconfirmed);
   const details = t(`ride.fareBasis.${ride.distanceSource ?? "noConnection"}`, {
     distance: formatKilometers(ride.distanceKm),
   });

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Divider from "../../../components/layout/Divider";
 import { playHaptic } from "../../../services/haptics";
-import { isTransientError } from "../../../utils/errors";
+import { isNetworkOrServerError } from "../../../utils/errors";
 import { formatCurrency, getLocalizedText } from "../../../utils/format";
 import { getRideEndpoints } from "../../../utils/rides";
 import { showErrorToast } from "../../../utils/toast";
@@ -32,7 +32,7 @@ export function ToDestinationActions({ job: ride }) {
 
   async function reportArrival() {
     const { error } = await fareRequest.send();
-    if (error && !isTransientError(error)) showErrorToast(error);
+    if (error && !isNetworkOrServerError(error)) showErrorToast(error);
     else playHaptic("success");
   }
 

@@ -6,8 +6,8 @@ import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { SIZES, SPACING } from "../../../constants/theme";
-import { endingDismissed } from "../../../store/deliveries/deliveriesSlice";
-import { selectIsEndingUnhandled } from "../../../store/deliveries/selectors";
+import { failedOrderDismissed } from "../../../store/deliveries/deliveriesSlice";
+import { selectIsFailedOrderListed } from "../../../store/deliveries/selectors";
 import SendAgainButton from "../SendAgainButton";
 import ShareLinkButton from "../ShareLinkButton";
 import { isAwaitingCustomer } from "../orderStatus";
@@ -16,7 +16,7 @@ import { isAwaitingCustomer } from "../orderStatus";
 export default function OrderCardActions({ order }) {
   const { t } = useTranslation("orders");
   const dispatch = useDispatch();
-  const isEndingUnhandled = useSelector((state) => selectIsEndingUnhandled(state, order.id));
+  const isEndingUnhandled = useSelector((state) => selectIsFailedOrderListed(state, order.id));
   const isUnanswered = isAwaitingCustomer(order);
   const linkButtonProps = { variant: "link", isCompact: true, style: styles.link };
 
@@ -26,7 +26,7 @@ export default function OrderCardActions({ order }) {
         <SendAgainButton order={order} {...linkButtonProps} />
         <Button
           title={t("list.dismiss")}
-          onPress={() => dispatch(endingDismissed(order.id))}
+          onPress={() => dispatch(failedOrderDismissed(order.id))}
           {...linkButtonProps}
         />
       </Row>

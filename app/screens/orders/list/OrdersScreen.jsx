@@ -16,7 +16,7 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import {
   selectOpenOrders,
   selectOrdersWithCourier,
-  selectUnhandledEndings,
+  selectFailedOrders,
 } from "../../../store/deliveries/selectors";
 import { joinDetails } from "../../../utils/text";
 import MapPreview from "../map/MapPreview";
@@ -30,7 +30,7 @@ export default function OrdersScreen({ navigation }) {
   const isActiveTab = tab === "active";
 
   const openOrders = useSelector(selectOpenOrders);
-  const unhandledEndings = useSelector(selectUnhandledEndings);
+  const unhandledEndings = useSelector(selectFailedOrders);
   const ordersWithCourier = useSelector(selectOrdersWithCourier);
   const activeQuery = useListActiveDeliveriesQuery(undefined, {
     pollingInterval: useOrderPolling(),

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { useGetActiveRideQuery } from "../../../api/generated/endpoints";
 import { selectClockOffsetMs } from "../../../store/core/clockSlice";
 import { selectIsForeground } from "../../../store/core/connectionSlice";
-import { rideEndingSeen, selectCurrentRide } from "../../../store/rides/ridesSlice";
+import { rideOutcomeSeen, selectCurrentRide } from "../../../store/rides/ridesSlice";
 import { showToast } from "../../../utils/toast";
 import { getOutcomePresentation, getRideOutcome } from "./rideOutcomes";
 import { buildRouteStack } from "./routeStack";
@@ -33,7 +33,7 @@ export default function RideObserver() {
     });
     if (message) showToast("info", message);
     // A receipt counts as seen only when the rider closes it.
-    if (outcome !== "active" && outcome !== "completed") dispatch(rideEndingSeen(ride.id));
+    if (outcome !== "active" && outcome !== "completed") dispatch(rideOutcomeSeen(ride.id));
   }, [ride, isForeground, clockOffsetMs, navigation, dispatch]);
 
   return null;

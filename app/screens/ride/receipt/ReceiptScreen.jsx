@@ -13,7 +13,7 @@ import Amount from "../../../components/text/Amount";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { COLORS, RADII, SPACING } from "../../../constants/theme";
-import { rideEndingSeen } from "../../../store/rides/ridesSlice";
+import { rideOutcomeSeen } from "../../../store/rides/ridesSlice";
 import { getDriverName } from "../../../utils/rideText";
 import RideEndpoints from "../RideEndpoints";
 import FareBreakdown from "./FareBreakdown";
@@ -29,7 +29,7 @@ function ReceiptScreen({ ride, navigation }) {
   const { starProps, canSend, isSending, sendRating } = useRideRating(ride, closeReceipt);
 
   useEffect(
-    () => navigation.addListener("beforeRemove", () => dispatch(rideEndingSeen(ride.id))),
+    () => navigation.addListener("beforeRemove", () => dispatch(rideOutcomeSeen(ride.id))),
     [navigation, dispatch, ride.id],
   );
 
