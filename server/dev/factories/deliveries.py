@@ -6,11 +6,11 @@ from dev.factories.stores import create_store
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
-from zammour.deliveries import courier
-from zammour.deliveries.cancellation import cancel_delivery
+from zammour.deliveries import driver_steps
+from zammour.deliveries.booking import create_order
+from zammour.deliveries.cancellation import cancel_delivery_as_store
 from zammour.deliveries.links import service as links
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
-from zammour.deliveries.ordering import create_order
 from zammour.dispatch.offers import calculate_offer_deadline, create_offer
 from zammour.stores.models import Store
 
@@ -23,11 +23,11 @@ def create_delivery(
     destination: Coordinate = ACHRAFIEH,
     **columns: Any,
 ) -> DeliveryOrder:
-    """Take a new order to `state` through the services. `columns` sets DeliveryOrder columns."""
+    """Advance a new order to `state` through the services, then set its `columns`."""
     store = store or create_store(coordinate=HAMRA)
     order = create_order(store.owner, store.id, "Nour Hamdan", "03123456", "2 manakish", None)
     if state == DeliveryState.CANCELLED:
-        cancel_delivery(order.id, store.owner)
+        cancel_delivery_as_store(order.id, store.owner)
     if state == DeliveryState.DECLINED:
         links.decline_fee(order.link_token)
     while order.state != state:
@@ -48,10 +48,10 @@ def _advance_order(order: DeliveryOrder, driver: User | None, destination: Coord
             driver = driver or create_driver()
             create_offer(driver.id, calculate_offer_deadline(), delivery_id=order.id)
             order.approach = SAMPLE_APPROACH
-            courier.accept_delivery(order.id, driver)
+            driver_steps.accept_delivery(order.id, driver)
         case DeliveryState.ASSIGNED:
-            courier.pick_up_delivery(order.id, order.driver.user)
+            driver_steps.pick_up_delivery(order.id, order.driver.user)
         case DeliveryState.PICKED_UP:
-            courier.complete_delivery(order.id, order.driver.user)
+            driver_steps.complete_delivery(order.id, order.driver.user)
         case _:
             raise ValueError(f"An order in state {order.state} has no next state")

@@ -68,11 +68,11 @@ def create_ride(
 
 def _build_state_columns(state: RideState, fare_lbp: int) -> dict[str, Any]:
     now = get_now()
-    started_columns = {"accepted_at": now, "arrived_at": now, "started_at": now}
+    started_columns = {"assigned_at": now, "arrived_at": now, "started_at": now}
     return {
         RideState.REQUESTED: {},
-        RideState.ACCEPTED: {"accepted_at": now},
-        RideState.ARRIVING: {"accepted_at": now, "arrived_at": now},
+        RideState.ACCEPTED: {"assigned_at": now},
+        RideState.ARRIVING: {"assigned_at": now, "arrived_at": now},
         RideState.IN_PROGRESS: started_columns,
         RideState.COMPLETED: {
             **started_columns,

@@ -1,4 +1,4 @@
-"""A driver who answers most offers, and sometimes gives a job up."""
+"""A driver who accepts most offers, and sometimes cancels a job."""
 
 import time
 from dataclasses import dataclass, field
@@ -12,6 +12,10 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.models import Ride
 
 OFFER_ACTIONS = [*["accept"] * 8, "decline", "ignore"]
+JOB_RESOURCES = {
+    "ride": (Ride, "/rides/{rideId}"),
+    "delivery": (DeliveryOrder, "/deliveries/{deliveryId}"),
+}
 
 
 @dataclass
@@ -26,20 +30,17 @@ class Driver:
         elif state["delivery"]:
             self._advance_delivery(state["delivery"])
         elif state["offer"] and state["offer"]["id"] not in self.seen_offer_ids:
-            self._answer_offer(state["offer"])
+            self._respond_to_offer(state["offer"])
         else:
             self._upload_location()
             time.sleep(POLL_INTERVAL_SECONDS)
 
-    def _answer_offer(self, offer: dict[str, Any]) -> None:
+    def _respond_to_offer(self, offer: dict[str, Any]) -> None:
         self.seen_offer_ids.add(offer["id"])
         action = self.client.random.choice(OFFER_ACTIONS)
-        if action == "ignore":
-            return
-        if offer["rideId"]:
-            self.client.send_command(Ride, f"/rides/{offer['rideId']}/{action}")
-        else:
-            self.client.send_command(DeliveryOrder, f"/deliveries/{offer['deliveryId']}/{action}")
+        if action != "ignore":
+            model, path_template = JOB_RESOURCES[offer["type"]]
+            self.client.send_command(model, f"{path_template.format_map(offer)}/{action}")
 
     def _advance_ride(self, ride: dict[str, Any]) -> None:
         path = f"/rides/{ride['id']}"

@@ -18,12 +18,13 @@ EXPECTED_OUTCOMES = {200, 201, 204, 409, 503, "disconnected"}
 # A lost action that a client later repeats leaves another value in one of these columns.
 WRITE_ONCE_COLUMNS = {
     Ride: [
-        *("accepted_at", "arrived_at", "started_at", "dropped_off_at", "ended_at"),
+        *("assigned_at", "arrived_at", "started_at", "dropped_off_at", "ended_at"),
         *("final_fare_lbp", "points_earned", "rating"),
     ],
-    DeliveryOrder: ["fee_lbp", "accepted_at", "picked_up_at", "ended_at"],
+    DeliveryOrder: ["fee_lbp", "fee_accepted_at", "picked_up_at", "ended_at"],
     Reservation: ["collected_at"],
 }
+API_FIELD_NAMES = {"assigned_at": "accepted_at", "fee_accepted_at": "accepted_at"}
 
 CONSISTENCY_QUERIES = {
     "Balance differs from the ledger for user": """
@@ -92,7 +93,8 @@ def find_lost_actions(journal: Journal) -> Iterator[str]:
         if snapshot["state"] not in model.TRANSITIONS and row.state != snapshot["state"]:
             yield f"{subject} lost its final state {snapshot['state']}"
         for column_name in WRITE_ONCE_COLUMNS[model]:
-            value = snapshot.get(convert_to_camel_case(column_name))
+            field_name = API_FIELD_NAMES.get(column_name, column_name)
+            value = snapshot.get(convert_to_camel_case(field_name))
             if value and column_name.endswith("_at"):
                 value = datetime.fromisoformat(value)
             if value not in (None, getattr(row, column_name)):

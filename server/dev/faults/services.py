@@ -23,7 +23,7 @@ from dev.processes import (
     wait_until,
 )
 
-# PostgreSQL refuses to run as root.
+# PostgreSQL exits with an error when it is started as root.
 UNPRIVILEGED_USER = "nobody"
 
 

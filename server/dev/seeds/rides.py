@@ -53,7 +53,7 @@ def _create_past_ride(entry: PointsEntry, rider: User, driver: User) -> None:
         points_earned=entry.delta,
         rating=rating,
         created_at=requested_at,
-        accepted_at=requested_at,
+        assigned_at=requested_at,
         arrived_at=started_at,
         started_at=started_at,
         dropped_off_at=entry.created_at,

@@ -21,7 +21,7 @@ ORDERS = [
     (0, DeliveryState.AWAITING_LOCATION, "Lina Abboud", "Kaak and croissants", 33.8869, 35.5200),
 ]
 
-MINUTES_AFTER_CREATION = {"accepted_at": 2, "assigned_at": 3, "picked_up_at": 8, "ended_at": 21}
+MINUTES_AFTER_CREATION = {"fee_accepted_at": 2, "assigned_at": 3, "picked_up_at": 8, "ended_at": 21}
 
 
 def seed_data() -> None:

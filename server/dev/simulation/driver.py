@@ -1,4 +1,4 @@
-"""A driver who cruises near Hamra and carries out every ride and delivery offered."""
+"""A driver who follows random routes near Hamra, and completes every job offered."""
 
 import random
 import time
@@ -9,22 +9,23 @@ from dev.simulation.client import STEP_SECONDS, SimulatedClient
 from dev.simulation.vehicle import Vehicle, choose_coordinate
 from zammour.core.coordinates import Coordinate
 
-CRUISING_CENTRE = Coordinate(33.8935, 35.4865)
-CRUISING_RADIUS_METERS = 550
-CRUISING_METERS_PER_SECOND = 5
+IDLE_AREA_CENTER = Coordinate(33.8935, 35.4865)
+IDLE_AREA_RADIUS_METERS = 550
+IDLE_METERS_PER_SECOND = 5
 JOB_METERS_PER_SECOND = 11
 PAUSE_STEPS = 2
 PIN_PAUSE_STEPS = 5
+ACCEPT_PATHS = {"ride": "/rides/{rideId}/accept", "delivery": "/deliveries/{deliveryId}/accept"}
 CHAT_REPLIES = ["Okay, no problem.", "Sure, got it.", "أكيد، تكرم عينك"]
 
 
 class SimulatedDriver(SimulatedClient):
     def __init__(self, server_url: str, account: SimulatedAccount) -> None:
         super().__init__(server_url, account)
-        self.vehicle = Vehicle(choose_coordinate(CRUISING_CENTRE, CRUISING_RADIUS_METERS))
+        self.vehicle = Vehicle(choose_coordinate(IDLE_AREA_CENTER, IDLE_AREA_RADIUS_METERS))
         self.phase: tuple[str, str] | None = None
         self.waited_step_count = 0
-        self.socket.on("chat:message", self._answer_message)
+        self.socket.on("chat:message", self._reply_to_message)
 
     def take_step(self) -> None:
         state = self.call_api("GET", "/driver/state")
@@ -44,8 +45,7 @@ class SimulatedDriver(SimulatedClient):
     def _accept_offer(self, offer: dict[str, Any]) -> None:
         self._enter_phase((offer["id"], "offered"), route=[])
         if self._drive_then_wait(PAUSE_STEPS):
-            collection = "rides" if offer["rideId"] else "deliveries"
-            self.call_api("POST", f"/{collection}/{offer['rideId'] or offer['deliveryId']}/accept")
+            self.call_api("POST", ACCEPT_PATHS[offer["type"]].format_map(offer))
 
     def _advance_ride(self, ride: dict[str, Any]) -> None:
         path = f"/rides/{ride['id']}"
@@ -75,11 +75,11 @@ class SimulatedDriver(SimulatedClient):
                 "POST",
                 "/estimates",
                 pickup=self.vehicle.position._asdict(),
-                destination=choose_coordinate(CRUISING_CENTRE, CRUISING_RADIUS_METERS)._asdict(),
+                destination=choose_coordinate(IDLE_AREA_CENTER, IDLE_AREA_RADIUS_METERS)._asdict(),
             )
             # The last point is the random destination, which is not on a road.
             self.vehicle.follow_route(estimate["route"][:-1])
-        self.vehicle.drive_distance(CRUISING_METERS_PER_SECOND * STEP_SECONDS)
+        self.vehicle.drive_distance(IDLE_METERS_PER_SECOND * STEP_SECONDS)
 
     def _drive_job(self, job: dict[str, Any], route: list[Any], pause_steps: int = 0) -> bool:
         if self.phase is None and (position := job["driverPosition"]):
@@ -103,7 +103,7 @@ class SimulatedDriver(SimulatedClient):
         self.waited_step_count += 1
         return self.waited_step_count > pause_steps
 
-    def _answer_message(self, message: dict[str, Any]) -> None:
+    def _reply_to_message(self, message: dict[str, Any]) -> None:
         if message["senderId"] != self.user_id:
             time.sleep(STEP_SECONDS)
             self.send_message(message["rideId"], random.choice(CHAT_REPLIES))

@@ -34,11 +34,11 @@ class Vehicle:
             self.position = self.waypoints.popleft()
 
 
-def choose_coordinate(centre: Coordinate, distance_meters: float) -> Coordinate:
-    """Return a coordinate at `distance_meters` from `centre`, in a random direction."""
+def choose_coordinate(center: Coordinate, distance_meters: float) -> Coordinate:
+    """Return a coordinate at `distance_meters` from `center`, in a random direction."""
     bearing = random.uniform(0, tau)
     offset_degrees = degrees(distance_meters / EARTH_RADIUS_METERS)
     return Coordinate(
-        centre.lat + offset_degrees * cos(bearing),
-        centre.lng + offset_degrees * sin(bearing) / cos(radians(centre.lat)),
+        center.lat + offset_degrees * cos(bearing),
+        center.lng + offset_degrees * sin(bearing) / cos(radians(center.lat)),
     )

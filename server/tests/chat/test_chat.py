@@ -126,7 +126,7 @@ def test_invalid_body_is_rejected(ride, body):
     assert get_error(post_message(ride, ride.rider, body)) == (422, "invalid_input")
 
 
-def test_message_above_limit_is_refused(ride, monkeypatch):
+def test_message_above_limit_is_rejected(ride, monkeypatch):
     monkeypatch.setattr(service, "MAX_MESSAGES_PER_SENDER", 1)
     post_message(ride, ride.rider)
 

@@ -32,7 +32,7 @@ def test_changed_location_keeps_building_note():
     assert view["buildingNote"] == "3rd floor"
 
 
-def test_location_outside_service_area_is_refused():
+def test_location_outside_service_area_is_rejected():
     response = post_to_link(create_delivery(), "location", **DAMASCUS._asdict())
 
     assert get_error(response) == (422, "outside_service_area")
@@ -44,7 +44,7 @@ def test_location_cannot_change_after_acceptance():
     assert get_error(response) == (409, "invalid_transition")
 
 
-def test_accept_is_refused_after_fee_changed():
+def test_accept_is_rejected_after_fee_changed():
     order = create_delivery(state="awaiting_acceptance")
     shown_fee_lbp = order.fee_lbp
     post_to_link(order, "location", **AIRPORT._asdict())

@@ -8,7 +8,7 @@ from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import post_to_delivery, run_task
 from zammour.core.runtime.adapters import get_adapters
-from zammour.deliveries import ordering
+from zammour.deliveries import booking
 from zammour.deliveries.tasks import dispatch_deliveries, warn_about_delayed_orders
 
 
@@ -59,7 +59,7 @@ def test_retried_submission_creates_one_order():
 
 
 def test_open_orders_are_limited(monkeypatch):
-    monkeypatch.setattr(ordering, "MAX_OPEN_ORDERS", 1)
+    monkeypatch.setattr(booking, "MAX_OPEN_ORDERS", 1)
 
     assert get_error(submit_order(create_delivery().store)) == (409, "too_many_open_orders")
 
@@ -119,7 +119,7 @@ def test_cancel_before_pickup_frees_courier():
     assert (order.state, order.driver.status) == ("cancelled", "online")
 
 
-def test_cancel_after_pickup_is_refused():
+def test_cancel_after_pickup_is_rejected():
     order = create_delivery(state="picked_up")
 
     response = post_to_delivery(order, order.store.owner, "cancel")

@@ -37,23 +37,23 @@ def test_request_geocodes_only_missing_names():
     assert (ride["pickupName"], ride["destinationName"]) == (describe_location(HAMRA).name, name)
 
 
-def test_request_to_offline_driver_is_refused():
+def test_request_to_offline_driver_is_rejected():
     assert get_error(request_ride(create_user(), create_driver())) == (409, "driver_unavailable")
 
 
-def test_request_to_distant_driver_is_refused():
+def test_request_to_distant_driver_is_rejected():
     response = request_ride(create_user(), create_online_driver(AIRPORT))
 
     assert get_error(response) == (409, "driver_unavailable")
 
 
-def test_request_to_oneself_is_refused():
+def test_request_to_oneself_is_rejected():
     driver = create_online_driver(HAMRA)
 
     assert get_error(request_ride(driver, driver)) == (422, "self_booking")
 
 
-def test_second_active_ride_is_refused():
+def test_second_active_ride_is_rejected():
     response = request_ride(create_ride().rider, create_online_driver(HAMRA))
 
     assert get_error(response) == (409, "ride_already_active")

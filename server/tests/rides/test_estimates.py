@@ -32,5 +32,5 @@ def test_estimate_returns_road_route():
 
 
 @pytest.mark.parametrize("endpoints", [(DAMASCUS, HAMRA), (HAMRA, DAMASCUS)])
-def test_estimate_outside_service_area_is_refused(endpoints):
+def test_estimate_outside_service_area_is_rejected(endpoints):
     assert get_error(request_estimate(*endpoints)) == (422, "outside_service_area")

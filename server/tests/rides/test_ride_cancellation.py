@@ -65,7 +65,7 @@ def test_accept_racing_cancel_leaves_driver_free(repetition):
         ]
     )
 
-    assert accept_response.status_code == (200 if ride.accepted_at else 409)
+    assert accept_response.status_code == (200 if ride.assigned_at else 409)
     assert (ride.state, ride.driver.status) == ("cancelled", "online")
 
 

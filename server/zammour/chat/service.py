@@ -12,7 +12,7 @@ from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
 from zammour.rides.queries import get_ride, lock_ride
 
-# The limit is per sender, so that one side cannot use up the other side's messages.
+# The limit is per sender, so that a rider who reaches it does not block the driver's replies.
 MAX_MESSAGES_PER_SENDER = 250
 
 

@@ -1,36 +1,36 @@
-"""Cancellation by the store and by operations staff."""
+"""Cancellation by the store and by a reviewer."""
 
 from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError
 from zammour.core.storage.transactions import lock_row
-from zammour.deliveries.courier import decline_delivery
-from zammour.deliveries.lifecycle import cancel_order, end_order
+from zammour.deliveries.booking import lock_owned_order
+from zammour.deliveries.driver_steps import decline_delivery
+from zammour.deliveries.ending import cancel_locked_delivery, end_delivery
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import notify_store
-from zammour.deliveries.ordering import lock_owned_order
 from zammour.deliveries.queries import build_participant_condition, lock_open_orders
 from zammour.dispatch.offers import find_open_offer
 
 
-def cancel_delivery(delivery_id: UUID, owner: User) -> DeliveryOrder:
+def cancel_delivery_as_store(delivery_id: UUID, owner: User) -> DeliveryOrder:
     order = lock_owned_order(delivery_id, owner)
     if order.state == DeliveryState.PICKED_UP:
         raise ConflictError("already_picked_up", f"Order {order.id} has been picked up")
     if order.state != DeliveryState.CANCELLED:
-        cancel_order(order, DeliveryCancelReason.STORE_CANCELLED)
+        cancel_locked_delivery(order, DeliveryCancelReason.STORE_CANCELLED)
     return order
 
 
 def close_delivery(delivery_id: UUID, is_delivered: bool) -> DeliveryOrder:
-    """End a stuck order for a reviewer. Only a picked-up order can be marked as delivered."""
+    """End an unfinished order for a reviewer. Only a picked-up order can be delivered."""
     order = lock_row(DeliveryOrder, DeliveryOrder.id == delivery_id)
     if is_delivered:
-        end_order(order, DeliveryState.DELIVERED)
+        end_delivery(order, DeliveryState.DELIVERED)
         notify_store(order)
     else:
-        cancel_order(order, DeliveryCancelReason.CLOSED)
+        cancel_locked_delivery(order, DeliveryCancelReason.CLOSED)
     return order
 
 
@@ -46,7 +46,7 @@ def cancel_unstarted_deliveries(suspended_user: User) -> list[DeliveryOrder]:
         if order.state == DeliveryState.PICKED_UP:
             picked_up_orders.append(order)
         elif order.owner_id == suspended_user.id:
-            cancel_order(order, DeliveryCancelReason.CLOSED)
+            cancel_locked_delivery(order, DeliveryCancelReason.CLOSED)
         else:
             decline_delivery(order.id, suspended_user)
     return picked_up_orders

@@ -44,7 +44,7 @@ class FailureReason(StrEnum):
 
 
 UNANSWERED_STATES = (DeliveryState.AWAITING_LOCATION, DeliveryState.AWAITING_ACCEPTANCE)
-COURIER_STATES = (DeliveryState.ASSIGNED, DeliveryState.PICKED_UP)
+ASSIGNED_DELIVERY_STATES = (DeliveryState.ASSIGNED, DeliveryState.PICKED_UP)
 RESENDABLE_STATES = (DeliveryState.DECLINED, DeliveryState.CANCELLED)
 
 DELIVERY_TRANSITIONS = {
@@ -69,10 +69,6 @@ DELIVERY_TRANSITIONS = {
     # The store sends an order again after no driver was found.
     DeliveryState.CANCELLED: {DeliveryState.SEARCHING},
 }
-
-
-def is_resendable(state: DeliveryState, customer_phone: str) -> bool:
-    return state in RESENDABLE_STATES and customer_phone != ""
 
 
 class DeliveryOrder(StateMachine, Entity):
@@ -114,7 +110,8 @@ class DeliveryOrder(StateMachine, Entity):
     link_expires_at: Mapped[datetime]
     warning_due_at: Mapped[datetime | None]
     search_expires_at: Mapped[datetime | None]
-    accepted_at: Mapped[datetime | None]
+    # When the customer accepted the fee. The API calls it acceptedAt.
+    fee_accepted_at: Mapped[datetime | None] = mapped_column("accepted_at")
     assigned_at: Mapped[datetime | None]
     picked_up_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
@@ -128,7 +125,7 @@ class DeliveryOrder(StateMachine, Entity):
 
     @property
     def can_send_again(self) -> bool:
-        return is_resendable(self.state, self.customer_phone)
+        return self.state in RESENDABLE_STATES and self.customer_phone != ""
 
     @property
     def assigned_approach(self) -> Route | None:
@@ -146,8 +143,12 @@ class DeliveryOrder(StateMachine, Entity):
 
     @property
     def driver_phone(self) -> str | None:
-        return self.driver.user.phone if self.driver and self.state in COURIER_STATES else None
+        return (
+            self.driver.user.phone
+            if self.driver and self.state in ASSIGNED_DELIVERY_STATES
+            else None
+        )
 
     @property
     def customer_phone_for_courier(self) -> str | None:
-        return self.customer_phone if self.state in COURIER_STATES else None
+        return self.customer_phone if self.state in ASSIGNED_DELIVERY_STATES else None

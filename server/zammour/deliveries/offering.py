@@ -6,11 +6,12 @@ from sqlalchemy import select
 
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
+from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.availability import find_available_drivers
 from zammour.dispatch.job_requests import JobRequest, publish_job_request
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import (
-    IS_OVERDUE,
+    build_overdue_condition,
     calculate_offer_deadline,
     close_offer,
     create_offer,
@@ -19,8 +20,8 @@ from zammour.geo.routing import find_route
 
 
 def offer_order(order: DeliveryOrder) -> Offer | None:
-    """Return a new offer of the locked `order`, unless one is pending or no driver is free."""
-    close_offer((Offer.delivery_id == order.id) & IS_OVERDUE, OfferState.EXPIRED)
+    """Offer the locked `order`. Return None if an offer is pending or no driver is available."""
+    close_offer((Offer.delivery_id == order.id) & build_overdue_condition(), OfferState.EXPIRED)
     earlier_offers = db.session.scalars(select(Offer).where(Offer.delivery_id == order.id)).all()
     if any(offer.state == OfferState.PENDING for offer in earlier_offers):
         return None
@@ -30,7 +31,7 @@ def offer_order(order: DeliveryOrder) -> Offer | None:
     }
     offer_counts = Counter(offer.driver_id for offer in earlier_offers)
     drivers = find_available_drivers(order.store.coordinate, {order.owner_id, *declined_ids})
-    # The sort is stable, so the nearest of the least often asked drivers comes first.
+    # `drivers` is sorted by distance, which the stable sort keeps among equal offer counts.
     for driver in sorted(drivers, key=lambda driver: offer_counts[driver.id]):
         offer = create_offer(driver.id, calculate_offer_deadline(), delivery_id=order.id)
         if offer:
@@ -56,4 +57,10 @@ def build_delivery_request(order: DeliveryOrder, offer: Offer) -> JobRequest:
         approach=order.approach,
         trip=order.trip,
         collect_amount_lbp=order.collect_amount_lbp,
+    )
+
+
+def build_delivery_assignment(order: DeliveryOrder) -> Assignment:
+    return Assignment(
+        delivery_id=str(order.id), watcher_id=str(order.owner_id), tracked_route=order.tracked_route
     )

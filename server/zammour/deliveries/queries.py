@@ -2,9 +2,10 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import defer, joinedload
 
 from zammour.accounts.models import User
+from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row, select_for_update
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
@@ -38,6 +39,19 @@ def list_open_orders(owner: User) -> list[DeliveryOrder]:
         )
     )
     return list(db.session.scalars(statement))
+
+
+def list_finished_orders(owner: User, cursor: Cursor | None, limit: int) -> Page[DeliveryOrder]:
+    statement = (
+        select(DeliveryOrder)
+        .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_not(None))
+        .options(
+            joinedload(DeliveryOrder.store),
+            joinedload(DeliveryOrder.driver),
+            defer(DeliveryOrder.trip),
+        )
+    )
+    return fetch_page(statement, cursor, limit)
 
 
 def lock_open_orders(

@@ -7,7 +7,7 @@ from zammour.core.auth.access import Role, get_current_user, require_role, requi
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.core.http.pagination import Page, PageQuerySchema
-from zammour.deliveries import cancellation, courier, history, ordering, queries, schemas
+from zammour.deliveries import booking, cancellation, driver_steps, queries, schemas
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
 
@@ -21,7 +21,7 @@ blueprint = Blueprint("deliveries", __name__)
 @blueprint.response(201, schemas.StoreDeliverySchema)
 def create_delivery(body: dict[str, Any]) -> DeliveryOrder:
     """Create an order, with the link for its customer."""
-    return ordering.create_order(get_current_user(), **body)
+    return booking.create_order(get_current_user(), **body)
 
 
 @blueprint.get("/deliveries/active")
@@ -36,9 +36,9 @@ def list_active_deliveries() -> Page[DeliveryOrder]:
 @require_role(Role.STORE)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, schemas.FinishedDeliveryPageSchema)
-def list_finished_deliveries(query: dict[str, Any]) -> Page[Any]:
+def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
     """List delivered, declined and cancelled orders, newest first."""
-    return history.list_finished_orders(get_current_user(), **query)
+    return queries.list_finished_orders(get_current_user(), **query)
 
 
 @blueprint.get("/deliveries/<uuid:delivery_id>")
@@ -57,7 +57,7 @@ def get_delivery(delivery_id: UUID) -> Response:
 @blueprint.response(200, schemas.StoreDeliverySchema)
 def cancel_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Cancel an order before pickup, as its store."""
-    return cancellation.cancel_delivery(delivery_id, get_current_user())
+    return cancellation.cancel_delivery_as_store(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/resend")
@@ -66,7 +66,7 @@ def cancel_delivery(delivery_id: UUID) -> DeliveryOrder:
 @blueprint.response(200, schemas.StoreDeliverySchema)
 def resend_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Send again. An order that found no driver searches again; any other gets a new copy."""
-    return ordering.resend_order(delivery_id, get_current_user())
+    return booking.resend_order(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/accept")
@@ -74,15 +74,15 @@ def resend_delivery(delivery_id: UUID) -> DeliveryOrder:
 @blueprint.response(200, schemas.CourierDeliverySchema)
 def accept_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Accept a delivery request."""
-    return courier.accept_delivery(delivery_id, get_current_user())
+    return driver_steps.accept_delivery(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/decline")
 @require_role(Role.DRIVER)
-@blueprint.response(204)
-def decline_delivery(delivery_id: UUID) -> None:
+@blueprint.response(200, schemas.DeclinedDeliverySchema)
+def decline_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Decline a delivery request, or cancel an accepted one before pickup, as the driver."""
-    courier.decline_delivery(delivery_id, get_current_user())
+    return driver_steps.decline_delivery(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/pickup")
@@ -90,7 +90,7 @@ def decline_delivery(delivery_id: UUID) -> None:
 @blueprint.response(200, schemas.CourierDeliverySchema)
 def pick_up_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Confirm that the courier has the package."""
-    return courier.pick_up_delivery(delivery_id, get_current_user())
+    return driver_steps.pick_up_delivery(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/complete")
@@ -98,7 +98,7 @@ def pick_up_delivery(delivery_id: UUID) -> DeliveryOrder:
 @blueprint.response(200, schemas.CourierDeliverySchema)
 def complete_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Confirm that the package was delivered and the cash collected."""
-    return courier.complete_delivery(delivery_id, get_current_user())
+    return driver_steps.complete_delivery(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/fail")
@@ -107,4 +107,4 @@ def complete_delivery(delivery_id: UUID) -> DeliveryOrder:
 @blueprint.response(200, schemas.CourierDeliverySchema)
 def fail_delivery(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
     """Report that a picked-up order could not be delivered."""
-    return courier.fail_delivery(delivery_id, get_current_user(), **body)
+    return driver_steps.fail_delivery(delivery_id, get_current_user(), **body)

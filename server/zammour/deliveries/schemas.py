@@ -4,7 +4,7 @@ from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryState, FailureReason
-from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
+from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path, ViewerRole
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.stores.schemas import StoreSchema
 
@@ -54,7 +54,7 @@ class DeliveryProgressSchema(Schema):
     driver = fields.Nested(DriverCardSchema, required=True, allow_none=True)
     cancel_reason = fields.Enum(DeliveryCancelReason, by_value=True, required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
-    accepted_at = fields.DateTime(required=True, allow_none=True)
+    accepted_at = fields.DateTime(required=True, allow_none=True, attribute="fee_accepted_at")
     assigned_at = fields.DateTime(required=True, allow_none=True)
     picked_up_at = fields.DateTime(required=True, allow_none=True)
     ended_at = fields.DateTime(required=True, allow_none=True)
@@ -90,7 +90,7 @@ class DeliverySummarySchema(ParticipantDeliverySchema):
 
 
 class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
-    viewer_role = fields.String(required=True, dump_default="store")
+    viewer_role = ViewerRole("store")
     link_token = fields.String(required=True)
     link_url = fields.String(required=True)
     link_expires_at = fields.DateTime(required=True)
@@ -99,10 +99,21 @@ class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
 
 
 class CourierDeliverySchema(ParticipantDeliverySchema, DeliveryMapSchema):
-    viewer_role = fields.String(required=True, dump_default="driver")
+    viewer_role = ViewerRole("driver")
     customer_phone = fields.String(
         required=True, allow_none=True, attribute="customer_phone_for_courier"
     )
+
+
+class DeclinedDeliverySchema(Schema):
+    """An order for a driver who declined it, without the customer's or a courier's details."""
+
+    id = fields.UUID(required=True)
+    version = fields.Integer(required=True)
+    number = fields.Integer(required=True)
+    state = fields.Enum(DeliveryState, by_value=True, required=True)
+    driver_id = fields.UUID(required=True, allow_none=True)
+    viewer_role = ViewerRole("driver")
 
 
 class PublicDeliverySchema(DeliveryProgressSchema, DeliveryMapSchema):

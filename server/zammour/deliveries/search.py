@@ -3,7 +3,7 @@ from datetime import timedelta
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.runtime.task_queue import enqueue_task
-from zammour.deliveries.lifecycle import calculate_warning_deadline, reset_warning
+from zammour.deliveries.ending import calculate_warning_deadline, reset_warning
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.tasks import dispatch_deliveries
 

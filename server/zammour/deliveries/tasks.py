@@ -1,4 +1,4 @@
-"""Background work. It skips an order that a request has locked, until the next run."""
+"""Periodic tasks. Each skips an order that a request has locked, until its next run."""
 
 from celery import shared_task
 from sqlalchemy import func, select
@@ -7,7 +7,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.runtime.task_queue import enqueue_task
 from zammour.core.storage.database import db
-from zammour.deliveries.lifecycle import cancel_order
+from zammour.deliveries.ending import cancel_locked_delivery
 from zammour.deliveries.models import (
     UNANSWERED_STATES,
     DeliveryCancelReason,
@@ -22,12 +22,13 @@ from zammour.deliveries.queries import lock_open_orders
 @shared_task
 def dispatch_deliveries() -> None:
     """Offer each searching order to a driver, oldest first, or cancel it after its deadline."""
-    # Concurrent runs would each take some of the orders, and a newer one could get the driver.
+    # Allow one run at a time. With skip_locked, concurrent runs would divide the orders between
+    # them, and a newer order could get the only available driver.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("dispatch_deliveries"))))
     has_new_offer = False
     for order in lock_open_orders(DeliveryOrder.state == DeliveryState.SEARCHING, skip_locked=True):
         if order.search_expires_at and order.search_expires_at <= get_now():
-            cancel_order(order, DeliveryCancelReason.NO_DRIVER)
+            cancel_locked_delivery(order, DeliveryCancelReason.NO_DRIVER)
         elif offer_order(order):
             has_new_offer = True
     if has_new_offer:
@@ -48,4 +49,4 @@ def cancel_unanswered_orders() -> None:
         DeliveryOrder.link_expires_at <= get_now()
     )
     for order in lock_open_orders(is_overdue, skip_locked=True):
-        cancel_order(order, DeliveryCancelReason.LINK_EXPIRED)
+        cancel_locked_delivery(order, DeliveryCancelReason.LINK_EXPIRED)

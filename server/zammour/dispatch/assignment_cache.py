@@ -1,4 +1,4 @@
-"""Caches what each driver is doing, so that a location fix needs no SQL query."""
+"""Caches each driver's current job, so that a location fix needs no SQL query."""
 
 import json
 from collections.abc import Mapping, Sequence
@@ -14,7 +14,8 @@ from zammour.geo.routing import Route
 ENTRY_LIFETIME_SECONDS = 300
 TOMBSTONE = ""
 TOMBSTONE_LIFETIME_SECONDS = 10
-# One for each job in progress. Idle drivers share an entry.
+# _parse_assignment caches by JSON document. Each active job has its own document and all idle
+# drivers have the same one, so this size covers 2,000 concurrent jobs.
 PARSED_ENTRY_COUNT = 2_000
 
 

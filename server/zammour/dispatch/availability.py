@@ -4,7 +4,8 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, bindparam, exists, func, select
+from sqlalchemy import exists, select
+from sqlalchemy.orm import contains_eager
 
 from zammour.accounts.models import User
 from zammour.core.auth.access import Role
@@ -13,41 +14,12 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
-from zammour.dispatch.offers import IS_OVERDUE
+from zammour.dispatch.offers import build_overdue_condition
 from zammour.drivers.live_positions import filter_seen_drivers, find_nearest_driver_ids, load_tracks
-from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour, calculate_rating
+from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour
+from zammour.drivers.tracks import Track
 
 MAX_NEARBY_DRIVERS = 20
-
-CANDIDATES = (
-    func.unnest(bindparam("driver_ids", type_=ARRAY(Uuid)))
-    .table_valued("driver_id", with_ordinality="position")
-    .render_derived()
-)
-HAS_OPEN_OFFER = exists().where(
-    Offer.driver_id == DriverProfile.user_id,
-    Offer.state.in_(OPEN_OFFER_STATES),
-    ~IS_OVERDUE,
-)
-AVAILABLE_DRIVERS_STATEMENT = (
-    select(
-        DriverProfile.user_id,
-        User.name,
-        DriverProfile.plate,
-        DriverProfile.vehicle_colour,
-        DriverProfile.rating_sum,
-        DriverProfile.rating_count,
-    )
-    .join(CANDIDATES, CANDIDATES.c.driver_id == DriverProfile.user_id)
-    .join(DriverProfile.user)
-    .where(
-        DriverProfile.status == DriverStatus.ONLINE,
-        User.roles.contains([Role.DRIVER]),
-        ~HAS_OPEN_OFFER,
-    )
-    .order_by(CANDIDATES.c.position)
-    .limit(MAX_NEARBY_DRIVERS)
-)
 
 
 @dataclass
@@ -90,16 +62,44 @@ def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDrive
     """Return the first MAX_NEARBY_DRIVERS available drivers, in the order of `driver_ids`."""
     since_timestamp = get_now().timestamp() - get_settings().driver_presence_seconds
     seen_ids = filter_seen_drivers(driver_ids, since_timestamp)
-    if not seen_ids:
-        return []
-    rows = db.session.execute(AVAILABLE_DRIVERS_STATEMENT, {"driver_ids": seen_ids}).all()
-    tracks = load_tracks([row.user_id for row in rows])
-    drivers = []
-    for driver_id, name, plate, colour, rating_sum, rating_count in rows:
-        if track := tracks.get(driver_id):
-            rating = calculate_rating(rating_sum, rating_count)
-            coordinate, heading = track.fix.coordinate, track.heading
-            drivers.append(
-                AvailableDriver(driver_id, name, plate, colour, rating, coordinate, heading)
-            )
-    return drivers
+    profiles = _fetch_idle_profiles(seen_ids)
+    idle_ids = [driver_id for driver_id in seen_ids if driver_id in profiles][:MAX_NEARBY_DRIVERS]
+    tracks = load_tracks(idle_ids)
+    return [
+        _build_available_driver(profiles[driver_id], tracks[driver_id])
+        for driver_id in idle_ids
+        if tracks.get(driver_id)
+    ]
+
+
+def _fetch_idle_profiles(driver_ids: Sequence[UUID]) -> dict[UUID, DriverProfile]:
+    """Return, by ID, the profiles of those drivers who are online and have no open offer."""
+    has_open_offer = exists().where(
+        Offer.driver_id == DriverProfile.user_id,
+        Offer.state.in_(OPEN_OFFER_STATES),
+        ~build_overdue_condition(),
+    )
+    statement = (
+        select(DriverProfile)
+        .join(DriverProfile.user)
+        .options(contains_eager(DriverProfile.user))
+        .where(
+            DriverProfile.user_id.in_(driver_ids),
+            DriverProfile.status == DriverStatus.ONLINE,
+            User.roles.contains([Role.DRIVER]),
+            ~has_open_offer,
+        )
+    )
+    return {profile.user_id: profile for profile in db.session.scalars(statement)}
+
+
+def _build_available_driver(profile: DriverProfile, track: Track) -> AvailableDriver:
+    return AvailableDriver(
+        id=profile.user_id,
+        name=profile.user.name,
+        plate=profile.plate,
+        vehicle_colour=profile.vehicle_colour,
+        rating=profile.rating,
+        coordinate=track.fix.coordinate,
+        heading=track.heading,
+    )

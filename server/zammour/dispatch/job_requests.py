@@ -1,4 +1,4 @@
-"""What a driver sees of a pending offer."""
+"""The event and the push that present a pending offer to its driver."""
 
 from dataclasses import dataclass
 
@@ -8,7 +8,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
 from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
-from zammour.dispatch.models import Offer
+from zammour.dispatch.models import JobType, Offer
 from zammour.dispatch.schemas import JobRequestSchema
 from zammour.geo.routing import Route
 from zammour.push.service import enqueue_push
@@ -44,8 +44,12 @@ def publish_job_request(job_request: JobRequest) -> None:
 
 def _build_push_payload(job_request: JobRequest) -> PushPayload:
     offer = job_request.offer
+    titles = {
+        JobType.RIDE: gettext("New ride request"),
+        JobType.DELIVERY: gettext("New delivery request"),
+    }
     return {
-        "title": gettext("New ride request") if offer.ride_id else gettext("New delivery request"),
+        "title": titles[offer.type],
         "body": gettext("%(fare)s LBP. Open Zammour to answer.", fare=f"{job_request.fare_lbp:,}"),
         "data": {"type": "request", "offerId": str(offer.id)},
     }

@@ -65,4 +65,15 @@ class Offer(StateMachine, Entity):
 
     @property
     def type(self) -> JobType:
-        return JobType.RIDE if self.ride_id else JobType.DELIVERY
+        return self._get_job_key()[0]
+
+    @property
+    def job_id(self) -> UUID:
+        return self._get_job_key()[1]
+
+    def _get_job_key(self) -> tuple[JobType, UUID]:
+        if self.ride_id:
+            return JobType.RIDE, self.ride_id
+        if self.delivery_id:
+            return JobType.DELIVERY, self.delivery_id
+        raise ValueError(f"Offer {self.id} has neither ride_id nor delivery_id")

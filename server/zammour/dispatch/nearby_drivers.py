@@ -1,4 +1,4 @@
-"""What a rider sees of the available drivers before requesting one."""
+"""The available drivers, as the rider's driver picker lists them."""
 
 from dataclasses import dataclass
 
@@ -8,7 +8,7 @@ from zammour.dispatch.availability import AvailableDriver, find_available_driver
 from zammour.geo.coverage import is_covered
 from zammour.geo.routing import estimate_durations
 
-# Three decimals are about 100 m.
+# Rounding degrees to 3 decimals, about 100 m, hides an unassigned driver's exact position.
 PUBLIC_COORDINATE_DECIMALS = 3
 
 
@@ -26,7 +26,7 @@ class NearbyDriver(AvailableDriver):
 
 
 def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
-    """Return the drivers whom `rider` can request, by road ETA."""
+    """Return the drivers whom `rider` can request, sorted by road ETA."""
     if not is_covered(pickup):
         return []
     drivers = find_available_drivers(pickup, excluded_ids={rider.id})

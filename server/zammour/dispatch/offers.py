@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.accounts.models import User
@@ -20,11 +20,6 @@ from zammour.dispatch.schemas import OfferStatusSchema
 from zammour.drivers.models import DriverStatus
 from zammour.drivers.service import lock_driver_profile, set_driver_status
 
-# The clock is read each time a statement runs.
-IS_OVERDUE = (Offer.state == OfferState.PENDING) & (
-    Offer.expires_at <= bindparam("now", callable_=get_now)
-)
-
 offer_status_schema = OfferStatusSchema()
 
 
@@ -32,10 +27,14 @@ def calculate_offer_deadline() -> datetime:
     return get_now() + timedelta(seconds=get_settings().offer_timeout_seconds)
 
 
+def build_overdue_condition() -> ColumnElement[bool]:
+    return (Offer.state == OfferState.PENDING) & (Offer.expires_at <= get_now())
+
+
 def find_open_offer(driver_id: UUID) -> Offer | None:
     """Return the driver's accepted offer, or the pending one unless it is overdue."""
     statement = select(Offer).where(
-        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~IS_OVERDUE
+        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~build_overdue_condition()
     )
     return db.session.scalar(statement)
 
@@ -47,10 +46,10 @@ def create_offer(
     ride_id: UUID | None = None,
     delivery_id: UUID | None = None,
 ) -> Offer | None:
-    """Return the new offer, or None if the driver has just got another one or lost access."""
+    """Return the new offer, or None if the driver has an open offer or is no longer active."""
     if not (try_lock_account(driver_id) and _is_active_driver(driver_id)):
         return None
-    close_offer((Offer.driver_id == driver_id) & IS_OVERDUE, OfferState.EXPIRED)
+    close_offer((Offer.driver_id == driver_id) & build_overdue_condition(), OfferState.EXPIRED)
     invalidate_assignment(driver_id)
     statement = insert(Offer).values(
         driver_id=driver_id, expires_at=expires_at, ride_id=ride_id, delivery_id=delivery_id

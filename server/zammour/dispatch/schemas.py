@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
@@ -24,6 +24,13 @@ class Path(fields.List):
 
     def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
         return [{"lat": lat, "lng": lng} for lat, lng in value]
+
+
+class ViewerRole(fields.String):
+    """A constant that names a schema's audience, so a response matches only one oneOf branch."""
+
+    def __init__(self, role: str) -> None:
+        super().__init__(required=True, dump_default=role, validate=validate.Equal(role))
 
 
 class ApproachSchema(Schema):

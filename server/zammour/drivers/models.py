@@ -46,8 +46,4 @@ class DriverProfile(Versioned, Base):
 
     @property
     def rating(self) -> float | None:
-        return calculate_rating(self.rating_sum, self.rating_count)
-
-
-def calculate_rating(rating_sum: int, rating_count: int) -> float | None:
-    return round(rating_sum / rating_count, 1) if rating_count else None
+        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None

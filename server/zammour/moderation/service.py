@@ -12,11 +12,11 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
 from zammour.deliveries.cancellation import cancel_unstarted_deliveries
-from zammour.deliveries.courier import decline_pending_delivery
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.drivers.models import DriverProfile
 from zammour.drivers.service import take_driver_offline
+from zammour.jobs.handlers import decline_pending_offer
 from zammour.rides.cancellation import cancel_unstarted_rides
 from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.models import Ride
@@ -68,7 +68,7 @@ def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
             _require_other_account(user, reviewer)
         case Role.DRIVER:
             _require_no_driver_job(user)
-            decline_pending_delivery(user)
+            decline_pending_offer(user)
             take_driver_offline(user)
             invalidate_assignment(user.id)
         case Role.COUNTER:

@@ -17,7 +17,7 @@ class PointsReason(StrEnum):
 
 
 class PointsEntry(Entity):
-    """A ledger entry. A trigger rejects every change but that of `subject`, which is erasable."""
+    """A ledger entry. A trigger rejects DELETE, and UPDATE of any column except `subject`."""
 
     __tablename__ = "points_entries"
     __table_args__ = (

@@ -11,11 +11,11 @@ from zammour.core.errors import ConflictError
 from zammour.core.http.models import IdempotencyRecord
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
-from zammour.deliveries.courier import decline_pending_delivery
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.deliveries.retention import anonymize_deliveries
 from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
+from zammour.jobs.handlers import decline_pending_offer
 from zammour.points.service import erase_entry_subjects
 from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.queries import build_participant_condition, has_unfinished_ride
@@ -31,7 +31,7 @@ def delete_account(user: User) -> None:
     The steps follow the order of row locks, so the user's row comes last.
     """
     _require_no_active_job(user)
-    decline_pending_delivery(user)
+    decline_pending_offer(user)
 
     anonymize_rides(user)
     anonymize_deliveries(user)

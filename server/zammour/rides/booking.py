@@ -14,8 +14,7 @@ from zammour.core.runtime.task_queue import enqueue_task
 from zammour.core.storage.transactions import insert_row
 from zammour.core.text import generate_code
 from zammour.dispatch.availability import find_available_driver
-from zammour.dispatch.job_requests import JobRequest, publish_job_request
-from zammour.dispatch.models import Offer
+from zammour.dispatch.job_requests import publish_job_request
 from zammour.dispatch.offers import calculate_offer_deadline, create_offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.geo.routing import find_route
@@ -23,6 +22,7 @@ from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.estimates import estimate_ride
 from zammour.rides.models import PIN_LENGTH, Ride, RideState
 from zammour.rides.notifications import publish_ride
+from zammour.rides.offering import build_ride_request
 from zammour.rides.queries import get_ride, list_active_rides
 from zammour.rides.tasks import expire_ride_requests
 
@@ -78,21 +78,8 @@ def find_active_ride(rider: User) -> Ride | None:
     return next((ride for ride in list_active_rides(rider) if ride.rider_id == rider.id), None)
 
 
-def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
-    assert ride.approach, f"Ride {ride.id} in state {ride.state} has no approach"
-    return JobRequest(
-        offer=offer,
-        fare_lbp=ride.est_fare_lbp,
-        distance_meters=ride.distance_meters,
-        pickup_name=ride.pickup_name,
-        destination_name=ride.destination_name,
-        approach=ride.approach,
-        trip=ride.trip,
-    )
-
-
 def _insert_and_offer_ride(ride: Ride) -> None:
-    """Unique indexes decide the races for one rider and for one driver."""
+    """Raise ConflictError if a concurrent request took the rider's or driver's unique index."""
     try:
         insert_row(ride)
     except IntegrityError as error:

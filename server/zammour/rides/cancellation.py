@@ -1,4 +1,4 @@
-"""The ways in which a ride ends early."""
+"""Declining, cancelling and leaving a ride, and its closure by a reviewer."""
 
 from uuid import UUID
 
@@ -8,15 +8,15 @@ from zammour.core.storage.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
+from zammour.rides.driver_steps import settle_ride
 from zammour.rides.ending import end_ride, expire_overdue_rides
 from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import notify_ride_participants, publish_ride
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
-from zammour.rides.trip import settle_ride
 
 
 def decline_ride(ride_id: UUID, driver: User) -> Ride:
-    """Refuse a request. Declining one that has already expired or been cancelled is harmless."""
+    """Decline a request. A ride that has expired or been cancelled is returned unchanged."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
     expire_overdue_rides(Ride.id == ride.id)
     if ride.state not in (RideState.CANCELLED, RideState.EXPIRED):
@@ -47,7 +47,7 @@ def leave_ride(ride_id: UUID, rider: User) -> Ride:
 
 
 def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
-    """End a stuck ride for a reviewer. Only a ride in progress can be completed."""
+    """End an unfinished ride for a reviewer. Only a ride in progress can be completed."""
     ride = lock_row(Ride, Ride.id == ride_id)
     if is_completed:
         settle_ride(ride)

@@ -15,7 +15,7 @@ from zammour.rides.notifications import notify_ride_participants
 
 
 def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> None:
-    """Move the locked `ride` to `final_state`, and free its driver."""
+    """Move the locked `ride` to `final_state`, and release its driver."""
     ride.apply_transition(final_state)
     ride.ended_at = get_now()
     grace_period = timedelta(seconds=get_settings().share_link_grace_seconds)
@@ -25,12 +25,12 @@ def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> Non
 
 
 def expire_overdue_rides(*conditions: ColumnElement[bool], skip_locked: bool = False) -> None:
-    """Expire the unanswered requests that match `conditions`."""
+    """Expire the requested rides that match `conditions` and are past `offer_expires_at`."""
     statement = (
         select_for_update(Ride, skip_locked=skip_locked)
         .where(
             *conditions,
-            Ride.ended_at.is_(None),  # Selects the partial index of active rides.
+            Ride.ended_at.is_(None),  # Lets PostgreSQL use the index ix_rides_active.
             Ride.state == RideState.REQUESTED,
             Ride.offer_expires_at <= get_now(),
         )

@@ -112,7 +112,8 @@ class Ride(StateMachine, Entity):
     cancel_note: Mapped[str | None]
 
     offer_expires_at: Mapped[datetime]
-    accepted_at: Mapped[datetime | None]
+    # When the driver accepted the request. The API calls it acceptedAt.
+    assigned_at: Mapped[datetime | None] = mapped_column("accepted_at")
     arrived_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
     dropped_off_at: Mapped[datetime | None]
@@ -150,9 +151,9 @@ class Ride(StateMachine, Entity):
         return find_driver_position(self.driver_id, self.tracked_route)
 
     @property
-    def accepted_approach(self) -> Route | None:
-        """The approach starts at the driver's exact position, which is private until acceptance."""
-        return self.approach if self.accepted_at else None
+    def assigned_approach(self) -> Route | None:
+        """The approach starts at the driver's exact position, which is private until assignment."""
+        return self.approach if self.assigned_at else None
 
     @property
     def driver_phone(self) -> str | None:

@@ -50,7 +50,7 @@ def list_active_rides(user: User) -> Sequence[Ride]:
 def list_ride_history(user: User, role: str, cursor: Cursor | None, limit: int) -> Page[Ride]:
     """Return the rides of `user` in `role`, without the requests that nobody accepted."""
     user_column = Ride.driver_id if role == RideActor.DRIVER else Ride.rider_id
-    statement = select(Ride).where(user_column == user.id, Ride.accepted_at.is_not(None))
+    statement = select(Ride).where(user_column == user.id, Ride.assigned_at.is_not(None))
     return fetch_page(statement.options(defer(Ride.trip), defer(Ride.approach)), cursor, limit)
 
 

@@ -10,12 +10,12 @@ from zammour.rides.models import Ride, RideFix
 from zammour.rides.queries import build_participant_condition
 
 ERASED_NAME: LocalizedText = {"en": "—", "ar": "—"}
-# Two decimals are about 1 km, which identifies no address.
+# Rounding degrees to 2 decimals leaves a cell of about 1 km, too large to identify an address.
 ANONYMOUS_COORDINATE_DECIMALS = 2
 
 
 def anonymize_rides(user: User) -> None:
-    """Erase the traces and notes of the user's rides, and the addresses of those as the rider."""
+    """Erase the traces and notes of `user`'s rides, and the addresses where `user` was rider."""
     ride_ids = select(Ride.id).where(build_participant_condition(user))
     db.session.execute(delete(RideFix).where(RideFix.ride_id.in_(ride_ids)))
     has_note = build_participant_condition(user) & Ride.cancel_note.is_not(None)

@@ -13,7 +13,16 @@ from zammour.core.auth.access import (
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.core.http.pagination import Page
-from zammour.rides import booking, cancellation, estimates, queries, rating, schemas, sharing, trip
+from zammour.rides import (
+    booking,
+    cancellation,
+    driver_steps,
+    estimates,
+    queries,
+    rating,
+    schemas,
+    sharing,
+)
 from zammour.rides.models import Ride
 from zammour.rides.notifications import driver_ride_schema, rider_ride_schema
 
@@ -71,7 +80,7 @@ def get_ride(ride_id: UUID) -> Response:
 @blueprint.response(200, schemas.DriverRideSchema)
 def accept_ride_offer(ride_id: UUID) -> Ride:
     """Accept a ride request."""
-    return trip.accept_ride(ride_id, get_current_user())
+    return driver_steps.accept_ride(ride_id, get_current_user())
 
 
 @blueprint.post("/rides/<uuid:ride_id>/decline")
@@ -87,7 +96,7 @@ def decline_ride_offer(ride_id: UUID) -> Ride:
 @blueprint.response(200, schemas.DriverRideSchema)
 def arrive_at_pickup(ride_id: UUID) -> Ride:
     """Report that the driver is at the pickup."""
-    return trip.arrive_at_pickup(ride_id, get_current_user())
+    return driver_steps.arrive_at_pickup(ride_id, get_current_user())
 
 
 @blueprint.post("/rides/<uuid:ride_id>/pin")
@@ -96,7 +105,7 @@ def arrive_at_pickup(ride_id: UUID) -> Ride:
 @blueprint.response(200, schemas.DriverRideSchema)
 def submit_ride_pin(body: dict[str, Any], ride_id: UUID) -> Ride:
     """Start the trip with the rider's PIN."""
-    return trip.start_ride(ride_id, get_current_user(), **body)
+    return driver_steps.start_ride(ride_id, get_current_user(), **body)
 
 
 @blueprint.post("/rides/<uuid:ride_id>/dropoff")
@@ -104,7 +113,7 @@ def submit_ride_pin(body: dict[str, Any], ride_id: UUID) -> Ride:
 @blueprint.response(200, schemas.DriverRideSchema)
 def drop_off_rider(ride_id: UUID) -> Ride:
     """Fix the final fare from the fixes uploaded so far."""
-    return trip.drop_off_rider(ride_id, get_current_user())
+    return driver_steps.drop_off_rider(ride_id, get_current_user())
 
 
 @blueprint.post("/rides/<uuid:ride_id>/complete")
@@ -112,7 +121,7 @@ def drop_off_rider(ride_id: UUID) -> Ride:
 @blueprint.response(200, schemas.DriverRideSchema)
 def complete_ride(ride_id: UUID) -> Ride:
     """Confirm that the cash was collected. Without a drop-off, the ride costs the estimate."""
-    return trip.complete_ride(ride_id, get_current_user())
+    return driver_steps.complete_ride(ride_id, get_current_user())
 
 
 @blueprint.post("/rides/<uuid:ride_id>/cancel")

@@ -2,7 +2,7 @@ from marshmallow import fields, validate
 
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
-from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path
+from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path, ViewerRole
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState
 
@@ -89,18 +89,18 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     cancel_reason = fields.Enum(RideCancelReason, by_value=True, required=True, allow_none=True)
     cancel_note = fields.String(required=True, allow_none=True)
     offer_expires_at = fields.DateTime(required=True)
-    accepted_at = fields.DateTime(required=True, allow_none=True)
+    accepted_at = fields.DateTime(required=True, allow_none=True, attribute="assigned_at")
     arrived_at = fields.DateTime(required=True, allow_none=True)
     started_at = fields.DateTime(required=True, allow_none=True)
     dropped_off_at = fields.DateTime(required=True, allow_none=True)
 
 
 class RiderRideSchema(ParticipantRideSchema):
-    viewer_role = fields.String(required=True, dump_default="rider")
+    viewer_role = ViewerRole("rider")
     pin = fields.String(required=True)
     driver_phone = fields.String(required=True, allow_none=True)
     approach = fields.Nested(
-        ApproachSchema, required=True, allow_none=True, attribute="accepted_approach"
+        ApproachSchema, required=True, allow_none=True, attribute="assigned_approach"
     )
     rider_left_at = fields.DateTime(required=True, allow_none=True)
     rating = fields.Integer(required=True, allow_none=True)
@@ -109,7 +109,7 @@ class RiderRideSchema(ParticipantRideSchema):
 
 
 class DriverRideSchema(ParticipantRideSchema):
-    viewer_role = fields.String(required=True, dump_default="driver")
+    viewer_role = ViewerRole("driver")
     approach = fields.Nested(ApproachSchema, required=True, allow_none=True)
 
 
@@ -137,7 +137,7 @@ class SharedTripSchema(Schema):
     destination_name = fields.Nested(LocalizedTextSchema, required=True)
     route = Path(required=True, attribute="trip.path")
     approach = fields.Nested(
-        ApproachSchema, required=True, allow_none=True, attribute="accepted_approach"
+        ApproachSchema, required=True, allow_none=True, attribute="assigned_approach"
     )
     started_at = fields.DateTime(required=True, allow_none=True)
     rider_left_at = fields.DateTime(required=True, allow_none=True)

@@ -5,6 +5,7 @@ from zammour.rides.ending import expire_overdue_rides
 
 @shared_task
 def expire_ride_requests() -> None:
-    """Each request also enqueues this task with a countdown to its deadline."""
-    # Waiting for a locked ride could deadlock with a request that needs an offer expired here.
+    """Expire overdue requests. request_ride also enqueues this task for the ride's deadline."""
+    # An HTTP request can hold one ride's lock while it waits for an offer that this task has
+    # locked. Waiting for that ride would deadlock, so the next run expires it.
     expire_overdue_rides(skip_locked=True)

@@ -1,11 +1,11 @@
-"""What the customer does through the link, without an account."""
+"""The customer's commands, authorised by the link token instead of an account."""
 
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.locales import LocalizedText
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.transactions import get_row, lock_row
-from zammour.deliveries.lifecycle import calculate_warning_deadline, end_order, reset_warning
+from zammour.deliveries.ending import calculate_warning_deadline, end_delivery, reset_warning
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import notify_store, publish_delivery
 from zammour.deliveries.search import start_search
@@ -53,7 +53,7 @@ def set_drop_location(
 def accept_fee(token: str, fee_lbp: int, building_note: str | None = None) -> DeliveryOrder:
     """Start the search for a driver, if `fee_lbp`, which the page showed, is still the fee."""
     order = _lock_linked_order(token)
-    if order.accepted_at and order.fee_lbp == fee_lbp:
+    if order.fee_accepted_at and order.fee_lbp == fee_lbp:
         return order
     require_job_state(order, DeliveryState.AWAITING_ACCEPTANCE)
     if order.fee_lbp != fee_lbp:
@@ -62,7 +62,7 @@ def accept_fee(token: str, fee_lbp: int, building_note: str | None = None) -> De
         )
     if building_note is not None:
         order.building_note = building_note
-    order.accepted_at = get_now()
+    order.fee_accepted_at = get_now()
     start_search(order)
     notify_store(order)
     return order
@@ -71,7 +71,7 @@ def accept_fee(token: str, fee_lbp: int, building_note: str | None = None) -> De
 def decline_fee(token: str) -> DeliveryOrder:
     order = _lock_linked_order(token)
     if order.state != DeliveryState.DECLINED:
-        end_order(order, DeliveryState.DECLINED)
+        end_delivery(order, DeliveryState.DECLINED)
         notify_store(order)
     return order
 

@@ -24,7 +24,7 @@ ITEM_STATEMENT = (
         Ride.est_fare_lbp,
         Ride.final_fare_lbp,
         Ride.created_at,
-        Ride.accepted_at,
+        Ride.assigned_at,
         Ride.arrived_at,
         Ride.started_at,
         Ride.rider_left_at,

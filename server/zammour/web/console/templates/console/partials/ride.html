@@ -38,7 +38,7 @@
   <ol class="timeline">
     {% for label, time in [
       (_("Requested"), ride.created_at),
-      (_("Accepted by the driver"), ride.accepted_at),
+      (_("Accepted by the driver"), ride.assigned_at),
       (_("Driver at pickup"), ride.arrived_at),
       (_("Started"), ride.started_at),
       (_("Rider left the ride"), ride.rider_left_at),

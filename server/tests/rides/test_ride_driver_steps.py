@@ -43,7 +43,7 @@ def test_accept_makes_driver_busy():
     assert (ride.state, ride.driver.status) == ("accepted", "busy")
 
 
-def test_accept_after_timeout_is_refused():
+def test_accept_after_timeout_is_rejected():
     ride = create_ride()
     advance_clock(seconds=31)
 
@@ -181,7 +181,7 @@ def test_repeated_step_returns_same_snapshot(state, action):
         ("cancelled", "pin"),
     ],
 )
-def test_step_in_wrong_state_is_refused(state, action):
+def test_step_in_wrong_state_is_rejected(state, action):
     ride = create_ride(state=state)
 
     assert get_error(post_as_driver(ride, action, pin=ride.pin)) == (409, "invalid_transition")

@@ -10,7 +10,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.task_queue import enqueue_task
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import lock_row
-from zammour.deliveries.lifecycle import cancel_order, end_order, reset_warning
+from zammour.deliveries.ending import cancel_locked_delivery, end_delivery, reset_warning
 from zammour.deliveries.models import (
     DeliveryCancelReason,
     DeliveryOrder,
@@ -22,7 +22,7 @@ from zammour.deliveries.search import start_search
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.models import Offer, OfferState
-from zammour.dispatch.offers import accept_offer, close_offer, find_open_offer
+from zammour.dispatch.offers import accept_offer, close_offer
 from zammour.drivers.models import DriverProfile
 
 
@@ -38,24 +38,18 @@ def accept_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
     return order
 
 
-def decline_delivery(delivery_id: UUID, driver: User) -> None:
-    """Refuse the offer, or give the order back before pickup. Another driver is then asked."""
+def decline_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
+    """Decline the offer, or unassign `driver` before pickup. The next driver gets an offer."""
     order = _lock_offered_order(delivery_id, driver)
     if close_offer(_build_offer_condition(delivery_id, driver), OfferState.DECLINED) is None:
-        return
+        return order
     if order.driver_id == driver.id:
         start_search(order)
         notify_store(order)
         publish_to_courier(order, driver.id)
     else:
         enqueue_task(dispatch_deliveries)
-
-
-def decline_pending_delivery(driver: User) -> None:
-    """Pass on the order that is offered to `driver`, if any, without waiting for the timeout."""
-    offer = find_open_offer(driver.id)
-    if offer and offer.delivery_id and offer.state == OfferState.PENDING:
-        decline_delivery(offer.delivery_id, driver)
+    return order
 
 
 def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
@@ -71,7 +65,7 @@ def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
 def complete_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
     order = _lock_assigned_order(delivery_id, driver)
     if order.state != DeliveryState.DELIVERED:
-        end_order(order, DeliveryState.DELIVERED)
+        end_delivery(order, DeliveryState.DELIVERED)
         notify_store(order)
     return order
 
@@ -85,7 +79,7 @@ def fail_delivery(
     if order.failure_reason is None:
         order.failure_reason = reason
         order.failure_note = note or None
-        cancel_order(order, DeliveryCancelReason.NOT_DELIVERED)
+        cancel_locked_delivery(order, DeliveryCancelReason.NOT_DELIVERED)
     return order
 
 

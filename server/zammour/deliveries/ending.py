@@ -1,4 +1,4 @@
-"""State changes that several actors share. The caller holds the order's lock."""
+"""The steps that every final state of an order shares, and its delay warning."""
 
 from datetime import datetime, timedelta
 
@@ -19,8 +19,8 @@ def reset_warning(order: DeliveryOrder, due_at: datetime | None = None) -> None:
     order.warning_due_at = due_at
 
 
-def end_order(order: DeliveryOrder, final_state: DeliveryState) -> None:
-    """Move `order` to `final_state`, and free its courier or withdraw its pending offer."""
+def end_delivery(order: DeliveryOrder, final_state: DeliveryState) -> None:
+    """Move the locked `order` to `final_state`, and release its courier or withdraw its offer."""
     order.apply_transition(final_state)
     order.ended_at = get_now()
     order.approach = None
@@ -29,9 +29,9 @@ def end_order(order: DeliveryOrder, final_state: DeliveryState) -> None:
     close_offer(Offer.delivery_id == order.id, offer_state)
 
 
-def cancel_order(order: DeliveryOrder, reason: DeliveryCancelReason) -> None:
-    """Cancel `order`, and push that to each participant who did not cause it."""
-    end_order(order, DeliveryState.CANCELLED)
+def cancel_locked_delivery(order: DeliveryOrder, reason: DeliveryCancelReason) -> None:
+    """Cancel the locked `order`, and send a push to each participant who did not cancel it."""
+    end_delivery(order, DeliveryState.CANCELLED)
     order.cancel_reason = reason
     publish_delivery(order)
     if reason != DeliveryCancelReason.STORE_CANCELLED:

@@ -1,4 +1,4 @@
-"""How a store creates an order, and sends one again."""
+"""A store's creation and resending of orders."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -13,7 +13,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, insert_row, lock_row
-from zammour.deliveries.lifecycle import calculate_warning_deadline
+from zammour.deliveries.ending import calculate_warning_deadline
 from zammour.deliveries.models import (
     RESENDABLE_STATES,
     DeliveryCancelReason,
@@ -57,7 +57,7 @@ def create_order(
 
 
 def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
-    """Search again if only a driver was missing. Otherwise return a copy with a new link."""
+    """Restart the search of a NO_DRIVER order with a valid link, or else return a new copy."""
     order = lock_owned_order(delivery_id, owner)
     if order.state == DeliveryState.SEARCHING:
         return order
@@ -85,7 +85,8 @@ def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
 
 
 def _enforce_open_order_limit(owner: User) -> None:
-    lock_user(owner.id)  # Serialises this check, and the numbering that follows it.
+    # Without the owner's lock, concurrent orders could exceed the limit or share a number.
+    lock_user(owner.id)
     order_count = count_rows(
         DeliveryOrder, DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_(None)
     )

@@ -23,10 +23,10 @@ from zammour.rides.queries import lock_ride_as
 
 def accept_ride(ride_id: UUID, driver: User) -> Ride:
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
-    if ride.accepted_at is None:
+    if ride.assigned_at is None:
         accept_offer(Offer.ride_id == ride.id)
         ride.apply_transition(RideState.ACCEPTED)
-        ride.accepted_at = get_now()
+        ride.assigned_at = get_now()
         notify_ride_participants(ride)
     return ride
 

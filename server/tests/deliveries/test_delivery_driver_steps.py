@@ -28,7 +28,7 @@ def test_repeated_step_returns_current_state(state, action, expected_state):
 @pytest.mark.parametrize(
     ("state", "action"), [("assigned", "complete"), ("assigned", "fail"), ("picked_up", "decline")]
 )
-def test_step_in_wrong_state_is_refused(state, action):
+def test_step_in_wrong_state_is_rejected(state, action):
     assert post_as_courier(create_delivery(state=state), action, reason="other").status_code == 409
 
 
@@ -38,6 +38,16 @@ def test_courier_cancellation_returns_order_to_searching():
     post_as_courier(order, "decline")
 
     assert (order.state, order.driver_id) == ("searching", None)
+
+
+def test_decline_returns_new_version_of_order():
+    order = create_delivery(state="assigned")
+    assigned_version = order.version
+
+    snapshot = post_as_courier(order, "decline").json
+
+    assert snapshot["state"] == "searching"
+    assert snapshot["version"] == order.version > assigned_version
 
 
 def test_failure_reason_reaches_store():

@@ -1,0 +1,38 @@
+"""The operations that differ between job types, for code that serves every type."""
+
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from zammour.accounts.models import User
+from zammour.deliveries.driver_steps import decline_delivery
+from zammour.deliveries.offering import build_delivery_assignment, build_delivery_request
+from zammour.dispatch.assignment_cache import Assignment
+from zammour.dispatch.job_requests import JobRequest
+from zammour.dispatch.models import JobType, Offer, OfferState
+from zammour.dispatch.offers import find_open_offer
+from zammour.rides.cancellation import decline_ride
+from zammour.rides.offering import build_ride_assignment, build_ride_request
+
+
+@dataclass(frozen=True)
+class JobHandler[JobT]:
+    build_request: Callable[[JobT, Offer], JobRequest]
+    build_assignment: Callable[[JobT], Assignment]
+    decline_job: Callable[[UUID, User], JobT]
+
+
+JOB_HANDLERS: Mapping[JobType, JobHandler[Any]] = {
+    JobType.RIDE: JobHandler(build_ride_request, build_ride_assignment, decline_ride),
+    JobType.DELIVERY: JobHandler(
+        build_delivery_request, build_delivery_assignment, decline_delivery
+    ),
+}
+
+
+def decline_pending_offer(driver: User) -> None:
+    """Decline the job that is offered to `driver`, if any, without waiting for its timeout."""
+    offer = find_open_offer(driver.id)
+    if offer and offer.state == OfferState.PENDING:
+        JOB_HANDLERS[offer.type].decline_job(offer.job_id, driver)

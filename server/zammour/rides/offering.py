@@ -1,0 +1,28 @@
+"""Converts a ride to the request and the assignment that dispatch uses for every job type."""
+
+from zammour.dispatch.assignment_cache import Assignment
+from zammour.dispatch.job_requests import JobRequest
+from zammour.dispatch.models import Offer
+from zammour.rides.models import Ride, RideState
+
+
+def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
+    assert ride.approach, f"Ride {ride.id} in state {ride.state} has no approach"
+    return JobRequest(
+        offer=offer,
+        fare_lbp=ride.est_fare_lbp,
+        distance_meters=ride.distance_meters,
+        pickup_name=ride.pickup_name,
+        destination_name=ride.destination_name,
+        approach=ride.approach,
+        trip=ride.trip,
+    )
+
+
+def build_ride_assignment(ride: Ride) -> Assignment:
+    return Assignment(
+        ride_id=str(ride.id),
+        is_metered=ride.state == RideState.IN_PROGRESS,
+        watcher_id=str(ride.rider_id),
+        tracked_route=ride.tracked_route,
+    )
