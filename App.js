@@ -2,6 +2,7 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -11,7 +12,6 @@ import ToastHost from "./app/components/overlays/ToastHost";
 import { FONT_FILES } from "./app/constants/fonts";
 import { ServicesContext } from "./app/hooks/useServices";
 import RootNavigator from "./app/navigation/RootNavigator";
-import ErrorBoundary from "./app/screens/recovery/ErrorBoundary";
 import RecoveryScreen from "./app/screens/recovery/RecoveryScreen";
 import { useRuntime } from "./app/store/useRuntime";
 

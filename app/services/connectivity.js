@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
-/** "Online" means that our server answers, and no third-party host is polled. */
+/** `isOnline` means that `GET /health` at `apiUrl` returns 200. No other host is polled. */
 export function createConnectivity(apiUrl) {
   return {
     /** Calls `onChange(isOnline)` now and after each check. Returns the unsubscribe function. */
@@ -9,8 +9,8 @@ export function createConnectivity(apiUrl) {
         useNativeReachability: false,
         reachabilityUrl: `${apiUrl}/health`,
         async reachabilityTest({ status }) {
-          // On a network change, Android's own verdict replaces this one in NetInfo's state, and
-          // NetInfo does not report a check whose result is the same as the last.
+          // On a network change, Android overwrites `isInternetReachable` in NetInfo's state, and
+          // NetInfo emits no event for a check whose result equals that of the previous check.
           onChange(status === 200);
           return status === 200;
         },

@@ -10,7 +10,7 @@ export async function startHorn() {
   try {
     player.play();
   } catch {
-    // iOS refuses the audio session during a phone call. The player must still be released.
+    // On iOS, `play()` throws during a phone call. The player must still be released.
   }
   return () => {
     player.pause();

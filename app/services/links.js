@@ -10,7 +10,7 @@ export function openDialer(phone) {
   return Linking.openURL(`tel:${phone}`).catch(reportFailure);
 }
 
-/** Hands `{ lat, lng }` to the phone's maps app. */
+/** Opens directions to `{ lat, lng }` in the phone's maps app. */
 export function openDirections({ lat, lng }) {
   const url = Platform.select({
     ios: `maps://?daddr=${lat},${lng}&dirflg=d`,

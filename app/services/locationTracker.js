@@ -4,7 +4,7 @@ import { COLORS } from "../constants/theme";
 import { i18n } from "../locales/i18n";
 
 const LOCATION_TASK_NAME = "driver-location";
-// A location that is due can arrive this much early.
+// The throttle accepts a location up to this long before `intervalMs` has elapsed.
 const INTERVAL_TOLERANCE_MS = 500;
 // Below this speed, in m/s, the reported heading is noise.
 const MIN_HEADING_SPEED = 1;
@@ -62,7 +62,7 @@ TaskManager.defineTask(LOCATION_TASK_NAME, async ({ data, error }) => {
 
 /**
  * Calls `onFixes` with a list of `{ lat, lng, accuracyMeters, heading, ageMs }`, also in the
- * background. Resolves to false if the system refuses, as Android does outside the foreground.
+ * background. Resolves to false if the start fails, as on Android outside the foreground.
  */
 export function startTracking(intervalMs, onFixes) {
   subscription = { onFixes, isDue: createThrottle(intervalMs) };

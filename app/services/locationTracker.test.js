@@ -49,7 +49,7 @@ test("the foreground service's notification is in the app's language", async () 
   expect(options.foregroundService.notificationTitle).toBe("أنت متاح على زمّور");
 });
 
-test("a refused start resolves to false", async () => {
+test("a rejected start resolves to false", async () => {
   Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error("App is in the background"));
 
   expect(await startTracking(5000, onFixes)).toBe(false);

@@ -16,7 +16,7 @@ const CHANNELS = {
       audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
       vibrationPattern: [0, 400, 200, 400],
     },
-    // A Focus or the scheduled summary would hold a lower level back until the request expires.
+    // Below `timeSensitive`, an iOS Focus or scheduled summary delays it past the offer's expiry.
     content: { sound: HORN_SOUND, interruptionLevel: "timeSensitive" },
   },
   updates: {
@@ -77,7 +77,7 @@ export function dismissAllNotifications() {
  */
 export function subscribeToTaps(onTap) {
   function reportTap({ notification }) {
-    // The next subscriber would receive the same tap again.
+    // Otherwise getLastNotificationResponse returns the same tap to the next subscriber.
     Notifications.clearLastNotificationResponse();
     onTap(notification.request.content.data ?? {});
   }

@@ -52,7 +52,7 @@ test("the highest quality that fits maxBytes is used", async () => {
   expect(await compressTo(700)).toBe("0.55.jpeg");
 });
 
-test("a photo that fits at no quality is refused", async () => {
+test("a photo that fits at no quality is rejected", async () => {
   mockSourceImage(4000, 3000);
 
   await expect(compressTo(299)).rejects.toThrow("maxBytes");

@@ -6,7 +6,7 @@ export { pickPhoto, recoverPickedPhoto, requestCameraPermission } from "./photoP
 // Where expo-image-picker and expo-image-manipulator write their results.
 const CACHE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
 
-/** Outside the cache, which a phone that is short of space empties at any time. */
+/** Uses Paths.document, because the system can delete Paths.cache when storage is low. */
 function getPhotoDirectory() {
   return new Directory(Paths.document, "photos");
 }

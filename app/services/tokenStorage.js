@@ -8,7 +8,7 @@ const MARKER_KEY = "hasSessionToken";
 // iOS can start the app while the screen is locked. A backup must not sign another phone in.
 const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** Resolves to null without a token, and for one whose encryption key is lost for good. */
+/** Resolves to null without a token, and for one whose encryption key has been invalidated. */
 export async function loadToken() {
   if (!(await AsyncStorage.getItem(MARKER_KEY))) return null;
   return SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS);

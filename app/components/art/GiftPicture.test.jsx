@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { ServicesContext } from "../../hooks/useServices";
-import GiftArtwork from "./GiftArtwork";
+import Artwork from "./Artwork";
 import GiftPicture from "./GiftPicture";
 
 function renderGiftPicture() {
@@ -15,7 +15,7 @@ function renderGiftPicture() {
 test("the artwork shows while the picture loads", () => {
   renderGiftPicture();
 
-  expect(screen.UNSAFE_queryByType(GiftArtwork)).not.toBeNull();
+  expect(screen.UNSAFE_queryByType(Artwork)).not.toBeNull();
 });
 
 test("a loaded picture replaces the artwork", () => {
@@ -23,5 +23,5 @@ test("a loaded picture replaces the artwork", () => {
 
   act(() => screen.UNSAFE_getByType(Image).props.onLoad());
 
-  expect(screen.UNSAFE_queryByType(GiftArtwork)).toBeNull();
+  expect(screen.UNSAFE_queryByType(Artwork)).toBeNull();
 });

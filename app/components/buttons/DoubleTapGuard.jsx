@@ -4,7 +4,10 @@ import Column from "../layout/Column";
 
 const GUARD_DURATION_MS = 500;
 
-/** Ignores taps just after mounting, because each stage's main button replaces the previous one. */
+/**
+ * Ignores taps for GUARD_DURATION_MS after mounting. Each stage's main button has the position of
+ * the previous stage's, so a double tap would otherwise press both.
+ */
 export default function DoubleTapGuard({ children }) {
   const [isBlocking, setIsBlocking] = useState(true);
 

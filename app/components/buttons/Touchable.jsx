@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from "react-native";
 import { OPACITY, SIZES } from "../../constants/theme";
 
-/** The base of every control: a button role, a thumb-sized target and pressed feedback. */
+/** The base of every control: a button role, a 44-point touch target and pressed feedback. */
 export default function Touchable({ label, isDisabled, onPress, style, ...pressableProps }) {
   return (
     <Pressable

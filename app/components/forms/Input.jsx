@@ -4,7 +4,7 @@ import { useIsRtl } from "../../hooks/useIsRtl";
 import { useTextStyle } from "../../hooks/useTextStyle";
 
 const LATIN_KEYBOARD_TYPE = Platform.select({ ios: "ascii-capable", android: "visible-password" });
-// On iOS this colours the caret. Android would paint the selection opaque.
+// iOS takes the caret's colour from `selectionColor`. Android would draw it opaque over the text.
 const SELECTION_COLOR = Platform.select({ ios: COLORS.brand });
 
 /** A borderless text input in the theme's typeface. Its parent shows the focus state. */

@@ -8,7 +8,7 @@ import TukTukTop from "../art/TukTukTop";
 
 const TURN_ANIMATION_MS = 600;
 
-/** A tuk-tuk that glides and turns to each new `position`, a `{ lat, lng, heading }`. */
+/** A tuk-tuk whose coordinate and rotation animate to each new `position`, a `{ lat, lng, heading }`. */
 export default function VehicleMarker({ position, color, hasHalo }) {
   const { Marker } = useServices().map;
   const heading = position.heading ?? 0;

@@ -1,6 +1,69 @@
 import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLORS, RADII, SPACING } from "../../constants/theme";
 import { ShowDialogContext } from "../../hooks/useConfirm";
-import Dialog from "./Dialog";
+import { useScrollOverflow } from "../../hooks/useScrollOverflow";
+import { useServices } from "../../hooks/useServices";
+import Button from "../buttons/Button";
+import Footer from "../layout/Footer";
+import IconTile from "../text/IconTile";
+import Text from "../text/Text";
+
+// iOS cannot present a dialog while the previous one fades out, as after a retry that fails at once.
+const ANIMATION_TYPE = Platform.OS === "ios" ? "none" : "fade";
+
+function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
+  // A modal is a separate native root, which does not inherit the app's direction.
+  const { DirectionRoot } = useServices().layoutDirection;
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={ANIMATION_TYPE}
+      onRequestClose={() => onAnswer(false)}
+    >
+      <DirectionRoot>
+        <View style={styles.backdrop}>
+          <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
+            <ScrollView
+              {...scrollProps}
+              tabIndex={hasOverflow ? 0 : undefined}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              <IconTile name={icon} tone={isDestructive ? "danger" : "brand"} size={76} isRound />
+              <Text role="heading" variant="heading" isCentered>
+                {title}
+              </Text>
+              <Text color="textSecondary" isCentered>
+                {message}
+              </Text>
+            </ScrollView>
+            <Footer hasDivider={hasOverflow}>
+              <Button
+                title={confirmLabel}
+                variant={isDestructive ? "danger" : "primary"}
+                onPress={() => onAnswer(true)}
+              />
+              <Button
+                title={cancelLabel ?? t("actions.cancel")}
+                variant="secondary"
+                onPress={() => onAnswer(false)}
+              />
+            </Footer>
+          </View>
+        </View>
+      </DirectionRoot>
+    </Modal>
+  );
+}
 
 /** Shows the dialogs that useConfirm requests, one at a time. */
 export default function DialogProvider({ children }) {
@@ -30,3 +93,25 @@ export default function DialogProvider({ children }) {
     </ShowDialogContext>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    justifyContent: "center",
+    padding: SPACING.gutter,
+    backgroundColor: COLORS.backdrop,
+  },
+  content: {
+    alignItems: "center",
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.small,
+  },
+  dialog: {
+    flexShrink: 1,
+    paddingTop: SPACING.large,
+    paddingBottom: SPACING.gutter,
+    borderRadius: RADII.dialog,
+    backgroundColor: COLORS.surface,
+  },
+});

@@ -7,8 +7,7 @@ import { COLORS, SPACING } from "../../constants/theme";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import Column from "../layout/Column";
 import Text from "../text/Text";
-import SheetContent from "./SheetContent";
-import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./sheetProps";
+import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./SheetContent";
 
 // The index runs from -1 (closed) to 0 (open), and drops below 0 when an open sheet is resized.
 const OPAQUE_BACKDROP_INDEX = -0.7;

@@ -52,7 +52,7 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   card: {
     alignSelf: "stretch",
-    // Covers the offline banner, which has the same position.
+    // The offline banner has the same position, and would show below a shorter toast.
     minHeight: 66,
     marginHorizontal: SPACING.gutter,
     padding: SPACING.medium,

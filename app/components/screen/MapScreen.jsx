@@ -6,15 +6,14 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { COLORS, SPACING } from "../../constants/theme";
 import { useLayoutHeight } from "../../hooks/useLayoutHeight";
 import MapCanvas from "../map/MapCanvas";
-import SheetContent from "../overlays/SheetContent";
-import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "../overlays/sheetProps";
+import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "../overlays/SheetContent";
 import ScreenHeader from "./ScreenHeader";
 
 // The sheet adds its content's height as a second snap point.
 const COLLAPSED_HEIGHT = 110;
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
 // A pin extends above its coordinate, and would otherwise reach under the header's buttons.
-const PIN_CLEARANCE = 28;
+const PIN_TOP_INSET = 28;
 
 /**
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
@@ -33,7 +32,8 @@ export default function MapScreen({
 }) {
   const sheetRef = useRef(null);
   const { height: windowHeight } = useWindowDimensions();
-  // A covered screen ignores the keyboard. `enabled={false}` would keep its last padding.
+  // An offset of -windowHeight gives an unfocused screen no keyboard padding.
+  // `enabled={false}` would keep the last padding.
   const keyboardOffset = useIsFocused() ? 0 : -windowHeight;
   const [screenHeight, measureScreen] = useLayoutHeight();
   const [headerHeight, measureHeader] = useLayoutHeight();
@@ -41,7 +41,8 @@ export default function MapScreen({
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
 
-  // An expanded sheet follows its content, and `expand` could send it to the previous height.
+  // An expanded sheet resizes by itself, and `expand()` before the new content is measured would
+  // animate it to the previous content's height.
   const expandSheet = useEffectEvent(() => {
     if (isCollapsed) sheetRef.current.expand();
   });
@@ -56,7 +57,7 @@ export default function MapScreen({
       <View style={styles.screen} onLayout={measureScreen}>
         <MapCanvas
           {...map}
-          topInset={headerHeight + PIN_CLEARANCE}
+          topInset={headerHeight + PIN_TOP_INSET}
           bottomInset={sheetHeight}
           isFullScreen
         >

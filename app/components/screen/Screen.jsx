@@ -7,8 +7,8 @@ import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import Footer from "../layout/Footer";
 import ScreenHeader from "./ScreenHeader";
 
-// Room for the rest of the focused field and for its error or hint.
-const CARET_CLEARANCE = 72;
+// The minimum distance from the caret to the footer, which keeps a field's error or hint visible.
+const CARET_OFFSET = 72;
 
 /**
  * A screen without a full-size map. `header` holds ScreenHeader's props, and `footer` stays above
@@ -33,7 +33,7 @@ export default function Screen({
         <KeyboardAwareScrollView
           {...scrollProps}
           tabIndex={0}
-          bottomOffset={footerHeight + CARET_CLEARANCE}
+          bottomOffset={footerHeight + CARET_OFFSET}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}

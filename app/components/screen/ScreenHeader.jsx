@@ -2,12 +2,41 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SIZES, SPACING } from "../../constants/theme";
+import { useSelector } from "react-redux";
+import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
+import { selectLastResponseMinuteMs } from "../../store/core/clockSlice";
+import { selectIsOnline } from "../../store/core/connectionSlice";
+import { selectIsSignedIn } from "../../store/core/sessionSlice";
+import { formatTime } from "../../utils/dates";
 import IconButton from "../buttons/IconButton";
+import Column from "../layout/Column";
 import Row from "../layout/Row";
+import Icon from "../text/Icon";
 import Text from "../text/Text";
-import OfflineBanner from "./OfflineBanner";
 import SosButton from "./SosButton";
+
+function OfflineBanner() {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const savedAtMs = useSelector(
+    (state) => selectIsSignedIn(state) && selectLastResponseMinuteMs(state),
+  );
+  if (isOnline) return null;
+
+  return (
+    <Row role="alert" aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline" color="amber" />
+      <Column isFlexible>
+        <Text variant="label" color="textInverse">
+          {t("offline.title")}
+        </Text>
+        <Text variant="caption" color="textInverseSecondary">
+          {savedAtMs ? t("offline.savedAt", { time: formatTime(savedAtMs) }) : t("offline.noData")}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 const NAVIGATION_BUTTONS = {
   back: { icon: "arrow-back", labelKey: "actions.back", method: "goBack" },
@@ -61,6 +90,14 @@ export default function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
+  banner: {
+    marginHorizontal: SPACING.gutter,
+    marginBottom: SPACING.small,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.small,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.surfaceInverse,
+  },
   passThrough: { pointerEvents: "box-none" },
   bar: { minHeight: SIZES.header, paddingHorizontal: SPACING.gutter },
   title: { flex: 1 },

@@ -3,7 +3,7 @@ import { SPACING } from "../../constants/theme";
 import Column from "../layout/Column";
 import Headline from "../text/Headline";
 
-/** An illustration, what is the case, and what to do next. `children` are its buttons. */
+/** A Headline centred in the remaining space. `children` are its buttons. */
 export default function EmptyState({ illustration, title, message, children }) {
   return (
     <Column gap="medium" align="center" style={styles.container}>

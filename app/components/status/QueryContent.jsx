@@ -1,7 +1,7 @@
 import ErrorState from "./ErrorState";
 import Skeleton from "./Skeleton";
 
-/** Renders `children(data)` once `query` has data, even cached, and until then its state. */
+/** Renders `children(data)` once `query` has data, and until then `skeleton` or the error. */
 export default function QueryContent({ query, skeleton = <Skeleton />, isCompact, children }) {
   if (query.currentData !== undefined) return children(query.currentData);
   if (query.isError && !query.isFetching) {

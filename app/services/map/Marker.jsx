@@ -8,7 +8,7 @@ import { convertToLatLng } from "./coordinates";
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /**
- * Centres `children` on `coordinate`, and glides when it changes. Android draws a marker as a
+ * Centres `children` on `coordinate`, and animates to each new one. Android draws a marker as a
  * bitmap, which is refreshed only for a moment after `appearanceKey` changes.
  */
 export default function Marker({ coordinate: { lat, lng }, appearanceKey, zIndex, children }) {
@@ -19,7 +19,7 @@ export default function Marker({ coordinate: { lat, lng }, appearanceKey, zIndex
   const [renderedKey, setRenderedKey] = useState(null);
 
   useEffect(() => {
-    // Each frame of a glide is a native update, and a new marker is already in place.
+    // Each animation frame is a native update, and a new marker is already at `coordinate`.
     if (!isMountedRef.current) {
       isMountedRef.current = true;
       return undefined;

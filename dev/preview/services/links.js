@@ -21,7 +21,7 @@ export function openAppSettings() {
 export const openLocationSettings = openAppSettings;
 
 export function shareText(message) {
-  // The clipboard lets a developer open a shared link. A browser may refuse access to it.
+  // The clipboard lets a developer open a shared link. A browser may deny access to it.
   navigator.clipboard?.writeText(message).catch(() => {});
   return recordHandoff("share", message);
 }

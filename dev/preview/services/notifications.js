@@ -30,7 +30,7 @@ export function subscribeToTaps(onTap) {
 export async function startHorn() {
   const audio = new Audio(HORN_URL);
   audio.loop = true;
-  // A browser refuses to play before the first click on the page.
+  // `play()` rejects before the first click on the page.
   audio.play().catch(() => {});
   return () => audio.pause();
 }

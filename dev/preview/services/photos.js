@@ -1,5 +1,5 @@
 /**
- * Runs the app's own picker and compression, and keeps the files in localStorage. To refuse the
+ * Runs the app's own picker and compression, and keeps the files in localStorage. To deny the
  * camera, set `cameraPermission` to `denied` there.
  */
 import { randomUUID } from "expo-crypto";
