@@ -18,6 +18,7 @@ from zammour.core.realtime.events import get_user_room, socketio
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.storage.database import db, metadata
 from zammour.core.storage.redis_client import get_redis
+from zammour.socket_events import SERVER_EVENTS
 
 pytest_plugins = ["tests.helpers.maps"]
 
@@ -72,7 +73,8 @@ def event_log(monkeypatch):
     """Records the Socket.IO events that the test's process emits."""
     events = []
 
-    def record_event(event_name, payload, to, **_options):
+    def record_event(event_name, payload, to):
+        assert event_name in SERVER_EVENTS
         events.append(((to, event_name), payload))
 
     monkeypatch.setattr(socketio, "emit", record_event)

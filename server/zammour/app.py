@@ -50,6 +50,7 @@ from zammour.push.routes import blueprint as push_blueprint
 from zammour.rides import tasks as ride_tasks
 from zammour.rides.routes import blueprint as rides_blueprint
 from zammour.saved_places.routes import blueprint as saved_places_blueprint
+from zammour.socket_events import document_socket_events
 from zammour.stores.routes import blueprint as stores_blueprint
 from zammour.support.routes import blueprint as support_blueprint
 from zammour.tracking.routes import blueprint as tracking_blueprint
@@ -170,6 +171,7 @@ def _register_blueprints(app: Flask) -> None:
     api = Api(app, spec_kwargs=SPEC_OPTIONS)
     for api_blueprint in API_BLUEPRINTS:
         api.register_blueprint(api_blueprint)
+    document_socket_events(api)
     for blueprint in (*WEB_BLUEPRINTS, *COMMAND_BLUEPRINTS):
         app.register_blueprint(blueprint)
 

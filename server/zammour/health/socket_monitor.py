@@ -11,7 +11,7 @@ from sqlalchemy import func, select
 
 from zammour.accounts.models import SocketConnection
 from zammour.core.http.error_handlers import OUTAGE_ERRORS, log_outage
-from zammour.core.realtime.event_queue import subscriptions
+from zammour.core.realtime.event_queue import find_subscription_address
 from zammour.core.realtime.events import socketio
 from zammour.core.storage.database import db
 
@@ -44,8 +44,8 @@ class SocketMonitor:
     def _check_sockets(self) -> None:
         with self._app.app_context():
             _disconnect_revoked_sockets()
-            subscriptions.refresh()
-        if address := subscriptions.own_address:
+            address = find_subscription_address()
+        if address:
             # Events published between two subscriptions never reached this process.
             if self._subscription_address not in (None, address):
                 _close_transports()

@@ -5,17 +5,17 @@ from uuid import UUID
 
 from flask import Flask
 
-from zammour.core.realtime.events import emit_transient_event
+from zammour.core.realtime.events import emit_event
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.batching import Batcher
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.progress import build_driver_position
 from zammour.drivers.live_positions import load_tracks, save_tracks
-from zammour.drivers.schemas import DriverPositionSchema
 from zammour.drivers.tracks import Track, advance_track
 from zammour.pricing.fixes import Fix, get_gps_limits
 from zammour.rides.metering import store_ride_fixes
 from zammour.tracking.assignments import load_assignments
+from zammour.tracking.schemas import JobPositionSchema
 
 MAX_CLOCK_SKEW_SECONDS = 10
 MAX_FIX_AGE_SECONDS = 86_400
@@ -25,7 +25,7 @@ MAX_LATITUDE = 85
 # Fixes, with the ID of the user or the ride that they belong to.
 Upload = tuple[UUID, list[Fix]]
 
-position_schema = DriverPositionSchema()
+position_schema = JobPositionSchema()
 
 
 def submit_fixes(app: Flask, user_id: UUID, fixes: list[Fix]) -> Assignment | None:
@@ -83,9 +83,6 @@ def _group_valid_fixes(uploads: list[Upload]) -> dict[UUID, list[Fix]]:
 def _relay_position(assignment: Assignment, track: Track) -> None:
     if assignment.watcher_id and assignment.tracked_route:
         position = build_driver_position(track, assignment.tracked_route)
-        payload = {
-            "rideId": assignment.ride_id,
-            "deliveryId": assignment.delivery_id,
-            **position_schema.dump(position._asdict()),
-        }
-        emit_transient_event(assignment.watcher_id, "driver:location", payload)
+        job_ids = {"ride_id": assignment.ride_id, "delivery_id": assignment.delivery_id}
+        payload = position_schema.dump(position._asdict() | job_ids)
+        emit_event(assignment.watcher_id, "driver:location", payload)

@@ -3,13 +3,12 @@ from typing import Any
 from marshmallow import fields, post_load, validate
 
 from zammour.core.coordinates import Coordinate
-from zammour.core.http.schemas import LatLngSchema, Schema
+from zammour.core.http.schemas import BoundedList, LatLngSchema, Schema
 from zammour.deliveries.schemas import CourierDeliverySchema
 from zammour.dispatch.schemas import JobRequestSchema
-from zammour.drivers.schemas import DriverProfileSchema
+from zammour.drivers.schemas import DriverPositionSchema, DriverProfileSchema
 from zammour.pricing.fixes import Fix
 from zammour.rides.schemas import DriverRideSchema
-from zammour.tracking.fix_parsing import parse_ordinary_upload
 
 MAX_FIXES_PER_UPLOAD = 100
 
@@ -25,13 +24,14 @@ class FixSchema(LatLngSchema):
 
 
 class FixUploadSchema(Schema):
-    locations = fields.List(
-        fields.Nested(FixSchema), required=True, validate=validate.Length(max=MAX_FIXES_PER_UPLOAD)
+    locations = BoundedList(
+        fields.Nested(FixSchema), max_length=MAX_FIXES_PER_UPLOAD, required=True
     )
 
-    def load(self, data: Any, **options: Any) -> Any:
-        fixes = parse_ordinary_upload(data, MAX_FIXES_PER_UPLOAD)
-        return super().load(data, **options) if fixes is None else {"locations": fixes}
+
+class JobPositionSchema(DriverPositionSchema):
+    ride_id = fields.UUID(required=True, allow_none=True)
+    delivery_id = fields.UUID(required=True, allow_none=True)
 
 
 class PendingOfferSchema(Schema):

@@ -41,6 +41,28 @@ class Code(Text):
         return normalize_code(super()._deserialize(value, attr, data, **kwargs))
 
 
+class BoundedList(fields.List):
+    """A list of at most `max_length` items, whose error names only the first invalid item.
+
+    fields.List would validate and report every item before it checks the length.
+    """
+
+    def __init__(self, item_field: fields.Field, *, max_length: int, **kwargs: Any) -> None:
+        self._validate_length = validate.Length(max=max_length)
+        super().__init__(item_field, validate=self._validate_length, **kwargs)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self._validate_length(value)
+        try:
+            return super()._deserialize(value, attr, data, **kwargs)
+        except ValidationError as error:
+            if isinstance(error.messages, dict):
+                first_index = min(error.messages)
+                raise ValidationError({first_index: error.messages[first_index]}) from error
+            raise
+
+
 class LatLngSchema(Schema):
     """The base of schemas that have `lat` and `lng` beside other fields."""
 
