@@ -19,7 +19,7 @@ export function formatKilometers(distanceKm) {
   return i18n.t("units.kilometers", { value: distanceKm.toFixed(1) });
 }
 
-/** Formats an informative distance. A billed distance uses formatKilometers. */
+/** Rounds to 10 m below 1 km, and to 1 km from 10 km. Billed distances use formatKilometers. */
 export function formatDistance(distanceMeters) {
   const roundedMeters = Math.round(distanceMeters / 10) * 10;
   if (roundedMeters < 1000) return i18n.t("units.meters", { value: roundedMeters });

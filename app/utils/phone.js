@@ -13,7 +13,7 @@ export function formatPhone(phone) {
   return parsePhone(phone)?.formatInternational() ?? phone;
 }
 
-/** A hint for the form. The server decides which numbers it accepts. */
+/** Only a hint for the form: the server validates the number again, and may reject it. */
 export function isPlausiblePhone(text) {
   return parsePhone(text)?.isValid() ?? false;
 }

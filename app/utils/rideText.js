@@ -1,7 +1,7 @@
 import { i18n } from "../locales/i18n";
 import { getFirstName } from "./text";
 
-/** A deleted account has no name, so its role is the fallback. */
+/** Returns the driver's first name, or the role's name if the account was deleted. */
 export function getDriverName(ride) {
   return getFirstName(ride.driver.name) || i18n.t("ride:roles.driver");
 }

@@ -1,8 +1,8 @@
 const ASSIGNED_STATES = ["accepted", "arriving", "in_progress"];
 
 /**
- * Tells whether the ride occupies its viewer. A request is only an offer to the driver, and a ride
- * that the rider has left occupies only the driver.
+ * Tells whether the ride is active for its `viewerRole`. A `requested` ride is active only for the
+ * rider, and a ride with `riderLeftAt` only for the driver.
  */
 export function isRideActive(ride) {
   if (ride.viewerRole === "driver") return ASSIGNED_STATES.includes(ride.state);

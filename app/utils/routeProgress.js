@@ -26,7 +26,7 @@ function projectOntoSegment(position, start, end) {
   if (segmentMeters === 0) return start;
   const toStartMeters = calculateDistanceMeters(position, start);
   const toEndMeters = calculateDistanceMeters(position, end);
-  // Law of cosines.
+  // By the law of cosines, `projection` is 0 at `start` and 1 at `end`.
   const projection = 0.5 + (toStartMeters ** 2 - toEndMeters ** 2) / (2 * segmentMeters ** 2);
   const fraction = Math.min(1, Math.max(0, projection));
   return {
@@ -40,7 +40,7 @@ function sliceRouteAhead(route, position) {
   return [projectOntoSegment(position, route[index], route[index + 1]), ...route.slice(index + 1)];
 }
 
-/** Returns the part of `route` that is ahead of `position`, or all of it for a position off it. */
+/** Returns the part of `route` ahead of `position`, or all of it beyond MAX_OFFSET_METERS. */
 export function trimRoute(route, position) {
   if (!position || route.length < 2) return route;
   const routeAhead = sliceRouteAhead(route, position);

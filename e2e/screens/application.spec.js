@@ -86,7 +86,7 @@ describeEachLanguage(() => {
     await captureWithText(
       page,
       "application-step-3-camera-refused",
-      "application:photos.cameraRefused",
+      "application:photos.cameraDenied",
     );
     await chooseFromGallery(page, t, Buffer.from("This is not a photo."));
     await captureWithText(

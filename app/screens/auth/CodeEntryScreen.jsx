@@ -27,7 +27,7 @@ export default function CodeEntryScreen({ navigation, route }) {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
   const [code, setCode] = useState("");
-  const [refusal, setErrorResponse] = useState(null);
+  const [verifyError, setErrorResponse] = useState(null);
 
   const verifyCode = useCommand(useVerifyCodeMutation(), {
     onSuccess: (session) => dispatch(startSession(session)),
@@ -43,8 +43,8 @@ export default function CodeEntryScreen({ navigation, route }) {
     if (newCode.length === CODE_LENGTH) verifyCode.send({ body: { phone, code: newCode } });
   }
 
-  if (refusal?.code === "account_suspended") {
-    return <SuspendedView supportPhone={refusal.details.supportPhone} />;
+  if (verifyError?.code === "account_suspended") {
+    return <SuspendedView supportPhone={verifyError.details.supportPhone} />;
   }
 
   return (
@@ -81,11 +81,11 @@ export default function CodeEntryScreen({ navigation, route }) {
             length={CODE_LENGTH}
             value={code}
             onChange={handleCodeChange}
-            isInvalid={Boolean(refusal)}
+            isInvalid={Boolean(verifyError)}
             autoComplete="one-time-code"
             autoFocus
           />
-          <FieldError message={refusal && getErrorMessage(refusal)} isCentered />
+          <FieldError message={verifyError && getErrorMessage(verifyError)} isCentered />
         </Column>
         <ResendControl
           phone={phone}

@@ -6,7 +6,7 @@ import Screen from "../../components/screen/Screen";
 import QueryContent from "../../components/status/QueryContent";
 import Spinner from "../../components/status/Spinner";
 
-/** Shown after sign-in until the user and the server's settings are on the phone. */
+/** Shown after sign-in until `getProfile` and `getConfig` have both succeeded. */
 export default function ProfileLoadingScreen() {
   const profileQuery = useGetProfileQuery();
   const configQuery = useGetConfigQuery();

@@ -11,7 +11,7 @@ import { useCountdown } from "../../hooks/useCountdown";
 import { selectClockOffsetMs } from "../../store/core/clockSlice";
 import { showToast } from "../../utils/toast";
 
-/** Counts down to the moment when `phone` can receive another code, and then offers one. */
+/** Counts down from `initialSeconds`, and then shows a button that sends `phone` a new code. */
 export default function ResendControl({ phone, initialSeconds, onResent }) {
   const { t } = useTranslation("auth");
   const offsetMs = useSelector(selectClockOffsetMs);

@@ -15,7 +15,8 @@ import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
 import BrandBanner from "./BrandBanner";
 
-// On a shorter screen, the banner would push the phone field's error out of view.
+// Below this window height (divided by the font scale), BrandBanner would push the phone field's
+// error out of view.
 const MIN_HEIGHT_FOR_BANNER = 580;
 
 export default function SignInScreen({ navigation }) {
@@ -27,7 +28,7 @@ export default function SignInScreen({ navigation }) {
     onSuccess: (codeRequest) => navigation.navigate("CodeEntry", codeRequest),
     onError: (error, { body }) => {
       if (error.code === "code_resend_too_soon") {
-        // The code that was just sent is still valid.
+        // The server sent `phone` a code less than one resend interval ago, and it is still valid.
         const resendAfterSeconds = error.details.retryAfterSeconds;
         navigation.navigate("CodeEntry", { phone: body.phone, resendAfterSeconds });
       } else {

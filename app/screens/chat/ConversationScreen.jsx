@@ -35,7 +35,8 @@ function ConversationScreen({ ride }) {
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
-  // Screen's footer would slide over the newest messages, so the whole screen shrinks instead.
+  // With the keyboard open, Screen's `footer` would cover the newest messages. KeyboardAvoidingView
+  // shrinks MessageList instead.
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -5,7 +5,9 @@ import EmptyState from "../../components/status/EmptyState";
 import CounterLayout from "./CounterLayout";
 import Viewfinder from "./Viewfinder";
 
-/** The reason for the camera permission, and the viewfinder once it is granted. */
+/**
+ * Explains the camera permission while it is `undetermined`, and shows Viewfinder once `granted`.
+ */
 export default function CameraEntry({ heading, scan, camera }) {
   const { t } = useTranslation("counter");
   const needsPermission = camera.status === "undetermined";

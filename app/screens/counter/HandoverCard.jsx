@@ -7,7 +7,6 @@ import ListRow from "../../components/lists/ListRow";
 import Avatar from "../../components/people/Avatar";
 import { formatPoints, getLocalizedText } from "../../utils/format";
 
-/** Which gift to hand over, and to whom. */
 export default function HandoverCard({ handover: { reservation, member } }) {
   const { t } = useTranslation("counter");
   return (

@@ -5,7 +5,9 @@ import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { COLORS, RADII, SPACING, TONES } from "../../constants/theme";
 
-/** Fills the viewfinder's area with one colour, so that staff can read the outcome at a glance. */
+/**
+ * A full-height panel in the colours of `tone`, a key of TONES. Screen readers announce `title`.
+ */
 export default function OutcomePanel({ icon, tone, title, message, children }) {
   const { background, foreground } = TONES[tone];
 

@@ -7,7 +7,7 @@ import { useServerNow } from "../../hooks/useServerNow";
 import { selectHandoversOfDay } from "../../store/counter/counterSlice";
 import HandoverSheet from "./HandoverSheet";
 
-/** The counter's store. After the day's first handover, it opens the list of them. */
+/** The counter's `store`. If there are handovers today, pressing it opens HandoverSheet. */
 export default function StoreRow({ store }) {
   const { t } = useTranslation("counter");
   const nowMs = useServerNow();

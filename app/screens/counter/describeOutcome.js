@@ -18,7 +18,7 @@ export function describeOutcome({ code, details = {} }) {
     return {
       icon: "alert-circle",
       tone: "danger",
-      title: i18n.t("counter:refusedTitle"),
+      title: i18n.t("counter:rejectedTitle"),
       message: getErrorMessage({ code, details }),
     };
   }

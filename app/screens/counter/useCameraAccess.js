@@ -13,7 +13,7 @@ export function useCameraAccess() {
   const [hasFailed, setHasFailed] = useState(false);
   const isForeground = useSelector(selectIsForeground);
 
-  // The user may have changed the permission in the Settings app.
+  // Read the permission on each return to the foreground: it can change in the Settings app.
   useEffect(() => {
     if (isForeground) refreshPermission();
   }, [isForeground, refreshPermission]);

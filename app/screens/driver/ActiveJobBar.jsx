@@ -22,7 +22,7 @@ function useDrawerRouteName(rootNavigation) {
   });
 }
 
-/** Leads back to the pending offer or the current job from every other screen of the drawer. */
+/** Links to the pending offer or the current job from every drawer screen except DriverHome. */
 export default function ActiveJobBar() {
   const { t } = useTranslation("driver");
   const rootNavigation = useContext(NavigationContainerRefContext);
@@ -38,7 +38,7 @@ export default function ActiveJobBar() {
       title={t(offer ? `offer.title.${offer.type}` : `job.resume.${job.type}`)}
       trailing={<Icon name="chevron-up" />}
       onPress={() => rootNavigation.navigate("DriverJob")}
-      // The bar covers the safe-area padding of the screen above it.
+      // The screen above already pads by the `bottom` inset, so overlap that padding.
       style={[styles.bar, { marginTop: -bottom, paddingBottom: bottom + SPACING.gap }]}
     />
   );

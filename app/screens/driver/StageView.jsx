@@ -14,7 +14,8 @@ import { ToDestinationActions, ToDestinationPanel } from "./ride/ToDestinationSt
 import { ToPickupActions, ToPickupPanel } from "./ride/ToPickupStage";
 import { selectStage } from "./stages";
 
-// A Panel scrolls on a small screen, while its Actions stay visible.
+// Keyed by selectStage's `name`. `Panel` scrolls inside the sheet, and `Actions` is its fixed
+// footer.
 const STAGE_COMPONENTS = {
   idle: { Panel: IdlePanel },
   offer: { Panel: OfferPanel, Actions: OfferActions },

@@ -6,7 +6,7 @@ import Column from "../../components/layout/Column";
 import Text from "../../components/text/Text";
 import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
 
-/** Releases the rider from a ride that the driver has not ended. `onLeft` receives the ticket. */
+/** Lets the rider leave an `in_progress` ride. `onLeft` receives the ticket that this opens. */
 export default function LeaveRideCard({ rideId, onLeft }) {
   const { t } = useTranslation("help");
   const leaveRide = useDestructiveCommand(useLeaveRideMutation(), {

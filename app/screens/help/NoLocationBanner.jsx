@@ -8,7 +8,7 @@ import {
   selectLocationPermission,
 } from "../../store/core/locationSlice";
 
-/** Says what to tell an operator without a position, and how to get one. */
+/** Shown when location is disabled or not permitted, with the action that enables it. */
 export default function NoLocationBanner() {
   const { t } = useTranslation("help");
   const dispatch = useDispatch();

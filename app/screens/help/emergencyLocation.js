@@ -1,7 +1,7 @@
 import { i18n } from "../../locales/i18n";
 import { isolateLeftToRight, joinDetails } from "../../utils/text";
 
-// About 10 m, and short enough to read aloud.
+// Four decimals are about 10 m, and few enough digits to read aloud to an operator.
 const COORDINATE_DECIMALS = 4;
 const MAX_PRECISE_ACCURACY_METERS = 100;
 

@@ -19,7 +19,9 @@ export function sortStoresByDistance(stores, position) {
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
-/** Applies the deadline, because a phone that is offline receives no event for the expiry. */
+/**
+ * Returns `expired` for a `reserved` gift past `expiresAt`: an offline phone gets no expiry event.
+ */
 export function getReservationState({ state, expiresAt }, nowMs) {
   return state === "reserved" && Date.parse(expiresAt) <= nowMs ? "expired" : state;
 }

@@ -7,11 +7,11 @@ import { getRideEndpoints, isRideActive } from "../../utils/rides";
 export default function RideRoute({ ride }) {
   const { pickup, destination } = getRideEndpoints(ride);
   const isBeforePickup = ["accepted", "arriving"].includes(ride.state);
-  const isOnBoard = ride.state === "in_progress" && isRideActive(ride);
+  const isInProgress = ride.state === "in_progress" && isRideActive(ride);
   return (
     <>
-      <RouteLine coordinates={ride.route} isUpcoming={isBeforePickup} isFaded={isOnBoard} />
-      {isOnBoard && <RemainingRouteLine job={ride} route={ride.route} />}
+      <RouteLine coordinates={ride.route} isUpcoming={isBeforePickup} isFaded={isInProgress} />
+      {isInProgress && <RemainingRouteLine job={ride} route={ride.route} />}
       {ride.state === "accepted" && <RemainingRouteLine job={ride} route={ride.approach.route} />}
       <PinMarker coordinate={pickup} kind="pickup" />
       <PinMarker coordinate={destination} kind="destination" />

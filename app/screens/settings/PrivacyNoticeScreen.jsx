@@ -20,7 +20,7 @@ const TOPIC_ICONS = {
 
 export default function PrivacyNoticeScreen() {
   const { t } = useTranslation("settings");
-  // Before the first sign-in the settings may be missing, and the notice is shown without them.
+  // `config` can be missing before the first sign-in. The notice then omits the retention days.
   const config = useSelector(selectConfig);
   useGetConfigQuery(undefined, { skip: Boolean(config) });
 

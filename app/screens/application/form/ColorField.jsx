@@ -12,7 +12,7 @@ import ColorSwatch from "./ColorSwatch";
 import FieldGroup from "./FieldGroup";
 import { parseField } from "./fieldValues";
 
-/** Swatches above a tuk-tuk that takes the selected colour. */
+/** A radio group of VEHICLE_COLORS, with a preview of the selected colour and the typed plate. */
 export default function ColorField({ control, name, rules, ...groupProps }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules });

@@ -4,12 +4,12 @@ import Touchable from "../../../components/buttons/Touchable";
 import Icon from "../../../components/text/Icon";
 import { COLORS, RADII, SIZES, VEHICLE_COLORS } from "../../../constants/theme";
 
-const LIGHT_COLORS = ["white", "yellow"];
+const LIGHT_VEHICLE_COLORS = ["white", "yellow"];
 
 /** `color` is a key of VEHICLE_COLORS. */
 export default function ColorSwatch({ color, isSelected, onPress }) {
   const { t } = useTranslation();
-  const isLight = LIGHT_COLORS.includes(color);
+  const isLight = LIGHT_VEHICLE_COLORS.includes(color);
   const backgroundColor = VEHICLE_COLORS[color][isLight ? "light" : "base"];
   return (
     <Touchable

@@ -8,7 +8,7 @@ import Text from "../../../components/text/Text";
 import FieldGroup from "./FieldGroup";
 import { DATE_PARTS, replaceDatePart } from "./dateOfBirth";
 
-/** Three number boxes, which are quicker than scrolling a calendar back by decades. */
+/** Numeric day, month and year inputs for one `day/month/year` form value. */
 export default function DateField({ control, name, rules, ...groupProps }) {
   const { t } = useTranslation("application");
   const { field, fieldState } = useController({ control, name, rules });

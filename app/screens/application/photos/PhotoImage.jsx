@@ -21,7 +21,7 @@ export default function PhotoImage({ kind, label, onPress, style, ...imageProps 
   const isConnected = useSelector(selectIsSocketConnected);
   const [isLoaded, setIsLoaded] = useState(false);
   const [failure, setFailure] = useState(null);
-  // A new photo or a change of the connection starts another attempt.
+  // Retry a failed load when `source` or `isConnected` differs from its value at the failure.
   if (failure && (failure.source !== source || failure.isConnected !== isConnected)) {
     setFailure(null);
   }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import PhotoImage from "./PhotoImage";
 
-/** A photo that opens at full size. */
+/** A thumbnail of the photo of `kind`, which opens PhotoScreen. */
 export default function PhotoPreview({ kind, aspectRatio, ...imageProps }) {
   const { t } = useTranslation("application");
   const navigation = useNavigation();

@@ -17,11 +17,13 @@ import UploadStatus from "./UploadStatus";
 
 const ASPECT_RATIO = 16 / 10;
 
-/** A dashed slot that becomes the photo's preview, above the state of its upload. */
+/**
+ * The add button or the preview for `kind`. `isMarkedWhenEmpty` shows a missing photo as an error.
+ */
 export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
   const { t } = useTranslation("application");
   const status = useSelector((state) => selectPhotoStatus(state, kind));
-  const refusal = useSelector((state) => selectPhotoError(state, kind));
+  const photoError = useSelector((state) => selectPhotoError(state, kind));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isMissing = isMarkedWhenEmpty && status === "empty";
 
@@ -59,7 +61,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
         </View>
       )}
       {status !== "preparing" && <UploadStatus kind={kind} />}
-      {isMissing && !refusal && <FieldError message={t("photos.missing")} />}
+      {isMissing && !photoError && <FieldError message={t("photos.missing")} />}
       {isSheetOpen && <PhotoSourceSheet kind={kind} onClose={() => setIsSheetOpen(false)} />}
     </Column>
   );

@@ -15,7 +15,7 @@ export default function PhotoSourceSheet({ kind, onClose }) {
   const { t } = useTranslation("application");
   const dispatch = useDispatch();
   const { photos, links } = useServices();
-  const [isCameraRefused, setIsCameraRefused] = useState(false);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   function openSource(source) {
     onClose();
@@ -24,14 +24,14 @@ export default function PhotoSourceSheet({ kind, onClose }) {
 
   async function openCamera() {
     if (await photos.requestCameraPermission()) openSource(kind === "selfie" ? "front" : "back");
-    else setIsCameraRefused(true);
+    else setIsCameraDenied(true);
   }
 
   return (
     <ModalSheet title={t(`items.${kind}`)} subtitle={t(`photoTips.${kind}`)} onClose={onClose}>
-      {isCameraRefused ? (
+      {isCameraDenied ? (
         <>
-          <Banner icon="videocam-off" message={t("photos.cameraRefused")} />
+          <Banner icon="videocam-off" message={t("photos.cameraDenied")} />
           <Button
             title={t("common:actions.openSettings")}
             variant="secondary"

@@ -24,14 +24,14 @@ export default function UploadStatus({ kind }) {
   const dispatch = useDispatch();
   const status = useSelector((state) => selectPhotoStatus(state, kind));
   const fraction = useSelector((state) => selectUploadFraction(state, kind));
-  const refusal = useSelector((state) => selectPhotoError(state, kind));
+  const photoError = useSelector((state) => selectPhotoError(state, kind));
   const isLocal = kind in useSelector(selectLocalPhotos);
   const isOnline = useSelector(selectIsOnline);
   const progressText = t("photos.uploading", { percent: Math.round(fraction * 100) });
 
   return (
     <>
-      {refusal && <FieldError message={getErrorMessage(refusal)} />}
+      {photoError && <FieldError message={getErrorMessage(photoError)} />}
       {status === "preparing" && <Text variant="secondary">{t("photos.preparing")}</Text>}
       {status === "uploading" && (
         <Column gap="tiny">
@@ -56,7 +56,7 @@ export default function UploadStatus({ kind }) {
           }
         />
       )}
-      {status === "uploaded" && isLocal && !refusal && (
+      {status === "uploaded" && isLocal && !photoError && (
         <Row gap="small">
           <Icon name="checkmark-circle" size={16} color="successText" />
           <Text variant="secondary" color="successText">

@@ -8,7 +8,10 @@ import {
 } from "../../../store/application/applicationSlice";
 import { getRemotePhotoSource } from "../../../store/application/photoThunks";
 
-/** Prefers the phone's copy, unless another phone has replaced the photo since its upload. */
+/**
+ * Returns the local file of `kind`, unless the server's `url` differs from its `uploadedUrl`, which
+ * means that another phone replaced the photo.
+ */
 export function usePhotoSource(kind) {
   const dispatch = useDispatch();
   const { photos } = useServices();

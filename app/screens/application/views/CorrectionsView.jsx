@@ -22,7 +22,7 @@ export default function CorrectionsView({ application }) {
   const formValues = useWatch({ control });
   const [unchangedItems, setUnchangedItems] = useState([]);
 
-  function handleRefusal(error) {
+  function handleSubmitError(error) {
     showErrorToast(error);
     if (error.code !== "flagged_items_unchanged") return;
     setUnchangedItems(error.details.items);
@@ -31,7 +31,7 @@ export default function CorrectionsView({ application }) {
     }
   }
 
-  const { submitValues, isPending } = useSubmission(application, { onError: handleRefusal });
+  const { submitValues, isPending } = useSubmission(application, { onError: handleSubmitError });
 
   function renderFlag({ field: name, note, isChanged }) {
     if (PHOTO_KINDS.includes(name)) {

@@ -57,7 +57,8 @@ export default function DraftView({ application }) {
     else openStep(isEditingFromReview ? "review" : STEP_NAMES[stepIndex + 1]);
   }
 
-  // A text field scrolls into view when it takes the focus, and the swatches cannot take it.
+  // An invalid text field takes the focus and scrolls into view. ColorField cannot take the focus,
+  // so its error may be off screen: show it in a toast when it is the only error.
   function reportInvalidFields({ vehicleColour: colorError, ...otherErrors }) {
     if (Object.keys(otherErrors).length > 0) return;
     Keyboard.dismiss();

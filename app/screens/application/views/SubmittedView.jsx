@@ -14,7 +14,7 @@ import ApplicationSummary from "./ApplicationSummary";
 export default function SubmittedView({ application }) {
   const { t } = useTranslation("application");
   const nowMs = useServerNow();
-  // The summary downloads five photos, so it waits for a tap.
+  // ApplicationSummary downloads five photos when it mounts, so mount it only on request.
   const [isSummaryShown, setIsSummaryShown] = useState(false);
 
   return (

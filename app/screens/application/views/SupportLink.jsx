@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
 
-/** Lets an applicant question a reviewer's decision. */
 export default function SupportLink() {
   const { t } = useTranslation("application");
   const navigation = useNavigation();

@@ -11,10 +11,13 @@ import { mergeDriverRows, moveDriverLast } from "./nearbyDrivers";
 
 const SCREEN_HEIGHT_FRACTION = 0.36;
 
-/** `drivers` is ordered by ETA, and the driver of a failed request is not recommended again. */
+/**
+ * `drivers` is ordered by ETA. `previousDriverId`, whose request has just failed, is ranked last.
+ */
 export default function DriverList({ drivers, previousDriverId, requestedDriverId, onSelect }) {
   const { t } = useTranslation("booking");
-  // The sheet grows upwards, so a list that grew with its rows would move them during a tap.
+  // The height is fixed because the sheet grows upwards: a row added by a poll would shift the
+  // other rows during a tap.
   const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
   const rankedDrivers = moveDriverLast(drivers, previousDriverId);
   const [merged, setMerged] = useState({ drivers: null, rows: [] });
@@ -22,7 +25,8 @@ export default function DriverList({ drivers, previousDriverId, requestedDriverI
     setMerged({ drivers, rows: mergeDriverRows(merged.rows, rankedDrivers) });
   }
 
-  // A row appears where the previous screen had its button, and one tap on it sends a request.
+  // The rows appear at the position of EstimateScreen's button, so a double tap on that button
+  // would request a driver.
   return (
     <DoubleTapGuard>
       <ScrollView nestedScrollEnabled style={{ height }} contentContainerStyle={styles.content}>

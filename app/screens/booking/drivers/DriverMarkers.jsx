@@ -1,6 +1,6 @@
 import VehicleMarker from "../../../components/map/VehicleMarker";
 
-// Each marker is a native view, and many of them drop frames on a low-end phone.
+// Each marker is a native view, so `maxCount` limits the rendering cost on a low-end phone.
 const MAX_MARKER_COUNT = 8;
 
 export default function DriverMarkers({ drivers = [], maxCount = MAX_MARKER_COUNT }) {

@@ -34,7 +34,8 @@ export default function DriverPickerScreen({ route }) {
   const estimate = useEstimate(trip).currentData;
   const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
   const { requestDriver, requestedDriverId } = useRideRequest(trip);
-  // A requested driver leaves the list, which may be refreshed before the response arrives.
+  // The server omits a requested driver from `drivers`. If that was the only driver, a poll that
+  // completes before `createRide` responds must not show the empty state.
   const isEmpty = drivers?.length === 0 && !requestedDriverId;
 
   function renderContent() {

@@ -58,6 +58,6 @@ export default function DriverRow({ driver, isAvailable, isHighlighted, isReques
 
 const styles = StyleSheet.create({
   card: { paddingStart: SPACING.gap },
-  // The row keeps its height without the plate.
+  // The height of Plate, so that a row does not shrink when its driver becomes unavailable.
   vehicle: { minHeight: 28 },
 });

@@ -13,9 +13,9 @@ export function useRideRequest(trip) {
   const mutation = useCreateRideMutation();
   const [, { originalArgs }] = mutation;
   const { send, isPending } = useCommand(mutation, {
-    onError: (refusal) => {
-      showErrorToast(refusal);
-      if (refusal.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
+    onError: (error) => {
+      showErrorToast(error);
+      if (error.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
     },
   });
 

@@ -19,7 +19,7 @@ import EditableEndpoints from "./EditableEndpoints";
 import FareSummary from "./FareSummary";
 import { useEstimate } from "./useEstimate";
 
-// The map frames the whole trip, and at that scale more markers would hide the pickup.
+// The map frames the whole route. At that zoom, more driver markers would cover the pickup pin.
 const MAX_MARKER_COUNT = 2;
 
 export default function EstimateScreen({ navigation, route: { params: trip } }) {
@@ -31,7 +31,8 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
   const { drivers } = useNearbyDrivers(pickup);
   const isUncovered = estimateQuery.error?.code === "outside_service_area";
   const hasEqualEndpoints = isSamePlace(pickup, destination);
-  // Every place with an address is covered, so the uncovered one is a bare GPS position.
+  // `outside_service_area` does not name the endpoint. Only places inside the area have `names`, so
+  // a pickup without them is the invalid one.
   const invalidField = isUncovered && !pickup.names ? "pickup" : "destination";
   const endpoints = [pickup, destination].filter(({ names }) => names || !isUncovered);
 

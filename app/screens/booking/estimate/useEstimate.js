@@ -5,7 +5,7 @@ export function buildTripBody({ pickup, destination }) {
   return { pickup: getCoordinate(pickup), destination: getCoordinate(destination) };
 }
 
-/** The estimate screen and the driver picker share one response for a trip. */
+/** Does not refetch on mount, so DriverPickerScreen reuses EstimateScreen's response for `trip`. */
 export function useEstimate(trip) {
   return useEstimateRideQuery({ body: buildTripBody(trip) }, { refetchOnMountOrArgChange: false });
 }

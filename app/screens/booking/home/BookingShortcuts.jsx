@@ -8,7 +8,7 @@ import SearchButton from "./SearchButton";
 
 const TALL_SCREEN_HEIGHT = 760;
 
-/** The ways to start a booking. `location` is the result of useCurrentLocation. */
+/** The search button, saved places and recent places. `location` is from useCurrentLocation. */
 export default function BookingShortcuts({ location, isDisabled }) {
   const { t } = useTranslation("booking");
   const navigation = useNavigation();

@@ -31,10 +31,11 @@ export default function HomeScreen() {
   const location = useCurrentLocation();
   const { position, problem } = location;
   const { drivers } = useNearbyDrivers(activeRide ? null : position);
-  // A user who was never asked for the permission sees the reason at once.
-  const [isReasonOpen, setIsReasonOpen] = useState(permission.status === "undetermined");
+  const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(
+    permission.status === "undetermined",
+  );
   const nearbyBounds = position ? calculateDriverBounds(position, drivers) : [];
-  const hasLocationBanner = problem && !activeRide && !isReasonOpen;
+  const hasLocationBanner = problem && !activeRide && !isPermissionSheetOpen;
 
   function getHeadline() {
     if (activeRide) return t("home.rideActive");
@@ -53,7 +54,8 @@ export default function HomeScreen() {
         mapContent={
           <>
             <DriverMarkers drivers={drivers} />
-            {/* Every fix redraws these, which is wasted while the live ride covers Home. */}
+            {/* These re-render on every driver fix, so unmount them while another screen covers
+                Home. */}
             {activeRide && isFocused && (
               <>
                 <RideRoute ride={activeRide} />
@@ -65,7 +67,7 @@ export default function HomeScreen() {
         }
         notice={
           hasLocationBanner && (
-            <LocationBanner problem={problem} onAllow={() => setIsReasonOpen(true)} />
+            <LocationBanner problem={problem} onAllow={() => setIsPermissionSheetOpen(true)} />
           )
         }
         footer={activeRide && <ActiveRidePill ride={activeRide} />}
@@ -78,12 +80,12 @@ export default function HomeScreen() {
           <BookingShortcuts location={location} isDisabled={!isOnline} />
         )}
       </MapScreen>
-      {isReasonOpen && isFocused && !activeRide && (
+      {isPermissionSheetOpen && isFocused && !activeRide && (
         <LocationPermissionSheet
           title={t("location.reason.title")}
           message={t("location.reason.message")}
-          onGranted={() => setIsReasonOpen(false)}
-          onClose={() => setIsReasonOpen(false)}
+          onGranted={() => setIsPermissionSheetOpen(false)}
+          onClose={() => setIsPermissionSheetOpen(false)}
         />
       )}
     </>

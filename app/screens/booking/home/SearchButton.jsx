@@ -5,7 +5,6 @@ import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
 
-/** A button that looks like a search field. */
 export default function SearchButton({ title, ...touchableProps }) {
   return (
     <Touchable style={styles.button} {...touchableProps}>

@@ -55,7 +55,8 @@ export default function PinPicker({ kind, initialCenter, onConfirm }) {
         </Text>
         <Text variant="secondary">{t("pin.hint")}</Text>
       </Column>
-      {/* Every state has one height, because resizing the sheet would move the pin. */}
+      {/* The height is the same for an address, a pending lookup and an error. Resizing the
+          sheet would move the map's centre, and so change `center`. */}
       <View style={[styles.address, { height: ADDRESS_HEIGHT * Math.max(fontScale, 1) }]}>
         {error && !isFetching && !currentData ? (
           <ErrorState error={error} onRetry={refetch} isCompact />

@@ -1,6 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
+import { useDebounce } from "use-debounce";
 import CountryIllustration from "../../../components/art/CountryIllustration";
 import Chip from "../../../components/buttons/Chip";
 import ChipRow from "../../../components/buttons/ChipRow";
@@ -13,6 +14,7 @@ import SearchEmptyState from "./SearchEmptyState";
 import SearchResults from "./SearchResults";
 
 const MIN_QUERY_LENGTH = 2;
+const DEBOUNCE_DELAY_MS = 300;
 const MAX_RECENT_COUNT = 6;
 
 function dismissKeyboardOnBlur() {
@@ -20,8 +22,8 @@ function dismissKeyboardOnBlur() {
 }
 
 /**
- * The ways to choose a place under a search field: the map, further `chips`, and the results for
- * `text`. Without text it offers `currentPlace`, if given, and recent places.
+ * The content below a place search field: a map chip, further `chips`, and the results for `text`.
+ * Below MIN_QUERY_LENGTH it lists `currentPlace`, if given, and recent places.
  */
 export default function PlaceSuggestions({
   text,
@@ -34,6 +36,7 @@ export default function PlaceSuggestions({
 }) {
   const { t } = useTranslation("places");
   const query = text.trim();
+  const [debouncedQuery] = useDebounce(query, DEBOUNCE_DELAY_MS);
   useFocusEffect(dismissKeyboardOnBlur);
 
   return (
@@ -43,7 +46,12 @@ export default function PlaceSuggestions({
         {chips}
       </ChipRow>
       {query.length >= MIN_QUERY_LENGTH ? (
-        <SearchResults query={query} origin={origin} onSelect={onSelect} />
+        <SearchResults
+          query={query}
+          debouncedQuery={debouncedQuery.length >= MIN_QUERY_LENGTH ? debouncedQuery : null}
+          origin={origin}
+          onSelect={onSelect}
+        />
       ) : (
         <>
           {currentPlace && (

@@ -1,6 +1,6 @@
 import Headline from "../../../components/text/Headline";
 
-// Small enough for the message to stay above an open keyboard.
+// Smaller than EmptyState's illustration, so that `message` stays above an open keyboard.
 const ILLUSTRATION_WIDTH = 130;
 
 export default function SearchEmptyState({ Illustration, title, message }) {

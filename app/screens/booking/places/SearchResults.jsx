@@ -9,18 +9,15 @@ import Row from "../../../components/layout/Row";
 import ErrorState from "../../../components/status/ErrorState";
 import Skeleton from "../../../components/status/Skeleton";
 import Spinner from "../../../components/status/Spinner";
-import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import ListHeading from "./ListHeading";
 import SearchEmptyState from "./SearchEmptyState";
 import SearchResultRow from "./SearchResultRow";
 import { getCoordinate } from "./places";
 
-const DEBOUNCE_DELAY_MS = 300;
-
-export default function SearchResults({ query, origin, onSelect }) {
+/** Requests `debouncedQuery`, which may be null, and highlights the words of `query`. */
+export default function SearchResults({ query, debouncedQuery, origin, onSelect }) {
   const { t } = useTranslation("places");
-  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_DELAY_MS);
-  // `data` keeps the previous results until the current query answers, and ignores older queries.
+  // Unlike `currentData`, `data` keeps the previous results while `debouncedQuery` is loading.
   const { data, error, isFetching, refetch } = useSearchPlacesQuery(
     debouncedQuery ? { query: debouncedQuery, ...(origin && getCoordinate(origin)) } : skipToken,
     { refetchOnMountOrArgChange: false },

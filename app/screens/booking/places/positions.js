@@ -7,7 +7,10 @@ function isAccurate(position) {
   return position.accuracyMeters <= MAX_PICKUP_ACCURACY_METERS;
 }
 
-/** Tells whether `next` is within its own error of `previous`, and no more usable than it. */
+/**
+ * Tells whether `next` is within its own `accuracyMeters`, or MIN_MOVEMENT_METERS, of `previous`.
+ * An accurate fix after an inaccurate one is never jitter.
+ */
 export function isGpsJitter(previous, next) {
   if (!previous || !next) return previous === next;
   if (isAccurate(next) && !isAccurate(previous)) return false;

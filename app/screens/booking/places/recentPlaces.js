@@ -2,9 +2,10 @@ import { calculateDistanceMeters } from "../../../utils/distance";
 import { getRideEndpoints } from "../../../utils/rides";
 import { isSamePlace } from "./places";
 
-// Allows for GPS drift, and for a drop-off just short of the destination.
+// A recent place nearer than this to `otherEndpoint` is omitted. It exceeds isSamePlace's 50 m,
+// because GPS drifts and a drop-off can be short of the destination.
 const MIN_TRIP_METERS = 150;
-// The history grows as the rider scrolls it, and finding repeated places takes quadratic time.
+// Removing duplicates takes quadratic time, and `rides` grows with each loaded page of the history.
 const MAX_RIDE_COUNT = 20;
 
 /**

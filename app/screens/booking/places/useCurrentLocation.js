@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
+import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
+import { useDebouncedCallback } from "use-debounce";
 import { useReverseGeocodeQuery } from "../../../api/generated/endpoints";
-import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import {
   selectCanLocate,
   selectLocationPermission,
@@ -20,7 +21,8 @@ const FIRST_FIX_TIMEOUT_MS = 15_000;
 export function useCurrentLocation() {
   const isFocused = useIsFocused();
   const permission = useSelector(selectLocationPermission);
-  // A fix that counts as equal keeps the previous one, so it causes no render and no request.
+  // The equality function keeps the previous `position` for GPS jitter and while the screen is
+  // unfocused, so those fixes cause no render and no `reverseGeocode` request.
   const position = useSelector(
     selectOwnPosition,
     (previous, next) => !isFocused || isGpsJitter(previous, next),
@@ -30,7 +32,13 @@ export function useCurrentLocation() {
     refetchOnMountOrArgChange: false,
   });
   const isAwaitingFix = useSelector(selectCanLocate) && !position;
-  const isFixOverdue = useDebouncedValue(isAwaitingFix, FIRST_FIX_TIMEOUT_MS);
+  // useDebounce would return an initial `isAwaitingFix` of true at once, without the timeout.
+  const [isFixOverdue, setIsFixOverdue] = useState(false);
+  const setIsFixOverdueDebounced = useDebouncedCallback(setIsFixOverdue, FIRST_FIX_TIMEOUT_MS);
+  useEffect(() => {
+    setIsFixOverdueDebounced(isAwaitingFix);
+  }, [isAwaitingFix, setIsFixOverdueDebounced]);
+
   const problem = findPickupProblem({ permission, position, address, isFixOverdue });
 
   return {

@@ -10,7 +10,7 @@ import ClearButton from "../places/ClearButton";
 import { getPlaceName } from "../places/places";
 import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
 
-/** The `pickup` or `destination` input. Its chosen `place` is the placeholder, ready to type over. */
+/** The `pickup` or `destination` input. The name of a chosen `place` is its placeholder. */
 export default function EndpointField({ field, place, isActive, text, onChangeText, onActivate }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);

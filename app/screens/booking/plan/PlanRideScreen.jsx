@@ -23,7 +23,8 @@ export default function PlanRideScreen({ navigation, route }) {
   const [text, setText] = useState("");
   const location = useCurrentLocation();
   const savedPlaces = useSavedPlaces().currentData?.items ?? [];
-  // An absent pickup follows the phone's position. A swap can leave it null, which means empty.
+  // An undefined `pickup` defaults to the phone's position. swapEndpoints can set it to null, which
+  // leaves the field empty.
   const { field: activeField, pickup = location.place, destination = null } = route.params;
   const trip = { pickup, destination };
   const origin = pickup ?? location.position ?? destination;

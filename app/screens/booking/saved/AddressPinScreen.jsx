@@ -4,7 +4,8 @@ export default function AddressPinScreen({ navigation, route }) {
   const { savedPlace, initialCenter } = route.params;
 
   function openForm(newAddress) {
-    // The form then replaces the search screen, unless it is already open under it.
+    // Pop this screen first. `popTo` then returns to SavedPlaceForm if it is in the stack, and
+    // otherwise replaces AddressSearch with it.
     navigation.pop();
     navigation.popTo("SavedPlaceForm", { savedPlace, newAddress });
   }

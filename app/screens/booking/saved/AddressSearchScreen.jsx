@@ -9,7 +9,7 @@ import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import { getSavedPlaceTitle } from "./savedPlaces";
 
-/** Chooses the address of the `savedPlace` route param, and hands both to the form. */
+/** Opens SavedPlaceForm with the `savedPlace` route param and the selected `newAddress`. */
 export default function AddressSearchScreen({ navigation, route }) {
   const { t } = useTranslation("places");
   const { savedPlace } = route.params;

@@ -34,7 +34,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
 
   function closeForm(message) {
     showToast("success", message);
-    // Unlike `goBack`, this does not ask to discard the input.
+    // useDiscardConfirmation intercepts `goBack` but not `popTo`, and saved input needs no prompt.
     if (navigation.isFocused()) navigation.popTo(navigation.getState().routes.at(-2).name);
   }
 

@@ -3,7 +3,9 @@ import { i18n } from "../../../locales/i18n";
 
 export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "bookmark" };
 
-/** Opening a screen sends no request: a change or a reconnection refreshes the list. */
+/**
+ * Does not refetch on mount, because saved-place mutations and reconnections invalidate the list.
+ */
 export function useSavedPlaces() {
   return useListSavedPlacesQuery(undefined, { refetchOnMountOrArgChange: false });
 }

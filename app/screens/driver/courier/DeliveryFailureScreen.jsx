@@ -31,7 +31,8 @@ export default function DeliveryFailureScreen({ route }) {
   const { value: reason, onChange: selectReason } = field;
   const failDelivery = useCommand(useFailDeliveryMutation());
   const job = useSelector(selectCurrentJob);
-  // An event also ends the delivery: after a lost response, or when a reviewer closes it.
+  // Derived from `job` and not from the mutation's result, because a socket event can also end the
+  // delivery: after a lost response, or when a reviewer closes it.
   const hasEnded = job?.id !== deliveryId;
   useDiscardConfirmation(!hasEnded && Boolean(formState.dirtyFields.note));
   useAutoClose(hasEnded);

@@ -10,7 +10,7 @@ import { formatDay, isSameDay } from "../../../utils/dates";
 export default function EarningsSummary({ earnings, rating }) {
   const { t } = useTranslation("driver");
   const nowMs = useServerNow();
-  // A cached result can be from an earlier day.
+  // Offline, `earnings` is the last cached response, whose `date` can be before today.
   const isToday = isSameDay(earnings.date, nowMs);
   const day = formatDay(earnings.date, nowMs);
 

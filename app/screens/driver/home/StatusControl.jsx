@@ -26,7 +26,7 @@ function selectStatus(state) {
   return selectIsOnline(state) ? "waiting" : "noConnection";
 }
 
-/** The online switch, which first obtains precise location. */
+/** The online switch. Going online requires location services and the precise permission. */
 export default function StatusControl() {
   const { t } = useTranslation("driver");
   const confirm = useConfirm();
@@ -40,7 +40,7 @@ export default function StatusControl() {
   });
   const isOnDuty = status !== "offDuty";
 
-  async function offerSettings(problem) {
+  async function promptForSettings(problem) {
     const isConfirmed = await confirm({
       icon: "location",
       title: t(`location.${problem}.title`),
@@ -54,7 +54,7 @@ export default function StatusControl() {
     const needsPermission = problem === "undetermined" || problem === "denied";
     setMissingPermission(needsPermission ? problem : null);
     if (!problem) changeStatus.send({ body: { status: "online" } });
-    else if (!needsPermission) offerSettings(problem);
+    else if (!needsPermission) promptForSettings(problem);
   }
 
   // Android's quick settings can switch location on or off while the app stays in the foreground.

@@ -15,8 +15,8 @@ function selectIsNear(state, coordinate) {
 }
 
 /**
- * The link buttons of a stage that follows Arrived. Arrived cannot be undone, so Navigate precedes
- * `children` until the phone is near `coordinate`.
+ * The footer links after the driver taps Arrived. That tap cannot be undone, so Navigate stays
+ * available until the phone is within ARRIVAL_RADIUS_METERS of `coordinate`.
  */
 export default function ArrivalLinks({ coordinate, children }) {
   const { t } = useTranslation("driver");

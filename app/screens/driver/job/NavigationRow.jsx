@@ -4,7 +4,9 @@ import Button from "../../../components/buttons/Button";
 import Row from "../../../components/layout/Row";
 import { useServices } from "../../../hooks/useServices";
 
-/** A hand-off of `coordinate` to the maps app, beside the button that ends this leg. */
+/**
+ * A button that opens directions to `coordinate` in the maps app, beside the stage's main button.
+ */
 export default function NavigationRow({ coordinate, ...buttonProps }) {
   const { t } = useTranslation("driver");
   const { links } = useServices();

@@ -85,7 +85,8 @@ export function OfferActions({ offer }) {
     onSuccess: () => playHaptic("success"),
   });
 
-  // The horn stops without waiting for the server, where a lost decline ends as an expiry.
+  // Close the offer without awaiting the response, so that its sound stops at once. If the request
+  // is lost, the server expires the offer at `expiresAt`.
   function declineOffer() {
     if (rideId) declineRide({ rideId });
     else declineDelivery({ deliveryId });

@@ -22,6 +22,6 @@ export default function ChatButton({ rideId }) {
 }
 
 const styles = StyleSheet.create({
-  // A scroll view would clip the badge of a button in its first row.
+  // UnreadBadge extends above the button, where the sheet's scroll view would clip it.
   container: { marginVertical: SPACING.tiny },
 });

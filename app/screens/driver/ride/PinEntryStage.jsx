@@ -9,7 +9,7 @@ import CancelJobButton from "../job/CancelJobButton";
 import PinForm from "./PinForm";
 import RiderRow from "./RiderRow";
 
-/** Above the keyboard of a small phone there is room only for the form. */
+/** Shows only PinForm while the keyboard is open, because nothing else fits on a small phone. */
 export function PinEntryPanel({ job: ride }) {
   const { t } = useTranslation("driver");
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);

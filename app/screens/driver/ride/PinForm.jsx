@@ -23,9 +23,10 @@ export default function PinForm({ ride }) {
   const { t } = useTranslation("driver");
   const { pinMaxAttempts } = useConfig();
   const [pin, setPin] = useState("");
-  // Without a socket, the last refusal is more recent than the ride's snapshot.
-  const [refusalDetails, setRefusalDetails] = useState(null);
-  const { lockedUntil, remainingAttempts } = refusalDetails ?? {
+  // While the socket is disconnected, `ride` is not updated after an attempt. Prefer the `details`
+  // of the last `wrong_pin` or `pin_locked` error.
+  const [errorDetails, setErrorDetails] = useState(null);
+  const { lockedUntil, remainingAttempts } = errorDetails ?? {
     lockedUntil: ride.pinLockedUntil,
     remainingAttempts: ride.remainingPinAttempts,
   };
@@ -38,7 +39,7 @@ export default function PinForm({ ride }) {
     onError: (error) => {
       playHaptic("error");
       setPin("");
-      if (PIN_ERROR_CODES.includes(error.code)) setRefusalDetails(error.details);
+      if (PIN_ERROR_CODES.includes(error.code)) setErrorDetails(error.details);
       else showErrorToast(error);
     },
   });

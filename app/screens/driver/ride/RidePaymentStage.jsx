@@ -36,7 +36,8 @@ export function RidePaymentActions({ job: ride }) {
   const isOnline = useSelector(selectIsOnline);
   const fareRequest = useFinalFareRequest(ride.id);
 
-  // The retry is never automatic, because the rider may already have paid the estimate.
+  // Only the driver retries the drop-off request. An automatic retry could set a `finalFareLbp`
+  // that differs from the `estFareLbp` that the rider has already paid.
   async function retryFareRequest() {
     const { error } = await fareRequest.send();
     if (error) showErrorToast(error);

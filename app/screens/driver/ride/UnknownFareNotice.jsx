@@ -3,7 +3,10 @@ import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
 import { formatCurrency } from "../../../utils/format";
 
-/** States no amount due, because the rider may have a final fare that this phone never received. */
+/**
+ * Replaces the amount due when the drop-off request got no response. The server may have set a
+ * `finalFareLbp` that only the rider's phone received.
+ */
 export default function UnknownFareNotice({ ride }) {
   const { t } = useTranslation("driver");
   return (

@@ -12,7 +12,7 @@ import { getTicketText } from "./tickets";
 
 export default function TicketCard({ listedTicket, nowMs, onPress }) {
   const { t } = useTranslation("help");
-  // Events update the snapshot, and not the list's pages.
+  // Socket events update the slice and not the list's cached pages, so prefer the slice's copy.
   const ticket = useSelector((state) => selectTicket(state, listedTicket.id)) ?? listedTicket;
   const isUnread = useSelector(selectUnreadTicketIds).includes(ticket.id);
   const lastReply = ticket.replies.at(-1);

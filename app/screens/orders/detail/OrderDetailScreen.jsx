@@ -25,7 +25,8 @@ export default function OrderDetailScreen({ navigation, route }) {
   const { deliveryId } = route.params;
   const order = useSelector((state) => selectStoreOrder(state, deliveryId));
   const pollingInterval = useOrderPolling();
-  // Events and the order list keep an open order current. A finished one's customer gets erased.
+  // Socket events keep an open `order` current, so it needs no request. A finished one is
+  // refetched, because the server erases its customer after the retention period.
   const isCurrent = Boolean(order) && isDeliveryOpen(order) && !pollingInterval;
   const query = useGetDeliveryQuery({ deliveryId }, { skip: isCurrent, pollingInterval });
 

@@ -25,7 +25,8 @@ export default function OrderHeading({ order }) {
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {/* The advice does not apply to an order whose customer has been erased. */}
+          {/* `message` can advise contacting the customer, so hide it once `customerPhone` is
+              erased. */}
           {Boolean(order.customerPhone) && <Text variant="secondary">{message}</Text>}
         </Column>
         {hasActiveCourier(order) && <EtaTile job={order} />}

@@ -17,8 +17,8 @@ export default function OrderTimeline({ order }) {
   return (
     <Card>
       {TIME_FIELDS.filter((field) => order[field]).map((field) => {
-        const isEnding = field === "endedAt";
-        const isFailure = isEnding && order.state !== "delivered";
+        const isEndTime = field === "endedAt";
+        const isFailure = isEndTime && order.state !== "delivered";
         return (
           <Row key={field} accessible gap="small">
             <Icon
@@ -28,7 +28,7 @@ export default function OrderTimeline({ order }) {
             />
             <Column isFlexible>
               <Text variant="secondary" color="text">
-                {isEnding ? describeOrderStatus(order).badge : t(`timeline.${field}`)}
+                {isEndTime ? describeOrderStatus(order).badge : t(`timeline.${field}`)}
               </Text>
             </Column>
             <Text variant="caption">{formatDayAndTime(order[field], nowMs)}</Text>

@@ -6,7 +6,7 @@ import Text from "../../../components/text/Text";
 import { formatCurrency } from "../../../utils/format";
 import { parseAmount, validateAmount } from "./amounts";
 
-/** The amount to collect. Its hint repeats the amount as it was understood. */
+/** The amount to collect. Its hint shows the value that parseAmount returns for the text. */
 export default function AmountField({ control, name }) {
   const { t } = useTranslation("orders");
   const amountLbp = parseAmount(useWatch({ control, name }));

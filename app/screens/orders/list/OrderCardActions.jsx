@@ -17,7 +17,7 @@ export default function OrderCardActions({ order }) {
   const { t } = useTranslation("orders");
   const dispatch = useDispatch();
   const isEndingUnhandled = useSelector((state) => selectIsFailedOrderListed(state, order.id));
-  const isUnanswered = isAwaitingCustomer(order);
+  const needsCustomerInput = isAwaitingCustomer(order);
   const linkButtonProps = { variant: "link", isCompact: true, style: styles.link };
 
   if (isEndingUnhandled) {
@@ -35,7 +35,7 @@ export default function OrderCardActions({ order }) {
   if (order.state !== "awaiting_location" && !order.needsAttention) return null;
   return (
     <Row justify="space-between" canWrap style={styles.row}>
-      {isUnanswered && (
+      {needsCustomerInput && (
         <ShareLinkButton
           order={order}
           title={t(order.needsAttention ? "link.sendAgain" : "link.send")}
@@ -46,7 +46,7 @@ export default function OrderCardActions({ order }) {
         <Row gap="tiny" style={styles.warning}>
           <Icon name="alert-circle" size={16} color="warningText" />
           <Text variant="caption" weight="semiBold" color="warningText">
-            {t(isUnanswered ? "warning.noAnswer" : "warning.noDriver")}
+            {t(needsCustomerInput ? "warning.noAnswer" : "warning.noDriver")}
           </Text>
         </Row>
       )}

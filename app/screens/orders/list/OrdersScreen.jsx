@@ -14,9 +14,9 @@ import EmptyState from "../../../components/status/EmptyState";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useServerNow } from "../../../hooks/useServerNow";
 import {
+  selectFailedOrders,
   selectOpenOrders,
   selectOrdersWithCourier,
-  selectFailedOrders,
 } from "../../../store/deliveries/selectors";
 import { joinDetails } from "../../../utils/text";
 import MapPreview from "../map/MapPreview";
@@ -37,10 +37,10 @@ export default function OrdersScreen({ navigation }) {
   });
   const activeList = { ...activeQuery, items: [...unhandledEndings, ...openOrders] };
   const finishedList = usePagedList(PAGED_LISTS.listFinishedDeliveries, {}, { skip: isActiveTab });
-  // The order form opens without waiting for its branches.
+  // Prefetch the branches, so that NewOrderScreen opens without a loading state.
   useListStoresQuery();
 
-  // An order that leaves the open list has joined the finished one.
+  // An order that ends leaves `openOrders`, but events do not add it to `finishedList`'s pages.
   const refetchFinishedList = useEffectEvent(() => {
     if (!isActiveTab) finishedList.refetch();
   });

@@ -41,7 +41,7 @@ export default function CourierMapScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  // Keeps the map visible, whatever the number of orders.
+  // Without a maximum, the sheet would grow with `orders` until it covered the map.
   list: { maxHeight: 200 },
   cards: { gap: SPACING.gap },
 });

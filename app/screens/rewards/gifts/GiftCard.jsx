@@ -54,7 +54,7 @@ export default function GiftCard({ gift, pointsBalance, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  // A fixed share keeps the last card of an odd count from filling its row.
+  // With `flex: 1`, the last card of an odd count would fill both columns.
   card: { width: "48.2%", gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
   unavailable: { opacity: OPACITY.disabled },
   details: { flexGrow: 1, padding: SPACING.gap },

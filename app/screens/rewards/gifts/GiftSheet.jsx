@@ -22,7 +22,8 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
   const { reservationLifetimeDays } = useConfig();
   const shareInvite = useShareInvite();
   const { id: giftId, costPoints, stock } = gift;
-  // A later GPS fix must not change the preselected store just before the member taps Reserve.
+  // Keep the position from mount. A later fix could reorder `pickupStores`, and so change the
+  // default `store` just before the tap on Reserve.
   const [initialPosition] = useState(useSelector(selectOwnPosition));
   const pickupStores = sortStoresByDistance(gift.pickupStores, initialPosition);
   const [selectedStoreId, setSelectedStoreId] = useState(null);
@@ -34,7 +35,8 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
       onReserved(reservation);
     },
   });
-  // The lower balance can arrive by socket before the reservation's response.
+  // A socket event can lower `pointsBalance` before `reserveGift` responds, which would briefly
+  // show the gift as `unaffordable`.
   const status = reserveGift.isPending ? "affordable" : getGiftStatus(gift, pointsBalance);
 
   const footers = {

@@ -15,7 +15,8 @@ import GiftSheet from "./GiftSheet";
 export default function GiftsTab({ catalogue, pointsBalance }) {
   const { t } = useTranslation("rewards");
   const navigation = useNavigation();
-  // Holding the ID lets an open sheet follow a refetched cost or stock.
+  // Store the ID and not the gift, so that an open GiftSheet shows a refetched `costPoints` or
+  // `stock`.
   const [selectedGiftId, setSelectedGiftId] = useState(null);
   const selectedGift = catalogue.items?.find(({ id }) => id === selectedGiftId);
 

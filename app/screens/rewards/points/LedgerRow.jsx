@@ -16,7 +16,7 @@ const REASON_TILES = {
 
 const GIFT_REASONS = ["gift_reserve", "gift_refund"];
 
-/** An entry for a gift opens its reservation. */
+/** An `entry` whose reason is in GIFT_REASONS opens the reservation that its `refId` names. */
 export default function LedgerRow({ entry, nowMs }) {
   const { t } = useTranslation("rewards");
   const navigation = useNavigation();

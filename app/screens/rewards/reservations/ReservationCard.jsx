@@ -13,7 +13,7 @@ import ReservationSummary from "./ReservationSummary";
 
 export default function ReservationCard({ listedReservation, nowMs, onPress }) {
   const { t } = useTranslation("rewards");
-  // Events update the snapshot, and not the list's pages.
+  // Socket events update the slice and not the list's cached pages, so prefer the slice's copy.
   const reservation =
     useSelector((state) => selectReservation(state, listedReservation.id)) ?? listedReservation;
   const state = getReservationState(reservation, nowMs);

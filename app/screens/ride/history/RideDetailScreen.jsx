@@ -19,8 +19,8 @@ import ParticipantCard from "./ParticipantCard";
 import RatingCard from "./RatingCard";
 import RideHeadline from "./RideHeadline";
 
-// A pin extends above its coordinate.
-const PIN_CLEARANCE = 36;
+// A pin is drawn above its coordinate, so the map's top edge would clip it without this inset.
+const MAP_TOP_INSET = 36;
 
 function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
@@ -44,7 +44,7 @@ function RideDetailScreen({ ride, navigation }) {
       }
     >
       <View style={styles.map}>
-        <MapCanvas focus={getMapFocus(ride)} topInset={PIN_CLEARANCE} isInteractive={false}>
+        <MapCanvas focus={getMapFocus(ride)} topInset={MAP_TOP_INSET} isInteractive={false}>
           <RideRoute ride={ride} />
         </MapCanvas>
       </View>

@@ -8,7 +8,7 @@ import { SPACING } from "../../../constants/theme";
 const DISC_SIZE = 52;
 
 /** A round icon over its title. `badge` is drawn on the disc. */
-export default function RideAction({ title, icon, tone, badge, isLoading, onPress }) {
+export default function ActionButton({ title, icon, tone, badge, isLoading, onPress }) {
   return (
     <Touchable
       label={title}

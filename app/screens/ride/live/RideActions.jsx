@@ -7,7 +7,7 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useServices } from "../../../hooks/useServices";
 import { getDriverName } from "../../../utils/rideText";
 import { isolateLeftToRight } from "../../../utils/text";
-import RideAction from "./RideAction";
+import ActionButton from "./RideAction";
 import { useRideCancellation } from "./useRideCancellation";
 
 export default function RideActions({ ride }) {
@@ -24,18 +24,18 @@ export default function RideActions({ ride }) {
 
   return (
     <Row gap="tiny">
-      <RideAction
+      <ActionButton
         title={t("chat:title")}
         icon="chatbubble-ellipses"
         badge={<UnreadBadge rideId={ride.id} />}
         onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
       />
-      <RideAction
+      <ActionButton
         title={t("live.call")}
         icon="call"
         onPress={() => links.openDialer(ride.driverPhone)}
       />
-      <RideAction
+      <ActionButton
         title={t("live.share")}
         icon="share-social"
         tone="neutral"
@@ -43,14 +43,14 @@ export default function RideActions({ ride }) {
         onPress={() => shareRide.send({ rideId: ride.id })}
       />
       {ride.startedAt ? (
-        <RideAction
+        <ActionButton
           title={t("live.help")}
           icon="help-buoy"
           tone="neutral"
           onPress={() => navigation.navigate("EmergencyHelp")}
         />
       ) : (
-        <RideAction
+        <ActionButton
           title={t("common:actions.cancel")}
           icon="close"
           tone="danger"

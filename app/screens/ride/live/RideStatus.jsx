@@ -11,10 +11,10 @@ const STAGES = ["accepted", "arriving", "in_progress", "dropped_off"];
 
 export default function RideStatus({ ride }) {
   const stage = getRideStage(ride);
-  const isDriving = stage === "accepted" || stage === "in_progress";
+  const hasEta = stage === "accepted" || stage === "in_progress";
   return (
     <>
-      <StageHeading ride={ride} trailing={isDriving && <EtaTile job={ride} />} />
+      <StageHeading ride={ride} trailing={hasEta && <EtaTile job={ride} />} />
       <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />

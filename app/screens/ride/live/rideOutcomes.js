@@ -2,7 +2,8 @@ import { i18n } from "../../../locales/i18n";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 
-// After this long, the rider is unlikely to be waiting at the same pickup.
+// A ride that ended longer ago than this shows only a message and does not reopen the driver
+// picker, because the rider has probably left the pickup.
 const MAX_REBOOKING_AGE_MS = 15 * 60_000;
 
 const REBOOKABLE_OUTCOMES = ["expired", "declined", "withdrawn", "cancelledByDriver"];

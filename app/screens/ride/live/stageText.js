@@ -3,7 +3,8 @@ import { getLocalizedText } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
 
-// A longer name would wrap the headline to a third line on a small phone.
+// A first name above this length would wrap the title to three lines on a small phone, so
+// getStageTitle uses the role instead.
 const MAX_NAME_LENGTH = 14;
 
 /** Returns the rider's headline for an active ride, such as "Karim is on the way". */

@@ -6,7 +6,10 @@ const POLLING_INTERVAL_MS = 5000;
 
 const { useQueryState, useQuerySubscription } = api.endpoints.getActiveRide;
 
-/** Polls for the active `ride` only while events cannot be relied on to report its changes. */
+/**
+ * Polls `getActiveRide` while the socket is disconnected, the offer is past `offerExpiresAt`, the
+ * last request failed, or its result is not `ride`.
+ */
 export function useRidePolling(ride) {
   const { data, isError } = useQueryState();
   const offerDeadline = ride.state === "requested" ? ride.offerExpiresAt : null;

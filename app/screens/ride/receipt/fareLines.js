@@ -6,7 +6,7 @@ export function listFareLines(breakdown) {
     { key: "distance", amountLbp: distanceLbp },
   ];
   const remainderLbp = totalLbp - baseLbp - distanceLbp;
-  // The cap and the minimum each set the total outright, which makes the rounding irrelevant.
+  // The cap and the minimum replace the rounded total, so their line includes `roundingLbp`.
   if (breakdown.isCapApplied) return [...lines, { key: "cap", amountLbp: remainderLbp }];
   if (breakdown.isMinimumApplied) return [...lines, { key: "minimum", amountLbp: remainderLbp }];
   return roundingLbp > 0 ? [...lines, { key: "rounding", amountLbp: roundingLbp }] : lines;

@@ -4,7 +4,7 @@ import { useRateRideMutation } from "../../../api/generated/endpoints";
 import { useCommand } from "../../../hooks/useCommand";
 import { showToast } from "../../../utils/toast";
 
-/** A ride is rated once, so the chosen stars stay on the phone until `sendRating`. */
+/** The server accepts one rating for each ride, so `rating` is local state until `sendRating`. */
 export function useRideRating(ride, onSent) {
   const { t } = useTranslation("ride");
   const [rating, setRating] = useState(0);
