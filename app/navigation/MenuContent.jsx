@@ -2,6 +2,7 @@ import { useDrawerStatus } from "@react-navigation/drawer";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
+import { Role } from "../api/generated/enums";
 import LanguageSwitch from "../components/buttons/LanguageSwitch";
 import Touchable from "../components/buttons/Touchable";
 import Column from "../components/layout/Column";
@@ -18,10 +19,10 @@ import { formatPhone } from "../utils/phone";
 
 // The routes that the app can open on, with the role that each needs, in order of preference.
 const HOME_ROUTE_ROLES = {
-  DriverHome: "driver",
-  Orders: "store",
-  Scanner: "counter",
-  Home: "rider",
+  DriverHome: Role.DRIVER,
+  Orders: Role.STORE,
+  Scanner: Role.COUNTER,
+  Home: Role.RIDER,
 };
 
 /** Returns `lastRouteName` if `roles` still allow it, or else the first home route that they allow. */
@@ -91,7 +92,7 @@ export default function MenuContent({ state, descriptors, navigation }) {
           />
         ))}
       </Column>
-      {!user.roles.includes("driver") && (
+      {!user.roles.includes(Role.DRIVER) && (
         <ApplicationCard onPress={() => openRoute("Application")} />
       )}
       <Row gap="tiny" justify="space-between">

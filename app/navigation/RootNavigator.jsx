@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { Role } from "../api/generated/enums";
 import { COLORS } from "../constants/theme";
 import { OpenSosContext } from "../hooks/useOpenSos";
 import { useWindowSizes } from "../hooks/useWindowSizes";
@@ -106,7 +107,7 @@ function MenuNavigator() {
           component={HomeScreen}
           options={{ title: t("booking:drawerTitle"), icon: "home" }}
         />
-        {roles.includes("driver") && (
+        {roles.includes(Role.DRIVER) && (
           <Drawer.Screen
             name="DriverHome"
             component={DriverHomeScreen}
@@ -123,14 +124,14 @@ function MenuNavigator() {
           component={RewardsScreen}
           options={{ title: t("rewards:drawerTitle"), icon: "gift" }}
         />
-        {roles.includes("store") && (
+        {roles.includes(Role.STORE) && (
           <Drawer.Screen
             name="Orders"
             component={OrdersScreen}
             options={{ title: t("orders:drawerTitle"), icon: "storefront" }}
           />
         )}
-        {roles.includes("counter") && (
+        {roles.includes(Role.COUNTER) && (
           <Drawer.Screen
             name="Scanner"
             component={ScannerScreen}

@@ -1,14 +1,16 @@
+import { DeliveryCancelReason, DeliveryState } from "../api/generated/enums";
+
 export function isDeliveryOpen(delivery) {
   return delivery.endedAt === null;
 }
 
 export function hasActiveCourier(delivery) {
-  return delivery.state === "assigned" || delivery.state === "picked_up";
+  return delivery.state === DeliveryState.ASSIGNED || delivery.state === DeliveryState.PICKED_UP;
 }
 
 /** Tells whether a store's order ended undelivered, without the store having cancelled it. */
 export function hasFailed(order) {
-  return order.canSendAgain && order.cancelReason !== "store_cancelled";
+  return order.canSendAgain && order.cancelReason !== DeliveryCancelReason.STORE_CANCELLED;
 }
 
 export function getDropCoordinate({ dropLat, dropLng }) {

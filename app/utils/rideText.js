@@ -1,3 +1,4 @@
+import { Role } from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
 import { getFirstName } from "./text";
 
@@ -11,7 +12,7 @@ export function getRiderName(ride) {
 }
 
 export function getCounterpartName(ride) {
-  return ride.viewerRole === "rider" ? getDriverName(ride) : getRiderName(ride);
+  return ride.viewerRole === Role.RIDER ? getDriverName(ride) : getRiderName(ride);
 }
 
 export function describeVehicle({ vehicleColour }) {

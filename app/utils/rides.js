@@ -1,16 +1,18 @@
-const ASSIGNED_STATES = ["accepted", "arriving", "in_progress"];
+import { RideState, Role } from "../api/generated/enums";
+
+const ASSIGNED_STATES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS];
 
 /**
  * Tells whether the ride is active for its `viewerRole`. A `requested` ride is active only for the
  * rider, and a ride with `riderLeftAt` only for the driver.
  */
 export function isRideActive(ride) {
-  if (ride.viewerRole === "driver") return ASSIGNED_STATES.includes(ride.state);
-  return ["requested", ...ASSIGNED_STATES].includes(ride.state) && !ride.riderLeftAt;
+  if (ride.viewerRole === Role.DRIVER) return ASSIGNED_STATES.includes(ride.state);
+  return [RideState.REQUESTED, ...ASSIGNED_STATES].includes(ride.state) && !ride.riderLeftAt;
 }
 
 export function isChatOpen(ride) {
-  return isRideActive(ride) && ride.state !== "requested";
+  return isRideActive(ride) && ride.state !== RideState.REQUESTED;
 }
 
 /** Returns the ride's `pickup` and `destination`, each as `{ lat, lng, names }`. */
@@ -23,5 +25,5 @@ export function getRideEndpoints(ride) {
 
 /** Returns the ride's state, or `dropped_off` for a ride in progress whose fare is fixed. */
 export function getRideStage(ride) {
-  return ride.state === "in_progress" && ride.droppedOffAt ? "dropped_off" : ride.state;
+  return ride.state === RideState.IN_PROGRESS && ride.droppedOffAt ? "dropped_off" : ride.state;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { ApplicationState } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
 import Touchable from "../../components/buttons/Touchable";
 import GradientCard from "../../components/layout/GradientCard";
@@ -16,7 +17,7 @@ export default function ApplicationCard({ onPress }) {
         <Text variant="button" weight="bold">
           {t("common:drawer.driveWithUs")}
         </Text>
-        {state && state !== "approved" && (
+        {state && state !== ApplicationState.APPROVED && (
           <Text variant="caption" weight="medium" color="text">
             {t(`states.${state}`)}
           </Text>

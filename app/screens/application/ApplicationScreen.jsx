@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 import { useGetCurrentApplicationQuery } from "../../api/generated/endpoints";
+import { ApplicationState } from "../../api/generated/enums";
 import QueryContent from "../../components/status/QueryContent";
 import { selectApplication } from "../../store/application/applicationSlice";
 import ApplicationLayout from "./views/ApplicationLayout";
@@ -11,11 +12,11 @@ import RejectedView from "./views/RejectedView";
 import SubmittedView from "./views/SubmittedView";
 
 const VIEWS_BY_STATE = {
-  draft: DraftView,
-  submitted: SubmittedView,
-  needs_changes: CorrectionsView,
-  approved: ApprovedView,
-  rejected: RejectedView,
+  [ApplicationState.DRAFT]: DraftView,
+  [ApplicationState.SUBMITTED]: SubmittedView,
+  [ApplicationState.NEEDS_CHANGES]: CorrectionsView,
+  [ApplicationState.APPROVED]: ApprovedView,
+  [ApplicationState.REJECTED]: RejectedView,
 };
 
 export default function ApplicationScreen() {

@@ -1,3 +1,5 @@
+import { ApplicationState, PhotoKind } from "../../api/generated/enums";
+
 export const FIELD_GROUPS = [
   { name: "personal", icon: "person", fieldNames: ["fullName", "dateOfBirth", "town"] },
   { name: "vehicle", icon: "card", fieldNames: ["licenceNumber", "plate", "vehicleColour"] },
@@ -5,12 +7,13 @@ export const FIELD_GROUPS = [
 
 export const FIELD_NAMES = FIELD_GROUPS.flatMap(({ fieldNames }) => fieldNames);
 
-export const PHOTO_KINDS = ["id_front", "id_back", "licence", "vehicle", "selfie"];
+export const PHOTO_KINDS = Object.values(PhotoKind);
 
 export const STEP_NAMES = [...FIELD_GROUPS.map(({ name }) => name), "photos", "review"];
 
 /** `itemName` is a field's name or a photo's kind. */
 export function isItemEditable({ state, flags }, itemName) {
-  if (state === "needs_changes") return flags.some(({ field }) => field === itemName);
-  return state === "draft";
+  if (state === ApplicationState.NEEDS_CHANGES)
+    return flags.some(({ field }) => field === itemName);
+  return state === ApplicationState.DRAFT;
 }

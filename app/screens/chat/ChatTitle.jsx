@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { RideState, Role } from "../../api/generated/enums";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import Avatar from "../../components/people/Avatar";
@@ -14,7 +15,7 @@ export default function ChatTitle({ ride }) {
   const { t } = useTranslation("chat");
   const position = useDriverPosition(ride);
   const name = getCounterpartName(ride);
-  const eta = ride.state === "accepted" && position && formatDuration(position.etaSeconds);
+  const eta = ride.state === RideState.ACCEPTED && position && formatDuration(position.etaSeconds);
   return (
     <Row gap="small" style={styles.title}>
       <Avatar name={name} size={36} />
@@ -23,7 +24,7 @@ export default function ChatTitle({ ride }) {
           <PersonName name={name} />
         </View>
         <Text variant="caption" numberOfLines={1}>
-          {ride.viewerRole === "rider"
+          {ride.viewerRole === Role.RIDER
             ? joinDetails(describeVehicle(ride.driver), eta)
             : t("riderSubtitle", { destination: getLocalizedText(ride.destinationName) })}
         </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { useListMessagesQuery } from "../../api/generated/endpoints";
+import { Role } from "../../api/generated/enums";
 import ChatIllustration from "../../components/art/ChatIllustration";
 import EmptyState from "../../components/status/EmptyState";
 import QueryContent from "../../components/status/QueryContent";
@@ -25,7 +26,7 @@ export default function MessageList({ ride, ref }) {
     () => [...chat.messages, ...chat.localMessages].reverse(),
     [chat],
   );
-  const viewerId = ride.viewerRole === "rider" ? ride.riderId : ride.driverId;
+  const viewerId = ride.viewerRole === Role.RIDER ? ride.riderId : ride.driverId;
 
   if (reversedMessages.length === 0) {
     const status = isChatOpen(ride) ? "open" : "closed";

@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { DeliveryState, RideState } from "../../api/generated/enums";
 import {
   selectArrivedJobId,
   selectCancelledJob,
@@ -9,11 +10,11 @@ import { selectCurrentJob } from "../../store/driver/selectors";
 
 function getJobStageName(job, hasArrived) {
   return {
-    accepted: "toPickup",
-    arriving: "pinEntry",
-    in_progress: hasArrived || job.finalFareLbp ? "ridePayment" : "toDestination",
-    assigned: "toStore",
-    picked_up: hasArrived ? "deliveryPayment" : "toCustomer",
+    [RideState.ACCEPTED]: "toPickup",
+    [RideState.ARRIVING]: "pinEntry",
+    [RideState.IN_PROGRESS]: hasArrived || job.finalFareLbp ? "ridePayment" : "toDestination",
+    [DeliveryState.ASSIGNED]: "toStore",
+    [DeliveryState.PICKED_UP]: hasArrived ? "deliveryPayment" : "toCustomer",
   }[job.state];
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { RideState, Role } from "../../api/generated/enums";
 import GradientCard from "../../components/layout/GradientCard";
 import Section from "../../components/layout/Section";
 import Screen from "../../components/screen/Screen";
@@ -14,7 +15,7 @@ import TicketForm from "./tickets/TicketForm";
 
 export default function HelpScreen({ navigation, route }) {
   const { t } = useTranslation("help");
-  const ride = useSelector((state) => selectActiveRide(state, "rider"));
+  const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const openTicket = (ticket) => navigation.navigate("Ticket", { ticketId: ticket.id });
 
   return (
@@ -27,7 +28,9 @@ export default function HelpScreen({ navigation, route }) {
           {t("banner.message")}
         </Text>
       </GradientCard>
-      {ride?.state === "in_progress" && <LeaveRideCard rideId={ride.id} onLeft={openTicket} />}
+      {ride?.state === RideState.IN_PROGRESS && (
+        <LeaveRideCard rideId={ride.id} onLeft={openTicket} />
+      )}
       <Section title={t("emergencyNumbers")}>
         <EmergencyNumbers />
       </Section>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import { RideState, Role } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
 import Button from "../../components/buttons/Button";
 import Card from "../../components/layout/Card";
@@ -22,8 +23,8 @@ import { useOwnLocation } from "./useOwnLocation";
 
 /** Returns the driver and vehicle of the accepted ride that the user is on, in either role. */
 function selectRideDriver(state) {
-  const ride = selectActiveRide(state, "driver") ?? selectActiveRide(state, "rider");
-  return ride && ride.state !== "requested" ? ride.driver : null;
+  const ride = selectActiveRide(state, Role.DRIVER) ?? selectActiveRide(state, Role.RIDER);
+  return ride && ride.state !== RideState.REQUESTED ? ride.driver : null;
 }
 
 export default function SosSheet({ onClose }) {

@@ -1,36 +1,37 @@
+import { DeliveryState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 
 /** The states of an open order, in sequence. */
 export const OPEN_STATES = [
-  "awaiting_location",
-  "awaiting_acceptance",
-  "searching",
-  "assigned",
-  "picked_up",
+  DeliveryState.AWAITING_LOCATION,
+  DeliveryState.AWAITING_ACCEPTANCE,
+  DeliveryState.SEARCHING,
+  DeliveryState.ASSIGNED,
+  DeliveryState.PICKED_UP,
 ];
 
 const STATE_TONES = {
-  awaiting_location: "neutral",
-  awaiting_acceptance: "accent",
-  searching: "brand",
-  assigned: "info",
-  picked_up: "success",
-  delivered: "success",
-  declined: "danger",
-  cancelled: "danger",
+  [DeliveryState.AWAITING_LOCATION]: "neutral",
+  [DeliveryState.AWAITING_ACCEPTANCE]: "accent",
+  [DeliveryState.SEARCHING]: "brand",
+  [DeliveryState.ASSIGNED]: "info",
+  [DeliveryState.PICKED_UP]: "success",
+  [DeliveryState.DELIVERED]: "success",
+  [DeliveryState.DECLINED]: "danger",
+  [DeliveryState.CANCELLED]: "danger",
 };
 
 export function isAwaitingCustomer({ state }) {
-  return state === "awaiting_location" || state === "awaiting_acceptance";
+  return state === DeliveryState.AWAITING_LOCATION || state === DeliveryState.AWAITING_ACCEPTANCE;
 }
 
 export function canCancelOrder({ state }) {
-  return OPEN_STATES.includes(state) && state !== "picked_up";
+  return OPEN_STATES.includes(state) && state !== DeliveryState.PICKED_UP;
 }
 
 /** Returns the `badge`, `title`, `message` and `tone` that describe the order's state. */
 export function describeOrderStatus(order) {
-  const status = order.state === "cancelled" ? order.cancelReason : order.state;
+  const status = order.state === DeliveryState.CANCELLED ? order.cancelReason : order.state;
   return {
     badge: i18n.t(`orders:statuses.${status}.badge`),
     title: i18n.t(`orders:statuses.${status}.title`),

@@ -1,3 +1,4 @@
+import { ReservationState } from "../../api/generated/enums";
 import { calculateDistanceMeters } from "../../utils/distance";
 
 /** @returns {"affordable" | "unaffordable" | "outOfStock"} */
@@ -23,5 +24,7 @@ export function sortStoresByDistance(stores, position) {
  * Returns `expired` for a `reserved` gift past `expiresAt`: an offline phone gets no expiry event.
  */
 export function getReservationState({ state, expiresAt }, nowMs) {
-  return state === "reserved" && Date.parse(expiresAt) <= nowMs ? "expired" : state;
+  return state === ReservationState.RESERVED && Date.parse(expiresAt) <= nowMs
+    ? ReservationState.EXPIRED
+    : state;
 }

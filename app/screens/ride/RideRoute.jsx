@@ -1,3 +1,4 @@
+import { RideState } from "../../api/generated/enums";
 import PinMarker from "../../components/map/PinMarker";
 import RemainingRouteLine from "../../components/map/RemainingRouteLine";
 import RouteLine from "../../components/map/RouteLine";
@@ -6,13 +7,15 @@ import { getRideEndpoints, isRideActive } from "../../utils/rides";
 /** The ride's pins and legs. The trip is dashed until the rider is on board. */
 export default function RideRoute({ ride }) {
   const { pickup, destination } = getRideEndpoints(ride);
-  const isBeforePickup = ["accepted", "arriving"].includes(ride.state);
-  const isInProgress = ride.state === "in_progress" && isRideActive(ride);
+  const isBeforePickup = [RideState.ACCEPTED, RideState.ARRIVING].includes(ride.state);
+  const isInProgress = ride.state === RideState.IN_PROGRESS && isRideActive(ride);
   return (
     <>
       <RouteLine coordinates={ride.route} isUpcoming={isBeforePickup} isFaded={isInProgress} />
       {isInProgress && <RemainingRouteLine job={ride} route={ride.route} />}
-      {ride.state === "accepted" && <RemainingRouteLine job={ride} route={ride.approach.route} />}
+      {ride.state === RideState.ACCEPTED && (
+        <RemainingRouteLine job={ride} route={ride.approach.route} />
+      )}
       <PinMarker coordinate={pickup} kind="pickup" />
       <PinMarker coordinate={destination} kind="destination" />
     </>

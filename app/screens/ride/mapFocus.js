@@ -1,14 +1,15 @@
+import { RideState } from "../../api/generated/enums";
 import { getRideEndpoints, getRideStage } from "../../utils/rides";
 
 /** Returns the coordinates that the camera frames at the ride's stage. */
 export function getMapFocus(ride) {
   const { pickup, destination } = getRideEndpoints(ride);
   switch (getRideStage(ride)) {
-    case "requested":
+    case RideState.REQUESTED:
       return [pickup];
-    case "accepted":
+    case RideState.ACCEPTED:
       return [pickup, ride.driverPosition, ...ride.approach.route];
-    case "arriving":
+    case RideState.ARRIVING:
       return [pickup, ride.driverPosition];
     case "dropped_off":
       return [destination, ride.driverPosition];

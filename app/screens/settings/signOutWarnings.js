@@ -1,3 +1,4 @@
+import { Role } from "../../api/generated/enums";
 import { selectHasUnsentInput } from "../../store/application/applicationSlice";
 import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
 import { selectPendingCompletion, selectStoreDebts } from "../../store/driver/driverSlice";
@@ -6,7 +7,7 @@ import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { selectDraftBody } from "../../store/support/ticketsSlice";
 
 const WARNING_SELECTORS = {
-  activeJob: (state) => selectActiveRide(state, "rider") ?? selectAssignedJob(state),
+  activeJob: (state) => selectActiveRide(state, Role.RIDER) ?? selectAssignedJob(state),
   unsentCompletion: selectPendingCompletion,
   storeDebts: (state) => selectStoreDebts(state).length > 0,
   unsentMessages: (state) => selectNextQueuedMessage(state) || selectDraftBody(state).trim(),

@@ -1,4 +1,5 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
+import { PhotoKind } from "../../../api/generated/enums";
 import Artwork from "../../../components/art/Artwork";
 import TukTukShape from "../../../components/art/TukTukShape";
 import { ART_COLORS, COLORS } from "../../../constants/theme";
@@ -28,13 +29,13 @@ function DocumentCard({ color, textLines, children }) {
 }
 
 const SUBJECTS = {
-  id_front: (
+  [PhotoKind.ID_FRONT]: (
     <DocumentCard color={ART_COLORS.cedar} textLines="M76 45h48M76 57h34M76 69h42">
       <Rect x="34" y="39" width="32" height="36" rx="3" fill={ART_COLORS.glass} />
       <Portrait transform="translate(34 39)" />
     </DocumentCard>
   ),
-  id_back: (
+  [PhotoKind.ID_BACK]: (
     <DocumentCard color={ART_COLORS.cedar} textLines="M36 41h88M36 51h56">
       <Path
         d="M34 68h92"
@@ -44,7 +45,7 @@ const SUBJECTS = {
       />
     </DocumentCard>
   ),
-  licence: (
+  [PhotoKind.LICENCE]: (
     <DocumentCard color={ART_COLORS.roof} textLines="M64 45h20M64 55h14M36 71h48">
       <G fill="none" stroke={ART_COLORS.charcoal} strokeWidth="2.5">
         <Circle cx="45" cy="50" r="10" />
@@ -54,12 +55,12 @@ const SUBJECTS = {
       <Portrait transform="translate(94 39)" />
     </DocumentCard>
   ),
-  vehicle: (
+  [PhotoKind.VEHICLE]: (
     <G transform="translate(25 12) scale(.36)">
       <TukTukShape />
     </G>
   ),
-  selfie: (
+  [PhotoKind.SELFIE]: (
     <>
       <Portrait transform="translate(36.8 2.8) scale(2.7)" />
       <Path

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
+import { PhotoKind } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
@@ -23,7 +24,8 @@ export default function PhotoSourceSheet({ kind, onClose }) {
   }
 
   async function openCamera() {
-    if (await photos.requestCameraPermission()) openSource(kind === "selfie" ? "front" : "back");
+    if (await photos.requestCameraPermission())
+      openSource(kind === PhotoKind.SELFIE ? "front" : "back");
     else setIsCameraDenied(true);
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useGetProfileQuery } from "../../../api/generated/endpoints";
+import { Role } from "../../../api/generated/enums";
 import DrivingIllustration from "../../../components/art/DrivingIllustration";
 import Button from "../../../components/buttons/Button";
 import Headline from "../../../components/text/Headline";
@@ -19,7 +20,7 @@ export default function ApprovedView({ application }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   // The role is missing when its event was lost, or when a reviewer has since revoked it.
-  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
+  const isDriver = useSelector((state) => selectHasRole(state, Role.DRIVER));
   const { isFetching } = useGetProfileQuery(undefined, { skip: isDriver });
 
   function openDriverHome() {

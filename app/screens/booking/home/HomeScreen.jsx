@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { Role } from "../../../api/generated/enums";
 import DriverMarker from "../../../components/map/DriverMarker";
 import OwnPositionMarker from "../../../components/map/OwnPositionMarker";
 import LocationPermissionSheet from "../../../components/overlays/LocationPermissionSheet";
@@ -27,7 +28,7 @@ export default function HomeScreen() {
   const isFocused = useIsFocused();
   const isOnline = useSelector(selectIsOnline);
   const permission = useSelector(selectLocationPermission);
-  const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
+  const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const location = useCurrentLocation();
   const { position, problem } = location;
   const { drivers } = useNearbyDrivers(activeRide ? null : position);

@@ -1,3 +1,4 @@
+import { Role } from "../../../api/generated/enums";
 import Column from "../../../components/layout/Column";
 import ListRow from "../../../components/lists/ListRow";
 import QueryContent from "../../../components/status/QueryContent";
@@ -23,7 +24,7 @@ export default function RecentPlaceList({
 }) {
   const nowMs = useServerNow();
   // HistoryObserver keeps this list current.
-  const rides = useRideHistory("rider", { refetchOnMountOrArgChange: false });
+  const rides = useRideHistory(Role.RIDER, { refetchOnMountOrArgChange: false });
   const places = rides.items && listRecentPlaces(rides.items, otherEndpoint).slice(0, maxCount);
   if (rides.items?.length === 0) return emptyState;
 

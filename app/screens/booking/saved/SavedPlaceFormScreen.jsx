@@ -5,6 +5,7 @@ import {
   useDeleteSavedPlaceMutation,
   useUpdateSavedPlaceMutation,
 } from "../../../api/generated/endpoints";
+import { SavedPlaceKind } from "../../../api/generated/enums";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/buttons/Button";
 import FormField from "../../../components/forms/FormField";
@@ -72,7 +73,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
         address={address}
         onChange={() => navigation.navigate("AddressSearch", { savedPlace })}
       />
-      {kind === "other" && (
+      {kind === SavedPlaceKind.OTHER && (
         <FormField
           control={control}
           name="label"

@@ -1,5 +1,6 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import { SavedPlaceKind } from "../../../api/generated/enums";
 import SavedPlaceIllustration from "../../../components/art/SavedPlaceIllustration";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
@@ -51,7 +52,11 @@ export default function SavedPlacesScreen({ navigation }) {
       header={{ title: t("saved.title") }}
       background="panel"
       footer={
-        <Button title={t("saved.add")} icon="add" onPress={() => openPlace({ kind: "other" })} />
+        <Button
+          title={t("saved.add")}
+          icon="add"
+          onPress={() => openPlace({ kind: SavedPlaceKind.OTHER })}
+        />
       }
     >
       <QueryContent query={query}>

@@ -1,4 +1,5 @@
 import { useListSavedPlacesQuery } from "../../../api/generated/endpoints";
+import { SavedPlaceKind } from "../../../api/generated/enums";
 import { i18n } from "../../../locales/i18n";
 
 export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "bookmark" };
@@ -16,8 +17,8 @@ export function getSavedPlaceTitle({ kind, label }) {
 
 /** Returns home, work and the other places. An unset home or work is `{ kind }`, without an ID. */
 export function includeUnsetPlaces(savedPlaces) {
-  const fixedPlaces = ["home", "work"].map(
+  const fixedPlaces = [SavedPlaceKind.HOME, SavedPlaceKind.WORK].map(
     (kind) => savedPlaces.find((savedPlace) => savedPlace.kind === kind) ?? { kind },
   );
-  return [...fixedPlaces, ...savedPlaces.filter(({ kind }) => kind === "other")];
+  return [...fixedPlaces, ...savedPlaces.filter(({ kind }) => kind === SavedPlaceKind.OTHER)];
 }

@@ -2,6 +2,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useFailDeliveryMutation } from "../../../api/generated/endpoints";
+import { DeliveryFailureReason } from "../../../api/generated/enums";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/buttons/Button";
 import FieldError from "../../../components/forms/FieldError";
@@ -17,7 +18,7 @@ import { selectCurrentJob } from "../../../store/driver/selectors";
 import { buildFieldRules } from "../../../utils/validation";
 import CustomerDetails from "./CustomerDetails";
 
-const REASONS = ["customer_unreachable", "customer_refused", "wrong_address", "other"];
+const REASONS = Object.values(DeliveryFailureReason);
 
 export default function DeliveryFailureScreen({ route }) {
   const { deliveryId } = route.params;

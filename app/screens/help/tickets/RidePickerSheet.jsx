@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useListRidesQuery } from "../../../api/generated/endpoints";
+import { Role } from "../../../api/generated/enums";
 import SignpostIllustration from "../../../components/art/SignpostIllustration";
 import Button from "../../../components/buttons/Button";
 import SegmentedControl from "../../../components/buttons/SegmentedControl";
@@ -14,13 +15,13 @@ import Icon from "../../../components/text/Icon";
 import { selectHasRole } from "../../../store/core/sessionSlice";
 import RideRow from "./RideRow";
 
-const ROLES = ["driver", "rider"];
+const ROLES = [Role.DRIVER, Role.RIDER];
 
 /** Offers the newest page of rides. An older ride is attached from its own detail screen. */
 export default function RidePickerSheet({ onSelect, onClose }) {
   const { t } = useTranslation("help");
-  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
-  const [role, setRole] = useState(isDriver ? "driver" : "rider");
+  const isDriver = useSelector((state) => selectHasRole(state, Role.DRIVER));
+  const [role, setRole] = useState(isDriver ? Role.DRIVER : Role.RIDER);
   const ridesQuery = useListRidesQuery({ role });
 
   function renderRides({ items: rides }) {

@@ -1,3 +1,4 @@
+import { DeliveryState } from "../../../api/generated/enums";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import StepProgress from "../../../components/status/StepProgress";
@@ -15,7 +16,7 @@ export default function OrderHeading({ order }) {
       <Row>
         {!isDeliveryOpen(order) && (
           <IconTile
-            name={order.state === "delivered" ? "checkmark" : "close"}
+            name={order.state === DeliveryState.DELIVERED ? "checkmark" : "close"}
             tone={tone}
             size={52}
             isRound

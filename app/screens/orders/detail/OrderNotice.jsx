@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { DeliveryState } from "../../../api/generated/enums";
 import Banner from "../../../components/status/Banner";
 import { formatTime } from "../../../utils/dates";
 import { formatCurrency } from "../../../utils/format";
@@ -14,7 +15,7 @@ function buildBannerProps(t, order) {
       message: order.failureNote && isolateText(order.failureNote),
     };
   }
-  if (order.state === "delivered" && order.collectAmountLbp) {
+  if (order.state === DeliveryState.DELIVERED && order.collectAmountLbp) {
     return {
       icon: "cash",
       tone: "success",

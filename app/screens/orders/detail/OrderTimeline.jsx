@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { DeliveryState } from "../../../api/generated/enums";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
@@ -18,7 +19,7 @@ export default function OrderTimeline({ order }) {
     <Card>
       {TIME_FIELDS.filter((field) => order[field]).map((field) => {
         const isEndTime = field === "endedAt";
-        const isFailure = isEndTime && order.state !== "delivered";
+        const isFailure = isEndTime && order.state !== DeliveryState.DELIVERED;
         return (
           <Row key={field} accessible gap="small">
             <Icon

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import { DeliveryState } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
@@ -32,7 +33,7 @@ export default function OrderCardActions({ order }) {
       </Row>
     );
   }
-  if (order.state !== "awaiting_location" && !order.needsAttention) return null;
+  if (order.state !== DeliveryState.AWAITING_LOCATION && !order.needsAttention) return null;
   return (
     <Row justify="space-between" canWrap style={styles.row}>
       {needsCustomerInput && (

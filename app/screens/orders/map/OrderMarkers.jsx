@@ -1,4 +1,5 @@
 import { Fragment } from "react";
+import { DeliveryState } from "../../../api/generated/enums";
 import DriverMarker from "../../../components/map/DriverMarker";
 import PinMarker from "../../../components/map/PinMarker";
 import RemainingRouteLine from "../../../components/map/RemainingRouteLine";
@@ -18,9 +19,11 @@ export default function OrderMarkers({ orders }) {
           <RouteLine
             coordinates={order.route}
             isUpcoming={!order.pickedUpAt}
-            isFaded={order.state === "picked_up"}
+            isFaded={order.state === DeliveryState.PICKED_UP}
           />
-          {order.state === "picked_up" && <RemainingRouteLine job={order} route={order.route} />}
+          {order.state === DeliveryState.PICKED_UP && (
+            <RemainingRouteLine job={order} route={order.route} />
+          )}
           {order.approach && <RemainingRouteLine job={order} route={order.approach.route} />}
           <PinMarker kind="customer" coordinate={getDropCoordinate(order)} />
           {hasActiveCourier(order) && <DriverMarker job={order} />}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { PointsReason } from "../../../api/generated/enums";
 import ListRow from "../../../components/lists/ListRow";
 import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
@@ -8,13 +9,13 @@ import { formatDayAndTime } from "../../../utils/dates";
 import { formatNumber, getLocalizedText } from "../../../utils/format";
 
 const REASON_TILES = {
-  ride: { icon: "navigate", tone: "brand" },
-  referral: { icon: "people", tone: "success" },
-  gift_reserve: { icon: "gift", tone: "accent" },
-  gift_refund: { icon: "refresh", tone: "info" },
+  [PointsReason.RIDE]: { icon: "navigate", tone: "brand" },
+  [PointsReason.REFERRAL]: { icon: "people", tone: "success" },
+  [PointsReason.GIFT_RESERVE]: { icon: "gift", tone: "accent" },
+  [PointsReason.GIFT_REFUND]: { icon: "refresh", tone: "info" },
 };
 
-const GIFT_REASONS = ["gift_reserve", "gift_refund"];
+const GIFT_REASONS = [PointsReason.GIFT_RESERVE, PointsReason.GIFT_REFUND];
 
 /** An `entry` whose reason is in GIFT_REASONS opens the reservation that its `refId` names. */
 export default function LedgerRow({ entry, nowMs }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { ReservationState } from "../../../api/generated/enums";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
@@ -30,7 +31,7 @@ export default function ReservationCard({ listedReservation, nowMs, onPress }) {
           </Text>
         </Column>
         <Text variant="caption" weight="medium" color="text">
-          {state === "reserved"
+          {state === ReservationState.RESERVED
             ? t("reservation.collectBy", { date: formatDate(reservation.expiresAt) })
             : formatDay(reservation.collectedAt ?? reservation.createdAt, nowMs)}
         </Text>

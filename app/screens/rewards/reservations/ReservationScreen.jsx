@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetReservationQuery } from "../../../api/generated/endpoints";
+import { ReservationState } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
 import Screen from "../../../components/screen/Screen";
@@ -23,7 +24,7 @@ export default function ReservationScreen({ navigation, route }) {
   const state = reservation && getReservationState(reservation, nowMs);
 
   const footer =
-    state === "reserved" ? (
+    state === ReservationState.RESERVED ? (
       <CancelReservationButton reservation={reservation} />
     ) : (
       <Button title={t("common:actions.done")} onPress={navigation.goBack} />

@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { ReservationState } from "../../../api/generated/enums";
 import GiftPicture from "../../../components/art/GiftPicture";
 import ListRow from "../../../components/lists/ListRow";
 import Badge from "../../../components/status/Badge";
 import { formatPoints, getLocalizedText } from "../../../utils/format";
 
 const STATE_TONES = {
-  reserved: "success",
-  collected: "accent",
-  cancelled: "neutral",
-  expired: "warning",
+  [ReservationState.RESERVED]: "success",
+  [ReservationState.COLLECTED]: "accent",
+  [ReservationState.CANCELLED]: "neutral",
+  [ReservationState.EXPIRED]: "warning",
 };
 
 export default function ReservationSummary({ reservation, state }) {

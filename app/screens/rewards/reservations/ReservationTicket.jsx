@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Line, Svg } from "react-native-svg";
+import { ReservationState } from "../../../api/generated/enums";
 import IconButton from "../../../components/buttons/IconButton";
 import Card from "../../../components/layout/Card";
 import ListRow from "../../../components/lists/ListRow";
@@ -23,7 +24,7 @@ export default function ReservationTicket({ reservation, state }) {
   const { t } = useTranslation("rewards");
   const { links } = useServices();
   const { store, qrToken, expiresAt } = reservation;
-  const isReserved = state === "reserved";
+  const isReserved = state === ReservationState.RESERVED;
 
   return (
     <Card style={styles.ticket}>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Role } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Row from "../../../components/layout/Row";
@@ -15,7 +16,7 @@ export default function ParticipantCard({ ride }) {
   const navigation = useNavigation();
   return (
     <Card>
-      {ride.viewerRole === "rider" ? (
+      {ride.viewerRole === Role.RIDER ? (
         <DriverSummary driver={ride.driver} />
       ) : (
         <ListRow

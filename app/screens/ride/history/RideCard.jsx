@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useSelector } from "react-redux";
+import { Role } from "../../../api/generated/enums";
 import Card from "../../../components/layout/Card";
 import Divider from "../../../components/layout/Divider";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
@@ -9,7 +10,7 @@ import RideHeadline from "./RideHeadline";
 
 function RideCard({ ride }) {
   const navigation = useNavigation();
-  const isLive = useSelector((state) => selectActiveRide(state, "rider")?.id === ride.id);
+  const isLive = useSelector((state) => selectActiveRide(state, Role.RIDER)?.id === ride.id);
   return (
     <Card
       variant={isLive ? "selected" : "outlined"}

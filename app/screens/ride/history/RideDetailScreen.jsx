@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { RideState, Role } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import MapCanvas from "../../../components/map/MapCanvas";
 import Screen from "../../../components/screen/Screen";
@@ -24,9 +25,9 @@ const MAP_TOP_INSET = 36;
 
 function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
-  const activeRide = useSelector((state) => selectActiveRide(state, "rider"));
-  const isRider = ride.viewerRole === "rider";
-  const isCompleted = ride.state === "completed";
+  const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));
+  const isRider = ride.viewerRole === Role.RIDER;
+  const isCompleted = ride.state === RideState.COMPLETED;
   const cancelActor = ride.cancelledBy === ride.viewerRole ? "viewer" : ride.cancelledBy;
 
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { RideState } from "../../../api/generated/enums";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Badge from "../../../components/status/Badge";
@@ -9,13 +10,13 @@ import { formatCurrency } from "../../../utils/format";
 
 const STATUS_TONES = {
   active: "brand",
-  completed: "success",
-  cancelled: "danger",
-  expired: "neutral",
+  [RideState.COMPLETED]: "success",
+  [RideState.CANCELLED]: "danger",
+  [RideState.EXPIRED]: "neutral",
 };
 
 function describeFare(t, ride) {
-  if (ride.endedAt && ride.state !== "completed") return t("history.noCharge");
+  if (ride.endedAt && ride.state !== RideState.COMPLETED) return t("history.noCharge");
   if (ride.finalFareLbp !== null) return formatCurrency(ride.finalFareLbp);
   return t("history.estimatedFare", { amount: formatCurrency(ride.estFareLbp) });
 }

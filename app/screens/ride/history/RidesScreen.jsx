@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import { Role } from "../../../api/generated/enums";
 import HandlebarIllustration from "../../../components/art/HandlebarIllustration";
 import RoadIllustration from "../../../components/art/RoadIllustration";
 import Button from "../../../components/buttons/Button";
@@ -15,15 +16,15 @@ import { selectHasRole } from "../../../store/core/sessionSlice";
 import RideCard from "./RideCard";
 
 const ROLES = {
-  driver: { homeRouteName: "DriverHome", Illustration: HandlebarIllustration },
-  rider: { homeRouteName: "Home", Illustration: RoadIllustration },
+  [Role.DRIVER]: { homeRouteName: "DriverHome", Illustration: HandlebarIllustration },
+  [Role.RIDER]: { homeRouteName: "Home", Illustration: RoadIllustration },
 };
 
 export default function RidesScreen({ navigation }) {
   const { t } = useTranslation("ride");
-  const isDriver = useSelector((state) => selectHasRole(state, "driver"));
-  const [selectedRole, setSelectedRole] = useState("driver");
-  const role = isDriver ? selectedRole : "rider";
+  const isDriver = useSelector((state) => selectHasRole(state, Role.DRIVER));
+  const [selectedRole, setSelectedRole] = useState(Role.DRIVER);
+  const role = isDriver ? selectedRole : Role.RIDER;
   const history = useRideHistory(role);
   const { homeRouteName, Illustration } = ROLES[role];
 

@@ -1,3 +1,4 @@
+import { RideState } from "../../../api/generated/enums";
 import DriverMarker from "../../../components/map/DriverMarker";
 import MapScreen from "../../../components/screen/MapScreen";
 import { withRide } from "../../../components/screen/withRide";
@@ -28,7 +29,7 @@ function LiveRideScreen({ ride }) {
     );
   }
 
-  if (ride.state === "requested") {
+  if (ride.state === RideState.REQUESTED) {
     return (
       <MapScreen
         header={HEADER}

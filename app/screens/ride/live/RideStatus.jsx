@@ -1,3 +1,4 @@
+import { RideState } from "../../../api/generated/enums";
 import Divider from "../../../components/layout/Divider";
 import DriverSummary from "../../../components/people/DriverSummary";
 import StepProgress from "../../../components/status/StepProgress";
@@ -7,11 +8,11 @@ import FareCard from "./FareCard";
 import PinCard from "./PinCard";
 import StageHeading from "./StageHeading";
 
-const STAGES = ["accepted", "arriving", "in_progress", "dropped_off"];
+const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, "dropped_off"];
 
 export default function RideStatus({ ride }) {
   const stage = getRideStage(ride);
-  const hasEta = stage === "accepted" || stage === "in_progress";
+  const hasEta = stage === RideState.ACCEPTED || stage === RideState.IN_PROGRESS;
   return (
     <>
       <StageHeading ride={ride} trailing={hasEta && <EtaTile job={ride} />} />

@@ -1,3 +1,4 @@
+import { RideCancelReason, RideState, Role } from "../../../api/generated/enums";
 import { i18n } from "../../../locales/i18n";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideEndpoints, isRideActive } from "../../../utils/rides";
@@ -8,18 +9,18 @@ const MAX_REBOOKING_AGE_MS = 15 * 60_000;
 
 const REBOOKABLE_OUTCOMES = ["expired", "declined", "withdrawn", "cancelledByDriver"];
 const OUTCOMES_BY_ACTOR = {
-  rider: "cancelledByRider",
-  driver: "cancelledByDriver",
-  reviewer: "cancelledByReviewer",
+  [Role.RIDER]: "cancelledByRider",
+  [Role.DRIVER]: "cancelledByDriver",
+  [Role.REVIEWER]: "cancelledByReviewer",
 };
 
 /** Returns `active`, or the way in which the ride ended for its rider. */
 export function getRideOutcome(ride) {
   if (isRideActive(ride)) return "active";
   if (ride.riderLeftAt) return "left";
-  if (ride.state !== "cancelled") return ride.state;
-  if (ride.cancelReason === "declined") return "declined";
-  if (ride.cancelledBy === "rider" && !ride.acceptedAt) return "withdrawn";
+  if (ride.state !== RideState.CANCELLED) return ride.state;
+  if (ride.cancelReason === RideCancelReason.DECLINED) return "declined";
+  if (ride.cancelledBy === Role.RIDER && !ride.acceptedAt) return "withdrawn";
   return OUTCOMES_BY_ACTOR[ride.cancelledBy];
 }
 

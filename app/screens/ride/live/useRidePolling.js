@@ -1,4 +1,5 @@
 import { api } from "../../../api/generated/endpoints";
+import { RideState } from "../../../api/generated/enums";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { useFallbackPolling } from "../../../hooks/useFallbackPolling";
 
@@ -12,7 +13,7 @@ const { useQueryState, useQuerySubscription } = api.endpoints.getActiveRide;
  */
 export function useRidePolling(ride) {
   const { data, isError } = useQueryState();
-  const offerDeadline = ride.state === "requested" ? ride.offerExpiresAt : null;
+  const offerDeadline = ride.state === RideState.REQUESTED ? ride.offerExpiresAt : null;
   const isOverdue = useCountdown(offerDeadline) === 0 && offerDeadline !== null;
   const isOutdated = isOverdue || isError || data?.ride?.id !== ride.id;
   const pollingInterval = useFallbackPolling(POLLING_INTERVAL_MS, isOutdated);

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Role } from "../../../api/generated/enums";
 import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
 import Text from "../../../components/text/Text";
@@ -16,7 +17,7 @@ export default function RideFacts({ ride }) {
   return (
     <>
       <StatRow stats={stats} />
-      {ride.viewerRole === "rider" && (
+      {ride.viewerRole === Role.RIDER && (
         <Banner
           icon="gift"
           tone="brand"

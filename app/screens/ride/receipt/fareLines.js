@@ -1,3 +1,5 @@
+import { DistanceSource } from "../../../api/generated/enums";
+
 /** Returns the `{ key, amountLbp }` lines that add up to the breakdown's total. */
 export function listFareLines(breakdown) {
   const { baseLbp, distanceLbp, roundingLbp, totalLbp } = breakdown;
@@ -14,7 +16,7 @@ export function listFareLines(breakdown) {
 
 /** Returns the rule that set the final fare: `estimate`, `cap`, `minimum` or `gps`. */
 export function getFareRule({ distanceSource, fareBreakdown }) {
-  if (distanceSource === "estimate") return "estimate";
+  if (distanceSource === DistanceSource.ESTIMATE) return "estimate";
   if (fareBreakdown.isCapApplied) return "cap";
   return fareBreakdown.isMinimumApplied ? "minimum" : "gps";
 }
