@@ -11,8 +11,9 @@ import Avatar from "../components/people/Avatar";
 import SosButton from "../components/screen/SosButton";
 import Icon from "../components/text/Icon";
 import Text from "../components/text/Text";
-import { COLORS, RADII, SPACING } from "../constants/theme";
+import { RADII, SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
+import { useTheme } from "../hooks/useTheme";
 import ApplicationCard from "../screens/application/ApplicationCard";
 import { homeRouteSelected, selectUser } from "../store/core/sessionSlice";
 import { formatPhone } from "../utils/phone";
@@ -34,12 +35,13 @@ export function findHomeRouteName(roles, lastRouteName) {
 }
 
 function MenuItem({ title, icon, isActive, onPress }) {
-  const color = isActive ? "brandTextStrong" : "text";
+  const { colors } = useTheme();
+  const color = isActive ? "brandText" : "text";
   return (
     <Touchable
       accessibilityState={{ selected: isActive }}
       onPress={onPress}
-      style={[styles.item, isActive && styles.activeItem]}
+      style={[styles.item, isActive && { backgroundColor: colors.brandFill }]}
     >
       <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
       <Text variant="label" color={color}>
@@ -50,6 +52,7 @@ function MenuItem({ title, icon, isActive, onPress }) {
 }
 
 export default function MenuContent({ state, descriptors, navigation }) {
+  const { colors } = useTheme();
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
   const isClosed = useDrawerStatus() === "closed";
@@ -65,11 +68,11 @@ export default function MenuContent({ state, descriptors, navigation }) {
   return (
     <ScrollView
       aria-hidden={isClosed}
-      style={styles.menu}
+      style={[styles.menu, { backgroundColor: colors.surface }]}
       contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
     >
       <Row>
-        <View style={styles.avatarRing}>
+        <View style={[styles.avatarRing, { borderColor: colors.brand }]}>
           <Avatar name={user.name} size={50} />
         </View>
         <Column isFlexible align="flex-start">
@@ -107,10 +110,9 @@ const styles = StyleSheet.create({
   menu: {
     borderTopEndRadius: RADII.sheet,
     borderBottomEndRadius: RADII.sheet,
-    backgroundColor: COLORS.surface,
   },
   content: { flexGrow: 1, gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
-  avatarRing: { padding: 2, borderWidth: 2, borderColor: COLORS.brand, borderRadius: RADII.pill },
+  avatarRing: { padding: 2, borderWidth: 2, borderRadius: RADII.pill },
   items: { flexGrow: 1 },
   item: {
     minHeight: 50,
@@ -121,5 +123,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.medium,
     borderRadius: RADII.input,
   },
-  activeItem: { backgroundColor: COLORS.brandFill },
 });

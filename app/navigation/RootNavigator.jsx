@@ -8,6 +8,7 @@ import { useSelector } from "react-redux";
 import { Role } from "../api/generated/enums";
 import { COLORS } from "../constants/theme";
 import { OpenSosContext } from "../hooks/useOpenSos";
+import { useTheme } from "../hooks/useTheme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
 import ApplicationObserver from "../screens/application/ApplicationObserver";
 import ApplicationScreen from "../screens/application/ApplicationScreen";
@@ -82,6 +83,7 @@ function selectSessionStage(state) {
 /** The drawer's screens, in menu order. `options.icon` is the name that MenuContent gives Icon. */
 function MenuNavigator() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { drawerWidth } = useWindowSizes();
   const { roles } = useSelector(selectUser);
   const lastHomeRouteName = useSelector(selectHomeRouteName);
@@ -95,8 +97,8 @@ function MenuNavigator() {
         screenOptions={{
           headerShown: false,
           drawerType: "front",
-          drawerStyle: { width: drawerWidth, backgroundColor: COLORS.transparent },
-          overlayColor: COLORS.backdrop,
+          drawerStyle: { width: drawerWidth, backgroundColor: colors.transparent },
+          overlayColor: colors.backdrop,
           overlayAccessibilityLabel: t("actions.close"),
           // An edge swipe would compete with panning the map. The open drawer still closes by swipe.
           swipeEdgeWidth: 0,

@@ -14,9 +14,10 @@ import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import Screen from "../../components/screen/Screen";
 import Text from "../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useIsRtl } from "../../hooks/useIsRtl";
+import { useTheme } from "../../hooks/useTheme";
 import { useWindowSizes } from "../../hooks/useWindowSizes";
 import { onboardingFinished } from "../../store/core/preferencesSlice";
 
@@ -29,6 +30,7 @@ const MIN_SWIPE_DISTANCE = 30;
 
 export default function IntroScreen() {
   const { t } = useTranslation("auth");
+  const { colors } = useTheme();
   const dispatch = useDispatch();
   const isRtl = useIsRtl();
   const [pageIndex, setPageIndex] = useState(0);
@@ -69,7 +71,14 @@ export default function IntroScreen() {
         <Row justify="space-between">
           <Row gap="small">
             {PAGES.map((page) => (
-              <View key={page.name} style={[styles.dot, page.name === name && styles.activeDot]} />
+              <View
+                key={page.name}
+                style={[
+                  styles.dot,
+                  page.name === name && styles.activeDot,
+                  { backgroundColor: page.name === name ? colors.brand : colors.border },
+                ]}
+              />
             ))}
           </Row>
           <IconButton
@@ -105,6 +114,6 @@ const styles = StyleSheet.create({
   skipButton: { paddingHorizontal: SPACING.tiny },
   swipeArea: { flexGrow: 1, justifyContent: "center" },
   page: { alignItems: "center", gap: SPACING.large },
-  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: COLORS.border },
-  activeDot: { width: 26, backgroundColor: COLORS.brand },
+  dot: { width: 8, height: 8, borderRadius: RADII.pill },
+  activeDot: { width: 26 },
 });

@@ -7,8 +7,9 @@ import FieldError from "../../components/forms/FieldError";
 import Input from "../../components/forms/Input";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
+import { useTheme } from "../../hooks/useTheme";
 import { buildFieldRules } from "../../utils/validation";
 import QuickReplies from "./QuickReplies";
 
@@ -17,6 +18,7 @@ const CONTROL_HEIGHT = 52;
 
 export default function Composer({ ride, onSend }) {
   const { t } = useTranslation("chat");
+  const { colors } = useTheme();
   const [draft, setDraft] = useState("");
   const body = draft.trim();
   const validationResult = BODY_RULES.validate(body);
@@ -39,7 +41,11 @@ export default function Composer({ ride, onSend }) {
           multiline
           value={draft}
           onChangeText={setDraft}
-          style={[styles.input, draft === "" && styles.emptyInput]}
+          style={[
+            styles.input,
+            { backgroundColor: colors.surface },
+            draft === "" && styles.emptyInput,
+          ]}
         />
         <IconButton
           icon="send"
@@ -63,7 +69,6 @@ const styles = StyleSheet.create({
     paddingTop: 14,
     paddingBottom: SPACING.small,
     borderRadius: CONTROL_HEIGHT / 2,
-    backgroundColor: COLORS.surface,
     textAlignVertical: "top",
   },
   emptyInput: { height: CONTROL_HEIGHT },

@@ -7,8 +7,9 @@ import { useDispatch, useSelector } from "react-redux";
 import Screen from "../../components/screen/Screen";
 import { withRide } from "../../components/screen/withRide";
 import Banner from "../../components/status/Banner";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { useTheme } from "../../hooks/useTheme";
 import { chatSeen, selectUnreadCount } from "../../store/chat/chatSlice";
 import { queueMessage } from "../../store/chat/outbox";
 import { selectIsForeground } from "../../store/core/connectionSlice";
@@ -19,6 +20,7 @@ import MessageList from "./MessageList";
 
 function ConversationScreen({ ride }) {
   const { t } = useTranslation("chat");
+  const { colors } = useTheme();
   const dispatch = useDispatch();
   const listRef = useRef(null);
   const paddingBottom = useBottomPadding();
@@ -41,11 +43,11 @@ function ConversationScreen({ ride }) {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={SPACING.small - paddingBottom}
-      style={styles.screen}
+      style={[styles.screen, { backgroundColor: colors.panel }]}
     >
       <Screen
         header={{ content: <ChatTitle ride={ride} /> }}
-        background="control"
+        background="panel"
         isScrollable={false}
       >
         <MessageList ref={listRef} ride={ride} />
@@ -64,6 +66,6 @@ function ConversationScreen({ ride }) {
 export default withRide(ConversationScreen, "chat:title");
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.control },
+  screen: { flex: 1 },
   footer: { paddingHorizontal: SPACING.gutter },
 });

@@ -6,7 +6,8 @@ import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { formatTime } from "../../utils/dates";
 import { getWritingDirection, joinDetails } from "../../utils/text";
@@ -20,12 +21,14 @@ function getSendStatus({ status = "sent" }, isOnline) {
 
 function MessageBubble({ message, isOwn }) {
   const { t } = useTranslation("chat");
+  const { colors } = useTheme();
   const status = useSelector((state) => getSendStatus(message, selectIsOnline(state)));
   const statusColor = status === "unsent" ? "dangerText" : "textSecondary";
+  const backgroundColor = isOwn ? colors.brandFillStrong : colors.surface;
   const writingDirection = getWritingDirection(message.body);
   return (
     <Column accessible testID="message" gap="tiny" align={isOwn ? "flex-end" : "flex-start"}>
-      <View style={[styles.bubble, isOwn ? styles.own : styles.received]}>
+      <View style={[styles.bubble, isOwn ? styles.own : styles.received, { backgroundColor }]}>
         <Text style={{ writingDirection }}>{message.body}</Text>
       </View>
       <Row gap="tiny" style={styles.status}>
@@ -50,7 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.banner,
   },
-  own: { borderBottomEndRadius: RADII.small, backgroundColor: COLORS.brandFillStrong },
-  received: { borderBottomStartRadius: RADII.small, backgroundColor: COLORS.surface },
+  own: { borderBottomEndRadius: RADII.small },
+  received: { borderBottomStartRadius: RADII.small },
   status: { paddingHorizontal: 6 },
 });

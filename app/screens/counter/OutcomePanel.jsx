@@ -3,12 +3,14 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Column from "../../components/layout/Column";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { COLORS, RADII, SPACING, TONES } from "../../constants/theme";
+import { RADII, SPACING, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 
 /**
  * A full-height panel in the colours of `tone`, a key of TONES. Screen readers announce `title`.
  */
 export default function OutcomePanel({ icon, tone, title, message, children }) {
+  const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
 
   useEffect(() => {
@@ -19,9 +21,15 @@ export default function OutcomePanel({ icon, tone, title, message, children }) {
     <Column
       gap="gap"
       align="center"
-      style={[styles.panel, { backgroundColor: COLORS[background] }]}
+      style={[styles.panel, { backgroundColor: colors[background] }]}
     >
-      <View style={[styles.disc, { backgroundColor: COLORS[foreground] }]}>
+      <View
+        style={[
+          styles.disc,
+          { borderColor: colors.surface },
+          { backgroundColor: colors[foreground] },
+        ]}
+      >
         <Icon name={icon} size={40} color="textInverse" />
       </View>
       <Column gap="tiny">
@@ -48,7 +56,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 6,
-    borderColor: COLORS.surface,
     borderRadius: RADII.pill,
   },
 });

@@ -8,12 +8,14 @@ import Row from "../../components/layout/Row";
 import Spinner from "../../components/status/Spinner";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
 
 /** Runs the camera while the screen is focused, and calls `onScan` for its first code only. */
 export default function Viewfinder({ isChecking, onScan, onError }) {
   const { t } = useTranslation("counter");
+  const { colors } = useTheme();
   const { ScannerView } = useServices().scanner;
   const isFocused = useIsFocused();
   const hasScannedRef = useRef(false);
@@ -25,7 +27,7 @@ export default function Viewfinder({ isChecking, onScan, onError }) {
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { backgroundColor: colors.black }]}>
       {isFocused && (
         <ScannerView onScan={handleScan} onError={onError} style={StyleSheet.absoluteFill} />
       )}
@@ -33,14 +35,23 @@ export default function Viewfinder({ isChecking, onScan, onError }) {
         <Path
           d="M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76"
           fill="none"
-          stroke={isChecking ? COLORS.textInverse : COLORS.amber}
+          stroke={isChecking ? colors.white : colors.warning}
           strokeWidth="2.5"
           strokeLinecap="round"
         />
       </Artwork>
-      <Row role="status" aria-live="polite" gap="small" style={styles.hint}>
-        {isChecking ? <Spinner color="amber" /> : <Icon name="qr-code" size={16} color="amber" />}
-        <Text variant="secondary" weight="medium" color="textInverse">
+      <Row
+        role="status"
+        aria-live="polite"
+        gap="small"
+        style={[styles.hint, { backgroundColor: colors.black }]}
+      >
+        {isChecking ? (
+          <Spinner color="warning" />
+        ) : (
+          <Icon name="qr-code" size={16} color="warning" />
+        )}
+        <Text variant="secondary" weight="medium" color="white">
           {t(isChecking ? "camera.checking" : "camera.hint")}
         </Text>
       </Row>
@@ -57,12 +68,10 @@ const styles = StyleSheet.create({
     padding: SPACING.gutter,
     borderRadius: RADII.banner,
     overflow: "hidden",
-    backgroundColor: COLORS.surfaceInverse,
   },
   hint: {
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.small,
     borderRadius: RADII.banner,
-    backgroundColor: COLORS.surfaceInverse,
   },
 });

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import ListRow from "../../components/lists/ListRow";
 import Icon from "../../components/text/Icon";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import { selectOffer } from "../../store/driver/offersSlice";
 import { selectCurrentJob } from "../../store/driver/selectors";
 
@@ -25,6 +26,7 @@ function useDrawerRouteName(rootNavigation) {
 /** Links to the pending offer or the current job from every drawer screen except DriverHome. */
 export default function ActiveJobBar() {
   const { t } = useTranslation("driver");
+  const { colors } = useTheme();
   const rootNavigation = useContext(NavigationContainerRefContext);
   const drawerRouteName = useDrawerRouteName(rootNavigation);
   const { bottom } = useSafeAreaInsets();
@@ -34,12 +36,17 @@ export default function ActiveJobBar() {
 
   return (
     <ListRow
-      leading={<Icon name="speedometer" />}
+      leading={<Icon name="speedometer" color="black" />}
       title={t(offer ? `offer.title.${offer.type}` : `job.resume.${job.type}`)}
-      trailing={<Icon name="chevron-up" />}
+      titleColor="black"
+      trailing={<Icon name="chevron-up" color="black" />}
       onPress={() => rootNavigation.navigate("DriverJob")}
       // The screen above already pads by the `bottom` inset, so overlap that padding.
-      style={[styles.bar, { marginTop: -bottom, paddingBottom: bottom + SPACING.gap }]}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.warning },
+        { marginTop: -bottom, paddingBottom: bottom + SPACING.gap },
+      ]}
     />
   );
 }
@@ -48,6 +55,5 @@ const styles = StyleSheet.create({
   bar: {
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.gap,
-    backgroundColor: COLORS.amber,
   },
 });

@@ -5,8 +5,9 @@ import Row from "../../components/layout/Row";
 import ListRow from "../../components/lists/ListRow";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
+import { RADII, SIZES, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
 
 const EMERGENCY_CONTACTS = [
   { nameKey: "sos.police", number: "112", icon: "shield" },
@@ -17,6 +18,7 @@ const EMERGENCY_CONTACTS = [
 /** One card for each service. A tap anywhere on a card opens the dialer. */
 export default function EmergencyNumbers() {
   const { t } = useTranslation("help");
+  const { colors } = useTheme();
   const { links } = useServices();
   return EMERGENCY_CONTACTS.map(({ nameKey, number, icon }) => (
     <Card
@@ -29,9 +31,13 @@ export default function EmergencyNumbers() {
         tone="danger"
         title={t(nameKey)}
         trailing={
-          <Row gap="small" justify="center" style={styles.number}>
-            <Icon name="call" size={17} color="textInverse" />
-            <Text variant="button" color="textInverse">
+          <Row
+            gap="small"
+            justify="center"
+            style={[styles.number, { backgroundColor: colors.danger }]}
+          >
+            <Icon name="call" size={17} color="white" />
+            <Text variant="button" color="white">
               {number}
             </Text>
           </Row>
@@ -47,6 +53,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.gap,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.danger,
   },
 });

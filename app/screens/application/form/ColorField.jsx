@@ -7,7 +7,8 @@ import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Plate from "../../../components/people/Plate";
 import Text from "../../../components/text/Text";
-import { COLORS, SPACING, VEHICLE_COLORS } from "../../../constants/theme";
+import { SPACING, VEHICLE_COLORS } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import ColorSwatch from "./ColorSwatch";
 import FieldGroup from "./FieldGroup";
 import { parseField } from "./fieldValues";
@@ -15,6 +16,7 @@ import { parseField } from "./fieldValues";
 /** A radio group of VEHICLE_COLORS, with a preview of the selected colour and the typed plate. */
 export default function ColorField({ control, name, rules, ...groupProps }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name, rules });
   const plate = parseField("plate", useWatch({ control, name: "plate" }));
 
@@ -25,7 +27,15 @@ export default function ColorField({ control, name, rules, ...groupProps }) {
 
   return (
     <FieldGroup error={fieldState.error} {...groupProps}>
-      <Card variant="panel" style={fieldState.error && styles.invalid}>
+      <Card
+        variant="panel"
+        style={
+          fieldState.error && [
+            styles.invalid,
+            { borderColor: colors.danger, backgroundColor: colors.dangerFill },
+          ]
+        }
+      >
         <View role="radiogroup" aria-label={groupProps.label} style={styles.swatches}>
           {Object.keys(VEHICLE_COLORS).map((color) => (
             <ColorSwatch
@@ -51,6 +61,6 @@ export default function ColorField({ control, name, rules, ...groupProps }) {
 }
 
 const styles = StyleSheet.create({
-  invalid: { borderWidth: 1, borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
+  invalid: { borderWidth: 1 },
   swatches: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.tiny },
 });

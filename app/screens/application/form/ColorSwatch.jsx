@@ -2,13 +2,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Touchable from "../../../components/buttons/Touchable";
 import Icon from "../../../components/text/Icon";
-import { COLORS, RADII, SIZES, VEHICLE_COLORS } from "../../../constants/theme";
+import { RADII, SIZES, VEHICLE_COLORS } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 
 const LIGHT_VEHICLE_COLORS = ["white", "yellow"];
 
 /** `color` is a key of VEHICLE_COLORS. */
 export default function ColorSwatch({ color, isSelected, onPress }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isLight = LIGHT_VEHICLE_COLORS.includes(color);
   const backgroundColor = VEHICLE_COLORS[color][isLight ? "light" : "base"];
   return (
@@ -19,11 +21,9 @@ export default function ColorSwatch({ color, isSelected, onPress }) {
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={[styles.swatch, { backgroundColor }]}>
-          {isSelected && (
-            <Icon name="checkmark" size={18} color={isLight ? "text" : "textInverse"} />
-          )}
+      <View style={[styles.ring, { borderColor: isSelected ? colors.text : colors.transparent }]}>
+        <View style={[styles.swatch, { backgroundColor, borderColor: colors.borderStrong }]}>
+          {isSelected && <Icon name="checkmark" size={18} color={isLight ? "black" : "white"} />}
         </View>
       </View>
     </Touchable>
@@ -37,16 +37,13 @@ const styles = StyleSheet.create({
     height: SIZES.touchTarget,
     padding: 2,
     borderWidth: 2,
-    borderColor: COLORS.transparent,
     borderRadius: RADII.pill,
   },
-  selectedRing: { borderColor: COLORS.text },
   swatch: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 1,
-    borderColor: COLORS.borderStrong,
     borderRadius: RADII.pill,
   },
 });

@@ -2,7 +2,7 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 import { PhotoKind } from "../../../api/generated/enums";
 import Artwork from "../../../components/art/Artwork";
 import TukTukShape from "../../../components/art/TukTukShape";
-import { ART_COLORS, COLORS } from "../../../constants/theme";
+import { ART_COLORS } from "../../../constants/theme";
 
 /** A head and shoulders in a 32 by 36 box, placed by `transform`. */
 function Portrait({ transform }) {
@@ -22,7 +22,7 @@ function DocumentCard({ color, textLines, children }) {
     <>
       <Rect x="26" y="17" width="108" height="66" rx="7" fill={ART_COLORS.white} />
       <Path d="M26 31v-7q0-7 7-7h94q7 0 7 7v7z" fill={color} />
-      <Path d={textLines} stroke={COLORS.borderStrong} strokeWidth="4" strokeLinecap="round" />
+      <Path d={textLines} stroke={ART_COLORS.silver} strokeWidth="4" strokeLinecap="round" />
       {children}
     </>
   );
@@ -83,7 +83,7 @@ export default function PhotoExample({ kind, width }) {
       <Path
         d="M9 22v-7q0-7 7-7h7M137 8h7q7 0 7 7v7M151 78v7q0 7-7 7h-7M23 92h-7q-7 0-7-7v-7"
         fill="none"
-        stroke={COLORS.brand}
+        stroke={ART_COLORS.brand}
         strokeWidth="3"
         strokeLinecap="round"
       />

@@ -7,7 +7,8 @@ import Touchable from "../../../components/buttons/Touchable";
 import Spinner from "../../../components/status/Spinner";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import { selectIsSocketConnected } from "../../../store/core/connectionSlice";
 import { usePhotoSource } from "./usePhotoSource";
 
@@ -17,6 +18,7 @@ import { usePhotoSource } from "./usePhotoSource";
  */
 export default function PhotoImage({ kind, label, onPress, style, ...imageProps }) {
   const { t } = useTranslation("application");
+  const { colors } = useTheme();
   const source = usePhotoSource(kind);
   const isConnected = useSelector(selectIsSocketConnected);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -28,7 +30,10 @@ export default function PhotoImage({ kind, label, onPress, style, ...imageProps 
 
   if (failure) {
     return (
-      <Touchable onPress={() => setFailure(null)} style={[styles.frame, style]}>
+      <Touchable
+        onPress={() => setFailure(null)}
+        style={[styles.frame, { backgroundColor: colors.panel }, style]}
+      >
         <Icon name="refresh" color="brandText" />
         <Text variant="caption" isCentered>
           {t("photos.loadFailed")}
@@ -39,7 +44,11 @@ export default function PhotoImage({ kind, label, onPress, style, ...imageProps 
 
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame label={label} onPress={onPress} style={[styles.frame, style]}>
+    <Frame
+      label={label}
+      onPress={onPress}
+      style={[styles.frame, { backgroundColor: colors.panel }, style]}
+    >
       {source ? !isLoaded && <Spinner /> : <Icon name="image" color="muted" />}
       <Image
         source={source}
@@ -63,6 +72,5 @@ const styles = StyleSheet.create({
     gap: SPACING.tiny,
     borderRadius: RADII.input,
     overflow: "hidden",
-    backgroundColor: COLORS.control,
   },
 });

@@ -8,7 +8,8 @@ import Column from "../../../components/layout/Column";
 import ListRow from "../../../components/lists/ListRow";
 import Spinner from "../../../components/status/Spinner";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import { selectPhotoError, selectPhotoStatus } from "../../../store/application/photoStatusSlice";
 import PhotoExample from "./PhotoExample";
 import PhotoPreview from "./PhotoPreview";
@@ -22,6 +23,7 @@ const ASPECT_RATIO = 16 / 10;
  */
 export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
   const { t } = useTranslation("application");
+  const { colors } = useTheme();
   const status = useSelector((state) => selectPhotoStatus(state, kind));
   const photoError = useSelector((state) => selectPhotoError(state, kind));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -37,11 +39,21 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
           titleColor="brandText"
           subtitle={t(`photoTips.${kind}`)}
           onPress={() => setIsSheetOpen(true)}
-          style={[styles.slot, isMissing && styles.missing]}
+          style={[
+            styles.slot,
+            { borderColor: colors.warning, backgroundColor: colors.brandFill },
+            isMissing && { borderColor: colors.danger, backgroundColor: colors.dangerFill },
+          ]}
         />
       )}
       {status === "preparing" && (
-        <View style={[styles.slot, styles.preparing]}>
+        <View
+          style={[
+            styles.slot,
+            { borderColor: colors.warning, backgroundColor: colors.brandFill },
+            styles.preparing,
+          ]}
+        >
           <Spinner />
           <Text variant="secondary">{t("photos.preparing")}</Text>
         </View>
@@ -72,11 +84,8 @@ const styles = StyleSheet.create({
     padding: SPACING.gap,
     borderWidth: 1.5,
     borderStyle: "dashed",
-    borderColor: COLORS.amber,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.brandFillLight,
   },
-  missing: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
   preparing: {
     aspectRatio: ASPECT_RATIO,
     alignItems: "center",

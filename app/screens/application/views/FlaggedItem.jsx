@@ -1,18 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { COLORS } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 
 /** The reviewer's `note` on the item `name`, above the control that changes the item. */
 export default function FlaggedItem({ name, note, isChanged, children }) {
   const { t } = useTranslation("application");
+  const { colors } = useTheme();
   const title = t(`items.${name}`);
   return (
-    <Card role="group" aria-label={title} style={isChanged ? styles.changed : styles.unchanged}>
+    <Card
+      role="group"
+      aria-label={title}
+      style={{ borderColor: isChanged ? colors.success : colors.warning }}
+    >
       <Column>
         <Row justify="space-between">
           <Text role="heading" variant="label">
@@ -33,8 +37,3 @@ export default function FlaggedItem({ name, note, isChanged, children }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  unchanged: { borderColor: COLORS.warning },
-  changed: { borderColor: COLORS.success },
-});

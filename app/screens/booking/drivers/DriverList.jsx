@@ -5,7 +5,8 @@ import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
 import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import DriverRow from "./DriverRow";
 import { mergeDriverRows, moveDriverLast } from "./nearbyDrivers";
 
@@ -16,6 +17,7 @@ const SCREEN_HEIGHT_FRACTION = 0.36;
  */
 export default function DriverList({ drivers, previousDriverId, requestedDriverId, onSelect }) {
   const { t } = useTranslation("booking");
+  const { colors } = useTheme();
   // The height is fixed because the sheet grows upwards: a row added by a poll would shift the
   // other rows during a tap.
   const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
@@ -40,7 +42,11 @@ export default function DriverList({ drivers, previousDriverId, requestedDriverI
             onPress={() => onSelect(driver)}
           />
         ))}
-        <Row gap="small" justify="center" style={styles.placeholder}>
+        <Row
+          gap="small"
+          justify="center"
+          style={[styles.placeholder, { borderColor: colors.borderStrong }]}
+        >
           <Icon name="radio-outline" size={20} color="brand" />
           <Text variant="secondary">{t("drivers.searching")}</Text>
         </Row>
@@ -57,6 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderStyle: "dashed",
-    borderColor: COLORS.borderStrong,
   },
 });

@@ -9,30 +9,34 @@ import Row from "../../../components/layout/Row";
 import UnreadBadge from "../../../components/status/UnreadBadge";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
+import { RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import { getStageTitle } from "../../ride/live/stageText";
 
 export default function ActiveRidePill({ ride }) {
   const { t } = useTranslation("booking");
+  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <Touchable
       onPress={() => navigation.navigate("LiveRide", { rideId: ride.id })}
-      style={styles.pill}
+      style={[styles.pill, { backgroundColor: colors.brand }]}
     >
       <GradientFill borderRadius={RADII.dialog} />
       <Row>
-        <View style={styles.disc}>
+        <View style={[styles.disc, { backgroundColor: colors.surface }]}>
           <TukTukSide color={ride.driver.vehicleColour} width={36} />
           <UnreadBadge rideId={ride.id} />
         </View>
         <Column isFlexible>
-          <Text variant="label">{getStageTitle(ride)}</Text>
-          <Text variant="caption" color="text">
+          <Text variant="label" color="black">
+            {getStageTitle(ride)}
+          </Text>
+          <Text variant="caption" color="black">
             {t("home.openRide")}
           </Text>
         </Column>
-        <Icon name="chevron-forward" />
+        <Icon name="chevron-forward" color="black" />
       </Row>
     </Touchable>
   );
@@ -43,7 +47,6 @@ const styles = StyleSheet.create({
     padding: SPACING.small,
     paddingEnd: SPACING.medium,
     borderRadius: RADII.dialog,
-    backgroundColor: COLORS.brand,
     boxShadow: SHADOWS.brand,
   },
   disc: {
@@ -52,6 +55,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
   },
 });

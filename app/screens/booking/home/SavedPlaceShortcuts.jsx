@@ -10,7 +10,8 @@ import Skeleton from "../../../components/status/Skeleton";
 import Icon from "../../../components/text/Icon";
 import IconTile from "../../../components/text/IconTile";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SIZES, SPACING } from "../../../constants/theme";
+import { RADII, SIZES, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import {
   getSavedPlaceTitle,
   includeUnsetPlaces,
@@ -20,6 +21,7 @@ import {
 
 export default function SavedPlaceShortcuts({ isDisabled, onSelect }) {
   const { t } = useTranslation("places");
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const query = useSavedPlaces();
 
@@ -62,7 +64,7 @@ export default function SavedPlaceShortcuts({ isDisabled, onSelect }) {
             label={t("saved.title")}
             isDisabled={isDisabled}
             onPress={() => navigation.navigate("SavedPlaces")}
-            style={styles.addCard}
+            style={[styles.addCard, { borderColor: colors.brand }]}
           >
             <Icon name="add" color="brandText" />
           </Touchable>
@@ -83,7 +85,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderWidth: 1,
     borderStyle: "dashed",
-    borderColor: COLORS.brand,
     borderRadius: RADII.card,
   },
 });

@@ -3,11 +3,16 @@ import Touchable from "../../../components/buttons/Touchable";
 import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
+import { RADII, SHADOWS, SIZES, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 
 export default function SearchButton({ title, ...touchableProps }) {
+  const { colors } = useTheme();
   return (
-    <Touchable style={styles.button} {...touchableProps}>
+    <Touchable
+      style={[styles.button, { borderColor: colors.brand, backgroundColor: colors.surface }]}
+      {...touchableProps}
+    >
       <Row>
         <Icon name="search" color="brand" />
         <Text variant="button" numberOfLines={1}>
@@ -23,9 +28,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.gutter,
     borderWidth: 1,
-    borderColor: COLORS.brand,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.card,
   },
 });

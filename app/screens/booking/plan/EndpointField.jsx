@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import Input from "../../../components/forms/Input";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
-import { COLORS, SIZES, SPACING } from "../../../constants/theme";
+import { SIZES, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import ClearButton from "../places/ClearButton";
 import { getPlaceName } from "../places/places";
 import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
@@ -13,6 +14,7 @@ import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
 /** The `pickup` or `destination` input. The name of a chosen `place` is its placeholder. */
 export default function EndpointField({ field, place, isActive, text, onChangeText, onActivate }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const inputRef = useRef(null);
   const isScreenFocused = useIsFocused();
 
@@ -33,7 +35,7 @@ export default function EndpointField({ field, place, isActive, text, onChangeTe
           variant={place || (isActive && text) ? "label" : "body"}
           value={isActive ? text : ""}
           placeholder={place ? getPlaceName(place) : t(`booking:plan.placeholders.${field}`)}
-          placeholderTextColor={place && !isActive ? COLORS.text : COLORS.textSecondary}
+          placeholderTextColor={place && !isActive ? colors.text : colors.textSecondary}
           numberOfLines={1}
           onChangeText={onChangeText}
           onFocus={isActive ? undefined : onActivate}

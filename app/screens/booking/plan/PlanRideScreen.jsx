@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import Button from "../../../components/buttons/Button";
 import Chip from "../../../components/buttons/Chip";
 import IconButton from "../../../components/buttons/IconButton";
@@ -10,7 +9,7 @@ import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
 import TripConnector from "../../../components/trip/TripConnector";
-import { COLORS } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import PlaceSuggestions from "../places/PlaceSuggestions";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import { getSavedPlaceTitle, SAVED_PLACE_ICONS, useSavedPlaces } from "../saved/savedPlaces";
@@ -20,6 +19,7 @@ import { continuePlanning } from "./tripNavigation";
 /** Route params: the active `field`, and the `pickup` and `destination` chosen so far. */
 export default function PlanRideScreen({ navigation, route }) {
   const { t } = useTranslation("booking");
+  const { colors } = useTheme();
   const [text, setText] = useState("");
   const location = useCurrentLocation();
   const savedPlaces = useSavedPlaces().currentData?.items ?? [];
@@ -74,7 +74,7 @@ export default function PlanRideScreen({ navigation, route }) {
         )
       }
     >
-      <Card style={styles.endpoints}>
+      <Card style={{ borderColor: colors.brand }}>
         <Row>
           <TripConnector />
           <Column gap="tiny" isFlexible>
@@ -109,7 +109,3 @@ export default function PlanRideScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  endpoints: { borderColor: COLORS.brand },
-});

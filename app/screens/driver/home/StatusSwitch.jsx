@@ -3,11 +3,14 @@ import Touchable from "../../../components/buttons/Touchable";
 import Column from "../../../components/layout/Column";
 import Spinner from "../../../components/status/Spinner";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SHADOWS, SPACING, TONES } from "../../../constants/theme";
+import { RADII, SHADOWS, SPACING, TONES } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 
 /** A switch whose whole card is the touch target. `tone` is a key of TONES. */
 export default function StatusSwitch({ label, title, message, tone, isOn, isLoading, onPress }) {
+  const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const trackColor = isOn ? colors.successText : colors.muted;
   return (
     <Touchable
       role="switch"
@@ -16,7 +19,7 @@ export default function StatusSwitch({ label, title, message, tone, isOn, isLoad
       aria-checked={isOn}
       aria-busy={isLoading}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: COLORS[background] }]}
+      style={[styles.card, { backgroundColor: colors[background] }]}
     >
       <Column isFlexible>
         <Text variant="heading">{title}</Text>
@@ -24,8 +27,10 @@ export default function StatusSwitch({ label, title, message, tone, isOn, isLoad
           {message}
         </Text>
       </Column>
-      <View style={[styles.track, isOn && styles.activeTrack]}>
-        <View style={styles.thumb}>{isLoading && <Spinner color="textSecondary" />}</View>
+      <View style={[styles.track, isOn && styles.activeTrack, { backgroundColor: trackColor }]}>
+        <View style={[styles.thumb, { backgroundColor: colors.surface }]}>
+          {isLoading && <Spinner color="textSecondary" />}
+        </View>
       </View>
     </Touchable>
   );
@@ -45,16 +50,14 @@ const styles = StyleSheet.create({
     padding: SPACING.tiny,
     alignItems: "flex-start",
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.muted,
   },
-  activeTrack: { alignItems: "flex-end", backgroundColor: COLORS.successText },
+  activeTrack: { alignItems: "flex-end" },
   thumb: {
     width: 30,
     height: 30,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.thumb,
   },
 });

@@ -10,11 +10,11 @@ export default function CashDueCard({ job, details }) {
   return (
     <Card variant="tinted">
       <Column accessible align="center">
-        <Text role="heading" variant="label" color="brandTextStrong">
+        <Text role="heading" variant="label" color="brandText">
           {t("job.collectCash")}
         </Text>
         <Amount amountLbp={calculateCashDueLbp(job)} variant="display" isCentered />
-        <Text variant="secondary" color="brandTextStrong" isCentered>
+        <Text variant="secondary" color="brandText" isCentered>
           {details}
         </Text>
       </Column>

@@ -15,7 +15,7 @@ export default function TicketMessage({ text, createdAt, isOwn }) {
       variant={isOwn ? "tinted" : "panel"}
       style={[styles.message, isOwn ? styles.own : styles.reply]}
     >
-      <Text variant="secondary" weight="semiBold" color="brandTextStrong">
+      <Text variant="secondary" weight="semiBold" color="brandText">
         {t(isOwn ? "ticket.you" : "ticket.team")}
       </Text>
       <Text selectable>{isolateText(text)}</Text>

@@ -25,7 +25,7 @@ export default function LinkCard({ order }) {
         <Text role="heading" variant="label">
           {t("link.title")}
         </Text>
-        <Text variant="secondary" color="brandTextStrong" isLeftToRight numberOfLines={1}>
+        <Text variant="secondary" color="brandText" isLeftToRight numberOfLines={1}>
           {order.linkUrl}
         </Text>
       </Column>

@@ -9,7 +9,8 @@ import Row from "../../../components/layout/Row";
 import PersonName from "../../../components/people/PersonName";
 import Badge from "../../../components/status/Badge";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import { formatDayAndTime } from "../../../utils/dates";
 import { hasActiveCourier } from "../../../utils/deliveries";
 import { formatCurrency } from "../../../utils/format";
@@ -25,18 +26,28 @@ function formatOrderAge(t, { createdAt, endedAt }, nowMs) {
 
 function OrderCard({ order, nowMs }) {
   const { t } = useTranslation("orders");
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { badge, tone } = describeOrderStatus(order);
   const age = formatOrderAge(t, order, nowMs);
 
   return (
-    <Card testID="order-card" style={[styles.card, order.needsAttention && styles.delayed]}>
+    <Card
+      testID="order-card"
+      style={[styles.card, order.needsAttention && { borderColor: colors.warning }]}
+    >
       <Touchable
         onPress={() => navigation.navigate("OrderDetail", { deliveryId: order.id }, { pop: true })}
         style={styles.summary}
       >
         <Row gap="small">
-          <Text variant="secondary" weight="bold" color="text" isCentered style={styles.number}>
+          <Text
+            variant="secondary"
+            weight="bold"
+            color="text"
+            isCentered
+            style={[styles.number, { backgroundColor: colors.panel }]}
+          >
             {order.number}
           </Text>
           <Column isFlexible>
@@ -67,13 +78,11 @@ export default memo(OrderCard);
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  delayed: { borderColor: COLORS.warning },
   summary: { alignItems: "stretch", gap: SPACING.tiny },
   number: {
     minWidth: 28,
     paddingHorizontal: SPACING.tiny,
     paddingVertical: 2,
     borderRadius: RADII.small,
-    backgroundColor: COLORS.control,
   },
 });

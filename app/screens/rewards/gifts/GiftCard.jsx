@@ -12,7 +12,7 @@ import { getGiftStatus } from "../rewardRules";
 
 const PROGRESS_COLORS = {
   affordable: "success",
-  unaffordable: "amber",
+  unaffordable: "warning",
   outOfStock: "borderStrong",
 };
 

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import TukTukSide from "../../../components/art/TukTukSide";
 import Column from "../../../components/layout/Column";
 import GradientCard from "../../../components/layout/GradientCard";
 import ProgressBar from "../../../components/status/ProgressBar";
 import Text from "../../../components/text/Text";
-import { COLORS } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import { formatNumber, formatPoints, getLocalizedText } from "../../../utils/format";
 import { findNextGift } from "../rewardRules";
 
 export default function BalanceCard({ pointsBalance, gifts = [] }) {
   const { t } = useTranslation("rewards");
+  const { colors } = useTheme();
   const nextGift = findNextGift(gifts, pointsBalance);
 
   return (
@@ -26,7 +26,7 @@ export default function BalanceCard({ pointsBalance, gifts = [] }) {
           <ProgressBar
             fraction={pointsBalance / nextGift.costPoints}
             color="text"
-            style={styles.track}
+            style={{ backgroundColor: colors.brandFillStrong }}
           />
           <Column accessible>
             <Text variant="secondary" weight="semiBold" color="text" numberOfLines={1}>
@@ -43,7 +43,3 @@ export default function BalanceCard({ pointsBalance, gifts = [] }) {
     </GradientCard>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { backgroundColor: COLORS.brandFillStrong },
-});

@@ -4,18 +4,20 @@ import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
 import { useConfig } from "../../../hooks/useConfig";
+import { useTheme } from "../../../hooks/useTheme";
 import { formatPoints } from "../../../utils/format";
 import { useShareInvite } from "../useShareInvite";
 
 export default function InviteCard({ inviteCode }) {
   const { t } = useTranslation("rewards");
+  const { colors } = useTheme();
   const { referralPoints } = useConfig();
   const shareInvite = useShareInvite();
 
   return (
-    <Row gap="small" style={styles.card}>
+    <Row gap="small" style={[styles.card, { borderColor: colors.brand }]}>
       <Column isFlexible align="flex-start">
         <Text variant="caption">{t("invite.title", { points: formatPoints(referralPoints) })}</Text>
         <Text variant="figure" isLeftToRight selectable style={styles.code}>
@@ -39,7 +41,6 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.medium,
     borderWidth: 1,
     borderStyle: "dashed",
-    borderColor: COLORS.brand,
     borderRadius: RADII.card,
   },
   code: { letterSpacing: 3 },

@@ -5,17 +5,19 @@ import { ReservationState } from "../../../api/generated/enums";
 import IconButton from "../../../components/buttons/IconButton";
 import Card from "../../../components/layout/Card";
 import ListRow from "../../../components/lists/ListRow";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
 import { useServices } from "../../../hooks/useServices";
+import { useTheme } from "../../../hooks/useTheme";
 import { formatDate } from "../../../utils/dates";
 import ReservationCode from "./ReservationCode";
 import ReservationOutcome from "./ReservationOutcome";
 import ReservationSummary from "./ReservationSummary";
 
 function DashedDivider() {
+  const { colors } = useTheme();
   return (
     <Svg width="100%" height={2}>
-      <Line x2="100%" y1="1" y2="1" stroke={COLORS.border} strokeWidth="2" strokeDasharray="6 4" />
+      <Line x2="100%" y1="1" y2="1" stroke={colors.border} strokeWidth="2" strokeDasharray="6 4" />
     </Svg>
   );
 }

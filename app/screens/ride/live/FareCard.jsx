@@ -29,7 +29,7 @@ export default function FareCard({ ride }) {
             <Amount amountLbp={ride.estFareLbp} variant="figure" />
           </Column>
         </Row>
-        <Text variant="caption" color="brandTextStrong">
+        <Text variant="caption" color="brandText">
           {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
         </Text>
       </Column>

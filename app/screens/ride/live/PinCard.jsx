@@ -5,12 +5,14 @@ import Column from "../../../components/layout/Column";
 import LeftToRightRow from "../../../components/layout/LeftToRightRow";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
 import { useCountdown } from "../../../hooks/useCountdown";
+import { useTheme } from "../../../hooks/useTheme";
 import { formatCountdown } from "../../../utils/format";
 
 export default function PinCard({ ride }) {
   const { t } = useTranslation("ride");
+  const { colors } = useTheme();
   const lockSeconds = useCountdown(ride.pinLockedUntil);
   const digits = [...ride.pin];
   return (
@@ -18,7 +20,7 @@ export default function PinCard({ ride }) {
       <Row gap="small">
         <Column isFlexible>
           <Text variant="label">{t("pin.title")}</Text>
-          <Text variant="caption" color="brandTextStrong">
+          <Text variant="caption" color="brandText">
             {t("pin.hint")}
           </Text>
         </Column>
@@ -29,7 +31,7 @@ export default function PinCard({ ride }) {
           gap="tiny"
         >
           {digits.map((digit, index) => (
-            <View key={index} style={styles.digit}>
+            <View key={index} style={[styles.digit, { backgroundColor: colors.surface }]}>
               <Text variant="figure" isCentered>
                 {digit}
               </Text>
@@ -52,6 +54,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingHorizontal: SPACING.tiny,
     borderRadius: RADII.input,
-    backgroundColor: COLORS.surface,
   },
 });

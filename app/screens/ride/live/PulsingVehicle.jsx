@@ -7,12 +7,14 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import TukTukSide from "../../../components/art/TukTukSide";
-import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 
 const PULSE_DURATION_MS = 1800;
 const DISC_SIZE = 96;
 
 export default function PulsingVehicle({ color }) {
+  const { colors } = useTheme();
   const progress = useSharedValue(0);
   const pulse = useAnimatedStyle(() => ({
     opacity: 1 - progress.get(),
@@ -24,10 +26,12 @@ export default function PulsingVehicle({ color }) {
   }, [progress]);
 
   return (
-    <View style={styles.ring}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.ring, pulse]} />
-      <View style={styles.ring}>
-        <View style={styles.disc}>
+    <View style={[styles.ring, { backgroundColor: colors.halo }]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.ring, { backgroundColor: colors.halo }, pulse]}
+      />
+      <View style={[styles.ring, { backgroundColor: colors.halo }]}>
+        <View style={[styles.disc, { backgroundColor: colors.floating }]}>
           <TukTukSide color={color} width={68} />
         </View>
       </View>
@@ -36,14 +40,13 @@ export default function PulsingVehicle({ color }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: SPACING.gutter, borderRadius: RADII.pill, backgroundColor: COLORS.halo },
+  ring: { padding: SPACING.gutter, borderRadius: RADII.pill },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.brand,
   },
 });

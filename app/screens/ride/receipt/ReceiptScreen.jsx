@@ -12,7 +12,8 @@ import { withRide } from "../../../components/screen/withRide";
 import Amount from "../../../components/text/Amount";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { COLORS, RADII, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 import { rideOutcomeSeen } from "../../../store/rides/ridesSlice";
 import { getDriverName } from "../../../utils/rideText";
 import RideEndpoints from "../RideEndpoints";
@@ -25,6 +26,7 @@ const CHECK_SIZE = 76;
 
 function ReceiptScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
+  const { colors } = useTheme();
   const dispatch = useDispatch();
   const { starProps, canSend, isSending, sendRating } = useRideRating(ride, closeReceipt);
 
@@ -60,12 +62,14 @@ function ReceiptScreen({ ride, navigation }) {
   return (
     <Screen
       header={{ navigationButton: "none", title: t("receipt.title") }}
-      background="brandFillLight"
+      background="brandFill"
       footer={footer}
     >
       <Card style={styles.card}>
-        <View style={styles.check}>
-          <Icon name="checkmark" size={40} color="textInverse" />
+        <View
+          style={[styles.check, { borderColor: colors.surface, backgroundColor: colors.success }]}
+        >
+          <Icon name="checkmark" size={40} color="white" />
         </View>
         <Column align="center">
           <Text role="heading" variant="heading">
@@ -104,9 +108,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 5,
-    borderColor: COLORS.surface,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.success,
   },
   skip: { flex: 1 },
   send: { flex: 2 },

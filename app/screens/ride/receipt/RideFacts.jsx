@@ -23,7 +23,7 @@ export default function RideFacts({ ride }) {
           tone="brand"
           title={t("receipt.pointsEarned")}
           action={
-            <Text variant="button" weight="bold" color="brandTextStrong" isLeftToRight>
+            <Text variant="button" weight="bold" color="brandText" isLeftToRight>
               +{ride.pointsEarned}
             </Text>
           }
