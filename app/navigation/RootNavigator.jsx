@@ -18,11 +18,11 @@ import IntroScreen from "../screens/auth/IntroScreen";
 import ProfileLoadingScreen from "../screens/auth/ProfileLoadingScreen";
 import RegistrationScreen from "../screens/auth/RegistrationScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
+import EndpointPinScreen from "../screens/booking/EndpointPinScreen";
+import EstimateScreen from "../screens/booking/EstimateScreen";
+import HomeScreen from "../screens/booking/HomeScreen";
+import PlanRideScreen from "../screens/booking/PlanRideScreen";
 import DriverPickerScreen from "../screens/booking/drivers/DriverPickerScreen";
-import EstimateScreen from "../screens/booking/estimate/EstimateScreen";
-import HomeScreen from "../screens/booking/home/HomeScreen";
-import EndpointPinScreen from "../screens/booking/plan/EndpointPinScreen";
-import PlanRideScreen from "../screens/booking/plan/PlanRideScreen";
 import AddressPinScreen from "../screens/booking/saved/AddressPinScreen";
 import AddressSearchScreen from "../screens/booking/saved/AddressSearchScreen";
 import SavedPlaceFormScreen from "../screens/booking/saved/SavedPlaceFormScreen";
@@ -30,19 +30,18 @@ import SavedPlacesScreen from "../screens/booking/saved/SavedPlacesScreen";
 import ConversationScreen from "../screens/chat/ConversationScreen";
 import ScannerScreen from "../screens/counter/ScannerScreen";
 import ActiveJobBar from "../screens/driver/ActiveJobBar";
-import DriverHomeScreen from "../screens/driver/DriverHomeScreen";
-import DriverJobScreen from "../screens/driver/DriverJobScreen";
+import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
 import DriverObserver from "../screens/driver/DriverObserver";
-import DeliveryFailureScreen from "../screens/driver/courier/DeliveryFailureScreen";
+import DriverScreen from "../screens/driver/DriverScreen";
 import HelpScreen from "../screens/help/HelpScreen";
 import SosSheet from "../screens/help/SosSheet";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
 import TicketObserver from "../screens/help/tickets/TicketObserver";
 import TicketScreen from "../screens/help/tickets/TicketScreen";
+import NewOrderScreen from "../screens/orders/NewOrderScreen";
+import OrdersScreen from "../screens/orders/OrdersScreen";
 import OrderDetailScreen from "../screens/orders/detail/OrderDetailScreen";
-import NewOrderScreen from "../screens/orders/form/NewOrderScreen";
-import OrdersScreen from "../screens/orders/list/OrdersScreen";
 import CourierMapScreen from "../screens/orders/map/CourierMapScreen";
 import RewardsObserver from "../screens/rewards/RewardsObserver";
 import RewardsScreen from "../screens/rewards/RewardsScreen";
@@ -112,7 +111,7 @@ function MenuNavigator() {
         {roles.includes(Role.DRIVER) && (
           <Drawer.Screen
             name="DriverHome"
-            component={DriverHomeScreen}
+            component={DriverScreen}
             options={{ title: t("driver:drawerTitle"), icon: "speedometer" }}
           />
         )}
@@ -208,7 +207,7 @@ export default function RootNavigator() {
                 <Stack.Screen name="RideDetail" component={RideDetailScreen} />
                 <Stack.Screen name="Chat" component={ConversationScreen} />
 
-                <Stack.Screen name="DriverJob" component={DriverJobScreen} />
+                <Stack.Screen name="DriverJob" component={DriverScreen} />
                 <Stack.Screen name="DeliveryFailure" component={DeliveryFailureScreen} />
 
                 <Stack.Screen name="Reservation" component={ReservationScreen} />

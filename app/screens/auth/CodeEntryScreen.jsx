@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
-import { useVerifyCodeMutation } from "../../api/generated/endpoints";
+import { useDispatch, useSelector } from "react-redux";
+import { useRequestCodeMutation, useVerifyCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
+import LockedIllustration from "../../components/art/LockedIllustration";
 import Button from "../../components/buttons/Button";
 import Touchable from "../../components/buttons/Touchable";
 import DigitInput from "../../components/forms/DigitInput";
@@ -10,17 +12,96 @@ import FieldError from "../../components/forms/FieldError";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import Screen from "../../components/screen/Screen";
+import CountdownRing from "../../components/status/CountdownRing";
+import EmptyState from "../../components/status/EmptyState";
 import Icon from "../../components/text/Icon";
 import IconTile from "../../components/text/IconTile";
 import Text from "../../components/text/Text";
 import { useCommand } from "../../hooks/useCommand";
+import { useCountdown } from "../../hooks/useCountdown";
+import { useServices } from "../../hooks/useServices";
+import { selectClockOffsetMs } from "../../store/core/clockSlice";
 import { startSession } from "../../store/core/sessionThunks";
 import { getErrorMessage } from "../../utils/errors";
 import { formatPhone } from "../../utils/phone";
-import ResendControl from "./ResendControl";
-import SuspendedView from "./SuspendedView";
+import { showToast } from "../../utils/toast";
 
 const CODE_LENGTH = INPUT_RULES.verifyCode.code.maxLength;
+
+/** Counts down from `initialSeconds`, and then shows a button that sends `phone` a new code. */
+function ResendControl({ phone, initialSeconds, onResent }) {
+  const { t } = useTranslation("auth");
+  const offsetMs = useSelector(selectClockOffsetMs);
+  const createTimer = (seconds) => ({ seconds, deadline: Date.now() + offsetMs + seconds * 1000 });
+  const [timer, setTimer] = useState(() => createTimer(initialSeconds));
+  const remainingSeconds = useCountdown(timer.deadline);
+
+  const requestCode = useCommand(useRequestCodeMutation(), {
+    onSuccess: ({ resendAfterSeconds }) => {
+      setTimer(createTimer(resendAfterSeconds));
+      showToast("success", t("code.resent"));
+      onResent();
+    },
+  });
+
+  if (remainingSeconds === 0) {
+    return (
+      <Button
+        title={t("code.resend")}
+        icon="refresh"
+        variant="link"
+        isLoading={requestCode.isPending}
+        onPress={() => requestCode.send({ body: { phone } })}
+      />
+    );
+  }
+  return (
+    <Column gap="gap" align="center">
+      <CountdownRing
+        label={t("code.resendTimer")}
+        remainingSeconds={remainingSeconds}
+        totalSeconds={timer.seconds}
+        size={88}
+      />
+      <Text variant="secondary" isCentered>
+        {t("code.resendHint")}
+      </Text>
+    </Column>
+  );
+}
+
+/** `supportPhone` is null when the operator has configured none. */
+function SuspendedView({ supportPhone }) {
+  const { t } = useTranslation("auth");
+  const navigation = useNavigation();
+  const { links } = useServices();
+  return (
+    <Screen
+      footer={
+        <>
+          {supportPhone && (
+            <Button
+              title={t("suspended.callSupport")}
+              icon="call"
+              onPress={() => links.openDialer(supportPhone)}
+            />
+          )}
+          <Button
+            title={t("code.changeNumber")}
+            variant="secondary"
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        illustration={<LockedIllustration />}
+        title={t("suspended.title")}
+        message={t("errors.account_suspended")}
+      />
+    </Screen>
+  );
+}
 
 export default function CodeEntryScreen({ navigation, route }) {
   const { phone, resendAfterSeconds } = route.params;

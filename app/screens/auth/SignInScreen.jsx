@@ -1,23 +1,41 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useRequestCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
+import TukTukSide from "../../components/art/TukTukSide";
 import Button from "../../components/buttons/Button";
 import LanguageSwitch from "../../components/buttons/LanguageSwitch";
 import Touchable from "../../components/buttons/Touchable";
 import PhoneField from "../../components/forms/PhoneField";
 import Column from "../../components/layout/Column";
+import GradientCard from "../../components/layout/GradientCard";
+import Row from "../../components/layout/Row";
 import Screen from "../../components/screen/Screen";
 import Text from "../../components/text/Text";
+import { SPACING } from "../../constants/theme";
 import { useCommand } from "../../hooks/useCommand";
 import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
-import BrandBanner from "./BrandBanner";
 
 // Below this window height (divided by the font scale), BrandBanner would push the phone field's
 // error out of view.
 const MIN_HEIGHT_FOR_BANNER = 580;
+
+function BrandBanner() {
+  const { t } = useTranslation("auth");
+  return (
+    <GradientCard style={styles.banner}>
+      <Text variant="amount">{t("common:appName")}</Text>
+      <Row justify="space-between" align="flex-start">
+        <Text variant="button" weight="medium">
+          {t("signIn.tagline")}
+        </Text>
+        <TukTukSide color="white" width={156} />
+      </Row>
+    </GradientCard>
+  );
+}
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation("auth");
@@ -78,3 +96,7 @@ export default function SignInScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginVertical: SPACING.small, paddingBottom: SPACING.small },
+});

@@ -1,7 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
 import { INPUT_RULES } from "../../api/generated/inputRules";
+import Chip from "../../components/buttons/Chip";
+import ChipRow from "../../components/buttons/ChipRow";
 import IconButton from "../../components/buttons/IconButton";
 import FieldError from "../../components/forms/FieldError";
 import Input from "../../components/forms/Input";
@@ -10,11 +13,37 @@ import Row from "../../components/layout/Row";
 import { SPACING } from "../../constants/theme";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useTheme } from "../../hooks/useTheme";
+import { isQueued, selectChat } from "../../store/chat/chatSlice";
 import { buildFieldRules } from "../../utils/validation";
-import QuickReplies from "./QuickReplies";
 
 const BODY_RULES = buildFieldRules(INPUT_RULES.sendMessage.body);
 const CONTROL_HEIGHT = 52;
+
+const REPLY_KEYS = {
+  rider: ["here", "coming", "whereAreYou", "pleaseWait"],
+  driver: ["onMyWay", "arrived", "whereAreYou", "traffic"],
+};
+
+/** Replies for meeting at the pickup. A queued one is disabled, so a second tap sends nothing. */
+function QuickReplies({ ride, onSend }) {
+  const { t } = useTranslation("chat");
+  const { localMessages } = useSelector((state) => selectChat(state, ride.id));
+  const queuedBodies = localMessages.filter(isQueued).map(({ body }) => body);
+  const replies = REPLY_KEYS[ride.viewerRole].map((key) => t(`quickReplies.${key}`));
+  return (
+    <ChipRow style={styles.quickReplies}>
+      {replies.map((reply) => (
+        <Chip
+          key={reply}
+          title={reply}
+          background="surface"
+          isDisabled={queuedBodies.includes(reply)}
+          onPress={() => onSend(reply)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
 
 export default function Composer({ ride, onSend }) {
   const { t } = useTranslation("chat");
@@ -61,6 +90,7 @@ export default function Composer({ ride, onSend }) {
 }
 
 const styles = StyleSheet.create({
+  quickReplies: { marginHorizontal: -SPACING.gutter },
   input: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,

@@ -4,19 +4,50 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
+import { RideState, Role } from "../../api/generated/enums";
+import Column from "../../components/layout/Column";
+import Row from "../../components/layout/Row";
+import Avatar from "../../components/people/Avatar";
+import PersonName from "../../components/people/PersonName";
 import Screen from "../../components/screen/Screen";
 import { withRide } from "../../components/screen/withRide";
 import Banner from "../../components/status/Banner";
+import Text from "../../components/text/Text";
 import { SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { useTheme } from "../../hooks/useTheme";
 import { chatSeen, selectUnreadCount } from "../../store/chat/chatSlice";
 import { queueMessage } from "../../store/chat/outbox";
 import { selectIsForeground } from "../../store/core/connectionSlice";
+import { formatDuration, getLocalizedText } from "../../utils/format";
+import { describeVehicle, getCounterpartName } from "../../utils/rideText";
 import { isChatOpen } from "../../utils/rides";
-import ChatTitle from "./ChatTitle";
+import { joinDetails } from "../../utils/text";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
+
+function ChatTitle({ ride }) {
+  const { t } = useTranslation("chat");
+  const position = useDriverPosition(ride);
+  const name = getCounterpartName(ride);
+  const eta = ride.state === RideState.ACCEPTED && position && formatDuration(position.etaSeconds);
+  return (
+    <Row gap="small" style={styles.title}>
+      <Avatar name={name} size={36} />
+      <Column isFlexible>
+        <View accessible role="heading">
+          <PersonName name={name} />
+        </View>
+        <Text variant="caption" numberOfLines={1}>
+          {ride.viewerRole === Role.RIDER
+            ? joinDetails(describeVehicle(ride.driver), eta)
+            : t("riderSubtitle", { destination: getLocalizedText(ride.destinationName) })}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 function ConversationScreen({ ride }) {
   const { t } = useTranslation("chat");
@@ -66,6 +97,7 @@ function ConversationScreen({ ride }) {
 export default withRide(ConversationScreen, "chat:title");
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   screen: { flex: 1 },
   footer: { paddingHorizontal: SPACING.gutter },
 });

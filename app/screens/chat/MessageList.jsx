@@ -1,20 +1,65 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, ScrollView, StyleSheet } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useListMessagesQuery } from "../../api/generated/endpoints";
 import { Role } from "../../api/generated/enums";
 import ChatIllustration from "../../components/art/ChatIllustration";
+import Column from "../../components/layout/Column";
+import Row from "../../components/layout/Row";
 import EmptyState from "../../components/status/EmptyState";
 import QueryContent from "../../components/status/QueryContent";
-import { SPACING } from "../../constants/theme";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
+import { RADII, SPACING } from "../../constants/theme";
 import { useFallbackPolling } from "../../hooks/useFallbackPolling";
+import { useTheme } from "../../hooks/useTheme";
 import { selectChat } from "../../store/chat/chatSlice";
+import { selectIsOnline } from "../../store/core/connectionSlice";
+import { formatTime } from "../../utils/dates";
 import { getCounterpartName } from "../../utils/rideText";
 import { isChatOpen } from "../../utils/rides";
-import MessageBubble from "./MessageBubble";
+import { getWritingDirection, joinDetails } from "../../utils/text";
 
 const POLLING_INTERVAL_MS = 5000;
+
+const STATUS_ICONS = { sending: "time-outline", waiting: "time-outline", unsent: "alert-circle" };
+
+function getSendStatus({ status = "sent" }, isOnline) {
+  if (status !== "queued") return status;
+  return isOnline ? "sending" : "waiting";
+}
+
+const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
+  const { t } = useTranslation("chat");
+  const { colors } = useTheme();
+  const status = useSelector((state) => getSendStatus(message, selectIsOnline(state)));
+  const statusColor = status === "unsent" ? "dangerText" : "textSecondary";
+  const backgroundColor = isOwn ? colors.brandFillStrong : colors.surface;
+  const writingDirection = getWritingDirection(message.body);
+  return (
+    <Column accessible testID="message" gap="tiny" align={isOwn ? "flex-end" : "flex-start"}>
+      <View
+        style={[
+          styles.bubble,
+          isOwn ? styles.ownBubble : styles.receivedBubble,
+          { backgroundColor },
+        ]}
+      >
+        <Text style={{ writingDirection }}>{message.body}</Text>
+      </View>
+      <Row gap="tiny" style={styles.status}>
+        {status !== "sent" && <Icon name={STATUS_ICONS[status]} size={13} color={statusColor} />}
+        <Text variant="caption" color={statusColor}>
+          {joinDetails(
+            status === "sent" && formatTime(message.sentAt),
+            isOwn && t(`statuses.${status}`),
+          )}
+        </Text>
+      </Row>
+    </Column>
+  );
+});
 
 export default function MessageList({ ride, ref }) {
   const { t } = useTranslation("chat");
@@ -60,6 +105,15 @@ export default function MessageList({ ride, ref }) {
 }
 
 const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: "80%",
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: 10,
+    borderRadius: RADII.banner,
+  },
+  ownBubble: { borderBottomEndRadius: RADII.small },
+  receivedBubble: { borderBottomStartRadius: RADII.small },
+  status: { paddingHorizontal: 6 },
   list: { flex: 1 },
   content: {
     flexGrow: 1,

@@ -1,10 +1,72 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import GiftPicture from "../../components/art/GiftPicture";
 import Button from "../../components/buttons/Button";
+import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
+import Divider from "../../components/layout/Divider";
+import ListRow from "../../components/lists/ListRow";
+import Avatar from "../../components/people/Avatar";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
+import { RADII, SPACING, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import { formatPoints, getLocalizedText } from "../../utils/format";
 import CounterLayout from "./CounterLayout";
-import HandoverCard from "./HandoverCard";
-import OutcomePanel from "./OutcomePanel";
 import { describeOutcome } from "./describeOutcome";
+
+/**
+ * A full-height panel in the colours of `tone`, a key of TONES. Screen readers announce `title`.
+ */
+function OutcomePanel({ icon, tone, title, message, children }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Column
+      gap="gap"
+      align="center"
+      style={[styles.panel, { backgroundColor: colors[background] }]}
+    >
+      <View
+        style={[
+          styles.disc,
+          { borderColor: colors.surface },
+          { backgroundColor: colors[foreground] },
+        ]}
+      >
+        <Icon name={icon} size={40} color="textInverse" />
+      </View>
+      <Column gap="tiny">
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        <Text isCentered>{message}</Text>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+function HandoverCard({ handover: { reservation, member } }) {
+  const { t } = useTranslation("counter");
+  return (
+    <Card style={styles.handoverCard}>
+      <ListRow
+        leading={<GiftPicture gift={reservation.gift} />}
+        title={getLocalizedText(reservation.gift.name)}
+        subtitle={formatPoints(reservation.costPoints)}
+      />
+      <Divider />
+      <ListRow leading={<Avatar name={member.name} />} title={member.name} subtitle={t("member")} />
+    </Card>
+  );
+}
 
 export default function ScanOutcome({ scan: { outcome, isPending, sendToken, clearOutcome } }) {
   const { t } = useTranslation("counter");
@@ -36,3 +98,21 @@ export default function ScanOutcome({ scan: { outcome, isPending, sendToken, cle
     </CounterLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: SPACING.medium,
+    borderRadius: RADII.banner,
+  },
+  disc: {
+    width: 88,
+    height: 88,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 6,
+    borderRadius: RADII.pill,
+  },
+  handoverCard: { alignSelf: "stretch" },
+});

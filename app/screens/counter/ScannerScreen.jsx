@@ -1,19 +1,89 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
 import { useGetCounterStoreQuery } from "../../api/generated/endpoints";
+import Button from "../../components/buttons/Button";
 import SegmentedControl from "../../components/buttons/SegmentedControl";
+import Banner from "../../components/status/Banner";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import { SIZES } from "../../constants/theme";
+import { useServices } from "../../hooks/useServices";
+import { playHaptic } from "../../services/haptics";
+import { selectIsForeground } from "../../store/core/connectionSlice";
+import { scanToken } from "../../store/counter/scanThunks";
 import CameraEntry from "./CameraEntry";
-import CameraNotice from "./CameraNotice";
 import ManualEntry from "./ManualEntry";
 import ScanOutcome from "./ScanOutcome";
 import StoreRow from "./StoreRow";
-import { useCameraAccess } from "./useCameraAccess";
-import { useScan } from "./useScan";
 
 const MODES = ["camera", "manual"];
+
+/**
+ * `status` is `undetermined`, `granted`, `denied` or `failed` (the camera did not start), and is
+ * undefined until the permission has been read.
+ */
+function useCameraAccess() {
+  const { useCameraPermissions } = useServices().scanner;
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({ get: false });
+  const [hasFailed, setHasFailed] = useState(false);
+  const isForeground = useSelector(selectIsForeground);
+
+  // Read the permission on each return to the foreground: it can change in the Settings app.
+  useEffect(() => {
+    if (isForeground) refreshPermission();
+  }, [isForeground, refreshPermission]);
+
+  return {
+    status: hasFailed ? "failed" : permission?.status,
+    canAskAgain: permission?.canAskAgain,
+    requestPermission,
+    reportFailure: () => setHasFailed(true),
+    clearFailure: () => setHasFailed(false),
+  };
+}
+
+/** `sendToken(text)` ignores calls while one is pending, and sets `outcome` to its ScanOutcome. */
+function useScan() {
+  const dispatch = useDispatch();
+  const [outcome, setOutcome] = useState(null);
+  const [isPending, setIsPending] = useState(false);
+  const isPendingRef = useRef(false);
+
+  async function sendToken(text) {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setIsPending(true);
+    const newOutcome = await dispatch(scanToken(text));
+    playHaptic(newOutcome.code === "collected" ? "success" : "error");
+    setOutcome(newOutcome);
+    setIsPending(false);
+    isPendingRef.current = false;
+  }
+
+  return { outcome, isPending, sendToken, clearOutcome: () => setOutcome(null) };
+}
+
+function getRecoveryAction(camera, links) {
+  if (camera.status === "failed") {
+    return { titleKey: "common:actions.retry", onPress: camera.clearFailure };
+  }
+  if (camera.canAskAgain) return { titleKey: "camera.allow", onPress: camera.requestPermission };
+  return { titleKey: "camera.settings", onPress: links.openAppSettings };
+}
+
+/** Shows why `camera` is unusable, with the action that restores it. */
+function CameraNotice({ camera }) {
+  const { t } = useTranslation("counter");
+  const { titleKey, onPress } = getRecoveryAction(camera, useServices().links);
+  return (
+    <Banner
+      icon="videocam-off"
+      message={t(`camera.${camera.status}`)}
+      action={<Button title={t(titleKey)} variant="surface" isCompact onPress={onPress} />}
+    />
+  );
+}
 
 export default function ScannerScreen() {
   const { t } = useTranslation("counter");

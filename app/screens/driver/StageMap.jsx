@@ -1,15 +1,82 @@
-import { useSelector } from "react-redux";
+import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useDispatch, useSelector } from "react-redux";
+import Button from "../../components/buttons/Button";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
 import VehicleMarker from "../../components/map/VehicleMarker";
 import MapScreen from "../../components/screen/MapScreen";
-import { selectOwnPosition } from "../../store/core/locationSlice";
+import Banner from "../../components/status/Banner";
+import { useServices } from "../../hooks/useServices";
+import { requestLocationPermission, selectOwnPosition } from "../../store/core/locationSlice";
 import { selectDriverProfile } from "../../store/driver/driverSlice";
-import { selectIsOnDuty } from "../../store/driver/selectors";
-import { selectOwnHeading } from "../../store/driver/trackingSlice";
+import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
+import { selectIsSignalLost, selectOwnHeading } from "../../store/driver/trackingSlice";
+import { getJobEndpoints } from "../../utils/jobs";
+import { openSettingsForProblem } from "../../utils/locationPermission";
 import { trimRoute } from "../../utils/routeProgress";
-import LocationNotice from "./LocationNotice";
-import { buildMapFeatures } from "./mapFeatures";
+
+const PIN_KINDS = {
+  ride: { pickup: "pickup", destination: "destination" },
+  delivery: { pickup: "store", destination: "customer" },
+};
+
+/** Returns the map's `pins`, the current leg's `route` and the next leg's `upcomingRoute`. */
+function buildMapFeatures({ name, offer, job }) {
+  if (name === "idle" || name === "cancelled") return { pins: [] };
+  const { type, route, approach } = offer ?? job;
+  const { pickup, destination } = offer ?? getJobEndpoints(job);
+  const pickupPin = { kind: PIN_KINDS[type].pickup, coordinate: pickup };
+  const destinationPin = { kind: PIN_KINDS[type].destination, coordinate: destination };
+
+  switch (name) {
+    case "offer":
+    case "toPickup":
+    case "toStore":
+      return { pins: [pickupPin], route: approach?.route, upcomingRoute: route };
+    case "toDestination":
+    case "toCustomer":
+      return { pins: [destinationPin], route };
+    case "pinEntry":
+    case "orderReturn":
+      return { pins: [pickupPin], upcomingRoute: route };
+    default:
+      return { pins: [destinationPin] };
+  }
+}
+
+/** Shows why the driver's fixes are not being uploaded. It is hidden while the keyboard is open. */
+function LocationNotice() {
+  const { t } = useTranslation("driver");
+  const dispatch = useDispatch();
+  const { links } = useServices();
+  const problem = useSelector(selectLocationProblem);
+  const isOnDuty = useSelector(selectIsOnDuty);
+  const isSignalLost = useSelector(selectIsSignalLost);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const canPrompt = problem === "undetermined";
+
+  function resolveProblem() {
+    if (canPrompt) dispatch(requestLocationPermission());
+    else openSettingsForProblem(links, problem);
+  }
+
+  if (isKeyboardVisible) return null;
+  if (isSignalLost) {
+    return <Banner icon="locate" title={t("signal.title")} message={t("signal.message")} />;
+  }
+  if (!problem || (canPrompt && !isOnDuty)) return null;
+
+  return (
+    <Banner
+      icon="location"
+      message={t(`location.${problem}.title`)}
+      action={
+        <Button title={t("location.enable")} variant="surface" isCompact onPress={resolveProblem} />
+      }
+    />
+  );
+}
 
 /** A MapScreen with the driver's own tuk-tuk and the pins and routes of `stage`. */
 export default function StageMap({ stage, ...screenProps }) {

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { skipToken } from "@reduxjs/toolkit/query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
+import { useReverseGeocodeQuery } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
 import Button from "../../components/buttons/Button";
@@ -12,14 +14,60 @@ import ModalSheet from "../../components/overlays/ModalSheet";
 import Plate from "../../components/people/Plate";
 import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
-import { selectCanLocate } from "../../store/core/locationSlice";
+import {
+  requestLocationPermission,
+  selectCanLocate,
+  selectLocationPermission,
+  selectOwnPosition,
+} from "../../store/core/locationSlice";
 import { selectUser } from "../../store/core/sessionSlice";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { getLocalizedText } from "../../utils/format";
 import { describeVehicle } from "../../utils/rideText";
+import { joinDetails } from "../../utils/text";
 import EmergencyNumbers from "./EmergencyNumbers";
-import NoLocationBanner from "./NoLocationBanner";
 import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
-import { useOwnLocation } from "./useOwnLocation";
+
+/** Rounds to about 100 m, so that a moving phone does not look up every fix. */
+function roundDegrees(degrees) {
+  return Number(degrees.toFixed(3));
+}
+
+/** Returns the phone's `position`, and its `address` when the server can provide one. */
+function useOwnLocation() {
+  const position = useSelector(selectOwnPosition);
+  const isRegistered = Boolean(useSelector(selectUser)?.name);
+  const { currentData: place } = useReverseGeocodeQuery(
+    position && isRegistered
+      ? { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) }
+      : skipToken,
+  );
+  const address = joinDetails(getLocalizedText(place?.names), getLocalizedText(place?.areas));
+  return { position, address };
+}
+
+/** Shown when location is disabled or not permitted, with the action that enables it. */
+function NoLocationBanner() {
+  const { t } = useTranslation("help");
+  const dispatch = useDispatch();
+  const { links } = useServices();
+  const { isServiceEnabled, canAskAgain } = useSelector(selectLocationPermission);
+
+  function enableLocation() {
+    if (!isServiceEnabled) links.openLocationSettings();
+    else if (canAskAgain) dispatch(requestLocationPermission());
+    else links.openAppSettings();
+  }
+
+  const buttonTitle = t(isServiceEnabled && canAskAgain ? "sos.allowLocation" : "sos.openSettings");
+  return (
+    <Banner
+      icon="location"
+      message={t(isServiceEnabled ? "sos.noPermission" : "sos.locationDisabled")}
+      action={<Button title={buttonTitle} variant="surface" isCompact onPress={enableLocation} />}
+    />
+  );
+}
 
 /** Returns the driver and vehicle of the accepted ride that the user is on, in either role. */
 function selectRideDriver(state) {

@@ -9,8 +9,8 @@ import Screen from "../../components/screen/Screen";
 import { SPACING } from "../../constants/theme";
 import { usePagedList } from "../../hooks/usePagedList";
 import { selectUser } from "../../store/core/sessionSlice";
-import GiftsTab from "./gifts/GiftsTab";
-import PointsTab from "./points/PointsTab";
+import GiftsTab from "./GiftsTab";
+import PointsTab from "./PointsTab";
 
 const TABS = ["points", "gifts"];
 

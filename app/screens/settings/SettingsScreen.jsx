@@ -1,6 +1,8 @@
 import Constants from "expo-constants";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
+import { Role } from "../../api/generated/enums";
 import LanguageSwitch from "../../components/buttons/LanguageSwitch";
 import Card from "../../components/layout/Card";
 import Divider from "../../components/layout/Divider";
@@ -8,11 +10,64 @@ import LinkRow from "../../components/lists/LinkRow";
 import ListRow from "../../components/lists/ListRow";
 import Avatar from "../../components/people/Avatar";
 import Screen from "../../components/screen/Screen";
+import Spinner from "../../components/status/Spinner";
 import Text from "../../components/text/Text";
+import { useConfirm } from "../../hooks/useConfirm";
+import { selectHasUnsentInput } from "../../store/application/applicationSlice";
+import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
 import { selectUser } from "../../store/core/sessionSlice";
+import { signOut } from "../../store/core/sessionThunks";
+import { selectPendingCompletion, selectStoreDebts } from "../../store/driver/driverSlice";
+import { selectAssignedJob } from "../../store/driver/selectors";
+import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { selectDraftBody } from "../../store/support/ticketsSlice";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
-import SignOutRow from "./SignOutRow";
+
+const WARNING_SELECTORS = {
+  activeJob: (state) => selectActiveRide(state, Role.RIDER) ?? selectAssignedJob(state),
+  unsentCompletion: selectPendingCompletion,
+  storeDebts: (state) => selectStoreDebts(state).length > 0,
+  unsentMessages: (state) => selectNextQueuedMessage(state) || selectDraftBody(state).trim(),
+  unsentApplication: selectHasUnsentInput,
+};
+
+/** Returns the keys of `signOut.warnings` that say what signing out would interrupt or lose. */
+function selectSignOutWarnings(state) {
+  return Object.keys(WARNING_SELECTORS).filter((name) => WARNING_SELECTORS[name](state));
+}
+
+function SignOutRow() {
+  const { t } = useTranslation("settings");
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const warnings = useSelector(selectSignOutWarnings, shallowEqual);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function confirmSignOut() {
+    const warningText = warnings.map((name) => t(`signOut.warnings.${name}`)).join(" ");
+    const isConfirmed = await confirm({
+      icon: warningText ? "warning" : "log-out",
+      title: t("signOut.confirmTitle"),
+      message: warningText || t("signOut.confirmMessage"),
+      confirmLabel: t("signOut.action"),
+      isDestructive: Boolean(warningText),
+    });
+    if (!isConfirmed) return;
+    setIsSigningOut(true);
+    await dispatch(signOut());
+  }
+
+  return (
+    <ListRow
+      icon="log-out"
+      title={t("signOut.action")}
+      trailing={isSigningOut && <Spinner />}
+      isDisabled={isSigningOut}
+      onPress={confirmSignOut}
+    />
+  );
+}
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation("settings");

@@ -1,16 +1,39 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import Touchable from "../../../components/buttons/Touchable";
 import Spinner from "../../../components/status/Spinner";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { RADII, SPACING } from "../../../constants/theme";
+import { useServices } from "../../../hooks/useServices";
 import { useTheme } from "../../../hooks/useTheme";
+import {
+  findPhotoUrl,
+  selectApplication,
+  selectLocalPhotos,
+} from "../../../store/application/applicationSlice";
+import { getRemotePhotoSource } from "../../../store/application/photoThunks";
 import { selectIsSocketConnected } from "../../../store/core/connectionSlice";
-import { usePhotoSource } from "./usePhotoSource";
+
+/**
+ * Returns the local file of `kind`, unless the server's `url` differs from its `uploadedUrl`, which
+ * means that another phone replaced the photo.
+ */
+function usePhotoSource(kind) {
+  const dispatch = useDispatch();
+  const { photos } = useServices();
+  const url = findPhotoUrl(useSelector(selectApplication), kind);
+  const { fileName, uploadedUrl } = useSelector(selectLocalPhotos)[kind] ?? {};
+
+  return useMemo(() => {
+    const isLocalCopyCurrent = fileName && (!uploadedUrl || uploadedUrl === url);
+    if (isLocalCopyCurrent) return { uri: photos.getPhotoUri(fileName) };
+    return url && dispatch(getRemotePhotoSource(url));
+  }, [fileName, uploadedUrl, url, photos, dispatch]);
+}
 
 /**
  * The photo of `kind`, which no image cache keeps. With `onPress` it is a button named `label`.

@@ -1,8 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
+import ListRow from "../../../components/lists/ListRow";
 import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { selectPhotoStatus } from "../../../store/application/photoStatusSlice";
@@ -11,7 +14,27 @@ import { convertToDateText } from "../form/dateOfBirth";
 import { FIELD_GROUPS, PHOTO_KINDS } from "../items";
 import PhotoPreview from "../photos/PhotoPreview";
 import UploadStatus from "../photos/UploadStatus";
-import SummaryCard from "./SummaryCard";
+
+/** The answers of one step. With `onEdit` it has a button that reopens the step. */
+function SummaryCard({ stepName, icon, onEdit, children }) {
+  const { t } = useTranslation("application");
+  const title = t(`steps.${stepName}.title`);
+  const editButton = onEdit && (
+    <Button
+      title={t("review.edit")}
+      label={t("review.editNamed", { item: title })}
+      variant="secondary"
+      isCompact
+      onPress={() => onEdit(stepName)}
+    />
+  );
+  return (
+    <Card>
+      <ListRow icon={icon} tone="brand" title={title} trailing={editButton} />
+      {children}
+    </Card>
+  );
+}
 
 function selectPendingKinds(state) {
   return PHOTO_KINDS.filter((kind) => selectPhotoStatus(state, kind) !== "uploaded");

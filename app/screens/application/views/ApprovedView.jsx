@@ -3,16 +3,36 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useGetProfileQuery } from "../../../api/generated/endpoints";
 import { Role } from "../../../api/generated/enums";
+import BarrierIllustration from "../../../components/art/BarrierIllustration";
 import DrivingIllustration from "../../../components/art/DrivingIllustration";
 import Button from "../../../components/buttons/Button";
+import EmptyState from "../../../components/status/EmptyState";
 import Headline from "../../../components/text/Headline";
 import IconParagraph from "../../../components/text/IconParagraph";
 import { useWindowSizes } from "../../../hooks/useWindowSizes";
 import { homeRouteSelected, selectHasRole } from "../../../store/core/sessionSlice";
 import ApplicationLayout from "./ApplicationLayout";
-import MissingRoleView from "./MissingRoleView";
 
 const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
+
+/** An approved application whose user does not have the driver role. */
+function MissingRoleView() {
+  const { t } = useTranslation("application");
+  const navigation = useNavigation();
+  return (
+    <ApplicationLayout
+      footer={
+        <Button title={t("help:form.title")} onPress={() => navigation.navigate("NewTicket")} />
+      }
+    >
+      <EmptyState
+        illustration={<BarrierIllustration />}
+        title={t("missingRole.title")}
+        message={t("missingRole.message")}
+      />
+    </ApplicationLayout>
+  );
+}
 
 export default function ApprovedView({ application }) {
   const { t } = useTranslation("application");

@@ -1,20 +1,100 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
 import FieldError from "../../../components/forms/FieldError";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import Row from "../../../components/layout/Row";
+import ListRow from "../../../components/lists/ListRow";
 import Banner from "../../../components/status/Banner";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
+import { useTheme } from "../../../hooks/useTheme";
+import { joinDetails } from "../../../utils/text";
 import { showErrorToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
 import { parseField } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
 import { useSubmission } from "../form/useSubmission";
-import { FIELD_NAMES, PHOTO_KINDS } from "../items";
+import { FIELD_GROUPS, FIELD_NAMES, isItemEditable, PHOTO_KINDS } from "../items";
 import PhotoSlot from "../photos/PhotoSlot";
 import ApplicationLayout from "./ApplicationLayout";
-import FlaggedItem from "./FlaggedItem";
-import LockedItems from "./LockedItems";
 import SupportLink from "./SupportLink";
+
+/** The reviewer's `note` on the item `name`, above the control that changes the item. */
+function FlaggedItem({ name, note, isChanged, children }) {
+  const { t } = useTranslation("application");
+  const { colors } = useTheme();
+  const title = t(`items.${name}`);
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      style={{ borderColor: isChanged ? colors.success : colors.warning }}
+    >
+      <Column>
+        <Row justify="space-between">
+          <Text role="heading" variant="label">
+            {title}
+          </Text>
+          {isChanged && (
+            <Row gap="tiny">
+              <Icon name="checkmark" size={16} color="successText" />
+              <Text variant="secondary" weight="semiBold" color="successText">
+                {t("corrections.changed")}
+              </Text>
+            </Row>
+          )}
+        </Row>
+        <Text variant="secondary">{t("corrections.note", { note })}</Text>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+/** The items that the reviewer did not flag. */
+function LockedItems({ application }) {
+  const { t } = useTranslation("application");
+  const filterLocked = (names) => names.filter((name) => !isItemEditable(application, name));
+
+  function describeGroup({ name, fieldNames }) {
+    const lockedNames = filterLocked(fieldNames);
+    if (lockedNames.length === fieldNames.length) return t(`steps.${name}.title`);
+    return joinDetails(...lockedNames.map((fieldName) => t(`items.${fieldName}`)));
+  }
+
+  function describePhotos() {
+    const count = filterLocked(PHOTO_KINDS).length;
+    if (count === PHOTO_KINDS.length) return t("steps.photos.title");
+    return count > 0 ? t("corrections.otherPhotos", { count }) : "";
+  }
+
+  const rows = [
+    ...FIELD_GROUPS.map((group) => ({ icon: group.icon, title: describeGroup(group) })),
+    { icon: "images", title: describePhotos() },
+  ].filter(({ title }) => title);
+
+  return (
+    <Column gap="small">
+      {rows.map(({ icon, title }, index) => (
+        <Fragment key={icon}>
+          {index > 0 && <Divider />}
+          <ListRow
+            accessible
+            role="group"
+            aria-label={t("corrections.locked", { item: title })}
+            icon={icon}
+            title={title}
+            trailing={<Icon name="lock-closed" size={16} color="textSecondary" />}
+          />
+        </Fragment>
+      ))}
+    </Column>
+  );
+}
 
 export default function CorrectionsView({ application }) {
   const { t } = useTranslation("application");

@@ -1,22 +1,82 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
+import Banner from "../../../components/status/Banner";
+import StepProgress from "../../../components/status/StepProgress";
+import Text from "../../../components/text/Text";
 import { BACK_ACTION_TYPES } from "../../../hooks/useDiscardConfirmation";
 import { selectStepIndex, stepOpened } from "../../../store/application/applicationSlice";
 import { selectPhotoStatus } from "../../../store/application/photoStatusSlice";
 import { showToast } from "../../../utils/toast";
-import FieldsStep from "../form/FieldsStep";
+import ApplicationField from "../form/ApplicationField";
 import { convertToApiFields } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
 import { useSubmission } from "../form/useSubmission";
 import { FIELD_GROUPS, PHOTO_KINDS, STEP_NAMES } from "../items";
-import PhotosStep from "../photos/PhotosStep";
+import PhotoSlot from "../photos/PhotoSlot";
 import ApplicationLayout from "./ApplicationLayout";
 import ApplicationSummary from "./ApplicationSummary";
-import StepHeading from "./StepHeading";
+
+const NEXT_FIELD_NAMES = { fullName: "dateOfBirth", licenceNumber: "plate" };
+
+function StepHeading({ stepIndex }) {
+  const { t } = useTranslation("application");
+  const navigation = useNavigation();
+  const stepName = STEP_NAMES[stepIndex];
+  const progress = { currentStep: stepIndex + 1, stepCount: STEP_NAMES.length };
+
+  return (
+    <Column>
+      <StepProgress {...progress} />
+      <Row justify="space-between">
+        <Text variant="secondary">{t("steps.progress", progress)}</Text>
+        <Button
+          title={t("steps.finishLater")}
+          variant="link"
+          isCompact
+          onPress={() => navigation.popToTop()}
+          style={styles.finishLaterButton}
+        />
+      </Row>
+      <Text role="heading" variant="title">
+        {t(`steps.${stepName}.title`)}
+      </Text>
+      <Text color="textSecondary">{t(`steps.${stepName}.message`)}</Text>
+    </Column>
+  );
+}
+
+function FieldsStep({ form: { control, setFocus }, fieldNames }) {
+  return fieldNames.map((name) => {
+    const nextName = NEXT_FIELD_NAMES[name];
+    const returnKeyProps = nextName && {
+      returnKeyType: "next",
+      submitBehavior: "submit",
+      onSubmitEditing: () => setFocus(nextName),
+    };
+    return <ApplicationField key={name} control={control} name={name} {...returnKeyProps} />;
+  });
+}
+
+function PhotosStep({ areMissingPhotosMarked }) {
+  const { t } = useTranslation("application");
+  return (
+    <>
+      <Banner icon="lock-closed" tone="info" message={t("photos.privacyNote")} />
+      {PHOTO_KINDS.map((kind) => (
+        <Column key={kind} role="group" aria-label={t(`items.${kind}`)} gap="small">
+          <Text variant="label">{t(`items.${kind}`)}</Text>
+          <PhotoSlot kind={kind} isMarkedWhenEmpty={areMissingPhotosMarked} />
+        </Column>
+      ))}
+    </>
+  );
+}
 
 function selectFirstMissingKind(state) {
   return PHOTO_KINDS.find((kind) => selectPhotoStatus(state, kind) === "empty");
@@ -92,3 +152,7 @@ export default function DraftView({ application }) {
     </ApplicationLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  finishLaterButton: { paddingHorizontal: 0 },
+});

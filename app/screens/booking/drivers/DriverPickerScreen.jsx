@@ -1,5 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTransition } from "react";
 import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
 import EmptyStandIllustration from "../../../components/art/EmptyStandIllustration";
+import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import PinMarker from "../../../components/map/PinMarker";
@@ -10,17 +15,68 @@ import EmptyState from "../../../components/status/EmptyState";
 import ErrorState from "../../../components/status/ErrorState";
 import Skeleton from "../../../components/status/Skeleton";
 import Text from "../../../components/text/Text";
+import { useCommand } from "../../../hooks/useCommand";
 import { useConfig } from "../../../hooks/useConfig";
 import { formatCurrency } from "../../../utils/format";
-import { useEstimate } from "../estimate/useEstimate";
+import { showErrorToast } from "../../../utils/toast";
+import { editEndpoint } from "../tripNavigation";
+import { buildTripBody, useEstimate } from "../useEstimate";
 import DriverList from "./DriverList";
 import DriverMarkers from "./DriverMarkers";
-import NoDriversActions from "./NoDriversActions";
 import { calculateDriverBounds } from "./nearbyDrivers";
 import { useNearbyDrivers } from "./useNearbyDrivers";
-import { useRideRequest } from "./useRideRequest";
 
 const POLLING_INTERVAL_MS = 5000;
+
+/**
+ * Requests a driver for `trip`. `requestedDriverId` is set until the response. RideObserver then
+ * opens the rider's active ride: the new one, or after `ride_already_active` the existing one.
+ */
+function useRideRequest(trip) {
+  const dispatch = useDispatch();
+  const mutation = useCreateRideMutation();
+  const [, { originalArgs }] = mutation;
+  const { send, isPending } = useCommand(mutation, {
+    onError: (error) => {
+      showErrorToast(error);
+      if (error.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
+    },
+  });
+
+  function requestDriver(driver) {
+    send({
+      body: {
+        ...buildTripBody(trip),
+        driverId: driver.id,
+        pickupName: trip.pickup.names,
+        destinationName: trip.destination.names,
+      },
+    });
+  }
+
+  return { requestDriver, requestedDriverId: isPending ? originalArgs.body.driverId : undefined };
+}
+
+/** `onRetry` returns a promise, during which its button shows progress. */
+function NoDriversActions({ trip, onRetry }) {
+  const { t } = useTranslation("booking");
+  const navigation = useNavigation();
+  const [isRetrying, startRetry] = useTransition();
+  return (
+    <>
+      <Button
+        title={t("common:actions.retry")}
+        isLoading={isRetrying}
+        onPress={() => startRetry(onRetry)}
+      />
+      <Button
+        title={t("change.pickup")}
+        variant="secondary"
+        onPress={() => editEndpoint(navigation, trip, "pickup")}
+      />
+    </>
+  );
+}
 
 /**
  * Route params: `pickup` and `destination`. After a failed request, also its `previousDriverId` and

@@ -3,16 +3,52 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useReverseGeocodeQuery } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
 import Pin from "../../../components/map/Pin";
 import MapScreen from "../../../components/screen/MapScreen";
+import Banner from "../../../components/status/Banner";
 import ErrorState from "../../../components/status/ErrorState";
+import IconTile from "../../../components/text/IconTile";
 import Text from "../../../components/text/Text";
 import { DEFAULT_MAP_CENTER } from "../../../constants/map";
-import PinAddress from "./PinAddress";
+import { getLocalizedText } from "../../../utils/format";
 import { getCoordinate } from "./places";
 
 const ADDRESS_HEIGHT = 76;
+
+/** Describes the point under the pin. `address` is undefined while it is being resolved. */
+function PinAddress({ address }) {
+  const { t } = useTranslation("places");
+  if (address && !address.isCovered) {
+    return (
+      <Banner
+        icon="alert-circle"
+        tone="danger"
+        title={t("uncovered")}
+        message={t("pin.uncoveredMessage")}
+      />
+    );
+  }
+  return (
+    <Card variant="panel" aria-live="polite">
+      <Row>
+        <IconTile name="location" tone={address ? "brand" : "neutral"} />
+        <Column isFlexible>
+          <Text variant="label" color={address ? "text" : "textSecondary"} numberOfLines={1}>
+            {address ? getLocalizedText(address.names) : t("pin.resolving")}
+          </Text>
+          {address && (
+            <Text variant="secondary" numberOfLines={1}>
+              {getLocalizedText(address.areas)}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
 
 /** A screen whose map moves under a fixed pin. `kind` is `pickup`, `destination` or `saved`. */
 export default function PinPicker({ kind, initialCenter, onConfirm }) {

@@ -17,6 +17,14 @@ const MIN_QUERY_LENGTH = 2;
 const DEBOUNCE_DELAY_MS = 300;
 const MAX_RECENT_COUNT = 6;
 
+/** The props of a text input whose value is PlaceSuggestions' `text`. */
+export const SEARCH_INPUT_PROPS = {
+  autoCorrect: false,
+  autoComplete: "off",
+  enterKeyHint: "search",
+  maxLength: 200,
+};
+
 function dismissKeyboardOnBlur() {
   return () => Keyboard.dismiss();
 }

@@ -6,13 +6,47 @@ import SearchIllustration from "../../../components/art/SearchIllustration";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
+import ListRow from "../../../components/lists/ListRow";
 import ErrorState from "../../../components/status/ErrorState";
 import Skeleton from "../../../components/status/Skeleton";
 import Spinner from "../../../components/status/Spinner";
+import Text from "../../../components/text/Text";
+import { getLocalizedText } from "../../../utils/format";
 import ListHeading from "./ListHeading";
 import SearchEmptyState from "./SearchEmptyState";
-import SearchResultRow from "./SearchResultRow";
-import { getCoordinate } from "./places";
+import { splitByMatches } from "./highlighting";
+import { formatDistanceFrom, getCoordinate, getPlaceName } from "./places";
+
+const KIND_ICONS = {
+  street: "trail-sign",
+  airport: "airplane",
+  health: "medkit",
+  education: "school",
+  shop: "bag-handle",
+  food: "restaurant",
+  hotel: "bed",
+};
+
+function SearchResultRow({ place, query, origin, onPress }) {
+  const title = splitByMatches(getPlaceName(place), query).map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <Text key={index} variant="label" color="brandText">
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+  return (
+    <ListRow
+      icon={KIND_ICONS[place.kind] ?? "location"}
+      title={title}
+      subtitle={getLocalizedText(place.areas)}
+      trailing={<Text variant="secondary">{formatDistanceFrom(origin, place)}</Text>}
+      onPress={onPress}
+    />
+  );
+}
 
 /** Requests `debouncedQuery`, which may be null, and highlights the words of `query`. */
 export default function SearchResults({ query, debouncedQuery, origin, onSelect }) {

@@ -4,8 +4,7 @@ import TextField from "../../../components/forms/TextField";
 import Screen from "../../../components/screen/Screen";
 import Icon from "../../../components/text/Icon";
 import ClearButton from "../places/ClearButton";
-import PlaceSuggestions from "../places/PlaceSuggestions";
-import { SEARCH_INPUT_PROPS } from "../places/searchInputProps";
+import PlaceSuggestions, { SEARCH_INPUT_PROPS } from "../places/PlaceSuggestions";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import { getSavedPlaceTitle } from "./savedPlaces";
 

@@ -1,5 +1,6 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import {
   useCreateSavedPlaceMutation,
   useDeleteSavedPlaceMutation,
@@ -9,17 +10,41 @@ import { SavedPlaceKind } from "../../../api/generated/enums";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/buttons/Button";
 import FormField from "../../../components/forms/FormField";
+import Card from "../../../components/layout/Card";
+import ListRow from "../../../components/lists/ListRow";
+import MapCanvas from "../../../components/map/MapCanvas";
+import Pin from "../../../components/map/Pin";
 import Screen from "../../../components/screen/Screen";
+import { SPACING } from "../../../constants/theme";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { getLocalizedText } from "../../../utils/format";
 import { showToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
-import AddressCard from "./AddressCard";
+import { getPlaceName } from "../places/places";
 import { getSavedPlaceTitle } from "./savedPlaces";
 
 // Only a place of kind `other` has a label, and there the server requires it.
 const LABEL_RULES = buildFieldRules({ ...INPUT_RULES.createSavedPlace.label, isRequired: true });
+
+function AddressCard({ address, onChange }) {
+  const { t } = useTranslation("places");
+  return (
+    <Card style={styles.addressCard}>
+      <View style={styles.map}>
+        <MapCanvas focus={[address]} isInteractive={false} centerOverlay={<Pin kind="saved" />} />
+      </View>
+      <ListRow
+        title={getPlaceName(address)}
+        subtitle={getLocalizedText(address.areas)}
+        trailing={
+          <Button title={t("saved.change")} variant="secondary" isCompact onPress={onChange} />
+        }
+      />
+    </Card>
+  );
+}
 
 /** Route params: `savedPlace`, which is only `{ kind }` for a new one, and any `newAddress`. */
 export default function SavedPlaceFormScreen({ navigation, route }) {
@@ -96,3 +121,8 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  addressCard: { paddingTop: 0, overflow: "hidden" },
+  map: { height: 180, marginHorizontal: -SPACING.medium },
+});

@@ -8,11 +8,32 @@ import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/buttons/Button";
 import FormField from "../../../components/forms/FormField";
 import Column from "../../../components/layout/Column";
+import ListRow from "../../../components/lists/ListRow";
+import Icon from "../../../components/text/Icon";
 import { useCommand } from "../../../hooks/useCommand";
 import { draftChanged, selectDraftBody } from "../../../store/support/ticketsSlice";
 import { buildFieldRules } from "../../../utils/validation";
 import RideField from "./RideField";
-import UrgencyField from "./UrgencyField";
+
+function UrgencyField({ isUrgent, onChange }) {
+  const { t } = useTranslation("help");
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isUrgent}
+      leading={
+        <Icon
+          name={isUrgent ? "checkbox" : "square-outline"}
+          size={26}
+          color={isUrgent ? "brandText" : "textSecondary"}
+        />
+      }
+      title={t("form.urgentLabel")}
+      subtitle={t("form.urgentHint")}
+      onPress={() => onChange(!isUrgent)}
+    />
+  );
+}
 
 /**
  * The text is stored on the phone until it is sent. `initialRide` is attached from the start, and

@@ -1,13 +1,49 @@
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
 import MailIllustration from "../../../components/art/MailIllustration";
 import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
 import PagedList from "../../../components/lists/PagedList";
 import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
+import Text from "../../../components/text/Text";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useServerNow } from "../../../hooks/useServerNow";
-import TicketCard from "./TicketCard";
+import { selectTicket, selectUnreadTicketIds } from "../../../store/support/ticketsSlice";
+import { formatDay } from "../../../utils/dates";
+import { isolateText } from "../../../utils/text";
+import TicketBadges from "./TicketBadges";
+import { getTicketText } from "./tickets";
+
+function TicketCard({ listedTicket, nowMs, onPress }) {
+  const { t } = useTranslation("help");
+  // Socket events update the slice and not the list's cached pages, so prefer the slice's copy.
+  const ticket = useSelector((state) => selectTicket(state, listedTicket.id)) ?? listedTicket;
+  const isUnread = useSelector(selectUnreadTicketIds).includes(ticket.id);
+  const lastReply = ticket.replies.at(-1);
+
+  return (
+    <Card variant={isUnread ? "selected" : "outlined"} onPress={onPress}>
+      <Row justify="space-between">
+        <TicketBadges ticket={ticket} isUnread={isUnread} />
+        <Text variant="caption">{formatDay(ticket.createdAt, nowMs)}</Text>
+      </Row>
+      <Column gap="tiny">
+        <Text variant="label" numberOfLines={2}>
+          {isolateText(getTicketText(ticket))}
+        </Text>
+        {lastReply && (
+          <Text variant="secondary" numberOfLines={2}>
+            {t("tickets.lastReply", { reply: lastReply.body })}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
 
 export default function TicketListScreen({ navigation }) {
   const { t } = useTranslation("help");

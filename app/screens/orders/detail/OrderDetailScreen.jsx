@@ -1,24 +1,163 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { useGetDeliveryQuery } from "../../../api/generated/endpoints";
+import { useCancelDeliveryMutation, useGetDeliveryQuery } from "../../../api/generated/endpoints";
+import { DeliveryState } from "../../../api/generated/enums";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
+import Banner from "../../../components/status/Banner";
 import QueryContent from "../../../components/status/QueryContent";
 import Skeleton from "../../../components/status/Skeleton";
+import StepProgress from "../../../components/status/StepProgress";
+import Icon from "../../../components/text/Icon";
+import IconTile from "../../../components/text/IconTile";
+import Text from "../../../components/text/Text";
+import EtaTile from "../../../components/trip/EtaTile";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
+import { useServerNow } from "../../../hooks/useServerNow";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
+import { formatDayAndTime, formatTime } from "../../../utils/dates";
 import { hasActiveCourier, isDeliveryOpen } from "../../../utils/deliveries";
+import { formatCurrency } from "../../../utils/format";
+import { isolateText } from "../../../utils/text";
 import SendAgainButton from "../SendAgainButton";
 import MapPreview from "../map/MapPreview";
-import { canCancelOrder, isAwaitingCustomer } from "../orderStatus";
+import {
+  canCancelOrder,
+  describeOrderStatus,
+  isAwaitingCustomer,
+  OPEN_STATES,
+} from "../orderStatus";
 import { useOrderPolling } from "../useOrderPolling";
-import CancelOrderButton from "./CancelOrderButton";
 import CourierCard from "./CourierCard";
 import CustomerCard from "./CustomerCard";
 import LinkCard from "./LinkCard";
-import OrderHeading from "./OrderHeading";
-import OrderNotice from "./OrderNotice";
-import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
+
+const TIME_FIELDS = ["createdAt", "acceptedAt", "assignedAt", "pickedUpAt", "endedAt"];
+
+function OrderHeading({ order }) {
+  const { title, message, tone } = describeOrderStatus(order);
+
+  return (
+    <Column gap="gap">
+      <Row>
+        {!isDeliveryOpen(order) && (
+          <IconTile
+            name={order.state === DeliveryState.DELIVERED ? "checkmark" : "close"}
+            tone={tone}
+            size={52}
+            isRound
+          />
+        )}
+        <Column isFlexible aria-live="polite">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {/* `message` can advise contacting the customer, so hide it once `customerPhone` is
+              erased. */}
+          {Boolean(order.customerPhone) && <Text variant="secondary">{message}</Text>}
+        </Column>
+        {hasActiveCourier(order) && <EtaTile job={order} />}
+      </Row>
+      {isDeliveryOpen(order) && (
+        <StepProgress
+          stepCount={OPEN_STATES.length}
+          currentStep={OPEN_STATES.indexOf(order.state) + 0.5}
+        />
+      )}
+    </Column>
+  );
+}
+
+function buildBannerProps(t, order) {
+  if (order.failureReason) {
+    return {
+      icon: "chatbubble-ellipses",
+      tone: "danger",
+      title: t(`courier:failure.reasons.${order.failureReason}`),
+      message: order.failureNote && isolateText(order.failureNote),
+    };
+  }
+  if (order.state === DeliveryState.DELIVERED && order.collectAmountLbp) {
+    return {
+      icon: "cash",
+      tone: "success",
+      title: formatCurrency(order.collectAmountLbp),
+      message: t("detail.collectedForStore"),
+    };
+  }
+  if (!order.needsAttention) return null;
+  if (isAwaitingCustomer(order)) {
+    return { title: t("warning.noAnswer"), message: t("warning.noAnswerAdvice") };
+  }
+  return {
+    title: t("warning.noDriver"),
+    message: t("warning.noDriverAdvice", { time: formatTime(order.searchExpiresAt) }),
+  };
+}
+
+/** Why the order is delayed or was not delivered, or the cash that it brought the store. */
+function OrderNotice({ order }) {
+  const { t } = useTranslation("orders");
+  const bannerProps = buildBannerProps(t, order);
+  return bannerProps && <Banner icon="alert-circle" {...bannerProps} />;
+}
+
+function OrderTimeline({ order }) {
+  const { t } = useTranslation("orders");
+  const nowMs = useServerNow();
+
+  return (
+    <Card>
+      {TIME_FIELDS.filter((field) => order[field]).map((field) => {
+        const isEndTime = field === "endedAt";
+        const isFailure = isEndTime && order.state !== DeliveryState.DELIVERED;
+        return (
+          <Row key={field} accessible gap="small">
+            <Icon
+              name={isFailure ? "close-circle" : "checkmark-circle"}
+              size={18}
+              color={isFailure ? "danger" : "success"}
+            />
+            <Column isFlexible>
+              <Text variant="secondary" color="text">
+                {isEndTime ? describeOrderStatus(order).badge : t(`timeline.${field}`)}
+              </Text>
+            </Column>
+            <Text variant="caption">{formatDayAndTime(order[field], nowMs)}</Text>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+function CancelOrderButton({ order }) {
+  const { t } = useTranslation("orders");
+  const cancelOrder = useDestructiveCommand(useCancelDeliveryMutation(), {
+    dialog: {
+      icon: "close-circle",
+      title: t("cancel.title", { number: order.number }),
+      message: t(order.driver ? "cancel.messageWithDriver" : "cancel.message"),
+      confirmLabel: t("cancel.confirm"),
+      cancelLabel: t("cancel.keep"),
+    },
+  });
+
+  return (
+    <Button
+      title={t("cancel.confirm")}
+      variant="dangerTint"
+      isCompact
+      isLoading={cancelOrder.isPending}
+      onPress={() => cancelOrder.send({ deliveryId: order.id })}
+    />
+  );
+}
 
 export default function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation("orders");

@@ -8,10 +8,9 @@ import { SPACING } from "../../../constants/theme";
 import { useAutoClose } from "../../../hooks/useAutoClose";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectOrdersWithCourier, selectStoreOrder } from "../../../store/deliveries/selectors";
-import OrderCard from "../list/OrderCard";
+import OrderCard from "../OrderCard";
 import { useOrderPolling } from "../useOrderPolling";
-import OrderMarkers from "./OrderMarkers";
-import { getMapFocus } from "./mapFocus";
+import OrderMarkers, { getMapFocus } from "./OrderMarkers";
 
 /** Shows the order of the route's `deliveryId`, or else every order that has a courier. */
 export default function CourierMapScreen({ route }) {

@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 import IconButton from "../../../components/buttons/IconButton";
 import MapCanvas from "../../../components/map/MapCanvas";
 import { RADII, SIZES, SPACING } from "../../../constants/theme";
-import OrderMarkers from "./OrderMarkers";
-import { getMapFocus } from "./mapFocus";
+import OrderMarkers, { getMapFocus } from "./OrderMarkers";
 
 export default function MapPreview({ orders, onExpand }) {
   const { t } = useTranslation("orders");

@@ -6,6 +6,16 @@ import RemainingRouteLine from "../../../components/map/RemainingRouteLine";
 import RouteLine from "../../../components/map/RouteLine";
 import { getDropCoordinate, hasActiveCourier } from "../../../utils/deliveries";
 
+/** Returns the coordinates that a map of `orders` frames. */
+export function getMapFocus(orders) {
+  return orders.flatMap((order) => [
+    order.store,
+    getDropCoordinate(order),
+    order.driverPosition,
+    ...order.route,
+  ]);
+}
+
 /** The branches, customers, routes and couriers of `orders`, as a map's children. */
 export default function OrderMarkers({ orders }) {
   const branchesById = new Map(orders.map(({ store }) => [store.id, store]));

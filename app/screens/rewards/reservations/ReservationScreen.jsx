@@ -1,16 +1,144 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { Line, Svg } from "react-native-svg";
 import { useSelector } from "react-redux";
-import { useGetReservationQuery } from "../../../api/generated/endpoints";
+import {
+  useCancelReservationMutation,
+  useGetReservationQuery,
+} from "../../../api/generated/endpoints";
 import { ReservationState } from "../../../api/generated/enums";
+import OpenGiftIllustration from "../../../components/art/OpenGiftIllustration";
+import RefundIllustration from "../../../components/art/RefundIllustration";
 import Button from "../../../components/buttons/Button";
 import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
+import IconButton from "../../../components/buttons/IconButton";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import ListRow from "../../../components/lists/ListRow";
 import Screen from "../../../components/screen/Screen";
+import EmptyState from "../../../components/status/EmptyState";
 import QueryContent from "../../../components/status/QueryContent";
+import Text from "../../../components/text/Text";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { useServerNow } from "../../../hooks/useServerNow";
+import { useServices } from "../../../hooks/useServices";
+import { useTheme } from "../../../hooks/useTheme";
 import { selectReservation } from "../../../store/rewards/reservationsSlice";
+import { formatDate, formatTime } from "../../../utils/dates";
+import { formatPoints } from "../../../utils/format";
+import { formatQrToken } from "../../../utils/qrToken";
 import { getReservationState } from "../rewardRules";
-import CancelReservationButton from "./CancelReservationButton";
-import ReservationTicket from "./ReservationTicket";
+import ReservationSummary from "./ReservationSummary";
+
+const CODE_SIZE = 224;
+const QUIET_ZONE = 20;
+
+function ReservationCode({ qrToken }) {
+  const { t } = useTranslation("rewards");
+  return (
+    <Column align="center">
+      <View accessible role="img" aria-label={t("reservation.qrCode")}>
+        <QRCode value={qrToken} size={CODE_SIZE} quietZone={QUIET_ZONE} ecl="Q" />
+      </View>
+      <Text variant="heading" isLeftToRight isCentered selectable style={styles.token}>
+        {formatQrToken(qrToken)}
+      </Text>
+      <Text variant="secondary" isCentered>
+        {t("reservation.instruction")}
+      </Text>
+    </Column>
+  );
+}
+
+/** Replaces the QR code of a reservation that has ended in `state`. */
+function ReservationOutcome({ reservation: { collectedAt, costPoints }, state }) {
+  const { t } = useTranslation("rewards");
+  const isCollected = state === ReservationState.COLLECTED;
+  return (
+    <EmptyState
+      illustration={isCollected ? <OpenGiftIllustration /> : <RefundIllustration />}
+      title={t(`outcomes.${state}`)}
+      message={
+        isCollected
+          ? t("outcomes.collectedAt", {
+              date: formatDate(collectedAt),
+              time: formatTime(collectedAt),
+            })
+          : t("outcomes.refund", { points: formatPoints(costPoints) })
+      }
+    />
+  );
+}
+
+function DashedDivider() {
+  const { colors } = useTheme();
+  return (
+    <Svg width="100%" height={2}>
+      <Line x2="100%" y1="1" y2="1" stroke={colors.border} strokeWidth="2" strokeDasharray="6 4" />
+    </Svg>
+  );
+}
+
+function ReservationDetails({ reservation, state }) {
+  const { t } = useTranslation("rewards");
+  const { links } = useServices();
+  const { store, qrToken, expiresAt } = reservation;
+  const isReserved = state === ReservationState.RESERVED;
+
+  return (
+    <Card style={styles.details}>
+      <ReservationSummary reservation={reservation} state={state} />
+      <DashedDivider />
+      {isReserved ? (
+        <ReservationCode qrToken={qrToken} />
+      ) : (
+        <ReservationOutcome reservation={reservation} state={state} />
+      )}
+      <DashedDivider />
+      <ListRow
+        icon="storefront"
+        tone="brand"
+        title={store.name}
+        subtitle={isReserved && t("reservation.collectBy", { date: formatDate(expiresAt) })}
+        trailing={
+          isReserved && (
+            <IconButton
+              icon="navigate"
+              variant="neutral"
+              label={t("reservation.directions")}
+              onPress={() => links.openDirections(store)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+function CancelReservationButton({ reservation }) {
+  const { t } = useTranslation("rewards");
+  const points = formatPoints(reservation.costPoints);
+  const cancelReservation = useDestructiveCommand(useCancelReservationMutation(), {
+    dialog: {
+      icon: "gift",
+      title: t("cancellation.title"),
+      message: t("cancellation.message", { points }),
+      confirmLabel: t("cancellation.confirm"),
+      cancelLabel: t("cancellation.keep"),
+    },
+  });
+
+  return (
+    <Button
+      title={t("cancellation.open", { points })}
+      variant="dangerTint"
+      isLoading={cancelReservation.isPending}
+      onPress={() => cancelReservation.send({ reservationId: reservation.id })}
+    />
+  );
+}
 
 export default function ReservationScreen({ navigation, route }) {
   const { t } = useTranslation("rewards");
@@ -37,8 +165,13 @@ export default function ReservationScreen({ navigation, route }) {
       footer={reservation && <DoubleTapGuard>{footer}</DoubleTapGuard>}
     >
       <QueryContent query={{ ...reservationQuery, currentData: reservation }}>
-        {() => <ReservationTicket reservation={reservation} state={state} />}
+        {() => <ReservationDetails reservation={reservation} state={state} />}
       </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  token: { letterSpacing: 2 },
+  details: { paddingVertical: SPACING.medium, borderRadius: RADII.banner },
+});

@@ -1,14 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { RideState, Role } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Row from "../../../components/layout/Row";
+import ListRow from "../../../components/lists/ListRow";
 import MapCanvas from "../../../components/map/MapCanvas";
+import Avatar from "../../../components/people/Avatar";
+import DriverSummary from "../../../components/people/DriverSummary";
 import Screen from "../../../components/screen/Screen";
 import { withRide } from "../../../components/screen/withRide";
 import Banner from "../../../components/status/Banner";
 import { RADII } from "../../../constants/theme";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
+import { getRiderName } from "../../../utils/rideText";
 import { getRideEndpoints } from "../../../utils/rides";
 import { isolateText } from "../../../utils/text";
 import RideEndpoints from "../RideEndpoints";
@@ -16,12 +23,68 @@ import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
 import FareBreakdown from "../receipt/FareBreakdown";
 import RideFacts from "../receipt/RideFacts";
-import ParticipantCard from "./ParticipantCard";
-import RatingCard from "./RatingCard";
+import StarRating from "../receipt/StarRating";
+import { useRideRating } from "../receipt/useRideRating";
 import RideHeadline from "./RideHeadline";
 
 // A pin is drawn above its coordinate, so the map's top edge would clip it without this inset.
 const MAP_TOP_INSET = 36;
+
+function RatingCard({ ride }) {
+  const { t } = useTranslation("ride");
+  const { starProps, canSend, isSending, sendRating } = useRideRating(ride);
+  return (
+    <Card>
+      <StarRating {...starProps} />
+      {canSend && (
+        <Button
+          title={t("rating.send")}
+          variant="dark"
+          isCompact
+          isLoading={isSending}
+          onPress={sendRating}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The ride's other participant, with links to the ride's chat and to a help ticket about it. */
+function ParticipantCard({ ride }) {
+  const { t } = useTranslation("ride");
+  const navigation = useNavigation();
+  return (
+    <Card>
+      {ride.viewerRole === Role.RIDER ? (
+        <DriverSummary driver={ride.driver} />
+      ) : (
+        <ListRow
+          leading={<Avatar name={ride.riderName} />}
+          title={getRiderName(ride)}
+          subtitle={t("roles.rider")}
+        />
+      )}
+      <Row gap="small" canWrap>
+        <Button
+          title={t("chat:title")}
+          icon="chatbubble-ellipses"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
+          style={styles.action}
+        />
+        <Button
+          title={t("detail.getHelp")}
+          icon="help-buoy"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("NewTicket", { rideId: ride.id })}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
+}
 
 function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
@@ -71,5 +134,6 @@ function RideDetailScreen({ ride, navigation }) {
 export default withRide(RideDetailScreen, "ride:detail.title");
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
   map: { height: 180, borderRadius: RADII.banner, overflow: "hidden" },
 });

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
@@ -7,18 +8,37 @@ import HandlebarIllustration from "../../../components/art/HandlebarIllustration
 import RoadIllustration from "../../../components/art/RoadIllustration";
 import Button from "../../../components/buttons/Button";
 import SegmentedControl from "../../../components/buttons/SegmentedControl";
+import Card from "../../../components/layout/Card";
+import Divider from "../../../components/layout/Divider";
 import PagedList from "../../../components/lists/PagedList";
 import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
 import { SPACING } from "../../../constants/theme";
 import { useRideHistory } from "../../../hooks/useRideHistory";
 import { selectHasRole } from "../../../store/core/sessionSlice";
-import RideCard from "./RideCard";
+import { selectActiveRide } from "../../../store/rides/ridesSlice";
+import RideEndpoints from "../RideEndpoints";
+import RideHeadline from "./RideHeadline";
 
 const ROLES = {
   [Role.DRIVER]: { homeRouteName: "DriverHome", Illustration: HandlebarIllustration },
   [Role.RIDER]: { homeRouteName: "Home", Illustration: RoadIllustration },
 };
+
+const RideCard = memo(function RideCard({ ride }) {
+  const navigation = useNavigation();
+  const isLive = useSelector((state) => selectActiveRide(state, Role.RIDER)?.id === ride.id);
+  return (
+    <Card
+      variant={isLive ? "selected" : "outlined"}
+      onPress={() => navigation.navigate(isLive ? "LiveRide" : "RideDetail", { rideId: ride.id })}
+    >
+      <RideHeadline ride={ride} />
+      <Divider />
+      <RideEndpoints ride={ride} />
+    </Card>
+  );
+});
 
 export default function RidesScreen({ navigation }) {
   const { t } = useTranslation("ride");

@@ -1,20 +1,124 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { api } from "../../../api/generated/endpoints";
 import { RideState } from "../../../api/generated/enums";
+import TukTukSide from "../../../components/art/TukTukSide";
+import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Row from "../../../components/layout/Row";
 import DriverMarker from "../../../components/map/DriverMarker";
+import DriverSummary from "../../../components/people/DriverSummary";
 import MapScreen from "../../../components/screen/MapScreen";
 import { withRide } from "../../../components/screen/withRide";
+import Badge from "../../../components/status/Badge";
+import ProgressBar from "../../../components/status/ProgressBar";
 import Skeleton from "../../../components/status/Skeleton";
+import Text from "../../../components/text/Text";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
+import { RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { useConfig } from "../../../hooks/useConfig";
+import { useCountdown } from "../../../hooks/useCountdown";
+import { useFallbackPolling } from "../../../hooks/useFallbackPolling";
+import { useTheme } from "../../../hooks/useTheme";
+import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { getRideStage, isRideActive } from "../../../utils/rides";
 import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
-import CancelRequestButton from "./CancelRequestButton";
-import PulsingVehicle from "./PulsingVehicle";
-import RequestStatus from "./RequestStatus";
 import RideActions from "./RideActions";
 import RideStatus from "./RideStatus";
-import { useRidePolling } from "./useRidePolling";
+import StageHeading from "./StageHeading";
+import { useRideCancellation } from "./useRideCancellation";
 
 const HEADER = { navigationButton: "minimize" };
+
+const POLLING_INTERVAL_MS = 5000;
+
+const { useQueryState, useQuerySubscription } = api.endpoints.getActiveRide;
+
+const PULSE_DURATION_MS = 1800;
+const DISC_SIZE = 96;
+
+/**
+ * Polls `getActiveRide` while the socket is disconnected, the offer is past `offerExpiresAt`, the
+ * last request failed, or its result is not `ride`.
+ */
+function useRidePolling(ride) {
+  const { data, isError } = useQueryState();
+  const offerDeadline = ride.state === RideState.REQUESTED ? ride.offerExpiresAt : null;
+  const isOverdue = useCountdown(offerDeadline) === 0 && offerDeadline !== null;
+  const isOutdated = isOverdue || isError || data?.ride?.id !== ride.id;
+  const pollingInterval = useFallbackPolling(POLLING_INTERVAL_MS, isOutdated);
+  useQuerySubscription(undefined, { pollingInterval, refetchOnMountOrArgChange: false });
+}
+
+function PulsingVehicle({ color }) {
+  const { colors } = useTheme();
+  const progress = useSharedValue(0);
+  const pulse = useAnimatedStyle(() => ({
+    opacity: 1 - progress.get(),
+    transform: [{ scale: 0.6 + progress.get() }],
+  }));
+
+  useEffect(() => {
+    progress.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1));
+  }, [progress]);
+
+  return (
+    <View style={[styles.ring, { backgroundColor: colors.halo }]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.ring, { backgroundColor: colors.halo }, pulse]}
+      />
+      <View style={[styles.ring, { backgroundColor: colors.halo }]}>
+        <View style={[styles.disc, { backgroundColor: colors.floating }]}>
+          <TukTukSide color={color} width={68} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function RequestStatus({ ride }) {
+  const { t } = useTranslation("ride");
+  const { offerTimeoutSeconds } = useConfig();
+  const remainingSeconds = Math.min(useCountdown(ride.offerExpiresAt), offerTimeoutSeconds);
+  return (
+    <>
+      <StageHeading ride={ride} trailing={<Badge title={formatCurrency(ride.estFareLbp)} />} />
+      <Card variant="selected">
+        <DriverSummary driver={ride.driver} />
+        <ProgressBar fraction={remainingSeconds / offerTimeoutSeconds} />
+        <Row justify="space-between">
+          <Text variant="secondary">
+            {t(remainingSeconds > 0 ? "request.timeLeft" : "request.checking")}
+          </Text>
+          <Text role="timer" variant="label" isLeftToRight>
+            {formatCountdown(remainingSeconds)}
+          </Text>
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+function CancelRequestButton({ ride }) {
+  const { t } = useTranslation("ride");
+  const { cancelRide, isCancelling } = useRideCancellation(ride);
+  return (
+    <Button
+      title={t("request.cancel")}
+      variant="secondary"
+      isLoading={isCancelling}
+      onPress={cancelRide}
+    />
+  );
+}
 
 function LiveRideScreen({ ride }) {
   useRidePolling(ride);
@@ -61,3 +165,15 @@ function LiveRideScreen({ ride }) {
 }
 
 export default withRide(LiveRideScreen);
+
+const styles = StyleSheet.create({
+  ring: { padding: SPACING.gutter, borderRadius: RADII.pill },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    boxShadow: SHADOWS.brand,
+  },
+});

@@ -1,14 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useShareRideMutation } from "../../../api/generated/endpoints";
+import Touchable from "../../../components/buttons/Touchable";
 import Row from "../../../components/layout/Row";
+import Spinner from "../../../components/status/Spinner";
 import UnreadBadge from "../../../components/status/UnreadBadge";
+import IconTile from "../../../components/text/IconTile";
+import Text from "../../../components/text/Text";
+import { SPACING } from "../../../constants/theme";
 import { useCommand } from "../../../hooks/useCommand";
 import { useServices } from "../../../hooks/useServices";
 import { getDriverName } from "../../../utils/rideText";
 import { isolateLeftToRight } from "../../../utils/text";
-import ActionButton from "./RideAction";
 import { useRideCancellation } from "./useRideCancellation";
+
+const DISC_SIZE = 52;
+
+/** A round icon over its title. `badge` is drawn on the disc. */
+function ActionButton({ title, icon, tone, badge, isLoading, onPress }) {
+  return (
+    <Touchable
+      label={title}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : onPress}
+      style={styles.action}
+    >
+      <View style={styles.disc}>
+        {isLoading ? <Spinner /> : <IconTile name={icon} tone={tone} size={DISC_SIZE} isRound />}
+        {badge}
+      </View>
+      <Text variant="caption" weight="medium" color="text" isCentered>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
 
 export default function RideActions({ ride }) {
   const { t } = useTranslation("ride");
@@ -61,3 +88,8 @@ export default function RideActions({ ride }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flex: 1, alignItems: "center", alignSelf: "flex-start", gap: SPACING.tiny },
+  disc: { width: DISC_SIZE, height: DISC_SIZE, justifyContent: "center" },
+});

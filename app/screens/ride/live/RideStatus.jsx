@@ -1,14 +1,93 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { RideState } from "../../../api/generated/enums";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
+import GradientCard from "../../../components/layout/GradientCard";
+import LeftToRightRow from "../../../components/layout/LeftToRightRow";
+import Row from "../../../components/layout/Row";
 import DriverSummary from "../../../components/people/DriverSummary";
 import StepProgress from "../../../components/status/StepProgress";
+import Amount from "../../../components/text/Amount";
+import Icon from "../../../components/text/Icon";
+import Text from "../../../components/text/Text";
 import EtaTile from "../../../components/trip/EtaTile";
+import { RADII, SPACING } from "../../../constants/theme";
+import { useCountdown } from "../../../hooks/useCountdown";
+import { useTheme } from "../../../hooks/useTheme";
+import { formatCountdown, formatCurrency } from "../../../utils/format";
+import { getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
-import FareCard from "./FareCard";
-import PinCard from "./PinCard";
 import StageHeading from "./StageHeading";
 
 const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, "dropped_off"];
+
+function PinCard({ ride }) {
+  const { t } = useTranslation("ride");
+  const { colors } = useTheme();
+  const lockSeconds = useCountdown(ride.pinLockedUntil);
+  const digits = [...ride.pin];
+  return (
+    <Card variant="tinted">
+      <Row gap="small">
+        <Column isFlexible>
+          <Text variant="label">{t("pin.title")}</Text>
+          <Text variant="caption" color="brandText">
+            {t("pin.hint")}
+          </Text>
+        </Column>
+        <LeftToRightRow
+          accessible
+          role="img"
+          aria-label={t("pin.label", { digits: digits.join(" ") })}
+          gap="tiny"
+        >
+          {digits.map((digit, index) => (
+            <View key={index} style={[styles.digit, { backgroundColor: colors.surface }]}>
+              <Text variant="figure" isCentered>
+                {digit}
+              </Text>
+            </View>
+          ))}
+        </LeftToRightRow>
+      </Row>
+      {lockSeconds > 0 && (
+        <Text variant="secondary" weight="medium" color="dangerText">
+          {t("pin.locked", { countdown: formatCountdown(lockSeconds) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** The estimate during the trip, and the amount to pay once the fare is fixed. */
+function FareCard({ ride }) {
+  const { t } = useTranslation("ride");
+  if (ride.finalFareLbp !== null) {
+    return (
+      <GradientCard artwork={<Icon name="cash-outline" size={40} />}>
+        <Text weight="medium">{t("live.payInCash", { name: getDriverName(ride) })}</Text>
+        <Amount amountLbp={ride.finalFareLbp} />
+      </GradientCard>
+    );
+  }
+  return (
+    <Card variant="tinted">
+      <Column>
+        <Row justify="space-between">
+          <Text variant="label">{t("live.estimatedFare")}</Text>
+          <Column>
+            <Amount amountLbp={ride.estFareLbp} variant="figure" />
+          </Column>
+        </Row>
+        <Text variant="caption" color="brandText">
+          {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
 
 export default function RideStatus({ ride }) {
   const stage = getRideStage(ride);
@@ -23,3 +102,12 @@ export default function RideStatus({ ride }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  digit: {
+    minWidth: 33,
+    paddingVertical: 6,
+    paddingHorizontal: SPACING.tiny,
+    borderRadius: RADII.input,
+  },
+});

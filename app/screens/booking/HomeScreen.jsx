@@ -1,0 +1,234 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import { Role } from "../../api/generated/enums";
+import TukTukSide from "../../components/art/TukTukSide";
+import Button from "../../components/buttons/Button";
+import Touchable from "../../components/buttons/Touchable";
+import Column from "../../components/layout/Column";
+import GradientFill from "../../components/layout/GradientFill";
+import Row from "../../components/layout/Row";
+import DriverMarker from "../../components/map/DriverMarker";
+import OwnPositionMarker from "../../components/map/OwnPositionMarker";
+import LocationPermissionSheet from "../../components/overlays/LocationPermissionSheet";
+import MapScreen from "../../components/screen/MapScreen";
+import Banner from "../../components/status/Banner";
+import UnreadBadge from "../../components/status/UnreadBadge";
+import Icon from "../../components/text/Icon";
+import Text from "../../components/text/Text";
+import { RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { useServerNow } from "../../hooks/useServerNow";
+import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
+import { selectIsOnline } from "../../store/core/connectionSlice";
+import { selectLocationPermission } from "../../store/core/locationSlice";
+import { selectUser } from "../../store/core/sessionSlice";
+import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { getHourOfDay } from "../../utils/dates";
+import { formatNumber, formatPoints } from "../../utils/format";
+import { getFirstName } from "../../utils/text";
+import RideEndpoints from "../ride/RideEndpoints";
+import RideRoute from "../ride/RideRoute";
+import { getStageTitle } from "../ride/live/stageText";
+import { getMapFocus } from "../ride/mapFocus";
+import BookingShortcuts from "./BookingShortcuts";
+import DriverMarkers from "./drivers/DriverMarkers";
+import { calculateDriverBounds } from "./drivers/nearbyDrivers";
+import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
+import { useCurrentLocation } from "./places/useCurrentLocation";
+
+function getDayPeriod(timeMs) {
+  const hour = getHourOfDay(timeMs);
+  if (hour < 4 || hour >= 17) return "evening";
+  return hour < 12 ? "morning" : "afternoon";
+}
+
+function Greeting({ headline }) {
+  const { t } = useTranslation("booking");
+  const { name } = useSelector(selectUser);
+  const dayPeriod = getDayPeriod(useServerNow());
+  return (
+    <Row gap="small">
+      <Column isFlexible>
+        <Text variant="secondary" numberOfLines={1}>
+          {t(`home.greetings.${dayPeriod}`, { name: getFirstName(name) })}
+        </Text>
+        <Text role="heading" variant="heading">
+          {headline}
+        </Text>
+      </Column>
+      <TukTukSide width={78} />
+    </Row>
+  );
+}
+
+function PointsBadge() {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { pointsBalance } = useSelector(selectUser);
+  return (
+    <Touchable
+      label={formatPoints(pointsBalance)}
+      onPress={() => navigation.navigate("Rewards")}
+      style={[styles.pointsBadge, { backgroundColor: colors.floating }]}
+    >
+      <Row gap="small">
+        <Icon name="gift" size={18} color="brand" />
+        <Text variant="label" weight="bold">
+          {formatNumber(pointsBalance)}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Explains a `problem` of findPickupProblem. `onAllow` asks for a missing permission. */
+function LocationBanner({ problem, onAllow }) {
+  const { t } = useTranslation("booking");
+  const { links } = useServices();
+  const resolveProblem = {
+    denied: onAllow,
+    approximate: links.openAppSettings,
+    disabled: links.openLocationSettings,
+  }[problem];
+
+  return (
+    <Banner
+      icon={resolveProblem ? "location" : "warning"}
+      title={t(`location.${problem}.title`)}
+      message={t(`location.${problem}.message`)}
+      action={
+        resolveProblem && (
+          <Button
+            title={t(`location.${problem}.action`)}
+            variant="surface"
+            isCompact
+            onPress={resolveProblem}
+          />
+        )
+      }
+    />
+  );
+}
+
+function ActiveRidePill({ ride }) {
+  const { t } = useTranslation("booking");
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("LiveRide", { rideId: ride.id })}
+      style={[styles.ridePill, { backgroundColor: colors.brand }]}
+    >
+      <GradientFill borderRadius={RADII.dialog} />
+      <Row>
+        <View style={[styles.vehicleDisc, { backgroundColor: colors.surface }]}>
+          <TukTukSide color={ride.driver.vehicleColour} width={36} />
+          <UnreadBadge rideId={ride.id} />
+        </View>
+        <Column isFlexible>
+          <Text variant="label" color="black">
+            {getStageTitle(ride)}
+          </Text>
+          <Text variant="caption" color="black">
+            {t("home.openRide")}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" color="black" />
+      </Row>
+    </Touchable>
+  );
+}
+
+export default function HomeScreen() {
+  const { t } = useTranslation("booking");
+  const isFocused = useIsFocused();
+  const isOnline = useSelector(selectIsOnline);
+  const permission = useSelector(selectLocationPermission);
+  const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));
+  const location = useCurrentLocation();
+  const { position, problem } = location;
+  const { drivers } = useNearbyDrivers(activeRide ? null : position);
+  const [isPermissionSheetOpen, setIsPermissionSheetOpen] = useState(
+    permission.status === "undetermined",
+  );
+  const nearbyBounds = position ? calculateDriverBounds(position, drivers) : [];
+  const hasLocationBanner = problem && !activeRide && !isPermissionSheetOpen;
+
+  function getHeadline() {
+    if (activeRide) return t("home.rideActive");
+    if (!isOnline) return t("connectToBook");
+    if (!position && !problem) return t("home.locating");
+    if (!drivers) return t("home.headline");
+    if (drivers.length === 0) return t("drivers.emptyTitle");
+    return t("home.driverCount", { count: drivers.length });
+  }
+
+  return (
+    <>
+      <MapScreen
+        header={{ navigationButton: "menu", actions: <PointsBadge /> }}
+        map={{ focus: activeRide ? getMapFocus(activeRide) : nearbyBounds }}
+        mapContent={
+          <>
+            <DriverMarkers drivers={drivers} />
+            {/* These re-render on every driver fix, so unmount them while another screen covers
+                Home. */}
+            {activeRide && isFocused && (
+              <>
+                <RideRoute ride={activeRide} />
+                <DriverMarker job={activeRide} />
+              </>
+            )}
+            {position && <OwnPositionMarker coordinate={position} />}
+          </>
+        }
+        notice={
+          hasLocationBanner && (
+            <LocationBanner problem={problem} onAllow={() => setIsPermissionSheetOpen(true)} />
+          )
+        }
+        footer={activeRide && <ActiveRidePill ride={activeRide} />}
+        contentKey={activeRide?.id}
+      >
+        <Greeting headline={getHeadline()} />
+        {activeRide ? (
+          <RideEndpoints ride={activeRide} />
+        ) : (
+          <BookingShortcuts location={location} isDisabled={!isOnline} />
+        )}
+      </MapScreen>
+      {isPermissionSheetOpen && isFocused && !activeRide && (
+        <LocationPermissionSheet
+          title={t("location.reason.title")}
+          message={t("location.reason.message")}
+          onGranted={() => setIsPermissionSheetOpen(false)}
+          onClose={() => setIsPermissionSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pointsBadge: {
+    paddingHorizontal: SPACING.medium,
+    borderRadius: RADII.pill,
+    boxShadow: SHADOWS.raised,
+  },
+  ridePill: {
+    padding: SPACING.small,
+    paddingEnd: SPACING.medium,
+    borderRadius: RADII.dialog,
+    boxShadow: SHADOWS.brand,
+  },
+  vehicleDisc: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+  },
+});

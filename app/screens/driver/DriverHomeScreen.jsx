@@ -1,5 +1,0 @@
-import StageView from "./StageView";
-
-export default function DriverHomeScreen() {
-  return <StageView navigationButton="menu" />;
-}

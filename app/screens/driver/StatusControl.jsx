@@ -1,0 +1,153 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector, useStore } from "react-redux";
+import { useChangeDriverStatusMutation } from "../../api/generated/endpoints";
+import Touchable from "../../components/buttons/Touchable";
+import Column from "../../components/layout/Column";
+import LocationPermissionSheet from "../../components/overlays/LocationPermissionSheet";
+import Spinner from "../../components/status/Spinner";
+import Text from "../../components/text/Text";
+import { RADII, SHADOWS, SPACING, TONES } from "../../constants/theme";
+import { useCommand } from "../../hooks/useCommand";
+import { useConfirm } from "../../hooks/useConfirm";
+import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
+import { playSelectionHaptic } from "../../services/haptics";
+import { selectIsOnline } from "../../store/core/connectionSlice";
+import { refreshLocationPermission } from "../../store/core/locationSlice";
+import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
+import { getLocationProblem, openSettingsForProblem } from "../../utils/locationPermission";
+
+const STATUS_TONES = {
+  offDuty: "neutral",
+  noLocation: "warning",
+  noConnection: "warning",
+  waiting: "success",
+};
+
+/** A switch whose whole card is the touch target. `tone` is a key of TONES. */
+function StatusSwitch({ label, title, message, tone, isOn, isLoading, onPress }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
+  const trackColor = isOn ? colors.successText : colors.muted;
+  return (
+    <Touchable
+      role="switch"
+      label={label}
+      accessibilityHint={message}
+      aria-checked={isOn}
+      aria-busy={isLoading}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: colors[background] }]}
+    >
+      <Column isFlexible>
+        <Text variant="heading">{title}</Text>
+        <Text variant="secondary" color={foreground}>
+          {message}
+        </Text>
+      </Column>
+      <View style={[styles.track, isOn && styles.activeTrack, { backgroundColor: trackColor }]}>
+        <View style={[styles.thumb, { backgroundColor: colors.surface }]}>
+          {isLoading && <Spinner color="textSecondary" />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+function selectStatus(state) {
+  if (!selectIsOnDuty(state)) return "offDuty";
+  if (selectLocationProblem(state)) return "noLocation";
+  return selectIsOnline(state) ? "waiting" : "noConnection";
+}
+
+/** The online switch. Going online requires location services and the precise permission. */
+export default function StatusControl() {
+  const { t } = useTranslation("driver");
+  const confirm = useConfirm();
+  const { links } = useServices();
+  const status = useSelector(selectStatus);
+  const store = useStore();
+  // The permission sheet is open while this is `undetermined` or `denied`.
+  const [missingPermission, setMissingPermission] = useState(null);
+  const changeStatus = useCommand(useChangeDriverStatusMutation(), {
+    onSuccess: playSelectionHaptic,
+  });
+  const isOnDuty = status !== "offDuty";
+
+  async function promptForSettings(problem) {
+    const isConfirmed = await confirm({
+      icon: "location",
+      title: t(`location.${problem}.title`),
+      message: t(`location.${problem}.message`),
+      confirmLabel: t("common:actions.openSettings"),
+    });
+    if (isConfirmed) openSettingsForProblem(links, problem);
+  }
+
+  function goOnline(problem) {
+    const needsPermission = problem === "undetermined" || problem === "denied";
+    setMissingPermission(needsPermission ? problem : null);
+    if (!problem) changeStatus.send({ body: { status: "online" } });
+    else if (!needsPermission) promptForSettings(problem);
+  }
+
+  // Android's quick settings can switch location on or off while the app stays in the foreground.
+  async function checkLocationAndGoOnline() {
+    await store.dispatch(refreshLocationPermission());
+    goOnline(selectLocationProblem(store.getState()));
+  }
+
+  function goOffline() {
+    changeStatus.send({ body: { status: "offline" } });
+  }
+
+  return (
+    <>
+      <StatusSwitch
+        label={t("status.switchLabel")}
+        title={t(isOnDuty ? "status.onlineTitle" : "status.offlineTitle")}
+        message={t(`status.${status}`)}
+        tone={STATUS_TONES[status]}
+        isOn={isOnDuty}
+        isLoading={changeStatus.isPending}
+        onPress={isOnDuty ? goOffline : checkLocationAndGoOnline}
+      />
+      {missingPermission && (
+        <LocationPermissionSheet
+          title={t(`location.${missingPermission}.title`)}
+          message={t(`location.${missingPermission}.message`)}
+          onGranted={(permission) => goOnline(getLocationProblem(permission))}
+          onClose={() => setMissingPermission(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.gap,
+    borderRadius: RADII.card,
+  },
+  track: {
+    width: 64,
+    padding: SPACING.tiny,
+    alignItems: "flex-start",
+    borderRadius: RADII.pill,
+  },
+  activeTrack: { alignItems: "flex-end" },
+  thumb: {
+    width: 30,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    boxShadow: SHADOWS.thumb,
+  },
+});

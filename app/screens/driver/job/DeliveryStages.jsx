@@ -1,0 +1,165 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { usePickUpDeliveryMutation } from "../../../api/generated/endpoints";
+import Button from "../../../components/buttons/Button";
+import Divider from "../../../components/layout/Divider";
+import ListRow from "../../../components/lists/ListRow";
+import StatRow from "../../../components/lists/StatRow";
+import Banner from "../../../components/status/Banner";
+import { useCommand } from "../../../hooks/useCommand";
+import { playHaptic } from "../../../services/haptics";
+import { destinationReached, orderReturned } from "../../../store/driver/driverSlice";
+import { getDropCoordinate } from "../../../utils/deliveries";
+import { formatCurrency, getLocalizedText } from "../../../utils/format";
+import { isolateText, joinDetails } from "../../../utils/text";
+import ArrivalLinks from "./ArrivalLinks";
+import CancelJobButton from "./CancelJobButton";
+import CashDueCard from "./CashDueCard";
+import CompleteButton from "./CompleteButton";
+import CustomerDetails, { DeliveryNote } from "./CustomerDetails";
+import LegSummary from "./LegSummary";
+import NavigationRow from "./NavigationRow";
+
+function DeliveryAmounts({ delivery: { feeLbp, collectAmountLbp } }) {
+  const { t } = useTranslation("courier");
+  const goodsAmount = collectAmountLbp ? formatCurrency(collectAmountLbp) : t("amounts.nothingDue");
+  return (
+    <StatRow
+      stats={[
+        { label: t("amounts.fee"), value: formatCurrency(feeLbp) },
+        { label: t("amounts.goods"), value: goodsAmount },
+      ]}
+    />
+  );
+}
+
+function FailureButton({ delivery }) {
+  const { t } = useTranslation("courier");
+  const navigation = useNavigation();
+  return (
+    <Button
+      title={t("failure.title")}
+      variant="dangerLink"
+      isCompact
+      onPress={() => navigation.navigate("DeliveryFailure", { deliveryId: delivery.id })}
+    />
+  );
+}
+
+export function ToStorePanel({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  return (
+    <>
+      <LegSummary label={t("toStore")} placeName={delivery.store.name} leg={delivery.approach} />
+      <Divider />
+      <ListRow
+        icon="cube"
+        tone="brand"
+        title={t("order", { number: delivery.number })}
+        subtitle={joinDetails(
+          isolateText(delivery.customerName),
+          getLocalizedText(delivery.destinationName),
+        )}
+      />
+      <DeliveryNote icon="document-text" note={delivery.note} />
+      <DeliveryAmounts delivery={delivery} />
+    </>
+  );
+}
+
+export function ToStoreActions({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  const pickUpDelivery = useCommand(usePickUpDeliveryMutation(), {
+    onSuccess: () => playHaptic("success"),
+  });
+  return (
+    <>
+      <NavigationRow
+        coordinate={delivery.store}
+        title={t("confirmPickup")}
+        isLoading={pickUpDelivery.isPending}
+        onPress={() => pickUpDelivery.send({ deliveryId: delivery.id })}
+      />
+      <CancelJobButton job={delivery} />
+    </>
+  );
+}
+
+export function ToCustomerPanel({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  return (
+    <>
+      <LegSummary
+        label={t("toCustomer", { number: delivery.number })}
+        placeName={getLocalizedText(delivery.destinationName)}
+        leg={delivery}
+      />
+      <Divider />
+      <CustomerDetails delivery={delivery} />
+      <DeliveryAmounts delivery={delivery} />
+    </>
+  );
+}
+
+export function ToCustomerActions({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  const dispatch = useDispatch();
+  return (
+    <>
+      <NavigationRow
+        coordinate={getDropCoordinate(delivery)}
+        title={t("driver:job.arrived")}
+        onPress={() => dispatch(destinationReached(delivery.id))}
+      />
+      <FailureButton delivery={delivery} />
+    </>
+  );
+}
+
+export function DeliveryPaymentPanel({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  return (
+    <>
+      <CustomerDetails delivery={delivery} />
+      <CashDueCard job={delivery} details={t("order", { number: delivery.number })} />
+      <DeliveryAmounts delivery={delivery} />
+    </>
+  );
+}
+
+export function DeliveryPaymentActions({ job: delivery }) {
+  return (
+    <>
+      <CompleteButton job={delivery} />
+      <ArrivalLinks coordinate={getDropCoordinate(delivery)}>
+        <FailureButton delivery={delivery} />
+      </ArrivalLinks>
+    </>
+  );
+}
+
+export function OrderReturnPanel({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  return (
+    <>
+      <LegSummary
+        label={t("return.label", { number: delivery.number })}
+        placeName={delivery.store.name}
+      />
+      <Banner icon="cube" message={t("return.message")} />
+    </>
+  );
+}
+
+export function OrderReturnActions({ job: delivery }) {
+  const { t } = useTranslation("courier");
+  const dispatch = useDispatch();
+  return (
+    <NavigationRow
+      coordinate={delivery.store}
+      title={t("return.done")}
+      onPress={() => dispatch(orderReturned())}
+    />
+  );
+}

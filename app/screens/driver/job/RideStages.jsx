@@ -1,0 +1,247 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useDispatch, useSelector } from "react-redux";
+import { useArriveAtPickupMutation } from "../../../api/generated/endpoints";
+import Button from "../../../components/buttons/Button";
+import IconButton from "../../../components/buttons/IconButton";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import ListRow from "../../../components/lists/ListRow";
+import StatRow from "../../../components/lists/StatRow";
+import Avatar from "../../../components/people/Avatar";
+import Banner from "../../../components/status/Banner";
+import UnreadBadge from "../../../components/status/UnreadBadge";
+import { SPACING } from "../../../constants/theme";
+import { useCommand } from "../../../hooks/useCommand";
+import { playHaptic } from "../../../services/haptics";
+import { selectIsOnline } from "../../../store/core/connectionSlice";
+import { requestFinalFare } from "../../../store/driver/finalFare";
+import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
+import { isNetworkOrServerError } from "../../../utils/errors";
+import { formatCurrency, formatKilometers, getLocalizedText } from "../../../utils/format";
+import { getRideEndpoints } from "../../../utils/rides";
+import { showErrorToast } from "../../../utils/toast";
+import ArrivalLinks from "./ArrivalLinks";
+import CancelJobButton from "./CancelJobButton";
+import CashDueCard from "./CashDueCard";
+import CompleteButton from "./CompleteButton";
+import LegSummary from "./LegSummary";
+import NavigationRow from "./NavigationRow";
+import PinForm from "./PinForm";
+
+/** `send` uploads the buffered fixes, reports the drop-off and resolves to `{ error }`. */
+function useFinalFareRequest(rideId) {
+  const dispatch = useDispatch();
+  const [isPending, setIsPending] = useState(false);
+
+  async function send() {
+    setIsPending(true);
+    const result = await dispatch(requestFinalFare(rideId));
+    setIsPending(false);
+    return result;
+  }
+
+  return { send, isPending };
+}
+
+function ChatButton({ rideId }) {
+  const { t } = useTranslation("chat");
+  const navigation = useNavigation();
+  return (
+    <View style={styles.chatButton}>
+      <IconButton
+        icon="chatbubble-ellipses"
+        label={t("title")}
+        variant="tinted"
+        onPress={() => navigation.navigate("Chat", { rideId })}
+      />
+      <UnreadBadge rideId={rideId} />
+    </View>
+  );
+}
+
+function RiderRow({ ride, subtitle }) {
+  return (
+    <ListRow
+      leading={<Avatar name={ride.riderName} />}
+      title={ride.riderName}
+      subtitle={subtitle}
+      trailing={<ChatButton rideId={ride.id} />}
+    />
+  );
+}
+
+export function ToPickupPanel({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const place = getLocalizedText(ride.destinationName);
+  return (
+    <>
+      <LegSummary
+        label={t("ride.toPickup")}
+        placeName={getLocalizedText(ride.pickupName)}
+        leg={ride.approach}
+      />
+      <Divider />
+      <RiderRow ride={ride} subtitle={t("ride.goingTo", { place })} />
+    </>
+  );
+}
+
+export function ToPickupActions({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const arriveAtPickup = useCommand(useArriveAtPickupMutation(), {
+    onSuccess: () => playHaptic("success"),
+  });
+  return (
+    <>
+      <NavigationRow
+        coordinate={getRideEndpoints(ride).pickup}
+        title={t("job.arrived")}
+        isLoading={arriveAtPickup.isPending}
+        onPress={() => arriveAtPickup.send({ rideId: ride.id })}
+      />
+      <CancelJobButton job={ride} />
+    </>
+  );
+}
+
+/** Shows only PinForm while the keyboard is open, because nothing else fits on a small phone. */
+export function PinEntryPanel({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const place = getLocalizedText(ride.destinationName);
+  return (
+    <>
+      {!isKeyboardVisible && (
+        <>
+          <RiderRow ride={ride} subtitle={t("ride.goingTo", { place })} />
+          <Divider />
+        </>
+      )}
+      <Column gap="tiny">
+        <PinForm ride={ride} />
+        {!isKeyboardVisible && (
+          <ArrivalLinks coordinate={getRideEndpoints(ride).pickup}>
+            <CancelJobButton job={ride} />
+          </ArrivalLinks>
+        )}
+      </Column>
+    </>
+  );
+}
+
+export function ToDestinationPanel({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const amount = formatCurrency(ride.estFareLbp);
+  return (
+    <>
+      <LegSummary
+        label={t("ride.toDestination")}
+        placeName={getLocalizedText(ride.destinationName)}
+        leg={ride}
+      />
+      <Divider />
+      <RiderRow ride={ride} subtitle={t("ride.estimate", { amount })} />
+    </>
+  );
+}
+
+export function ToDestinationActions({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const fareRequest = useFinalFareRequest(ride.id);
+
+  async function reportArrival() {
+    const { error } = await fareRequest.send();
+    if (error && !isNetworkOrServerError(error)) showErrorToast(error);
+    else playHaptic("success");
+  }
+
+  return (
+    <NavigationRow
+      coordinate={getRideEndpoints(ride).destination}
+      title={t("job.arrived")}
+      isLoading={fareRequest.isPending}
+      onPress={reportArrival}
+    />
+  );
+}
+
+/**
+ * Replaces the amount due when the drop-off request got no response. The server may have set a
+ * `finalFareLbp` that only the rider's phone received.
+ */
+function UnknownFareNotice({ ride }) {
+  const { t } = useTranslation("driver");
+  return (
+    <>
+      <Banner
+        icon="phone-portrait"
+        title={t("ride.unknownFare.title")}
+        message={t("ride.unknownFare.message")}
+      />
+      <StatRow
+        stats={[
+          { label: t("ride.unknownFare.estimate"), value: formatCurrency(ride.estFareLbp) },
+          { label: t("ride.unknownFare.maximum"), value: formatCurrency(ride.maxFareLbp) },
+        ]}
+      />
+    </>
+  );
+}
+
+export function RidePaymentPanel({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const isDropoffUnanswered = useSelector(selectIsDropoffUnconfirmed);
+  const details = t(`ride.fareBasis.${ride.distanceSource ?? "noConnection"}`, {
+    distance: formatKilometers(ride.distanceKm),
+  });
+  return (
+    <>
+      <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
+      {isDropoffUnanswered ? (
+        <UnknownFareNotice ride={ride} />
+      ) : (
+        <CashDueCard job={ride} details={details} />
+      )}
+    </>
+  );
+}
+
+export function RidePaymentActions({ job: ride }) {
+  const { t } = useTranslation("driver");
+  const isOnline = useSelector(selectIsOnline);
+  const fareRequest = useFinalFareRequest(ride.id);
+
+  // Only the driver retries the drop-off request. An automatic retry could set a `finalFareLbp`
+  // that differs from the `estFareLbp` that the rider has already paid.
+  async function retryFareRequest() {
+    const { error } = await fareRequest.send();
+    if (error) showErrorToast(error);
+  }
+
+  return (
+    <>
+      <CompleteButton job={ride} isDisabled={fareRequest.isPending} />
+      <ArrivalLinks coordinate={getRideEndpoints(ride).destination}>
+        {isOnline && ride.finalFareLbp === null && (
+          <Button
+            title={t("ride.getFinalFare")}
+            icon="refresh"
+            variant="link"
+            isCompact
+            isLoading={fareRequest.isPending}
+            onPress={retryFareRequest}
+          />
+        )}
+      </ArrivalLinks>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // UnreadBadge extends above the button, where the sheet's scroll view would clip it.
+  chatButton: { marginVertical: SPACING.tiny },
+});
