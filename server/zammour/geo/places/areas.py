@@ -65,14 +65,14 @@ class WeightedTree:
 
 
 class AreaLocator:
-    """A city reaches further than a village, and a well-known neighbourhood than an obscure one."""
+    """Assigns positions to settlements, each with a radius that grows with its importance."""
 
     def __init__(self, places: list[Place], positions: np.ndarray) -> None:
         importances = np.array([place.importance for place in places])
         towns = np.flatnonzero([place.kind == PlaceKind.TOWN for place in places])
         main_towns = towns[importances[towns] >= MAIN_TOWN_IMPORTANCE]
         neighbourhoods = np.flatnonzero([place.kind == PlaceKind.NEIGHBOURHOOD for place in places])
-        # The town alone is a better address than a neighbourhood in the other script.
+        # Skip neighbourhoods that lack `name_en` or `name_ar`: their addresses would mix scripts.
         is_bilingual = [places[index].is_bilingual for index in neighbourhoods]
         self._positions = positions
         self._towns = towns

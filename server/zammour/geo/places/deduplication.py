@@ -28,7 +28,7 @@ def merge_duplicates(
 ) -> tuple[list[Place], np.ndarray]:
     """Return the merged places, and the index among them of each of `imported_places`."""
     imported_count = len(imported_places)
-    # An alternative name in OpenStreetMap is often that of the adjoining street or village.
+    # Ignore imported aliases: in OpenStreetMap they often name an adjoining street or village.
     names_by_place = [[place.name["en"], place.name["ar"]] for place in imported_places]
     names_by_place += [place.all_names for place in bundled_places]
     group_count, group_indices = _group_duplicates(imported_places + bundled_places, names_by_place)

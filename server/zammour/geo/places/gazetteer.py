@@ -20,7 +20,6 @@ from zammour.geo.places.deduplication import merge_duplicates
 from zammour.geo.places.osm_places import Polyline
 from zammour.geo.places.place import Place, PlaceKind
 from zammour.geo.places.projection import project_to_meters
-from zammour.geo.places.random_words import LetterModel
 from zammour.geo.places.term_index import TermIndex, build_term_index
 
 
@@ -42,10 +41,6 @@ class Gazetteer:
     @cached_property
     def is_settlement(self) -> np.ndarray:
         return np.array([place.is_settlement for place in self.places])
-
-    @cached_property
-    def letter_model(self) -> LetterModel:
-        return LetterModel(self.places)
 
     @cached_property
     def area_locator(self) -> AreaLocator:

@@ -56,7 +56,7 @@ class NameMatches:
         similarity = (weights * self.similarities[rows, columns]).sum(axis=0)
         coverage = np.minimum(self.coverages[rows, columns].sum(axis=0), 1)
         if all(self.is_generic_word[rows]):
-            # "Pharmacy" means any pharmacy, not one that has no other name.
+            # Use one coverage, so that "pharmacy" ranks "Rizk Pharmacy" as high as "Pharmacy".
             coverage[:] = GENERIC_QUERY_COVERAGE
         scores = similarity * (1 - COVERAGE_WEIGHT * (1 - coverage))
         return np.where(similarity >= MIN_QUERY_SIMILARITY, scores, 0)
@@ -69,7 +69,7 @@ def match_names(index: TermIndex, query: str) -> NameMatches | None:
     if not words:
         return None
     is_short = len(words) == 1 and len(words[0]) <= MAX_SHORT_PREFIX_LENGTH
-    # Alone, "mar" starts Mar Mikhael or Marjayoun, and does not ask for every saint.
+    # A short query is a prefix, not a generic word: "mar" (saint) must also match Marjayoun.
     is_generic_word = [bool(get_category_keys(word)) and not is_short for word in words]
     spans = [_match_span(index, *span, is_generic_word) for span in _list_spans(words, all_words)]
     name_indices = _select_candidates(index, spans, is_generic_word)

@@ -1,4 +1,4 @@
-"""Describes a coordinate as a person would: by a landmark or a street, and the area."""
+"""Describes a coordinate by its nearest landmark or street, and its area."""
 
 from dataclasses import dataclass
 

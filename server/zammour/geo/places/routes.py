@@ -25,7 +25,7 @@ blueprint = Blueprint("places", __name__)
 @blueprint.response(200, PlacePageSchema)
 def search_places(arguments: dict[str, Any]) -> Page[PlaceResult]:
     """Search towns, streets and landmarks by name. `lat` and `lng` favour nearby ones."""
-    return service.search_places(**arguments, locale=_get_reader_locale())
+    return service.search_places(**arguments, locale=_get_response_locale())
 
 
 @blueprint.get("/places/reverse")
@@ -34,8 +34,8 @@ def search_places(arguments: dict[str, Any]) -> Page[PlaceResult]:
 @blueprint.response(200, ReverseGeocodedPlaceSchema)
 def reverse_geocode(coordinate: Coordinate) -> PlaceResult:
     """Describe a coordinate, and report whether it is inside the service area."""
-    return service.find_place_at(coordinate, _get_reader_locale())
+    return service.find_place_at(coordinate, _get_response_locale())
 
 
-def _get_reader_locale() -> Locale:
+def _get_response_locale() -> Locale:
     return Locale(request.accept_languages.best_match(Locale) or get_current_user().locale)

@@ -12,7 +12,6 @@ from zammour.geo.places.name_matching import NameMatches, match_names
 from zammour.geo.places.normalization import split_name
 from zammour.geo.places.place import Place
 from zammour.geo.places.projection import project_to_meters
-from zammour.geo.places.random_words import has_close_spelling
 
 
 class RankWeights(NamedTuple):
@@ -47,21 +46,15 @@ def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> 
         return []
     place_indices, scores = _score_places(gazetteer, matches, origin)
     best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
-    ranking = list(dict.fromkeys(place_indices[best_first].tolist()))
-    # Several random words hardly ever match one name, so only a single word is examined.
-    is_single_name = matches.is_generic_word == [False] and not matches.short_prefix
-    word = matches.words[0]
-    if is_single_name and gazetteer.letter_model.is_random(word):
-        return [index for index in ranking if has_close_spelling(gazetteer.places[index], word)]
-    return ranking
+    return list(dict.fromkeys(place_indices[best_first].tolist()))
 
 
 def _score_places(
     gazetteer: Gazetteer, matches: NameMatches, origin: Coordinate | None
 ) -> ScoredPlaces:
     """Add importance and proximity to each match. A place appears once for each of its matches."""
-    readings = [_score_names(gazetteer, matches, ALL), *_score_area_readings(gazetteer, matches)]
-    place_indices, scores = map(np.concatenate, zip(*readings, strict=True))
+    variants = [_score_names(gazetteer, matches, ALL), *_score_area_variants(gazetteer, matches)]
+    place_indices, scores = map(np.concatenate, zip(*variants, strict=True))
     weights = SHORT_PREFIX_WEIGHTS if matches.short_prefix else DEFAULT_WEIGHTS
     scores += weights.importance * gazetteer.importances[place_indices]
     if origin:
@@ -86,7 +79,7 @@ def _score_names(
     return gazetteer.name_places[matches.name_indices[columns][scores > 0]], scores[scores > 0]
 
 
-def _score_area_readings(gazetteer: Gazetteer, matches: NameMatches) -> Iterator[ScoredPlaces]:
+def _score_area_variants(gazetteer: Gazetteer, matches: NameMatches) -> Iterator[ScoredPlaces]:
     """Read the query as a name and an area, in either order, as in "Nini Hospital Tripoli"."""
     is_settlement = gazetteer.is_settlement[gazetteer.name_places[matches.name_indices]]
     [settlement_columns] = is_settlement.nonzero()
@@ -136,6 +129,6 @@ def _is_inside_area(gazetteer: Gazetteer, place_indices: np.ndarray, area_index:
     area_importance = gazetteer.importances[area_index]
     distances = gazetteer.measure_distances(place_indices, gazetteer.positions[area_index])
     is_close = distances <= AREA_RADIUS_FACTOR * estimate_radius_meters(area_importance)
-    # Hamra is in Beirut, but Beirut is not in Hamra.
+    # A settlement can only be inside a more important one: Hamra in Beirut, not the reverse.
     is_smaller = gazetteer.importances[place_indices] < area_importance
     return is_close & (is_smaller | ~gazetteer.is_settlement[place_indices])

@@ -7,7 +7,6 @@ from typing import TypeVar
 import numpy as np
 from rapidfuzz.distance import Indel
 
-from zammour.geo.places.keyboard_noise import is_keyboard_noise
 from zammour.geo.places.normalization import (
     KEY_ALPHABET,
     build_phonetic_key,
@@ -24,7 +23,7 @@ TermMatch = tuple[int, float]
 NumberT = TypeVar("NumberT", float, np.ndarray)
 
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
-ALTERNATIVE_READING_FACTOR = 0.95
+VARIANT_FACTOR = 0.95
 TYPO_SIMILARITY = 0.8
 # The lowest and the highest similarity of another spelling, and of a prefix.
 SPELLING_SIMILARITIES = (0.5, 0.97)
@@ -48,18 +47,15 @@ def match_word(
     """Return term indices and their similarities. A term may appear more than once."""
     if word.isdigit():
         return _convert_to_arrays(_match_terms(index, [word], 1))
-    if is_keyboard_noise(word):  # "Hamraaa" is Hamra, but "qwerty" is not an attempt at Qraita.
-        key = build_phonetic_key(remove_arabic_article(word))
-        return _convert_to_arrays(_match_corrected_keys(index, {key}, 1))
 
     allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
-    readings = _list_readings(word)
-    if is_generic:  # It is spelled correctly: "port" is not an attempt at Beirut.
+    variants = _list_variants(word)
+    if is_generic:  # Skip other spellings, or "port" would match Beirut by its consonants.
         matches = _match_terms(index, get_category_keys(word), 1)
     else:
         matches = [
             (term_index, similarity * factor)
-            for key, factor in readings.items()
+            for key, factor in variants.items()
             for term_index, similarity in _match_spellings(index, key, allows_prefix)
         ]
     if allows_typo and len(word) in TYPO_WORD_LENGTHS:
@@ -68,12 +64,12 @@ def match_word(
     # The matches above are few, but a short prefix starts thousands of terms.
     arrays = [_convert_to_arrays(matches)]
     if allows_prefix:
-        arrays += [_match_prefix(index, key, factor) for key, factor in readings.items()]
+        arrays += [_match_prefix(index, key, factor) for key, factor in variants.items()]
     term_indices, similarities = zip(*arrays, strict=True)
     return np.concatenate(term_indices), np.concatenate(similarities)
 
 
-def _list_readings(word: str) -> dict[str, float]:
+def _list_variants(word: str) -> dict[str, float]:
     """Return the phonetic keys that `word` may stand for, each with a confidence factor."""
     alternatives = {
         word,  # The ال of الياس is not an article.
@@ -81,9 +77,9 @@ def _list_readings(word: str) -> dict[str, float]:
         convert_to_construct_state(word),
         word.replace("2", ""),  # In Arabizi, 2 is a qaf or a hamza.
     }
-    readings = dict.fromkeys(map(build_phonetic_key, alternatives), ALTERNATIVE_READING_FACTOR)
-    readings[build_phonetic_key(remove_arabic_article(word))] = 1
-    return {key: factor for key, factor in readings.items() if key}
+    variants = dict.fromkeys(map(build_phonetic_key, alternatives), VARIANT_FACTOR)
+    variants[build_phonetic_key(remove_arabic_article(word))] = 1
+    return {key: factor for key, factor in variants.items() if key}
 
 
 def _match_terms(index: TermIndex, terms: Iterable[str], similarity: float) -> list[TermMatch]:
