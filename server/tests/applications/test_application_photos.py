@@ -13,7 +13,7 @@ from tests.helpers.images import (
 )
 from zammour.photos.storage import get_photo_storage
 
-REFUSED_UPLOADS = {
+INVALID_UPLOADS = {
     "renamed text file": (b"This is not a photo", (422, "photo_unsupported_type")),
     "empty file": (b"", (422, "photo_unsupported_type")),
     "GIF": (encode_image(Image.new("P", (8, 8)), "GIF"), (422, "photo_unsupported_type")),
@@ -63,9 +63,9 @@ def test_upload_may_exceed_general_body_limit(client, selfie_url):
     assert response.status_code == 200
 
 
-@pytest.mark.parametrize("upload_name", REFUSED_UPLOADS)
-def test_invalid_upload_is_refused_and_draft_is_kept(client, selfie_url, upload_name):
-    content, expected_error = REFUSED_UPLOADS[upload_name]
+@pytest.mark.parametrize("upload_name", INVALID_UPLOADS)
+def test_invalid_upload_is_rejected_and_draft_is_kept(client, selfie_url, upload_name):
+    content, expected_error = INVALID_UPLOADS[upload_name]
     expected_draft = client.get("/applications/current").json
 
     response = client.put(selfie_url, data={"file": create_upload(content)})
@@ -75,7 +75,7 @@ def test_invalid_upload_is_refused_and_draft_is_kept(client, selfie_url, upload_
     assert client.get(selfie_url).status_code == 200
 
 
-def test_upload_without_file_is_refused(client, selfie_url):
+def test_upload_without_file_is_rejected(client, selfie_url):
     assert get_error(client.put(selfie_url, data={"file": "text"})) == (422, "invalid_input")
 
 

@@ -78,7 +78,7 @@ def test_field_is_normalized(field, typed_text, expected_value):
         ("vehicleColour", "plaid"),
     ],
 )
-def test_invalid_field_is_named_in_refusal(field, value):
+def test_invalid_field_is_named_in_error(field, value):
     response = create_draft({field: value})
 
     assert get_error(response) == (422, "invalid_input")
@@ -89,13 +89,13 @@ def test_applicant_is_accepted_on_18th_birthday():
     assert create_draft({"dateOfBirth": str(get_latest_adult_birth_date())}).status_code == 201
 
 
-def test_applicant_is_refused_one_day_before_18th_birthday():
+def test_applicant_is_rejected_one_day_before_18th_birthday():
     date_of_birth = get_latest_adult_birth_date() + timedelta(days=1)
 
     assert get_error(create_draft({"dateOfBirth": str(date_of_birth)})) == (422, "invalid_input")
 
 
-def test_second_active_application_is_refused():
+def test_second_active_application_is_rejected():
     response = create_client(create_application().user).post("/applications")
 
     assert get_error(response) == (409, "active_application_exists")

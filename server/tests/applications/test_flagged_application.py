@@ -76,6 +76,6 @@ def test_resubmission_resolves_flags(application, client, url):
     assert application.resolved_flags == expected_flags
 
 
-def test_approval_is_refused(application):
+def test_approval_is_rejected(application):
     with pytest.raises(ConflictError, match="from needs_changes to approved"):
         approve_application(application)

@@ -72,7 +72,7 @@ def test_reviewer_cannot_decide_own_application():
         review.approve_application(application.id, application.user, application.version)
 
 
-def test_decision_on_stale_version_is_refused():
+def test_decision_on_stale_version_is_rejected():
     application = create_application()
 
     with pytest.raises(ConflictError, match="version"):

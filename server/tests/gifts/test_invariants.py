@@ -36,7 +36,7 @@ member_indexes = strategies.integers(0, 2)
 
 
 def run_transaction(function, *arguments):
-    """Commit the call and return its result, or roll a refusal back and return None."""
+    """Commit the call and return its result, or roll back on an ApiError and return None."""
     try:
         result = function(*arguments)
     except ConflictError:

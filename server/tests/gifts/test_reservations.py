@@ -50,7 +50,7 @@ def test_reserve_reports_missing_points():
     assert response.json["error"]["details"] == {"missingPoints": 30}
 
 
-def test_refused_reservation_keeps_stock():
+def test_rejected_reservation_keeps_stock():
     gift = create_gift(stock=5)
 
     post_reservation(create_member(0), gift)

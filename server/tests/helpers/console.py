@@ -49,10 +49,15 @@ def get_alerts(response):
 
 def get_listed_ids(client, path):
     """Return the ID of each item in a section's list, following Next page to the end."""
-    page_text = client.get(path).text
-    ids = re.findall(r'class="list-item" href="/console/\w+/([\w-]+)', page_text)
-    next_link = re.search(r'rel="next" href="([^"]+)"', page_text)
-    return ids + (get_listed_ids(client, unescape(next_link[1])) if next_link else [])
+    response = client.get(path)
+    ids = re.findall(r'class="list-item" href="/console/\w+/([\w-]+)', response.text)
+    next_page_url = find_next_page_url(response)
+    return ids + (get_listed_ids(client, next_page_url) if next_page_url else [])
+
+
+def find_next_page_url(response):
+    link = re.search(r'rel="next" href="([^"]+)"', response.text)
+    return link and unescape(link[1])
 
 
 def get_ids(rows):
@@ -60,7 +65,7 @@ def get_ids(rows):
 
 
 def get_hidden_value(response, name):
-    return re.search(rf'name="{name}" value="([^"]+)"', response.text)[1]
+    return re.search(rf'name="{name}"[^>]* value="([^"]+)"', response.text)[1]
 
 
 def get_form_action(response, path):

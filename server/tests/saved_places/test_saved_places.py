@@ -138,7 +138,7 @@ def test_update_to_home_replaces_previous_home():
     assert [(place.id, place.kind) for place in list_saved_places(user)] == [(work.id, "home")]
 
 
-def test_refused_update_keeps_previous_home():
+def test_rejected_update_keeps_previous_home():
     user = create_user()
     home = create_saved_place(user, SavedPlaceKind.HOME)
     work = create_saved_place(user, SavedPlaceKind.WORK)

@@ -87,7 +87,7 @@ class DriverApplication(StateMachine, Entity):
     vehicle_colour: Mapped[VehicleColour | None]
     photo_paths: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
     flags: Mapped[list[Flag]] = mapped_column(JSONB, default=list)
-    # The flags that the last resubmission answered.
+    # The previous value of `flags`, kept at resubmission so that the reviewer sees what changed.
     resolved_flags: Mapped[list[Flag]] = mapped_column(JSONB, default=list)
     rejection_note: Mapped[str | None]
     submitted_at: Mapped[datetime | None]

@@ -1,4 +1,4 @@
-"""What a reviewer does with a driver application.
+"""Approving, flagging and rejecting a driver application.
 
 Each decision names the `version` that the reviewer saw, so that it never applies to an application
 that another reviewer has decided or the applicant has changed since.

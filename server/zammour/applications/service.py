@@ -1,4 +1,4 @@
-"""What an applicant does with a driver application."""
+"""Drafting, correcting and submitting a driver application."""
 
 from typing import Any
 from uuid import UUID
@@ -45,7 +45,7 @@ def create_application(user: User, **field_values: Any) -> DriverApplication:
 
 
 def update_application(application_id: UUID, user: User, **field_values: Any) -> DriverApplication:
-    """Set fields by column name. Sending the current value of a locked field is no change."""
+    """Set fields by column name. A non-editable field is accepted if its value is unchanged."""
     application = _lock_own_application(application_id, user)
     for column_name, value in field_values.items():
         if value != getattr(application, column_name):

@@ -1,8 +1,12 @@
 from collections.abc import Mapping
 from typing import Any
 
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
 from zammour.accounts.models import User
 from zammour.audit.models import AuditAction, AuditEntry
+from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import Entity
 from zammour.core.storage.transactions import insert_row
 
@@ -24,6 +28,18 @@ def record_audit_entry(
             details=details,
         )
     )
+
+
+def list_audit_entries(
+    affected_user: User | None, cursor: Cursor | None = None
+) -> Page[AuditEntry]:
+    """Return the entries about `affected_user`, or all entries if it is None, newest first."""
+    statement = select(AuditEntry).options(
+        joinedload(AuditEntry.actor), joinedload(AuditEntry.affected_user)
+    )
+    if affected_user:
+        statement = statement.where(AuditEntry.affected_user_id == affected_user.id)
+    return fetch_page(statement, cursor)
 
 
 def describe_changes(

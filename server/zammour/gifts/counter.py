@@ -1,4 +1,4 @@
-"""What counter staff do with a scanned or typed token."""
+"""Collecting a reservation at a store's counter, by its scanned or typed token."""
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError, NotFoundError

@@ -16,7 +16,7 @@ from zammour.stores.models import Store
 
 
 class GiftIcon(StrEnum):
-    """What the app draws for a gift that has no picture."""
+    """The icon that the app shows for a gift without a picture."""
 
     GIFT = "gift"
     CUP = "cup"
@@ -52,10 +52,6 @@ gift_stores = Table(
 )
 
 
-def build_picture_url(gift_id: UUID, picture_path: str | None) -> str | None:
-    return picture_path and f"/gifts/{gift_id}/pictures/{get_photo_version(picture_path)}"
-
-
 class Gift(Entity):
     __tablename__ = "gifts"
     __table_args__ = (
@@ -84,7 +80,9 @@ class Gift(Entity):
 
     @property
     def picture_url(self) -> str | None:
-        return build_picture_url(self.id, self.picture_path)
+        if self.picture_path is None:
+            return None
+        return f"/gifts/{self.id}/pictures/{get_photo_version(self.picture_path)}"
 
 
 class Reservation(StateMachine, Entity):

@@ -57,7 +57,8 @@ def cancel_user_reservations(user: User) -> None:
         .order_by(Reservation.gift_id, Reservation.id)
     )
     reservations = db.session.scalars(statement).all()
-    # The first refund locks the user, so the lock order requires every gift before it.
+    # Lock every gift before the first refund locks the user. reserve_gift locks the gift and then
+    # the user, so locking a second gift after the user could deadlock with it.
     for reservation in reservations:
         lock_row(Gift, Gift.id == reservation.gift_id)
     for reservation in reservations:

@@ -10,7 +10,7 @@ EXPIRY_BATCH_SIZE = 200
 
 @shared_task
 def expire_overdue_reservations() -> None:
-    """Use one transaction per reservation, because several refunds would break the lock order."""
+    """Commit each refund, because a second one would lock a gift while holding a user's lock."""
     for reservation_id in queries.find_overdue_reservation_ids(EXPIRY_BATCH_SIZE):
         enqueue_task(expire_reservation, reservation_id)
 

@@ -49,7 +49,7 @@ def delete_account(user: User) -> None:
 
 def _require_no_active_job(user: User) -> None:
     expire_overdue_rides(build_participant_condition(user))
-    # A ride that the rider has left counts too: its fare and its ticket still need the trace.
+    # This includes a ride with `rider_left_at`, whose trace is needed for its fare and its ticket.
     if has_unfinished_ride(user):
         raise ConflictError("active_ride", f"User {user.id} has an unfinished ride")
     if list_active_deliveries(user):
@@ -59,7 +59,7 @@ def _require_no_active_job(user: User) -> None:
 def _erase_identity(user: User) -> None:
     revoke_user_sessions(user)
     db.session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
-    # These records hold copies of responses, with names and places.
+    # IdempotencyRecord.response_body can contain the user's name and addresses.
     db.session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.user_id == user.id))
     user.phone = None
     user.name = None

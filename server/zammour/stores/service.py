@@ -1,4 +1,4 @@
-"""Stores and their counter staff. The store and counter roles follow from these rows."""
+"""Stores and their counter staff. These functions also grant and revoke the matching roles."""
 
 from collections.abc import Sequence
 from uuid import UUID

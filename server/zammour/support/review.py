@@ -1,4 +1,4 @@
-"""What a reviewer does with tickets."""
+"""Answering and closing tickets, and opening those that a suspension causes."""
 
 from collections.abc import Iterable
 from uuid import UUID

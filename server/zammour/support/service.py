@@ -1,4 +1,4 @@
-"""What a user does with tickets."""
+"""Opening and listing a user's own tickets."""
 
 from uuid import UUID
 

@@ -1,24 +1,18 @@
 """Jinja filters. Each follows the request's language and uses Western digits."""
 
 from datetime import datetime, timedelta
-from functools import lru_cache
-from zoneinfo import ZoneInfo
 
 import phonenumbers
 from babel import dates
+from flask_babel import get_timezone, gettext
 
-from zammour.core.locales import Locale
+from zammour.accounts.models import User
+from zammour.core.locales import Locale, get_request_locale
 from zammour.core.runtime.clock import get_now
-from zammour.core.runtime.config import get_settings
 from zammour.pricing.fares import METERS_PER_KM
-from zammour.web.messages import get_page_locale, gettext
 
 # ar_LB has the month names that Lebanon uses.
 DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
-MONTH_NAMES = {
-    locale: dict(dates.get_month_names("abbreviated", locale=date_locale))
-    for locale, date_locale in DATE_LOCALES.items()
-}
 RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=1))
 
 
@@ -35,40 +29,33 @@ def format_distance(distance_meters: int) -> str:
     return gettext("%(distance)s km", distance=distance)
 
 
-# A console list is rendered again for each item that the reviewer opens.
-@lru_cache(maxsize=256)
 def format_phone(e164_phone: str) -> str:
     number = phonenumbers.parse(e164_phone)
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
+def format_user_name(user: User) -> str:
+    """Fall back to the phone before registration, and to a fixed text after deletion."""
+    return user.name or (format_phone(user.phone) if user.phone else gettext("Deleted account"))
+
+
 def format_time(value: datetime) -> str:
-    return f"{_convert_to_local_time(value):%H:%M}"
+    return format_datetime(value, "HH:mm")
 
 
-def format_datetime(value: datetime) -> str:
-    time = _convert_to_local_time(value)
-    month_name = MONTH_NAMES[get_page_locale()][time.month]
-    return f"{time.day} {month_name} {time.year} · {time.hour:02}:{time.minute:02}"
+def format_datetime(value: datetime, pattern: str = "d MMM y · HH:mm") -> str:
+    return dates.format_datetime(value, pattern, get_timezone(), DATE_LOCALES[get_request_locale()])
 
 
 def format_relative_time(past_time: datetime) -> str:
+    """Round down to the largest unit, so that 110 minutes read "1 hour ago"."""
     elapsed_time = get_now() - past_time
+    locale = DATE_LOCALES[get_request_locale()]
     for unit in RELATIVE_TIME_UNITS:
         if elapsed_time >= unit:
-            return _format_elapsed_time(elapsed_time // unit, unit, get_page_locale())
+            offset = -(elapsed_time // unit) * unit
+            return dates.format_timedelta(offset, threshold=1, add_direction=True, locale=locale)
     return gettext("Just now")
-
-
-def _convert_to_local_time(value: datetime) -> datetime:
-    return value.astimezone(ZoneInfo(get_settings().time_zone))
-
-
-@lru_cache(maxsize=1024)
-def _format_elapsed_time(unit_count: int, unit: timedelta, locale: Locale) -> str:
-    return dates.format_timedelta(
-        -unit_count * unit, threshold=1, add_direction=True, locale=DATE_LOCALES[locale]
-    )
 
 
 TEMPLATE_FILTERS = (
@@ -76,6 +63,7 @@ TEMPLATE_FILTERS = (
     format_money,
     format_distance,
     format_phone,
+    format_user_name,
     format_time,
     format_datetime,
     format_relative_time,

@@ -1,4 +1,4 @@
-"""What every web page shares: security headers, the language choice and template helpers."""
+"""The security headers, language selection and template helpers of every HTML page."""
 
 from datetime import timedelta
 from urllib.parse import urlencode
@@ -7,7 +7,6 @@ from flask import Blueprint, Response, g, request
 
 from zammour.core.locales import Locale, get_request_locale
 from zammour.web.formatting import TEMPLATE_FILTERS
-from zammour.web.messages import gettext, ngettext
 
 # The name of both the query parameter and the cookie.
 LANGUAGE_KEY = "lang"
@@ -25,7 +24,8 @@ SECURITY_HEADERS = {
             "frame-ancestors 'none'",
         ]
     ),
-    # A public page's path holds its token. Flask-WTF's check over HTTPS needs only the origin.
+    # A link page's path contains its token, so Referer must omit the path. It cannot be omitted
+    # entirely, because Flask-WTF rejects an HTTPS POST without a same-origin Referer.
     "Referrer-Policy": "strict-origin",
     "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex",
@@ -34,8 +34,6 @@ SECURITY_HEADERS = {
 
 blueprint = Blueprint("web", __name__, template_folder="templates")
 blueprint.add_app_template_global(get_request_locale)
-blueprint.add_app_template_global(gettext, "_")
-blueprint.add_app_template_global(ngettext)
 for template_filter in TEMPLATE_FILTERS:
     blueprint.add_app_template_filter(template_filter)
 

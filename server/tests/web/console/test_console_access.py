@@ -32,7 +32,7 @@ def test_every_route_redirects_anonymous_visitor_to_sign_in(protected_requests):
     assert locations == {"/console/sign-in"}
 
 
-def test_every_route_refuses_session_without_reviewer_role(protected_requests):
+def test_every_route_rejects_session_without_reviewer_role(protected_requests):
     user = create_user(roles=[Role.DRIVER, Role.STORE, Role.COUNTER])
 
     status_codes = {

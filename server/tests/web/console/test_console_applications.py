@@ -83,7 +83,7 @@ def test_only_checked_items_are_flagged(console, application):
     ]
 
 
-def test_flag_without_note_is_refused_and_other_notes_are_kept(console, application):
+def test_flag_without_note_is_rejected_and_other_notes_are_kept(console, application):
     fields = {"vehicle-is_flagged": "y", "town-is_flagged": "y", "town-note": "Which village?"}
 
     response = submit_decision(console, application, "flag", fields)
@@ -114,7 +114,7 @@ def test_resubmission_shows_previous_value(console, application):
     assert 'Changed from <bdi dir="ltr">M 48219</bdi>' in " ".join(page_text.split())
 
 
-def test_own_application_is_refused(console, reviewer):
+def test_own_application_is_rejected(console, reviewer):
     response = submit_decision(console, create_application(reviewer), "approve")
 
     assert get_alerts(response) == ["Another reviewer must decide your own application."]

@@ -37,7 +37,7 @@ def test_created_gift_is_in_catalogue(console, fields, typed_cost):
 
 
 @pytest.mark.parametrize("typed_cost", ["0", "-5", "1,5", "2.5", "many", "9" * 30])
-def test_invalid_cost_is_refused(console, fields, typed_cost):
+def test_invalid_cost_is_rejected(console, fields, typed_cost):
     response = console.submit_form("/console/gifts/new", {**fields, "cost_points": typed_cost})
 
     assert get_alerts(response) == ["Enter a whole number from 1 to 1,000,000."]
@@ -98,7 +98,7 @@ def test_stock_change_below_zero_is_explained_beside_stock(console, store, field
     assert 'id="stock-message" role="alert"' in response.text
 
 
-def test_gift_form_opened_before_other_edit_is_refused(console, store, fields):
+def test_gift_form_opened_before_other_edit_is_rejected(console, store, fields):
     gift = create_gift(store)
     path = f"/console/gifts/{gift.id}"
     checksum = get_hidden_value(console.get(path), "checksum")

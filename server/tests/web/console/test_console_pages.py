@@ -87,7 +87,7 @@ def test_section_shows_pending_counts(console, section):
     ["/console/unknown", f"/console/stores/{uuid4()}", "/console/audit?cursor=1"],
     ids=["route", "row", "cursor"],
 )
-def test_unknown_address_shows_html_error_page(console, path):
+def test_unknown_path_shows_html_error_page(console, path):
     response = console.get(path)
 
     assert (response.status_code, response.mimetype) == (404, "text/html")

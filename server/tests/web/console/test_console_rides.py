@@ -36,7 +36,7 @@ def test_closing_ride_returns_to_its_ticket(console):
     assert response.request.path == f"/console/tickets/{ticket.id}"
 
 
-def test_cancelling_completed_ride_is_refused(console):
+def test_cancelling_completed_ride_is_rejected(console):
     ride = create_ride(state=RideState.COMPLETED)
 
     response = console.submit_form(f"/console/rides/{ride.id}/cancel")

@@ -15,7 +15,7 @@ def test_sign_in_returns_to_requested_page(reviewer):
     assert client.sign_in(reviewer.phone).request.path == "/console/gifts"
 
 
-def test_sign_in_refuses_user_without_reviewer_role():
+def test_sign_in_rejects_user_without_reviewer_role():
     response = create_console_client().sign_in(create_user().phone)
 
     assert response.status_code == 403

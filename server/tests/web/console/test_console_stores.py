@@ -98,7 +98,7 @@ def submit_after_other_edit(console, store):
     return console.submit_form(path, {**STORE_FIELDS, "checksum": checksum})
 
 
-def test_store_form_opened_before_other_edit_is_refused(console):
+def test_store_form_opened_before_other_edit_is_rejected(console):
     store = create_store()
 
     response = submit_after_other_edit(console, store)

@@ -102,7 +102,7 @@ def test_other_reviewers_role_is_revoked(console):
     assert user.roles == ["rider"]
 
 
-def test_refused_change_is_not_audited(console):
+def test_rejected_change_is_not_audited(console):
     response = console.submit_form(f"/console/users/{create_user().id}/roles/driver/grant")
 
     assert get_alerts(response) == ["A driver needs an approved application first."]

@@ -2,6 +2,7 @@
 
 from flask import flash, g, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
+from flask_babel import gettext
 from sqlalchemy import select
 
 from zammour.accounts.models import AuthSession, User
@@ -11,7 +12,6 @@ from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.errors import ForbiddenError, UnauthorizedError
 from zammour.core.storage.database import db
 from zammour.web.console.navigation import get_page_path
-from zammour.web.messages import gettext
 from zammour.web.routes import build_query_string
 
 SESSION_ID_KEY = "auth_session_id"
@@ -28,7 +28,7 @@ def authenticate_reviewer() -> ResponseReturnValue | None:
     user = _find_session_user()
     if user is None:
         if request.headers.get("Sec-Fetch-Mode", "navigate") == "navigate":
-            _remember_interrupted_page()
+            _store_return_path()
         return redirect(url_for("console.sign_in.request_code"))
     if Role.REVIEWER not in user.roles:
         session.clear()  # The role was removed during the session.
@@ -69,7 +69,7 @@ def _find_session_user() -> User | None:
         return None
 
 
-def _remember_interrupted_page() -> None:
+def _store_return_path() -> None:
     session[RETURN_PATH_KEY] = get_page_path() + build_query_string(lang=None)
     had_session = session.pop(SESSION_ID_KEY, None)
     if request.method == "POST":

@@ -1,17 +1,17 @@
-"""Shows refusals in the reviewer's language: beside a field, above the page, or as a page."""
+"""Shows ApiErrors in the reviewer's language: beside a field, above the page, or as a page."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 from flask import Blueprint, flash, g, render_template
 from flask.typing import ResponseReturnValue
+from flask_babel import lazy_gettext
 from werkzeug.exceptions import HTTPException
 from wtforms import Field
 
 from zammour.core.errors import ApiError
 from zammour.core.http.error_handlers import OUTAGE_ERRORS, handle_outage
 from zammour.core.storage.database import db
-from zammour.web.messages import lazy_gettext
 
 MESSAGES_BY_CODE = {
     "invalid_phone": lazy_gettext("Check the phone number."),
@@ -57,9 +57,9 @@ DEFAULT_MESSAGE = lazy_gettext("Something went wrong on our side.")
 
 @contextmanager
 def report_api_error(field: Field | None = None, **fields_by_code: Field) -> Iterator[None]:
-    """Undo the block if a service refuses it, and show why beside `field` or above the page.
+    """On an ApiError, roll back and show its message beside `field`, or else above the page.
 
-    `fields_by_code` selects another field for an error code. After a refusal, the view continues
+    `fields_by_code` selects another field for an error code. After an error, the view continues
     below the block.
     """
     try:
@@ -68,7 +68,7 @@ def report_api_error(field: Field | None = None, **fields_by_code: Field) -> Ite
         if error.code not in MESSAGES_BY_CODE:
             raise
         db.session.rollback()
-        g.refusal_status_code = error.status_code
+        g.error_status_code = error.status_code
         message = str(MESSAGES_BY_CODE[error.code])
         if invalid_field := fields_by_code.get(error.code, field):
             invalid_field.errors = [message]

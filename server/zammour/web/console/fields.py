@@ -4,9 +4,10 @@ import re
 from contextlib import suppress
 from typing import Any
 
-from flask_wtf import FlaskForm
+from flask_babel import gettext, lazy_gettext
 from wtforms import IntegerField, StringField, ValidationError
-from wtforms.validators import DataRequired, InputRequired
+from wtforms.validators import DataRequired, InputRequired, Length
+from wtforms.widgets import TelInput, TextArea, TextInput
 
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.schemas import MAX_PHONE_LENGTH
@@ -14,44 +15,44 @@ from zammour.core.errors import InvalidInputError
 from zammour.core.text import normalize_digits
 from zammour.web.console.errors import MESSAGES_BY_CODE
 from zammour.web.formatting import format_number
-from zammour.web.messages import gettext, lazy_gettext
 
 REQUIRED_MESSAGE = lazy_gettext("Fill in this field.")
+TOO_LONG_MESSAGE = lazy_gettext("This text is too long. Shorten it.")
 THOUSANDS_SEPARATORS = re.compile(r"[,.٬،\s](?=\d{3}\b)")
 
 
-class ConsoleForm(FlaskForm):
-    class Meta:
-        csrf = False  # The blueprint has already checked the token.
-
-
 class TextField(StringField):
-    """Trimmed text of bounded length that PostgreSQL can store."""
+    """Trimmed text of at most `max_length` characters, without NUL, which PostgreSQL rejects."""
 
     def __init__(
         self, label: Any, max_length: int, is_required: bool = True, **options: Any
     ) -> None:
-        validators = [DataRequired(REQUIRED_MESSAGE)] if is_required else []
-        super().__init__(label, validators, **options)
-        self.max_length = max_length
-        self.render_kw = {"maxlength": max_length, "required": "" if is_required else None}
+        presence = DataRequired(REQUIRED_MESSAGE)
+        length = Length(max=max_length, message=TOO_LONG_MESSAGE)
+        super().__init__(label, [presence, length] if is_required else [length], **options)
 
     def process_formdata(self, values: list[str]) -> None:
-        # Browsers count a line break as one character, but send two.
+        # `maxlength` counts a line break as one character, but browsers submit it as CRLF.
         text = "".join(map(str, values[:1])).replace("\r\n", "\n").replace("\0", "").strip()
         self.data = text if normalize_digits(text).strip() else ""
 
-    def pre_validate(self, form: Any) -> None:
-        if len(self.data or "") > self.max_length:
-            raise ValidationError(gettext("This text is too long. Shorten it."))
+
+class MultilineTextField(TextField):
+    widget = TextArea()
 
 
 class PhoneField(TextField):
     """A mobile number. Validation converts `data` to E.164."""
 
+    widget = TelInput()
+
     def __init__(self, label: Any, **options: Any) -> None:
-        super().__init__(label, MAX_PHONE_LENGTH, **options)
-        self.render_kw |= {"type": "tel", "dir": "ltr", "placeholder": "70 123 456"}
+        attributes = {"dir": "ltr", "placeholder": "70 123 456"}
+        super().__init__(label, MAX_PHONE_LENGTH, render_kw=attributes, **options)
+
+    def _value(self) -> str:
+        """Show a submitted number as it was typed, not as E.164."""
+        return self.raw_data[0] if self.raw_data else super()._value()
 
     def post_validate(self, form: Any, validation_stopped: bool) -> None:
         if self.errors:
@@ -64,13 +65,14 @@ class PhoneField(TextField):
 
 class WholeNumberField(IntegerField):
     data: Any
+    # <input type="number"> rejects Arabic-Indic digits and thousands separators.
+    widget = TextInput()
 
     def __init__(self, label: Any, minimum: int, maximum: int, **options: Any) -> None:
         super().__init__(label, [InputRequired(REQUIRED_MESSAGE)], **options)
         self.minimum = minimum
         self.maximum = maximum
-        # A number input would reject Arabic-Indic digits and thousands separators.
-        self.render_kw = {"required": "", "dir": "ltr", "inputmode": "numeric"}
+        self.render_kw = {"dir": "ltr", "inputmode": "numeric"}
 
     def process_formdata(self, values: list[str]) -> None:
         self.data = None

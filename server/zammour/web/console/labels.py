@@ -1,6 +1,6 @@
-"""The words that the console shows for stored values. Templates receive this module."""
+"""The display labels of stored values. Templates receive this module as `labels`."""
 
-from zammour.web.messages import lazy_gettext
+from flask_babel import lazy_gettext
 
 SECTIONS = {
     "applications": lazy_gettext("Applications"),

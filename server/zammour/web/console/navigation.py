@@ -1,4 +1,4 @@
-"""Where the reviewer is, and how much work waits in each queue.
+"""The console's URL structure, and the sidebar's queue counts.
 
 A section is at `/console/<section>`, an item at `/console/<section>/<id>`, and an item's actions
 and photos are below that.
@@ -8,30 +8,18 @@ import re
 from typing import Any
 
 from flask import request
-from sqlalchemy import Row, func, select
 
 from zammour.applications.models import ApplicationState, DriverApplication
-from zammour.core.http.pagination import fetch_rows
+from zammour.core.storage.transactions import count_rows
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
 
 PAGE_PATH = re.compile(rf"/console(/({'|'.join(SECTIONS)})(/(new|[0-9a-f-]{{36}}))?)?")
 LIST_PARAMETERS = ("state", "query", "cursor")
 
-PENDING_CONDITIONS = {
-    "applications": DriverApplication.state == ApplicationState.SUBMITTED,
-    "tickets": Ticket.state == TicketState.OPEN,
-    "urgentTickets": (Ticket.state == TicketState.OPEN) & Ticket.is_urgent,
-}
-# Each section's list selects these columns too, which saves its page a query.
-PENDING_COUNT_COLUMNS = [
-    select(func.count()).where(condition).correlate(None).label(name)
-    for name, condition in PENDING_CONDITIONS.items()
-]
-
 
 def get_page_path() -> str:
-    """Return the path of the list or item that the request belongs to. It accepts a GET."""
+    """Return the GET path of the list or item, such as /users/<id> for /users/<id>/suspend."""
     match = PAGE_PATH.match(request.path)
     assert match, f"{request.path} is outside the console"
     return match[0]
@@ -44,7 +32,12 @@ def keep_list_parameters(endpoint: str, values: dict[str, Any]) -> None:
             values.setdefault(name, request.args.get(name))
 
 
-def get_pending_counts(list_row: Row | None = None) -> dict[str, int]:
-    """Read the counts from a row of a section's list, or query them if there is none."""
-    row = list_row or fetch_rows(select(*PENDING_COUNT_COLUMNS))[0]
-    return {name: getattr(row, name) for name in PENDING_CONDITIONS}
+def get_pending_counts() -> dict[str, int]:
+    """Return the number of items in each queue, for the sidebar's badges."""
+    is_submitted = DriverApplication.state == ApplicationState.SUBMITTED
+    is_open = Ticket.state == TicketState.OPEN
+    return {
+        "applications": count_rows(DriverApplication, is_submitted),
+        "tickets": count_rows(Ticket, is_open),
+        "urgentTickets": count_rows(Ticket, is_open & Ticket.is_urgent),
+    }

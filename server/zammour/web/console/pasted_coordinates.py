@@ -1,4 +1,4 @@
-"""Reads a coordinate from what people copy out of a map."""
+"""Parses a coordinate from text or a link that was copied from a map application."""
 
 import re
 from urllib.parse import unquote_plus

@@ -2,19 +2,17 @@
 
 from typing import Any, NoReturn
 
-from flask import Blueprint, abort, current_app, g, redirect, request, session, url_for
+from flask import Blueprint, abort, current_app, redirect, request, url_for
 from flask.blueprints import BlueprintSetupState
 from flask.typing import ResponseReturnValue
-from flask_wtf.csrf import CSRFProtect, generate_csrf
+from flask_wtf.csrf import CSRFProtect
 
 from zammour.core.locales import get_request_locale
 from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
 from zammour.web.console.access import authenticate_reviewer, require_reviewer
 from zammour.web.console.errors import register_error_pages
-from zammour.web.console.list_items import build_list_items
 from zammour.web.console.navigation import get_page_path, get_pending_counts, keep_list_parameters
-from zammour.web.console.people import format_user_name
 from zammour.web.console.sections import (
     applications,
     audit,
@@ -26,14 +24,10 @@ from zammour.web.console.sections import (
     users,
 )
 
-SIGNED_TOKEN_KEY = "signed_csrf_token"
-
 blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
 for section in (sign_in, applications, tickets, rides, stores, gifts, users, audit):
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
-blueprint.add_app_template_filter(format_user_name)
-blueprint.add_app_template_filter(build_list_items)
 blueprint.url_defaults(keep_list_parameters)
 
 csrf = CSRFProtect()
@@ -48,16 +42,10 @@ def configure_session(state: BlueprintSetupState) -> None:
         SESSION_COOKIE_SECURE=state.app.extensions["settings"].public_url.startswith("https://"),
         # The JSON API uses no cookies, so only the console checks CSRF tokens.
         WTF_CSRF_CHECK_DEFAULT=False,
-        # A form that stays open keeps working for as long as the session does.
+        # Flask-WTF's default of one hour would reject a form that a reviewer left open.
         WTF_CSRF_TIME_LIMIT=None,
     )
     csrf.init_app(state.app)
-
-
-@blueprint.before_request
-def store_locale() -> None:
-    """Negotiate Accept-Language once per request."""
-    g.locale = get_request_locale()
 
 
 @blueprint.before_request
@@ -68,28 +56,15 @@ def enforce_access_rule() -> ResponseReturnValue | None:
 
 @blueprint.before_request
 def check_csrf_token() -> None:
-    # The check parses the form, so the body limit is raised first.
+    # csrf.protect() parses the body, so the gift form's larger size limit must be set before it.
     if request.blueprint == "console.gifts":
         limit_upload_size(gifts.MAX_PICTURE_BYTES)
     csrf.protect()
 
 
-@blueprint.app_template_global()
-def get_csrf_token() -> str:
-    """The token has no time limit, so it is signed once per session instead of for each page."""
-    if SIGNED_TOKEN_KEY not in session:
-        session[SIGNED_TOKEN_KEY] = generate_csrf()
-    return session[SIGNED_TOKEN_KEY]
-
-
 @blueprint.context_processor
 def provide_page_context() -> dict[str, Any]:
-    # An `import` tag would compare the template globals again for each page.
-    macros = {
-        name: current_app.jinja_env.get_template(f"console/macros/{name}.html").module
-        for name in ("display", "forms", "lists")
-    }
-    return dict(macros, labels=labels, locale=get_request_locale(), page_path=get_page_path())
+    return {"labels": labels, "locale": get_request_locale(), "page_path": get_page_path()}
 
 
 @blueprint.get("/", strict_slashes=False)

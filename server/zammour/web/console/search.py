@@ -1,4 +1,4 @@
-"""Narrows the lists of users and stores to what the reviewer typed."""
+"""Filters the lists of users and stores by the `query` parameter."""
 
 import re
 from typing import Any

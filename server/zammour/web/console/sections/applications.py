@@ -1,8 +1,12 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, abort, flash, g, redirect, request, url_for
+from flask import Blueprint, Response, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from wtforms import Field, ValidationError
+from flask_babel import gettext, lazy_gettext
+from flask_wtf import FlaskForm
+from sqlalchemy import select
+from wtforms import BooleanField, Field, IntegerField, ValidationError
+from wtforms.widgets import HiddenInput
 
 from zammour.applications import review
 from zammour.applications.models import APPLICATION_ITEMS, ApplicationState, DriverApplication
@@ -10,39 +14,51 @@ from zammour.applications.schemas import calculate_age
 from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.storage.database import db
+from zammour.core.http.pagination import Page, fetch_page
+from zammour.core.storage.transactions import get_row
 from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.fields import ConsoleForm, TextField
-from zammour.web.console.pages import get_first_id, get_request_cursor, render_section
-from zammour.web.console.queries import applications as queries
-from zammour.web.messages import gettext, lazy_gettext
+from zammour.web.console.fields import MultilineTextField
+from zammour.web.console.pages import (
+    get_first_item,
+    get_request_cursor,
+    render_section,
+)
 
 MAX_NOTE_LENGTH = 300
 
 blueprint = Blueprint("applications", __name__, url_prefix="/applications")
 
 
-class FlagForm(ConsoleForm):
-    """The note on one flagged item. The form's prefix is the item."""
+class VersionForm(FlaskForm):
+    """Part of every decision: the version of the application that the page showed."""
 
-    note = TextField("", MAX_NOTE_LENGTH, is_required=False)
+    version = IntegerField(widget=HiddenInput())
+
+
+class FlagForm(FlaskForm):
+    """The flag on one of APPLICATION_ITEMS, which is the form's prefix."""
+
+    is_flagged = BooleanField(lazy_gettext("Flag"))
+    note = MultilineTextField(
+        lazy_gettext("What should the applicant change?"), MAX_NOTE_LENGTH, is_required=False
+    )
 
     def validate_note(self, field: Field) -> None:
         if not field.data:
             raise ValidationError(gettext("Tell the applicant what to change."))
 
 
-class RejectionForm(ConsoleForm):
-    note = TextField(lazy_gettext("Reason"), MAX_NOTE_LENGTH)
+class RejectionForm(FlaskForm):
+    note = MultilineTextField(lazy_gettext("Reason"), MAX_NOTE_LENGTH)
 
 
 @blueprint.get("")
 @blueprint.get("/<uuid:application_id>")
 @require_reviewer
 def show_applications(application_id: UUID | None = None) -> ResponseReturnValue:
-    return _render_applications(application_id, {}, RejectionForm())
+    return _render_applications(application_id, _build_flag_forms(), RejectionForm())
 
 
 @blueprint.get("/<uuid:application_id>/photos/<kind>")
@@ -64,11 +80,11 @@ def approve_application(application_id: UUID) -> ResponseReturnValue:
 @blueprint.post("/<uuid:application_id>/flag")
 @require_reviewer
 def flag_application(application_id: UUID) -> ResponseReturnValue:
-    flagged_items = [item for item in APPLICATION_ITEMS if f"{item}-is_flagged" in request.form]
-    flag_forms = {item: FlagForm(prefix=item) for item in flagged_items}
-    invalid_forms = [form for form in flag_forms.values() if not form.validate()]
+    flag_forms = _build_flag_forms()
+    checked_forms = {item: form for item, form in flag_forms.items() if form.is_flagged.data}
+    invalid_forms = [form for form in checked_forms.values() if not form.validate()]
     if not invalid_forms:
-        notes_by_item = {item: form.note.data for item, form in flag_forms.items()}
+        notes_by_item = {item: form.note.data for item, form in checked_forms.items()}
         with report_api_error():
             application = review.flag_application(
                 application_id, g.reviewer, _get_shown_version(), notes_by_item
@@ -89,12 +105,16 @@ def reject_application(application_id: UUID) -> ResponseReturnValue:
             )
             flash(gettext("The application of %(name)s is rejected.", name=application.full_name))
             return _finish_decision(AuditAction.APPLICATION_REJECTED, application)
-    return _render_applications(application_id, {}, form)
+    return _render_applications(application_id, _build_flag_forms(), form)
+
+
+def _build_flag_forms() -> dict[str, FlagForm]:
+    return {item: FlagForm(prefix=item) for item in APPLICATION_ITEMS}
 
 
 def _get_shown_version() -> int:
-    """No application has version 0, so a request without a valid version is refused as stale."""
-    return request.form.get("version", default=0, type=int)
+    """Return 0 for a missing or malformed version. No application has it, so it is stale."""
+    return VersionForm().version.data or 0
 
 
 def _finish_decision(action: AuditAction, application: DriverApplication) -> ResponseReturnValue:
@@ -108,24 +128,37 @@ def _finish_decision(action: AuditAction, application: DriverApplication) -> Res
 def _render_applications(
     application_id: UUID | None, flag_forms: dict[str, FlagForm], rejection_form: RejectionForm
 ) -> ResponseReturnValue:
-    application = _load_application(application_id)
+    application = _get_application(application_id) if application_id else None
     default_state = application.state if application else ApplicationState.SUBMITTED
     state = request.args.get("state", default_state, type=ApplicationState)
-    query = queries.QUEUE_QUERY if state == ApplicationState.SUBMITTED else queries.DECIDED_QUERY
-    page = query.fetch_page(get_request_cursor(), state=state)
+    page = _list_applications(state)
     return render_section(
         "applications",
         page,
         state=state,
-        application=application or _load_application(get_first_id(page)),
+        application=application or get_first_item(page),
         calculate_age=calculate_age,
-        max_note_length=MAX_NOTE_LENGTH,
+        version_form=VersionForm(),
         flag_forms=flag_forms,
         rejection_form=rejection_form,
     )
 
 
-def _load_application(application_id: UUID | None) -> DriverApplication | None:
-    if application_id is None:
-        return None
-    return db.session.scalar(queries.ITEM_STATEMENT, {"id": application_id}) or abort(404)
+def _get_application(application_id: UUID) -> DriverApplication:
+    return get_row(
+        DriverApplication,
+        DriverApplication.id == application_id,
+        DriverApplication.state != ApplicationState.DRAFT,
+    )
+
+
+def _list_applications(state: ApplicationState) -> Page[DriverApplication]:
+    statement = select(DriverApplication).where(
+        DriverApplication.state == state, DriverApplication.submitted_at.is_not(None)
+    )
+    return fetch_page(
+        statement,
+        get_request_cursor(),
+        oldest_first=state == ApplicationState.SUBMITTED,
+        time_column=DriverApplication.submitted_at,
+    )

@@ -3,32 +3,36 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
+from flask_babel import gettext, lazy_gettext
+from flask_wtf import FlaskForm
 from flask_wtf.file import FileField
-from sqlalchemy import Row
+from sqlalchemy import select
 from wtforms import (
     BooleanField,
     Field,
+    HiddenField,
     RadioField,
     SelectChoice,
     SelectMultipleField,
     ValidationError,
 )
+from wtforms.widgets import CheckboxInput, HiddenInput
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.core.http.pagination import Page, fetch_rows
+from zammour.core.http.pagination import Page, fetch_page
 from zammour.core.locales import LocalizedText
-from zammour.core.storage.transactions import lock_row
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row, lock_row
 from zammour.gifts import catalogue
-from zammour.gifts.models import Gift, GiftIcon, build_picture_url
+from zammour.gifts.models import Gift, GiftIcon
+from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.fields import ConsoleForm, TextField, WholeNumberField
+from zammour.web.console.fields import TextField, WholeNumberField
 from zammour.web.console.labels import FIELDS, GIFT_ICONS
-from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
-from zammour.web.console.queries import gifts as queries
-from zammour.web.messages import gettext, lazy_gettext
+from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
 
 # Unlike the app, a browser uploads the picture uncompressed.
 MAX_PICTURE_BYTES = 10 * 1024 * 1024
@@ -38,14 +42,15 @@ MAX_QUANTITY = 1_000_000
 blueprint = Blueprint("gifts", __name__, url_prefix="/gifts")
 
 
-class GiftForm(ConsoleForm):
+class GiftForm(FlaskForm):
     name_en = TextField(FIELDS["name_en"], MAX_NAME_LENGTH)
     name_ar = TextField(FIELDS["name_ar"], MAX_NAME_LENGTH)
     cost_points = WholeNumberField(FIELDS["cost_points"], 1, MAX_QUANTITY)
     stock = WholeNumberField(FIELDS["stock"], 0, MAX_QUANTITY)
     # The stock when the form was opened. Saving applies the difference from it, which keeps the
     # reservations that members have made since.
-    shown_stock = WholeNumberField("", 0, MAX_QUANTITY, default=0)
+    shown_stock = WholeNumberField("", 0, MAX_QUANTITY, default=0, widget=HiddenInput())
+    checksum = HiddenField()
     picture = FileField(FIELDS["picture"], render_kw={"data-max-bytes": MAX_PICTURE_BYTES})
     removes_picture = BooleanField(lazy_gettext("Remove the picture"))
     icon = RadioField(
@@ -56,6 +61,7 @@ class GiftForm(ConsoleForm):
     )
     store_ids = SelectMultipleField(
         FIELDS["store_ids"],
+        option_widget=CheckboxInput(),
         invalid_choice_message=lazy_gettext(
             "A store that you chose has stopped gift pickup. Check the list."
         ),
@@ -64,7 +70,7 @@ class GiftForm(ConsoleForm):
 
     def __init__(self, **options: Any) -> None:
         super().__init__(**options)
-        stores = fetch_rows(queries.PICKUP_STORES_STATEMENT)
+        stores = db.session.scalars(select(Store).where(Store.is_gift_pickup).order_by(Store.name))
         self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
 
     def validate_store_ids(self, field: Field) -> None:
@@ -87,7 +93,7 @@ class GiftForm(ConsoleForm):
 @require_reviewer
 def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
     page = _list_gifts()
-    gift = load_item(queries.ITEM_STATEMENT, gift_id or get_first_id(page))
+    gift = get_row(Gift, Gift.id == gift_id) if gift_id else get_first_item(page)
     form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
     return _render_gifts(page, gift, form)
 
@@ -109,50 +115,45 @@ def create_gift() -> ResponseReturnValue:
 @require_reviewer
 def update_gift(gift_id: UUID) -> ResponseReturnValue:
     gift = lock_row(Gift, Gift.id == gift_id)
-    row = load_item(queries.ITEM_STATEMENT, gift_id)
     form = GiftForm()
     with report_api_error(form.picture, insufficient_stock=form.stock, stale_form=None):
-        require_shown_checksum(_calculate_gift_checksum(row))
+        require_shown_checksum(_calculate_gift_checksum(gift))
         if form.validate():
-            _save_gift(gift, form, previous_values=_get_form_values(row))
+            _save_gift(gift, form)
             flash(gettext("Changes saved."))
             return redirect(url_for(".show_gifts", gift_id=gift.id))
-    return _render_gifts(_list_gifts(), row, form)
+    return _render_gifts(_list_gifts(), gift, form)
 
 
-def _save_gift(gift: Gift, form: GiftForm, previous_values: dict[str, Any]) -> None:
+def _save_gift(gift: Gift, form: GiftForm) -> None:
+    previous_values = _get_form_values(gift)
     if form.removes_picture.data:
         catalogue.remove_picture(gift)
     stock_delta = form.stock.data - form.shown_stock.data
     catalogue.update_gift(gift.id, stock_delta=stock_delta, **form.build_gift_arguments())
-    values = _get_form_values(load_item(queries.ITEM_STATEMENT, gift.id))
-    if changes := describe_changes(previous_values, values):
+    if changes := describe_changes(previous_values, _get_form_values(gift)):
         record_audit_entry(
             g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
         )
 
 
-def _render_gifts(page: Page[Row], gift: Row | None, form: GiftForm | None) -> ResponseReturnValue:
-    return render_section(
-        "gifts",
-        page,
-        gift=gift,
-        form=form,
-        picture_url=gift and build_picture_url(gift.id, gift.picture_path),
-        checksum=gift and _calculate_gift_checksum(gift),
-    )
+def _render_gifts(
+    page: Page[Gift], gift: Gift | None, form: GiftForm | None
+) -> ResponseReturnValue:
+    checksum = _calculate_gift_checksum(gift) if gift else None
+    return render_section("gifts", page, gift=gift, form=form, checksum=checksum)
 
 
-def _list_gifts() -> Page[Row]:
-    return queries.LIST_QUERY.fetch_page(get_request_cursor())
+def _list_gifts() -> Page[Gift]:
+    return fetch_page(select(Gift), get_request_cursor())
 
 
-def _calculate_gift_checksum(gift: Row) -> str:
-    """Leave out the stock, which reservations change too."""
+def _calculate_gift_checksum(gift: Gift) -> str:
+    """Exclude `stock`, so that a member's reservation is not reported as an edit conflict."""
     return calculate_checksum(_get_form_values(gift) | {"stock": None})
 
 
-def _get_form_values(gift: Row) -> dict[str, Any]:
+def _get_form_values(gift: Gift) -> dict[str, Any]:
     return {
         "name_en": gift.name["en"],
         "name_ar": gift.name["ar"],
@@ -160,6 +161,6 @@ def _get_form_values(gift: Row) -> dict[str, Any]:
         "stock": gift.stock,
         "picture": gift.picture_path,
         "icon": gift.icon,
-        "store_ids": sorted(map(str, gift.store_ids)),
+        "store_ids": sorted(str(store.id) for store in gift.pickup_stores),
         "is_listed": gift.is_listed,
     }

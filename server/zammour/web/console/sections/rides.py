@@ -2,15 +2,23 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
+from flask_babel import gettext
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
+from zammour.core.http.pagination import fetch_page
+from zammour.core.storage.transactions import get_row
 from zammour.rides import cancellation
+from zammour.rides.models import Ride
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
-from zammour.web.console.queries import rides as queries
-from zammour.web.messages import gettext
+from zammour.web.console.pages import (
+    get_first_item,
+    get_request_cursor,
+    render_section,
+)
 
 blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 
@@ -19,8 +27,9 @@ blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 @blueprint.get("/<uuid:ride_id>")
 @require_reviewer
 def show_rides(ride_id: UUID | None = None) -> ResponseReturnValue:
-    page = queries.LIST_QUERY.fetch_page(get_request_cursor())
-    ride = load_item(queries.ITEM_STATEMENT, ride_id or get_first_id(page))
+    statement = select(Ride).where(Ride.ended_at.is_(None)).options(joinedload(Ride.rider))
+    page = fetch_page(statement, get_request_cursor(), oldest_first=True)
+    ride = get_row(Ride, Ride.id == ride_id) if ride_id else get_first_item(page)
     return render_section("rides", page, ride=ride)
 
 

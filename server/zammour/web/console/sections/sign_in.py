@@ -1,5 +1,7 @@
 from flask import Blueprint, flash, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
+from flask_babel import gettext, lazy_gettext
+from flask_wtf import FlaskForm
 
 from zammour.accounts.sign_in import request_sign_in_code, verify_sign_in_code
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
@@ -13,9 +15,8 @@ from zammour.web.console.access import (
     start_session,
 )
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.fields import ConsoleForm, PhoneField, TextField
+from zammour.web.console.fields import PhoneField, TextField
 from zammour.web.console.pages import render_page
-from zammour.web.messages import gettext, lazy_gettext
 
 PENDING_PHONE_KEY = "pending_phone"
 MAX_CODE_LENGTH = 20
@@ -23,11 +24,11 @@ MAX_CODE_LENGTH = 20
 blueprint = Blueprint("sign_in", __name__)
 
 
-class PhoneForm(ConsoleForm):
+class PhoneForm(FlaskForm):
     phone = PhoneField(lazy_gettext("Mobile number"))
 
 
-class CodeForm(ConsoleForm):
+class CodeForm(FlaskForm):
     code = TextField(lazy_gettext("Sign-in code"), MAX_CODE_LENGTH)
 
 
@@ -79,7 +80,7 @@ def sign_out() -> ResponseReturnValue:
 
 
 def _send_code(phone: str) -> None:
-    """A reviewer who goes back and repeats their number can still enter the code that was sent."""
+    """Ignore the resend limit if this session already has a pending code for `phone`."""
     try:
         session[PENDING_PHONE_KEY] = request_sign_in_code(phone)
     except RateLimitError:

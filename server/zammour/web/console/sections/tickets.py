@@ -1,36 +1,34 @@
-from typing import Any
 from uuid import UUID
 
 from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import Row
+from flask_babel import gettext, lazy_gettext
+from flask_wtf import FlaskForm
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload, selectinload
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
-from zammour.core.http.pagination import fetch_rows
+from zammour.core.http.pagination import fetch_page
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
-from zammour.deliveries.models import DeliveryOrder
-from zammour.support.models import Ticket, TicketState
+from zammour.support.models import Ticket, TicketReply, TicketState
 from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.fields import ConsoleForm, TextField
-from zammour.web.console.pages import get_first_row, get_request_cursor, load_item, render_section
-from zammour.web.console.queries import rides as ride_queries
-from zammour.web.console.queries import tickets as queries
-from zammour.web.messages import gettext, lazy_gettext
+from zammour.web.console.fields import MultilineTextField
+from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
 
 blueprint = Blueprint("tickets", __name__, url_prefix="/tickets")
 
 
-class AnswerForm(ConsoleForm):
+class AnswerForm(FlaskForm):
     """Both buttons submit this form, so closing a ticket also sends a reply that was typed."""
 
-    body = TextField(lazy_gettext("Your reply"), MAX_BODY_LENGTH, is_required=False)
+    body = MultilineTextField(lazy_gettext("Your reply"), MAX_BODY_LENGTH, is_required=False)
     closes_ticket = BooleanField("")
 
     def validate_body(self, field: Field) -> None:
@@ -83,20 +81,18 @@ def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
 
 
 def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnValue:
-    ticket = load_item(queries.ITEM_STATEMENT, ticket_id)
+    statement = select(Ticket).options(
+        joinedload(Ticket.user), selectinload(Ticket.replies).joinedload(TicketReply.author)
+    )
+    ticket = db.one_or_404(statement.where(Ticket.id == ticket_id)) if ticket_id else None
     default_state = ticket.state if ticket else TicketState.OPEN
     state = request.args.get("state", default_state, type=TicketState)
-    query = queries.OPEN_QUERY if state == TicketState.OPEN else queries.CLOSED_QUERY
-    page = query.fetch_page(get_request_cursor())
-    ticket = ticket or get_first_row(page)
-    details = _load_ticket_details(ticket) if ticket else {}
-    return render_section("tickets", page, state=state, ticket=ticket, form=form, **details)
-
-
-def _load_ticket_details(ticket: Row) -> dict[str, Any]:
-    order_id = ticket.delivery_order_id
-    return {
-        "replies": fetch_rows(queries.REPLIES_STATEMENT, id=ticket.id) if ticket.replied_at else [],
-        "ride": load_item(ride_queries.ITEM_STATEMENT, ticket.ride_id),
-        "order": order_id and db.session.get(DeliveryOrder, order_id),
-    }
+    is_queue = state == TicketState.OPEN
+    page = fetch_page(
+        statement.where(Ticket.state == state),
+        get_request_cursor(),
+        oldest_first=is_queue,
+        rank=~Ticket.is_urgent if is_queue else None,
+    )
+    ticket = ticket or get_first_item(page)
+    return render_section("tickets", page, state=state, ticket=ticket, form=form)

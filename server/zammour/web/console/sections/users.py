@@ -3,22 +3,33 @@ from uuid import UUID
 
 from flask import Blueprint, flash, g, redirect, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import Row
+from flask_babel import gettext
+from sqlalchemy import select
 
+from zammour.accounts.models import User
+from zammour.applications.models import DriverApplication
 from zammour.audit.models import AuditAction
-from zammour.audit.service import record_audit_entry
+from zammour.audit.service import list_audit_entries, record_audit_entry
 from zammour.core.auth.access import Role
-from zammour.core.http.pagination import fetch_rows
+from zammour.core.http.pagination import fetch_page
+from zammour.core.storage.database import db
+from zammour.core.storage.transactions import get_row
+from zammour.drivers.models import DriverProfile
 from zammour.moderation import service as moderation
+from zammour.rides.models import Ride
+from zammour.rides.queries import build_participant_condition
+from zammour.stores.models import StaffMembership, Store
+from zammour.stores.service import list_owned_stores
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.pages import get_first_id, get_request_cursor, load_item, render_section
-from zammour.web.console.queries import users as queries
-from zammour.web.console.queries.audit import USER_LOG_QUERY
+from zammour.web.console.pages import (
+    get_first_item,
+    get_request_cursor,
+    render_section,
+)
 from zammour.web.console.search import build_matching_users, get_search_words
-from zammour.web.messages import gettext
 
-# The store and counter roles follow from a store's owner and staff.
+# The store and counter roles are not listed: editing a store's owner or staff assigns them.
 ROLE_PATH = "/<uuid:user_id>/roles/<any(driver, reviewer):role>"
 
 
@@ -30,9 +41,9 @@ blueprint = Blueprint("users", __name__, url_prefix="/users")
 @require_reviewer
 def show_users(user_id: UUID | None = None) -> ResponseReturnValue:
     words = get_search_words()
-    query = queries.build_list_query(build_matching_users(words)) if words else queries.LIST_QUERY
-    page = query.fetch_page(get_request_cursor())
-    user = load_item(queries.ITEM_STATEMENT, user_id or get_first_id(page))
+    model = build_matching_users(words) if words else User
+    page = fetch_page(select(model).where(model.deleted_at.is_(None)), get_request_cursor())
+    user = get_row(User, User.id == user_id) if user_id else get_first_item(page)
     return render_section("users", page, user=user, **(_load_user_details(user) if user else {}))
 
 
@@ -76,13 +87,20 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
     return redirect(url_for(".show_users", user_id=user_id))
 
 
-def _load_user_details(user: Row) -> dict[str, Any]:
-    stores_by_role = {
-        role: fetch_rows(statement, user_id=user.id)
-        for role, statement in queries.STORE_STATEMENTS_BY_ROLE.items()
-        if role in user.roles
-    }
+def _load_user_details(user: User) -> dict[str, Any]:
+    applications = (
+        select(DriverApplication)
+        .where(DriverApplication.user_id == user.id, DriverApplication.submitted_at.is_not(None))
+        .order_by(DriverApplication.submitted_at.desc())
+    )
+    active_rides = select(Ride).where(build_participant_condition(user), Ride.ended_at.is_(None))
     return {
-        "stores_by_role": stores_by_role,
-        "audit_page": user.has_audit_entries and USER_LOG_QUERY.fetch_page(user_id=user.id),
+        "driver": db.session.get(DriverProfile, user.id),
+        "application": db.session.scalar(applications),
+        "active_ride": db.session.scalar(active_rides),
+        "owned_stores": list_owned_stores(user),
+        "counter_stores": db.session.scalars(
+            select(Store).join(StaffMembership).where(StaffMembership.user_id == user.id)
+        ).all(),
+        "audit_page": list_audit_entries(user),
     }

@@ -1,4 +1,5 @@
-// Carries unsaved input across a submission, in the tab's storage.
+// Keeps the input of a page's forms in sessionStorage while one of them is submitted, and restores
+// the unsaved ones on the next page.
 const STORAGE_KEY = "drafts";
 
 function storeDrafts(drafts) {

@@ -11,7 +11,7 @@ input.form.addEventListener("input", () => {
 input.addEventListener("change", () => {
   const [file] = input.files;
 
-  // The server refuses an oversized body without reading it, which would lose the other fields.
+  // The server answers an oversized body with a 413 page, which would lose the other fields.
   const isTooLarge = file?.size > Number(input.dataset.maxBytes);
   input.setCustomValidity(isTooLarge ? input.dataset.sizeError : "");
   input.reportValidity();

@@ -2,7 +2,8 @@ import "./dialogs.js";
 import "./forms.js";
 import "./pending-counts.js";
 
-// A refused form is shown at its action's address, which Reload and Back would post to again.
+// A form with errors is rendered at its POST URL. Replace that history entry with the page's GET
+// URL, so that Reload and Back do not resubmit the form.
 const shell = document.querySelector("[data-page-path]");
 if (shell) history.replaceState(null, "", shell.dataset.pagePath + location.search);
 

@@ -17,7 +17,7 @@ export function addUpdateListener(listener) {
   updateListeners.push(listener);
 }
 
-/** The link has expired, and the server now has another page for it. */
+/** Reloads after the link has expired, so that the server's error page replaces this one. */
 function loadExpiryPage() {
   getPanelData().final = "";
   location.reload();
@@ -42,7 +42,7 @@ function applyUpdate(html) {
   document.getElementById(element.id).replaceWith(element);
   // The panel is not a live region, because a screen reader would read it on every poll.
   if (getHeadingText() !== previousHeading) {
-    document.getElementById("announcement").textContent = getHeadingText();
+    document.getElementById("live-region").textContent = getHeadingText();
   }
 }
 

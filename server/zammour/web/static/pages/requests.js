@@ -17,7 +17,7 @@ export function sendRequest(path, { query, body } = {}) {
   });
 }
 
-/** Resolves to the API's JSON, which has an `error` after a refusal or without an answer. */
+/** Resolves to the API's JSON, which has `error` after an error status or a network failure. */
 export function callApi(path, options) {
   return sendRequest(path, options)
     .then((response) => response.json())

@@ -1,7 +1,16 @@
 {% extends "console/layouts/list_detail.html" %}
-{% set selected_item = application %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
 
 {% block list_filter %}{{ lists.render_state_tabs(list_path, labels.APPLICATION_STATES, state) }}{% endblock %}
+
+{% block list_item %}
+  {% call lists.render_item(
+    url_for(".show_applications", application_id=item.id), item.full_name, item.town, item == application, item.submitted_at
+  ) %}
+    {{ display.render_badge("success", _("Corrected")) if item.resolved_flags }}
+  {% endcall %}
+{% endblock %}
 
 {% block detail %}
   {% if application %}

@@ -1,4 +1,6 @@
 {% extends "console/layouts/navigation.html" %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
 
 {% block main %}
   <main class="detail-pane">

@@ -1,4 +1,6 @@
 {% extends "console/layouts/standalone.html" %}
+{% import "console/macros/display.html" as display %}
+
 {% set reload_path = page_path if request.method == "POST" else "" %}
 
 {% block title %}{{ _("Page not found") if status_code == 404 else _("That did not work") }}{% endblock %}

@@ -1,13 +1,34 @@
 {% extends "console/layouts/list_detail.html" %}
-{% set selected_item = gift %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
+{% from "macros.html" import render_icon %}
 
 {% block head %}
   {{ super() }}
-  {% if form %}<script type="module" src="/static/console/gift-picture.js"></script>{% endif %}
+  {% if form %}<script type="module" src="{{ url_for('static', filename='console/gift-picture.js') }}"></script>{% endif %}
 {% endblock %}
 
 {% block list_action %}
   <a class="button button-primary" href="{{ url_for('.create_gift', cursor=none) }}">{{ render_icon("add") }}{{ _("New gift") }}</a>
+{% endblock %}
+
+{% block list_item %}
+  {% set caption = ngettext(
+    "%(points)s point · %(stock)s in stock",
+    "%(points)s points · %(stock)s in stock",
+    item.cost_points,
+    points=item.cost_points | format_number,
+    stock=item.stock | format_number
+  ) %}
+  {% call lists.render_item(
+    url_for(".show_gifts", gift_id=item.id), item.name[locale], caption, item == gift, icon=item.icon, picture_url=item.picture_url
+  ) %}
+    {% if not item.is_listed %}
+      {{ display.render_badge("neutral", _("Hidden")) }}
+    {% elif not item.stock %}
+      {{ display.render_badge("warning", _("None left")) }}
+    {% endif %}
+  {% endcall %}
 {% endblock %}
 
 {% block detail %}

@@ -1,5 +1,14 @@
 {% extends "console/layouts/list_detail.html" %}
-{% set selected_item = ride %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
+
+{% block list_item %}
+  {% call lists.render_item(
+    url_for(".show_rides", ride_id=item.id), item.rider | format_user_name, labels.RIDE_STATES[item.state], item == ride, item.created_at
+  ) %}
+    {{ display.render_badge("danger", _("Rider left")) if item.rider_left_at }}
+  {% endcall %}
+{% endblock %}
 
 {% block detail %}
   {% if ride %}

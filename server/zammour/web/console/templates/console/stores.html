@@ -1,11 +1,13 @@
 {% extends "console/layouts/list_detail.html" %}
-{% set selected_item = store %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
+{% from "macros.html" import render_icon %}
 
 {% block head %}
   {{ super() }}
   {% if form %}
-    <link rel="stylesheet" href="/static/vendor/maplibre/maplibre-gl.css">
-    <script type="module" src="/static/console/store-map.js"></script>
+    <link rel="stylesheet" href="{{ url_for('static', filename='vendor/maplibre/maplibre-gl.css') }}">
+    <script type="module" src="{{ url_for('static', filename='console/store-map.js') }}"></script>
   {% endif %}
 {% endblock %}
 
@@ -14,6 +16,14 @@
 {% endblock %}
 
 {% block list_filter %}{{ lists.render_search(list_path, _("Search by name")) }}{% endblock %}
+
+{% block list_item %}
+  {% call lists.render_item(
+    url_for(".show_stores", store_id=item.id), item.name, item.owner | format_user_name, item == store, icon="stores"
+  ) %}
+    {{ display.render_badge("success", _("Gifts")) if item.is_gift_pickup }}
+  {% endcall %}
+{% endblock %}
 
 {% block detail %}
   {% if form %}

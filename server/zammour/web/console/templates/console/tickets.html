@@ -1,7 +1,21 @@
 {% extends "console/layouts/list_detail.html" %}
-{% set selected_item = ticket %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
 
 {% block list_filter %}{{ lists.render_state_tabs(list_path, labels.TICKET_STATES, state) }}{% endblock %}
+
+{% block list_item %}
+  {% set caption = item.body or labels.TICKET_DESCRIPTIONS[item.kind] %}
+  {% call lists.render_item(
+    url_for(".show_tickets", ticket_id=item.id), item.user | format_user_name, caption, item == ticket, item.created_at
+  ) %}
+    {% if item.is_urgent %}
+      {{ display.render_badge("danger", _("Urgent")) }}
+    {% elif item.replied_at %}
+      {{ display.render_badge("success", _("Replied")) }}
+    {% endif %}
+  {% endcall %}
+{% endblock %}
 
 {% block detail %}
   {% if ticket %}

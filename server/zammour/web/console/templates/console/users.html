@@ -1,7 +1,21 @@
 {% extends "console/layouts/list_detail.html" %}
-{% set selected_item = user %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
 
 {% block list_filter %}{{ lists.render_search(list_path, _("Name or phone number")) }}{% endblock %}
+
+{% block list_item %}
+  {% set caption = item.phone | format_phone if item.name else _("Not registered yet") %}
+  {% call lists.render_item(
+    url_for(".show_users", user_id=item.id), item | format_user_name, caption, item == user, icon=none if item.name else "person"
+  ) %}
+    {% if item.suspended_at %}
+      {{ display.render_badge("danger", _("Suspended")) }}
+    {% elif item.roles[-1] != "rider" %}
+      {{ display.render_badge("neutral", labels.ROLES[item.roles[-1]]) }}
+    {% endif %}
+  {% endcall %}
+{% endblock %}
 
 {% block detail %}
   {% if not user %}

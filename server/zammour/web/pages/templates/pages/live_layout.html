@@ -9,7 +9,7 @@
     <p id="connection-notice" class="notice page-banner" hidden>
       {{- render_icon("cloud-offline") }}{{ _("No connection. Trying again…") -}}
     </p>
-    <p id="announcement" class="visually-hidden"></p>
+    <p id="live-region" class="visually-hidden"></p>
     <noscript>
       <p class="notice page-banner">{{ _("Turn on JavaScript, or open this link in another browser.") }}</p>
     </noscript>

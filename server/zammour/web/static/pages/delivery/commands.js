@@ -21,7 +21,7 @@ export async function sendCommand(name, body, button) {
   button.removeAttribute("aria-busy");
   if (isPanelFinal()) return;
 
-  // A new state explains a refusal better than an alert does.
+  // If the order's state changed (the store cancelled it, say), the new panel explains the error.
   if (error && getPanelData().state === previousState) showAlert(error.code);
   else resetViews();
 }

@@ -5,7 +5,8 @@ import { getView } from "./views.js";
 
 const MAX_ACCURACY_METERS = 100;
 const GEOLOCATION_OPTIONS = { enableHighAccuracy: true, timeout: 15_000 };
-// A chat app's browser can leave the permission prompt unanswered, which `timeout` excludes.
+// An in-app browser may never resolve the permission prompt, and getCurrentPosition's `timeout`
+// starts only after permission is granted.
 const PROMPT_TIMEOUT_MS = 30_000;
 const PERMISSION_DENIED = 1;
 

@@ -49,7 +49,7 @@ export function resetViews() {
   }
   showViewOfHistory(null);
   if (!history.state) return;
-  // `go` is asynchronous, and a second call must not go back again.
+  // history.go is asynchronous, so clear the state first, or a second call would go back again.
   const { depth } = history.state;
   history.replaceState(null, "");
   history.go(-depth);

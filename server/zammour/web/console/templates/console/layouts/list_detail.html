@@ -1,5 +1,9 @@
-{# A paged list beside a detail pane. A page defines that pane's `detail` block and `selected_item`. #}
+{# A paged list beside a detail pane. The `list_item` block renders each `item` of `page`. #}
 {% extends "console/layouts/navigation.html" %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
+{% from "macros.html" import render_icon %}
+
 {% set list_path = "/console/" ~ section %}
 
 {% block main %}
@@ -14,7 +18,9 @@
       </div>
       <div class="list-body">
         {% if page.items %}
-          {{ lists.render_items(list_path, page.items | build_list_items(section), selected_item and selected_item.id) }}
+          <ul>
+            {% for item in page.items %}{% block list_item scoped %}{% endblock %}{% endfor %}
+          </ul>
         {% else %}
           <p class="list-empty secondary">{{ _("This list is empty.") }}</p>
         {% endif %}
@@ -26,7 +32,7 @@
       <p class="notice tone-warning" id="restored-input-notice" hidden>
         {{ render_icon("alert-circle") }}{{ _("We kept what you typed. It is not saved yet.") }}
       </p>
-      {{ self.detail() }}
+      {% block detail %}{% endblock %}
     </section>
   </main>
 {% endblock %}

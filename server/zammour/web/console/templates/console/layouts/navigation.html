@@ -1,5 +1,8 @@
 {# The side navigation, beside a page's `main` block. #}
 {% extends "console/layouts/root.html" %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+{% from "macros.html" import render_brand, render_language_toggle %}
 
 {% block title %}{{ labels.SECTIONS[section] }}{% endblock %}
 
@@ -20,16 +23,15 @@
       </nav>
       <div class="sidebar-footer">
         {{ render_language_toggle(page_path) }}
-        <form class="row" method="post" action="{{ url_for('console.sign_in.sign_out') }}">
-          {{ forms.render_csrf_token() }}
+        {% call forms.render_form(url_for("console.sign_in.sign_out"), class="row") %}
           {{ display.render_avatar(reviewer.name) }}
           <div class="fill">
             <p><strong><bdi>{{ reviewer | format_user_name }}</bdi></strong></p>
             <button class="link-button">{{ _("Sign out") }}</button>
           </div>
-        </form>
+        {% endcall %}
       </div>
     </header>
-    {{ self.main() }}
+    {% block main %}{% endblock %}
   </div>
 {% endblock %}

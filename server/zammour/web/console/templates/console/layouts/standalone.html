@@ -1,5 +1,6 @@
 {# A centred card without navigation, for sign-in and error pages. #}
 {% extends "console/layouts/root.html" %}
+{% from "macros.html" import render_brand, render_illustration, render_language_toggle %}
 
 {% block body %}
   <div class="standalone">

@@ -24,8 +24,12 @@
   {% endfor %}
 {%- endmacro %}
 
+{% macro render_badge(tone, text) -%}
+  <span class="badge tone-{{ tone }}">{{ text }}</span>
+{%- endmacro %}
+
 {% macro render_state_badge(state, labels_by_state) -%}
-  <span class="badge tone-{{ TONES_BY_STATE.get(state, 'brand') }}">{{ labels_by_state[state] }}</span>
+  {{ render_badge(TONES_BY_STATE.get(state, "brand"), labels_by_state[state]) }}
 {%- endmacro %}
 
 {% macro render_avatar(name) -%}
@@ -37,7 +41,7 @@
 {%- endmacro %}
 
 {% macro render_user_link(user) -%}
-  <a href="/console/users/{{ user.id }}"><bdi>{{ user | format_user_name }}</bdi></a>
+  <a href="{{ url_for('console.users.show_users', user_id=user.id) }}"><bdi>{{ user | format_user_name }}</bdi></a>
 {%- endmacro %}
 
 {# The line below a name. An account without a name already shows its phone as the name. #}
@@ -64,7 +68,7 @@
       {% if user.phone %}
         <p class="secondary">
           {{ render_user_caption(user) }} · {% if note %}{{ note }} · {% endif %}
-          <a class="unbroken" href="/console/users/{{ user.id }}">{{ _("View account") }}</a>
+          <a class="unbroken" href="{{ url_for('console.users.show_users', user_id=user.id) }}">{{ _("View account") }}</a>
         </p>
       {% endif %}
     </div>
@@ -73,7 +77,7 @@
 {%- endmacro %}
 
 {% macro render_artwork(name) -%}
-  <img class="artwork" src="/static/console/art/{{ name }}.svg" alt="" width="240" height="206">
+  <img class="artwork" src="{{ url_for('static', filename='console/art/%s.svg' % name) }}" alt="" width="240" height="206">
 {%- endmacro %}
 
 {% macro render_empty_state(artwork_name, title, message) -%}

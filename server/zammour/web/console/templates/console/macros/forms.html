@@ -1,7 +1,11 @@
 {% from "macros.html" import render_icon %}
 
-{% macro render_csrf_token() -%}
-  <input type="hidden" name="csrf_token" value="{{ get_csrf_token() }}">
+{# A form that posts to `url`. The caller gives its content. Keyword arguments become attributes. #}
+{% macro render_form(url, class="stack", warns_unsaved=false) -%}
+  <form class="{{ class }}" method="post" action="{{ url }}"{{ kwargs | xmlattr }}{{ " data-warn-unsaved" if warns_unsaved }}>
+    <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+    {{ caller() }}
+  </form>
 {%- endmacro %}
 
 {% macro render_error(field) -%}
@@ -10,33 +14,28 @@
   {% endif %}
 {%- endmacro %}
 
-{# Keyword arguments become attributes of the control, which is a text area if it has `rows`. #}
+{# Keyword arguments become attributes of the control. #}
 {% macro render_field(field, hint=none) -%}
-  {% set name = field.name %}
-  {% set value = field.raw_data[0] if field.raw_data else "" if field.data is none else field.data %}
-  {% set attributes -%}
-    class="input" id="{{ name }}" name="{{ name }}"{{ field.render_kw | xmlattr }}{{ kwargs | xmlattr }}
-    {%- if field.errors %} aria-invalid="true"{% endif %}
-    {%- if field.errors or hint %} aria-describedby="{{ name }}-message"{% endif %}
-  {%- endset %}
+  {% set message_id = field.id ~ "-message" %}
   <div class="field">
-    <label class="field-label" for="{{ name }}">{{ field.label.text }}</label>
-    {% if "rows" in kwargs %}
-      <textarea {{ attributes }}>{{ value }}</textarea>
-    {% else %}
-      <input {{ attributes }} value="{{ value }}">
-    {% endif %}
+    {{ field.label(class="field-label") }}
+    {{ field(
+      class="input",
+      aria_invalid="true" if field.errors else false,
+      aria_describedby=message_id if field.errors or hint else false,
+      **kwargs
+    ) }}
     {% if field.errors %}
       {{ render_error(field) }}
     {% elif hint %}
-      <p class="secondary" id="{{ name }}-message">{{ hint }}</p>
+      <p class="secondary" id="{{ message_id }}">{{ hint }}</p>
     {% endif %}
   </div>
 {%- endmacro %}
 
 {% macro render_checkbox(field, hint=none) -%}
   <label class="checkbox">
-    <input type="checkbox" name="{{ field.name }}" value="y"{% if field.data %} checked{% endif %}>
+    {{ field() }}
     <span>
       {{ field.label.text }}
       {% if hint %}<span class="secondary">{{ hint }}</span>{% endif %}
@@ -47,20 +46,20 @@
 {# A button that opens a dialog, which posts to `url`. The caller gives the dialog's content.
    Keyword arguments become attributes of the button that confirms. #}
 {% macro render_confirmed_action(id, label, title, url, tone="danger", is_open=false) -%}
+  {% set content = caller() %}
   {% set button_class = {"danger": "button-danger", "brand": "button-primary", "neutral": ""}[tone] %}
   <button class="button {{ button_class }}" type="button" data-dialog="{{ id }}">{{ label }}</button>
   <dialog class="dialog" id="{{ id }}" aria-labelledby="{{ id }}-title" {{ "data-open" if is_open }}>
-    <form class="stack" method="post" action="{{ url }}">
-      {{ render_csrf_token() }}
+    {% call render_form(url) %}
       <span class="dialog-icon tone-{{ tone }}">
         {{ render_icon("alert-circle" if tone == "danger" else "checkmark-circle") }}
       </span>
       <h2 id="{{ id }}-title">{{ title }}</h2>
-      {{ caller() }}
+      {{ content }}
       <div class="dialog-actions">
         <button class="button" type="button" data-dismiss>{{ _("Go back") }}</button>
         <button class="button {{ button_class or 'button-primary' }}"{{ kwargs | xmlattr }}>{{ label }}</button>
       </div>
-    </form>
+    {% endcall %}
   </dialog>
 {%- endmacro %}

@@ -1,3 +1,4 @@
+{% import "console/macros/display.html" as display %}
 {% from "macros.html" import render_icon %}
 
 {% macro render_state_tabs(path, labels_by_state, current_state) -%}
@@ -15,32 +16,27 @@
   </form>
 {%- endmacro %}
 
-{# Each link keeps the list's tab, search and page. #}
-{% macro render_items(path, items, selected_id) -%}
-  {% set query_string = build_query_string() %}
-  <ul>
-    {% for id, title, caption, time, badge, icon, picture_url in items %}
-      <li>
-        <a class="list-item" href="{{ '%s/%s%s' % (path, id, query_string) }}"{% if id == selected_id %} aria-current="true"{% endif %}>
-          {% if picture_url %}
-            <img class="icon-tile" src="{{ picture_url }}" alt="" loading="lazy">
-          {% elif icon %}
-            <span class="icon-tile tone-brand"><span class="icon icon-{{ icon }}"></span></span>
-          {% else %}
-            <span class="avatar tone-brand" aria-hidden="true">{{ title[0] }}</span>
-          {% endif %}
-          <span class="list-item-text">
-            <strong><bdi>{{ title }}</bdi></strong>
-            <bdi class="secondary">{{ caption }}</bdi>
-          </span>
-          <span class="list-item-status">
-            {% if time %}<span title="{{ time | format_datetime }}">{{ time | format_relative_time }}</span>{% endif %}
-            {% if badge %}<span class="badge tone-{{ badge.tone }}">{{ badge.text }}</span>{% endif %}
-          </span>
-        </a>
-      </li>
-    {% endfor %}
-  </ul>
+{# The tile shows `picture_url`, or else `icon`, or else the initial of `title`. The caller gives a badge. #}
+{% macro render_item(url, title, caption, is_selected, time=none, icon=none, picture_url=none) -%}
+  <li>
+    <a class="list-item" href="{{ url }}"{% if is_selected %} aria-current="true"{% endif %}>
+      {% if picture_url %}
+        <img class="icon-tile" src="{{ picture_url }}" alt="" loading="lazy">
+      {% elif icon %}
+        <span class="icon-tile tone-brand">{{ render_icon(icon) }}</span>
+      {% else %}
+        {{ display.render_avatar(title) }}
+      {% endif %}
+      <span class="list-item-text">
+        <strong><bdi>{{ title }}</bdi></strong>
+        <bdi class="secondary">{{ caption }}</bdi>
+      </span>
+      <span class="list-item-status">
+        {% if time %}<span title="{{ time | format_datetime }}">{{ time | format_relative_time }}</span>{% endif %}
+        {{ caller() }}
+      </span>
+    </a>
+  </li>
 {%- endmacro %}
 
 {% macro render_pager(path, page) -%}

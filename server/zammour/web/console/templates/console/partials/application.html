@@ -1,8 +1,11 @@
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+{% from "macros.html" import render_icon %}
+
 {% set is_own = application.user == reviewer %}
 {% set is_in_review = application.state == "submitted" and not is_own %}
 {% set item_values = application.item_values %}
-{% set flag_label, note_label = _("Flag"), _("What should the applicant change?") %}
-{% set version_input %}<input type="hidden" name="version" value="{{ application.version }}">{% endset %}
+{% set version_input = version_form.version(id=false, value=application.version) %}
 
 {% macro render_item_value(item, value) %}
   {% if item == "vehicleColour" %}
@@ -18,14 +21,14 @@
 {# A field or a photo, with its flag control and the notes on it. #}
 {% macro render_item(item) %}
   {% set label = labels.APPLICATION_ITEMS[item] | escape %}
+  {% set flag_form = flag_forms[item] %}
   {% set is_photo = item in application.photo_paths %}
   <div class="review-item" role="group" aria-label="{{ label }}">
     <div class="row spread">
       <span class="secondary">{{ label }}</span>
       {% if is_in_review %}
         <label class="chip flag-toggle">
-          <input type="checkbox" name="{{ item }}-is_flagged"{% if item in flag_forms %} checked{% endif %}>
-          <span class="icon icon-flag"></span>{{ flag_label }}
+          {{ flag_form.is_flagged() }}{{ render_icon("flag") }}{{ flag_form.is_flagged.label.text }}
         </label>
       {% endif %}
     </div>
@@ -56,17 +59,7 @@
       </div>
     {% endfor %}
     {% if is_in_review %}
-      {% set note = flag_forms[item].note if item in flag_forms else none %}
-      <div class="flag-note field">
-        <label class="field">
-          <span class="field-label">{{ note_label }}</span>
-          <textarea
-            class="input" name="{{ item }}-note" maxlength="{{ max_note_length }}" rows="3" dir="auto"
-            {% if note and note.errors %}aria-invalid="true" aria-describedby="{{ note.id }}-message"{% endif %}
-          >{% if note %}{{ note.data }}{% endif %}</textarea>
-        </label>
-        {% if note %}{{ forms.render_error(note) }}{% endif %}
-      </div>
+      <div class="flag-note">{{ forms.render_field(flag_form.note, rows=3, dir="auto") }}</div>
     {% endif %}
   </div>
 {% endmacro %}
@@ -91,8 +84,8 @@
   {{ display.render_notice("success", changes) }}
 {% endif %}
 
-<form class="stack" id="flags" method="post" action="{{ url_for('.flag_application', application_id=application.id) }}" data-warn-unsaved>
-  {{ forms.render_csrf_token() }}{{ version_input }}
+{% call forms.render_form(url_for(".flag_application", application_id=application.id), id="flags", warns_unsaved=true) %}
+  {{ version_input }}
   {% for title, field_items, photo_items in [
     (_("Identity"), ["fullName", "dateOfBirth", "town"], ["id_front", "id_back", "selfie"]),
     (_("Driving licence"), ["licenceNumber"], ["licence"]),
@@ -108,7 +101,7 @@
       </div>
     </div>
   {% endfor %}
-</form>
+{% endcall %}
 
 {% if application.state in ["submitted", "needs_changes"] and not is_own %}
   <div class="action-bar">

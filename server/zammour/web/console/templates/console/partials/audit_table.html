@@ -1,4 +1,5 @@
 {# Lists `entries`, which all concern `user` if that is set. A subject's section is the plural of its type. #}
+{% import "console/macros/display.html" as display %}
 
 {% macro render_change(field_name, values) %}
   {{- labels.FIELDS[field_name] -}}

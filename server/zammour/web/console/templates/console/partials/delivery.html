@@ -1,4 +1,7 @@
 {# Shows `order`, which a courier had picked up when `ticket` was opened. #}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+
 <div class="card stack">
   <div class="row spread">
     <h3 class="heading">{{ _("Order %(number)s", number=order.number) }} · <bdi>{{ order.store.name }}</bdi></h3>

@@ -1,12 +1,16 @@
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+{% from "macros.html" import render_icon %}
+
 <h2 class="title">{{ gift.name[locale] if gift else _("New gift") }}</h2>
-{% if gift and gift.is_listed and not gift.store_ids %}
+{% if gift and gift.is_listed and not gift.pickup_stores %}
   {{ display.render_notice("warning", _("The app does not show this gift, because it has no pickup store.")) }}
 {% endif %}
+{% set picture_url = gift and gift.picture_url %}
 {% set form_url = url_for(".update_gift", gift_id=gift.id) if gift else url_for(".create_gift") %}
-<form class="card stack" method="post" action="{{ form_url }}" enctype="multipart/form-data" data-warn-unsaved>
-  {{ forms.render_csrf_token() }}
-  <input type="hidden" name="shown_stock" value="{{ form.shown_stock.data }}">
-  {% if checksum %}<input type="hidden" name="checksum" value="{{ checksum }}">{% endif %}
+{% call forms.render_form(form_url, class="card stack", enctype="multipart/form-data", warns_unsaved=true) %}
+  {{ form.shown_stock() }}
+  {{ form.checksum(value=checksum) if gift }}
   <div class="columns">
     {{ forms.render_field(form.name_en, dir="ltr", lang="en") }}
     {{ forms.render_field(form.name_ar, dir="rtl", lang="ar") }}
@@ -21,14 +25,7 @@
     <div class="field">
       <div class="row">
         <label class="chip">
-          <input
-            type="file"
-            id="picture"
-            name="picture"
-            accept="image/jpeg,image/png,image/webp"
-            data-size-error="{{ _('This picture is too large. Choose a smaller one.') }}"
-            {{ form.picture.render_kw | xmlattr }}
-          >
+          {{ form.picture(accept="image/jpeg,image/png,image/webp", data_size_error=_("This picture is too large. Choose a smaller one.")) }}
           {{- render_icon("add") }}{{ _("Choose a picture") }}
         </label>
         {% if picture_url %}{{ forms.render_checkbox(form.removes_picture) }}{% endif %}
@@ -46,11 +43,8 @@
       {{ form.icon.label.text }} <span class="secondary">· {{ _("Shown when the gift has no picture.") }}</span>
     </legend>
     <div class="chips">
-      {% for icon, label in labels.GIFT_ICONS.items() %}
-        <label class="chip">
-          <input type="radio" name="icon" value="{{ icon }}"{% if icon == form.icon.data %} checked{% endif %}>
-          <span class="icon icon-{{ icon }}"></span>{{ label }}
-        </label>
+      {% for option in form.icon %}
+        <label class="chip">{{ option() }}{{ render_icon(option.data) }}{{ option.label.text }}</label>
       {% endfor %}
     </div>
     {{ forms.render_error(form.icon) }}
@@ -59,14 +53,10 @@
   <fieldset class="field">
     <legend class="field-label">{{ form.store_ids.label.text }}</legend>
     <div class="checkboxes">
-      {% set chosen_ids = form.store_ids.data or [] %}
-      {% for store in form.store_ids.choices %}
-        <label class="checkbox">
-          <input type="checkbox" name="store_ids" value="{{ store.value }}"{% if store.value in chosen_ids %} checked{% endif %}>
-          <bdi>{{ store.label }}</bdi>
-        </label>
+      {% for option in form.store_ids %}
+        <label class="checkbox">{{ option() }}<bdi>{{ option.label.text }}</bdi></label>
       {% else %}
-        <a href="/console/stores">{{ _("Turn on gift pickup for a store first.") }}</a>
+        <a href="{{ url_for('console.stores.show_stores') }}">{{ _("Turn on gift pickup for a store first.") }}</a>
       {% endfor %}
     </div>
     {{ forms.render_error(form.store_ids) }}
@@ -76,4 +66,4 @@
     {{ forms.render_checkbox(form.is_listed, _("Hiding a gift keeps its reservations.")) }}
     <button class="button button-primary">{{ _("Save changes") if gift else _("Add gift") }}</button>
   </div>
-</form>
+{% endcall %}

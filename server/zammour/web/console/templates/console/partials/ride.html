@@ -1,4 +1,7 @@
 {# Shows `ride`. Closing it returns to `ticket`, if the page has one. #}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+
 {% set ticket_id = ticket.id if ticket else none %}
 
 <div class="card stack">
@@ -26,11 +29,11 @@
   <div class="columns divided">
     <div>{{ display.render_person(ride.rider, _("Rider")) }}</div>
     <div>
-      {{ display.render_person(ride.driver, _("Driver")) }}
+      {{ display.render_person(ride.driver.user, _("Driver")) }}
       <div class="driver-details secondary">
-        <p><bdi class="plate" dir="ltr">{{ ride.plate }}</bdi> {{ labels.VEHICLE_COLOURS[ride.vehicle_colour] }}</p>
-        {% if ride.last_seen_at and not ride.ended_at %}
-          <p>{{ _("Last position:") }} {{ ride.last_seen_at | format_relative_time }}</p>
+        <p><bdi class="plate" dir="ltr">{{ ride.driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[ride.driver.vehicle_colour] }}</p>
+        {% if ride.driver.last_seen_at and not ride.ended_at %}
+          <p>{{ _("Last position:") }} {{ ride.driver.last_seen_at | format_relative_time }}</p>
         {% endif %}
       </div>
     </div>

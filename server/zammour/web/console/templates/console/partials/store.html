@@ -1,11 +1,13 @@
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+
 <h2 class="title"><bdi>{{ store.name if store else _("New store") }}</bdi></h2>
 {% if store and not store.owner.phone %}
   {{ display.render_notice("warning", _("The owner deleted their account. Enter a new owner's number.")) }}
 {% endif %}
 {% set form_url = url_for(".update_store", store_id=store.id) if store else url_for(".create_store") %}
-<form class="card stack" method="post" action="{{ form_url }}" data-warn-unsaved>
-  {{ forms.render_csrf_token() }}
-  {% if checksum %}<input type="hidden" name="checksum" value="{{ checksum }}">{% endif %}
+{% call forms.render_form(form_url, class="card stack", warns_unsaved=true) %}
+  {{ form.checksum(value=checksum) if store }}
   <div class="columns">
     <div class="stack">
       {{ forms.render_field(form.name, _("Add each branch as a store of its own."), dir="auto") }}
@@ -33,7 +35,7 @@
   <div class="row end">
     <button class="button button-primary">{{ _("Save changes") if store else _("Add store") }}</button>
   </div>
-</form>
+{% endcall %}
 
 {% if store %}
   <div class="card stack">
@@ -53,10 +55,9 @@
     {% else %}
       <p class="secondary">{{ _("Nobody can scan gift codes here yet.") }}</p>
     {% endfor %}
-    <form class="inline-form" method="post" action="{{ url_for('.add_staff', store_id=store.id) }}">
-      {{ forms.render_csrf_token() }}
+    {% call forms.render_form(url_for(".add_staff", store_id=store.id), class="inline-form") %}
       {{ forms.render_field(staff_form.phone, _("Someone who works at another store moves to this one.")) }}
       <button class="button">{{ _("Add staff") }}</button>
-    </form>
+    {% endcall %}
   </div>
 {% endif %}

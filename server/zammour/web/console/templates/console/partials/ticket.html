@@ -1,7 +1,11 @@
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+
+{% set ride, order = ticket.ride, ticket.delivery_order %}
 {% set answer_url = url_for(".answer_ticket", ticket_id=ticket.id) %}
 
 {% call display.render_item_header(ticket.user | format_user_name, ticket.user) %}
-  {% if ticket.is_urgent %}<span class="badge tone-danger">{{ _("Urgent") }}</span>{% endif %}
+  {{ display.render_badge("danger", _("Urgent")) if ticket.is_urgent }}
   {{ display.render_state_badge(ticket.state, labels.TICKET_STATES) }}
 {% endcall %}
 
@@ -10,27 +14,26 @@
     <p dir="auto">{{ ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind] }}</p>
     <span class="secondary">{{ ticket.created_at | format_datetime }}</span>
   </div>
-  {% for reply in replies %}
+  {% for reply in ticket.replies %}
     <div class="message message-reply">
       <p dir="auto">{{ reply.body }}</p>
       <span class="secondary"><bdi>{{ reply.author | format_user_name }}</bdi> · {{ reply.created_at | format_datetime }}</span>
     </div>
   {% endfor %}
-  {# A reply that was refused because the ticket closed meanwhile stays on the page. #}
+  {# If another reviewer closed the ticket during the reply, the form stays with the unsent text. #}
   {% if ticket.state == "open" or form.body.data %}
-    <form class="stack" id="answer" method="post" action="{{ answer_url }}" data-warn-unsaved>
-      {{ forms.render_csrf_token() }}
+    {% call forms.render_form(answer_url, id="answer", warns_unsaved=true) %}
       {% if ticket.state == "closed" %}
         {% set hint = _("This reply was not sent.") %}
       {% elif not ticket.is_visible_to_user %}
         {% set hint = _("Only reviewers can read this ticket.") %}
-      {% elif ticket.user_locale == "ar" %}
+      {% elif ticket.user.locale == "ar" %}
         {% set hint = _("They read your reply in the app, which they use in Arabic.") %}
       {% else %}
         {% set hint = _("They read your reply in the app, which they use in English.") %}
       {% endif %}
       {{ forms.render_field(form.body, hint, rows=3, dir="auto") }}
-    </form>
+    {% endcall %}
   {% endif %}
   {% if ticket.state == "open" %}
     <div class="row end">

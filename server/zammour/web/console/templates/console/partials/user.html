@@ -1,3 +1,7 @@
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
+{% from "macros.html" import render_icon %}
+
 {% macro render_role(role, icon, description, is_editable=false) %}
   {% set label = labels.ROLES[role] %}
   <div class="row" role="group" aria-label="{{ label }}">
@@ -5,7 +9,7 @@
     <div class="fill">
       <p>
         <strong>{{ label }}</strong>
-        {% if role in user.roles %}<span class="badge tone-success">{{ _("Granted") }}</span>{% endif %}
+        {{ display.render_badge("success", _("Granted")) if role in user.roles }}
       </p>
       <p class="secondary">{{ description }}</p>
     </div>
@@ -31,7 +35,7 @@
 
 {% macro render_store_links(stores) %}
   {% for store in stores %}
-    <a href="/console/stores/{{ store.id }}"><bdi>{{ store.name }}</bdi></a>{{ " · " if not loop.last }}
+    <a href="{{ url_for('console.stores.show_stores', store_id=store.id) }}"><bdi>{{ store.name }}</bdi></a>{{ " · " if not loop.last }}
   {% else %}
     {{ _("Assign this role on the page of a store.") }}
   {% endfor %}
@@ -59,10 +63,10 @@
   {{ display.render_notice("danger", _("Suspended since %(time)s", time=user.suspended_at | format_datetime)) }}
 {% endif %}
 
-{% if user.active_ride_id %}
+{% if active_ride %}
   <p class="notice tone-brand">
     {{ render_icon("rides") }}<span class="fill">{{ _("This account has an active ride.") }}</span>
-    <a href="/console/rides/{{ user.active_ride_id }}">{{ _("View ride") }}</a>
+    <a href="{{ url_for('console.rides.show_rides', ride_id=active_ride.id) }}">{{ _("View ride") }}</a>
   </p>
 {% endif %}
 
@@ -78,8 +82,8 @@
   <div>
     <dt class="secondary">{{ _("Driver application") }}</dt>
     <dd>
-      {% if user.application_id %}
-        <a href="/console/applications/{{ user.application_id }}">{{ labels.APPLICATION_STATES[user.application_state] }}</a>
+      {% if application %}
+        <a href="{{ url_for('console.applications.show_applications', application_id=application.id) }}">{{ labels.APPLICATION_STATES[application.state] }}</a>
       {% else %}
         {{ _("Not submitted") }}
       {% endif %}
@@ -90,15 +94,15 @@
 <div class="card stack">
   <h3 class="heading">{{ _("Roles") }}</h3>
   {% set vehicle %}
-    {% if user.plate %}
-      <bdi class="plate" dir="ltr">{{ user.plate }}</bdi> {{ labels.VEHICLE_COLOURS[user.vehicle_colour] }}
+    {% if driver %}
+      <bdi class="plate" dir="ltr">{{ driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[driver.vehicle_colour] }}
     {% else %}
       {{ _("A driver needs an approved application first.") }}
     {% endif %}
   {% endset %}
-  {{ render_role("driver", "rides", vehicle, is_editable=user.plate) }}
-  {{ render_role("store", "stores", render_store_links(stores_by_role["store"])) }}
-  {{ render_role("counter", "gifts", render_store_links(stores_by_role["counter"])) }}
+  {{ render_role("driver", "rides", vehicle, is_editable=driver is not none) }}
+  {{ render_role("store", "stores", render_store_links(owned_stores)) }}
+  {{ render_role("counter", "gifts", render_store_links(counter_stores)) }}
   {{ render_role("reviewer", "applications", _("Can use this whole console, and see applicants' documents."), is_editable=user.id != reviewer.id) }}
 </div>
 
