@@ -1,6 +1,5 @@
 """Matching and ranking, on the bundled places unless a test imports its own."""
 
-
 import pytest
 from hypothesis import HealthCheck, given, settings, strategies
 

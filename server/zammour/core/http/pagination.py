@@ -7,7 +7,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import ColumnElement, Select, bindparam, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from zammour.core.http.schemas import Schema
@@ -91,66 +91,3 @@ def fetch_page[ItemT: Entity](
     last_item = items[limit - 1]
     last_time = getattr(last_item, time_column.key).astimezone(UTC)
     return Page(items[:limit], f"{last_time:{CURSOR_TIME_FORMAT}}_{last_item.id.hex}")
-
-
-def fetch_rows(statement: Select[*tuple[Any, ...]], **parameters: Any) -> Sequence[Any]:
-    """Execute a statement of columns on the session's connection, which skips the ORM's loader."""
-    session = db.session()
-    session.flush()
-    return session.connection().execute(statement, parameters).all()
-
-
-class PagedQuery:
-    """The pages of `statement`, newest first by default.
-
-    `statement` selects one model, or columns that include the first model's time and ID. Build it
-    once, with bind parameters, because building a statement costs as much as executing it.
-    `rank` is a Boolean expression of the first model that orders the rows before their time does.
-    """
-
-    def __init__(
-        self,
-        statement: Select[*tuple[Any, ...]],
-        *,
-        oldest_first: bool = False,
-        time_column_name: str = "created_at",
-        rank: ColumnElement[Any] | None = None,
-    ) -> None:
-        first_column, *other_columns = statement.column_descriptions
-        model = first_column["entity"]
-        columns = [getattr(model, time_column_name), model.id]
-        cursor_id = bindparam("cursor_id", type_=model.id.type)
-        cursor_values: list[ColumnElement[Any]] = [bindparam("cursor_time"), cursor_id]
-        if rank is not None:
-            cursor_rank = select(rank).where(model.id == cursor_id).correlate(None)
-            columns.insert(0, rank)
-            # After the deletion of the cursor's row, a page may repeat rows but omits none.
-            cursor_values.insert(0, func.coalesce(cursor_rank.scalar_subquery(), False))
-        sort_key, cursor = tuple_(*columns), tuple_(*cursor_values)
-        order = columns if oldest_first else [column.desc() for column in columns]
-
-        self._has_columns = bool(other_columns)
-        self._time_column_name = time_column_name
-        self._first_statement = statement.order_by(*order).limit(bindparam("row_limit"))
-        self._next_statement = self._first_statement.where(
-            sort_key > cursor if oldest_first else sort_key < cursor
-        )
-
-    def fetch_page(
-        self, cursor: Cursor | None = None, limit: int = DEFAULT_PAGE_SIZE, **parameters: Any
-    ) -> Page[Any]:
-        """Return up to `limit` rows that follow `cursor`."""
-        parameters["row_limit"] = limit + 1
-        if cursor:
-            parameters["cursor_time"], parameters["cursor_id"] = cursor
-        statement = self._next_statement if cursor else self._first_statement
-        if self._has_columns:
-            rows = fetch_rows(statement, **parameters)
-        else:
-            rows = db.session.scalars(statement, parameters).all()
-
-        if len(rows) <= limit:
-            return Page(rows)
-        last_row = rows[limit - 1]
-        last_time = getattr(last_row, self._time_column_name).astimezone(UTC)
-        return Page(rows[:limit], f"{last_time:{CURSOR_TIME_FORMAT}}_{last_row.id.hex}")
