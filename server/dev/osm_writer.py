@@ -15,8 +15,18 @@ class Way(NamedTuple):
     tags: dict[str, str]
 
 
+class TurnRestriction(NamedTuple):
+    from_way: Way
+    via: Coordinate
+    to_way: Way
+    tags: dict[str, str]
+
+
 def write_extract(
-    path: Path, ways: Sequence[Way], node_tags: Mapping[Coordinate, dict[str, str]] | None = None
+    path: Path,
+    ways: Sequence[Way],
+    node_tags: Mapping[Coordinate, dict[str, str]] | None = None,
+    restrictions: Sequence[TurnRestriction] = (),
 ) -> None:
     """Write the format that the suffix of `path` names. Equal coordinates become one node."""
     node_tags = node_tags or {}
@@ -30,3 +40,13 @@ def write_extract(
         for way_id, way in enumerate(ways, start=1):
             nodes = [node_ids[coordinate] for coordinate in way.coordinates]
             writer.add_way(osmium.osm.mutable.Way(id=way_id, nodes=nodes, tags=way.tags))
+        for relation_id, restriction in enumerate(restrictions, start=1):
+            members = [
+                ("w", ways.index(restriction.from_way) + 1, "from"),
+                ("n", node_ids[restriction.via], "via"),
+                ("w", ways.index(restriction.to_way) + 1, "to"),
+            ]
+            tags = {"type": "restriction", **restriction.tags}
+            writer.add_relation(
+                osmium.osm.mutable.Relation(id=relation_id, members=members, tags=tags)
+            )

@@ -15,7 +15,8 @@ from zammour.core.runtime.adapters import Adapters
 from zammour.core.runtime.clock import SystemClock
 from zammour.core.runtime.config import Settings
 from zammour.core.runtime.log_format import configure_logging
-from zammour.geo.map_storage import contains_map
+from zammour.geo.manifest import describe_map_error
+from zammour.geo.map_storage import find_map_directory
 from zammour.push.null_push_sender import NullPushSender
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -52,10 +53,9 @@ def describe_configuration_errors(*, requires_map: bool) -> str | None:
     """Return one message that names each missing or unsafe setting, but never its value."""
     errors = [*_list_errors(ProductionSettings), *_list_errors(MailSettings)]
     data_directory = os.environ.get("DATA_DIRECTORY")
-    if requires_map and not (data_directory and contains_map(Path(data_directory))):
-        errors.append(
-            "Road map: none is in DATA_DIRECTORY; run `flask --app zammour.cli map import FILE`"
-        )
+    map_directory = find_map_directory(Path(data_directory)) if data_directory else None
+    if requires_map and (map_error := describe_map_error(map_directory)):
+        errors.append(f"Road map: {map_error}")
     return "\n  ".join(["Zammour cannot start:", *errors]) if errors else None
 
 

@@ -13,7 +13,7 @@ from zammour.geo.importer import import_map, is_extract_imported
 def ensure_map(extract_path: Path) -> None:
     try:
         if not is_extract_imported(extract_path):
-            import_map(extract_path, report_progress=print)
+            import_map(extract_path, report_progress=print, is_forced=True)
     except (InvalidExtractError, OSError) as error:
         sys.exit(f"Cannot import {extract_path}: {error}")
 

@@ -3,7 +3,8 @@ from random import Random
 
 import pytest
 
-from tests.helpers.maps import build_coordinate, build_road
+from dev.osm_writer import TurnRestriction
+from tests.helpers.maps import approx_meters, build_coordinate, build_road
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.runtime.config import get_settings
 from zammour.geo.routing import estimate_durations, find_route
@@ -47,7 +48,7 @@ def test_path_follows_road_shape_in_travel_order(import_ways, step):
 def test_route_within_one_segment_does_not_visit_a_junction(import_ways):
     import_ways(build_road((0, 0), (1000, 0)))
 
-    assert find_route_between((430, 0), (410, 0)).distance_meters == 20
+    assert find_route_between((430, 0), (410, 0)).distance_meters == approx_meters(20)
 
 
 def test_route_to_its_own_start_is_empty(import_ways):
@@ -59,13 +60,13 @@ def test_route_to_its_own_start_is_empty(import_ways):
 def test_route_against_one_way_street_circles_the_block(import_ways):
     import_ways(build_road((0, 0), (1000, 0), oneway="yes"), BYPASS)
 
-    assert find_route_between((600, 0), (400, 0)).distance_meters == 2200
+    assert find_route_between((600, 0), (400, 0)).distance_meters == approx_meters(2200)
 
 
 def test_route_circles_a_roundabout_in_its_direction(import_ways):
     import_ways(build_road((0, 0), (50, 0), (50, 50), (0, 50), (0, 0), junction="roundabout"))
 
-    assert find_route_between((10, 0), (0, 10)).distance_meters == 180
+    assert find_route_between((10, 0), (0, 10)).distance_meters == approx_meters(180)
 
 
 def test_route_leaves_a_two_way_loop_by_its_nearer_end(import_ways):
@@ -73,14 +74,14 @@ def test_route_leaves_a_two_way_loop_by_its_nearer_end(import_ways):
         build_road((0, 0), (200, 0), (200, 200), (0, 200), (0, 0)), build_road((0, 0), (-500, 0))
     )
 
-    assert find_route_between((0, 50), (-100, 0)).distance_meters == 150
+    assert find_route_between((0, 50), (-100, 0)).distance_meters == approx_meters(150)
 
 
 def test_route_avoids_a_barrier(import_ways):
     bollard = {build_coordinate(500, 0): {"barrier": "bollard"}}
     import_ways(build_road((0, 0), (500, 0), (1000, 0)), BYPASS, node_tags=bollard)
 
-    assert find_route_between((400, 0), (600, 0)).distance_meters == 2200
+    assert find_route_between((400, 0), (600, 0)).distance_meters == approx_meters(2200)
 
 
 @pytest.mark.parametrize(
@@ -91,16 +92,66 @@ def test_route_prefers_a_reasonable_alternative(import_ways, tags):
         build_road((0, 0), (1000, 0), **tags), BYPASS._replace(tags={"highway": "tertiary"})
     )
 
-    assert find_route_between((0, 0), (1000, 0)).distance_meters == 1400
+    assert find_route_between((0, 0), (1000, 0)).distance_meters == approx_meters(1400)
 
 
 def test_motorway_without_reasonable_alternative_is_timed_without_penalty(import_ways):
     import_ways(
         build_road((0, 0), (1000, 0), highway="motorway", maxspeed="100"),
-        build_road((0, 0), (0, 3000), (1000, 3000), (1000, 0)),
+        build_road((0, -50), (0, 0), (0, 3000), (1000, 3000), (1000, 0), (1000, -50)),
     )
 
-    assert find_route_between((0, 0), (1000, 0)).duration_seconds == 90
+    assert find_route_between((0, -50), (1000, -50)).duration_seconds == 9 + 90 + 9
+
+
+@pytest.mark.parametrize("step", [1, -1])
+@pytest.mark.parametrize(
+    "tags",
+    [
+        {"highway": "motorway", "oneway": "no"},
+        {"highway": "motorway_link"},
+        {"highway": "trunk", "motorroad": "yes"},
+        {"bridge": "viaduct"},
+        {"tunnel": "yes"},
+    ],
+)
+def test_endpoint_does_not_snap_to_a_road_without_stopping(import_ways, tags, step):
+    import_ways(
+        build_road((0, 0), (1000, 0), (3000, 0)), build_road((3000, 0), (3000, 20), (0, 20), **tags)
+    )
+
+    route = find_route_between(*[(500, 20), (1000, 0)][::step])
+
+    assert route.distance_meters == approx_meters(20 * 1.45 + 500)
+
+
+@pytest.mark.parametrize(
+    ("tags", "expected_meters"),
+    [
+        ({"restriction": "no_left_turn"}, 2400),
+        ({"restriction": "no_left_turn", "except": "motorcar"}, 200),
+        ({"restriction:hgv": "no_left_turn"}, 200),
+    ],
+)
+def test_route_obeys_turn_restrictions_for_its_vehicle(import_ways, tags, expected_meters):
+    from_way, to_way = build_road((-100, 0), (0, 0)), build_road((0, 0), (0, 200))
+    detour = build_road((0, 0), (1000, 0), (1000, 200), (0, 200), oneway="yes")
+    restriction = TurnRestriction(from_way, build_coordinate(0, 0), to_way, tags)
+    import_ways(from_way, to_way, detour, restrictions=[restriction])
+
+    assert find_route_between((-100, 0), (0, 100)).distance_meters == approx_meters(expected_meters)
+
+
+def test_route_between_unconnected_roads_is_a_straight_line(import_ways):
+    import_ways(build_road((0, 0), (100, 0)), build_road((900, 0), (1000, 0)))
+
+    assert find_route_between((0, 0), (1000, 0)).distance_meters == 1450
+
+
+def test_duration_between_unconnected_roads_is_that_of_a_straight_line(import_ways):
+    import_ways(build_road((0, 0), (100, 0)), build_road((900, 0), (1000, 0)))
+
+    assert estimate_durations([build_coordinate(0, 0)], build_coordinate(1000, 0)) == [261]
 
 
 def test_speed_is_capped_at_the_vehicle_maximum(import_ways, monkeypatch):
@@ -111,9 +162,12 @@ def test_speed_is_capped_at_the_vehicle_maximum(import_ways, monkeypatch):
 
 
 def test_start_does_not_snap_to_an_isolated_road(import_ways):
-    import_ways(build_road((0, 0), (1000, 0)), build_road((0, 100), (50, 100)))
+    # OSRM prefers a network to an isolated road once it has 1,000 directed segments.
+    junctions = [(east, 0) for east in range(0, 6000, 20)]
+    side_streets = [build_road((east, 0), (east, -50)) for east, _ in junctions]
+    import_ways(build_road(*junctions), *side_streets, build_road((0, 100), (50, 100)))
 
-    assert find_route_between((0, 100), (1000, 0)).distance_meters == 1145
+    assert find_route_between((0, 100), (1000, 0)).distance_meters == approx_meters(1145)
 
 
 def test_two_nodes_at_one_location_stay_connected(import_ways):
@@ -123,7 +177,7 @@ def test_two_nodes_at_one_location_stay_connected(import_ways):
         build_road((500.0001, 0), (1000, 0)),
     )
 
-    assert find_route_between((490, 0), (1000, 0)).distance_meters == 510
+    assert find_route_between((490, 0), (1000, 0)).distance_meters == approx_meters(510)
 
 
 @pytest.mark.parametrize(("north_meters", "expected_result"), [(600, False), (800, True)])
@@ -169,16 +223,6 @@ def test_estimate_durations_equals_route_durations():
 
     expected_durations = [find_route(origin, destination).duration_seconds for origin in origins]
     assert estimate_durations(origins, destination) == expected_durations
-
-
-@pytest.mark.parametrize("end_meters", [100, 4_400, 6_100, 9_900, 29_900])
-def test_route_continues_beyond_the_region_of_its_start(import_ways, monkeypatch, end_meters):
-    monkeypatch.setattr("zammour.geo.roads.graph.LINKS_PER_REGION", 2)
-    import_ways(*(build_road((0, north), (0, north + 500)) for north in range(0, 30_000, 500)))
-
-    route = find_route_between((0, 10_100), (0, end_meters))
-
-    assert route.distance_meters == abs(end_meters - 10_100)
 
 
 def test_estimate_durations_without_map_uses_straight_lines():

@@ -27,7 +27,7 @@ def demo_map_directory(app, tmp_path_factory):
     extract_path = tmp_path_factory.mktemp("demo_map") / "demo.osm.pbf"
     write_demo_map(extract_path)
     with app.app_context():
-        import_map(extract_path, report_progress=print)
+        import_map(extract_path, report_progress=print, is_forced=True)
         # Under this name, later imports do not delete it as an old version.
         directory = get_map_directory().rename(get_maps_directory() / "demo")
         deactivate_map()
@@ -46,10 +46,10 @@ def demo_map(app_context, demo_map_directory):
 def import_ways(app_context, tmp_path):
     """Returns a function that imports a map of the given `Way` values and tagged nodes."""
 
-    def write_and_import(*ways, node_tags=None):
+    def write_and_import(*ways, node_tags=None, restrictions=()):
         extract_path = tmp_path / "ways.osm.pbf"
-        write_extract(extract_path, ways, node_tags)
-        import_map(extract_path, report_progress=print)
+        write_extract(extract_path, ways, node_tags, restrictions)
+        import_map(extract_path, report_progress=print, is_forced=True)
 
     yield write_and_import
     deactivate_map()
@@ -65,3 +65,8 @@ def build_coordinate(east_meters, north_meters):
 def build_road(*offsets, highway="residential", **tags):
     """Return a way through `offsets`, each a pair of build_coordinate arguments."""
     return Way([build_coordinate(*offset) for offset in offsets], {"highway": highway, **tags})
+
+
+def approx_meters(expected_meters):
+    """OSRM measures on an ellipsoid and build_coordinate on a sphere, which differ by 0.3%."""
+    return pytest.approx(expected_meters, rel=0.004, abs=1)

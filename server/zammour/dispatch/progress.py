@@ -11,8 +11,7 @@ import shapely
 from zammour.core.coordinates import EARTH_RADIUS_METERS, Coordinate
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.tracks import Track
-from zammour.geo.roads.trips import OFF_ROAD_METERS_PER_SECOND
-from zammour.geo.routing import Route
+from zammour.geo.routing import OFF_ROAD_METERS_PER_SECOND, Route
 
 # One for each job in progress.
 CACHED_PATH_COUNT = 2_000

@@ -1,4 +1,4 @@
-"""Reads roads, barriers, parks and water from an OpenStreetMap extract."""
+"""Reads the roads, parks and water of an OpenStreetMap extract, for the basemap."""
 
 from array import array
 from collections.abc import Callable, Iterable, Iterator
@@ -12,9 +12,13 @@ import shapely
 from osmium.filter import KeyFilter, TagFilter
 
 from zammour.geo.osm_tags import TagItems, Tags, read_tag_items
-from zammour.geo.projection import project_positions
-from zammour.geo.roads.tags import get_road_class, is_blocking_barrier
+from zammour.geo.projection import calculate_ground_scale, project_positions
 
+# The `highway` values of roads for motor vehicles. A `_link` road counts as its parent class.
+ROAD_CLASSES = {
+    *("motorway", "trunk", "primary", "secondary", "tertiary", "unclassified"),
+    *("road", "residential", "service", "living_street", "track"),
+}
 AREA_KINDS_BY_TAG = {
     ("natural", "water"): "water",
     ("landuse", "reservoir"): "water",
@@ -47,15 +51,29 @@ class Extract:
     node_roads: np.ndarray
     node_ids: np.ndarray
     node_points: np.ndarray
-    barrier_node_ids: list[int]
     areas: list[Area]
+
+    def measure_road_meters(self) -> int:
+        step_lengths = np.hypot(*np.diff(self.node_points, axis=0).T)
+        step_meters = step_lengths * calculate_ground_scale(self.node_points[1:, 1])
+        return round(step_meters[np.diff(self.node_roads) == 0].sum())
+
+    def count_junctions(self) -> int:
+        """Count the nodes that two or more roads share."""
+        _, use_counts = np.unique(self.node_ids, return_counts=True)
+        return int((use_counts > 1).sum())
+
+
+def get_road_class(tags: Tags) -> str | None:
+    """Return one of ROAD_CLASSES, or None for any other way."""
+    road_class = tags.get("highway", "").removesuffix("_link")
+    return road_class if road_class in ROAD_CLASSES and tags.get("area") != "yes" else None
 
 
 def read_extract(path: Path, report_progress: Callable[[str], None]) -> Extract:
     tag_set_indices: dict[TagItems, int] = {}
     way_tag_sets: list[int] = []
     areas: list[Area] = []
-    barrier_node_ids = []
     # A typed array takes a fraction of the memory of a list, and a country has millions of nodes.
     node_values = array("q")
     for entity_count, entity in enumerate(_read_entities(path), start=1):
@@ -66,8 +84,6 @@ def read_extract(path: Path, report_progress: Callable[[str], None]) -> Extract:
             way_tag_sets.append(tag_set_indices.setdefault(tag_items, len(tag_set_indices)))
             for node in entity.nodes:
                 node_values.fromlist([way_index, node.ref, node.location.x, node.location.y])
-        elif isinstance(entity, osmium.osm.Node) and is_blocking_barrier(tags):
-            barrier_node_ids.append(entity.id)
         elif isinstance(entity, osmium.osm.Area) and (kind := _get_area_kind(tags)):
             areas.extend(_convert_area(entity, kind))
         if entity_count % PROGRESS_INTERVAL == 0:
@@ -80,20 +96,21 @@ def read_extract(path: Path, report_progress: Callable[[str], None]) -> Extract:
         nodes[:, 2:] / LOCATION_UNITS_PER_DEGREE,
     )
     kept_nodes, node_roads, road_ways = _split_at_missing_nodes(node_ways, degrees)
+    if len(road_ways) == 0:
+        raise InvalidExtractError("it contains no road")
     return Extract(
         tag_sets=[dict(tag_items) for tag_items in tag_set_indices],
         road_tag_sets=np.array(way_tag_sets, int)[road_ways],
         node_roads=node_roads,
         node_ids=node_ids[kept_nodes],
         node_points=project_positions(degrees[kept_nodes]),
-        barrier_node_ids=barrier_node_ids,
         areas=areas,
     )
 
 
 def _read_entities(path: Path) -> Iterator[osmium.osm.types.OSMEntity]:
     area_filter = TagFilter(*AREA_KINDS_BY_TAG)
-    key_filter = KeyFilter("barrier", "highway", *(key for key, _ in AREA_KINDS_BY_TAG))
+    key_filter = KeyFilter("highway", *(key for key, _ in AREA_KINDS_BY_TAG))
     try:
         yield from osmium.FileProcessor(path).with_areas(area_filter).with_filter(key_filter)
     except RuntimeError as error:

@@ -18,16 +18,16 @@ def get_maps_directory() -> Path:
     return get_settings().data_directory / MAPS_DIRECTORY_NAME
 
 
-def contains_map(data_directory: Path) -> bool:
-    return (data_directory / MAPS_DIRECTORY_NAME / CURRENT_LINK_NAME).is_dir()
-
-
 def get_map_directory() -> Path | None:
     """Return the directory of the current map version, or None before the first import.
 
     The path changes with every import, so callers cache what they load by this path.
     """
-    maps_directory = get_maps_directory()
+    return find_map_directory(get_settings().data_directory)
+
+
+def find_map_directory(data_directory: Path) -> Path | None:
+    maps_directory = data_directory / MAPS_DIRECTORY_NAME
     try:
         return maps_directory / (maps_directory / CURRENT_LINK_NAME).readlink()
     except FileNotFoundError:

@@ -2,19 +2,23 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any, NamedTuple
 
-import numpy as np
+import osrm
 import shapely
 
-from zammour.core.coordinates import Coordinate, calculate_distance_meters
-from zammour.geo.projection import project_coordinates, unproject_points
-from zammour.geo.roads.road_map import RoadMap, get_road_map
-from zammour.geo.roads.segment_index import find_road_positions
-from zammour.geo.roads.trips import SearchLimit, estimate_straight_totals, find_trips
+from zammour.core.coordinates import KMH_PER_METER_PER_SECOND, Coordinate, calculate_distance_meters
+from zammour.core.runtime.config import get_settings
+from zammour.geo.road_graphs import Profile, convert_to_lng_lat, get_road_graph
 
-# In projected units: about 2.5 m.
-PATH_TOLERANCE = 3
-TIME_LIMIT = SearchLimit(base_cost=400, cost_per_meter=0.16)
+OFF_ROAD_METERS_PER_SECOND = 20 / KMH_PER_METER_PER_SECOND
+MAX_SNAP_METERS = 5_000
+# Beyond this off-road distance the map probably lacks the local roads, so a trip that is more
+# than MAX_DETOUR_RATIO times the straight-line estimate is not credible.
+UNMAPPED_AREA_METERS = 500
+MAX_DETOUR_RATIO = 2
+# About 2.5 m.
+PATH_TOLERANCE_DEGREES = 0.000_025
 
 
 @dataclass(frozen=True)
@@ -25,45 +29,101 @@ class Route:
     is_approximate: bool
 
 
+class Totals(NamedTuple):
+    meters: int
+    seconds: int
+    is_approximate: bool
+
+
 def find_route(start: Coordinate, end: Coordinate) -> Route:
     """Return the fastest legal route, or a straight line where the map has no credible one."""
-    road_map = get_road_map()
-    if road_map and (route := _find_road_route(road_map, start, end)):
-        return route
-    totals = estimate_straight_totals(calculate_distance_meters(start, end))
+    if response := _request_route(start, end):
+        [road_route] = response["routes"]
+        snap_meters = [waypoint["distance"] for waypoint in response["waypoints"]]
+        totals = _add_off_road_legs(
+            start, end, road_route["distance"], road_route["duration"], snap_meters
+        )
+        if totals:
+            path = _build_path(start, road_route["geometry"]["coordinates"], end)
+            return Route(totals.meters, totals.seconds, path, totals.is_approximate)
+    totals = _estimate_straight_totals(start, end)
     return Route(totals.meters, totals.seconds, [start, end], totals.is_approximate)
 
 
 def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -> list[int]:
     """Return the travel time in seconds from each of `origins` to `destination`."""
-    straight_meters = [calculate_distance_meters(destination, origin) for origin in origins]
-    road_totals = {}
-    if road_map := get_road_map():
-        network, graph = road_map.network, road_map.reversed_time_graph
-        points = project_coordinates([destination, *origins])
-        source, *targets = find_road_positions(network, road_map.segment_index, points)
-        trips = find_trips(network, graph, TIME_LIMIT, source, targets, straight_meters)
-        road_totals = trips.totals if trips else {}
-    return [
-        (road_totals.get(index) or estimate_straight_totals(meters)).seconds
-        for index, meters in enumerate(straight_meters)
-    ]
+    graph = get_road_graph(Profile.ROUTING)
+    if graph is None or not origins:
+        return [_estimate_straight_totals(origin, destination).seconds for origin in origins]
+
+    table = graph.Table(
+        osrm.TableParameters(
+            coordinates=convert_to_lng_lat([*origins, destination]),
+            sources=list(range(len(origins))),
+            destinations=[len(origins)],
+            annotations=["distance", "duration"],
+            generate_hints=False,
+        )
+    )
+    [target] = table["destinations"]
+    rows = zip(origins, table["sources"], table["distances"], table["durations"], strict=True)
+    durations = []
+    for origin, source, [road_meters], [road_seconds] in rows:
+        snap_meters = [source["distance"], target["distance"]]
+        totals = None
+        if road_meters is not None:
+            totals = _add_off_road_legs(origin, destination, road_meters, road_seconds, snap_meters)
+        durations.append((totals or _estimate_straight_totals(origin, destination)).seconds)
+    return durations
 
 
-def _find_road_route(road_map: RoadMap, start: Coordinate, end: Coordinate) -> Route | None:
-    network = road_map.network
-    points = project_coordinates([start, end])
-    source, target = find_road_positions(network, road_map.segment_index, points)
-    straight_meters = [calculate_distance_meters(start, end)]
-    trips = find_trips(network, road_map.time_graph, TIME_LIMIT, source, [target], straight_meters)
-    if not (source and target and trips):
+def _request_route(start: Coordinate, end: Coordinate) -> Any:
+    """Return OSRM's response, or None without a map or a road between `start` and `end`."""
+    graph = get_road_graph(Profile.ROUTING)
+    if graph is None:
+        return None
+    parameters = osrm.RouteParameters(
+        coordinates=convert_to_lng_lat([start, end]),
+        geometries="geojson",
+        overview="full",
+        generate_hints=False,
+    )
+    try:
+        return graph.Route(parameters)
+    except RuntimeError:  # How the bindings report NoRoute and NoSegment.
         return None
 
-    road_points = network.get_path_points(trips.paths)
-    line = shapely.linestrings(
-        np.concatenate(([points[0], source.point], road_points, [target.point, points[1]]))
-    )
-    kept_points = shapely.get_coordinates(line.simplify(PATH_TOLERANCE, preserve_topology=False))
-    path = [start, *unproject_points(kept_points[1:-1]), end]
-    [totals] = trips.totals.values()
-    return Route(totals.meters, totals.seconds, path, totals.is_approximate)
+
+def _add_off_road_legs(
+    start: Coordinate,
+    end: Coordinate,
+    road_meters: float,
+    road_seconds: float,
+    snap_meters: list[float],
+) -> Totals | None:
+    """Return None when a straight line is more credible than the road.
+
+    `snap_meters` are the distances from `start` and from `end` to the road.
+    """
+    straight_meters = calculate_distance_meters(start, end)
+    if max(snap_meters) > MAX_SNAP_METERS or sum(snap_meters) >= straight_meters:
+        return None
+    off_road_factor = get_settings().off_road_distance_factor
+    off_road_meters = sum(snap_meters) * off_road_factor
+    meters = road_meters + off_road_meters
+    is_detour = meters > straight_meters * off_road_factor * MAX_DETOUR_RATIO
+    if is_detour and off_road_meters > UNMAPPED_AREA_METERS:
+        return None
+    seconds = road_seconds + off_road_meters / OFF_ROAD_METERS_PER_SECOND
+    return Totals(round(meters), round(seconds), is_approximate=off_road_meters > road_meters)
+
+
+def _estimate_straight_totals(start: Coordinate, end: Coordinate) -> Totals:
+    meters = calculate_distance_meters(start, end) * get_settings().off_road_distance_factor
+    return Totals(round(meters), round(meters / OFF_ROAD_METERS_PER_SECOND), is_approximate=True)
+
+
+def _build_path(start: Coordinate, road_geometry: Any, end: Coordinate) -> list[Coordinate]:
+    line = shapely.linestrings([start, *((point[1], point[0]) for point in road_geometry), end])
+    simplified_line = shapely.simplify(line, PATH_TOLERANCE_DEGREES, preserve_topology=False)
+    return list(map(Coordinate._make, shapely.get_coordinates(simplified_line).tolist()))

@@ -9,11 +9,10 @@ import shapely
 from zammour.geo.basemap.coast import fit_sea_to_roads
 from zammour.geo.basemap.feature_store import Feature, write_features
 from zammour.geo.basemap.tiles import MAX_ZOOM
-from zammour.geo.extract import Area, Extract
+from zammour.geo.extract import Area, Extract, get_road_class
 from zammour.geo.osm_tags import Tags
 from zammour.geo.places.osm_places import read_names
 from zammour.geo.projection import WORLD_SIZE
-from zammour.geo.roads.tags import get_road_class
 
 DISPLAY_CLASSES: dict[str | None, str] = {
     "motorway": "highway",
