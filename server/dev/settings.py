@@ -14,4 +14,6 @@ class DevSettings(Settings):
     sign_in_requests_per_ip_per_hour: int = 1_000_000
     requests_per_user_per_minute: int = 1_000_000
     requests_per_ip_per_minute: int = 1_000_000
+    # A ride that is tapped through by hand takes seconds, which makes it implausible.
+    implausible_ride_points_limit: int = 1_000_000
     log_level: str = "WARNING"

@@ -11,6 +11,7 @@ from zammour.core.storage.transactions import insert_row
 from zammour.dispatch.models import Offer, OfferState
 from zammour.drivers.models import DriverStatus
 from zammour.geo.routing import Route
+from zammour.points.models import AwardState, ImplausibleAward, PointsReason
 from zammour.pricing.fares import calculate_fare, get_current_tariff
 from zammour.rides.models import (
     ASSIGNED_RIDE_STATES,
@@ -64,6 +65,20 @@ def create_ride(
             ride.driver.status = DriverStatus.BUSY
         insert_row(offer)
     return ride
+
+
+def create_held_award(rider: User | None = None) -> ImplausibleAward:
+    """Insert a ride that took no time, and hold its 14 points."""
+    ride = create_ride(state=RideState.COMPLETED, rider=rider, points_earned=0, points_on_hold=14)
+    award = ImplausibleAward(
+        ride_id=ride.id,
+        driver_id=ride.driver_id,
+        user_id=ride.rider_id,
+        points=ride.points_on_hold,
+        reason=PointsReason.RIDE,
+        state=AwardState.HELD,
+    )
+    return insert_row(award)
 
 
 def _build_state_columns(state: RideState, fare_lbp: int) -> dict[str, Any]:

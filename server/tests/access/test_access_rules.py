@@ -45,6 +45,7 @@ EXPECTED_RULES = {
     "rides.arrive_at_pickup": AccessRule(role=Role.DRIVER),
     "rides.complete_ride": AccessRule(role=Role.DRIVER),
     "rides.drop_off_rider": AccessRule(role=Role.DRIVER),
+    "rides.resume_ride": AccessRule(role=Role.DRIVER),
     "rides.submit_ride_pin": AccessRule(role=Role.DRIVER),
     "tracking.*": AccessRule(role=Role.DRIVER),
     "*": AccessRule(),

@@ -166,6 +166,7 @@ API_REQUEST_BUILDERS = {
     "rides.arrive_at_pickup": partial(build_ride_request, "accepted", "driver"),
     "rides.submit_ride_pin": partial(build_ride_request, "arriving", "driver", pin="4807"),
     "rides.drop_off_rider": partial(build_ride_request, "in_progress", "driver"),
+    "rides.resume_ride": partial(build_ride_request, "in_progress", "driver"),
     "rides.complete_ride": partial(build_ride_request, "in_progress", "driver"),
     "rides.rate_ride": partial(build_ride_request, "completed", "rider", rating=5),
     "rides.*": partial(build_ride_request, "accepted", "rider"),

@@ -6,7 +6,7 @@ from zammour.core.coordinates import calculate_distance_meters
 from zammour.pricing.fares import get_current_tariff
 from zammour.pricing.fixes import Fix, get_gps_limits
 from zammour.pricing.trip_distance import measure_trip_distance
-from zammour.rides.metering import set_final_fare
+from zammour.rides.billing import set_final_fare
 from zammour.rides.models import Ride
 
 METERS_PER_SECOND = 6

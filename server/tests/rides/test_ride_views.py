@@ -4,7 +4,8 @@ from dev.factories.accounts import create_user
 from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
-from tests.helpers.trips import fetch_ride, post_as_driver, post_as_rider
+from tests.helpers.clock import advance_clock
+from tests.helpers.trips import fetch_ride, move_south, post_as_driver, post_as_rider
 from zammour.core.runtime.adapters import get_adapters
 
 
@@ -61,6 +62,24 @@ def test_arrival_is_pushed_in_rider_language():
     post_as_driver(ride, "arrive")
 
     assert get_push_titles(ride.rider) == ["وصل التوك توك"]
+
+
+@pytest.mark.parametrize(
+    ("distance_meters", "fix_age_seconds", "expected_title"),
+    [
+        (250, 0, "Your tuk-tuk is here"),
+        (1_200, 0, "Your driver reports arriving"),
+        (1_200, 60, "Your tuk-tuk is here"),
+    ],
+)
+def test_arrival_push_depends_on_recent_fix(distance_meters, fix_age_seconds, expected_title):
+    driver = create_online_driver(move_south(distance_meters))
+    ride = create_ride(state="accepted", rider=create_user(push_token="phone-1"), driver=driver)
+    advance_clock(seconds=fix_age_seconds)
+
+    post_as_driver(ride, "arrive")
+
+    assert get_push_titles(ride.rider) == [expected_title]
 
 
 def test_cancellation_is_pushed_only_to_other_participant():

@@ -1,5 +1,6 @@
 """The driver's steps in a delivery. Repeating a step changes nothing."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists
@@ -21,6 +22,7 @@ from zammour.deliveries.notifications import notify_store, publish_to_courier
 from zammour.deliveries.search import start_search
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.job_states import clamp_completion_time
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import accept_offer, close_offer
 from zammour.drivers.models import DriverProfile
@@ -62,10 +64,13 @@ def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
     return order
 
 
-def complete_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
+def complete_delivery(
+    delivery_id: UUID, driver: User, completed_at: datetime | None = None
+) -> DeliveryOrder:
     order = _lock_assigned_order(delivery_id, driver)
     if order.state != DeliveryState.DELIVERED:
-        end_delivery(order, DeliveryState.DELIVERED)
+        ended_at = clamp_completion_time(completed_at, order.picked_up_at)
+        end_delivery(order, DeliveryState.DELIVERED, ended_at)
         notify_store(order)
     return order
 

@@ -19,10 +19,12 @@ def reset_warning(order: DeliveryOrder, due_at: datetime | None = None) -> None:
     order.warning_due_at = due_at
 
 
-def end_delivery(order: DeliveryOrder, final_state: DeliveryState) -> None:
+def end_delivery(
+    order: DeliveryOrder, final_state: DeliveryState, ended_at: datetime | None = None
+) -> None:
     """Move the locked `order` to `final_state`, and release its courier or withdraw its offer."""
     order.apply_transition(final_state)
-    order.ended_at = get_now()
+    order.ended_at = ended_at or get_now()
     order.approach = None
     reset_warning(order)
     offer_state = OfferState.FINISHED if order.picked_up_at else OfferState.WITHDRAWN

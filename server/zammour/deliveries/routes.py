@@ -10,6 +10,7 @@ from zammour.core.http.pagination import Page, PageQuerySchema
 from zammour.deliveries import booking, cancellation, driver_steps, queries, schemas
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
+from zammour.dispatch.schemas import JobCompletionSchema
 
 blueprint = Blueprint("deliveries", __name__)
 
@@ -95,10 +96,11 @@ def pick_up_delivery(delivery_id: UUID) -> DeliveryOrder:
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/complete")
 @require_role(Role.DRIVER)
+@blueprint.arguments(JobCompletionSchema, required=False)
 @blueprint.response(200, schemas.CourierDeliverySchema)
-def complete_delivery(delivery_id: UUID) -> DeliveryOrder:
+def complete_delivery(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
     """Confirm that the package was delivered and the cash collected."""
-    return driver_steps.complete_delivery(delivery_id, get_current_user())
+    return driver_steps.complete_delivery(delivery_id, get_current_user(), **body)
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/fail")

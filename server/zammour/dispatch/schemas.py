@@ -39,6 +39,10 @@ class ApproachSchema(Schema):
     duration_seconds = fields.Integer(required=True)
 
 
+class JobCompletionSchema(Schema):
+    completed_at = fields.AwareDateTime(allow_none=True)
+
+
 class OfferStatusSchema(Schema):
     id = fields.UUID(required=True)
     ride_id = fields.UUID(required=True, allow_none=True)

@@ -3,10 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from zammour.accounts.models import User
 from zammour.core.locales import LocalizedText
 from zammour.core.storage.database import Base, Entity
+from zammour.core.storage.state_machine import StateMachine
 
 
 class PointsReason(StrEnum):
@@ -32,6 +34,38 @@ class PointsEntry(Entity):
     ref_id: Mapped[UUID]
     # The name of the destination or the gift.
     subject: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
+
+
+class AwardState(StrEnum):
+    PAID = "paid"
+    HELD = "held"
+    RELEASED = "released"
+    DROPPED = "dropped"
+
+
+AWARD_TRANSITIONS = {AwardState.HELD: {AwardState.RELEASED, AwardState.DROPPED}}
+
+
+class ImplausibleAward(StateMachine, Entity):
+    """Points from an implausible ride: `paid` within its driver's limit, and `held` above it."""
+
+    __tablename__ = "implausible_awards"
+    __table_args__ = (
+        UniqueConstraint("ride_id", "reason"),
+        Index(None, "driver_id", "created_at"),
+        Index(None, "state", "created_at", "id"),
+    )
+    TRANSITIONS = AWARD_TRANSITIONS
+
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"))
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"))
+    # The recipient: the rider, or the rider's inviter.
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    points: Mapped[int]
+    reason: Mapped[PointsReason]
+    state: Mapped[AwardState]
+
+    user: Mapped[User] = relationship()
 
 
 class ReferredPhone(Base):

@@ -17,3 +17,4 @@ class PointsEntrySchema(Schema):
 
 class PointsEntryPageSchema(PageSchema):
     items = fields.List(fields.Nested(PointsEntrySchema), required=True)
+    points_on_hold = fields.Integer(required=True)

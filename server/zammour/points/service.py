@@ -1,7 +1,8 @@
 import hmac
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.accounts.models import User
@@ -12,7 +13,23 @@ from zammour.core.locales import LocalizedText
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row
-from zammour.points.models import PointsEntry, PointsReason, ReferredPhone
+from zammour.points.models import (
+    AwardState,
+    ImplausibleAward,
+    PointsEntry,
+    PointsReason,
+    ReferredPhone,
+)
+
+
+class Award(NamedTuple):
+    """The arguments of append_entry, for points that have not been credited yet."""
+
+    user_id: UUID
+    points: int
+    reason: PointsReason
+    ref_id: UUID
+    subject: LocalizedText | None = None
 
 
 def calculate_ride_points(fare_lbp: int) -> int:
@@ -24,6 +41,15 @@ def award_ride_points(
     rider_id: UUID, ride_id: UUID, fare_lbp: int, destination_name: LocalizedText
 ) -> int:
     """Credit a completed ride and, for a first ride, the inviter. Return the rider's points."""
+    for award in prepare_ride_awards(rider_id, ride_id, fare_lbp, destination_name):
+        append_entry(*award)
+    return calculate_ride_points(fare_lbp)
+
+
+def prepare_ride_awards(
+    rider_id: UUID, ride_id: UUID, fare_lbp: int, destination_name: LocalizedText
+) -> list[Award]:
+    """Lock the ride's recipients, record a first ride's referral, and return the awards due."""
     rider = db.session.get_one(User, rider_id)
     inviter_id = rider.invited_by if rider.invited_by and not _has_ride_entry(rider_id) else None
     # Sorted, so that concurrent transactions take the two row locks in the same order.
@@ -31,10 +57,12 @@ def award_ride_points(
         lock_user(user_id)
 
     points = calculate_ride_points(fare_lbp)
-    append_entry(rider_id, points, PointsReason.RIDE, ride_id, destination_name)
-    if inviter_id:
-        _award_referral(db.session.get_one(User, inviter_id), rider)
-    return points
+    awards = [Award(rider_id, points, PointsReason.RIDE, ride_id, destination_name)]
+    inviter = db.session.get_one(User, inviter_id) if inviter_id else None
+    if inviter and not inviter.deleted_at and _record_referred_phone(rider):
+        referral_points = get_settings().referral_points
+        awards.append(Award(inviter.id, referral_points, PointsReason.REFERRAL, rider_id))
+    return awards
 
 
 def append_entry(
@@ -64,6 +92,24 @@ def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[PointsEn
     return fetch_page(select(PointsEntry).filter_by(user_id=user.id), cursor, limit)
 
 
+def sum_held_points(user: User) -> int:
+    return sum_implausible_points(
+        ImplausibleAward.user_id == user.id, ImplausibleAward.state == AwardState.HELD
+    )
+
+
+def sum_implausible_points(*conditions: ColumnElement[bool]) -> int:
+    return db.session.scalar(select(func.sum(ImplausibleAward.points)).where(*conditions)) or 0
+
+
+def drop_held_points(user: User) -> None:
+    db.session.execute(
+        update(ImplausibleAward)
+        .where(ImplausibleAward.user_id == user.id, ImplausibleAward.state == AwardState.HELD)
+        .values(state=AwardState.DROPPED)
+    )
+
+
 def erase_entry_subjects(user: User) -> None:
     db.session.execute(
         update(PointsEntry).where(PointsEntry.user_id == user.id).values(subject=None)
@@ -75,11 +121,6 @@ def _has_ride_entry(user_id: UUID) -> bool:
         PointsEntry.user_id == user_id, PointsEntry.reason == PointsReason.RIDE
     )
     return db.session.scalars(select(has_entry)).one()
-
-
-def _award_referral(inviter: User, invitee: User) -> None:
-    if not inviter.deleted_at and _record_referred_phone(invitee):
-        append_entry(inviter.id, get_settings().referral_points, PointsReason.REFERRAL, invitee.id)
 
 
 def _record_referred_phone(invitee: User) -> bool:

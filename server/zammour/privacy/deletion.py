@@ -16,7 +16,7 @@ from zammour.deliveries.retention import anonymize_deliveries
 from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
 from zammour.jobs.handlers import decline_pending_offer
-from zammour.points.service import erase_entry_subjects
+from zammour.points.service import drop_held_points, erase_entry_subjects
 from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.queries import build_participant_condition, has_unfinished_ride
 from zammour.rides.retention import anonymize_rides
@@ -35,6 +35,7 @@ def delete_account(user: User) -> None:
 
     anonymize_rides(user)
     anonymize_deliveries(user)
+    drop_held_points(user)
     delete_user_applications(user)
     delete_user_places(user)
     delete_user_messages(user)

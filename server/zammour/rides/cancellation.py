@@ -8,10 +8,11 @@ from zammour.core.storage.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
-from zammour.rides.driver_steps import settle_ride
+from zammour.rides.billing import set_partial_fare
+from zammour.rides.driver_steps import complete_locked_ride
 from zammour.rides.ending import end_ride, expire_overdue_rides
 from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
-from zammour.rides.notifications import notify_ride_participants, publish_ride
+from zammour.rides.notifications import notify_ride_participants, notify_rider_left
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
 
 
@@ -36,13 +37,16 @@ def cancel_ride(ride_id: UUID, user: User, note: str | None = None) -> Ride:
 
 
 def leave_ride(ride_id: UUID, rider: User) -> Ride:
-    """Stop sharing the position and let `rider` book again. The ride stays in progress."""
+    """Fix the fare, hide the position and let `rider` book again. The ride stays in progress."""
     ride = lock_ride_as(RideActor.RIDER, ride_id, rider)
     if ride.rider_left_at is None:
         require_job_state(ride, RideState.IN_PROGRESS)
         ride.rider_left_at = get_now()
+        if ride.final_fare_lbp is None:
+            ride.dropped_off_at = ride.rider_left_at
+            set_partial_fare(ride, ride.rider_left_at)
         invalidate_assignment(ride.driver_id)
-        publish_ride(ride)
+        notify_rider_left(ride)
     return ride
 
 
@@ -50,7 +54,7 @@ def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
     """End an unfinished ride for a reviewer. Only a ride in progress can be completed."""
     ride = lock_row(Ride, Ride.id == ride_id)
     if is_completed:
-        settle_ride(ride)
+        complete_locked_ride(ride, get_now())
     else:
         _cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
     return ride

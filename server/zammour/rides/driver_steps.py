@@ -10,14 +10,16 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import invalidate_assignment
-from zammour.dispatch.job_states import require_job_state
+from zammour.dispatch.job_states import clamp_completion_time, require_job_state
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import accept_offer
 from zammour.points.service import award_ride_points
+from zammour.rides.billing import clear_final_fare, set_final_fare
 from zammour.rides.ending import end_ride
-from zammour.rides.metering import measure_ride_distance, set_final_fare
+from zammour.rides.metering import measure_ride_distance
 from zammour.rides.models import Ride, RideActor, RideState
 from zammour.rides.notifications import notify_ride_participants, publish_ride
+from zammour.rides.point_holds import award_or_hold_points, is_implausible
 from zammour.rides.queries import lock_ride_as
 
 
@@ -62,26 +64,46 @@ def drop_off_rider(ride_id: UUID, driver: User) -> Ride:
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
     if ride.final_fare_lbp is None:
         require_job_state(ride, RideState.IN_PROGRESS)
-        set_final_fare(ride, measure_ride_distance(ride))
+        ride.dropped_off_at = get_now()
+        set_final_fare(ride, measure_ride_distance(ride, ride.dropped_off_at))
         publish_ride(ride)
     return ride
 
 
-def complete_ride(ride_id: UUID, driver: User) -> Ride:
+def resume_ride(ride_id: UUID, driver: User) -> Ride:
+    """Undo the drop-off, so that the next one measures the whole trip."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
-    if ride.state != RideState.COMPLETED:
-        settle_ride(ride)
+    require_job_state(ride, RideState.IN_PROGRESS)
+    if ride.rider_left_at:
+        raise ConflictError(
+            "rider_left", f"The rider has left ride {ride.id}, so its fare is final"
+        )
+    if ride.final_fare_lbp is not None:
+        ride.dropped_off_at = None
+        clear_final_fare(ride)
+        publish_ride(ride)
     return ride
 
 
-def settle_ride(ride: Ride) -> None:
-    """Complete the locked `ride`. Without an earlier drop-off, it costs the estimate."""
-    end_ride(ride, RideState.COMPLETED, OfferState.FINISHED)
+def complete_ride(ride_id: UUID, driver: User, completed_at: datetime | None = None) -> Ride:
+    ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    if ride.state != RideState.COMPLETED:
+        complete_locked_ride(ride, clamp_completion_time(completed_at, ride.started_at))
+    return ride
+
+
+def complete_locked_ride(ride: Ride, completed_at: datetime) -> None:
+    """Complete `ride` and award its points. Without an earlier drop-off, it costs the estimate."""
+    end_ride(ride, RideState.COMPLETED, OfferState.FINISHED, completed_at)
+    ride.dropped_off_at = min(ride.dropped_off_at or completed_at, completed_at)
     if ride.final_fare_lbp is None:
         set_final_fare(ride, measured_meters=None)
-    ride.points_earned = award_ride_points(
-        ride.rider_id, ride.id, ride.fare.total_lbp, ride.destination_name
-    )
+    if is_implausible(ride):
+        award_or_hold_points(ride)
+    else:
+        ride.points_earned = award_ride_points(
+            ride.rider_id, ride.id, ride.fare.total_lbp, ride.destination_name
+        )
     notify_ride_participants(ride)
 
 

@@ -1,6 +1,6 @@
 """The steps that every final state of a ride shares, and the expiry of requests."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement
 
@@ -14,10 +14,12 @@ from zammour.rides.models import Ride, RideState
 from zammour.rides.notifications import notify_ride_participants
 
 
-def end_ride(ride: Ride, final_state: RideState, offer_state: OfferState) -> None:
+def end_ride(
+    ride: Ride, final_state: RideState, offer_state: OfferState, ended_at: datetime | None = None
+) -> None:
     """Move the locked `ride` to `final_state`, and release its driver."""
     ride.apply_transition(final_state)
-    ride.ended_at = get_now()
+    ride.ended_at = ended_at or get_now()
     grace_period = timedelta(seconds=get_settings().share_link_grace_seconds)
     ride.share_expires_at = ride.ended_at + grace_period
     ride.approach = None

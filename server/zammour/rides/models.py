@@ -7,8 +7,9 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from zammour.accounts.models import User
-from zammour.core.coordinates import Coordinate
+from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.locales import LocalizedText
+from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
@@ -98,6 +99,7 @@ class Ride(StateMachine, Entity):
     est_fare_lbp: Mapped[int]
     final_fare_lbp: Mapped[int | None]
     points_earned: Mapped[int | None]
+    points_on_hold: Mapped[int] = mapped_column(server_default="0")
     rating: Mapped[int | None]
 
     pin: Mapped[str]
@@ -149,6 +151,25 @@ class Ride(StateMachine, Entity):
     @property
     def driver_position(self) -> DriverPosition | None:
         return find_driver_position(self.driver_id, self.tracked_route)
+
+    @property
+    def unconfirmed_arrival_meters(self) -> int | None:
+        """The driver's distance from the pickup, if a recent fix contradicts the arrival."""
+        position = self.driver_position if self.state == RideState.ARRIVING else None
+        if position is None:
+            return None
+        settings = get_settings()
+        age_seconds = (get_now() - position.recorded_at).total_seconds()
+        meters = calculate_distance_meters(Coordinate(position.lat, position.lng), self.pickup)
+        is_recent = age_seconds <= settings.stale_position_seconds
+        return round(meters) if is_recent and meters > settings.arrival_radius_meters else None
+
+    @property
+    def trip_seconds(self) -> float:
+        """The time from the PIN to the drop-off."""
+        if self.started_at is None or self.dropped_off_at is None:
+            raise ValueError(f"Ride {self.id} in state {self.state} has no drop-off")
+        return (self.dropped_off_at - self.started_at).total_seconds()
 
     @property
     def assigned_approach(self) -> Route | None:

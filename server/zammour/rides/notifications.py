@@ -2,6 +2,7 @@ from flask_babel import gettext
 
 from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
+from zammour.pricing.fares import METERS_PER_KM
 from zammour.push.service import enqueue_push
 from zammour.rides.models import Ride, RideActor, RideState
 from zammour.rides.schemas import DriverRideSchema, RiderRideSchema
@@ -19,13 +20,22 @@ def notify_ride_participants(ride: Ride) -> None:
     """Publish the ride's new state, and push it to each participant who did not cause it."""
     publish_ride(ride)
     if ride.cancelled_by != RideActor.RIDER:
-        enqueue_push(ride.rider_id, lambda: _build_push_payload(ride))
+        enqueue_push(ride.rider_id, lambda: _build_push_payload(ride, *_describe_state(ride)))
     if ride.cancelled_by in (RideActor.RIDER, RideActor.REVIEWER):
-        enqueue_push(ride.driver_id, lambda: _build_push_payload(ride))
+        enqueue_push(ride.driver_id, lambda: _build_push_payload(ride, *_describe_state(ride)))
 
 
-def _build_push_payload(ride: Ride) -> PushPayload:
-    title, body = _describe_state(ride)
+def notify_rider_left(ride: Ride) -> None:
+    publish_ride(ride)
+    enqueue_push(
+        ride.driver_id,
+        lambda: _build_push_payload(
+            ride, gettext("The rider has left the ride"), _describe_fare(ride)
+        ),
+    )
+
+
+def _build_push_payload(ride: Ride, title: str, body: str) -> PushPayload:
     return PushPayload(title=title, body=body, data={"type": "ride", "rideId": str(ride.id)})
 
 
@@ -38,6 +48,14 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
                 gettext("%(name)s accepted your request", name=name),
                 gettext("Look for plate %(plate)s.", plate=ride.driver.plate),
             )
+        case RideState.ARRIVING if distance_meters := ride.unconfirmed_arrival_meters:
+            return (
+                gettext("Your driver reports arriving"),
+                gettext(
+                    "GPS shows the tuk-tuk %(distance)s km from the pickup.",
+                    distance=f"{distance_meters / METERS_PER_KM:.1f}",
+                ),
+            )
         case RideState.ARRIVING:
             return (
                 gettext("Your tuk-tuk is here"),
@@ -49,13 +67,14 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
                 gettext("You can share it with someone you trust."),
             )
         case RideState.COMPLETED:
-            return (
-                gettext("Your ride is complete"),
-                gettext("The fare was %(fare)s LBP.", fare=f"{ride.final_fare_lbp:,}"),
-            )
+            return gettext("Your ride is complete"), _describe_fare(ride)
         case RideState.EXPIRED:
             return gettext("The driver didn't answer"), gettext("Choose another driver.")
         case _ if ride.cancelled_by == RideActor.DRIVER:
             return gettext("The driver can't take your ride"), gettext("Choose another driver.")
         case _:
             return gettext("The ride was cancelled"), gettext("Open Zammour for the details.")
+
+
+def _describe_fare(ride: Ride) -> str:
+    return gettext("The fare was %(fare)s LBP.", fare=f"{ride.final_fare_lbp:,}")

@@ -13,6 +13,7 @@ from zammour.core.auth.access import (
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.core.http.pagination import Page
+from zammour.dispatch.schemas import JobCompletionSchema
 from zammour.rides import (
     booking,
     cancellation,
@@ -116,12 +117,21 @@ def drop_off_rider(ride_id: UUID) -> Ride:
     return driver_steps.drop_off_rider(ride_id, get_current_user())
 
 
-@blueprint.post("/rides/<uuid:ride_id>/complete")
+@blueprint.post("/rides/<uuid:ride_id>/resume")
 @require_role(Role.DRIVER)
 @blueprint.response(200, schemas.DriverRideSchema)
-def complete_ride(ride_id: UUID) -> Ride:
+def resume_ride(ride_id: UUID) -> Ride:
+    """Undo a drop-off, unless the ride has ended or the rider has left it."""
+    return driver_steps.resume_ride(ride_id, get_current_user())
+
+
+@blueprint.post("/rides/<uuid:ride_id>/complete")
+@require_role(Role.DRIVER)
+@blueprint.arguments(JobCompletionSchema, required=False)
+@blueprint.response(200, schemas.DriverRideSchema)
+def complete_ride(body: dict[str, Any], ride_id: UUID) -> Ride:
     """Confirm that the cash was collected. Without a drop-off, the ride costs the estimate."""
-    return driver_steps.complete_ride(ride_id, get_current_user())
+    return driver_steps.complete_ride(ride_id, get_current_user(), **body)
 
 
 @blueprint.post("/rides/<uuid:ride_id>/cancel")

@@ -69,6 +69,7 @@ class RideSummarySchema(Schema):
     est_fare_lbp = fields.Integer(required=True)
     final_fare_lbp = fields.Integer(required=True, allow_none=True)
     points_earned = fields.Integer(required=True, allow_none=True)
+    points_on_hold = fields.Integer(required=True)
     cancelled_by = fields.Enum(RideActor, by_value=True, required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
     ended_at = fields.DateTime(required=True, allow_none=True)
@@ -93,6 +94,7 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     arrived_at = fields.DateTime(required=True, allow_none=True)
     started_at = fields.DateTime(required=True, allow_none=True)
     dropped_off_at = fields.DateTime(required=True, allow_none=True)
+    rider_left_at = fields.DateTime(required=True, allow_none=True)
 
 
 class RiderRideSchema(ParticipantRideSchema):
@@ -102,7 +104,6 @@ class RiderRideSchema(ParticipantRideSchema):
     approach = fields.Nested(
         ApproachSchema, required=True, allow_none=True, attribute="assigned_approach"
     )
-    rider_left_at = fields.DateTime(required=True, allow_none=True)
     rating = fields.Integer(required=True, allow_none=True)
     share_token = fields.String(required=True, allow_none=True)
     share_expires_at = fields.DateTime(required=True, allow_none=True)

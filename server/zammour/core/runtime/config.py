@@ -55,6 +55,7 @@ class Settings(BaseSettings):
     location_interval_seconds: PositiveInt = 5
     stale_position_seconds: PositiveInt = 15
     offer_timeout_seconds: PositiveInt = 30
+    arrival_radius_meters: PositiveInt = 300
     pin_max_attempts: PositiveInt = 3
     pin_lock_seconds: PositiveInt = 120
     share_link_grace_seconds: NonNegativeInt = 3_600
@@ -69,6 +70,7 @@ class Settings(BaseSettings):
     points_per_ride: NonNegativeInt = 10
     lbp_per_point: PositiveInt = 50_000
     referral_points: PositiveInt = 50
+    implausible_ride_points_limit: NonNegativeInt = 100
     reservation_lifetime_days: PositiveInt = 14
 
     # Photos
