@@ -16,7 +16,7 @@ def fetch_gifts():
 
 
 def update_gift(gift, **changes):
-    arguments = {"stock_delta": 0, "store_ids": gift.store_ids, **changes}
+    arguments = {"total_count": gift.stock, "store_ids": gift.store_ids, **changes}
     catalogue.update_gift(gift.id, gift.name, gift.icon, gift.cost_points, **arguments)
 
 
@@ -84,14 +84,16 @@ def test_stock_change_keeps_reservation_made_since_stock_was_read():
     gift = create_gift(stock=5)
     create_reservation(gift=gift)
 
-    update_gift(gift, stock_delta=10)
+    update_gift(gift, total_count=15)
 
     assert gift.stock == 14
 
 
-def test_update_gift_rejects_negative_stock():
-    with pytest.raises(ConflictError, match="stock is 5 and cannot change by -6"):
-        update_gift(create_gift(stock=5), stock_delta=-6)
+def test_update_gift_rejects_total_below_claimed_count():
+    gift = create_reservation().gift
+
+    with pytest.raises(ConflictError, match="total_count must be >= 1, got 0"):
+        update_gift(gift, total_count=0)
 
 
 def test_update_gift_rejects_unknown_store():

@@ -114,8 +114,8 @@ def test_concurrent_scan_and_cancel_apply_one_transition():
 def test_stock_changes_keep_concurrent_reservations():
     gift = create_gift(cost_points=100, stock=10)
     reservations = [prepare_reservation(create_member(), gift) for _ in range(10)]
-    stock_delta = 3
-    arguments = (gift.id, GIFT_NAME, gift.icon, gift.cost_points, stock_delta, gift.store_ids)
+    total_count = 40
+    arguments = (gift.id, GIFT_NAME, gift.icon, gift.cost_points, total_count, gift.store_ids)
     stock_changes = [prepare_transaction(update_gift, *arguments) for _ in range(10)]
 
     run_concurrently(reservations + stock_changes)

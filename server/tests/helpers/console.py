@@ -1,5 +1,6 @@
 import re
 from html import unescape
+from uuid import uuid4
 
 from flask import current_app
 from sqlalchemy import select
@@ -18,8 +19,8 @@ class ConsoleClient(IsolatedClient):
         self.csrf_token = get_hidden_value(response, "csrf_token")
 
     def submit_form(self, path, fields=None):
-        """Post `fields` with a CSRF token, and return the page that the browser would show."""
-        data = {"csrf_token": self.csrf_token, **(fields or {})}
+        """Post `fields` from a newly loaded form, and follow the redirect."""
+        data = {"csrf_token": self.csrf_token, "form_id": uuid4(), **(fields or {})}
         return self.post(path, data=data, follow_redirects=True)
 
     def sign_in(self, phone):

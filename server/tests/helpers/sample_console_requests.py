@@ -35,7 +35,6 @@ def build_gift_request():
         name_ar="كوب",
         cost_points=100,
         stock=5,
-        shown_stock=5,
         icon="cup",
         store_ids=str(gift.stores[0].id),
         picture=create_upload().read(),

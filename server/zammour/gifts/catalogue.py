@@ -8,8 +8,8 @@ from werkzeug.datastructures import FileStorage
 from zammour.core.errors import ConflictError, InvalidInputError, NotFoundError
 from zammour.core.locales import LocalizedText
 from zammour.core.storage.database import db
-from zammour.core.storage.transactions import get_row, insert_row, lock_row
-from zammour.gifts.models import Gift, GiftIcon
+from zammour.core.storage.transactions import count_rows, get_row, insert_row, lock_row
+from zammour.gifts.models import Gift, GiftIcon, Reservation, ReservationState
 from zammour.photos.service import delete_photo, get_photo_version, save_photo
 from zammour.stores.models import Store
 
@@ -62,20 +62,19 @@ def update_gift(
     name: LocalizedText,
     icon: GiftIcon,
     cost_points: int,
-    stock_delta: int,
+    total_count: int,
     store_ids: Collection[UUID],
     picture: FileStorage | None = None,
     is_listed: bool = True,
 ) -> Gift:
-    """Stock changes by a delta, because a total would undo reservations made since it was read."""
+    """`total_count` is the stock plus the claimed items, a sum that reservations do not change."""
     gift = lock_row(Gift, Gift.id == gift_id)
-    if gift.stock + stock_delta < 0:
+    claimed_count = count_claimed_items(gift)
+    if total_count < claimed_count:
         raise ConflictError(
-            "insufficient_stock",
-            f"stock is {gift.stock} and cannot change by {stock_delta}",
-            {"stock": gift.stock},
+            "insufficient_stock", f"total_count must be >= {claimed_count}, got {total_count}"
         )
-    gift.stock += stock_delta
+    gift.stock = total_count - claimed_count
     gift.name = name
     gift.icon = icon
     gift.cost_points = cost_points
@@ -85,6 +84,12 @@ def update_gift(
         remove_picture(gift)
         gift.picture_path = save_photo(picture, PICTURE_DIRECTORY_NAME)
     return gift
+
+
+def count_claimed_items(gift: Gift) -> int:
+    """Return the number of items that reservations have taken from the stock and not returned."""
+    states = [ReservationState.RESERVED, ReservationState.COLLECTED]
+    return count_rows(Reservation, Reservation.gift_id == gift.id, Reservation.state.in_(states))
 
 
 def remove_picture(gift: Gift) -> None:

@@ -21,7 +21,7 @@ def fields(store):
         "name_ar": "كوب قهوة",
         "cost_points": "100",
         "stock": "5",
-        "shown_stock": "5",
+        "claimed_count": "0",
         "icon": "cup",
         "store_ids": str(store.id),
         "is_listed": "y",
@@ -87,6 +87,37 @@ def test_stock_change_keeps_reservation_made_while_form_was_open(console, store,
     console.submit_form(path, {**fields, "stock": "15", "checksum": checksum})
 
     assert gift.stock == 14
+
+
+def test_same_stock_saved_from_two_forms_is_stored_once(console, store, fields):
+    gift = create_gift(store, stock=38)
+
+    for _ in range(2):
+        console.submit_form(f"/console/gifts/{gift.id}", {**fields, "stock": "50"})
+
+    assert gift.stock == 50
+
+
+def test_stock_change_ignores_reservation_made_before_form_was_opened(console, store, fields):
+    gift = create_gift(store, stock=5)
+    create_reservation(gift=gift)
+    path = f"/console/gifts/{gift.id}"
+    claimed_count = get_hidden_value(console.get(path), "claimed_count")
+
+    console.submit_form(path, {**fields, "stock": "15", "claimed_count": claimed_count})
+
+    assert gift.stock == 15
+
+
+def test_gift_form_opened_before_other_stock_edit_is_rejected(console, store, fields):
+    gift = create_gift(store, stock=5)
+    path = f"/console/gifts/{gift.id}"
+    checksum = get_hidden_value(console.get(path), "checksum")
+    gift.stock = 50
+
+    response = console.submit_form(path, {**fields, "checksum": checksum})
+
+    assert (response.status_code, gift.stock) == (409, 50)
 
 
 def test_stock_change_below_zero_is_explained_beside_stock(console, store, fields):

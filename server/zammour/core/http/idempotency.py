@@ -30,7 +30,7 @@ def make_idempotent(view: View) -> View:
         if not key:
             return view(*args, **kwargs)
 
-        record = _claim_record(get_current_user().id, request.path, key)
+        record = claim_idempotency_record(get_current_user().id, request.path, key)
         if record.status_code is not None:
             return jsonify(record.response_body), record.status_code
 
@@ -43,7 +43,7 @@ def make_idempotent(view: View) -> View:
     return replay_or_call
 
 
-def _claim_record(user_id: UUID, path: str, key: str) -> IdempotencyRecord:
+def claim_idempotency_record(user_id: UUID, path: str, key: str) -> IdempotencyRecord:
     """Insert the record, or wait for the concurrent request that did and return its record.
 
     A request that fails rolls its record back, so only successful responses are replayed.

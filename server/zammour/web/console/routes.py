@@ -1,6 +1,7 @@
 """The reviewer console: its sections, cookie session, CSRF protection and error pages."""
 
 from typing import Any, NoReturn
+from uuid import uuid4
 
 from flask import Blueprint, abort, current_app, redirect, request, url_for
 from flask.blueprints import BlueprintSetupState
@@ -12,6 +13,7 @@ from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
 from zammour.web.console.access import authenticate_reviewer, require_reviewer
 from zammour.web.console.errors import register_error_pages
+from zammour.web.console.idempotency import record_submission, replay_submission
 from zammour.web.console.navigation import get_page_path, get_pending_counts, keep_list_parameters
 from zammour.web.console.sections import (
     applications,
@@ -28,6 +30,7 @@ blueprint = Blueprint("console", __name__, url_prefix="/console", template_folde
 for section in (sign_in, applications, tickets, rides, stores, gifts, users, audit):
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
+blueprint.add_app_template_global(uuid4)
 blueprint.url_defaults(keep_list_parameters)
 
 csrf = CSRFProtect()
@@ -60,6 +63,11 @@ def check_csrf_token() -> None:
     if request.blueprint == "console.gifts":
         limit_upload_size(gifts.MAX_PICTURE_BYTES)
     csrf.protect()
+
+
+# Hooks run in the order of registration, so only an authorised POST with a valid token is replayed.
+blueprint.before_request(replay_submission)
+blueprint.after_request(record_submission)
 
 
 @blueprint.context_processor

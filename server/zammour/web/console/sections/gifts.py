@@ -11,11 +11,13 @@ from wtforms import (
     BooleanField,
     Field,
     HiddenField,
+    IntegerField,
     RadioField,
     SelectChoice,
     SelectMultipleField,
     ValidationError,
 )
+from wtforms.validators import NumberRange
 from wtforms.widgets import CheckboxInput, HiddenInput
 
 from zammour.audit.models import AuditAction
@@ -47,9 +49,11 @@ class GiftForm(FlaskForm):
     name_ar = TextField(FIELDS["name_ar"], MAX_NAME_LENGTH)
     cost_points = WholeNumberField(FIELDS["cost_points"], 1, MAX_QUANTITY)
     stock = WholeNumberField(FIELDS["stock"], 0, MAX_QUANTITY)
-    # The stock when the form was opened. Saving applies the difference from it, which keeps the
-    # reservations that members have made since.
-    shown_stock = WholeNumberField("", 0, MAX_QUANTITY, default=0, widget=HiddenInput())
+    # The number of reserved and collected items when the form was opened. Saving sets the gift's
+    # total to `stock` plus this count, so later reservations are still deducted from `stock`.
+    claimed_count = IntegerField(
+        validators=[NumberRange(0, MAX_QUANTITY)], default=0, widget=HiddenInput()
+    )
     checksum = HiddenField()
     picture = FileField(FIELDS["picture"], render_kw={"data-max-bytes": MAX_PICTURE_BYTES})
     removes_picture = BooleanField(lazy_gettext("Remove the picture"))
@@ -94,7 +98,9 @@ class GiftForm(FlaskForm):
 def show_gifts(gift_id: UUID | None = None) -> ResponseReturnValue:
     page = _list_gifts()
     gift = get_row(Gift, Gift.id == gift_id) if gift_id else get_first_item(page)
-    form = GiftForm(data=_get_form_values(gift), shown_stock=gift.stock) if gift else None
+    if gift is None:
+        return _render_gifts(page, None, None)
+    form = GiftForm(data=_get_form_values(gift), claimed_count=catalogue.count_claimed_items(gift))
     return _render_gifts(page, gift, form)
 
 
@@ -129,8 +135,8 @@ def _save_gift(gift: Gift, form: GiftForm) -> None:
     previous_values = _get_form_values(gift)
     if form.removes_picture.data:
         catalogue.remove_picture(gift)
-    stock_delta = form.stock.data - form.shown_stock.data
-    catalogue.update_gift(gift.id, stock_delta=stock_delta, **form.build_gift_arguments())
+    total_count = form.stock.data + form.claimed_count.data
+    catalogue.update_gift(gift.id, total_count=total_count, **form.build_gift_arguments())
     if changes := describe_changes(previous_values, _get_form_values(gift)):
         record_audit_entry(
             g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
@@ -149,8 +155,9 @@ def _list_gifts() -> Page[Gift]:
 
 
 def _calculate_gift_checksum(gift: Gift) -> str:
-    """Exclude `stock`, so that a member's reservation is not reported as an edit conflict."""
-    return calculate_checksum(_get_form_values(gift) | {"stock": None})
+    """Hash the total in place of `stock`, so that a reservation is not an edit conflict."""
+    total_count = gift.stock + catalogue.count_claimed_items(gift)
+    return calculate_checksum(_get_form_values(gift) | {"stock": total_count})
 
 
 def _get_form_values(gift: Gift) -> dict[str, Any]:

@@ -4,6 +4,7 @@
 {% macro render_form(url, class="stack", warns_unsaved=false) -%}
   <form class="{{ class }}" method="post" action="{{ url }}"{{ kwargs | xmlattr }}{{ " data-warn-unsaved" if warns_unsaved }}>
     <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
+    <input type="hidden" name="form_id" value="{{ uuid4() }}">
     {{ caller() }}
   </form>
 {%- endmacro %}

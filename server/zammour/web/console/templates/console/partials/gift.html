@@ -9,7 +9,7 @@
 {% set picture_url = gift and gift.picture_url %}
 {% set form_url = url_for(".update_gift", gift_id=gift.id) if gift else url_for(".create_gift") %}
 {% call forms.render_form(form_url, class="card stack", enctype="multipart/form-data", warns_unsaved=true) %}
-  {{ form.shown_stock() }}
+  {{ form.claimed_count() }}
   {{ form.checksum(value=checksum) if gift }}
   <div class="columns">
     {{ forms.render_field(form.name_en, dir="ltr", lang="en") }}
