@@ -59,7 +59,7 @@ test("a pasted location puts the pin on the map", async ({ api, openPage }) => {
   await expect(page.getByLabel("Store pin")).toBeInViewport();
 });
 
-test("an oversized gift picture is refused before the upload", async ({ api, openPage }) => {
+test("an oversized gift picture is rejected before the upload", async ({ api, openPage }) => {
   const page = await openConsole({ api, openPage }, "gifts/new");
   const input = page.getByLabel("Choose a picture");
 
@@ -121,7 +121,7 @@ test("a ticket's author receives the reply and sees it closed", async ({ api, op
   });
 });
 
-test("a reply survives the end of the session", async ({ api, openPage }) => {
+test("an unsent reply is restored after the session ends", async ({ api, openPage }) => {
   const { id } = await api.post("/dev/left-ride-tickets");
   const page = await openConsole({ api, openPage }, `tickets/${id}`);
   await page.getByLabel("Your reply").fill("We are calling you now.");
@@ -133,7 +133,7 @@ test("a reply survives the end of the session", async ({ api, openPage }) => {
   await expect(page.getByLabel("Your reply")).toHaveValue("We are calling you now.");
 });
 
-test("an unsent reply survives closing the ticket's ride", async ({ api, openPage }) => {
+test("an unsent reply is kept when the ticket's ride is closed", async ({ api, openPage }) => {
   const { id } = await api.post("/dev/left-ride-tickets");
   const page = await openConsole({ api, openPage }, `tickets/${id}`);
   await page.getByLabel("Your reply").fill("We cancelled the ride.");
@@ -157,7 +157,7 @@ test("a new ticket is counted without a reload", async ({ api, openPage }) => {
   await expect(badge).toHaveText(String(previousCount + 1));
 });
 
-test("a refused decision keeps the application's address", async ({ api, openPage }) => {
+test("a rejected decision keeps the application's URL", async ({ api, openPage }) => {
   const { application } = await createApplicant(api);
   const page = await openConsole({ api, openPage }, `applications/${application.id}`);
   await page.getByRole("group", { name: "Town" }).getByLabel("Flag").check();

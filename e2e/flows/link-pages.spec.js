@@ -62,8 +62,8 @@ describeEachLanguage(() => {
 });
 
 test("the fee can be accepted while the map and fonts are still loading", async ({ openLink }) => {
-  const stallDownloads = (page) => page.route(/vendor\/(maplibre|fonts)|pages\/map/, () => {});
-  const { page } = await openLink({ position: CUSTOMER_POSITION, beforeLoad: stallDownloads });
+  const suspendDownloads = (page) => page.route(/vendor\/(maplibre|fonts)|pages\/map/, () => {});
+  const { page } = await openLink({ position: CUSTOMER_POSITION, beforeLoad: suspendDownloads });
 
   await tapButton(page, "Share my location");
   await tapButton(page, "Accept");
@@ -88,7 +88,7 @@ test("neither page contacts another host or sends its token as a referrer", asyn
   expect(requests.map((request) => request.headers().referer).join()).not.toMatch(/[0-9a-f]{32}/);
 });
 
-test("after refusing geolocation, the customer sets the location with the pin", async ({
+test("after denying geolocation, the customer sets the location with the pin", async ({
   openLink,
 }) => {
   const { page, getOrder } = await openLink();
@@ -115,7 +115,7 @@ test("without WebGL, the customer sets the location by search", async ({ openLin
   await expect(page.locator("#panel")).toContainText("Jounieh");
 });
 
-test("accepting an outdated fee is refused and shows the new fee", async ({ api, openLink }) => {
+test("accepting an outdated fee is rejected and shows the new fee", async ({ api, openLink }) => {
   const { page, order, getOrder } = await openLink({
     state: "awaiting_acceptance",
     beforeLoad: disableWebGl,
@@ -150,7 +150,7 @@ test("the pin cannot be confirmed while it is on the store", async ({ openLink }
   await expect(findButton(page, "Deliver here")).toBeDisabled();
 });
 
-test("a browser that never answers the location request gets an alert", async ({ openLink }) => {
+test("a location request that never resolves shows an alert", async ({ openLink }) => {
   const { page } = await openLink({ beforeLoad: installClockWithoutMap });
   await page.evaluate(() => (navigator.geolocation.getCurrentPosition = () => {}));
   await tapButton(page, "Share my location");
@@ -187,7 +187,7 @@ test("a double tap sends one acceptance", async ({ openLink }) => {
   expect(methods.filter((method) => method === "POST")).toHaveLength(1);
 });
 
-test("the building note survives a change of location", async ({ openLink }) => {
+test("the building note is kept after a change of location", async ({ openLink }) => {
   const { page, getOrder } = await openLink({
     state: "awaiting_acceptance",
     beforeLoad: disableWebGl,
@@ -201,7 +201,7 @@ test("the building note survives a change of location", async ({ openLink }) => 
   await expect.poll(getOrder).toMatchObject({ buildingNote: "Blue gate, 2nd floor" });
 });
 
-test("the page reports a lost connection and catches up afterwards", async ({ openLink }) => {
+test("the page reports a lost connection and refreshes on reconnection", async ({ openLink }) => {
   const { page, owner, order } = await openLink({ state: "searching", beforeLoad: disableWebGl });
   await setOffline(page, true);
   await expect(page.getByText("No connection")).toBeVisible();

@@ -38,6 +38,11 @@ export function triggerPoll(page) {
   return page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 }
 
+export async function pollUntilState(page, state) {
+  await triggerPoll(page);
+  await waitForPanelState(page, state);
+}
+
 export function disableWebGl(page) {
   return page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
 }

@@ -37,6 +37,10 @@ export async function moveDriver(driver, coordinate, travelSeconds = 60) {
   await sendFix(driver, coordinate);
 }
 
+export function moveToMidpoint(driver, route) {
+  return moveDriver(driver, route[Math.floor(route.length / 2)], 200);
+}
+
 function interpolateRoute(route) {
   return route.flatMap((end, index) => {
     const start = route[index - 1] ?? end;
@@ -87,7 +91,7 @@ export function requestRide(rider, driver, overrides) {
   });
 }
 
-/** Plays the driver's remaining steps up to `stage`, and resolves to the rider's view. */
+/** Sends the driver's remaining commands up to `stage`, and resolves to the rider's view. */
 export async function advanceRide({ rider, driver, ride }, stage) {
   const path = `/rides/${ride.id}`;
   const stages = Object.keys(STAGE_ACTIONS);
