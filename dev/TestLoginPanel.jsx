@@ -1,10 +1,10 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import { api } from "../app/api/generated/endpoints";
 import Button from "../app/components/buttons/Button";
-import Column from "../app/components/layout/Column";
 import Badge from "../app/components/status/Badge";
 import { SPACING } from "../app/constants/theme";
 import { useCommand } from "../app/hooks/useCommand";
@@ -40,15 +40,7 @@ function SignedOutPanel() {
   });
 
   return (
-    <Column testID="test-login-panel" gap="tiny" align="flex-end" style={styles.panel}>
-      {sentCode && <Badge title={`Code ${sentCode.code}`} tone="info" />}
-      <Button
-        title="Test login"
-        icon="flask"
-        variant="dark"
-        isCompact
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+    <SafeAreaView testID="test-login-panel" edges={["bottom"]} style={styles.panel}>
       {isExpanded &&
         ROLES.map((role) => (
           <Button
@@ -59,7 +51,15 @@ function SignedOutPanel() {
             onPress={() => signIn.send({ role })}
           />
         ))}
-    </Column>
+      <Button
+        title="Test login"
+        icon="flask"
+        variant="dark"
+        isCompact
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {sentCode && <Badge title={`Code ${sentCode.code}`} tone="info" />}
+    </SafeAreaView>
   );
 }
 
@@ -69,5 +69,14 @@ export default function TestLoginPanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { position: "absolute", top: "13%", end: SPACING.small, pointerEvents: "box-none" },
+  // The panel takes its own space below the navigator, so it covers none of a screen's controls.
+  panel: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.tiny,
+    padding: SPACING.tiny,
+    backgroundColor: "slategray",
+  },
 });

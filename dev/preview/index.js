@@ -1,7 +1,12 @@
 import { registerDevApp } from "../registerDevApp";
+import { isDesktopWindow, showPhoneFrame } from "./phoneFrame";
 import { browserServices } from "./services/browserServices";
 import { installTextScale } from "./textScale";
 import "./preview.css";
 
-installTextScale();
-registerDevApp(browserServices);
+if (isDesktopWindow()) {
+  showPhoneFrame();
+} else {
+  installTextScale();
+  registerDevApp(browserServices);
+}

@@ -1,2 +1,2 @@
-/** Playwright stores its own server's address. `npm run dev` serves the API on port 8000. */
-export const apiUrl = localStorage.getItem("apiUrl") ?? `http://${window.location.hostname}:8000`;
+/** Playwright stores its own server's address. `npm run dev` sets EXPO_PUBLIC_API_URL. */
+export const apiUrl = localStorage.getItem("apiUrl") ?? process.env.EXPO_PUBLIC_API_URL;

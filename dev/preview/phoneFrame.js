@@ -1,0 +1,16 @@
+import "./phoneFrame.css";
+
+const MAX_PHONE_WIDTH = 600;
+
+export function isDesktopWindow() {
+  return window === window.top && window.innerWidth > MAX_PHONE_WIDTH;
+}
+
+/** Loads this page in a phone-sized iframe, so that `Dimensions` and modals have that size too. */
+export function showPhoneFrame() {
+  const frame = document.createElement("iframe");
+  frame.id = "phone-frame";
+  frame.title = document.title;
+  frame.src = window.location.href;
+  document.getElementById("root").replaceWith(frame);
+}
