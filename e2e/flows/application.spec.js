@@ -13,9 +13,9 @@ import { createPortraitPhoto, inspectPhoto } from "../support/cameraPhoto.js";
 import { confirmAction, openConsole, requestChange } from "../support/console.js";
 import { findText, tapButton } from "../support/controls.js";
 import { restartApp, setOffline } from "../support/device.js";
-import { acceptOffer, findOnlineSwitch } from "../support/driver.js";
+import { acceptOffer, findOnlineSwitch, waitUntilAvailable } from "../support/driver.js";
 import { expect, test } from "../support/fixtures.js";
-import { requestRide } from "../support/rides.js";
+import { PICKUP, requestRide } from "../support/rides.js";
 
 const NOTE = "The plate is cut off. Please show the whole tuk-tuk.";
 
@@ -58,8 +58,8 @@ test("acceptance check 10: only a flagged photo is retaken, and the applicant th
   await tapButton(page, "Start driving");
   await findOnlineSwitch(page, t).click();
   const rider = await api.createUser();
-  // The request is refused until the driver's first fix has arrived.
-  await expect(() => requestRide(rider, applicant)).toPass({ timeout: 30_000 });
+  await waitUntilAvailable(rider, applicant, PICKUP);
+  await requestRide(rider, applicant);
   await acceptOffer(page, t);
 
   const { ride } = await rider.get("/rides/active");
@@ -85,7 +85,7 @@ test("a 12-megapixel portrait photo arrives upright and under 1 MB", async ({
   expect(await inspectPhoto(page, selfie)).toEqual({ width: 1200, height: 1600, isTopRed: true });
 });
 
-test("a renamed text file is refused, and the draft is kept", async ({ api, openApp, t }) => {
+test("a renamed text file is rejected, and the draft is kept", async ({ api, openApp, t }) => {
   const applicant = await api.createUser();
   const page = await openPhotosStep(await openApp(applicant), t);
   await addPhoto(page, t, "licence", (await downloadSpecimenPhotos(api)).licence);
@@ -101,7 +101,11 @@ test("a renamed text file is refused, and the draft is kept", async ({ api, open
   await expect(findInput(page, t, "items.plate")).toHaveValue("m-482193");
 });
 
-test("a draft with an unsent photo survives an offline restart", async ({ api, openApp, t }) => {
+test("a draft with an unsent photo is restored after an offline restart", async ({
+  api,
+  openApp,
+  t,
+}) => {
   const applicant = await api.createUser();
   const page = await openPhotosStep(await openApp(applicant), t);
   await setOffline(page, true);

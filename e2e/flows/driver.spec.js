@@ -40,7 +40,7 @@ test("a request declined above another screen returns to it", async ({ api, open
   await expect(findOnlineSwitch(page, t)).toBeHidden();
 });
 
-test("an unanswered request closes with a message", async ({ api, openApp, t }) => {
+test("an expired request closes with a message", async ({ api, openApp, t }) => {
   const { driver, page } = await openOnlineDriverApp({ api, openApp, t });
   await requestRide(await api.createUser(), driver);
   await expect(findButton(page, t("driver:offer.accept"))).toBeVisible();

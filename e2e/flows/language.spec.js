@@ -50,7 +50,7 @@ test("the chosen language reaches the account", async ({ api, openApp, t }) => {
   await expect.poll(async () => (await client.get("/me")).locale).toBe("ar");
 });
 
-test("the chosen language survives a restart", async ({ api, openApp, t }) => {
+test("the chosen language persists across a restart", async ({ api, openApp, t }) => {
   const { page } = await switchToArabic({ api, openApp, t });
 
   await restartApp(page);

@@ -35,7 +35,7 @@ async function listMessageBodies({ rider, ride }) {
   return items.map(({ body }) => body).sort();
 }
 
-/** Cuts the connection, queues `messageBody` if there is one, and cold-starts the app. */
+/** Goes offline, queues `messageBody` if there is one, and cold-starts the app. */
 async function queueMessageAndRestart(page, t, messageBody) {
   await setOffline(page, true);
   if (messageBody) {
@@ -47,7 +47,11 @@ async function queueMessageAndRestart(page, t, messageBody) {
   await expect(findText(page, /^Offline$/)).toBeVisible();
 }
 
-test("both phones survive an offline restart in every ride state", async ({ api, openApp, t }) => {
+test("both phones restore the ride after an offline restart in every ride state", async ({
+  api,
+  openApp,
+  t,
+}) => {
   test.slow();
   const rider = await api.createUser();
   const riderPage = await openApp(rider);

@@ -146,7 +146,10 @@ test("cancelling a reservation returns the points and the stock", async ({ api, 
   await expect(findGiftCard(page, gift)).toContainText("3 left");
 });
 
-test("staff who refuse the camera collect a gift by typing its code", async ({ api, openApp }) => {
+test("staff who deny the camera permission collect a gift by typing its code", async ({
+  api,
+  openApp,
+}) => {
   const { member, staff, gift } = await createGiftScenario(api);
   const { qrToken } = await reserveGift(member, gift);
   const page = await openApp(staff);

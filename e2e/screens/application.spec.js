@@ -9,6 +9,7 @@ import {
   findInput,
   findItem,
   openApplication,
+  openPhotosStep,
   pauseCompression,
   waitForImages,
 } from "../support/application.js";
@@ -44,16 +45,23 @@ function openAppWithoutApplication(openApp, applicant) {
   return openApp(applicant, { beforeStart: (page) => blockRequests(page, APPLICATION_PATTERN) });
 }
 
+/** Opens the application of a new applicant, to which a reviewer has applied `decision`. */
+async function openReviewedApplication({ api, openApp, language, t }, decision, options) {
+  const { applicant, application } = await createApplicant(api, APPLICANTS[language]);
+  const page = await openApp(applicant, options);
+  await openApplication(page, t);
+  await findText(page, t("application:submitted.title")).waitFor();
+  await api.post(`/dev/applications/${application.id}/review`, decision);
+  return page;
+}
+
 describeEachLanguage(() => {
-  test("application form", async ({
+  test("the introduction loads when the connection returns", async ({
     api,
     openApp,
-    captureScreen,
     captureWithText,
-    language,
     t,
   }) => {
-    const photos = await downloadSpecimenPhotos(api);
     const page = await openAppWithoutApplication(openApp, await api.createUser());
 
     await findButton(page, t("actions.openMenu")).waitFor();
@@ -63,6 +71,18 @@ describeEachLanguage(() => {
     await page.unroute(APPLICATION_PATTERN);
     await setOffline(page, false);
     await captureWithText(page, "application-introduction", "application:introduction.start");
+  });
+
+  test("the detail steps validate their fields", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const page = await openApp(await api.createUser());
+    await openApplication(page, t);
 
     await tapButton(page, t("application:introduction.start"));
     await tapButton(page, t("actions.continue"));
@@ -77,6 +97,16 @@ describeEachLanguage(() => {
     await captureScreen(page, "application-step-2");
     await tapButton(page, t("actions.continue"));
     await captureWithText(page, "application-step-3", "application:photos.privacyNote");
+  });
+
+  test("the photo step explains why it got no photo", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openPhotosStep(await openApp(await api.createUser()), t);
 
     await setCameraPermission(page, "denied");
     await findItem(page, t, "id_front").getByRole("button").click();
@@ -85,7 +115,7 @@ describeEachLanguage(() => {
     await tapDialogButton(page, t("application:photos.useCamera"));
     await captureWithText(
       page,
-      "application-step-3-camera-refused",
+      "application-step-3-camera-denied",
       "application:photos.cameraDenied",
     );
     await chooseFromGallery(page, t, Buffer.from("This is not a photo."));
@@ -94,6 +124,18 @@ describeEachLanguage(() => {
       "application-step-3-unreadable",
       "application:errors.photo_unreadable",
     );
+  });
+
+  test("a photo added offline is uploaded on reconnection", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const photos = await downloadSpecimenPhotos(api);
+    const page = await openPhotosStep(await openApp(await api.createUser()), t);
+
     const resumeCompression = await pauseCompression(page);
     await addPhoto(page, t, "id_front", photos.id_front);
     await captureWithText(page, "application-step-3-preparing", "application:photos.preparing");
@@ -103,23 +145,40 @@ describeEachLanguage(() => {
     await captureScreen(page, "application-step-3-offline");
     await setOffline(page, false);
     await expect(findText(page, t("application:photos.uploaded"))).toBeVisible();
+  });
 
-    const heldUpload = new Promise((resolve) => page.route(UPLOAD_PATTERN, resolve));
+  test("a failed upload blocks the photo step", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const photos = await downloadSpecimenPhotos(api);
+    const page = await openPhotosStep(await openApp(await api.createUser()), t);
+    const pendingUpload = new Promise((resolve) => page.route(UPLOAD_PATTERN, resolve));
     await addPhoto(page, t, "id_back", photos.id_back);
     await findText(
       page,
       t("application:photos.uploading", { percent: 0 }),
     ).scrollIntoViewIfNeeded();
     await captureScreen(page, "application-step-3-uploading");
-    await (await heldUpload).abort();
-    await page.unroute(UPLOAD_PATTERN);
+    await (await pendingUpload).abort();
     await tapButton(page, t("actions.continue"));
     await findItem(page, t, "licence").scrollIntoViewIfNeeded();
     await captureWithText(page, "application-step-3-errors", "application:photos.uploadFailed");
+  });
 
-    await tapButton(page, t("actions.retry"));
-    for (const kind of ["licence", "vehicle", "selfie"])
-      await addPhoto(page, t, kind, photos[kind]);
+  test("the review step enlarges a photo", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const photos = await downloadSpecimenPhotos(api);
+    const page = await openPhotosStep(await openApp(await api.createUser()), t);
+    for (const [kind, photo] of Object.entries(photos)) await addPhoto(page, t, kind, photo);
     await expect(findText(page, t("application:photos.uploaded"))).toHaveCount(5);
     await tapButton(page, t("actions.continue"));
     await captureWithText(page, "application-step-4", "application:review.submit");
@@ -130,62 +189,119 @@ describeEachLanguage(() => {
     await captureWithText(page, "application-photo", "application:photos.zoomHint");
   });
 
-  test("application status", async ({ api, openApp, captureScreen, language, t }) => {
-    const notes = NOTES[language];
-    const { applicant, application } = await createApplicant(api, APPLICANTS[language]);
-    const review = (decision) => api.post(`/dev/applications/${application.id}/review`, decision);
+  test("the drawer leads to a submitted application", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { applicant } = await createApplicant(api, APPLICANTS[language]);
     const page = await openApp(applicant);
-    const submittedTitle = findText(page, t("application:submitted.title"));
+
     await tapButton(page, t("actions.openMenu"));
     const applicationCard = findRow(page, t("application:states.submitted"));
     await waitUntilTappable(applicationCard);
     await captureScreen(page, "application-menu");
     await applicationCard.click();
-    await expect(submittedTitle).toBeVisible();
+    await expect(findText(page, t("application:submitted.title"))).toBeVisible();
     await captureScreen(page, "application-submitted");
     await tapButton(page, t("application:submitted.showSummary"));
     await waitForImages(page, 5);
     await captureScreen(page, "application-submitted-summary");
+  });
 
-    await review({ flags: { vehicle: notes.vehicle } });
+  test("a flagged photo shows the reviewer's note", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const flags = { vehicle: NOTES[language].vehicle };
+
+    const page = await openReviewedApplication({ api, openApp, language, t }, { flags });
+
+    await expect(findItem(page, t, "vehicle")).toContainText(flags.vehicle);
     await waitForImages(findItem(page, t, "vehicle"), 1);
     await captureScreen(page, "application-needs-changes");
-    await addPhoto(page, t, "vehicle", (await downloadSpecimenPhotos(api)).vehicle);
-    await expect(findText(page, t("application:photos.uploaded"))).toBeVisible();
-    await tapButton(page, t("application:corrections.submit"));
-    await expect(submittedTitle).toBeVisible();
+  });
 
-    await review({ flags: { dateOfBirth: notes.mismatch, plate: notes.mismatch } });
+  test("every flagged field must change before resubmission", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const flags = { dateOfBirth: NOTES[language].mismatch, plate: NOTES[language].mismatch };
+    const page = await openReviewedApplication({ api, openApp, language, t }, { flags });
+
     await findInput(page, t, "dateParts.year").fill("1971");
     await tapButton(page, t("application:corrections.submit"));
     await expect(findText(page, t("application:corrections.unchangedField"))).toBeVisible();
     await captureScreen(page, "application-needs-changes-fields");
-    await findInput(page, t, "items.plate").fill("M 730214");
-    await tapButton(page, t("application:corrections.submit"));
-    await expect(submittedTitle).toBeVisible();
+  });
 
-    await blockRequests(page, "**/photos/selfie*");
-    await review({ flags: { selfie: notes.mismatch } });
+  test("a flagged photo that fails to load must still be retaken", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const flags = { selfie: NOTES[language].mismatch };
+    const page = await openReviewedApplication(
+      { api, openApp, language, t },
+      { flags },
+      { beforeStart: (newPage) => blockRequests(newPage, "**/photos/selfie*") },
+    );
+
     await tapButton(page, t("application:corrections.submit"));
+
     await expect(findText(page, t("application:corrections.unchangedPhoto"))).toBeVisible();
     await expect(findText(page, t("application:photos.loadFailed"))).toBeVisible();
     await captureScreen(page, "application-preview-failed");
+  });
 
-    await review({ rejectionNote: notes.rejection });
-    await expect(findText(page, notes.rejection)).toBeVisible();
-    await expect(page.getByRole("alert")).toBeHidden();
+  test("a rejected applicant applies again with the same details", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const rejectionNote = NOTES[language].rejection;
+    const page = await openReviewedApplication({ api, openApp, language, t }, { rejectionNote });
+    await expect(findText(page, rejectionNote)).toBeVisible();
     await captureScreen(page, "application-rejected");
+
     await tapButton(page, t("application:rejected.applyAgain"));
+
     await expect(findInput(page, t, "items.town")).toHaveValue(APPLICANTS[language].town);
   });
 
-  test("approved application", async ({ api, openApp, captureScreen, captureLoadStates, t }) => {
-    const { applicant, application } = await createApplicant(api, { vehicleColour: "blue" });
+  test("an application that fails to load can be retried", async ({
+    api,
+    openApp,
+    captureLoadStates,
+    t,
+  }) => {
+    const { applicant } = await createApplicant(api);
     const page = await openAppWithoutApplication(openApp, applicant);
     await openApplication(page, t);
     await captureLoadStates(page, "application", APPLICATION_PATTERN);
     await expect(findText(page, t("application:submitted.title"))).toBeVisible();
-    await api.post(`/dev/applications/${application.id}/review`);
+  });
+
+  test("an approved applicant is told of a revoked driver role", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const page = await openReviewedApplication({ api, openApp, language, t }, {});
     await expect(findButton(page, t("application:approved.start"))).toBeVisible();
     await captureScreen(page, "application-approved");
 

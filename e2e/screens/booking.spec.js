@@ -1,4 +1,4 @@
-import { DESTINATION_SEARCH, dragMap, searchPlace } from "../support/booking.js";
+import { DESTINATION_SEARCH, dragMap, planRide, searchPlace } from "../support/booking.js";
 import {
   findButton,
   findRow,
@@ -47,18 +47,37 @@ async function createRegularRider(api) {
   return rider;
 }
 
+async function openHomeWithDrivers({ api, openApp }) {
+  return openApp(await createRegularRider(api), {
+    beforeStart: (page) => mockNearbyDrivers(page, DRIVERS),
+  });
+}
+
+async function openSavedPlaces(page, t) {
+  await openMenuEntry(page, t, "settings:title");
+  await findRow(page, t("settings:savedPlaces")).click();
+}
+
 describeEachLanguage(() => {
-  test("booking screens", async ({ api, openApp, captureWithText, t, language }) => {
-    const rider = await createRegularRider(api);
-    const page = await openApp(rider, {
-      beforeStart: (newPage) => mockNearbyDrivers(newPage, DRIVERS),
-    });
+  test("Home leads to the trip plan", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openHomeWithDrivers({ api, openApp });
     await captureWithText(page, "rider-home", "booking:home.driverCount", {
       count: DRIVERS.length,
     });
 
     await tapButton(page, t("booking:plan.placeholders.destination"));
     await captureWithText(page, "rider-plan", "places:chooseOnMap");
+  });
+
+  test("the place search shows each outcome", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const page = await openApp(await api.createUser());
+    await tapButton(page, t("booking:plan.placeholders.destination"));
     const input = page.getByRole("textbox", { name: t("destination") });
     await input.fill("xxxxzzzz");
     await captureWithText(page, "rider-search-empty", "places:search.emptyTitle");
@@ -70,12 +89,24 @@ describeEachLanguage(() => {
     await page.unroute("**/places?*");
     await tapButton(page, t("actions.retry"));
     await captureWithText(page, "rider-search", "places:search.results");
+  });
 
-    await findRow(page, DESTINATION_SEARCH.name).click();
+  test("the estimate cannot be booked offline", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openHomeWithDrivers({ api, openApp });
+    await planRide(page, t);
     await captureWithText(page, "rider-estimate", "booking:estimate.vehicle");
     await setOffline(page, true);
     await captureWithText(page, "rider-estimate-offline", "booking:connectToBook");
-    await setOffline(page, false);
+  });
+
+  test("the driver picker follows the available drivers", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openHomeWithDrivers({ api, openApp });
+    await planRide(page, t);
     await tapButton(page, t("booking:estimate.submit"));
     await captureWithText(page, "rider-drivers", "booking:drivers.searching");
     await mockNearbyDrivers(page, DRIVERS.slice(1));
@@ -87,22 +118,39 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-drivers-empty", "booking:drivers.emptyTitle");
     await mockNearbyDrivers(page, DRIVERS.slice(0, 1));
     await captureWithText(page, "rider-drivers-one", "booking:drivers.searching");
+  });
 
-    // A reload drops the cached drivers.
-    await holdRequests(page, NEARBY_DRIVERS_PATTERN);
-    await page.reload();
+  test("the driver picker shows its loading state", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openApp(await createRegularRider(api), {
+      beforeStart: (newPage) => holdRequests(newPage, NEARBY_DRIVERS_PATTERN),
+    });
+
     await tapButton(page, t("places:saved.kinds.work"));
     await tapButton(page, t("booking:estimate.submit"));
+
     await captureWithText(page, "rider-drivers-loading", "booking:drivers.hint");
   });
 
-  test("pin picker and estimate states", async ({ api, openApp, captureWithText, t }) => {
+  test("a trip to the pickup itself has no estimate", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
     const page = await openApp(await createRegularRider(api));
     await tapButton(page, t("places:saved.kinds.home"));
     await captureWithText(page, "rider-estimate-same-place", "booking:estimate.samePlaceTitle");
+  });
 
+  test("a failed estimate can be retried", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await createRegularRider(api));
     const failEstimate = await holdRequests(page, "**/estimates");
-    await tapButton(page, t("booking:change.trip"));
+
     await tapButton(page, t("places:saved.kinds.work"));
     await captureWithText(page, "rider-estimate-loading", "booking:estimate.submit");
     await failEstimate();
@@ -110,18 +158,30 @@ describeEachLanguage(() => {
     await page.unroute("**/estimates");
     await tapButton(page, t("actions.retry"));
     await captureWithText(page, "rider-estimate-approximate", "booking:estimate.approximate");
+  });
 
+  test("the pin picker rejects a point at sea", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await createRegularRider(api));
+    await tapButton(page, t("places:saved.kinds.work"));
+    await findText(page, t("booking:estimate.approximate")).waitFor();
     await findRow(page, t("destination")).click();
     await captureWithText(page, "rider-plan-complete", "booking:plan.submit");
     await tapButton(page, t("places:chooseOnMap"));
     await expect(findButton(page, t("places:pin.destination.confirm"))).toBeEnabled();
-    await expect(async () => {
-      await dragMap(page, { x: 170, y: 0 });
-      await expect(findText(page, t("places:pin.uncoveredMessage"))).toBeVisible({ timeout: 1000 });
-    }).toPass();
-    await captureWithText(page, "rider-pin-uncovered", "places:pin.uncoveredMessage");
 
-    await tapButton(page, t("actions.back"));
+    await dragMap(page, { x: 170, y: 0 });
+
+    await captureWithText(page, "rider-pin-uncovered", "places:pin.uncoveredMessage");
+  });
+
+  test("the pin picker reports failed reverse geocoding", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openApp(await api.createUser());
+    await tapButton(page, t("booking:plan.placeholders.destination"));
     await page.getByRole("textbox", { name: t("pickup") }).click();
     await tapButton(page, t("places:chooseOnMap"));
     await expect(findButton(page, t("places:pin.pickup.confirm"))).toBeEnabled();
@@ -131,15 +191,24 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-pin-resolving", "places:pin.resolving");
     await failGeocoding();
     await captureWithText(page, "rider-pin-error", "loadFailure.title");
+  });
 
-    // Without reverse geocoding, only the estimate tells that the position is outside Lebanon.
-    await setPosition(page, LARNACA);
-    await page.reload();
+  test("without reverse geocoding, the estimate rejects a pickup abroad", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openApp(await createRegularRider(api), {
+      position: LARNACA,
+      beforeStart: (newPage) => blockRequests(newPage, "**/places/reverse?*"),
+    });
+
     await tapButton(page, t("places:saved.kinds.home"));
     await captureWithText(page, "rider-estimate-uncovered", "booking:estimate.uncoveredMessage");
   });
 
-  test("Home states", async ({ api, openApp, captureWithText, t }) => {
+  test("Home asks a new user for the location", async ({ api, openApp, captureWithText, t }) => {
     const rider = await api.createUser({ name: "Marie-Christine Abou Jaoude" });
     const page = await openApp(rider, { locationPermission: "undetermined" });
     await captureWithText(page, "rider-home-location-reason", "booking:location.reason.title");
@@ -149,10 +218,20 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-home-locating", "booking:home.locating");
     await setGpsSignal(page, true);
     await captureWithText(page, "rider-home-new-user", "booking:drivers.emptyTitle");
+  });
+
+  test("Home disables booking offline", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await api.createUser());
+    await findText(page, t("booking:drivers.emptyTitle")).waitFor();
 
     await setOffline(page, true);
     await captureWithText(page, "rider-home-offline", "booking:connectToBook");
-    await setOffline(page, false);
+  });
+
+  test("Home explains each location problem", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await api.createUser());
+    await findText(page, t("booking:drivers.emptyTitle")).waitFor();
+
     await setPosition(page, LARNACA);
     await captureWithText(page, "rider-home-uncovered", "booking:location.uncovered.title");
     await setPosition(page, { ...PICKUP, accuracyMeters: 600 });
@@ -167,33 +246,49 @@ describeEachLanguage(() => {
         `booking:location.${permission}.title`,
       );
     }
+  });
+
+  test("without a position, the plan starts with a pickup search", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openApp(await api.createUser(), { locationPermission: "denied" });
 
     await tapButton(page, t("booking:plan.placeholders.pickup"));
-    await captureWithText(page, "rider-plan-new-user", "places:search.promptTitle");
 
-    const { driver, ride } = await createRide(api, "accepted", { rider });
+    await captureWithText(page, "rider-plan-new-user", "places:search.promptTitle");
+  });
+
+  test("Home leads back to the active ride", async ({ api, openApp, captureWithText, t }) => {
+    const { rider, driver, ride } = await createRide(api, "accepted");
+    const page = await openApp(rider);
     await postMessage(driver, ride, t("chat:quickReplies.onMyWay"));
     await expect(findText(page, t("ride:pin.title"))).toBeVisible();
     await tapButton(page, t("actions.back"));
     await captureWithText(page, "rider-home-active-ride", "booking:home.openRide");
   });
 
-  test("saved place screens", async ({
+  test("saved places that fail to load can be retried", async ({
     api,
     openApp,
     captureWithText,
     captureLoadStates,
     t,
-    language,
   }) => {
     const page = await openApp(await api.createUser(), {
       beforeStart: (newPage) => blockRequests(newPage, "**/saved-places"),
     });
     await captureWithText(page, "rider-home-load-failed", "loadFailure.title");
-    await openMenuEntry(page, t, "settings:title");
-    await findRow(page, t("settings:savedPlaces")).click();
+    await openSavedPlaces(page, t);
     await captureLoadStates(page, "rider-saved", "**/saved-places");
     await captureWithText(page, "rider-saved-empty", "places:saved.emptyTitle");
+  });
+
+  test("a new saved place requires a label", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await api.createUser());
+    await openSavedPlaces(page, t);
     await tapButton(page, t("places:saved.add"));
     await captureWithText(page, "rider-saved-search", "places:currentLocation");
     await tapButton(page, t("places:chooseOnMap"));
@@ -204,11 +299,21 @@ describeEachLanguage(() => {
     await searchPlace(page, t("places:saved.address"), DESTINATION_SEARCH);
     await tapButton(page, t("actions.save"));
     await captureWithText(page, "rider-saved-form-invalid", "validation.required");
+  });
 
+  test("deleting a saved place needs a confirmation", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+    t,
+  }) => {
     const label =
       language === "ar" ? "كلية الهندسة، المدخل الخلفي" : "Faculty of Engineering, back entrance";
-    await page.getByRole("textbox", { name: t("places:saved.label") }).fill(label);
-    await tapButton(page, t("actions.save"));
+    const rider = await api.createUser();
+    await rider.post("/me/saved-places", { kind: "other", label, ...PICKUP });
+    const page = await openApp(rider);
+    await openSavedPlaces(page, t);
     await expect(findRow(page, label)).toBeVisible();
     await captureWithText(page, "rider-saved-list", "places:saved.add");
     await findRow(page, label).click();

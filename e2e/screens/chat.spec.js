@@ -1,4 +1,4 @@
-import { tapButton } from "../support/controls.js";
+import { findRow, tapButton } from "../support/controls.js";
 import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
@@ -11,57 +11,90 @@ import {
 import { findComposer, findMessage, openPastChat, sendMessage } from "../support/trip.js";
 
 const CONVERSATIONS = {
-  en: [
-    "Karim",
-    "I'm by the bakery, next to the pharmacy.",
-    "On my way, 3 minutes.",
-    "I'm wearing a blue jacket.",
-  ],
-  ar: [
-    "كريم",
-    "أنا قرب الفرن، إلى جانب الصيدلية في أول الشارع.",
-    "Yalla jeye, 3 d2aye2.",
-    "ألبس سترة زرقاء.",
-  ],
+  en: {
+    driverName: "Karim",
+    firstBody: "I'm by the bakery, next to the pharmacy.",
+    replyBody: "On my way, 3 minutes.",
+    queuedBody: "I'm wearing a blue jacket.",
+  },
+  ar: {
+    driverName: "كريم",
+    firstBody: "أنا قرب الفرن، إلى جانب الصيدلية في أول الشارع.",
+    replyBody: "Yalla jeye, 3 d2aye2.",
+    queuedBody: "ألبس سترة زرقاء.",
+  },
 };
 const MESSAGES_PATTERN = "**/messages";
 
+/** Creates an accepted ride with one message from each participant. */
+async function createRideWithMessages(api, language) {
+  const { driverName, firstBody, replyBody } = CONVERSATIONS[language];
+  const driver = await createOnlineDriver(api, DRIVER_START, { name: driverName });
+  const trip = await createRide(api, "accepted", { driver });
+  await postMessage(trip.rider, trip.ride, firstBody);
+  await postMessage(driver, trip.ride, replyBody);
+  return trip;
+}
+
+function openChat(page, t) {
+  return findRow(page, t("chat:title")).click();
+}
+
 describeEachLanguage(() => {
-  test("chat screens", async ({
+  test("a chat that fails to load can be retried", async ({
+    api,
+    openApp,
+    captureWithText,
+    captureLoadStates,
+    t,
+  }) => {
+    const { rider } = await createRide(api, "accepted");
+    const page = await openApp(rider, {
+      beforeStart: (newPage) => blockRequests(newPage, MESSAGES_PATTERN),
+    });
+
+    await openChat(page, t);
+
+    await captureLoadStates(page, "chat", MESSAGES_PATTERN);
+    await captureWithText(page, "chat-empty", "chat:empty.open.title");
+  });
+
+  test("the composer rejects a message over the length limit", async ({
     api,
     openApp,
     captureScreen,
     captureWithText,
-    captureLoadStates,
-    t,
     language,
+    t,
   }) => {
-    const [name, firstBody, replyBody, queuedBody] = CONVERSATIONS[language];
-    const driver = await createOnlineDriver(api, DRIVER_START, { name });
-    const trip = await createRide(api, "accepted", { driver });
-    const page = await openApp(trip.rider, {
-      beforeStart: (newPage) => blockRequests(newPage, MESSAGES_PATTERN),
-    });
-    await tapButton(page, t("chat:title"));
-    await captureLoadStates(page, "chat", MESSAGES_PATTERN);
-    await captureWithText(page, "chat-empty", "chat:empty.open.title");
+    const { firstBody } = CONVERSATIONS[language];
+    const { driver } = await createRideWithMessages(api, language);
+    const page = await openApp(driver, { position: DRIVER_START });
+    await openChat(page, t);
+    await expect(findMessage(page, firstBody)).toBeVisible();
+    await captureScreen(page, "chat-driver");
 
-    await sendMessage(page, t, firstBody);
-    await expect(findMessage(page, firstBody)).toContainText(t("chat:statuses.sent"));
-    await postMessage(driver, trip.ride, replyBody);
-    await expect(findMessage(page, replyBody)).toBeVisible();
     await findComposer(page, t).fill(`${firstBody} `.repeat(15));
-    await captureWithText(page, "chat-too-long", "validation.maxLength", { maxLength: 500 });
 
+    await captureWithText(page, "chat-too-long", "validation.maxLength", { maxLength: 500 });
+  });
+
+  test("a message queued offline stays unsent if the ride ends first", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { replyBody, queuedBody } = CONVERSATIONS[language];
+    const trip = await createRideWithMessages(api, language);
+    const page = await openApp(trip.rider);
+    await openChat(page, t);
+    await findMessage(page, replyBody).waitFor();
     await setOffline(page, true);
     await sendMessage(page, t, queuedBody);
     await expect(findMessage(page, queuedBody)).toContainText(t("chat:statuses.waiting"));
     await captureScreen(page, "chat-queued");
-
-    const driverPage = await openApp(driver, { position: DRIVER_START });
-    await tapButton(driverPage, t("chat:title"));
-    await expect(findMessage(driverPage, firstBody)).toBeVisible();
-    await captureScreen(driverPage, "chat-driver");
 
     await advanceRide(trip, "completed");
     await setOffline(page, false);

@@ -10,6 +10,7 @@ import {
 import {
   advanceOrder,
   COURIER_POSITION,
+  createCourier,
   createOrder,
   createStoreOwner,
   CUSTOMER_POSITION,
@@ -24,7 +25,6 @@ import {
 import {
   acceptOffer,
   arriveAtDestination,
-  arriveAtPickup,
   completeJob,
   confirmPickup,
   enterPin,
@@ -43,6 +43,7 @@ import {
   PICKUP,
   requestRide,
 } from "../support/rides.js";
+import { findDriverStep } from "../support/trip.js";
 
 const LONG_NAMES = {
   en: "Marie-Christine Abou Jaoudeh El Khoury",
@@ -54,11 +55,23 @@ function offsetCoordinate({ lat, lng }) {
   return { lat, lng: lng - 0.0005 };
 }
 
+/** Opens the app of a courier whose order is in `state`. Resolves to `{ owner, order, page }`. */
+async function openCourierApp({ api, openApp }, state, position = COURIER_POSITION) {
+  const owner = await createStoreOwner(api);
+  const courier = await createCourier(api);
+  const order = await createOrder(owner, { state, courier, collectAmountLbp: 1_250_000 });
+  return { owner, order, page: await openApp(courier, { position }) };
+}
+
 describeEachLanguage(() => {
-  test("driver home", async ({ api, openApp, captureScreen, captureWithText, t }) => {
+  test("earnings that fail to load can be retried", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
     const page = await openApp(await createDriver(api), {
       position: DRIVER_START,
-      locationPermission: "undetermined",
       beforeStart: (newPage) => blockRequests(newPage, "**/earnings/today"),
     });
     await captureWithText(page, "driver-home-earnings-failed", "actions.retry");
@@ -66,6 +79,16 @@ describeEachLanguage(() => {
     await page.unroute("**/earnings/today");
     await tapButton(page, t("actions.retry"));
     await captureWithText(page, "driver-home-offline", "driver:earnings.cashToday");
+  });
+
+  test("going online with an inaccurate position warns of a weak signal", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openApp(await createDriver(api), { locationPermission: "undetermined" });
 
     await findOnlineSwitch(page, t).click();
     await waitUntilTappable(findButton(page, t("actions.continue")));
@@ -76,18 +99,25 @@ describeEachLanguage(() => {
     await expect(findOnlineSwitch(page, t)).toBeChecked();
     await page.clock.setSystemTime(Date.now() + 20_000);
     await captureWithText(page, "driver-home-weak-signal", "driver:signal.title");
+  });
+
+  test("an online driver is told of a lost connection", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { page } = await openOnlineDriverApp({ api, openApp, t });
 
     await setOffline(page, true);
     await captureWithText(page, "driver-home-no-connection", "driver:status.noConnection");
   });
 
-  test("driver without precise location", async ({
+  test("a retried driver state reveals that the location is lost", async ({
     api,
     openApp,
-    captureScreen,
     captureWithText,
     captureLoadStates,
-    t,
   }) => {
     const page = await openApp(await createOnlineDriver(api), {
       locationPermission: "approximate",
@@ -95,9 +125,16 @@ describeEachLanguage(() => {
     });
     await captureLoadStates(page, "driver-home", "**/driver/state");
     await captureWithText(page, "driver-location-lost", "driver:status.noLocation");
+  });
 
-    await findOnlineSwitch(page, t).click();
-    await expect(findOnlineSwitch(page, t)).not.toBeChecked();
+  test("each location problem prevents going online", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const page = await openApp(await createDriver(api), { locationPermission: "approximate" });
+
     for (const problem of ["approximate", "disabled", "denied"]) {
       await setLocationPermission(page, problem);
       await findOnlineSwitch(page, t).click();
@@ -108,52 +145,85 @@ describeEachLanguage(() => {
     }
   });
 
-  test("driver before pickup", async ({
+  test("accepting a ride leads to the pickup", async ({
     api,
     openApp,
-    openPage,
     captureScreen,
     captureWithText,
-    t,
     language,
+    t,
   }) => {
     const { driver, page } = await openOnlineDriverApp({ api, openApp, t });
     const rider = await api.createUser({ name: LONG_NAMES[language] });
-    const ride = await requestRide(rider, driver);
+    await requestRide(rider, driver);
     await captureWithText(page, "driver-ride-offer", "driver:offer.accept");
 
     await acceptOffer(page, t);
     await captureScreen(page, "driver-ride-to-pickup");
+  });
+
+  test("cancelling a ride needs a confirmation", async ({ api, openApp, captureScreen, t }) => {
+    const { driver } = await createRide(api, "accepted");
+    const page = await openApp(driver, { position: DRIVER_START });
+    await findDriverStep(page, t, "accepted").waitFor();
 
     await tapButton(page, t("driver:cancel.ride.action"));
     await waitUntilTappable(findButton(page, t("driver:cancel.ride.keep")));
     await captureScreen(page, "driver-ride-cancel-confirmation");
+  });
 
-    await tapDialogButton(page, t("driver:cancel.ride.keep"));
+  test("another screen shows the job bar", async ({ api, openApp, captureScreen, t }) => {
+    const { driver } = await createRide(api, "accepted");
+    const page = await openApp(driver, { position: DRIVER_START });
+    await findDriverStep(page, t, "accepted").waitFor();
+
     await openMenuEntry(page, t, "booking:drawerTitle");
     const jobBar = findText(page, t("driver:job.resume.ride"));
     await waitUntilTappable(jobBar);
     await captureScreen(page, "driver-job-bar");
-    await jobBar.click();
+  });
 
+  test("three wrong PINs lock the form", async ({ api, openApp, captureScreen, t }) => {
+    const { driver, ride } = await createRide(api, "arriving");
+    const page = await openApp(driver, { position: offsetCoordinate(PICKUP) });
     const wrongPin = getWrongPin(ride);
-    await setPosition(page, offsetCoordinate(PICKUP));
-    await arriveAtPickup(page, t);
+
     await enterPin(page, t, wrongPin);
     await findPinInput(page, t).fill("48");
     await captureScreen(page, "driver-ride-pin");
 
     await enterPin(page, t, wrongPin);
     await enterPin(page, t, wrongPin);
+    await expect(findPinInput(page, t)).not.toBeEditable();
     await captureScreen(page, "driver-ride-pin-locked");
+  });
+
+  test("the driver is told of the rider's cancellation", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { rider, driver, ride } = await createRide(api, "accepted");
+    const page = await openApp(driver, { position: DRIVER_START });
+    await findDriverStep(page, t, "accepted").waitFor();
 
     await rider.post(`/rides/${ride.id}/cancel`);
     await captureWithText(page, "driver-ride-cancelled", "driver:cancellation.byRider");
+  });
 
-    await tapButton(page, t("driver:cancellation.dismiss"));
-    const nextRide = await requestRide(await api.createUser(), driver);
-    await acceptOffer(page, t);
-    const consolePage = await openConsole({ api, openPage }, `rides/${nextRide.id}`);
+  test("the driver is told of a reviewer's cancellation", async ({
+    api,
+    openApp,
+    openPage,
+    captureWithText,
+    t,
+  }) => {
+    const { driver, ride } = await createRide(api, "accepted");
+    const page = await openApp(driver, { position: DRIVER_START });
+    await findDriverStep(page, t, "accepted").waitFor();
+
+    const consolePage = await openConsole({ api, openPage }, `rides/${ride.id}`);
     await consolePage.locator("[data-dialog=cancel-ride]").click();
     await confirmDialog(consolePage);
     await captureWithText(
@@ -163,7 +233,13 @@ describeEachLanguage(() => {
     );
   });
 
-  test("driver after pickup", async ({ api, openApp, captureScreen, captureWithText, t }) => {
+  test("the final fare replaces the estimate of an offline arrival", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
     const { driver } = await createRide(api, "in_progress");
     const page = await openApp(driver, { position: PICKUP });
     await captureWithText(page, "driver-ride-to-destination", "driver:ride.toDestination");
@@ -182,43 +258,81 @@ describeEachLanguage(() => {
     await tapButton(page, t("driver:ride.getFinalFare"));
     await expect(findButton(page, t("driver:ride.getFinalFare"))).toBeHidden();
     await captureScreen(page, "driver-ride-payment");
+  });
+
+  test("a completion made offline is sent on reconnection", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { driver } = await createRide(api, "dropped_off");
+    const page = await openApp(driver, { position: DRIVER_START });
+    await findDriverStep(page, t, "dropped_off").waitFor();
 
     await setOffline(page, true);
     await completeJob(page, t);
-    await captureScreen(page, "driver-home-completion-saved");
+    await captureWithText(page, "driver-home-completion-saved", "driver:completion.savedTitle");
 
     await setOffline(page, false);
     await captureWithText(page, "driver-home-online", "driver:status.waiting");
   });
 
-  test("courier", async ({ api, openApp, captureScreen, captureWithText, t }) => {
+  test("the courier is told of the store's cancellation", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { owner, order, page } = await openCourierApp({ api, openApp }, "assigned");
+    await findButton(page, t("courier:confirmPickup")).waitFor();
+
+    await advanceOrder(owner, order, "cancelled");
+
+    await captureWithText(page, "driver-delivery-cancelled", "driver:cancellation.dismiss");
+  });
+
+  test("an accepted delivery leads to the store and then to the customer", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
     const { driver, page } = await openOnlineDriverApp(
       { api, openApp, t },
       { position: COURIER_POSITION },
     );
     const owner = await createStoreOwner(api);
-    const cancelledOrder = await createOrder(owner, { state: "searching" });
-    await acceptOffer(page, t);
-    await advanceOrder(owner, cancelledOrder, "cancelled");
-    await captureWithText(page, "driver-delivery-cancelled", "driver:cancellation.dismiss");
-
-    await tapButton(page, t("driver:cancellation.dismiss"));
     await createOrder(owner, { state: "searching", collectAmountLbp: 1_250_000 });
     await captureWithText(page, "driver-delivery-offer", "driver:offer.accept");
 
     await acceptOffer(page, t);
     await captureScreen(page, "driver-delivery-to-store");
 
-    await tapButton(page, t("driver:cancel.delivery.action"));
-    await waitUntilTappable(findButton(page, t("driver:cancel.delivery.keep")));
-    await captureScreen(page, "driver-delivery-cancel-confirmation");
-
-    await tapDialogButton(page, t("driver:cancel.delivery.keep"));
     await setPosition(page, STORE_POSITION);
     await confirmPickup(page, t);
     await captureScreen(page, "driver-delivery-to-customer");
+  });
 
-    await setPosition(page, offsetCoordinate(CUSTOMER_POSITION));
+  test("passing a delivery on needs a confirmation", async ({ api, openApp, captureScreen, t }) => {
+    const { page } = await openCourierApp({ api, openApp }, "assigned");
+
+    await tapButton(page, t("driver:cancel.delivery.action"));
+
+    await waitUntilTappable(findButton(page, t("driver:cancel.delivery.keep")));
+    await captureScreen(page, "driver-delivery-cancel-confirmation");
+  });
+
+  test("a failed delivery leads back to the store", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const position = offsetCoordinate(CUSTOMER_POSITION);
+    const { page } = await openCourierApp({ api, openApp }, "picked_up", position);
     await arriveAtDestination(page, t);
     await captureScreen(page, "driver-delivery-payment");
 
@@ -228,9 +342,17 @@ describeEachLanguage(() => {
 
     await tapButton(page, t("courier:failure.submit"));
     await captureWithText(page, "driver-delivery-return", "courier:return.done");
+  });
 
-    await tapButton(page, t("courier:return.done"));
-    await createOrder(owner, { state: "picked_up", courier: driver, collectAmountLbp: 1_250_000 });
+  test("a completed delivery leaves a debt to the store", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const { page } = await openCourierApp({ api, openApp }, "picked_up");
+
     await arriveAtDestination(page, t);
     await completeJob(page, t);
     await expect(findOnlineSwitch(page, t)).toBeVisible();

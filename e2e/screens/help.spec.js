@@ -11,9 +11,7 @@ import {
 import {
   blockRequests,
   holdRequests,
-  restartApp,
   setGpsSignal,
-  setLocationPermission,
   setOffline,
   tapNotification,
 } from "../support/device.js";
@@ -34,8 +32,15 @@ const CONVERSATIONS = {
   },
 };
 
+async function openHelp({ openApp, t }, client, options) {
+  const page = await openApp(client, options);
+  await openMenuEntry(page, t, "help:title");
+  await waitUntilTappable(findButton(page, t("actions.openMenu")));
+  return page;
+}
+
 describeEachLanguage(() => {
-  test("SOS before sign-in", async ({ openApp, captureScreen, t }) => {
+  test("SOS locates the phone before sign-in", async ({ openApp, captureScreen, t }) => {
     const page = await openApp(null, { locationPermission: "undetermined" });
     const sheet = await openSos(page, t);
     await captureScreen(page, "help-sos-no-permission");
@@ -48,20 +53,16 @@ describeEachLanguage(() => {
     await setGpsSignal(page, true);
     await expect(sheet).toContainText("33.8959");
     await captureScreen(page, "help-sos-signed-out");
+  });
 
-    await setLocationPermission(page, "disabled");
-    await restartApp(page);
+  test("SOS reports disabled location services", async ({ openApp, captureScreen, t }) => {
+    const page = await openApp(null, { locationPermission: "disabled" });
+
     await expect(await openSos(page, t)).toContainText(t("help:sos.locationDisabled"));
     await captureScreen(page, "help-sos-location-off");
   });
 
-  test("SOS and Help during a ride", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureLoadStates,
-    t,
-  }) => {
+  test("SOS leads to leaving the ride", async ({ api, openApp, captureScreen, t }) => {
     const { rider, ride } = await createRide(api, "in_progress");
     const page = await openApp(rider);
     await findText(page, ride.driver.plate).waitFor();
@@ -80,36 +81,46 @@ describeEachLanguage(() => {
     await tapDialogButton(page, t("help:leaveRide.confirm"));
     await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
     await captureScreen(page, "help-ticket-left-ride");
+  });
 
+  test("a notified ticket that fails to load can be retried", async ({
+    api,
+    openApp,
+    captureLoadStates,
+    t,
+  }) => {
+    const page = await openHelp({ openApp, t }, await api.createUser());
     await blockRequests(page, "**/tickets/*");
     await tapNotification(page, { type: "ticket", ticketId: crypto.randomUUID() });
     await captureLoadStates(page, "help-ticket", "**/tickets/*");
   });
 
-  test("Help and tickets", async ({
-    api,
-    openApp,
-    openPage,
-    captureScreen,
-    captureLoadStates,
-    language,
-    t,
-  }) => {
-    const { body, reply } = CONVERSATIONS[language];
-    const { rider, driver, ride } = await createRide(api, "completed");
-    const page = await openApp(rider, {
-      async beforeStart(newPage) {
-        await overrideResponse(newPage, "**/config", { supportPhone: "+9611654321" });
-        await blockRequests(newPage, "**/tickets");
-      },
+  test("Help expands a question", async ({ api, openApp, captureScreen, t }) => {
+    const page = await openHelp({ openApp, t }, await api.createUser(), {
+      beforeStart: (newPage) =>
+        overrideResponse(newPage, "**/config", { supportPhone: "+9611654321" }),
     });
-    await openMenuEntry(page, t, "help:title");
-    await waitUntilTappable(findButton(page, t("actions.openMenu")));
     await captureScreen(page, "help-home");
 
     await tapButton(page, t("help:questions.points.question"));
+    await expect(findButton(page, t("help:questions.points.question"))).toHaveAttribute(
+      "aria-expanded",
+      "true",
+    );
     await findButton(page, t("help:questions.connection.question")).scrollIntoViewIfNeeded();
     await captureScreen(page, "help-questions");
+  });
+
+  test("the ticket list recovers from a failed load", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureLoadStates,
+    t,
+  }) => {
+    const page = await openHelp({ openApp, t }, await api.createUser(), {
+      beforeStart: (newPage) => blockRequests(newPage, "**/tickets"),
+    });
 
     await setOffline(page, true);
     await findRow(page, t("help:tickets.title")).click();
@@ -121,14 +132,30 @@ describeEachLanguage(() => {
     await captureLoadStates(page, "help-tickets", "**/tickets");
     await expect(findText(page, t("help:tickets.emptyTitle"))).toBeVisible();
     await captureScreen(page, "help-tickets-empty");
+  });
+
+  test("a new ticket requires a message", async ({ api, openApp, captureScreen, t }) => {
+    const page = await openHelp({ openApp, t }, await api.createUser());
+    await findRow(page, t("help:tickets.title")).click();
 
     await tapButton(page, t("help:tickets.new"));
     await tapButton(page, t("help:form.submit"));
     await expect(findText(page, t("validation.required"))).toBeVisible();
     await captureScreen(page, "help-new-ticket-error");
+  });
 
-    await page.getByRole("textbox", { name: t("help:form.bodyLabel") }).fill(body);
-    const failRideRequests = await holdRequests(page, RIDES_PATTERN);
+  test("the ride picker recovers from a failed load", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    let failRideRequests;
+    const page = await openHelp({ openApp, t }, await api.createUser(), {
+      beforeStart: async (newPage) =>
+        (failRideRequests = await holdRequests(newPage, RIDES_PATTERN)),
+    });
+
     await tapButton(page, t("help:form.addRide"));
     await waitUntilTappable(page.getByRole("dialog").getByRole("progressbar"));
     await captureScreen(page, "help-ride-picker-loading");
@@ -137,14 +164,24 @@ describeEachLanguage(() => {
     await waitUntilTappable(findButton(page, t("actions.retry")));
     await captureScreen(page, "help-ride-picker-load-failed");
 
-    await page.route(RIDES_PATTERN, (route) => route.fulfill({ json: { items: [] } }));
     await tapDialogButton(page, t("actions.retry"));
     await waitUntilTappable(findButton(page, t("actions.continue")));
     await captureScreen(page, "help-ride-picker-empty");
-    await tapDialogButton(page, t("actions.continue"));
-    await expect(page.getByRole("dialog")).toBeHidden();
+  });
 
-    await page.unroute(RIDES_PATTERN);
+  test("a rider sends a ticket about a ride", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { rider, ride } = await createRide(api, "completed");
+    const page = await openHelp({ openApp, t }, rider);
+    await page
+      .getByRole("textbox", { name: t("help:form.bodyLabel") })
+      .fill(CONVERSATIONS[language].body);
+
     await tapButton(page, t("help:form.addRide"));
     const rideOption = findRow(page.getByRole("dialog"), ride.destinationName[language]);
     await waitUntilTappable(rideOption);
@@ -156,11 +193,23 @@ describeEachLanguage(() => {
 
     await tapButton(page, t("help:form.submit"));
     await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
-    const [ticket] = (await rider.get("/tickets")).items;
-    const consolePage = await openConsole({ api, openPage }, `tickets/${ticket.id}`);
+  });
+
+  test("a reply is unread until its ticket is opened", async ({
+    api,
+    openApp,
+    openPage,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { body, reply } = CONVERSATIONS[language];
+    const { rider, ride } = await createRide(api, "completed");
+    const ticket = await rider.post("/tickets", { body, rideId: ride.id });
     await rider.post("/tickets", { body: t("help:questions.fare.question") });
-    await tapButton(page, t("actions.back"));
-    await tapButton(page, t("actions.back"));
+    const page = await openHelp({ openApp, t }, rider);
+    const consolePage = await openConsole({ api, openPage }, `tickets/${ticket.id}`);
+
     await replyToTicket(consolePage, reply);
     await findText(page, t("help:tickets.unreadSubtitle")).scrollIntoViewIfNeeded();
     await captureScreen(page, "help-unread-reply");
@@ -174,17 +223,39 @@ describeEachLanguage(() => {
     await findButton(page, t("help:ticket.writeAgain")).waitFor();
     await expect(findText(page, reply)).toBeVisible();
     await captureScreen(page, "help-ticket-answered");
+  });
+
+  test("an open ticket shows that a reviewer closed it", async ({
+    api,
+    openApp,
+    openPage,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const rider = await api.createUser();
+    const ticket = await rider.post("/tickets", { body: CONVERSATIONS[language].body });
+    const page = await openHelp({ openApp, t }, rider);
+    await tapNotification(page, { type: "ticket", ticketId: ticket.id });
+    const consolePage = await openConsole({ api, openPage }, `tickets/${ticket.id}`);
 
     await closeTicket(consolePage);
     await expect(findText(page, t("help:ticket.closed"))).toBeVisible();
     await captureScreen(page, "help-ticket-closed");
+  });
 
-    const driverPage = await openApp(driver);
-    await openMenuEntry(driverPage, t, "help:title");
-    await tapButton(driverPage, t("help:form.addRide"));
-    await waitUntilTappable(
-      findRow(driverPage.getByRole("dialog"), ride.destinationName[language]),
-    );
-    await captureScreen(driverPage, "help-ride-picker-driver");
+  test("a driver's ride picker lists the driven rides", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { driver, ride } = await createRide(api, "completed");
+    const page = await openHelp({ openApp, t }, driver);
+
+    await tapButton(page, t("help:form.addRide"));
+    await waitUntilTappable(findRow(page.getByRole("dialog"), ride.destinationName[language]));
+    await captureScreen(page, "help-ride-picker-driver");
   });
 });

@@ -34,36 +34,67 @@ const ERASED_CUSTOMER = {
   canSendAgain: false,
 };
 
+/** Opens the detail screen of a new order in `state`. Resolves to `{ owner, order, page }`. */
+async function openOrderDetail({ api, openApp, language }, state, courier) {
+  const owner = await createStoreOwner(api, { locale: language });
+  const customerName = CUSTOMER_NAMES[language][1];
+  const note = PACKAGE_NOTES[language];
+  const order = await createOrder(owner, { state, courier, customerName, note });
+  const page = await openApp(owner);
+  await findOrderCard(page, customerName).getByText(customerName).click();
+  return { owner, order, page };
+}
+
 describeEachLanguage(() => {
-  test("one order from form to delivery", async ({
+  test("a store without orders has two empty lists", async ({
     api,
     openApp,
-    captureScreen,
     captureWithText,
     captureLoadStates,
-    t,
     language,
+    t,
   }) => {
     const owner = await createStoreOwner(api, { locale: language });
     const page = await openApp(owner, {
-      beforeStart: async (newPage) => {
-        await blockRequests(newPage, "**/deliveries/active");
-        // The order list prefetches the form's branches.
-        await blockRequests(newPage, "**/stores");
-      },
+      beforeStart: (newPage) => blockRequests(newPage, "**/deliveries/active"),
     });
 
     await captureLoadStates(page, "store-orders", "**/deliveries/active");
     await captureWithText(page, "store-orders-empty", "orders:list.active.emptyTitle");
     await selectTab(page, t("orders:list.finished.tab"));
     await captureWithText(page, "store-finished-empty", "orders:list.finished.emptyTitle");
+  });
+
+  test("the order form needs a branch", async ({
+    api,
+    openApp,
+    captureWithText,
+    captureLoadStates,
+    language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    // The order list prefetches the form's branches.
+    const page = await openApp(owner, {
+      beforeStart: (newPage) => blockRequests(newPage, "**/stores"),
+    });
 
     await overrideResponse(page.context(), "**/stores", { items: [] });
     await tapButton(page, t("orders:form.title"));
     await captureLoadStates(page, "store-form", "**/stores");
     await captureWithText(page, "store-form-no-branch", "orders:noBranch.title");
-    await tapButton(page, t("actions.back"));
-    await page.context().unroute("**/stores");
+  });
+
+  test("a corrected order form creates a link", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const page = await openApp(owner);
 
     await tapButton(page, t("orders:form.title"));
     await fillOrderForm(page, t, { amount: "250" });
@@ -78,17 +109,47 @@ describeEachLanguage(() => {
     await captureScreen(page, "store-form");
     await tapButton(page, t("orders:form.submit"));
     await captureWithText(page, "store-detail-link", "orders:link.title");
+  });
 
-    const [order] = (await owner.get("/deliveries/active")).items;
+  test("an order warns until the customer sets a location", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+  }) => {
+    const { owner, order, page } = await openOrderDetail(
+      { api, openApp, language },
+      "awaiting_location",
+    );
+
     await api.advanceClock(301);
     await captureWithText(page, "store-detail-no-answer", "orders:warning.noAnswerAdvice");
     await advanceOrder(owner, order, "awaiting_acceptance");
     await captureWithText(page, "store-detail-fee", "orders:statuses.awaiting_acceptance.title");
-    await advanceOrder(owner, order, "searching");
+  });
+
+  test("an order warns of a long courier search", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+  }) => {
+    const { page } = await openOrderDetail({ api, openApp, language }, "searching");
+
     await api.advanceClock(301);
     await captureWithText(page, "store-detail-searching", "orders:warning.noDriver");
+  });
+
+  test("cancelling an assigned order needs a confirmation", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    language,
+    t,
+  }) => {
     const courier = await createCourier(api);
-    await advanceOrder(owner, order, "assigned", courier);
+    const { page } = await openOrderDetail({ api, openApp, language }, "assigned", courier);
     await captureWithText(page, "store-detail-assigned", "orders:statuses.assigned.title");
 
     await tapButton(page, t("orders:cancel.confirm"));
@@ -96,6 +157,21 @@ describeEachLanguage(() => {
     await tapDialogButton(page, t("orders:cancel.keep"));
     await expect(page.getByRole("dialog")).toHaveCount(0);
     await captureScreen(page, "store-detail-end");
+  });
+
+  test("an order's detail follows the courier", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const courier = await createCourier(api);
+    const { owner, order, page } = await openOrderDetail(
+      { api, openApp, language },
+      "assigned",
+      courier,
+    );
 
     for (const state of ["picked_up", "delivered"]) {
       await advanceOrder(owner, order, state, courier);
@@ -104,42 +180,63 @@ describeEachLanguage(() => {
     }
   });
 
-  test("finished orders", async ({
+  test("an order with erased customer data says why", async ({
     api,
     openApp,
     captureWithText,
     captureLoadStates,
-    t,
     language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const order = await createOrder(owner, { state: "declined" });
+    await api.advanceClock(DAY_SECONDS);
+    const page = await openApp(owner);
+    const orderPattern = `**/deliveries/${order.id}`;
+    await overrideResponse(page.context(), orderPattern, ERASED_CUSTOMER);
+    await blockRequests(page, orderPattern);
+
+    await selectTab(page, t("orders:list.finished.tab"));
+    await findText(page, order.customerName).click();
+
+    await captureLoadStates(page, "store-detail", orderPattern);
+    await captureWithText(page, "store-detail-erased", "orders:erasedCustomer.reason");
+  });
+
+  test("each undelivered order shows its reason", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+    t,
   }) => {
     const owner = await createStoreOwner(api, { locale: language });
     const names = CUSTOMER_NAMES[language];
-    const orders = [];
-    for (const state of ["declined", "declined", "cancelled", "searching", "awaiting_location"]) {
-      const fields = { customerName: names[orders.length], note: PACKAGE_NOTES[language] };
-      orders.push(await createOrder(owner, { state, ...fields }));
+    const states = ["declined", "cancelled", "searching", "awaiting_location"];
+    for (const [index, state] of states.entries()) {
+      const fields = { customerName: names[index], note: PACKAGE_NOTES[language] };
+      await createOrder(owner, { state, ...fields });
     }
     await api.advanceClock(DAY_SECONDS);
     await api.runPeriodicTasks();
     const page = await openApp(owner);
     await selectTab(page, t("orders:list.finished.tab"));
 
-    const erasedOrderPattern = `**/deliveries/${orders[0].id}`;
-    await overrideResponse(page.context(), erasedOrderPattern, ERASED_CUSTOMER);
-    await blockRequests(page, erasedOrderPattern);
-    await findText(page, names[0]).click();
-    await captureLoadStates(page, "store-detail", erasedOrderPattern);
-    await captureWithText(page, "store-detail-erased", "orders:erasedCustomer.reason");
-
     for (const [index, status] of FAILURE_STATUSES.entries()) {
-      await tapButton(page, t("actions.back"));
-      await findText(page, names[index + 1]).click();
+      await findText(page, names[index]).click();
       const name = `store-detail-${status.replace("_", "-")}`;
       await captureWithText(page, name, `orders:statuses.${status}.title`);
+      await tapButton(page, t("actions.back"));
     }
   });
 
-  test("fifteen open orders", async ({ api, openApp, captureScreen, t, language }) => {
+  test("fifteen open orders fit the list and the map", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
     const owner = await createStoreOwner(api, { locale: language });
     const names = CUSTOMER_NAMES[language];
     function createNamedOrder(index, state, courier) {
@@ -150,13 +247,13 @@ describeEachLanguage(() => {
         note: PACKAGE_NOTES[language],
       });
     }
-    const delayedOrder = await createNamedOrder(0);
+    await createNamedOrder(0);
     await api.advanceClock(420);
     const page = await openApp(owner);
     await createNamedOrder(1);
     for (let count = 0; count < 10; count += 1) await createNamedOrder(4, "awaiting_acceptance");
     const courier = await createCourier(api);
-    const carriedOrder = await createNamedOrder(2, "picked_up", courier);
+    await createNamedOrder(2, "picked_up", courier);
     await createNamedOrder(
       3,
       "assigned",
@@ -171,23 +268,54 @@ describeEachLanguage(() => {
     await tapButton(page, t("orders:map.expand"));
     await expect(findText(page, t("orders:map.driverCount", { count: 2 }))).toBeVisible();
     await captureScreen(page, "store-courier-map");
-    await tapButton(page, t("actions.back"));
+  });
 
-    await advanceOrder(owner, delayedOrder, "declined");
-    await courier.post(`/deliveries/${carriedOrder.id}/fail`, { reason: "customer_unreachable" });
-    await expect(findOrderCard(page, names[2])).toContainText(t("orders:sendAgain"));
+  test("a failed delivery offers sending again, and shows its reason", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const [customerName] = CUSTOMER_NAMES[language];
+    const courier = await createCourier(api);
+    const order = await createOrder(owner, { state: "picked_up", courier, customerName });
+    const page = await openApp(owner);
+    const card = findOrderCard(page, customerName);
+    await card.waitFor();
+
+    await courier.post(`/deliveries/${order.id}/fail`, { reason: "customer_unreachable" });
+
+    await expect(card).toContainText(t("orders:sendAgain"));
     await captureScreen(page, "store-orders-failed");
-    await findOrderCard(page, names[2]).getByText(names[2]).click();
+    await card.getByText(customerName).click();
     await expect(findText(page, t("courier:failure.reasons.customer_unreachable"))).toBeVisible();
     await captureScreen(page, "store-detail-not-delivered");
-    await tapButton(page, t("actions.back"));
+  });
+
+  test("the finished list loads when the connection returns", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const [deliveredName, declinedName, activeName] = CUSTOMER_NAMES[language];
+    const courier = await createCourier(api);
+    await createOrder(owner, { state: "delivered", courier, customerName: deliveredName });
+    await createOrder(owner, { state: "declined", customerName: declinedName });
+    await createOrder(owner, { customerName: activeName });
+    const page = await openApp(owner);
+    await findOrderCard(page, activeName).waitFor();
 
     await setOffline(page, true);
     await selectTab(page, t("orders:list.finished.tab"));
     await expect(findText(page, t("actions.retry")).last()).toBeVisible();
     await captureScreen(page, "store-finished-offline");
     await setOffline(page, false);
-    await expect(findOrderCard(page, names[2])).toBeVisible();
+    await expect(findOrderCard(page, deliveredName)).toBeVisible();
     await captureScreen(page, "store-finished");
   });
 });

@@ -1,7 +1,7 @@
 import { findButton, tapButton } from "../support/controls.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
-/** Answers with a profile that lacks `roles`, which no screen can render. */
+/** Responds with a profile that lacks `roles`, which no screen can render. */
 function corruptProfile(page) {
   return page.route("**/me", async (route) => {
     const response = await route.fetch();
@@ -10,7 +10,7 @@ function corruptProfile(page) {
 }
 
 describeEachLanguage(() => {
-  test("recovery screens", async ({ api, openApp, captureWithText, t }) => {
+  test("a repeated crash offers signing out", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp(await api.createUser(), { beforeStart: corruptProfile });
     await captureWithText(page, "recovery-first", "recovery:first.title");
 

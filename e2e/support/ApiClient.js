@@ -1,4 +1,4 @@
-/** Calls the server directly, to prepare a test or to play a user who has no screen in it. */
+/** Calls the server directly, to prepare a test or to act as a user who has no screen in it. */
 export class ApiClient {
   constructor(url, session = {}) {
     this.url = url;
@@ -7,7 +7,7 @@ export class ApiClient {
     this.storeId = session.storeId;
   }
 
-  /** Resolves to the response's JSON, and throws on a refusal. */
+  /** Resolves to the response's JSON, and throws on a status other than 2xx. */
   async sendRequest(method, path, body) {
     const response = await fetch(this.url + path, {
       method,

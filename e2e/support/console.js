@@ -53,7 +53,7 @@ export async function requestChange(page, itemLabel, note) {
   await page.getByRole("status").waitFor();
 }
 
-/** Answers the ticket that `consolePage` shows, in either language. */
+/** Replies to the ticket that `consolePage` shows, in either language. */
 export async function replyToTicket(consolePage, reply) {
   await consolePage.locator("textarea").fill(reply);
   await consolePage.locator("[form=answer]:visible").click();

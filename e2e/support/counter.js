@@ -2,11 +2,15 @@ export function createCounterStaff(api, storeId) {
   return api.createUser({ name: "Hadi Nasser", roles: ["counter"], storeId });
 }
 
-/** Holds `code` in front of the simulated camera until the viewfinder gives way to the outcome. */
+export function setCameraCode(page, code) {
+  return page.evaluate((value) => localStorage.setItem("cameraCode", value), code);
+}
+
+/** Makes the simulated camera report `code` until the outcome replaces the viewfinder. */
 export async function scanCode(page, code) {
   const camera = page.getByTestId("camera");
   await camera.waitFor();
-  await page.evaluate((value) => localStorage.setItem("cameraCode", value), code);
+  await setCameraCode(page, code);
   await camera.waitFor({ state: "detached" });
   await page.evaluate(() => localStorage.removeItem("cameraCode"));
 }

@@ -51,7 +51,7 @@ const NEXT_STEPS = {
 };
 
 /**
- * Plays the customer and `courier` until the order is in `state`, and resolves to the store's view.
+ * Acts as the customer and `courier` until the order is in `state`. Resolves to the store's view.
  * Orders are offered oldest first, so assign couriers before leaving any order in `searching`.
  */
 export async function advanceOrder(owner, { id, linkToken }, state, courier) {

@@ -56,7 +56,7 @@ export function setOffline(page, isOffline) {
   return page.context().setOffline(isOffline);
 }
 
-/** Cold-starts the app with its stored data. A phone holds its bundle, so this works offline. */
+/** Cold-starts the app with its stored data. As on a phone, the bundle loads offline. */
 export async function restartApp(page) {
   // Chromium treats an intercepted document as a public site, which needs this to reach loopback.
   await page.context().grantPermissions(["local-network-access"]);
@@ -67,7 +67,7 @@ export async function restartApp(page) {
   await page.reload();
 }
 
-/** Cuts the connection and cold-starts the app, once it has stored each of `expectedTexts`. */
+/** Goes offline and cold-starts the app, once it has stored each of `expectedTexts`. */
 export async function restartOffline(page, expectedTexts) {
   for (const text of expectedTexts) await expect.poll(() => readStorage(page)).toContain(text);
   await setOffline(page, true);

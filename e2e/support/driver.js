@@ -11,18 +11,22 @@ export function findPinInput(page, t) {
   return page.getByRole("textbox", { name: t("driver:pin.label") });
 }
 
-/** Opens a new driver's app and goes online. Resolves to `{ driver, page }` once riders see it. */
-export async function openOnlineDriverApp({ api, openApp, t }, options = {}) {
-  const { position = DRIVER_START } = options;
-  const [driver, rider] = await Promise.all([createDriver(api), api.createUser()]);
-  const page = await openApp(driver, { ...options, position });
-  await findOnlineSwitch(page, t).click();
-
+/** Waits until `rider` finds `driver` near `position`, which takes the driver's first fix. */
+export function waitUntilAvailable(rider, driver, position) {
   async function listNearbyDriverIds() {
     const { items } = await rider.get(`/drivers/nearby?lat=${position.lat}&lng=${position.lng}`);
     return items.map(({ id }) => id);
   }
-  await expect.poll(listNearbyDriverIds).toContain(driver.user.id);
+  return expect.poll(listNearbyDriverIds).toContain(driver.user.id);
+}
+
+/** Opens a new driver's app and goes online. Resolves to `{ driver, page }` once riders see it. */
+export async function openOnlineDriverApp({ api, openApp, t }, options = {}) {
+  const { position = DRIVER_START } = options;
+  const driver = await createDriver(api);
+  const page = await openApp(driver, { ...options, position });
+  await findOnlineSwitch(page, t).click();
+  await waitUntilAvailable(await api.createUser(), driver, position);
   return { driver, page };
 }
 
@@ -37,7 +41,7 @@ export async function arriveAtPickup(page, t) {
   await expect(findPinInput(page, t)).toBeVisible();
 }
 
-/** Resolves when the form has been cleared or closed by the server's answer. */
+/** Resolves when the form has been cleared or closed by the server's response. */
 export async function enterPin(page, t, pin) {
   const input = findPinInput(page, t);
   await input.fill(pin);

@@ -6,7 +6,7 @@ export function overrideResponse(page, pattern, fields) {
   });
 }
 
-/** Answers the next request that matches `pattern`, which then does not reach the server. */
+/** Fulfils the next request that matches `pattern`, which then does not reach the server. */
 export function mockNextResponse(page, pattern, response) {
   return page.route(pattern, (route) => route.fulfill(response), { times: 1 });
 }
