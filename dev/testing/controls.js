@@ -20,8 +20,8 @@ export async function tapText(text) {
 }
 
 /** Taps `text` as soon as it appears, like the second tap of a double tap. */
-export function tapTextOnMount(text) {
-  return waitFor(() => fireEvent.press(screen.getByText(text)));
+export async function tapTextOnMount(text) {
+  fireEvent.press(await screen.findByText(text));
 }
 
 export function openMenuEntry(title) {

@@ -58,14 +58,14 @@ describe("a draft", () => {
     expect(await screen.findByText("Uploaded")).toBeOnTheScreen();
   });
 
-  test("links to the phone's settings when the camera is refused", async () => {
+  test("links to the phone's settings when the camera permission is denied", async () => {
     harness.services.photos.requestCameraPermission.mockResolvedValue(false);
     await openPhotosStep();
     await openCamera();
 
     await tapText("Open settings");
 
-    expect(harness.services.links.openAppSettings).toHaveBeenCalled();
+    expect(harness.services.links.openAppSettings).toHaveBeenCalledTimes(1);
   });
 
   test("is not submitted by a double tap on the last Continue", async () => {
@@ -78,7 +78,7 @@ describe("a draft", () => {
     expect(harness.server.getRequests(UPDATE_ROUTE)).toEqual([]);
   });
 
-  test("announces a missing colour, whose field may be out of view", async () => {
+  test("reports a missing colour, whose field may be out of view", async () => {
     await openApplication(
       buildApplication({ fields: { ...APPLICATION_FIELDS, vehicleColour: null } }),
     );
@@ -126,7 +126,7 @@ describe("an application that needs changes", () => {
     ).toBeOnTheScreen();
   });
 
-  test("announces its rejection", async () => {
+  test("notifies the applicant of its rejection", async () => {
     await startWithApplication(buildFlaggedApplication("plate"));
     await screen.findByText("Changes needed", { includeHiddenElements: true });
 

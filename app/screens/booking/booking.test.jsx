@@ -13,6 +13,7 @@ import { POSITION } from "../../../dev/testing/fakeServices";
 import { buildRiderRide } from "../../../dev/testing/rideFactories";
 import { publishRide, serveRide } from "../../../dev/testing/rideScripts";
 import { tapLabel } from "../../../dev/testing/riderActions";
+import { waitForRunningQueries } from "../../../dev/testing/runningQueries";
 
 const DENIED_PERMISSION = { status: "denied", canAskAgain: false, isServiceEnabled: true };
 
@@ -66,7 +67,8 @@ describe("search", () => {
 
     sendLateResponse(buildPage([buildPlace("Baalbek")]));
 
-    await expect(screen.findByText("Baalbek", {}, { timeout: 500 })).rejects.toThrow();
+    await waitForRunningQueries();
+    expect(screen.queryByText("Baalbek")).toBeNull();
     expect(screen.getByText("Badaro")).toBeOnTheScreen();
   });
 });
@@ -90,7 +92,7 @@ describe("location", () => {
     expect(await screen.findByText("1 tuk-tuk near you")).toBeOnTheScreen();
   });
 
-  test("no warning appears before the rider has answered the reason", async () => {
+  test("no warning appears before the rider has responded to the permission rationale", async () => {
     harness.services.location.getPermission.mockResolvedValue(UNDETERMINED_PERMISSION);
     await harness.startSignedIn();
 
@@ -122,7 +124,7 @@ describe("location", () => {
     await tapText("Allow");
     await tapText("Open settings");
 
-    expect(harness.services.links.openAppSettings).toHaveBeenCalled();
+    expect(harness.services.links.openAppSettings).toHaveBeenCalledTimes(1);
   });
 
   test("with location denied, the estimate starts from a searched pickup", async () => {
@@ -249,7 +251,7 @@ describe("ride request", () => {
 
     await waitFor(() => expect(harness.server.getRequests("POST /rides")).toHaveLength(2));
     const [first, second] = harness.server.getRequests("POST /rides");
-    expect(first.headers["idempotency-key"]).toBeTruthy();
+    expect(first.headers["idempotency-key"]).toMatch(/^[\da-f-]{36}$/);
     expect(second.headers["idempotency-key"]).toBe(first.headers["idempotency-key"]);
   });
 

@@ -28,11 +28,11 @@ function storeMessage({ body }) {
   return findMessage();
 }
 
-function refuseNextMessage(refusal, { isStored } = {}) {
+function rejectNextMessage(error, { isStored } = {}) {
   harness.server.setResponse(SEND_ROUTE, (request) => {
     harness.server.setResponse(SEND_ROUTE, storeMessage);
     if (isStored) storeMessage(request);
-    throw refusal;
+    throw error;
   });
 }
 
@@ -53,7 +53,7 @@ async function expectSentBodies(expectedBodies) {
   expect(storedMessages.map(({ body }) => body)).toEqual(expectedBodies);
 }
 
-test("a message shows as sending until the server answers", async () => {
+test("a message shows as sending until the server responds", async () => {
   harness.server.setResponse(SEND_ROUTE, () => new Promise(() => {}));
 
   sendMessages("Hello");
@@ -74,7 +74,7 @@ test("messages written offline are sent in order after a restart", async () => {
 });
 
 test("messages keep their order when an earlier one is retried", async () => {
-  refuseNextMessage(new ApiError(503, "service_unavailable"));
+  rejectNextMessage(new ApiError(503, "service_unavailable"));
 
   sendMessages("First", "Second");
 
@@ -82,31 +82,31 @@ test("messages keep their order when an earlier one is retried", async () => {
 });
 
 test("a message whose acknowledgement was lost is stored once", async () => {
-  refuseNextMessage(new ApiError(504, "service_unavailable"), { isStored: true });
+  rejectNextMessage(new ApiError(504, "service_unavailable"), { isStored: true });
 
   sendMessages("Hello");
 
   await expectSentBodies(["Hello"]);
 });
 
-test("a refused message shows as not sent", async () => {
-  refuseNextMessage(new ApiError(409, "chat_closed"));
+test("a rejected message shows as not sent", async () => {
+  rejectNextMessage(new ApiError(409, "chat_closed"));
 
   sendMessages("Hello");
 
   expect(await screen.findByText("Not sent")).toBeOnTheScreen();
 });
 
-test("a refused message shows the reason", async () => {
-  refuseNextMessage(new ApiError(409, "too_many_messages"));
+test("a rejected message shows the reason", async () => {
+  rejectNextMessage(new ApiError(409, "too_many_messages"));
 
   sendMessages("Hello");
 
   expect(await screen.findByText(/reached the message limit/)).toBeOnTheScreen();
 });
 
-test("a refused quick reply can be sent again", async () => {
-  refuseNextMessage(new ApiError(422, "invalid_input"));
+test("a rejected quick reply can be sent again", async () => {
+  rejectNextMessage(new ApiError(422, "invalid_input"));
   const reply = screen.getByText("I'm here");
   fireEvent.press(reply);
   await screen.findByText("Not sent");

@@ -32,7 +32,7 @@ const harness = setUpAppHarness();
 
 afterEach(() => jest.useRealTimers());
 
-/** Like the server, accepts the first Idempotency-Key, replays it, and refuses any other. */
+/** Like the server, accepts the first Idempotency-Key, replays it, and rejects any other. */
 function scriptScanRoute({ isFirstResponseLost = false } = {}) {
   harness.server.setResponse("POST /scan", (request) => {
     const [firstRequest] = harness.server.getRequests("POST /scan");
@@ -84,7 +84,7 @@ test("a code that stays in view is sent once", async () => {
   expect(harness.server.getRequests("POST /scan")).toHaveLength(1);
 });
 
-test("an accepted and a refused scan vibrate differently", async () => {
+test("an accepted and a rejected scan vibrate differently", async () => {
   playHaptic.mockClear();
   await acceptCode();
 
@@ -114,7 +114,7 @@ test("the day's handovers are listed after a restart", async () => {
   expect(await screen.findByText("Nour Hamdan")).toBeOnTheScreen();
 });
 
-test("a code that this phone accepted is refused with its gift and member", async () => {
+test("a code that this phone accepted is rejected with its gift and member", async () => {
   await acceptCode();
 
   await scanCode();
@@ -146,7 +146,7 @@ describe("after a lost response", () => {
   });
 });
 
-test("a foreign QR code is refused without a request", async () => {
+test("a foreign QR code is rejected without a request", async () => {
   await openScanner();
 
   await scanCode("WIFI:S:Bakery;P:manakish;;");
@@ -166,10 +166,10 @@ test("the camera stops when another screen opens", async () => {
   );
 });
 
-test("a permanently refused camera links to the Settings app", async () => {
+test("a permanently denied camera permission links to the Settings app", async () => {
   await openScanner("denied");
 
   fireEvent.press(await screen.findByLabelText("Settings"));
 
-  expect(harness.services.links.openAppSettings).toHaveBeenCalled();
+  expect(harness.services.links.openAppSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { tapText } from "../../../dev/testing/controls";
 import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
 import {
   buildDriverProfile,
@@ -29,21 +30,15 @@ async function startOffDuty(permissionOverrides) {
   await startDriverApp({ profile: buildDriverProfile({ status: "offline" }) });
 }
 
-/** A stage's buttons ignore taps at first, so this taps until `assertEffect` passes. */
-function pressUntil(label, assertEffect) {
-  return waitFor(() => {
-    screen.queryAllByLabelText(label).forEach((button) => fireEvent.press(button));
-    assertEffect();
-  });
-}
-
-function arriveAtDestination() {
-  return pressUntil("Arrived", () => screen.getByText("Collect in cash"));
+async function arriveAtDestination() {
+  await tapText("Arrived");
+  await screen.findByText("Collect in cash");
 }
 
 async function completeJobOffline() {
   await harness.setOnline(false);
-  await pressUntil("Complete, cash collected", () => screen.getByText("Saved on this phone"));
+  await tapText("Complete, cash collected");
+  await screen.findByText("Saved on this phone");
 }
 
 test("earnings that failed to load are not shown as zero", async () => {
@@ -84,7 +79,7 @@ test.each([
 
   fireEvent.press(await screen.findByText("Turn on"));
 
-  expect(harness.services.links[linkName]).toHaveBeenCalled();
+  expect(harness.services.links[linkName]).toHaveBeenCalledTimes(1);
 });
 
 test("accepting without a connection says so", async () => {
@@ -92,10 +87,12 @@ test("accepting without a connection says so", async () => {
   await screen.findByText("Accept");
   await harness.setOnline(false);
 
-  await pressUntil("Accept", () => expect(screen.getByText(/Connect to the/)).toBeOnTheScreen());
+  await tapText("Accept");
+
+  expect(await screen.findByText(/Connect to the/)).toBeOnTheScreen();
 });
 
-test("a PIN lock is shown from the refusal alone", async () => {
+test("a PIN lock is shown from the error response alone", async () => {
   const details = { lockedUntil: buildTime(120) };
   harness.server.setErrorResponse("POST /rides/ride-1/pin", 409, "pin_locked", details);
   await startDriverApp({ ride: buildDriverRide("arriving") });
@@ -168,11 +165,12 @@ test("a driver who arrives without a connection collects the estimate", async ()
   expect(screen.getByText("220,000 LBP")).toBeOnTheScreen();
 });
 
-describe("after an unanswered drop-off", () => {
+describe("after a drop-off request times out", () => {
   beforeEach(async () => {
     harness.server.setErrorResponse("POST /rides/ride-1/dropoff", 504, "service_unavailable");
     await startDriverApp({ ride: buildDriverRide("in_progress") });
-    await pressUntil("Arrived", () => screen.getByText("Check the rider's screen"));
+    await tapText("Arrived");
+    await screen.findByText("Check the rider's screen");
   });
 
   test("the estimate is not stated as the amount to collect", () => {
@@ -213,7 +211,8 @@ describe("a courier on the way to the customer", () => {
   });
 
   test("leaves the failure form when an event ends the delivery", async () => {
-    await pressUntil("Could not deliver", () => screen.getByText("Cancel the delivery"));
+    await tapText("Could not deliver");
+    await screen.findByText("Cancel the delivery");
     fireEvent.changeText(screen.getByLabelText(/^Note for the store/), "Nobody is home");
     const delivery = buildCourierDelivery({ state: "cancelled", pickedUpAt: buildTime() });
 

@@ -40,7 +40,7 @@ test("a ticket that cannot be sent keeps its text", async () => {
   expect(screen.getByLabelText(BODY_LABEL)).toHaveDisplayValue("I left my bag");
 });
 
-test("an unsent ticket's text survives a restart", async () => {
+test("an unsent ticket's text persists across a restart", async () => {
   await typeTicket();
 
   await restartInHelp();
@@ -56,7 +56,7 @@ test("a sent ticket empties the form", async () => {
   expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue("");
 });
 
-test("a reply sent while the app was closed is announced at the next start", async () => {
+test("a reply sent while the app was closed shows a toast at the next start", async () => {
   await sendTicket();
   await harness.setOnline(false);
   await harness.restartApp();

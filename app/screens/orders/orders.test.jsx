@@ -38,7 +38,7 @@ test("the form sends the selected branch and the parsed amount", async () => {
   });
 });
 
-test("a refused phone number is reported without clearing the form", async () => {
+test("a rejected phone number is reported without clearing the form", async () => {
   await startWithOrders();
   harness.server.setErrorResponse("POST /deliveries", 422, "invalid_phone");
   await fillOrderForm();

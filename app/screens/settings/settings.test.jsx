@@ -28,7 +28,7 @@ test("sign-out warns about an unsent ticket", async () => {
   expect(await screen.findByText(/haven't been sent will be lost/)).toBeOnTheScreen();
 });
 
-test("a refused deletion shows the reason", async () => {
+test("a rejected deletion shows the reason", async () => {
   harness.server.setErrorResponse("DELETE /me", 409, "active_ride");
   openMenuEntry("Settings");
   await tapText("Delete account");

@@ -38,6 +38,6 @@ test.each([
   ["dateOfBirth", "10/01/1909", "Please check the year."],
   ["dateOfBirth", "10/01/2090", "Please check the year."],
   ["vehicleColour", "", "Choose your tuk-tuk's colour."],
-])("validateField refuses the %s %j", (name, text, expectedMessage) => {
+])("validateField rejects the %s %j", (name, text, expectedMessage) => {
   expect(validateField(name, text, NOW_MS)).toBe(expectedMessage);
 });

@@ -25,7 +25,7 @@ describe("findPickupProblem", () => {
     ["an accurate position", {}, null],
     ["no fix yet", { position: null }, null],
     ["no fix after the timeout", { position: null, isFixOverdue: true }, "inaccurate"],
-    ["a refusal", { permission: { ...PERMISSION, status: "denied" } }, "denied"],
+    ["a denial", { permission: { ...PERMISSION, status: "denied" } }, "denied"],
     // iOS reports the permission as denied while location is off for the whole phone.
     ["location off", { permission: { status: "denied", isServiceEnabled: false } }, "disabled"],
     ["a coarse permission", { permission: { ...PERMISSION, isPrecise: false } }, "approximate"],
