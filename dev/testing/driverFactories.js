@@ -4,7 +4,8 @@ import { buildDriverRide, buildTime } from "./rideFactories";
 export const DRIVER_USER = buildUser({ name: "Karim Haddad", roles: ["rider", "driver"] });
 
 export function buildDriverProfile(overrides) {
-  return { ...buildDriverRide("accepted").driver, version: 1, status: "online", ...overrides };
+  const { driver } = buildDriverRide("accepted");
+  return { ...driver, userId: driver.id, version: 1, status: "online", ...overrides };
 }
 
 /** The response of GET /driver/state. */

@@ -7,7 +7,9 @@ export function buildUser(overrides) {
     locale: "en",
     roles: ["rider"],
     inviteCode: "K7M2QX",
+    invitedBy: null,
     pointsBalance: 0,
+    createdAt: "2027-01-02T08:00:00+00:00",
     ...overrides,
   };
 }
@@ -33,4 +35,5 @@ export const CONFIG = {
   maxPhotoBytes: 1_048_576,
   traceRetentionDays: 90,
   customerRetentionDays: 90,
+  supportPhone: null,
 };

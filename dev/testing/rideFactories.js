@@ -9,17 +9,19 @@ export function buildTime(offsetSeconds = 0) {
   return new Date(Date.now() + offsetSeconds * 1000).toISOString();
 }
 
-/** The payload of a `driver:location` event. */
 export function buildDriverPosition(overrides) {
   return {
-    rideId: "ride-1",
-    deliveryId: null,
     ...DRIVER_START,
     heading: 90,
     recordedAt: buildTime(),
     etaSeconds: 180,
     ...overrides,
   };
+}
+
+/** The payload of a `driver:location` event. */
+export function buildDriverLocationEvent(overrides) {
+  return { rideId: "ride-1", deliveryId: null, ...buildDriverPosition(overrides) };
 }
 
 function buildParticipantRide(stage) {
@@ -97,6 +99,8 @@ export function buildRiderRide(stage, overrides) {
     approach: ride.acceptedAt && ride.approach,
     riderLeftAt: null,
     rating: null,
+    shareToken: null,
+    shareExpiresAt: null,
     ...overrides,
   };
 }

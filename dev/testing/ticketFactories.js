@@ -2,6 +2,7 @@ export function buildTicket(overrides) {
   return {
     id: "ticket-1",
     version: 1,
+    userId: "user-1",
     kind: "help",
     state: "open",
     body: "I left my bag",

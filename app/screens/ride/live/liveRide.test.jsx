@@ -4,6 +4,7 @@ import { buildNearbyDriver } from "../../../../dev/testing/bookingScripts";
 import { tapText } from "../../../../dev/testing/controls";
 import { buildPage } from "../../../../dev/testing/factories";
 import {
+  buildDriverLocationEvent,
   buildDriverPosition,
   buildMessage,
   buildRiderRide,
@@ -24,8 +25,8 @@ jest.mock("../../../components/text/Text", () =>
 const harness = setUpAppHarness();
 
 function emitPosition(offsetSeconds, overrides) {
-  const position = buildDriverPosition({ recordedAt: buildTime(offsetSeconds), ...overrides });
-  harness.server.emitEvent("driver:location", position);
+  const payload = buildDriverLocationEvent({ recordedAt: buildTime(offsetSeconds), ...overrides });
+  harness.server.emitEvent("driver:location", payload);
 }
 
 test("a late ride:update does not revert the ride's state", async () => {
