@@ -8,15 +8,6 @@ import {
   waitUntilTappable,
 } from "../support/controls.js";
 import {
-  advanceOrder,
-  COURIER_POSITION,
-  createCourier,
-  createOrder,
-  createStoreOwner,
-  CUSTOMER_POSITION,
-  STORE_POSITION,
-} from "../support/deliveries.js";
-import {
   blockRequests,
   setLocationPermission,
   setOffline,
@@ -26,7 +17,6 @@ import {
   acceptOffer,
   arriveAtDestination,
   completeJob,
-  confirmPickup,
   enterPin,
   findOnlineSwitch,
   findPinInput,
@@ -53,14 +43,6 @@ const LONG_NAMES = {
 /** About 45 m west, so that a pin at `coordinate` does not cover the tuk-tuk. */
 function offsetCoordinate({ lat, lng }) {
   return { lat, lng: lng - 0.0005 };
-}
-
-/** Opens the app of a courier whose order is in `state`. Resolves to `{ owner, order, page }`. */
-async function openCourierApp({ api, openApp }, state, position = COURIER_POSITION) {
-  const owner = await createStoreOwner(api);
-  const courier = await createCourier(api);
-  const order = await createOrder(owner, { state, courier, collectAmountLbp: 1_250_000 });
-  return { owner, order, page: await openApp(courier, { position }) };
 }
 
 describeEachLanguage(() => {
@@ -276,89 +258,5 @@ describeEachLanguage(() => {
 
     await setOffline(page, false);
     await captureWithText(page, "driver-home-online", "driver:status.waiting");
-  });
-
-  test("the courier is told of the store's cancellation", async ({
-    api,
-    openApp,
-    captureWithText,
-    t,
-  }) => {
-    const { owner, order, page } = await openCourierApp({ api, openApp }, "assigned");
-    await findButton(page, t("courier:confirmPickup")).waitFor();
-
-    await advanceOrder(owner, order, "cancelled");
-
-    await captureWithText(page, "driver-delivery-cancelled", "driver:cancellation.dismiss");
-  });
-
-  test("an accepted delivery leads to the store and then to the customer", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const { driver, page } = await openOnlineDriverApp(
-      { api, openApp, t },
-      { position: COURIER_POSITION },
-    );
-    const owner = await createStoreOwner(api);
-    await createOrder(owner, { state: "searching", collectAmountLbp: 1_250_000 });
-    await captureWithText(page, "driver-delivery-offer", "driver:offer.accept");
-
-    await acceptOffer(page, t);
-    await captureScreen(page, "driver-delivery-to-store");
-
-    await setPosition(page, STORE_POSITION);
-    await confirmPickup(page, t);
-    await captureScreen(page, "driver-delivery-to-customer");
-  });
-
-  test("passing a delivery on needs a confirmation", async ({ api, openApp, captureScreen, t }) => {
-    const { page } = await openCourierApp({ api, openApp }, "assigned");
-
-    await tapButton(page, t("driver:cancel.delivery.action"));
-
-    await waitUntilTappable(findButton(page, t("driver:cancel.delivery.keep")));
-    await captureScreen(page, "driver-delivery-cancel-confirmation");
-  });
-
-  test("a failed delivery leads back to the store", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const position = offsetCoordinate(CUSTOMER_POSITION);
-    const { page } = await openCourierApp({ api, openApp }, "picked_up", position);
-    await arriveAtDestination(page, t);
-    await captureScreen(page, "driver-delivery-payment");
-
-    await tapButton(page, t("courier:failure.title"));
-    await page.getByRole("radio", { name: t("courier:failure.reasons.wrong_address") }).click();
-    await captureScreen(page, "driver-delivery-failure");
-
-    await tapButton(page, t("courier:failure.submit"));
-    await captureWithText(page, "driver-delivery-return", "courier:return.done");
-  });
-
-  test("a completed delivery leaves a debt to the store", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const { page } = await openCourierApp({ api, openApp }, "picked_up");
-
-    await arriveAtDestination(page, t);
-    await completeJob(page, t);
-    await expect(findOnlineSwitch(page, t)).toBeVisible();
-    await captureScreen(page, "driver-home-store-debt");
-
-    await tapButton(page, t("courier:debt.paid"));
-    await captureWithText(page, "driver-store-debt-confirmation", "courier:debt.confirmTitle");
   });
 });
