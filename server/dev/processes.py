@@ -8,10 +8,8 @@ import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from pathlib import Path
-from typing import Any, TypeVar
+from typing import Any
 from urllib.request import urlopen
-
-ResultT = TypeVar("ResultT")
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 

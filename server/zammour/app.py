@@ -15,9 +15,10 @@ from zammour.accounts.sessions import load_user
 from zammour.accounts.sockets import register_connection_handlers
 from zammour.applications.routes import blueprint as applications_blueprint
 from zammour.chat.routes import blueprint as chat_blueprint
+from zammour.core.auth.tokens import verify_request_token
 from zammour.core.http.api import SPEC_OPTIONS, Api
 from zammour.core.http.error_handlers import register_error_handlers
-from zammour.core.http.rate_limits import create_rate_limiter, enforce_shared_limit
+from zammour.core.http.rate_limits import limiter
 from zammour.core.http.request_logging import assign_request_id, log_response
 from zammour.core.http.routes import blueprint as config_blueprint
 from zammour.core.locales import get_request_locale
@@ -29,7 +30,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import Settings
 from zammour.core.runtime.task_queue import create_celery
 from zammour.core.storage.database import db, parse_database_url
-from zammour.core.storage.redis_client import create_redis_client
+from zammour.core.storage.redis_client import create_connection_pool, create_redis_client
 from zammour.core.storage.transactions import finish_request_transaction
 from zammour.deliveries import tasks as delivery_tasks
 from zammour.deliveries.links.routes import blueprint as delivery_links_blueprint
@@ -114,18 +115,18 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         settings=settings,
         adapters=adapters,
         redis=create_redis_client(settings.redis_url),
-        rate_limiter=create_rate_limiter(settings.redis_url),
         user_loader=load_user,
     )
 
-    # Registered first, these hooks run before and after all others.
+    # Flask calls after_request hooks in reverse order, so log_response sees the final status.
     app.before_request(assign_request_id)
     app.after_request(log_response)
     db.init_app(app)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
     JWTManager(app)
-    app.before_request(enforce_shared_limit)
+    app.before_request(verify_request_token)  # The limiter counts by the token's user ID.
+    limiter.init_app(app)
     _register_blueprints(app)
     register_error_handlers(app)
     app.after_request(_add_server_time_header)
@@ -142,7 +143,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         # A socket authenticates with a token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
-    # These use the underlying server, which builds no Flask request context per event.
+    # These handlers attach to python-socketio's server, to avoid a request context per event.
     register_connection_handlers(app)
     register_location_handler(app)
 
@@ -162,6 +163,10 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "max_overflow": 0,
             "pool_timeout": 5,
             "hide_parameters": True,
+        },
+        "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "connection_pool": create_connection_pool(settings.redis_url)
         },
         "BABEL_TRANSLATION_DIRECTORIES": ";".join(map(str, translation_directories)),
     }

@@ -9,10 +9,10 @@ from psycogreen.gevent import gevent_wait_callback
 from psycopg2 import OperationalError
 from psycopg2.extensions import set_wait_callback
 
-# With the wait for a pooled connection, this stays below the app's 10 s request timeout.
+# Added to the 5 s `pool_timeout`, this stays below the app's 10 s request timeout.
 POSTGRES_TIMEOUT_SECONDS = 4
-# Each message replaces some of its socket's objects, so with 5,000 sockets even a young collection
-# takes 0.2 s, and frequent ones take an eighth of the CPU. Little of that is cyclic garbage.
+# With 5,000 sockets, a generation 0 collection takes 0.2 s, and at the default thresholds the
+# collector uses an eighth of the CPU time. Sockets create few reference cycles, so it runs rarely.
 GC_THRESHOLDS = (500_000, 2, 2)
 
 worker_class = "gevent"

@@ -69,8 +69,8 @@ def create_unrelated_user(role):
     return user
 
 
-def list_expected_refusals(route, sample):
-    """Return the status for an unrelated user of each refused role. None is no user."""
+def get_expected_error_statuses(route, sample):
+    """Map each rejected role, or None for an anonymous caller, to the expected status."""
     if route.access_rule.allows_anonymous:
         return {}
     statuses = {None: 401}
@@ -105,7 +105,7 @@ def test_every_route_serves_only_its_intended_caller(demo_map):
 
     for route in list_routes():
         sample = route.build_sample()
-        for role, expected_status in list_expected_refusals(route, sample).items():
+        for role, expected_status in get_expected_error_statuses(route, sample).items():
             status = send_as_user(users_by_role.get(role), route, sample)
             if status != expected_status:
                 unexpected_results.append(f"{route} as {role or 'anonymous'}: {status}")
@@ -116,7 +116,7 @@ def test_every_route_serves_only_its_intended_caller(demo_map):
     assert not unexpected_results, "\n".join(unexpected_results)
 
 
-def test_every_link_route_refuses_unknown_token():
+def test_every_link_route_rejects_unknown_token():
     path_values = {"token": generate_link_token()}
 
     statuses = {
@@ -145,13 +145,13 @@ def test_every_socket_event_has_expected_role():
 
 
 @pytest.mark.parametrize("token", [None, "", "a.b.c", "\0", "\ud800", 7, [], {"sid": 1}], ids=ascii)
-def test_socket_refuses_anonymous_caller(token, connect_socket):
+def test_socket_rejects_anonymous_caller(token, connect_socket):
     with pytest.raises(SocketConnectionError, match="unauthorized"):
         connect_socket(token)
 
 
 @pytest.mark.parametrize(("event_name", "required_role"), ROLES_BY_EVENT.items())
-def test_socket_event_refuses_each_other_role(event_name, required_role, connect_socket):
+def test_socket_event_rejects_each_other_role(event_name, required_role, connect_socket):
     for role in set(Role) - {required_role}:
         client = connect_socket(issue_token(create_user(roles=[role]))).client
 

@@ -27,7 +27,7 @@ def test_invite_code_ignores_case_and_spaces():
     assert response.json["invitedBy"] == str(inviter.id)
 
 
-def test_unknown_invite_code_is_refused():
+def test_unknown_invite_code_is_rejected():
     response = register_user(create_user(name=None), inviteCode="000000")
 
     assert get_error(response) == (422, "unknown_invite_code")

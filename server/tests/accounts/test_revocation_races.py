@@ -33,7 +33,7 @@ def run_reversed(first_function, second_function):
     return run_overlapping(second_function, first_function)[::-1]
 
 
-in_both_orders = pytest.mark.parametrize("run_race", [run_overlapping, run_reversed])
+parametrize_race_order = pytest.mark.parametrize("run_race", [run_overlapping, run_reversed])
 
 
 def prepare_deletion(user):
@@ -52,7 +52,7 @@ def prepare_driver_role_removal(user):
     return prepare_console_form(f"users/{user.id}/roles/driver/revoke")
 
 
-@in_both_orders
+@parametrize_race_order
 def test_deletion_leaves_no_place_saved_concurrently(run_race):
     user = create_user()
     body = {"kind": "home", **HAMRA._asdict()}
@@ -64,7 +64,7 @@ def test_deletion_leaves_no_place_saved_concurrently(run_race):
     assert count_rows(SavedPlace) == 0
 
 
-@in_both_orders
+@parametrize_race_order
 @pytest.mark.parametrize("side", ["rider", "driver"])
 def test_either_ride_request_or_concurrent_deletion_succeeds(run_race, side):
     users = {"rider": create_user(), "driver": create_online_driver(HAMRA)}
@@ -74,7 +74,7 @@ def test_either_ride_request_or_concurrent_deletion_succeeds(run_race, side):
     assert sum(response.status_code < 400 for response in responses) == 1
 
 
-@in_both_orders
+@parametrize_race_order
 @pytest.mark.parametrize("side", ["rider", "driver"])
 def test_suspension_leaves_no_ride_requested_concurrently(run_race, side):
     users = {"rider": create_user(), "driver": create_online_driver(HAMRA)}
@@ -84,7 +84,7 @@ def test_suspension_leaves_no_ride_requested_concurrently(run_race, side):
     assert count_rows(Ride, Ride.ended_at.is_(None)) == 0
 
 
-@in_both_orders
+@parametrize_race_order
 @pytest.mark.parametrize(
     "prepare_revocation", [prepare_deletion, prepare_suspension, prepare_driver_role_removal]
 )
@@ -98,7 +98,7 @@ def test_revoked_driver_keeps_no_delivery_offered_concurrently(run_race, prepare
     assert find_open_offer(driver.id) is None
 
 
-@in_both_orders
+@parametrize_race_order
 def test_suspended_driver_cannot_go_online_concurrently(run_race):
     driver = create_driver()
     go_online = partial(create_client(driver).put, "/driver/status", json={"status": "online"})
@@ -108,7 +108,7 @@ def test_suspended_driver_cannot_go_online_concurrently(run_race):
     assert db.session.get(DriverProfile, driver.id).status == "offline"
 
 
-@in_both_orders
+@parametrize_race_order
 @pytest.mark.parametrize("prepare_revocation", [prepare_deletion, prepare_suspension])
 def test_revocation_leaves_no_session_of_concurrent_sign_in(run_race, prepare_revocation):
     user = create_user()
@@ -120,7 +120,7 @@ def test_revocation_leaves_no_session_of_concurrent_sign_in(run_race, prepare_re
     assert count_rows(AuthSession, AuthSession.user_id == user.id) == 0
 
 
-@in_both_orders
+@parametrize_race_order
 def test_sign_out_leaves_no_push_token_registered_concurrently(run_race):
     user = create_user()
     client = create_client(user)
@@ -133,7 +133,7 @@ def test_sign_out_leaves_no_push_token_registered_concurrently(run_race):
     assert user.push_token is None
 
 
-@in_both_orders
+@parametrize_race_order
 def test_deletion_leaves_no_role_granted_concurrently(run_race):
     user = create_user()
 
@@ -142,7 +142,7 @@ def test_deletion_leaves_no_role_granted_concurrently(run_race):
     assert user.roles == []
 
 
-@in_both_orders
+@parametrize_race_order
 def test_deletion_leaves_no_counter_membership_added_concurrently(run_race):
     user = create_user()
     add_staff = prepare_console_form(f"stores/{create_store().id}/staff", phone=user.phone)

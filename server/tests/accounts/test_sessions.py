@@ -19,8 +19,11 @@ def test_request_without_token_returns_401():
     assert get_error(create_client().get("/me")) == (401, "unauthorized")
 
 
-def test_request_with_malformed_token_returns_401():
-    assert get_error(create_client(token="not.a.token").get("/me")) == (401, "unauthorized")
+@pytest.mark.parametrize("header", ["Bearer not.a.token", "Bearer", "Basic YTpi", ", , a"])
+def test_request_with_malformed_authorization_returns_401(header):
+    response = create_client().get("/me", headers={"Authorization": header})
+
+    assert get_error(response) == (401, "unauthorized")
 
 
 def test_unused_token_expires_after_30_days():
@@ -74,7 +77,7 @@ def test_sign_out_disconnects_socket(connect_socket):
     assert wait_until(lambda: not socket.client.connected)
 
 
-def test_socket_refuses_revoked_token(connect_socket):
+def test_socket_rejects_revoked_token(connect_socket):
     token = issue_token(create_user())
     create_client(token=token).post("/auth/sign-out")
 

@@ -73,7 +73,7 @@ def test_code_expires_after_five_minutes():
     assert get_error(verify_code(code)) == (422, "code_expired")
 
 
-def test_correct_code_is_refused_after_five_failed_attempts():
+def test_correct_code_is_rejected_after_five_failed_attempts():
     code = request_code()
     for _ in range(5):
         verify_code(get_wrong_code(code))
@@ -81,13 +81,13 @@ def test_correct_code_is_refused_after_five_failed_attempts():
     assert get_error(verify_code(code)) == (422, "code_locked")
 
 
-def test_second_code_within_a_minute_is_refused():
+def test_second_code_within_a_minute_is_rejected():
     post_code_request()
 
     assert get_error(post_code_request()) == (429, "code_resend_too_soon")
 
 
-def test_sixth_code_within_an_hour_is_refused():
+def test_sixth_code_within_an_hour_is_rejected():
     for _ in range(5):
         post_code_request()
         advance_clock(seconds=61)

@@ -7,7 +7,7 @@ from zammour.core.errors import ConflictError
 from zammour.core.storage.batching import Batcher
 
 
-def refuse_negative_items(items):
+def reject_negative_items(items):
     if min(items) < 0:
         raise ConflictError("negative_item", f"items must be >= 0, got {items}")
     return sorted(items)
@@ -15,7 +15,7 @@ def refuse_negative_items(items):
 
 @pytest.fixture
 def submit_concurrently(app):
-    batcher = Batcher(refuse_negative_items, window_seconds=0.5)
+    batcher = Batcher(reject_negative_items, window_seconds=0.5)
 
     def get_result_or_error(item):
         try:

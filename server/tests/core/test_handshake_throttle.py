@@ -20,7 +20,7 @@ def test_socket_handshake_declines_compression(server_url):
 @pytest.mark.parametrize(
     ("path", "expected_statuses"), [("/socket.io/", [200, 503]), ("/me", [200, 200])]
 )
-def test_only_upgrade_is_refused_after_queue_timeout(path, expected_statuses, monkeypatch):
+def test_only_upgrade_is_rejected_after_queue_timeout(path, expected_statuses, monkeypatch):
     monkeypatch.setattr(handshake_throttle, "UPGRADE_INTERVAL_SECONDS", 1)
     monkeypatch.setattr(handshake_throttle, "QUEUE_TIMEOUT_SECONDS", 0.01)
     client = Client(handshake_throttle.HandshakeThrottle(Response()))

@@ -36,6 +36,6 @@ def test_health_succeeds_when_database_does_not_answer(url_without_database):
     assert requests.get(f"{url_without_database}/health", timeout=60).text == "ok"
 
 
-def test_socket_is_refused_when_database_does_not_answer(url_without_database):
+def test_socket_is_rejected_when_database_does_not_answer(url_without_database):
     with pytest.raises(SocketConnectionError, match="service_unavailable"):
         RecordingSocket(url_without_database, issue_token(create_user()))

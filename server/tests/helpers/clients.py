@@ -30,5 +30,5 @@ def create_client(user=None, *, token=None):
 
 
 def get_error(response):
-    """Return the status and the error code of a refusal."""
+    """Return the HTTP status and the `error.code` of an error response."""
     return response.status_code, response.json["error"]["code"]

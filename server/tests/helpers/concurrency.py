@@ -35,17 +35,17 @@ def run_concurrently(functions):
 def run_overlapping(first_function, second_function):
     """Like run_concurrently, but in a fixed order.
 
-    The first function runs up to its commit, which is held back until the second function has
+    The first function runs up to its commit, which is blocked until the second function has
     returned or is waiting for a lock.
     """
     is_committing, may_commit = Event(), Event()
 
-    def hold_commit(_connection):
+    def block_commit(_connection):
         is_committing.set()
         may_commit.wait()
 
     db.session.commit()
-    event.listen(db.engine, "commit", hold_commit, once=True)
+    event.listen(db.engine, "commit", block_commit, once=True)
     with ThreadPoolExecutor() as executor:
         try:
             first_future = executor.submit(first_function)

@@ -13,14 +13,14 @@ class RecordingSocket:
         self.payloads = defaultdict(list)
         self.client = socketio.Client(reconnection=False, handle_sigint=False)
         self.client.on("*", lambda event_name, payload: self.payloads[event_name].append(payload))
-        refusals = []
-        self.client.on("connect_error", refusals.append)
+        connect_errors = []
+        self.client.on("connect_error", connect_errors.append)
         try:
             self.client.connect(
                 server_url, auth={"token": token}, transports=["websocket"], wait_timeout=60
             )
         except SocketConnectionError as error:
-            error.add_note(f"The server's refusal: {refusals}")
+            error.add_note(f"connect_error payloads: {connect_errors}")
             raise
 
     def wait_for_event(self, event_name):

@@ -59,7 +59,7 @@ def test_accepted_image_becomes_rgb_jpeg(image_format, mode):
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
 @settings(derandomize=True, deadline=None, database=None)
 @given(strategies.dictionaries(strategies.integers(0, 9999), strategies.integers(0, 255)))
-def test_damaged_image_is_converted_or_refused(image_format, bytes_by_offset):
+def test_damaged_image_is_converted_or_rejected(image_format, bytes_by_offset):
     content = bytearray(encode_image(Image.new("RGB", (8, 8)), image_format, exif=create_exif()))
     for offset, value in bytes_by_offset.items():
         content[offset % len(content)] = value

@@ -34,7 +34,7 @@ def test_going_offline_declines_pending_offer():
     assert ride.cancel_reason == "declined"
 
 
-def test_going_offline_during_job_is_refused():
+def test_going_offline_during_job_is_rejected():
     response = change_status(create_ride(state="accepted").driver.user, "offline")
 
     assert get_error(response) == (409, "driver_busy")

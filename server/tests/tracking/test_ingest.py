@@ -28,7 +28,7 @@ from zammour.pricing.fixes import Fix
 from zammour.rides.models import RideFix
 from zammour.tracking.ingest import update_positions
 
-use_bad_fixes = pytest.mark.parametrize(
+parametrize_unusable_fixes = pytest.mark.parametrize(
     ("coordinate", "options"),
     [
         pytest.param(move_south(90), {"age_seconds": 20}, id="older"),
@@ -43,8 +43,8 @@ def list_stored_ride_ids():
     return sorted(db.session.scalars(select(RideFix.ride_id)))
 
 
-@use_bad_fixes
-def test_bad_fix_does_not_move_driver_in_picker(coordinate, options):
+@parametrize_unusable_fixes
+def test_unusable_fix_does_not_move_driver_in_picker(coordinate, options):
     driver = create_online_driver(HAMRA)
     advance_clock(seconds=5)
 
@@ -53,8 +53,8 @@ def test_bad_fix_does_not_move_driver_in_picker(coordinate, options):
     assert list_nearby_drivers()[0]["lat"] == round(HAMRA.lat, 3)
 
 
-@use_bad_fixes
-def test_bad_fix_is_not_relayed(coordinate, options, event_log):
+@parametrize_unusable_fixes
+def test_unusable_fix_is_not_relayed(coordinate, options, event_log):
     ride = create_ride(state="accepted", driver=create_online_driver(HAMRA))
     advance_clock(seconds=5)
 
@@ -63,7 +63,7 @@ def test_bad_fix_is_not_relayed(coordinate, options, event_log):
     assert event_log.get_payloads(ride.rider, "driver:location") == []
 
 
-def test_driver_with_poor_gps_counts_as_seen():
+def test_driver_with_inaccurate_fix_counts_as_seen():
     driver = create_online_driver(HAMRA)
     advance_clock(seconds=61)
 
@@ -76,7 +76,7 @@ def test_fix_at_pole_is_ignored():
     assert upload_locations(create_driver(), build_location(Coordinate(90, 0))).status_code == 200
 
 
-def test_upload_of_over_100_fixes_is_refused():
+def test_upload_of_over_100_fixes_is_rejected():
     response = upload_locations(create_driver(), *[build_location(HAMRA)] * 101)
 
     assert get_error(response) == (422, "invalid_input")
@@ -166,14 +166,14 @@ def test_acknowledged_fixes_of_concurrent_sockets_are_committed(connect_socket):
     assert list_stored_ride_ids() == sorted(ride.id for ride in rides)
 
 
-def test_socket_refuses_fix_of_rider(connect_socket):
+def test_socket_rejects_fix_of_rider(connect_socket):
     client = connect_socket(issue_token(create_user())).client
 
     assert client.call("driver:location", build_location(HAMRA))["error"]["code"] == "role_required"
 
 
 @pytest.mark.parametrize("payload", [None, "text", {"lat": "NaN"}, {"locations": [{}]}])
-def test_socket_refuses_malformed_fix(payload, connect_socket):
+def test_socket_rejects_malformed_fix(payload, connect_socket):
     client = connect_socket(issue_token(create_driver())).client
 
     assert client.call("driver:location", payload)["error"]["code"] == "invalid_input"

@@ -14,7 +14,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from zammour.core.runtime.adapters import CodeDeliveryError
 
-# Below the app's 10 s request timeout, so that the user learns that no code was sent.
+# Below the app's 10 s request timeout, so that the app receives the `code_not_sent` error.
 SMTP_TIMEOUT_SECONDS = 8
 
 logger = logging.getLogger(__name__)

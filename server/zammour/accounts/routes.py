@@ -13,8 +13,7 @@ from zammour.accounts.schemas import (
 )
 from zammour.accounts.sessions import issue_token
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
-from zammour.core.auth.access import allow_anonymous, get_current_user, require_role, require_user
-from zammour.core.auth.account_locks import LockMode
+from zammour.core.auth.access import allow_anonymous, get_current_user, require_user
 from zammour.core.http.api import Blueprint
 from zammour.core.runtime.config import get_settings
 
@@ -43,14 +42,6 @@ def verify_code(body: dict[str, Any]) -> dict[str, Any]:
     """Exchange a sign-in code for a session token."""
     user = sign_in.verify_sign_in_code(**body)
     return {"token": issue_token(user), "user": user}
-
-
-@blueprint.post("/auth/sign-out")
-@require_role(None, lock_mode=LockMode.EXCLUSIVE)
-@blueprint.response(204)
-def sign_out() -> None:
-    """Revoke the session token and clear the push token."""
-    sign_in.sign_out(get_current_user())
 
 
 @blueprint.get("/me")

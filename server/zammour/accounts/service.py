@@ -45,7 +45,7 @@ def create_account(normalized_phone: str) -> User:
 
 
 def ensure_account(normalized_phone: str) -> User:
-    """Return the account of `normalized_phone`, created if needed, and delay its deletion."""
+    """Return or create the account of `normalized_phone`. Its deletion waits for the commit."""
     return lock_account_by_phone(normalized_phone) or create_account(normalized_phone)
 
 

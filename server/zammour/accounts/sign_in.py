@@ -1,5 +1,3 @@
-from blinker import Signal
-
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import ensure_account, lock_account_by_phone
@@ -7,9 +5,6 @@ from zammour.accounts.sessions import revoke_current_session
 from zammour.accounts.sign_in_codes import consume_code, send_code
 from zammour.core.errors import ForbiddenError
 from zammour.core.runtime.config import get_settings
-
-# Sent with the user, inside the transaction, to the features that this one cannot import.
-user_signing_out = Signal()
 
 
 def request_sign_in_code(phone: str) -> str:
@@ -32,6 +27,5 @@ def verify_sign_in_code(phone: str, code: str) -> User:
 
 
 def sign_out(user: User) -> None:
-    user_signing_out.send(user)
     user.push_token = None
     revoke_current_session()

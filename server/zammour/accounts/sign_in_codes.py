@@ -4,15 +4,14 @@ import string
 from datetime import timedelta
 from math import ceil
 
-from flask import request
+from flask_limiter.util import get_remote_address
 from gevent import get_hub
-from limits import RateLimitItemPerHour
 from sqlalchemy import func, select
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from zammour.accounts.models import SignInCode
 from zammour.core.errors import InvalidInputError, RateLimitError, ServiceUnavailableError
-from zammour.core.http.rate_limits import create_limit_decorator, enforce_limit
+from zammour.core.http.rate_limits import limiter
 from zammour.core.runtime.adapters import CodeDeliveryError, get_adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
@@ -22,13 +21,11 @@ from zammour.core.text import generate_code
 
 CODE_LENGTH = 6
 
-
-def _enforce_sign_in_limit() -> None:
-    limit = RateLimitItemPerHour(get_settings().sign_in_requests_per_ip_per_hour)
-    enforce_limit(limit, "sign_in", request.remote_addr)
-
-
-limit_sign_in_requests = create_limit_decorator(_enforce_sign_in_limit)
+limit_sign_in_requests = limiter.shared_limit(
+    lambda: f"{get_settings().sign_in_requests_per_ip_per_hour}/hour",
+    scope="sign_in",
+    key_func=get_remote_address,
+)
 
 
 def send_code(phone: str) -> None:

@@ -13,9 +13,8 @@ from flask_socketio import ConnectionRefusedError
 from sqlalchemy import delete, insert
 
 from zammour.accounts.models import SocketConnection
-from zammour.accounts.sessions import load_identities
-from zammour.core.auth.tokens import verify_token
-from zammour.core.errors import UnauthorizedError
+from zammour.accounts.sessions import load_users
+from zammour.core.auth.tokens import decode_claims
 from zammour.core.http.error_handlers import OUTAGE_ERRORS
 from zammour.core.realtime.events import get_user_room, socketio
 from zammour.core.storage.batching import Batcher
@@ -32,14 +31,15 @@ def get_socket_user_id(socket_id: str) -> UUID:
 
 
 def _handle_connect(app: Flask, socket_id: str, _environ: Any, auth: Any = None) -> None:
-    """Any exception but ConnectionRefusedError would leave the client waiting for an answer."""
+    """Only ConnectionRefusedError makes python-socketio send `connect_error` to the client."""
     try:
         user_id = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
     except OUTAGE_ERRORS as error:
         raise ConnectionRefusedError("service_unavailable") from error
     if user_id is None:
         raise ConnectionRefusedError("unauthorized")
-    # Each disconnection scans all rooms, and no event goes to a socket's own room.
+    # python-socketio puts each socket in a room of its own, which no event uses, and iterates over
+    # all rooms at each disconnection.
     socketio.server.leave_room(socket_id, socket_id)
     socketio.server.enter_room(socket_id, get_user_room(user_id))
     with suppress(KeyError):  # The transport has closed, and the disconnect handler runs next.
@@ -56,15 +56,15 @@ def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, UUID]:
     """Record the sockets that have a valid session, and return their user IDs by socket ID."""
     session_ids = {}
     for socket_id, auth in handshakes:
-        with suppress(TypeError, KeyError, ValueError, UnauthorizedError):
-            session_ids[socket_id] = verify_token(auth["token"]).session_id
-    identities = load_identities(list(session_ids.values()), lock=True)
+        if isinstance(auth, dict) and (claims := decode_claims(auth.get("token", ""))):
+            session_ids[socket_id] = claims.session_id
+    users = load_users(session_ids.values(), lock=True)
 
     rows, user_ids = [], {}
     for socket_id, session_id in session_ids.items():
-        if session_id in identities:
+        if session_id in users:
             rows.append({"socket_id": socket_id, "session_id": session_id})
-            user_ids[socket_id] = identities[session_id].id
+            user_ids[socket_id] = users[session_id].id
     if rows:
         db.session.execute(insert(SocketConnection), rows)
     return user_ids

@@ -1,4 +1,4 @@
-"""Refusals that a service raises. The app shows its own translation of `code`."""
+"""Errors that become API responses. The app shows its own translation of `code`."""
 
 from typing import Any
 

@@ -15,7 +15,8 @@ FIX_TIMES_KEY = "drivers:fix_times"
 TRACKS_KEY = "drivers:tracks"
 GEO_INDEX_KEY = "drivers:geo_index"
 
-# A search reads every driver within its radius, so a crowded area tries small radii first.
+# GEOSEARCH reads every member within the radius, whatever COUNT is. The script therefore tries a
+# tenth and a third of the radius first, and stops once it has `count` drivers.
 FIND_NEAREST_SCRIPT = """
 local lat, lng, radius_meters, count = unpack(ARGV)
 local driver_ids
@@ -27,7 +28,7 @@ end
 return driver_ids
 """
 
-# Two server processes may write one driver's track at once. The one with the later fix wins.
+# Two server processes may write one driver's track at once. The track with the later fix is kept.
 SAVE_TRACKS_SCRIPT = """
 local seen_times_key, fix_times_key, tracks_key, geo_index_key = unpack(KEYS)
 for _, row in ipairs(cjson.decode(ARGV[2])) do

@@ -36,7 +36,7 @@ def add_driver_rating(driver_id: UUID, rating: int) -> None:
 
 
 def take_driver_offline(user: User) -> None:
-    """Stop new requests to `user`, if a driver. A driver on a job stays offline after it."""
+    """Set `user` offline, if a driver. The end of a current job does not undo this."""
     if db.session.get(DriverProfile, user.id):
         set_driver_status(lock_driver_profile(user.id), DriverStatus.OFFLINE)
 

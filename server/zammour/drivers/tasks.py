@@ -11,12 +11,6 @@ from zammour.drivers.models import DriverProfile
 PERSIST_INTERVAL_SECONDS = 60
 PERSIST_BATCH_SIZE = 100
 LIVE_POSITION_LIFETIME_SECONDS = 3_600
-# A deleted driver has no plate, but a fix that was in flight can leave a live position.
-PERSIST_STATEMENT = (
-    update(DriverProfile)
-    .where(DriverProfile.plate != "")
-    .execution_options(synchronize_session=False)
-)
 
 
 @shared_task
@@ -34,9 +28,13 @@ def persist_last_positions() -> None:
         }
         for driver_id, track in load_tracks(sorted(seen_timestamps)).items()
     ]
+    # Skip deleted drivers, whose plate is empty. A fix that was being processed during the deletion
+    # can have recreated their live position.
+    statement = update(DriverProfile).where(DriverProfile.plate != "")
+    statement = statement.execution_options(synchronize_session=False)
     # Each batch commits, because accepting or ending a job waits for the profile's row lock.
     for offset in range(0, len(rows), PERSIST_BATCH_SIZE):
-        db.session.execute(PERSIST_STATEMENT, rows[offset : offset + PERSIST_BATCH_SIZE])
+        db.session.execute(statement, rows[offset : offset + PERSIST_BATCH_SIZE])
         db.session.commit()
 
 

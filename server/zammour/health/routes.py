@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import ServiceUnavailableError
-from zammour.core.http.rate_limits import skip_shared_limit
+from zammour.core.http.rate_limits import limiter
 from zammour.core.http.request_logging import skip_access_log
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import get_redis
@@ -16,10 +16,10 @@ blueprint = Blueprint("health", __name__)
 
 @blueprint.get("/health")
 @allow_anonymous
-@skip_shared_limit
+@limiter.exempt
 @skip_access_log
 def check_health() -> Response:
-    """Answer without I/O. Phones poll this route to learn whether the server is reachable."""
+    """Respond without I/O. Phones poll this route to learn whether the server is reachable."""
     return Response("ok", mimetype="text/plain", headers=NO_STORE_HEADERS)
 
 
@@ -27,7 +27,7 @@ def check_health() -> Response:
 @allow_anonymous
 @skip_access_log
 def check_readiness() -> Response:
-    """Answer 503 unless PostgreSQL, Redis and the road map are available."""
+    """Respond with 503 unless PostgreSQL, Redis and the road map are available."""
     db.session.execute(select(1))
     get_redis().ping()
     if get_map_directory() is None:

@@ -16,7 +16,8 @@ from zammour.core.realtime.events import socketio
 from zammour.core.storage.database import db
 
 CHECK_INTERVAL_SECONDS = 5
-# Sockets that close together share one transaction. The limit lets requests run in between.
+# Concurrent disconnections share one transaction. Closing at most 100 at once lets HTTP requests
+# run between those transactions.
 CONCURRENT_CLOSE_COUNT = 100
 
 logger = logging.getLogger(__name__)
@@ -46,14 +47,14 @@ class SocketMonitor:
             _disconnect_revoked_sockets()
             address = find_subscription_address()
         if address:
-            # Events published between two subscriptions never reached this process.
+            # A new address means that Redis reconnected, and events published meanwhile were lost.
             if self._subscription_address not in (None, address):
                 _close_transports()
             self._subscription_address = address
 
 
 def _disconnect_revoked_sockets() -> None:
-    """Revoking a session deletes the rows of its sockets."""
+    """Disconnect this process's sockets whose SocketConnection row has been deleted."""
     # One text parameter is far cheaper to bind than an array of thousands.
     socket_ids = func.string_to_array(",".join(_get_transport_ids_by_socket_id()), ",")
     statement = select(func.unnest(socket_ids)).except_(select(SocketConnection.socket_id))

@@ -50,8 +50,8 @@ def allow_photo_upload(view: View) -> View:
 def save_photo(file: FileStorage, directory_name: str) -> str:
     """Store `file` as a JPEG and return its storage path. A rollback removes the file."""
     settings = get_settings()
-    # Decoding is CPU-bound, so it runs outside the event loop. wrap_errors returns a refusal
-    # instead of raising it in the pool, which would log it as a crash.
+    # Decoding is CPU-bound, so it runs in a native thread. wrap_errors returns InvalidInputError
+    # as a value, because the thread pool logs every raised exception as a crash.
     result = get_hub().threadpool.apply(
         wrap_errors(InvalidInputError, convert_to_jpeg),
         (file.read(), settings.max_photo_pixels, settings.max_photo_bytes),

@@ -4,7 +4,7 @@ from zammour.core.runtime.adapters import PushPayload
 
 
 class NullPushSender:
-    """The sender of a deployment without a push vendor: the app learns by socket or on opening."""
+    """Discards push messages. The app still gets socket events, and refetches when opened."""
 
     def register(self, token: str) -> None:
         pass

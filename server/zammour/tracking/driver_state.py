@@ -8,7 +8,6 @@ from uuid import UUID
 from flask import current_app
 
 from zammour.accounts.models import User
-from zammour.accounts.sign_in import user_signing_out
 from zammour.core.errors import ConflictError
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
@@ -44,6 +43,7 @@ def get_driver_state(driver: User) -> DriverState:
 
 def upload_fixes(driver_id: UUID, fixes: list[Fix]) -> JobRequest | None:
     """Record `fixes`, and return the pending offer for a phone that has no socket."""
+    db.session.commit()  # Returns the request's connection to the pool, as submit_fixes requires.
     assignment = submit_fixes(current_app, driver_id, fixes)
     if assignment and assignment.has_pending_offer:
         return _build_pending_request(fetch_open_jobs([driver_id])[driver_id])
@@ -51,7 +51,7 @@ def upload_fixes(driver_id: UUID, fixes: list[Fix]) -> JobRequest | None:
 
 
 def change_driver_status(driver: User, status: DriverStatus) -> DriverProfile:
-    """Go online or offline. Going offline declines a pending offer, and is refused on a job."""
+    """Go online or offline. Going offline declines a pending offer, and fails during a job."""
     if status == DriverStatus.OFFLINE:
         decline_pending_offer(driver)
     profile = lock_driver_profile(driver.id)
@@ -62,8 +62,7 @@ def change_driver_status(driver: User, status: DriverStatus) -> DriverProfile:
     return profile
 
 
-@user_signing_out.connect
-def _take_idle_driver_offline(user: User) -> None:
+def take_idle_driver_offline(user: User) -> None:
     if db.session.get(DriverProfile, user.id):
         with suppress(ConflictError):  # A driver on a job keeps it for the next sign-in.
             change_driver_status(user, DriverStatus.OFFLINE)

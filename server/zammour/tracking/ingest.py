@@ -37,7 +37,7 @@ def submit_fixes(app: Flask, user_id: UUID, fixes: list[Fix]) -> Assignment | No
 
 
 def update_positions(user_uploads: list[Upload]) -> dict[UUID, Assignment]:
-    """Move several drivers with three Redis calls, and return their assignments.
+    """Store and relay the positions of several drivers, and return their assignments.
 
     A user who is not a driver is ignored, and is missing from the result.
     """
@@ -63,7 +63,8 @@ def _store_traces(ride_uploads: list[Upload]) -> None:
 
 
 position_batcher = Batcher(update_positions, window_seconds=0.01)
-# Only the acknowledgement waits for a trace, so more of them can share a transaction.
+# The position is relayed before the trace is stored, so this longer window delays only the
+# driver's acknowledgement, and lets more uploads share one transaction.
 trace_batcher = Batcher(_store_traces, window_seconds=0.05)
 
 

@@ -1,9 +1,9 @@
 from typing import Any
 
-from zammour.accounts.sessions import load_identity_in_batch
+from zammour.accounts import sign_in
 from zammour.core.auth.access import Role, get_current_user, require_role
+from zammour.core.auth.account_locks import LockMode
 from zammour.core.http.api import Blueprint
-from zammour.core.http.rate_limits import skip_shared_limit
 from zammour.core.http.request_logging import skip_access_log
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.schemas import DriverProfileSchema
@@ -30,11 +30,20 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 
 @blueprint.post("/driver/locations")
-@require_role(Role.DRIVER, load_identity_in_batch, lock_mode=None)
-@skip_shared_limit
+@require_role(Role.DRIVER, lock_mode=None)
 @skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)
 @blueprint.response(200, schemas.PendingOfferSchema)
 def upload_driver_locations(body: dict[str, Any]) -> dict[str, Any]:
     """Upload up to 100 fixes, and get the pending offer. An empty list only marks presence."""
     return {"offer": driver_state.upload_fixes(get_current_user().id, body["locations"])}
+
+
+@blueprint.post("/auth/sign-out", tags=["accounts"])
+@require_role(None, lock_mode=LockMode.EXCLUSIVE)
+@blueprint.response(204)
+def sign_out() -> None:
+    """Revoke the session token and clear the push token."""
+    # The accounts package cannot import driver_state, which is why this route is in tracking.
+    driver_state.take_idle_driver_offline(get_current_user())
+    sign_in.sign_out(get_current_user())

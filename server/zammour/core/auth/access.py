@@ -5,17 +5,14 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import wraps
 from typing import Any
-from uuid import UUID
 
 from flask import current_app, g, request
 
 from zammour.core.auth.account_locks import LockMode, lock_account
-from zammour.core.auth.tokens import verify_request_token
+from zammour.core.auth.tokens import get_token_claims
 from zammour.core.errors import ForbiddenError
 
 View = Callable[..., Any]
-# Returns the User of a session ID, or raises UnauthorizedError.
-UserLoader = Callable[[UUID], Any]
 
 
 class Role(StrEnum):
@@ -46,15 +43,8 @@ def get_current_user() -> Any:
     return g.current_user
 
 
-def _load_user(session_id: UUID) -> Any:
-    # create_app supplies the loader, because core does not import accounts.
-    return current_app.extensions["user_loader"](session_id)
-
-
 def require_role(
-    role: Role | None,
-    load_user: UserLoader = _load_user,
-    lock_mode: LockMode | None = LockMode.SHARED,
+    role: Role | None, lock_mode: LockMode | None = LockMode.SHARED
 ) -> Callable[[View], View]:
     """Require a valid Bearer token and, unless `role` is None, that role.
 
@@ -64,10 +54,11 @@ def require_role(
     def decorate(view: View) -> View:
         @wraps(view)
         def authorize_request(*args: Any, **kwargs: Any) -> Any:
-            claims = verify_request_token()
+            claims = get_token_claims()
             if lock_mode and request.method not in ("GET", "HEAD"):
                 lock_account(claims.user_id, lock_mode)
-            g.current_user = load_user(claims.session_id)
+            # create_app supplies accounts.sessions.load_user, because core cannot import accounts.
+            g.current_user = current_app.extensions["user_loader"](claims.session_id)
             if role and role not in g.current_user.roles:
                 raise ForbiddenError("role_required", f"This call requires the {role} role")
             return view(*args, **kwargs)

@@ -1,7 +1,8 @@
 """One advisory lock per account, held until the transaction ends and taken before any row lock.
 
-Work for an account takes it in shared mode, and only then checks the account. Whatever withdraws
-access takes it exclusively, so that work either commits first and is cleaned up, or is refused.
+A request that writes for an account takes the lock in shared mode, and only then checks the
+session. Deletion, suspension, sign-out and role removal take it exclusively. The request therefore
+either commits first, so that they see and clean up its rows, or runs later and is rejected.
 """
 
 from enum import Enum, auto

@@ -27,7 +27,7 @@ class Api(flask_smorest.Api):
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
-        """Refuse the valid JSON that Python's decoder cannot load."""
+        """Respond with 400, not 500, to valid JSON that exceeds the limits of `json.loads`."""
         try:
             return super().load_json(req, schema)
         except (RecursionError, ValueError):

@@ -39,7 +39,7 @@ def log_response(response: Response) -> Response:
     view = current_app.view_functions.get(request.endpoint or "")
     if response.status_code >= 400 or not hasattr(view, "skips_access_log"):
         elapsed_ms = (time.perf_counter() - g.request_start_time) * 1000
-        # The path can hold a link token, and the query string a position.
+        # Log the URL rule, because the path can hold a link token and the query a position.
         route = request.url_rule or "(no route)"
         logger.info("%s %s %d %.0f ms", request.method, route, response.status_code, elapsed_ms)
     return response

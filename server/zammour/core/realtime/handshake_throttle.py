@@ -9,7 +9,7 @@ from wsproto.utilities import RemoteProtocolError
 
 SOCKET_PATH = "/socket.io/"
 UPGRADE_INTERVAL_SECONDS = 0.001
-# Below the app's 10 s timeout, so that no work goes to a client that has given up.
+# Below the app's 10 s timeout, so that no upgrade starts for a client that has disconnected.
 QUEUE_TIMEOUT_SECONDS = 8
 # Engine.IO lets these escape when it cannot parse a handshake or a packet.
 MALFORMED_INPUT_ERRORS = (RemoteProtocolError, ValueError, RecursionError)
@@ -18,7 +18,7 @@ MALFORMED_INPUT_ERRORS = (RemoteProtocolError, ValueError, RecursionError)
 class HandshakeThrottle:
     """Admits one upgrade per turn of the event loop, so a busy process admits fewer.
 
-    Thousands of handshakes that start together would all time out, and all start over.
+    If thousands of handshakes ran concurrently, each would exceed the app's timeout and be retried.
     """
 
     def __init__(self, wsgi_app: WSGIApplication) -> None:

@@ -6,8 +6,8 @@ from logging.config import dictConfig
 
 from zammour.core.http.request_logging import get_request_id
 
-# Libraries log what this code never does: Flask and gunicorn a failed request's path, and
-# PostgreSQL's errors the values of a rejected row.
+# Flask and gunicorn log the path of a failed request, which can hold a link token. PostgreSQL's
+# constraint errors quote the values of the rejected row.
 SECRET_PATTERN = re.compile(
     r"""
     eyJ[\w-]+\.[\w-]+\.[\w-]*                # A session token

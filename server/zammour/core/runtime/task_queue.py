@@ -15,8 +15,8 @@ BROKER_OPTIONS = {
     **REDIS_TIMEOUT_OPTIONS,
     # Publishing fails at once while Redis is down. The worker's consumer keeps retrying.
     "max_retries": 0,
-    # With it, a worker that holds a countdown crashes when it loses Redis. Periodic tasks cover
-    # the countdowns that a killed worker loses.
+    # With ack emulation, a worker that holds a countdown task crashes when Redis goes down. Without
+    # it, a killed worker loses its countdown tasks, and the periodic tasks apply those deadlines.
     "ack_emulation": False,
 }
 

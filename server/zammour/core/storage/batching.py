@@ -3,14 +3,10 @@
 import threading
 import time
 from collections.abc import Callable
-from typing import TypeVar
 
 from flask import Flask
 
 from zammour.core.storage.transactions import commit_open_session
-
-ItemT = TypeVar("ItemT")
-ResultT = TypeVar("ResultT")
 
 
 class Batch[ItemT, ResultT]:
@@ -52,7 +48,8 @@ class Batcher[ItemT, ResultT]:
             batch = self._open_batch = self._open_batch or Batch()
             batch.items.append(item)
         if is_first_caller:
-            # A server that falls behind makes larger batches, which cost less per item.
+            # The window grows with the number of unfinished batches. An overloaded server thus
+            # makes larger batches, which cost less CPU time per item.
             time.sleep(self.window_seconds * max(1, self._running_batch_count))
             with self._lock:
                 self._open_batch = None

@@ -2,7 +2,6 @@
 
 import logging
 from collections.abc import Callable
-from typing import TypeVar
 
 from flask import Response, current_app, g
 from sqlalchemy import ColumnElement, Select, event, func, select
@@ -11,8 +10,6 @@ from sqlalchemy.orm import Session, SessionTransaction
 from zammour.core.errors import NotFoundError
 from zammour.core.http.request_logging import get_request_id
 from zammour.core.storage.database import Base, db
-
-RowT = TypeVar("RowT", bound=Base)
 
 CALLBACKS_KEY = "after_commit_callbacks"
 
@@ -59,7 +56,7 @@ def _require_row[RowT: Base](model: type[RowT], row: RowT | None) -> RowT:
 
 
 def has_open_session() -> bool:
-    """Any other use of db.session creates a session, which a location upload does not need."""
+    """Check without creating a session, which any other use of `db.session` would do."""
     return db.session.registry.has()
 
 

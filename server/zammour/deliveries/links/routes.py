@@ -2,13 +2,12 @@ from hashlib import sha256
 from typing import Any
 
 from flask import request
-from limits import RateLimitItemPerMinute
 
 from zammour.core.auth.access import allow_anonymous
 from zammour.core.coordinates import Coordinate
 from zammour.core.http.api import Blueprint
 from zammour.core.http.pagination import Page
-from zammour.core.http.rate_limits import create_limit_decorator, enforce_limit
+from zammour.core.http.rate_limits import limiter
 from zammour.core.http.schemas import CoordinateSchema
 from zammour.core.locales import get_request_locale
 from zammour.deliveries.links import service
@@ -26,12 +25,14 @@ MAP_QUERIES_PER_MINUTE = 120
 blueprint = Blueprint("delivery_links", __name__)
 
 
-def _enforce_map_query_limit() -> None:
-    token_digest = sha256(str(request.view_args).encode()).hexdigest()  # Keeps tokens out of Redis.
-    enforce_limit(RateLimitItemPerMinute(MAP_QUERIES_PER_MINUTE), "delivery_link", token_digest)
+def _hash_link_token() -> str:
+    """Return the rate limit's key. The token itself is a secret, and must stay out of Redis."""
+    return sha256(str(request.view_args).encode()).hexdigest()
 
 
-limit_map_queries = create_limit_decorator(_enforce_map_query_limit)
+limit_map_queries = limiter.shared_limit(
+    lambda: f"{MAP_QUERIES_PER_MINUTE}/minute", scope="delivery_link", key_func=_hash_link_token
+)
 
 
 @blueprint.get("/delivery-links/<token>")
