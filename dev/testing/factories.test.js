@@ -7,6 +7,7 @@ import { buildDriverState, buildOffer } from "./driverFactories";
 import { buildPage, buildUser, CONFIG } from "./factories";
 import { buildGift, buildReservation } from "./rewardFactories";
 import {
+  buildDriverLocationEvent,
   buildDriverPosition,
   buildDriverRide,
   buildMessage,
@@ -42,6 +43,7 @@ test.each([
   ["DriverPosition", buildDriverPosition()],
   ["DriverState", buildDriverState()],
   ["Gift", buildGift()],
+  ["JobPosition", buildDriverLocationEvent()],
   ["JobRequest", buildOffer()],
   ["Message", buildMessage(1)],
   ["Reservation", buildReservation()],

@@ -57,6 +57,7 @@ function buildParticipantRide(stage) {
       isCapApplied: false,
     },
     pointsEarned: hasReached("completed") ? 14 : null,
+    pointsOnHold: 0,
     driverPosition: hasReached("accepted") && !hasEnded ? buildDriverPosition() : null,
     pinLockedUntil: null,
     remainingPinAttempts: 3,
@@ -69,6 +70,7 @@ function buildParticipantRide(stage) {
     arrivedAt: getStageTime("arriving"),
     startedAt: getStageTime("in_progress"),
     droppedOffAt: getStageTime("dropped_off"),
+    riderLeftAt: null,
     endedAt: hasEnded ? buildTime() : null,
   };
 }
@@ -97,7 +99,6 @@ export function buildRiderRide(stage, overrides) {
     pin: "4807",
     driverPhone: ride.driverPosition && "+96170111222",
     approach: ride.acceptedAt && ride.approach,
-    riderLeftAt: null,
     rating: null,
     shareToken: null,
     shareExpiresAt: null,
