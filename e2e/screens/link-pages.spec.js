@@ -241,7 +241,7 @@ describeEachLanguage(() => {
 
     for (const [name, path, expectedStatus] of [
       ["unknown", "/d/unknown", 404],
-      ["expired", `/d/${linkToken}`, 410],
+      ["expired", `/d/${linkToken}`, 404],
       ["outage", "/dev/outage-page", 503],
     ]) {
       const response = await page.goto(api.url + path);

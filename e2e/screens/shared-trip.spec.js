@@ -63,7 +63,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "shared-trip-completed");
 
     await api.advanceClock(HOUR_SECONDS);
-    expect((await page.reload()).status()).toBe(410);
+    expect((await page.reload()).status()).toBe(404);
     await captureScreen(page, "shared-trip-ended");
   });
 
