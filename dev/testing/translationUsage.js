@@ -42,12 +42,21 @@ function listNodeKeys(node, sourceFile) {
     : [];
 }
 
+function findNamespace(source) {
+  const match = source.match(/useTranslation\((?:"(\w+)")?\)/);
+  return match && (match[1] ?? "common");
+}
+
+/** A function that receives `t` as an argument is assumed to use its file's first namespace. */
 function listFileKeys({ filePath, source }) {
-  const [, namespace = "common"] = source.match(/useTranslation\("(\w+)"\)/) ?? [];
   const sourceFile = createSourceFile(filePath, source, ScriptTarget.Latest);
-  return listDescendants(sourceFile)
-    .flatMap((node) => listNodeKeys(node, sourceFile))
-    .map((key) => (key.includes(":") ? key : `${namespace}:${key}`));
+  return sourceFile.statements.flatMap((statement) => {
+    const namespace =
+      findNamespace(statement.getText(sourceFile)) ?? findNamespace(source) ?? "common";
+    return listDescendants(statement)
+      .flatMap((node) => listNodeKeys(node, sourceFile))
+      .map((key) => (key.includes(":") ? key : `${namespace}:${key}`));
+  });
 }
 
 /** Returns a pattern over `namespace:key` for each translation key in the app's source. */

@@ -34,8 +34,7 @@ import {
   ToPickupPanel,
 } from "./job/RideStages";
 
-// Keyed by selectStage's `name`. `Panel` scrolls inside the sheet, and `Actions` is its fixed
-// footer.
+// Keyed by selectStage's `name`. `Panel` scrolls inside the sheet, and `Actions` is its footer.
 const STAGE_COMPONENTS = {
   idle: { Panel: IdlePanel },
   offer: { Panel: OfferPanel, Actions: OfferActions },

@@ -57,11 +57,11 @@ function CourierRow({ order }) {
 function OrderCardActions({ order }) {
   const { t } = useTranslation("orders");
   const dispatch = useDispatch();
-  const isEndingUnhandled = useSelector((state) => selectIsFailedOrderListed(state, order.id));
+  const isListedAsFailed = useSelector((state) => selectIsFailedOrderListed(state, order.id));
   const needsCustomerInput = isAwaitingCustomer(order);
   const linkButtonProps = { variant: "link", isCompact: true, style: styles.link };
 
-  if (isEndingUnhandled) {
+  if (isListedAsFailed) {
     return (
       <Row justify="space-between" canWrap style={styles.actions}>
         <SendAgainButton order={order} {...linkButtonProps} />

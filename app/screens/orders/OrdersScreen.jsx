@@ -30,12 +30,12 @@ export default function OrdersScreen({ navigation }) {
   const isActiveTab = tab === "active";
 
   const openOrders = useSelector(selectOpenOrders);
-  const unhandledEndings = useSelector(selectFailedOrders);
+  const failedOrders = useSelector(selectFailedOrders);
   const ordersWithCourier = useSelector(selectOrdersWithCourier);
   const activeQuery = useListActiveDeliveriesQuery(undefined, {
     pollingInterval: useOrderPolling(),
   });
-  const activeList = { ...activeQuery, items: [...unhandledEndings, ...openOrders] };
+  const activeList = { ...activeQuery, items: [...failedOrders, ...openOrders] };
   const finishedList = usePagedList(PAGED_LISTS.listFinishedDeliveries, {}, { skip: isActiveTab });
   // Prefetch the branches, so that NewOrderScreen opens without a loading state.
   useListStoresQuery();

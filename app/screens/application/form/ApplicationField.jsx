@@ -9,7 +9,8 @@ const CODE_INPUT = {
   autoCapitalize: "characters",
   autoCorrect: false,
   isLeftToRight: true,
-  keyboardType: "default", // A plate's letter can be Arabic.
+  // `isLeftToRight` selects a Latin keyboard, but a plate's letter can be Arabic.
+  keyboardType: "default",
 };
 
 const FIELD_PROPS = {

@@ -194,14 +194,14 @@ function UnknownFareNotice({ ride }) {
 
 export function RidePaymentPanel({ job: ride }) {
   const { t } = useTranslation("driver");
-  const isDropoffUnanswered = useSelector(selectIsDropoffUnconfirmed);
+  const isDropoffUnconfirmed = useSelector(selectIsDropoffUnconfirmed);
   const details = t(`ride.fareBasis.${ride.distanceSource ?? "noConnection"}`, {
     distance: formatKilometers(ride.distanceKm),
   });
   return (
     <>
       <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
-      {isDropoffUnanswered ? (
+      {isDropoffUnconfirmed ? (
         <UnknownFareNotice ride={ride} />
       ) : (
         <CashDueCard job={ride} details={details} />
