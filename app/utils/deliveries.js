@@ -1,14 +1,23 @@
 import { DeliveryCancelReason, DeliveryState } from "../api/generated/enums";
 
+/** @import { CourierDelivery, DeliverySummary, StoreDelivery } from "../api/generated/types" */
+/** @typedef {StoreDelivery | DeliverySummary} Order A delivery as its store receives it. */
+/** @typedef {Order | CourierDelivery} Delivery */
+
+/** @param {Delivery} delivery */
 export function isDeliveryOpen(delivery) {
   return delivery.endedAt === null;
 }
 
+/** @param {Delivery} delivery */
 export function hasActiveCourier(delivery) {
   return delivery.state === DeliveryState.ASSIGNED || delivery.state === DeliveryState.PICKED_UP;
 }
 
-/** Tells whether a store's order ended undelivered, without the store having cancelled it. */
+/**
+ * Tells whether a store's order ended undelivered, without the store having cancelled it.
+ * @param {Order} order
+ */
 export function hasFailed(order) {
   return order.canSendAgain && order.cancelReason !== DeliveryCancelReason.STORE_CANCELLED;
 }

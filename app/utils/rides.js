@@ -1,21 +1,29 @@
 import { RideState, Role } from "../api/generated/enums";
 
+/** @import { DriverRide, RideSummary, RiderRide } from "../api/generated/types" */
+/** @typedef {RiderRide | DriverRide} Ride */
+
 const ASSIGNED_STATES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS];
 
 /**
  * Tells whether the ride is active for its `viewerRole`. A `requested` ride is active only for the
  * rider, and a ride with `riderLeftAt` only for the driver.
+ * @param {Ride} ride
  */
 export function isRideActive(ride) {
   if (ride.viewerRole === Role.DRIVER) return ASSIGNED_STATES.includes(ride.state);
   return [RideState.REQUESTED, ...ASSIGNED_STATES].includes(ride.state) && !ride.riderLeftAt;
 }
 
+/** @param {Ride} ride */
 export function isChatOpen(ride) {
   return isRideActive(ride) && ride.state !== RideState.REQUESTED;
 }
 
-/** Returns the ride's `pickup` and `destination`, each as `{ lat, lng, names }`. */
+/**
+ * Returns the ride's `pickup` and `destination`, each as `{ lat, lng, names }`.
+ * @param {Ride | RideSummary} ride
+ */
 export function getRideEndpoints(ride) {
   return {
     pickup: { lat: ride.pickupLat, lng: ride.pickupLng, names: ride.pickupName },
@@ -23,7 +31,10 @@ export function getRideEndpoints(ride) {
   };
 }
 
-/** Returns the ride's state, or `dropped_off` for a ride in progress whose fare is fixed. */
+/**
+ * Returns the ride's state, or `dropped_off` for a ride in progress whose fare is fixed.
+ * @param {Ride} ride
+ */
 export function getRideStage(ride) {
   return ride.state === RideState.IN_PROGRESS && ride.droppedOffAt ? "dropped_off" : ride.state;
 }

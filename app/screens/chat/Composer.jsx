@@ -16,6 +16,8 @@ import { useTheme } from "../../hooks/useTheme";
 import { isQueued, selectChat } from "../../store/chat/chatSlice";
 import { buildFieldRules } from "../../utils/validation";
 
+/** @import { Ride } from "../../utils/rides" */
+
 const BODY_RULES = buildFieldRules(INPUT_RULES.sendMessage.body);
 const CONTROL_HEIGHT = 52;
 
@@ -45,6 +47,7 @@ function QuickReplies({ ride, onSend }) {
   );
 }
 
+/** @param {{ ride: Ride }} props */
 export default function Composer({ ride, onSend }) {
   const { t } = useTranslation("chat");
   const { colors } = useTheme();

@@ -27,6 +27,8 @@ import { joinDetails } from "../../utils/text";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
 
+/** @import { Ride } from "../../utils/rides" */
+
 function ChatTitle({ ride }) {
   const { t } = useTranslation("chat");
   const position = useDriverPosition(ride);
@@ -49,6 +51,7 @@ function ChatTitle({ ride }) {
   );
 }
 
+/** @param {{ ride: Ride }} props */
 function ConversationScreen({ ride }) {
   const { t } = useTranslation("chat");
   const { colors } = useTheme();

@@ -21,6 +21,8 @@ import { getCounterpartName } from "../../utils/rideText";
 import { isChatOpen } from "../../utils/rides";
 import { getWritingDirection, joinDetails } from "../../utils/text";
 
+/** @import { Ride } from "../../utils/rides" */
+
 const POLLING_INTERVAL_MS = 5000;
 
 const STATUS_ICONS = { sending: "time-outline", waiting: "time-outline", unsent: "alert-circle" };
@@ -61,6 +63,7 @@ const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
   );
 });
 
+/** @param {{ ride: Ride }} props */
 export default function MessageList({ ride, ref }) {
   const { t } = useTranslation("chat");
   const fallbackIntervalMs = useFallbackPolling(POLLING_INTERVAL_MS);

@@ -4,7 +4,12 @@ import { useResendDeliveryMutation } from "../../api/generated/endpoints";
 import Button from "../../components/buttons/Button";
 import { useCommand } from "../../hooks/useCommand";
 
-/** Opens the resulting order: the same one searching again, or a copy with a new link. */
+/** @import { Order } from "../../utils/deliveries" */
+
+/**
+ * Opens the resulting order: the same one searching again, or a copy with a new link.
+ * @param {{ order: Order }} props
+ */
 export default function SendAgainButton({ order, ...buttonProps }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();

@@ -3,6 +3,9 @@ import Button from "../../components/buttons/Button";
 import { useServices } from "../../hooks/useServices";
 import { isAwaitingCustomer } from "./orderStatus";
 
+/** @import { StoreDelivery } from "../../api/generated/types" */
+
+/** @param {{ order: StoreDelivery }} props */
 export default function ShareLinkButton({ order, ...buttonProps }) {
   const { t } = useTranslation("orders");
   const { links } = useServices();

@@ -1,6 +1,8 @@
 import { DeliveryState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 
+/** @import { Order } from "../../utils/deliveries" */
+
 /** The states of an open order, in sequence. */
 export const OPEN_STATES = [
   DeliveryState.AWAITING_LOCATION,
@@ -29,7 +31,10 @@ export function canCancelOrder({ state }) {
   return OPEN_STATES.includes(state) && state !== DeliveryState.PICKED_UP;
 }
 
-/** Returns the `badge`, `title`, `message` and `tone` that describe the order's state. */
+/**
+ * Returns the `badge`, `title`, `message` and `tone` that describe the order's state.
+ * @param {Order} order
+ */
 export function describeOrderStatus(order) {
   const status = order.state === DeliveryState.CANCELLED ? order.cancelReason : order.state;
   return {

@@ -4,7 +4,12 @@ import RemainingRouteLine from "../../components/map/RemainingRouteLine";
 import RouteLine from "../../components/map/RouteLine";
 import { getRideEndpoints, isRideActive } from "../../utils/rides";
 
-/** The ride's pins and legs. The trip is dashed until the rider is on board. */
+/** @import { Ride } from "../../utils/rides" */
+
+/**
+ * The ride's pins and legs. The trip is dashed until the rider is on board.
+ * @param {{ ride: Ride }} props
+ */
 export default function RideRoute({ ride }) {
   const { pickup, destination } = getRideEndpoints(ride);
   const isBeforePickup = [RideState.ACCEPTED, RideState.ARRIVING].includes(ride.state);

@@ -1,7 +1,12 @@
 import { RideState } from "../../api/generated/enums";
 import { getRideEndpoints, getRideStage } from "../../utils/rides";
 
-/** Returns the coordinates that the camera frames at the ride's stage. */
+/** @import { Ride } from "../../utils/rides" */
+
+/**
+ * Returns the coordinates that the camera frames at the ride's stage.
+ * @param {Ride} ride
+ */
 export function getMapFocus(ride) {
   const { pickup, destination } = getRideEndpoints(ride);
   switch (getRideStage(ride)) {

@@ -5,6 +5,8 @@ import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { isolateText } from "../../../utils/text";
 
+/** @import { CourierDelivery } from "../../../api/generated/types" */
+
 export function DeliveryNote({ icon, note }) {
   if (!note) return null;
   return (
@@ -15,6 +17,7 @@ export function DeliveryNote({ icon, note }) {
   );
 }
 
+/** @param {{ delivery: CourierDelivery }} props */
 export default function CustomerDetails({ delivery }) {
   return (
     <>

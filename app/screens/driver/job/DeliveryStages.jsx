@@ -21,6 +21,8 @@ import CustomerDetails, { DeliveryNote } from "./CustomerDetails";
 import LegSummary from "./LegSummary";
 import NavigationRow from "./NavigationRow";
 
+/** @import { CourierDelivery } from "../../../api/generated/types" */
+
 function DeliveryAmounts({ delivery: { feeLbp, collectAmountLbp } }) {
   const { t } = useTranslation("courier");
   const goodsAmount = collectAmountLbp ? formatCurrency(collectAmountLbp) : t("amounts.nothingDue");
@@ -47,6 +49,7 @@ function FailureButton({ delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function ToStorePanel({ job: delivery }) {
   const { t } = useTranslation("courier");
   return (
@@ -68,6 +71,7 @@ export function ToStorePanel({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function ToStoreActions({ job: delivery }) {
   const { t } = useTranslation("courier");
   const pickUpDelivery = useCommand(usePickUpDeliveryMutation(), {
@@ -86,6 +90,7 @@ export function ToStoreActions({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function ToCustomerPanel({ job: delivery }) {
   const { t } = useTranslation("courier");
   return (
@@ -102,6 +107,7 @@ export function ToCustomerPanel({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function ToCustomerActions({ job: delivery }) {
   const { t } = useTranslation("courier");
   const dispatch = useDispatch();
@@ -117,6 +123,7 @@ export function ToCustomerActions({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function DeliveryPaymentPanel({ job: delivery }) {
   const { t } = useTranslation("courier");
   return (
@@ -128,6 +135,7 @@ export function DeliveryPaymentPanel({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function DeliveryPaymentActions({ job: delivery }) {
   return (
     <>
@@ -139,6 +147,7 @@ export function DeliveryPaymentActions({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function OrderReturnPanel({ job: delivery }) {
   const { t } = useTranslation("courier");
   return (
@@ -152,6 +161,7 @@ export function OrderReturnPanel({ job: delivery }) {
   );
 }
 
+/** @param {{ job: CourierDelivery }} props */
 export function OrderReturnActions({ job: delivery }) {
   const { t } = useTranslation("courier");
   const dispatch = useDispatch();

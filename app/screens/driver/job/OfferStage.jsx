@@ -29,6 +29,9 @@ import {
   getLocalizedText,
 } from "../../../utils/format";
 
+/** @import { JobRequest } from "../../../api/generated/types" */
+
+/** @param {{ offer: JobRequest }} props */
 export function OfferPanel({ offer }) {
   const { t } = useTranslation("driver");
   const { offerTimeoutSeconds } = useConfig();
@@ -73,6 +76,7 @@ export function OfferPanel({ offer }) {
   );
 }
 
+/** @param {{ offer: JobRequest }} props */
 export function OfferActions({ offer }) {
   const { id, rideId, deliveryId } = offer;
   const { t } = useTranslation("driver");

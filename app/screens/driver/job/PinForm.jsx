@@ -16,9 +16,12 @@ import { formatCountdown } from "../../../utils/format";
 import { getFirstName } from "../../../utils/text";
 import { showErrorToast } from "../../../utils/toast";
 
+/** @import { DriverRide } from "../../../api/generated/types" */
+
 const PIN_LENGTH = INPUT_RULES.submitRidePin.pin.maxLength;
 const PIN_ERROR_CODES = ["wrong_pin", "pin_locked"];
 
+/** @param {{ ride: DriverRide }} props */
 export default function PinForm({ ride }) {
   const { t } = useTranslation("driver");
   const { pinMaxAttempts } = useConfig();

@@ -32,6 +32,8 @@ import LegSummary from "./LegSummary";
 import NavigationRow from "./NavigationRow";
 import PinForm from "./PinForm";
 
+/** @import { DriverRide } from "../../../api/generated/types" */
+
 /** `send` uploads the buffered fixes, reports the drop-off and resolves to `{ error }`. */
 function useFinalFareRequest(rideId) {
   const dispatch = useDispatch();
@@ -74,6 +76,7 @@ function RiderRow({ ride, subtitle }) {
   );
 }
 
+/** @param {{ job: DriverRide }} props */
 export function ToPickupPanel({ job: ride }) {
   const { t } = useTranslation("driver");
   const place = getLocalizedText(ride.destinationName);
@@ -90,6 +93,7 @@ export function ToPickupPanel({ job: ride }) {
   );
 }
 
+/** @param {{ job: DriverRide }} props */
 export function ToPickupActions({ job: ride }) {
   const { t } = useTranslation("driver");
   const arriveAtPickup = useCommand(useArriveAtPickupMutation(), {
@@ -108,7 +112,10 @@ export function ToPickupActions({ job: ride }) {
   );
 }
 
-/** Shows only PinForm while the keyboard is open, because nothing else fits on a small phone. */
+/**
+ * Shows only PinForm while the keyboard is open, because nothing else fits on a small phone.
+ * @param {{ job: DriverRide }} props
+ */
 export function PinEntryPanel({ job: ride }) {
   const { t } = useTranslation("driver");
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -133,6 +140,7 @@ export function PinEntryPanel({ job: ride }) {
   );
 }
 
+/** @param {{ job: DriverRide }} props */
 export function ToDestinationPanel({ job: ride }) {
   const { t } = useTranslation("driver");
   const amount = formatCurrency(ride.estFareLbp);
@@ -149,6 +157,7 @@ export function ToDestinationPanel({ job: ride }) {
   );
 }
 
+/** @param {{ job: DriverRide }} props */
 export function ToDestinationActions({ job: ride }) {
   const { t } = useTranslation("driver");
   const fareRequest = useFinalFareRequest(ride.id);
@@ -192,6 +201,7 @@ function UnknownFareNotice({ ride }) {
   );
 }
 
+/** @param {{ job: DriverRide }} props */
 export function RidePaymentPanel({ job: ride }) {
   const { t } = useTranslation("driver");
   const isDropoffUnconfirmed = useSelector(selectIsDropoffUnconfirmed);
@@ -210,6 +220,7 @@ export function RidePaymentPanel({ job: ride }) {
   );
 }
 
+/** @param {{ job: DriverRide }} props */
 export function RidePaymentActions({ job: ride }) {
   const { t } = useTranslation("driver");
   const isOnline = useSelector(selectIsOnline);

@@ -17,6 +17,8 @@ import Icon from "../../../components/text/Icon";
 import { selectHasRole } from "../../../store/core/sessionSlice";
 import RideRow from "./RideRow";
 
+/** @import { RideSummary } from "../../../api/generated/types" */
+
 const ROLES = [Role.DRIVER, Role.RIDER];
 
 /** Offers the newest page of rides. An older ride is attached from its own detail screen. */
@@ -62,7 +64,10 @@ function RidePickerSheet({ onSelect, onClose }) {
   );
 }
 
-/** The ride that a ticket is about, or null. */
+/**
+ * The ride that a ticket is about, or null.
+ * @param {{ ride: RideSummary | null }} props
+ */
 export default function RideField({ ride, onChange }) {
   const { t } = useTranslation("help");
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -4,6 +4,9 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";
 import { getLocalizedText } from "../../../utils/format";
 
+/** @import { RideSummary, TicketRide } from "../../../api/generated/types" */
+
+/** @param {{ ride: RideSummary | TicketRide }} props */
 export default function RideRow({ ride, ...rowProps }) {
   const { t } = useTranslation("help");
   const nowMs = useServerNow();

@@ -5,7 +5,12 @@ import Card from "../../../components/layout/Card";
 import DriverSummary from "../../../components/people/DriverSummary";
 import { useServices } from "../../../hooks/useServices";
 
-/** `driverPhone` is null once the order has ended, and the button then opens a ticket. */
+/** @import { StoreDelivery } from "../../../api/generated/types" */
+
+/**
+ * `driverPhone` is null once the order has ended, and the button then opens a ticket.
+ * @param {{ order: StoreDelivery }} props
+ */
 export default function CourierCard({ order }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();

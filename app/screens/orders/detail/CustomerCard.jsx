@@ -7,6 +7,9 @@ import IconParagraph from "../../../components/text/IconParagraph";
 import { getLocalizedText } from "../../../utils/format";
 import { isolateText } from "../../../utils/text";
 
+/** @import { StoreDelivery } from "../../../api/generated/types" */
+
+/** @param {{ order: StoreDelivery }} props */
 export default function CustomerCard({ order }) {
   const { t } = useTranslation("orders");
   return (

@@ -11,6 +11,9 @@ import { showToast } from "../../../utils/toast";
 import ShareLinkButton from "../ShareLinkButton";
 import { isAwaitingCustomer } from "../orderStatus";
 
+/** @import { StoreDelivery } from "../../../api/generated/types" */
+
+/** @param {{ order: StoreDelivery }} props */
 export default function LinkCard({ order }) {
   const { t } = useTranslation("orders");
 

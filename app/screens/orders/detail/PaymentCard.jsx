@@ -9,6 +9,9 @@ import { calculateDeliveryTotalLbp, isDeliveryOpen } from "../../../utils/delive
 import { formatCurrency, formatKilometers } from "../../../utils/format";
 import { joinDetails } from "../../../utils/text";
 
+/** @import { StoreDelivery } from "../../../api/generated/types" */
+
+/** @param {{ order: StoreDelivery }} props */
 export default function PaymentCard({ order }) {
   const { t } = useTranslation("orders");
   const { feeLbp, collectAmountLbp, distanceKm } = order;

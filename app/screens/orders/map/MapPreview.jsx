@@ -5,6 +5,9 @@ import MapCanvas from "../../../components/map/MapCanvas";
 import { RADII, SIZES, SPACING } from "../../../constants/theme";
 import OrderMarkers, { getMapFocus } from "./OrderMarkers";
 
+/** @import { StoreDelivery } from "../../../api/generated/types" */
+
+/** @param {{ orders: StoreDelivery[] }} props */
 export default function MapPreview({ orders, onExpand }) {
   const { t } = useTranslation("orders");
   return (

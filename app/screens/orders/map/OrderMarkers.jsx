@@ -6,7 +6,12 @@ import RemainingRouteLine from "../../../components/map/RemainingRouteLine";
 import RouteLine from "../../../components/map/RouteLine";
 import { getDropCoordinate, hasActiveCourier } from "../../../utils/deliveries";
 
-/** Returns the coordinates that a map of `orders` frames. */
+/** @import { StoreDelivery } from "../../../api/generated/types" */
+
+/**
+ * Returns the coordinates that a map of `orders` frames.
+ * @param {StoreDelivery[]} orders
+ */
 export function getMapFocus(orders) {
   return orders.flatMap((order) => [
     order.store,
@@ -16,7 +21,10 @@ export function getMapFocus(orders) {
   ]);
 }
 
-/** The branches, customers, routes and couriers of `orders`, as a map's children. */
+/**
+ * The branches, customers, routes and couriers of `orders`, as a map's children.
+ * @param {{ orders: StoreDelivery[] }} props
+ */
 export default function OrderMarkers({ orders }) {
   const branchesById = new Map(orders.map(({ store }) => [store.id, store]));
   return (

@@ -27,6 +27,8 @@ import StarRating from "../receipt/StarRating";
 import { useRideRating } from "../receipt/useRideRating";
 import RideHeadline from "./RideHeadline";
 
+/** @import { Ride } from "../../../utils/rides" */
+
 // A pin is drawn above its coordinate, so the map's top edge would clip it without this inset.
 const MAP_TOP_INSET = 36;
 
@@ -86,6 +88,7 @@ function ParticipantCard({ ride }) {
   );
 }
 
+/** @param {{ ride: Ride }} props */
 function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
   const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));

@@ -8,6 +8,9 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";
 import { formatCurrency } from "../../../utils/format";
 
+/** @import { RideSummary } from "../../../api/generated/types" */
+/** @import { Ride } from "../../../utils/rides" */
+
 const STATUS_TONES = {
   active: "brand",
   [RideState.COMPLETED]: "success",
@@ -21,7 +24,10 @@ function describeFare(t, ride) {
   return t("history.estimatedFare", { amount: formatCurrency(ride.estFareLbp) });
 }
 
-/** A ride's fare, date and status. */
+/**
+ * A ride's fare, date and status.
+ * @param {{ ride: Ride | RideSummary }} props
+ */
 export default function RideHeadline({ ride }) {
   const { t } = useTranslation("ride");
   const nowMs = useServerNow();

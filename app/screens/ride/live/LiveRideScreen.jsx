@@ -36,6 +36,8 @@ import RideStatus from "./RideStatus";
 import StageHeading from "./StageHeading";
 import { useRideCancellation } from "./useRideCancellation";
 
+/** @import { RiderRide } from "../../../api/generated/types" */
+
 const HEADER = { navigationButton: "minimize" };
 
 const POLLING_INTERVAL_MS = 5000;
@@ -120,6 +122,7 @@ function CancelRequestButton({ ride }) {
   );
 }
 
+/** @param {{ ride: RiderRide }} props */
 function LiveRideScreen({ ride }) {
   useRidePolling(ride);
   const focus = getMapFocus(ride);

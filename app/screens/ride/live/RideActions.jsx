@@ -15,6 +15,8 @@ import { getDriverName } from "../../../utils/rideText";
 import { isolateLeftToRight } from "../../../utils/text";
 import { useRideCancellation } from "./useRideCancellation";
 
+/** @import { RiderRide } from "../../../api/generated/types" */
+
 const DISC_SIZE = 52;
 
 /** A round icon over its title. `badge` is drawn on the disc. */
@@ -37,6 +39,7 @@ function ActionButton({ title, icon, tone, badge, isLoading, onPress }) {
   );
 }
 
+/** @param {{ ride: RiderRide }} props */
 export default function RideActions({ ride }) {
   const { t } = useTranslation("ride");
   const navigation = useNavigation();

@@ -21,6 +21,8 @@ import { getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
 import StageHeading from "./StageHeading";
 
+/** @import { RiderRide } from "../../../api/generated/types" */
+
 const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, "dropped_off"];
 
 function PinCard({ ride }) {
@@ -89,6 +91,7 @@ function FareCard({ ride }) {
   );
 }
 
+/** @param {{ ride: RiderRide }} props */
 export default function RideStatus({ ride }) {
   const stage = getRideStage(ride);
   const hasEta = stage === RideState.ACCEPTED || stage === RideState.IN_PROGRESS;

@@ -3,6 +3,9 @@ import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
 import { getStageSubtitle, getStageTitle } from "./stageText";
 
+/** @import { RiderRide } from "../../../api/generated/types" */
+
+/** @param {{ ride: RiderRide }} props */
 export default function StageHeading({ ride, trailing }) {
   return (
     <Row>

@@ -3,6 +3,8 @@ import { i18n } from "../../../locales/i18n";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 
+/** @import { RiderRide } from "../../../api/generated/types" */
+
 // A ride that ended longer ago than this shows only a message and does not reopen the driver
 // picker, because the rider has probably left the pickup.
 const MAX_REBOOKING_AGE_MS = 15 * 60_000;
@@ -14,7 +16,10 @@ const OUTCOMES_BY_ACTOR = {
   [Role.REVIEWER]: "cancelledByReviewer",
 };
 
-/** Returns `active`, or the way in which the ride ended for its rider. */
+/**
+ * Returns `active`, or the way in which the ride ended for its rider.
+ * @param {RiderRide} ride
+ */
 export function getRideOutcome(ride) {
   if (isRideActive(ride)) return "active";
   if (ride.riderLeftAt) return "left";
@@ -24,7 +29,10 @@ export function getRideOutcome(ride) {
   return OUTCOMES_BY_ACTOR[ride.cancelledBy];
 }
 
-/** Returns the `routes` that present the ride's outcome, or else a `message` that explains it. */
+/**
+ * Returns the `routes` that present the ride's outcome, or else a `message` that explains it.
+ * @param {RiderRide} ride
+ */
 export function getOutcomePresentation(ride, nowMs) {
   const outcome = getRideOutcome(ride);
   const params = { rideId: ride.id };

@@ -3,7 +3,12 @@ import { useCancelBookedRideMutation } from "../../../api/generated/endpoints";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { getDriverName } from "../../../utils/rideText";
 
-/** `cancelRide` asks for confirmation first. */
+/** @import { RiderRide } from "../../../api/generated/types" */
+
+/**
+ * `cancelRide` asks for confirmation first.
+ * @param {RiderRide} ride
+ */
 export function useRideCancellation(ride) {
   const { t } = useTranslation("ride");
   const { send, isPending } = useDestructiveCommand(useCancelBookedRideMutation(), {

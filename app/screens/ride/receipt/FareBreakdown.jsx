@@ -8,6 +8,8 @@ import Text from "../../../components/text/Text";
 import { formatCurrency, formatKilometers, formatNumber } from "../../../utils/format";
 import { getFareRule, listFareLines } from "./fareLines";
 
+/** @import { Ride } from "../../../utils/rides" */
+
 const RULE_BANNERS = {
   gps: { icon: "navigate", tone: "neutral" },
   minimum: { icon: "information-circle", tone: "info" },
@@ -15,6 +17,7 @@ const RULE_BANNERS = {
   cap: { icon: "shield-checkmark", tone: "success" },
 };
 
+/** @param {{ ride: Ride }} props */
 export default function FareBreakdown({ ride }) {
   const { t } = useTranslation("ride");
   const rule = getFareRule(ride);

@@ -22,8 +22,11 @@ import RideFacts from "./RideFacts";
 import StarRating from "./StarRating";
 import { useRideRating } from "./useRideRating";
 
+/** @import { RiderRide } from "../../../api/generated/types" */
+
 const CHECK_SIZE = 76;
 
+/** @param {{ ride: RiderRide }} props */
 function ReceiptScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
   const { colors } = useTheme();

@@ -5,7 +5,12 @@ import Banner from "../../../components/status/Banner";
 import Text from "../../../components/text/Text";
 import { formatDuration, formatKilometers, formatNumber } from "../../../utils/format";
 
-/** The billed distance, duration, estimate and points of a completed ride. */
+/** @import { Ride } from "../../../utils/rides" */
+
+/**
+ * The billed distance, duration, estimate and points of a completed ride.
+ * @param {{ ride: Ride }} props
+ */
 export default function RideFacts({ ride }) {
   const { t } = useTranslation("ride");
   const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;

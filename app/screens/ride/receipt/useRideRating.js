@@ -4,7 +4,12 @@ import { useRateRideMutation } from "../../../api/generated/endpoints";
 import { useCommand } from "../../../hooks/useCommand";
 import { showToast } from "../../../utils/toast";
 
-/** The server accepts one rating for each ride, so `rating` is local state until `sendRating`. */
+/** @import { RiderRide } from "../../../api/generated/types" */
+
+/**
+ * The server accepts one rating for each ride, so `rating` is local state until `sendRating`.
+ * @param {RiderRide} ride
+ */
 export function useRideRating(ride, onSent) {
   const { t } = useTranslation("ride");
   const [rating, setRating] = useState(0);
