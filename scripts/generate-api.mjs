@@ -100,7 +100,9 @@ function declareConstant(name, entries) {
 }
 
 function declareEnum(name, values) {
-  const members = values.filter(Boolean).map((value) => [value.toUpperCase(), value]);
+  const members = values
+    .filter(Boolean)
+    .map((value) => [value.toUpperCase().replace(":", "_"), value]);
   return declareConstant(name, members);
 }
 
@@ -110,7 +112,8 @@ function declareEnums(spec) {
     const property = spec.components.schemas[schemaName].properties[propertyName];
     return declareEnum(name, (property.items ?? property).enum);
   });
-  return declarations.join("\n\n");
+  const eventNames = Object.values(spec["x-socket-events"]).flatMap(Object.keys);
+  return [...declarations, declareEnum("SocketEvent", eventNames)].join("\n\n");
 }
 
 function writeOutput(relativePath, text) {

@@ -1,9 +1,7 @@
 import { createAction } from "@reduxjs/toolkit";
 
-/** Returns the action that carries the payload of the server's `eventName` event. */
-export function createSocketEventAction(eventName) {
-  return createAction(`socket/${eventName}`);
-}
+/** The payload is the `{ name, data }` of an event from the server. */
+export const socketEventReceived = createAction("connection/socketEventReceived");
 
 export const connectivityChanged = createAction("connection/connectivityChanged");
 export const socketStatusChanged = createAction("connection/socketStatusChanged");

@@ -20,7 +20,7 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
   let isRunning = false;
   let isOnline = true;
   let isForeground = true;
-  let wasLastRequestAnswered = true;
+  let hadLastResponse = true;
 
   function resumeSession() {
     if (!isRunning || !token || !isOnline) return;
@@ -45,10 +45,13 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
     else connectivity.refreshStatus();
   }
 
-  /** The periodic check notices a lost signal only after a minute, and a request does so sooner. */
-  function reconcileConnectivity(isAnswered) {
-    const shouldRefreshConnectivity = isOnline ? wasLastRequestAnswered && !isAnswered : isAnswered;
-    wasLastRequestAnswered = isAnswered;
+  /**
+   * Rechecks connectivity when a request's result contradicts `isOnline`. The periodic
+   * reachability check can take a minute to detect the change.
+   */
+  function reconcileConnectivity(hasResponse) {
+    const shouldRefreshConnectivity = isOnline ? hadLastResponse && !hasResponse : hasResponse;
+    hadLastResponse = hasResponse;
     if (shouldRefreshConnectivity) connectivity.refreshStatus();
   }
 

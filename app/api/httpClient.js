@@ -11,8 +11,8 @@ function convertToApiError({ response, code, config }, elapsedMs) {
     return { status: response.status, code: "service_unavailable", ...response.data?.error };
   }
   // On Android, React Native reports a timeout as a network failure.
-  const isOverdue = config?.timeout > 0 && elapsedMs >= config.timeout;
-  return { code: code === AxiosError.ETIMEDOUT || isOverdue ? "timeout" : "network" };
+  const hasTimedOut = config?.timeout > 0 && elapsedMs >= config.timeout;
+  return { code: code === AxiosError.ETIMEDOUT || hasTimedOut ? "timeout" : "network" };
 }
 
 /** An HTTP client that reports the server's time of each response as an action. */

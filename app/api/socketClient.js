@@ -1,10 +1,5 @@
 import { io } from "socket.io-client";
-import {
-  createSocketEventAction,
-  socketStatusChanged,
-  syncRequested,
-  tokenRejected,
-} from "./actions";
+import { socketEventReceived, socketStatusChanged, syncRequested, tokenRejected } from "./actions";
 import { REQUEST_TIMEOUT_MS } from "./httpClient";
 
 const MAX_RECONNECTION_DELAY_MS = 10_000;
@@ -20,21 +15,22 @@ export function createSocketClient(apiUrl, dispatch) {
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
 
-  socket.onAny((eventName, payload) => dispatch(createSocketEventAction(eventName)(payload)));
+  socket.onAny((name, data) => dispatch(socketEventReceived({ name, data })));
   socket.on("connect", () => {
     dispatch(socketStatusChanged(true));
     dispatch(syncRequested());
   });
   socket.on("disconnect", (reason) => {
     dispatch(socketStatusChanged(false));
-    // The server closes a revoked session's socket. The next handshake tells whether it was that.
+    // Socket.IO does not reconnect after this reason. If the server closed the socket because the
+    // session was revoked, the new handshake fails with `unauthorized`.
     if (reason === "io server disconnect") socket.connect();
   });
   socket.on("connect_error", (error) => {
     if (error.message === "unauthorized") {
       dispatch(tokenRejected());
     } else if (!socket.active) {
-      // Socket.IO retries transport failures with backoff, but not a refused handshake.
+      // Socket.IO retries transport failures with backoff, but not a rejected handshake.
       reconnectionTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
     }
   });

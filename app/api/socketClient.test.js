@@ -1,10 +1,5 @@
 import { setUpHarness } from "../../dev/testing/harness";
-import {
-  createSocketEventAction,
-  socketStatusChanged,
-  syncRequested,
-  tokenRejected,
-} from "./actions";
+import { socketEventReceived, socketStatusChanged, syncRequested, tokenRejected } from "./actions";
 import { REQUEST_TIMEOUT_MS } from "./httpClient";
 import { createSocketClient } from "./socketClient";
 
@@ -45,7 +40,7 @@ function advanceUntilConnected() {
 }
 
 test("a server event becomes an action", async () => {
-  const expectedAction = createSocketEventAction("ride:update")({ id: "ride-1" });
+  const expectedAction = socketEventReceived({ name: "ride:update", data: { id: "ride-1" } });
   await openSocket();
 
   harness.server.emitEvent("ride:update", { id: "ride-1" });

@@ -10,7 +10,6 @@ import { COLORS } from "../constants/theme";
 import { OpenSosContext } from "../hooks/useOpenSos";
 import { useTheme } from "../hooks/useTheme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
-import ApplicationObserver from "../screens/application/ApplicationObserver";
 import ApplicationScreen from "../screens/application/ApplicationScreen";
 import PhotoScreen from "../screens/application/photos/PhotoScreen";
 import CodeEntryScreen from "../screens/auth/CodeEntryScreen";
@@ -31,28 +30,22 @@ import ConversationScreen from "../screens/chat/ConversationScreen";
 import ScannerScreen from "../screens/counter/ScannerScreen";
 import ActiveJobBar from "../screens/driver/ActiveJobBar";
 import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
-import DriverObserver from "../screens/driver/DriverObserver";
 import DriverScreen from "../screens/driver/DriverScreen";
 import HelpScreen from "../screens/help/HelpScreen";
 import SosSheet from "../screens/help/SosSheet";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
-import TicketObserver from "../screens/help/tickets/TicketObserver";
 import TicketScreen from "../screens/help/tickets/TicketScreen";
 import NewOrderScreen from "../screens/orders/NewOrderScreen";
 import OrdersScreen from "../screens/orders/OrdersScreen";
 import OrderDetailScreen from "../screens/orders/detail/OrderDetailScreen";
 import CourierMapScreen from "../screens/orders/map/CourierMapScreen";
-import RewardsObserver from "../screens/rewards/RewardsObserver";
 import RewardsScreen from "../screens/rewards/RewardsScreen";
 import ReservationListScreen from "../screens/rewards/reservations/ReservationListScreen";
 import ReservationScreen from "../screens/rewards/reservations/ReservationScreen";
-import HistoryObserver from "../screens/ride/history/HistoryObserver";
 import RideDetailScreen from "../screens/ride/history/RideDetailScreen";
 import RidesScreen from "../screens/ride/history/RidesScreen";
 import LiveRideScreen from "../screens/ride/live/LiveRideScreen";
-import RideObserver from "../screens/ride/live/RideObserver";
-import RideToastObserver from "../screens/ride/live/RideToastObserver";
 import ReceiptScreen from "../screens/ride/receipt/ReceiptScreen";
 import DeleteAccountScreen from "../screens/settings/DeleteAccountScreen";
 import EditNameScreen from "../screens/settings/EditNameScreen";
@@ -61,9 +54,11 @@ import SettingsScreen from "../screens/settings/SettingsScreen";
 import { selectConfig } from "../store/core/configSlice";
 import { selectHasSeenOnboarding } from "../store/core/preferencesSlice";
 import { selectHomeRouteName, selectIsSignedIn, selectUser } from "../store/core/sessionSlice";
+import DriverObserver from "./DriverObserver";
 import MenuContent, { findHomeRouteName } from "./MenuContent";
-import NotificationObserver from "./NotificationObserver";
-import SessionObserver from "./SessionObserver";
+import NavigationObserver from "./NavigationObserver";
+import QueryObserver from "./QueryObserver";
+import ToastObserver from "./ToastObserver";
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
@@ -150,17 +145,12 @@ function MenuNavigator() {
           options={{ title: t("settings:title"), icon: "settings" }}
         />
       </Drawer.Navigator>
-      <SessionObserver />
+      <QueryObserver />
       <DriverObserver />
       <ActiveJobBar />
-      <RideObserver />
-      {/* After RideObserver: a ride whose screen has just been opened needs no toast. */}
-      <RideToastObserver />
-      <HistoryObserver />
-      <RewardsObserver />
-      <ApplicationObserver />
-      <TicketObserver />
-      <NotificationObserver />
+      <NavigationObserver />
+      {/* After NavigationObserver: a ride whose screen has just been opened needs no toast. */}
+      <ToastObserver />
     </>
   );
 }

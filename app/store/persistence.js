@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createTransform, persistReducer } from "redux-persist";
+import { createMigrate, createTransform, persistReducer } from "redux-persist";
+import { MIGRATIONS } from "./migrations";
 
-// Raise `version` and add a redux-persist migration when a stored shape changes. Without
-// `timeout: 0`, a slow read would start from empty state and overwrite the stored one.
-const PERSIST_CONFIG = { storage: AsyncStorage, version: 1, timeout: 0 };
+// Raise it in the first release that changes a stored shape, and add to MIGRATIONS.
+const STORAGE_VERSION = 2;
 
 // These results describe one moment, and would mislead after a restart.
 const TRANSIENT_ENDPOINTS = ["searchPlaces", "listNearbyDrivers", "estimateRide", "reverseGeocode"];
@@ -17,12 +17,20 @@ function extractQueryResults(queries) {
   );
 }
 
-export function persistSliceReducer(key, reducer) {
-  return persistReducer({ ...PERSIST_CONFIG, key }, reducer);
+export function persistSliceReducer(key, reducer, options) {
+  const config = {
+    key,
+    storage: AsyncStorage,
+    version: STORAGE_VERSION,
+    migrate: createMigrate(MIGRATIONS[key] ?? {}),
+    // With a timeout, a slow read would start from empty state and overwrite the stored one.
+    timeout: 0,
+  };
+  return persistReducer({ ...config, ...options }, reducer);
 }
 
 export function persistApiReducer(key, reducer) {
   const whitelist = ["queries"];
   const transforms = [createTransform(extractQueryResults, null, { whitelist })];
-  return persistReducer({ ...PERSIST_CONFIG, key, whitelist, transforms }, reducer);
+  return persistSliceReducer(key, reducer, { whitelist, transforms });
 }

@@ -7,3 +7,17 @@ export function refetchQuery(endpoint, args) {
 export function sendMutation(endpoint, args) {
   return endpoint.initiate(args, { track: false });
 }
+
+/**
+ * Returns an endpoint's `onQueryStarted`, which dispatches `onSuccess(data, args)`. If the server
+ * responds with 404, it dispatches the optional `onNotFound(args)`.
+ */
+export function dispatchResponse(onSuccess, { onNotFound } = {}) {
+  return (args, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(onSuccess(data, args)),
+      ({ error }) => {
+        if (onNotFound && error.code === "not_found") dispatch(onNotFound(args));
+      },
+    );
+}

@@ -1,23 +1,60 @@
 import { combineReducers } from "@reduxjs/toolkit";
 import { api } from "../api/generated/endpoints";
-import { deviceSlices } from "./core";
-import { sessionEnded } from "./core/sessionSlice";
-import { FEATURES } from "./features";
+import { applicationSlice } from "./application/applicationSlice";
+import { photoStatusSlice } from "./application/photoStatusSlice";
+import { chatSlice } from "./chat/chatSlice";
+import { clockSlice } from "./core/clockSlice";
+import { configSlice } from "./core/configSlice";
+import { connectionSlice } from "./core/connectionSlice";
+import { locationSlice } from "./core/locationSlice";
+import { positionsSlice } from "./core/positionsSlice";
+import { preferencesSlice } from "./core/preferencesSlice";
+import { pushSlice } from "./core/push";
+import { sessionEnded, sessionSlice } from "./core/sessionSlice";
+import { counterSlice } from "./counter/counterSlice";
+import { deliveriesSlice } from "./deliveries/deliveriesSlice";
+import { driverSlice } from "./driver/driverSlice";
+import { fixBufferSlice } from "./driver/fixBufferSlice";
+import { offersSlice } from "./driver/offersSlice";
+import { trackingSlice } from "./driver/trackingSlice";
 import { persistApiReducer, persistSliceReducer } from "./persistence";
+import { reservationsSlice } from "./rewards/reservationsSlice";
+import { ridesSlice } from "./rides/ridesSlice";
+import { ticketsSlice } from "./support/ticketsSlice";
 
-/** Sign-out resets every slice that describes the user. */
-function createSliceReducer(slice) {
-  if (deviceSlices.includes(slice)) return slice.reducer;
-  return (state, action) => slice.reducer(sessionEnded.match(action) ? undefined : state, action);
+// `isPersisted`: the slice survives a restart. `isDeviceState`: it survives a sign-out.
+const SLICES = [
+  { slice: clockSlice, isPersisted: true, isDeviceState: true },
+  { slice: configSlice, isPersisted: true, isDeviceState: true },
+  { slice: preferencesSlice, isPersisted: true, isDeviceState: true },
+  { slice: connectionSlice, isDeviceState: true },
+  { slice: locationSlice, isDeviceState: true },
+  { slice: applicationSlice, isPersisted: true },
+  { slice: chatSlice, isPersisted: true },
+  { slice: counterSlice, isPersisted: true },
+  { slice: deliveriesSlice, isPersisted: true },
+  { slice: driverSlice, isPersisted: true },
+  { slice: fixBufferSlice, isPersisted: true },
+  { slice: reservationsSlice, isPersisted: true },
+  { slice: ridesSlice, isPersisted: true },
+  { slice: sessionSlice, isPersisted: true },
+  { slice: ticketsSlice, isPersisted: true },
+  { slice: offersSlice },
+  { slice: photoStatusSlice },
+  { slice: positionsSlice },
+  { slice: pushSlice },
+  { slice: trackingSlice },
+];
+
+function resetOnSignOut(reducer) {
+  return (state, action) => reducer(sessionEnded.match(action) ? undefined : state, action);
 }
 
 export function createRootReducer() {
   const reducers = { [api.reducerPath]: persistApiReducer(api.reducerPath, api.reducer) };
-  for (const { persistedSlices = [], transientSlices = [] } of FEATURES) {
-    for (const slice of persistedSlices) {
-      reducers[slice.name] = persistSliceReducer(slice.name, createSliceReducer(slice));
-    }
-    for (const slice of transientSlices) reducers[slice.name] = createSliceReducer(slice);
+  for (const { slice, isPersisted, isDeviceState } of SLICES) {
+    const reducer = isDeviceState ? slice.reducer : resetOnSignOut(slice.reducer);
+    reducers[slice.name] = isPersisted ? persistSliceReducer(slice.name, reducer) : reducer;
   }
   return combineReducers(reducers);
 }

@@ -5,10 +5,12 @@ import { api } from "../api/generated/endpoints";
 import { applyLanguage } from "./core/languageThunks";
 import { refreshLocationPermission } from "./core/locationSlice";
 import { restoreSession } from "./core/sessionThunks";
-import { FEATURES } from "./features";
+import { startListeners } from "./listeners";
+import { ENDPOINT_OVERRIDES } from "./resources";
 import { createRootReducer } from "./rootReducer";
 
 function createStore(extra, listenerMiddleware) {
+  api.enhanceEndpoints({ endpoints: ENDPOINT_OVERRIDES });
   return configureStore({
     reducer: createRootReducer(),
     middleware: (getDefaultMiddleware) =>
@@ -48,9 +50,7 @@ export function createRuntime(services) {
       await store.dispatch(applyLanguage());
       // Android can destroy the activity during a launch, and keeps JavaScript running.
       if (isStopped) return;
-      for (const { listenerRegistrars = [] } of FEATURES) {
-        listenerRegistrars.forEach((register) => register(listeners.startListening));
-      }
+      startListeners(listeners.startListening, store.dispatch);
       stopConnection = connection.start();
       await store.dispatch(refreshLocationPermission());
       await store.dispatch(restoreSession());

@@ -7,7 +7,7 @@ import { i18n, NAMESPACES } from "../locales/i18n";
  * @property {object} [details] Values for the translated message.
  */
 
-/** Tells whether sending the same request again may succeed. */
+/** Tells whether there was no response or a 5xx one, after which the result is unknown. */
 export function isNetworkOrServerError(error) {
   return !error.status || error.status >= 500;
 }
@@ -15,6 +15,11 @@ export function isNetworkOrServerError(error) {
 /** Tells whether queued work must be kept and sent again later. */
 export function isRetryableError(error) {
   return isNetworkOrServerError(error) || error.code === "rate_limited";
+}
+
+/** Tells whether the request's target has changed or is gone on the server. */
+export function isStaleStateError(error) {
+  return error.status === 404 || error.status === 409;
 }
 
 /** Translates `errors.<code>` from whichever namespace declares it. */

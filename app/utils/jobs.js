@@ -1,22 +1,104 @@
-/** A job is a driver's ride or delivery snapshot, with a `type` of `ride` or `delivery`. */
+import {
+  DeliveryCancelReason,
+  DeliveryState,
+  JobType,
+  RideState,
+  Role,
+} from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
 import { calculateDeliveryTotalLbp, getDropCoordinate } from "./deliveries";
 import { getRideEndpoints } from "./rides";
 
+/**
+ * @typedef {import("../api/generated/types").DriverRide & { type: "ride" }} RideJob
+ * @typedef {import("../api/generated/types").CourierDelivery & { type: "delivery" }} DeliveryJob
+ * @typedef {RideJob | DeliveryJob} Job A driver's snapshot of a ride or a delivery.
+ */
+
+const JOB_DEFINITIONS = {
+  [JobType.RIDE]: {
+    idField: "rideId",
+    commands: {
+      accept: "acceptRideOffer",
+      decline: "declineRideOffer",
+      cancel: "cancelBookedRide",
+      complete: "completeRide",
+    },
+    cancellableStates: [RideState.ACCEPTED, RideState.ARRIVING],
+    cancelledState: RideState.CANCELLED,
+    getEndpoints: getRideEndpoints,
+    calculateCashDueLbp: (ride) => ride.finalFareLbp ?? ride.estFareLbp,
+    describeCancellation: ({ cancelledBy }) =>
+      i18n.t(`driver:cancellation.${cancelledBy === Role.RIDER ? "byRider" : "bySupport"}`),
+  },
+  [JobType.DELIVERY]: {
+    idField: "deliveryId",
+    commands: {
+      accept: "acceptDelivery",
+      decline: "declineDelivery",
+      cancel: "declineDelivery",
+      complete: "completeDelivery",
+    },
+    cancellableStates: [DeliveryState.ASSIGNED],
+    cancelledState: DeliveryState.CANCELLED,
+    getEndpoints: (delivery) => ({
+      pickup: delivery.store,
+      destination: getDropCoordinate(delivery),
+    }),
+    calculateCashDueLbp: calculateDeliveryTotalLbp,
+    describeCancellation({ cancelReason, number }) {
+      const key = cancelReason === DeliveryCancelReason.STORE_CANCELLED ? "byStore" : "bySupport";
+      return i18n.t(`courier:cancellation.${key}`, { number });
+    },
+  },
+};
+
+function getJobDefinition({ type }) {
+  if (!(type in JOB_DEFINITIONS)) throw new TypeError(`Unknown job type: ${type}`);
+  return JOB_DEFINITIONS[type];
+}
+
+/**
+ * Returns the `{ type, id }` of the job that `offer` is for.
+ *
+ * @param {import("../api/generated/types").JobRequest} offer
+ */
+export function getOfferedJob(offer) {
+  return { type: offer.type, id: offer[getJobDefinition(offer).idField] };
+}
+
+/**
+ * Returns the `endpointName` and `args` of the mutation that applies `commandName` to `job`.
+ *
+ * @param {Pick<Job, "type" | "id">} job
+ * @param {"accept" | "decline" | "cancel" | "complete"} commandName
+ */
+export function getJobCommand(job, commandName) {
+  const { commands, idField } = getJobDefinition(job);
+  return { endpointName: commands[commandName], args: { [idField]: job.id } };
+}
+
+/** @param {Job} job */
+export function isJobCancellable(job) {
+  return getJobDefinition(job).cancellableStates.includes(job.state);
+}
+
+/** @param {Job} job */
+export function isJobCancelled(job) {
+  return job.state === getJobDefinition(job).cancelledState;
+}
+
+/** @param {Job} job */
 export function getJobEndpoints(job) {
-  if (job.type === "ride") return getRideEndpoints(job);
-  return { pickup: job.store, destination: getDropCoordinate(job) };
+  return getJobDefinition(job).getEndpoints(job);
 }
 
+/** @param {Job} job */
 export function calculateCashDueLbp(job) {
-  if (job.type === "ride") return job.finalFareLbp ?? job.estFareLbp;
-  return calculateDeliveryTotalLbp(job);
+  return getJobDefinition(job).calculateCashDueLbp(job);
 }
 
+/** @param {Job} job */
 export function describeCancellation(job) {
-  if (job.type === "ride") {
-    return i18n.t(`driver:cancellation.${job.cancelledBy === "rider" ? "byRider" : "bySupport"}`);
-  }
-  const key = job.cancelReason === "store_cancelled" ? "byStore" : "bySupport";
-  return i18n.t(`courier:cancellation.${key}`, { number: job.number });
+  return getJobDefinition(job).describeCancellation(job);
 }

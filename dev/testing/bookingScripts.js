@@ -16,7 +16,7 @@ export function buildNearbyDriver(overrides) {
   return { ...driver, lat: 33.892, lng: 35.488, heading: 0, etaSeconds: 180, ...overrides };
 }
 
-/** Makes the scripted `server` answer a rider who has WORK saved, no rides and one driver nearby. */
+/** Scripts `server` for a rider who has WORK saved, no rides and one driver nearby. */
 export function serveBooking({ setResponse }) {
   setResponse("GET /me/saved-places", buildPage([WORK]));
   setResponse("GET /rides", buildPage());

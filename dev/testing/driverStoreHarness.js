@@ -1,5 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
-import { foregroundChanged } from "../../app/api/actions";
+import { foregroundChanged, socketEventReceived } from "../../app/api/actions";
 import { api } from "../../app/api/generated/endpoints";
 import { selectIsSocketConnected } from "../../app/store/core/connectionSlice";
 import { refetchDriverState } from "../../app/store/driver/driverSlice";
@@ -14,6 +14,7 @@ export function setUpDriverStoreHarness() {
   const harness = {
     dispatch: (action) => runtime.store.dispatch(action),
     select: (selector) => selector(runtime.store.getState()),
+    receiveEvent: (name, data) => harness.dispatch(socketEventReceived({ name, data })),
     setForeground: (isForeground) => harness.dispatch(foregroundChanged(isForeground)),
     setOnline: (isOnline) => harness.services.connectivity.setOnline(isOnline),
 

@@ -1,8 +1,5 @@
 import { View } from "react-native";
 import { DirectionRoot } from "../../app/services/layoutDirection";
-import { createFakeLocationTracker } from "./fakeLocationTracker";
-import { createFakeNotifications } from "./fakeNotifications";
-import { createFakePhotos } from "./fakePhotos";
 
 export const POSITION = { lat: 33.8959, lng: 35.4822, accuracyMeters: 10 };
 
@@ -36,6 +33,53 @@ function createFakeTokenStorage() {
     loadToken: async () => token,
     saveToken: async (value) => (token = value),
     clearToken: async () => (token = null),
+  };
+}
+
+function createFakeLocationTracker() {
+  let listener = null;
+  return {
+    startTracking: jest.fn(async (_intervalMs, onFixes) => {
+      listener = onFixes;
+      return true;
+    }),
+    stopTracking: async () => (listener = null),
+    isTracking: () => listener !== null,
+    /** Resolves when the app has tried to upload `fixes`. */
+    reportFixes: (fixes) => listener(fixes),
+  };
+}
+
+function createFakeNotifications() {
+  const visibleNotifications = new Map();
+  let isHornPlaying = false;
+  return {
+    requestPermission: jest.fn(async () => true),
+    getPushToken: jest.fn(async () => null),
+    showNotification: jest.fn(async (content) => visibleNotifications.set(content.id, content)),
+    dismissNotification: async (id) => visibleNotifications.delete(id),
+    dismissAllNotifications: async () => visibleNotifications.clear(),
+    listVisibleNotifications: () => [...visibleNotifications.values()],
+    subscribeToTaps: jest.fn(),
+    async startHorn() {
+      isHornPlaying = true;
+      return () => (isHornPlaying = false);
+    },
+    isHornPlaying: () => isHornPlaying,
+  };
+}
+
+function createFakePhotos() {
+  let photoCount = 0;
+  return {
+    requestCameraPermission: jest.fn(async () => true),
+    pickPhoto: jest.fn(async () => "file:///cache/picked.jpg"),
+    recoverPickedPhoto: jest.fn(async () => null),
+    storePhoto: jest.fn(async () => `photo-${++photoCount}.jpg`),
+    getPhotoUri: (fileName) => `file:///photos/${fileName}`,
+    createFormPart: jest.fn((fileName) => fileName),
+    deletePhoto: jest.fn(),
+    deleteAllPhotos: jest.fn(),
   };
 }
 

@@ -1,6 +1,6 @@
 import { buildPage } from "./factories";
 
-/** Makes the scripted `server` answer with the rider's `ride`, without sending an event. */
+/** Makes the scripted `server` respond with the rider's `ride`, without sending an event. */
 export function serveRide(server, ride) {
   server.setResponse("GET /rides", buildPage(ride.acceptedAt ? [ride] : []));
   server.setResponse("GET /rides/active", { ride: ride.endedAt ? null : ride });

@@ -14,7 +14,7 @@ export async function startWithRide(harness, stage, overrides) {
   await screen.findByLabelText("Plate M 482913");
 }
 
-/** Cuts the connection and restarts the app, once `storageKey` holds `storedText`. */
+/** Goes offline and restarts the app, once `storageKey` holds `storedText`. */
 export async function restartOffline(harness, storageKey, storedText) {
   await waitFor(async () => expect(await AsyncStorage.getItem(storageKey)).toContain(storedText));
   await harness.setOnline(false);

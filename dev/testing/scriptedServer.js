@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 import { text as readText } from "node:stream/consumers";
 import { Server as SocketServer } from "socket.io";
 
-/** Thrown by a response handler to answer with the API's error body. */
+/** Thrown by a response handler to respond with the API's error body. */
 export class ApiError extends Error {
   constructor(status, code, details = {}) {
     super(code);
@@ -39,7 +39,7 @@ export async function startScriptedServer() {
       body: isJson ? JSON.parse(await readText(incoming)) : undefined,
     };
     requests.push(request);
-    const { status = 500, body } = await resolveResponse(request).catch((refusal) => refusal);
+    const { status = 500, body } = await resolveResponse(request).catch((error) => error);
     outgoing.writeHead(status, {
       "Content-Type": "application/json",
       "X-Server-Time": new Date().toISOString(),
@@ -60,7 +60,7 @@ export async function startScriptedServer() {
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
     receivedEvents,
-    /** Answers `route`, such as "GET /me", with a JSON value or a function of the request. */
+    /** Responds to `route`, such as "GET /me", with a JSON value or a function of the request. */
     setResponse: (route, response) => responses.set(route, response),
     setErrorResponse: (route, status, code, details) =>
       responses.set(route, () => Promise.reject(new ApiError(status, code, details))),

@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { FONTS } from "../../constants/theme";
-import { languageSelected, selectLanguage } from "../../store/core/preferencesSlice";
+import { changeLanguage } from "../../store/core/languageThunks";
+import { selectLanguage } from "../../store/core/preferencesSlice";
 import SegmentedControl from "./SegmentedControl";
 
 // Each language is named in its own script and typeface, whichever is active.
@@ -20,7 +21,7 @@ export default function LanguageSwitch() {
       label={t("language")}
       options={LANGUAGE_OPTIONS}
       value={language}
-      onChange={(value) => dispatch(languageSelected(value))}
+      onChange={(value) => dispatch(changeLanguage(value))}
       style={styles.control}
     />
   );

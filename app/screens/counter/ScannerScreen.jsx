@@ -11,7 +11,7 @@ import { SIZES } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 import { playHaptic } from "../../services/haptics";
 import { selectIsForeground } from "../../store/core/connectionSlice";
-import { scanToken } from "../../store/counter/scanThunks";
+import { scanToken } from "../../store/counter/counterApi";
 import CameraEntry from "./CameraEntry";
 import ManualEntry from "./ManualEntry";
 import ScanOutcome from "./ScanOutcome";

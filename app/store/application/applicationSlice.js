@@ -1,7 +1,9 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
+import { createSlice } from "@reduxjs/toolkit";
+import { ApplicationState } from "../../api/generated/enums";
 import { pickNewerSnapshot } from "../snapshots";
+
+/** The states in which a reviewer can change the application. */
+export const REVIEW_STATES = [ApplicationState.SUBMITTED, ApplicationState.NEEDS_CHANGES];
 
 /**
  * What the applicant has done on this phone since the application's last transition.
@@ -9,13 +11,6 @@ import { pickNewerSnapshot } from "../snapshots";
  * camera or gallery is open for.
  */
 const EMPTY_DRAFT = { typedValues: {}, stepIndex: 0, localPhotos: {}, pickingKind: null };
-
-const applicationReceived = isAnyOf(
-  createSocketEventAction("application:update"),
-  api.endpoints.createApplication.matchFulfilled,
-  api.endpoints.updateApplication.matchFulfilled,
-  api.endpoints.submitApplication.matchFulfilled,
-);
 
 export function findPhotoUrl(application, kind) {
   return application?.photos.find((photo) => photo.kind === kind)?.url;
@@ -34,7 +29,7 @@ function listUnsentKinds({ localPhotos }) {
   return Object.keys(localPhotos).filter((kind) => !localPhotos[kind].uploadedUrl);
 }
 
-/** `snapshot` is undefined until the server has answered, and null without an application. */
+/** `snapshot` is undefined before the first response, and null without an application. */
 export const applicationSlice = createSlice({
   name: "application",
   initialState: { snapshot: undefined, ...EMPTY_DRAFT },
@@ -58,19 +53,18 @@ export const applicationSlice = createSlice({
       state.localPhotos[kind].uploadedUrl = findPhotoUrl(application, kind);
       state.snapshot = pickNewerSnapshot(state.snapshot, application);
     },
-    photoRefused(state, { payload: { kind } }) {
+    photoRejected(state, { payload: { kind } }) {
       delete state.localPhotos[kind];
     },
+    applicationReceived(state, { payload: application }) {
+      if (application) storeApplication(state, application);
+      else state.snapshot ??= null;
+    },
   },
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(applicationReceived, (state, { payload }) => storeApplication(state, payload))
-      .addMatcher(api.endpoints.getCurrentApplication.matchFulfilled, (state, { payload }) => {
-        if (payload.application) storeApplication(state, payload.application);
-        else state.snapshot ??= null;
-      }),
   selectors: {
     selectApplication: (state) => state.snapshot,
+    selectMayBeUnderReview: ({ snapshot }) =>
+      snapshot === undefined || REVIEW_STATES.includes(snapshot?.state),
     selectTypedValues: (state) => state.typedValues,
     selectStepIndex: (state) => state.stepIndex,
     selectPickingKind: (state) => state.pickingKind,
@@ -88,10 +82,12 @@ export const {
   pickerClosed,
   photoStored,
   photoUploaded,
-  photoRefused,
+  photoRejected,
+  applicationReceived,
 } = applicationSlice.actions;
 export const {
   selectApplication,
+  selectMayBeUnderReview,
   selectTypedValues,
   selectStepIndex,
   selectPickingKind,

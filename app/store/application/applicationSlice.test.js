@@ -1,20 +1,18 @@
 import { buildApplication } from "../../../dev/testing/applicationFactories";
-import { createSocketEventAction } from "../../api/actions";
 import {
   applicationSlice,
   selectApplication,
   selectTypedValues,
   valuesTyped,
+  applicationReceived,
 } from "./applicationSlice";
-
-const applicationUpdated = createSocketEventAction("application:update");
 
 /** Returns the state after the applicant types a correction and `application` then arrives. */
 function receiveDuringCorrection(application) {
   const actions = [
-    applicationUpdated(buildApplication({ version: 5, state: "needs_changes" })),
+    applicationReceived(buildApplication({ version: 5, state: "needs_changes" })),
     valuesTyped({ town: "Jbeil" }),
-    applicationUpdated(application),
+    applicationReceived(application),
   ];
   return { application: actions.reduce(applicationSlice.reducer, undefined) };
 }

@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { syncRequested } from "../../api/actions";
 import {
   findPhotoUrl,
-  photoRefused,
+  photoRejected,
   photoStored,
   selectApplication,
   selectLocalPhotos,
@@ -10,20 +10,20 @@ import {
 } from "./applicationSlice";
 
 /**
- * The work in progress on photos. `isPreparing` and `refusals` are keyed by kind. `uploads` holds
+ * The work in progress on photos. `isPreparing` and `errors` are keyed by kind. `uploads` holds
  * `{ fraction, hasFailed }` by file name, so that a replaced photo cannot affect its successor.
  */
 export const photoStatusSlice = createSlice({
   name: "photoStatus",
-  initialState: { isPreparing: {}, refusals: {}, uploads: {} },
+  initialState: { isPreparing: {}, errors: {}, uploads: {} },
   reducers: {
     preparationStarted(state, { payload: kind }) {
       state.isPreparing[kind] = true;
-      delete state.refusals[kind];
+      delete state.errors[kind];
     },
     preparationFailed(state, { payload: { kind, error } }) {
       state.isPreparing[kind] = false;
-      state.refusals[kind] = error;
+      state.errors[kind] = error;
     },
     uploadProgressed(state, { payload: { fileName, fraction } }) {
       state.uploads[fileName] = { ...state.uploads[fileName], fraction };
@@ -39,11 +39,11 @@ export const photoStatusSlice = createSlice({
       .addCase(photoStored, (state, { payload: { kind } }) => {
         state.isPreparing[kind] = false;
       })
-      .addCase(photoRefused, (state, { payload: { kind, error } }) => {
-        state.refusals[kind] = error;
+      .addCase(photoRejected, (state, { payload: { kind, error } }) => {
+        state.errors[kind] = error;
       }),
   selectors: {
-    selectPhotoError: (state, kind) => state.refusals[kind],
+    selectPhotoError: (state, kind) => state.errors[kind],
   },
 });
 

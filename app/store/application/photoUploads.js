@@ -1,22 +1,12 @@
-import { isAnyOf } from "@reduxjs/toolkit";
-import { syncRequested } from "../../api/actions";
 import { isRetryableError } from "../../utils/errors";
-import { createExclusiveEffect } from "../effects";
 import {
-  photoRefused,
-  photoStored,
+  photoRejected,
   photoUploaded,
   selectApplication,
   selectLocalPhotos,
   selectUnsentKinds,
 } from "./applicationSlice";
-import {
-  preparationFailed,
-  selectPhotoStatus,
-  uploadFailed,
-  uploadProgressed,
-  uploadsRetried,
-} from "./photoStatusSlice";
+import { selectPhotoStatus, uploadFailed, uploadProgressed } from "./photoStatusSlice";
 
 // A phone reports progress as its socket buffer fills, so a slow link has long pauses.
 export const STALL_TIMEOUT_MS = 45_000;
@@ -54,7 +44,7 @@ async function uploadPhoto(kind, listenerApi) {
   if (selectLocalPhotos(getState())[kind]?.fileName !== fileName) return;
   if (!error) dispatch(photoUploaded({ kind, application }));
   else if (isRetryableError(error)) dispatch(uploadFailed(fileName));
-  else dispatch(photoRefused({ kind, error }));
+  else dispatch(photoRejected({ kind, error }));
 }
 
 function selectNextKind(state) {
@@ -62,15 +52,16 @@ function selectNextKind(state) {
 }
 
 /** Uploads one photo at a time, so that a dropped connection wastes at most one. */
-async function uploadQueuedPhotos(listenerApi) {
+export async function uploadQueuedPhotos(listenerApi) {
   while (selectNextKind(listenerApi.getState())) {
     await uploadPhoto(selectNextKind(listenerApi.getState()), listenerApi);
   }
 }
 
-export function registerPhotoUploadListeners(startListening) {
-  startListening({
-    matcher: isAnyOf(photoStored, preparationFailed, uploadsRetried, syncRequested),
-    effect: createExclusiveEffect(uploadQueuedPhotos),
-  });
+/** The listener effect for a change of selectLocalPhotos: deletes the files that left it. */
+export function deleteRemovedPhotos(_action, { getState, getOriginalState, extra }) {
+  const localPhotos = selectLocalPhotos(getState());
+  for (const [kind, { fileName }] of Object.entries(selectLocalPhotos(getOriginalState()))) {
+    if (localPhotos[kind]?.fileName !== fileName) extra.services.photos.deletePhoto(fileName);
+  }
 }

@@ -1,16 +1,19 @@
-import { combineSlices, configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
+import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { buildApplication } from "../../../dev/testing/applicationFactories";
 import { CONFIG } from "../../../dev/testing/factories";
-import { createFakePhotos } from "../../../dev/testing/fakePhotos";
-import { createSocketEventAction, syncRequested } from "../../api/actions";
-import { sessionEnded } from "../core/sessionSlice";
+import { createFakeServices } from "../../../dev/testing/fakeServices";
+import { syncRequested } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
+import { configReceived } from "../core/configSlice";
+import { endSession } from "../core/sessionThunks";
+import { startListeners } from "../listeners";
+import { createRootReducer } from "../rootReducer";
+import { receiveApplication } from "./applicationApi";
 import { selectPhotoError, selectPhotoStatus } from "./photoStatusSlice";
 import { addPhoto } from "./photoThunks";
 import { STALL_TIMEOUT_MS } from "./photoUploads";
-import { listenerRegistrars, persistedSlices, transientSlices } from ".";
 
 const UPLOADED = buildApplication({ version: 2, photos: [{ kind: "selfie", url: "/selfie?v=1" }] });
-const applicationUpdated = createSocketEventAction("application:update");
 
 let store, photos, requests;
 
@@ -21,7 +24,7 @@ function sendRequest(config) {
   });
 }
 
-async function answerRequest(index, result) {
+async function resolveRequest(index, result) {
   requests[index].resolve(result);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -36,19 +39,29 @@ function getSelfieStatus() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  photos = createFakePhotos();
+  const services = createFakeServices();
+  photos = services.photos;
   requests = [];
-  const extra = { services: { photos }, connection: { sendRequest }, flushStorage: jest.fn() };
+  const extra = {
+    services,
+    connection: { sendRequest, setToken: jest.fn() },
+    flushStorage: jest.fn(),
+  };
   const listeners = createListenerMiddleware({ extra });
-  listenerRegistrars.forEach((register) => register(listeners.startListening));
   store = configureStore({
-    reducer: combineSlices(...persistedSlices, ...transientSlices, {
-      config: () => ({ values: CONFIG }),
-    }),
+    reducer: createRootReducer(),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: extra } }).prepend(listeners.middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
   });
-  store.dispatch(applicationUpdated(buildApplication()));
+  startListeners(listeners.startListening, store.dispatch);
+  store.dispatch(configReceived(CONFIG));
+  store.dispatch(receiveApplication(buildApplication()));
 });
 
 afterEach(() => jest.useRealTimers());
@@ -75,10 +88,10 @@ test("a stalled upload fails", async () => {
 
 test("a failed upload is sent again on reconnection", async () => {
   await addSelfie();
-  await answerRequest(0, { error: { code: "offline" } });
+  await resolveRequest(0, { error: { code: "offline" } });
 
   store.dispatch(syncRequested());
-  await answerRequest(1, { data: UPLOADED });
+  await resolveRequest(1, { data: UPLOADED });
 
   expect(getSelfieStatus()).toBe("uploaded");
 });
@@ -88,7 +101,7 @@ test("photos upload one at a time", async () => {
   await store.dispatch(addPhoto("licence", "gallery"));
   expect(requests).toHaveLength(1);
 
-  await answerRequest(0, { data: UPLOADED });
+  await resolveRequest(0, { data: UPLOADED });
 
   expect(requests[1].url).toBe("/applications/application-1/photos/licence");
 });
@@ -97,16 +110,16 @@ test("a retake during an upload is uploaded after it", async () => {
   await addSelfie();
   await addSelfie();
 
-  await answerRequest(0, { data: UPLOADED });
+  await resolveRequest(0, { data: UPLOADED });
 
   expect(photos.createFormPart).toHaveBeenLastCalledWith("photo-2.jpg");
 });
 
 test("a photo that the server refuses reverts to the earlier one, with the reason", async () => {
-  store.dispatch(applicationUpdated(UPLOADED));
+  store.dispatch(receiveApplication(UPLOADED));
   await addSelfie();
 
-  await answerRequest(0, { error: { status: 422, code: "photo_corrupt" } });
+  await resolveRequest(0, { error: { status: 422, code: "photo_corrupt" } });
 
   expect(getSelfieStatus()).toBe("uploaded");
   expect(selectPhotoError(store.getState(), "selfie").code).toBe("photo_corrupt");
@@ -129,10 +142,10 @@ test("a retake deletes the earlier file", async () => {
 });
 
 test.each([
-  ["sign-out", sessionEnded()],
-  ["submission", applicationUpdated(buildApplication({ version: 2, state: "submitted" }))],
-])("%s deletes every photo from the phone", (_name, action) => {
-  store.dispatch(action);
+  ["sign-out", endSession()],
+  ["submission", receiveApplication(buildApplication({ version: 2, state: "submitted" }))],
+])("%s deletes every photo from the phone", async (_name, action) => {
+  await store.dispatch(action);
 
   expect(photos.deleteAllPhotos).toHaveBeenCalled();
 });

@@ -1,6 +1,4 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
+import { createSlice } from "@reduxjs/toolkit";
 import { selectUser } from "../core/sessionSlice";
 import { MAX_STORED_RIDES } from "../rides/ridesSlice";
 
@@ -9,11 +7,6 @@ import { MAX_STORED_RIDES } from "../rides/ridesSlice";
  * on this phone, in the order of writing, with a `status` of `queued` or `unsent`.
  */
 const EMPTY_CHAT = { messages: [], localMessages: [] };
-
-const messageReceived = isAnyOf(
-  createSocketEventAction("chat:message"),
-  api.endpoints.sendMessage.matchFulfilled,
-);
 
 export function isQueued(message) {
   return message.status === "queued";
@@ -47,21 +40,19 @@ export const chatSlice = createSlice({
     messageQueued(state, { payload: message }) {
       ensureChat(state, message.rideId).localMessages.push({ ...message, status: "queued" });
     },
-    messageRefused(state, { payload: { rideId, clientId } }) {
+    messageRejected(state, { payload: { rideId, clientId } }) {
       const { localMessages } = findChat(state, rideId) ?? EMPTY_CHAT;
-      const refusedMessage = localMessages.find((message) => message.clientId === clientId);
-      if (refusedMessage) refusedMessage.status = "unsent";
+      const rejectedMessage = localMessages.find((message) => message.clientId === clientId);
+      if (rejectedMessage) rejectedMessage.status = "unsent";
     },
     chatSeen(state, { payload: rideId }) {
       for (const message of (findChat(state, rideId) ?? EMPTY_CHAT).messages) message.isSeen = true;
     },
+    messageReceived: (state, { payload: message }) => storeMessage(state, message),
+    messagesListed(state, { payload: messages }) {
+      for (const message of messages) storeMessage(state, message);
+    },
   },
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(messageReceived, (state, { payload: message }) => storeMessage(state, message))
-      .addMatcher(api.endpoints.listMessages.matchFulfilled, (state, { payload: page }) => {
-        for (const message of page.items) storeMessage(state, message);
-      }),
   selectors: {
     selectChat: (state, rideId) => findChat(state, rideId) ?? EMPTY_CHAT,
     selectNextQueuedMessage: (state) =>
@@ -69,7 +60,8 @@ export const chatSlice = createSlice({
   },
 });
 
-export const { messageQueued, messageRefused, chatSeen } = chatSlice.actions;
+export const { messageQueued, messageRejected, chatSeen, messageReceived, messagesListed } =
+  chatSlice.actions;
 export const { selectChat, selectNextQueuedMessage } = chatSlice.selectors;
 
 function listUnreadMessages(state, rideId) {

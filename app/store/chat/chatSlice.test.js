@@ -1,18 +1,16 @@
 import { buildUser } from "../../../dev/testing/factories";
 import { buildMessage } from "../../../dev/testing/rideFactories";
-import { createSocketEventAction } from "../../api/actions";
 import { MAX_STORED_RIDES } from "../rides/ridesSlice";
 import {
   chatSeen,
   chatSlice,
   messageQueued,
-  messageRefused,
+  messageRejected,
   selectChat,
   selectNextQueuedMessage,
   selectUnreadCount,
+  messageReceived,
 } from "./chatSlice";
-
-const messageReceived = createSocketEventAction("chat:message");
 
 const OWN_MESSAGE = { rideId: "ride-1", clientId: "own-1", senderId: "user-1", body: "I'm here" };
 const OTHER_CHAT_ACTIONS = Array.from({ length: 2 * MAX_STORED_RIDES }, (_, index) =>
@@ -48,7 +46,7 @@ test("the event of a queued message acknowledges it", () => {
 });
 
 test("a refused message leaves the queue", () => {
-  const state = reduceActions(messageQueued(OWN_MESSAGE), messageRefused(OWN_MESSAGE));
+  const state = reduceActions(messageQueued(OWN_MESSAGE), messageRejected(OWN_MESSAGE));
 
   expect(selectNextQueuedMessage(state)).toBeUndefined();
 });

@@ -1,15 +1,13 @@
-import { isAnyOf } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { isRetryableError } from "../../utils/errors";
 import { showErrorToast } from "../../utils/toast";
+import { getServerTimeMs } from "../core/clockSlice";
 import { selectIsOnline } from "../core/connectionSlice";
 import { selectUser } from "../core/sessionSlice";
-import { createExclusiveEffect } from "../effects";
 import { sendMutation } from "../requests";
-import { getServerTimeMs } from "../serverTime";
-import { messageQueued, messageRefused, selectNextQueuedMessage } from "./chatSlice";
+import { messageQueued, messageRejected, selectNextQueuedMessage } from "./chatSlice";
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -23,7 +21,7 @@ export function queueMessage(rideId, body) {
 }
 
 /** Sends one message at a time, so that the server stores them in the order of writing. */
-async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
+export async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   while (selectIsOnline(getState()) && selectNextQueuedMessage(getState())) {
     const { rideId, clientId, body } = selectNextQueuedMessage(getState());
@@ -37,15 +35,8 @@ async function sendQueuedMessages({ dispatch, getState, condition, extra }) {
       await condition(syncRequested.match, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     } else {
-      dispatch(messageRefused({ rideId, clientId }));
+      dispatch(messageRejected({ rideId, clientId }));
       if (selectUser(getState())) showErrorToast(error);
     }
   }
-}
-
-export function registerOutboxListeners(startListening) {
-  startListening({
-    matcher: isAnyOf(messageQueued, syncRequested),
-    effect: createExclusiveEffect(sendQueuedMessages),
-  });
 }

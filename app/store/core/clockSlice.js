@@ -10,8 +10,8 @@ export const clockSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(serverTimeReceived, (state, { payload }) => {
       const { serverTimeMs, sentAtMs, receivedAtMs } = payload;
-      // The server read its clock between those two readings of the phone's clock. An offset
-      // that agrees with them is kept, so that slow responses do not make countdowns jump.
+      // The server read serverTimeMs between the phone's sentAtMs and receivedAtMs. An offset that
+      // agrees with this is kept, so that slow responses do not make countdowns jump.
       const isOffsetConsistent =
         sentAtMs + state.offsetMs <= serverTimeMs && serverTimeMs <= receivedAtMs + state.offsetMs;
       if (!isOffsetConsistent) state.offsetMs = serverTimeMs - receivedAtMs;
@@ -25,3 +25,7 @@ export const clockSlice = createSlice({
 });
 
 export const { selectClockOffsetMs, selectLastResponseMinuteMs } = clockSlice.selectors;
+
+export function getServerTimeMs(state) {
+  return Date.now() + selectClockOffsetMs(state);
+}

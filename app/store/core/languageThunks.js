@@ -1,7 +1,7 @@
 import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
 import { sendMutation } from "../requests";
-import { selectLanguage } from "./preferencesSlice";
+import { languageSelected, selectLanguage } from "./preferencesSlice";
 import { selectUser } from "./sessionSlice";
 
 /** Switches the texts and the layout direction to the selected language. */
@@ -22,5 +22,13 @@ export function uploadLanguage() {
     if (user && user.locale !== locale) {
       dispatch(sendMutation(api.endpoints.updateProfile, { body: { locale } }));
     }
+  };
+}
+
+export function changeLanguage(language) {
+  return (dispatch) => {
+    dispatch(languageSelected(language));
+    dispatch(uploadLanguage());
+    return dispatch(applyLanguage());
   };
 }

@@ -35,3 +35,16 @@ export function requestLocationPermission() {
   return async (dispatch, _getState, { services }) =>
     dispatch(permissionReceived(await services.location.requestPermission())).payload;
 }
+
+/** A listener effect that runs while selectCanLocate is true. */
+export async function watchOwnPosition(_action, { dispatch, condition, extra }) {
+  const subscription = await extra.services.location.watchPosition((position) =>
+    dispatch(positionReceived(position)),
+  );
+  try {
+    await condition((_nextAction, state) => !selectCanLocate(state), { checkCurrent: true });
+    dispatch(positionReceived(null));
+  } finally {
+    subscription.remove();
+  }
+}

@@ -1,5 +1,4 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
 
 function pickLaterPosition(first, second) {
   if (!first || !second) return first ?? second ?? null;
@@ -13,12 +12,12 @@ function pickLaterPosition(first, second) {
 export const positionsSlice = createSlice({
   name: "positions",
   initialState: {},
-  reducers: {},
-  extraReducers: (builder) =>
-    builder.addCase(createSocketEventAction("driver:location"), (state, { payload: position }) => {
+  reducers: {
+    driverPositionReceived(state, { payload: position }) {
       const jobId = position.rideId ?? position.deliveryId;
       state[jobId] = pickLaterPosition(state[jobId], position);
-    }),
+    },
+  },
   selectors: {
     /** Returns the later position. The snapshot wins a tie, as its ETA is for the current leg. */
     selectDriverPosition: (positions, jobId, snapshotPosition) =>
@@ -26,4 +25,5 @@ export const positionsSlice = createSlice({
   },
 });
 
+export const { driverPositionReceived } = positionsSlice.actions;
 export const { selectDriverPosition } = positionsSlice.selectors;

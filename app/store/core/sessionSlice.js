@@ -1,14 +1,5 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
+import { createSlice } from "@reduxjs/toolkit";
 import { pickNewerSnapshot } from "../snapshots";
-
-const userReceived = isAnyOf(
-  createSocketEventAction("user:update"),
-  api.endpoints.getProfile.matchFulfilled,
-  api.endpoints.updateProfile.matchFulfilled,
-  api.endpoints.registerUser.matchFulfilled,
-);
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -23,11 +14,10 @@ export const sessionSlice = createSlice({
     homeRouteSelected(state, { payload: routeName }) {
       state.homeRouteName = routeName;
     },
-  },
-  extraReducers: (builder) =>
-    builder.addMatcher(userReceived, (state, { payload: user }) => {
+    userReceived(state, { payload: user }) {
       state.user = pickNewerSnapshot(state.user, user);
-    }),
+    },
+  },
   selectors: {
     selectIsSignedIn: (session) => session.isSignedIn,
     selectUser: (session) => session.user,
@@ -36,6 +26,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, homeRouteSelected } = sessionSlice.actions;
+export const { sessionStarted, sessionEnded, homeRouteSelected, userReceived } =
+  sessionSlice.actions;
 export const { selectIsSignedIn, selectUser, selectHasRole, selectHomeRouteName } =
   sessionSlice.selectors;

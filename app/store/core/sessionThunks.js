@@ -1,10 +1,18 @@
 import { api } from "../../api/generated/endpoints";
+import { showErrorToast } from "../../utils/toast";
+import { snapshotsPruned } from "../deliveries/deliveriesSlice";
+import { selectIsOnDuty } from "../driver/selectors";
 import { sendMutation } from "../requests";
-import { selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
+import { getServerTimeMs } from "./clockSlice";
+import { homeRouteSelected, selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
+
+// These revoke the token, and the socket can report that before their response arrives.
+const REVOKING_ENDPOINTS = ["signOut", "deleteAccount"];
 
 export function startSession({ token, user }) {
   return async (dispatch, _getState, { services, connection }) => {
-    // The sign-in code is spent, so without a working keystore the session lasts until the app closes.
+    // The sign-in code cannot be used again. If the keystore fails, the session still starts, and
+    // lasts until the app closes.
     await services.tokenStorage.saveToken(token).catch(console.error);
     dispatch(sessionStarted(user));
     connection.setToken(token);
@@ -17,6 +25,9 @@ export function restoreSession() {
     const token = await services.tokenStorage.loadToken();
     if (!token) return dispatch(endSession());
     dispatch(sessionStarted(selectUser(getState())));
+    // Pruning is safe only now: later, a response in flight could restore an ended order as open.
+    dispatch(snapshotsPruned(getServerTimeMs(getState())));
+    if (selectIsOnDuty(getState())) dispatch(homeRouteSelected("DriverHome"));
     connection.setToken(token);
   };
 }
@@ -28,6 +39,8 @@ export function endSession() {
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
     await Promise.all([services.tokenStorage.clearToken(), flushStorage()]);
+    services.photos.deleteAllPhotos();
+    await services.notifications.dismissAllNotifications();
   };
 }
 
@@ -35,6 +48,18 @@ export function endSession() {
 export function signOut() {
   return async (dispatch) => {
     await dispatch(sendMutation(api.endpoints.signOut));
+    await dispatch(endSession());
+  };
+}
+
+/** Ends a session whose token the server has rejected, and tells a user who did not cause that. */
+export function endRejectedSession() {
+  return async (dispatch) => {
+    const revokingRequest = dispatch(api.util.getRunningMutationsThunk()).find(({ arg }) =>
+      REVOKING_ENDPOINTS.includes(arg.endpointName),
+    );
+    if (revokingRequest) await revokingRequest;
+    else showErrorToast({ code: "unauthorized" });
     await dispatch(endSession());
   };
 }

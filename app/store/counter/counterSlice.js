@@ -1,5 +1,4 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { api } from "../../api/generated/endpoints";
 import { isSameDay } from "../../utils/dates";
 
 function filterByDay(handovers, time) {
@@ -8,7 +7,7 @@ function filterByDay(handovers, time) {
 
 /**
  * `handovers` holds the `{ reservation, member }` of one day's accepted scans, newest first.
- * `idempotencyKeys` maps each token whose scan is still unanswered to the key of that scan.
+ * `idempotencyKeys` maps each token whose scan has had no response to the key of that scan.
  */
 export const counterSlice = createSlice({
   name: "counter",
@@ -17,14 +16,13 @@ export const counterSlice = createSlice({
     scanStarted(state, { payload: { qrToken, idempotencyKey } }) {
       state.idempotencyKeys[qrToken] = idempotencyKey;
     },
-    scanAnswered(state, { payload: qrToken }) {
+    scanSettled(state, { payload: qrToken }) {
       delete state.idempotencyKeys[qrToken];
     },
-  },
-  extraReducers: (builder) =>
-    builder.addMatcher(api.endpoints.scanReservation.matchFulfilled, (state, { payload }) => {
+    handoverRecorded(state, { payload }) {
       state.handovers = [payload, ...filterByDay(state.handovers, payload.reservation.collectedAt)];
-    }),
+    },
+  },
   selectors: {
     selectIdempotencyKey: ({ idempotencyKeys }, qrToken) => idempotencyKeys[qrToken],
     selectHandover: ({ handovers }, qrToken) =>
@@ -33,6 +31,6 @@ export const counterSlice = createSlice({
   },
 });
 
-export const { scanStarted, scanAnswered } = counterSlice.actions;
+export const { scanStarted, scanSettled, handoverRecorded } = counterSlice.actions;
 export const { selectIdempotencyKey, selectHandover, selectHandoversOfDay } =
   counterSlice.selectors;

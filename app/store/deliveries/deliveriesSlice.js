@@ -1,23 +1,15 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
+import { createSlice } from "@reduxjs/toolkit";
+import { Role } from "../../api/generated/enums";
 import { hasActiveCourier, hasFailed, isDeliveryOpen } from "../../utils/deliveries";
 import { pickNewerSnapshot } from "../snapshots";
 
 export const MAX_FINISHED_SNAPSHOTS = 20;
 export const MAX_FINISHED_AGE_MS = 24 * 60 * 60 * 1000;
 
-const deliveryReceived = isAnyOf(
-  createSocketEventAction("delivery:update"),
-  api.endpoints.createDelivery.matchFulfilled,
-  api.endpoints.getDelivery.matchFulfilled,
-  api.endpoints.cancelDelivery.matchFulfilled,
-  api.endpoints.resendDelivery.matchFulfilled,
-  api.endpoints.acceptDelivery.matchFulfilled,
-  api.endpoints.pickUpDelivery.matchFulfilled,
-  api.endpoints.completeDelivery.matchFulfilled,
-  api.endpoints.failDelivery.matchFulfilled,
-);
+/**
+ * @typedef {import("../../api/generated/types").StoreDelivery
+ *   | import("../../api/generated/types").CourierDelivery} Delivery
+ */
 
 function saveSnapshot(snapshots, delivery) {
   snapshots[delivery.id] = pickNewerSnapshot(snapshots[delivery.id], delivery);
@@ -29,16 +21,16 @@ function saveSnapshot(snapshots, delivery) {
     .forEach(({ id }) => delete snapshots[id]);
 }
 
-function dismissEnding(state, deliveryId) {
-  state.unhandledEndingIds = state.unhandledEndingIds.filter((id) => id !== deliveryId);
+function dismissFailedOrder(state, deliveryId) {
+  state.failedOrderIds = state.failedOrderIds.filter((id) => id !== deliveryId);
 }
 
-/** Keeps customers' details off the phone once the store or the courier no longer needs them. */
+/** Removes customers' details: the courier's once a job has ended, the store's a day later. */
 function pruneSnapshots(state, nowMs) {
   for (const order of Object.values(state.store)) {
     if (isDeliveryOpen(order) || nowMs - Date.parse(order.endedAt) < MAX_FINISHED_AGE_MS) continue;
     delete state.store[order.id];
-    dismissEnding(state, order.id);
+    dismissFailedOrder(state, order.id);
   }
   for (const delivery of Object.values(state.driver)) {
     if (!hasActiveCourier(delivery)) delete state.driver[delivery.id];
@@ -48,61 +40,61 @@ function pruneSnapshots(state, nowMs) {
 function saveStoreOrder(state, order) {
   const wasOpen = order.id in state.store && isDeliveryOpen(state.store[order.id]);
   saveSnapshot(state.store, order);
-  const candidateIds = wasOpen ? [order.id, ...state.unhandledEndingIds] : state.unhandledEndingIds;
-  state.unhandledEndingIds = candidateIds.filter(
+  const candidateIds = wasOpen ? [order.id, ...state.failedOrderIds] : state.failedOrderIds;
+  state.failedOrderIds = candidateIds.filter(
     (id) => id in state.store && hasFailed(state.store[id]),
   );
 }
 
 function saveDelivery(state, delivery) {
-  if (delivery.viewerRole === "store") saveStoreOrder(state, delivery);
+  if (delivery.viewerRole === Role.STORE) saveStoreOrder(state, delivery);
   // An owner who carries their own order gets the store's view from getDelivery. That view
   // contains every field of the courier's.
-  if (delivery.viewerRole === "driver" || delivery.id in state.driver) {
+  if (delivery.viewerRole === Role.DRIVER || delivery.id in state.driver) {
     saveSnapshot(state.driver, delivery);
   }
 }
 
 /**
  * Delivery snapshots by viewer role and ID. One user can hold both views of an order.
- * `unhandledEndingIds` lists the failed orders that the store has not sent again or dismissed.
+ * `failedOrderIds` lists the failed orders that the store has not sent again or dismissed.
  */
 export const deliveriesSlice = createSlice({
   name: "deliveries",
-  initialState: { store: {}, driver: {}, unhandledEndingIds: [], lastBranchId: null },
+  initialState: { store: {}, driver: {}, failedOrderIds: [], lastBranchId: null },
   reducers: {
-    failedOrderDismissed: (state, { payload: deliveryId }) => dismissEnding(state, deliveryId),
+    failedOrderDismissed: (state, { payload: deliveryId }) => dismissFailedOrder(state, deliveryId),
     snapshotsPruned: (state, { payload: nowMs }) => pruneSnapshots(state, nowMs),
+    deliveryReceived: (state, { payload: delivery }) => saveDelivery(state, delivery),
+    deliveriesListed(state, { payload: deliveries }) {
+      for (const delivery of deliveries) saveDelivery(state, delivery);
+    },
+    orderCreated(state, { payload: order }) {
+      saveDelivery(state, order);
+      state.lastBranchId = order.storeId;
+    },
+    /** The payload has only the order's ID, version, state and driver. */
+    deliveryDeclined(state, { payload: order }) {
+      const storedOrder = state.driver[order.id];
+      if (!storedOrder || storedOrder.version >= order.version) return;
+      // The response to a retried decline can show the order as assigned to the next courier.
+      if (hasActiveCourier(order)) delete state.driver[order.id];
+      else Object.assign(storedOrder, order);
+    },
+    deliveryNotFound(state, { payload: { deliveryId } }) {
+      delete state.store[deliveryId];
+      delete state.driver[deliveryId];
+      dismissFailedOrder(state, deliveryId);
+    },
   },
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(deliveryReceived, (state, { payload }) => saveDelivery(state, payload))
-      .addMatcher(api.endpoints.listActiveDeliveries.matchFulfilled, (state, { payload }) => {
-        payload.items.forEach((delivery) => saveDelivery(state, delivery));
-      })
-      .addMatcher(api.endpoints.getDriverState.matchFulfilled, (state, { payload }) => {
-        if (payload.delivery) saveDelivery(state, payload.delivery);
-      })
-      .addMatcher(api.endpoints.createDelivery.matchFulfilled, (state, { payload }) => {
-        state.lastBranchId = payload.storeId;
-      })
-      .addMatcher(api.endpoints.resendDelivery.matchFulfilled, (state, { meta }) =>
-        dismissEnding(state, meta.arg.originalArgs.deliveryId),
-      )
-      // The response has no body, so the snapshot is advanced as the server advances the order.
-      .addMatcher(api.endpoints.declineDelivery.matchFulfilled, (state, { meta }) => {
-        const delivery = state.driver[meta.arg.originalArgs.deliveryId];
-        if (delivery?.state !== "assigned") return;
-        delivery.state = "searching";
-        delivery.version += 1;
-      })
-      .addMatcher(api.endpoints.getDelivery.matchRejected, (state, { payload: error, meta }) => {
-        if (error?.status !== 404) return;
-        const { deliveryId } = meta.arg.originalArgs;
-        delete state.store[deliveryId];
-        delete state.driver[deliveryId];
-        dismissEnding(state, deliveryId);
-      }),
 });
 
-export const { failedOrderDismissed, snapshotsPruned } = deliveriesSlice.actions;
+export const {
+  failedOrderDismissed,
+  snapshotsPruned,
+  deliveryReceived,
+  deliveriesListed,
+  orderCreated,
+  deliveryDeclined,
+  deliveryNotFound,
+} = deliveriesSlice.actions;

@@ -1,10 +1,11 @@
 import { buildCourierDelivery, buildStoreOrder } from "../../../dev/testing/deliveryFactories";
-import { createSocketEventAction } from "../../api/actions";
 import {
   deliveriesSlice,
+  deliveryDeclined,
   MAX_FINISHED_AGE_MS,
   MAX_FINISHED_SNAPSHOTS,
   snapshotsPruned,
+  deliveryReceived,
 } from "./deliveriesSlice";
 import {
   selectCurrentDelivery,
@@ -13,11 +14,9 @@ import {
   selectFailedOrders,
 } from "./selectors";
 
-const deliveryUpdated = createSocketEventAction("delivery:update");
-
 function reduceSnapshots(...snapshots) {
   const deliveries = snapshots.reduce(
-    (state, snapshot) => deliveriesSlice.reducer(state, deliveryUpdated(snapshot)),
+    (state, snapshot) => deliveriesSlice.reducer(state, deliveryReceived(snapshot)),
     undefined,
   );
   return { deliveries };
@@ -45,12 +44,12 @@ test("an older version does not replace a newer one", () => {
 test("open orders are sorted by delay, then by missing location", () => {
   const state = reduceSnapshots(
     buildStoreOrder({ id: "assigned", state: "assigned" }),
-    buildStoreOrder({ id: "unanswered" }),
+    buildStoreOrder({ id: "unlocated" }),
     buildStoreOrder({ id: "delayed", state: "searching", needsAttention: true }),
     buildStoreOrder({ id: "delivered", state: "delivered" }),
   );
 
-  expect(getIds(selectOpenOrders(state))).toEqual(["delayed", "unanswered", "assigned"]);
+  expect(getIds(selectOpenOrders(state))).toEqual(["delayed", "unlocated", "assigned"]);
 });
 
 test("the number of finished snapshots is bounded", () => {
@@ -88,17 +87,17 @@ test.each([
   [{ state: "cancelled", cancelReason: "no_driver" }, 1],
   [{ state: "cancelled", cancelReason: "store_cancelled" }, 0],
   [{ state: "delivered" }, 0],
-])("an order that ends as %j leaves %i unhandled endings", (ending, expectedCount) => {
+])("an order that ends as %j leaves %i failed orders", (finalFields, expectedCount) => {
   const state = reduceSnapshots(
     buildStoreOrder(),
-    buildStoreOrder(ending),
-    buildStoreOrder(ending),
+    buildStoreOrder(finalFields),
+    buildStoreOrder(finalFields),
   );
 
   expect(selectFailedOrders(state)).toHaveLength(expectedCount);
 });
 
-test("an order that is searching again is not an unhandled ending", () => {
+test("an order that is searching again is not a failed order", () => {
   const state = reduceSnapshots(
     buildStoreOrder({ state: "searching" }),
     buildStoreOrder({ state: "cancelled", cancelReason: "no_driver" }),
@@ -107,6 +106,19 @@ test("an order that is searching again is not an unhandled ending", () => {
 
   expect(selectFailedOrders(state)).toEqual([]);
 });
+
+test.each(["searching", "assigned"])(
+  "a decline that returns the order as %s ends the job",
+  (state) => {
+    const { id, version } = buildCourierDelivery();
+    const { deliveries: previousState } = reduceSnapshots(buildCourierDelivery());
+
+    const action = deliveryDeclined({ id, state, version: version + 1 });
+    const deliveries = deliveriesSlice.reducer(previousState, action);
+
+    expect(selectCurrentDelivery({ deliveries })).toBeNull();
+  },
+);
 
 describe("snapshotsPruned", () => {
   function pruneSnapshots(ageMs, ...snapshots) {
@@ -124,9 +136,9 @@ describe("snapshotsPruned", () => {
     );
   });
 
-  test("dismisses the ending of a removed order", () => {
+  test("dismisses a removed failed order", () => {
     const snapshots = [buildStoreOrder(), buildStoreOrder({ state: "declined" })];
 
-    expect(pruneSnapshots(MAX_FINISHED_AGE_MS, ...snapshots).unhandledEndingIds).toEqual([]);
+    expect(pruneSnapshots(MAX_FINISHED_AGE_MS, ...snapshots).failedOrderIds).toEqual([]);
   });
 });

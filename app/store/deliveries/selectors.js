@@ -1,11 +1,13 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { DeliveryState } from "../../api/generated/enums";
 import { hasActiveCourier, isDeliveryOpen } from "../../utils/deliveries";
 
-/** Sorts delayed orders first, then those whose link is unanswered, each group newest first. */
+/** Sorts delayed orders first, then those without a location, each group newest first. */
 function compareOpenOrders(first, second) {
   return (
     second.needsAttention - first.needsAttention ||
-    (second.state === "awaiting_location") - (first.state === "awaiting_location") ||
+    (second.state === DeliveryState.AWAITING_LOCATION) -
+      (first.state === DeliveryState.AWAITING_LOCATION) ||
     Date.parse(second.createdAt) - Date.parse(first.createdAt)
   );
 }
@@ -14,6 +16,7 @@ function selectStoreOrders(state) {
   return state.deliveries.store;
 }
 
+/** @returns {import("../../api/generated/types").StoreDelivery | undefined} */
 export function selectStoreOrder(state, deliveryId) {
   return selectStoreOrders(state)[deliveryId];
 }
@@ -27,18 +30,19 @@ export const selectOrdersWithCourier = createSelector(selectOpenOrders, (orders)
 );
 
 export const selectFailedOrders = createSelector(
-  [selectStoreOrders, (state) => state.deliveries.unhandledEndingIds],
+  [selectStoreOrders, (state) => state.deliveries.failedOrderIds],
   (orders, ids) => ids.map((id) => orders[id]),
 );
 
 export function selectIsFailedOrderListed(state, deliveryId) {
-  return state.deliveries.unhandledEndingIds.includes(deliveryId);
+  return state.deliveries.failedOrderIds.includes(deliveryId);
 }
 
 export function selectLastBranchId(state) {
   return state.deliveries.lastBranchId;
 }
 
+/** @returns {import("../../api/generated/types").CourierDelivery | undefined} */
 export function selectCourierDelivery(state, deliveryId) {
   return state.deliveries.driver[deliveryId];
 }

@@ -1,15 +1,9 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
+import { createSlice } from "@reduxjs/toolkit";
 import { api } from "../../api/generated/endpoints";
 import { calculateCashDueLbp } from "../../utils/jobs";
 import { refetchQuery } from "../requests";
 import { pickNewerSnapshot } from "../snapshots";
 import { offerClosed } from "./offersSlice";
-
-const profileReceived = isAnyOf(
-  createSocketEventAction("driver:update"),
-  api.endpoints.changeDriverStatus.matchFulfilled,
-);
 
 function addStoreDebt(storeDebts, { store, collectAmountLbp }) {
   const existingDebt = storeDebts.find((debt) => debt.store.id === store.id);
@@ -17,7 +11,14 @@ function addStoreDebt(storeDebts, { store, collectAmountLbp }) {
   else storeDebts.push({ store, amountLbp: collectAmountLbp });
 }
 
-/** The driver's profile, and the steps of a job (a ride or a delivery) that the server lacks. */
+/**
+ * The driver's profile, and the job state that exists only on this phone:
+ * - `arrivedJobId`: the job whose destination the driver has reported reaching.
+ * - `sentDropoffRideId`: the last ride for which dropOffRider was sent.
+ * - `pendingCompletion`: the `{ type, id, cashDueLbp }` of a completion that awaits its response.
+ * - `cancelledJob`, `undeliveredOrder`: ended jobs whose notice the driver has not closed.
+ * - `storeDebts`: the `{ store, amountLbp }` of cash collected for goods and not yet handed over.
+ */
 export const driverSlice = createSlice({
   name: "driver",
   initialState: {
@@ -30,6 +31,9 @@ export const driverSlice = createSlice({
     storeDebts: [],
   },
   reducers: {
+    profileReceived(state, { payload: profile }) {
+      state.profile = pickNewerSnapshot(state.profile, profile);
+    },
     jobStarted(state) {
       state.cancelledJob = null;
     },
@@ -48,7 +52,7 @@ export const driverSlice = createSlice({
       };
       if (job.collectAmountLbp) addStoreDebt(state.storeDebts, job);
     },
-    completionAnswered(state, { payload: jobId }) {
+    completionSettled(state, { payload: jobId }) {
       if (state.pendingCompletion?.id === jobId) state.pendingCompletion = null;
     },
     /** The rider, the store or a reviewer cancelled the job. */
@@ -69,17 +73,11 @@ export const driverSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      // A notice that reappeared after a declined offer would seem to be about that offer.
-      .addCase(offerClosed, (state, { payload: offer }) => {
-        if (offer.state === "declined") state.cancelledJob = null;
-      })
-      .addMatcher(profileReceived, (state, { payload: profile }) => {
-        state.profile = pickNewerSnapshot(state.profile, profile);
-      })
-      .addMatcher(api.endpoints.getDriverState.matchFulfilled, (state, { payload }) => {
-        state.profile = pickNewerSnapshot(state.profile, payload.profile);
-      }),
+    // The offer hides the cancelledJob notice. If the notice reappeared after a decline, it would
+    // seem to be about that offer.
+    builder.addCase(offerClosed, (state, { payload: offer }) => {
+      if (offer.state === "declined") state.cancelledJob = null;
+    }),
   selectors: {
     selectDriverProfile: (driver) => driver.profile,
     selectArrivedJobId: (driver) => driver.arrivedJobId,
@@ -92,11 +90,12 @@ export const driverSlice = createSlice({
 });
 
 export const {
+  profileReceived,
   jobStarted,
   destinationReached,
   dropoffSent,
   completionStored,
-  completionAnswered,
+  completionSettled,
   jobCancelled,
   cancellationSeen,
   deliveryFailed,

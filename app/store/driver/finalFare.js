@@ -7,15 +7,15 @@ import { uploadBufferedFixes } from "./fixUploads";
 
 function sendDropoff(rideId) {
   return (dispatch, getState) => {
-    // An offline phone sends nothing, so the rider cannot be shown another amount.
+    // Offline, the request is not sent, so the server cannot have fixed a fare unknown to the phone.
     if (selectIsOnline(getState())) dispatch(dropoffSent(rideId));
     return dispatch(sendMutation(api.endpoints.dropOffRider, { rideId }));
   };
 }
 
 /**
- * Has the server fix the fare from the whole trace. Without an answer, the driver still goes on to
- * the payment. Resolves to `{ error }`.
+ * Uploads the trace, and has the server fix the fare from it. Without a response, the driver
+ * still proceeds to the payment. Resolves to `{ error }`.
  */
 export function requestFinalFare(rideId) {
   return async (dispatch) => {

@@ -1,19 +1,17 @@
 import { api } from "../../api/generated/endpoints";
+import { SocketEvent } from "../../api/generated/enums";
 import { isRetryableError } from "../../utils/errors";
-import { selectLastResponseMinuteMs } from "../core/clockSlice";
+import { getServerTimeMs, selectLastResponseMinuteMs } from "../core/clockSlice";
 import { selectIsForeground, selectIsSocketConnected } from "../core/connectionSlice";
 import { sendMutation } from "../requests";
-import { getServerTimeMs } from "../serverTime";
 import { fixesAcknowledged, selectBufferedFixes } from "./fixBufferSlice";
 
 const MAX_FIXES_PER_UPLOAD = 100;
 const MAX_CLOCK_OFFSET_AGE_MS = 120_000;
 
-// By default each upload would refetch the driver's state.
-api.enhanceEndpoints({ endpoints: { uploadDriverLocations: { invalidatesTags: [] } } });
-
 function canUseSocket(state) {
-  // Only an HTTP response renews the clock offset, which a change of the phone's clock breaks.
+  // A change of the phone's clock makes the clock offset wrong, and only an HTTP response renews
+  // it. So one upload goes over HTTP whenever the offset is MAX_CLOCK_OFFSET_AGE_MS old.
   const offsetAgeMs = Math.abs(getServerTimeMs(state) - selectLastResponseMinuteMs(state));
   return (
     selectIsForeground(state) &&
@@ -27,7 +25,9 @@ export function uploadFixes(locations) {
   return async (dispatch, getState, { connection }) => {
     const body = { locations };
     if (canUseSocket(getState())) {
-      const acknowledgement = await connection.emitEvent("driver:location", body).catch(() => null);
+      const acknowledgement = await connection
+        .emitEvent(SocketEvent.DRIVER_LOCATION, body)
+        .catch(() => null);
       if (acknowledgement && !acknowledgement.error) return {};
     }
     return dispatch(sendMutation(api.endpoints.uploadDriverLocations, { body }));
@@ -43,7 +43,7 @@ export function uploadBufferedFixes() {
       if (batch.length === 0) break;
       const { error } = await dispatch(uploadFixes(batch));
       if (error && isRetryableError(error)) return { error };
-      // A refused batch is dropped too, or it would block every later fix.
+      // A rejected batch is dropped too, or it would block every later fix.
       dispatch(fixesAcknowledged(batch));
     } while (batch.length === MAX_FIXES_PER_UPLOAD);
     return {};

@@ -4,7 +4,7 @@ import { buildDriverState, buildTrackerFixes } from "../../../dev/testing/driver
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { buildDriverRide } from "../../../dev/testing/rideFactories";
 import { ApiError } from "../../../dev/testing/scriptedServer";
-import { createSocketEventAction, socketStatusChanged, syncRequested } from "../../api/actions";
+import { socketStatusChanged, syncRequested } from "../../api/actions";
 import { showToast } from "../../utils/toast";
 import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
 import { completionStored, selectCancelledJob, selectPendingCompletion } from "./driverSlice";
@@ -22,7 +22,7 @@ function completeCurrentJob() {
   harness.dispatch(completionStored(harness.select(selectCurrentJob)));
 }
 
-function waitForCompletionAnswer() {
+function waitForCompletionResponse() {
   return waitFor(() => expect(harness.select(selectPendingCompletion)).toBeNull());
 }
 
@@ -57,7 +57,7 @@ describe("a ride's completion", () => {
     harness.setOnline(true);
     harness.dispatch(syncRequested());
 
-    await waitForCompletionAnswer();
+    await waitForCompletionResponse();
     expect(harness.server.getRequests(COMPLETE_ROUTE)).toHaveLength(1);
   });
 
@@ -68,7 +68,7 @@ describe("a ride's completion", () => {
     );
 
     completeCurrentJob();
-    await waitForCompletionAnswer();
+    await waitForCompletionResponse();
 
     expect(showToast).toHaveBeenCalledWith("info", expect.stringContaining("245,000 LBP"));
   });
@@ -82,21 +82,22 @@ describe("a ride's completion", () => {
     harness.server.setResponse(COMPLETE_ROUTE, respond);
 
     completeCurrentJob();
+    await waitFor(() => expect(respond).toHaveBeenCalled());
+    await harness.fetchQuery("getProfile");
 
-    await waitFor(() => {
-      harness.dispatch(syncRequested());
-      expect(harness.select(selectPendingCompletion)).toBeNull();
-    });
+    harness.dispatch(syncRequested());
+
+    await waitForCompletionResponse();
     expect(respond).toHaveBeenCalledTimes(2);
   });
 
-  test("is not sent again after a refusal", async () => {
+  test("is not sent again after 409", async () => {
     const respond = jest.fn().mockRejectedValue(new ApiError(409, "invalid_transition"));
     harness.server.setResponse(COMPLETE_ROUTE, respond);
 
     completeCurrentJob();
 
-    await waitForCompletionAnswer();
+    await waitForCompletionResponse();
     expect(respond).toHaveBeenCalledTimes(1);
   });
 });
@@ -121,14 +122,14 @@ test("a delivery's completion is sent to the delivery's route", async () => {
 
   completeCurrentJob();
 
-  await waitForCompletionAnswer();
+  await waitForCompletionResponse();
   expect(harness.server.getRequests(route)).toHaveLength(1);
 });
 
 test("a restart removes a finished delivery's customer from the courier's phone", async () => {
   const delivery = buildCourierDelivery({ state: "delivered" });
   await harness.start();
-  harness.dispatch(createSocketEventAction("delivery:update")(delivery));
+  harness.receiveEvent("delivery:update", delivery);
   expect(harness.select(JSON.stringify)).toContain(delivery.customerPhone);
 
   await harness.restart();

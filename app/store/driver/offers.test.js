@@ -6,7 +6,6 @@ import {
 } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
-import { createSocketEventAction } from "../../api/actions";
 import { showToast } from "../../utils/toast";
 import { refetchDriverState } from "./driverSlice";
 import { selectOffer } from "./offersSlice";
@@ -22,12 +21,8 @@ beforeEach(async () => {
   await harness.start();
 });
 
-function receiveEvent(name, payload) {
-  harness.dispatch(createSocketEventAction(name)(payload));
-}
-
 function withdrawOffer() {
-  receiveEvent("request:closed", { id: "offer-1", state: "withdrawn" });
+  harness.receiveEvent("request:closed", { id: "offer-1", state: "withdrawn" });
 }
 
 function fetchDriverState(overrides) {
@@ -41,7 +36,7 @@ function uploadFix(offerInResponse) {
 }
 
 test("the horn plays until the offer ends", async () => {
-  receiveEvent("request:new", buildOffer());
+  harness.receiveEvent("request:new", buildOffer());
   await waitFor(() => expect(notifications.isHornPlaying()).toBe(true));
 
   withdrawOffer();
@@ -50,7 +45,7 @@ test("the horn plays until the offer ends", async () => {
 });
 
 test("a withdrawn offer closes with a message", () => {
-  receiveEvent("request:new", buildOffer());
+  harness.receiveEvent("request:new", buildOffer());
 
   withdrawOffer();
 
@@ -58,7 +53,7 @@ test("a withdrawn offer closes with a message", () => {
 });
 
 test("an offer expires without an event from the server", async () => {
-  receiveEvent("request:new", buildOffer({ expiresAt: buildTime(0.5) }));
+  harness.receiveEvent("request:new", buildOffer({ expiresAt: buildTime(0.5) }));
 
   await waitFor(() =>
     expect(showToast.mock.calls).toEqual([["info", "The request expired before you answered."]]),
@@ -66,14 +61,14 @@ test("an offer expires without an event from the server", async () => {
 });
 
 test("an offer that arrives after its deadline is ignored", () => {
-  receiveEvent("request:new", buildOffer({ expiresAt: buildTime(-5) }));
+  harness.receiveEvent("request:new", buildOffer({ expiresAt: buildTime(-5) }));
 
   expect(harness.select(selectOffer)).toBeNull();
   expect(showToast).not.toHaveBeenCalled();
 });
 
 test.each([
-  ["event", () => receiveEvent("request:new", buildOffer())],
+  ["event", () => harness.receiveEvent("request:new", buildOffer())],
   ["response", () => fetchDriverState({ offer: buildOffer() })],
 ])("a late %s does not reopen a closed offer", async (_source, receiveOffer) => {
   withdrawOffer();
@@ -84,16 +79,16 @@ test.each([
 });
 
 test("a late older offer does not replace the pending one", () => {
-  receiveEvent("request:new", buildOffer());
+  harness.receiveEvent("request:new", buildOffer());
 
-  receiveEvent("request:new", buildOffer({ id: "offer-0", expiresAt: buildTime(10) }));
+  harness.receiveEvent("request:new", buildOffer({ id: "offer-0", expiresAt: buildTime(10) }));
 
   expect(harness.select(selectOffer).id).toBe("offer-1");
 });
 
 test("a response that was requested before the offer does not close it", async () => {
   const request = fetchDriverState({ offer: null });
-  receiveEvent("request:new", buildOffer());
+  harness.receiveEvent("request:new", buildOffer());
 
   await request;
 
@@ -101,7 +96,7 @@ test("a response that was requested before the offer does not close it", async (
 });
 
 test("an acceptance whose response was lost closes the offer without a message", async () => {
-  receiveEvent("request:new", buildOffer());
+  harness.receiveEvent("request:new", buildOffer());
 
   await fetchDriverState({ ride: buildDriverRide("accepted") });
 
@@ -123,6 +118,7 @@ describe("in the background", () => {
   test("an offer in an upload's response raises a notification", async () => {
     await uploadFix(buildOffer());
 
+    await waitFor(() => expect(notifications.showNotification).toHaveBeenCalled());
     expect(notifications.listVisibleNotifications()).toEqual([
       {
         id: "offer-1",
@@ -136,7 +132,7 @@ describe("in the background", () => {
   test("an offer that arrives by socket and by HTTP raises one notification", async () => {
     const offer = buildOffer();
 
-    receiveEvent("request:new", offer);
+    harness.receiveEvent("request:new", offer);
     await uploadFix(offer);
 
     expect(notifications.showNotification).toHaveBeenCalledTimes(1);

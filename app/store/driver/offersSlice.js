@@ -1,14 +1,6 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
+import { createSlice } from "@reduxjs/toolkit";
 
 const MAX_CLOSED_IDS = 20;
-
-const requestClosed = createSocketEventAction("request:closed");
-
-function closeOffer(state, { payload: { id } }) {
-  state.closedIds = [id, ...state.closedIds].slice(0, MAX_CLOSED_IDS);
-  if (state.pending?.id === id) state.pending = null;
-}
 
 /** The driver's pending offer. `closedIds` keeps a late event or response from reopening one. */
 export const offersSlice = createSlice({
@@ -20,14 +12,16 @@ export const offersSlice = createSlice({
         !state.pending || Date.parse(offer.expiresAt) > Date.parse(state.pending.expiresAt);
       if (isLatest && !state.closedIds.includes(offer.id)) state.pending = offer;
     },
-    offerClosed: closeOffer,
+    offerClosed(state, { payload: { id } }) {
+      state.closedIds = [id, ...state.closedIds].slice(0, MAX_CLOSED_IDS);
+      if (state.pending?.id === id) state.pending = null;
+    },
   },
-  extraReducers: (builder) => builder.addCase(requestClosed, closeOffer),
-  selectors: { selectOffer: (offers) => offers.pending },
+  selectors: {
+    /** @returns {import("../../api/generated/types").JobRequest | null} */
+    selectOffer: (offers) => offers.pending,
+  },
 });
 
 export const { offerReceived, offerClosed } = offersSlice.actions;
 export const { selectOffer } = offersSlice.selectors;
-
-/** Matches the actions whose payload is the `{ id, state }` of an offer that has ended. */
-export const offerEnded = isAnyOf(offerClosed, requestClosed);

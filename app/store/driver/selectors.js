@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { DriverStatus, JobType, RideState, Role } from "../../api/generated/enums";
 import { getLocationProblem } from "../../utils/locationPermission";
 import { selectLocationPermission } from "../core/locationSlice";
 import { selectHasRole } from "../core/sessionSlice";
@@ -10,12 +11,16 @@ import {
   selectSentDropoffRideId,
 } from "./driverSlice";
 
-/** The ride or delivery that the server last reported as the driver's, with its `type`. */
+/**
+ * The job that the server last reported as the driver's.
+ *
+ * @type {(state: object) => import("../../utils/jobs").Job | null}
+ */
 export const selectAssignedJob = createSelector(
-  [(state) => selectActiveRide(state, "driver"), selectCurrentDelivery],
+  [(state) => selectActiveRide(state, Role.DRIVER), selectCurrentDelivery],
   (ride, delivery) => {
-    if (ride) return { ...ride, type: "ride" };
-    return delivery && { ...delivery, type: "delivery" };
+    if (ride) return { ...ride, type: JobType.RIDE };
+    return delivery && { ...delivery, type: JobType.DELIVERY };
   },
 );
 
@@ -28,7 +33,7 @@ export function selectCurrentJob(state) {
 /** The ID of the ride whose fare still depends on the driver's fixes, or null. */
 export function selectMeteredRideId(state) {
   const job = selectCurrentJob(state);
-  return job?.state === "in_progress" && job.finalFareLbp === null ? job.id : null;
+  return job?.state === RideState.IN_PROGRESS && job.finalFareLbp === null ? job.id : null;
 }
 
 /** Tells whether the server may have fixed a final fare that this phone has not received. */
@@ -39,9 +44,10 @@ export function selectIsDropoffUnconfirmed(state) {
 
 /** Tells whether the driver is online or on a job. */
 export function selectIsOnDuty(state) {
-  const status = selectDriverProfile(state)?.status ?? "offline";
+  const status = selectDriverProfile(state)?.status ?? DriverStatus.OFFLINE;
   return (
-    selectHasRole(state, "driver") && (status !== "offline" || selectAssignedJob(state) !== null)
+    selectHasRole(state, Role.DRIVER) &&
+    (status !== DriverStatus.OFFLINE || selectAssignedJob(state) !== null)
   );
 }
 

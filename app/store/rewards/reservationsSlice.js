@@ -1,16 +1,6 @@
-import { createSelector, createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
-import { PAGED_LISTS } from "../../api/generated/pagedLists";
-import { getLoadedItems } from "../pages";
+import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { ReservationState } from "../../api/generated/enums";
 import { pickNewerSnapshot } from "../snapshots";
-
-const reservationReceived = isAnyOf(
-  createSocketEventAction("reservation:update"),
-  api.endpoints.reserveGift.matchFulfilled,
-  api.endpoints.getReservation.matchFulfilled,
-  api.endpoints.cancelReservation.matchFulfilled,
-);
 
 function saveSnapshots({ snapshots }, reservations) {
   for (const reservation of reservations) {
@@ -22,16 +12,10 @@ function saveSnapshots({ snapshots }, reservations) {
 export const reservationsSlice = createSlice({
   name: "reservations",
   initialState: { snapshots: {} },
-  reducers: {},
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(reservationReceived, (state, { payload }) => saveSnapshots(state, [payload]))
-      .addMatcher(api.endpoints.listActiveReservations.matchFulfilled, (state, { payload }) =>
-        saveSnapshots(state, payload.items),
-      )
-      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, action) =>
-        saveSnapshots(state, getLoadedItems(action, PAGED_LISTS.listReservations)),
-      ),
+  reducers: {
+    reservationReceived: (state, { payload: reservation }) => saveSnapshots(state, [reservation]),
+    reservationsListed: (state, { payload: reservations }) => saveSnapshots(state, reservations),
+  },
   selectors: {
     selectReservation: ({ snapshots }, reservationId) => snapshots[reservationId],
     /** Returns the reservations in the `reserved` state, earliest expiry first. */
@@ -39,10 +23,11 @@ export const reservationsSlice = createSlice({
       ({ snapshots }) => snapshots,
       (snapshots) =>
         Object.values(snapshots)
-          .filter(({ state }) => state === "reserved")
+          .filter(({ state }) => state === ReservationState.RESERVED)
           .sort((first, second) => Date.parse(first.expiresAt) - Date.parse(second.expiresAt)),
     ),
   },
 });
 
+export const { reservationReceived, reservationsListed } = reservationsSlice.actions;
 export const { selectReservation, selectActiveReservations } = reservationsSlice.selectors;

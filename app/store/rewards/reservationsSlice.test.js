@@ -1,9 +1,12 @@
 import { buildReservation } from "../../../dev/testing/rewardFactories";
-import { createSocketEventAction } from "../../api/actions";
-import { reservationsSlice, selectActiveReservations } from "./reservationsSlice";
+import {
+  reservationReceived,
+  reservationsSlice,
+  selectActiveReservations,
+} from "./reservationsSlice";
 
 function applyEvents(...reservations) {
-  const actions = reservations.map(createSocketEventAction("reservation:update"));
+  const actions = reservations.map(reservationReceived);
   return { reservations: actions.reduce(reservationsSlice.reducer, undefined) };
 }
 

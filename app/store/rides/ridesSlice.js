@@ -1,54 +1,34 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
+import { createSlice } from "@reduxjs/toolkit";
+import { Role } from "../../api/generated/enums";
 import { isRideActive } from "../../utils/rides";
 import { pickNewerSnapshot } from "../snapshots";
 
 export const MAX_STORED_RIDES = 10;
 
-/** The mutations that respond with the changed ride. */
-export const RIDE_MUTATION_NAMES = [
-  "createRide",
-  "acceptRideOffer",
-  "declineRideOffer",
-  "arriveAtPickup",
-  "submitRidePin",
-  "dropOffRider",
-  "completeRide",
-  "cancelBookedRide",
-  "rateRide",
-];
+/**
+ * @typedef {import("../../api/generated/types").RiderRide
+ *   | import("../../api/generated/types").DriverRide} Ride
+ */
 
-/** Matches the actions whose payload is a ride. */
-const rideReceived = isAnyOf(
-  createSocketEventAction("ride:update"),
-  api.endpoints.getRide.matchFulfilled,
-  ...RIDE_MUTATION_NAMES.map((name) => api.endpoints[name].matchFulfilled),
-);
-
-/** Matches the actions whose `payload.ride` is the user's active ride in one role, or null. */
-export const activeRideReceived = isAnyOf(
-  api.endpoints.getActiveRide.matchFulfilled,
-  api.endpoints.getDriverState.matchFulfilled,
-);
-
+/** @returns {Ride | undefined} */
 function findRide(state, rideId) {
   return state.snapshots.find(({ id }) => id === rideId);
 }
 
+/** @returns {Ride[]} Newest first. */
 function filterActiveRides(state, viewerRole) {
   return state.snapshots
     .filter((ride) => ride.viewerRole === viewerRole && isRideActive(ride))
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
-function storeRide(state, incomingRide) {
+function storeRide(state, { payload: incomingRide }) {
   const ride = pickNewerSnapshot(findRide(state, incomingRide.id), incomingRide);
   state.snapshots = [ride, ...state.snapshots.filter(({ id }) => id !== ride.id)].filter(
     (snapshot, index) =>
       index < MAX_STORED_RIDES || isRideActive(snapshot) || snapshot.id === state.currentRideId,
   );
-  state.currentRideId = filterActiveRides(state, "rider")[0]?.id ?? state.currentRideId;
+  state.currentRideId = filterActiveRides(state, Role.RIDER)[0]?.id ?? state.currentRideId;
 }
 
 /**
@@ -62,17 +42,11 @@ export const ridesSlice = createSlice({
     rideOutcomeSeen(state, { payload: rideId }) {
       if (state.currentRideId === rideId) state.currentRideId = null;
     },
+    rideReceived: storeRide,
+    rideNotFound(state, { payload: { rideId } }) {
+      state.snapshots = state.snapshots.filter(({ id }) => id !== rideId);
+    },
   },
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(rideReceived, (state, { payload: ride }) => storeRide(state, ride))
-      .addMatcher(activeRideReceived, (state, { payload: { ride } }) => {
-        if (ride) storeRide(state, ride);
-      })
-      .addMatcher(api.endpoints.getRide.matchRejected, (state, { payload: error, meta }) => {
-        if (error?.code !== "not_found") return;
-        state.snapshots = state.snapshots.filter(({ id }) => id !== meta.arg.originalArgs.rideId);
-      }),
   selectors: {
     selectRide: findRide,
     selectCurrentRide: (rides) => findRide(rides, rides.currentRideId),
@@ -83,6 +57,6 @@ export const ridesSlice = createSlice({
   },
 });
 
-export const { rideOutcomeSeen } = ridesSlice.actions;
+export const { rideOutcomeSeen, rideReceived, rideNotFound } = ridesSlice.actions;
 export const { selectRide, selectCurrentRide, selectActiveRide, selectActiveRides } =
   ridesSlice.selectors;

@@ -1,5 +1,4 @@
 import { buildDriverRide, buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
-import { createSocketEventAction } from "../../api/actions";
 import {
   MAX_STORED_RIDES,
   rideOutcomeSeen,
@@ -7,9 +6,8 @@ import {
   selectActiveRide,
   selectCurrentRide,
   selectRide,
+  rideReceived,
 } from "./ridesSlice";
-
-const rideUpdated = createSocketEventAction("ride:update");
 
 const OLD_RIDES = Array.from({ length: 2 * MAX_STORED_RIDES }, (_, index) =>
   buildRiderRide("completed", { id: `old-ride-${index}` }),
@@ -20,7 +18,7 @@ function reduceActions(...actions) {
 }
 
 function receiveRides(...rides) {
-  return reduceActions(...rides.map((ride) => rideUpdated(ride)));
+  return reduceActions(...rides.map((ride) => rideReceived(ride)));
 }
 
 test("an older version does not replace a newer one", () => {
@@ -73,10 +71,10 @@ test("an ended ride stays current until its ending is seen", () => {
 
 test("a late event does not reopen a ride whose ending was seen", () => {
   const state = reduceActions(
-    rideUpdated(buildRiderRide("in_progress")),
-    rideUpdated(buildRiderRide("completed")),
+    rideReceived(buildRiderRide("in_progress")),
+    rideReceived(buildRiderRide("completed")),
     rideOutcomeSeen("ride-1"),
-    rideUpdated(buildRiderRide("dropped_off")),
+    rideReceived(buildRiderRide("dropped_off")),
   );
 
   expect(selectCurrentRide(state)).toBeUndefined();

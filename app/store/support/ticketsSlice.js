@@ -1,16 +1,6 @@
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { createSocketEventAction } from "../../api/actions";
-import { api } from "../../api/generated/endpoints";
-import { PAGED_LISTS } from "../../api/generated/pagedLists";
-import { getLoadedItems } from "../pages";
+import { createSlice } from "@reduxjs/toolkit";
+import { TicketState } from "../../api/generated/enums";
 import { pickNewerSnapshot } from "../snapshots";
-
-const ticketReceived = isAnyOf(
-  createSocketEventAction("ticket:update"),
-  api.endpoints.createTicket.matchFulfilled,
-  api.endpoints.getTicket.matchFulfilled,
-  api.endpoints.leaveRide.matchFulfilled,
-);
 
 function saveSnapshot({ snapshots, unreadIds }, ticket) {
   const storedTicket = snapshots[ticket.id];
@@ -30,30 +20,30 @@ export const ticketsSlice = createSlice({
     ticketRead(state, { payload: ticketId }) {
       state.unreadIds = state.unreadIds.filter((id) => id !== ticketId);
     },
+    ticketReceived: (state, { payload: ticket }) => saveSnapshot(state, ticket),
+    ticketCreated(state, { payload: ticket }) {
+      saveSnapshot(state, ticket);
+      state.draftBody = "";
+    },
+    ticketsListed(state, { payload: tickets }) {
+      state.hasLoadedList = true;
+      for (const ticket of tickets) {
+        // After a new sign-in, the replies to earlier tickets count as read.
+        state.snapshots[ticket.id] ??= ticket;
+        saveSnapshot(state, ticket);
+      }
+    },
   },
-  extraReducers: (builder) =>
-    builder
-      .addMatcher(ticketReceived, (state, { payload }) => saveSnapshot(state, payload))
-      .addMatcher(api.endpoints.createTicket.matchFulfilled, (state) => {
-        state.draftBody = "";
-      })
-      .addMatcher(api.endpoints.getPages.matchFulfilled, (state, action) => {
-        state.hasLoadedList ||= action.meta.arg.originalArgs.url === PAGED_LISTS.listTickets.url;
-        for (const ticket of getLoadedItems(action, PAGED_LISTS.listTickets)) {
-          // After a new sign-in, the replies to earlier tickets count as read.
-          state.snapshots[ticket.id] ??= ticket;
-          saveSnapshot(state, ticket);
-        }
-      }),
   selectors: {
     selectTicket: ({ snapshots }, ticketId) => snapshots[ticketId],
     selectMayHaveOpenTicket: ({ snapshots, hasLoadedList }) =>
-      !hasLoadedList || Object.values(snapshots).some(({ state }) => state === "open"),
+      !hasLoadedList || Object.values(snapshots).some(({ state }) => state === TicketState.OPEN),
     selectUnreadTicketIds: ({ unreadIds }) => unreadIds,
     selectDraftBody: ({ draftBody }) => draftBody,
   },
 });
 
-export const { draftChanged, ticketRead } = ticketsSlice.actions;
+export const { draftChanged, ticketRead, ticketReceived, ticketCreated, ticketsListed } =
+  ticketsSlice.actions;
 export const { selectTicket, selectMayHaveOpenTicket, selectUnreadTicketIds, selectDraftBody } =
   ticketsSlice.selectors;

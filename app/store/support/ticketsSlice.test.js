@@ -1,13 +1,11 @@
 import { buildAnsweredTicket, buildTicket } from "../../../dev/testing/ticketFactories";
-import { createSocketEventAction } from "../../api/actions";
 import {
   selectMayHaveOpenTicket,
   selectUnreadTicketIds,
   ticketRead,
   ticketsSlice,
+  ticketReceived,
 } from "./ticketsSlice";
-
-const ticketUpdated = createSocketEventAction("ticket:update");
 
 function listUnreadIds(...actions) {
   return selectUnreadTicketIds({ tickets: actions.reduce(ticketsSlice.reducer, undefined) });
@@ -15,8 +13,8 @@ function listUnreadIds(...actions) {
 
 test("a reply makes its ticket unread", () => {
   const unreadIds = listUnreadIds(
-    ticketUpdated(buildTicket()),
-    ticketUpdated(buildAnsweredTicket()),
+    ticketReceived(buildTicket()),
+    ticketReceived(buildAnsweredTicket()),
   );
 
   expect(unreadIds).toEqual(["ticket-1"]);
@@ -24,9 +22,9 @@ test("a reply makes its ticket unread", () => {
 
 test("closing a read ticket leaves it read", () => {
   const unreadIds = listUnreadIds(
-    ticketUpdated(buildAnsweredTicket()),
+    ticketReceived(buildAnsweredTicket()),
     ticketRead("ticket-1"),
-    ticketUpdated(buildAnsweredTicket({ version: 3, state: "closed" })),
+    ticketReceived(buildAnsweredTicket({ version: 3, state: "closed" })),
   );
 
   expect(unreadIds).toEqual([]);

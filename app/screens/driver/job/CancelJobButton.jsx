@@ -1,20 +1,17 @@
 import { useTranslation } from "react-i18next";
-import {
-  useCancelBookedRideMutation,
-  useDeclineDeliveryMutation,
-} from "../../../api/generated/endpoints";
+import { api } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
+import { getJobCommand } from "../../../utils/jobs";
 import { showToast } from "../../../utils/toast";
 
 /** Cancels a ride before the PIN, or returns a delivery to the search before the pickup. */
-export default function CancelJobButton({ job: { type, id } }) {
+export default function CancelJobButton({ job }) {
   const { t } = useTranslation("driver");
-  const isRide = type === "ride";
-  const cancelRideMutation = useCancelBookedRideMutation();
-  const declineDeliveryMutation = useDeclineDeliveryMutation();
+  const { type } = job;
+  const { endpointName, args } = getJobCommand(job, "cancel");
   const title = t(`cancel.${type}.action`);
-  const cancelJob = useDestructiveCommand(isRide ? cancelRideMutation : declineDeliveryMutation, {
+  const cancelJob = useDestructiveCommand(api.endpoints[endpointName].useMutation(), {
     dialog: {
       icon: "close-circle",
       title: t(`cancel.${type}.title`),
@@ -31,7 +28,7 @@ export default function CancelJobButton({ job: { type, id } }) {
       variant="dangerLink"
       isCompact
       isLoading={cancelJob.isPending}
-      onPress={() => cancelJob.send(isRide ? { rideId: id } : { deliveryId: id })}
+      onPress={() => cancelJob.send(args)}
     />
   );
 }

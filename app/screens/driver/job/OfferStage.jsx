@@ -1,12 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
-import {
-  useAcceptDeliveryMutation,
-  useAcceptRideOfferMutation,
-  useDeclineDeliveryMutation,
-  useDeclineRideOfferMutation,
-} from "../../../api/generated/endpoints";
+import { api } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
@@ -28,6 +23,7 @@ import {
   formatKilometers,
   getLocalizedText,
 } from "../../../utils/format";
+import { getJobCommand, getOfferedJob } from "../../../utils/jobs";
 
 /** @import { JobRequest } from "../../../api/generated/types" */
 
@@ -78,23 +74,20 @@ export function OfferPanel({ offer }) {
 
 /** @param {{ offer: JobRequest }} props */
 export function OfferActions({ offer }) {
-  const { id, rideId, deliveryId } = offer;
   const { t } = useTranslation("driver");
   const dispatch = useDispatch();
-  const acceptRideMutation = useAcceptRideOfferMutation();
-  const acceptDeliveryMutation = useAcceptDeliveryMutation();
-  const [declineRide] = useDeclineRideOfferMutation();
-  const [declineDelivery] = useDeclineDeliveryMutation();
-  const acceptOffer = useCommand(rideId ? acceptRideMutation : acceptDeliveryMutation, {
+  const acceptCommand = getJobCommand(getOfferedJob(offer), "accept");
+  const declineCommand = getJobCommand(getOfferedJob(offer), "decline");
+  const [sendDecline] = api.endpoints[declineCommand.endpointName].useMutation();
+  const acceptOffer = useCommand(api.endpoints[acceptCommand.endpointName].useMutation(), {
     onSuccess: () => playHaptic("success"),
   });
 
   // Close the offer without awaiting the response, so that its sound stops at once. If the request
   // is lost, the server expires the offer at `expiresAt`.
   function declineOffer() {
-    if (rideId) declineRide({ rideId });
-    else declineDelivery({ deliveryId });
-    dispatch(offerClosed({ id, state: "declined" }));
+    sendDecline(declineCommand.args);
+    dispatch(offerClosed({ id: offer.id, state: "declined" }));
   }
 
   return (
@@ -109,7 +102,7 @@ export function OfferActions({ offer }) {
       <Button
         title={t("offer.accept")}
         isLoading={acceptOffer.isPending}
-        onPress={() => acceptOffer.send({ rideId, deliveryId })}
+        onPress={() => acceptOffer.send(acceptCommand.args)}
         style={styles.acceptButton}
       />
     </Row>

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { Role } from "../api/generated/enums";
+import { useServices } from "../hooks/useServices";
+import { useRideNavigation } from "../screens/ride/live/useRideNavigation";
+import { recoverPhoto } from "../store/application/photoThunks";
+import { selectHasRole } from "../store/core/sessionSlice";
+import { getNotificationRoute } from "./notificationRoutes";
+
+/** Reopens the application form if Android killed the app while its camera was open. */
+function useRecoveredPhotoNavigation() {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    dispatch(recoverPhoto()).then((hasPhoto) => hasPhoto && navigation.navigate("Application"));
+  }, [dispatch, navigation]);
+}
+
+function useNotificationNavigation() {
+  const navigation = useNavigation();
+  const { notifications } = useServices();
+  const isStoreOwner = useSelector((state) => selectHasRole(state, Role.STORE));
+
+  useEffect(
+    () =>
+      notifications.subscribeToTaps((data) => {
+        const route = getNotificationRoute(data, isStoreOwner);
+        if (route) navigation.navigate(route.name, route.params);
+      }),
+    [notifications, navigation, isStoreOwner],
+  );
+}
+
+/** Opens screens for events from outside the UI. At launch, a later hook's screen ends on top. */
+export default function NavigationObserver() {
+  useRideNavigation();
+  useRecoveredPhotoNavigation();
+  useNotificationNavigation();
+  return null;
+}

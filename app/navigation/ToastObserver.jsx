@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { ApplicationState, Role } from "../api/generated/enums";
+import { i18n } from "../locales/i18n";
+import { getStageTitle } from "../screens/ride/live/stageText";
+import { REVIEW_STATES, selectApplication } from "../store/application/applicationSlice";
+import { selectLastUnreadMessage } from "../store/chat/chatSlice";
+import { selectActiveRide } from "../store/rides/ridesSlice";
+import { selectUnreadTicketIds } from "../store/support/ticketsSlice";
+import { getDriverName } from "../utils/rideText";
+import { showToast } from "../utils/toast";
+
+const MAX_PREVIEW_LENGTH = 60;
+const { APPROVED, NEEDS_CHANGES, REJECTED } = ApplicationState;
+
+function truncateBody(body) {
+  const characters = [...body];
+  if (characters.length <= MAX_PREVIEW_LENGTH) return body;
+  return `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…`;
+}
+
+function getTopRoute(navigation) {
+  return navigation.getState().routes.at(-1);
+}
+
+/** Shows each new `text` in a toast, unless the screen `routeName` is on top and shows it. */
+function useToastOutside(routeName, text) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (text && getTopRoute(navigation).name !== routeName) showToast("info", text);
+  }, [navigation, routeName, text]);
+}
+
+/** Tells a rider who is on another screen about the ride's progress and the driver's messages. */
+function useRideToasts() {
+  const { t } = useTranslation("chat");
+  const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
+  const message = useSelector((state) => ride && selectLastUnreadMessage(state, ride.id));
+
+  useToastOutside("LiveRide", ride && getStageTitle(ride));
+  useToastOutside(
+    "Chat",
+    message && t("preview", { name: getDriverName(ride), body: truncateBody(message.body) }),
+  );
+}
+
+function useApplicationDecisionToast() {
+  const navigation = useNavigation();
+  const state = useSelector(selectApplication)?.state;
+  const previousStateRef = useRef(state);
+
+  useEffect(() => {
+    const previousState = previousStateRef.current;
+    previousStateRef.current = state;
+    const isNewDecision =
+      state !== previousState &&
+      REVIEW_STATES.includes(previousState) &&
+      [APPROVED, NEEDS_CHANGES, REJECTED].includes(state);
+    if (isNewDecision && getTopRoute(navigation).name !== "Application") {
+      showToast(state === APPROVED ? "success" : "info", i18n.t(`application:notices.${state}`));
+    }
+  }, [state, navigation]);
+}
+
+function useTicketReplyToast() {
+  const navigation = useNavigation();
+  const unreadId = useSelector(selectUnreadTicketIds).at(-1);
+
+  useEffect(() => {
+    if (unreadId && getTopRoute(navigation).params?.ticketId !== unreadId) {
+      showToast("info", i18n.t("help:tickets.replyNotice"));
+    }
+  }, [unreadId, navigation]);
+}
+
+/** Reports changes that the screen on top does not show. */
+export default function ToastObserver() {
+  useRideToasts();
+  useApplicationDecisionToast();
+  useTicketReplyToast();
+  return null;
+}

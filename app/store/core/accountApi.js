@@ -1,0 +1,36 @@
+import { api } from "../../api/generated/endpoints";
+import { dispatchResponse } from "../requests";
+import { configReceived } from "./configSlice";
+import { uploadLanguage } from "./languageThunks";
+import { registerPushToken } from "./push";
+import { selectUser, userReceived } from "./sessionSlice";
+
+/** @param {import("../../api/generated/types").User} user */
+export function receiveUser(user) {
+  return (dispatch, getState) => {
+    const previousUser = selectUser(getState());
+    dispatch(userReceived(user));
+    if (previousUser && previousUser.pointsBalance !== selectUser(getState()).pointsBalance) {
+      dispatch(api.util.invalidateTags(["points"]));
+    }
+  };
+}
+
+/**
+ * getProfile runs at launch, on reconnection and on return to the foreground, so its response also
+ * retries the uploads of the language and the push token.
+ */
+function receiveProfile(user) {
+  return (dispatch) => {
+    dispatch(receiveUser(user));
+    dispatch(uploadLanguage());
+    return dispatch(registerPushToken());
+  };
+}
+
+export const ACCOUNT_ENDPOINTS = {
+  getConfig: { onQueryStarted: dispatchResponse(configReceived) },
+  getProfile: { onQueryStarted: dispatchResponse(receiveProfile) },
+  registerUser: { onQueryStarted: dispatchResponse(receiveUser) },
+  updateProfile: { onQueryStarted: dispatchResponse(receiveUser) },
+};

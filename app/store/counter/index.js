@@ -1,3 +1,0 @@
-import { counterSlice } from "./counterSlice";
-
-export const persistedSlices = [counterSlice];

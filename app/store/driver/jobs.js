@@ -1,0 +1,93 @@
+import { syncRequested } from "../../api/actions";
+import { api } from "../../api/generated/endpoints";
+import { Role } from "../../api/generated/enums";
+import { i18n } from "../../locales/i18n";
+import { playHaptic } from "../../services/haptics";
+import { isRetryableError } from "../../utils/errors";
+import { formatCurrency } from "../../utils/format";
+import {
+  calculateCashDueLbp,
+  describeCancellation,
+  getJobCommand,
+  isJobCancelled,
+} from "../../utils/jobs";
+import { showErrorToast, showToast } from "../../utils/toast";
+import { selectIsForeground } from "../core/connectionSlice";
+import { selectIsSignedIn } from "../core/sessionSlice";
+import { selectCourierDelivery } from "../deliveries/selectors";
+import { sendMutation } from "../requests";
+import { selectRide } from "../rides/ridesSlice";
+import {
+  completionSettled,
+  deliveryFailed,
+  jobCancelled,
+  jobStarted,
+  selectPendingCompletion,
+} from "./driverSlice";
+import { isOfferAccepted } from "./offers";
+import { offerClosed, selectOffer } from "./offersSlice";
+import { selectAssignedJob } from "./selectors";
+
+const COMPLETION_RETRY_DELAY_MS = 10_000;
+
+function reportCancellation(job, { dispatch, getState, extra }) {
+  dispatch(jobCancelled(job));
+  playHaptic("error");
+  if (selectIsForeground(getState())) return;
+  extra.services.notifications.showNotification({
+    id: job.id,
+    channelId: "updates",
+    title: describeCancellation(job),
+    body: i18n.t("driver:cancellation.message"),
+  });
+}
+
+function handleJobEnd({ type, id }, listenerApi) {
+  const { dispatch, getState } = listenerApi;
+  const job = { ...(selectRide(getState(), id) ?? selectCourierDelivery(getState(), id)), type };
+  if (!isJobCancelled(job)) dispatch(api.util.invalidateTags(["earnings"]));
+  else if (job.pickedUpAt) dispatch(deliveryFailed(job));
+  else if (job.cancelledBy !== Role.DRIVER) reportCancellation(job, listenerApi);
+}
+
+function handleJobStart({ dispatch, getState }) {
+  dispatch(jobStarted());
+  const offer = selectOffer(getState());
+  if (offer && isOfferAccepted(getState(), offer)) {
+    dispatch(offerClosed({ id: offer.id, state: "accepted" }));
+  }
+}
+
+/** The listener effect for a change of selectAssignedJob's ID, by any response or event. */
+export function handleJobChange(_action, listenerApi) {
+  const { getState, getOriginalState } = listenerApi;
+  if (!selectIsSignedIn(getState())) return;
+  const previousJob = selectAssignedJob(getOriginalState());
+  if (previousJob) handleJobEnd(previousJob, listenerApi);
+  if (selectAssignedJob(getState())) handleJobStart(listenerApi);
+}
+
+function reportChangedAmount(completion, job) {
+  // The amounts differ when the server fixed the fare at a drop-off whose response was lost.
+  const cashDueLbp = calculateCashDueLbp({ ...job, type: completion.type });
+  if (cashDueLbp === completion.cashDueLbp) return;
+  const amount = formatCurrency(cashDueLbp);
+  showToast("info", i18n.t("driver:completion.fareDiffers", { amount }));
+}
+
+/** Sends the completion that is stored on the phone until the server accepts or rejects it. */
+export async function sendPendingCompletion({ dispatch, getState, condition, extra }) {
+  while (selectPendingCompletion(getState())) {
+    const completion = selectPendingCompletion(getState());
+    const { endpointName, args } = getJobCommand(completion, "complete");
+    await extra.flushStorage();
+    const { data: job, error } = await dispatch(sendMutation(api.endpoints[endpointName], args));
+    if (error && isRetryableError(error)) {
+      await condition(syncRequested.match, COMPLETION_RETRY_DELAY_MS);
+      continue;
+    }
+    dispatch(completionSettled(completion.id));
+    if (error) showErrorToast(error);
+    else reportChangedAmount(completion, job);
+  }
+}

@@ -1,0 +1,89 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { setupListeners } from "@reduxjs/toolkit/query/react";
+import {
+  foregroundChanged,
+  socketEventReceived,
+  syncRequested,
+  tokenRejected,
+  windowFocused,
+} from "../api/actions";
+import { photoStored, selectLocalPhotos } from "./application/applicationSlice";
+import { preparationFailed, uploadsRetried } from "./application/photoStatusSlice";
+import { deleteRemovedPhotos, uploadQueuedPhotos } from "./application/photoUploads";
+import { messageQueued } from "./chat/chatSlice";
+import { sendQueuedMessages } from "./chat/outbox";
+import { refreshLocationPermission, selectCanLocate, watchOwnPosition } from "./core/locationSlice";
+import { endRejectedSession } from "./core/sessionThunks";
+import { refetchSubscribedQueries } from "./core/sync";
+import { completionStored } from "./driver/driverSlice";
+import { bufferCleared } from "./driver/fixBufferSlice";
+import { handleJobChange, sendPendingCompletion } from "./driver/jobs";
+import { playHorn, selectShouldPlayHorn, watchOffer } from "./driver/offers";
+import { selectOffer } from "./driver/offersSlice";
+import { selectAssignedJob, selectMeteredRideId } from "./driver/selectors";
+import { createTrackingListener } from "./driver/tracking";
+import { createExclusiveEffect } from "./effects";
+import { SOCKET_EVENT_ACTIONS } from "./resources";
+
+function matchChange(selector) {
+  return (_action, state, previousState) => selector(state) !== selector(previousState);
+}
+
+function matchChangeToTrue(selector) {
+  return (_action, state, previousState) => selector(state) && !selector(previousState);
+}
+
+/**
+ * Starts every listener of the app: connection events, send queues, and tasks that last as long as
+ * a state. The effect of a response belongs in its endpoint's override (see resources.js).
+ */
+export function startListeners(startListening, dispatch) {
+  startListening({
+    actionCreator: socketEventReceived,
+    effect: ({ payload: { name, data } }) => {
+      // A newer server may send events that this version does not know.
+      if (name in SOCKET_EVENT_ACTIONS) dispatch(SOCKET_EVENT_ACTIONS[name](data));
+    },
+  });
+  startListening({ actionCreator: tokenRejected, effect: () => dispatch(endRejectedSession()) });
+  setupListeners(dispatch, (_dispatch, { onOnline }) =>
+    startListening({
+      actionCreator: syncRequested,
+      effect: (_action, listenerApi) => refetchSubscribedQueries(listenerApi, onOnline),
+    }),
+  );
+  // The user may have changed the permission in the Settings app, or have switched location in
+  // Android's notification shade, which leaves the app in the foreground.
+  startListening({
+    predicate: (action) =>
+      windowFocused.match(action) || (foregroundChanged.match(action) && action.payload),
+    effect: () => dispatch(refreshLocationPermission()),
+  });
+
+  startListening({
+    matcher: isAnyOf(messageQueued, syncRequested),
+    effect: createExclusiveEffect(sendQueuedMessages),
+  });
+  startListening({
+    matcher: isAnyOf(completionStored, syncRequested),
+    effect: createExclusiveEffect(sendPendingCompletion),
+  });
+  startListening({
+    matcher: isAnyOf(photoStored, preparationFailed, uploadsRetried, syncRequested),
+    effect: createExclusiveEffect(uploadQueuedPhotos),
+  });
+
+  startListening({ predicate: matchChange(selectLocalPhotos), effect: deleteRemovedPhotos });
+  startListening({ predicate: matchChangeToTrue(selectCanLocate), effect: watchOwnPosition });
+  startListening({ predicate: matchChange(selectOffer), effect: watchOffer });
+  startListening({ predicate: matchChangeToTrue(selectShouldPlayHorn), effect: playHorn });
+  startListening({
+    predicate: matchChange((state) => selectAssignedJob(state)?.id),
+    effect: handleJobChange,
+  });
+  startListening({
+    predicate: matchChange(selectMeteredRideId),
+    effect: () => dispatch(bufferCleared()),
+  });
+  startListening(createTrackingListener());
+}

@@ -1,3 +1,0 @@
-import { registerPushListeners } from "./pushListeners";
-
-export const listenerRegistrars = [registerPushListeners];

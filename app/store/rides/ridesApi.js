@@ -1,0 +1,92 @@
+import { api } from "../../api/generated/endpoints";
+import { RideState, Role } from "../../api/generated/enums";
+import { playHaptic } from "../../services/haptics";
+import { isStaleStateError } from "../../utils/errors";
+import { isChatOpen, isRideActive } from "../../utils/rides";
+import { requestPushPermission } from "../core/push";
+import { dispatchResponse, refetchQuery } from "../requests";
+import { refetchOmittedSnapshots } from "../snapshots";
+import {
+  rideNotFound,
+  rideReceived,
+  selectActiveRides,
+  selectCurrentRide,
+  selectRide,
+} from "./ridesSlice";
+
+/** @typedef {import("./ridesSlice").Ride} Ride */
+
+const FAILED_STATES = [RideState.CANCELLED, RideState.EXPIRED];
+
+function hasActiveDriver(ride) {
+  return Boolean(ride?.acceptedAt) && isRideActive(ride);
+}
+
+/** @param {Ride} incomingRide */
+export function receiveRide(incomingRide) {
+  return (dispatch, getState) => {
+    const previousRide = selectRide(getState(), incomingRide.id);
+    dispatch(rideReceived(incomingRide));
+    const ride = selectRide(getState(), incomingRide.id);
+
+    // A ride enters the history when it is accepted, and its entry changes when it ends.
+    if (hasActiveDriver(ride) !== hasActiveDriver(previousRide)) {
+      dispatch(api.util.invalidateTags(["rides"]));
+    }
+    if (ride === selectCurrentRide(getState()) && ride.state !== previousRide?.state) {
+      if (previousRide) playHaptic(FAILED_STATES.includes(ride.state) ? "warning" : "success");
+      if (ride.state === RideState.ACCEPTED) dispatch(requestPushPermission());
+    }
+  };
+}
+
+function refetchRide(rideId) {
+  return refetchQuery(api.endpoints.getRide, { rideId });
+}
+
+/**
+ * @param {Ride | null} ride The ride that the server reports as the user's active one.
+ * @param {"rider" | "driver"} viewerRole
+ */
+export function receiveActiveRide(ride, viewerRole) {
+  return (dispatch, getState) => {
+    if (ride) dispatch(receiveRide(ride));
+    const activeRides = selectActiveRides(getState(), viewerRole);
+    dispatch(refetchOmittedSnapshots(activeRides, ride ? [ride] : [], refetchRide));
+    // The active ride is fetched when events may have been missed, including `chat:message`.
+    if (ride && isChatOpen(ride)) {
+      dispatch(refetchQuery(api.endpoints.listMessages, { rideId: ride.id }));
+    }
+  };
+}
+
+/**
+ * A successful command responds with the ride, so only a failed one needs a refetch: the ride may
+ * have changed, or the command may have succeeded and its response been lost.
+ */
+function listInvalidatedTags(_ride, error) {
+  if (!error) return [];
+  return isStaleStateError(error) ? ["rides", "tracking"] : ["rides"];
+}
+
+const RIDE_COMMAND = {
+  onQueryStarted: dispatchResponse(receiveRide),
+  invalidatesTags: listInvalidatedTags,
+};
+
+export const RIDE_ENDPOINTS = {
+  getRide: { onQueryStarted: dispatchResponse(receiveRide, { onNotFound: rideNotFound }) },
+  getActiveRide: {
+    onQueryStarted: dispatchResponse(({ ride }) => receiveActiveRide(ride, Role.RIDER)),
+  },
+  createRide: RIDE_COMMAND,
+  acceptRideOffer: RIDE_COMMAND,
+  declineRideOffer: RIDE_COMMAND,
+  arriveAtPickup: RIDE_COMMAND,
+  submitRidePin: RIDE_COMMAND,
+  dropOffRider: RIDE_COMMAND,
+  completeRide: RIDE_COMMAND,
+  cancelBookedRide: RIDE_COMMAND,
+  rateRide: RIDE_COMMAND,
+  shareRide: { invalidatesTags: listInvalidatedTags },
+};

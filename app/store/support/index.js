@@ -1,3 +1,0 @@
-import { ticketsSlice } from "./ticketsSlice";
-
-export const persistedSlices = [ticketsSlice];
