@@ -47,8 +47,11 @@ def count_queries(client, path):
 
 
 @pytest.mark.parametrize("section", SECTIONS)
-def test_section_without_rows_shows_empty_state(console, section):
-    assert 'class="empty-state"' in console.get(f"/console/{section}?query=nobody").text
+def test_section_without_rows_shows_only_empty_state(console, section):
+    page_text = console.get(f"/console/{section}?query=nobody").text
+
+    assert page_text.count("empty-state") == 1
+    assert "list-pane" not in page_text
 
 
 @pytest.mark.parametrize("section", SECTIONS)
@@ -79,7 +82,7 @@ def test_section_shows_pending_counts(console, section):
 
     counts = re.findall(r'data-count="(\w+)">(\d+)', console.get(f"/console/{section}").text)
 
-    assert counts == [("applications", "1"), ("tickets", "2")]
+    assert counts == [("tickets", "2"), ("applications", "1")]
 
 
 @pytest.mark.parametrize(

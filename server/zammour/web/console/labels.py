@@ -2,15 +2,25 @@
 
 from flask_babel import lazy_gettext
 
-SECTIONS = {
-    "applications": lazy_gettext("Applications"),
-    "tickets": lazy_gettext("Tickets"),
-    "rides": lazy_gettext("Active rides"),
-    "stores": lazy_gettext("Stores"),
-    "gifts": lazy_gettext("Gifts"),
-    "users": lazy_gettext("Users"),
-    "audit": lazy_gettext("Audit log"),
-}
+# The sidebar's headings, each with its sections. A section's key is its path under /console and
+# the name of its icon in static/console/icons.css.
+SECTION_GROUPS = [
+    (lazy_gettext("Operations"), {"rides": lazy_gettext("Active rides")}),
+    (
+        lazy_gettext("Queues"),
+        {"tickets": lazy_gettext("Tickets"), "applications": lazy_gettext("Applications")},
+    ),
+    (
+        lazy_gettext("Directory"),
+        {
+            "users": lazy_gettext("Users"),
+            "stores": lazy_gettext("Stores"),
+            "gifts": lazy_gettext("Gifts"),
+        },
+    ),
+    (lazy_gettext("Business"), {"audit": lazy_gettext("Audit log")}),
+]
+SECTIONS = {name: label for _, sections in SECTION_GROUPS for name, label in sections.items()}
 
 APPLICATION_STATES = {
     "submitted": lazy_gettext("To review"),

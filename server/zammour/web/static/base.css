@@ -56,7 +56,7 @@ strong {
 }
 
 a {
-  color: var(--color-orange-text);
+  color: var(--color-brand-text);
 }
 
 button,
@@ -67,7 +67,7 @@ textarea {
 }
 
 :focus-visible {
-  outline: 2px solid var(--color-orange-text);
+  outline: 2px solid var(--color-brand-text);
   outline-offset: 2px;
 }
 
@@ -97,6 +97,14 @@ textarea {
 
 .icon-globe-outline {
   mask-image: url("vendor/icons/globe-outline.svg");
+}
+
+.icon-arrow-back {
+  mask-image: url("vendor/icons/arrow-back.svg");
+}
+
+[dir="rtl"] .icon-arrow-back {
+  transform: scaleX(-1);
 }
 
 .brand {
@@ -153,13 +161,24 @@ textarea {
   cursor: default;
 }
 
+/* White on the gradient has a contrast of 3.1, which WCAG AA allows only for bold text from 19px. */
 .button-primary {
   background: var(--gradient-brand);
+  color: var(--color-white);
+  font-size: var(--font-size-heading);
+  font-weight: 700;
 }
 
 .button-danger {
   background: var(--color-danger-fill);
   color: var(--color-danger-text);
+}
+
+.icon-button {
+  flex: none;
+  inline-size: var(--touch-target);
+  min-block-size: var(--touch-target);
+  padding: 0;
 }
 
 .input {
@@ -171,8 +190,12 @@ textarea {
   background: var(--color-surface);
 }
 
+.input::placeholder {
+  color: var(--color-text-secondary);
+}
+
 .input:focus-visible {
-  outline-color: var(--color-orange);
+  outline-color: var(--color-brand);
   outline-offset: -1px;
 }
 

@@ -1,11 +1,11 @@
 .tone-brand {
-  background: var(--color-selected);
-  color: var(--color-orange-text);
+  background: var(--color-brand-fill);
+  color: var(--color-brand-text);
 }
 
 .tone-neutral {
-  background: var(--color-border);
-  color: var(--color-text-secondary);
+  background: var(--color-panel);
+  color: var(--color-text);
 }
 
 .tone-success {
@@ -29,15 +29,11 @@
   flex: none;
   align-items: center;
   justify-content: center;
-  inline-size: var(--tile-size, 42px);
-  block-size: var(--tile-size, 42px);
+  inline-size: var(--tile-size, 44px);
+  block-size: var(--tile-size, 44px);
   overflow: hidden;
-  border-radius: var(--radius-input);
-  font-weight: 700;
-}
-
-.avatar {
   border-radius: 50%;
+  font-weight: 700;
 }
 
 .plate {
@@ -45,8 +41,9 @@
   padding: 1px 6px 1px 13px;
   border: 1px solid var(--color-input-border);
   border-radius: 6px;
-  background: linear-gradient(90deg, var(--color-plate-band) 7px, transparent 0);
-  color: var(--color-text);
+  background: linear-gradient(90deg, var(--color-plate-band) 7px, var(--color-white) 0);
+  background-clip: padding-box;
+  color: var(--color-black);
   font-size: var(--font-size-caption);
   font-weight: 600;
   white-space: nowrap;
@@ -66,6 +63,7 @@
   padding: 28px;
   border: 0;
   border-radius: var(--radius-dialog);
+  background: var(--color-surface);
   color: inherit;
   text-align: center;
 }
@@ -83,8 +81,13 @@
 }
 
 .dialog-actions {
-  display: grid;
-  grid-template-columns: 1fr 1fr;
+  display: flex;
+  flex-wrap: wrap-reverse;
   gap: var(--gap);
   margin-block-start: 4px;
+}
+
+.dialog-actions .button {
+  flex: 1;
+  white-space: nowrap;
 }

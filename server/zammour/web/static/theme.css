@@ -44,26 +44,29 @@
 }
 
 :root {
-  --color-orange: #ff5c00;
-  --color-amber: #ff991c;
-  --color-selected: #ffeddc;
-  --color-orange-text: #c2410c;
+  color-scheme: light;
+
+  --color-brand: #f25100;
+  --color-brand-fill: #fff0e3;
+  --color-brand-text: #c2410c;
   --color-text: #111827;
   --color-text-secondary: #5b6472;
   --color-surface: #fff;
-  --color-panel: #f6f7f9;
+  --color-panel: #f4f5f7;
   --color-border: #e5e7eb;
   --color-input-border: #8b93a1;
   --color-backdrop: #11182780;
   --color-success-text: #047857;
-  --color-success-fill: #d1fae5;
-  --color-danger: #dc2626;
-  --color-danger-text: #b91c1c;
-  --color-danger-fill: #fee2e2;
+  --color-success-fill: #d9f7e8;
+  --color-danger: #c81e1e;
+  --color-danger-text: #c81e1e;
+  --color-danger-fill: #fee7e7;
   --color-warning: #f59e0b;
   --color-warning-text: #92400e;
   --color-warning-fill: #fef3c7;
   --color-route-faded: #b4bbc6;
+  --color-white: #fff;
+  --color-black: #111827;
   --color-plate-band: #1d4ed8;
   --color-vehicle-orange: #f04e00;
   --color-vehicle-red: #c81e1e;
@@ -73,9 +76,11 @@
   --color-vehicle-white: #e4e1dc;
   --color-vehicle-black: #1f2937;
   --color-vehicle-purple: #7e22ce;
-  --gradient-brand: linear-gradient(100deg, var(--color-orange), var(--color-amber));
+  --gradient-brand: linear-gradient(90deg, #e84700, #fb6000);
   --shadow-raised: 0 8px 28px #11182724;
+  --shadow-control: 0 1px 3px #11182733;
 
+  --font-size-figure: 1.875rem;
   --font-size-title: 1.5625rem;
   --font-size-heading: 1.1875rem;
   --font-size-button: 1.0625rem;

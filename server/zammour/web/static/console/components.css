@@ -11,8 +11,6 @@
 .count {
   min-inline-size: 24px;
   padding-inline: 7px;
-  background: var(--color-text);
-  color: var(--color-surface);
   text-align: center;
 }
 
@@ -22,6 +20,7 @@
 
 [data-urgent] [data-count="tickets"] {
   background: var(--color-danger);
+  color: var(--color-white);
 }
 
 img {
@@ -42,17 +41,19 @@ img {
 
 .tabs {
   display: flex;
+  flex: auto;
   padding: 4px;
+  overflow: auto hidden;
   border-radius: var(--radius-pill);
-  background: var(--color-panel);
+  background: var(--color-border);
 }
 
 .tabs a {
   flex: auto;
-  padding: 9px 6px;
+  padding: 8px clamp(6px, 1.2vw, 16px);
   border-radius: var(--radius-pill);
   color: var(--color-text-secondary);
-  font-size: var(--font-size-caption);
+  font-size: var(--font-size-secondary);
   font-weight: 600;
   text-align: center;
   text-decoration: none;
@@ -60,12 +61,12 @@ img {
 }
 
 .tabs a:is(:hover, [aria-current]) {
-  color: var(--color-orange-text);
+  color: var(--color-text);
 }
 
 .tabs a[aria-current] {
   background: var(--color-surface);
-  box-shadow: 0 0 0 1px var(--color-border);
+  box-shadow: var(--shadow-control);
 }
 
 .pager {
@@ -75,16 +76,13 @@ img {
   padding-block: var(--gap);
 }
 
-.pager .button {
-  border: 1px solid var(--color-border);
-  background: var(--color-surface);
-}
-
 .empty-state {
   display: grid;
+  flex: 1;
+  place-content: center;
   justify-items: center;
   gap: 6px;
-  margin: auto;
+  padding-block: 48px;
   text-align: center;
 }
 
@@ -92,37 +90,57 @@ img {
   margin-block-end: var(--gap);
 }
 
-.facts {
-  display: grid;
-  grid-template-columns: repeat(3, minmax(0, 1fr));
-  gap: 16px var(--gutter);
+.stats {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px;
 }
 
-.facts dd {
-  font-weight: 600;
+.stat {
+  flex: 1;
+  padding-block: 16px;
+}
+
+.stat .title {
+  white-space: nowrap;
 }
 
 .table-card {
   padding-block: 4px;
+  overflow: auto hidden;
 }
 
 .table {
   --tile-size: 36px;
 
   inline-size: 100%;
+  min-inline-size: 520px;
   border-collapse: collapse;
 }
 
 .table :is(th, td) {
-  padding-block: var(--gap);
+  padding: 10px 0;
+  text-align: start;
+}
+
+.table :is(th, td):not(:last-child) {
   padding-inline-end: 16px;
+}
+
+.table .numeric {
+  text-align: end;
+  white-space: nowrap;
+}
+
+.table caption {
+  padding-block-start: 16px;
   text-align: start;
 }
 
 .table th {
   color: var(--color-text-secondary);
   font-size: var(--font-size-secondary);
-  font-weight: 600;
+  font-weight: 400;
 }
 
 .table td {
@@ -134,6 +152,6 @@ img {
   color: inherit;
 }
 
-:is(.table a, strong a, .phone-link):not(:hover) {
+:is(.table a, .stat a, strong a, .phone-link):not(:hover) {
   text-decoration: none;
 }

@@ -3,6 +3,11 @@
   white-space: nowrap;
 }
 
+.shell .button:not(.button-primary, .button-danger) {
+  border: 1px solid var(--color-border);
+  background: var(--color-surface);
+}
+
 .button[aria-busy="true"] {
   opacity: 0.6;
   cursor: progress;
@@ -12,7 +17,7 @@
   padding: 3px 0;
   border: 0;
   background: none;
-  color: var(--color-orange-text);
+  color: var(--color-brand-text);
   font-size: var(--font-size-secondary);
   font-weight: 600;
   text-decoration: none;
@@ -25,6 +30,10 @@
 
 .field {
   text-align: start;
+}
+
+.input {
+  font-size: var(--font-size-input);
 }
 
 fieldset.field {
@@ -64,7 +73,7 @@ textarea.input {
   inline-size: 20px;
   block-size: 20px;
   margin: 2px 0;
-  accent-color: var(--color-orange-text);
+  accent-color: var(--color-brand-text);
 }
 
 .checkbox .secondary {
@@ -73,7 +82,7 @@ textarea.input {
 
 .chips {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(max(140px, 22%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(136px, 22%), 1fr));
   gap: 8px;
 }
 
@@ -104,26 +113,31 @@ textarea.input {
 }
 
 .chip:has(:focus-visible) {
-  outline: 2px solid var(--color-orange-text);
+  outline: 2px solid var(--color-brand-text);
   outline-offset: 2px;
 }
 
 .chip:hover {
-  color: var(--color-orange-text);
+  color: var(--color-brand-text);
 }
 
 .chip:has(:checked) {
-  background: var(--color-selected);
-  color: var(--color-orange-text);
+  background: var(--color-brand-fill);
+  color: var(--color-brand-text);
   box-shadow: inset 0 0 0 1px;
 }
 
 .search {
   position: relative;
+  flex: auto;
+  inline-size: 300px;
 }
 
 .search .input {
-  padding-inline-end: 48px;
+  min-block-size: var(--touch-target);
+  padding-block: 0;
+  padding-inline: 18px 48px;
+  border-radius: var(--radius-pill);
 }
 
 .search button {
@@ -133,7 +147,6 @@ textarea.input {
   inline-size: 48px;
   border: 0;
   background: none;
-  color: var(--color-orange-text);
   cursor: pointer;
 }
 
@@ -142,4 +155,10 @@ textarea.input {
   grid-template-columns: 1fr auto;
   align-items: center;
   gap: var(--gap);
+}
+
+@container (inline-size < 600px) {
+  .inline-form {
+    grid-template-columns: 1fr;
+  }
 }

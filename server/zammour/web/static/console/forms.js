@@ -13,7 +13,7 @@ document.addEventListener("submit", (event) => {
     event.preventDefault();
     return;
   }
-  if (event.target.closest(".detail-pane")) {
+  if (event.target.closest(".shell main")) {
     saveDrafts(event.target, editedForms);
     editedForms.clear();
   }

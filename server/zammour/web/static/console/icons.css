@@ -14,6 +14,10 @@
   mask-image: url("../vendor/icons/flag.svg");
 }
 
+.icon-menu {
+  mask-image: url("../vendor/icons/menu.svg");
+}
+
 .icon-person {
   mask-image: url("../vendor/icons/person.svg");
 }
@@ -22,7 +26,7 @@
   mask-image: url("../vendor/icons/search.svg");
 }
 
-/* One for each section. */
+/* The sidebar's icons, named after the keys of labels.SECTIONS. */
 
 .icon-applications {
   mask-image: url("../vendor/icons/id-card.svg");
@@ -52,7 +56,7 @@
   mask-image: url("../vendor/icons/time.svg");
 }
 
-/* One for each GiftIcon. */
+/* The gifts' icons, named after the values of GiftIcon. */
 
 .icon-gift {
   mask-image: url("../vendor/icons/gift.svg");

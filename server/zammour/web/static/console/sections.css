@@ -27,14 +27,12 @@
 
   .review-fields {
     position: static;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
-    align-items: start;
   }
 }
 
 .review-photos {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(180px, 40%), 1fr));
   align-items: start;
   gap: 4px;
 }
@@ -114,13 +112,13 @@
 
 .message-reply {
   align-self: flex-end;
-  background: var(--color-selected);
+  background: var(--color-brand-fill);
 }
 
 .route div {
   position: relative;
   padding-block: 4px;
-  padding-inline-start: 54px;
+  padding-inline-start: 56px;
 }
 
 .route div::before {
@@ -134,7 +132,7 @@
 }
 
 .route div:first-child::before {
-  border-color: var(--color-orange);
+  border-color: var(--color-brand);
   border-radius: 50%;
 }
 
@@ -150,20 +148,19 @@
   align-self: start;
   padding: var(--gap) 16px;
   border-radius: var(--radius-card);
-  background: var(--color-selected);
+  background: var(--color-panel);
 }
 
 .driver-details {
   display: grid;
   gap: 4px;
   padding-block-start: 4px;
-  padding-inline-start: 54px;
+  padding-inline-start: 56px;
 }
 
 .timeline {
-  padding: 8px 16px;
-  border-radius: var(--radius-card);
-  background: var(--color-panel);
+  padding-block-start: var(--gap);
+  border-block-start: 1px solid var(--color-border);
   font-size: var(--font-size-secondary);
 }
 
@@ -177,7 +174,7 @@
 .timeline li::before {
   content: "";
   padding: 2px;
-  border: 3px solid var(--color-orange);
+  border: 3px solid var(--color-input-border);
   border-radius: 50%;
 }
 
@@ -193,7 +190,7 @@
 .gift-picture {
   --tile-size: 100px;
 
-  border: 1px solid var(--color-border);
+  border-radius: var(--radius-card);
   font-size: var(--font-size-title);
 }
 

@@ -12,7 +12,7 @@ const map = createBasemap(container, COUNTRY_CAMERA);
 map.addControl(new NavigationControl({ showCompass: false }));
 
 const marker = new Marker({
-  color: getComputedStyle(container).getPropertyValue("--color-orange"),
+  color: getComputedStyle(container).getPropertyValue("--color-brand"),
   draggable: true,
 });
 

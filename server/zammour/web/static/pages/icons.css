@@ -2,10 +2,6 @@
   mask-image: url("../vendor/icons/alert-circle.svg");
 }
 
-.icon-arrow-back {
-  mask-image: url("../vendor/icons/arrow-back.svg");
-}
-
 .icon-call {
   mask-image: url("../vendor/icons/call.svg");
 }
@@ -56,10 +52,6 @@
 
 .icon-time {
   mask-image: url("../vendor/icons/time.svg");
-}
-
-[dir="rtl"] .icon-arrow-back {
-  transform: scaleX(-1);
 }
 
 /* Fetches the icons of the connection notices while there still is a connection. */

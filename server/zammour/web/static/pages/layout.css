@@ -42,7 +42,7 @@
   position: relative;
   flex: 1 0 min(200px, 27vh);
   overflow: hidden;
-  background: linear-gradient(var(--color-surface), var(--color-selected));
+  background: var(--color-panel);
 }
 
 .map-area .illustration {
@@ -65,7 +65,7 @@
 }
 
 @media (max-width: 639px) {
-  /* The results need the space above the keyboard. */
+  /* Cover the map during a search, so that the results fit above the keyboard. */
   [data-view="search"] .sheet {
     --sheet-overlap: 0px;
 

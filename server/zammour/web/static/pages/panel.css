@@ -1,7 +1,7 @@
 .payment {
   padding: var(--gap) 14px;
   border-radius: var(--radius-card);
-  background: var(--color-selected);
+  background: var(--color-panel);
   font-size: var(--font-size-secondary);
 }
 
@@ -20,12 +20,12 @@
 .payment-total:not(:first-child) {
   margin-block-start: 8px;
   padding-block-start: 8px;
-  border-block-start: 1px dashed var(--color-amber);
+  border-block-start: 1px solid var(--color-border);
 }
 
 .payment-total small {
   display: block;
-  color: var(--color-warning-text);
+  color: var(--color-text-secondary);
   font-size: var(--font-size-caption);
 }
 
@@ -33,22 +33,21 @@ dd {
   font-weight: 600;
 }
 
-.payment-total dd,
-.eta strong {
-  font-size: var(--font-size-heading);
+.payment-total dd {
+  font-size: var(--font-size-title);
   font-weight: 700;
 }
 
 .eta {
-  display: grid;
-  min-inline-size: 58px;
-  padding: 8px;
-  border-radius: var(--radius-card);
-  background: var(--color-text);
-  color: var(--color-surface);
-  font-size: var(--font-size-caption);
-  line-height: 1.25;
-  text-align: center;
+  flex: none;
+  color: var(--color-brand-text);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+}
+
+.eta strong {
+  font-size: var(--font-size-figure);
+  font-weight: 700;
 }
 
 .steps {
@@ -58,14 +57,20 @@ dd {
 
 .step {
   flex: 1;
-  block-size: 5px;
+  block-size: 4px;
   border-radius: var(--radius-pill);
   background: var(--color-border);
 }
 
 .step-done,
 .step-current {
-  background: var(--gradient-brand);
+  background: var(--color-brand);
+}
+
+.driver .plate {
+  padding: 3px 8px 3px 15px;
+  font-size: var(--font-size-button);
+  font-weight: 700;
 }
 
 .rating {

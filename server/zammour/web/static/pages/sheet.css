@@ -32,6 +32,8 @@ h2,
 
 .card {
   padding: var(--gap) 14px;
+  border: 0;
+  background: var(--color-panel);
 }
 
 .input {
@@ -89,15 +91,8 @@ h2,
   margin-block: -6px;
   padding-inline: 4px;
   background: none;
-  color: var(--color-orange-text);
+  color: var(--color-brand-text);
   white-space: nowrap;
-}
-
-.icon-button {
-  flex: none;
-  inline-size: var(--touch-target);
-  min-block-size: var(--touch-target);
-  padding: 0;
 }
 
 [aria-busy] > .icon {
@@ -135,7 +130,6 @@ ul[aria-busy]::before {
 }
 
 .address > .icon {
-  color: var(--color-orange);
   font-size: var(--font-size-heading);
 }
 

@@ -1,8 +1,13 @@
 .overline {
   margin-block-end: -10px;
-  color: var(--color-orange-text);
+  color: var(--color-text-secondary);
   font-size: var(--font-size-secondary);
   font-weight: 600;
+}
+
+.endpoints {
+  padding-block: 8px;
+  border-block: 1px solid var(--color-border);
 }
 
 .endpoints div {
@@ -24,7 +29,7 @@
 
 .endpoints div:first-child::before {
   border-radius: 50%;
-  color: var(--color-orange);
+  color: var(--color-brand);
 }
 
 .endpoints div:first-child::after {
@@ -53,5 +58,6 @@
 }
 
 .emergency-numbers strong {
-  font-size: var(--font-size-secondary);
+  font-size: var(--font-size-button);
+  font-weight: 700;
 }

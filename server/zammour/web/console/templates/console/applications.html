@@ -2,7 +2,7 @@
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
 
-{% block list_filter %}{{ lists.render_state_tabs(list_path, labels.APPLICATION_STATES, state) }}{% endblock %}
+{% block page_actions %}{{ lists.render_tabs(list_path, _("Status"), "state", labels.APPLICATION_STATES, state) }}{% endblock %}
 
 {% block list_item %}
   {% call lists.render_item(
@@ -13,9 +13,11 @@
 {% endblock %}
 
 {% block detail %}
-  {% if application %}
-    {% include "console/partials/application.html" %}
-  {% elif state == "submitted" %}
+  {% include "console/partials/application.html" %}
+{% endblock %}
+
+{% block empty_state %}
+  {% if state == "submitted" %}
     {{ display.render_empty_state("clipboard", _("All caught up"), _("New driver applications appear here, oldest first.")) }}
   {% else %}
     {{ display.render_empty_state("clipboard", _("No applications"), _("No application has this status yet.")) }}

@@ -8,8 +8,8 @@
   {% if form %}<script type="module" src="{{ url_for('static', filename='console/gift-picture.js') }}"></script>{% endif %}
 {% endblock %}
 
-{% block list_action %}
-  <a class="button button-primary" href="{{ url_for('.create_gift', cursor=none) }}">{{ render_icon("add") }}{{ _("New gift") }}</a>
+{% block page_actions %}
+  <a class="button" href="{{ url_for('.create_gift', cursor=none) }}">{{ render_icon("add") }}{{ _("New gift") }}</a>
 {% endblock %}
 
 {% block list_item %}
@@ -32,9 +32,9 @@
 {% endblock %}
 
 {% block detail %}
-  {% if form %}
-    {% include "console/partials/gift.html" %}
-  {% else %}
-    {{ display.render_empty_state("gift", _("No gifts yet"), _("Members reserve gifts with their points, and collect them at a store.")) }}
-  {% endif %}
+  {% include "console/partials/gift.html" %}
+{% endblock %}
+
+{% block empty_state %}
+  {{ display.render_empty_state("gift", _("No gifts yet"), _("Members reserve gifts with their points, and collect them at a store.")) }}
 {% endblock %}

@@ -11,10 +11,10 @@
 {% endblock %}
 
 {% block detail %}
-  {% if ride %}
-    <h2 class="title"><bdi>{{ ride.rider | format_user_name }}</bdi></h2>
-    {% include "console/partials/ride.html" %}
-  {% else %}
-    {{ display.render_empty_state("road", _("No active rides"), _("Rides that have not ended appear here, oldest first.")) }}
-  {% endif %}
+  <h2 class="title"><bdi>{{ ride.rider | format_user_name }}</bdi></h2>
+  {% include "console/partials/ride.html" %}
+{% endblock %}
+
+{% block empty_state %}
+  {{ display.render_empty_state("road", _("No active rides"), _("Rides that have not ended appear here, oldest first.")) }}
 {% endblock %}

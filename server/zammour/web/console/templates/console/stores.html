@@ -11,11 +11,10 @@
   {% endif %}
 {% endblock %}
 
-{% block list_action %}
-  <a class="button button-primary" href="{{ url_for('.create_store', query=none, cursor=none) }}">{{ render_icon("add") }}{{ _("New store") }}</a>
+{% block page_actions %}
+  {{ lists.render_search(list_path, _("Search by name")) }}
+  <a class="button" href="{{ url_for('.create_store', query=none, cursor=none) }}">{{ render_icon("add") }}{{ _("New store") }}</a>
 {% endblock %}
-
-{% block list_filter %}{{ lists.render_search(list_path, _("Search by name")) }}{% endblock %}
 
 {% block list_item %}
   {% call lists.render_item(
@@ -26,9 +25,11 @@
 {% endblock %}
 
 {% block detail %}
-  {% if form %}
-    {% include "console/partials/store.html" %}
-  {% elif request.args.get("query") %}
+  {% include "console/partials/store.html" %}
+{% endblock %}
+
+{% block empty_state %}
+  {% if request.args.get("query") %}
     {{ display.render_empty_state("search", _("No store found"), _("Check the spelling, or search for a part of the name.")) }}
   {% else %}
     {{ display.render_empty_state("storefront", _("No stores yet"), _("A store sends orders with drivers, and can hand over gifts.")) }}

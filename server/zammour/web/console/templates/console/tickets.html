@@ -2,7 +2,7 @@
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
 
-{% block list_filter %}{{ lists.render_state_tabs(list_path, labels.TICKET_STATES, state) }}{% endblock %}
+{% block page_actions %}{{ lists.render_tabs(list_path, _("Status"), "state", labels.TICKET_STATES, state) }}{% endblock %}
 
 {% block list_item %}
   {% set caption = item.body or labels.TICKET_DESCRIPTIONS[item.kind] %}
@@ -18,9 +18,11 @@
 {% endblock %}
 
 {% block detail %}
-  {% if ticket %}
-    {% include "console/partials/ticket.html" %}
-  {% elif state == "open" %}
+  {% include "console/partials/ticket.html" %}
+{% endblock %}
+
+{% block empty_state %}
+  {% if state == "open" %}
     {{ display.render_empty_state("mail", _("All caught up"), _("New help tickets appear here, urgent ones first.")) }}
   {% else %}
     {{ display.render_empty_state("mail", _("No closed tickets"), _("The tickets that you close are kept here.")) }}

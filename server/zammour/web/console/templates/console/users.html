@@ -2,7 +2,7 @@
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
 
-{% block list_filter %}{{ lists.render_search(list_path, _("Name or phone number")) }}{% endblock %}
+{% block page_actions %}{{ lists.render_search(list_path, _("Name or phone number")) }}{% endblock %}
 
 {% block list_item %}
   {% set caption = item.phone | format_phone if item.name else _("Not registered yet") %}
@@ -18,11 +18,13 @@
 {% endblock %}
 
 {% block detail %}
-  {% if not user %}
-    {{ display.render_empty_state("search", _("Nobody found"), _("Search by the start of a name or of a phone number.")) }}
-  {% elif user.deleted_at %}
+  {% if user.deleted_at %}
     {{ display.render_empty_state("barrier", _("Deleted account"), _("Its owner deleted it, and its personal data is erased.")) }}
   {% else %}
     {% include "console/partials/user.html" %}
   {% endif %}
+{% endblock %}
+
+{% block empty_state %}
+  {{ display.render_empty_state("search", _("Nobody found"), _("Search by the start of a name or of a phone number.")) }}
 {% endblock %}

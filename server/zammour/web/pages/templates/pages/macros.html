@@ -58,8 +58,8 @@
 
 {% macro render_driver(driver) -%}
 {% set name = driver.user.name or _("Driver") -%}
-<div class="card row">
-  <span class="avatar tone-brand" aria-hidden="true">{{ name[0] | upper }}</span>
+<div class="row driver">
+  <span class="avatar tone-neutral" aria-hidden="true">{{ name[0] | upper }}</span>
   <div class="row-text">
     <strong><bdi>{{ name }}</bdi></strong>
     <p class="secondary">

@@ -37,7 +37,7 @@
   margin-block-end: 7px;
   border: 3px solid var(--color-surface);
   border-radius: 50%;
-  background: var(--color-orange);
+  background: var(--color-brand);
   color: var(--color-surface);
   font-size: var(--font-size-caption);
   filter: drop-shadow(0 2px 3px var(--color-backdrop));
@@ -73,7 +73,7 @@
   inline-size: 60px;
   block-size: 60px;
   border-radius: 50%;
-  background: color-mix(in srgb, var(--color-orange) 18%, transparent);
+  background: color-mix(in srgb, var(--color-brand) 18%, transparent);
 }
 
 .vehicle-marker svg {

@@ -30,7 +30,7 @@ export function addRouteLayers(map) {
   const dashedStyle = { color: "input-border", width: 3, "line-dasharray": [1, 2] };
   map.addLayer(buildLineLayer("upcoming-leg", "upcomingRoute", dashedStyle));
   map.addLayer(buildLineLayer("casing", "currentRoute", { color: "surface", width: 9 }));
-  map.addLayer(buildLineLayer("current-leg", "currentRoute", { color: "orange", width: 5 }));
+  map.addLayer(buildLineLayer("current-leg", "currentRoute", { color: "brand", width: 5 }));
 }
 
 export function drawRoutes(map, routesBySourceId) {
@@ -39,7 +39,7 @@ export function drawRoutes(map, routesBySourceId) {
 
 /** Fades the first `drivenFraction` of the current leg, which is behind the driver. */
 export function fadeDrivenRoute(map, drivenFraction = 0) {
-  const [drivenColor, remainingColor] = ["route-faded", "orange"].map(getThemeColor);
+  const [drivenColor, remainingColor] = ["route-faded", "brand"].map(getThemeColor);
   const gradient = ["step", ["line-progress"], drivenColor, drivenFraction, remainingColor];
   map.setPaintProperty("current-leg", "line-gradient", gradient);
 }

@@ -1,24 +1,32 @@
-{# The side navigation, beside a page's `main` block. #}
+{# The sidebar, which is a drawer on a narrow screen, beside a page. A page defines `content`, and
+   `page_actions` for the controls beside its title. One without a title, such as a map, replaces `main`. #}
 {% extends "console/layouts/root.html" %}
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/forms.html" as forms %}
-{% from "macros.html" import render_brand, render_language_toggle %}
+{% from "macros.html" import render_brand, render_icon, render_language_toggle %}
 
 {% block title %}{{ labels.SECTIONS[section] }}{% endblock %}
 
 {% block body %}
   <div class="shell" data-page-path="{{ page_path }}">
-    <header class="sidebar">
+    <header class="top-bar">
+      <button class="button icon-button menu-button" popovertarget="sidebar" aria-label="{{ _('Menu') }}">{{ render_icon("menu") }}</button>
+      {{ render_brand() }}
+    </header>
+    <aside class="sidebar" id="sidebar" popover>
       {{ render_brand() }}
       <nav aria-label="{{ _('Reviewer console') }}" {{ "data-urgent" if pending_counts["urgentTickets"] }}>
-        {% for name, label in labels.SECTIONS.items() %}
-          <a class="sidebar-link" href="/console/{{ name }}"{% if name == section %} aria-current="true"{% endif %}>
-            <span class="icon-tile tone-brand"><span class="icon icon-{{ name }}"></span></span>
-            <span class="fill">{{ label }}</span>
-            {% if name in pending_counts %}
-              <span class="badge count" data-count="{{ name }}">{{ pending_counts[name] or "" }}</span>
-            {% endif %}
-          </a>
+        {% for heading, sections in labels.SECTION_GROUPS %}
+          <p class="sidebar-heading">{{ heading }}</p>
+          {% for name, label in sections.items() %}
+            <a class="sidebar-link" href="/console/{{ name }}"{% if name == section %} aria-current="true"{% endif %}>
+              {{ render_icon(name) }}
+              <span class="fill">{{ label }}</span>
+              {% if name in pending_counts %}
+                <span class="badge count tone-danger" data-count="{{ name }}">{{ pending_counts[name] or "" }}</span>
+              {% endif %}
+            </a>
+          {% endfor %}
         {% endfor %}
       </nav>
       <div class="sidebar-footer">
@@ -31,7 +39,18 @@
           </div>
         {% endcall %}
       </div>
-    </header>
-    {% block main %}{% endblock %}
+    </aside>
+    {% block main %}
+      <main class="page stack">
+        <div class="page-header">
+          {% block back_link %}{% endblock %}
+          <h1>{% block heading %}{{ labels.SECTIONS[section] }}{% endblock %}</h1>
+          <div class="page-actions">{% block page_actions %}{% endblock %}</div>
+        </div>
+        {{ display.render_flashed_messages() }}
+        {{ display.render_notice("warning", _("We kept what you typed. It is not saved yet."), id="restored-input-notice", hidden="") }}
+        {% block content %}{% endblock %}
+      </main>
+    {% endblock %}
   </div>
 {% endblock %}

@@ -33,7 +33,7 @@
 {%- endmacro %}
 
 {% macro render_avatar(name) -%}
-  <span class="avatar tone-brand" aria-hidden="true">{{ name[0] if name else render_icon("person") }}</span>
+  <span class="avatar tone-neutral" aria-hidden="true">{{ name[0] if name else render_icon("person") }}</span>
 {%- endmacro %}
 
 {% macro render_phone(phone) -%}
@@ -62,7 +62,7 @@
 
 {# The heading of an item that `user` sent. The caller gives its badges. #}
 {% macro render_item_header(title, user, note=none) -%}
-  <div class="row">
+  <div class="row wrap">
     <div class="fill">
       <h2 class="title"><bdi>{{ title }}</bdi></h2>
       {% if user.phone %}
@@ -76,12 +76,31 @@
   </div>
 {%- endmacro %}
 
+{# One figure, in a <dl class="stats">. The caller gives its value. #}
+{% macro render_stat(label, caption=none) -%}
+  <div class="card stat">
+    <dt class="secondary">{{ label }}</dt>
+    <dd class="title">{{ caller() }}</dd>
+    {% if caption %}<dd class="secondary">{{ caption }}</dd>{% endif %}
+  </div>
+{%- endmacro %}
+
+{# The caller gives the <thead> and <tbody>. A cell with a number takes the class "numeric". #}
+{% macro render_table(title=none) -%}
+  <div class="card table-card" tabindex="0">
+    <table class="table">
+      {% if title %}<caption class="heading">{{ title }}</caption>{% endif %}
+      {{ caller() }}
+    </table>
+  </div>
+{%- endmacro %}
+
 {% macro render_artwork(name) -%}
   <img class="artwork" src="{{ url_for('static', filename='console/art/%s.svg' % name) }}" alt="" width="240" height="206">
 {%- endmacro %}
 
 {% macro render_empty_state(artwork_name, title, message) -%}
-  <div class="empty-state">
+  <div class="card empty-state">
     {{ render_artwork(artwork_name) }}
     <h2>{{ title }}</h2>
     <p class="secondary">{{ message }}</p>

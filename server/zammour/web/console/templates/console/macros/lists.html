@@ -1,10 +1,11 @@
 {% import "console/macros/display.html" as display %}
 {% from "macros.html" import render_icon %}
 
-{% macro render_state_tabs(path, labels_by_state, current_state) -%}
-  <nav class="tabs" aria-label="{{ _('Status') }}">
-    {% for state, label in labels_by_state.items() %}
-      <a href="{{ path }}?state={{ state }}"{% if state == current_state %} aria-current="true"{% endif %}>{{ label }}</a>
+{# A segmented control whose links set the query parameter `parameter_name`. #}
+{% macro render_tabs(path, title, parameter_name, labels_by_value, current_value) -%}
+  <nav class="tabs" aria-label="{{ title }}">
+    {% for value, label in labels_by_value.items() %}
+      <a href="{{ path }}?{{ parameter_name }}={{ value }}"{% if value == current_value %} aria-current="true"{% endif %}>{{ label }}</a>
     {% endfor %}
   </nav>
 {%- endmacro %}
@@ -23,7 +24,7 @@
       {% if picture_url %}
         <img class="icon-tile" src="{{ picture_url }}" alt="" loading="lazy">
       {% elif icon %}
-        <span class="icon-tile tone-brand">{{ render_icon(icon) }}</span>
+        <span class="icon-tile tone-neutral">{{ render_icon(icon) }}</span>
       {% else %}
         {{ display.render_avatar(title) }}
       {% endif %}

@@ -104,7 +104,7 @@
 {% endcall %}
 
 {% if application.state in ["submitted", "needs_changes"] and not is_own %}
-  <div class="action-bar">
+  <div class="card row action-bar">
     {% call forms.render_confirmed_action(
       "reject",
       _("Reject"),

@@ -1,5 +1,6 @@
 {# Lists `entries`, which all concern `user` if that is set. A subject's section is the plural of its type. #}
 {% import "console/macros/display.html" as display %}
+{% from "macros.html" import render_icon %}
 
 {% macro render_change(field_name, values) %}
   {{- labels.FIELDS[field_name] -}}
@@ -20,34 +21,32 @@
   {% for field_name in details.changes %}{{ separator() }}{{ render_change(field_name, details.changes[field_name]) }}{% endfor %}
 {% endmacro %}
 
-<div class="card table-card">
-  <table class="table">
-    <thead>
+{% call display.render_table(labels.SECTIONS["audit"] if user) %}
+  <thead>
+    <tr>
+      <th>{{ _("Action") }}</th>
+      {% if not user %}<th>{{ _("Account") }}</th>{% endif %}
+      <th>{{ _("Reviewer") }}</th>
+      <th class="numeric">{{ _("Time") }}</th>
+    </tr>
+  </thead>
+  <tbody>
+    {% for entry in entries %}
+      {% set subject_section = entry.action.subject_type ~ "s" %}
       <tr>
-        <th>{{ _("Action") }}</th>
-        {% if not user %}<th>{{ _("Account") }}</th>{% endif %}
-        <th>{{ _("Reviewer") }}</th>
-        <th>{{ _("Time") }}</th>
+        <td>
+          <a class="row" href="/console/{{ subject_section }}/{{ entry.subject_id }}">
+            <span class="icon-tile tone-neutral">{{ render_icon(subject_section) }}</span>
+            <div>
+              <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
+              {% if entry.details %}<p class="secondary">{{ render_details(entry.details) }}</p>{% endif %}
+            </div>
+          </a>
+        </td>
+        {% if not user %}<td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>{% endif %}
+        <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
+        <td class="secondary numeric">{{ entry.created_at | format_datetime }}</td>
       </tr>
-    </thead>
-    <tbody>
-      {% for entry in entries %}
-        {% set subject_section = entry.action.subject_type ~ "s" %}
-        <tr>
-          <td>
-            <a class="row" href="/console/{{ subject_section }}/{{ entry.subject_id }}">
-              <span class="icon-tile tone-brand"><span class="icon icon-{{ subject_section }}"></span></span>
-              <div>
-                <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
-                {% if entry.details %}<p class="secondary">{{ render_details(entry.details) }}</p>{% endif %}
-              </div>
-            </a>
-          </td>
-          {% if not user %}<td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>{% endif %}
-          <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
-          <td class="secondary unbroken">{{ entry.created_at | format_datetime }}</td>
-        </tr>
-      {% endfor %}
-    </tbody>
-  </table>
-</div>
+    {% endfor %}
+  </tbody>
+{% endcall %}

@@ -12,7 +12,7 @@
     {{ display.render_person(order.driver.user, _("Driver")) }}
   </div>
   {% if not order.ended_at %}
-    <div class="row end">
+    <div class="row wrap end">
       {% call forms.render_confirmed_action(
         "cancel-order",
         _("Cancel order"),
@@ -26,7 +26,7 @@
         _("Mark as delivered"),
         _("Was this order delivered?"),
         url_for(".close_linked_delivery", ticket_id=ticket.id, outcome="complete"),
-        tone="brand"
+        tone="neutral"
       ) %}
         <p>{{ _("The delivery fee counts as paid.") }}</p>
       {% endcall %}

@@ -19,11 +19,11 @@
   </div>
 
   <div class="row">
-    <span class="icon-tile gift-picture tone-brand" id="picture-preview">
+    <span class="icon-tile gift-picture tone-neutral" id="picture-preview">
       {% if picture_url %}<img src="{{ picture_url }}" alt="">{% else %}{{ render_icon(form.icon.data) }}{% endif %}
     </span>
     <div class="field">
-      <div class="row">
+      <div class="row wrap">
         <label class="chip">
           {{ form.picture(accept="image/jpeg,image/png,image/webp", data_size_error=_("This picture is too large. Choose a smaller one.")) }}
           {{- render_icon("add") }}{{ _("Choose a picture") }}
@@ -62,7 +62,7 @@
     {{ forms.render_error(form.store_ids) }}
   </fieldset>
 
-  <div class="row spread divided">
+  <div class="row wrap spread divided">
     {{ forms.render_checkbox(form.is_listed, _("Hiding a gift keeps its reservations.")) }}
     <button class="button button-primary">{{ _("Save changes") if gift else _("Add gift") }}</button>
   </div>

@@ -52,7 +52,7 @@
     {% endfor %}
   </ol>
   {% if not ride.ended_at %}
-    <div class="row">
+    <div class="row wrap end">
       <p class="secondary fill">{{ _("Close a ride only if its driver cannot.") }}</p>
       {% call forms.render_confirmed_action(
         "cancel-ride",
@@ -68,7 +68,7 @@
           _("Complete ride"),
           _("Complete this ride?"),
           url_for("console.rides.close_ride", ride_id=ride.id, outcome="complete", ticket_id=ticket_id),
-          tone="brand"
+          tone="neutral"
         ) %}
           <p>{{ _("The fare counts as paid, and the rider earns points.") }}</p>
         {% endcall %}

@@ -36,7 +36,7 @@
     {% endcall %}
   {% endif %}
   {% if ticket.state == "open" %}
-    <div class="row end">
+    <div class="row wrap end">
       {% call forms.render_confirmed_action(
         "close",
         _("Close ticket"),

@@ -5,7 +5,7 @@
 {% macro render_role(role, icon, description, is_editable=false) %}
   {% set label = labels.ROLES[role] %}
   <div class="row" role="group" aria-label="{{ label }}">
-    <span class="icon-tile {{ 'tone-brand' if role in user.roles else 'tone-neutral' }}">{{ render_icon(icon) }}</span>
+    <span class="icon-tile tone-neutral">{{ render_icon(icon) }}</span>
     <div class="fill">
       <p>
         <strong>{{ label }}</strong>
@@ -25,7 +25,7 @@
         _("Grant"),
         _("Grant this role?"),
         url_for(".grant_role", user_id=user.id, role=role),
-        tone="brand"
+        tone="neutral"
       ) %}
         <p>{{ label }} · <bdi>{{ user | format_user_name }}</bdi></p>
       {% endcall %}
@@ -48,7 +48,7 @@
   </div>
   {% if user.suspended_at %}
     {% call forms.render_confirmed_action(
-      "reinstate", _("Reinstate"), _("Reinstate this account?"), url_for(".reinstate_user", user_id=user.id), tone="brand"
+      "reinstate", _("Reinstate"), _("Reinstate this account?"), url_for(".reinstate_user", user_id=user.id), tone="neutral"
     ) %}
       <p>{{ _("They will be able to sign in again.") }}</p>
     {% endcall %}
@@ -70,25 +70,18 @@
   </p>
 {% endif %}
 
-<dl class="card facts">
-  <div>
-    <dt class="secondary">{{ _("Joined") }}</dt>
-    <dd>{{ user.created_at | format_datetime }}</dd>
-  </div>
-  <div>
-    <dt class="secondary">{{ _("Points") }}</dt>
-    <dd>{{ user.points_balance | format_number }}</dd>
-  </div>
-  <div>
-    <dt class="secondary">{{ _("Driver application") }}</dt>
-    <dd>
-      {% if application %}
-        <a href="{{ url_for('console.applications.show_applications', application_id=application.id) }}">{{ labels.APPLICATION_STATES[application.state] }}</a>
-      {% else %}
-        {{ _("Not submitted") }}
-      {% endif %}
-    </dd>
-  </div>
+<dl class="stats">
+  {% call display.render_stat(_("Points")) %}{{ user.points_balance | format_number }}{% endcall %}
+  {% call display.render_stat(_("Joined"), user.created_at | format_relative_time) %}
+    {{ user.created_at | format_datetime("d MMM y") }}
+  {% endcall %}
+  {% call display.render_stat(_("Driver application")) %}
+    {% if application %}
+      <a href="{{ url_for('console.applications.show_applications', application_id=application.id) }}">{{ labels.APPLICATION_STATES[application.state] }}</a>
+    {% else %}
+      {{ _("Not submitted") }}
+    {% endif %}
+  {% endcall %}
 </dl>
 
 <div class="card stack">
@@ -106,7 +99,7 @@
   {{ render_role("reviewer", "applications", _("Can use this whole console, and see applicants' documents."), is_editable=user.id != reviewer.id) }}
 </div>
 
-{% if audit_page %}
+{% if audit_page.items %}
   {% with entries = audit_page.items %}{% include "console/partials/audit_table.html" %}{% endwith %}
   {% if audit_page.next_cursor %}
     <a class="link-button" href="{{ url_for('console.audit.show_audit_log', user_id=user.id, cursor=audit_page.next_cursor) }}">{{ _("Next page") }}</a>

@@ -41,7 +41,7 @@
   <template id="place-template">
     <li>
       <button class="place row">
-        <span class="icon-tile tone-brand">{{ render_icon("location") }}</span>
+        <span class="icon-tile tone-neutral">{{ render_icon("location") }}</span>
         <span class="row-text"><strong></strong><span class="secondary"></span></span>
       </button>
     </li>

@@ -15,7 +15,7 @@
 
 {% block sheet %}
   <div class="row store-heading" data-views="methods fee status">
-    <span class="icon-tile tone-brand">{{ render_icon("storefront") }}</span>
+    <span class="icon-tile tone-neutral">{{ render_icon("storefront") }}</span>
     <h1 class="row-text heading">
       <span class="secondary">{{ _("Your order from") }}</span>
       <span><bdi>{{ order.store.name }}</bdi></span>

@@ -2,7 +2,7 @@
 {% from "pages/macros.html" import render_driver, render_outcome, render_panel, render_steps with context -%}
 
 {% macro render_address(details, is_editable=false) -%}
-<div class="card row address">
+<div class="row address">
   {{ render_icon("location") }}
   <div class="row-text">
     <strong><bdi>{{ order.destination_name[get_request_locale()] }}</bdi></strong>
