@@ -23,3 +23,11 @@ class RouteType(TypeDecorator[Route]):
 
     def process_result_value(self, value: Any, dialect: Dialect) -> Route | None:
         return value and parse_route(value)
+
+
+class PathType(TypeDecorator[list[Coordinate]]):
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> list[Coordinate] | None:
+        return value and [Coordinate(*point) for point in value]

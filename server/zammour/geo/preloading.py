@@ -1,6 +1,6 @@
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import Locale
-from zammour.geo.gap_bridging import measure_gap_distance
+from zammour.geo.matching import find_shortest_path
 from zammour.geo.places.service import find_place_at, search_places
 from zammour.geo.routing import estimate_durations, find_route
 
@@ -11,7 +11,7 @@ ACHRAFIEH = Coordinate(33.8869, 35.5200)
 def preload_map() -> None:
     """Run one query of each kind, so that no request waits for an index to load."""
     find_route(HAMRA, ACHRAFIEH)
-    measure_gap_distance(HAMRA, ACHRAFIEH)
+    find_shortest_path(HAMRA, ACHRAFIEH)
     estimate_durations([HAMRA], ACHRAFIEH)
     search_places("beirut", HAMRA, Locale.EN)
     find_place_at(HAMRA, Locale.EN)

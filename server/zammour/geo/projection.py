@@ -1,11 +1,14 @@
 """Web Mercator. A "point" is a projected (x, y), in metres at the equator's scale."""
 
+from math import cos, radians
+
 import numpy as np
 from numpy.typing import ArrayLike
 
 from zammour.core.coordinates import EARTH_RADIUS_METERS, Coordinate
 
 WORLD_SIZE = 2 * np.pi * EARTH_RADIUS_METERS
+METERS_PER_DEGREE = WORLD_SIZE / 360
 COORDINATE_DECIMALS = 6
 
 
@@ -26,6 +29,12 @@ def unproject_points(points: np.ndarray) -> list[Coordinate]:
     angles[:, 1] = np.arctan(np.sinh(angles[:, 1]))
     positions = np.degrees(angles).round(COORDINATE_DECIMALS)
     return [Coordinate(lat, lng) for lng, lat in positions.tolist()]
+
+
+def project_to_local_meters(coordinates: ArrayLike, origin: Coordinate) -> np.ndarray:
+    """Convert (lat, lng), or rows of it, to metres on the ground north and east of `origin`."""
+    scale = (METERS_PER_DEGREE, METERS_PER_DEGREE * cos(radians(origin.lat)))
+    return np.subtract(coordinates, origin) * scale
 
 
 def calculate_ground_scale(y: np.ndarray) -> np.ndarray:

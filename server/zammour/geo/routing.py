@@ -2,14 +2,20 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
 import osrm
-import shapely
 
 from zammour.core.coordinates import KMH_PER_METER_PER_SECOND, Coordinate, calculate_distance_meters
 from zammour.core.runtime.config import get_settings
-from zammour.geo.road_graphs import Profile, convert_to_lng_lat, get_road_graph
+from zammour.geo.road_graphs import (
+    Profile,
+    RoadRoute,
+    build_path,
+    convert_to_lng_lat,
+    get_road_graph,
+    request_route,
+)
 
 OFF_ROAD_METERS_PER_SECOND = 20 / KMH_PER_METER_PER_SECOND
 MAX_SNAP_METERS = 5_000
@@ -17,8 +23,7 @@ MAX_SNAP_METERS = 5_000
 # than MAX_DETOUR_RATIO times the straight-line estimate is not credible.
 UNMAPPED_AREA_METERS = 500
 MAX_DETOUR_RATIO = 2
-# About 2.5 m.
-PATH_TOLERANCE_DEGREES = 0.000_025
+HEADING_TOLERANCE_DEGREES = 45
 
 
 @dataclass(frozen=True)
@@ -37,17 +42,30 @@ class Totals(NamedTuple):
 
 def find_route(start: Coordinate, end: Coordinate) -> Route:
     """Return the fastest legal route, or a straight line where the map has no credible one."""
-    if response := _request_route(start, end):
-        [road_route] = response["routes"]
-        snap_meters = [waypoint["distance"] for waypoint in response["waypoints"]]
-        totals = _add_off_road_legs(
-            start, end, road_route["distance"], road_route["duration"], snap_meters
+    return _build_route(start, request_route(Profile.ROUTING, start, end), end)
+
+
+def find_route_from_vehicle(position: Coordinate, heading: int | None, end: Coordinate) -> Route:
+    """Return the route onwards for a vehicle that may be on a motorway, a bridge or in a tunnel.
+
+    `heading`, in degrees from north, tells a flyover from the street under it, and one
+    carriageway from the other.
+    """
+    road_route = request_route(Profile.ROUTING, position, end)
+    if road_route and heading is not None:
+        # `snapping` applies to both ends, so this request ends where the first one did.
+        onward_route = request_route(
+            Profile.ROUTING,
+            position,
+            road_route.end,
+            snapping="any",
+            bearings=[(heading, HEADING_TOLERANCE_DEGREES), None],
+            radiuses=[get_settings().max_fix_accuracy_meters, None],
         )
-        if totals:
-            path = _build_path(start, road_route["geometry"]["coordinates"], end)
-            return Route(totals.meters, totals.seconds, path, totals.is_approximate)
-    totals = _estimate_straight_totals(start, end)
-    return Route(totals.meters, totals.seconds, [start, end], totals.is_approximate)
+        if onward_route:
+            snap_meters = (onward_route.snap_meters[0], road_route.snap_meters[1])
+            road_route = onward_route._replace(snap_meters=snap_meters)
+    return _build_route(position, road_route, end)
 
 
 def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -> list[int]:
@@ -69,7 +87,7 @@ def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -
     rows = zip(origins, table["sources"], table["distances"], table["durations"], strict=True)
     durations = []
     for origin, source, [road_meters], [road_seconds] in rows:
-        snap_meters = [source["distance"], target["distance"]]
+        snap_meters = (source["distance"], target["distance"])
         totals = None
         if road_meters is not None:
             totals = _add_off_road_legs(origin, destination, road_meters, road_seconds, snap_meters)
@@ -77,21 +95,16 @@ def estimate_durations(origins: Sequence[Coordinate], destination: Coordinate) -
     return durations
 
 
-def _request_route(start: Coordinate, end: Coordinate) -> Any:
-    """Return OSRM's response, or None without a map or a road between `start` and `end`."""
-    graph = get_road_graph(Profile.ROUTING)
-    if graph is None:
-        return None
-    parameters = osrm.RouteParameters(
-        coordinates=convert_to_lng_lat([start, end]),
-        geometries="geojson",
-        overview="full",
-        generate_hints=False,
-    )
-    try:
-        return graph.Route(parameters)
-    except RuntimeError:  # How the bindings report NoRoute and NoSegment.
-        return None
+def _build_route(start: Coordinate, road_route: RoadRoute | None, end: Coordinate) -> Route:
+    if road_route:
+        totals = _add_off_road_legs(
+            start, end, road_route.meters, road_route.seconds, road_route.snap_meters
+        )
+        if totals:
+            path = build_path(start, road_route, end)
+            return Route(totals.meters, totals.seconds, path, totals.is_approximate)
+    totals = _estimate_straight_totals(start, end)
+    return Route(totals.meters, totals.seconds, [start, end], totals.is_approximate)
 
 
 def _add_off_road_legs(
@@ -99,7 +112,7 @@ def _add_off_road_legs(
     end: Coordinate,
     road_meters: float,
     road_seconds: float,
-    snap_meters: list[float],
+    snap_meters: tuple[float, float],
 ) -> Totals | None:
     """Return None when a straight line is more credible than the road.
 
@@ -121,9 +134,3 @@ def _add_off_road_legs(
 def _estimate_straight_totals(start: Coordinate, end: Coordinate) -> Totals:
     meters = calculate_distance_meters(start, end) * get_settings().off_road_distance_factor
     return Totals(round(meters), round(meters / OFF_ROAD_METERS_PER_SECOND), is_approximate=True)
-
-
-def _build_path(start: Coordinate, road_geometry: Any, end: Coordinate) -> list[Coordinate]:
-    line = shapely.linestrings([start, *((point[1], point[0]) for point in road_geometry), end])
-    simplified_line = shapely.simplify(line, PATH_TOLERANCE_DEGREES, preserve_topology=False)
-    return list(map(Coordinate._make, shapely.get_coordinates(simplified_line).tolist()))

@@ -2,18 +2,22 @@
 
 from datetime import datetime
 
+from zammour.metering.measurement import DistanceMethod, Measurement
 from zammour.pricing.fares import calculate_fare
 from zammour.rides.metering import measure_ride_distance
 from zammour.rides.models import DistanceSource, Ride
 
 
-def set_final_fare(ride: Ride, measured_meters: int | None) -> None:
-    """Bill `measured_meters`, or the estimated `ride.distance_meters` when it is None."""
-    if measured_meters is None:
+def set_final_fare(ride: Ride, measurement: Measurement | None) -> None:
+    """Bill `measurement`, or the estimated `ride.distance_meters` when it is None."""
+    if measurement is None:
         ride.distance_source = DistanceSource.ESTIMATE
+        ride.distance_method = DistanceMethod.ESTIMATE
     else:
         ride.distance_source = DistanceSource.GPS
-        _set_billed_distance(ride, measured_meters)
+        ride.distance_method = measurement.method
+        ride.driven_path = measurement.path
+        _set_billed_distance(ride, measurement.meters)
     ride.final_fare_lbp = ride.fare.total_lbp
 
 
@@ -24,17 +28,22 @@ def set_partial_fare(ride: Ride, left_at: datetime) -> None:
     rider who leaves after 2 of an estimated 10 minutes pays for 20% of the quoted distance.
     """
     assert ride.started_at, f"Ride {ride.id} in state {ride.state} has not started"
-    measured_meters = measure_ride_distance(ride, left_at)
+    measurement = measure_ride_distance(ride, left_at)
     elapsed_seconds = (left_at - ride.started_at).total_seconds()
-    if measured_meters is None and elapsed_seconds < ride.trip.duration_seconds:
-        elapsed_fraction = elapsed_seconds / ride.trip.duration_seconds
-        _set_billed_distance(ride, round(ride.trip.distance_meters * elapsed_fraction))
-    set_final_fare(ride, measured_meters)
+    if measurement or elapsed_seconds >= ride.trip.duration_seconds:
+        set_final_fare(ride, measurement)
+        return
+    elapsed_fraction = elapsed_seconds / ride.trip.duration_seconds
+    _set_billed_distance(ride, round(ride.trip.distance_meters * elapsed_fraction))
+    set_final_fare(ride, measurement=None)
+    ride.distance_method = DistanceMethod.ELAPSED_TIME
 
 
 def clear_final_fare(ride: Ride) -> None:
     _set_billed_distance(ride, ride.trip.distance_meters)
     ride.distance_source = None
+    ride.distance_method = None
+    ride.driven_path = None
     ride.final_fare_lbp = None
 
 

@@ -97,7 +97,7 @@ def complete_locked_ride(ride: Ride, completed_at: datetime) -> None:
     end_ride(ride, RideState.COMPLETED, OfferState.FINISHED, completed_at)
     ride.dropped_off_at = min(ride.dropped_off_at or completed_at, completed_at)
     if ride.final_fare_lbp is None:
-        set_final_fare(ride, measured_meters=None)
+        set_final_fare(ride, measurement=None)
     if is_implausible(ride):
         award_or_hold_points(ride)
     else:

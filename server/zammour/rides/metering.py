@@ -1,21 +1,20 @@
-"""A ride's GPS trace, and the final fare that follows from it."""
+"""A ride's GPS trace, and the distance that follows from it."""
 
 from collections.abc import Iterable, Mapping
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
-from zammour.geo.gap_bridging import measure_gap_distance
-from zammour.pricing.fixes import Fix, get_gps_limits
-from zammour.pricing.trip_distance import measure_trip_distance
+from zammour.metering.measurement import Measurement, measure_trip
+from zammour.pricing.fixes import Fix
 from zammour.rides.models import Ride, RideFix
 
-# A rider often boards or alights a short walk from the pin.
-ENDPOINT_ACCURACY_METERS = 200
+# Nearly three hours at one fix every 5 s. It bounds the work of billing a ride that was left open.
+MAX_MEASURED_FIX_COUNT = 2_000
 
 # Without RETURNING, SQLAlchemy sends an ON CONFLICT statement once per row.
 INSERT_FIXES_STATEMENT = insert(RideFix).on_conflict_do_nothing().returning(RideFix.ride_id)
@@ -38,13 +37,28 @@ def store_ride_fixes(fixes_by_ride_id: Mapping[UUID, Iterable[Fix]]) -> None:
         db.session.connection().execute(INSERT_FIXES_STATEMENT, rows)
 
 
-def measure_ride_distance(ride: Ride, ended_at: datetime) -> int | None:
-    """Return the metres driven from the PIN to `ended_at`, or None without a usable trace."""
+def measure_ride_distance(ride: Ride, ended_at: datetime) -> Measurement | None:
+    """Measure the trip from the PIN to `ended_at`. Return None without a usable trace."""
     assert ride.started_at, f"Ride {ride.id} in state {ride.state} has not started"
-    fixes = [
-        Fix(row.recorded_at.timestamp(), Coordinate(row.lat, row.lng), row.accuracy_meters)
-        for row in db.session.scalars(select(RideFix).where(RideFix.ride_id == ride.id))
+    fixes = _fetch_ride_fixes(ride, ended_at)
+    return measure_trip(fixes, ride.trip, ride.started_at.timestamp(), ended_at.timestamp())
+
+
+def _fetch_ride_fixes(ride: Ride, ended_at: datetime) -> list[Fix]:
+    """Return up to MAX_MEASURED_FIX_COUNT evenly spread fixes, including the last one."""
+    numbered_fixes = (
+        select(
+            RideFix,
+            (func.row_number().over(order_by=RideFix.recorded_at.desc()) - 1).label("row_index"),
+            (func.count().over() // MAX_MEASURED_FIX_COUNT + 1).label("stride"),
+        )
+        .where(RideFix.ride_id == ride.id, RideFix.recorded_at <= ended_at)
+        .subquery()
+    )
+    columns = numbered_fixes.c
+    statement = select(columns.recorded_at, columns.lat, columns.lng, columns.accuracy_meters)
+    rows = db.session.execute(statement.where(columns.row_index % columns.stride == 0))
+    return [
+        Fix(recorded_at.timestamp(), Coordinate(lat, lng), accuracy_meters)
+        for recorded_at, lat, lng, accuracy_meters in rows
     ]
-    start = Fix(ride.started_at.timestamp(), ride.pickup, ENDPOINT_ACCURACY_METERS)
-    end = Fix(ended_at.timestamp(), ride.destination, ENDPOINT_ACCURACY_METERS)
-    return measure_trip_distance(fixes, start, end, get_gps_limits(), measure_gap_distance)

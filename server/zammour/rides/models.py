@@ -14,9 +14,10 @@ from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.progress import DriverPosition, find_driver_position
-from zammour.dispatch.stored_routes import RouteType
+from zammour.dispatch.stored_routes import PathType, RouteType
 from zammour.drivers.models import DriverProfile
 from zammour.geo.routing import Route
+from zammour.metering.measurement import DistanceMethod
 from zammour.pricing.fares import Fare, Tariff, calculate_fare, calculate_fare_cap
 
 PIN_LENGTH = 4
@@ -73,6 +74,11 @@ class Ride(StateMachine, Entity):
             postgresql_where=text("ended_at IS NULL AND rider_left_at IS NULL"),
         ),
         Index("ix_rides_active", "created_at", "id", postgresql_where=text("ended_at IS NULL")),
+        Index(
+            "ix_rides_with_driven_path",
+            "started_at",
+            postgresql_where=text("driven_path IS NOT NULL"),
+        ),
         Index(None, "rider_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
@@ -96,6 +102,9 @@ class Ride(StateMachine, Entity):
     # The billed distance: estimated until drop-off, and actual afterwards.
     distance_meters: Mapped[int]
     distance_source: Mapped[DistanceSource | None]
+    # Evidence for a fare dispute. The path is erased with the ride's fixes.
+    distance_method: Mapped[DistanceMethod | None]
+    driven_path: Mapped[list[Coordinate] | None] = mapped_column(PathType, deferred=True)
     est_fare_lbp: Mapped[int]
     final_fare_lbp: Mapped[int | None]
     points_earned: Mapped[int | None]

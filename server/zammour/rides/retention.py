@@ -1,7 +1,7 @@
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 
 from zammour.accounts.models import User
 from zammour.core.locales import LocalizedText
@@ -18,6 +18,7 @@ def anonymize_rides(user: User) -> None:
     """Erase the traces and notes of `user`'s rides, and the addresses where `user` was rider."""
     ride_ids = select(Ride.id).where(build_participant_condition(user))
     db.session.execute(delete(RideFix).where(RideFix.ride_id.in_(ride_ids)))
+    _erase_driven_paths(build_participant_condition(user))
     has_note = build_participant_condition(user) & Ride.cancel_note.is_not(None)
     db.session.execute(update(Ride).where(has_note).values(cancel_note=None))
     for ride in db.session.scalars(select(Ride).where(Ride.rider_id == user.id)).all():
@@ -32,3 +33,9 @@ def anonymize_rides(user: User) -> None:
 
 def delete_fixes_before(cutoff: datetime) -> None:
     db.session.execute(delete(RideFix).where(RideFix.recorded_at < cutoff))
+    _erase_driven_paths(Ride.started_at < cutoff)
+
+
+def _erase_driven_paths(condition: ColumnElement[bool]) -> None:
+    has_path = Ride.driven_path.is_not(None)
+    db.session.execute(update(Ride).where(condition, has_path).values(driven_path=None))
