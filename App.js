@@ -1,6 +1,5 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,6 +8,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import DialogProvider from "./app/components/overlays/DialogProvider";
 import ToastHost from "./app/components/overlays/ToastHost";
+import ThemeProvider from "./app/components/screen/ThemeProvider";
 import { FONT_FILES } from "./app/constants/fonts";
 import { ServicesContext } from "./app/hooks/useServices";
 import RootNavigator from "./app/navigation/RootNavigator";
@@ -39,12 +39,10 @@ export default function App({ services, children }) {
   );
   const screens = (
     <ErrorBoundary fallback={recoveryScreen}>
-      <StoreProvider store={store}>
-        <DialogProvider>
-          <RootNavigator />
-          {children}
-        </DialogProvider>
-      </StoreProvider>
+      <DialogProvider>
+        <RootNavigator />
+        {children}
+      </DialogProvider>
     </ErrorBoundary>
   );
 
@@ -54,11 +52,14 @@ export default function App({ services, children }) {
         <SafeAreaProvider>
           {/* Preloading can flash the keyboard at launch on iOS. */}
           <KeyboardProvider preload={false}>
-            <DirectionRoot>
-              <StatusBar style="dark" />
-              {status === "failed" ? recoveryScreen : screens}
-              <ToastHost />
-            </DirectionRoot>
+            <StoreProvider store={store}>
+              <ThemeProvider>
+                <DirectionRoot>
+                  {status === "failed" ? recoveryScreen : screens}
+                  <ToastHost />
+                </DirectionRoot>
+              </ThemeProvider>
+            </StoreProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -10,7 +10,8 @@ const englishNativeTexts = require("./app/locales/en/native.json");
 const { version } = require("./package.json");
 
 const APP_ID = "com.zammour.app";
-const BRAND_COLOR = "#FF5C00";
+const BRAND_COLOR = "#F25100";
+const DARK_SURFACE_COLOR = "#151A23";
 const permissionTexts = englishNativeTexts.ios;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
@@ -34,7 +35,7 @@ function withoutBackgroundFetch(config) {
   });
 }
 
-/** Xiaomi's dark mode inverts a light app that does not opt out, its map and QR codes included. */
+/** Without this, Xiaomi's dark mode inverts the light theme, its map and QR codes included. */
 function withoutForcedDarkMode(config) {
   return withAndroidStyles(config, (androidConfig) => {
     androidConfig.modResults = AndroidConfig.Styles.assignStylesValue(androidConfig.modResults, {
@@ -65,6 +66,7 @@ module.exports = {
   version,
   platforms: ["ios", "android"],
   orientation: "portrait",
+  userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: { en: englishNativeTexts, ar: arabicNativeTexts },
   ios: {
@@ -98,10 +100,16 @@ module.exports = {
     "expo-image",
     "expo-status-bar",
     ["expo-localization", { supportedLocales: ["en", "ar"] }],
+    ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",
-      { image: "./assets/adaptive-icon.png", imageWidth: 280, backgroundColor: BRAND_COLOR },
+      {
+        image: "./assets/adaptive-icon.png",
+        imageWidth: 280,
+        backgroundColor: BRAND_COLOR,
+        dark: { image: "./assets/adaptive-icon.png", backgroundColor: DARK_SURFACE_COLOR },
+      },
     ],
     [
       "expo-location",

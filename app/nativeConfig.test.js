@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { dependencies } from "../package.json";
+import { THEMES } from "./constants/theme";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 
@@ -82,6 +83,17 @@ test("Android's theme opts out of forced dark mode", () => {
   expect(themes.find(({ $ }) => $.name === "AppTheme").item).toContainEqual({
     $: { name: "android:forceDarkAllowed" },
     _: "false",
+  });
+});
+
+test("iOS follows the phone's colour scheme", () => {
+  expect(infoPlist.UIUserInterfaceStyle).toBe("Automatic");
+});
+
+test("Android's splash screen has the dark theme's surface colour at night", () => {
+  expect(config._internal.modResults.android.colorsNight.resources.color).toContainEqual({
+    $: { name: "splashscreen_background" },
+    _: THEMES.dark.colors.surface,
   });
 });
 

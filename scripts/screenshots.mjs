@@ -16,7 +16,7 @@ function renderFigure(imagePath) {
   return `<div><img src="${imageUrl}" style="width: 100%; border-radius: 12px">${path.parse(imagePath).name}</div>`;
 }
 
-/** `variant` is a directory of one language and size, such as `ar-360x640`. */
+/** `variant` is a directory of one language, theme and size, such as `ar-dark-360x640`. */
 async function writeContactSheets(page, variant) {
   const directory = path.join(OUTPUT_DIRECTORY, variant);
   const figures = readdirSync(directory).map((name) => renderFigure(path.join(directory, name)));

@@ -2,11 +2,8 @@ import { responsiveHeight, responsiveWidth } from "react-native-responsive-dimen
 
 const LIGHT_COLORS = {
   brand: "#F25100",
-  amber: "#FF991C",
   brandText: "#C2410C",
-  brandTextStrong: "#C2410C",
   brandFill: "#FFF0E3",
-  brandFillLight: "#FFF0E3",
   brandFillStrong: "#FFD3AE",
   text: "#111827",
   textSecondary: "#5B6472",
@@ -15,8 +12,8 @@ const LIGHT_COLORS = {
   surface: "#FFFFFF",
   surfaceInverse: "#111827",
   floating: "#FFFFFF",
+  thumb: "#FFFFFF",
   panel: "#F4F5F7",
-  control: "#F4F5F7",
   border: "#E5E7EB",
   borderStrong: "#CDD2DA",
   muted: "#8B93A1",
@@ -26,7 +23,6 @@ const LIGHT_COLORS = {
   danger: "#DC2626",
   dangerText: "#C81E1E",
   dangerFill: "#FEE7E7",
-  dangerFillLight: "#FEE7E7",
   warning: "#F59E0B",
   warningText: "#92400E",
   warningFill: "#FEF3C7",
@@ -36,14 +32,21 @@ const LIGHT_COLORS = {
   infoText: "#1D4ED8",
   infoFill: "#DDEBF5",
   mapLand: "#F1EFEA",
+  mapStreet: "#FFFFFF",
   mapHighway: "#FFF3CF",
   mapWater: "#A9D3EE",
   mapPark: "#CBE8B9",
   routeFaded: "#B4BBC6",
-  skeleton: "rgba(17, 24, 39, 0.08)",
+  track: "rgba(17, 24, 39, 0.1)",
   backdrop: "rgba(17, 24, 39, 0.55)",
   halo: "rgba(242, 81, 0, 0.18)",
-  highlight: "rgba(255, 255, 255, 0.2)",
+  infoHalo: "rgba(37, 99, 235, 0.18)",
+  artSky: "#FFEDDC",
+  artCloud: "#FFFFFF",
+  artMountain: "#FFD2AE",
+  artHill: "#FFC293",
+  artGround: "#1F2937",
+  artOutline: "transparent",
   white: "#FFFFFF",
   black: "#111827",
   transparent: "transparent",
@@ -52,9 +55,7 @@ const LIGHT_COLORS = {
 const DARK_COLORS = {
   ...LIGHT_COLORS,
   brandText: "#FFA366",
-  brandTextStrong: "#FFA366",
   brandFill: "#36261B",
-  brandFillLight: "#36261B",
   brandFillStrong: "#6B3D1E",
   text: "#F3F4F6",
   textSecondary: "#A3ACBA",
@@ -63,8 +64,8 @@ const DARK_COLORS = {
   surface: "#151A23",
   surfaceInverse: "#F3F4F6",
   floating: "#2A3242",
+  thumb: "#3A4458",
   panel: "#212835",
-  control: "#212835",
   border: "#2E3747",
   borderStrong: "#465267",
   muted: "#7C8799",
@@ -72,7 +73,6 @@ const DARK_COLORS = {
   successFill: "#12352A",
   dangerText: "#FF8A8A",
   dangerFill: "#3B1D22",
-  dangerFillLight: "#3B1D22",
   warningText: "#FCD34D",
   warningFill: "#382E14",
   accentText: "#C4B5FD",
@@ -80,12 +80,19 @@ const DARK_COLORS = {
   infoText: "#93C5FD",
   infoFill: "#182C47",
   mapLand: "#1B212C",
+  mapStreet: "#343E4F",
   mapHighway: "#55617A",
   mapWater: "#0D1622",
   mapPark: "#1B3229",
   routeFaded: "#6B768A",
-  skeleton: "rgba(243, 244, 246, 0.1)",
+  track: "rgba(243, 244, 246, 0.12)",
   backdrop: "rgba(0, 0, 0, 0.65)",
+  artSky: "#333F5E",
+  artCloud: "#66759F",
+  artMountain: "#4A5880",
+  artHill: "#5F6E99",
+  artGround: "#8C99B8",
+  artOutline: "#A3ACBA",
 };
 
 /** Keyed by colour scheme. Components read the active theme through useTheme. */
@@ -94,14 +101,14 @@ export const THEMES = {
   dark: { isDark: true, colors: DARK_COLORS },
 };
 
-export const COLORS = LIGHT_COLORS;
+/** White on it has a contrast of 3.1 to 3.9, so its text must be bold and at least 19 points. */
+export const BRAND_GRADIENT = ["#E84700", "#FB6000"];
 
-export const BRAND_GRADIENT = ["#FF6A14", COLORS.amber];
-
-/** Pairs of COLORS keys whose contrast is at least 4.5:1. */
+/** Pairs of colour keys whose contrast is at least 4.5:1 in both themes. */
 export const TONES = {
-  brand: { background: "brandFill", foreground: "brandTextStrong" },
-  neutral: { background: "control", foreground: "textSecondary" },
+  brand: { background: "brandFill", foreground: "brandText" },
+  neutral: { background: "panel", foreground: "text" },
+  surface: { background: "surface", foreground: "text" },
   success: { background: "successFill", foreground: "successText" },
   danger: { background: "dangerFill", foreground: "dangerText" },
   warning: { background: "warningFill", foreground: "warningText" },
@@ -123,20 +130,17 @@ export const VEHICLE_COLORS = {
 
 export const ART_COLORS = {
   brand: LIGHT_COLORS.brand,
-  amber: "#FF991C",
   white: "#FFFFFF",
   ink: "#111827",
   charcoal: "#1F2937",
   slate: "#3B4658",
   steel: "#6B7280",
   silver: "#E5E7EB",
-  sky: "#FFEDDC",
+  peach: "#FFDDC2",
   sun: "#FFC46B",
   gold: "#FFB23E",
   paleGold: "#FFD08A",
   lamp: "#FFF7D6",
-  mountain: "#FFD2AE",
-  hill: "#FFC293",
   wall: "#FFF8EF",
   roof: "#E4572E",
   stone: "#D9A77C",
@@ -167,7 +171,7 @@ export const FONTS = {
 
 export const MAX_FONT_SCALE = 1.5;
 
-// Large text grows less. Beyond this, seven digits and the currency exceed a small phone's line.
+// Above this scale, a seven-digit amount and its currency exceed one line on a 360-point screen.
 const MAX_LARGE_FONT_SCALE = 1.15;
 
 const NUMERIC_TEXT = { weight: "bold", isNumeric: true, maxScale: MAX_LARGE_FONT_SCALE };
@@ -180,6 +184,7 @@ export const TEXT_VARIANTS = {
   heading: { fontSize: 19, lineHeight: 28, weight: "bold", maxScale: 1.2 },
   button: { fontSize: 17, lineHeight: 25, weight: "semiBold", maxScale: 1.2 },
   label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
+  chip: { fontSize: 14, lineHeight: 21, weight: "semiBold" },
   body: { fontSize: 15, lineHeight: 23, weight: "regular" },
   secondary: { fontSize: 13, lineHeight: 20, weight: "regular", color: "textSecondary" },
   caption: { fontSize: 12, lineHeight: 18, weight: "regular", color: "textSecondary" },
@@ -213,10 +218,10 @@ export function calculateWindowSizes() {
 
 export const SHADOWS = {
   card: "0 1px 3px rgba(17, 24, 39, 0.06)",
-  thumb: "0 1px 3px rgba(17, 24, 39, 0.18)",
-  raised: "0 3px 10px rgba(17, 24, 39, 0.16)",
-  sheet: "0 -6px 20px rgba(17, 24, 39, 0.12)",
-  focus: `0 0 0 3px ${COLORS.halo}`,
+  thumb: "0 1px 3px rgba(0, 0, 0, 0.18)",
+  raised: "0 2px 10px rgba(0, 0, 0, 0.16)",
+  sheet: "0 -6px 20px rgba(0, 0, 0, 0.12)",
+  focus: `0 0 0 3px ${LIGHT_COLORS.halo}`,
   brand: "0 6px 14px rgba(255, 92, 0, 0.24)",
 };
 

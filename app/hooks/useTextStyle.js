@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { ARABIC_LINE_HEIGHT_RATIO, COLORS, FONTS, TEXT_VARIANTS } from "../constants/theme";
+import { ARABIC_LINE_HEIGHT_RATIO, FONTS, TEXT_VARIANTS } from "../constants/theme";
+import { useTheme } from "./useTheme";
 
 function getLineHeight({ fontSize, lineHeight, isNumeric }, language) {
   if (language !== "ar" || isNumeric) return lineHeight;
@@ -9,11 +10,12 @@ function getLineHeight({ fontSize, lineHeight, isNumeric }, language) {
 /** Returns the style of a TEXT_VARIANTS entry in the current language's typeface. */
 export function useTextStyle(variantName, { weight, color } = {}) {
   const { i18n } = useTranslation();
+  const { colors } = useTheme();
   const variant = TEXT_VARIANTS[variantName];
   return {
     fontFamily: FONTS[i18n.language][weight ?? variant.weight],
     fontSize: variant.fontSize,
     lineHeight: getLineHeight(variant, i18n.language),
-    color: COLORS[color ?? variant.color ?? "text"],
+    color: colors[color ?? variant.color ?? "text"],
   };
 }

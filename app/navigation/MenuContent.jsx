@@ -1,11 +1,12 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 import { Role } from "../api/generated/enums";
 import LanguageSwitch from "../components/buttons/LanguageSwitch";
 import Touchable from "../components/buttons/Touchable";
 import Column from "../components/layout/Column";
+import Divider from "../components/layout/Divider";
 import Row from "../components/layout/Row";
 import Avatar from "../components/people/Avatar";
 import SosButton from "../components/screen/SosButton";
@@ -72,11 +73,9 @@ export default function MenuContent({ state, descriptors, navigation }) {
       contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
     >
       <Row>
-        <View style={[styles.avatarRing, { borderColor: colors.brand }]}>
-          <Avatar name={user.name} size={50} />
-        </View>
+        <Avatar name={user.name} size={56} />
         <Column isFlexible align="flex-start">
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="button" numberOfLines={2}>
             {user.name}
           </Text>
           <Text variant="secondary" isLeftToRight>
@@ -84,6 +83,7 @@ export default function MenuContent({ state, descriptors, navigation }) {
           </Text>
         </Column>
       </Row>
+      <Divider />
       <Column role="navigation" gap="tiny" style={styles.items}>
         {state.routes.map(({ key, name }, index) => (
           <MenuItem
@@ -112,7 +112,6 @@ const styles = StyleSheet.create({
     borderBottomEndRadius: RADII.sheet,
   },
   content: { flexGrow: 1, gap: SPACING.medium, paddingHorizontal: SPACING.gutter },
-  avatarRing: { padding: 2, borderWidth: 2, borderRadius: RADII.pill },
   items: { flexGrow: 1 },
   item: {
     minHeight: 50,
@@ -121,6 +120,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-start",
     gap: SPACING.gap,
     paddingHorizontal: SPACING.medium,
-    borderRadius: RADII.input,
+    borderRadius: RADII.pill,
   },
 });

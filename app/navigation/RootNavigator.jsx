@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -6,7 +5,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Role } from "../api/generated/enums";
-import { COLORS } from "../constants/theme";
+import { ModalSheetProvider } from "../components/overlays/ModalSheet";
 import { OpenSosContext } from "../hooks/useOpenSos";
 import { useTheme } from "../hooks/useTheme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
@@ -63,10 +62,20 @@ import ToastObserver from "./ToastObserver";
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: COLORS.brand, background: COLORS.surface },
-};
+function buildNavigationTheme({ colors, isDark }) {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.brand,
+      background: colors.surface,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
 
 function selectSessionStage(state) {
   if (!selectIsSignedIn(state)) return selectHasSeenOnboarding(state) ? "signedOut" : "onboarding";
@@ -157,14 +166,15 @@ function MenuNavigator() {
 
 export default function RootNavigator() {
   const { i18n } = useTranslation();
+  const theme = useTheme();
   const stage = useSelector(selectSessionStage);
   const [isSosOpen, setIsSosOpen] = useState(false);
   const openSos = useCallback(() => setIsSosOpen(true), []);
 
   return (
-    <NavigationContainer direction={i18n.dir()} theme={NAVIGATION_THEME}>
+    <NavigationContainer direction={i18n.dir()} theme={buildNavigationTheme(theme)}>
       <OpenSosContext value={openSos}>
-        <BottomSheetModalProvider>
+        <ModalSheetProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {stage === "onboarding" && <Stack.Screen name="Intro" component={IntroScreen} />}
             {stage === "signedOut" && (
@@ -228,7 +238,7 @@ export default function RootNavigator() {
             />
           </Stack.Navigator>
           {isSosOpen && <SosSheet onClose={() => setIsSosOpen(false)} />}
-        </BottomSheetModalProvider>
+        </ModalSheetProvider>
       </OpenSosContext>
     </NavigationContainer>
   );

@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { COLORS } from "../constants/theme";
+import { THEMES } from "../constants/theme";
 import { i18n } from "../locales/i18n";
 
 const LOCATION_TASK_NAME = "driver-location";
@@ -77,7 +77,7 @@ export function startTracking(intervalMs, onFixes) {
       foregroundService: {
         notificationTitle: i18n.t("driver:notifications.trackingTitle"),
         notificationBody: i18n.t("driver:notifications.trackingBody"),
-        notificationColor: COLORS.brand,
+        notificationColor: THEMES.light.colors.brand,
         killServiceOnDestroy: true,
       },
     }),

@@ -1,3 +1,4 @@
+import * as appearance from "./appearance";
 import { createConnectivity } from "./connectivity";
 import * as layoutDirection from "./layoutDirection";
 import * as links from "./links";
@@ -14,6 +15,7 @@ export function createPhoneServices(apiUrl) {
   if (!apiUrl) throw new Error("apiUrl is empty: set EXPO_PUBLIC_API_URL when building the app");
   return {
     apiUrl,
+    appearance,
     connectivity: createConnectivity(apiUrl),
     layoutDirection,
     links,

@@ -87,6 +87,7 @@ function createFakePhotos() {
 export function createFakeServices(apiUrl) {
   return {
     apiUrl,
+    appearance: { SystemAppearance: () => null },
     connectivity: createFakeConnectivity(),
     tokenStorage: createFakeTokenStorage(),
     layoutDirection: { DirectionRoot, applyDirection: jest.fn() },

@@ -1,11 +1,12 @@
 import { useId } from "react";
 import { ClipPath, Defs, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import { useWindowSizes } from "../../hooks/useWindowSizes";
 import Artwork from "./Artwork";
 
 /** The arch that frames every illustration: a 350 by 300 box with the ground at y = 288. */
 export default function ArchFrame({ width, children }) {
+  const { colors } = useTheme();
   const clipId = useId();
   const { illustrationWidth } = useWindowSizes();
   return (
@@ -16,10 +17,10 @@ export default function ArchFrame({ width, children }) {
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
-        <Rect width="350" height="300" fill={ART_COLORS.sky} />
+        <Rect width="350" height="300" fill={colors.artSky} />
         {children}
       </G>
-      <Rect y="288" width="350" height="4" rx="2" fill={ART_COLORS.charcoal} />
+      <Rect y="288" width="350" height="4" rx="2" fill={colors.artGround} />
     </Artwork>
   );
 }

@@ -1,5 +1,5 @@
 import { G, Path } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 
 const STRIPE_OFFSETS = [0, 24, 48, 72, 96, 120, 144];
 
@@ -11,7 +11,7 @@ export default function Awning({ transform, stripeColor = ART_COLORS.white }) {
         <Path
           key={x}
           d={`M${x} 0h24v24a12 12 0 0 1-24 0z`}
-          fill={index % 2 ? stripeColor : COLORS.brand}
+          fill={index % 2 ? stripeColor : ART_COLORS.brand}
         />
       ))}
     </G>

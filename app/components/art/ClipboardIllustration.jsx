@@ -1,5 +1,5 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 import StatusMark from "./StatusMark";
@@ -16,7 +16,7 @@ export default function ClipboardIllustration({ mark }) {
       <Circle cx="142" cy="134" r="11" fill={ART_COLORS.stone} />
       <Path d="M124 166a18 18 0 0 1 36 0z" fill={ART_COLORS.slate} />
       <G fill="none" strokeWidth="8" strokeLinecap="round">
-        <Path d="M180 128h38" stroke={COLORS.brand} />
+        <Path d="M180 128h38" stroke={ART_COLORS.brand} />
         <Path
           d="M180 150h26M124 192h94M124 218h72M124 244h84M124 270h54"
           stroke={ART_COLORS.silver}

@@ -1,5 +1,5 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import StatusMark from "./StatusMark";
 import TukTukShape from "./TukTukShape";
 import VillageFrame from "./VillageFrame";
@@ -13,7 +13,7 @@ export default function DrivingIllustration({ color, width }) {
         <Rect x="12" y="14" width="40" height="50" rx="8" fill={ART_COLORS.glass} />
         <Circle cx="32" cy="34" r="10" fill={ART_COLORS.stone} />
         <Path d="M16 64a16 17 0 0 1 32 0z" fill={ART_COLORS.slate} />
-        <Path d="M66 24h30" stroke={COLORS.brand} strokeWidth="7" strokeLinecap="round" />
+        <Path d="M66 24h30" stroke={ART_COLORS.brand} strokeWidth="7" strokeLinecap="round" />
         <Path
           d="M66 40h42M66 55h32"
           stroke={ART_COLORS.silver}

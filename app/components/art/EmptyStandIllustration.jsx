@@ -1,5 +1,5 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import TukTukShape from "./TukTukShape";
 import VillageFrame from "./VillageFrame";
 
@@ -13,7 +13,7 @@ export default function EmptyStandIllustration() {
         cy="152"
         r="35"
         fill={ART_COLORS.white}
-        stroke={COLORS.brand}
+        stroke={ART_COLORS.brand}
         strokeWidth="6"
       />
       <G transform="translate(203 134) scale(.16)">

@@ -1,5 +1,5 @@
 import { Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 import PhoneShape from "./PhoneShape";
@@ -19,7 +19,7 @@ export default function GiftCodeIllustration() {
         height="56"
         rx="16"
         fill={ART_COLORS.white}
-        stroke={COLORS.brand}
+        stroke={ART_COLORS.brand}
         strokeWidth="6"
       />
       <Path

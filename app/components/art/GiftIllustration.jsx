@@ -1,5 +1,5 @@
 import { Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Coin from "./Coin";
 import Landscape from "./Landscape";
@@ -24,7 +24,7 @@ export default function GiftIllustration({ width }) {
         strokeWidth="10"
         strokeLinejoin="round"
       />
-      <Rect x="114" y="180" width="122" height="110" rx="6" fill={COLORS.brand} />
+      <Rect x="114" y="180" width="122" height="110" rx="6" fill={ART_COLORS.brand} />
       <Rect x="104" y="154" width="142" height="36" rx="8" fill={ART_COLORS.roof} />
       <Rect x="162" y="154" width="26" height="136" fill={ART_COLORS.paleGold} />
       <Path

@@ -1,5 +1,5 @@
 import { Circle, G, Path } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 
@@ -19,7 +19,7 @@ export default function HandlebarIllustration() {
         <Circle cx="84" cy="162" r="20" />
         <Circle cx="266" cy="162" r="20" />
       </G>
-      <Path d="M116 290l8-44a52 50 0 0 1 102 0l8 44z" fill={COLORS.brand} />
+      <Path d="M116 290l8-44a52 50 0 0 1 102 0l8 44z" fill={ART_COLORS.brand} />
       <Circle cx="175" cy="250" r="30" fill={ART_COLORS.white} />
       <G fill="none" strokeWidth="5" strokeLinecap="round">
         <Path d="M155 252a20 20 0 0 1 40 0" stroke={ART_COLORS.gold} />

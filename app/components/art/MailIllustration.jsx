@@ -1,5 +1,5 @@
 import { Circle, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 
@@ -11,14 +11,14 @@ export default function MailIllustration() {
       <Landscape />
       <Path d="M78 190l88-66 88 66v100H78z" fill={ART_COLORS.roof} />
       <Rect x="98" y="112" width="136" height="150" rx="10" fill={ART_COLORS.white} />
-      <Path d="M120 142h52" stroke={COLORS.brand} strokeWidth="9" strokeLinecap="round" />
+      <Path d="M120 142h52" stroke={ART_COLORS.brand} strokeWidth="9" strokeLinecap="round" />
       <Path
         d="M120 166h92M120 188h92"
         stroke={ART_COLORS.silver}
         strokeWidth="9"
         strokeLinecap="round"
       />
-      <Path d="M78 190l88 56 88-56v100H78z" fill={COLORS.brand} />
+      <Path d="M78 190l88 56 88-56v100H78z" fill={ART_COLORS.brand} />
       <Path d="M78 290l78-58q10-7 20 0l78 58z" fill={ART_COLORS.gold} />
       <Path
         d="M244 82h40a22 22 0 0 1 22 22v10a22 22 0 0 1-22 22h-22l-20 17v-17a22 22 0 0 1-20-22v-10a22 22 0 0 1 22-22z"

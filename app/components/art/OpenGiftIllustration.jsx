@@ -1,5 +1,5 @@
 import { G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 import StatusMark from "./StatusMark";
@@ -22,7 +22,7 @@ export default function OpenGiftIllustration() {
         strokeWidth="8"
         strokeLinejoin="round"
       />
-      <Rect x="114" y="188" width="122" height="104" rx="6" fill={COLORS.brand} />
+      <Rect x="114" y="188" width="122" height="104" rx="6" fill={ART_COLORS.brand} />
       <Rect x="162" y="188" width="26" height="102" fill={ART_COLORS.paleGold} />
       <G transform="translate(36 277) rotate(-67)">
         <Rect width="126" height="30" rx="8" fill={ART_COLORS.roof} />

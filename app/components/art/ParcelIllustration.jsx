@@ -1,5 +1,5 @@
 import { G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 import StatusMark from "./StatusMark";
@@ -18,7 +18,7 @@ export default function ParcelIllustration() {
         <G key={transform} transform={transform}>
           <Rect width="108" height="80" rx="6" fill={ART_COLORS.stone} />
           <Rect width="108" height="14" rx="6" fill={ART_COLORS.wood} />
-          <Path d="M43 0h22v38l-11-7-11 7z" fill={COLORS.brand} />
+          <Path d="M43 0h22v38l-11-7-11 7z" fill={ART_COLORS.brand} />
           <Rect x="12" y="52" width="34" height="17" rx="3" fill={ART_COLORS.wall} />
         </G>
       ))}

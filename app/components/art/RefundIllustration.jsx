@@ -1,5 +1,5 @@
 import { Circle, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Coin from "./Coin";
 import Landscape from "./Landscape";
@@ -21,7 +21,7 @@ export default function RefundIllustration() {
       <Rect x="92" y="170" width="140" height="60" rx="14" fill={ART_COLORS.darkLeather} />
       <Coin transform="translate(138 168) rotate(-14) scale(1.1)" />
       <Coin transform="translate(184 162) rotate(10) scale(1.1)" />
-      <Rect x="84" y="184" width="160" height="104" rx="16" fill={COLORS.brand} />
+      <Rect x="84" y="184" width="160" height="104" rx="16" fill={ART_COLORS.brand} />
       <Path
         d="M102 202h124M102 271h124"
         stroke={ART_COLORS.paleGold}

@@ -1,5 +1,5 @@
 import { Circle, G, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 
@@ -10,7 +10,7 @@ export default function SafetyIllustration({ width }) {
     <ArchFrame width={width}>
       <Landscape />
       <Rect x="108" y="56" width="128" height="250" rx="22" fill={ART_COLORS.charcoal} />
-      <Rect x="116" y="64" width="112" height="240" rx="15" fill={COLORS.mapLand} />
+      <Rect x="116" y="64" width="112" height="240" rx="15" fill={ART_COLORS.silver} />
       <Path
         d="M116 112h112M116 166h112M146 64v150M198 64v150"
         stroke={ART_COLORS.white}
@@ -19,7 +19,7 @@ export default function SafetyIllustration({ width }) {
       <Path
         d="M146 188v-22h52v-54"
         fill="none"
-        stroke={COLORS.brand}
+        stroke={ART_COLORS.brand}
         strokeWidth="6"
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -28,7 +28,7 @@ export default function SafetyIllustration({ width }) {
         cx="146"
         cy="188"
         r="8"
-        fill={COLORS.brand}
+        fill={ART_COLORS.brand}
         stroke={ART_COLORS.white}
         strokeWidth="3"
       />
@@ -44,11 +44,11 @@ export default function SafetyIllustration({ width }) {
       <Rect x="116" y="208" width="112" height="96" rx="14" fill={ART_COLORS.white} />
       {PIN_BOX_OFFSETS.map((x) => (
         <G key={x}>
-          <Rect x={x} y="222" width="20" height="28" rx="6" fill={ART_COLORS.sky} />
+          <Rect x={x} y="222" width="20" height="28" rx="6" fill={ART_COLORS.peach} />
           <Circle cx={x + 10} cy="236" r="4" fill={ART_COLORS.ink} />
         </G>
       ))}
-      <Rect x="126" y="260" width="92" height="18" rx="9" fill={COLORS.brand} />
+      <Rect x="126" y="260" width="92" height="18" rx="9" fill={ART_COLORS.brand} />
       <Path
         d="M262 128q20 14 42 15v36q0 38-42 56-42-18-42-56v-36q22-1 42-15z"
         fill={ART_COLORS.cedar}

@@ -1,5 +1,5 @@
 import { Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Coin from "./Coin";
 import Landscape from "./Landscape";
@@ -18,7 +18,7 @@ export default function ScanIllustration() {
       <Path
         d="M84 146v-16q0-12 12-12h8M266 146v-16q0-12-12-12h-8M84 204v16q0 12 12 12h8M266 204v16q0 12-12 12h-8M100 175h150"
         fill="none"
-        stroke={COLORS.brand}
+        stroke={ART_COLORS.brand}
         strokeWidth="7"
         strokeLinecap="round"
       />

@@ -1,5 +1,5 @@
 import { Circle, Path, Rect } from "react-native-svg";
-import { ART_COLORS, COLORS } from "../../constants/theme";
+import { ART_COLORS } from "../../constants/theme";
 import ArchFrame from "./ArchFrame";
 import Landscape from "./Landscape";
 
@@ -9,7 +9,7 @@ export default function SignpostIllustration() {
       <Circle cx="246" cy="72" r="22" fill={ART_COLORS.sun} />
       <Landscape />
       <Rect x="168" y="84" width="14" height="210" rx="7" fill={ART_COLORS.wood} />
-      <Path d="M132 104h118l24 21-24 21H132z" fill={COLORS.brand} />
+      <Path d="M132 104h118l24 21-24 21H132z" fill={ART_COLORS.brand} />
       <Path d="M218 158H100l-24 21 24 21h118z" fill={ART_COLORS.cedar} />
       <Path
         d="M152 125h84M114 179h62"

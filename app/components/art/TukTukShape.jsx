@@ -1,11 +1,15 @@
 import { useId } from "react";
 import { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import { ART_COLORS, VEHICLE_COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 
 /** The side view as SVG elements in a 320 by 220 box, for use inside a drawing. */
 export default function TukTukShape({ color = "orange" }) {
+  const { colors } = useTheme();
   const id = useId();
   const paint = VEHICLE_COLORS[color];
+  // The outline separates the dark canopy and tyres from the dark theme's backgrounds.
+  const outline = { stroke: colors.artOutline, strokeWidth: 3 };
   return (
     <>
       <Defs>
@@ -41,6 +45,7 @@ export default function TukTukShape({ color = "orange" }) {
       <Path
         d="M30 120V64q0-44 46-46 84-4 152 2 24 2 27 20 1 6-6 6H104q-18 0-18 18v56z"
         fill={`url(#${id}canopy)`}
+        {...outline}
       />
       <Path
         d="M58 31q9-5 22-5 76-3 142 1"
@@ -64,12 +69,12 @@ export default function TukTukShape({ color = "orange" }) {
       <Rect x="21" y="141" width="9" height="17" rx="4" fill={ART_COLORS.tailLight} />
       <Path d="M46 182a36 36 0 0 1 72 0z" fill={paint.dark} />
       <G>
-        <Circle cx="82" cy="180" r="26" fill={ART_COLORS.ink} />
+        <Circle cx="82" cy="180" r="26" fill={ART_COLORS.ink} {...outline} />
         <Circle cx="82" cy="180" r="14" fill={ART_COLORS.silver} />
         <Circle cx="82" cy="180" r="5" fill={ART_COLORS.steel} />
       </G>
       <G>
-        <Circle cx="274" cy="181" r="25" fill={ART_COLORS.ink} />
+        <Circle cx="274" cy="181" r="25" fill={ART_COLORS.ink} {...outline} />
         <Circle cx="274" cy="181" r="13" fill={ART_COLORS.silver} />
         <Circle cx="274" cy="181" r="5" fill={ART_COLORS.steel} />
       </G>

@@ -1,22 +1,24 @@
 import { Circle, Path, Rect } from "react-native-svg";
 import { ART_COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import ArchFrame from "./ArchFrame";
 
 /** An ArchFrame with a village street behind `children`. */
 export default function VillageFrame({ width, children }) {
+  const { colors } = useTheme();
   return (
     <ArchFrame width={width}>
       <Circle cx="236" cy="84" r="30" fill={ART_COLORS.sun} />
       <Path
         d="M70 74h56a9 9 0 0 0-7-15 15 15 0 0 0-28-4 12 12 0 0 0-21 19z"
-        fill={ART_COLORS.white}
+        fill={colors.artCloud}
       />
-      <Path d="M60 200l112-104 46 42 40-30 100 92z" fill={ART_COLORS.mountain} />
+      <Path d="M60 200l112-104 46 42 40-30 100 92z" fill={colors.artMountain} />
       <Path
         d="M172 96l27 25-15-3-10 10-11-9-19 3zM258 108l22 20-13-2-9 7-8-8-15 1z"
         fill={ART_COLORS.white}
       />
-      <Path d="M0 190q90-44 180-12t170-14v140H0z" fill={ART_COLORS.hill} />
+      <Path d="M0 190q90-44 180-12t170-14v140H0z" fill={colors.artHill} />
       <Rect x="30" y="150" width="96" height="140" fill={ART_COLORS.wall} />
       <Path d="M22 152l26-32h60l26 32z" fill={ART_COLORS.roof} />
       <Path

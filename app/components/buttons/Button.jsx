@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
-import { COLORS, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import GradientFill from "../layout/GradientFill";
 import Spinner from "../status/Spinner";
 import Icon from "../text/Icon";
@@ -7,27 +8,33 @@ import Text from "../text/Text";
 import Touchable from "./Touchable";
 
 const VARIANTS = {
-  primary: { background: "brand", foreground: "text" },
-  secondary: { background: "control", foreground: "text" },
+  primary: { background: "brand", foreground: "white" },
+  secondary: { background: "panel", foreground: "text" },
   surface: { background: "surface", foreground: "text" },
   dark: { background: "surfaceInverse", foreground: "textInverse" },
-  danger: { background: "danger", foreground: "textInverse" },
+  tinted: { background: "brandFill", foreground: "brandText" },
+  danger: { background: "danger", foreground: "white" },
   dangerTint: { background: "dangerFill", foreground: "dangerText" },
   link: { background: "transparent", foreground: "brandText" },
   dangerLink: { background: "transparent", foreground: "dangerText" },
 };
 
-/** A pill button. While `isLoading` it shows a spinner and ignores taps. */
+/**
+ * A pill button. `variant` is a key of VARIANTS, and `isFloating` replaces its fill for use above
+ * a map. While `isLoading` it shows a spinner and ignores taps.
+ */
 export default function Button({
   title,
   icon,
   variant = "primary",
   isCompact,
+  isFloating,
   isLoading,
   onPress,
   style,
   ...touchableProps
 }) {
+  const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   const isPrimary = variant === "primary";
   return (
@@ -39,15 +46,16 @@ export default function Button({
         styles.button,
         !isCompact && styles.regular,
         isPrimary && styles.primary,
-        { backgroundColor: COLORS[background] },
+        isFloating && styles.floating,
+        { backgroundColor: isFloating ? colors.floating : colors[background] },
         style,
       ]}
       {...touchableProps}
     >
       {isPrimary && <GradientFill borderRadius={SIZES.button / 2} />}
       {isLoading && <Spinner color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 17 : 20} color={foreground} />}
-      <Text variant={isPrimary && !isCompact ? "button" : "label"} color={foreground} isCentered>
+      {icon && !isLoading && <Icon name={icon} size={isPrimary ? 22 : 18} color={foreground} />}
+      <Text variant={isPrimary ? "heading" : "label"} color={foreground} isCentered>
         {title}
       </Text>
     </Touchable>
@@ -64,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: SIZES.button / 2,
   },
   regular: { minHeight: SIZES.button },
-  primary: { boxShadow: SHADOWS.brand },
+  primary: { paddingHorizontal: SPACING.gutter },
+  floating: { boxShadow: SHADOWS.raised },
 });

@@ -1,17 +1,21 @@
 import { StyleSheet } from "react-native";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 import Touchable from "./Touchable";
 
-/** A small shortcut button. `background` is a key of COLORS. */
-export default function Chip({ title, icon, background = "control", ...touchableProps }) {
+/** A one-line shortcut. `tone` is a key of TONES. */
+export default function Chip({ title, icon, trailingIcon, tone = "neutral", ...touchableProps }) {
+  const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
   return (
-    <Touchable style={[styles.chip, { backgroundColor: COLORS[background] }]} {...touchableProps}>
-      {icon && <Icon name={icon} size={16} color="brandText" />}
-      <Text variant="secondary" weight="semiBold" color="text" numberOfLines={1}>
+    <Touchable style={[styles.chip, { backgroundColor: colors[background] }]} {...touchableProps}>
+      {icon && <Icon name={icon} size={17} color={foreground} />}
+      <Text variant="chip" color={foreground} numberOfLines={1}>
         {title}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={17} color={foreground} />}
     </Touchable>
   );
 }
@@ -20,7 +24,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.small,
+    gap: 6,
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
   },

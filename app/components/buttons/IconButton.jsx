@@ -1,34 +1,46 @@
 import { StyleSheet } from "react-native";
-import { COLORS, RADII, SHADOWS } from "../../constants/theme";
+import { RADII, SHADOWS, SIZES, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import GradientFill from "../layout/GradientFill";
 import Icon from "../text/Icon";
 import Touchable from "./Touchable";
 
-const ICON_COLORS = { plain: "brand", tinted: "brandText" };
+const VARIANTS = {
+  plain: { background: "transparent", foreground: "text" },
+  neutral: TONES.neutral,
+  surface: TONES.surface,
+  tinted: TONES.brand,
+  floating: { background: "floating", foreground: "text" },
+  primary: { background: "brand", foreground: "white" },
+};
 
-/** `variant` is `plain`, `floating` (above a map), `tinted`, `neutral` or `primary`. */
+/** A round button. `variant` is a key of VARIANTS: `surface` is for a panel, `floating` for a map. */
 export default function IconButton({
   icon,
   variant = "plain",
-  size = 46,
+  size = SIZES.touchTarget,
   style,
   ...touchableProps
 }) {
+  const { colors } = useTheme();
+  const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
-      style={[styles.button, styles[variant], { width: size, height: size }, style]}
+      style={[
+        styles.button,
+        variant === "floating" && styles.floating,
+        { width: size, height: size, backgroundColor: colors[background] },
+        style,
+      ]}
       {...touchableProps}
     >
       {variant === "primary" && <GradientFill borderRadius={size / 2} />}
-      <Icon name={icon} size={variant === "plain" ? 26 : 22} color={ICON_COLORS[variant]} />
+      <Icon name={icon} size={variant === "plain" ? 24 : 21} color={foreground} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", borderRadius: RADII.pill },
-  floating: { backgroundColor: COLORS.surface, boxShadow: SHADOWS.raised },
-  tinted: { backgroundColor: COLORS.brandFill, borderRadius: RADII.input },
-  neutral: { backgroundColor: COLORS.control, borderRadius: RADII.input },
-  primary: { boxShadow: SHADOWS.brand },
+  floating: { boxShadow: SHADOWS.raised },
 });

@@ -1,12 +1,18 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SHADOWS, SPACING } from "../../constants/theme";
+import { RADII, SHADOWS, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Text from "../text/Text";
 import Touchable from "./Touchable";
 
-/** `options` is a list of `{ value, title }`. */
+/** `options` is a list of `{ value, title, textStyle }`. */
 export default function SegmentedControl({ options, value, onChange, label, style }) {
+  const { colors } = useTheme();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.panel }, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -17,10 +23,9 @@ export default function SegmentedControl({ options, value, onChange, label, styl
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            {isSelected && <View style={styles.thumb} />}
+            {isSelected && <View style={[styles.thumb, { backgroundColor: colors.thumb }]} />}
             <Text
-              variant="secondary"
-              weight="semiBold"
+              variant="chip"
               color={isSelected ? "text" : "textSecondary"}
               isCentered
               numberOfLines={1}
@@ -36,13 +41,12 @@ export default function SegmentedControl({ options, value, onChange, label, styl
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: RADII.pill, backgroundColor: COLORS.control },
+  track: { flexDirection: "row", borderRadius: RADII.pill },
   segment: { flex: 1, paddingHorizontal: SPACING.tiny },
   thumb: {
     position: "absolute",
     inset: SPACING.tiny,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.thumb,
   },
 });

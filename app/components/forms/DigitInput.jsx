@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { COLORS, OPACITY, RADII, SHADOWS } from "../../constants/theme";
+import { OPACITY, RADII, SHADOWS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import { extractDigits } from "../../utils/text";
 import LeftToRightRow from "../layout/LeftToRightRow";
 import Text from "../text/Text";
@@ -15,20 +16,22 @@ export default function DigitInput({
   isDisabled,
   ...inputProps
 }) {
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function getBoxStyle(index) {
+    if (isInvalid) return { borderColor: colors.dangerText, backgroundColor: colors.dangerFill };
+    if (isFocused && index === value.length) {
+      return { borderColor: colors.brand, boxShadow: SHADOWS.focus };
+    }
+    return { borderColor: colors.borderStrong, backgroundColor: colors.panel };
+  }
+
   return (
     <View style={isDisabled && styles.disabled}>
       <LeftToRightRow aria-hidden gap="small" justify="center">
         {Array.from({ length }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.box,
-              index < value.length && styles.filled,
-              isFocused && index === value.length && styles.active,
-              isInvalid && styles.invalid,
-            ]}
-          >
+          <View key={index} style={[styles.box, getBoxStyle(index)]}>
             <Text variant="title">{value[index]}</Text>
           </View>
         ))}
@@ -40,7 +43,6 @@ export default function DigitInput({
         onBlur={() => setIsFocused(false)}
         readOnly={isDisabled}
         inputMode="numeric"
-        caretHidden
         selection={{ start: value.length, end: value.length }}
         isLeftToRight
         style={[StyleSheet.absoluteFill, styles.input]}
@@ -59,12 +61,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 1,
-    borderColor: COLORS.borderStrong,
     borderRadius: RADII.input,
   },
-  filled: { borderColor: COLORS.brand, backgroundColor: COLORS.brandFillLight },
-  active: { borderColor: COLORS.brand, boxShadow: SHADOWS.focus },
-  invalid: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
-  // iOS ignores touches on a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: COLORS.transparent },
+  // The opacity hides the caret, because `caretHidden` disables Android's paste menu. iOS ignores
+  // touches on a view whose opacity is 0.01 or less.
+  input: { opacity: 0.02, color: "transparent" },
 });

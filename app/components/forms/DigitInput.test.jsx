@@ -15,3 +15,9 @@ test("pasted text is reduced to its first Western digits", () => {
 
   expect(onChange).toHaveBeenCalledWith("4807");
 });
+
+test("caretHidden is not set, because it disables pasting on Android", () => {
+  render(<DigitInput label="PIN" length={4} value="" />);
+
+  expect(screen.getByLabelText("PIN").props.caretHidden).toBeFalsy();
+});

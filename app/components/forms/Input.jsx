@@ -1,11 +1,10 @@
 import { Platform, StyleSheet, TextInput } from "react-native";
-import { COLORS, MAX_FONT_SCALE } from "../../constants/theme";
+import { MAX_FONT_SCALE } from "../../constants/theme";
 import { useIsRtl } from "../../hooks/useIsRtl";
 import { useTextStyle } from "../../hooks/useTextStyle";
+import { useTheme } from "../../hooks/useTheme";
 
 const LATIN_KEYBOARD_TYPE = Platform.select({ ios: "ascii-capable", android: "visible-password" });
-// iOS takes the caret's colour from `selectionColor`. Android would draw it opaque over the text.
-const SELECTION_COLOR = Platform.select({ ios: COLORS.brand });
 
 /** A borderless text input in the theme's typeface. Its parent shows the focus state. */
 export default function Input({
@@ -16,6 +15,7 @@ export default function Input({
   style,
   ...inputProps
 }) {
+  const { colors, isDark } = useTheme();
   // A line height would misplace the text of a single-line input on iOS.
   const { fontFamily, fontSize, color } = useTextStyle(variant, { weight });
   const isRtl = useIsRtl() && !isLeftToRight;
@@ -23,9 +23,11 @@ export default function Input({
     <TextInput
       aria-label={label}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={COLORS.textSecondary}
-      cursorColor={COLORS.brand}
-      selectionColor={SELECTION_COLOR}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.brand}
+      // iOS takes the caret's colour from this. Android would draw it opaque over the text.
+      selectionColor={Platform.select({ ios: colors.brand })}
+      keyboardAppearance={isDark ? "dark" : "light"}
       keyboardType={isLeftToRight ? LATIN_KEYBOARD_TYPE : undefined}
       style={[
         styles.input,

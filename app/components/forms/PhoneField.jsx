@@ -1,6 +1,6 @@
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import { hasCountryCode, isPlausiblePhone } from "../../utils/phone";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
@@ -8,6 +8,7 @@ import FormField from "./FormField";
 
 /** A FormField for a phone number, which is Lebanese unless it is typed with a country code. */
 export default function PhoneField({ control, name, ...fieldProps }) {
+  const { colors } = useTheme();
   const phone = useWatch({ control, name });
   const hasError = name in useFormState({ control, name }).errors;
   const countryCode = (
@@ -15,7 +16,7 @@ export default function PhoneField({ control, name, ...fieldProps }) {
       <Text variant="label" isLeftToRight style={styles.countryCode}>
         +961
       </Text>
-      <View style={styles.separator} />
+      <View style={[styles.separator, { backgroundColor: colors.borderStrong }]} />
     </>
   );
   return (
@@ -38,5 +39,5 @@ export default function PhoneField({ control, name, ...fieldProps }) {
 
 const styles = StyleSheet.create({
   countryCode: { flexShrink: 0 },
-  separator: { width: 1, height: 24, backgroundColor: COLORS.borderStrong },
+  separator: { width: 1, height: 24 },
 });

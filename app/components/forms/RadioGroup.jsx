@@ -1,36 +1,37 @@
-import Card from "../layout/Card";
 import Column from "../layout/Column";
 import ListRow from "../lists/ListRow";
+import RowList from "../lists/RowList";
 import Icon from "../text/Icon";
 import FieldLabel from "./FieldLabel";
 
-/** One card for each `{ value, title, trailing }` of `options`. */
+/** One row for each `{ value, title, trailing }` of `options`. */
 export default function RadioGroup({ label, isLabelHidden, options, value, onChange }) {
   function renderOption(option) {
     const isSelected = option.value === value;
     const radio = (
       <Icon
         name={isSelected ? "radio-button-on" : "radio-button-off"}
+        size={24}
         color={isSelected ? "brand" : "muted"}
       />
     );
     return (
-      <Card
+      <ListRow
         key={option.value}
         role="radio"
         aria-checked={isSelected}
-        variant={isSelected ? "selected" : "outlined"}
+        leading={radio}
+        title={option.title}
+        trailing={option.trailing}
         onPress={() => onChange(option.value)}
-      >
-        <ListRow leading={radio} title={option.title} trailing={option.trailing} />
-      </Card>
+      />
     );
   }
 
   return (
-    <Column role="radiogroup" aria-label={label} gap="small">
+    <Column role="radiogroup" aria-label={label} gap="tiny">
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
-      {options.map(renderOption)}
+      <RowList gap="tiny">{options.map(renderOption)}</RowList>
     </Column>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
 import { useTextStyle } from "../../hooks/useTextStyle";
+import { useTheme } from "../../hooks/useTheme";
 import Column from "../layout/Column";
 import LeftToRightRow from "../layout/LeftToRightRow";
 import Row from "../layout/Row";
@@ -23,9 +24,22 @@ export default function TextField({
   onBlur,
   ...inputProps
 }) {
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { lineHeight } = useTextStyle("body");
   const Frame = inputProps.isLeftToRight ? LeftToRightRow : Row;
+
+  function getFrameStyle() {
+    if (isInvalid) return { borderColor: colors.dangerText, backgroundColor: colors.surface };
+    if (isFocused) {
+      return {
+        borderColor: colors.brand,
+        backgroundColor: colors.surface,
+        boxShadow: SHADOWS.focus,
+      };
+    }
+    return { borderColor: colors.border, backgroundColor: colors.panel };
+  }
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -40,7 +54,7 @@ export default function TextField({
   return (
     <Column gap="small">
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
-      <Frame style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <Frame style={[styles.frame, getFrameStyle()]}>
         {prefix}
         <Input
           label={label}
@@ -58,15 +72,7 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    paddingHorizontal: SPACING.medium,
-    borderWidth: 1,
-    borderColor: COLORS.borderStrong,
-    borderRadius: RADII.input,
-    backgroundColor: COLORS.surface,
-  },
-  focused: { borderColor: COLORS.brand, boxShadow: SHADOWS.focus },
-  invalid: { borderColor: COLORS.danger, backgroundColor: COLORS.dangerFillLight },
+  frame: { paddingHorizontal: SPACING.medium, borderWidth: 1, borderRadius: RADII.card },
   input: { flex: 1, minHeight: SIZES.button - 2 },
   multiline: { minHeight: 104, paddingVertical: SPACING.gap, textAlignVertical: "top" },
 });

@@ -1,11 +1,30 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SHADOWS, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Touchable from "../buttons/Touchable";
 
-/** `variant` is `outlined`, `selected`, `panel` or `tinted`. With `onPress` it is a button. */
+const VARIANTS = {
+  outlined: { background: "surface", border: "border" },
+  selected: { background: "surface", border: "brand" },
+  panel: { background: "panel", border: "panel" },
+  tinted: { background: "brandFill", border: "brandFill" },
+};
+
+/** `variant` is a key of VARIANTS. With `onPress` the card is a button. */
 export default function Card({ variant = "outlined", style, ...containerProps }) {
+  const { colors } = useTheme();
+  const { background, border } = VARIANTS[variant];
   const Container = containerProps.onPress ? Touchable : View;
-  return <Container style={[styles.card, styles[variant], style]} {...containerProps} />;
+  return (
+    <Container
+      style={[
+        styles.card,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
+      {...containerProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -13,15 +32,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.gap,
+    borderWidth: 1,
     borderRadius: RADII.card,
   },
-  outlined: {
-    borderWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.surface,
-    boxShadow: SHADOWS.card,
-  },
-  selected: { borderWidth: 1, borderColor: COLORS.brand, backgroundColor: COLORS.brandFillLight },
-  panel: { backgroundColor: COLORS.panel },
-  tinted: { backgroundColor: COLORS.brandFill },
 });

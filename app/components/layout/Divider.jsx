@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 
 export default function Divider() {
-  return <View style={styles.divider} />;
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }
 
 const styles = StyleSheet.create({
-  divider: { height: 1, backgroundColor: COLORS.border },
+  divider: { height: 1 },
 });

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 
 /** The actions under scrolling content. `hasDivider` shows that the content continues. */
 export default function Footer({ hasDivider, style, ...viewProps }) {
-  return <View style={[styles.footer, hasDivider && styles.divider, style]} {...viewProps} />;
+  const { colors } = useTheme();
+  const borderTopColor = hasDivider ? colors.border : colors.transparent;
+  return <View style={[styles.footer, { borderTopColor }, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -12,7 +15,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingTop: 10,
     borderTopWidth: 1,
-    borderTopColor: COLORS.transparent,
   },
-  divider: { borderTopColor: COLORS.border },
 });

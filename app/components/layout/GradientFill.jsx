@@ -6,7 +6,7 @@ import { useMirrorStyle } from "../../hooks/useMirrorStyle";
 const START = { x: 0, y: 0.5 };
 const END = { x: 1, y: 0.5 };
 
-/** Paints its parent's background with the brand gradient, in reading direction. */
+/** Fills its parent, which must be a button, with the brand gradient in reading direction. */
 export default function GradientFill({ borderRadius }) {
   const mirrorStyle = useMirrorStyle();
   return (

@@ -5,8 +5,7 @@ import ListRow from "./ListRow";
 export default function LinkRow(rowProps) {
   return (
     <ListRow
-      tone="brand"
-      trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      trailing={<Icon name="chevron-forward" size={20} color="textSecondary" />}
       {...rowProps}
     />
   );

@@ -5,10 +5,10 @@ import Column from "../layout/Column";
 import IconTile from "../text/IconTile";
 import Text from "../text/Text";
 
-/** An icon tile (or `leading`), a title over a subtitle, and `trailing`. */
+/** An icon disc (or `leading`), a title over a subtitle, and `trailing`. */
 export default function ListRow({
   icon,
-  tone = "neutral",
+  tone,
   leading,
   title,
   titleColor,

@@ -1,7 +1,9 @@
 import { useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { useTheme } from "../../hooks/useTheme";
+import Divider from "../layout/Divider";
 import ErrorState from "../status/ErrorState";
 import QueryContent from "../status/QueryContent";
 import Skeleton from "../status/Skeleton";
@@ -13,8 +15,20 @@ function PageStatus({ list }) {
   return <ErrorState error={list.error} onRetry={list.fetchNextPage} isCompact />;
 }
 
-/** A virtualised list of a usePagedList result, with all of its states and pull to refresh. */
-export default function PagedList({ list, emptyState, ...flatListProps }) {
+function RowDivider() {
+  return (
+    <View style={styles.divider}>
+      <Divider />
+    </View>
+  );
+}
+
+/**
+ * A virtualised list of a usePagedList result, with all of its states and pull to refresh.
+ * `hasDividers` draws a hairline between rows.
+ */
+export default function PagedList({ list, emptyState, hasDividers, ...flatListProps }) {
+  const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -32,10 +46,17 @@ export default function PagedList({ list, emptyState, ...flatListProps }) {
     <FlatList
       tabIndex={0}
       data={list.items}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          colors={[colors.brand]}
+          progressBackgroundColor={colors.floating}
+        />
+      }
       onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={hasDividers ? RowDivider : undefined}
       ListEmptyComponent={
         <QueryContent query={list} skeleton={<Skeleton columnCount={flatListProps.numColumns} />}>
           {() => emptyState}
@@ -55,4 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.tiny,
   },
+  divider: { paddingTop: SPACING.gap },
 });

@@ -1,30 +1,29 @@
-import { Fragment, isValidElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { isValidElement } from "react";
+import { StyleSheet } from "react-native";
+import { RADII, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
 import Text from "../text/Text";
 
-/** A grey panel of `{ label, value }` figures. A value is text or an element. */
+/** A panel of `{ label, value }` figures, each above its label. A value is text or an element. */
 export default function StatRow({ stats }) {
+  const { colors } = useTheme();
   return (
-    <Row gap="tiny" style={styles.panel}>
-      {stats.map(({ label, value }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <View style={styles.separator} />}
-          <Column accessible isFlexible align="center" style={styles.stat}>
-            <Text variant="caption" isCentered>
-              {label}
+    <Row gap="tiny" align="flex-start" style={[styles.panel, { backgroundColor: colors.panel }]}>
+      {stats.map(({ label, value }) => (
+        <Column key={label} accessible isFlexible align="center" style={styles.stat}>
+          <Text variant="secondary" isCentered>
+            {label}
+          </Text>
+          {isValidElement(value) ? (
+            value
+          ) : (
+            <Text variant="button" isCentered>
+              {value}
             </Text>
-            {isValidElement(value) ? (
-              value
-            ) : (
-              <Text variant="label" weight="bold" isCentered>
-                {value}
-              </Text>
-            )}
-          </Column>
-        </Fragment>
+          )}
+        </Column>
       ))}
     </Row>
   );
@@ -35,9 +34,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.small,
     paddingVertical: SPACING.gap,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.panel,
   },
-  // Labels align at the top and values at the bottom, whichever of them wraps.
-  stat: { alignSelf: "stretch", justifyContent: "space-between" },
-  separator: { width: 1, alignSelf: "stretch", backgroundColor: COLORS.border },
+  // The label precedes the value for a screen reader, and is drawn below it.
+  stat: { flexDirection: "column-reverse" },
 });

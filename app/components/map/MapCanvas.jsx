@@ -2,8 +2,9 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DEFAULT_MAP_CENTER } from "../../constants/map";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
 import { calculateRegion } from "../../utils/geometry";
 import IconButton from "../buttons/IconButton";
 
@@ -23,6 +24,7 @@ export default function MapCanvas({
   children,
 }) {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { MapView } = useServices().map;
   const [isFollowing, setIsFollowing] = useState(true);
 
@@ -36,8 +38,9 @@ export default function MapCanvas({
   );
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.canvas]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.mapLand }]}>
       <MapView
+        theme={theme}
         region={region}
         topInset={topInset}
         bottomInset={bottomInset}
@@ -69,7 +72,6 @@ export default function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { backgroundColor: COLORS.mapLand },
   overlay: { alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
   centerOverlay: { pointerEvents: "none" },
   recenterButton: { position: "absolute", end: SPACING.gutter, bottom: SPACING.large },

@@ -1,24 +1,26 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SHADOWS } from "../../constants/theme";
+import { RADII, SHADOWS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Icon from "../text/Icon";
 
 const PIN_KINDS = {
-  pickup: { icon: "person", color: COLORS.brand },
-  destination: { icon: "flag", color: COLORS.surfaceInverse },
-  saved: { icon: "bookmark", color: COLORS.brand },
-  store: { icon: "storefront", color: COLORS.brand },
-  customer: { icon: "home", color: COLORS.surfaceInverse },
+  pickup: { icon: "person", color: "brand" },
+  destination: { icon: "flag", color: "black" },
+  saved: { icon: "bookmark", color: "brand" },
+  store: { icon: "storefront", color: "brand" },
+  customer: { icon: "home", color: "black" },
 };
 
 /** A map pin whose point is at the centre of its box. `kind` is a key of PIN_KINDS. */
 export default function Pin({ kind }) {
+  const { colors } = useTheme();
   const { icon, color } = PIN_KINDS[kind];
   return (
     <View style={styles.box}>
-      <View style={styles.point} />
-      <View style={styles.tip} />
-      <View style={[styles.head, { backgroundColor: color }]}>
-        <Icon name={icon} size={15} color="textInverse" />
+      <View style={[styles.point, { backgroundColor: colors.brand }]} />
+      <View style={[styles.tip, { backgroundColor: colors.white }]} />
+      <View style={[styles.head, { borderColor: colors.white, backgroundColor: colors[color] }]}>
+        <Icon name={icon} size={15} color="white" />
       </View>
     </View>
   );
@@ -32,24 +34,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 3,
-    borderColor: COLORS.surface,
     borderRadius: RADII.pill,
     boxShadow: SHADOWS.raised,
   },
-  point: {
-    position: "absolute",
-    top: 51,
-    width: 6,
-    height: 6,
-    borderRadius: RADII.pill,
-    backgroundColor: COLORS.text,
-  },
+  point: { position: "absolute", top: 51, width: 6, height: 6, borderRadius: RADII.pill },
   tip: {
     position: "absolute",
     top: 35,
     width: 12,
     height: 12,
-    backgroundColor: COLORS.surface,
     transform: [{ rotate: "45deg" }],
     boxShadow: SHADOWS.raised,
   },

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { COLORS, RADII } from "../../constants/theme";
+import { RADII } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
 import { unwrapHeading } from "../../utils/geometry";
 import TukTukTop from "../art/TukTukTop";
 
@@ -10,6 +11,7 @@ const TURN_ANIMATION_MS = 600;
 
 /** A tuk-tuk whose coordinate and rotation animate to each new `position`, a `{ lat, lng, heading }`. */
 export default function VehicleMarker({ position, color, hasHalo }) {
+  const { colors } = useTheme();
   const { Marker } = useServices().map;
   const heading = position.heading ?? 0;
   const angle = useSharedValue(heading);
@@ -21,7 +23,10 @@ export default function VehicleMarker({ position, color, hasHalo }) {
 
   return (
     <Marker coordinate={position} appearanceKey={`${color}:${heading}:${hasHalo}`} zIndex={2}>
-      <View testID="vehicle-marker" style={[styles.box, hasHalo && styles.halo]}>
+      <View
+        testID="vehicle-marker"
+        style={[styles.box, hasHalo && { backgroundColor: colors.halo }]}
+      >
         <Animated.View style={rotation}>
           <TukTukTop color={color} width={28} />
         </Animated.View>
@@ -31,6 +36,11 @@ export default function VehicleMarker({ position, color, hasHalo }) {
 }
 
 const styles = StyleSheet.create({
-  box: { width: 60, height: 60, alignItems: "center", justifyContent: "center" },
-  halo: { borderRadius: RADII.pill, backgroundColor: COLORS.halo },
+  box: {
+    width: 60,
+    height: 60,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+  },
 });

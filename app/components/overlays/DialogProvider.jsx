@@ -2,10 +2,11 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
 import { ShowDialogContext } from "../../hooks/useConfirm";
 import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
 import Button from "../buttons/Button";
 import Footer from "../layout/Footer";
 import IconTile from "../text/IconTile";
@@ -16,6 +17,7 @@ const ANIMATION_TYPE = Platform.OS === "ios" ? "none" : "fade";
 
 function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const [hasOverflow, scrollProps] = useScrollOverflow();
   // A modal is a separate native root, which does not inherit the app's direction.
@@ -30,15 +32,25 @@ function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive
       onRequestClose={() => onAnswer(false)}
     >
       <DirectionRoot>
-        <View style={styles.backdrop}>
-          <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
+        <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+          <View
+            style={[
+              styles.dialog,
+              {
+                marginTop: top,
+                marginBottom: bottom,
+                backgroundColor: colors.surface,
+                borderColor: colors.border,
+              },
+            ]}
+          >
             <ScrollView
               {...scrollProps}
               tabIndex={hasOverflow ? 0 : undefined}
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
-              <IconTile name={icon} tone={isDestructive ? "danger" : "brand"} size={76} isRound />
+              <IconTile name={icon} tone={isDestructive ? "danger" : "neutral"} size={64} />
               <Text role="heading" variant="heading" isCentered>
                 {title}
               </Text>
@@ -95,12 +107,7 @@ export default function DialogProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    justifyContent: "center",
-    padding: SPACING.gutter,
-    backgroundColor: COLORS.backdrop,
-  },
+  backdrop: { flex: 1, justifyContent: "center", padding: SPACING.gutter },
   content: {
     alignItems: "center",
     gap: SPACING.small,
@@ -112,6 +119,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.large,
     paddingBottom: SPACING.gutter,
     borderRadius: RADII.dialog,
-    backgroundColor: COLORS.surface,
+    borderWidth: 1,
   },
 });

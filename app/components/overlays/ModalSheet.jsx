@@ -1,10 +1,15 @@
-import { BottomSheetBackdrop, BottomSheetModal } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+} from "@gorhom/bottom-sheet";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useTheme } from "../../hooks/useTheme";
 import Column from "../layout/Column";
 import Text from "../text/Text";
 import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./SheetContent";
@@ -12,12 +17,32 @@ import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./SheetContent";
 // The index runs from -1 (closed) to 0 (open), and drops below 0 when an open sheet is resized.
 const OPAQUE_BACKDROP_INDEX = -0.7;
 
+const SetSheetCountContext = createContext(null);
+
+/**
+ * Hosts the modal sheets, and hides `children` from screen readers while one is open. React
+ * Native's View ignores `aria-modal`, and `accessibilityViewIsModal` exists only on iOS.
+ */
+export function ModalSheetProvider({ children }) {
+  const [sheetCount, setSheetCount] = useState(0);
+  return (
+    <SetSheetCountContext value={setSheetCount}>
+      <BottomSheetModalProvider>
+        <Column isFlexible collapsable={false} aria-hidden={sheetCount > 0}>
+          {children}
+        </Column>
+      </BottomSheetModalProvider>
+    </SetSheetCountContext>
+  );
+}
+
 function Backdrop(backdropProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
-      style={[backdropProps.style, styles.backdrop]}
+      style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
       opacity={1}
       appearsOnIndex={OPAQUE_BACKDROP_INDEX}
       disappearsOnIndex={-1}
@@ -33,13 +58,16 @@ function Backdrop(backdropProps) {
  */
 export default function ModalSheet({ title, subtitle, footer, onClose, children }) {
   const sheetRef = useRef(null);
+  const setSheetCount = useContext(SetSheetCountContext);
   const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current.present();
-  }, []);
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
 
   useHardwareBack(() => sheetRef.current.dismiss());
 
@@ -53,7 +81,6 @@ export default function ModalSheet({ title, subtitle, footer, onClose, children 
     >
       <SheetContent
         role="dialog"
-        aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
         maxHeight={height - top - SHEET_HANDLE_HEIGHT - SPACING.large}
@@ -70,7 +97,3 @@ export default function ModalSheet({ title, subtitle, footer, onClose, children 
     </BottomSheetModal>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { backgroundColor: COLORS.backdrop },
-});

@@ -3,12 +3,14 @@ import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Row from "../layout/Row";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 
 function ToastCard({ icon, color, text1: message, isVisible }) {
+  const { colors } = useTheme();
   useEffect(() => {
     if (isVisible) AccessibilityInfo.announceForAccessibility(message);
   }, [isVisible, message]);
@@ -18,7 +20,7 @@ function ToastCard({ icon, color, text1: message, isVisible }) {
     <Row
       role="alert"
       aria-hidden={!isVisible}
-      style={[styles.card, { borderStartColor: COLORS[color] }]}
+      style={[styles.card, { backgroundColor: colors.floating }]}
     >
       <Icon name={icon} color={color} />
       <Text variant="secondary" weight="medium" color="text">
@@ -29,9 +31,9 @@ function ToastCard({ icon, color, text1: message, isVisible }) {
 }
 
 const TOAST_CONFIG = {
-  success: (toast) => <ToastCard {...toast} icon="checkmark-circle" color="success" />,
-  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="danger" />,
-  info: (toast) => <ToastCard {...toast} icon="information-circle" color="brand" />,
+  success: (toast) => <ToastCard {...toast} icon="checkmark-circle" color="successText" />,
+  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="dangerText" />,
+  info: (toast) => <ToastCard {...toast} icon="information-circle" color="infoText" />,
 };
 
 const NO_ANIMATION = { type: "timing", duration: 0 };
@@ -56,9 +58,7 @@ const styles = StyleSheet.create({
     minHeight: 66,
     marginHorizontal: SPACING.gutter,
     padding: SPACING.medium,
-    borderStartWidth: 4,
-    borderRadius: RADII.input,
-    backgroundColor: COLORS.surface,
+    borderRadius: RADII.card,
     boxShadow: SHADOWS.raised,
   },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { describeVehicle } from "../../utils/rideText";
 import { getFirstName } from "../../utils/text";
-import TukTukSide from "../art/TukTukSide";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
 import Text from "../text/Text";
@@ -14,21 +13,15 @@ export default function DriverSummary({ driver }) {
   const { t } = useTranslation();
   return (
     <Row>
-      <Avatar name={driver.name} />
+      <Avatar name={driver.name} size={52} />
       <Column isFlexible>
-        <PersonName name={getFirstName(driver.name) || t("ride:roles.driver")} />
-        <Row gap="tiny" canWrap>
+        <Row gap="small">
+          <PersonName name={getFirstName(driver.name) || t("ride:roles.driver")} />
           <Rating rating={driver.rating} />
-          <Text aria-hidden variant="secondary">
-            ·
-          </Text>
-          <Text variant="secondary">{describeVehicle(driver)}</Text>
         </Row>
+        <Text variant="secondary">{describeVehicle(driver)}</Text>
       </Column>
-      <Column align="center">
-        <TukTukSide color={driver.vehicleColour} width={64} />
-        <Plate plate={driver.plate} />
-      </Column>
+      <Plate plate={driver.plate} isLarge />
     </Row>
   );
 }

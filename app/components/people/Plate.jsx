@@ -1,18 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII } from "../../constants/theme";
+import { RADII } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import LeftToRightRow from "../layout/LeftToRightRow";
 import Text from "../text/Text";
 
-export default function Plate({ plate }) {
+/** A number plate, which is dark on white in both themes. */
+export default function Plate({ plate, isLarge }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
-    <LeftToRightRow accessible role="img" aria-label={t("plate", { plate })} style={styles.plate}>
-      <View style={styles.band} />
+    <LeftToRightRow
+      accessible
+      role="img"
+      aria-label={t("plate", { plate })}
+      style={[styles.plate, { borderColor: colors.muted, backgroundColor: colors.white }]}
+    >
+      <View style={[styles.band, { backgroundColor: colors.info }]} />
       <Text
-        variant="caption"
+        variant={isLarge ? "button" : "caption"}
         weight="semiBold"
-        color="text"
+        color="black"
         isLeftToRight
         numberOfLines={1}
         style={styles.text}
@@ -24,14 +32,7 @@ export default function Plate({ plate }) {
 }
 
 const styles = StyleSheet.create({
-  plate: {
-    gap: 0,
-    borderWidth: 1,
-    borderColor: COLORS.muted,
-    borderRadius: RADII.small,
-    overflow: "hidden",
-    backgroundColor: COLORS.surface,
-  },
-  band: { width: 7, alignSelf: "stretch", backgroundColor: COLORS.infoText },
-  text: { paddingHorizontal: 6, paddingVertical: 1 },
+  plate: { gap: 0, borderWidth: 1, borderRadius: RADII.small, overflow: "hidden" },
+  band: { width: 7, alignSelf: "stretch" },
+  text: { paddingHorizontal: 7, paddingVertical: 1 },
 });

@@ -15,7 +15,7 @@ export default function Rating({ rating, variant = "secondary", weight }) {
       gap="tiny"
     >
       {Boolean(rating) && <Icon name="star" size={14} color="warning" />}
-      <Text variant={variant} weight={weight}>
+      <Text variant={variant} weight={weight} color="text">
         {value ?? t("newDriver")}
       </Text>
     </Row>

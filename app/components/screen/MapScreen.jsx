@@ -3,8 +3,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useLayoutHeight } from "../../hooks/useLayoutHeight";
+import { useTheme } from "../../hooks/useTheme";
 import MapCanvas from "../map/MapCanvas";
 import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "../overlays/SheetContent";
 import ScreenHeader from "./ScreenHeader";
@@ -30,6 +31,7 @@ export default function MapScreen({
   isCollapsible = true,
   children,
 }) {
+  const { colors } = useTheme();
   const sheetRef = useRef(null);
   const { height: windowHeight } = useWindowDimensions();
   // An offset of -windowHeight gives an unfocused screen no keyboard padding.
@@ -52,7 +54,7 @@ export default function MapScreen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={keyboardOffset}
-      style={styles.screen}
+      style={[styles.screen, { backgroundColor: colors.surface }]}
     >
       <View style={styles.screen} onLayout={measureScreen}>
         <MapCanvas
@@ -90,7 +92,7 @@ export default function MapScreen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.surface },
+  screen: { flex: 1 },
   header: { pointerEvents: "box-none" },
   notice: {
     gap: SPACING.small,

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
-import { COLORS, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useLayoutHeight } from "../../hooks/useLayoutHeight";
 import { useScrollOverflow } from "../../hooks/useScrollOverflow";
+import { useTheme } from "../../hooks/useTheme";
 import Footer from "../layout/Footer";
 import ScreenHeader from "./ScreenHeader";
 
@@ -21,10 +22,11 @@ export default function Screen({
   isScrollable = true,
   children,
 }) {
+  const { colors } = useTheme();
   const bottomPadding = useBottomPadding();
   const [footerHeight, measureFooter] = useLayoutHeight();
   const [hasOverflow, scrollProps] = useScrollOverflow();
-  const backgroundColor = COLORS[background];
+  const backgroundColor = colors[background];
 
   return (
     <View style={[styles.fill, { backgroundColor }]}>

@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
-import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
+import { RADII, SIZES, SPACING } from "../../constants/theme";
+import { useLiveRegion } from "../../hooks/useLiveRegion";
+import { useTheme } from "../../hooks/useTheme";
 import { selectLastResponseMinuteMs } from "../../store/core/clockSlice";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { selectIsSignedIn } from "../../store/core/sessionSlice";
@@ -16,21 +18,25 @@ import Text from "../text/Text";
 import SosButton from "./SosButton";
 
 function OfflineBanner() {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const savedAtMs = useSelector(
     (state) => selectIsSignedIn(state) && selectLastResponseMinuteMs(state),
   );
+  const liveRegionProps = useLiveRegion(!isOnline && t("offline.title"));
   if (isOnline) return null;
 
   return (
-    <Row role="alert" aria-live="polite" style={styles.banner}>
-      <Icon name="cloud-offline" color="amber" />
+    <Row
+      role="alert"
+      {...liveRegionProps}
+      style={[styles.banner, { backgroundColor: colors.warningFill }]}
+    >
+      <Icon name="cloud-offline" color="warningText" />
       <Column isFlexible>
-        <Text variant="label" color="textInverse">
-          {t("offline.title")}
-        </Text>
-        <Text variant="caption" color="textInverseSecondary">
+        <Text variant="label">{t("offline.title")}</Text>
+        <Text variant="caption" color="warningText">
           {savedAtMs ? t("offline.savedAt", { time: formatTime(savedAtMs) }) : t("offline.noData")}
         </Text>
       </Column>
@@ -96,11 +102,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.small,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.surfaceInverse,
   },
   passThrough: { pointerEvents: "box-none" },
   bar: { minHeight: SIZES.header, paddingHorizontal: SPACING.gutter },
   title: { flex: 1 },
   // Aligns the glyph, and not its touch target, with the gutter.
-  plainButton: { marginHorizontal: -10 },
+  plainButton: { marginStart: -10, marginEnd: -6 },
 });

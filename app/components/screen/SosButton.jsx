@@ -1,6 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SHADOWS } from "../../constants/theme";
 import { useOpenSos } from "../../hooks/useOpenSos";
 import Button from "../buttons/Button";
 
@@ -11,14 +9,10 @@ export default function SosButton({ isFloating }) {
     <Button
       title={t("sos")}
       icon="shield"
-      variant={isFloating ? "danger" : "dangerTint"}
+      variant="dangerTint"
       isCompact
+      isFloating={isFloating}
       onPress={openSos}
-      style={isFloating && styles.floating}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { boxShadow: SHADOWS.raised },
-});

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SPACING, TONES } from "../../constants/theme";
+import { RADII, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Text from "../text/Text";
 
 /** A status pill. `tone` is a key of TONES. */
 export default function Badge({ title, tone = "brand" }) {
+  const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: COLORS[background] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       <Text variant="caption" weight="semiBold" color={foreground}>
         {title}
       </Text>
@@ -15,5 +17,5 @@ export default function Badge({ title, tone = "brand" }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACING.gap, paddingVertical: 5, borderRadius: RADII.pill },
+  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADII.pill },
 });

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SPACING, TONES } from "../../constants/theme";
+import { RADII, SPACING, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Row from "../layout/Row";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 
 /** A tinted notice. `tone` is a key of TONES, and `action` is drawn at the end. */
 export default function Banner({ icon, title, message, tone = "warning", action }) {
+  const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
-    <Row role="status" canWrap style={[styles.banner, { backgroundColor: COLORS[background] }]}>
+    <Row role="status" canWrap style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.text}>
         {Boolean(title) && <Text variant="label">{title}</Text>}

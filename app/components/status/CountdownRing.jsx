@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Circle, Svg } from "react-native-svg";
-import { COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Text from "../text/Text";
 
 const STROKE_WIDTH = 6;
 
 export default function CountdownRing({ remainingSeconds, totalSeconds, label, size = 72 }) {
+  const { colors } = useTheme();
   const center = size / 2;
   const circle = {
     cx: center,
@@ -23,10 +24,10 @@ export default function CountdownRing({ remainingSeconds, totalSeconds, label, s
       style={[styles.ring, { width: size, height: size }]}
     >
       <Svg width={size} height={size} fill="none" style={StyleSheet.absoluteFill}>
-        <Circle {...circle} stroke={COLORS.brandFill} />
+        <Circle {...circle} stroke={colors.border} />
         <Circle
           {...circle}
-          stroke={COLORS.brand}
+          stroke={colors.brand}
           strokeDasharray={circumference}
           strokeDashoffset={circumference * elapsedFraction}
           transform={`rotate(-90 ${center} ${center})`}

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII } from "../../constants/theme";
+import { RADII } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 
 /** `fraction` runs from 0 to 1. Without a `label` the bar is decorative. */
-export default function ProgressBar({ fraction, color = "brand", label, style }) {
+export default function ProgressBar({ fraction, color = "brand", label, isThick, style }) {
+  const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
@@ -12,14 +14,15 @@ export default function ProgressBar({ fraction, color = "brand", label, style })
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={[styles.track, isThick && styles.thick, { backgroundColor: colors.track }, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: COLORS[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.border },
+  track: { height: 4, borderRadius: RADII.pill },
+  thick: { height: 8 },
   fill: { height: "100%", borderRadius: RADII.pill },
 });

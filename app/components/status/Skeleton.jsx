@@ -7,15 +7,21 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
+
+function Placeholder({ style }) {
+  const { colors } = useTheme();
+  return <View style={[style, { backgroundColor: colors.track }]} />;
+}
 
 function TextLines() {
   return (
     <>
-      <View style={[styles.line, styles.title]} />
-      <View style={[styles.line, styles.subtitle]} />
+      <Placeholder style={[styles.line, styles.title]} />
+      <Placeholder style={[styles.line, styles.subtitle]} />
     </>
   );
 }
@@ -23,7 +29,7 @@ function TextLines() {
 function ListItem({ height }) {
   return (
     <Row style={{ height }}>
-      <View style={styles.tile} />
+      <Placeholder style={styles.disc} />
       <Column gap="small" isFlexible>
         <TextLines />
       </Column>
@@ -36,7 +42,7 @@ function GridRow({ columnCount }) {
     <Row style={styles.gridRow}>
       {Array.from({ length: columnCount }, (_, index) => (
         <Column key={index} gap="small" isFlexible>
-          <View style={styles.cover} />
+          <Placeholder style={styles.cover} />
           <TextLines />
         </Column>
       ))}
@@ -74,15 +80,10 @@ export default function Skeleton({ rowCount = 4, rowHeight = 56, columnCount = 1
 
 const styles = StyleSheet.create({
   rows: { gap: SPACING.small },
-  tile: {
-    height: "80%",
-    aspectRatio: 1,
-    borderRadius: RADII.input,
-    backgroundColor: COLORS.skeleton,
-  },
+  disc: { height: "80%", aspectRatio: 1, borderRadius: RADII.pill },
   gridRow: { paddingBottom: SPACING.gap },
-  cover: { aspectRatio: 3 / 2, borderRadius: RADII.card, backgroundColor: COLORS.skeleton },
-  line: { height: 12, borderRadius: RADII.pill, backgroundColor: COLORS.skeleton },
+  cover: { aspectRatio: 3 / 2, borderRadius: RADII.card },
+  line: { height: 12, borderRadius: RADII.pill },
   title: { width: "70%" },
   subtitle: { width: "40%" },
 });

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { COLORS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 
 export default function Spinner({ color = "brand", ...indicatorProps }) {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t("loading")} color={COLORS[color]} {...indicatorProps} />;
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={t("loading")} color={colors[color]} {...indicatorProps} />;
 }

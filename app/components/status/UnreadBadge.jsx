@@ -1,24 +1,29 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
+import { useLiveRegion } from "../../hooks/useLiveRegion";
+import { useTheme } from "../../hooks/useTheme";
 import { selectUnreadCount } from "../../store/chat/chatSlice";
 import Text from "../text/Text";
 
 /** The ride's count of unread messages, on the top end corner of its parent. */
 export default function UnreadBadge({ rideId }) {
   const { t } = useTranslation("chat");
+  const { colors } = useTheme();
   const count = useSelector((state) => selectUnreadCount(state, rideId));
+  const label = t("unreadCount", { count });
+  const liveRegionProps = useLiveRegion(count > 0 && label);
   if (count === 0) return null;
   return (
     <View
       accessible
       role="status"
-      aria-live="polite"
-      aria-label={t("unreadCount", { count })}
-      style={styles.badge}
+      aria-label={label}
+      {...liveRegionProps}
+      style={[styles.badge, { borderColor: colors.surface, backgroundColor: colors.danger }]}
     >
-      <Text variant="caption" weight="semiBold" color="textInverse" maxScale={1} isCentered>
+      <Text variant="caption" weight="semiBold" color="white" maxScale={1} isCentered>
         {count}
       </Text>
     </View>
@@ -33,9 +38,7 @@ const styles = StyleSheet.create({
     minWidth: 22,
     paddingHorizontal: SPACING.tiny,
     borderWidth: 2,
-    borderColor: COLORS.surface,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.danger,
     pointerEvents: "none",
   },
 });

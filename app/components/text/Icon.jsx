@@ -1,18 +1,19 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { COLORS } from "../../constants/theme";
 import { useMirrorStyle } from "../../hooks/useMirrorStyle";
+import { useTheme } from "../../hooks/useTheme";
 
 const DIRECTIONAL_NAME_PATTERN = /-(back|forward)|^(send|log-out|exit)/;
 
-/** A decorative Ionicons glyph. `color` is a key of COLORS. Arrows mirror in Arabic. */
+/** A decorative Ionicons glyph. `color` is a key of the theme's colours. Arrows mirror in Arabic. */
 export default function Icon({ name, size = 22, color = "text" }) {
+  const { colors } = useTheme();
   const mirrorStyle = useMirrorStyle();
   return (
     <Ionicons
       aria-hidden
       name={name}
       size={size}
-      color={COLORS[color]}
+      color={colors[color]}
       style={DIRECTIONAL_NAME_PATTERN.test(name) && mirrorStyle}
     />
   );

@@ -3,7 +3,7 @@ import Row from "../layout/Row";
 import IconTile from "./IconTile";
 import Text from "./Text";
 
-/** A titled explanation beside an icon tile. Unlike ListRow, it never truncates its text. */
+/** A titled explanation beside an icon disc. Unlike ListRow, it never truncates its text. */
 export default function IconParagraph({ icon, tone, title, text }) {
   return (
     <Row align="flex-start">

@@ -1,22 +1,19 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, TONES } from "../../constants/theme";
+import { RADII, SIZES, TONES } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
 import Icon from "./Icon";
 
-/** An icon on a tinted square or disc. `tone` is a key of TONES. */
-export default function IconTile({ name, tone = "brand", size = 42, isRound }) {
+/** An icon on a disc. `tone` is a key of TONES, and stays neutral unless it shows a status. */
+export default function IconTile({ name, tone = "neutral", size = SIZES.touchTarget }) {
+  const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
-  const shape = { width: size, height: size, borderRadius: size * (isRound ? 0.5 : 0.29) };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: COLORS[background] }]}>
-      <Icon
-        name={name}
-        size={Math.round(size * 0.48)}
-        color={tone === "brand" ? "brandText" : foreground}
-      />
+    <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[background] }]}>
+      <Icon name={name} size={Math.round(size * 0.45)} color={foreground} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: "center", justifyContent: "center" },
+  disc: { alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
 });

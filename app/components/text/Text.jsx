@@ -5,7 +5,7 @@ import { useTextStyle } from "../../hooks/useTextStyle";
 import { markDirection } from "../../utils/text";
 
 /**
- * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and COLORS.
+ * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and the theme's colours.
  * `isLeftToRight` is for phone numbers, plates and codes.
  */
 export default function Text({

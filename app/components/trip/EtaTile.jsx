@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { COLORS, RADII, SIZES, SPACING } from "../../constants/theme";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { formatDuration, roundToMinutes } from "../../utils/format";
 import Column from "../layout/Column";
-import Text from "../text/Text";
+import Figure from "../text/Figure";
 
+/** The minutes until the driver of `job` reaches the end of the current leg. */
 export default function EtaTile({ job }) {
   const { t } = useTranslation();
   const position = useDriverPosition(job);
@@ -17,26 +16,8 @@ export default function EtaTile({ job }) {
       accessible
       role="timer"
       aria-label={t("ride:live.eta", { duration: formatDuration(position.etaSeconds) })}
-      align="center"
-      style={styles.tile}
     >
-      <Text variant="figure" color="textInverse">
-        {minutes}
-      </Text>
-      <Text variant="caption" color="textInverse" style={styles.unit}>
-        {t("units.minuteUnit", { count: minutes })}
-      </Text>
+      <Figure value={minutes} unit={t("units.minuteUnit", { count: minutes })} color="brandText" />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    minWidth: SIZES.button,
-    paddingHorizontal: SPACING.gap,
-    paddingVertical: SPACING.tiny,
-    borderRadius: RADII.card,
-    backgroundColor: COLORS.surfaceInverse,
-  },
-  unit: { marginTop: -SPACING.tiny },
-});

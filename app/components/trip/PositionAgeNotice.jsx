@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { COLORS, RADII, SHADOWS, SPACING } from "../../constants/theme";
+import { RADII, SHADOWS, SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { useServerNow } from "../../hooks/useServerNow";
+import { useTheme } from "../../hooks/useTheme";
 import Row from "../layout/Row";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
@@ -18,6 +19,7 @@ function describeAge(t, ageSeconds) {
 
 /** Appears when the driver's position is stale or unknown. */
 export default function PositionAgeNotice({ job }) {
+  const { colors } = useTheme();
   const { t } = useTranslation("ride");
   const { stalePositionSeconds } = useConfig();
   const position = useDriverPosition(job);
@@ -26,7 +28,7 @@ export default function PositionAgeNotice({ job }) {
   if (position && ageSeconds <= stalePositionSeconds) return null;
 
   return (
-    <Row gap="small" style={styles.pill}>
+    <Row gap="small" style={[styles.pill, { backgroundColor: colors.warningFill }]}>
       <Icon name="time" size={16} color="warningText" />
       <Text variant="caption" weight="semiBold" color="warningText">
         {describeAge(t, ageSeconds)}
@@ -41,7 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     paddingVertical: 6,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.warningFill,
     boxShadow: SHADOWS.thumb,
   },
 });

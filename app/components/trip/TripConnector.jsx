@@ -1,35 +1,22 @@
 import { StyleSheet, View } from "react-native";
-import { COLORS, RADII, SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import Column from "../layout/Column";
+import EndpointSymbol from "./EndpointSymbol";
 
-const DOT_COUNT = 5;
-
-/** The ring, dots and square drawn beside a trip's two addresses. */
+/** The two endpoint symbols and the line between them, drawn beside a trip's two inputs. */
 export default function TripConnector() {
+  const { colors } = useTheme();
   return (
-    <View style={styles.connector}>
-      <View style={styles.start} />
-      {Array.from({ length: DOT_COUNT }, (_, index) => (
-        <View key={index} style={styles.dot} />
-      ))}
-      <View style={styles.end} />
-    </View>
+    <Column gap="tiny" align="center" style={styles.connector}>
+      <EndpointSymbol kind="start" />
+      <View style={[styles.line, { backgroundColor: colors.borderStrong }]} />
+      <EndpointSymbol kind="end" />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  connector: {
-    alignSelf: "stretch",
-    alignItems: "center",
-    justifyContent: "space-between",
-    paddingVertical: SPACING.medium,
-  },
-  start: {
-    width: 12,
-    height: 12,
-    borderWidth: 3,
-    borderColor: COLORS.brand,
-    borderRadius: RADII.pill,
-  },
-  dot: { width: 2, height: 2, backgroundColor: COLORS.muted },
-  end: { width: 12, height: 12, borderRadius: 3, backgroundColor: COLORS.text },
+  connector: { alignSelf: "stretch", paddingVertical: SPACING.gap },
+  line: { flex: 1, width: 2, borderRadius: RADII.pill },
 });

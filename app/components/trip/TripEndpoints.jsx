@@ -1,30 +1,12 @@
-import { useTranslation } from "react-i18next";
 import Column from "../layout/Column";
-import Row from "../layout/Row";
-import Text from "../text/Text";
-import TripConnector from "./TripConnector";
+import EndpointRow from "./EndpointRow";
 
-function Endpoint({ label, name }) {
-  return (
-    <Column accessible>
-      <Text variant="caption">{label}</Text>
-      <Text variant="label" numberOfLines={2}>
-        {name}
-      </Text>
-    </Column>
-  );
-}
-
-/** A trip's two addresses, labelled "Pickup" and "Destination" by default. */
+/** A trip's two addresses. `startLabel` and `endLabel` name the ends for a screen reader. */
 export default function TripEndpoints({ startName, endName, startLabel, endLabel }) {
-  const { t } = useTranslation();
   return (
-    <Row>
-      <TripConnector />
-      <Column gap="small" isFlexible>
-        <Endpoint label={startLabel ?? t("pickup")} name={startName} />
-        <Endpoint label={endLabel ?? t("destination")} name={endName} />
-      </Column>
-    </Row>
+    <Column gap="gap">
+      <EndpointRow kind="start" kindLabel={startLabel} title={startName} />
+      <EndpointRow kind="end" kindLabel={endLabel} title={endName} />
+    </Column>
   );
 }

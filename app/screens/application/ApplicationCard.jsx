@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { ApplicationState } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
-import Touchable from "../../components/buttons/Touchable";
 import GradientCard from "../../components/layout/GradientCard";
 import Text from "../../components/text/Text";
 import { selectApplication } from "../../store/application/applicationSlice";
@@ -12,17 +11,11 @@ export default function ApplicationCard({ onPress }) {
   const { t } = useTranslation("application");
   const state = useSelector(selectApplication)?.state;
   return (
-    <Touchable onPress={onPress}>
-      <GradientCard artwork={<TukTukSide color="white" width={92} />}>
-        <Text variant="button" weight="bold">
-          {t("common:drawer.driveWithUs")}
-        </Text>
-        {state && state !== ApplicationState.APPROVED && (
-          <Text variant="caption" weight="medium" color="text">
-            {t(`states.${state}`)}
-          </Text>
-        )}
-      </GradientCard>
-    </Touchable>
+    <GradientCard artwork={<TukTukSide width={84} />} onPress={onPress}>
+      <Text variant="label">{t("common:drawer.driveWithUs")}</Text>
+      {state && state !== ApplicationState.APPROVED && (
+        <Text variant="secondary">{t(`states.${state}`)}</Text>
+      )}
+    </GradientCard>
   );
 }

@@ -15,7 +15,6 @@ import Screen from "../../components/screen/Screen";
 import CountdownRing from "../../components/status/CountdownRing";
 import EmptyState from "../../components/status/EmptyState";
 import Icon from "../../components/text/Icon";
-import IconTile from "../../components/text/IconTile";
 import Text from "../../components/text/Text";
 import { useCommand } from "../../hooks/useCommand";
 import { useCountdown } from "../../hooks/useCountdown";
@@ -56,17 +55,15 @@ function ResendControl({ phone, initialSeconds, onResent }) {
     );
   }
   return (
-    <Column gap="gap" align="center">
+    <Row>
       <CountdownRing
         label={t("code.resendTimer")}
         remainingSeconds={remainingSeconds}
         totalSeconds={timer.seconds}
-        size={88}
+        size={56}
       />
-      <Text variant="secondary" isCentered>
-        {t("code.resendHint")}
-      </Text>
-    </Column>
+      <Text variant="secondary">{t("code.resendHint")}</Text>
+    </Row>
   );
 }
 
@@ -108,19 +105,19 @@ export default function CodeEntryScreen({ navigation, route }) {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
   const [code, setCode] = useState("");
-  const [verifyError, setErrorResponse] = useState(null);
+  const [verifyError, setVerifyError] = useState(null);
 
   const verifyCode = useCommand(useVerifyCodeMutation(), {
     onSuccess: (session) => dispatch(startSession(session)),
     onError: (error) => {
-      setErrorResponse(error);
+      setVerifyError(error);
       setCode("");
     },
   });
 
   function handleCodeChange(newCode) {
     setCode(newCode);
-    setErrorResponse(null);
+    setVerifyError(null);
     if (newCode.length === CODE_LENGTH) verifyCode.send({ body: { phone, code: newCode } });
   }
 
@@ -141,8 +138,7 @@ export default function CodeEntryScreen({ navigation, route }) {
       }
     >
       <Column gap="gutter">
-        <Column gap="tiny" align="center">
-          <IconTile name="chatbubble-ellipses" size={64} isRound />
+        <Column align="flex-start">
           <Text role="heading" variant="title">
             {t("code.title")}
           </Text>
@@ -166,7 +162,7 @@ export default function CodeEntryScreen({ navigation, route }) {
             autoComplete="one-time-code"
             autoFocus
           />
-          <FieldError message={verifyError && getErrorMessage(verifyError)} isCentered />
+          <FieldError message={verifyError && getErrorMessage(verifyError)} />
         </Column>
         <ResendControl
           phone={phone}

@@ -8,7 +8,6 @@ import GiftIllustration from "../../components/art/GiftIllustration";
 import RideIllustration from "../../components/art/RideIllustration";
 import SafetyIllustration from "../../components/art/SafetyIllustration";
 import Button from "../../components/buttons/Button";
-import IconButton from "../../components/buttons/IconButton";
 import LanguageSwitch from "../../components/buttons/LanguageSwitch";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
@@ -68,8 +67,8 @@ export default function IntroScreen() {
         ),
       }}
       footer={
-        <Row justify="space-between">
-          <Row gap="small">
+        <Column gap="gutter">
+          <Row gap="small" justify="center">
             {PAGES.map((page) => (
               <View
                 key={page.name}
@@ -81,14 +80,11 @@ export default function IntroScreen() {
               />
             ))}
           </Row>
-          <IconButton
-            icon="arrow-forward"
-            label={t(isLastPage ? "onboarding.start" : "onboarding.next")}
-            variant="primary"
-            size={58}
+          <Button
+            title={t(isLastPage ? "onboarding.start" : "onboarding.next")}
             onPress={showNextPage}
           />
-        </Row>
+        </Column>
       }
     >
       <GestureDetector gesture={swipe}>

@@ -1,20 +1,22 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Svg } from "react-native-svg";
 import { useRequestCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
+import Landscape from "../../components/art/Landscape";
 import TukTukSide from "../../components/art/TukTukSide";
 import Button from "../../components/buttons/Button";
 import LanguageSwitch from "../../components/buttons/LanguageSwitch";
 import Touchable from "../../components/buttons/Touchable";
 import PhoneField from "../../components/forms/PhoneField";
 import Column from "../../components/layout/Column";
-import GradientCard from "../../components/layout/GradientCard";
-import Row from "../../components/layout/Row";
 import Screen from "../../components/screen/Screen";
 import Text from "../../components/text/Text";
-import { SPACING } from "../../constants/theme";
+import { RADII, SPACING } from "../../constants/theme";
 import { useCommand } from "../../hooks/useCommand";
+import { useMirrorStyle } from "../../hooks/useMirrorStyle";
+import { useTheme } from "../../hooks/useTheme";
 import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
 
@@ -24,16 +26,21 @@ const MIN_HEIGHT_FOR_BANNER = 580;
 
 function BrandBanner() {
   const { t } = useTranslation("auth");
+  const { colors } = useTheme();
+  const mirrorStyle = useMirrorStyle();
   return (
-    <GradientCard style={styles.banner}>
+    <View style={[styles.banner, { backgroundColor: colors.artSky }]}>
+      <View aria-hidden style={[styles.landscape, mirrorStyle]}>
+        <Svg width="100%" height="100%" viewBox="0 110 350 150" preserveAspectRatio="none">
+          <Landscape />
+        </Svg>
+      </View>
       <Text variant="amount">{t("common:appName")}</Text>
-      <Row justify="space-between" align="flex-start">
-        <Text variant="button" weight="medium">
-          {t("signIn.tagline")}
-        </Text>
-        <TukTukSide color="white" width={156} />
-      </Row>
-    </GradientCard>
+      <Text weight="medium">{t("signIn.tagline")}</Text>
+      <Column align="flex-end">
+        <TukTukSide width={148} />
+      </Column>
+    </View>
   );
 }
 
@@ -98,5 +105,13 @@ export default function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginVertical: SPACING.small, paddingBottom: SPACING.small },
+  banner: {
+    marginVertical: SPACING.small,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gap,
+    paddingBottom: SPACING.tiny,
+    borderRadius: RADII.banner,
+    overflow: "hidden",
+  },
+  landscape: { position: "absolute", start: 0, end: 0, bottom: 0, height: "72%" },
 });

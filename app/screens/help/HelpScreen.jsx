@@ -144,7 +144,7 @@ export default function HelpScreen({ navigation, route }) {
     <Screen
       header={{ title: t("title"), navigationButton: route.name === "Help" ? "menu" : "back" }}
     >
-      <GradientCard artwork={<IconTile name="headset" size={64} isRound />}>
+      <GradientCard artwork={<IconTile name="headset" tone="surface" size={56} />}>
         <Text variant="heading">{t("banner.title")}</Text>
         <Text variant="secondary" color="text">
           {t("banner.message")}

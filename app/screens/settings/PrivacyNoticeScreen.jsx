@@ -35,7 +35,7 @@ export default function PrivacyNoticeScreen() {
 
   return (
     <Screen header={{ title: t("privacy.title") }}>
-      <GradientCard artwork={<IconTile name="shield-checkmark" size={64} isRound />}>
+      <GradientCard artwork={<IconTile name="shield-checkmark" tone="success" size={56} />}>
         <Text variant="heading">{t("privacy.bannerTitle")}</Text>
         <Text variant="secondary" color="text">
           {t("privacy.bannerMessage")}

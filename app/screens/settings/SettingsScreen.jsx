@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { Role } from "../../api/generated/enums";
 import LanguageSwitch from "../../components/buttons/LanguageSwitch";
-import Card from "../../components/layout/Card";
-import Divider from "../../components/layout/Divider";
+import SegmentedControl from "../../components/buttons/SegmentedControl";
+import Column from "../../components/layout/Column";
 import LinkRow from "../../components/lists/LinkRow";
 import ListRow from "../../components/lists/ListRow";
+import RowList from "../../components/lists/RowList";
 import Avatar from "../../components/people/Avatar";
 import Screen from "../../components/screen/Screen";
 import Spinner from "../../components/status/Spinner";
@@ -15,6 +16,7 @@ import Text from "../../components/text/Text";
 import { useConfirm } from "../../hooks/useConfirm";
 import { selectHasUnsentInput } from "../../store/application/applicationSlice";
 import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
+import { selectThemePreference, themeSelected } from "../../store/core/preferencesSlice";
 import { selectUser } from "../../store/core/sessionSlice";
 import { signOut } from "../../store/core/sessionThunks";
 import { selectPendingCompletion, selectStoreDebts } from "../../store/driver/driverSlice";
@@ -23,6 +25,8 @@ import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { selectDraftBody } from "../../store/support/ticketsSlice";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
+
+const THEME_PREFERENCES = ["system", "light", "dark"];
 
 const WARNING_SELECTORS = {
   activeJob: (state) => selectActiveRide(state, Role.RIDER) ?? selectAssignedJob(state),
@@ -69,13 +73,30 @@ function SignOutRow() {
   );
 }
 
+function ThemeSetting() {
+  const { t } = useTranslation("settings");
+  const dispatch = useDispatch();
+  const preference = useSelector(selectThemePreference);
+  return (
+    <Column gap="small">
+      <ListRow icon="contrast" title={t("theme.title")} />
+      <SegmentedControl
+        label={t("theme.title")}
+        options={THEME_PREFERENCES.map((value) => ({ value, title: t(`theme.options.${value}`) }))}
+        value={preference}
+        onChange={(value) => dispatch(themeSelected(value))}
+      />
+    </Column>
+  );
+}
+
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation("settings");
   const user = useSelector(selectUser);
 
   return (
-    <Screen header={{ title: t("title"), navigationButton: "menu" }} background="panel">
-      <Card onPress={() => navigation.navigate("EditName")}>
+    <Screen header={{ title: t("title"), navigationButton: "menu" }}>
+      <RowList>
         <ListRow
           leading={<Avatar name={user.name} size={56} />}
           title={user.name}
@@ -85,31 +106,21 @@ export default function SettingsScreen({ navigation }) {
               {t("name.edit")}
             </Text>
           }
+          onPress={() => navigation.navigate("EditName")}
         />
-      </Card>
-      <Card>
         <LinkRow
           icon="bookmark"
           title={t("savedPlaces")}
           onPress={() => navigation.navigate("SavedPlaces")}
         />
-        <Divider />
-        <ListRow
-          icon="globe"
-          tone="brand"
-          title={t("common:language")}
-          trailing={<LanguageSwitch />}
-        />
-        <Divider />
+        <ListRow icon="globe" title={t("common:language")} trailing={<LanguageSwitch />} />
+        <ThemeSetting />
         <LinkRow
           icon="shield-checkmark"
           title={t("privacy.title")}
           onPress={() => navigation.navigate("PrivacyNotice")}
         />
-      </Card>
-      <Card>
         <SignOutRow />
-        <Divider />
         <LinkRow
           icon="trash"
           tone="danger"
@@ -117,7 +128,7 @@ export default function SettingsScreen({ navigation }) {
           titleColor="dangerText"
           onPress={() => navigation.navigate("DeleteAccount")}
         />
-      </Card>
+      </RowList>
       <Text variant="caption" isCentered>
         {t("version", { version: Constants.expoConfig.version })}
       </Text>

@@ -3,21 +3,26 @@ import { Platform, StyleSheet } from "react-native";
 import NativeMapView from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLORS } from "../../constants/theme";
 
 const CAMERA_ANIMATION_MS = 450;
 // Google Maps throws when the insets leave no room for a region, as a keyboard under a sheet does.
 const MIN_FRAME_HEIGHT = 40;
 
-const GOOGLE_MAP_STYLE = [
-  { elementType: "geometry", stylers: [{ color: COLORS.mapLand }] },
-  { elementType: "labels.icon", stylers: [{ visibility: "off" }] },
-  { elementType: "labels.text.fill", stylers: [{ color: COLORS.textSecondary }] },
-  { featureType: "poi.park", elementType: "geometry", stylers: [{ color: COLORS.mapPark }] },
-  { featureType: "road", elementType: "geometry", stylers: [{ color: COLORS.surface }] },
-  { featureType: "road.highway", elementType: "geometry", stylers: [{ color: COLORS.mapHighway }] },
-  { featureType: "water", elementType: "geometry", stylers: [{ color: COLORS.mapWater }] },
-];
+function buildGoogleMapStyle(colors) {
+  return [
+    { elementType: "geometry", stylers: [{ color: colors.mapLand }] },
+    { elementType: "labels.icon", stylers: [{ visibility: "off" }] },
+    { elementType: "labels.text.fill", stylers: [{ color: colors.textSecondary }] },
+    { featureType: "poi.park", elementType: "geometry", stylers: [{ color: colors.mapPark }] },
+    { featureType: "road", elementType: "geometry", stylers: [{ color: colors.mapStreet }] },
+    {
+      featureType: "road.highway",
+      elementType: "geometry",
+      stylers: [{ color: colors.mapHighway }],
+    },
+    { featureType: "water", elementType: "geometry", stylers: [{ color: colors.mapWater }] },
+  ];
+}
 
 /** Apple Maps adds the safe area that it covers to its padding, which would shift the centre. */
 function useMapPadding({ topInset, bottomInset, isFullScreen }) {
@@ -37,6 +42,7 @@ function useMapPadding({ topInset, bottomInset, isFullScreen }) {
  * `onMoveStart`, and ends with `onCenterChange`, which receives the resting centre.
  */
 export default function MapView({
+  theme,
   region,
   topInset,
   bottomInset,
@@ -70,8 +76,8 @@ export default function MapView({
       initialRegion={region}
       // Android throws when padding is set before the map is ready.
       mapPadding={isReady ? mapPadding : undefined}
-      customMapStyle={GOOGLE_MAP_STYLE}
-      userInterfaceStyle="light"
+      customMapStyle={buildGoogleMapStyle(theme.colors)}
+      userInterfaceStyle={theme.isDark ? "dark" : "light"}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { animateToRegion } from "../../../dev/testing/nativeMapsMock";
+import { THEMES } from "../../constants/theme";
 import MapView from "./MapView";
 import Polyline from "./Polyline";
 
@@ -21,7 +22,14 @@ function getMapPadding() {
 function renderMap(props) {
   render(
     <SafeAreaInsetsContext value={SAFE_AREA}>
-      <MapView region={REGION} topInset={120} bottomInset={300} isFollowing {...props} />
+      <MapView
+        theme={THEMES.light}
+        region={REGION}
+        topInset={120}
+        bottomInset={300}
+        isFollowing
+        {...props}
+      />
     </SafeAreaInsetsContext>,
   );
 }

@@ -9,10 +9,17 @@ function getDeviceLanguage() {
 
 export const preferencesSlice = createSlice({
   name: "preferences",
-  initialState: () => ({ language: getDeviceLanguage(), hasSeenOnboarding: false }),
+  initialState: () => ({
+    language: getDeviceLanguage(),
+    theme: "system",
+    hasSeenOnboarding: false,
+  }),
   reducers: {
     languageSelected(state, { payload: language }) {
       state.language = language;
+    },
+    themeSelected(state, { payload: theme }) {
+      state.theme = theme;
     },
     onboardingFinished(state) {
       state.hasSeenOnboarding = true;
@@ -20,9 +27,11 @@ export const preferencesSlice = createSlice({
   },
   selectors: {
     selectLanguage: (preferences) => preferences.language,
+    selectThemePreference: (preferences) => preferences.theme,
     selectHasSeenOnboarding: (preferences) => preferences.hasSeenOnboarding,
   },
 });
 
-export const { languageSelected, onboardingFinished } = preferencesSlice.actions;
-export const { selectLanguage, selectHasSeenOnboarding } = preferencesSlice.selectors;
+export const { languageSelected, themeSelected, onboardingFinished } = preferencesSlice.actions;
+export const { selectLanguage, selectThemePreference, selectHasSeenOnboarding } =
+  preferencesSlice.selectors;

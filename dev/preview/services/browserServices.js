@@ -1,4 +1,5 @@
 import { apiUrl } from "./apiUrl";
+import * as appearance from "./appearance";
 import * as connectivity from "./connectivity";
 import * as layoutDirection from "./layoutDirection";
 import * as links from "./links";
@@ -13,6 +14,7 @@ import * as tokenStorage from "./tokenStorage";
 /** Browser stand-ins with the interfaces of the modules in app/services. */
 export const browserServices = {
   apiUrl,
+  appearance,
   connectivity,
   layoutDirection,
   links,

@@ -78,7 +78,7 @@ const SUBJECTS = {
 export default function PhotoExample({ kind, width }) {
   return (
     <Artwork viewWidth={160} viewHeight={100} width={width}>
-      <Rect width="160" height="100" rx="12" fill={ART_COLORS.mountain} />
+      <Rect width="160" height="100" rx="12" fill={ART_COLORS.peach} />
       {SUBJECTS[kind]}
       <Path
         d="M9 22v-7q0-7 7-7h7M137 8h7q7 0 7 7v7M151 78v7q0 7-7 7h-7M23 92h-7q-7 0-7-7v-7"
