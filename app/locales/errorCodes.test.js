@@ -10,6 +10,10 @@ const INDIRECT_CODES = [
   "internal_error",
   "payload_too_large",
   "rate_limited",
+  // `rate_limited` with its `details.scope`.
+  "rate_limited_cancellations",
+  "rate_limited_codes",
+  "rate_limited_foreign_codes",
 ];
 const LINK_PAGE_CODES = ["fee_changed", "link_expired", "trip_ended"];
 const CONSOLE_CODES = [

@@ -27,5 +27,10 @@ export function getErrorMessage({ code, details = {} }) {
   const key = i18n.exists(`errors.${code}`, { ns: NAMESPACES, count: 1 }) ? code : "internal_error";
   // A message has at most one number that selects its plural form.
   const count = Object.values(details).find(Number.isInteger);
-  return i18n.t(`errors.${key}`, { ns: NAMESPACES, count, replace: { count, ...details } });
+  return i18n.t(`errors.${key}`, {
+    ns: NAMESPACES,
+    context: details.scope,
+    count,
+    replace: { count, ...details },
+  });
 }

@@ -25,6 +25,7 @@ from zammour.core.locales import get_request_locale
 from zammour.core.realtime.event_queue import create_client_manager
 from zammour.core.realtime.events import socketio
 from zammour.core.realtime.handshake_throttle import HandshakeThrottle
+from zammour.core.realtime.socket_limits import SocketLimiter
 from zammour.core.runtime.adapters import Adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import Settings
@@ -148,7 +149,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_location_handler(app)
 
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(HandshakeThrottle(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    wsgi_app = HandshakeThrottle(SocketLimiter(app.wsgi_app, settings.socket_messages_per_minute))
+    app.wsgi_app = ProxyFix(wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
 
 

@@ -47,6 +47,7 @@ EXPECTED_RULES = {
     "rides.drop_off_rider": AccessRule(role=Role.DRIVER),
     "rides.resume_ride": AccessRule(role=Role.DRIVER),
     "rides.submit_ride_pin": AccessRule(role=Role.DRIVER),
+    "tracking.sign_out": AccessRule(),
     "tracking.*": AccessRule(role=Role.DRIVER),
     "*": AccessRule(),
 }

@@ -238,7 +238,8 @@ def test_unparsable_socket_packet_causes_no_server_error(packet, server_url):
         assert raw_socket.recv(12) == b"HTTP/1.1 400"
 
 
-def test_invalid_location_event_is_acknowledged(connect_socket):
+@pytest.mark.parametrize("name", ["lat", "lng", "accuracyMeters", "recordedAt", "locations"])
+def test_invalid_location_event_is_acknowledged(name, connect_socket):
     client = connect_socket(issue_token(create_ride(state="in_progress").driver.user)).client
     location = build_location(HAMRA)
     # Socket.IO discards a packet that it cannot parse, such as one with a 400-digit integer.
@@ -246,7 +247,6 @@ def test_invalid_location_event_is_acknowledged(connect_socket):
 
     errors = [
         client.call("driver:location", location | {name: json.loads(fragment)})["error"]
-        for name in [*location, "locations"]
         for fragment in fragments
     ]
 

@@ -1,3 +1,4 @@
+import asyncio
 import ssl
 
 import pytest
@@ -6,7 +7,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Sink
 from aiosmtpd.smtp import AuthResult
 
-from dev.processes import find_free_port
+from dev.processes import find_free_port, wait_until
 from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
 from zammour.core.runtime.adapters import CodeDeliveryError
 
@@ -51,11 +52,31 @@ def sender(app, received_passwords):
     controller.stop()
 
 
-def test_send_logs_in_to_server_with_trusted_certificate(sender, received_passwords, monkeypatch):
+@pytest.fixture
+def trusted_certificate(monkeypatch):
     with authority.cert_pem.tempfile() as authority_path:
         monkeypatch.setenv("SSL_CERT_FILE", authority_path)
+        yield
 
-        sender.send("+96171654321", "123456")
+
+def test_send_succeeds_when_quit_hangs(sender, trusted_certificate, monkeypatch):
+    received_commands = []
+
+    async def hang_on_quit(*_arguments):
+        received_commands.append("QUIT")
+        await asyncio.Event().wait()
+
+    monkeypatch.setattr(Sink, "handle_QUIT", hang_on_quit, raising=False)
+
+    sender.send("+96171654321", "123456")
+
+    assert wait_until(lambda: received_commands) == ["QUIT"]
+
+
+def test_send_logs_in_to_server_with_trusted_certificate(
+    sender, received_passwords, trusted_certificate
+):
+    sender.send("+96171654321", "123456")
 
     assert received_passwords == [b"secret"]
 

@@ -112,7 +112,7 @@ def test_suspended_driver_cannot_go_online_concurrently(run_race):
 @pytest.mark.parametrize("prepare_revocation", [prepare_deletion, prepare_suspension])
 def test_revocation_leaves_no_session_of_concurrent_sign_in(run_race, prepare_revocation):
     user = create_user()
-    send_code(user.phone)
+    send_code(user.phone, "127.0.0.1")
     body = {"phone": user.phone, "code": get_adapters().code_sender.get_last_code(user.phone)}
 
     run_race(partial(create_client().post, "/auth/verify", json=body), prepare_revocation(user))

@@ -1,9 +1,12 @@
 from functools import partial
 
+import pytest
+
 from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
+from zammour.accounts import sign_in_codes
 from zammour.core.runtime.adapters import CodeDeliveryError, get_adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
@@ -103,6 +106,45 @@ def test_concurrent_code_requests_send_one_code():
     )
 
     assert sorted(response.status_code for response in responses) == [200, 429, 429, 429, 429]
+
+
+def prepare_verification(code, address_index):
+    """Requests from one address are serialised, so concurrent ones need their own addresses."""
+    options = {"environ_overrides": {"REMOTE_ADDR": f"192.0.2.{address_index}"}}
+    body = {"phone": PHONE, "code": code}
+    return partial(create_client().post, "/auth/verify", json=body, **options)
+
+
+def test_concurrent_wrong_codes_all_count():
+    code = request_code()
+
+    run_concurrently([prepare_verification(get_wrong_code(code), index) for index in range(5)])
+
+    assert get_error(verify_code(code)) == (422, "code_locked")
+
+
+def test_concurrent_correct_codes_sign_in_once():
+    code = request_code()
+
+    responses = run_concurrently([prepare_verification(code, index) for index in range(2)])
+
+    assert sorted(response.status_code for response in responses) == [200, 422]
+
+
+@pytest.mark.parametrize("function_name", ["generate_password_hash", "check_password_hash"])
+def test_code_is_hashed_without_database_connection(function_name, monkeypatch):
+    hash_function, pool = getattr(sign_in_codes, function_name), db.engine.pool
+    connection_counts = []
+
+    def record_connection_count(*arguments):
+        connection_counts.append(pool.checkedout())
+        return hash_function(*arguments)
+
+    monkeypatch.setattr(sign_in_codes, function_name, record_connection_count)
+
+    verify_code(request_code())
+
+    assert connection_counts == [0]
 
 
 def raise_delivery_error(phone, code):

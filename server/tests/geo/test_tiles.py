@@ -1,11 +1,15 @@
 import gzip
+from functools import partial
+from unittest.mock import Mock
 
 import mapbox_vector_tile
 import pytest
 import shapely
 
 from tests.helpers.clients import create_client, get_error
+from tests.helpers.concurrency import run_concurrently
 from tests.helpers.maps import ORIGIN, build_road
+from zammour.geo.basemap import tile_cache
 from zammour.geo.basemap.coast import fit_sea_to_roads, load_sea
 from zammour.geo.basemap.feature_store import FILE_NAME
 from zammour.geo.map_storage import get_map_directory
@@ -114,3 +118,14 @@ def test_unchanged_tile_returns_304():
 )
 def test_tile_outside_served_range_returns_404(tile):
     assert get_error(create_client().get(f"/tiles/{tile}.mvt")) == (404, "not_found")
+
+
+def test_concurrent_requests_render_uncached_tile_once(import_ways, monkeypatch):
+    import_ways(ROAD)
+    render_tile = Mock(wraps=tile_cache.render_tile)
+    monkeypatch.setattr(tile_cache, "render_tile", render_tile)
+
+    responses = run_concurrently([partial(create_client().get, COUNTRY_TILE_URL) for _ in range(8)])
+
+    assert [response.status_code for response in responses] == [200] * 8
+    assert render_tile.call_count == 1

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import requests
 from sqlalchemy import delete, text
@@ -17,6 +18,7 @@ from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import issue_token
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import get_redis
+from zammour.health import socket_monitor
 
 BLOCKED_LOCK_COUNT = text(
     "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
@@ -71,3 +73,18 @@ def test_shutdown_finishes_request_and_does_not_wait_for_open_socket(environment
 
         assert response.result().status_code == 200
         assert server.wait(timeout=60) == 0
+
+
+def test_transport_is_closed_if_anonymous_at_two_checks(app, monkeypatch):
+    socketio = Mock()
+    socketio.server.manager.get_participants.return_value = [("socket-1", "signed-in")]
+    socketio.server.eio.sockets = dict.fromkeys(["signed-in", "anonymous"])
+    monkeypatch.setattr(socket_monitor, "socketio", socketio)
+    monitor = socket_monitor.SocketMonitor(app)
+    monitor.close_anonymous_transports()
+    socketio.server.eio.sockets["just-opened"] = None
+
+    monitor.close_anonymous_transports()
+
+    disconnect = socketio.server.eio.disconnect
+    socketio.start_background_task.assert_called_once_with(disconnect, "anonymous")

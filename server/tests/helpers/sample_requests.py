@@ -85,7 +85,7 @@ def build_photo_request(**values):
 
 def build_verification_request():
     phone = generate_phone()
-    send_code(phone)
+    send_code(phone, "127.0.0.1")
     code = get_adapters().code_sender.get_last_code(phone)
     return SampleRequest(None, values={"phone": phone, "code": code})
 

@@ -44,7 +44,7 @@ def find_stored_values(values):
 
 def test_deletion_leaves_no_personal_value_of_rider_in_any_table():
     rider = create_user(name="Zeina Fakhoury", phone=PHONE, push_token="device-1")
-    send_code(PHONE)
+    send_code(PHONE, "127.0.0.1")
     create_saved_place(rider, "other", label="Clinic")
     ride = create_ride(state="in_progress", rider=rider, share_token="share-1")
     send_message(ride.id, rider, uuid4(), "Third floor")

@@ -27,7 +27,7 @@ RETENTION_DAYS_BY_MODEL = {
 
 def create_row_of_each_model():
     ride, now = create_ride(state="completed"), get_now()
-    send_code(ride.rider.phone)
+    send_code(ride.rider.phone, "127.0.0.1")
     insert_row(SocketConnection(socket_id="socket-1", session_id=create_session(ride.rider).id))
     insert_row(IdempotencyRecord(user_id=ride.rider_id, path="/rides", key="tap-1"))
     insert_row(

@@ -16,6 +16,7 @@ from zammour.core.runtime.adapters import CodeDeliveryError
 
 # Below the app's 10 s request timeout, so that the app receives the `code_not_sent` error.
 SMTP_TIMEOUT_SECONDS = 8
+QUIT_TIMEOUT_SECONDS = 1
 
 logger = logging.getLogger(__name__)
 
@@ -64,14 +65,20 @@ class MailCodeSender:
     def send(self, phone: str, code: str) -> None:
         recipient = self.settings.sms_gateway_address.format(phone=phone.removeprefix("+"))
         body = gettext("Your Zammour code is %(code)s", code=code)
+        is_accepted = False
         try:
             with Timeout(SMTP_TIMEOUT_SECONDS, TimeoutError), self.mail.connect() as connection:
                 if connection.host and self.settings.mail_use_tls:
                     self._secure_connection(connection.host)
                 connection.send(Message(subject="Zammour", recipients=[recipient], body=body))
+                is_accepted = True
+                if connection.host and connection.host.sock:
+                    connection.host.sock.settimeout(QUIT_TIMEOUT_SECONDS)
         except (SMTPException, OSError) as error:
-            logger.error("The SMS gateway failed: %s", type(error).__name__)
-            raise CodeDeliveryError from error
+            # Leaving the block sends QUIT, whose failure does not affect an accepted mail.
+            if not is_accepted:
+                logger.error("The SMS gateway failed: %s", type(error).__name__)
+                raise CodeDeliveryError from error
 
     def _secure_connection(self, smtp: SMTP) -> None:
         """Flask-Mail's own STARTTLS accepts any certificate, which would expose the password."""

@@ -5,6 +5,7 @@ from zammour.core.errors import InvalidInputError
 from zammour.core.text import normalize_digits
 
 DEFAULT_REGION = "LB"
+DEFAULT_CALLING_CODE = "+961"
 MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
 
 
@@ -25,3 +26,7 @@ def normalize_phone(text: str, *, allow_landline: bool = False) -> str:
     if number_type not in {*MOBILE_TYPES, PhoneNumberType.FIXED_LINE}:
         raise InvalidInputError("invalid_phone", "phone is not a valid mobile or landline number")
     return phonenumbers.format_number(number, PhoneNumberFormat.E164)
+
+
+def is_foreign_phone(normalized_phone: str) -> bool:
+    return not normalized_phone.startswith(DEFAULT_CALLING_CODE)

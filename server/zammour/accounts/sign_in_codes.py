@@ -1,25 +1,37 @@
-"""One-time sign-in codes, for the app and the reviewer console."""
+"""One-time sign-in codes, for the app and the reviewer console.
 
+A scrypt hash takes about 100 ms, so it runs in a native thread and outside any transaction. Each
+client address gets one hash at a time per process, so that its burst delays only its own requests.
+"""
+
+import logging
 import string
 from datetime import timedelta
 from math import ceil
+from uuid import UUID
 
 from flask_limiter.util import get_remote_address
 from gevent import get_hub
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from zammour.accounts.models import SignInCode
+from zammour.accounts.phone_numbers import is_foreign_phone
 from zammour.core.errors import InvalidInputError, RateLimitError, ServiceUnavailableError
-from zammour.core.http.rate_limits import limiter
+from zammour.core.http.rate_limits import enforce_limit, limiter
 from zammour.core.runtime.adapters import CodeDeliveryError, get_adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.process_locks import get_process_lock
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row
 from zammour.core.text import generate_code
 
 CODE_LENGTH = 6
+# The share of each daily limit that one client address may use, so that it cannot block sign-in.
+ADDRESS_SHARE = 0.2
+
+logger = logging.getLogger(__name__)
 
 limit_sign_in_requests = limiter.shared_limit(
     lambda: f"{get_settings().sign_in_requests_per_ip_per_hour}/hour",
@@ -28,16 +40,20 @@ limit_sign_in_requests = limiter.shared_limit(
 )
 
 
-def send_code(phone: str) -> None:
+def send_code(phone: str, client_address: str) -> None:
     """Send a new code to the E.164 number `phone`. It replaces any earlier code."""
-    _check_send_limits(_lock_recent_codes(phone))
-
     code = generate_code(CODE_LENGTH, string.digits)
-    # scrypt takes about 100 ms, so it runs outside the event loop.
-    code_hash = get_hub().threadpool.apply(generate_password_hash, (code,))
-    expires_at = get_now() + timedelta(seconds=get_settings().code_lifetime_seconds)
-    code_row = insert_row(SignInCode(phone=phone, code_hash=code_hash, expires_at=expires_at))
-    db.session.commit()  # Frees the connection, or a slow gateway would exhaust the pool.
+    with get_process_lock("code_hash", client_address):
+        _check_phone_limits(_lock_recent_codes(phone))
+        db.session.commit()
+        _enforce_daily_limits(phone, client_address)
+        code_hash = get_hub().threadpool.apply(generate_password_hash, (code,))
+        # Another process may have stored a code for `phone` during the hash.
+        _check_phone_limits(_lock_recent_codes(phone))
+        expires_at = get_now() + timedelta(seconds=get_settings().code_lifetime_seconds)
+        code_row = insert_row(SignInCode(phone=phone, code_hash=code_hash, expires_at=expires_at))
+        db.session.commit()
+
     try:
         get_adapters().code_sender.send(phone, code)
     except CodeDeliveryError as error:
@@ -46,25 +62,47 @@ def send_code(phone: str) -> None:
         raise ServiceUnavailableError("code_not_sent", "The SMS gateway failed") from error
 
 
-def consume_code(phone: str, code: str) -> None:
-    """Mark the newest code of `phone` as used if it equals `code`, and raise otherwise."""
-    max_attempts = get_settings().code_max_attempts
-    newest_code = next(iter(_lock_recent_codes(phone)), None)
-    if newest_code is None or newest_code.used_at or newest_code.expires_at <= get_now():
-        raise InvalidInputError("code_expired", "phone has no unused, unexpired code")
-    if newest_code.failed_attempt_count >= max_attempts:
-        raise InvalidInputError("code_locked", f"code had {max_attempts} failed attempts")
-
-    if not get_hub().threadpool.apply(check_password_hash, (newest_code.code_hash, code)):
-        newest_code.failed_attempt_count += 1
-        db.session.commit()  # The attempt counts although the request fails.
-        remaining_attempts = max_attempts - newest_code.failed_attempt_count
+def check_code(phone: str, code: str, client_address: str) -> UUID:
+    """Return the ID of the newest code of `phone` if it equals `code`, and raise otherwise."""
+    with get_process_lock("code_hash", client_address):
+        code_row = _record_attempt(phone)
+        is_correct = get_hub().threadpool.apply(check_password_hash, (code_row.code_hash, code))
+    if not is_correct:
+        remaining_attempts = get_settings().code_max_attempts - code_row.failed_attempt_count
         raise InvalidInputError(
             "wrong_code" if remaining_attempts else "code_locked",
             "code does not match",
             {"remainingAttempts": remaining_attempts},
         )
-    newest_code.used_at = get_now()
+    return code_row.id
+
+
+def consume_code(code_id: UUID) -> None:
+    """Mark a code that check_code accepted as used. Of concurrent callers, only one succeeds."""
+    statement = (
+        update(SignInCode)
+        .where(SignInCode.id == code_id, SignInCode.used_at.is_(None))
+        .values(used_at=get_now(), failed_attempt_count=SignInCode.failed_attempt_count - 1)
+    )
+    if db.session.scalar(statement.returning(SignInCode.id)) is None:
+        raise _build_expired_error()
+
+
+def _record_attempt(phone: str) -> SignInCode:
+    """Commit the attempt as failed before its hash, so that concurrent guesses all count."""
+    max_attempts = get_settings().code_max_attempts
+    code_row = next(iter(_lock_recent_codes(phone)), None)
+    if code_row is None or code_row.used_at or code_row.expires_at <= get_now():
+        raise _build_expired_error()
+    if code_row.failed_attempt_count >= max_attempts:
+        raise InvalidInputError("code_locked", f"code had {max_attempts} failed attempts")
+    code_row.failed_attempt_count += 1
+    db.session.commit()
+    return code_row
+
+
+def _build_expired_error() -> InvalidInputError:
+    return InvalidInputError("code_expired", "phone has no unused, unexpired code")
 
 
 def _lock_recent_codes(phone: str) -> list[SignInCode]:
@@ -79,7 +117,23 @@ def _lock_recent_codes(phone: str) -> list[SignInCode]:
     return list(db.session.scalars(statement))
 
 
-def _check_send_limits(recent_codes: list[SignInCode]) -> None:
+def _enforce_daily_limits(phone: str, client_address: str) -> None:
+    settings = get_settings()
+    if is_foreign_phone(phone):
+        _enforce_daily_limit("foreign_codes", settings.foreign_codes_per_day, client_address)
+    _enforce_daily_limit("codes", settings.codes_per_day, client_address)
+
+
+def _enforce_daily_limit(scope: str, code_count: int, client_address: str) -> None:
+    enforce_limit(f"{ceil(code_count * ADDRESS_SHARE)}/day", scope, client_address)
+    try:
+        enforce_limit(f"{code_count}/day", scope)
+    except RateLimitError as error:
+        logger.error("Sign-in code not sent. %s", error.message)
+        raise
+
+
+def _check_phone_limits(recent_codes: list[SignInCode]) -> None:
     settings = get_settings()
     if len(recent_codes) == settings.codes_per_phone_per_hour:
         _check_code_age(recent_codes[-1], timedelta(hours=1), "too_many_codes")

@@ -10,15 +10,18 @@ from uuid import UUID
 
 from flask import Flask
 from flask_socketio import ConnectionRefusedError
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, func, insert, select
 
-from zammour.accounts.models import SocketConnection
+from zammour.accounts.models import AuthSession, SocketConnection, User
 from zammour.accounts.sessions import load_users
+from zammour.core.auth.access import Role
 from zammour.core.auth.tokens import decode_claims
 from zammour.core.http.error_handlers import OUTAGE_ERRORS
 from zammour.core.realtime.events import get_user_room, socketio
+from zammour.core.runtime.config import get_settings
 from zammour.core.storage.batching import Batcher
 from zammour.core.storage.database import db
+from zammour.core.storage.transactions import run_after_commit
 
 
 def register_connection_handlers(app: Flask) -> None:
@@ -30,20 +33,29 @@ def get_socket_user_id(socket_id: str) -> UUID:
     return socketio.server.get_session(socket_id)["user_id"]
 
 
+def has_socket_role(app: Flask, socket_id: str, role: Role) -> bool:
+    """Check the roles at the handshake, and reload them in case `role` was granted since."""
+    session = socketio.server.get_session(socket_id)
+    if role not in session["roles"]:
+        with app.app_context():
+            session["roles"] = db.session.get_one(User, session["user_id"]).roles
+    return role in session["roles"]
+
+
 def _handle_connect(app: Flask, socket_id: str, _environ: Any, auth: Any = None) -> None:
     """Only ConnectionRefusedError makes python-socketio send `connect_error` to the client."""
     try:
-        user_id = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
+        user = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
     except OUTAGE_ERRORS as error:
         raise ConnectionRefusedError("service_unavailable") from error
-    if user_id is None:
+    if user is None:
         raise ConnectionRefusedError("unauthorized")
     # python-socketio puts each socket in a room of its own, which no event uses, and iterates over
     # all rooms at each disconnection.
     socketio.server.leave_room(socket_id, socket_id)
-    socketio.server.enter_room(socket_id, get_user_room(user_id))
+    socketio.server.enter_room(socket_id, get_user_room(user.id))
     with suppress(KeyError):  # The transport has closed, and the disconnect handler runs next.
-        socketio.server.save_session(socket_id, {"user_id": user_id})
+        socketio.server.save_session(socket_id, {"user_id": user.id, "roles": user.roles})
 
 
 def _handle_disconnect(app: Flask, socket_id: str, _reason: str) -> None:
@@ -52,22 +64,46 @@ def _handle_disconnect(app: Flask, socket_id: str, _reason: str) -> None:
         disconnection_batcher.submit_item(app, socket_id)
 
 
-def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, UUID]:
-    """Record the sockets that have a valid session, and return their user IDs by socket ID."""
+def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, User]:
+    """Record the sockets that have a valid session, and return their users by socket ID."""
     session_ids = {}
     for socket_id, auth in handshakes:
         if isinstance(auth, dict) and (claims := decode_claims(auth.get("token", ""))):
             session_ids[socket_id] = claims.session_id
     users = load_users(session_ids.values(), lock=True)
 
-    rows, user_ids = [], {}
+    rows, users_by_socket_id = [], {}
     for socket_id, session_id in session_ids.items():
         if session_id in users:
             rows.append({"socket_id": socket_id, "session_id": session_id})
-            user_ids[socket_id] = users[session_id].id
+            users_by_socket_id[socket_id] = users[session_id]
     if rows:
         db.session.execute(insert(SocketConnection), rows)
-    return user_ids
+        _disconnect_excess_sockets([user.id for user in users.values()])
+    return users_by_socket_id
+
+
+def _disconnect_excess_sockets(user_ids: list[UUID]) -> None:
+    """Keep the newest `sockets_per_user` sockets of each user.
+
+    Rejecting the newest instead would let dead connections block a phone that reconnects.
+    """
+    recency = func.row_number().over(
+        partition_by=AuthSession.user_id, order_by=SocketConnection.created_at.desc()
+    )
+    connections = (
+        select(SocketConnection.id, recency.label("recency"))
+        .join(AuthSession)
+        .where(AuthSession.user_id.in_(user_ids))
+        .subquery()
+    )
+    is_excess = connections.c.recency > get_settings().sockets_per_user
+    statement = delete(SocketConnection).where(SocketConnection.id == connections.c.id, is_excess)
+    for socket_id in db.session.scalars(statement.returning(SocketConnection.socket_id)):
+        # Each disconnection waits for its own batch, which must not delay these handshakes. It has
+        # no effect on a socket whose handshake is unfinished, and SocketMonitor disconnects those.
+        disconnect = partial(socketio.server.disconnect, socket_id)
+        run_after_commit(partial(socketio.start_background_task, disconnect))
 
 
 def _delete_connections(socket_ids: list[str]) -> None:

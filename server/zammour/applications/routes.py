@@ -49,8 +49,8 @@ def update_application(body: dict[str, Any], application_id: UUID) -> DriverAppl
 
 
 @blueprint.put(PHOTO_RULE)
-@require_user
 @allow_photo_upload
+@require_user
 @blueprint.arguments(PhotoUploadSchema, location="files")
 @blueprint.response(200, ApplicationSchema)
 def upload_application_photo(

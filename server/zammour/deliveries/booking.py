@@ -22,11 +22,13 @@ from zammour.deliveries.models import (
 )
 from zammour.deliveries.notifications import publish_delivery
 from zammour.deliveries.search import start_search
+from zammour.dispatch.cooldown import enforce_cooldown
 from zammour.dispatch.job_states import require_job_state
 from zammour.stores.service import get_owned_store
 
 MAX_OPEN_ORDERS = 100
 MAX_ORDER_NUMBER = 999
+MAX_CANCELLATIONS = 12
 
 
 def create_order(
@@ -40,6 +42,7 @@ def create_order(
     store = get_owned_store(store_id, owner)
     normalized_phone = normalize_phone(customer_phone, allow_landline=True)
     _enforce_open_order_limit(owner)
+    _enforce_cooldown(owner)
     link_lifetime = timedelta(hours=get_settings().delivery_link_lifetime_hours)
     order = DeliveryOrder(
         store_id=store.id,
@@ -96,6 +99,16 @@ def _enforce_open_order_limit(owner: User) -> None:
             f"An owner may have at most {MAX_OPEN_ORDERS} open orders",
             {"limit": MAX_OPEN_ORDERS},
         )
+
+
+def _enforce_cooldown(owner: User) -> None:
+    """Count only the orders whose fee was accepted, because no driver is asked before that."""
+    is_cancellation = (
+        (DeliveryOrder.owner_id == owner.id)
+        & (DeliveryOrder.cancel_reason == DeliveryCancelReason.STORE_CANCELLED)
+        & DeliveryOrder.fee_accepted_at.is_not(None)
+    )
+    enforce_cooldown(DeliveryOrder, is_cancellation, MAX_CANCELLATIONS)
 
 
 def _get_next_order_number(owner: User) -> int:

@@ -16,6 +16,7 @@ from zammour.core.realtime.events import socketio
 from zammour.core.storage.database import db
 
 CHECK_INTERVAL_SECONDS = 5
+SIGN_IN_TIMEOUT_SECONDS = 30
 # Concurrent disconnections share one transaction. Closing at most 100 at once lets HTTP requests
 # run between those transactions.
 CONCURRENT_CLOSE_COUNT = 100
@@ -27,6 +28,7 @@ class SocketMonitor:
     def __init__(self, app: Flask) -> None:
         self._app = app
         self._subscription_address: str | None = None
+        self._anonymous_transport_ids: set[str] = set()
 
     def run(self, is_serving: Callable[[], bool]) -> None:
         """Never returns. At shutdown it closes the sockets, which gunicorn would wait for."""
@@ -37,10 +39,21 @@ class SocketMonitor:
                     _close_transports()
                 elif elapsed_seconds % CHECK_INTERVAL_SECONDS == 0:
                     self._check_sockets()
+                if elapsed_seconds % SIGN_IN_TIMEOUT_SECONDS == 0:
+                    self.close_anonymous_transports()
             except OUTAGE_ERRORS as error:
                 log_outage(error)
             except Exception:
                 logger.exception("Socket check failed")
+
+    def close_anonymous_transports(self) -> None:
+        """Close the transports that had no signed-in socket at this call and the previous one."""
+        signed_in_ids = set(_get_transport_ids_by_socket_id().values())
+        anonymous_ids = socketio.server.eio.sockets.keys() - signed_in_ids
+        for transport_id in anonymous_ids & self._anonymous_transport_ids:
+            # disconnect blocks until its close packet is written, which the client can delay.
+            socketio.start_background_task(socketio.server.eio.disconnect, transport_id)
+        self._anonymous_transport_ids = anonymous_ids
 
     def _check_sockets(self) -> None:
         with self._app.app_context():

@@ -14,9 +14,11 @@ from sqlalchemy.orm import Session, SessionTransaction
 from werkzeug.datastructures import FileStorage
 from werkzeug.utils import secure_filename
 
-from zammour.core.auth.access import View
+from zammour.core.auth.access import View, receive_request_body
+from zammour.core.auth.tokens import get_token_claims
 from zammour.core.errors import InvalidInputError, NotFoundError, PayloadTooLargeError
 from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.process_locks import get_process_lock
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import run_after_commit
 from zammour.photos.processing import convert_to_jpeg
@@ -37,12 +39,17 @@ def limit_upload_size(max_file_bytes: int) -> None:
 
 
 def allow_photo_upload(view: View) -> View:
-    """Decorate a route that receives a compressed photo, above its `arguments`."""
+    """Decorate a route that receives a compressed photo, above its access rule."""
 
     @wraps(view)
     def limit_and_call(*args: Any, **kwargs: Any) -> Any:
+        user_id = get_token_claims().user_id
         limit_upload_size(get_settings().max_photo_bytes)
-        return view(*args, **kwargs)
+        receive_request_body()
+        # The view holds a database connection while it converts the photo, so a user's other
+        # uploads wait here without one.
+        with get_process_lock("photo_upload", user_id):
+            return view(*args, **kwargs)
 
     return limit_and_call
 

@@ -14,17 +14,21 @@ from zammour.core.runtime.task_queue import enqueue_task
 from zammour.core.storage.transactions import insert_row
 from zammour.core.text import generate_code
 from zammour.dispatch.availability import find_available_driver
+from zammour.dispatch.cooldown import enforce_cooldown
 from zammour.dispatch.job_requests import publish_job_request
 from zammour.dispatch.offers import calculate_offer_deadline, create_offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.geo.routing import find_route
 from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.estimates import estimate_ride
-from zammour.rides.models import PIN_LENGTH, Ride, RideState
+from zammour.rides.models import PIN_LENGTH, Ride, RideActor, RideState
 from zammour.rides.notifications import publish_ride
 from zammour.rides.offering import build_ride_request
 from zammour.rides.queries import get_ride, list_active_rides
 from zammour.rides.tasks import expire_ride_requests
+
+MAX_CANCELLATIONS = 12
+MAX_CANCELLATIONS_PER_DRIVER = 5
 
 
 def request_ride(
@@ -37,6 +41,7 @@ def request_ride(
 ) -> Ride:
     if driver_id == rider.id:
         raise InvalidInputError("self_booking", "driverId must differ from the rider's ID")
+    _enforce_cooldowns(rider.id, driver_id)
     estimate = estimate_ride(pickup, destination)
     if find_active_ride(rider):
         raise _build_active_ride_error(rider.id)
@@ -76,6 +81,13 @@ def get_current_ride(ride_id: UUID, user: User) -> Ride:
 def find_active_ride(rider: User) -> Ride | None:
     expire_overdue_rides(Ride.rider_id == rider.id)
     return next((ride for ride in list_active_rides(rider) if ride.rider_id == rider.id), None)
+
+
+def _enforce_cooldowns(rider_id: UUID, driver_id: UUID) -> None:
+    is_cancellation = (Ride.rider_id == rider_id) & (Ride.cancelled_by == RideActor.RIDER)
+    has_same_driver = Ride.driver_id == driver_id
+    enforce_cooldown(Ride, is_cancellation, MAX_CANCELLATIONS)
+    enforce_cooldown(Ride, is_cancellation & has_same_driver, MAX_CANCELLATIONS_PER_DRIVER)
 
 
 def _insert_and_offer_ride(ride: Ride) -> None:

@@ -21,11 +21,12 @@ INSERT_FIXES_STATEMENT = insert(RideFix).on_conflict_do_nothing().returning(Ride
 
 
 def store_ride_fixes(fixes_by_ride_id: Mapping[UUID, Iterable[Fix]]) -> None:
-    """Insert the fixes, skipping those that an earlier upload already stored."""
+    """Insert the fixes, skipping each one whose ride already has a fix in the same second."""
     rows = [
         {
             "ride_id": ride_id,
             "recorded_at": datetime.fromtimestamp(fix.timestamp, UTC),
+            "epoch_second": int(fix.timestamp),
             "lat": fix.coordinate.lat,
             "lng": fix.coordinate.lng,
             "accuracy_meters": fix.accuracy_meters,

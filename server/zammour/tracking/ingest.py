@@ -4,16 +4,20 @@ from collections import defaultdict
 from uuid import UUID
 
 from flask import Flask
+from sqlalchemy import select
 
+from zammour.core.http.rate_limits import enforce_limit
 from zammour.core.realtime.events import emit_event
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.batching import Batcher
+from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.progress import build_driver_position
 from zammour.drivers.live_positions import load_tracks, save_tracks
 from zammour.drivers.tracks import Track, advance_track
 from zammour.pricing.fixes import Fix, get_gps_limits
 from zammour.rides.metering import store_ride_fixes
+from zammour.rides.models import Ride
 from zammour.tracking.assignments import load_assignments
 from zammour.tracking.schemas import JobPositionSchema
 
@@ -30,6 +34,10 @@ position_schema = JobPositionSchema()
 
 def submit_fixes(app: Flask, user_id: UUID, fixes: list[Fix]) -> Assignment | None:
     """Block until `fixes` are stored. Return None when the user is not a driver."""
+    # The limits on requests and socket messages already bound the uploads of a single fix.
+    if len(fixes) > 1:
+        fix_count = app.extensions["settings"].backlog_fixes_per_driver_per_minute
+        enforce_limit(f"{fix_count}/minute", "fixes", user_id, cost=len(fixes))
     assignment = position_batcher.submit_item(app, (user_id, fixes)).get(user_id)
     if assignment and assignment.is_metered:
         trace_batcher.submit_item(app, (UUID(assignment.ride_id), fixes))
@@ -59,7 +67,19 @@ def update_positions(user_uploads: list[Upload]) -> dict[UUID, Assignment]:
 
 
 def _store_traces(ride_uploads: list[Upload]) -> None:
-    store_ride_fixes(_group_valid_fixes(ride_uploads))
+    """Omit the fixes from before a ride's start, so that its duration bounds its fix count."""
+    fixes_by_ride_id = _group_valid_fixes(ride_uploads)
+    statement = select(Ride.id, Ride.started_at).where(Ride.id.in_(fixes_by_ride_id))
+    traces = {
+        ride_id: [
+            fix
+            for fix in fixes_by_ride_id[ride_id]
+            if fix.timestamp >= started_at.timestamp() - MAX_CLOCK_SKEW_SECONDS
+        ]
+        for ride_id, started_at in db.session.execute(statement)
+        if started_at
+    }
+    store_ride_fixes(traces)
 
 
 position_batcher = Batcher(update_positions, window_seconds=0.01)

@@ -1,4 +1,4 @@
-"""Access rules. Every route declares one, directly below its route decorator."""
+"""Access rules. Every route declares one with a decorator."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -43,6 +43,11 @@ def get_current_user() -> Any:
     return g.current_user
 
 
+def receive_request_body() -> None:
+    """Read the whole body before the first query, so that a slow client holds no connection."""
+    request.get_data(parse_form_data=True)
+
+
 def require_role(
     role: Role | None, lock_mode: LockMode | None = LockMode.SHARED
 ) -> Callable[[View], View]:
@@ -55,6 +60,7 @@ def require_role(
         @wraps(view)
         def authorize_request(*args: Any, **kwargs: Any) -> Any:
             claims = get_token_claims()
+            receive_request_body()
             if lock_mode and request.method not in ("GET", "HEAD"):
                 lock_account(claims.user_id, lock_mode)
             # create_app supplies accounts.sessions.load_user, because core cannot import accounts.

@@ -7,6 +7,7 @@ from typing import NoReturn
 from flask import g
 from flask_limiter import Limiter, RequestLimit
 from flask_limiter.util import get_remote_address
+from limits import parse
 
 from zammour.core.errors import RateLimitError
 from zammour.core.runtime.config import get_settings
@@ -22,11 +23,25 @@ def _get_application_limit() -> str:
     return f"{get_settings().requests_per_ip_per_minute}/minute"
 
 
-def _raise_rate_limit_error(request_limit: RequestLimit) -> NoReturn:
-    details = {"retryAfterSeconds": max(1, ceil(request_limit.reset_at - time.time()))}
-    raise RateLimitError("rate_limited", f"The limit is {request_limit.limit}", details)
+def _handle_breach(request_limit: RequestLimit) -> NoReturn:
+    retry_after_seconds = request_limit.reset_at - time.time()
+    raise build_rate_limit_error("requests", request_limit.limit, retry_after_seconds)
 
 
 limiter = Limiter(
-    _get_caller_key, application_limits=[_get_application_limit], on_breach=_raise_rate_limit_error
+    _get_caller_key, application_limits=[_get_application_limit], on_breach=_handle_breach
 )
+
+
+def enforce_limit(limit: str, scope: str, key: object = "all", cost: int = 1) -> None:
+    """Apply a `limit` such as "100/day" to something other than requests, such as fixes."""
+    counter = parse(limit), scope, str(key)
+    if not limiter.limiter.hit(*counter, cost=cost):
+        reset_timestamp = limiter.limiter.get_window_stats(*counter).reset_time
+        raise build_rate_limit_error(scope, limit, reset_timestamp - time.time())
+
+
+def build_rate_limit_error(scope: str, limit: object, retry_after_seconds: float) -> RateLimitError:
+    """The app selects its message by `scope`, and has a general one for an unknown scope."""
+    details = {"retryAfterSeconds": max(1, ceil(retry_after_seconds)), "scope": scope}
+    return RateLimitError("rate_limited", f"The limit of {scope} is {limit}", details)

@@ -22,6 +22,9 @@ class Settings(BaseSettings):
     max_body_bytes: PositiveInt = 64 * 1024
     requests_per_user_per_minute: PositiveInt = 600
     requests_per_ip_per_minute: PositiveInt = 6_000
+    socket_messages_per_minute: PositiveInt = 120
+    sockets_per_user: PositiveInt = 10
+    backlog_fixes_per_driver_per_minute: PositiveInt = 3_000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     # Accounts
@@ -29,6 +32,8 @@ class Settings(BaseSettings):
     code_max_attempts: PositiveInt = 5
     code_resend_seconds: NonNegativeInt = 60
     codes_per_phone_per_hour: PositiveInt = 5
+    codes_per_day: PositiveInt = 5_000
+    foreign_codes_per_day: PositiveInt = 100
     sign_in_requests_per_ip_per_hour: PositiveInt = 1000
     session_lifetime_days: PositiveInt = 30
     support_phone: str | None = Field(default=None, pattern=r"^\+\d{8,15}$")

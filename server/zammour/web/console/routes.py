@@ -8,6 +8,7 @@ from flask.blueprints import BlueprintSetupState
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import CSRFProtect
 
+from zammour.core.auth.access import receive_request_body
 from zammour.core.locales import get_request_locale
 from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
@@ -52,6 +53,13 @@ def configure_session(state: BlueprintSetupState) -> None:
 
 
 @blueprint.before_request
+def receive_form() -> None:
+    if request.blueprint == "console.gifts":
+        limit_upload_size(gifts.MAX_PICTURE_BYTES)
+    receive_request_body()
+
+
+@blueprint.before_request
 def enforce_access_rule() -> ResponseReturnValue | None:
     view: Any = current_app.view_functions[str(request.endpoint)]
     return None if view.access_rule.allows_anonymous else authenticate_reviewer()
@@ -59,9 +67,6 @@ def enforce_access_rule() -> ResponseReturnValue | None:
 
 @blueprint.before_request
 def check_csrf_token() -> None:
-    # csrf.protect() parses the body, so the gift form's larger size limit must be set before it.
-    if request.blueprint == "console.gifts":
-        limit_upload_size(gifts.MAX_PICTURE_BYTES)
     csrf.protect()
 
 
