@@ -40,6 +40,14 @@ function sliceRouteAhead(route, position) {
   return [projectOntoSegment(position, route[index], route[index + 1]), ...route.slice(index + 1)];
 }
 
+/**
+ * Returns the `route`, `distanceKm` and `durationSeconds` to the destination of a ride or a
+ * delivery: the quoted ones, or those recalculated after its driver left the quoted route.
+ */
+export function getTripLeg(job) {
+  return job.reroute ?? job;
+}
+
 /** Returns the part of `route` ahead of `position`, or all of it beyond MAX_OFFSET_METERS. */
 export function trimRoute(route, position) {
   if (!position || route.length < 2) return route;

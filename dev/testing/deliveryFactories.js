@@ -79,6 +79,7 @@ function buildDelivery(state) {
     feeLbp: null,
     route: [],
     approach: null,
+    reroute: null,
     driverId: null,
     driver: null,
     driverPosition: null,

@@ -40,6 +40,7 @@ function buildParticipantRide(stage) {
     destinationName: { en: "Sassine Square", ar: "ساحة ساسين" },
     route: [PICKUP, DESTINATION],
     approach: { route: [DRIVER_START, PICKUP], distanceKm: 1, durationSeconds: 180 },
+    reroute: null,
     distanceKm: 4.2,
     durationSeconds: 660,
     isApproximate: false,

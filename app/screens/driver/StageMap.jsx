@@ -14,7 +14,7 @@ import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/select
 import { selectIsSignalLost, selectOwnHeading } from "../../store/driver/trackingSlice";
 import { getJobEndpoints } from "../../utils/jobs";
 import { openSettingsForProblem } from "../../utils/locationPermission";
-import { trimRoute } from "../../utils/routeProgress";
+import { getTripLeg, trimRoute } from "../../utils/routeProgress";
 
 const PIN_KINDS = {
   ride: { pickup: "pickup", destination: "destination" },
@@ -36,7 +36,7 @@ function buildMapFeatures({ name, offer, job }) {
       return { pins: [pickupPin], route: approach?.route, upcomingRoute: route };
     case "toDestination":
     case "toCustomer":
-      return { pins: [destinationPin], route };
+      return { pins: [destinationPin], route: getTripLeg(job).route };
     case "pinEntry":
     case "orderReturn":
       return { pins: [pickupPin], upcomingRoute: route };

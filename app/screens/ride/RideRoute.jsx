@@ -3,6 +3,7 @@ import PinMarker from "../../components/map/PinMarker";
 import RemainingRouteLine from "../../components/map/RemainingRouteLine";
 import RouteLine from "../../components/map/RouteLine";
 import { getRideEndpoints, isRideActive } from "../../utils/rides";
+import { getTripLeg } from "../../utils/routeProgress";
 
 /** @import { Ride } from "../../utils/rides" */
 
@@ -12,12 +13,13 @@ import { getRideEndpoints, isRideActive } from "../../utils/rides";
  */
 export default function RideRoute({ ride }) {
   const { pickup, destination } = getRideEndpoints(ride);
+  const { route } = getTripLeg(ride);
   const isBeforePickup = [RideState.ACCEPTED, RideState.ARRIVING].includes(ride.state);
   const isInProgress = ride.state === RideState.IN_PROGRESS && isRideActive(ride);
   return (
     <>
-      <RouteLine coordinates={ride.route} isUpcoming={isBeforePickup} isFaded={isInProgress} />
-      {isInProgress && <RemainingRouteLine job={ride} route={ride.route} />}
+      <RouteLine coordinates={route} isUpcoming={isBeforePickup} isFaded={isInProgress} />
+      {isInProgress && <RemainingRouteLine job={ride} route={route} />}
       {ride.state === RideState.ACCEPTED && (
         <RemainingRouteLine job={ride} route={ride.approach.route} />
       )}

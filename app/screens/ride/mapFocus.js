@@ -1,5 +1,6 @@
 import { RideState } from "../../api/generated/enums";
 import { getRideEndpoints, getRideStage } from "../../utils/rides";
+import { getTripLeg } from "../../utils/routeProgress";
 
 /** @import { Ride } from "../../utils/rides" */
 
@@ -19,6 +20,6 @@ export function getMapFocus(ride) {
     case "dropped_off":
       return [destination, ride.driverPosition];
     default:
-      return [pickup, destination, ride.driverPosition, ...ride.route];
+      return [pickup, destination, ride.driverPosition, ...getTripLeg(ride).route];
   }
 }

@@ -7,7 +7,7 @@ from dev.osm_writer import TurnRestriction
 from tests.helpers.maps import approx_meters, build_coordinate, build_road
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.runtime.config import get_settings
-from zammour.geo.routing import estimate_durations, find_route
+from zammour.geo.routing import estimate_durations, find_route, find_route_from_vehicle
 
 # Three sides of a block of 1,000 by 200 m. A test adds the side from (0, 0) to (1000, 0).
 BYPASS = build_road((0, 0), (0, 200), (1000, 200), (1000, 0))
@@ -140,6 +140,18 @@ def test_route_obeys_turn_restrictions_for_its_vehicle(import_ways, tags, expect
     import_ways(from_way, to_way, detour, restrictions=[restriction])
 
     assert find_route_between((-100, 0), (0, 100)).distance_meters == approx_meters(expected_meters)
+
+
+@pytest.mark.parametrize(("heading", "expected_meters"), [(90, 1420), (None, 20 * 1.45 + 400)])
+def test_route_from_moving_vehicle_stays_on_its_motorway(import_ways, heading, expected_meters):
+    import_ways(
+        build_road((0, 20), (1000, 20), highway="motorway"),
+        build_road((1000, 20), (1000, 0), (0, 0), (0, 20)),
+    )
+
+    route = find_route_from_vehicle(build_coordinate(500, 20), heading, build_coordinate(100, 0))
+
+    assert route.distance_meters == approx_meters(expected_meters)
 
 
 def test_route_between_unconnected_roads_is_a_straight_line(import_ways):

@@ -25,7 +25,7 @@ def end_delivery(
     """Move the locked `order` to `final_state`, and release its courier or withdraw its offer."""
     order.apply_transition(final_state)
     order.ended_at = ended_at or get_now()
-    order.approach = None
+    order.approach = order.reroute = None
     reset_warning(order)
     offer_state = OfferState.FINISHED if order.picked_up_at else OfferState.WITHDRAWN
     close_offer(Offer.delivery_id == order.id, offer_state)

@@ -99,6 +99,8 @@ class DeliveryOrder(StateMachine, Entity):
     building_note: Mapped[str] = mapped_column(default="")
     trip: Mapped[Route | None] = mapped_column(RouteType)
     approach: Mapped[Route | None] = mapped_column(RouteType)
+    # The rest of the trip, once the driver has left the quoted route.
+    reroute: Mapped[Route | None] = mapped_column(RouteType)
     distance_meters: Mapped[int | None]
     fee_lbp: Mapped[int | None]
 
@@ -135,7 +137,9 @@ class DeliveryOrder(StateMachine, Entity):
     @property
     def tracked_route(self) -> Route | None:
         """The route that the courier is on, or None while the courier's position is private."""
-        return self.trip if self.state == DeliveryState.PICKED_UP else self.assigned_approach
+        if self.state == DeliveryState.PICKED_UP:
+            return self.reroute or self.trip
+        return self.assigned_approach
 
     @property
     def driver_position(self) -> DriverPosition | None:

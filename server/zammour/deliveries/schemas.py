@@ -69,6 +69,7 @@ class DeliveryMapSchema(Schema):
         ApproachSchema, required=True, allow_none=True, attribute="assigned_approach"
     )
     driver_position = fields.Nested(DriverPositionSchema, required=True, allow_none=True)
+    reroute = fields.Nested(ApproachSchema, required=True, allow_none=True)
 
 
 class ParticipantDeliverySchema(DeliveryProgressSchema):

@@ -2,20 +2,21 @@
 
 from datetime import UTC, datetime
 from functools import lru_cache
-from math import cos, radians
 from typing import NamedTuple
 from uuid import UUID
 
 import shapely
 
-from zammour.core.coordinates import EARTH_RADIUS_METERS, Coordinate
+from zammour.core.coordinates import Coordinate
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.tracks import Track
+from zammour.geo.projection import project_to_local_meters
 from zammour.geo.routing import OFF_ROAD_METERS_PER_SECOND, Route
+from zammour.metering.route_following import calculate_corridor_meters
+from zammour.pricing.fixes import Fix
 
 # One for each job in progress.
 CACHED_PATH_COUNT = 2_000
-METERS_PER_DEGREE = EARTH_RADIUS_METERS * radians(1)
 
 
 class DriverPosition(NamedTuple):
@@ -47,20 +48,24 @@ def build_driver_position(track: Track, route: Route) -> DriverPosition:
 
 def estimate_remaining_seconds(route: Route, coordinate: Coordinate) -> int:
     """Add the time to rejoin `route` at its nearest point to the time for the rest of it."""
-    line, line_meters = _project_path(tuple(route.path))
-    point = shapely.points(_project_coordinate(coordinate, route.path[0]))
-    remaining_fraction = 1 - line.project(point) / line_meters if line_meters else 0
+    line, point = _project_route_and_coordinate(route, coordinate)
+    remaining_fraction = 1 - line.project(point, normalized=True) if line.length else 0
     off_route_seconds = line.distance(point) / OFF_ROAD_METERS_PER_SECOND
     return round(route.duration_seconds * remaining_fraction + off_route_seconds)
 
 
+def is_off_route(route: Route, fix: Fix) -> bool:
+    line, point = _project_route_and_coordinate(route, fix.coordinate)
+    return line.distance(point) > calculate_corridor_meters(fix)
+
+
+def _project_route_and_coordinate(
+    route: Route, coordinate: Coordinate
+) -> tuple[shapely.LineString, shapely.Point]:
+    point = shapely.points(project_to_local_meters(coordinate, origin=route.path[0]))
+    return _project_path(tuple(route.path)), point
+
+
 @lru_cache(CACHED_PATH_COUNT)
-def _project_path(path: tuple[Coordinate, ...]) -> tuple[shapely.LineString, float]:
-    line = shapely.linestrings([_project_coordinate(coordinate, path[0]) for coordinate in path])
-    return line, line.length
-
-
-def _project_coordinate(coordinate: Coordinate, origin: Coordinate) -> tuple[float, float]:
-    """Return the metres east and north of `origin`. For one point, NumPy would take far longer."""
-    east_degrees = (coordinate.lng - origin.lng) * cos(radians(origin.lat))
-    return east_degrees * METERS_PER_DEGREE, (coordinate.lat - origin.lat) * METERS_PER_DEGREE
+def _project_path(path: tuple[Coordinate, ...]) -> shapely.LineString:
+    return shapely.linestrings(project_to_local_meters(path, origin=path[0]))

@@ -1,4 +1,4 @@
-"""Routes that a job keeps: the driver's approach to the pickup, and the trip itself."""
+"""Column types for the routes and paths that a job keeps."""
 
 from dataclasses import replace
 from typing import Any

@@ -7,12 +7,14 @@ from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.deliveries.driver_steps import decline_delivery
+from zammour.deliveries.notifications import publish_delivery
 from zammour.deliveries.offering import build_delivery_assignment, build_delivery_request
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import JobType, Offer, OfferState
 from zammour.dispatch.offers import find_open_offer
 from zammour.rides.cancellation import decline_ride
+from zammour.rides.notifications import publish_ride
 from zammour.rides.offering import build_ride_assignment, build_ride_request
 
 
@@ -21,12 +23,13 @@ class JobHandler[JobT]:
     build_request: Callable[[JobT, Offer], JobRequest]
     build_assignment: Callable[[JobT], Assignment]
     decline_job: Callable[[UUID, User], JobT]
+    publish_job: Callable[[JobT], None]
 
 
 JOB_HANDLERS: Mapping[JobType, JobHandler[Any]] = {
-    JobType.RIDE: JobHandler(build_ride_request, build_ride_assignment, decline_ride),
+    JobType.RIDE: JobHandler(build_ride_request, build_ride_assignment, decline_ride, publish_ride),
     JobType.DELIVERY: JobHandler(
-        build_delivery_request, build_delivery_assignment, decline_delivery
+        build_delivery_request, build_delivery_assignment, decline_delivery, publish_delivery
     ),
 }
 

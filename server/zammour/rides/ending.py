@@ -22,7 +22,7 @@ def end_ride(
     ride.ended_at = ended_at or get_now()
     grace_period = timedelta(seconds=get_settings().share_link_grace_seconds)
     ride.share_expires_at = ride.ended_at + grace_period
-    ride.approach = None
+    ride.approach = ride.reroute = None
     close_offer(Offer.ride_id == ride.id, offer_state)
 
 

@@ -97,6 +97,8 @@ class Ride(StateMachine, Entity):
     destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
     trip: Mapped[Route] = mapped_column(RouteType)
     approach: Mapped[Route | None] = mapped_column(RouteType)
+    # The rest of the trip, once the driver has left the quoted route.
+    reroute: Mapped[Route | None] = mapped_column(RouteType)
 
     tariff: Mapped[Tariff] = composite(Tariff)
     # The billed distance: estimated until drop-off, and actual afterwards.
@@ -155,7 +157,7 @@ class Ride(StateMachine, Entity):
         """The route that the driver is on, or None while the driver's position is private."""
         if self.state not in ASSIGNED_RIDE_STATES or self.rider_left_at:
             return None
-        return self.trip if self.state == RideState.IN_PROGRESS else self.approach
+        return (self.reroute or self.trip) if self.state == RideState.IN_PROGRESS else self.approach
 
     @property
     def driver_position(self) -> DriverPosition | None:

@@ -12,13 +12,14 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.batching import Batcher
 from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import Assignment
-from zammour.dispatch.progress import build_driver_position
+from zammour.dispatch.progress import build_driver_position, is_off_route
 from zammour.drivers.live_positions import load_tracks, save_tracks
 from zammour.drivers.tracks import Track, advance_track
 from zammour.pricing.fixes import Fix, get_gps_limits
 from zammour.rides.metering import store_ride_fixes
 from zammour.rides.models import Ride
 from zammour.tracking.assignments import load_assignments
+from zammour.tracking.rerouting import request_reroute
 from zammour.tracking.schemas import JobPositionSchema
 
 MAX_CLOCK_SKEW_SECONDS = 10
@@ -62,6 +63,8 @@ def update_positions(user_uploads: list[Upload]) -> dict[UUID, Assignment]:
         tracks[driver_id] = track
         if track and (previous_track is None or track.fix != previous_track.fix):
             _relay_position(assignment, track)
+            if assignment.tracked_route and is_off_route(assignment.tracked_route, track.fix):
+                request_reroute(driver_id)
     save_tracks(tracks, get_now().timestamp())
     return assignments
 

@@ -12,6 +12,7 @@ import { playHaptic } from "../../../services/haptics";
 import { destinationReached, orderReturned } from "../../../store/driver/driverSlice";
 import { getDropCoordinate } from "../../../utils/deliveries";
 import { formatCurrency, getLocalizedText } from "../../../utils/format";
+import { getTripLeg } from "../../../utils/routeProgress";
 import { isolateText, joinDetails } from "../../../utils/text";
 import ArrivalLinks from "./ArrivalLinks";
 import CancelJobButton from "./CancelJobButton";
@@ -98,7 +99,7 @@ export function ToCustomerPanel({ job: delivery }) {
       <LegSummary
         label={t("toCustomer", { number: delivery.number })}
         placeName={getLocalizedText(delivery.destinationName)}
-        leg={delivery}
+        leg={getTripLeg(delivery)}
       />
       <Divider />
       <CustomerDetails delivery={delivery} />

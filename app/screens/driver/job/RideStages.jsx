@@ -23,6 +23,7 @@ import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
 import { isNetworkOrServerError } from "../../../utils/errors";
 import { formatCurrency, formatKilometers, getLocalizedText } from "../../../utils/format";
 import { getRideEndpoints } from "../../../utils/rides";
+import { getTripLeg } from "../../../utils/routeProgress";
 import { showErrorToast } from "../../../utils/toast";
 import ArrivalLinks from "./ArrivalLinks";
 import CancelJobButton from "./CancelJobButton";
@@ -149,7 +150,7 @@ export function ToDestinationPanel({ job: ride }) {
       <LegSummary
         label={t("ride.toDestination")}
         placeName={getLocalizedText(ride.destinationName)}
-        leg={ride}
+        leg={getTripLeg(ride)}
       />
       <Divider />
       <RiderRow ride={ride} subtitle={t("ride.estimate", { amount })} />

@@ -5,6 +5,7 @@ import PinMarker from "../../../components/map/PinMarker";
 import RemainingRouteLine from "../../../components/map/RemainingRouteLine";
 import RouteLine from "../../../components/map/RouteLine";
 import { getDropCoordinate, hasActiveCourier } from "../../../utils/deliveries";
+import { getTripLeg } from "../../../utils/routeProgress";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
 
@@ -17,7 +18,7 @@ export function getMapFocus(orders) {
     order.store,
     getDropCoordinate(order),
     order.driverPosition,
-    ...order.route,
+    ...getTripLeg(order).route,
   ]);
 }
 
@@ -35,12 +36,12 @@ export default function OrderMarkers({ orders }) {
       {orders.filter(getDropCoordinate).map((order) => (
         <Fragment key={order.id}>
           <RouteLine
-            coordinates={order.route}
+            coordinates={getTripLeg(order).route}
             isUpcoming={!order.pickedUpAt}
             isFaded={order.state === DeliveryState.PICKED_UP}
           />
           {order.state === DeliveryState.PICKED_UP && (
-            <RemainingRouteLine job={order} route={order.route} />
+            <RemainingRouteLine job={order} route={getTripLeg(order).route} />
           )}
           {order.approach && <RemainingRouteLine job={order} route={order.approach.route} />}
           <PinMarker kind="customer" coordinate={getDropCoordinate(order)} />

@@ -7,12 +7,12 @@ import { setUpPlaceSearch } from "./delivery/place-search.js";
 import { setUpViews } from "./delivery/views.js";
 import { startPolling } from "./panel.js";
 
-function buildMapContent({ store, dropLat, dropLng, route, approach }) {
+function buildMapContent({ store, dropLat, dropLng, route, approach, reroute }) {
   const storePin = { coordinate: store, icon: "storefront" };
   const customerPin = { coordinate: { lat: dropLat, lng: dropLng }, icon: "home" };
   return {
     pins: dropLat === null ? [storePin] : [storePin, customerPin],
-    currentRoute: approach?.route ?? route,
+    currentRoute: approach?.route ?? reroute?.route ?? route,
     upcomingRoute: approach ? route : [],
   };
 }
