@@ -27,6 +27,12 @@ const JOB_DEFINITIONS = {
     cancellableStates: [RideState.ACCEPTED, RideState.ARRIVING],
     cancelledState: RideState.CANCELLED,
     getEndpoints: getRideEndpoints,
+    getPresentation: () => ({
+      tone: "brand",
+      approachLabel: i18n.t("driver:offer.toPickup"),
+      pickup: { label: i18n.t("pickup"), pinKind: "pickup" },
+      destination: { label: i18n.t("destination"), pinKind: "destination" },
+    }),
     calculateCashDueLbp: (ride) => ride.finalFareLbp ?? ride.estFareLbp,
     describeCancellation: ({ cancelledBy }) =>
       i18n.t(`driver:cancellation.${cancelledBy === Role.RIDER ? "byRider" : "bySupport"}`),
@@ -44,6 +50,12 @@ const JOB_DEFINITIONS = {
     getEndpoints: (delivery) => ({
       pickup: delivery.store,
       destination: getDropCoordinate(delivery),
+    }),
+    getPresentation: () => ({
+      tone: "accent",
+      approachLabel: i18n.t("courier:offer.toStore"),
+      pickup: { label: i18n.t("courier:store"), pinKind: "store" },
+      destination: { label: i18n.t("courier:customer"), pinKind: "customer" },
     }),
     calculateCashDueLbp: calculateDeliveryTotalLbp,
     describeCancellation({ cancelReason, number }) {
@@ -76,6 +88,15 @@ export function getOfferedJob(offer) {
 export function getJobCommand(job, commandName) {
   const { commands, idField } = getJobDefinition(job);
   return { endpointName: commands[commandName], args: { [idField]: job.id } };
+}
+
+/**
+ * Returns the badge `tone`, the labels and the map pin kinds of a job's or an offer's `type`.
+ *
+ * @param {Pick<Job, "type">} job
+ */
+export function getJobPresentation(job) {
+  return getJobDefinition(job).getPresentation();
 }
 
 /** @param {Job} job */

@@ -9,7 +9,7 @@ export function normalizeQrToken(text) {
     .replace(/[^A-Z\d]/g, "");
 }
 
-export function isPlausibleQrToken(text) {
+export function hasQrTokenLength(text) {
   return normalizeQrToken(text).length === QR_TOKEN_LENGTH;
 }
 

@@ -1,4 +1,4 @@
-import { formatQrToken, isPlausibleQrToken, normalizeQrToken } from "./qrToken";
+import { formatQrToken, hasQrTokenLength, normalizeQrToken } from "./qrToken";
 
 test.each(["7KQ4-M9XD-2HTW", " 7kq4 m9xd 2htw\n", "٧KQ٤–M٩XD–٢HTW", "\u200e7KQ4M9XD2HTW"])(
   "%j is normalised to the scanned form",
@@ -8,9 +8,9 @@ test.each(["7KQ4-M9XD-2HTW", " 7kq4 m9xd 2htw\n", "٧KQ٤–M٩XD–٢HTW", "\u2
 );
 
 test.each(["", "---", "7KQ4-M9XD-2HT", "WIFI:S:Bakery;P:manakish;;"])(
-  "%j is not a plausible token",
+  "%j does not have a token's length",
   (text) => {
-    expect(isPlausibleQrToken(text)).toBe(false);
+    expect(hasQrTokenLength(text)).toBe(false);
   },
 );
 

@@ -59,7 +59,11 @@ describeEachLanguage(() => {
     await findText(page, reservation.store.name).waitFor();
     await setOffline(page, true);
     await scanCode(page, reservation.qrToken);
-    await captureWithText(page, "counter-outcome-no-response", "counter:outcomes.unanswered.title");
+    await captureWithText(
+      page,
+      "counter-outcome-no-response",
+      "counter:outcomes.unconfirmed.title",
+    );
 
     await setOffline(page, false);
     await tapButton(page, t("counter:checkAgain"));

@@ -6,7 +6,7 @@ import Button from "../../components/buttons/Button";
 import FormField from "../../components/forms/FormField";
 import Column from "../../components/layout/Column";
 import Text from "../../components/text/Text";
-import { isPlausibleQrToken, QR_TOKEN_LENGTH } from "../../utils/qrToken";
+import { hasQrTokenLength, QR_TOKEN_LENGTH } from "../../utils/qrToken";
 import CounterLayout from "./CounterLayout";
 
 export default function ManualEntry({ heading, scan, isTokenUnknown }) {
@@ -24,7 +24,7 @@ export default function ManualEntry({ heading, scan, isTokenUnknown }) {
         name="qrToken"
         rules={{
           validate: (text) =>
-            isPlausibleQrToken(text) || t("manual.wrongLength", { length: QR_TOKEN_LENGTH }),
+            hasQrTokenLength(text) || t("manual.wrongLength", { length: QR_TOKEN_LENGTH }),
           onChange: scan.clearOutcome,
         }}
         {...(isTokenUnknown && { error: t("manual.unknown") })}

@@ -70,11 +70,11 @@ function HandoverCard({ handover: { reservation, member } }) {
 
 export default function ScanOutcome({ scan: { outcome, isPending, sendToken, clearOutcome } }) {
   const { t } = useTranslation("counter");
-  const isUnanswered = outcome.code === "unanswered";
+  const isUnconfirmed = outcome.code === "unconfirmed";
 
   const footer = (
     <Column gap="small">
-      {isUnanswered && (
+      {isUnconfirmed && (
         <Button
           title={t("checkAgain")}
           isLoading={isPending}
@@ -83,7 +83,7 @@ export default function ScanOutcome({ scan: { outcome, isPending, sendToken, cle
       )}
       <Button
         title={t("nextCode")}
-        variant={isUnanswered ? "secondary" : "primary"}
+        variant={isUnconfirmed ? "secondary" : "primary"}
         isDisabled={isPending}
         onPress={clearOutcome}
       />

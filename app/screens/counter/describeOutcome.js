@@ -4,7 +4,7 @@ import { getErrorMessage } from "../../utils/errors";
 
 const OUTCOME_TILES = {
   collected: { icon: "checkmark", tone: "success" },
-  unanswered: { icon: "cloud-offline", tone: "warning" },
+  unconfirmed: { icon: "cloud-offline", tone: "warning" },
   reservation_collected: { icon: "ban", tone: "danger" },
   reservation_cancelled: { icon: "close", tone: "danger" },
   reservation_expired: { icon: "time-outline", tone: "danger" },

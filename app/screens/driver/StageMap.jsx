@@ -12,22 +12,18 @@ import { requestLocationPermission, selectOwnPosition } from "../../store/core/l
 import { selectDriverProfile } from "../../store/driver/driverSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
 import { selectIsSignalLost, selectOwnHeading } from "../../store/driver/trackingSlice";
-import { getJobEndpoints } from "../../utils/jobs";
+import { getJobEndpoints, getJobPresentation } from "../../utils/jobs";
 import { openSettingsForProblem } from "../../utils/locationPermission";
 import { getTripLeg, trimRoute } from "../../utils/routeProgress";
-
-const PIN_KINDS = {
-  ride: { pickup: "pickup", destination: "destination" },
-  delivery: { pickup: "store", destination: "customer" },
-};
 
 /** Returns the map's `pins`, the current leg's `route` and the next leg's `upcomingRoute`. */
 function buildMapFeatures({ name, offer, job }) {
   if (name === "idle" || name === "cancelled") return { pins: [] };
-  const { type, route, approach } = offer ?? job;
+  const { route, approach } = offer ?? job;
+  const presentation = getJobPresentation(offer ?? job);
   const { pickup, destination } = offer ?? getJobEndpoints(job);
-  const pickupPin = { kind: PIN_KINDS[type].pickup, coordinate: pickup };
-  const destinationPin = { kind: PIN_KINDS[type].destination, coordinate: destination };
+  const pickupPin = { kind: presentation.pickup.pinKind, coordinate: pickup };
+  const destinationPin = { kind: presentation.destination.pinKind, coordinate: destination };
 
   switch (name) {
     case "offer":

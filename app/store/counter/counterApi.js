@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { api } from "../../api/generated/endpoints";
 import { isRetryableError } from "../../utils/errors";
-import { isPlausibleQrToken, normalizeQrToken } from "../../utils/qrToken";
+import { hasQrTokenLength, normalizeQrToken } from "../../utils/qrToken";
 import { dispatchResponse, sendMutation } from "../requests";
 import {
   handoverRecorded,
@@ -18,17 +18,17 @@ export const COUNTER_ENDPOINTS = {
 
 /**
  * @typedef {object} ScanOutcome
- * @property {string} code `collected`, `unanswered`, or the code of the API error.
+ * @property {string} code `collected`, `unconfirmed`, or the code of the API error.
  * @property {object} [details] The details of the API error.
  * @property {object} [handover] The token's `{ reservation, member }`, if this phone accepted it.
- * @property {string} [qrToken] The token to send again, when `code` is `unanswered`.
+ * @property {string} [qrToken] The token to send again, when `code` is `unconfirmed`.
  */
 
 /** Sends the scanned or typed `text` to the server, and resolves to a ScanOutcome. */
 export function scanToken(text) {
   return async (dispatch, getState, { flushStorage }) => {
     // A foreign QR code, which may hold a Wi-Fi password, never leaves the phone.
-    if (!isPlausibleQrToken(text)) return { code: "unknown_qr_token" };
+    if (!hasQrTokenLength(text)) return { code: "unknown_qr_token" };
 
     const qrToken = normalizeQrToken(text);
     const idempotencyKey = selectIdempotencyKey(getState(), qrToken) ?? randomUUID();
@@ -40,7 +40,7 @@ export function scanToken(text) {
         "Idempotency-Key": idempotencyKey,
       }),
     );
-    if (error && isRetryableError(error)) return { code: "unanswered", qrToken };
+    if (error && isRetryableError(error)) return { code: "unconfirmed", qrToken };
 
     dispatch(scanSettled(qrToken));
     const { code, details } = error ?? { code: "collected" };

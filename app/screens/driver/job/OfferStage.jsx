@@ -23,7 +23,7 @@ import {
   formatKilometers,
   getLocalizedText,
 } from "../../../utils/format";
-import { getJobCommand, getOfferedJob } from "../../../utils/jobs";
+import { getJobCommand, getJobPresentation, getOfferedJob } from "../../../utils/jobs";
 
 /** @import { JobRequest } from "../../../api/generated/types" */
 
@@ -32,13 +32,13 @@ export function OfferPanel({ offer }) {
   const { t } = useTranslation("driver");
   const { offerTimeoutSeconds } = useConfig();
   const remainingSeconds = useCountdown(offer.expiresAt);
-  const isDelivery = offer.type === "delivery";
+  const { tone, approachLabel, pickup, destination } = getJobPresentation(offer);
 
   return (
     <>
       <Row>
         <Column isFlexible align="flex-start">
-          <Badge title={t(`offer.type.${offer.type}`)} tone={isDelivery ? "accent" : "brand"} />
+          <Badge title={t(`offer.type.${offer.type}`)} tone={tone} />
           <Amount amountLbp={offer.fareLbp} role="heading" />
           {offer.collectAmountLbp > 0 && (
             <Text variant="secondary">
@@ -54,18 +54,15 @@ export function OfferPanel({ offer }) {
       </Row>
       <StatRow
         stats={[
-          {
-            label: t(isDelivery ? "courier:offer.toStore" : "offer.toPickup"),
-            value: formatDistance(offer.approach.distanceKm * 1000),
-          },
+          { label: approachLabel, value: formatDistance(offer.approach.distanceKm * 1000) },
           { label: t("offer.trip"), value: formatKilometers(offer.distanceKm) },
           { label: t("offer.time"), value: formatDuration(offer.durationSeconds) },
         ]}
       />
       <TripEndpoints
-        startLabel={t(isDelivery ? "courier:store" : "common:pickup")}
+        startLabel={pickup.label}
         startName={getLocalizedText(offer.pickupName)}
-        endLabel={t(isDelivery ? "courier:customer" : "common:destination")}
+        endLabel={destination.label}
         endName={getLocalizedText(offer.destinationName)}
       />
     </>
