@@ -13,8 +13,8 @@ import { createRide, PICKUP, postMessage } from "../support/rides.js";
 
 const NEARBY_DRIVERS_PATTERN = "**/drivers/nearby?*";
 const LARNACA = { lat: 34.9, lng: 33.62 };
-// On the coast, so that one drag of the map moves the pin out to sea.
-const WORK = { kind: "work", lat: 34.1205, lng: 35.6425 };
+// 40 m inside the service area's western boundary, so that one drag moves the pin out of it.
+const WORK = { kind: "work", lat: 34.1205, lng: 35.6385 };
 
 const DRIVERS = [
   ["Karim Haddad", "red", "M 482913", 4.9, 130, 33.898, 35.48, 100],
@@ -78,7 +78,7 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-search", "places:search.results");
   });
 
-  test("the estimate cannot be booked offline", async ({ api, openApp, captureWithText, t }) => {
+  test("offline, the estimate asks for a connection", async ({ api, openApp, captureWithText, t }) => {
     const page = await openHomeWithDrivers({ api, openApp });
     await planRide(page, t);
     await captureWithText(page, "rider-estimate", "booking:estimate.vehicle");
@@ -207,7 +207,7 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-home-new-user", "booking:drivers.emptyTitle");
   });
 
-  test("Home disables booking offline", async ({ api, openApp, captureWithText, t }) => {
+  test("offline, Home asks for a connection", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp(await api.createUser());
     await findText(page, t("booking:drivers.emptyTitle")).waitFor();
 
