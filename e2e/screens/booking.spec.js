@@ -78,7 +78,12 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-search", "places:search.results");
   });
 
-  test("offline, the estimate asks for a connection", async ({ api, openApp, captureWithText, t }) => {
+  test("offline, the estimate asks for a connection", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
     const page = await openHomeWithDrivers({ api, openApp });
     await planRide(page, t);
     await captureWithText(page, "rider-estimate", "booking:estimate.vehicle");

@@ -238,8 +238,10 @@ describeEachLanguage(() => {
     const page = await openHelp({ openApp, t }, rider);
     await tapNotification(page, { type: "ticket", ticketId: ticket.id });
     const consolePage = await openConsole({ api, openPage }, `tickets/${ticket.id}`);
+    await replyToTicket(consolePage, CONVERSATIONS[language].reply);
 
     await closeTicket(consolePage);
+
     await expect(findText(page, t("help:ticket.closed"))).toBeVisible();
     await captureScreen(page, "help-ticket-closed");
   });
