@@ -5,7 +5,7 @@ from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.gifts import create_gift
 from dev.factories.photos import create_upload
-from dev.factories.rides import create_ride
+from dev.factories.rides import create_held_award, create_ride
 from dev.factories.stores import create_counter_staff, create_store
 from dev.factories.support import create_ticket
 from tests.helpers.sample_requests import SampleRequest, create_complete_draft
@@ -69,6 +69,9 @@ def build_ticket_request():
 CONSOLE_REQUEST_BUILDERS = {
     "console.applications.*": build_application_request,
     "console.gifts.*": build_gift_request,
+    "console.holds.*": lambda: build_reviewer_request(
+        {"award_id": create_held_award().id, "outcome": "release"}
+    ),
     "console.rides.*": build_ride_request,
     "console.sign_in.*": lambda: build_reviewer_request(phone=generate_phone(), code="123456"),
     "console.stores.*": build_store_request,

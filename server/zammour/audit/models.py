@@ -22,6 +22,8 @@ class AuditAction(StrEnum):
     DELIVERY_CANCELLED = "ticket.delivery_cancelled"
     RIDE_COMPLETED = "ride.completed"
     RIDE_CANCELLED = "ride.cancelled"
+    HOLD_RELEASED = "hold.released"
+    HOLD_DROPPED = "hold.dropped"
     STORE_CREATED = "store.created"
     STORE_UPDATED = "store.updated"
     STAFF_ADDED = "store.staff_added"

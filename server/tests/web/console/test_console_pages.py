@@ -7,7 +7,7 @@ from sqlalchemy import event
 from dev.factories.accounts import create_user
 from dev.factories.applications import create_application
 from dev.factories.gifts import create_gift
-from dev.factories.rides import create_ride
+from dev.factories.rides import create_held_award, create_ride
 from dev.factories.stores import create_store
 from dev.factories.support import create_ticket
 from zammour.applications.models import APPLICATION_ITEMS
@@ -21,13 +21,14 @@ from zammour.gifts.models import GiftIcon
 from zammour.rides.models import RideState
 from zammour.web.console import labels
 
-SECTIONS = ["applications", "tickets", "rides", "stores", "gifts", "users", "audit"]
+SECTIONS = ["applications", "tickets", "holds", "rides", "stores", "gifts", "users", "audit"]
 
 
 def create_row_in_each_section(text="Sample"):
     user = create_user(name=text)
     create_application(user, full_name=text, town=text)
     create_ticket(body=text, ride=create_ride(rider=user))
+    create_held_award(user)
     store = create_store(user, name=text)
     create_gift(store).name = {"en": text, "ar": text}
     record_audit_entry(create_user(name=text), AuditAction.STORE_CREATED, store, user, name=text)
@@ -82,7 +83,7 @@ def test_section_shows_pending_counts(console, section):
 
     counts = re.findall(r'data-count="(\w+)">(\d+)', console.get(f"/console/{section}").text)
 
-    assert counts == [("tickets", "2"), ("applications", "1")]
+    assert counts == [("tickets", "2"), ("applications", "1"), ("holds", "1")]
 
 
 @pytest.mark.parametrize(
@@ -146,12 +147,12 @@ def test_audit_log_of_one_account_omits_other_accounts(console, reviewer):
     assert [str(user.id) in page for user in users] == [True, False]
 
 
-def test_audit_log_links_to_subject_of_every_action(console, reviewer):
+@pytest.mark.parametrize("action", AuditAction)
+def test_audit_log_links_to_subject(console, reviewer, action):
     subject = create_user()
-    for action in AuditAction:
-        record_audit_entry(reviewer, action, subject)
+    record_audit_entry(reviewer, action, subject)
 
-    assert console.get("/console/audit").text.count(f's/{subject.id}"') == len(AuditAction)
+    assert console.get("/console/audit").text.count(f's/{subject.id}"') == 1
 
 
 @pytest.mark.parametrize(

@@ -8,7 +8,11 @@ SECTION_GROUPS = [
     (lazy_gettext("Operations"), {"rides": lazy_gettext("Active rides")}),
     (
         lazy_gettext("Queues"),
-        {"tickets": lazy_gettext("Tickets"), "applications": lazy_gettext("Applications")},
+        {
+            "tickets": lazy_gettext("Tickets"),
+            "applications": lazy_gettext("Applications"),
+            "holds": lazy_gettext("Points on hold"),
+        },
     ),
     (
         lazy_gettext("Directory"),
@@ -77,6 +81,15 @@ DELIVERY_STATES = {
     "cancelled": lazy_gettext("Cancelled"),
 }
 
+AWARD_STATES = {
+    "paid": lazy_gettext("Released"),
+    "held": lazy_gettext("To review"),
+    "released": lazy_gettext("Released"),
+    "dropped": lazy_gettext("Dropped"),
+}
+
+AWARD_REASONS = {"ride": lazy_gettext("Ride"), "referral": lazy_gettext("A friend's first ride")}
+
 GIFT_ICONS = {
     "gift": lazy_gettext("Gift box"),
     "cup": lazy_gettext("Cup"),
@@ -106,6 +119,8 @@ AUDIT_ACTIONS = {
     "ticket.delivery_cancelled": lazy_gettext("Cancelled an order"),
     "ride.completed": lazy_gettext("Completed a ride"),
     "ride.cancelled": lazy_gettext("Cancelled a ride"),
+    "hold.released": lazy_gettext("Released points on hold"),
+    "hold.dropped": lazy_gettext("Dropped points on hold"),
     "store.created": lazy_gettext("Added a store"),
     "store.updated": lazy_gettext("Edited a store"),
     "store.staff_added": lazy_gettext("Added counter staff"),

@@ -11,6 +11,7 @@ from flask import request
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.core.storage.transactions import count_rows
+from zammour.points.models import AwardState, ImplausibleAward
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
 
@@ -39,5 +40,6 @@ def get_pending_counts() -> dict[str, int]:
     return {
         "applications": count_rows(DriverApplication, is_submitted),
         "tickets": count_rows(Ticket, is_open),
+        "holds": count_rows(ImplausibleAward, ImplausibleAward.state == AwardState.HELD),
         "urgentTickets": count_rows(Ticket, is_open & Ticket.is_urgent),
     }

@@ -20,6 +20,7 @@ from zammour.web.console.sections import (
     applications,
     audit,
     gifts,
+    holds,
     rides,
     sign_in,
     stores,
@@ -28,7 +29,7 @@ from zammour.web.console.sections import (
 )
 
 blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
-for section in (sign_in, applications, tickets, rides, stores, gifts, users, audit):
+for section in (sign_in, applications, tickets, holds, rides, stores, gifts, users, audit):
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
 blueprint.add_app_template_global(uuid4)

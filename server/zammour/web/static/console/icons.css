@@ -52,6 +52,10 @@
   mask-image: url("../vendor/icons/people.svg");
 }
 
+.icon-holds {
+  mask-image: url("../vendor/icons/hourglass.svg");
+}
+
 .icon-audit {
   mask-image: url("../vendor/icons/time.svg");
 }

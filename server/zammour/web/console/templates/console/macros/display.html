@@ -5,6 +5,8 @@
   "approved": "success",
   "completed": "success",
   "delivered": "success",
+  "released": "success",
+  "dropped": "neutral",
   "rejected": "danger",
   "cancelled": "neutral",
   "closed": "neutral",

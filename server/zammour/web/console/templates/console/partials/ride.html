@@ -45,7 +45,7 @@
       (_("Driver at pickup"), ride.arrived_at),
       (_("Started"), ride.started_at),
       (_("Rider left the ride"), ride.rider_left_at),
-      (_("Reached the destination"), ride.dropped_off_at),
+      (_("Reached the destination"), ride.dropped_off_at if ride.dropped_off_at != ride.rider_left_at),
       (labels.RIDE_STATES[ride.state], ride.ended_at),
     ] if time %}
       <li><span class="fill">{{ label }}</span><span class="secondary">{{ time | format_datetime }}</span></li>
