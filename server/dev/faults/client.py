@@ -28,7 +28,7 @@ class RetryingClient:
     def send_request(
         self, method: str, path: str, idempotency_key: str | None = None, **options: Any
     ) -> requests.Response:
-        """Retry until a server answers with a status below 500."""
+        """Retry until a server responds with a status below 500."""
         headers = {"Authorization": f"Bearer {self.token}", "Idempotency-Key": idempotency_key}
         for _ in range(MAX_ATTEMPT_COUNT):
             response = self._attempt_request(method, path, headers=headers, **options)

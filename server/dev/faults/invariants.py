@@ -66,7 +66,7 @@ CONSISTENCY_QUERIES = {
     """,
 }
 
-STUCK_ROW_QUERIES = {
+UNFINISHED_ROW_QUERIES = {
     "Unfinished ride": "SELECT id FROM rides WHERE ended_at IS NULL",
     "Unfinished order": "SELECT id FROM delivery_orders WHERE ended_at IS NULL",
     "Open offer": "SELECT id FROM offers WHERE state IN ('pending', 'accepted')",
@@ -79,8 +79,8 @@ def find_inconsistent_rows() -> list[str]:
     return _run_queries(CONSISTENCY_QUERIES)
 
 
-def find_stuck_rows() -> list[str]:
-    return _run_queries(STUCK_ROW_QUERIES)
+def find_unfinished_rows() -> list[str]:
+    return _run_queries(UNFINISHED_ROW_QUERIES)
 
 
 def find_lost_actions(journal: Journal) -> Iterator[str]:
@@ -102,7 +102,7 @@ def find_lost_actions(journal: Journal) -> Iterator[str]:
 
 
 def find_duplicate_rows(journal: Journal) -> list[str]:
-    """Clients retry each creation until it is answered, so any other row is a duplicate."""
+    """Clients retry each creation until it gets a response, so any other row is a duplicate."""
     created_ids = {creation.snapshot["id"] for creation in journal.list_creations()}
     return [
         f"{model.__name__} {row_id} was never acknowledged"

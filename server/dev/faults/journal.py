@@ -24,7 +24,7 @@ class Journal:
 
     acknowledgements: list[Acknowledgement] = field(default_factory=list)
     attempts: list[Attempt] = field(default_factory=list)
-    # Stands for the rider telling the driver the PIN.
+    # Customers store each ride's PIN here, and drivers read it to start the ride.
     pins_by_ride_id: dict[str, str] = field(default_factory=dict)
 
     def list_creations(self) -> list[Acknowledgement]:

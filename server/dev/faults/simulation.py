@@ -72,7 +72,7 @@ class Simulation:
         time.sleep(self._random.uniform(*DOWNTIME_RANGE_SECONDS))
         service.start()
         if service is self._cluster.postgres:
-            db.engine.dispose()  # The simulation's own pooled connection is dead.
+            db.engine.dispose()  # The restart closed this process's pooled connection too.
         wait_until(is_worker_responding)  # It must survive the other services' faults.
 
     def _check_outage_responses(self) -> None:
@@ -87,9 +87,9 @@ class Simulation:
     def _check_invariants(self) -> list[str]:
         _make_reservations_overdue()
         with suppress(TimeoutError):  # The rows that remain are reported below.
-            wait_until(lambda: not invariants.find_stuck_rows())
+            wait_until(lambda: not invariants.find_unfinished_rows())
         return [
-            *invariants.find_stuck_rows(),
+            *invariants.find_unfinished_rows(),
             *invariants.find_inconsistent_rows(),
             *invariants.find_lost_actions(self.journal),
             *invariants.find_duplicate_rows(self.journal),

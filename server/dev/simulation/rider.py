@@ -1,4 +1,4 @@
-"""A rider who requests the test driver whenever that driver has been free for a while."""
+"""A rider who requests the test driver once that driver has been available for PAUSE_STEPS."""
 
 from typing import Any
 

@@ -57,4 +57,4 @@ def test_check_reports_overlapping_jobs():
 def test_check_reports_unfinished_ride():
     ride = create_ride(state="accepted")
 
-    assert f"Unfinished ride {ride.id}" in invariants.find_stuck_rows()
+    assert f"Unfinished ride {ride.id}" in invariants.find_unfinished_rows()
