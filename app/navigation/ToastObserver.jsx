@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { ApplicationState, Role } from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
-import { getStageTitle } from "../screens/ride/live/stageText";
+import { useStageText } from "../screens/ride/live/stageText";
 import { REVIEW_STATES, selectApplication } from "../store/application/applicationSlice";
 import { selectLastUnreadMessage } from "../store/chat/chatSlice";
 import { selectActiveRide } from "../store/rides/ridesSlice";
@@ -38,8 +38,9 @@ function useRideToasts() {
   const { t } = useTranslation("chat");
   const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const message = useSelector((state) => ride && selectLastUnreadMessage(state, ride.id));
+  const stageText = useStageText(ride);
 
-  useToastOutside("LiveRide", ride && getStageTitle(ride));
+  useToastOutside("LiveRide", stageText?.title);
   useToastOutside(
     "Chat",
     message && t("preview", { name: getDriverName(ride), body: truncateBody(message.body) }),

@@ -17,10 +17,10 @@ import { endRejectedSession } from "./core/sessionThunks";
 import { refetchSubscribedQueries } from "./core/sync";
 import { completionStored } from "./driver/driverSlice";
 import { bufferCleared } from "./driver/fixBufferSlice";
-import { handleJobChange, sendPendingCompletion } from "./driver/jobs";
+import { handleJobChange, reportRiderLeft, sendPendingCompletion } from "./driver/jobs";
 import { playHorn, selectShouldPlayHorn, watchOffer } from "./driver/offers";
 import { selectOffer } from "./driver/offersSlice";
-import { selectAssignedJob, selectMeteredRideId } from "./driver/selectors";
+import { selectAssignedJob, selectHasRiderLeft, selectMeteredRideId } from "./driver/selectors";
 import { createTrackingListener } from "./driver/tracking";
 import { createExclusiveEffect } from "./effects";
 import { SOCKET_EVENT_ACTIONS } from "./resources";
@@ -81,6 +81,7 @@ export function startListeners(startListening, dispatch) {
     predicate: matchChange((state) => selectAssignedJob(state)?.id),
     effect: handleJobChange,
   });
+  startListening({ predicate: matchChangeToTrue(selectHasRiderLeft), effect: reportRiderLeft });
   startListening({
     predicate: matchChange(selectMeteredRideId),
     effect: () => dispatch(bufferCleared()),

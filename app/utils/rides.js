@@ -17,7 +17,7 @@ export function isRideActive(ride) {
 
 /** @param {Ride} ride */
 export function isChatOpen(ride) {
-  return isRideActive(ride) && ride.state !== RideState.REQUESTED;
+  return ASSIGNED_STATES.includes(ride.state) && !ride.riderLeftAt;
 }
 
 /**

@@ -45,7 +45,7 @@ export function setUpDriverStoreHarness() {
 
   beforeEach(() => {
     harness.server.setResponse("GET /me", DRIVER_USER);
-    harness.server.setResponse("POST /driver/locations", { offer: null });
+    harness.server.setResponse("POST /driver/locations", { offer: null, hasRiderLeft: false });
   });
 
   return harness;

@@ -28,6 +28,7 @@ function buildParticipantRide(stage) {
   const hasReached = (otherStage) => STAGES.indexOf(stage) >= STAGES.indexOf(otherStage);
   const getStageTime = (otherStage) => (hasReached(otherStage) ? buildTime() : null);
   const hasEnded = ["completed", "cancelled", "expired"].includes(stage);
+  const driverCoordinate = stage === "arriving" ? PICKUP : DRIVER_START;
   return {
     id: "ride-1",
     version: hasEnded ? STAGES.length : STAGES.indexOf(stage) + 1,
@@ -59,7 +60,8 @@ function buildParticipantRide(stage) {
     },
     pointsEarned: hasReached("completed") ? 14 : null,
     pointsOnHold: 0,
-    driverPosition: hasReached("accepted") && !hasEnded ? buildDriverPosition() : null,
+    driverPosition:
+      hasReached("accepted") && !hasEnded ? buildDriverPosition(driverCoordinate) : null,
     pinLockedUntil: null,
     remainingPinAttempts: 3,
     cancelledBy: stage === "cancelled" ? "rider" : null,

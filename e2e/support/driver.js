@@ -1,6 +1,6 @@
 /** The driver's actions in the app. Each takes the driver's page and the translator. */
 import { expect } from "@playwright/test";
-import { findButton, findText, tapButton } from "./controls.js";
+import { findButton, findText, tapButton, tapDialogButton } from "./controls.js";
 import { createDriver, DRIVER_START } from "./rides.js";
 
 export function findOnlineSwitch(page, t) {
@@ -54,10 +54,14 @@ export async function confirmPickup(page, t) {
   await expect(findButton(page, t("actions.callCustomer"))).toBeVisible();
 }
 
-/** Ends the last leg of a ride or a delivery. */
+/** Ends the last leg of a ride or a delivery, confirming if the phone is far from its end. */
 export async function arriveAtDestination(page, t) {
   await tapButton(page, t("driver:job.arrived"));
-  await expect(findText(page, t("driver:job.collectCash"))).toBeVisible();
+  const question = findText(page, t("driver:earlyArrival.title"));
+  const payment = findText(page, t("driver:job.collectCash"));
+  await expect(question.or(payment)).toBeVisible();
+  if (await question.isVisible()) await tapDialogButton(page, t("driver:earlyArrival.confirm"));
+  await expect(payment).toBeVisible();
 }
 
 export function completeJob(page, t) {

@@ -3,10 +3,12 @@ import { findButton, findText, openMenuEntry, tapButton } from "./controls.js";
 import { findOnlineSwitch, findPinInput } from "./driver.js";
 import { createRide, DRIVER_START, getStage, PICKUP } from "./rides.js";
 
-/** Finds the heading of the rider's screen at `stage`. */
+/** Finds the heading of the rider's screen at `stage`, wherever the driver is. */
 export function findRiderHeading(page, t, stage, name = "Karim") {
   const key = stage === "completed" ? "ride:receipt.heading" : `ride:stages.${stage}.title`;
-  return page.getByRole("heading", { name: t(key, { name }) });
+  const heading = page.getByRole("heading", { name: t(key, { name }) });
+  if (stage !== "arriving") return heading;
+  return heading.or(findRiderHeading(page, t, "arrival_reported", name));
 }
 
 /** Finds the element that identifies the driver's screen at `stage`. */

@@ -31,7 +31,7 @@ import { formatNumber, formatPoints } from "../../utils/format";
 import { getFirstName } from "../../utils/text";
 import RideEndpoints from "../ride/RideEndpoints";
 import RideRoute from "../ride/RideRoute";
-import { getStageTitle } from "../ride/live/stageText";
+import { useStageText } from "../ride/live/stageText";
 import { getMapFocus } from "../ride/mapFocus";
 import BookingShortcuts from "./BookingShortcuts";
 import DriverMarkers from "./drivers/DriverMarkers";
@@ -114,6 +114,7 @@ function LocationBanner({ problem, onAllow }) {
 }
 
 function ActiveRidePill({ ride }) {
+  const { title } = useStageText(ride);
   const { t } = useTranslation("booking");
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -130,7 +131,7 @@ function ActiveRidePill({ ride }) {
         </View>
         <Column isFlexible>
           <Text variant="label" color="black">
-            {getStageTitle(ride)}
+            {title}
           </Text>
           <Text variant="caption" color="black">
             {t("home.openRide")}

@@ -32,6 +32,7 @@ async function startOffDuty(permissionOverrides) {
 
 async function arriveAtDestination() {
   await tapText("Arrived");
+  await tapText("Yes, I've arrived");
   await screen.findByText("Collect in cash");
 }
 
@@ -170,6 +171,7 @@ describe("after a drop-off request times out", () => {
     harness.server.setErrorResponse("POST /rides/ride-1/dropoff", 504, "service_unavailable");
     await startDriverApp({ ride: buildDriverRide("in_progress") });
     await tapText("Arrived");
+    await tapText("Yes, I've arrived");
     await screen.findByText("Check the rider's screen");
   });
 

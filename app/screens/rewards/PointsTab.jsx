@@ -24,6 +24,7 @@ import { useTheme } from "../../hooks/useTheme";
 import { formatDayAndTime } from "../../utils/dates";
 import { formatCurrency, formatNumber, formatPoints, getLocalizedText } from "../../utils/format";
 import ListHeading from "./ListHeading";
+import PointsOnHoldBanner from "./PointsOnHoldBanner";
 import { findNextGift } from "./rewardRules";
 import { useShareInvite } from "./useShareInvite";
 
@@ -171,6 +172,7 @@ export default function PointsTab({ user, ledger, gifts }) {
         ListHeaderComponent={
           <Column gap="gap">
             <BalanceCard pointsBalance={user.pointsBalance} gifts={gifts} />
+            <PointsOnHoldBanner points={ledger.currentData?.pages[0].pointsOnHold} />
             <InviteCard inviteCode={user.inviteCode} />
             <ListHeading
               title={t("ledger.title")}

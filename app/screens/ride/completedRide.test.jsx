@@ -38,6 +38,13 @@ describe("the receipt", () => {
     expect(screen.getByText(/so the estimate was charged/)).toBeOnTheScreen();
   });
 
+  test("shows points on hold instead of points earned", async () => {
+    await openReceipt({ pointsEarned: 0, pointsOnHold: 85 });
+
+    expect(screen.getByText("85 points on hold")).toBeOnTheScreen();
+    expect(screen.queryByText("Points earned")).toBeNull();
+  });
+
   test("sends only the last chosen rating", async () => {
     await openReceipt();
 

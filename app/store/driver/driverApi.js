@@ -8,6 +8,7 @@ import { receiveActiveRide } from "../rides/ridesApi";
 import { profileReceived, refetchDriverState } from "./driverSlice";
 import { closeOmittedOffer, receiveOffer } from "./offers";
 import { selectOffer } from "./offersSlice";
+import { selectHasRiderLeft } from "./selectors";
 
 async function handleDriverState(_args, { dispatch, getState, queryFulfilled }) {
   // An offer that arrives during the request may be missing from the response and still be open.
@@ -35,12 +36,13 @@ function receiveStatusChange(profile) {
   };
 }
 
-/** In the background there is no socket, and offers arrive in the responses to location uploads. */
-function receivePendingOffer({ offer }) {
+/** In the background there is no socket, so the responses to location uploads carry changes. */
+function receiveUploadResult({ offer, hasRiderLeft }) {
   return (dispatch, getState) => {
     if (offer) dispatch(receiveOffer(offer));
     // `offer: null` does not say whether the stored offer was accepted or withdrawn.
     else if (selectOffer(getState())) dispatch(refetchDriverState());
+    if (hasRiderLeft && !selectHasRiderLeft(getState())) dispatch(refetchDriverState());
   };
 }
 
@@ -49,7 +51,7 @@ export const DRIVER_ENDPOINTS = {
   changeDriverStatus: { onQueryStarted: dispatchResponse(receiveStatusChange) },
   // With the generated tag, every upload would refetch getDriverState.
   uploadDriverLocations: {
-    onQueryStarted: dispatchResponse(receivePendingOffer),
+    onQueryStarted: dispatchResponse(receiveUploadResult),
     invalidatesTags: [],
   },
 };

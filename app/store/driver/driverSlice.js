@@ -43,12 +43,17 @@ export const driverSlice = createSlice({
     dropoffSent(state, { payload: rideId }) {
       state.sentDropoffRideId = rideId;
     },
-    completionStored(state, { payload: job }) {
+    tripResumed(state) {
+      state.arrivedJobId = null;
+      state.sentDropoffRideId = null;
+    },
+    completionStored(state, { payload: { job, completedAt } }) {
       if (state.pendingCompletion?.id === job.id) return;
       state.pendingCompletion = {
         type: job.type,
         id: job.id,
         cashDueLbp: calculateCashDueLbp(job),
+        completedAt,
       };
       if (job.collectAmountLbp) addStoreDebt(state.storeDebts, job);
     },
@@ -94,6 +99,7 @@ export const {
   jobStarted,
   destinationReached,
   dropoffSent,
+  tripResumed,
   completionStored,
   completionSettled,
   jobCancelled,

@@ -6,7 +6,7 @@ const OTHER_BRANCH = buildBranch({ id: "store-2" });
 
 function buildCompletion(overrides) {
   const fields = { state: "picked_up", collectAmountLbp: 600_000, ...overrides };
-  return completionStored({ ...buildCourierDelivery(fields), type: "delivery" });
+  return completionStored({ job: { ...buildCourierDelivery(fields), type: "delivery" } });
 }
 
 function reduceActions(actions) {

@@ -12,6 +12,7 @@ import {
   isJobCancelled,
 } from "../../utils/jobs";
 import { showErrorToast, showToast } from "../../utils/toast";
+import { getServerTimeMs } from "../core/clockSlice";
 import { selectIsForeground } from "../core/connectionSlice";
 import { selectIsSignedIn } from "../core/sessionSlice";
 import { selectCourierDelivery } from "../deliveries/selectors";
@@ -19,6 +20,7 @@ import { sendMutation } from "../requests";
 import { selectRide } from "../rides/ridesSlice";
 import {
   completionSettled,
+  completionStored,
   deliveryFailed,
   jobCancelled,
   jobStarted,
@@ -67,6 +69,26 @@ export function handleJobChange(_action, listenerApi) {
   if (selectAssignedJob(getState())) handleJobStart(listenerApi);
 }
 
+/** The listener effect for selectHasRiderLeft becoming true. */
+export function reportRiderLeft(_action, { getState, extra }) {
+  playHaptic("warning");
+  if (selectIsForeground(getState())) return;
+  extra.services.notifications.showNotification({
+    id: selectAssignedJob(getState()).id,
+    channelId: "updates",
+    title: i18n.t("driver:ride.riderLeft.title"),
+    body: i18n.t("driver:ride.riderLeft.message"),
+  });
+}
+
+/** Ends `job` on the phone. sendPendingCompletion reports it, with this time, once it can. */
+export function completeJob(job) {
+  return (dispatch, getState) => {
+    const completedAt = new Date(getServerTimeMs(getState())).toISOString();
+    dispatch(completionStored({ job, completedAt }));
+  };
+}
+
 function reportChangedAmount(completion, job) {
   // The amounts differ when the server fixed the fare at a drop-off whose response was lost.
   const cashDueLbp = calculateCashDueLbp({ ...job, type: completion.type });
@@ -80,8 +102,11 @@ export async function sendPendingCompletion({ dispatch, getState, condition, ext
   while (selectPendingCompletion(getState())) {
     const completion = selectPendingCompletion(getState());
     const { endpointName, args } = getJobCommand(completion, "complete");
+    const body = { completedAt: completion.completedAt };
     await extra.flushStorage();
-    const { data: job, error } = await dispatch(sendMutation(api.endpoints[endpointName], args));
+    const { data: job, error } = await dispatch(
+      sendMutation(api.endpoints[endpointName], { ...args, body }),
+    );
     if (error && isRetryableError(error)) {
       await condition(syncRequested.match, COMPLETION_RETRY_DELAY_MS);
       continue;

@@ -2,14 +2,15 @@ import { waitFor } from "@testing-library/react-native";
 import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
 import { buildDriverState, buildTrackerFixes } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
-import { buildDriverRide } from "../../../dev/testing/rideFactories";
+import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
 import { ApiError } from "../../../dev/testing/scriptedServer";
 import { socketStatusChanged, syncRequested } from "../../api/actions";
 import { showToast } from "../../utils/toast";
 import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
-import { completionStored, selectCancelledJob, selectPendingCompletion } from "./driverSlice";
+import { selectCancelledJob, selectPendingCompletion } from "./driverSlice";
 import { requestFinalFare } from "./finalFare";
 import { selectBufferedFixes } from "./fixBufferSlice";
+import { completeJob } from "./jobs";
 import { selectCurrentJob } from "./selectors";
 
 jest.mock("../../utils/toast");
@@ -19,7 +20,7 @@ const COMPLETE_ROUTE = "POST /rides/ride-1/complete";
 const harness = setUpDriverStoreHarness();
 
 function completeCurrentJob() {
-  harness.dispatch(completionStored(harness.select(selectCurrentJob)));
+  harness.dispatch(completeJob(harness.select(selectCurrentJob)));
 }
 
 function waitForCompletionResponse() {
@@ -59,6 +60,20 @@ describe("a ride's completion", () => {
 
     await waitForCompletionResponse();
     expect(harness.server.getRequests(COMPLETE_ROUTE)).toHaveLength(1);
+  });
+
+  test("carries the time of the tap after a restart", async () => {
+    harness.setOnline(false);
+    completeCurrentJob();
+    const { completedAt } = harness.select(selectPendingCompletion);
+    await harness.restart();
+
+    harness.setOnline(true);
+    harness.dispatch(syncRequested());
+
+    await waitForCompletionResponse();
+    expect(completedAt).toEqual(expect.any(String));
+    expect(harness.server.getRequests(COMPLETE_ROUTE)[0].body).toEqual({ completedAt });
   });
 
   test("reports a final fare that differs from the collected estimate", async () => {
@@ -171,4 +186,21 @@ describe("on the way to a pickup", () => {
     await waitFor(() => expect(harness.select(selectCurrentJob)).toBeNull());
     expect(harness.select(selectCancelledJob)).toBeNull();
   });
+});
+
+test("a driver in the background is notified that the rider left", async () => {
+  await harness.start({ ride: buildDriverRide("in_progress") });
+  const ride = buildDriverRide("dropped_off", { riderLeftAt: buildTime() });
+  harness.setForeground(false);
+  harness.dispatch(socketStatusChanged(false));
+  harness.server.setResponse("GET /driver/state", buildDriverState({ ride }));
+  harness.server.setResponse("POST /driver/locations", { offer: null, hasRiderLeft: true });
+
+  await harness.services.locationTracker.reportFixes(buildTrackerFixes(1));
+
+  await waitFor(() =>
+    expect(harness.services.notifications.showNotification).toHaveBeenCalledWith(
+      expect.objectContaining({ title: "The rider has left the ride" }),
+    ),
+  );
 });

@@ -42,6 +42,10 @@ export function selectIsDropoffUnconfirmed(state) {
   return rideId !== null && rideId === selectSentDropoffRideId(state);
 }
 
+export function selectHasRiderLeft(state) {
+  return Boolean(selectCurrentJob(state)?.riderLeftAt);
+}
+
 /** Tells whether the driver is online or on a job. */
 export function selectIsOnDuty(state) {
   const status = selectDriverProfile(state)?.status ?? DriverStatus.OFFLINE;

@@ -85,6 +85,7 @@ export const RIDE_ENDPOINTS = {
   arriveAtPickup: RIDE_COMMAND,
   submitRidePin: RIDE_COMMAND,
   dropOffRider: RIDE_COMMAND,
+  resumeRide: RIDE_COMMAND,
   completeRide: RIDE_COMMAND,
   cancelBookedRide: RIDE_COMMAND,
   rateRide: RIDE_COMMAND,

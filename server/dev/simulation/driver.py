@@ -58,8 +58,11 @@ class SimulatedDriver(SimulatedClient):
         elif ride["finalFareLbp"] is None:
             if self._drive_job(ride, ride["route"]):
                 self.call_api("POST", f"{path}/dropoff")
-        elif self._drive_then_wait(2 * PAUSE_STEPS):
-            self.call_api("POST", f"{path}/complete")
+        else:
+            # A rider who leaves fixes the fare midway, so discard the rest of the route.
+            self._enter_phase((ride["id"], "payment"), route=[])
+            if self._drive_then_wait(2 * PAUSE_STEPS):
+                self.call_api("POST", f"{path}/complete")
 
     def _advance_delivery(self, order: dict[str, Any]) -> None:
         is_picked_up = order["state"] == "picked_up"

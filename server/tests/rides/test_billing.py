@@ -77,6 +77,14 @@ def test_leaving_is_pushed_to_driver(ride):
     assert payload["title"] == "The rider has left the ride"
 
 
+def test_leaving_is_reported_to_driver_without_socket(ride):
+    assert not upload_locations(ride.driver.user).json["hasRiderLeft"]
+
+    post_as_rider(ride, "leave")
+
+    assert upload_locations(ride.driver.user).json["hasRiderLeft"]
+
+
 def test_resume_restores_estimate(ride):
     drive_route(ride, 0, 200)
     post_as_driver(ride, "dropoff")

@@ -27,6 +27,7 @@ class Assignment:
     ride_id: str | None = None
     delivery_id: str | None = None
     is_metered: bool = False
+    has_rider_left: bool = False
     watcher_id: str | None = None
     tracked_route: Route | None = None
 

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.locales import LocalizedText
-from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
@@ -165,12 +164,15 @@ class Ride(StateMachine, Entity):
 
     @property
     def unconfirmed_arrival_meters(self) -> int | None:
-        """The driver's distance from the pickup, if a recent fix contradicts the arrival."""
+        """The driver's distance from the pickup, if that contradicts the reported arrival.
+
+        A position that was already stale at `arrived_at` does not count.
+        """
         position = self.driver_position if self.state == RideState.ARRIVING else None
-        if position is None:
+        if position is None or self.arrived_at is None:
             return None
         settings = get_settings()
-        age_seconds = (get_now() - position.recorded_at).total_seconds()
+        age_seconds = (self.arrived_at - position.recorded_at).total_seconds()
         meters = calculate_distance_meters(Coordinate(position.lat, position.lng), self.pickup)
         is_recent = age_seconds <= settings.stale_position_seconds
         return round(meters) if is_recent and meters > settings.arrival_radius_meters else None

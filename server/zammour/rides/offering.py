@@ -23,6 +23,7 @@ def build_ride_assignment(ride: Ride) -> Assignment:
     return Assignment(
         ride_id=str(ride.id),
         is_metered=ride.state == RideState.IN_PROGRESS,
+        has_rider_left=ride.rider_left_at is not None,
         watcher_id=str(ride.rider_id),
         tracked_route=ride.tracked_route,
     )

@@ -31,6 +31,12 @@ class DriverState:
     delivery: DeliveryOrder | None = None
 
 
+@dataclass(frozen=True)
+class FixUploadResult:
+    offer: JobRequest | None = None
+    has_rider_left: bool = False
+
+
 def get_driver_state(driver: User) -> DriverState:
     profile = db.session.get_one(DriverProfile, driver.id)
     open_job = fetch_open_jobs([driver.id])[driver.id]
@@ -41,13 +47,13 @@ def get_driver_state(driver: User) -> DriverState:
     return DriverState(profile, offer=_build_pending_request(open_job))
 
 
-def upload_fixes(driver_id: UUID, fixes: list[Fix]) -> JobRequest | None:
-    """Record `fixes`, and return the pending offer for a phone that has no socket."""
+def upload_fixes(driver_id: UUID, fixes: list[Fix]) -> FixUploadResult:
+    """Record `fixes`, and return the changes that a phone without a socket would miss."""
     db.session.commit()  # Returns the request's connection to the pool, as submit_fixes requires.
     assignment = submit_fixes(current_app, driver_id, fixes)
     if assignment and assignment.has_pending_offer:
-        return _build_pending_request(fetch_open_jobs([driver_id])[driver_id])
-    return None
+        return FixUploadResult(_build_pending_request(fetch_open_jobs([driver_id])[driver_id]))
+    return FixUploadResult(has_rider_left=bool(assignment and assignment.has_rider_left))
 
 
 def change_driver_status(driver: User, status: DriverStatus) -> DriverProfile:

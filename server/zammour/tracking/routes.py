@@ -33,10 +33,10 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 @require_role(Role.DRIVER, lock_mode=None)
 @skip_access_log
 @blueprint.arguments(schemas.FixUploadSchema)
-@blueprint.response(200, schemas.PendingOfferSchema)
-def upload_driver_locations(body: dict[str, Any]) -> dict[str, Any]:
+@blueprint.response(200, schemas.FixUploadResultSchema)
+def upload_driver_locations(body: dict[str, Any]) -> driver_state.FixUploadResult:
     """Upload up to 100 fixes, and get the pending offer. An empty list only marks presence."""
-    return {"offer": driver_state.upload_fixes(get_current_user().id, body["locations"])}
+    return driver_state.upload_fixes(get_current_user().id, body["locations"])
 
 
 @blueprint.post("/auth/sign-out", tags=["accounts"])

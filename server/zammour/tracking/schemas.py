@@ -38,6 +38,10 @@ class PendingOfferSchema(Schema):
     offer = fields.Nested(JobRequestSchema, required=True, allow_none=True)
 
 
+class FixUploadResultSchema(PendingOfferSchema):
+    has_rider_left = fields.Boolean(required=True)
+
+
 class DriverStateSchema(PendingOfferSchema):
     profile = fields.Nested(DriverProfileSchema, required=True)
     ride = fields.Nested(DriverRideSchema, required=True, allow_none=True)

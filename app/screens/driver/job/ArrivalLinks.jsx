@@ -7,16 +7,16 @@ import { useServices } from "../../../hooks/useServices";
 import { selectOwnPosition } from "../../../store/core/locationSlice";
 import { calculateDistanceMeters } from "../../../utils/distance";
 
-const ARRIVAL_RADIUS_METERS = 100;
+const NEAR_RADIUS_METERS = 100;
 
 function selectIsNear(state, coordinate) {
   const position = selectOwnPosition(state);
-  return Boolean(position) && calculateDistanceMeters(position, coordinate) < ARRIVAL_RADIUS_METERS;
+  return Boolean(position) && calculateDistanceMeters(position, coordinate) < NEAR_RADIUS_METERS;
 }
 
 /**
- * The footer links after the driver taps Arrived. That tap cannot be undone, so Navigate stays
- * available until the phone is within ARRIVAL_RADIUS_METERS of `coordinate`.
+ * The footer links after the driver taps Arrived. A driver may tap it early, so Navigate stays
+ * available until the phone is within NEAR_RADIUS_METERS of `coordinate`.
  */
 export default function ArrivalLinks({ coordinate, children }) {
   const { t } = useTranslation("driver");

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
 import { playHaptic } from "../../../services/haptics";
-import { completionStored } from "../../../store/driver/driverSlice";
+import { completeJob } from "../../../store/driver/jobs";
 import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
 import { formatCurrency } from "../../../utils/format";
 import { calculateCashDueLbp } from "../../../utils/jobs";
@@ -14,9 +14,9 @@ export default function CompleteButton({ job, isDisabled }) {
   const dispatch = useDispatch();
   const isAmountUnknown = useSelector(selectIsDropoffUnconfirmed);
 
-  function completeJob() {
+  function confirmPayment() {
     const amount = formatCurrency(calculateCashDueLbp(job));
-    dispatch(completionStored(job));
+    dispatch(completeJob(job));
     playHaptic("success");
     showToast(
       "success",
@@ -24,5 +24,5 @@ export default function CompleteButton({ job, isDisabled }) {
     );
   }
 
-  return <Button title={t("job.complete")} isDisabled={isDisabled} onPress={completeJob} />;
+  return <Button title={t("job.complete")} isDisabled={isDisabled} onPress={confirmPayment} />;
 }

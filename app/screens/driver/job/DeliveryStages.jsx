@@ -21,6 +21,7 @@ import CompleteButton from "./CompleteButton";
 import CustomerDetails, { DeliveryNote } from "./CustomerDetails";
 import LegSummary from "./LegSummary";
 import NavigationRow from "./NavigationRow";
+import { useArrivalConfirmation } from "./useArrivalConfirmation";
 
 /** @import { CourierDelivery } from "../../../api/generated/types" */
 
@@ -112,12 +113,18 @@ export function ToCustomerPanel({ job: delivery }) {
 export function ToCustomerActions({ job: delivery }) {
   const { t } = useTranslation("courier");
   const dispatch = useDispatch();
+  const confirmArrival = useArrivalConfirmation(delivery);
+
+  async function reportArrival() {
+    if (await confirmArrival()) dispatch(destinationReached(delivery.id));
+  }
+
   return (
     <>
       <NavigationRow
         coordinate={getDropCoordinate(delivery)}
         title={t("driver:job.arrived")}
-        onPress={() => dispatch(destinationReached(delivery.id))}
+        onPress={reportArrival}
       />
       <FailureButton delivery={delivery} />
     </>

@@ -32,6 +32,8 @@ import CompleteButton from "./CompleteButton";
 import LegSummary from "./LegSummary";
 import NavigationRow from "./NavigationRow";
 import PinForm from "./PinForm";
+import ResumeRideButton from "./ResumeRideButton";
+import { useArrivalConfirmation } from "./useArrivalConfirmation";
 
 /** @import { DriverRide } from "../../../api/generated/types" */
 
@@ -162,8 +164,10 @@ export function ToDestinationPanel({ job: ride }) {
 export function ToDestinationActions({ job: ride }) {
   const { t } = useTranslation("driver");
   const fareRequest = useFinalFareRequest(ride.id);
+  const confirmArrival = useArrivalConfirmation(ride);
 
   async function reportArrival() {
+    if (!(await confirmArrival())) return;
     const { error } = await fareRequest.send();
     if (error && !isNetworkOrServerError(error)) showErrorToast(error);
     else playHaptic("success");
@@ -211,7 +215,15 @@ export function RidePaymentPanel({ job: ride }) {
   });
   return (
     <>
-      <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
+      {ride.riderLeftAt ? (
+        <Banner
+          icon="exit"
+          title={t("ride.riderLeft.title")}
+          message={t("ride.riderLeft.message")}
+        />
+      ) : (
+        <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
+      )}
       {isDropoffUnconfirmed ? (
         <UnknownFareNotice ride={ride} />
       ) : (
@@ -234,10 +246,12 @@ export function RidePaymentActions({ job: ride }) {
     if (error) showErrorToast(error);
   }
 
+  if (ride.riderLeftAt) return <CompleteButton job={ride} />;
   return (
     <>
       <CompleteButton job={ride} isDisabled={fareRequest.isPending} />
       <ArrivalLinks coordinate={getRideEndpoints(ride).destination}>
+        <ResumeRideButton ride={ride} isDisabled={fareRequest.isPending} />
         {isOnline && ride.finalFareLbp === null && (
           <Button
             title={t("ride.getFinalFare")}

@@ -124,7 +124,7 @@ function RideDetailScreen({ ride, navigation }) {
           message={ride.cancelNote && isolateText(ride.cancelNote)}
         />
       )}
-      {ride.riderLeftAt && <Banner icon="exit" title={t("detail.left")} />}
+      {ride.riderLeftAt && <Banner icon="exit" title={t(`detail.left.${ride.viewerRole}`)} />}
       {isCompleted && isRider && <RatingCard ride={ride} />}
       <RideEndpoints ride={ride} />
       <ParticipantCard ride={ride} />

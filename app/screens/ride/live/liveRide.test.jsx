@@ -39,6 +39,18 @@ test("a late ride:update does not revert the ride's state", async () => {
   expect(screen.getByText("You're on your way")).toBeOnTheScreen();
 });
 
+test.each([
+  ["questioned by a recent distant fix", 0, /^GPS shows the tuk-tuk 7\d0\sm from the pickup$/],
+  ["not questioned by a stale fix", -60, "Check the plate before you get in"],
+])("an arrival is %s", async (_case, offsetSeconds, expectedText) => {
+  await startWithRide(harness, "requested");
+  const driverPosition = buildDriverPosition({ recordedAt: buildTime(offsetSeconds) });
+
+  publishRide(harness.server, buildRiderRide("arriving", { driverPosition }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test("a late driver:location does not move the marker backwards", async () => {
   await startWithRide(harness, "accepted");
 
@@ -46,7 +58,7 @@ test("a late driver:location does not move the marker backwards", async () => {
   emitPosition(5, { lat: 33.8931 });
   publishRide(harness.server, buildRiderRide("arriving"));
 
-  await screen.findByText("Your tuk-tuk is here");
+  await screen.findByText("Your driver reports arriving");
   expect(screen.getAllByTestId("marker").map(({ props }) => props.coordinate.lat)).toContain(
     33.8941,
   );

@@ -1,5 +1,6 @@
 import { RideCancelReason, RideState, Role } from "../../../api/generated/enums";
 import { i18n } from "../../../locales/i18n";
+import { formatCurrency } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 
@@ -38,7 +39,10 @@ export function getOutcomePresentation(ride, nowMs) {
   const params = { rideId: ride.id };
   if (outcome === "active") return { routes: [{ name: "LiveRide", params }] };
   if (outcome === "completed") return { routes: [{ name: "Receipt", params }] };
-  if (outcome === "left") return {};
+  if (outcome === "left") {
+    const amount = formatCurrency(ride.fareBreakdown.totalLbp);
+    return { message: i18n.t("ride:outcomes.left", { amount }) };
+  }
 
   const message = i18n.t(`ride:outcomes.${outcome}`, { name: getDriverName(ride) });
   const isRecent = nowMs - Date.parse(ride.endedAt) < MAX_REBOOKING_AGE_MS;

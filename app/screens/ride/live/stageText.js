@@ -1,28 +1,54 @@
+import { useSelector } from "react-redux";
+import { RideState } from "../../../api/generated/enums";
 import { i18n } from "../../../locales/i18n";
-import { getLocalizedText } from "../../../utils/format";
+import { selectConfig } from "../../../store/core/configSlice";
+import { selectDriverPosition } from "../../../store/core/positionsSlice";
+import { calculateDistanceMeters } from "../../../utils/distance";
+import { formatDistance, getLocalizedText } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
-import { getRideStage } from "../../../utils/rides";
+import { getRideEndpoints, getRideStage } from "../../../utils/rides";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 
 // A first name above this length would wrap the title to three lines on a small phone, so
-// getStageTitle uses the role instead.
+// getStageText uses the role instead.
 const MAX_NAME_LENGTH = 14;
 
 /**
- * Returns the rider's headline for an active ride, such as "Karim is on the way".
+ * Returns the rider's `title` and `subtitle` for an active ride, such as "Karim is on the way".
  * @param {RiderRide} ride
+ * @param {number | null} unconfirmedArrivalMeters The result of selectUnconfirmedArrivalMeters.
  */
-export function getStageTitle(ride) {
+export function getStageText(ride, unconfirmedArrivalMeters) {
+  const stage = unconfirmedArrivalMeters ? "arrival_reported" : getRideStage(ride);
   const driverName = getDriverName(ride);
   const name = driverName.length > MAX_NAME_LENGTH ? i18n.t("ride:roles.driver") : driverName;
-  return i18n.t(`ride:stages.${getRideStage(ride)}.title`, { name });
+  return {
+    title: i18n.t(`ride:stages.${stage}.title`, { name }),
+    subtitle: i18n.t(`ride:stages.${stage}.subtitle`, {
+      pickup: getLocalizedText(ride.pickupName),
+      destination: getLocalizedText(ride.destinationName),
+      distance: unconfirmedArrivalMeters && formatDistance(unconfirmedArrivalMeters),
+    }),
+  };
 }
 
-/** @param {RiderRide} ride */
-export function getStageSubtitle(ride) {
-  return i18n.t(`ride:stages.${getRideStage(ride)}.subtitle`, {
-    pickup: getLocalizedText(ride.pickupName),
-    destination: getLocalizedText(ride.destinationName),
-  });
+/**
+ * Returns an `arriving` driver's distance from the pickup if it exceeds `arrivalRadiusMeters`, and
+ * otherwise null. A position that was already stale at `arrivedAt` does not count.
+ */
+function selectUnconfirmedArrivalMeters(state, ride) {
+  if (ride?.state !== RideState.ARRIVING) return null;
+  const position = selectDriverPosition(state, ride.id, ride.driverPosition);
+  if (!position) return null;
+  const { arrivalRadiusMeters, stalePositionSeconds } = selectConfig(state);
+  const ageSeconds = (Date.parse(ride.arrivedAt) - Date.parse(position.recordedAt)) / 1000;
+  const meters = calculateDistanceMeters(position, getRideEndpoints(ride).pickup);
+  return ageSeconds <= stalePositionSeconds && meters > arrivalRadiusMeters ? meters : null;
+}
+
+/** Returns getStageText's result for the driver's live position, or null if `ride` is null. */
+export function useStageText(ride) {
+  const meters = useSelector((state) => selectUnconfirmedArrivalMeters(state, ride));
+  return ride && getStageText(ride, meters);
 }

@@ -14,6 +14,7 @@ const RULE_BANNERS = {
   gps: { icon: "navigate", tone: "neutral" },
   minimum: { icon: "information-circle", tone: "info" },
   estimate: { icon: "information-circle", tone: "info" },
+  left: { icon: "exit", tone: "info" },
   cap: { icon: "shield-checkmark", tone: "success" },
 };
 

@@ -4,6 +4,7 @@ import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
 import Text from "../../../components/text/Text";
 import { formatDuration, formatKilometers, formatNumber } from "../../../utils/format";
+import PointsOnHoldBanner from "../../rewards/PointsOnHoldBanner";
 
 /** @import { Ride } from "../../../utils/rides" */
 
@@ -13,6 +14,7 @@ import { formatDuration, formatKilometers, formatNumber } from "../../../utils/f
  */
 export default function RideFacts({ ride }) {
   const { t } = useTranslation("ride");
+  const isRider = ride.viewerRole === Role.RIDER;
   const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;
   const stats = [
     { label: t("receipt.distance"), value: formatKilometers(ride.distanceKm) },
@@ -22,7 +24,8 @@ export default function RideFacts({ ride }) {
   return (
     <>
       <StatRow stats={stats} />
-      {ride.viewerRole === Role.RIDER && (
+      {isRider && <PointsOnHoldBanner points={ride.pointsOnHold} />}
+      {isRider && ride.pointsEarned > 0 && (
         <Banner
           icon="gift"
           tone="brand"

@@ -14,8 +14,9 @@ export function listFareLines(breakdown) {
   return roundingLbp > 0 ? [...lines, { key: "rounding", amountLbp: roundingLbp }] : lines;
 }
 
-/** Returns the rule that set the final fare: `estimate`, `cap`, `minimum` or `gps`. */
-export function getFareRule({ distanceSource, fareBreakdown }) {
+/** Returns the rule that set the final fare: `left`, `estimate`, `cap`, `minimum` or `gps`. */
+export function getFareRule({ distanceSource, fareBreakdown, riderLeftAt, droppedOffAt }) {
+  if (riderLeftAt && riderLeftAt === droppedOffAt) return "left";
   if (distanceSource === DistanceSource.ESTIMATE) return "estimate";
   if (fareBreakdown.isCapApplied) return "cap";
   return fareBreakdown.isMinimumApplied ? "minimum" : "gps";

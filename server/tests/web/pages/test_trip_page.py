@@ -119,3 +119,13 @@ def test_outage_shows_error_page(monkeypatch):
 
     assert response.status_code == 503
     assert "Zammour is briefly unavailable" in response.text
+
+
+@pytest.mark.parametrize(
+    ("coordinate", "expected_text"),
+    [(HAMRA, "Driver at pickup"), (ACHRAFIEH, "GPS shows the tuk-tuk 3.6 km from the pickup.")],
+)
+def test_arrival_is_checked_against_position(coordinate, expected_text):
+    create_shared_ride(RideState.ARRIVING, driver=create_online_driver(coordinate))
+
+    assert expected_text in get_page().text

@@ -1,4 +1,5 @@
 {% from "pages/macros.html" import render_progress with context -%}
+{% set arrival_meters = ride.unconfirmed_arrival_meters -%}
 
 {% if ride.state == "completed" -%}
   {{ render_progress(ride, _("Trip completed"), _("Finished at %(time)s", time=ride.ended_at | format_time)) }}
@@ -12,6 +13,8 @@
   {{ render_progress(ride, _("Waiting for the driver"), _("The tuk-tuk appears once the driver accepts.")) }}
 {%- elif ride.state == "accepted" -%}
   {{ render_progress(ride, _("Driver on the way"), _("Heading to the pickup")) }}
+{%- elif arrival_meters -%}
+  {{ render_progress(ride, _("The driver reports arriving"), _("GPS shows the tuk-tuk %(distance)s from the pickup.", distance=arrival_meters | format_distance), has_eta=false) }}
 {%- elif ride.state == "arriving" -%}
   {{ render_progress(ride, _("Driver at pickup"), _("The trip is about to start."), has_eta=false) }}
 {%- elif ride.dropped_off_at -%}
