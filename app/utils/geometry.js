@@ -22,8 +22,3 @@ export function calculateRegion(coordinates) {
     longitudeDelta: lngRange.span,
   };
 }
-
-/** Returns the angle equivalent to `heading` that is at most 180° from `previousAngle`. */
-export function unwrapHeading(previousAngle, heading) {
-  return heading - 360 * Math.round((heading - previousAngle) / 360);
-}

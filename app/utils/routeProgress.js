@@ -20,6 +20,13 @@ function findNearestSegmentIndex(route, position) {
   return detoursMeters.indexOf(Math.min(...detoursMeters));
 }
 
+function interpolateCoordinate(start, end, fraction) {
+  return {
+    lat: start.lat + (end.lat - start.lat) * fraction,
+    lng: start.lng + (end.lng - start.lng) * fraction,
+  };
+}
+
 /** Returns the coordinate between `start` and `end` that is nearest to `position`. */
 function projectOntoSegment(position, start, end) {
   const segmentMeters = calculateDistanceMeters(start, end);
@@ -28,11 +35,7 @@ function projectOntoSegment(position, start, end) {
   const toEndMeters = calculateDistanceMeters(position, end);
   // By the law of cosines, `projection` is 0 at `start` and 1 at `end`.
   const projection = 0.5 + (toStartMeters ** 2 - toEndMeters ** 2) / (2 * segmentMeters ** 2);
-  const fraction = Math.min(1, Math.max(0, projection));
-  return {
-    lat: start.lat + (end.lat - start.lat) * fraction,
-    lng: start.lng + (end.lng - start.lng) * fraction,
-  };
+  return interpolateCoordinate(start, end, Math.min(1, Math.max(0, projection)));
 }
 
 function sliceRouteAhead(route, position) {
@@ -53,6 +56,21 @@ export function trimRoute(route, position) {
   if (!position || route.length < 2) return route;
   const routeAhead = sliceRouteAhead(route, position);
   return calculateDistanceMeters(position, routeAhead[0]) <= MAX_OFFSET_METERS ? routeAhead : route;
+}
+
+/** Returns the first `fraction`, from 0 to 1, of the length of `route`. */
+export function sliceRouteStart(route, fraction) {
+  let remainingMeters = calculateLengthMeters(route) * fraction;
+  for (let index = 1; index < route.length; index += 1) {
+    const [start, end] = [route[index - 1], route[index]];
+    const segmentMeters = calculateDistanceMeters(start, end);
+    if (remainingMeters < segmentMeters) {
+      const lastCoordinate = interpolateCoordinate(start, end, remainingMeters / segmentMeters);
+      return [...route.slice(0, index), lastCoordinate];
+    }
+    remainingMeters -= segmentMeters;
+  }
+  return route;
 }
 
 /** Returns the share of `route`, from 0 to 1, that is left from `position`. */

@@ -107,6 +107,7 @@ export function createFakeServices(apiUrl) {
       },
     },
     map: {
+      Circle: (props) => <View testID="circle" {...props} />,
       MapView: (props) => <View testID="map" {...props} />,
       Marker: (props) => <View testID="marker" {...props} />,
       Polyline: (props) => <View testID="polyline" {...props} />,

@@ -1,7 +1,8 @@
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import VehicleMarker from "./VehicleMarker";
 
-export default function DriverMarker({ job }) {
+export default function DriverMarker({ job, label }) {
   const position = useDriverPosition(job);
-  return position && <VehicleMarker position={position} color={job.driver.vehicleColour} />;
+  if (!position) return null;
+  return <VehicleMarker position={position} color={job.driver.vehicleColour} label={label} />;
 }

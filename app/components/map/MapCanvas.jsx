@@ -1,19 +1,49 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 import { DEFAULT_MAP_CENTER } from "../../constants/map";
 import { SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
+import { selectDriverPosition } from "../../store/core/positionsSlice";
+import { calculateDistanceMeters } from "../../utils/distance";
 import { calculateRegion } from "../../utils/geometry";
 import IconButton from "../buttons/IconButton";
 
+// Less than the margin of the smallest region, so a driver stays in view between two reframings.
+const REFRAME_DISTANCE_METERS = 50;
+
+function arePositionsNear(previousPositions, positions) {
+  return (
+    previousPositions.length === positions.length &&
+    positions.every(
+      (position, index) =>
+        calculateDistanceMeters(previousPositions[index], position) < REFRAME_DISTANCE_METERS,
+    )
+  );
+}
+
+/** Returns the positions of the drivers of `jobs`, updated every REFRAME_DISTANCE_METERS. */
+function useFramedDriverPositions(jobs) {
+  return useSelector(
+    (state) =>
+      jobs
+        .filter((job) => job.driver)
+        .map((job) => selectDriverPosition(state, job.id, job.driverPosition))
+        .filter(Boolean),
+    arePositionsNear,
+  );
+}
+
 /**
- * A map that fills its parent. The camera frames the `focus` coordinates between the insets until
- * the user pans, and then a button brings it back. `centerOverlay` stays on the framed centre.
+ * A map that fills its parent. Between the insets, the camera frames the `focus` coordinates and
+ * the moving drivers of `followedJobs` until the user pans, and then a button brings it back.
+ * `centerOverlay` stays on the framed centre.
  */
 export default function MapCanvas({
   focus = [],
+  followedJobs = [],
   topInset = 0,
   bottomInset = 0,
   isInteractive = true,
@@ -27,8 +57,9 @@ export default function MapCanvas({
   const theme = useTheme();
   const { MapView } = useServices().map;
   const [isFollowing, setIsFollowing] = useState(true);
+  const driverPositions = useFramedDriverPositions(followedJobs);
 
-  const coordinates = focus.filter(Boolean);
+  const coordinates = [...focus.filter(Boolean), ...driverPositions];
   const { latitude, longitude, latitudeDelta, longitudeDelta } = calculateRegion(
     coordinates.length > 0 ? coordinates : [DEFAULT_MAP_CENTER],
   );

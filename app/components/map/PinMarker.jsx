@@ -1,11 +1,13 @@
-import { useServices } from "../../hooks/useServices";
-import Pin from "./Pin";
+import EndpointSymbol from "../trip/EndpointSymbol";
+import LabelledMarker from "./LabelledMarker";
 
-export default function PinMarker({ coordinate, kind }) {
-  const { Marker } = useServices().map;
+const SYMBOL_KINDS = { pickup: "start", store: "start", destination: "end", customer: "end" };
+
+/** One end of a trip. `kind` is a key of SYMBOL_KINDS. */
+export default function PinMarker({ coordinate, kind, label }) {
   return (
-    <Marker coordinate={coordinate} appearanceKey={kind} zIndex={3}>
-      <Pin kind={kind} />
-    </Marker>
+    <LabelledMarker coordinate={coordinate} label={label} appearanceKey={kind} zIndex={4}>
+      <EndpointSymbol kind={SYMBOL_KINDS[kind]} />
+    </LabelledMarker>
   );
 }

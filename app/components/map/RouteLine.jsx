@@ -2,31 +2,22 @@ import { memo } from "react";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
 
-const STROKES = {
-  faded: { color: "routeFaded", width: 4, zIndex: 1 },
-  upcoming: { color: "muted", width: 3, zIndex: 1, isDashed: true },
-  casing: { color: "surface", width: 9, zIndex: 2 },
-  current: { color: "brand", width: 5, zIndex: 3 },
-};
-
-function listStrokeNames({ isUpcoming, isFaded }) {
-  if (isFaded) return ["faded"];
-  return isUpcoming ? ["upcoming"] : ["casing", "current"];
+function getStroke({ isUpcoming, isFaded }) {
+  if (isFaded) return { color: "routeFaded", width: 4, zIndex: 1 };
+  if (isUpcoming) return { color: "textSecondary", width: 3, zIndex: 1, isDashed: true };
+  return { color: "brand", width: 5, zIndex: 2, isAnimated: true };
 }
 
-/** A leg in orange on a casing. `isUpcoming` draws it dashed, and `isFaded` pale. */
+/** An orange leg that draws in from its start. `isUpcoming` makes it dashed, and `isFaded` pale. */
 function RouteLine({ coordinates, ...appearance }) {
   const { colors } = useTheme();
   const { Polyline } = useServices().map;
   if (!coordinates || coordinates.length < 2) return null;
-  return listStrokeNames(appearance).map((name) => (
-    <Polyline
-      key={name}
-      coordinates={coordinates}
-      {...STROKES[name]}
-      color={colors[STROKES[name].color]}
-    />
-  ));
+  const stroke = getStroke(appearance);
+  const end = coordinates.at(-1);
+  // A leg with another end or stroke is a new line, which draws in again.
+  const key = [end.lat, end.lng, stroke.color].join(":");
+  return <Polyline key={key} coordinates={coordinates} {...stroke} color={colors[stroke.color]} />;
 }
 
 export default memo(RouteLine);

@@ -1,46 +1,47 @@
-import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { RADII } from "../../constants/theme";
-import { useServices } from "../../hooks/useServices";
-import { useTheme } from "../../hooks/useTheme";
-import { unwrapHeading } from "../../utils/geometry";
-import TukTukTop from "../art/TukTukTop";
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { G } from "react-native-svg";
+import Artwork from "../art/Artwork";
+import TukTukShape from "../art/TukTukShape";
+import LabelledMarker from "./LabelledMarker";
 
-const TURN_ANIMATION_MS = 600;
+// Within about 12° of north or south, GPS noise would mirror the tuk-tuk with every fix.
+const MIN_EASTWARD_COMPONENT = 0.2;
 
-/** A tuk-tuk whose coordinate and rotation animate to each new `position`, a `{ lat, lng, heading }`. */
-export default function VehicleMarker({ position, color, hasHalo }) {
-  const { colors } = useTheme();
-  const { Marker } = useServices().map;
-  const heading = position.heading ?? 0;
-  const angle = useSharedValue(heading);
-  const rotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
-
-  useEffect(() => {
-    angle.set(withTiming(unwrapHeading(angle.get(), heading), { duration: TURN_ANIMATION_MS }));
-  }, [angle, heading]);
-
-  return (
-    <Marker coordinate={position} appearanceKey={`${color}:${heading}:${hasHalo}`} zIndex={2}>
-      <View
-        testID="vehicle-marker"
-        style={[styles.box, hasHalo && { backgroundColor: colors.halo }]}
-      >
-        <Animated.View style={rotation}>
-          <TukTukTop color={color} width={28} />
-        </Animated.View>
-      </View>
-    </Marker>
-  );
+/** Returns the previous result while `heading` is unknown, or nearly north or south. */
+function useIsFacingWest(heading) {
+  const [isFacingWest, setIsFacingWest] = useState(false);
+  const eastwardComponent = Math.sin(((heading ?? 0) * Math.PI) / 180);
+  const isHeadingWest = eastwardComponent < 0;
+  if (Math.abs(eastwardComponent) >= MIN_EASTWARD_COMPONENT && isHeadingWest !== isFacingWest) {
+    setIsFacingWest(isHeadingWest);
+  }
+  return isFacingWest;
 }
 
-const styles = StyleSheet.create({
-  box: {
-    width: 60,
-    height: 60,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-  },
+const Vehicle = memo(function Vehicle({ color, isFacingWest }) {
+  return (
+    <View testID="vehicle-marker">
+      <Artwork viewWidth={320} viewHeight={220} width={54}>
+        <G transform={isFacingWest ? "translate(320 0) scale(-1 1)" : "scale(1)"}>
+          <TukTukShape color={color} />
+        </G>
+      </Artwork>
+    </View>
+  );
 });
+
+/** A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. */
+export default function VehicleMarker({ position, color, label }) {
+  const isFacingWest = useIsFacingWest(position.heading);
+  return (
+    <LabelledMarker
+      coordinate={position}
+      label={label}
+      appearanceKey={`${color}:${isFacingWest}`}
+      zIndex={2}
+    >
+      <Vehicle color={color} isFacingWest={isFacingWest} />
+    </LabelledMarker>
+  );
+}

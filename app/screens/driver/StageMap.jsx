@@ -16,7 +16,7 @@ import { getJobEndpoints, getJobPresentation } from "../../utils/jobs";
 import { openSettingsForProblem } from "../../utils/locationPermission";
 import { getTripLeg, trimRoute } from "../../utils/routeProgress";
 
-/** Returns the map's `pins`, the current leg's `route` and the next leg's `upcomingRoute`. */
+/** Returns the map's `pins`, the solid `route` and the dashed `upcomingRoute`. */
 function buildMapFeatures({ name, offer, job }) {
   if (name === "idle" || name === "cancelled") return { pins: [] };
   const { route, approach } = offer ?? job;
@@ -27,6 +27,7 @@ function buildMapFeatures({ name, offer, job }) {
 
   switch (name) {
     case "offer":
+      return { pins: [pickupPin, destinationPin], route, upcomingRoute: approach?.route };
     case "toPickup":
     case "toStore":
       return { pins: [pickupPin], route: approach?.route, upcomingRoute: route };
@@ -79,7 +80,6 @@ export default function StageMap({ stage, ...screenProps }) {
   const position = useSelector(selectOwnPosition);
   const heading = useSelector(selectOwnHeading);
   const profile = useSelector(selectDriverProfile);
-  const isOnDuty = useSelector(selectIsOnDuty);
   const { pins, route = [], upcomingRoute } = buildMapFeatures(stage);
 
   return (
@@ -88,16 +88,12 @@ export default function StageMap({ stage, ...screenProps }) {
       mapContent={
         <>
           <RouteLine coordinates={upcomingRoute} isUpcoming />
-          <RouteLine coordinates={trimRoute(route, position)} />
+          <RouteLine coordinates={stage.name === "offer" ? route : trimRoute(route, position)} />
           {pins.map((pin) => (
             <PinMarker key={pin.kind} {...pin} />
           ))}
           {position && profile && (
-            <VehicleMarker
-              position={{ ...position, heading }}
-              color={profile.vehicleColour}
-              hasHalo={isOnDuty && stage.name === "idle"}
-            />
+            <VehicleMarker position={{ ...position, heading }} color={profile.vehicleColour} />
           )}
         </>
       }

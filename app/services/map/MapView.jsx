@@ -18,7 +18,7 @@ function buildGoogleMapStyle(colors) {
     {
       featureType: "road.highway",
       elementType: "geometry",
-      stylers: [{ color: colors.mapHighway }],
+      stylers: [{ color: colors.mapMainRoad }],
     },
     { featureType: "water", elementType: "geometry", stylers: [{ color: colors.mapWater }] },
   ];

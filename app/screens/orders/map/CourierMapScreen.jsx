@@ -24,7 +24,10 @@ export default function CourierMapScreen({ route }) {
   useAutoClose(orders.length === 0);
 
   return (
-    <MapScreen map={{ focus: getMapFocus(orders) }} mapContent={<OrderMarkers orders={orders} />}>
+    <MapScreen
+      map={{ focus: getMapFocus(orders), followedJobs: orders }}
+      mapContent={<OrderMarkers orders={orders} />}
+    >
       {!selectedOrder && (
         <Text role="heading" variant="heading">
           {t("map.driverCount", { count: orders.length })}

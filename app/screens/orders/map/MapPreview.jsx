@@ -14,6 +14,7 @@ export default function MapPreview({ orders, onExpand }) {
     <View style={styles.frame}>
       <MapCanvas
         focus={getMapFocus(orders)}
+        followedJobs={orders}
         topInset={SPACING.large + SPACING.small}
         bottomInset={SPACING.small}
         isInteractive={false}

@@ -151,7 +151,7 @@ function LiveRideScreen({ ride }) {
   return (
     <MapScreen
       header={HEADER}
-      map={{ focus }}
+      map={{ focus, followedJobs: [ride] }}
       mapContent={
         <>
           <RideRoute ride={ride} />

@@ -80,8 +80,7 @@ test("a location event re-renders only the marker, the current leg and the ETA",
   expect(Text.mock.calls.map(([props]) => props.children)).toEqual([5, "min"]);
   expect(map.Marker).toHaveBeenCalledTimes(1);
   expect(map.MapView).not.toHaveBeenCalled();
-  // The current leg is a line and its casing.
-  expect(map.Polyline).toHaveBeenCalledTimes(2);
+  expect(map.Polyline).toHaveBeenCalledTimes(1);
 });
 
 test("the current leg's line starts at the driver's position", async () => {

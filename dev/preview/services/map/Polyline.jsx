@@ -1,30 +1,21 @@
-import { useContext, useEffect, useId } from "react";
-import { MapContext } from "./MapContext";
+import { useMemo } from "react";
+import { useDrawnCoordinates } from "../../../../app/services/map/useDrawnCoordinates";
+import { useGeometryLayer } from "./useGeometryLayer";
 
-export default function Polyline({ coordinates, color, width, isDashed, zIndex }) {
-  const { map } = useContext(MapContext);
-  const id = useId();
-
-  useEffect(() => {
-    const line = { type: "LineString", coordinates: coordinates.map(({ lat, lng }) => [lng, lat]) };
-    const layerAbove = map.getStyle().layers.find((layer) => layer.metadata?.zIndex > zIndex);
-    const layer = {
-      id,
+export default function Polyline({ coordinates, color, width, isDashed, isAnimated, zIndex }) {
+  const positions = useDrawnCoordinates(coordinates, isAnimated).map(({ lat, lng }) => [lng, lat]);
+  const layer = useMemo(
+    () => ({
       type: "line",
-      metadata: { zIndex },
-      source: { type: "geojson", data: line },
       layout: { "line-cap": "round", "line-join": "round" },
       paint: {
         "line-color": color,
         "line-width": width,
-        ...(isDashed && { "line-dasharray": [2, 3] }),
+        ...(isDashed && { "line-dasharray": [0.5, 2] }),
       },
-    };
-    map.addLayer(layer, layerAbove?.id);
-    return () => {
-      if (map.getStyle()) map.removeLayer(id).removeSource(id);
-    };
-  }, [map, id, coordinates, color, width, isDashed, zIndex]);
-
+    }),
+    [color, width, isDashed],
+  );
+  useGeometryLayer(layer, { type: "LineString", coordinates: positions }, zIndex);
   return null;
 }
