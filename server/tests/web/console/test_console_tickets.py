@@ -78,6 +78,12 @@ def test_empty_reply_is_rejected(console):
     assert get_alerts(response) == ["Write a reply first."]
 
 
+def test_close_button_submits_answer_form(console):
+    response = console.get(f"/console/tickets/{create_ticket().id}")
+
+    assert 'form="answer" name="closes_ticket" value="y"' in response.text
+
+
 def test_closing_sends_typed_reply(console):
     ticket = create_ticket()
 

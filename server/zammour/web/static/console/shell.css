@@ -3,7 +3,7 @@
   --font-size-button: var(--font-size-body);
 
   display: grid;
-  grid-template-columns: 224px minmax(0, 1fr);
+  grid-template-columns: 240px minmax(0, 1fr);
   min-block-size: 100dvh;
 }
 

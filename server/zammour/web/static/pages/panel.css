@@ -34,8 +34,13 @@ dd {
 }
 
 .payment-total dd {
-  font-size: var(--font-size-title);
+  font-size: var(--font-size-heading);
   font-weight: 700;
+}
+
+/* The total is the panel's one large figure, unless it shows an arrival time. */
+#panel:not(:has(.eta)) .payment-total dd {
+  font-size: var(--font-size-title);
 }
 
 .eta {

@@ -47,7 +47,8 @@
 {# A button that opens a dialog, which posts to `url`. The caller gives the dialog's content.
    Keyword arguments become attributes of the button that confirms. #}
 {% macro render_confirmed_action(id, label, title, url, tone="danger", is_open=false) -%}
-  {% set content = caller() %}
+  {# The call block below has its own `caller` and `kwargs`, which shadow those of this macro. #}
+  {% set content, confirm_attributes = caller(), kwargs %}
   {% set button_class = {"danger": "button-danger", "brand": "button-primary", "neutral": ""}[tone] %}
   <button class="button {{ button_class }}" type="button" data-dialog="{{ id }}">{{ label }}</button>
   <dialog class="dialog" id="{{ id }}" aria-labelledby="{{ id }}-title" {{ "data-open" if is_open }}>
@@ -59,7 +60,7 @@
       {{ content }}
       <div class="dialog-actions">
         <button class="button" type="button" data-dismiss>{{ _("Go back") }}</button>
-        <button class="button {{ button_class or 'button-primary' }}"{{ kwargs | xmlattr }}>{{ label }}</button>
+        <button class="button {{ button_class or 'button-primary' }}"{{ confirm_attributes | xmlattr }}>{{ label }}</button>
       </div>
     {% endcall %}
   </dialog>
