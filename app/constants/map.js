@@ -5,3 +5,4 @@ export const DEFAULT_MAP_CENTER = { lat: 33.8938, lng: 35.5018 };
 export const MIN_MAP_SPAN_DEGREES = 0.006;
 
 export const MARKER_ANIMATION_MS = 1500;
+export const ROUTE_ANIMATION_MS = 640;
