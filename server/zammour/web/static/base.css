@@ -199,11 +199,6 @@ textarea {
   outline-offset: -1px;
 }
 
-.input[aria-invalid="true"] {
-  border-color: var(--color-danger);
-  outline-color: var(--color-danger);
-}
-
 .field {
   display: grid;
   align-content: start;
@@ -213,18 +208,6 @@ textarea {
 .field-label {
   font-size: var(--font-size-secondary);
   font-weight: 600;
-}
-
-.field-error {
-  color: var(--color-danger-text);
-  font-size: var(--font-size-secondary);
-}
-
-.card {
-  padding: var(--gutter);
-  border: 1px solid var(--color-border);
-  border-radius: var(--radius-card);
-  background: var(--color-surface);
 }
 
 .illustration {

@@ -1,16 +1,6 @@
-.tone-brand {
-  background: var(--color-brand-fill);
-  color: var(--color-brand-text);
-}
-
 .tone-neutral {
   background: var(--color-panel);
   color: var(--color-text);
-}
-
-.tone-success {
-  background: var(--color-success-fill);
-  color: var(--color-success-text);
 }
 
 .tone-warning {

@@ -1,3 +1,20 @@
+.card {
+  padding: var(--gutter);
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-card);
+  background: var(--color-surface);
+}
+
+.tone-brand {
+  background: var(--color-brand-fill);
+  color: var(--color-brand-text);
+}
+
+.tone-success {
+  background: var(--color-success-fill);
+  color: var(--color-success-text);
+}
+
 .badge {
   display: inline-block;
   flex: none;

@@ -36,6 +36,16 @@
   font-size: var(--font-size-input);
 }
 
+.input[aria-invalid="true"] {
+  border-color: var(--color-danger);
+  outline-color: var(--color-danger);
+}
+
+.field-error {
+  color: var(--color-danger-text);
+  font-size: var(--font-size-secondary);
+}
+
 fieldset.field {
   margin: 0;
   padding: 0;

@@ -32,7 +32,7 @@ h2,
 
 .card {
   padding: var(--gap) 14px;
-  border: 0;
+  border-radius: var(--radius-card);
   background: var(--color-panel);
 }
 

@@ -68,6 +68,15 @@
 }
 
 .vehicle-marker {
+  --color-vehicle-orange: #f04e00;
+  --color-vehicle-red: #c81e1e;
+  --color-vehicle-blue: #1d4ed8;
+  --color-vehicle-green: #0f8a52;
+  --color-vehicle-yellow: #eab308;
+  --color-vehicle-white: #e4e1dc;
+  --color-vehicle-black: #1f2937;
+  --color-vehicle-purple: #7e22ce;
+
   display: grid;
   place-items: center;
   inline-size: 60px;

@@ -3,8 +3,8 @@
 {% block head %}
   <link rel="stylesheet" href="{{ url_for('static', filename='console/layout.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/shell.css') }}">
-  <link rel="stylesheet" href="{{ url_for('static', filename='console/list-detail.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/components.css') }}">
+  <link rel="stylesheet" href="{{ url_for('static', filename='console/list-detail.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/forms.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/sections.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/icons.css') }}">
