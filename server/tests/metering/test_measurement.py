@@ -110,6 +110,10 @@ def test_shortcut_across_dual_carriageway_is_not_billed_as_quoted():
     assert measurement.meters == pytest.approx(1220, abs=50)
 
 
+def test_trace_that_starts_far_from_pickup_is_billed_from_there():
+    assert measure_trace(build_trace((600, 0), (1500, 0)), QUOTE).meters == 900
+
+
 def test_return_along_route_is_billed():
     assert measure_trace(build_trace((0, 0), (1200, 0), (0, 0)), QUOTE).meters == 2400
 

@@ -8,6 +8,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.geo.routing import Route
 from zammour.metering.plausibility import (
     MAX_SPEED_RATIO,
+    can_drive_between,
     select_plausible_segments,
     select_usable_fixes,
 )
@@ -81,7 +82,8 @@ def _measure_trace(trace: list[Fix], quote: Route, start: Fix, end_timestamp: fl
 def _measure_off_route(
     trace: list[Fix], quote: Route, start: Fix, end_timestamp: float
 ) -> Measurement:
-    if trace[0].timestamp - start.timestamp > get_gps_limits().max_gap_seconds:
+    is_start_missing = trace[0].timestamp - start.timestamp > get_gps_limits().max_gap_seconds
+    if is_start_missing and can_drive_between(start, trace[0]):
         trace = [start._replace(accuracy_meters=0), *trace]
     end = Fix(end_timestamp, quote.path[-1], accuracy_meters=0)
     remaining_meters = measure_leg(trace[-1], end).meters

@@ -39,6 +39,15 @@ def calculate_max_driven_meters(seconds: float) -> float:
     return seconds * max_speed_kmh / KMH_PER_METER_PER_SECOND
 
 
+def can_drive_between(start: Fix, end: Fix) -> bool:
+    """Across an outage, apply the tuk-tuk's top speed: is_reachable allows far more, for jitter."""
+    seconds = end.timestamp - start.timestamp
+    if seconds <= OUTAGE_SECONDS:
+        return is_reachable(start, end, get_gps_limits())
+    max_meters = calculate_max_driven_meters(seconds) + start.accuracy_meters + end.accuracy_meters
+    return calculate_distance_meters(start.coordinate, end.coordinate) <= max_meters
+
+
 def select_plausible_segments(
     fixes: list[Fix], start: Fix, route_path: list[Coordinate]
 ) -> list[Segment]:
@@ -56,11 +65,18 @@ def select_plausible_segments(
     kept_segments: list[Segment] = []
     for segment in segments:
         index = bisect(kept_segments, segment)
-        previous_fix = kept_segments[index - 1].fixes[-1] if index else start
-        is_last = index == len(kept_segments)
-        if _can_drive_between(previous_fix, segment.fixes[0]) and (
-            is_last or _can_drive_between(segment.fixes[-1], kept_segments[index].fixes[0])
-        ):
+        if index > 0:
+            follows_previous = can_drive_between(
+                kept_segments[index - 1].fixes[-1], segment.fixes[0]
+            )
+        else:
+            # A drive along the route is real even if the rider got in far from the pickup pin.
+            is_drive_near_route = not (segment.is_stationary or segment.is_far_from_route)
+            follows_previous = is_drive_near_route or can_drive_between(start, segment.fixes[0])
+        precedes_next = index == len(kept_segments) or can_drive_between(
+            segment.fixes[-1], kept_segments[index].fixes[0]
+        )
+        if follows_previous and precedes_next:
             kept_segments.insert(index, segment)
     return kept_segments
 
@@ -102,12 +118,3 @@ def _build_segment(fixes: list[Fix], route_line: shapely.LineString, origin: Coo
         is_stationary=shapely.minimum_bounding_radius(points) < STATIONARY_RADIUS_METERS,
         is_far_from_route=not route_line.dwithin(points, FAR_FROM_ROUTE_METERS),
     )
-
-
-def _can_drive_between(start: Fix, end: Fix) -> bool:
-    """The speed limit between two fixes allows for timing errors, and cannot be kept up."""
-    seconds = end.timestamp - start.timestamp
-    if seconds <= OUTAGE_SECONDS:
-        return is_reachable(start, end, get_gps_limits())
-    max_meters = calculate_max_driven_meters(seconds) + start.accuracy_meters + end.accuracy_meters
-    return calculate_distance_meters(start.coordinate, end.coordinate) <= max_meters
