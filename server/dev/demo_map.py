@@ -11,11 +11,11 @@ import shapely
 from dev.demo_street_names import STREET_NAMES
 from dev.osm_writer import Way, write_extract
 from zammour.geo.bundled_data import load_bundled_area
-from zammour.geo.projection import project_positions, unproject_points
+from zammour.geo.projection import project_lng_lat, unproject_points
 
 # Lengths are in projected units, of about 0.83 m.
 CITY_BOX = shapely.box(35.45, 33.861, 35.565, 33.92)
-[GRID_ORIGIN] = project_positions([(35.465, 33.853)])
+[GRID_ORIGIN] = project_lng_lat([(35.465, 33.853)])
 COLUMN_COUNT, ROW_COUNT = 64, 40
 BLOCK_WIDTH, BLOCK_HEIGHT = 185, 170
 COAST_SETBACK = 45
@@ -50,7 +50,7 @@ def write_demo_map(path: Path) -> None:
 
 def _build_city_outline() -> shapely.Polygon:
     land = load_bundled_area("lebanon_land.geojson").intersection(CITY_BOX)
-    land = shapely.transform(land, project_positions)
+    land = shapely.transform(land, project_lng_lat)
     # Shrinking and growing again removes piers and rounds the corners.
     city = land.buffer(-CORNER_RADIUS - COAST_SETBACK).buffer(CORNER_RADIUS + BAY_RADIUS)
     return city.buffer(-BAY_RADIUS).simplify(1)

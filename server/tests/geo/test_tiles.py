@@ -13,7 +13,7 @@ from zammour.geo.basemap import tile_cache
 from zammour.geo.basemap.coast import fit_sea_to_roads, load_sea
 from zammour.geo.basemap.feature_store import FILE_NAME
 from zammour.geo.map_storage import get_map_directory
-from zammour.geo.projection import project_coordinates
+from zammour.geo.projection import project_lat_lng
 
 COUNTRY_TILE_URL = "/tiles/7/76/51.mvt"
 STREET_TILE_URL = "/tiles/14/9807/6551.mvt"
@@ -76,7 +76,7 @@ def test_street_tile_has_parks(import_ways):
 
 def test_sea_does_not_cover_a_road_on_the_shore():
     shore = load_sea().buffer(-20).boundary
-    road_line = shore.intersection(shapely.Point(project_coordinates([ORIGIN])).buffer(2700))
+    road_line = shore.intersection(shapely.Point(project_lat_lng([ORIGIN])).buffer(2700))
 
     assert road_line.intersects(load_sea())
     assert not road_line.intersects(fit_sea_to_roads(shapely.get_parts(road_line)))

@@ -12,7 +12,7 @@ import shapely
 from osmium.filter import KeyFilter, TagFilter
 
 from zammour.geo.osm_tags import TagItems, Tags, read_tag_items
-from zammour.geo.projection import calculate_ground_scale, project_positions
+from zammour.geo.projection import calculate_ground_scale, project_lng_lat
 
 # The `highway` values of roads for motor vehicles. A `_link` road counts as its parent class.
 ROAD_CLASSES = {
@@ -103,7 +103,7 @@ def read_extract(path: Path, report_progress: Callable[[str], None]) -> Extract:
         road_tag_sets=np.array(way_tag_sets, int)[road_ways],
         node_roads=node_roads,
         node_ids=node_ids[kept_nodes],
-        node_points=project_positions(degrees[kept_nodes]),
+        node_points=project_lng_lat(degrees[kept_nodes]),
         areas=areas,
     )
 
@@ -145,4 +145,4 @@ def _convert_area(area: osmium.osm.Area, kind: str) -> Iterator[Area]:
 
 
 def _project_nodes(nodes: Iterable[osmium.osm.NodeRef]) -> np.ndarray:
-    return project_positions([(node.lon, node.lat) for node in nodes])
+    return project_lng_lat([(node.lon, node.lat) for node in nodes])

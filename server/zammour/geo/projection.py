@@ -12,16 +12,16 @@ METERS_PER_DEGREE = WORLD_SIZE / 360
 COORDINATE_DECIMALS = 6
 
 
-def project_positions(positions: ArrayLike) -> np.ndarray:
+def project_lng_lat(positions: ArrayLike) -> np.ndarray:
     """Convert rows of (lng, lat) to rows of (x, y)."""
     angles = np.radians(positions)
     angles[:, 1] = np.arcsinh(np.tan(angles[:, 1]))
     return angles * EARTH_RADIUS_METERS
 
 
-def project_coordinates(coordinates: ArrayLike) -> np.ndarray:
+def project_lat_lng(coordinates: ArrayLike) -> np.ndarray:
     """Convert rows of (lat, lng) to rows of (x, y)."""
-    return project_positions(np.fliplr(coordinates))
+    return project_lng_lat(np.fliplr(coordinates))
 
 
 def unproject_points(points: np.ndarray) -> list[Coordinate]:

@@ -6,7 +6,7 @@ import numpy as np
 import shapely
 
 from zammour.geo.bundled_data import load_bundled_area
-from zammour.geo.projection import project_positions
+from zammour.geo.projection import project_lng_lat
 
 SMOOTHING_RADIUS = 90
 # The land that is drawn on each side of a coastal road.
@@ -16,12 +16,12 @@ SHORE_WIDTH = 40
 @cache
 def load_land() -> shapely.Geometry:
     """Return the service area, which reaches under the sea and so leaves no gap at the coast."""
-    return shapely.transform(load_bundled_area("lebanon_coverage.geojson"), project_positions)
+    return shapely.transform(load_bundled_area("lebanon_coverage.geojson"), project_lng_lat)
 
 
 @cache
 def load_sea() -> shapely.Geometry:
-    sea = shapely.transform(load_bundled_area("mediterranean_sea.geojson"), project_positions)
+    sea = shapely.transform(load_bundled_area("mediterranean_sea.geojson"), project_lng_lat)
     # Shrinking first fills narrow inlets, and growing twice as far then removes thin spikes.
     return sea.buffer(-SMOOTHING_RADIUS).buffer(2 * SMOOTHING_RADIUS).buffer(-SMOOTHING_RADIUS)
 

@@ -9,7 +9,7 @@ from zammour.geo.basemap.feature_store import Feature
 from zammour.geo.basemap.tiles import MAX_ZOOM, Tile
 from zammour.geo.places.indexing import load_gazetteer
 from zammour.geo.places.place import Place, PlaceKind
-from zammour.geo.projection import project_coordinates
+from zammour.geo.projection import project_lat_lng
 
 # Pairs of a minimum importance and the zoom level from which such a town is labelled.
 TOWN_MIN_ZOOMS = ((0.9, 6), (0.7, 7), (0.6, 9), (0.5, 10), (0, 11))
@@ -29,7 +29,7 @@ def find_place_features(tile: Tile, map_directory: Path | None) -> list[Feature]
 def _index_labelled_places(map_directory: Path | None) -> tuple[list[Place], shapely.STRtree]:
     all_places = load_gazetteer(map_directory).places
     places = [place for place in all_places if place.is_settlement or place.is_major_landmark]
-    points = project_coordinates([place.coordinate for place in places])
+    points = project_lat_lng([place.coordinate for place in places])
     return places, shapely.STRtree(shapely.points(points))
 
 

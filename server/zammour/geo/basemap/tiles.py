@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 import shapely
 
-from zammour.geo.projection import WORLD_SIZE, project_positions
+from zammour.geo.projection import WORLD_SIZE, project_lng_lat
 
 Bounds = tuple[float, float, float, float]
 
@@ -12,7 +12,7 @@ Bounds = tuple[float, float, float, float]
 MAX_ZOOM = 14
 # Lebanon and its surroundings, as far as the bundled sea reaches. No tile outside it is served,
 # which also bounds the cache.
-SERVED_AREA = shapely.transform(shapely.box(34.0, 32.5, 37.5, 35.2), project_positions)
+SERVED_AREA = shapely.transform(shapely.box(34.0, 32.5, 37.5, 35.2), project_lng_lat)
 
 
 class Tile(NamedTuple):
