@@ -5,7 +5,7 @@ import {
   requestLocationPermission,
   selectLocationPermission,
 } from "../../store/core/locationSlice";
-import LocationIllustration from "../art/LocationIllustration";
+import { LocationIllustration } from "../art/placeIllustrations";
 import Button from "../buttons/Button";
 import Column from "../layout/Column";
 import Text from "../text/Text";

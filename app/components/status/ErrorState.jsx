@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../utils/errors";
-import NoSignalIllustration from "../art/NoSignalIllustration";
+import { NoSignalIllustration } from "../art/supportIllustrations";
 import Button from "../buttons/Button";
 import Banner from "./Banner";
 import EmptyState from "./EmptyState";

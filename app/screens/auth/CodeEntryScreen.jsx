@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useRequestCodeMutation, useVerifyCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
-import LockedIllustration from "../../components/art/LockedIllustration";
+import { LockedIllustration } from "../../components/art/accountIllustrations";
 import Button from "../../components/buttons/Button";
 import Touchable from "../../components/buttons/Touchable";
 import DigitInput from "../../components/forms/DigitInput";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useRegisterUserMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
-import WelcomeIllustration from "../../components/art/WelcomeIllustration";
+import { WelcomeIllustration } from "../../components/art/accountIllustrations";
 import Button from "../../components/buttons/Button";
 import FormField from "../../components/forms/FormField";
 import Screen from "../../components/screen/Screen";

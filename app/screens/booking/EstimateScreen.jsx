@@ -1,7 +1,7 @@
 import { Trans, useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import BarrierIllustration from "../../components/art/BarrierIllustration";
 import TukTukSide from "../../components/art/TukTukSide";
+import { BarrierIllustration } from "../../components/art/rideIllustrations";
 import Button from "../../components/buttons/Button";
 import Touchable from "../../components/buttons/Touchable";
 import Card from "../../components/layout/Card";

@@ -4,7 +4,7 @@ import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useListMessagesQuery } from "../../api/generated/endpoints";
 import { Role } from "../../api/generated/enums";
-import ChatIllustration from "../../components/art/ChatIllustration";
+import { ChatIllustration } from "../../components/art/supportIllustrations";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import EmptyState from "../../components/status/EmptyState";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Path } from "react-native-svg";
 import Artwork from "../../components/art/Artwork";
-import ScanIllustration from "../../components/art/ScanIllustration";
+import { ScanIllustration } from "../../components/art/storeIllustrations";
 import Button from "../../components/buttons/Button";
 import Row from "../../components/layout/Row";
 import EmptyState from "../../components/status/EmptyState";

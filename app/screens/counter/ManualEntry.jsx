@@ -1,7 +1,7 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import GiftCodeIllustration from "../../components/art/GiftCodeIllustration";
+import { GiftCodeIllustration } from "../../components/art/storeIllustrations";
 import Button from "../../components/buttons/Button";
 import FormField from "../../components/forms/FormField";
 import Column from "../../components/layout/Column";

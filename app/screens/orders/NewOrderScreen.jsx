@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useCreateDeliveryMutation, useListStoresQuery } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
-import ShutteredStoreIllustration from "../../components/art/ShutteredStoreIllustration";
+import { ShutteredStoreIllustration } from "../../components/art/storeIllustrations";
 import Button from "../../components/buttons/Button";
 import FormField from "../../components/forms/FormField";
 import PhoneField from "../../components/forms/PhoneField";

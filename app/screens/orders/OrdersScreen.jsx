@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useListActiveDeliveriesQuery, useListStoresQuery } from "../../api/generated/endpoints";
 import { PAGED_LISTS } from "../../api/generated/pagedLists";
-import ParcelIllustration from "../../components/art/ParcelIllustration";
-import StorefrontIllustration from "../../components/art/StorefrontIllustration";
+import {
+  ParcelIllustration,
+  StorefrontIllustration,
+} from "../../components/art/storeIllustrations";
 import Button from "../../components/buttons/Button";
 import SegmentedControl from "../../components/buttons/SegmentedControl";
 import Column from "../../components/layout/Column";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import GiftPicture from "../../components/art/GiftPicture";
-import GiftStallIllustration from "../../components/art/GiftStallIllustration";
+import { GiftStallIllustration } from "../../components/art/rewardIllustrations";
 import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import PagedList from "../../components/lists/PagedList";

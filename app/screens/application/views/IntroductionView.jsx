@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../../api/generated/endpoints";
-import EarningsIllustration from "../../../components/art/EarningsIllustration";
+import { EarningsIllustration } from "../../../components/art/applicationIllustrations";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Row from "../../../components/layout/Row";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useCreateApplicationMutation } from "../../../api/generated/endpoints";
-import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
+import { ClipboardIllustration } from "../../../components/art/applicationIllustrations";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Headline from "../../../components/text/Headline";

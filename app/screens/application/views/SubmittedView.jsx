@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import ClipboardIllustration from "../../../components/art/ClipboardIllustration";
+import { ClipboardIllustration } from "../../../components/art/applicationIllustrations";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Divider from "../../../components/layout/Divider";

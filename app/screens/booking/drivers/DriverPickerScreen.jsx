@@ -3,7 +3,7 @@ import { useTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
-import EmptyStandIllustration from "../../../components/art/EmptyStandIllustration";
+import { EmptyStandIllustration } from "../../../components/art/rideIllustrations";
 import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";

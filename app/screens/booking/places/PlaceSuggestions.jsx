@@ -2,7 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { useDebounce } from "use-debounce";
-import CountryIllustration from "../../../components/art/CountryIllustration";
+import { CountryIllustration } from "../../../components/art/placeIllustrations";
 import Chip from "../../../components/buttons/Chip";
 import ChipRow from "../../../components/buttons/ChipRow";
 import Divider from "../../../components/layout/Divider";

@@ -2,7 +2,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { useSearchPlacesQuery } from "../../../api/generated/endpoints";
-import SearchIllustration from "../../../components/art/SearchIllustration";
+import { SearchIllustration } from "../../../components/art/placeIllustrations";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";

@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { SavedPlaceKind } from "../../../api/generated/enums";
-import SavedPlaceIllustration from "../../../components/art/SavedPlaceIllustration";
+import { SavedPlaceIllustration } from "../../../components/art/placeIllustrations";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Divider from "../../../components/layout/Divider";

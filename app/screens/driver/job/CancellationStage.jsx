@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import UTurnIllustration from "../../../components/art/UTurnIllustration";
+import { UTurnIllustration } from "../../../components/art/rideIllustrations";
 import Button from "../../../components/buttons/Button";
 import EmptyState from "../../../components/status/EmptyState";
 import { cancellationSeen } from "../../../store/driver/driverSlice";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useListRidesQuery } from "../../../api/generated/endpoints";
 import { Role } from "../../../api/generated/enums";
-import SignpostIllustration from "../../../components/art/SignpostIllustration";
+import { SignpostIllustration } from "../../../components/art/supportIllustrations";
 import Button from "../../../components/buttons/Button";
 import IconButton from "../../../components/buttons/IconButton";
 import SegmentedControl from "../../../components/buttons/SegmentedControl";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
-import MailIllustration from "../../../components/art/MailIllustration";
+import { MailIllustration } from "../../../components/art/supportIllustrations";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { ReservationState } from "../../../api/generated/enums";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
-import VoucherIllustration from "../../../components/art/VoucherIllustration";
+import { VoucherIllustration } from "../../../components/art/rewardIllustrations";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";

@@ -8,8 +8,10 @@ import {
   useGetReservationQuery,
 } from "../../../api/generated/endpoints";
 import { ReservationState } from "../../../api/generated/enums";
-import OpenGiftIllustration from "../../../components/art/OpenGiftIllustration";
-import RefundIllustration from "../../../components/art/RefundIllustration";
+import {
+  OpenGiftIllustration,
+  RefundIllustration,
+} from "../../../components/art/rewardIllustrations";
 import Button from "../../../components/buttons/Button";
 import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
 import IconButton from "../../../components/buttons/IconButton";
