@@ -46,7 +46,7 @@ function SignedOutPanel() {
           <Button
             key={role}
             title={`Test ${role}`}
-            variant="dark"
+            variant="secondary"
             isCompact
             onPress={() => signIn.send({ role })}
           />
@@ -54,7 +54,7 @@ function SignedOutPanel() {
       <Button
         title="Test login"
         icon="flask"
-        variant="dark"
+        variant="secondary"
         isCompact
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -189,7 +189,7 @@ export const TEXT_VARIANTS = {
   title: { fontSize: 25, lineHeight: 36, weight: "bold", maxScale: MAX_LARGE_FONT_SCALE },
   figure: { fontSize: 22, lineHeight: 30, ...NUMERIC_TEXT },
   heading: { fontSize: 19, lineHeight: 28, weight: "bold", maxScale: 1.2 },
-  button: { fontSize: 17, lineHeight: 25, weight: "semiBold", maxScale: 1.2 },
+  subheading: { fontSize: 17, lineHeight: 25, weight: "semiBold", maxScale: 1.2 },
   label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
   chip: { fontSize: 14, lineHeight: 21, weight: "semiBold" },
   body: { fontSize: 15, lineHeight: 23, weight: "regular" },
@@ -224,12 +224,10 @@ export function calculateWindowSizes() {
 }
 
 export const SHADOWS = {
-  card: "0 1px 3px rgba(17, 24, 39, 0.06)",
   thumb: "0 1px 3px rgba(0, 0, 0, 0.18)",
   raised: "0 2px 10px rgba(0, 0, 0, 0.16)",
   sheet: "0 -6px 20px rgba(0, 0, 0, 0.12)",
   focus: `0 0 0 3px ${LIGHT_COLORS.halo}`,
-  brand: "0 6px 14px rgba(255, 92, 0, 0.24)",
 };
 
 export const OPACITY = { pressed: 0.7, disabled: 0.45 };

@@ -75,7 +75,7 @@ export default function MenuContent({ state, descriptors, navigation }) {
       <Row>
         <Avatar name={user.name} size={56} />
         <Column isFlexible align="flex-start">
-          <Text variant="button" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={2}>
             {user.name}
           </Text>
           <Text variant="secondary" isLeftToRight>

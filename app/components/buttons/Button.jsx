@@ -11,7 +11,6 @@ const VARIANTS = {
   primary: { background: "brand", foreground: "white" },
   secondary: { background: "panel", foreground: "text" },
   surface: { background: "surface", foreground: "text" },
-  dark: { background: "surfaceInverse", foreground: "textInverse" },
   tinted: { background: "brandFill", foreground: "brandText" },
   danger: { background: "danger", foreground: "white" },
   dangerTint: { background: "dangerFill", foreground: "dangerText" },

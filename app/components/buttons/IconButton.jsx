@@ -9,12 +9,11 @@ const VARIANTS = {
   plain: { background: "transparent", foreground: "text" },
   neutral: TONES.neutral,
   surface: TONES.surface,
-  tinted: TONES.brand,
   floating: { background: "floating", foreground: "text" },
   primary: { background: "brand", foreground: "white" },
 };
 
-/** A round button. `variant` is a key of VARIANTS: `surface` is for a panel, `floating` for a map. */
+/** A round button. Of the VARIANTS, `surface` is for use on a panel and `floating` above a map. */
 export default function IconButton({
   icon,
   variant = "plain",

@@ -25,7 +25,7 @@ export default function PhoneField({ control, name, ...fieldProps }) {
       name={name}
       inputMode="tel"
       placeholder="71 123 456"
-      variant="button"
+      variant="subheading"
       weight="regular"
       isLeftToRight
       prefix={!hasCountryCode(phone) && countryCode}

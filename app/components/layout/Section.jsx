@@ -4,7 +4,7 @@ import Column from "./Column";
 export default function Section({ title, children }) {
   return (
     <Column gap="gap">
-      <Text role="heading" variant="button">
+      <Text role="heading" variant="subheading">
         {title}
       </Text>
       {children}

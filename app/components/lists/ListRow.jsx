@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import Touchable from "../buttons/Touchable";
 import Column from "../layout/Column";
-import IconTile from "../text/IconTile";
+import IconDisc from "../text/IconDisc";
 import Text from "../text/Text";
 
 /** An icon disc (or `leading`), a title over a subtitle, and `trailing`. */
@@ -20,7 +20,7 @@ export default function ListRow({
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
       <Column isFlexible>
         <Text variant="label" color={titleColor} numberOfLines={2}>
           {title}

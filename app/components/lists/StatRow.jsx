@@ -19,7 +19,7 @@ export default function StatRow({ stats }) {
           {isValidElement(value) ? (
             value
           ) : (
-            <Text variant="button" isCentered>
+            <Text variant="subheading" isCentered>
               {value}
             </Text>
           )}

@@ -9,7 +9,7 @@ import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
 import Button from "../buttons/Button";
 import Footer from "../layout/Footer";
-import IconTile from "../text/IconTile";
+import IconDisc from "../text/IconDisc";
 import Text from "../text/Text";
 
 // iOS cannot present a dialog while the previous one fades out, as after a retry that fails at once.
@@ -50,7 +50,7 @@ function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
-              <IconTile name={icon} tone={isDestructive ? "danger" : "neutral"} size={64} />
+              <IconDisc name={icon} tone={isDestructive ? "danger" : "neutral"} size={64} />
               <Text role="heading" variant="heading" isCentered>
                 {title}
               </Text>

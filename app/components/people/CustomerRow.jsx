@@ -17,7 +17,7 @@ export default function CustomerRow({ delivery: { customerName, customerPhone },
         <IconButton
           icon="call"
           label={t("actions.callCustomer")}
-          variant="tinted"
+          variant="neutral"
           onPress={() => links.openDialer(customerPhone)}
         />
       }

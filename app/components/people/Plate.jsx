@@ -18,7 +18,7 @@ export default function Plate({ plate, isLarge }) {
     >
       <View style={[styles.band, { backgroundColor: colors.info }]} />
       <Text
-        variant={isLarge ? "button" : "caption"}
+        variant={isLarge ? "subheading" : "caption"}
         weight="semiBold"
         color="black"
         isLeftToRight

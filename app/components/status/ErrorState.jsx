@@ -24,7 +24,7 @@ export default function ErrorState({ error, onRetry, isCompact }) {
       <Button
         title={t("actions.retry")}
         icon="refresh"
-        variant="dark"
+        variant="secondary"
         isCompact
         onPress={onRetry}
       />

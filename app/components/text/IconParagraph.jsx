@@ -1,13 +1,13 @@
 import Column from "../layout/Column";
 import Row from "../layout/Row";
-import IconTile from "./IconTile";
+import IconDisc from "./IconDisc";
 import Text from "./Text";
 
 /** A titled explanation beside an icon disc. Unlike ListRow, it never truncates its text. */
 export default function IconParagraph({ icon, tone, title, text }) {
   return (
     <Row align="flex-start">
-      <IconTile name={icon} tone={tone} />
+      <IconDisc name={icon} tone={tone} />
       <Column isFlexible>
         <Text role="heading" variant="label">
           {title}

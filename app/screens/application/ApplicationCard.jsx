@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { ApplicationState } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
-import GradientCard from "../../components/layout/GradientCard";
+import ArtworkCard from "../../components/layout/ArtworkCard";
 import Text from "../../components/text/Text";
 import { selectApplication } from "../../store/application/applicationSlice";
 
@@ -11,11 +11,11 @@ export default function ApplicationCard({ onPress }) {
   const { t } = useTranslation("application");
   const state = useSelector(selectApplication)?.state;
   return (
-    <GradientCard artwork={<TukTukSide width={84} />} onPress={onPress}>
+    <ArtworkCard artwork={<TukTukSide width={84} />} onPress={onPress}>
       <Text variant="label">{t("common:drawer.driveWithUs")}</Text>
       {state && state !== ApplicationState.APPROVED && (
         <Text variant="secondary">{t(`states.${state}`)}</Text>
       )}
-    </GradientCard>
+    </ArtworkCard>
   );
 }

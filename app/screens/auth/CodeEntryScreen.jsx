@@ -145,7 +145,7 @@ export default function CodeEntryScreen({ navigation, route }) {
           <Text color="textSecondary">{t("code.sentTo")}</Text>
           <Touchable accessibilityHint={t("code.changeNumber")} onPress={() => navigation.goBack()}>
             <Row gap="small">
-              <Text variant="button" color="brandText" isLeftToRight>
+              <Text variant="subheading" color="brandText" isLeftToRight>
                 {formatPhone(phone)}
               </Text>
               <Icon name="create-outline" size={20} color="brandText" />

@@ -9,9 +9,9 @@ import ListRow from "../../components/lists/ListRow";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Icon from "../../components/text/Icon";
-import IconTile from "../../components/text/IconTile";
+import IconDisc from "../../components/text/IconDisc";
 import Text from "../../components/text/Text";
-import { RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { RADII, SIZES, SPACING } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import RecentPlaceList from "./places/RecentPlaceList";
 import {
@@ -32,7 +32,7 @@ function SearchButton({ title, ...touchableProps }) {
     >
       <Row>
         <Icon name="search" color="brand" />
-        <Text variant="button" numberOfLines={1}>
+        <Text variant="subheading" numberOfLines={1}>
           {title}
         </Text>
       </Row>
@@ -58,7 +58,7 @@ function SavedPlaceShortcuts({ isDisabled, onSelect }) {
         style={styles.placeCard}
       >
         <Row gap="small">
-          <IconTile name={SAVED_PLACE_ICONS[kind]} tone={id ? "brand" : "neutral"} size={36} />
+          <IconDisc name={SAVED_PLACE_ICONS[kind]} tone={id ? "brand" : "neutral"} size={36} />
           <Column style={styles.placeTitle}>
             <Text variant="label" numberOfLines={1}>
               {getSavedPlaceTitle(savedPlace)}
@@ -140,7 +140,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     borderWidth: 1,
     borderRadius: RADII.pill,
-    boxShadow: SHADOWS.card,
   },
   placeList: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
   placeCards: { flexGrow: 1, gap: SPACING.small, paddingHorizontal: SPACING.gutter },

@@ -8,7 +8,6 @@ import TukTukSide from "../../components/art/TukTukSide";
 import Button from "../../components/buttons/Button";
 import Touchable from "../../components/buttons/Touchable";
 import Column from "../../components/layout/Column";
-import GradientFill from "../../components/layout/GradientFill";
 import Row from "../../components/layout/Row";
 import DriverMarker from "../../components/map/DriverMarker";
 import OwnPositionMarker from "../../components/map/OwnPositionMarker";
@@ -19,6 +18,7 @@ import UnreadBadge from "../../components/status/UnreadBadge";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { useCountUp } from "../../hooks/useCountUp";
 import { useServerNow } from "../../hooks/useServerNow";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
@@ -68,6 +68,7 @@ function PointsBadge() {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { pointsBalance } = useSelector(selectUser);
+  const displayedBalance = useCountUp(pointsBalance);
   return (
     <Touchable
       label={formatPoints(pointsBalance)}
@@ -77,7 +78,7 @@ function PointsBadge() {
       <Row gap="small">
         <Icon name="gift" size={18} color="brand" />
         <Text variant="label" weight="bold">
-          {formatNumber(pointsBalance)}
+          {formatNumber(displayedBalance)}
         </Text>
       </Row>
     </Touchable>
@@ -121,23 +122,20 @@ function ActiveRidePill({ ride }) {
   return (
     <Touchable
       onPress={() => navigation.navigate("LiveRide", { rideId: ride.id })}
-      style={[styles.ridePill, { backgroundColor: colors.brand }]}
+      style={[styles.ridePill, { backgroundColor: colors.brandFill }]}
     >
-      <GradientFill borderRadius={RADII.dialog} />
       <Row>
         <View style={[styles.vehicleDisc, { backgroundColor: colors.surface }]}>
           <TukTukSide color={ride.driver.vehicleColour} width={36} />
           <UnreadBadge rideId={ride.id} />
         </View>
         <Column isFlexible>
-          <Text variant="label" color="black">
-            {title}
-          </Text>
-          <Text variant="caption" color="black">
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" color="brandText">
             {t("home.openRide")}
           </Text>
         </Column>
-        <Icon name="chevron-forward" color="black" />
+        <Icon name="chevron-forward" color="brandText" />
       </Row>
     </Touchable>
   );
@@ -223,7 +221,6 @@ const styles = StyleSheet.create({
     padding: SPACING.small,
     paddingEnd: SPACING.medium,
     borderRadius: RADII.dialog,
-    boxShadow: SHADOWS.brand,
   },
   vehicleDisc: {
     width: SIZES.touchTarget,

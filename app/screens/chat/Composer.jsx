@@ -38,7 +38,7 @@ function QuickReplies({ ride, onSend }) {
         <Chip
           key={reply}
           title={reply}
-          background="surface"
+          tone="surface"
           isDisabled={queuedBodies.includes(reply)}
           onPress={() => onSend(reply)}
         />

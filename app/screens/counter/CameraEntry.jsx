@@ -12,6 +12,7 @@ import Spinner from "../../components/status/Spinner";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { RADII, SPACING } from "../../constants/theme";
+import { useLiveRegion } from "../../hooks/useLiveRegion";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
 import CounterLayout from "./CounterLayout";
@@ -23,6 +24,7 @@ function Viewfinder({ isChecking, onScan, onError }) {
   const { ScannerView } = useServices().scanner;
   const isFocused = useIsFocused();
   const hasScannedRef = useRef(false);
+  const liveRegionProps = useLiveRegion(isChecking && t("camera.checking"));
 
   function handleScan(text) {
     if (hasScannedRef.current) return;
@@ -46,7 +48,7 @@ function Viewfinder({ isChecking, onScan, onError }) {
       </Artwork>
       <Row
         role="status"
-        aria-live="polite"
+        {...liveRegionProps}
         gap="small"
         style={[styles.hint, { backgroundColor: colors.black }]}
       >

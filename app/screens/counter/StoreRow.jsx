@@ -43,7 +43,7 @@ export default function StoreRow({ store }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (handovers.length === 0) {
-    return <ListRow icon="storefront" tone="brand" title={store.name} subtitle={t("storeHint")} />;
+    return <ListRow icon="storefront" title={store.name} subtitle={t("storeHint")} />;
   }
   return (
     <>

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../api/generated/endpoints";
 import IconButton from "../../components/buttons/IconButton";
+import ArtworkCard from "../../components/layout/ArtworkCard";
 import Card from "../../components/layout/Card";
-import GradientCard from "../../components/layout/GradientCard";
 import Row from "../../components/layout/Row";
 import ListRow from "../../components/lists/ListRow";
 import StatRow from "../../components/lists/StatRow";
@@ -38,10 +38,10 @@ function EarningsSummary({ earnings, rating }) {
 
   return (
     <>
-      <GradientCard>
+      <ArtworkCard>
         <Text>{isToday ? t("earnings.cashToday") : t("earnings.cashOnDay", { day })}</Text>
         <Amount amountLbp={earnings.cashLbp} />
-      </GradientCard>
+      </ArtworkCard>
       <StatRow
         stats={[
           { label: t("earnings.rides"), value: earnings.rideCount },
@@ -88,7 +88,7 @@ function StoreDebtRow({ debt: { store, amountLbp } }) {
             <IconButton
               icon="checkmark"
               label={t("debt.paid")}
-              variant="tinted"
+              variant="neutral"
               onPress={confirmPayment}
             />
           </Row>

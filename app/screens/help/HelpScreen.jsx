@@ -7,16 +7,16 @@ import { useLeaveRideMutation } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
 import Button from "../../components/buttons/Button";
 import Touchable from "../../components/buttons/Touchable";
+import ArtworkCard from "../../components/layout/ArtworkCard";
 import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Divider from "../../components/layout/Divider";
-import GradientCard from "../../components/layout/GradientCard";
 import Row from "../../components/layout/Row";
 import Section from "../../components/layout/Section";
 import LinkRow from "../../components/lists/LinkRow";
 import Screen from "../../components/screen/Screen";
 import Icon from "../../components/text/Icon";
-import IconTile from "../../components/text/IconTile";
+import IconDisc from "../../components/text/IconDisc";
 import Text from "../../components/text/Text";
 import { SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
@@ -144,12 +144,12 @@ export default function HelpScreen({ navigation, route }) {
     <Screen
       header={{ title: t("title"), navigationButton: route.name === "Help" ? "menu" : "back" }}
     >
-      <GradientCard artwork={<IconTile name="headset" tone="surface" size={56} />}>
+      <ArtworkCard artwork={<IconDisc name="headset" tone="surface" size={56} />}>
         <Text variant="heading">{t("banner.title")}</Text>
         <Text variant="secondary" color="text">
           {t("banner.message")}
         </Text>
-      </GradientCard>
+      </ArtworkCard>
       {ride?.state === RideState.IN_PROGRESS && (
         <LeaveRideCard rideId={ride.id} onLeft={openTicket} />
       )}

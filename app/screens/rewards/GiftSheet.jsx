@@ -68,7 +68,12 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
       />
     ),
     unaffordable: (
-      <Button title={t("gift.invite")} icon="share-social" variant="dark" onPress={shareInvite} />
+      <Button
+        title={t("gift.invite")}
+        icon="share-social"
+        variant="secondary"
+        onPress={shareInvite}
+      />
     ),
     outOfStock: <Button title={t("gift.browseOthers")} variant="secondary" onPress={onClose} />,
   };

@@ -8,7 +8,7 @@ export default function ListHeading({ title, subtitle, action }) {
   return (
     <Row>
       <Column isFlexible>
-        <Text role="heading" variant="button">
+        <Text role="heading" variant="subheading">
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -6,9 +6,9 @@ import { PointsReason } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
 import { PointsIllustration } from "../../components/art/rewardIllustrations";
 import Button from "../../components/buttons/Button";
+import ArtworkCard from "../../components/layout/ArtworkCard";
 import Column from "../../components/layout/Column";
 import Divider from "../../components/layout/Divider";
-import GradientCard from "../../components/layout/GradientCard";
 import Row from "../../components/layout/Row";
 import ListRow from "../../components/lists/ListRow";
 import PagedList from "../../components/lists/PagedList";
@@ -19,6 +19,7 @@ import QueryContent from "../../components/status/QueryContent";
 import Text from "../../components/text/Text";
 import { RADII, SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
+import { useCountUp } from "../../hooks/useCountUp";
 import { useServerNow } from "../../hooks/useServerNow";
 import { useTheme } from "../../hooks/useTheme";
 import { formatDayAndTime } from "../../utils/dates";
@@ -39,24 +40,20 @@ const GIFT_REASONS = [PointsReason.GIFT_RESERVE, PointsReason.GIFT_REFUND];
 
 function BalanceCard({ pointsBalance, gifts = [] }) {
   const { t } = useTranslation("rewards");
-  const { colors } = useTheme();
+  const displayedBalance = useCountUp(pointsBalance, 0);
   const nextGift = findNextGift(gifts, pointsBalance);
 
   return (
-    <GradientCard artwork={<TukTukSide color="white" width={116} />}>
+    <ArtworkCard artwork={<TukTukSide width={116} />}>
       <Column accessible>
         <Text weight="medium">{t("balance.title")}</Text>
         <Text testID="points-balance" variant="display" numberOfLines={1}>
-          {formatNumber(pointsBalance)}
+          {formatNumber(displayedBalance)}
         </Text>
       </Column>
       {nextGift && (
         <Column gap="small">
-          <ProgressBar
-            fraction={pointsBalance / nextGift.costPoints}
-            color="text"
-            style={{ backgroundColor: colors.brandFillStrong }}
-          />
+          <ProgressBar fraction={pointsBalance / nextGift.costPoints} isThick />
           <Column accessible>
             <Text variant="secondary" weight="semiBold" color="text" numberOfLines={1}>
               {getLocalizedText(nextGift.name)}
@@ -69,7 +66,7 @@ function BalanceCard({ pointsBalance, gifts = [] }) {
           </Column>
         </Column>
       )}
-    </GradientCard>
+    </ArtworkCard>
   );
 }
 
@@ -90,7 +87,7 @@ function InviteCard({ inviteCode }) {
       <Button
         title={t("invite.share")}
         icon="share-social"
-        variant="dark"
+        variant="secondary"
         isCompact
         onPress={shareInvite}
       />
@@ -114,7 +111,7 @@ function LedgerRow({ entry, nowMs }) {
       subtitle={formatDayAndTime(entry.createdAt, nowMs)}
       trailing={
         <Text
-          variant="button"
+          variant="subheading"
           weight="bold"
           color={isCredit ? "successText" : "text"}
           isLeftToRight
@@ -140,7 +137,6 @@ function EarningRulesSheet({ onClose }) {
     >
       <ListRow
         icon="navigate"
-        tone="brand"
         title={t("earning.rideTitle", { points: formatPoints(pointsPerRide) })}
         subtitle={t("earning.rideMessage", { amount: formatCurrency(lbpPerPoint) })}
       />

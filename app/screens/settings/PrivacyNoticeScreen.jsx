@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useGetConfigQuery } from "../../api/generated/endpoints";
-import GradientCard from "../../components/layout/GradientCard";
+import ArtworkCard from "../../components/layout/ArtworkCard";
 import Screen from "../../components/screen/Screen";
+import IconDisc from "../../components/text/IconDisc";
 import IconParagraph from "../../components/text/IconParagraph";
-import IconTile from "../../components/text/IconTile";
 import Text from "../../components/text/Text";
 import { selectConfig } from "../../store/core/configSlice";
 
@@ -35,12 +35,12 @@ export default function PrivacyNoticeScreen() {
 
   return (
     <Screen header={{ title: t("privacy.title") }}>
-      <GradientCard artwork={<IconTile name="shield-checkmark" tone="success" size={56} />}>
+      <ArtworkCard artwork={<IconDisc name="shield-checkmark" tone="success" size={56} />}>
         <Text variant="heading">{t("privacy.bannerTitle")}</Text>
         <Text variant="secondary" color="text">
           {t("privacy.bannerMessage")}
         </Text>
-      </GradientCard>
+      </ArtworkCard>
       {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
         <IconParagraph
           key={topic}

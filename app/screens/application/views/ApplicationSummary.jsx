@@ -30,7 +30,7 @@ function SummaryCard({ stepName, icon, onEdit, children }) {
   );
   return (
     <Card>
-      <ListRow icon={icon} tone="brand" title={title} trailing={editButton} />
+      <ListRow icon={icon} title={title} trailing={editButton} />
       {children}
     </Card>
   );

@@ -40,7 +40,6 @@ export default function SubmittedView({ application }) {
         <Divider />
         <IconParagraph
           icon="flag"
-          tone="neutral"
           title={t("submitted.decisionTitle")}
           text={t("submitted.decisionText")}
         />

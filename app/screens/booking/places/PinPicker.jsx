@@ -10,9 +10,10 @@ import Pin from "../../../components/map/Pin";
 import MapScreen from "../../../components/screen/MapScreen";
 import Banner from "../../../components/status/Banner";
 import ErrorState from "../../../components/status/ErrorState";
-import IconTile from "../../../components/text/IconTile";
+import IconDisc from "../../../components/text/IconDisc";
 import Text from "../../../components/text/Text";
 import { DEFAULT_MAP_CENTER } from "../../../constants/map";
+import { useLiveRegion } from "../../../hooks/useLiveRegion";
 import { getLocalizedText } from "../../../utils/format";
 import { getCoordinate } from "./places";
 
@@ -21,6 +22,7 @@ const ADDRESS_HEIGHT = 76;
 /** Describes the point under the pin. `address` is undefined while it is being resolved. */
 function PinAddress({ address }) {
   const { t } = useTranslation("places");
+  const liveRegionProps = useLiveRegion(address?.isCovered && getLocalizedText(address.names));
   if (address && !address.isCovered) {
     return (
       <Banner
@@ -32,9 +34,9 @@ function PinAddress({ address }) {
     );
   }
   return (
-    <Card variant="panel" aria-live="polite">
+    <Card variant="panel" {...liveRegionProps}>
       <Row>
-        <IconTile name="location" tone={address ? "brand" : "neutral"} />
+        <IconDisc name="location" tone={address ? "brand" : "neutral"} />
         <Column isFlexible>
           <Text variant="label" color={address ? "text" : "textSecondary"} numberOfLines={1}>
             {address ? getLocalizedText(address.names) : t("pin.resolving")}

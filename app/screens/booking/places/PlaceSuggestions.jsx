@@ -66,7 +66,6 @@ export default function PlaceSuggestions({
             <>
               <ListRow
                 icon="locate"
-                tone="brand"
                 title={t("currentLocation")}
                 subtitle={getLocalizedText(currentPlace.names)}
                 onPress={() => onSelect(currentPlace)}

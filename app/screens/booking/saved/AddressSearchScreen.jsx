@@ -1,9 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import TextField from "../../../components/forms/TextField";
+import SearchField from "../../../components/forms/SearchField";
 import Screen from "../../../components/screen/Screen";
-import Icon from "../../../components/text/Icon";
-import ClearButton from "../places/ClearButton";
 import PlaceSuggestions, { SEARCH_INPUT_PROPS } from "../places/PlaceSuggestions";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import { getSavedPlaceTitle } from "./savedPlaces";
@@ -18,15 +16,13 @@ export default function AddressSearchScreen({ navigation, route }) {
 
   return (
     <Screen header={{ title: getSavedPlaceTitle(savedPlace) }}>
-      <TextField
+      <SearchField
         {...SEARCH_INPUT_PROPS}
         label={t("saved.address")}
         placeholder={t("search.placeholder")}
         value={text}
         onChangeText={setText}
         autoFocus
-        prefix={<Icon name="search" size={20} color="brand" />}
-        suffix={text !== "" && <ClearButton onPress={() => setText("")} />}
       />
       <PlaceSuggestions
         text={text}

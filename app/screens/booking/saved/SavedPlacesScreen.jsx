@@ -50,7 +50,6 @@ export default function SavedPlacesScreen({ navigation }) {
   return (
     <Screen
       header={{ title: t("saved.title") }}
-      background="panel"
       footer={
         <Button
           title={t("saved.add")}

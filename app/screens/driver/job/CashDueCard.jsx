@@ -8,7 +8,7 @@ import { calculateCashDueLbp } from "../../../utils/jobs";
 export default function CashDueCard({ job, details }) {
   const { t } = useTranslation("driver");
   return (
-    <Card variant="tinted">
+    <Card variant="panel">
       <Column accessible align="center">
         <Text role="heading" variant="label" color="brandText">
           {t("job.collectCash")}

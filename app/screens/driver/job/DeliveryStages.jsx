@@ -60,7 +60,6 @@ export function ToStorePanel({ job: delivery }) {
       <Divider />
       <ListRow
         icon="cube"
-        tone="brand"
         title={t("order", { number: delivery.number })}
         subtitle={joinDetails(
           isolateText(delivery.customerName),

@@ -15,7 +15,7 @@ export default function NavigationRow({ coordinate, ...buttonProps }) {
       <Button
         title={t("job.navigate")}
         icon="navigate"
-        variant="dark"
+        variant="secondary"
         onPress={() => links.openDirections(coordinate)}
         style={styles.navigateButton}
       />

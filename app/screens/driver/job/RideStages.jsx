@@ -60,7 +60,7 @@ function ChatButton({ rideId }) {
       <IconButton
         icon="chatbubble-ellipses"
         label={t("title")}
-        variant="tinted"
+        variant="neutral"
         onPress={() => navigation.navigate("Chat", { rideId })}
       />
       <UnreadBadge rideId={rideId} />

@@ -36,7 +36,12 @@ function RidePickerSheet({ onSelect, onClose }) {
           title={t("ridePicker.emptyTitle")}
           message={t("ridePicker.emptyMessage")}
         >
-          <Button title={t("common:actions.continue")} variant="dark" isCompact onPress={onClose} />
+          <Button
+            title={t("common:actions.continue")}
+            variant="secondary"
+            isCompact
+            onPress={onClose}
+          />
         </EmptyState>
       );
     }
@@ -94,7 +99,6 @@ export default function RideField({ ride, onChange }) {
       <Card variant="panel" label={t("form.addRide")} onPress={() => setIsPickerOpen(true)}>
         <ListRow
           icon="navigate"
-          tone="brand"
           title={t("form.addRide")}
           subtitle={t("form.addRideHint")}
           trailing={<Icon name="add" color="textSecondary" />}

@@ -13,7 +13,6 @@ export default function RideRow({ ride, ...rowProps }) {
   return (
     <ListRow
       icon="navigate"
-      tone="brand"
       title={t("rideTo", { destination: getLocalizedText(ride.destinationName) })}
       subtitle={formatDayAndTime(ride.createdAt, nowMs)}
       {...rowProps}

@@ -24,22 +24,16 @@ export default function CustomerCard({ order }) {
         />
       )}
       <Divider />
-      <IconParagraph icon="storefront" tone="neutral" title={order.store.name} text={t("branch")} />
+      <IconParagraph icon="storefront" title={order.store.name} text={t("branch")} />
       {order.destinationName && (
         <IconParagraph
           icon="location"
-          tone="neutral"
           title={getLocalizedText(order.destinationName)}
           text={order.buildingNote ? isolateText(order.buildingNote) : t("detail.noBuildingNote")}
         />
       )}
       {Boolean(order.note) && (
-        <IconParagraph
-          icon="cube"
-          tone="neutral"
-          title={isolateText(order.note)}
-          text={t("detail.package")}
-        />
+        <IconParagraph icon="cube" title={isolateText(order.note)} text={t("detail.package")} />
       )}
     </Card>
   );

@@ -23,7 +23,7 @@ export default function LinkCard({ order }) {
   }
 
   return (
-    <Card variant="tinted">
+    <Card variant="panel">
       <Column>
         <Text role="heading" variant="label">
           {t("link.title")}

@@ -12,11 +12,12 @@ import QueryContent from "../../../components/status/QueryContent";
 import Skeleton from "../../../components/status/Skeleton";
 import StepProgress from "../../../components/status/StepProgress";
 import Icon from "../../../components/text/Icon";
-import IconTile from "../../../components/text/IconTile";
+import IconDisc from "../../../components/text/IconDisc";
 import Text from "../../../components/text/Text";
-import EtaTile from "../../../components/trip/EtaTile";
+import Eta from "../../../components/trip/Eta";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
+import { useLiveRegion } from "../../../hooks/useLiveRegion";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
 import { formatDayAndTime, formatTime } from "../../../utils/dates";
@@ -42,18 +43,18 @@ const TIME_FIELDS = ["createdAt", "acceptedAt", "assignedAt", "pickedUpAt", "end
 function OrderHeading({ order }) {
   const { title, message, tone } = describeOrderStatus(order);
 
+  const liveRegionProps = useLiveRegion(title);
   return (
     <Column gap="gap">
       <Row>
         {!isDeliveryOpen(order) && (
-          <IconTile
+          <IconDisc
             name={order.state === DeliveryState.DELIVERED ? "checkmark" : "close"}
             tone={tone}
             size={52}
-            isRound
           />
         )}
-        <Column isFlexible aria-live="polite">
+        <Column isFlexible {...liveRegionProps}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -61,7 +62,7 @@ function OrderHeading({ order }) {
               erased. */}
           {Boolean(order.customerPhone) && <Text variant="secondary">{message}</Text>}
         </Column>
-        {hasActiveCourier(order) && <EtaTile job={order} />}
+        {hasActiveCourier(order) && <Eta job={order} />}
       </Row>
       {isDeliveryOpen(order) && (
         <StepProgress

@@ -55,7 +55,7 @@ export default function ReservationListScreen({ navigation }) {
   const reservations = usePagedList(PAGED_LISTS.listReservations);
 
   return (
-    <Screen header={{ title: t("reservations.title") }} background="panel" isScrollable={false}>
+    <Screen header={{ title: t("reservations.title") }} isScrollable={false}>
       <PagedList
         list={reservations}
         ListHeaderComponent={reservations.isError && !reservations.items && <ActiveReservations />}

@@ -101,7 +101,6 @@ function ReservationDetails({ reservation, state }) {
       <DashedDivider />
       <ListRow
         icon="storefront"
-        tone="brand"
         title={store.name}
         subtitle={isReserved && t("reservation.collectBy", { date: formatDate(expiresAt) })}
         trailing={
@@ -163,7 +162,6 @@ export default function ReservationScreen({ navigation, route }) {
   return (
     <Screen
       header={{ title: t("reservation.title") }}
-      background="panel"
       footer={reservation && <DoubleTapGuard>{footer}</DoubleTapGuard>}
     >
       <QueryContent query={{ ...reservationQuery, currentData: reservation }}>

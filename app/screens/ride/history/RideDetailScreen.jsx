@@ -41,7 +41,7 @@ function RatingCard({ ride }) {
       {canSend && (
         <Button
           title={t("rating.send")}
-          variant="dark"
+          variant="secondary"
           isCompact
           isLoading={isSending}
           onPress={sendRating}

@@ -35,7 +35,7 @@ export default function RideHeadline({ ride }) {
   return (
     <Row>
       <Column isFlexible>
-        <Text variant="button" weight="bold">
+        <Text variant="subheading" weight="bold">
           {describeFare(t, ride)}
         </Text>
         <Text variant="secondary">{formatDayAndTime(ride.createdAt, nowMs)}</Text>

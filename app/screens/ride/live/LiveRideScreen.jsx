@@ -22,7 +22,7 @@ import ProgressBar from "../../../components/status/ProgressBar";
 import Skeleton from "../../../components/status/Skeleton";
 import Text from "../../../components/text/Text";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
-import { RADII, SHADOWS, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
 import { useConfig } from "../../../hooks/useConfig";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { useFallbackPolling } from "../../../hooks/useFallbackPolling";
@@ -177,6 +177,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    boxShadow: SHADOWS.brand,
   },
 });

@@ -6,7 +6,7 @@ import Touchable from "../../../components/buttons/Touchable";
 import Row from "../../../components/layout/Row";
 import Spinner from "../../../components/status/Spinner";
 import UnreadBadge from "../../../components/status/UnreadBadge";
-import IconTile from "../../../components/text/IconTile";
+import IconDisc from "../../../components/text/IconDisc";
 import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { useCommand } from "../../../hooks/useCommand";
@@ -29,7 +29,7 @@ function ActionButton({ title, icon, tone, badge, isLoading, onPress }) {
       style={styles.action}
     >
       <View style={styles.disc}>
-        {isLoading ? <Spinner /> : <IconTile name={icon} tone={tone} size={DISC_SIZE} isRound />}
+        {isLoading ? <Spinner /> : <IconDisc name={icon} tone={tone} size={DISC_SIZE} />}
         {badge}
       </View>
       <Text variant="caption" weight="medium" color="text" isCentered>
@@ -68,7 +68,6 @@ export default function RideActions({ ride }) {
       <ActionButton
         title={t("live.share")}
         icon="share-social"
-        tone="neutral"
         isLoading={shareRide.isPending}
         onPress={() => shareRide.send({ rideId: ride.id })}
       />
@@ -76,7 +75,6 @@ export default function RideActions({ ride }) {
         <ActionButton
           title={t("live.help")}
           icon="help-buoy"
-          tone="neutral"
           onPress={() => navigation.navigate("EmergencyHelp")}
         />
       ) : (

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RideState } from "../../../api/generated/enums";
+import ArtworkCard from "../../../components/layout/ArtworkCard";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
-import GradientCard from "../../../components/layout/GradientCard";
 import LeftToRightRow from "../../../components/layout/LeftToRightRow";
 import Row from "../../../components/layout/Row";
 import DriverSummary from "../../../components/people/DriverSummary";
@@ -12,7 +12,7 @@ import StepProgress from "../../../components/status/StepProgress";
 import Amount from "../../../components/text/Amount";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import EtaTile from "../../../components/trip/EtaTile";
+import Eta from "../../../components/trip/Eta";
 import { RADII, SPACING } from "../../../constants/theme";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { useTheme } from "../../../hooks/useTheme";
@@ -31,7 +31,7 @@ function PinCard({ ride }) {
   const lockSeconds = useCountdown(ride.pinLockedUntil);
   const digits = [...ride.pin];
   return (
-    <Card variant="tinted">
+    <Card variant="panel">
       <Row gap="small">
         <Column isFlexible>
           <Text variant="label">{t("pin.title")}</Text>
@@ -68,14 +68,14 @@ function FareCard({ ride }) {
   const { t } = useTranslation("ride");
   if (ride.finalFareLbp !== null) {
     return (
-      <GradientCard artwork={<Icon name="cash-outline" size={40} />}>
+      <ArtworkCard artwork={<Icon name="cash-outline" size={40} />}>
         <Text weight="medium">{t("live.payInCash", { name: getDriverName(ride) })}</Text>
         <Amount amountLbp={ride.finalFareLbp} />
-      </GradientCard>
+      </ArtworkCard>
     );
   }
   return (
-    <Card variant="tinted">
+    <Card variant="panel">
       <Column>
         <Row justify="space-between">
           <Text variant="label">{t("live.estimatedFare")}</Text>
@@ -97,7 +97,7 @@ export default function RideStatus({ ride }) {
   const hasEta = stage === RideState.ACCEPTED || stage === RideState.IN_PROGRESS;
   return (
     <>
-      <StageHeading ride={ride} trailing={hasEta && <EtaTile job={ride} />} />
+      <StageHeading ride={ride} trailing={hasEta && <Eta job={ride} />} />
       <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />

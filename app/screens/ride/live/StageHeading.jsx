@@ -1,6 +1,7 @@
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
+import { useLiveRegion } from "../../../hooks/useLiveRegion";
 import { useStageText } from "./stageText";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
@@ -8,9 +9,10 @@ import { useStageText } from "./stageText";
 /** @param {{ ride: RiderRide }} props */
 export default function StageHeading({ ride, trailing }) {
   const { title, subtitle } = useStageText(ride);
+  const liveRegionProps = useLiveRegion(title);
   return (
     <Row>
-      <Column isFlexible aria-live="polite">
+      <Column isFlexible {...liveRegionProps}>
         <Text role="heading" variant="heading">
           {title}
         </Text>

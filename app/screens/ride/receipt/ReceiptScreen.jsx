@@ -63,11 +63,7 @@ function ReceiptScreen({ ride, navigation }) {
   );
 
   return (
-    <Screen
-      header={{ navigationButton: "none", title: t("receipt.title") }}
-      background="brandFill"
-      footer={footer}
-    >
+    <Screen header={{ navigationButton: "none", title: t("receipt.title") }} footer={footer}>
       <Card style={styles.card}>
         <View
           style={[styles.check, { borderColor: colors.surface, backgroundColor: colors.success }]}

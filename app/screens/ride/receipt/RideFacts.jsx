@@ -3,6 +3,7 @@ import { Role } from "../../../api/generated/enums";
 import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
 import Text from "../../../components/text/Text";
+import { useCountUp } from "../../../hooks/useCountUp";
 import { formatDuration, formatKilometers, formatNumber } from "../../../utils/format";
 import PointsOnHoldBanner from "../../rewards/PointsOnHoldBanner";
 
@@ -15,6 +16,7 @@ import PointsOnHoldBanner from "../../rewards/PointsOnHoldBanner";
 export default function RideFacts({ ride }) {
   const { t } = useTranslation("ride");
   const isRider = ride.viewerRole === Role.RIDER;
+  const displayedPoints = useCountUp(ride.pointsEarned ?? 0, 0);
   const durationSeconds = (Date.parse(ride.droppedOffAt) - Date.parse(ride.startedAt)) / 1000;
   const stats = [
     { label: t("receipt.distance"), value: formatKilometers(ride.distanceKm) },
@@ -31,8 +33,8 @@ export default function RideFacts({ ride }) {
           tone="brand"
           title={t("receipt.pointsEarned")}
           action={
-            <Text variant="button" weight="bold" color="brandText" isLeftToRight>
-              +{ride.pointsEarned}
+            <Text variant="subheading" weight="bold" color="brandText" isLeftToRight>
+              +{displayedPoints}
             </Text>
           }
         />

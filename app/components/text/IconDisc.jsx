@@ -4,7 +4,7 @@ import { useTheme } from "../../hooks/useTheme";
 import Icon from "./Icon";
 
 /** An icon on a disc. `tone` is a key of TONES, and stays neutral unless it shows a status. */
-export default function IconTile({ name, tone = "neutral", size = SIZES.touchTarget }) {
+export default function IconDisc({ name, tone = "neutral", size = SIZES.touchTarget }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (

@@ -3,7 +3,7 @@ import Column from "./Column";
 import Row from "./Row";
 
 /** A panel with `children` at the start and optional `artwork` at the end. */
-export default function GradientCard({ artwork, children, ...cardProps }) {
+export default function ArtworkCard({ artwork, children, ...cardProps }) {
   return (
     <Card variant="panel" {...cardProps}>
       <Row>

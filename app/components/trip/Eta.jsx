@@ -5,7 +5,7 @@ import Column from "../layout/Column";
 import Figure from "../text/Figure";
 
 /** The minutes until the driver of `job` reaches the end of the current leg. */
-export default function EtaTile({ job }) {
+export default function Eta({ job }) {
   const { t } = useTranslation();
   const position = useDriverPosition(job);
   if (!position) return null;
