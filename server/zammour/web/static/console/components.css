@@ -114,7 +114,7 @@ img {
 }
 
 .stat {
-  flex: 1;
+  flex: 1 140px;
   padding-block: 16px;
 }
 
