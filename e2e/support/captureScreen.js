@@ -21,7 +21,10 @@ async function selectDisplay(page, displayName) {
   const display = DISPLAYS[displayName];
   const isResized = page.viewportSize().width !== display.viewport.width;
   if (currentDisplayNames.get(page) === displayName && !isResized) return;
-  await page.addStyleTag({ content: `${TEST_LOGIN_PANEL} { display: none !important }` });
+  // Only the app has the panel, and the server's pages forbid inline styles.
+  if (await page.locator("#root").count()) {
+    await page.addStyleTag({ content: `${TEST_LOGIN_PANEL} { display: none !important }` });
+  }
   await emulateDisplay(page, display);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   currentDisplayNames.set(page, displayName);
