@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from dev.factories.accounts import create_user
@@ -6,6 +8,7 @@ from dev.factories.rides import HAMRA
 from dev.factories.stores import create_store
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
+from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import post_to_delivery, run_task
 from zammour.core.runtime.adapters import get_adapters
 from zammour.deliveries import booking
@@ -148,6 +151,38 @@ def test_resend_copies_declined_order():
     copy = post_to_delivery(order, order.store.owner, "resend").json
 
     assert (copy["number"], copy["state"], copy["note"]) == (2, "awaiting_location", order.note)
+
+
+def resend_order(order_id, owner):
+    return create_client(owner).post(f"/deliveries/{order_id}/resend").json
+
+
+def test_second_resend_returns_open_copy():
+    order = create_delivery(state="declined")
+    copy = resend_order(order.id, order.store.owner)
+
+    assert resend_order(order.id, order.store.owner)["id"] == copy["id"]
+
+
+def test_concurrent_resends_create_one_copy():
+    order = create_delivery(state="declined")
+    clients = [create_client(order.store.owner) for _ in range(4)]
+
+    responses = run_concurrently(
+        [partial(client.post, f"/deliveries/{order.id}/resend") for client in clients]
+    )
+
+    assert len({response.json["id"] for response in responses}) == 1
+
+
+def test_resend_of_original_returns_open_copy_of_its_copy():
+    order = create_delivery(state="declined")
+    owner = order.store.owner
+    first_copy = resend_order(order.id, owner)
+    create_client(owner).post(f"/deliveries/{first_copy['id']}/cancel")
+    second_copy = resend_order(first_copy["id"], owner)
+
+    assert resend_order(order.id, owner)["id"] == second_copy["id"] != first_copy["id"]
 
 
 @pytest.mark.parametrize(("state", "list_name"), [("assigned", "active"), ("declined", "finished")])

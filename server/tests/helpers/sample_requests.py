@@ -131,6 +131,9 @@ build_saved_place_request = partial(build_owner_request, "saved_place_id", creat
 API_REQUEST_BUILDERS = {
     "accounts.request_code": lambda: SampleRequest(None, values={"phone": generate_phone()}),
     "accounts.verify_code": build_verification_request,
+    "accounts.get_command_result": lambda: SampleRequest(
+        create_user(), {"idempotency_key": uuid4()}
+    ),
     "accounts.register_user": lambda: build_user_request(partial(create_user, name=None), name="M"),
     "applications.upload_*": lambda: build_photo_request(file=create_upload().read()),
     "applications.download_*": build_photo_request,

@@ -41,6 +41,8 @@ class SignInCode(Entity):
     expires_at: Mapped[datetime]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     used_at: Mapped[datetime | None]
+    # The key of the request that used the code. A retry with that key may use it again.
+    idempotency_key: Mapped[str | None]
 
 
 class AuthSession(Entity):

@@ -1,9 +1,11 @@
 from typing import Any
+from uuid import UUID
 
 from zammour.accounts import service, sign_in
 from zammour.accounts.models import User
 from zammour.accounts.schemas import (
     CodeRequestSchema,
+    CommandResultSchema,
     PhoneSchema,
     ProfileUpdateSchema,
     RegistrationSchema,
@@ -15,6 +17,11 @@ from zammour.accounts.sessions import issue_token
 from zammour.accounts.sign_in_codes import limit_sign_in_requests
 from zammour.core.auth.access import allow_anonymous, get_current_user, require_user
 from zammour.core.http.api import Blueprint
+from zammour.core.http.idempotency import (
+    document_idempotency_key,
+    find_response_body,
+    get_idempotency_key,
+)
 from zammour.core.runtime.config import get_settings
 
 blueprint = Blueprint("accounts", __name__)
@@ -36,11 +43,12 @@ def request_code(body: dict[str, Any]) -> dict[str, Any]:
 @blueprint.post("/auth/verify")
 @allow_anonymous
 @limit_sign_in_requests
+@document_idempotency_key
 @blueprint.arguments(VerificationSchema)
 @blueprint.response(200, SessionSchema)
 def verify_code(body: dict[str, Any]) -> dict[str, Any]:
     """Exchange a sign-in code for a session token."""
-    user = sign_in.verify_sign_in_code(**body)
+    user = sign_in.verify_sign_in_code(**body, idempotency_key=get_idempotency_key())
     return {"token": issue_token(user), "user": user}
 
 
@@ -68,3 +76,11 @@ def update_profile(body: dict[str, Any]) -> User:
 def register_user(body: dict[str, Any]) -> User:
     """Give a new account its name and, optionally, its inviter."""
     return service.register_user(get_current_user(), **body)
+
+
+@blueprint.get("/me/commands/<uuid:idempotency_key>")
+@require_user
+@blueprint.response(200, CommandResultSchema)
+def get_command_result(idempotency_key: UUID) -> dict[str, Any]:
+    """Find out whether the user's request with this Idempotency-Key succeeded."""
+    return {"result": find_response_body(get_current_user().id, str(idempotency_key))}

@@ -49,3 +49,11 @@ class RegistrationSchema(Schema):
 class ProfileUpdateSchema(Schema):
     name = Text(max_length=MAX_NAME_LENGTH)
     locale = fields.Enum(Locale, by_value=True)
+
+
+class CommandResultSchema(Schema):
+    result = fields.Raw(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The request's response, or null unless it succeeded."},
+    )

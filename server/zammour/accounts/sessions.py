@@ -27,12 +27,22 @@ def issue_token(user: User) -> str:
     return sign_token(TokenClaims(user.id, create_session(user).id))
 
 
-def load_user(session_id: UUID) -> User:
-    """Return the user of a valid session and renew it, or raise UnauthorizedError."""
+def load_user(session_id: UUID, user_id: UUID | None = None) -> User:
+    """Return the user of a valid session and renew it, or raise UnauthorizedError.
+
+    A revoked session has no row, so the error's details need the `user_id` that its token names.
+    """
     user = load_users([session_id]).get(session_id)
     if user is None:
-        raise UnauthorizedError("unauthorized", "The session has expired or was revoked")
+        details = describe_session_end(user_id) if user_id else {}
+        raise UnauthorizedError("unauthorized", "The session has expired or was revoked", details)
     return user
+
+
+def describe_session_end(user_id: UUID) -> dict[str, str]:
+    """Return the error details for a correctly signed token of `user_id` that has no session."""
+    user = db.session.get(User, user_id)
+    return {"reason": "account_deleted"} if user and user.deleted_at else {}
 
 
 def load_users(session_ids: Collection[UUID], *, lock: bool = False) -> dict[UUID, User]:

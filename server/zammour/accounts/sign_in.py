@@ -16,14 +16,14 @@ def request_sign_in_code(phone: str) -> str:
     return normalized_phone
 
 
-def verify_sign_in_code(phone: str, code: str) -> User:
+def verify_sign_in_code(phone: str, code: str, idempotency_key: str | None = None) -> User:
     """Return the account of `phone`, created if it is new, when `code` is correct."""
     normalized_phone = normalize_phone(phone)
-    code_id = check_code(normalized_phone, code, get_remote_address())
+    code_id = check_code(normalized_phone, code, get_remote_address(), idempotency_key)
     # Lock the account before the code's row. Account deletion takes both locks in that order, so
     # the reverse order could deadlock.
     lock_account_by_phone(normalized_phone)
-    consume_code(code_id)
+    consume_code(code_id, idempotency_key)
     user = ensure_account(normalized_phone)
     if user.suspended_at:
         details = {"supportPhone": get_settings().support_phone}

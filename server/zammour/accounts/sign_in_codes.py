@@ -12,7 +12,7 @@ from uuid import UUID
 
 from flask_limiter.util import get_remote_address
 from gevent import get_hub
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from zammour.accounts.models import SignInCode
@@ -62,10 +62,10 @@ def send_code(phone: str, client_address: str) -> None:
         raise ServiceUnavailableError("code_not_sent", "The SMS gateway failed") from error
 
 
-def check_code(phone: str, code: str, client_address: str) -> UUID:
+def check_code(phone: str, code: str, client_address: str, idempotency_key: str | None) -> UUID:
     """Return the ID of the newest code of `phone` if it equals `code`, and raise otherwise."""
     with get_process_lock("code_hash", client_address):
-        code_row = _record_attempt(phone)
+        code_row = _record_attempt(phone, idempotency_key)
         is_correct = get_hub().threadpool.apply(check_password_hash, (code_row.code_hash, code))
     if not is_correct:
         remaining_attempts = get_settings().code_max_attempts - code_row.failed_attempt_count
@@ -77,22 +77,30 @@ def check_code(phone: str, code: str, client_address: str) -> UUID:
     return code_row.id
 
 
-def consume_code(code_id: UUID) -> None:
-    """Mark a code that check_code accepted as used. Of concurrent callers, only one succeeds."""
-    statement = (
-        update(SignInCode)
-        .where(SignInCode.id == code_id, SignInCode.used_at.is_(None))
-        .values(used_at=get_now(), failed_attempt_count=SignInCode.failed_attempt_count - 1)
-    )
-    if db.session.scalar(statement.returning(SignInCode.id)) is None:
+def consume_code(code_id: UUID, idempotency_key: str | None) -> None:
+    """Mark a code that check_code accepted as used by the request with `idempotency_key`."""
+    code_row = db.session.get(SignInCode, code_id, with_for_update=True, populate_existing=True)
+    if code_row is None or _is_used_by_another_request(code_row, idempotency_key):
         raise _build_expired_error()
+    code_row.used_at = get_now()
+    code_row.idempotency_key = idempotency_key
+    code_row.failed_attempt_count -= 1
 
 
-def _record_attempt(phone: str) -> SignInCode:
+def _is_used_by_another_request(code_row: SignInCode, idempotency_key: str | None) -> bool:
+    is_retry = idempotency_key is not None and idempotency_key == code_row.idempotency_key
+    return code_row.used_at is not None and not is_retry
+
+
+def _record_attempt(phone: str, idempotency_key: str | None) -> SignInCode:
     """Commit the attempt as failed before its hash, so that concurrent guesses all count."""
     max_attempts = get_settings().code_max_attempts
     code_row = next(iter(_lock_recent_codes(phone)), None)
-    if code_row is None or code_row.used_at or code_row.expires_at <= get_now():
+    if (
+        code_row is None
+        or _is_used_by_another_request(code_row, idempotency_key)
+        or code_row.expires_at <= get_now()
+    ):
         raise _build_expired_error()
     if code_row.failed_attempt_count >= max_attempts:
         raise InvalidInputError("code_locked", f"code had {max_attempts} failed attempts")

@@ -13,9 +13,9 @@ from flask_socketio import ConnectionRefusedError
 from sqlalchemy import delete, func, insert, select
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
-from zammour.accounts.sessions import load_users
+from zammour.accounts.sessions import describe_session_end, load_users
 from zammour.core.auth.access import Role
-from zammour.core.auth.tokens import decode_claims
+from zammour.core.auth.tokens import TokenClaims, decode_claims
 from zammour.core.http.error_handlers import OUTAGE_ERRORS
 from zammour.core.realtime.events import get_user_room, socketio
 from zammour.core.runtime.config import get_settings
@@ -46,16 +46,26 @@ def _handle_connect(app: Flask, socket_id: str, _environ: Any, auth: Any = None)
     """Only ConnectionRefusedError makes python-socketio send `connect_error` to the client."""
     try:
         user = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
+        if user is None:
+            raise ConnectionRefusedError("unauthorized", _describe_rejection(app, auth))
     except OUTAGE_ERRORS as error:
         raise ConnectionRefusedError("service_unavailable") from error
-    if user is None:
-        raise ConnectionRefusedError("unauthorized")
     # python-socketio puts each socket in a room of its own, which no event uses, and iterates over
     # all rooms at each disconnection.
     socketio.server.leave_room(socket_id, socket_id)
     socketio.server.enter_room(socket_id, get_user_room(user.id))
     with suppress(KeyError):  # The transport has closed, and the disconnect handler runs next.
         socketio.server.save_session(socket_id, {"user_id": user.id, "roles": user.roles})
+
+
+def _describe_rejection(app: Flask, auth: Any) -> dict[str, str]:
+    with app.app_context():
+        claims = _decode_auth(auth)
+        return describe_session_end(claims.user_id) if claims else {}
+
+
+def _decode_auth(auth: Any) -> TokenClaims | None:
+    return decode_claims(auth.get("token", "")) if isinstance(auth, dict) else None
 
 
 def _handle_disconnect(app: Flask, socket_id: str, _reason: str) -> None:
@@ -68,7 +78,7 @@ def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, User]:
     """Record the sockets that have a valid session, and return their users by socket ID."""
     session_ids = {}
     for socket_id, auth in handshakes:
-        if isinstance(auth, dict) and (claims := decode_claims(auth.get("token", ""))):
+        if claims := _decode_auth(auth):
             session_ids[socket_id] = claims.session_id
     users = load_users(session_ids.values(), lock=True)
 

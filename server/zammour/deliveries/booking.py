@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_phone
@@ -38,6 +38,7 @@ def create_order(
     customer_phone: str,
     note: str,
     collect_amount_lbp: int | None,
+    original_order_id: UUID | None = None,
 ) -> DeliveryOrder:
     store = get_owned_store(store_id, owner)
     normalized_phone = normalize_phone(customer_phone, allow_landline=True)
@@ -47,6 +48,7 @@ def create_order(
     order = DeliveryOrder(
         store_id=store.id,
         owner_id=owner.id,
+        original_order_id=original_order_id,
         number=_get_next_order_number(owner),
         customer_name=customer_name,
         customer_phone=normalized_phone,
@@ -60,11 +62,17 @@ def create_order(
 
 
 def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
-    """Restart the search of a NO_DRIVER order with a valid link, or else return a new copy."""
+    """Restart the search of a NO_DRIVER order with a valid link, or else return a new copy.
+
+    Of an order and its copies, at most one is open. If there is one, return it instead.
+    """
     order = lock_owned_order(delivery_id, owner)
     if order.state == DeliveryState.SEARCHING:
         return order
     require_job_state(order, *RESENDABLE_STATES)
+    original_order_id = order.original_order_id or order.id
+    if open_order := _find_open_copy(original_order_id, owner):
+        return open_order
     if order.cancel_reason == DeliveryCancelReason.NO_DRIVER and order.link_expires_at > get_now():
         get_owned_store(order.store_id, owner)  # The branch may have changed owner since.
         _enforce_open_order_limit(owner)
@@ -78,12 +86,25 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
         order.customer_phone,
         order.note,
         order.collect_amount_lbp,
+        original_order_id,
     )
 
 
 def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
     return lock_row(
         DeliveryOrder, DeliveryOrder.id == delivery_id, DeliveryOrder.owner_id == owner.id
+    )
+
+
+def _find_open_copy(original_order_id: UUID, owner: User) -> DeliveryOrder | None:
+    # Resends of two different copies lock different orders, so the owner's lock serialises them.
+    lock_user(owner.id)
+    return db.session.scalar(
+        select(DeliveryOrder).where(
+            DeliveryOrder.owner_id == owner.id,
+            DeliveryOrder.ended_at.is_(None),
+            func.coalesce(DeliveryOrder.original_order_id, DeliveryOrder.id) == original_order_id,
+        )
     )
 
 

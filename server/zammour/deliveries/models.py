@@ -84,6 +84,8 @@ class DeliveryOrder(StateMachine, Entity):
     # The store's owner at creation. One index on it serves the lists of all branches.
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))
+    # For a copy made by "Send again", the first order of its chain of copies.
+    original_order_id: Mapped[UUID | None] = mapped_column(ForeignKey("delivery_orders.id"))
     number: Mapped[int]
     state: Mapped[DeliveryState] = mapped_column(default=DeliveryState.AWAITING_LOCATION)
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from zammour.accounts.models import User
-from zammour.accounts.service import grant_role, lock_user, revoke_role
+from zammour.accounts.service import grant_role, lock_user, publish_user, revoke_role
 from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ForbiddenError
@@ -56,6 +56,8 @@ def add_counter_staff(store: Store, user: User) -> None:
     """Make `user` counter staff of `store`, in place of any other store."""
     grant_role(user, Role.COUNTER)
     db.session.merge(StaffMembership(user_id=user.id, store_id=store.id))
+    # A move between stores changes no role, and this event makes the app refetch its store.
+    publish_user(user)
 
 
 def remove_counter_staff(user: User) -> None:

@@ -64,7 +64,8 @@ def require_role(
             if lock_mode and request.method not in ("GET", "HEAD"):
                 lock_account(claims.user_id, lock_mode)
             # create_app supplies accounts.sessions.load_user, because core cannot import accounts.
-            g.current_user = current_app.extensions["user_loader"](claims.session_id)
+            load_user = current_app.extensions["user_loader"]
+            g.current_user = load_user(claims.session_id, claims.user_id)
             if role and role not in g.current_user.roles:
                 raise ForbiddenError("role_required", f"This call requires the {role} role")
             return view(*args, **kwargs)

@@ -26,7 +26,7 @@ def make_idempotent(view: View) -> View:
 
     @wraps(view)
     def replay_or_call(*args: Any, **kwargs: Any) -> Any:
-        key = request.headers.get("Idempotency-Key")
+        key = get_idempotency_key()
         if not key:
             return view(*args, **kwargs)
 
@@ -39,8 +39,24 @@ def make_idempotent(view: View) -> View:
         record.response_body = response.get_json()
         return response
 
-    replay_or_call.header_parameters = [KEY_PARAMETER]  # type: ignore[attr-defined]
-    return replay_or_call
+    return document_idempotency_key(replay_or_call)
+
+
+def document_idempotency_key(view: View) -> View:
+    """List the header in the route's OpenAPI operation."""
+    view.header_parameters = [KEY_PARAMETER]  # type: ignore[attr-defined]
+    return view
+
+
+def get_idempotency_key() -> str | None:
+    key = request.headers.get("Idempotency-Key")
+    return _validate_key(key) if key else None
+
+
+def find_response_body(user_id: UUID, key: str) -> Any | None:
+    """Return the response to the user's successful request with `key`, if there was one."""
+    statement = select(IdempotencyRecord.response_body).filter_by(user_id=user_id, key=key)
+    return db.session.scalar(statement)
 
 
 def claim_idempotency_record(user_id: UUID, path: str, key: str) -> IdempotencyRecord:
@@ -48,11 +64,15 @@ def claim_idempotency_record(user_id: UUID, path: str, key: str) -> IdempotencyR
 
     A request that fails rolls its record back, so only successful responses are replayed.
     """
+    identity = {"user_id": user_id, "path": path, "key": _validate_key(key)}
+    db.session.execute(insert(IdempotencyRecord).values(identity).on_conflict_do_nothing())
+    return db.session.scalars(select(IdempotencyRecord).filter_by(**identity)).one()
+
+
+def _validate_key(key: str) -> str:
     if len(key) > MAX_KEY_LENGTH or not key.isprintable():
         raise InvalidInputError(
             "invalid_input",
             f"Idempotency-Key must be at most {MAX_KEY_LENGTH} printable characters",
         )
-    identity = {"user_id": user_id, "path": path, "key": key}
-    db.session.execute(insert(IdempotencyRecord).values(identity).on_conflict_do_nothing())
-    return db.session.scalars(select(IdempotencyRecord).filter_by(**identity)).one()
+    return key
