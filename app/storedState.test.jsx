@@ -1,11 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configureStore } from "@reduxjs/toolkit";
 import { screen, waitFor } from "@testing-library/react-native";
+import { persistStore } from "redux-persist";
 import { setUpAppHarness } from "../dev/testing/appHarness";
 import { buildTrackerFixes } from "../dev/testing/driverFactories";
-// These files are AsyncStorage as release 1.0.0 wrote it. Never edit them: add a migration.
-import DRIVER_AFTER_TRIP from "../dev/testing/storage-1.0.0/driverAfterTrip.json";
-import DRIVER_ON_TRIP from "../dev/testing/storage-1.0.0/driverOnTrip.json";
-import RIDER from "../dev/testing/storage-1.0.0/rider.json";
+// These files are AsyncStorage as release 1.1.0 wrote it. Never edit them: add a migration.
+import DRIVER_AFTER_TRIP from "../dev/testing/storage-1.1.0/driverAfterTrip.json";
+import DRIVER_ON_TRIP from "../dev/testing/storage-1.1.0/driverOnTrip.json";
+import RIDER from "../dev/testing/storage-1.1.0/rider.json";
+import { api } from "./api/generated/endpoints";
+import { buildCommandId, selectUnconfirmedCommand } from "./store/core/commandsSlice";
+import { createRootReducer } from "./store/rootReducer";
 
 const harness = setUpAppHarness();
 
@@ -20,11 +25,35 @@ function startOfflineWithStorage(storage) {
   return startWithStorage(storage);
 }
 
+/** Returns the slices that `storage` holds, without redux-persist's own `_persist` field. */
+function parseStorage(storage) {
+  const state = {};
+  for (const [storageKey, serializedSlice] of Object.entries(storage)) {
+    const fields = Object.entries(JSON.parse(serializedSlice)).filter(
+      ([name]) => name !== "_persist",
+    );
+    state[storageKey.replace("persist:", "")] = Object.fromEntries(
+      fields.map(([name, value]) => [name, JSON.parse(value)]),
+    );
+  }
+  return state;
+}
+
+/** Returns the state right after rehydration, before a session prunes or refetches anything. */
+async function rehydrateState(storage) {
+  await AsyncStorage.multiSet(Object.entries(storage));
+  const store = configureStore({ reducer: createRootReducer(), middleware: () => [] });
+  await new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve(persistor.flush()));
+  });
+  return store.getState();
+}
+
 function waitForRequest(route, expectedRequest = {}) {
   return waitFor(() => expect(harness.server.getRequests(route)[0]).toMatchObject(expectedRequest));
 }
 
-describe("after an update from 1.0.0", () => {
+describe("after an update from 1.1.0", () => {
   test("a rider's accepted ride opens offline", async () => {
     await startOfflineWithStorage(RIDER);
 
@@ -73,12 +102,34 @@ describe("after an update from 1.0.0", () => {
     await waitForRequest("POST /rides/ride-1/complete");
   });
 
-  test("every stored key is still read", async () => {
-    AsyncStorage.getItem.mockClear();
+  test.each([
+    ["rider", RIDER],
+    ["driver on a trip", DRIVER_ON_TRIP],
+    ["driver after a trip", DRIVER_AFTER_TRIP],
+  ])("every stored value of a %s is restored", async (_name, storage) => {
+    const expectedState = parseStorage(storage);
+    const { unhandledEndingIds, ...deliveries } = expectedState.deliveries;
+    expectedState.deliveries = { ...deliveries, failedOrderIds: unhandledEndingIds };
 
-    await startOfflineWithStorage(RIDER);
+    expect(await rehydrateState(storage)).toMatchObject(expectedState);
+  });
 
-    const readKeys = AsyncStorage.getItem.mock.calls.map(([key]) => key);
-    expect(readKeys).toEqual(expect.arrayContaining(Object.keys(RIDER)));
+  test.each([
+    ["saved_places", "listSavedPlaces"],
+    ["support", "getPages"],
+  ])("the %s tag invalidates the stored %s query", async (tag, endpointName) => {
+    const state = await rehydrateState(RIDER);
+
+    expect(api.util.selectInvalidatedBy(state, [tag])).toMatchObject([{ endpointName }]);
+  });
+
+  test("an unconfirmed scan keeps its Idempotency-Key", async () => {
+    const [[qrToken, idempotencyKey]] = Object.entries(parseStorage(RIDER).counter.idempotencyKeys);
+
+    const state = await rehydrateState(RIDER);
+
+    expect(selectUnconfirmedCommand(state, buildCommandId("/scan", qrToken))).toMatchObject({
+      idempotencyKey,
+    });
   });
 });

@@ -11,7 +11,7 @@ export const serverTimeReceived = createAction("connection/serverTimeReceived");
 /** Android only: the notification shade or a system dialog has closed. */
 export const windowFocused = createAction("connection/windowFocused");
 
-/** The server no longer accepts the session token. */
+/** The server no longer accepts the session token. The payload is its `reason`, if it gave one. */
 export const tokenRejected = createAction("connection/tokenRejected");
 
 /** Events may have been missed: refetch live state and send whatever is queued. */

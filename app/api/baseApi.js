@@ -3,8 +3,13 @@ import { REHYDRATE } from "redux-persist";
 
 /** The API slice. generated/endpoints.js adds one endpoint for each operation of the server. */
 export const baseApi = createApi({
-  baseQuery: ({ body, ...config }, { extra, signal }) =>
-    extra.connection.sendRequest({ ...config, data: body, signal }),
+  baseQuery({ body, ...config }, { endpoint, extra, signal }) {
+    const request = { ...config, data: body, signal };
+    const acceptsKey = "Idempotency-Key" in (config.headers ?? {});
+    return acceptsKey
+      ? extra.sendCommand(endpoint, request)
+      : extra.connection.sendRequest(request);
+  },
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   extractRehydrationInfo(action, { reducerPath }) {
@@ -12,7 +17,7 @@ export const baseApi = createApi({
       return {
         queries: action.payload.queries ?? {},
         mutations: {},
-        provided: { tags: {}, keys: {} },
+        provided: action.payload.provided ?? {},
       };
     }
   },

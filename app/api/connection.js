@@ -98,7 +98,8 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
 
       // A response that arrives after sign-out must not reach the next user's state.
       if (token !== requestToken) return { error: { status: 401, code: "unauthorized" } };
-      if (token && result.error?.status === 401) dispatch(tokenRejected());
+      if (token && result.error?.status === 401)
+        dispatch(tokenRejected(result.error.details?.reason));
       return result;
     },
   };

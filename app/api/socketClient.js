@@ -28,7 +28,7 @@ export function createSocketClient(apiUrl, dispatch) {
   });
   socket.on("connect_error", (error) => {
     if (error.message === "unauthorized") {
-      dispatch(tokenRejected());
+      dispatch(tokenRejected(error.data?.reason));
     } else if (!socket.active) {
       // Socket.IO retries transport failures with backoff, but not a rejected handshake.
       reconnectionTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);

@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage, isNetworkOrServerError } from "../utils/errors";
@@ -9,14 +8,13 @@ import { useConfirm } from "./useConfirm";
  * Wraps a generated mutation for a user's action: `useCommand(useCancelRideMutation())`.
  *
  * `send(args)` ignores a second tap, reports being offline at once, and offers a retry when no
- * answer arrives. The same `args` keep their Idempotency-Key until the server has answered.
- * A refusal goes to `onError`, which shows its reason in a toast by default.
+ * response arrives. An API error goes to `onError`, which shows it in a toast by default.
  */
 export function useCommand([trigger, { isLoading }], { onSuccess, onError = showErrorToast } = {}) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isSendingRef = useRef(false);
-  const unansweredRequestRef = useRef(null);
+  const pendingRequestRef = useRef(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -25,14 +23,6 @@ export function useCommand([trigger, { isLoading }], { onSuccess, onError = show
       isMountedRef.current = false;
     };
   }, []);
-
-  function getIdempotencyKey(args) {
-    const serializedArgs = JSON.stringify(args);
-    if (unansweredRequestRef.current?.serializedArgs !== serializedArgs) {
-      unansweredRequestRef.current = { serializedArgs, key: randomUUID() };
-    }
-    return unansweredRequestRef.current.key;
-  }
 
   function confirmRetry(error) {
     return confirm({
@@ -46,7 +36,13 @@ export function useCommand([trigger, { isLoading }], { onSuccess, onError = show
   async function send(args = {}) {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
-    const { data, error } = await trigger({ ...args, "Idempotency-Key": getIdempotencyKey(args) });
+    // A lookup in the background can settle the stored command while this screen still offers a
+    // retry, so the screen remembers the key too.
+    const serializedArgs = JSON.stringify(args);
+    const isRetry = pendingRequestRef.current?.serializedArgs === serializedArgs;
+    const idempotencyKey = isRetry ? pendingRequestRef.current.idempotencyKey : undefined;
+    const { data, error } = await trigger({ ...args, "Idempotency-Key": idempotencyKey });
+    pendingRequestRef.current = { serializedArgs, idempotencyKey: error?.idempotencyKey };
     isSendingRef.current = false;
 
     if (error?.code === "offline") {
@@ -54,8 +50,8 @@ export function useCommand([trigger, { isLoading }], { onSuccess, onError = show
     } else if (error && isNetworkOrServerError(error)) {
       if (!isMountedRef.current) showErrorToast(error);
       else if (await confirmRetry(error)) await send(args);
-    } else {
-      unansweredRequestRef.current = null;
+    } else if (error?.status !== 401) {
+      // After a 401, endRejectedSession tells the user why the session ended.
       await (error ? onError(error, args) : onSuccess?.(data, args));
     }
   }

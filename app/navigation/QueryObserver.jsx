@@ -8,6 +8,7 @@ import {
   useGetTodayEarningsQuery,
   useListActiveReservationsQuery,
   useListGiftsQuery,
+  useListSavedPlacesQuery,
 } from "../api/generated/endpoints";
 import { Role } from "../api/generated/enums";
 import { PAGED_LISTS } from "../api/generated/pagedLists";
@@ -29,6 +30,7 @@ export default function QueryObserver() {
   useGetDriverStateQuery(undefined, driverOnly);
   useGetTodayEarningsQuery(undefined, driverOnly);
   useGetActiveRideQuery();
+  useListSavedPlacesQuery();
   useRideHistory(Role.RIDER);
   useRideHistory(Role.DRIVER, driverOnly);
   // A cold start reloads the first page, and not every page that the member once scrolled to.

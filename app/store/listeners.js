@@ -12,6 +12,7 @@ import { preparationFailed, uploadsRetried } from "./application/photoStatusSlic
 import { deleteRemovedPhotos, uploadQueuedPhotos } from "./application/photoUploads";
 import { messageQueued } from "./chat/chatSlice";
 import { sendQueuedMessages } from "./chat/outbox";
+import { confirmCommands, responseLost } from "./commands";
 import { refreshLocationPermission, selectCanLocate, watchOwnPosition } from "./core/locationSlice";
 import { endRejectedSession } from "./core/sessionThunks";
 import { refetchSubscribedQueries } from "./core/sync";
@@ -45,7 +46,10 @@ export function startListeners(startListening, dispatch) {
       if (name in SOCKET_EVENT_ACTIONS) dispatch(SOCKET_EVENT_ACTIONS[name](data));
     },
   });
-  startListening({ actionCreator: tokenRejected, effect: () => dispatch(endRejectedSession()) });
+  startListening({
+    actionCreator: tokenRejected,
+    effect: ({ payload: reason }) => dispatch(endRejectedSession(reason)),
+  });
   setupListeners(dispatch, (_dispatch, { onOnline }) =>
     startListening({
       actionCreator: syncRequested,
@@ -60,6 +64,10 @@ export function startListeners(startListening, dispatch) {
     effect: () => dispatch(refreshLocationPermission()),
   });
 
+  startListening({
+    matcher: isAnyOf(responseLost, syncRequested),
+    effect: createExclusiveEffect(confirmCommands),
+  });
   startListening({
     matcher: isAnyOf(messageQueued, syncRequested),
     effect: createExclusiveEffect(sendQueuedMessages),

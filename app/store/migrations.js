@@ -1,6 +1,57 @@
-/** redux-persist migrations, by storage key and then by the version that they produce. */
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createMigrate, getStoredState } from "redux-persist";
+import { buildCommandId } from "./core/commandsSlice";
+
+// Version 1 stored queries without their tags. A getPages query has its tag in its arguments.
+const VERSION_1_TAGS = {
+  getActiveRide: "rides",
+  getConfig: "config",
+  getCounterStore: "stores",
+  getCurrentApplication: "applications",
+  getDelivery: "deliveries",
+  getDriverState: "tracking",
+  getProfile: "accounts",
+  getReservation: "gifts",
+  getRide: "rides",
+  getTicket: "support",
+  getTodayEarnings: "earnings",
+  listActiveDeliveries: "deliveries",
+  listActiveReservations: "gifts",
+  listGifts: "gifts",
+  listMessages: "chat",
+  listRides: "rides",
+  listSavedPlaces: "saved_places",
+  listStores: "stores",
+};
+
+function addProvidedTags(state) {
+  const tagEntries = Object.entries(state.queries ?? {}).map(([cacheKey, query]) => [
+    cacheKey,
+    [{ type: query.originalArgs?.tag ?? VERSION_1_TAGS[query.endpointName] }],
+  ]);
+  return { ...state, provided: { tags: {}, keys: Object.fromEntries(tagEntries) } };
+}
+
+/** Version 1 had no `commands` slice, and stored the keys of unconfirmed scans in `counter`. */
+async function migrateCommands(state) {
+  if (state) return state;
+  const counter = await getStoredState({ key: "counter", storage: AsyncStorage });
+  const unconfirmed = Object.entries(counter?.idempotencyKeys ?? {}).map(
+    ([qrToken, idempotencyKey]) => ({
+      id: buildCommandId("/scan", qrToken),
+      endpointName: "scanReservation",
+      idempotencyKey,
+      sentAtMs: Date.now(),
+    }),
+  );
+  return { unconfirmed };
+}
+
+/** redux-persist's `migrate` function for each storage key whose shape has changed. */
 export const MIGRATIONS = {
-  deliveries: {
+  api: createMigrate({ 2: addProvidedTags }),
+  commands: migrateCommands,
+  deliveries: createMigrate({
     2: ({ unhandledEndingIds, ...state }) => ({ ...state, failedOrderIds: unhandledEndingIds }),
-  },
+  }),
 };

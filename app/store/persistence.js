@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createMigrate, createTransform, persistReducer } from "redux-persist";
+import { createTransform, persistReducer } from "redux-persist";
 import { MIGRATIONS } from "./migrations";
 
 // Raise it in the first release that changes a stored shape, and add to MIGRATIONS.
@@ -8,13 +8,24 @@ const STORAGE_VERSION = 2;
 // These results describe one moment, and would mislead after a restart.
 const TRANSIENT_ENDPOINTS = ["searchPlaces", "listNearbyDrivers", "estimateRide", "reverseGeocode"];
 
+/** `cacheKey` has the form `endpointName(args)`. */
+function isPersisted(cacheKey) {
+  return !TRANSIENT_ENDPOINTS.includes(cacheKey.split("(")[0]);
+}
+
 /** Keeps each query's last successful result, also while a refetch is pending or has failed. */
 function extractQueryResults(queries) {
   return Object.fromEntries(
     Object.entries(queries)
-      .filter(([, query]) => query.data && !TRANSIENT_ENDPOINTS.includes(query.endpointName))
+      .filter(([cacheKey, query]) => query.data && isPersisted(cacheKey))
       .map(([key, query]) => [key, { ...query, status: "fulfilled", error: undefined }]),
   );
+}
+
+/** On rehydration, RTK Query rebuilds `tags` from `keys`. */
+function extractQueryTags({ keys }) {
+  const entries = Object.entries(keys).filter(([cacheKey]) => isPersisted(cacheKey));
+  return { tags: {}, keys: Object.fromEntries(entries) };
 }
 
 export function persistSliceReducer(key, reducer, options) {
@@ -22,7 +33,7 @@ export function persistSliceReducer(key, reducer, options) {
     key,
     storage: AsyncStorage,
     version: STORAGE_VERSION,
-    migrate: createMigrate(MIGRATIONS[key] ?? {}),
+    migrate: MIGRATIONS[key],
     // With a timeout, a slow read would start from empty state and overwrite the stored one.
     timeout: 0,
   };
@@ -30,7 +41,11 @@ export function persistSliceReducer(key, reducer, options) {
 }
 
 export function persistApiReducer(key, reducer) {
-  const whitelist = ["queries"];
-  const transforms = [createTransform(extractQueryResults, null, { whitelist })];
+  // `provided` holds each query's tags, without which no mutation could invalidate it.
+  const whitelist = ["queries", "provided"];
+  const transforms = [
+    createTransform(extractQueryResults, null, { whitelist: ["queries"] }),
+    createTransform(extractQueryTags, null, { whitelist: ["provided"] }),
+  ];
   return persistSliceReducer(key, reducer, { whitelist, transforms });
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setUpDriverStoreHarness } from "../../dev/testing/driverStoreHarness";
 import { buildPage } from "../../dev/testing/factories";
 import { api } from "../api/generated/endpoints";
@@ -41,4 +42,22 @@ test("a search's result does not survive a restart", async () => {
   await restartOffline();
 
   expect(harness.select(searchPlaces.select(SEARCH)).data).toBeUndefined();
+});
+
+test("a restored query keeps its tags", async () => {
+  await restartOffline();
+
+  const invalidatedQueries = harness.select((state) =>
+    api.util.selectInvalidatedBy(state, ["saved_places"]),
+  );
+
+  expect(invalidatedQueries).toMatchObject([{ endpointName: "listSavedPlaces" }]);
+});
+
+test("a search's text is not stored", async () => {
+  await harness.dispatch(searchPlaces.initiate(SEARCH)).unwrap();
+
+  await restartOffline();
+
+  expect(await AsyncStorage.getItem("persist:api")).not.toContain(SEARCH.query);
 });

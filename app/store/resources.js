@@ -3,13 +3,14 @@ import { SocketEvent } from "../api/generated/enums";
 import { PAGED_LISTS } from "../api/generated/pagedLists";
 import { APPLICATION_ENDPOINTS, receiveApplication } from "./application/applicationApi";
 import { CHAT_ENDPOINTS, receiveMessage } from "./chat/chatApi";
-import { ACCOUNT_ENDPOINTS, receiveUser } from "./core/accountApi";
+import { ACCOUNT_ENDPOINTS, receiveUserEvent } from "./core/accountApi";
 import { driverPositionReceived } from "./core/positionsSlice";
 import { COUNTER_ENDPOINTS } from "./counter/counterApi";
 import { DELIVERY_ENDPOINTS, receiveDeliveryEvent } from "./deliveries/deliveriesApi";
 import { DRIVER_ENDPOINTS } from "./driver/driverApi";
 import { profileReceived } from "./driver/driverSlice";
 import { closeOffer, receiveOffer } from "./driver/offers";
+import { SAVED_PLACE_ENDPOINTS } from "./places/savedPlacesApi";
 import { dispatchResponse } from "./requests";
 import { RESERVATION_ENDPOINTS } from "./rewards/reservationsApi";
 import { reservationReceived, reservationsListed } from "./rewards/reservationsSlice";
@@ -29,7 +30,7 @@ export const SOCKET_EVENT_ACTIONS = {
   [SocketEvent.RESERVATION_UPDATE]: reservationReceived,
   [SocketEvent.RIDE_UPDATE]: receiveRide,
   [SocketEvent.TICKET_UPDATE]: ticketReceived,
-  [SocketEvent.USER_UPDATE]: receiveUser,
+  [SocketEvent.USER_UPDATE]: receiveUserEvent,
 };
 
 /** The action creator for the items of each paged list that a slice stores. */
@@ -55,6 +56,7 @@ export const ENDPOINT_OVERRIDES = {
   ...DRIVER_ENDPOINTS,
   ...RESERVATION_ENDPOINTS,
   ...RIDE_ENDPOINTS,
+  ...SAVED_PLACE_ENDPOINTS,
   ...TICKET_ENDPOINTS,
   getPages: { onQueryStarted: dispatchResponse(receivePages) },
 };

@@ -4,6 +4,7 @@ import { applicationSlice } from "./application/applicationSlice";
 import { photoStatusSlice } from "./application/photoStatusSlice";
 import { chatSlice } from "./chat/chatSlice";
 import { clockSlice } from "./core/clockSlice";
+import { commandsSlice } from "./core/commandsSlice";
 import { configSlice } from "./core/configSlice";
 import { connectionSlice } from "./core/connectionSlice";
 import { locationSlice } from "./core/locationSlice";
@@ -22,9 +23,10 @@ import { reservationsSlice } from "./rewards/reservationsSlice";
 import { ridesSlice } from "./rides/ridesSlice";
 import { ticketsSlice } from "./support/ticketsSlice";
 
-// `isPersisted`: the slice survives a restart. `isDeviceState`: it survives a sign-out.
+// `isPersisted`: the slice survives a restart. `isDeviceState`: a sign-out does not reset it.
 const SLICES = [
   { slice: clockSlice, isPersisted: true, isDeviceState: true },
+  { slice: commandsSlice, isPersisted: true, isDeviceState: true },
   { slice: configSlice, isPersisted: true, isDeviceState: true },
   { slice: preferencesSlice, isPersisted: true, isDeviceState: true },
   { slice: connectionSlice, isDeviceState: true },

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { FLUSH, PERSIST, persistStore, REHYDRATE } from "redux-persist";
 import { createConnection } from "../api/connection";
 import { api } from "../api/generated/endpoints";
+import { sendCommand } from "./commands";
 import { applyLanguage } from "./core/languageThunks";
 import { refreshLocationPermission } from "./core/locationSlice";
 import { restoreSession } from "./core/sessionThunks";
@@ -30,11 +31,16 @@ function createStore(extra, listenerMiddleware) {
 
 /**
  * Creates the store and the server connection. Thunks, listeners and the API's base query receive
- * `{ services, connection, flushStorage }` as their `extra` argument.
+ * `{ services, connection, flushStorage, sendCommand }` as their `extra` argument.
  */
 export function createRuntime(services) {
   const connection = createConnection(services, (action) => store.dispatch(action));
-  const extra = { services, connection, flushStorage: () => persistor.flush() };
+  const extra = {
+    services,
+    connection,
+    flushStorage: () => persistor.flush(),
+    sendCommand: (endpointName, request) => store.dispatch(sendCommand(endpointName, request)),
+  };
   const listeners = createListenerMiddleware({ extra });
   const store = createStore(extra, listeners.middleware);
   let persistor;

@@ -175,3 +175,28 @@ test("a retried scan whose response was lost reports success", async ({ api, ope
 
   await expect(findText(page, "Maya Khoury")).toBeVisible();
 });
+
+test("reserving again after a lost response and a restart charges once", async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const { gift } = await createGiftScenario(api);
+  const member = await api.createUser({ pointsBalance: 220 });
+  const page = await openApp(member);
+  async function reserveFromSheet() {
+    await openGiftsTab(page, t);
+    await findGiftCard(page, gift).click();
+    await tapDialogButton(page, "Reserve for 100 points");
+  }
+  await page.route("**/me/commands/*", (route) => route.abort());
+  await page.route("**/reserve", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await reserveFromSheet();
+  await findText(page, t("commandFailure.title")).waitFor();
+  await page.reload();
+
+  await reserveFromSheet();
+
+  await readQrCode(page, t);
+  expect((await member.get("/me")).pointsBalance).toBe(120);
+});

@@ -13,8 +13,9 @@ export function withRide(RideScreen, titleKey) {
     const { t } = useTranslation();
     const { rideId } = route.params;
     const ride = useSelector((state) => selectRide(state, rideId));
-    // The observers keep an active ride current, and an ended one no longer changes.
-    const isCurrent = Boolean(ride && (isRideActive(ride) || ride.endedAt));
+    // Events keep an active ride current. An ended one is refetched, because the other participant
+    // may have deleted their account since.
+    const isCurrent = Boolean(ride) && isRideActive(ride);
     const query = useGetRideQuery({ rideId }, { skip: isCurrent });
 
     if (ride) return <RideScreen ride={ride} navigation={navigation} />;

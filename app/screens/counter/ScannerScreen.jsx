@@ -8,6 +8,7 @@ import Banner from "../../components/status/Banner";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import { SIZES } from "../../constants/theme";
+import { useRefetchOnReturn } from "../../hooks/useRefetchOnReturn";
 import { useServices } from "../../hooks/useServices";
 import { playHaptic } from "../../services/haptics";
 import { selectIsForeground } from "../../store/core/connectionSlice";
@@ -88,6 +89,7 @@ function CameraNotice({ camera }) {
 export default function ScannerScreen() {
   const { t } = useTranslation("counter");
   const storeQuery = useGetCounterStoreQuery();
+  useRefetchOnReturn(storeQuery.refetch);
   const camera = useCameraAccess();
   const scan = useScan();
   const [mode, setMode] = useState("camera");

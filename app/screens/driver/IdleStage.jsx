@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../api/generated/endpoints";
@@ -26,15 +27,20 @@ import { formatDay, isSameDay } from "../../utils/dates";
 import { formatCurrency } from "../../utils/format";
 import StatusControl from "./StatusControl";
 
-// DriverObserver keeps both results current.
+// QueryObserver keeps both results current.
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
-function EarningsSummary({ earnings, rating }) {
+function EarningsSummary({ earnings, rating, onOutdated }) {
   const { t } = useTranslation("driver");
   const nowMs = useServerNow();
   // Offline, `earnings` is the last cached response, whose `date` can be before today.
   const isToday = isSameDay(earnings.date, nowMs);
   const day = formatDay(earnings.date, nowMs);
+
+  // After midnight, the new day is requested at each tick of `nowMs` until it has loaded.
+  useEffect(() => {
+    if (!isSameDay(earnings.date, nowMs)) onOutdated();
+  }, [earnings.date, nowMs, onOutdated]);
 
   return (
     <>
@@ -130,7 +136,13 @@ export function IdlePanel() {
         skeleton={<Skeleton rowCount={3} rowHeight={52} />}
         isCompact
       >
-        {(earnings) => <EarningsSummary earnings={earnings} rating={profile.rating} />}
+        {(earnings) => (
+          <EarningsSummary
+            earnings={earnings}
+            rating={profile.rating}
+            onOutdated={earningsQuery.refetch}
+          />
+        )}
       </QueryContent>
     </>
   );

@@ -8,6 +8,7 @@ import SegmentedControl from "../../components/buttons/SegmentedControl";
 import Screen from "../../components/screen/Screen";
 import { SPACING } from "../../constants/theme";
 import { usePagedList } from "../../hooks/usePagedList";
+import { useRefetchOnReturn } from "../../hooks/useRefetchOnReturn";
 import { selectUser } from "../../store/core/sessionSlice";
 import GiftsTab from "./GiftsTab";
 import PointsTab from "./PointsTab";
@@ -20,6 +21,7 @@ export default function RewardsScreen() {
   const user = useSelector(selectUser);
   const ledger = usePagedList(PAGED_LISTS.listPointsEntries);
   const giftsQuery = useListGiftsQuery();
+  useRefetchOnReturn(giftsQuery.refetch, tab === "gifts");
   const catalogue = { ...giftsQuery, items: giftsQuery.currentData?.items };
 
   return (

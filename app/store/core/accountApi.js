@@ -6,13 +6,21 @@ import { registerPushToken } from "./push";
 import { selectUser, userReceived } from "./sessionSlice";
 
 /** @param {import("../../api/generated/types").User} user */
-export function receiveUser(user) {
+function receiveUser(user) {
   return (dispatch, getState) => {
     const previousUser = selectUser(getState());
     dispatch(userReceived(user));
     if (previousUser && previousUser.pointsBalance !== selectUser(getState()).pointsBalance) {
       dispatch(api.util.invalidateTags(["points"]));
     }
+  };
+}
+
+/** The server also sends `user:update` when it moves counter staff to another store. */
+export function receiveUserEvent(user) {
+  return (dispatch) => {
+    dispatch(receiveUser(user));
+    dispatch(api.util.invalidateTags(["stores"]));
   };
 }
 
@@ -29,6 +37,10 @@ function receiveProfile(user) {
 }
 
 export const ACCOUNT_ENDPOINTS = {
+  // The subject omits the code, which must not be stored. A lookup would need a session.
+  verifyCode: { extraOptions: { getSubject: () => "", skipLookup: true } },
+  // After a lost response, the 401 of getProfile's refetch tells that the account was deleted.
+  deleteAccount: { invalidatesTags: (_result, error) => (error ? ["accounts"] : []) },
   getConfig: { onQueryStarted: dispatchResponse(configReceived) },
   getProfile: { onQueryStarted: dispatchResponse(receiveProfile) },
   registerUser: { onQueryStarted: dispatchResponse(receiveUser) },

@@ -1,10 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { waitFor } from "@testing-library/react-native";
 import { silenceConsoleErrors } from "../../../dev/testing/consoleErrors";
 import { DRIVER_USER } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
 import { tokenRejected } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
-import { showErrorToast } from "../../utils/toast";
+import { showErrorToast, showToast } from "../../utils/toast";
 import { languageSelected, selectLanguage } from "./preferencesSlice";
 import { selectIsSignedIn } from "./sessionSlice";
 import { endSession, signOut, startSession } from "./sessionThunks";
@@ -46,6 +47,19 @@ test("a token that is rejected during a deletion does not discard its response",
   harness.dispatch(tokenRejected());
 
   expect((await deletion).error).toBeUndefined();
+});
+
+test("a deletion whose response was lost is reported as done", async () => {
+  await harness.dispatch(api.endpoints.getProfile.initiate());
+  harness.server.setErrorResponse("DELETE /me", 504, "service_unavailable");
+  harness.server.setErrorResponse("GET /me", 401, "unauthorized", { reason: "account_deleted" });
+
+  await harness.dispatch(api.endpoints.deleteAccount.initiate());
+
+  await waitFor(() =>
+    expect(showToast).toHaveBeenCalledWith("success", "Your account has been deleted."),
+  );
+  expect(showErrorToast).not.toHaveBeenCalled();
 });
 
 test("signing out without a connection removes the token", async () => {

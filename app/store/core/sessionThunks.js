@@ -1,5 +1,6 @@
 import { api } from "../../api/generated/endpoints";
-import { showErrorToast } from "../../utils/toast";
+import { i18n } from "../../locales/i18n";
+import { showErrorToast, showToast } from "../../utils/toast";
 import { snapshotsPruned } from "../deliveries/deliveriesSlice";
 import { selectIsOnDuty } from "../driver/selectors";
 import { sendMutation } from "../requests";
@@ -52,14 +53,16 @@ export function signOut() {
   };
 }
 
-/** Ends a session whose token the server has rejected, and tells a user who did not cause that. */
-export function endRejectedSession() {
+/** Ends a session whose token the server has rejected, and tells the user why. */
+export function endRejectedSession(reason) {
   return async (dispatch) => {
     const revokingRequest = dispatch(api.util.getRunningMutationsThunk()).find(({ arg }) =>
       REVOKING_ENDPOINTS.includes(arg.endpointName),
     );
     if (revokingRequest) await revokingRequest;
-    else showErrorToast({ code: "unauthorized" });
+    const isAccountDeleted = reason === "account_deleted";
+    if (!revokingRequest && !isAccountDeleted) showErrorToast({ code: "unauthorized" });
     await dispatch(endSession());
+    if (isAccountDeleted) showToast("success", i18n.t("settings:deletion.done"));
   };
 }

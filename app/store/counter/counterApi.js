@@ -1,19 +1,17 @@
-import { randomUUID } from "expo-crypto";
 import { api } from "../../api/generated/endpoints";
 import { isRetryableError } from "../../utils/errors";
 import { hasQrTokenLength, normalizeQrToken } from "../../utils/qrToken";
 import { dispatchResponse, sendMutation } from "../requests";
-import {
-  handoverRecorded,
-  scanSettled,
-  scanStarted,
-  selectHandover,
-  selectIdempotencyKey,
-} from "./counterSlice";
+import { handoverRecorded, selectHandover } from "./counterSlice";
 
 export const COUNTER_ENDPOINTS = {
-  // A scan changes a member's reservation, which no query on the counter's phone contains.
-  scanReservation: { onQueryStarted: dispatchResponse(handoverRecorded), invalidatesTags: [] },
+  scanReservation: {
+    onQueryStarted: dispatchResponse(handoverRecorded),
+    // A scan changes a member's reservation, which no query on the counter's phone contains.
+    invalidatesTags: [],
+    // Staff hand the gift over when the scanner shows success, so the result must arrive there.
+    extraOptions: { getSubject: ({ qrToken }) => qrToken, skipLookup: true },
+  },
 };
 
 /**
@@ -31,18 +29,11 @@ export function scanToken(text) {
     if (!hasQrTokenLength(text)) return { code: "unknown_qr_token" };
 
     const qrToken = normalizeQrToken(text);
-    const idempotencyKey = selectIdempotencyKey(getState(), qrToken) ?? randomUUID();
-    dispatch(scanStarted({ qrToken, idempotencyKey }));
-    await flushStorage();
     const { error } = await dispatch(
-      sendMutation(api.endpoints.scanReservation, {
-        body: { qrToken },
-        "Idempotency-Key": idempotencyKey,
-      }),
+      sendMutation(api.endpoints.scanReservation, { body: { qrToken } }),
     );
     if (error && isRetryableError(error)) return { code: "unconfirmed", qrToken };
 
-    dispatch(scanSettled(qrToken));
     const { code, details } = error ?? { code: "collected" };
     return { code, details, handover: selectHandover(getState(), qrToken) };
   };

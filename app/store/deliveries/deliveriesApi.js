@@ -55,6 +55,13 @@ function receiveResentOrder(order, { deliveryId: originalOrderId }) {
   };
 }
 
+function reportConfirmedOrder(order) {
+  return (dispatch) => {
+    dispatch(orderCreated(order));
+    showToast("success", i18n.t("commandConfirmed.order", { name: order.customerName }));
+  };
+}
+
 const COURIER_COMMAND = {
   onQueryStarted: dispatchResponse(deliveryReceived),
   invalidatesTags: (_delivery, error) =>
@@ -66,7 +73,10 @@ export const DELIVERY_ENDPOINTS = {
     onQueryStarted: dispatchResponse(deliveryReceived, { onNotFound: deliveryNotFound }),
   },
   listActiveDeliveries: { onQueryStarted: dispatchResponse(receiveActiveOrders) },
-  createDelivery: { onQueryStarted: dispatchResponse(orderCreated) },
+  createDelivery: {
+    onQueryStarted: dispatchResponse(orderCreated),
+    extraOptions: { onConfirmed: reportConfirmedOrder },
+  },
   cancelDelivery: { onQueryStarted: dispatchResponse(deliveryReceived) },
   resendDelivery: { onQueryStarted: dispatchResponse(receiveResentOrder) },
   acceptDelivery: COURIER_COMMAND,

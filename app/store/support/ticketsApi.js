@@ -1,9 +1,23 @@
+import { i18n } from "../../locales/i18n";
+import { showToast } from "../../utils/toast";
 import { dispatchResponse } from "../requests";
-import { ticketCreated, ticketReceived } from "./ticketsSlice";
+import { selectDraftBody, ticketCreated, ticketReceived } from "./ticketsSlice";
+
+function reportConfirmedTicket(ticket) {
+  return (dispatch, getState) => {
+    // ticketCreated clears the draft, which the user may have edited since sending it.
+    const isDraftSent = selectDraftBody(getState()).trim() === ticket.body;
+    dispatch(isDraftSent ? ticketCreated(ticket) : ticketReceived(ticket));
+    showToast("success", i18n.t("commandConfirmed.ticket"));
+  };
+}
 
 export const TICKET_ENDPOINTS = {
   getTicket: { onQueryStarted: dispatchResponse(ticketReceived) },
-  createTicket: { onQueryStarted: dispatchResponse(ticketCreated) },
+  createTicket: {
+    onQueryStarted: dispatchResponse(ticketCreated),
+    extraOptions: { onConfirmed: reportConfirmedTicket },
+  },
   // leaveRide responds with its ticket. The changed ride comes by socket, which may be down.
   leaveRide: {
     onQueryStarted: dispatchResponse(ticketReceived),

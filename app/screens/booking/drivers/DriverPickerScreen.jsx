@@ -29,8 +29,8 @@ import { useNearbyDrivers } from "./useNearbyDrivers";
 const POLLING_INTERVAL_MS = 5000;
 
 /**
- * Requests a driver for `trip`. `requestedDriverId` is set until the response. RideObserver then
- * opens the rider's active ride: the new one, or after `ride_already_active` the existing one.
+ * Requests a driver for `trip`. `requestedDriverId` is set until the response. useRideNavigation
+ * then opens the rider's active ride: the new one, or after `ride_already_active` the existing one.
  */
 function useRideRequest(trip) {
   const dispatch = useDispatch();

@@ -6,19 +6,26 @@ import { selectIsForeground, selectIsOnline } from "../../../store/core/connecti
 import { getCoordinate } from "../places/places";
 
 const DEFAULT_POLLING_INTERVAL_MS = 20_000;
+// While polls fail, listed drivers stay for this long, so that one lost response hides nobody.
+const MAX_LIST_AGE_MS = 30_000;
 
 /**
  * Polls for the drivers around `place`, which may be null, while the screen is visible. `drivers`
- * is the last list received, and undefined before the first one or while offline.
+ * is the last list received, and undefined before the first one, while offline, or when failed
+ * polls have left it outdated.
  */
 export function useNearbyDrivers(place, pollingIntervalMs = DEFAULT_POLLING_INTERVAL_MS) {
   const isFocused = useIsFocused();
   const isForeground = useSelector(selectIsForeground);
   const isOnline = useSelector(selectIsOnline);
-  const { data, error, refetch } = useListNearbyDriversQuery(
-    place && isFocused && isForeground ? getCoordinate(place) : skipToken,
-    { pollingInterval: isOnline ? pollingIntervalMs : 0 },
-  );
+  const { data, currentData, error, startedTimeStamp, fulfilledTimeStamp, refetch } =
+    useListNearbyDriversQuery(
+      place && isFocused && isForeground ? getCoordinate(place) : skipToken,
+      { pollingInterval: isOnline ? pollingIntervalMs : 0 },
+    );
   if (!isOnline) return { error: { code: "offline" }, refetch };
-  return { drivers: place ? data?.items : undefined, error, refetch };
+  const hasRecentDrivers =
+    currentData?.items.length > 0 && startedTimeStamp - fulfilledTimeStamp < MAX_LIST_AGE_MS;
+  if (!place || (error && !hasRecentDrivers)) return { error, refetch };
+  return { drivers: data?.items, error, refetch };
 }

@@ -4,9 +4,7 @@ import { i18n } from "../../../locales/i18n";
 
 export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "bookmark" };
 
-/**
- * Does not refetch on mount, because saved-place mutations and reconnections invalidate the list.
- */
+/** Does not refetch on mount, because QueryObserver keeps the list current. */
 export function useSavedPlaces() {
   return useListSavedPlacesQuery(undefined, { refetchOnMountOrArgChange: false });
 }

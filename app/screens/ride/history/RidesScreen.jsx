@@ -13,6 +13,7 @@ import PagedList from "../../../components/lists/PagedList";
 import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
 import { SPACING } from "../../../constants/theme";
+import { useRefetchOnReturn } from "../../../hooks/useRefetchOnReturn";
 import { useRideHistory } from "../../../hooks/useRideHistory";
 import { selectHasRole } from "../../../store/core/sessionSlice";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
@@ -45,6 +46,7 @@ export default function RidesScreen({ navigation }) {
   const [selectedRole, setSelectedRole] = useState(Role.DRIVER);
   const role = isDriver ? selectedRole : Role.RIDER;
   const history = useRideHistory(role);
+  useRefetchOnReturn(history.refetch);
   const { homeRouteName, Illustration } = ROLES[role];
 
   const roleOptions = Object.keys(ROLES).map((value) => ({
