@@ -74,6 +74,7 @@ function buildParticipantRide(stage) {
     startedAt: getStageTime("in_progress"),
     droppedOffAt: getStageTime("dropped_off"),
     riderLeftAt: null,
+    driverSilentSince: null,
     endedAt: hasEnded ? buildTime() : null,
   };
 }

@@ -44,12 +44,13 @@ from zammour.geo.commands import blueprint as map_commands
 from zammour.geo.places.routes import blueprint as places_blueprint
 from zammour.gifts import tasks as gift_tasks
 from zammour.gifts.routes import blueprint as gifts_blueprint
+from zammour.health.checks import record_worker_heartbeat
 from zammour.health.routes import blueprint as health_blueprint
+from zammour.jobs.deadlines import apply_job_deadlines
 from zammour.points.routes import blueprint as points_blueprint
 from zammour.privacy import tasks as privacy_tasks
 from zammour.privacy.routes import blueprint as privacy_blueprint
 from zammour.push.routes import blueprint as push_blueprint
-from zammour.rides import tasks as ride_tasks
 from zammour.rides.routes import blueprint as rides_blueprint
 from zammour.saved_places.routes import blueprint as saved_places_blueprint
 from zammour.socket_events import document_socket_events
@@ -97,9 +98,8 @@ COMMAND_BLUEPRINTS = (map_commands, reviewers_commands)
 # Pairs of an idempotent task and its interval in seconds.
 PERIODIC_TASKS = (
     (delivery_tasks.dispatch_deliveries, 5),
-    (delivery_tasks.warn_about_delayed_orders, 10),
-    (delivery_tasks.cancel_unanswered_orders, 30),
-    (ride_tasks.expire_ride_requests, 10),
+    (record_worker_heartbeat, 5),
+    (apply_job_deadlines, 10),
     (driver_tasks.persist_last_positions, driver_tasks.PERSIST_INTERVAL_SECONDS),
     (driver_tasks.delete_stale_positions, 600),
     (gift_tasks.expire_overdue_reservations, 10),

@@ -10,7 +10,7 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import AIRPORT, DAMASCUS, move_south, post_to_link, run_task
 from zammour.deliveries.links import routes
-from zammour.deliveries.tasks import cancel_unanswered_orders
+from zammour.jobs.deadlines import apply_job_deadlines
 
 
 def fetch_link(order, path="", **query):
@@ -95,7 +95,7 @@ def test_unanswered_link_cancels_order():
     order = create_delivery()
     advance_clock(hours=24)
 
-    run_task(cancel_unanswered_orders)
+    run_task(apply_job_deadlines)
 
     assert (order.state, order.cancel_reason) == ("cancelled", "link_expired")
 

@@ -12,7 +12,8 @@ from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import post_to_delivery, run_task
 from zammour.core.runtime.adapters import get_adapters
 from zammour.deliveries import booking
-from zammour.deliveries.tasks import dispatch_deliveries, warn_about_delayed_orders
+from zammour.deliveries.tasks import dispatch_deliveries
+from zammour.jobs.deadlines import apply_job_deadlines
 
 
 def submit_order(store, headers=None, **fields):
@@ -99,8 +100,8 @@ def test_store_is_warned_once_after_five_minutes():
     create_delivery(store=create_store(owner))
     advance_clock(minutes=5)
 
-    run_task(warn_about_delayed_orders)
-    run_task(warn_about_delayed_orders)
+    run_task(apply_job_deadlines)
+    run_task(apply_job_deadlines)
 
     assert len(get_adapters().push_sender.get_sent_payloads(owner.id)) == 1
 
@@ -109,7 +110,7 @@ def test_long_search_needs_attention():
     order = create_delivery(state="searching")
     advance_clock(minutes=5)
 
-    run_task(warn_about_delayed_orders)
+    run_task(apply_job_deadlines)
 
     assert order.needs_attention
 

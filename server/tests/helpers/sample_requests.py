@@ -15,6 +15,7 @@ from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from dev.factories.saved_places import create_saved_place
 from dev.factories.stores import create_counter_staff, create_store
 from dev.factories.support import create_ticket
+from tests.helpers.clock import advance_clock
 from tests.helpers.trips import build_location, build_ride_body
 from zammour.accounts.models import User
 from zammour.accounts.sign_in_codes import send_code
@@ -60,6 +61,12 @@ def build_delivery_request(state, actor, **values):
     order = create_delivery(state=state)
     user = order.store.owner if actor == "store" else order.driver.user
     return SampleRequest(user, {"delivery_id": order.id}, values, is_private=True)
+
+
+def build_silent_job_request(build_request, state, actor, silent_minutes, **values):
+    sample_request = build_request(state, actor, **values)
+    advance_clock(minutes=silent_minutes)
+    return sample_request
 
 
 def build_link_request(**values):
@@ -123,6 +130,8 @@ def build_scan_request():
     return SampleRequest(staff, values={"qrToken": reservation.qr_token})
 
 
+build_silent_ride_request = partial(build_silent_job_request, build_ride_request)
+build_silent_order_request = partial(build_silent_job_request, build_delivery_request)
 build_application_request = partial(build_owner_request, "application_id")
 build_reservation_request = partial(build_owner_request, "reservation_id", create_reservation)
 build_saved_place_request = partial(build_owner_request, "saved_place_id", create_saved_place)
@@ -144,6 +153,10 @@ API_REQUEST_BUILDERS = {
     "deliveries.list_*": lambda: SampleRequest(create_store().owner),
     "deliveries.get_delivery": partial(build_delivery_request, "assigned", "store"),
     "deliveries.cancel_delivery": partial(build_delivery_request, "assigned", "store"),
+    "deliveries.release_*": partial(build_silent_order_request, "assigned", "store", 5),
+    "deliveries.close_*": partial(
+        build_silent_order_request, "picked_up", "store", 15, isDelivered=True
+    ),
     "deliveries.resend_delivery": partial(build_delivery_request, "cancelled", "store"),
     "deliveries.complete_delivery": partial(build_delivery_request, "picked_up", "driver"),
     "deliveries.fail_*": partial(build_delivery_request, "picked_up", "driver", reason="other"),
@@ -171,6 +184,7 @@ API_REQUEST_BUILDERS = {
     "rides.drop_off_rider": partial(build_ride_request, "in_progress", "driver"),
     "rides.resume_ride": partial(build_ride_request, "in_progress", "driver"),
     "rides.complete_ride": partial(build_ride_request, "in_progress", "driver"),
+    "rides.release_*": partial(build_silent_ride_request, "accepted", "rider", 5),
     "rides.rate_ride": partial(build_ride_request, "completed", "rider", rating=5),
     "rides.*": partial(build_ride_request, "accepted", "rider"),
     "saved_places.create_*": partial(build_user_request, **SAVED_PLACE),

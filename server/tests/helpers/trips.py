@@ -7,6 +7,7 @@ from dev.factories.accounts import create_user
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from tests.helpers.clients import create_client
 from zammour.core.coordinates import Coordinate
+from zammour.core.runtime.adapters import get_adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 
@@ -78,6 +79,14 @@ def post_to_delivery(order, user, action, **body):
 
 def post_to_link(order, action, **body):
     return create_client().post(f"/delivery-links/{order.link_token}/{action}", json=body)
+
+
+def enable_pushes(user):
+    create_client(user).put("/me/push-token", json={"token": str(user.id)})
+
+
+def list_pushes(user):
+    return get_adapters().push_sender.get_sent_payloads(user.id)
 
 
 def run_task(task):

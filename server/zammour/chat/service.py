@@ -34,7 +34,10 @@ def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Mes
 
 
 def list_messages(ride_id: UUID, user: User) -> Sequence[Message]:
+    """Messages often hold an address, so only the rider can read them after the ride."""
     ride = get_ride(ride_id, user)
+    if ride.ended_at and user.id == ride.driver_id:
+        return []
     statement = select(Message).where(Message.ride_id == ride.id)
     return db.session.scalars(statement.order_by(Message.sequence_number)).all()
 

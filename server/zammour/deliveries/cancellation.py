@@ -1,4 +1,4 @@
-"""Cancellation by the store and by a reviewer."""
+"""How a store or a reviewer ends an order, or takes it from its courier."""
 
 from uuid import UUID
 
@@ -6,12 +6,21 @@ from zammour.accounts.models import User
 from zammour.core.errors import ConflictError
 from zammour.core.storage.transactions import lock_row
 from zammour.deliveries.booking import lock_owned_order
+from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.driver_steps import decline_delivery
 from zammour.deliveries.ending import cancel_locked_delivery, end_delivery
-from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.deliveries.models import (
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+    UnassignmentReason,
+)
 from zammour.deliveries.notifications import notify_store
 from zammour.deliveries.queries import build_participant_condition, lock_open_orders
+from zammour.deliveries.search import replace_courier
+from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.offers import find_open_offer
+from zammour.dispatch.silence import require_silent_driver
 
 
 def cancel_delivery_as_store(delivery_id: UUID, owner: User) -> DeliveryOrder:
@@ -23,10 +32,31 @@ def cancel_delivery_as_store(delivery_id: UUID, owner: User) -> DeliveryOrder:
     return order
 
 
+def release_silent_courier(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    """Replace a courier who is silent before pickup, without waiting for the timeout."""
+    order = lock_owned_order(delivery_id, owner)
+    apply_order_deadlines([order])
+    if order.state != DeliveryState.SEARCHING:
+        require_job_state(order, DeliveryState.ASSIGNED)
+        require_silent_driver(order)
+        replace_courier(order, UnassignmentReason.COURIER_SILENT)
+    return order
+
+
+def close_flagged_delivery(delivery_id: UUID, owner: User, is_delivered: bool) -> DeliveryOrder:
+    """End a flagged order for its store. One that has already ended is returned unchanged."""
+    order = lock_owned_order(delivery_id, owner)
+    apply_order_deadlines([order])
+    if not order.is_flagged:
+        raise ConflictError("driver_not_silent", f"Order {order.id} is not flagged")
+    return order if order.ended_at else close_delivery(order.id, is_delivered)
+
+
 def close_delivery(delivery_id: UUID, is_delivered: bool) -> DeliveryOrder:
-    """End an unfinished order for a reviewer. Only a picked-up order can be delivered."""
+    """End an unfinished order. Only a picked-up order can be delivered."""
     order = lock_row(DeliveryOrder, DeliveryOrder.id == delivery_id)
     if is_delivered:
+        require_job_state(order, DeliveryState.PICKED_UP)
         end_delivery(order, DeliveryState.DELIVERED)
         notify_store(order)
     else:

@@ -17,12 +17,13 @@ from zammour.deliveries.models import (
     DeliveryOrder,
     DeliveryState,
     FailureReason,
+    UnassignmentReason,
 )
-from zammour.deliveries.notifications import notify_store, publish_to_courier
-from zammour.deliveries.search import start_search
+from zammour.deliveries.notifications import notify_store, publish_delivery
+from zammour.deliveries.search import replace_courier
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.assignment_cache import invalidate_assignment
-from zammour.dispatch.job_states import clamp_completion_time
+from zammour.dispatch.job_states import clamp_completion_time, require_job_state
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import accept_offer, close_offer
 from zammour.drivers.models import DriverProfile
@@ -43,13 +44,9 @@ def accept_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
 def decline_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
     """Decline the offer, or unassign `driver` before pickup. The next driver gets an offer."""
     order = _lock_offered_order(delivery_id, driver)
-    if close_offer(_build_offer_condition(delivery_id, driver), OfferState.DECLINED) is None:
-        return order
-    if order.driver_id == driver.id:
-        start_search(order)
-        notify_store(order)
-        publish_to_courier(order, driver.id)
-    else:
+    if order.driver_id == driver.id and order.ended_at is None:
+        replace_courier(order, UnassignmentReason.COURIER_CANCELLED)
+    elif close_offer(_build_offer_condition(delivery_id, driver), OfferState.DECLINED):
         enqueue_task(dispatch_deliveries)
     return order
 
@@ -67,11 +64,18 @@ def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
 def complete_delivery(
     delivery_id: UUID, driver: User, completed_at: datetime | None = None
 ) -> DeliveryOrder:
+    """Record the courier's completion, also of an order that was closed while it was flagged."""
     order = _lock_assigned_order(delivery_id, driver)
+    completed_at = clamp_completion_time(completed_at, order.picked_up_at)
     if order.state != DeliveryState.DELIVERED:
-        ended_at = clamp_completion_time(completed_at, order.picked_up_at)
-        end_delivery(order, DeliveryState.DELIVERED, ended_at)
+        if not (order.is_flagged and order.cancel_reason == DeliveryCancelReason.CLOSED):
+            require_job_state(order, DeliveryState.PICKED_UP)
+        order.cancel_reason = None
+        end_delivery(order, DeliveryState.DELIVERED, completed_at)
         notify_store(order)
+    elif order.ended_at and completed_at < order.ended_at:
+        order.ended_at = completed_at  # It decides which day's earnings include the order.
+        publish_delivery(order)
     return order
 
 

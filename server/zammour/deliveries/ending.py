@@ -25,6 +25,9 @@ def end_delivery(
     """Move the locked `order` to `final_state`, and release its courier or withdraw its offer."""
     order.apply_transition(final_state)
     order.ended_at = ended_at or get_now()
+    if order.fee_accepted_at:
+        grace_period = timedelta(seconds=get_settings().delivery_link_grace_seconds)
+        order.link_expires_at = max(order.link_expires_at, order.ended_at + grace_period)
     order.approach = order.reroute = None
     reset_warning(order)
     offer_state = OfferState.FINISHED if order.picked_up_at else OfferState.WITHDRAWN

@@ -1,16 +1,20 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
+from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token
 from zammour.dispatch.progress import DriverPosition, find_driver_position
+from zammour.dispatch.silence import SilenceColumns
 from zammour.dispatch.stored_routes import RouteType
 from zammour.drivers.models import DriverProfile
 from zammour.geo.routing import Route
@@ -43,6 +47,17 @@ class FailureReason(StrEnum):
     OTHER = "other"
 
 
+class UnassignmentReason(StrEnum):
+    COURIER_CANCELLED = "courier_cancelled"
+    COURIER_SILENT = "courier_silent"
+
+
+class Unassignment(TypedDict):
+    reason: str
+    # In ISO 8601, because it is stored as JSON.
+    unassigned_at: str
+
+
 UNANSWERED_STATES = (DeliveryState.AWAITING_LOCATION, DeliveryState.AWAITING_ACCEPTANCE)
 ASSIGNED_DELIVERY_STATES = (DeliveryState.ASSIGNED, DeliveryState.PICKED_UP)
 RESENDABLE_STATES = (DeliveryState.DECLINED, DeliveryState.CANCELLED)
@@ -66,12 +81,13 @@ DELIVERY_TRANSITIONS = {
         DeliveryState.CANCELLED,
     },
     DeliveryState.PICKED_UP: {DeliveryState.DELIVERED, DeliveryState.CANCELLED},
-    # The store sends an order again after no driver was found.
-    DeliveryState.CANCELLED: {DeliveryState.SEARCHING},
+    # The store sends an order again after no driver was found, or the phone's stored completion
+    # arrives after the flagged order was closed.
+    DeliveryState.CANCELLED: {DeliveryState.SEARCHING, DeliveryState.DELIVERED},
 }
 
 
-class DeliveryOrder(StateMachine, Entity):
+class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     __tablename__ = "delivery_orders"
     __table_args__ = (
         Index("ix_delivery_orders_active", "owner_id", postgresql_where=text("ended_at IS NULL")),
@@ -110,10 +126,13 @@ class DeliveryOrder(StateMachine, Entity):
     cancel_reason: Mapped[DeliveryCancelReason | None]
     failure_reason: Mapped[FailureReason | None]
     failure_note: Mapped[str | None]
+    # One entry for each courier who accepted the order and did not pick it up, oldest first.
+    unassignments: Mapped[list[Unassignment]] = mapped_column(JSONB, server_default="[]")
 
     link_expires_at: Mapped[datetime]
     warning_due_at: Mapped[datetime | None]
     search_expires_at: Mapped[datetime | None]
+    resent_at: Mapped[datetime | None]
     # When the customer accepted the fee. The API calls it acceptedAt.
     fee_accepted_at: Mapped[datetime | None] = mapped_column("accepted_at")
     assigned_at: Mapped[datetime | None]
@@ -126,6 +145,33 @@ class DeliveryOrder(StateMachine, Entity):
     @property
     def link_url(self) -> str:
         return build_public_url(f"/d/{self.link_token}")
+
+    @property
+    def has_link_expired(self) -> bool:
+        """The link does not expire between the customer's acceptance and the order's end."""
+        is_in_progress = self.fee_accepted_at is not None and self.ended_at is None
+        return not is_in_progress and self.link_expires_at <= get_now()
+
+    @property
+    def has_search_expired(self) -> bool:
+        is_overdue = self.search_expires_at is not None and self.search_expires_at <= get_now()
+        return self.state == DeliveryState.SEARCHING and is_overdue
+
+    @property
+    def replacement_reason(self) -> UnassignmentReason | None:
+        """Why the previous courier left, while the search for a replacement is running."""
+        if self.state != DeliveryState.SEARCHING or not self.unassignments:
+            return None
+        latest = self.unassignments[-1]
+        if self.resent_at and self.resent_at > datetime.fromisoformat(latest["unassigned_at"]):
+            return None
+        return UnassignmentReason(latest["reason"])
+
+    @property
+    def destination(self) -> Coordinate | None:
+        if self.drop_lat is None or self.drop_lng is None:
+            return None
+        return Coordinate(self.drop_lat, self.drop_lng)
 
     @property
     def can_send_again(self) -> bool:
@@ -154,7 +200,3 @@ class DeliveryOrder(StateMachine, Entity):
             if self.driver and self.state in ASSIGNED_DELIVERY_STATES
             else None
         )
-
-    @property
-    def customer_phone_for_courier(self) -> str | None:
-        return self.customer_phone if self.state in ASSIGNED_DELIVERY_STATES else None

@@ -1,10 +1,16 @@
+from collections.abc import Callable
 from uuid import UUID
 
 from flask_babel import gettext
 
 from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
-from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.deliveries.models import (
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+    UnassignmentReason,
+)
 from zammour.deliveries.schemas import CourierDeliverySchema, StoreDeliverySchema
 from zammour.push.service import enqueue_push
 
@@ -15,11 +21,15 @@ courier_delivery_schema = CourierDeliverySchema()
 def publish_delivery(order: DeliveryOrder) -> None:
     publish_event(order.owner_id, "delivery:update", store_delivery_schema, order)
     if order.driver_id:
-        publish_to_courier(order, order.driver_id)
+        publish_event(order.driver_id, "delivery:update", courier_delivery_schema, order)
 
 
-def publish_to_courier(order: DeliveryOrder, driver_id: UUID) -> None:
-    publish_event(driver_id, "delivery:update", courier_delivery_schema, order)
+def notify_unassigned_courier(order: DeliveryOrder, courier_id: UUID) -> None:
+    publish_event(courier_id, "delivery:update", courier_delivery_schema, order)
+    if order.replacement_reason == UnassignmentReason.COURIER_SILENT:
+        _push_message(
+            order, courier_id, lambda: gettext("You were offline, so another driver will take it.")
+        )
 
 
 def notify_store(order: DeliveryOrder) -> None:
@@ -29,17 +39,35 @@ def notify_store(order: DeliveryOrder) -> None:
 
 
 def push_delivery_state(order: DeliveryOrder, user_id: UUID) -> None:
-    enqueue_push(user_id, lambda: _build_push_payload(order))
+    _push_message(order, user_id, lambda: _describe_state(order))
 
 
-def _build_push_payload(order: DeliveryOrder) -> PushPayload:
-    return PushPayload(
-        title=gettext(
-            "Order %(number)s for %(name)s", number=order.number, name=order.customer_name
+def push_silence_warning(order: DeliveryOrder) -> None:
+    _push_message(order, order.owner_id, lambda: _describe_silence(order))
+
+
+def _push_message(order: DeliveryOrder, user_id: UUID, build_body: Callable[[], str]) -> None:
+    enqueue_push(
+        user_id,
+        lambda: PushPayload(
+            title=_build_title(order, user_id),
+            body=build_body(),
+            data={"type": "delivery", "deliveryId": str(order.id)},
         ),
-        body=_describe_state(order),
-        data={"type": "delivery", "deliveryId": str(order.id)},
     )
+
+
+def _build_title(order: DeliveryOrder, user_id: UUID) -> str:
+    """A courier gets a push only when the job ends, so that title omits the customer's name."""
+    if user_id != order.owner_id:
+        return gettext("Order %(number)s", number=order.number)
+    return gettext("Order %(number)s for %(name)s", number=order.number, name=order.customer_name)
+
+
+def _describe_silence(order: DeliveryOrder) -> str:
+    if order.is_flagged:
+        return gettext("We can't reach the driver who has this order. Try calling them.")
+    return gettext("We can't reach the driver. You can wait, or find another driver.")
 
 
 def _describe_state(order: DeliveryOrder) -> str:
@@ -51,7 +79,7 @@ def _describe_state(order: DeliveryOrder) -> str:
         case DeliveryState.SEARCHING if order.needs_attention:
             return gettext("No driver has accepted yet. We're still looking.")
         case DeliveryState.SEARCHING:
-            return gettext("We're looking for a driver for this order.")
+            return _describe_search(order.replacement_reason)
         case DeliveryState.ASSIGNED:
             return gettext("A driver is on the way to your store.")
         case DeliveryState.PICKED_UP:
@@ -60,6 +88,16 @@ def _describe_state(order: DeliveryOrder) -> str:
             return gettext("The customer has received the order.")
         case DeliveryState.CANCELLED:
             return _describe_cancellation(order.cancel_reason)
+
+
+def _describe_search(reason: UnassignmentReason | None) -> str:
+    match reason:
+        case UnassignmentReason.COURIER_CANCELLED:
+            return gettext("The driver cancelled. We're looking for another one.")
+        case UnassignmentReason.COURIER_SILENT:
+            return gettext("We lost contact with the driver. We're looking for another one.")
+        case None:
+            return gettext("We're looking for a driver for this order.")
 
 
 def _describe_cancellation(reason: DeliveryCancelReason | None) -> str:

@@ -22,7 +22,11 @@ from zammour.geo.routing import find_route
 def offer_order(order: DeliveryOrder) -> Offer | None:
     """Offer the locked `order`. Return None if an offer is pending or no driver is available."""
     close_offer((Offer.delivery_id == order.id) & build_overdue_condition(), OfferState.EXPIRED)
-    earlier_offers = db.session.scalars(select(Offer).where(Offer.delivery_id == order.id)).all()
+    # An order that the store has sent again is also offered to those who declined it before.
+    statement = select(Offer).where(
+        Offer.delivery_id == order.id, Offer.created_at >= (order.resent_at or order.created_at)
+    )
+    earlier_offers = db.session.scalars(statement).all()
     if any(offer.state == OfferState.PENDING for offer in earlier_offers):
         return None
 

@@ -33,7 +33,7 @@ def list_open_orders(owner: User) -> list[DeliveryOrder]:
         .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.ended_at.is_(None))
         .options(joinedload(DeliveryOrder.store), joinedload(DeliveryOrder.driver))
         .order_by(
-            DeliveryOrder.needs_attention.desc(),
+            (DeliveryOrder.needs_attention | DeliveryOrder.driver_silent_since.is_not(None)).desc(),
             DeliveryOrder.state != DeliveryState.AWAITING_LOCATION,
             DeliveryOrder.created_at.desc(),
         )

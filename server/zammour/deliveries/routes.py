@@ -8,6 +8,7 @@ from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.core.http.pagination import Page, PageQuerySchema
 from zammour.deliveries import booking, cancellation, driver_steps, queries, schemas
+from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
 from zammour.dispatch.schemas import JobCompletionSchema
@@ -30,7 +31,9 @@ def create_delivery(body: dict[str, Any]) -> DeliveryOrder:
 @blueprint.response(200, schemas.ActiveDeliveryPageSchema)
 def list_active_deliveries() -> Page[DeliveryOrder]:
     """List every open order of the caller's branches, those that need action first."""
-    return Page(queries.list_open_orders(get_current_user()))
+    orders = queries.list_open_orders(get_current_user())
+    apply_order_deadlines(orders)
+    return Page([order for order in orders if order.ended_at is None])
 
 
 @blueprint.get("/deliveries/finished")
@@ -39,7 +42,9 @@ def list_active_deliveries() -> Page[DeliveryOrder]:
 @blueprint.response(200, schemas.FinishedDeliveryPageSchema)
 def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
     """List delivered, declined and cancelled orders, newest first."""
-    return queries.list_finished_orders(get_current_user(), **query)
+    owner = get_current_user()
+    apply_order_deadlines(queries.list_open_orders(owner))
+    return queries.list_finished_orders(owner, **query)
 
 
 @blueprint.get("/deliveries/<uuid:delivery_id>")
@@ -49,6 +54,7 @@ def get_delivery(delivery_id: UUID) -> Response:
     """Get an order as its store or its courier."""
     user = get_current_user()
     order = queries.get_delivery(delivery_id, user)
+    apply_order_deadlines([order])
     schema = store_delivery_schema if order.owner_id == user.id else courier_delivery_schema
     return jsonify(schema.dump(order))
 
@@ -59,6 +65,23 @@ def get_delivery(delivery_id: UUID) -> Response:
 def cancel_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Cancel an order before pickup, as its store."""
     return cancellation.cancel_delivery_as_store(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/release-driver")
+@require_role(Role.STORE)
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def release_delivery_driver(delivery_id: UUID) -> DeliveryOrder:
+    """Search for another courier, when the assigned one is silent before pickup."""
+    return cancellation.release_silent_courier(delivery_id, get_current_user())
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/close")
+@require_role(Role.STORE)
+@blueprint.arguments(schemas.DeliveryClosureSchema)
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def close_flagged_delivery(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
+    """End an order that was flagged because its courier fell silent after pickup."""
+    return cancellation.close_flagged_delivery(delivery_id, get_current_user(), **body)
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/resend")

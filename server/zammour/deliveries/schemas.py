@@ -1,11 +1,22 @@
-from marshmallow import fields, validate
+from typing import Any
+
+from marshmallow import fields, post_dump, validate
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
-from zammour.deliveries.models import DeliveryCancelReason, DeliveryState, FailureReason
+from zammour.deliveries.models import (
+    ASSIGNED_DELIVERY_STATES,
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+    FailureReason,
+    UnassignmentReason,
+)
+from zammour.dispatch.redaction import anonymize_coordinate
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path, ViewerRole
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
+from zammour.geo.places.reverse_geocoding import describe_area
 from zammour.stores.schemas import StoreSchema
 
 MAX_NOTE_LENGTH = 200
@@ -37,6 +48,17 @@ class DeliveryFailureSchema(Schema):
     note = Text(min_length=0, max_length=MAX_NOTE_LENGTH)
 
 
+class DeliveryClosureSchema(Schema):
+    is_delivered = fields.Boolean(required=True)
+
+
+class UnassignmentSchema(Schema):
+    reason = fields.String(
+        required=True, validate=validate.OneOf([reason.value for reason in UnassignmentReason])
+    )
+    unassigned_at = fields.String(required=True, metadata={"format": "date-time"})
+
+
 class DeliveryProgressSchema(Schema):
     """The fields that every audience and every list receives."""
 
@@ -53,6 +75,10 @@ class DeliveryProgressSchema(Schema):
     collect_amount_lbp = fields.Integer(required=True, allow_none=True)
     driver = fields.Nested(DriverCardSchema, required=True, allow_none=True)
     cancel_reason = fields.Enum(DeliveryCancelReason, by_value=True, required=True, allow_none=True)
+    unassignments = fields.List(fields.Nested(UnassignmentSchema), required=True)
+    replacement_reason = fields.Enum(
+        UnassignmentReason, by_value=True, required=True, allow_none=True
+    )
     created_at = fields.DateTime(required=True)
     accepted_at = fields.DateTime(required=True, allow_none=True, attribute="fee_accepted_at")
     assigned_at = fields.DateTime(required=True, allow_none=True)
@@ -87,6 +113,8 @@ class ParticipantDeliverySchema(DeliveryProgressSchema):
 class DeliverySummarySchema(ParticipantDeliverySchema):
     customer_phone = fields.String(required=True)
     needs_attention = fields.Boolean(required=True)
+    driver_silent_since = fields.DateTime(required=True, allow_none=True)
+    is_flagged = fields.Boolean(required=True)
     can_send_again = fields.Boolean(required=True)
 
 
@@ -101,9 +129,25 @@ class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
 
 class CourierDeliverySchema(ParticipantDeliverySchema, DeliveryMapSchema):
     viewer_role = ViewerRole("driver")
-    customer_phone = fields.String(
-        required=True, allow_none=True, attribute="customer_phone_for_courier"
-    )
+    customer_phone = fields.String(required=True, allow_none=True)
+
+    @post_dump(pass_original=True)
+    def redact_ended_job(
+        self, data: dict[str, Any], order: DeliveryOrder, **_: Any
+    ) -> dict[str, Any]:
+        """Once the job has ended, its courier receives only its areas, times and amounts."""
+        if order.state in ASSIGNED_DELIVERY_STATES:
+            return data
+        data |= {"customerName": "", "customerPhone": None, "note": "", "buildingNote": ""}
+        if order.destination:
+            destination = anonymize_coordinate(order.destination)
+            data |= {
+                "dropLat": destination.lat,
+                "dropLng": destination.lng,
+                "destinationName": describe_area(order.destination),
+                "route": [order.store.coordinate._asdict(), destination._asdict()],
+            }
+        return data
 
 
 class DeclinedDeliverySchema(Schema):

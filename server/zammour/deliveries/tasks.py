@@ -1,20 +1,11 @@
-"""Periodic tasks. Each skips an order that a request has locked, until its next run."""
-
 from celery import shared_task
 from sqlalchemy import func, select
 
-from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.runtime.task_queue import enqueue_task
 from zammour.core.storage.database import db
 from zammour.deliveries.ending import cancel_locked_delivery
-from zammour.deliveries.models import (
-    UNANSWERED_STATES,
-    DeliveryCancelReason,
-    DeliveryOrder,
-    DeliveryState,
-)
-from zammour.deliveries.notifications import notify_store
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.deliveries.offering import offer_order
 from zammour.deliveries.queries import lock_open_orders
 
@@ -27,26 +18,9 @@ def dispatch_deliveries() -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("dispatch_deliveries"))))
     has_new_offer = False
     for order in lock_open_orders(DeliveryOrder.state == DeliveryState.SEARCHING, skip_locked=True):
-        if order.search_expires_at and order.search_expires_at <= get_now():
+        if order.has_search_expired:
             cancel_locked_delivery(order, DeliveryCancelReason.NO_DRIVER)
         elif offer_order(order):
             has_new_offer = True
     if has_new_offer:
         enqueue_task(dispatch_deliveries, countdown_seconds=get_settings().offer_timeout_seconds)
-
-
-@shared_task
-def warn_about_delayed_orders() -> None:
-    for order in lock_open_orders(DeliveryOrder.warning_due_at <= get_now(), skip_locked=True):
-        order.needs_attention = True
-        order.warning_due_at = None
-        notify_store(order)
-
-
-@shared_task
-def cancel_unanswered_orders() -> None:
-    is_overdue = DeliveryOrder.state.in_(UNANSWERED_STATES) & (
-        DeliveryOrder.link_expires_at <= get_now()
-    )
-    for order in lock_open_orders(is_overdue, skip_locked=True):
-        cancel_locked_delivery(order, DeliveryCancelReason.LINK_EXPIRED)

@@ -85,6 +85,11 @@ def filter_seen_drivers(driver_ids: Sequence[UUID], since_timestamp: float) -> l
     ]
 
 
+def find_seen_timestamp(driver_id: UUID) -> float | None:
+    timestamp: Any = get_redis().zscore(SEEN_TIMES_KEY, str(driver_id))
+    return timestamp
+
+
 def load_seen_timestamps(min_timestamp: float, max_timestamp: float) -> dict[UUID, float]:
     rows: Any = get_redis().zrangebyscore(
         SEEN_TIMES_KEY, min_timestamp, max_timestamp, withscores=True

@@ -1,4 +1,4 @@
-"""A rider's request to one driver. Reading an overdue request expires it."""
+"""A rider's request to one driver. Reading a ride applies its deadlines."""
 
 import string
 from uuid import UUID
@@ -19,9 +19,10 @@ from zammour.dispatch.job_requests import publish_job_request
 from zammour.dispatch.offers import calculate_offer_deadline, create_offer
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.geo.routing import find_route
+from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.estimates import estimate_ride
-from zammour.rides.models import PIN_LENGTH, Ride, RideActor, RideState
+from zammour.rides.models import PIN_LENGTH, Ride, RideActor
 from zammour.rides.notifications import publish_ride
 from zammour.rides.offering import build_ride_request
 from zammour.rides.queries import get_ride, list_active_rides
@@ -71,16 +72,17 @@ def request_ride(
 
 
 def get_current_ride(ride_id: UUID, user: User) -> Ride:
-    """Like get_ride, but first expire the ride if its request is overdue."""
+    """Like get_ride, but first apply the ride's deadlines."""
     ride = get_ride(ride_id, user)
-    if ride.state == RideState.REQUESTED:
-        expire_overdue_rides(Ride.id == ride.id)
+    apply_ride_deadlines([ride])
     return ride
 
 
 def find_active_ride(rider: User) -> Ride | None:
     expire_overdue_rides(Ride.rider_id == rider.id)
-    return next((ride for ride in list_active_rides(rider) if ride.rider_id == rider.id), None)
+    rides = [ride for ride in list_active_rides(rider) if ride.rider_id == rider.id]
+    apply_ride_deadlines(rides)
+    return next((ride for ride in rides if ride.ended_at is None), None)
 
 
 def _enforce_cooldowns(rider_id: UUID, driver_id: UUID) -> None:

@@ -22,7 +22,7 @@ def decline_ride(ride_id: UUID, driver: User) -> Ride:
     expire_overdue_rides(Ride.id == ride.id)
     if ride.state not in (RideState.CANCELLED, RideState.EXPIRED):
         require_job_state(ride, RideState.REQUESTED)
-        _cancel_locked_ride(ride, RideActor.DRIVER, RideCancelReason.DECLINED)
+        cancel_locked_ride(ride, RideActor.DRIVER, RideCancelReason.DECLINED)
     return ride
 
 
@@ -32,7 +32,7 @@ def cancel_ride(ride_id: UUID, user: User, note: str | None = None) -> Ride:
     if ride.cancelled_by != actor:
         require_job_state(ride, *UNSTARTED_RIDE_STATES)
         ride.cancel_note = note or None
-        _cancel_locked_ride(ride, actor, RideCancelReason.CANCELLED)
+        cancel_locked_ride(ride, actor, RideCancelReason.CANCELLED)
     return ride
 
 
@@ -54,9 +54,10 @@ def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
     """End an unfinished ride for a reviewer. Only a ride in progress can be completed."""
     ride = lock_row(Ride, Ride.id == ride_id)
     if is_completed:
+        require_job_state(ride, RideState.IN_PROGRESS)
         complete_locked_ride(ride, get_now())
     else:
-        _cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
+        cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
     return ride
 
 
@@ -65,11 +66,11 @@ def cancel_unstarted_rides(suspended_user: User) -> list[Ride]:
     rides = [lock_ride(ride.id, suspended_user) for ride in list_active_rides(suspended_user)]
     for ride in rides:
         if ride.state in UNSTARTED_RIDE_STATES:
-            _cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.SUSPENDED)
+            cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.SUSPENDED)
     return [ride for ride in rides if ride.state == RideState.IN_PROGRESS]
 
 
-def _cancel_locked_ride(ride: Ride, actor: RideActor, reason: RideCancelReason) -> None:
+def cancel_locked_ride(ride: Ride, actor: RideActor, reason: RideCancelReason) -> None:
     offer_state = OfferState.DECLINED if actor == RideActor.DRIVER else OfferState.WITHDRAWN
     end_ride(ride, RideState.CANCELLED, offer_state)
     ride.cancelled_by = actor

@@ -86,9 +86,18 @@ def resume_ride(ride_id: UUID, driver: User) -> Ride:
 
 
 def complete_ride(ride_id: UUID, driver: User, completed_at: datetime | None = None) -> Ride:
+    """Record the driver's completion, also of a ride that ended while the phone was offline."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
+    completed_at = clamp_completion_time(completed_at, ride.started_at)
     if ride.state != RideState.COMPLETED:
-        complete_locked_ride(ride, clamp_completion_time(completed_at, ride.started_at))
+        if not ride.is_flagged:
+            require_job_state(ride, RideState.IN_PROGRESS)
+        ride.cancelled_by = ride.cancel_reason = None
+        complete_locked_ride(ride, completed_at)
+    elif ride.ended_at and completed_at < ride.ended_at:
+        ride.ended_at = completed_at  # It decides which day's earnings include the ride.
+        ride.dropped_off_at = min(ride.dropped_off_at or completed_at, completed_at)
+        publish_ride(ride)
     return ride
 
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -9,10 +9,12 @@ from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.locales import LocalizedText
+from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.progress import DriverPosition, find_driver_position
+from zammour.dispatch.silence import SilenceColumns
 from zammour.dispatch.stored_routes import PathType, RouteType
 from zammour.drivers.models import DriverProfile
 from zammour.geo.routing import Route
@@ -43,6 +45,7 @@ class RideCancelReason(StrEnum):
     CANCELLED = "cancelled"
     SUSPENDED = "suspended"
     CLOSED = "closed"
+    DRIVER_SILENT = "driver_silent"
 
 
 class DistanceSource(StrEnum):
@@ -59,10 +62,12 @@ RIDE_TRANSITIONS = {
     RideState.ARRIVING: {RideState.IN_PROGRESS, RideState.CANCELLED},
     # Only a reviewer cancels a ride in progress.
     RideState.IN_PROGRESS: {RideState.COMPLETED, RideState.CANCELLED},
+    # The phone's stored completion arrives after a reviewer cancelled the flagged ride.
+    RideState.CANCELLED: {RideState.COMPLETED},
 }
 
 
-class Ride(StateMachine, Entity):
+class Ride(StateMachine, SilenceColumns, Entity):
     __tablename__ = "rides"
     __table_args__ = (
         CheckConstraint("rider_id <> driver_id", name="rider_is_not_driver"),
@@ -161,6 +166,19 @@ class Ride(StateMachine, Entity):
     @property
     def driver_position(self) -> DriverPosition | None:
         return find_driver_position(self.driver_id, self.tracked_route)
+
+    @property
+    def has_position_sharing_expired(self) -> bool:
+        """Whether the ride has been open for so long that its share link hides the driver."""
+        stage_started_at = self.started_at or self.assigned_at
+        if stage_started_at is None:
+            return False
+        settings = get_settings()
+        max_duration = max(
+            timedelta(seconds=self.trip.duration_seconds * settings.share_position_duration_factor),
+            timedelta(hours=settings.share_position_min_hours),
+        )
+        return get_now() >= stage_started_at + max_duration
 
     @property
     def unconfirmed_arrival_meters(self) -> int | None:

@@ -4,7 +4,7 @@ from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.pricing.fares import METERS_PER_KM
 from zammour.push.service import enqueue_push
-from zammour.rides.models import Ride, RideActor, RideState
+from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.schemas import DriverRideSchema, RiderRideSchema
 
 rider_ride_schema = RiderRideSchema()
@@ -31,6 +31,17 @@ def notify_rider_left(ride: Ride) -> None:
         ride.driver_id,
         lambda: _build_push_payload(
             ride, gettext("The rider has left the ride"), _describe_fare(ride)
+        ),
+    )
+
+
+def push_silence_warning(ride: Ride) -> None:
+    enqueue_push(
+        ride.rider_id,
+        lambda: _build_push_payload(
+            ride,
+            gettext("We can't reach your driver"),
+            gettext("You can wait, or choose another driver."),
         ),
     )
 
@@ -70,6 +81,11 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
             return gettext("Your ride is complete"), _describe_fare(ride)
         case RideState.EXPIRED:
             return gettext("The driver didn't answer"), gettext("Choose another driver.")
+        case _ if ride.cancel_reason == RideCancelReason.DRIVER_SILENT:
+            return (
+                gettext("The ride was cancelled"),
+                gettext("The driver's phone was offline for too long."),
+            )
         case _ if ride.cancelled_by == RideActor.DRIVER:
             return gettext("The driver can't take your ride"), gettext("Choose another driver.")
         case _:

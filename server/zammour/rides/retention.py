@@ -6,12 +6,11 @@ from sqlalchemy import ColumnElement, delete, select, update
 from zammour.accounts.models import User
 from zammour.core.locales import LocalizedText
 from zammour.core.storage.database import db
+from zammour.dispatch.redaction import anonymize_coordinate
 from zammour.rides.models import Ride, RideFix
 from zammour.rides.queries import build_participant_condition
 
 ERASED_NAME: LocalizedText = {"en": "—", "ar": "—"}
-# Rounding degrees to 2 decimals leaves a cell of about 1 km, too large to identify an address.
-ANONYMOUS_COORDINATE_DECIMALS = 2
 
 
 def anonymize_rides(user: User) -> None:
@@ -22,10 +21,8 @@ def anonymize_rides(user: User) -> None:
     has_note = build_participant_condition(user) & Ride.cancel_note.is_not(None)
     db.session.execute(update(Ride).where(has_note).values(cancel_note=None))
     for ride in db.session.scalars(select(Ride).where(Ride.rider_id == user.id)).all():
-        ride.pickup_lat, ride.pickup_lng, ride.drop_lat, ride.drop_lng = (
-            round(degrees, ANONYMOUS_COORDINATE_DECIMALS)
-            for degrees in (*ride.pickup, *ride.destination)
-        )
+        ride.pickup_lat, ride.pickup_lng = anonymize_coordinate(ride.pickup)
+        ride.drop_lat, ride.drop_lng = anonymize_coordinate(ride.destination)
         ride.pickup_name = ride.destination_name = ERASED_NAME
         ride.trip = replace(ride.trip, path=[ride.pickup, ride.destination])
         ride.share_token = None

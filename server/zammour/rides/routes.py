@@ -12,11 +12,11 @@ from zammour.core.auth.access import (
 )
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
-from zammour.core.http.pagination import Page
 from zammour.dispatch.schemas import JobCompletionSchema
 from zammour.rides import (
     booking,
     cancellation,
+    deadlines,
     driver_steps,
     estimates,
     queries,
@@ -24,12 +24,14 @@ from zammour.rides import (
     schemas,
     sharing,
 )
-from zammour.rides.models import Ride
+from zammour.rides.models import Ride, RideActor
 from zammour.rides.notifications import driver_ride_schema, rider_ride_schema
 
 RIDE_FOR_CALLER = {"oneOf": [schemas.RiderRideSchema, schemas.DriverRideSchema]}
 
 blueprint = Blueprint("rides", __name__)
+rider_page_schema = schemas.RidePageSchema()
+driver_page_schema = schemas.DriverRidePageSchema()
 
 
 @blueprint.post("/estimates")
@@ -55,9 +57,12 @@ def create_ride(body: dict[str, Any]) -> Ride:
 @require_user
 @blueprint.arguments(schemas.RideHistoryQuerySchema, location="query")
 @blueprint.response(200, schemas.RidePageSchema)
-def list_rides(query: dict[str, Any]) -> Page[Any]:
+def list_rides(query: dict[str, Any]) -> Response:
     """List the caller's accepted rides as a rider or as a driver, newest first."""
-    return queries.list_ride_history(get_current_user(), **query)
+    page = queries.list_ride_history(get_current_user(), **query)
+    deadlines.apply_ride_deadlines(page.items)
+    is_driver = query["role"] == RideActor.DRIVER
+    return jsonify((driver_page_schema if is_driver else rider_page_schema).dump(page))
 
 
 @blueprint.get("/rides/active")
@@ -141,6 +146,14 @@ def complete_ride(body: dict[str, Any], ride_id: UUID) -> Ride:
 def cancel_booked_ride(body: dict[str, Any], ride_id: UUID) -> Response:
     """Cancel a ride that has not started, as its rider or its driver."""
     return _serialize_for_caller(cancellation.cancel_ride(ride_id, get_current_user(), **body))
+
+
+@blueprint.post("/rides/<uuid:ride_id>/release-driver")
+@require_user
+@blueprint.response(200, schemas.RiderRideSchema)
+def release_ride_driver(ride_id: UUID) -> Ride:
+    """Cancel an unstarted ride whose driver is silent, in order to choose another driver."""
+    return deadlines.release_silent_driver(ride_id, get_current_user())
 
 
 @blueprint.post("/rides/<uuid:ride_id>/rating")

@@ -1,10 +1,21 @@
-from marshmallow import fields, validate
+from typing import Any
+
+from marshmallow import fields, post_dump, validate
 
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
+from zammour.dispatch.redaction import anonymize_coordinate
 from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path, ViewerRole
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
-from zammour.rides.models import PIN_LENGTH, DistanceSource, RideActor, RideCancelReason, RideState
+from zammour.geo.places.reverse_geocoding import describe_area
+from zammour.rides.models import (
+    PIN_LENGTH,
+    DistanceSource,
+    Ride,
+    RideActor,
+    RideCancelReason,
+    RideState,
+)
 
 MAX_NOTE_LENGTH = 200
 
@@ -75,6 +86,27 @@ class RideSummarySchema(Schema):
     ended_at = fields.DateTime(required=True, allow_none=True)
 
 
+class DriverRideSummarySchema(RideSummarySchema):
+    @post_dump(pass_original=True)
+    def redact_ended_ride(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
+        """Once `ride` has ended, its driver receives only its areas, times and amounts."""
+        if ride.ended_at is None:
+            return data
+        pickup, destination = map(anonymize_coordinate, (ride.pickup, ride.destination))
+        replacements = {
+            "pickupLat": pickup.lat,
+            "pickupLng": pickup.lng,
+            "dropLat": destination.lat,
+            "dropLng": destination.lng,
+            "pickupName": describe_area(ride.pickup),
+            "destinationName": describe_area(ride.destination),
+            "route": [pickup._asdict(), destination._asdict()],
+            "riderName": None,
+            "cancelNote": ride.cancel_note if ride.cancelled_by == RideActor.DRIVER else None,
+        }
+        return {key: replacements.get(key, value) for key, value in data.items()}
+
+
 class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     """The fields that both the rider and the driver receive."""
 
@@ -96,6 +128,7 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     started_at = fields.DateTime(required=True, allow_none=True)
     dropped_off_at = fields.DateTime(required=True, allow_none=True)
     rider_left_at = fields.DateTime(required=True, allow_none=True)
+    driver_silent_since = fields.DateTime(required=True, allow_none=True)
 
 
 class RiderRideSchema(ParticipantRideSchema):
@@ -110,7 +143,7 @@ class RiderRideSchema(ParticipantRideSchema):
     share_expires_at = fields.DateTime(required=True, allow_none=True)
 
 
-class DriverRideSchema(ParticipantRideSchema):
+class DriverRideSchema(ParticipantRideSchema, DriverRideSummarySchema):
     viewer_role = ViewerRole("driver")
     approach = fields.Nested(ApproachSchema, required=True, allow_none=True)
 
@@ -121,6 +154,10 @@ class ActiveRideSchema(Schema):
 
 class RidePageSchema(PageSchema):
     items = fields.List(fields.Nested(RideSummarySchema), required=True)
+
+
+class DriverRidePageSchema(PageSchema):
+    items = fields.List(fields.Nested(DriverRideSummarySchema), required=True)
 
 
 class ShareLinkSchema(Schema):
@@ -145,3 +182,10 @@ class SharedTripSchema(Schema):
     started_at = fields.DateTime(required=True, allow_none=True)
     rider_left_at = fields.DateTime(required=True, allow_none=True)
     ended_at = fields.DateTime(required=True, allow_none=True)
+
+    @post_dump(pass_original=True)
+    def hide_expired_position(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
+        """Hide the recalculated routes too, because they start at the driver's position."""
+        if ride.has_position_sharing_expired:
+            return data | {"driverPosition": None, "approach": None, "reroute": None}
+        return data

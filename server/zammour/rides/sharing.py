@@ -5,6 +5,7 @@ from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.transactions import get_row
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token, validate_link_token
+from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.models import Ride, RideActor
 from zammour.rides.queries import lock_ride_as
 
@@ -22,6 +23,7 @@ def get_shared_ride(token: str) -> Ride:
     """Raise NotFoundError with the code `not_found` or, after the link's expiry, `trip_ended`."""
     validate_link_token(token)
     ride = get_row(Ride, Ride.share_token == token)
+    apply_ride_deadlines([ride])
     if ride.share_expires_at and ride.share_expires_at <= get_now():
         raise NotFoundError("trip_ended", "The share link has expired")
     return ride

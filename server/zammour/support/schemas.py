@@ -1,8 +1,11 @@
-from marshmallow import fields
+from typing import Any
+
+from marshmallow import fields, post_dump
 
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LocalizedTextSchema, Schema, Text
-from zammour.support.models import TicketKind, TicketState
+from zammour.geo.places.reverse_geocoding import describe_area
+from zammour.support.models import Ticket, TicketKind, TicketState
 
 MAX_BODY_LENGTH = 2000
 
@@ -38,6 +41,13 @@ class TicketSchema(Schema):
     replies = fields.List(fields.Nested(TicketReplySchema), required=True)
     created_at = fields.DateTime(required=True)
     replied_at = fields.DateTime(required=True, allow_none=True)
+
+    @post_dump(pass_original=True)
+    def redact_destination(self, data: dict[str, Any], ticket: Ticket, **_: Any) -> dict[str, Any]:
+        """A ticket outlasts its ride, so the driver's names only the destination's area."""
+        if ticket.ride and ticket.ride.driver_id == ticket.user_id:
+            data["ride"]["destinationName"] = describe_area(ticket.ride.destination)
+        return data
 
 
 class TicketPageSchema(PageSchema):

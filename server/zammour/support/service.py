@@ -58,7 +58,7 @@ def list_tickets(user: User, cursor: Cursor | None, limit: int) -> Page[Ticket]:
         select(Ticket)
         .where(_build_visibility_condition(user.id))
         .options(
-            joinedload(Ticket.ride).load_only(Ride.destination_name, Ride.created_at),
+            joinedload(Ticket.ride).defer(Ride.trip),
             selectinload(Ticket.replies),
         )
     )

@@ -64,10 +64,16 @@ class Settings(BaseSettings):
     pin_max_attempts: PositiveInt = 3
     pin_lock_seconds: PositiveInt = 120
     share_link_grace_seconds: NonNegativeInt = 3_600
+    share_position_duration_factor: PositiveInt = 3
+    share_position_min_hours: PositiveInt = 2
+    silence_warning_minutes: PositiveInt = 5
+    silence_timeout_minutes: PositiveInt = 15
+    max_ride_hours: PositiveInt = 24
     time_zone: str = "Asia/Beirut"
 
     # Deliveries
     delivery_link_lifetime_hours: PositiveInt = 24
+    delivery_link_grace_seconds: NonNegativeInt = 3_600
     delivery_warning_minutes: PositiveInt = 5
     delivery_search_minutes: PositiveInt = 20
 

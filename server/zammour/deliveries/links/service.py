@@ -5,6 +5,7 @@ from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.locales import LocalizedText
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.transactions import get_row, lock_row
+from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.ending import calculate_warning_deadline, end_delivery, reset_warning
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import notify_store, publish_delivery
@@ -21,7 +22,8 @@ def get_linked_order(token: str) -> DeliveryOrder:
     """Raise NotFoundError with the code `not_found` or, after its lifetime, `link_expired`."""
     validate_link_token(token)
     order = get_row(DeliveryOrder, DeliveryOrder.link_token == token)
-    if order.link_expires_at <= get_now():
+    apply_order_deadlines([order])
+    if order.has_link_expired:
         raise NotFoundError("link_expired", "The delivery link has expired")
     return order
 

@@ -33,6 +33,13 @@ def describe_location(coordinate: Coordinate) -> Address:
     return address
 
 
+def describe_area(coordinate: Coordinate) -> LocalizedText:
+    """Return the town or neighbourhood of `coordinate`, without a street or a landmark."""
+    gazetteer = get_gazetteer()
+    settlement_index = gazetteer.area_locator.find_settlements(project_to_meters([coordinate]))[0]
+    return gazetteer.describe_settlement(settlement_index)
+
+
 def reverse_geocode(gazetteer: Gazetteer, coordinate: Coordinate) -> tuple[Place, Address]:
     """Return the place that `coordinate` is described by, and the description."""
     positions = project_to_meters([coordinate])

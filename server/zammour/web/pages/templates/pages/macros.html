@@ -28,8 +28,8 @@
 {%- endmacro %}
 
 {# The part of a panel that changes with the driver's position. `extra_seconds` is added to the ETA. #}
-{% macro render_progress(job, heading, message, has_eta=true, extra_seconds=0) -%}
-{% set position = job.driver_position -%}
+{% macro render_progress(job, heading, message, has_eta=true, extra_seconds=0, has_position=true) -%}
+{% set position = job.driver_position if has_position -%}
 <div id="progress" class="stack"
   {%- if position %} data-position='{{ render_position_data(position, job.tracked_route) }}'{% endif %}>
   <div class="row">

@@ -1,6 +1,12 @@
 {% from "pages/macros.html" import render_progress with context -%}
 
-{% if order.state == "searching" and order.needs_attention -%}
+{% if order.replacement_reason == "courier_cancelled" -%}
+  {{ render_progress(order, _("Finding another driver"), _("Your driver cancelled. Your order is still at the store.")) }}
+{%- elif order.replacement_reason == "courier_silent" -%}
+  {{ render_progress(order, _("Finding another driver"), _("We lost contact with your driver before the pickup.")) }}
+{%- elif order.is_flagged -%}
+  {{ render_progress(order, _("We can't reach your driver"), _("We've told the store and our support team."), has_eta=false) }}
+{%- elif order.state == "searching" and order.needs_attention -%}
   {{ render_progress(order, _("Finding a driver"), _("It's taking longer than usual. We're still looking.")) }}
 {%- elif order.state == "searching" -%}
   {{ render_progress(order, _("Finding a driver"), _("We're asking the tuk-tuks near the store.")) }}

@@ -9,6 +9,8 @@
   {{ render_progress(ride, _("Trip cancelled"), _("The driver didn't answer the request.")) }}
 {%- elif ride.rider_left_at -%}
   {{ render_progress(ride, _("The rider has left this tuk-tuk"), _("Its position is no longer shared. Our support team has been told.")) }}
+{%- elif ride.has_position_sharing_expired -%}
+  {{ render_progress(ride, _("Live tracking has ended"), _("This trip has been open for a long time, so its position is no longer shared."), has_position=false) }}
 {%- elif ride.state == "requested" -%}
   {{ render_progress(ride, _("Waiting for the driver"), _("The tuk-tuk appears once the driver accepts.")) }}
 {%- elif ride.state == "accepted" -%}

@@ -1,0 +1,57 @@
+"""The deadlines of an order. Reading the order applies them, and so does a periodic task."""
+
+from collections.abc import Iterable
+from functools import partial
+
+from zammour.core.runtime.clock import get_now
+from zammour.deliveries.ending import cancel_locked_delivery
+from zammour.deliveries.models import (
+    DeliveryCancelReason,
+    DeliveryOrder,
+    DeliveryState,
+    UnassignmentReason,
+)
+from zammour.deliveries.notifications import notify_store, publish_delivery, push_silence_warning
+from zammour.deliveries.search import replace_courier
+from zammour.dispatch.deadlines import DueAction, run_due_actions
+from zammour.dispatch.silence import Silence, measure_silence
+
+
+def apply_order_deadlines(orders: Iterable[DeliveryOrder]) -> None:
+    run_due_actions(DeliveryOrder, orders, _find_due_action)
+
+
+def _find_due_action(order: DeliveryOrder) -> DueAction | None:
+    if order.ended_at:
+        return None
+    if order.has_link_expired:
+        return partial(cancel_locked_delivery, order, DeliveryCancelReason.LINK_EXPIRED)
+    if order.has_search_expired:
+        return partial(cancel_locked_delivery, order, DeliveryCancelReason.NO_DRIVER)
+    if order.warning_due_at and order.warning_due_at <= get_now():
+        return partial(_report_delay, order)
+    return _find_silence_action(order)
+
+
+def _find_silence_action(order: DeliveryOrder) -> DueAction | None:
+    if order.driver is None:
+        return None
+    silence = measure_silence(
+        order.driver, order.assigned_at, order.picked_up_at, order.driver_silent_since
+    )
+    if silence.has_timed_out and order.state == DeliveryState.ASSIGNED:
+        return partial(replace_courier, order, UnassignmentReason.COURIER_SILENT)
+    return partial(_report_silence, order, silence) if silence != order.silence else None
+
+
+def _report_delay(order: DeliveryOrder) -> None:
+    order.needs_attention = True
+    order.warning_due_at = None
+    notify_store(order)
+
+
+def _report_silence(order: DeliveryOrder, silence: Silence) -> None:
+    order.silence = silence
+    publish_delivery(order)
+    if order.is_flagged or (silence.started_at and order.state == DeliveryState.ASSIGNED):
+        push_silence_warning(order)

@@ -1,0 +1,51 @@
+"""The deadlines of all open jobs, and the jobs whose driver is silent."""
+
+from collections.abc import Sequence
+from operator import attrgetter
+
+from celery import shared_task
+from sqlalchemy import select
+from sqlalchemy.orm import defer, joinedload
+
+from zammour.core.storage.database import db
+from zammour.deliveries.deadlines import apply_order_deadlines
+from zammour.deliveries.models import DeliveryOrder
+from zammour.rides.deadlines import apply_ride_deadlines
+from zammour.rides.models import Ride
+
+type Job = Ride | DeliveryOrder
+
+
+@shared_task
+def apply_job_deadlines() -> None:
+    _refresh_open_jobs()
+
+
+def list_silent_jobs() -> list[Job]:
+    """Return the open jobs whose driver is silent, longest silence first."""
+    silent_jobs = [job for job in _refresh_open_jobs() if job.driver_silent_since]
+    return sorted(silent_jobs, key=attrgetter("driver_silent_since"))
+
+
+def list_flagged_jobs() -> list[Job]:
+    """Return the silent jobs that have started and reached the timeout, so need a person."""
+    return [job for job in list_silent_jobs() if job.is_flagged]
+
+
+def _refresh_open_jobs() -> list[Job]:
+    """Apply the deadlines of every open job, and return the jobs that remain open."""
+    rides = _fetch_open_rows(Ride)
+    apply_ride_deadlines(rides)
+    orders = _fetch_open_rows(DeliveryOrder)
+    apply_order_deadlines(orders)
+    jobs: list[Job] = [*rides, *orders]
+    return [job for job in jobs if job.ended_at is None]
+
+
+def _fetch_open_rows[JobT: (Ride, DeliveryOrder)](model: type[JobT]) -> Sequence[JobT]:
+    statement = (
+        select(model)
+        .where(model.ended_at.is_(None))
+        .options(joinedload(model.driver), *map(defer, (model.trip, model.approach, model.reroute)))
+    )
+    return db.session.scalars(statement).all()
