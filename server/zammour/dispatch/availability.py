@@ -16,8 +16,7 @@ from zammour.core.storage.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
 from zammour.dispatch.offers import build_overdue_condition
 from zammour.drivers.live_positions import filter_seen_drivers, find_nearest_driver_ids, load_tracks
-from zammour.drivers.models import DriverProfile, DriverStatus, VehicleColour
-from zammour.drivers.tracks import Track
+from zammour.drivers.models import DriverProfile, DriverStatus
 
 MAX_NEARBY_DRIVERS = 20
 
@@ -25,10 +24,7 @@ MAX_NEARBY_DRIVERS = 20
 @dataclass
 class AvailableDriver:
     id: UUID
-    name: str | None
-    plate: str
-    vehicle_colour: VehicleColour
-    rating: float | None
+    profile: DriverProfile
     coordinate: Coordinate
     heading: int | None
 
@@ -66,9 +62,9 @@ def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDrive
     idle_ids = [driver_id for driver_id in seen_ids if driver_id in profiles][:MAX_NEARBY_DRIVERS]
     tracks = load_tracks(idle_ids)
     return [
-        _build_available_driver(profiles[driver_id], tracks[driver_id])
+        AvailableDriver(driver_id, profiles[driver_id], track.fix.coordinate, track.heading)
         for driver_id in idle_ids
-        if tracks.get(driver_id)
+        if (track := tracks.get(driver_id))
     ]
 
 
@@ -91,15 +87,3 @@ def _fetch_idle_profiles(driver_ids: Sequence[UUID]) -> dict[UUID, DriverProfile
         )
     )
     return {profile.user_id: profile for profile in db.session.scalars(statement)}
-
-
-def _build_available_driver(profile: DriverProfile, track: Track) -> AvailableDriver:
-    return AvailableDriver(
-        id=profile.user_id,
-        name=profile.user.name,
-        plate=profile.plate,
-        vehicle_colour=profile.vehicle_colour,
-        rating=profile.rating,
-        coordinate=track.fix.coordinate,
-        heading=track.heading,
-    )

@@ -70,10 +70,12 @@ class JobRequestSchema(Schema):
 
 class NearbyDriverSchema(LatLngSchema):
     id = fields.UUID(required=True)
-    name = fields.String(required=True)
-    plate = fields.String(required=True)
-    vehicle_colour = fields.Enum(VehicleColour, by_value=True, required=True)
-    rating = fields.Float(required=True, allow_none=True)
+    name = fields.String(required=True, attribute="profile.user.name")
+    plate = fields.String(required=True, attribute="profile.plate")
+    vehicle_colour = fields.Enum(
+        VehicleColour, by_value=True, required=True, attribute="profile.vehicle_colour"
+    )
+    rating = fields.Float(required=True, allow_none=True, attribute="profile.rating")
     heading = fields.Integer(required=True, allow_none=True)
     eta_seconds = fields.Integer(required=True)
 
