@@ -32,7 +32,7 @@ class GiftPageSchema(PageSchema):
 class ReservationRequestSchema(Schema):
     store_id = fields.UUID(required=True)
     cost_points = fields.Integer(
-        strict=True, metadata={"description": "The cost shown. A different cost is refused."}
+        strict=True, metadata={"description": "The cost shown. A different cost is rejected."}
     )
 
 
