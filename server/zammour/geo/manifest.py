@@ -5,7 +5,7 @@ from pathlib import Path
 import msgspec
 import numpy as np
 
-# Increase this when a release can no longer read the maps that earlier releases built.
+# Increase this when a release cannot read the maps of earlier ones, as after an upgrade of OSRM.
 MAP_FORMAT = 2
 MANIFEST_FILE_NAME = "manifest.json"
 # Format 1, of release 1.1.0, has no manifest and no copy of its extract.
