@@ -11,7 +11,7 @@ export const SHEET_HANDLE_HEIGHT = 24;
 
 const SHEET_TIMING = { duration: 320, easing: Easing.bezier(0.2, 0, 0, 1) };
 // New content is laid out at once, while the sheet's top edge animates to the new height. The
-// footer's offset in the sheet animates with the same timing, so the footer stays still on screen.
+// footer's offset in the sheet animates with the same timing, to cancel that movement.
 const FOOTER_TRANSITION = LinearTransition.duration(SHEET_TIMING.duration).easing(
   SHEET_TIMING.easing,
 );
