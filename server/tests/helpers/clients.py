@@ -1,5 +1,6 @@
 from flask import current_app, has_app_context
 from flask.testing import FlaskClient
+from sqlalchemy import event
 
 from zammour.accounts.sessions import issue_token
 from zammour.core.storage.database import db
@@ -32,3 +33,17 @@ def create_client(user=None, *, token=None):
 def get_error(response):
     """Return the HTTP status and the `error.code` of an error response."""
     return response.status_code, response.json["error"]["code"]
+
+
+def count_queries(client, path):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *other_arguments):
+        statements.append(statement)
+
+    db.session.commit()
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    response = client.get(path)
+    event.remove(db.engine, "before_cursor_execute", record_statement)
+    assert response.status_code == 200
+    return len(statements)

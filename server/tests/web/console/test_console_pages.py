@@ -2,7 +2,6 @@ import re
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 from dev.factories.accounts import create_user
 from dev.factories.applications import create_application
@@ -10,12 +9,12 @@ from dev.factories.gifts import create_gift
 from dev.factories.rides import create_held_award, create_ride
 from dev.factories.stores import create_store
 from dev.factories.support import create_ticket
+from tests.helpers.clients import count_queries
 from zammour.applications.models import APPLICATION_ITEMS
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.auth.access import Role
 from zammour.core.runtime.config import get_settings
-from zammour.core.storage.database import db
 from zammour.drivers.models import VehicleColour
 from zammour.gifts.models import GiftIcon
 from zammour.rides.models import RideState
@@ -32,19 +31,6 @@ def create_row_in_each_section(text="Sample"):
     store = create_store(user, name=text)
     create_gift(store).name = {"en": text, "ar": text}
     record_audit_entry(create_user(name=text), AuditAction.STORE_CREATED, store, user, name=text)
-
-
-def count_queries(client, path):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *other_arguments):
-        statements.append(statement)
-
-    db.session.commit()
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    client.get(path)
-    event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
 
 
 @pytest.mark.parametrize("section", SECTIONS)
