@@ -10,7 +10,7 @@ import { createHttpClient } from "./httpClient";
 import { createSocketClient } from "./socketClient";
 
 /**
- * The app's link to the server. It holds the session token, and keeps the socket open while there
+ * The connection to the server. It holds the session token, and keeps the socket open while there
  * is a token and a network. It reports connectivity and app state as actions.
  */
 export function createConnection({ apiUrl, connectivity }, dispatch) {

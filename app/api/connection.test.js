@@ -61,7 +61,7 @@ test("a 401 response to the previous user's token does not reject the new one", 
   expect(dispatch).not.toHaveBeenCalledWith(tokenRejected());
 });
 
-test("only the first of several unanswered requests has connectivity checked", async () => {
+test("only the first of several requests without a response has connectivity checked", async () => {
   harness.server.setResponse("GET /me", harness.server.dropRequests);
 
   await requestProfile();
@@ -109,7 +109,7 @@ describe("while offline", () => {
     expect(connectivity.refreshStatus).toHaveBeenCalledTimes(1);
   });
 
-  test("a request in the foreground is refused at once", async () => {
+  test("a request in the foreground fails at once", async () => {
     expect(await requestProfile()).toEqual({ error: { code: "offline" } });
   });
 

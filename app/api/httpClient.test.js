@@ -31,7 +31,7 @@ test("a request names the app's language", async () => {
   expect(harness.server.getRequests("GET /me")[0].headers["accept-language"]).toBe("ar");
 });
 
-test("a refusal has the server's status, code and details", async () => {
+test("an error response has the server's status, code and details", async () => {
   harness.server.setErrorResponse("GET /me", 409, "wrong_pin", { remainingAttempts: 2 });
 
   expect(await requestProfile()).toMatchObject({
@@ -45,7 +45,7 @@ test("a proxy's error page means that the service is unavailable", async () => {
   expect(await requestProfile()).toEqual({ error: { status: 502, code: "service_unavailable" } });
 });
 
-test("a refusal reports the server's time", async () => {
+test("an error response reports the server's time", async () => {
   harness.server.setErrorResponse("GET /me", 403, "role_required");
 
   await requestProfile();
@@ -53,7 +53,7 @@ test("a refusal reports the server's time", async () => {
   expect(dispatch.mock.calls).toMatchObject([[{ type: serverTimeReceived.type }]]);
 });
 
-test("a request without an answer ends in a timeout", async () => {
+test("a request without a response ends in a timeout", async () => {
   harness.server.setResponse("GET /me", () => new Promise(() => {}));
 
   expect(await requestProfile({ timeout: 20 })).toEqual({ error: { code: "timeout" } });

@@ -5,7 +5,7 @@ import { showErrorToast } from "../utils/toast";
 import { useConfirm } from "./useConfirm";
 
 /**
- * Wraps a generated mutation for a user's action: `useCommand(useCancelRideMutation())`.
+ * Wraps a generated mutation for a user's action: `useCommand(useRateRideMutation())`.
  *
  * `send(args)` ignores a second tap, reports being offline at once, and offers a retry when no
  * response arrives. An API error goes to `onError`, which shows it in a toast by default.

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createTransform, persistReducer } from "redux-persist";
 import { MIGRATIONS } from "./migrations";
 
-// Raise it in the first release that changes a stored shape, and add to MIGRATIONS.
+// A release that changes stored shapes raises this once, and adds each change to MIGRATIONS.
 const STORAGE_VERSION = 2;
 
 // These results describe one moment, and would mislead after a restart.

@@ -13,7 +13,7 @@ import {
   buildMessage,
   buildRiderRide,
 } from "./rideFactories";
-import { buildAnsweredTicket, buildTicket } from "./ticketFactories";
+import { buildTicketWithReply, buildTicket } from "./ticketFactories";
 
 /** A JSON.parse reviver that turns each OpenAPI 3.0 schema into a strict JSON Schema. */
 function convertSchema(_key, schema) {
@@ -48,7 +48,7 @@ test.each([
   ["Message", buildMessage(1)],
   ["Reservation", buildReservation()],
   ["Store", buildBranch()],
-  ["TicketPage", buildPage([buildTicket(), buildAnsweredTicket()])],
+  ["TicketPage", buildPage([buildTicket(), buildTicketWithReply()])],
   ["User", buildUser()],
 ])("the %s factory matches its schema", (schemaName, value) => {
   expect(listSchemaErrors(schemaName, value)).toEqual([]);

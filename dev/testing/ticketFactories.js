@@ -16,7 +16,7 @@ export function buildTicket(overrides) {
   };
 }
 
-export function buildAnsweredTicket(overrides) {
+export function buildTicketWithReply(overrides) {
   const reply = { id: "reply-1", body: "We found it", createdAt: "2027-01-09T09:00:00+00:00" };
   return buildTicket({ version: 2, replies: [reply], repliedAt: reply.createdAt, ...overrides });
 }

@@ -28,7 +28,7 @@ function preparePhoto(kind, uri) {
 export function addPhoto(kind, source) {
   return async (dispatch, _getState, { services, flushStorage }) => {
     dispatch(pickerOpened(kind));
-    // Android may kill the app while the camera is open.
+    // Android may kill the app while the camera is open. recoverPhoto then needs the stored `kind`.
     await flushStorage();
     const uri = await services.photos.pickPhoto(source).catch(() => {
       dispatch(preparationFailed({ kind, error: { code: "photo_picker_failed" } }));

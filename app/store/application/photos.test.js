@@ -115,7 +115,7 @@ test("a retake during an upload is uploaded after it", async () => {
   expect(photos.createFormPart).toHaveBeenLastCalledWith("photo-2.jpg");
 });
 
-test("a photo that the server refuses reverts to the earlier one, with the reason", async () => {
+test("a photo that the server rejects reverts to the earlier one, with the reason", async () => {
   store.dispatch(receiveApplication(UPLOADED));
   await addSelfie();
 

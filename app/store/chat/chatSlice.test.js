@@ -45,7 +45,7 @@ test("the event of a queued message acknowledges it", () => {
   expect(selectChat(state, "ride-1").localMessages).toEqual([]);
 });
 
-test("a refused message leaves the queue", () => {
+test("a rejected message leaves the queue", () => {
   const state = reduceActions(messageQueued(OWN_MESSAGE), messageRejected(OWN_MESSAGE));
 
   expect(selectNextQueuedMessage(state)).toBeUndefined();

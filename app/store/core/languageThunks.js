@@ -8,7 +8,7 @@ import { selectUser } from "./sessionSlice";
 export function applyLanguage() {
   return async (_dispatch, getState, { services, flushStorage }) => {
     await i18n.changeLanguage(selectLanguage(getState()));
-    // A change of direction reloads the app.
+    // applyDirection reloads the app when the direction changes, so store the language first.
     await flushStorage();
     await services.layoutDirection.applyDirection(i18n.dir());
   };

@@ -19,7 +19,7 @@ export const positionsSlice = createSlice({
     },
   },
   selectors: {
-    /** Returns the later position. The snapshot wins a tie, as its ETA is for the current leg. */
+    /** Returns the later position, or at equal times the snapshot's, whose ETA is current. */
     selectDriverPosition: (positions, jobId, snapshotPosition) =>
       pickLaterPosition(snapshotPosition, positions[jobId]),
   },

@@ -12,8 +12,7 @@ const REVOKING_ENDPOINTS = ["signOut", "deleteAccount"];
 
 export function startSession({ token, user }) {
   return async (dispatch, _getState, { services, connection }) => {
-    // The sign-in code cannot be used again. If the keystore fails, the session still starts, and
-    // lasts until the app closes.
+    // If the keystore fails, the session still starts, and lasts until the app closes.
     await services.tokenStorage.saveToken(token).catch(console.error);
     dispatch(sessionStarted(user));
     connection.setToken(token);

@@ -18,11 +18,11 @@ function hasRefetchFailed({ data, error }) {
 export async function refetchSubscribedQueries(listenerApi, onOnline) {
   const { dispatch, cancelActiveListeners, condition } = listenerApi;
   cancelActiveListeners();
-  // A pending query would be skipped, although its response may predate the missed events.
+  // onOnline skips a pending query, although its response may predate the missed events.
   await waitForQueries(listenerApi);
   dispatch(onOnline());
 
-  // A signal that has just returned often drops the first requests.
+  // The first requests after a reconnection often fail, and RTK Query does not retry them.
   for (const delayMs of RETRY_DELAYS_MS) {
     const failedQueries = (await waitForQueries(listenerApi)).filter(hasRefetchFailed);
     if (failedQueries.length === 0 || (await condition(sessionEnded.match, delayMs))) return;

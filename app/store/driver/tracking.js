@@ -15,7 +15,7 @@ import {
 } from "./selectors";
 import { fixesReceived, selectHasSessionStarted, signalChecked } from "./trackingSlice";
 
-// The server ignores a less accurate fix.
+// The server ignores a fix whose `accuracyMeters` exceeds this.
 const MAX_ACCURACY_METERS = 50;
 const SIGNAL_TIMEOUT_MS = 20_000;
 const JOB_POLLING_INTERVAL_MS = 15_000;
@@ -99,7 +99,7 @@ async function trackWhileOnDuty(listenerApi) {
     if (!hasStarted && selectIsForeground(getState())) {
       hasStarted = await locationTracker.startTracking(intervalMs, reporter.reportFixes);
     }
-    // A parked phone may get no new fix, and must still count as seen.
+    // A parked phone may get no new fix. Without an upload, the server would unlist the driver.
     if (!(await nextEvent) && hasStarted) reporter.sendHeartbeat();
     dispatch(signalChecked({ isSignalLost: reporter.isSignalLost() }));
   }

@@ -60,7 +60,7 @@ describe("the tracker", () => {
     expect(harness.services.locationTracker.isTracking()).toBe(true);
   });
 
-  test("is started again in the foreground after the system refused", async () => {
+  test("is started again in the foreground after a failed start", async () => {
     harness.services.locationTracker.startTracking.mockResolvedValueOnce(false);
     await harness.start();
 

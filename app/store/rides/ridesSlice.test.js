@@ -31,7 +31,7 @@ test("a ride that the user drives is not the user's active ride as a rider", () 
   expect(selectActiveRide(receiveRides(buildDriverRide("accepted")), "rider")).toBeNull();
 });
 
-test("an unanswered request is not the driver's active ride", () => {
+test("a requested ride is not the driver's active ride", () => {
   expect(selectActiveRide(receiveRides(buildDriverRide("requested")), "driver")).toBeNull();
 });
 

@@ -1,4 +1,4 @@
-import { buildAnsweredTicket, buildTicket } from "../../../dev/testing/ticketFactories";
+import { buildTicketWithReply, buildTicket } from "../../../dev/testing/ticketFactories";
 import {
   selectMayHaveOpenTicket,
   selectUnreadTicketIds,
@@ -14,7 +14,7 @@ function listUnreadIds(...actions) {
 test("a reply makes its ticket unread", () => {
   const unreadIds = listUnreadIds(
     ticketReceived(buildTicket()),
-    ticketReceived(buildAnsweredTicket()),
+    ticketReceived(buildTicketWithReply()),
   );
 
   expect(unreadIds).toEqual(["ticket-1"]);
@@ -22,9 +22,9 @@ test("a reply makes its ticket unread", () => {
 
 test("closing a read ticket leaves it read", () => {
   const unreadIds = listUnreadIds(
-    ticketReceived(buildAnsweredTicket()),
+    ticketReceived(buildTicketWithReply()),
     ticketRead("ticket-1"),
-    ticketReceived(buildAnsweredTicket({ version: 3, state: "closed" })),
+    ticketReceived(buildTicketWithReply({ version: 3, state: "closed" })),
   );
 
   expect(unreadIds).toEqual([]);
