@@ -23,6 +23,7 @@ from zammour.applications.models import PhotoKind
 from zammour.applications.service import create_application, set_photo
 from zammour.core.runtime.adapters import get_adapters
 from zammour.dispatch.link_tokens import generate_link_token
+from zammour.health.checks import record_worker_heartbeat
 
 NAMES = {"en": "Hamra", "ar": "الحمرا"}
 PLACE_QUERY = {"query": "hamra", **HAMRA._asdict()}
@@ -97,6 +98,11 @@ def build_verification_request():
     return SampleRequest(None, values={"phone": phone, "code": code})
 
 
+def build_health_request():
+    record_worker_heartbeat()
+    return SampleRequest(None)
+
+
 def build_booking_request():
     body = build_ride_body(create_online_driver(HAMRA))
     return build_user_request(**body, pickupName=NAMES, destinationName=NAMES)
@@ -169,6 +175,7 @@ API_REQUEST_BUILDERS = {
     "gifts.reserve_gift": build_gift_request,
     "gifts.scan_reservation": build_scan_request,
     "gifts.*_reservation": build_reservation_request,
+    "health.*": build_health_request,
     "pages.*delivery*": build_link_request,
     "pages.*trip*": build_shared_trip_request,
     "places.*": partial(build_user_request, **PLACE_QUERY),

@@ -16,6 +16,7 @@ from tests.helpers.trips import (
     run_task,
 )
 from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.jobs.deadlines import apply_job_deadlines, list_flagged_jobs
 
 
