@@ -29,3 +29,20 @@ export function getDropCoordinate({ dropLat, dropLng }) {
 export function calculateDeliveryTotalLbp({ feeLbp, collectAmountLbp }) {
   return feeLbp + (collectAmountLbp ?? 0);
 }
+
+/**
+ * Whether the order has waited too long for its customer, for a driver, or for a silent courier.
+ * @param {Order} order
+ */
+export function isOrderDelayed(order) {
+  return order.needsAttention || hasSilentCourier(order);
+}
+
+/**
+ * Whether the courier has been silent for long enough that the store can act.
+ * @param {Order} order
+ */
+export function hasSilentCourier({ state, driverSilentSince, isFlagged }) {
+  if (state === DeliveryState.ASSIGNED) return Boolean(driverSilentSince);
+  return state === DeliveryState.PICKED_UP && Boolean(isFlagged);
+}

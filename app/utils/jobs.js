@@ -2,6 +2,7 @@ import {
   DeliveryCancelReason,
   DeliveryState,
   JobType,
+  RideCancelReason,
   RideState,
   Role,
 } from "../api/generated/enums";
@@ -34,8 +35,12 @@ const JOB_DEFINITIONS = {
       destination: { label: i18n.t("destination"), pinKind: "destination" },
     }),
     calculateCashDueLbp: (ride) => ride.finalFareLbp ?? ride.estFareLbp,
-    describeCancellation: ({ cancelledBy }) =>
-      i18n.t(`driver:cancellation.${cancelledBy === Role.RIDER ? "byRider" : "bySupport"}`),
+    describeCancellation({ cancelReason, cancelledBy }) {
+      if (cancelReason === RideCancelReason.DRIVER_SILENT) {
+        return i18n.t("driver:cancellation.whileOffline");
+      }
+      return i18n.t(`driver:cancellation.${cancelledBy === Role.RIDER ? "byRider" : "bySupport"}`);
+    },
   },
   [JobType.DELIVERY]: {
     idField: "deliveryId",
@@ -59,6 +64,7 @@ const JOB_DEFINITIONS = {
     }),
     calculateCashDueLbp: calculateDeliveryTotalLbp,
     describeCancellation({ cancelReason, number }) {
+      if (!cancelReason) return i18n.t("courier:cancellation.reassigned", { number });
       const key = cancelReason === DeliveryCancelReason.STORE_CANCELLED ? "byStore" : "bySupport";
       return i18n.t(`courier:cancellation.${key}`, { number });
     },

@@ -38,3 +38,11 @@ export function getRideEndpoints(ride) {
 export function getRideStage(ride) {
   return ride.state === RideState.IN_PROGRESS && ride.droppedOffAt ? "dropped_off" : ride.state;
 }
+
+/**
+ * After a ride, the server gives its driver no name, exact address or chat.
+ * @param {Ride} ride
+ */
+export function isRideRedacted({ viewerRole, endedAt }) {
+  return viewerRole === Role.DRIVER && Boolean(endedAt);
+}

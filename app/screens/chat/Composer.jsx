@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import Chip from "../../components/buttons/Chip";
 import ChipRow from "../../components/buttons/ChipRow";
@@ -13,7 +13,7 @@ import Row from "../../components/layout/Row";
 import { SPACING } from "../../constants/theme";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useTheme } from "../../hooks/useTheme";
-import { isQueued, selectChat } from "../../store/chat/chatSlice";
+import { queueMessage, queueQuickReply } from "../../store/chat/outbox";
 import { buildFieldRules } from "../../utils/validation";
 
 /** @import { Ride } from "../../utils/rides" */
@@ -26,22 +26,21 @@ const REPLY_KEYS = {
   driver: ["onMyWay", "arrived", "whereAreYou", "traffic"],
 };
 
-/** Replies for meeting at the pickup. A queued one is disabled, so a second tap sends nothing. */
+/** Replies for meeting at the pickup. */
 function QuickReplies({ ride, onSend }) {
   const { t } = useTranslation("chat");
-  const { localMessages } = useSelector((state) => selectChat(state, ride.id));
-  const queuedBodies = localMessages.filter(isQueued).map(({ body }) => body);
+  const dispatch = useDispatch();
   const replies = REPLY_KEYS[ride.viewerRole].map((key) => t(`quickReplies.${key}`));
+
+  function sendReply(reply) {
+    dispatch(queueQuickReply(ride.id, reply));
+    onSend();
+  }
+
   return (
     <ChipRow style={styles.quickReplies}>
       {replies.map((reply) => (
-        <Chip
-          key={reply}
-          title={reply}
-          tone="surface"
-          isDisabled={queuedBodies.includes(reply)}
-          onPress={() => onSend(reply)}
-        />
+        <Chip key={reply} title={reply} onPress={() => sendReply(reply)} />
       ))}
     </ChipRow>
   );
@@ -51,6 +50,7 @@ function QuickReplies({ ride, onSend }) {
 export default function Composer({ ride, onSend }) {
   const { t } = useTranslation("chat");
   const { colors } = useTheme();
+  const dispatch = useDispatch();
   const [draft, setDraft] = useState("");
   const body = draft.trim();
   const validationResult = BODY_RULES.validate(body);
@@ -58,7 +58,8 @@ export default function Composer({ ride, onSend }) {
   useDiscardConfirmation(body !== "");
 
   function sendDraft() {
-    onSend(body);
+    dispatch(queueMessage(ride.id, body));
+    onSend();
     setDraft("");
   }
 
@@ -75,7 +76,7 @@ export default function Composer({ ride, onSend }) {
           onChangeText={setDraft}
           style={[
             styles.input,
-            { backgroundColor: colors.surface },
+            { backgroundColor: colors.panel },
             draft === "" && styles.emptyInput,
           ]}
         />

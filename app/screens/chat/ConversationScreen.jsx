@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
 import { RideState, Role } from "../../api/generated/enums";
 import Column from "../../components/layout/Column";
+import Divider from "../../components/layout/Divider";
 import Row from "../../components/layout/Row";
 import Avatar from "../../components/people/Avatar";
 import PersonName from "../../components/people/PersonName";
@@ -18,11 +19,10 @@ import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import { useTheme } from "../../hooks/useTheme";
 import { chatSeen, selectUnreadCount } from "../../store/chat/chatSlice";
-import { queueMessage } from "../../store/chat/outbox";
 import { selectIsForeground } from "../../store/core/connectionSlice";
 import { formatDuration, getLocalizedText } from "../../utils/format";
 import { describeVehicle, getCounterpartName } from "../../utils/rideText";
-import { isChatOpen } from "../../utils/rides";
+import { isChatOpen, isRideRedacted } from "../../utils/rides";
 import { joinDetails } from "../../utils/text";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
@@ -36,7 +36,7 @@ function ChatTitle({ ride }) {
   const eta = ride.state === RideState.ACCEPTED && position && formatDuration(position.etaSeconds);
   return (
     <Row gap="small" style={styles.title}>
-      <Avatar name={name} size={36} />
+      <Avatar name={name} size={40} />
       <Column isFlexible>
         <View accessible role="heading">
           <PersonName name={name} />
@@ -66,8 +66,7 @@ function ConversationScreen({ ride }) {
     if (unreadCount > 0 && isFocused && isForeground) dispatch(chatSeen(ride.id));
   }, [unreadCount, isFocused, isForeground, dispatch, ride.id]);
 
-  function sendMessage(body) {
-    dispatch(queueMessage(ride.id, body));
+  function scrollToNewest() {
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
@@ -77,19 +76,15 @@ function ConversationScreen({ ride }) {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={SPACING.small - paddingBottom}
-      style={[styles.screen, { backgroundColor: colors.panel }]}
+      style={[styles.screen, { backgroundColor: colors.surface }]}
     >
-      <Screen
-        header={{ content: <ChatTitle ride={ride} /> }}
-        background="panel"
-        isScrollable={false}
-      >
+      <Screen header={{ content: <ChatTitle ride={ride} /> }} isScrollable={false}>
+        <Divider />
         <MessageList ref={listRef} ride={ride} />
         <View style={[styles.footer, { paddingBottom }]}>
-          {isChatOpen(ride) ? (
-            <Composer ride={ride} onSend={sendMessage} />
-          ) : (
-            <Banner icon="lock-closed" tone="info" message={t("closed")} />
+          {isChatOpen(ride) && <Composer ride={ride} onSend={scrollToNewest} />}
+          {!isChatOpen(ride) && !isRideRedacted(ride) && (
+            <Banner icon="lock-closed" tone="neutral" message={t("closed")} />
           )}
         </View>
       </Screen>

@@ -5,7 +5,6 @@ import { useSelector } from "react-redux";
 import { useListMessagesQuery } from "../../api/generated/endpoints";
 import { Role } from "../../api/generated/enums";
 import { ChatIllustration } from "../../components/art/supportIllustrations";
-import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import EmptyState from "../../components/status/EmptyState";
 import QueryContent from "../../components/status/QueryContent";
@@ -18,18 +17,28 @@ import { selectChat } from "../../store/chat/chatSlice";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { formatTime } from "../../utils/dates";
 import { getCounterpartName } from "../../utils/rideText";
-import { isChatOpen } from "../../utils/rides";
+import { isChatOpen, isRideRedacted } from "../../utils/rides";
 import { getWritingDirection, joinDetails } from "../../utils/text";
 
 /** @import { Ride } from "../../utils/rides" */
 
 const POLLING_INTERVAL_MS = 5000;
 
-const STATUS_ICONS = { sending: "time-outline", waiting: "time-outline", unsent: "alert-circle" };
+const STATUS_ICONS = {
+  sent: "checkmark",
+  sending: "time-outline",
+  waiting: "time-outline",
+  unsent: "alert-circle",
+};
 
 function getSendStatus({ status = "sent" }, isOnline) {
   if (status !== "queued") return status;
   return isOnline ? "sending" : "waiting";
+}
+
+function getChatStatus(ride) {
+  if (isRideRedacted(ride)) return "removed";
+  return isChatOpen(ride) ? "open" : "closed";
 }
 
 const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
@@ -37,29 +46,25 @@ const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
   const { colors } = useTheme();
   const status = useSelector((state) => getSendStatus(message, selectIsOnline(state)));
   const statusColor = status === "unsent" ? "dangerText" : "textSecondary";
-  const backgroundColor = isOwn ? colors.brandFillStrong : colors.surface;
+  const backgroundColor = isOwn ? colors.brandFill : colors.panel;
   const writingDirection = getWritingDirection(message.body);
   return (
-    <Column accessible testID="message" gap="tiny" align={isOwn ? "flex-end" : "flex-start"}>
-      <View
-        style={[
-          styles.bubble,
-          isOwn ? styles.ownBubble : styles.receivedBubble,
-          { backgroundColor },
-        ]}
-      >
-        <Text style={{ writingDirection }}>{message.body}</Text>
-      </View>
-      <Row gap="tiny" style={styles.status}>
-        {status !== "sent" && <Icon name={STATUS_ICONS[status]} size={13} color={statusColor} />}
+    <View
+      accessible
+      testID="message"
+      style={[styles.bubble, isOwn ? styles.ownBubble : styles.receivedBubble, { backgroundColor }]}
+    >
+      <Text style={{ writingDirection }}>{message.body}</Text>
+      <Row gap="tiny" justify="flex-end">
         <Text variant="caption" color={statusColor}>
           {joinDetails(
             status === "sent" && formatTime(message.sentAt),
             isOwn && t(`statuses.${status}`),
           )}
         </Text>
+        {isOwn && <Icon name={STATUS_ICONS[status]} size={14} color={statusColor} />}
       </Row>
-    </Column>
+    </View>
   );
 });
 
@@ -77,7 +82,7 @@ export default function MessageList({ ride, ref }) {
   const viewerId = ride.viewerRole === Role.RIDER ? ride.riderId : ride.driverId;
 
   if (reversedMessages.length === 0) {
-    const status = isChatOpen(ride) ? "open" : "closed";
+    const status = getChatStatus(ride);
     return (
       <ScrollView tabIndex={0} style={styles.list} contentContainerStyle={styles.content}>
         <QueryContent query={query}>
@@ -109,18 +114,18 @@ export default function MessageList({ ride, ref }) {
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: "80%",
+    maxWidth: "82%",
+    gap: 2,
     paddingHorizontal: SPACING.medium,
     paddingVertical: 10,
     borderRadius: RADII.banner,
   },
-  ownBubble: { borderBottomEndRadius: RADII.small },
-  receivedBubble: { borderBottomStartRadius: RADII.small },
-  status: { paddingHorizontal: 6 },
+  ownBubble: { alignSelf: "flex-end", borderBottomEndRadius: RADII.small },
+  receivedBubble: { alignSelf: "flex-start", borderBottomStartRadius: RADII.small },
   list: { flex: 1 },
   content: {
     flexGrow: 1,
-    gap: SPACING.gap,
+    gap: SPACING.small,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.gap,
   },

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { tapText } from "../../../dev/testing/controls";
 import { buildPage } from "../../../dev/testing/factories";
-import { buildMessage, buildRiderRide } from "../../../dev/testing/rideFactories";
+import { buildMessage, buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
 import { publishRide } from "../../../dev/testing/rideScripts";
 import { tapLabel, restartOffline, startWithRide } from "../../../dev/testing/riderActions";
 import { ApiError } from "../../../dev/testing/scriptedServer";
@@ -23,7 +23,8 @@ beforeEach(async () => {
 function storeMessage({ body }) {
   const findMessage = () => storedMessages.find(({ clientId }) => clientId === body.clientId);
   if (!findMessage()) {
-    storedMessages.push(buildMessage(storedMessages.length + 1, { ...body, senderId: "user-1" }));
+    const overrides = { ...body, senderId: "user-1", sentAt: new Date().toISOString() };
+    storedMessages.push(buildMessage(storedMessages.length + 1, overrides));
   }
   return findMessage();
 }
@@ -124,6 +125,30 @@ test("a double tap on a quick reply sends it once", async () => {
   sendMessages("Hello");
 
   await expectSentBodies(["I'm here", "Hello"]);
+});
+
+test("a second tap on a quick reply sends nothing after a fast response", async () => {
+  const reply = screen.getByText("I'm here");
+  fireEvent.press(reply);
+  await expectSentBodies(["I'm here"]);
+
+  fireEvent.press(reply);
+  sendMessages("Hello");
+
+  await expectSentBodies(["I'm here", "Hello"]);
+});
+
+test("a quick reply can be repeated later", async () => {
+  const reply = screen.getByText("I'm here");
+  storedMessages.push(
+    buildMessage(1, { body: "I'm here", senderId: "user-1", sentAt: buildTime(-60) }),
+  );
+  harness.server.emitEvent("chat:message", storedMessages[0]);
+  await expectSentBodies(["I'm here"]);
+
+  fireEvent.press(reply);
+
+  await expectSentBodies(["I'm here", "I'm here"]);
 });
 
 test("the quick replies disappear when the trip starts", async () => {

@@ -23,11 +23,12 @@ import { useTheme } from "../../hooks/useTheme";
 import { failedOrderDismissed } from "../../store/deliveries/deliveriesSlice";
 import { selectIsFailedOrderListed } from "../../store/deliveries/selectors";
 import { formatDayAndTime } from "../../utils/dates";
-import { hasActiveCourier } from "../../utils/deliveries";
+import { hasActiveCourier, hasSilentCourier, isOrderDelayed } from "../../utils/deliveries";
 import { formatCurrency, formatDuration } from "../../utils/format";
 import { getFirstName } from "../../utils/text";
 import SendAgainButton from "./SendAgainButton";
 import ShareLinkButton from "./ShareLinkButton";
+import SilentCourierNotice from "./SilentCourierNotice";
 import { describeOrderStatus, isAwaitingCustomer } from "./orderStatus";
 
 function CourierRow({ order }) {
@@ -111,7 +112,7 @@ function OrderCard({ order, nowMs }) {
   return (
     <Card
       testID="order-card"
-      style={[styles.card, order.needsAttention && { borderColor: colors.warning }]}
+      style={[styles.card, isOrderDelayed(order) && { borderColor: colors.warning }]}
     >
       <Touchable
         onPress={() => navigation.navigate("OrderDetail", { deliveryId: order.id }, { pop: true })}
@@ -146,6 +147,7 @@ function OrderCard({ order, nowMs }) {
         </Row>
         {hasActiveCourier(order) && <CourierRow order={order} />}
       </Touchable>
+      {hasSilentCourier(order) && <SilentCourierNotice order={order} style={styles.notice} />}
       <OrderCardActions order={order} />
     </Card>
   );
@@ -162,6 +164,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.small,
   },
   warning: { paddingVertical: SPACING.small },
+  notice: { marginTop: SPACING.gap },
   link: { paddingHorizontal: 0 },
   card: { gap: 0 },
   summary: { alignItems: "stretch", gap: SPACING.tiny },

@@ -1,5 +1,6 @@
-import { DeliveryState } from "../../api/generated/enums";
+import { DeliveryCancelReason, DeliveryState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
+import { isOrderDelayed } from "../../utils/deliveries";
 
 /** @import { Order } from "../../utils/deliveries" */
 
@@ -31,16 +32,21 @@ export function canCancelOrder({ state }) {
   return OPEN_STATES.includes(state) && state !== DeliveryState.PICKED_UP;
 }
 
+function getStatusKey({ state, cancelReason, replacementReason, isFlagged }) {
+  if (isFlagged && cancelReason === DeliveryCancelReason.CLOSED) return "closed_flagged";
+  return cancelReason ?? replacementReason ?? state;
+}
+
 /**
  * Returns the `badge`, `title`, `message` and `tone` that describe the order's state.
  * @param {Order} order
  */
 export function describeOrderStatus(order) {
-  const status = order.state === DeliveryState.CANCELLED ? order.cancelReason : order.state;
+  const status = getStatusKey(order);
   return {
     badge: i18n.t(`orders:statuses.${status}.badge`),
     title: i18n.t(`orders:statuses.${status}.title`),
     message: i18n.t(`orders:statuses.${status}.message`),
-    tone: order.needsAttention ? "warning" : STATE_TONES[order.state],
+    tone: isOrderDelayed(order) ? "warning" : STATE_TONES[order.state],
   };
 }

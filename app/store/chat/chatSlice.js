@@ -1,6 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { isRideRedacted } from "../../utils/rides";
 import { selectUser } from "../core/sessionSlice";
-import { MAX_STORED_RIDES } from "../rides/ridesSlice";
+import { MAX_STORED_RIDES, rideReceived } from "../rides/ridesSlice";
 
 /**
  * `messages` are those that the server has stored, by sequence number. `localMessages` exist only
@@ -53,6 +54,12 @@ export const chatSlice = createSlice({
       for (const message of messages) storeMessage(state, message);
     },
   },
+  extraReducers(builder) {
+    builder.addCase(rideReceived, (state, { payload: ride }) => {
+      const chat = findChat(state, ride.id);
+      if (chat && isRideRedacted(ride)) chat.messages = [];
+    });
+  },
   selectors: {
     selectChat: (state, rideId) => findChat(state, rideId) ?? EMPTY_CHAT,
     selectNextQueuedMessage: (state) =>
@@ -63,6 +70,10 @@ export const chatSlice = createSlice({
 export const { messageQueued, messageRejected, chatSeen, messageReceived, messagesListed } =
   chatSlice.actions;
 export const { selectChat, selectNextQueuedMessage } = chatSlice.selectors;
+
+export function selectHasQueuedMessages(state, rideId) {
+  return selectChat(state, rideId).localMessages.some(isQueued);
+}
 
 function listUnreadMessages(state, rideId) {
   const userId = selectUser(state)?.id;

@@ -78,6 +78,8 @@ export const DELIVERY_ENDPOINTS = {
     extraOptions: { onConfirmed: reportConfirmedOrder },
   },
   cancelDelivery: { onQueryStarted: dispatchResponse(deliveryReceived) },
+  releaseDeliveryDriver: { onQueryStarted: dispatchResponse(deliveryReceived) },
+  closeFlaggedDelivery: { onQueryStarted: dispatchResponse(deliveryReceived) },
   resendDelivery: { onQueryStarted: dispatchResponse(receiveResentOrder) },
   acceptDelivery: COURIER_COMMAND,
   declineDelivery: { onQueryStarted: dispatchResponse(deliveryDeclined) },

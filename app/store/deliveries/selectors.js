@@ -1,11 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { DeliveryState } from "../../api/generated/enums";
-import { hasActiveCourier, isDeliveryOpen } from "../../utils/deliveries";
+import { hasActiveCourier, isDeliveryOpen, isOrderDelayed } from "../../utils/deliveries";
 
 /** Sorts delayed orders first, then those without a location, each group newest first. */
 function compareOpenOrders(first, second) {
   return (
-    second.needsAttention - first.needsAttention ||
+    isOrderDelayed(second) - isOrderDelayed(first) ||
     (second.state === DeliveryState.AWAITING_LOCATION) -
       (first.state === DeliveryState.AWAITING_LOCATION) ||
     Date.parse(second.createdAt) - Date.parse(first.createdAt)

@@ -12,9 +12,11 @@ import {
   isJobCancelled,
 } from "../../utils/jobs";
 import { showErrorToast, showToast } from "../../utils/toast";
+import { selectHasQueuedMessages } from "../chat/chatSlice";
 import { getServerTimeMs } from "../core/clockSlice";
 import { selectIsForeground } from "../core/connectionSlice";
 import { selectIsSignedIn } from "../core/sessionSlice";
+import { deliveryNotFound } from "../deliveries/deliveriesSlice";
 import { selectCourierDelivery } from "../deliveries/selectors";
 import { sendMutation } from "../requests";
 import { selectRide } from "../rides/ridesSlice";
@@ -44,10 +46,14 @@ function reportCancellation(job, { dispatch, getState, extra }) {
   });
 }
 
-function handleJobEnd({ type, id }, listenerApi) {
+function handleJobEnd(previousJob, action, listenerApi) {
   const { dispatch, getState } = listenerApi;
+  const { type, id } = previousJob;
   const job = { ...(selectRide(getState(), id) ?? selectCourierDelivery(getState(), id)), type };
-  if (!isJobCancelled(job)) dispatch(api.util.invalidateTags(["earnings"]));
+  // A replaced courier gets the order's event or, after missing that event, a 404 for the order.
+  const isReplaced = job.replacementReason === "courier_silent" || deliveryNotFound.match(action);
+  if (isReplaced) reportCancellation({ type, id, number: previousJob.number }, listenerApi);
+  else if (!isJobCancelled(job)) dispatch(api.util.invalidateTags(["earnings"]));
   else if (job.pickedUpAt) dispatch(deliveryFailed(job));
   else if (job.cancelledBy !== Role.DRIVER) reportCancellation(job, listenerApi);
 }
@@ -61,11 +67,11 @@ function handleJobStart({ dispatch, getState }) {
 }
 
 /** The listener effect for a change of selectAssignedJob's ID, by any response or event. */
-export function handleJobChange(_action, listenerApi) {
+export function handleJobChange(action, listenerApi) {
   const { getState, getOriginalState } = listenerApi;
   if (!selectIsSignedIn(getState())) return;
   const previousJob = selectAssignedJob(getOriginalState());
-  if (previousJob) handleJobEnd(previousJob, listenerApi);
+  if (previousJob) handleJobEnd(previousJob, action, listenerApi);
   if (selectAssignedJob(getState())) handleJobStart(listenerApi);
 }
 
@@ -101,6 +107,11 @@ function reportChangedAmount(completion, job) {
 export async function sendPendingCompletion({ dispatch, getState, condition, extra }) {
   while (selectPendingCompletion(getState())) {
     const completion = selectPendingCompletion(getState());
+    // The completion closes the ride's chat, so the ride's messages are sent first.
+    if (selectHasQueuedMessages(getState(), completion.id)) {
+      await condition((_action, state) => !selectHasQueuedMessages(state, completion.id));
+      continue;
+    }
     const { endpointName, args } = getJobCommand(completion, "complete");
     const body = { completedAt: completion.completedAt };
     await extra.flushStorage();

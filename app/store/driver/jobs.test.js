@@ -2,12 +2,14 @@ import { waitFor } from "@testing-library/react-native";
 import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
 import { buildDriverState, buildTrackerFixes } from "../../../dev/testing/driverFactories";
 import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness";
-import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
+import { buildDriverRide, buildMessage, buildTime } from "../../../dev/testing/rideFactories";
 import { ApiError } from "../../../dev/testing/scriptedServer";
 import { socketStatusChanged, syncRequested } from "../../api/actions";
 import { showToast } from "../../utils/toast";
+import { messageReceived, selectChat } from "../chat/chatSlice";
+import { queueMessage } from "../chat/outbox";
 import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
-import { selectCancelledJob, selectPendingCompletion } from "./driverSlice";
+import { refetchDriverState, selectCancelledJob, selectPendingCompletion } from "./driverSlice";
 import { requestFinalFare } from "./finalFare";
 import { selectBufferedFixes } from "./fixBufferSlice";
 import { completeJob } from "./jobs";
@@ -60,6 +62,35 @@ describe("a ride's completion", () => {
 
     await waitForCompletionResponse();
     expect(harness.server.getRequests(COMPLETE_ROUTE)).toHaveLength(1);
+  });
+
+  test("is sent after the messages that were written offline", async () => {
+    const requestLog = [];
+    harness.server.setResponse("POST /rides/ride-1/messages", ({ body }) =>
+      buildMessage(requestLog.push(body.body), body),
+    );
+    harness.server.setResponse(COMPLETE_ROUTE, () => {
+      requestLog.push("completion");
+      return buildDriverRide("completed");
+    });
+    harness.setOnline(false);
+    for (const body of ["First", "Second", "Third"]) harness.dispatch(queueMessage("ride-1", body));
+    completeCurrentJob();
+
+    harness.setOnline(true);
+    harness.dispatch(syncRequested());
+
+    await waitForCompletionResponse();
+    expect(requestLog).toEqual(["First", "Second", "Third", "completion"]);
+  });
+
+  test("removes the ride's messages from the phone", async () => {
+    harness.dispatch(messageReceived(buildMessage(1)));
+
+    completeCurrentJob();
+
+    await waitForCompletionResponse();
+    expect(harness.select((state) => selectChat(state, "ride-1")).messages).toEqual([]);
   });
 
   test("carries the time of the tap after a restart", async () => {
@@ -185,6 +216,35 @@ describe("on the way to a pickup", () => {
 
     await waitFor(() => expect(harness.select(selectCurrentJob)).toBeNull());
     expect(harness.select(selectCancelledJob)).toBeNull();
+  });
+});
+
+describe("a courier who was replaced", () => {
+  const delivery = buildCourierDelivery();
+
+  beforeEach(() => harness.start({ delivery }));
+
+  function waitForNotice() {
+    return waitFor(() => expect(harness.select(selectCancelledJob)?.id).toBe(delivery.id));
+  }
+
+  test("is told by the order's event", async () => {
+    const changes = { state: "searching", version: 20, replacementReason: "courier_silent" };
+
+    harness.server.emitEvent("delivery:update", buildCourierDelivery(changes));
+
+    await waitForNotice();
+    expect(harness.select(selectCurrentJob)).toBeNull();
+  });
+
+  test("is told after missing that event", async () => {
+    harness.server.setResponse("GET /driver/state", buildDriverState());
+    harness.server.setErrorResponse(`GET /deliveries/${delivery.id}`, 404, "not_found");
+
+    harness.dispatch(refetchDriverState());
+
+    await waitForNotice();
+    expect(harness.select(selectCurrentJob)).toBeNull();
   });
 });
 

@@ -88,6 +88,7 @@ export const RIDE_ENDPOINTS = {
   resumeRide: RIDE_COMMAND,
   completeRide: RIDE_COMMAND,
   cancelBookedRide: RIDE_COMMAND,
+  releaseRideDriver: RIDE_COMMAND,
   rateRide: RIDE_COMMAND,
   shareRide: { invalidatesTags: listInvalidatedTags },
 };

@@ -3,7 +3,6 @@ import { useSelector } from "react-redux";
 import { useCancelDeliveryMutation, useGetDeliveryQuery } from "../../../api/generated/endpoints";
 import { DeliveryState } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
@@ -11,20 +10,19 @@ import Banner from "../../../components/status/Banner";
 import QueryContent from "../../../components/status/QueryContent";
 import Skeleton from "../../../components/status/Skeleton";
 import StepProgress from "../../../components/status/StepProgress";
-import Icon from "../../../components/text/Icon";
 import IconDisc from "../../../components/text/IconDisc";
 import Text from "../../../components/text/Text";
 import Eta from "../../../components/trip/Eta";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { useLiveRegion } from "../../../hooks/useLiveRegion";
-import { useServerNow } from "../../../hooks/useServerNow";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
-import { formatDayAndTime, formatTime } from "../../../utils/dates";
-import { hasActiveCourier, isDeliveryOpen } from "../../../utils/deliveries";
+import { formatTime } from "../../../utils/dates";
+import { hasActiveCourier, hasSilentCourier, isDeliveryOpen } from "../../../utils/deliveries";
 import { formatCurrency } from "../../../utils/format";
 import { isolateText } from "../../../utils/text";
 import SendAgainButton from "../SendAgainButton";
+import SilentCourierNotice from "../SilentCourierNotice";
 import MapPreview from "../map/MapPreview";
 import {
   canCancelOrder,
@@ -36,9 +34,8 @@ import { useOrderPolling } from "../useOrderPolling";
 import CourierCard from "./CourierCard";
 import CustomerCard from "./CustomerCard";
 import LinkCard from "./LinkCard";
+import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
-
-const TIME_FIELDS = ["createdAt", "acceptedAt", "assignedAt", "pickedUpAt", "endedAt"];
 
 function OrderHeading({ order }) {
   const { title, message, tone } = describeOrderStatus(order);
@@ -108,35 +105,6 @@ function OrderNotice({ order }) {
   return bannerProps && <Banner icon="alert-circle" {...bannerProps} />;
 }
 
-function OrderTimeline({ order }) {
-  const { t } = useTranslation("orders");
-  const nowMs = useServerNow();
-
-  return (
-    <Card>
-      {TIME_FIELDS.filter((field) => order[field]).map((field) => {
-        const isEndTime = field === "endedAt";
-        const isFailure = isEndTime && order.state !== DeliveryState.DELIVERED;
-        return (
-          <Row key={field} accessible gap="small">
-            <Icon
-              name={isFailure ? "close-circle" : "checkmark-circle"}
-              size={18}
-              color={isFailure ? "danger" : "success"}
-            />
-            <Column isFlexible>
-              <Text variant="secondary" color="text">
-                {isEndTime ? describeOrderStatus(order).badge : t(`timeline.${field}`)}
-              </Text>
-            </Column>
-            <Text variant="caption">{formatDayAndTime(order[field], nowMs)}</Text>
-          </Row>
-        );
-      })}
-    </Card>
-  );
-}
-
 function CancelOrderButton({ order }) {
   const { t } = useTranslation("orders");
   const cancelOrder = useDestructiveCommand(useCancelDeliveryMutation(), {
@@ -186,6 +154,7 @@ export default function OrderDetailScreen({ navigation, route }) {
     >
       <OrderHeading order={order} />
       <OrderNotice order={order} />
+      {hasSilentCourier(order) && <SilentCourierNotice order={order} />}
       {isAwaitingCustomer(order) && <LinkCard order={order} />}
       {order.acceptedAt && order.route.length > 0 && (
         <MapPreview

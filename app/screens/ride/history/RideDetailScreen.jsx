@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { RideState, Role } from "../../../api/generated/enums";
+import { RideCancelReason, RideState, Role } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Row from "../../../components/layout/Row";
@@ -16,7 +16,7 @@ import Banner from "../../../components/status/Banner";
 import { RADII } from "../../../constants/theme";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
 import { getRiderName } from "../../../utils/rideText";
-import { getRideEndpoints } from "../../../utils/rides";
+import { getRideEndpoints, isRideRedacted } from "../../../utils/rides";
 import { isolateText } from "../../../utils/text";
 import RideEndpoints from "../RideEndpoints";
 import RideRoute from "../RideRoute";
@@ -31,6 +31,11 @@ import RideHeadline from "./RideHeadline";
 
 // A pin is drawn above its coordinate, so the map's top edge would clip it without this inset.
 const MAP_TOP_INSET = 36;
+
+function getCancellationCause({ cancelReason, cancelledBy, viewerRole }) {
+  if (cancelReason === RideCancelReason.DRIVER_SILENT) return "silence";
+  return cancelledBy === viewerRole ? "viewer" : cancelledBy;
+}
 
 function RatingCard({ ride }) {
   const { t } = useTranslation("ride");
@@ -57,9 +62,8 @@ function ParticipantCard({ ride }) {
   const navigation = useNavigation();
   return (
     <Card>
-      {ride.viewerRole === Role.RIDER ? (
-        <DriverSummary driver={ride.driver} />
-      ) : (
+      {ride.viewerRole === Role.RIDER && <DriverSummary driver={ride.driver} />}
+      {ride.viewerRole === Role.DRIVER && !isRideRedacted(ride) && (
         <ListRow
           leading={<Avatar name={ride.riderName} />}
           title={getRiderName(ride)}
@@ -67,14 +71,16 @@ function ParticipantCard({ ride }) {
         />
       )}
       <Row gap="small" canWrap>
-        <Button
-          title={t("chat:title")}
-          icon="chatbubble-ellipses"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
-          style={styles.action}
-        />
+        {!isRideRedacted(ride) && (
+          <Button
+            title={t("chat:title")}
+            icon="chatbubble-ellipses"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
+            style={styles.action}
+          />
+        )}
         <Button
           title={t("detail.getHelp")}
           icon="help-buoy"
@@ -94,7 +100,6 @@ function RideDetailScreen({ ride, navigation }) {
   const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const isRider = ride.viewerRole === Role.RIDER;
   const isCompleted = ride.state === RideState.COMPLETED;
-  const cancelActor = ride.cancelledBy === ride.viewerRole ? "viewer" : ride.cancelledBy;
 
   return (
     <Screen
@@ -116,11 +121,11 @@ function RideDetailScreen({ ride, navigation }) {
         </MapCanvas>
       </View>
       <RideHeadline ride={ride} />
-      {cancelActor && (
+      {ride.cancelledBy && (
         <Banner
           icon="close-circle"
           tone="neutral"
-          title={t(`detail.cancelledBy.${cancelActor}`)}
+          title={t(`detail.cancelledBy.${getCancellationCause(ride)}`)}
           message={ride.cancelNote && isolateText(ride.cancelNote)}
         />
       )}

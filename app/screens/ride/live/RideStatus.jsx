@@ -19,6 +19,7 @@ import { useTheme } from "../../../hooks/useTheme";
 import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
+import SilentDriverNotice from "./SilentDriverNotice";
 import StageHeading from "./StageHeading";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
@@ -99,6 +100,7 @@ export default function RideStatus({ ride }) {
     <>
       <StageHeading ride={ride} trailing={hasEta && <Eta job={ride} />} />
       <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
+      <SilentDriverNotice ride={ride} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />
       <Divider />

@@ -213,6 +213,22 @@ test("a driver who declined is listed after the others", async () => {
   expect(screen.getAllByText(/^(Karim|Rana)$/)[0]).toHaveTextContent("Rana");
 });
 
+test("one tap leaves a silent driver for the picker", async () => {
+  const nextDriver = buildNearbyDriver({ id: "user-3", name: "Rana Saab" });
+  harness.server.setResponse("GET /drivers/nearby", buildPage([nextDriver]));
+  harness.server.setResponse(
+    "POST /rides/ride-1/release-driver",
+    buildRiderRide("cancelled", { cancelReason: "driver_silent" }),
+  );
+  await startWithRide(harness, "requested");
+  publishRide(harness.server, buildRiderRide("accepted", { driverSilentSince: buildTime(-300) }));
+
+  await tapText("Choose another driver");
+
+  expect(await screen.findByText(/We lost contact with Karim/)).toBeOnTheScreen();
+  expect(await screen.findByText("Rana")).toBeOnTheScreen();
+});
+
 describe("a minimised ride", () => {
   beforeEach(async () => {
     await startWithRide(harness, "accepted");

@@ -10,7 +10,13 @@ import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 // picker, because the rider has probably left the pickup.
 const MAX_REBOOKING_AGE_MS = 15 * 60_000;
 
-const REBOOKABLE_OUTCOMES = ["expired", "declined", "withdrawn", "cancelledByDriver"];
+const REBOOKABLE_OUTCOMES = [
+  "expired",
+  "declined",
+  "withdrawn",
+  "cancelledByDriver",
+  "driverSilent",
+];
 const OUTCOMES_BY_ACTOR = {
   [Role.RIDER]: "cancelledByRider",
   [Role.DRIVER]: "cancelledByDriver",
@@ -26,6 +32,7 @@ export function getRideOutcome(ride) {
   if (ride.riderLeftAt) return "left";
   if (ride.state !== RideState.CANCELLED) return ride.state;
   if (ride.cancelReason === RideCancelReason.DECLINED) return "declined";
+  if (ride.cancelReason === RideCancelReason.DRIVER_SILENT) return "driverSilent";
   if (ride.cancelledBy === Role.RIDER && !ride.acceptedAt) return "withdrawn";
   return OUTCOMES_BY_ACTOR[ride.cancelledBy];
 }
