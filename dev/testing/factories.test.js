@@ -13,7 +13,7 @@ import {
   buildMessage,
   buildRiderRide,
 } from "./rideFactories";
-import { buildTicketWithReply, buildTicket } from "./ticketFactories";
+import { buildTicket, buildTicketWithReply } from "./ticketFactories";
 
 /** A JSON.parse reviver that turns each OpenAPI 3.0 schema into a strict JSON Schema. */
 function convertSchema(_key, schema) {

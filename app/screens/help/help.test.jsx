@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildPage, CONFIG } from "../../../dev/testing/factories";
-import { buildAnsweredTicket, buildTicket } from "../../../dev/testing/ticketFactories";
+import { buildTicket, buildTicketWithReply } from "../../../dev/testing/ticketFactories";
 
 const BODY_LABEL = "What do you need help with?";
 
@@ -60,7 +60,7 @@ test("a reply sent while the app was closed shows a toast at the next start", as
   await sendTicket();
   await harness.setOnline(false);
   await harness.restartApp();
-  harness.server.setResponse("GET /tickets", buildPage([buildAnsweredTicket()]));
+  harness.server.setResponse("GET /tickets", buildPage([buildTicketWithReply()]));
 
   await harness.setOnline(true);
 
@@ -69,7 +69,7 @@ test("a reply sent while the app was closed shows a toast at the next start", as
 
 describe("with an earlier ticket", () => {
   beforeEach(async () => {
-    harness.server.setResponse("GET /tickets", buildPage([buildAnsweredTicket()]));
+    harness.server.setResponse("GET /tickets", buildPage([buildTicketWithReply()]));
     await openHelp();
     await tapText("Your requests");
     await screen.findByText(/I left my bag/);

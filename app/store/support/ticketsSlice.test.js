@@ -1,4 +1,4 @@
-import { buildTicketWithReply, buildTicket } from "../../../dev/testing/ticketFactories";
+import { buildTicket, buildTicketWithReply } from "../../../dev/testing/ticketFactories";
 import {
   selectMayHaveOpenTicket,
   selectUnreadTicketIds,
