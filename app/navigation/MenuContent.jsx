@@ -9,6 +9,7 @@ import Column from "../components/layout/Column";
 import Divider from "../components/layout/Divider";
 import Row from "../components/layout/Row";
 import Avatar from "../components/people/Avatar";
+import Rating from "../components/people/Rating";
 import SosButton from "../components/screen/SosButton";
 import Icon from "../components/text/Icon";
 import Text from "../components/text/Text";
@@ -17,6 +18,7 @@ import { useBottomPadding } from "../hooks/useBottomPadding";
 import { useTheme } from "../hooks/useTheme";
 import ApplicationCard from "../screens/application/ApplicationCard";
 import { homeRouteSelected, selectUser } from "../store/core/sessionSlice";
+import { selectDriverProfile } from "../store/driver/driverSlice";
 import { formatPhone } from "../utils/phone";
 
 // The routes that the app can open on, with the role that each needs, in order of preference.
@@ -56,6 +58,7 @@ export default function MenuContent({ state, descriptors, navigation }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
+  const driverProfile = useSelector(selectDriverProfile);
   const isClosed = useDrawerStatus() === "closed";
   const paddingTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
@@ -81,6 +84,7 @@ export default function MenuContent({ state, descriptors, navigation }) {
           <Text variant="secondary" isLeftToRight>
             {formatPhone(user.phone)}
           </Text>
+          {Boolean(driverProfile?.rating) && <Rating rating={driverProfile.rating} />}
         </Column>
       </Row>
       <Divider />

@@ -58,13 +58,13 @@ test("the earnings of an earlier day are replaced with today's", async () => {
   harness.server.setResponse("GET /driver/state", buildDriverState());
   const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
   await harness.startSignedIn(DRIVER_USER);
-  await screen.findByText("Cash · 14 Mar 2024");
+  await screen.findByText(/^14 Mar 2024 · /);
   harness.server.setResponse("GET /driver/earnings/today", earnings);
 
   // Runs the minute timers now. The scripted server needs real timers, so they cannot be faked.
   for (const [tick, intervalMs] of setIntervalSpy.mock.calls) if (intervalMs === 60_000) tick();
 
-  expect(await screen.findByText("Cash today")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Today · /)).toBeOnTheScreen();
 });
 
 test("the driver picker shows a failed search as an error, and not as an empty list", async () => {

@@ -30,7 +30,6 @@ const JOB_DEFINITIONS = {
     getEndpoints: getRideEndpoints,
     getPresentation: () => ({
       tone: "brand",
-      approachLabel: i18n.t("driver:offer.toPickup"),
       pickup: { label: i18n.t("pickup"), pinKind: "pickup" },
       destination: { label: i18n.t("destination"), pinKind: "destination" },
     }),
@@ -58,7 +57,6 @@ const JOB_DEFINITIONS = {
     }),
     getPresentation: () => ({
       tone: "accent",
-      approachLabel: i18n.t("courier:offer.toStore"),
       pickup: { label: i18n.t("courier:store"), pinKind: "store" },
       destination: { label: i18n.t("courier:customer"), pinKind: "customer" },
     }),

@@ -28,6 +28,8 @@ export function buildOffer(overrides) {
     destination: route.at(-1),
     pickupName,
     destinationName,
+    pickupArea: { en: "Hamra", ar: "الحمرا" },
+    destinationArea: { en: "Achrafieh", ar: "الأشرفية" },
     distanceKm: 4.2,
     durationSeconds: 660,
     route,

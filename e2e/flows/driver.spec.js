@@ -100,7 +100,7 @@ test("a request expands a collapsed sheet", async ({ api, openApp, t }) => {
   await page.mouse.down();
   await page.mouse.move(x, y + 200, { steps: 10 });
   await page.mouse.up();
-  await expect(findText(page, t("driver:earnings.rating"))).not.toBeInViewport();
+  await expect(findText(page, t("units.currency"))).not.toBeInViewport();
 
   await requestRide(await api.createUser(), driver);
 

@@ -18,6 +18,7 @@ import {
   arriveAtDestination,
   completeJob,
   enterPin,
+  findEmptyEarnings,
   findOnlineSwitch,
   findPinInput,
   openOnlineDriverApp,
@@ -49,6 +50,7 @@ describeEachLanguage(() => {
   test("earnings that fail to load can be retried", async ({
     api,
     openApp,
+    captureScreen,
     captureWithText,
     t,
   }) => {
@@ -60,7 +62,8 @@ describeEachLanguage(() => {
 
     await page.unroute("**/earnings/today");
     await tapButton(page, t("actions.retry"));
-    await captureWithText(page, "driver-home-offline", "driver:earnings.cashToday");
+    await expect(findEmptyEarnings(page, t)).toBeVisible();
+    await captureScreen(page, "driver-home-offline");
   });
 
   test("going online with an inaccurate position warns of a weak signal", async ({

@@ -7,6 +7,11 @@ export function findOnlineSwitch(page, t) {
   return page.getByRole("switch", { name: t("driver:status.switchLabel") });
 }
 
+/** The first line of the cash card of a driver who has no job today. */
+export function findEmptyEarnings(page, t) {
+  return page.getByText(t("driver:earnings.rideCount", { count: 0 }));
+}
+
 export function findPinInput(page, t) {
   return page.getByRole("textbox", { name: t("driver:pin.label") });
 }

@@ -36,15 +36,15 @@ export default function ActiveJobBar() {
 
   return (
     <ListRow
-      leading={<Icon name="speedometer" color="black" />}
+      leading={<Icon name="speedometer" color="textInverse" />}
       title={t(offer ? `offer.title.${offer.type}` : `job.resume.${job.type}`)}
-      titleColor="black"
-      trailing={<Icon name="chevron-up" color="black" />}
+      titleColor="textInverse"
+      trailing={<Icon name="chevron-up" color="textInverse" />}
       onPress={() => rootNavigation.navigate("DriverJob")}
       // The screen above already pads by the `bottom` inset, so overlap that padding.
       style={[
         styles.bar,
-        { backgroundColor: colors.warning },
+        { backgroundColor: colors.surfaceInverse },
         { marginTop: -bottom, paddingBottom: bottom + SPACING.gap },
       ]}
     />

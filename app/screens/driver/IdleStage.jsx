@@ -3,12 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../api/generated/endpoints";
 import IconButton from "../../components/buttons/IconButton";
-import ArtworkCard from "../../components/layout/ArtworkCard";
 import Card from "../../components/layout/Card";
+import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import ListRow from "../../components/lists/ListRow";
-import StatRow from "../../components/lists/StatRow";
-import Rating from "../../components/people/Rating";
 import Banner from "../../components/status/Banner";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
@@ -25,17 +23,19 @@ import {
 } from "../../store/driver/driverSlice";
 import { formatDay, isSameDay } from "../../utils/dates";
 import { formatCurrency } from "../../utils/format";
+import { joinDetails } from "../../utils/text";
 import StatusControl from "./StatusControl";
 
 // QueryObserver keeps both results current.
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
-function EarningsSummary({ earnings, rating, onOutdated }) {
+function EarningsCard({ earnings, onOutdated }) {
   const { t } = useTranslation("driver");
   const nowMs = useServerNow();
-  // Offline, `earnings` is the last cached response, whose `date` can be before today.
-  const isToday = isSameDay(earnings.date, nowMs);
-  const day = formatDay(earnings.date, nowMs);
+  const jobCounts = t("earnings.jobCounts", {
+    rides: t("earnings.rideCount", { count: earnings.rideCount }),
+    deliveries: t("earnings.deliveryCount", { count: earnings.deliveryCount }),
+  });
 
   // After midnight, the new day is requested at each tick of `nowMs` until it has loaded.
   useEffect(() => {
@@ -43,19 +43,13 @@ function EarningsSummary({ earnings, rating, onOutdated }) {
   }, [earnings.date, nowMs, onOutdated]);
 
   return (
-    <>
-      <ArtworkCard>
-        <Text>{isToday ? t("earnings.cashToday") : t("earnings.cashOnDay", { day })}</Text>
+    <Card variant="panel">
+      <Column>
+        {/* Offline, `earnings` is the last cached response, whose `date` can be before today. */}
+        <Text variant="secondary">{joinDetails(formatDay(earnings.date, nowMs), jobCounts)}</Text>
         <Amount amountLbp={earnings.cashLbp} />
-      </ArtworkCard>
-      <StatRow
-        stats={[
-          { label: t("earnings.rides"), value: earnings.rideCount },
-          { label: t("earnings.deliveries"), value: earnings.deliveryCount },
-          { label: t("earnings.rating"), value: <Rating rating={rating} variant="label" /> },
-        ]}
-      />
-    </>
+      </Column>
+    </Card>
   );
 }
 
@@ -79,28 +73,28 @@ function StoreDebtRow({ debt: { store, amountLbp } }) {
   }
 
   return (
-    <Card>
-      <ListRow
-        title={amount}
-        subtitle={t("debt.recipient", { store: store.name })}
-        trailing={
-          <Row gap="small">
-            <IconButton
-              icon="navigate"
-              label={t("driver:job.navigate")}
-              variant="neutral"
-              onPress={() => links.openDirections(store)}
-            />
-            <IconButton
-              icon="checkmark"
-              label={t("debt.paid")}
-              variant="neutral"
-              onPress={confirmPayment}
-            />
-          </Row>
-        }
-      />
-    </Card>
+    <ListRow
+      icon="storefront"
+      tone="warning"
+      title={amount}
+      subtitle={t("debt.recipient", { store: store.name })}
+      trailing={
+        <Row gap="small">
+          <IconButton
+            icon="navigate"
+            label={t("driver:job.navigate")}
+            variant="neutral"
+            onPress={() => links.openDirections(store)}
+          />
+          <IconButton
+            icon="checkmark"
+            label={t("debt.paid")}
+            variant="neutral"
+            onPress={confirmPayment}
+          />
+        </Row>
+      }
+    />
   );
 }
 
@@ -133,16 +127,10 @@ export function IdlePanel() {
       ))}
       <QueryContent
         query={earningsQuery}
-        skeleton={<Skeleton rowCount={3} rowHeight={52} />}
+        skeleton={<Skeleton rowCount={1} rowHeight={90} />}
         isCompact
       >
-        {(earnings) => (
-          <EarningsSummary
-            earnings={earnings}
-            rating={profile.rating}
-            onOutdated={earningsQuery.refetch}
-          />
-        )}
+        {(earnings) => <EarningsCard earnings={earnings} onOutdated={earningsQuery.refetch} />}
       </QueryContent>
     </>
   );

@@ -16,14 +16,18 @@ import { getJobEndpoints, getJobPresentation } from "../../utils/jobs";
 import { openSettingsForProblem } from "../../utils/locationPermission";
 import { getTripLeg, trimRoute } from "../../utils/routeProgress";
 
+function buildPin({ pinKind, label }, coordinate) {
+  return { kind: pinKind, label, coordinate };
+}
+
 /** Returns the map's `pins`, the solid `route` and the dashed `upcomingRoute`. */
 function buildMapFeatures({ name, offer, job }) {
   if (name === "idle" || name === "cancelled") return { pins: [] };
   const { route, approach } = offer ?? job;
   const presentation = getJobPresentation(offer ?? job);
   const { pickup, destination } = offer ?? getJobEndpoints(job);
-  const pickupPin = { kind: presentation.pickup.pinKind, coordinate: pickup };
-  const destinationPin = { kind: presentation.destination.pinKind, coordinate: destination };
+  const pickupPin = buildPin(presentation.pickup, pickup);
+  const destinationPin = buildPin(presentation.destination, destination);
 
   switch (name) {
     case "offer":

@@ -8,7 +8,7 @@ import Column from "../../components/layout/Column";
 import LocationPermissionSheet from "../../components/overlays/LocationPermissionSheet";
 import Spinner from "../../components/status/Spinner";
 import Text from "../../components/text/Text";
-import { RADII, SHADOWS, SPACING, TONES } from "../../constants/theme";
+import { RADII, SHADOWS, SPACING } from "../../constants/theme";
 import { useCommand } from "../../hooks/useCommand";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useServices } from "../../hooks/useServices";
@@ -19,17 +19,17 @@ import { refreshLocationPermission } from "../../store/core/locationSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
 import { getLocationProblem, openSettingsForProblem } from "../../utils/locationPermission";
 
-const STATUS_TONES = {
-  offDuty: "neutral",
-  noLocation: "warning",
-  noConnection: "warning",
-  waiting: "success",
+const STATUS_COLORS = {
+  offDuty: { dot: "muted", halo: "panel" },
+  waiting: { dot: "success", halo: "successFill" },
 };
+// For every other status: the driver is online, and cannot get requests.
+const WARNING_COLORS = { dot: "warning", halo: "warningFill", text: "warningText" };
 
-/** A switch whose whole card is the touch target. `tone` is a key of TONES. */
-function StatusSwitch({ label, title, message, tone, isOn, isLoading, onPress }) {
+/** A switch whose whole row is the touch target. */
+function StatusSwitch({ label, title, message, status, isOn, isLoading, onPress }) {
   const { colors } = useTheme();
-  const { background, foreground } = TONES[tone];
+  const { dot, halo, text } = STATUS_COLORS[status] ?? WARNING_COLORS;
   const trackColor = isOn ? colors.successText : colors.muted;
   return (
     <Touchable
@@ -39,11 +39,14 @@ function StatusSwitch({ label, title, message, tone, isOn, isLoading, onPress })
       aria-checked={isOn}
       aria-busy={isLoading}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors[background] }]}
+      style={styles.row}
     >
+      <View style={[styles.halo, { backgroundColor: colors[halo] }]}>
+        <View style={[styles.dot, { backgroundColor: colors[dot] }]} />
+      </View>
       <Column isFlexible>
         <Text variant="heading">{title}</Text>
-        <Text variant="secondary" color={foreground}>
+        <Text variant="secondary" color={text}>
           {message}
         </Text>
       </Column>
@@ -109,7 +112,7 @@ export default function StatusControl() {
         label={t("status.switchLabel")}
         title={t(isOnDuty ? "status.onlineTitle" : "status.offlineTitle")}
         message={t(`status.${status}`)}
-        tone={STATUS_TONES[status]}
+        status={status}
         isOn={isOnDuty}
         isLoading={changeStatus.isPending}
         onPress={isOnDuty ? goOffline : checkLocationAndGoOnline}
@@ -127,17 +130,12 @@ export default function StatusControl() {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.medium,
-    paddingVertical: SPACING.gap,
-    borderRadius: RADII.card,
-  },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.small },
+  halo: { padding: SPACING.tiny, borderRadius: RADII.pill },
+  dot: { width: 12, height: 12, borderRadius: RADII.pill },
   track: {
     width: 64,
-    padding: SPACING.tiny,
+    padding: 3,
     alignItems: "flex-start",
     borderRadius: RADII.pill,
   },

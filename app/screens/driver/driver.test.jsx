@@ -47,7 +47,7 @@ test("earnings that failed to load are not shown as zero", async () => {
 
   await screen.findByText("Waiting for requests");
   expect(await screen.findByText("We couldn't load this")).toBeOnTheScreen();
-  expect(screen.queryByText("Cash today")).toBeNull();
+  expect(screen.queryByText("0 LBP")).toBeNull();
 });
 
 test("earnings of an earlier day are labelled with their date", async () => {
@@ -56,7 +56,7 @@ test("earnings of an earlier day are labelled with their date", async () => {
 
   await startDriverApp();
 
-  expect(await screen.findByText("Cash · 14 Mar 2024")).toBeOnTheScreen();
+  expect(await screen.findByText("14 Mar 2024 · 4 rides, 0 deliveries")).toBeOnTheScreen();
 });
 
 test.each([
@@ -81,6 +81,13 @@ test.each([
   fireEvent.press(await screen.findByText("Turn on"));
 
   expect(harness.services.links[linkName]).toHaveBeenCalledTimes(1);
+});
+
+test("a request gives the time, distance and address of the trip", async () => {
+  await startDriverApp({ offer: buildOffer() });
+
+  expect(await screen.findByText("11 min · 4.2 km trip")).toBeOnTheScreen();
+  expect(screen.getByText("Sassine Square, Achrafieh")).toBeOnTheScreen();
 });
 
 test("accepting without a connection says so", async () => {

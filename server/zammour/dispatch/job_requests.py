@@ -10,6 +10,7 @@ from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.dispatch.models import JobType, Offer
 from zammour.dispatch.schemas import JobRequestSchema
+from zammour.geo.places.reverse_geocoding import describe_area
 from zammour.geo.routing import Route
 from zammour.push.service import enqueue_push
 
@@ -34,6 +35,14 @@ class JobRequest:
     @property
     def destination(self) -> Coordinate:
         return self.trip.path[-1]
+
+    @property
+    def pickup_area(self) -> LocalizedText:
+        return describe_area(self.pickup)
+
+    @property
+    def destination_area(self) -> LocalizedText:
+        return describe_area(self.destination)
 
 
 def publish_job_request(job_request: JobRequest) -> None:

@@ -62,6 +62,8 @@ class JobRequestSchema(Schema):
     destination = fields.Nested(CoordinateSchema, required=True)
     pickup_name = fields.Nested(LocalizedTextSchema, required=True)
     destination_name = fields.Nested(LocalizedTextSchema, required=True)
+    pickup_area = fields.Nested(LocalizedTextSchema, required=True)
+    destination_area = fields.Nested(LocalizedTextSchema, required=True)
     distance_km = Kilometers(required=True, attribute="distance_meters")
     duration_seconds = fields.Integer(required=True, attribute="trip.duration_seconds")
     route = Path(required=True, attribute="trip.path")

@@ -1,23 +1,27 @@
 import { useTranslation } from "react-i18next";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
 import Amount from "../../../components/text/Amount";
 import Text from "../../../components/text/Text";
 import { calculateCashDueLbp } from "../../../utils/jobs";
 
-export default function CashDueCard({ job, details }) {
+/** The amount to collect. `children` are the lines of its breakdown. */
+export default function CashDueCard({ job, details, children }) {
   const { t } = useTranslation("driver");
   return (
     <Card variant="panel">
       <Column accessible align="center">
-        <Text role="heading" variant="label" color="brandText">
+        <Text role="heading" variant="label">
           {t("job.collectCash")}
         </Text>
         <Amount amountLbp={calculateCashDueLbp(job)} variant="display" isCentered />
-        <Text variant="secondary" color="brandText" isCentered>
+        <Text variant="secondary" isCentered>
           {details}
         </Text>
       </Column>
+      {children && <Divider />}
+      {children}
     </Card>
   );
 }

@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { usePickUpDeliveryMutation } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
+import DetailRow from "../../../components/lists/DetailRow";
 import ListRow from "../../../components/lists/ListRow";
-import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
 import { useCommand } from "../../../hooks/useCommand";
 import { playHaptic } from "../../../services/haptics";
@@ -29,12 +31,10 @@ function DeliveryAmounts({ delivery: { feeLbp, collectAmountLbp } }) {
   const { t } = useTranslation("courier");
   const goodsAmount = collectAmountLbp ? formatCurrency(collectAmountLbp) : t("amounts.nothingDue");
   return (
-    <StatRow
-      stats={[
-        { label: t("amounts.fee"), value: formatCurrency(feeLbp) },
-        { label: t("amounts.goods"), value: goodsAmount },
-      ]}
-    />
+    <Column gap="tiny">
+      <DetailRow label={t("amounts.fee")} value={formatCurrency(feeLbp)} />
+      <DetailRow label={t("amounts.goods")} value={goodsAmount} />
+    </Column>
   );
 }
 
@@ -67,7 +67,9 @@ export function ToStorePanel({ job: delivery }) {
         )}
       />
       <DeliveryNote icon="document-text" note={delivery.note} />
-      <DeliveryAmounts delivery={delivery} />
+      <Card variant="panel">
+        <DeliveryAmounts delivery={delivery} />
+      </Card>
     </>
   );
 }
@@ -103,7 +105,9 @@ export function ToCustomerPanel({ job: delivery }) {
       />
       <Divider />
       <CustomerDetails delivery={delivery} />
-      <DeliveryAmounts delivery={delivery} />
+      <Card variant="panel">
+        <DeliveryAmounts delivery={delivery} />
+      </Card>
     </>
   );
 }
@@ -136,8 +140,9 @@ export function DeliveryPaymentPanel({ job: delivery }) {
   return (
     <>
       <CustomerDetails delivery={delivery} />
-      <CashDueCard job={delivery} details={t("order", { number: delivery.number })} />
-      <DeliveryAmounts delivery={delivery} />
+      <CashDueCard job={delivery} details={t("order", { number: delivery.number })}>
+        <DeliveryAmounts delivery={delivery} />
+      </CashDueCard>
     </>
   );
 }

@@ -4,13 +4,13 @@ import { useDispatch } from "react-redux";
 import { api } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
-import StatRow from "../../../components/lists/StatRow";
 import Badge from "../../../components/status/Badge";
 import CountdownRing from "../../../components/status/CountdownRing";
 import Amount from "../../../components/text/Amount";
 import Text from "../../../components/text/Text";
-import TripEndpoints from "../../../components/trip/TripEndpoints";
+import EndpointRow from "../../../components/trip/EndpointRow";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfig } from "../../../hooks/useConfig";
 import { useCountdown } from "../../../hooks/useCountdown";
@@ -20,31 +20,49 @@ import {
   formatCurrency,
   formatDistance,
   formatDuration,
-  formatKilometers,
   getLocalizedText,
 } from "../../../utils/format";
 import { getJobCommand, getJobPresentation, getOfferedJob } from "../../../utils/jobs";
 
 /** @import { JobRequest } from "../../../api/generated/types" */
 
+/** One leg of the offer, to the endpoint with this `name` and `area`. */
+function OfferLeg({ kind, kindLabel, leg, name, area }) {
+  const { t } = useTranslation("driver");
+  const address = { name: getLocalizedText(name), area: getLocalizedText(area) };
+  const hasArea = address.area !== "" && address.area !== address.name;
+  return (
+    <EndpointRow
+      kind={kind}
+      kindLabel={kindLabel}
+      title={t(`offer.leg.${kind}`, {
+        duration: formatDuration(leg.durationSeconds),
+        distance: formatDistance(leg.distanceKm * 1000),
+      })}
+      subtitle={hasArea ? t("offer.address", address) : address.name}
+      isLarge
+    />
+  );
+}
+
 /** @param {{ offer: JobRequest }} props */
 export function OfferPanel({ offer }) {
   const { t } = useTranslation("driver");
   const { offerTimeoutSeconds } = useConfig();
   const remainingSeconds = useCountdown(offer.expiresAt);
-  const { tone, approachLabel, pickup, destination } = getJobPresentation(offer);
+  const { tone, pickup, destination } = getJobPresentation(offer);
 
   return (
     <>
       <Row>
         <Column isFlexible align="flex-start">
           <Badge title={t(`offer.type.${offer.type}`)} tone={tone} />
-          <Amount amountLbp={offer.fareLbp} role="heading" />
-          {offer.collectAmountLbp > 0 && (
-            <Text variant="secondary">
-              {t("courier:offer.goods", { amount: formatCurrency(offer.collectAmountLbp) })}
-            </Text>
-          )}
+          <Amount amountLbp={offer.fareLbp} variant="display" role="heading" />
+          <Text variant="secondary">
+            {offer.collectAmountLbp > 0
+              ? t("courier:offer.goods", { amount: formatCurrency(offer.collectAmountLbp) })
+              : t("offer.inCash")}
+          </Text>
         </Column>
         <CountdownRing
           remainingSeconds={Math.min(remainingSeconds, offerTimeoutSeconds)}
@@ -52,19 +70,23 @@ export function OfferPanel({ offer }) {
           label={t("offer.secondsLeft")}
         />
       </Row>
-      <StatRow
-        stats={[
-          { label: approachLabel, value: formatDistance(offer.approach.distanceKm * 1000) },
-          { label: t("offer.trip"), value: formatKilometers(offer.distanceKm) },
-          { label: t("offer.time"), value: formatDuration(offer.durationSeconds) },
-        ]}
-      />
-      <TripEndpoints
-        startLabel={pickup.label}
-        startName={getLocalizedText(offer.pickupName)}
-        endLabel={destination.label}
-        endName={getLocalizedText(offer.destinationName)}
-      />
+      <Divider />
+      <Column gap="gap">
+        <OfferLeg
+          kind="start"
+          kindLabel={pickup.label}
+          leg={offer.approach}
+          name={offer.pickupName}
+          area={offer.pickupArea}
+        />
+        <OfferLeg
+          kind="end"
+          kindLabel={destination.label}
+          leg={offer}
+          name={offer.destinationName}
+          area={offer.destinationArea}
+        />
+      </Column>
     </>
   );
 }
