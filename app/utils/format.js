@@ -1,7 +1,11 @@
 import { i18n } from "../locales/i18n";
+import { isolateLeftToRight } from "./text";
 
 // en-US gives Western digits and comma grouping, which both languages use.
 const numberFormat = new Intl.NumberFormat("en-US");
+const dollarFormat = new Intl.NumberFormat("en-US", { style: "currency", currency: "USD" });
+// An equivalent is rounded to 5 cents.
+const DOLLAR_ROUNDING_STEPS = 20;
 
 export function formatNumber(value) {
   return numberFormat.format(value);
@@ -9,6 +13,13 @@ export function formatNumber(value) {
 
 export function formatCurrency(amountLbp) {
   return i18n.t("units.amount", { amount: formatNumber(amountLbp) });
+}
+
+/** Formats 250,000 at 89,500 as "≈ $2.80". Returns null without an amount or a rate. */
+export function formatDollarEquivalent(amountLbp, lbpPerUsd) {
+  if (!amountLbp || !lbpPerUsd) return null;
+  const stepCount = Math.round((amountLbp * DOLLAR_ROUNDING_STEPS) / lbpPerUsd);
+  return isolateLeftToRight(`≈ ${dollarFormat.format(stepCount / DOLLAR_ROUNDING_STEPS)}`);
 }
 
 export function formatPoints(count) {

@@ -3,6 +3,7 @@ import {
   formatCountdown,
   formatCurrency,
   formatDistance,
+  formatDollarEquivalent,
   formatDuration,
   formatPoints,
 } from "./format";
@@ -45,4 +46,12 @@ test.each([
 
 test("a countdown pads its seconds", () => {
   expect(formatCountdown(65)).toBe("1:05");
+});
+
+test("a dollar equivalent is rounded to 5 cents", () => {
+  expect(formatDollarEquivalent(250_000, 89_500)).toContain("≈ $2.80");
+});
+
+test("an amount without a rate has no dollar equivalent", () => {
+  expect(formatDollarEquivalent(250_000, null)).toBeNull();
 });

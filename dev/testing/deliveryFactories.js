@@ -22,6 +22,7 @@ function buildStateFields(state, now) {
     buildingNote: "Haddad building, 3rd floor",
     distanceKm: 4.2,
     durationSeconds: 720,
+    lbpPerUsd: null,
     feeLbp: 150_000,
     route: [STORE_COORDINATE, DROP_COORDINATE],
   };

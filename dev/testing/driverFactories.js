@@ -22,6 +22,7 @@ export function buildOffer(overrides) {
     rideId: id,
     deliveryId: null,
     expiresAt: buildTime(30),
+    lbpPerUsd: null,
     fareLbp: 220_000,
     collectAmountLbp: null,
     pickup: route[0],

@@ -37,4 +37,6 @@ export const CONFIG = {
   traceRetentionDays: 90,
   customerRetentionDays: 90,
   supportPhone: null,
+  lbpPerUsd: null,
+  pauseMessage: null,
 };

@@ -46,6 +46,7 @@ function buildParticipantRide(stage) {
     durationSeconds: 660,
     isApproximate: false,
     estFareLbp: 220_000,
+    lbpPerUsd: null,
     maxFareLbp: 286_000,
     finalFareLbp: hasReached("dropped_off") ? 220_000 : null,
     distanceSource: hasReached("dropped_off") ? "gps" : null,

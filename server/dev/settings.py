@@ -16,4 +16,5 @@ class DevSettings(Settings):
     requests_per_ip_per_minute: int = 1_000_000
     # A ride that is tapped through by hand takes seconds, which makes it implausible.
     implausible_ride_points_limit: int = 1_000_000
+    lbp_per_usd: int | None = 89_500
     log_level: str = "WARNING"

@@ -14,13 +14,13 @@ from zammour.accounts.routes import blueprint as accounts_blueprint
 from zammour.accounts.sessions import load_user
 from zammour.accounts.sockets import register_connection_handlers
 from zammour.applications.routes import blueprint as applications_blueprint
+from zammour.business_settings.routes import blueprint as config_blueprint
 from zammour.chat.routes import blueprint as chat_blueprint
 from zammour.core.auth.tokens import verify_request_token
 from zammour.core.http.api import SPEC_OPTIONS, Api
 from zammour.core.http.error_handlers import register_error_handlers
 from zammour.core.http.rate_limits import limiter
 from zammour.core.http.request_logging import assign_request_id, log_response
-from zammour.core.http.routes import blueprint as config_blueprint
 from zammour.core.locales import get_request_locale
 from zammour.core.realtime.event_queue import create_client_manager
 from zammour.core.realtime.events import socketio

@@ -5,6 +5,7 @@ from typing import Any
 
 from zammour.accounts.schemas import UserSchema
 from zammour.applications.schemas import ApplicationSchema
+from zammour.business_settings.schemas import ConfigSchema
 from zammour.chat.schemas import MessageSchema
 from zammour.core.http.api import Api
 from zammour.deliveries.schemas import CourierDeliverySchema, StoreDeliverySchema
@@ -18,6 +19,7 @@ from zammour.tracking.schemas import FixSchema, FixUploadSchema, JobPositionSche
 SERVER_EVENTS: dict[str, Any] = {
     "application:update": ApplicationSchema,
     "chat:message": MessageSchema,
+    "config:update": ConfigSchema,
     "delivery:update": {"oneOf": [StoreDeliverySchema, CourierDeliverySchema]},
     "driver:location": JobPositionSchema,
     "driver:update": DriverProfileSchema,

@@ -5,8 +5,8 @@ from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import ensure_account, lock_account_by_phone
 from zammour.accounts.sessions import revoke_current_session
 from zammour.accounts.sign_in_codes import check_code, consume_code, send_code
+from zammour.business_settings.service import get_business_settings
 from zammour.core.errors import ForbiddenError
-from zammour.core.runtime.config import get_settings
 
 
 def request_sign_in_code(phone: str) -> str:
@@ -26,7 +26,7 @@ def verify_sign_in_code(phone: str, code: str, idempotency_key: str | None = Non
     consume_code(code_id, idempotency_key)
     user = ensure_account(normalized_phone)
     if user.suspended_at:
-        details = {"supportPhone": get_settings().support_phone}
+        details = {"supportPhone": get_business_settings().support_phone}
         raise ForbiddenError("account_suspended", f"User {user.id} is suspended", details)
     return user
 

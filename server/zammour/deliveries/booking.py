@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import lock_user
+from zammour.business_settings.service import require_open_bookings
 from zammour.core.errors import ConflictError
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
@@ -40,6 +41,7 @@ def create_order(
     collect_amount_lbp: int | None,
     original_order_id: UUID | None = None,
 ) -> DeliveryOrder:
+    require_open_bookings()
     store = get_owned_store(store_id, owner)
     normalized_phone = normalize_phone(customer_phone, allow_landline=True)
     _enforce_open_order_limit(owner)
@@ -74,6 +76,7 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
     if open_order := _find_open_copy(original_order_id, owner):
         return open_order
     if order.cancel_reason == DeliveryCancelReason.NO_DRIVER and order.link_expires_at > get_now():
+        require_open_bookings()
         get_owned_store(order.store_id, owner)  # The branch may have changed owner since.
         _enforce_open_order_limit(owner)
         start_search(order)

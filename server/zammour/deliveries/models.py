@@ -121,6 +121,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     reroute: Mapped[Route | None] = mapped_column(RouteType)
     distance_meters: Mapped[int | None]
     fee_lbp: Mapped[int | None]
+    lbp_per_usd: Mapped[int | None]
 
     needs_attention: Mapped[bool] = mapped_column(default=False)
     cancel_reason: Mapped[DeliveryCancelReason | None]

@@ -55,6 +55,7 @@ def build_delivery_request(order: DeliveryOrder, offer: Offer) -> JobRequest:
     return JobRequest(
         offer=offer,
         fare_lbp=order.fee_lbp,
+        lbp_per_usd=order.lbp_per_usd,
         distance_meters=order.distance_meters,
         pickup_name={"en": order.store.name, "ar": order.store.name},
         destination_name=order.destination_name,

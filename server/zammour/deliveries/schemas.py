@@ -71,6 +71,7 @@ class DeliveryProgressSchema(Schema):
     destination_name = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
     building_note = fields.String(required=True)
     distance_km = Kilometers(required=True, allow_none=True, attribute="distance_meters")
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     fee_lbp = fields.Integer(required=True, allow_none=True)
     collect_amount_lbp = fields.Integer(required=True, allow_none=True)
     driver = fields.Nested(DriverCardSchema, required=True, allow_none=True)

@@ -21,6 +21,7 @@ job_request_schema = JobRequestSchema()
 class JobRequest:
     offer: Offer
     fare_lbp: int
+    lbp_per_usd: int | None
     distance_meters: int
     pickup_name: LocalizedText
     destination_name: LocalizedText

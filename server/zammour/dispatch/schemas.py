@@ -56,6 +56,7 @@ class JobRequestSchema(Schema):
     ride_id = fields.UUID(required=True, allow_none=True, attribute="offer.ride_id")
     delivery_id = fields.UUID(required=True, allow_none=True, attribute="offer.delivery_id")
     expires_at = fields.DateTime(required=True, attribute="offer.expires_at")
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     fare_lbp = fields.Integer(required=True)
     collect_amount_lbp = fields.Integer(required=True, allow_none=True)
     pickup = fields.Nested(CoordinateSchema, required=True)

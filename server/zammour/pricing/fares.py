@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, fields
 
-from zammour.core.runtime.config import get_settings
+from zammour.business_settings.service import BusinessSettings, get_business_settings
 
 METERS_PER_KM = 1_000
 
@@ -32,7 +32,10 @@ class Fare:
 
 
 def get_current_tariff() -> Tariff:
-    settings = get_settings()
+    return build_tariff(get_business_settings())
+
+
+def build_tariff(settings: BusinessSettings) -> Tariff:
     return Tariff(**{field.name: getattr(settings, field.name) for field in fields(Tariff)})
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 
 from zammour.accounts.models import User
+from zammour.business_settings.service import require_open_bookings
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError, InvalidInputError
 from zammour.core.locales import LocalizedText
@@ -21,7 +22,7 @@ from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.geo.routing import find_route
 from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.ending import expire_overdue_rides
-from zammour.rides.estimates import estimate_ride
+from zammour.rides.estimates import price_booking
 from zammour.rides.models import PIN_LENGTH, Ride, RideActor
 from zammour.rides.notifications import publish_ride
 from zammour.rides.offering import build_ride_request
@@ -39,11 +40,13 @@ def request_ride(
     destination: Coordinate,
     pickup_name: LocalizedText | None = None,
     destination_name: LocalizedText | None = None,
+    shown_fare: dict[str, int] | None = None,
 ) -> Ride:
+    require_open_bookings()
     if driver_id == rider.id:
         raise InvalidInputError("self_booking", "driverId must differ from the rider's ID")
     _enforce_cooldowns(rider.id, driver_id)
-    estimate = estimate_ride(pickup, destination)
+    estimate = price_booking(rider.id, pickup, destination, shown_fare)
     if find_active_ride(rider):
         raise _build_active_ride_error(rider.id)
     driver = find_available_driver(driver_id, pickup)
@@ -62,6 +65,7 @@ def request_ride(
         trip=estimate.trip,
         approach=find_route(driver.coordinate, pickup),
         tariff=estimate.tariff,
+        lbp_per_usd=estimate.lbp_per_usd,
         distance_meters=estimate.distance_meters,
         est_fare_lbp=estimate.est_fare_lbp,
         pin=generate_code(PIN_LENGTH, string.digits),

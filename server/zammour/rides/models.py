@@ -105,6 +105,7 @@ class Ride(StateMachine, SilenceColumns, Entity):
     reroute: Mapped[Route | None] = mapped_column(RouteType)
 
     tariff: Mapped[Tariff] = composite(Tariff)
+    lbp_per_usd: Mapped[int | None]
     # The billed distance: estimated until drop-off, and actual afterwards.
     distance_meters: Mapped[int]
     distance_source: Mapped[DistanceSource | None]

@@ -11,6 +11,7 @@ def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
     return JobRequest(
         offer=offer,
         fare_lbp=ride.est_fare_lbp,
+        lbp_per_usd=ride.lbp_per_usd,
         distance_meters=ride.distance_meters,
         pickup_name=ride.pickup_name,
         destination_name=ride.destination_name,

@@ -40,7 +40,7 @@ driver_page_schema = schemas.DriverRidePageSchema()
 @blueprint.response(200, schemas.EstimateSchema)
 def estimate_ride(body: dict[str, Any]) -> estimates.Estimate:
     """Get the route, the estimated fare and the fare cap of a trip."""
-    return estimates.estimate_ride(**body)
+    return estimates.quote_ride(get_current_user().id, **body)
 
 
 @blueprint.post("/rides")

@@ -25,8 +25,14 @@ class EstimateRequestSchema(Schema):
     destination = fields.Nested(CoordinateSchema, required=True)
 
 
+class ShownFareSchema(Schema):
+    est_fare_lbp = fields.Integer(required=True, strict=True)
+    max_fare_lbp = fields.Integer(required=True, strict=True)
+
+
 class RideRequestSchema(EstimateRequestSchema):
     driver_id = fields.UUID(required=True)
+    shown_fare = fields.Nested(ShownFareSchema)
     pickup_name = fields.Nested(LocalizedTextSchema, allow_none=True)
     destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
 
@@ -52,6 +58,7 @@ class EstimateSchema(Schema):
     duration_seconds = fields.Integer(required=True, attribute="trip.duration_seconds")
     est_fare_lbp = fields.Integer(required=True)
     max_fare_lbp = fields.Integer(required=True)
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     is_approximate = fields.Boolean(required=True, attribute="trip.is_approximate")
     route = Path(required=True, attribute="trip.path")
 
@@ -79,6 +86,7 @@ class RideSummarySchema(Schema):
     distance_km = Kilometers(required=True, attribute="distance_meters")
     est_fare_lbp = fields.Integer(required=True)
     final_fare_lbp = fields.Integer(required=True, allow_none=True)
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     points_earned = fields.Integer(required=True, allow_none=True)
     points_on_hold = fields.Integer(required=True)
     cancelled_by = fields.Enum(RideActor, by_value=True, required=True, allow_none=True)

@@ -23,6 +23,12 @@ def publish_event(user_id: UUID, event_name: str, schema: Schema, source: Any) -
     run_after_commit(lambda: emit_event(user_id, event_name, payload))
 
 
+def broadcast_event(event_name: str, schema: Schema, source: Any) -> None:
+    """Like publish_event, but to every signed-in socket."""
+    payload = schema.dump(source)
+    run_after_commit(lambda: socketio.emit(event_name, payload, to=None))
+
+
 def emit_event(user_id: UUID | str, event_name: str, payload: Any) -> None:
     """Send `payload` at once, through Redis, to the user's sockets in every server process."""
     socketio.emit(event_name, payload, to=get_user_room(user_id))

@@ -1,11 +1,13 @@
 """Server settings. Each field is read from the environment variable of the same name."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import Field, NonNegativeInt, PositiveInt
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import Field, NonNegativeInt, PositiveInt, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+E164Phone = Annotated[str, Field(pattern=r"^\+\d{8,15}$")]
 
 
 class Settings(BaseSettings):
@@ -36,7 +38,8 @@ class Settings(BaseSettings):
     foreign_codes_per_day: PositiveInt = 100
     sign_in_requests_per_ip_per_hour: PositiveInt = 1000
     session_lifetime_days: PositiveInt = 30
-    support_phone: str | None = Field(default=None, pattern=r"^\+\d{8,15}$")
+    support_phone: E164Phone | None = None
+    on_call_phones: Annotated[list[E164Phone], NoDecode] = []
 
     # Fares
     base_fare_lbp: NonNegativeInt = 50_000
@@ -45,6 +48,7 @@ class Settings(BaseSettings):
     fare_rounding_lbp: PositiveInt = 5_000
     fare_cap_percent: PositiveInt = 130
     distance_rounding_meters: PositiveInt = 100
+    lbp_per_usd: PositiveInt | None = None
 
     # Routing and GPS
     max_vehicle_speed_kmh: PositiveInt = 40
@@ -92,6 +96,11 @@ class Settings(BaseSettings):
     trace_retention_days: PositiveInt = 90
     customer_retention_days: PositiveInt = 90
     expired_row_retention_days: PositiveInt = 7
+
+    @field_validator("on_call_phones", mode="before")
+    @classmethod
+    def split_at_commas(cls, value: str | list[str]) -> list[str]:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
 def get_settings() -> Settings:

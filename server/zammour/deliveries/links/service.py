@@ -1,5 +1,6 @@
 """The customer's commands, authorised by the link token instead of an account."""
 
+from zammour.business_settings.service import get_business_settings
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError, NotFoundError
 from zammour.core.locales import LocalizedText
@@ -45,6 +46,7 @@ def set_drop_location(
     fare = calculate_fare(order.trip.distance_meters, get_current_tariff())
     order.distance_meters = fare.distance_meters
     order.fee_lbp = fare.total_lbp
+    order.lbp_per_usd = get_business_settings().lbp_per_usd
     if building_note is not None:
         order.building_note = building_note
     reset_warning(order, calculate_warning_deadline())

@@ -1,11 +1,6 @@
 from marshmallow import fields
 
-from zammour.core.auth.access import allow_anonymous
-from zammour.core.http.api import Blueprint
-from zammour.core.http.schemas import Schema
-from zammour.core.runtime.config import Settings, get_settings
-
-blueprint = Blueprint("config", __name__)
+from zammour.core.http.schemas import LocalizedTextSchema, Schema
 
 
 class ConfigSchema(Schema):
@@ -27,11 +22,10 @@ class ConfigSchema(Schema):
     trace_retention_days = fields.Integer(required=True)
     customer_retention_days = fields.Integer(required=True)
     support_phone = fields.String(required=True, allow_none=True)
-
-
-@blueprint.get("/config")
-@allow_anonymous
-@blueprint.response(200, ConfigSchema)
-def get_config() -> Settings:
-    """Get the settings that the app displays."""
-    return get_settings()
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
+    pause_message = fields.Nested(
+        LocalizedTextSchema,
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null unless new bookings are paused."},
+    )
