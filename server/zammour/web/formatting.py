@@ -13,6 +13,8 @@ from zammour.pricing.fares import METERS_PER_KM
 
 # ar_LB has the month names that Lebanon uses.
 DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
+# A dollar equivalent is rounded to 5 cents, as in the app.
+DOLLAR_ROUNDING_STEPS = 20
 RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=1))
 
 
@@ -22,6 +24,14 @@ def format_number(number: int) -> str:
 
 def format_money(amount_lbp: int) -> str:
     return gettext("%(amount)s LBP", amount=format_number(amount_lbp))
+
+
+def format_dollar_equivalent(amount_lbp: int | None, lbp_per_usd: int | None) -> str:
+    """Format 250,000 at 89,500 as "≈ $2.80", left to right. Return "" without an amount or rate."""
+    if not (amount_lbp and lbp_per_usd):
+        return ""
+    step_count = int(amount_lbp * DOLLAR_ROUNDING_STEPS / lbp_per_usd + 0.5)
+    return f"\u2066≈ ${step_count / DOLLAR_ROUNDING_STEPS:,.2f}\u2069"
 
 
 def format_distance(distance_meters: int) -> str:
@@ -61,6 +71,7 @@ def format_relative_time(past_time: datetime) -> str:
 TEMPLATE_FILTERS = (
     format_number,
     format_money,
+    format_dollar_equivalent,
     format_distance,
     format_phone,
     format_user_name,
