@@ -217,6 +217,7 @@ export const SIZES = { button: 56, touchTarget: 44, header: 68 };
 /** Components read these through useWindowSizes. */
 export function calculateWindowSizes() {
   return {
+    isTall: responsiveHeight(100) >= 760,
     drawerWidth: Math.min(responsiveWidth(80), 320),
     illustrationWidth: Math.min(responsiveHeight(24), 200),
     heroIllustrationWidth: Math.min(responsiveWidth(88), responsiveHeight(44)),

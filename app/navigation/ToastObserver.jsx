@@ -10,16 +10,11 @@ import { selectLastUnreadMessage } from "../store/chat/chatSlice";
 import { selectActiveRide } from "../store/rides/ridesSlice";
 import { selectUnreadTicketIds } from "../store/support/ticketsSlice";
 import { getDriverName } from "../utils/rideText";
+import { truncateText } from "../utils/text";
 import { showToast } from "../utils/toast";
 
 const MAX_PREVIEW_LENGTH = 60;
 const { APPROVED, NEEDS_CHANGES, REJECTED } = ApplicationState;
-
-function truncateBody(body) {
-  const characters = [...body];
-  if (characters.length <= MAX_PREVIEW_LENGTH) return body;
-  return `${characters.slice(0, MAX_PREVIEW_LENGTH).join("")}…`;
-}
 
 function getTopRoute(navigation) {
   return navigation.getState().routes.at(-1);
@@ -43,7 +38,11 @@ function useRideToasts() {
   useToastOutside("LiveRide", stageText?.title);
   useToastOutside(
     "Chat",
-    message && t("preview", { name: getDriverName(ride), body: truncateBody(message.body) }),
+    message &&
+      t("preview", {
+        name: getDriverName(ride),
+        body: truncateText(message.body, MAX_PREVIEW_LENGTH),
+      }),
   );
 }
 

@@ -72,7 +72,7 @@ test("the driver picker shows a failed search as an error, and not as an empty l
   harness.server.setResponse("GET /drivers/nearby", buildPage());
   await harness.startSignedIn();
   await tapText("Work");
-  await screen.findByText("220,000");
+  await screen.findByText("220,000 LBP");
   await tapText("Choose a driver");
   await screen.findByText("No tuk-tuks nearby");
   harness.server.setErrorResponse("GET /drivers/nearby", 503, "service_unavailable");

@@ -29,6 +29,10 @@ export function formatDate(time) {
   return normalizeDigits(dateFormats[i18n.language].format(new Date(time)));
 }
 
+export function formatDateWithYear(time) {
+  return `${formatDate(time)} ${yearFormat.format(new Date(time))}`;
+}
+
 export function isSameDay(firstTime, secondTime) {
   return (
     calendarDayFormat.format(new Date(firstTime)) === calendarDayFormat.format(new Date(secondTime))
@@ -39,8 +43,8 @@ export function isSameDay(firstTime, secondTime) {
 export function formatDay(time, nowMs) {
   if (isSameDay(time, nowMs)) return i18n.t("dates.today");
   if (isSameDay(time, nowMs - DAY_MS)) return i18n.t("dates.yesterday");
-  const year = yearFormat.format(new Date(time));
-  return year === yearFormat.format(nowMs) ? formatDate(time) : `${formatDate(time)} ${year}`;
+  const isCurrentYear = yearFormat.format(new Date(time)) === yearFormat.format(nowMs);
+  return isCurrentYear ? formatDate(time) : formatDateWithYear(time);
 }
 
 export function formatDayAndTime(time, nowMs) {

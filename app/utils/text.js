@@ -40,6 +40,11 @@ export function markDirection(text, direction) {
   return isMixed ? DIRECTION_MARKS[direction] + text : text;
 }
 
+export function truncateText(text, maxLength) {
+  const characters = [...text];
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength).join("")}…`;
+}
+
 /** Joins the parts that are present, as in "4.2 km · 11 min". */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(" · ");

@@ -58,8 +58,8 @@ test("a driver cancels an accepted ride after confirming", async ({ api, openApp
   const ride = await requestRide(await api.createUser(), driver);
   await acceptOffer(page, t);
 
-  await tapButton(page, t("driver:cancel.ride.action"));
-  await tapDialogButton(page, t("driver:cancel.ride.action"));
+  await tapButton(page, t("ride:cancel.confirm"));
+  await tapDialogButton(page, t("ride:cancel.confirm"));
 
   await expect(findOnlineSwitch(page, t)).toBeChecked();
   expect(await driver.get(`/rides/${ride.id}`)).toMatchObject({ cancelledBy: "driver" });

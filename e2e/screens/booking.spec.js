@@ -86,7 +86,8 @@ describeEachLanguage(() => {
   }) => {
     const page = await openHomeWithDrivers({ api, openApp });
     await planRide(page, t);
-    await captureWithText(page, "rider-estimate", "booking:estimate.vehicle");
+    await expect(findButton(page, t("booking:estimate.submit"))).toBeEnabled();
+    await captureWithText(page, "rider-estimate", "booking:estimate.submit");
     await setOffline(page, true);
     await captureWithText(page, "rider-estimate-offline", "booking:connectToBook");
   });

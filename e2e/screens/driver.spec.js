@@ -152,8 +152,8 @@ describeEachLanguage(() => {
     const page = await openApp(driver, { position: DRIVER_START });
     await findDriverStep(page, t, "accepted").waitFor();
 
-    await tapButton(page, t("driver:cancel.ride.action"));
-    await waitUntilTappable(findButton(page, t("driver:cancel.ride.keep")));
+    await tapButton(page, t("ride:cancel.confirm"));
+    await waitUntilTappable(findButton(page, t("ride:cancel.driver.keep")));
     await captureScreen(page, "driver-ride-cancel-confirmation");
   });
 

@@ -84,7 +84,6 @@ describeEachLanguage(() => {
     await captureStage("completed");
 
     await page.getByRole("radio", { name: t("ride:rating.stars", { count: 4 }) }).click();
-    await findText(page, t("ride:fare.rules.gps")).scrollIntoViewIfNeeded();
     await captureScreen(page, "trip-receipt-rating");
   });
 
@@ -97,7 +96,8 @@ describeEachLanguage(() => {
       await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
       await advanceRide(trip, "completed");
       await page.setViewportSize(DISPLAYS["360x640"].viewport);
-      await findText(page, t(`ride:fare.rules.${rule}`)).scrollIntoViewIfNeeded();
+      await findText(page, t(`ride:fare.rules.${rule}`)).waitFor();
+      await expect(findButton(page, t("ride:detail.getHelp"))).toBeInViewport({ ratio: 1 });
       await captureScreen(page, `trip-receipt-${rule}`);
     }
 
@@ -121,7 +121,7 @@ describeEachLanguage(() => {
 
     await tapButton(page, t("actions.cancel"));
 
-    await captureWithText(page, "trip-cancel-dialog", "ride:cancel.keep");
+    await captureWithText(page, "trip-cancel-dialog", "ride:cancel.rider.keep");
   });
 
   test("the rider is told of a declined request", async ({
@@ -242,7 +242,7 @@ describeEachLanguage(() => {
     await captureWithText(page, "trip-history", "ride:history.statuses.completed");
 
     await findText(page, t("ride:history.statuses.completed")).click();
-    await captureWithText(page, "trip-detail", "ride:receipt.pointsEarned");
+    await captureWithText(page, "trip-detail", "ride:fare.lines.base");
 
     await rider.post(`/rides/${ride.id}/rating`, { rating: 4 });
     await captureWithText(page, "trip-detail-rated", "ride:rating.sent");
@@ -289,6 +289,6 @@ describeEachLanguage(() => {
     await findText(page, t("ride:history.statuses.completed")).click();
 
     await captureLoadStates(page, "trip-detail", ridePattern);
-    await captureWithText(page, "trip-detail-driver", "ride:fare.title");
+    await captureWithText(page, "trip-detail-driver", "ride:fare.lines.base");
   });
 });

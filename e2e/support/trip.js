@@ -5,7 +5,7 @@ import { createRide, DRIVER_START, getStage, PICKUP } from "./rides.js";
 
 /** Finds the heading of the rider's screen at `stage`, wherever the driver is. */
 export function findRiderHeading(page, t, stage, name = "Karim") {
-  const key = stage === "completed" ? "ride:receipt.heading" : `ride:stages.${stage}.title`;
+  const key = stage === "completed" ? "ride:receipt.title" : `ride:stages.${stage}.title`;
   const heading = page.getByRole("heading", { name: t(key, { name }) });
   if (stage !== "arriving") return heading;
   return heading.or(findRiderHeading(page, t, "arrival_reported", name));

@@ -1,18 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import Touchable from "../../components/buttons/Touchable";
-import Card from "../../components/layout/Card";
-import Column from "../../components/layout/Column";
-import Row from "../../components/layout/Row";
+import { StyleSheet } from "react-native";
+import Button from "../../components/buttons/Button";
+import Chip from "../../components/buttons/Chip";
+import ChipRow from "../../components/buttons/ChipRow";
+import IconButton from "../../components/buttons/IconButton";
 import ListRow from "../../components/lists/ListRow";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
-import Icon from "../../components/text/Icon";
-import IconDisc from "../../components/text/IconDisc";
-import Text from "../../components/text/Text";
-import { RADII, SIZES, SPACING } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
+import { SIZES, SPACING } from "../../constants/theme";
+import { useWindowSizes } from "../../hooks/useWindowSizes";
 import RecentPlaceList from "./places/RecentPlaceList";
 import {
   getSavedPlaceTitle,
@@ -21,75 +18,42 @@ import {
   useSavedPlaces,
 } from "./saved/savedPlaces";
 
-const TALL_SCREEN_HEIGHT = 760;
-
-function SearchButton({ title, ...touchableProps }) {
-  const { colors } = useTheme();
-  return (
-    <Touchable
-      style={[styles.searchButton, { borderColor: colors.brand, backgroundColor: colors.surface }]}
-      {...touchableProps}
-    >
-      <Row>
-        <Icon name="search" color="brand" />
-        <Text variant="subheading" numberOfLines={1}>
-          {title}
-        </Text>
-      </Row>
-    </Touchable>
-  );
-}
-
-function SavedPlaceShortcuts({ isDisabled, onSelect }) {
+function SavedPlaceChips({ isDisabled, onSelect }) {
   const { t } = useTranslation("places");
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const query = useSavedPlaces();
 
-  function renderCard(savedPlace) {
+  function renderChip(savedPlace) {
     const { id, kind } = savedPlace;
     return (
-      <Card
+      <Chip
         key={id ?? kind}
+        icon={SAVED_PLACE_ICONS[kind]}
+        title={id ? getSavedPlaceTitle(savedPlace) : t(`saved.addKinds.${kind}`)}
         isDisabled={isDisabled}
         onPress={() =>
           id ? onSelect(savedPlace) : navigation.navigate("AddressSearch", { savedPlace })
         }
-        style={styles.placeCard}
-      >
-        <Row gap="small">
-          <IconDisc name={SAVED_PLACE_ICONS[kind]} tone={id ? "brand" : "neutral"} size={36} />
-          <Column style={styles.placeTitle}>
-            <Text variant="label" numberOfLines={1}>
-              {getSavedPlaceTitle(savedPlace)}
-            </Text>
-            {!id && <Text variant="caption">{t("saved.addShort")}</Text>}
-          </Column>
-        </Row>
-      </Card>
+      />
     );
   }
 
   return (
-    <QueryContent query={query} skeleton={<Skeleton rowCount={1} />} isCompact>
+    <QueryContent
+      query={query}
+      skeleton={<Skeleton rowCount={1} rowHeight={SIZES.touchTarget} />}
+      isCompact
+    >
       {({ items }) => (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          tabIndex={0}
-          style={styles.placeList}
-          contentContainerStyle={styles.placeCards}
-        >
-          {includeUnsetPlaces(items).map(renderCard)}
-          <Touchable
+        <ChipRow style={styles.chipRow}>
+          {includeUnsetPlaces(items).map(renderChip)}
+          <IconButton
+            icon="add"
             label={t("saved.title")}
-            isDisabled={isDisabled}
+            variant="neutral"
             onPress={() => navigation.navigate("SavedPlaces")}
-            style={[styles.addCard, { borderColor: colors.brand }]}
-          >
-            <Icon name="add" color="brandText" />
-          </Touchable>
-        </ScrollView>
+          />
+        </ChipRow>
       )}
     </QueryContent>
   );
@@ -99,7 +63,7 @@ function SavedPlaceShortcuts({ isDisabled, onSelect }) {
 export default function BookingShortcuts({ location, isDisabled }) {
   const { t } = useTranslation("booking");
   const navigation = useNavigation();
-  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const { isTall } = useWindowSizes();
   const { position, place: pickup, problem } = location;
   const firstField = problem ? "pickup" : "destination";
 
@@ -110,14 +74,16 @@ export default function BookingShortcuts({ location, isDisabled }) {
 
   return (
     <>
-      <SearchButton
+      <Button
+        icon="search"
         title={t(`plan.placeholders.${firstField}`)}
         isDisabled={isDisabled}
         onPress={() => navigation.navigate("PlanRide", { field: firstField })}
+        style={styles.searchButton}
       />
-      <SavedPlaceShortcuts isDisabled={isDisabled} onSelect={selectDestination} />
+      <SavedPlaceChips isDisabled={isDisabled} onSelect={selectDestination} />
       <RecentPlaceList
-        maxCount={isTallScreen ? 2 : 1}
+        maxCount={isTall ? 2 : 1}
         origin={position}
         otherEndpoint={pickup}
         emptyState={
@@ -135,22 +101,6 @@ export default function BookingShortcuts({ location, isDisabled }) {
 }
 
 const styles = StyleSheet.create({
-  searchButton: {
-    minHeight: SIZES.button,
-    paddingHorizontal: SPACING.gutter,
-    borderWidth: 1,
-    borderRadius: RADII.pill,
-  },
-  placeList: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
-  placeCards: { flexGrow: 1, gap: SPACING.small, paddingHorizontal: SPACING.gutter },
-  placeCard: { flexGrow: 1, paddingHorizontal: SPACING.small, paddingVertical: SPACING.tiny },
-  placeTitle: { maxWidth: 140 },
-  addCard: {
-    width: SIZES.button,
-    minHeight: SIZES.button,
-    alignItems: "center",
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderRadius: RADII.card,
-  },
+  searchButton: { justifyContent: "flex-start" },
+  chipRow: { marginHorizontal: -SPACING.gutter },
 });

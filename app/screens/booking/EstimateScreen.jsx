@@ -1,12 +1,8 @@
-import { Trans, useTranslation } from "react-i18next";
+import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import TukTukSide from "../../components/art/TukTukSide";
 import { BarrierIllustration } from "../../components/art/rideIllustrations";
 import Button from "../../components/buttons/Button";
-import Touchable from "../../components/buttons/Touchable";
-import Card from "../../components/layout/Card";
-import Column from "../../components/layout/Column";
-import Row from "../../components/layout/Row";
+import Divider from "../../components/layout/Divider";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
 import MapScreen from "../../components/screen/MapScreen";
@@ -15,93 +11,50 @@ import EmptyState from "../../components/status/EmptyState";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Icon from "../../components/text/Icon";
-import Text from "../../components/text/Text";
-import TripConnector from "../../components/trip/TripConnector";
+import EndpointRow from "../../components/trip/EndpointRow";
+import { useServerNow } from "../../hooks/useServerNow";
 import { selectIsOnline } from "../../store/core/connectionSlice";
-import { formatCurrency, formatDuration, formatKilometers, formatNumber } from "../../utils/format";
-import { joinDetails } from "../../utils/text";
-import DriverMarkers from "./drivers/DriverMarkers";
+import { formatTime } from "../../utils/dates";
+import { formatDuration, getLocalizedText } from "../../utils/format";
+import FareSummary from "./FareSummary";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
 import { getPlaceName, isSamePlace } from "./places/places";
 import { editEndpoint } from "./tripNavigation";
 import { useEstimate } from "./useEstimate";
 
-// The map frames the whole route. At that zoom, more driver markers would cover the pickup pin.
-const MAX_MARKER_COUNT = 2;
+const ENDPOINT_KINDS = { pickup: "start", destination: "end" };
 
 function EditableEndpoints({ trip, onEdit }) {
-  const { t } = useTranslation();
-  return (
-    <Row>
-      <TripConnector />
-      <Column gap="tiny" isFlexible>
-        {["pickup", "destination"].map((field) => (
-          <Touchable
-            key={field}
-            accessibilityHint={t(`booking:change.${field}`)}
-            onPress={() => onEdit(field)}
-          >
-            <Row>
-              <Column isFlexible>
-                <Text variant="caption">{t(field)}</Text>
-                <Text variant="label" numberOfLines={1}>
-                  {getPlaceName(trip[field])}
-                </Text>
-              </Column>
-              <Icon name="create-outline" size={20} color="textSecondary" />
-            </Row>
-          </Touchable>
-        ))}
-      </Column>
-    </Row>
-  );
+  const { t } = useTranslation("booking");
+  return Object.entries(ENDPOINT_KINDS).map(([field, kind]) => (
+    <EndpointRow
+      key={field}
+      kind={kind}
+      title={getPlaceName(trip[field])}
+      subtitle={getLocalizedText(trip[field].areas)}
+      trailing={<Icon name="chevron-forward" size={20} color="textSecondary" />}
+      accessibilityHint={t(`change.${field}`)}
+      onPress={() => onEdit(field)}
+    />
+  ));
 }
 
-function FareSummary({ estimate }) {
-  const { t } = useTranslation("booking");
-  const { distanceKm, durationSeconds, estFareLbp, maxFareLbp, isApproximate } = estimate;
+/** Labels the pickup with the wait for `nearestDriver`, and the destination with the arrival time. */
+function EndpointMarkers({ trip, estimate, nearestDriver }) {
+  const nowMs = useServerNow();
+  const waitSeconds = nearestDriver?.etaSeconds;
+  const arrivalTime =
+    nearestDriver &&
+    estimate &&
+    formatTime(nowMs + (waitSeconds + estimate.durationSeconds) * 1000);
   return (
     <>
-      <Card variant="selected" accessible>
-        <Row>
-          <TukTukSide width={70} />
-          <Column isFlexible>
-            <Row gap="tiny" justify="space-between">
-              <Text variant="label" numberOfLines={1}>
-                {t("estimate.vehicle")}
-              </Text>
-              <Column>
-                <Text variant="figure">{formatNumber(estFareLbp)}</Text>
-              </Column>
-            </Row>
-            <Row gap="tiny" justify="space-between">
-              <Text variant="secondary">
-                {joinDetails(formatKilometers(distanceKm), formatDuration(durationSeconds))}
-              </Text>
-              <Column>
-                <Text variant="caption">{t("common:units.currency")}</Text>
-              </Column>
-            </Row>
-          </Column>
-        </Row>
-      </Card>
-      <Row gap="small">
-        <Icon name="cash-outline" size={20} color="successText" />
-        <Text variant="secondary">
-          <Trans
-            t={t}
-            i18nKey="estimate.cap"
-            values={{ amount: formatCurrency(maxFareLbp) }}
-            components={{ amount: <Text variant="secondary" weight="bold" color="text" /> }}
-          />
-        </Text>
-      </Row>
-      {isApproximate && (
-        <Row gap="small">
-          <Icon name="information-circle-outline" size={20} color="warningText" />
-          <Text variant="secondary">{t("estimate.approximate")}</Text>
-        </Row>
-      )}
+      <PinMarker
+        kind="pickup"
+        coordinate={trip.pickup}
+        label={nearestDriver && formatDuration(waitSeconds)}
+      />
+      <PinMarker kind="destination" coordinate={trip.destination} label={arrivalTime} />
     </>
   );
 }
@@ -142,11 +95,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
     return (
       <QueryContent
         query={estimateQuery}
-        skeleton={
-          <Card variant="panel">
-            <Skeleton rowCount={1} rowHeight={86} />
-          </Card>
-        }
+        skeleton={<Skeleton rowCount={1} rowHeight={96} />}
         isCompact
       >
         {() => <FareSummary estimate={estimate} />}
@@ -160,9 +109,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
       mapContent={
         <>
           <RouteLine coordinates={estimate?.route} />
-          <DriverMarkers drivers={drivers} maxCount={MAX_MARKER_COUNT} />
-          <PinMarker kind="pickup" coordinate={pickup} />
-          <PinMarker kind="destination" coordinate={destination} />
+          <EndpointMarkers trip={trip} estimate={estimate} nearestDriver={drivers?.[0]} />
         </>
       }
       footer={
@@ -181,6 +128,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
       }
     >
       <EditableEndpoints trip={trip} onEdit={(field) => editEndpoint(navigation, trip, field)} />
+      <Divider />
       {renderFare()}
     </MapScreen>
   );

@@ -27,8 +27,8 @@ import { selectLocationPermission } from "../../store/core/locationSlice";
 import { selectUser } from "../../store/core/sessionSlice";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { getHourOfDay } from "../../utils/dates";
-import { formatNumber, formatPoints } from "../../utils/format";
-import { getFirstName } from "../../utils/text";
+import { formatDuration, formatNumber, formatPoints, getLocalizedText } from "../../utils/format";
+import { getFirstName, joinDetails, truncateText } from "../../utils/text";
 import RideEndpoints from "../ride/RideEndpoints";
 import RideRoute from "../ride/RideRoute";
 import { useStageText } from "../ride/live/stageText";
@@ -38,6 +38,9 @@ import DriverMarkers from "./drivers/DriverMarkers";
 import { calculateDriverBounds } from "./drivers/nearbyDrivers";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
 import { useCurrentLocation } from "./places/useCurrentLocation";
+
+// A longer name would push the wait out of the marker's label.
+const MAX_PICKUP_NAME_LENGTH = 20;
 
 function getDayPeriod(timeMs) {
   const hour = getHourOfDay(timeMs);
@@ -154,6 +157,12 @@ export default function HomeScreen() {
     permission.status === "undetermined",
   );
   const nearbyBounds = position ? calculateDriverBounds(position, drivers) : [];
+  const pickupLabel = activeRide
+    ? undefined
+    : joinDetails(
+        truncateText(getLocalizedText(location.place?.names), MAX_PICKUP_NAME_LENGTH),
+        drivers?.[0] && formatDuration(drivers[0].etaSeconds),
+      );
   const hasLocationBanner = problem && !activeRide && !isPermissionSheetOpen;
 
   function getHeadline() {
@@ -181,7 +190,7 @@ export default function HomeScreen() {
                 <DriverMarker job={activeRide} />
               </>
             )}
-            {position && <OwnPositionMarker coordinate={position} />}
+            {position && <OwnPositionMarker coordinate={position} label={pickupLabel} />}
           </>
         }
         notice={

@@ -61,7 +61,6 @@ function EndpointField({ field, place, isActive, text, onChangeText, onActivate 
 /** Route params: the active `field`, and the `pickup` and `destination` chosen so far. */
 export default function PlanRideScreen({ navigation, route }) {
   const { t } = useTranslation("booking");
-  const { colors } = useTheme();
   const [text, setText] = useState("");
   const location = useCurrentLocation();
   const savedPlaces = useSavedPlaces().currentData?.items ?? [];
@@ -116,7 +115,7 @@ export default function PlanRideScreen({ navigation, route }) {
         )
       }
     >
-      <Card style={{ borderColor: colors.brand }}>
+      <Card variant="panel">
         <Row>
           <TripConnector />
           <Column gap="tiny" isFlexible>
@@ -127,7 +126,7 @@ export default function PlanRideScreen({ navigation, route }) {
           <IconButton
             icon="swap-vertical"
             label={t("plan.swap")}
-            variant="neutral"
+            variant="surface"
             onPress={swapEndpoints}
           />
         </Row>

@@ -32,7 +32,7 @@ async function openDestinationSearch() {
 async function openEstimate() {
   await harness.startSignedIn();
   await tapText("Work");
-  await screen.findByText("220,000");
+  await screen.findByText("220,000 LBP");
 }
 
 async function openDriverPicker() {
@@ -135,7 +135,7 @@ describe("location", () => {
     fireEvent.changeText(await screen.findByLabelText("Pickup"), "badaro");
     await tapText("Badaro");
 
-    await screen.findByText("220,000");
+    await screen.findByText("220,000 LBP");
     const [{ body }] = harness.server.getRequests("POST /estimates");
     expect(body.pickup).toEqual({ lat: BADARO.lat, lng: BADARO.lng });
   });
@@ -187,7 +187,7 @@ test("the pin cannot be confirmed while the map moves", async () => {
 
 test("swapping exchanges the pickup and the destination", async () => {
   await openEstimate();
-  await tapText("Pickup");
+  await tapLabel("Pickup");
 
   await tapLabel("Swap pickup and destination");
   await tapText("See the fare");
@@ -204,7 +204,7 @@ describe("saved places", () => {
   test("a place that is added from Home returns to Home", async () => {
     harness.server.setResponse("POST /me/saved-places", { ...WORK, kind: "home" });
     await harness.startSignedIn();
-    await tapText("Add");
+    await tapText("Add home");
     await tapText("Current location");
 
     await tapText("Save");

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { useSelector } from "react-redux";
-import { DeliveryState, RideState } from "../../api/generated/enums";
+import { DeliveryState, JobType, RideState } from "../../api/generated/enums";
 import DoubleTapGuard from "../../components/buttons/DoubleTapGuard";
 import { useAutoClose } from "../../hooks/useAutoClose";
 import {
@@ -10,6 +10,7 @@ import {
 } from "../../store/driver/driverSlice";
 import { selectOffer } from "../../store/driver/offersSlice";
 import { selectCurrentJob } from "../../store/driver/selectors";
+import RideCancellationProvider from "../ride/RideCancellationProvider";
 import { IdlePanel } from "./IdleStage";
 import StageMap from "./StageMap";
 import { CancellationActions, CancellationPanel } from "./job/CancellationStage";
@@ -86,19 +87,21 @@ export default function DriverScreen({ route }) {
   useAutoClose(isInStack && name === "idle");
 
   return (
-    <StageMap
-      stage={stage}
-      contentKey={stageKey}
-      header={{ navigationButton: isInStack ? "minimize" : "menu" }}
-      footer={
-        Actions && (
-          <DoubleTapGuard key={stageKey}>
-            <Actions offer={offer} job={job} />
-          </DoubleTapGuard>
-        )
-      }
-    >
-      <Panel key={stageKey} offer={offer} job={job} />
-    </StageMap>
+    <RideCancellationProvider ride={job?.type === JobType.RIDE ? job : null}>
+      <StageMap
+        stage={stage}
+        contentKey={stageKey}
+        header={{ navigationButton: isInStack ? "minimize" : "menu" }}
+        footer={
+          Actions && (
+            <DoubleTapGuard key={stageKey}>
+              <Actions offer={offer} job={job} />
+            </DoubleTapGuard>
+          )
+        }
+      >
+        <Panel key={stageKey} offer={offer} job={job} />
+      </StageMap>
+    </RideCancellationProvider>
   );
 }

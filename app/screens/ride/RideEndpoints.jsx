@@ -1,15 +1,33 @@
-import TripEndpoints from "../../components/trip/TripEndpoints";
+import Column from "../../components/layout/Column";
+import Text from "../../components/text/Text";
+import EndpointRow from "../../components/trip/EndpointRow";
+import { formatTime } from "../../utils/dates";
 import { getLocalizedText } from "../../utils/format";
 
 /** @import { RideSummary } from "../../api/generated/types" */
 /** @import { Ride } from "../../utils/rides" */
 
-/** @param {{ ride: Ride | RideSummary }} props */
+function renderTime(time) {
+  return time && <Text variant="secondary">{formatTime(time)}</Text>;
+}
+
+/**
+ * The ride's two addresses, each with the time at which the trip started or ended there.
+ * @param {{ ride: Ride | RideSummary }} props
+ */
 export default function RideEndpoints({ ride }) {
   return (
-    <TripEndpoints
-      startName={getLocalizedText(ride.pickupName)}
-      endName={getLocalizedText(ride.destinationName)}
-    />
+    <Column gap="small">
+      <EndpointRow
+        kind="start"
+        title={getLocalizedText(ride.pickupName)}
+        trailing={renderTime(ride.startedAt)}
+      />
+      <EndpointRow
+        kind="end"
+        title={getLocalizedText(ride.destinationName)}
+        trailing={renderTime(ride.droppedOffAt)}
+      />
+    </Column>
   );
 }

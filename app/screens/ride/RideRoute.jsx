@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { RideState } from "../../api/generated/enums";
 import PinMarker from "../../components/map/PinMarker";
 import RemainingRouteLine from "../../components/map/RemainingRouteLine";
@@ -12,6 +13,7 @@ import { getTripLeg } from "../../utils/routeProgress";
  * @param {{ ride: Ride }} props
  */
 export default function RideRoute({ ride }) {
+  const { t } = useTranslation();
   const { pickup, destination } = getRideEndpoints(ride);
   const { route } = getTripLeg(ride);
   const isBeforePickup = [RideState.ACCEPTED, RideState.ARRIVING].includes(ride.state);
@@ -23,8 +25,16 @@ export default function RideRoute({ ride }) {
       {ride.state === RideState.ACCEPTED && (
         <RemainingRouteLine job={ride} route={ride.approach.route} />
       )}
-      <PinMarker coordinate={pickup} kind="pickup" />
-      <PinMarker coordinate={destination} kind="destination" />
+      <PinMarker
+        coordinate={pickup}
+        kind="pickup"
+        label={isBeforePickup ? t("pickup") : undefined}
+      />
+      <PinMarker
+        coordinate={destination}
+        kind="destination"
+        label={isInProgress ? t("destination") : undefined}
+      />
     </>
   );
 }

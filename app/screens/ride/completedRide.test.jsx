@@ -21,7 +21,7 @@ describe("the receipt", () => {
   async function openReceipt(overrides) {
     await startWithRide(harness, "in_progress");
     publishRide(harness.server, buildRiderRide("completed", overrides));
-    await screen.findByText("You've arrived");
+    await screen.findByText("Paid in cash to Karim");
   }
 
   test("reopens after a restart until it is closed", async () => {
@@ -29,7 +29,7 @@ describe("the receipt", () => {
 
     await restartOffline(harness, "persist:rides", "completed");
 
-    expect(await screen.findByText("You've arrived")).toBeOnTheScreen();
+    expect(await screen.findByText("Paid in cash to Karim")).toBeOnTheScreen();
   });
 
   test("says when the estimate was charged", async () => {
@@ -42,7 +42,17 @@ describe("the receipt", () => {
     await openReceipt({ pointsEarned: 0, pointsOnHold: 85 });
 
     expect(screen.getByText("85 points on hold")).toBeOnTheScreen();
-    expect(screen.queryByText("Points earned")).toBeNull();
+    expect(screen.queryByLabelText(/You earned/)).toBeNull();
+  });
+
+  test("is shared as text with its total", async () => {
+    await openReceipt();
+
+    await tapText("Share");
+
+    expect(harness.services.links.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/Total: 220,000\sLBP, paid in cash to Karim$/),
+    );
   });
 
   test("sends only the last chosen rating", async () => {

@@ -1,38 +1,32 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import TukTukSide from "../../../components/art/TukTukSide";
 import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
-import Card from "../../../components/layout/Card";
+import Touchable from "../../../components/buttons/Touchable";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
+import RowList from "../../../components/lists/RowList";
+import Avatar from "../../../components/people/Avatar";
 import PersonName from "../../../components/people/PersonName";
 import Plate from "../../../components/people/Plate";
 import Rating from "../../../components/people/Rating";
 import Spinner from "../../../components/status/Spinner";
-import Icon from "../../../components/text/Icon";
+import Figure from "../../../components/text/Figure";
+import IconDisc from "../../../components/text/IconDisc";
 import Text from "../../../components/text/Text";
-import { RADII, SPACING } from "../../../constants/theme";
-import { useTheme } from "../../../hooks/useTheme";
 import { roundToMinutes } from "../../../utils/format";
 import { getFirstName } from "../../../utils/text";
 import { mergeDriverRows, moveDriverLast } from "./nearbyDrivers";
 
-const SCREEN_HEIGHT_FRACTION = 0.36;
+const SCREEN_HEIGHT_FRACTION = 0.28;
 
-function DriverRow({ driver, isAvailable, isHighlighted, isRequested, onPress }) {
+function DriverRow({ driver, isAvailable, isRequested, onPress }) {
   const { t } = useTranslation();
   const etaMinutes = roundToMinutes(driver.etaSeconds);
   return (
-    <Card
-      variant={isHighlighted ? "selected" : "outlined"}
-      aria-busy={isRequested}
-      isDisabled={!isAvailable}
-      onPress={onPress}
-      style={styles.driverRow}
-    >
+    <Touchable aria-busy={isRequested} isDisabled={!isAvailable} onPress={onPress}>
       <Row>
-        <TukTukSide color={driver.vehicleColour} width={66} />
+        <Avatar name={driver.name} size={52} />
         <Column isFlexible>
           <Row gap="small">
             <PersonName name={getFirstName(driver.name)} />
@@ -53,13 +47,14 @@ function DriverRow({ driver, isAvailable, isHighlighted, isRequested, onPress })
         </Column>
         {isRequested && <Spinner />}
         {isAvailable && !isRequested && (
-          <Column align="center">
-            <Text variant="heading">{etaMinutes}</Text>
-            <Text variant="caption">{t("units.minuteUnit", { count: etaMinutes })}</Text>
-          </Column>
+          <Figure
+            value={etaMinutes}
+            unit={t("units.minuteUnit", { count: etaMinutes })}
+            variant="figure"
+          />
         )}
       </Row>
-    </Card>
+    </Touchable>
   );
 }
 
@@ -68,7 +63,6 @@ function DriverRow({ driver, isAvailable, isHighlighted, isRequested, onPress })
  */
 export default function DriverList({ drivers, previousDriverId, requestedDriverId, onSelect }) {
   const { t } = useTranslation("booking");
-  const { colors } = useTheme();
   // The height is fixed because the sheet grows upwards: a row added by a poll would shift the
   // other rows during a tap.
   const height = Math.round(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION);
@@ -82,40 +76,28 @@ export default function DriverList({ drivers, previousDriverId, requestedDriverI
   // would request a driver.
   return (
     <DoubleTapGuard>
-      <ScrollView nestedScrollEnabled style={{ height }} contentContainerStyle={styles.content}>
-        {merged.rows.map(({ driver, isAvailable }) => (
-          <DriverRow
-            key={driver.id}
-            driver={driver}
-            isAvailable={isAvailable || driver.id === requestedDriverId}
-            isHighlighted={driver.id === (requestedDriverId ?? rankedDrivers[0].id)}
-            isRequested={driver.id === requestedDriverId}
-            onPress={() => onSelect(driver)}
-          />
-        ))}
-        <Row
-          gap="small"
-          justify="center"
-          style={[styles.placeholder, { borderColor: colors.borderStrong }]}
-        >
-          <Icon name="radio-outline" size={20} color="brand" />
-          <Text variant="secondary">{t("drivers.searching")}</Text>
-        </Row>
+      <ScrollView nestedScrollEnabled style={{ height }}>
+        <RowList>
+          {merged.rows.map(({ driver, isAvailable }) => (
+            <DriverRow
+              key={driver.id}
+              driver={driver}
+              isAvailable={isAvailable || driver.id === requestedDriverId}
+              isRequested={driver.id === requestedDriverId}
+              onPress={() => onSelect(driver)}
+            />
+          ))}
+          <Row>
+            <IconDisc name="radio-outline" size={52} />
+            <Text variant="secondary">{t("drivers.searching")}</Text>
+          </Row>
+        </RowList>
       </ScrollView>
     </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
-  driverRow: { paddingStart: SPACING.gap },
   // The height of Plate, so that a row does not shrink when its driver becomes unavailable.
   vehicle: { minHeight: 28 },
-  content: { flexGrow: 1, gap: SPACING.small },
-  placeholder: {
-    flexGrow: 1,
-    padding: SPACING.gap,
-    borderRadius: RADII.card,
-    borderWidth: 1,
-    borderStyle: "dashed",
-  },
 });

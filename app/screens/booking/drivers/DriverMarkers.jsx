@@ -1,12 +1,18 @@
 import VehicleMarker from "../../../components/map/VehicleMarker";
+import { getFirstName } from "../../../utils/text";
 
-// Each marker is a native view, so `maxCount` limits the rendering cost on a low-end phone.
+// Each marker is a native view, so this limits the rendering cost on a low-end phone.
 const MAX_MARKER_COUNT = 8;
 
-export default function DriverMarkers({ drivers = [], maxCount = MAX_MARKER_COUNT }) {
+export default function DriverMarkers({ drivers = [], hasNames }) {
   return drivers
-    .slice(0, maxCount)
+    .slice(0, MAX_MARKER_COUNT)
     .map((driver) => (
-      <VehicleMarker key={driver.id} position={driver} color={driver.vehicleColour} />
+      <VehicleMarker
+        key={driver.id}
+        position={driver}
+        color={driver.vehicleColour}
+        label={hasNames ? getFirstName(driver.name) : undefined}
+      />
     ));
 }

@@ -135,7 +135,7 @@ export default function DriverPickerScreen({ route }) {
       map={{ focus: calculateDriverBounds(pickup, drivers) }}
       mapContent={
         <>
-          <DriverMarkers drivers={drivers} />
+          <DriverMarkers drivers={drivers} hasNames />
           <PinMarker kind="pickup" coordinate={pickup} />
         </>
       }

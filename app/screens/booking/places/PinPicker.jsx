@@ -36,7 +36,7 @@ function PinAddress({ address }) {
   return (
     <Card variant="panel" {...liveRegionProps}>
       <Row>
-        <IconDisc name="location" tone={address ? "brand" : "neutral"} />
+        <IconDisc name="location" tone="surface" />
         <Column isFlexible>
           <Text variant="label" color={address ? "text" : "textSecondary"} numberOfLines={1}>
             {address ? getLocalizedText(address.names) : t("pin.resolving")}

@@ -3,11 +3,12 @@ import Column from "../../../components/layout/Column";
 import ListRow from "../../../components/lists/ListRow";
 import QueryContent from "../../../components/status/QueryContent";
 import Skeleton from "../../../components/status/Skeleton";
+import Text from "../../../components/text/Text";
 import { SIZES } from "../../../constants/theme";
 import { useRideHistory } from "../../../hooks/useRideHistory";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDay } from "../../../utils/dates";
-import { joinDetails } from "../../../utils/text";
+import { getLocalizedText } from "../../../utils/format";
 import ListHeading from "./ListHeading";
 import { formatDistanceFrom, getPlaceName } from "./places";
 import { listRecentPlaces } from "./recentPlaces";
@@ -23,7 +24,7 @@ export default function RecentPlaceList({
   onSelect,
 }) {
   const nowMs = useServerNow();
-  // HistoryObserver keeps this list current.
+  // QueryObserver keeps this list current.
   const rides = useRideHistory(Role.RIDER, { refetchOnMountOrArgChange: false });
   const places = rides.items && listRecentPlaces(rides.items, otherEndpoint).slice(0, maxCount);
   if (rides.items?.length === 0) return emptyState;
@@ -34,7 +35,8 @@ export default function RecentPlaceList({
         key={`${place.lat},${place.lng}`}
         icon="time-outline"
         title={getPlaceName(place)}
-        subtitle={joinDetails(formatDay(place.visitedAt, nowMs), formatDistanceFrom(origin, place))}
+        subtitle={getLocalizedText(place.areas) || formatDay(place.visitedAt, nowMs)}
+        trailing={<Text variant="secondary">{formatDistanceFrom(origin, place)}</Text>}
         isDisabled={isDisabled}
         onPress={() => onSelect(place)}
       />

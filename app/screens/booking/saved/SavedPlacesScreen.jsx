@@ -1,11 +1,9 @@
-import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { SavedPlaceKind } from "../../../api/generated/enums";
 import { SavedPlaceIllustration } from "../../../components/art/placeIllustrations";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
-import Divider from "../../../components/layout/Divider";
 import ListRow from "../../../components/lists/ListRow";
+import RowList from "../../../components/lists/RowList";
 import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
 import QueryContent from "../../../components/status/QueryContent";
@@ -28,22 +26,19 @@ export default function SavedPlacesScreen({ navigation }) {
     else navigation.navigate("AddressSearch", { savedPlace });
   }
 
-  function renderRow(savedPlace, index) {
+  function renderRow(savedPlace) {
     const { id, kind, names, areas } = savedPlace;
     return (
-      <Fragment key={id ?? kind}>
-        {index > 0 && <Divider />}
-        <ListRow
-          icon={SAVED_PLACE_ICONS[kind]}
-          tone={id ? "brand" : "neutral"}
-          title={getSavedPlaceTitle(savedPlace)}
-          subtitle={
-            id ? joinDetails(getLocalizedText(names), getLocalizedText(areas)) : t("saved.unset")
-          }
-          trailing={<Icon name={id ? "chevron-forward" : "add"} size={20} color="muted" />}
-          onPress={() => openPlace(savedPlace)}
-        />
-      </Fragment>
+      <ListRow
+        key={id ?? kind}
+        icon={SAVED_PLACE_ICONS[kind]}
+        title={getSavedPlaceTitle(savedPlace)}
+        subtitle={
+          id ? joinDetails(getLocalizedText(names), getLocalizedText(areas)) : t("saved.unset")
+        }
+        trailing={<Icon name={id ? "chevron-forward" : "add"} size={20} color="textSecondary" />}
+        onPress={() => openPlace(savedPlace)}
+      />
     );
   }
 
@@ -61,7 +56,7 @@ export default function SavedPlacesScreen({ navigation }) {
       <QueryContent query={query}>
         {({ items }) => (
           <>
-            <Card>{includeUnsetPlaces(items).map(renderRow)}</Card>
+            <RowList>{includeUnsetPlaces(items).map(renderRow)}</RowList>
             {items.length === 0 && (
               <EmptyState
                 illustration={<SavedPlaceIllustration />}

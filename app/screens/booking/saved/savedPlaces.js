@@ -2,7 +2,7 @@ import { useListSavedPlacesQuery } from "../../../api/generated/endpoints";
 import { SavedPlaceKind } from "../../../api/generated/enums";
 import { i18n } from "../../../locales/i18n";
 
-export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "bookmark" };
+export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "star" };
 
 /** Does not refetch on mount, because QueryObserver keeps the list current. */
 export function useSavedPlaces() {

@@ -5,21 +5,20 @@ import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { getJobCommand } from "../../../utils/jobs";
 import { showToast } from "../../../utils/toast";
 
-/** Cancels a ride before the PIN, or returns a delivery to the search before the pickup. */
+/** Returns a delivery to the search before the pickup. */
 export default function CancelJobButton({ job }) {
   const { t } = useTranslation("driver");
-  const { type } = job;
   const { endpointName, args } = getJobCommand(job, "cancel");
-  const title = t(`cancel.${type}.action`);
+  const title = t("cancel.delivery.action");
   const cancelJob = useDestructiveCommand(api.endpoints[endpointName].useMutation(), {
     dialog: {
       icon: "close-circle",
-      title: t(`cancel.${type}.title`),
-      message: t(`cancel.${type}.message`),
+      title: t("cancel.delivery.title"),
+      message: t("cancel.delivery.message"),
       confirmLabel: title,
-      cancelLabel: t(`cancel.${type}.keep`),
+      cancelLabel: t("cancel.delivery.keep"),
     },
-    onSuccess: () => showToast("info", t(`cancel.${type}.done`)),
+    onSuccess: () => showToast("info", t("cancel.delivery.done")),
   });
 
   return (

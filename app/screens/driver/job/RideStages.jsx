@@ -26,7 +26,7 @@ import { getRideEndpoints } from "../../../utils/rides";
 import { getTripLeg } from "../../../utils/routeProgress";
 import { showErrorToast } from "../../../utils/toast";
 import ArrivalLinks from "./ArrivalLinks";
-import CancelJobButton from "./CancelJobButton";
+import CancelRideButton from "./CancelRideButton";
 import CashDueCard from "./CashDueCard";
 import CompleteButton from "./CompleteButton";
 import LegSummary from "./LegSummary";
@@ -110,7 +110,7 @@ export function ToPickupActions({ job: ride }) {
         isLoading={arriveAtPickup.isPending}
         onPress={() => arriveAtPickup.send({ rideId: ride.id })}
       />
-      <CancelJobButton job={ride} />
+      <CancelRideButton />
     </>
   );
 }
@@ -135,7 +135,7 @@ export function PinEntryPanel({ job: ride }) {
         <PinForm ride={ride} />
         {!isKeyboardVisible && (
           <ArrivalLinks coordinate={getRideEndpoints(ride).pickup}>
-            <CancelJobButton job={ride} />
+            <CancelRideButton />
           </ArrivalLinks>
         )}
       </Column>

@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { RideCancelReason, RideState, Role } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
-import Row from "../../../components/layout/Row";
+import Divider from "../../../components/layout/Divider";
 import ListRow from "../../../components/lists/ListRow";
 import MapCanvas from "../../../components/map/MapCanvas";
 import Avatar from "../../../components/people/Avatar";
@@ -22,7 +21,8 @@ import RideEndpoints from "../RideEndpoints";
 import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
 import FareBreakdown from "../receipt/FareBreakdown";
-import RideFacts from "../receipt/RideFacts";
+import ReceiptActions, { ReceiptButton } from "../receipt/ReceiptActions";
+import RidePoints from "../receipt/RidePoints";
 import StarRating from "../receipt/StarRating";
 import { useRideRating } from "../receipt/useRideRating";
 import RideHeadline from "./RideHeadline";
@@ -41,12 +41,12 @@ function RatingCard({ ride }) {
   const { t } = useTranslation("ride");
   const { starProps, canSend, isSending, sendRating } = useRideRating(ride);
   return (
-    <Card>
+    <Card variant="panel">
       <StarRating {...starProps} />
       {canSend && (
         <Button
           title={t("rating.send")}
-          variant="secondary"
+          variant="surface"
           isCompact
           isLoading={isSending}
           onPress={sendRating}
@@ -56,42 +56,10 @@ function RatingCard({ ride }) {
   );
 }
 
-/** The ride's other participant, with links to the ride's chat and to a help ticket about it. */
-function ParticipantCard({ ride }) {
-  const { t } = useTranslation("ride");
-  const navigation = useNavigation();
-  return (
-    <Card>
-      {ride.viewerRole === Role.RIDER && <DriverSummary driver={ride.driver} />}
-      {ride.viewerRole === Role.DRIVER && !isRideRedacted(ride) && (
-        <ListRow
-          leading={<Avatar name={ride.riderName} />}
-          title={getRiderName(ride)}
-          subtitle={t("roles.rider")}
-        />
-      )}
-      <Row gap="small" canWrap>
-        {!isRideRedacted(ride) && (
-          <Button
-            title={t("chat:title")}
-            icon="chatbubble-ellipses"
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
-            style={styles.action}
-          />
-        )}
-        <Button
-          title={t("detail.getHelp")}
-          icon="help-buoy"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate("NewTicket", { rideId: ride.id })}
-          style={styles.action}
-        />
-      </Row>
-    </Card>
-  );
+function Counterpart({ ride }) {
+  if (ride.viewerRole === Role.RIDER) return <DriverSummary driver={ride.driver} />;
+  if (isRideRedacted(ride)) return null;
+  return <ListRow leading={<Avatar name={ride.riderName} />} title={getRiderName(ride)} />;
 }
 
 /** @param {{ ride: Ride }} props */
@@ -130,11 +98,21 @@ function RideDetailScreen({ ride, navigation }) {
         />
       )}
       {ride.riderLeftAt && <Banner icon="exit" title={t(`detail.left.${ride.viewerRole}`)} />}
-      {isCompleted && isRider && <RatingCard ride={ride} />}
       <RideEndpoints ride={ride} />
-      <ParticipantCard ride={ride} />
-      {isCompleted && <RideFacts ride={ride} />}
+      <Divider />
       {isCompleted && <FareBreakdown ride={ride} />}
+      {isCompleted && isRider && <RidePoints ride={ride} />}
+      <Counterpart ride={ride} />
+      {isCompleted && isRider && <RatingCard ride={ride} />}
+      <ReceiptActions ride={ride}>
+        {!isRideRedacted(ride) && (
+          <ReceiptButton
+            title={t("chat:title")}
+            icon="chatbubble-ellipses"
+            onPress={() => navigation.navigate("Chat", { rideId: ride.id })}
+          />
+        )}
+      </ReceiptActions>
     </Screen>
   );
 }
@@ -142,6 +120,5 @@ function RideDetailScreen({ ride, navigation }) {
 export default withRide(RideDetailScreen, "ride:detail.title");
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
   map: { height: 180, borderRadius: RADII.banner, overflow: "hidden" },
 });

@@ -7,8 +7,7 @@ import { Role } from "../../../api/generated/enums";
 import { HandlebarIllustration, RoadIllustration } from "../../../components/art/rideIllustrations";
 import Button from "../../../components/buttons/Button";
 import SegmentedControl from "../../../components/buttons/SegmentedControl";
-import Card from "../../../components/layout/Card";
-import Divider from "../../../components/layout/Divider";
+import Touchable from "../../../components/buttons/Touchable";
 import PagedList from "../../../components/lists/PagedList";
 import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
@@ -25,18 +24,17 @@ const ROLES = {
   [Role.RIDER]: { homeRouteName: "Home", Illustration: RoadIllustration },
 };
 
-const RideCard = memo(function RideCard({ ride }) {
+const RideRow = memo(function RideRow({ ride }) {
   const navigation = useNavigation();
   const isLive = useSelector((state) => selectActiveRide(state, Role.RIDER)?.id === ride.id);
   return (
-    <Card
-      variant={isLive ? "selected" : "outlined"}
+    <Touchable
       onPress={() => navigation.navigate(isLive ? "LiveRide" : "RideDetail", { rideId: ride.id })}
+      style={styles.rideRow}
     >
       <RideHeadline ride={ride} />
-      <Divider />
       <RideEndpoints ride={ride} />
-    </Card>
+    </Touchable>
   );
 });
 
@@ -83,12 +81,14 @@ export default function RidesScreen({ navigation }) {
         key={role}
         list={history}
         emptyState={emptyState}
-        renderItem={({ item }) => <RideCard ride={item} />}
+        hasDividers
+        renderItem={({ item }) => <RideRow ride={item} />}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  rideRow: { gap: SPACING.small, paddingVertical: SPACING.tiny },
   tabs: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.small },
 });

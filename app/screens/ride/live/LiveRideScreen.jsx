@@ -29,12 +29,12 @@ import { useFallbackPolling } from "../../../hooks/useFallbackPolling";
 import { useTheme } from "../../../hooks/useTheme";
 import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { getRideStage, isRideActive } from "../../../utils/rides";
+import RideCancellationProvider, { useOpenRideCancellation } from "../RideCancellationProvider";
 import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
 import RideActions from "./RideActions";
 import RideStatus from "./RideStatus";
 import StageHeading from "./StageHeading";
-import { useRideCancellation } from "./useRideCancellation";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 
@@ -93,7 +93,7 @@ function RequestStatus({ ride }) {
   return (
     <>
       <StageHeading ride={ride} trailing={<Badge title={formatCurrency(ride.estFareLbp)} />} />
-      <Card variant="selected">
+      <Card variant="panel">
         <DriverSummary driver={ride.driver} />
         <ProgressBar fraction={remainingSeconds / offerTimeoutSeconds} />
         <Row justify="space-between">
@@ -109,25 +109,16 @@ function RequestStatus({ ride }) {
   );
 }
 
-function CancelRequestButton({ ride }) {
+function CancelRequestButton() {
   const { t } = useTranslation("ride");
-  const { cancelRide, isCancelling } = useRideCancellation(ride);
-  return (
-    <Button
-      title={t("request.cancel")}
-      variant="secondary"
-      isLoading={isCancelling}
-      onPress={cancelRide}
-    />
-  );
+  const openCancellation = useOpenRideCancellation();
+  return <Button title={t("request.cancel")} variant="secondary" onPress={openCancellation} />;
 }
 
-/** @param {{ ride: RiderRide }} props */
-function LiveRideScreen({ ride }) {
-  useRidePolling(ride);
+function RideStage({ ride }) {
   const focus = getMapFocus(ride);
 
-  // RideObserver is about to replace this screen.
+  // useRideNavigation is about to replace this screen.
   if (!isRideActive(ride)) {
     return (
       <MapScreen header={HEADER} map={{ focus }}>
@@ -141,7 +132,7 @@ function LiveRideScreen({ ride }) {
       <MapScreen
         header={HEADER}
         map={{ focus, centerOverlay: <PulsingVehicle color={ride.driver.vehicleColour} /> }}
-        footer={<CancelRequestButton ride={ride} />}
+        footer={<CancelRequestButton />}
       >
         <RequestStatus ride={ride} />
       </MapScreen>
@@ -164,6 +155,16 @@ function LiveRideScreen({ ride }) {
     >
       <RideStatus ride={ride} />
     </MapScreen>
+  );
+}
+
+/** @param {{ ride: RiderRide }} props */
+function LiveRideScreen({ ride }) {
+  useRidePolling(ride);
+  return (
+    <RideCancellationProvider ride={ride}>
+      <RideStage ride={ride} />
+    </RideCancellationProvider>
   );
 }
 

@@ -13,14 +13,14 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useServices } from "../../../hooks/useServices";
 import { getDriverName } from "../../../utils/rideText";
 import { isolateLeftToRight } from "../../../utils/text";
-import { useRideCancellation } from "./useRideCancellation";
+import { useOpenRideCancellation } from "../RideCancellationProvider";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 
-const DISC_SIZE = 52;
+const DISC_SIZE = 46;
 
 /** A round icon over its title. `badge` is drawn on the disc. */
-function ActionButton({ title, icon, tone, badge, isLoading, onPress }) {
+function ActionButton({ title, icon, badge, isLoading, onPress }) {
   return (
     <Touchable
       label={title}
@@ -29,10 +29,10 @@ function ActionButton({ title, icon, tone, badge, isLoading, onPress }) {
       style={styles.action}
     >
       <View style={styles.disc}>
-        {isLoading ? <Spinner /> : <IconDisc name={icon} tone={tone} size={DISC_SIZE} />}
+        {isLoading ? <Spinner /> : <IconDisc name={icon} size={DISC_SIZE} />}
         {badge}
       </View>
-      <Text variant="caption" weight="medium" color="text" isCentered>
+      <Text variant="caption" weight="semiBold" color="text" isCentered>
         {title}
       </Text>
     </Touchable>
@@ -44,7 +44,7 @@ export default function RideActions({ ride }) {
   const { t } = useTranslation("ride");
   const navigation = useNavigation();
   const { links } = useServices();
-  const { cancelRide, isCancelling } = useRideCancellation(ride);
+  const openCancellation = useOpenRideCancellation();
   const shareRide = useCommand(useShareRideMutation(), { onSuccess: openShareSheet });
 
   function openShareSheet({ url }) {
@@ -78,13 +78,7 @@ export default function RideActions({ ride }) {
           onPress={() => navigation.navigate("EmergencyHelp")}
         />
       ) : (
-        <ActionButton
-          title={t("common:actions.cancel")}
-          icon="close"
-          tone="danger"
-          isLoading={isCancelling}
-          onPress={cancelRide}
-        />
+        <ActionButton title={t("common:actions.cancel")} icon="close" onPress={openCancellation} />
       )}
     </Row>
   );

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { RideState } from "../../../api/generated/enums";
 import ArtworkCard from "../../../components/layout/ArtworkCard";
 import Card from "../../../components/layout/Card";
@@ -13,9 +12,7 @@ import Amount from "../../../components/text/Amount";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import Eta from "../../../components/trip/Eta";
-import { RADII, SPACING } from "../../../constants/theme";
 import { useCountdown } from "../../../hooks/useCountdown";
-import { useTheme } from "../../../hooks/useTheme";
 import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
@@ -28,7 +25,6 @@ const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, "
 
 function PinCard({ ride }) {
   const { t } = useTranslation("ride");
-  const { colors } = useTheme();
   const lockSeconds = useCountdown(ride.pinLockedUntil);
   const digits = [...ride.pin];
   return (
@@ -36,22 +32,18 @@ function PinCard({ ride }) {
       <Row gap="small">
         <Column isFlexible>
           <Text variant="label">{t("pin.title")}</Text>
-          <Text variant="caption" color="brandText">
-            {t("pin.hint")}
-          </Text>
+          <Text variant="secondary">{t("pin.hint")}</Text>
         </Column>
         <LeftToRightRow
           accessible
           role="img"
           aria-label={t("pin.label", { digits: digits.join(" ") })}
-          gap="tiny"
+          gap="small"
         >
           {digits.map((digit, index) => (
-            <View key={index} style={[styles.digit, { backgroundColor: colors.surface }]}>
-              <Text variant="figure" isCentered>
-                {digit}
-              </Text>
-            </View>
+            <Text key={index} variant="amount">
+              {digit}
+            </Text>
           ))}
         </LeftToRightRow>
       </Row>
@@ -69,7 +61,7 @@ function FareCard({ ride }) {
   const { t } = useTranslation("ride");
   if (ride.finalFareLbp !== null) {
     return (
-      <ArtworkCard artwork={<Icon name="cash-outline" size={40} />}>
+      <ArtworkCard artwork={<Icon name="cash-outline" size={40} color="successText" />}>
         <Text weight="medium">{t("live.payInCash", { name: getDriverName(ride) })}</Text>
         <Amount amountLbp={ride.finalFareLbp} />
       </ArtworkCard>
@@ -84,7 +76,7 @@ function FareCard({ ride }) {
             <Amount amountLbp={ride.estFareLbp} variant="figure" />
           </Column>
         </Row>
-        <Text variant="caption" color="brandText">
+        <Text variant="secondary">
           {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
         </Text>
       </Column>
@@ -107,12 +99,3 @@ export default function RideStatus({ ride }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  digit: {
-    minWidth: 33,
-    paddingVertical: 6,
-    paddingHorizontal: SPACING.tiny,
-    borderRadius: RADII.input,
-  },
-});

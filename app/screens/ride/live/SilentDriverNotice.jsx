@@ -9,7 +9,7 @@ import { getDriverName } from "../../../utils/rideText";
 /** @import { RiderRide } from "../../../api/generated/types" */
 
 /**
- * Offers another driver before the start. RideObserver opens the picker once the ride is cancelled.
+ * Offers another driver before the start. useRideNavigation then opens the picker.
  * @param {{ ride: RiderRide }} props
  */
 export default function SilentDriverNotice({ ride }) {

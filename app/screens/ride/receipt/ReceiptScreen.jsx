@@ -1,7 +1,8 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
+import TukTukSide from "../../../components/art/TukTukSide";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
@@ -10,26 +11,25 @@ import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
 import { withRide } from "../../../components/screen/withRide";
 import Amount from "../../../components/text/Amount";
-import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { RADII, SPACING } from "../../../constants/theme";
-import { useTheme } from "../../../hooks/useTheme";
+import { SPACING } from "../../../constants/theme";
+import { useWindowSizes } from "../../../hooks/useWindowSizes";
 import { rideOutcomeSeen } from "../../../store/rides/ridesSlice";
 import { getDriverName } from "../../../utils/rideText";
 import RideEndpoints from "../RideEndpoints";
 import FareBreakdown from "./FareBreakdown";
-import RideFacts from "./RideFacts";
+import ReceiptActions from "./ReceiptActions";
+import RidePoints from "./RidePoints";
 import StarRating from "./StarRating";
+import { describeTrip } from "./receiptText";
 import { useRideRating } from "./useRideRating";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 
-const CHECK_SIZE = 76;
-
 /** @param {{ ride: RiderRide }} props */
 function ReceiptScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
-  const { colors } = useTheme();
+  const { isTall } = useWindowSizes();
   const dispatch = useDispatch();
   const { starProps, canSend, isSending, sendRating } = useRideRating(ride, closeReceipt);
 
@@ -47,7 +47,7 @@ function ReceiptScreen({ ride, navigation }) {
     <Row>
       <Button
         title={t("rating.skip")}
-        variant="surface"
+        variant="secondary"
         onPress={closeReceipt}
         style={styles.skip}
       />
@@ -64,27 +64,32 @@ function ReceiptScreen({ ride, navigation }) {
 
   return (
     <Screen header={{ navigationButton: "none", title: t("receipt.title") }} footer={footer}>
-      <Card style={styles.card}>
-        <View
-          style={[styles.check, { borderColor: colors.surface, backgroundColor: colors.success }]}
-        >
-          <Icon name="checkmark" size={40} color="white" />
-        </View>
+      <Column gap={isTall ? "gap" : "small"}>
         <Column align="center">
-          <Text role="heading" variant="heading">
-            {t("receipt.heading")}
-          </Text>
-          <Amount amountLbp={ride.finalFareLbp} variant="display" />
+          {isTall && <TukTukSide color={ride.driver.vehicleColour} width={104} />}
           <Text variant="secondary" isCentered>
             {t("receipt.paidTo", { name: getDriverName(ride) })}
           </Text>
+          <Amount amountLbp={ride.finalFareLbp} variant={isTall ? "display" : "amount"} />
+          <Text variant="secondary" isCentered>
+            {describeTrip(ride)}
+          </Text>
         </Column>
-        <RideFacts ride={ride} />
-        <StarRating {...starProps} />
-        <Divider />
-        <RideEndpoints ride={ride} />
-      </Card>
-      <FareBreakdown ride={ride} />
+        <RidePoints ride={ride} />
+        <Card variant="panel" style={!isTall && styles.compactCard}>
+          <StarRating {...starProps} />
+        </Card>
+        {isTall && (
+          <>
+            <RideEndpoints ride={ride} />
+            <Divider />
+          </>
+        )}
+        <FareBreakdown ride={ride} />
+        <ReceiptActions ride={ride} />
+        {/* On a short screen, long addresses above the actions would push those out of view. */}
+        {!isTall && <RideEndpoints ride={ride} />}
+      </Column>
     </Screen>
   );
 }
@@ -92,23 +97,7 @@ function ReceiptScreen({ ride, navigation }) {
 export default withRide(ReceiptScreen, "ride:receipt.title");
 
 const styles = StyleSheet.create({
-  card: {
-    marginTop: CHECK_SIZE / 2,
-    paddingTop: 0,
-    paddingHorizontal: SPACING.gutter,
-    borderRadius: RADII.sheet,
-  },
-  check: {
-    width: CHECK_SIZE,
-    height: CHECK_SIZE,
-    marginTop: -CHECK_SIZE / 2,
-    marginBottom: -SPACING.small,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 5,
-    borderRadius: RADII.pill,
-  },
+  compactCard: { paddingVertical: SPACING.tiny },
   skip: { flex: 1 },
   send: { flex: 2 },
 });

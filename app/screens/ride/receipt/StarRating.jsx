@@ -46,7 +46,7 @@ export default function StarRating({ sentRating, value, onChange }) {
   }
 
   return (
-    <Column gap="tiny" align="center">
+    <Column align="center">
       <Text variant="label">{t("rating.question")}</Text>
       <Row role="radiogroup" aria-label={t("rating.question")} gap="tiny">
         {RATINGS.map((rating) => (
@@ -58,7 +58,7 @@ export default function StarRating({ sentRating, value, onChange }) {
             onPress={() => selectRating(rating)}
             style={styles.star}
           >
-            <Star isFilled={rating <= value} size={40} />
+            <Star isFilled={rating <= value} size={38} />
           </Touchable>
         ))}
       </Row>
