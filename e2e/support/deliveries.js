@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { createOnlineDriver, sendFix } from "./rides.js";
 
-/** Coordinates on the demo street grid. */
+/** Coordinates on the demo map. */
 export const STORE_POSITION = { lat: 33.8959, lng: 35.4822 };
 export const COURIER_POSITION = { lat: 33.8915, lng: 35.488 };
 export const CUSTOMER_POSITION = { lat: 33.8862, lng: 35.5035 };

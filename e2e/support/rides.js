@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-/** Coordinates on the demo street grid. DRIVER_START is about 1 km by road from PICKUP. */
+/** Coordinates on the demo map. DRIVER_START is about 1 km by road from PICKUP. */
 export const PICKUP = { lat: 33.8959, lng: 35.4822 };
 export const DESTINATION = { lat: 33.8869, lng: 35.5197 };
 export const DRIVER_START = { lat: 33.8915, lng: 35.488 };

@@ -1,4 +1,4 @@
-"""Imports the extract at OSM_EXTRACT_PATH, or else the demo grid."""
+"""Imports the extract at OSM_EXTRACT_PATH, or else the demo map."""
 
 import os
 import sys

@@ -176,7 +176,7 @@ def test_named_way_whose_nodes_are_all_missing_is_skipped(app, tmp_path):
     assert "Imported 1 km of roads" in run_import(app, path, "--force").stdout
 
 
-def test_seed_imports_demo_grid_from_hamra_to_achrafieh(monkeypatch):
+def test_seed_imports_demo_map_from_hamra_to_achrafieh(monkeypatch):
     monkeypatch.delenv("OSM_EXTRACT_PATH", raising=False)
 
     seed_data()

@@ -67,6 +67,36 @@ def test_street_tile_labels_only_major_landmarks(import_ways, amenity, expected_
     assert names.count("Zanbak") == expected_count
 
 
+@pytest.mark.parametrize(
+    ("tags", "expected_kinds"),
+    [
+        ({"amenity": "pharmacy"}, ["pharmacy"]),
+        ({"amenity": "school"}, ["school"]),
+        ({"amenity": "fuel"}, ["fuel"]),
+        ({"amenity": "hospital"}, ["hospital"]),
+        ({"amenity": "place_of_worship", "religion": "muslim"}, ["mosque"]),
+        ({"amenity": "place_of_worship", "religion": "christian"}, ["church"]),
+        ({"amenity": "place_of_worship"}, []),
+        ({"amenity": "cafe"}, []),
+    ],
+)
+def test_landmark_kind_follows_its_tags(import_ways, tags, expected_kinds):
+    import_ways(ROAD, node_tags={ORIGIN: tags})
+
+    landmarks = fetch_properties(STREET_TILE_URL, "landmarks")
+
+    assert [landmark["kind"] for landmark in landmarks] == expected_kinds
+
+
+def test_landmark_mapped_as_an_outline_has_one_label(import_ways):
+    outline = build_road((0, 10), (100, 10), (100, 100), (0, 10))
+    import_ways(ROAD, outline._replace(tags={"amenity": "school", "name": "Zanbak"}))
+
+    assert fetch_properties(STREET_TILE_URL, "landmarks") == [
+        {"kind": "school", "name_en": "Zanbak", "name_ar": "Zanbak"}
+    ]
+
+
 def test_street_tile_has_parks(import_ways):
     outline = build_road((0, 10), (100, 10), (100, 100), (0, 10))
     import_ways(ROAD, outline._replace(tags={"leisure": "park"}))

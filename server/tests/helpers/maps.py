@@ -36,7 +36,7 @@ def demo_map_directory(app, tmp_path_factory):
 
 @pytest.fixture
 def demo_map(app_context, demo_map_directory):
-    """Makes the demo grid of Beirut the current map, for the `server_url` server too."""
+    """Makes the demo map of Beirut the current map, for the `server_url` server too."""
     activate_map_version(demo_map_directory)
     yield
     deactivate_map()

@@ -42,7 +42,7 @@ def import_map(
             _require_similar_road_length(road_meters)
 
         report_progress("Building the basemap")
-        write_basemap(extract, map_directory)
+        write_basemap(extract, extract_path, map_directory)
         del extract  # Frees its memory for OSRM's tools.
 
         for profile in Profile:

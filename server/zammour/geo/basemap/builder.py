@@ -8,6 +8,7 @@ import shapely
 
 from zammour.geo.basemap.coast import fit_sea_to_roads
 from zammour.geo.basemap.feature_store import Feature, write_features
+from zammour.geo.basemap.landmarks import read_landmarks
 from zammour.geo.basemap.tiles import MAX_ZOOM
 from zammour.geo.extract import Area, Extract, get_road_class
 from zammour.geo.osm_tags import Tags
@@ -39,13 +40,14 @@ CELL_ZOOM_OFFSET = 4
 MIN_AREA_FRACTION = 1e-4
 
 
-def write_basemap(extract: Extract, map_directory: Path) -> None:
+def write_basemap(extract: Extract, extract_path: Path, map_directory: Path) -> None:
     road_lines = shapely.linestrings(extract.node_points, indices=extract.node_roads)
     layers: dict[str, Iterable[Feature]] = {
         "sea": [Feature(fit_sea_to_roads(road_lines), {})],
         "areas": _build_areas(extract.areas),
         "roads": _build_roads(extract, road_lines),
         "road_labels": _build_road_labels(extract, road_lines),
+        "landmarks": read_landmarks(extract_path),
     }
     write_features(map_directory, layers)
 

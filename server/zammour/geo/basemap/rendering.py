@@ -22,7 +22,7 @@ TILE_TOLERANCE = 2
 # Lets lines and labels cross a tile's edge without a seam.
 MARGIN_FRACTION = 1 / 64
 
-IMPORTED_LAYERS = ("sea", "areas", "roads", "road_labels")
+IMPORTED_LAYERS = ("sea", "areas", "roads", "road_labels", "landmarks")
 FEATURE_BATCH_SIZE = 20
 # A dense tile takes long to encode, so sockets and other requests run at this interval.
 PAUSE_INTERVAL_SECONDS = 0.003

@@ -82,7 +82,7 @@ def read_osm_places(extract_path: Path) -> Iterator[tuple[Place, Polyline]]:
         tags = dict(read_tag_items(osm_object))
         classification = _classify_tags(tags)
         name_en, name_ar, aliases = read_names(tags)
-        polyline = _read_polyline(osm_object)
+        polyline = read_polyline(osm_object)
         if classification and (name_en or name_ar) and polyline:
             kind, importance = classification
             is_street = kind == PlaceKind.STREET and len(polyline) > 1
@@ -107,7 +107,7 @@ def _classify_tags(tags: Tags) -> tuple[PlaceKind, float] | None:
     return None
 
 
-def _read_polyline(node_or_way: Any) -> Polyline:
+def read_polyline(node_or_way: Any) -> Polyline:
     nodes = node_or_way.nodes if node_or_way.is_way() else [node_or_way]
     locations = [node.location for node in nodes]
     # A way that crosses the edge of the extract refers to nodes that the file lacks.
