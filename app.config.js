@@ -14,6 +14,7 @@ const BRAND_COLOR = "#F25100";
 const DARK_SURFACE_COLOR = "#151A23";
 const permissionTexts = englishNativeTexts.ios;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 /** Runs only when the Android project is generated, so bundling and iOS builds need no key. */
 function withMapsKeyCheck(config) {
@@ -69,6 +70,7 @@ module.exports = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: { en: englishNativeTexts, ar: arabicNativeTexts },
+  extra: { hasIosGoogleMapsKey: Boolean(iosGoogleMapsApiKey) },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
@@ -152,6 +154,6 @@ module.exports = {
         defaultChannel: "updates",
       },
     ],
-    ["react-native-maps", { androidGoogleMapsApiKey }],
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
 };

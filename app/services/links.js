@@ -10,12 +10,12 @@ export function openDialer(phone) {
   return Linking.openURL(`tel:${phone}`).catch(reportFailure);
 }
 
-/** Opens directions to `{ lat, lng }` in the phone's maps app. */
+/**
+ * Opens directions to `{ lat, lng }` in Google Maps, or in the browser if it is not installed.
+ * Apple Maps reportedly has no directions in Lebanon.
+ */
 export function openDirections({ lat, lng }) {
-  const url = Platform.select({
-    ios: `maps://?daddr=${lat},${lng}&dirflg=d`,
-    android: `geo:${lat},${lng}?q=${lat},${lng}`,
-  });
+  const url = `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=driving`;
   return Linking.openURL(url).catch(reportFailure);
 }
 

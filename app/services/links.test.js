@@ -16,15 +16,12 @@ test("the dialer opens with the number", async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith("tel:140");
 });
 
-test("directions open in the platform's maps app", async () => {
-  const expectedUrls = {
-    ios: "maps://?daddr=33.9,35.5&dirflg=d",
-    android: "geo:33.9,35.5?q=33.9,35.5",
-  };
-
+test("directions open through Google Maps' universal link", async () => {
   await openDirections({ lat: 33.9, lng: 35.5 });
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrls[Platform.OS]);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    "https://www.google.com/maps/dir/?api=1&destination=33.9%2C35.5&travelmode=driving",
+  );
 });
 
 test("a missing maps app is reported", async () => {

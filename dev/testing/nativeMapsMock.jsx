@@ -5,11 +5,15 @@ import { Animated, View } from "react-native";
 
 export { default as AnimatedRegion } from "react-native-maps/src/AnimatedRegion";
 
-export const animateToRegion = jest.fn();
+export const PROVIDER_DEFAULT = undefined;
+export const PROVIDER_GOOGLE = "google";
+
+export const animateCamera = jest.fn();
+export const setCamera = jest.fn();
 export const redraw = jest.fn();
 
 export default function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ animateToRegion }));
+  useImperativeHandle(ref, () => ({ animateCamera, setCamera }));
   return <View testID="native-map" {...props} />;
 }
 

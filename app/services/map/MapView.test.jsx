@@ -1,18 +1,23 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
 import { Platform } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { animateToRegion } from "../../../dev/testing/nativeMapsMock";
+import { animateCamera, setCamera } from "../../../dev/testing/nativeMapsMock";
 import { THEMES } from "../../constants/theme";
 import MapView from "./MapView";
 import Polyline from "./Polyline";
+import { calculateCamera } from "./camera";
 
 jest.mock("react-native-maps", () => jest.requireActual("../../../dev/testing/nativeMapsMock"));
+jest.mock("react-native-reanimated", () => ({ useReducedMotion: jest.fn() }));
+jest.mock("expo-constants", () => ({ expoConfig: {} }));
 
 const REGION = { latitude: 33.9, longitude: 35.5, latitudeDelta: 0.01, longitudeDelta: 0.01 };
 const SAFE_AREA = { top: 59, bottom: 34, left: 0, right: 0 };
 
-function emitMapEvent(eventName, payload) {
-  fireEvent(screen.getByTestId("native-map"), eventName, payload);
+function emitMapEvent(eventName, ...payload) {
+  fireEvent(screen.getByTestId("native-map"), eventName, ...payload);
 }
 
 function getMapPadding() {
@@ -35,7 +40,7 @@ function renderMap(props) {
 }
 
 function layOutMap() {
-  emitMapEvent("layout", { nativeEvent: { layout: { height: 640 } } });
+  emitMapEvent("layout", { nativeEvent: { layout: { width: 360, height: 640 } } });
 }
 
 function renderReadyMap(props) {
@@ -44,12 +49,65 @@ function renderReadyMap(props) {
   emitMapEvent("mapReady");
 }
 
-beforeEach(() => animateToRegion.mockClear());
+beforeEach(() => {
+  jest.clearAllMocks();
+  useReducedMotion.mockReturnValue(false);
+  Constants.expoConfig.extra = {};
+});
 
 test("a ready map frames its region", () => {
   renderReadyMap();
 
-  expect(animateToRegion).toHaveBeenCalledWith(REGION, expect.any(Number));
+  expect(animateCamera).toHaveBeenCalledWith(
+    calculateCamera(REGION, { width: 360, height: 640, frameHeight: 220 }),
+    { duration: expect.any(Number) },
+  );
+});
+
+test("with reduced motion the camera moves without an animation", () => {
+  useReducedMotion.mockReturnValue(true);
+
+  renderReadyMap();
+
+  expect([setCamera.mock.calls.length, animateCamera.mock.calls.length]).toEqual([1, 0]);
+});
+
+test("a new map receives a camera and no region", () => {
+  renderMap();
+
+  const { initialCamera, initialRegion } = screen.getByTestId("native-map").props;
+  expect(initialCamera.center).toEqual({ latitude: 33.9, longitude: 35.5 });
+  expect(initialRegion).toBeUndefined();
+});
+
+test.each([
+  [true, "google"],
+  [false, Platform.select({ android: "google" })],
+])("with hasIosGoogleMapsKey %s the provider is %s", (hasIosGoogleMapsKey, expectedProvider) => {
+  Constants.expoConfig.extra = { hasIosGoogleMapsKey };
+
+  renderMap();
+
+  expect(screen.getByTestId("native-map").props.provider).toBe(expectedProvider);
+});
+
+test("the dark theme colours the land", () => {
+  renderMap({ theme: THEMES.dark });
+
+  const [landRule] = screen.getByTestId("native-map").props.customMapStyle;
+  expect(landRule.stylers).toEqual([{ color: "#1B212C" }]);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("a movement with isGesture %s reports %i pans", (isGesture, expectedCount) => {
+  const onPan = jest.fn();
+  renderReadyMap({ onPan });
+
+  emitMapEvent("regionChangeStart", REGION, { isGesture });
+
+  expect(onPan).toHaveBeenCalledTimes(expectedCount);
 });
 
 test("the camera waits until the map is ready", () => {
@@ -57,7 +115,7 @@ test("the camera waits until the map is ready", () => {
 
   layOutMap();
 
-  expect(animateToRegion).not.toHaveBeenCalled();
+  expect(animateCamera).not.toHaveBeenCalled();
 });
 
 test("the camera waits until the map has a size", () => {
@@ -65,19 +123,19 @@ test("the camera waits until the map has a size", () => {
 
   emitMapEvent("mapReady");
 
-  expect(animateToRegion).not.toHaveBeenCalled();
+  expect(animateCamera).not.toHaveBeenCalled();
 });
 
 test("the camera stays while the insets cover the map", () => {
   renderReadyMap({ bottomInset: 520 });
 
-  expect(animateToRegion).not.toHaveBeenCalled();
+  expect(animateCamera).not.toHaveBeenCalled();
 });
 
 test("the camera stays while it is not following", () => {
   renderReadyMap({ isFollowing: false });
 
-  expect(animateToRegion).not.toHaveBeenCalled();
+  expect(animateCamera).not.toHaveBeenCalled();
 });
 
 test("a restored map frames its region again", () => {
@@ -85,7 +143,7 @@ test("a restored map frames its region again", () => {
 
   emitMapEvent("mapReady");
 
-  expect(animateToRegion).toHaveBeenCalledTimes(2);
+  expect(animateCamera).toHaveBeenCalledTimes(2);
 });
 
 test("a restored map replaces its lines", () => {

@@ -1,11 +1,17 @@
 import { PixelRatio, Platform } from "react-native";
 import { Polyline as NativePolyline } from "react-native-maps";
 import { convertToLatLng } from "./coordinates";
+import { isAppleMaps } from "./provider";
 import { useDrawnCoordinates } from "./useDrawnCoordinates";
 
-// Android takes the pattern in pixels, and iOS in points.
-const DASH_LENGTH = Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(8) : 8;
-const DASH_PATTERN = [DASH_LENGTH, DASH_LENGTH];
+const DASH_POINTS = 5;
+const DASH_METERS = 40;
+
+/** Android measures dashes in pixels, Apple Maps in points, and Google Maps on iOS in metres. */
+function getDashLength() {
+  if (Platform.OS === "android") return PixelRatio.getPixelSizeForLayoutSize(DASH_POINTS);
+  return isAppleMaps() ? DASH_POINTS : DASH_METERS;
+}
 
 export default function Polyline({ coordinates, color, width, isDashed, isAnimated, zIndex }) {
   const drawnCoordinates = useDrawnCoordinates(coordinates, isAnimated);
@@ -15,7 +21,7 @@ export default function Polyline({ coordinates, color, width, isDashed, isAnimat
       strokeColor={color}
       strokeWidth={width}
       lineCap={isDashed ? "butt" : "round"}
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
+      lineDashPattern={isDashed ? [getDashLength(), getDashLength()] : undefined}
       zIndex={zIndex}
     />
   );
