@@ -252,6 +252,14 @@ test("a hidden page does not poll", async ({ openLink }) => {
   expect(await page.evaluate(() => window.requestCount)).toBe(0);
 });
 
+test("the courier's marker has the tuk-tuk's colour", async ({ api, openLink }) => {
+  const { page } = await openLink({ state: "picked_up", courier: await createCourier(api) });
+
+  await waitForMap(page);
+
+  await expect(page.locator(".vehicle-marker")).toHaveCSS("color", "rgb(220, 49, 49)");
+});
+
 test("the courier's marker follows a new position", async ({ api, openLink }) => {
   const courier = await createCourier(api);
   const { page } = await openLink({ state: "picked_up", courier, reducedMotion: "no-preference" });

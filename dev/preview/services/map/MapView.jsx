@@ -3,7 +3,8 @@ import "./map.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FONTS } from "../../../../app/constants/theme";
-import { buildMapStyle } from "../../../../server/zammour/web/static/map-style";
+import { registerLandmarkIcons } from "../../../../server/zammour/web/static/map-icons";
+import { applyStyleColors, buildMapStyle } from "../../../../server/zammour/web/static/map-style";
 import { apiUrl } from "../apiUrl";
 import { MapContext } from "./MapContext";
 
@@ -12,8 +13,8 @@ const MIN_VISIBLE_HEIGHT = 40;
 // MapLibre finds its worker beside its own module, so it is loaded from the server unbundled.
 const MAPLIBRE_URL = `${apiUrl}/static/vendor/maplibre/maplibre-gl.mjs`;
 
-function getMapStyle(language) {
-  const style = buildMapStyle({ serverUrl: apiUrl, language });
+function getMapStyle(language, isDark) {
+  const style = buildMapStyle({ serverUrl: apiUrl, language, isDark });
   if (localStorage.getItem("basemap") === "hidden") return { ...style, layers: [] };
   // expo-font registers the typefaces under other family names than the web pages use.
   for (const { type, layout } of style.layers) {
@@ -30,6 +31,7 @@ function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta })
 }
 
 export default function MapView({
+  theme,
   region,
   topInset,
   bottomInset,
@@ -53,7 +55,7 @@ export default function MapView({
     const container = containerRef.current;
     const map = new maplibre.Map({
       container,
-      style: getMapStyle(i18n.language),
+      style: getMapStyle(i18n.language, theme.isDark),
       bounds: convertToBounds(region),
       interactive: isInteractive,
       dragRotate: false,
@@ -61,9 +63,10 @@ export default function MapView({
       attributionControl: { compact: false },
       locale: { "Map.Title": t("map") },
     });
+    registerLandmarkIcons(map);
     map.once("style.load", () => setContext({ map, maplibre }));
     map.on("resize", () => setHeight(container.clientHeight));
-    map.on("dragstart", () => reportPan());
+    map.on("movestart", ({ originalEvent }) => originalEvent && reportPan());
     map.on("movestart", () => reportMoveStart());
     map.on("moveend", () => reportCenter(map.getCenter()));
     // Screenshots wait until no map is drawing.
@@ -89,6 +92,10 @@ export default function MapView({
   }, [i18n.language]);
 
   useEffect(() => {
+    if (context) applyStyleColors(context.map, getMapStyle(i18n.language, theme.isDark));
+  }, [context, i18n.language, theme.isDark]);
+
+  useEffect(() => {
     const visibleHeight = containerRef.current.clientHeight - topInset - bottomInset;
     if (!context || visibleHeight < MIN_VISIBLE_HEIGHT) return;
     const { top, bottom } = context.map.getPadding();
@@ -103,7 +110,14 @@ export default function MapView({
       ref={containerRef}
       dir="ltr"
       data-map-state="drawing"
-      style={{ position: "absolute", inset: 0, zIndex: 0, "--bottom-inset": `${bottomInset}px` }}
+      style={{
+        position: "absolute",
+        inset: 0,
+        zIndex: 0,
+        "--bottom-inset": `${bottomInset}px`,
+        "--land-color": theme.colors.mapLand,
+        "--label-color": theme.colors.mapLabel,
+      }}
     >
       {context && <MapContext value={context}>{children}</MapContext>}
     </div>

@@ -5,3 +5,11 @@
   font-size: 9px;
   line-height: 14px;
 }
+
+[data-map-state] .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  background: var(--land-color);
+}
+
+[data-map-state] .maplibregl-ctrl-attrib a {
+  color: var(--label-color);
+}

@@ -6,17 +6,32 @@ const MAX_TILE_ZOOM = 14;
 const ATTRIBUTION =
   '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noopener noreferrer" dir="ltr">© OpenStreetMap contributors</a>';
 
-const COLORS = {
-  foreignLand: "#F3F5F6",
-  land: "#E6EAEB",
-  water: "#A6CBE3",
-  park: "#C2E4A6",
-  forest: "#D7E7D0",
-  road: "#FFFFFF",
-  highway: "#C1D1D6",
-  townLabel: "#374151",
-  label: "#5B6472",
-  labelHalo: "rgba(255, 255, 255, 0.9)",
+const LIGHT_COLORS = {
+  foreignLand: "#F7F6F3",
+  land: "#F1EFEA",
+  water: "#A9D3EE",
+  park: "#CBE8B9",
+  forest: "#D9E8CC",
+  street: "#FFFFFF",
+  streetCasing: "#CFCBC2",
+  mainRoad: "#FFF3CF",
+  mainRoadCasing: "#DEC58A",
+  label: "#4B5563",
+  labelHalo: "#FFFFFF",
+};
+
+const DARK_COLORS = {
+  foreignLand: "#171C26",
+  land: "#1B212C",
+  water: "#0D1622",
+  park: "#1B3229",
+  forest: "#1B2A28",
+  street: "#343E4F",
+  streetCasing: "transparent",
+  mainRoad: "#55617A",
+  mainRoadCasing: "transparent",
+  label: "#B4BCC9",
+  labelHalo: "#151A23",
 };
 
 // Without a glyph server, MapLibre draws labels with the first of these CSS font families that the
@@ -27,11 +42,31 @@ const FONT_FAMILIES = { en: ["Poppins", "Readex Pro"], ar: ["Readex Pro", "Poppi
 const ROAD_WIDTH_ZOOMS = [7, 12, 14, 18];
 const ROAD_WIDTHS = {
   service: [0, 0, 1, 8],
-  street: [0, 0.7, 2.6, 17],
-  tertiary: [0, 1.3, 3.6, 21],
-  secondary: [0.4, 1.9, 5, 26],
-  primary: [0.8, 2.6, 6.5, 30],
-  highway: [1.3, 3.4, 8, 34],
+  street: [0, 0.8, 3, 17],
+  tertiary: [0, 1.4, 4.4, 21],
+  secondary: [0.4, 2.4, 6, 26],
+  primary: [0.8, 3, 7, 30],
+  highway: [1.3, 3.6, 8.5, 34],
+};
+// What a casing adds to the width at each of ROAD_WIDTH_ZOOMS.
+const CASING_WIDTHS = { street: [0, 0.5, 1.4, 2.4], mainRoad: [0.8, 1.4, 1.8, 2.8] };
+const MAIN_ROAD_CLASSES = ["primary", "highway"];
+
+const MAJOR_LANDMARK_ICON = [
+  "match",
+  ["get", "kind"],
+  "health",
+  "hospital",
+  "education",
+  "school",
+  "landmark",
+];
+const ICON_LABEL_LAYOUT = {
+  "text-size": 10.5,
+  "text-anchor": "top",
+  "text-offset": [0, 1.1],
+  "text-optional": true,
+  "icon-padding": 10,
 };
 
 function buildFillLayer(sourceLayer, color) {
@@ -44,23 +79,44 @@ function buildFillLayer(sourceLayer, color) {
   };
 }
 
-function buildRoadLayer([roadClass, widths]) {
+function buildRoadLayer({ id, roadClass, color, widths }) {
   const widthStops = ROAD_WIDTH_ZOOMS.flatMap((zoom, index) => [zoom, widths[index]]);
   return {
-    id: `road-${roadClass}`,
+    id,
     type: "line",
     source: SOURCE_ID,
     "source-layer": "roads",
     filter: ["==", ["get", "class"], roadClass],
     layout: { "line-cap": "round", "line-join": "round" },
     paint: {
-      "line-color": roadClass === "highway" ? COLORS.highway : COLORS.road,
+      "line-color": color,
       "line-width": ["interpolate", ["exponential", 1.4], ["zoom"], ...widthStops],
     },
   };
 }
 
-function buildLabelLayer({ language, color = COLORS.label, layout, ...layer }) {
+// Every casing is under every road, so that no casing crosses a junction.
+function buildRoadLayers(colors) {
+  const roads = Object.entries(ROAD_WIDTHS).map(([roadClass, widths]) => ({
+    roadClass,
+    widths,
+    kind: MAIN_ROAD_CLASSES.includes(roadClass) ? "mainRoad" : "street",
+  }));
+  const casingLayers = roads.map(({ roadClass, widths, kind }) =>
+    buildRoadLayer({
+      id: `casing-${roadClass}`,
+      roadClass,
+      color: colors[`${kind}Casing`],
+      widths: widths.map((width, index) => width + CASING_WIDTHS[kind][index]),
+    }),
+  );
+  const fillLayers = roads.map(({ roadClass, widths, kind }) =>
+    buildRoadLayer({ id: `road-${roadClass}`, roadClass, color: colors[kind], widths }),
+  );
+  return [...casingLayers, ...fillLayers];
+}
+
+function buildLabelLayer({ language, colors, layout, ...layer }) {
   return {
     type: "symbol",
     source: SOURCE_ID,
@@ -71,18 +127,22 @@ function buildLabelLayer({ language, color = COLORS.label, layout, ...layer }) {
       "text-max-width": 8,
       ...layout,
     },
-    paint: { "text-color": color, "text-halo-color": COLORS.labelHalo, "text-halo-width": 1.3 },
+    paint: {
+      "text-color": colors.label,
+      "text-halo-color": colors.labelHalo,
+      "text-halo-width": 1.3,
+    },
     ...layer,
   };
 }
 
 // Where labels collide, the later layer wins, and within a layer the more important place.
-function buildLabelLayers(language) {
+function buildLabelLayers(options) {
   const placeLayout = { "symbol-sort-key": ["-", ["get", "importance"]], "text-padding": 12 };
   return [
     buildLabelLayer({
       id: "road-labels",
-      language,
+      ...options,
       "source-layer": "road_labels",
       minzoom: 13.5,
       layout: {
@@ -93,25 +153,38 @@ function buildLabelLayers(language) {
       },
     }),
     buildLabelLayer({
-      id: "landmark-labels",
-      language,
+      id: "landmarks",
+      ...options,
+      "source-layer": "landmarks",
+      layout: {
+        ...ICON_LABEL_LAYOUT,
+        "icon-image": ["get", "kind"],
+        "icon-size": ["interpolate", ["linear"], ["zoom"], 14, 0.8, 16, 1],
+      },
+    }),
+    buildLabelLayer({
+      id: "major-landmarks",
+      ...options,
       filter: ["match", ["get", "kind"], ["town", "neighbourhood"], false, true],
-      layout: { ...placeLayout, "text-size": 11 },
+      layout: {
+        ...placeLayout,
+        ...ICON_LABEL_LAYOUT,
+        "icon-image": MAJOR_LANDMARK_ICON,
+        "icon-size": 0.9,
+      },
     }),
     buildLabelLayer({
       id: "neighbourhood-labels",
-      language,
+      ...options,
       filter: ["==", ["get", "kind"], "neighbourhood"],
       layout: {
         ...placeLayout,
-        "text-transform": "uppercase",
-        "text-size": ["interpolate", ["linear"], ["zoom"], 12, 10.5, 16, 14],
+        "text-size": ["interpolate", ["linear"], ["zoom"], 12, 11, 16, 14],
       },
     }),
     buildLabelLayer({
       id: "town-labels",
-      language,
-      color: COLORS.townLabel,
+      ...options,
       filter: ["==", ["get", "kind"], "town"],
       layout: {
         ...placeLayout,
@@ -124,11 +197,12 @@ function buildLabelLayers(language) {
 /**
  * Builds the MapLibre style of the basemap.
  *
- * @param {{serverUrl: string, language: 'en' | 'ar'}} options `serverUrl` is absolute and has no
- *   trailing slash.
+ * @param {{serverUrl: string, language: 'en' | 'ar', isDark: boolean}} options `serverUrl` is
+ *   absolute and has no trailing slash.
  */
-export function buildMapStyle({ serverUrl, language }) {
-  const { water, forest, park } = COLORS;
+export function buildMapStyle({ serverUrl, language, isDark }) {
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const { water, forest, park } = colors;
   return {
     version: 8,
     sources: {
@@ -141,12 +215,19 @@ export function buildMapStyle({ serverUrl, language }) {
       },
     },
     layers: [
-      { id: "background", type: "background", paint: { "background-color": COLORS.foreignLand } },
-      buildFillLayer("land", COLORS.land),
+      { id: "background", type: "background", paint: { "background-color": colors.foreignLand } },
+      buildFillLayer("land", colors.land),
       buildFillLayer("sea", water),
       buildFillLayer("areas", ["match", ["get", "kind"], "water", water, "forest", forest, park]),
-      ...Object.entries(ROAD_WIDTHS).map(buildRoadLayer),
-      ...buildLabelLayers(language),
+      ...buildRoadLayers(colors),
+      ...buildLabelLayers({ language, colors }),
     ],
   };
+}
+
+/** Gives the layers of `map` the colours of `style`. Unlike `setStyle`, it keeps added layers. */
+export function applyStyleColors(map, style) {
+  for (const { id, paint } of style.layers) {
+    for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
+  }
 }

@@ -7,9 +7,13 @@ import { setUpPlaceSearch } from "./delivery/place-search.js";
 import { setUpViews } from "./delivery/views.js";
 import { startPolling } from "./panel.js";
 
-function buildMapContent({ store, dropLat, dropLng, route, approach, reroute }) {
-  const storePin = { coordinate: store, icon: "storefront" };
-  const customerPin = { coordinate: { lat: dropLat, lng: dropLng }, icon: "home" };
+function buildMapContent({ store, dropLat, dropLng, route, approach, reroute }, labels) {
+  const storePin = { kind: "start", coordinate: store, label: store.name };
+  const customerPin = {
+    kind: "end",
+    coordinate: { lat: dropLat, lng: dropLng },
+    label: labels.customer,
+  };
   return {
     pins: dropLat === null ? [storePin] : [storePin, customerPin],
     currentRoute: approach?.route ?? reroute?.route ?? route,

@@ -2,12 +2,13 @@ import { loadDeferredAssets } from "./deferred-assets.js";
 import { startPolling } from "./panel.js";
 import { LINK_TOKEN } from "./requests.js";
 
-function buildMapContent({ pickup, destination, route, approach, reroute, state, startedAt }) {
+function buildMapContent(ride, labels) {
+  const { pickup, destination, route, approach, reroute, state, startedAt } = ride;
   const approachRoute = state === "accepted" ? (approach?.route ?? []) : [];
   return {
     pins: [
-      { coordinate: pickup, icon: "person" },
-      { coordinate: destination, icon: "flag" },
+      { kind: "start", coordinate: pickup, label: labels.pickup },
+      { kind: "end", coordinate: destination, label: labels.destination },
     ],
     currentRoute: startedAt ? (reroute?.route ?? route) : approachRoute,
     upcomingRoute: startedAt ? [] : route,

@@ -19,7 +19,8 @@
 {% block map %}
   <div class="map-area">
     {{ render_illustration() }}
-    <div id="map-layer" class="map-layer" hidden>
+    {%- set pin_labels = {"pickup": _("Pickup"), "destination": _("Destination"), "customer": _("You")} %}
+    <div id="map-layer" class="map-layer" data-pin-labels='{{ pin_labels | tojson }}' hidden>
       <div id="map" class="map" dir="ltr" data-labels='{{ {"Map.Title": _("Map")} | tojson }}'></div>
       {% block map_overlay %}{% endblock %}
       <button id="recenter" class="button icon-button recenter-button" aria-label="{{ _('Recentre the map') }}" hidden>

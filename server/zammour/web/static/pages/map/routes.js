@@ -1,4 +1,7 @@
-const SOURCE_IDS = ["upcomingRoute", "currentRoute"];
+import { addThemeListener } from "../../basemap.js";
+import { runAnimation } from "./animation.js";
+
+const ROUTE_ANIMATION_MS = 640;
 
 function getThemeColor(name) {
   return getComputedStyle(document.documentElement).getPropertyValue(`--color-${name}`).trim();
@@ -8,38 +11,60 @@ function buildLineString(route) {
   return { type: "LineString", coordinates: route.map(({ lat, lng }) => [lng, lat]) };
 }
 
-function buildLineLayer(id, source, { color, width, ...paint }) {
-  return {
-    id,
-    type: "line",
-    source,
-    layout: { "line-cap": "round", "line-join": "round" },
-    paint: { "line-color": getThemeColor(color), "line-width": width, ...paint },
-  };
+function addLineLayer(map, id, paint) {
+  const source = { type: "geojson", data: buildLineString([]), lineMetrics: id === "current-leg" };
+  const layout = { "line-cap": "round", "line-join": "round" };
+  map.addLayer({ id, type: "line", source, layout, paint });
 }
 
-/** Adds the next leg dashed, under the current leg on a white casing. */
-export function addRouteLayers(map) {
-  for (const id of SOURCE_IDS) {
-    map.addSource(id, {
-      type: "geojson",
-      data: buildLineString([]),
-      lineMetrics: id === "currentRoute",
+/** Adds an orange current leg above a dashed upcoming leg. The style of `map` must have loaded. */
+export function createRouteLines(map) {
+  addLineLayer(map, "upcoming-leg", { "line-width": 3, "line-dasharray": [0.5, 2] });
+  addLineLayer(map, "current-leg", { "line-width": 5 });
+  let drivenFraction = 0;
+  let drawnFraction = 1;
+  let currentEnd;
+  let cancelAnimation;
+
+  function paintLines() {
+    map.setPaintProperty("upcoming-leg", "line-color", getThemeColor("text-secondary"));
+    map.setPaintProperty("current-leg", "line-gradient", [
+      "case",
+      [">", ["line-progress"], drawnFraction],
+      "transparent",
+      ["<", ["line-progress"], drivenFraction],
+      getThemeColor("route-faded"),
+      getThemeColor("brand"),
+    ]);
+  }
+
+  function animateCurrentLeg() {
+    cancelAnimation?.();
+    cancelAnimation = runAnimation(ROUTE_ANIMATION_MS, (fraction) => {
+      drawnFraction = fraction;
+      paintLines();
     });
   }
-  const dashedStyle = { color: "input-border", width: 3, "line-dasharray": [1, 2] };
-  map.addLayer(buildLineLayer("upcoming-leg", "upcomingRoute", dashedStyle));
-  map.addLayer(buildLineLayer("casing", "currentRoute", { color: "surface", width: 9 }));
-  map.addLayer(buildLineLayer("current-leg", "currentRoute", { color: "brand", width: 5 }));
-}
 
-export function drawRoutes(map, routesBySourceId) {
-  for (const id of SOURCE_IDS) map.getSource(id).setData(buildLineString(routesBySourceId[id]));
-}
+  paintLines();
+  addThemeListener(paintLines);
 
-/** Fades the first `drivenFraction` of the current leg, which is behind the driver. */
-export function fadeDrivenRoute(map, drivenFraction = 0) {
-  const [drivenColor, remainingColor] = ["route-faded", "brand"].map(getThemeColor);
-  const gradient = ["step", ["line-progress"], drivenColor, drivenFraction, remainingColor];
-  map.setPaintProperty("current-leg", "line-gradient", gradient);
+  return {
+    animateCurrentLeg,
+
+    /** Each route is a list of `{ lat, lng }`. A `currentRoute` with a new end draws in. */
+    setRoutes({ currentRoute = [], upcomingRoute = [] }) {
+      map.getSource("upcoming-leg").setData(buildLineString(upcomingRoute));
+      map.getSource("current-leg").setData(buildLineString(currentRoute));
+      const end = currentRoute.at(-1);
+      if (end?.lat !== currentEnd?.lat || end?.lng !== currentEnd?.lng) animateCurrentLeg();
+      currentEnd = end;
+    },
+
+    /** Fades the first `fraction` of the current leg, which is behind the driver. */
+    setDrivenFraction(fraction) {
+      drivenFraction = fraction;
+      paintLines();
+    },
+  };
 }

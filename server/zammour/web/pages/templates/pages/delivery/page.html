@@ -10,7 +10,7 @@
 {% endblock %}
 
 {% block map_overlay %}
-  <span class="pin pin-end center-pin" data-views="pin" hidden>{{ render_icon("home") }}</span>
+  <span class="center-pin" data-views="pin" hidden>{{ render_icon("home") }}</span>
 {% endblock %}
 
 {% block sheet %}
