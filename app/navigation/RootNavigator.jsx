@@ -16,6 +16,7 @@ import IntroScreen from "../screens/auth/IntroScreen";
 import ProfileLoadingScreen from "../screens/auth/ProfileLoadingScreen";
 import RegistrationScreen from "../screens/auth/RegistrationScreen";
 import SignInScreen from "../screens/auth/SignInScreen";
+import SuspendedScreen from "../screens/auth/SuspendedScreen";
 import EndpointPinScreen from "../screens/booking/EndpointPinScreen";
 import EstimateScreen from "../screens/booking/EstimateScreen";
 import HomeScreen from "../screens/booking/HomeScreen";
@@ -46,13 +47,20 @@ import RideDetailScreen from "../screens/ride/history/RideDetailScreen";
 import RidesScreen from "../screens/ride/history/RidesScreen";
 import LiveRideScreen from "../screens/ride/live/LiveRideScreen";
 import ReceiptScreen from "../screens/ride/receipt/ReceiptScreen";
+import ChangePhoneScreen from "../screens/settings/ChangePhoneScreen";
+import ConfirmPhoneScreen from "../screens/settings/ConfirmPhoneScreen";
 import DeleteAccountScreen from "../screens/settings/DeleteAccountScreen";
 import EditNameScreen from "../screens/settings/EditNameScreen";
 import PrivacyNoticeScreen from "../screens/settings/PrivacyNoticeScreen";
 import SettingsScreen from "../screens/settings/SettingsScreen";
 import { selectConfig } from "../store/core/configSlice";
 import { selectHasSeenOnboarding } from "../store/core/preferencesSlice";
-import { selectHomeRouteName, selectIsSignedIn, selectUser } from "../store/core/sessionSlice";
+import {
+  selectHomeRouteName,
+  selectIsSignedIn,
+  selectIsSuspended,
+  selectUser,
+} from "../store/core/sessionSlice";
 import DriverObserver from "./DriverObserver";
 import MenuContent, { findHomeRouteName } from "./MenuContent";
 import NavigationObserver from "./NavigationObserver";
@@ -78,6 +86,7 @@ function buildNavigationTheme({ colors, isDark }) {
 }
 
 function selectSessionStage(state) {
+  if (selectIsSuspended(state)) return "suspended";
   if (!selectIsSignedIn(state)) return selectHasSeenOnboarding(state) ? "signedOut" : "onboarding";
   if (!selectUser(state) || !selectConfig(state)) return "loading";
   return selectUser(state).name ? "registered" : "unregistered";
@@ -183,6 +192,7 @@ export default function RootNavigator() {
                 <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
               </>
             )}
+            {stage === "suspended" && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
             {stage === "loading" && (
               <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
             )}
@@ -227,6 +237,8 @@ export default function RootNavigator() {
                 <Stack.Screen name="Ticket" component={TicketScreen} />
 
                 <Stack.Screen name="EditName" component={EditNameScreen} />
+                <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+                <Stack.Screen name="ConfirmPhone" component={ConfirmPhoneScreen} />
                 <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
               </>
             )}

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 // Small print on an ID card stays legible at this size.
 const MAX_SIDE_PIXELS = 1600;
-const JPEG_QUALITIES = [0.75, 0.55, 0.35, 0.15];
+const WEBP_QUALITIES = [0.75, 0.55, 0.35, 0.15];
 
 /** The manipulator applies the EXIF orientation on load, so the result is upright. */
 async function renderScaledImage(uri) {
@@ -18,15 +18,18 @@ async function renderScaledImage(uri) {
   }
 }
 
-/** Resolves to the URI of a JPEG of at most `maxBytes`. `getByteCount` measures a saved file. */
+/**
+ * Resolves to the URI of a WebP file of at most `maxBytes`. `getByteCount` measures a saved file.
+ * WebP keeps transparency, which the manipulator's JPEG encoder turns black.
+ */
 export async function compressPhoto(uri, maxBytes, getByteCount) {
   const image = await renderScaledImage(uri);
   try {
-    for (const quality of JPEG_QUALITIES) {
-      const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      if ((await getByteCount(jpeg.uri)) <= maxBytes) return jpeg.uri;
+    for (const quality of WEBP_QUALITIES) {
+      const file = await image.saveAsync({ format: SaveFormat.WEBP, compress: quality });
+      if ((await getByteCount(file.uri)) <= maxBytes) return file.uri;
     }
-    throw new Error(`The photo exceeds maxBytes (${maxBytes}) at the lowest JPEG quality`);
+    throw new Error(`The photo exceeds maxBytes (${maxBytes}) at the lowest quality`);
   } finally {
     image.release();
   }

@@ -3,10 +3,10 @@ import { compressPhoto } from "./photoCompression";
 
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { WEBP: "webp" },
 }));
 
-const BYTE_COUNTS = { "0.75.jpeg": 900, "0.55.jpeg": 700, "0.35.jpeg": 500, "0.15.jpeg": 300 };
+const BYTE_COUNTS = { "0.75.webp": 900, "0.55.webp": 700, "0.35.webp": 500, "0.15.webp": 300 };
 
 function mockSourceImage(width, height) {
   const images = [];
@@ -49,7 +49,7 @@ test("a small photo is not enlarged", async () => {
 test("the highest quality that fits maxBytes is used", async () => {
   mockSourceImage(4000, 3000);
 
-  expect(await compressTo(700)).toBe("0.55.jpeg");
+  expect(await compressTo(700)).toBe("0.55.webp");
 });
 
 test("a photo that fits at no quality is rejected", async () => {

@@ -20,7 +20,7 @@ function deleteIfPresent(entry) {
  * path changes when iOS updates the app.
  */
 export async function storePhoto(uri, maxBytes) {
-  const file = new File(await compressPhoto(uri, maxBytes, (jpegUri) => new File(jpegUri).size));
+  const file = new File(await compressPhoto(uri, maxBytes, (fileUri) => new File(fileUri).size));
   const directory = getPhotoDirectory();
   directory.create({ idempotent: true });
   await file.move(directory);
@@ -33,7 +33,7 @@ export function getPhotoUri(fileName) {
 
 /** Returns the value that FormData takes for a stored photo. */
 export function createFormPart(fileName) {
-  return { uri: getPhotoUri(fileName), name: fileName, type: "image/jpeg" };
+  return { uri: getPhotoUri(fileName), name: fileName, type: "image/webp" };
 }
 
 export function deletePhoto(fileName) {

@@ -35,7 +35,7 @@ test("storePhoto lets the compression measure a file on disk", async () => {
 test("createFormPart describes the file as React Native's FormData expects", async () => {
   const name = await storeCompressedPhoto();
 
-  expect(createFormPart(name)).toEqual({ uri: getPhotoUri(name), name, type: "image/jpeg" });
+  expect(createFormPart(name)).toEqual({ uri: getPhotoUri(name), name, type: "image/webp" });
 });
 
 test("deletePhoto removes the file", async () => {

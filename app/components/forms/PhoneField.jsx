@@ -1,16 +1,17 @@
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
-import { hasCountryCode, isPlausiblePhone } from "../../utils/phone";
+import { hasCountryCode, normalizePhone } from "../../utils/phone";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 import FormField from "./FormField";
 
 /** A FormField for a phone number, which is Lebanese unless it is typed with a country code. */
-export default function PhoneField({ control, name, ...fieldProps }) {
+export default function PhoneField({ control, name, isMobileOnly, ...fieldProps }) {
   const { colors } = useTheme();
   const phone = useWatch({ control, name });
   const hasError = name in useFormState({ control, name }).errors;
+  const isValid = normalizePhone(phone, { allowLandline: !isMobileOnly }) !== null;
   const countryCode = (
     <>
       <Text variant="label" isLeftToRight style={styles.countryCode}>
@@ -29,9 +30,7 @@ export default function PhoneField({ control, name, ...fieldProps }) {
       weight="regular"
       isLeftToRight
       prefix={!hasCountryCode(phone) && countryCode}
-      suffix={
-        isPlausiblePhone(phone) && !hasError && <Icon name="checkmark-circle" color="successText" />
-      }
+      suffix={isValid && !hasError && <Icon name="checkmark-circle" color="successText" />}
       {...fieldProps}
     />
   );

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { RADII, SIZES } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+import { getInitial } from "../../utils/text";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 
 /** The initial of `name` on a disc. A deleted account has no name. */
 export default function Avatar({ name, size = 48 }) {
   const { colors } = useTheme();
-  const [initial] = name ?? "";
+  const initial = getInitial(name);
   return (
     <View
       aria-hidden
@@ -20,7 +21,7 @@ export default function Avatar({ name, size = 48 }) {
           weight="semiBold"
           color="infoText"
         >
-          {initial.toUpperCase()}
+          {initial}
         </Text>
       ) : (
         <Icon name="person" size={size / 2} color="infoText" />

@@ -2,7 +2,7 @@ import { Platform, StyleSheet, Text as NativeText } from "react-native";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../../constants/theme";
 import { useIsRtl } from "../../hooks/useIsRtl";
 import { useTextStyle } from "../../hooks/useTextStyle";
-import { markDirection } from "../../utils/text";
+import { isolatePhoneNumbers, markDirection } from "../../utils/text";
 
 /**
  * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and the theme's colours.
@@ -22,13 +22,14 @@ export default function Text({
   const textStyle = useTextStyle(variant, { weight, color });
   const defaultDirection = useIsRtl() && !isLeftToRight ? "rtl" : "ltr";
   const writingDirection = StyleSheet.flatten(style)?.writingDirection ?? defaultDirection;
+  const text = isolatePhoneNumbers(children, writingDirection);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[styles.text, textStyle, { writingDirection }, isCentered && styles.centered, style]}
       {...textProps}
     >
-      {Platform.OS === "android" ? markDirection(children, writingDirection) : children}
+      {Platform.OS === "android" ? markDirection(text, writingDirection) : text}
     </NativeText>
   );
 }

@@ -14,6 +14,12 @@ test.each([
   expect(screen.toJSON().children).toEqual([Platform.OS === "android" ? mark + text : text]);
 });
 
+test("a phone number inside Arabic text stays left to right", () => {
+  render(<Text>رقمي 70 123 456</Text>);
+
+  expect(screen.toJSON().children).toEqual(["رقمي \u206670 123 456\u2069"]);
+});
+
 test("text in one script gets no direction mark", () => {
   render(<Text>علي</Text>);
 

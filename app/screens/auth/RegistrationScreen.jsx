@@ -13,10 +13,17 @@ import { signOut } from "../../store/core/sessionThunks";
 import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
 
+const INVITE_CODES = /\b[2-9A-HJ-NP-Z]{6}\b/g;
+
+/** Reduces a pasted invitation message to its code, and returns other `text` unchanged. */
+function extractInviteCode(text) {
+  return text.match(INVITE_CODES)?.at(-1) ?? text;
+}
+
 export default function RegistrationScreen() {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus, setValue } = useForm({
     defaultValues: { name: "", inviteCode: "" },
   });
 
@@ -64,6 +71,9 @@ export default function RegistrationScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
         isLeftToRight
+        onChangeText={(text) =>
+          setValue("inviteCode", extractInviteCode(text), { shouldValidate: true })
+        }
         onSubmitEditing={submitForm}
       />
     </Screen>

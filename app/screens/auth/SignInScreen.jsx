@@ -1,8 +1,6 @@
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Svg } from "react-native-svg";
-import { useRequestCodeMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import Landscape from "../../components/art/Landscape";
 import TukTukSide from "../../components/art/TukTukSide";
@@ -14,11 +12,10 @@ import Column from "../../components/layout/Column";
 import Screen from "../../components/screen/Screen";
 import Text from "../../components/text/Text";
 import { RADII, SPACING } from "../../constants/theme";
-import { useCommand } from "../../hooks/useCommand";
 import { useMirrorStyle } from "../../hooks/useMirrorStyle";
 import { useTheme } from "../../hooks/useTheme";
-import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
+import { useCodeRequestForm } from "./useCodeRequestForm";
 
 // Below this window height (divided by the font scale), BrandBanner would push the phone field's
 // error out of view.
@@ -47,21 +44,9 @@ function BrandBanner() {
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation("auth");
   const { height, fontScale } = useWindowDimensions();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { phone: "" } });
-
-  const requestCode = useCommand(useRequestCodeMutation(), {
-    onSuccess: (codeRequest) => navigation.navigate("CodeEntry", codeRequest),
-    onError: (error, { body }) => {
-      if (error.code === "code_resend_too_soon") {
-        // The server sent `phone` a code less than one resend interval ago, and it is still valid.
-        const resendAfterSeconds = error.details.retryAfterSeconds;
-        navigation.navigate("CodeEntry", { phone: body.phone, resendAfterSeconds });
-      } else {
-        setError("phone", { message: getErrorMessage(error) });
-      }
-    },
-  });
-  const submitForm = handleSubmit((body) => requestCode.send({ body }));
+  const { control, submitForm, isPending } = useCodeRequestForm((codeRequest) =>
+    navigation.navigate("CodeEntry", codeRequest),
+  );
 
   return (
     <Screen
@@ -76,11 +61,7 @@ export default function SignInScreen({ navigation }) {
               </Text>
             </Text>
           </Touchable>
-          <Button
-            title={t("signIn.submit")}
-            isLoading={requestCode.isPending}
-            onPress={submitForm}
-          />
+          <Button title={t("signIn.submit")} isLoading={isPending} onPress={submitForm} />
         </>
       }
     >
@@ -97,6 +78,7 @@ export default function SignInScreen({ navigation }) {
         rules={buildFieldRules(INPUT_RULES.requestCode.phone)}
         label={t("signIn.phoneLabel")}
         isLabelHidden
+        isMobileOnly
         autoComplete="tel"
         onSubmitEditing={submitForm}
       />

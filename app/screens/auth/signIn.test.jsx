@@ -106,6 +106,17 @@ describe("code entry", () => {
 });
 
 describe("a suspended user", () => {
+  test("is told why the session ended", async () => {
+    await harness.startSignedIn();
+    harness.server.setErrorResponse("GET /me", 401, "unauthorized", {
+      reason: "account_suspended",
+    });
+
+    await harness.restartApp();
+
+    expect(await screen.findByText("This account is suspended")).toBeOnTheScreen();
+  });
+
   test("can call support", async () => {
     const supportPhone = "+9611654321";
     harness.server.setErrorResponse("POST /auth/verify", 403, "account_suspended", {
@@ -135,6 +146,15 @@ describe("registration", () => {
     await signIn();
 
     expect(await screen.findByLabelText("Your name")).toBeOnTheScreen();
+  });
+
+  test("takes the code from a pasted invitation", async () => {
+    await signIn();
+    const input = await screen.findByLabelText("Invite code (optional)");
+
+    fireEvent.changeText(input, "Book a tuk-tuk. Sign up with my invite code: K7QM2X");
+
+    expect(await screen.findByDisplayValue("K7QM2X")).toBeOnTheScreen();
   });
 
   test("keeps the name when the invite code is unknown", async () => {

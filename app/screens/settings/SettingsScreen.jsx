@@ -109,6 +109,11 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate("EditName")}
         />
         <LinkRow
+          icon="call"
+          title={t("phone.title")}
+          onPress={() => navigation.navigate("ChangePhone")}
+        />
+        <LinkRow
           icon="bookmark"
           title={t("savedPlaces")}
           onPress={() => navigation.navigate("SavedPlaces")}

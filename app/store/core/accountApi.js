@@ -43,6 +43,7 @@ export const ACCOUNT_ENDPOINTS = {
   deleteAccount: { invalidatesTags: (_result, error) => (error ? ["accounts"] : []) },
   getConfig: { onQueryStarted: dispatchResponse(configReceived) },
   getProfile: { onQueryStarted: dispatchResponse(receiveProfile) },
+  changePhone: { onQueryStarted: dispatchResponse(receiveUser) },
   registerUser: { onQueryStarted: dispatchResponse(receiveUser) },
   updateProfile: { onQueryStarted: dispatchResponse(receiveUser) },
 };

@@ -32,11 +32,11 @@ export function restoreSession() {
   };
 }
 
-/** Removes the token and all of the user's data from the phone. */
-export function endSession() {
+/** Removes the token and all of the user's data from the phone. `reason` is the server's. */
+export function endSession(reason) {
   return async (dispatch, _getState, { services, connection, flushStorage }) => {
     connection.setToken(null);
-    dispatch(sessionEnded());
+    dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     await Promise.all([services.tokenStorage.clearToken(), flushStorage()]);
     services.photos.deleteAllPhotos();
@@ -59,9 +59,8 @@ export function endRejectedSession(reason) {
       REVOKING_ENDPOINTS.includes(arg.endpointName),
     );
     if (revokingRequest) await revokingRequest;
-    const isAccountDeleted = reason === "account_deleted";
-    if (!revokingRequest && !isAccountDeleted) showErrorToast({ code: "unauthorized" });
-    await dispatch(endSession());
-    if (isAccountDeleted) showToast("success", i18n.t("settings:deletion.done"));
+    if (!revokingRequest && !reason) showErrorToast({ code: "unauthorized" });
+    await dispatch(endSession(reason));
+    if (reason === "account_deleted") showToast("success", i18n.t("settings:deletion.done"));
   };
 }

@@ -18,22 +18,22 @@ export async function requestCameraPermission() {
 }
 
 export async function storePhoto(uri, maxBytes) {
-  const getByteCount = async (jpegUri) => (await readBytes(jpegUri)).length;
+  const getByteCount = async (fileUri) => (await readBytes(fileUri)).length;
   const bytes = await readBytes(await compressPhoto(uri, maxBytes, getByteCount));
-  const fileName = `${randomUUID()}.jpg`;
+  const fileName = `${randomUUID()}.webp`;
   const binaryString = Array.from(bytes, (byte) => String.fromCharCode(byte)).join("");
   localStorage.setItem(KEY_PREFIX + fileName, binaryString);
   return fileName;
 }
 
 export function getPhotoUri(fileName) {
-  return `data:image/jpeg;base64,${btoa(localStorage.getItem(KEY_PREFIX + fileName))}`;
+  return `data:image/webp;base64,${btoa(localStorage.getItem(KEY_PREFIX + fileName))}`;
 }
 
 export function createFormPart(fileName) {
   const binaryString = localStorage.getItem(KEY_PREFIX + fileName);
   const bytes = Uint8Array.from(binaryString, (character) => character.charCodeAt(0));
-  return new File([bytes], fileName, { type: "image/jpeg" });
+  return new File([bytes], fileName, { type: "image/webp" });
 }
 
 export function deletePhoto(fileName) {

@@ -5,11 +5,12 @@ from uuid import uuid4
 import pytest
 import socketio
 
-from dev.factories.accounts import create_user
+from dev.factories.accounts import create_reviewer, create_user
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from zammour.accounts.sessions import issue_token
 from zammour.core.runtime.adapters import get_adapters
+from zammour.moderation.service import suspend_user
 
 PHONE = "+96171654321"
 KEY = str(uuid4())
@@ -84,6 +85,14 @@ def test_token_of_deleted_account_gets_reason():
     client.delete("/me")
 
     assert client.delete("/me").json["error"]["details"] == {"reason": "account_deleted"}
+
+
+def test_token_of_suspended_account_gets_reason():
+    user = create_user()
+    client = create_client(user)
+    suspend_user(user.id, create_reviewer())
+
+    assert client.get("/me").json["error"]["details"] == {"reason": "account_suspended"}
 
 
 def test_token_of_signed_out_session_gets_no_reason():

@@ -91,11 +91,11 @@ def build_photo_request(**values):
     return SampleRequest(application.user, path_values, values, is_private=True)
 
 
-def build_verification_request():
+def build_verification_request(user=None):
     phone = generate_phone()
     send_code(phone, "127.0.0.1")
     code = get_adapters().code_sender.get_last_code(phone)
-    return SampleRequest(None, values={"phone": phone, "code": code})
+    return SampleRequest(user, values={"phone": phone, "code": code})
 
 
 def build_health_request():
@@ -146,6 +146,7 @@ build_saved_place_request = partial(build_owner_request, "saved_place_id", creat
 API_REQUEST_BUILDERS = {
     "accounts.request_code": lambda: SampleRequest(None, values={"phone": generate_phone()}),
     "accounts.verify_code": build_verification_request,
+    "accounts.change_phone": lambda: build_verification_request(create_user()),
     "accounts.get_command_result": lambda: SampleRequest(
         create_user(), {"idempotency_key": uuid4()}
     ),

@@ -39,6 +39,12 @@ def test_incompressible_image_is_reduced_below_byte_limit():
     assert len(convert_image(content)) < MAX_BYTES
 
 
+def test_16_bit_grey_keeps_its_brightness():
+    content = encode_image(Image.new("I;16", (8, 8), 0x8000), "PNG")
+
+    assert decode_image(convert_image(content)).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_transparent_pixels_become_white():
     content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
 

@@ -1,3 +1,6 @@
+import re
+import unicodedata
+
 import phonenumbers
 from phonenumbers import NumberParseException, PhoneNumberFormat, PhoneNumberType
 
@@ -7,16 +10,14 @@ from zammour.core.text import normalize_digits
 DEFAULT_REGION = "LB"
 DEFAULT_CALLING_CODE = "+961"
 MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
+# Words before or after the number, such as "Tel:". A single letter is a mistyped digit.
+LABEL_PATTERN = re.compile(r"^[^\d+]*[^\W\d]{2}|[^\W\d]{2}\D*$")
 
 
 def normalize_phone(text: str, *, allow_landline: bool = False) -> str:
     """Return `text` as an E.164 number, Lebanese unless it has a country code."""
-    compact_text = "".join(normalize_digits(text).split()).removeprefix("tel:")
-    # phonenumbers drops or converts letters, which would turn a typo into another number.
-    if any(character.isalpha() for character in compact_text):
-        raise InvalidInputError("invalid_phone", "phone must not contain letters")
     try:
-        number = phonenumbers.parse(compact_text, DEFAULT_REGION)
+        number = phonenumbers.parse(_compact_phone(text), DEFAULT_REGION)
     except NumberParseException as error:
         raise InvalidInputError("invalid_phone", f"phone cannot be parsed: {error}") from error
 
@@ -30,3 +31,14 @@ def normalize_phone(text: str, *, allow_landline: bool = False) -> str:
 
 def is_foreign_phone(normalized_phone: str) -> bool:
     return not normalized_phone.startswith(DEFAULT_CALLING_CODE)
+
+
+def _compact_phone(text: str) -> str:
+    """Return the digits of `text`, after a plus sign if it has an international prefix."""
+    number_text = LABEL_PATTERN.sub("", unicodedata.normalize("NFKC", normalize_digits(text)))
+    # Dropping a letter would turn a typo into another number.
+    if any(character.isalpha() for character in number_text):
+        raise InvalidInputError("invalid_phone", "phone must not have letters among its digits")
+    digits = re.sub(r"\D", "", number_text)
+    is_international = "+" in number_text or digits.startswith("00")
+    return f"+{digits.removeprefix('00')}" if is_international else digits

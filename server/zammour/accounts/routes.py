@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from zammour.accounts import service, sign_in
+from zammour.accounts import phone_change, service, sign_in
 from zammour.accounts.models import User
 from zammour.accounts.schemas import (
     CodeRequestSchema,
@@ -76,6 +76,16 @@ def update_profile(body: dict[str, Any]) -> User:
 def register_user(body: dict[str, Any]) -> User:
     """Give a new account its name and, optionally, its inviter."""
     return service.register_user(get_current_user(), **body)
+
+
+@blueprint.put("/me/phone")
+@require_user
+@limit_sign_in_requests
+@blueprint.arguments(VerificationSchema)
+@blueprint.response(200, UserSchema)
+def change_phone(body: dict[str, Any]) -> User:
+    """Move the account to a number that has received a code from POST /auth/code."""
+    return phone_change.change_phone(get_current_user(), **body)
 
 
 @blueprint.get("/me/commands/<uuid:idempotency_key>")

@@ -1,12 +1,26 @@
+import re
+from typing import Any
+
 from marshmallow import fields, validate
 
 from zammour.accounts.sign_in_codes import CODE_LENGTH
 from zammour.core.auth.access import Role
 from zammour.core.http.schemas import Code, Schema, Text
 from zammour.core.locales import Locale
+from zammour.core.text import TYPEABLE_ALPHABET, normalize_digits
 
 MAX_NAME_LENGTH = 60
 MAX_PHONE_LENGTH = 40
+INVITE_CODE_LENGTH = 6
+INVITE_CODE_PATTERN = re.compile(rf"\b[{TYPEABLE_ALPHABET}]{{{INVITE_CODE_LENGTH}}}\b", re.ASCII)
+
+
+class InviteCode(Code):
+    """An invite code, or a pasted message whose last code it is."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        codes = isinstance(value, str) and INVITE_CODE_PATTERN.findall(normalize_digits(value))
+        return super()._deserialize(codes[-1] if codes else value, attr, data, **kwargs)
 
 
 class UserSchema(Schema):
@@ -43,7 +57,7 @@ class SessionSchema(Schema):
 
 class RegistrationSchema(Schema):
     name = Text(required=True, max_length=MAX_NAME_LENGTH)
-    invite_code = Code(min_length=0, max_length=20, allow_none=True)
+    invite_code = InviteCode(min_length=0, max_length=20, allow_none=True)
 
 
 class ProfileUpdateSchema(Schema):

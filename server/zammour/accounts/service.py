@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from zammour.accounts.models import User
-from zammour.accounts.schemas import UserSchema
+from zammour.accounts.schemas import INVITE_CODE_LENGTH, UserSchema
 from zammour.core.auth.access import Role
 from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.errors import InvalidInputError
@@ -12,8 +12,6 @@ from zammour.core.realtime.events import publish_event
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row, lock_row
 from zammour.core.text import generate_code
-
-INVITE_CODE_LENGTH = 6
 
 user_schema = UserSchema()
 
@@ -32,7 +30,8 @@ def lock_account_by_phone(normalized_phone: str) -> User | None:
         return None
     lock_account(user.id, LockMode.SHARED)
     db.session.refresh(user)
-    return None if user.deleted_at else user
+    # A deletion or a change of number may have committed while the lock was awaited.
+    return user if user.phone == normalized_phone else None
 
 
 def create_account(normalized_phone: str) -> User:

@@ -42,7 +42,11 @@ def load_user(session_id: UUID, user_id: UUID | None = None) -> User:
 def describe_session_end(user_id: UUID) -> dict[str, str]:
     """Return the error details for a correctly signed token of `user_id` that has no session."""
     user = db.session.get(User, user_id)
-    return {"reason": "account_deleted"} if user and user.deleted_at else {}
+    if user and user.deleted_at:
+        return {"reason": "account_deleted"}
+    if user and user.suspended_at:
+        return {"reason": "account_suspended"}
+    return {}
 
 
 def load_users(session_ids: Collection[UUID], *, lock: bool = False) -> dict[UUID, User]:
@@ -82,6 +86,11 @@ def revoke_current_session() -> None:
 
 def revoke_user_sessions(user: User) -> None:
     _revoke_sessions(AuthSession.user_id == user.id)
+
+
+def revoke_other_sessions(user: User) -> None:
+    current_id = get_token_claims().session_id
+    _revoke_sessions((AuthSession.user_id == user.id) & (AuthSession.id != current_id))
 
 
 def _revoke_sessions(condition: ColumnElement[bool]) -> None:

@@ -4,6 +4,7 @@ from zammour.chat.models import Message
 from zammour.chat.schemas import MessageSchema
 from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
+from zammour.core.text import isolate_phone_numbers
 from zammour.push.service import enqueue_push
 from zammour.rides.models import Ride
 
@@ -23,5 +24,7 @@ def _build_push_payload(ride: Ride, message: Message) -> PushPayload:
     else:
         title = gettext("Message from your rider")
     return PushPayload(
-        title=title, body=message.body, data={"type": "chat", "rideId": str(ride.id)}
+        title=title,
+        body=isolate_phone_numbers(message.body),
+        data={"type": "chat", "rideId": str(ride.id)},
     )

@@ -20,5 +20,10 @@ def validate_link_token(token: str) -> None:
         raise NotFoundError("not_found", f"token must be {TOKEN_LENGTH} hexadecimal characters")
 
 
+def remove_trailing_punctuation(path: str) -> str:
+    """Remove what a chat app took into a link from the sentence around it, such as "." or ")"."""
+    return re.sub(f"(?<={TOKEN_PATTERN.pattern})[^0-9A-Za-z]+$", "", path)
+
+
 def build_public_url(path: str) -> str:
     return get_settings().public_url.rstrip("/") + path

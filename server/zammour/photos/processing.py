@@ -35,6 +35,8 @@ def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
     image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     if image.width * image.height > max_pixels:
         raise Image.DecompressionBombError
+    if image.mode == "I;16":  # Image.convert clips 16-bit grey values instead of scaling them.
+        image = image.point(lambda value: value / 256).convert("L")
     image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
     return _copy_pixels(ImageOps.exif_transpose(image))
 

@@ -7,8 +7,10 @@ from babel import dates
 from flask_babel import get_timezone, gettext
 
 from zammour.accounts.models import User
+from zammour.accounts.names import get_first_name, get_initial
 from zammour.core.locales import Locale, get_request_locale
 from zammour.core.runtime.clock import get_now
+from zammour.core.text import isolate_phone_numbers
 from zammour.pricing.fares import METERS_PER_KM
 
 # ar_LB has the month names that Lebanon uses.
@@ -75,6 +77,9 @@ TEMPLATE_FILTERS = (
     format_distance,
     format_phone,
     format_user_name,
+    get_first_name,
+    get_initial,
+    isolate_phone_numbers,
     format_time,
     format_datetime,
     format_relative_time,

@@ -107,7 +107,7 @@ def test_link_shows_only_expiry_after_24_hours():
     assert "Port Bakery" not in response.text
 
 
-@pytest.mark.parametrize("token", ["0" * 32, "truncated", "0" * 32 + "/", "%00"])
+@pytest.mark.parametrize("token", ["0" * 32, "truncated", "0" * 32 + "/a", "%00"])
 def test_unknown_link_shows_error_page(token):
     response = create_client().get(f"/d/{token}")
 

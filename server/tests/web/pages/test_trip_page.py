@@ -46,6 +46,14 @@ def test_position_is_shown_only_while_driver_is_assigned(state):
     assert ("data-position" in response.text) == (state in ASSIGNED_RIDE_STATES)
 
 
+@pytest.mark.parametrize("suffix", [".", "/", ").", "،", "%20", "\u200f"], ids=ascii)
+@pytest.mark.parametrize("prefix", ["/t/", "/d/"])
+def test_link_with_trailing_punctuation_redirects_to_exact_link(prefix, suffix):
+    response = create_client().get(f"{prefix}{SHARE_TOKEN}{suffix}?lang=ar")
+
+    assert response.location == f"{prefix}{SHARE_TOKEN}?lang=ar"
+
+
 def test_position_is_hidden_after_rider_has_left():
     create_shared_ride(rider_left_at=get_now())
 

@@ -6,7 +6,7 @@ from marshmallow import EXCLUDE, ValidationError, fields, post_load, validate
 from marshmallow import Schema as MarshmallowSchema
 
 from zammour.core.coordinates import Coordinate
-from zammour.core.text import convert_to_camel_case, normalize_code, normalize_digits
+from zammour.core.text import convert_to_camel_case, has_visible_characters, normalize_code
 
 
 class Schema(MarshmallowSchema):
@@ -30,8 +30,7 @@ class Text(fields.String):
         text = super()._deserialize(value, attr, data, **kwargs)
         if any(character == "\0" or "\ud800" <= character <= "\udfff" for character in text):
             raise ValidationError("Must not contain NUL characters or unpaired surrogates.")
-        has_visible_characters = bool(normalize_digits(text).strip())
-        return text.strip() if has_visible_characters else ""
+        return text.strip() if has_visible_characters(text) else ""
 
 
 class Code(Text):

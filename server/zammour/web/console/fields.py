@@ -12,7 +12,7 @@ from wtforms.widgets import TelInput, TextArea, TextInput
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.schemas import MAX_PHONE_LENGTH
 from zammour.core.errors import InvalidInputError
-from zammour.core.text import normalize_digits
+from zammour.core.text import has_visible_characters, normalize_digits
 from zammour.web.console.errors import MESSAGES_BY_CODE
 from zammour.web.formatting import format_number
 
@@ -34,7 +34,7 @@ class TextField(StringField):
     def process_formdata(self, values: list[str]) -> None:
         # `maxlength` counts a line break as one character, but browsers submit it as CRLF.
         text = "".join(map(str, values[:1])).replace("\r\n", "\n").replace("\0", "").strip()
-        self.data = text if normalize_digits(text).strip() else ""
+        self.data = text if has_visible_characters(text) else ""
 
 
 class MultilineTextField(TextField):

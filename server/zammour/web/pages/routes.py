@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from flask import Blueprint, render_template, request
+from flask import Blueprint, redirect, render_template, request
 from flask.typing import ResponseReturnValue
 
 from zammour.core.auth.access import allow_anonymous
@@ -13,10 +13,12 @@ from zammour.core.runtime.config import get_settings
 from zammour.deliveries.links.service import get_linked_order
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.schemas import MAX_NOTE_LENGTH
+from zammour.dispatch.link_tokens import remove_trailing_punctuation
 from zammour.geo.places.schemas import MAX_QUERY_LENGTH
 from zammour.rides.models import Ride
 from zammour.rides.sharing import get_shared_ride
 from zammour.web.console.labels import VEHICLE_COLOURS
+from zammour.web.routes import build_query_string
 
 blueprint = Blueprint("pages", __name__, template_folder="templates")
 
@@ -30,6 +32,13 @@ def provide_template_values() -> dict[str, Any]:
         "max_note_length": MAX_NOTE_LENGTH,
         "max_query_length": MAX_QUERY_LENGTH,
     }
+
+
+@blueprint.before_request
+def redirect_to_exact_link() -> ResponseReturnValue | None:
+    """Redirect, rather than serve the page, because its scripts read the token from the URL."""
+    path = remove_trailing_punctuation(request.path)
+    return redirect(path + build_query_string()) if path != request.path else None
 
 
 @blueprint.get("/d/<path:token>")

@@ -5,7 +5,7 @@
 {% block page_actions %}{{ lists.render_tabs(list_path, _("Status"), "state", labels.TICKET_STATES, state) }}{% endblock %}
 
 {% block list_item %}
-  {% set caption = item.body or labels.TICKET_DESCRIPTIONS[item.kind] %}
+  {% set caption = item.body | isolate_phone_numbers or labels.TICKET_DESCRIPTIONS[item.kind] %}
   {% call lists.render_item(
     url_for(".show_tickets", ticket_id=item.id), item.user | format_user_name, caption, item == ticket, item.created_at
   ) %}

@@ -59,7 +59,7 @@
 {% macro render_driver(driver) -%}
 {% set name = driver.user.name or _("Driver") -%}
 <div class="row driver">
-  <span class="avatar tone-neutral" aria-hidden="true">{{ name[0] | upper }}</span>
+  <span class="avatar tone-neutral" aria-hidden="true">{{ name | get_initial }}</span>
   <div class="row-text">
     <strong><bdi>{{ name }}</bdi></strong>
     <p class="secondary">

@@ -35,7 +35,7 @@
 {%- endmacro %}
 
 {% macro render_avatar(name) -%}
-  <span class="avatar tone-neutral" aria-hidden="true">{{ name[0] if name else render_icon("person") }}</span>
+  <span class="avatar tone-neutral" aria-hidden="true">{{ name | get_initial or render_icon("person") }}</span>
 {%- endmacro %}
 
 {% macro render_phone(phone) -%}

@@ -11,12 +11,12 @@
 
 <div class="card stack">
   <div class="message">
-    <p dir="auto">{{ ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind] }}</p>
+    <p dir="auto">{{ ticket.body | isolate_phone_numbers or labels.TICKET_DESCRIPTIONS[ticket.kind] }}</p>
     <span class="secondary">{{ ticket.created_at | format_datetime }}</span>
   </div>
   {% for reply in ticket.replies %}
     <div class="message message-reply">
-      <p dir="auto">{{ reply.body }}</p>
+      <p dir="auto">{{ reply.body | isolate_phone_numbers }}</p>
       <span class="secondary"><bdi>{{ reply.author | format_user_name }}</bdi> · {{ reply.created_at | format_datetime }}</span>
     </div>
   {% endfor %}
@@ -27,6 +27,8 @@
         {% set hint = _("This reply was not sent.") %}
       {% elif not ticket.is_visible_to_user %}
         {% set hint = _("Only reviewers can read this ticket.") %}
+      {% elif ticket.user.suspended_at %}
+        {% set hint = _("This account is suspended, so they cannot read a reply. Call them instead.") %}
       {% elif ticket.user.locale == "ar" %}
         {% set hint = _("They read your reply in the app, which they use in Arabic.") %}
       {% else %}

@@ -38,7 +38,7 @@
   {%- elif order.state in ("searching", "assigned", "picked_up") %}
     {% include "pages/delivery/progress.html" %}
     {{ render_steps({"searching": 1, "assigned": 2, "picked_up": 3}[order.state], 3) }}
-    {{ render_driver(order.driver) if order.driver else render_address(order.building_note) }}
+    {{ render_driver(order.driver) if order.driver else render_address(order.building_note and order.building_note | isolate_phone_numbers) }}
     {{ render_payment() }}
   {%- elif order.state == "delivered" %}
     {{ render_outcome("doorstep", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_time)) }}
