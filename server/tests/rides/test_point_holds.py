@@ -75,6 +75,17 @@ def test_referral_counts_toward_limit():
     assert (inviter.points_balance, fetch_points_on_hold(inviter)) == (0, 50)
 
 
+def test_held_referral_is_not_repeated_after_change_of_number():
+    inviter, driver = create_user(), create_driver()
+    rider = create_user(invited_by=inviter.id)
+    complete_ride(rider, driver)
+    rider.phone = "+9613654321"
+
+    complete_ride(rider, driver)
+
+    assert fetch_points_on_hold(inviter) == 50
+
+
 def test_referral_within_limit_is_credited():
     inviter = create_user()
     ride = create_ride(state="in_progress", rider=create_user(invited_by=inviter.id))

@@ -51,7 +51,7 @@ def prepare_ride_awards(
 ) -> list[Award]:
     """Lock the ride's recipients, record a first ride's referral, and return the awards due."""
     rider = db.session.get_one(User, rider_id)
-    inviter_id = rider.invited_by if rider.invited_by and not _has_ride_entry(rider_id) else None
+    inviter_id = rider.invited_by if rider.invited_by and not _has_ride_award(rider_id) else None
     # Sorted, so that concurrent transactions take the two row locks in the same order.
     for user_id in sorted(filter(None, [rider_id, inviter_id])):
         lock_user(user_id)
@@ -116,11 +116,15 @@ def erase_entry_subjects(user: User) -> None:
     )
 
 
-def _has_ride_entry(user_id: UUID) -> bool:
+def _has_ride_award(user_id: UUID) -> bool:
     has_entry = exists().where(
         PointsEntry.user_id == user_id, PointsEntry.reason == PointsReason.RIDE
     )
-    return db.session.scalars(select(has_entry)).one()
+    # A ride whose points were held has no entry. ReferredPhone misses it after a change of number.
+    has_award = exists().where(
+        ImplausibleAward.user_id == user_id, ImplausibleAward.reason == PointsReason.RIDE
+    )
+    return db.session.scalars(select(has_entry | has_award)).one()
 
 
 def _record_referred_phone(invitee: User) -> bool:
