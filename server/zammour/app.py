@@ -36,7 +36,9 @@ from zammour.core.storage.transactions import finish_request_transaction
 from zammour.deliveries import tasks as delivery_tasks
 from zammour.deliveries.links.routes import blueprint as delivery_links_blueprint
 from zammour.deliveries.routes import blueprint as deliveries_blueprint
+from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.routes import blueprint as dispatch_blueprint
+from zammour.dispatch.unlisting import notify_unlisted_drivers
 from zammour.drivers import tasks as driver_tasks
 from zammour.earnings.routes import blueprint as earnings_blueprint
 from zammour.geo.basemap.routes import blueprint as tiles_blueprint
@@ -101,6 +103,7 @@ PERIODIC_TASKS = (
     (record_worker_heartbeat, 5),
     (apply_job_deadlines, 10),
     (driver_tasks.persist_last_positions, driver_tasks.PERSIST_INTERVAL_SECONDS),
+    (notify_unlisted_drivers, 30),
     (driver_tasks.delete_stale_positions, 600),
     (gift_tasks.expire_overdue_reservations, 10),
     (privacy_tasks.delete_expired_traces, 3_600),
@@ -117,6 +120,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
         adapters=adapters,
         redis=create_redis_client(settings.redis_url),
         user_loader=load_user,
+        revocation_listener=invalidate_assignment,
     )
 
     # Flask calls after_request hooks in reverse order, so log_response sees the final status.

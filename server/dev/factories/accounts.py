@@ -4,6 +4,7 @@ from typing import Any
 
 from zammour.accounts.models import User
 from zammour.accounts.service import create_account, find_user_by_phone
+from zammour.accounts.sessions import create_session
 from zammour.core.auth.access import Role
 from zammour.core.storage.database import db
 from zammour.core.text import generate_code
@@ -22,6 +23,7 @@ def create_user(
     name: str | None = "Maya Khoury",
     phone: str | None = None,
     roles: Iterable[Role] = (),
+    push_token: str | None = None,
     **columns: Any,
 ) -> User:
     """Create a registered rider who also has `roles`. `columns` sets other User columns."""
@@ -30,6 +32,8 @@ def create_user(
     user.roles = list(dict.fromkeys([Role.RIDER, *roles]))
     for column_name, value in columns.items():
         setattr(user, column_name, value)
+    if push_token:
+        create_session(user).push_token = push_token
     db.session.flush()
     return user
 

@@ -24,6 +24,7 @@ from zammour.dispatch.offers import find_open_offer
 from zammour.drivers.live_positions import load_tracks, save_tracks
 from zammour.drivers.models import DriverProfile
 from zammour.drivers.tasks import persist_last_positions
+from zammour.push.tokens import list_push_tokens
 from zammour.rides.models import Ride
 from zammour.saved_places.models import SavedPlace
 from zammour.stores.models import StaffMembership
@@ -130,7 +131,7 @@ def test_sign_out_leaves_no_push_token_registered_concurrently(run_race):
         partial(client.post, "/auth/sign-out"),
     )
 
-    assert user.push_token is None
+    assert list_push_tokens(user.id) == []
 
 
 @parametrize_race_order

@@ -7,7 +7,7 @@ from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
-from tests.helpers.trips import post_as_driver, post_as_rider
+from tests.helpers.trips import enable_pushes, post_as_driver, post_as_rider
 from zammour.accounts.sessions import issue_token
 from zammour.chat import service
 from zammour.core.locales import Locale
@@ -141,7 +141,8 @@ def test_message_limit_ignores_messages_of_other_side(ride, monkeypatch):
 
 
 def test_recipient_gets_push_in_own_language(ride):
-    ride.rider.locale, ride.rider.push_token = Locale.AR, "device-1"
+    ride.rider.locale = Locale.AR
+    enable_pushes(ride.rider)
 
     post_message(ride, ride.driver.user, "On my way")
 

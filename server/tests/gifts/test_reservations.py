@@ -5,7 +5,7 @@ from dev.factories.points import create_member
 from dev.factories.stores import create_store
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
-from tests.helpers.trips import run_task
+from tests.helpers.trips import enable_pushes, run_task
 from zammour.core.locales import Locale
 from zammour.core.runtime.adapters import get_adapters
 from zammour.gifts.reservations import cancel_reservation
@@ -144,7 +144,8 @@ def test_expiry_returns_points_and_stock_once():
 
 def test_expiry_sends_push_in_member_language():
     member = create_reservation().user
-    member.locale, member.push_token = Locale.AR, "device-1"
+    member.locale = Locale.AR
+    enable_pushes(member)
     advance_clock(days=14)
 
     run_task(expire_overdue_reservations)

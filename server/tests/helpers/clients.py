@@ -35,7 +35,7 @@ def get_error(response):
     return response.status_code, response.json["error"]["code"]
 
 
-def count_queries(client, path):
+def count_queries(client, path, **request_options):
     statements = []
 
     def record_statement(connection, cursor, statement, *other_arguments):
@@ -43,7 +43,7 @@ def count_queries(client, path):
 
     db.session.commit()
     event.listen(db.engine, "before_cursor_execute", record_statement)
-    response = client.get(path)
+    response = client.open(path, **request_options)
     event.remove(db.engine, "before_cursor_execute", record_statement)
     assert response.status_code == 200
     return len(statements)

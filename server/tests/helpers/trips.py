@@ -6,10 +6,12 @@ from functools import partial
 from dev.factories.accounts import create_user
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from tests.helpers.clients import create_client
+from zammour.core.auth.tokens import TokenClaims, sign_token
 from zammour.core.coordinates import Coordinate
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
+from zammour.tracking.driving_sessions import fetch_driving_sessions
 
 AIRPORT = Coordinate(33.8209, 35.4884)
 DAMASCUS = Coordinate(33.5138, 36.2765)
@@ -28,8 +30,14 @@ def build_location(coordinate, *, age_seconds=0, accuracy_meters=10):
     }
 
 
+def create_driving_client(driver):
+    """Return a client of the driver's driving session, or of a new session if there is none."""
+    session = fetch_driving_sessions([driver.id]).get(driver.id)
+    return create_client(driver, token=session and sign_token(TokenClaims(driver.id, session.id)))
+
+
 def upload_locations(driver, *locations):
-    return create_client(driver).post("/driver/locations", json={"locations": locations})
+    return create_driving_client(driver).post("/driver/locations", json={"locations": locations})
 
 
 def list_nearby_drivers(rider=None, pickup=HAMRA):

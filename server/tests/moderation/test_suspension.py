@@ -11,6 +11,7 @@ from zammour.accounts.sessions import issue_token
 from zammour.core.errors import ConflictError
 from zammour.core.storage.database import db
 from zammour.moderation.service import reinstate_user, suspend_user
+from zammour.push.tokens import list_push_tokens
 from zammour.support.models import Ticket
 
 
@@ -33,7 +34,7 @@ def test_suspension_clears_push_token():
 
     suspend_user(user.id, create_reviewer())
 
-    assert user.push_token is None
+    assert list_push_tokens(user.id) == []
 
 
 def test_token_stays_revoked_after_reinstatement():

@@ -5,6 +5,7 @@ from tests.helpers.clients import create_client
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.storage.database import db
 from zammour.push.service import enqueue_push
+from zammour.push.tokens import list_push_tokens
 
 
 def register_token(user, token="phone-1"):
@@ -36,7 +37,7 @@ def test_register_token_removes_it_from_previous_user():
 
     register_token(create_user())
 
-    assert previous_user.push_token is None
+    assert list_push_tokens(previous_user.id) == []
 
 
 def test_register_token_succeeds_when_push_sender_fails(monkeypatch):
@@ -45,12 +46,14 @@ def test_register_token_succeeds_when_push_sender_fails(monkeypatch):
     assert register_token(create_user()).status_code == 204
 
 
-def test_sign_out_clears_token():
+def test_sign_out_clears_only_token_of_that_session():
     user = create_user(push_token="phone-1")
+    client = create_client(user)
+    client.put("/me/push-token", json={"token": "phone-2"})
 
-    create_client(user).post("/auth/sign-out")
+    client.post("/auth/sign-out")
 
-    assert user.push_token is None
+    assert list_push_tokens(user.id) == ["phone-1"]
 
 
 def test_push_uses_recipient_language():

@@ -27,7 +27,6 @@ class User(Versioned, Entity):
     invite_code: Mapped[str] = mapped_column(unique=True)
     invited_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     points_balance: Mapped[int] = mapped_column(default=0)
-    push_token: Mapped[str | None] = mapped_column(index=True)
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
@@ -52,6 +51,7 @@ class AuthSession(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     expires_at: Mapped[datetime]
+    push_token: Mapped[str | None] = mapped_column(index=True)
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
 

@@ -1,10 +1,11 @@
-"""Sessions. Every request reads its AuthSession row, so a revocation takes effect at once."""
+"""Sessions. A request is valid only while its AuthSession row exists."""
 
 from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
+from flask import current_app
 from sqlalchemy import ColumnElement, delete, select, update
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
@@ -97,7 +98,10 @@ def _revoke_sessions(condition: ColumnElement[bool]) -> None:
     socket_ids = select(SocketConnection.socket_id).join(AuthSession).where(condition)
     for socket_id in db.session.scalars(socket_ids):
         run_after_commit(partial(socketio.server.disconnect, socket_id))
-    db.session.execute(delete(AuthSession).where(condition))
+    deletion = delete(AuthSession).where(condition).returning(AuthSession.user_id)
+    for user_id in set(db.session.scalars(deletion)):
+        # create_app supplies invalidate_assignment, because accounts cannot import dispatch.
+        current_app.extensions["revocation_listener"](user_id)
 
 
 def _get_lifetime() -> timedelta:

@@ -3,7 +3,6 @@ from flask_limiter.util import get_remote_address
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import ensure_account, lock_account_by_phone
-from zammour.accounts.sessions import revoke_current_session
 from zammour.accounts.sign_in_codes import check_code, consume_code, send_code
 from zammour.business_settings.service import get_business_settings
 from zammour.core.errors import ForbiddenError
@@ -29,8 +28,3 @@ def verify_sign_in_code(phone: str, code: str, idempotency_key: str | None = Non
         details = {"supportPhone": get_business_settings().support_phone}
         raise ForbiddenError("account_suspended", f"User {user.id} is suspended", details)
     return user
-
-
-def sign_out(user: User) -> None:
-    user.push_token = None
-    revoke_current_session()

@@ -5,7 +5,7 @@ Thousands of sockets can drop and reconnect at once, so both steps are batched.
 
 from contextlib import suppress
 from functools import partial
-from typing import Any
+from typing import Any, TypedDict
 from uuid import UUID
 
 from flask import Flask
@@ -24,13 +24,18 @@ from zammour.core.storage.database import db
 from zammour.core.storage.transactions import run_after_commit
 
 
+class SocketSession(TypedDict):
+    claims: TokenClaims
+    roles: list[str]
+
+
 def register_connection_handlers(app: Flask) -> None:
     socketio.server.on("connect", partial(_handle_connect, app))
     socketio.server.on("disconnect", partial(_handle_disconnect, app))
 
 
-def get_socket_user_id(socket_id: str) -> UUID:
-    return socketio.server.get_session(socket_id)["user_id"]
+def get_socket_claims(socket_id: str) -> TokenClaims:
+    return socketio.server.get_session(socket_id)["claims"]
 
 
 def has_socket_role(app: Flask, socket_id: str, role: Role) -> bool:
@@ -38,24 +43,24 @@ def has_socket_role(app: Flask, socket_id: str, role: Role) -> bool:
     session = socketio.server.get_session(socket_id)
     if role not in session["roles"]:
         with app.app_context():
-            session["roles"] = db.session.get_one(User, session["user_id"]).roles
+            session["roles"] = db.session.get_one(User, session["claims"].user_id).roles
     return role in session["roles"]
 
 
 def _handle_connect(app: Flask, socket_id: str, _environ: Any, auth: Any = None) -> None:
     """Only ConnectionRefusedError makes python-socketio send `connect_error` to the client."""
     try:
-        user = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
-        if user is None:
+        session = connection_batcher.submit_item(app, (socket_id, auth)).get(socket_id)
+        if session is None:
             raise ConnectionRefusedError("unauthorized", _describe_rejection(app, auth))
     except OUTAGE_ERRORS as error:
         raise ConnectionRefusedError("service_unavailable") from error
     # python-socketio puts each socket in a room of its own, which no event uses, and iterates over
     # all rooms at each disconnection.
     socketio.server.leave_room(socket_id, socket_id)
-    socketio.server.enter_room(socket_id, get_user_room(user.id))
+    socketio.server.enter_room(socket_id, get_user_room(session["claims"].user_id))
     with suppress(KeyError):  # The transport has closed, and the disconnect handler runs next.
-        socketio.server.save_session(socket_id, {"user_id": user.id, "roles": user.roles})
+        socketio.server.save_session(socket_id, session)
 
 
 def _describe_rejection(app: Flask, auth: Any) -> dict[str, str]:
@@ -74,23 +79,25 @@ def _handle_disconnect(app: Flask, socket_id: str, _reason: str) -> None:
         disconnection_batcher.submit_item(app, socket_id)
 
 
-def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, User]:
-    """Record the sockets that have a valid session, and return their users by socket ID."""
+def _insert_connections(handshakes: list[tuple[str, Any]]) -> dict[str, SocketSession]:
+    """Record the sockets that have a valid session, and return their state by socket ID."""
     session_ids = {}
     for socket_id, auth in handshakes:
         if claims := _decode_auth(auth):
             session_ids[socket_id] = claims.session_id
     users = load_users(session_ids.values(), lock=True)
 
-    rows, users_by_socket_id = [], {}
+    rows, socket_sessions = [], {}
     for socket_id, session_id in session_ids.items():
-        if session_id in users:
+        if user := users.get(session_id):
             rows.append({"socket_id": socket_id, "session_id": session_id})
-            users_by_socket_id[socket_id] = users[session_id]
+            socket_sessions[socket_id] = SocketSession(
+                claims=TokenClaims(user.id, session_id), roles=user.roles
+            )
     if rows:
         db.session.execute(insert(SocketConnection), rows)
         _disconnect_excess_sockets([user.id for user in users.values()])
-    return users_by_socket_id
+    return socket_sessions
 
 
 def _disconnect_excess_sockets(user_ids: list[UUID]) -> None:

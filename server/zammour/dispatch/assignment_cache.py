@@ -1,4 +1,4 @@
-"""Caches each driver's current job, so that a location fix needs no SQL query."""
+"""Caches each driver's job and driving session, so that a location fix needs no SQL query."""
 
 import json
 from collections.abc import Mapping, Sequence
@@ -14,15 +14,16 @@ from zammour.geo.routing import Route
 ENTRY_LIFETIME_SECONDS = 300
 TOMBSTONE = ""
 TOMBSTONE_LIFETIME_SECONDS = 10
-# _parse_assignment caches by JSON document. Each active job has its own document and all idle
-# drivers have the same one, so this size covers 2,000 concurrent jobs.
-PARSED_ENTRY_COUNT = 2_000
+# One for each concurrent job.
+PARSED_ROUTE_COUNT = 2_000
 
 
 @dataclass(frozen=True)
 class Assignment:
     """The defaults describe an idle driver."""
 
+    driving_session_id: str | None = None
+    session_expiry_timestamp: float = 0
     has_pending_offer: bool = False
     ride_id: str | None = None
     delivery_id: str | None = None
@@ -30,6 +31,16 @@ class Assignment:
     has_rider_left: bool = False
     watcher_id: str | None = None
     tracked_route: Route | None = None
+
+    @property
+    def has_job(self) -> bool:
+        return bool(self.ride_id or self.delivery_id)
+
+    def is_driving_session(self, session_id: UUID, now_timestamp: float) -> bool:
+        return (
+            self.driving_session_id == session_id.hex
+            and now_timestamp < self.session_expiry_timestamp
+        )
 
 
 def invalidate_assignment(driver_id: UUID) -> None:
@@ -53,17 +64,28 @@ def read_cached_assignments(driver_ids: Sequence[UUID]) -> dict[UUID, Assignment
 def cache_assignments(assignments: Mapping[UUID, Assignment]) -> None:
     pipeline = get_redis().pipeline(transaction=False)
     for driver_id, assignment in assignments.items():
-        document = json.dumps(assignment, default=vars)
+        document = _encode_assignment(assignment)
         pipeline.set(_get_key(driver_id), document, ex=ENTRY_LIFETIME_SECONDS, nx=True)
     pipeline.execute()
 
 
-@lru_cache(PARSED_ENTRY_COUNT)
-def _parse_assignment(document: str) -> Assignment:
-    values = json.loads(document)
+def _encode_assignment(assignment: Assignment) -> str:
+    """Return two lines of JSON. The route has its own, because it is slow to parse."""
+    values = vars(assignment).copy()
     route = values.pop("tracked_route")
-    return Assignment(**values, tracked_route=route and parse_route(route))
+    return f"{json.dumps(values)}\n{json.dumps(route, default=vars)}"
+
+
+def _parse_assignment(document: str) -> Assignment:
+    values_line, route_line = document.split("\n")
+    return Assignment(**json.loads(values_line), tracked_route=_parse_route_line(route_line))
+
+
+@lru_cache(PARSED_ROUTE_COUNT)
+def _parse_route_line(line: str) -> Route | None:
+    route = json.loads(line)
+    return route and parse_route(route)
 
 
 def _get_key(driver_id: UUID) -> str:
-    return f"drivers:assignment:{driver_id.hex}"
+    return f"drivers:assignments:{driver_id.hex}"

@@ -1,4 +1,4 @@
-"""A driver is available when online, recently seen, and without an open offer."""
+"""A driver is available when online, recently seen and located, and without an open offer."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
@@ -15,7 +15,11 @@ from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
 from zammour.dispatch.offers import build_overdue_condition
-from zammour.drivers.live_positions import filter_seen_drivers, find_nearest_driver_ids, load_tracks
+from zammour.drivers.live_positions import (
+    filter_located_drivers,
+    find_nearest_driver_ids,
+    load_tracks,
+)
 from zammour.drivers.models import DriverProfile, DriverStatus
 
 MAX_NEARBY_DRIVERS = 20
@@ -56,8 +60,12 @@ def find_available_driver(driver_id: UUID, pickup: Coordinate) -> AvailableDrive
 
 def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDriver]:
     """Return the first MAX_NEARBY_DRIVERS available drivers, in the order of `driver_ids`."""
-    since_timestamp = get_now().timestamp() - get_settings().driver_presence_seconds
-    seen_ids = filter_seen_drivers(driver_ids, since_timestamp)
+    now_timestamp, settings = get_now().timestamp(), get_settings()
+    seen_ids = filter_located_drivers(
+        driver_ids,
+        min_seen_timestamp=now_timestamp - settings.driver_presence_seconds,
+        min_fix_timestamp=now_timestamp - settings.max_position_age_seconds,
+    )
     profiles = _fetch_idle_profiles(seen_ids)
     idle_ids = [driver_id for driver_id in seen_ids if driver_id in profiles][:MAX_NEARBY_DRIVERS]
     tracks = load_tracks(idle_ids)

@@ -74,14 +74,21 @@ def find_nearest_driver_ids(centre: Coordinate, radius_meters: int, count: int) 
     return list(map(UUID, members))
 
 
-def filter_seen_drivers(driver_ids: Sequence[UUID], since_timestamp: float) -> list[UUID]:
+def filter_located_drivers(
+    driver_ids: Sequence[UUID], min_seen_timestamp: float, min_fix_timestamp: float
+) -> list[UUID]:
+    """Keep the drivers whose last upload and last usable fix are both recent enough."""
     if not driver_ids:
         return []
-    timestamps: Any = get_redis().zmscore(SEEN_TIMES_KEY, list(map(str, driver_ids)))
+    members = list(map(str, driver_ids))
+    pipeline = get_redis().pipeline(transaction=False)
+    pipeline.zmscore(SEEN_TIMES_KEY, members)
+    pipeline.zmscore(FIX_TIMES_KEY, members)
+    rows = zip(driver_ids, *pipeline.execute(), strict=True)
     return [
         driver_id
-        for driver_id, timestamp in zip(driver_ids, timestamps, strict=True)
-        if timestamp and timestamp >= since_timestamp
+        for driver_id, seen_timestamp, fix_timestamp in rows
+        if (seen_timestamp or 0) >= min_seen_timestamp and (fix_timestamp or 0) >= min_fix_timestamp
     ]
 
 
@@ -91,10 +98,11 @@ def find_seen_timestamp(driver_id: UUID) -> float | None:
 
 
 def load_seen_timestamps(min_timestamp: float, max_timestamp: float) -> dict[UUID, float]:
-    rows: Any = get_redis().zrangebyscore(
-        SEEN_TIMES_KEY, min_timestamp, max_timestamp, withscores=True
-    )
-    return {UUID(member): timestamp for member, timestamp in rows}
+    return _load_timestamps(SEEN_TIMES_KEY, min_timestamp, max_timestamp)
+
+
+def load_fix_timestamps(min_timestamp: float, max_timestamp: float) -> dict[UUID, float]:
+    return _load_timestamps(FIX_TIMES_KEY, min_timestamp, max_timestamp)
 
 
 def delete_live_position(driver_id: UUID) -> None:
@@ -103,6 +111,11 @@ def delete_live_position(driver_id: UUID) -> None:
     for sorted_set_key in (SEEN_TIMES_KEY, FIX_TIMES_KEY, GEO_INDEX_KEY):
         pipeline.zrem(sorted_set_key, str(driver_id))
     pipeline.execute()
+
+
+def _load_timestamps(key: str, min_timestamp: float, max_timestamp: float) -> dict[UUID, float]:
+    rows: Any = get_redis().zrangebyscore(key, min_timestamp, max_timestamp, withscores=True)
+    return {UUID(member): timestamp for member, timestamp in rows}
 
 
 def _encode_json(value: object) -> str:

@@ -34,6 +34,10 @@ class DriverProfile(Versioned, Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     status: Mapped[DriverStatus] = mapped_column(default=DriverStatus.OFFLINE)
+    # The one session whose fixes are accepted.
+    driving_session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="SET NULL"), index=True
+    )
     plate: Mapped[str]
     vehicle_colour: Mapped[VehicleColour]
     rating_sum: Mapped[int] = mapped_column(default=0)

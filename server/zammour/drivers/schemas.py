@@ -16,6 +16,7 @@ class DriverProfileSchema(DriverCardSchema):
     user_id = fields.UUID(required=True, dump_only=True)
     version = fields.Integer(required=True)
     status = fields.Enum(DriverStatus, by_value=True, required=True)
+    driving_session_id = fields.UUID(required=True, allow_none=True)
 
 
 class DriverPositionSchema(LatLngSchema):

@@ -26,6 +26,10 @@ def lock_driver_profile(driver_id: UUID) -> DriverProfile:
 def set_driver_status(profile: DriverProfile, status: DriverStatus) -> None:
     """Change the status of the locked `profile`, and send it to the driver's phones."""
     profile.status = status
+    publish_driver_profile(profile)
+
+
+def publish_driver_profile(profile: DriverProfile) -> None:
     publish_event(profile.user_id, "driver:update", profile_schema, profile)
 
 

@@ -9,6 +9,9 @@ from zammour.pricing.fixes import Fix, GpsLimits, is_accurate, is_reachable
 # Outliers that agree with each other for this long replace a confirmed position.
 RELOCATION_SECONDS = 120
 MIN_HEADING_MOVEMENT_METERS = 10
+# A position from cell towers is about this accurate.
+MAX_COARSE_ACCURACY_METERS = 2_000
+COARSE_FALLBACK_SECONDS = 30
 
 
 class OutlierRun(NamedTuple):
@@ -43,6 +46,20 @@ def advance_track(track: Track | None, fix: Fix, limits: GpsLimits) -> Track | N
     if is_reachable(track.fix, fix, limits):
         return _accept_fix(track, fix)
     return track._replace(outlier_run=OutlierRun(fix.timestamp, fix))
+
+
+def advance_idle_track(track: Track | None, fix: Fix, limits: GpsLimits) -> Track | None:
+    """Like advance_track, but a coarse fix replaces a position of COARSE_FALLBACK_SECONDS ago."""
+    if is_accurate(fix, limits):
+        return advance_track(track, fix, limits)
+    if fix.accuracy_meters > MAX_COARSE_ACCURACY_METERS:
+        return track
+    if track is None:
+        return Track(fix)
+    is_outdated = fix.timestamp - track.latest_timestamp >= COARSE_FALLBACK_SECONDS
+    if is_outdated and is_reachable(track.fix, fix, limits):
+        return Track(fix, track.heading)
+    return track
 
 
 def _continue_outlier_run(track: Track, run: OutlierRun, fix: Fix, limits: GpsLimits) -> Track:

@@ -35,7 +35,6 @@ def suspend_user(user_id: UUID, reviewer: User) -> User:
 
     if lock_user(user.id).suspended_at is None:
         user.suspended_at = get_now()
-        user.push_token = None
         revoke_user_sessions(user)
         create_suspension_tickets(user, started_rides, started_orders)
     return user

@@ -64,7 +64,6 @@ def _erase_identity(user: User) -> None:
     db.session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.user_id == user.id))
     user.phone = None
     user.name = None
-    user.push_token = None
     user.invited_by = None
     user.roles = []
     user.deleted_at = get_now()

@@ -1,8 +1,9 @@
 from typing import Any
 
-from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.auth.access import require_user
+from zammour.core.auth.tokens import get_token_claims
 from zammour.core.http.api import Blueprint
-from zammour.push import service
+from zammour.push import tokens
 from zammour.push.schemas import PushTokenSchema
 
 blueprint = Blueprint("push", __name__)
@@ -13,5 +14,5 @@ blueprint = Blueprint("push", __name__)
 @blueprint.arguments(PushTokenSchema)
 @blueprint.response(204)
 def register_push_token(body: dict[str, Any]) -> None:
-    """Register the phone that receives this user's push messages."""
-    service.register_push_token(get_current_user(), **body)
+    """Register this session's phone for push messages."""
+    tokens.register_push_token(get_token_claims().session_id, **body)

@@ -8,6 +8,7 @@ from uuid import UUID
 from flask import current_app
 
 from zammour.accounts.models import User
+from zammour.core.auth.tokens import TokenClaims
 from zammour.core.errors import ConflictError
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
@@ -15,16 +16,18 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import OfferState
 from zammour.drivers.models import DriverProfile, DriverStatus
-from zammour.drivers.service import lock_driver_profile, set_driver_status
+from zammour.drivers.service import lock_driver_profile, publish_driver_profile, set_driver_status
 from zammour.jobs.handlers import JOB_HANDLERS, decline_pending_offer
 from zammour.jobs.queries import OpenJob, fetch_open_jobs
 from zammour.pricing.fixes import Fix
 from zammour.rides.models import Ride
+from zammour.tracking.driving_sessions import fetch_driving_sessions, set_driving_session
 from zammour.tracking.ingest import submit_fixes
 
 
 @dataclass(frozen=True)
 class DriverState:
+    session_id: UUID
     profile: DriverProfile
     offer: JobRequest | None = None
     ride: Ride | None = None
@@ -37,41 +40,57 @@ class FixUploadResult:
     has_rider_left: bool = False
 
 
-def get_driver_state(driver: User) -> DriverState:
+def get_driver_state(driver: User, session_id: UUID) -> DriverState:
     profile = db.session.get_one(DriverProfile, driver.id)
     open_job = fetch_open_jobs([driver.id])[driver.id]
     if open_job and open_job.offer.state == OfferState.ACCEPTED:
         # DriverState has one field per JobType, named by its value.
         job_field: dict[str, Any] = {open_job.offer.type.value: open_job.job}
-        return DriverState(profile, **job_field)
-    return DriverState(profile, offer=_build_pending_request(open_job))
+        return DriverState(session_id, profile, **job_field)
+    return DriverState(session_id, profile, offer=_build_pending_request(open_job))
 
 
-def upload_fixes(driver_id: UUID, fixes: list[Fix]) -> FixUploadResult:
+def upload_fixes(claims: TokenClaims, fixes: list[Fix]) -> FixUploadResult:
     """Record `fixes`, and return the changes that a phone without a socket would miss."""
     db.session.commit()  # Returns the request's connection to the pool, as submit_fixes requires.
-    assignment = submit_fixes(current_app, driver_id, fixes)
-    if assignment and assignment.has_pending_offer:
-        return FixUploadResult(_build_pending_request(fetch_open_jobs([driver_id])[driver_id]))
-    return FixUploadResult(has_rider_left=bool(assignment and assignment.has_rider_left))
+    assignment = submit_fixes(current_app, claims, fixes)
+    if assignment.has_pending_offer:
+        open_job = fetch_open_jobs([claims.user_id]).get(claims.user_id)
+        return FixUploadResult(_build_pending_request(open_job))
+    return FixUploadResult(has_rider_left=assignment.has_rider_left)
 
 
-def change_driver_status(driver: User, status: DriverStatus) -> DriverProfile:
-    """Go online or offline. Going offline declines a pending offer, and fails during a job."""
-    if status == DriverStatus.OFFLINE:
-        decline_pending_offer(driver)
+def go_online(driver: User, session_id: UUID) -> DriverProfile:
+    """Make `session_id` the driving session, also during a job."""
     profile = lock_driver_profile(driver.id)
-    if profile.status != DriverStatus.BUSY:
-        set_driver_status(profile, status)
-    elif status == DriverStatus.OFFLINE:
-        raise ConflictError("driver_busy", f"Driver {driver.id} cannot go offline during a job")
+    set_driving_session(profile, session_id)
+    if profile.status == DriverStatus.OFFLINE:
+        profile.status = DriverStatus.ONLINE
+    publish_driver_profile(profile)
     return profile
 
 
-def take_idle_driver_offline(user: User) -> None:
-    if db.session.get(DriverProfile, user.id):
-        with suppress(ConflictError):  # A driver on a job keeps it for the next sign-in.
-            change_driver_status(user, DriverStatus.OFFLINE)
+def go_offline(driver: User) -> DriverProfile:
+    """Decline a pending offer and go offline, or raise ConflictError during a job."""
+    decline_pending_offer(driver)
+    profile = lock_driver_profile(driver.id)
+    if profile.status == DriverStatus.BUSY:
+        raise ConflictError("driver_busy", f"Driver {driver.id} cannot go offline during a job")
+    set_driver_status(profile, DriverStatus.OFFLINE)
+    return profile
+
+
+def stop_driving(user: User, session_id: UUID) -> None:
+    """Take `user` offline before `session_id` is signed out, unless another session drives."""
+    driving_session = fetch_driving_sessions([user.id]).get(user.id)
+    is_other_session_driving = driving_session and driving_session.id != session_id
+    if is_other_session_driving or db.session.get(DriverProfile, user.id) is None:
+        return
+    with suppress(ConflictError):  # A driver on a job keeps it for the next sign-in.
+        go_offline(user)
+    profile = lock_driver_profile(user.id)
+    profile.driving_session_id = None
+    publish_driver_profile(profile)
 
 
 def _build_pending_request(open_job: OpenJob | None) -> JobRequest | None:

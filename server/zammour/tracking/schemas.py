@@ -43,6 +43,7 @@ class FixUploadResultSchema(PendingOfferSchema):
 
 
 class DriverStateSchema(PendingOfferSchema):
+    session_id = fields.UUID(required=True, metadata={"description": "The caller's session."})
     profile = fields.Nested(DriverProfileSchema, required=True)
     ride = fields.Nested(DriverRideSchema, required=True, allow_none=True)
     delivery = fields.Nested(CourierDeliverySchema, required=True, allow_none=True)

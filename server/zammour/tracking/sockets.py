@@ -9,7 +9,7 @@ from typing import Any
 from flask import Flask
 from marshmallow import ValidationError
 
-from zammour.accounts.sockets import get_socket_user_id, has_socket_role
+from zammour.accounts.sockets import get_socket_claims, has_socket_role
 from zammour.core.auth.access import Role
 from zammour.core.errors import ApiError
 from zammour.core.http.error_handlers import OUTAGE_ERRORS
@@ -35,18 +35,16 @@ def load_fixes(payload: Any) -> list[Fix]:
 def _handle_location(
     app: Flask, socket_id: str, payload: Any = None, *_extra_arguments: Any
 ) -> dict[str, Any]:
-    assignment = None
     try:
-        if has_socket_role(app, socket_id, Role.DRIVER):
-            assignment = submit_fixes(app, get_socket_user_id(socket_id), load_fixes(payload))
+        if not has_socket_role(app, socket_id, Role.DRIVER):
+            return _build_error_reply("role_required", "This event requires the driver role")
+        submit_fixes(app, get_socket_claims(socket_id), load_fixes(payload))
     except ValidationError as error:
         return _build_error_reply("invalid_input", f"Validation failed: {error.messages}")
     except ApiError as error:
         return _build_error_reply(error.code, error.message)
     except OUTAGE_ERRORS:
         return _build_error_reply("service_unavailable", "PostgreSQL or Redis is unavailable")
-    if assignment is None:
-        return _build_error_reply("role_required", "This event requires the driver role")
     return {"error": None}
 
 

@@ -61,6 +61,7 @@ class Settings(BaseSettings):
     # Dispatch and rides
     search_radius_meters: PositiveInt = 3_000
     driver_presence_seconds: PositiveInt = 60
+    max_position_age_seconds: PositiveInt = 300
     location_interval_seconds: PositiveInt = 5
     stale_position_seconds: PositiveInt = 15
     offer_timeout_seconds: PositiveInt = 30
