@@ -30,6 +30,7 @@ jest.mock("expo-notifications", () => ({
   dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ granted: false }),
+  setNotificationHandler: jest.fn(),
 }));
 jest.mock("react-native-maps", () => jest.requireActual("../dev/testing/nativeMapsMock"));
 

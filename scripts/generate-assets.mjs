@@ -22,7 +22,9 @@ const HORN_BEEPS = [
   { start: 0, end: 0.16 },
   { start: 0.24, end: 0.6 },
 ];
-const HORN_SECONDS = 1.6;
+const HORN_PERIOD_SECONDS = 1.6;
+// A notification plays its sound once, and iOS rejects a sound of 30 s or more.
+const HORN_REPEAT_COUNT = 18;
 
 async function writeIcons() {
   const logo = readFileSync(path.join(ASSET_DIRECTORY, "logo.svg"), "utf8");
@@ -46,11 +48,11 @@ function calculateHornSample(seconds) {
 }
 
 function writeHorn() {
-  const samples = Array.from({ length: SAMPLE_RATE * HORN_SECONDS }, (_, index) =>
+  const samples = Array.from({ length: SAMPLE_RATE * HORN_PERIOD_SECONDS }, (_, index) =>
     calculateHornSample(index / SAMPLE_RATE),
   );
   const wave = new wavefile.WaveFile();
-  wave.fromScratch(1, SAMPLE_RATE, "16", samples);
+  wave.fromScratch(1, SAMPLE_RATE, "16", Array(HORN_REPEAT_COUNT).fill(samples).flat());
   writeFileSync(path.join(ASSET_DIRECTORY, "horn.wav"), wave.toBuffer());
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { ApplicationState, Role } from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
-import { useStageText } from "../screens/ride/live/stageText";
+import { useStageText } from "../screens/ride/live/useStageText";
 import { REVIEW_STATES, selectApplication } from "../store/application/applicationSlice";
 import { selectLastUnreadMessage } from "../store/chat/chatSlice";
 import { selectActiveRide } from "../store/rides/ridesSlice";

@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { i18n } from "../locales/i18n";
 
 export { startHorn } from "./horn";
@@ -24,6 +24,20 @@ const CHANNELS = {
     content: { sound: true },
   },
 };
+
+// Without a handler, expo-notifications discards a notification while it considers the app to be in
+// the foreground, which on Android lasts for a moment after the user has left the app.
+Notifications.setNotificationHandler({
+  async handleNotification() {
+    const shouldShow = AppState.currentState !== "active";
+    return {
+      shouldShowBanner: shouldShow,
+      shouldShowList: shouldShow,
+      shouldPlaySound: shouldShow,
+      shouldSetBadge: false,
+    };
+  },
+});
 
 async function createChannel(channelId) {
   if (Platform.OS !== "android") return;
@@ -53,14 +67,32 @@ export async function getPushToken() {
   );
 }
 
-/** `channelId` is a key of CHANNELS. */
-export async function showNotification({ id, channelId, title, body }) {
+/** `channelId` is a key of CHANNELS, and a tap passes `data` to the subscribeToTaps callback. */
+export async function showNotification({ id, channelId, title, body, data = {}, delaySeconds }) {
   await createChannel(channelId);
+  const { TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, ...CHANNELS[channelId].content },
-    trigger: { channelId },
+    content: { title, body, data, ...CHANNELS[channelId].content },
+    trigger: delaySeconds
+      ? { channelId, type: TIME_INTERVAL, seconds: delaySeconds }
+      : { channelId },
   });
+}
+
+/** Shows the delayed notification `id` now, as an update. Does nothing if it is not scheduled. */
+export async function expediteNotification(id) {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const content = requests.find(({ identifier }) => identifier === id)?.content;
+  if (!content) return;
+  await cancelNotification(id);
+  await showNotification({ id, channelId: "updates", title: content.title, body: content.body });
+}
+
+/** Removes the notification `id`, whether it is still scheduled or already shown. */
+export async function cancelNotification(id) {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await dismissNotification(id);
 }
 
 export function dismissNotification(id) {

@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import {
+  expediteNotification,
   getPushToken,
   requestPermission,
   showNotification,
@@ -11,6 +12,11 @@ jest.mock("expo-audio", () => ({}));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6, MAX: 7 },
   AndroidAudioUsage: { ALARM: 4 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
+  setNotificationHandler: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: "device-token" })),
@@ -21,6 +27,7 @@ jest.mock("expo-notifications", () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
+const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 const REQUEST = { id: "offer-1", channelId: "requests", title: "New ride request", body: "Hamra" };
 const TAP_RESPONSE = { notification: { request: { content: { data: { type: "chat" } } } } };
 
@@ -117,4 +124,38 @@ test("a reported tap is cleared", () => {
   subscribeToTaps(jest.fn());
 
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ["background", true],
+  ["active", false],
+])("in the %s state, the handler's decision to show is %s", async (appState, expected) => {
+  AppState.currentState = appState;
+
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: expected,
+    shouldPlaySound: expected,
+  });
+});
+
+test("a delayed notification has a time interval trigger", async () => {
+  await showNotification({ ...REQUEST, delaySeconds: 300 });
+
+  const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger).toEqual({ channelId: "requests", type: "timeInterval", seconds: 300 });
+});
+
+test("expediting shows a scheduled notification with its stored text", async () => {
+  const request = { identifier: "warning", content: { title: "توقف", body: "افتح التطبيق" } };
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([request]);
+
+  await expediteNotification("warning");
+
+  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([[request]]);
+});
+
+test("expediting a cancelled notification shows nothing", async () => {
+  await expediteNotification("warning");
+
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });

@@ -7,10 +7,11 @@ import {
   tokenRejected,
   windowFocused,
 } from "../api/actions";
+import { Role } from "../api/generated/enums";
 import { photoStored, selectLocalPhotos } from "./application/applicationSlice";
 import { preparationFailed, uploadsRetried } from "./application/photoStatusSlice";
 import { deleteRemovedPhotos, uploadQueuedPhotos } from "./application/photoUploads";
-import { messageQueued } from "./chat/chatSlice";
+import { messageQueued, messageReceived, messagesListed } from "./chat/chatSlice";
 import { sendQueuedMessages } from "./chat/outbox";
 import { confirmCommands, responseLost } from "./commands";
 import { refreshLocationPermission, selectCanLocate, watchOwnPosition } from "./core/locationSlice";
@@ -25,6 +26,8 @@ import { selectAssignedJob, selectHasRiderLeft, selectMeteredRideId } from "./dr
 import { createTrackingListener } from "./driver/tracking";
 import { createExclusiveEffect } from "./effects";
 import { SOCKET_EVENT_ACTIONS } from "./resources";
+import { notifyNewMessages, notifyRiderOfProgress } from "./rides/notifications";
+import { selectActiveRide } from "./rides/ridesSlice";
 
 function matchChange(selector) {
   return (_action, state, previousState) => selector(state) !== selector(previousState);
@@ -93,6 +96,11 @@ export function startListeners(startListening, dispatch) {
   startListening({
     predicate: matchChange(selectMeteredRideId),
     effect: () => dispatch(bufferCleared()),
+  });
+  startListening({ matcher: isAnyOf(messageReceived, messagesListed), effect: notifyNewMessages });
+  startListening({
+    predicate: matchChange((state) => selectActiveRide(state, Role.RIDER)?.state),
+    effect: notifyRiderOfProgress,
   });
   startListening(createTrackingListener());
 }

@@ -5,12 +5,26 @@ export const DRIVER_USER = buildUser({ name: "Karim Haddad", roles: ["rider", "d
 
 export function buildDriverProfile(overrides) {
   const { driver } = buildDriverRide("accepted");
-  return { ...driver, userId: driver.id, version: 1, status: "online", ...overrides };
+  return {
+    ...driver,
+    userId: driver.id,
+    version: 1,
+    status: "online",
+    drivingSessionId: "session-1",
+    ...overrides,
+  };
 }
 
 /** The response of GET /driver/state. */
 export function buildDriverState(overrides) {
-  return { profile: buildDriverProfile(), offer: null, ride: null, delivery: null, ...overrides };
+  return {
+    sessionId: "session-1",
+    profile: buildDriverProfile(),
+    offer: null,
+    ride: null,
+    delivery: null,
+    ...overrides,
+  };
 }
 
 /** The offer of buildDriverRide's ride. */
@@ -46,7 +60,7 @@ export function buildTrackerFixes(count, overrides) {
     lng: 35.48 + index / 10_000,
     accuracyMeters: 10,
     heading: 90,
-    ageMs: (count - 1 - index) * 5000,
+    timestamp: Date.now() - (count - 1 - index) * 5000,
     ...overrides,
   }));
 }

@@ -18,6 +18,11 @@ export function setUpDriverStoreHarness() {
     setForeground: (isForeground) => harness.dispatch(foregroundChanged(isForeground)),
     setOnline: (isOnline) => harness.services.connectivity.setOnline(isOnline),
 
+    /** The scripted server reads `new Date()`, which this does not affect. */
+    shiftPhoneClock(offsetMs) {
+      jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + offsetMs);
+    },
+
     fetchQuery(endpointName) {
       return harness.dispatch(refetchQuery(api.endpoints[endpointName]));
     },

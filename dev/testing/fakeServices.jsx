@@ -43,6 +43,8 @@ function createFakeLocationTracker() {
       listener = onFixes;
       return true;
     }),
+    restartTracking: jest.fn(),
+    resetWatchdog: jest.fn(),
     stopTracking: async () => (listener = null),
     isTracking: () => listener !== null,
     /** Resolves when the app has tried to upload `fixes`. */

@@ -31,7 +31,7 @@ import { formatDuration, formatNumber, formatPoints, getLocalizedText } from "..
 import { getFirstName, joinDetails, truncateText } from "../../utils/text";
 import RideEndpoints from "../ride/RideEndpoints";
 import RideRoute from "../ride/RideRoute";
-import { useStageText } from "../ride/live/stageText";
+import { useStageText } from "../ride/live/useStageText";
 import { getMapFocus } from "../ride/mapFocus";
 import BookingShortcuts from "./BookingShortcuts";
 import DriverMarkers from "./drivers/DriverMarkers";

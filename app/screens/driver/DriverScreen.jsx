@@ -6,12 +6,14 @@ import { useAutoClose } from "../../hooks/useAutoClose";
 import {
   selectArrivedJobId,
   selectCancelledJob,
+  selectIsOtherSessionDriving,
   selectUndeliveredOrder,
 } from "../../store/driver/driverSlice";
 import { selectOffer } from "../../store/driver/offersSlice";
-import { selectCurrentJob } from "../../store/driver/selectors";
+import { selectCurrentJob, selectIsOnDuty } from "../../store/driver/selectors";
 import RideCancellationProvider from "../ride/RideCancellationProvider";
 import { IdlePanel } from "./IdleStage";
+import { OtherPhoneActions, OtherPhonePanel } from "./OtherPhoneStage";
 import StageMap from "./StageMap";
 import { CancellationActions, CancellationPanel } from "./job/CancellationStage";
 import {
@@ -38,6 +40,7 @@ import {
 // Keyed by selectStage's `name`. `Panel` scrolls inside the sheet, and `Actions` is its footer.
 const STAGE_COMPONENTS = {
   idle: { Panel: IdlePanel },
+  otherPhone: { Panel: OtherPhonePanel, Actions: OtherPhoneActions },
   offer: { Panel: OfferPanel, Actions: OfferActions },
   toPickup: { Panel: ToPickupPanel, Actions: ToPickupActions },
   pinEntry: { Panel: PinEntryPanel },
@@ -62,8 +65,16 @@ function getJobStageName(job, hasArrived) {
 
 /** Returns what the driver's screen shows: the stage's `name`, and its `offer` or `job`. */
 const selectStage = createSelector(
-  [selectOffer, selectCurrentJob, selectArrivedJobId, selectCancelledJob, selectUndeliveredOrder],
-  (offer, job, arrivedJobId, cancelledJob, undeliveredOrder) => {
+  [
+    (state) => selectIsOnDuty(state) && selectIsOtherSessionDriving(state),
+    selectOffer,
+    selectCurrentJob,
+    selectArrivedJobId,
+    selectCancelledJob,
+    selectUndeliveredOrder,
+  ],
+  (isOnOtherPhone, offer, job, arrivedJobId, cancelledJob, undeliveredOrder) => {
+    if (isOnOtherPhone) return { name: "otherPhone" };
     if (offer) return { name: "offer", offer };
     if (job) return { name: getJobStageName(job, job.id === arrivedJobId), job };
     if (cancelledJob) return { name: "cancelled", job: cancelledJob };

@@ -22,7 +22,7 @@ function buildPin({ pinKind, label }, coordinate) {
 
 /** Returns the map's `pins`, the solid `route` and the dashed `upcomingRoute`. */
 function buildMapFeatures({ name, offer, job }) {
-  if (name === "idle" || name === "cancelled") return { pins: [] };
+  if (!(offer ?? job) || name === "cancelled") return { pins: [] };
   const { route, approach } = offer ?? job;
   const presentation = getJobPresentation(offer ?? job);
   const { pickup, destination } = offer ?? getJobEndpoints(job);

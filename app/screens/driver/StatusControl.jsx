@@ -17,6 +17,7 @@ import { playSelectionHaptic } from "../../services/haptics";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { refreshLocationPermission } from "../../store/core/locationSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
+import { selectIsPositionStale } from "../../store/driver/trackingSlice";
 import { getLocationProblem, openSettingsForProblem } from "../../utils/locationPermission";
 
 const STATUS_COLORS = {
@@ -61,7 +62,7 @@ function StatusSwitch({ label, title, message, status, isOn, isLoading, onPress 
 
 function selectStatus(state) {
   if (!selectIsOnDuty(state)) return "offDuty";
-  if (selectLocationProblem(state)) return "noLocation";
+  if (selectLocationProblem(state) || selectIsPositionStale(state)) return "noLocation";
   return selectIsOnline(state) ? "waiting" : "noConnection";
 }
 

@@ -90,6 +90,15 @@ test("a request gives the time, distance and address of the trip", async () => {
   expect(screen.getByText("Sassine Square, Achrafieh")).toBeOnTheScreen();
 });
 
+test("a driver who is online on another phone can take over", async () => {
+  harness.server.setResponse("PUT /driver/status", buildDriverProfile({ version: 2 }));
+  await startDriverApp({ profile: buildDriverProfile({ drivingSessionId: "session-2" }) });
+
+  await tapText("Use this phone");
+
+  expect(await screen.findByText("Waiting for requests")).toBeOnTheScreen();
+});
+
 test("accepting without a connection says so", async () => {
   await startDriverApp({ offer: buildOffer() });
   await screen.findByText("Accept");

@@ -5,7 +5,7 @@ import { requestPushPermission } from "../core/push";
 import { receiveActiveCourierDelivery } from "../deliveries/deliveriesApi";
 import { dispatchResponse } from "../requests";
 import { receiveActiveRide } from "../rides/ridesApi";
-import { profileReceived, refetchDriverState } from "./driverSlice";
+import { profileReceived, refetchDriverState, sessionIdReceived } from "./driverSlice";
 import { closeOmittedOffer, receiveOffer } from "./offers";
 import { selectOffer } from "./offersSlice";
 import { selectHasRiderLeft } from "./selectors";
@@ -17,11 +17,12 @@ async function handleDriverState(_args, { dispatch, getState, queryFulfilled }) 
   if (!response) return;
 
   /** @type {import("../../api/generated/types").DriverState} */
-  const { ride, delivery, profile, offer } = response.data;
+  const { ride, delivery, profile, offer, sessionId } = response.data;
   // The job is stored before the offer is handled, so that an accepted offer is closed as
   // `accepted` and not as `withdrawn`.
   dispatch(receiveActiveRide(ride, Role.DRIVER));
   dispatch(receiveActiveCourierDelivery(delivery));
+  dispatch(sessionIdReceived(sessionId));
   dispatch(profileReceived(profile));
   if (offer) dispatch(receiveOffer(offer));
   else if (offerBeforeRequest) dispatch(closeOmittedOffer(offerBeforeRequest));
@@ -30,7 +31,7 @@ async function handleDriverState(_args, { dispatch, getState, queryFulfilled }) 
 function receiveStatusChange(profile) {
   return async (dispatch) => {
     dispatch(profileReceived(profile));
-    if (profile.status !== DriverStatus.ONLINE) return;
+    if (profile.status === DriverStatus.OFFLINE) return;
     const isGranted = await dispatch(requestPushPermission());
     if (!isGranted) showToast("info", i18n.t("driver:notifications.denied"));
   };

@@ -13,6 +13,7 @@ function addStoreDebt(storeDebts, { store, collectAmountLbp }) {
 
 /**
  * The driver's profile, and the job state that exists only on this phone:
+ * - `sessionId`: this phone's session, to compare with the profile's `drivingSessionId`.
  * - `arrivedJobId`: the job whose destination the driver has reported reaching.
  * - `sentDropoffRideId`: the last ride for which dropOffRider was sent.
  * - `pendingCompletion`: the `{ type, id, cashDueLbp }` of a completion that awaits its response.
@@ -23,6 +24,7 @@ export const driverSlice = createSlice({
   name: "driver",
   initialState: {
     profile: null,
+    sessionId: null,
     arrivedJobId: null,
     sentDropoffRideId: null,
     pendingCompletion: null,
@@ -33,6 +35,9 @@ export const driverSlice = createSlice({
   reducers: {
     profileReceived(state, { payload: profile }) {
       state.profile = pickNewerSnapshot(state.profile, profile);
+    },
+    sessionIdReceived(state, { payload: sessionId }) {
+      state.sessionId = sessionId;
     },
     jobStarted(state) {
       state.cancelledJob = null;
@@ -85,6 +90,8 @@ export const driverSlice = createSlice({
     }),
   selectors: {
     selectDriverProfile: (driver) => driver.profile,
+    selectIsOtherSessionDriving: ({ profile, sessionId }) =>
+      Boolean(sessionId && profile?.drivingSessionId) && profile.drivingSessionId !== sessionId,
     selectArrivedJobId: (driver) => driver.arrivedJobId,
     selectSentDropoffRideId: (driver) => driver.sentDropoffRideId,
     selectPendingCompletion: (driver) => driver.pendingCompletion,
@@ -96,6 +103,7 @@ export const driverSlice = createSlice({
 
 export const {
   profileReceived,
+  sessionIdReceived,
   jobStarted,
   destinationReached,
   dropoffSent,
@@ -110,6 +118,7 @@ export const {
 } = driverSlice.actions;
 export const {
   selectDriverProfile,
+  selectIsOtherSessionDriving,
   selectArrivedJobId,
   selectSentDropoffRideId,
   selectPendingCompletion,

@@ -6,6 +6,7 @@ import { joinDetails } from "../../utils/text";
 import { showToast } from "../../utils/toast";
 import { getServerTimeMs } from "../core/clockSlice";
 import { selectIsForeground } from "../core/connectionSlice";
+import { selectIsOtherSessionDriving } from "./driverSlice";
 import { offerClosed, offerReceived, selectOffer } from "./offersSlice";
 import { selectAssignedJob } from "./selectors";
 
@@ -25,6 +26,7 @@ export function isOfferAccepted(state, offer) {
 /** @param {Offer} offer */
 export function receiveOffer(offer) {
   return (dispatch, getState) => {
+    if (selectIsOtherSessionDriving(getState())) return;
     if (calculateRemainingMs(getState(), offer) > 0 && !isOfferAccepted(getState(), offer)) {
       dispatch(offerReceived(offer));
     }

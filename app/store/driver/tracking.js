@@ -1,84 +1,21 @@
 import { foregroundChanged } from "../../api/actions";
-import { isJobCancellable } from "../../utils/jobs";
-import { getServerTimeMs } from "../core/clockSlice";
 import { selectConfig } from "../core/configSlice";
-import { selectIsForeground, selectIsSocketConnected } from "../core/connectionSlice";
-import { refetchDriverState } from "./driverSlice";
-import { fixesBuffered, selectBufferedFixes } from "./fixBufferSlice";
-import { uploadBufferedFixes, uploadFixes } from "./fixUploads";
-import {
-  selectAssignedJob,
-  selectIsDropoffUnconfirmed,
-  selectIsOnDuty,
-  selectLocationProblem,
-  selectMeteredRideId,
-} from "./selectors";
+import { selectIsForeground } from "../core/connectionSlice";
+import { selectIsOtherSessionDriving } from "./driverSlice";
+import { createFixReporter } from "./fixReporter";
+import { selectIsOnDuty, selectLocationProblem } from "./selectors";
 import { fixesReceived, selectHasSessionStarted, signalChecked } from "./trackingSlice";
 
-// The server ignores a fix whose `accuracyMeters` exceeds this.
-const MAX_ACCURACY_METERS = 50;
-const SIGNAL_TIMEOUT_MS = 20_000;
-const JOB_POLLING_INTERVAL_MS = 15_000;
+const STALL_TIMEOUT_MS = 30_000;
 
 function selectShouldTrack(state) {
   return (
     selectHasSessionStarted(state) &&
     selectIsOnDuty(state) &&
+    !selectIsOtherSessionDriving(state) &&
     selectLocationProblem(state) === null &&
     selectConfig(state) !== null
   );
-}
-
-/** Without a socket, only polling reports a cancellation, or the fare of a lost drop-off response. */
-function selectShouldPollJob(state) {
-  const job = selectAssignedJob(state);
-  if (!job || selectIsSocketConnected(state)) return false;
-  return isJobCancellable(job) || selectIsDropoffUnconfirmed(state);
-}
-
-function convertToServerFix({ lat, lng, accuracyMeters, ageMs }, serverTimeMs) {
-  return { lat, lng, accuracyMeters, recordedAt: new Date(serverTimeMs - ageMs).toISOString() };
-}
-
-/** Buffers and uploads the tracker's fixes, one upload at a time. */
-function createFixReporter({ dispatch, getState }) {
-  let isUploading = false;
-  let lastUsableFixAtMs = Date.now();
-  let lastPollAtMs = 0;
-
-  // Uploads drive the polling, because Android stops timers in the background.
-  function pollJob() {
-    const isDue = Math.abs(Date.now() - lastPollAtMs) >= JOB_POLLING_INTERVAL_MS;
-    if (!isDue || !selectShouldPollJob(getState())) return;
-    lastPollAtMs = Date.now();
-    dispatch(refetchDriverState());
-  }
-
-  async function uploadLatestFixes(fixes) {
-    if (isUploading) return;
-    isUploading = true;
-    const hasBufferedFixes = selectBufferedFixes(getState()).length > 0;
-    const { error } = await dispatch(
-      hasBufferedFixes ? uploadBufferedFixes() : uploadFixes(fixes.slice(-1)),
-    );
-    isUploading = false;
-    if (!error) pollJob();
-  }
-
-  return {
-    isSignalLost: () => Date.now() - lastUsableFixAtMs >= SIGNAL_TIMEOUT_MS,
-    sendHeartbeat: () => uploadLatestFixes([]),
-    reportFixes(trackerFixes) {
-      const serverTimeMs = getServerTimeMs(getState());
-      const fixes = trackerFixes.map((fix) => convertToServerFix(fix, serverTimeMs));
-      if (fixes.some(({ accuracyMeters }) => accuracyMeters <= MAX_ACCURACY_METERS)) {
-        lastUsableFixAtMs = Date.now();
-      }
-      if (selectMeteredRideId(getState())) dispatch(fixesBuffered(fixes));
-      dispatch(fixesReceived(trackerFixes));
-      return uploadLatestFixes(fixes);
-    },
-  };
 }
 
 function isTrackingEvent(action, state) {
@@ -88,22 +25,29 @@ function isTrackingEvent(action, state) {
 }
 
 async function trackWhileOnDuty(listenerApi) {
-  const { dispatch, getState, condition, extra } = listenerApi;
+  const { dispatch, getState, take, extra } = listenerApi;
   const { locationTracker } = extra.services;
   const intervalMs = selectConfig(getState()).locationIntervalSeconds * 1000;
   const reporter = createFixReporter(listenerApi);
   let hasStarted = false;
+  let lastActivityAtMs = Date.now();
 
   while (selectShouldTrack(getState())) {
-    const nextEvent = condition(isTrackingEvent, 2 * intervalMs);
-    if (!hasStarted && selectIsForeground(getState())) {
-      hasStarted = await locationTracker.startTracking(intervalMs, reporter.reportFixes);
+    const nextEvent = take(isTrackingEvent, 2 * intervalMs);
+    const isStalled = Date.now() - lastActivityAtMs >= STALL_TIMEOUT_MS;
+    // Android starts the tracker's foreground service only while the app is in the foreground.
+    if ((!hasStarted || isStalled) && selectIsForeground(getState())) {
+      if (hasStarted) await locationTracker.restartTracking();
+      else hasStarted = await locationTracker.startTracking(intervalMs, reporter.reportFixes);
+      lastActivityAtMs = Date.now();
     }
-    // A parked phone may get no new fix. Without an upload, the server would unlist the driver.
-    if (!(await nextEvent) && hasStarted) reporter.sendHeartbeat();
-    dispatch(signalChecked({ isSignalLost: reporter.isSignalLost() }));
+    const [action] = (await nextEvent) ?? [];
+    if (fixesReceived.match(action)) lastActivityAtMs = Date.now();
+    // A parked phone may get no new fix until the restart, and must still count as seen.
+    if (!action && hasStarted) reporter.sendHeartbeat();
+    dispatch(signalChecked(reporter.checkSignal()));
   }
-  dispatch(signalChecked({ isSignalLost: false }));
+  dispatch(signalChecked({ isSignalLost: false, isPositionStale: false }));
 }
 
 export function createTrackingListener() {
@@ -116,7 +60,9 @@ export function createTrackingListener() {
       try {
         await trackWhileOnDuty(listenerApi);
       } finally {
-        listenerApi.extra.services.locationTracker.stopTracking();
+        // The effect is aborted when the app is closed, which leaves the driver online.
+        const isInterrupted = listenerApi.signal.aborted;
+        listenerApi.extra.services.locationTracker.stopTracking({ isInterrupted });
         isTracking = false;
       }
     },

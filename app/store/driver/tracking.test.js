@@ -38,11 +38,6 @@ function listHttpUploads() {
   return harness.server.getRequests(UPLOAD_ROUTE).map(({ body }) => body.locations);
 }
 
-/** The scripted server reads `new Date()`, which this does not affect. */
-function shiftPhoneClock(offsetMs) {
-  jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + offsetMs);
-}
-
 describe("the tracker", () => {
   test("does not start for an offline driver", async () => {
     await harness.start({ profile: buildDriverProfile({ status: "offline" }) });
@@ -70,11 +65,13 @@ describe("the tracker", () => {
   });
 
   const offlineProfile = buildDriverProfile({ version: 2, status: "offline" });
+  const takenProfile = buildDriverProfile({ version: 2, drivingSessionId: "session-2" });
   const formerDriver = { ...DRIVER_USER, version: 2, roles: ["rider"] };
   const approximatePermission = { status: "granted", isPrecise: false, isServiceEnabled: true };
 
   test.each([
     ["going offline", () => harness.server.emitEvent("driver:update", offlineProfile)],
+    ["a takeover", () => harness.server.emitEvent("driver:update", takenProfile)],
     ["loss of the role", () => harness.server.emitEvent("user:update", formerDriver)],
     ["loss of precise location", () => harness.dispatch(permissionReceived(approximatePermission))],
     ["sign-out", () => harness.dispatch(endSession())],
@@ -118,7 +115,7 @@ describe("an online driver's fix", () => {
   });
 
   test("is in server time from the second upload after the phone's clock jumps", async () => {
-    shiftPhoneClock(600_000);
+    harness.shiftPhoneClock(600_000);
     await reportFixes(1);
 
     await reportFixes(1);
@@ -136,7 +133,7 @@ describe("an online driver's fix", () => {
   });
 
   test("counts as a lost signal when inaccurate for 20 s", async () => {
-    shiftPhoneClock(20_000);
+    harness.shiftPhoneClock(20_000);
 
     await reportFixes(1, { accuracyMeters: 400 });
 
@@ -144,7 +141,7 @@ describe("an online driver's fix", () => {
   });
 
   test("restores the signal when accurate", async () => {
-    shiftPhoneClock(20_000);
+    harness.shiftPhoneClock(20_000);
     await reportFixes(1, { accuracyMeters: 400 });
 
     await reportFixes(1);

@@ -3,12 +3,18 @@ import { sessionStarted } from "../core/sessionSlice";
 
 export const trackingSlice = createSlice({
   name: "tracking",
-  initialState: { hasSessionStarted: false, heading: null, isSignalLost: false },
+  initialState: {
+    hasSessionStarted: false,
+    heading: null,
+    isSignalLost: false,
+    isPositionStale: false,
+  },
   reducers: {
     fixesReceived(state, { payload: fixes }) {
       state.heading = fixes.at(-1).heading ?? state.heading;
     },
-    signalChecked(state, { payload: { isSignalLost } }) {
+    signalChecked(state, { payload: { isSignalLost, isPositionStale } }) {
+      state.isPositionStale = isPositionStale;
       state.isSignalLost = isSignalLost;
     },
   },
@@ -21,9 +27,14 @@ export const trackingSlice = createSlice({
     selectHasSessionStarted: (tracking) => tracking.hasSessionStarted,
     selectOwnHeading: (tracking) => tracking.heading,
     selectIsSignalLost: (tracking) => tracking.isSignalLost,
+    selectIsPositionStale: (tracking) => tracking.isPositionStale,
   },
 });
 
 export const { fixesReceived, signalChecked } = trackingSlice.actions;
-export const { selectHasSessionStarted, selectOwnHeading, selectIsSignalLost } =
-  trackingSlice.selectors;
+export const {
+  selectHasSessionStarted,
+  selectOwnHeading,
+  selectIsSignalLost,
+  selectIsPositionStale,
+} = trackingSlice.selectors;

@@ -188,7 +188,9 @@ def test_concurrent_deletions_do_not_deadlock():
 def test_read_or_location_upload_does_not_wait_for_suspension(method, path):
     driver = create_driver()
     body = {**build_ride_body(driver), "locations": []}
-    send_request = partial(create_client(driver).open, path, method=method, json=body)
+    client = create_client(driver)
+    client.put("/driver/status", json={"status": "online"})
+    send_request = partial(client.open, path, method=method, json=body)
 
     _, response = run_overlapping(prepare_suspension(driver), send_request)
 

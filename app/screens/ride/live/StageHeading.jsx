@@ -2,7 +2,7 @@ import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
 import { useLiveRegion } from "../../../hooks/useLiveRegion";
-import { useStageText } from "./stageText";
+import { useStageText } from "./useStageText";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 

@@ -1,14 +1,13 @@
-import { useSelector } from "react-redux";
-import { RideState } from "../../../api/generated/enums";
-import { i18n } from "../../../locales/i18n";
-import { selectConfig } from "../../../store/core/configSlice";
-import { selectDriverPosition } from "../../../store/core/positionsSlice";
-import { calculateDistanceMeters } from "../../../utils/distance";
-import { formatDistance, getLocalizedText } from "../../../utils/format";
-import { getDriverName } from "../../../utils/rideText";
-import { getRideEndpoints, getRideStage } from "../../../utils/rides";
+import { RideState } from "../../api/generated/enums";
+import { i18n } from "../../locales/i18n";
+import { calculateDistanceMeters } from "../../utils/distance";
+import { formatDistance, getLocalizedText } from "../../utils/format";
+import { getDriverName } from "../../utils/rideText";
+import { getRideEndpoints, getRideStage } from "../../utils/rides";
+import { selectConfig } from "../core/configSlice";
+import { selectDriverPosition } from "../core/positionsSlice";
 
-/** @import { RiderRide } from "../../../api/generated/types" */
+/** @import { RiderRide } from "../../api/generated/types" */
 
 // A first name above this length would wrap the title to three lines on a small phone, so
 // getStageText uses the role instead.
@@ -37,7 +36,7 @@ export function getStageText(ride, unconfirmedArrivalMeters) {
  * Returns an `arriving` driver's distance from the pickup if it exceeds `arrivalRadiusMeters`, and
  * otherwise null. A position that was already stale at `arrivedAt` does not count.
  */
-function selectUnconfirmedArrivalMeters(state, ride) {
+export function selectUnconfirmedArrivalMeters(state, ride) {
   if (ride?.state !== RideState.ARRIVING) return null;
   const position = selectDriverPosition(state, ride.id, ride.driverPosition);
   if (!position) return null;
@@ -45,10 +44,4 @@ function selectUnconfirmedArrivalMeters(state, ride) {
   const ageSeconds = (Date.parse(ride.arrivedAt) - Date.parse(position.recordedAt)) / 1000;
   const meters = calculateDistanceMeters(position, getRideEndpoints(ride).pickup);
   return ageSeconds <= stalePositionSeconds && meters > arrivalRadiusMeters ? meters : null;
-}
-
-/** Returns getStageText's result for the driver's live position, or null if `ride` is null. */
-export function useStageText(ride) {
-  const meters = useSelector((state) => selectUnconfirmedArrivalMeters(state, ride));
-  return ride && getStageText(ride, meters);
 }

@@ -1,4 +1,4 @@
-import { buildRiderRide } from "../../../../dev/testing/rideFactories";
+import { buildRiderRide } from "../../../dev/testing/rideFactories";
 import { getStageText } from "./stageText";
 
 test.each([

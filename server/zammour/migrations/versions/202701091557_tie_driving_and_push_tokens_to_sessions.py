@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "4c8e1b7a90d3"
-down_revision = "7d2f9a41c6b8"
+revision = "a61f3d85c2e7"
+down_revision = "4c8e1b6d90a3"
 
 
 def upgrade() -> None:
