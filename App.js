@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
-import DialogProvider from "./app/components/overlays/DialogProvider";
 import ToastHost from "./app/components/overlays/ToastHost";
 import ThemeProvider from "./app/components/screen/ThemeProvider";
 import { FONT_FILES } from "./app/constants/fonts";
@@ -39,10 +38,8 @@ export default function App({ services, children }) {
   );
   const screens = (
     <ErrorBoundary fallback={recoveryScreen}>
-      <DialogProvider>
-        <RootNavigator />
-        {children}
-      </DialogProvider>
+      <RootNavigator />
+      {children}
     </ErrorBoundary>
   );
 

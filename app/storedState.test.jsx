@@ -110,6 +110,11 @@ describe("after an update from 1.1.0", () => {
     const expectedState = parseStorage(storage);
     const { unhandledEndingIds, ...deliveries } = expectedState.deliveries;
     expectedState.deliveries = { ...deliveries, failedOrderIds: unhandledEndingIds };
+    const { snapshots, draftBody } = expectedState.tickets;
+    expectedState.tickets = {
+      snapshots,
+      drafts: draftBody ? { general: { body: draftBody } } : {},
+    };
 
     expect(await rehydrateState(storage)).toMatchObject(expectedState);
   });

@@ -1,12 +1,9 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Role } from "../api/generated/enums";
-import { ModalSheetProvider } from "../components/overlays/ModalSheet";
-import { OpenSosContext } from "../hooks/useOpenSos";
 import { useTheme } from "../hooks/useTheme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
 import ApplicationScreen from "../screens/application/ApplicationScreen";
@@ -32,7 +29,6 @@ import ActiveJobBar from "../screens/driver/ActiveJobBar";
 import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
 import DriverScreen from "../screens/driver/DriverScreen";
 import HelpScreen from "../screens/help/HelpScreen";
-import SosSheet from "../screens/help/SosSheet";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
 import TicketScreen from "../screens/help/tickets/TicketScreen";
@@ -64,6 +60,7 @@ import {
 import DriverObserver from "./DriverObserver";
 import MenuContent, { findHomeRouteName } from "./MenuContent";
 import NavigationObserver from "./NavigationObserver";
+import OverlayProvider from "./OverlayProvider";
 import QueryObserver from "./QueryObserver";
 import ToastObserver from "./ToastObserver";
 
@@ -177,81 +174,76 @@ export default function RootNavigator() {
   const { i18n } = useTranslation();
   const theme = useTheme();
   const stage = useSelector(selectSessionStage);
-  const [isSosOpen, setIsSosOpen] = useState(false);
-  const openSos = useCallback(() => setIsSosOpen(true), []);
 
   return (
     <NavigationContainer direction={i18n.dir()} theme={buildNavigationTheme(theme)}>
-      <OpenSosContext value={openSos}>
-        <ModalSheetProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {stage === "onboarding" && <Stack.Screen name="Intro" component={IntroScreen} />}
-            {stage === "signedOut" && (
-              <>
-                <Stack.Screen name="SignIn" component={SignInScreen} />
-                <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
-              </>
-            )}
-            {stage === "suspended" && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
-            {stage === "loading" && (
-              <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
-            )}
-            {stage === "unregistered" && (
-              <Stack.Screen name="Registration" component={RegistrationScreen} />
-            )}
-            {stage === "registered" && (
-              <>
-                <Stack.Screen name="Menu" component={MenuNavigator} />
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {stage === "onboarding" && <Stack.Screen name="Intro" component={IntroScreen} />}
+          {stage === "signedOut" && (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+            </>
+          )}
+          {stage === "suspended" && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
+          {stage === "loading" && (
+            <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
+          )}
+          {stage === "unregistered" && (
+            <Stack.Screen name="Registration" component={RegistrationScreen} />
+          )}
+          {stage === "registered" && (
+            <>
+              <Stack.Screen name="Menu" component={MenuNavigator} />
 
-                <Stack.Screen name="PlanRide" component={PlanRideScreen} />
-                <Stack.Screen name="EndpointPin" component={EndpointPinScreen} />
-                <Stack.Screen name="Estimate" component={EstimateScreen} />
-                <Stack.Screen name="DriverPicker" component={DriverPickerScreen} />
-                <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
-                <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
-                <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
-                <Stack.Screen name="AddressPin" component={AddressPinScreen} />
+              <Stack.Screen name="PlanRide" component={PlanRideScreen} />
+              <Stack.Screen name="EndpointPin" component={EndpointPinScreen} />
+              <Stack.Screen name="Estimate" component={EstimateScreen} />
+              <Stack.Screen name="DriverPicker" component={DriverPickerScreen} />
+              <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+              <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
+              <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
+              <Stack.Screen name="AddressPin" component={AddressPinScreen} />
 
-                <Stack.Screen name="LiveRide" component={LiveRideScreen} />
-                <Stack.Screen name="Receipt" component={ReceiptScreen} />
-                <Stack.Screen name="RideDetail" component={RideDetailScreen} />
-                <Stack.Screen name="Chat" component={ConversationScreen} />
+              <Stack.Screen name="LiveRide" component={LiveRideScreen} />
+              <Stack.Screen name="Receipt" component={ReceiptScreen} />
+              <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+              <Stack.Screen name="Chat" component={ConversationScreen} />
 
-                <Stack.Screen name="DriverJob" component={DriverScreen} />
-                <Stack.Screen name="DeliveryFailure" component={DeliveryFailureScreen} />
+              <Stack.Screen name="DriverJob" component={DriverScreen} />
+              <Stack.Screen name="DeliveryFailure" component={DeliveryFailureScreen} />
 
-                <Stack.Screen name="Reservation" component={ReservationScreen} />
-                <Stack.Screen name="Reservations" component={ReservationListScreen} />
+              <Stack.Screen name="Reservation" component={ReservationScreen} />
+              <Stack.Screen name="Reservations" component={ReservationListScreen} />
 
-                <Stack.Screen name="NewOrder" component={NewOrderScreen} />
-                <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-                <Stack.Screen name="CourierMap" component={CourierMapScreen} />
+              <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+              <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+              <Stack.Screen name="CourierMap" component={CourierMapScreen} />
 
-                <Stack.Screen name="Application" component={ApplicationScreen} />
-                <Stack.Screen name="ApplicationPhoto" component={PhotoScreen} />
+              <Stack.Screen name="Application" component={ApplicationScreen} />
+              <Stack.Screen name="ApplicationPhoto" component={PhotoScreen} />
 
-                {/* SOS and a live ride push Help onto the stack, so that Back returns to them. */}
-                <Stack.Screen name="EmergencyHelp" component={HelpScreen} />
-                <Stack.Screen name="NewTicket" component={NewTicketScreen} />
-                <Stack.Screen name="Tickets" component={TicketListScreen} />
-                <Stack.Screen name="Ticket" component={TicketScreen} />
+              {/* SOS and a live ride push Help onto the stack, so that Back returns to them. */}
+              <Stack.Screen name="EmergencyHelp" component={HelpScreen} />
+              <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+              <Stack.Screen name="Tickets" component={TicketListScreen} />
+              <Stack.Screen name="Ticket" component={TicketScreen} />
 
-                <Stack.Screen name="EditName" component={EditNameScreen} />
-                <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
-                <Stack.Screen name="ConfirmPhone" component={ConfirmPhoneScreen} />
-                <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-              </>
-            )}
-            {/* Exists in every stage. `navigationKey` closes it when `stage` changes. */}
-            <Stack.Screen
-              name="PrivacyNotice"
-              component={PrivacyNoticeScreen}
-              navigationKey={stage}
-            />
-          </Stack.Navigator>
-          {isSosOpen && <SosSheet onClose={() => setIsSosOpen(false)} />}
-        </ModalSheetProvider>
-      </OpenSosContext>
+              <Stack.Screen name="EditName" component={EditNameScreen} />
+              <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+              <Stack.Screen name="ConfirmPhone" component={ConfirmPhoneScreen} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            </>
+          )}
+          {/* Exists in every stage. `navigationKey` closes it when `stage` changes. */}
+          <Stack.Screen
+            name="PrivacyNotice"
+            component={PrivacyNoticeScreen}
+            navigationKey={stage}
+          />
+        </Stack.Navigator>
+      </OverlayProvider>
     </NavigationContainer>
   );
 }

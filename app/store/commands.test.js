@@ -11,7 +11,7 @@ import { MAX_TRANSIT_MS } from "./commands";
 import { commandSent, selectUnconfirmedCommands } from "./core/commandsSlice";
 import { endSession } from "./core/sessionThunks";
 import { sendMutation } from "./requests";
-import { draftChanged, selectDraftBody } from "./support/ticketsSlice";
+import { draftChanged, selectHasUnsentDraft } from "./support/ticketsSlice";
 
 jest.mock("../utils/toast");
 
@@ -131,17 +131,17 @@ test("a command that never arrived is dropped without being sent again", async (
 });
 
 test.each([
-  ["clears its draft", "I left my bag", ""],
-  ["keeps a draft that was edited since", "I left my keys", "I left my keys"],
-])("a confirmed ticket %s", async (_name, draftBody, expectedBody) => {
+  ["clears its draft", "I left my bag", false],
+  ["keeps a draft that was edited since", "I left my keys", true],
+])("a confirmed ticket %s", async (_name, body, isDraftKept) => {
   await createTicket("I left my bag");
-  harness.dispatch(draftChanged(draftBody));
+  harness.dispatch(draftChanged({ draftKey: "ride-1", draft: { body } }));
   setResult(TICKET_ROUTE, buildTicket({ body: "I left my bag" }));
 
   harness.dispatch(syncRequested());
 
   await waitForSettlement();
-  expect(harness.select(selectDraftBody)).toBe(expectedBody);
+  expect(harness.select(selectHasUnsentDraft)).toBe(isDraftKept);
 });
 
 test("sign-out removes the user's unconfirmed commands", async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createMigrate, getStoredState } from "redux-persist";
 import { buildCommandId } from "./core/commandsSlice";
+import { GENERAL_DRAFT_KEY } from "./support/ticketsSlice";
 
 // Version 1 stored queries without their tags. A getPages query has its tag in its arguments.
 const VERSION_1_TAGS = {
@@ -47,10 +48,17 @@ async function migrateCommands(state) {
   return { unconfirmed };
 }
 
+/** Version 1 stored the text of one draft. */
+function migrateTickets({ draftBody, ...state }) {
+  const draft = { body: draftBody, job: null, isUrgent: false };
+  return { ...state, drafts: draftBody ? { [GENERAL_DRAFT_KEY]: draft } : {} };
+}
+
 /** redux-persist's `migrate` function for each storage key whose shape has changed. */
 export const MIGRATIONS = {
   api: createMigrate({ 2: addProvidedTags }),
   commands: migrateCommands,
+  tickets: createMigrate({ 2: migrateTickets }),
   deliveries: createMigrate({
     2: ({ unhandledEndingIds, ...state }) => ({ ...state, failedOrderIds: unhandledEndingIds }),
   }),

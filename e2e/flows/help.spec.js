@@ -1,5 +1,11 @@
 import { openConsole, replyToTicket } from "../support/console.js";
-import { findText, openMenuEntry, tapButton, tapDialogButton } from "../support/controls.js";
+import {
+  findButton,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+} from "../support/controls.js";
 import { readHandoff, restartOffline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { openSos, sendTicket } from "../support/help.js";
@@ -22,6 +28,17 @@ test("SOS works after an offline cold start during a ride", async ({ api, openAp
   expect(await readHandoff(page, "share")).toContain(ride.driver.plate);
 });
 
+test("a second tap on SOS leaves the sheet open", async ({ openApp, t }) => {
+  const page = await openApp(null);
+  const { x, y, width, height } = await findButton(page, t("sos")).boundingBox();
+  const sheet = await openSos(page, t);
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await tapButton(sheet, "Call Police on 112");
+  await expect(sheet).toBeInViewport({ ratio: 0.99 });
+});
+
 test("a ticket's reply arrives live, as text", async ({ api, openApp, openPage, t }) => {
   const rider = await api.createUser();
   const page = await openApp(rider);
@@ -42,9 +59,8 @@ test("leaving a ride opens an urgent ticket and frees the rider", async ({ api, 
   const { rider, ride } = await createRide(api, "in_progress");
   const page = await openApp(rider);
   await findText(page, ride.driver.plate).waitFor();
-  await tapButton(await openSos(page, t), "Get help");
 
-  await tapButton(page, "I have left this ride");
+  await tapButton(await openSos(page, t), "I have left this ride");
   await tapDialogButton(page, t("help:leaveRide.confirm"));
 
   await expect(findText(page, t("help:ticket.received.left_ride"))).toBeVisible();

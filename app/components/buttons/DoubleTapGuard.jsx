@@ -1,21 +1,13 @@
-import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useIsNewlyMounted } from "../../hooks/useIsNewlyMounted";
 import Column from "../layout/Column";
 
-const GUARD_DURATION_MS = 500;
-
 /**
- * Ignores taps for GUARD_DURATION_MS after mounting. Each stage's main button has the position of
- * the previous stage's, so a double tap would otherwise press both.
+ * Ignores taps just after mounting. Each stage's main button has the position of the previous
+ * stage's, so a double tap would otherwise press both.
  */
 export default function DoubleTapGuard({ children }) {
-  const [isBlocking, setIsBlocking] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsBlocking(false), GUARD_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isBlocking = useIsNewlyMounted();
   return (
     <Column gap="tiny" style={isBlocking && styles.blocking}>
       {children}

@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADII, SPACING } from "../../constants/theme";
+import { RADII, SIZES, SPACING } from "../../constants/theme";
 import { ShowDialogContext } from "../../hooks/useConfirm";
 import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import { useServices } from "../../hooks/useServices";
@@ -11,6 +11,7 @@ import Button from "../buttons/Button";
 import Footer from "../layout/Footer";
 import IconDisc from "../text/IconDisc";
 import Text from "../text/Text";
+import OverlaySosButton from "./OverlaySosButton";
 
 // iOS cannot present a dialog while the previous one fades out, as after a retry that fails at once.
 const ANIMATION_TYPE = Platform.OS === "ios" ? "none" : "fade";
@@ -37,7 +38,7 @@ function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive
             style={[
               styles.dialog,
               {
-                marginTop: top,
+                marginTop: top + SIZES.header - SPACING.gutter,
                 marginBottom: bottom,
                 backgroundColor: colors.surface,
                 borderColor: colors.border,
@@ -71,6 +72,7 @@ function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive
               />
             </Footer>
           </View>
+          <OverlaySosButton onOpen={() => onAnswer(false)} />
         </View>
       </DirectionRoot>
     </Modal>

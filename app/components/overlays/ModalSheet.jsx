@@ -7,15 +7,18 @@ import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING } from "../../constants/theme";
+import { SIZES } from "../../constants/theme";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useIsNewlyMounted } from "../../hooks/useIsNewlyMounted";
 import { useTheme } from "../../hooks/useTheme";
 import Column from "../layout/Column";
 import Text from "../text/Text";
+import OverlaySosButton from "./OverlaySosButton";
 import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./SheetContent";
 
 // The index runs from -1 (closed) to 0 (open), and drops below 0 when an open sheet is resized.
 const OPAQUE_BACKDROP_INDEX = -0.7;
+const OPEN_INDEX = 0;
 
 const SetSheetCountContext = createContext(null);
 
@@ -39,16 +42,21 @@ export function ModalSheetProvider({ children }) {
 function Backdrop(backdropProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNewlyMounted = useIsNewlyMounted();
   return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
-      opacity={1}
-      appearsOnIndex={OPAQUE_BACKDROP_INDEX}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t("actions.close")}
-      accessibilityHint={t("closeSheetHint")}
-    />
+    <>
+      <BottomSheetBackdrop
+        {...backdropProps}
+        style={[backdropProps.style, { backgroundColor: colors.backdrop }]}
+        opacity={1}
+        appearsOnIndex={OPAQUE_BACKDROP_INDEX}
+        disappearsOnIndex={-1}
+        pressBehavior={isNewlyMounted ? OPEN_INDEX : "close"}
+        accessibilityLabel={t("actions.close")}
+        accessibilityHint={t("closeSheetHint")}
+      />
+      <OverlaySosButton />
+    </>
   );
 }
 
@@ -83,7 +91,7 @@ export default function ModalSheet({ title, subtitle, footer, onClose, children 
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        maxHeight={height - top - SHEET_HANDLE_HEIGHT - SPACING.large}
+        maxHeight={height - top - SHEET_HANDLE_HEIGHT - SIZES.header}
         footer={footer}
       >
         <Column>

@@ -5,17 +5,23 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import { RADII, SIZES, SPACING } from "../../constants/theme";
 import { useLiveRegion } from "../../hooks/useLiveRegion";
+import { useServerNow } from "../../hooks/useServerNow";
 import { useTheme } from "../../hooks/useTheme";
 import { selectLastResponseMinuteMs } from "../../store/core/clockSlice";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { selectIsSignedIn } from "../../store/core/sessionSlice";
-import { formatTime } from "../../utils/dates";
+import { formatDayAndTime } from "../../utils/dates";
 import IconButton from "../buttons/IconButton";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 import SosButton from "./SosButton";
+
+function LastUpdateText({ savedAtMs }) {
+  const { t } = useTranslation();
+  return t("offline.savedAt", { time: formatDayAndTime(savedAtMs, useServerNow()) });
+}
 
 function OfflineBanner() {
   const { colors } = useTheme();
@@ -37,7 +43,7 @@ function OfflineBanner() {
       <Column isFlexible>
         <Text variant="label">{t("offline.title")}</Text>
         <Text variant="caption" color="warningText">
-          {savedAtMs ? t("offline.savedAt", { time: formatTime(savedAtMs) }) : t("offline.noData")}
+          {savedAtMs ? <LastUpdateText savedAtMs={savedAtMs} /> : t("offline.noData")}
         </Text>
       </Column>
     </Row>

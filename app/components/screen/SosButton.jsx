@@ -2,9 +2,15 @@ import { useTranslation } from "react-i18next";
 import { useOpenSos } from "../../hooks/useOpenSos";
 import Button from "../buttons/Button";
 
-export default function SosButton({ isFloating }) {
+export default function SosButton({ isFloating, onOpen }) {
   const { t } = useTranslation();
   const openSos = useOpenSos();
+
+  function handlePress() {
+    onOpen?.();
+    openSos();
+  }
+
   return (
     <Button
       title={t("sos")}
@@ -12,7 +18,7 @@ export default function SosButton({ isFloating }) {
       variant="dangerTint"
       isCompact
       isFloating={isFloating}
-      onPress={openSos}
+      onPress={handlePress}
     />
   );
 }

@@ -3,24 +3,21 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
-import { useLeaveRideMutation } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
-import Button from "../../components/buttons/Button";
 import Touchable from "../../components/buttons/Touchable";
 import ArtworkCard from "../../components/layout/ArtworkCard";
-import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Divider from "../../components/layout/Divider";
 import Row from "../../components/layout/Row";
 import Section from "../../components/layout/Section";
 import LinkRow from "../../components/lists/LinkRow";
+import RowList from "../../components/lists/RowList";
 import Screen from "../../components/screen/Screen";
 import Icon from "../../components/text/Icon";
 import IconDisc from "../../components/text/IconDisc";
 import Text from "../../components/text/Text";
 import { SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
-import { useDestructiveCommand } from "../../hooks/useDestructiveCommand";
 import { useServices } from "../../hooks/useServices";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { selectUnreadTicketIds } from "../../store/support/ticketsSlice";
@@ -28,71 +25,40 @@ import { formatCurrency, formatPoints } from "../../utils/format";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
 import EmergencyNumbers from "./EmergencyNumbers";
+import LeaveRideRow from "./LeaveRideRow";
 import TicketForm from "./tickets/TicketForm";
 
 const TOPICS = ["fare", "payment", "pin", "lostItem", "points", "connection"];
 
-/** Lets the rider leave an `in_progress` ride. `onLeft` receives the ticket that this opens. */
-function LeaveRideCard({ rideId, onLeft }) {
-  const { t } = useTranslation("help");
-  const leaveRide = useDestructiveCommand(useLeaveRideMutation(), {
-    dialog: {
-      icon: "exit",
-      title: t("leaveRide.confirmTitle"),
-      message: t("leaveRide.confirmMessage"),
-      confirmLabel: t("leaveRide.confirm"),
-    },
-    onSuccess: onLeft,
-  });
-
-  return (
-    <Card>
-      <Column>
-        <Text variant="label">{t("leaveRide.title")}</Text>
-        <Text variant="secondary">{t("leaveRide.message")}</Text>
-      </Column>
-      <Button
-        title={t("leaveRide.action")}
-        icon="exit"
-        variant="dangerTint"
-        isCompact
-        isLoading={leaveRide.isPending}
-        onPress={() => leaveRide.send({ rideId })}
-      />
-    </Card>
-  );
-}
-
-/** The user's tickets, and the support line if the server has one. */
-function SupportLinks() {
+function SupportLinks({ onRideLeft }) {
   const { t } = useTranslation("help");
   const navigation = useNavigation();
   const { links } = useServices();
   const { supportPhone } = useConfig();
+  const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const hasUnreadReply = useSelector(selectUnreadTicketIds).length > 0;
 
   return (
-    <Card>
+    <RowList>
+      {ride?.state === RideState.IN_PROGRESS && (
+        <LeaveRideRow rideId={ride.id} onLeft={onRideLeft} />
+      )}
       <LinkRow
         icon={hasUnreadReply ? "mail-unread" : "chatbubbles"}
-        tone={hasUnreadReply ? "accent" : "brand"}
+        tone={hasUnreadReply ? "brand" : "neutral"}
         title={t("tickets.title")}
-        titleColor={hasUnreadReply ? "accentText" : "text"}
         subtitle={t(hasUnreadReply ? "tickets.unreadSubtitle" : "tickets.subtitle")}
         onPress={() => navigation.navigate("Tickets")}
       />
       {supportPhone && (
-        <>
-          <Divider />
-          <LinkRow
-            icon="call"
-            title={t("callSupport")}
-            subtitle={isolateLeftToRight(formatPhone(supportPhone))}
-            onPress={() => links.openDialer(supportPhone)}
-          />
-        </>
+        <LinkRow
+          icon="call"
+          title={t("callSupport")}
+          subtitle={isolateLeftToRight(formatPhone(supportPhone))}
+          onPress={() => links.openDialer(supportPhone)}
+        />
       )}
-    </Card>
+    </RowList>
   );
 }
 
@@ -107,7 +73,7 @@ function CommonQuestions() {
   };
 
   return (
-    <Card style={styles.questions}>
+    <Column gap="tiny">
       {TOPICS.map((topic, index) => {
         const isOpen = topic === openTopic;
         return (
@@ -131,13 +97,12 @@ function CommonQuestions() {
           </Fragment>
         );
       })}
-    </Card>
+    </Column>
   );
 }
 
 export default function HelpScreen({ navigation, route }) {
   const { t } = useTranslation("help");
-  const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const openTicket = (ticket) => navigation.navigate("Ticket", { ticketId: ticket.id });
 
   return (
@@ -150,13 +115,10 @@ export default function HelpScreen({ navigation, route }) {
           {t("banner.message")}
         </Text>
       </ArtworkCard>
-      {ride?.state === RideState.IN_PROGRESS && (
-        <LeaveRideCard rideId={ride.id} onLeft={openTicket} />
-      )}
       <Section title={t("emergencyNumbers")}>
         <EmergencyNumbers />
       </Section>
-      <SupportLinks />
+      <SupportLinks onRideLeft={openTicket} />
       <Section title={t("form.title")}>
         <TicketForm onSent={openTicket} />
       </Section>
@@ -168,6 +130,5 @@ export default function HelpScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  questions: { gap: SPACING.tiny, paddingVertical: SPACING.tiny },
   answer: { paddingBottom: SPACING.small },
 });

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { useReverseGeocodeQuery } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
-import TukTukSide from "../../components/art/TukTukSide";
 import Button from "../../components/buttons/Button";
 import Card from "../../components/layout/Card";
-import Row from "../../components/layout/Row";
+import LinkRow from "../../components/lists/LinkRow";
 import ListRow from "../../components/lists/ListRow";
 import ModalSheet from "../../components/overlays/ModalSheet";
+import Avatar from "../../components/people/Avatar";
 import Plate from "../../components/people/Plate";
 import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
@@ -26,6 +25,7 @@ import { getLocalizedText } from "../../utils/format";
 import { describeVehicle } from "../../utils/rideText";
 import { joinDetails } from "../../utils/text";
 import EmergencyNumbers from "./EmergencyNumbers";
+import LeaveRideRow from "./LeaveRideRow";
 import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
 
 /** Rounds to about 100 m, so that a moving phone does not look up every fix. */
@@ -81,6 +81,7 @@ export default function SosSheet({ onClose }) {
   const { links } = useServices();
   const { position, address } = useOwnLocation();
   const canLocate = useSelector(selectCanLocate);
+  const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const driver = useSelector(selectRideDriver);
   const isRegistered = Boolean(useSelector(selectUser)?.name);
 
@@ -88,48 +89,46 @@ export default function SosSheet({ onClose }) {
     links.shareText(buildEmergencyMessage({ position, address, plate: driver?.plate }));
   }
 
-  function openHelp() {
+  function openScreen(routeName, params) {
     onClose();
-    navigation.navigate("EmergencyHelp");
+    navigation.navigate(routeName, params);
   }
-
-  const actions = (
-    <Row gap="small" canWrap>
-      {position && (
-        <Button
-          title={t("sos.shareLocation")}
-          variant="secondary"
-          onPress={shareLocation}
-          style={styles.action}
-        />
-      )}
-      {isRegistered && (
-        <Button
-          title={t("sos.getHelp")}
-          variant="secondary"
-          onPress={openHelp}
-          style={styles.action}
-        />
-      )}
-    </Row>
-  );
 
   return (
     <ModalSheet
       title={t("sos.title")}
-      subtitle={
-        position
-          ? t("sos.location", { location: describeLocation({ position, address }) })
-          : t("sos.landmarkAdvice")
-      }
+      subtitle={position ? describeLocation({ position, address }) : t("sos.landmarkAdvice")}
       onClose={onClose}
-      footer={(position || isRegistered) && actions}
     >
       <EmergencyNumbers />
+      {position && (
+        <LinkRow
+          icon="share-social"
+          label={t("sos.shareLocation")}
+          title={t("sos.shareLocation")}
+          subtitle={t("sos.shareHint")}
+          onPress={shareLocation}
+        />
+      )}
+      {ride?.state === RideState.IN_PROGRESS && (
+        <LeaveRideRow
+          rideId={ride.id}
+          onLeft={({ id }) => openScreen("Ticket", { ticketId: id })}
+        />
+      )}
+      {isRegistered && (
+        <LinkRow
+          icon="help-buoy"
+          label={t("sos.getHelp")}
+          title={t("sos.getHelp")}
+          subtitle={t("sos.getHelpHint")}
+          onPress={() => openScreen("EmergencyHelp")}
+        />
+      )}
       {driver && (
         <Card variant="panel">
           <ListRow
-            leading={<TukTukSide color={driver.vehicleColour} width={56} />}
+            leading={<Avatar name={driver.name} />}
             title={driver.name}
             subtitle={describeVehicle(driver)}
             trailing={<Plate plate={driver.plate} />}
@@ -143,7 +142,3 @@ export default function SosSheet({ onClose }) {
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

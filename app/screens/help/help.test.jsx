@@ -2,7 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildPage, CONFIG } from "../../../dev/testing/factories";
+import { buildRiderRide } from "../../../dev/testing/rideFactories";
+import { serveRide } from "../../../dev/testing/rideScripts";
 import { buildTicket, buildTicketWithReply } from "../../../dev/testing/ticketFactories";
+import { i18n } from "../../locales/i18n";
 
 const BODY_LABEL = "What do you need help with?";
 
@@ -46,6 +49,15 @@ test("an unsent ticket's text persists across a restart", async () => {
   await restartInHelp();
 
   expect(await screen.findByLabelText(BODY_LABEL)).toHaveDisplayValue("I left my bag");
+});
+
+test("an unsent ticket's safety flag persists across a restart", async () => {
+  await typeTicket();
+  await tapText("This is about safety");
+
+  await restartInHelp();
+
+  expect(await screen.findByRole("checkbox")).toBeChecked();
 });
 
 test("a sent ticket empties the form", async () => {
@@ -97,11 +109,14 @@ test("the server's support number opens the dialer", async () => {
   expect(harness.services.links.openDialer).toHaveBeenCalledWith("+9611654321");
 });
 
-test("an emergency service's name opens the dialer", async () => {
-  await harness.startApp();
-  await tapText("SOS");
+test("a ride's form does not show another form's draft", async () => {
+  const ride = serveRide(harness.server, buildRiderRide("completed"));
+  await typeTicket();
 
-  await tapText("Red Cross");
+  openMenuEntry(i18n.t("ride:history.title"));
+  await tapText(ride.destinationName.en);
+  await tapText(/^Get help/);
 
-  expect(harness.services.links.openDialer).toHaveBeenCalledWith("140");
+  await screen.findByText(/^Tell us what happened/);
+  expect(screen.getByLabelText(BODY_LABEL)).toHaveDisplayValue("");
 });

@@ -1,13 +1,11 @@
 import { i18n } from "../../locales/i18n";
 import { showToast } from "../../utils/toast";
 import { dispatchResponse } from "../requests";
-import { selectDraftBody, ticketCreated, ticketReceived } from "./ticketsSlice";
+import { ticketCreated, ticketReceived } from "./ticketsSlice";
 
 function reportConfirmedTicket(ticket) {
-  return (dispatch, getState) => {
-    // ticketCreated clears the draft, which the user may have edited since sending it.
-    const isDraftSent = selectDraftBody(getState()).trim() === ticket.body;
-    dispatch(isDraftSent ? ticketCreated(ticket) : ticketReceived(ticket));
+  return (dispatch) => {
+    dispatch(ticketCreated(ticket));
     showToast("success", i18n.t("commandConfirmed.ticket"));
   };
 }

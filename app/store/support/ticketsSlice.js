@@ -2,6 +2,9 @@ import { createSlice } from "@reduxjs/toolkit";
 import { TicketState } from "../../api/generated/enums";
 import { pickNewerSnapshot } from "../snapshots";
 
+// The key of the draft in a form that was not opened for a particular job.
+export const GENERAL_DRAFT_KEY = "general";
+
 function saveSnapshot({ snapshots, unreadIds }, ticket) {
   const storedTicket = snapshots[ticket.id];
   const hasNewReply = ticket.replies.length > (storedTicket?.replies.length ?? 0);
@@ -9,21 +12,24 @@ function saveSnapshot({ snapshots, unreadIds }, ticket) {
   snapshots[ticket.id] = pickNewerSnapshot(storedTicket, ticket);
 }
 
-/** The user's help tickets by ID, those with an unread reply, and the text of an unsent one. */
+/** The user's tickets by ID, those with an unread reply, and unsent `drafts` by their job's ID. */
 export const ticketsSlice = createSlice({
   name: "tickets",
-  initialState: { snapshots: {}, hasLoadedList: false, unreadIds: [], draftBody: "" },
+  initialState: { snapshots: {}, hasLoadedList: false, unreadIds: [], drafts: {} },
   reducers: {
-    draftChanged(state, { payload: body }) {
-      state.draftBody = body;
-    },
     ticketRead(state, { payload: ticketId }) {
       state.unreadIds = state.unreadIds.filter((id) => id !== ticketId);
     },
     ticketReceived: (state, { payload: ticket }) => saveSnapshot(state, ticket),
+    draftChanged({ drafts }, { payload: { draftKey, draft } }) {
+      drafts[draftKey] = draft;
+    },
+    /** Deletes the ticket's draft, unless the user has edited its text since sending it. */
     ticketCreated(state, { payload: ticket }) {
       saveSnapshot(state, ticket);
-      state.draftBody = "";
+      for (const [draftKey, { body }] of Object.entries(state.drafts)) {
+        if (body.trim() === ticket.body) delete state.drafts[draftKey];
+      }
     },
     ticketsListed(state, { payload: tickets }) {
       state.hasLoadedList = true;
@@ -39,11 +45,17 @@ export const ticketsSlice = createSlice({
     selectMayHaveOpenTicket: ({ snapshots, hasLoadedList }) =>
       !hasLoadedList || Object.values(snapshots).some(({ state }) => state === TicketState.OPEN),
     selectUnreadTicketIds: ({ unreadIds }) => unreadIds,
-    selectDraftBody: ({ draftBody }) => draftBody,
+    selectDraft: ({ drafts }, draftKey) => drafts[draftKey],
+    selectHasUnsentDraft: ({ drafts }) => Object.values(drafts).some(({ body }) => body.trim()),
   },
 });
 
 export const { draftChanged, ticketRead, ticketReceived, ticketCreated, ticketsListed } =
   ticketsSlice.actions;
-export const { selectTicket, selectMayHaveOpenTicket, selectUnreadTicketIds, selectDraftBody } =
-  ticketsSlice.selectors;
+export const {
+  selectTicket,
+  selectMayHaveOpenTicket,
+  selectUnreadTicketIds,
+  selectDraft,
+  selectHasUnsentDraft,
+} = ticketsSlice.selectors;

@@ -19,7 +19,7 @@ export default function NewTicketScreen({ navigation, route }) {
       <QueryContent query={{ ...rideQuery, currentData: ride }}>
         {() => (
           <TicketForm
-            initialRide={ride}
+            initialJob={ride}
             onSent={(ticket) => navigation.replace("Ticket", { ticketId: ticket.id })}
           />
         )}

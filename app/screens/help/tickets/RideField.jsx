@@ -99,6 +99,7 @@ export default function RideField({ ride, onChange }) {
       <Card variant="panel" label={t("form.addRide")} onPress={() => setIsPickerOpen(true)}>
         <ListRow
           icon="navigate"
+          tone="surface"
           title={t("form.addRide")}
           subtitle={t("form.addRideHint")}
           trailing={<Icon name="add" color="textSecondary" />}

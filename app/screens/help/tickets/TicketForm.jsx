@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -11,7 +10,7 @@ import Column from "../../../components/layout/Column";
 import ListRow from "../../../components/lists/ListRow";
 import Icon from "../../../components/text/Icon";
 import { useCommand } from "../../../hooks/useCommand";
-import { draftChanged, selectDraftBody } from "../../../store/support/ticketsSlice";
+import { draftChanged, GENERAL_DRAFT_KEY, selectDraft } from "../../../store/support/ticketsSlice";
 import { buildFieldRules } from "../../../utils/validation";
 import RideField from "./RideField";
 
@@ -36,26 +35,25 @@ function UrgencyField({ isUrgent, onChange }) {
 }
 
 /**
- * The text is stored on the phone until it is sent. `initialRide` is attached from the start, and
+ * The input is stored on the phone until it is sent, in a separate draft for each `initialJob`.
  * `onSent` receives the new ticket.
  */
-export default function TicketForm({ initialRide = null, onSent }) {
+export default function TicketForm({ initialJob = null, onSent }) {
   const { t } = useTranslation("help");
   const dispatch = useDispatch();
-  const body = useSelector(selectDraftBody);
+  const draftKey = initialJob?.id ?? GENERAL_DRAFT_KEY;
+  const storedDraft = useSelector((state) => selectDraft(state, draftKey));
+  const draft = storedDraft ?? { body: "", job: initialJob, isUrgent: false };
+  const { body, job, isUrgent } = draft;
   const { control, handleSubmit } = useForm({ values: { body } });
-  const [ride, setRide] = useState(initialRide);
-  const [isUrgent, setIsUrgent] = useState(false);
+  const createTicket = useCommand(useCreateTicketMutation(), { onSuccess: onSent });
 
-  const createTicket = useCommand(useCreateTicketMutation(), {
-    onSuccess: (ticket) => {
-      setRide(null);
-      setIsUrgent(false);
-      onSent(ticket);
-    },
-  });
+  function updateDraft(changes) {
+    dispatch(draftChanged({ draftKey, draft: { ...draft, ...changes } }));
+  }
+
   const submitForm = handleSubmit(() =>
-    createTicket.send({ body: { body, rideId: ride?.id, isUrgent } }),
+    createTicket.send({ body: { body, rideId: job?.id, isUrgent } }),
   );
 
   return (
@@ -65,14 +63,14 @@ export default function TicketForm({ initialRide = null, onSent }) {
         name="body"
         rules={{
           ...buildFieldRules(INPUT_RULES.createTicket.body),
-          onChange: ({ target }) => dispatch(draftChanged(target.value)),
+          onChange: ({ target }) => updateDraft({ body: target.value }),
         }}
         label={t("form.bodyLabel")}
         placeholder={t("form.bodyPlaceholder")}
         multiline
       />
-      <RideField ride={ride} onChange={setRide} />
-      <UrgencyField isUrgent={isUrgent} onChange={setIsUrgent} />
+      <RideField ride={job} onChange={(value) => updateDraft({ job: value })} />
+      <UrgencyField isUrgent={isUrgent} onChange={(value) => updateDraft({ isUrgent: value })} />
       <Button
         title={t("form.submit")}
         isLoading={createTicket.isPending}

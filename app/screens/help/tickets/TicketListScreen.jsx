@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
 import { MailIllustration } from "../../../components/art/supportIllustrations";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
+import Touchable from "../../../components/buttons/Touchable";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import PagedList from "../../../components/lists/PagedList";
@@ -18,7 +18,7 @@ import { isolateText } from "../../../utils/text";
 import TicketBadges from "./TicketBadges";
 import { getTicketText } from "./tickets";
 
-function TicketCard({ listedTicket, nowMs, onPress }) {
+function TicketRow({ listedTicket, nowMs, onPress }) {
   const { t } = useTranslation("help");
   // Socket events update the slice and not the list's cached pages, so prefer the slice's copy.
   const ticket = useSelector((state) => selectTicket(state, listedTicket.id)) ?? listedTicket;
@@ -26,12 +26,12 @@ function TicketCard({ listedTicket, nowMs, onPress }) {
   const lastReply = ticket.replies.at(-1);
 
   return (
-    <Card variant={isUnread ? "selected" : "outlined"} onPress={onPress}>
-      <Row justify="space-between">
-        <TicketBadges ticket={ticket} isUnread={isUnread} />
-        <Text variant="caption">{formatDay(ticket.createdAt, nowMs)}</Text>
-      </Row>
+    <Touchable onPress={onPress}>
       <Column gap="tiny">
+        <Row justify="space-between">
+          <TicketBadges ticket={ticket} isUnread={isUnread} />
+          <Text variant="caption">{formatDay(ticket.createdAt, nowMs)}</Text>
+        </Row>
         <Text variant="label" numberOfLines={2}>
           {isolateText(getTicketText(ticket))}
         </Text>
@@ -41,7 +41,7 @@ function TicketCard({ listedTicket, nowMs, onPress }) {
           </Text>
         )}
       </Column>
-    </Card>
+    </Touchable>
   );
 }
 
@@ -58,8 +58,9 @@ export default function TicketListScreen({ navigation }) {
     >
       <PagedList
         list={tickets}
+        hasDividers
         renderItem={({ item }) => (
-          <TicketCard
+          <TicketRow
             listedTicket={item}
             nowMs={nowMs}
             onPress={() => navigation.navigate("Ticket", { ticketId: item.id })}
