@@ -40,9 +40,14 @@ export function getRideStage(ride) {
 }
 
 /**
- * After a ride, the server gives its driver no name, exact address or chat.
+ * After a ride, the server gives its driver no name and no exact address.
  * @param {Ride} ride
  */
 export function isRideRedacted({ viewerRole, endedAt }) {
   return viewerRole === Role.DRIVER && Boolean(endedAt);
+}
+
+/** `chatExpiresAt` exists only for the driver of an ended ride. */
+export function hasChatExpired({ chatExpiresAt }, nowMs) {
+  return Boolean(chatExpiresAt) && Date.parse(chatExpiresAt) <= nowMs;
 }

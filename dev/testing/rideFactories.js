@@ -117,6 +117,7 @@ export function buildDriverRide(stage, overrides) {
     ...buildParticipantRide(stage),
     ...buildParticipants("user-2", "user-1"),
     viewerRole: "driver",
+    chatExpiresAt: null,
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
 import { RideState, Role } from "../../api/generated/enums";
+import { ChatIllustration } from "../../components/art/supportIllustrations";
 import Column from "../../components/layout/Column";
 import Divider from "../../components/layout/Divider";
 import Row from "../../components/layout/Row";
@@ -13,16 +14,18 @@ import PersonName from "../../components/people/PersonName";
 import Screen from "../../components/screen/Screen";
 import { withRide } from "../../components/screen/withRide";
 import Banner from "../../components/status/Banner";
+import EmptyState from "../../components/status/EmptyState";
 import Text from "../../components/text/Text";
 import { SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useDriverPosition } from "../../hooks/useDriverPosition";
+import { useServerNow } from "../../hooks/useServerNow";
 import { useTheme } from "../../hooks/useTheme";
 import { chatSeen, selectUnreadCount } from "../../store/chat/chatSlice";
 import { selectIsForeground } from "../../store/core/connectionSlice";
 import { formatDuration, getLocalizedText } from "../../utils/format";
 import { describeVehicle, getCounterpartName } from "../../utils/rideText";
-import { isChatOpen, isRideRedacted } from "../../utils/rides";
+import { hasChatExpired, isChatOpen } from "../../utils/rides";
 import { joinDetails } from "../../utils/text";
 import Composer from "./Composer";
 import MessageList from "./MessageList";
@@ -51,6 +54,19 @@ function ChatTitle({ ride }) {
   );
 }
 
+function ExpiredChat() {
+  const { t } = useTranslation("chat");
+  return (
+    <View style={styles.expiredChat}>
+      <EmptyState
+        illustration={<ChatIllustration />}
+        title={t("empty.removed.title")}
+        message={t("empty.removed.message")}
+      />
+    </View>
+  );
+}
+
 /** @param {{ ride: Ride }} props */
 function ConversationScreen({ ride }) {
   const { t } = useTranslation("chat");
@@ -58,6 +74,7 @@ function ConversationScreen({ ride }) {
   const dispatch = useDispatch();
   const listRef = useRef(null);
   const paddingBottom = useBottomPadding();
+  const hasExpired = hasChatExpired(ride, useServerNow());
   const isFocused = useIsFocused();
   const isForeground = useSelector(selectIsForeground);
   const unreadCount = useSelector((state) => selectUnreadCount(state, ride.id));
@@ -80,10 +97,10 @@ function ConversationScreen({ ride }) {
     >
       <Screen header={{ content: <ChatTitle ride={ride} /> }} isScrollable={false}>
         <Divider />
-        <MessageList ref={listRef} ride={ride} />
+        {hasExpired ? <ExpiredChat /> : <MessageList ref={listRef} ride={ride} />}
         <View style={[styles.footer, { paddingBottom }]}>
           {isChatOpen(ride) && <Composer ride={ride} onSend={scrollToNewest} />}
-          {!isChatOpen(ride) && !isRideRedacted(ride) && (
+          {!isChatOpen(ride) && !hasExpired && (
             <Banner icon="lock-closed" tone="neutral" message={t("closed")} />
           )}
         </View>
@@ -97,5 +114,6 @@ export default withRide(ConversationScreen, "chat:title");
 const styles = StyleSheet.create({
   title: { flex: 1 },
   screen: { flex: 1 },
+  expiredChat: { flex: 1, padding: SPACING.gutter },
   footer: { paddingHorizontal: SPACING.gutter },
 });

@@ -17,7 +17,7 @@ import { selectChat } from "../../store/chat/chatSlice";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { formatTime } from "../../utils/dates";
 import { getCounterpartName } from "../../utils/rideText";
-import { isChatOpen, isRideRedacted } from "../../utils/rides";
+import { isChatOpen } from "../../utils/rides";
 import { getWritingDirection, joinDetails } from "../../utils/text";
 
 /** @import { Ride } from "../../utils/rides" */
@@ -34,11 +34,6 @@ const STATUS_ICONS = {
 function getSendStatus({ status = "sent" }, isOnline) {
   if (status !== "queued") return status;
   return isOnline ? "sending" : "waiting";
-}
-
-function getChatStatus(ride) {
-  if (isRideRedacted(ride)) return "removed";
-  return isChatOpen(ride) ? "open" : "closed";
 }
 
 const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
@@ -82,7 +77,7 @@ export default function MessageList({ ride, ref }) {
   const viewerId = ride.viewerRole === Role.RIDER ? ride.riderId : ride.driverId;
 
   if (reversedMessages.length === 0) {
-    const status = getChatStatus(ride);
+    const status = isChatOpen(ride) ? "open" : "closed";
     return (
       <ScrollView tabIndex={0} style={styles.list} contentContainerStyle={styles.content}>
         <QueryContent query={query}>

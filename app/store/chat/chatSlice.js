@@ -1,6 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { isRideRedacted } from "../../utils/rides";
+import { hasChatExpired } from "../../utils/rides";
 import { selectUser } from "../core/sessionSlice";
+import { snapshotsPruned } from "../deliveries/deliveriesSlice";
 import { MAX_STORED_RIDES, rideReceived } from "../rides/ridesSlice";
 
 /**
@@ -56,8 +57,10 @@ export const chatSlice = createSlice({
   },
   extraReducers(builder) {
     builder.addCase(rideReceived, (state, { payload: ride }) => {
-      const chat = findChat(state, ride.id);
-      if (chat && isRideRedacted(ride)) chat.messages = [];
+      if (ride.chatExpiresAt) ensureChat(state, ride.id).chatExpiresAt = ride.chatExpiresAt;
+    });
+    builder.addCase(snapshotsPruned, (state, { payload: nowMs }) => {
+      state.chats = state.chats.filter((chat) => !hasChatExpired(chat, nowMs));
     });
   },
   selectors: {

@@ -9,6 +9,7 @@ import { showToast } from "../../utils/toast";
 import { messageReceived, selectChat } from "../chat/chatSlice";
 import { queueMessage } from "../chat/outbox";
 import { homeRouteSelected, selectHomeRouteName } from "../core/sessionSlice";
+import { snapshotsPruned } from "../deliveries/deliveriesSlice";
 import { refetchDriverState, selectCancelledJob, selectPendingCompletion } from "./driverSlice";
 import { requestFinalFare } from "./finalFare";
 import { selectBufferedFixes } from "./fixBufferSlice";
@@ -84,13 +85,20 @@ describe("a ride's completion", () => {
     expect(requestLog).toEqual(["First", "Second", "Third", "completion"]);
   });
 
-  test("removes the ride's messages from the phone", async () => {
+  test.each([
+    ["keeps the ride's chat on the phone until it expires", 3600, 1],
+    ["removes the ride's expired chat from the phone", -1, 0],
+  ])("%s", async (_name, remainingSeconds, expectedCount) => {
+    const ride = buildDriverRide("completed", { chatExpiresAt: buildTime(remainingSeconds) });
+    harness.server.setResponse(COMPLETE_ROUTE, ride);
     harness.dispatch(messageReceived(buildMessage(1)));
-
     completeCurrentJob();
-
     await waitForCompletionResponse();
-    expect(harness.select((state) => selectChat(state, "ride-1")).messages).toEqual([]);
+
+    harness.dispatch(snapshotsPruned(Date.now()));
+
+    const { messages } = harness.select((state) => selectChat(state, "ride-1"));
+    expect(messages).toHaveLength(expectedCount);
   });
 
   test("carries the time of the tap after a restart", async () => {

@@ -67,6 +67,13 @@ def create_ride(
     return ride
 
 
+def create_flagged_ride(driver: User | None = None) -> Ride:
+    """Insert a ride whose driver has been silent since its start, an hour ago."""
+    time_columns = ("assigned_at", "arrived_at", "started_at", "driver_silent_since")
+    times: dict[str, Any] = dict.fromkeys(time_columns, get_now() - timedelta(hours=1))
+    return create_ride(state=RideState.IN_PROGRESS, driver=driver, is_flagged=True, **times)
+
+
 def create_held_award(rider: User | None = None) -> ImplausibleAward:
     """Insert a ride that took no time, and hold its 14 points."""
     ride = create_ride(state=RideState.COMPLETED, rider=rider, points_earned=0, points_on_hold=14)

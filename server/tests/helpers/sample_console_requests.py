@@ -68,6 +68,9 @@ def build_ticket_request():
 
 CONSOLE_REQUEST_BUILDERS = {
     "console.applications.*": build_application_request,
+    "console.flags.*": lambda: build_reviewer_request(
+        {"job_id": create_delivery(state="picked_up").id, "outcome": "cancel"}
+    ),
     "console.gifts.*": build_gift_request,
     "console.holds.*": lambda: build_reviewer_request(
         {"award_id": create_held_award().id, "outcome": "release"}

@@ -10,6 +10,7 @@ from dev.factories.accounts import create_user
 from dev.factories.deliveries import create_delivery
 from dev.factories.rides import SAMPLE_TRIP, create_ride
 from tests.helpers.clients import create_client
+from tests.helpers.clock import advance_clock
 from tests.helpers.trips import (
     enable_pushes,
     fetch_delivery,
@@ -88,6 +89,13 @@ def test_rider_cancellation_note_is_redacted():
     assert find_private_values(fetch_ride(ride, ride.driver.user)) == []
 
 
+def test_rider_leaving_is_redacted():
+    ride = create_private_ride("in_progress")
+    post_as_rider(ride, "leave")
+
+    assert post_as_driver(ride, "complete").json["riderLeftAt"] is None
+
+
 def test_driver_ticket_is_redacted():
     ride = create_private_ride("completed")
     body = {"body": "A bag was left behind.", "rideId": str(ride.id)}
@@ -112,17 +120,19 @@ def test_rider_keeps_addresses():
     assert fetch_ride(ride, ride.rider)["destinationName"] == ADDRESS
 
 
-def test_only_rider_reads_chat_after_ride():
+@pytest.mark.parametrize(("minutes", "expected_counts"), [(59, [1, 1]), (60, [1, 0])])
+def test_only_rider_reads_chat_an_hour_after_ride(minutes, expected_counts):
     ride = create_private_ride("in_progress")
     post_as_rider(ride, "messages", clientId=str(uuid4()), body="Salam Building")
     post_as_driver(ride, "complete")
+    advance_clock(minutes=minutes)
 
     message_counts = [
         len(create_client(user).get(f"/rides/{ride.id}/messages").json["items"])
         for user in (ride.rider, ride.driver.user)
     ]
 
-    assert message_counts == [1, 0]
+    assert message_counts == expected_counts
 
 
 @pytest.mark.parametrize(

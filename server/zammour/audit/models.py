@@ -20,6 +20,8 @@ class AuditAction(StrEnum):
     TICKET_CLOSED = "ticket.closed"
     DELIVERY_COMPLETED = "ticket.delivery_completed"
     DELIVERY_CANCELLED = "ticket.delivery_cancelled"
+    FLAGGED_ORDER_DELIVERED = "flag.order_delivered"
+    FLAGGED_ORDER_CANCELLED = "flag.order_cancelled"
     RIDE_COMPLETED = "ride.completed"
     RIDE_CANCELLED = "ride.cancelled"
     HOLD_RELEASED = "hold.released"

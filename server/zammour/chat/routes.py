@@ -15,7 +15,7 @@ blueprint = Blueprint("chat", __name__)
 @require_user
 @blueprint.response(200, MessagePageSchema)
 def list_messages(ride_id: UUID) -> Page[Message]:
-    """List all of a ride's messages, oldest first. After the ride, its driver gets none."""
+    """List all of a ride's messages, oldest first. After `chatExpiresAt`, the driver gets none."""
     return Page(service.list_messages(ride_id, get_current_user()))
 
 

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import defer, joinedload
 
 from zammour.core.storage.database import db
+from zammour.core.storage.transactions import count_rows
 from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.deadlines import apply_ride_deadlines
@@ -30,6 +31,12 @@ def list_silent_jobs() -> list[Job]:
 def list_flagged_jobs() -> list[Job]:
     """Return the silent jobs that have started and reached the timeout, so need a person."""
     return [job for job in list_silent_jobs() if job.is_flagged]
+
+
+def count_flagged_jobs() -> int:
+    """Count the stored flags. Unlike the lists, this is cheap enough for every page."""
+    models = (Ride, DeliveryOrder)
+    return sum(count_rows(model, model.is_flagged & model.ended_at.is_(None)) for model in models)
 
 
 def _refresh_open_jobs() -> list[Job]:

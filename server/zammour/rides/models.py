@@ -169,6 +169,12 @@ class Ride(StateMachine, SilenceColumns, Entity):
         return find_driver_position(self.driver_id, self.tracked_route)
 
     @property
+    def driver_chat_expires_at(self) -> datetime | None:
+        """When the driver loses the ended ride's read-only chat, which often holds an address."""
+        grace_period = timedelta(seconds=get_settings().driver_chat_grace_seconds)
+        return self.ended_at + grace_period if self.ended_at else None
+
+    @property
     def has_position_sharing_expired(self) -> bool:
         """Whether the ride has been open for so long that its share link hides the driver."""
         stage_started_at = self.started_at or self.assigned_at

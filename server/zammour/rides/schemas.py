@@ -110,6 +110,7 @@ class DriverRideSummarySchema(RideSummarySchema):
             "destinationName": describe_area(ride.destination),
             "route": [pickup._asdict(), destination._asdict()],
             "riderName": None,
+            "riderLeftAt": None,
             "cancelNote": ride.cancel_note if ride.cancelled_by == RideActor.DRIVER else None,
         }
         return {key: replacements.get(key, value) for key, value in data.items()}
@@ -153,6 +154,9 @@ class RiderRideSchema(ParticipantRideSchema):
 
 class DriverRideSchema(ParticipantRideSchema, DriverRideSummarySchema):
     viewer_role = ViewerRole("driver")
+    chat_expires_at = fields.DateTime(
+        required=True, allow_none=True, attribute="driver_chat_expires_at"
+    )
     approach = fields.Nested(ApproachSchema, required=True, allow_none=True)
 
 

@@ -13,9 +13,10 @@ import Screen from "../../../components/screen/Screen";
 import { withRide } from "../../../components/screen/withRide";
 import Banner from "../../../components/status/Banner";
 import { RADII } from "../../../constants/theme";
+import { useServerNow } from "../../../hooks/useServerNow";
 import { selectActiveRide } from "../../../store/rides/ridesSlice";
 import { getRiderName } from "../../../utils/rideText";
-import { getRideEndpoints, isRideRedacted } from "../../../utils/rides";
+import { getRideEndpoints, hasChatExpired, isRideRedacted } from "../../../utils/rides";
 import { isolateText } from "../../../utils/text";
 import RideEndpoints from "../RideEndpoints";
 import RideRoute from "../RideRoute";
@@ -66,6 +67,7 @@ function Counterpart({ ride }) {
 function RideDetailScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
   const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));
+  const nowMs = useServerNow();
   const isRider = ride.viewerRole === Role.RIDER;
   const isCompleted = ride.state === RideState.COMPLETED;
 
@@ -105,7 +107,7 @@ function RideDetailScreen({ ride, navigation }) {
       <Counterpart ride={ride} />
       {isCompleted && isRider && <RatingCard ride={ride} />}
       <ReceiptActions ride={ride}>
-        {!isRideRedacted(ride) && (
+        {!hasChatExpired(ride, nowMs) && (
           <ReceiptButton
             title={t("chat:title")}
             icon="chatbubble-ellipses"

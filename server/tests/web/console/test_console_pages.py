@@ -5,8 +5,9 @@ import pytest
 
 from dev.factories.accounts import create_user
 from dev.factories.applications import create_application
+from dev.factories.drivers import create_driver
 from dev.factories.gifts import create_gift
-from dev.factories.rides import create_held_award, create_ride
+from dev.factories.rides import create_flagged_ride, create_held_award, create_ride
 from dev.factories.stores import create_store
 from dev.factories.support import create_ticket
 from tests.helpers.clients import count_queries
@@ -20,13 +21,24 @@ from zammour.gifts.models import GiftIcon
 from zammour.rides.models import RideState
 from zammour.web.console import labels
 
-SECTIONS = ["applications", "tickets", "holds", "rides", "stores", "gifts", "users", "audit"]
+SECTIONS = [
+    "applications",
+    "tickets",
+    "flags",
+    "holds",
+    "rides",
+    "stores",
+    "gifts",
+    "users",
+    "audit",
+]
 
 
 def create_row_in_each_section(text="Sample"):
     user = create_user(name=text)
     create_application(user, full_name=text, town=text)
     create_ticket(body=text, ride=create_ride(rider=user))
+    create_flagged_ride(create_driver(name=text))
     create_held_award(user)
     store = create_store(user, name=text)
     create_gift(store).name = {"en": text, "ar": text}
@@ -69,7 +81,7 @@ def test_section_shows_pending_counts(console, section):
 
     counts = re.findall(r'data-count="(\w+)">(\d+)', console.get(f"/console/{section}").text)
 
-    assert counts == [("tickets", "2"), ("applications", "1"), ("holds", "1")]
+    assert counts == [("tickets", "2"), ("flags", "1"), ("applications", "1"), ("holds", "1")]
 
 
 @pytest.mark.parametrize(

@@ -47,7 +47,7 @@ def test_pending_counts_report_urgent_tickets(console):
 
     counts = console.get("/console/pending-counts").json
 
-    assert counts == {"applications": 0, "tickets": 2, "holds": 0, "urgentTickets": 1}
+    assert counts == {"applications": 0, "tickets": 2, "flags": 0, "holds": 0, "urgentTickets": 1}
 
 
 def test_ticket_shows_linked_ride(console):

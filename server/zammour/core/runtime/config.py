@@ -69,6 +69,7 @@ class Settings(BaseSettings):
     pin_max_attempts: PositiveInt = 3
     pin_lock_seconds: PositiveInt = 120
     share_link_grace_seconds: NonNegativeInt = 3_600
+    driver_chat_grace_seconds: NonNegativeInt = 3_600
     share_position_duration_factor: PositiveInt = 3
     share_position_min_hours: PositiveInt = 2
     silence_warning_minutes: PositiveInt = 5

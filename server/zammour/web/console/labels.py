@@ -10,6 +10,7 @@ SECTION_GROUPS = [
         lazy_gettext("Queues"),
         {
             "tickets": lazy_gettext("Tickets"),
+            "flags": lazy_gettext("Flagged jobs"),
             "applications": lazy_gettext("Applications"),
             "holds": lazy_gettext("Points on hold"),
         },
@@ -117,6 +118,8 @@ AUDIT_ACTIONS = {
     "ticket.closed": lazy_gettext("Closed a ticket"),
     "ticket.delivery_completed": lazy_gettext("Marked an order as delivered"),
     "ticket.delivery_cancelled": lazy_gettext("Cancelled an order"),
+    "flag.order_delivered": lazy_gettext("Marked an order as delivered"),
+    "flag.order_cancelled": lazy_gettext("Cancelled an order"),
     "ride.completed": lazy_gettext("Completed a ride"),
     "ride.cancelled": lazy_gettext("Cancelled a ride"),
     "hold.released": lazy_gettext("Released points on hold"),

@@ -11,6 +11,7 @@ from flask import request
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.core.storage.transactions import count_rows
+from zammour.jobs.deadlines import count_flagged_jobs
 from zammour.points.models import AwardState, ImplausibleAward
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
@@ -40,6 +41,7 @@ def get_pending_counts() -> dict[str, int]:
     return {
         "applications": count_rows(DriverApplication, is_submitted),
         "tickets": count_rows(Ticket, is_open),
+        "flags": count_flagged_jobs(),
         "holds": count_rows(ImplausibleAward, ImplausibleAward.state == AwardState.HELD),
         "urgentTickets": count_rows(Ticket, is_open & Ticket.is_urgent),
     }

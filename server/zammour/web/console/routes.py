@@ -19,6 +19,7 @@ from zammour.web.console.navigation import get_page_path, get_pending_counts, ke
 from zammour.web.console.sections import (
     applications,
     audit,
+    flags,
     gifts,
     holds,
     rides,
@@ -29,7 +30,7 @@ from zammour.web.console.sections import (
 )
 
 blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
-for section in (sign_in, applications, tickets, holds, rides, stores, gifts, users, audit):
+for section in (sign_in, applications, tickets, flags, holds, rides, stores, gifts, users, audit):
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
 blueprint.add_app_template_global(uuid4)

@@ -52,6 +52,10 @@
   mask-image: url("../vendor/icons/people.svg");
 }
 
+.icon-flags {
+  mask-image: url("../vendor/icons/flag.svg");
+}
+
 .icon-holds {
   mask-image: url("../vendor/icons/hourglass.svg");
 }

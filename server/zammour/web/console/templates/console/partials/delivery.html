@@ -1,6 +1,11 @@
-{# Shows `order`, which a courier had picked up when `ticket` was opened. #}
+{# Shows `order`, which a courier has picked up. Closing it returns to `ticket`, if the page has one. #}
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/forms.html" as forms %}
+
+{% macro build_close_url(outcome) -%}
+  {{ url_for("console.tickets.close_linked_delivery", ticket_id=ticket.id, outcome=outcome) if ticket
+    else url_for("console.flags.close_order", job_id=order.id, outcome=outcome) }}
+{%- endmacro %}
 
 <div class="card stack">
   <div class="row spread">
@@ -17,7 +22,7 @@
         "cancel-order",
         _("Cancel order"),
         _("Cancel this order?"),
-        url_for(".close_linked_delivery", ticket_id=ticket.id, outcome="cancel")
+        build_close_url("cancel")
       ) %}
         <p>{{ _("Arrange the return of the package with the store.") }}</p>
       {% endcall %}
@@ -25,7 +30,7 @@
         "complete-order",
         _("Mark as delivered"),
         _("Was this order delivered?"),
-        url_for(".close_linked_delivery", ticket_id=ticket.id, outcome="complete"),
+        build_close_url("complete"),
         tone="neutral"
       ) %}
         <p>{{ _("The delivery fee counts as paid.") }}</p>

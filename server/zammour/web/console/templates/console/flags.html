@@ -1,0 +1,30 @@
+{# Each item, and `job`, is a ride or an order. Only a ride has a `rider_id`. #}
+{% extends "console/layouts/list_detail.html" %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/lists.html" as lists %}
+
+{% block list_item %}
+  {% call lists.render_item(
+    url_for(".show_flags", job_id=item.id),
+    item.driver.user | format_user_name,
+    _("Ride") if item.rider_id else _("Order %(number)s", number=item.number),
+    item == job,
+    item.driver_silent_since
+  ) %}{% endcall %}
+{% endblock %}
+
+{% block detail %}
+  <h2 class="title"><bdi>{{ job.driver.user | format_user_name }}</bdi></h2>
+  {% if job.is_flagged and not job.ended_at %}
+    {{ display.render_notice("warning", _("The driver's phone has been offline since %(time)s.", time=job.driver_silent_since | format_datetime)) }}
+  {% endif %}
+  {% if job.rider_id %}
+    {% with ride = job %}{% include "console/partials/ride.html" %}{% endwith %}
+  {% else %}
+    {% with order = job %}{% include "console/partials/delivery.html" %}{% endwith %}
+  {% endif %}
+{% endblock %}
+
+{% block empty_state %}
+  {{ display.render_empty_state("road", _("No flagged jobs"), _("A ride or an order appears here when its driver's phone stays offline on the way.")) }}
+{% endblock %}
