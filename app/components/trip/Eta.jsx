@@ -8,7 +8,7 @@ import Figure from "../text/Figure";
 export default function Eta({ job }) {
   const { t } = useTranslation();
   const position = useDriverPosition(job);
-  if (!position) return null;
+  if (!position || job.driverSilentSince) return null;
 
   const minutes = roundToMinutes(position.etaSeconds);
   return (
