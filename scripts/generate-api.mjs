@@ -12,6 +12,7 @@ const WORKING_SPEC_PATH = path.join(ROOT_DIRECTORY, "build/openapi.json");
 // Each constant of enums.js, and the "Schema.property" whose `enum` gives its members.
 const ENUM_SOURCES = {
   ApplicationState: "Application.state",
+  DebtKind: "StoreDelivery.debt",
   DeliveryCancelReason: "StoreDelivery.cancelReason",
   DeliveryFailureReason: "DeliveryFailure.reason",
   DeliveryState: "StoreDelivery.state",

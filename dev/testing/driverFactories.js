@@ -39,6 +39,7 @@ export function buildOffer(overrides) {
     lbpPerUsd: null,
     fareLbp: 220_000,
     collectAmountLbp: null,
+    collectAmountUsdCents: null,
     pickup: route[0],
     destination: route.at(-1),
     pickupName,

@@ -15,6 +15,7 @@ from zammour.accounts.sessions import load_user
 from zammour.accounts.sockets import register_connection_handlers
 from zammour.applications.routes import blueprint as applications_blueprint
 from zammour.business_settings.routes import blueprint as config_blueprint
+from zammour.cash.routes import blueprint as cash_blueprint
 from zammour.chat.routes import blueprint as chat_blueprint
 from zammour.core.auth.tokens import verify_request_token
 from zammour.core.http.api import SPEC_OPTIONS, Api
@@ -70,6 +71,7 @@ PACKAGE_DIRECTORY = Path(__file__).parent
 API_BLUEPRINTS = (
     accounts_blueprint,
     applications_blueprint,
+    cash_blueprint,
     chat_blueprint,
     config_blueprint,
     delivery_links_blueprint,

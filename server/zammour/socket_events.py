@@ -6,6 +6,7 @@ from typing import Any
 from zammour.accounts.schemas import UserSchema
 from zammour.applications.schemas import ApplicationSchema
 from zammour.business_settings.schemas import ConfigSchema
+from zammour.cash.schemas import DebtUpdateSchema
 from zammour.chat.schemas import MessageSchema
 from zammour.core.http.api import Api
 from zammour.deliveries.schemas import CourierDeliverySchema, StoreDeliverySchema
@@ -20,6 +21,7 @@ SERVER_EVENTS: dict[str, Any] = {
     "application:update": ApplicationSchema,
     "chat:message": MessageSchema,
     "config:update": ConfigSchema,
+    "debt:update": DebtUpdateSchema,
     "delivery:update": {"oneOf": [StoreDeliverySchema, CourierDeliverySchema]},
     "driver:location": JobPositionSchema,
     "driver:update": DriverProfileSchema,
@@ -28,6 +30,7 @@ SERVER_EVENTS: dict[str, Any] = {
     "reservation:update": ReservationSchema,
     "ride:update": {"oneOf": [RiderRideSchema, DriverRideSchema]},
     "ticket:update": TicketSchema,
+    "usd_delivery:update": {"oneOf": [StoreDeliverySchema, CourierDeliverySchema]},
     "user:update": UserSchema,
 }
 CLIENT_EVENTS: dict[str, Any] = {"driver:location": {"oneOf": [FixUploadSchema, FixSchema]}}

@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import pytest
 
-from dev.factories.deliveries import create_delivery
+from dev.factories.accounts import generate_phone
+from dev.factories.deliveries import create_delivery, create_failed_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.gifts import create_gift, create_reservation
 from dev.factories.points import credit_points
@@ -10,8 +13,23 @@ from dev.factories.support import create_ticket
 from tests.helpers.clients import count_queries, create_client
 
 
-def create_owned_delivery(owner, state):
-    create_delivery(state=state, store=create_store(owner, coordinate=HAMRA))
+def create_owned_delivery(owner, state, **options):
+    create_delivery(state=state, store=create_store(owner, coordinate=HAMRA), **options)
+
+
+def create_open_and_failed_orders(owner):
+    create_owned_delivery(owner, "picked_up")
+    create_failed_delivery(store=create_store(owner, coordinate=HAMRA))
+
+
+def create_cash_and_package_debts(owner):
+    create_owned_delivery(owner, "delivered", collect_amount_lbp=250_000)
+    create_failed_delivery(store=create_store(owner, coordinate=HAMRA))
+
+
+def create_delivery_on_earlier_day(owner):
+    order = create_delivery(state="delivered", store=create_store(owner, coordinate=HAMRA))
+    order.ended_at -= timedelta(days=order.number - 1)
 
 
 def create_paid_reservation(user):
@@ -22,8 +40,14 @@ def create_paid_reservation(user):
 ITEM_FACTORIES = {
     "/rides": lambda user: create_ride(state="completed", rider=user),
     "/rides?role=driver": lambda user: create_ride(state="completed", driver=user),
-    "/deliveries/active": lambda user: create_owned_delivery(user, "picked_up"),
+    "/deliveries/active": create_open_and_failed_orders,
     "/deliveries/finished": lambda user: create_owned_delivery(user, "delivered"),
+    "/deliveries/finished?query=nour": lambda user: create_owned_delivery(user, "delivered"),
+    "/customers": lambda user: create_owned_delivery(
+        user, "delivered", customer_phone=generate_phone()
+    ),
+    "/cash-balances": create_cash_and_package_debts,
+    "/cash-days": create_delivery_on_earlier_day,
     "/points/entries": lambda user: credit_points(user, 10),
     "/gifts": lambda _user: create_gift(),
     "/reservations": create_paid_reservation,

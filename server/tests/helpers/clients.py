@@ -30,6 +30,13 @@ def create_client(user=None, *, token=None):
     return client
 
 
+def create_app_client(user):
+    """Return a client that sends the app's version, which app 1.1.0 does not."""
+    client = create_client(user)
+    client.environ_base["HTTP_X_APP_VERSION"] = "1.2.0"
+    return client
+
+
 def get_error(response):
     """Return the HTTP status and the `error.code` of an error response."""
     return response.status_code, response.json["error"]["code"]

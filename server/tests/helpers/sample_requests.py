@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from dev.factories.accounts import create_user, generate_phone
 from dev.factories.applications import DEFAULT_FIELD_VALUES
-from dev.factories.deliveries import create_delivery
+from dev.factories.deliveries import create_delivery, create_failed_delivery
 from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.gifts import create_gift, create_reservation
 from dev.factories.photos import create_upload
@@ -27,6 +27,7 @@ from zammour.health.checks import record_worker_heartbeat
 
 NAMES = {"en": "Hamra", "ar": "الحمرا"}
 PLACE_QUERY = {"query": "hamra", **HAMRA._asdict()}
+DROP_LOCATION = {"destinationName": NAMES, **ACHRAFIEH._asdict()}
 SAVED_PLACE = {"kind": "other", "label": "Gym", "names": NAMES, "areas": NAMES, **HAMRA._asdict()}
 
 
@@ -62,6 +63,29 @@ def build_delivery_request(state, actor, **values):
     order = create_delivery(state=state)
     user = order.store.owner if actor == "store" else order.driver.user
     return SampleRequest(user, {"delivery_id": order.id}, values, is_private=True)
+
+
+def build_fee_agreement_request():
+    order = create_delivery(state="awaiting_acceptance")
+    values = {"feeLbp": order.fee_lbp}
+    return SampleRequest(order.owner, {"delivery_id": order.id}, values, is_private=True)
+
+
+def build_debt_request(create_order, actor):
+    order = create_order(collect_amount_lbp=250_000)
+    user = order.owner if actor == "store" else order.driver.user
+    return SampleRequest(user, values={"deliveryIds": [str(order.id)]}, is_private=True)
+
+
+def build_reminders_request():
+    cash = [{"storeId": str(uuid4()), "amountLbp": 250_000}]
+    return build_user_request(create_driver, cash=cash, packageIds=[str(uuid4())])
+
+
+def build_store_phone_request():
+    store = create_store()
+    values = {"phone": "01 345 678"}
+    return SampleRequest(store.owner, {"store_id": store.id}, values, is_private=True)
 
 
 def build_silent_job_request(build_request, state, actor, silent_minutes, **values):
@@ -109,8 +133,9 @@ def build_booking_request():
 
 
 def build_order_request():
-    store = create_store()
+    store = create_store(coordinate=HAMRA)
     values = {"storeId": str(store.id), "customerName": "Nour", "customerPhone": "03123456"}
+    values["location"] = DROP_LOCATION
     return SampleRequest(store.owner, values=values, is_private=True)
 
 
@@ -138,6 +163,8 @@ def build_scan_request():
 
 build_silent_ride_request = partial(build_silent_job_request, build_ride_request)
 build_silent_order_request = partial(build_silent_job_request, build_delivery_request)
+build_cash_request = partial(build_debt_request, partial(create_delivery, state="delivered"))
+build_package_request = partial(build_debt_request, create_failed_delivery)
 build_application_request = partial(build_owner_request, "application_id")
 build_reservation_request = partial(build_owner_request, "reservation_id", create_reservation)
 build_saved_place_request = partial(build_owner_request, "saved_place_id", create_saved_place)
@@ -155,10 +182,21 @@ API_REQUEST_BUILDERS = {
     "applications.download_*": build_photo_request,
     "applications.submit_application": partial(build_application_request, create_complete_draft),
     "applications.update_application": partial(build_application_request, create_application),
+    "cash.report_cash_handover": partial(build_cash_request, "driver"),
+    "cash.confirm_cash_receipt": partial(build_cash_request, "store"),
+    "cash.report_package_handover": partial(build_package_request, "driver"),
+    "cash.confirm_package_receipt": partial(build_package_request, "store"),
+    "cash.import_debt_reminders": build_reminders_request,
+    "cash.list_*": lambda: SampleRequest(create_store().owner),
     "chat.*": lambda: build_ride_request("accepted", "rider", clientId=str(uuid4()), body="Hi"),
     "deliveries.create_delivery": build_order_request,
     "deliveries.list_*": lambda: SampleRequest(create_store().owner),
     "deliveries.get_delivery": partial(build_delivery_request, "assigned", "store"),
+    "deliveries.set_order_location": partial(
+        build_delivery_request, "awaiting_location", "store", **DROP_LOCATION
+    ),
+    "deliveries.record_fee_agreement": build_fee_agreement_request,
+    "deliveries.dismiss_failed_order": partial(build_delivery_request, "declined", "store"),
     "deliveries.cancel_delivery": partial(build_delivery_request, "assigned", "store"),
     "deliveries.release_*": partial(build_silent_order_request, "assigned", "store", 5),
     "deliveries.close_*": partial(
@@ -198,6 +236,7 @@ API_REQUEST_BUILDERS = {
     "saved_places.create_*": partial(build_user_request, **SAVED_PLACE),
     "saved_places.*_place": partial(build_saved_place_request, **SAVED_PLACE),
     "stores.get_counter_store": build_scan_request,
+    "stores.set_store_phone": build_store_phone_request,
     "stores.list_stores": lambda: SampleRequest(create_store().owner),
     "support.create_ticket": build_ticket_request,
     "support.get_ticket": partial(build_owner_request, "ticket_id", create_ticket),

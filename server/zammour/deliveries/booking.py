@@ -1,6 +1,7 @@
 """A store's creation and resending of orders."""
 
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -22,6 +23,7 @@ from zammour.deliveries.models import (
     DeliveryState,
 )
 from zammour.deliveries.notifications import publish_delivery
+from zammour.deliveries.quoting import set_drop_location
 from zammour.deliveries.search import start_search
 from zammour.dispatch.cooldown import enforce_cooldown
 from zammour.dispatch.job_states import require_job_state
@@ -38,9 +40,12 @@ def create_order(
     customer_name: str,
     customer_phone: str,
     note: str,
-    collect_amount_lbp: int | None,
+    collect_amount_lbp: int | None = None,
+    collect_amount_usd_cents: int | None = None,
+    location: dict[str, Any] | None = None,
     original_order_id: UUID | None = None,
 ) -> DeliveryOrder:
+    """Create an order. `location` holds the arguments of set_drop_location, if they are known."""
     require_open_bookings()
     store = get_owned_store(store_id, owner)
     normalized_phone = normalize_phone(customer_phone, allow_landline=True)
@@ -56,10 +61,14 @@ def create_order(
         customer_phone=normalized_phone,
         note=note,
         collect_amount_lbp=collect_amount_lbp or None,
+        collect_amount_usd_cents=collect_amount_usd_cents or None,
         link_expires_at=get_now() + link_lifetime,
         warning_due_at=calculate_warning_deadline(),
     )
-    publish_delivery(insert_row(order))
+    insert_row(order)
+    if location:
+        return set_drop_location(order, **location)
+    publish_delivery(order)
     return order
 
 
@@ -72,6 +81,7 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
     if order.state == DeliveryState.SEARCHING:
         return order
     require_job_state(order, *RESENDABLE_STATES)
+    dismiss_failure(order)
     original_order_id = order.original_order_id or order.id
     if open_order := _find_open_copy(original_order_id, owner):
         return open_order
@@ -89,8 +99,17 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
         order.customer_phone,
         order.note,
         order.collect_amount_lbp,
-        original_order_id,
+        order.collect_amount_usd_cents,
+        original_order_id=original_order_id,
     )
+
+
+def dismiss_failure(order: DeliveryOrder) -> DeliveryOrder:
+    """Record that the store has dealt with the locked `order`, if it failed."""
+    if order.is_failure_pending:
+        order.is_failure_pending = False
+        publish_delivery(order)
+    return order
 
 
 def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:

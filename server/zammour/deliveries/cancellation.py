@@ -25,10 +25,15 @@ from zammour.dispatch.silence import require_silent_driver
 
 def cancel_delivery_as_store(delivery_id: UUID, owner: User) -> DeliveryOrder:
     order = lock_owned_order(delivery_id, owner)
+    return cancel_before_pickup(order, DeliveryCancelReason.STORE_CANCELLED)
+
+
+def cancel_before_pickup(order: DeliveryOrder, reason: DeliveryCancelReason) -> DeliveryOrder:
+    """Cancel the locked `order`. One that is already cancelled is returned unchanged."""
     if order.state == DeliveryState.PICKED_UP:
         raise ConflictError("already_picked_up", f"Order {order.id} has been picked up")
     if order.state != DeliveryState.CANCELLED:
-        cancel_locked_delivery(order, DeliveryCancelReason.STORE_CANCELLED)
+        cancel_locked_delivery(order, reason)
     return order
 
 

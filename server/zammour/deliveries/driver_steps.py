@@ -68,7 +68,9 @@ def complete_delivery(
     order = _lock_assigned_order(delivery_id, driver)
     completed_at = clamp_completion_time(completed_at, order.picked_up_at)
     if order.state != DeliveryState.DELIVERED:
-        if not (order.is_flagged and order.cancel_reason == DeliveryCancelReason.CLOSED):
+        was_closed = order.is_flagged and order.cancel_reason == DeliveryCancelReason.CLOSED
+        # A store that has the package back is owed no cash for it.
+        if not was_closed or order.settled_at:
             require_job_state(order, DeliveryState.PICKED_UP)
         order.cancel_reason = None
         end_delivery(order, DeliveryState.DELIVERED, completed_at)

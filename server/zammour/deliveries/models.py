@@ -1,12 +1,14 @@
-from datetime import datetime
+from dataclasses import replace
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
 from zammour.core.runtime.clock import get_now
@@ -16,9 +18,11 @@ from zammour.dispatch.link_tokens import build_public_url, generate_link_token
 from zammour.dispatch.progress import DriverPosition, find_driver_position
 from zammour.dispatch.silence import SilenceColumns
 from zammour.dispatch.stored_routes import RouteType
-from zammour.drivers.models import DriverProfile
+from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.geo.routing import Route
 from zammour.stores.models import Store
+
+RETURN_TRACKING_DURATION = timedelta(hours=1)
 
 
 class DeliveryState(StrEnum):
@@ -38,6 +42,13 @@ class DeliveryCancelReason(StrEnum):
     NO_DRIVER = "no_driver"
     NOT_DELIVERED = "not_delivered"
     CLOSED = "closed"
+    # The customer withdrew after accepting the fee.
+    DECLINED = "declined"
+
+
+class DebtKind(StrEnum):
+    CASH = "cash"
+    PACKAGE = "package"
 
 
 class FailureReason(StrEnum):
@@ -93,6 +104,15 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
         Index("ix_delivery_orders_active", "owner_id", postgresql_where=text("ended_at IS NULL")),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
+        Index(None, "owner_id", "ended_at"),
+        Index(None, "owner_id", "settled_at", postgresql_where=text("settled_at IS NOT NULL")),
+        Index(None, "owner_id", "debt", postgresql_where=text("debt IS NOT NULL")),
+        Index(None, "driver_id", "debt", postgresql_where=text("debt IS NOT NULL")),
+        Index(None, "owner_id", "customer_phone", postgresql_where=text("customer_phone <> ''")),
+        Index("ix_delivery_orders_failed", "owner_id", postgresql_where=text("is_failure_pending")),
+        CheckConstraint(
+            "collect_amount_lbp IS NULL OR collect_amount_usd_cents IS NULL", name="one_currency"
+        ),
     )
     TRANSITIONS = DELIVERY_TRANSITIONS
 
@@ -109,6 +129,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     customer_phone: Mapped[str]
     note: Mapped[str]
     collect_amount_lbp: Mapped[int | None]
+    collect_amount_usd_cents: Mapped[int | None]
     link_token: Mapped[str] = mapped_column(unique=True, default=generate_link_token)
 
     drop_lat: Mapped[float | None]
@@ -122,11 +143,14 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     distance_meters: Mapped[int | None]
     fee_lbp: Mapped[int | None]
     lbp_per_usd: Mapped[int | None]
+    is_fee_agreed_by_phone: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     needs_attention: Mapped[bool] = mapped_column(default=False)
     cancel_reason: Mapped[DeliveryCancelReason | None]
     failure_reason: Mapped[FailureReason | None]
     failure_note: Mapped[str | None]
+    # The order failed, and its store has neither sent it again nor dismissed it.
+    is_failure_pending: Mapped[bool] = mapped_column(default=False, server_default="false")
     # One entry for each courier who accepted the order and did not pick it up, oldest first.
     unassignments: Mapped[list[Unassignment]] = mapped_column(JSONB, server_default="[]")
 
@@ -140,7 +164,14 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     picked_up_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
 
+    # What the courier of an ended order owes its store. The store's receipt clears it.
+    debt: Mapped[DebtKind | None]
+    # When the courier reported handing it over, and when the store confirmed receiving it.
+    handed_over_at: Mapped[datetime | None]
+    settled_at: Mapped[datetime | None]
+
     store: Mapped[Store] = relationship()
+    owner: Mapped[User] = relationship()
     driver: Mapped[DriverProfile | None] = relationship()
 
     @property
@@ -195,9 +226,21 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
         return find_driver_position(self.driver_id, self.tracked_route)
 
     @property
+    def return_route(self) -> Route | None:
+        """The way back with a package, or None while the courier's position is private."""
+        if not (self.debt == DebtKind.PACKAGE and self.driver and self.trip and self.ended_at):
+            return None
+        # A busy courier's position belongs to another customer's job.
+        is_returning = self.handed_over_at is None and self.driver.status == DriverStatus.ONLINE
+        if not is_returning or get_now() - self.ended_at > RETURN_TRACKING_DURATION:
+            return None
+        return replace(self.trip, path=self.trip.path[::-1])
+
+    @property
+    def driver_position_for_store(self) -> DriverPosition | None:
+        return find_driver_position(self.driver_id, self.tracked_route or self.return_route)
+
+    @property
     def driver_phone(self) -> str | None:
-        return (
-            self.driver.user.phone
-            if self.driver and self.state in ASSIGNED_DELIVERY_STATES
-            else None
-        )
+        is_needed = self.state in ASSIGNED_DELIVERY_STATES or self.debt is not None
+        return self.driver.user.phone if self.driver and is_needed else None

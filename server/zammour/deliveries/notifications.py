@@ -19,13 +19,13 @@ courier_delivery_schema = CourierDeliverySchema()
 
 
 def publish_delivery(order: DeliveryOrder) -> None:
-    publish_event(order.owner_id, "delivery:update", store_delivery_schema, order)
+    publish_event(order.owner_id, _get_event_name(order), store_delivery_schema, order)
     if order.driver_id:
-        publish_event(order.driver_id, "delivery:update", courier_delivery_schema, order)
+        publish_event(order.driver_id, _get_event_name(order), courier_delivery_schema, order)
 
 
 def notify_unassigned_courier(order: DeliveryOrder, courier_id: UUID) -> None:
-    publish_event(courier_id, "delivery:update", courier_delivery_schema, order)
+    publish_event(courier_id, _get_event_name(order), courier_delivery_schema, order)
     if order.replacement_reason == UnassignmentReason.COURIER_SILENT:
         _push_message(
             order, courier_id, lambda: gettext("You were offline, so another driver will take it.")
@@ -44,6 +44,11 @@ def push_delivery_state(order: DeliveryOrder, user_id: UUID) -> None:
 
 def push_silence_warning(order: DeliveryOrder) -> None:
     _push_message(order, order.owner_id, lambda: _describe_silence(order))
+
+
+def _get_event_name(order: DeliveryOrder) -> str:
+    """A dollar order has an event of its own, which an app without dollar amounts ignores."""
+    return "usd_delivery:update" if order.collect_amount_usd_cents else "delivery:update"
 
 
 def _push_message(order: DeliveryOrder, user_id: UUID, build_body: Callable[[], str]) -> None:
@@ -108,5 +113,7 @@ def _describe_cancellation(reason: DeliveryCancelReason | None) -> str:
             return gettext("The link expired before the customer answered.")
         case DeliveryCancelReason.NOT_DELIVERED:
             return gettext("The driver couldn't deliver the order and is bringing it back.")
+        case DeliveryCancelReason.DECLINED:
+            return gettext("The customer cancelled the delivery.")
         case _:
             return gettext("The delivery has been cancelled.")

@@ -27,6 +27,7 @@ def _erase_customers(condition: ColumnElement[bool]) -> None:
             note="",
             building_note="",
             failure_note=None,
+            is_failure_pending=False,
             drop_lat=None,
             drop_lng=None,
             destination_name=None,

@@ -6,8 +6,17 @@ from flask import Response, jsonify
 from zammour.core.auth.access import Role, get_current_user, require_role, require_user
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
-from zammour.core.http.pagination import Page, PageQuerySchema
-from zammour.deliveries import booking, cancellation, driver_steps, queries, schemas
+from zammour.core.http.pagination import Page
+from zammour.core.storage.transactions import get_row
+from zammour.deliveries import (
+    booking,
+    cancellation,
+    customers,
+    driver_steps,
+    queries,
+    quoting,
+    schemas,
+)
 from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
@@ -29,22 +38,36 @@ def create_delivery(body: dict[str, Any]) -> DeliveryOrder:
 @blueprint.get("/deliveries/active")
 @require_role(Role.STORE)
 @blueprint.response(200, schemas.ActiveDeliveryPageSchema)
-def list_active_deliveries() -> Page[DeliveryOrder]:
-    """List every open order of the caller's branches, those that need action first."""
-    orders = queries.list_open_orders(get_current_user())
+def list_active_deliveries() -> dict[str, Any]:
+    """List the caller's open orders, delayed ones first, and the unresolved failed orders."""
+    owner = get_current_user()
+    orders = queries.list_open_orders(owner)
     apply_order_deadlines(orders)
-    return Page([order for order in orders if order.ended_at is None])
+    return {
+        "items": [order for order in orders if order.ended_at is None],
+        "failed_items": queries.list_failed_orders(owner),
+        "next_cursor": None,
+    }
 
 
 @blueprint.get("/deliveries/finished")
 @require_role(Role.STORE)
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(schemas.FinishedDeliveryQuerySchema, location="query")
 @blueprint.response(200, schemas.FinishedDeliveryPageSchema)
 def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
-    """List delivered, declined and cancelled orders, newest first."""
+    """List ended orders, newest first. `query` is a name, a phone or an order's number."""
     owner = get_current_user()
     apply_order_deadlines(queries.list_open_orders(owner))
     return queries.list_finished_orders(owner, **query)
+
+
+@blueprint.get("/customers")
+@require_role(Role.STORE)
+@blueprint.arguments(schemas.CustomerQuerySchema, location="query")
+@blueprint.response(200, schemas.CustomerPageSchema)
+def list_customers(query: dict[str, Any]) -> Page[customers.Customer]:
+    """List the caller's five latest customers whose number contains `phone`."""
+    return Page(customers.list_customers(get_current_user(), **query))
 
 
 @blueprint.get("/deliveries/<uuid:delivery_id>")
@@ -57,6 +80,34 @@ def get_delivery(delivery_id: UUID) -> Response:
     apply_order_deadlines([order])
     schema = store_delivery_schema if order.owner_id == user.id else courier_delivery_schema
     return jsonify(schema.dump(order))
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/location")
+@require_role(Role.STORE)
+@blueprint.arguments(schemas.DeliveryLocationSchema)
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def set_order_location(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
+    """Set or change the drop-off location as the store, which determines the fee."""
+    order = booking.lock_owned_order(delivery_id, get_current_user())
+    return quoting.set_drop_location(order, **body)
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/fee-agreement")
+@require_role(Role.STORE)
+@blueprint.arguments(schemas.FeeAcceptanceSchema)
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def record_fee_agreement(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
+    """Record that the customer agreed to the fee by phone, and start the search for a driver."""
+    order = booking.lock_owned_order(delivery_id, get_current_user())
+    return quoting.accept_fee(order, **body, is_agreed_by_phone=True)
+
+
+@blueprint.post("/deliveries/<uuid:delivery_id>/dismiss")
+@require_role(Role.STORE)
+@blueprint.response(200, schemas.StoreDeliverySchema)
+def dismiss_failed_order(delivery_id: UUID) -> DeliveryOrder:
+    """Remove a failed order from the active list. An unreturned package keeps it there."""
+    return booking.dismiss_failure(booking.lock_owned_order(delivery_id, get_current_user()))
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/cancel")
@@ -98,7 +149,10 @@ def resend_delivery(delivery_id: UUID) -> DeliveryOrder:
 @blueprint.response(200, schemas.CourierDeliverySchema)
 def accept_delivery(delivery_id: UUID) -> DeliveryOrder:
     """Accept a delivery request."""
-    return driver_steps.accept_delivery(delivery_id, get_current_user())
+    order = get_row(
+        DeliveryOrder, DeliveryOrder.id == delivery_id, queries.build_currency_condition()
+    )
+    return driver_steps.accept_delivery(order.id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/decline")

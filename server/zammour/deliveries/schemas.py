@@ -1,12 +1,14 @@
 from typing import Any
 
-from marshmallow import fields, post_dump, validate
+from marshmallow import ValidationError, fields, post_dump, validate, validates_schema
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
-from zammour.core.http.pagination import PageSchema
+from zammour.core.http.app_version import APP_VERSION_HEADER, is_usd_supported
+from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
 from zammour.deliveries.models import (
     ASSIGNED_DELIVERY_STATES,
+    DebtKind,
     DeliveryCancelReason,
     DeliveryOrder,
     DeliveryState,
@@ -21,6 +23,12 @@ from zammour.stores.schemas import StoreSchema
 
 MAX_NOTE_LENGTH = 200
 MAX_AMOUNT_LBP = 1_000_000_000
+MAX_AMOUNT_USD_CENTS = 1_000_000
+
+
+class DeliveryLocationSchema(LatLngSchema):
+    building_note = Text(min_length=0, max_length=MAX_NOTE_LENGTH)
+    destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
 
 
 class DeliveryRequestSchema(Schema):
@@ -31,11 +39,29 @@ class DeliveryRequestSchema(Schema):
     collect_amount_lbp = fields.Integer(
         load_default=None, strict=True, validate=validate.Range(0, MAX_AMOUNT_LBP)
     )
+    collect_amount_usd_cents = fields.Integer(
+        load_default=None, strict=True, validate=validate.Range(0, MAX_AMOUNT_USD_CENTS)
+    )
+    location = fields.Nested(DeliveryLocationSchema, load_default=None)
+
+    @validates_schema
+    def validate_currency(self, data: dict[str, Any], **_: Any) -> None:
+        if not data["collect_amount_usd_cents"]:
+            return
+        field_name = "collectAmountUsdCents"
+        if data["collect_amount_lbp"]:
+            raise ValidationError("Must not be combined with collectAmountLbp.", field_name)
+        if not is_usd_supported():
+            raise ValidationError(f"Requires the {APP_VERSION_HEADER} header.", field_name)
 
 
-class DeliveryLocationSchema(LatLngSchema):
-    building_note = Text(min_length=0, max_length=MAX_NOTE_LENGTH)
-    destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
+class FinishedDeliveryQuerySchema(PageQuerySchema):
+    query = Text(load_default="", min_length=0, max_length=MAX_NAME_LENGTH)
+    store_id = fields.UUID(load_default=None)
+
+
+class CustomerQuerySchema(Schema):
+    phone = Text(load_default="", min_length=0, max_length=MAX_PHONE_LENGTH)
 
 
 class FeeAcceptanceSchema(Schema):
@@ -74,6 +100,7 @@ class DeliveryProgressSchema(Schema):
     lbp_per_usd = fields.Integer(required=True, allow_none=True)
     fee_lbp = fields.Integer(required=True, allow_none=True)
     collect_amount_lbp = fields.Integer(required=True, allow_none=True)
+    collect_amount_usd_cents = fields.Integer(required=True, allow_none=True)
     driver = fields.Nested(DriverCardSchema, required=True, allow_none=True)
     cancel_reason = fields.Enum(DeliveryCancelReason, by_value=True, required=True, allow_none=True)
     unassignments = fields.List(fields.Nested(UnassignmentSchema), required=True)
@@ -109,6 +136,9 @@ class ParticipantDeliverySchema(DeliveryProgressSchema):
     note = fields.String(required=True)
     failure_reason = fields.Enum(FailureReason, by_value=True, required=True, allow_none=True)
     failure_note = fields.String(required=True, allow_none=True)
+    debt = fields.Enum(DebtKind, by_value=True, required=True, allow_none=True)
+    handed_over_at = fields.DateTime(required=True, allow_none=True)
+    settled_at = fields.DateTime(required=True, allow_none=True)
 
 
 class DeliverySummarySchema(ParticipantDeliverySchema):
@@ -117,6 +147,8 @@ class DeliverySummarySchema(ParticipantDeliverySchema):
     driver_silent_since = fields.DateTime(required=True, allow_none=True)
     is_flagged = fields.Boolean(required=True)
     can_send_again = fields.Boolean(required=True)
+    is_failure_pending = fields.Boolean(required=True)
+    is_fee_agreed_by_phone = fields.Boolean(required=True)
 
 
 class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
@@ -126,6 +158,9 @@ class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
     link_expires_at = fields.DateTime(required=True)
     search_expires_at = fields.DateTime(required=True, allow_none=True)
     driver_phone = fields.String(required=True, allow_none=True)
+    driver_position = fields.Nested(
+        DriverPositionSchema, required=True, allow_none=True, attribute="driver_position_for_store"
+    )
 
 
 class CourierDeliverySchema(ParticipantDeliverySchema, DeliveryMapSchema):
@@ -168,7 +203,27 @@ class PublicDeliverySchema(DeliveryProgressSchema, DeliveryMapSchema):
 
 class ActiveDeliveryPageSchema(PageSchema):
     items = fields.List(fields.Nested(StoreDeliverySchema), required=True)
+    failed_items = fields.List(fields.Nested(StoreDeliverySchema), required=True)
 
 
 class FinishedDeliveryPageSchema(PageSchema):
     items = fields.List(fields.Nested(DeliverySummarySchema), required=True)
+
+
+class CustomerLocationSchema(Schema):
+    lat = fields.Float(required=True, attribute="drop_lat")
+    lng = fields.Float(required=True, attribute="drop_lng")
+    building_note = fields.String(required=True)
+    destination_name = fields.Nested(LocalizedTextSchema, required=True)
+
+
+class CustomerSchema(Schema):
+    name = fields.String(required=True)
+    phone = fields.String(required=True)
+    location = fields.Nested(
+        CustomerLocationSchema, required=True, allow_none=True, attribute="located_order"
+    )
+
+
+class CustomerPageSchema(PageSchema):
+    items = fields.List(fields.Nested(CustomerSchema), required=True)

@@ -17,6 +17,7 @@ def start_search(order: DeliveryOrder) -> None:
         order.resent_at = get_now()
     order.apply_transition(DeliveryState.SEARCHING)
     order.driver = order.assigned_at = order.ended_at = order.cancel_reason = None
+    order.is_failure_pending = False
     order.search_expires_at = get_now() + timedelta(minutes=get_settings().delivery_search_minutes)
     reset_warning(order, calculate_warning_deadline())
     enqueue_task(dispatch_deliveries)

@@ -28,6 +28,7 @@ class JobRequest:
     approach: Route
     trip: Route
     collect_amount_lbp: int | None = None
+    collect_amount_usd_cents: int | None = None
 
     @property
     def pickup(self) -> Coordinate:

@@ -59,6 +59,7 @@ class JobRequestSchema(Schema):
     lbp_per_usd = fields.Integer(required=True, allow_none=True)
     fare_lbp = fields.Integer(required=True)
     collect_amount_lbp = fields.Integer(required=True, allow_none=True)
+    collect_amount_usd_cents = fields.Integer(required=True, allow_none=True)
     pickup = fields.Nested(CoordinateSchema, required=True)
     destination = fields.Nested(CoordinateSchema, required=True)
     pickup_name = fields.Nested(LocalizedTextSchema, required=True)

@@ -42,6 +42,8 @@ class DriverProfile(Versioned, Base):
     vehicle_colour: Mapped[VehicleColour]
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
+    # Whether the app that the driver used last can show a dollar order.
+    is_usd_supported: Mapped[bool] = mapped_column(default=False, server_default="false")
     last_lat: Mapped[float | None]
     last_lng: Mapped[float | None]
     last_seen_at: Mapped[datetime | None]

@@ -6,6 +6,7 @@ from zammour.accounts.models import SignInCode, User
 from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import revoke_user_sessions
 from zammour.applications.service import delete_user_applications
+from zammour.cash.settlement import report_account_deletion
 from zammour.chat.service import delete_user_messages
 from zammour.core.errors import ConflictError
 from zammour.core.http.models import IdempotencyRecord
@@ -21,7 +22,7 @@ from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.queries import build_participant_condition, has_unfinished_ride
 from zammour.rides.retention import anonymize_rides
 from zammour.saved_places.service import delete_user_places
-from zammour.stores.service import disable_gift_pickup, remove_counter_staff
+from zammour.stores.service import close_owned_stores, remove_counter_staff
 from zammour.support.service import delete_user_tickets
 
 
@@ -34,13 +35,14 @@ def delete_account(user: User) -> None:
     decline_pending_offer(user)
 
     anonymize_rides(user)
+    report_account_deletion(user)
     anonymize_deliveries(user)
     drop_held_points(user)
     delete_user_applications(user)
     delete_user_places(user)
     delete_user_messages(user)
     delete_user_tickets(user)
-    disable_gift_pickup(user)
+    close_owned_stores(user)
     erase_driver_profile(user)
     cancel_user_reservations(user)
     erase_entry_subjects(user)

@@ -16,6 +16,8 @@ class Store(Entity):
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     name: Mapped[str]
+    # The public number, which couriers and customers can call.
+    phone: Mapped[str | None]
     lat: Mapped[float]
     lng: Mapped[float]
     is_gift_pickup: Mapped[bool]

@@ -1,9 +1,12 @@
+from typing import Any
+from uuid import UUID
+
 from zammour.core.auth.access import Role, get_current_user, require_role
 from zammour.core.http.api import Blueprint
 from zammour.core.http.pagination import Page
 from zammour.stores import service
 from zammour.stores.models import Store
-from zammour.stores.schemas import StorePageSchema, StoreSchema
+from zammour.stores.schemas import StorePageSchema, StorePhoneSchema, StoreSchema
 
 blueprint = Blueprint("stores", __name__)
 
@@ -14,6 +17,16 @@ blueprint = Blueprint("stores", __name__)
 def list_stores() -> Page[Store]:
     """List all of the owner's branches, oldest first."""
     return Page(service.list_owned_stores(get_current_user()))
+
+
+@blueprint.put("/stores/<uuid:store_id>/phone")
+@require_role(Role.STORE)
+@blueprint.arguments(StorePhoneSchema)
+@blueprint.response(200, StoreSchema)
+def set_store_phone(body: dict[str, Any], store_id: UUID) -> Store:
+    """Set the branch's public phone number. An empty `phone` removes it."""
+    store = service.get_owned_store(store_id, get_current_user())
+    return service.set_store_phone(store, body["phone"])
 
 
 @blueprint.get("/counter/store")

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from zammour.accounts.models import User
+from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import grant_role, lock_user, publish_user, revoke_role
 from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
@@ -38,9 +39,15 @@ def update_store(
     return store
 
 
-def disable_gift_pickup(owner: User) -> None:
-    """Stop new reservations at the owner's stores. Existing ones stay collectable."""
-    db.session.execute(update(Store).where(Store.owner_id == owner.id).values(is_gift_pickup=False))
+def set_store_phone(store: Store, phone: str) -> Store:
+    store.phone = normalize_phone(phone, allow_landline=True) if phone else None
+    return store
+
+
+def close_owned_stores(owner: User) -> None:
+    """Erase the stores' phones, and stop new reservations. Existing ones stay collectable."""
+    statement = update(Store).where(Store.owner_id == owner.id)
+    db.session.execute(statement.values(phone=None, is_gift_pickup=False))
 
 
 def list_owned_stores(owner: User) -> Sequence[Store]:

@@ -10,6 +10,7 @@ from flask import current_app
 from zammour.accounts.models import User
 from zammour.core.auth.tokens import TokenClaims
 from zammour.core.errors import ConflictError
+from zammour.core.http.app_version import is_usd_supported
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
@@ -41,8 +42,13 @@ class FixUploadResult:
 
 
 def get_driver_state(driver: User, session_id: UUID) -> DriverState:
+    """Also record whether the calling app can show dollar orders. If it cannot, omit them."""
     profile = db.session.get_one(DriverProfile, driver.id)
+    profile.is_usd_supported = is_usd_supported()
     open_job = fetch_open_jobs([driver.id])[driver.id]
+    job = open_job.job if open_job else None
+    if isinstance(job, DeliveryOrder) and job.collect_amount_usd_cents and not is_usd_supported():
+        return DriverState(profile)
     if open_job and open_job.offer.state == OfferState.ACCEPTED:
         # DriverState has one field per JobType, named by its value.
         job_field: dict[str, Any] = {open_job.offer.type.value: open_job.job}

@@ -10,6 +10,7 @@ from zammour.core.http.pagination import Page
 from zammour.core.http.rate_limits import limiter
 from zammour.core.http.schemas import CoordinateSchema
 from zammour.core.locales import get_request_locale
+from zammour.deliveries import quoting
 from zammour.deliveries.links import service
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.schemas import (
@@ -50,7 +51,7 @@ def get_linked_delivery(token: str) -> DeliveryOrder:
 @blueprint.response(200, PublicDeliverySchema)
 def set_delivery_location(body: dict[str, Any], token: str) -> DeliveryOrder:
     """Set or change the drop-off location, which determines the fee."""
-    return service.set_drop_location(token, **body)
+    return quoting.set_drop_location(service.lock_linked_order(token), **body)
 
 
 @blueprint.post("/delivery-links/<token>/accept")
@@ -59,7 +60,7 @@ def set_delivery_location(body: dict[str, Any], token: str) -> DeliveryOrder:
 @blueprint.response(200, PublicDeliverySchema)
 def accept_delivery_fee(body: dict[str, Any], token: str) -> DeliveryOrder:
     """Accept the fee that the page showed, and start the search for a driver."""
-    return service.accept_fee(token, **body)
+    return quoting.accept_fee(service.lock_linked_order(token), **body)
 
 
 @blueprint.post("/delivery-links/<token>/decline")
@@ -68,6 +69,14 @@ def accept_delivery_fee(body: dict[str, Any], token: str) -> DeliveryOrder:
 def decline_delivery_fee(token: str) -> DeliveryOrder:
     """Decline the delivery, which ends the order."""
     return service.decline_fee(token)
+
+
+@blueprint.post("/delivery-links/<token>/cancel")
+@allow_anonymous
+@blueprint.response(200, PublicDeliverySchema)
+def cancel_linked_delivery(token: str) -> DeliveryOrder:
+    """Cancel an order before pickup, as its customer."""
+    return service.cancel_delivery_as_customer(token)
 
 
 @blueprint.get("/delivery-links/<token>/places")

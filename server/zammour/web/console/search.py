@@ -1,30 +1,22 @@
 """Filters the lists of users and stores by the `query` parameter."""
 
 import re
-from typing import Any
 
 from flask import request
 from sqlalchemy import ColumnElement, Index, func, select, text
 from sqlalchemy.orm import aliased
 
 from zammour.accounts.models import User
+from zammour.core.storage.text_search import ARABIC_VOWEL_MARKS, fold_arabic_letters
 from zammour.core.text import normalize_digits
 from zammour.stores.models import Store
 
 MAX_QUERY_LENGTH = 80
-ARABIC_VOWEL_MARKS = "\u064b\u064c\u064d\u064e\u064f\u0650\u0651\u0652"
 COUNTRY_CODE = "961"
 SEARCH_CONFIGURATION = text("'simple'")
-
-
-def _fold_arabic_letters(value: Any) -> ColumnElement[str]:
-    """Merge the spellings of alef, final yeh and teh marbuta, and remove vowel marks."""
-    return func.translate(value, "أإآىة" + ARABIC_VOWEL_MARKS, "ااايه")
-
-
 SEARCH_VECTOR = func.to_tsvector(
     SEARCH_CONFIGURATION,
-    _fold_arabic_letters(func.coalesce(User.name, "") + func.replace(User.phone, "+", " ")),
+    fold_arabic_letters(func.coalesce(User.name, "") + func.replace(User.phone, "+", " ")),
 )
 Index("ix_users_search", SEARCH_VECTOR, postgresql_using="gin")
 
@@ -35,13 +27,13 @@ def get_search_words() -> list[str]:
 
 
 def build_store_conditions(words: list[str]) -> list[ColumnElement[bool]]:
-    name = _fold_arabic_letters(Store.name)
-    return [name.icontains(_fold_arabic_letters(word)) for word in words]
+    name = fold_arabic_letters(Store.name)
+    return [name.icontains(fold_arabic_letters(word)) for word in words]
 
 
 def build_matching_users(words: list[str]) -> type[User]:
     """Return an alias of User that has the accounts whose name or phone starts with `words`."""
-    query = func.to_tsquery(SEARCH_CONFIGURATION, _fold_arabic_letters(_build_search_terms(words)))
+    query = func.to_tsquery(SEARCH_CONFIGURATION, fold_arabic_letters(_build_search_terms(words)))
     matches = select(User).where(SEARCH_VECTOR.bool_op("@@")(query))
     # Without MATERIALIZED, PostgreSQL may walk the whole table in page order for a rare name.
     return aliased(User, matches.cte().prefix_with("MATERIALIZED"))

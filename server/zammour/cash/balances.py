@@ -1,0 +1,106 @@
+"""What couriers owe stores. Every balance is summed from its orders, and none is stored."""
+
+from collections import defaultdict
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import defer, joinedload
+
+from zammour.accounts.models import User
+from zammour.core.auth.access import Role
+from zammour.core.storage.database import db
+from zammour.deliveries.models import DebtKind, DeliveryOrder
+from zammour.deliveries.money import Money, sum_goods
+from zammour.deliveries.queries import build_participant_condition
+
+
+@dataclass(frozen=True)
+class Balance:
+    """The unsettled orders between a store and one courier, oldest first."""
+
+    viewer_role: Role
+    orders: Sequence[DeliveryOrder]
+
+    @property
+    def oldest_order(self) -> DeliveryOrder:
+        return self.orders[0]
+
+    @property
+    def goods(self) -> Money:
+        return sum_goods(self.orders)
+
+
+@dataclass(frozen=True)
+class Balances:
+    cash: list[Balance]
+    packages: list[Balance]
+
+
+@dataclass(frozen=True)
+class DriverDebt:
+    driver: User
+    goods: Money
+    order_count: int
+    oldest_delivery_at: datetime
+
+
+def list_balances(user: User) -> Balances:
+    """Group what `user` is owed by courier, and what `user` owes by branch."""
+    statement = (
+        select(DeliveryOrder)
+        .where(build_participant_condition(user), DeliveryOrder.debt.is_not(None))
+        .options(
+            joinedload(DeliveryOrder.store),
+            joinedload(DeliveryOrder.owner),
+            joinedload(DeliveryOrder.driver),
+            defer(DeliveryOrder.trip),
+        )
+        .order_by(DeliveryOrder.ended_at, DeliveryOrder.id)
+    )
+
+    def get_balance_key(order: DeliveryOrder) -> object:
+        store_id = None if order.owner_id == user.id else order.store_id
+        return order.debt, order.owner_id, order.driver_id, store_id
+
+    balances = [
+        Balance(Role.STORE if orders[0].owner_id == user.id else Role.DRIVER, orders)
+        for orders in group_orders(db.session.scalars(statement), get_balance_key)
+    ]
+    return Balances(
+        cash=[balance for balance in balances if balance.oldest_order.debt == DebtKind.CASH],
+        packages=[balance for balance in balances if balance.oldest_order.debt == DebtKind.PACKAGE],
+    )
+
+
+def list_driver_debts() -> list[DriverDebt]:
+    """Return the cash that each driver owes to all stores, the oldest debt first."""
+    oldest_delivery_at = func.min(DeliveryOrder.ended_at)
+    statement = (
+        select(
+            User,
+            func.sum(DeliveryOrder.collect_amount_lbp),
+            func.sum(DeliveryOrder.collect_amount_usd_cents),
+            func.count(),
+            oldest_delivery_at,
+        )
+        .join(DeliveryOrder, DeliveryOrder.driver_id == User.id)
+        .where(DeliveryOrder.debt == DebtKind.CASH)
+        .group_by(User.id)
+        .order_by(oldest_delivery_at)
+    )
+    return [
+        DriverDebt(driver, Money(lbp or 0, usd_cents or 0), order_count, delivered_at)
+        for driver, lbp, usd_cents, order_count, delivered_at in db.session.execute(statement)
+        if delivered_at
+    ]
+
+
+def group_orders(
+    orders: Iterable[DeliveryOrder], get_key: Callable[[DeliveryOrder], object]
+) -> list[list[DeliveryOrder]]:
+    groups = defaultdict(list)
+    for order in orders:
+        groups[get_key(order)].append(order)
+    return list(groups.values())

@@ -1,0 +1,96 @@
+"""A store's totals for each local day."""
+
+from dataclasses import dataclass, field
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import func, or_, select
+from sqlalchemy.orm import load_only
+
+from zammour.accounts.models import User
+from zammour.core.http.pagination import Page
+from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.deliveries.models import DeliveryOrder, DeliveryState
+from zammour.deliveries.money import Money, sum_goods
+
+DAYS_PER_PAGE = 7
+TIME_COLUMNS = (DeliveryOrder.ended_at, DeliveryOrder.settled_at)
+AMOUNT_COLUMNS = (DeliveryOrder.collect_amount_lbp, DeliveryOrder.collect_amount_usd_cents)
+
+
+@dataclass(frozen=True)
+class CashDay:
+    """Cash is collected on the day of its delivery, and received on the day of its receipt."""
+
+    date: date
+    delivered_orders: list[DeliveryOrder] = field(default_factory=list)
+    settled_orders: list[DeliveryOrder] = field(default_factory=list)
+
+    @property
+    def delivery_count(self) -> int:
+        return len(self.delivered_orders)
+
+    @property
+    def collected(self) -> Money:
+        return sum_goods(self.delivered_orders)
+
+    @property
+    def received(self) -> Money:
+        return sum_goods(self.settled_orders)
+
+
+def list_cash_days(owner: User, cursor: date | None) -> Page[CashDay]:
+    """Return the day `cursor`, by default today, and the active days of the week before it."""
+    last_date = cursor or _get_local_date(get_now())
+    dates = [last_date - timedelta(days=offset) for offset in range(DAYS_PER_PAGE)]
+    start, end = _get_midnight(dates[-1]), _get_midnight(last_date + timedelta(days=1))
+    days_by_date = {local_date: CashDay(local_date) for local_date in dates}
+
+    def find_day(moment: datetime | None) -> CashDay | None:
+        return days_by_date.get(_get_local_date(moment)) if moment else None
+
+    for order in _list_delivered_orders(owner, start, end):
+        if day := find_day(order.ended_at):
+            day.delivered_orders.append(order)
+        # Cash that was never owed, as when owners deliver themselves, is received at once.
+        if order.debt is None and (day := find_day(order.settled_at or order.ended_at)):
+            day.settled_orders.append(order)
+
+    days = [
+        day
+        for day in days_by_date.values()
+        if day.date == last_date or day.delivered_orders or day.settled_orders
+    ]
+    previous_time = _find_latest_activity(owner, before=start)
+    return Page(days, _get_local_date(previous_time).isoformat() if previous_time else None)
+
+
+def _list_delivered_orders(owner: User, start: datetime, end: datetime) -> list[DeliveryOrder]:
+    statement = (
+        select(DeliveryOrder)
+        .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.state == DeliveryState.DELIVERED)
+        .where(or_(*(column.between(start, end) for column in TIME_COLUMNS)))
+        .options(load_only(DeliveryOrder.debt, *TIME_COLUMNS, *AMOUNT_COLUMNS))
+    )
+    return list(db.session.scalars(statement))
+
+
+def _find_latest_activity(owner: User, before: datetime) -> datetime | None:
+    latest_times = [
+        select(func.max(column))
+        .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.state == DeliveryState.DELIVERED)
+        .where(column < before)
+        .scalar_subquery()
+        for column in TIME_COLUMNS
+    ]
+    return db.session.scalar(select(func.greatest(*latest_times)))
+
+
+def _get_local_date(moment: datetime) -> date:
+    return moment.astimezone(ZoneInfo(get_settings().time_zone)).date()
+
+
+def _get_midnight(local_date: date) -> datetime:
+    return datetime.combine(local_date, time.min, ZoneInfo(get_settings().time_zone))
