@@ -6,11 +6,11 @@ import Chip from "../../components/buttons/Chip";
 import ChipRow from "../../components/buttons/ChipRow";
 import IconButton from "../../components/buttons/IconButton";
 import ListRow from "../../components/lists/ListRow";
+import RecentPlaceList from "../../components/places/RecentPlaceList";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import { SIZES, SPACING } from "../../constants/theme";
 import { useWindowSizes } from "../../hooks/useWindowSizes";
-import RecentPlaceList from "./places/RecentPlaceList";
 import {
   getSavedPlaceTitle,
   includeUnsetPlaces,

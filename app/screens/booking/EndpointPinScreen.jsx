@@ -1,4 +1,4 @@
-import PinPicker from "./places/PinPicker";
+import PinPicker from "../../components/places/PinPicker";
 import { continuePlanning } from "./tripNavigation";
 
 export default function EndpointPinScreen({ navigation, route }) {

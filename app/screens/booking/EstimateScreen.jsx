@@ -5,6 +5,7 @@ import Button from "../../components/buttons/Button";
 import Divider from "../../components/layout/Divider";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
+import { getPlaceName, isSamePlace } from "../../components/places/places";
 import MapScreen from "../../components/screen/MapScreen";
 import Banner from "../../components/status/Banner";
 import EmptyState from "../../components/status/EmptyState";
@@ -18,7 +19,6 @@ import { formatTime } from "../../utils/dates";
 import { formatDuration, getLocalizedText } from "../../utils/format";
 import FareSummary from "./FareSummary";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
-import { getPlaceName, isSamePlace } from "./places/places";
 import { editEndpoint } from "./tripNavigation";
 import { useEstimate } from "./useEstimate";
 

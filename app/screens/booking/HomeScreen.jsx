@@ -12,6 +12,7 @@ import Row from "../../components/layout/Row";
 import DriverMarker from "../../components/map/DriverMarker";
 import OwnPositionMarker from "../../components/map/OwnPositionMarker";
 import LocationPermissionSheet from "../../components/overlays/LocationPermissionSheet";
+import { useCurrentLocation } from "../../components/places/useCurrentLocation";
 import MapScreen from "../../components/screen/MapScreen";
 import Banner from "../../components/status/Banner";
 import UnreadBadge from "../../components/status/UnreadBadge";
@@ -37,7 +38,6 @@ import BookingShortcuts from "./BookingShortcuts";
 import DriverMarkers from "./drivers/DriverMarkers";
 import { calculateDriverBounds } from "./drivers/nearbyDrivers";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
-import { useCurrentLocation } from "./places/useCurrentLocation";
 
 // A longer name would push the wait out of the marker's label.
 const MAX_PICKUP_NAME_LENGTH = 20;

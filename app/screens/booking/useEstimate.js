@@ -1,5 +1,5 @@
 import { useEstimateRideQuery } from "../../api/generated/endpoints";
-import { getCoordinate } from "./places/places";
+import { getCoordinate } from "../../components/places/places";
 
 export function buildTripBody({ pickup, destination }) {
   return { pickup: getCoordinate(pickup), destination: getCoordinate(destination) };

@@ -2,8 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useSelector } from "react-redux";
 import { useListNearbyDriversQuery } from "../../../api/generated/endpoints";
+import { getCoordinate } from "../../../components/places/places";
 import { selectIsForeground, selectIsOnline } from "../../../store/core/connectionSlice";
-import { getCoordinate } from "../places/places";
 
 const DEFAULT_POLLING_INTERVAL_MS = 20_000;
 // While polls fail, listed drivers stay for this long, so that one lost response hides nobody.

@@ -1,4 +1,4 @@
-import PinPicker from "../places/PinPicker";
+import PinPicker from "../../../components/places/PinPicker";
 
 export default function AddressPinScreen({ navigation, route }) {
   const { savedPlace, initialCenter } = route.params;

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import SearchField from "../../../components/forms/SearchField";
+import PlaceSuggestions, { SEARCH_INPUT_PROPS } from "../../../components/places/PlaceSuggestions";
+import { useCurrentLocation } from "../../../components/places/useCurrentLocation";
 import Screen from "../../../components/screen/Screen";
-import PlaceSuggestions, { SEARCH_INPUT_PROPS } from "../places/PlaceSuggestions";
-import { useCurrentLocation } from "../places/useCurrentLocation";
 import { getSavedPlaceTitle } from "./savedPlaces";
 
 /** Opens SavedPlaceForm with the `savedPlace` route param and the selected `newAddress`. */

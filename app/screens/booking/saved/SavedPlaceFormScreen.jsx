@@ -14,6 +14,7 @@ import Card from "../../../components/layout/Card";
 import ListRow from "../../../components/lists/ListRow";
 import MapCanvas from "../../../components/map/MapCanvas";
 import Pin from "../../../components/map/Pin";
+import { getPlaceName } from "../../../components/places/places";
 import Screen from "../../../components/screen/Screen";
 import { SPACING } from "../../../constants/theme";
 import { useCommand } from "../../../hooks/useCommand";
@@ -22,7 +23,6 @@ import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { getLocalizedText } from "../../../utils/format";
 import { showToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
-import { getPlaceName } from "../places/places";
 import { getSavedPlaceTitle } from "./savedPlaces";
 
 // Only a place of kind `other` has a label, and there the server requires it.

@@ -1,4 +1,4 @@
-import Headline from "../../../components/text/Headline";
+import Headline from "../text/Headline";
 
 // Smaller than EmptyState's illustration, so that `message` stays above an open keyboard.
 const ILLUSTRATION_WIDTH = 130;

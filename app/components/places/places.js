@@ -1,6 +1,6 @@
-import { i18n } from "../../../locales/i18n";
-import { calculateDistanceMeters } from "../../../utils/distance";
-import { formatDistance, getLocalizedText } from "../../../utils/format";
+import { i18n } from "../../locales/i18n";
+import { calculateDistanceMeters } from "../../utils/distance";
+import { formatDistance, getLocalizedText } from "../../utils/format";
 
 const SAME_PLACE_METERS = 50;
 // Five decimals are about 1 m.

@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from "../../../utils/distance";
+import { calculateDistanceMeters } from "../../utils/distance";
 
 const MIN_MOVEMENT_METERS = 40;
 const MAX_PICKUP_ACCURACY_METERS = 100;

@@ -1,4 +1,4 @@
-import Text from "../../../components/text/Text";
+import Text from "../text/Text";
 
 export default function ListHeading({ title }) {
   return (

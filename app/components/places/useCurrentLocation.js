@@ -3,12 +3,12 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { useDebouncedCallback } from "use-debounce";
-import { useReverseGeocodeQuery } from "../../../api/generated/endpoints";
+import { useReverseGeocodeQuery } from "../../api/generated/endpoints";
 import {
   selectCanLocate,
   selectLocationPermission,
   selectOwnPosition,
-} from "../../../store/core/locationSlice";
+} from "../../store/core/locationSlice";
 import { getCoordinate } from "./places";
 import { findPickupProblem, isGpsJitter } from "./positions";
 

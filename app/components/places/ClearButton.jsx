@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import Touchable from "../../../components/buttons/Touchable";
-import Icon from "../../../components/text/Icon";
+import Touchable from "../buttons/Touchable";
+import Icon from "../text/Icon";
 
 export default function ClearButton({ onPress }) {
   const { t } = useTranslation("places");

@@ -1,4 +1,4 @@
-import { buildRiderRide } from "../../../../dev/testing/rideFactories";
+import { buildRiderRide } from "../../../dev/testing/rideFactories";
 import { listRecentPlaces } from "./recentPlaces";
 
 const RIDE = buildRiderRide("completed", { createdAt: "2026-03-03T10:00:00Z" });

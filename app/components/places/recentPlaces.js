@@ -1,5 +1,5 @@
-import { calculateDistanceMeters } from "../../../utils/distance";
-import { getRideEndpoints } from "../../../utils/rides";
+import { calculateDistanceMeters } from "../../utils/distance";
+import { getRideEndpoints } from "../../utils/rides";
 import { isSamePlace } from "./places";
 
 // A recent place nearer than this to `otherEndpoint` is omitted. It exceeds isSamePlace's 50 m,
