@@ -3,7 +3,13 @@ import { POSITION } from "./fakeServices";
 import { buildRiderRide } from "./rideFactories";
 
 export const BADARO = buildPlace("Badaro", { lat: 33.874, lng: 35.516 });
-export const WORK = { id: "place-1", kind: "work", label: null, ...buildPlace("Sassine Square") };
+export const WORK = {
+  id: "place-1",
+  kind: "work",
+  label: null,
+  note: null,
+  ...buildPlace("Sassine Square"),
+};
 
 export function buildPlace(name, coordinate = { lat: 33.8868, lng: 35.5197 }) {
   const areas = { en: "Beirut", ar: "بيروت" };

@@ -21,6 +21,7 @@ export function buildPage(items = []) {
 export const CONFIG = {
   searchRadiusMeters: 3000,
   arrivalRadiusMeters: 300,
+  longTripMeters: 25_000,
   locationIntervalSeconds: 5,
   stalePositionSeconds: 15,
   offerTimeoutSeconds: 30,

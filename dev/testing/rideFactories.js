@@ -63,6 +63,11 @@ function buildParticipantRide(stage) {
     pointsOnHold: 0,
     driverPosition:
       hasReached("accepted") && !hasEnded ? buildDriverPosition(driverCoordinate) : null,
+    passengerName: null,
+    passengerPhone: null,
+    pickupNote: null,
+    destinationChangeCount: 0,
+    acknowledgedChangeCount: 0,
     pinLockedUntil: null,
     remainingPinAttempts: 3,
     cancelledBy: stage === "cancelled" ? "rider" : null,
@@ -72,6 +77,7 @@ function buildParticipantRide(stage) {
     offerExpiresAt: buildTime(30),
     acceptedAt: getStageTime("accepted"),
     arrivedAt: getStageTime("arriving"),
+    noShowAllowedAt: hasReached("arriving") ? buildTime(300) : null,
     startedAt: getStageTime("in_progress"),
     droppedOffAt: getStageTime("dropped_off"),
     riderLeftAt: null,
@@ -101,6 +107,10 @@ export function buildRiderRide(stage, overrides) {
     ...ride,
     ...buildParticipants("user-1", "user-2"),
     viewerRole: "rider",
+    searchId: null,
+    nextRideId: null,
+    isCallAllowed: false,
+    acknowledgedFareLbp: ride.estFareLbp,
     pin: "4807",
     driverPhone: ride.driverPosition && "+96170111222",
     approach: ride.acceptedAt && ride.approach,
@@ -118,6 +128,7 @@ export function buildDriverRide(stage, overrides) {
     ...buildParticipants("user-2", "user-1"),
     viewerRole: "driver",
     chatExpiresAt: null,
+    riderPhone: null,
     ...overrides,
   };
 }

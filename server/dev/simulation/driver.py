@@ -56,7 +56,7 @@ class SimulatedDriver(SimulatedClient):
             if self._drive_job(ride, [], PIN_PAUSE_STEPS):
                 self.call_api("POST", f"{path}/pin", **self.call_api("GET", f"/dev{path}/pin"))
         elif ride["finalFareLbp"] is None:
-            if self._drive_job(ride, ride["route"]):
+            if self._drive_job(ride, (ride["reroute"] or ride)["route"]):
                 self.call_api("POST", f"{path}/dropoff")
         else:
             # A rider who leaves fixes the fare midway, so discard the rest of the route.
@@ -85,11 +85,13 @@ class SimulatedDriver(SimulatedClient):
         self.vehicle.drive_distance(IDLE_METERS_PER_SECOND * STEP_SECONDS)
 
     def _drive_job(self, job: dict[str, Any], route: list[Any], pause_steps: int = 0) -> bool:
+        # A new destination starts a new phase, whose route begins near the vehicle.
+        phase = (job["id"], f"{job['state']} to {route[-1:]}")
         if self.phase is None and (position := job["driverPosition"]):
             # The simulation was restarted during this job.
-            self.phase = (job["id"], job["state"])
+            self.phase = phase
             self.vehicle.resume_route(route, Coordinate(position["lat"], position["lng"]))
-        self._enter_phase((job["id"], job["state"]), route)
+        self._enter_phase(phase, route)
         return self._drive_then_wait(pause_steps)
 
     def _enter_phase(self, phase: tuple[str, str] | None, route: list[Any]) -> None:

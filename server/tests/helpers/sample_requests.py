@@ -232,6 +232,18 @@ API_REQUEST_BUILDERS = {
     "rides.complete_ride": partial(build_ride_request, "in_progress", "driver"),
     "rides.release_*": partial(build_silent_ride_request, "accepted", "rider", 5),
     "rides.rate_ride": partial(build_ride_request, "completed", "rider", rating=5),
+    "rides.acknowledge_destination": partial(
+        build_ride_request, "accepted", "driver", destinationChangeCount=0
+    ),
+    "rides.change_ride_destination": partial(
+        build_ride_request, "accepted", "rider", destination=HAMRA._asdict()
+    ),
+    "rides.estimate_destination_change": partial(
+        build_ride_request, "accepted", "rider", **HAMRA._asdict()
+    ),
+    "rides.set_call_permission": partial(
+        build_ride_request, "accepted", "rider", isCallAllowed=True
+    ),
     "rides.*": partial(build_ride_request, "accepted", "rider"),
     "saved_places.create_*": partial(build_user_request, **SAVED_PLACE),
     "saved_places.*_place": partial(build_saved_place_request, **SAVED_PLACE),

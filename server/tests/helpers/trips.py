@@ -6,6 +6,7 @@ from functools import partial
 from dev.factories.accounts import create_user
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from tests.helpers.clients import create_client
+from tests.helpers.clock import advance_clock
 from zammour.core.auth.tokens import TokenClaims, sign_token
 from zammour.core.coordinates import Coordinate
 from zammour.core.runtime.adapters import get_adapters
@@ -15,6 +16,7 @@ from zammour.tracking.driving_sessions import fetch_driving_sessions
 
 AIRPORT = Coordinate(33.8209, 35.4884)
 DAMASCUS = Coordinate(33.5138, 36.2765)
+METERS_PER_SECOND = 10
 METERS_PER_LATITUDE_DEGREE = 111_195
 
 
@@ -38,6 +40,16 @@ def create_driving_client(driver):
 
 def upload_locations(driver, *locations):
     return create_driving_client(driver).post("/driver/locations", json={"locations": locations})
+
+
+def drive_route(ride, start_meters, end_meters):
+    """Advance the clock, and upload a fix for each 100 m of that stretch south of HAMRA."""
+    advance_clock(seconds=(end_meters - start_meters) / METERS_PER_SECOND)
+    locations = [
+        build_location(move_south(meters), age_seconds=(end_meters - meters) / METERS_PER_SECOND)
+        for meters in range(start_meters, end_meters + 1, 100)
+    ]
+    upload_locations(ride.driver.user, *locations)
 
 
 def list_nearby_drivers(rider=None, pickup=HAMRA):

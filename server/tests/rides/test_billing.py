@@ -5,7 +5,7 @@ from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import (
-    build_location,
+    drive_route,
     move_south,
     post_as_driver,
     post_as_rider,
@@ -14,7 +14,6 @@ from tests.helpers.trips import (
 from zammour.core.runtime.adapters import get_adapters
 from zammour.geo.routing import Route
 
-METERS_PER_SECOND = 10
 TRIP = Route(6_300, 630, [HAMRA, move_south(6_300)], is_approximate=False)
 EST_FARE_LBP = 305_000
 
@@ -22,16 +21,6 @@ EST_FARE_LBP = 305_000
 @pytest.fixture
 def ride():
     return create_ride(state="in_progress", trip=TRIP, driver=create_driver(push_token="phone-1"))
-
-
-def drive_route(ride, start_meters, end_meters):
-    """Advance the clock, and upload a fix for each 100 m of that part of TRIP."""
-    advance_clock(seconds=(end_meters - start_meters) / METERS_PER_SECOND)
-    locations = [
-        build_location(move_south(meters), age_seconds=(end_meters - meters) / METERS_PER_SECOND)
-        for meters in range(start_meters, end_meters + 1, 100)
-    ]
-    upload_locations(ride.driver.user, *locations)
 
 
 @pytest.mark.parametrize("action", ["dropoff", "complete"])

@@ -9,6 +9,7 @@ class ConfigSchema(Schema):
     stale_position_seconds = fields.Integer(required=True)
     offer_timeout_seconds = fields.Integer(required=True)
     arrival_radius_meters = fields.Integer(required=True)
+    long_trip_meters = fields.Integer(required=True)
     pin_max_attempts = fields.Integer(required=True)
     pin_lock_seconds = fields.Integer(required=True)
     delivery_link_lifetime_hours = fields.Integer(required=True)

@@ -29,6 +29,7 @@ class Assignment:
     delivery_id: str | None = None
     is_metered: bool = False
     has_rider_left: bool = False
+    has_new_destination: bool = False
     watcher_id: str | None = None
     tracked_route: Route | None = None
 

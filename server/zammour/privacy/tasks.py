@@ -15,7 +15,7 @@ from zammour.core.storage.database import db
 from zammour.core.storage.transactions import run_after_commit
 from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
-from zammour.rides.retention import delete_fixes_before
+from zammour.rides.retention import delete_fixes_before, erase_booking_details_before
 
 
 @shared_task
@@ -25,7 +25,9 @@ def delete_expired_traces() -> None:
 
 @shared_task
 def erase_expired_customers() -> None:
-    anonymize_deliveries_before(get_now() - timedelta(days=get_settings().customer_retention_days))
+    cutoff = get_now() - timedelta(days=get_settings().customer_retention_days)
+    anonymize_deliveries_before(cutoff)
+    erase_booking_details_before(cutoff)
 
 
 @shared_task

@@ -3,17 +3,36 @@
 from uuid import UUID
 
 from zammour.accounts.models import User
+from zammour.core.errors import ConflictError, InvalidInputError
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
 from zammour.rides.billing import set_partial_fare
+from zammour.rides.driver_requests import continue_search, expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
-from zammour.rides.ending import end_ride, expire_overdue_rides
+from zammour.rides.ending import end_ride
 from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import notify_ride_participants, notify_rider_left
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
+
+STATED_REASONS = {
+    RideActor.RIDER: (
+        RideCancelReason.PLANS_CHANGED,
+        RideCancelReason.LONG_WAIT,
+        RideCancelReason.WRONG_PICKUP,
+        RideCancelReason.DRIVER_ASKED,
+        RideCancelReason.OTHER,
+    ),
+    RideActor.DRIVER: (
+        RideCancelReason.NO_SHOW,
+        RideCancelReason.PICKUP_UNREACHABLE,
+        RideCancelReason.VEHICLE_PROBLEM,
+        RideCancelReason.RIDER_ASKED,
+        RideCancelReason.OTHER,
+    ),
+}
 
 
 def decline_ride(ride_id: UUID, driver: User) -> Ride:
@@ -26,13 +45,20 @@ def decline_ride(ride_id: UUID, driver: User) -> Ride:
     return ride
 
 
-def cancel_ride(ride_id: UUID, user: User, note: str | None = None) -> Ride:
+def cancel_ride(
+    ride_id: UUID, user: User, reason: RideCancelReason | None = None, note: str | None = None
+) -> Ride:
+    """Cancel the ride. If the rider's search has moved on, cancel its current ride."""
     ride = lock_ride(ride_id, user)
     actor = get_actor(ride, user)
+    while actor == RideActor.RIDER and ride.next_ride_id:
+        ride = lock_ride(ride.next_ride_id, user)
     if ride.cancelled_by != actor:
         require_job_state(ride, *UNSTARTED_RIDE_STATES)
+        if reason:
+            _validate_reason(ride, actor, reason)
         ride.cancel_note = note or None
-        cancel_locked_ride(ride, actor, RideCancelReason.CANCELLED)
+        cancel_locked_ride(ride, actor, reason or RideCancelReason.CANCELLED)
     return ride
 
 
@@ -75,4 +101,17 @@ def cancel_locked_ride(ride: Ride, actor: RideActor, reason: RideCancelReason) -
     end_ride(ride, RideState.CANCELLED, offer_state)
     ride.cancelled_by = actor
     ride.cancel_reason = reason
+    if actor == RideActor.DRIVER and ride.assigned_at is None:
+        continue_search(ride)
     notify_ride_participants(ride)
+
+
+def _validate_reason(ride: Ride, actor: RideActor, reason: RideCancelReason) -> None:
+    if reason not in STATED_REASONS[actor]:
+        expected_reasons = ", ".join(STATED_REASONS[actor])
+        raise InvalidInputError(
+            "invalid_input", f"A {actor}'s reason must be one of {expected_reasons}, got {reason}"
+        )
+    has_waited = ride.no_show_allowed_at and ride.no_show_allowed_at <= get_now()
+    if reason == RideCancelReason.NO_SHOW and not has_waited:
+        raise ConflictError("no_show_too_early", "reason no_show is valid from noShowAllowedAt")

@@ -12,8 +12,8 @@ from zammour.dispatch.deadlines import DueAction, run_due_actions
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.silence import Silence, measure_silence, require_silent_driver
 from zammour.rides.cancellation import cancel_locked_ride
+from zammour.rides.driver_requests import expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
-from zammour.rides.ending import expire_overdue_rides
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import publish_ride, push_silence_warning
 from zammour.rides.queries import lock_ride_as

@@ -15,6 +15,7 @@ from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import accept_offer
 from zammour.points.service import award_ride_points
 from zammour.rides.billing import clear_final_fare, set_final_fare
+from zammour.rides.destination_changes import restore_acknowledged_quote
 from zammour.rides.ending import end_ride
 from zammour.rides.metering import measure_ride_distance
 from zammour.rides.models import Ride, RideActor, RideState
@@ -65,6 +66,7 @@ def drop_off_rider(ride_id: UUID, driver: User) -> Ride:
     if ride.final_fare_lbp is None:
         require_job_state(ride, RideState.IN_PROGRESS)
         ride.dropped_off_at = get_now()
+        ride.acknowledged_change_count = ride.destination_change_count
         set_final_fare(ride, measure_ride_distance(ride, ride.dropped_off_at))
         publish_ride(ride)
     return ride
@@ -85,7 +87,12 @@ def resume_ride(ride_id: UUID, driver: User) -> Ride:
     return ride
 
 
-def complete_ride(ride_id: UUID, driver: User, completed_at: datetime | None = None) -> Ride:
+def complete_ride(
+    ride_id: UUID,
+    driver: User,
+    completed_at: datetime | None = None,
+    destination_change_count: int | None = None,
+) -> Ride:
     """Record the driver's completion, also of a ride that ended while the phone was offline."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
     completed_at = clamp_completion_time(completed_at, ride.started_at)
@@ -93,6 +100,11 @@ def complete_ride(ride_id: UUID, driver: User, completed_at: datetime | None = N
         if not ride.is_flagged:
             require_job_state(ride, RideState.IN_PROGRESS)
         ride.cancelled_by = ride.cancel_reason = None
+        if destination_change_count is not None and ride.final_fare_lbp is None:
+            # The phone collected the estimate that it had, whatever it acknowledged.
+            ride.acknowledged_change_count = min(
+                destination_change_count, ride.destination_change_count
+            )
         complete_locked_ride(ride, completed_at)
     elif ride.ended_at and completed_at < ride.ended_at:
         ride.ended_at = completed_at  # It decides which day's earnings include the ride.
@@ -103,10 +115,11 @@ def complete_ride(ride_id: UUID, driver: User, completed_at: datetime | None = N
 
 def complete_locked_ride(ride: Ride, completed_at: datetime) -> None:
     """Complete `ride` and award its points. Without an earlier drop-off, it costs the estimate."""
+    if ride.final_fare_lbp is None:
+        restore_acknowledged_quote(ride)
+        set_final_fare(ride, measurement=None)
     end_ride(ride, RideState.COMPLETED, OfferState.FINISHED, completed_at)
     ride.dropped_off_at = min(ride.dropped_off_at or completed_at, completed_at)
-    if ride.final_fare_lbp is None:
-        set_final_fare(ride, measurement=None)
     if is_implausible(ride):
         award_or_hold_points(ride)
     else:

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
+from zammour.geo.routing import Route
 from zammour.metering.measurement import Measurement, measure_trip
 from zammour.pricing.fixes import Fix
 from zammour.rides.models import Ride, RideFix
@@ -43,6 +44,20 @@ def measure_ride_distance(ride: Ride, ended_at: datetime) -> Measurement | None:
     assert ride.started_at, f"Ride {ride.id} in state {ride.state} has not started"
     fixes = _fetch_ride_fixes(ride, ended_at)
     return measure_trip(fixes, ride.trip, ride.started_at.timestamp(), ended_at.timestamp())
+
+
+def measure_driven_route(ride: Ride) -> Route | None:
+    """Measure the trip from the PIN to its last fix. Return None without a usable trace."""
+    last_fix_at = db.session.scalar(
+        select(func.max(RideFix.recorded_at)).where(RideFix.ride_id == ride.id)
+    )
+    if ride.started_at is None or last_fix_at is None:
+        return None
+    measurement = measure_ride_distance(ride, last_fix_at)
+    if measurement is None:
+        return None
+    duration_seconds = round((last_fix_at - ride.started_at).total_seconds())
+    return Route(measurement.meters, duration_seconds, measurement.path, is_approximate=False)
 
 
 def _fetch_ride_fixes(ride: Ride, ended_at: datetime) -> list[Fix]:

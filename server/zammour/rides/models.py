@@ -46,6 +46,16 @@ class RideCancelReason(StrEnum):
     SUSPENDED = "suspended"
     CLOSED = "closed"
     DRIVER_SILENT = "driver_silent"
+    # The rider or the driver states one of these. Without one, the reason is CANCELLED.
+    PLANS_CHANGED = "plans_changed"
+    LONG_WAIT = "long_wait"
+    WRONG_PICKUP = "wrong_pickup"
+    DRIVER_ASKED = "driver_asked"
+    NO_SHOW = "no_show"
+    PICKUP_UNREACHABLE = "pickup_unreachable"
+    VEHICLE_PROBLEM = "vehicle_problem"
+    RIDER_ASKED = "rider_asked"
+    OTHER = "other"
 
 
 class DistanceSource(StrEnum):
@@ -93,6 +103,16 @@ class Ride(StateMachine, SilenceColumns, Entity):
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"))
     state: Mapped[RideState] = mapped_column(default=RideState.REQUESTED)
 
+    # A request for the nearest driver creates one ride for each driver that it asks.
+    search_id: Mapped[UUID | None]
+    next_ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
+
+    # Set when the rider booked for someone else.
+    passenger_name: Mapped[str | None]
+    passenger_phone: Mapped[str | None]
+    pickup_note: Mapped[str | None]
+    is_call_allowed: Mapped[bool] = mapped_column(server_default="false")
+
     pickup_lat: Mapped[float]
     pickup_lng: Mapped[float]
     drop_lat: Mapped[float]
@@ -103,6 +123,10 @@ class Ride(StateMachine, SilenceColumns, Entity):
     approach: Mapped[Route | None] = mapped_column(RouteType)
     # The rest of the trip, once the driver has left the quoted route.
     reroute: Mapped[Route | None] = mapped_column(RouteType)
+
+    destination_change_count: Mapped[int] = mapped_column(server_default="0")
+    # How many of those changes the driver's phone has received.
+    acknowledged_change_count: Mapped[int] = mapped_column(server_default="0")
 
     tariff: Mapped[Tariff] = composite(Tariff)
     lbp_per_usd: Mapped[int | None]
@@ -140,6 +164,9 @@ class Ride(StateMachine, SilenceColumns, Entity):
 
     rider: Mapped[User] = relationship()
     driver: Mapped[DriverProfile] = relationship()
+    replaced_quotes: Mapped[list["ReplacedQuote"]] = relationship(
+        order_by="ReplacedQuote.change_count", cascade="all, delete-orphan"
+    )
 
     @property
     def pickup(self) -> Coordinate:
@@ -219,8 +246,39 @@ class Ride(StateMachine, SilenceColumns, Entity):
         return self.driver.user.phone if self.state in ASSIGNED_RIDE_STATES else None
 
     @property
+    def no_show_allowed_at(self) -> datetime | None:
+        wait = timedelta(minutes=get_settings().no_show_wait_minutes)
+        return self.arrived_at + wait if self.arrived_at else None
+
+    @property
+    def acknowledged_fare_lbp(self) -> int:
+        """The estimate that the driver's phone has, and that a ride without a drop-off costs."""
+        if self.ended_at or self.acknowledged_change_count == self.destination_change_count:
+            return self.est_fare_lbp
+        return self.replaced_quotes[self.acknowledged_change_count].est_fare_lbp
+
+    @property
+    def traveler_name(self) -> str | None:
+        return self.passenger_name or self.rider.name
+
+    @property
     def remaining_pin_attempts(self) -> int:
         return get_settings().pin_max_attempts - self.failed_pin_count
+
+
+class ReplacedQuote(Base):
+    """An active ride's destination and estimate as they were after `change_count` changes."""
+
+    __tablename__ = "replaced_quotes"
+
+    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
+    change_count: Mapped[int] = mapped_column(primary_key=True)
+    drop_lat: Mapped[float]
+    drop_lng: Mapped[float]
+    destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
+    trip: Mapped[Route] = mapped_column(RouteType)
+    distance_meters: Mapped[int]
+    est_fare_lbp: Mapped[int]
 
 
 class RideFix(Base):

@@ -19,7 +19,7 @@ def publish_ride(ride: Ride) -> None:
 def notify_ride_participants(ride: Ride) -> None:
     """Publish the ride's new state, and push it to each participant who did not cause it."""
     publish_ride(ride)
-    if ride.cancelled_by != RideActor.RIDER:
+    if ride.cancelled_by != RideActor.RIDER and ride.next_ride_id is None:
         enqueue_push(ride.rider_id, lambda: _build_push_payload(ride, *_describe_state(ride)))
     if ride.cancelled_by in (RideActor.RIDER, RideActor.REVIEWER):
         enqueue_push(ride.driver_id, lambda: _build_push_payload(ride, *_describe_state(ride)))
@@ -31,6 +31,18 @@ def notify_rider_left(ride: Ride) -> None:
         ride.driver_id,
         lambda: _build_push_payload(
             ride, gettext("The rider has left the ride"), _describe_fare(ride)
+        ),
+    )
+
+
+def notify_destination_changed(ride: Ride) -> None:
+    publish_ride(ride)
+    enqueue_push(
+        ride.driver_id,
+        lambda: _build_push_payload(
+            ride,
+            gettext("The destination has changed"),
+            gettext("The new estimate is %(fare)s LBP.", fare=f"{ride.est_fare_lbp:,}"),
         ),
     )
 
@@ -79,6 +91,17 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
             )
         case RideState.COMPLETED:
             return gettext("Your ride is complete"), _describe_fare(ride)
+        case _ if (
+            ride.search_id
+            and not ride.assigned_at
+            and ride.cancelled_by in (None, RideActor.DRIVER)
+        ):
+            return gettext("No driver could take your ride"), gettext("Try again in a moment.")
+        case _ if ride.cancel_reason == RideCancelReason.NO_SHOW:
+            return (
+                gettext("The ride was cancelled"),
+                gettext("The driver waited at the pickup, but nobody came."),
+            )
         case RideState.EXPIRED:
             return gettext("The driver didn't answer"), gettext("Choose another driver.")
         case _ if ride.cancel_reason == RideCancelReason.DRIVER_SILENT:

@@ -25,6 +25,7 @@ def build_ride_assignment(ride: Ride) -> Assignment:
         ride_id=str(ride.id),
         is_metered=ride.state == RideState.IN_PROGRESS,
         has_rider_left=ride.rider_left_at is not None,
+        has_new_destination=ride.destination_change_count > ride.acknowledged_change_count,
         watcher_id=str(ride.rider_id),
         tracked_route=ride.tracked_route,
     )

@@ -20,6 +20,7 @@ def anonymize_rides(user: User) -> None:
     _erase_driven_paths(build_participant_condition(user))
     has_note = build_participant_condition(user) & Ride.cancel_note.is_not(None)
     db.session.execute(update(Ride).where(has_note).values(cancel_note=None))
+    _erase_booking_details(Ride.rider_id == user.id)
     for ride in db.session.scalars(select(Ride).where(Ride.rider_id == user.id)).all():
         ride.pickup_lat, ride.pickup_lng = anonymize_coordinate(ride.pickup)
         ride.drop_lat, ride.drop_lng = anonymize_coordinate(ride.destination)
@@ -31,6 +32,18 @@ def anonymize_rides(user: User) -> None:
 def delete_fixes_before(cutoff: datetime) -> None:
     db.session.execute(delete(RideFix).where(RideFix.recorded_at < cutoff))
     _erase_driven_paths(Ride.started_at < cutoff)
+
+
+def erase_booking_details_before(cutoff: datetime) -> None:
+    _erase_booking_details(Ride.ended_at < cutoff)
+
+
+def _erase_booking_details(condition: ColumnElement[bool]) -> None:
+    has_details = Ride.passenger_name.is_not(None) | Ride.pickup_note.is_not(None)
+    statement = update(Ride).where(condition, has_details)
+    db.session.execute(
+        statement.values(passenger_name=None, passenger_phone=None, pickup_note=None)
+    )
 
 
 def _erase_driven_paths(condition: ColumnElement[bool]) -> None:

@@ -10,13 +10,15 @@ from zammour.core.auth.access import (
     require_role,
     require_user,
 )
+from zammour.core.coordinates import Coordinate
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
-from zammour.dispatch.schemas import JobCompletionSchema
+from zammour.core.http.schemas import CoordinateSchema
 from zammour.rides import (
     booking,
     cancellation,
     deadlines,
+    destination_changes,
     driver_steps,
     estimates,
     queries,
@@ -49,7 +51,7 @@ def estimate_ride(body: dict[str, Any]) -> estimates.Estimate:
 @blueprint.arguments(schemas.RideRequestSchema)
 @blueprint.response(201, schemas.RiderRideSchema)
 def create_ride(body: dict[str, Any]) -> Ride:
-    """Send a ride request to one driver."""
+    """Request one driver or, with a null driverId, the nearest drivers in turn."""
     return booking.request_ride(get_current_user(), **body)
 
 
@@ -114,6 +116,42 @@ def submit_ride_pin(body: dict[str, Any], ride_id: UUID) -> Ride:
     return driver_steps.start_ride(ride_id, get_current_user(), **body)
 
 
+@blueprint.put("/rides/<uuid:ride_id>/call-permission")
+@require_user
+@blueprint.arguments(schemas.CallPermissionSchema)
+@blueprint.response(200, schemas.RiderRideSchema)
+def set_call_permission(body: dict[str, Any], ride_id: UUID) -> Ride:
+    """Give the driver the rider's phone number for this ride, or withdraw it."""
+    return booking.set_call_permission(ride_id, get_current_user(), **body)
+
+
+@blueprint.get("/rides/<uuid:ride_id>/destination/estimate")
+@require_user
+@blueprint.arguments(CoordinateSchema, location="query")
+@blueprint.response(200, schemas.EstimateSchema)
+def estimate_destination_change(destination: Coordinate, ride_id: UUID) -> estimates.Estimate:
+    """Get the estimate for the distance driven so far plus the route to a new destination."""
+    return destination_changes.estimate_destination_change(ride_id, get_current_user(), destination)
+
+
+@blueprint.post("/rides/<uuid:ride_id>/destination")
+@require_user
+@blueprint.arguments(schemas.DestinationChangeSchema)
+@blueprint.response(200, schemas.RiderRideSchema)
+def change_ride_destination(body: dict[str, Any], ride_id: UUID) -> Ride:
+    """Change the destination, the estimate and the fare cap, as the rider."""
+    return destination_changes.change_destination(ride_id, get_current_user(), **body)
+
+
+@blueprint.post("/rides/<uuid:ride_id>/destination/acknowledge")
+@require_role(Role.DRIVER)
+@blueprint.arguments(schemas.DestinationAcknowledgementSchema)
+@blueprint.response(200, schemas.DriverRideSchema)
+def acknowledge_destination(body: dict[str, Any], ride_id: UUID) -> Ride:
+    """Report how many changes of destination the driver's phone has received."""
+    return destination_changes.acknowledge_destination(ride_id, get_current_user(), **body)
+
+
 @blueprint.post("/rides/<uuid:ride_id>/dropoff")
 @require_role(Role.DRIVER)
 @blueprint.response(200, schemas.DriverRideSchema)
@@ -132,7 +170,7 @@ def resume_ride(ride_id: UUID) -> Ride:
 
 @blueprint.post("/rides/<uuid:ride_id>/complete")
 @require_role(Role.DRIVER)
-@blueprint.arguments(JobCompletionSchema, required=False)
+@blueprint.arguments(schemas.RideCompletionSchema, required=False)
 @blueprint.response(200, schemas.DriverRideSchema)
 def complete_ride(body: dict[str, Any], ride_id: UUID) -> Ride:
     """Confirm that the cash was collected. Without a drop-off, the ride costs the estimate."""

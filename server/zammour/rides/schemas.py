@@ -2,13 +2,21 @@ from typing import Any
 
 from marshmallow import fields, post_dump, validate
 
+from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
 from zammour.dispatch.redaction import anonymize_coordinate
-from zammour.dispatch.schemas import ApproachSchema, Kilometers, Path, ViewerRole
+from zammour.dispatch.schemas import (
+    ApproachSchema,
+    JobCompletionSchema,
+    Kilometers,
+    Path,
+    ViewerRole,
+)
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.geo.places.reverse_geocoding import describe_area
 from zammour.rides.models import (
+    ASSIGNED_RIDE_STATES,
     PIN_LENGTH,
     DistanceSource,
     Ride,
@@ -18,6 +26,11 @@ from zammour.rides.models import (
 )
 
 MAX_NOTE_LENGTH = 200
+
+
+class PassengerSchema(Schema):
+    name = Text(required=True, max_length=MAX_NAME_LENGTH)
+    phone = Text(required=True, max_length=MAX_PHONE_LENGTH)
 
 
 class EstimateRequestSchema(Schema):
@@ -31,10 +44,29 @@ class ShownFareSchema(Schema):
 
 
 class RideRequestSchema(EstimateRequestSchema):
-    driver_id = fields.UUID(required=True)
+    driver_id = fields.UUID(required=True, allow_none=True)
     shown_fare = fields.Nested(ShownFareSchema)
     pickup_name = fields.Nested(LocalizedTextSchema, allow_none=True)
     destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
+    pickup_note = Text(min_length=0, max_length=MAX_NOTE_LENGTH, allow_none=True)
+    passenger = fields.Nested(PassengerSchema, allow_none=True)
+
+
+class DestinationChangeSchema(Schema):
+    destination = fields.Nested(CoordinateSchema, required=True)
+    destination_name = fields.Nested(LocalizedTextSchema, allow_none=True)
+
+
+class DestinationAcknowledgementSchema(Schema):
+    destination_change_count = fields.Integer(required=True, validate=validate.Range(min=0))
+
+
+class RideCompletionSchema(JobCompletionSchema):
+    destination_change_count = fields.Integer(validate=validate.Range(min=0))
+
+
+class CallPermissionSchema(Schema):
+    is_call_allowed = fields.Boolean(required=True)
 
 
 class RidePinSchema(Schema):
@@ -42,6 +74,7 @@ class RidePinSchema(Schema):
 
 
 class RideCancellationSchema(Schema):
+    reason = fields.Enum(RideCancelReason, by_value=True, allow_none=True)
     note = Text(min_length=0, max_length=MAX_NOTE_LENGTH, allow_none=True)
 
 
@@ -125,6 +158,11 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     driver = fields.Nested(DriverCardSchema, required=True)
     driver_position = fields.Nested(DriverPositionSchema, required=True, allow_none=True)
     reroute = fields.Nested(ApproachSchema, required=True, allow_none=True)
+    passenger_name = fields.String(required=True, allow_none=True)
+    passenger_phone = fields.String(required=True, allow_none=True)
+    pickup_note = fields.String(required=True, allow_none=True)
+    destination_change_count = fields.Integer(required=True)
+    acknowledged_change_count = fields.Integer(required=True)
     fare_breakdown = fields.Nested(FareBreakdownSchema, required=True, attribute="fare")
     distance_source = fields.Enum(DistanceSource, by_value=True, required=True, allow_none=True)
     pin_locked_until = fields.DateTime(required=True, allow_none=True)
@@ -134,6 +172,7 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     offer_expires_at = fields.DateTime(required=True)
     accepted_at = fields.DateTime(required=True, allow_none=True, attribute="assigned_at")
     arrived_at = fields.DateTime(required=True, allow_none=True)
+    no_show_allowed_at = fields.DateTime(required=True, allow_none=True)
     started_at = fields.DateTime(required=True, allow_none=True)
     dropped_off_at = fields.DateTime(required=True, allow_none=True)
     rider_left_at = fields.DateTime(required=True, allow_none=True)
@@ -142,6 +181,10 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
 
 class RiderRideSchema(ParticipantRideSchema):
     viewer_role = ViewerRole("rider")
+    search_id = fields.UUID(required=True, allow_none=True)
+    next_ride_id = fields.UUID(required=True, allow_none=True)
+    is_call_allowed = fields.Boolean(required=True)
+    acknowledged_fare_lbp = fields.Integer(required=True)
     pin = fields.String(required=True)
     driver_phone = fields.String(required=True, allow_none=True)
     approach = fields.Nested(
@@ -158,6 +201,16 @@ class DriverRideSchema(ParticipantRideSchema, DriverRideSummarySchema):
         required=True, allow_none=True, attribute="driver_chat_expires_at"
     )
     approach = fields.Nested(ApproachSchema, required=True, allow_none=True)
+    rider_phone = fields.String(required=True, allow_none=True, attribute="rider.phone")
+
+    @post_dump(pass_original=True)
+    def hide_contact_details(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
+        """The driver has them from acceptance to the end, and the rider's phone only by consent."""
+        if ride.state not in ASSIGNED_RIDE_STATES or ride.rider_left_at:
+            return data | dict.fromkeys(
+                ["riderPhone", "passengerName", "passengerPhone", "pickupNote"]
+            )
+        return data if ride.is_call_allowed else data | {"riderPhone": None}
 
 
 class ActiveRideSchema(Schema):
@@ -179,7 +232,7 @@ class ShareLinkSchema(Schema):
 class SharedTripSchema(Schema):
     version = fields.Integer(required=True)
     state = fields.Enum(RideState, by_value=True, required=True)
-    rider_name = fields.String(required=True, allow_none=True, attribute="rider.name")
+    rider_name = fields.String(required=True, allow_none=True, attribute="traveler_name")
     driver = fields.Nested(DriverCardSchema, required=True)
     driver_position = fields.Nested(DriverPositionSchema, required=True, allow_none=True)
     reroute = fields.Nested(ApproachSchema, required=True, allow_none=True)

@@ -24,6 +24,8 @@ class SavedPlace(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[SavedPlaceKind]
     label: Mapped[str | None]
+    # The default note for the driver when this place is the pickup.
+    note: Mapped[str | None]
     names: Mapped[LocalizedText] = mapped_column(JSONB)
     areas: Mapped[LocalizedText] = mapped_column(JSONB)
     lat: Mapped[float]

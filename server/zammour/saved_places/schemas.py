@@ -4,6 +4,7 @@ from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Text
+from zammour.rides.schemas import MAX_NOTE_LENGTH
 from zammour.saved_places.models import SavedPlaceKind
 from zammour.saved_places.service import SavedPlaceInput
 
@@ -13,6 +14,7 @@ MAX_LABEL_LENGTH = 40
 class SavedPlaceInputSchema(LatLngSchema):
     kind = fields.Enum(SavedPlaceKind, by_value=True, required=True)
     label = Text(min_length=0, max_length=MAX_LABEL_LENGTH, allow_none=True)
+    note = Text(min_length=0, max_length=MAX_NOTE_LENGTH, allow_none=True)
     names = fields.Nested(LocalizedTextSchema)
     areas = fields.Nested(LocalizedTextSchema)
 
@@ -30,6 +32,7 @@ class SavedPlaceSchema(LatLngSchema):
     id = fields.UUID(required=True)
     kind = fields.Enum(SavedPlaceKind, by_value=True, required=True)
     label = fields.String(required=True, allow_none=True)
+    note = fields.String(required=True, allow_none=True)
     names = fields.Nested(LocalizedTextSchema, required=True)
     areas = fields.Nested(LocalizedTextSchema, required=True)
 

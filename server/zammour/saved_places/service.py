@@ -27,6 +27,7 @@ class SavedPlaceInput:
     lat: float
     lng: float
     label: str | None = None
+    note: str | None = None
     names: LocalizedText | None = None
     areas: LocalizedText | None = None
 
@@ -102,6 +103,7 @@ def _apply_input(saved_place: SavedPlace, place_input: SavedPlaceInput) -> None:
     address = describe_location(coordinate)
     saved_place.kind = place_input.kind
     saved_place.label = place_input.label if place_input.kind == SavedPlaceKind.OTHER else None
+    saved_place.note = place_input.note or None
     saved_place.names = place_input.names or address.name
     saved_place.areas = place_input.areas or address.area
     saved_place.lat, saved_place.lng = coordinate

@@ -39,6 +39,7 @@ class DriverState:
 class FixUploadResult:
     offer: JobRequest | None = None
     has_rider_left: bool = False
+    has_new_destination: bool = False
 
 
 def get_driver_state(driver: User, session_id: UUID) -> DriverState:
@@ -48,7 +49,7 @@ def get_driver_state(driver: User, session_id: UUID) -> DriverState:
     open_job = fetch_open_jobs([driver.id])[driver.id]
     job = open_job.job if open_job else None
     if isinstance(job, DeliveryOrder) and job.collect_amount_usd_cents and not is_usd_supported():
-        return DriverState(profile)
+        return DriverState(session_id, profile)
     if open_job and open_job.offer.state == OfferState.ACCEPTED:
         # DriverState has one field per JobType, named by its value.
         job_field: dict[str, Any] = {open_job.offer.type.value: open_job.job}
@@ -63,7 +64,9 @@ def upload_fixes(claims: TokenClaims, fixes: list[Fix]) -> FixUploadResult:
     if assignment.has_pending_offer:
         open_job = fetch_open_jobs([claims.user_id]).get(claims.user_id)
         return FixUploadResult(_build_pending_request(open_job))
-    return FixUploadResult(has_rider_left=assignment.has_rider_left)
+    return FixUploadResult(
+        has_rider_left=assignment.has_rider_left, has_new_destination=assignment.has_new_destination
+    )
 
 
 def go_online(driver: User, session_id: UUID) -> DriverProfile:

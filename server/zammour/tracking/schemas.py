@@ -40,6 +40,7 @@ class PendingOfferSchema(Schema):
 
 class FixUploadResultSchema(PendingOfferSchema):
     has_rider_left = fields.Boolean(required=True)
+    has_new_destination = fields.Boolean(required=True)
 
 
 class DriverStateSchema(PendingOfferSchema):

@@ -66,6 +66,8 @@ class Settings(BaseSettings):
     stale_position_seconds: PositiveInt = 15
     offer_timeout_seconds: PositiveInt = 30
     arrival_radius_meters: PositiveInt = 300
+    long_trip_meters: PositiveInt = 25_000
+    no_show_wait_minutes: PositiveInt = 5
     pin_max_attempts: PositiveInt = 3
     pin_lock_seconds: PositiveInt = 120
     share_link_grace_seconds: NonNegativeInt = 3_600

@@ -76,6 +76,17 @@ RIDE_STATES = {
     "expired": lazy_gettext("Not answered"),
 }
 
+RIDE_CANCEL_REASONS = {
+    "plans_changed": lazy_gettext("The rider's plans changed"),
+    "long_wait": lazy_gettext("The wait was too long"),
+    "wrong_pickup": lazy_gettext("The pickup was wrong"),
+    "driver_asked": lazy_gettext("The driver asked the rider to cancel"),
+    "no_show": lazy_gettext("The rider did not show up"),
+    "pickup_unreachable": lazy_gettext("The driver could not reach the pickup"),
+    "vehicle_problem": lazy_gettext("The tuk-tuk had a problem"),
+    "rider_asked": lazy_gettext("The rider asked the driver to cancel"),
+}
+
 DELIVERY_STATES = {
     "picked_up": lazy_gettext("In progress"),
     "delivered": lazy_gettext("Completed"),

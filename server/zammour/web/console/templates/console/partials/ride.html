@@ -51,6 +51,12 @@
       <li><span class="fill">{{ label }}</span><span class="secondary">{{ time | format_datetime }}</span></li>
     {% endfor %}
   </ol>
+  {% if ride.cancel_reason in labels.RIDE_CANCEL_REASONS %}
+    <p class="secondary">{{ labels.RIDE_CANCEL_REASONS[ride.cancel_reason] }}</p>
+  {% endif %}
+  {% if ride.passenger_name %}
+    <p>{{ _("Booked for:") }} <bdi>{{ ride.passenger_name }}</bdi> <a href="tel:{{ ride.passenger_phone }}" dir="ltr">{{ ride.passenger_phone }}</a></p>
+  {% endif %}
   {% if not ride.ended_at %}
     <div class="row wrap end">
       <p class="secondary fill">{{ _("Close a ride only if its driver cannot.") }}</p>

@@ -12,7 +12,7 @@
 
 {% block sheet %}
   <h1 class="overline">
-    {{- _("<bdi>%(name)s</bdi>'s trip", name=ride.rider.name | get_first_name) if ride.rider.name else _("Shared trip") -}}
+    {{- _("<bdi>%(name)s</bdi>'s trip", name=ride.traveler_name | get_first_name) if ride.traveler_name else _("Shared trip") -}}
   </h1>
   {% include "pages/trip/panel.html" %}
   <h2 class="field-label">{{ _("In an emergency") }}</h2>
