@@ -37,7 +37,7 @@ export function findHomeRouteName(roles, lastRouteName) {
   return names.includes(lastRouteName) ? lastRouteName : names[0];
 }
 
-function MenuItem({ title, icon, isActive, onPress }) {
+function MenuItem({ title, icon, badge, isActive, onPress }) {
   const { colors } = useTheme();
   const color = isActive ? "brandText" : "text";
   return (
@@ -50,6 +50,7 @@ function MenuItem({ title, icon, isActive, onPress }) {
       <Text variant="label" color={color}>
         {title}
       </Text>
+      {badge}
     </Touchable>
   );
 }
@@ -94,6 +95,7 @@ export default function MenuContent({ state, descriptors, navigation }) {
             key={key}
             title={descriptors[key].options.title}
             icon={descriptors[key].options.icon}
+            badge={descriptors[key].options.badge}
             isActive={index === state.index}
             onPress={() => openRoute(name)}
           />

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Role } from "../api/generated/enums";
+import UnreadReplyDot from "../components/status/UnreadReplyDot";
 import { useTheme } from "../hooks/useTheme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
 import ApplicationScreen from "../screens/application/ApplicationScreen";
@@ -152,7 +153,7 @@ function MenuNavigator() {
         <Drawer.Screen
           name="Help"
           component={HelpScreen}
-          options={{ title: t("help:title"), icon: "help-buoy" }}
+          options={{ title: t("help:title"), icon: "help-buoy", badge: <UnreadReplyDot /> }}
         />
         <Drawer.Screen
           name="Settings"

@@ -8,7 +8,7 @@ import { useStageText } from "../screens/ride/live/useStageText";
 import { REVIEW_STATES, selectApplication } from "../store/application/applicationSlice";
 import { selectLastUnreadMessage } from "../store/chat/chatSlice";
 import { selectActiveRide } from "../store/rides/ridesSlice";
-import { selectUnreadTicketIds } from "../store/support/ticketsSlice";
+import { selectUnreadTicket } from "../store/support/ticketsSlice";
 import { getDriverName } from "../utils/rideText";
 import { truncateText } from "../utils/text";
 import { showToast } from "../utils/toast";
@@ -66,13 +66,13 @@ function useApplicationDecisionToast() {
 
 function useTicketReplyToast() {
   const navigation = useNavigation();
-  const unreadId = useSelector(selectUnreadTicketIds).at(-1);
+  const { id: unreadId, repliedAt } = useSelector(selectUnreadTicket) ?? {};
 
   useEffect(() => {
-    if (unreadId && getTopRoute(navigation).params?.ticketId !== unreadId) {
+    if (repliedAt && getTopRoute(navigation).params?.ticketId !== unreadId) {
       showToast("info", i18n.t("help:tickets.replyNotice"));
     }
-  }, [unreadId, navigation]);
+  }, [unreadId, repliedAt, navigation]);
 }
 
 /** Reports changes that the screen on top does not show. */

@@ -28,6 +28,9 @@ import { createExclusiveEffect } from "./effects";
 import { SOCKET_EVENT_ACTIONS } from "./resources";
 import { notifyNewMessages, notifyRiderOfProgress } from "./rides/notifications";
 import { selectActiveRide } from "./rides/ridesSlice";
+import { sendQueuedAlert, syncActiveAlert } from "./support/alerts";
+import { alertQueued } from "./support/safetySlice";
+import { ticketReceived, ticketsListed } from "./support/ticketsSlice";
 
 function matchChange(selector) {
   return (_action, state, previousState) => selector(state) !== selector(previousState);
@@ -70,6 +73,14 @@ export function startListeners(startListening, dispatch) {
   startListening({
     matcher: isAnyOf(responseLost, syncRequested),
     effect: createExclusiveEffect(confirmCommands),
+  });
+  startListening({
+    matcher: isAnyOf(alertQueued, syncRequested),
+    effect: createExclusiveEffect(sendQueuedAlert),
+  });
+  startListening({
+    matcher: isAnyOf(ticketReceived, ticketsListed, syncRequested),
+    effect: createExclusiveEffect(syncActiveAlert),
   });
   startListening({
     matcher: isAnyOf(messageQueued, syncRequested),

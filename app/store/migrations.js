@@ -48,10 +48,18 @@ async function migrateCommands(state) {
   return { unconfirmed };
 }
 
-/** Version 1 stored the text of one draft. */
-function migrateTickets({ draftBody, ...state }) {
-  const draft = { body: draftBody, job: null, isUrgent: false };
-  return { ...state, drafts: draftBody ? { [GENERAL_DRAFT_KEY]: draft } : {} };
+/** Version 1 stored the text of one draft, and which tickets were unread. */
+function migrateTickets({ draftBody, unreadIds, ...state }) {
+  const ticketEntries = Object.values(state.snapshots).map((ticket) => [
+    ticket.id,
+    {
+      ...ticket,
+      job: ticket.ride && { ...ticket.ride, type: "ride" },
+      unreadReplyCount: unreadIds.includes(ticket.id) ? 1 : 0,
+    },
+  ]);
+  const drafts = draftBody ? { [GENERAL_DRAFT_KEY]: { body: draftBody, isUrgent: false } } : {};
+  return { ...state, snapshots: Object.fromEntries(ticketEntries), drafts };
 }
 
 /** redux-persist's `migrate` function for each storage key whose shape has changed. */

@@ -21,6 +21,7 @@ import { trackingSlice } from "./driver/trackingSlice";
 import { persistApiReducer, persistSliceReducer } from "./persistence";
 import { reservationsSlice } from "./rewards/reservationsSlice";
 import { ridesSlice } from "./rides/ridesSlice";
+import { safetySlice } from "./support/safetySlice";
 import { ticketsSlice } from "./support/ticketsSlice";
 
 // `isPersisted`: the slice survives a restart. `isDeviceState`: a sign-out does not reset it.
@@ -39,6 +40,7 @@ const SLICES = [
   { slice: fixBufferSlice, isPersisted: true },
   { slice: reservationsSlice, isPersisted: true },
   { slice: ridesSlice, isPersisted: true },
+  { slice: safetySlice, isPersisted: true },
   { slice: sessionSlice, isPersisted: true },
   { slice: ticketsSlice, isPersisted: true },
   { slice: offersSlice },

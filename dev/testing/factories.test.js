@@ -13,7 +13,7 @@ import {
   buildMessage,
   buildRiderRide,
 } from "./rideFactories";
-import { buildTicket, buildTicketWithReply } from "./ticketFactories";
+import { buildAlert, buildTicket, buildTicketWithReply } from "./ticketFactories";
 
 /** A JSON.parse reviver that turns each OpenAPI 3.0 schema into a strict JSON Schema. */
 function convertSchema(_key, schema) {
@@ -48,7 +48,7 @@ test.each([
   ["Message", buildMessage(1)],
   ["Reservation", buildReservation()],
   ["Store", buildBranch()],
-  ["TicketPage", buildPage([buildTicket(), buildTicketWithReply()])],
+  ["TicketPage", buildPage([buildTicket(), buildTicketWithReply(), buildAlert()])],
   ["User", buildUser()],
 ])("the %s factory matches its schema", (schemaName, value) => {
   expect(listSchemaErrors(schemaName, value)).toEqual([]);

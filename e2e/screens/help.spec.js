@@ -20,7 +20,6 @@ import { openSos } from "../support/help.js";
 import { overrideResponse } from "../support/responses.js";
 import { createRide } from "../support/rides.js";
 
-const RIDES_PATTERN = /\/rides\?role=/;
 const CONVERSATIONS = {
   en: {
     body: "I left a blue backpack on the back seat. It has my university books in it.",
@@ -153,7 +152,7 @@ describeEachLanguage(() => {
     let failRideRequests;
     const page = await openHelp({ openApp, t }, await api.createUser(), {
       beforeStart: async (newPage) =>
-        (failRideRequests = await holdRequests(newPage, RIDES_PATTERN)),
+        (failRideRequests = await holdRequests(newPage, "**/tickets/jobs")),
     });
 
     await tapButton(page, t("help:form.addRide"));
@@ -220,7 +219,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-tickets");
 
     await findRow(page, t("help:tickets.status.unread")).click();
-    await findButton(page, t("help:ticket.writeAgain")).waitFor();
+    await page.getByRole("textbox", { name: t("help:ticket.reply") }).waitFor();
     await expect(findText(page, reply)).toBeVisible();
     await captureScreen(page, "help-ticket-answered");
   });
@@ -242,7 +241,7 @@ describeEachLanguage(() => {
 
     await closeTicket(consolePage);
 
-    await expect(findText(page, t("help:ticket.closed"))).toBeVisible();
+    await expect(findText(page, t("help:ticket.reopenable"))).toBeVisible();
     await captureScreen(page, "help-ticket-closed");
   });
 
@@ -256,7 +255,7 @@ describeEachLanguage(() => {
     const { driver, ride } = await createRide(api, "completed");
     const page = await openHelp({ openApp, t }, driver);
 
-    await tapButton(page, t("help:form.addRide"));
+    await tapButton(page, t("help:form.addJob"));
     await waitUntilTappable(findRow(page.getByRole("dialog"), ride.destinationName[language]));
     await captureScreen(page, "help-ride-picker-driver");
   });

@@ -35,6 +35,13 @@ class FakeCodeSender:
         self.redis.hset("dev:sign_in_codes", phone, code)
         logger.warning("Sign-in code for %s: %s", phone, code)
 
+    def send_text(self, phone: str, body: str) -> None:
+        self.redis.rpush(f"dev:texts:{phone}", body)
+        logger.warning("Text for %s: %s", phone, body)
+
+    def get_sent_texts(self, phone: str) -> list[str]:
+        return self.redis.lrange(f"dev:texts:{phone}", 0, -1)
+
     def get_last_code(self, phone: str) -> str | None:
         return self.redis.hget("dev:sign_in_codes", phone)
 

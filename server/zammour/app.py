@@ -58,6 +58,7 @@ from zammour.rides.routes import blueprint as rides_blueprint
 from zammour.saved_places.routes import blueprint as saved_places_blueprint
 from zammour.socket_events import document_socket_events
 from zammour.stores.routes import blueprint as stores_blueprint
+from zammour.support import escalation
 from zammour.support.routes import blueprint as support_blueprint
 from zammour.tracking.routes import blueprint as tracking_blueprint
 from zammour.tracking.sockets import register_location_handler
@@ -104,6 +105,7 @@ PERIODIC_TASKS = (
     (delivery_tasks.dispatch_deliveries, 5),
     (record_worker_heartbeat, 5),
     (apply_job_deadlines, 10),
+    (escalation.escalate_overdue_alerts, escalation.CHECK_INTERVAL_SECONDS),
     (driver_tasks.persist_last_positions, driver_tasks.PERSIST_INTERVAL_SECONDS),
     (notify_unlisted_drivers, 30),
     (driver_tasks.delete_stale_positions, 600),

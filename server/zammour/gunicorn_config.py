@@ -40,8 +40,10 @@ def post_fork(_server: object, _worker: object) -> None:
 def post_worker_init(worker: Any) -> None:
     # The master process loads this file, and must not import what gevent has yet to patch.
     from zammour.health.socket_monitor import SocketMonitor
+    from zammour.support.escalation import run_escalation_loop
 
     gevent.spawn(SocketMonitor(worker.wsgi).run, is_serving=lambda: worker.alive)
+    gevent.spawn(run_escalation_loop, worker.wsgi)
     # Modules and the map live as long as the process, so collections need not traverse them.
     gc.freeze()
     gc.set_threshold(*GC_THRESHOLDS)

@@ -14,6 +14,7 @@ import { formatDayAndTime } from "../../utils/dates";
 import IconButton from "../buttons/IconButton";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
+import UnreadReplyDot from "../status/UnreadReplyDot";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
 import SosButton from "./SosButton";
@@ -77,13 +78,15 @@ export default function ScreenHeader({
     <View style={[styles.passThrough, { paddingTop: top }]}>
       <Row gap="small" style={[styles.passThrough, styles.bar]}>
         {button && (
-          <IconButton
-            icon={button.icon}
-            label={t(button.labelKey)}
-            variant={isFloating ? "floating" : "plain"}
-            onPress={onNavigate ?? (() => navigation[button.method]())}
-            style={!isFloating && styles.plainButton}
-          />
+          <View style={!isFloating && styles.plainButton}>
+            <IconButton
+              icon={button.icon}
+              label={t(button.labelKey)}
+              variant={isFloating ? "floating" : "plain"}
+              onPress={onNavigate ?? (() => navigation[button.method]())}
+            />
+            {navigationButton === "menu" && <UnreadReplyDot style={styles.menuDot} />}
+          </View>
         )}
         <Row style={[styles.passThrough, styles.title]}>
           {content}
@@ -112,6 +115,7 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none" },
   bar: { minHeight: SIZES.header, paddingHorizontal: SPACING.gutter },
   title: { flex: 1 },
+  menuDot: { position: "absolute", top: 2, end: 2 },
   // Aligns the glyph, and not its touch target, with the gutter.
   plainButton: { marginStart: -10, marginEnd: -6 },
 });

@@ -20,7 +20,7 @@ import { SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
 import { useServices } from "../../hooks/useServices";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
-import { selectUnreadTicketIds } from "../../store/support/ticketsSlice";
+import { selectHasUnreadReply } from "../../store/support/ticketsSlice";
 import { formatCurrency, formatPoints } from "../../utils/format";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
@@ -36,7 +36,7 @@ function SupportLinks({ onRideLeft }) {
   const { links } = useServices();
   const { supportPhone } = useConfig();
   const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
-  const hasUnreadReply = useSelector(selectUnreadTicketIds).length > 0;
+  const hasUnreadReply = useSelector(selectHasUnreadReply);
 
   return (
     <RowList>

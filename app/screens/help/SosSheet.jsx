@@ -24,6 +24,7 @@ import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { getLocalizedText } from "../../utils/format";
 import { describeVehicle } from "../../utils/rideText";
 import { joinDetails } from "../../utils/text";
+import AlertCard from "./AlertCard";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideRow from "./LeaveRideRow";
 import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
@@ -94,6 +95,10 @@ export default function SosSheet({ onClose }) {
     navigation.navigate(routeName, params);
   }
 
+  function openTicket(ticket) {
+    openScreen("Ticket", { ticketId: ticket.id });
+  }
+
   return (
     <ModalSheet
       title={t("sos.title")}
@@ -101,6 +106,7 @@ export default function SosSheet({ onClose }) {
       onClose={onClose}
     >
       <EmergencyNumbers />
+      {isRegistered && <AlertCard onOpenTicket={openTicket} />}
       {position && (
         <LinkRow
           icon="share-social"
@@ -111,10 +117,7 @@ export default function SosSheet({ onClose }) {
         />
       )}
       {ride?.state === RideState.IN_PROGRESS && (
-        <LeaveRideRow
-          rideId={ride.id}
-          onLeft={({ id }) => openScreen("Ticket", { ticketId: id })}
-        />
+        <LeaveRideRow rideId={ride.id} onLeft={openTicket} />
       )}
       {isRegistered && (
         <LinkRow

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildPage, CONFIG } from "../../../dev/testing/factories";
-import { buildRiderRide } from "../../../dev/testing/rideFactories";
+import { buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
 import { serveRide } from "../../../dev/testing/rideScripts";
 import { buildTicket, buildTicketWithReply } from "../../../dev/testing/ticketFactories";
 import { i18n } from "../../locales/i18n";
@@ -72,7 +72,10 @@ test("a reply sent while the app was closed shows a toast at the next start", as
   await sendTicket();
   await harness.setOnline(false);
   await harness.restartApp();
-  harness.server.setResponse("GET /tickets", buildPage([buildTicketWithReply()]));
+  harness.server.setResponse(
+    "GET /tickets",
+    buildPage([buildTicketWithReply({ unreadReplyCount: 1 })]),
+  );
 
   await harness.setOnline(true);
 
@@ -87,8 +90,35 @@ describe("with an earlier ticket", () => {
     await screen.findByText(/I left my bag/);
   });
 
-  test("its reply is not marked as new after sign-in", () => {
+  test("a reply that was read is not marked as new", () => {
     expect(screen.getByText("Answered")).toBeOnTheScreen();
+  });
+
+  test("the user's reply joins the conversation", async () => {
+    const reply = { id: "reply-2", body: "Thanks", isFromUser: true, createdAt: buildTime() };
+    const ticket = buildTicket({ version: 3, replies: [reply] });
+    harness.server.setResponse("POST /tickets/ticket-1/replies", ticket);
+    await tapText(/I left my bag/);
+    fireEvent.changeText(await screen.findByLabelText("Write a reply"), "Thanks");
+
+    fireEvent.press(screen.getByLabelText(i18n.t("chat:composer.send")));
+
+    expect(await screen.findByText(/Thanks/)).toBeOnTheScreen();
+  });
+
+  test("a new reply marks the menu until the server knows that it is read", async () => {
+    const findDots = () =>
+      screen.queryAllByLabelText("You have a new reply", { includeHiddenElements: true });
+    harness.server.setResponse("POST /tickets/ticket-1/read", buildTicketWithReply({ version: 4 }));
+    harness.server.emitEvent(
+      "ticket:update",
+      buildTicketWithReply({ version: 3, unreadReplyCount: 1 }),
+    );
+    await waitFor(() => expect(findDots()).not.toHaveLength(0));
+
+    await tapText(/I left my bag/);
+
+    await waitFor(() => expect(findDots().length).toBe(0));
   });
 
   test("it opens from the list without a connection", async () => {

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
+import { CONFIG } from "../../../dev/testing/factories";
+import { buildTime } from "../../../dev/testing/rideFactories";
+import { restartOffline, startWithRide } from "../../../dev/testing/riderActions";
+import { buildAlert } from "../../../dev/testing/ticketFactories";
+
+const ALERT_ROUTE = "POST /alerts";
 
 const harness = setUpAppHarness();
 
@@ -34,4 +40,55 @@ test("SOS replaces an open dialog", async () => {
 
   await screen.findByText("Emergency");
   expect(screen.queryByText("Cancel")).toBeNull();
+});
+
+describe("an alert during a ride", () => {
+  beforeEach(async () => {
+    harness.server.setResponse("GET /config", { ...CONFIG, supportPhone: "+9611654321" });
+    harness.server.setResponse(ALERT_ROUTE, buildAlert());
+    await startWithRide(harness, "in_progress");
+    await tapText("SOS");
+  });
+
+  test("is seen once a reviewer takes it", async () => {
+    await tapText("Alert Zammour");
+    await screen.findByText("Your alert is sent");
+
+    const seenAlert = buildAlert({ seenAt: buildTime(), reviewerName: "Rima" }, { version: 2 });
+    harness.server.emitEvent("ticket:update", seenAlert);
+
+    expect(await screen.findByText("Zammour has seen your alert")).toBeOnTheScreen();
+  });
+
+  test("offers the support number while it is not sent", async () => {
+    harness.server.setErrorResponse(ALERT_ROUTE, 503, "service_unavailable");
+    await tapText("Alert Zammour");
+
+    await tapText("Call Zammour");
+
+    expect(harness.services.links.openDialer).toHaveBeenCalledWith("+9611654321");
+  });
+
+  test("that was made offline is sent once after a restart", async () => {
+    await harness.setOnline(false);
+    await tapText("Alert Zammour");
+    await restartOffline(harness, "persist:safety", "ride-1");
+
+    await harness.setOnline(true);
+
+    await tapText("SOS");
+    await screen.findByText("Your alert is sent");
+    expect(harness.server.getRequests(ALERT_ROUTE)).toMatchObject([{ body: { rideId: "ride-1" } }]);
+  });
+
+  test("can be raised again after I'm safe now", async () => {
+    const safeAlert = buildAlert({ markedSafeAt: buildTime() }, { version: 2 });
+    harness.server.setResponse("POST /alerts/ticket-1/safe", safeAlert);
+    await tapText("Alert Zammour");
+    await screen.findByText("Your alert is sent");
+
+    await tapText("I'm safe now");
+
+    expect(await screen.findByText("Alert Zammour")).toBeOnTheScreen();
+  });
 });

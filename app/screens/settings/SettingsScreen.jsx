@@ -22,6 +22,7 @@ import { signOut } from "../../store/core/sessionThunks";
 import { selectPendingCompletion, selectStoreDebts } from "../../store/driver/driverSlice";
 import { selectAssignedJob } from "../../store/driver/selectors";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { selectQueuedAlert } from "../../store/support/safetySlice";
 import { selectHasUnsentDraft } from "../../store/support/ticketsSlice";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
@@ -32,7 +33,8 @@ const WARNING_SELECTORS = {
   activeJob: (state) => selectActiveRide(state, Role.RIDER) ?? selectAssignedJob(state),
   unsentCompletion: selectPendingCompletion,
   storeDebts: (state) => selectStoreDebts(state).length > 0,
-  unsentMessages: (state) => selectNextQueuedMessage(state) || selectHasUnsentDraft(state),
+  unsentMessages: (state) =>
+    selectNextQueuedMessage(state) || selectHasUnsentDraft(state) || selectQueuedAlert(state),
   unsentApplication: selectHasUnsentInput,
 };
 

@@ -16,6 +16,17 @@ export const TICKET_ENDPOINTS = {
     onQueryStarted: dispatchResponse(ticketCreated),
     extraOptions: { onConfirmed: reportConfirmedTicket },
   },
+  createTicketReply: {
+    onQueryStarted: dispatchResponse(ticketReceived),
+    extraOptions: { onConfirmed: ticketReceived },
+  },
+  markTicketRead: { onQueryStarted: dispatchResponse(ticketReceived), invalidatesTags: [] },
+  createAlert: {
+    // sendQueuedAlert repeats the command, each time with the newest position.
+    extraOptions: { getSubject: () => "", skipLookup: true },
+  },
+  updateAlertPosition: { onQueryStarted: dispatchResponse(ticketReceived), invalidatesTags: [] },
+  markAlertSafe: { onQueryStarted: dispatchResponse(ticketReceived) },
   // leaveRide responds with its ticket. The changed ride comes by socket, which may be down.
   leaveRide: {
     onQueryStarted: dispatchResponse(ticketReceived),

@@ -1,7 +1,8 @@
 from dev.factories.accounts import create_user
+from dev.factories.rides import HAMRA
 from zammour.accounts.models import User
 from zammour.rides.models import Ride
-from zammour.support import service
+from zammour.support import alerts, service
 from zammour.support.models import Ticket
 
 
@@ -15,3 +16,7 @@ def create_ticket(
     """By default the author is the rider of `ride`, or a new user."""
     user = user or (ride.rider if ride else create_user())
     return service.create_ticket(user, body, ride.id if ride else None, is_urgent)
+
+
+def create_alert(user: User | None = None) -> Ticket:
+    return alerts.raise_alert(user or create_user(), HAMRA._asdict())

@@ -11,10 +11,13 @@ from dev.processes import wait_until
 from zammour.deliveries.models import DeliveryOrder
 from zammour.gifts.models import Reservation
 from zammour.rides.models import Ride
+from zammour.support.alerts import MAX_RECENT_ALERTS
+from zammour.support.models import Ticket
 
 POLL_INTERVAL_SECONDS = 0.4
 JOB_TIMEOUT_SECONDS = 150
 CANCEL_PROBABILITY = 0.1
+ALERT_PROBABILITY = 0.3
 
 
 @dataclass
@@ -24,6 +27,7 @@ class Customer:
     store_id: str
     gift_id: str
     gift_store_id: str
+    alert_count: int = 0
 
     def take_step(self) -> None:
         self.client.random.choice([self._take_ride, self._send_delivery, self._reserve_gift])()
@@ -40,10 +44,20 @@ class Customer:
             return
         client.journal.pins_by_ride_id[ride["id"]] = ride["pin"]
         path = f"/rides/{ride['id']}"
+        if client.random.random() < ALERT_PROBABILITY:
+            self._raise_alert()
         if client.random.random() < CANCEL_PROBABILITY:
             client.send_command(Ride, f"{path}/cancel")
         if self._wait_for_end(path)["state"] == "completed":
             client.send_command(Ride, f"{path}/rating", rating=client.random.randint(1, 5))
+
+    def _raise_alert(self) -> None:
+        if self.alert_count == MAX_RECENT_ALERTS:
+            return
+        self.alert_count += 1
+        alert = self.client.send_command(Ticket, "/alerts", position=HAMRA._asdict())
+        self.client.send_command(Ticket, f"/tickets/{alert['id']}/replies", body="In Hamra.")
+        self.client.send_command(Ticket, f"/alerts/{alert['id']}/safe")
 
     def _send_delivery(self) -> None:
         client = self.client

@@ -12,6 +12,7 @@ from zammour.core.text import convert_to_camel_case
 from zammour.deliveries.models import DeliveryOrder
 from zammour.gifts.models import Reservation
 from zammour.rides.models import Ride
+from zammour.support.models import Ticket
 
 EXPECTED_OUTCOMES = {200, 201, 204, 409, 503, "disconnected"}
 
@@ -23,6 +24,7 @@ WRITE_ONCE_COLUMNS = {
     ],
     DeliveryOrder: ["fee_lbp", "fee_accepted_at", "picked_up_at", "ended_at"],
     Reservation: ["collected_at"],
+    Ticket: ["created_at"],
 }
 API_FIELD_NAMES = {"assigned_at": "accepted_at", "fee_accepted_at": "accepted_at"}
 
@@ -43,6 +45,10 @@ CONSISTENCY_QUERIES = {
     "Ratings were not counted exactly once for driver": """
         SELECT user_id FROM driver_profiles WHERE rating_count <>
             (SELECT count(rating) FROM rides WHERE driver_id = driver_profiles.user_id)
+    """,
+    "Reply was not stored exactly once for alert": """
+        SELECT id FROM tickets WHERE marked_safe_at IS NOT NULL AND
+            (SELECT count(*) FROM ticket_replies WHERE ticket_id = tickets.id) <> 1
     """,
     "Net charge is wrong for reservation": """
         SELECT id FROM reservations
@@ -69,6 +75,7 @@ CONSISTENCY_QUERIES = {
 UNFINISHED_ROW_QUERIES = {
     "Unfinished ride": "SELECT id FROM rides WHERE ended_at IS NULL",
     "Unfinished order": "SELECT id FROM delivery_orders WHERE ended_at IS NULL",
+    "Alert not marked safe": "SELECT id FROM tickets WHERE marked_safe_at IS NULL",
     "Open offer": "SELECT id FROM offers WHERE state IN ('pending', 'accepted')",
     "Busy driver": "SELECT user_id FROM driver_profiles WHERE status = 'busy'",
     "Unexpired reservation": "SELECT id FROM reservations WHERE state = 'reserved'",

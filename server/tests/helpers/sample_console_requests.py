@@ -7,7 +7,7 @@ from dev.factories.gifts import create_gift
 from dev.factories.photos import create_upload
 from dev.factories.rides import create_held_award, create_ride
 from dev.factories.stores import create_counter_staff, create_store
-from dev.factories.support import create_ticket
+from dev.factories.support import create_alert, create_ticket
 from tests.helpers.sample_requests import SampleRequest, create_complete_draft
 from zammour.applications.service import submit_application
 
@@ -67,6 +67,10 @@ def build_ticket_request():
 
 
 CONSOLE_REQUEST_BUILDERS = {
+    "console.alerts.*": lambda: build_reviewer_request({"ticket_id": create_alert().id}),
+    "console.job_maps.*": lambda: build_reviewer_request(
+        {"ride_id": create_ride(state="in_progress").id, "delivery_id": create_delivery().id}
+    ),
     "console.applications.*": build_application_request,
     "console.flags.*": lambda: build_reviewer_request(
         {"job_id": create_delivery(state="picked_up").id, "outcome": "cancel"}

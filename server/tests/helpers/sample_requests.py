@@ -14,7 +14,7 @@ from dev.factories.points import create_member
 from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from dev.factories.saved_places import create_saved_place
 from dev.factories.stores import create_counter_staff, create_store
-from dev.factories.support import create_ticket
+from dev.factories.support import create_alert, create_ticket
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import build_location, build_ride_body
 from zammour.accounts.models import User
@@ -252,6 +252,14 @@ API_REQUEST_BUILDERS = {
     "stores.list_stores": lambda: SampleRequest(create_store().owner),
     "support.create_ticket": build_ticket_request,
     "support.get_ticket": partial(build_owner_request, "ticket_id", create_ticket),
+    "support.create_ticket_reply": partial(
+        build_owner_request, "ticket_id", create_ticket, body="Thanks"
+    ),
+    "support.mark_ticket_read": partial(
+        build_owner_request, "ticket_id", create_ticket, replyCount=1
+    ),
+    "support.create_alert": partial(build_user_request, position=HAMRA._asdict()),
+    "support.*_alert_*": partial(build_owner_request, "ticket_id", create_alert, **HAMRA._asdict()),
     "support.leave_ride": partial(build_ride_request, "in_progress", "rider"),
     "tiles.*": lambda: SampleRequest(None, {"zoom": 10, "x": 612, "y": 409}),
     "tracking.*": lambda: build_user_request(

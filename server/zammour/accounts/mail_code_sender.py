@@ -1,4 +1,4 @@
-"""Sends sign-in codes through the operator's email-to-SMS gateway."""
+"""Sends sign-in codes and on-call texts through the operator's email-to-SMS gateway."""
 
 import logging
 import re
@@ -63,8 +63,10 @@ class MailCodeSender:
         self.mail.init_app(app)
 
     def send(self, phone: str, code: str) -> None:
+        self.send_text(phone, gettext("Your Zammour code is %(code)s", code=code))
+
+    def send_text(self, phone: str, body: str) -> None:
         recipient = self.settings.sms_gateway_address.format(phone=phone.removeprefix("+"))
-        body = gettext("Your Zammour code is %(code)s", code=code)
         is_accepted = False
         try:
             with Timeout(SMTP_TIMEOUT_SECONDS, TimeoutError), self.mail.connect() as connection:

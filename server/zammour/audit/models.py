@@ -16,6 +16,7 @@ class AuditAction(StrEnum):
     APPLICATION_APPROVED = "application.approved"
     APPLICATION_FLAGGED = "application.flagged"
     APPLICATION_REJECTED = "application.rejected"
+    ALERT_TAKEN = "ticket.alert_taken"
     TICKET_ANSWERED = "ticket.answered"
     TICKET_CLOSED = "ticket.closed"
     DELIVERY_COMPLETED = "ticket.delivery_completed"

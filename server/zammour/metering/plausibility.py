@@ -81,6 +81,16 @@ def select_plausible_segments(
     return kept_segments
 
 
+def select_plausible_fixes(
+    fixes: Iterable[Fix], start: Fix, route_path: list[Coordinate]
+) -> list[Fix]:
+    """Return the accurate fixes of the plausible segments, in order."""
+    limits = get_gps_limits()
+    accurate_fixes = sorted(fix for fix in fixes if is_accurate(fix, limits))
+    segments = select_plausible_segments(accurate_fixes, start, route_path)
+    return [fix for segment in segments if not segment.may_be_spoofed for fix in segment.fixes]
+
+
 def select_usable_fixes(
     fixes: Iterable[Fix], start_timestamp: float, end_timestamp: float
 ) -> list[Fix]:

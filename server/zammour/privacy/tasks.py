@@ -16,11 +16,14 @@ from zammour.core.storage.transactions import run_after_commit
 from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
 from zammour.rides.retention import delete_fixes_before, erase_booking_details_before
+from zammour.support.alerts import erase_alert_positions_before
 
 
 @shared_task
 def delete_expired_traces() -> None:
-    delete_fixes_before(get_now() - timedelta(days=get_settings().trace_retention_days))
+    cutoff = get_now() - timedelta(days=get_settings().trace_retention_days)
+    delete_fixes_before(cutoff)
+    erase_alert_positions_before(cutoff)
 
 
 @shared_task

@@ -8,9 +8,12 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from zammour.core.coordinates import Coordinate
+from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.geo.routing import Route
 from zammour.metering.measurement import Measurement, measure_trip
+from zammour.metering.plausibility import select_plausible_fixes
+from zammour.metering.route_following import PIN_RADIUS_METERS
 from zammour.pricing.fixes import Fix
 from zammour.rides.models import Ride, RideFix
 
@@ -58,6 +61,13 @@ def measure_driven_route(ride: Ride) -> Route | None:
         return None
     duration_seconds = round((last_fix_at - ride.started_at).total_seconds())
     return Route(measurement.meters, duration_seconds, measurement.path, is_approximate=False)
+
+
+def fetch_plausible_fixes(ride: Ride) -> list[Fix]:
+    """Return the ride's trace so far, in order, without jumps and spoofed positions."""
+    assert ride.started_at, f"Ride {ride.id} in state {ride.state} has not started"
+    start = Fix(ride.started_at.timestamp(), ride.pickup, PIN_RADIUS_METERS)
+    return select_plausible_fixes(_fetch_ride_fixes(ride, get_now()), start, ride.trip.path)
 
 
 def _fetch_ride_fixes(ride: Ride, ended_at: datetime) -> list[Fix]:

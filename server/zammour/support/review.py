@@ -1,4 +1,4 @@
-"""Answering and closing tickets, and opening those that a suspension causes."""
+"""Taking, answering and closing tickets, and opening those that a suspension causes."""
 
 from collections.abc import Iterable
 from uuid import UUID
@@ -22,6 +22,18 @@ def create_suspension_tickets(
     db.session.add_all(Ticket(**columns, delivery_order=order) for order in orders)
 
 
+def assign_alert(ticket_id: UUID, reviewer: User) -> Ticket | None:
+    """Assign an alert to `reviewer`. Return None if the ticket is not an unassigned alert."""
+    ticket = lock_row(Ticket, Ticket.id == ticket_id)
+    if ticket.kind != TicketKind.ALERT or ticket.assigned_at:
+        return None
+    ticket.assignee = reviewer
+    ticket.assigned_at = get_now()
+    ticket.escalation_due_at = None
+    publish_ticket(ticket)
+    return ticket
+
+
 def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
     ticket = lock_row(Ticket, Ticket.id == ticket_id)
     if ticket.state == TicketState.CLOSED:
@@ -35,5 +47,6 @@ def reply_to_ticket(ticket_id: UUID, reviewer: User, body: str) -> Ticket:
 def close_ticket(ticket_id: UUID) -> Ticket:
     ticket = lock_row(Ticket, Ticket.id == ticket_id)
     ticket.apply_transition(TicketState.CLOSED)
+    ticket.closed_at = get_now()
     publish_ticket(ticket)
     return ticket

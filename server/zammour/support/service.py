@@ -3,21 +3,24 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import defer, joinedload, selectinload
 
 from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
 from zammour.core.errors import ConflictError
 from zammour.core.http.pagination import Cursor, Page, fetch_page
+from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
-from zammour.core.storage.transactions import count_rows, get_row, insert_row
+from zammour.core.storage.transactions import count_rows, get_row, insert_row, lock_row
+from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.cancellation import leave_ride
 from zammour.rides.models import Ride
-from zammour.rides.queries import get_ride
-from zammour.support.models import Ticket, TicketKind, TicketState
+from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
 from zammour.support.notifications import publish_ticket
+from zammour.support.ticket_jobs import resolve_job
 
 MAX_OPEN_TICKETS = 20
+MAX_USER_REPLIES = 100
 
 
 def _build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
@@ -25,11 +28,41 @@ def _build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
 
 
 def create_ticket(
-    user: User, body: str, ride_id: UUID | None = None, is_urgent: bool = False
+    user: User,
+    body: str,
+    ride_id: UUID | None = None,
+    is_urgent: bool = False,
+    delivery_id: UUID | None = None,
 ) -> Ticket:
-    ride = get_ride(ride_id, user) if ride_id else None
+    job = resolve_job(user, ride_id, delivery_id)
     _enforce_open_ticket_limit(lock_user(user.id))
-    ticket = insert_row(Ticket(user=user, ride=ride, body=body, is_urgent=is_urgent))
+    ticket = insert_row(Ticket(user=user, job=job, body=body, is_urgent=is_urgent))
+    publish_ticket(ticket)
+    return ticket
+
+
+def add_user_reply(ticket_id: UUID, user: User, body: str) -> Ticket:
+    """Append the user's reply, which reopens a ticket that was closed within REOPEN_PERIOD."""
+    ticket = lock_ticket(ticket_id, user)
+    if ticket.reopenable_until and ticket.reopenable_until <= get_now():
+        raise ConflictError("ticket_closed", f"Ticket {ticket.id} can no longer be reopened")
+    if sum(reply.is_from_user for reply in ticket.replies) >= MAX_USER_REPLIES:
+        raise ConflictError(
+            "too_many_replies", f"A user may reply at most {MAX_USER_REPLIES} times"
+        )
+    if ticket.state == TicketState.CLOSED:
+        ticket.apply_transition(TicketState.OPEN)
+        ticket.closed_at = None
+    ticket.replies.append(TicketReply(author=user, body=body, is_from_user=True))
+    ticket.version += 1  # A new reply alone would not update the ticket's row.
+    publish_ticket(ticket)
+    return ticket
+
+
+def mark_replies_read(ticket_id: UUID, user: User, reply_count: int) -> Ticket:
+    """Mark the first `reply_count` replies as read. One that arrived meanwhile stays unread."""
+    ticket = lock_ticket(ticket_id, user)
+    ticket.read_reply_count = max(ticket.read_reply_count, min(reply_count, len(ticket.replies)))
     publish_ticket(ticket)
     return ticket
 
@@ -53,12 +86,18 @@ def get_ticket(ticket_id: UUID, user: User) -> Ticket:
     return get_row(Ticket, Ticket.id == ticket_id, _build_visibility_condition(user.id))
 
 
+def lock_ticket(ticket_id: UUID, user: User) -> Ticket:
+    return lock_row(Ticket, Ticket.id == ticket_id, _build_visibility_condition(user.id))
+
+
 def list_tickets(user: User, cursor: Cursor | None, limit: int) -> Page[Ticket]:
     statement = (
         select(Ticket)
         .where(_build_visibility_condition(user.id))
         .options(
-            joinedload(Ticket.ride).defer(Ride.trip),
+            joinedload(Ticket.ride).options(defer(Ride.trip), joinedload(Ride.driver)),
+            joinedload(Ticket.delivery_order).joinedload(DeliveryOrder.driver),
+            joinedload(Ticket.assignee),
             selectinload(Ticket.replies),
         )
     )

@@ -70,7 +70,16 @@ def format_relative_time(past_time: datetime) -> str:
     return gettext("Just now")
 
 
+def format_age(past_time: datetime) -> str:
+    """Like format_relative_time, but count the first minute in seconds."""
+    seconds = max(0, int((get_now() - past_time).total_seconds()))
+    if seconds < 60:
+        return gettext("%(seconds)s s ago", seconds=seconds)
+    return format_relative_time(past_time)
+
+
 TEMPLATE_FILTERS = (
+    format_age,
     format_number,
     format_money,
     format_dollar_equivalent,

@@ -1,29 +1,34 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
-import { useGetRideQuery } from "../../../api/generated/endpoints";
+import { useStore } from "react-redux";
+import { JobType } from "../../../api/generated/enums";
 import Screen from "../../../components/screen/Screen";
-import QueryContent from "../../../components/status/QueryContent";
 import Text from "../../../components/text/Text";
+import { selectStoreOrder } from "../../../store/deliveries/selectors";
 import { selectRide } from "../../../store/rides/ridesSlice";
+import { buildTicketJob } from "../../../store/support/activeJob";
 import TicketForm from "./TicketForm";
+
+/** The route has a TicketJob, the ID of a stored ride or order, or none of these. */
+function findRouteJob(state, { job, rideId, deliveryId } = {}) {
+  const ride = selectRide(state, rideId);
+  if (ride) return buildTicketJob(JobType.RIDE, ride);
+  const order = selectStoreOrder(state, deliveryId);
+  return order ? buildTicketJob(JobType.DELIVERY, order) : job;
+}
 
 export default function NewTicketScreen({ navigation, route }) {
   const { t } = useTranslation("help");
-  const rideId = route.params?.rideId;
-  const ride = useSelector((state) => (rideId ? selectRide(state, rideId) : null));
-  const rideQuery = useGetRideQuery({ rideId }, { skip: ride !== undefined });
+  const store = useStore();
+  const [initialJob] = useState(() => findRouteJob(store.getState(), route.params));
 
   return (
     <Screen header={{ title: t("form.title") }}>
       <Text color="textSecondary">{t("form.introduction")}</Text>
-      <QueryContent query={{ ...rideQuery, currentData: ride }}>
-        {() => (
-          <TicketForm
-            initialJob={ride}
-            onSent={(ticket) => navigation.replace("Ticket", { ticketId: ticket.id })}
-          />
-        )}
-      </QueryContent>
+      <TicketForm
+        initialJob={initialJob}
+        onSent={(ticket) => navigation.replace("Ticket", { ticketId: ticket.id })}
+      />
     </Screen>
   );
 }

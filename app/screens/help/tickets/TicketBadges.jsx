@@ -5,7 +5,7 @@ import { getTicketStatus } from "./tickets";
 
 const STATUS_TONES = {
   waiting: "warning",
-  unread: "accent",
+  unread: "brand",
   answered: "success",
   closed: "neutral",
 };

@@ -1,3 +1,5 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -10,9 +12,15 @@ import Column from "../../../components/layout/Column";
 import ListRow from "../../../components/lists/ListRow";
 import Icon from "../../../components/text/Icon";
 import { useCommand } from "../../../hooks/useCommand";
-import { draftChanged, GENERAL_DRAFT_KEY, selectDraft } from "../../../store/support/ticketsSlice";
+import { buildJobReference, selectActiveTicketJob } from "../../../store/support/activeJob";
+import {
+  draftChanged,
+  formClosed,
+  GENERAL_DRAFT_KEY,
+  selectDraft,
+} from "../../../store/support/ticketsSlice";
 import { buildFieldRules } from "../../../utils/validation";
-import RideField from "./RideField";
+import JobField from "./JobField";
 
 function UrgencyField({ isUrgent, onChange }) {
   const { t } = useTranslation("help");
@@ -44,16 +52,20 @@ export default function TicketForm({ initialJob = null, onSent }) {
   const draftKey = initialJob?.id ?? GENERAL_DRAFT_KEY;
   const storedDraft = useSelector((state) => selectDraft(state, draftKey));
   const draft = storedDraft ?? { body: "", job: initialJob, isUrgent: false };
-  const { body, job, isUrgent } = draft;
+  const activeJob = useSelector(selectActiveTicketJob);
+  const job = draft.job ?? activeJob;
+  const { body, isUrgent } = draft;
   const { control, handleSubmit } = useForm({ values: { body } });
   const createTicket = useCommand(useCreateTicketMutation(), { onSuccess: onSent });
 
+  useFocusEffect(useCallback(() => () => dispatch(formClosed(draftKey)), [dispatch, draftKey]));
+
   function updateDraft(changes) {
-    dispatch(draftChanged({ draftKey, draft: { ...draft, ...changes } }));
+    dispatch(draftChanged({ draftKey, draft: { body, job, isUrgent, ...changes } }));
   }
 
   const submitForm = handleSubmit(() =>
-    createTicket.send({ body: { body, rideId: job?.id, isUrgent } }),
+    createTicket.send({ body: { body, isUrgent, ...buildJobReference(job) } }),
   );
 
   return (
@@ -69,7 +81,11 @@ export default function TicketForm({ initialJob = null, onSent }) {
         placeholder={t("form.bodyPlaceholder")}
         multiline
       />
-      <RideField ride={job} onChange={(value) => updateDraft({ job: value })} />
+      <JobField
+        job={job}
+        isRequired={activeJob !== null}
+        onChange={(value) => updateDraft({ job: value })}
+      />
       <UrgencyField isUrgent={isUrgent} onChange={(value) => updateDraft({ isUrgent: value })} />
       <Button
         title={t("form.submit")}

@@ -12,7 +12,7 @@ import EmptyState from "../../../components/status/EmptyState";
 import Text from "../../../components/text/Text";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useServerNow } from "../../../hooks/useServerNow";
-import { selectTicket, selectUnreadTicketIds } from "../../../store/support/ticketsSlice";
+import { selectTicket } from "../../../store/support/ticketsSlice";
 import { formatDay } from "../../../utils/dates";
 import { isolateText } from "../../../utils/text";
 import TicketBadges from "./TicketBadges";
@@ -22,7 +22,7 @@ function TicketRow({ listedTicket, nowMs, onPress }) {
   const { t } = useTranslation("help");
   // Socket events update the slice and not the list's cached pages, so prefer the slice's copy.
   const ticket = useSelector((state) => selectTicket(state, listedTicket.id)) ?? listedTicket;
-  const isUnread = useSelector(selectUnreadTicketIds).includes(ticket.id);
+  const isUnread = ticket.unreadReplyCount > 0;
   const lastReply = ticket.replies.at(-1);
 
   return (
@@ -37,7 +37,9 @@ function TicketRow({ listedTicket, nowMs, onPress }) {
         </Text>
         {lastReply && (
           <Text variant="secondary" numberOfLines={2}>
-            {t("tickets.lastReply", { reply: lastReply.body })}
+            {t(lastReply.isFromUser ? "tickets.ownLastReply" : "tickets.lastReply", {
+              reply: lastReply.body,
+            })}
           </Text>
         )}
       </Column>

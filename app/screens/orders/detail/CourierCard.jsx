@@ -32,7 +32,7 @@ export default function CourierCard({ order }) {
           icon="help-buoy"
           variant="secondary"
           isCompact
-          onPress={() => navigation.navigate("NewTicket")}
+          onPress={() => navigation.navigate("NewTicket", { deliveryId: order.id })}
         />
       )}
     </Card>

@@ -112,3 +112,18 @@ def test_reviewer_closes_delivery_of_suspended_courier(console, outcome, expecte
     console.submit_form(f"/console/tickets/{ticket_id}/delivery/{outcome}")
 
     assert order.state == expected_state
+
+
+def test_ticket_lists_earlier_tickets_of_its_author(console):
+    earlier_ticket = close_ticket(create_ticket(body="My scarf is gone.").id)
+    ticket = create_ticket(earlier_ticket.user)
+
+    assert "My scarf is gone." in console.get(f"/console/tickets/{ticket.id}").text
+
+
+@pytest.mark.parametrize("state", DeliveryState)
+def test_ticket_shows_order_in_any_state(console, state):
+    ticket = create_ticket()
+    ticket.job = create_delivery(state=state)
+
+    assert ticket.job.store.name in console.get(f"/console/tickets/{ticket.id}").text

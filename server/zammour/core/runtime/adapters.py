@@ -13,12 +13,15 @@ class Clock(Protocol):
 
 
 class CodeDeliveryError(Exception):
-    """The gateway did not accept a sign-in code."""
+    """The gateway did not accept a message."""
 
 
 class CodeSender(Protocol):
     def send(self, phone: str, code: str) -> None:
         """Send `code` to the E.164 number `phone`, or raise CodeDeliveryError."""
+
+    def send_text(self, phone: str, body: str) -> None:
+        """Like `send`, for any other message."""
 
 
 class PushPayload(TypedDict):

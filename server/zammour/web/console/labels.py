@@ -62,6 +62,7 @@ VEHICLE_COLOURS = {
 TICKET_STATES = {"open": lazy_gettext("Open"), "closed": lazy_gettext("Closed")}
 
 TICKET_DESCRIPTIONS = {
+    "alert": lazy_gettext("Safety alert"),
     "left_ride": lazy_gettext("The rider says they have left this ride. Call them now."),
     "suspension": lazy_gettext("This account was suspended during a ride or delivery."),
 }
@@ -125,6 +126,7 @@ AUDIT_ACTIONS = {
     "application.approved": lazy_gettext("Approved an application"),
     "application.flagged": lazy_gettext("Requested changes"),
     "application.rejected": lazy_gettext("Rejected an application"),
+    "ticket.alert_taken": lazy_gettext("Took a safety alert"),
     "ticket.answered": lazy_gettext("Replied to a ticket"),
     "ticket.closed": lazy_gettext("Closed a ticket"),
     "ticket.delivery_completed": lazy_gettext("Marked an order as delivered"),

@@ -17,11 +17,13 @@ from zammour.web.console.errors import register_error_pages
 from zammour.web.console.idempotency import record_submission, replay_submission
 from zammour.web.console.navigation import get_page_path, get_pending_counts, keep_list_parameters
 from zammour.web.console.sections import (
+    alerts,
     applications,
     audit,
     flags,
     gifts,
     holds,
+    job_maps,
     rides,
     sign_in,
     stores,
@@ -32,6 +34,8 @@ from zammour.web.console.sections import (
 blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
 for section in (sign_in, applications, tickets, flags, holds, rides, stores, gifts, users, audit):
     blueprint.register_blueprint(section.blueprint)
+blueprint.register_blueprint(alerts.blueprint)
+blueprint.register_blueprint(job_maps.blueprint)
 register_error_pages(blueprint)
 blueprint.add_app_template_global(uuid4)
 blueprint.url_defaults(keep_list_parameters)

@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from flask import Blueprint, abort, flash, g, redirect, request, url_for
+from flask import Blueprint, abort, flash, g, get_template_attribute, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
@@ -11,16 +12,26 @@ from wtforms import BooleanField, Field, ValidationError
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.http.pagination import fetch_page
+from zammour.core.http.rate_limits import limiter
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
 from zammour.deliveries.cancellation import close_delivery
-from zammour.support.models import Ticket, TicketReply, TicketState
+from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
 from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import MultilineTextField
-from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
+from zammour.web.console.navigation import get_pending_counts
+from zammour.web.console.pages import (
+    get_first_item,
+    get_request_cursor,
+    render_page,
+    render_section,
+)
+from zammour.web.console.sections.alerts import assign_alert_to_reviewer, describe_positions
+
+OTHER_TICKET_COUNT = 10
 
 blueprint = Blueprint("tickets", __name__, url_prefix="/tickets")
 
@@ -38,12 +49,21 @@ class AnswerForm(FlaskForm):
 
 @blueprint.get("")
 @blueprint.get("/<uuid:ticket_id>")
+@limiter.exempt  # An alert must open, and take a reply, while Redis is down.
 @require_reviewer
 def show_tickets(ticket_id: UUID | None = None) -> ResponseReturnValue:
     return _render_tickets(ticket_id, AnswerForm())
 
 
+@blueprint.get("/<uuid:ticket_id>/replies")
+@require_reviewer
+def show_replies(ticket_id: UUID) -> str:
+    render_replies = get_template_attribute("console/macros/tickets.html", "render_replies")
+    return render_replies(get_row(Ticket, Ticket.id == ticket_id))
+
+
 @blueprint.post("/<uuid:ticket_id>")
+@limiter.exempt
 @require_reviewer
 def answer_ticket(ticket_id: UUID) -> ResponseReturnValue:
     form = AnswerForm()
@@ -67,6 +87,7 @@ def close_linked_delivery(ticket_id: UUID, outcome: str) -> ResponseReturnValue:
 
 
 def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
+    assign_alert_to_reviewer(ticket_id)
     if form.body.data:
         ticket = reply_to_ticket(ticket_id, g.reviewer, form.body.data)
         record_audit_entry(g.reviewer, AuditAction.TICKET_ANSWERED, ticket, ticket.user)
@@ -95,4 +116,26 @@ def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnV
         rank=~Ticket.is_urgent if is_queue else None,
     )
     ticket = ticket or get_first_item(page)
-    return render_section("tickets", page, state=state, ticket=ticket, form=form)
+    context = {"ticket": ticket, "form": form, "other_tickets": _list_other_tickets(ticket)}
+    if ticket_id and ticket and ticket.kind == TicketKind.ALERT:
+        return render_page(
+            "alert.html",
+            section="tickets",
+            reviewer=g.reviewer,
+            pending_counts=get_pending_counts(),
+            positions=describe_positions(ticket),
+            **context,
+        )
+    return render_section("tickets", page, state=state, **context)
+
+
+def _list_other_tickets(ticket: Ticket | None) -> Sequence[Ticket]:
+    if ticket is None:
+        return []
+    statement = (
+        select(Ticket)
+        .where(Ticket.user_id == ticket.user_id, Ticket.id != ticket.id)
+        .order_by(Ticket.created_at.desc())
+        .limit(OTHER_TICKET_COUNT)
+    )
+    return db.session.scalars(statement).all()

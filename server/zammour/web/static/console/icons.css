@@ -6,6 +6,10 @@
   mask-image: url("../vendor/icons/alert-circle.svg");
 }
 
+.icon-call {
+  mask-image: url("../vendor/icons/call.svg");
+}
+
 .icon-checkmark-circle {
   mask-image: url("../vendor/icons/checkmark-circle.svg");
 }
@@ -24,6 +28,14 @@
 
 .icon-search {
   mask-image: url("../vendor/icons/search.svg");
+}
+
+.icon-shield {
+  mask-image: url("../vendor/icons/shield.svg");
+}
+
+.icon-volume-mute {
+  mask-image: url("../vendor/icons/volume-mute.svg");
 }
 
 /* The sidebar's icons, named after the keys of labels.SECTIONS. */

@@ -1,5 +1,7 @@
+import "./alert-banner.js";
 import "./dialogs.js";
 import "./forms.js";
+import "./live-fragments.js";
 import "./pending-counts.js";
 
 // A form with errors is rendered at its POST URL. Replace that history entry with the page's GET

@@ -3,7 +3,7 @@
   --font-size-button: var(--font-size-body);
 
   display: grid;
-  grid-template-columns: 240px minmax(0, 1fr);
+  grid-template: "sidebar alerts" auto "sidebar main" 1fr / 240px minmax(0, 1fr);
   min-block-size: 100dvh;
 }
 
@@ -15,6 +15,7 @@
 .sidebar {
   position: sticky;
   inset: 0 auto auto;
+  grid-area: sidebar;
   display: flex;
   flex-direction: column;
   inline-size: auto;
@@ -97,7 +98,7 @@
 
 @media (width < 800px) {
   .shell {
-    grid-template: auto 1fr / minmax(0, 1fr);
+    grid-template: "alerts" auto "top-bar" auto "main" 1fr / minmax(0, 1fr);
   }
 
   .top-bar {

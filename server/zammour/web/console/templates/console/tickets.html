@@ -9,9 +9,11 @@
   {% call lists.render_item(
     url_for(".show_tickets", ticket_id=item.id), item.user | format_user_name, caption, item == ticket, item.created_at
   ) %}
-    {% if item.is_urgent %}
+    {% if item.kind == "alert" %}
+      {{ display.render_badge("danger", _("Alert")) }}
+    {% elif item.is_urgent %}
       {{ display.render_badge("danger", _("Urgent")) }}
-    {% elif item.replied_at %}
+    {% elif item.replies and not item.replies[-1].is_from_user %}
       {{ display.render_badge("success", _("Replied")) }}
     {% endif %}
   {% endcall %}

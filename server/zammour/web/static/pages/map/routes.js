@@ -53,11 +53,12 @@ export function createRouteLines(map) {
     animateCurrentLeg,
 
     /** Each route is a list of `{ lat, lng }`. A `currentRoute` with a new end draws in. */
-    setRoutes({ currentRoute = [], upcomingRoute = [] }) {
+    setRoutes({ currentRoute = [], upcomingRoute = [], isAnimated = true }) {
       map.getSource("upcoming-leg").setData(buildLineString(upcomingRoute));
       map.getSource("current-leg").setData(buildLineString(currentRoute));
       const end = currentRoute.at(-1);
-      if (end?.lat !== currentEnd?.lat || end?.lng !== currentEnd?.lng) animateCurrentLeg();
+      const hasNewEnd = end?.lat !== currentEnd?.lat || end?.lng !== currentEnd?.lng;
+      if (isAnimated && hasNewEnd) animateCurrentLeg();
       currentEnd = end;
     },
 

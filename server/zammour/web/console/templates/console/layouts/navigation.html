@@ -13,6 +13,7 @@
       <button class="button icon-button menu-button" popovertarget="sidebar" aria-label="{{ _('Menu') }}">{{ render_icon("menu") }}</button>
       {{ render_brand() }}
     </header>
+    {% include "console/partials/alert_banner.html" %}
     <aside class="sidebar" id="sidebar" popover>
       {{ render_brand() }}
       <nav aria-label="{{ _('Reviewer console') }}" {{ "data-urgent" if pending_counts["urgentTickets"] }}>
@@ -30,6 +31,7 @@
         {% endfor %}
       </nav>
       <div class="sidebar-footer">
+        <button class="language-toggle tone-warning" id="enable-sound" hidden>{{ render_icon("volume-mute") }}{{ _("Turn on alert sound") }}</button>
         {{ render_language_toggle(page_path) }}
         {% call forms.render_form(url_for("console.sign_in.sign_out"), class="row") %}
           {{ display.render_avatar(reviewer.name) }}

@@ -8,5 +8,6 @@
   <link rel="stylesheet" href="{{ url_for('static', filename='console/forms.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/sections.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/icons.css') }}">
+  <link rel="stylesheet" href="{{ url_for('static', filename='console/alerts.css') }}">
   <script type="module" src="{{ url_for('static', filename='console/main.js') }}"></script>
 {% endblock %}

@@ -1,8 +1,7 @@
 {% import "console/macros/display.html" as display %}
-{% import "console/macros/forms.html" as forms %}
+{% import "console/macros/tickets.html" as tickets with context %}
 
 {% set ride, order = ticket.ride, ticket.delivery_order %}
-{% set answer_url = url_for(".answer_ticket", ticket_id=ticket.id) %}
 
 {% call display.render_item_header(ticket.user | format_user_name, ticket.user) %}
   {{ display.render_badge("danger", _("Urgent")) if ticket.is_urgent }}
@@ -10,57 +9,20 @@
 {% endcall %}
 
 <div class="card stack">
-  <div class="message">
-    <p dir="auto">{{ ticket.body | isolate_phone_numbers or labels.TICKET_DESCRIPTIONS[ticket.kind] }}</p>
-    <span class="secondary">{{ ticket.created_at | format_datetime }}</span>
-  </div>
-  {% for reply in ticket.replies %}
-    <div class="message message-reply">
-      <p dir="auto">{{ reply.body | isolate_phone_numbers }}</p>
-      <span class="secondary"><bdi>{{ reply.author | format_user_name }}</bdi> · {{ reply.created_at | format_datetime }}</span>
-    </div>
-  {% endfor %}
-  {# If another reviewer closed the ticket during the reply, the form stays with the unsent text. #}
-  {% if ticket.state == "open" or form.body.data %}
-    {% call forms.render_form(answer_url, id="answer", warns_unsaved=true) %}
-      {% if ticket.state == "closed" %}
-        {% set hint = _("This reply was not sent.") %}
-      {% elif not ticket.is_visible_to_user %}
-        {% set hint = _("Only reviewers can read this ticket.") %}
-      {% elif ticket.user.suspended_at %}
-        {% set hint = _("This account is suspended, so they cannot read a reply. Call them instead.") %}
-      {% elif ticket.user.locale == "ar" %}
-        {% set hint = _("They read your reply in the app, which they use in Arabic.") %}
-      {% else %}
-        {% set hint = _("They read your reply in the app, which they use in English.") %}
-      {% endif %}
-      {{ forms.render_field(form.body, hint, rows=3, dir="auto") }}
-    {% endcall %}
+  {% if ticket.kind == "alert" %}
+    <a class="button button-danger" href="{{ url_for('.show_tickets', ticket_id=ticket.id) }}">{{ _("Open the alert's map") }}</a>
   {% endif %}
-  {% if ticket.state == "open" %}
-    <div class="row wrap end">
-      {% call forms.render_confirmed_action(
-        "close",
-        _("Close ticket"),
-        _("Close this ticket?"),
-        answer_url,
-        tone="neutral",
-        form="answer",
-        name=form.closes_ticket.name,
-        value="y"
-      ) %}
-        <p>{{ _("A reply that you typed is sent first. Nobody can reply afterwards.") }}</p>
-        {% if ticket.kind != "help" and not (ride or order).ended_at %}
-          {{ display.render_notice("warning", _("Its ride or order has not ended. Close that first if the driver cannot.")) }}
-        {% endif %}
-      {% endcall %}
-      <button class="button button-primary" form="answer">{{ _("Send reply") }}</button>
-    </div>
-  {% endif %}
+  {{ tickets.render_message(ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind], ticket.user, ticket.created_at, true) }}
+  <div class="stack" data-refresh-url="{{ url_for('.show_replies', ticket_id=ticket.id) }}">{{ tickets.render_replies(ticket) }}</div>
+  {{ tickets.render_answer_form(ticket, form) }}
 </div>
 
 {% if ride %}
   {% include "console/partials/ride.html" %}
 {% elif order %}
   {% include "console/partials/delivery.html" %}
+{% endif %}
+
+{% if other_tickets %}
+  <div class="card">{{ tickets.render_other_tickets(other_tickets) }}</div>
 {% endif %}

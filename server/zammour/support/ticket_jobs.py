@@ -1,0 +1,98 @@
+"""The rides and orders that a ticket can refer to."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import defer, joinedload
+
+from zammour.accounts.models import User
+from zammour.core.locales import LocalizedText
+from zammour.core.storage.database import db
+from zammour.deliveries.models import DeliveryOrder
+from zammour.deliveries.queries import get_delivery
+from zammour.dispatch.models import JobType
+from zammour.geo.places.reverse_geocoding import describe_area
+from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
+from zammour.rides.queries import build_participant_condition, get_ride
+
+RECENT_JOB_COUNT = 20
+
+Job = Ride | DeliveryOrder
+
+
+@dataclass(frozen=True)
+class JobSummary:
+    type: JobType
+    id: UUID
+    state: str
+    driver_name: str | None
+    fare_lbp: int | None
+    created_at: datetime
+    ended_at: datetime | None
+    destination_name: LocalizedText | None = None
+    order_number: int | None = None
+
+
+def summarize_job(job: Job, viewer_id: UUID) -> JobSummary:
+    driver_name = job.driver.user.name if job.driver else None
+    times = (job.created_at, job.ended_at)
+    if isinstance(job, DeliveryOrder):
+        return JobSummary(
+            JobType.DELIVERY,
+            job.id,
+            job.state,
+            driver_name,
+            job.fee_lbp,
+            *times,
+            order_number=job.number,
+        )
+    # A ticket outlasts its ride, so the driver gets only the destination's area.
+    name = describe_area(job.destination) if job.driver_id == viewer_id else job.destination_name
+    fare_lbp = job.final_fare_lbp or job.est_fare_lbp
+    return JobSummary(JobType.RIDE, job.id, job.state, driver_name, fare_lbp, *times, name)
+
+
+def resolve_job(user: User, ride_id: UUID | None, delivery_id: UUID | None) -> Job | None:
+    """Return the user's job with the given ID, by default the active one. Raise NotFoundError."""
+    if ride_id:
+        return get_ride(ride_id, user)
+    if delivery_id:
+        return get_delivery(delivery_id, user)
+    return find_active_job(user)
+
+
+def find_active_job(user: User) -> Job | None:
+    """Return the accepted job that `user` drives or rides, including a ride that they have left."""
+    rides = select(Ride).where(
+        build_participant_condition(user),
+        Ride.ended_at.is_(None),
+        Ride.state.in_(ASSIGNED_RIDE_STATES),
+    )
+    orders = select(DeliveryOrder).filter_by(driver_id=user.id, ended_at=None)
+    return db.session.scalar(rides.order_by(Ride.created_at.desc())) or db.session.scalar(orders)
+
+
+def list_recent_jobs(user: User) -> list[JobSummary]:
+    """Return the user's newest rides and orders, in any role."""
+    is_accepted = Ride.assigned_at.is_not(None)
+    # One query for each role, so that each reads one index in its order.
+    conditions = (
+        (Ride, is_accepted & (Ride.rider_id == user.id)),
+        (Ride, is_accepted & (Ride.driver_id == user.id)),
+        (DeliveryOrder, DeliveryOrder.owner_id == user.id),
+        (DeliveryOrder, DeliveryOrder.driver_id == user.id),
+    )
+    jobs: set[Job] = set()
+    for model, condition in conditions:
+        statement = (
+            select(model)
+            .where(condition)
+            .options(joinedload(model.driver), defer(model.trip))
+            .order_by(model.created_at.desc())
+            .limit(RECENT_JOB_COUNT)
+        )
+        jobs.update(db.session.scalars(statement))
+    newest_jobs = sorted(jobs, key=lambda job: job.created_at, reverse=True)[:RECENT_JOB_COUNT]
+    return [summarize_job(job, user.id) for job in newest_jobs]

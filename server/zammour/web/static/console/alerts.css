@@ -1,0 +1,52 @@
+.alert-bar {
+  position: sticky;
+  inset-block-start: 0;
+  z-index: 3;
+  grid-area: alerts;
+}
+
+.alert-banner,
+.alert-outage {
+  padding: 8px var(--gutter);
+}
+
+.alert-banner {
+  background: var(--color-danger);
+  color: var(--color-white);
+}
+
+.alert-banner strong {
+  margin-inline-end: 6px;
+}
+
+.alert-banner p span {
+  display: inline-block;
+}
+
+.alert-banner .button {
+  flex: none;
+  padding-inline: 16px;
+  outline-color: var(--color-white);
+  background: var(--color-white);
+  color: var(--color-danger);
+}
+
+.position-card {
+  padding: var(--gap) 16px;
+  border-radius: var(--radius-card);
+  background: var(--color-panel);
+}
+
+[data-refresh-url]:not(:has(*)) {
+  display: none;
+}
+
+.other-tickets a {
+  padding-block: 10px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.other-tickets li + li {
+  border-block-start: 1px solid var(--color-border);
+}
