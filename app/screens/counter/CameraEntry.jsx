@@ -41,7 +41,7 @@ function Viewfinder({ isChecking, onScan, onError }) {
         <Path
           d="M2 24V12Q2 2 12 2h12M76 2h12q10 0 10 10v12M98 76v12q0 10-10 10H76M24 98H12Q2 98 2 88V76"
           fill="none"
-          stroke={isChecking ? colors.white : colors.warning}
+          stroke={isChecking ? colors.brand : colors.white}
           strokeWidth="2.5"
           strokeLinecap="round"
         />
@@ -52,11 +52,7 @@ function Viewfinder({ isChecking, onScan, onError }) {
         gap="small"
         style={[styles.hint, { backgroundColor: colors.black }]}
       >
-        {isChecking ? (
-          <Spinner color="warning" />
-        ) : (
-          <Icon name="qr-code" size={16} color="warning" />
-        )}
+        {isChecking ? <Spinner color="white" /> : <Icon name="qr-code" size={16} color="white" />}
         <Text variant="secondary" weight="medium" color="white">
           {t(isChecking ? "camera.checking" : "camera.hint")}
         </Text>

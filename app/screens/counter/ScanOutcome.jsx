@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import GiftPicture from "../../components/art/GiftPicture";
 import Button from "../../components/buttons/Button";
-import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
-import Divider from "../../components/layout/Divider";
 import ListRow from "../../components/lists/ListRow";
+import RowList from "../../components/lists/RowList";
 import Avatar from "../../components/people/Avatar";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
@@ -19,7 +18,7 @@ import { describeOutcome } from "./describeOutcome";
 /**
  * A full-height panel in the colours of `tone`, a key of TONES. Screen readers announce `title`.
  */
-function OutcomePanel({ icon, tone, title, message, children }) {
+function OutcomePanel({ icon, tone, title, message }) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
 
@@ -33,38 +32,30 @@ function OutcomePanel({ icon, tone, title, message, children }) {
       align="center"
       style={[styles.panel, { backgroundColor: colors[background] }]}
     >
-      <View
-        style={[
-          styles.disc,
-          { borderColor: colors.surface },
-          { backgroundColor: colors[foreground] },
-        ]}
-      >
+      <View style={[styles.disc, { backgroundColor: colors[foreground] }]}>
         <Icon name={icon} size={40} color="textInverse" />
       </View>
       <Column gap="tiny">
-        <Text role="heading" variant="heading" isCentered>
+        <Text role="heading" variant="title" isCentered>
           {title}
         </Text>
         <Text isCentered>{message}</Text>
       </Column>
-      {children}
     </Column>
   );
 }
 
-function HandoverCard({ handover: { reservation, member } }) {
+function HandoverDetails({ handover: { reservation, member } }) {
   const { t } = useTranslation("counter");
   return (
-    <Card style={styles.handoverCard}>
+    <RowList>
       <ListRow
         leading={<GiftPicture gift={reservation.gift} />}
         title={getLocalizedText(reservation.gift.name)}
         subtitle={formatPoints(reservation.costPoints)}
       />
-      <Divider />
       <ListRow leading={<Avatar name={member.name} />} title={member.name} subtitle={t("member")} />
-    </Card>
+    </RowList>
   );
 }
 
@@ -92,9 +83,8 @@ export default function ScanOutcome({ scan: { outcome, isPending, sendToken, cle
 
   return (
     <CounterLayout footer={footer}>
-      <OutcomePanel {...describeOutcome(outcome)}>
-        {outcome.handover && <HandoverCard handover={outcome.handover} />}
-      </OutcomePanel>
+      <OutcomePanel {...describeOutcome(outcome)} />
+      {outcome.handover && <HandoverDetails handover={outcome.handover} />}
     </CounterLayout>
   );
 }
@@ -107,12 +97,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.banner,
   },
   disc: {
-    width: 88,
-    height: 88,
+    width: 76,
+    height: 76,
     alignItems: "center",
     justifyContent: "center",
-    borderWidth: 6,
     borderRadius: RADII.pill,
   },
-  handoverCard: { alignSelf: "stretch" },
 });

@@ -5,6 +5,7 @@ import GiftPicture from "../../components/art/GiftPicture";
 import Button from "../../components/buttons/Button";
 import LinkRow from "../../components/lists/LinkRow";
 import ListRow from "../../components/lists/ListRow";
+import RowList from "../../components/lists/RowList";
 import ModalSheet from "../../components/overlays/ModalSheet";
 import Text from "../../components/text/Text";
 import { useServerNow } from "../../hooks/useServerNow";
@@ -21,16 +22,18 @@ function HandoverSheet({ handovers, onClose }) {
       footer={<Button title={t("common:actions.done")} variant="secondary" onPress={onClose} />}
       onClose={onClose}
     >
-      {handovers.map(({ reservation, member }) => (
-        <ListRow
-          key={reservation.id}
-          accessible
-          leading={<GiftPicture gift={reservation.gift} />}
-          title={getLocalizedText(reservation.gift.name)}
-          subtitle={member.name}
-          trailing={<Text variant="secondary">{formatTime(reservation.collectedAt)}</Text>}
-        />
-      ))}
+      <RowList>
+        {handovers.map(({ reservation, member }) => (
+          <ListRow
+            key={reservation.id}
+            accessible
+            leading={<GiftPicture gift={reservation.gift} />}
+            title={getLocalizedText(reservation.gift.name)}
+            subtitle={member.name}
+            trailing={<Text variant="secondary">{formatTime(reservation.collectedAt)}</Text>}
+          />
+        ))}
+      </RowList>
     </ModalSheet>
   );
 }

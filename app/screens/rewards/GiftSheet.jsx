@@ -92,7 +92,7 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
       {status === "unaffordable" && (
         <Banner
           icon="lock-closed"
-          tone="brand"
+          tone="neutral"
           title={t("gift.missingPoints", { points: formatPoints(costPoints - pointsBalance) })}
           message={t("gift.missingPointsMessage")}
         />

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import GiftPicture from "../../components/art/GiftPicture";
 import { GiftStallIllustration } from "../../components/art/rewardIllustrations";
-import Card from "../../components/layout/Card";
+import Touchable from "../../components/buttons/Touchable";
 import Column from "../../components/layout/Column";
+import Row from "../../components/layout/Row";
 import PagedList from "../../components/lists/PagedList";
 import EmptyState from "../../components/status/EmptyState";
-import ProgressBar from "../../components/status/ProgressBar";
+import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { OPACITY, SPACING } from "../../constants/theme";
+import { OPACITY, RADII, SPACING } from "../../constants/theme";
 import { formatPoints, getLocalizedText } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 import GiftSheet from "./GiftSheet";
@@ -18,46 +19,40 @@ import ListHeading from "./ListHeading";
 import ActiveReservations from "./reservations/ActiveReservations";
 import { getGiftStatus } from "./rewardRules";
 
-const PROGRESS_COLORS = {
-  affordable: "success",
-  unaffordable: "warning",
-  outOfStock: "borderStrong",
-};
-
 function GiftCard({ gift, pointsBalance, onPress }) {
   const { t } = useTranslation("rewards");
   const status = getGiftStatus(gift, pointsBalance);
   const isInStock = status !== "outOfStock";
 
   return (
-    <Card testID={`gift-${gift.id}`} onPress={onPress} style={styles.card}>
-      <View style={!isInStock && styles.unavailable}>
+    <Touchable testID={`gift-${gift.id}`} onPress={onPress} style={styles.card}>
+      <View style={[styles.picture, !isInStock && styles.unavailable]}>
         <GiftPicture gift={gift} variant="cover" />
       </View>
-      <Column gap="tiny" style={styles.details}>
-        <Column style={styles.description}>
-          <Text variant="label" numberOfLines={2}>
-            {getLocalizedText(gift.name)}
-          </Text>
-          {isInStock ? (
-            <Text variant="caption">
-              {joinDetails(
-                t("gift.stock", { count: gift.stock }),
-                t("gift.storeCount", { count: gift.pickupStores.length }),
-              )}
-            </Text>
-          ) : (
-            <Text variant="caption" weight="medium" color="dangerText">
-              {t("gift.outOfStock")}
-            </Text>
-          )}
-        </Column>
-        <Text variant="label" weight="bold" color={isInStock ? "brandText" : "textSecondary"}>
-          {formatPoints(gift.costPoints)}
+      <Column>
+        <Text variant="label" numberOfLines={2}>
+          {getLocalizedText(gift.name)}
         </Text>
-        <ProgressBar fraction={pointsBalance / gift.costPoints} color={PROGRESS_COLORS[status]} />
+        <Row gap="tiny">
+          {status === "unaffordable" && <Icon name="lock-closed" size={13} color="textSecondary" />}
+          <Text variant="chip" color={status === "affordable" ? "successText" : "textSecondary"}>
+            {formatPoints(gift.costPoints)}
+          </Text>
+        </Row>
+        {isInStock ? (
+          <Text variant="caption">
+            {joinDetails(
+              t("gift.stock", { count: gift.stock }),
+              t("gift.storeCount", { count: gift.pickupStores.length }),
+            )}
+          </Text>
+        ) : (
+          <Text variant="caption" weight="medium" color="dangerText">
+            {t("gift.outOfStock")}
+          </Text>
+        )}
       </Column>
-    </Card>
+    </Touchable>
   );
 }
 
@@ -123,9 +118,13 @@ export default function GiftsTab({ catalogue, pointsBalance }) {
 
 const styles = StyleSheet.create({
   // With `flex: 1`, the last card of an odd count would fill both columns.
-  card: { width: "48.2%", gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
+  card: {
+    width: "48%",
+    justifyContent: "flex-start",
+    gap: SPACING.small,
+    paddingBottom: SPACING.small,
+  },
+  picture: { borderRadius: RADII.card, overflow: "hidden" },
   unavailable: { opacity: OPACITY.disabled },
-  details: { flexGrow: 1, padding: SPACING.gap },
-  description: { flexGrow: 1 },
   row: { justifyContent: "space-between" },
 });

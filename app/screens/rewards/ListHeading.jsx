@@ -11,11 +11,7 @@ export default function ListHeading({ title, subtitle, action }) {
         <Text role="heading" variant="subheading">
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="secondary" weight="semiBold" color="brandText">
-            {subtitle}
-          </Text>
-        )}
+        {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
       </Column>
       <Chip {...action} />
     </Row>

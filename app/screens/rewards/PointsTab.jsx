@@ -6,22 +6,22 @@ import { PointsReason } from "../../api/generated/enums";
 import TukTukSide from "../../components/art/TukTukSide";
 import { PointsIllustration } from "../../components/art/rewardIllustrations";
 import Button from "../../components/buttons/Button";
-import ArtworkCard from "../../components/layout/ArtworkCard";
+import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Divider from "../../components/layout/Divider";
 import Row from "../../components/layout/Row";
 import ListRow from "../../components/lists/ListRow";
 import PagedList from "../../components/lists/PagedList";
+import RowList from "../../components/lists/RowList";
 import ModalSheet from "../../components/overlays/ModalSheet";
 import EmptyState from "../../components/status/EmptyState";
 import ProgressBar from "../../components/status/ProgressBar";
 import QueryContent from "../../components/status/QueryContent";
 import Text from "../../components/text/Text";
-import { RADII, SPACING } from "../../constants/theme";
+import { SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
 import { useCountUp } from "../../hooks/useCountUp";
 import { useServerNow } from "../../hooks/useServerNow";
-import { useTheme } from "../../hooks/useTheme";
 import { formatDayAndTime } from "../../utils/dates";
 import { formatCurrency, formatNumber, formatPoints, getLocalizedText } from "../../utils/format";
 import ListHeading from "./ListHeading";
@@ -29,11 +29,11 @@ import PointsOnHoldBanner from "./PointsOnHoldBanner";
 import { findNextGift } from "./rewardRules";
 import { useShareInvite } from "./useShareInvite";
 
-const REASON_TILES = {
-  [PointsReason.RIDE]: { icon: "navigate", tone: "brand" },
-  [PointsReason.REFERRAL]: { icon: "people", tone: "success" },
-  [PointsReason.GIFT_RESERVE]: { icon: "gift", tone: "accent" },
-  [PointsReason.GIFT_REFUND]: { icon: "refresh", tone: "info" },
+const REASON_ICONS = {
+  [PointsReason.RIDE]: "navigate",
+  [PointsReason.REFERRAL]: "people",
+  [PointsReason.GIFT_RESERVE]: "gift",
+  [PointsReason.GIFT_REFUND]: "refresh",
 };
 
 const GIFT_REASONS = [PointsReason.GIFT_RESERVE, PointsReason.GIFT_REFUND];
@@ -44,50 +44,54 @@ function BalanceCard({ pointsBalance, gifts = [] }) {
   const nextGift = findNextGift(gifts, pointsBalance);
 
   return (
-    <ArtworkCard artwork={<TukTukSide width={116} />}>
-      <Column accessible>
-        <Text weight="medium">{t("balance.title")}</Text>
-        <Text testID="points-balance" variant="display" numberOfLines={1}>
-          {formatNumber(displayedBalance)}
-        </Text>
-      </Column>
+    <Card variant="panel" style={styles.balanceCard}>
+      <Row>
+        <Column accessible isFlexible>
+          <Text color="textSecondary">{t("balance.title")}</Text>
+          <Text testID="points-balance" variant="display" numberOfLines={1}>
+            {formatNumber(displayedBalance)}
+          </Text>
+        </Column>
+        <TukTukSide width={104} />
+      </Row>
       {nextGift && (
         <Column gap="small">
-          <ProgressBar fraction={pointsBalance / nextGift.costPoints} isThick />
-          <Column accessible>
+          <ProgressBar fraction={displayedBalance / nextGift.costPoints} isThick />
+          <Row accessible justify="space-between">
             <Text variant="secondary" weight="semiBold" color="text" numberOfLines={1}>
               {getLocalizedText(nextGift.name)}
             </Text>
-            <Text variant="secondary" color="text">
+            <Text variant="secondary" style={styles.missingPoints}>
               {t("balance.missingPoints", {
                 points: formatPoints(nextGift.costPoints - pointsBalance),
               })}
             </Text>
-          </Column>
+          </Row>
         </Column>
       )}
-    </ArtworkCard>
+    </Card>
   );
 }
 
-function InviteCard({ inviteCode }) {
+function InviteRow({ inviteCode }) {
   const { t } = useTranslation("rewards");
-  const { colors } = useTheme();
   const { referralPoints } = useConfig();
   const shareInvite = useShareInvite();
 
   return (
-    <Row gap="small" style={[styles.inviteCard, { borderColor: colors.brand }]}>
+    <Row gap="small">
       <Column isFlexible align="flex-start">
-        <Text variant="caption">{t("invite.title", { points: formatPoints(referralPoints) })}</Text>
-        <Text variant="figure" isLeftToRight selectable style={styles.inviteCode}>
+        <Text variant="secondary">
+          {t("invite.title", { points: formatPoints(referralPoints) })}
+        </Text>
+        <Text variant="heading" isLeftToRight selectable style={styles.inviteCode}>
           {inviteCode}
         </Text>
       </Column>
       <Button
         title={t("invite.share")}
         icon="share-social"
-        variant="secondary"
+        variant="tinted"
         isCompact
         onPress={shareInvite}
       />
@@ -106,21 +110,15 @@ function LedgerRow({ entry, nowMs }) {
   return (
     <ListRow
       accessible
-      {...REASON_TILES[entry.reason]}
+      icon={REASON_ICONS[entry.reason]}
       title={t(`ledger.reasons.${entry.reason}`, { subject, context: subject && "named" })}
       subtitle={formatDayAndTime(entry.createdAt, nowMs)}
       trailing={
-        <Text
-          variant="subheading"
-          weight="bold"
-          color={isCredit ? "successText" : "text"}
-          isLeftToRight
-        >
+        <Text variant="label" color={isCredit ? "successText" : "text"} isLeftToRight>
           {(isCredit ? "+" : "−") + formatNumber(Math.abs(entry.delta))}
         </Text>
       }
       onPress={GIFT_REASONS.includes(entry.reason) ? openReservation : undefined}
-      style={styles.ledgerRow}
     />
   );
 }
@@ -135,23 +133,19 @@ function EarningRulesSheet({ onClose }) {
       onClose={onClose}
       footer={<Button title={t("common:actions.done")} variant="secondary" onPress={onClose} />}
     >
-      <ListRow
-        icon="navigate"
-        title={t("earning.rideTitle", { points: formatPoints(pointsPerRide) })}
-        subtitle={t("earning.rideMessage", { amount: formatCurrency(lbpPerPoint) })}
-      />
-      <ListRow
-        icon="people"
-        tone="success"
-        title={t("earning.referralTitle", { points: formatPoints(referralPoints) })}
-        subtitle={t("earning.referralMessage")}
-      />
-      <ListRow
-        icon="gift"
-        tone="accent"
-        title={t("earning.giftTitle")}
-        subtitle={t("earning.giftMessage")}
-      />
+      <RowList>
+        <ListRow
+          icon="navigate"
+          title={t("earning.rideTitle", { points: formatPoints(pointsPerRide) })}
+          subtitle={t("earning.rideMessage", { amount: formatCurrency(lbpPerPoint) })}
+        />
+        <ListRow
+          icon="people"
+          title={t("earning.referralTitle", { points: formatPoints(referralPoints) })}
+          subtitle={t("earning.referralMessage")}
+        />
+        <ListRow icon="gift" title={t("earning.giftTitle")} subtitle={t("earning.giftMessage")} />
+      </RowList>
     </ModalSheet>
   );
 }
@@ -169,7 +163,8 @@ export default function PointsTab({ user, ledger, gifts }) {
           <Column gap="gap">
             <BalanceCard pointsBalance={user.pointsBalance} gifts={gifts} />
             <PointsOnHoldBanner points={ledger.currentData?.pages[0].pointsOnHold} />
-            <InviteCard inviteCode={user.inviteCode} />
+            <InviteRow inviteCode={user.inviteCode} />
+            <Divider />
             <ListHeading
               title={t("ledger.title")}
               action={{
@@ -181,7 +176,7 @@ export default function PointsTab({ user, ledger, gifts }) {
           </Column>
         }
         renderItem={({ item }) => <LedgerRow entry={item} nowMs={nowMs} />}
-        ItemSeparatorComponent={Divider}
+        hasDividers
         ListEmptyComponent={
           <QueryContent query={ledger} isCompact>
             {() => (
@@ -200,13 +195,7 @@ export default function PointsTab({ user, ledger, gifts }) {
 }
 
 const styles = StyleSheet.create({
-  inviteCard: {
-    padding: SPACING.gap,
-    paddingStart: SPACING.medium,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderRadius: RADII.card,
-  },
+  balanceCard: { paddingVertical: SPACING.medium },
+  missingPoints: { flexShrink: 0 },
   inviteCode: { letterSpacing: 3 },
-  ledgerRow: { paddingBottom: SPACING.gap },
 });

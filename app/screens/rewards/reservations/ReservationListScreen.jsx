@@ -4,48 +4,36 @@ import { ReservationState } from "../../../api/generated/enums";
 import { PAGED_LISTS } from "../../../api/generated/pagedLists";
 import { VoucherIllustration } from "../../../components/art/rewardIllustrations";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
-import Column from "../../../components/layout/Column";
-import Divider from "../../../components/layout/Divider";
-import Row from "../../../components/layout/Row";
 import PagedList from "../../../components/lists/PagedList";
 import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
-import Icon from "../../../components/text/Icon";
-import Text from "../../../components/text/Text";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectReservation } from "../../../store/rewards/reservationsSlice";
 import { formatDate, formatDay } from "../../../utils/dates";
+import { isolateText } from "../../../utils/text";
 import { getReservationState } from "../rewardRules";
 import ActiveReservations from "./ActiveReservations";
 import ReservationSummary from "./ReservationSummary";
 
-function ReservationCard({ listedReservation, nowMs, onPress }) {
+function ReservationRow({ listedReservation, nowMs, onPress }) {
   const { t } = useTranslation("rewards");
   // Socket events update the slice and not the list's cached pages, so prefer the slice's copy.
   const reservation =
     useSelector((state) => selectReservation(state, listedReservation.id)) ?? listedReservation;
   const state = getReservationState(reservation, nowMs);
+  const dateText =
+    state === ReservationState.RESERVED
+      ? t("reservation.collectBy", { date: formatDate(reservation.expiresAt) })
+      : formatDay(reservation.collectedAt ?? reservation.createdAt, nowMs);
 
   return (
-    <Card onPress={onPress}>
-      <ReservationSummary reservation={reservation} state={state} />
-      <Divider />
-      <Row gap="small">
-        <Icon name="storefront-outline" size={16} color="textSecondary" />
-        <Column isFlexible>
-          <Text variant="caption" numberOfLines={2}>
-            {reservation.store.name}
-          </Text>
-        </Column>
-        <Text variant="caption" weight="medium" color="text">
-          {state === ReservationState.RESERVED
-            ? t("reservation.collectBy", { date: formatDate(reservation.expiresAt) })
-            : formatDay(reservation.collectedAt ?? reservation.createdAt, nowMs)}
-        </Text>
-      </Row>
-    </Card>
+    <ReservationSummary
+      reservation={reservation}
+      state={state}
+      subtitle={`${dateText}\n${isolateText(reservation.store.name)}`}
+      onPress={onPress}
+    />
   );
 }
 
@@ -58,9 +46,10 @@ export default function ReservationListScreen({ navigation }) {
     <Screen header={{ title: t("reservations.title") }} isScrollable={false}>
       <PagedList
         list={reservations}
+        hasDividers
         ListHeaderComponent={reservations.isError && !reservations.items && <ActiveReservations />}
         renderItem={({ item }) => (
-          <ReservationCard
+          <ReservationRow
             listedReservation={item}
             nowMs={nowMs}
             onPress={() => navigation.navigate("Reservation", { reservationId: item.id })}

@@ -7,12 +7,12 @@ import { formatPoints, getLocalizedText } from "../../../utils/format";
 
 const STATE_TONES = {
   [ReservationState.RESERVED]: "success",
-  [ReservationState.COLLECTED]: "accent",
+  [ReservationState.COLLECTED]: "info",
   [ReservationState.CANCELLED]: "neutral",
   [ReservationState.EXPIRED]: "warning",
 };
 
-export default function ReservationSummary({ reservation, state }) {
+export default function ReservationSummary({ reservation, state, ...rowProps }) {
   const { t } = useTranslation("rewards");
   return (
     <ListRow
@@ -20,6 +20,7 @@ export default function ReservationSummary({ reservation, state }) {
       title={getLocalizedText(reservation.gift.name)}
       subtitle={formatPoints(reservation.costPoints)}
       trailing={<Badge title={t(`states.${state}`)} tone={STATE_TONES[state]} />}
+      {...rowProps}
     />
   );
 }
