@@ -28,6 +28,7 @@ const ENUM_SOURCES = {
   SavedPlaceKind: "SavedPlace.kind",
   TicketKind: "Ticket.kind",
   TicketState: "Ticket.state",
+  UpdateKind: "DriverUpdate.kind",
   VehicleColour: "DriverProfile.vehicleColour",
 };
 

@@ -8,6 +8,7 @@ import UnreadReplyDot from "../components/status/UnreadReplyDot";
 import { useTheme } from "../hooks/useTheme";
 import { useWindowSizes } from "../hooks/useWindowSizes";
 import ApplicationScreen from "../screens/application/ApplicationScreen";
+import DocumentsScreen from "../screens/application/documents/DocumentsScreen";
 import PhotoScreen from "../screens/application/photos/PhotoScreen";
 import CodeEntryScreen from "../screens/auth/CodeEntryScreen";
 import IntroScreen from "../screens/auth/IntroScreen";
@@ -223,6 +224,7 @@ export default function RootNavigator() {
               <Stack.Screen name="CourierMap" component={CourierMapScreen} />
 
               <Stack.Screen name="Application" component={ApplicationScreen} />
+              <Stack.Screen name="Documents" component={DocumentsScreen} />
               <Stack.Screen name="ApplicationPhoto" component={PhotoScreen} />
 
               {/* SOS and a live ride push Help onto the stack, so that Back returns to them. */}

@@ -48,7 +48,7 @@ function useRideToasts() {
 
 function useApplicationDecisionToast() {
   const navigation = useNavigation();
-  const state = useSelector(selectApplication)?.state;
+  const { state, updateKind } = useSelector(selectApplication) ?? {};
   const previousStateRef = useRef(state);
 
   useEffect(() => {
@@ -59,9 +59,12 @@ function useApplicationDecisionToast() {
       REVIEW_STATES.includes(previousState) &&
       [APPROVED, NEEDS_CHANGES, REJECTED].includes(state);
     if (isNewDecision && getTopRoute(navigation).name !== "Application") {
-      showToast(state === APPROVED ? "success" : "info", i18n.t(`application:notices.${state}`));
+      const notice = updateKind
+        ? i18n.t(`application:update.notices.${state}`)
+        : i18n.t(`application:notices.${state}`);
+      showToast(state === APPROVED ? "success" : "info", notice);
     }
-  }, [state, navigation]);
+  }, [state, updateKind, navigation]);
 }
 
 function useTicketReplyToast() {

@@ -11,6 +11,8 @@ export function getNotificationRoute(data, isStoreOwner) {
       return { name: "Ticket", params: { ticketId } };
     case "reservation":
       return { name: "Reservation", params: { reservationId } };
+    case "licence":
+      return { name: "Documents" };
     case "application":
       return { name: "Application" };
     case "delivery":

@@ -9,6 +9,7 @@ test.each([
   ["ticket", "Ticket"],
   ["reservation", "Reservation"],
   ["application", "Application"],
+  ["licence", "Documents"],
   ["delivery", "OrderDetail"],
 ])("a store owner's %s notification opens %s", (type, routeName) => {
   expect(getNotificationRoute({ type }, true).name).toBe(routeName);

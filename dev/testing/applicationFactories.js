@@ -1,3 +1,5 @@
+import { PhotoKind } from "../../app/api/generated/enums";
+
 export const APPLICATION_FIELDS = {
   fullName: "Georges Khoury",
   dateOfBirth: "1990-03-14",
@@ -13,6 +15,8 @@ export function buildApplication(overrides) {
     version: 1,
     userId: "user-1",
     state: "draft",
+    updateKind: null,
+    requiredItems: [...Object.keys(APPLICATION_FIELDS), ...Object.values(PhotoKind)],
     fields: APPLICATION_FIELDS,
     photos: [],
     flags: [],

@@ -11,6 +11,8 @@ export function buildDriverProfile(overrides) {
     version: 1,
     status: "online",
     drivingSessionId: "session-1",
+    licenceExpiresOn: null,
+    needsReactivation: false,
     ...overrides,
   };
 }

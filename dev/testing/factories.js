@@ -35,6 +35,8 @@ export const CONFIG = {
   referralPoints: 50,
   reservationLifetimeDays: 14,
   maxPhotoBytes: 1_048_576,
+  licenceWarningDays: 30,
+  documentRetentionDays: 90,
   traceRetentionDays: 90,
   customerRetentionDays: 90,
   supportPhone: null,

@@ -10,7 +10,7 @@ import {
   waitForImages,
 } from "../support/application.js";
 import { createPortraitPhoto, inspectPhoto } from "../support/cameraPhoto.js";
-import { confirmAction, openConsole, requestChange } from "../support/console.js";
+import { approveApplication, openConsole, requestChange } from "../support/console.js";
 import { findText, tapButton } from "../support/controls.js";
 import { restartApp, setOffline } from "../support/device.js";
 import { acceptOffer, findOnlineSwitch, waitUntilAvailable } from "../support/driver.js";
@@ -54,7 +54,7 @@ test("acceptance check 10: only a flagged photo is retaken, and the applicant th
   await expect(findText(page, "Application sent")).toBeVisible();
 
   await consolePage.goto(`${api.url}/console/applications/${id}`);
-  await confirmAction(consolePage, "Approve");
+  await approveApplication(consolePage);
   await tapButton(page, "Start driving");
   await findOnlineSwitch(page, t).click();
   const rider = await api.createUser();

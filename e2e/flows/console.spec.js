@@ -1,7 +1,13 @@
 import path from "node:path";
 import { ROOT_DIRECTORY } from "../../scripts/commands.mjs";
 import { createApplicant } from "../support/application.js";
-import { confirmAction, openConsole, requestChange, signInReviewer } from "../support/console.js";
+import {
+  approveApplication,
+  confirmAction,
+  openConsole,
+  requestChange,
+  signInReviewer,
+} from "../support/console.js";
 import { tapButton } from "../support/controls.js";
 import { expect, test } from "../support/fixtures.js";
 
@@ -98,7 +104,7 @@ test("a corrected application shows its change and is approved", async ({ api, o
   await applicant.post(`/applications/${id}/submit`);
   await page.goto(`${api.url}/console/applications/${id}`);
   await expect(page.getByText("Changed from M 48219")).toBeVisible();
-  await confirmAction(page, "Approve");
+  await approveApplication(page);
 
   await expect(page.getByRole("status")).toContainText("is now a driver");
   expect((await applicant.get("/me")).roles).toContain("driver");

@@ -227,7 +227,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "application-needs-changes");
   });
 
-  test("every flagged field must change before resubmission", async ({
+  test("every flagged field must be changed or confirmed", async ({
     api,
     openApp,
     captureScreen,

@@ -1,5 +1,6 @@
 import {
   findButton,
+  findRow,
   findText,
   openMenuEntry,
   tapButton,
@@ -24,6 +25,17 @@ async function openSettings({ api, openApp, language, t }) {
 }
 
 describeEachLanguage(() => {
+  test("a new number is sent a code", async ({ api, openApp, captureWithText, language, t }) => {
+    const page = await openSettings({ api, openApp, language, t });
+    await findRow(page, t("settings:phone.title")).click();
+    await captureWithText(page, "settings-phone", "settings:phone.message");
+
+    await page.getByRole("textbox").fill("03 654 321");
+    await tapButton(page, t("auth:signIn.submit"));
+
+    await captureWithText(page, "settings-phone-code", "auth:code.title");
+  });
+
   test("the name cannot be blank", async ({ api, openApp, captureScreen, language, t }) => {
     const page = await openSettings({ api, openApp, language, t });
     await captureScreen(page, "settings-home");

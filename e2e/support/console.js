@@ -36,6 +36,12 @@ export async function confirmAction(page, name) {
   await tapDialogButton(page, name);
 }
 
+export async function approveApplication(page) {
+  await tapButton(page, "Approve");
+  await page.getByLabel("Licence expiry date").fill("2099-01-31");
+  await tapDialogButton(page, "Approve");
+}
+
 /** Confirms the open dialog in either language, and waits for the notice of success. */
 export async function confirmDialog(page) {
   const loadPromise = page.waitForEvent("load");

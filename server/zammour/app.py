@@ -13,6 +13,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from zammour.accounts.routes import blueprint as accounts_blueprint
 from zammour.accounts.sessions import load_user
 from zammour.accounts.sockets import register_connection_handlers
+from zammour.applications.eligibility import enforce_driver_eligibility
 from zammour.applications.routes import blueprint as applications_blueprint
 from zammour.business_settings.routes import blueprint as config_blueprint
 from zammour.cash.routes import blueprint as cash_blueprint
@@ -110,7 +111,9 @@ PERIODIC_TASKS = (
     (notify_unlisted_drivers, 30),
     (driver_tasks.delete_stale_positions, 600),
     (gift_tasks.expire_overdue_reservations, 10),
+    (enforce_driver_eligibility, 60),
     (privacy_tasks.delete_expired_traces, 3_600),
+    (privacy_tasks.delete_expired_documents, 3_600),
     (privacy_tasks.erase_expired_customers, 3_600),
     (privacy_tasks.delete_expired_rows, 3_600),
 )

@@ -1,15 +1,17 @@
 import { useSelector } from "react-redux";
 import { useGetCurrentApplicationQuery } from "../../api/generated/endpoints";
-import { ApplicationState } from "../../api/generated/enums";
+import { ApplicationState, Role } from "../../api/generated/enums";
 import QueryContent from "../../components/status/QueryContent";
 import { selectApplication } from "../../store/application/applicationSlice";
+import { selectHasRole } from "../../store/core/sessionSlice";
 import ApplicationLayout from "./views/ApplicationLayout";
-import ApprovedView from "./views/ApprovedView";
+import ApprovedView, { MissingRoleView } from "./views/ApprovedView";
 import CorrectionsView from "./views/CorrectionsView";
 import DraftView from "./views/DraftView";
 import IntroductionView from "./views/IntroductionView";
 import RejectedView from "./views/RejectedView";
 import SubmittedView from "./views/SubmittedView";
+import UpdateDraftView from "./views/UpdateDraftView";
 
 const VIEWS_BY_STATE = {
   [ApplicationState.DRAFT]: DraftView,
@@ -18,10 +20,12 @@ const VIEWS_BY_STATE = {
   [ApplicationState.APPROVED]: ApprovedView,
   [ApplicationState.REJECTED]: RejectedView,
 };
+const UPDATE_VIEWS_BY_STATE = { ...VIEWS_BY_STATE, [ApplicationState.DRAFT]: UpdateDraftView };
 
 export default function ApplicationScreen() {
   const applicationQuery = useGetCurrentApplicationQuery();
   const application = useSelector(selectApplication);
+  const isDriver = useSelector((state) => selectHasRole(state, Role.DRIVER));
 
   if (application === undefined) {
     return (
@@ -31,7 +35,9 @@ export default function ApplicationScreen() {
     );
   }
   if (application === null) return <IntroductionView />;
+  if (application.updateKind && !isDriver) return <MissingRoleView />;
 
-  const StateView = VIEWS_BY_STATE[application.state];
+  const viewsByState = application.updateKind ? UPDATE_VIEWS_BY_STATE : VIEWS_BY_STATE;
+  const StateView = viewsByState[application.state];
   return <StateView key={application.reviewedAt ?? application.id} application={application} />;
 }

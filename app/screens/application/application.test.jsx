@@ -146,6 +146,26 @@ describe("an application that needs changes", () => {
     expect(await screen.findByText("Changed")).toBeOnTheScreen();
   });
 
+  test("is sent again with a field that the applicant confirms", async () => {
+    const submitRoute = "POST /applications/application-1/submit";
+    await openApplication(buildFlaggedApplication("plate"));
+    harness.server.setResponse(UPDATE_ROUTE, buildFlaggedApplication("plate"));
+    harness.server.setResponse(
+      submitRoute,
+      buildApplication({
+        version: 2,
+        state: "submitted",
+        submittedAt: "2027-01-09T09:00:00+00:00",
+      }),
+    );
+    await tapText("I checked, and it's correct");
+
+    await tapText("Send again");
+
+    await screen.findByText("Application sent");
+    expect(harness.server.getRequests(submitRoute)[0].body).toEqual({ confirmedFields: ["plate"] });
+  });
+
   test("links to the ticket form", async () => {
     await openApplication(buildFlaggedApplication("plate"));
 

@@ -24,6 +24,7 @@ import {
 import { formatDay, isSameDay } from "../../utils/dates";
 import { formatCurrency } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
+import EligibilityNotice from "../application/documents/EligibilityNotice";
 import StatusControl from "./StatusControl";
 
 // QueryObserver keeps both results current.
@@ -122,6 +123,7 @@ export function IdlePanel() {
       ) : (
         <StatusControl />
       )}
+      <EligibilityNotice />
       {storeDebts.map((debt) => (
         <StoreDebtRow key={debt.store.id} debt={debt} />
       ))}

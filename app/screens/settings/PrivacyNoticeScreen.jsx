@@ -29,6 +29,7 @@ export default function PrivacyNoticeScreen() {
   }
 
   const periods = {
+    documentPeriod: describePeriod(config?.documentRetentionDays),
     tracePeriod: describePeriod(config?.traceRetentionDays),
     customerPeriod: describePeriod(config?.customerRetentionDays),
   };

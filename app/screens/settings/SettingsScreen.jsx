@@ -115,6 +115,13 @@ export default function SettingsScreen({ navigation }) {
           title={t("phone.title")}
           onPress={() => navigation.navigate("ChangePhone")}
         />
+        {user.roles.includes(Role.DRIVER) && (
+          <LinkRow
+            icon="card"
+            title={t("application:documents.title")}
+            onPress={() => navigation.navigate("Documents")}
+          />
+        )}
         <LinkRow
           icon="bookmark"
           title={t("savedPlaces")}

@@ -21,6 +21,7 @@ export const APPLICATION_ENDPOINTS = {
     onQueryStarted: dispatchResponse(({ application }) => receiveApplication(application)),
   },
   createApplication: { onQueryStarted: dispatchResponse(receiveApplication) },
+  startDriverUpdate: { onQueryStarted: dispatchResponse(receiveApplication) },
   updateApplication: { onQueryStarted: dispatchResponse(receiveApplication) },
   submitApplication: { onQueryStarted: dispatchResponse(receiveApplication) },
 };
@@ -29,11 +30,13 @@ export const { useSaveAndSubmitApplicationMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     /** Sends updateApplication, then submitApplication. Both are idempotent, so a retry is safe. */
     saveAndSubmitApplication: build.mutation({
-      async queryFn({ applicationId, body }, { dispatch }) {
+      async queryFn({ applicationId, body, confirmedFields }, { dispatch }) {
         const { updateApplication, submitApplication } = api.endpoints;
         const { error } = await dispatch(sendMutation(updateApplication, { applicationId, body }));
         if (error) return { error };
-        return dispatch(sendMutation(submitApplication, { applicationId }));
+        return dispatch(
+          sendMutation(submitApplication, { applicationId, body: { confirmedFields } }),
+        );
       },
     }),
   }),

@@ -1,5 +1,5 @@
 from collections.abc import Mapping
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 
 from dev.factories.accounts import create_reviewer, create_user
@@ -7,7 +7,8 @@ from dev.factories.photos import create_upload
 from dev.specimen_photos import draw_specimen_photo
 from zammour.accounts.models import User
 from zammour.applications import review, service
-from zammour.applications.models import DriverApplication, PhotoKind
+from zammour.applications.models import DriverApplication, PhotoKind, UpdateKind
+from zammour.core.runtime.clock import get_local_date
 from zammour.core.storage.database import db
 from zammour.drivers.models import VehicleColour
 
@@ -38,6 +39,16 @@ def create_application(user: User | None = None, **field_values: Any) -> DriverA
     return service.submit_application(application.id, application.user)
 
 
+def create_driver_update(driver: User, kind: UpdateKind, **field_values: Any) -> DriverApplication:
+    """Create a submitted update. `field_values` has the fields that `kind` requires."""
+    application = service.start_driver_update(driver, kind)
+    service.update_application(application.id, driver, **field_values)
+    for photo_kind in set(PhotoKind).intersection(application.required_items):
+        content = draw_specimen_photo(photo_kind, **{**DEFAULT_FIELD_VALUES, **field_values})
+        service.set_photo(application.id, driver, photo_kind, create_upload(content))
+    return service.submit_application(application.id, driver)
+
+
 def flag_application(
     application: DriverApplication, notes_by_item: Mapping[str, str]
 ) -> DriverApplication:
@@ -45,8 +56,12 @@ def flag_application(
     return review.flag_application(application.id, reviewer, application.version, notes_by_item)
 
 
-def approve_application(application: DriverApplication) -> DriverApplication:
-    return review.approve_application(application.id, create_reviewer(), application.version)
+def approve_application(
+    application: DriverApplication, licence_valid_days: int = 1_000
+) -> DriverApplication:
+    expires_on = get_local_date() + timedelta(days=licence_valid_days)
+    reviewer = create_reviewer()
+    return review.approve_application(application.id, reviewer, application.version, expires_on)
 
 
 def reject_application(

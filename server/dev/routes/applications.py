@@ -23,6 +23,7 @@ class TestApplicationSchema(ApplicationFieldsSchema):
 class TestReviewSchema(Schema):
     flags = fields.Dict(keys=fields.String(), values=fields.String())
     rejection_note = fields.String()
+    licence_valid_days = fields.Integer()
 
 
 @blueprint.post("/applications")
@@ -48,4 +49,4 @@ def review_test_application(body: dict[str, Any], application_id: UUID) -> Drive
         return factories.flag_application(application, body["flags"])
     if "rejection_note" in body:
         return factories.reject_application(application, body["rejection_note"])
-    return factories.approve_application(application)
+    return factories.approve_application(application, **body)

@@ -31,6 +31,7 @@ EXPECTED_RULES = {
     "rides.get_shared_trip": ANONYMOUS,
     "tiles.get_tile": ANONYMOUS,
     "console.*": AccessRule(role=Role.REVIEWER),
+    "applications.start_driver_update": AccessRule(role=Role.DRIVER),
     "gifts.scan_reservation": AccessRule(role=Role.COUNTER),
     "stores.get_counter_store": AccessRule(role=Role.COUNTER),
     "cash.list_cash_balances": AccessRule(),

@@ -76,6 +76,20 @@ def test_resubmission_resolves_flags(application, client, url):
     assert application.resolved_flags == expected_flags
 
 
+def test_confirmed_field_may_stay_unchanged(client, url):
+    client.put(f"{url}/photos/vehicle", data={"file": create_upload()})
+
+    response = client.post(f"{url}/submit", json={"confirmedFields": ["plate"]})
+
+    assert response.json["state"] == "submitted"
+
+
+def test_photo_cannot_be_confirmed(client, url):
+    response = client.post(f"{url}/submit", json={"confirmedFields": ["plate", "vehicle"]})
+
+    assert get_error(response) == (422, "invalid_input")
+
+
 def test_approval_is_rejected(application):
     with pytest.raises(ConflictError, match="from needs_changes to approved"):
         approve_application(application)

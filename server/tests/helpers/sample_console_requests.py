@@ -2,7 +2,7 @@
 
 from dev.factories.accounts import create_reviewer, create_user, generate_phone
 from dev.factories.deliveries import create_delivery
-from dev.factories.drivers import create_driver
+from dev.factories.drivers import add_driver_profile, create_driver
 from dev.factories.gifts import create_gift
 from dev.factories.photos import create_upload
 from dev.factories.rides import create_held_award, create_ride
@@ -19,10 +19,12 @@ def build_reviewer_request(path_values=None, **values):
 def build_application_request():
     draft = create_complete_draft(create_user())
     application = submit_application(draft.id, draft.user)
+    add_driver_profile(application.user)
     return build_reviewer_request(
         {"application_id": application.id, "kind": "selfie"},
         version=application.version,
         note="Expired licence",
+        licence_expires_on="2099-01-01",
         **{"selfie-is_flagged": "y", "selfie-note": "Too dark"},
     )
 

@@ -178,6 +178,7 @@ API_REQUEST_BUILDERS = {
         create_user(), {"idempotency_key": uuid4()}
     ),
     "accounts.register_user": lambda: build_user_request(partial(create_user, name=None), name="M"),
+    "applications.start_*": partial(build_user_request, create_driver, kind="licence"),
     "applications.upload_*": lambda: build_photo_request(file=create_upload().read()),
     "applications.download_*": build_photo_request,
     "applications.submit_application": partial(build_application_request, create_complete_draft),

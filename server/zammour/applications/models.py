@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
+from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.drivers.models import VehicleColour
@@ -41,8 +42,27 @@ class PhotoKind(StrEnum):
     SELFIE = "selfie"
 
 
+class UpdateKind(StrEnum):
+    """What an approved driver sends for review, instead of a whole application."""
+
+    LICENCE = "licence"
+    VEHICLE = "vehicle"
+    REACTIVATION = "reactivation"
+
+
 # An item is a field or a photo. Every item is required, and a reviewer can flag any of them.
 APPLICATION_ITEMS = tuple(item.value for item in (*ApplicationField, *PhotoKind))
+ITEMS_BY_UPDATE_KIND: dict[UpdateKind, tuple[str, ...]] = {
+    UpdateKind.LICENCE: (ApplicationField.LICENCE_NUMBER, PhotoKind.LICENCE),
+    UpdateKind.VEHICLE: (
+        ApplicationField.PLATE,
+        ApplicationField.VEHICLE_COLOUR,
+        PhotoKind.VEHICLE,
+    ),
+    UpdateKind.REACTIVATION: (ApplicationField.LICENCE_NUMBER, PhotoKind.LICENCE, PhotoKind.SELFIE),
+}
+# The columns that are copied from identity documents, and are as private as the photos.
+DOCUMENT_COLUMN_NAMES = ("date_of_birth", "licence_number")
 
 
 APPLICATION_TRANSITIONS = {
@@ -52,7 +72,11 @@ APPLICATION_TRANSITIONS = {
         ApplicationState.APPROVED,
         ApplicationState.REJECTED,
     },
-    ApplicationState.NEEDS_CHANGES: {ApplicationState.SUBMITTED, ApplicationState.REJECTED},
+    ApplicationState.NEEDS_CHANGES: {
+        ApplicationState.SUBMITTED,
+        ApplicationState.REJECTED,
+        ApplicationState.DRAFT,
+    },
 }
 
 
@@ -79,6 +103,7 @@ class DriverApplication(StateMachine, Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     state: Mapped[ApplicationState] = mapped_column(default=ApplicationState.DRAFT)
+    update_kind: Mapped[UpdateKind | None]  # None for a whole application.
     full_name: Mapped[str | None]
     date_of_birth: Mapped[date | None]
     town: Mapped[str | None]
@@ -92,8 +117,17 @@ class DriverApplication(StateMachine, Entity):
     rejection_note: Mapped[str | None]
     submitted_at: Mapped[datetime | None]
     reviewed_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime] = mapped_column(default=get_now, onupdate=get_now)
 
     user: Mapped[User] = relationship()
+
+    @property
+    def required_items(self) -> tuple[str, ...]:
+        return ITEMS_BY_UPDATE_KIND[self.update_kind] if self.update_kind else APPLICATION_ITEMS
+
+    @property
+    def is_decided(self) -> bool:
+        return self.state in (ApplicationState.APPROVED, ApplicationState.REJECTED)
 
     @property
     def field_values(self) -> dict[str, Any]:
@@ -111,8 +145,18 @@ class DriverApplication(StateMachine, Entity):
         return field_texts | self.photo_paths
 
     @property
+    def applicant_field_values(self) -> dict[str, Any]:
+        """The `field_values` that the applicant may read."""
+        hidden_names = DOCUMENT_COLUMN_NAMES if self.is_decided else ()
+        return {
+            name: value for name, value in self.field_values.items() if name not in hidden_names
+        }
+
+    @property
     def photos(self) -> list[dict[str, str]]:
-        """Each photo's kind and download URL. A replaced photo gets a new URL."""
+        """The kind and URL of each photo that the applicant may download."""
+        if self.is_decided:
+            return []
         return [
             {
                 "kind": kind,

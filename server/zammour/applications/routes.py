@@ -9,9 +9,11 @@ from zammour.applications.schemas import (
     ApplicationFieldsSchema,
     ApplicationSchema,
     CurrentApplicationSchema,
+    DriverUpdateSchema,
     PhotoUploadSchema,
+    SubmissionSchema,
 )
-from zammour.core.auth.access import get_current_user, require_user
+from zammour.core.auth.access import Role, get_current_user, require_role, require_user
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.photos.service import allow_photo_upload, send_photo
@@ -39,6 +41,15 @@ def create_application(body: dict[str, Any]) -> DriverApplication:
     return service.create_application(get_current_user(), **body)
 
 
+@blueprint.post("/applications/updates")
+@require_role(Role.DRIVER)
+@blueprint.arguments(DriverUpdateSchema)
+@blueprint.response(200, ApplicationSchema)
+def start_driver_update(body: dict[str, Any]) -> DriverApplication:
+    """Start or resume a draft that has only a new licence, vehicle or proof of identity."""
+    return service.start_driver_update(get_current_user(), body["kind"])
+
+
 @blueprint.patch("/applications/<uuid:application_id>")
 @require_user
 @blueprint.arguments(ApplicationFieldsSchema)
@@ -64,13 +75,14 @@ def upload_application_photo(
 @require_user
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
 def download_application_photo(application_id: UUID, kind: str) -> Response:
-    """Get a photo, as its applicant or as a reviewer."""
+    """Get a photo, as a reviewer, or as its applicant before the decision."""
     return send_photo(service.get_photo_path(application_id, get_current_user(), kind))
 
 
 @blueprint.post("/applications/<uuid:application_id>/submit")
 @require_user
+@blueprint.arguments(SubmissionSchema, required=False)
 @blueprint.response(200, ApplicationSchema)
-def submit_application(application_id: UUID) -> DriverApplication:
+def submit_application(body: dict[str, Any], application_id: UUID) -> DriverApplication:
     """Send a complete draft, or a corrected application, for review."""
-    return service.submit_application(application_id, get_current_user())
+    return service.submit_application(application_id, get_current_user(), **body)

@@ -1,15 +1,19 @@
 import re
 from datetime import date
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields, validate
 
-from zammour.applications.models import APPLICATION_ITEMS, ApplicationState, PhotoKind
-from zammour.core.http.schemas import Code, Schema, Text
-from zammour.core.runtime.clock import get_now
-from zammour.core.runtime.config import get_settings
+from zammour.applications.models import (
+    APPLICATION_ITEMS,
+    ApplicationField,
+    ApplicationState,
+    PhotoKind,
+    UpdateKind,
+)
+from zammour.core.http.schemas import BoundedList, Code, Schema, Text
+from zammour.core.runtime.clock import get_local_date
 from zammour.core.text import normalize_digits
 from zammour.drivers.models import VehicleColour
 
@@ -20,7 +24,7 @@ CONTAINS_DIGIT = validate.Regexp(".*[0-9٠-٩۰-۹]", error="Must contain a digi
 
 
 def calculate_age(date_of_birth: date) -> int:
-    today = get_now().astimezone(ZoneInfo(get_settings().time_zone))
+    today = get_local_date()
     is_before_birthday = (today.month, today.day) < (date_of_birth.month, date_of_birth.day)
     return today.year - date_of_birth.year - is_before_birthday
 
@@ -52,6 +56,18 @@ class ApplicationFieldsSchema(Schema):
     vehicle_colour = fields.Enum(VehicleColour, by_value=True)
 
 
+class DriverUpdateSchema(Schema):
+    kind = fields.Enum(UpdateKind, by_value=True, required=True)
+
+
+class SubmissionSchema(Schema):
+    confirmed_fields = BoundedList(
+        fields.Enum(ApplicationField, by_value=True),
+        max_length=len(ApplicationField),
+        metadata={"description": "Flagged fields whose unchanged value is correct"},
+    )
+
+
 class PhotoUploadSchema(Schema):
     file = Upload(required=True)
 
@@ -74,7 +90,13 @@ class ApplicationSchema(Schema):
     version = fields.Integer(required=True)
     user_id = fields.UUID(required=True)
     state = fields.Enum(ApplicationState, by_value=True, required=True)
-    field_values = fields.Nested(ApplicationFieldsSchema, required=True, data_key="fields")
+    update_kind = fields.Enum(UpdateKind, by_value=True, required=True, allow_none=True)
+    required_items = fields.List(
+        fields.String(validate=validate.OneOf(APPLICATION_ITEMS)), required=True
+    )
+    applicant_field_values = fields.Nested(
+        ApplicationFieldsSchema, required=True, data_key="fields"
+    )
     photos = fields.List(fields.Nested(ApplicationPhotoSchema), required=True)
     flag_statuses = fields.List(
         fields.Nested(ApplicationFlagSchema), required=True, data_key="flags"

@@ -14,6 +14,8 @@ class AuditAction(StrEnum):
     """Each value is `<subject type>.<change>`."""
 
     APPLICATION_APPROVED = "application.approved"
+    LICENCE_EXPIRY_RECORDED = "application.expiry_recorded"
+    DRIVER_REACTIVATED = "application.driver_reactivated"
     APPLICATION_FLAGGED = "application.flagged"
     APPLICATION_REJECTED = "application.rejected"
     ALERT_TAKEN = "ticket.alert_taken"

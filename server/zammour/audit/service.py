@@ -1,13 +1,13 @@
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import joinedload
 
 from zammour.accounts.models import User
 from zammour.audit.models import AuditAction, AuditEntry
 from zammour.core.http.pagination import Cursor, Page, fetch_page
-from zammour.core.storage.database import Entity
+from zammour.core.storage.database import Entity, db
 from zammour.core.storage.transactions import insert_row
 
 
@@ -18,7 +18,10 @@ def record_audit_entry(
     affected_user: User | None = None,
     **details: Any,
 ) -> None:
-    """Record a change of `subject`. `details` holds JSON values, never personal data."""
+    """Record a change of `subject`.
+
+    `details` holds JSON values, and no personal data except what erase_driver_changes removes.
+    """
     insert_row(
         AuditEntry(
             actor=actor,
@@ -28,6 +31,15 @@ def record_audit_entry(
             details=details,
         )
     )
+
+
+def erase_driver_changes(user: User) -> None:
+    """Remove the old and new plates and licences from the entries about `user`."""
+    actions = [action for action in AuditAction if action.subject_type in ("application", "driver")]
+    statement = update(AuditEntry).where(
+        AuditEntry.affected_user_id == user.id, AuditEntry.action.in_(actions)
+    )
+    db.session.execute(statement.values(details=AuditEntry.details.delete_path(["changes"])))
 
 
 def list_audit_entries(

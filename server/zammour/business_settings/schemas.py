@@ -20,6 +20,8 @@ class ConfigSchema(Schema):
     referral_points = fields.Integer(required=True)
     reservation_lifetime_days = fields.Integer(required=True)
     max_photo_bytes = fields.Integer(required=True)
+    licence_warning_days = fields.Integer(required=True)
+    document_retention_days = fields.Integer(required=True)
     trace_retention_days = fields.Integer(required=True)
     customer_retention_days = fields.Integer(required=True)
     support_phone = fields.String(required=True, allow_none=True)

@@ -77,7 +77,7 @@ def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDrive
 
 
 def _fetch_idle_profiles(driver_ids: Sequence[UUID]) -> dict[UUID, DriverProfile]:
-    """Return, by ID, the profiles of those drivers who are online and have no open offer."""
+    """Return, by ID, the profiles of drivers who are online, licensed and without an open offer."""
     has_open_offer = exists().where(
         Offer.driver_id == DriverProfile.user_id,
         Offer.state.in_(OPEN_OFFER_STATES),
@@ -94,4 +94,5 @@ def _fetch_idle_profiles(driver_ids: Sequence[UUID]) -> dict[UUID, DriverProfile
             ~has_open_offer,
         )
     )
-    return {profile.user_id: profile for profile in db.session.scalars(statement)}
+    profiles = db.session.scalars(statement)
+    return {profile.user_id: profile for profile in profiles if not profile.has_expired_licence}

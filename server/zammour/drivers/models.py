@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -6,6 +6,8 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
+from zammour.core.runtime.clock import get_local_date, get_now
+from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base
 from zammour.core.storage.state_machine import Versioned
 
@@ -40,6 +42,11 @@ class DriverProfile(Versioned, Base):
     )
     plate: Mapped[str]
     vehicle_colour: Mapped[VehicleColour]
+    licence_number: Mapped[str | None]
+    licence_expires_on: Mapped[date | None]  # The last valid day.
+    licence_warned_at: Mapped[datetime | None]
+    # When a reviewer last checked who the driver is. A long absence resets it to None.
+    verified_at: Mapped[datetime | None] = mapped_column(default=get_now)
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
     # Whether the app that the driver used last can show a dollar order.
@@ -53,3 +60,15 @@ class DriverProfile(Versioned, Base):
     @property
     def rating(self) -> float | None:
         return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None
+
+    @property
+    def has_expired_licence(self) -> bool:
+        return self.licence_expires_on is not None and self.licence_expires_on < get_local_date()
+
+    @property
+    def needs_reactivation(self) -> bool:
+        """After a long absence, the driver's phone number may belong to someone else."""
+        if self.verified_at is None:
+            return True
+        absence = get_now() - max(self.verified_at, self.last_seen_at or self.verified_at)
+        return absence >= timedelta(days=get_settings().max_driver_absence_days)

@@ -14,6 +14,8 @@ class DriverCardSchema(Schema):
 
 class DriverProfileSchema(DriverCardSchema):
     user_id = fields.UUID(required=True, dump_only=True)
+    licence_expires_on = fields.Date(required=True, allow_none=True)
+    needs_reactivation = fields.Boolean(required=True)
     version = fields.Integer(required=True)
     status = fields.Enum(DriverStatus, by_value=True, required=True)
     driving_session_id = fields.UUID(required=True, allow_none=True)

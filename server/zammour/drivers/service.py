@@ -46,10 +46,11 @@ def take_driver_offline(user: User) -> None:
 
 
 def erase_driver_profile(user: User) -> None:
-    """Remove the plate and positions of `user`, if a driver. Past jobs still refer to the row."""
+    """Remove the plate, licence and positions of `user`, if a driver. Past jobs need the row."""
     if db.session.get(DriverProfile, user.id):
         profile = lock_driver_profile(user.id)
         profile.status = DriverStatus.OFFLINE
         profile.plate = ""
+        profile.licence_number = profile.licence_expires_on = None
         profile.last_lat = profile.last_lng = profile.last_seen_at = None
         delete_live_position(user.id)

@@ -32,7 +32,7 @@ def convert_to_jpeg(content: bytes, max_pixels: int, max_output_bytes: int) -> b
 
 def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
     # Image.open reads only the header, so the pixel count is checked before any decoding.
-    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     if image.width * image.height > max_pixels:
         raise Image.DecompressionBombError
     if image.mode == "I;16":  # Image.convert clips 16-bit grey values instead of scaling them.

@@ -6,6 +6,7 @@ from zammour.accounts.models import SignInCode, User
 from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import revoke_user_sessions
 from zammour.applications.service import delete_user_applications
+from zammour.audit.service import erase_driver_changes
 from zammour.cash.settlement import report_account_deletion
 from zammour.chat.service import delete_user_messages
 from zammour.core.errors import ConflictError
@@ -39,6 +40,7 @@ def delete_account(user: User) -> None:
     anonymize_deliveries(user)
     drop_held_points(user)
     delete_user_applications(user)
+    erase_driver_changes(user)
     delete_user_places(user)
     delete_user_messages(user)
     delete_user_tickets(user)

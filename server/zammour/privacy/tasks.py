@@ -1,4 +1,4 @@
-"""Retention: traces, delivery customers and expired rows are deleted after their periods."""
+"""Retention: traces, customers, documents and expired rows are deleted after their periods."""
 
 from datetime import datetime, timedelta
 from functools import partial
@@ -7,6 +7,7 @@ from celery import shared_task
 from sqlalchemy import delete
 
 from zammour.accounts.models import AuthSession, SignInCode, SocketConnection
+from zammour.applications.retention import delete_documents_before
 from zammour.core.http.models import IdempotencyRecord
 from zammour.core.realtime.events import socketio
 from zammour.core.runtime.clock import get_now
@@ -24,6 +25,11 @@ def delete_expired_traces() -> None:
     cutoff = get_now() - timedelta(days=get_settings().trace_retention_days)
     delete_fixes_before(cutoff)
     erase_alert_positions_before(cutoff)
+
+
+@shared_task
+def delete_expired_documents() -> None:
+    delete_documents_before(get_now() - timedelta(days=get_settings().document_retention_days))
 
 
 @shared_task

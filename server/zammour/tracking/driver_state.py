@@ -8,6 +8,7 @@ from uuid import UUID
 from flask import current_app
 
 from zammour.accounts.models import User
+from zammour.applications.eligibility import require_eligible_driver
 from zammour.core.auth.tokens import TokenClaims
 from zammour.core.errors import ConflictError
 from zammour.core.http.app_version import is_usd_supported
@@ -72,6 +73,7 @@ def upload_fixes(claims: TokenClaims, fixes: list[Fix]) -> FixUploadResult:
 def go_online(driver: User, session_id: UUID) -> DriverProfile:
     """Make `session_id` the driving session, also during a job."""
     profile = lock_driver_profile(driver.id)
+    require_eligible_driver(profile)
     set_driving_session(profile, session_id)
     if profile.status == DriverStatus.OFFLINE:
         profile.status = DriverStatus.ONLINE

@@ -6,7 +6,7 @@ import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Text from "../../../components/text/Text";
 import FieldGroup from "./FieldGroup";
-import { DATE_PARTS, replaceDatePart } from "./dateOfBirth";
+import { DATE_PARTS, replaceDatePart } from "./calendarDates";
 
 /** Numeric day, month and year inputs for one `day/month/year` form value. */
 export default function DateField({ control, name, rules, ...groupProps }) {

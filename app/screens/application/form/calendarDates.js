@@ -7,6 +7,8 @@ export const DATE_PARTS = [
   { name: "year", length: 4 },
 ];
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 const beirutDateFormat = new Intl.DateTimeFormat("en-GB", {
   timeZone: "Asia/Beirut",
   day: "2-digit",
@@ -54,6 +56,11 @@ export function parseDateText(dateText) {
   return new Date(Date.UTC(year, month - 1, day)).toISOString().startsWith(isoDate)
     ? isoDate
     : null;
+}
+
+/** Counts the days from the date in Beirut to `isoDate`. A past date gives a negative count. */
+export function countDaysUntil(isoDate, nowMs) {
+  return (Date.parse(isoDate) - Date.parse(parseDateText(beirutDateFormat.format(nowMs)))) / DAY_MS;
 }
 
 /** Counts whole years up to the date in Beirut, as the server does. */

@@ -1,4 +1,4 @@
-import { calculateAge, parseDateText, replaceDatePart } from "./dateOfBirth";
+import { calculateAge, parseDateText, replaceDatePart } from "./calendarDates";
 
 test.each([
   ["14/03/1990", "1990-03-14"],

@@ -3,7 +3,7 @@ import { i18n } from "../../../locales/i18n";
 import { normalizeDigits } from "../../../utils/text";
 import { buildFieldRules } from "../../../utils/validation";
 import { FIELD_NAMES } from "../items";
-import { calculateAge, convertToDateText, parseDateText } from "./dateOfBirth";
+import { calculateAge, convertToDateText, parseDateText } from "./calendarDates";
 
 const RULES = INPUT_RULES.updateApplication;
 

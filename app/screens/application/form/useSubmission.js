@@ -5,18 +5,18 @@ import { playHaptic } from "../../../services/haptics";
 import { useSaveAndSubmitApplicationMutation } from "../../../store/application/applicationApi";
 import { selectPhotoStatus, uploadsRetried } from "../../../store/application/photoStatusSlice";
 import { showToast } from "../../../utils/toast";
-import { FIELD_NAMES, isItemEditable, PHOTO_KINDS } from "../items";
+import { FIELD_NAMES, filterRequiredItems, isItemEditable, PHOTO_KINDS } from "../items";
 import { convertToApiFields } from "./fieldValues";
 
-function selectArePhotosUploaded(state) {
-  return PHOTO_KINDS.every((kind) => selectPhotoStatus(state, kind) === "uploaded");
-}
-
 /** `submitValues(formValues)` sends the editable fields and submits the application. */
-export function useSubmission(application, { onError } = {}) {
+export function useSubmission(application, { confirmedFields = [], onError } = {}) {
   const { t } = useTranslation("application");
   const dispatch = useDispatch();
-  const arePhotosUploaded = useSelector(selectArePhotosUploaded);
+  const arePhotosUploaded = useSelector((state) =>
+    filterRequiredItems(application, PHOTO_KINDS).every(
+      (kind) => selectPhotoStatus(state, kind) === "uploaded",
+    ),
+  );
   const submitApplication = useCommand(useSaveAndSubmitApplicationMutation(), {
     onSuccess: () => playHaptic("success"),
     onError,
@@ -28,10 +28,13 @@ export function useSubmission(application, { onError } = {}) {
       showToast("info", t("photos.stillUploading"));
       return;
     }
-    const fieldNames = FIELD_NAMES.filter((name) => isItemEditable(application, name));
+    const fieldNames = filterRequiredItems(application, FIELD_NAMES).filter((name) =>
+      isItemEditable(application, name),
+    );
     submitApplication.send({
       applicationId: application.id,
       body: convertToApiFields(formValues, fieldNames),
+      confirmedFields,
     });
   }
 

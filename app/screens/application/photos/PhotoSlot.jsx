@@ -41,19 +41,13 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
           onPress={() => setIsSheetOpen(true)}
           style={[
             styles.slot,
-            { borderColor: colors.warning, backgroundColor: colors.brandFill },
+            { borderColor: colors.borderStrong },
             isMissing && { borderColor: colors.danger, backgroundColor: colors.dangerFill },
           ]}
         />
       )}
       {status === "preparing" && (
-        <View
-          style={[
-            styles.slot,
-            { borderColor: colors.warning, backgroundColor: colors.brandFill },
-            styles.preparing,
-          ]}
-        >
+        <View style={[styles.slot, { borderColor: colors.borderStrong }, styles.preparing]}>
           <Spinner />
           <Text variant="secondary">{t("photos.preparing")}</Text>
         </View>
@@ -82,7 +76,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
 const styles = StyleSheet.create({
   slot: {
     padding: SPACING.gap,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderStyle: "dashed",
     borderRadius: RADII.card,
   },

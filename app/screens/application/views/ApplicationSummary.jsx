@@ -2,21 +2,21 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import ListRow from "../../../components/lists/ListRow";
+import RowList from "../../../components/lists/RowList";
 import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { selectPhotoStatus } from "../../../store/application/photoStatusSlice";
 import { isolateLeftToRight } from "../../../utils/text";
-import { convertToDateText } from "../form/dateOfBirth";
-import { FIELD_GROUPS, PHOTO_KINDS } from "../items";
+import { convertToDateText } from "../form/calendarDates";
+import { FIELD_GROUPS, filterRequiredItems, PHOTO_KINDS } from "../items";
 import PhotoPreview from "../photos/PhotoPreview";
 import UploadStatus from "../photos/UploadStatus";
 
 /** The answers of one step. With `onEdit` it has a button that reopens the step. */
-function SummaryCard({ stepName, icon, onEdit, children }) {
+function SummarySection({ stepName, icon, onEdit, children }) {
   const { t } = useTranslation("application");
   const title = t(`steps.${stepName}.title`);
   const editButton = onEdit && (
@@ -29,21 +29,25 @@ function SummaryCard({ stepName, icon, onEdit, children }) {
     />
   );
   return (
-    <Card>
+    <Column gap="small">
       <ListRow icon={icon} title={title} trailing={editButton} />
       {children}
-    </Card>
+    </Column>
   );
 }
 
-function selectPendingKinds(state) {
-  return PHOTO_KINDS.filter((kind) => selectPhotoStatus(state, kind) !== "uploaded");
-}
-
 /** Every item of the application. `fields` has the API's shape, and `onEdit` gets a step name. */
-export default function ApplicationSummary({ fields, onEdit }) {
+export default function ApplicationSummary({ application, fields, onEdit }) {
   const { t } = useTranslation("application");
-  const pendingKinds = useSelector(selectPendingKinds, shallowEqual);
+  const photoKinds = filterRequiredItems(application, PHOTO_KINDS);
+  const pendingKinds = useSelector(
+    (state) => photoKinds.filter((kind) => selectPhotoStatus(state, kind) !== "uploaded"),
+    shallowEqual,
+  );
+  const fieldGroups = FIELD_GROUPS.map((group) => ({
+    ...group,
+    fieldNames: filterRequiredItems(application, group.fieldNames),
+  })).filter(({ fieldNames }) => fieldNames.length > 0);
   const texts = {
     ...fields,
     dateOfBirth: convertToDateText(fields.dateOfBirth),
@@ -52,22 +56,22 @@ export default function ApplicationSummary({ fields, onEdit }) {
   };
 
   return (
-    <>
-      {FIELD_GROUPS.map(({ name, icon, fieldNames }) => (
-        <SummaryCard key={name} stepName={name} icon={icon} onEdit={onEdit}>
+    <RowList>
+      {fieldGroups.map(({ name, icon, fieldNames }) => (
+        <SummarySection key={name} stepName={name} icon={icon} onEdit={onEdit}>
           {fieldNames.map((fieldName) => (
-            <Row key={fieldName} accessible>
-              <Text variant="secondary" style={styles.fieldLabel}>
+            <Row key={fieldName} accessible justify="space-between">
+              <Text color="textSecondary" style={styles.fieldLabel}>
                 {t(`items.${fieldName}`)}
               </Text>
-              <Text weight="medium">{texts[fieldName]}</Text>
+              <Text>{texts[fieldName]}</Text>
             </Row>
           ))}
-        </SummaryCard>
+        </SummarySection>
       ))}
-      <SummaryCard stepName="photos" icon="images" onEdit={onEdit}>
+      <SummarySection stepName="photos" icon="images" onEdit={onEdit}>
         <View style={styles.grid}>
-          {PHOTO_KINDS.map((kind) => (
+          {photoKinds.map((kind) => (
             <Column key={kind} gap="tiny" style={styles.thumbnail}>
               <PhotoPreview kind={kind} aspectRatio={4 / 3} contentFit="cover" />
               <Text variant="caption" isCentered>
@@ -82,8 +86,8 @@ export default function ApplicationSummary({ fields, onEdit }) {
             <UploadStatus kind={kind} />
           </Column>
         ))}
-      </SummaryCard>
-    </>
+      </SummarySection>
+    </RowList>
   );
 }
 

@@ -15,8 +15,8 @@ import ApplicationLayout from "./ApplicationLayout";
 
 const TIP_ICONS = { online: "power", pin: "keypad", cash: "cash" };
 
-/** An approved application whose user does not have the driver role. */
-function MissingRoleView() {
+/** For a user who was approved, and does not have the driver role. */
+export function MissingRoleView() {
   const { t } = useTranslation("application");
   const navigation = useNavigation();
   return (
@@ -61,17 +61,18 @@ export default function ApprovedView({ application }) {
             width={heroIllustrationWidth}
           />
         }
-        title={t("approved.title")}
-        message={t("approved.message")}
+        title={t(application.updateKind ? "update.approvedTitle" : "approved.title")}
+        message={t(application.updateKind ? "update.approvedMessage" : "approved.message")}
       />
-      {Object.entries(TIP_ICONS).map(([name, icon]) => (
-        <IconParagraph
-          key={name}
-          icon={icon}
-          title={t(`approved.${name}.title`)}
-          text={t(`approved.${name}.text`)}
-        />
-      ))}
+      {!application.updateKind &&
+        Object.entries(TIP_ICONS).map(([name, icon]) => (
+          <IconParagraph
+            key={name}
+            icon={icon}
+            title={t(`approved.${name}.title`)}
+            text={t(`approved.${name}.text`)}
+          />
+        ))}
     </ApplicationLayout>
   );
 }

@@ -1,24 +1,29 @@
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
+import Touchable from "../../../components/buttons/Touchable";
 import FieldError from "../../../components/forms/FieldError";
-import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
-import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import ListRow from "../../../components/lists/ListRow";
+import RowList from "../../../components/lists/RowList";
 import Banner from "../../../components/status/Banner";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
-import { useTheme } from "../../../hooks/useTheme";
 import { joinDetails } from "../../../utils/text";
 import { showErrorToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
 import { parseField } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
 import { useSubmission } from "../form/useSubmission";
-import { FIELD_GROUPS, FIELD_NAMES, isItemEditable, PHOTO_KINDS } from "../items";
+import {
+  FIELD_GROUPS,
+  FIELD_NAMES,
+  filterRequiredItems,
+  isItemEditable,
+  PHOTO_KINDS,
+} from "../items";
 import PhotoSlot from "../photos/PhotoSlot";
 import ApplicationLayout from "./ApplicationLayout";
 import SupportLink from "./SupportLink";
@@ -26,14 +31,9 @@ import SupportLink from "./SupportLink";
 /** The reviewer's `note` on the item `name`, above the control that changes the item. */
 function FlaggedItem({ name, note, isChanged, children }) {
   const { t } = useTranslation("application");
-  const { colors } = useTheme();
   const title = t(`items.${name}`);
   return (
-    <Card
-      role="group"
-      aria-label={title}
-      style={{ borderColor: isChanged ? colors.success : colors.warning }}
-    >
+    <Column role="group" aria-label={title} gap="small">
       <Column>
         <Row justify="space-between">
           <Text role="heading" variant="label">
@@ -48,17 +48,40 @@ function FlaggedItem({ name, note, isChanged, children }) {
             </Row>
           )}
         </Row>
-        <Text variant="secondary">{t("corrections.note", { note })}</Text>
+        <Text color="warningText">{t("corrections.note", { note })}</Text>
       </Column>
       {children}
-    </Card>
+    </Column>
+  );
+}
+
+/** Lets the applicant state that a flagged field is right as it is. */
+function ConfirmationCheckbox({ isChecked, onPress }) {
+  const { t } = useTranslation("application");
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      label={t("corrections.confirm")}
+      onPress={onPress}
+    >
+      <Row gap="small">
+        <Icon
+          name={isChecked ? "checkbox" : "square-outline"}
+          size={24}
+          color={isChecked ? "brand" : "textSecondary"}
+        />
+        <Text>{t("corrections.confirm")}</Text>
+      </Row>
+    </Touchable>
   );
 }
 
 /** The items that the reviewer did not flag. */
 function LockedItems({ application }) {
   const { t } = useTranslation("application");
-  const filterLocked = (names) => names.filter((name) => !isItemEditable(application, name));
+  const filterLocked = (names) =>
+    filterRequiredItems(application, names).filter((name) => !isItemEditable(application, name));
 
   function describeGroup({ name, fieldNames }) {
     const lockedNames = filterLocked(fieldNames);
@@ -78,29 +101,34 @@ function LockedItems({ application }) {
   ].filter(({ title }) => title);
 
   return (
-    <Column gap="small">
-      {rows.map(({ icon, title }, index) => (
-        <Fragment key={icon}>
-          {index > 0 && <Divider />}
-          <ListRow
-            accessible
-            role="group"
-            aria-label={t("corrections.locked", { item: title })}
-            icon={icon}
-            title={title}
-            trailing={<Icon name="lock-closed" size={16} color="textSecondary" />}
-          />
-        </Fragment>
+    <RowList>
+      {rows.map(({ icon, title }) => (
+        <ListRow
+          key={icon}
+          accessible
+          role="group"
+          aria-label={t("corrections.locked", { item: title })}
+          icon={icon}
+          title={title}
+          trailing={<Icon name="lock-closed" size={16} color="textSecondary" />}
+        />
       ))}
-    </Column>
+    </RowList>
   );
 }
 
 export default function CorrectionsView({ application }) {
   const { t } = useTranslation("application");
-  const { control, handleSubmit, setError } = useApplicationForm(application);
+  const { control, handleSubmit, setError, clearErrors } = useApplicationForm(application);
   const formValues = useWatch({ control });
   const [unchangedItems, setUnchangedItems] = useState([]);
+  const [confirmedFields, setConfirmedFields] = useState([]);
+
+  function toggleConfirmation(name) {
+    clearErrors(name);
+    const otherNames = confirmedFields.filter((otherName) => otherName !== name);
+    setConfirmedFields(confirmedFields.includes(name) ? otherNames : [...otherNames, name]);
+  }
 
   function handleSubmitError(error) {
     showErrorToast(error);
@@ -111,7 +139,10 @@ export default function CorrectionsView({ application }) {
     }
   }
 
-  const { submitValues, isPending } = useSubmission(application, { onError: handleSubmitError });
+  const { submitValues, isPending } = useSubmission(application, {
+    confirmedFields,
+    onError: handleSubmitError,
+  });
 
   function renderFlag({ field: name, note, isChanged }) {
     if (PHOTO_KINDS.includes(name)) {
@@ -128,6 +159,12 @@ export default function CorrectionsView({ application }) {
     return (
       <FlaggedItem key={name} name={name} note={note} isChanged={isChanged || isEdited}>
         <ApplicationField control={control} name={name} isLabelHidden />
+        {!isChanged && !isEdited && (
+          <ConfirmationCheckbox
+            isChecked={confirmedFields.includes(name)}
+            onPress={() => toggleConfirmation(name)}
+          />
+        )}
       </FlaggedItem>
     );
   }
@@ -147,8 +184,10 @@ export default function CorrectionsView({ application }) {
         title={t("corrections.title", { count: application.flags.length })}
         message={t("corrections.message")}
       />
-      {application.flags.map(renderFlag)}
-      <LockedItems application={application} />
+      <RowList>
+        {application.flags.map(renderFlag)}
+        <LockedItems application={application} />
+      </RowList>
       <SupportLink />
     </ApplicationLayout>
   );

@@ -131,7 +131,6 @@ export default function DraftView({ application }) {
   return (
     <ApplicationLayout
       key={stepName}
-
       footer={
         <Button
           title={t(stepName === "review" ? "review.submit" : "common:actions.continue")}
@@ -145,6 +144,7 @@ export default function DraftView({ application }) {
       {stepName === "photos" && <PhotosStep areMissingPhotosMarked={areMissingPhotosMarked} />}
       {stepName === "review" && (
         <ApplicationSummary
+          application={application}
           fields={convertToApiFields(form.getValues())}
           onEdit={(name) => openStep(name, { isFromReview: true })}
         />

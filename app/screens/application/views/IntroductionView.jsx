@@ -12,11 +12,7 @@ import Text from "../../../components/text/Text";
 import { useCommand } from "../../../hooks/useCommand";
 import { MINIMUM_AGE } from "../form/fieldValues";
 
-const BENEFITS = [
-  { name: "cash", icon: "cash", tone: "success" },
-  { name: "hours", icon: "time", tone: "brand" },
-  { name: "requests", icon: "cube", tone: "accent" },
-];
+const BENEFIT_ICONS = { cash: "cash", hours: "time", requests: "cube" };
 const REQUIREMENTS = ["age", "documents", "vehicle"];
 
 export default function IntroductionView() {
@@ -38,11 +34,10 @@ export default function IntroductionView() {
         title={t("common:drawer.driveWithUs")}
         message={t("introduction.message")}
       />
-      {BENEFITS.map(({ name, icon, tone }) => (
+      {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (
         <IconParagraph
           key={name}
           icon={icon}
-          tone={tone}
           title={t(`introduction.${name}.title`)}
           text={t(`introduction.${name}.text`)}
         />

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ClipboardIllustration } from "../../../components/art/applicationIllustrations";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
-import Divider from "../../../components/layout/Divider";
+import RowList from "../../../components/lists/RowList";
 import Headline from "../../../components/text/Headline";
 import IconParagraph from "../../../components/text/IconParagraph";
 import { useServerNow } from "../../../hooks/useServerNow";
@@ -21,31 +20,29 @@ export default function SubmittedView({ application }) {
     <ApplicationLayout>
       <Headline
         illustration={<ClipboardIllustration mark="clock" />}
-        title={t("submitted.title")}
+        title={t(application.updateKind ? "update.submittedTitle" : "submitted.title")}
         message={t("submitted.message")}
       />
-      <Card>
+      <RowList>
         <IconParagraph
           icon="checkmark"
           tone="success"
           title={t("submitted.sent")}
           text={formatDayAndTime(application.submittedAt, nowMs)}
         />
-        <Divider />
         <IconParagraph
           icon="search"
           title={t("submitted.reviewTitle")}
           text={t("submitted.reviewText")}
         />
-        <Divider />
         <IconParagraph
           icon="flag"
           title={t("submitted.decisionTitle")}
           text={t("submitted.decisionText")}
         />
-      </Card>
+      </RowList>
       {isSummaryShown ? (
-        <ApplicationSummary fields={application.fields} />
+        <ApplicationSummary application={application} fields={application.fields} />
       ) : (
         <Button
           title={t("submitted.showSummary")}

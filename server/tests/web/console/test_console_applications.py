@@ -26,7 +26,8 @@ def application():
 
 def prepare_decision(client, application, decision, fields=None):
     path = f"/console/applications/{application.id}/{decision}"
-    return partial(client.submit_form, path, {"version": application.version, **(fields or {})})
+    default_fields = {"version": application.version, "licence_expires_on": "2099-01-31"}
+    return partial(client.submit_form, path, default_fields | (fields or {}))
 
 
 def submit_decision(*arguments):
@@ -112,6 +113,15 @@ def test_resubmission_shows_previous_value(console, application):
     page_text = console.get(f"/console/applications/{application.id}").text
 
     assert 'Changed from <bdi dir="ltr">M 48219</bdi>' in " ".join(page_text.split())
+
+
+def test_resubmission_shows_confirmed_field(console, application):
+    flag_application(application, {"plate": "A digit is missing."})
+    submit_application(application.id, application.user, confirmed_fields=["plate"])
+
+    page = console.get(f"/console/applications/{application.id}")
+
+    assert "the applicant confirms that it is correct" in page.text
 
 
 def test_own_application_is_rejected(console, reviewer):

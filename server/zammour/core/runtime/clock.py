@@ -1,6 +1,8 @@
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
 
 from zammour.core.runtime.adapters import get_adapters
+from zammour.core.runtime.config import get_settings
 
 
 class SystemClock:
@@ -11,3 +13,8 @@ class SystemClock:
 def get_now() -> datetime:
     """Return the injected clock's time. Every deadline is compared with this value."""
     return get_adapters().clock.get_now()
+
+
+def get_local_date() -> date:
+    """Return today's date in the configured time zone."""
+    return get_now().astimezone(ZoneInfo(get_settings().time_zone)).date()

@@ -92,11 +92,16 @@ class Settings(BaseSettings):
     implausible_ride_points_limit: NonNegativeInt = 100
     reservation_lifetime_days: PositiveInt = 14
 
+    # Drivers
+    licence_warning_days: PositiveInt = 30
+    max_driver_absence_days: PositiveInt = 180
+
     # Photos
     max_photo_bytes: PositiveInt = 1_048_576
     max_photo_pixels: PositiveInt = 16_000_000
 
     # Retention
+    document_retention_days: PositiveInt = 90
     trace_retention_days: PositiveInt = 90
     customer_retention_days: PositiveInt = 90
     expired_row_retention_days: PositiveInt = 7

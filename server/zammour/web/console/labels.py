@@ -34,6 +34,12 @@ APPLICATION_STATES = {
     "rejected": lazy_gettext("Rejected"),
 }
 
+UPDATE_KINDS = {
+    "licence": lazy_gettext("New licence"),
+    "vehicle": lazy_gettext("New vehicle"),
+    "reactivation": lazy_gettext("Returning driver"),
+}
+
 APPLICATION_ITEMS = {
     "fullName": lazy_gettext("Full name"),
     "dateOfBirth": lazy_gettext("Date of birth"),
@@ -124,6 +130,8 @@ ROLES = {
 
 AUDIT_ACTIONS = {
     "application.approved": lazy_gettext("Approved an application"),
+    "application.expiry_recorded": lazy_gettext("Recorded a licence's expiry date"),
+    "application.driver_reactivated": lazy_gettext("Approved a driver's return"),
     "application.flagged": lazy_gettext("Requested changes"),
     "application.rejected": lazy_gettext("Rejected an application"),
     "ticket.alert_taken": lazy_gettext("Took a safety alert"),
@@ -151,6 +159,10 @@ AUDIT_ACTIONS = {
 
 # The store and gift form fields, whose changes the audit log lists.
 FIELDS = {
+    "licence_number": lazy_gettext("Licence number"),
+    "licence_expires_on": lazy_gettext("Licence expiry date"),
+    "plate": lazy_gettext("Plate"),
+    "vehicle_colour": lazy_gettext("Colour"),
     "name": lazy_gettext("Store name"),
     "owner_phone": lazy_gettext("Owner's mobile number"),
     "location": lazy_gettext("Location"),

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from flask import Blueprint, Response, flash, g, redirect, request, url_for
@@ -5,17 +6,27 @@ from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
 from sqlalchemy import select
-from wtforms import BooleanField, Field, IntegerField, ValidationError
+from wtforms import BooleanField, DateField, Field, IntegerField, ValidationError
+from wtforms.validators import DataRequired
 from wtforms.widgets import HiddenInput
 
-from zammour.applications import review
-from zammour.applications.models import APPLICATION_ITEMS, ApplicationState, DriverApplication
+from zammour.applications import queries, review
+from zammour.applications.models import (
+    APPLICATION_ITEMS,
+    ApplicationField,
+    ApplicationState,
+    DriverApplication,
+    PhotoKind,
+)
 from zammour.applications.schemas import calculate_age
 from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.http.pagination import Page, fetch_page
+from zammour.core.runtime.clock import get_local_date
+from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
+from zammour.drivers.models import DriverProfile
 from zammour.photos.service import send_photo
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
@@ -27,6 +38,7 @@ from zammour.web.console.pages import (
 )
 
 MAX_NOTE_LENGTH = 300
+AUDITED_COLUMN_NAMES = ("licence_number", "licence_expires_on", "plate", "vehicle_colour")
 
 blueprint = Blueprint("applications", __name__, url_prefix="/applications")
 
@@ -54,11 +66,24 @@ class RejectionForm(FlaskForm):
     note = MultilineTextField(lazy_gettext("Reason"), MAX_NOTE_LENGTH)
 
 
+class LicenceExpiryForm(FlaskForm):
+    licence_expires_on = DateField(
+        lazy_gettext("Licence expiry date"),
+        [DataRequired(lazy_gettext("Enter the expiry date that is on the licence."))],
+    )
+
+
+class LicenceApprovalForm(LicenceExpiryForm):
+    def validate_licence_expires_on(self, field: Field) -> None:
+        if field.data < get_local_date():
+            raise ValidationError(gettext("This licence has expired. Flag or reject it instead."))
+
+
 @blueprint.get("")
 @blueprint.get("/<uuid:application_id>")
 @require_reviewer
 def show_applications(application_id: UUID | None = None) -> ResponseReturnValue:
-    return _render_applications(application_id, _build_flag_forms(), RejectionForm())
+    return _render_applications(application_id)
 
 
 @blueprint.get("/<uuid:application_id>/photos/<kind>")
@@ -70,11 +95,54 @@ def show_photo(application_id: UUID, kind: str) -> Response:
 @blueprint.post("/<uuid:application_id>/approve")
 @require_reviewer
 def approve_application(application_id: UUID) -> ResponseReturnValue:
+    application = _get_application(application_id)
+    form = LicenceApprovalForm()
+    if not application.licence_number or form.validate():
+        with report_api_error():
+            previous_values = _read_driver_values(application)
+            review.approve_application(
+                application_id, g.reviewer, _get_shown_version(), form.licence_expires_on.data
+            )
+            _audit_driver_changes(AuditAction.APPLICATION_APPROVED, application, previous_values)
+            if application.update_kind:
+                flash(
+                    gettext("The documents of %(name)s are approved.", name=application.full_name)
+                )
+            else:
+                flash(gettext("%(name)s is now a driver.", name=application.full_name))
+            return redirect(url_for(".show_applications", cursor=None))
+    return _render_applications(application_id, expiry_form=form)
+
+
+@blueprint.post("/<uuid:application_id>/licence-expiry")
+@require_reviewer
+def record_licence_expiry(application_id: UUID) -> ResponseReturnValue:
+    application = _get_application(application_id)
+    form = LicenceExpiryForm()
+    if form.validate():
+        with report_api_error():
+            previous_values = _read_driver_values(application)
+            review.record_licence_expiry(
+                application.user_id, g.reviewer, form.licence_expires_on.data
+            )
+            _audit_driver_changes(AuditAction.LICENCE_EXPIRY_RECORDED, application, previous_values)
+            flash(gettext("The expiry date is saved."))
+            return redirect(url_for(".show_applications", application_id=application_id))
+    return _render_applications(application_id, expiry_form=form)
+
+
+@blueprint.post("/<uuid:application_id>/reactivate")
+@require_reviewer
+def reactivate_driver(application_id: UUID) -> ResponseReturnValue:
+    application = _get_application(application_id)
     with report_api_error():
-        application = review.approve_application(application_id, g.reviewer, _get_shown_version())
-        flash(gettext("%(name)s is now a driver.", name=application.full_name))
-        return _finish_decision(AuditAction.APPLICATION_APPROVED, application)
-    return show_applications(application_id)
+        review.reactivate_driver(application.user_id, g.reviewer)
+        record_audit_entry(
+            g.reviewer, AuditAction.DRIVER_REACTIVATED, application, application.user
+        )
+        flash(gettext("%(name)s can go online again.", name=application.full_name))
+        return redirect(url_for(".show_applications", application_id=application_id))
+    return _render_applications(application_id)
 
 
 @blueprint.post("/<uuid:application_id>/flag")
@@ -91,7 +159,7 @@ def flag_application(application_id: UUID) -> ResponseReturnValue:
             )
             flash(gettext("We asked %(name)s for the changes.", name=application.full_name))
             return _finish_decision(AuditAction.APPLICATION_FLAGGED, application)
-    return _render_applications(application_id, flag_forms, RejectionForm())
+    return _render_applications(application_id, flag_forms=flag_forms)
 
 
 @blueprint.post("/<uuid:application_id>/reject")
@@ -105,7 +173,7 @@ def reject_application(application_id: UUID) -> ResponseReturnValue:
             )
             flash(gettext("The application of %(name)s is rejected.", name=application.full_name))
             return _finish_decision(AuditAction.APPLICATION_REJECTED, application)
-    return _render_applications(application_id, _build_flag_forms(), form)
+    return _render_applications(application_id, rejection_form=form)
 
 
 def _build_flag_forms() -> dict[str, FlagForm]:
@@ -125,23 +193,62 @@ def _finish_decision(action: AuditAction, application: DriverApplication) -> Res
     return redirect(url_for(".show_applications", cursor=None))
 
 
+def _read_driver_values(application: DriverApplication) -> dict[str, str]:
+    """Return the audited columns that the applicant's profile has, as text."""
+    profile = db.session.get(DriverProfile, application.user_id)
+    if profile is None:
+        return {}
+    return {name: str(value) for name in AUDITED_COLUMN_NAMES if (value := getattr(profile, name))}
+
+
+def _audit_driver_changes(
+    action: AuditAction, application: DriverApplication, previous_values: dict[str, str]
+) -> None:
+    changes = {
+        name: [previous_values.get(name), value]
+        for name, value in _read_driver_values(application).items()
+        if value != previous_values.get(name)
+    }
+    record_audit_entry(g.reviewer, action, application, application.user, changes=changes)
+
+
 def _render_applications(
-    application_id: UUID | None, flag_forms: dict[str, FlagForm], rejection_form: RejectionForm
+    application_id: UUID | None, **submitted_forms: Any
 ) -> ResponseReturnValue:
     application = _get_application(application_id) if application_id else None
     default_state = application.state if application else ApplicationState.SUBMITTED
     state = request.args.get("state", default_state, type=ApplicationState)
     page = _list_applications(state)
+    application = application or get_first_item(page)
+    empty_forms = {
+        "version_form": VersionForm(),
+        "flag_forms": _build_flag_forms(),
+        "rejection_form": RejectionForm(),
+        "expiry_form": LicenceExpiryForm(),
+    }
     return render_section(
         "applications",
         page,
         state=state,
-        application=application or get_first_item(page),
+        application=application,
         calculate_age=calculate_age,
-        version_form=VersionForm(),
-        flag_forms=flag_forms,
-        rejection_form=rejection_form,
+        **(empty_forms | submitted_forms),
+        **(_load_related_records(application) if application else {}),
     )
+
+
+def _load_related_records(application: DriverApplication) -> dict[str, Any]:
+    return {
+        "driver": db.session.get(DriverProfile, application.user_id),
+        "identity_application": queries.find_approved_application(
+            application.user_id, PhotoKind.ID_FRONT
+        ),
+        "earlier_rejections": queries.list_earlier_rejections(application),
+        "duplicate_accounts": {
+            field: queries.list_duplicate_accounts(application, field)
+            for field in (ApplicationField.LICENCE_NUMBER, ApplicationField.PLATE)
+        },
+    }
 
 
 def _get_application(application_id: UUID) -> DriverApplication:

@@ -58,6 +58,14 @@
   border-radius: var(--radius-input);
 }
 
+.reference-photo {
+  display: block;
+  inline-size: 112px;
+  aspect-ratio: 1;
+  border-radius: var(--radius-input);
+  object-fit: cover;
+}
+
 .review-photo img {
   display: block;
   inline-size: 100%;

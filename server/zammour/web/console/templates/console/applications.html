@@ -5,8 +5,9 @@
 {% block page_actions %}{{ lists.render_tabs(list_path, _("Status"), "state", labels.APPLICATION_STATES, state) }}{% endblock %}
 
 {% block list_item %}
+  {% set caption = labels.UPDATE_KINDS[item.update_kind] if item.update_kind else item.town %}
   {% call lists.render_item(
-    url_for(".show_applications", application_id=item.id), item.full_name, item.town, item == application, item.submitted_at
+    url_for(".show_applications", application_id=item.id), item.full_name, caption, item == application, item.submitted_at
   ) %}
     {{ display.render_badge("success", _("Corrected")) if item.resolved_flags }}
   {% endcall %}

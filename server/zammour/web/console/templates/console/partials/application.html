@@ -48,14 +48,18 @@
     {% endif %}
 
     {% for flag in application.flags if flag.field == item %}
-      <p class="review-note tone-warning" dir="auto">{{ flag.note }}</p>
+      <p class="review-note tone-warning" dir="auto">{{ flag.note | isolate_phone_numbers }}</p>
     {% endfor %}
     {% for flag in application.resolved_flags if flag.field == item %}
-      <div class="review-note tone-success">
+      <div class="review-note tone-{{ 'success' if application.is_changed(flag) else 'warning' }}">
         <strong>
-          {{ _("New photo") if is_photo else _("Changed from %(value)s", value=render_item_value(item, flag.flagged_value)) }}
+          {% if application.is_changed(flag) %}
+            {{ _("New photo") if is_photo else _("Changed from %(value)s", value=render_item_value(item, flag.flagged_value)) }}
+          {% else %}
+            {{ _("Unchanged: the applicant confirms that it is correct") }}
+          {% endif %}
         </strong>
-        <p>{{ _("The reviewer had asked:") }} <bdi>{{ flag.note }}</bdi></p>
+        <p>{{ _("The reviewer had asked:") }} <bdi>{{ flag.note | isolate_phone_numbers }}</bdi></p>
       </div>
     {% endfor %}
     {% if is_in_review %}
@@ -72,16 +76,21 @@
 {% if application.user.suspended_at %}
   {{ display.render_notice("danger", _("This account is suspended.")) }}
 {% endif %}
+{% include "console/partials/application_warnings.html" %}
 {% if application.rejection_note %}
-  {{ display.render_notice("danger", application.rejection_note) }}
+  {{ display.render_notice("danger", application.rejection_note | isolate_phone_numbers) }}
 {% elif is_own and application.state == "submitted" %}
   {{ display.render_notice("warning", _("Another reviewer must decide your own application.")) }}
 {% elif application.resolved_flags %}
   {% set changes %}
-    {{ _("Changed since the last review:") }}
+    {{ _("Answered since the last review:") }}
     {% for flag in application.resolved_flags %}{{ labels.APPLICATION_ITEMS[flag.field] }}{{ " · " if not loop.last }}{% endfor %}
   {% endset %}
   {{ display.render_notice("success", changes) }}
+{% endif %}
+
+{% if driver and (application.update_kind or application.state == "approved") %}
+  {% include "console/partials/application_driver.html" %}
 {% endif %}
 
 {% call forms.render_form(url_for(".flag_application", application_id=application.id), id="flags", warns_unsaved=true) %}
@@ -90,14 +99,15 @@
     (_("Identity"), ["fullName", "dateOfBirth", "town"], ["id_front", "id_back", "selfie"]),
     (_("Driving licence"), ["licenceNumber"], ["licence"]),
     (_("Vehicle"), ["plate", "vehicleColour"], ["vehicle"]),
-  ] %}
+  ] if photo_items | select("in", application.required_items) | list %}
     <div class="card review-group">
       <div class="review-fields">
         <h3 class="heading">{{ title }}</h3>
-        {% for item in field_items %}{{ render_item(item) }}{% endfor %}
+        {% for item in field_items if item in application.required_items %}{{ render_item(item) }}{% endfor %}
       </div>
       <div class="review-photos">
-        {% for item in photo_items %}{{ render_item(item) }}{% endfor %}
+        {% for item in photo_items if item in application.photo_paths %}{{ render_item(item) }}{% endfor %}
+        {% if not application.photo_paths %}<p class="secondary">{{ _("The photos were deleted after their retention period.") }}</p>{% endif %}
       </div>
     </div>
   {% endfor %}
@@ -125,10 +135,17 @@
         _("Approve"),
         _("Approve this application?"),
         url_for(".approve_application", application_id=application.id),
-        tone="brand"
+        tone="brand",
+        is_open=expiry_form.errors
       ) %}
         {{ version_input }}
-        <p>{{ _("The applicant can then go online and take rides.") }}</p>
+        <p>{{ _("These details replace the ones on record.") if application.update_kind else _("The applicant can then go online and take rides.") }}</p>
+        {% if application.licence_number %}
+          <div class="review-photo">
+            <img src="{{ url_for('.show_photo', application_id=application.id, kind='licence') }}" alt="" loading="lazy">
+          </div>
+          {{ forms.render_field(expiry_form.licence_expires_on, _("The driver cannot go online after this day.")) }}
+        {% endif %}
       {% endcall %}
     {% endif %}
   </div>

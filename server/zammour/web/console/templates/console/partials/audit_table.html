@@ -2,12 +2,20 @@
 {% import "console/macros/display.html" as display %}
 {% from "macros.html" import render_icon %}
 
+{% macro render_value(field_name, value) -%}
+  {% if value is number %}{{ value | format_number }}
+  {%- elif field_name == "vehicle_colour" %}{{ labels.VEHICLE_COLOURS[value] }}
+  {%- else %}<bdi class="unbroken">{{ value }}</bdi>{% endif %}
+{%- endmacro %}
+
 {% macro render_change(field_name, values) %}
   {{- labels.FIELDS[field_name] -}}
   {% if values and values[1] is boolean -%}
     : {{ _("on") if values[1] else _("off") }}
+  {%- elif values and values[0] is none -%}
+    : {{ render_value(field_name, values[1]) }}
   {%- elif values -%}
-    : {{ _("from %(old)s to %(new)s", old=values[0] | format_number, new=values[1] | format_number) }}
+    : {{ _("from %(old)s to %(new)s", old=render_value(field_name, values[0]), new=render_value(field_name, values[1])) }}
   {%- endif %}
 {% endmacro %}
 

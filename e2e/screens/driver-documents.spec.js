@@ -1,0 +1,72 @@
+import {
+  addPhoto,
+  createApplicant,
+  downloadSpecimenPhotos,
+  findInput,
+  getApplication,
+} from "../support/application.js";
+import { confirmDialog, openConsole } from "../support/console.js";
+import { findRow, findText, openMenuEntry, tapButton } from "../support/controls.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+
+async function createApprovedDriver(api, licenceValidDays) {
+  const { applicant, application } = await createApplicant(api);
+  await api.post(`/dev/applications/${application.id}/review`, { licenceValidDays });
+  return applicant;
+}
+
+describeEachLanguage(() => {
+  test("a driver renews an expiring licence, and a reviewer approves it", async ({
+    api,
+    openApp,
+    openPage,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const photos = await downloadSpecimenPhotos(api);
+    const driver = await createApprovedDriver(api, 12);
+    await createApplicant(api, { licenceNumber: "5512093" });
+    const page = await openApp(driver);
+    await captureWithText(
+      page,
+      "driver-licence-expiring",
+      "application:eligibility.licenceMessage",
+    );
+    await findRow(page, t("application:eligibility.licenceMessage")).click();
+    await findInput(page, t, "items.licenceNumber").fill("5512093");
+    await captureScreen(page, "documents-new-licence");
+    await addPhoto(page, t, "licence", photos.licence);
+    await findText(page, t("application:photos.uploaded")).waitFor();
+    await tapButton(page, t("application:update.submit"));
+    await captureWithText(page, "documents-submitted", "application:update.submittedTitle");
+
+    const { id } = await getApplication(driver);
+    const consolePage = await openConsole({ api, openPage }, `applications/${id}`);
+    await captureScreen(consolePage, "console-application-update");
+    await consolePage.locator("[data-dialog=approve]").click();
+    await consolePage.locator("#licence_expires_on").fill("2099-01-31");
+    await captureScreen(consolePage, "console-application-expiry-date");
+    await confirmDialog(consolePage);
+
+    await expect(findText(page, t("application:update.approvedMessage"))).toBeVisible();
+  });
+
+  test("Settings leads a driver to the form for a new vehicle", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openApp(await createApprovedDriver(api, 400));
+    await openMenuEntry(page, t, "settings:title");
+    await findRow(page, t("application:documents.title")).click();
+    await captureWithText(page, "documents", "application:documents.expiryDate");
+
+    await findRow(page, t("application:documents.vehicleHint")).click();
+
+    await expect(findInput(page, t, "items.plate")).toBeVisible();
+    await captureScreen(page, "documents-new-vehicle");
+  });
+});
