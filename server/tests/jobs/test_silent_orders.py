@@ -76,6 +76,14 @@ def test_picked_up_order_is_flagged_for_reviewers_and_store():
     assert "Try calling" in list_pushes(order.store.owner)[-1]["body"]
 
 
+@pytest.mark.parametrize(("minutes", "has_eta"), [(4, True), (5, False)])
+def test_customer_sees_no_eta_of_silent_courier(minutes, has_eta):
+    order = create_delivery(state="picked_up", driver=create_online_driver(HAMRA))
+    advance_clock(minutes=minutes)
+
+    assert ('class="eta"' in create_client().get(f"/d/{order.link_token}").text) == has_eta
+
+
 @pytest.mark.parametrize(("is_delivered", "state"), [(True, "delivered"), (False, "cancelled")])
 def test_store_closes_flagged_order(is_delivered, state):
     order = create_silent_order("picked_up", minutes=15)

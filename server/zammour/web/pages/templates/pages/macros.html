@@ -34,7 +34,7 @@
   {%- if position %} data-position='{{ render_position_data(position, job.tracked_route) }}'{% endif %}>
   <div class="row">
     <div class="row-text"><h2>{{ heading }}</h2><p class="secondary">{{ message }}</p></div>
-    {%- if position and has_eta %}
+    {%- if position and has_eta and not job.driver_silent_since %}
     {%- set minutes = [1, ((position.eta_seconds + extra_seconds) / 60) | round | int] | max %}
     <p class="eta"><strong>{{ minutes }}</strong> {{ ngettext("min", "min", minutes) }}</p>
     {%- endif %}

@@ -5,7 +5,7 @@
 {%- elif order.replacement_reason == "courier_silent" -%}
   {{ render_progress(order, _("Finding another driver"), _("We lost contact with your driver before the pickup.")) }}
 {%- elif order.is_flagged -%}
-  {{ render_progress(order, _("We can't reach your driver"), _("We've told the store and our support team."), has_eta=false) }}
+  {{ render_progress(order, _("We can't reach your driver"), _("We've told the store and our support team.")) }}
 {%- elif order.state == "searching" and order.needs_attention -%}
   {{ render_progress(order, _("Finding a driver"), _("It's taking longer than usual. We're still looking.")) }}
 {%- elif order.state == "searching" -%}
