@@ -30,6 +30,7 @@ import ScannerScreen from "../screens/counter/ScannerScreen";
 import ActiveJobBar from "../screens/driver/ActiveJobBar";
 import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
 import DriverScreen from "../screens/driver/DriverScreen";
+import EarningsScreen from "../screens/driver/earnings/EarningsScreen";
 import HelpScreen from "../screens/help/HelpScreen";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
@@ -215,6 +216,7 @@ export default function RootNavigator() {
 
               <Stack.Screen name="DriverJob" component={DriverScreen} />
               <Stack.Screen name="DeliveryFailure" component={DeliveryFailureScreen} />
+              <Stack.Screen name="Earnings" component={EarningsScreen} />
 
               <Stack.Screen name="Reservation" component={ReservationScreen} />
               <Stack.Screen name="Reservations" component={ReservationListScreen} />

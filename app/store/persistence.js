@@ -6,7 +6,13 @@ import { MIGRATIONS } from "./migrations";
 const STORAGE_VERSION = 2;
 
 // These results describe one moment, and would mislead after a restart.
-const TRANSIENT_ENDPOINTS = ["searchPlaces", "listNearbyDrivers", "estimateRide", "reverseGeocode"];
+const TRANSIENT_ENDPOINTS = [
+  "searchPlaces",
+  "listNearbyDrivers",
+  "listBusyAreas",
+  "estimateRide",
+  "reverseGeocode",
+];
 
 /** `cacheKey` has the form `endpointName(args)`. */
 function isPersisted(cacheKey) {

@@ -15,6 +15,7 @@ import { sessionEnded, sessionSlice } from "./core/sessionSlice";
 import { counterSlice } from "./counter/counterSlice";
 import { deliveriesSlice } from "./deliveries/deliveriesSlice";
 import { driverSlice } from "./driver/driverSlice";
+import { earningsSlice } from "./driver/earningsSlice";
 import { fixBufferSlice } from "./driver/fixBufferSlice";
 import { offersSlice } from "./driver/offersSlice";
 import { trackingSlice } from "./driver/trackingSlice";
@@ -37,6 +38,7 @@ const SLICES = [
   { slice: counterSlice, isPersisted: true },
   { slice: deliveriesSlice, isPersisted: true },
   { slice: driverSlice, isPersisted: true },
+  { slice: earningsSlice, isPersisted: true },
   { slice: fixBufferSlice, isPersisted: true },
   { slice: reservationsSlice, isPersisted: true },
   { slice: ridesSlice, isPersisted: true },

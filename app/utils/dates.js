@@ -33,6 +33,21 @@ export function formatDateWithYear(time) {
   return `${formatDate(time)} ${yearFormat.format(new Date(time))}`;
 }
 
+/** Returns the Beirut day of `time` as "2027-01-09". Such a `date` is also a valid `time`. */
+export function getCalendarDate(time) {
+  return calendarDayFormat.format(new Date(time)).split("/").reverse().join("-");
+}
+
+/** Counts in UTC, where every day has 24 hours. */
+export function addDays(date, dayCount) {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for a Monday and 6 for a Sunday. */
+export function getWeekdayIndex(date) {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
 export function isSameDay(firstTime, secondTime) {
   return (
     calendarDayFormat.format(new Date(firstTime)) === calendarDayFormat.format(new Date(secondTime))
@@ -42,7 +57,7 @@ export function isSameDay(firstTime, secondTime) {
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
 export function formatDay(time, nowMs) {
   if (isSameDay(time, nowMs)) return i18n.t("dates.today");
-  if (isSameDay(time, nowMs - DAY_MS)) return i18n.t("dates.yesterday");
+  if (isSameDay(time, addDays(getCalendarDate(nowMs), -1))) return i18n.t("dates.yesterday");
   const isCurrentYear = yearFormat.format(new Date(time)) === yearFormat.format(nowMs);
   return isCurrentYear ? formatDate(time) : formatDateWithYear(time);
 }

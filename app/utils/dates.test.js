@@ -1,5 +1,5 @@
 import { i18n } from "../locales/i18n";
-import { formatDate, formatDayAndTime } from "./dates";
+import { formatDate, formatDay, formatDayAndTime } from "./dates";
 
 const NOW_MS = Date.parse("2027-01-09T10:00:00+02:00");
 
@@ -16,4 +16,11 @@ test("an Arabic date has the Levantine month and Western digits", async () => {
   await i18n.changeLanguage("ar");
 
   expect(formatDate("2027-01-18T10:00:00Z")).toBe("18 كانون الثاني");
+});
+
+test.each([
+  ["a 23-hour day", "2027-03-28", "2027-03-28T21:30:00Z"],
+  ["the day before a 25-hour day", "2027-10-29", "2027-10-30T21:30:00Z"],
+])("%s is called Yesterday near midnight", (_description, date, now) => {
+  expect(formatDay(date, Date.parse(now))).toBe("Yesterday");
 });

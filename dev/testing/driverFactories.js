@@ -1,3 +1,4 @@
+import { addDays } from "../../app/utils/dates";
 import { buildUser } from "./factories";
 import { buildDriverRide, buildTime } from "./rideFactories";
 
@@ -66,4 +67,26 @@ export function buildTrackerFixes(count, overrides) {
     timestamp: Date.now() - (count - 1 - index) * 5000,
     ...overrides,
   }));
+}
+
+/** The response of GET /driver/earnings for the week from `monday`, which has one ride. */
+export function buildEarnings(monday) {
+  const days = Array.from({ length: 7 }, (_, index) => ({
+    date: addDays(monday, index),
+    cashLbp: index === 0 ? 220_000 : 0,
+    rideCount: index === 0 ? 1 : 0,
+    deliveryCount: 0,
+  }));
+  const ride = {
+    id: "ride-1",
+    type: "ride",
+    date: monday,
+    endedAt: `${monday}T12:00:00Z`,
+    amountLbp: 220_000,
+    distanceKm: 4.2,
+    destinationArea: buildOffer().destinationArea,
+    storeName: null,
+    orderNumber: null,
+  };
+  return { days, jobs: [ride] };
 }

@@ -3,7 +3,7 @@ import addFormats from "ajv-formats";
 import openApi from "../../server/openapi.json";
 import { buildApplication } from "./applicationFactories";
 import { buildBranch, buildCourierDelivery, buildStoreOrder } from "./deliveryFactories";
-import { buildDriverState, buildOffer } from "./driverFactories";
+import { buildDriverState, buildEarnings, buildOffer } from "./driverFactories";
 import { buildPage, buildUser, CONFIG } from "./factories";
 import { buildGift, buildReservation } from "./rewardFactories";
 import {
@@ -42,6 +42,7 @@ test.each([
   ["Config", CONFIG],
   ["DriverPosition", buildDriverPosition()],
   ["DriverState", buildDriverState()],
+  ["Earnings", buildEarnings("2027-01-04")],
   ["Gift", buildGift()],
   ["JobPosition", buildDriverLocationEvent()],
   ["JobRequest", buildOffer()],

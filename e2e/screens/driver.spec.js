@@ -34,6 +34,7 @@ import {
   PICKUP,
   requestRide,
 } from "../support/rides.js";
+import { createSecondSession } from "../support/signIn.js";
 import { findDriverStep } from "../support/trip.js";
 
 const LONG_NAMES = {
@@ -128,6 +129,13 @@ describeEachLanguage(() => {
       await captureScreen(page, `driver-location-${problem}`);
       if (problem !== "denied") await tapButton(dialog, t("actions.cancel"));
     }
+  });
+
+  test("a second phone offers to take over", async ({ api, openApp, captureWithText }) => {
+    const driver = await createOnlineDriver(api);
+    const page = await openApp(await createSecondSession(driver), { position: DRIVER_START });
+
+    await captureWithText(page, "driver-other-phone", "driver:otherPhone.takeOver");
   });
 
   test("accepting a ride leads to the pickup", async ({

@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { ApiClient } from "./ApiClient.js";
 import { tapButton } from "./controls.js";
 
 export function generatePhone() {
@@ -12,6 +13,14 @@ export async function requestCode(page, t, phone) {
 
 export async function readSignInCode(api, phone) {
   return (await api.get(`/dev/sign-in-code?${new URLSearchParams({ phone })}`)).code;
+}
+
+/** Resolves to an ApiClient with another session of the user of `client`. */
+export async function createSecondSession(client) {
+  const { phone } = client.user;
+  await client.post("/auth/code", { phone });
+  const code = await readSignInCode(client, phone);
+  return new ApiClient(client.url, await client.post("/auth/verify", { phone, code }));
 }
 
 /** Goes from the sign-in screen through code entry. */

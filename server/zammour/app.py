@@ -39,6 +39,7 @@ from zammour.deliveries import tasks as delivery_tasks
 from zammour.deliveries.links.routes import blueprint as delivery_links_blueprint
 from zammour.deliveries.routes import blueprint as deliveries_blueprint
 from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.demand import refresh_busy_areas
 from zammour.dispatch.routes import blueprint as dispatch_blueprint
 from zammour.dispatch.unlisting import notify_unlisted_drivers
 from zammour.drivers import tasks as driver_tasks
@@ -108,6 +109,7 @@ PERIODIC_TASKS = (
     (apply_job_deadlines, 10),
     (escalation.escalate_overdue_alerts, escalation.CHECK_INTERVAL_SECONDS),
     (driver_tasks.persist_last_positions, driver_tasks.PERSIST_INTERVAL_SECONDS),
+    (refresh_busy_areas, 30),
     (notify_unlisted_drivers, 30),
     (driver_tasks.delete_stale_positions, 600),
     (gift_tasks.expire_overdue_reservations, 10),

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
@@ -11,6 +12,7 @@ import Banner from "../../components/status/Banner";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Amount from "../../components/text/Amount";
+import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useServerNow } from "../../hooks/useServerNow";
@@ -32,6 +34,7 @@ const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
 function EarningsCard({ earnings, onOutdated }) {
   const { t } = useTranslation("driver");
+  const navigation = useNavigation();
   const nowMs = useServerNow();
   const jobCounts = t("earnings.jobCounts", {
     rides: t("earnings.rideCount", { count: earnings.rideCount }),
@@ -44,12 +47,19 @@ function EarningsCard({ earnings, onOutdated }) {
   }, [earnings.date, nowMs, onOutdated]);
 
   return (
-    <Card variant="panel">
-      <Column>
-        {/* Offline, `earnings` is the last cached response, whose `date` can be before today. */}
-        <Text variant="secondary">{joinDetails(formatDay(earnings.date, nowMs), jobCounts)}</Text>
-        <Amount amountLbp={earnings.cashLbp} />
-      </Column>
+    <Card
+      variant="panel"
+      accessibilityHint={t("earnings.title")}
+      onPress={() => navigation.navigate("Earnings")}
+    >
+      <Row>
+        <Column isFlexible>
+          {/* Offline, `earnings` is the last cached response, whose `date` can be before today. */}
+          <Text variant="secondary">{joinDetails(formatDay(earnings.date, nowMs), jobCounts)}</Text>
+          <Amount amountLbp={earnings.cashLbp} />
+        </Column>
+        <Icon name="chevron-forward" size={20} />
+      </Row>
     </Card>
   );
 }
@@ -124,9 +134,6 @@ export function IdlePanel() {
         <StatusControl />
       )}
       <EligibilityNotice />
-      {storeDebts.map((debt) => (
-        <StoreDebtRow key={debt.store.id} debt={debt} />
-      ))}
       <QueryContent
         query={earningsQuery}
         skeleton={<Skeleton rowCount={1} rowHeight={90} />}
@@ -134,6 +141,9 @@ export function IdlePanel() {
       >
         {(earnings) => <EarningsCard earnings={earnings} onOutdated={earningsQuery.refetch} />}
       </QueryContent>
+      {storeDebts.map((debt) => (
+        <StoreDebtRow key={debt.store.id} debt={debt} />
+      ))}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/buttons/Button";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
+import ShadedArea from "../../components/map/ShadedArea";
 import VehicleMarker from "../../components/map/VehicleMarker";
 import MapScreen from "../../components/screen/MapScreen";
 import Banner from "../../components/status/Banner";
@@ -15,9 +16,18 @@ import { selectIsSignalLost, selectOwnHeading } from "../../store/driver/trackin
 import { getJobEndpoints, getJobPresentation } from "../../utils/jobs";
 import { openSettingsForProblem } from "../../utils/locationPermission";
 import { getTripLeg, trimRoute } from "../../utils/routeProgress";
+import { useBusyAreas } from "./useBusyAreas";
+
+const METERS_PER_DEGREE = 100_000;
 
 function buildPin({ pinKind, label }, coordinate) {
   return { kind: pinKind, label, coordinate };
+}
+
+/** Returns two opposite corners of a box around a busy area, for the camera to fit. */
+function getAreaCorners({ lat, lng, radiusMeters }) {
+  const offset = radiusMeters / METERS_PER_DEGREE;
+  return [-offset, offset].map((degrees) => ({ lat: lat + degrees, lng: lng + degrees }));
 }
 
 /** Returns the map's `pins`, the solid `route` and the dashed `upcomingRoute`. */
@@ -79,18 +89,34 @@ function LocationNotice() {
   );
 }
 
-/** A MapScreen with the driver's own tuk-tuk and the pins and routes of `stage`. */
+/** A MapScreen with the driver's own tuk-tuk and the pins, routes or busy areas of `stage`. */
 export default function StageMap({ stage, ...screenProps }) {
+  const { t } = useTranslation("driver");
   const position = useSelector(selectOwnPosition);
   const heading = useSelector(selectOwnHeading);
   const profile = useSelector(selectDriverProfile);
   const { pins, route = [], upcomingRoute } = buildMapFeatures(stage);
+  const { areas, nearbyAreas } = useBusyAreas(position, stage.name === "idle");
+  const focus = [
+    position,
+    ...pins.map(({ coordinate }) => coordinate),
+    ...route,
+    ...nearbyAreas.flatMap(getAreaCorners),
+  ];
 
   return (
     <MapScreen
-      map={{ focus: [position, ...pins.map(({ coordinate }) => coordinate), ...route] }}
+      map={{ focus }}
       mapContent={
         <>
+          {areas.map((area) => (
+            <ShadedArea
+              key={`${area.lat},${area.lng}`}
+              center={area}
+              radiusMeters={area.radiusMeters}
+              label={area === nearbyAreas[0] ? t("busyArea") : undefined}
+            />
+          ))}
           <RouteLine coordinates={upcomingRoute} isUpcoming />
           <RouteLine coordinates={stage.name === "offer" ? route : trimRoute(route, position)} />
           {pins.map((pin) => (

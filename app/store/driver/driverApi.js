@@ -6,6 +6,7 @@ import { receiveActiveCourierDelivery } from "../deliveries/deliveriesApi";
 import { dispatchResponse } from "../requests";
 import { receiveActiveRide } from "../rides/ridesApi";
 import { profileReceived, refetchDriverState, sessionIdReceived } from "./driverSlice";
+import { weekReceived } from "./earningsSlice";
 import { closeOmittedOffer, receiveOffer } from "./offers";
 import { selectOffer } from "./offersSlice";
 import { selectHasRiderLeft } from "./selectors";
@@ -49,6 +50,7 @@ function receiveUploadResult({ offer, hasRiderLeft }) {
 
 export const DRIVER_ENDPOINTS = {
   getDriverState: { onQueryStarted: handleDriverState },
+  getEarnings: { onQueryStarted: dispatchResponse(weekReceived) },
   changeDriverStatus: { onQueryStarted: dispatchResponse(receiveStatusChange) },
   // With the generated tag, every upload would refetch getDriverState.
   uploadDriverLocations: {

@@ -50,6 +50,7 @@ EXPECTED_RULES = {
     "deliveries.resend_delivery": AccessRule(role=Role.STORE),
     "stores.*": AccessRule(role=Role.STORE),
     "deliveries.*": AccessRule(role=Role.DRIVER),
+    "dispatch.list_busy_areas": AccessRule(role=Role.DRIVER),
     "earnings.*": AccessRule(role=Role.DRIVER),
     "rides.*_offer": AccessRule(role=Role.DRIVER),
     "rides.arrive_at_pickup": AccessRule(role=Role.DRIVER),

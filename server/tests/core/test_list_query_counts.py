@@ -11,6 +11,7 @@ from dev.factories.rides import HAMRA, create_ride
 from dev.factories.stores import create_store
 from dev.factories.support import create_ticket
 from tests.helpers.clients import count_queries, create_client
+from zammour.core.runtime.clock import get_now
 
 
 def create_owned_delivery(owner, state, **options):
@@ -68,4 +69,18 @@ def test_query_count_does_not_depend_on_item_count(path):
         create_item(user)
 
     assert len(client.get(path).json["items"]) == 4
+    assert count_queries(client, path) == expected_count
+
+
+def test_query_count_of_earnings_does_not_depend_on_job_count():
+    driver, today = create_driver(), get_now().date()
+    path = f"/driver/earnings?from={today}&to={today + timedelta(days=1)}"
+    client = create_client(driver)
+    expected_count = count_queries(client, path)
+
+    for _ in range(2):
+        create_ride(state="completed", driver=driver)
+        create_delivery(state="delivered", driver=driver)
+
+    assert len(client.get(path).json["jobs"]) == 4
     assert count_queries(client, path) == expected_count

@@ -26,6 +26,7 @@ from zammour.dispatch.link_tokens import generate_link_token
 from zammour.health.checks import record_worker_heartbeat
 
 NAMES = {"en": "Hamra", "ar": "الحمرا"}
+DATE_RANGE = {"from": "2027-01-04", "to": "2027-01-10"}
 PLACE_QUERY = {"query": "hamra", **HAMRA._asdict()}
 DROP_LOCATION = {"destinationName": NAMES, **ACHRAFIEH._asdict()}
 SAVED_PLACE = {"kind": "other", "label": "Gym", "names": NAMES, "areas": NAMES, **HAMRA._asdict()}
@@ -209,8 +210,9 @@ API_REQUEST_BUILDERS = {
     "deliveries.*": partial(build_delivery_request, "assigned", "driver"),
     "delivery_links.set_*": partial(build_link_request, destinationName=NAMES, **HAMRA._asdict()),
     "delivery_links.*": partial(build_link_request, **PLACE_QUERY),
+    "dispatch.list_busy_areas": partial(build_user_request, create_driver),
     "dispatch.*": partial(build_user_request, **HAMRA._asdict()),
-    "earnings.*": partial(build_user_request, create_driver),
+    "earnings.*": partial(build_user_request, create_driver, **DATE_RANGE),
     "gifts.get_gift_picture": build_gift_picture_request,
     "gifts.reserve_gift": build_gift_request,
     "gifts.scan_reservation": build_scan_request,

@@ -86,3 +86,11 @@ class NearbyDriverSchema(LatLngSchema):
 
 class NearbyDriverPageSchema(PageSchema):
     items = fields.List(fields.Nested(NearbyDriverSchema), required=True)
+
+
+class BusyAreaSchema(LatLngSchema):
+    radius_meters = fields.Integer(required=True)
+
+
+class BusyAreaPageSchema(PageSchema):
+    items = fields.List(fields.Nested(BusyAreaSchema), required=True)

@@ -1,6 +1,27 @@
-from marshmallow import fields
+from datetime import date
+from typing import Any
 
-from zammour.core.http.schemas import Schema
+from marshmallow import ValidationError, fields, validates_schema
+
+from zammour.core.http.schemas import LocalizedTextSchema, Schema
+from zammour.dispatch.models import JobType
+from zammour.dispatch.schemas import Kilometers
+
+MAX_DAY_COUNT = 31
+# Near the limits of `date`, the conversion of a local midnight to UTC overflows.
+VALID_YEARS = range(2000, 3000)
+
+
+class DateRangeSchema(Schema):
+    first_date = fields.Date(required=True, data_key="from")
+    last_date = fields.Date(required=True, data_key="to")
+
+    @validates_schema
+    def validate_range(self, data: dict[str, date], **_: Any) -> None:
+        if any(day.year not in VALID_YEARS for day in data.values()):
+            raise ValidationError("`from` and `to` must be in the years 2000 to 2999")
+        if not 0 <= (data["last_date"] - data["first_date"]).days < MAX_DAY_COUNT:
+            raise ValidationError(f"Must be 0 to {MAX_DAY_COUNT - 1} days after `from`", "to")
 
 
 class DailyEarningsSchema(Schema):
@@ -8,3 +29,20 @@ class DailyEarningsSchema(Schema):
     cash_lbp = fields.Integer(required=True)
     ride_count = fields.Integer(required=True)
     delivery_count = fields.Integer(required=True)
+
+
+class PaidJobSchema(Schema):
+    id = fields.UUID(required=True)
+    type = fields.Enum(JobType, by_value=True, required=True)
+    date = fields.Date(required=True)
+    ended_at = fields.DateTime(required=True)
+    amount_lbp = fields.Integer(required=True)
+    distance_km = Kilometers(required=True, attribute="distance_meters")
+    destination_area = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
+    store_name = fields.String(required=True, allow_none=True)
+    order_number = fields.Integer(required=True, allow_none=True)
+
+
+class EarningsSchema(Schema):
+    days = fields.List(fields.Nested(DailyEarningsSchema), required=True)
+    jobs = fields.List(fields.Nested(PaidJobSchema), required=True)

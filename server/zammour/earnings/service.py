@@ -1,15 +1,41 @@
+"""A driver earns the fares and the delivery fees. Cash collected for goods is the store's."""
+
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from zammour.accounts.models import User
-from zammour.core.runtime.clock import get_now
+from zammour.core.coordinates import Coordinate
+from zammour.core.locales import LocalizedText
+from zammour.core.runtime.clock import get_local_date
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
+from zammour.dispatch.models import JobType
+from zammour.geo.places.reverse_geocoding import describe_areas
 from zammour.rides.models import Ride, RideState
+from zammour.stores.models import Store
+
+
+@dataclass(frozen=True)
+class PaidJob:
+    """What a driver may still see of a job: nothing about its rider or customer."""
+
+    type: JobType
+    id: UUID
+    ended_at: datetime
+    amount_lbp: int
+    distance_meters: int
+    destination_area: LocalizedText | None = None
+    store_name: str | None = None
+    order_number: int | None = None
+
+    @property
+    def date(self) -> date:
+        return self.ended_at.astimezone(_get_time_zone()).date()
 
 
 @dataclass(frozen=True)
@@ -20,23 +46,78 @@ class DailyEarnings:
     delivery_count: int
 
 
+@dataclass(frozen=True)
+class Earnings:
+    days: list[DailyEarnings]
+    jobs: list[PaidJob]
+
+
 def calculate_today_earnings(driver: User) -> DailyEarnings:
-    """Sum the fares and fees of the local day. Cash collected for goods belongs to the store."""
-    time_zone = ZoneInfo(get_settings().time_zone)
-    today = get_now().astimezone(time_zone).date()
-    day_start = datetime.combine(today, time.min, time_zone)
-    fares = db.session.scalars(
-        select(Ride.final_fare_lbp).where(
-            Ride.driver_id == driver.id,
-            Ride.state == RideState.COMPLETED,
-            Ride.ended_at >= day_start,
+    today = get_local_date()
+    return calculate_earnings(driver, today, today).days[0]
+
+
+def calculate_earnings(driver: User, first_date: date, last_date: date) -> Earnings:
+    """Return each local day from `first_date` to `last_date`, and their jobs, newest first."""
+    start = datetime.combine(first_date, time.min, _get_time_zone())
+    end = datetime.combine(last_date + timedelta(days=1), time.min, _get_time_zone())
+    jobs = _fetch_rides(driver, start, end) + _fetch_deliveries(driver, start, end)
+    jobs.sort(key=lambda job: job.ended_at, reverse=True)
+
+    jobs_by_date: dict[date, list[PaidJob]] = {
+        first_date + timedelta(days=offset): []
+        for offset in range((last_date - first_date).days + 1)
+    }
+    for job in jobs:
+        jobs_by_date[job.date].append(job)
+    return Earnings([_sum_day(day, day_jobs) for day, day_jobs in jobs_by_date.items()], jobs)
+
+
+def _sum_day(day: date, jobs: list[PaidJob]) -> DailyEarnings:
+    ride_count = sum(job.type == JobType.RIDE for job in jobs)
+    return DailyEarnings(
+        day, sum(job.amount_lbp for job in jobs), ride_count, len(jobs) - ride_count
+    )
+
+
+def _fetch_rides(driver: User, start: datetime, end: datetime) -> list[PaidJob]:
+    rides = db.session.execute(
+        select(
+            Ride.id,
+            Ride.ended_at,
+            Ride.final_fare_lbp,
+            Ride.distance_meters,
+            Ride.drop_lat,
+            Ride.drop_lng,
         )
+        .where(Ride.driver_id == driver.id, Ride.state == RideState.COMPLETED)
+        .where(Ride.ended_at >= start, Ride.ended_at < end)
     ).all()
-    fees = db.session.scalars(
-        select(DeliveryOrder.fee_lbp).where(
-            DeliveryOrder.driver_id == driver.id,
-            DeliveryOrder.state == DeliveryState.DELIVERED,
-            DeliveryOrder.ended_at >= day_start,
+    areas = describe_areas([Coordinate(ride.drop_lat, ride.drop_lng) for ride in rides])
+    return [
+        PaidJob(
+            JobType.RIDE, ride.id, ride.ended_at, ride.final_fare_lbp, ride.distance_meters, area
         )
-    ).all()
-    return DailyEarnings(today, sum(filter(None, [*fares, *fees])), len(fares), len(fees))
+        for ride, area in zip(rides, areas, strict=True)
+    ]
+
+
+def _fetch_deliveries(driver: User, start: datetime, end: datetime) -> list[PaidJob]:
+    orders = db.session.execute(
+        select(
+            DeliveryOrder.id,
+            DeliveryOrder.ended_at,
+            DeliveryOrder.fee_lbp.label("amount_lbp"),
+            DeliveryOrder.distance_meters,
+            Store.name.label("store_name"),
+            DeliveryOrder.number.label("order_number"),
+        )
+        .join(DeliveryOrder.store)
+        .where(DeliveryOrder.driver_id == driver.id, DeliveryOrder.state == DeliveryState.DELIVERED)
+        .where(DeliveryOrder.ended_at >= start, DeliveryOrder.ended_at < end)
+    )
+    return [PaidJob(JobType.DELIVERY, **order) for order in orders.mappings()]
+
+
+def _get_time_zone() -> ZoneInfo:
+    return ZoneInfo(get_settings().time_zone)

@@ -15,6 +15,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.deliveries.retention import anonymize_deliveries
+from zammour.dispatch.demand import delete_search
 from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
 from zammour.jobs.handlers import decline_pending_offer
@@ -42,6 +43,7 @@ def delete_account(user: User) -> None:
     delete_user_applications(user)
     erase_driver_changes(user)
     delete_user_places(user)
+    delete_search(user.id)
     delete_user_messages(user)
     delete_user_tickets(user)
     close_owned_stores(user)

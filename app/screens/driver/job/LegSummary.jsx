@@ -25,7 +25,7 @@ function RemainingLeg({ leg: { route, durationSeconds, distanceKm } }) {
 /** Where the driver goes next. `leg` holds its `route`, `distanceKm` and `durationSeconds`. */
 export default function LegSummary({ label, placeName, leg }) {
   return (
-    <Row>
+    <Row align="flex-end">
       <Column isFlexible>
         <Text variant="secondary">{label}</Text>
         <Text role="heading" variant="heading" numberOfLines={2}>

@@ -35,9 +35,15 @@ def describe_location(coordinate: Coordinate) -> Address:
 
 def describe_area(coordinate: Coordinate) -> LocalizedText:
     """Return the town or neighbourhood of `coordinate`, without a street or a landmark."""
+    return describe_areas([coordinate])[0]
+
+
+def describe_areas(coordinates: list[Coordinate]) -> list[LocalizedText]:
+    if not coordinates:
+        return []
     gazetteer = get_gazetteer()
-    settlement_index = gazetteer.area_locator.find_settlements(project_to_meters([coordinate]))[0]
-    return gazetteer.describe_settlement(settlement_index)
+    settlement_indices = gazetteer.area_locator.find_settlements(project_to_meters(coordinates))
+    return [gazetteer.describe_settlement(index) for index in settlement_indices]
 
 
 def reverse_geocode(gazetteer: Gazetteer, coordinate: Coordinate) -> tuple[Place, Address]:
