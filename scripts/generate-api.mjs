@@ -21,6 +21,7 @@ const ENUM_SOURCES = {
   JobType: "JobRequest.type",
   PhotoKind: "ApplicationPhoto.kind",
   PointsReason: "PointsEntry.reason",
+  RatingReason: "RideRating.reasons",
   ReservationState: "Reservation.state",
   RideCancelReason: "RiderRide.cancelReason",
   RideState: "RiderRide.state",

@@ -2,6 +2,7 @@ import { useCallback, useState } from "react";
 import DialogProvider from "../components/overlays/DialogProvider";
 import { ModalSheetProvider } from "../components/overlays/ModalSheet";
 import { OpenSosContext } from "../hooks/useOpenSos";
+import SafetyCheckSheet from "../screens/help/SafetyCheckSheet";
 import SosSheet from "../screens/help/SosSheet";
 
 /** Hosts the dialogs and sheets, and the SOS sheet, which each of them can open. */
@@ -14,7 +15,7 @@ export default function OverlayProvider({ children }) {
       <DialogProvider>
         <ModalSheetProvider>
           {children}
-          {isSosOpen && <SosSheet onClose={() => setIsSosOpen(false)} />}
+          {isSosOpen ? <SosSheet onClose={() => setIsSosOpen(false)} /> : <SafetyCheckSheet />}
         </ModalSheetProvider>
       </DialogProvider>
     </OpenSosContext>

@@ -9,6 +9,7 @@ import {
   useListActiveReservationsQuery,
   useListGiftsQuery,
   useListSavedPlacesQuery,
+  useListTrustedContactsQuery,
 } from "../api/generated/endpoints";
 import { Role } from "../api/generated/enums";
 import { PAGED_LISTS } from "../api/generated/pagedLists";
@@ -31,6 +32,7 @@ export default function QueryObserver() {
   useGetTodayEarningsQuery(undefined, driverOnly);
   useGetActiveRideQuery();
   useListSavedPlacesQuery();
+  useListTrustedContactsQuery();
   useRideHistory(Role.RIDER);
   useRideHistory(Role.DRIVER, driverOnly);
   // A cold start reloads the first page, and not every page that the member once scrolled to.

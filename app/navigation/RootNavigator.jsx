@@ -32,6 +32,8 @@ import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
 import DriverScreen from "../screens/driver/DriverScreen";
 import EarningsScreen from "../screens/driver/earnings/EarningsScreen";
 import HelpScreen from "../screens/help/HelpScreen";
+import NewContactScreen from "../screens/help/contacts/NewContactScreen";
+import TrustedContactsScreen from "../screens/help/contacts/TrustedContactsScreen";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
 import TicketScreen from "../screens/help/tickets/TicketScreen";
@@ -231,6 +233,8 @@ export default function RootNavigator() {
 
               {/* SOS and a live ride push Help onto the stack, so that Back returns to them. */}
               <Stack.Screen name="EmergencyHelp" component={HelpScreen} />
+              <Stack.Screen name="TrustedContacts" component={TrustedContactsScreen} />
+              <Stack.Screen name="NewContact" component={NewContactScreen} />
               <Stack.Screen name="NewTicket" component={NewTicketScreen} />
               <Stack.Screen name="Tickets" component={TicketListScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />

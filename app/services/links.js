@@ -1,4 +1,5 @@
 import * as Linking from "expo-linking";
+import * as Sms from "expo-sms";
 import { Platform, Share } from "react-native";
 import { showErrorToast } from "../utils/toast";
 
@@ -31,4 +32,9 @@ export function openLocationSettings() {
 
 export function shareText(message) {
   return Share.share({ message }).catch(reportFailure);
+}
+
+/** Opens the messaging app with `message` addressed to `phones`. The user sends it. */
+export function composeSms(phones, message) {
+  return Sms.sendSMSAsync(phones, message).catch(reportFailure);
 }

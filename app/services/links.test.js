@@ -1,13 +1,15 @@
 import * as Linking from "expo-linking";
+import * as Sms from "expo-sms";
 import { Platform, Share } from "react-native";
 import { showErrorToast } from "../utils/toast";
-import { openDialer, openDirections, openLocationSettings, shareText } from "./links";
+import { composeSms, openDialer, openDirections, openLocationSettings, shareText } from "./links";
 
 jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
   sendIntent: jest.fn(async () => {}),
 }));
+jest.mock("expo-sms", () => ({ sendSMSAsync: jest.fn(async () => ({ result: "unknown" })) }));
 jest.mock("../utils/toast");
 
 test("the dialer opens with the number", async () => {
@@ -52,4 +54,12 @@ test("text goes to the system share sheet", async () => {
   await shareText("Follow my trip");
 
   expect(share).toHaveBeenCalledWith({ message: "Follow my trip" });
+});
+
+test("a device that cannot send texts is reported", async () => {
+  Sms.sendSMSAsync.mockRejectedValueOnce(new Error("SMS service not available"));
+
+  await composeSms(["+9613123456"], "I need help.");
+
+  expect(showErrorToast).toHaveBeenLastCalledWith({ code: "cannot_open_link" });
 });

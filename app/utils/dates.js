@@ -2,6 +2,8 @@ import { i18n } from "../locales/i18n";
 import { normalizeDigits } from "./text";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const NIGHT_START_HOUR = 21;
+const NIGHT_END_HOUR = 6;
 
 function createFormat(locale, options) {
   return new Intl.DateTimeFormat(locale, { timeZone: "Asia/Beirut", ...options });
@@ -23,6 +25,11 @@ export function formatTime(time) {
 
 export function getHourOfDay(time) {
   return Number(formatTime(time).split(":")[0]);
+}
+
+export function isNight(time) {
+  const hour = getHourOfDay(time);
+  return hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
 }
 
 export function formatDate(time) {

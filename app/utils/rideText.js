@@ -1,6 +1,6 @@
 import { Role } from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
-import { getFirstName } from "./text";
+import { getFirstName, isolateLeftToRight } from "./text";
 
 /** @import { Ride } from "./rides" */
 
@@ -24,4 +24,10 @@ export function getCounterpartName(ride) {
 
 export function describeVehicle({ vehicleColour }) {
   return i18n.t("ride:vehicle", { color: i18n.t(`vehicleColors.${vehicleColour}`) });
+}
+
+/** @param {Ride} ride */
+export function buildShareMessage(ride, url) {
+  const plate = isolateLeftToRight(ride.driver.plate);
+  return i18n.t("ride:live.shareMessage", { name: getDriverName(ride), plate, url });
 }

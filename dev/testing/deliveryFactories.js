@@ -39,6 +39,8 @@ function buildStateFields(state, now) {
       plate: "M 482913",
       vehicleColour: "red",
       rating: 4.8,
+      rideCount: 310,
+      photoUrl: null,
     },
   };
   const driverPosition = { ...driverCoordinate, heading: 90, recordedAt: now, etaSeconds: 240 };

@@ -11,6 +11,7 @@ export function buildDriverProfile(overrides) {
     userId: driver.id,
     version: 1,
     status: "online",
+    hasPhotoConsent: false,
     drivingSessionId: "session-1",
     licenceExpiresOn: null,
     needsReactivation: false,

@@ -99,6 +99,7 @@ export function createFakeServices(apiUrl) {
       openAppSettings: jest.fn(),
       openLocationSettings: jest.fn(),
       shareText: jest.fn(),
+      composeSms: jest.fn(),
     },
     location: {
       getPermission: jest.fn(async () => GRANTED_PERMISSION),

@@ -93,6 +93,8 @@ function buildParticipants(riderId, driverId) {
     plate: "M 482913",
     vehicleColour: "red",
     rating: 4.9,
+    rideCount: 1240,
+    photoUrl: null,
   };
   return { riderId, riderName: "Maya Khoury", driverId, driver };
 }
@@ -115,6 +117,8 @@ export function buildRiderRide(stage, overrides) {
     driverPhone: ride.driverPosition && "+96170111222",
     approach: ride.acceptedAt && ride.approach,
     rating: null,
+    safetyCheckReason: null,
+    safetyCheckAt: null,
     shareToken: null,
     shareExpiresAt: null,
     ...overrides,

@@ -21,7 +21,7 @@ test("SOS works after an offline cold start during a ride", async ({ api, openAp
 
   const sheet = await openSos(page, t);
   await tapButton(sheet, "Call Red Cross on 140");
-  await tapButton(sheet, "Share my location");
+  await tapButton(sheet, "Share my live trip");
 
   expect(await readHandoff(page, "dialer")).toBe("140");
   expect(await readHandoff(page, "share")).toContain("geo:33.8959,35.4822");

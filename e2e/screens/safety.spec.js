@@ -1,11 +1,20 @@
 import { openConsole, replyToTicket } from "../support/console.js";
-import { findText, tapButton } from "../support/controls.js";
-import { setOffline } from "../support/device.js";
+import {
+  findButton,
+  findRow,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
+import { readHandoff, setOffline } from "../support/device.js";
 import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openSos } from "../support/help.js";
-import { createRide } from "../support/rides.js";
+import { advanceRide, createRide, driveRoute, moveDriver, PICKUP } from "../support/rides.js";
 
+const CONTACT_NAMES = { en: "Mama", ar: "ماما" };
 const CONVERSATIONS = {
   en: { question: "Where are you now?", answer: "He is not going the right way" },
   ar: { question: "أين أنت الآن؟", answer: "السائق لا يسلك الطريق الصحيح" },
@@ -21,9 +30,11 @@ describeEachLanguage(() => {
     t,
   }) => {
     const { question, answer } = CONVERSATIONS[language];
-    const { rider, ride } = await createRide(api, "in_progress");
+    const { rider, driver, ride } = await createRide(api, "in_progress");
+    const drivenRoute = ride.route.slice(0, ride.route.length / 2);
+    await driveRoute(driver, drivenRoute);
     const consolePage = await openConsole({ api, openPage }, "gifts");
-    const page = await openApp(rider);
+    const page = await openApp(rider, { position: drivenRoute.at(-1) });
     await findText(page, ride.driver.plate).waitFor();
     const sheet = await openSos(page, t);
     await captureScreen(page, "safety-sos");
@@ -54,5 +65,89 @@ describeEachLanguage(() => {
     await captureScreen(consolePage, "console-alert");
     await consolePage.setViewportSize(DISPLAYS["360x640"].viewport);
     await captureScreen(consolePage, "console-alert");
+  });
+
+  test("a rider adds a contact and texts them the trip", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const rider = await api.createUser();
+    const page = await openApp(rider);
+    await openMenuEntry(page, t, "help:title");
+    await findRow(page, t("help:contacts.title")).click();
+    await findText(page, t("help:contacts.emptyTitle")).waitFor();
+    await captureScreen(page, "safety-contacts-empty");
+
+    await tapButton(page, t("help:contacts.add"));
+    await page
+      .getByRole("textbox", { name: t("help:contacts.name") })
+      .fill(CONTACT_NAMES[language]);
+    await page.getByRole("textbox", { name: t("help:contacts.phone") }).fill("03 123 456");
+    await captureScreen(page, "safety-contact-form");
+    await tapButton(page, t("actions.save"));
+    await findText(page, "+961 3 123 456").waitFor();
+    await captureScreen(page, "safety-contacts");
+
+    await createRide(api, "in_progress", { rider });
+    const sendRow = findRow(page, t("help:sos.sendTo.trip", { names: "" }).trim());
+    await waitUntilTappable(sendRow);
+    await captureScreen(page, "safety-share-suggestion");
+    await sendRow.click();
+    expect(await readHandoff(page, "sms")).toMatch(/^\+9613123456 .*\/t\//s);
+  });
+
+  test("a long stop asks the rider whether everything is OK", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const { rider, driver } = await createRide(api, "in_progress");
+    for (let elapsedSeconds = 0; elapsedSeconds <= 600; elapsedSeconds += 40) {
+      await moveDriver(driver, PICKUP, 40);
+    }
+    await api.post("/dev/periodic-tasks");
+
+    const page = await openApp(rider);
+
+    await waitUntilTappable(findButton(page, t("help:alert.raise")));
+    await expect(findText(page, t("help:safetyCheck.reasons.long_stop"))).toBeVisible();
+    await captureScreen(page, "safety-check");
+  });
+
+  test("a driver sees the photo after agreeing to show it", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const driver = await api.createUser({ name: "Karim Haddad" });
+    const { id } = await api.post("/dev/applications", { userId: driver.user.id });
+    await api.post(`/dev/applications/${id}/review`, {});
+    const page = await openApp(driver);
+    await waitUntilTappable(findRow(page, t("help:photo.question")));
+    await captureScreen(page, "safety-photo-prompt");
+    await findRow(page, t("help:photo.question")).click();
+
+    await tapDialogButton(page, t("help:photo.show"));
+
+    await expect(page.locator("img[src*=driver-photos]")).toBeVisible();
+    await captureScreen(page, "safety-photo-shown");
+  });
+
+  test("one star offers reasons", async ({ api, openApp, captureScreen, t }) => {
+    const trip = await createRide(api, "in_progress");
+    const page = await openApp(trip.rider);
+    await findText(page, trip.ride.driver.plate).waitFor();
+    await advanceRide(trip, "completed");
+
+    await page.getByRole("radio", { name: t("ride:rating.stars", { count: 1 }) }).click();
+    await page.getByRole("checkbox").first().click();
+
+    await expect(findText(page, t("help:ratingReasons.blockNotice"))).toBeVisible();
+    await captureScreen(page, "safety-rating-reasons");
   });
 });

@@ -42,6 +42,7 @@ from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.demand import refresh_busy_areas
 from zammour.dispatch.routes import blueprint as dispatch_blueprint
 from zammour.dispatch.unlisting import notify_unlisted_drivers
+from zammour.driver_photos.routes import blueprint as driver_photos_blueprint
 from zammour.drivers import tasks as driver_tasks
 from zammour.earnings.routes import blueprint as earnings_blueprint
 from zammour.geo.basemap.routes import blueprint as tiles_blueprint
@@ -57,6 +58,7 @@ from zammour.privacy import tasks as privacy_tasks
 from zammour.privacy.routes import blueprint as privacy_blueprint
 from zammour.push.routes import blueprint as push_blueprint
 from zammour.rides.routes import blueprint as rides_blueprint
+from zammour.rides.safety_checks import check_ride_safety
 from zammour.saved_places.routes import blueprint as saved_places_blueprint
 from zammour.socket_events import document_socket_events
 from zammour.stores.routes import blueprint as stores_blueprint
@@ -64,6 +66,7 @@ from zammour.support import escalation
 from zammour.support.routes import blueprint as support_blueprint
 from zammour.tracking.routes import blueprint as tracking_blueprint
 from zammour.tracking.sockets import register_location_handler
+from zammour.trusted_contacts.routes import blueprint as trusted_contacts_blueprint
 from zammour.web.console.commands import blueprint as reviewers_commands
 from zammour.web.console.routes import blueprint as console_blueprint
 from zammour.web.pages.routes import blueprint as pages_blueprint
@@ -80,6 +83,7 @@ API_BLUEPRINTS = (
     delivery_links_blueprint,
     deliveries_blueprint,
     dispatch_blueprint,
+    driver_photos_blueprint,
     earnings_blueprint,
     places_blueprint,
     gifts_blueprint,
@@ -91,6 +95,7 @@ API_BLUEPRINTS = (
     stores_blueprint,
     support_blueprint,
     tracking_blueprint,
+    trusted_contacts_blueprint,
 )
 # Web pages, health checks and map tiles are not described in openapi.json.
 WEB_BLUEPRINTS = (
@@ -107,6 +112,7 @@ PERIODIC_TASKS = (
     (delivery_tasks.dispatch_deliveries, 5),
     (record_worker_heartbeat, 5),
     (apply_job_deadlines, 10),
+    (check_ride_safety, 30),
     (escalation.escalate_overdue_alerts, escalation.CHECK_INTERVAL_SECONDS),
     (driver_tasks.persist_last_positions, driver_tasks.PERSIST_INTERVAL_SECONDS),
     (refresh_busy_areas, 30),

@@ -6,8 +6,8 @@ import Column from "../layout/Column";
  * Ignores taps just after mounting. Each stage's main button has the position of the previous
  * stage's, so a double tap would otherwise press both.
  */
-export default function DoubleTapGuard({ children }) {
-  const isBlocking = useIsNewlyMounted();
+export default function DoubleTapGuard({ durationMs, children }) {
+  const isBlocking = useIsNewlyMounted(durationMs);
   return (
     <Column gap="tiny" style={isBlocking && styles.blocking}>
       {children}

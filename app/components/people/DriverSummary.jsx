@@ -8,18 +8,20 @@ import Avatar from "./Avatar";
 import PersonName from "./PersonName";
 import Plate from "./Plate";
 import Rating from "./Rating";
+import RideCount from "./RideCount";
 
 export default function DriverSummary({ driver }) {
   const { t } = useTranslation();
   return (
     <Row>
-      <Avatar name={driver.name} size={52} />
+      <Avatar name={driver.name} photoUrl={driver.photoUrl} size={52} />
       <Column isFlexible>
         <Row gap="small">
           <PersonName name={getFirstName(driver.name) || t("ride:roles.driver")} />
           <Rating rating={driver.rating} />
         </Row>
         <Text variant="secondary">{describeVehicle(driver)}</Text>
+        <RideCount count={driver.rideCount} />
       </Column>
       <Plate plate={driver.plate} isLarge />
     </Row>

@@ -39,7 +39,11 @@ function ChatTitle({ ride }) {
   const eta = ride.state === RideState.ACCEPTED && position && formatDuration(position.etaSeconds);
   return (
     <Row gap="small" style={styles.title}>
-      <Avatar name={name} size={40} />
+      <Avatar
+        name={name}
+        photoUrl={ride.viewerRole === Role.RIDER ? ride.driver.photoUrl : null}
+        size={40}
+      />
       <Column isFlexible>
         <View accessible role="heading">
           <PersonName name={name} />

@@ -27,6 +27,7 @@ import { formatDay, isSameDay } from "../../utils/dates";
 import { formatCurrency } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 import EligibilityNotice from "../application/documents/EligibilityNotice";
+import PhotoConsentRow from "./PhotoConsentRow";
 import StatusControl from "./StatusControl";
 
 // QueryObserver keeps both results current.
@@ -134,6 +135,7 @@ export function IdlePanel() {
         <StatusControl />
       )}
       <EligibilityNotice />
+      <PhotoConsentRow isPrompt />
       <QueryContent
         query={earningsQuery}
         skeleton={<Skeleton rowCount={1} rowHeight={90} />}

@@ -19,12 +19,15 @@ import { selectQueuedAlert } from "../../store/support/safetySlice";
 import { formatTime } from "../../utils/dates";
 import { showToast } from "../../utils/toast";
 
+// "I'm safe now" appears where the alert button was, which a frightened user may tap many times.
+const REPEATED_TAPS_MS = 2000;
+
 function StatusCard({ icon, tone, title, subtitle, children }) {
   const liveRegionProps = useLiveRegion(title);
   return (
     <Card>
       <ListRow icon={icon} tone={tone} title={title} subtitle={subtitle} {...liveRegionProps} />
-      <DoubleTapGuard>
+      <DoubleTapGuard durationMs={REPEATED_TAPS_MS}>
         <Row gap="small" canWrap>
           {children}
         </Row>

@@ -26,6 +26,7 @@ import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideRow from "./LeaveRideRow";
+import { useTrustedContacts } from "./contacts/useTrustedContacts";
 import TicketForm from "./tickets/TicketForm";
 
 const TOPICS = ["fare", "payment", "pin", "lostItem", "points", "connection"];
@@ -36,6 +37,7 @@ function SupportLinks({ onRideLeft }) {
   const { links } = useServices();
   const { supportPhone } = useConfig();
   const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
+  const { names: contactNames } = useTrustedContacts();
   const hasUnreadReply = useSelector(selectHasUnreadReply);
 
   return (
@@ -49,6 +51,12 @@ function SupportLinks({ onRideLeft }) {
         title={t("tickets.title")}
         subtitle={t(hasUnreadReply ? "tickets.unreadSubtitle" : "tickets.subtitle")}
         onPress={() => navigation.navigate("Tickets")}
+      />
+      <LinkRow
+        icon="people"
+        title={t("contacts.title")}
+        subtitle={contactNames || t("contacts.hint")}
+        onPress={() => navigation.navigate("TrustedContacts")}
       />
       {supportPhone && (
         <LinkRow

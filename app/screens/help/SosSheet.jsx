@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { useReverseGeocodeQuery } from "../../api/generated/endpoints";
@@ -21,12 +22,14 @@ import {
 } from "../../store/core/locationSlice";
 import { selectUser } from "../../store/core/sessionSlice";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { fetchTripUrl } from "../../store/support/tripLink";
 import { getLocalizedText } from "../../utils/format";
 import { describeVehicle } from "../../utils/rideText";
 import { joinDetails } from "../../utils/text";
 import AlertCard from "./AlertCard";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideRow from "./LeaveRideRow";
+import { useTrustedContacts } from "./contacts/useTrustedContacts";
 import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
 
 /** Rounds to about 100 m, so that a moving phone does not look up every fix. */
@@ -70,6 +73,34 @@ function NoLocationBanner() {
   );
 }
 
+/** Opens a call for help, addressed to the trusted contacts. `ride` is the user's as a rider. */
+function EmergencyMessageRow({ ride, ...details }) {
+  const { t } = useTranslation("help");
+  const dispatch = useDispatch();
+  const { names, sendMessage } = useTrustedContacts();
+  const [isPreparing, setIsPreparing] = useState(false);
+  const subject = ride?.acceptedAt ? "trip" : "location";
+  const title = names ? t(`sos.sendTo.${subject}`, { names }) : t(`sos.share.${subject}`);
+
+  async function openMessage() {
+    setIsPreparing(true);
+    const tripUrl = ride?.acceptedAt && (await dispatch(fetchTripUrl(ride.id)));
+    setIsPreparing(false);
+    sendMessage(buildEmergencyMessage({ ...details, tripUrl }));
+  }
+
+  return (
+    <LinkRow
+      icon={names ? "people" : "share-social"}
+      label={title}
+      title={title}
+      subtitle={t(names ? "contacts.opensMessages" : "sos.shareHint")}
+      isDisabled={isPreparing}
+      onPress={openMessage}
+    />
+  );
+}
+
 /** Returns the driver and vehicle of the accepted ride that the user is on, in either role. */
 function selectRideDriver(state) {
   const ride = selectActiveRide(state, Role.DRIVER) ?? selectActiveRide(state, Role.RIDER);
@@ -79,16 +110,11 @@ function selectRideDriver(state) {
 export default function SosSheet({ onClose }) {
   const { t } = useTranslation("help");
   const navigation = useNavigation();
-  const { links } = useServices();
   const { position, address } = useOwnLocation();
   const canLocate = useSelector(selectCanLocate);
   const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const driver = useSelector(selectRideDriver);
   const isRegistered = Boolean(useSelector(selectUser)?.name);
-
-  function shareLocation() {
-    links.shareText(buildEmergencyMessage({ position, address, plate: driver?.plate }));
-  }
 
   function openScreen(routeName, params) {
     onClose();
@@ -107,13 +133,12 @@ export default function SosSheet({ onClose }) {
     >
       <EmergencyNumbers />
       {isRegistered && <AlertCard onOpenTicket={openTicket} />}
-      {position && (
-        <LinkRow
-          icon="share-social"
-          label={t("sos.shareLocation")}
-          title={t("sos.shareLocation")}
-          subtitle={t("sos.shareHint")}
-          onPress={shareLocation}
+      {(position || ride?.acceptedAt) && (
+        <EmergencyMessageRow
+          ride={ride}
+          position={position}
+          address={address}
+          plate={driver?.plate}
         />
       )}
       {ride?.state === RideState.IN_PROGRESS && (
@@ -131,7 +156,7 @@ export default function SosSheet({ onClose }) {
       {driver && (
         <Card variant="panel">
           <ListRow
-            leading={<Avatar name={driver.name} />}
+            leading={<Avatar name={driver.name} photoUrl={driver.photoUrl} />}
             title={driver.name}
             subtitle={describeVehicle(driver)}
             trailing={<Plate plate={driver.plate} />}

@@ -20,11 +20,15 @@ export function describeLocation({ position, address }) {
   return joinDetails(address, describeCoordinates(position));
 }
 
-export function buildEmergencyMessage({ position, address, plate }) {
+/** Each of the values may be missing. */
+export function buildEmergencyMessage({ position, address, plate, tripUrl }) {
   const lines = [
-    i18n.t("help:sos.shareMessage", { location: describeLocation({ position, address }) }),
+    position
+      ? i18n.t("help:sos.shareMessage", { location: describeLocation({ position, address }) })
+      : i18n.t("help:sos.shareWithoutLocation"),
     plate && i18n.t("help:sos.sharePlate", { plate: isolateLeftToRight(plate) }),
-    `geo:${formatCoordinates(position, ",")}`,
+    tripUrl && i18n.t("help:sos.shareTrip", { url: tripUrl }),
+    position && `geo:${formatCoordinates(position, ",")}`,
   ];
   return lines.filter(Boolean).join("\n");
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
-import { CONFIG } from "../../../dev/testing/factories";
-import { buildTime } from "../../../dev/testing/rideFactories";
+import { buildPage, CONFIG } from "../../../dev/testing/factories";
+import { buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
+import { publishRide } from "../../../dev/testing/rideScripts";
 import { restartOffline, startWithRide } from "../../../dev/testing/riderActions";
 import { buildAlert } from "../../../dev/testing/ticketFactories";
 
@@ -90,5 +91,62 @@ describe("an alert during a ride", () => {
     await tapText("I'm safe now");
 
     expect(await screen.findByText("Alert Zammour")).toBeOnTheScreen();
+  });
+});
+
+describe("with a trusted contact", () => {
+  const TRIP_URL = "https://zammour.test/t/token";
+
+  beforeEach(async () => {
+    const contact = { id: "contact-1", name: "Mama", phone: "+9613123456" };
+    harness.server.setResponse("GET /trusted-contacts", buildPage([contact]));
+    harness.server.setResponse("POST /rides/ride-1/share", { url: TRIP_URL });
+    await startWithRide(harness, "in_progress");
+  });
+
+  function waitForTripText() {
+    const expectedArguments = [["+9613123456"], expect.stringContaining(TRIP_URL)];
+    return waitFor(() =>
+      expect(harness.services.links.composeSms).toHaveBeenCalledWith(...expectedArguments),
+    );
+  }
+
+  test("the live ride opens a text with the trip link", async () => {
+    await tapText(/^Send my live trip to/);
+
+    await waitForTripText();
+  });
+
+  test("the SOS text has the trip link after an offline restart", async () => {
+    await restartOffline(harness, "persist:safety", TRIP_URL);
+    await tapText("SOS");
+    await screen.findByText("Emergency");
+
+    await tapText(/^Send my live trip to/);
+
+    await waitForTripText();
+  });
+});
+
+describe("a safety check", () => {
+  beforeEach(async () => {
+    await startWithRide(harness, "in_progress");
+    const check = { version: 20, safetyCheckReason: "long_stop", safetyCheckAt: buildTime() };
+    publishRide(harness.server, buildRiderRide("in_progress", check));
+    await screen.findByText("Is everything OK?");
+  });
+
+  test("sends an alert with one tap", async () => {
+    harness.server.setResponse(ALERT_ROUTE, buildAlert());
+
+    await tapText("Alert Zammour");
+
+    expect(await screen.findByText("Your alert is sent")).toBeOnTheScreen();
+  });
+
+  test("returns to the ride when the rider is OK", async () => {
+    await tapText("Yes, I'm OK");
+
+    expect(await screen.findByText("Share trip")).toBeOnTheScreen();
   });
 });

@@ -55,6 +55,25 @@ describe("the receipt", () => {
     );
   });
 
+  test("sends the reasons for a low rating", async () => {
+    await openReceipt();
+
+    await tapLabel("3 stars");
+    await tapText("Unsafe driving");
+    await tapText("Send rating");
+
+    await screen.findByText("Thanks for rating your ride.");
+    expect(harness.server.getRequests(RATING_ROUTE)[0].body.reasons).toEqual(["unsafe_driving"]);
+  });
+
+  test("calls the driver about a lost item", async () => {
+    await openReceipt({ driverPhone: "+9613123456", endedAt: new Date().toISOString() });
+
+    await tapText(/^Left something/);
+
+    expect(harness.services.links.openDialer).toHaveBeenCalledWith("+9613123456");
+  });
+
   test("sends only the last chosen rating", async () => {
     await openReceipt();
 

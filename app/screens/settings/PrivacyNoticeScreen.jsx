@@ -13,6 +13,8 @@ const TOPIC_ICONS = {
   location: "location",
   visibility: "eye",
   links: "link",
+  safety: "shield",
+  driverPhoto: "person-circle",
   documents: "id-card",
   retention: "time",
   deletion: "trash",

@@ -19,13 +19,18 @@ import { selectNextQueuedMessage } from "../../store/chat/chatSlice";
 import { selectThemePreference, themeSelected } from "../../store/core/preferencesSlice";
 import { selectUser } from "../../store/core/sessionSlice";
 import { signOut } from "../../store/core/sessionThunks";
-import { selectPendingCompletion, selectStoreDebts } from "../../store/driver/driverSlice";
+import {
+  selectDriverProfile,
+  selectPendingCompletion,
+  selectStoreDebts,
+} from "../../store/driver/driverSlice";
 import { selectAssignedJob } from "../../store/driver/selectors";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { selectQueuedAlert } from "../../store/support/safetySlice";
 import { selectHasUnsentDraft } from "../../store/support/ticketsSlice";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
+import PhotoConsentRow from "../driver/PhotoConsentRow";
 
 const THEME_PREFERENCES = ["system", "light", "dark"];
 
@@ -95,6 +100,7 @@ function ThemeSetting() {
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation("settings");
   const user = useSelector(selectUser);
+  const driverProfile = useSelector(selectDriverProfile);
 
   return (
     <Screen header={{ title: t("title"), navigationButton: "menu" }}>
@@ -127,6 +133,12 @@ export default function SettingsScreen({ navigation }) {
           title={t("savedPlaces")}
           onPress={() => navigation.navigate("SavedPlaces")}
         />
+        <LinkRow
+          icon="people"
+          title={t("help:contacts.title")}
+          onPress={() => navigation.navigate("TrustedContacts")}
+        />
+        {driverProfile && user.roles.includes(Role.DRIVER) && <PhotoConsentRow />}
         <ListRow icon="globe" title={t("common:language")} trailing={<LanguageSwitch />} />
         <ThemeSetting />
         <LinkRow

@@ -49,6 +49,7 @@ function receiveUploadResult({ offer, hasRiderLeft }) {
 }
 
 export const DRIVER_ENDPOINTS = {
+  setPhotoConsent: { onQueryStarted: dispatchResponse(profileReceived) },
   getDriverState: { onQueryStarted: handleDriverState },
   getEarnings: { onQueryStarted: dispatchResponse(weekReceived) },
   changeDriverStatus: { onQueryStarted: dispatchResponse(receiveStatusChange) },

@@ -1,9 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-/** `queuedAlert` is the `{ idempotencyKey, body }` of an alert that the server has not confirmed. */
+/**
+ * `queuedAlert` is the `{ idempotencyKey, body }` of an alert that the server has not confirmed.
+ * `tripLink` is the `{ rideId, url }` of the last shared trip, which can then be texted offline.
+ */
 export const safetySlice = createSlice({
   name: "safety",
-  initialState: { queuedAlert: null },
+  initialState: { queuedAlert: null, tripLink: null, answeredSafetyCheckAt: null },
   reducers: {
     alertQueued(state, { payload: alert }) {
       state.queuedAlert ??= alert;
@@ -11,11 +14,21 @@ export const safetySlice = createSlice({
     alertDequeued(state, { payload: idempotencyKey }) {
       if (state.queuedAlert?.idempotencyKey === idempotencyKey) state.queuedAlert = null;
     },
+    tripLinkReceived(state, { payload: tripLink }) {
+      state.tripLink = tripLink;
+    },
+    safetyCheckAnswered(state, { payload: safetyCheckAt }) {
+      state.answeredSafetyCheckAt = safetyCheckAt;
+    },
   },
   selectors: {
+    selectTripUrl: ({ tripLink }, rideId) => (tripLink?.rideId === rideId ? tripLink.url : null),
+    selectAnsweredSafetyCheckAt: ({ answeredSafetyCheckAt }) => answeredSafetyCheckAt,
     selectQueuedAlert: ({ queuedAlert }) => queuedAlert,
   },
 });
 
-export const { alertQueued, alertDequeued } = safetySlice.actions;
-export const { selectQueuedAlert } = safetySlice.selectors;
+export const { alertQueued, alertDequeued, tripLinkReceived, safetyCheckAnswered } =
+  safetySlice.actions;
+export const { selectQueuedAlert, selectTripUrl, selectAnsweredSafetyCheckAt } =
+  safetySlice.selectors;

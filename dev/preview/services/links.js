@@ -25,3 +25,7 @@ export function shareText(message) {
   navigator.clipboard?.writeText(message).catch(() => {});
   return recordHandoff("share", message);
 }
+
+export function composeSms(phones, message) {
+  return recordHandoff("sms", `${phones.join(",")} ${message}`);
+}

@@ -10,7 +10,8 @@ from zammour.applications import review, service
 from zammour.applications.models import DriverApplication, PhotoKind, UpdateKind
 from zammour.core.runtime.clock import get_local_date
 from zammour.core.storage.database import db
-from zammour.drivers.models import VehicleColour
+from zammour.driver_photos.service import set_photo_consent
+from zammour.drivers.models import DriverProfile, VehicleColour
 
 DEFAULT_FIELD_VALUES = {
     "full_name": "Samir Youssef Daher",
@@ -68,3 +69,8 @@ def reject_application(
     application: DriverApplication, note: str = "The licence has expired."
 ) -> DriverApplication:
     return review.reject_application(application.id, create_reviewer(), application.version, note)
+
+
+def create_driver_with_photo() -> DriverProfile:
+    driver = approve_application(create_application()).user
+    return set_photo_consent(driver, has_photo_consent=True)

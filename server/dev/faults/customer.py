@@ -49,7 +49,8 @@ class Customer:
         if client.random.random() < CANCEL_PROBABILITY:
             client.send_command(Ride, f"{path}/cancel")
         if self._wait_for_end(path)["state"] == "completed":
-            client.send_command(Ride, f"{path}/rating", rating=client.random.randint(1, 5))
+            # One star would soon leave this customer without any of the few drivers.
+            client.send_command(Ride, f"{path}/rating", rating=client.random.randint(2, 5))
 
     def _raise_alert(self) -> None:
         if self.alert_count == MAX_RECENT_ALERTS:

@@ -13,7 +13,7 @@ from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
 from zammour.drivers.models import DriverProfile
-from zammour.drivers.service import add_driver_rating
+from zammour.drivers.service import add_driver_rating, increment_ride_count
 from zammour.geo.routing import find_route
 from zammour.points.models import PointsEntry, PointsReason
 from zammour.rides.models import RideState
@@ -60,3 +60,4 @@ def _create_past_ride(entry: PointsEntry, rider: User, driver: User) -> None:
         ended_at=entry.created_at,
     )
     add_driver_rating(driver.id, rating)
+    increment_ride_count(driver.id)

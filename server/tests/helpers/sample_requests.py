@@ -5,7 +5,7 @@ from functools import partial
 from uuid import uuid4
 
 from dev.factories.accounts import create_user, generate_phone
-from dev.factories.applications import DEFAULT_FIELD_VALUES
+from dev.factories.applications import DEFAULT_FIELD_VALUES, create_driver_with_photo
 from dev.factories.deliveries import create_delivery, create_failed_delivery
 from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.gifts import create_gift, create_reservation
@@ -213,6 +213,10 @@ API_REQUEST_BUILDERS = {
     "dispatch.list_busy_areas": partial(build_user_request, create_driver),
     "dispatch.*": partial(build_user_request, **HAMRA._asdict()),
     "earnings.*": partial(build_user_request, create_driver, **DATE_RANGE),
+    "driver_photos.get_*": lambda: SampleRequest(
+        None, {"photo_id": create_driver_with_photo().photo_url.split("/")[-1]}
+    ),
+    "driver_photos.set_*": partial(build_user_request, create_driver, hasPhotoConsent=False),
     "gifts.get_gift_picture": build_gift_picture_request,
     "gifts.reserve_gift": build_gift_request,
     "gifts.scan_reservation": build_scan_request,
@@ -269,6 +273,9 @@ API_REQUEST_BUILDERS = {
         lambda: create_ride(state="in_progress").driver.user,
         status="online",
         locations=[build_location(ACHRAFIEH)],
+    ),
+    "trusted_contacts.*": lambda: SampleRequest(
+        create_user(), {"contact_id": uuid4()}, {"name": "Mama", "phone": "03123456"}
     ),
     "*": build_user_request,
 }

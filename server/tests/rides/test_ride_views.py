@@ -31,7 +31,7 @@ def test_driver_never_receives_rider_phone():
     assert ride.rider.phone not in str(fetch_ride(ride, ride.driver.user))
 
 
-@pytest.mark.parametrize("field_name", ["driverPhone", "driverPosition", "approach"])
+@pytest.mark.parametrize("field_name", ["driverPosition", "approach"])
 @pytest.mark.parametrize(
     ("state", "is_visible"), [("requested", False), ("accepted", True), ("completed", False)]
 )

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, column
 from sqlalchemy.orm import Mapped, mapped_column
 
-from zammour.core.storage.database import Entity
+from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
 
 
@@ -77,3 +77,12 @@ class Offer(StateMachine, Entity):
         if self.delivery_id:
             return JobType.DELIVERY, self.delivery_id
         raise ValueError(f"Offer {self.id} has neither ride_id nor delivery_id")
+
+
+class DriverBlock(Base):
+    """A driver who is no longer offered to a rider."""
+
+    __tablename__ = "driver_blocks"
+
+    rider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"), primary_key=True)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
 from zammour.dispatch.availability import AvailableDriver, find_available_drivers
+from zammour.dispatch.blocks import fetch_blocked_driver_ids
 from zammour.dispatch.demand import record_search
 from zammour.geo.coverage import is_covered
 from zammour.geo.routing import estimate_durations
@@ -31,7 +32,9 @@ def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
     if not is_covered(pickup):
         return []
     record_search(rider.id, pickup)
-    drivers = find_available_drivers(pickup, excluded_ids={rider.id})
+    drivers = find_available_drivers(
+        pickup, excluded_ids={rider.id, *fetch_blocked_driver_ids(rider.id)}
+    )
     durations = estimate_durations([driver.coordinate for driver in drivers], pickup)
     nearby_drivers = [
         NearbyDriver(**vars(driver), eta_seconds=duration_seconds)

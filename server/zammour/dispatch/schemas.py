@@ -80,6 +80,8 @@ class NearbyDriverSchema(LatLngSchema):
         VehicleColour, by_value=True, required=True, attribute="profile.vehicle_colour"
     )
     rating = fields.Float(required=True, allow_none=True, attribute="profile.rating")
+    ride_count = fields.Integer(required=True, attribute="profile.ride_count")
+    photo_url = fields.String(required=True, allow_none=True, attribute="profile.photo_url")
     heading = fields.Integer(required=True, allow_none=True)
     eta_seconds = fields.Integer(required=True)
 

@@ -10,6 +10,7 @@ from zammour.core.runtime.clock import get_local_date, get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base
 from zammour.core.storage.state_machine import Versioned
+from zammour.photos.service import get_photo_version
 
 
 class DriverStatus(StrEnum):
@@ -51,11 +52,19 @@ class DriverProfile(Versioned, Base):
     rating_count: Mapped[int] = mapped_column(default=0)
     # Whether the app that the driver used last can show a dollar order.
     is_usd_supported: Mapped[bool] = mapped_column(default=False, server_default="false")
+    ride_count: Mapped[int] = mapped_column(server_default="0")
+    # None until the driver has answered.
+    has_photo_consent: Mapped[bool | None]
+    photo_path: Mapped[str | None] = mapped_column(unique=True)
     last_lat: Mapped[float | None]
     last_lng: Mapped[float | None]
     last_seen_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+    @property
+    def photo_url(self) -> str | None:
+        return self.photo_path and f"/driver-photos/{UUID(get_photo_version(self.photo_path))}"
 
     @property
     def rating(self) -> float | None:

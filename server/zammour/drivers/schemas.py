@@ -10,6 +10,8 @@ class DriverCardSchema(Schema):
     plate = fields.String(required=True)
     vehicle_colour = fields.Enum(VehicleColour, by_value=True, required=True)
     rating = fields.Float(required=True, allow_none=True)
+    ride_count = fields.Integer(required=True)
+    photo_url = fields.String(required=True, allow_none=True)
 
 
 class DriverProfileSchema(DriverCardSchema):
@@ -17,6 +19,7 @@ class DriverProfileSchema(DriverCardSchema):
     licence_expires_on = fields.Date(required=True, allow_none=True)
     needs_reactivation = fields.Boolean(required=True)
     version = fields.Integer(required=True)
+    has_photo_consent = fields.Boolean(required=True, allow_none=True)
     status = fields.Enum(DriverStatus, by_value=True, required=True)
     driving_session_id = fields.UUID(required=True, allow_none=True)
 

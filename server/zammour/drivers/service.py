@@ -33,6 +33,10 @@ def publish_driver_profile(profile: DriverProfile) -> None:
     publish_event(profile.user_id, "driver:update", profile_schema, profile)
 
 
+def increment_ride_count(driver_id: UUID) -> None:
+    lock_driver_profile(driver_id).ride_count += 1
+
+
 def add_driver_rating(driver_id: UUID, rating: int) -> None:
     profile = lock_driver_profile(driver_id)
     profile.rating_sum += rating

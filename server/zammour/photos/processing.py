@@ -30,6 +30,15 @@ def convert_to_jpeg(content: bytes, max_pixels: int, max_output_bytes: int) -> b
         raise InvalidInputError("photo_corrupt", f"file cannot be decoded: {error}") from error
 
 
+def create_thumbnail(jpeg_content: bytes, edge_pixels: int) -> bytes:
+    """Crop a stored portrait to a square PNG, around the height at which a selfie has its face."""
+    image = Image.open(BytesIO(jpeg_content))
+    image.draft("RGB", (2 * edge_pixels, 2 * edge_pixels))  # Decodes at a fraction of the size.
+    output = BytesIO()
+    ImageOps.fit(image, (edge_pixels, edge_pixels), centering=(0.5, 0.35)).save(output, "PNG")
+    return output.getvalue()
+
+
 def _decode_image(content: bytes, max_pixels: int) -> Image.Image:
     # Image.open reads only the header, so the pixel count is checked before any decoding.
     image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)

@@ -15,7 +15,9 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.deliveries.queries import list_active_deliveries
 from zammour.deliveries.retention import anonymize_deliveries
+from zammour.dispatch.blocks import delete_user_blocks
 from zammour.dispatch.demand import delete_search
+from zammour.driver_photos.service import erase_driver_photo
 from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
 from zammour.jobs.handlers import decline_pending_offer
@@ -26,6 +28,7 @@ from zammour.rides.retention import anonymize_rides
 from zammour.saved_places.service import delete_user_places
 from zammour.stores.service import close_owned_stores, remove_counter_staff
 from zammour.support.service import delete_user_tickets
+from zammour.trusted_contacts.service import delete_user_contacts
 
 
 def delete_account(user: User) -> None:
@@ -46,7 +49,10 @@ def delete_account(user: User) -> None:
     delete_search(user.id)
     delete_user_messages(user)
     delete_user_tickets(user)
+    delete_user_contacts(user)
+    delete_user_blocks(user)
     close_owned_stores(user)
+    erase_driver_photo(user)
     erase_driver_profile(user)
     cancel_user_reservations(user)
     erase_entry_subjects(user)

@@ -14,6 +14,7 @@ from zammour.core.errors import ConflictError, InvalidInputError
 from zammour.core.locales import LocalizedText
 from zammour.core.text import generate_code
 from zammour.dispatch.availability import AvailableDriver, find_available_driver
+from zammour.dispatch.blocks import fetch_blocked_driver_ids
 from zammour.dispatch.cooldown import enforce_cooldown
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.nearby_drivers import list_nearby_drivers
@@ -114,7 +115,7 @@ def _list_candidate_drivers(
     if driver_id is None:
         return list_nearby_drivers(rider, pickup)
     driver = find_available_driver(driver_id, pickup)
-    return [driver] if driver else []
+    return [driver] if driver and driver_id not in fetch_blocked_driver_ids(rider.id) else []
 
 
 def _build_active_ride_error(rider_id: UUID) -> ConflictError:

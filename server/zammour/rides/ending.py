@@ -6,6 +6,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import close_offer
+from zammour.drivers.service import increment_ride_count
 from zammour.rides.models import Ride, RideState
 
 
@@ -20,3 +21,5 @@ def end_ride(
     ride.approach = ride.reroute = None
     ride.replaced_quotes.clear()
     close_offer(Offer.ride_id == ride.id, offer_state)
+    if final_state == RideState.COMPLETED:
+        increment_ride_count(ride.driver_id)

@@ -18,10 +18,12 @@ from zammour.dispatch.silence import SilenceColumns
 from zammour.dispatch.stored_routes import PathType, RouteType
 from zammour.drivers.models import DriverProfile
 from zammour.geo.routing import Route
+from zammour.metering.anomalies import TripAnomaly
 from zammour.metering.measurement import DistanceMethod
 from zammour.pricing.fares import Fare, Tariff, calculate_fare, calculate_fare_cap
 
 PIN_LENGTH = 4
+LOST_ITEM_CALL_PERIOD = timedelta(hours=24)
 
 
 class RideState(StrEnum):
@@ -56,6 +58,15 @@ class RideCancelReason(StrEnum):
     VEHICLE_PROBLEM = "vehicle_problem"
     RIDER_ASKED = "rider_asked"
     OTHER = "other"
+
+
+class RatingReason(StrEnum):
+    UNSAFE_DRIVING = "unsafe_driving"
+    BEHAVIOUR = "behaviour"
+    OVERCHARGED = "overcharged"
+    WRONG_ROUTE = "wrong_route"
+    LATE = "late"
+    VEHICLE = "vehicle"
 
 
 class DistanceSource(StrEnum):
@@ -141,6 +152,10 @@ class Ride(StateMachine, SilenceColumns, Entity):
     points_earned: Mapped[int | None]
     points_on_hold: Mapped[int] = mapped_column(server_default="0")
     rating: Mapped[int | None]
+    rating_reasons: Mapped[list[str]] = mapped_column(JSONB, server_default="[]")
+    # Why the rider was last asked whether everything is OK, and when.
+    safety_check_reason: Mapped[TripAnomaly | None]
+    safety_check_at: Mapped[datetime | None]
 
     pin: Mapped[str]
     failed_pin_count: Mapped[int] = mapped_column(default=0)
@@ -243,6 +258,9 @@ class Ride(StateMachine, SilenceColumns, Entity):
 
     @property
     def driver_phone(self) -> str | None:
+        """After a trip, the rider can still call about a lost item."""
+        if self.started_at and self.ended_at and get_now() < self.ended_at + LOST_ITEM_CALL_PERIOD:
+            return self.driver.user.phone
         return self.driver.user.phone if self.state in ASSIGNED_RIDE_STATES else None
 
     @property

@@ -25,6 +25,16 @@ def notify_ride_participants(ride: Ride) -> None:
         enqueue_push(ride.driver_id, lambda: _build_push_payload(ride, *_describe_state(ride)))
 
 
+def notify_safety_check(ride: Ride) -> None:
+    publish_event(ride.rider_id, "ride:update", rider_ride_schema, ride)
+    enqueue_push(
+        ride.rider_id,
+        lambda: _build_push_payload(
+            ride, gettext("Is everything OK?"), gettext("Open Zammour if you need help.")
+        ),
+    )
+
+
 def notify_rider_left(ride: Ride) -> None:
     publish_ride(ride)
     enqueue_push(

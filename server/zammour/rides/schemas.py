@@ -4,7 +4,14 @@ from marshmallow import fields, post_dump, validate
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
-from zammour.core.http.schemas import Code, CoordinateSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.http.schemas import (
+    BoundedList,
+    Code,
+    CoordinateSchema,
+    LocalizedTextSchema,
+    Schema,
+    Text,
+)
 from zammour.dispatch.redaction import anonymize_coordinate
 from zammour.dispatch.schemas import (
     ApproachSchema,
@@ -15,10 +22,12 @@ from zammour.dispatch.schemas import (
 )
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.geo.places.reverse_geocoding import describe_area
+from zammour.metering.anomalies import TripAnomaly
 from zammour.rides.models import (
     ASSIGNED_RIDE_STATES,
     PIN_LENGTH,
     DistanceSource,
+    RatingReason,
     Ride,
     RideActor,
     RideCancelReason,
@@ -80,6 +89,7 @@ class RideCancellationSchema(Schema):
 
 class RideRatingSchema(Schema):
     rating = fields.Integer(required=True, strict=True, validate=validate.Range(1, 5))
+    reasons = BoundedList(fields.Enum(RatingReason, by_value=True), max_length=len(RatingReason))
 
 
 class RideHistoryQuerySchema(PageQuerySchema):
@@ -191,6 +201,8 @@ class RiderRideSchema(ParticipantRideSchema):
         ApproachSchema, required=True, allow_none=True, attribute="assigned_approach"
     )
     rating = fields.Integer(required=True, allow_none=True)
+    safety_check_reason = fields.Enum(TripAnomaly, by_value=True, required=True, allow_none=True)
+    safety_check_at = fields.DateTime(required=True, allow_none=True)
     share_token = fields.String(required=True, allow_none=True)
     share_expires_at = fields.DateTime(required=True, allow_none=True)
 

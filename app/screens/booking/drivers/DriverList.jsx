@@ -10,6 +10,7 @@ import Avatar from "../../../components/people/Avatar";
 import PersonName from "../../../components/people/PersonName";
 import Plate from "../../../components/people/Plate";
 import Rating from "../../../components/people/Rating";
+import RideCount from "../../../components/people/RideCount";
 import Spinner from "../../../components/status/Spinner";
 import Figure from "../../../components/text/Figure";
 import IconDisc from "../../../components/text/IconDisc";
@@ -26,13 +27,14 @@ function DriverRow({ driver, isAvailable, isRequested, onPress }) {
   return (
     <Touchable aria-busy={isRequested} isDisabled={!isAvailable} onPress={onPress}>
       <Row>
-        <Avatar name={driver.name} size={52} />
+        <Avatar name={driver.name} photoUrl={driver.photoUrl} size={52} />
         <Column isFlexible>
           <Row gap="small">
             <PersonName name={getFirstName(driver.name)} />
             <Column>
               <Rating rating={driver.rating} />
             </Column>
+            <RideCount count={driver.rideCount} />
           </Row>
           <Row gap="small" style={styles.vehicle}>
             <Text variant="secondary" numberOfLines={1}>

@@ -22,6 +22,7 @@ import RideEndpoints from "../RideEndpoints";
 import RideRoute from "../RideRoute";
 import { getMapFocus } from "../mapFocus";
 import FareBreakdown from "../receipt/FareBreakdown";
+import LostItemRow from "../receipt/LostItemRow";
 import ReceiptActions, { ReceiptButton } from "../receipt/ReceiptActions";
 import RidePoints from "../receipt/RidePoints";
 import StarRating from "../receipt/StarRating";
@@ -105,6 +106,7 @@ function RideDetailScreen({ ride, navigation }) {
       {isCompleted && <FareBreakdown ride={ride} />}
       {isCompleted && isRider && <RidePoints ride={ride} />}
       <Counterpart ride={ride} />
+      <LostItemRow ride={ride} />
       {isCompleted && isRider && <RatingCard ride={ride} />}
       <ReceiptActions ride={ride}>
         {!hasChatExpired(ride, nowMs) && (

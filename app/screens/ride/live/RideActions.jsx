@@ -11,8 +11,7 @@ import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { useCommand } from "../../../hooks/useCommand";
 import { useServices } from "../../../hooks/useServices";
-import { getDriverName } from "../../../utils/rideText";
-import { isolateLeftToRight } from "../../../utils/text";
+import { buildShareMessage } from "../../../utils/rideText";
 import { useOpenRideCancellation } from "../RideCancellationProvider";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
@@ -48,8 +47,7 @@ export default function RideActions({ ride }) {
   const shareRide = useCommand(useShareRideMutation(), { onSuccess: openShareSheet });
 
   function openShareSheet({ url }) {
-    const plate = isolateLeftToRight(ride.driver.plate);
-    links.shareText(t("live.shareMessage", { name: getDriverName(ride), plate, url }));
+    links.shareText(buildShareMessage(ride, url));
   }
 
   return (

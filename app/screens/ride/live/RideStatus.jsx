@@ -16,6 +16,7 @@ import { useCountdown } from "../../../hooks/useCountdown";
 import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
+import ShareSuggestion from "./ShareSuggestion";
 import SilentDriverNotice from "./SilentDriverNotice";
 import StageHeading from "./StageHeading";
 
@@ -95,6 +96,7 @@ export default function RideStatus({ ride }) {
       <SilentDriverNotice ride={ride} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />
+      {!ride.passengerName && <ShareSuggestion ride={ride} />}
       <Divider />
     </>
   );

@@ -18,6 +18,7 @@ import { rideOutcomeSeen } from "../../../store/rides/ridesSlice";
 import { getDriverName } from "../../../utils/rideText";
 import RideEndpoints from "../RideEndpoints";
 import FareBreakdown from "./FareBreakdown";
+import LostItemRow from "./LostItemRow";
 import ReceiptActions from "./ReceiptActions";
 import RidePoints from "./RidePoints";
 import StarRating from "./StarRating";
@@ -87,6 +88,7 @@ function ReceiptScreen({ ride, navigation }) {
         )}
         <FareBreakdown ride={ride} />
         <ReceiptActions ride={ride} />
+        <LostItemRow ride={ride} />
         {/* On a short screen, long addresses above the actions would push those out of view. */}
         {!isTall && <RideEndpoints ride={ride} />}
       </Column>

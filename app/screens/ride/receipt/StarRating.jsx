@@ -7,6 +7,7 @@ import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import { playSelectionHaptic } from "../../../services/haptics";
+import RatingReasons, { isLowRating } from "./RatingReasons";
 
 const RATINGS = Array.from(
   { length: INPUT_RULES.rateRide.rating.maximum },
@@ -24,7 +25,7 @@ function Star({ isFilled, size }) {
 }
 
 /** Lets the rider choose a `value`, or shows the `sentRating`, which can no longer change. */
-export default function StarRating({ sentRating, value, onChange }) {
+export default function StarRating({ sentRating, value, reasons, onChange, onReasonsChange }) {
   const { t } = useTranslation("ride");
 
   function selectRating(rating) {
@@ -62,6 +63,9 @@ export default function StarRating({ sentRating, value, onChange }) {
           </Touchable>
         ))}
       </Row>
+      {isLowRating(value) && (
+        <RatingReasons rating={value} reasons={reasons} onChange={onReasonsChange} />
+      )}
     </Column>
   );
 }

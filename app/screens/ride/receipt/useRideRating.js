@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useRateRideMutation } from "../../../api/generated/endpoints";
 import { useCommand } from "../../../hooks/useCommand";
 import { showToast } from "../../../utils/toast";
+import { isLowRating } from "./RatingReasons";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 
@@ -13,6 +14,7 @@ import { showToast } from "../../../utils/toast";
 export function useRideRating(ride, onSent) {
   const { t } = useTranslation("ride");
   const [rating, setRating] = useState(0);
+  const [reasons, setReasons] = useState([]);
   const { send, isPending } = useCommand(useRateRideMutation(), {
     onSuccess: () => {
       showToast("success", t("rating.thanks"));
@@ -21,9 +23,16 @@ export function useRideRating(ride, onSent) {
   });
 
   return {
-    starProps: { sentRating: ride.rating, value: rating, onChange: setRating },
+    starProps: {
+      sentRating: ride.rating,
+      value: rating,
+      reasons,
+      onChange: setRating,
+      onReasonsChange: setReasons,
+    },
     canSend: rating > 0 && !ride.rating,
     isSending: isPending,
-    sendRating: () => send({ rideId: ride.id, body: { rating } }),
+    sendRating: () =>
+      send({ rideId: ride.id, body: isLowRating(rating) ? { rating, reasons } : { rating } }),
   };
 }

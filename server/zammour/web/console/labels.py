@@ -94,6 +94,14 @@ RIDE_CANCEL_REASONS = {
     "rider_asked": lazy_gettext("The rider asked the driver to cancel"),
 }
 
+RATING_REASONS = {
+    "unsafe_driving": lazy_gettext("Unsafe driving"),
+    "behaviour": lazy_gettext("Behaviour"),
+    "overcharged": lazy_gettext("Asked for more money"),
+    "wrong_route": lazy_gettext("Wrong route"),
+    "late": lazy_gettext("Late pickup"),
+    "vehicle": lazy_gettext("Tuk-tuk's condition"),
+}
 DELIVERY_STATES = {
     "picked_up": lazy_gettext("In progress"),
     "delivered": lazy_gettext("Completed"),

@@ -59,12 +59,17 @@
 {% macro render_driver(driver) -%}
 {% set name = driver.user.name or _("Driver") -%}
 <div class="row driver">
+  {% if driver.photo_url -%}
+  <img class="avatar tone-neutral" src="{{ driver.photo_url }}" alt="" loading="lazy">
+  {%- else -%}
   <span class="avatar tone-neutral" aria-hidden="true">{{ name | get_initial }}</span>
+  {%- endif %}
   <div class="row-text">
     <strong><bdi>{{ name }}</bdi></strong>
     <p class="secondary">
       {{- _("%(colour)s tuk-tuk", colour=vehicle_colours[driver.vehicle_colour]) }}
       {%- if driver.rating %} <span class="rating">{{ render_icon("star") }} {{ "%.1f" % driver.rating }}</span>{% endif -%}
+      {%- if driver.ride_count %} <span class="rating">{{ ngettext("%(rides)s ride", "%(rides)s rides", driver.ride_count, rides=driver.ride_count | format_number) }}</span>{% endif -%}
     </p>
   </div>
   <p><span class="visually-hidden">{{ _("Plate") }}</span> <span class="plate" dir="ltr">{{ driver.plate }}</span></p>

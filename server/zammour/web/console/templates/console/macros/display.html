@@ -52,9 +52,9 @@
   {%- elif user.phone %}{{ _("Not registered yet") }}{% endif %}
 {%- endmacro %}
 
-{% macro render_person(user, role_label=none) -%}
+{% macro render_person(user, role_label=none, photo_url=none) -%}
   <div class="row fill">
-    {{ render_avatar(user.name) }}
+    {% if photo_url %}<img class="avatar" src="{{ photo_url }}" alt="">{% else %}{{ render_avatar(user.name) }}{% endif %}
     <div class="fill">
       <p><strong>{{ render_user_link(user) }}</strong></p>
       <p class="secondary">{% if role_label %}{{ role_label }} · {% endif %}{{ render_user_caption(user) }}</p>

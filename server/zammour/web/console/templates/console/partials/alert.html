@@ -5,9 +5,9 @@
 
 {% set ride, order, job = ticket.ride, ticket.delivery_order, ticket.job %}
 
-{% macro render_contact(user, role_label=none) -%}
+{% macro render_contact(user, role_label=none, photo_url=none) -%}
   <div class="row">
-    {{ display.render_person(user, role_label) }}
+    {{ display.render_person(user, role_label, photo_url) }}
     {% if user.phone %}
       <a class="button icon-button tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
     {% endif %}
@@ -60,7 +60,7 @@
 {% endif %}
 {% if job and job.driver %}
   <div>
-    {{ render_contact(job.driver.user, _("Driver")) }}
+    {{ render_contact(job.driver.user, _("Driver"), job.driver.photo_url) }}
     <p class="driver-details secondary">
       <span><bdi class="plate" dir="ltr">{{ job.driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[job.driver.vehicle_colour] }}</span>
     </p>

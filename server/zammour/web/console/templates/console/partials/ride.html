@@ -38,6 +38,12 @@
       </div>
     </div>
   </div>
+  {% if ride.rating %}
+    <p class="row wrap">
+      <strong>{{ _("Rated %(rating)s of 5", rating=ride.rating) }}</strong>
+      {% for reason in ride.rating_reasons %}{{ display.render_badge("warning", labels.RATING_REASONS[reason]) }}{% endfor %}
+    </p>
+  {% endif %}
   <ol class="timeline">
     {% for label, time in [
       (_("Requested"), ride.created_at),
