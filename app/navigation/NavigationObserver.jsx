@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { Role } from "../api/generated/enums";
 import { useServices } from "../hooks/useServices";
+import { useRestorePlannedTrip } from "../screens/booking/drivers/plannedTrip";
 import { useRideNavigation } from "../screens/ride/live/useRideNavigation";
 import { recoverPhoto } from "../store/application/photoThunks";
 import { selectHasRole } from "../store/core/sessionSlice";
@@ -35,6 +36,7 @@ function useNotificationNavigation() {
 
 /** Opens screens for events from outside the UI. At launch, a later hook's screen ends on top. */
 export default function NavigationObserver() {
+  useRestorePlannedTrip();
   useRideNavigation();
   useRecoveredPhotoNavigation();
   useNotificationNavigation();

@@ -20,6 +20,8 @@ import EndpointPinScreen from "../screens/booking/EndpointPinScreen";
 import EstimateScreen from "../screens/booking/EstimateScreen";
 import HomeScreen from "../screens/booking/HomeScreen";
 import PlanRideScreen from "../screens/booking/PlanRideScreen";
+import PassengerScreen from "../screens/booking/details/PassengerScreen";
+import PickupNoteScreen from "../screens/booking/details/PickupNoteScreen";
 import DriverPickerScreen from "../screens/booking/drivers/DriverPickerScreen";
 import AddressPinScreen from "../screens/booking/saved/AddressPinScreen";
 import AddressSearchScreen from "../screens/booking/saved/AddressSearchScreen";
@@ -44,6 +46,9 @@ import CourierMapScreen from "../screens/orders/map/CourierMapScreen";
 import RewardsScreen from "../screens/rewards/RewardsScreen";
 import ReservationListScreen from "../screens/rewards/reservations/ReservationListScreen";
 import ReservationScreen from "../screens/rewards/reservations/ReservationScreen";
+import DestinationEstimateScreen from "../screens/ride/destination/DestinationEstimateScreen";
+import DestinationPinScreen from "../screens/ride/destination/DestinationPinScreen";
+import DestinationSearchScreen from "../screens/ride/destination/DestinationSearchScreen";
 import RideDetailScreen from "../screens/ride/history/RideDetailScreen";
 import RidesScreen from "../screens/ride/history/RidesScreen";
 import LiveRideScreen from "../screens/ride/live/LiveRideScreen";
@@ -205,6 +210,8 @@ export default function RootNavigator() {
               <Stack.Screen name="PlanRide" component={PlanRideScreen} />
               <Stack.Screen name="EndpointPin" component={EndpointPinScreen} />
               <Stack.Screen name="Estimate" component={EstimateScreen} />
+              <Stack.Screen name="Passenger" component={PassengerScreen} />
+              <Stack.Screen name="PickupNote" component={PickupNoteScreen} />
               <Stack.Screen name="DriverPicker" component={DriverPickerScreen} />
               <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
               <Stack.Screen name="SavedPlaceForm" component={SavedPlaceFormScreen} />
@@ -212,6 +219,9 @@ export default function RootNavigator() {
               <Stack.Screen name="AddressPin" component={AddressPinScreen} />
 
               <Stack.Screen name="LiveRide" component={LiveRideScreen} />
+              <Stack.Screen name="DestinationSearch" component={DestinationSearchScreen} />
+              <Stack.Screen name="DestinationPin" component={DestinationPinScreen} />
+              <Stack.Screen name="DestinationEstimate" component={DestinationEstimateScreen} />
               <Stack.Screen name="Receipt" component={ReceiptScreen} />
               <Stack.Screen name="RideDetail" component={RideDetailScreen} />
               <Stack.Screen name="Chat" component={ConversationScreen} />

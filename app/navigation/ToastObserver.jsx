@@ -9,7 +9,7 @@ import { REVIEW_STATES, selectApplication } from "../store/application/applicati
 import { selectLastUnreadMessage } from "../store/chat/chatSlice";
 import { selectActiveRide } from "../store/rides/ridesSlice";
 import { selectUnreadTicket } from "../store/support/ticketsSlice";
-import { getDriverName } from "../utils/rideText";
+import { getCounterpartName } from "../utils/rideText";
 import { truncateText } from "../utils/text";
 import { showToast } from "../utils/toast";
 
@@ -20,29 +20,28 @@ function getTopRoute(navigation) {
   return navigation.getState().routes.at(-1);
 }
 
-/** Shows each new `text` in a toast, unless the screen `routeName` is on top and shows it. */
-function useToastOutside(routeName, text) {
+/** Shows `text` in a toast when it or `eventId` changes, unless the screen `routeName` is on top. */
+function useToastOutside(routeName, text, eventId) {
   const navigation = useNavigation();
   useEffect(() => {
     if (text && getTopRoute(navigation).name !== routeName) showToast("info", text);
-  }, [navigation, routeName, text]);
+  }, [navigation, routeName, text, eventId]);
 }
 
-/** Tells a rider who is on another screen about the ride's progress and the driver's messages. */
-function useRideToasts() {
-  const { t } = useTranslation("chat");
+function useRideStageToast() {
   const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
-  const message = useSelector((state) => ride && selectLastUnreadMessage(state, ride.id));
-  const stageText = useStageText(ride);
+  useToastOutside("LiveRide", useStageText(ride)?.title);
+}
 
-  useToastOutside("LiveRide", stageText?.title);
+function useMessageToast(viewerRole) {
+  const { t } = useTranslation("chat");
+  const ride = useSelector((state) => selectActiveRide(state, viewerRole));
+  const message = useSelector((state) => ride && selectLastUnreadMessage(state, ride.id));
+  const body = message && truncateText(message.body, MAX_PREVIEW_LENGTH);
   useToastOutside(
     "Chat",
-    message &&
-      t("preview", {
-        name: getDriverName(ride),
-        body: truncateText(message.body, MAX_PREVIEW_LENGTH),
-      }),
+    body && t("preview", { name: getCounterpartName(ride), body }),
+    message?.id,
   );
 }
 
@@ -80,7 +79,9 @@ function useTicketReplyToast() {
 
 /** Reports changes that the screen on top does not show. */
 export default function ToastObserver() {
-  useRideToasts();
+  useRideStageToast();
+  useMessageToast(Role.RIDER);
+  useMessageToast(Role.DRIVER);
   useApplicationDecisionToast();
   useTicketReplyToast();
   return null;

@@ -17,6 +17,7 @@ import { confirmCommands, responseLost } from "./commands";
 import { refreshLocationPermission, selectCanLocate, watchOwnPosition } from "./core/locationSlice";
 import { endRejectedSession } from "./core/sessionThunks";
 import { refetchSubscribedQueries } from "./core/sync";
+import { handleDestinationChange } from "./driver/destinationChanges";
 import { completionStored } from "./driver/driverSlice";
 import { bufferCleared } from "./driver/fixBufferSlice";
 import { handleJobChange, reportRiderLeft, sendPendingCompletion } from "./driver/jobs";
@@ -27,7 +28,7 @@ import { createTrackingListener } from "./driver/tracking";
 import { createExclusiveEffect } from "./effects";
 import { SOCKET_EVENT_ACTIONS } from "./resources";
 import { notifyNewMessages, notifyRiderOfProgress } from "./rides/notifications";
-import { selectActiveRide } from "./rides/ridesSlice";
+import { rideReceived, selectActiveRide } from "./rides/ridesSlice";
 import { sendQueuedAlert, syncActiveAlert } from "./support/alerts";
 import { alertQueued } from "./support/safetySlice";
 import { ticketReceived, ticketsListed } from "./support/ticketsSlice";
@@ -104,6 +105,7 @@ export function startListeners(startListening, dispatch) {
     effect: handleJobChange,
   });
   startListening({ predicate: matchChangeToTrue(selectHasRiderLeft), effect: reportRiderLeft });
+  startListening({ actionCreator: rideReceived, effect: handleDestinationChange });
   startListening({
     predicate: matchChange(selectMeteredRideId),
     effect: () => dispatch(bufferCleared()),

@@ -11,6 +11,7 @@ const TRANSIENT_ENDPOINTS = [
   "listNearbyDrivers",
   "listBusyAreas",
   "estimateRide",
+  "estimateDestinationChange",
   "reverseGeocode",
 ];
 

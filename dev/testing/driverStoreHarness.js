@@ -50,7 +50,11 @@ export function setUpDriverStoreHarness() {
 
   beforeEach(() => {
     harness.server.setResponse("GET /me", DRIVER_USER);
-    harness.server.setResponse("POST /driver/locations", { offer: null, hasRiderLeft: false });
+    harness.server.setResponse("POST /driver/locations", {
+      offer: null,
+      hasRiderLeft: false,
+      hasNewDestination: false,
+    });
   });
 
   return harness;

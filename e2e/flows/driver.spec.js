@@ -59,6 +59,7 @@ test("a driver cancels an accepted ride after confirming", async ({ api, openApp
   await acceptOffer(page, t);
 
   await tapButton(page, t("ride:cancel.confirm"));
+  await page.getByRole("radio", { name: t("ride:cancel.reasons.vehicle_problem") }).click();
   await tapDialogButton(page, t("ride:cancel.confirm"));
 
   await expect(findOnlineSwitch(page, t)).toBeChecked();

@@ -18,7 +18,7 @@ import {
   useSavedPlaces,
 } from "./saved/savedPlaces";
 
-function SavedPlaceChips({ isDisabled, onSelect }) {
+function SavedPlaceShortcuts({ isDisabled, onSelect }) {
   const { t } = useTranslation("places");
   const navigation = useNavigation();
   const query = useSavedPlaces();
@@ -81,7 +81,7 @@ export default function BookingShortcuts({ location, isDisabled }) {
         onPress={() => navigation.navigate("PlanRide", { field: firstField })}
         style={styles.searchButton}
       />
-      <SavedPlaceChips isDisabled={isDisabled} onSelect={selectDestination} />
+      <SavedPlaceShortcuts isDisabled={isDisabled} onSelect={selectDestination} />
       <RecentPlaceList
         maxCount={isTall ? 2 : 1}
         origin={position}

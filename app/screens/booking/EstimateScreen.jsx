@@ -1,7 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { BarrierIllustration } from "../../components/art/rideIllustrations";
 import Button from "../../components/buttons/Button";
+import Chip from "../../components/buttons/Chip";
+import ChipRow from "../../components/buttons/ChipRow";
 import Divider from "../../components/layout/Divider";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
@@ -13,15 +17,20 @@ import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Icon from "../../components/text/Icon";
 import EndpointRow from "../../components/trip/EndpointRow";
+import { SPACING } from "../../constants/theme";
 import { useServerNow } from "../../hooks/useServerNow";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { formatTime } from "../../utils/dates";
 import { formatDuration, getLocalizedText } from "../../utils/format";
+import { isolateText, truncateText } from "../../utils/text";
 import FareSummary from "./FareSummary";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
+import { useSavedPlaceAt } from "./saved/savedPlaces";
 import { editEndpoint } from "./tripNavigation";
 import { useEstimate } from "./useEstimate";
+import { useLongTripConfirmation } from "./useLongTripConfirmation";
 
+const MAX_CHIP_TEXT_LENGTH = 18;
 const ENDPOINT_KINDS = { pickup: "start", destination: "end" };
 
 function EditableEndpoints({ trip, onEdit }) {
@@ -59,19 +68,57 @@ function EndpointMarkers({ trip, estimate, nearestDriver }) {
   );
 }
 
-export default function EstimateScreen({ navigation, route: { params: trip } }) {
+function DetailChips({ trip }) {
   const { t } = useTranslation("booking");
-  const { pickup, destination } = trip;
+  const navigation = useNavigation();
+  const { passenger, pickupNote } = trip.details;
+  return (
+    <ChipRow style={styles.chipRow}>
+      <Chip
+        icon="person"
+        trailingIcon="chevron-down"
+        title={
+          passenger
+            ? t("passenger.forOther", { name: truncateText(passenger.name, MAX_CHIP_TEXT_LENGTH) })
+            : t("passenger.forSelf")
+        }
+        accessibilityHint={t("passenger.title")}
+        onPress={() => navigation.navigate("Passenger", trip)}
+      />
+      <Chip
+        icon="create-outline"
+        title={
+          pickupNote ? isolateText(truncateText(pickupNote, MAX_CHIP_TEXT_LENGTH)) : t("note.title")
+        }
+        accessibilityHint={t("note.title")}
+        onPress={() => navigation.navigate("PickupNote", trip)}
+      />
+    </ChipRow>
+  );
+}
+
+/** Its route params are a Trip. Without a `pickupNote`, that of the pickup's saved place applies. */
+export default function EstimateScreen({ navigation, route }) {
+  const { t } = useTranslation("booking");
+  const { pickup, destination, details } = route.params;
+  const savedNote = useSavedPlaceAt(pickup)?.note;
+  const trip = { pickup, destination, details: { pickupNote: savedNote, ...details } };
+  const confirmTrip = useLongTripConfirmation();
   const isOnline = useSelector(selectIsOnline);
   const estimateQuery = useEstimate(trip);
   const estimate = estimateQuery.currentData;
   const { drivers } = useNearbyDrivers(pickup);
   const isUncovered = estimateQuery.error?.code === "outside_service_area";
   const hasEqualEndpoints = isSamePlace(pickup, destination);
+  const isBookable = !isUncovered && !hasEqualEndpoints;
   // `outside_service_area` does not name the endpoint. Only places inside the area have `names`, so
   // a pickup without them is the invalid one.
   const invalidField = isUncovered && !pickup.names ? "pickup" : "destination";
   const endpoints = [pickup, destination].filter(({ names }) => names || !isUncovered);
+
+  async function openDriverPicker() {
+    if (await confirmTrip(estimate)) navigation.navigate("DriverPicker", trip);
+  }
 
   function renderFare() {
     if (isUncovered) {
@@ -113,7 +160,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
         </>
       }
       footer={
-        isUncovered || hasEqualEndpoints ? (
+        !isBookable ? (
           <Button
             title={t("change.trip")}
             onPress={() => editEndpoint(navigation, trip, invalidField)}
@@ -122,7 +169,7 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
           <Button
             title={t(isOnline ? "estimate.submit" : "connectToBook")}
             isDisabled={!estimate || !isOnline}
-            onPress={() => navigation.navigate("DriverPicker", trip)}
+            onPress={openDriverPicker}
           />
         )
       }
@@ -130,6 +177,11 @@ export default function EstimateScreen({ navigation, route: { params: trip } }) 
       <EditableEndpoints trip={trip} onEdit={(field) => editEndpoint(navigation, trip, field)} />
       <Divider />
       {renderFare()}
+      {isBookable && <DetailChips trip={trip} />}
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  chipRow: { marginHorizontal: -SPACING.gutter },
+});

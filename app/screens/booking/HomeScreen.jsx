@@ -124,7 +124,7 @@ function ActiveRidePill({ ride }) {
   const navigation = useNavigation();
   return (
     <Touchable
-      onPress={() => navigation.navigate("LiveRide", { rideId: ride.id })}
+      onPress={() => navigation.navigate("LiveRide")}
       style={[styles.ridePill, { backgroundColor: colors.brandFill }]}
     >
       <Row>

@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/buttons/Button";
-import Chip from "../../components/buttons/Chip";
 import IconButton from "../../components/buttons/IconButton";
 import Input from "../../components/forms/Input";
 import Card from "../../components/layout/Card";
@@ -19,7 +18,8 @@ import Text from "../../components/text/Text";
 import TripConnector from "../../components/trip/TripConnector";
 import { SIZES, SPACING } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
-import { getSavedPlaceTitle, SAVED_PLACE_ICONS, useSavedPlaces } from "./saved/savedPlaces";
+import SavedPlaceChips from "./saved/SavedPlaceChips";
+import { useSavedPlaces } from "./saved/savedPlaces";
 import { continuePlanning } from "./tripNavigation";
 
 /** The `pickup` or `destination` input. The name of a chosen `place` is its placeholder. */
@@ -58,7 +58,7 @@ function EndpointField({ field, place, isActive, text, onChangeText, onActivate 
   );
 }
 
-/** Route params: the active `field`, and the `pickup` and `destination` chosen so far. */
+/** Route params: the active `field`, and the Trip chosen so far. */
 export default function PlanRideScreen({ navigation, route }) {
   const { t } = useTranslation("booking");
   const [text, setText] = useState("");
@@ -67,7 +67,7 @@ export default function PlanRideScreen({ navigation, route }) {
   // An undefined `pickup` defaults to the phone's position. swapEndpoints can set it to null, which
   // leaves the field empty.
   const { field: activeField, pickup = location.place, destination = null } = route.params;
-  const trip = { pickup, destination };
+  const trip = { pickup, destination, details: route.params.details };
   const origin = pickup ?? location.position ?? destination;
 
   function activateField(field) {
@@ -136,14 +136,7 @@ export default function PlanRideScreen({ navigation, route }) {
         origin={origin}
         otherEndpoint={activeField === "pickup" ? destination : pickup}
         currentPlace={activeField === "pickup" ? location.place : null}
-        chips={savedPlaces.map((savedPlace) => (
-          <Chip
-            key={savedPlace.id}
-            icon={SAVED_PLACE_ICONS[savedPlace.kind]}
-            title={getSavedPlaceTitle(savedPlace)}
-            onPress={() => selectPlace(savedPlace)}
-          />
-        ))}
+        chips={<SavedPlaceChips onSelect={selectPlace} />}
         onSelect={selectPlace}
         onOpenMap={openMap}
       />

@@ -1,10 +1,17 @@
-/** Opens the planner with the `pickup` or `destination` field of `trip` active. */
-export function editEndpoint(navigation, { pickup, destination }, field) {
-  navigation.popTo("PlanRide", { pickup, destination, field });
+/**
+ * @typedef {object} Trip The route params of the booking screens.
+ * @property {import("../../components/places/places").Place} pickup
+ * @property {import("../../components/places/places").Place} destination
+ * @property {{ pickupNote?: string, passenger?: { name: string, phone: string } }} [details]
+ */
+
+/** Opens the planner with the `pickup` or `destination` field of a Trip active. */
+export function editEndpoint(navigation, { pickup, destination, details }, field) {
+  navigation.popTo("PlanRide", { pickup, destination, details, field });
 }
 
 /** Asks for the missing endpoint of `trip`, or opens its estimate above the planner. */
-export function continuePlanning(navigation, { pickup, destination }) {
-  editEndpoint(navigation, { pickup, destination }, pickup ? "destination" : "pickup");
-  if (pickup && destination) navigation.navigate("Estimate", { pickup, destination });
+export function continuePlanning(navigation, trip) {
+  editEndpoint(navigation, trip, trip.pickup ? "destination" : "pickup");
+  if (trip.pickup && trip.destination) navigation.navigate("Estimate", trip);
 }

@@ -1,15 +1,36 @@
 import { createContext, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCancelBookedRideMutation } from "../../api/generated/endpoints";
-import { Role } from "../../api/generated/enums";
+import { RideCancelReason, Role } from "../../api/generated/enums";
 import Button from "../../components/buttons/Button";
+import RadioGroup from "../../components/forms/RadioGroup";
 import ModalSheet from "../../components/overlays/ModalSheet";
+import Text from "../../components/text/Text";
 import { useCommand } from "../../hooks/useCommand";
+import { useCountdown } from "../../hooks/useCountdown";
+import { formatCountdown } from "../../utils/format";
 import { getCounterpartName } from "../../utils/rideText";
 import { isRideActive } from "../../utils/rides";
 import { showToast } from "../../utils/toast";
 
 /** @import { Ride } from "../../utils/rides" */
+
+const REASONS = {
+  [Role.RIDER]: [
+    RideCancelReason.PLANS_CHANGED,
+    RideCancelReason.LONG_WAIT,
+    RideCancelReason.WRONG_PICKUP,
+    RideCancelReason.DRIVER_ASKED,
+    RideCancelReason.OTHER,
+  ],
+  [Role.DRIVER]: [
+    RideCancelReason.NO_SHOW,
+    RideCancelReason.PICKUP_UNREACHABLE,
+    RideCancelReason.VEHICLE_PROBLEM,
+    RideCancelReason.RIDER_ASKED,
+    RideCancelReason.OTHER,
+  ],
+};
 
 const OpenCancellationContext = createContext(null);
 
@@ -18,10 +39,36 @@ export function useOpenRideCancellation() {
   return useContext(OpenCancellationContext);
 }
 
+function ReasonField({ ride, value, onChange }) {
+  const { t } = useTranslation("ride");
+  const { viewerRole, noShowAllowedAt } = ride;
+  const remainingSeconds = useCountdown(noShowAllowedAt);
+  const isNoShowAllowed = Boolean(noShowAllowedAt) && remainingSeconds === 0;
+  const options = REASONS[viewerRole]
+    .filter((reason) => reason !== RideCancelReason.NO_SHOW || isNoShowAllowed)
+    .map((reason) => ({ value: reason, title: t(`cancel.reasons.${reason}`) }));
+  return (
+    <>
+      <RadioGroup
+        label={t(`cancel.${viewerRole}.reasonLabel`)}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+      {viewerRole === Role.DRIVER && remainingSeconds > 0 && (
+        <Text variant="secondary">
+          {t("cancel.noShowCountdown", { countdown: formatCountdown(remainingSeconds) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
 /** @param {{ ride: Ride }} props */
 function CancellationSheet({ ride, onClose }) {
   const { t } = useTranslation("ride");
   const { viewerRole } = ride;
+  const [reason, setReason] = useState(null);
   const cancelRide = useCommand(useCancelBookedRideMutation(), {
     // useRideNavigation reports a rider's cancellation.
     onSuccess: () => viewerRole === Role.DRIVER && showToast("info", t("cancel.driver.done")),
@@ -49,14 +96,17 @@ function CancellationSheet({ ride, onClose }) {
           <Button
             title={t("cancel.confirm")}
             variant="danger"
+            isDisabled={viewerRole === Role.DRIVER && !reason}
             isLoading={cancelRide.isPending}
-            onPress={() => cancelRide.send({ rideId: ride.id })}
+            onPress={() => cancelRide.send({ rideId: ride.id, body: { reason } })}
           />
           <Button title={t(`cancel.${viewerRole}.keep`)} variant="secondary" onPress={onClose} />
         </>
       }
       onClose={onClose}
-    />
+    >
+      <ReasonField ride={ride} value={reason} onChange={setReason} />
+    </ModalSheet>
   );
 }
 
@@ -65,12 +115,13 @@ function CancellationSheet({ ride, onClose }) {
  * sheet stays open, with current text, when the stage changes. It closes when the ride ends.
  */
 export default function RideCancellationProvider({ ride, children }) {
-  const [openRideId, setOpenRideId] = useState(null);
-  const isOpen = ride?.id === openRideId && isRideActive(ride);
+  const bookingId = ride?.searchId ?? ride?.id;
+  const [openBookingId, setOpenBookingId] = useState(null);
+  const isOpen = bookingId === openBookingId && isRideActive(ride);
   return (
-    <OpenCancellationContext value={() => setOpenRideId(ride.id)}>
+    <OpenCancellationContext value={() => setOpenBookingId(bookingId)}>
       {children}
-      {isOpen && <CancellationSheet ride={ride} onClose={() => setOpenRideId(null)} />}
+      {isOpen && <CancellationSheet ride={ride} onClose={() => setOpenBookingId(null)} />}
     </OpenCancellationContext>
   );
 }

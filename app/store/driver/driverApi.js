@@ -39,12 +39,13 @@ function receiveStatusChange(profile) {
 }
 
 /** In the background there is no socket, so the responses to location uploads carry changes. */
-function receiveUploadResult({ offer, hasRiderLeft }) {
+function receiveUploadResult({ offer, hasRiderLeft, hasNewDestination }) {
   return (dispatch, getState) => {
     if (offer) dispatch(receiveOffer(offer));
     // `offer: null` does not say whether the stored offer was accepted or withdrawn.
     else if (selectOffer(getState())) dispatch(refetchDriverState());
     if (hasRiderLeft && !selectHasRiderLeft(getState())) dispatch(refetchDriverState());
+    if (hasNewDestination) dispatch(refetchDriverState());
   };
 }
 

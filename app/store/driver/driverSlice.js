@@ -59,6 +59,7 @@ export const driverSlice = createSlice({
         id: job.id,
         cashDueLbp: calculateCashDueLbp(job),
         completedAt,
+        destinationChangeCount: job.destinationChangeCount,
       };
       if (job.collectAmountLbp) addStoreDebt(state.storeDebts, job);
     },

@@ -113,7 +113,8 @@ export async function sendPendingCompletion({ dispatch, getState, condition, ext
       continue;
     }
     const { endpointName, args } = getJobCommand(completion, "complete");
-    const body = { completedAt: completion.completedAt };
+    const { completedAt, destinationChangeCount } = completion;
+    const body = { completedAt, destinationChangeCount };
     await extra.flushStorage();
     const { data: job, error } = await dispatch(
       sendMutation(api.endpoints[endpointName], { ...args, body }),

@@ -9,6 +9,7 @@ import { refetchOmittedSnapshots } from "../snapshots";
 import {
   rideNotFound,
   rideReceived,
+  selectActiveRide,
   selectActiveRides,
   selectCurrentRide,
   selectRide,
@@ -32,6 +33,10 @@ export function receiveRide(incomingRide) {
     // A ride enters the history when it is accepted, and its entry changes when it ends.
     if (hasActiveDriver(ride) !== hasActiveDriver(previousRide)) {
       dispatch(api.util.invalidateTags(["rides"]));
+    }
+    // The search has moved on to a ride that this phone has not received.
+    if (ride.nextRideId && !selectActiveRide(getState(), Role.RIDER)) {
+      dispatch(refetchRide(ride.nextRideId));
     }
     if (ride === selectCurrentRide(getState()) && ride.state !== previousRide?.state) {
       if (previousRide) playHaptic(FAILED_STATES.includes(ride.state) ? "warning" : "success");
@@ -84,6 +89,9 @@ export const RIDE_ENDPOINTS = {
   declineRideOffer: RIDE_COMMAND,
   arriveAtPickup: RIDE_COMMAND,
   submitRidePin: RIDE_COMMAND,
+  setCallPermission: RIDE_COMMAND,
+  changeRideDestination: RIDE_COMMAND,
+  acknowledgeDestination: { ...RIDE_COMMAND, invalidatesTags: [] },
   dropOffRider: RIDE_COMMAND,
   resumeRide: RIDE_COMMAND,
   completeRide: RIDE_COMMAND,

@@ -28,19 +28,24 @@ function storeRide(state, { payload: incomingRide }) {
     (snapshot, index) =>
       index < MAX_STORED_RIDES || isRideActive(snapshot) || snapshot.id === state.currentRideId,
   );
+  if (ride.id === state.currentRideId && ride.nextRideId) state.currentRideId = ride.nextRideId;
   state.currentRideId = filterActiveRides(state, Role.RIDER)[0]?.id ?? state.currentRideId;
 }
 
 /**
  * `snapshots` holds the user's rides as a rider and as a driver, last received first.
  * `currentRideId` is the rider's active ride, and stays until the rider has seen how it ended.
+ * `plannedTrip` is the `{ trip, plannedAtMs }` of the open driver picker.
  */
 export const ridesSlice = createSlice({
   name: "rides",
-  initialState: { snapshots: [], currentRideId: null },
+  initialState: { snapshots: [], currentRideId: null, plannedTrip: null },
   reducers: {
     rideOutcomeSeen(state, { payload: rideId }) {
       if (state.currentRideId === rideId) state.currentRideId = null;
+    },
+    plannedTripChanged(state, { payload: plannedTrip }) {
+      state.plannedTrip = plannedTrip;
     },
     rideReceived: storeRide,
     rideNotFound(state, { payload: { rideId } }) {
@@ -49,6 +54,7 @@ export const ridesSlice = createSlice({
   },
   selectors: {
     selectRide: findRide,
+    selectPlannedTrip: (rides) => rides.plannedTrip,
     selectCurrentRide: (rides) => findRide(rides, rides.currentRideId),
     /** `viewerRole` is `rider` or `driver`. */
     selectActiveRide: (rides, viewerRole) => filterActiveRides(rides, viewerRole)[0] ?? null,
@@ -57,6 +63,12 @@ export const ridesSlice = createSlice({
   },
 });
 
-export const { rideOutcomeSeen, rideReceived, rideNotFound } = ridesSlice.actions;
-export const { selectRide, selectCurrentRide, selectActiveRide, selectActiveRides } =
-  ridesSlice.selectors;
+export const { rideOutcomeSeen, plannedTripChanged, rideReceived, rideNotFound } =
+  ridesSlice.actions;
+export const {
+  selectRide,
+  selectPlannedTrip,
+  selectCurrentRide,
+  selectActiveRide,
+  selectActiveRides,
+} = ridesSlice.selectors;

@@ -13,18 +13,26 @@ import { selectDriverPosition } from "../core/positionsSlice";
 // getStageText uses the role instead.
 const MAX_NAME_LENGTH = 14;
 
+function getTextKey(ride, unconfirmedArrivalMeters) {
+  if (unconfirmedArrivalMeters) return "arrival_reported";
+  const stage = getRideStage(ride);
+  if (stage === RideState.REQUESTED && ride.searchId) return "searching";
+  return ride.passengerName && ride.arrivedAt ? `passenger_${stage}` : stage;
+}
+
 /**
  * Returns the rider's `title` and `subtitle` for an active ride, such as "Karim is on the way".
  * @param {RiderRide} ride
  * @param {number | null} unconfirmedArrivalMeters The result of selectUnconfirmedArrivalMeters.
  */
 export function getStageText(ride, unconfirmedArrivalMeters) {
-  const stage = unconfirmedArrivalMeters ? "arrival_reported" : getRideStage(ride);
+  const stage = getTextKey(ride, unconfirmedArrivalMeters);
   const driverName = getDriverName(ride);
   const name = driverName.length > MAX_NAME_LENGTH ? i18n.t("ride:roles.driver") : driverName;
   return {
     title: i18n.t(`ride:stages.${stage}.title`, { name }),
     subtitle: i18n.t(`ride:stages.${stage}.subtitle`, {
+      name: ride.passengerName,
       pickup: getLocalizedText(ride.pickupName),
       destination: getLocalizedText(ride.destinationName),
       distance: unconfirmedArrivalMeters && formatDistance(unconfirmedArrivalMeters),

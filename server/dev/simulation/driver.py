@@ -49,6 +49,11 @@ class SimulatedDriver(SimulatedClient):
 
     def _advance_ride(self, ride: dict[str, Any]) -> None:
         path = f"/rides/{ride['id']}"
+        change_count = ride["destinationChangeCount"]
+        if change_count > ride["acknowledgedChangeCount"]:
+            self.call_api(
+                "POST", f"{path}/destination/acknowledge", destinationChangeCount=change_count
+            )
         if ride["state"] == "accepted":
             if self._drive_job(ride, ride["approach"]["route"]):
                 self.call_api("POST", f"{path}/arrive")

@@ -40,6 +40,7 @@ class SimulatedRider(SimulatedClient):
                 driverId=driver_id,
                 pickup=pickup._asdict(),
                 destination=destination._asdict(),
+                pickupNote="Blue gate, behind the bakery",
             )
 
     def _send_pin_once(self, ride: dict[str, Any]) -> None:

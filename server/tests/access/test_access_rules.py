@@ -55,6 +55,7 @@ EXPECTED_RULES = {
     "driver_photos.*": AccessRule(role=Role.DRIVER),
     "earnings.*": AccessRule(role=Role.DRIVER),
     "rides.*_offer": AccessRule(role=Role.DRIVER),
+    "rides.acknowledge_destination": AccessRule(role=Role.DRIVER),
     "rides.arrive_at_pickup": AccessRule(role=Role.DRIVER),
     "rides.complete_ride": AccessRule(role=Role.DRIVER),
     "rides.drop_off_rider": AccessRule(role=Role.DRIVER),

@@ -5,6 +5,7 @@ from marshmallow import fields, post_dump, validate
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import (
+    MAX_NOTE_LENGTH,
     BoundedList,
     Code,
     CoordinateSchema,
@@ -33,8 +34,6 @@ from zammour.rides.models import (
     RideCancelReason,
     RideState,
 )
-
-MAX_NOTE_LENGTH = 200
 
 
 class PassengerSchema(Schema):

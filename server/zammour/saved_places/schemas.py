@@ -3,8 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from zammour.core.http.pagination import PageSchema
-from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Text
-from zammour.rides.schemas import MAX_NOTE_LENGTH
+from zammour.core.http.schemas import MAX_NOTE_LENGTH, LatLngSchema, LocalizedTextSchema, Text
 from zammour.saved_places.models import SavedPlaceKind
 from zammour.saved_places.service import SavedPlaceInput
 

@@ -5,6 +5,7 @@ import { useDispatch } from "react-redux";
 import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
 import { EmptyStandIllustration } from "../../../components/art/rideIllustrations";
 import Button from "../../../components/buttons/Button";
+import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import PinMarker from "../../../components/map/PinMarker";
@@ -24,12 +25,14 @@ import { buildTripBody, useEstimate } from "../useEstimate";
 import DriverList from "./DriverList";
 import DriverMarkers from "./DriverMarkers";
 import { calculateDriverBounds } from "./nearbyDrivers";
+import { useStorePlannedTrip } from "./plannedTrip";
 import { useNearbyDrivers } from "./useNearbyDrivers";
 
 const POLLING_INTERVAL_MS = 5000;
 
 /**
- * Requests a driver for `trip`. `requestedDriverId` is set until the response. useRideNavigation
+ * Requests a driver for `trip`, or the nearest ones in turn if `driverId` is null. Until the
+ * response, `requestedDriverId` is that value, and otherwise undefined. useRideNavigation
  * then opens the rider's active ride: the new one, or after `ride_already_active` the existing one.
  */
 function useRideRequest(trip) {
@@ -43,11 +46,12 @@ function useRideRequest(trip) {
     },
   });
 
-  function requestDriver(driver) {
+  function requestDriver(driverId) {
     send({
       body: {
         ...buildTripBody(trip),
-        driverId: driver.id,
+        ...trip.details,
+        driverId,
         pickupName: trip.pickup.names,
         destinationName: trip.destination.names,
       },
@@ -79,20 +83,38 @@ function NoDriversActions({ trip, onRetry }) {
 }
 
 /**
- * Route params: `pickup` and `destination`. After a failed request, also its `previousDriverId` and
+ * Its route params are a Trip. After a failed request, also its `previousDriverId` and
  * a `notice` that says why it ended.
  */
 export default function DriverPickerScreen({ route }) {
   const { t } = useTranslation("booking");
-  const { pickup, destination, notice, previousDriverId } = route.params;
-  const trip = { pickup, destination };
+  const { pickup, destination, details, notice, previousDriverId } = route.params;
+  const trip = { pickup, destination, details };
+  useStorePlannedTrip(trip);
   const { searchRadiusMeters } = useConfig();
   const estimate = useEstimate(trip).currentData;
   const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
   const { requestDriver, requestedDriverId } = useRideRequest(trip);
   // The server omits a requested driver from `drivers`. If that was the only driver, a poll that
   // completes before `createRide` responds must not show the empty state.
-  const isEmpty = drivers?.length === 0 && !requestedDriverId;
+  const isEmpty = drivers?.length === 0 && requestedDriverId === undefined;
+
+  function renderFooter() {
+    if (isEmpty) return <NoDriversActions trip={trip} onRetry={refetch} />;
+    if (!drivers) return null;
+    return (
+      <DoubleTapGuard>
+        <Button
+          title={t("drivers.requestNearest")}
+          isLoading={requestedDriverId === null}
+          onPress={() => requestDriver(null)}
+        />
+        <Text variant="secondary" isCentered>
+          {t("ride:stages.searching.subtitle")}
+        </Text>
+      </DoubleTapGuard>
+    );
+  }
 
   function renderContent() {
     if (isEmpty) {
@@ -121,7 +143,7 @@ export default function DriverPickerScreen({ route }) {
             drivers={drivers}
             previousDriverId={previousDriverId}
             requestedDriverId={requestedDriverId}
-            onSelect={requestDriver}
+            onSelect={(driver) => requestDriver(driver.id)}
           />
         ) : (
           <Skeleton />
@@ -140,7 +162,7 @@ export default function DriverPickerScreen({ route }) {
         </>
       }
       notice={notice && <Banner icon="information-circle" message={notice} />}
-      footer={isEmpty && <NoDriversActions trip={trip} onRetry={refetch} />}
+      footer={renderFooter()}
       contentKey={isEmpty}
     >
       {renderContent()}

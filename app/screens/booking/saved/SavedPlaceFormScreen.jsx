@@ -23,6 +23,7 @@ import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { getLocalizedText } from "../../../utils/format";
 import { showToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
+import NoteField from "../details/NoteField";
 import { getSavedPlaceTitle } from "./savedPlaces";
 
 // Only a place of kind `other` has a label, and there the server requires it.
@@ -54,7 +55,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
   const address = newAddress ?? savedPlace;
   const title = getSavedPlaceTitle(savedPlace);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { label: savedPlace.label ?? "" },
+    defaultValues: { label: savedPlace.label ?? "", note: savedPlace.note ?? "" },
   });
   useDiscardConfirmation(formState.isDirty || Boolean(newAddress));
 
@@ -78,9 +79,9 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
     onSuccess: () => closeForm(t("saved.deletedToast")),
   });
 
-  const submitForm = handleSubmit(({ label }) => {
+  const submitForm = handleSubmit(({ label, note }) => {
     const { lat, lng, names, areas } = address;
-    return savePlace.send({ savedPlaceId, body: { kind, label, lat, lng, names, areas } });
+    return savePlace.send({ savedPlaceId, body: { kind, label, note, lat, lng, names, areas } });
   });
 
   return (
@@ -108,6 +109,7 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
           onSubmitEditing={submitForm}
         />
       )}
+      <NoteField control={control} hint={t("saved.noteHint")} />
       {savedPlaceId && (
         <Button
           title={t("saved.delete")}

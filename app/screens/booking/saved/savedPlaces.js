@@ -1,5 +1,6 @@
 import { useListSavedPlacesQuery } from "../../../api/generated/endpoints";
 import { SavedPlaceKind } from "../../../api/generated/enums";
+import { isSamePlace } from "../../../components/places/places";
 import { i18n } from "../../../locales/i18n";
 
 export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "star" };
@@ -7,6 +8,11 @@ export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "star
 /** Does not refetch on mount, because QueryObserver keeps the list current. */
 export function useSavedPlaces() {
   return useListSavedPlacesQuery(undefined, { refetchOnMountOrArgChange: false });
+}
+
+/** Returns the saved place at the location of `place`, if there is one. */
+export function useSavedPlaceAt(place) {
+  return useSavedPlaces().currentData?.items.find((savedPlace) => isSamePlace(savedPlace, place));
 }
 
 export function getSavedPlaceTitle({ kind, label }) {

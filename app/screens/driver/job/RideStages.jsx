@@ -1,20 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
 import { useArriveAtPickupMutation } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
-import IconButton from "../../../components/buttons/IconButton";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
-import ListRow from "../../../components/lists/ListRow";
+import Row from "../../../components/layout/Row";
 import StatRow from "../../../components/lists/StatRow";
-import Avatar from "../../../components/people/Avatar";
 import Banner from "../../../components/status/Banner";
-import UnreadBadge from "../../../components/status/UnreadBadge";
-import { SPACING } from "../../../constants/theme";
+import Text from "../../../components/text/Text";
+import WaitingTime from "../../../components/trip/WaitingTime";
 import { useCommand } from "../../../hooks/useCommand";
 import { playHaptic } from "../../../services/haptics";
 import { selectIsOnline } from "../../../store/core/connectionSlice";
@@ -33,6 +29,7 @@ import LegSummary from "./LegSummary";
 import NavigationRow from "./NavigationRow";
 import PinForm from "./PinForm";
 import ResumeRideButton from "./ResumeRideButton";
+import RiderRow from "./RiderRow";
 import { useArrivalConfirmation } from "./useArrivalConfirmation";
 
 /** @import { DriverRide } from "../../../api/generated/types" */
@@ -50,33 +47,6 @@ function useFinalFareRequest(rideId) {
   }
 
   return { send, isPending };
-}
-
-function ChatButton({ rideId }) {
-  const { t } = useTranslation("chat");
-  const navigation = useNavigation();
-  return (
-    <View style={styles.chatButton}>
-      <IconButton
-        icon="chatbubble-ellipses"
-        label={t("title")}
-        variant="neutral"
-        onPress={() => navigation.navigate("Chat", { rideId })}
-      />
-      <UnreadBadge rideId={rideId} />
-    </View>
-  );
-}
-
-function RiderRow({ ride, subtitle }) {
-  return (
-    <ListRow
-      leading={<Avatar name={ride.riderName} />}
-      title={ride.riderName}
-      subtitle={subtitle}
-      trailing={<ChatButton rideId={ride.id} />}
-    />
-  );
 }
 
 /** @param {{ job: DriverRide }} props */
@@ -127,6 +97,17 @@ export function PinEntryPanel({ job: ride }) {
     <>
       {!isKeyboardVisible && (
         <>
+          <Row>
+            <Column isFlexible>
+              <Text role="heading" variant="heading">
+                {t("ride:waiting.title")}
+              </Text>
+              <Text variant="secondary" numberOfLines={1}>
+                {getLocalizedText(ride.pickupName)}
+              </Text>
+            </Column>
+            <WaitingTime ride={ride} />
+          </Row>
           <RiderRow ride={ride} subtitle={t("ride.goingTo", { place })} />
           <Divider />
         </>
@@ -149,6 +130,14 @@ export function ToDestinationPanel({ job: ride }) {
   const amount = formatCurrency(ride.estFareLbp);
   return (
     <>
+      {ride.destinationChangeCount > 0 && (
+        <Banner
+          icon="flag"
+          tone="info"
+          title={t("ride:destinationChange.changed")}
+          message={t("ride:destinationChange.navigateHint")}
+        />
+      )}
       <LegSummary
         label={t("ride.toDestination")}
         placeName={getLocalizedText(ride.destinationName)}
@@ -266,8 +255,3 @@ export function RidePaymentActions({ job: ride }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // UnreadBadge extends above the button, where the sheet's scroll view would clip it.
-  chatButton: { marginVertical: SPACING.tiny },
-});

@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
+import { useSelector } from "react-redux";
 import { api } from "../../../api/generated/endpoints";
 import { RideState } from "../../../api/generated/enums";
 import TukTukSide from "../../../components/art/TukTukSide";
@@ -16,7 +17,6 @@ import Row from "../../../components/layout/Row";
 import DriverMarker from "../../../components/map/DriverMarker";
 import DriverSummary from "../../../components/people/DriverSummary";
 import MapScreen from "../../../components/screen/MapScreen";
-import { withRide } from "../../../components/screen/withRide";
 import Badge from "../../../components/status/Badge";
 import ProgressBar from "../../../components/status/ProgressBar";
 import Skeleton from "../../../components/status/Skeleton";
@@ -27,6 +27,7 @@ import { useConfig } from "../../../hooks/useConfig";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { useFallbackPolling } from "../../../hooks/useFallbackPolling";
 import { useTheme } from "../../../hooks/useTheme";
+import { selectCurrentRide } from "../../../store/rides/ridesSlice";
 import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { getRideStage, isRideActive } from "../../../utils/rides";
 import RideCancellationProvider, { useOpenRideCancellation } from "../RideCancellationProvider";
@@ -53,9 +54,9 @@ const DISC_SIZE = 96;
  */
 function useRidePolling(ride) {
   const { data, isError } = useQueryState();
-  const offerDeadline = ride.state === RideState.REQUESTED ? ride.offerExpiresAt : null;
+  const offerDeadline = ride?.state === RideState.REQUESTED ? ride.offerExpiresAt : null;
   const isOverdue = useCountdown(offerDeadline) === 0 && offerDeadline !== null;
-  const isOutdated = isOverdue || isError || data?.ride?.id !== ride.id;
+  const isOutdated = isOverdue || isError || !ride || data?.ride?.id !== ride.id;
   const pollingInterval = useFallbackPolling(POLLING_INTERVAL_MS, isOutdated);
   useQuerySubscription(undefined, { pollingInterval, refetchOnMountOrArgChange: false });
 }
@@ -115,11 +116,12 @@ function CancelRequestButton() {
   return <Button title={t("request.cancel")} variant="secondary" onPress={openCancellation} />;
 }
 
+/** @param {{ ride?: RiderRide }} props */
 function RideStage({ ride }) {
-  const focus = getMapFocus(ride);
+  const focus = ride ? getMapFocus(ride) : [];
 
-  // useRideNavigation is about to replace this screen.
-  if (!isRideActive(ride)) {
+  // useRideNavigation is about to replace this screen, or a search's next ride is loading.
+  if (!ride || !isRideActive(ride)) {
     return (
       <MapScreen header={HEADER} map={{ focus }}>
         <Skeleton />
@@ -158,8 +160,9 @@ function RideStage({ ride }) {
   );
 }
 
-/** @param {{ ride: RiderRide }} props */
-function LiveRideScreen({ ride }) {
+/** Shows the rider's current ride, which a search replaces for each driver that it asks. */
+export default function LiveRideScreen() {
+  const ride = useSelector(selectCurrentRide);
   useRidePolling(ride);
   return (
     <RideCancellationProvider ride={ride}>
@@ -167,8 +170,6 @@ function LiveRideScreen({ ride }) {
     </RideCancellationProvider>
   );
 }
-
-export default withRide(LiveRideScreen);
 
 const styles = StyleSheet.create({
   ring: { padding: SPACING.gutter, borderRadius: RADII.pill },

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { useShareRideMutation } from "../../../api/generated/endpoints";
 import { RideState } from "../../../api/generated/enums";
+import Button from "../../../components/buttons/Button";
 import ArtworkCard from "../../../components/layout/ArtworkCard";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
@@ -12,10 +14,15 @@ import Amount from "../../../components/text/Amount";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import Eta from "../../../components/trip/Eta";
+import WaitingTime from "../../../components/trip/WaitingTime";
+import { useCommand } from "../../../hooks/useCommand";
 import { useCountdown } from "../../../hooks/useCountdown";
+import { useServices } from "../../../hooks/useServices";
 import { formatCountdown, formatCurrency } from "../../../utils/format";
-import { getDriverName } from "../../../utils/rideText";
+import { describeVehicle, getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
+import { getFirstName, isolateLeftToRight } from "../../../utils/text";
+import RideOptions from "./RideOptions";
 import ShareSuggestion from "./ShareSuggestion";
 import SilentDriverNotice from "./SilentDriverNotice";
 import StageHeading from "./StageHeading";
@@ -23,6 +30,35 @@ import StageHeading from "./StageHeading";
 /** @import { RiderRide } from "../../../api/generated/types" */
 
 const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, "dropped_off"];
+
+/** Opens the share sheet with the plate, the PIN and the trip link, for the ride's passenger. */
+function SendDetailsButton({ ride }) {
+  const { t } = useTranslation("ride");
+  const { links } = useServices();
+  const shareRide = useCommand(useShareRideMutation(), {
+    onSuccess: ({ url }) =>
+      links.shareText(
+        t("passenger.message", {
+          name: getDriverName(ride),
+          vehicle: describeVehicle(ride.driver),
+          plate: isolateLeftToRight(ride.driver.plate),
+          pin: ride.pin,
+          amount: formatCurrency(ride.estFareLbp),
+          url,
+        }),
+      ),
+  });
+  return (
+    <Button
+      title={t("passenger.send", { name: getFirstName(ride.passengerName) })}
+      icon="paper-plane"
+      variant="tinted"
+      isCompact
+      isLoading={shareRide.isPending}
+      onPress={() => shareRide.send({ rideId: ride.id })}
+    />
+  );
+}
 
 function PinCard({ ride }) {
   const { t } = useTranslation("ride");
@@ -33,7 +69,9 @@ function PinCard({ ride }) {
       <Row gap="small">
         <Column isFlexible>
           <Text variant="label">{t("pin.title")}</Text>
-          <Text variant="secondary">{t("pin.hint")}</Text>
+          <Text variant="secondary">
+            {t(ride.passengerName ? "passenger.pinHint" : "pin.hint")}
+          </Text>
         </Column>
         <LeftToRightRow
           accessible
@@ -48,6 +86,7 @@ function PinCard({ ride }) {
           ))}
         </LeftToRightRow>
       </Row>
+      {ride.passengerName && <SendDetailsButton ride={ride} />}
       {lockSeconds > 0 && (
         <Text variant="secondary" weight="medium" color="dangerText">
           {t("pin.locked", { countdown: formatCountdown(lockSeconds) })}
@@ -81,6 +120,14 @@ function FareCard({ ride }) {
           {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
         </Text>
       </Column>
+      {ride.destinationChangeCount > ride.acknowledgedChangeCount && (
+        <Text variant="secondary" weight="medium" color="warningText">
+          {t("destinationChange.unacknowledged", {
+            name: getDriverName(ride),
+            amount: formatCurrency(ride.acknowledgedFareLbp),
+          })}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -91,12 +138,18 @@ export default function RideStatus({ ride }) {
   const hasEta = stage === RideState.ACCEPTED || stage === RideState.IN_PROGRESS;
   return (
     <>
-      <StageHeading ride={ride} trailing={hasEta && <Eta job={ride} />} />
+      <StageHeading
+        ride={ride}
+        trailing={
+          hasEta ? <Eta job={ride} /> : stage === RideState.ARRIVING && <WaitingTime ride={ride} />
+        }
+      />
       <StepProgress stepCount={STAGES.length} currentStep={STAGES.indexOf(stage) + 1} />
       <SilentDriverNotice ride={ride} />
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />
       {!ride.passengerName && <ShareSuggestion ride={ride} />}
+      {stage !== "dropped_off" && <RideOptions ride={ride} />}
       <Divider />
     </>
   );

@@ -16,6 +16,8 @@ const REBOOKABLE_OUTCOMES = [
   "withdrawn",
   "cancelledByDriver",
   "driverSilent",
+  "noDriver",
+  "noShow",
 ];
 const OUTCOMES_BY_ACTOR = {
   [Role.RIDER]: "cancelledByRider",
@@ -30,9 +32,13 @@ const OUTCOMES_BY_ACTOR = {
 export function getRideOutcome(ride) {
   if (isRideActive(ride)) return "active";
   if (ride.riderLeftAt) return "left";
+  const isUnanswered =
+    ride.state === RideState.EXPIRED || (ride.cancelledBy === Role.DRIVER && !ride.acceptedAt);
+  if (ride.searchId && isUnanswered) return "noDriver";
   if (ride.state !== RideState.CANCELLED) return ride.state;
   if (ride.cancelReason === RideCancelReason.DECLINED) return "declined";
   if (ride.cancelReason === RideCancelReason.DRIVER_SILENT) return "driverSilent";
+  if (ride.cancelReason === RideCancelReason.NO_SHOW) return "noShow";
   if (ride.cancelledBy === Role.RIDER && !ride.acceptedAt) return "withdrawn";
   return OUTCOMES_BY_ACTOR[ride.cancelledBy];
 }
@@ -44,7 +50,7 @@ export function getRideOutcome(ride) {
 export function getOutcomePresentation(ride, nowMs) {
   const outcome = getRideOutcome(ride);
   const params = { rideId: ride.id };
-  if (outcome === "active") return { routes: [{ name: "LiveRide", params }] };
+  if (outcome === "active") return { routes: [{ name: "LiveRide" }] };
   if (outcome === "completed") return { routes: [{ name: "Receipt", params }] };
   if (outcome === "left") {
     const amount = formatCurrency(ride.fareBreakdown.totalLbp);
@@ -55,7 +61,8 @@ export function getOutcomePresentation(ride, nowMs) {
   const isRecent = nowMs - Date.parse(ride.endedAt) < MAX_REBOOKING_AGE_MS;
   if (!isRecent || !REBOOKABLE_OUTCOMES.includes(outcome)) return { message };
 
-  const trip = getRideEndpoints(ride);
+  const passenger = ride.passengerName && { name: ride.passengerName, phone: ride.passengerPhone };
+  const trip = { ...getRideEndpoints(ride), details: { pickupNote: ride.pickupNote, passenger } };
   const pickerParams = { ...trip, notice: message, previousDriverId: ride.driverId };
   return {
     routes: [

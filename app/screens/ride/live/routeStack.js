@@ -1,8 +1,16 @@
-const RIDE_ROUTE_NAMES = ["LiveRide", "Chat"];
+const RIDE_ROUTE_NAMES = [
+  "LiveRide",
+  "Chat",
+  "DestinationSearch",
+  "DestinationPin",
+  "DestinationEstimate",
+];
 const BOOKING_AND_RIDE_ROUTE_NAMES = [
   "PlanRide",
   "EndpointPin",
   "Estimate",
+  "Passenger",
+  "PickupNote",
   "DriverPicker",
   ...RIDE_ROUTE_NAMES,
 ];

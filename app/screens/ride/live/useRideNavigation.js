@@ -20,7 +20,8 @@ export function useRideNavigation() {
   useEffect(() => {
     if (!ride || !isForeground) return;
     const outcome = getRideOutcome(ride);
-    const key = `${ride.id}:${outcome}`;
+    // The rides of one search share a screen.
+    const key = `${ride.searchId ?? ride.id}:${outcome}`;
     if (presentedKeyRef.current === key) return;
     presentedKeyRef.current = key;
 

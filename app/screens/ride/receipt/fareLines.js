@@ -14,9 +14,11 @@ export function listFareLines(breakdown) {
   return roundingLbp > 0 ? [...lines, { key: "rounding", amountLbp: roundingLbp }] : lines;
 }
 
-/** Returns the rule that set the final fare: `left`, `estimate`, `cap`, `minimum` or `gps`. */
-export function getFareRule({ distanceSource, fareBreakdown, riderLeftAt, droppedOffAt }) {
+/** Returns the rule that set the final fare, as a key of `ride:fare.rules`, or else `gps`. */
+export function getFareRule(ride) {
+  const { distanceSource, fareBreakdown, riderLeftAt, droppedOffAt } = ride;
   if (riderLeftAt && riderLeftAt === droppedOffAt) return "left";
+  if (ride.destinationChangeCount > ride.acknowledgedChangeCount) return "earlierEstimate";
   if (distanceSource === DistanceSource.ESTIMATE) return "estimate";
   if (fareBreakdown.isCapApplied) return "cap";
   return fareBreakdown.isMinimumApplied ? "minimum" : "gps";

@@ -8,6 +8,8 @@ from marshmallow import Schema as MarshmallowSchema
 from zammour.core.coordinates import Coordinate
 from zammour.core.text import convert_to_camel_case, has_visible_characters, normalize_code
 
+MAX_NOTE_LENGTH = 200
+
 
 class Schema(MarshmallowSchema):
     """Maps snake_case attributes to camelCase JSON keys."""

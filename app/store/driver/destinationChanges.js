@@ -1,0 +1,45 @@
+import { api } from "../../api/generated/endpoints";
+import { i18n } from "../../locales/i18n";
+import { playHaptic } from "../../services/haptics";
+import { formatCurrency, getLocalizedText } from "../../utils/format";
+import { showToast } from "../../utils/toast";
+import { selectIsForeground } from "../core/connectionSlice";
+import { sendMutation } from "../requests";
+import { selectRide } from "../rides/ridesSlice";
+import { selectCurrentJob } from "./selectors";
+
+function alertDriver(ride, { getState, extra }) {
+  const body = i18n.t("ride:destinationChange.alert", {
+    destination: getLocalizedText(ride.destinationName),
+    amount: formatCurrency(ride.estFareLbp),
+  });
+  playHaptic("warning");
+  if (selectIsForeground(getState())) {
+    showToast("info", body);
+  } else {
+    const title = i18n.t("ride:destinationChange.changed");
+    extra.services.notifications.showNotification({
+      id: ride.id,
+      channelId: "updates",
+      title,
+      body,
+    });
+  }
+}
+
+/**
+ * The listener effect for rideReceived. It alerts the driver to a new destination, and acknowledges
+ * it. A ride that was completed on this phone keeps the estimate that the driver collected.
+ */
+export function handleDestinationChange(_action, listenerApi) {
+  const { dispatch, getState, getOriginalState } = listenerApi;
+  const ride = selectCurrentJob(getState());
+  if (!ride?.destinationChangeCount) return;
+  const { id: rideId, destinationChangeCount, acknowledgedChangeCount } = ride;
+  const previousCount = selectRide(getOriginalState(), rideId)?.destinationChangeCount ?? 0;
+  if (destinationChangeCount > previousCount) alertDriver(ride, listenerApi);
+  if (destinationChangeCount > acknowledgedChangeCount) {
+    const body = { destinationChangeCount };
+    dispatch(sendMutation(api.endpoints.acknowledgeDestination, { rideId, body }));
+  }
+}

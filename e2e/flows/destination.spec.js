@@ -1,0 +1,71 @@
+import { DESTINATION_SEARCH, searchPlace } from "../support/booking.js";
+import { findButton, findText, tapButton } from "../support/controls.js";
+import { readHandoff, setOffline } from "../support/device.js";
+import { arriveAtDestination, completeJob } from "../support/driver.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { findAmount, openRideOnBothPhones } from "../support/trip.js";
+
+async function openNewEstimate(riderPage, t) {
+  await tapButton(riderPage, t("booking:change.destination"));
+  await searchPlace(riderPage, t("destination"), DESTINATION_SEARCH);
+  await expect(findButton(riderPage, t("ride:destinationChange.confirm"))).toBeEnabled();
+}
+
+describeEachLanguage(() => {
+  test("a new destination reaches the driver and the share link", async ({
+    api,
+    openApp,
+    openPage,
+    captureWithText,
+    t,
+  }) => {
+    const { rider, ride, riderPage, driverPage } = await openRideOnBothPhones(
+      { api, openApp, t },
+      "in_progress",
+    );
+    const sharedPage = await openPage();
+    await sharedPage.goto((await rider.post(`/rides/${ride.id}/share`)).url);
+    await openNewEstimate(riderPage, t);
+    await captureWithText(riderPage, "trip-new-estimate", "ride:destinationChange.confirm");
+
+    await tapButton(riderPage, t("ride:destinationChange.confirm"));
+
+    await captureWithText(driverPage, "driver-new-destination", "ride:destinationChange.changed");
+    await tapButton(driverPage, t("driver:job.navigate"));
+    const { dropLat, dropLng } = await rider.get(`/rides/${ride.id}`);
+    expect(await readHandoff(driverPage, "maps")).toBe(`${dropLat},${dropLng}`);
+    await expect(findText(sharedPage, DESTINATION_SEARCH.name).first()).toBeVisible();
+  });
+
+  test("a change that an offline driver misses leaves both with the first estimate", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { ride, riderPage, driverPage } = await openRideOnBothPhones(
+      { api, openApp, t },
+      "in_progress",
+    );
+    await setOffline(driverPage, true);
+    await openNewEstimate(riderPage, t);
+    await tapButton(riderPage, t("ride:destinationChange.confirm"));
+    await captureWithText(
+      riderPage,
+      "trip-unacknowledged",
+      "ride:destinationChange.unacknowledged",
+      {
+        name: "Karim",
+        amount: t("units.amount", { amount: ride.estFareLbp.toLocaleString("en-US") }),
+      },
+    );
+
+    await arriveAtDestination(driverPage, t);
+    await expect(findAmount(driverPage, ride.estFareLbp)).toBeVisible();
+    await completeJob(driverPage, t);
+    await setOffline(driverPage, false);
+
+    await expect(findText(riderPage, t("ride:fare.rules.earlierEstimate"))).toBeVisible();
+    await expect(findAmount(riderPage, ride.estFareLbp)).toBeVisible();
+  });
+});

@@ -1,0 +1,93 @@
+import { planRide } from "../support/booking.js";
+import { findButton, findText, tapButton, tapDialogButton } from "../support/controls.js";
+import { readHandoff, readStorage, restartApp } from "../support/device.js";
+import { acceptOffer, openOnlineDriverApp } from "../support/driver.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { createOnlineDriver, PICKUP, postMessage } from "../support/rides.js";
+import { findRiderHeading, openRideOnBothPhones } from "../support/trip.js";
+
+const NOTES = { en: "Blue gate, behind the bakery", ar: "البوابة الزرقاء، خلف الفرن" };
+const DISTANT_SEARCH = { query: "jbeil", name: /Jbeil|Byblos|جبيل/ };
+
+describeEachLanguage(() => {
+  test("a long ride for someone else reaches the second nearest driver", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const rider = await api.createUser({ name: "Maya Khoury" });
+    const riderPage = await openApp(rider, { position: PICKUP });
+    await planRide(riderPage, t, DISTANT_SEARCH);
+    await tapButton(riderPage, t("booking:passenger.forSelf"));
+    await riderPage.getByRole("radio", { name: t("booking:passenger.other") }).click();
+    await riderPage.getByRole("textbox", { name: t("booking:passenger.name") }).fill("Teta");
+    await riderPage.getByRole("textbox", { name: t("booking:passenger.phone") }).fill("71 000 111");
+    await captureWithText(riderPage, "rider-passenger", "booking:passenger.helpTitle");
+    await tapButton(riderPage, t("actions.save"));
+    await tapButton(riderPage, t("booking:note.title"));
+    await riderPage.getByRole("textbox", { name: t("booking:note.title") }).fill(NOTES[language]);
+    await captureWithText(riderPage, "rider-note", "booking:note.hint");
+    await tapButton(riderPage, t("actions.save"));
+    await tapButton(riderPage, t("booking:estimate.submit"));
+    await captureWithText(riderPage, "rider-long-trip", "booking:longTrip.title");
+    await tapDialogButton(riderPage, t("actions.continue"));
+    await expect.poll(() => readStorage(riderPage)).toContain("plannedAtMs");
+    await restartApp(riderPage);
+
+    const { page: driverPage } = await openOnlineDriverApp({ api, openApp, t });
+    const nearestDriver = await createOnlineDriver(api, PICKUP, { name: "Ali Saad" });
+    await tapButton(riderPage, t("booking:drivers.requestNearest"));
+    await captureWithText(riderPage, "trip-searching", "ride:stages.searching.title", {
+      name: "Ali",
+    });
+    const { ride } = await rider.get("/rides/active");
+    await nearestDriver.post(`/rides/${ride.id}/decline`);
+    await expect(findRiderHeading(riderPage, t, "searching")).toBeVisible();
+    await acceptOffer(driverPage, t);
+
+    await expect(findText(driverPage, NOTES[language])).toBeVisible();
+    await captureWithText(driverPage, "driver-passenger", "ride:passenger.bookedBy", {
+      name: "Maya",
+    });
+    await tapButton(driverPage, t("ride:calls.call", { name: "Teta" }));
+    expect(await readHandoff(driverPage, "dialer")).toBe("+96171000111");
+    await captureWithText(riderPage, "trip-passenger", "ride:passenger.pinHint");
+    await tapButton(riderPage, t("ride:passenger.send", { name: "Teta" }));
+    expect(await readHandoff(riderPage, "share")).toMatch(
+      new RegExp(`${ride.driver.plate}.+${ride.pin}.+/t/`, "s"),
+    );
+  });
+
+  test("a waiting driver calls the rider, and then reports a no-show", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { rider, ride, riderPage, driverPage } = await openRideOnBothPhones(
+      { api, openApp, t },
+      "arriving",
+    );
+    const callButton = findButton(driverPage, t("ride:calls.call", { name: "Maya" }));
+    await expect(callButton).toBeHidden();
+    await riderPage.getByRole("switch", { name: t("ride:calls.title") }).click();
+    await callButton.click();
+    expect(await readHandoff(driverPage, "dialer")).toBe(rider.user.phone);
+    const { body } = await postMessage(rider, ride, t("chat:quickReplies.onMyWay"));
+    await expect(findText(driverPage, t("chat:preview", { name: "Maya", body }))).toBeVisible();
+    await captureWithText(driverPage, "driver-waiting", "ride:waiting.caption");
+    await captureWithText(riderPage, "trip-waiting", "ride:waiting.caption");
+
+    await api.advanceClock(5 * 60);
+    // The phone reads the advanced clock from its next response.
+    await restartApp(driverPage);
+    await tapButton(driverPage, t("ride:cancel.confirm"));
+    await driverPage.getByRole("radio", { name: t("ride:cancel.reasons.no_show") }).click();
+    await captureWithText(driverPage, "driver-no-show", "ride:cancel.title");
+    await tapDialogButton(driverPage, t("ride:cancel.confirm"));
+
+    await expect(findText(riderPage, t("ride:outcomes.noShow", { name: "Karim" }))).toBeVisible();
+  });
+});
