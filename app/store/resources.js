@@ -4,7 +4,7 @@ import { PAGED_LISTS } from "../api/generated/pagedLists";
 import { APPLICATION_ENDPOINTS, receiveApplication } from "./application/applicationApi";
 import { CHAT_ENDPOINTS, receiveMessage } from "./chat/chatApi";
 import { ACCOUNT_ENDPOINTS, receiveUserEvent } from "./core/accountApi";
-import { configReceived } from "./core/configSlice";
+import { CONFIG_ENDPOINTS, receiveConfigEvent } from "./core/configApi";
 import { driverPositionReceived } from "./core/positionsSlice";
 import { COUNTER_ENDPOINTS } from "./counter/counterApi";
 import { DELIVERY_ENDPOINTS, receiveDeliveryEvent } from "./deliveries/deliveriesApi";
@@ -23,7 +23,7 @@ import { ticketReceived, ticketsListed } from "./support/ticketsSlice";
 export const SOCKET_EVENT_ACTIONS = {
   [SocketEvent.APPLICATION_UPDATE]: receiveApplication,
   [SocketEvent.CHAT_MESSAGE]: receiveMessage,
-  [SocketEvent.CONFIG_UPDATE]: configReceived,
+  [SocketEvent.CONFIG_UPDATE]: receiveConfigEvent,
   [SocketEvent.DELIVERY_UPDATE]: receiveDeliveryEvent,
   [SocketEvent.DRIVER_LOCATION]: driverPositionReceived,
   [SocketEvent.DRIVER_UPDATE]: profileReceived,
@@ -53,6 +53,7 @@ export const ENDPOINT_OVERRIDES = {
   ...ACCOUNT_ENDPOINTS,
   ...APPLICATION_ENDPOINTS,
   ...CHAT_ENDPOINTS,
+  ...CONFIG_ENDPOINTS,
   ...COUNTER_ENDPOINTS,
   ...DELIVERY_ENDPOINTS,
   ...DRIVER_ENDPOINTS,

@@ -18,7 +18,8 @@ const PAST_TIME = "19700101000000000000";
 const END_CURSOR_TIMES = {
   applications: FUTURE_TIME,
   tickets: FUTURE_TIME,
-  rides: FUTURE_TIME,
+  rides: PAST_TIME,
+  deliveries: PAST_TIME,
   gifts: PAST_TIME,
   audit: PAST_TIME,
 };

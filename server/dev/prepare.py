@@ -10,6 +10,7 @@ from werkzeug.utils import find_modules, import_string
 
 from dev.app import create_dev_app
 from dev.databases import ensure_database
+from dev.history.jobs import seed_history
 from dev.settings import DevSettings
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import create_redis_client
@@ -34,7 +35,11 @@ def main() -> None:
     except RedisError as error:
         sys.exit(f"Redis is not reachable; start it or set REDIS_URL ({error})")
 
-    migrate_and_seed(create_dev_app())
+    app = create_dev_app()
+    migrate_and_seed(app)
+    with app.app_context():
+        seed_history()
+        db.session.commit()
 
 
 if __name__ == "__main__":

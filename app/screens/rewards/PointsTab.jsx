@@ -34,6 +34,7 @@ const REASON_ICONS = {
   [PointsReason.REFERRAL]: "people",
   [PointsReason.GIFT_RESERVE]: "gift",
   [PointsReason.GIFT_REFUND]: "refresh",
+  [PointsReason.ADJUSTMENT]: "chatbubble-ellipses",
 };
 
 const GIFT_REASONS = [PointsReason.GIFT_RESERVE, PointsReason.GIFT_REFUND];

@@ -1,4 +1,5 @@
 from dev.factories.rides import create_ride
+from dev.history.jobs import seed_history
 from zammour.core.auth.access import allow_anonymous
 from zammour.core.http.api import Blueprint
 from zammour.rides.models import RideState
@@ -7,6 +8,14 @@ from zammour.support.schemas import TicketSchema
 from zammour.support.service import report_left_ride
 
 blueprint = Blueprint("dev_console", __name__)
+
+
+@blueprint.post("/history")
+@allow_anonymous
+@blueprint.response(204)
+def create_history() -> None:
+    """Seed a month of finished jobs, unless it exists."""
+    seed_history()
 
 
 @blueprint.post("/left-ride-tickets")

@@ -18,3 +18,7 @@ class SteppingClock:
 def advance_clock(**duration):
     """Move the injected clock by `duration`, given as timedelta arguments."""
     get_adapters().clock.advance(timedelta(**duration).total_seconds())
+
+
+def set_clock(iso_time):
+    get_adapters().clock.base_clock.start_time = datetime.fromisoformat(iso_time).astimezone(UTC)

@@ -8,14 +8,15 @@ from sqlalchemy import select
 from tests.helpers.clients import IsolatedClient
 from zammour.accounts.sessions import create_session
 from zammour.audit.models import AuditEntry
+from zammour.core.auth.access import Role
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.storage.database import db
 from zammour.web.console.access import SESSION_ID_KEY
 
 
 class ConsoleClient(IsolatedClient):
-    def load_csrf_token(self):
-        response = self.get("/console/sign-in", follow_redirects=True)
+    def load_csrf_token(self, path="/console/sign-in"):
+        response = self.get(path, follow_redirects=True)
         self.csrf_token = get_hidden_value(response, "csrf_token")
 
     def submit_form(self, path, fields=None):
@@ -38,7 +39,10 @@ def create_console_client(user=None):
         db.session.commit()
         with client.session_transaction("/console") as session:
             session[SESSION_ID_KEY] = session_id
-    client.load_csrf_token()
+    # For a reviewer, the sign-in page would redirect to the slower overview.
+    client.load_csrf_token(
+        "/console/audit" if user and Role.REVIEWER in user.roles else "/console/sign-in"
+    )
     return client
 
 
@@ -51,7 +55,7 @@ def get_alerts(response):
 def get_listed_ids(client, path):
     """Return the ID of each item in a section's list, following Next page to the end."""
     response = client.get(path)
-    ids = re.findall(r'class="list-item" href="/console/\w+/([\w-]+)', response.text)
+    ids = re.findall(r'class="(?:list-item|row-link)" href="/console/\w+/([\w-]+)', response.text)
     next_page_url = find_next_page_url(response)
     return ids + (get_listed_ids(client, next_page_url) if next_page_url else [])
 

@@ -56,10 +56,10 @@ def list_audit_entries(
 
 def describe_changes(
     previous_values: Mapping[str, Any], values: Mapping[str, Any]
-) -> dict[str, list[int]]:
-    """Map each changed key to its old and new value, or to [] for text, which may be personal."""
+) -> dict[str, list[Any]]:
+    """Map each changed key to its old and new value."""
     return {
-        key: [previous_value, values[key]] if isinstance(previous_value, int) else []
+        key: [previous_value, values[key]]
         for key, previous_value in previous_values.items()
         if previous_value != values[key]
     }

@@ -1,7 +1,7 @@
 """A store's totals for each local day."""
 
 from dataclasses import dataclass, field
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, or_, select
@@ -9,7 +9,7 @@ from sqlalchemy.orm import load_only
 
 from zammour.accounts.models import User
 from zammour.core.http.pagination import Page
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import get_day_start, get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
@@ -45,7 +45,7 @@ def list_cash_days(owner: User, cursor: date | None) -> Page[CashDay]:
     """Return the day `cursor`, by default today, and the active days of the week before it."""
     last_date = cursor or _get_local_date(get_now())
     dates = [last_date - timedelta(days=offset) for offset in range(DAYS_PER_PAGE)]
-    start, end = _get_midnight(dates[-1]), _get_midnight(last_date + timedelta(days=1))
+    start, end = get_day_start(dates[-1]), get_day_start(last_date + timedelta(days=1))
     days_by_date = {local_date: CashDay(local_date) for local_date in dates}
 
     def find_day(moment: datetime | None) -> CashDay | None:
@@ -90,7 +90,3 @@ def _find_latest_activity(owner: User, before: datetime) -> datetime | None:
 
 def _get_local_date(moment: datetime) -> date:
     return moment.astimezone(ZoneInfo(get_settings().time_zone)).date()
-
-
-def _get_midnight(local_date: date) -> datetime:
-    return datetime.combine(local_date, time.min, ZoneInfo(get_settings().time_zone))

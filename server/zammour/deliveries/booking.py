@@ -27,7 +27,7 @@ from zammour.deliveries.quoting import set_drop_location
 from zammour.deliveries.search import start_search
 from zammour.dispatch.cooldown import enforce_cooldown
 from zammour.dispatch.job_states import require_job_state
-from zammour.stores.service import get_owned_store
+from zammour.stores.service import get_open_store
 
 MAX_OPEN_ORDERS = 100
 MAX_ORDER_NUMBER = 999
@@ -47,7 +47,7 @@ def create_order(
 ) -> DeliveryOrder:
     """Create an order. `location` holds the arguments of set_drop_location, if they are known."""
     require_open_bookings()
-    store = get_owned_store(store_id, owner)
+    store = get_open_store(store_id, owner)
     normalized_phone = normalize_phone(customer_phone, allow_landline=True)
     _enforce_open_order_limit(owner)
     _enforce_cooldown(owner)
@@ -87,7 +87,7 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
         return open_order
     if order.cancel_reason == DeliveryCancelReason.NO_DRIVER and order.link_expires_at > get_now():
         require_open_bookings()
-        get_owned_store(order.store_id, owner)  # The branch may have changed owner since.
+        get_open_store(order.store_id, owner)  # The branch may have closed or changed owner.
         _enforce_open_order_limit(owner)
         start_search(order)
         publish_delivery(order)

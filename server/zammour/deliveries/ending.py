@@ -6,6 +6,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.deliveries.models import DebtKind, DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.deliveries.notifications import publish_delivery, push_delivery_state
+from zammour.dispatch.driver_statistics import DriverStatistics, increment_counter
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import close_offer
 
@@ -45,6 +46,8 @@ def end_delivery(
     reset_warning(order)
     offer_state = OfferState.FINISHED if order.picked_up_at else OfferState.WITHDRAWN
     close_offer(Offer.delivery_id == order.id, offer_state)
+    if order.driver_id and final_state == DeliveryState.DELIVERED:
+        increment_counter(order.driver_id, DriverStatistics.completed_count)
 
 
 def cancel_locked_delivery(order: DeliveryOrder, reason: DeliveryCancelReason) -> None:

@@ -69,7 +69,6 @@ class Unassignment(TypedDict):
     unassigned_at: str
 
 
-UNANSWERED_STATES = (DeliveryState.AWAITING_LOCATION, DeliveryState.AWAITING_ACCEPTANCE)
 ASSIGNED_DELIVERY_STATES = (DeliveryState.ASSIGNED, DeliveryState.PICKED_UP)
 RESENDABLE_STATES = (DeliveryState.DECLINED, DeliveryState.CANCELLED)
 
@@ -102,6 +101,8 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     __tablename__ = "delivery_orders"
     __table_args__ = (
         Index("ix_delivery_orders_active", "owner_id", postgresql_where=text("ended_at IS NULL")),
+        Index(None, "created_at", "id"),
+        Index(None, "ended_at"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
         Index(None, "owner_id", "ended_at"),

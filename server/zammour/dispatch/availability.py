@@ -58,14 +58,19 @@ def find_available_driver(driver_id: UUID, pickup: Coordinate) -> AvailableDrive
     return None
 
 
-def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDriver]:
-    """Return the first MAX_NEARBY_DRIVERS available drivers, in the order of `driver_ids`."""
+def filter_present_drivers(driver_ids: Sequence[UUID]) -> list[UUID]:
+    """Return the drivers who were seen and located recently enough to be listed."""
     now_timestamp, settings = get_now().timestamp(), get_settings()
-    seen_ids = filter_located_drivers(
+    return filter_located_drivers(
         driver_ids,
         min_seen_timestamp=now_timestamp - settings.driver_presence_seconds,
         min_fix_timestamp=now_timestamp - settings.max_position_age_seconds,
     )
+
+
+def _filter_available_drivers(driver_ids: Sequence[UUID]) -> list[AvailableDriver]:
+    """Return the first MAX_NEARBY_DRIVERS available drivers, in the order of `driver_ids`."""
+    seen_ids = filter_present_drivers(driver_ids)
     profiles = _fetch_idle_profiles(seen_ids)
     idle_ids = [driver_id for driver_id in seen_ids if driver_id in profiles][:MAX_NEARBY_DRIVERS]
     tracks = load_tracks(idle_ids)

@@ -7,6 +7,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.dispatch.availability import AvailableDriver, find_available_drivers
 from zammour.dispatch.blocks import fetch_blocked_driver_ids
 from zammour.dispatch.demand import record_search
+from zammour.dispatch.empty_searches import record_empty_search
 from zammour.geo.coverage import is_covered
 from zammour.geo.routing import estimate_durations
 
@@ -35,6 +36,8 @@ def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
     drivers = find_available_drivers(
         pickup, excluded_ids={rider.id, *fetch_blocked_driver_ids(rider.id)}
     )
+    if not drivers:
+        record_empty_search(rider.id, pickup)
     durations = estimate_durations([driver.coordinate for driver in drivers], pickup)
     nearby_drivers = [
         NearbyDriver(**vars(driver), eta_seconds=duration_seconds)

@@ -15,6 +15,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import invalidate_assignment
+from zammour.dispatch.driver_statistics import DriverStatistics, increment_counter
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer, OfferState
 from zammour.dispatch.schemas import OfferStatusSchema
 from zammour.drivers.models import DriverStatus
@@ -65,6 +66,7 @@ def accept_offer(condition: ColumnElement[bool]) -> None:
     offer.apply_transition(OfferState.ACCEPTED)
     invalidate_assignment(offer.driver_id)
     set_driver_status(lock_driver_profile(offer.driver_id), DriverStatus.BUSY)
+    increment_counter(offer.driver_id, DriverStatistics.accepted_count)
 
 
 def close_offer(condition: ColumnElement[bool], final_state: OfferState) -> Offer | None:
@@ -79,6 +81,9 @@ def close_offer(condition: ColumnElement[bool], final_state: OfferState) -> Offe
         publish_event(offer.driver_id, "request:closed", offer_status_schema, offer)
     else:
         _release_driver(offer.driver_id)
+    if final_state in (OfferState.DECLINED, OfferState.EXPIRED):
+        counter = DriverStatistics.missed_count if was_pending else DriverStatistics.cancelled_count
+        increment_counter(offer.driver_id, counter)
     return offer
 
 

@@ -37,6 +37,13 @@ def increment_ride_count(driver_id: UUID) -> None:
     lock_driver_profile(driver_id).ride_count += 1
 
 
+def change_vehicle(profile: DriverProfile, plate: str, vehicle_colour: VehicleColour) -> None:
+    """Change the vehicle of the locked `profile`, and send it to the driver's phones."""
+    profile.plate = plate
+    profile.vehicle_colour = vehicle_colour
+    publish_driver_profile(profile)
+
+
 def add_driver_rating(driver_id: UUID, rating: int) -> None:
     profile = lock_driver_profile(driver_id)
     profile.rating_sum += rating

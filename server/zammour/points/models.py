@@ -16,6 +16,7 @@ class PointsReason(StrEnum):
     REFERRAL = "referral"
     GIFT_RESERVE = "gift_reserve"
     GIFT_REFUND = "gift_refund"
+    ADJUSTMENT = "adjustment"
 
 
 class PointsEntry(Entity):
@@ -30,9 +31,9 @@ class PointsEntry(Entity):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     delta: Mapped[int]
     reason: Mapped[PointsReason]
-    # The ID of the ride, the invitee or the reservation.
+    # The ID of the ride, the invitee or the reservation. An adjustment has a random one.
     ref_id: Mapped[UUID]
-    # The name of the destination or the gift.
+    # The name of the destination or the gift, or the reason of an adjustment.
     subject: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
 
 

@@ -1,6 +1,6 @@
 import hmac
 from typing import NamedTuple
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -86,6 +86,15 @@ def append_entry(
     return insert_row(
         PointsEntry(user_id=user_id, delta=delta, reason=reason, ref_id=ref_id, subject=subject)
     )
+
+
+def adjust_points(user_id: UUID, delta: int, reason: str) -> User:
+    """Add or deduct points for a reviewer. The member reads `reason` in the ledger."""
+    user = lock_user(user_id)
+    if user.deleted_at:
+        raise ConflictError("account_deleted", f"User {user_id} is deleted")
+    append_entry(user_id, delta, PointsReason.ADJUSTMENT, uuid4(), {"en": reason, "ar": reason})
+    return user
 
 
 def list_entries(user: User, cursor: Cursor | None, limit: int) -> Page[PointsEntry]:

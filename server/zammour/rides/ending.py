@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
+from zammour.dispatch.driver_statistics import DriverStatistics, increment_counter
 from zammour.dispatch.models import Offer, OfferState
 from zammour.dispatch.offers import close_offer
 from zammour.drivers.service import increment_ride_count
@@ -23,3 +24,4 @@ def end_ride(
     close_offer(Offer.ride_id == ride.id, offer_state)
     if final_state == RideState.COMPLETED:
         increment_ride_count(ride.driver_id)
+        increment_counter(ride.driver_id, DriverStatistics.completed_count)

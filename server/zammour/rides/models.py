@@ -104,6 +104,8 @@ class Ride(StateMachine, SilenceColumns, Entity):
             "started_at",
             postgresql_where=text("driven_path IS NOT NULL"),
         ),
+        Index(None, "created_at", "id"),
+        Index(None, "ended_at"),
         Index(None, "rider_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),

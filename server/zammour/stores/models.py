@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -21,6 +22,8 @@ class Store(Entity):
     lat: Mapped[float]
     lng: Mapped[float]
     is_gift_pickup: Mapped[bool]
+    # A closed store takes no new orders or reservations.
+    closed_at: Mapped[datetime | None]
 
     owner: Mapped[User] = relationship()
 

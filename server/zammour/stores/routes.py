@@ -15,8 +15,9 @@ blueprint = Blueprint("stores", __name__)
 @require_role(Role.STORE)
 @blueprint.response(200, StorePageSchema)
 def list_stores() -> Page[Store]:
-    """List all of the owner's branches, oldest first."""
-    return Page(service.list_owned_stores(get_current_user()))
+    """List all of the owner's open branches, oldest first."""
+    stores = service.list_owned_stores(get_current_user())
+    return Page([store for store in stores if not store.closed_at])
 
 
 @blueprint.put("/stores/<uuid:store_id>/phone")

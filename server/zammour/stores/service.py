@@ -10,7 +10,8 @@ from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import grant_role, lock_user, publish_user, revoke_role
 from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
-from zammour.core.errors import ForbiddenError
+from zammour.core.errors import ConflictError, ForbiddenError
+from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row, insert_row, lock_row
 from zammour.geo.coverage import require_coverage
@@ -57,6 +58,23 @@ def list_owned_stores(owner: User) -> Sequence[Store]:
 
 def get_owned_store(store_id: UUID, owner: User) -> Store:
     return get_row(Store, Store.id == store_id, Store.owner_id == owner.id)
+
+
+def get_open_store(store_id: UUID, owner: User) -> Store:
+    store = get_owned_store(store_id, owner)
+    if store.closed_at:
+        raise ConflictError("store_closed", f"Store {store_id} is closed")
+    return store
+
+
+def set_store_closed(store_id: UUID, is_closed: bool) -> Store:
+    """Close or reopen a store. Its open orders and reservations continue."""
+    store = lock_row(Store, Store.id == store_id)
+    if is_closed == bool(store.closed_at):
+        raise ConflictError("invalid_transition", f"Store {store_id} has is_closed={is_closed}")
+    store.closed_at = get_now() if is_closed else None
+    publish_user(store.owner)  # Makes the owner's app refetch its branches.
+    return store
 
 
 def add_counter_staff(store: Store, user: User) -> None:

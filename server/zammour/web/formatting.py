@@ -1,9 +1,9 @@
 """Jinja filters. Each follows the request's language and uses Western digits."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
 import phonenumbers
-from babel import dates
+from babel import dates, numbers
 from flask_babel import get_timezone, gettext
 
 from zammour.accounts.models import User
@@ -11,10 +11,12 @@ from zammour.accounts.names import get_first_name, get_initial
 from zammour.core.locales import Locale, get_request_locale
 from zammour.core.runtime.clock import get_now
 from zammour.core.text import isolate_phone_numbers
+from zammour.deliveries.money import format_cash
 from zammour.pricing.fares import METERS_PER_KM
 
 # ar_LB has the month names that Lebanon uses.
 DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
+MIN_COMPACT_NUMBER = 1_000_000
 # A dollar equivalent is rounded to 5 cents, as in the app.
 DOLLAR_ROUNDING_STEPS = 20
 RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=1))
@@ -22,6 +24,17 @@ RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=
 
 def format_number(number: int) -> str:
     return f"{number:,}"
+
+
+def format_compact_number(number: int) -> str:
+    """Abbreviate from a million, as in "402.6M"."""
+    if number < MIN_COMPACT_NUMBER:
+        return format_number(number)
+    return numbers.format_compact_decimal(number, locale=get_request_locale(), fraction_digits=1)
+
+
+def format_percent(percent: int | None) -> str:
+    return "–" if percent is None else f"{percent}%"
 
 
 def format_money(amount_lbp: int) -> str:
@@ -59,6 +72,10 @@ def format_datetime(value: datetime, pattern: str = "d MMM y · HH:mm") -> str:
     return dates.format_datetime(value, pattern, get_timezone(), DATE_LOCALES[get_request_locale()])
 
 
+def format_day(day: date, pattern: str = "d MMM y") -> str:
+    return dates.format_date(day, pattern, DATE_LOCALES[get_request_locale()])
+
+
 def format_relative_time(past_time: datetime) -> str:
     """Round down to the largest unit, so that 110 minutes read "1 hour ago"."""
     elapsed_time = get_now() - past_time
@@ -81,7 +98,10 @@ def format_age(past_time: datetime) -> str:
 TEMPLATE_FILTERS = (
     format_age,
     format_number,
+    format_compact_number,
+    format_percent,
     format_money,
+    format_cash,
     format_dollar_equivalent,
     format_distance,
     format_phone,
@@ -89,6 +109,7 @@ TEMPLATE_FILTERS = (
     get_first_name,
     get_initial,
     isolate_phone_numbers,
+    format_day,
     format_time,
     format_datetime,
     format_relative_time,

@@ -2,23 +2,31 @@ import re
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
 from dev.factories.accounts import create_user
 from dev.factories.applications import create_application
+from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.gifts import create_gift
 from dev.factories.rides import create_flagged_ride, create_held_award, create_ride
 from dev.factories.stores import create_store
 from dev.factories.support import create_ticket
 from tests.helpers.clients import count_queries
+from zammour.accounts.models import User
 from zammour.applications.models import APPLICATION_ITEMS
 from zammour.audit.models import AuditAction
 from zammour.audit.service import record_audit_entry
 from zammour.core.auth.access import Role
+from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
+from zammour.core.storage.database import db
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryState
 from zammour.drivers.models import VehicleColour
 from zammour.gifts.models import GiftIcon
-from zammour.rides.models import RideState
+from zammour.metering.measurement import DistanceMethod
+from zammour.points.models import PointsReason
+from zammour.rides.models import DistanceSource, RideState
 from zammour.web.console import labels
 
 SECTIONS = [
@@ -27,6 +35,8 @@ SECTIONS = [
     "flags",
     "holds",
     "rides",
+    "deliveries",
+    "drivers",
     "stores",
     "gifts",
     "users",
@@ -41,6 +51,8 @@ def create_row_in_each_section(text="Sample"):
     create_flagged_ride(create_driver(name=text))
     create_held_award(user)
     store = create_store(user, name=text)
+    create_delivery(store=store)
+    create_driver(name=text)
     create_gift(store).name = {"en": text, "ar": text}
     record_audit_entry(create_user(name=text), AuditAction.STORE_CREATED, store, user, name=text)
 
@@ -61,6 +73,16 @@ def test_section_escapes_user_text(console, section):
 
     assert "&lt;b&gt;Bold" in page_text
     assert "<b>" not in page_text
+
+
+@pytest.mark.parametrize("section", sorted(set(SECTIONS) - {"deliveries", "gifts"}))
+def test_list_marks_suspended_person(console, reviewer, section):
+    create_row_in_each_section()
+    db.session.execute(update(User).where(User.id != reviewer.id).values(suspended_at=get_now()))
+
+    list_text, _, _ = console.get(f"/console/{section}").text.partition("detail-pane")
+
+    assert ">Suspended</span>" in list_text
 
 
 @pytest.mark.parametrize("section", SECTIONS)
@@ -145,7 +167,7 @@ def test_audit_log_of_one_account_omits_other_accounts(console, reviewer):
     assert [str(user.id) in page for user in users] == [True, False]
 
 
-@pytest.mark.parametrize("action", AuditAction)
+@pytest.mark.parametrize("action", sorted(set(AuditAction) - {AuditAction.SETTINGS_UPDATED}))
 def test_audit_log_links_to_subject(console, reviewer, action):
     subject = create_user()
     record_audit_entry(reviewer, action, subject)
@@ -158,6 +180,10 @@ def test_audit_log_links_to_subject(console, reviewer, action):
     [
         (labels.APPLICATION_ITEMS, APPLICATION_ITEMS),
         (labels.AUDIT_ACTIONS, AuditAction),
+        (labels.DELIVERY_CANCEL_REASONS, DeliveryCancelReason),
+        (labels.DELIVERY_STATES, DeliveryState),
+        (labels.DISTANCE_METHODS, [*DistanceMethod, *DistanceSource]),
+        (labels.POINTS_REASONS, PointsReason),
         (labels.GIFT_ICONS, GiftIcon),
         (labels.RIDE_STATES, RideState),
         (labels.ROLES, Role),

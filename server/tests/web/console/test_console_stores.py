@@ -76,11 +76,15 @@ def test_invalid_store_field_is_explained_and_kept(console, field, value, expect
 
 def test_store_update_is_audited_without_phone_number(console):
     store = create_store()
+    previous_owner_id = store.owner_id
 
     console.submit_form(f"/console/stores/{store.id}", {**STORE_FIELDS, "is_gift_pickup": ""})
 
     [entry] = list_audit_entries()
-    assert entry.details["changes"] == {"owner_phone": [], "is_gift_pickup": [True, False]}
+    assert entry.details["changes"] == {
+        "owner_id": [str(previous_owner_id), str(store.owner_id)],
+        "is_gift_pickup": [True, False],
+    }
 
 
 def test_unchanged_store_is_not_audited(console):

@@ -6,7 +6,7 @@ def test_grant_command_lets_first_reviewer_sign_in(app):
 
     response = create_console_client().sign_in("+96171234567")
 
-    assert response.request.path == "/console/applications"
+    assert response.request.path == "/console/overview"
 
 
 def test_grant_command_rejects_invalid_phone(app):

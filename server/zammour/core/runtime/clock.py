@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from zammour.core.runtime.adapters import get_adapters
@@ -18,3 +18,12 @@ def get_now() -> datetime:
 def get_local_date() -> date:
     """Return today's date in the configured time zone."""
     return get_now().astimezone(ZoneInfo(get_settings().time_zone)).date()
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(get_settings().time_zone)).astimezone(UTC)
+
+
+def get_day_end(day: date) -> datetime:
+    """Return the first instant after the local `day`, which lasts from 23 to 25 hours."""
+    return get_day_start(day + timedelta(days=1))

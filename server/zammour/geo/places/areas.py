@@ -92,6 +92,9 @@ class AreaLocator:
         is_close = np.linalg.norm(centres - positions, axis=1) <= NEIGHBOURHOOD_RADIUS_METERS
         return np.where(is_same_town & is_close, neighbourhoods, towns)
 
+    def find_main_towns(self, positions: np.ndarray) -> np.ndarray:
+        return self._main_town_tree.find_nearest(positions)
+
     def find_parents(self) -> np.ndarray:
         """Return the index of each place's settlement. A town's is the nearest main town."""
         parents = self.find_settlements(self._positions)

@@ -1,5 +1,6 @@
 """Describes a coordinate by its nearest landmark or street, and its area."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -44,6 +45,15 @@ def describe_areas(coordinates: list[Coordinate]) -> list[LocalizedText]:
     gazetteer = get_gazetteer()
     settlement_indices = gazetteer.area_locator.find_settlements(project_to_meters(coordinates))
     return [gazetteer.describe_settlement(index) for index in settlement_indices]
+
+
+def find_main_towns(coordinates: Sequence[Coordinate]) -> list[Place]:
+    """Return the nearest city or district capital of each coordinate."""
+    if not coordinates:
+        return []
+    gazetteer = get_gazetteer()
+    town_indices = gazetteer.area_locator.find_main_towns(project_to_meters(coordinates))
+    return [gazetteer.places[index] for index in town_indices]
 
 
 def reverse_geocode(gazetteer: Gazetteer, coordinate: Coordinate) -> tuple[Place, Address]:

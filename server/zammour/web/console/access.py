@@ -45,7 +45,7 @@ def is_reviewer_signed_in() -> bool:
 def start_session(user: User) -> str:
     """Sign `user` in, and return the path that they were opening."""
     _require_reviewer_role(user)
-    return_path = session.get(RETURN_PATH_KEY, url_for("console.redirect_to_queue"))
+    return_path = session.get(RETURN_PATH_KEY, url_for("console.redirect_to_overview"))
     session.clear()
     session[SESSION_ID_KEY] = create_session(user).id
     return return_path

@@ -6,7 +6,7 @@ from typing import Any
 
 from flask_babel import gettext, lazy_gettext
 from wtforms import IntegerField, StringField, ValidationError
-from wtforms.validators import DataRequired, InputRequired, Length
+from wtforms.validators import DataRequired, InputRequired, Length, Optional
 from wtforms.widgets import TelInput, TextArea, TextInput
 
 from zammour.accounts.phone_numbers import normalize_phone
@@ -44,7 +44,9 @@ class MultilineTextField(TextField):
 class PhoneField(TextField):
     """A mobile number. Validation converts `data` to E.164."""
 
+    data: Any
     widget = TelInput()
+    allows_landline = False
 
     def __init__(self, label: Any, **options: Any) -> None:
         attributes = {"dir": "ltr", "placeholder": "70 123 456"}
@@ -58,9 +60,22 @@ class PhoneField(TextField):
         if self.errors:
             return
         try:
-            self.data = normalize_phone(self.data)
+            self.data = (
+                normalize_phone(self.data, allow_landline=self.allows_landline)
+                if self.data
+                else None
+            )
         except InvalidInputError as error:
             raise ValidationError(MESSAGES_BY_CODE[error.code]) from error
+
+
+class PublicPhoneField(PhoneField):
+    """An optional number for people to call, which may be a landline."""
+
+    allows_landline = True
+
+    def __init__(self, label: Any, **options: Any) -> None:
+        super().__init__(label, is_required=False, **options)
 
 
 class WholeNumberField(IntegerField):
@@ -68,8 +83,11 @@ class WholeNumberField(IntegerField):
     # <input type="number"> rejects Arabic-Indic digits and thousands separators.
     widget = TextInput()
 
-    def __init__(self, label: Any, minimum: int, maximum: int, **options: Any) -> None:
-        super().__init__(label, [InputRequired(REQUIRED_MESSAGE)], **options)
+    def __init__(
+        self, label: Any, minimum: int, maximum: int, is_required: bool = True, **options: Any
+    ) -> None:
+        presence = InputRequired(REQUIRED_MESSAGE) if is_required else Optional()
+        super().__init__(label, [presence], **options)
         self.minimum = minimum
         self.maximum = maximum
         self.render_kw = {"dir": "ltr", "inputmode": "numeric"}

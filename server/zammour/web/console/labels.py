@@ -5,7 +5,15 @@ from flask_babel import lazy_gettext
 # The sidebar's headings, each with its sections. A section's key is its path under /console and
 # the name of its icon in static/console/icons.css.
 SECTION_GROUPS = [
-    (lazy_gettext("Operations"), {"rides": lazy_gettext("Active rides")}),
+    (
+        lazy_gettext("Operations"),
+        {
+            "overview": lazy_gettext("Overview"),
+            "map": lazy_gettext("Live map"),
+            "rides": lazy_gettext("Rides"),
+            "deliveries": lazy_gettext("Deliveries"),
+        },
+    ),
     (
         lazy_gettext("Queues"),
         {
@@ -18,12 +26,16 @@ SECTION_GROUPS = [
     (
         lazy_gettext("Directory"),
         {
+            "drivers": lazy_gettext("Drivers"),
             "users": lazy_gettext("Users"),
             "stores": lazy_gettext("Stores"),
             "gifts": lazy_gettext("Gifts"),
         },
     ),
-    (lazy_gettext("Business"), {"audit": lazy_gettext("Audit log")}),
+    (
+        lazy_gettext("Business"),
+        {"settings": lazy_gettext("Settings"), "audit": lazy_gettext("Audit log")},
+    ),
 ]
 SECTIONS = {name: label for _, sections in SECTION_GROUPS for name, label in sections.items()}
 
@@ -103,9 +115,106 @@ RATING_REASONS = {
     "vehicle": lazy_gettext("Tuk-tuk's condition"),
 }
 DELIVERY_STATES = {
+    "awaiting_location": lazy_gettext("Waiting for the location"),
+    "awaiting_acceptance": lazy_gettext("Waiting for the customer"),
+    "declined": lazy_gettext("Declined by the customer"),
+    "searching": lazy_gettext("Finding a driver"),
+    "assigned": lazy_gettext("Driver on the way"),
     "picked_up": lazy_gettext("In progress"),
     "delivered": lazy_gettext("Completed"),
     "cancelled": lazy_gettext("Cancelled"),
+}
+
+DELIVERY_CANCEL_REASONS = {
+    "store_cancelled": lazy_gettext("Cancelled by the store"),
+    "link_expired": lazy_gettext("The customer's link expired"),
+    "no_driver": lazy_gettext("No driver was found"),
+    "not_delivered": lazy_gettext("Not delivered"),
+    "closed": lazy_gettext("Closed"),
+    "declined": lazy_gettext("Declined by the customer"),
+}
+
+RIDE_CANCELLATIONS = {
+    "rider": lazy_gettext("Cancelled by the rider"),
+    "driver": lazy_gettext("Cancelled by the driver"),
+    "reviewer": lazy_gettext("Cancelled by Zammour"),
+}
+
+JOB_FILTERS = {
+    "all": lazy_gettext("All"),
+    "active": lazy_gettext("Active"),
+    "completed": lazy_gettext("Completed"),
+    "cancelled": lazy_gettext("Cancelled"),
+    "unanswered": lazy_gettext("Not answered"),
+}
+
+# A ride from release 1.1.0 has no DistanceMethod, so its DistanceSource selects the text.
+DISTANCE_METHODS = {
+    "quoted_route": lazy_gettext("GPS shows the planned route, so its distance was billed."),
+    "assumed_route": lazy_gettext(
+        "GPS stopped on the planned route, so the whole route was billed."
+    ),
+    "partial_route": lazy_gettext("The ride ended early, so only the part driven was billed."),
+    "matched": lazy_gettext("The driver took another way, which was measured on the roads."),
+    "straight_lines": lazy_gettext(
+        "The ride was off the mapped roads, and was measured by GPS alone."
+    ),
+    "estimate": lazy_gettext("There was no usable GPS, so the planned distance was billed."),
+    "elapsed_time": lazy_gettext(
+        "There was no usable GPS, so the time until the rider left was billed."
+    ),
+    "gps": lazy_gettext("The distance was measured by GPS."),
+}
+
+DRIVER_FILTERS = {
+    "all": lazy_gettext("All"),
+    "online": lazy_gettext("Online"),
+    "owing": lazy_gettext("Cash owed"),
+    "expiring": lazy_gettext("Licence to renew"),
+}
+
+DRIVER_COLUMNS = {
+    "name": lazy_gettext("Driver"),
+    "rating": lazy_gettext("Rating"),
+    "jobs": lazy_gettext("Jobs"),
+    "acceptance": lazy_gettext("Acceptance"),
+    "cancellations": lazy_gettext("Cancellations"),
+    "last_seen": lazy_gettext("Last seen"),
+}
+
+MARKER_STATES = {
+    "free": lazy_gettext("Free"),
+    "on_ride": lazy_gettext("On a ride"),
+    "delivering": lazy_gettext("Delivering"),
+    "waiting": lazy_gettext("Requests"),
+}
+
+PERIODS = {
+    "1": lazy_gettext("Today"),
+    "7": lazy_gettext("7 days"),
+    "30": lazy_gettext("30 days"),
+}
+
+# The keys are attributes of reports.totals.Totals.
+CHART_METRICS = {
+    "job_count": lazy_gettext("Jobs"),
+    "fare_lbp": lazy_gettext("Fares"),
+    "acceptance_percent": lazy_gettext("Accepted"),
+    "median_pickup_minutes": lazy_gettext("Pickup time"),
+}
+
+CHART_TITLES = {
+    "job_count": lazy_gettext("Completed jobs by day"),
+    "fare_lbp": lazy_gettext("Fares and fees by day, LBP"),
+    "acceptance_percent": lazy_gettext("Requests accepted by day"),
+    "median_pickup_minutes": lazy_gettext("Median pickup by day, min"),
+}
+
+RESERVATION_STATES = {
+    "reserved": lazy_gettext("Reserved"),
+    "collected": lazy_gettext("Collected"),
+    "cancelled": lazy_gettext("Cancelled"),
+    "expired": lazy_gettext("Expired"),
 }
 
 AWARD_STATES = {
@@ -115,7 +224,13 @@ AWARD_STATES = {
     "dropped": lazy_gettext("Dropped"),
 }
 
-AWARD_REASONS = {"ride": lazy_gettext("Ride"), "referral": lazy_gettext("A friend's first ride")}
+POINTS_REASONS = {
+    "ride": lazy_gettext("Ride"),
+    "referral": lazy_gettext("A friend's first ride"),
+    "gift_reserve": lazy_gettext("Gift reserved"),
+    "gift_refund": lazy_gettext("Gift refunded"),
+    "adjustment": lazy_gettext("Adjustment"),
+}
 
 GIFT_ICONS = {
     "gift": lazy_gettext("Gift box"),
@@ -147,25 +262,32 @@ AUDIT_ACTIONS = {
     "ticket.closed": lazy_gettext("Closed a ticket"),
     "ticket.delivery_completed": lazy_gettext("Marked an order as delivered"),
     "ticket.delivery_cancelled": lazy_gettext("Cancelled an order"),
-    "flag.order_delivered": lazy_gettext("Marked an order as delivered"),
-    "flag.order_cancelled": lazy_gettext("Cancelled an order"),
+    "delivery.completed": lazy_gettext("Marked an order as delivered"),
+    "delivery.cancelled": lazy_gettext("Cancelled an order"),
     "ride.completed": lazy_gettext("Completed a ride"),
     "ride.cancelled": lazy_gettext("Cancelled a ride"),
+    "ride.chat_opened": lazy_gettext("Opened a ride's chat"),
+    "driver.vehicle_updated": lazy_gettext("Edited a vehicle"),
     "hold.released": lazy_gettext("Released points on hold"),
     "hold.dropped": lazy_gettext("Dropped points on hold"),
     "store.created": lazy_gettext("Added a store"),
     "store.updated": lazy_gettext("Edited a store"),
+    "store.closed": lazy_gettext("Closed a store"),
+    "store.reopened": lazy_gettext("Reopened a store"),
     "store.staff_added": lazy_gettext("Added counter staff"),
     "store.staff_removed": lazy_gettext("Removed counter staff"),
     "gift.created": lazy_gettext("Added a gift"),
     "gift.updated": lazy_gettext("Edited a gift"),
     "user.role_granted": lazy_gettext("Granted a role"),
     "user.role_revoked": lazy_gettext("Removed a role"),
+    "user.points_adjusted": lazy_gettext("Adjusted points"),
+    "user.reservation_cancelled": lazy_gettext("Cancelled a reservation"),
     "user.suspended": lazy_gettext("Suspended an account"),
     "user.reinstated": lazy_gettext("Reinstated an account"),
+    "settings.updated": lazy_gettext("Changed the settings"),
 }
 
-# The store and gift form fields, whose changes the audit log lists.
+# The fields whose changes the audit log lists.
 FIELDS = {
     "licence_number": lazy_gettext("Licence number"),
     "licence_expires_on": lazy_gettext("Licence expiry date"),
@@ -173,6 +295,21 @@ FIELDS = {
     "vehicle_colour": lazy_gettext("Colour"),
     "name": lazy_gettext("Store name"),
     "owner_phone": lazy_gettext("Owner's mobile number"),
+    "public_phone": lazy_gettext("Public phone"),
+    "owner_id": lazy_gettext("Store owner"),
+    "ride_state": lazy_gettext("Status"),
+    "delivery_state": lazy_gettext("Status"),
+    "points_balance": lazy_gettext("Points"),
+    "base_fare_lbp": lazy_gettext("Base fare, LBP"),
+    "fare_per_km_lbp": lazy_gettext("Price of a kilometre, LBP"),
+    "minimum_fare_lbp": lazy_gettext("Minimum fare, LBP"),
+    "fare_rounding_lbp": lazy_gettext("Round fares up to, LBP"),
+    "fare_cap_percent": lazy_gettext("Maximum, percent of estimate"),
+    "distance_rounding_meters": lazy_gettext("Round distances to, metres"),
+    "lbp_per_usd": lazy_gettext("LBP per dollar"),
+    "support_phone": lazy_gettext("Support phone"),
+    "on_call_phones": lazy_gettext("On-call phones"),
+    "pause_message": lazy_gettext("Pause message"),
     "location": lazy_gettext("Location"),
     "is_gift_pickup": lazy_gettext("Gift pickup"),
     "name_en": lazy_gettext("Name in English"),

@@ -16,8 +16,8 @@ from zammour.points.models import AwardState, ImplausibleAward
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
 
-PAGE_PATH = re.compile(rf"/console(/({'|'.join(SECTIONS)})(/(new|[0-9a-f-]{{36}}))?)?")
-LIST_PARAMETERS = ("state", "query", "cursor")
+PAGE_PATH = re.compile(rf"/console(/({'|'.join(SECTIONS)})(/(new|[0-9a-f-]{{36}}(/ledger)?))?)?")
+LIST_PARAMETERS = ("state", "query", "from", "to", "sort", "order", "cursor")
 
 
 def get_page_path() -> str:

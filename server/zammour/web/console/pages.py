@@ -1,5 +1,6 @@
 """Rendering and paging helpers for the sections' views."""
 
+from collections.abc import Container
 from typing import Any
 
 from flask import abort, g, render_template, request
@@ -15,15 +16,26 @@ def render_page(template_name: str, **context: Any) -> ResponseReturnValue:
     return render_template(f"console/{template_name}", **context), status_code
 
 
-def render_section(section: str, page: Page[Any], **context: Any) -> ResponseReturnValue:
+def render_section(
+    section: str, page: Page[Any] | None = None, **context: Any
+) -> ResponseReturnValue:
+    return render_item_page(section, f"{section}.html", page=page, **context)
+
+
+def render_item_page(section: str, template_name: str, **context: Any) -> ResponseReturnValue:
+    """Render `template_name` beside the sidebar, in which `section` is selected."""
     return render_page(
-        f"{section}.html",
+        template_name,
         section=section,
-        page=page,
         reviewer=g.reviewer,
         pending_counts=get_pending_counts(),
         **context,
     )
+
+
+def get_choice_parameter(name: str, choices: Container[str], default: str) -> str:
+    value = request.args.get(name, default)
+    return value if value in choices else default
 
 
 def get_request_cursor() -> Cursor | None:

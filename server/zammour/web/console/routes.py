@@ -13,6 +13,7 @@ from zammour.core.locales import get_request_locale
 from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
 from zammour.web.console.access import authenticate_reviewer, require_reviewer
+from zammour.web.console.audit_display import get_subject_section, list_changes
 from zammour.web.console.errors import register_error_pages
 from zammour.web.console.idempotency import record_submission, replay_submission
 from zammour.web.console.navigation import get_page_path, get_pending_counts, keep_list_parameters
@@ -20,11 +21,16 @@ from zammour.web.console.sections import (
     alerts,
     applications,
     audit,
+    deliveries,
+    drivers,
     flags,
     gifts,
     holds,
     job_maps,
+    live_map,
+    overview,
     rides,
+    settings,
     sign_in,
     stores,
     tickets,
@@ -32,12 +38,15 @@ from zammour.web.console.sections import (
 )
 
 blueprint = Blueprint("console", __name__, url_prefix="/console", template_folder="templates")
-for section in (sign_in, applications, tickets, flags, holds, rides, stores, gifts, users, audit):
+for section in (
+    *(sign_in, overview, live_map, rides, deliveries, job_maps),
+    *(tickets, alerts, applications, flags, holds),
+    *(drivers, users, stores, gifts, settings, audit),
+):
     blueprint.register_blueprint(section.blueprint)
-blueprint.register_blueprint(alerts.blueprint)
-blueprint.register_blueprint(job_maps.blueprint)
 register_error_pages(blueprint)
-blueprint.add_app_template_global(uuid4)
+for template_global in (uuid4, get_subject_section, list_changes):
+    blueprint.add_app_template_global(template_global)
 blueprint.url_defaults(keep_list_parameters)
 
 csrf = CSRFProtect()
@@ -88,8 +97,8 @@ def provide_page_context() -> dict[str, Any]:
 
 @blueprint.get("/", strict_slashes=False)
 @require_reviewer
-def redirect_to_queue() -> ResponseReturnValue:
-    return redirect(url_for(".applications.show_applications"))
+def redirect_to_overview() -> ResponseReturnValue:
+    return redirect(url_for(".overview.show_overview"))
 
 
 @blueprint.get("/pending-counts")

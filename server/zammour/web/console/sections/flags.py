@@ -1,20 +1,15 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, url_for
+from flask import Blueprint
 from flask.typing import ResponseReturnValue
-from flask_babel import gettext
 
-from zammour.audit.models import AuditAction
-from zammour.audit.service import record_audit_entry
 from zammour.core.http.pagination import Page
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
-from zammour.deliveries.cancellation import close_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.jobs.deadlines import list_flagged_jobs
 from zammour.rides.models import Ride
 from zammour.web.console.access import require_reviewer
-from zammour.web.console.errors import report_api_error
 from zammour.web.console.pages import get_first_item, render_section
 
 blueprint = Blueprint("flags", __name__, url_prefix="/flags")
@@ -29,23 +24,6 @@ def show_flags(job_id: UUID | None = None) -> ResponseReturnValue:
     if job_id:
         job = db.session.get(Ride, job_id) or _get_picked_up_order(job_id)
     return render_section("flags", page, job=job)
-
-
-@blueprint.post("/<uuid:job_id>/<any(complete, cancel):outcome>")
-@require_reviewer
-def close_order(job_id: UUID, outcome: str) -> ResponseReturnValue:
-    order = _get_picked_up_order(job_id)
-    is_delivered = outcome == "complete"
-    with report_api_error():
-        close_delivery(order.id, is_delivered)
-        action = (
-            AuditAction.FLAGGED_ORDER_DELIVERED
-            if is_delivered
-            else AuditAction.FLAGGED_ORDER_CANCELLED
-        )
-        record_audit_entry(g.reviewer, action, order, order.store.owner)
-        flash(gettext("Order closed."))
-    return redirect(url_for(".show_flags", job_id=job_id))
 
 
 def _get_picked_up_order(order_id: UUID) -> DeliveryOrder:

@@ -74,7 +74,8 @@ class GiftForm(FlaskForm):
 
     def __init__(self, **options: Any) -> None:
         super().__init__(**options)
-        stores = db.session.scalars(select(Store).where(Store.is_gift_pickup).order_by(Store.name))
+        statement = select(Store).where(Store.is_gift_pickup, Store.closed_at.is_(None))
+        stores = db.session.scalars(statement.order_by(Store.name))
         self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
 
     def validate_store_ids(self, field: Field) -> None:
@@ -132,12 +133,12 @@ def update_gift(gift_id: UUID) -> ResponseReturnValue:
 
 
 def _save_gift(gift: Gift, form: GiftForm) -> None:
-    previous_values = _get_form_values(gift)
+    previous_values = _get_audited_values(gift)
     if form.removes_picture.data:
         catalogue.remove_picture(gift)
     total_count = form.stock.data + form.claimed_count.data
     catalogue.update_gift(gift.id, total_count=total_count, **form.build_gift_arguments())
-    if changes := describe_changes(previous_values, _get_form_values(gift)):
+    if changes := describe_changes(previous_values, _get_audited_values(gift)):
         record_audit_entry(
             g.reviewer, AuditAction.GIFT_UPDATED, gift, name=gift.name, changes=changes
         )
@@ -171,3 +172,7 @@ def _get_form_values(gift: Gift) -> dict[str, Any]:
         "store_ids": sorted(str(store.id) for store in gift.pickup_stores),
         "is_listed": gift.is_listed,
     }
+
+
+def _get_audited_values(gift: Gift) -> dict[str, Any]:
+    return _get_form_values(gift) | {"store_ids": [store.name for store in gift.pickup_stores]}

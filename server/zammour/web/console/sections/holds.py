@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, url_for
+from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext
 from sqlalchemy import select
@@ -46,4 +46,6 @@ def resolve_hold(award_id: UUID, outcome: str) -> ResponseReturnValue:
         action = AuditAction.HOLD_RELEASED if is_released else AuditAction.HOLD_DROPPED
         record_audit_entry(g.reviewer, action, award, award.user)
         flash(gettext("Points released.") if is_released else gettext("Points dropped."))
+    if user_id := request.args.get("user_id", type=UUID):
+        return redirect(url_for("console.users.show_users", user_id=user_id))
     return redirect(url_for(".show_holds", award_id=award_id))

@@ -37,7 +37,7 @@ class CodeForm(FlaskForm):
 @limit_sign_in_requests
 def request_code() -> ResponseReturnValue:
     if request.method == "GET" and is_reviewer_signed_in():
-        return redirect(url_for("console.redirect_to_queue"))
+        return redirect(url_for("console.redirect_to_overview"))
     form = PhoneForm()
     if form.validate_on_submit():
         with report_api_error(form.phone):

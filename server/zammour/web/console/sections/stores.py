@@ -21,11 +21,11 @@ from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.fields import PhoneField, TextField
+from zammour.web.console.fields import PhoneField, PublicPhoneField, TextField
 from zammour.web.console.labels import FIELDS
 from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
 from zammour.web.console.pasted_coordinates import parse_coordinate
-from zammour.web.console.search import build_store_conditions, get_search_words
+from zammour.web.console.search import build_name_conditions, get_search_words
 from zammour.web.formatting import format_phone
 
 MAX_NAME_LENGTH = 80
@@ -37,6 +37,7 @@ blueprint = Blueprint("stores", __name__, url_prefix="/stores")
 class StoreForm(FlaskForm):
     name = TextField(FIELDS["name"], MAX_NAME_LENGTH)
     owner_phone = PhoneField(FIELDS["owner_phone"])
+    public_phone = PublicPhoneField(FIELDS["public_phone"])
     location = TextField(FIELDS["location"], MAX_LOCATION_LENGTH)
     is_gift_pickup = BooleanField(FIELDS["is_gift_pickup"])
     checksum = HiddenField()
@@ -73,6 +74,7 @@ def create_store() -> ResponseReturnValue:
         return render_section("stores", _list_stores(), store=None, form=form)
 
     store = service.create_store(**_build_store_arguments(form))
+    store.phone = form.public_phone.data
     record_audit_entry(g.reviewer, AuditAction.STORE_CREATED, store, store.owner, name=store.name)
     return _redirect_to_store(store, gettext("Store added."))
 
@@ -92,6 +94,18 @@ def update_store(store_id: UUID) -> ResponseReturnValue:
             _save_store(store, form)
             return _redirect_to_store(store, gettext("Changes saved."))
     return _render_stores(store_id, form=form)
+
+
+@blueprint.post("/<uuid:store_id>/<any(close, reopen):change>")
+@require_reviewer
+def set_store_closed(store_id: UUID, change: str) -> ResponseReturnValue:
+    is_closed = change == "close"
+    with report_api_error():
+        store = service.set_store_closed(store_id, is_closed)
+        action = AuditAction.STORE_CLOSED if is_closed else AuditAction.STORE_REOPENED
+        record_audit_entry(g.reviewer, action, store, store.owner, name=store.name)
+        flash(gettext("Store closed.") if is_closed else gettext("Store reopened."))
+    return redirect(url_for(".show_stores", store_id=store_id))
 
 
 @blueprint.post("/<uuid:store_id>/staff")
@@ -132,14 +146,21 @@ def _save_store(store: Store, form: StoreForm) -> None:
     changes = describe_changes(_get_form_values(store), form.data)
     if not changes:
         return
+    previous_owner_id = store.owner_id
     service.update_store(store.id, **_build_store_arguments(form))
+    store.phone = form.public_phone.data
+    # The log refers to people by ID and holds no number of theirs, so deletion anonymises them.
+    if "public_phone" in changes:
+        changes["public_phone"] = [phone and f"…{phone[-3:]}" for phone in changes["public_phone"]]
+    if changes.pop("owner_phone", None):
+        changes["owner_id"] = [str(previous_owner_id), str(store.owner.id)]
     record_audit_entry(
         g.reviewer, AuditAction.STORE_UPDATED, store, store.owner, name=store.name, changes=changes
     )
 
 
 def _list_stores() -> Page[Store]:
-    conditions = build_store_conditions(get_search_words())
+    conditions = build_name_conditions(Store.name, get_search_words())
     statement = select(Store).where(*conditions).options(joinedload(Store.owner))
     return fetch_page(statement, get_request_cursor())
 
@@ -148,6 +169,7 @@ def _get_form_values(store: Store) -> dict[str, Any]:
     return {
         "name": store.name,
         "owner_phone": store.owner.phone,
+        "public_phone": store.phone,
         "location": f"{store.lat}, {store.lng}",
         "is_gift_pickup": store.is_gift_pickup,
     }
@@ -175,7 +197,10 @@ def _render_stores(
     if store is None:
         return render_section("stores", page, store=None, form=None)
     owner_phone = store.owner.phone and format_phone(store.owner.phone)
-    shown_values = _get_form_values(store) | {"owner_phone": owner_phone}
+    shown_values = _get_form_values(store) | {
+        "owner_phone": owner_phone,
+        "public_phone": store.phone and format_phone(store.phone),
+    }
     return render_section(
         "stores",
         page,

@@ -2,6 +2,30 @@
   mask-image: url("../vendor/icons/add.svg");
 }
 
+.icon-arrow-forward {
+  mask-image: url("../vendor/icons/arrow-forward.svg");
+}
+
+[dir="rtl"] .icon-arrow-forward {
+  transform: scaleX(-1);
+}
+
+.icon-caret {
+  mask-image: url("../vendor/icons/caret-down.svg");
+}
+
+.icon-cash {
+  mask-image: url("../vendor/icons/cash.svg");
+}
+
+.icon-download {
+  mask-image: url("../vendor/icons/download-outline.svg");
+}
+
+.icon-star {
+  mask-image: url("../vendor/icons/star.svg");
+}
+
 .icon-alert-circle {
   mask-image: url("../vendor/icons/alert-circle.svg");
 }
@@ -50,6 +74,26 @@
 
 .icon-rides {
   mask-image: url("../vendor/icons/navigate.svg");
+}
+
+.icon-overview {
+  mask-image: url("../vendor/icons/stats-chart.svg");
+}
+
+.icon-map {
+  mask-image: url("../vendor/icons/map.svg");
+}
+
+.icon-deliveries {
+  mask-image: url("../vendor/icons/cube.svg");
+}
+
+.icon-drivers {
+  mask-image: url("../vendor/icons/speedometer.svg");
+}
+
+.icon-settings {
+  mask-image: url("../vendor/icons/options.svg");
 }
 
 .icon-stores {

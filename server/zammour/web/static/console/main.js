@@ -7,7 +7,7 @@ import "./pending-counts.js";
 // A form with errors is rendered at its POST URL. Replace that history entry with the page's GET
 // URL, so that Reload and Back do not resubmit the form.
 const shell = document.querySelector("[data-page-path]");
-if (shell) history.replaceState(null, "", shell.dataset.pagePath + location.search);
+if (shell) history.replaceState(null, "", shell.dataset.pagePath + location.search + location.hash);
 
 for (const checkbox of document.querySelectorAll(".flag-toggle input")) {
   checkbox.addEventListener("change", () =>

@@ -7,7 +7,7 @@
 {% block list_item %}
   {% set caption = labels.UPDATE_KINDS[item.update_kind] if item.update_kind else item.town %}
   {% call lists.render_item(
-    url_for(".show_applications", application_id=item.id), item.full_name, caption, item == application, item.submitted_at
+    url_for(".show_applications", application_id=item.id), item.full_name, caption, item == application, item.submitted_at, user=item.user
   ) %}
     {{ display.render_badge("success", _("Corrected")) if item.resolved_flags }}
   {% endcall %}

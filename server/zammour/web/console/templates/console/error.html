@@ -10,7 +10,7 @@
 {% block content %}
   <p>{{ message }}</p>
   {% if status_code in [403, 404] %}
-    <a class="button button-primary" href="{{ url_for('console.redirect_to_queue') }}">{{ _("Open the console") }}</a>
+    <a class="button button-primary" href="{{ url_for('console.redirect_to_overview') }}">{{ _("Open the console") }}</a>
   {% else %}
     <a class="button button-primary" href="{{ page_path }}{{ build_query_string() }}">{{ _("Try again") }}</a>
   {% endif %}

@@ -9,7 +9,8 @@
     item.driver.user | format_user_name,
     _("Ride") if item.rider_id else _("Order %(number)s", number=item.number),
     item == job,
-    item.driver_silent_since
+    item.driver_silent_since,
+    user=item.driver.user
   ) %}{% endcall %}
 {% endblock %}
 

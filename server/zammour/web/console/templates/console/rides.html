@@ -1,20 +1,33 @@
-{% extends "console/layouts/list_detail.html" %}
+{% extends "console/layouts/job_list.html" %}
 {% import "console/macros/display.html" as display %}
-{% import "console/macros/lists.html" as lists %}
+{% import "console/macros/jobs.html" as jobs %}
 
-{% block list_item %}
-  {% call lists.render_item(
-    url_for(".show_rides", ride_id=item.id), item.rider | format_user_name, labels.RIDE_STATES[item.state], item == ride, item.created_at
-  ) %}
-    {{ display.render_badge("danger", _("Rider left")) if item.rider_left_at }}
-  {% endcall %}
+{% block headings %}
+  <th>{{ _("Trip") }}</th>
+  <th>{{ _("Rider") }}</th>
+  <th>{{ _("Driver") }}</th>
+  <th>{{ _("Status") }}</th>
+  <th class="numeric">{{ _("Fare, LBP") }}</th>
 {% endblock %}
 
-{% block detail %}
-  <h2 class="title"><bdi>{{ ride.rider | format_user_name }}</bdi></h2>
-  {% include "console/partials/ride.html" %}
+{% block cells %}
+  <td>
+    <a class="row-link" href="{{ url_for('.show_ride', ride_id=job.id) }}">
+      <strong>{{ jobs.render_trip(job.pickup_name[locale], job.destination_name[locale]) }}</strong>
+      <span class="secondary">{{ job.created_at | format_datetime }}</span>
+    </a>
+  </td>
+  <td data-label="{{ _('Rider') }}">{{ display.render_user_name(job.rider) }}</td>
+  <td data-label="{{ _('Driver') }}">{{ jobs.render_driver_cell(job.driver) }}</td>
+  <td data-label="{{ _('Status') }}">
+    {{ display.render_state_badge(job.state, labels.RIDE_STATES) }}
+    {{ display.render_badge("danger", _("Rider left")) if job.rider_left_at }}
+  </td>
+  <td class="numeric" data-label="{{ _('Fare, LBP') }}">
+    {{ (job.final_fare_lbp or job.est_fare_lbp) | format_number if job.state not in ("cancelled", "expired") else "–" }}
+  </td>
 {% endblock %}
 
 {% block empty_state %}
-  {{ display.render_empty_state("road", _("No active rides"), _("Rides that have not ended appear here, oldest first.")) }}
+  {{ display.render_empty_state("road", _("No rides yet"), _("Every ride appears here from the moment it is requested.")) }}
 {% endblock %}

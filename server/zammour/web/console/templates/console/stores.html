@@ -18,9 +18,13 @@
 
 {% block list_item %}
   {% call lists.render_item(
-    url_for(".show_stores", store_id=item.id), item.name, item.owner | format_user_name, item == store, icon="stores"
+    url_for(".show_stores", store_id=item.id), item.name, item.owner | format_user_name, item == store, icon="stores", user=item.owner
   ) %}
-    {{ display.render_badge("success", _("Gifts")) if item.is_gift_pickup }}
+    {% if item.closed_at %}
+      {{ display.render_badge("neutral", _("Closed")) }}
+    {% elif item.is_gift_pickup %}
+      {{ display.render_badge("success", _("Gifts")) }}
+    {% endif %}
   {% endcall %}
 {% endblock %}
 

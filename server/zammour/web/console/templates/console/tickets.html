@@ -7,7 +7,7 @@
 {% block list_item %}
   {% set caption = item.body | isolate_phone_numbers or labels.TICKET_DESCRIPTIONS[item.kind] %}
   {% call lists.render_item(
-    url_for(".show_tickets", ticket_id=item.id), item.user | format_user_name, caption, item == ticket, item.created_at
+    url_for(".show_tickets", ticket_id=item.id), item.user | format_user_name, caption, item == ticket, item.created_at, user=item.user
   ) %}
     {% if item.kind == "alert" %}
       {{ display.render_badge("danger", _("Alert")) }}

@@ -6,6 +6,7 @@
   <link rel="stylesheet" href="{{ url_for('static', filename='console/components.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/list-detail.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/forms.css') }}">
+  <link rel="stylesheet" href="{{ url_for('static', filename='console/operations.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/sections.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/icons.css') }}">
   <link rel="stylesheet" href="{{ url_for('static', filename='console/alerts.css') }}">

@@ -6,6 +6,8 @@
   "completed": "success",
   "delivered": "success",
   "released": "success",
+  "collected": "success",
+  "declined": "neutral",
   "dropped": "neutral",
   "rejected": "danger",
   "cancelled": "neutral",
@@ -42,8 +44,16 @@
   <bdi class="unbroken" dir="ltr">{{ phone | format_phone }}</bdi>
 {%- endmacro %}
 
+{% macro render_suspension_badge(user) -%}
+  {% if user.suspended_at %} {{ render_badge("danger", _("Suspended")) }}{% endif %}
+{%- endmacro %}
+
+{% macro render_user_name(user) -%}
+  <bdi>{{ user | format_user_name }}</bdi>{{ render_suspension_badge(user) }}
+{%- endmacro %}
+
 {% macro render_user_link(user) -%}
-  <a href="{{ url_for('console.users.show_users', user_id=user.id) }}"><bdi>{{ user | format_user_name }}</bdi></a>
+  <a href="{{ url_for('console.users.show_users', user_id=user.id) }}"><bdi>{{ user | format_user_name }}</bdi></a>{{ render_suspension_badge(user) }}
 {%- endmacro %}
 
 {# The line below a name. An account without a name already shows its phone as the name. #}
@@ -74,6 +84,7 @@
         </p>
       {% endif %}
     </div>
+    {{ render_suspension_badge(user) }}
     {{ caller() }}
   </div>
 {%- endmacro %}
@@ -87,10 +98,11 @@
   </div>
 {%- endmacro %}
 
-{# The caller gives the <thead> and <tbody>. A cell with a number takes the class "numeric". #}
-{% macro render_table(title=none) -%}
+{# The caller gives the <thead> and <tbody>. A cell with a number takes the class "numeric".
+   On a phone the table scrolls, or with `is_stacked` shows each row as a block. #}
+{% macro render_table(title=none, is_stacked=false) -%}
   <div class="card table-card" tabindex="0">
-    <table class="table">
+    <table class="table{{ ' table-stacked' if is_stacked }}">
       {% if title %}<caption class="heading">{{ title }}</caption>{% endif %}
       {{ caller() }}
     </table>

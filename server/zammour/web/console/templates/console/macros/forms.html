@@ -36,7 +36,7 @@
 
 {% macro render_checkbox(field, hint=none) -%}
   <label class="checkbox">
-    {{ field() }}
+    {{ field(**kwargs) }}
     <span>
       {{ field.label.text }}
       {% if hint %}<span class="secondary">{{ hint }}</span>{% endif %}

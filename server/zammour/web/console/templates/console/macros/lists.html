@@ -10,6 +10,26 @@
   </nav>
 {%- endmacro %}
 
+{# Like render_tabs, but the links keep the page's other parameters. #}
+{% macro render_parameter_tabs(title, parameter_name, labels_by_value, current_value) -%}
+  <nav class="tabs" aria-label="{{ title }}">
+    {% for value, label in labels_by_value.items() %}
+      <a href="{{ build_query_string(cursor=none, **{parameter_name: value}) }}"{% if value == current_value %} aria-current="true"{% endif %}>{{ label }}</a>
+    {% endfor %}
+  </nav>
+{%- endmacro %}
+
+{# One line of a <ul class="link-list">. Without `url` it is not a link. #}
+{% macro render_link_item(url, icon, tone, title, caption) -%}
+  {% set tag = "a" if url else "span" %}
+  <li>
+    <{{ tag }} class="list-item"{{ {"href": url} | xmlattr }}>
+      <span class="icon-tile tone-{{ tone }}">{{ render_icon(icon) }}</span>
+      <span class="list-item-text"><strong><bdi>{{ title }}</bdi></strong><span class="secondary">{{ caption }}</span></span>
+    </{{ tag }}>
+  </li>
+{%- endmacro %}
+
 {% macro render_search(path, label) -%}
   <form class="search" role="search" action="{{ path }}">
     <input class="input" type="search" name="query" value="{{ request.args.get('query', '') }}" placeholder="{{ label }}" aria-label="{{ label }}">
@@ -17,8 +37,9 @@
   </form>
 {%- endmacro %}
 
-{# The tile shows `picture_url`, or else `icon`, or else the initial of `title`. The caller gives a badge. #}
-{% macro render_item(url, title, caption, is_selected, time=none, icon=none, picture_url=none) -%}
+{# The tile shows `picture_url`, or else `icon`, or else the initial of `title`. The caller gives a badge.
+   The item is marked if `user` is suspended. #}
+{% macro render_item(url, title, caption, is_selected, time=none, icon=none, picture_url=none, user=none) -%}
   <li>
     <a class="list-item" href="{{ url }}"{% if is_selected %} aria-current="true"{% endif %}>
       {% if picture_url %}
@@ -34,6 +55,7 @@
       </span>
       <span class="list-item-status">
         {% if time %}<span title="{{ time | format_datetime }}">{{ time | format_relative_time }}</span>{% endif %}
+        {{ display.render_suspension_badge(user) if user }}
         {{ caller() }}
       </span>
     </a>

@@ -71,7 +71,7 @@
 {% if ride %}
   <div class="divided">
     <div class="row spread">
-      <a href="{{ url_for('console.rides.show_rides', ride_id=ride.id) }}"><strong>{{ _("Ride") }}</strong></a>
+      <a href="{{ url_for('console.rides.show_ride', ride_id=ride.id) }}"><strong>{{ _("Ride") }}</strong></a>
       {{ display.render_badge("warning", _("Rider left the ride")) if ride.rider_left_at else display.render_state_badge(ride.state, labels.RIDE_STATES) }}
     </div>
     <dl class="route">

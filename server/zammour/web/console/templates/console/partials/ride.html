@@ -1,6 +1,7 @@
 {# Shows `ride`. Closing it returns to `ticket`, if the page has one. #}
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/forms.html" as forms %}
+{% import "console/macros/jobs.html" as jobs %}
 
 {% set ticket_id = ticket.id if ticket else none %}
 
@@ -10,16 +11,7 @@
     {{ display.render_state_badge(ride.state, labels.RIDE_STATES) }}
   </div>
   <div class="columns">
-    <dl class="route">
-      <div>
-        <dt class="secondary">{{ _("Pickup") }}</dt>
-        <dd><strong><bdi>{{ ride.pickup_name[locale] }}</bdi></strong></dd>
-      </div>
-      <div>
-        <dt class="secondary">{{ _("Destination") }}</dt>
-        <dd><strong><bdi>{{ ride.destination_name[locale] }}</bdi></strong></dd>
-      </div>
-    </dl>
+    {{ jobs.render_route(ride.pickup_name[locale], ride.destination_name[locale]) }}
     <dl class="fare">
       <dt class="secondary">{{ _("Final fare") if ride.final_fare_lbp else _("Estimated fare") }}</dt>
       <dd class="title">{{ (ride.final_fare_lbp or ride.est_fare_lbp) | format_money }}</dd>
@@ -44,21 +36,20 @@
       {% for reason in ride.rating_reasons %}{{ display.render_badge("warning", labels.RATING_REASONS[reason]) }}{% endfor %}
     </p>
   {% endif %}
-  <ol class="timeline">
-    {% for label, time in [
-      (_("Requested"), ride.created_at),
-      (_("Accepted by the driver"), ride.assigned_at),
-      (_("Driver at pickup"), ride.arrived_at),
-      (_("Started"), ride.started_at),
-      (_("Rider left the ride"), ride.rider_left_at),
-      (_("Reached the destination"), ride.dropped_off_at if ride.dropped_off_at != ride.rider_left_at),
-      (labels.RIDE_STATES[ride.state], ride.ended_at),
-    ] if time %}
-      <li><span class="fill">{{ label }}</span><span class="secondary">{{ time | format_datetime }}</span></li>
-    {% endfor %}
-  </ol>
-  {% if ride.cancel_reason in labels.RIDE_CANCEL_REASONS %}
-    <p class="secondary">{{ labels.RIDE_CANCEL_REASONS[ride.cancel_reason] }}</p>
+  {{ jobs.render_timeline([
+    (_("Requested"), ride.created_at),
+    (_("Accepted by the driver"), ride.assigned_at),
+    (_("Driver at pickup"), ride.arrived_at),
+    (_("Started"), ride.started_at),
+    (_("Rider left the ride"), ride.rider_left_at),
+    (_("Reached the destination"), ride.dropped_off_at if ride.dropped_off_at != ride.rider_left_at),
+    (labels.RIDE_CANCELLATIONS.get(ride.cancelled_by) or labels.RIDE_STATES[ride.state], ride.ended_at),
+  ]) }}
+  {% for reason in [labels.RIDE_CANCEL_REASONS.get(ride.cancel_reason), ride.cancel_note] if reason %}
+    <p class="message" dir="auto">{{ reason }}</p>
+  {% endfor %}
+  {% if section != "rides" %}
+    <a class="link-button" href="{{ url_for('console.rides.show_ride', ride_id=ride.id) }}">{{ _("View the fare, map and chat") }}</a>
   {% endif %}
   {% if ride.passenger_name %}
     <p>{{ _("Booked for:") }} <bdi>{{ ride.passenger_name }}</bdi> <a href="tel:{{ ride.passenger_phone }}" dir="ltr">{{ ride.passenger_phone }}</a></p>

@@ -1,7 +1,28 @@
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/forms.html" as forms %}
 
-<h2 class="title"><bdi>{{ store.name if store else _("New store") }}</bdi></h2>
+<div class="row">
+  <div class="fill">
+    <h2 class="title"><bdi>{{ store.name if store else _("New store") }}</bdi></h2>
+    {% if store %}<p class="secondary">{{ display.render_user_link(store.owner) }}</p>{% endif %}
+  </div>
+  {% if store and store.closed_at %}
+    {% call forms.render_confirmed_action(
+      "reopen-store", _("Reopen store"), _("Reopen this store?"), url_for(".set_store_closed", store_id=store.id, change="reopen"), tone="neutral"
+    ) %}
+      <p>{{ _("It takes orders and gift reservations again.") }}</p>
+    {% endcall %}
+  {% elif store %}
+    {% call forms.render_confirmed_action(
+      "close-store", _("Close store"), _("Close this store?"), url_for(".set_store_closed", store_id=store.id, change="close")
+    ) %}
+      <p>{{ _("It takes no new orders or gift reservations. Those that exist continue.") }}</p>
+    {% endcall %}
+  {% endif %}
+</div>
+{% if store and store.closed_at %}
+  {{ display.render_notice("warning", _("Closed since %(time)s", time=store.closed_at | format_datetime)) }}
+{% endif %}
 {% if store and not store.owner.phone %}
   {{ display.render_notice("warning", _("The owner deleted their account. Enter a new owner's number.")) }}
 {% endif %}
@@ -12,6 +33,7 @@
     <div class="stack">
       {{ forms.render_field(form.name, _("Add each branch as a store of its own."), dir="auto") }}
       {{ forms.render_field(form.owner_phone, _("The owner signs in to the app with this number.")) }}
+      {{ forms.render_field(form.public_phone, _("Optional. Drivers and customers can call it.")) }}
       {{ forms.render_field(
         form.location,
         _("Click the map, or paste coordinates or a full map link."),

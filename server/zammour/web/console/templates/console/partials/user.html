@@ -66,7 +66,7 @@
 {% if active_ride %}
   <p class="notice tone-brand">
     {{ render_icon("rides") }}<span class="fill">{{ _("This account has an active ride.") }}</span>
-    <a href="{{ url_for('console.rides.show_rides', ride_id=active_ride.id) }}">{{ _("View ride") }}</a>
+    <a href="{{ url_for('console.rides.show_ride', ride_id=active_ride.id) }}">{{ _("View ride") }}</a>
   </p>
 {% endif %}
 
@@ -88,7 +88,8 @@
   <h3 class="heading">{{ _("Roles") }}</h3>
   {% set vehicle %}
     {% if driver %}
-      <bdi class="plate" dir="ltr">{{ driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[driver.vehicle_colour] }}
+      <bdi class="plate" dir="ltr">{{ driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[driver.vehicle_colour] }} ·
+      <a href="{{ url_for('console.drivers.show_driver', driver_id=user.id) }}">{{ _("View driver") }}</a>
     {% else %}
       {{ _("A driver needs an approved application first.") }}
     {% endif %}
@@ -98,6 +99,8 @@
   {{ render_role("counter", "gifts", render_store_links(counter_stores)) }}
   {{ render_role("reviewer", "applications", _("Can use this whole console, and see applicants' documents."), is_editable=user.id != reviewer.id) }}
 </div>
+
+{% include "console/partials/user_rewards.html" %}
 
 {% if audit_page.items %}
   {% with entries = audit_page.items %}{% include "console/partials/audit_table.html" %}{% endwith %}

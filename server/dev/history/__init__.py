@@ -1,0 +1,1 @@
+"""A month of finished jobs for the console. `npm run dev` seeds it, and test servers do not."""

@@ -1,0 +1,123 @@
+import csv
+import io
+from datetime import datetime
+
+import pytest
+
+from dev.factories.accounts import create_user
+from dev.factories.deliveries import create_delivery
+from dev.factories.drivers import create_driver
+from dev.factories.rides import HAMRA, create_ride
+from dev.factories.stores import create_store
+from tests.helpers.console import get_ids, get_listed_ids
+from zammour.web.console import csv_export
+
+
+def download_rows(console, path="/console/rides/export.csv"):
+    text = console.get(path, buffered=True).data.decode("utf-8-sig")
+    return list(csv.DictReader(io.StringIO(text, newline="")))
+
+
+def test_rides_are_listed_newest_first(console):
+    rides = [create_ride(state="completed"), create_ride()]
+
+    assert get_listed_ids(console, "/console/rides") == get_ids(reversed(rides))
+
+
+@pytest.mark.parametrize(
+    ("tab", "state"),
+    [
+        ("active", "accepted"),
+        ("completed", "completed"),
+        ("cancelled", "cancelled"),
+        ("unanswered", "expired"),
+    ],
+)
+def test_rides_are_filtered_by_state(console, tab, state):
+    rides = {
+        name: create_ride(state=name) for name in ("accepted", "completed", "cancelled", "expired")
+    }
+
+    assert get_listed_ids(console, f"/console/rides?state={tab}") == get_ids([rides[state]])
+
+
+def test_date_filter_covers_whole_beirut_days(console):
+    times = ("06-08T23:59", "06-09T00:00", "06-09T23:59", "06-10T00:00")
+    rides = [create_ride(created_at=datetime.fromisoformat(f"2026-{time}+03:00")) for time in times]
+
+    listed_ids = get_listed_ids(console, "/console/rides?from=2026-06-09&to=2026-06-09")
+
+    assert listed_ids == get_ids([rides[2], rides[1]])
+
+
+@pytest.mark.parametrize("query", ["احمد", "walid", "03 555 666", "b204817", "٢٠٤٨١٧"])
+def test_rides_are_found_by_name_phone_or_plate(console, query):
+    create_ride()
+    rider = create_user(name="أحمد حيدر", phone="+9613555666")
+    ride = create_ride(rider=rider, driver=create_driver(name="Walid Karam"))
+    ride.driver.plate = "B 204817"
+
+    assert get_listed_ids(console, f"/console/rides?query={query}") == get_ids([ride])
+
+
+@pytest.mark.parametrize("query", ["dalia", "76 555 666", "cedar"])
+def test_orders_are_found_by_customer_or_store(console, query):
+    create_delivery()
+    store = create_store(name="Cedar Books", coordinate=HAMRA)
+    order = create_delivery(store=store, customer_name="Dalia Rizk", customer_phone="+96176555666")
+
+    assert get_listed_ids(console, f"/console/deliveries?query={query}") == get_ids([order])
+
+
+def test_export_marks_arabic_as_utf8(console):
+    create_ride(rider=create_user(name="فاطمة حيدر"))
+
+    data = console.get("/console/rides/export.csv", buffered=True).data
+
+    assert data.startswith(b"\xef\xbb\xbf")
+    assert "فاطمة حيدر".encode() in data
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_cell"),
+    [
+        ("=SUM(A1)", "'=SUM(A1)"),
+        ("+Maya", "'+Maya"),
+        ("-Maya", "'-Maya"),
+        (" @Maya", "' @Maya"),
+        ("Maya;=A1", "Maya;'=A1"),
+        ("007", "'007"),
+        ("1/2", "'1/2"),
+        ('Maya, "M"\nKhoury', 'Maya, "M"\nKhoury'),
+    ],
+)
+def test_export_keeps_user_text_as_text(console, name, expected_cell):
+    create_ride(rider=create_user(name=name))
+
+    assert [row["Rider"] for row in download_rows(console)] == [expected_cell]
+
+
+def test_exported_phone_is_neither_number_nor_formula(console):
+    create_delivery(customer_phone="+9613123456")
+
+    [row] = download_rows(console, "/console/deliveries/export.csv")
+
+    assert row["Customer's phone"] == "(+961) 3 123 456"
+
+
+def test_export_has_local_times_and_plain_amounts(console):
+    create_ride(state="completed", created_at=datetime.fromisoformat("2026-06-08T21:30Z"))
+
+    [row] = download_rows(console)
+
+    assert (row["Requested"], row["Fare, LBP"]) == ("2026-06-09 00:30:00", "220000")
+
+
+def test_export_applies_filters_across_batches(console, monkeypatch):
+    monkeypatch.setattr(csv_export, "BATCH_SIZE", 2)
+    create_ride(state="cancelled")
+    rides = [create_ride(state="completed") for _ in range(5)]
+
+    rows = download_rows(console, "/console/rides/export.csv?state=completed")
+
+    assert [row["Reference"] for row in rows] == get_ids(reversed(rides))

@@ -1,0 +1,75 @@
+"""Filters the lists of rides and deliveries by `state`, `from`, `to` and `query`."""
+
+from datetime import date
+
+from flask import abort, request
+from sqlalchemy import ColumnElement, and_, select
+
+from zammour.core.runtime.clock import get_day_end, get_day_start
+from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
+from zammour.rides.models import Ride, RideState
+from zammour.stores.models import Store
+from zammour.web.console import search
+
+YEAR_RANGE = range(2000, 2100)
+
+# The keys are those of labels.JOB_FILTERS.
+RIDE_STATE_CONDITIONS = {
+    "active": Ride.ended_at.is_(None),
+    "completed": Ride.state == RideState.COMPLETED,
+    "cancelled": Ride.state == RideState.CANCELLED,
+    "unanswered": Ride.state == RideState.EXPIRED,
+}
+ORDER_STATE_CONDITIONS = {
+    "active": DeliveryOrder.ended_at.is_(None),
+    "completed": DeliveryOrder.state == DeliveryState.DELIVERED,
+    "cancelled": DeliveryOrder.state.in_([DeliveryState.CANCELLED, DeliveryState.DECLINED]),
+    "unanswered": DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER,
+}
+
+
+def build_ride_conditions() -> list[ColumnElement[bool]]:
+    conditions = _build_state_and_date_conditions(Ride, RIDE_STATE_CONDITIONS)
+    if words := search.get_search_words():
+        user_ids = search.find_matching_user_ids(words)
+        conditions.append(Ride.rider_id.in_(user_ids) | Ride.driver_id.in_(user_ids))
+    return conditions
+
+
+def build_order_conditions() -> list[ColumnElement[bool]]:
+    conditions = _build_state_and_date_conditions(DeliveryOrder, ORDER_STATE_CONDITIONS)
+    if words := search.get_search_words():
+        user_ids = search.find_matching_user_ids(words)
+        store_ids = select(Store.id).where(*search.build_name_conditions(Store.name, words))
+        phone_digits = search.parse_phone_digits(words)
+        conditions.append(
+            DeliveryOrder.owner_id.in_(user_ids)
+            | DeliveryOrder.driver_id.in_(user_ids)
+            | DeliveryOrder.store_id.in_(store_ids)
+            | (
+                DeliveryOrder.customer_phone.contains(phone_digits)
+                if phone_digits
+                else and_(*search.build_name_conditions(DeliveryOrder.customer_name, words))
+            )
+        )
+    return conditions
+
+
+def _build_state_and_date_conditions(
+    model: type[Ride | DeliveryOrder], conditions_by_state: dict[str, ColumnElement[bool]]
+) -> list[ColumnElement[bool]]:
+    conditions = []
+    if (state := request.args.get("state", "")) in conditions_by_state:
+        conditions.append(conditions_by_state[state])
+    if first_day := _parse_date_parameter("from"):
+        conditions.append(model.created_at >= get_day_start(first_day))
+    if last_day := _parse_date_parameter("to"):
+        conditions.append(model.created_at < get_day_end(last_day))
+    return conditions
+
+
+def _parse_date_parameter(name: str) -> date | None:
+    if not request.args.get(name):
+        return None
+    day = request.args.get(name, type=date.fromisoformat)
+    return day if day and day.year in YEAR_RANGE else abort(404)

@@ -1,0 +1,33 @@
+{% extends "console/layouts/job_list.html" %}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/jobs.html" as jobs %}
+
+{% block headings %}
+  <th>{{ _("Order") }}</th>
+  <th>{{ _("Customer") }}</th>
+  <th>{{ _("Driver") }}</th>
+  <th>{{ _("Status") }}</th>
+  <th class="numeric">{{ _("Fee, LBP") }}</th>
+{% endblock %}
+
+{% block cells %}
+  <td>
+    <a class="row-link" href="{{ url_for('.show_delivery', delivery_id=job.id) }}">
+      <strong><bdi>{{ job.store.name }}</bdi> · {{ _("Order %(number)s", number=job.number) }}</strong>
+      <span class="secondary">{{ job.created_at | format_datetime }}</span>
+    </a>
+  </td>
+  <td data-label="{{ _('Customer') }}">
+    <bdi>{{ job.customer_name or "–" }}</bdi>
+    {% if job.destination_name %}<p class="secondary"><bdi>{{ job.destination_name[locale] }}</bdi></p>{% endif %}
+  </td>
+  <td data-label="{{ _('Driver') }}">{{ jobs.render_driver_cell(job.driver) if job.driver else "–" }}</td>
+  <td data-label="{{ _('Status') }}">{{ display.render_state_badge(job.state, labels.DELIVERY_STATES) }}</td>
+  <td class="numeric" data-label="{{ _('Fee, LBP') }}">
+    {{ job.fee_lbp | format_number if job.fee_lbp and job.state not in ("cancelled", "declined") else "–" }}
+  </td>
+{% endblock %}
+
+{% block empty_state %}
+  {{ display.render_empty_state("storefront", _("No deliveries yet"), _("Every order appears here from the moment a store creates it.")) }}
+{% endblock %}

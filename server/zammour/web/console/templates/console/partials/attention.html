@@ -1,0 +1,44 @@
+{% import "console/macros/lists.html" as lists %}
+
+{% set items %}
+  {% if open_alerts %}
+    {% set alert = open_alerts[0] %}
+    {% set caption %}<bdi>{{ alert.user | format_user_name }}</bdi> · {{ alert.created_at | format_age }}{% endset %}
+    {{ lists.render_link_item(
+      url_for("console.tickets.show_tickets", ticket_id=alert.id), "shield", "danger",
+      ngettext("%(num)s safety alert", "%(num)s safety alerts", open_alerts | length), caption
+    ) }}
+  {% endif %}
+  {{ lists.render_link_item(
+    none, "alert-circle", "danger", _("The background worker is silent"), _("Orders find no driver until it is restarted.")
+  ) if is_worker_silent }}
+  {% if silent_jobs %}
+    {{ lists.render_link_item(
+      url_for("console.flags.show_flags", job_id=silent_jobs[0].id) if silent_jobs[0].is_flagged
+        else url_for("console.rides.show_ride", ride_id=silent_jobs[0].id) if silent_jobs[0].rider_id
+        else url_for("console.deliveries.show_delivery", delivery_id=silent_jobs[0].id),
+      "holds", "warning",
+      ngettext("%(num)s silent job", "%(num)s silent jobs", silent_jobs | length),
+      _("Last position:") ~ " " ~ silent_jobs[0].driver_silent_since | format_relative_time
+    ) }}
+  {% endif %}
+  {{ lists.render_link_item(
+    url_for("console.holds.show_holds"), "flag", "warning",
+    ngettext("%(num)s award of points on hold", "%(num)s awards of points on hold", pending_counts.holds), _("Too fast to be real")
+  ) if pending_counts.holds }}
+  {{ lists.render_link_item(
+    url_for("console.drivers.show_drivers", state="owing"), "cash", "warning",
+    ngettext("%(num)s driver owes cash", "%(num)s drivers owe cash", overdue_debt_count), _("For over two days")
+  ) if overdue_debt_count }}
+  {{ lists.render_link_item(
+    url_for("console.drivers.show_drivers", state="expiring"), "applications", "neutral",
+    ngettext("%(num)s licence to renew", "%(num)s licences to renew", expiring_licence_count), _("Expired, or within 30 days of it")
+  ) if expiring_licence_count }}
+{% endset %}
+
+<section class="card stack attention">
+  <h2 class="heading">{{ _("Needs attention") }}</h2>
+  <ul class="link-list">
+    {{ items | trim or lists.render_link_item(none, "checkmark-circle", "success", _("Nothing right now"), _("Alerts and overdue work appear here.")) }}
+  </ul>
+</section>

@@ -1,0 +1,55 @@
+{# The live map's panel for `ride`, `order` or a free `driver`. #}
+{% import "console/macros/display.html" as display %}
+{% import "console/macros/drivers.html" as drivers %}
+{% import "console/macros/jobs.html" as jobs %}
+{% from "macros.html" import render_icon %}
+
+{% macro render_contact(user, role_label) %}
+  <div class="row">
+    {{ display.render_person(user, role_label) }}
+    {% if user.phone %}
+      <a class="icon-tile tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
+    {% endif %}
+  </div>
+{% endmacro %}
+
+<div class="row">
+  <a class="button icon-button" href="#" aria-label="{{ _('Back to the list') }}">{{ render_icon("arrow-back") }}</a>
+  {% if ride %}
+    <h2 class="fill">{{ _("Ride") }}</h2>
+    {{ display.render_state_badge(ride.state, labels.RIDE_STATES) }}
+  {% elif order %}
+    <h2 class="fill">{{ _("Order %(number)s", number=order.number) }}</h2>
+    {{ display.render_state_badge(order.state, labels.DELIVERY_STATES) }}
+  {% else %}
+    <h2 class="fill">{{ _("Driver") }}</h2>
+    {{ drivers.render_status_badges(driver) }}
+  {% endif %}
+</div>
+
+{% if position %}
+  <div class="position-card">
+    <p class="secondary">{{ _("Last position:") }} {{ position.recorded_at | format_age }}</p>
+    <p><strong><bdi>{{ address.name[locale] }}</bdi></strong></p>
+    <p class="secondary"><bdi>{{ address.area[locale] }}</bdi> · <bdi dir="ltr">{{ "%.4f, %.4f" | format(*position.coordinate) }}</bdi></p>
+  </div>
+{% endif %}
+
+{{ render_contact(ride.rider, _("Rider")) if ride }}
+{{ render_contact(order.store.owner, _("Store owner")) if order }}
+{% if driver %}
+  <div>
+    {{ render_contact(driver.user, _("Driver")) }}
+    <p class="driver-details secondary"><span><bdi class="plate" dir="ltr">{{ driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[driver.vehicle_colour] }}</span></p>
+  </div>
+{% endif %}
+
+{% if ride or order %}
+  <div class="divided">
+    {{ jobs.render_route(ride.pickup_name[locale] if ride else order.store.name, (ride or order).destination_name[locale]) }}
+  </div>
+{% endif %}
+
+{% if ride %}<a class="button" href="{{ url_for('console.rides.show_ride', ride_id=ride.id) }}">{{ _("View ride") }}</a>{% endif %}
+{% if order %}<a class="button" href="{{ url_for('console.deliveries.show_delivery', delivery_id=order.id) }}">{{ _("View order") }}</a>{% endif %}
+{% if driver %}<a class="button" href="{{ url_for('console.drivers.show_driver', driver_id=driver.user_id) }}">{{ _("View driver") }}</a>{% endif %}

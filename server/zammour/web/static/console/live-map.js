@@ -1,0 +1,55 @@
+// Polls the fleet and the side panel. The URL's fragment is the ID of the selected job or driver.
+import { createBasemap } from "../basemap.js";
+import { createFollowingCamera } from "../pages/map/camera.js";
+import { createFleetLayer } from "./fleet-layer.js";
+import { createJobLayer } from "./job-layer.js";
+import { fetchJson } from "./requests.js";
+
+const REFRESH_INTERVAL_MS = 5000;
+const LEBANON_BOUNDS = [35.1, 33.05, 36.62, 34.69];
+
+const container = document.querySelector("#live-map .job-map");
+const panel = document.querySelector("#live-map .map-panel");
+const map = createBasemap(container.querySelector(".map"), { bounds: LEBANON_BOUNDS });
+await map.once("style.load");
+
+const camera = createFollowingCamera(map, container.querySelector(".recenter-button"));
+const jobLayer = createJobLayer(map);
+const fleetLayer = createFleetLayer(map, {
+  filters: [...container.querySelectorAll(".marker-filter")],
+  onSelect: (subjectId) => (location.hash = subjectId),
+});
+let markers = [];
+let panelHtml;
+
+async function refreshMarkers() {
+  const body = await fetchJson("/console/map/markers");
+  document.getElementById("map-offline").hidden = Boolean(body);
+  if (!body) return;
+  markers = body.markers.map(([subjectId, state, lat, lng]) => ({ subjectId, state, lat, lng }));
+  fleetLayer.setMarkers(markers);
+}
+
+/** With `isNewSelection`, a selected job is framed even if the reviewer has moved the map. */
+async function refreshSelection({ isNewSelection }) {
+  const { hash } = location;
+  const body = await fetchJson(`/console/map/panel/${encodeURIComponent(hash.slice(1))}`);
+  if (!body || hash !== location.hash) return;
+  // Replacing unchanged content would lose the focus and the selected text.
+  if (body.html !== panelHtml) panel.innerHTML = panelHtml = body.html;
+  const jobCoordinates = jobLayer.drawJob(body.jobMap ?? {});
+  camera.setFocus(body.jobMap ? jobCoordinates : markers);
+  if (body.jobMap && isNewSelection) camera.setFollowing(true);
+}
+
+async function pollServer() {
+  if (!document.hidden) {
+    await refreshMarkers();
+    await refreshSelection({ isNewSelection: false });
+    map.once("idle", () => (container.dataset.mapState = "idle"));
+  }
+  setTimeout(pollServer, REFRESH_INTERVAL_MS);
+}
+
+window.addEventListener("hashchange", () => refreshSelection({ isNewSelection: true }));
+pollServer();
