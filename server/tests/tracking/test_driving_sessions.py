@@ -88,6 +88,19 @@ def test_idle_phone_does_not_replace_silent_phone(idle_phone):
     assert upload_fix(idle_phone, HAMRA).status_code == 409
 
 
+def test_idle_phone_replaces_phone_that_is_silent_for_an_hour(idle_phone):
+    advance_clock(minutes=61)
+
+    assert upload_fix(idle_phone, HAMRA).status_code == 200
+
+
+def test_idle_phone_never_replaces_silent_phone_during_job(driver, idle_phone):
+    create_ride(state="in_progress", driver=driver)
+    advance_clock(minutes=61)
+
+    assert upload_fix(idle_phone, HAMRA).status_code == 409
+
+
 def test_new_sign_in_replaces_silent_phone(driver):
     advance_clock(minutes=2)
 

@@ -19,8 +19,10 @@ from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.dispatch.assignment_cache import invalidate_assignment, read_cached_assignments
 from zammour.drivers.live_positions import delete_live_position, find_seen_timestamp, save_tracks
-from zammour.drivers.models import DriverProfile
+from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.service import lock_driver_profile, publish_driver_profile
+
+IDLE_TAKEOVER_SECONDS = 3_600
 
 
 def require_driver_session(view: View) -> View:
@@ -78,8 +80,11 @@ def claim_driving_session(claims: TokenClaims) -> None:
 
 
 def _replaces_lost_phone(session: AuthSession, profile: DriverProfile) -> bool:
-    """Return whether the driving session is silent, and `session` began after its last upload."""
+    """Return whether `session` takes over from a silent phone without the driver's command."""
     stored_timestamp = profile.last_seen_at.timestamp() if profile.last_seen_at else 0
     seen_timestamp = find_seen_timestamp(profile.user_id) or stored_timestamp
-    is_silent = get_now().timestamp() - seen_timestamp > get_settings().driver_presence_seconds
-    return is_silent and session.created_at.timestamp() > seen_timestamp
+    silent_seconds = get_now().timestamp() - seen_timestamp
+    if session.created_at.timestamp() > seen_timestamp:
+        return silent_seconds > get_settings().driver_presence_seconds
+    # An older session may be a phone at home, which must not take over during a loss of coverage.
+    return profile.status != DriverStatus.BUSY and silent_seconds > IDLE_TAKEOVER_SECONDS
