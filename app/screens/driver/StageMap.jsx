@@ -49,8 +49,9 @@ function buildMapFeatures({ name, offer, job }) {
     case "toCustomer":
       return { pins: [destinationPin], route: getTripLeg(job).route };
     case "pinEntry":
-    case "orderReturn":
       return { pins: [pickupPin], upcomingRoute: route };
+    case "orderReturn":
+      return { pins: [pickupPin] };
     default:
       return { pins: [destinationPin] };
   }
