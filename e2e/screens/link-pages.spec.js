@@ -151,7 +151,7 @@ describeEachLanguage(() => {
   test("declining the fee needs a confirmation", async ({ api, openPage, captureScreen }) => {
     const { page } = await openNewOrderPage({ api, openPage }, { state: "awaiting_acceptance" });
 
-    await page.locator("[data-decline]:visible").click();
+    await page.locator("[data-command=decline]:visible").click();
     await captureScreen(page, "link-decline-confirmation");
     await page.locator("[value=decline]").click();
 

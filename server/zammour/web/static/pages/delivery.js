@@ -3,7 +3,6 @@ import { setUpAcceptance } from "./delivery/acceptance.js";
 import { API_PATH } from "./delivery/commands.js";
 import { setUpGeolocation } from "./delivery/geolocation.js";
 import { setUpPinPicker } from "./delivery/pin-picker.js";
-import { setUpPlaceSearch } from "./delivery/place-search.js";
 import { setUpViews } from "./delivery/views.js";
 import { startPolling } from "./panel.js";
 
@@ -21,9 +20,14 @@ function buildMapContent({ store, dropLat, dropLng, route, approach, reroute }, 
   };
 }
 
+async function loadPlaceSearch() {
+  const { setUpPlaceSearch } = await import("./delivery/place-search.js");
+  setUpPlaceSearch();
+}
+
 setUpViews();
 setUpGeolocation();
-setUpPlaceSearch();
 setUpAcceptance();
 startPolling();
+window.addEventListener("load", loadPlaceSearch);
 loadDeferredAssets({ apiPath: API_PATH, buildMapContent }).then(setUpPinPicker);

@@ -75,3 +75,20 @@
   <p><span class="visually-hidden">{{ _("Plate") }}</span> <span class="plate" dir="ltr">{{ driver.plate }}</span></p>
 </div>
 {%- endmacro %}
+
+{# A dialog whose `returnValue` is "confirm" after a tap on `confirm_label`. #}
+{% macro render_confirmation(name, heading, message, confirm_label, is_destructive=true) -%}
+<dialog id="{{ name }}-dialog" class="dialog" aria-labelledby="{{ name }}-heading">
+  <form class="stack" method="dialog">
+    <span class="dialog-icon tone-{{ 'danger' if is_destructive else 'warning' }}">
+      {{- render_icon("close-circle" if is_destructive else "time") -}}
+    </span>
+    <h2 id="{{ name }}-heading">{{ heading }}</h2>
+    <p class="secondary">{{ message }}</p>
+    <div class="dialog-actions">
+      <button class="button">{{ _("Back") }}</button>
+      <button class="button button-{{ 'danger' if is_destructive else 'primary' }}" value="confirm">{{ confirm_label }}</button>
+    </div>
+  </form>
+</dialog>
+{%- endmacro %}

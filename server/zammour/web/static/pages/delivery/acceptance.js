@@ -2,17 +2,28 @@ import { getPanelData, isPanelFinal } from "../panel.js";
 import { sendCommand } from "./commands.js";
 
 const noteInput = document.getElementById("building-note");
-const declineDialog = document.getElementById("decline-dialog");
-let declineButton;
 
-function acceptFee(event) {
+/** Resolves to whether the customer confirms the dialog `name`, or to true if there is none. */
+async function requestConfirmation(name) {
+  const dialog = document.getElementById(`${name}-dialog`);
+  if (!dialog) return true;
+  dialog.returnValue = "";
+  dialog.showModal();
+  await new Promise((resolve) => dialog.addEventListener("close", resolve, { once: true }));
+  return dialog.returnValue === "confirm";
+}
+
+async function acceptFee(event) {
   event.preventDefault();
   const feeLbp = Number(document.getElementById("payment").dataset.feeLbp);
-  sendCommand(
-    "accept",
-    { feeLbp, buildingNote: noteInput.value },
-    document.getElementById("accept"),
-  );
+  if (!(await requestConfirmation("long-trip"))) return;
+  const body = { feeLbp, buildingNote: noteInput.value };
+  await sendCommand("accept", body, document.getElementById("accept"));
+}
+
+async function handleCommandClick({ target }) {
+  const { command } = target.dataset;
+  if (command && (await requestConfirmation(command))) await sendCommand(command, {}, target);
 }
 
 function warnOfUnsentNote(event) {
@@ -24,15 +35,5 @@ function warnOfUnsentNote(event) {
 export function setUpAcceptance() {
   document.getElementById("acceptance-form").addEventListener("submit", acceptFee);
   window.addEventListener("beforeunload", warnOfUnsentNote);
-
-  for (const button of document.querySelectorAll("[data-decline]")) {
-    button.addEventListener("click", () => {
-      declineButton = button;
-      declineDialog.returnValue = "";
-      declineDialog.showModal();
-    });
-  }
-  declineDialog.addEventListener("close", () => {
-    if (declineDialog.returnValue === "decline") sendCommand("decline", {}, declineButton);
-  });
+  document.addEventListener("click", handleCommandClick);
 }

@@ -7,7 +7,7 @@ export const API_PATH = `/delivery-links/${LINK_TOKEN}`;
 
 let isSending = false;
 
-/** Posts `location`, `accept` or `decline`, with progress on `button`. Ignores a second tap. */
+/** Posts the command `name`, with progress on `button`. Ignores a second tap. */
 export async function sendCommand(name, body, button) {
   if (isSending) return;
   isSending = true;

@@ -59,4 +59,6 @@ export function setUpPlaceSearch() {
   input.addEventListener("keydown", ({ key }) => {
     if (key === "Enter") scheduleSearch();
   });
+  // This module loads after the first view, so the customer may already have typed.
+  if (input.value) searchPlaces();
 }

@@ -1,4 +1,4 @@
-{% from "macros.html" import render_icon -%}
+{% from "pages/macros.html" import render_confirmation -%}
 
 {# The form is outside the panel, so that an update keeps what the customer has typed. -#}
 <form id="acceptance-form" class="contents stack" data-views="fee"{{ " hidden" if order.state != "awaiting_acceptance" }}>
@@ -8,19 +8,10 @@
       placeholder="{{ _('Haddad building, 3rd floor') }}">{{ order.building_note }}</textarea>
   </label>
   <div class="button-row sticky-actions">
-    <button class="button" type="button" data-decline>{{ _("Decline") }}</button>
+    <button class="button" type="button" data-command="decline">{{ _("Decline") }}</button>
     <button id="accept" class="button button-primary">{{ _("Accept") }}</button>
   </div>
 </form>
 
-<dialog id="decline-dialog" class="dialog" aria-labelledby="decline-heading">
-  <form class="stack" method="dialog">
-    <span class="dialog-icon tone-danger">{{ render_icon("close-circle") }}</span>
-    <h2 id="decline-heading">{{ _("Decline this delivery?") }}</h2>
-    <p class="secondary">{{ _("We'll tell the store, and no driver will come.") }}</p>
-    <div class="dialog-actions">
-      <button class="button">{{ _("Back") }}</button>
-      <button class="button button-danger" value="decline">{{ _("Decline") }}</button>
-    </div>
-  </form>
-</dialog>
+{{ render_confirmation("decline", _("Decline this delivery?"), _("We'll tell the store, and no driver will come."), _("Decline")) }}
+{{ render_confirmation("cancel", _("Cancel this delivery?"), _("We'll tell the store, and no driver will come."), _("Cancel delivery")) }}

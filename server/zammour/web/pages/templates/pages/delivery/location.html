@@ -19,7 +19,7 @@
     <button id="open-pin" class="button button-compact" disabled aria-busy="true">{{ render_icon("map") }}{{ _("Choose on map") }}</button>
   </div>
   <p id="map-failure" class="secondary" hidden>{{ _("The map can't be shown here. Share your location or search instead.") }}</p>
-  <button class="button button-compact button-link" data-decline data-order-state="awaiting_location">{{ _("Decline this delivery") }}</button>
+  <button class="button button-compact button-link" data-command="decline" data-order-state="awaiting_location">{{ _("Decline this delivery") }}</button>
   <button class="button button-compact button-link" data-close-view data-order-state="awaiting_acceptance" hidden>{{ _("Keep the same place") }}</button>
 </section>
 

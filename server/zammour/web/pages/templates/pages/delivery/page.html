@@ -20,6 +20,9 @@
       <span class="secondary">{{ _("Your order from") }}</span>
       <span><bdi>{{ order.store.name }}</bdi></span>
     </h1>
+    {%- if order.store.phone %}
+    <a class="button icon-button" href="tel:{{ order.store.phone }}" aria-label="{{ _('Call the store') }}">{{ render_icon("call") }}</a>
+    {%- endif %}
   </div>
   {% include "pages/delivery/alerts.html" %}
   {% include "pages/delivery/location.html" %}

@@ -1,5 +1,5 @@
 {% from "macros.html" import render_icon -%}
-{% from "pages/macros.html" import render_driver, render_outcome, render_panel, render_steps with context -%}
+{% from "pages/macros.html" import render_confirmation, render_driver, render_outcome, render_panel, render_steps with context -%}
 
 {% macro render_address(details, is_editable=false) -%}
 <div class="row address">
@@ -15,17 +15,23 @@
 {%- endmacro -%}
 
 {% macro render_payment() -%}
+{% set goods_usd_cents = order.collect_amount_usd_cents -%}
+{% set has_goods = order.collect_amount_lbp or goods_usd_cents -%}
+{% set total_lbp = order.fee_lbp + (order.collect_amount_lbp or 0) -%}
 <dl id="payment" class="payment" data-fee-lbp="{{ order.fee_lbp }}">
-  {%- if order.collect_amount_lbp %}
+  {%- if has_goods %}
   <div><dt>{{ _("Delivery fee") }}</dt><dd>{{ order.fee_lbp | format_money }}</dd></div>
-  <div><dt>{{ _("Your order") }}</dt><dd>{{ order.collect_amount_lbp | format_money }}</dd></div>
+  <div><dt>{{ _("Your order") }}</dt><dd>{{ order.collect_amount_lbp | format_cash(goods_usd_cents) }}</dd></div>
   {%- endif %}
   <div class="payment-total">
     <dt>
-      <strong>{{ _("Total") if order.collect_amount_lbp else _("Delivery fee") }}</strong>
-      <small>{{ _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}</small>
+      <strong>{{ _("Total") if has_goods else _("Delivery fee") }}</strong>
+      <small>
+        {{- _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}
+        {%- if order.lbp_per_usd and not goods_usd_cents %} {{ total_lbp | format_dollar_equivalent(order.lbp_per_usd) }}{% endif -%}
+      </small>
     </dt>
-    <dd>{{ (order.fee_lbp + (order.collect_amount_lbp or 0)) | format_money }}</dd>
+    <dd>{{ total_lbp | format_cash(goods_usd_cents) }}</dd>
   </div>
 </dl>
 {%- endmacro -%}
@@ -35,11 +41,26 @@
   {%- if order.state == "awaiting_acceptance" %}
     {{ render_address(_("%(distance)s from the store", distance=order.distance_meters | format_distance), is_editable=true) }}
     {{ render_payment() }}
+    {%- if order.distance_meters > settings.long_trip_meters %}
+    {{ render_confirmation(
+      "long-trip",
+      _("You're %(distance)s from the store", distance=order.distance_meters | format_distance),
+      _("That takes about %(minutes)s minutes by tuk-tuk.", minutes=(order.trip.duration_seconds / 60) | round | int),
+      _("Accept"),
+      is_destructive=false
+    ) }}
+    {%- endif %}
   {%- elif order.state in ("searching", "assigned", "picked_up") %}
     {% include "pages/delivery/progress.html" %}
     {{ render_steps({"searching": 1, "assigned": 2, "picked_up": 3}[order.state], 3) }}
     {{ render_driver(order.driver) if order.driver else render_address(order.building_note and order.building_note | isolate_phone_numbers) }}
+    {%- if order.driver_phone %}
+    <a class="button button-compact" href="tel:{{ order.driver_phone }}">{{ render_icon("call") }}{{ _("Call the driver") }}</a>
+    {%- endif %}
     {{ render_payment() }}
+    {%- if order.state != "picked_up" %}
+    <button class="button button-compact button-link" data-command="cancel">{{ _("Cancel this delivery") }}</button>
+    {%- endif %}
   {%- elif order.state == "delivered" %}
     {{ render_outcome("doorstep", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_time)) }}
     {{ render_payment() }}
@@ -48,7 +69,7 @@
   {%- elif order.cancel_reason == "no_driver" %}
     {{ render_outcome("waiting-parcel", _("No driver was available"), _("We've told the store. If they send your order again, you'll see it here.")) }}
   {%- elif order.cancel_reason == "not_delivered" %}
-    {{ render_outcome("returned-parcel", _("We couldn't deliver"), _("The driver is taking your order back. Contact the store to arrange another delivery.")) }}
+    {{ render_outcome("returned-parcel", _("We couldn't deliver"), _("There's nothing to pay. Your order goes back to the store, who can arrange another delivery.")) }}
   {%- elif order.state == "cancelled" %}
     {{ render_outcome("cancelled-parcel", _("Delivery cancelled"), _("There's no fee to pay. Contact the store if you still want your order.")) }}
   {%- endif %}
