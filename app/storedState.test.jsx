@@ -102,14 +102,34 @@ describe("after an update from 1.1.0", () => {
     await waitForRequest("POST /rides/ride-1/complete");
   });
 
+  test("a driver's reminders of cash and a package are sent", async () => {
+    const driver = {
+      ...JSON.parse(DRIVER_ON_TRIP["persist:driver"]),
+      storeDebts: JSON.stringify([{ store: { id: "store-1" }, amountLbp: 600_000 }]),
+      undeliveredOrder: JSON.stringify({ id: "delivery-1" }),
+    };
+
+    await startWithStorage({ ...DRIVER_ON_TRIP, "persist:driver": JSON.stringify(driver) });
+
+    await waitForRequest("POST /debt-reminders", {
+      body: { cash: [{ storeId: "store-1", amountLbp: 600_000 }], packageIds: ["delivery-1"] },
+    });
+  });
+
+  test("a store's failed order is still unresolved", async () => {
+    const { deliveries } = await rehydrateState(RIDER);
+
+    expect(deliveries.store["delivery-2"].isFailurePending).toBe(true);
+  });
+
   test.each([
     ["rider", RIDER],
     ["driver on a trip", DRIVER_ON_TRIP],
     ["driver after a trip", DRIVER_AFTER_TRIP],
   ])("every stored value of a %s is restored", async (_name, storage) => {
     const expectedState = parseStorage(storage);
-    const { unhandledEndingIds, ...deliveries } = expectedState.deliveries;
-    expectedState.deliveries = { ...deliveries, failedOrderIds: unhandledEndingIds };
+    delete expectedState.deliveries.unhandledEndingIds;
+    delete expectedState.driver.storeDebts;
     const { snapshots, draftBody } = expectedState.tickets;
     expectedState.tickets = {
       snapshots,

@@ -1,4 +1,5 @@
 import { AxiosError, create as createAxios } from "axios";
+import packageJson from "../../package.json";
 import { i18n } from "../locales/i18n";
 import { serverTimeReceived } from "./actions";
 
@@ -20,6 +21,7 @@ export function createHttpClient(apiUrl, dispatch) {
   const axios = createAxios({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    headers: { "X-App-Version": packageJson.version },
     transitional: { clarifyTimeoutError: true },
   });
 

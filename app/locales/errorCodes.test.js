@@ -15,7 +15,7 @@ const INDIRECT_CODES = [
   "rate_limited_codes",
   "rate_limited_foreign_codes",
 ];
-const LINK_PAGE_CODES = ["fee_changed", "link_expired", "trip_ended"];
+const LINK_PAGE_CODES = ["link_expired", "trip_ended"];
 const CONSOLE_CODES = [
   "account_deleted",
   "active_job",

@@ -7,6 +7,7 @@ import {
   useGetProfileQuery,
   useGetTodayEarningsQuery,
   useListActiveReservationsQuery,
+  useListCashBalancesQuery,
   useListGiftsQuery,
   useListSavedPlacesQuery,
   useListTrustedContactsQuery,
@@ -30,6 +31,7 @@ export default function QueryObserver() {
   useGetConfigQuery();
   useGetDriverStateQuery(undefined, driverOnly);
   useGetTodayEarningsQuery(undefined, driverOnly);
+  useListCashBalancesQuery(undefined, driverOnly);
   useGetActiveRideQuery();
   useListSavedPlacesQuery();
   useListTrustedContactsQuery();

@@ -33,15 +33,20 @@ import ActiveJobBar from "../screens/driver/ActiveJobBar";
 import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
 import DriverScreen from "../screens/driver/DriverScreen";
 import EarningsScreen from "../screens/driver/earnings/EarningsScreen";
+import StoreDebtsScreen from "../screens/driver/debts/StoreDebtsScreen";
 import HelpScreen from "../screens/help/HelpScreen";
 import NewContactScreen from "../screens/help/contacts/NewContactScreen";
 import TrustedContactsScreen from "../screens/help/contacts/TrustedContactsScreen";
 import NewTicketScreen from "../screens/help/tickets/NewTicketScreen";
 import TicketListScreen from "../screens/help/tickets/TicketListScreen";
 import TicketScreen from "../screens/help/tickets/TicketScreen";
-import NewOrderScreen from "../screens/orders/NewOrderScreen";
 import OrdersScreen from "../screens/orders/OrdersScreen";
+import OrderAddressPinScreen from "../screens/orders/address/OrderAddressPinScreen";
+import OrderAddressScreen from "../screens/orders/address/OrderAddressScreen";
+import FeeAgreementScreen from "../screens/orders/detail/FeeAgreementScreen";
 import OrderDetailScreen from "../screens/orders/detail/OrderDetailScreen";
+import BranchPhoneScreen from "../screens/orders/form/BranchPhoneScreen";
+import NewOrderScreen from "../screens/orders/form/NewOrderScreen";
 import CourierMapScreen from "../screens/orders/map/CourierMapScreen";
 import RewardsScreen from "../screens/rewards/RewardsScreen";
 import ReservationListScreen from "../screens/rewards/reservations/ReservationListScreen";
@@ -227,6 +232,7 @@ export default function RootNavigator() {
               <Stack.Screen name="Chat" component={ConversationScreen} />
 
               <Stack.Screen name="DriverJob" component={DriverScreen} />
+              <Stack.Screen name="StoreDebts" component={StoreDebtsScreen} />
               <Stack.Screen name="DeliveryFailure" component={DeliveryFailureScreen} />
               <Stack.Screen name="Earnings" component={EarningsScreen} />
 
@@ -235,6 +241,10 @@ export default function RootNavigator() {
 
               <Stack.Screen name="NewOrder" component={NewOrderScreen} />
               <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+              <Stack.Screen name="OrderAddress" component={OrderAddressScreen} />
+              <Stack.Screen name="OrderAddressPin" component={OrderAddressPinScreen} />
+              <Stack.Screen name="FeeAgreement" component={FeeAgreementScreen} />
+              <Stack.Screen name="BranchPhone" component={BranchPhoneScreen} />
               <Stack.Screen name="CourierMap" component={CourierMapScreen} />
 
               <Stack.Screen name="Application" component={ApplicationScreen} />

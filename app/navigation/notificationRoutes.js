@@ -1,3 +1,5 @@
+import { Role } from "../api/generated/enums";
+
 /**
  * Returns the screen for a push message's `data`. Rides, requests and a courier's deliveries have
  * none, because their observers open the screen for the current state.
@@ -17,6 +19,10 @@ export function getNotificationRoute(data, isStoreOwner) {
       return { name: "Application" };
     case "delivery":
       return isStoreOwner ? { name: "OrderDetail", params: { deliveryId } } : null;
+    case "debt":
+      return data.role === Role.STORE
+        ? { name: "Menu", params: { screen: "Orders", params: { tab: "cash" } } }
+        : { name: "StoreDebts" };
     default:
       return null;
   }

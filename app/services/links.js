@@ -11,6 +11,12 @@ export function openDialer(phone) {
   return Linking.openURL(`tel:${phone}`).catch(reportFailure);
 }
 
+/** Opens the WhatsApp chat of the E.164 `phone`, or an SMS if WhatsApp is not installed. */
+export function composeWhatsAppMessage(phone, message) {
+  const url = `whatsapp://send?phone=${phone.slice(1)}&text=${encodeURIComponent(message)}`;
+  return Linking.openURL(url).catch(() => composeSms([phone], message));
+}
+
 /**
  * Opens directions to `{ lat, lng }` in Google Maps, or in the browser if it is not installed.
  * Apple Maps reportedly has no directions in Lebanon.

@@ -2,7 +2,14 @@ import * as Linking from "expo-linking";
 import * as Sms from "expo-sms";
 import { Platform, Share } from "react-native";
 import { showErrorToast } from "../utils/toast";
-import { composeSms, openDialer, openDirections, openLocationSettings, shareText } from "./links";
+import {
+  composeSms,
+  composeWhatsAppMessage,
+  openDialer,
+  openDirections,
+  openLocationSettings,
+  shareText,
+} from "./links";
 
 jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
@@ -16,6 +23,22 @@ test("the dialer opens with the number", async () => {
   await openDialer("140");
 
   expect(Linking.openURL).toHaveBeenLastCalledWith("tel:140");
+});
+
+test("WhatsApp opens the number's chat with the message", async () => {
+  await composeWhatsAppMessage("+96170123456", "Bread & kaak");
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    "whatsapp://send?phone=96170123456&text=Bread%20%26%20kaak",
+  );
+});
+
+test("without WhatsApp, the message opens as an SMS", async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error("No activity found"));
+
+  await composeWhatsAppMessage("+96170123456", "Hello");
+
+  expect(Sms.sendSMSAsync).toHaveBeenLastCalledWith(["+96170123456"], "Hello");
 });
 
 test("directions open through Google Maps' universal link", async () => {

@@ -11,6 +11,7 @@ import { Role } from "../api/generated/enums";
 import { photoStored, selectLocalPhotos } from "./application/applicationSlice";
 import { preparationFailed, uploadsRetried } from "./application/photoStatusSlice";
 import { deleteRemovedPhotos, uploadQueuedPhotos } from "./application/photoUploads";
+import { sendStoredReminders } from "./cash/cashApi";
 import { messageQueued, messageReceived, messagesListed } from "./chat/chatSlice";
 import { sendQueuedMessages } from "./chat/outbox";
 import { confirmCommands, responseLost } from "./commands";
@@ -18,7 +19,7 @@ import { refreshLocationPermission, selectCanLocate, watchOwnPosition } from "./
 import { endRejectedSession } from "./core/sessionThunks";
 import { refetchSubscribedQueries } from "./core/sync";
 import { handleDestinationChange } from "./driver/destinationChanges";
-import { completionStored } from "./driver/driverSlice";
+import { completionSettled, completionStored } from "./driver/driverSlice";
 import { bufferCleared } from "./driver/fixBufferSlice";
 import { handleJobChange, reportRiderLeft, sendPendingCompletion } from "./driver/jobs";
 import { playHorn, selectShouldPlayHorn, watchOffer } from "./driver/offers";
@@ -90,6 +91,10 @@ export function startListeners(startListening, dispatch) {
   startListening({
     matcher: isAnyOf(completionStored, syncRequested),
     effect: createExclusiveEffect(sendPendingCompletion),
+  });
+  startListening({
+    matcher: isAnyOf(completionSettled, syncRequested),
+    effect: createExclusiveEffect(sendStoredReminders),
   });
   startListening({
     matcher: isAnyOf(photoStored, preparationFailed, uploadsRetried, syncRequested),

@@ -62,12 +62,27 @@ function migrateTickets({ draftBody, unreadIds, ...state }) {
   return { ...state, snapshots: Object.fromEntries(ticketEntries), drafts };
 }
 
+/** Version 1 listed the IDs of unresolved failed orders apart from their snapshots. */
+function migrateDeliveries({ unhandledEndingIds, ...state }) {
+  const orderEntries = Object.entries(state.store).map(([id, order]) => [
+    id,
+    { ...order, isFailurePending: unhandledEndingIds.includes(id) },
+  ]);
+  return { ...state, store: Object.fromEntries(orderEntries) };
+}
+
+/** Version 1 was the only record of the cash and the package that the driver owed to stores. */
+function migrateDriver({ storeDebts = [], ...state }) {
+  const packageIds = state.undeliveredOrder ? [state.undeliveredOrder.id] : [];
+  const hasReminders = storeDebts.length + packageIds.length > 0;
+  return { ...state, unsentReminders: hasReminders ? { cash: storeDebts, packageIds } : null };
+}
+
 /** redux-persist's `migrate` function for each storage key whose shape has changed. */
 export const MIGRATIONS = {
   api: createMigrate({ 2: addProvidedTags }),
   commands: migrateCommands,
   tickets: createMigrate({ 2: migrateTickets }),
-  deliveries: createMigrate({
-    2: ({ unhandledEndingIds, ...state }) => ({ ...state, failedOrderIds: unhandledEndingIds }),
-  }),
+  deliveries: createMigrate({ 2: migrateDeliveries }),
+  driver: createMigrate({ 2: migrateDriver }),
 };

@@ -8,6 +8,7 @@ const STORAGE_VERSION = 2;
 // These results describe one moment, and would mislead after a restart.
 const TRANSIENT_ENDPOINTS = [
   "searchPlaces",
+  "listCustomers",
   "listNearbyDrivers",
   "listBusyAreas",
   "estimateRide",

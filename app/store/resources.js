@@ -2,6 +2,7 @@
 import { SocketEvent } from "../api/generated/enums";
 import { PAGED_LISTS } from "../api/generated/pagedLists";
 import { APPLICATION_ENDPOINTS, receiveApplication } from "./application/applicationApi";
+import { CASH_ENDPOINTS, receiveDebtUpdate } from "./cash/cashApi";
 import { CHAT_ENDPOINTS, receiveMessage } from "./chat/chatApi";
 import { ACCOUNT_ENDPOINTS, receiveUserEvent } from "./core/accountApi";
 import { CONFIG_ENDPOINTS, receiveConfigEvent } from "./core/configApi";
@@ -24,6 +25,7 @@ export const SOCKET_EVENT_ACTIONS = {
   [SocketEvent.APPLICATION_UPDATE]: receiveApplication,
   [SocketEvent.CHAT_MESSAGE]: receiveMessage,
   [SocketEvent.CONFIG_UPDATE]: receiveConfigEvent,
+  [SocketEvent.DEBT_UPDATE]: receiveDebtUpdate,
   [SocketEvent.DELIVERY_UPDATE]: receiveDeliveryEvent,
   [SocketEvent.DRIVER_LOCATION]: driverPositionReceived,
   [SocketEvent.DRIVER_UPDATE]: profileReceived,
@@ -32,6 +34,7 @@ export const SOCKET_EVENT_ACTIONS = {
   [SocketEvent.RESERVATION_UPDATE]: reservationReceived,
   [SocketEvent.RIDE_UPDATE]: receiveRide,
   [SocketEvent.TICKET_UPDATE]: ticketReceived,
+  [SocketEvent.USD_DELIVERY_UPDATE]: receiveDeliveryEvent,
   [SocketEvent.USER_UPDATE]: receiveUserEvent,
 };
 
@@ -52,6 +55,7 @@ function receivePages({ pages }, { url }) {
 export const ENDPOINT_OVERRIDES = {
   ...ACCOUNT_ENDPOINTS,
   ...APPLICATION_ENDPOINTS,
+  ...CASH_ENDPOINTS,
   ...CHAT_ENDPOINTS,
   ...CONFIG_ENDPOINTS,
   ...COUNTER_ENDPOINTS,

@@ -1,4 +1,4 @@
-import { DeliveryCancelReason, DeliveryState } from "../api/generated/enums";
+import { DebtKind, DeliveryState } from "../api/generated/enums";
 
 /** @import { CourierDelivery, DeliverySummary, StoreDelivery } from "../api/generated/types" */
 /** @typedef {StoreDelivery | DeliverySummary} Order A delivery as its store receives it. */
@@ -15,11 +15,19 @@ export function hasActiveCourier(delivery) {
 }
 
 /**
- * Tells whether a store's order ended undelivered, without the store having cancelled it.
+ * Tells whether the order is open, or has failed and still needs its store's action.
  * @param {Order} order
  */
-export function hasFailed(order) {
-  return order.canSendAgain && order.cancelReason !== DeliveryCancelReason.STORE_CANCELLED;
+export function isOrderActive(order) {
+  return isDeliveryOpen(order) || order.isFailurePending || order.debt === DebtKind.PACKAGE;
+}
+
+/**
+ * Tells whether the store can follow the courier who is bringing the package back.
+ * @param {StoreDelivery} order
+ */
+export function isCourierReturning(order) {
+  return order.debt === DebtKind.PACKAGE && Boolean(order.driverPosition);
 }
 
 export function getDropCoordinate({ dropLat, dropLng }) {

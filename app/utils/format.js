@@ -22,6 +22,11 @@ export function formatDollarEquivalent(amountLbp, lbpPerUsd) {
   return isolateLeftToRight(`≈ ${dollarFormat.format(stepCount / DOLLAR_ROUNDING_STEPS)}`);
 }
 
+/** Formats 1250 as "$12.50", and 1200 as "$12". */
+export function formatDollars(amountUsdCents) {
+  return isolateLeftToRight(dollarFormat.format(amountUsdCents / 100).replace(/\.00$/, ""));
+}
+
 export function formatPoints(count) {
   return i18n.t("units.points", { count, value: formatNumber(count) });
 }

@@ -8,6 +8,7 @@ import {
 } from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
 import { calculateDeliveryTotalLbp, getDropCoordinate } from "./deliveries";
+import { getGoodsAmount } from "./money";
 import { getRideEndpoints } from "./rides";
 
 /**
@@ -15,6 +16,11 @@ import { getRideEndpoints } from "./rides";
  * @typedef {import("../api/generated/types").CourierDelivery & { type: "delivery" }} DeliveryJob
  * @typedef {RideJob | DeliveryJob} Job A driver's snapshot of a ride or a delivery.
  */
+
+const DELIVERY_CANCELLATION_KEYS = {
+  [DeliveryCancelReason.STORE_CANCELLED]: "byStore",
+  [DeliveryCancelReason.DECLINED]: "byCustomer",
+};
 
 const JOB_DEFINITIONS = {
   [JobType.RIDE]: {
@@ -63,7 +69,7 @@ const JOB_DEFINITIONS = {
     calculateCashDueLbp: calculateDeliveryTotalLbp,
     describeCancellation({ cancelReason, number }) {
       if (!cancelReason) return i18n.t("courier:cancellation.reassigned", { number });
-      const key = cancelReason === DeliveryCancelReason.STORE_CANCELLED ? "byStore" : "bySupport";
+      const key = DELIVERY_CANCELLATION_KEYS[cancelReason] ?? "bySupport";
       return i18n.t(`courier:cancellation.${key}`, { number });
     },
   },
@@ -126,4 +132,13 @@ export function calculateCashDueLbp(job) {
 /** @param {Job} job */
 export function describeCancellation(job) {
   return getJobDefinition(job).describeCancellation(job);
+}
+
+/**
+ * Returns calculateCashDueLbp with any goods in dollars.
+ *
+ * @param {Job} job
+ */
+export function calculateCashDue(job) {
+  return { ...getGoodsAmount(job), amountLbp: calculateCashDueLbp(job) };
 }

@@ -1,6 +1,8 @@
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 const LATIN_LETTER = /[a-z]/i;
 const DIRECTION_MARKS = { ltr: "\u200e", rtl: "\u200f" };
+// Latin and Arabic combining marks (which include a decomposed hamza), tatweel, direction marks.
+const SPELLING_MARKS = /[\u0300-\u036f\u064b-\u065f]|[\u0640\u200e\u200f]/g;
 const STARTS_IN_ARABIC = /^[^a-z]*[\u0621-\u064a]/i;
 const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1d159}]/gu;
 // Text that is already isolated, or else six or more digits, grouped as in a phone number.
@@ -30,6 +32,11 @@ export function hasVisibleCharacters(text) {
 /** Converts Arabic-Indic and Persian digits, whose code points end in their value. */
 export function normalizeDigits(text) {
   return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Removes the differences of case, accents and Arabic spelling that a search ignores. */
+export function normalizeSpelling(text) {
+  return text.normalize("NFD").replace(SPELLING_MARKS, "").replaceAll("ة", "ه").toLowerCase();
 }
 
 export function extractDigits(text) {

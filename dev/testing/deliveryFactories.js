@@ -128,3 +128,37 @@ export function buildStoreOrder({ state = "awaiting_location", ...overrides } = 
     ...overrides,
   };
 }
+
+/** An order whose courier could not deliver it, and still has its package. */
+export function buildUndeliveredOrder(overrides) {
+  return {
+    ...buildStoreOrder({ state: "picked_up" }),
+    version: 6,
+    state: "cancelled",
+    cancelReason: "not_delivered",
+    failureReason: "customer_unreachable",
+    endedAt: new Date().toISOString(),
+    debt: "package",
+    canSendAgain: true,
+    isFailurePending: true,
+    ...overrides,
+  };
+}
+
+export function buildActiveOrderPage(orders = []) {
+  return {
+    items: orders.filter(({ endedAt }) => !endedAt),
+    failedItems: orders.filter(({ endedAt }) => endedAt),
+    nextCursor: null,
+  };
+}
+
+export function buildCustomer(overrides) {
+  const { destinationName, buildingNote } = buildDelivery("delivered");
+  return {
+    name: "Nour Hamdan",
+    phone: "+96170123456",
+    location: { ...DROP_COORDINATE, destinationName, buildingNote },
+    ...overrides,
+  };
+}

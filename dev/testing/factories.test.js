@@ -2,7 +2,20 @@ import Ajv from "ajv";
 import addFormats from "ajv-formats";
 import openApi from "../../server/openapi.json";
 import { buildApplication } from "./applicationFactories";
-import { buildBranch, buildCourierDelivery, buildStoreOrder } from "./deliveryFactories";
+import {
+  buildBalances,
+  buildCashBalance,
+  buildCashDay,
+  buildPackageBalance,
+} from "./cashFactories";
+import {
+  buildActiveOrderPage,
+  buildBranch,
+  buildCourierDelivery,
+  buildCustomer,
+  buildStoreOrder,
+  buildUndeliveredOrder,
+} from "./deliveryFactories";
 import { buildDriverState, buildEarnings, buildOffer } from "./driverFactories";
 import { buildPage, buildUser, CONFIG } from "./factories";
 import { buildGift, buildReservation } from "./rewardFactories";
@@ -38,8 +51,12 @@ function listSchemaErrors(schemaName, value) {
 }
 
 test.each([
+  ["ActiveDeliveryPage", buildActiveOrderPage([buildStoreOrder(), buildUndeliveredOrder()])],
   ["Application", buildApplication()],
+  ["Balances", buildBalances({ items: [buildCashBalance()], packages: [buildPackageBalance()] })],
+  ["CashDay", buildCashDay()],
   ["Config", CONFIG],
+  ["Customer", buildCustomer()],
   ["DriverPosition", buildDriverPosition()],
   ["DriverState", buildDriverState()],
   ["Earnings", buildEarnings("2027-01-04")],

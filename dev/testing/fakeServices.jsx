@@ -95,6 +95,7 @@ export function createFakeServices(apiUrl) {
     layoutDirection: { DirectionRoot, applyDirection: jest.fn() },
     links: {
       openDialer: jest.fn(),
+      composeWhatsAppMessage: jest.fn(),
       openDirections: jest.fn(),
       openAppSettings: jest.fn(),
       openLocationSettings: jest.fn(),

@@ -1,18 +1,20 @@
 import {
   findButton,
+  findRow,
   findText,
   selectTab,
   tapButton,
   tapDialogButton,
 } from "../support/controls.js";
 import {
+  advanceOrder,
   COURIER_POSITION,
   createCourier,
   createOrder,
   createStoreOwner,
   CUSTOMER_POSITION,
   fillOrderForm,
-  findOrderCard,
+  findOrderRow,
 } from "../support/deliveries.js";
 import { readHandoff } from "../support/device.js";
 import {
@@ -78,6 +80,67 @@ test("acceptance check 9: store, customer and driver follow an order to its deli
   await expect(findOnlineSwitch(driverPage, t)).toBeChecked();
 });
 
+test("a repeat customer's order goes from the form to a settled till", async ({
+  api,
+  openApp,
+  openPage,
+  t,
+}) => {
+  const owner = await createStoreOwner(api);
+  const pastOrder = await createOrder(owner, { state: "awaiting_acceptance" });
+  await advanceOrder(owner, pastOrder, "cancelled");
+  const storePage = await openApp(owner);
+  const { page: driverPage } = await openOnlineDriverApp(
+    { api, openApp, t },
+    { position: COURIER_POSITION },
+  );
+
+  await tapButton(storePage, t("orders:form.title"));
+  await fillOrderForm(storePage, t, { phone: "701" });
+  await findRow(storePage, pastOrder.customerName).click();
+  await selectTab(storePage, t("orders:form.dollars"));
+  await fillOrderForm(storePage, t, { amount: "12.50" });
+  await tapButton(storePage, t("orders:form.submit"));
+  await tapButton(storePage, t("orders:link.send"));
+  const [, linkToken] = (await readHandoff(storePage, "whatsapp")).split("/d/");
+  const customerPage = await openDeliveryPage({ api, openPage }, { linkToken });
+  await expect(customerPage.locator(".payment-total")).toContainText("$12.50");
+  await tapButton(customerPage, "Accept");
+
+  await acceptOffer(driverPage, t);
+  await confirmPickup(driverPage, t);
+  await arriveAtDestination(driverPage, t);
+  await completeJob(driverPage, t);
+  await findRow(driverPage, /You hold .\$12\.50/).click();
+  await tapButton(driverPage, t("courier:debt.cash.action"));
+  await tapDialogButton(driverPage, t("courier:debt.confirm"));
+
+  await tapButton(storePage, t("actions.back"));
+  await selectTab(storePage, t("orders:cash.tab"));
+  await expect(findText(storePage, t("orders:cash.handedOver"))).toBeVisible();
+  await findRow(storePage, /Received .\$12\.50/).click();
+  await tapDialogButton(storePage, t("orders:receipt.confirm"));
+
+  await expect(findText(storePage, t("orders:cash.settled.title"))).toBeVisible();
+  // Both the day's collected and its received total.
+  await expect(findText(storePage, "$12.50")).toHaveCount(2);
+  await expect(findText(driverPage, t("courier:debt.emptyTitle"))).toBeVisible();
+});
+
+test("the customer's cancellation reaches the store", async ({ api, openApp, openPage, t }) => {
+  const owner = await createStoreOwner(api);
+  const order = await createOrder(owner, { state: "searching" });
+  const page = await openApp(owner);
+  const customerPage = await openDeliveryPage({ api, openPage }, order);
+
+  await tapButton(customerPage, "Cancel this delivery");
+  await tapDialogButton(customerPage, "Cancel delivery");
+
+  await expect(findOrderRow(page, order.customerName)).toContainText(
+    t("orders:statuses.customer_cancelled.badge"),
+  );
+});
+
 test("the store's cancellation reaches the customer's open page", async ({
   api,
   openApp,
@@ -107,18 +170,18 @@ test("sending a declined order again opens a copy with a new link", async ({ api
   await tapButton(page, t("orders:link.send"));
 
   const [copy] = (await owner.get("/deliveries/active")).items;
-  expect(await readHandoff(page, "share")).toContain(copy.linkUrl);
+  expect(await readHandoff(page, "whatsapp")).toContain(copy.linkUrl);
 });
 
 test("an order that found no driver is sent again with one tap", async ({ api, openApp, t }) => {
   const owner = await createStoreOwner(api);
   const order = await createOrder(owner, { state: "searching" });
   const page = await openApp(owner);
-  const card = findOrderCard(page, order.customerName);
-  await expect(card).toBeVisible();
+  const row = findOrderRow(page, order.customerName);
+  await expect(row).toBeVisible();
   await api.advanceClock(20 * 60);
 
-  await findButton(card, t("orders:sendAgain")).click();
+  await findButton(row, t("orders:sendAgain")).click();
 
   await expect(findText(page, t("orders:statuses.searching.title"))).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { findButton, tapButton, waitUntilTappable } from "../support/controls.js";
+import { findButton, findRow, tapButton, waitUntilTappable } from "../support/controls.js";
 import {
   advanceOrder,
   COURIER_POSITION,
@@ -106,7 +106,9 @@ describeEachLanguage(() => {
     await expect(findOnlineSwitch(page, t)).toBeVisible();
     await captureScreen(page, "driver-home-store-debt");
 
-    await tapButton(page, t("courier:debt.paid"));
-    await captureWithText(page, "driver-store-debt-confirmation", "courier:debt.confirmTitle");
+    await findRow(page, "1,250,000").click();
+    await captureWithText(page, "driver-store-debts", "courier:debt.cash.action");
+    await tapButton(page, t("courier:debt.cash.action"));
+    await captureWithText(page, "driver-store-debt-confirmation", "courier:debt.confirm");
   });
 });

@@ -5,7 +5,7 @@ import {
   createOrder,
   createStoreOwner,
   fillOrderForm,
-  findOrderCard,
+  findOrderRow,
 } from "../support/deliveries.js";
 import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
@@ -41,7 +41,7 @@ async function openOrderDetail({ api, openApp, language }, state, courier) {
   const note = PACKAGE_NOTES[language];
   const order = await createOrder(owner, { state, courier, customerName, note });
   const page = await openApp(owner);
-  await findOrderCard(page, customerName).getByText(customerName).click();
+  await findOrderRow(page, customerName).getByText(customerName).click();
   return { owner, order, page };
 }
 
@@ -99,7 +99,7 @@ describeEachLanguage(() => {
     await tapButton(page, t("orders:form.title"));
     await fillOrderForm(page, t, { amount: "250" });
     await tapButton(page, t("orders:form.submit"));
-    await captureWithText(page, "store-form-errors", "orders:form.amountAmbiguous");
+    await captureWithText(page, "store-form-errors", "orders:form.amountAmbiguous.lbp");
     await fillOrderForm(page, t, {
       name: CUSTOMER_NAMES[language][1],
       phone: "06 431 200",
@@ -260,17 +260,17 @@ describeEachLanguage(() => {
       await createCourier(api, { name: "Abdel Rahman Sayegh" }),
     );
     await createNamedOrder(4, "searching");
-    await expect(findOrderCard(page, names[0])).toContainText(t("orders:warning.noAnswer"));
+    await expect(findOrderRow(page, names[0])).toContainText(t("orders:warning.noAnswer"));
     await captureScreen(page, "store-orders");
-    await findOrderCard(page, names[2]).scrollIntoViewIfNeeded();
+    await findOrderRow(page, names[2]).scrollIntoViewIfNeeded();
     await captureScreen(page, "store-orders-scrolled");
 
-    await tapButton(page, t("orders:map.expand"));
+    await tapButton(page, t("orders:map.open"));
     await expect(findText(page, t("orders:map.driverCount", { count: 2 }))).toBeVisible();
     await captureScreen(page, "store-courier-map");
   });
 
-  test("a failed delivery offers sending again, and shows its reason", async ({
+  test("a failed delivery waits for its package, and shows its reason", async ({
     api,
     openApp,
     captureScreen,
@@ -282,16 +282,79 @@ describeEachLanguage(() => {
     const courier = await createCourier(api);
     const order = await createOrder(owner, { state: "picked_up", courier, customerName });
     const page = await openApp(owner);
-    const card = findOrderCard(page, customerName);
-    await card.waitFor();
+    const row = findOrderRow(page, customerName);
+    await row.waitFor();
 
     await courier.post(`/deliveries/${order.id}/fail`, { reason: "customer_unreachable" });
 
-    await expect(card).toContainText(t("orders:sendAgain"));
+    await expect(row).toContainText(t("orders:receipt.package.action"));
     await captureScreen(page, "store-orders-failed");
-    await card.getByText(customerName).click();
+    await row.getByText(customerName).click();
     await expect(findText(page, t("courier:failure.reasons.customer_unreachable"))).toBeVisible();
     await captureScreen(page, "store-detail-not-delivered");
+  });
+
+  test("the store fills in a past customer, and agrees the fee by phone", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const [customerName] = CUSTOMER_NAMES[language];
+    await createOrder(owner, { state: "searching", customerName });
+    const page = await openApp(owner);
+
+    await tapButton(page, t("orders:form.title"));
+    await fillOrderForm(page, t, { phone: "701" });
+    await findText(page, customerName).waitFor();
+    await captureScreen(page, "store-form-suggestion");
+    await findText(page, customerName).click();
+    await fillOrderForm(page, t, { amount: "640000" });
+    await captureScreen(page, "store-form-past-customer");
+    await tapButton(page, t("orders:form.submit"));
+    await captureWithText(page, "store-detail-past-address", "orders:agreement.hint");
+    await tapButton(page, t("orders:address.change"));
+    await captureWithText(page, "store-address", "places:chooseOnMap");
+    await tapButton(page, t("actions.back"));
+    await findText(page, t("orders:agreement.hint")).click();
+    await captureWithText(page, "store-fee-agreement", "orders:agreement.message");
+  });
+
+  test("the cash tab lists what each driver holds", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const owner = await createStoreOwner(api, { locale: language });
+    const names = CUSTOMER_NAMES[language];
+    function deliverOrder(courier, index, amount) {
+      return createOrder(owner, {
+        state: "delivered",
+        courier,
+        customerName: names[index],
+        ...amount,
+      });
+    }
+    const courier = await createCourier(api);
+    const orders = [
+      await deliverOrder(courier, 0, { collectAmountLbp: 1_075_000 }),
+      await deliverOrder(courier, 1, { collectAmountLbp: 600_000 }),
+    ];
+    await courier.post("/cash-handovers", { deliveryIds: orders.map(({ id }) => id) });
+    await courier.put("/driver/status", { status: "offline" });
+    const secondCourier = await createCourier(api, { name: "Ali Sayegh" });
+    await deliverOrder(secondCourier, 2, { collectAmountLbp: 640_000 });
+    await deliverOrder(secondCourier, 3, { collectAmountUsdCents: 1200 });
+    const page = await openApp(owner);
+
+    await selectTab(page, t("orders:cash.tab"));
+
+    await captureWithText(page, "store-cash", "orders:cash.held");
   });
 
   test("the finished list loads when the connection returns", async ({
@@ -308,14 +371,14 @@ describeEachLanguage(() => {
     await createOrder(owner, { state: "declined", customerName: declinedName });
     await createOrder(owner, { customerName: activeName });
     const page = await openApp(owner);
-    await findOrderCard(page, activeName).waitFor();
+    await findOrderRow(page, activeName).waitFor();
 
     await setOffline(page, true);
     await selectTab(page, t("orders:list.finished.tab"));
     await expect(findText(page, t("actions.retry")).last()).toBeVisible();
     await captureScreen(page, "store-finished-offline");
     await setOffline(page, false);
-    await expect(findOrderCard(page, deliveredName)).toBeVisible();
+    await expect(findOrderRow(page, deliveredName)).toBeVisible();
     await captureScreen(page, "store-finished");
   });
 });

@@ -4,7 +4,7 @@ import {
   createCourier,
   createOrder,
   createStoreOwner,
-  findOrderCard,
+  findOrderRow,
 } from "../support/deliveries.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openDeliveryPage } from "../support/linkPages.js";
@@ -52,7 +52,7 @@ describeEachLanguage(() => {
 
     await tapButton(page, t("orders:silence.replace"));
 
-    await findOrderCard(page, order.customerName).getByText(order.customerName).click();
+    await findOrderRow(page, order.customerName).getByText(order.customerName).click();
     await captureWithText(page, "store-courier-replaced", "orders:statuses.courier_silent.title");
     await captureScreen(await openDeliveryPage({ api, openPage }, order), "link-courier-replaced");
     await owner.post(`/deliveries/${order.id}/cancel`);
@@ -69,7 +69,7 @@ describeEachLanguage(() => {
     const { owner, order } = await createSilentOrder(api, "picked_up", TIMEOUT_SECONDS);
     await captureScreen(await openConsole({ api, openPage }, `flags/${order.id}`), "console-flags");
     const page = await openApp(owner);
-    await findOrderCard(page, order.customerName).getByText(order.customerName).click();
+    await findOrderRow(page, order.customerName).getByText(order.customerName).click();
     await captureWithText(page, "store-order-flagged", "orders:detail.callDriver");
 
     await tapButton(page, t("orders:silence.notDelivered.action"));

@@ -1,3 +1,5 @@
+import packageJson from "../../package.json" with { type: "json" };
+
 /** Calls the server directly, to prepare a test or to act as a user who has no screen in it. */
 export class ApiClient {
   constructor(url, session = {}) {
@@ -13,6 +15,7 @@ export class ApiClient {
       method,
       headers: {
         "Content-Type": "application/json",
+        "X-App-Version": packageJson.version,
         // gunicorn closes an idle connection after 2 s, which would race with its reuse.
         Connection: "close",
         ...(this.token && { Authorization: `Bearer ${this.token}` }),

@@ -23,8 +23,11 @@ export async function createStoreOwner(api, options) {
 }
 
 /** Creates a driver who is online near the store. */
-export function createCourier(api, options) {
-  return createOnlineDriver(api, COURIER_POSITION, options);
+export async function createCourier(api, options) {
+  const courier = await createOnlineDriver(api, COURIER_POSITION, options);
+  // As at the app's launch, this tells the server that the courier can take dollar orders.
+  await courier.get("/driver/state");
+  return courier;
 }
 
 async function waitForDeliveryOffer(courier, order) {
@@ -77,8 +80,8 @@ export async function createOrder(owner, { state = "awaiting_location", courier,
   return advanceOrder(owner, order, state, courier);
 }
 
-export function findOrderCard(page, customerName) {
-  return page.getByTestId("order-card").filter({ hasText: customerName, visible: true });
+export function findOrderRow(page, customerName) {
+  return page.getByTestId("order-row").filter({ hasText: customerName, visible: true });
 }
 
 export async function fillOrderForm(page, t, valuesByField) {

@@ -1,8 +1,8 @@
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import VehicleMarker from "./VehicleMarker";
 
-export default function DriverMarker({ job, label }) {
+export default function DriverMarker({ job, ...markerProps }) {
   const position = useDriverPosition(job);
   if (!position) return null;
-  return <VehicleMarker position={position} color={job.driver.vehicleColour} label={label} />;
+  return <VehicleMarker position={position} color={job.driver.vehicleColour} {...markerProps} />;
 }

@@ -13,7 +13,14 @@ const LABEL_HEIGHT = 26;
  * Android clips a marker to its layout box, so the label is in the flow, and padding of the same
  * height under `children` keeps them at the centre.
  */
-export default function LabelledMarker({ coordinate, label, appearanceKey, zIndex, children }) {
+export default function LabelledMarker({
+  coordinate,
+  label,
+  appearanceKey,
+  zIndex,
+  onPress,
+  children,
+}) {
   const { colors, isDark } = useTheme();
   const { Marker } = useServices().map;
   const hasLabel = Boolean(label);
@@ -22,6 +29,7 @@ export default function LabelledMarker({ coordinate, label, appearanceKey, zInde
       coordinate={coordinate}
       appearanceKey={[appearanceKey, label, isDark].join(":")}
       zIndex={zIndex}
+      onPress={onPress}
     >
       <View aria-hidden style={styles.marker}>
         {hasLabel && (

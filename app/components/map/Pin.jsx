@@ -6,6 +6,7 @@ import Icon from "../text/Icon";
 const PIN_KINDS = {
   pickup: { icon: "person", color: "brand", iconColor: "white" },
   destination: { icon: "flag", color: "surfaceInverse", iconColor: "textInverse" },
+  customer: { icon: "home", color: "surfaceInverse", iconColor: "textInverse" },
   saved: { icon: "bookmark", color: "brand", iconColor: "white" },
 };
 

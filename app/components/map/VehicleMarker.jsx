@@ -32,7 +32,7 @@ const Vehicle = memo(function Vehicle({ color, isFacingWest }) {
 });
 
 /** A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. */
-export default function VehicleMarker({ position, color, label }) {
+export default function VehicleMarker({ position, color, label, onPress }) {
   const isFacingWest = useIsFacingWest(position.heading);
   return (
     <LabelledMarker
@@ -40,6 +40,7 @@ export default function VehicleMarker({ position, color, label }) {
       label={label}
       appearanceKey={`${color}:${isFacingWest}`}
       zIndex={2}
+      onPress={onPress}
     >
       <Vehicle color={color} isFacingWest={isFacingWest} />
     </LabelledMarker>

@@ -52,8 +52,8 @@ function PinAddress({ address }) {
   );
 }
 
-/** A screen whose map moves under a fixed pin. `kind` is `pickup`, `destination` or `saved`. */
-export default function PinPicker({ kind, initialCenter, onConfirm }) {
+/** A screen whose map moves under a fixed pin. `kind` is a key of Pin's PIN_KINDS. */
+export default function PinPicker({ kind, initialCenter, isLoading, onConfirm }) {
   const { t } = useTranslation("places");
   const { fontScale } = useWindowDimensions();
   const focus = initialCenter ?? DEFAULT_MAP_CENTER;
@@ -82,6 +82,7 @@ export default function PinPicker({ kind, initialCenter, onConfirm }) {
       footer={
         <Button
           title={t(`pin.${kind}.confirm`)}
+          isLoading={isLoading}
           isDisabled={!address?.isCovered}
           onPress={() => onConfirm(address)}
         />

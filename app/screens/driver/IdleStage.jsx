@@ -1,34 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../api/generated/endpoints";
-import IconButton from "../../components/buttons/IconButton";
 import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
-import ListRow from "../../components/lists/ListRow";
 import Banner from "../../components/status/Banner";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Amount from "../../components/text/Amount";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { useConfirm } from "../../hooks/useConfirm";
 import { useServerNow } from "../../hooks/useServerNow";
-import { useServices } from "../../hooks/useServices";
-import {
-  selectDriverProfile,
-  selectPendingCompletion,
-  selectStoreDebts,
-  storeDebtPaid,
-} from "../../store/driver/driverSlice";
+import { selectDriverProfile, selectPendingCompletion } from "../../store/driver/driverSlice";
 import { formatDay, isSameDay } from "../../utils/dates";
-import { formatCurrency } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 import EligibilityNotice from "../application/documents/EligibilityNotice";
 import PhotoConsentRow from "./PhotoConsentRow";
 import StatusControl from "./StatusControl";
+import StoreDebtRows from "./debts/StoreDebtRows";
 
 // QueryObserver keeps both results current.
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
@@ -65,56 +56,10 @@ function EarningsCard({ earnings, onOutdated }) {
   );
 }
 
-/** Cash that the driver collected for a store's goods, and has not yet handed to that store. */
-function StoreDebtRow({ debt: { store, amountLbp } }) {
-  const { t } = useTranslation("courier");
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const { links } = useServices();
-  const amount = formatCurrency(amountLbp);
-
-  async function confirmPayment() {
-    const isConfirmed = await confirm({
-      icon: "cash",
-      title: t("debt.confirmTitle"),
-      message: t("debt.confirmMessage", { amount, store: store.name }),
-      confirmLabel: t("debt.paid"),
-      cancelLabel: t("debt.notPaid"),
-    });
-    if (isConfirmed) dispatch(storeDebtPaid(store.id));
-  }
-
-  return (
-    <ListRow
-      icon="storefront"
-      tone="warning"
-      title={amount}
-      subtitle={t("debt.recipient", { store: store.name })}
-      trailing={
-        <Row gap="small">
-          <IconButton
-            icon="navigate"
-            label={t("driver:job.navigate")}
-            variant="neutral"
-            onPress={() => links.openDirections(store)}
-          />
-          <IconButton
-            icon="checkmark"
-            label={t("debt.paid")}
-            variant="neutral"
-            onPress={confirmPayment}
-          />
-        </Row>
-      }
-    />
-  );
-}
-
 export function IdlePanel() {
   const { t } = useTranslation("driver");
   const profile = useSelector(selectDriverProfile);
   const pendingCompletion = useSelector(selectPendingCompletion);
-  const storeDebts = useSelector(selectStoreDebts);
   const stateQuery = useGetDriverStateQuery(undefined, QUERY_OPTIONS);
   const earningsQuery = useGetTodayEarningsQuery(undefined, QUERY_OPTIONS);
 
@@ -143,9 +88,7 @@ export function IdlePanel() {
       >
         {(earnings) => <EarningsCard earnings={earnings} onOutdated={earningsQuery.refetch} />}
       </QueryContent>
-      {storeDebts.map((debt) => (
-        <StoreDebtRow key={debt.store.id} debt={debt} />
-      ))}
+      <StoreDebtRows />
     </>
   );
 }

@@ -225,7 +225,7 @@ describe("a courier on the way to the customer", () => {
 
     await completeJobOffline();
 
-    expect(screen.getByText(/Hand it to .Saab Bakery/)).toBeOnTheScreen();
+    expect(screen.getByText("You hold 600,000 LBP")).toBeOnTheScreen();
   });
 
   test("leaves the failure form when an event ends the delivery", async () => {

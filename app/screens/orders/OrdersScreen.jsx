@@ -1,93 +1,72 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { useListActiveDeliveriesQuery, useListStoresQuery } from "../../api/generated/endpoints";
-import { PAGED_LISTS } from "../../api/generated/pagedLists";
-import {
-  ParcelIllustration,
-  StorefrontIllustration,
-} from "../../components/art/storeIllustrations";
 import Button from "../../components/buttons/Button";
 import SegmentedControl from "../../components/buttons/SegmentedControl";
 import Column from "../../components/layout/Column";
-import PagedList from "../../components/lists/PagedList";
 import Screen from "../../components/screen/Screen";
-import EmptyState from "../../components/status/EmptyState";
-import { usePagedList } from "../../hooks/usePagedList";
-import { useServerNow } from "../../hooks/useServerNow";
-import {
-  selectFailedOrders,
-  selectOpenOrders,
-  selectOrdersWithCourier,
-} from "../../store/deliveries/selectors";
+import BookingPauseNotice from "../../components/status/BookingPauseNotice";
+import { SPACING } from "../../constants/theme";
+import { selectActiveOrders } from "../../store/deliveries/selectors";
 import { joinDetails } from "../../utils/text";
-import OrderCard from "./OrderCard";
-import MapPreview from "./map/MapPreview";
+import CashTab from "./cash/CashTab";
+import OrderFilters from "./list/OrderFilters";
+import { ActiveOrderList, FinishedOrderList } from "./list/OrderLists";
+import { EMPTY_FILTER } from "./list/orderFilter";
 import { useOrderPolling } from "./useOrderPolling";
 
-export default function OrdersScreen({ navigation }) {
+/** The `tab` route param is `active`, `finished` or `cash`. */
+export default function OrdersScreen({ navigation, route }) {
   const { t } = useTranslation("orders");
-  const nowMs = useServerNow();
-  const [tab, setTab] = useState("active");
-  const isActiveTab = tab === "active";
-
-  const openOrders = useSelector(selectOpenOrders);
-  const failedOrders = useSelector(selectFailedOrders);
-  const ordersWithCourier = useSelector(selectOrdersWithCourier);
+  const tab = route.params?.tab ?? "active";
+  const isCashTab = tab === "cash";
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const activeCount = useSelector((state) => selectActiveOrders(state).length);
   const activeQuery = useListActiveDeliveriesQuery(undefined, {
     pollingInterval: useOrderPolling(),
   });
-  const activeList = { ...activeQuery, items: [...failedOrders, ...openOrders] };
-  const finishedList = usePagedList(PAGED_LISTS.listFinishedDeliveries, {}, { skip: isActiveTab });
-  // Prefetch the branches, so that NewOrderScreen opens without a loading state.
-  useListStoresQuery();
+  const branches = useListStoresQuery().data?.items ?? [];
+  const listProps = { filter, showsBranch: branches.length > 1 && !filter.storeId };
 
-  // An order that ends leaves `openOrders`, but events do not add it to `finishedList`'s pages.
-  const refetchFinishedList = useEffectEvent(() => {
-    if (!isActiveTab) finishedList.refetch();
-  });
-  useEffect(() => refetchFinishedList(), [openOrders.length]);
-
-  function openOrderForm() {
-    setTab("active");
-    navigation.navigate("NewOrder");
+  function selectTab(selectedTab) {
+    navigation.setParams({ tab: selectedTab });
   }
 
-  const listHeader = (
-    <Column gap="gap">
-      <SegmentedControl
-        label={t("list.title")}
-        options={[
-          { value: "active", title: joinDetails(t("list.active.tab"), openOrders.length) },
-          { value: "finished", title: t("list.finished.tab") },
-        ]}
-        value={tab}
-        onChange={setTab}
-      />
-      {isActiveTab && ordersWithCourier.length > 0 && (
-        <MapPreview orders={ordersWithCourier} onExpand={() => navigation.navigate("CourierMap")} />
-      )}
-    </Column>
-  );
+  function openOrderForm() {
+    selectTab("active");
+    setFilter({ ...filter, query: "" });
+    navigation.navigate("NewOrder", { storeId: filter.storeId });
+  }
 
   return (
     <Screen
       header={{ title: t("list.title"), navigationButton: "menu" }}
       isScrollable={false}
-      footer={<Button title={t("form.title")} icon="add" onPress={openOrderForm} />}
+      footer={!isCashTab && <Button title={t("form.title")} icon="add" onPress={openOrderForm} />}
     >
-      <PagedList
-        list={isActiveTab ? activeList : finishedList}
-        ListHeaderComponent={listHeader}
-        renderItem={({ item }) => <OrderCard order={item} nowMs={nowMs} />}
-        emptyState={
-          <EmptyState
-            illustration={isActiveTab ? <StorefrontIllustration /> : <ParcelIllustration />}
-            title={t(`list.${tab}.emptyTitle`)}
-            message={t(`list.${tab}.emptyMessage`)}
-          />
-        }
-      />
+      <Column gap="gap" style={styles.controls}>
+        <SegmentedControl
+          label={t("list.title")}
+          options={[
+            { value: "active", title: joinDetails(t("list.active.tab"), activeCount) },
+            { value: "finished", title: t("list.finished.tab") },
+            { value: "cash", title: t("cash.tab") },
+          ]}
+          value={tab}
+          onChange={selectTab}
+        />
+        {!isCashTab && <OrderFilters filter={filter} branches={branches} onChange={setFilter} />}
+        {tab === "active" && <BookingPauseNotice />}
+      </Column>
+      {tab === "active" && <ActiveOrderList query={activeQuery} {...listProps} />}
+      {tab === "finished" && <FinishedOrderList {...listProps} />}
+      {isCashTab && <CashTab />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.small },
+});

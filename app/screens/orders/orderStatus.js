@@ -1,6 +1,8 @@
 import { DeliveryCancelReason, DeliveryState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 import { isOrderDelayed } from "../../utils/deliveries";
+import { formatMoney, getGoodsAmount, isZeroAmount } from "../../utils/money";
+import { getFirstName } from "../../utils/text";
 
 /** @import { Order } from "../../utils/deliveries" */
 
@@ -14,10 +16,10 @@ export const OPEN_STATES = [
 ];
 
 const STATE_TONES = {
-  [DeliveryState.AWAITING_LOCATION]: "neutral",
-  [DeliveryState.AWAITING_ACCEPTANCE]: "accent",
+  [DeliveryState.AWAITING_LOCATION]: "warning",
+  [DeliveryState.AWAITING_ACCEPTANCE]: "warning",
   [DeliveryState.SEARCHING]: "brand",
-  [DeliveryState.ASSIGNED]: "info",
+  [DeliveryState.ASSIGNED]: "brand",
   [DeliveryState.PICKED_UP]: "success",
   [DeliveryState.DELIVERED]: "success",
   [DeliveryState.DECLINED]: "danger",
@@ -32,8 +34,10 @@ export function canCancelOrder({ state }) {
   return OPEN_STATES.includes(state) && state !== DeliveryState.PICKED_UP;
 }
 
-function getStatusKey({ state, cancelReason, replacementReason, isFlagged }) {
+function getStatusKey({ state, cancelReason, replacementReason, isFlagged, debt }) {
   if (isFlagged && cancelReason === DeliveryCancelReason.CLOSED) return "closed_flagged";
+  if (cancelReason === DeliveryCancelReason.DECLINED) return "customer_cancelled";
+  if (cancelReason === DeliveryCancelReason.NOT_DELIVERED && !debt) return "returned";
   return cancelReason ?? replacementReason ?? state;
 }
 
@@ -49,4 +53,13 @@ export function describeOrderStatus(order) {
     message: i18n.t(`orders:statuses.${status}.message`),
     tone: isOrderDelayed(order) ? "warning" : STATE_TONES[order.state],
   };
+}
+
+export function describeGoods(order) {
+  const goods = getGoodsAmount(order);
+  return isZeroAmount(goods) ? i18n.t("orders:payment.prepaid") : formatMoney(goods);
+}
+
+export function getCourierName(driver) {
+  return getFirstName(driver.name) || i18n.t("orders:deletedDriver");
 }

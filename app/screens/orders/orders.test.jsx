@@ -1,52 +1,100 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
-import { buildBranch, buildStoreOrder } from "../../../dev/testing/deliveryFactories";
-import { buildPage, buildUser } from "../../../dev/testing/factories";
+import { buildBalances } from "../../../dev/testing/cashFactories";
+import { tapText } from "../../../dev/testing/controls";
+import {
+  buildActiveOrderPage,
+  buildStoreOrder,
+  buildUndeliveredOrder,
+} from "../../../dev/testing/deliveryFactories";
+import { buildPage } from "../../../dev/testing/factories";
+import { SECOND_BRANCH, startStoreApp } from "../../../dev/testing/storeScripts";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 const harness = setUpAppHarness();
-const BRANCHES = [buildBranch(), buildBranch({ id: "store-2", name: "Saab Bakery, Mar Mikhael" })];
 
-async function startWithOrders(...orders) {
-  harness.server.setResponse("GET /stores", buildPage(BRANCHES));
-  harness.server.setResponse("GET /deliveries/active", buildPage(orders));
-  await harness.startSignedIn(buildUser({ roles: ["rider", "store"] }));
-  await screen.findByText(orders[0]?.customerName ?? "No active orders");
+function startWithOrders(...orders) {
+  return startStoreApp(harness, ...orders);
 }
 
-async function fillOrderForm() {
-  fireEvent.press(screen.getByText("New order"));
-  fireEvent.changeText(await screen.findByLabelText("Customer's name"), "Nour Hamdan");
-  fireEvent.changeText(screen.getByLabelText("Customer's phone"), "01 234 567");
-}
+test("Send link opens the customer's WhatsApp chat with the link", async () => {
+  const order = buildStoreOrder();
+  await startWithOrders(order);
 
-test("the form sends the selected branch and the parsed amount", async () => {
-  await startWithOrders();
-  harness.server.setResponse("POST /deliveries", buildStoreOrder());
-  await fillOrderForm();
-  fireEvent.press(screen.getByText("Saab Bakery, Mar Mikhael"));
-  fireEvent.changeText(screen.getByLabelText("Amount to collect (optional)"), "٢٥٠ ٠٠٠");
+  fireEvent.press(screen.getByText("Send link"));
 
-  fireEvent.press(screen.getByText("Create order"));
-
-  await screen.findByText("Order 12");
-  expect(harness.server.getRequests("POST /deliveries")[0].body).toMatchObject({
-    storeId: "store-2",
-    collectAmountLbp: 250_000,
-  });
+  expect(harness.services.links.composeWhatsAppMessage).toHaveBeenCalledWith(
+    "+96170123456",
+    expect.stringContaining(order.linkUrl),
+  );
 });
 
-test("a rejected phone number is reported without clearing the form", async () => {
+test("a branch's chip hides the orders of other branches", async () => {
+  const otherOrder = buildStoreOrder({
+    id: "delivery-2",
+    customerName: "Rami Aoun",
+    storeId: SECOND_BRANCH.id,
+  });
+  await startWithOrders(buildStoreOrder(), otherOrder);
+
+  fireEvent.press(await screen.findByText(SECOND_BRANCH.name));
+
+  expect(screen.getByTestId("order-row")).toHaveTextContent(/Rami Aoun/);
+});
+
+test("the finished list sends the search to the server", async () => {
+  harness.server.setResponse("GET /deliveries/finished", ({ query }) =>
+    buildPage(query.query === "nour" ? [buildStoreOrder({ state: "delivered" })] : []),
+  );
   await startWithOrders();
-  harness.server.setErrorResponse("POST /deliveries", 422, "invalid_phone");
-  await fillOrderForm();
+  fireEvent.press(screen.getByText("Finished"));
 
-  fireEvent.press(screen.getByText("Create order"));
+  fireEvent.changeText(screen.getByLabelText("Name, phone or number"), "nour");
 
-  await screen.findByText(/Check the number/);
-  expect(screen.getByLabelText("Customer's name")).toHaveDisplayValue("Nour Hamdan");
+  expect(await screen.findByText("Nour Hamdan")).toBeOnTheScreen();
+});
+
+test("a numbered marker opens its order", async () => {
+  await startWithOrders(buildStoreOrder({ state: "searching" }));
+  fireEvent.press(screen.getByText("Map"));
+  const map = await screen.findByTestId("map");
+
+  fireEvent.press(within(map).getByText("12", { includeHiddenElements: true }));
+
+  expect(await screen.findByText("Order 12")).toBeOnTheScreen();
+});
+
+describe("an order that was not delivered", () => {
+  beforeEach(() => {
+    harness.server.setResponse("GET /deliveries/delivery-1", buildUndeliveredOrder());
+    return startWithOrders(buildUndeliveredOrder());
+  });
+
+  test("shows the package as owed, in place of a total", async () => {
+    fireEvent.press(screen.getByText("Nour Hamdan"));
+
+    await screen.findByText("The package");
+    expect(screen.queryByText("Total in cash")).toBeNull();
+  });
+
+  test("can be dismissed once its package is back", async () => {
+    const returnedOrder = buildUndeliveredOrder({ version: 7, debt: null });
+    harness.server.setResponse("POST /package-receipts", buildBalances());
+    harness.server.setResponse("GET /deliveries/active", () =>
+      buildActiveOrderPage([
+        harness.server.getRequests("POST /package-receipts").length > 0
+          ? returnedOrder
+          : buildUndeliveredOrder(),
+      ]),
+    );
+
+    await tapText("Package is back");
+    await tapText("Yes, received");
+
+    expect(await screen.findByText("Dismiss")).toBeOnTheScreen();
+  });
 });
 
 test("Copy puts the link on the clipboard", async () => {
@@ -82,8 +130,8 @@ describe("a delivered order", () => {
     await screen.findByText("Order delivered");
   });
 
-  test("states that the driver collected the store's cash", () => {
-    expect(screen.getByText("The driver collected this for your goods.")).toBeOnTheScreen();
+  test("states that the store's cash is settled", () => {
+    expect(screen.getByText("The cash for your goods is settled.")).toBeOnTheScreen();
   });
 
   test("leads to support, because its driver can no longer be called", async () => {
@@ -105,7 +153,7 @@ test("open orders are shown after a restart without a connection", async () => {
 test("an order that ended during a disconnection shows its outcome", async () => {
   await startWithOrders(buildStoreOrder());
   await harness.setOnline(false);
-  harness.server.setResponse("GET /deliveries/active", buildPage());
+  harness.server.setResponse("GET /deliveries/active", buildActiveOrderPage());
   harness.server.setResponse("GET /deliveries/delivery-1", buildStoreOrder({ state: "declined" }));
 
   await harness.setOnline(true);
@@ -116,7 +164,7 @@ test("an order that ended during a disconnection shows its outcome", async () =>
 test("an order that the server no longer has is removed", async () => {
   await startWithOrders(buildStoreOrder());
   await harness.setOnline(false);
-  harness.server.setResponse("GET /deliveries/active", buildPage());
+  harness.server.setResponse("GET /deliveries/active", buildActiveOrderPage());
 
   await harness.setOnline(true);
 
@@ -124,17 +172,19 @@ test("an order that the server no longer has is removed", async () => {
 });
 
 test("Dismiss removes a declined order from the active list", async () => {
-  await startWithOrders(buildStoreOrder());
-  harness.server.emitEvent("delivery:update", buildStoreOrder({ state: "declined" }));
+  const order = buildStoreOrder({ state: "declined" });
+  await startWithOrders(order);
+  const dismissedOrder = { ...order, version: 7, isFailurePending: false };
+  harness.server.setResponse("POST /deliveries/delivery-1/dismiss", dismissedOrder);
 
   fireEvent.press(await screen.findByText("Dismiss"));
 
-  await waitFor(() => expect(screen.queryByText("Nour Hamdan")).toBeNull());
+  expect(await screen.findByText("No active orders")).toBeOnTheScreen();
 });
 
 test("the courier map closes when its last order is delivered", async () => {
   await startWithOrders(buildStoreOrder({ state: "picked_up" }));
-  fireEvent.press(screen.getByLabelText("Open the full map"));
+  fireEvent.press(screen.getByText("Map"));
   await screen.findByText("1 driver on the road");
 
   harness.server.emitEvent("delivery:update", buildStoreOrder({ state: "delivered" }));

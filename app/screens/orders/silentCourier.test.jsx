@@ -1,18 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { tapText } from "../../../dev/testing/controls";
-import { buildBranch, buildStoreOrder } from "../../../dev/testing/deliveryFactories";
-import { buildPage, buildUser } from "../../../dev/testing/factories";
+import { buildStoreOrder } from "../../../dev/testing/deliveryFactories";
 import { buildTime } from "../../../dev/testing/rideFactories";
+import { startStoreApp } from "../../../dev/testing/storeScripts";
 
 const harness = setUpAppHarness();
 
-async function startWithOrder(order) {
-  harness.server.setResponse("GET /stores", buildPage([buildBranch()]));
-  harness.server.setResponse("GET /deliveries/active", buildPage([order]));
+function startWithOrder(order) {
   harness.server.setResponse(`GET /deliveries/${order.id}`, order);
-  await harness.startSignedIn(buildUser({ roles: ["rider", "store"] }));
-  await screen.findByText(order.customerName);
+  return startStoreApp(harness, order);
 }
 
 function buildReplacementSearch(reason) {
@@ -48,7 +45,13 @@ test("the store closes a flagged order as not delivered", async () => {
   const route = `POST /deliveries/${order.id}/close`;
   harness.server.setResponse(
     route,
-    buildStoreOrder({ state: "cancelled", ...silence, version: 20, cancelReason: "closed" }),
+    buildStoreOrder({
+      state: "cancelled",
+      ...silence,
+      version: 20,
+      cancelReason: "closed",
+      debt: "package",
+    }),
   );
   await startWithOrder(order);
 

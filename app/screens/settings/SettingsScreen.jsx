@@ -22,7 +22,7 @@ import { signOut } from "../../store/core/sessionThunks";
 import {
   selectDriverProfile,
   selectPendingCompletion,
-  selectStoreDebts,
+  selectUnsentReminders,
 } from "../../store/driver/driverSlice";
 import { selectAssignedJob } from "../../store/driver/selectors";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
@@ -37,7 +37,7 @@ const THEME_PREFERENCES = ["system", "light", "dark"];
 const WARNING_SELECTORS = {
   activeJob: (state) => selectActiveRide(state, Role.RIDER) ?? selectAssignedJob(state),
   unsentCompletion: selectPendingCompletion,
-  storeDebts: (state) => selectStoreDebts(state).length > 0,
+  storeDebts: selectUnsentReminders,
   unsentMessages: (state) =>
     selectNextQueuedMessage(state) || selectHasUnsentDraft(state) || selectQueuedAlert(state),
   unsentApplication: selectHasUnsentInput,

@@ -11,7 +11,13 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
  * Centres `children` on `coordinate`, and animates to each new one. Android draws a marker as a
  * bitmap, which is refreshed only for a moment after `appearanceKey` changes.
  */
-export default function Marker({ coordinate: { lat, lng }, appearanceKey, zIndex, children }) {
+export default function Marker({
+  coordinate: { lat, lng },
+  appearanceKey,
+  zIndex,
+  onPress,
+  children,
+}) {
   const markerRef = useRef(null);
   const isMountedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
@@ -49,6 +55,7 @@ export default function Marker({ coordinate: { lat, lng }, appearanceKey, zIndex
       coordinate={position}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
+      onPress={onPress}
       tracksViewChanges={renderedKey !== appearanceKey}
     >
       <View collapsable={false}>{children}</View>

@@ -10,10 +10,9 @@ import {
   deliveryDeclined,
   deliveryNotFound,
   deliveryReceived,
-  failedOrderDismissed,
   orderCreated,
 } from "./deliveriesSlice";
-import { selectActiveCourierDeliveries, selectOpenOrders } from "./selectors";
+import { selectActiveCourierDeliveries, selectActiveOrders } from "./selectors";
 
 function refetchDelivery(deliveryId) {
   return refetchQuery(api.endpoints.getDelivery, { deliveryId });
@@ -23,6 +22,7 @@ function refetchDelivery(deliveryId) {
 export function receiveDeliveryEvent(delivery) {
   return (dispatch) => {
     dispatch(deliveryReceived(delivery));
+    if (delivery.pickedUpAt && delivery.endedAt) dispatch(api.util.invalidateTags(["cash"]));
     // Without the toast, a delivered order would leave the store's active list unexplained.
     if (delivery.viewerRole === Role.STORE && delivery.state === DeliveryState.DELIVERED) {
       showToast("success", i18n.t("orders:deliveredNotice", { number: delivery.number }));
@@ -41,17 +41,11 @@ export function receiveActiveCourierDelivery(delivery) {
   };
 }
 
-function receiveActiveOrders({ items: orders }) {
+function receiveActiveOrders({ items, failedItems }) {
   return (dispatch, getState) => {
+    const orders = [...items, ...failedItems];
     dispatch(deliveriesListed(orders));
-    dispatch(refetchOmittedSnapshots(selectOpenOrders(getState()), orders, refetchDelivery));
-  };
-}
-
-function receiveResentOrder(order, { deliveryId: originalOrderId }) {
-  return (dispatch) => {
-    dispatch(deliveryReceived(order));
-    dispatch(failedOrderDismissed(originalOrderId));
+    dispatch(refetchOmittedSnapshots(selectActiveOrders(getState()), orders, refetchDelivery));
   };
 }
 
@@ -68,6 +62,13 @@ const COURIER_COMMAND = {
     error && isStaleStateError(error) ? ["deliveries", "tracking"] : ["deliveries"],
 };
 
+const FINAL_COURIER_COMMAND = {
+  ...COURIER_COMMAND,
+  invalidatesTags: (...args) => [...COURIER_COMMAND.invalidatesTags(...args), "cash"],
+};
+
+const STORE_COMMAND = { onQueryStarted: dispatchResponse(deliveryReceived) };
+
 export const DELIVERY_ENDPOINTS = {
   getDelivery: {
     onQueryStarted: dispatchResponse(deliveryReceived, { onNotFound: deliveryNotFound }),
@@ -75,15 +76,22 @@ export const DELIVERY_ENDPOINTS = {
   listActiveDeliveries: { onQueryStarted: dispatchResponse(receiveActiveOrders) },
   createDelivery: {
     onQueryStarted: dispatchResponse(orderCreated),
-    extraOptions: { onConfirmed: reportConfirmedOrder },
+    extraOptions: {
+      // A lookup that finishes between two attempts adds `location` to the same order.
+      getSubject: (body) => JSON.stringify({ ...body, location: undefined }),
+      onConfirmed: reportConfirmedOrder,
+    },
   },
-  cancelDelivery: { onQueryStarted: dispatchResponse(deliveryReceived) },
-  releaseDeliveryDriver: { onQueryStarted: dispatchResponse(deliveryReceived) },
-  closeFlaggedDelivery: { onQueryStarted: dispatchResponse(deliveryReceived) },
-  resendDelivery: { onQueryStarted: dispatchResponse(receiveResentOrder) },
+  cancelDelivery: STORE_COMMAND,
+  releaseDeliveryDriver: STORE_COMMAND,
+  closeFlaggedDelivery: STORE_COMMAND,
+  resendDelivery: STORE_COMMAND,
+  dismissFailedOrder: STORE_COMMAND,
+  setOrderLocation: STORE_COMMAND,
+  recordFeeAgreement: STORE_COMMAND,
   acceptDelivery: COURIER_COMMAND,
   declineDelivery: { onQueryStarted: dispatchResponse(deliveryDeclined) },
   pickUpDelivery: COURIER_COMMAND,
-  completeDelivery: COURIER_COMMAND,
-  failDelivery: COURIER_COMMAND,
+  completeDelivery: FINAL_COURIER_COMMAND,
+  failDelivery: FINAL_COURIER_COMMAND,
 };

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { Role } from "../../api/generated/enums";
-import { hasActiveCourier, hasFailed, isDeliveryOpen } from "../../utils/deliveries";
+import { hasActiveCourier, isDeliveryOpen, isOrderActive } from "../../utils/deliveries";
 import { pickNewerSnapshot } from "../snapshots";
 
 export const MAX_FINISHED_SNAPSHOTS = 20;
@@ -11,43 +11,34 @@ export const MAX_FINISHED_AGE_MS = 24 * 60 * 60 * 1000;
  *   | import("../../api/generated/types").CourierDelivery} Delivery
  */
 
+/** The courier's view of an ended job is always evictable, because balances hold its debts. */
+function isEvictable(delivery) {
+  return delivery.viewerRole === Role.STORE ? !isOrderActive(delivery) : !isDeliveryOpen(delivery);
+}
+
 function saveSnapshot(snapshots, delivery) {
   snapshots[delivery.id] = pickNewerSnapshot(snapshots[delivery.id], delivery);
-  if (isDeliveryOpen(delivery)) return;
+  if (!isEvictable(delivery)) return;
   Object.values(snapshots)
-    .filter((snapshot) => !isDeliveryOpen(snapshot) && snapshot.id !== delivery.id)
+    .filter((snapshot) => isEvictable(snapshot) && snapshot.id !== delivery.id)
     .sort((first, second) => Date.parse(second.endedAt) - Date.parse(first.endedAt))
     .slice(MAX_FINISHED_SNAPSHOTS - 1)
     .forEach(({ id }) => delete snapshots[id]);
 }
 
-function dismissFailedOrder(state, deliveryId) {
-  state.failedOrderIds = state.failedOrderIds.filter((id) => id !== deliveryId);
-}
-
 /** Removes customers' details: the courier's once a job has ended, the store's a day later. */
 function pruneSnapshots(state, nowMs) {
   for (const order of Object.values(state.store)) {
-    if (isDeliveryOpen(order) || nowMs - Date.parse(order.endedAt) < MAX_FINISHED_AGE_MS) continue;
+    if (isOrderActive(order) || nowMs - Date.parse(order.endedAt) < MAX_FINISHED_AGE_MS) continue;
     delete state.store[order.id];
-    dismissFailedOrder(state, order.id);
   }
   for (const delivery of Object.values(state.driver)) {
     if (!hasActiveCourier(delivery)) delete state.driver[delivery.id];
   }
 }
 
-function saveStoreOrder(state, order) {
-  const wasOpen = order.id in state.store && isDeliveryOpen(state.store[order.id]);
-  saveSnapshot(state.store, order);
-  const candidateIds = wasOpen ? [order.id, ...state.failedOrderIds] : state.failedOrderIds;
-  state.failedOrderIds = candidateIds.filter(
-    (id) => id in state.store && hasFailed(state.store[id]),
-  );
-}
-
 function saveDelivery(state, delivery) {
-  if (delivery.viewerRole === Role.STORE) saveStoreOrder(state, delivery);
+  if (delivery.viewerRole === Role.STORE) saveSnapshot(state.store, delivery);
   // An owner who carries their own order gets the store's view from getDelivery. That view
   // contains every field of the courier's.
   if (delivery.viewerRole === Role.DRIVER || delivery.id in state.driver) {
@@ -55,15 +46,11 @@ function saveDelivery(state, delivery) {
   }
 }
 
-/**
- * Delivery snapshots by viewer role and ID. One user can hold both views of an order.
- * `failedOrderIds` lists the failed orders that the store has not sent again or dismissed.
- */
+/** Delivery snapshots by viewer role and ID. One user can hold both views of an order. */
 export const deliveriesSlice = createSlice({
   name: "deliveries",
-  initialState: { store: {}, driver: {}, failedOrderIds: [], lastBranchId: null },
+  initialState: { store: {}, driver: {}, lastBranchId: null, lastCurrency: "lbp" },
   reducers: {
-    failedOrderDismissed: (state, { payload: deliveryId }) => dismissFailedOrder(state, deliveryId),
     snapshotsPruned: (state, { payload: nowMs }) => pruneSnapshots(state, nowMs),
     deliveryReceived: (state, { payload: delivery }) => saveDelivery(state, delivery),
     deliveriesListed(state, { payload: deliveries }) {
@@ -72,6 +59,8 @@ export const deliveriesSlice = createSlice({
     orderCreated(state, { payload: order }) {
       saveDelivery(state, order);
       state.lastBranchId = order.storeId;
+      if (order.collectAmountLbp) state.lastCurrency = "lbp";
+      if (order.collectAmountUsdCents) state.lastCurrency = "usd";
     },
     /** The payload has only the order's ID, version, state and driver. */
     deliveryDeclined(state, { payload: order }) {
@@ -84,13 +73,11 @@ export const deliveriesSlice = createSlice({
     deliveryNotFound(state, { payload: { deliveryId } }) {
       delete state.store[deliveryId];
       delete state.driver[deliveryId];
-      dismissFailedOrder(state, deliveryId);
     },
   },
 });
 
 export const {
-  failedOrderDismissed,
   snapshotsPruned,
   deliveryReceived,
   deliveriesListed,

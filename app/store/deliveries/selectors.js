@@ -1,10 +1,17 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { DeliveryState } from "../../api/generated/enums";
-import { hasActiveCourier, isDeliveryOpen, isOrderDelayed } from "../../utils/deliveries";
+import {
+  hasActiveCourier,
+  isCourierReturning,
+  isDeliveryOpen,
+  isOrderActive,
+  isOrderDelayed,
+} from "../../utils/deliveries";
 
-/** Sorts delayed orders first, then those without a location, each group newest first. */
-function compareOpenOrders(first, second) {
+/** Sorts failed orders first, then delayed ones, then those without a location, newest first. */
+function compareActiveOrders(first, second) {
   return (
+    isDeliveryOpen(first) - isDeliveryOpen(second) ||
     isOrderDelayed(second) - isOrderDelayed(first) ||
     (second.state === DeliveryState.AWAITING_LOCATION) -
       (first.state === DeliveryState.AWAITING_LOCATION) ||
@@ -21,21 +28,19 @@ export function selectStoreOrder(state, deliveryId) {
   return selectStoreOrders(state)[deliveryId];
 }
 
-export const selectOpenOrders = createSelector(selectStoreOrders, (orders) =>
-  Object.values(orders).filter(isDeliveryOpen).sort(compareOpenOrders),
+export const selectActiveOrders = createSelector(selectStoreOrders, (orders) =>
+  Object.values(orders).filter(isOrderActive).sort(compareActiveOrders),
 );
 
-export const selectOrdersWithCourier = createSelector(selectOpenOrders, (orders) =>
-  orders.filter(hasActiveCourier),
+/** The orders of the store's map: open ones with a drop-off, and those on their way back. */
+export const selectLocatedOrders = createSelector(selectActiveOrders, (orders) =>
+  orders.filter((order) =>
+    isDeliveryOpen(order) ? order.dropLat !== null : isCourierReturning(order),
+  ),
 );
 
-export const selectFailedOrders = createSelector(
-  [selectStoreOrders, (state) => state.deliveries.failedOrderIds],
-  (orders, ids) => ids.map((id) => orders[id]),
-);
-
-export function selectIsFailedOrderListed(state, deliveryId) {
-  return state.deliveries.failedOrderIds.includes(deliveryId);
+export function selectLastCurrency(state) {
+  return state.deliveries.lastCurrency;
 }
 
 export function selectLastBranchId(state) {

@@ -5,12 +5,6 @@ import { refetchQuery } from "../requests";
 import { pickNewerSnapshot } from "../snapshots";
 import { offerClosed } from "./offersSlice";
 
-function addStoreDebt(storeDebts, { store, collectAmountLbp }) {
-  const existingDebt = storeDebts.find((debt) => debt.store.id === store.id);
-  if (existingDebt) existingDebt.amountLbp += collectAmountLbp;
-  else storeDebts.push({ store, amountLbp: collectAmountLbp });
-}
-
 /**
  * The driver's profile, and the job state that exists only on this phone:
  * - `sessionId`: this phone's session, to compare with the profile's `drivingSessionId`.
@@ -18,7 +12,7 @@ function addStoreDebt(storeDebts, { store, collectAmountLbp }) {
  * - `sentDropoffRideId`: the last ride for which dropOffRider was sent.
  * - `pendingCompletion`: the `{ type, id, cashDueLbp }` of a completion that awaits its response.
  * - `cancelledJob`, `undeliveredOrder`: ended jobs whose notice the driver has not closed.
- * - `storeDebts`: the `{ store, amountLbp }` of cash collected for goods and not yet handed over.
+ * - `unsentReminders`: the `{ cash, packageIds }` that release 1.1.0 stored, until they are sent.
  */
 export const driverSlice = createSlice({
   name: "driver",
@@ -30,7 +24,7 @@ export const driverSlice = createSlice({
     pendingCompletion: null,
     cancelledJob: null,
     undeliveredOrder: null,
-    storeDebts: [],
+    unsentReminders: null,
   },
   reducers: {
     profileReceived(state, { payload: profile }) {
@@ -61,7 +55,6 @@ export const driverSlice = createSlice({
         completedAt,
         destinationChangeCount: job.destinationChangeCount,
       };
-      if (job.collectAmountLbp) addStoreDebt(state.storeDebts, job);
     },
     completionSettled(state, { payload: jobId }) {
       if (state.pendingCompletion?.id === jobId) state.pendingCompletion = null;
@@ -76,11 +69,11 @@ export const driverSlice = createSlice({
     deliveryFailed(state, { payload: delivery }) {
       state.undeliveredOrder = delivery;
     },
-    orderReturned(state) {
+    returnNoticeClosed(state) {
       state.undeliveredOrder = null;
     },
-    storeDebtPaid(state, { payload: storeId }) {
-      state.storeDebts = state.storeDebts.filter((debt) => debt.store.id !== storeId);
+    remindersSent(state) {
+      state.unsentReminders = null;
     },
   },
   extraReducers: (builder) =>
@@ -98,7 +91,7 @@ export const driverSlice = createSlice({
     selectPendingCompletion: (driver) => driver.pendingCompletion,
     selectCancelledJob: (driver) => driver.cancelledJob,
     selectUndeliveredOrder: (driver) => driver.undeliveredOrder,
-    selectStoreDebts: (driver) => driver.storeDebts,
+    selectUnsentReminders: (driver) => driver.unsentReminders,
   },
 });
 
@@ -114,8 +107,8 @@ export const {
   jobCancelled,
   cancellationSeen,
   deliveryFailed,
-  orderReturned,
-  storeDebtPaid,
+  returnNoticeClosed,
+  remindersSent,
 } = driverSlice.actions;
 export const {
   selectDriverProfile,
@@ -125,7 +118,7 @@ export const {
   selectPendingCompletion,
   selectCancelledJob,
   selectUndeliveredOrder,
-  selectStoreDebts,
+  selectUnsentReminders,
 } = driverSlice.selectors;
 
 export function refetchDriverState() {

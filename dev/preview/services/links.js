@@ -6,8 +6,18 @@ async function recordHandoff(target, value) {
   showToast("info", `${target}: ${value}`);
 }
 
+function recordMessage(target, message) {
+  // The clipboard lets a developer open a shared link. A browser may deny access to it.
+  navigator.clipboard?.writeText(message).catch(() => {});
+  return recordHandoff(target, message);
+}
+
 export function openDialer(phone) {
   return recordHandoff("dialer", phone);
+}
+
+export function composeWhatsAppMessage(phone, message) {
+  return recordMessage("whatsapp", `${phone} ${message}`);
 }
 
 export function openDirections({ lat, lng }) {
@@ -21,9 +31,7 @@ export function openAppSettings() {
 export const openLocationSettings = openAppSettings;
 
 export function shareText(message) {
-  // The clipboard lets a developer open a shared link. A browser may deny access to it.
-  navigator.clipboard?.writeText(message).catch(() => {});
-  return recordHandoff("share", message);
+  return recordMessage("share", message);
 }
 
 export function composeSms(phones, message) {

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
-import Amount from "../../../components/text/Amount";
+import MoneyFigure from "../../../components/text/MoneyFigure";
 import Text from "../../../components/text/Text";
-import { calculateCashDueLbp } from "../../../utils/jobs";
+import { calculateCashDue } from "../../../utils/jobs";
 
 /** The amount to collect. `children` are the lines of its breakdown. */
 export default function CashDueCard({ job, details, children }) {
@@ -15,7 +15,7 @@ export default function CashDueCard({ job, details, children }) {
         <Text role="heading" variant="label">
           {t("job.collectCash")}
         </Text>
-        <Amount amountLbp={calculateCashDueLbp(job)} variant="display" isCentered />
+        <MoneyFigure money={calculateCashDue(job)} variant="display" isCentered />
         <Text variant="secondary" isCentered>
           {details}
         </Text>

@@ -4,8 +4,8 @@ import Button from "../../../components/buttons/Button";
 import { playHaptic } from "../../../services/haptics";
 import { completeJob } from "../../../store/driver/jobs";
 import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
-import { formatCurrency } from "../../../utils/format";
-import { calculateCashDueLbp } from "../../../utils/jobs";
+import { calculateCashDue } from "../../../utils/jobs";
+import { formatMoney } from "../../../utils/money";
 import { showToast } from "../../../utils/toast";
 
 /** Completes `job` on the phone. A listener sends the completion once the server is reachable. */
@@ -15,7 +15,7 @@ export default function CompleteButton({ job, isDisabled }) {
   const isAmountUnknown = useSelector(selectIsDropoffUnconfirmed);
 
   function confirmPayment() {
-    const amount = formatCurrency(calculateCashDueLbp(job));
+    const amount = formatMoney(calculateCashDue(job));
     dispatch(completeJob(job));
     playHaptic("success");
     showToast(

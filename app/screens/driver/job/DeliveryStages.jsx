@@ -1,19 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import { usePickUpDeliveryMutation } from "../../../api/generated/endpoints";
+import {
+  usePickUpDeliveryMutation,
+  useReportPackageHandoverMutation,
+} from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
+import Chip from "../../../components/buttons/Chip";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
+import Row from "../../../components/layout/Row";
 import DetailRow from "../../../components/lists/DetailRow";
 import ListRow from "../../../components/lists/ListRow";
 import Banner from "../../../components/status/Banner";
 import { useCommand } from "../../../hooks/useCommand";
+import { useServices } from "../../../hooks/useServices";
 import { playHaptic } from "../../../services/haptics";
-import { destinationReached, orderReturned } from "../../../store/driver/driverSlice";
+import { destinationReached, returnNoticeClosed } from "../../../store/driver/driverSlice";
 import { getDropCoordinate } from "../../../utils/deliveries";
 import { formatCurrency, getLocalizedText } from "../../../utils/format";
+import { formatMoney, getGoodsAmount, isZeroAmount } from "../../../utils/money";
 import { getTripLeg } from "../../../utils/routeProgress";
 import { isolateText, joinDetails } from "../../../utils/text";
 import ArrivalLinks from "./ArrivalLinks";
@@ -27,14 +34,36 @@ import { useArrivalConfirmation } from "./useArrivalConfirmation";
 
 /** @import { CourierDelivery } from "../../../api/generated/types" */
 
-function DeliveryAmounts({ delivery: { feeLbp, collectAmountLbp } }) {
+function DeliveryAmounts({ delivery }) {
   const { t } = useTranslation("courier");
-  const goodsAmount = collectAmountLbp ? formatCurrency(collectAmountLbp) : t("amounts.nothingDue");
+  const goods = getGoodsAmount(delivery);
+  const goodsAmount = isZeroAmount(goods) ? t("amounts.nothingDue") : formatMoney(goods);
   return (
     <Column gap="tiny">
-      <DetailRow label={t("amounts.fee")} value={formatCurrency(feeLbp)} />
+      <DetailRow label={t("amounts.fee")} value={formatCurrency(delivery.feeLbp)} />
       <DetailRow label={t("amounts.goods")} value={goodsAmount} />
     </Column>
+  );
+}
+
+/** Calls the store if it has a public number, and with `hasCustomer` also the customer. */
+function CallChips({ delivery: { store, customerPhone }, hasCustomer }) {
+  const { t } = useTranslation("courier");
+  const { links } = useServices();
+  if (!store.phone && !hasCustomer) return null;
+  return (
+    <Row gap="small" canWrap>
+      {Boolean(store.phone) && (
+        <Chip icon="call" title={t("callStore")} onPress={() => links.openDialer(store.phone)} />
+      )}
+      {hasCustomer && (
+        <Chip
+          icon="call"
+          title={t("common:actions.callCustomer")}
+          onPress={() => links.openDialer(customerPhone)}
+        />
+      )}
+    </Row>
   );
 }
 
@@ -67,6 +96,7 @@ export function ToStorePanel({ job: delivery }) {
         )}
       />
       <DeliveryNote icon="document-text" note={delivery.note} />
+      <CallChips delivery={delivery} hasCustomer />
       <Card variant="panel">
         <DeliveryAmounts delivery={delivery} />
       </Card>
@@ -105,6 +135,7 @@ export function ToCustomerPanel({ job: delivery }) {
       />
       <Divider />
       <CustomerDetails delivery={delivery} />
+      <CallChips delivery={delivery} />
       <Card variant="panel">
         <DeliveryAmounts delivery={delivery} />
       </Card>
@@ -168,7 +199,8 @@ export function OrderReturnPanel({ job: delivery }) {
         label={t("return.label", { number: delivery.number })}
         placeName={delivery.store.name}
       />
-      <Banner icon="cube" message={t("return.message")} />
+      <Banner icon="cube" title={t("return.owed")} message={t("return.message")} />
+      <CallChips delivery={delivery} />
     </>
   );
 }
@@ -177,11 +209,17 @@ export function OrderReturnPanel({ job: delivery }) {
 export function OrderReturnActions({ job: delivery }) {
   const { t } = useTranslation("courier");
   const dispatch = useDispatch();
+  const closeNotice = () => dispatch(returnNoticeClosed());
+  const reportReturn = useCommand(useReportPackageHandoverMutation(), { onSuccess: closeNotice });
   return (
-    <NavigationRow
-      coordinate={delivery.store}
-      title={t("return.done")}
-      onPress={() => dispatch(orderReturned())}
-    />
+    <>
+      <NavigationRow
+        coordinate={delivery.store}
+        title={t("return.done")}
+        isLoading={reportReturn.isPending}
+        onPress={() => reportReturn.send({ body: { deliveryIds: [delivery.id] } })}
+      />
+      <Button title={t("return.later")} variant="link" isCompact onPress={closeNotice} />
+    </>
   );
 }

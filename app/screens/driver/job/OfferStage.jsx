@@ -16,13 +16,9 @@ import { useConfig } from "../../../hooks/useConfig";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { playHaptic } from "../../../services/haptics";
 import { offerClosed } from "../../../store/driver/offersSlice";
-import {
-  formatCurrency,
-  formatDistance,
-  formatDuration,
-  getLocalizedText,
-} from "../../../utils/format";
+import { formatDistance, formatDuration, getLocalizedText } from "../../../utils/format";
 import { getJobCommand, getJobPresentation, getOfferedJob } from "../../../utils/jobs";
+import { formatMoney, getGoodsAmount, isZeroAmount } from "../../../utils/money";
 
 /** @import { JobRequest } from "../../../api/generated/types" */
 
@@ -49,6 +45,7 @@ function OfferLeg({ kind, kindLabel, leg, name, area }) {
 export function OfferPanel({ offer }) {
   const { t } = useTranslation("driver");
   const { offerTimeoutSeconds } = useConfig();
+  const goods = getGoodsAmount(offer);
   const remainingSeconds = useCountdown(offer.expiresAt);
   const { tone, pickup, destination } = getJobPresentation(offer);
 
@@ -59,8 +56,8 @@ export function OfferPanel({ offer }) {
           <Badge title={t(`offer.type.${offer.type}`)} tone={tone} />
           <Amount amountLbp={offer.fareLbp} variant="display" role="heading" />
           <Text variant="secondary">
-            {offer.collectAmountLbp > 0
-              ? t("courier:offer.goods", { amount: formatCurrency(offer.collectAmountLbp) })
+            {!isZeroAmount(goods)
+              ? t("courier:offer.goods", { amount: formatMoney(goods) })
               : t("offer.inCash")}
           </Text>
         </Column>

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useCancelDeliveryMutation, useGetDeliveryQuery } from "../../../api/generated/endpoints";
-import { DeliveryState } from "../../../api/generated/enums";
+import { DebtKind, DeliveryState } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
-import Banner from "../../../components/status/Banner";
 import QueryContent from "../../../components/status/QueryContent";
 import Skeleton from "../../../components/status/Skeleton";
 import StepProgress from "../../../components/status/StepProgress";
@@ -17,11 +17,10 @@ import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { useLiveRegion } from "../../../hooks/useLiveRegion";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
-import { formatTime } from "../../../utils/dates";
 import { hasActiveCourier, hasSilentCourier, isDeliveryOpen } from "../../../utils/deliveries";
-import { formatCurrency } from "../../../utils/format";
-import { isolateText } from "../../../utils/text";
+import { CashReceiptButton, PackageReceiptButton } from "../ReceiptButtons";
 import SendAgainButton from "../SendAgainButton";
+import SendLinkButton from "../SendLinkButton";
 import SilentCourierNotice from "../SilentCourierNotice";
 import MapPreview from "../map/MapPreview";
 import {
@@ -32,8 +31,10 @@ import {
 } from "../orderStatus";
 import { useOrderPolling } from "../useOrderPolling";
 import CourierCard from "./CourierCard";
-import CustomerCard from "./CustomerCard";
-import LinkCard from "./LinkCard";
+import LinkSection from "./LinkSection";
+import OrderAgainButton from "./OrderAgainButton";
+import OrderFacts from "./OrderFacts";
+import OrderNotice from "./OrderNotice";
 import OrderTimeline from "./OrderTimeline";
 import PaymentCard from "./PaymentCard";
 
@@ -71,40 +72,6 @@ function OrderHeading({ order }) {
   );
 }
 
-function buildBannerProps(t, order) {
-  if (order.failureReason) {
-    return {
-      icon: "chatbubble-ellipses",
-      tone: "danger",
-      title: t(`courier:failure.reasons.${order.failureReason}`),
-      message: order.failureNote && isolateText(order.failureNote),
-    };
-  }
-  if (order.state === DeliveryState.DELIVERED && order.collectAmountLbp) {
-    return {
-      icon: "cash",
-      tone: "success",
-      title: formatCurrency(order.collectAmountLbp),
-      message: t("detail.collectedForStore"),
-    };
-  }
-  if (!order.needsAttention) return null;
-  if (isAwaitingCustomer(order)) {
-    return { title: t("warning.noAnswer"), message: t("warning.noAnswerAdvice") };
-  }
-  return {
-    title: t("warning.noDriver"),
-    message: t("warning.noDriverAdvice", { time: formatTime(order.searchExpiresAt) }),
-  };
-}
-
-/** Why the order is delayed or was not delivered, or the cash that it brought the store. */
-function OrderNotice({ order }) {
-  const { t } = useTranslation("orders");
-  const bannerProps = buildBannerProps(t, order);
-  return bannerProps && <Banner icon="alert-circle" {...bannerProps} />;
-}
-
 function CancelOrderButton({ order }) {
   const { t } = useTranslation("orders");
   const cancelOrder = useDestructiveCommand(useCancelDeliveryMutation(), {
@@ -125,6 +92,26 @@ function CancelOrderButton({ order }) {
       isLoading={cancelOrder.isPending}
       onPress={() => cancelOrder.send({ deliveryId: order.id })}
     />
+  );
+}
+
+/** Returns the button for the step that `order` needs from its store, or null. */
+function renderNextStep(order) {
+  if (isAwaitingCustomer(order)) return <SendLinkButton order={order} />;
+  if (order.debt === DebtKind.PACKAGE) return <PackageReceiptButton order={order} />;
+  if (order.debt === DebtKind.CASH) return <CashReceiptButton orders={[order]} />;
+  return order.canSendAgain ? <SendAgainButton order={order} /> : null;
+}
+
+function renderFooter(order) {
+  const nextStep = renderNextStep(order);
+  if (isDeliveryOpen(order) || !order.customerPhone) return nextStep;
+  if (!nextStep) return <OrderAgainButton order={order} />;
+  return (
+    <>
+      {nextStep}
+      <OrderAgainButton order={order} variant="secondary" isCompact />
+    </>
   );
 }
 
@@ -150,12 +137,12 @@ export default function OrderDetailScreen({ navigation, route }) {
     <Screen
       key={order.id}
       header={{ title: t("detail.title", { number: order.number }) }}
-      footer={order.canSendAgain && <SendAgainButton order={order} />}
+      footer={renderFooter(order)}
     >
       <OrderHeading order={order} />
       <OrderNotice order={order} />
       {hasSilentCourier(order) && <SilentCourierNotice order={order} />}
-      {isAwaitingCustomer(order) && <LinkCard order={order} />}
+      {!isDeliveryOpen(order) && <PaymentCard order={order} />}
       {order.acceptedAt && order.route.length > 0 && (
         <MapPreview
           orders={[order]}
@@ -164,10 +151,11 @@ export default function OrderDetailScreen({ navigation, route }) {
       )}
       {hasActiveCourier(order) && <PositionAgeNotice job={order} />}
       {order.driver && <CourierCard order={order} />}
-      <CustomerCard order={order} />
-      <PaymentCard order={order} />
+      <OrderFacts order={order} />
+      {isDeliveryOpen(order) && <PaymentCard order={order} />}
+      {isDeliveryOpen(order) && <LinkSection order={order} />}
+      <Divider />
       <OrderTimeline order={order} />
-      {isDeliveryOpen(order) && !isAwaitingCustomer(order) && <LinkCard order={order} />}
       {canCancelOrder(order) && <CancelOrderButton order={order} />}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { DeliveryState } from "../../../api/generated/enums";
-import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Icon from "../../../components/text/Icon";
@@ -11,10 +10,20 @@ import { describeOrderStatus } from "../orderStatus";
 
 /** @import { Order } from "../../../utils/deliveries" */
 
-const STEP_FIELDS = ["createdAt", "acceptedAt", "assignedAt", "pickedUpAt"];
+const STEP_FIELDS = [
+  "createdAt",
+  "acceptedAt",
+  "assignedAt",
+  "pickedUpAt",
+  "handedOverAt",
+  "settledAt",
+];
 
 function listEntries(t, order) {
-  const steps = STEP_FIELDS.map((field) => ({ label: t(`timeline.${field}`), time: order[field] }));
+  const steps = STEP_FIELDS.map((field) => {
+    const step = field === "acceptedAt" && order.isFeeAgreedByPhone ? "agreedByPhone" : field;
+    return { label: t(`timeline.${step}`), time: order[field] };
+  });
   // A snapshot that release 1.1.0 stored on the phone has no `unassignments`.
   const unassignments = (order.unassignments ?? []).map(({ reason, unassignedAt }) => ({
     label: t(`timeline.${reason}`),
@@ -37,7 +46,7 @@ export default function OrderTimeline({ order }) {
   const nowMs = useServerNow();
 
   return (
-    <Card>
+    <Column gap="gap">
       {listEntries(t, order).map(({ label, time, isFailure }) => (
         <Row key={`${label}:${time}`} accessible gap="small">
           <Icon
@@ -53,6 +62,6 @@ export default function OrderTimeline({ order }) {
           <Text variant="caption">{formatDayAndTime(time, nowMs)}</Text>
         </Row>
       ))}
-    </Card>
+    </Column>
   );
 }

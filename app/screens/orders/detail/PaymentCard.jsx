@@ -1,54 +1,83 @@
 import { useTranslation } from "react-i18next";
+import { DeliveryState } from "../../../api/generated/enums";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
-import Amount from "../../../components/text/Amount";
+import DetailRow from "../../../components/lists/DetailRow";
+import DollarEquivalent from "../../../components/text/DollarEquivalent";
+import MoneyFigure from "../../../components/text/MoneyFigure";
 import Text from "../../../components/text/Text";
-import { calculateDeliveryTotalLbp, isDeliveryOpen } from "../../../utils/deliveries";
+import { isDeliveryOpen } from "../../../utils/deliveries";
 import { formatCurrency, formatKilometers } from "../../../utils/format";
+import { calculateDeliveryTotal } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
+import { describeGoods } from "../orderStatus";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
 
-/** @param {{ order: StoreDelivery }} props */
-export default function PaymentCard({ order }) {
+function Breakdown({ order }) {
   const { t } = useTranslation("orders");
-  const { feeLbp, collectAmountLbp, distanceKm } = order;
-  const hasFee = feeLbp !== null;
-  if (!hasFee && !collectAmountLbp && !isDeliveryOpen(order)) return null;
+  const goodsRow = <DetailRow label={t("payment.goods")} value={describeGoods(order)} />;
+  if (order.feeLbp === null) {
+    return (
+      <>
+        {goodsRow}
+        <DetailRow label={t("payment.fee")} value={t("payment.unknownFee")} />
+      </>
+    );
+  }
 
-  const lines = [
-    [
-      t("payment.goods"),
-      collectAmountLbp ? formatCurrency(collectAmountLbp) : t("payment.nothing"),
-    ],
-    [
-      joinDetails(t("payment.fee"), hasFee && formatKilometers(distanceKm)),
-      hasFee ? formatCurrency(feeLbp) : t("payment.unknownFee"),
-    ],
-  ];
+  const total = calculateDeliveryTotal(order);
+  return (
+    <>
+      {goodsRow}
+      <DetailRow
+        label={joinDetails(t("payment.fee"), formatKilometers(order.distanceKm))}
+        value={formatCurrency(order.feeLbp)}
+      />
+      <Divider />
+      <Row accessible justify="space-between">
+        <Text variant="label">{t(order.endedAt ? "payment.paid" : "payment.total")}</Text>
+        <Column align="flex-end">
+          <MoneyFigure money={total} variant="heading" />
+          {total.amountUsdCents === 0 && (
+            <DollarEquivalent amountLbp={total.amountLbp} lbpPerUsd={order.lbpPerUsd} />
+          )}
+        </Column>
+      </Row>
+    </>
+  );
+}
 
+function UndeliveredAmounts({ order }) {
+  const { t } = useTranslation("orders");
+  const nothing = t("payment.nothing");
+  return (
+    <>
+      <DetailRow label={t("payment.customerOwes")} value={nothing} />
+      <DetailRow label={t("payment.storeOwes")} value={nothing} />
+      {order.pickedUpAt && (
+        <DetailRow
+          label={t("payment.driverOwes")}
+          value={order.debt ? t("payment.package") : nothing}
+          isTotal={Boolean(order.debt)}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * What the customer pays, or what each party owes for an order that was not delivered.
+ * @param {{ order: StoreDelivery }} props
+ */
+export default function PaymentCard({ order }) {
+  const isPayable = isDeliveryOpen(order) || order.state === DeliveryState.DELIVERED;
   return (
     <Card variant="panel">
       <Column gap="small">
-        {lines.map(([label, value]) => (
-          <Row key={label} accessible justify="space-between">
-            <Text variant="secondary">{label}</Text>
-            <Text variant="secondary" weight="medium" color="text">
-              {value}
-            </Text>
-          </Row>
-        ))}
-        {hasFee && (
-          <>
-            <Divider />
-            <Row accessible justify="space-between">
-              <Text variant="label">{t("payment.total")}</Text>
-              <Amount amountLbp={calculateDeliveryTotalLbp(order)} variant="heading" />
-            </Row>
-          </>
-        )}
+        {isPayable ? <Breakdown order={order} /> : <UndeliveredAmounts order={order} />}
       </Column>
     </Card>
   );

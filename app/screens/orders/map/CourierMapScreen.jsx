@@ -2,41 +2,48 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { useListActiveDeliveriesQuery } from "../../../api/generated/endpoints";
+import RowList from "../../../components/lists/RowList";
 import MapScreen from "../../../components/screen/MapScreen";
 import Text from "../../../components/text/Text";
-import { SPACING } from "../../../constants/theme";
 import { useAutoClose } from "../../../hooks/useAutoClose";
 import { useServerNow } from "../../../hooks/useServerNow";
-import { selectOrdersWithCourier, selectStoreOrder } from "../../../store/deliveries/selectors";
-import OrderCard from "../OrderCard";
+import { selectLocatedOrders, selectStoreOrder } from "../../../store/deliveries/selectors";
+import OrderRow from "../list/OrderRow";
 import { useOrderPolling } from "../useOrderPolling";
 import OrderMarkers, { getMapFocus } from "./OrderMarkers";
 
-/** Shows the order of the route's `deliveryId`, or else every order that has a courier. */
-export default function CourierMapScreen({ route }) {
+/** Shows the order of the route's `deliveryId`, or else every active order with a drop-off. */
+export default function CourierMapScreen({ navigation, route }) {
   const { t } = useTranslation("orders");
   const nowMs = useServerNow();
   const selectedOrder = useSelector((state) => selectStoreOrder(state, route.params?.deliveryId));
-  const ordersWithCourier = useSelector(selectOrdersWithCourier);
-  const orders = selectedOrder ? [selectedOrder] : ordersWithCourier;
+  const locatedOrders = useSelector(selectLocatedOrders);
+  const orders = selectedOrder ? [selectedOrder] : locatedOrders;
+  const driverCount = new Set(orders.map(({ driverId }) => driverId).filter(Boolean)).size;
   const pollingInterval = useOrderPolling();
   useListActiveDeliveriesQuery(undefined, { skip: !pollingInterval, pollingInterval });
   useAutoClose(orders.length === 0);
 
+  function openOrder({ id }) {
+    navigation.navigate("OrderDetail", { deliveryId: id }, { pop: true });
+  }
+
   return (
     <MapScreen
       map={{ focus: getMapFocus(orders), followedJobs: orders }}
-      mapContent={<OrderMarkers orders={orders} />}
+      mapContent={<OrderMarkers orders={orders} onSelect={openOrder} />}
     >
       {!selectedOrder && (
         <Text role="heading" variant="heading">
-          {t("map.driverCount", { count: orders.length })}
+          {driverCount > 0 ? t("map.driverCount", { count: driverCount }) : t("map.noDrivers")}
         </Text>
       )}
-      <ScrollView nestedScrollEnabled style={styles.list} contentContainerStyle={styles.cards}>
-        {orders.map((order) => (
-          <OrderCard key={order.id} order={order} nowMs={nowMs} />
-        ))}
+      <ScrollView nestedScrollEnabled style={styles.list}>
+        <RowList>
+          {orders.map((order) => (
+            <OrderRow key={order.id} order={order} nowMs={nowMs} />
+          ))}
+        </RowList>
       </ScrollView>
     </MapScreen>
   );
@@ -44,6 +51,5 @@ export default function CourierMapScreen({ route }) {
 
 const styles = StyleSheet.create({
   // Without a maximum, the sheet would grow with `orders` until it covered the map.
-  list: { maxHeight: 200 },
-  cards: { gap: SPACING.gap },
+  list: { maxHeight: 170 },
 });

@@ -4,7 +4,7 @@ import DriverMarker from "../../../components/map/DriverMarker";
 import PinMarker from "../../../components/map/PinMarker";
 import RemainingRouteLine from "../../../components/map/RemainingRouteLine";
 import RouteLine from "../../../components/map/RouteLine";
-import { getDropCoordinate, hasActiveCourier } from "../../../utils/deliveries";
+import { getDropCoordinate, hasActiveCourier, isCourierReturning } from "../../../utils/deliveries";
 import { getTripLeg } from "../../../utils/routeProgress";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
@@ -24,9 +24,14 @@ export function getMapFocus(orders) {
 
 /**
  * The branches, customers, routes and couriers of `orders`, as a map's children.
+ * A tap on an order's marker calls the optional `onSelect(order)`.
  * @param {{ orders: StoreDelivery[] }} props
  */
-export default function OrderMarkers({ orders }) {
+export default function OrderMarkers({ orders, onSelect }) {
+  const getMarkerProps = (order) => ({
+    label: String(order.number),
+    onPress: onSelect && (() => onSelect(order)),
+  });
   const branchesById = new Map(orders.map(({ store }) => [store.id, store]));
   return (
     <>
@@ -44,8 +49,14 @@ export default function OrderMarkers({ orders }) {
             <RemainingRouteLine job={order} route={getTripLeg(order).route} />
           )}
           {order.approach && <RemainingRouteLine job={order} route={order.approach.route} />}
-          <PinMarker kind="customer" coordinate={getDropCoordinate(order)} />
-          {hasActiveCourier(order) && <DriverMarker job={order} />}
+          <PinMarker
+            kind="customer"
+            coordinate={getDropCoordinate(order)}
+            {...getMarkerProps(order)}
+          />
+          {(hasActiveCourier(order) || isCourierReturning(order)) && (
+            <DriverMarker job={order} {...getMarkerProps(order)} />
+          )}
         </Fragment>
       ))}
     </>

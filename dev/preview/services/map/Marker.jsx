@@ -5,13 +5,13 @@ import { useReducedMotion } from "react-native-reanimated";
 import { MARKER_ANIMATION_MS } from "../../../../app/constants/map";
 import { MapContext } from "./MapContext";
 
-export default function Marker({ coordinate: { lat, lng }, zIndex, children }) {
+export default function Marker({ coordinate: { lat, lng }, zIndex, onPress, children }) {
   const { map, maplibre } = useContext(MapContext);
   const isMotionReduced = useReducedMotion();
   const [position] = useState(() => new Animated.ValueXY({ x: lng, y: lat }));
   const [marker] = useState(() => {
     const element = document.createElement("div");
-    element.inert = true;
+    element.inert = !onPress;
     element.style.zIndex = zIndex;
     return new maplibre.Marker({ element }).setLngLat([lng, lat]);
   });
@@ -33,5 +33,10 @@ export default function Marker({ coordinate: { lat, lng }, zIndex, children }) {
     }).start();
   }, [position, lat, lng, isMotionReduced]);
 
-  return createPortal(<div data-coordinate={`${lat},${lng}`}>{children}</div>, marker.getElement());
+  return createPortal(
+    <div data-coordinate={`${lat},${lng}`} onClick={onPress}>
+      {children}
+    </div>,
+    marker.getElement(),
+  );
 }

@@ -1,0 +1,104 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import CallButton from "../../../components/buttons/CallButton";
+import Touchable from "../../../components/buttons/Touchable";
+import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
+import DetailRow from "../../../components/lists/DetailRow";
+import ListRow from "../../../components/lists/ListRow";
+import Avatar from "../../../components/people/Avatar";
+import Text from "../../../components/text/Text";
+import { SIZES, SPACING } from "../../../constants/theme";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { formatDate, formatTime, isSameDay } from "../../../utils/dates";
+import { formatCurrency, formatDollars } from "../../../utils/format";
+import { isolateText, joinDetails } from "../../../utils/text";
+import { CashReceiptButton } from "../ReceiptButtons";
+import { describeGoods, getCourierName } from "../orderStatus";
+
+/** @import { CashBalance } from "../../../api/generated/types" */
+
+function describeOrders(t, orders, nowMs) {
+  const formatMoment = (time) => (isSameDay(time, nowMs) ? formatTime(time) : formatDate(time));
+  if (orders.every(({ handedOverAt }) => handedOverAt)) {
+    return joinDetails(t("cash.handedOver"), formatMoment(orders.at(-1).handedOverAt));
+  }
+  return joinDetails(
+    t("cash.orderCount", { count: orders.length }),
+    t("cash.since", { time: formatMoment(orders[0].endedAt) }),
+  );
+}
+
+function DriverRow({ balance: { driver, orders }, trailing }) {
+  const { t } = useTranslation("orders");
+  const nowMs = useServerNow();
+  return (
+    <ListRow
+      leading={<Avatar name={driver.name} size={SIZES.touchTarget} />}
+      title={getCourierName(driver)}
+      subtitle={describeOrders(t, orders, nowMs)}
+      trailing={trailing}
+    />
+  );
+}
+
+/** @param {{ balance: CashBalance }} props */
+export function CollapsedBalanceCard({ balance, onPress }) {
+  const { amountLbp, amountUsdCents } = balance;
+  const amounts = (
+    <Column align="flex-end">
+      <Text variant="label">
+        {amountLbp ? formatCurrency(amountLbp) : formatDollars(amountUsdCents)}
+      </Text>
+      {amountLbp > 0 && amountUsdCents > 0 && (
+        <Text variant="secondary">+ {formatDollars(amountUsdCents)}</Text>
+      )}
+    </Column>
+  );
+  return (
+    <Card aria-expanded={false} onPress={onPress}>
+      <DriverRow balance={balance} trailing={amounts} />
+    </Card>
+  );
+}
+
+/**
+ * Settles all of a driver's orders. An order's row opens it, where it can be settled alone.
+ * @param {{ balance: CashBalance }} props
+ */
+export function ExpandedBalanceCard({ balance }) {
+  const { t } = useTranslation("orders");
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.expandedCard}>
+      <DriverRow
+        balance={balance}
+        trailing={<CallButton phone={balance.driverPhone} label={t("detail.callDriver")} />}
+      />
+      <Column>
+        <Divider />
+        {balance.orders.map((order) => (
+          <Touchable
+            key={order.id}
+            onPress={() => navigation.navigate("OrderDetail", { deliveryId: order.id })}
+          >
+            <DetailRow
+              label={joinDetails(
+                order.number,
+                isolateText(order.customerName || t("erasedCustomer.name")),
+              )}
+              value={describeGoods(order)}
+            />
+          </Touchable>
+        ))}
+      </Column>
+      <CashReceiptButton orders={balance.orders} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  expandedCard: { gap: SPACING.small },
+});

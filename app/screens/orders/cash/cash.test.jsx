@@ -1,0 +1,73 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { setUpAppHarness } from "../../../../dev/testing/appHarness";
+import {
+  buildBalances,
+  buildCashBalance,
+  buildCashDay,
+  buildUnsettledOrder,
+} from "../../../../dev/testing/cashFactories";
+import { openMenuEntry, tapText } from "../../../../dev/testing/controls";
+import { buildPage } from "../../../../dev/testing/factories";
+import { startStoreApp } from "../../../../dev/testing/storeScripts";
+
+const harness = setUpAppHarness();
+const DOLLAR_ORDER = buildUnsettledOrder({
+  id: "delivery-2",
+  collectAmountLbp: null,
+  collectAmountUsdCents: 1200,
+});
+
+function setUnsettledOrders(...orders) {
+  const items = [buildCashBalance({ orders })];
+  harness.server.setResponse("GET /cash-balances", buildBalances({ items }));
+}
+
+async function openCashTab() {
+  harness.server.setResponse("GET /cash-days", buildPage([buildCashDay()]));
+  await startStoreApp(harness);
+  fireEvent.press(screen.getByText("Cash"));
+}
+
+test("one receipt settles a driver's pounds and dollars", async () => {
+  setUnsettledOrders(buildUnsettledOrder(), DOLLAR_ORDER);
+  harness.server.setResponse("POST /cash-receipts", buildBalances());
+  await openCashTab();
+  await tapText(/^Received 600,000 \+ .\$12/);
+  harness.server.setErrorResponse("GET /cash-balances", 503, "service_unavailable");
+
+  await tapText("Yes, received");
+
+  await screen.findByText("All cash is settled");
+  expect(harness.server.getRequests("POST /cash-receipts")[0].body).toEqual({
+    deliveryIds: ["delivery-1", "delivery-2"],
+  });
+});
+
+test("a driver's handover appears without a refresh", async () => {
+  setUnsettledOrders(buildUnsettledOrder());
+  await openCashTab();
+  await screen.findByText("Received 600,000");
+  await harness.waitForSocket();
+  setUnsettledOrders(buildUnsettledOrder({ handedOverAt: new Date().toISOString() }));
+
+  harness.server.emitEvent("debt:update", { deliveryIds: ["delivery-1"] });
+
+  expect(await screen.findByText(/^Says it's handed over/)).toBeOnTheScreen();
+});
+
+test("balances that failed to load are not shown as settled", async () => {
+  await openCashTab();
+
+  await screen.findByText("We couldn't load this");
+  expect(screen.queryByText("All cash is settled")).toBeNull();
+});
+
+test("the deletion screen says who owes the store", async () => {
+  setUnsettledOrders(buildUnsettledOrder());
+  await startStoreApp(harness);
+  openMenuEntry("Settings");
+
+  await tapText("Delete account");
+
+  expect(await screen.findByText(/Karim Haddad. owes you 600,000 LBP/)).toBeOnTheScreen();
+});
