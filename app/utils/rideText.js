@@ -29,5 +29,10 @@ export function describeVehicle({ vehicleColour }) {
 /** @param {Ride} ride */
 export function buildShareMessage(ride, url) {
   const plate = isolateLeftToRight(ride.driver.plate);
-  return i18n.t("ride:live.shareMessage", { name: getDriverName(ride), plate, url });
+  return i18n.t(ride.passengerName ? "ride:passenger.shareMessage" : "ride:live.shareMessage", {
+    name: getDriverName(ride),
+    passenger: ride.passengerName,
+    plate,
+    url,
+  });
 }

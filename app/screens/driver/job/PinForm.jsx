@@ -50,7 +50,7 @@ export default function PinForm({ ride }) {
   return (
     <Column gap="gap">
       <Text role="heading" variant="heading" isCentered>
-        {t("pin.title", { name: getFirstName(ride.riderName) })}
+        {t("pin.title", { name: getFirstName(ride.passengerName ?? ride.riderName) })}
       </Text>
       <DigitInput
         label={t("pin.label")}

@@ -15,7 +15,7 @@ import { SPACING } from "../../../constants/theme";
 import { useServices } from "../../../hooks/useServices";
 import { selectLastUnreadMessage } from "../../../store/chat/chatSlice";
 import { getRiderName } from "../../../utils/rideText";
-import { getFirstName, isolateText, joinDetails } from "../../../utils/text";
+import { getFirstName, isolateText } from "../../../utils/text";
 
 /** @import { DriverRide } from "../../../api/generated/types" */
 
@@ -65,10 +65,11 @@ export default function RiderRow({ ride, subtitle }) {
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={joinDetails(
-          ride.passengerName && t("passenger.bookedBy", { name: bookerName }),
-          subtitle,
-        )}
+        subtitle={
+          ride.passengerName
+            ? `${t("passenger.bookedBy", { name: bookerName })}\n${subtitle}`
+            : subtitle
+        }
         trailing={
           <Row gap="small">
             {phone && (

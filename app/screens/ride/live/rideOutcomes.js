@@ -32,9 +32,9 @@ const OUTCOMES_BY_ACTOR = {
 export function getRideOutcome(ride) {
   if (isRideActive(ride)) return "active";
   if (ride.riderLeftAt) return "left";
-  const isUnanswered =
+  const isExpiredOrDeclined =
     ride.state === RideState.EXPIRED || (ride.cancelledBy === Role.DRIVER && !ride.acceptedAt);
-  if (ride.searchId && isUnanswered) return "noDriver";
+  if (ride.searchId && isExpiredOrDeclined) return "noDriver";
   if (ride.state !== RideState.CANCELLED) return ride.state;
   if (ride.cancelReason === RideCancelReason.DECLINED) return "declined";
   if (ride.cancelReason === RideCancelReason.DRIVER_SILENT) return "driverSilent";
