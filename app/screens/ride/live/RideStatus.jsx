@@ -22,7 +22,7 @@ import { formatCountdown, formatCurrency } from "../../../utils/format";
 import { describeVehicle, getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
 import { getFirstName, isolateLeftToRight } from "../../../utils/text";
-import RideOptions from "./RideOptions";
+import RideChangeChips from "./RideChangeChips";
 import ShareSuggestion from "./ShareSuggestion";
 import SilentDriverNotice from "./SilentDriverNotice";
 import StageHeading from "./StageHeading";
@@ -149,7 +149,7 @@ export default function RideStatus({ ride }) {
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />
       {!ride.passengerName && <ShareSuggestion ride={ride} />}
-      {stage !== "dropped_off" && <RideOptions ride={ride} />}
+      {stage !== "dropped_off" && <RideChangeChips ride={ride} />}
       <Divider />
     </>
   );

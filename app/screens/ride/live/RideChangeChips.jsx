@@ -42,7 +42,7 @@ function CallPermissionChip({ ride }) {
  * What the rider can change until the fare is fixed.
  * @param {{ ride: RiderRide }} props
  */
-export default function RideOptions({ ride }) {
+export default function RideChangeChips({ ride }) {
   const { t } = useTranslation("booking");
   const navigation = useNavigation();
   return (
