@@ -84,6 +84,9 @@ module.exports = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
+    intentFilters: [
+      { action: "VIEW", category: ["DEFAULT", "BROWSABLE"], data: [{ scheme: "geo" }] },
+    ],
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",

@@ -34,11 +34,26 @@ function useNotificationNavigation() {
   );
 }
 
+/** Starts a booking to a location that the user tapped in another app. */
+function useGeoUriNavigation() {
+  const navigation = useNavigation();
+  const { links } = useServices();
+
+  useEffect(
+    () =>
+      links.subscribeToGeoUris((uri) =>
+        navigation.push("PlanRide", { field: "destination", initialText: uri }),
+      ),
+    [links, navigation],
+  );
+}
+
 /** Opens screens for events from outside the UI. At launch, a later hook's screen ends on top. */
 export default function NavigationObserver() {
   useRestorePlannedTrip();
   useRideNavigation();
   useRecoveredPhotoNavigation();
   useNotificationNavigation();
+  useGeoUriNavigation();
   return null;
 }

@@ -26,6 +26,19 @@ export function openDirections({ lat, lng }) {
   return Linking.openURL(url).catch(reportFailure);
 }
 
+/** Calls `listener` once with each `geo:` URI that opens the app. Returns the unsubscriber. */
+export function subscribeToGeoUris(listener) {
+  function handleUrl(url) {
+    if (!url?.startsWith("geo:")) return;
+    // Otherwise the next subscriber would receive `url` again.
+    Linking.clearInitialURL();
+    listener(url);
+  }
+  handleUrl(Linking.getLinkingURL());
+  const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
+  return () => subscription.remove();
+}
+
 export function openAppSettings() {
   return Linking.openSettings().catch(reportFailure);
 }

@@ -9,12 +9,16 @@ import {
   openDirections,
   openLocationSettings,
   shareText,
+  subscribeToGeoUris,
 } from "./links";
 
 jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
   sendIntent: jest.fn(async () => {}),
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(),
 }));
 jest.mock("expo-sms", () => ({ sendSMSAsync: jest.fn(async () => ({ result: "unknown" })) }));
 jest.mock("../utils/toast");
@@ -85,4 +89,24 @@ test("a device that cannot send texts is reported", async () => {
   await composeSms(["+9613123456"], "I need help.");
 
   expect(showErrorToast).toHaveBeenLastCalledWith({ code: "cannot_open_link" });
+});
+
+test("a geo: URI that launched the app is delivered and cleared", () => {
+  const listener = jest.fn();
+  Linking.getLinkingURL.mockReturnValueOnce("geo:33.9,35.5");
+
+  subscribeToGeoUris(listener);
+
+  expect(listener.mock.calls).toEqual([["geo:33.9,35.5"]]);
+  expect(Linking.clearInitialURL).toHaveBeenCalled();
+});
+
+test("of the URLs that reach a running app, only geo: URIs are delivered", () => {
+  const listener = jest.fn();
+  subscribeToGeoUris(listener);
+  const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+
+  for (const url of ["zammour://", "geo:33.9,35.5"]) emitUrl({ url });
+
+  expect(listener.mock.calls).toEqual([["geo:33.9,35.5"]]);
 });

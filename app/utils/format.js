@@ -1,5 +1,5 @@
 import { i18n } from "../locales/i18n";
-import { isolateLeftToRight } from "./text";
+import { isolateLeftToRight, joinDetails } from "./text";
 
 // en-US gives Western digits and comma grouping, which both languages use.
 const numberFormat = new Intl.NumberFormat("en-US");
@@ -64,4 +64,9 @@ export function formatCountdown(remainingSeconds) {
 /** Picks the current language from the API's `{ en, ar }` text. */
 export function getLocalizedText(localizedText) {
   return localizedText?.[i18n.language] ?? "";
+}
+
+/** Joins the two localised lines of an address into one. Either may be missing. */
+export function formatAddress(name, area) {
+  return joinDetails(getLocalizedText(name), getLocalizedText(area));
 }

@@ -21,13 +21,23 @@ export function isChatOpen(ride) {
 }
 
 /**
- * Returns the ride's `pickup` and `destination`, each as `{ lat, lng, names }`.
+ * Returns the ride's `pickup` and `destination`, each as `{ lat, lng, names, areas }`.
  * @param {Ride | RideSummary} ride
  */
 export function getRideEndpoints(ride) {
   return {
-    pickup: { lat: ride.pickupLat, lng: ride.pickupLng, names: ride.pickupName },
-    destination: { lat: ride.dropLat, lng: ride.dropLng, names: ride.destinationName },
+    pickup: {
+      lat: ride.pickupLat,
+      lng: ride.pickupLng,
+      names: ride.pickupName,
+      areas: ride.pickupArea,
+    },
+    destination: {
+      lat: ride.dropLat,
+      lng: ride.dropLng,
+      names: ride.destinationName,
+      areas: ride.destinationArea,
+    },
   };
 }
 

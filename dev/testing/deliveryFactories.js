@@ -20,6 +20,7 @@ function buildStateFields(state, now) {
     dropLat: DROP_COORDINATE.lat,
     dropLng: DROP_COORDINATE.lng,
     destinationName: { en: "Achrafieh", ar: "الأشرفية" },
+    destinationArea: null,
     buildingNote: "Haddad building, 3rd floor",
     distanceKm: 4.2,
     durationSeconds: 720,

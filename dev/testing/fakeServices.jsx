@@ -98,6 +98,7 @@ export function createFakeServices(apiUrl) {
       composeWhatsAppMessage: jest.fn(),
       openDirections: jest.fn(),
       openAppSettings: jest.fn(),
+      subscribeToGeoUris: jest.fn(),
       openLocationSettings: jest.fn(),
       shareText: jest.fn(),
       composeSms: jest.fn(),

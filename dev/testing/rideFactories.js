@@ -39,6 +39,8 @@ function buildParticipantRide(stage) {
     dropLng: DESTINATION.lng,
     pickupName: { en: "Hamra Street", ar: "شارع الحمرا" },
     destinationName: { en: "Sassine Square", ar: "ساحة ساسين" },
+    pickupArea: null,
+    destinationArea: null,
     route: [PICKUP, DESTINATION],
     approach: { route: [DRIVER_START, PICKUP], distanceKm: 1, durationSeconds: 180 },
     reroute: null,

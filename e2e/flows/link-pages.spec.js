@@ -213,6 +213,15 @@ test("the page reports a lost connection and refreshes on reconnection", async (
   await expect(page.getByText("No connection")).toBeHidden();
 });
 
+test("a short map link says what to paste instead", async ({ openLink }) => {
+  const { page } = await openLink({ beforeLoad: disableWebGl });
+  await tapButton(page, "Search");
+
+  await page.getByRole("searchbox").fill("https://maps.app.goo.gl/AbC123");
+
+  await expect(page.getByRole("alert")).toContainText("copy its coordinates or plus code");
+});
+
 test("a failed search is repeated when the connection returns", async ({ openLink }) => {
   const { page } = await openLink({ beforeLoad: disableWebGl });
   await setOffline(page, true);

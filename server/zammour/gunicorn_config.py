@@ -18,6 +18,8 @@ GC_THRESHOLDS = (500_000, 2, 2)
 worker_class = "gevent"
 worker_connections = 10_000
 graceful_timeout = 10
+# A place query of 1,000 Arabic letters takes 6,000 bytes in a URL.
+limit_request_line = 8190
 control_socket_disable = True
 
 

@@ -22,7 +22,7 @@ export const SEARCH_INPUT_PROPS = {
   autoCorrect: false,
   autoComplete: "off",
   enterKeyHint: "search",
-  maxLength: 200,
+  maxLength: 1000,
 };
 
 function dismissKeyboardOnBlur() {

@@ -62,11 +62,12 @@ export default function SearchResults({ query, debouncedQuery, origin, onSelect 
   if (error && !isSearching) return <ErrorState error={error} onRetry={refetch} isCompact />;
   if (places.length === 0 && isSearching) return <Skeleton />;
   if (places.length === 0) {
+    const problem = data?.problem;
     return (
       <SearchEmptyState
         Illustration={SearchIllustration}
-        title={t("search.emptyTitle")}
-        message={t("search.emptyMessage")}
+        title={t(problem ? `search.problems.${problem}.title` : "search.emptyTitle")}
+        message={t(problem ? `search.problems.${problem}.message` : "search.emptyMessage")}
       />
     );
   }

@@ -53,15 +53,17 @@ function EndpointField({ field, place, isActive, text, onChangeText, onActivate 
           style={styles.input}
         />
       </View>
-      {isActive && text !== "" && <ClearButton onPress={() => onChangeText("")} />}
+      {isActive && text !== "" && (
+        <ClearButton onPress={() => onChangeText("")} style={styles.clearButton} />
+      )}
     </Row>
   );
 }
 
-/** Route params: the active `field`, and the Trip chosen so far. */
+/** Route params: the active `field`, its optional `initialText`, and the Trip chosen so far. */
 export default function PlanRideScreen({ navigation, route }) {
   const { t } = useTranslation("booking");
-  const [text, setText] = useState("");
+  const [text, setText] = useState(route.params.initialText ?? "");
   const location = useCurrentLocation();
   const savedPlaces = useSavedPlaces().currentData?.items ?? [];
   // An undefined `pickup` defaults to the phone's position. swapEndpoints can set it to null, which
@@ -148,4 +150,5 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   // The input extends over its label, so that a tap on either focuses it.
   input: { minHeight: SIZES.touchTarget, marginTop: -SPACING.medium, paddingTop: SPACING.medium },
+  clearButton: { alignSelf: "flex-end", paddingTop: SPACING.medium },
 });

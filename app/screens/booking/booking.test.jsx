@@ -44,6 +44,25 @@ async function openDriverPicker() {
 beforeEach(() => serveBooking(harness.server));
 
 describe("search", () => {
+  test("a short link says what to paste instead", async () => {
+    harness.server.setResponse("GET /places", { ...buildPage(), problem: "link_without_location" });
+    const input = await openDestinationSearch();
+
+    fireEvent.changeText(input, "https://maps.app.goo.gl/AbC123");
+
+    expect(await screen.findByText(/copy its coordinates or plus code/)).toBeOnTheScreen();
+  });
+
+  test("a geo: URI that launches the app is searched as the destination", async () => {
+    const uri = "geo:33.874,35.516";
+    harness.services.links.subscribeToGeoUris.mockImplementationOnce((listener) => listener(uri));
+
+    await harness.startSignedIn();
+
+    await screen.findByText("Badaro");
+    expect(listSearchQueries()).toEqual([uri]);
+  });
+
   test("fast typing sends one request, for the final text", async () => {
     const input = await openDestinationSearch();
 

@@ -87,7 +87,7 @@ test("a request gives the time, distance and address of the trip", async () => {
   await startDriverApp({ offer: buildOffer() });
 
   expect(await screen.findByText("11 min · 4.2 km trip")).toBeOnTheScreen();
-  expect(screen.getByText("Sassine Square, Achrafieh")).toBeOnTheScreen();
+  expect(screen.getByText("Sassine Square · Achrafieh")).toBeOnTheScreen();
 });
 
 test("a driver who is online on another phone can take over", async () => {

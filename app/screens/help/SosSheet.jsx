@@ -23,9 +23,8 @@ import {
 import { selectUser } from "../../store/core/sessionSlice";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { fetchTripUrl } from "../../store/support/tripLink";
-import { getLocalizedText } from "../../utils/format";
+import { formatAddress } from "../../utils/format";
 import { describeVehicle } from "../../utils/rideText";
-import { joinDetails } from "../../utils/text";
 import AlertCard from "./AlertCard";
 import EmergencyNumbers from "./EmergencyNumbers";
 import LeaveRideRow from "./LeaveRideRow";
@@ -46,7 +45,7 @@ function useOwnLocation() {
       ? { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) }
       : skipToken,
   );
-  const address = joinDetails(getLocalizedText(place?.names), getLocalizedText(place?.areas));
+  const address = formatAddress(place?.names, place?.areas);
   return { position, address };
 }
 

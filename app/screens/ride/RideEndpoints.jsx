@@ -21,11 +21,13 @@ export default function RideEndpoints({ ride }) {
       <EndpointRow
         kind="start"
         title={getLocalizedText(ride.pickupName)}
+        subtitle={getLocalizedText(ride.pickupArea)}
         trailing={renderTime(ride.startedAt)}
       />
       <EndpointRow
         kind="end"
         title={getLocalizedText(ride.destinationName)}
+        subtitle={getLocalizedText(ride.destinationArea)}
         trailing={renderTime(ride.droppedOffAt)}
       />
     </Column>

@@ -1,7 +1,7 @@
 import { RideState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 import { calculateDistanceMeters } from "../../utils/distance";
-import { formatDistance, getLocalizedText } from "../../utils/format";
+import { formatAddress, formatDistance } from "../../utils/format";
 import { getDriverName } from "../../utils/rideText";
 import { getRideEndpoints, getRideStage } from "../../utils/rides";
 import { selectConfig } from "../core/configSlice";
@@ -33,8 +33,8 @@ export function getStageText(ride, unconfirmedArrivalMeters) {
     title: i18n.t(`ride:stages.${stage}.title`, { name }),
     subtitle: i18n.t(`ride:stages.${stage}.subtitle`, {
       name: ride.passengerName,
-      pickup: getLocalizedText(ride.pickupName),
-      destination: getLocalizedText(ride.destinationName),
+      pickup: formatAddress(ride.pickupName, ride.pickupArea),
+      destination: formatAddress(ride.destinationName, ride.destinationArea),
       distance: unconfirmedArrivalMeters && formatDistance(unconfirmedArrivalMeters),
     }),
   };

@@ -24,6 +24,11 @@ export function openDirections({ lat, lng }) {
   return recordHandoff("maps", `${lat},${lng}`);
 }
 
+/** A browser tab receives no `geo:` URIs. */
+export function subscribeToGeoUris() {
+  return () => {};
+}
+
 export function openAppSettings() {
   return recordHandoff("settings", "change the permission in localStorage");
 }

@@ -23,6 +23,18 @@ def test_location_sets_fee_from_store_distance():
     assert (view["distanceKm"], view["feeLbp"]) == (2.9, 170_000)
 
 
+def test_location_is_stored_with_its_second_line():
+    view = post_to_link(create_delivery(), "location", lat=33.8868, lng=35.5197).json
+
+    assert view["destinationArea"]["en"] == "Achrafieh, Beirut"
+
+
+def test_place_search_takes_a_pasted_location():
+    [place] = fetch_link(create_delivery(), "/places", query="geo:33.8868,35.5197").json["items"]
+
+    assert place["name"] == "Sassine Square"
+
+
 def test_changed_location_keeps_building_note():
     order = create_delivery()
     post_to_link(order, "location", buildingNote="3rd floor", **HAMRA._asdict())

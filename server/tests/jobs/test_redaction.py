@@ -47,12 +47,18 @@ def create_private_ride(state):
         trip=replace(SAMPLE_TRIP, path=[PICKUP, DESTINATION]),
         pickup_name=ADDRESS,
         destination_name=ADDRESS,
+        pickup_area=ADDRESS,
+        destination_area=ADDRESS,
     )
 
 
 def create_private_order(state):
     return create_delivery(
-        state=state, destination=DESTINATION, destination_name=ADDRESS, building_note="Salam, 3rd"
+        state=state,
+        destination=DESTINATION,
+        destination_name=ADDRESS,
+        destination_area=ADDRESS,
+        building_note="Salam, 3rd",
     )
 
 

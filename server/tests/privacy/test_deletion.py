@@ -46,7 +46,14 @@ def test_deletion_leaves_no_personal_value_of_rider_in_any_table():
     rider = create_user(name="Zeina Fakhoury", phone=PHONE, push_token="device-1")
     send_code(PHONE, "127.0.0.1")
     create_saved_place(rider, "other", label="Clinic")
-    ride = create_ride(state="in_progress", rider=rider, share_token="share-1")
+    area = {"en": "By City Pharmacy", "ar": "قرب صيدلية المدينة"}
+    ride = create_ride(
+        state="in_progress",
+        rider=rider,
+        share_token="share-1",
+        pickup_area=area,
+        destination_area=area,
+    )
     send_message(ride.id, rider, uuid4(), "Third floor")
     insert_row(
         RideFix(ride_id=ride.id, recorded_at=get_now(), accuracy_meters=5, **HAMRA._asdict())
@@ -58,7 +65,7 @@ def test_deletion_leaves_no_personal_value_of_rider_in_any_table():
     reply_to_ticket(ticket.json["id"], create_user(), "Passport found")
     personal_values = [
         *("Fakhoury", PHONE, "device-1", "Clinic", "Third floor", "Lost passport"),
-        *("Passport found", "share-1", ride.destination_name["en"], str(HAMRA.lat)),
+        *("Passport found", "share-1", ride.destination_name["en"], area["en"], str(HAMRA.lat)),
     ]
     assert find_stored_values(personal_values) == personal_values
 

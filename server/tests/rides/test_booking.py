@@ -37,6 +37,13 @@ def test_request_geocodes_only_missing_names():
     assert (ride["pickupName"], ride["destinationName"]) == (describe_location(HAMRA).name, name)
 
 
+def test_request_stores_the_second_line_of_each_address(demo_map):
+    ride = request_ride(create_user(), create_online_driver(HAMRA)).json
+
+    assert ride["pickupArea"] == describe_location(HAMRA).area
+    assert "Achrafieh" in ride["destinationArea"]["en"]
+
+
 def test_request_to_offline_driver_is_rejected():
     assert get_error(request_ride(create_user(), create_driver())) == (409, "driver_unavailable")
 

@@ -136,6 +136,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     drop_lat: Mapped[float | None]
     drop_lng: Mapped[float | None]
     destination_name: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
+    destination_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
     building_note: Mapped[str] = mapped_column(default="")
     trip: Mapped[Route | None] = mapped_column(RouteType)
     approach: Mapped[Route | None] = mapped_column(RouteType)

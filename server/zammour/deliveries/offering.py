@@ -16,6 +16,7 @@ from zammour.dispatch.offers import (
     close_offer,
     create_offer,
 )
+from zammour.geo.places.reverse_geocoding import describe_area, describe_location
 from zammour.geo.routing import find_route
 
 
@@ -54,13 +55,18 @@ def build_delivery_request(order: DeliveryOrder, offer: Offer) -> JobRequest:
         or not (order.destination_name and order.trip and order.approach)
     ):
         raise ValueError(f"Order {order.id} in state {order.state} has no fee or no routes")
+    pickup = describe_location(
+        order.store.coordinate, {"en": order.store.name, "ar": order.store.name}
+    )
     return JobRequest(
         offer=offer,
         fare_lbp=order.fee_lbp,
         lbp_per_usd=order.lbp_per_usd,
         distance_meters=order.distance_meters,
-        pickup_name={"en": order.store.name, "ar": order.store.name},
+        pickup_name=pickup.name,
         destination_name=order.destination_name,
+        pickup_area=pickup.area,
+        destination_area=order.destination_area or describe_area(order.trip.path[-1]),
         approach=order.approach,
         trip=order.trip,
         collect_amount_lbp=order.collect_amount_lbp,

@@ -28,7 +28,8 @@ def set_drop_location(
     destination = Coordinate(lat, lng)
     require_coverage(destination)
     order.drop_lat, order.drop_lng = destination
-    order.destination_name = destination_name or describe_location(destination).name
+    address = describe_location(destination, destination_name)
+    order.destination_name, order.destination_area = address.name, address.area
     order.trip = find_route(order.store.coordinate, destination)
     fare = calculate_fare(order.trip.distance_meters, get_current_tariff())
     order.distance_meters = fare.distance_meters

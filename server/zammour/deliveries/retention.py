@@ -31,6 +31,7 @@ def _erase_customers(condition: ColumnElement[bool]) -> None:
             drop_lat=None,
             drop_lng=None,
             destination_name=None,
+            destination_area=None,
             trip=None,
             link_expires_at=get_now(),
         )

@@ -95,6 +95,7 @@ class DeliveryProgressSchema(Schema):
     drop_lat = fields.Float(required=True, allow_none=True)
     drop_lng = fields.Float(required=True, allow_none=True)
     destination_name = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
+    destination_area = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
     building_note = fields.String(required=True)
     distance_km = Kilometers(required=True, allow_none=True, attribute="distance_meters")
     lbp_per_usd = fields.Integer(required=True, allow_none=True)
@@ -181,6 +182,7 @@ class CourierDeliverySchema(ParticipantDeliverySchema, DeliveryMapSchema):
                 "dropLat": destination.lat,
                 "dropLng": destination.lng,
                 "destinationName": describe_area(order.destination),
+                "destinationArea": None,
                 "route": [order.store.coordinate._asdict(), destination._asdict()],
             }
         return data

@@ -10,7 +10,6 @@ from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.dispatch.models import JobType, Offer
 from zammour.dispatch.schemas import JobRequestSchema
-from zammour.geo.places.reverse_geocoding import describe_area
 from zammour.geo.routing import Route
 from zammour.push.service import enqueue_push
 
@@ -25,6 +24,8 @@ class JobRequest:
     distance_meters: int
     pickup_name: LocalizedText
     destination_name: LocalizedText
+    pickup_area: LocalizedText
+    destination_area: LocalizedText
     approach: Route
     trip: Route
     collect_amount_lbp: int | None = None
@@ -37,14 +38,6 @@ class JobRequest:
     @property
     def destination(self) -> Coordinate:
         return self.trip.path[-1]
-
-    @property
-    def pickup_area(self) -> LocalizedText:
-        return describe_area(self.pickup)
-
-    @property
-    def destination_area(self) -> LocalizedText:
-        return describe_area(self.destination)
 
 
 def publish_job_request(job_request: JobRequest) -> None:

@@ -14,4 +14,5 @@ def preload_map() -> None:
     find_shortest_path(HAMRA, ACHRAFIEH)
     estimate_durations([HAMRA], ACHRAFIEH)
     search_places("beirut", HAMRA, Locale.EN)
+    search_places("pharmacy", HAMRA, Locale.EN)
     find_place_at(HAMRA, Locale.EN)

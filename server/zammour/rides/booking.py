@@ -51,6 +51,8 @@ def request_ride(
     if find_active_ride(rider):
         raise _build_active_ride_error(rider.id)
 
+    pickup_address = describe_location(pickup, pickup_name)
+    destination_address = describe_location(destination, destination_name)
     ride = Ride(
         rider_id=rider.id,
         search_id=None if driver_id else uuid4(),
@@ -59,8 +61,10 @@ def request_ride(
         pickup_lng=pickup.lng,
         drop_lat=destination.lat,
         drop_lng=destination.lng,
-        pickup_name=pickup_name or describe_location(pickup).name,
-        destination_name=destination_name or describe_location(destination).name,
+        pickup_name=pickup_address.name,
+        pickup_area=pickup_address.area,
+        destination_name=destination_address.name,
+        destination_area=destination_address.area,
         trip=estimate.trip,
         tariff=estimate.tariff,
         lbp_per_usd=estimate.lbp_per_usd,

@@ -21,7 +21,7 @@ MAX_DESTINATION_CHANGES = 5
 
 # The attributes that Ride and ReplacedQuote share.
 QUOTE_ATTRIBUTES = (
-    *("drop_lat", "drop_lng", "destination_name"),
+    *("drop_lat", "drop_lng", "destination_name", "destination_area"),
     *("trip", "distance_meters", "est_fare_lbp"),
 )
 
@@ -51,7 +51,8 @@ def change_destination(
     ride.replaced_quotes.append(replaced_quote)
     ride.destination_change_count += 1
     ride.drop_lat, ride.drop_lng = destination
-    ride.destination_name = destination_name or describe_location(destination).name
+    address = describe_location(destination, destination_name)
+    ride.destination_name, ride.destination_area = address.name, address.area
     ride.trip = trip
     ride.distance_meters = estimate.distance_meters
     ride.est_fare_lbp = estimate.est_fare_lbp

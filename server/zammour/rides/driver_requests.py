@@ -29,7 +29,8 @@ MAX_SEARCH_DELAY = timedelta(minutes=2)
 # The attributes that every ride of a search shares.
 BOOKING_ATTRIBUTES = (
     *("rider_id", "search_id", "pin", "passenger_name", "passenger_phone", "pickup_note"),
-    *("pickup_lat", "pickup_lng", "pickup_name", "drop_lat", "drop_lng", "destination_name"),
+    *("pickup_lat", "pickup_lng", "pickup_name", "pickup_area"),
+    *("drop_lat", "drop_lng", "destination_name", "destination_area"),
     *("trip", "tariff", "lbp_per_usd", "distance_meters", "est_fare_lbp"),
 )
 

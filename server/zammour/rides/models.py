@@ -132,6 +132,9 @@ class Ride(StateMachine, SilenceColumns, Entity):
     drop_lng: Mapped[float]
     pickup_name: Mapped[LocalizedText] = mapped_column(JSONB)
     destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
+    # The second line of each address. They are null in the rows that release 1.1.0 stored.
+    pickup_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
+    destination_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
     trip: Mapped[Route] = mapped_column(RouteType)
     approach: Mapped[Route | None] = mapped_column(RouteType)
     # The rest of the trip, once the driver has left the quoted route.
@@ -296,6 +299,7 @@ class ReplacedQuote(Base):
     drop_lat: Mapped[float]
     drop_lng: Mapped[float]
     destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
+    destination_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
     trip: Mapped[Route] = mapped_column(RouteType)
     distance_meters: Mapped[int]
     est_fare_lbp: Mapped[int]

@@ -3,6 +3,7 @@
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import Offer
+from zammour.geo.places.reverse_geocoding import describe_area
 from zammour.rides.models import Ride, RideState
 
 
@@ -15,6 +16,8 @@ def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
         distance_meters=ride.distance_meters,
         pickup_name=ride.pickup_name,
         destination_name=ride.destination_name,
+        pickup_area=ride.pickup_area or describe_area(ride.pickup),
+        destination_area=ride.destination_area or describe_area(ride.destination),
         approach=ride.approach,
         trip=ride.trip,
     )

@@ -25,6 +25,7 @@ def anonymize_rides(user: User) -> None:
         ride.pickup_lat, ride.pickup_lng = anonymize_coordinate(ride.pickup)
         ride.drop_lat, ride.drop_lng = anonymize_coordinate(ride.destination)
         ride.pickup_name = ride.destination_name = ERASED_NAME
+        ride.pickup_area = ride.destination_area = None
         ride.trip = replace(ride.trip, path=[ride.pickup, ride.destination])
         ride.share_token = None
 

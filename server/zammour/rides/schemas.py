@@ -125,6 +125,8 @@ class RideSummarySchema(Schema):
     drop_lng = fields.Float(required=True)
     pickup_name = fields.Nested(LocalizedTextSchema, required=True)
     destination_name = fields.Nested(LocalizedTextSchema, required=True)
+    pickup_area = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
+    destination_area = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
     distance_km = Kilometers(required=True, attribute="distance_meters")
     est_fare_lbp = fields.Integer(required=True)
     final_fare_lbp = fields.Integer(required=True, allow_none=True)
@@ -150,6 +152,8 @@ class DriverRideSummarySchema(RideSummarySchema):
             "dropLng": destination.lng,
             "pickupName": describe_area(ride.pickup),
             "destinationName": describe_area(ride.destination),
+            "pickupArea": None,
+            "destinationArea": None,
             "route": [pickup._asdict(), destination._asdict()],
             "riderName": None,
             "riderLeftAt": None,

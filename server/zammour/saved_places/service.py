@@ -100,10 +100,10 @@ def _enforce_place_limit(user: User, kind: SavedPlaceKind) -> None:
 def _apply_input(saved_place: SavedPlace, place_input: SavedPlaceInput) -> None:
     coordinate = Coordinate(place_input.lat, place_input.lng)
     require_coverage(coordinate)
-    address = describe_location(coordinate)
+    address = describe_location(coordinate, place_input.names)
     saved_place.kind = place_input.kind
     saved_place.label = place_input.label if place_input.kind == SavedPlaceKind.OTHER else None
     saved_place.note = place_input.note or None
-    saved_place.names = place_input.names or address.name
+    saved_place.names = address.name
     saved_place.areas = place_input.areas or address.area
     saved_place.lat, saved_place.lng = coordinate

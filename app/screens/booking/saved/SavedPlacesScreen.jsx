@@ -8,8 +8,7 @@ import Screen from "../../../components/screen/Screen";
 import EmptyState from "../../../components/status/EmptyState";
 import QueryContent from "../../../components/status/QueryContent";
 import Icon from "../../../components/text/Icon";
-import { getLocalizedText } from "../../../utils/format";
-import { joinDetails } from "../../../utils/text";
+import { formatAddress } from "../../../utils/format";
 import {
   getSavedPlaceTitle,
   includeUnsetPlaces,
@@ -33,9 +32,7 @@ export default function SavedPlacesScreen({ navigation }) {
         key={id ?? kind}
         icon={SAVED_PLACE_ICONS[kind]}
         title={getSavedPlaceTitle(savedPlace)}
-        subtitle={
-          id ? joinDetails(getLocalizedText(names), getLocalizedText(areas)) : t("saved.unset")
-        }
+        subtitle={id ? formatAddress(names, areas) : t("saved.unset")}
         trailing={<Icon name={id ? "chevron-forward" : "add"} size={20} color="textSecondary" />}
         onPress={() => openPlace(savedPlace)}
       />

@@ -131,6 +131,7 @@ export function ToCustomerPanel({ job: delivery }) {
       <LegSummary
         label={t("toCustomer", { number: delivery.number })}
         placeName={getLocalizedText(delivery.destinationName)}
+        placeArea={getLocalizedText(delivery.destinationArea)}
         leg={getTripLeg(delivery)}
       />
       <Divider />

@@ -23,7 +23,7 @@ function RemainingLeg({ leg: { route, durationSeconds, distanceKm } }) {
 }
 
 /** Where the driver goes next. `leg` holds its `route`, `distanceKm` and `durationSeconds`. */
-export default function LegSummary({ label, placeName, leg }) {
+export default function LegSummary({ label, placeName, placeArea, leg }) {
   return (
     <Row align="flex-end">
       <Column isFlexible>
@@ -31,6 +31,11 @@ export default function LegSummary({ label, placeName, leg }) {
         <Text role="heading" variant="heading" numberOfLines={2}>
           {placeName}
         </Text>
+        {Boolean(placeArea) && (
+          <Text color="textSecondary" numberOfLines={2}>
+            {placeArea}
+          </Text>
+        )}
       </Column>
       {leg && <RemainingLeg leg={leg} />}
     </Row>

@@ -58,6 +58,7 @@ export function ToPickupPanel({ job: ride }) {
       <LegSummary
         label={t("ride.toPickup")}
         placeName={getLocalizedText(ride.pickupName)}
+        placeArea={getLocalizedText(ride.pickupArea)}
         leg={ride.approach}
       />
       <Divider />
@@ -141,6 +142,7 @@ export function ToDestinationPanel({ job: ride }) {
       <LegSummary
         label={t("ride.toDestination")}
         placeName={getLocalizedText(ride.destinationName)}
+        placeArea={getLocalizedText(ride.destinationArea)}
         leg={getTripLeg(ride)}
       />
       <Divider />

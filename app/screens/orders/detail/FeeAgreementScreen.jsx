@@ -55,7 +55,11 @@ export default function FeeAgreementScreen({ route }) {
       <Text color="textSecondary">{t("agreement.message")}</Text>
       <RowList>
         <CustomerRow delivery={order} icon="person" />
-        <ListRow icon="location" title={getLocalizedText(order.destinationName)} />
+        <ListRow
+          icon="location"
+          title={getLocalizedText(order.destinationName)}
+          subtitle={getLocalizedText(order.destinationArea)}
+        />
       </RowList>
       {longTripWarning && <Banner icon="time" {...longTripWarning} />}
       <PaymentCard order={order} />

@@ -7,7 +7,7 @@ import ListRow from "../../../components/lists/ListRow";
 import RowList from "../../../components/lists/RowList";
 import CustomerRow from "../../../components/people/CustomerRow";
 import IconParagraph from "../../../components/text/IconParagraph";
-import { getLocalizedText } from "../../../utils/format";
+import { formatAddress } from "../../../utils/format";
 import { isolateText } from "../../../utils/text";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
@@ -45,7 +45,7 @@ export default function OrderFacts({ order }) {
       {order.destinationName && (
         <ListRow
           icon="location"
-          title={getLocalizedText(order.destinationName)}
+          title={formatAddress(order.destinationName, order.destinationArea)}
           subtitle={
             order.buildingNote ? isolateText(order.buildingNote) : t("detail.noBuildingNote")
           }

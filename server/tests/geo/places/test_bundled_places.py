@@ -30,7 +30,7 @@ def test_every_name_finds_its_place_first():
         name
         for place_index, place in enumerate(gazetteer.places)
         for name in place.all_names
-        if rank_places(gazetteer, name, None)[:1] != [place_index]
+        if next(rank_places(gazetteer, name, None), None) != place_index
     ]
 
     assert missed_names == []

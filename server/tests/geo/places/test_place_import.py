@@ -38,6 +38,27 @@ def test_missing_translation_falls_back_to_the_other_language(import_node):
     assert find_results("zanbak")[0].names == {"en": "Zanbak", "ar": "Zanbak"}
 
 
+def test_street_number_is_not_shown_as_the_translation_of_a_name(import_ways):
+    import_ways(build_road((0, 0), (1000, 0), name="شارع 76", **{"name:en": "Dr. Zanbak"}))
+
+    assert find_results("zanbak")[0].names == {"en": "Dr. Zanbak", "ar": "Dr. Zanbak"}
+
+
+def test_street_with_only_a_number_has_it_in_both_languages(import_ways):
+    import_ways(build_road((0, 0), (1000, 0), name="شارع ٧٦"))
+
+    assert find_results("street 76")[0].names == {"en": "Street 76", "ar": "شارع 76"}
+
+
+def test_street_does_not_take_the_arabic_name_of_the_next_street(import_ways):
+    import_ways(
+        build_road((0, 0), (500, 0), name="شارع الزنبق", **{"name:en": "Zanbak Street"}),
+        build_road((500, 0), (1000, 0), name="شارع الزنبق", **{"name:en": "Malek Street"}),
+    )
+
+    assert find_results("malek street")[0].names == {"en": "Malek Street", "ar": "Malek Street"}
+
+
 def test_alternative_names_are_searchable(import_node):
     import_node({"shop": "bakery", "name": "Zanbak", "alt_name": "Lily;Tulipe"})
 

@@ -51,7 +51,7 @@ def test_blank_query_returns_empty_page():
     "parameters",
     [
         {},
-        {"query": "a" * 201},
+        {"query": "a" * 1001},
         {"query": "a\0"},
         {"query": "hamra", "lat": 33.9},
         {"query": "hamra", "lat": "nan", "lng": 35.5},
@@ -60,6 +60,44 @@ def test_blank_query_returns_empty_page():
 )
 def test_search_rejects_invalid_parameters(parameters):
     assert get_response("/places", parameters).status_code == 422
+
+
+def test_pasted_point_is_the_only_result_with_its_address():
+    query = "I'm here: https://maps.google.com/?q=33.88681,35.51972"
+
+    [place] = get_response("/places", {"query": query}).json["items"]
+
+    assert (place["name"], place["lat"], place["lng"]) == ("Sassine Square", 33.88681, 35.51972)
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "geo:0,0?q=Sassine+Square",
+        "https://www.google.com/maps/search/?api=1&query=Sassine%20Square",
+        "https://www.google.com/maps/place/Sassine+Square/data=!4m2!3m1!1s0x151f:0x1a",
+    ],
+)
+def test_link_with_only_a_name_searches_that_name(query):
+    assert get_response("/places", {"query": query}).json["items"][0]["name"] == "Sassine Square"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_problem"),
+    [
+        ("https://maps.app.goo.gl/AbC123xyz", "link_without_location"),
+        ("Hamra maps.app.goo.gl/AbC123xyz?g_st=iw", "link_without_location"),
+        ("https://maps.apple/p/AbC123", "link_without_location"),
+        ("https://waze.com/ul/hsy188m2f4", "link_without_location"),
+        ("https://osm.org/go/xteP0z2a", "link_without_location"),
+        ("33.5138, 36.2765", "outside_service_area"),
+        ("https://maps.google.com/?q=-33.8688,151.2093", "outside_service_area"),
+    ],
+)
+def test_unusable_pasted_text_reports_its_problem(query, expected_problem):
+    page = get_response("/places", {"query": query}).json
+
+    assert (page["items"], page["problem"]) == ([], expected_problem)
 
 
 def test_search_accepts_position_at_the_pole():

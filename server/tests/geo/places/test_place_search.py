@@ -23,9 +23,13 @@ def build_place(name_en="", name_ar="", coordinate=BEIRUT, importance=0.2):
     return Place(name_en, name_ar, PlaceKind.SHOP, importance, *coordinate)
 
 
-def find_first_place(places, query, origin=BEIRUT):
+def find_places(places, query, origin=BEIRUT):
     gazetteer = build_gazetteer((place, []) for place in places)
-    return gazetteer.places[rank_places(gazetteer, query, origin)[0]]
+    return [gazetteer.places[index] for index in rank_places(gazetteer, query, origin)]
+
+
+def find_first_place(places, query, origin=BEIRUT):
+    return find_places(places, query, origin)[0]
 
 
 @pytest.mark.parametrize("query", ["Zahlé", "ZAHLEH", "Zahlah", "زحلة"])
@@ -175,6 +179,39 @@ def test_neighbourhood_with_its_city_finds_the_neighbourhood():
 @pytest.mark.parametrize("query", ["3al hamra", "7ad el hamra", "ع الحمرا"])
 def test_ignores_colloquial_prepositions(query):
     assert search_names(query)[0] == "Hamra"
+
+
+@pytest.mark.parametrize(
+    "query", ["مفرق تعلبايا", "عند المفرق تعلبايا", "mafra2 ta3labaya", "Taalabaya junction"]
+)
+def test_junction_word_finds_the_place_that_it_leads_to(query):
+    assert search_names(query)[0] == "Taalabaya"
+
+
+def test_name_with_a_junction_word_outranks_the_name_without_it():
+    places = [build_place("Zanbak"), build_place("Carrefour Zanbak")]
+
+    assert find_first_place(places, "carrefour zanbak").name_en == "Carrefour Zanbak"
+
+
+@pytest.mark.parametrize(
+    ("other_place", "is_listed"),
+    [
+        pytest.param(build_place("Zounbek", coordinate=TRIPOLI), False, id="distant_sound_alike"),
+        pytest.param(build_place("Zounbek Market"), True, id="nearby_sound_alike"),
+        pytest.param(build_place("Zanbaq", coordinate=TRIPOLI), True, id="distant_namesake"),
+        pytest.param(build_place("Zanbakiye", coordinate=TRIPOLI), True, id="distant_completion"),
+        pytest.param(build_place("Zounbek", "", TRIPOLI, 0.6), True, id="much_better_known"),
+    ],
+)
+def test_good_match_excludes_only_distant_sound_alikes(other_place, is_listed):
+    assert (other_place in find_places([build_place("Zanbak"), other_place], "zanbak")) == is_listed
+
+
+def test_distant_sound_alike_is_listed_without_a_good_match():
+    distant_place = build_place("Zounbek", coordinate=TRIPOLI)
+
+    assert distant_place in find_places([build_place("Zinbak"), distant_place], "zanbak")
 
 
 @pytest.mark.parametrize("query", ["mar", "مار"])

@@ -11,6 +11,8 @@ def street_map(import_ways):
         build_road((-2000, 0), (0, 0), name="Zanbak Street"),
         node_tags={
             build_coordinate(-100, 10): {"amenity": "cafe", "name": "Café Lily"},
+            build_coordinate(-800, 10): {"amenity": "doctors", "name": "Dr. Nader"},
+            build_coordinate(-830, 10): {"amenity": "pharmacy", "name": "City Pharmacy"},
             build_coordinate(-500, 10): {
                 "amenity": "hospital",
                 "name": "Amal Hospital",
@@ -20,24 +22,40 @@ def street_map(import_ways):
     )
 
 
-def describe_offset(east_meters, north_meters):
-    return describe_location(build_coordinate(east_meters, north_meters)).name
+def describe_offset(east_meters, north_meters, chosen_name=None, language="en"):
+    """Return the first line, and the second without its area."""
+    address = describe_location(build_coordinate(east_meters, north_meters), chosen_name)
+    return address.name[language], address.area[language].rpartition(" · ")[0]
 
 
-def test_point_at_a_landmark_takes_its_name(street_map):
-    assert describe_offset(-100, 0)["en"] == "Café Lily"
+def test_point_on_a_street_is_by_the_nearest_landmark(street_map):
+    assert describe_offset(-100, 0) == ("Zanbak Street", "By Café Lily")
 
 
-def test_point_close_to_a_main_landmark_is_near_it(street_map):
-    assert describe_offset(-430, 0) == {"en": "Near Amal Hospital", "ar": "قرب مستشفى الأمل"}
+def test_arabic_address_has_the_same_street_and_landmark(street_map):
+    assert describe_offset(-430, 0, language="ar") == ("Zanbak Street", "قرب مستشفى الأمل")
 
 
-def test_street_is_preferred_to_a_minor_landmark(street_map):
-    assert describe_offset(-170, 0)["en"] == "Zanbak Street"
+def test_point_at_a_main_landmark_takes_its_name(street_map):
+    assert describe_offset(-500, 0) == ("Amal Hospital", "")
+
+
+def test_street_without_a_landmark_has_only_its_area(street_map):
+    assert describe_offset(-300, 0) == ("Zanbak Street", "")
+
+
+def test_pharmacy_is_preferred_to_a_nearer_doctor(street_map):
+    assert describe_offset(-800, 0) == ("Zanbak Street", "By City Pharmacy")
+
+
+def test_chosen_name_is_followed_by_its_street(street_map):
+    name = {"en": "Café Lily", "ar": "Café Lily"}
+
+    assert describe_offset(-100, 10, name) == ("Café Lily", "Zanbak Street")
 
 
 def test_point_off_the_street_is_near_a_minor_landmark(street_map):
-    assert describe_offset(-100, 150)["en"] == "Near Café Lily"
+    assert describe_offset(-100, 150) == ("Near Café Lily", "")
 
 
 def test_point_without_street_or_landmark_takes_its_settlement():

@@ -85,7 +85,7 @@ def cancel_linked_delivery(token: str) -> DeliveryOrder:
 @blueprint.arguments(PlaceQuerySchema, location="query")
 @blueprint.response(200, PlacePageSchema)
 def search_delivery_places(query: dict[str, Any], token: str) -> Page[PlaceResult]:
-    """Search places by name, near the store unless `lat` and `lng` are given."""
+    """Search like `GET /places`, near the store unless `lat` and `lng` are given."""
     order = service.get_linked_order(token)
     origin = query["origin"] or order.store.coordinate
     return search_places(query["query"], origin, get_request_locale())

@@ -1,6 +1,9 @@
 """Merges records of one place: the ways of a street, a node and its building, a bundled copy."""
 
+from collections import defaultdict
+
 import numpy as np
+from rapidfuzz.distance import Indel
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial import KDTree
@@ -21,12 +24,14 @@ STREET_RADIUS_METERS = 1_500
 AIRPORT_RADIUS_METERS = 2_500
 POINT_OF_INTEREST_RADIUS_METERS = 400
 MIN_SKELETON_LENGTH = 3
+MAX_NAME_SIMILARITY_GAP = 0.3
 
 
 def merge_duplicates(
     imported_places: list[Place], bundled_places: list[Place]
 ) -> tuple[list[Place], np.ndarray]:
     """Return the merged places, and the index among them of each of `imported_places`."""
+    imported_places = _remove_misplaced_arabic_names(imported_places)
     imported_count = len(imported_places)
     # Ignore imported aliases: in OpenStreetMap they often name an adjoining street or village.
     names_by_place = [[place.name["en"], place.name["ar"]] for place in imported_places]
@@ -39,6 +44,24 @@ def merge_duplicates(
         for imported_group, bundled_group in zip(imported_groups, bundled_groups, strict=True)
     ]
     return merged_places, group_indices[:imported_count]
+
+
+def _remove_misplaced_arabic_names(places: list[Place]) -> list[Place]:
+    """Clear a street's `name_ar` if it sounds much more like another street that has it too."""
+    similarities_by_name: defaultdict[str, dict[int, float]] = defaultdict(dict)
+    for index, place in enumerate(places):
+        if place.kind == PlaceKind.STREET and place.is_bilingual:
+            similarities_by_name[place.name_ar][index] = Indel.normalized_similarity(
+                _build_specific_key(split_words(place.name_en)),
+                _build_specific_key(split_words(place.name_ar)),
+            )
+    corrected_places = list(places)
+    for similarities in similarities_by_name.values():
+        min_similarity = max(similarities.values()) - MAX_NAME_SIMILARITY_GAP
+        for index, similarity in similarities.items():
+            if similarity < min_similarity:
+                corrected_places[index] = places[index]._replace(name_ar="")
+    return corrected_places
 
 
 def _group_duplicates(
@@ -124,4 +147,5 @@ def _merge_group(places: list[Place]) -> Place:
         name_ar=name_ar,
         importance=max(place.importance for place in places),
         aliases=tuple(name for name in names if name not in (name_en, name_ar)),
+        categories=tuple(sorted({category for place in places for category in place.categories})),
     )

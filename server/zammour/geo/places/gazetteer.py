@@ -16,6 +16,7 @@ from zammour.geo.places.areas import (
     reclassify_city_districts,
 )
 from zammour.geo.places.bundled_places import read_bundled_places
+from zammour.geo.places.categories import CATEGORIES, infer_categories
 from zammour.geo.places.deduplication import merge_duplicates
 from zammour.geo.places.osm_places import Polyline
 from zammour.geo.places.place import Place, PlaceKind
@@ -41,6 +42,14 @@ class Gazetteer:
     @cached_property
     def is_settlement(self) -> np.ndarray:
         return np.array([place.is_settlement for place in self.places])
+
+    @cached_property
+    def places_by_category(self) -> dict[str, np.ndarray]:
+        place_indices: dict[str, list[int]] = {category: [] for category in CATEGORIES}
+        for index, place in enumerate(self.places):
+            for category in place.categories:
+                place_indices[category].append(index)
+        return {category: np.array(indices, int) for category, indices in place_indices.items()}
 
     @cached_property
     def area_locator(self) -> AreaLocator:
@@ -84,7 +93,7 @@ def build_gazetteer(imported_records: Iterable[tuple[Place, Polyline]] = ()) -> 
     """Merge `imported_records` with the bundled places, and index the result."""
     records = list(imported_records)
     places, place_indices = merge_duplicates([place for place, _ in records], read_bundled_places())
-    places = reclassify_city_districts(places)
+    places = list(map(infer_categories, reclassify_city_districts(places)))
     positions = project_to_meters([place.coordinate for place in places])
     names_by_place = [place.all_names for place in places]
     vertex_counts = np.array([len(polyline) for _, polyline in records], int)

@@ -42,16 +42,20 @@ def load_gazetteer(map_directory: Path | None) -> Gazetteer:
     if map_directory is None:
         return build_gazetteer()
     data = json.loads((map_directory / TEXT_FILE_NAME).read_bytes())
-    places = [
-        Place(name_en, name_ar, PlaceKind(kind), importance, lat, lng, tuple(aliases))
-        for name_en, name_ar, kind, importance, lat, lng, aliases in data["places"]
-    ]
+    places = list(map(_parse_place, data["places"]))
     with (
         np.load(map_directory / PLACE_ARRAYS_FILE_NAME) as place_arrays,
         np.load(map_directory / TERM_ARRAYS_FILE_NAME) as term_arrays,
     ):
         term_index = TermIndex(data["terms"], data["skeletons"], **term_arrays)
         return Gazetteer(places, term_index, **place_arrays)
+
+
+def _parse_place(values: list[Any]) -> Place:
+    place = Place(*values)
+    return place._replace(
+        kind=PlaceKind(place.kind), aliases=tuple(place.aliases), categories=tuple(place.categories)
+    )
 
 
 def _get_arrays(instance: object) -> dict[str, Any]:

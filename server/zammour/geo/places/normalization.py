@@ -8,9 +8,10 @@ have the keys `zahla` and `zhla`, and share the skeleton `zhl`.
 import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 
 from zammour.core.text import normalize_digits
-from zammour.geo.places.vocabulary import GENERIC_WORDS, STOP_WORDS
+from zammour.geo.places.vocabulary import GENERIC_WORDS, JUNCTION_WORDS, STOP_WORDS
 
 KEY_ALPHABET = "abcdfghijklmnrstuxz"
 
@@ -49,10 +50,16 @@ def is_arabic(text: str) -> bool:
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` in lower case, without diacritics or direction marks."""
+    return list(_normalize_words(text))
+
+
+# One search splits its query several times, and the same names recur in results.
+@lru_cache(maxsize=10_000)
+def _normalize_words(text: str) -> tuple[str, ...]:
     if not text.isascii():
         text = normalize_digits(unicodedata.normalize("NFKD", text))
     text = FRENCH_ELISION.sub("", text.casefold())
-    return WORD.findall(IGNORED_CHARACTERS.sub("", text).translate(LETTER_VARIANTS))
+    return tuple(WORD.findall(IGNORED_CHARACTERS.sub("", text).translate(LETTER_VARIANTS)))
 
 
 def remove_arabic_article(word: str) -> str:
@@ -73,6 +80,10 @@ def remove_stop_words(words: list[str]) -> list[str]:
 def split_name(name: str) -> list[str]:
     """Return the words of `name`, without articles and prepositions."""
     return [remove_arabic_article(word) for word in remove_stop_words(split_words(name))]
+
+
+def is_junction_word(word: str) -> bool:
+    return remove_arabic_article(word) in NORMALIZED_JUNCTION_WORDS
 
 
 def build_phonetic_key(word: str) -> str:
@@ -109,4 +120,5 @@ def _build_category_keys() -> dict[str, list[str]]:
 
 
 NORMALIZED_STOP_WORDS = frozenset(split_words(STOP_WORDS))
+NORMALIZED_JUNCTION_WORDS = frozenset(split_words(JUNCTION_WORDS))
 CATEGORY_KEYS = _build_category_keys()

@@ -1,4 +1,4 @@
-"""Reads named settlements, streets and points of interest from an OpenStreetMap extract."""
+"""Reads settlements, streets and points of interest from an OpenStreetMap extract."""
 
 import re
 from collections.abc import Iterator
@@ -10,7 +10,9 @@ from typing import Any, NamedTuple
 import osmium
 
 from zammour.core.coordinates import Coordinate
+from zammour.core.text import normalize_digits
 from zammour.geo.osm_tags import Tags, read_tag_items
+from zammour.geo.places.categories import CATEGORIES, read_categories
 from zammour.geo.places.normalization import is_arabic
 from zammour.geo.places.place import Place, PlaceKind
 
@@ -19,7 +21,10 @@ Polyline = list[tuple[float, float]]
 # In order of preference for the displayed name.
 NAME_TAGS = ("name:en", "name:ar", "name", "name:fr", "int_name")
 ALIAS_TAG = re.compile("(alt|short|official|old|loc)_name(:(en|ar|fr))?")
+# Many streets have a name in one language, and only their municipal number in the other.
+NUMBERED_STREET = re.compile(r"(?:street|rue|شارع)(?: رقم)? ?([\d-]+)", re.IGNORECASE)
 MAX_NAME_LENGTH = 90
+MAX_BRAND_LENGTH = 60
 
 # The kind and importance of the first key that an object has. "*" stands for any other value.
 CLASSIFICATIONS: dict[str, dict[str, tuple[PlaceKind, float]]] = {
@@ -72,22 +77,25 @@ class Names(NamedTuple):
 
 
 def read_osm_places(extract_path: Path) -> Iterator[tuple[Place, Polyline]]:
-    """Yield each named node and way. The polyline is empty unless the place is a street."""
+    """Yield the places among the nodes and ways. Only a street has a polyline."""
     processor = (
         osmium.FileProcessor(extract_path, osmium.osm.NODE | osmium.osm.WAY)
         .with_locations()
-        .with_filter(osmium.filter.KeyFilter(*NAME_TAGS))
+        .with_filter(osmium.filter.KeyFilter(*NAME_TAGS, "amenity"))
     )
     for osm_object in processor:
         tags = dict(read_tag_items(osm_object))
         classification = _classify_tags(tags)
+        categories = read_categories(tags)
         name_en, name_ar, aliases = read_names(tags)
+        if not (name_en or name_ar):
+            name_en, name_ar = _build_default_names(tags, categories)
         polyline = read_polyline(osm_object)
         if classification and (name_en or name_ar) and polyline:
             kind, importance = classification
             is_street = kind == PlaceKind.STREET and len(polyline) > 1
             lat, lng = polyline[len(polyline) // 2] if is_street else _calculate_centre(polyline)
-            place = Place(name_en, name_ar, kind, importance, lat, lng, aliases)
+            place = Place(name_en, name_ar, kind, importance, lat, lng, aliases, categories)
             yield place, polyline if is_street else []
 
 
@@ -95,9 +103,23 @@ def read_names(tags: Tags) -> Names:
     keys = [*NAME_TAGS, *filter(ALIAS_TAG.fullmatch, tags)]
     values = [value.strip() for key in keys if key in tags for value in tags[key].split(";")]
     names = [name for name in dict.fromkeys(values) if 0 < len(name) <= MAX_NAME_LENGTH]
-    name_en = next(filterfalse(is_arabic, names), "")
-    name_ar = next(filter(is_arabic, names), "")
+    proper_names = list(filterfalse(NUMBERED_STREET.fullmatch, names))
+    name_en = next(filterfalse(is_arabic, proper_names), "")
+    name_ar = next(filter(is_arabic, proper_names), "")
+    if names and not proper_names:
+        number = normalize_digits(NUMBERED_STREET.sub(r"\1", names[0]))
+        name_en, name_ar = f"Street {number}", f"شارع {number}"
     return Names(name_en, name_ar, tuple(name for name in names if name not in (name_en, name_ar)))
+
+
+def _build_default_names(tags: Tags, categories: tuple[str, ...]) -> tuple[str, str]:
+    """Name an unnamed object by its category and its brand, as in "Audi ATM"."""
+    brand = tags.get("brand", tags.get("operator", ""))[:MAX_BRAND_LENGTH]
+    for category in categories:
+        if default_names := CATEGORIES[category].default_names:
+            name_en, name_ar = default_names
+            return f"{brand} {name_en}".strip(), f"{name_ar} {brand}".strip()
+    return "", ""
 
 
 def _classify_tags(tags: Tags) -> tuple[PlaceKind, float] | None:

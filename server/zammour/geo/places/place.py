@@ -32,6 +32,7 @@ class Place(NamedTuple):
     lat: float
     lng: float
     aliases: tuple[str, ...] = ()
+    categories: tuple[str, ...] = ()  # Keys of categories.CATEGORIES.
 
     @property
     def name(self) -> LocalizedText:

@@ -1,4 +1,4 @@
-"""Describes a coordinate by its nearest landmark or street, and its area."""
+"""Describes a coordinate in two lines, by its street, a landmark and its area."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -11,26 +11,35 @@ from zammour.core.locales import LocalizedText
 from zammour.geo.places.areas import estimate_radius_meters, format_near
 from zammour.geo.places.gazetteer import Gazetteer
 from zammour.geo.places.indexing import get_gazetteer
-from zammour.geo.places.place import Place
+from zammour.geo.places.place import Place, PlaceKind
 from zammour.geo.places.projection import project_to_meters
 
 AT_LANDMARK_METERS = 25
 ON_STREET_METERS = 50
-NEAR_MAIN_LANDMARK_METERS = 100
+STREET_LANDMARK_METERS = 120
 NEAR_LANDMARK_METERS = 300
 MAIN_LANDMARK_IMPORTANCE = 0.4
+# A driver sees these from the road, unlike a doctor's office.
+SIGNPOSTED_CATEGORIES = frozenset(
+    ["pharmacy", "school", "fuel", "mosque", "church", "bank", "hotel", "supermarket", "bakery"]
+)
+# Some readers cannot read a name that exists in one script only.
+SINGLE_SCRIPT_FACTOR = 0.7
 
 
 @dataclass(frozen=True)
 class Address:
+    """Two lines, such as the `name` "Hamra Street" and the `area` "By City Pharmacy · Hamra"."""
+
     name: LocalizedText
     area: LocalizedText
     lat: float
     lng: float
 
 
-def describe_location(coordinate: Coordinate) -> Address:
-    _, address = reverse_geocode(get_gazetteer(), coordinate)
+def describe_location(coordinate: Coordinate, chosen_name: LocalizedText | None = None) -> Address:
+    """Return the address of `coordinate`, with `chosen_name` as its first line if it is given."""
+    _, address = reverse_geocode(get_gazetteer(), coordinate, chosen_name)
     return address
 
 
@@ -56,41 +65,76 @@ def find_main_towns(coordinates: Sequence[Coordinate]) -> list[Place]:
     return [gazetteer.places[index] for index in town_indices]
 
 
-def reverse_geocode(gazetteer: Gazetteer, coordinate: Coordinate) -> tuple[Place, Address]:
-    """Return the place that `coordinate` is described by, and the description."""
+def reverse_geocode(
+    gazetteer: Gazetteer, coordinate: Coordinate, chosen_name: LocalizedText | None = None
+) -> tuple[Place, Address]:
+    """Return the place that `coordinate` is named after, and its address."""
     positions = project_to_meters([coordinate])
     settlement_index = gazetteer.area_locator.find_settlements(positions)[0]
-    place = _find_reference_place(gazetteer, positions[0])
-    if place:
-        area = gazetteer.describe_settlement(settlement_index)
-        radius_meters = AT_LANDMARK_METERS if place.is_point_of_interest else np.inf
-    else:
-        place = gazetteer.places[settlement_index]
-        area = gazetteer.describe_area(settlement_index)
-        radius_meters = float(estimate_radius_meters(gazetteer.importances[settlement_index]))
-    is_at_place = calculate_distance_meters(coordinate, place.coordinate) <= radius_meters
-    return place, Address(place.name if is_at_place else format_near(place.name), area, *coordinate)
-
-
-def _find_reference_place(gazetteer: Gazetteer, position: np.ndarray) -> Place | None:
-    return (
-        _find_landmark(gazetteer, position, AT_LANDMARK_METERS)
-        or _find_landmark(gazetteer, position, NEAR_MAIN_LANDMARK_METERS, MAIN_LANDMARK_IMPORTANCE)
-        or _find_street(gazetteer, position)
-        or _find_landmark(gazetteer, position, NEAR_LANDMARK_METERS)
+    settlement = gazetteer.places[settlement_index]
+    street = _find_street(gazetteer, positions[0])
+    landmark = _find_landmark(
+        gazetteer, positions[0], STREET_LANDMARK_METERS if street else NEAR_LANDMARK_METERS
     )
+    place = street or landmark or settlement
+    detail = _select_detail(chosen_name or place.name, street, landmark)
+    if (
+        landmark
+        and landmark.importance >= MAIN_LANDMARK_IMPORTANCE
+        and _is_at(landmark, coordinate)
+    ):
+        place, detail = landmark, None
+    name = chosen_name or (place.name if _is_at(place, coordinate) else format_near(place.name))
+
+    if name in (settlement.name, format_near(settlement.name)):
+        area = gazetteer.describe_area(settlement_index)
+    elif detail:
+        area = {
+            "en": f"{detail['en']} · {settlement.name['en']}",
+            "ar": f"{detail['ar']} · {settlement.name['ar']}",
+        }
+    else:
+        area = gazetteer.describe_settlement(settlement_index)
+    return place, Address(name, area, *coordinate)
 
 
-def _find_landmark(
-    gazetteer: Gazetteer, position: np.ndarray, radius_meters: int, min_importance: float = 0
-) -> Place | None:
+def _select_detail(
+    name: LocalizedText, street: Place | None, landmark: Place | None
+) -> LocalizedText | None:
+    """Return the landmark if `name` is the street, and otherwise the street."""
+    if street is None:
+        return None
+    if name != street.name:
+        return street.name
+    if landmark is None:
+        return None
+    return {"en": f"By {landmark.name['en']}", "ar": f"قرب {landmark.name['ar']}"}
+
+
+def _is_at(place: Place, coordinate: Coordinate) -> bool:
+    distance_meters = calculate_distance_meters(coordinate, place.coordinate)
+    if place.is_settlement:
+        return bool(distance_meters <= estimate_radius_meters(np.array(place.importance)))
+    return place.kind == PlaceKind.STREET or distance_meters <= AT_LANDMARK_METERS
+
+
+def _find_landmark(gazetteer: Gazetteer, position: np.ndarray, radius_meters: int) -> Place | None:
+    """Return the point of interest that is easiest to find from `position`, in either language."""
     place_indices = np.array(gazetteer.place_tree.query_ball_point(position, radius_meters), int)
-    nearest_first = np.argsort(gazetteer.measure_distances(place_indices, position))
-    for place_index in place_indices[nearest_first]:
-        place = gazetteer.places[place_index]
-        if place.is_point_of_interest and place.importance >= min_importance:
-            return place
-    return None
+    distances = gazetteer.measure_distances(place_indices, position)
+    costs = {
+        place: (distance + AT_LANDMARK_METERS) / _estimate_prominence(place)
+        for index, distance in zip(place_indices, distances, strict=True)
+        if (place := gazetteer.places[index]).is_point_of_interest
+    }
+    return min(costs, key=costs.__getitem__, default=None)
+
+
+def _estimate_prominence(place: Place) -> float:
+    prominence = place.importance
+    if SIGNPOSTED_CATEGORIES.intersection(place.categories):
+        prominence = max(prominence, MAIN_LANDMARK_IMPORTANCE)
+    return prominence if place.is_bilingual else prominence * SINGLE_SCRIPT_FACTOR
 
 
 def _find_street(gazetteer: Gazetteer, position: np.ndarray) -> Place | None:

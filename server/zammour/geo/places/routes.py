@@ -24,7 +24,7 @@ blueprint = Blueprint("places", __name__)
 @blueprint.arguments(PlaceQuerySchema, location="query")
 @blueprint.response(200, PlacePageSchema)
 def search_places(arguments: dict[str, Any]) -> Page[PlaceResult]:
-    """Search towns, streets and landmarks by name. `lat` and `lng` favour nearby ones."""
+    """Search by name, category or pasted location. `lat` and `lng` favour nearby places."""
     return service.search_places(**arguments, locale=_get_response_locale())
 
 

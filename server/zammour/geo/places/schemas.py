@@ -6,8 +6,10 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
 from zammour.geo.places.place import PlaceKind
+from zammour.geo.places.service import PasteProblem
 
-MAX_QUERY_LENGTH = 200
+# Enough for a message with a map link.
+MAX_QUERY_LENGTH = 1000
 
 
 class PlaceQuerySchema(Schema):
@@ -36,6 +38,9 @@ class PlaceSchema(LatLngSchema):
 
 class PlacePageSchema(PageSchema):
     items = fields.List(fields.Nested(PlaceSchema), required=True)
+    problem = fields.Enum(
+        PasteProblem, by_value=True, metadata={"description": "Why pasted text gave no `items`."}
+    )
 
 
 class ReverseGeocodedPlaceSchema(PlaceSchema):

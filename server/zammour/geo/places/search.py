@@ -1,17 +1,20 @@
 """Ranks places by how well they match a query, their importance and their distance."""
 
 from collections.abc import Iterator
+from itertools import combinations, filterfalse
 from typing import NamedTuple
 
 import numpy as np
 
 from zammour.core.coordinates import Coordinate
 from zammour.geo.places.areas import estimate_radius_meters
+from zammour.geo.places.categories import list_named_categories, parse_category
 from zammour.geo.places.gazetteer import Gazetteer
 from zammour.geo.places.name_matching import NameMatches, match_names
-from zammour.geo.places.normalization import split_name
+from zammour.geo.places.normalization import is_junction_word, split_name, split_words
 from zammour.geo.places.place import Place
 from zammour.geo.places.projection import project_to_meters
+from zammour.geo.places.sound_alikes import MAX_SOUND_ALIKE_METERS, remove_distant_sound_alikes
 
 
 class RankWeights(NamedTuple):
@@ -26,6 +29,8 @@ HALF_PROXIMITY_METERS = 5_000
 DISPLAYED_PREFIX_BONUS = 0.12
 MAX_BONUS_CANDIDATE_COUNT = 50
 MAX_RANKED_NAME_COUNT = 100
+OMITTED_JUNCTION_PENALTY = 0.11
+EXACT_MATCH_SCORE = 0.98
 
 MIN_AREA_SCORE = 0.75
 MAX_AREA_COUNT = 3
@@ -39,26 +44,82 @@ ALL = slice(None)
 ScoredPlaces = tuple[np.ndarray, np.ndarray]
 
 
-def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> list[int]:
-    """Return the indices of the places that match `query`, best first."""
+def rank_places(gazetteer: Gazetteer, query: str, origin: Coordinate | None) -> Iterator[int]:
+    """Yield the indices of the places that match `query`, best first."""
+    position = project_to_meters([origin])[0] if origin else None
+    if category := parse_category(query):
+        return iter(_rank_category(gazetteer, query, category, position))
+    return _rank_names(gazetteer, query, position)
+
+
+def find_named_settlement(gazetteer: Gazetteer, text: str) -> Place | None:
+    """Return the most important settlement that consecutive words of `text` name."""
+    matches = match_names(gazetteer.term_index, text)
+    if matches is None:
+        return None
+    settlements: list[Place] = []
+    for start, end in combinations(range(len(matches.words) + 1), 2):
+        place_indices, scores = _score_names(gazetteer, matches, slice(start, end))
+        is_named = gazetteer.is_settlement[place_indices] & (scores >= EXACT_MATCH_SCORE)
+        settlements += [gazetteer.places[index] for index in place_indices[is_named]]
+    return max(settlements, key=lambda place: place.importance, default=None)
+
+
+def _rank_category(
+    gazetteer: Gazetteer, query: str, category: str, position: np.ndarray | None
+) -> list[int]:
+    """Order the places of `category` by distance from `position`, or else by importance."""
+    place_indices = gazetteer.places_by_category[category]
+    if len(place_indices) == 0 and position is not None:
+        place_indices = _find_named_after_category(gazetteer, query, category, position)
+    if position is None:
+        sort_keys = -gazetteer.importances[place_indices]
+    else:
+        sort_keys = gazetteer.measure_distances(place_indices, position)
+    return place_indices[np.argsort(sort_keys)[:MAX_RANKED_NAME_COUNT]].tolist()
+
+
+def _find_named_after_category(
+    gazetteer: Gazetteer, query: str, category: str, position: np.ndarray
+) -> np.ndarray:
+    """On a map without churches, a nearby "Saint Elias Church School" is the best guess."""
+    place_indices = np.array(
+        [
+            index
+            for index in _rank_names(gazetteer, query, position)
+            if category in list_named_categories(gazetteer.places[index])
+        ],
+        int,
+    )
+    distances = gazetteer.measure_distances(place_indices, position)
+    return place_indices[distances <= MAX_SOUND_ALIKE_METERS]
+
+
+def _rank_names(gazetteer: Gazetteer, query: str, position: np.ndarray | None) -> Iterator[int]:
+    """Match `query` as it is and, because a name may contain one, without its junction words."""
+    variants = [_score_places(gazetteer, query, position)]
+    words = split_words(query)
+    if any(map(is_junction_word, words)):
+        query = " ".join(filterfalse(is_junction_word, words))
+        place_indices, scores = _score_places(gazetteer, query, position)
+        variants.append((place_indices, scores - OMITTED_JUNCTION_PENALTY))
+    place_indices, scores = map(np.concatenate, zip(*variants, strict=True))
+    best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
+    if ranked_indices := list(dict.fromkeys(place_indices[best_first].tolist())):
+        yield from remove_distant_sound_alikes(gazetteer, ranked_indices, query, position)
+
+
+def _score_places(gazetteer: Gazetteer, query: str, position: np.ndarray | None) -> ScoredPlaces:
+    """Add importance and proximity to each match. A place appears once for each of its matches."""
     matches = match_names(gazetteer.term_index, query)
     if matches is None:
-        return []
-    place_indices, scores = _score_places(gazetteer, matches, origin)
-    best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
-    return list(dict.fromkeys(place_indices[best_first].tolist()))
-
-
-def _score_places(
-    gazetteer: Gazetteer, matches: NameMatches, origin: Coordinate | None
-) -> ScoredPlaces:
-    """Add importance and proximity to each match. A place appears once for each of its matches."""
+        return np.empty(0, int), np.empty(0)
     variants = [_score_names(gazetteer, matches, ALL), *_score_area_variants(gazetteer, matches)]
     place_indices, scores = map(np.concatenate, zip(*variants, strict=True))
     weights = SHORT_PREFIX_WEIGHTS if matches.short_prefix else DEFAULT_WEIGHTS
     scores += weights.importance * gazetteer.importances[place_indices]
-    if origin:
-        distances = gazetteer.measure_distances(place_indices, project_to_meters([origin])[0])
+    if position is not None:
+        distances = gazetteer.measure_distances(place_indices, position)
         scores += weights.proximity / (1 + distances / HALF_PROXIMITY_METERS)
     if matches.short_prefix:
         for index in np.argsort(-scores)[:MAX_BONUS_CANDIDATE_COUNT]:
@@ -118,10 +179,13 @@ def _select_best_areas(
 def _score_names_or_category(
     gazetteer: Gazetteer, matches: NameMatches, rows: slice
 ) -> ScoredPlaces:
-    """Like _score_names, but one generic word, as in "pharmacy Hamra", means all of its kind."""
-    if matches.is_generic_word[rows] != [True]:
+    """Like _score_names, but a category or one generic word means all places of its kind."""
+    if category := parse_category(" ".join(matches.words[rows])):
+        place_indices = gazetteer.places_by_category[category]
+    elif matches.is_generic_word[rows] == [True]:
+        place_indices = gazetteer.name_places[matches.names_by_word[rows.start]]
+    else:
         return _score_names(gazetteer, matches, rows)
-    place_indices = gazetteer.name_places[matches.names_by_word[rows.start]]
     return place_indices, np.full(len(place_indices), CATEGORY_SCORE)
 
 

@@ -6,6 +6,19 @@ STOP_WORDS = (
     "the of in and near de du des la le les ال في قرب ع حد جنب عند 3a 3al 7ad janb 3end"
 )
 
+# Words of "nearest pharmacy", "pharmacie la plus proche" and "صيدلية قريبة مني".
+PROXIMITY_WORDS = (
+    "nearest closest nearby close to me plus proche près proximité a moi "
+    "أقرب قريب قريبة مني حدي a2rab"
+)
+
+# Words for a spot at the place that they accompany: مفرق تعلبايا is the turn-off to Taalabaya.
+JUNCTION_WORDS = (
+    "junction intersection crossroads crossing turnoff exit entrance "
+    "carrefour croisement bifurcation entrée sortie "
+    "مفرق مفترق تقاطع مصلبية مثلث مدخل كوع طلعة نزلة mafra2 mafre2 mafraq mafrak tal3et nazlet"
+)
+
 # Each line lists synonyms. Its first word names the category.
 GENERIC_WORDS = (
     "street st road rd avenue ave boulevard blvd rue route شارع جادة بولفار share3 chare3 shari3",

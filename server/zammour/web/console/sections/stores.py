@@ -16,6 +16,7 @@ from zammour.audit.service import describe_changes, record_audit_entry
 from zammour.core.http.pagination import Page, fetch_page
 from zammour.core.storage.transactions import get_row, lock_row
 from zammour.geo.coverage import is_covered
+from zammour.geo.places.pasted_locations import contains_link, parse_pasted_location
 from zammour.stores import service
 from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
@@ -24,7 +25,6 @@ from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import PhoneField, PublicPhoneField, TextField
 from zammour.web.console.labels import FIELDS
 from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
-from zammour.web.console.pasted_coordinates import parse_coordinate
 from zammour.web.console.search import build_name_conditions, get_search_words
 from zammour.web.formatting import format_phone
 
@@ -43,8 +43,8 @@ class StoreForm(FlaskForm):
     checksum = HiddenField()
 
     def validate_location(self, field: Field) -> None:
-        coordinate = parse_coordinate(field.data)
-        if coordinate is None and "://" in field.data:
+        coordinate = parse_pasted_location(field.data)
+        if coordinate is None and contains_link(field.data):
             raise ValidationError(
                 gettext("This link has no coordinates. Open it, and paste the address it leads to.")
             )
@@ -138,7 +138,7 @@ def remove_staff(store_id: UUID, user_id: UUID) -> ResponseReturnValue:
 @require_reviewer
 def resolve_coordinate() -> dict[str, Any]:
     """Parse the location field's text, so that the map can move its pin before the form is sent."""
-    coordinate = parse_coordinate(request.args.get("text", ""))
+    coordinate = parse_pasted_location(request.args.get("text", ""))
     return {"coordinate": coordinate._asdict() if coordinate and is_covered(coordinate) else None}
 
 
@@ -179,7 +179,7 @@ def _build_store_arguments(form: StoreForm) -> dict[str, Any]:
     return {
         "owner": ensure_account(form.owner_phone.data),
         "name": form.name.data,
-        "coordinate": parse_coordinate(form.location.data),
+        "coordinate": parse_pasted_location(form.location.data),
         "is_gift_pickup": form.is_gift_pickup.data,
     }
 

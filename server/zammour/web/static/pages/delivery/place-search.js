@@ -29,17 +29,19 @@ async function searchPlaces() {
   document.getElementById("search-prompt").hidden = Boolean(query);
   noPlacesNotice.hidden = true;
   list.setAttribute("aria-busy", "true");
-  const { items = [], error } = query
-    ? await callApi(`${API_PATH}/places`, { query: { query } })
-    : {};
+  const {
+    items = [],
+    problem,
+    error,
+  } = query ? await callApi(`${API_PATH}/places`, { query: { query } }) : {};
   if (query !== input.value.trim()) return;
 
   hasSearchFailed = Boolean(error);
   list.removeAttribute("aria-busy");
   list.replaceChildren(...items.map(createPlaceItem));
-  noPlacesNotice.hidden = !query || hasSearchFailed || items.length > 0;
+  noPlacesNotice.hidden = !query || hasSearchFailed || Boolean(problem) || items.length > 0;
   if (getView() !== "search") return;
-  if (error) showAlert(error.code);
+  if (error || problem) showAlert(problem ?? error.code);
   else hideAlerts();
 }
 
