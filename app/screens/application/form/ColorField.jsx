@@ -33,7 +33,7 @@ function ColorSwatch({ color, isSelected, onPress }) {
       <View
         style={[styles.swatchRing, { borderColor: isSelected ? colors.text : colors.transparent }]}
       >
-        <View style={[styles.swatch, { backgroundColor, borderColor: colors.borderStrong }]}>
+        <View style={[styles.swatch, { backgroundColor, borderColor: colors.muted }]}>
           {isSelected && <Icon name="checkmark" size={18} color={isLight ? "black" : "white"} />}
         </View>
       </View>

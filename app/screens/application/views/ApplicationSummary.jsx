@@ -60,7 +60,7 @@ export default function ApplicationSummary({ application, fields, onEdit }) {
       {fieldGroups.map(({ name, icon, fieldNames }) => (
         <SummarySection key={name} stepName={name} icon={icon} onEdit={onEdit}>
           {fieldNames.map((fieldName) => (
-            <Row key={fieldName} accessible justify="space-between">
+            <Row key={fieldName} accessible align="flex-start">
               <Text color="textSecondary" style={styles.fieldLabel}>
                 {t(`items.${fieldName}`)}
               </Text>

@@ -5,6 +5,7 @@ from dev.factories.rides import create_ride
 from dev.factories.support import create_ticket
 from tests.helpers.console import find_next_page_url, get_alerts, get_ids, get_listed_ids
 from zammour.core.http.pagination import DEFAULT_PAGE_SIZE
+from zammour.core.runtime.clock import get_now
 from zammour.deliveries.models import DeliveryState
 from zammour.privacy.deletion import delete_account
 from zammour.rides.models import RideState
@@ -32,6 +33,13 @@ def test_closed_tickets_are_newest_first_whatever_their_urgency(console):
     tickets = [close_ticket(create_ticket(is_urgent=is_urgent).id) for is_urgent in (True, False)]
 
     assert get_listed_ids(console, "/console/tickets?state=closed") == get_ids(reversed(tickets))
+
+
+def test_ticket_of_suspended_user_says_that_reply_cannot_be_read(console):
+    ticket = create_ticket()
+    ticket.user.suspended_at = get_now()
+
+    assert "they cannot read a reply" in console.get(f"/console/tickets/{ticket.id}").text
 
 
 def test_link_to_closed_ticket_lists_closed_tickets(console):

@@ -63,7 +63,7 @@
       <li>
         <a class="row" href="{{ url_for('console.tickets.show_tickets', ticket_id=ticket.id, state=none, cursor=none) }}">
           <div class="fill">
-            <p><bdi>{{ (ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind]) | string | truncate(80) }}</bdi></p>
+            <p><bdi>{{ (ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind]) | string | truncate(80) | isolate_phone_numbers }}</bdi></p>
             <p class="secondary">{{ ticket.created_at | format_datetime }}</p>
           </div>
           {{ display.render_state_badge(ticket.state, labels.TICKET_STATES) }}
