@@ -165,6 +165,7 @@ def _load_user_details(user: User) -> dict[str, Any]:
     applications = (
         select(DriverApplication)
         .where(DriverApplication.user_id == user.id, DriverApplication.submitted_at.is_not(None))
+        .where(DriverApplication.update_kind.is_(None))
         .order_by(DriverApplication.submitted_at.desc())
     )
     active_rides = select(Ride).where(build_participant_condition(user), Ride.ended_at.is_(None))
