@@ -1,5 +1,5 @@
 import { i18n } from "../locales/i18n";
-import { formatDate, formatDay, formatDayAndTime } from "./dates";
+import { formatDate, formatDay, formatDayAndTime, isNight } from "./dates";
 
 const NOW_MS = Date.parse("2027-01-09T10:00:00+02:00");
 
@@ -23,4 +23,13 @@ test.each([
   ["the day before a 25-hour day", "2027-10-29", "2027-10-30T21:30:00Z"],
 ])("%s is called Yesterday near midnight", (_description, date, now) => {
   expect(formatDay(date, Date.parse(now))).toBe("Yesterday");
+});
+
+test.each([
+  ["20:59", false],
+  ["21:00", true],
+  ["05:59", true],
+  ["06:00", false],
+])("isNight at %s in Beirut is %s", (time, expected) => {
+  expect(isNight(`2027-01-09T${time}:00+02:00`)).toBe(expected);
 });

@@ -20,6 +20,14 @@ const CONVERSATIONS = {
   ar: { question: "أين أنت الآن؟", answer: "السائق لا يسلك الطريق الصحيح" },
 };
 
+/** Sets `window.hasPlayedSound` at the first tone. The click lets the browser play sound. */
+async function recordSounds(page) {
+  await page.evaluate(() => {
+    OscillatorNode.prototype.stop = () => (window.hasPlayedSound = true);
+  });
+  await page.locator("h1").click();
+}
+
 describeEachLanguage(() => {
   test("an alert goes from the rider's tap to the reviewer's map and back", async ({
     api,
@@ -34,6 +42,7 @@ describeEachLanguage(() => {
     const drivenRoute = ride.route.slice(0, ride.route.length / 2);
     await driveRoute(driver, drivenRoute);
     const consolePage = await openConsole({ api, openPage }, "gifts");
+    await recordSounds(consolePage);
     const page = await openApp(rider, { position: drivenRoute.at(-1) });
     await findText(page, ride.driver.plate).waitFor();
     const sheet = await openSos(page, t);
@@ -49,6 +58,7 @@ describeEachLanguage(() => {
     const [alert] = (await rider.get("/tickets")).items;
     const takeButton = consolePage.locator(`#alert-banner[action*="${alert.id}"] button`);
     await takeButton.waitFor();
+    await expect.poll(() => consolePage.evaluate(() => window.hasPlayedSound)).toBe(true);
     await captureScreen(consolePage, "console-alert-banner");
 
     await takeButton.click();

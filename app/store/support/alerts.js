@@ -61,8 +61,8 @@ export async function sendQueuedAlert({ dispatch, getState, condition }) {
     if (error && isRetryableError(error)) {
       await condition(syncRequested.match, RETRY_INTERVAL_MS);
     } else {
-      if (error) showErrorToast(error);
-      else dispatch(ticketReceived(ticket));
+      if (ticket) dispatch(ticketReceived(ticket));
+      else if (error.status !== 401) showErrorToast(error);
       dispatch(alertDequeued(idempotencyKey));
     }
   }

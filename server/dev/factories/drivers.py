@@ -13,7 +13,9 @@ from zammour.pricing.fixes import Fix
 
 
 def add_driver_profile(user: User) -> DriverProfile:
-    return create_driver_profile(user, "M 482913", VehicleColour.RED)
+    profile = create_driver_profile(user, "M 482913", VehicleColour.RED)
+    profile.has_photo_consent = False  # Without an application, there is no selfie to ask about.
+    return profile
 
 
 def create_driver(*, name: str = "Karim Haddad", **user_columns: Any) -> User:

@@ -43,6 +43,8 @@ def run_cluster(log_file: IO[str]) -> Iterator[Cluster]:
         environment = {
             **build_production_variables(smtp_port=find_free_port()),
             **DEADLINE_VARIABLES,
+            # A simulated ride takes seconds, which would put its points on hold.
+            "IMPLAUSIBLE_RIDE_POINTS_LIMIT": "1000000",
             "DATABASE_URL": postgres.url,
             "REDIS_URL": redis.url,
             "DATA_DIRECTORY": str(data_directory),

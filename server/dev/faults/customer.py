@@ -57,8 +57,14 @@ class Customer:
             return
         self.alert_count += 1
         alert = self.client.send_command(Ticket, "/alerts", position=HAMRA._asdict())
-        self.client.send_command(Ticket, f"/tickets/{alert['id']}/replies", body="In Hamra.")
-        self.client.send_command(Ticket, f"/alerts/{alert['id']}/safe")
+        alert_path, ticket_path = f"/alerts/{alert['id']}", f"/tickets/{alert['id']}"
+        self.client.send_request("PUT", f"{alert_path}/position", json=ACHRAFIEH._asdict())
+        self.client.send_request(
+            "POST", "/trusted-contacts", json={"name": "Mama", "phone": "03123456"}
+        )
+        self.client.send_command(Ticket, f"{ticket_path}/replies", body="In Hamra.")
+        self.client.send_command(Ticket, f"{ticket_path}/read", replyCount=1)
+        self.client.send_command(Ticket, f"{alert_path}/safe")
 
     def _send_delivery(self) -> None:
         client = self.client

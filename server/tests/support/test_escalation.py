@@ -4,6 +4,7 @@ import pytest
 
 from dev.factories.accounts import create_reviewer
 from dev.factories.support import create_alert
+from dev.processes import wait_until
 from tests.helpers.clock import advance_clock
 from tests.helpers.outages import simulate_redis_outage
 from zammour.business_settings.service import save_business_settings
@@ -79,3 +80,11 @@ def test_texts_are_sent_while_redis_is_down(alert):
         escalate_overdue_alerts()
 
     assert send_text.call_count == len(ON_CALL_PHONES)
+
+
+def test_server_sends_texts_without_worker(server_url):
+    db.session.commit()
+
+    advance_clock(seconds=60)
+
+    assert wait_until(lambda: count_texts() == [1, 1])

@@ -54,9 +54,11 @@ function TicketMessage({ text, createdAt, isOwn }) {
       variant={isOwn ? "tinted" : "panel"}
       style={[styles.message, isOwn ? styles.own : styles.reply]}
     >
-      <Text variant="secondary" weight="semiBold" color="text">
-        {t(isOwn ? "ticket.you" : "ticket.team")}
-      </Text>
+      {!isOwn && (
+        <Text variant="secondary" weight="semiBold" color="text">
+          {t("ticket.team")}
+        </Text>
+      )}
       <Text selectable>{isolateText(text)}</Text>
       <Text variant="caption" style={styles.time}>
         {formatDayAndTime(createdAt, nowMs)}
@@ -171,8 +173,8 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.gap,
   },
   footer: { paddingHorizontal: SPACING.gutter },
-  message: { gap: SPACING.tiny },
+  message: { maxWidth: "85%", gap: 0, paddingVertical: SPACING.small },
   time: { alignSelf: "flex-end" },
-  own: { marginStart: SPACING.large },
-  reply: { marginEnd: SPACING.large },
+  own: { alignSelf: "flex-end" },
+  reply: { alignSelf: "flex-start" },
 });

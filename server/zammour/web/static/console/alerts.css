@@ -31,6 +31,15 @@
   color: var(--color-danger);
 }
 
+/* The job is refreshed with the conversation, but is shown below the reply form. */
+.alert-details {
+  display: contents;
+}
+
+.alert-context {
+  order: 1;
+}
+
 .position-card {
   padding: var(--gap) 16px;
   border-radius: var(--radius-card);

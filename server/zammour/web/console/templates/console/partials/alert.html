@@ -9,7 +9,7 @@
   <div class="row">
     {{ display.render_person(user, role_label, photo_url) }}
     {% if user.phone %}
-      <a class="button icon-button tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
+      <a class="icon-tile tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
     {% endif %}
   </div>
 {%- endmacro %}
@@ -69,7 +69,7 @@
 {% endif %}
 
 {% if ride %}
-  <div class="divided">
+  <div class="alert-context divided">
     <div class="row spread">
       <a href="{{ url_for('console.rides.show_ride', ride_id=ride.id) }}"><strong>{{ _("Ride") }}</strong></a>
       {{ display.render_badge("warning", _("Rider left the ride")) if ride.rider_left_at else display.render_state_badge(ride.state, labels.RIDE_STATES) }}
@@ -80,7 +80,7 @@
     </dl>
   </div>
 {% elif order %}
-  <div class="divided">
+  <div class="alert-context divided">
     <p><strong>{{ _("Order %(number)s", number=order.number) }}</strong></p>
     <dl class="route">
       {{ render_endpoint(order.store.name, _("Pickup")) }}
@@ -92,4 +92,4 @@
   </div>
 {% endif %}
 
-<div class="stack divided">{{ tickets.render_replies(ticket) }}</div>
+{{ tickets.render_replies(ticket) }}
