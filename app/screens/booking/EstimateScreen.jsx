@@ -12,12 +12,14 @@ import RouteLine from "../../components/map/RouteLine";
 import { getPlaceName, isSamePlace } from "../../components/places/places";
 import MapScreen from "../../components/screen/MapScreen";
 import Banner from "../../components/status/Banner";
+import BookingPauseNotice from "../../components/status/BookingPauseNotice";
 import EmptyState from "../../components/status/EmptyState";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Icon from "../../components/text/Icon";
 import EndpointRow from "../../components/trip/EndpointRow";
 import { SPACING } from "../../constants/theme";
+import { useConfig } from "../../hooks/useConfig";
 import { useServerNow } from "../../hooks/useServerNow";
 import { selectIsOnline } from "../../store/core/connectionSlice";
 import { formatTime } from "../../utils/dates";
@@ -105,6 +107,7 @@ export default function EstimateScreen({ navigation, route }) {
   const trip = { pickup, destination, details: { pickupNote: savedNote, ...details } };
   const confirmTrip = useLongTripConfirmation();
   const isOnline = useSelector(selectIsOnline);
+  const isPaused = Boolean(useConfig().pauseMessage);
   const estimateQuery = useEstimate(trip);
   const estimate = estimateQuery.currentData;
   const { drivers } = useNearbyDrivers(pickup);
@@ -168,7 +171,7 @@ export default function EstimateScreen({ navigation, route }) {
         ) : (
           <Button
             title={t(isOnline ? "estimate.submit" : "connectToBook")}
-            isDisabled={!estimate || !isOnline}
+            isDisabled={!estimate || !isOnline || isPaused}
             onPress={openDriverPicker}
           />
         )
@@ -177,7 +180,8 @@ export default function EstimateScreen({ navigation, route }) {
       <EditableEndpoints trip={trip} onEdit={(field) => editEndpoint(navigation, trip, field)} />
       <Divider />
       {renderFare()}
-      {isBookable && <DetailChips trip={trip} />}
+      <BookingPauseNotice />
+      {isBookable && !isPaused && <DetailChips trip={trip} />}
     </MapScreen>
   );
 }

@@ -5,13 +5,19 @@ import Row from "../../components/layout/Row";
 import Amount from "../../components/text/Amount";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { formatCurrency, formatDuration, formatKilometers } from "../../utils/format";
+import {
+  formatCurrency,
+  formatDollarEquivalent,
+  formatDuration,
+  formatKilometers,
+} from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 
 /** An estimate's fare, distance, duration and cap. */
 export default function FareSummary({ estimate }) {
   const { t } = useTranslation("booking");
-  const { distanceKm, durationSeconds, estFareLbp, maxFareLbp, isApproximate } = estimate;
+  const { distanceKm, durationSeconds, estFareLbp, maxFareLbp, lbpPerUsd, isApproximate } =
+    estimate;
   return (
     <>
       <Row accessible>
@@ -19,7 +25,11 @@ export default function FareSummary({ estimate }) {
         <Column isFlexible>
           <Amount amountLbp={estFareLbp} />
           <Text variant="secondary">
-            {joinDetails(formatKilometers(distanceKm), formatDuration(durationSeconds))}
+            {joinDetails(
+              formatDollarEquivalent(estFareLbp, lbpPerUsd),
+              formatKilometers(distanceKm),
+              formatDuration(durationSeconds),
+            )}
           </Text>
         </Column>
       </Row>

@@ -15,10 +15,12 @@ import LocationPermissionSheet from "../../components/overlays/LocationPermissio
 import { useCurrentLocation } from "../../components/places/useCurrentLocation";
 import MapScreen from "../../components/screen/MapScreen";
 import Banner from "../../components/status/Banner";
+import BookingPauseNotice from "../../components/status/BookingPauseNotice";
 import UnreadBadge from "../../components/status/UnreadBadge";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { RADII, SHADOWS, SIZES, SPACING } from "../../constants/theme";
+import { useConfig } from "../../hooks/useConfig";
 import { useCountUp } from "../../hooks/useCountUp";
 import { useServerNow } from "../../hooks/useServerNow";
 import { useServices } from "../../hooks/useServices";
@@ -148,6 +150,7 @@ export default function HomeScreen() {
   const { t } = useTranslation("booking");
   const isFocused = useIsFocused();
   const isOnline = useSelector(selectIsOnline);
+  const isPaused = Boolean(useConfig().pauseMessage);
   const permission = useSelector(selectLocationPermission);
   const activeRide = useSelector((state) => selectActiveRide(state, Role.RIDER));
   const location = useCurrentLocation();
@@ -205,7 +208,10 @@ export default function HomeScreen() {
         {activeRide ? (
           <RideEndpoints ride={activeRide} />
         ) : (
-          <BookingShortcuts location={location} isDisabled={!isOnline} />
+          <>
+            <BookingPauseNotice />
+            <BookingShortcuts location={location} isDisabled={!isOnline || isPaused} />
+          </>
         )}
       </MapScreen>
       {isPermissionSheetOpen && isFocused && !activeRide && (

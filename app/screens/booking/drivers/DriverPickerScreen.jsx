@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTransition } from "react";
+import { useState, useTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
@@ -34,31 +34,48 @@ const POLLING_INTERVAL_MS = 5000;
  * Requests a driver for `trip`, or the nearest ones in turn if `driverId` is null. Until the
  * response, `requestedDriverId` is that value, and otherwise undefined. useRideNavigation
  * then opens the rider's active ride: the new one, or after `ride_already_active` the existing one.
+ *
+ * The server rejects a fare above the estimate that the rider arrived with. `changedFare` is then
+ * the new fare, which the next request accepts.
  */
-function useRideRequest(trip) {
+function useRideRequest(trip, estimateQuery) {
   const dispatch = useDispatch();
+  const [firstEstimate, setFirstEstimate] = useState(estimateQuery.currentData);
+  if (!firstEstimate && estimateQuery.currentData) setFirstEstimate(estimateQuery.currentData);
+  const [changedFare, setChangedFare] = useState();
   const mutation = useCreateRideMutation();
   const [, { originalArgs }] = mutation;
   const { send, isPending } = useCommand(mutation, {
     onError: (error) => {
+      if (error.code === "fare_changed") {
+        setChangedFare(error.details);
+        estimateQuery.refetch();
+        return;
+      }
       showErrorToast(error);
       if (error.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
     },
   });
 
   function requestDriver(driverId) {
+    const fare = changedFare ?? firstEstimate;
     send({
       body: {
         ...buildTripBody(trip),
         ...trip.details,
         driverId,
+        shownFare: fare && { estFareLbp: fare.estFareLbp, maxFareLbp: fare.maxFareLbp },
         pickupName: trip.pickup.names,
         destinationName: trip.destination.names,
       },
     });
   }
 
-  return { requestDriver, requestedDriverId: isPending ? originalArgs.body.driverId : undefined };
+  return {
+    requestDriver,
+    changedFare,
+    requestedDriverId: isPending ? originalArgs.body.driverId : undefined,
+  };
 }
 
 /** `onRetry` returns a promise, during which its button shows progress. */
@@ -92,9 +109,10 @@ export default function DriverPickerScreen({ route }) {
   const trip = { pickup, destination, details };
   useStorePlannedTrip(trip);
   const { searchRadiusMeters } = useConfig();
-  const estimate = useEstimate(trip).currentData;
+  const estimateQuery = useEstimate(trip);
+  const estimate = estimateQuery.currentData;
   const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
-  const { requestDriver, requestedDriverId } = useRideRequest(trip);
+  const { requestDriver, requestedDriverId, changedFare } = useRideRequest(trip, estimateQuery);
   // The server omits a requested driver from `drivers`. If that was the only driver, a poll that
   // completes before `createRide` responds must not show the empty state.
   const isEmpty = drivers?.length === 0 && requestedDriverId === undefined;
@@ -138,6 +156,17 @@ export default function DriverPickerScreen({ route }) {
           </Column>
           {estimate && <Badge title={formatCurrency(estimate.estFareLbp)} />}
         </Row>
+        {changedFare && (
+          <Banner
+            icon="alert-circle"
+            title={t("drivers.fareChangedTitle", {
+              amount: formatCurrency(changedFare.estFareLbp),
+            })}
+            message={t("drivers.fareChangedMessage", {
+              amount: formatCurrency(changedFare.maxFareLbp),
+            })}
+          />
+        )}
         {drivers ? (
           <DriverList
             drivers={drivers}

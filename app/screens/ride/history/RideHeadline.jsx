@@ -6,7 +6,8 @@ import Badge from "../../../components/status/Badge";
 import Text from "../../../components/text/Text";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { formatDayAndTime } from "../../../utils/dates";
-import { formatCurrency } from "../../../utils/format";
+import { formatCurrency, formatDollarEquivalent } from "../../../utils/format";
+import { joinDetails } from "../../../utils/text";
 
 /** @import { RideSummary } from "../../../api/generated/types" */
 /** @import { Ride } from "../../../utils/rides" */
@@ -32,13 +33,17 @@ export default function RideHeadline({ ride }) {
   const { t } = useTranslation("ride");
   const nowMs = useServerNow();
   const status = ride.endedAt ? ride.state : "active";
+  const dollarEquivalent =
+    ride.state === RideState.COMPLETED && formatDollarEquivalent(ride.finalFareLbp, ride.lbpPerUsd);
   return (
     <Row>
       <Column isFlexible>
         <Text variant="subheading" weight="bold">
           {describeFare(t, ride)}
         </Text>
-        <Text variant="secondary">{formatDayAndTime(ride.createdAt, nowMs)}</Text>
+        <Text variant="secondary">
+          {joinDetails(formatDayAndTime(ride.createdAt, nowMs), dollarEquivalent)}
+        </Text>
       </Column>
       <Badge title={t(`history.statuses.${status}`)} tone={STATUS_TONES[status]} />
     </Row>

@@ -11,6 +11,7 @@ import Row from "../../../components/layout/Row";
 import DriverSummary from "../../../components/people/DriverSummary";
 import StepProgress from "../../../components/status/StepProgress";
 import Amount from "../../../components/text/Amount";
+import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import Icon from "../../../components/text/Icon";
 import Text from "../../../components/text/Text";
 import Eta from "../../../components/trip/Eta";
@@ -104,6 +105,7 @@ function FareCard({ ride }) {
       <ArtworkCard artwork={<Icon name="cash-outline" size={40} color="successText" />}>
         <Text weight="medium">{t("live.payInCash", { name: getDriverName(ride) })}</Text>
         <Amount amountLbp={ride.finalFareLbp} />
+        <DollarEquivalent amountLbp={ride.finalFareLbp} lbpPerUsd={ride.lbpPerUsd} />
       </ArtworkCard>
     );
   }
@@ -116,9 +118,12 @@ function FareCard({ ride }) {
             <Amount amountLbp={ride.estFareLbp} variant="figure" />
           </Column>
         </Row>
-        <Text variant="secondary">
-          {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
-        </Text>
+        <Row justify="space-between">
+          <Text variant="secondary">
+            {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
+          </Text>
+          <DollarEquivalent amountLbp={ride.estFareLbp} lbpPerUsd={ride.lbpPerUsd} />
+        </Row>
       </Column>
       {ride.destinationChangeCount > ride.acknowledgedChangeCount && (
         <Text variant="secondary" weight="medium" color="warningText">

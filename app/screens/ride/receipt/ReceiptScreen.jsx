@@ -11,6 +11,7 @@ import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
 import { withRide } from "../../../components/screen/withRide";
 import Amount from "../../../components/text/Amount";
+import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { useWindowSizes } from "../../../hooks/useWindowSizes";
@@ -72,6 +73,7 @@ function ReceiptScreen({ ride, navigation }) {
             {t("receipt.paidTo", { name: getDriverName(ride) })}
           </Text>
           <Amount amountLbp={ride.finalFareLbp} variant={isTall ? "display" : "amount"} />
+          <DollarEquivalent amountLbp={ride.finalFareLbp} lbpPerUsd={ride.lbpPerUsd} />
           <Text variant="secondary" isCentered>
             {describeTrip(ride)}
           </Text>

@@ -1,4 +1,7 @@
+from importlib import import_module
+
 import pytest
+from sqlalchemy import text
 
 from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
@@ -7,7 +10,9 @@ from tests.helpers.console import get_alerts, get_ids, get_listed_ids, list_audi
 from tests.helpers.trips import post_as_driver, post_as_rider
 from zammour.core.storage.database import db
 from zammour.drivers.service import add_driver_rating, lock_driver_profile
+from zammour.rides.models import RatingReason
 from zammour.web.console.driver_table import select_driver_rows
+from zammour.web.console.labels import RATING_REASONS
 
 
 def test_statistics_follow_drivers_answers():
@@ -21,6 +26,24 @@ def test_statistics_follow_drivers_answers():
 
     row = db.session.execute(select_driver_rows()).one()
 
+    assert (row.job_count, row.acceptance_percent, row.cancelled_count) == (1, 67, 1)
+
+
+def test_migration_counts_earlier_rides():
+    driver = create_driver()
+    ride = create_ride(state="completed", driver=driver)
+    create_ride(state="expired", driver=driver)
+    create_ride(state="cancelled", driver=driver)
+    create_ride(
+        state="cancelled", driver=driver, cancelled_by="driver", assigned_at=ride.assigned_at
+    )
+    migration = import_module(
+        "zammour.migrations.versions.202701091600_store_operations_statistics"
+    )
+
+    db.session.execute(text(migration.COUNT_PAST_JOBS))
+
+    row = db.session.execute(select_driver_rows()).one()
     assert (row.job_count, row.acceptance_percent, row.cancelled_count) == (1, 67, 1)
 
 
@@ -77,3 +100,10 @@ def test_driver_page_shows_cash_owed(console):
     order = create_delivery(state="delivered", collect_amount_lbp=750_000, debt="cash")
 
     assert "750,000 LBP" in console.get(f"/console/drivers/{order.driver_id}").text
+
+
+def test_driver_page_shows_rating_reasons(console):
+    [reason, *_] = RatingReason
+    ride = create_ride(state="completed", rating=2, rating_reasons=[reason])
+
+    assert str(RATING_REASONS[reason]) in console.get(f"/console/drivers/{ride.driver_id}").text
