@@ -33,21 +33,20 @@ from zammour.rides.models import (
 )
 from zammour.stores.models import Store
 
-DAY_COUNT = 31
 DAILY_RIDES_PER_DRIVER = 4
 # From Monday to Sunday.
 WEEKDAY_FACTORS = (0.9, 0.85, 0.95, 1.1, 1.35, 1.2, 0.8)
 
 
-def seed_history() -> None:
+def seed_history(day_count: int = 30) -> None:
     if count_rows(Store, Store.name == TOWN_LAYOUTS[0][0]):
         return
     random = Random(1)
     builder = HistoryBuilder(random)
     for town in create_towns(random):
         for user in [town.store.owner, *town.riders, *(driver.user for driver in town.drivers)]:
-            user.created_at = builder.now - timedelta(days=DAY_COUNT + random.uniform(0, 10))
-        for created_at in builder.generate_request_times(len(town.drivers)):
+            user.created_at = builder.now - timedelta(days=day_count + random.uniform(0, 10))
+        for created_at in builder.generate_request_times(day_count, len(town.drivers)):
             builder.add_ride(town, created_at)
             if random.random() < 0.25:
                 builder.add_order(town, created_at)
@@ -69,10 +68,10 @@ class HistoryBuilder:
         self.counters_by_driver: dict[UUID, Counter[str]] = defaultdict(Counter)
         self.order_counts_by_store: Counter[UUID] = Counter()
 
-    def generate_request_times(self, driver_count: int) -> list[datetime]:
+    def generate_request_times(self, day_count: int, driver_count: int) -> list[datetime]:
         """Demand grows through the month, and peaks on Fridays and in the early evening."""
         times = []
-        for day_index, day in enumerate(list_days(get_local_date(), DAY_COUNT)):
+        for day_index, day in enumerate(list_days(get_local_date(), day_count)):
             factor = WEEKDAY_FACTORS[day.weekday()] * (0.7 + day_index / 70)
             for _ in range(round(driver_count * DAILY_RIDES_PER_DRIVER * factor)):
                 times.append(
@@ -148,7 +147,7 @@ class HistoryBuilder:
         order.state, order.driver = DeliveryState.DELIVERED, driver
         order.assigned_at = created_at + timedelta(minutes=3)
         order.picked_up_at = created_at + timedelta(minutes=9)
-        if self.now - created_at < timedelta(days=4) and self.random.random() < 0.1:
+        if self.now - created_at < timedelta(days=4) and order.number % 8 == 0:
             order.debt = DebtKind.CASH
         else:
             order.settled_at = created_at + timedelta(minutes=50)

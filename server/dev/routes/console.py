@@ -14,8 +14,8 @@ blueprint = Blueprint("dev_console", __name__)
 @allow_anonymous
 @blueprint.response(204)
 def create_history() -> None:
-    """Seed a month of finished jobs, unless it exists."""
-    seed_history()
+    """Seed two weeks of finished jobs, unless it exists."""
+    seed_history(day_count=14)
 
 
 @blueprint.post("/left-ride-tickets")

@@ -9,6 +9,7 @@ from dev.factories.drivers import add_driver_profile
 from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from dev.seeds.accounts import ensure_test_user
 from zammour.accounts.models import User
+from zammour.business_settings.service import get_business_settings
 from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
@@ -51,6 +52,7 @@ def _create_past_ride(entry: PointsEntry, rider: User, driver: User) -> None:
         trip=trip,
         destination_name=entry.subject,
         points_earned=entry.delta,
+        lbp_per_usd=get_business_settings().lbp_per_usd,
         rating=rating,
         created_at=requested_at,
         assigned_at=requested_at,

@@ -92,6 +92,10 @@ class WholeNumberField(IntegerField):
         self.maximum = maximum
         self.render_kw = {"dir": "ltr", "inputmode": "numeric"}
 
+    def _value(self) -> str:
+        """Show a stored number with thousands separators."""
+        return super()._value() if self.raw_data or self.data is None else format_number(self.data)
+
     def process_formdata(self, values: list[str]) -> None:
         self.data = None
         with suppress(IndexError, ValueError):

@@ -18,7 +18,7 @@ RIDE_STATE_CONDITIONS = {
     "active": Ride.ended_at.is_(None),
     "completed": Ride.state == RideState.COMPLETED,
     "cancelled": Ride.state == RideState.CANCELLED,
-    "unanswered": Ride.state == RideState.EXPIRED,
+    "unanswered": (Ride.state == RideState.EXPIRED) & Ride.next_ride_id.is_(None),
 }
 ORDER_STATE_CONDITIONS = {
     "active": DeliveryOrder.ended_at.is_(None),

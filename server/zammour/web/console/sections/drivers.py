@@ -8,7 +8,7 @@ from flask_babel import gettext
 from flask_wtf import FlaskForm
 from sqlalchemy import func, select
 from sqlalchemy.orm import defer, joinedload
-from wtforms import Field, SelectField, ValidationError
+from wtforms import Field, SelectChoice, SelectField, ValidationError
 
 from zammour.accounts.models import User
 from zammour.applications.schemas import ApplicationFieldsSchema
@@ -43,7 +43,7 @@ blueprint = Blueprint("drivers", __name__, url_prefix="/drivers")
 class VehicleForm(FlaskForm):
     plate = TextField(labels.APPLICATION_ITEMS["plate"], MAX_PLATE_INPUT_LENGTH)
     vehicle_colour = SelectField(
-        labels.APPLICATION_ITEMS["vehicleColour"], choices=list(labels.VEHICLE_COLOURS.items())
+        labels.APPLICATION_ITEMS["vehicleColour"], choices=[SelectChoice(colour, label) for colour, label in labels.VEHICLE_COLOURS.items()]
     )
 
     def validate_plate(self, field: Field) -> None:

@@ -57,6 +57,18 @@ fieldset.field legend {
   padding: 0;
 }
 
+select.input {
+  background: url("../vendor/icons/chevron-down.svg") right 14px center / 16px no-repeat var(--color-surface);
+  color: inherit;
+  font-family: inherit;
+  line-height: inherit;
+  appearance: none;
+}
+
+[dir="rtl"] select.input {
+  background-position-x: 14px;
+}
+
 textarea.input {
   resize: vertical;
 }

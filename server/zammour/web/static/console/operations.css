@@ -25,6 +25,10 @@
   padding-block: 7px;
 }
 
+.link-list .list-item-text > .secondary {
+  white-space: normal;
+}
+
 .link-list span.list-item {
   background: none;
 }

@@ -75,6 +75,15 @@
   gap: clamp(2px, 0.3vw, 5px);
 }
 
+.chart-dense li {
+  padding-block-start: 20px;
+}
+
+.chart-dense .chart-peak strong {
+  position: absolute;
+  inset-block-start: 0;
+}
+
 .chart-dense li:not(:nth-child(6n + 3)) .chart-day {
   opacity: 0;
   inline-size: 0;

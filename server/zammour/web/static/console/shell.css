@@ -44,7 +44,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  min-block-size: 40px;
+  min-block-size: 36px;
   border-radius: var(--radius-input);
   color: var(--color-text-secondary);
   font-weight: 600;
@@ -62,7 +62,7 @@
 
 .sidebar-footer {
   display: grid;
-  gap: 16px;
+  gap: 8px;
   margin-block-start: auto;
   padding: var(--gutter) 8px 0;
 }

@@ -2,6 +2,7 @@
 {% import "console/macros/lists.html" as lists %}
 
 {% set max_value = overview.totals_by_day.values() | map(attribute=metric) | select | max | default(0) %}
+{% set peak_day = max_value and (overview.totals_by_day.items() | selectattr("1." ~ metric, "eq", max_value) | list)[-1][0] %}
 
 <section class="card stack">
   <div class="row wrap spread">
@@ -13,10 +14,10 @@
       {% set value = day_totals | attr(metric) %}
       {% set text = value | format_percent if value is none or metric == "acceptance_percent" else value | format_compact_number %}
       {% set height_percent = [100 * (value or 0) / (max_value or 1), 1] | max | round(1) %}
-      <li class="{{ 'chart-peak' if value and value == max_value }}" title="{{ day | format_day('EEEE d MMM') }} · {{ text }}">
+      <li class="{{ 'chart-peak' if day == peak_day }}" title="{{ day | format_day('EEEE d MMM') }} · {{ text }}">
         <svg aria-hidden="true"><rect y="{{ 100 - height_percent }}%" width="100%" height="{{ height_percent }}%" rx="{{ 3 if day_count > 7 else 7 }}"/></svg>
         <span class="chart-day">{{ day | format_day("d MMM" if day_count > 7 else "EEE") }}</span>
-        <strong class="{{ 'visually-hidden' if day_count > 7 }}">{{ text }}</strong>
+        <strong class="{{ 'visually-hidden' if day_count > 7 and day != peak_day }}">{{ text }}</strong>
       </li>
     {% endfor %}
   </ol>
