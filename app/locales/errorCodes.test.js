@@ -30,6 +30,7 @@ const CONSOLE_CODES = [
   "store_owned",
   "store_required",
   "ticket_closed",
+  "ticket_required",
   "unknown_store",
 ];
 

@@ -1,7 +1,7 @@
 """A driver earns the fares and the delivery fees. Cash collected for goods is the store's."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,7 +10,7 @@ from sqlalchemy import select
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
-from zammour.core.runtime.clock import get_local_date
+from zammour.core.runtime.clock import get_day_end, get_day_start, get_local_date
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
@@ -59,8 +59,7 @@ def calculate_today_earnings(driver: User) -> DailyEarnings:
 
 def calculate_earnings(driver: User, first_date: date, last_date: date) -> Earnings:
     """Return each local day from `first_date` to `last_date`, and their jobs, newest first."""
-    start = datetime.combine(first_date, time.min, _get_time_zone())
-    end = datetime.combine(last_date + timedelta(days=1), time.min, _get_time_zone())
+    start, end = get_day_start(first_date), get_day_end(last_date)
     jobs = _fetch_rides(driver, start, end) + _fetch_deliveries(driver, start, end)
     jobs.sort(key=lambda job: job.ended_at, reverse=True)
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
+import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import MoneyFigure from "../../../components/text/MoneyFigure";
 import Text from "../../../components/text/Text";
 import { calculateCashDue } from "../../../utils/jobs";
@@ -9,13 +10,18 @@ import { calculateCashDue } from "../../../utils/jobs";
 /** The amount to collect. `children` are the lines of its breakdown. */
 export default function CashDueCard({ job, details, children }) {
   const { t } = useTranslation("driver");
+  const cashDue = calculateCashDue(job);
   return (
     <Card variant="panel">
       <Column accessible align="center">
         <Text role="heading" variant="label">
           {t("job.collectCash")}
         </Text>
-        <MoneyFigure money={calculateCashDue(job)} variant="display" isCentered />
+        <MoneyFigure money={cashDue} variant="display" isCentered />
+        {/* Beside goods in dollars, the equivalent of the LBP alone would read as the total. */}
+        {!cashDue.amountUsdCents && (
+          <DollarEquivalent amountLbp={cashDue.amountLbp} lbpPerUsd={job.lbpPerUsd} />
+        )}
         <Text variant="secondary" isCentered>
           {details}
         </Text>

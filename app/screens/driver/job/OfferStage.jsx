@@ -16,9 +16,15 @@ import { useConfig } from "../../../hooks/useConfig";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { playHaptic } from "../../../services/haptics";
 import { offerClosed } from "../../../store/driver/offersSlice";
-import { formatDistance, formatDuration, getLocalizedText } from "../../../utils/format";
+import {
+  formatDistance,
+  formatDollarEquivalent,
+  formatDuration,
+  getLocalizedText,
+} from "../../../utils/format";
 import { getJobCommand, getJobPresentation, getOfferedJob } from "../../../utils/jobs";
 import { formatMoney, getGoodsAmount, isZeroAmount } from "../../../utils/money";
+import { joinDetails } from "../../../utils/text";
 
 /** @import { JobRequest } from "../../../api/generated/types" */
 
@@ -56,9 +62,12 @@ export function OfferPanel({ offer }) {
           <Badge title={t(`offer.type.${offer.type}`)} tone={tone} />
           <Amount amountLbp={offer.fareLbp} variant="display" role="heading" />
           <Text variant="secondary">
-            {!isZeroAmount(goods)
-              ? t("courier:offer.goods", { amount: formatMoney(goods) })
-              : t("offer.inCash")}
+            {joinDetails(
+              formatDollarEquivalent(offer.fareLbp, offer.lbpPerUsd),
+              !isZeroAmount(goods)
+                ? t("courier:offer.goods", { amount: formatMoney(goods) })
+                : t("offer.inCash"),
+            )}
           </Text>
         </Column>
         <CountdownRing

@@ -43,7 +43,8 @@ blueprint = Blueprint("drivers", __name__, url_prefix="/drivers")
 class VehicleForm(FlaskForm):
     plate = TextField(labels.APPLICATION_ITEMS["plate"], MAX_PLATE_INPUT_LENGTH)
     vehicle_colour = SelectField(
-        labels.APPLICATION_ITEMS["vehicleColour"], choices=[SelectChoice(colour, label) for colour, label in labels.VEHICLE_COLOURS.items()]
+        labels.APPLICATION_ITEMS["vehicleColour"],
+        choices=[SelectChoice(colour, label) for colour, label in labels.VEHICLE_COLOURS.items()],
     )
 
     def validate_plate(self, field: Field) -> None:

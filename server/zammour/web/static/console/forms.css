@@ -58,7 +58,8 @@ fieldset.field legend {
 }
 
 select.input {
-  background: url("../vendor/icons/chevron-down.svg") right 14px center / 16px no-repeat var(--color-surface);
+  background: url("../vendor/icons/chevron-down.svg") right 14px center / 16px no-repeat
+    var(--color-surface);
   color: inherit;
   font-family: inherit;
   line-height: inherit;
