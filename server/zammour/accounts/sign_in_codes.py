@@ -6,6 +6,7 @@ client address gets one hash at a time per process, so that its burst delays onl
 
 import logging
 import string
+from contextlib import ExitStack
 from datetime import timedelta
 from math import ceil
 from uuid import UUID
@@ -18,7 +19,7 @@ from werkzeug.security import check_password_hash, generate_password_hash
 from zammour.accounts.models import SignInCode
 from zammour.accounts.phone_numbers import is_foreign_phone
 from zammour.core.errors import InvalidInputError, RateLimitError, ServiceUnavailableError
-from zammour.core.http.rate_limits import enforce_limit, limiter
+from zammour.core.http.rate_limits import limiter, reserve_quota
 from zammour.core.runtime.adapters import CodeDeliveryError, get_adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
@@ -43,23 +44,28 @@ limit_sign_in_requests = limiter.shared_limit(
 def send_code(phone: str, client_address: str) -> None:
     """Send a new code to the E.164 number `phone`. It replaces any earlier code."""
     code = generate_code(CODE_LENGTH, string.digits)
-    with get_process_lock("code_hash", client_address):
-        _check_phone_limits(_lock_recent_codes(phone))
-        db.session.commit()
-        _enforce_daily_limits(phone, client_address)
-        code_hash = get_hub().threadpool.apply(generate_password_hash, (code,))
-        # Another process may have stored a code for `phone` during the hash.
-        _check_phone_limits(_lock_recent_codes(phone))
-        expires_at = get_now() + timedelta(seconds=get_settings().code_lifetime_seconds)
-        code_row = insert_row(SignInCode(phone=phone, code_hash=code_hash, expires_at=expires_at))
-        db.session.commit()
+    with ExitStack() as quotas:
+        with get_process_lock("code_hash", client_address):
+            _check_phone_limits(_lock_recent_codes(phone))
+            db.session.commit()
+            _reserve_daily_quotas(quotas, phone, client_address)
+            code_row = _store_code(phone, code)
+        try:
+            get_adapters().code_sender.send(phone, code)
+        except CodeDeliveryError as error:
+            db.session.delete(code_row)
+            db.session.commit()
+            raise ServiceUnavailableError("code_not_sent", "The SMS gateway failed") from error
 
-    try:
-        get_adapters().code_sender.send(phone, code)
-    except CodeDeliveryError as error:
-        db.session.delete(code_row)
-        db.session.commit()
-        raise ServiceUnavailableError("code_not_sent", "The SMS gateway failed") from error
+
+def _store_code(phone: str, code: str) -> SignInCode:
+    code_hash = get_hub().threadpool.apply(generate_password_hash, (code,))
+    # Another process may have stored a code for `phone` during the hash.
+    _check_phone_limits(_lock_recent_codes(phone))
+    expires_at = get_now() + timedelta(seconds=get_settings().code_lifetime_seconds)
+    code_row = insert_row(SignInCode(phone=phone, code_hash=code_hash, expires_at=expires_at))
+    db.session.commit()
+    return code_row
 
 
 def check_code(phone: str, code: str, client_address: str, idempotency_key: str | None) -> UUID:
@@ -125,20 +131,20 @@ def _lock_recent_codes(phone: str) -> list[SignInCode]:
     return list(db.session.scalars(statement))
 
 
-def _enforce_daily_limits(phone: str, client_address: str) -> None:
+def _reserve_daily_quotas(quotas: ExitStack, phone: str, client_address: str) -> None:
+    """Count a code towards each daily limit. `quotas` undoes that if the code is not sent."""
     settings = get_settings()
+    code_limits = [("codes", settings.codes_per_day)]
     if is_foreign_phone(phone):
-        _enforce_daily_limit("foreign_codes", settings.foreign_codes_per_day, client_address)
-    _enforce_daily_limit("codes", settings.codes_per_day, client_address)
-
-
-def _enforce_daily_limit(scope: str, code_count: int, client_address: str) -> None:
-    enforce_limit(f"{ceil(code_count * ADDRESS_SHARE)}/day", scope, client_address)
-    try:
-        enforce_limit(f"{code_count}/day", scope)
-    except RateLimitError as error:
-        logger.error("Sign-in code not sent. %s", error.message)
-        raise
+        code_limits.append(("foreign_codes", settings.foreign_codes_per_day))
+    for scope, code_count in code_limits:
+        address_limit = f"{ceil(code_count * ADDRESS_SHARE)}/day"
+        quotas.enter_context(reserve_quota(address_limit, scope, client_address))
+        try:
+            quotas.enter_context(reserve_quota(f"{code_count}/day", scope))
+        except RateLimitError as error:
+            logger.error("Sign-in code not sent. %s", error.message)
+            raise
 
 
 def _check_phone_limits(recent_codes: list[SignInCode]) -> None:

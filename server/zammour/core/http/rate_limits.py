@@ -1,6 +1,8 @@
 """Rate limits. All routes share one counter per user, or per address for anonymous callers."""
 
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 from math import ceil
 from typing import NoReturn
 
@@ -9,7 +11,7 @@ from flask_limiter import Limiter, RequestLimit
 from flask_limiter.util import get_remote_address
 from limits import parse
 
-from zammour.core.errors import RateLimitError
+from zammour.core.errors import ApiError, RateLimitError
 from zammour.core.runtime.config import get_settings
 
 
@@ -39,6 +41,17 @@ def enforce_limit(limit: str, scope: str, key: object = "all", cost: int = 1) ->
     if not limiter.limiter.hit(*counter, cost=cost):
         reset_timestamp = limiter.limiter.get_window_stats(*counter).reset_time
         raise build_rate_limit_error(scope, limit, reset_timestamp - time.time())
+
+
+@contextmanager
+def reserve_quota(limit: str, scope: str, key: object = "all") -> Iterator[None]:
+    """Like enforce_limit, but an attempt does not count if it, or the block, raises an ApiError."""
+    try:
+        enforce_limit(limit, scope, key)
+        yield
+    except ApiError:
+        limiter.limiter.hit(parse(limit), scope, str(key), cost=-1)
+        raise
 
 
 def build_rate_limit_error(scope: str, limit: object, retry_after_seconds: float) -> RateLimitError:
