@@ -18,6 +18,7 @@ from zammour.accounts.service import lock_user
 from zammour.accounts.sessions import issue_token
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import get_redis
+from zammour.dispatch.silence import UPTIME_START_KEY
 from zammour.health import socket_monitor
 
 BLOCKED_LOCK_COUNT = text(
@@ -40,6 +41,12 @@ def test_socket_is_disconnected_when_revocation_message_is_lost(connect_socket):
     revoke_sessions_without_message()
 
     assert wait_for_disconnection(socket)
+
+
+def test_running_server_records_expiring_heartbeat(connect_socket):
+    connect_socket(issue_token(create_user()))
+
+    assert wait_until(lambda: get_redis().ttl(UPTIME_START_KEY) > 0)
 
 
 def test_sockets_are_closed_after_gap_in_event_subscription(connect_socket):

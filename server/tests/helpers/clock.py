@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 from itertools import count
 
 from zammour.core.runtime.adapters import get_adapters
+from zammour.dispatch.silence import record_api_heartbeat
 
 
 class SteppingClock:
@@ -16,7 +17,8 @@ class SteppingClock:
 
 
 def advance_clock(**duration):
-    """Move the injected clock by `duration`, given as timedelta arguments."""
+    """Move the injected clock by `duration`, given as timedelta arguments, with the API running."""
+    record_api_heartbeat()
     get_adapters().clock.advance(timedelta(**duration).total_seconds())
 
 

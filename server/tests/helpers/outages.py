@@ -4,7 +4,10 @@ from unittest.mock import patch
 from redis import ConnectionError as RedisConnectionError
 from redis import Redis
 
+from tests.helpers.clock import advance_clock
 from zammour.core.runtime.adapters import get_adapters
+from zammour.core.storage.redis_client import get_redis
+from zammour.dispatch.silence import UPTIME_START_KEY
 
 
 @contextmanager
@@ -16,3 +19,9 @@ def simulate_redis_outage():
         patch.object(Redis, "execute_command", side_effect=RedisConnectionError),
     ):
         yield
+
+
+def simulate_api_outage(**duration):
+    """Advance the clock by `duration`, during which the API's heartbeat expires."""
+    advance_clock(**duration)
+    get_redis().delete(UPTIME_START_KEY)

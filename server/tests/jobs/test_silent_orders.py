@@ -130,3 +130,17 @@ def test_read_applies_search_deadline_without_worker(path):
     create_client(order.store.owner).get(path.format(order=order))
 
     assert (order.state, order.cancel_reason) == ("cancelled", "no_driver")
+
+
+def test_driver_state_applies_timeout_without_worker():
+    courier = create_delivery(state="assigned").driver.user
+    advance_clock(minutes=15)
+
+    assert get_driver_state(courier)["delivery"] is None
+
+
+def test_overdue_order_does_not_prevent_account_deletion_without_worker():
+    owner = create_delivery(state="searching").store.owner
+    advance_clock(minutes=40)
+
+    assert create_client(owner).delete("/me").status_code == 204

@@ -4,8 +4,9 @@ import pytest
 
 from dev.factories.drivers import create_online_driver
 from dev.factories.rides import HAMRA, create_ride
-from tests.helpers.clients import get_error
+from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
+from tests.helpers.outages import simulate_api_outage
 from tests.helpers.trips import (
     build_location,
     enable_pushes,
@@ -74,6 +75,33 @@ def test_loss_of_redis_does_not_cancel_ride():
     assert fetch_ride(ride, ride.rider)["state"] == "accepted"
 
 
+def test_api_outage_is_not_silence():
+    ride = create_ride(state="accepted")
+
+    simulate_api_outage(minutes=20)
+    run_task(apply_job_deadlines)
+
+    assert (ride.state, ride.driver_silent_since) == ("accepted", None)
+
+
+@pytest.mark.parametrize(("minutes", "expected_state"), [(14, "accepted"), (15, "cancelled")])
+def test_silence_counts_from_end_of_api_outage(minutes, expected_state):
+    ride = create_ride(state="accepted")
+    simulate_api_outage(minutes=20)
+
+    advance_clock(minutes=minutes)
+
+    assert fetch_ride(ride, ride.rider)["state"] == expected_state
+
+
+def test_flag_survives_api_outage():
+    ride = create_silent_ride("in_progress", minutes=15)
+
+    simulate_api_outage(minutes=2)
+
+    assert list_flagged_jobs() == [ride]
+
+
 @pytest.mark.parametrize("request_count", [1, 2])
 def test_rider_releases_silent_driver(request_count):
     ride = create_silent_ride("accepted", minutes=5)
@@ -103,6 +131,23 @@ def test_unstarted_ride_is_cancelled_after_15_silent_minutes(state):
 
     assert (ride.state, ride.cancel_reason) == ("cancelled", "driver_silent")
     assert get_driver_state(ride.driver.user)["ride"] is None
+
+
+def test_driver_state_applies_timeout_without_worker():
+    ride = create_ride(state="accepted")
+    advance_clock(minutes=15)
+
+    body = get_driver_state(ride.driver.user)
+
+    assert (body["ride"], body["profile"]["status"]) == (None, "online")
+
+
+@pytest.mark.parametrize("state", ["accepted", "in_progress"])
+def test_overdue_ride_does_not_prevent_account_deletion_without_worker(state):
+    ride = create_ride(state=state)
+    advance_clock(hours=24)
+
+    assert create_client(ride.rider).delete("/me").status_code == 204
 
 
 def test_rider_books_again_after_timeout_without_worker():

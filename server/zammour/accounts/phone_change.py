@@ -5,10 +5,8 @@ from sqlalchemy.exc import IntegrityError
 from zammour.accounts.models import SignInCode, User
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.accounts.service import lock_user, publish_user
-from zammour.accounts.sessions import load_user, revoke_other_sessions
+from zammour.accounts.sessions import lock_current_account, revoke_other_sessions
 from zammour.accounts.sign_in_codes import check_code, consume_code
-from zammour.core.auth.account_locks import LockMode, lock_account
-from zammour.core.auth.tokens import get_token_claims
 from zammour.core.errors import ConflictError
 from zammour.core.storage.database import db
 
@@ -21,8 +19,7 @@ def change_phone(user: User, phone: str, code: str) -> User:
 
     code_id = check_code(normalized_phone, code, get_remote_address(), idempotency_key=None)
     # check_code commits, so the account may have been deleted or suspended meanwhile.
-    lock_account(user.id, LockMode.EXCLUSIVE)
-    load_user(get_token_claims().session_id, user.id)
+    lock_current_account()
     consume_code(code_id, idempotency_key=None)
 
     revoke_other_sessions(user)

@@ -9,6 +9,7 @@ from flask import current_app
 from sqlalchemy import ColumnElement, delete, select, update
 
 from zammour.accounts.models import AuthSession, SocketConnection, User
+from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.auth.tokens import TokenClaims, get_token_claims, sign_token
 from zammour.core.errors import UnauthorizedError
 from zammour.core.realtime.events import socketio
@@ -38,6 +39,13 @@ def load_user(session_id: UUID, user_id: UUID | None = None) -> User:
         details = describe_session_end(user_id) if user_id else {}
         raise UnauthorizedError("unauthorized", "The session has expired or was revoked", details)
     return user
+
+
+def lock_current_account() -> User:
+    """Take the caller's exclusive account lock, and check that their session is still valid."""
+    user_id, session_id = get_token_claims()
+    lock_account(user_id, LockMode.EXCLUSIVE)
+    return load_user(session_id, user_id)
 
 
 def describe_session_end(user_id: UUID) -> dict[str, str]:

@@ -36,9 +36,7 @@ def _find_due_action(order: DeliveryOrder) -> DueAction | None:
 def _find_silence_action(order: DeliveryOrder) -> DueAction | None:
     if order.driver is None:
         return None
-    silence = measure_silence(
-        order.driver, order.assigned_at, order.picked_up_at, order.driver_silent_since
-    )
+    silence = measure_silence(order, order.driver, order.assigned_at, order.picked_up_at)
     if silence.has_timed_out and order.state == DeliveryState.ASSIGNED:
         return partial(replace_courier, order, UnassignmentReason.COURIER_SILENT)
     return partial(_report_silence, order, silence) if silence != order.silence else None

@@ -14,6 +14,7 @@ from zammour.core.http.error_handlers import OUTAGE_ERRORS, log_outage
 from zammour.core.realtime.event_queue import find_subscription_address
 from zammour.core.realtime.events import socketio
 from zammour.core.storage.database import db
+from zammour.dispatch.silence import record_api_heartbeat
 
 CHECK_INTERVAL_SECONDS = 5
 SIGN_IN_TIMEOUT_SECONDS = 30
@@ -59,6 +60,7 @@ class SocketMonitor:
         with self._app.app_context():
             _disconnect_revoked_sockets()
             address = find_subscription_address()
+            record_api_heartbeat()  # PostgreSQL and Redis have both just answered.
         if address:
             # A new address means that Redis reconnected, and events published meanwhile were lost.
             if self._subscription_address not in (None, address):

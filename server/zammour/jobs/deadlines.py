@@ -4,13 +4,16 @@ from collections.abc import Sequence
 from operator import attrgetter
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import defer, joinedload
 
+from zammour.accounts.models import User
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows
+from zammour.deliveries import queries as delivery_queries
 from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
+from zammour.rides import queries as ride_queries
 from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.models import Ride
 
@@ -20,6 +23,14 @@ type Job = Ride | DeliveryOrder
 @shared_task
 def apply_job_deadlines() -> None:
     _refresh_open_jobs()
+
+
+def apply_user_deadlines(user: User) -> None:
+    """Apply the deadlines of the open jobs whose rider, store owner or driver is `user`."""
+    apply_ride_deadlines(_fetch_open_rows(Ride, ride_queries.build_participant_condition(user)))
+    apply_order_deadlines(
+        _fetch_open_rows(DeliveryOrder, delivery_queries.build_participant_condition(user))
+    )
 
 
 def list_silent_jobs() -> list[Job]:
@@ -49,10 +60,12 @@ def _refresh_open_jobs() -> list[Job]:
     return [job for job in jobs if job.ended_at is None]
 
 
-def _fetch_open_rows[JobT: (Ride, DeliveryOrder)](model: type[JobT]) -> Sequence[JobT]:
+def _fetch_open_rows[JobT: (Ride, DeliveryOrder)](
+    model: type[JobT], *conditions: ColumnElement[bool]
+) -> Sequence[JobT]:
     statement = (
         select(model)
-        .where(model.ended_at.is_(None))
+        .where(model.ended_at.is_(None), *conditions)
         .options(joinedload(model.driver), *map(defer, (model.trip, model.approach, model.reroute)))
     )
     return db.session.scalars(statement).all()

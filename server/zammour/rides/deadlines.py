@@ -44,9 +44,7 @@ def _find_due_action(ride: Ride) -> DueAction | None:
         if completion_deadline <= get_now():
             return partial(complete_locked_ride, ride, completion_deadline)
 
-    silence = measure_silence(
-        ride.driver, ride.assigned_at, ride.arrived_at, ride.started_at, ride.driver_silent_since
-    )
+    silence = measure_silence(ride, ride.driver, ride.assigned_at, ride.arrived_at, ride.started_at)
     if silence.has_timed_out and ride.started_at is None:
         return partial(cancel_locked_ride, ride, RideActor.REVIEWER, RideCancelReason.DRIVER_SILENT)
     return partial(_report_silence, ride, silence) if silence != ride.silence else None

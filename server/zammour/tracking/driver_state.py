@@ -19,6 +19,7 @@ from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import OfferState
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.service import lock_driver_profile, publish_driver_profile, set_driver_status
+from zammour.jobs.deadlines import apply_user_deadlines
 from zammour.jobs.handlers import JOB_HANDLERS, decline_pending_offer
 from zammour.jobs.queries import OpenJob, fetch_open_jobs
 from zammour.pricing.fixes import Fix
@@ -45,6 +46,7 @@ class FixUploadResult:
 
 def get_driver_state(driver: User, session_id: UUID) -> DriverState:
     """Also record whether the calling app can show dollar orders. If it cannot, omit them."""
+    apply_user_deadlines(driver)
     profile = db.session.get_one(DriverProfile, driver.id)
     profile.is_usd_supported = is_usd_supported()
     open_job = fetch_open_jobs([driver.id])[driver.id]

@@ -21,6 +21,24 @@ def test_list_has_flagged_jobs_by_silence_without_worker(console, flagged_jobs):
     assert get_listed_ids(console, "/console/flags") == get_ids(flagged_jobs)
 
 
+def test_ride_page_applies_deadlines_without_worker(console):
+    ride = create_ride(state="accepted")
+    advance_clock(minutes=15)
+
+    console.get(f"/console/rides/{ride.id}")
+
+    assert ride.state == "cancelled"
+
+
+def test_order_page_applies_deadlines_without_worker(console):
+    order = create_delivery(state="searching")
+    advance_clock(minutes=25)
+
+    console.get(f"/console/deliveries/{order.id}")
+
+    assert order.state == "cancelled"
+
+
 def test_sidebar_counts_flagged_jobs(console, flagged_jobs):
     run_task(apply_job_deadlines)
 

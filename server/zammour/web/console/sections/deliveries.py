@@ -12,6 +12,7 @@ from zammour.core.http.pagination import fetch_page
 from zammour.core.locales import get_request_locale
 from zammour.core.storage.transactions import get_row, lock_row
 from zammour.deliveries import cancellation
+from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.pricing.fares import METERS_PER_KM
 from zammour.web.console import labels
@@ -42,6 +43,7 @@ def export_deliveries() -> ResponseReturnValue:
 @require_reviewer
 def show_delivery(delivery_id: UUID) -> ResponseReturnValue:
     order = get_row(DeliveryOrder, DeliveryOrder.id == delivery_id)
+    apply_order_deadlines([order])
     return render_item_page("deliveries", "delivery.html", order=order)
 
 

@@ -16,6 +16,7 @@ from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, get_row, lock_row
 from zammour.pricing.fares import METERS_PER_KM
 from zammour.rides import cancellation
+from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.models import Ride, RideState
 from zammour.support.models import Ticket
 from zammour.web.console import labels
@@ -43,7 +44,9 @@ def export_rides() -> ResponseReturnValue:
 @blueprint.get("/<uuid:ride_id>")
 @require_reviewer
 def show_ride(ride_id: UUID) -> ResponseReturnValue:
-    return _render_ride(get_row(Ride, Ride.id == ride_id))
+    ride = get_row(Ride, Ride.id == ride_id)
+    apply_ride_deadlines([ride])
+    return _render_ride(ride)
 
 
 @blueprint.get("/<uuid:ride_id>/chat")
