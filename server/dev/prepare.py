@@ -6,21 +6,44 @@ from flask import Flask
 from flask_migrate import upgrade
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
-from werkzeug.utils import find_modules, import_string
 
 from dev.app import create_dev_app
 from dev.databases import ensure_database
 from dev.history.jobs import seed_history
+from dev.seeds import (
+    accounts,
+    applications,
+    demo_map,
+    rewards,
+    rides,
+    saved_places,
+    store_orders,
+    stores,
+    support,
+)
 from dev.settings import DevSettings
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import create_redis_client
+
+# `rides` needs the map, and the ledger entries of `rewards`.
+SEED_MODULES = (
+    accounts,
+    applications,
+    demo_map,
+    rewards,
+    rides,
+    saved_places,
+    store_orders,
+    stores,
+    support,
+)
 
 
 def migrate_and_seed(app: Flask) -> None:
     with app.app_context():
         upgrade()
-        for module_name in find_modules("dev.seeds"):
-            import_string(module_name).seed_data()
+        for module in SEED_MODULES:
+            module.seed_data()
             db.session.commit()
 
 

@@ -1,1 +1,1 @@
-"""Sample data. `dev.prepare` calls the idempotent `seed_data()` of each module, by name order."""
+"""Sample data. `dev.prepare` calls the idempotent `seed_data()` of each of its SEED_MODULES."""

@@ -14,7 +14,8 @@ from zammour.geo.routing import Route
 ENTRY_LIFETIME_SECONDS = 300
 TOMBSTONE = ""
 TOMBSTONE_LIFETIME_SECONDS = 10
-# One for each concurrent job.
+# Every upload of a job reads the same route, so `_parse_route_line` needs one cache entry for each
+# open job. With more than 2,000 open jobs, evicted routes are parsed again.
 PARSED_ROUTE_COUNT = 2_000
 
 

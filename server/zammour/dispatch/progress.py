@@ -15,7 +15,8 @@ from zammour.geo.routing import OFF_ROAD_METERS_PER_SECOND, Route
 from zammour.metering.route_following import calculate_corridor_meters
 from zammour.pricing.fixes import Fix
 
-# One for each job in progress.
+# Every fix of a job is projected onto the same path, so `_project_path` needs one cache entry for
+# each open job. With more than 2,000 open jobs, evicted paths are projected again.
 CACHED_PATH_COUNT = 2_000
 
 

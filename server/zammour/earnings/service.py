@@ -1,5 +1,6 @@
 """A driver earns the fares and the delivery fees. Cash collected for goods is the store's."""
 
+from collections import Counter
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
@@ -73,10 +74,9 @@ def calculate_earnings(driver: User, first_date: date, last_date: date) -> Earni
 
 
 def _sum_day(day: date, jobs: list[PaidJob]) -> DailyEarnings:
-    ride_count = sum(job.type == JobType.RIDE for job in jobs)
-    return DailyEarnings(
-        day, sum(job.amount_lbp for job in jobs), ride_count, len(jobs) - ride_count
-    )
+    job_counts = Counter(job.type for job in jobs)
+    cash_lbp = sum(job.amount_lbp for job in jobs)
+    return DailyEarnings(day, cash_lbp, job_counts[JobType.RIDE], job_counts[JobType.DELIVERY])
 
 
 def _fetch_rides(driver: User, start: datetime, end: datetime) -> list[PaidJob]:

@@ -40,7 +40,7 @@ def create_map_version() -> Iterator[Path]:
     maps_directory = get_maps_directory()
     maps_directory.mkdir(parents=True, exist_ok=True)
     with (maps_directory / LOCK_FILE_NAME).open("w") as lock_file:
-        # Imports take turns, so that none deletes a version that another is writing.
+        # The lock serialises imports, so that none deletes a version that another is writing.
         fcntl.flock(lock_file, fcntl.LOCK_EX)
         version_directory = maps_directory / f"version-{uuid4().hex}"
         version_directory.mkdir()

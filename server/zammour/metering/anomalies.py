@@ -12,7 +12,7 @@ from zammour.pricing.fixes import Fix
 
 STOP_SECONDS = 600
 STOP_RADIUS_METERS = 75
-# The other fixes of a stop may be reflections between buildings.
+# The farthest 5% of the fixes of a stop are ignored, because buildings reflect GPS signals.
 STOP_FIX_QUANTILE = 0.95
 DEPARTURE_METERS = 1_000
 DEPARTURE_SECONDS = 60

@@ -20,7 +20,7 @@ from zammour.support.ticket_jobs import Job, find_active_job, resolve_job
 
 # Within ALERT_LIFETIME. Each alert can cause text messages at the operator's cost.
 MAX_RECENT_ALERTS = 10
-# An older time comes from a wrong clock.
+# An alert's `recorded_at` that is older than this comes from a phone with a wrong clock.
 MAX_POSITION_AGE = timedelta(days=30)
 
 
