@@ -39,6 +39,11 @@ function parseStorage(storage) {
   return state;
 }
 
+function replaceFields(serializedSlice, fields) {
+  const entries = Object.entries(fields).map(([name, value]) => [name, JSON.stringify(value)]);
+  return JSON.stringify({ ...JSON.parse(serializedSlice), ...Object.fromEntries(entries) });
+}
+
 /** Returns the state right after rehydration, before a session prunes or refetches anything. */
 async function rehydrateState(storage) {
   await AsyncStorage.multiSet(Object.entries(storage));
@@ -103,13 +108,12 @@ describe("after an update from 1.1.0", () => {
   });
 
   test("a driver's reminders of cash and a package are sent", async () => {
-    const driver = {
-      ...JSON.parse(DRIVER_ON_TRIP["persist:driver"]),
-      storeDebts: JSON.stringify([{ store: { id: "store-1" }, amountLbp: 600_000 }]),
-      undeliveredOrder: JSON.stringify({ id: "delivery-1" }),
-    };
+    const driver = replaceFields(DRIVER_ON_TRIP["persist:driver"], {
+      storeDebts: [{ store: { id: "store-1" }, amountLbp: 600_000 }],
+      undeliveredOrder: { id: "delivery-1" },
+    });
 
-    await startWithStorage({ ...DRIVER_ON_TRIP, "persist:driver": JSON.stringify(driver) });
+    await startWithStorage({ ...DRIVER_ON_TRIP, "persist:driver": driver });
 
     await waitForRequest("POST /debt-reminders", {
       body: { cash: [{ storeId: "store-1", amountLbp: 600_000 }], packageIds: ["delivery-1"] },
@@ -120,6 +124,19 @@ describe("after an update from 1.1.0", () => {
     const { deliveries } = await rehydrateState(RIDER);
 
     expect(deliveries.store["delivery-2"].isFailurePending).toBe(true);
+  });
+
+  test("a driver's ended ride and its chat are removed", async () => {
+    const [ride] = parseStorage(DRIVER_ON_TRIP).rides.snapshots;
+    const snapshots = [{ ...ride, state: "completed", endedAt: ride.startedAt }];
+    const chats = [{ rideId: ride.id, messages: [{ body: "Third floor" }], localMessages: [] }];
+
+    const { rides, chat } = await rehydrateState({
+      "persist:rides": replaceFields(DRIVER_ON_TRIP["persist:rides"], { snapshots }),
+      "persist:chat": replaceFields(DRIVER_ON_TRIP["persist:chat"], { chats }),
+    });
+
+    expect([...rides.snapshots, ...chat.chats]).toEqual([]);
   });
 
   test.each([

@@ -1,5 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createMigrate, getStoredState } from "redux-persist";
+import { Role } from "../api/generated/enums";
+import { isRideActive } from "../utils/rides";
+import { isQueued } from "./chat/chatSlice";
 import { buildCommandId } from "./core/commandsSlice";
 import { GENERAL_DRAFT_KEY } from "./support/ticketsSlice";
 
@@ -78,6 +81,24 @@ function migrateDriver({ storeDebts = [], ...state }) {
   return { ...state, unsentReminders: hasReminders ? { cash: storeDebts, packageIds } : null };
 }
 
+/** Version 1 kept the rider's name and addresses in a driver's ended rides. */
+function migrateRides(state) {
+  const snapshots = state.snapshots.filter(
+    (ride) => ride.viewerRole === Role.RIDER || isRideActive(ride),
+  );
+  return { ...state, snapshots };
+}
+
+/** Version 1 stored no `chatExpiresAt`, so a driver's chats of ended rides would never expire. */
+async function migrateChat(state) {
+  const rides = await getStoredState({ key: "rides", storage: AsyncStorage });
+  const rideIds = rides ? migrateRides(rides).snapshots.map(({ id }) => id) : [];
+  const chats = state.chats.filter(
+    (chat) => rideIds.includes(chat.rideId) || chat.localMessages.some(isQueued),
+  );
+  return { ...state, chats };
+}
+
 /** redux-persist's `migrate` function for each storage key whose shape has changed. */
 export const MIGRATIONS = {
   api: createMigrate({ 2: addProvidedTags }),
@@ -85,4 +106,6 @@ export const MIGRATIONS = {
   tickets: createMigrate({ 2: migrateTickets }),
   deliveries: createMigrate({ 2: migrateDeliveries }),
   driver: createMigrate({ 2: migrateDriver }),
+  rides: createMigrate({ 2: migrateRides }),
+  chat: createMigrate({ 2: migrateChat }),
 };
