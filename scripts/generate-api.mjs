@@ -19,6 +19,7 @@ const ENUM_SOURCES = {
   DistanceSource: "RiderRide.distanceSource",
   DriverStatus: "DriverProfile.status",
   JobType: "JobRequest.type",
+  OfferState: "OfferStatus.state",
   PhotoKind: "ApplicationPhoto.kind",
   PointsReason: "PointsEntry.reason",
   RatingReason: "RideRating.reasons",
@@ -29,6 +30,7 @@ const ENUM_SOURCES = {
   SavedPlaceKind: "SavedPlace.kind",
   TicketKind: "Ticket.kind",
   TicketState: "Ticket.state",
+  UnassignmentReason: "CourierDelivery.replacementReason",
   UpdateKind: "DriverUpdate.kind",
   VehicleColour: "DriverProfile.vehicleColour",
 };

@@ -8,6 +8,7 @@ import {
 } from "../api/generated/enums";
 import { i18n } from "../locales/i18n";
 import { calculateDeliveryTotalLbp, getDropCoordinate } from "./deliveries";
+import { formatKilometers, getLocalizedText } from "./format";
 import { getGoodsAmount } from "./money";
 import { getRideEndpoints } from "./rides";
 
@@ -36,10 +37,18 @@ const JOB_DEFINITIONS = {
     getEndpoints: getRideEndpoints,
     getPresentation: () => ({
       tone: "brand",
+      icon: "navigate",
       pickup: { label: i18n.t("pickup"), pinKind: "pickup" },
       destination: { label: i18n.t("destination"), pinKind: "destination" },
     }),
     calculateCashDueLbp: (ride) => ride.finalFareLbp ?? ride.estFareLbp,
+    describePaidJob: ({ destinationArea, distanceKm }) => ({
+      title: getLocalizedText(destinationArea),
+      detail: formatKilometers(distanceKm),
+    }),
+    describeTicketJob: ({ destinationName }) =>
+      i18n.t("help:rideTo", { destination: getLocalizedText(destinationName) }),
+    pickTicketFields: ({ destinationName }) => ({ destinationName }),
     describeCancellation({ cancelReason, cancelledBy }) {
       if (cancelReason === RideCancelReason.DRIVER_SILENT) {
         return i18n.t("driver:cancellation.whileOffline");
@@ -63,10 +72,17 @@ const JOB_DEFINITIONS = {
     }),
     getPresentation: () => ({
       tone: "accent",
+      icon: "cube",
       pickup: { label: i18n.t("courier:store"), pinKind: "store" },
       destination: { label: i18n.t("courier:customer"), pinKind: "customer" },
     }),
     calculateCashDueLbp: calculateDeliveryTotalLbp,
+    describePaidJob: ({ storeName, orderNumber }) => ({
+      title: storeName,
+      detail: i18n.t("courier:order", { number: orderNumber }),
+    }),
+    describeTicketJob: ({ orderNumber }) => i18n.t("help:order", { number: orderNumber }),
+    pickTicketFields: ({ number }) => ({ orderNumber: number }),
     describeCancellation({ cancelReason, number }) {
       if (!cancelReason) return i18n.t("courier:cancellation.reassigned", { number });
       const key = DELIVERY_CANCELLATION_KEYS[cancelReason] ?? "bySupport";
@@ -96,12 +112,12 @@ export function getOfferedJob(offer) {
  * @param {"accept" | "decline" | "cancel" | "complete"} commandName
  */
 export function getJobCommand(job, commandName) {
-  const { commands, idField } = getJobDefinition(job);
-  return { endpointName: commands[commandName], args: { [idField]: job.id } };
+  const endpointName = getJobDefinition(job).commands[commandName];
+  return { endpointName, args: buildJobReference(job) };
 }
 
 /**
- * Returns the badge `tone`, the labels and the map pin kinds of a job's or an offer's `type`.
+ * Returns the `tone`, the `icon`, the labels and the map pin kinds of a job's or an offer's `type`.
  *
  * @param {Pick<Job, "type">} job
  */
@@ -132,6 +148,31 @@ export function calculateCashDueLbp(job) {
 /** @param {Job} job */
 export function describeCancellation(job) {
   return getJobDefinition(job).describeCancellation(job);
+}
+
+/**
+ * Returns the `title` and `detail` of a row in the driver's earnings.
+ *
+ * @param {import("../api/generated/types").PaidJob} job
+ */
+export function describePaidJob(job) {
+  return getJobDefinition(job).describePaidJob(job);
+}
+
+/** @param {import("../api/generated/types").TicketJob} job */
+export function describeTicketJob(job) {
+  return getJobDefinition(job).describeTicketJob(job);
+}
+
+/** Reduces the `snapshot` of a ride or an order to the fields of a TicketJob that identify it. */
+export function buildTicketJob(type, snapshot) {
+  const { id, createdAt } = snapshot;
+  return { type, id, createdAt, ...getJobDefinition({ type }).pickTicketFields(snapshot) };
+}
+
+/** Returns the request field that refers to `job`, which may be null. */
+export function buildJobReference(job) {
+  return job ? { [getJobDefinition(job).idField]: job.id } : {};
 }
 
 /**

@@ -2,13 +2,14 @@ import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/buttons/Button";
+import LabelledMarker from "../../components/map/LabelledMarker";
 import PinMarker from "../../components/map/PinMarker";
 import RouteLine from "../../components/map/RouteLine";
-import ShadedArea from "../../components/map/ShadedArea";
 import VehicleMarker from "../../components/map/VehicleMarker";
 import MapScreen from "../../components/screen/MapScreen";
 import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
+import { useTheme } from "../../hooks/useTheme";
 import { requestLocationPermission, selectOwnPosition } from "../../store/core/locationSlice";
 import { selectDriverProfile } from "../../store/driver/driverSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
@@ -55,6 +56,23 @@ function buildMapFeatures({ name, offer, job }) {
     default:
       return { pins: [destinationPin] };
   }
+}
+
+/** A translucent orange circle with `label` at its centre. */
+function ShadedArea({ center, radiusMeters, label }) {
+  const { colors } = useTheme();
+  const { Circle } = useServices().map;
+  return (
+    <>
+      <Circle
+        center={center}
+        radiusMeters={radiusMeters}
+        fillColor={colors.halo}
+        strokeColor={colors.haloOutline}
+      />
+      {Boolean(label) && <LabelledMarker coordinate={center} label={label} zIndex={1} />}
+    </>
+  );
 }
 
 /** Shows why the driver's fixes are not being uploaded. It is hidden while the keyboard is open. */

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector, useStore } from "react-redux";
 import { useChangeDriverStatusMutation } from "../../api/generated/endpoints";
+import { DriverStatus } from "../../api/generated/enums";
 import Touchable from "../../components/buttons/Touchable";
 import Column from "../../components/layout/Column";
 import LocationPermissionSheet from "../../components/overlays/LocationPermissionSheet";
@@ -93,7 +94,7 @@ export default function StatusControl() {
   function goOnline(problem) {
     const needsPermission = problem === "undetermined" || problem === "denied";
     setMissingPermission(needsPermission ? problem : null);
-    if (!problem) changeStatus.send({ body: { status: "online" } });
+    if (!problem) changeStatus.send({ body: { status: DriverStatus.ONLINE } });
     else if (!needsPermission) promptForSettings(problem);
   }
 
@@ -104,7 +105,7 @@ export default function StatusControl() {
   }
 
   function goOffline() {
-    changeStatus.send({ body: { status: "offline" } });
+    changeStatus.send({ body: { status: DriverStatus.OFFLINE } });
   }
 
   return (

@@ -18,7 +18,7 @@ function refetchDelivery(deliveryId) {
   return refetchQuery(api.endpoints.getDelivery, { deliveryId });
 }
 
-/** @param {import("./deliveriesSlice").Delivery} delivery */
+/** @param {import("../../utils/deliveries").Delivery} delivery */
 export function receiveDeliveryEvent(delivery) {
   return (dispatch) => {
     dispatch(deliveryReceived(delivery));

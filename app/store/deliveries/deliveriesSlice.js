@@ -6,11 +6,6 @@ import { pickNewerSnapshot } from "../snapshots";
 export const MAX_FINISHED_SNAPSHOTS = 20;
 export const MAX_FINISHED_AGE_MS = 24 * 60 * 60 * 1000;
 
-/**
- * @typedef {import("../../api/generated/types").StoreDelivery
- *   | import("../../api/generated/types").CourierDelivery} Delivery
- */
-
 /** The courier's view of an ended job is always evictable, because balances hold its debts. */
 function isEvictable(delivery) {
   return delivery.viewerRole === Role.STORE ? !isOrderActive(delivery) : !isDeliveryOpen(delivery);

@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { api } from "../../api/generated/endpoints";
+import { OfferState } from "../../api/generated/enums";
 import { calculateCashDueLbp } from "../../utils/jobs";
 import { refetchQuery } from "../requests";
 import { pickNewerSnapshot } from "../snapshots";
@@ -80,7 +81,7 @@ export const driverSlice = createSlice({
     // The offer hides the cancelledJob notice. If the notice reappeared after a decline, it would
     // seem to be about that offer.
     builder.addCase(offerClosed, (state, { payload: offer }) => {
-      if (offer.state === "declined") state.cancelledJob = null;
+      if (offer.state === OfferState.DECLINED) state.cancelledJob = null;
     }),
   selectors: {
     selectDriverProfile: (driver) => driver.profile,

@@ -1,6 +1,6 @@
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
-import { Role } from "../../api/generated/enums";
+import { OfferState, Role, UnassignmentReason } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 import { playHaptic } from "../../services/haptics";
 import { isRetryableError } from "../../utils/errors";
@@ -51,7 +51,8 @@ function handleJobEnd(previousJob, action, listenerApi) {
   const { type, id } = previousJob;
   const job = { ...(selectRide(getState(), id) ?? selectCourierDelivery(getState(), id)), type };
   // A replaced courier gets the order's event or, after missing that event, a 404 for the order.
-  const isReplaced = job.replacementReason === "courier_silent" || deliveryNotFound.match(action);
+  const isReplaced =
+    job.replacementReason === UnassignmentReason.COURIER_SILENT || deliveryNotFound.match(action);
   if (isReplaced) reportCancellation({ type, id, number: previousJob.number }, listenerApi);
   else if (!isJobCancelled(job)) dispatch(api.util.invalidateTags(["earnings"]));
   else if (job.pickedUpAt) dispatch(deliveryFailed(job));
@@ -62,7 +63,7 @@ function handleJobStart({ dispatch, getState }) {
   dispatch(jobStarted());
   const offer = selectOffer(getState());
   if (offer && isOfferAccepted(getState(), offer)) {
-    dispatch(offerClosed({ id: offer.id, state: "accepted" }));
+    dispatch(offerClosed({ id: offer.id, state: OfferState.ACCEPTED }));
   }
 }
 

@@ -1,3 +1,4 @@
+import { OfferState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 import { playHaptic } from "../../services/haptics";
 import { formatCurrency, getLocalizedText } from "../../utils/format";
@@ -13,7 +14,7 @@ import { selectAssignedJob } from "./selectors";
 /** @typedef {import("../../api/generated/types").JobRequest} Offer */
 
 // The states in which an offer ends without an action of the driver.
-const MISSED_STATES = ["expired", "withdrawn"];
+const MISSED_STATES = [OfferState.EXPIRED, OfferState.WITHDRAWN];
 
 function calculateRemainingMs(state, offer) {
   return Date.parse(offer.expiresAt) - getServerTimeMs(state);
@@ -45,7 +46,8 @@ export function closeOffer({ id, state }) {
 /** @param {Offer} offer An offer that the server no longer reports as pending. */
 export function closeOmittedOffer(offer) {
   return (dispatch, getState) => {
-    const state = calculateRemainingMs(getState(), offer) > 0 ? "withdrawn" : "expired";
+    const state =
+      calculateRemainingMs(getState(), offer) > 0 ? OfferState.WITHDRAWN : OfferState.EXPIRED;
     dispatch(closeOffer({ id: offer.id, state }));
   };
 }
@@ -55,7 +57,7 @@ async function closeOfferAtDeadline(offer, { dispatch, getState, condition }) {
     const remainingMs = calculateRemainingMs(getState(), offer);
     // Any action ends the wait, because a response can change the clock offset.
     if (remainingMs > 0) await condition(() => true, remainingMs);
-    else dispatch(closeOffer({ id: offer.id, state: "expired" }));
+    else dispatch(closeOffer({ id: offer.id, state: OfferState.EXPIRED }));
   }
 }
 

@@ -15,7 +15,7 @@ import {
   selectRide,
 } from "./ridesSlice";
 
-/** @typedef {import("./ridesSlice").Ride} Ride */
+/** @import { Ride } from "../../utils/rides" */
 
 const FAILED_STATES = [RideState.CANCELLED, RideState.EXPIRED];
 

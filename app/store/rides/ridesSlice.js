@@ -3,12 +3,9 @@ import { Role } from "../../api/generated/enums";
 import { isRideActive } from "../../utils/rides";
 import { pickNewerSnapshot } from "../snapshots";
 
-export const MAX_STORED_RIDES = 10;
+/** @import { Ride } from "../../utils/rides" */
 
-/**
- * @typedef {import("../../api/generated/types").RiderRide
- *   | import("../../api/generated/types").DriverRide} Ride
- */
+export const MAX_STORED_RIDES = 10;
 
 /** @returns {Ride | undefined} */
 function findRide(state, rideId) {

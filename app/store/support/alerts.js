@@ -3,13 +3,14 @@ import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { TicketState } from "../../api/generated/enums";
 import { isRetryableError } from "../../utils/errors";
+import { buildJobReference } from "../../utils/jobs";
 import { showErrorToast } from "../../utils/toast";
 import { getServerTimeMs } from "../core/clockSlice";
 import { buildCommandId, commandSettled } from "../core/commandsSlice";
 import { selectIsForeground } from "../core/connectionSlice";
 import { selectOwnPosition } from "../core/locationSlice";
 import { refetchQuery, sendMutation } from "../requests";
-import { buildJobReference, selectActiveTicketJob } from "./activeJob";
+import { selectActiveTicketJob } from "./activeJob";
 import { alertDequeued, alertQueued, selectQueuedAlert } from "./safetySlice";
 import { selectTickets, ticketReceived } from "./ticketsSlice";
 

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { useGetEarningsQuery } from "../../../api/generated/endpoints";
-import { JobType } from "../../../api/generated/enums";
 import { RoadIllustration } from "../../../components/art/rideIllustrations";
 import IconButton from "../../../components/buttons/IconButton";
 import Column from "../../../components/layout/Column";
@@ -27,7 +26,8 @@ import {
   getCalendarDate,
   getWeekdayIndex,
 } from "../../../utils/dates";
-import { formatKilometers, formatNumber, getLocalizedText } from "../../../utils/format";
+import { formatNumber } from "../../../utils/format";
+import { describePaidJob, getJobPresentation } from "../../../utils/jobs";
 import { joinDetails } from "../../../utils/text";
 import WeekChart from "./WeekChart";
 
@@ -85,17 +85,13 @@ function WeekStats({ week: { days, jobs } }) {
 
 /** @param {{ job: PaidJob }} props */
 function JobRow({ job }) {
-  const { t } = useTranslation("courier");
-  const isRide = job.type === JobType.RIDE;
+  const { title, detail } = describePaidJob(job);
   return (
     <ListRow
       accessible
-      icon={isRide ? "navigate" : "cube"}
-      title={isRide ? getLocalizedText(job.destinationArea) : job.storeName}
-      subtitle={joinDetails(
-        formatTime(job.endedAt),
-        isRide ? formatKilometers(job.distanceKm) : t("order", { number: job.orderNumber }),
-      )}
+      icon={getJobPresentation(job).icon}
+      title={title}
+      subtitle={joinDetails(formatTime(job.endedAt), detail)}
       trailing={<Text variant="label">{formatNumber(job.amountLbp)}</Text>}
     />
   );

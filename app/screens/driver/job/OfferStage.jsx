@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { api } from "../../../api/generated/endpoints";
+import { OfferState } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
@@ -112,7 +113,7 @@ export function OfferActions({ offer }) {
   // is lost, the server expires the offer at `expiresAt`.
   function declineOffer() {
     sendDecline(declineCommand.args);
-    dispatch(offerClosed({ id: offer.id, state: "declined" }));
+    dispatch(offerClosed({ id: offer.id, state: OfferState.DECLINED }));
   }
 
   return (

@@ -6,7 +6,7 @@ import Screen from "../../../components/screen/Screen";
 import Text from "../../../components/text/Text";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
 import { selectRide } from "../../../store/rides/ridesSlice";
-import { buildTicketJob } from "../../../store/support/activeJob";
+import { buildTicketJob } from "../../../utils/jobs";
 import TicketForm from "./TicketForm";
 
 /** The route has a TicketJob, the ID of a stored ride or order, or none of these. */

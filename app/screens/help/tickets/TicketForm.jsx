@@ -12,13 +12,14 @@ import Column from "../../../components/layout/Column";
 import ListRow from "../../../components/lists/ListRow";
 import Icon from "../../../components/text/Icon";
 import { useCommand } from "../../../hooks/useCommand";
-import { buildJobReference, selectActiveTicketJob } from "../../../store/support/activeJob";
+import { selectActiveTicketJob } from "../../../store/support/activeJob";
 import {
   draftChanged,
   formClosed,
   GENERAL_DRAFT_KEY,
   selectDraft,
 } from "../../../store/support/ticketsSlice";
+import { buildJobReference } from "../../../utils/jobs";
 import { buildFieldRules } from "../../../utils/validation";
 import JobField from "./JobField";
 

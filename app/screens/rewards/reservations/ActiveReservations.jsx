@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
+import { ReservationState } from "../../../api/generated/enums";
 import Card from "../../../components/layout/Card";
 import LinkRow from "../../../components/lists/LinkRow";
 import RowList from "../../../components/lists/RowList";
@@ -16,7 +17,7 @@ export default function ActiveReservations() {
   const navigation = useNavigation();
   const nowMs = useServerNow();
   const reservations = useSelector(selectActiveReservations).filter(
-    (reservation) => getReservationState(reservation, nowMs) === "reserved",
+    (reservation) => getReservationState(reservation, nowMs) === ReservationState.RESERVED,
   );
   if (reservations.length === 0) return null;
 
