@@ -40,20 +40,25 @@ class RetryingClient:
     def fetch_json(self, path: str, **query: Any) -> Any:
         return self.send_request("GET", path, params=query).json()
 
+    def post_with_repeat(self, path: str, **body: Any) -> requests.Response:
+        """Sometimes repeat a successful request, as if its response had been lost."""
+        options = {"json": body, "idempotency_key": str(uuid4())}
+        response = self.send_request("POST", path, **options)
+        if response.ok and self.random.random() < REPEAT_PROBABILITY:
+            self.send_request("POST", path, **options)
+        return response
+
     def send_command(
         self, model: type[Entity], path: str, *, row_id: str | None = None, **body: Any
     ) -> Any:
         """Record and return the acknowledged snapshot of a `model` row, or None on a conflict."""
-        options = {"json": body, "idempotency_key": str(uuid4())}
-        response = self.send_request("POST", path, **options)
+        response = self.post_with_repeat(path, **body)
         if not response.ok or not response.content:
             return None
         # A delivery link's response has no ID, and a scan's response nests the reservation.
         snapshot = {"id": row_id} | response.json().get("reservation", response.json())
         is_creation = response.status_code == 201
         self.journal.acknowledgements.append(Acknowledgement(model, snapshot, is_creation))
-        if self.random.random() < REPEAT_PROBABILITY:  # As if the response had been lost.
-            self.send_request("POST", path, **options)
         return snapshot
 
     def _attempt_request(self, method: str, path: str, **options: Any) -> requests.Response | None:

@@ -18,6 +18,7 @@ POLL_INTERVAL_SECONDS = 0.4
 JOB_TIMEOUT_SECONDS = 150
 CANCEL_PROBABILITY = 0.1
 ALERT_PROBABILITY = 0.3
+GOODS_AMOUNTS_LBP = (0, 250_000, 1_075_000)
 
 
 @dataclass
@@ -67,16 +68,28 @@ class Customer:
         self.client.send_command(Ticket, f"{alert_path}/safe")
 
     def _send_delivery(self) -> None:
-        client = self.client
-        customer = {"customerName": "Nour Hamdan", "customerPhone": "03123456"}
-        order = client.send_command(DeliveryOrder, "/deliveries", storeId=self.store_id, **customer)
-        link_path = f"/delivery-links/{order['linkToken']}"
+        client, choose = self.client, self.client.random.choice
+        order = client.send_command(
+            DeliveryOrder,
+            "/deliveries",
+            storeId=self.store_id,
+            customerName="Nour Hamdan",
+            customerPhone="03123456",
+            collectAmountLbp=choose(GOODS_AMOUNTS_LBP),
+        )
+        path, link_path = f"/deliveries/{order['id']}", f"/delivery-links/{order['linkToken']}"
         send_order_command = partial(client.send_command, DeliveryOrder, row_id=order["id"])
-        quote = send_order_command(f"{link_path}/location", **ACHRAFIEH._asdict())
-        send_order_command(f"{link_path}/accept", feeLbp=quote["feeLbp"])
+        quote = send_order_command(f"{choose([path, link_path])}/location", **ACHRAFIEH._asdict())
+        acceptance_path = choose([f"{path}/fee-agreement", f"{link_path}/accept"])
+        send_order_command(acceptance_path, feeLbp=quote["feeLbp"])
         if client.random.random() < CANCEL_PROBABILITY:
-            send_order_command(f"/deliveries/{order['id']}/cancel")
-        self._wait_for_end(f"/deliveries/{order['id']}")
+            send_order_command(f"{choose([path, link_path])}/cancel")
+
+        order = self._wait_for_end(path)
+        if order["debt"]:
+            client.post_with_repeat(f"/{order['debt']}-receipts", deliveryIds=[order["id"]])
+        if order["isFailurePending"]:
+            send_order_command(f"{path}/dismiss")
 
     def _reserve_gift(self) -> None:
         path = f"/gifts/{self.gift_id}/reserve"

@@ -55,11 +55,16 @@ class Driver:
             self.client.send_command(Ride, f"{path}/pin", pin=pin)
 
     def _advance_delivery(self, order: dict[str, Any]) -> None:
-        if order["state"] == "picked_up":
-            action = "complete"
+        client, path = self.client, f"/deliveries/{order['id']}"
+        should_cancel = client.random.random() < CANCEL_PROBABILITY
+        if order["state"] == "assigned":
+            client.send_command(DeliveryOrder, f"{path}/{'decline' if should_cancel else 'pickup'}")
+        elif should_cancel:
+            client.send_command(DeliveryOrder, f"{path}/fail", reason="other")
+            client.post_with_repeat("/package-handovers", deliveryIds=[order["id"]])
         else:
-            action = "decline" if self.client.random.random() < CANCEL_PROBABILITY else "pickup"
-        self.client.send_command(DeliveryOrder, f"/deliveries/{order['id']}/{action}")
+            client.send_command(DeliveryOrder, f"{path}/complete")
+            client.post_with_repeat("/cash-handovers", deliveryIds=[order["id"]])
 
     def _upload_location(self) -> None:
         fix = {**HAMRA._asdict(), "accuracyMeters": 10, "recordedAt": datetime.now(UTC).isoformat()}

@@ -59,6 +59,11 @@ CONSISTENCY_QUERIES = {
         SELECT id FROM gifts WHERE {INITIAL_STOCK} - stock <> (SELECT count(*) FROM reservations
             WHERE gift_id = gifts.id AND state IN ('reserved', 'collected'))
     """,
+    "Cash or package is not either owed or settled for order": """
+        SELECT id FROM delivery_orders WHERE ended_at IS NOT NULL AND
+            num_nonnulls(debt, settled_at) <> (picked_up_at IS NOT NULL AND
+                (state = 'cancelled' OR collect_amount_lbp IS NOT NULL))::int
+    """,
     "Two jobs overlapped for driver": """
         WITH jobs AS (
             SELECT id, driver_id, tstzrange(accepted_at, ended_at) AS period
@@ -76,6 +81,7 @@ UNFINISHED_ROW_QUERIES = {
     "Unfinished ride": "SELECT id FROM rides WHERE ended_at IS NULL",
     "Unfinished order": "SELECT id FROM delivery_orders WHERE ended_at IS NULL",
     "Alert not marked safe": "SELECT id FROM tickets WHERE marked_safe_at IS NULL",
+    "Unsettled order": "SELECT id FROM delivery_orders WHERE debt IS NOT NULL",
     "Open offer": "SELECT id FROM offers WHERE state IN ('pending', 'accepted')",
     "Busy driver": "SELECT user_id FROM driver_profiles WHERE status = 'busy'",
     "Unexpired reservation": "SELECT id FROM reservations WHERE state = 'reserved'",

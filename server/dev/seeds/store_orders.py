@@ -21,20 +21,23 @@ ORDERS = [
     (0, DeliveryState.AWAITING_LOCATION, "Lina Abboud", "Kaak and croissants", 33.8869, 35.5200),
 ]
 
+GOODS_AMOUNTS = [{"collect_amount_lbp": 450_000}, {}, {"collect_amount_usd_cents": 850}]
 MINUTES_AFTER_CREATION = {"fee_accepted_at": 2, "assigned_at": 3, "picked_up_at": 8, "ended_at": 21}
 
 
 def seed_data() -> None:
     if db.session.scalar(select(DeliveryOrder.id).limit(1)):
         return
-    for age_hours, state, customer_name, note, lat, lng in ORDERS:
+    for index, (age_hours, state, customer_name, note, lat, lng) in enumerate(ORDERS):
         order = create_delivery(
             state=state,
             store=ensure_test_stores()[0],
             driver=ensure_test_user(Role.DRIVER),
             destination=Coordinate(lat, lng),
             customer_name=customer_name,
+            customer_phone=f"+9617012345{index}",
             note=note,
+            **GOODS_AMOUNTS[index % len(GOODS_AMOUNTS)],
         )
         _backdate_order(order, timedelta(hours=age_hours))
 

@@ -7,8 +7,9 @@ from dev.seeds.accounts import ensure_test_user
 from zammour.core.auth.access import Role
 from zammour.core.coordinates import Coordinate
 from zammour.stores.models import Store
-from zammour.stores.service import add_counter_staff, list_owned_stores
+from zammour.stores.service import add_counter_staff, list_owned_stores, set_store_phone
 
+PUBLIC_PHONE = "01 345 678"
 BRANCH_COORDINATES = {
     "Saab Bakery, Hamra": Coordinate(33.8959, 35.4822),
     "Saab Bakery, Mar Mikhael": Coordinate(33.8968, 35.5245),
@@ -18,7 +19,7 @@ BRANCH_COORDINATES = {
 def ensure_test_stores() -> Sequence[Store]:
     owner = ensure_test_user(Role.STORE)
     return list_owned_stores(owner) or [
-        create_store(owner, name=name, coordinate=coordinate)
+        set_store_phone(create_store(owner, name=name, coordinate=coordinate), PUBLIC_PHONE)
         for name, coordinate in BRANCH_COORDINATES.items()
     ]
 

@@ -1,5 +1,6 @@
 """A simulated phone: one account, its HTTP session and its socket."""
 
+import json
 import logging
 import time
 from abc import ABC, abstractmethod
@@ -10,9 +11,12 @@ import requests
 import socketio
 from socketio.exceptions import SocketIOError
 
+from dev.processes import SERVER_DIRECTORY
 from dev.simulation.accounts import SimulatedAccount
+from zammour.core.http.app_version import APP_VERSION_HEADER
 from zammour.core.text import convert_to_camel_case
 
+APP_VERSION = json.loads((SERVER_DIRECTORY.parent / "package.json").read_text())["version"]
 STEP_SECONDS = 2
 REQUEST_TIMEOUT_SECONDS = 10
 
@@ -24,6 +28,7 @@ class SimulatedClient(ABC):
         self.server_url = server_url
         self.account = account
         self.http = requests.Session()
+        self.http.headers[APP_VERSION_HEADER] = APP_VERSION
         self.socket = socketio.Client(reconnection=False, handle_sigint=False)
         self.user_id: str | None = None
         self.server_time: str | None = None

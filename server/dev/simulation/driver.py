@@ -1,4 +1,4 @@
-"""A driver who follows random routes near Hamra, and completes every job offered."""
+"""A driver who follows random routes near Hamra, completes every job and hands over cash."""
 
 import random
 import time
@@ -25,6 +25,7 @@ class SimulatedDriver(SimulatedClient):
         self.vehicle = Vehicle(choose_coordinate(IDLE_AREA_CENTER, IDLE_AREA_RADIUS_METERS))
         self.phase: tuple[str, str] | None = None
         self.waited_step_count = 0
+        self.may_hold_cash = True
         self.socket.on("chat:message", self._reply_to_message)
 
     def take_step(self) -> None:
@@ -37,6 +38,8 @@ class SimulatedDriver(SimulatedClient):
             self._advance_ride(state["ride"])
         elif state["delivery"]:
             self._advance_delivery(state["delivery"])
+        elif self.may_hold_cash:
+            self._bring_cash_to_store()
         else:
             self._drive_random_routes()
         fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
@@ -75,6 +78,21 @@ class SimulatedDriver(SimulatedClient):
         if self._drive_job(order, route, PAUSE_STEPS):
             action = "complete" if is_picked_up else "pickup"
             self.call_api("POST", f"/deliveries/{order['id']}/{action}")
+            self.may_hold_cash = True
+
+    def _bring_cash_to_store(self) -> None:
+        for balance in self.call_api("GET", "/cash-balances")["items"]:
+            held_ids = [order["id"] for order in balance["orders"] if not order["handedOverAt"]]
+            if not held_ids:
+                continue
+            phase = (balance["storeId"], "handover")
+            if self.phase != phase:
+                trip = {"pickup": self.vehicle.position._asdict(), "destination": balance["store"]}
+                self._enter_phase(phase, self.call_api("POST", "/estimates", **trip)["route"])
+            if self._drive_then_wait(PAUSE_STEPS):
+                self.call_api("POST", "/cash-handovers", deliveryIds=held_ids)
+            return
+        self.may_hold_cash = False
 
     def _drive_random_routes(self) -> None:
         self._enter_phase(None, route=[])
