@@ -4,24 +4,14 @@ import {
   createCourier,
   createOrder,
   createStoreOwner,
-  fillOrderForm,
+  CUSTOMER_NAMES,
   findOrderRow,
+  PACKAGE_NOTES,
 } from "../support/deliveries.js";
 import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { overrideResponse } from "../support/responses.js";
 
-const CUSTOMER_NAMES = {
-  en: [
-    "Sami Daher",
-    "Marie-Thérèse Abou Jaoudé El Khoury",
-    "Lina Abboud",
-    "Walid Itani",
-    "Hiba Mansour",
-  ],
-  ar: ["سامي ضاهر", "ماري تيريز أبو جودة الخوري", "لينا عبود", "Walid Itani", "هبة منصور"],
-};
-const PACKAGE_NOTES = { en: "2 manakish and a bag of kaak", ar: "منقوشتان وكيس كعك" };
 const DAY_SECONDS = 24 * 3600;
 const FAILURE_STATUSES = ["declined", "store_cancelled", "no_driver", "link_expired"];
 const ERASED_CUSTOMER = {
@@ -63,52 +53,6 @@ describeEachLanguage(() => {
     await captureWithText(page, "store-orders-empty", "orders:list.active.emptyTitle");
     await selectTab(page, t("orders:list.finished.tab"));
     await captureWithText(page, "store-finished-empty", "orders:list.finished.emptyTitle");
-  });
-
-  test("the order form needs a branch", async ({
-    api,
-    openApp,
-    captureWithText,
-    captureLoadStates,
-    language,
-    t,
-  }) => {
-    const owner = await createStoreOwner(api, { locale: language });
-    // The order list prefetches the form's branches.
-    const page = await openApp(owner, {
-      beforeStart: (newPage) => blockRequests(newPage, "**/stores"),
-    });
-
-    await overrideResponse(page.context(), "**/stores", { items: [] });
-    await tapButton(page, t("orders:form.title"));
-    await captureLoadStates(page, "store-form", "**/stores");
-    await captureWithText(page, "store-form-no-branch", "orders:noBranch.title");
-  });
-
-  test("a corrected order form creates a link", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    language,
-    t,
-  }) => {
-    const owner = await createStoreOwner(api, { locale: language });
-    const page = await openApp(owner);
-
-    await tapButton(page, t("orders:form.title"));
-    await fillOrderForm(page, t, { amount: "250" });
-    await tapButton(page, t("orders:form.submit"));
-    await captureWithText(page, "store-form-errors", "orders:form.amountAmbiguous.lbp");
-    await fillOrderForm(page, t, {
-      name: CUSTOMER_NAMES[language][1],
-      phone: "06 431 200",
-      note: PACKAGE_NOTES[language],
-      amount: "250 000",
-    });
-    await captureScreen(page, "store-form");
-    await tapButton(page, t("orders:form.submit"));
-    await captureWithText(page, "store-detail-link", "orders:link.title");
   });
 
   test("an order warns until the customer sets a location", async ({
@@ -292,35 +236,6 @@ describeEachLanguage(() => {
     await row.getByText(customerName).click();
     await expect(findText(page, t("courier:failure.reasons.customer_unreachable"))).toBeVisible();
     await captureScreen(page, "store-detail-not-delivered");
-  });
-
-  test("the store fills in a past customer, and agrees the fee by phone", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    language,
-    t,
-  }) => {
-    const owner = await createStoreOwner(api, { locale: language });
-    const [customerName] = CUSTOMER_NAMES[language];
-    await createOrder(owner, { state: "searching", customerName });
-    const page = await openApp(owner);
-
-    await tapButton(page, t("orders:form.title"));
-    await fillOrderForm(page, t, { phone: "701" });
-    await findText(page, customerName).waitFor();
-    await captureScreen(page, "store-form-suggestion");
-    await findText(page, customerName).click();
-    await fillOrderForm(page, t, { amount: "640000" });
-    await captureScreen(page, "store-form-past-customer");
-    await tapButton(page, t("orders:form.submit"));
-    await captureWithText(page, "store-detail-past-address", "orders:agreement.hint");
-    await tapButton(page, t("orders:address.change"));
-    await captureWithText(page, "store-address", "places:chooseOnMap");
-    await tapButton(page, t("actions.back"));
-    await findText(page, t("orders:agreement.hint")).click();
-    await captureWithText(page, "store-fee-agreement", "orders:agreement.message");
   });
 
   test("the cash tab lists what each driver holds", async ({

@@ -7,6 +7,18 @@ export const COURIER_POSITION = { lat: 33.8915, lng: 35.488 };
 export const CUSTOMER_POSITION = { lat: 33.8862, lng: 35.5035 };
 const SECOND_BRANCH_POSITION = { lat: 33.8968, lng: 35.5245 };
 
+export const CUSTOMER_NAMES = {
+  en: [
+    "Sami Daher",
+    "Marie-Thérèse Abou Jaoudé El Khoury",
+    "Lina Abboud",
+    "Walid Itani",
+    "Hiba Mansour",
+  ],
+  ar: ["سامي ضاهر", "ماري تيريز أبو جودة الخوري", "لينا عبود", "Walid Itani", "هبة منصور"],
+};
+export const PACKAGE_NOTES = { en: "2 manakish and a bag of kaak", ar: "منقوشتان وكيس كعك" };
+
 /** Creates an owner of two branches. `storeId` is the one at STORE_POSITION. */
 export async function createStoreOwner(api, options) {
   const owner = await api.createUser({ name: "Rima Saab", ...options });
