@@ -252,7 +252,8 @@ describeEachLanguage(() => {
     language,
     t,
   }) => {
-    const { driver, ride } = await createRide(api, "completed");
+    const { driver } = await createRide(api, "completed");
+    const [ride] = (await driver.get("/tickets/jobs")).items;
     const page = await openHelp({ openApp, t }, driver);
 
     await tapButton(page, t("help:form.addJob"));
