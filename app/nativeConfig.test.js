@@ -71,6 +71,15 @@ test("the Android manifest takes the Google Maps key from the environment", () =
   });
 });
 
+test("Android offers the app for geo: URIs", () => {
+  expect(manifest.application[0].activity[0]["intent-filter"]).toContainEqual(
+    expect.objectContaining({
+      action: [{ $: { "android:name": "android.intent.action.VIEW" } }],
+      data: [{ $: { "android:scheme": "geo" } }],
+    }),
+  );
+});
+
 test("Android does not require a camera with autofocus", () => {
   expect(manifest["uses-feature"]).toContainEqual({
     $: { "android:name": "android.hardware.camera.autofocus", "android:required": "false" },

@@ -12,7 +12,7 @@ PROXIMITY_WORDS = (
     "أقرب قريب قريبة مني حدي a2rab"
 )
 
-# Words for a spot at the place that they accompany: مفرق تعلبايا is the turn-off to Taalabaya.
+# Words for a junction that is named after a place: مفرق تعلبايا is the turn-off to Taalabaya.
 JUNCTION_WORDS = (
     "junction intersection crossroads crossing turnoff exit entrance "
     "carrefour croisement bifurcation entrée sortie "
