@@ -15,6 +15,11 @@ const DARK_SURFACE_COLOR = "#151A23";
 const permissionTexts = englishNativeTexts.ios;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const buildNumber = process.env.BUILD_NUMBER || "1";
+
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be an integer from 1 to 999999999, got "${buildNumber}"`);
+}
 
 /** Runs only when the Android project is generated, so bundling and iOS builds need no key. */
 function withMapsKeyCheck(config) {
@@ -73,11 +78,13 @@ module.exports = {
   extra: { hasIosGoogleMapsKey: Boolean(iosGoogleMapsApiKey) },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber,
     config: { usesNonExemptEncryption: false },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -104,6 +111,8 @@ module.exports = {
     "expo-font",
     "expo-image",
     "expo-status-bar",
+    // An app built with the iOS 27 SDK closes at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-localization", { supportedLocales: ["en", "ar"] }],
     ["expo-navigation-bar", { enforceContrast: false }],
     ["expo-secure-store", { faceIDPermission: false }],

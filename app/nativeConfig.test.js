@@ -41,7 +41,10 @@ beforeAll(() => {
   const output = execFileSync(
     process.execPath,
     [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, GOOGLE_MAPS_ANDROID_API_KEY: "test-key" } },
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, GOOGLE_MAPS_ANDROID_API_KEY: "test-key", BUILD_NUMBER: "42" },
+    },
   );
   config = JSON.parse(output);
   manifest = config._internal.modResults.android.manifest.manifest;
@@ -92,6 +95,16 @@ test("Android's theme opts out of forced dark mode", () => {
   expect(themes.find(({ $ }) => $.name === "AppTheme").item).toContainEqual({
     $: { name: "android:forceDarkAllowed" },
     _: "false",
+  });
+});
+
+test("both platforms take the build number from the environment", () => {
+  expect([config.android.versionCode, infoPlist.CFBundleVersion]).toEqual([42, "42"]);
+});
+
+test("iOS uses the scene life cycle", () => {
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
   });
 });
 

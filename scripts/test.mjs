@@ -12,7 +12,7 @@ requireProgram("redis-server", "Redis");
 requireProgram(CHROMIUM_PATH, "Chromium (or CHROMIUM_PATH)");
 
 const STEPS = [
-  [runCommand, "node scripts/build-web.mjs"],
+  [runCommand, "node scripts/build-web.mjs --check"],
   [runServerCommand, "ruff check && ruff format --check && lint-imports --no-logo && mypy"],
   [runCommand, "node scripts/generate-api.mjs --check"],
   [runCommand, "npm run --silent lint"],

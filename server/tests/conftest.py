@@ -6,11 +6,11 @@ import pytest
 from flask_migrate import upgrade
 from sqlalchemy import text
 
+from build_translations import compile_translations
 from dev.app import create_fake_adapters
 from dev.environments import create_temporary_environment
 from dev.processes import run_api_server
 from dev.settings import DevSettings
-from dev.translations import compile_translations
 from tests.helpers.clock import SteppingClock
 from tests.helpers.sockets import RecordingSocket
 from zammour.app import create_app

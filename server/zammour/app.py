@@ -21,6 +21,7 @@ from zammour.chat.routes import blueprint as chat_blueprint
 from zammour.core.auth.tokens import verify_request_token
 from zammour.core.http.api import SPEC_OPTIONS, Api
 from zammour.core.http.error_handlers import register_error_handlers
+from zammour.core.http.proxies import ProxyMonitor
 from zammour.core.http.rate_limits import limiter
 from zammour.core.http.request_logging import assign_request_id, log_response
 from zammour.core.locales import get_request_locale
@@ -142,6 +143,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
 
     # Flask calls after_request hooks in reverse order, so log_response sees the final status.
     app.before_request(assign_request_id)
+    app.before_request(ProxyMonitor(settings.trusted_proxy_count).check_request)
     app.after_request(log_response)
     db.init_app(app)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))

@@ -10,7 +10,7 @@ from pydantic import ValidationError, field_validator
 from pydantic_settings import BaseSettings
 
 from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
-from zammour.app import create_app
+from zammour.app import PACKAGE_DIRECTORY, create_app
 from zammour.core.runtime.adapters import Adapters
 from zammour.core.runtime.clock import SystemClock
 from zammour.core.runtime.config import Settings
@@ -18,6 +18,7 @@ from zammour.core.runtime.log_format import configure_logging
 from zammour.geo.manifest import describe_map_error
 from zammour.geo.map_storage import find_map_directory
 from zammour.push.null_push_sender import NullPushSender
+from zammour.web.assets import list_missing_assets
 
 MIN_SECRET_KEY_LENGTH = 32
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
@@ -50,12 +51,14 @@ class ProductionSettings(Settings):
 
 
 def describe_configuration_errors(*, requires_map: bool) -> str | None:
-    """Return one message that names each missing or unsafe setting, but never its value."""
+    """Return one message that names each missing file or unsafe setting, but never a value."""
     errors = [*_list_errors(ProductionSettings), *_list_errors(MailSettings)]
     data_directory = os.environ.get("DATA_DIRECTORY")
     map_directory = find_map_directory(Path(data_directory)) if data_directory else None
     if requires_map and (map_error := describe_map_error(map_directory)):
         errors.append(f"Road map: {map_error}")
+    if missing_paths := list_missing_assets(PACKAGE_DIRECTORY):
+        errors.append(f"Page files: install a wheel; this copy lacks {', '.join(missing_paths)}")
     return "\n  ".join(["Zammour cannot start:", *errors]) if errors else None
 
 

@@ -1,6 +1,7 @@
 """The server as an operator installs it: from a wheel, outside the checkout."""
 
 import re
+import shutil
 import subprocess
 import sys
 from dataclasses import dataclass
@@ -54,19 +55,21 @@ class Deployment:
         return self.send_request("POST", "/auth/verify", phone=phone, code=code).json()
 
 
+def copy_checkout(destination):
+    """Omit the files that git ignores, as a fresh clone does."""
+    command = ["git", "ls-files", "--cached", "--others", "--exclude-standard"]
+    for path in subprocess.check_output(command, cwd=SERVER_DIRECTORY, text=True).splitlines():
+        (destination / path).parent.mkdir(parents=True, exist_ok=True)
+        shutil.copy(SERVER_DIRECTORY / path, destination / path)
+
+
 @pytest.fixture(scope="package")
 def installation_directory(tmp_path_factory):
     """Holds the installed package alone. Its libraries come from the tests' environment."""
-    vendor_directory = SERVER_DIRECTORY / "zammour/web/static/vendor"
-    assert vendor_directory.is_dir(), f"{vendor_directory} is missing: run `npm run build:web`"
-    wheel_directory, directory = map(tmp_path_factory.mktemp, ["wheel", "installation"])
-    build_command = ["poetry", "build", "--format=wheel", f"--output={wheel_directory}"]
-    subprocess.run(build_command, cwd=SERVER_DIRECTORY, check=True)
-    [wheel_path] = wheel_directory.iterdir()
-    install_options = ["--no-deps", "--no-index", f"--target={directory}"]
-    subprocess.run(
-        [sys.executable, "-m", "pip", "install", *install_options, wheel_path], check=True
-    )
+    source_directory, directory = map(tmp_path_factory.mktemp, ["source", "installation"])
+    copy_checkout(source_directory)
+    install_command = [sys.executable, "-m", "pip", "install", "--no-deps", f"--target={directory}"]
+    subprocess.run([*install_command, source_directory], check=True)
     return directory
 
 

@@ -39,6 +39,12 @@ def test_server_requires_road_map():
     assert list_reported_names(describe_configuration_errors(requires_map=True)) == ["Road map"]
 
 
+def test_server_requires_page_files(monkeypatch, tmp_path):
+    monkeypatch.setattr("zammour.production.PACKAGE_DIRECTORY", tmp_path)
+
+    assert list_reported_names(describe_configuration_errors(requires_map=False)) == ["Page files"]
+
+
 @pytest.mark.parametrize(
     ("name", "value"),
     [

@@ -6,6 +6,7 @@ from urllib.parse import urlsplit
 
 import psutil
 import pytest
+import requests
 from redis import Redis
 from sqlalchemy import NullPool, create_engine
 from sqlalchemy.orm import Session
@@ -124,6 +125,12 @@ def test_log_line_carries_request_id_of_response(deployment):
     request_id = deployment.send_request("GET", "/config").headers["X-Request-ID"]
 
     assert f"[{request_id}] zammour.access: GET /config 200" in deployment.log_path.read_text()
+
+
+def test_log_reports_uncounted_proxy(deployment):
+    requests.get(f"{deployment.url}/health", headers={"X-Forwarded-For": "203.0.113.7"}, timeout=60)
+
+    assert "TRUSTED_PROXY_COUNT is 0" in deployment.log_path.read_text()
 
 
 def test_log_holds_no_code_pin_or_token(deployment, ride):
