@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
+import { reportError } from "./app/api/errorReports";
 import ToastHost from "./app/components/overlays/ToastHost";
 import ThemeProvider from "./app/components/screen/ThemeProvider";
 import { FONT_FILES } from "./app/constants/fonts";
@@ -37,7 +38,10 @@ export default function App({ services, children }) {
     />
   );
   const screens = (
-    <ErrorBoundary fallback={recoveryScreen}>
+    <ErrorBoundary
+      fallback={recoveryScreen}
+      onError={(error) => reportError(services.apiUrl, error)}
+    >
       <RootNavigator />
       {children}
     </ErrorBoundary>

@@ -32,8 +32,8 @@ import ScannerScreen from "../screens/counter/ScannerScreen";
 import ActiveJobBar from "../screens/driver/ActiveJobBar";
 import DeliveryFailureScreen from "../screens/driver/DeliveryFailureScreen";
 import DriverScreen from "../screens/driver/DriverScreen";
-import EarningsScreen from "../screens/driver/earnings/EarningsScreen";
 import StoreDebtsScreen from "../screens/driver/debts/StoreDebtsScreen";
+import EarningsScreen from "../screens/driver/earnings/EarningsScreen";
 import HelpScreen from "../screens/help/HelpScreen";
 import NewContactScreen from "../screens/help/contacts/NewContactScreen";
 import TrustedContactsScreen from "../screens/help/contacts/TrustedContactsScreen";
@@ -48,6 +48,7 @@ import OrderDetailScreen from "../screens/orders/detail/OrderDetailScreen";
 import BranchPhoneScreen from "../screens/orders/form/BranchPhoneScreen";
 import NewOrderScreen from "../screens/orders/form/NewOrderScreen";
 import CourierMapScreen from "../screens/orders/map/CourierMapScreen";
+import UpdateScreen from "../screens/recovery/UpdateScreen";
 import RewardsScreen from "../screens/rewards/RewardsScreen";
 import ReservationListScreen from "../screens/rewards/reservations/ReservationListScreen";
 import ReservationScreen from "../screens/rewards/reservations/ReservationScreen";
@@ -64,6 +65,7 @@ import DeleteAccountScreen from "../screens/settings/DeleteAccountScreen";
 import EditNameScreen from "../screens/settings/EditNameScreen";
 import PrivacyNoticeScreen from "../screens/settings/PrivacyNoticeScreen";
 import SettingsScreen from "../screens/settings/SettingsScreen";
+import { selectMustUpdate } from "../store/core/appUpdate";
 import { selectConfig } from "../store/core/configSlice";
 import { selectHasSeenOnboarding } from "../store/core/preferencesSlice";
 import {
@@ -99,8 +101,9 @@ function buildNavigationTheme({ colors, isDark }) {
 
 function selectSessionStage(state) {
   if (selectIsSuspended(state)) return "suspended";
+  if (selectIsSignedIn(state) && !(selectUser(state) && selectConfig(state))) return "loading";
+  if (selectMustUpdate(state)) return "outdated";
   if (!selectIsSignedIn(state)) return selectHasSeenOnboarding(state) ? "signedOut" : "onboarding";
-  if (!selectUser(state) || !selectConfig(state)) return "loading";
   return selectUser(state).name ? "registered" : "unregistered";
 }
 
@@ -189,6 +192,8 @@ export default function RootNavigator() {
   const { i18n } = useTranslation();
   const theme = useTheme();
   const stage = useSelector(selectSessionStage);
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const isOutdatedSession = stage === "outdated" && isSignedIn;
 
   return (
     <NavigationContainer direction={i18n.dir()} theme={buildNavigationTheme(theme)}>
@@ -201,6 +206,7 @@ export default function RootNavigator() {
               <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
             </>
           )}
+          {stage === "outdated" && <Stack.Screen name="Update" component={UpdateScreen} />}
           {stage === "suspended" && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
           {stage === "loading" && (
             <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
@@ -251,6 +257,14 @@ export default function RootNavigator() {
               <Stack.Screen name="Documents" component={DocumentsScreen} />
               <Stack.Screen name="ApplicationPhoto" component={PhotoScreen} />
 
+              <Stack.Screen name="EditName" component={EditNameScreen} />
+              <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+              <Stack.Screen name="ConfirmPhone" component={ConfirmPhoneScreen} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            </>
+          )}
+          {(stage === "registered" || isOutdatedSession) && (
+            <Stack.Group navigationKey={stage}>
               {/* SOS and a live ride push Help onto the stack, so that Back returns to them. */}
               <Stack.Screen name="EmergencyHelp" component={HelpScreen} />
               <Stack.Screen name="TrustedContacts" component={TrustedContactsScreen} />
@@ -258,12 +272,7 @@ export default function RootNavigator() {
               <Stack.Screen name="NewTicket" component={NewTicketScreen} />
               <Stack.Screen name="Tickets" component={TicketListScreen} />
               <Stack.Screen name="Ticket" component={TicketScreen} />
-
-              <Stack.Screen name="EditName" component={EditNameScreen} />
-              <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
-              <Stack.Screen name="ConfirmPhone" component={ConfirmPhoneScreen} />
-              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-            </>
+            </Stack.Group>
           )}
           {/* Exists in every stage. `navigationKey` closes it when `stage` changes. */}
           <Stack.Screen
@@ -272,6 +281,8 @@ export default function RootNavigator() {
             navigationKey={stage}
           />
         </Stack.Navigator>
+        {/* Finds a job that this phone does not know of yet, which ends the `outdated` stage. */}
+        {isOutdatedSession && <QueryObserver />}
       </OverlayProvider>
     </NavigationContainer>
   );

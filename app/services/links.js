@@ -28,14 +28,23 @@ export function openDirections({ lat, lng }) {
 
 /** Calls `listener` once with each `geo:` URI that opens the app. Returns the unsubscriber. */
 export function subscribeToGeoUris(listener) {
-  function handleUrl(url) {
-    if (!url?.startsWith("geo:")) return;
+  return subscribeToUrls((url) => {
+    if (!url.startsWith("geo:")) return;
     // Otherwise the next subscriber would receive `url` again.
     Linking.clearInitialURL();
     listener(url);
-  }
-  handleUrl(Linking.getLinkingURL());
-  const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
+  });
+}
+
+export function openUrl(url) {
+  return Linking.openURL(url).catch(reportFailure);
+}
+
+/** Calls `listener` with the URL that launched the app, if any, and with each later one. */
+export function subscribeToUrls(listener) {
+  const launchUrl = Linking.getLinkingURL();
+  if (launchUrl) listener(launchUrl);
+  const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
   return () => subscription.remove();
 }
 

@@ -7,6 +7,7 @@ import { clockSlice } from "./core/clockSlice";
 import { commandsSlice } from "./core/commandsSlice";
 import { configSlice } from "./core/configSlice";
 import { connectionSlice } from "./core/connectionSlice";
+import { invitationSlice } from "./core/invitationSlice";
 import { locationSlice } from "./core/locationSlice";
 import { positionsSlice } from "./core/positionsSlice";
 import { preferencesSlice } from "./core/preferencesSlice";
@@ -40,6 +41,7 @@ const SLICES = [
   { slice: driverSlice, isPersisted: true },
   { slice: earningsSlice, isPersisted: true },
   { slice: fixBufferSlice, isPersisted: true },
+  { slice: invitationSlice, isPersisted: true },
   { slice: reservationsSlice, isPersisted: true },
   { slice: ridesSlice, isPersisted: true },
   { slice: safetySlice, isPersisted: true },

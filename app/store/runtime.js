@@ -3,6 +3,7 @@ import { FLUSH, PERSIST, persistStore, REHYDRATE } from "redux-persist";
 import { createConnection } from "../api/connection";
 import { api } from "../api/generated/endpoints";
 import { sendCommand } from "./commands";
+import { urlOpened } from "./core/invitationSlice";
 import { applyLanguage } from "./core/languageThunks";
 import { refreshLocationPermission } from "./core/locationSlice";
 import { restoreSession } from "./core/sessionThunks";
@@ -45,6 +46,7 @@ export function createRuntime(services) {
   const store = createStore(extra, listeners.middleware);
   let persistor;
   let stopConnection;
+  let unsubscribeFromUrls;
   let isStopped = false;
 
   return {
@@ -58,6 +60,7 @@ export function createRuntime(services) {
       if (isStopped) return;
       startListeners(listeners.startListening, store.dispatch);
       stopConnection = connection.start();
+      unsubscribeFromUrls = services.links.subscribeToUrls((url) => store.dispatch(urlOpened(url)));
       await store.dispatch(refreshLocationPermission());
       await store.dispatch(restoreSession());
     },
@@ -68,6 +71,7 @@ export function createRuntime(services) {
       persistor.pause();
       listeners.clearListeners();
       stopConnection?.();
+      unsubscribeFromUrls?.();
       store.dispatch(api.util.resetApiState());
     },
   };

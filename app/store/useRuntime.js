@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { reportError } from "../api/errorReports";
 import { signOut } from "./core/sessionThunks";
 import { createRuntime } from "./runtime";
 
@@ -13,11 +14,12 @@ export function useRuntime(services) {
       () => setStatus("running"),
       (error) => {
         console.error(error);
+        reportError(services.apiUrl, error);
         setStatus("failed");
       },
     );
     return runtime.stop;
-  }, [runtime]);
+  }, [runtime, services.apiUrl]);
 
   function restartRuntime() {
     setStatus("starting");

@@ -97,6 +97,8 @@ export function createFakeServices(apiUrl) {
       openDialer: jest.fn(),
       composeWhatsAppMessage: jest.fn(),
       openDirections: jest.fn(),
+      openUrl: jest.fn(),
+      subscribeToUrls: jest.fn(),
       openAppSettings: jest.fn(),
       subscribeToGeoUris: jest.fn(),
       openLocationSettings: jest.fn(),

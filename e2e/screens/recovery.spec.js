@@ -9,7 +9,21 @@ function corruptProfile(page) {
   });
 }
 
+function raiseMinimumVersion(page) {
+  return page.route("**/config", async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), minimumAppVersion: "99.0.0" };
+    await route.fulfill({ response, json });
+  });
+}
+
 describeEachLanguage(() => {
+  test("an outdated app asks for an update", async ({ api, openApp, captureWithText }) => {
+    const page = await openApp(await api.createUser(), { beforeStart: raiseMinimumVersion });
+
+    await captureWithText(page, "update-required", "recovery:update.title");
+  });
+
   test("a repeated crash offers signing out", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp(await api.createUser(), { beforeStart: corruptProfile });
     await captureWithText(page, "recovery-first", "recovery:first.title");

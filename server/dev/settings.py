@@ -11,6 +11,8 @@ class DevSettings(Settings):
     secret_key: str = "development-secret-key-not-for-production"
     public_url: str = "http://localhost:8000"
     data_directory: Path = Path(__file__).parent.parent / ".data"
+    app_store_url: str | None = "https://app-store.example/zammour"
+    play_store_url: str | None = "https://play-store.example/zammour"
     sign_in_requests_per_ip_per_hour: int = 1_000_000
     requests_per_user_per_minute: int = 1_000_000
     requests_per_ip_per_minute: int = 1_000_000

@@ -51,6 +51,7 @@ from zammour.geo.commands import blueprint as map_commands
 from zammour.geo.places.routes import blueprint as places_blueprint
 from zammour.gifts import tasks as gift_tasks
 from zammour.gifts.routes import blueprint as gifts_blueprint
+from zammour.health.app_errors import blueprint as app_errors_blueprint
 from zammour.health.checks import record_worker_heartbeat
 from zammour.health.routes import blueprint as health_blueprint
 from zammour.jobs.deadlines import apply_job_deadlines
@@ -73,11 +74,13 @@ from zammour.web.console.commands import blueprint as reviewers_commands
 from zammour.web.console.routes import blueprint as console_blueprint
 from zammour.web.pages.routes import blueprint as pages_blueprint
 from zammour.web.routes import blueprint as web_blueprint
+from zammour.web.site.routes import blueprint as site_blueprint
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 
 API_BLUEPRINTS = (
     accounts_blueprint,
+    app_errors_blueprint,
     applications_blueprint,
     cash_blueprint,
     chat_blueprint,
@@ -105,6 +108,7 @@ WEB_BLUEPRINTS = (
     health_blueprint,
     console_blueprint,
     pages_blueprint,
+    site_blueprint,
     web_blueprint,
 )
 COMMAND_BLUEPRINTS = (map_commands, reviewers_commands)

@@ -1,6 +1,7 @@
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { useRegisterUserMutation } from "../../api/generated/endpoints";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import { WelcomeIllustration } from "../../components/art/accountIllustrations";
@@ -9,6 +10,7 @@ import FormField from "../../components/forms/FormField";
 import Screen from "../../components/screen/Screen";
 import Headline from "../../components/text/Headline";
 import { useCommand } from "../../hooks/useCommand";
+import { selectLinkedInviteCode } from "../../store/core/invitationSlice";
 import { signOut } from "../../store/core/sessionThunks";
 import { getErrorMessage } from "../../utils/errors";
 import { buildFieldRules } from "../../utils/validation";
@@ -23,9 +25,14 @@ function extractInviteCode(text) {
 export default function RegistrationScreen() {
   const { t } = useTranslation("auth");
   const dispatch = useDispatch();
+  const linkedInviteCode = useSelector(selectLinkedInviteCode);
   const { control, handleSubmit, setError, setFocus, setValue } = useForm({
     defaultValues: { name: "", inviteCode: "" },
   });
+
+  useEffect(() => {
+    setValue("inviteCode", linkedInviteCode);
+  }, [linkedInviteCode, setValue]);
 
   const registerUser = useCommand(useRegisterUserMutation(), {
     onError: (error) => {

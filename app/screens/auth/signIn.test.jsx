@@ -157,6 +157,16 @@ describe("registration", () => {
     expect(await screen.findByDisplayValue("K7QM2X")).toBeOnTheScreen();
   });
 
+  test("takes the code from an invitation link, also after a restart", async () => {
+    const [openUrl] = harness.services.links.subscribeToUrls.mock.lastCall;
+    openUrl("zammour://invite/K7QM2X");
+    await harness.restartApp();
+
+    await signIn();
+
+    expect(await screen.findByDisplayValue("K7QM2X")).toBeOnTheScreen();
+  });
+
   test("keeps the name when the invite code is unknown", async () => {
     harness.server.setErrorResponse("POST /me/registration", 422, "unknown_invite_code");
     await signIn();

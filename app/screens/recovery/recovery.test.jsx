@@ -37,6 +37,10 @@ describe.each([
     expect(harness.services.links.openDialer).toHaveBeenCalledWith("140");
   });
 
+  test("the server receives a report", async () => {
+    await waitFor(() => expect(harness.server.getRequests("POST /app-errors")).toHaveLength(1));
+  });
+
   test("a restart keeps the user signed in", async () => {
     failingMethod.mockRestore();
 

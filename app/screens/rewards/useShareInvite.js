@@ -3,10 +3,11 @@ import { useSelector } from "react-redux";
 import { useServices } from "../../hooks/useServices";
 import { selectUser } from "../../store/core/sessionSlice";
 
-/** Returns a function that opens the share sheet with the user's invite code. */
+/** Returns a function that opens the share sheet with the user's invite code and its link. */
 export function useShareInvite() {
   const { t } = useTranslation("rewards");
-  const { links } = useServices();
+  const { apiUrl, links } = useServices();
   const { inviteCode } = useSelector(selectUser);
-  return () => links.shareText(t("invite.message", { inviteCode }));
+  const url = new URL(`/invite/${inviteCode}`, apiUrl).href;
+  return () => links.shareText(`${t("invite.message", { inviteCode })}\n${url}`);
 }

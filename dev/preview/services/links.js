@@ -29,6 +29,18 @@ export function subscribeToGeoUris() {
   return () => {};
 }
 
+export function openUrl(url) {
+  return recordHandoff("browser", url);
+}
+
+/** The page's fragment, such as `#invite/K7M2QX`, stands for the link that opened the app. */
+export function subscribeToUrls(listener) {
+  const reportUrl = () => listener(window.location.href);
+  reportUrl();
+  window.addEventListener("hashchange", reportUrl);
+  return () => window.removeEventListener("hashchange", reportUrl);
+}
+
 export function openAppSettings() {
   return recordHandoff("settings", "change the permission in localStorage");
 }

@@ -22,6 +22,7 @@ ANONYMOUS = AccessRule(allows_anonymous=True)
 # The first pattern that matches an endpoint applies. Opening a route takes a change here too.
 EXPECTED_RULES = {
     "accounts.*_code": ANONYMOUS,
+    "app_errors.*": ANONYMOUS,
     "config.get_config": ANONYMOUS,
     "console.sign_in.*_code": ANONYMOUS,
     "delivery_links.*": ANONYMOUS,
@@ -30,6 +31,7 @@ EXPECTED_RULES = {
     "health.*": ANONYMOUS,
     "pages.*": ANONYMOUS,
     "rides.get_shared_trip": ANONYMOUS,
+    "site.*": ANONYMOUS,
     "tiles.get_tile": ANONYMOUS,
     "console.*": AccessRule(role=Role.REVIEWER),
     "applications.start_driver_update": AccessRule(role=Role.DRIVER),

@@ -65,7 +65,8 @@ class Route(NamedTuple):
         }
         if self.is_console:
             return {"data": {"csrf_token": client.csrf_token, **form}}
-        return {"data": form} if "file" in values else {"json": values}
+        is_form = "file" in values or self.endpoint.startswith("site.")
+        return {"data": form} if is_form else {"json": values}
 
 
 def list_routes():

@@ -24,11 +24,18 @@ from zammour.applications.service import create_application, set_photo
 from zammour.core.runtime.adapters import get_adapters
 from zammour.dispatch.link_tokens import generate_link_token
 from zammour.health.checks import record_worker_heartbeat
+from zammour.web.site.deletion import create_confirmation_token
 
 NAMES = {"en": "Hamra", "ar": "الحمرا"}
 DATE_RANGE = {"from": "2027-01-04", "to": "2027-01-10"}
 PLACE_QUERY = {"query": "hamra", **HAMRA._asdict()}
 DROP_LOCATION = {"destinationName": NAMES, **ACHRAFIEH._asdict()}
+APP_ERROR = {
+    "appVersion": "1.2.0",
+    "platform": "android",
+    "errorName": "TypeError",
+    "frames": ["HomeScreen:1:4807"],
+}
 SAVED_PLACE = {"kind": "other", "label": "Gym", "names": NAMES, "areas": NAMES, **HAMRA._asdict()}
 
 
@@ -116,11 +123,11 @@ def build_photo_request(**values):
     return SampleRequest(application.user, path_values, values, is_private=True)
 
 
-def build_verification_request(user=None):
+def build_verification_request(user=None, **values):
     phone = generate_phone()
     send_code(phone, "127.0.0.1")
     code = get_adapters().code_sender.get_last_code(phone)
-    return SampleRequest(user, values={"phone": phone, "code": code})
+    return SampleRequest(user, values={"phone": phone, "code": code, **values})
 
 
 def build_health_request():
@@ -179,6 +186,7 @@ API_REQUEST_BUILDERS = {
         create_user(), {"idempotency_key": uuid4()}
     ),
     "accounts.register_user": lambda: build_user_request(partial(create_user, name=None), name="M"),
+    "app_errors.*": lambda: SampleRequest(None, values=APP_ERROR),
     "applications.start_*": partial(build_user_request, create_driver, kind="licence"),
     "applications.upload_*": lambda: build_photo_request(file=create_upload().read()),
     "applications.download_*": build_photo_request,
@@ -254,6 +262,12 @@ API_REQUEST_BUILDERS = {
     "rides.*": partial(build_ride_request, "accepted", "rider"),
     "saved_places.create_*": partial(build_user_request, **SAVED_PLACE),
     "saved_places.*_place": partial(build_saved_place_request, **SAVED_PLACE),
+    "site.deletion.request_code": lambda: SampleRequest(None, values={"phone": generate_phone()}),
+    "site.deletion.verify_code": partial(build_verification_request, form_id="form-1"),
+    "site.deletion.confirm_deletion": lambda: SampleRequest(
+        None, values={"token": create_confirmation_token(create_user())}
+    ),
+    "site.*": lambda: SampleRequest(None, {"invite_code": "K7M2QX"}),
     "stores.get_counter_store": build_scan_request,
     "stores.set_store_phone": build_store_phone_request,
     "stores.list_stores": lambda: SampleRequest(create_store().owner),

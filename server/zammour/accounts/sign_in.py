@@ -18,13 +18,20 @@ def request_sign_in_code(phone: str) -> str:
 def verify_sign_in_code(phone: str, code: str, idempotency_key: str | None = None) -> User:
     """Return the account of `phone`, created if it is new, when `code` is correct."""
     normalized_phone = normalize_phone(phone)
+    user = authenticate_phone(normalized_phone, code, idempotency_key)
+    return user or ensure_account(normalized_phone)
+
+
+def authenticate_phone(
+    normalized_phone: str, code: str, idempotency_key: str | None
+) -> User | None:
+    """Consume `code`, and return the account of `normalized_phone` if it has one."""
     code_id = check_code(normalized_phone, code, get_remote_address(), idempotency_key)
     # Lock the account before the code's row. Account deletion takes both locks in that order, so
     # the reverse order could deadlock.
-    lock_account_by_phone(normalized_phone)
+    user = lock_account_by_phone(normalized_phone)
     consume_code(code_id, idempotency_key)
-    user = ensure_account(normalized_phone)
-    if user.suspended_at:
+    if user and user.suspended_at:
         details = {"supportPhone": get_business_settings().support_phone}
         raise ForbiddenError("account_suspended", f"User {user.id} is suspended", details)
     return user

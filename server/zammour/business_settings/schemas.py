@@ -24,6 +24,9 @@ class ConfigSchema(Schema):
     document_retention_days = fields.Integer(required=True)
     trace_retention_days = fields.Integer(required=True)
     customer_retention_days = fields.Integer(required=True)
+    minimum_app_version = fields.String(required=True, allow_none=True)
+    app_store_url = fields.String(required=True, allow_none=True)
+    play_store_url = fields.String(required=True, allow_none=True)
     support_phone = fields.String(required=True, allow_none=True)
     lbp_per_usd = fields.Integer(required=True, allow_none=True)
     pause_message = fields.Nested(

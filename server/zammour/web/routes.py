@@ -11,6 +11,7 @@ from zammour.web.formatting import TEMPLATE_FILTERS
 # The name of both the query parameter and the cookie.
 LANGUAGE_KEY = "lang"
 LANGUAGE_COOKIE_LIFETIME = timedelta(days=365)
+INDEXED_PATHS = ("/", "/privacy", "/delete-account")
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": "; ".join(
@@ -28,7 +29,6 @@ SECURITY_HEADERS = {
     # entirely, because Flask-WTF rejects an HTTPS POST without a same-origin Referer.
     "Referrer-Policy": "strict-origin",
     "X-Content-Type-Options": "nosniff",
-    "X-Robots-Tag": "noindex",
     "Cache-Control": "no-store",
 }
 
@@ -57,6 +57,8 @@ def select_language() -> None:
 def add_page_headers(response: Response) -> Response:
     if response.mimetype == "text/html":
         response.headers.update(SECURITY_HEADERS)
+        if request.path not in INDEXED_PATHS:
+            response.headers["X-Robots-Tag"] = "noindex"
         if (language := request.args.get(LANGUAGE_KEY, "")) in list(Locale):
             response.set_cookie(
                 LANGUAGE_KEY, language, LANGUAGE_COOKIE_LIFETIME, httponly=True, samesite="Lax"

@@ -8,6 +8,7 @@ from pydantic import Field, NonNegativeInt, PositiveInt, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 E164Phone = Annotated[str, Field(pattern=r"^\+\d{8,15}$")]
+HttpsUrl = Annotated[str, Field(pattern=r"^https://\S+$")]
 
 
 class Settings(BaseSettings):
@@ -28,6 +29,11 @@ class Settings(BaseSettings):
     sockets_per_user: PositiveInt = 10
     backlog_fixes_per_driver_per_minute: PositiveInt = 3_000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    # Phone app
+    app_store_url: HttpsUrl | None = None
+    play_store_url: HttpsUrl | None = None
+    minimum_app_version: str | None = Field(default=None, pattern=r"^[0-9]+\.[0-9]+\.[0-9]+$")
 
     # Accounts
     code_lifetime_seconds: PositiveInt = 300

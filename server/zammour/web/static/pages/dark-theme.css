@@ -1,4 +1,4 @@
-/* Overrides the tokens of theme.css. Only the link pages load it. */
+/* Overrides the tokens of theme.css. The console does not load it. */
 @media (prefers-color-scheme: dark) {
   :root {
     color-scheme: dark;

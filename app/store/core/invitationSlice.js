@@ -1,0 +1,18 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+const INVITATION_URL_PATTERN = /\binvite\/([A-Z\d]{6})\b/;
+
+/** The code of the invitation link that opened the app, for the registration form. */
+export const invitationSlice = createSlice({
+  name: "invitation",
+  initialState: { inviteCode: "" },
+  reducers: {
+    urlOpened(state, { payload: url }) {
+      state.inviteCode = url.match(INVITATION_URL_PATTERN)?.[1] ?? state.inviteCode;
+    },
+  },
+  selectors: { selectLinkedInviteCode: (invitation) => invitation.inviteCode },
+});
+
+export const { urlOpened } = invitationSlice.actions;
+export const { selectLinkedInviteCode } = invitationSlice.selectors;
