@@ -10,7 +10,7 @@ import Touchable from "../../components/buttons/Touchable";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import DriverMarker from "../../components/map/DriverMarker";
-import OwnPositionMarker from "../../components/map/OwnPositionMarker";
+import LabelledMarker from "../../components/map/LabelledMarker";
 import LocationPermissionSheet from "../../components/overlays/LocationPermissionSheet";
 import { useCurrentLocation } from "../../components/places/useCurrentLocation";
 import MapScreen from "../../components/screen/MapScreen";
@@ -43,6 +43,17 @@ import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
 
 // A longer name would push the wait out of the marker's label.
 const MAX_PICKUP_NAME_LENGTH = 20;
+
+function OwnPositionMarker({ coordinate, label }) {
+  const { colors } = useTheme();
+  return (
+    <LabelledMarker coordinate={coordinate} label={label} zIndex={3}>
+      <View style={[styles.halo, { backgroundColor: colors.infoHalo }]}>
+        <View style={[styles.dot, { borderColor: colors.white, backgroundColor: colors.info }]} />
+      </View>
+    </LabelledMarker>
+  );
+}
 
 function getDayPeriod(timeMs) {
   const hour = getHourOfDay(timeMs);
@@ -227,6 +238,8 @@ export default function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  halo: { padding: 16, borderRadius: RADII.pill },
+  dot: { width: 20, height: 20, borderWidth: 3, borderRadius: RADII.pill },
   pointsBadge: {
     paddingHorizontal: SPACING.medium,
     borderRadius: RADII.pill,

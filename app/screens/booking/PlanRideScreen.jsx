@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/buttons/Button";
 import IconButton from "../../components/buttons/IconButton";
+import Touchable from "../../components/buttons/Touchable";
 import Input from "../../components/forms/Input";
 import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Divider from "../../components/layout/Divider";
 import Row from "../../components/layout/Row";
-import ClearButton from "../../components/places/ClearButton";
 import PlaceSuggestions, { SEARCH_INPUT_PROPS } from "../../components/places/PlaceSuggestions";
 import { getPlaceName } from "../../components/places/places";
 import { useCurrentLocation } from "../../components/places/useCurrentLocation";
 import Screen from "../../components/screen/Screen";
+import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import TripConnector from "../../components/trip/TripConnector";
 import { SIZES, SPACING } from "../../constants/theme";
@@ -21,6 +22,15 @@ import { useTheme } from "../../hooks/useTheme";
 import SavedPlaceChips from "./saved/SavedPlaceChips";
 import { useSavedPlaces } from "./saved/savedPlaces";
 import { continuePlanning } from "./tripNavigation";
+
+function ClearButton({ onPress }) {
+  const { t } = useTranslation("places");
+  return (
+    <Touchable label={t("search.clear")} onPress={onPress} style={styles.clearButton}>
+      <Icon name="close-circle" size={20} color="muted" />
+    </Touchable>
+  );
+}
 
 /** The `pickup` or `destination` input. The name of a chosen `place` is its placeholder. */
 function EndpointField({ field, place, isActive, text, onChangeText, onActivate }) {
@@ -53,9 +63,7 @@ function EndpointField({ field, place, isActive, text, onChangeText, onActivate 
           style={styles.input}
         />
       </View>
-      {isActive && text !== "" && (
-        <ClearButton onPress={() => onChangeText("")} style={styles.clearButton} />
-      )}
+      {isActive && text !== "" && <ClearButton onPress={() => onChangeText("")} />}
     </Row>
   );
 }
@@ -150,5 +158,5 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   // The input extends over its label, so that a tap on either focuses it.
   input: { minHeight: SIZES.touchTarget, marginTop: -SPACING.medium, paddingTop: SPACING.medium },
-  clearButton: { alignSelf: "flex-end", paddingTop: SPACING.medium },
+  clearButton: { alignItems: "center", alignSelf: "flex-end", paddingTop: SPACING.medium },
 });

@@ -21,8 +21,8 @@ import { formatCurrency, formatKilometers, getLocalizedText } from "../../../uti
 import { getRideEndpoints } from "../../../utils/rides";
 import { getTripLeg } from "../../../utils/routeProgress";
 import { showErrorToast } from "../../../utils/toast";
+import { useOpenRideCancellation } from "../../ride/RideCancellationProvider";
 import ArrivalLinks from "./ArrivalLinks";
-import CancelRideButton from "./CancelRideButton";
 import CashDueCard from "./CashDueCard";
 import CompleteButton from "./CompleteButton";
 import LegSummary from "./LegSummary";
@@ -33,6 +33,14 @@ import RiderRow from "./RiderRow";
 import { useArrivalConfirmation } from "./useArrivalConfirmation";
 
 /** @import { DriverRide } from "../../../api/generated/types" */
+
+function CancelRideButton() {
+  const { t } = useTranslation("ride");
+  const openCancellation = useOpenRideCancellation();
+  return (
+    <Button title={t("cancel.confirm")} variant="dangerLink" isCompact onPress={openCancellation} />
+  );
+}
 
 /** `send` uploads the buffered fixes, reports the drop-off and resolves to `{ error }`. */
 function useFinalFareRequest(rideId) {
