@@ -40,7 +40,7 @@ test("acceptance check 2: 4.2 km is estimated at 220,000 LBP", async ({ api, ope
 
   await planRide(page, t);
 
-  await expect(findText(page, /^4\.2 km · \d+ min$/)).toBeVisible();
+  await expect(findText(page, / · 4\.2 km · \d+ min$/)).toBeVisible();
   await expect(findText(page, `220,000 ${t("units.currency")}`)).toBeVisible();
   await expect(findText(page, "Never more than 286,000 LBP")).toBeVisible();
 });
@@ -90,13 +90,13 @@ test("the pin picker chooses the point under the pin", async ({ api, openApp }) 
 
 test("a place saved by search is booked from Home", async ({ api, openApp }) => {
   const page = await openApp(await api.createUser());
-  await tapButton(page, "Work Add");
+  await tapButton(page, "Add work");
   await searchPlace(page, "Address", DESTINATION_SEARCH);
   await tapButton(page, "Save");
 
   await tapButton(page, "Work");
 
-  await expect(findButton(page, "Destination Beirut Arab University")).toBeVisible();
+  await expect(findRow(page, /^Destination Beirut Arab University/)).toBeVisible();
 });
 
 test("a saved place is renamed and moved with the pin in one edit", async ({ api, openApp }) => {

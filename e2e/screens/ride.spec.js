@@ -31,6 +31,7 @@ const LONG_DESTINATION_NAME = {
   ar: "المركز الطبي في الجامعة الأميركية في بيروت، شارع المعماري",
 };
 const NEARBY_DESTINATION = { ...PICKUP, lng: PICKUP.lng + 0.005 };
+const NEW_DESTINATION = { lat: 33.8745, lng: 35.497 };
 const HISTORY_PATTERN = "**/rides";
 
 /** Opens a rider's app on a ride at `stage`. Resolves to `{ rider, driver, ride, page }`. */
@@ -85,6 +86,24 @@ describeEachLanguage(() => {
 
     await page.getByRole("radio", { name: t("ride:rating.stars", { count: 4 }) }).click();
     await captureScreen(page, "trip-receipt-rating");
+  });
+
+  test("the live ride follows a new route", async ({ api, openApp, captureWithText, t }) => {
+    const { rider, driver, ride, page } = await openLiveRide(
+      { api, openApp, t },
+      "in_progress",
+      "Karim",
+    );
+    await driveRoute(driver, ride.route.slice(0, ride.route.length / 2));
+
+    const { maxFareLbp } = await rider.post(`/rides/${ride.id}/destination`, {
+      destination: NEW_DESTINATION,
+    });
+    await driver.post(`/rides/${ride.id}/destination/acknowledge`, { destinationChangeCount: 1 });
+
+    await captureWithText(page, "trip-rerouted", "ride:live.fareCap", {
+      amount: t("units.amount", { amount: maxFareLbp.toLocaleString("en-US") }),
+    });
   });
 
   test("receipts with the estimate and the minimum", async ({ api, openApp, captureScreen, t }) => {
@@ -263,7 +282,7 @@ describeEachLanguage(() => {
 
     await findRow(page, t("ride:history.statuses.active")).click();
 
-    await captureWithText(page, "trip-detail-left", "ride:detail.left");
+    await captureWithText(page, "trip-detail-left", "ride:detail.left.rider");
   });
 
   test("a new driver's history is empty", async ({ api, openApp, captureScreen, t }) => {
