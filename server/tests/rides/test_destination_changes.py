@@ -2,6 +2,7 @@ import pytest
 
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
+from tests.helpers.clock import advance_clock
 from tests.helpers.trips import (
     DAMASCUS,
     drive_route,
@@ -110,6 +111,23 @@ def test_completion_without_count_bills_acknowledged_estimate(ride):
     assert change_destination(ride).json["acknowledgedFareLbp"] == acknowledged_fare_lbp
 
     assert post_as_driver(ride, "complete").json["finalFareLbp"] == acknowledged_fare_lbp
+
+
+def test_leaving_bills_estimate_on_driver_phone(ride):
+    change_destination(ride)
+    advance_clock(minutes=14)
+
+    post_as_rider(ride, "leave")
+
+    assert fetch_ride(ride, ride.rider)["finalFareLbp"] == FIRST_FARE_LBP
+
+
+def test_leaving_withdraws_change_that_driver_has_not_received(ride):
+    change_destination(ride)
+
+    post_as_rider(ride, "leave")
+
+    assert not upload_locations(ride.driver.user).json["hasNewDestination"]
 
 
 def test_ending_deletes_earlier_destinations(ride):

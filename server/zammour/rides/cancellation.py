@@ -10,6 +10,7 @@ from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
 from zammour.rides.billing import set_partial_fare
+from zammour.rides.destination_changes import discard_unacknowledged_changes
 from zammour.rides.driver_requests import continue_search, expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
 from zammour.rides.ending import end_ride
@@ -70,6 +71,7 @@ def leave_ride(ride_id: UUID, rider: User) -> Ride:
         ride.rider_left_at = get_now()
         if ride.final_fare_lbp is None:
             ride.dropped_off_at = ride.rider_left_at
+            discard_unacknowledged_changes(ride)
             set_partial_fare(ride, ride.rider_left_at)
         invalidate_assignment(ride.driver_id)
         notify_rider_left(ride)

@@ -72,10 +72,17 @@ def acknowledge_destination(ride_id: UUID, driver: User, destination_change_coun
 
 
 def restore_acknowledged_quote(ride: Ride) -> None:
-    """Undo the changes that the driver's phone has not received."""
+    """Restore the last destination and estimate that the driver's phone has received."""
     for quote in ride.replaced_quotes:
         if quote.change_count == ride.acknowledged_change_count:
             _copy_quote(quote, ride)
+            ride.reroute = None
+
+
+def discard_unacknowledged_changes(ride: Ride) -> None:
+    """Like restore_acknowledged_quote, for an open ride whose driver must not be alerted later."""
+    restore_acknowledged_quote(ride)
+    ride.destination_change_count = ride.acknowledged_change_count
 
 
 def _copy_quote(source: Ride | ReplacedQuote, target: Ride | ReplacedQuote) -> None:
