@@ -86,9 +86,9 @@ export function SafetyIllustration({ width }) {
 }
 
 /** A name card under festive bunting. */
-export function WelcomeIllustration({ width }) {
+export function WelcomeIllustration() {
   return (
-    <ArchFrame width={width}>
+    <ArchFrame>
       <Landscape />
       <Path d="M40 44q135 64 270 0" fill="none" stroke={ART_COLORS.wood} strokeWidth="3" />
       <Path d="M74 58l30 9-23 25zM202 75l31-5-11 32z" fill={ART_COLORS.roof} />
@@ -107,9 +107,9 @@ export function WelcomeIllustration({ width }) {
 }
 
 /** A padlock beside a parked tuk-tuk. */
-export function LockedIllustration({ width }) {
+export function LockedIllustration() {
   return (
-    <ArchFrame width={width}>
+    <ArchFrame>
       <Landscape />
       <G transform="translate(14 181) scale(.52)">
         <TukTukShape color="white" />

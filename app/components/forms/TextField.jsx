@@ -20,7 +20,6 @@ export default function TextField({
   isInvalid = Boolean(error),
   prefix,
   suffix,
-  onFocus,
   onBlur,
   ...inputProps
 }) {
@@ -41,11 +40,6 @@ export default function TextField({
     return { borderColor: colors.border, backgroundColor: colors.panel };
   }
 
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
   function handleBlur(event) {
     setIsFocused(false);
     onBlur?.(event);
@@ -58,7 +52,7 @@ export default function TextField({
         {prefix}
         <Input
           label={label}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && [styles.multiline, { lineHeight }]]}
           {...inputProps}

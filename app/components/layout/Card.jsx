@@ -5,7 +5,6 @@ import Touchable from "../buttons/Touchable";
 
 const VARIANTS = {
   outlined: { background: "surface", border: "border" },
-  selected: { background: "surface", border: "brand" },
   panel: { background: "panel", border: "panel" },
   tinted: { background: "brandFill", border: "brandFill" },
 };

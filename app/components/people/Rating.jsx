@@ -4,7 +4,7 @@ import Icon from "../text/Icon";
 import Text from "../text/Text";
 
 /** A driver's average rating, or "New" when `rating` is null. */
-export default function Rating({ rating, variant = "secondary", weight }) {
+export default function Rating({ rating }) {
   const { t } = useTranslation();
   const value = rating?.toFixed(1);
   return (
@@ -15,7 +15,7 @@ export default function Rating({ rating, variant = "secondary", weight }) {
       gap="tiny"
     >
       {Boolean(rating) && <Icon name="star" size={14} color="warning" />}
-      <Text variant={variant} weight={weight} color="text">
+      <Text variant="secondary" color="text">
         {value ?? t("newDriver")}
       </Text>
     </Row>

@@ -15,18 +15,12 @@ const CARET_OFFSET = 72;
  * A screen without a full-size map. `header` holds ScreenHeader's props, and `footer` stays above
  * the keyboard. Pass `isScrollable={false}` when the content is a list, which pads itself.
  */
-export default function Screen({
-  header,
-  footer,
-  background = "surface",
-  isScrollable = true,
-  children,
-}) {
+export default function Screen({ header, footer, isScrollable = true, children }) {
   const { colors } = useTheme();
   const bottomPadding = useBottomPadding();
   const [footerHeight, measureFooter] = useLayoutHeight();
   const [hasOverflow, scrollProps] = useScrollOverflow();
-  const backgroundColor = colors[background];
+  const backgroundColor = colors.surface;
 
   return (
     <View style={[styles.fill, { backgroundColor }]}>

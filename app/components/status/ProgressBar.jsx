@@ -3,7 +3,7 @@ import { RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 /** `fraction` runs from 0 to 1. Without a `label` the bar is decorative. */
-export default function ProgressBar({ fraction, color = "brand", label, isThick, style }) {
+export default function ProgressBar({ fraction, label, isThick, style }) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
@@ -16,7 +16,7 @@ export default function ProgressBar({ fraction, color = "brand", label, isThick,
       aria-valuenow={percent}
       style={[styles.track, isThick && styles.thick, { backgroundColor: colors.track }, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.brand }]} />
     </View>
   );
 }
