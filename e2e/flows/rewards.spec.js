@@ -41,12 +41,12 @@ test("acceptance check 7: only a friend's first ride earns the inviter 50 points
   const inviterPage = await openApp(inviter);
   await tapButton(inviterPage, "0 points");
   await tapButton(inviterPage, "Share");
-  const inviteCode = (await readHandoff(inviterPage, "share")).split(" ").at(-1);
+  const invitation = await readHandoff(inviterPage, "share");
 
   const friendPage = await openApp();
   await tapButton(friendPage, "Skip");
   await signIn(friendPage, t, api);
-  await registerUser(friendPage, t, { name: "Nour Hamdan", inviteCode });
+  await registerUser(friendPage, t, { name: "Nour Hamdan", inviteCode: invitation });
   await findButton(friendPage, "0 points").waitFor();
   const token = await friendPage.evaluate(() => localStorage.getItem("sessionToken"));
   const friend = new ApiClient(api.url, { token });

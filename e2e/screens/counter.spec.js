@@ -25,13 +25,6 @@ const MEMBER_NAMES = {
 const UNKNOWN_TOKEN = "7KQ4M9XD2HTW";
 const NO_STORE_RESPONSE = { status: 403, json: { error: { code: "no_counter_store" } } };
 
-/** Advances the clock to the next day's 09:00 UTC, far from midnight in Beirut. */
-async function advanceToNextMidday(api) {
-  const now = new Date(await api.getServerTime());
-  const middayMs = Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), now.getUTCDate() + 1, 9);
-  await api.advanceClock((middayMs - now) / 1000);
-}
-
 /** Resolves to `{ member, gift, reservation }`, reserved at the gift's first pickup store. */
 async function createReservation(api, language) {
   const member = await api.createUser({ name: MEMBER_NAMES[language], pointsBalance: 400 });
@@ -124,8 +117,8 @@ describeEachLanguage(() => {
     language,
     t,
   }) => {
-    // The handover list empties at midnight.
-    await advanceToNextMidday(api);
+    // The handover list empties at midnight in Beirut.
+    await api.advanceClockToUtcHour(9);
     const { member, reservation } = await createReservation(api, language);
     const page = await openScanner({ api, openApp, t }, reservation.storeId);
     await scanCode(page, reservation.qrToken);

@@ -1,6 +1,7 @@
 import {
   addPhoto,
   createApplicant,
+  createApprovedDriver,
   downloadSpecimenPhotos,
   findInput,
   getApplication,
@@ -8,12 +9,6 @@ import {
 import { confirmDialog, openConsole } from "../support/console.js";
 import { findRow, findText, openMenuEntry, tapButton } from "../support/controls.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-
-async function createApprovedDriver(api, licenceValidDays) {
-  const { applicant, application } = await createApplicant(api);
-  await api.post(`/dev/applications/${application.id}/review`, { licenceValidDays });
-  return applicant;
-}
 
 describeEachLanguage(() => {
   test("a driver renews an expiring licence, and a reviewer approves it", async ({

@@ -1,3 +1,4 @@
+import { createApprovedDriver } from "../support/application.js";
 import { openConsole, replyToTicket } from "../support/console.js";
 import {
   findButton,
@@ -12,7 +13,14 @@ import { readHandoff, setOffline } from "../support/device.js";
 import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { openSos } from "../support/help.js";
-import { advanceRide, createRide, driveRoute, moveDriver, PICKUP } from "../support/rides.js";
+import {
+  advanceRide,
+  createRide,
+  driveRoute,
+  moveDriver,
+  PICKUP,
+  sendFix,
+} from "../support/rides.js";
 
 const CONTACT_NAMES = { en: "Mama", ar: "ماما" };
 const CONVERSATIONS = {
@@ -119,7 +127,7 @@ describeEachLanguage(() => {
     for (let elapsedSeconds = 0; elapsedSeconds <= 600; elapsedSeconds += 40) {
       await moveDriver(driver, PICKUP, 40);
     }
-    await api.post("/dev/periodic-tasks");
+    await api.runPeriodicTasks();
 
     const page = await openApp(rider);
 
@@ -134,10 +142,7 @@ describeEachLanguage(() => {
     captureScreen,
     t,
   }) => {
-    const driver = await api.createUser({ name: "Karim Haddad" });
-    const { id } = await api.post("/dev/applications", { userId: driver.user.id });
-    await api.post(`/dev/applications/${id}/review`, {});
-    const page = await openApp(driver);
+    const page = await openApp(await createApprovedDriver(api));
     await waitUntilTappable(findRow(page, t("help:photo.question")));
     await captureScreen(page, "safety-photo-prompt");
     await findRow(page, t("help:photo.question")).click();
@@ -146,6 +151,23 @@ describeEachLanguage(() => {
 
     await expect(page.locator("img[src*=driver-photos]")).toBeVisible();
     await captureScreen(page, "safety-photo-shown");
+  });
+
+  test("a ride at night suggests sharing it", async ({ api, openApp, captureScreen, t }) => {
+    await api.advanceClockToUtcHour(21);
+    const driver = await createApprovedDriver(api);
+    await driver.put("/driver/photo-consent", { hasPhotoConsent: true });
+    await driver.put("/driver/status", { status: "online" });
+    await sendFix(driver, PICKUP);
+    const { rider } = await createRide(api, "in_progress", { driver });
+    const page = await openApp(rider);
+    const suggestion = findRow(page, t("help:contacts.nightHint"));
+    await waitUntilTappable(suggestion);
+    await captureScreen(page, "safety-night-suggestion");
+
+    await suggestion.click();
+
+    expect(await readHandoff(page, "share")).toContain("/t/");
   });
 
   test("one star offers reasons", async ({ api, openApp, captureScreen, t }) => {

@@ -54,6 +54,13 @@ export class ApiClient {
     return (await this.post("/dev/clock", { advanceSeconds })).now;
   }
 
+  /** Moves the server's clock to `hour` o'clock UTC on the next day. */
+  async advanceClockToUtcHour(hour) {
+    const now = new Date(await this.getServerTime());
+    const targetMs = Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), now.getUTCDate() + 1, hour);
+    await this.advanceClock((targetMs - now) / 1000);
+  }
+
   runPeriodicTasks() {
     return this.post("/dev/periodic-tasks");
   }

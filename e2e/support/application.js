@@ -105,6 +105,12 @@ export async function createApplicant(api, fields) {
   return { applicant, application };
 }
 
+export async function createApprovedDriver(api, licenceValidDays) {
+  const { applicant, application } = await createApplicant(api);
+  await api.post(`/dev/applications/${application.id}/review`, { licenceValidDays });
+  return applicant;
+}
+
 export async function downloadSpecimenPhotos(api) {
   return downloadPhotos((await createApplicant(api, { isDraft: true })).applicant);
 }
