@@ -28,7 +28,7 @@ import { isolateText, truncateText } from "../../utils/text";
 import FareSummary from "./FareSummary";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
 import { useSavedPlaceAt } from "./saved/savedPlaces";
-import { editEndpoint } from "./tripNavigation";
+import { useEditEndpoint } from "./tripNavigation";
 import { useEstimate } from "./useEstimate";
 import { useLongTripConfirmation } from "./useLongTripConfirmation";
 
@@ -105,6 +105,7 @@ export default function EstimateScreen({ navigation, route }) {
   const { pickup, destination, details } = route.params;
   const savedNote = useSavedPlaceAt(pickup)?.note;
   const trip = { pickup, destination, details: { pickupNote: savedNote, ...details } };
+  const editEndpoint = useEditEndpoint(trip);
   const confirmTrip = useLongTripConfirmation();
   const isOnline = useSelector(selectIsOnline);
   const isPaused = Boolean(useConfig().pauseMessage);
@@ -164,10 +165,7 @@ export default function EstimateScreen({ navigation, route }) {
       }
       footer={
         !isBookable ? (
-          <Button
-            title={t("change.trip")}
-            onPress={() => editEndpoint(navigation, trip, invalidField)}
-          />
+          <Button title={t("change.trip")} onPress={() => editEndpoint(invalidField)} />
         ) : (
           <Button
             title={t(isOnline ? "estimate.submit" : "connectToBook")}
@@ -177,7 +175,7 @@ export default function EstimateScreen({ navigation, route }) {
         )
       }
     >
-      <EditableEndpoints trip={trip} onEdit={(field) => editEndpoint(navigation, trip, field)} />
+      <EditableEndpoints trip={trip} onEdit={editEndpoint} />
       <Divider />
       {renderFare()}
       <BookingPauseNotice />

@@ -44,6 +44,16 @@ test("a booking from a saved place carries its note", async () => {
   ]);
 });
 
+test("a saved place's note does not move to another pickup", async () => {
+  await openEstimate();
+  fireEvent.press(screen.getByHintText("Change pickup"));
+
+  fireEvent.press(await screen.findByLabelText("Swap pickup and destination"));
+  await tapText("See the fare");
+
+  expect(await screen.findByText("Note for the driver")).toBeOnTheScreen();
+});
+
 test("a new note is stored with the pickup's saved place", async () => {
   const route = `PUT /me/saved-places/${HOME.id}`;
   harness.server.setResponse(route, HOME);

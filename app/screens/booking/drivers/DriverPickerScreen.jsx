@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, useTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
@@ -20,7 +19,7 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useConfig } from "../../../hooks/useConfig";
 import { formatCurrency } from "../../../utils/format";
 import { showErrorToast } from "../../../utils/toast";
-import { editEndpoint } from "../tripNavigation";
+import { useEditEndpoint } from "../tripNavigation";
 import { buildTripBody, useEstimate } from "../useEstimate";
 import DriverList from "./DriverList";
 import DriverMarkers from "./DriverMarkers";
@@ -81,7 +80,7 @@ function useRideRequest(trip, estimateQuery) {
 /** `onRetry` returns a promise, during which its button shows progress. */
 function NoDriversActions({ trip, onRetry }) {
   const { t } = useTranslation("booking");
-  const navigation = useNavigation();
+  const editEndpoint = useEditEndpoint(trip);
   const [isRetrying, startRetry] = useTransition();
   return (
     <>
@@ -93,7 +92,7 @@ function NoDriversActions({ trip, onRetry }) {
       <Button
         title={t("change.pickup")}
         variant="secondary"
-        onPress={() => editEndpoint(navigation, trip, "pickup")}
+        onPress={() => editEndpoint("pickup")}
       />
     </>
   );
