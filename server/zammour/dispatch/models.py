@@ -58,7 +58,7 @@ class Offer(StateMachine, Entity):
     TRANSITIONS = OFFER_TRANSITIONS
 
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("driver_profiles.user_id"))
-    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
     delivery_id: Mapped[UUID | None] = mapped_column(ForeignKey("delivery_orders.id"), index=True)
     state: Mapped[OfferState] = mapped_column(default=OfferState.PENDING)
     expires_at: Mapped[datetime]

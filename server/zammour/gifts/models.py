@@ -94,7 +94,7 @@ class Reservation(StateMachine, Entity):
 
     TRANSITIONS = RESERVATION_TRANSITIONS
 
-    gift_id: Mapped[UUID] = mapped_column(ForeignKey("gifts.id"))
+    gift_id: Mapped[UUID] = mapped_column(ForeignKey("gifts.id"), index=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     qr_token: Mapped[str] = mapped_column(unique=True)

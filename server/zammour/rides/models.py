@@ -109,6 +109,7 @@ class Ride(StateMachine, SilenceColumns, Entity):
         Index(None, "rider_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
+        Index(None, "next_ride_id", postgresql_where=text("next_ride_id IS NOT NULL")),
     )
     TRANSITIONS = RIDE_TRANSITIONS
 

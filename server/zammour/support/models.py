@@ -71,7 +71,7 @@ class Ticket(StateMachine, Entity):
     TRANSITIONS = TICKET_TRANSITIONS
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"))
+    ride_id: Mapped[UUID | None] = mapped_column(ForeignKey("rides.id"), index=True)
     delivery_order_id: Mapped[UUID | None] = mapped_column(ForeignKey("delivery_orders.id"))
     kind: Mapped[TicketKind] = mapped_column(default=TicketKind.HELP)
     # Empty unless `kind` is HELP.
