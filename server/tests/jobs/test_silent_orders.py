@@ -17,6 +17,7 @@ from tests.helpers.trips import (
 )
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
+from zammour.deliveries.cancellation import close_delivery
 from zammour.jobs.deadlines import apply_job_deadlines, list_flagged_jobs
 
 
@@ -110,6 +111,20 @@ def test_stored_completion_counts_after_order_is_closed(is_delivered):
 
     assert (body["state"], body["cancelReason"]) == ("delivered", None)
     assert datetime.fromisoformat(body["endedAt"]) == completed_at
+
+
+def test_stored_completion_counts_after_reviewer_cancels_unflagged_order():
+    order = close_delivery(create_delivery(state="picked_up").id, is_delivered=False)
+
+    assert post_to_delivery(order, order.driver.user, "complete").json["state"] == "delivered"
+
+
+def test_order_that_reviewer_cancels_before_pickup_cannot_be_completed():
+    order = close_delivery(create_delivery(state="assigned").id, is_delivered=False)
+
+    response = post_to_delivery(order, order.driver.user, "complete")
+
+    assert get_error(response) == (409, "invalid_transition")
 
 
 @pytest.mark.parametrize(

@@ -196,13 +196,20 @@ def test_stored_completion_corrects_end_time_of_timed_out_ride():
     assert datetime.fromisoformat(body["endedAt"]) == completed_at
 
 
-def test_stored_completion_counts_after_reviewer_cancels_flagged_ride():
-    ride = create_silent_ride("in_progress", minutes=20)
+@pytest.mark.parametrize("silent_minutes", [2, 20])
+def test_stored_completion_counts_after_reviewer_cancels_started_ride(silent_minutes):
+    ride = create_silent_ride("in_progress", minutes=silent_minutes)
     close_ride(ride.id, is_completed=False)
 
     body = post_as_driver(ride, "complete").json
 
     assert (body["state"], body["cancelledBy"]) == ("completed", None)
+
+
+def test_ride_that_reviewer_cancels_before_start_cannot_be_completed():
+    ride = close_ride(create_ride(state="arriving").id, is_completed=False)
+
+    assert get_error(post_as_driver(ride, "complete")) == (409, "invalid_transition")
 
 
 def test_ride_cancelled_before_start_cannot_be_completed():

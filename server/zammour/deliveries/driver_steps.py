@@ -64,11 +64,11 @@ def pick_up_delivery(delivery_id: UUID, driver: User) -> DeliveryOrder:
 def complete_delivery(
     delivery_id: UUID, driver: User, completed_at: datetime | None = None
 ) -> DeliveryOrder:
-    """Record the courier's completion, also of an order that was closed while it was flagged."""
+    """Record the courier's completion, also of an order that was closed after its pickup."""
     order = _lock_assigned_order(delivery_id, driver)
     completed_at = clamp_completion_time(completed_at, order.picked_up_at)
     if order.state != DeliveryState.DELIVERED:
-        was_closed = order.is_flagged and order.cancel_reason == DeliveryCancelReason.CLOSED
+        was_closed = order.picked_up_at and order.cancel_reason == DeliveryCancelReason.CLOSED
         # A store that has the package back is owed no cash for it.
         if not was_closed or order.settled_at:
             require_job_state(order, DeliveryState.PICKED_UP)

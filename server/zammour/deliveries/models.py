@@ -92,7 +92,7 @@ DELIVERY_TRANSITIONS = {
     },
     DeliveryState.PICKED_UP: {DeliveryState.DELIVERED, DeliveryState.CANCELLED},
     # The store sends an order again after no driver was found, or the phone's stored completion
-    # arrives after the flagged order was closed.
+    # arrives after the picked-up order was closed.
     DeliveryState.CANCELLED: {DeliveryState.SEARCHING, DeliveryState.DELIVERED},
 }
 

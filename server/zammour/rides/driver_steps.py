@@ -18,7 +18,7 @@ from zammour.rides.billing import clear_final_fare, set_final_fare
 from zammour.rides.destination_changes import restore_acknowledged_quote
 from zammour.rides.ending import end_ride
 from zammour.rides.metering import measure_ride_distance
-from zammour.rides.models import Ride, RideActor, RideState
+from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import notify_ride_participants, publish_ride
 from zammour.rides.point_holds import award_or_hold_points, is_implausible
 from zammour.rides.queries import lock_ride_as
@@ -97,7 +97,8 @@ def complete_ride(
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
     completed_at = clamp_completion_time(completed_at, ride.started_at)
     if ride.state != RideState.COMPLETED:
-        if not ride.is_flagged:
+        was_closed = ride.started_at and ride.cancel_reason == RideCancelReason.CLOSED
+        if not was_closed:
             require_job_state(ride, RideState.IN_PROGRESS)
         ride.cancelled_by = ride.cancel_reason = None
         if destination_change_count is not None and ride.final_fare_lbp is None:

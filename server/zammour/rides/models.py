@@ -83,7 +83,7 @@ RIDE_TRANSITIONS = {
     RideState.ARRIVING: {RideState.IN_PROGRESS, RideState.CANCELLED},
     # Only a reviewer cancels a ride in progress.
     RideState.IN_PROGRESS: {RideState.COMPLETED, RideState.CANCELLED},
-    # The phone's stored completion arrives after a reviewer cancelled the flagged ride.
+    # The phone's stored completion arrives after a reviewer cancelled the started ride.
     RideState.CANCELLED: {RideState.COMPLETED},
 }
 

@@ -63,7 +63,7 @@
         _("Cancel this ride?"),
         url_for("console.rides.close_ride", ride_id=ride.id, outcome="cancel", ticket_id=ticket_id)
       ) %}
-        <p>{{ _("The ride ends with no fare and no points.") }}</p>
+        <p>{{ _("The ride ends with no fare and no points, unless the driver completes it while offline.") }}</p>
       {% endcall %}
       {% if ride.state == "in_progress" %}
         {% call forms.render_confirmed_action(
