@@ -15,6 +15,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token
+from zammour.dispatch.models import JobType
 from zammour.dispatch.progress import DriverPosition, find_driver_position
 from zammour.dispatch.silence import SilenceColumns
 from zammour.dispatch.stored_routes import RouteType
@@ -115,6 +116,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
             "collect_amount_lbp IS NULL OR collect_amount_usd_cents IS NULL", name="one_currency"
         ),
     )
+    JOB_TYPE = JobType.DELIVERY
     TRANSITIONS = DELIVERY_TRANSITIONS
 
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
@@ -200,6 +202,10 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
         if self.resent_at and self.resent_at > datetime.fromisoformat(latest["unassigned_at"]):
             return None
         return UnassignmentReason(latest["reason"])
+
+    @property
+    def pickup(self) -> Coordinate:
+        return self.store.coordinate
 
     @property
     def destination(self) -> Coordinate | None:

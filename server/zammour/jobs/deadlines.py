@@ -13,11 +13,10 @@ from zammour.core.storage.transactions import count_rows
 from zammour.deliveries import queries as delivery_queries
 from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
+from zammour.jobs.handlers import Job
 from zammour.rides import queries as ride_queries
 from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.models import Ride
-
-type Job = Ride | DeliveryOrder
 
 
 @shared_task

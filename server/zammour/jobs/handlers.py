@@ -6,16 +6,23 @@ from typing import Any
 from uuid import UUID
 
 from zammour.accounts.models import User
+from zammour.core.coordinates import Coordinate
 from zammour.deliveries.driver_steps import decline_delivery
+from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import publish_delivery
 from zammour.deliveries.offering import build_delivery_assignment, build_delivery_request
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import JobType, Offer, OfferState
 from zammour.dispatch.offers import find_open_offer
+from zammour.jobs.summaries import JobSummary, summarize_delivery, summarize_ride
 from zammour.rides.cancellation import decline_ride
+from zammour.rides.metering import fetch_driven_path
+from zammour.rides.models import Ride
 from zammour.rides.notifications import publish_ride
 from zammour.rides.offering import build_ride_assignment, build_ride_request
+
+type Job = Ride | DeliveryOrder
 
 
 @dataclass(frozen=True)
@@ -24,12 +31,26 @@ class JobHandler[JobT]:
     build_assignment: Callable[[JobT], Assignment]
     decline_job: Callable[[UUID, User], JobT]
     publish_job: Callable[[JobT], None]
+    summarize_job: Callable[[JobT, UUID], JobSummary]
+    fetch_driven_path: Callable[[JobT], list[Coordinate]]
 
 
 JOB_HANDLERS: Mapping[JobType, JobHandler[Any]] = {
-    JobType.RIDE: JobHandler(build_ride_request, build_ride_assignment, decline_ride, publish_ride),
+    JobType.RIDE: JobHandler(
+        build_request=build_ride_request,
+        build_assignment=build_ride_assignment,
+        decline_job=decline_ride,
+        publish_job=publish_ride,
+        summarize_job=summarize_ride,
+        fetch_driven_path=fetch_driven_path,
+    ),
     JobType.DELIVERY: JobHandler(
-        build_delivery_request, build_delivery_assignment, decline_delivery, publish_delivery
+        build_request=build_delivery_request,
+        build_assignment=build_delivery_assignment,
+        decline_job=decline_delivery,
+        publish_job=publish_delivery,
+        summarize_job=summarize_delivery,
+        fetch_driven_path=lambda _order: [],  # An order stores no trace.
     ),
 }
 

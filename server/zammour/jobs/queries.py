@@ -10,6 +10,7 @@ from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
 from zammour.drivers.models import DriverProfile
+from zammour.jobs.handlers import Job
 from zammour.rides.models import Ride
 
 
@@ -17,7 +18,7 @@ class OpenJob(NamedTuple):
     """A pending or accepted offer, with the job that it refers to."""
 
     offer: Offer
-    job: Ride | DeliveryOrder
+    job: Job
 
 
 def fetch_open_jobs(user_ids: Sequence[UUID]) -> dict[UUID, OpenJob | None]:

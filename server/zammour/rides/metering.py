@@ -63,6 +63,13 @@ def measure_driven_route(ride: Ride) -> Route | None:
     return Route(measurement.meters, duration_seconds, measurement.path, is_approximate=False)
 
 
+def fetch_driven_path(ride: Ride) -> list[Coordinate]:
+    """Return the billed path or, before the drop-off, the trace so far."""
+    if ride.started_at is None:
+        return []
+    return ride.driven_path or [fix.coordinate for fix in fetch_plausible_fixes(ride)]
+
+
 def fetch_plausible_fixes(ride: Ride) -> list[Fix]:
     """Return the ride's trace so far, in order, without jumps and spoofed positions."""
     assert ride.started_at, f"Ride {ride.id} in state {ride.state} has not started"

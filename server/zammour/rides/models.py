@@ -13,6 +13,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
+from zammour.dispatch.models import JobType
 from zammour.dispatch.progress import DriverPosition, find_driver_position
 from zammour.dispatch.silence import SilenceColumns
 from zammour.dispatch.stored_routes import PathType, RouteType
@@ -111,6 +112,7 @@ class Ride(StateMachine, SilenceColumns, Entity):
         Index(None, "driver_id", "ended_at"),
         Index(None, "next_ride_id", postgresql_where=text("next_ride_id IS NOT NULL")),
     )
+    JOB_TYPE = JobType.RIDE
     TRANSITIONS = RIDE_TRANSITIONS
 
     rider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

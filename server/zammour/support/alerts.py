@@ -13,10 +13,11 @@ from zammour.core.http.rate_limits import build_rate_limit_error
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row, lock_row, select_for_update
+from zammour.jobs.handlers import Job
 from zammour.support.escalation import ESCALATION_DELAY
 from zammour.support.models import ALERT_LIFETIME, Ticket, TicketKind
 from zammour.support.notifications import publish_ticket
-from zammour.support.ticket_jobs import Job, find_active_job, resolve_job
+from zammour.support.ticket_jobs import find_active_job, resolve_job
 
 # Within ALERT_LIFETIME. Each alert can cause text messages at the operator's cost.
 MAX_RECENT_ALERTS = 10

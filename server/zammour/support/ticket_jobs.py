@@ -1,57 +1,24 @@
 """The rides and orders that a ticket can refer to."""
 
-from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import defer, joinedload
 
 from zammour.accounts.models import User
-from zammour.core.locales import LocalizedText
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.queries import get_delivery
-from zammour.dispatch.models import JobType
-from zammour.geo.places.reverse_geocoding import describe_area
+from zammour.jobs.handlers import JOB_HANDLERS, Job
+from zammour.jobs.summaries import JobSummary
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
 from zammour.rides.queries import build_participant_condition, get_ride
 
 RECENT_JOB_COUNT = 20
 
-Job = Ride | DeliveryOrder
-
-
-@dataclass(frozen=True)
-class JobSummary:
-    type: JobType
-    id: UUID
-    state: str
-    driver_name: str | None
-    fare_lbp: int | None
-    created_at: datetime
-    ended_at: datetime | None
-    destination_name: LocalizedText | None = None
-    order_number: int | None = None
-
 
 def summarize_job(job: Job, viewer_id: UUID) -> JobSummary:
-    driver_name = job.driver.user.name if job.driver else None
-    times = (job.created_at, job.ended_at)
-    if isinstance(job, DeliveryOrder):
-        return JobSummary(
-            JobType.DELIVERY,
-            job.id,
-            job.state,
-            driver_name,
-            job.fee_lbp,
-            *times,
-            order_number=job.number,
-        )
-    # A ticket outlasts its ride, so the driver gets only the destination's area.
-    name = describe_area(job.destination) if job.driver_id == viewer_id else job.destination_name
-    fare_lbp = job.final_fare_lbp or job.est_fare_lbp
-    return JobSummary(JobType.RIDE, job.id, job.state, driver_name, fare_lbp, *times, name)
+    return JOB_HANDLERS[job.JOB_TYPE].summarize_job(job, viewer_id)
 
 
 def resolve_job(user: User, ride_id: UUID | None, delivery_id: UUID | None) -> Job | None:

@@ -12,7 +12,7 @@ from zammour.core.storage.transactions import get_row
 from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.progress import is_off_route
 from zammour.drivers.live_positions import load_tracks
-from zammour.rides.metering import fetch_plausible_fixes
+from zammour.jobs.handlers import JOB_HANDLERS, Job
 from zammour.rides.models import Ride
 from zammour.web.console.access import require_reviewer
 
@@ -42,22 +42,22 @@ def show_delivery_map(delivery_id: UUID) -> dict[str, Any]:
     return build_job_map(order, is_live=order.ended_at is None)
 
 
-def build_job_map(job: Ride | DeliveryOrder, *, is_live: bool) -> dict[str, Any]:
+def build_job_map(job: Job, *, is_live: bool) -> dict[str, Any]:
     """With `is_live`, the map shows the driver's position and keeps polling."""
-    start = job.pickup if isinstance(job, Ride) else Coordinate(job.store.lat, job.store.lng)
+    driven_path = JOB_HANDLERS[job.JOB_TYPE].fetch_driven_path(job)
     position = find_vehicle_position(job) if is_live else None
     return {
         "isLive": is_live,
-        "start": start._asdict(),
+        "start": job.pickup._asdict(),
         "end": job.destination and job.destination._asdict(),
         "plannedRoute": [point._asdict() for point in job.trip.path] if job.trip else [],
-        "drivenRoute": [point._asdict() for point in _get_driven_path(job)],
+        "drivenRoute": [point._asdict() for point in driven_path],
         "vehicle": position and {**position.coordinate._asdict(), "heading": position.heading},
         "vehicleColour": job.driver and job.driver.vehicle_colour,
     }
 
 
-def find_vehicle_position(job: Ride | DeliveryOrder) -> MapPosition | None:
+def find_vehicle_position(job: Job) -> MapPosition | None:
     """Return the driver's live position or, without Redis, its last stored copy."""
     driver = job.driver
     if driver is None:
@@ -77,10 +77,3 @@ def find_vehicle_position(job: Ride | DeliveryOrder) -> MapPosition | None:
     if driver.last_lat is None or driver.last_lng is None or driver.last_seen_at is None:
         return None
     return MapPosition(Coordinate(driver.last_lat, driver.last_lng), driver.last_seen_at)
-
-
-def _get_driven_path(job: Ride | DeliveryOrder) -> list[Coordinate]:
-    """Only a ride stores a trace."""
-    if not isinstance(job, Ride) or job.started_at is None:
-        return []
-    return job.driven_path or [fix.coordinate for fix in fetch_plausible_fixes(job)]

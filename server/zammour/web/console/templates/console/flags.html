@@ -1,4 +1,4 @@
-{# Each item, and `job`, is a ride or an order. Only a ride has a `rider_id`. #}
+{# Each item, and `job`, is a ride or an order. Each JobType has a partial of its name. #}
 {% extends "console/layouts/list_detail.html" %}
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
@@ -7,7 +7,7 @@
   {% call lists.render_item(
     url_for(".show_flags", job_id=item.id),
     item.driver.user | format_user_name,
-    _("Ride") if item.rider_id else _("Order %(number)s", number=item.number),
+    {"ride": _("Ride"), "delivery": _("Order %(number)s", number=item.number)}[item.JOB_TYPE],
     item == job,
     item.driver_silent_since,
     user=item.driver.user
@@ -19,11 +19,7 @@
   {% if job.is_flagged and not job.ended_at %}
     {{ display.render_notice("warning", _("The driver's phone has been offline since %(time)s.", time=job.driver_silent_since | format_datetime)) }}
   {% endif %}
-  {% if job.rider_id %}
-    {% with ride = job %}{% include "console/partials/ride.html" %}{% endwith %}
-  {% else %}
-    {% with order = job %}{% include "console/partials/delivery.html" %}{% endwith %}
-  {% endif %}
+  {% with ride = job, order = job %}{% include "console/partials/%s.html" % job.JOB_TYPE %}{% endwith %}
 {% endblock %}
 
 {% block empty_state %}

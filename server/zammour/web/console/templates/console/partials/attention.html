@@ -13,13 +13,16 @@
     none, "alert-circle", "danger", _("The background worker is silent"), _("Orders find no driver until it is restarted.")
   ) if is_worker_silent }}
   {% if silent_jobs %}
+    {% set job = silent_jobs[0] %}
+    {% set urls_by_job_type = {
+      "ride": url_for("console.rides.show_ride", ride_id=job.id),
+      "delivery": url_for("console.deliveries.show_delivery", delivery_id=job.id),
+    } %}
     {{ lists.render_link_item(
-      url_for("console.flags.show_flags", job_id=silent_jobs[0].id) if silent_jobs[0].is_flagged
-        else url_for("console.rides.show_ride", ride_id=silent_jobs[0].id) if silent_jobs[0].rider_id
-        else url_for("console.deliveries.show_delivery", delivery_id=silent_jobs[0].id),
+      url_for("console.flags.show_flags", job_id=job.id) if job.is_flagged else urls_by_job_type[job.JOB_TYPE],
       "holds", "warning",
       ngettext("%(num)s silent job", "%(num)s silent jobs", silent_jobs | length),
-      _("Last position:") ~ " " ~ silent_jobs[0].driver_silent_since | format_relative_time
+      _("Last position:") ~ " " ~ job.driver_silent_since | format_relative_time
     ) }}
   {% endif %}
   {{ lists.render_link_item(
