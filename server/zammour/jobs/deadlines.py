@@ -21,7 +21,7 @@ from zammour.rides.models import Ride
 
 @shared_task
 def apply_job_deadlines() -> None:
-    _refresh_open_jobs()
+    refresh_open_jobs()
 
 
 def apply_user_deadlines(user: User) -> None:
@@ -34,7 +34,7 @@ def apply_user_deadlines(user: User) -> None:
 
 def list_silent_jobs() -> list[Job]:
     """Return the open jobs whose driver is silent, longest silence first."""
-    silent_jobs = [job for job in _refresh_open_jobs() if job.driver_silent_since]
+    silent_jobs = [job for job in refresh_open_jobs() if job.driver_silent_since]
     return sorted(silent_jobs, key=attrgetter("driver_silent_since"))
 
 
@@ -49,7 +49,7 @@ def count_flagged_jobs() -> int:
     return sum(count_rows(model, model.is_flagged & model.ended_at.is_(None)) for model in models)
 
 
-def _refresh_open_jobs() -> list[Job]:
+def refresh_open_jobs() -> list[Job]:
     """Apply the deadlines of every open job, and return the jobs that remain open."""
     rides = _fetch_open_rows(Ride)
     apply_ride_deadlines(rides)

@@ -13,7 +13,8 @@ from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.dispatch.empty_searches import EmptySearch
 from zammour.geo.places.reverse_geocoding import find_main_towns
-from zammour.rides.models import Ride, RideActor, RideState
+from zammour.rides.models import Ride, RideState
+from zammour.rides.queries import build_unanswered_condition
 from zammour.stores.models import Store
 
 # PostgreSQL groups jobs into cells of about a kilometre, and each cell is then assigned to a town.
@@ -103,16 +104,13 @@ def calculate_totals(start: datetime, end: datetime) -> dict[Town, Totals]:
 
 def _select_ride_cells() -> Select[Any]:
     is_completed = Ride.state == RideState.COMPLETED
-    is_missed = (Ride.state == RideState.EXPIRED) | (Ride.cancelled_by == RideActor.DRIVER)
-    # A search creates one ride for each driver that it asks, and only its last ride counts.
-    is_unanswered = is_missed & Ride.assigned_at.is_(None) & Ride.next_ride_id.is_(None)
     pickup_minutes = cast(func.date_part("epoch", Ride.arrived_at - Ride.assigned_at) / 60, Integer)
     return _select_cells(
         Ride.pickup_lat,
         Ride.pickup_lng,
         ride_count=func.count().filter(is_completed),
         accepted_count=func.count(Ride.assigned_at),
-        unanswered_count=func.count().filter(is_unanswered),
+        unanswered_count=func.count().filter(build_unanswered_condition()),
         pickup_minutes=func.array_remove(func.array_agg(pickup_minutes), null()),
         **_sum_fares(case((is_completed, Ride.final_fare_lbp)), Ride.lbp_per_usd),
     )

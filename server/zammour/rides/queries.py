@@ -9,7 +9,7 @@ from zammour.core.errors import ForbiddenError
 from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, get_row, lock_row
-from zammour.rides.models import Ride, RideActor
+from zammour.rides.models import Ride, RideActor, RideState
 
 
 def get_ride(ride_id: UUID, user: User) -> Ride:
@@ -56,3 +56,14 @@ def list_ride_history(user: User, role: str, cursor: Cursor | None, limit: int) 
 
 def build_participant_condition(user: User) -> ColumnElement[bool]:
     return (Ride.rider_id == user.id) | (Ride.driver_id == user.id)
+
+
+def build_booking_condition() -> ColumnElement[bool]:
+    """Match one ride per booking: of a search's rides, the one for the last driver asked."""
+    return Ride.next_ride_id.is_(None)
+
+
+def build_unanswered_condition() -> ColumnElement[bool]:
+    """Match the bookings that ended because no driver accepted them."""
+    is_missed = (Ride.state == RideState.EXPIRED) | (Ride.cancelled_by == RideActor.DRIVER)
+    return build_booking_condition() & is_missed & Ride.assigned_at.is_(None)

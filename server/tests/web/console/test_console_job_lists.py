@@ -9,7 +9,9 @@ from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.rides import HAMRA, create_ride
 from dev.factories.stores import create_store
+from tests.helpers.clock import advance_clock
 from tests.helpers.console import get_ids, get_listed_ids
+from tests.helpers.trips import post_as_driver
 from zammour.web.console import csv_export
 
 
@@ -39,6 +41,41 @@ def test_rides_are_filtered_by_state(console, tab, state):
     }
 
     assert get_listed_ids(console, f"/console/rides?state={tab}") == get_ids([rides[state]])
+
+
+def test_search_for_nearest_driver_is_listed_once(console):
+    last_ride = create_ride(state="completed")
+    create_ride(state="expired", next_ride_id=last_ride.id)
+
+    assert get_listed_ids(console, "/console/rides") == get_ids([last_ride])
+
+
+@pytest.mark.parametrize(("tab", "expected_count"), [("unanswered", 1), ("cancelled", 0)])
+def test_declined_request_is_listed_as_unanswered(console, tab, expected_count):
+    post_as_driver(create_ride(), "decline")
+
+    assert len(get_listed_ids(console, f"/console/rides?state={tab}")) == expected_count
+
+
+def test_ride_list_applies_deadlines_without_worker(console):
+    ride = create_ride()
+    advance_clock(minutes=5)
+
+    assert get_listed_ids(console, "/console/rides?state=unanswered") == get_ids([ride])
+
+
+def test_order_list_applies_deadlines_without_worker(console):
+    order = create_delivery(state="searching")
+    advance_clock(minutes=40)
+
+    assert get_listed_ids(console, "/console/deliveries?state=unanswered") == get_ids([order])
+
+
+def test_export_applies_deadlines_without_worker(console):
+    create_ride()
+    advance_clock(minutes=5)
+
+    assert [row["Status"] for row in download_rows(console)] == ["Not answered"]
 
 
 def test_date_filter_covers_whole_beirut_days(console):

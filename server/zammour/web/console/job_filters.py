@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, select
 from zammour.core.runtime.clock import get_day_end, get_day_start
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.rides.models import Ride, RideState
+from zammour.rides.queries import build_booking_condition, build_unanswered_condition
 from zammour.stores.models import Store
 from zammour.web.console import search
 
@@ -17,8 +18,8 @@ YEAR_RANGE = range(2000, 2100)
 RIDE_STATE_CONDITIONS = {
     "active": Ride.ended_at.is_(None),
     "completed": Ride.state == RideState.COMPLETED,
-    "cancelled": Ride.state == RideState.CANCELLED,
-    "unanswered": (Ride.state == RideState.EXPIRED) & Ride.next_ride_id.is_(None),
+    "cancelled": (Ride.state == RideState.CANCELLED) & build_unanswered_condition().is_not(True),
+    "unanswered": build_unanswered_condition(),
 }
 ORDER_STATE_CONDITIONS = {
     "active": DeliveryOrder.ended_at.is_(None),
@@ -30,6 +31,7 @@ ORDER_STATE_CONDITIONS = {
 
 def build_ride_conditions() -> list[ColumnElement[bool]]:
     conditions = _build_state_and_date_conditions(Ride, RIDE_STATE_CONDITIONS)
+    conditions.append(build_booking_condition())
     if words := search.get_search_words():
         user_ids = search.find_matching_user_ids(words)
         conditions.append(Ride.rider_id.in_(user_ids) | Ride.driver_id.in_(user_ids))

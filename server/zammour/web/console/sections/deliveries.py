@@ -18,6 +18,7 @@ from zammour.pricing.fares import METERS_PER_KM
 from zammour.web.console import labels
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.csv_export import Columns, format_phone_cell, stream_csv
+from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.errors import report_api_error
 from zammour.web.console.job_filters import build_order_conditions
 from zammour.web.console.pages import get_request_cursor, render_item_page, render_section
@@ -30,12 +31,14 @@ blueprint = Blueprint("deliveries", __name__, url_prefix="/deliveries")
 @blueprint.get("")
 @require_reviewer
 def show_deliveries() -> ResponseReturnValue:
+    apply_missed_deadlines()
     return render_section("deliveries", fetch_page(_select_orders(), get_request_cursor()))
 
 
 @blueprint.get("/export.csv")
 @require_reviewer
 def export_deliveries() -> ResponseReturnValue:
+    apply_missed_deadlines()
     return stream_csv("deliveries", _select_orders(), _build_export_columns())
 
 

@@ -15,6 +15,7 @@ from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.reports.fleet import list_driver_markers, list_request_markers
 from zammour.rides.models import Ride
 from zammour.web.console.access import require_reviewer
+from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.pages import render_section
 from zammour.web.console.sections.job_maps import build_job_map, find_vehicle_position
 
@@ -34,6 +35,7 @@ def show_map() -> ResponseReturnValue:
 @require_reviewer
 def list_markers() -> dict[str, Any]:
     """Send each marker as `[subjectId, state, lat, lng]`, because a page polls for thousands."""
+    apply_missed_deadlines()
     return {
         "markers": [
             [
@@ -73,6 +75,7 @@ def show_marker_panel(subject_id: UUID) -> dict[str, Any]:
 
 
 def _load_active_jobs() -> dict[str, Any]:
+    apply_missed_deadlines()
     rides = (
         select(Ride)
         .where(Ride.ended_at.is_(None))

@@ -16,13 +16,14 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.drivers.models import DriverProfile
 from zammour.gifts.models import Gift
 from zammour.health.checks import is_worker_silent
-from zammour.jobs.deadlines import Job, list_silent_jobs
+from zammour.jobs.handlers import Job
 from zammour.reports.overview import build_overview
 from zammour.rides.models import Ride
 from zammour.stores.models import Store
 from zammour.support.models import Ticket, TicketKind, TicketState
 from zammour.web.console import labels
 from zammour.web.console.access import require_reviewer
+from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.pages import get_choice_parameter, render_section
 
 CASH_OVERDUE_AGE = timedelta(days=2)
@@ -33,6 +34,7 @@ blueprint = Blueprint("overview", __name__, url_prefix="/overview")
 @blueprint.get("")
 @require_reviewer
 def show_overview() -> ResponseReturnValue:
+    apply_missed_deadlines()
     day_count = int(get_choice_parameter("days", labels.PERIODS, default="7"))
     settings = get_business_settings()
     has_jobs = _has_rows(Ride) or _has_rows(DeliveryOrder)
@@ -68,9 +70,7 @@ def _load_attention_items() -> dict[str, Any]:
 
 
 def _find_silent_jobs() -> list[Job]:
-    """Read what the worker has recorded, because measuring every open job is slow."""
-    if is_worker_silent():
-        return list_silent_jobs()
+    """Read the stored silences, because measuring every open job is slow."""
     jobs: list[Any] = []
     for model in (Ride, DeliveryOrder):
         is_silent = model.ended_at.is_(None) & model.driver_silent_since.is_not(None)

@@ -22,6 +22,7 @@ from zammour.support.models import Ticket
 from zammour.web.console import labels
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.csv_export import Columns, format_phone_cell, stream_csv
+from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.errors import report_api_error
 from zammour.web.console.job_filters import build_ride_conditions
 from zammour.web.console.pages import get_request_cursor, render_item_page, render_section
@@ -32,12 +33,14 @@ blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 @blueprint.get("")
 @require_reviewer
 def show_rides() -> ResponseReturnValue:
+    apply_missed_deadlines()
     return render_section("rides", fetch_page(_select_rides(), get_request_cursor()))
 
 
 @blueprint.get("/export.csv")
 @require_reviewer
 def export_rides() -> ResponseReturnValue:
+    apply_missed_deadlines()
     return stream_csv("rides", _select_rides(), _build_export_columns())
 
 
