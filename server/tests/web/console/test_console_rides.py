@@ -38,6 +38,15 @@ def test_ride_page_explains_capped_fare(console):
     assert "The driver took another way" in page_text
 
 
+@pytest.mark.parametrize(
+    ("section", "create_job"), [("rides", create_ride), ("deliveries", create_delivery)]
+)
+def test_job_page_shows_second_address_line(console, section, create_job):
+    job = create_job(destination_area={"en": "By City Pharmacy", "ar": "قرب صيدلية المدينة"})
+
+    assert "By City Pharmacy" in console.get(f"/console/{section}/{job.id}").text
+
+
 def test_chat_without_ticket_stays_private(console):
     response = console.get(f"/console/rides/{create_ride_with_message().id}/chat")
 

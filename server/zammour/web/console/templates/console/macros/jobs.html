@@ -10,14 +10,27 @@
   <p class="secondary"><bdi dir="ltr">{{ driver.plate }}</bdi></p>
 {%- endmacro %}
 
-{% macro render_route(start_name, end_name) -%}
+{% macro render_endpoint(label, name, area=none) -%}
+  <div>
+    <dt class="secondary">{{ label }}</dt>
+    <dd><strong><bdi>{{ name or "–" }}</bdi></strong></dd>
+    {% if area %}<dd class="secondary"><bdi>{{ area }}</bdi></dd>{% endif %}
+  </div>
+{%- endmacro %}
+
+{% macro render_ride_route(ride, locale) -%}
   <dl class="route">
-    {% for label, name in [(_("Pickup"), start_name), (_("Destination"), end_name)] %}
-      <div>
-        <dt class="secondary">{{ label }}</dt>
-        <dd><strong><bdi>{{ name or "–" }}</bdi></strong></dd>
-      </div>
-    {% endfor %}
+    {{ render_endpoint(_("Pickup"), ride.pickup_name[locale], ride.pickup_area and ride.pickup_area[locale]) }}
+    {{ render_endpoint(_("Destination"), ride.destination_name[locale], ride.destination_area and ride.destination_area[locale]) }}
+  </dl>
+{%- endmacro %}
+
+{% macro render_order_route(order, locale) -%}
+  <dl class="route">
+    {{ render_endpoint(_("Pickup"), order.store.name) }}
+    {{ render_endpoint(
+      _("Destination"), order.destination_name and order.destination_name[locale], order.destination_area and order.destination_area[locale]
+    ) }}
   </dl>
 {%- endmacro %}
 

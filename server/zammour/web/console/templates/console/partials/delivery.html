@@ -13,7 +13,7 @@
     <h3 class="heading">{{ _("Order %(number)s", number=order.number) }} · <bdi>{{ order.store.name }}</bdi></h3>
     {{ display.render_state_badge(order.state, labels.DELIVERY_STATES) }}
   </div>
-  {{ jobs.render_route(order.store.name, order.destination_name and order.destination_name[locale]) }}
+  {{ jobs.render_order_route(order, locale) }}
   <div class="columns divided">
     {{ display.render_person(order.store.owner, _("Store owner")) }}
     {{ display.render_person(order.driver.user, _("Driver")) if order.driver }}

@@ -44,11 +44,8 @@
   </div>
 {% endif %}
 
-{% if ride or order %}
-  <div class="divided">
-    {{ jobs.render_route(ride.pickup_name[locale] if ride else order.store.name, (ride or order).destination_name[locale]) }}
-  </div>
-{% endif %}
+{% if ride %}<div class="divided">{{ jobs.render_ride_route(ride, locale) }}</div>{% endif %}
+{% if order %}<div class="divided">{{ jobs.render_order_route(order, locale) }}</div>{% endif %}
 
 {% if ride %}<a class="button" href="{{ url_for('console.rides.show_ride', ride_id=ride.id) }}">{{ _("View ride") }}</a>{% endif %}
 {% if order %}<a class="button" href="{{ url_for('console.deliveries.show_delivery', delivery_id=order.id) }}">{{ _("View order") }}</a>{% endif %}

@@ -11,7 +11,7 @@
     {{ display.render_state_badge(ride.state, labels.RIDE_STATES) }}
   </div>
   <div class="columns">
-    {{ jobs.render_route(ride.pickup_name[locale], ride.destination_name[locale]) }}
+    {{ jobs.render_ride_route(ride, locale) }}
     <dl class="fare">
       <dt class="secondary">{{ _("Final fare") if ride.final_fare_lbp else _("Estimated fare") }}</dt>
       <dd class="title">{{ (ride.final_fare_lbp or ride.est_fare_lbp) | format_money }}</dd>
@@ -52,7 +52,7 @@
     <a class="link-button" href="{{ url_for('console.rides.show_ride', ride_id=ride.id) }}">{{ _("View the fare, map and chat") }}</a>
   {% endif %}
   {% if ride.passenger_name %}
-    <p>{{ _("Booked for:") }} <bdi>{{ ride.passenger_name }}</bdi> <a href="tel:{{ ride.passenger_phone }}" dir="ltr">{{ ride.passenger_phone }}</a></p>
+    <p>{{ _("Booked for:") }} <bdi>{{ ride.passenger_name }}</bdi> <a href="tel:{{ ride.passenger_phone }}">{{ display.render_phone(ride.passenger_phone) }}</a></p>
   {% endif %}
   {% if not ride.ended_at %}
     <div class="row wrap end">
