@@ -1,4 +1,10 @@
-import { findButton, findRow, tapButton, waitUntilTappable } from "../support/controls.js";
+import {
+  findButton,
+  findRow,
+  openMenuEntry,
+  tapButton,
+  waitUntilTappable,
+} from "../support/controls.js";
 import {
   advanceOrder,
   COURIER_POSITION,
@@ -110,5 +116,22 @@ describeEachLanguage(() => {
     await captureWithText(page, "driver-store-debts", "courier:debt.cash.action");
     await tapButton(page, t("courier:debt.cash.action"));
     await captureWithText(page, "driver-store-debt-confirmation", "courier:debt.confirm");
+  });
+
+  test("account deletion warns both sides of a debt", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const [owner, courier] = await Promise.all([createStoreOwner(api), createCourier(api)]);
+    await createOrder(owner, { state: "delivered", courier, collectAmountLbp: 1_250_000 });
+
+    for (const [role, client] of Object.entries({ store: owner, driver: courier })) {
+      const page = await openApp(client, { position: COURIER_POSITION });
+      await openMenuEntry(page, t, "settings:title");
+      await tapButton(page, t("settings:deletion.title"));
+      await captureWithText(page, `${role}-deletion-debts`, "settings:deletion.debts.title");
+    }
   });
 });

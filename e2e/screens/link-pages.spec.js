@@ -16,12 +16,17 @@ import {
 import { DESTINATION, moveToMidpoint } from "../support/rides.js";
 
 const DAMASCUS = { latitude: 33.5138, longitude: 36.2765 };
+const BYBLOS = { lat: 34.1211, lng: 35.6481 };
 const IMPRECISE_POSITION = { latitude: 33.8862, longitude: 35.5035, accuracy: 800 };
 const RATE_LIMIT_RESPONSE = { status: 429, json: { error: { code: "rate_limited" } } };
 const HOUR_SECONDS = 3600;
 
 function waitForAlert(page, code) {
   return expect(page.locator(`[data-alert=${code}]`)).toBeVisible();
+}
+
+function confirmOpenDialog(page) {
+  return page.getByRole("dialog").locator("[value=confirm]").click();
 }
 
 async function openNewOrderPage(fixtures, orderFields, pageOptions) {
@@ -153,10 +158,25 @@ describeEachLanguage(() => {
 
     await page.locator("[data-command=decline]:visible").click();
     await captureScreen(page, "link-decline-confirmation");
-    await page.locator("[value=decline]").click();
+    await confirmOpenDialog(page);
 
     await waitForPanelState(page, "declined");
     await captureScreen(page, "link-declined");
+  });
+
+  test("accepting a long delivery needs a confirmation", async ({
+    api,
+    openPage,
+    captureScreen,
+  }) => {
+    const { page } = await openNewOrderPage({ api, openPage }, {}, { position: BYBLOS });
+    await page.locator("#share-location").click();
+
+    await page.locator("#accept").click();
+    await captureScreen(page, "link-long-trip-confirmation");
+    await confirmOpenDialog(page);
+
+    await waitForPanelState(page, "searching");
   });
 
   test("the delivery page stays open during a delayed courier search", async ({

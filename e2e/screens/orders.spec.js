@@ -133,7 +133,7 @@ describeEachLanguage(() => {
     t,
   }) => {
     const owner = await createStoreOwner(api, { locale: language });
-    const order = await createOrder(owner, { state: "declined" });
+    const order = await createOrder(owner, { state: "cancelled" });
     await api.advanceClock(DAY_SECONDS);
     const page = await openApp(owner);
     const orderPattern = `**/deliveries/${order.id}`;

@@ -56,7 +56,7 @@ export async function enterPin(page, t, pin) {
 
 export async function confirmPickup(page, t) {
   await tapButton(page, t("courier:confirmPickup"));
-  await expect(findButton(page, t("actions.callCustomer"))).toBeVisible();
+  await expect(findButton(page, t("driver:job.arrived"))).toBeVisible();
 }
 
 /** Ends the last leg of a ride or a delivery, confirming if the phone is far from its end. */
