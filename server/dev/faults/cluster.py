@@ -16,8 +16,12 @@ from dev.processes import find_free_port
 from zammour.geo.importer import import_map
 from zammour.production import create_production_app
 
-# Short deadlines let offers and searches expire during a run.
-DEADLINE_VARIABLES = {"OFFER_TIMEOUT_SECONDS": "3", "DELIVERY_SEARCH_MINUTES": "1"}
+# Short deadlines let offers, searches and waits at the pickup expire during a run.
+DEADLINE_VARIABLES = {
+    "OFFER_TIMEOUT_SECONDS": "3",
+    "DELIVERY_SEARCH_MINUTES": "1",
+    "NO_SHOW_WAIT_MINUTES": "0.1",
+}
 
 
 class Cluster(NamedTuple):
@@ -43,8 +47,6 @@ def run_cluster(log_file: IO[str]) -> Iterator[Cluster]:
         environment = {
             **build_production_variables(smtp_port=find_free_port()),
             **DEADLINE_VARIABLES,
-            # A simulated ride takes seconds, which would put its points on hold.
-            "IMPLAUSIBLE_RIDE_POINTS_LIMIT": "1000000",
             "DATABASE_URL": postgres.url,
             "REDIS_URL": redis.url,
             "DATA_DIRECTORY": str(data_directory),

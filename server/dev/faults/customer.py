@@ -7,7 +7,9 @@ from typing import Any
 
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from dev.faults.client import RetryingClient
+from dev.faults.journal import Acknowledgement
 from dev.processes import wait_until
+from zammour.core.coordinates import Coordinate
 from zammour.deliveries.models import DeliveryOrder
 from zammour.gifts.models import Reservation
 from zammour.rides.models import Ride
@@ -18,6 +20,9 @@ POLL_INTERVAL_SECONDS = 0.4
 JOB_TIMEOUT_SECONDS = 150
 CANCEL_PROBABILITY = 0.1
 ALERT_PROBABILITY = 0.3
+DESTINATION_CHANGE_PROBABILITY = 0.3
+NO_SHOW_PROBABILITY = 0.1
+GEMMAYZEH = Coordinate(33.8950, 35.5140)
 GOODS_AMOUNTS_LBP = (0, 250_000, 1_075_000)
 
 
@@ -39,19 +44,35 @@ class Customer:
         if not drivers:
             return
         trip = {"pickup": HAMRA._asdict(), "destination": ACHRAFIEH._asdict()}
-        driver_id = client.random.choice(drivers)["id"]
+        # A null driverId requests the nearest drivers in turn.
+        driver_id = client.random.choice([None, client.random.choice(drivers)["id"]])
         ride = client.send_command(Ride, "/rides", driverId=driver_id, **trip)
         if ride is None:  # Another job got the driver first.
             return
-        client.journal.pins_by_ride_id[ride["id"]] = ride["pin"]
-        path = f"/rides/{ride['id']}"
         if client.random.random() < ALERT_PROBABILITY:
             self._raise_alert()
         if client.random.random() < CANCEL_PROBABILITY:
-            client.send_command(Ride, f"{path}/cancel")
-        if self._wait_for_end(path)["state"] == "completed":
+            client.send_command(Ride, f"/rides/{ride['id']}/cancel", reason="plans_changed")
+
+        ride = self._wait_for_driver(ride["id"])
+        path = f"/rides/{ride['id']}"
+        if client.random.random() < DESTINATION_CHANGE_PROBABILITY:
+            client.send_command(Ride, f"{path}/destination", destination=GEMMAYZEH._asdict())
+        if client.random.random() >= NO_SHOW_PROBABILITY:
+            client.journal.pins_by_ride_id[ride["id"]] = ride["pin"]
+        if self._wait_for_any_field(path, "endedAt")["state"] == "completed":
             # One star would soon leave this customer without any of the few drivers.
             client.send_command(Ride, f"{path}/rating", rating=client.random.randint(2, 5))
+
+    def _wait_for_driver(self, ride_id: str) -> dict[str, Any]:
+        """Follow `nextRideId`, and return the ride that was accepted or that ended the search."""
+        ride = self._wait_for_any_field(f"/rides/{ride_id}", "acceptedAt", "endedAt")
+        while ride["nextRideId"]:
+            ride = self._wait_for_any_field(f"/rides/{ride['nextRideId']}", "acceptedAt", "endedAt")
+            self.client.journal.acknowledgements.append(
+                Acknowledgement(Ride, ride, is_creation=True)
+            )
+        return ride
 
     def _raise_alert(self) -> None:
         if self.alert_count == MAX_RECENT_ALERTS:
@@ -85,7 +106,7 @@ class Customer:
         if client.random.random() < CANCEL_PROBABILITY:
             send_order_command(f"{choose([path, link_path])}/cancel")
 
-        order = self._wait_for_end(path)
+        order = self._wait_for_any_field(path, "endedAt")
         if order["debt"]:
             client.post_with_repeat(f"/{order['debt']}-receipts", deliveryIds=[order["id"]])
         if order["isFailurePending"]:
@@ -101,10 +122,12 @@ class Customer:
             case "cancel":
                 self.client.send_command(Reservation, f"/reservations/{reservation['id']}/cancel")
 
-    def _wait_for_end(self, path: str) -> dict[str, Any]:
-        def fetch_ended_job() -> dict[str, Any] | None:
+    def _wait_for_any_field(self, path: str, *field_names: str) -> dict[str, Any]:
+        """Poll the job at `path` until one of `field_names` is not null."""
+
+        def fetch_matching_job() -> dict[str, Any] | None:
             time.sleep(POLL_INTERVAL_SECONDS)
             job = self.client.fetch_json(path)
-            return job if job["endedAt"] else None
+            return job if any(job[name] for name in field_names) else None
 
-        return wait_until(fetch_ended_job, JOB_TIMEOUT_SECONDS)
+        return wait_until(fetch_matching_job, JOB_TIMEOUT_SECONDS)

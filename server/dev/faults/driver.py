@@ -12,6 +12,8 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.models import Ride
 
 OFFER_ACTIONS = [*["accept"] * 8, "decline", "ignore"]
+RESUME_PROBABILITY = 0.2
+OFFLINE_COMPLETION_PROBABILITY = 0.3
 JOB_RESOURCES = {
     "ride": (Ride, "/rides/{rideId}"),
     "delivery": (DeliveryOrder, "/deliveries/{deliveryId}"),
@@ -43,16 +45,35 @@ class Driver:
             self.client.send_command(model, f"{path_template.format_map(offer)}/{action}")
 
     def _advance_ride(self, ride: dict[str, Any]) -> None:
-        path = f"/rides/{ride['id']}"
+        client, path = self.client, f"/rides/{ride['id']}"
+        change_count = ride["destinationChangeCount"]
         if ride["state"] == "accepted":
-            action = "cancel" if self.client.random.random() < CANCEL_PROBABILITY else "arrive"
-            self.client.send_command(Ride, f"{path}/{action}")
+            action = "cancel" if client.random.random() < CANCEL_PROBABILITY else "arrive"
+            client.send_command(Ride, f"{path}/{action}")
+        elif ride["acknowledgedChangeCount"] < change_count:
+            client.send_command(
+                Ride, f"{path}/destination/acknowledge", destinationChangeCount=change_count
+            )
         elif ride["state"] == "in_progress":
-            self._upload_location()
-            action = "complete" if ride["finalFareLbp"] else "dropoff"
-            self.client.send_command(Ride, f"{path}/{action}")
-        elif pin := self.client.journal.pins_by_ride_id.get(ride["id"]):
-            self.client.send_command(Ride, f"{path}/pin", pin=pin)
+            self._finish_ride(path, change_count)
+        elif pin := client.journal.pins_by_ride_id.get(ride["id"]):
+            client.send_command(Ride, f"{path}/pin", pin=pin)
+        elif datetime.fromisoformat(ride["noShowAllowedAt"]) <= datetime.now(UTC):
+            client.send_command(Ride, f"{path}/cancel", reason="no_show")
+        else:
+            time.sleep(POLL_INTERVAL_SECONDS)
+
+    def _finish_ride(self, path: str, change_count: int) -> None:
+        client = self.client
+        self._upload_location()
+        if client.random.random() < RESUME_PROBABILITY:
+            # The journal omits this drop-off, because resuming clears its time and fare.
+            client.post_with_repeat(f"{path}/dropoff")
+            client.send_command(Ride, f"{path}/resume")
+        if client.random.random() >= OFFLINE_COMPLETION_PROBABILITY:
+            client.send_command(Ride, f"{path}/dropoff")
+        completion = {"completedAt": _format_now(), "destinationChangeCount": change_count}
+        client.send_command(Ride, f"{path}/complete", **completion)
 
     def _advance_delivery(self, order: dict[str, Any]) -> None:
         client, path = self.client, f"/deliveries/{order['id']}"
@@ -63,9 +84,13 @@ class Driver:
             client.send_command(DeliveryOrder, f"{path}/fail", reason="other")
             client.post_with_repeat("/package-handovers", deliveryIds=[order["id"]])
         else:
-            client.send_command(DeliveryOrder, f"{path}/complete")
+            client.send_command(DeliveryOrder, f"{path}/complete", completedAt=_format_now())
             client.post_with_repeat("/cash-handovers", deliveryIds=[order["id"]])
 
     def _upload_location(self) -> None:
-        fix = {**HAMRA._asdict(), "accuracyMeters": 10, "recordedAt": datetime.now(UTC).isoformat()}
+        fix = {**HAMRA._asdict(), "accuracyMeters": 10, "recordedAt": _format_now()}
         self.client.send_request("POST", "/driver/locations", json={"locations": [fix]})
+
+
+def _format_now() -> str:
+    return datetime.now(UTC).isoformat()

@@ -33,14 +33,26 @@ CONSISTENCY_QUERIES = {
         SELECT id FROM users WHERE points_balance <>
             (SELECT coalesce(sum(delta), 0) FROM points_entries WHERE user_id = users.id)
     """,
-    "Points were not awarded exactly once for ride": """
+    # A simulated ride takes seconds, so each driver soon reaches the limit for implausible rides.
+    "Points were not paid or held exactly once for ride": """
         SELECT id FROM rides WHERE (state = 'completed')::int <>
-            (SELECT count(*) FROM points_entries WHERE ref_id = rides.id)
+            (SELECT count(*) FROM points_entries WHERE ref_id = rides.id) +
+            (SELECT count(*) FROM implausible_awards
+                WHERE ride_id = rides.id AND reason = 'ride' AND state = 'held')
     """,
-    "Referral was not awarded exactly once for invitee": """
+    "Referral was not paid or held exactly once for invitee": """
         SELECT id FROM users WHERE invited_by IS NOT NULL AND
             EXISTS (SELECT FROM rides WHERE rider_id = users.id AND state = 'completed')::int <>
-            (SELECT count(*) FROM points_entries WHERE ref_id = users.id)
+            (SELECT count(*) FROM points_entries WHERE ref_id = users.id) +
+            (SELECT count(*) FROM implausible_awards AS awards JOIN rides ON rides.id = ride_id
+                WHERE rider_id = users.id AND reason = 'referral' AND awards.state = 'held')
+    """,
+    "One change of destination was applied twice for ride": """
+        SELECT id FROM rides WHERE destination_change_count > 1
+    """,
+    "A driver was asked twice by search": """
+        SELECT search_id FROM rides WHERE search_id IS NOT NULL
+        GROUP BY search_id, driver_id HAVING count(*) > 1
     """,
     "Ratings were not counted exactly once for driver": """
         SELECT user_id FROM driver_profiles WHERE rating_count <>
@@ -103,7 +115,8 @@ def find_lost_actions(journal: Journal) -> Iterator[str]:
         if row is None or row.version < snapshot["version"]:
             yield f"{subject} lost version {snapshot['version']}"
             continue
-        if snapshot["state"] not in model.TRANSITIONS and row.state != snapshot["state"]:
+        is_final = snapshot.get("endedAt") or snapshot["state"] not in model.TRANSITIONS
+        if is_final and row.state != snapshot["state"]:
             yield f"{subject} lost its final state {snapshot['state']}"
         for column_name in WRITE_ONCE_COLUMNS[model]:
             field_name = API_FIELD_NAMES.get(column_name, column_name)

@@ -24,7 +24,7 @@ class Journal:
 
     acknowledgements: list[Acknowledgement] = field(default_factory=list)
     attempts: list[Attempt] = field(default_factory=list)
-    # Customers store each ride's PIN here, and drivers read it to start the ride.
+    # A customer stores the ride's PIN here for its driver. A ride without one ends as a no-show.
     pins_by_ride_id: dict[str, str] = field(default_factory=dict)
 
     def list_creations(self) -> list[Acknowledgement]:

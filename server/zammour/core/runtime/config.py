@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import Field, NonNegativeInt, PositiveInt, field_validator
+from pydantic import Field, NonNegativeInt, PositiveFloat, PositiveInt, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 E164Phone = Annotated[str, Field(pattern=r"^\+\d{8,15}$")]
@@ -73,7 +73,7 @@ class Settings(BaseSettings):
     offer_timeout_seconds: PositiveInt = 30
     arrival_radius_meters: PositiveInt = 300
     long_trip_meters: PositiveInt = 25_000
-    no_show_wait_minutes: PositiveInt = 5
+    no_show_wait_minutes: PositiveFloat = 5
     pin_max_attempts: PositiveInt = 3
     pin_lock_seconds: PositiveInt = 120
     share_link_grace_seconds: NonNegativeInt = 3_600
