@@ -53,7 +53,10 @@ INVALID_HANDSHAKE_HEADERS = [
     UPGRADE_HEADERS,
     UPGRADE_HEADERS | {"Sec-WebSocket-Protocol": "\xff"},
 ]
-PAGE_PARAMETER_NAMES = ["lang", "query", "state", "text", "ticket_id", "user_id", "version"]
+PAGE_PARAMETER_NAMES = [
+    *("days", "lang", "metric", "order", "query", "sort"),
+    *("state", "text", "ticket_id", "user_id", "version"),
+]
 PLACEHOLDER = "invalid-value-placeholder"
 
 pytestmark = pytest.mark.usefixtures("demo_map")
@@ -135,7 +138,7 @@ def list_body_mutations(route):
 def list_query_mutations(route):
     groups = [[name] for name in list_parameter_names(route, "query")]
     if route.method == "GET" and not get_operation(route):
-        groups = [["cursor"], PAGE_PARAMETER_NAMES]
+        groups = [["cursor"], ["from", "to"], PAGE_PARAMETER_NAMES]
     return [partial(replace_values, names, text) for names in groups for text in TEXTS]
 
 

@@ -137,6 +137,8 @@ def build_health_request():
 
 def build_booking_request():
     body = build_ride_body(create_online_driver(HAMRA))
+    body["passenger"] = {"name": "Mama", "phone": "03123456"}
+    body["shownFare"] = {"estFareLbp": 1_000_000, "maxFareLbp": 1_300_000}
     return build_user_request(**body, pickupName=NAMES, destinationName=NAMES)
 
 
@@ -190,7 +192,9 @@ API_REQUEST_BUILDERS = {
     "applications.start_*": partial(build_user_request, create_driver, kind="licence"),
     "applications.upload_*": lambda: build_photo_request(file=create_upload().read()),
     "applications.download_*": build_photo_request,
-    "applications.submit_application": partial(build_application_request, create_complete_draft),
+    "applications.submit_application": partial(
+        build_application_request, create_complete_draft, confirmedFields=["town"]
+    ),
     "applications.update_application": partial(build_application_request, create_application),
     "cash.report_cash_handover": partial(build_cash_request, "driver"),
     "cash.confirm_cash_receipt": partial(build_cash_request, "store"),
@@ -246,12 +250,14 @@ API_REQUEST_BUILDERS = {
     "rides.resume_ride": partial(build_ride_request, "in_progress", "driver"),
     "rides.complete_ride": partial(build_ride_request, "in_progress", "driver"),
     "rides.release_*": partial(build_silent_ride_request, "accepted", "rider", 5),
-    "rides.rate_ride": partial(build_ride_request, "completed", "rider", rating=5),
+    "rides.rate_ride": partial(
+        build_ride_request, "completed", "rider", rating=3, reasons=["late"]
+    ),
     "rides.acknowledge_destination": partial(
         build_ride_request, "accepted", "driver", destinationChangeCount=0
     ),
     "rides.change_ride_destination": partial(
-        build_ride_request, "accepted", "rider", destination=HAMRA._asdict()
+        build_ride_request, "accepted", "rider", destination=HAMRA._asdict(), destinationName=NAMES
     ),
     "rides.estimate_destination_change": partial(
         build_ride_request, "accepted", "rider", **HAMRA._asdict()
