@@ -115,6 +115,15 @@ def test_active_ride_prevents_deletion():
     assert get_alerts(confirm_deletion(page)) == ["Finish or cancel your ride first."]
 
 
+def test_overdue_ride_does_not_prevent_deletion_without_worker():
+    rider = create_ride(state="accepted").rider
+    advance_clock(minutes=15)
+
+    confirm_deletion(open_confirmation(rider.phone))
+
+    assert rider.deleted_at is not None
+
+
 def test_member_is_warned_about_points():
     assert "You still have 120 points." in open_confirmation(create_member().phone).text
 

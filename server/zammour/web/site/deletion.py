@@ -23,6 +23,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.core.text import normalize_code
+from zammour.jobs.deadlines import apply_user_deadlines
 from zammour.privacy.deletion import delete_account
 from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import PhoneField, TextField
@@ -87,7 +88,10 @@ def verify_code() -> ResponseReturnValue:
         with report_api_error(form.code):
             code = normalize_code(form.code.data)
             user = authenticate_phone(form.phone.data, code, form.form_id.data)
-            return _render_confirmation(user) if user else _render_step("no_account")
+            if user is None:
+                return _render_step("no_account")
+            apply_user_deadlines(user)
+            return _render_confirmation(user)
     step_name = "phone" if form.phone.errors else "code"
     return _render_step(step_name, form=form), g.get("error_status_code", 422)
 
