@@ -24,7 +24,7 @@ export const COUNTER_ENDPOINTS = {
 
 /** Sends the scanned or typed `text` to the server, and resolves to a ScanOutcome. */
 export function scanToken(text) {
-  return async (dispatch, getState, { flushStorage }) => {
+  return async (dispatch, getState) => {
     // A foreign QR code, which may hold a Wi-Fi password, never leaves the phone.
     if (!hasQrTokenLength(text)) return { code: "unknown_qr_token" };
 

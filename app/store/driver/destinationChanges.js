@@ -4,27 +4,20 @@ import { playHaptic } from "../../services/haptics";
 import { formatCurrency, getLocalizedText } from "../../utils/format";
 import { showToast } from "../../utils/toast";
 import { selectIsForeground } from "../core/connectionSlice";
+import { notifyInBackground } from "../core/localNotifications";
 import { sendMutation } from "../requests";
 import { selectRide } from "../rides/ridesSlice";
 import { selectCurrentJob } from "./selectors";
 
-function alertDriver(ride, { getState, extra }) {
+function alertDriver(ride, { dispatch, getState }) {
   const body = i18n.t("ride:destinationChange.alert", {
     destination: getLocalizedText(ride.destinationName),
     amount: formatCurrency(ride.estFareLbp),
   });
   playHaptic("warning");
-  if (selectIsForeground(getState())) {
-    showToast("info", body);
-  } else {
-    const title = i18n.t("ride:destinationChange.changed");
-    extra.services.notifications.showNotification({
-      id: ride.id,
-      channelId: "updates",
-      title,
-      body,
-    });
-  }
+  if (selectIsForeground(getState())) showToast("info", body);
+  const title = i18n.t("ride:destinationChange.changed");
+  dispatch(notifyInBackground({ id: ride.id, title, body }));
 }
 
 /**

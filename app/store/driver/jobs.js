@@ -14,7 +14,7 @@ import {
 import { showErrorToast, showToast } from "../../utils/toast";
 import { selectHasQueuedMessages } from "../chat/chatSlice";
 import { getServerTimeMs } from "../core/clockSlice";
-import { selectIsForeground } from "../core/connectionSlice";
+import { notifyInBackground } from "../core/localNotifications";
 import { selectIsSignedIn } from "../core/sessionSlice";
 import { deliveryNotFound } from "../deliveries/deliveriesSlice";
 import { selectCourierDelivery } from "../deliveries/selectors";
@@ -34,16 +34,16 @@ import { selectAssignedJob } from "./selectors";
 
 const COMPLETION_RETRY_DELAY_MS = 10_000;
 
-function reportCancellation(job, { dispatch, getState, extra }) {
+function reportCancellation(job, { dispatch }) {
   dispatch(jobCancelled(job));
   playHaptic("error");
-  if (selectIsForeground(getState())) return;
-  extra.services.notifications.showNotification({
-    id: job.id,
-    channelId: "updates",
-    title: describeCancellation(job),
-    body: i18n.t("driver:cancellation.message"),
-  });
+  dispatch(
+    notifyInBackground({
+      id: job.id,
+      title: describeCancellation(job),
+      body: i18n.t("driver:cancellation.message"),
+    }),
+  );
 }
 
 function handleJobEnd(previousJob, action, listenerApi) {
@@ -77,15 +77,15 @@ export function handleJobChange(action, listenerApi) {
 }
 
 /** The listener effect for selectHasRiderLeft becoming true. */
-export function reportRiderLeft(_action, { getState, extra }) {
+export function reportRiderLeft(_action, { dispatch, getState }) {
   playHaptic("warning");
-  if (selectIsForeground(getState())) return;
-  extra.services.notifications.showNotification({
-    id: selectAssignedJob(getState()).id,
-    channelId: "updates",
-    title: i18n.t("driver:ride.riderLeft.title"),
-    body: i18n.t("driver:ride.riderLeft.message"),
-  });
+  dispatch(
+    notifyInBackground({
+      id: selectAssignedJob(getState()).id,
+      title: i18n.t("driver:ride.riderLeft.title"),
+      body: i18n.t("driver:ride.riderLeft.message"),
+    }),
+  );
 }
 
 /** Ends `job` on the phone. sendPendingCompletion reports it, with this time, once it can. */

@@ -47,8 +47,9 @@ export function getStageText(ride, unconfirmedArrivalMeters) {
 export function selectUnconfirmedArrivalMeters(state, ride) {
   if (ride?.state !== RideState.ARRIVING) return null;
   const position = selectDriverPosition(state, ride.id, ride.driverPosition);
-  if (!position) return null;
-  const { arrivalRadiusMeters, stalePositionSeconds } = selectConfig(state);
+  const config = selectConfig(state);
+  if (!position || !config) return null;
+  const { arrivalRadiusMeters, stalePositionSeconds } = config;
   const ageSeconds = (Date.parse(ride.arrivedAt) - Date.parse(position.recordedAt)) / 1000;
   const meters = calculateDistanceMeters(position, getRideEndpoints(ride).pickup);
   return ageSeconds <= stalePositionSeconds && meters > arrivalRadiusMeters ? meters : null;
