@@ -1,6 +1,7 @@
 from datetime import UTC, date, datetime
 
 import pytest
+from sqlalchemy import select
 
 from dev.factories.applications import (
     approve_application,
@@ -13,7 +14,10 @@ from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import enable_pushes, list_pushes, run_task
-from zammour.applications.eligibility import enforce_driver_eligibility, list_expiring_licences
+from zammour.applications.eligibility import (
+    build_expiring_licence_condition,
+    enforce_driver_eligibility,
+)
 from zammour.applications.models import UpdateKind
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
@@ -57,10 +61,11 @@ def test_driver_is_warned_once_30_days_ahead(valid_days, expected_count):
     assert len(list_pushes(driver)) == expected_count
 
 
-def test_expiring_licences_are_listed_soonest_first():
-    later, _, expired = (create_approved_driver(days) for days in (30, 31, -1))
+def test_expiring_condition_matches_licences_up_to_30_days_ahead():
+    expiring, _, expired = (create_approved_driver(days) for days in (30, 31, -1))
+    statement = select(DriverProfile.user_id).where(build_expiring_licence_condition())
 
-    assert [profile.user for profile in list_expiring_licences()] == [expired, later]
+    assert set(db.session.scalars(statement)) == {expiring.id, expired.id}
 
 
 def test_driver_with_expired_licence_cannot_be_booked():

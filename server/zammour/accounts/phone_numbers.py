@@ -33,6 +33,12 @@ def is_foreign_phone(normalized_phone: str) -> bool:
     return not normalized_phone.startswith(DEFAULT_CALLING_CODE)
 
 
+def normalize_partial_phone(text: str) -> str:
+    """Return the digits of `text` as an E.164 number contains them: without a trunk zero."""
+    digits = re.sub(r"\D", "", normalize_digits(text)).lstrip("0")
+    return re.sub("^9610", "961", digits)
+
+
 def _compact_phone(text: str) -> str:
     """Return the digits of `text`, after a plus sign if it has an international prefix."""
     number_text = LABEL_PATTERN.sub("", unicodedata.normalize("NFKC", normalize_digits(text)))

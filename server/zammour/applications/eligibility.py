@@ -38,12 +38,6 @@ def build_expiring_licence_condition() -> ColumnElement[bool]:
     )
 
 
-def list_expiring_licences() -> Sequence[DriverProfile]:
-    """Return the profiles that build_expiring_licence_condition matches, soonest first."""
-    statement = select(DriverProfile).where(build_expiring_licence_condition())
-    return db.session.scalars(statement.order_by(DriverProfile.licence_expires_on)).all()
-
-
 @shared_task
 def enforce_driver_eligibility() -> None:
     _deactivate_absent_drivers()

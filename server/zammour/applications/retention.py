@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.core.storage.database import db
@@ -15,9 +15,9 @@ def delete_documents_before(cutoff: datetime) -> None:
     A rejected application keeps its fields, which identify the person if they apply again.
     """
     has_photos = DriverApplication.photo_paths != {}
-    has_document_fields = DriverApplication.date_of_birth.is_not(
-        None
-    ) | DriverApplication.licence_number.is_not(None)
+    has_document_fields = or_(
+        DriverApplication.date_of_birth.is_not(None), DriverApplication.licence_number.is_not(None)
+    )
     is_rejected = DriverApplication.state == ApplicationState.REJECTED
     is_unsent = DriverApplication.state.in_(
         [ApplicationState.DRAFT, ApplicationState.NEEDS_CHANGES]

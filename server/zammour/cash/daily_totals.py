@@ -2,15 +2,18 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, or_, select
 from sqlalchemy.orm import load_only
 
 from zammour.accounts.models import User
 from zammour.core.http.pagination import Page
-from zammour.core.runtime.clock import get_day_start, get_now
-from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.clock import (
+    convert_to_local_date,
+    get_day_end,
+    get_day_start,
+    get_local_date,
+)
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.deliveries.money import Money, sum_goods
@@ -43,13 +46,13 @@ class CashDay:
 
 def list_cash_days(owner: User, cursor: date | None) -> Page[CashDay]:
     """Return the day `cursor`, by default today, and the active days of the week before it."""
-    last_date = cursor or _get_local_date(get_now())
+    last_date = cursor or get_local_date()
     dates = [last_date - timedelta(days=offset) for offset in range(DAYS_PER_PAGE)]
-    start, end = get_day_start(dates[-1]), get_day_start(last_date + timedelta(days=1))
+    start, end = get_day_start(dates[-1]), get_day_end(last_date)
     days_by_date = {local_date: CashDay(local_date) for local_date in dates}
 
     def find_day(moment: datetime | None) -> CashDay | None:
-        return days_by_date.get(_get_local_date(moment)) if moment else None
+        return days_by_date.get(convert_to_local_date(moment)) if moment else None
 
     for order in _list_delivered_orders(owner, start, end):
         if day := find_day(order.ended_at):
@@ -64,7 +67,7 @@ def list_cash_days(owner: User, cursor: date | None) -> Page[CashDay]:
         if day.date == last_date or day.delivered_orders or day.settled_orders
     ]
     previous_time = _find_latest_activity(owner, before=start)
-    return Page(days, _get_local_date(previous_time).isoformat() if previous_time else None)
+    return Page(days, convert_to_local_date(previous_time).isoformat() if previous_time else None)
 
 
 def _list_delivered_orders(owner: User, start: datetime, end: datetime) -> list[DeliveryOrder]:
@@ -86,7 +89,3 @@ def _find_latest_activity(owner: User, before: datetime) -> datetime | None:
         for column in TIME_COLUMNS
     ]
     return db.session.scalar(select(func.greatest(*latest_times)))
-
-
-def _get_local_date(moment: datetime) -> date:
-    return moment.astimezone(ZoneInfo(get_settings().time_zone)).date()

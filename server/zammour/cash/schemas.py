@@ -6,13 +6,13 @@ from marshmallow import ValidationError, fields, post_dump, validate, validates
 from zammour.core.auth.access import Role
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import BoundedList, Schema
+from zammour.core.runtime.clock import SUPPORTED_YEARS
 from zammour.deliveries.schemas import MAX_AMOUNT_LBP
 from zammour.drivers.schemas import DriverCardSchema
 from zammour.stores.schemas import StoreSchema
 
 MAX_ORDERS_PER_REQUEST = 500
 MAX_REMINDED_STORES = 100
-CURSOR_YEARS = range(2000, 3000)
 
 
 class DeliveryIdsSchema(Schema):
@@ -40,7 +40,7 @@ class CashDayQuerySchema(Schema):
 
     @validates("cursor")
     def validate_cursor(self, cursor: date | None, **_: Any) -> None:
-        if cursor and cursor.year not in CURSOR_YEARS:
+        if cursor and cursor.year not in SUPPORTED_YEARS:
             raise ValidationError("Must be the nextCursor of an earlier page.")
 
 

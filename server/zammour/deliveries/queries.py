@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Text, cast, func, select, true
 from sqlalchemy.orm import defer, joinedload
 
 from zammour.accounts.models import User
+from zammour.accounts.phone_numbers import normalize_partial_phone
 from zammour.core.http.app_version import is_usd_supported
 from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import db
@@ -109,8 +110,7 @@ def build_currency_condition() -> ColumnElement[bool]:
 
 def build_phone_condition(text: str) -> ColumnElement[bool]:
     """Match a part of the customer's phone, with or without a country code or a trunk zero."""
-    digits = re.sub(r"\D", "", normalize_digits(text)).lstrip("0")
-    return DeliveryOrder.customer_phone.contains(re.sub("^9610", "961", digits))
+    return DeliveryOrder.customer_phone.contains(normalize_partial_phone(text))
 
 
 def _build_search_condition(query: str) -> ColumnElement[bool]:

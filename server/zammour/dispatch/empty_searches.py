@@ -10,8 +10,8 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import Entity
 from zammour.core.storage.redis_client import get_redis
 from zammour.core.storage.transactions import insert_row
+from zammour.dispatch.redaction import anonymize_coordinate
 
-COORDINATE_DECIMALS = 2
 # The app repeats a search every few seconds. A rider counts once in this interval.
 DEDUPLICATION_INTERVAL = timedelta(minutes=30)
 
@@ -26,5 +26,5 @@ class EmptySearch(Entity):
 
 def record_empty_search(rider_id: UUID, pickup: Coordinate) -> None:
     if get_redis().set(f"empty_search:{rider_id}", 1, nx=True, ex=DEDUPLICATION_INTERVAL):
-        lat, lng = (round(degrees, COORDINATE_DECIMALS) for degrees in pickup)
+        lat, lng = anonymize_coordinate(pickup)
         insert_row(EmptySearch(lat=lat, lng=lng))

@@ -4,12 +4,11 @@ from typing import Any
 from marshmallow import ValidationError, fields, validates_schema
 
 from zammour.core.http.schemas import LocalizedTextSchema, Schema
+from zammour.core.runtime.clock import SUPPORTED_YEARS
 from zammour.dispatch.models import JobType
 from zammour.dispatch.schemas import Kilometers
 
 MAX_DAY_COUNT = 31
-# Near the limits of `date`, the conversion of a local midnight to UTC overflows.
-VALID_YEARS = range(2000, 3000)
 
 
 class DateRangeSchema(Schema):
@@ -18,7 +17,7 @@ class DateRangeSchema(Schema):
 
     @validates_schema
     def validate_range(self, data: dict[str, date], **_: Any) -> None:
-        if any(day.year not in VALID_YEARS for day in data.values()):
+        if any(day.year not in SUPPORTED_YEARS for day in data.values()):
             raise ValidationError("`from` and `to` must be in the years 2000 to 2999")
         if not 0 <= (data["last_date"] - data["first_date"]).days < MAX_DAY_COUNT:
             raise ValidationError(f"Must be 0 to {MAX_DAY_COUNT - 1} days after `from`", "to")

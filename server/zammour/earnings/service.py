@@ -4,15 +4,18 @@ from collections import Counter
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
-from zammour.core.runtime.clock import get_day_end, get_day_start, get_local_date
-from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.clock import (
+    convert_to_local_date,
+    get_day_end,
+    get_day_start,
+    get_local_date,
+)
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.dispatch.models import JobType
@@ -36,7 +39,7 @@ class PaidJob:
 
     @property
     def date(self) -> date:
-        return self.ended_at.astimezone(_get_time_zone()).date()
+        return convert_to_local_date(self.ended_at)
 
 
 @dataclass(frozen=True)
@@ -116,7 +119,3 @@ def _fetch_deliveries(driver: User, start: datetime, end: datetime) -> list[Paid
         .where(DeliveryOrder.ended_at >= start, DeliveryOrder.ended_at < end)
     )
     return [PaidJob(JobType.DELIVERY, **order) for order in orders.mappings()]
-
-
-def _get_time_zone() -> ZoneInfo:
-    return ZoneInfo(get_settings().time_zone)

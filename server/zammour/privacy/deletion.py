@@ -26,7 +26,7 @@ from zammour.rides.driver_requests import expire_overdue_rides
 from zammour.rides.queries import build_participant_condition, has_unfinished_ride
 from zammour.rides.retention import anonymize_rides
 from zammour.saved_places.service import delete_user_places
-from zammour.stores.service import close_owned_stores, remove_counter_staff
+from zammour.stores.service import deactivate_owned_stores, remove_counter_staff
 from zammour.support.service import delete_user_tickets
 from zammour.trusted_contacts.service import delete_user_contacts
 
@@ -51,7 +51,7 @@ def delete_account(user: User) -> None:
     delete_user_tickets(user)
     delete_user_contacts(user)
     delete_user_blocks(user)
-    close_owned_stores(user)
+    deactivate_owned_stores(user)
     erase_driver_photo(user)
     erase_driver_profile(user)
     cancel_user_reservations(user)

@@ -45,7 +45,7 @@ def set_store_phone(store: Store, phone: str) -> Store:
     return store
 
 
-def close_owned_stores(owner: User) -> None:
+def deactivate_owned_stores(owner: User) -> None:
     """Erase the stores' phones, and stop new reservations. Existing ones stay collectable."""
     statement = update(Store).where(Store.owner_id == owner.id)
     db.session.execute(statement.values(phone=None, is_gift_pickup=False))

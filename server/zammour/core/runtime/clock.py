@@ -4,6 +4,9 @@ from zoneinfo import ZoneInfo
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.runtime.config import get_settings
 
+# Near the limits of `date`, get_day_start and get_day_end overflow.
+SUPPORTED_YEARS = range(2000, 3000)
+
 
 class SystemClock:
     def get_now(self) -> datetime:
@@ -17,7 +20,11 @@ def get_now() -> datetime:
 
 def get_local_date() -> date:
     """Return today's date in the configured time zone."""
-    return get_now().astimezone(ZoneInfo(get_settings().time_zone)).date()
+    return convert_to_local_date(get_now())
+
+
+def convert_to_local_date(moment: datetime) -> date:
+    return moment.astimezone(ZoneInfo(get_settings().time_zone)).date()
 
 
 def get_day_start(day: date) -> datetime:

@@ -5,14 +5,12 @@ from datetime import date
 from flask import abort, request
 from sqlalchemy import ColumnElement, and_, select
 
-from zammour.core.runtime.clock import get_day_end, get_day_start
+from zammour.core.runtime.clock import SUPPORTED_YEARS, get_day_end, get_day_start
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.rides.models import Ride, RideState
 from zammour.rides.queries import build_booking_condition, build_unanswered_condition
 from zammour.stores.models import Store
 from zammour.web.console import search
-
-YEAR_RANGE = range(2000, 2100)
 
 # The keys are those of labels.JOB_FILTERS.
 RIDE_STATE_CONDITIONS = {
@@ -74,4 +72,4 @@ def _parse_date_parameter(name: str) -> date | None:
     if not request.args.get(name):
         return None
     day = request.args.get(name, type=date.fromisoformat)
-    return day if day and day.year in YEAR_RANGE else abort(404)
+    return day if day and day.year in SUPPORTED_YEARS else abort(404)

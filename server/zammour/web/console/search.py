@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, Index, func, select, text
 from sqlalchemy.orm import aliased
 
 from zammour.accounts.models import User
+from zammour.accounts.phone_numbers import normalize_partial_phone
 from zammour.core.storage.database import db
 from zammour.core.storage.text_search import ARABIC_VOWEL_MARKS, fold_arabic_letters
 from zammour.core.text import normalize_digits
@@ -34,7 +35,7 @@ def get_search_words() -> list[str]:
 def parse_phone_digits(words: list[str]) -> str | None:
     """Return the digits of `words` without a trunk prefix, or None if they contain a letter."""
     digits = "".join(words).lstrip("0")
-    return re.sub(f"^{COUNTRY_CODE}0", COUNTRY_CODE, digits) if digits.isdecimal() else None
+    return normalize_partial_phone(digits) if digits.isdecimal() else None
 
 
 def build_name_conditions(column: Any, words: list[str]) -> list[ColumnElement[bool]]:
