@@ -60,7 +60,7 @@ export default function ColorField({ control, name, rules, ...groupProps }) {
         style={
           fieldState.error && [
             styles.invalid,
-            { borderColor: colors.danger, backgroundColor: colors.dangerFill },
+            { borderColor: colors.dangerText, backgroundColor: colors.surface },
           ]
         }
       >

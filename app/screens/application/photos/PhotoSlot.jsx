@@ -41,8 +41,7 @@ export default function PhotoSlot({ kind, isMarkedWhenEmpty }) {
           onPress={() => setIsSheetOpen(true)}
           style={[
             styles.slot,
-            { borderColor: colors.borderStrong },
-            isMissing && { borderColor: colors.danger, backgroundColor: colors.dangerFill },
+            { borderColor: isMissing ? colors.dangerText : colors.borderStrong },
           ]}
         />
       )}

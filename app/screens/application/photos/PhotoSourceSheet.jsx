@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { PhotoKind } from "../../../api/generated/enums";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
 import LinkRow from "../../../components/lists/LinkRow";
+import RowList from "../../../components/lists/RowList";
 import ModalSheet from "../../../components/overlays/ModalSheet";
 import Banner from "../../../components/status/Banner";
 import { useServices } from "../../../hooks/useServices";
@@ -46,12 +46,14 @@ export default function PhotoSourceSheet({ kind, onClose }) {
           <PhotoExample kind={kind} width={240} />
         </Column>
       )}
-      <Card onPress={openCamera}>
-        <LinkRow icon="camera" title={t("photos.useCamera")} />
-      </Card>
-      <Card onPress={() => openSource("gallery")}>
-        <LinkRow icon="images" title={t("photos.useGallery")} />
-      </Card>
+      <RowList>
+        <LinkRow icon="camera" title={t("photos.useCamera")} onPress={openCamera} />
+        <LinkRow
+          icon="images"
+          title={t("photos.useGallery")}
+          onPress={() => openSource("gallery")}
+        />
+      </RowList>
     </ModalSheet>
   );
 }

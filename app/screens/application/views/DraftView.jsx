@@ -67,7 +67,7 @@ function PhotosStep({ areMissingPhotosMarked }) {
   const { t } = useTranslation("application");
   return (
     <>
-      <Banner icon="lock-closed" tone="info" message={t("photos.privacyNote")} />
+      <Banner icon="lock-closed" tone="neutral" message={t("photos.privacyNote")} />
       {PHOTO_KINDS.map((kind) => (
         <Column key={kind} role="group" aria-label={t(`items.${kind}`)} gap="small">
           <Text variant="label">{t(`items.${kind}`)}</Text>
