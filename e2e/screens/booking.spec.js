@@ -123,7 +123,7 @@ describeEachLanguage(() => {
       beforeStart: (newPage) => holdRequests(newPage, NEARBY_DRIVERS_PATTERN),
     });
 
-    await tapButton(page, t("places:saved.kinds.work"));
+    await findRow(page, /Sassine Square|ساحة ساسين/).click();
     await tapButton(page, t("booking:estimate.submit"));
 
     await captureWithText(page, "rider-drivers-loading", "booking:drivers.hint");
