@@ -19,7 +19,8 @@ const PIN_TOP_INSET = 28;
 /**
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
  * `map` holds MapCanvas's props, `mapContent` its markers and routes, and `notice` floats under
- * the header. A collapsed sheet expands when `contentKey` changes.
+ * the header. A collapsed sheet expands when `contentKey` changes. The sheet leaves the header, and
+ * at least `minMapHeight`, uncovered.
  */
 export default function MapScreen({
   header,
@@ -29,6 +30,7 @@ export default function MapScreen({
   footer,
   contentKey,
   isCollapsible = true,
+  minMapHeight = 0,
   children,
 }) {
   const { colors } = useTheme();
@@ -42,6 +44,7 @@ export default function MapScreen({
   const [contentHeight, measureContent] = useLayoutHeight();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
+  const maxSheetHeight = (screenHeight || windowHeight) - Math.max(headerHeight, minMapHeight);
 
   // An expanded sheet resizes by itself, and `expand()` before the new content is measured would
   // animate it to the previous content's height.
@@ -78,7 +81,7 @@ export default function MapScreen({
           onChange={(index) => setIsCollapsed(index === 0)}
         >
           <SheetContent
-            maxHeight={(screenHeight || windowHeight) - headerHeight - SHEET_HANDLE_HEIGHT}
+            maxHeight={maxSheetHeight - SHEET_HANDLE_HEIGHT}
             minHeight={COLLAPSED_HEIGHT}
             footer={footer}
             onLayout={measureContent}
