@@ -1,4 +1,5 @@
 import { openConsole } from "../support/console.js";
+import { createCourier, createOrder, createStoreOwner } from "../support/deliveries.js";
 import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { createRide } from "../support/rides.js";
@@ -23,21 +24,47 @@ describeEachLanguage(() => {
     await captureBothSizes(captureScreen, page, "console-overview");
   });
 
-  for (const section of ["rides", "deliveries", "drivers"]) {
-    test(`a row of the console's ${section} opens its page`, async ({
-      api,
-      openPage,
-      captureScreen,
-    }) => {
-      const page = await openWithHistory({ api, openPage }, section);
-      await captureBothSizes(captureScreen, page, `console-${section}`);
+  test("a row of the console's rides opens its page", async ({ api, openPage, captureScreen }) => {
+    const { ride } = await createRide(api, "completed");
+    const page = await openWithHistory({ api, openPage }, "rides");
+    await captureBothSizes(captureScreen, page, "console-rides");
 
-      await page.locator(".row-link").last().click();
+    await page.locator(`[href="/console/rides/${ride.id}"]`).click();
 
-      await expect(page.locator(".panels")).toBeVisible();
-      await captureBothSizes(captureScreen, page, `console-${section}-item`);
-    });
-  }
+    await expect(page.locator("h1")).toHaveText("Maya Khoury");
+    await captureBothSizes(captureScreen, page, "console-rides-item");
+  });
+
+  test("a row of the console's deliveries opens its page", async ({
+    api,
+    openPage,
+    captureScreen,
+  }) => {
+    const courier = await createCourier(api);
+    const order = await createOrder(await createStoreOwner(api), { state: "delivered", courier });
+    const page = await openWithHistory({ api, openPage }, "deliveries");
+    await captureBothSizes(captureScreen, page, "console-deliveries");
+
+    await page.locator(`[href="/console/deliveries/${order.id}"]`).click();
+
+    await expect(page.locator(".panels")).toContainText("Nour Hamdan");
+    await captureBothSizes(captureScreen, page, "console-deliveries-item");
+  });
+
+  test("a row of the console's drivers opens its page", async ({
+    api,
+    openPage,
+    captureScreen,
+  }) => {
+    // The history's drivers have more jobs than any driver of a test, so they come first.
+    const page = await openWithHistory({ api, openPage }, "drivers?sort=jobs");
+    await captureBothSizes(captureScreen, page, "console-drivers");
+
+    await page.locator(".row-link").first().click();
+
+    await expect(page.locator("#plate")).toHaveValue(/^M \d{6}$/);
+    await captureBothSizes(captureScreen, page, "console-drivers-item");
+  });
 
   test("sample fares follow the typed tariff", async ({ api, openPage, captureScreen }) => {
     const page = await openConsole({ api, openPage }, "settings");

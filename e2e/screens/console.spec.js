@@ -162,8 +162,7 @@ describeEachLanguage(() => {
     await confirmDialog(page);
     await captureScreen(page, "console-user-suspended");
 
-    await page.goto(`${api.url}/console/tickets`);
-    await page.locator(".list-item", { hasText: courier.user.name }).last().click();
+    await page.locator('.notice [href^="/console/tickets/"]').click();
     await expect(page.locator("[data-dialog=cancel-order]")).toBeVisible();
     await captureScreen(page, "console-ticket-order");
   });
@@ -211,9 +210,9 @@ describeEachLanguage(() => {
     captureScreen,
   }) => {
     const page = await openConsole({ api, openPage }, "audit");
-    await page.locator("[name=csrf_token]").evaluate((input) => input.remove());
+    await page.locator(".sidebar [name=csrf_token]").evaluate((input) => input.remove());
 
-    await page.locator(".sidebar button").click();
+    await page.locator(".sidebar form button").click();
 
     await expect(page.locator(".standalone")).toBeVisible();
     await captureScreen(page, "console-error");

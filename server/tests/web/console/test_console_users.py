@@ -6,6 +6,7 @@ import pytest
 from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.rides import create_ride
 from dev.factories.stores import create_counter_staff, create_store
+from dev.factories.support import create_ticket
 from tests.helpers.clients import create_client
 from tests.helpers.console import (
     get_alerts,
@@ -131,3 +132,9 @@ def test_suspended_user_is_reinstated(console):
     console.submit_form(f"/console/users/{user.id}/reinstate")
 
     assert user.suspended_at is None
+
+
+def test_user_page_links_to_open_ticket(console):
+    ticket = create_ticket()
+
+    assert f'"/console/tickets/{ticket.id}"' in console.get(f"/console/users/{ticket.user_id}").text

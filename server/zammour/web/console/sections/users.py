@@ -26,6 +26,7 @@ from zammour.rides.models import Ride
 from zammour.rides.queries import build_participant_condition
 from zammour.stores.models import StaffMembership, Store
 from zammour.stores.service import list_owned_stores
+from zammour.support.models import Ticket, TicketState
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import TextField, WholeNumberField
@@ -169,10 +170,16 @@ def _load_user_details(user: User) -> dict[str, Any]:
         .order_by(DriverApplication.submitted_at.desc())
     )
     active_rides = select(Ride).where(build_participant_condition(user), Ride.ended_at.is_(None))
+    open_tickets = (
+        select(Ticket)
+        .filter_by(user_id=user.id, state=TicketState.OPEN)
+        .order_by(Ticket.created_at.desc())
+    )
     return {
         "driver": db.session.get(DriverProfile, user.id),
         "application": db.session.scalar(applications),
         "active_ride": db.session.scalar(active_rides),
+        "open_ticket": db.session.scalar(open_tickets),
         "owned_stores": list_owned_stores(user),
         "counter_stores": db.session.scalars(
             select(Store).join(StaffMembership).where(StaffMembership.user_id == user.id)

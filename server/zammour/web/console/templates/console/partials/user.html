@@ -70,6 +70,13 @@
   </p>
 {% endif %}
 
+{% if open_ticket %}
+  <p class="notice tone-warning">
+    {{ render_icon("tickets") }}<span class="fill">{{ _("This account has an open ticket.") }}</span>
+    <a href="{{ url_for('console.tickets.show_tickets', ticket_id=open_ticket.id) }}">{{ _("View ticket") }}</a>
+  </p>
+{% endif %}
+
 <dl class="stats">
   {% call display.render_stat(_("Points")) %}{{ user.points_balance | format_number }}{% endcall %}
   {% call display.render_stat(_("Joined"), user.created_at | format_relative_time) %}
