@@ -66,8 +66,7 @@ def build_store_request():
 def build_ticket_request():
     ticket = create_ticket()
     ticket.delivery_order = create_delivery(state="picked_up")
-    path_values = {"ticket_id": ticket.id, "outcome": "cancel"}
-    return build_reviewer_request(path_values, body="We found it.")
+    return build_reviewer_request({"ticket_id": ticket.id}, body="We found it.")
 
 
 def build_user_request():

@@ -21,6 +21,7 @@ class AuditAction(StrEnum):
     ALERT_TAKEN = "ticket.alert_taken"
     TICKET_ANSWERED = "ticket.answered"
     TICKET_CLOSED = "ticket.closed"
+    # Only entries from release 1.1.0 have the next two actions.
     DELIVERY_COMPLETED = "ticket.delivery_completed"
     DELIVERY_CANCELLED = "ticket.delivery_cancelled"
     ORDER_DELIVERED = "delivery.completed"

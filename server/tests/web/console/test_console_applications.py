@@ -105,6 +105,12 @@ def test_rejection_requires_note(console, application):
     assert (response.status_code, application.state) == (422, "submitted")
 
 
+def test_rejection_is_audited_with_previous_status(console, application):
+    submit_decision(console, application, "reject", {"note": "Expired."})
+
+    assert "from <bdi>To review</bdi> to <bdi>Rejected</bdi>" in console.get("/console/audit").text
+
+
 def test_resubmission_shows_previous_value(console, application):
     flag_application(application, {"plate": "A digit is missing."})
     update_application(application.id, application.user, plate="M 482193")

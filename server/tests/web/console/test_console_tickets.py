@@ -117,9 +117,12 @@ def test_reviewer_closes_delivery_of_suspended_courier(console, outcome, expecte
     console.submit_form(f"/console/users/{order.driver_id}/suspend")
     [ticket_id] = get_listed_ids(console, "/console/tickets")
 
-    console.submit_form(f"/console/tickets/{ticket_id}/delivery/{outcome}")
+    response = console.submit_form(
+        f"/console/deliveries/{order.id}/{outcome}?ticket_id={ticket_id}"
+    )
 
     assert order.state == expected_state
+    assert response.request.path == f"/console/tickets/{ticket_id}"
 
 
 def test_ticket_lists_earlier_tickets_of_its_author(console):

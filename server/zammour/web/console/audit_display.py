@@ -15,6 +15,7 @@ from zammour.web.formatting import format_number, format_user_name
 LABELS_BY_FIELD: dict[str, dict[str, Any]] = {
     "vehicle_colour": labels.VEHICLE_COLOURS,
     "icon": labels.GIFT_ICONS,
+    "application_state": labels.APPLICATION_STATES,
     "ride_state": labels.RIDE_STATES,
     "delivery_state": labels.DELIVERY_STATES,
 }

@@ -297,6 +297,7 @@ FIELDS = {
     "owner_phone": lazy_gettext("Owner's mobile number"),
     "public_phone": lazy_gettext("Public phone"),
     "owner_id": lazy_gettext("Store owner"),
+    "application_state": lazy_gettext("Status"),
     "ride_state": lazy_gettext("Status"),
     "delivery_state": lazy_gettext("Status"),
     "points_balance": lazy_gettext("Points"),

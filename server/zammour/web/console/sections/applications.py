@@ -168,11 +168,13 @@ def reject_application(application_id: UUID) -> ResponseReturnValue:
     form = RejectionForm()
     if form.validate():
         with report_api_error():
+            previous_state = _get_application(application_id).state
             application = review.reject_application(
                 application_id, g.reviewer, _get_shown_version(), form.note.data
             )
             flash(gettext("The application of %(name)s is rejected.", name=application.full_name))
-            return _finish_decision(AuditAction.APPLICATION_REJECTED, application)
+            changes = {"application_state": [previous_state, application.state]}
+            return _finish_decision(AuditAction.APPLICATION_REJECTED, application, changes=changes)
     return _render_applications(application_id, rejection_form=form)
 
 
@@ -185,10 +187,12 @@ def _get_shown_version() -> int:
     return VersionForm().version.data or 0
 
 
-def _finish_decision(action: AuditAction, application: DriverApplication) -> ResponseReturnValue:
+def _finish_decision(
+    action: AuditAction, application: DriverApplication, **details: Any
+) -> ResponseReturnValue:
     flagged_items = [flag["field"] for flag in application.flags]
     record_audit_entry(
-        g.reviewer, action, application, application.user, flagged_items=flagged_items
+        g.reviewer, action, application, application.user, flagged_items=flagged_items, **details
     )
     return redirect(url_for(".show_applications", cursor=None))
 

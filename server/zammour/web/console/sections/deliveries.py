@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, g, redirect, url_for
+from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext
 from sqlalchemy import Select, select
@@ -61,6 +61,9 @@ def close_delivery(delivery_id: UUID, outcome: str) -> ResponseReturnValue:
         changes = {"delivery_state": [previous_state, order.state]}
         record_audit_entry(g.reviewer, action, order, order.store.owner, changes=changes)
         flash(gettext("Order closed."))
+
+    if ticket_id := request.args.get("ticket_id", type=UUID):
+        return redirect(url_for("console.tickets.show_tickets", ticket_id=ticket_id))
     return redirect(url_for(".show_delivery", delivery_id=delivery_id))
 
 

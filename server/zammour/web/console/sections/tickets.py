@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from flask import Blueprint, abort, flash, g, get_template_attribute, redirect, request, url_for
+from flask import Blueprint, flash, g, get_template_attribute, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
@@ -15,7 +15,6 @@ from zammour.core.http.pagination import fetch_page
 from zammour.core.http.rate_limits import limiter
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
-from zammour.deliveries.cancellation import close_delivery
 from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
 from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
@@ -71,19 +70,6 @@ def answer_ticket(ticket_id: UUID) -> ResponseReturnValue:
         with report_api_error():
             return _apply_answer(ticket_id, form)
     return _render_tickets(ticket_id, form)
-
-
-@blueprint.post("/<uuid:ticket_id>/delivery/<any(complete, cancel):outcome>")
-@require_reviewer
-def close_linked_delivery(ticket_id: UUID, outcome: str) -> ResponseReturnValue:
-    ticket = get_row(Ticket, Ticket.id == ticket_id)
-    is_delivered = outcome == "complete"
-    with report_api_error():
-        close_delivery(ticket.delivery_order_id or abort(404), is_delivered)
-        action = AuditAction.DELIVERY_COMPLETED if is_delivered else AuditAction.DELIVERY_CANCELLED
-        record_audit_entry(g.reviewer, action, ticket, ticket.user)
-        flash(gettext("Order closed."))
-    return redirect(url_for(".show_tickets", ticket_id=ticket_id))
 
 
 def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:

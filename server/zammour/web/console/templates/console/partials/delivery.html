@@ -4,8 +4,7 @@
 {% import "console/macros/jobs.html" as jobs %}
 
 {% macro build_close_url(outcome) -%}
-  {{ url_for("console.tickets.close_linked_delivery", ticket_id=ticket.id, outcome=outcome) if ticket
-    else url_for("console.deliveries.close_delivery", delivery_id=order.id, outcome=outcome) }}
+  {{ url_for("console.deliveries.close_delivery", delivery_id=order.id, outcome=outcome, ticket_id=ticket.id if ticket else none) }}
 {%- endmacro %}
 
 <div class="card stack">
