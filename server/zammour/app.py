@@ -60,6 +60,7 @@ from zammour.privacy import tasks as privacy_tasks
 from zammour.privacy.routes import blueprint as privacy_blueprint
 from zammour.push.routes import blueprint as push_blueprint
 from zammour.reports.daily_reports import store_daily_reports
+from zammour.reports.fleet import ONLINE_COUNTS_INTERVAL_SECONDS, store_online_counts
 from zammour.rides.routes import blueprint as rides_blueprint
 from zammour.rides.safety_checks import check_ride_safety
 from zammour.saved_places.routes import blueprint as saved_places_blueprint
@@ -125,6 +126,7 @@ PERIODIC_TASKS = (
     (notify_unlisted_drivers, 30),
     (driver_tasks.delete_stale_positions, 600),
     (store_daily_reports, 300),
+    (store_online_counts, ONLINE_COUNTS_INTERVAL_SECONDS),
     (gift_tasks.expire_overdue_reservations, 10),
     (enforce_driver_eligibility, 60),
     (privacy_tasks.delete_expired_traces, 3_600),

@@ -14,6 +14,7 @@ from tests.helpers.clock import advance_clock, set_clock
 from tests.helpers.trips import list_nearby_drivers, run_task
 from zammour.core.runtime.clock import get_now
 from zammour.reports.daily_reports import store_daily_reports
+from zammour.reports.fleet import store_online_counts
 from zammour.reports.overview import build_overview
 
 
@@ -128,6 +129,16 @@ def test_town_without_jobs_shows_its_online_drivers():
 
     [town] = overview.totals_by_town
     assert (town.en, overview.online_counts_by_town[town]) == ("Tripoli", 1)
+
+
+def test_overview_reads_online_counts_that_worker_stored():
+    create_online_driver(TRIPOLI)
+    run_task(store_online_counts)
+    create_online_driver(TRIPOLI)
+
+    [(town, driver_count)] = build_overview(1).online_counts_by_town.items()
+
+    assert (town.en, driver_count) == ("Tripoli", 1)
 
 
 def test_repeated_empty_search_counts_once_per_rider():

@@ -1,20 +1,28 @@
 """Where the online drivers and the jobs without a driver are now."""
 
+from collections import Counter
 from enum import StrEnum
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
+import msgspec
+from celery import shared_task
 from sqlalchemy import select
 
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import get_redis
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.dispatch.availability import filter_present_drivers
 from zammour.dispatch.models import Offer, OfferState
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.models import DriverProfile, DriverStatus
+from zammour.reports.totals import Town, find_towns
 from zammour.rides.models import Ride, RideState
 from zammour.stores.models import Store
+
+ONLINE_COUNTS_KEY = "reports:online_counts"
+ONLINE_COUNTS_INTERVAL_SECONDS = 30
 
 
 class MarkerState(StrEnum):
@@ -78,3 +86,21 @@ def list_request_markers() -> list[Marker]:
         Marker(job_id, MarkerState.WAITING, Coordinate(lat, lng))
         for job_id, lat, lng in db.session.execute(rides.union_all(orders))
     ]
+
+
+def load_online_counts() -> Counter[Town]:
+    """Return the worker's counts if they are recent, because counting reads every driver."""
+    document: Any = get_redis().get(ONLINE_COUNTS_KEY)
+    if document is None:
+        return _count_online_drivers()
+    return Counter(dict(msgspec.json.decode(document, type=list[tuple[Town, int]])))
+
+
+@shared_task
+def store_online_counts() -> None:
+    document = msgspec.json.encode(list(_count_online_drivers().items()))
+    get_redis().set(ONLINE_COUNTS_KEY, document, ex=2 * ONLINE_COUNTS_INTERVAL_SECONDS)
+
+
+def _count_online_drivers() -> Counter[Town]:
+    return Counter(find_towns([marker.coordinate for marker in list_driver_markers()]))

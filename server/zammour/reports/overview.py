@@ -9,8 +9,8 @@ from zammour.core.runtime.clock import get_day_start, get_local_date, get_now
 from zammour.core.storage.transactions import count_rows
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
 from zammour.reports.daily_reports import list_days, load_daily_totals
-from zammour.reports.fleet import list_driver_markers
-from zammour.reports.totals import Totals, Town, find_towns, sum_by_town, sum_totals
+from zammour.reports.fleet import load_online_counts
+from zammour.reports.totals import Totals, Town, sum_by_town, sum_totals
 from zammour.rides.models import Ride, RideState
 
 # A period of one day is charted with the days before it.
@@ -34,7 +34,7 @@ def build_overview(day_count: int) -> Overview:
     daily_totals = load_daily_totals(days)
     totals_by_day = {day: sum_totals(daily_totals[day].values()) for day in days}
 
-    online_counts = Counter(find_towns([marker.coordinate for marker in list_driver_markers()]))
+    online_counts = load_online_counts()
     totals_by_town = {town: Totals() for town in online_counts} | sum_by_town(
         chain.from_iterable(daily_totals[day].items() for day in days[-day_count:])
     )

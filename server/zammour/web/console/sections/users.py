@@ -6,7 +6,7 @@ from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
 from sqlalchemy import select
-from wtforms import RadioField
+from wtforms import RadioField, SelectChoice
 
 from zammour.accounts.models import User
 from zammour.applications.models import DriverApplication
@@ -50,7 +50,9 @@ blueprint = Blueprint("users", __name__, url_prefix="/users")
 
 class AdjustmentForm(FlaskForm):
     sign = RadioField(
-        choices=[(1, lazy_gettext("Add")), (-1, lazy_gettext("Deduct"))], coerce=int, default=1
+        choices=[SelectChoice(1, lazy_gettext("Add")), SelectChoice(-1, lazy_gettext("Deduct"))],
+        coerce=int,
+        default=1,
     )
     points = WholeNumberField(lazy_gettext("Points"), 1, MAX_ADJUSTMENT_POINTS)
     reason = TextField(lazy_gettext("Reason"), MAX_REASON_LENGTH)
