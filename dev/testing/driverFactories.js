@@ -84,6 +84,7 @@ export function buildEarnings(monday) {
     date: monday,
     endedAt: `${monday}T12:00:00Z`,
     amountLbp: 220_000,
+    lbpPerUsd: 88_000,
     distanceKm: 4.2,
     destinationArea: buildOffer().destinationArea,
     storeName: null,

@@ -100,6 +100,17 @@ def test_delivery_is_named_by_its_store_and_number():
     assert (job["storeName"], job["orderNumber"]) == (order.store.name, order.number)
 
 
+def test_each_job_has_its_own_dollar_rate():
+    driver = create_driver()
+    create_ride(state="completed", driver=driver, ended_at=BEIRUT_MIDNIGHT, lbp_per_usd=80_000)
+    order = create_delivery(state="delivered", driver=driver)
+    order.ended_at, order.lbp_per_usd = BEIRUT_MIDNIGHT, 100_000
+
+    jobs = request_range(driver, "2030-01-15", "2030-01-15").json["jobs"]
+
+    assert {job["type"]: job["lbpPerUsd"] for job in jobs} == {"ride": 80_000, "delivery": 100_000}
+
+
 def test_range_omits_jobs_of_other_drivers():
     create_ended_ride(create_driver(), "2027-01-05T12:00Z")
 

@@ -36,6 +36,7 @@ class PaidJobSchema(Schema):
     date = fields.Date(required=True)
     ended_at = fields.DateTime(required=True)
     amount_lbp = fields.Integer(required=True)
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     distance_km = Kilometers(required=True, attribute="distance_meters")
     destination_area = fields.Nested(LocalizedTextSchema, required=True, allow_none=True)
     store_name = fields.String(required=True, allow_none=True)

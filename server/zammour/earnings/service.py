@@ -32,6 +32,7 @@ class PaidJob:
     id: UUID
     ended_at: datetime
     amount_lbp: int
+    lbp_per_usd: int | None
     distance_meters: int
     destination_area: LocalizedText | None = None
     store_name: str | None = None
@@ -88,6 +89,7 @@ def _fetch_rides(driver: User, start: datetime, end: datetime) -> list[PaidJob]:
             Ride.id,
             Ride.ended_at,
             Ride.final_fare_lbp,
+            Ride.lbp_per_usd,
             Ride.distance_meters,
             Ride.drop_lat,
             Ride.drop_lng,
@@ -98,7 +100,13 @@ def _fetch_rides(driver: User, start: datetime, end: datetime) -> list[PaidJob]:
     areas = describe_areas([Coordinate(ride.drop_lat, ride.drop_lng) for ride in rides])
     return [
         PaidJob(
-            JobType.RIDE, ride.id, ride.ended_at, ride.final_fare_lbp, ride.distance_meters, area
+            JobType.RIDE,
+            ride.id,
+            ride.ended_at,
+            ride.final_fare_lbp,
+            ride.lbp_per_usd,
+            ride.distance_meters,
+            area,
         )
         for ride, area in zip(rides, areas, strict=True)
     ]
@@ -110,6 +118,7 @@ def _fetch_deliveries(driver: User, start: datetime, end: datetime) -> list[Paid
             DeliveryOrder.id,
             DeliveryOrder.ended_at,
             DeliveryOrder.fee_lbp.label("amount_lbp"),
+            DeliveryOrder.lbp_per_usd,
             DeliveryOrder.distance_meters,
             Store.name.label("store_name"),
             DeliveryOrder.number.label("order_number"),

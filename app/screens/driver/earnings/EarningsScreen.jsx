@@ -37,6 +37,12 @@ function sumField(items, fieldName) {
   return items.reduce((sum, item) => sum + item[fieldName], 0);
 }
 
+/** Returns the rate that values each of `jobs` at its own `lbpPerUsd`, or else at `defaultRate`. */
+function calculateAverageRate(jobs, defaultRate) {
+  const convertToUsd = ({ amountLbp, lbpPerUsd }) => amountLbp / (lbpPerUsd ?? defaultRate);
+  return sumField(jobs, "amountLbp") / jobs.reduce((sum, job) => sum + convertToUsd(job), 0);
+}
+
 /** The week's dates and total between the arrows. `week` is undefined until it has loaded. */
 function WeekHeader({ dateRange, week, isCurrent, onShift }) {
   const { t } = useTranslation("driver");
@@ -55,7 +61,12 @@ function WeekHeader({ dateRange, week, isCurrent, onShift }) {
           {`${formatDate(dateRange.from)} – ${formatDate(dateRange.to)}`}
         </Text>
         {week && <Amount amountLbp={cashLbp} isCentered />}
-        {cashLbp > 0 && <DollarEquivalent amountLbp={cashLbp} lbpPerUsd={lbpPerUsd} />}
+        {week && lbpPerUsd && (
+          <DollarEquivalent
+            amountLbp={cashLbp}
+            lbpPerUsd={calculateAverageRate(week.jobs, lbpPerUsd)}
+          />
+        )}
       </Column>
       <IconButton
         icon="chevron-forward"

@@ -6,6 +6,7 @@ import {
   buildOffer,
   DRIVER_USER,
 } from "../../../../dev/testing/driverFactories";
+import { CONFIG } from "../../../../dev/testing/factories";
 import { addDays, formatDate, getCalendarDate, getWeekdayIndex } from "../../../utils/dates";
 
 const EARNINGS_ROUTE = "GET /driver/earnings";
@@ -63,6 +64,15 @@ describe("the earnings screen", () => {
 
     expect(screen.getByText("220,000 LBP")).toBeOnTheScreen();
   });
+});
+
+test("the week's dollar value uses its jobs' rate, and not today's", async () => {
+  harness.server.setResponse("GET /config", { ...CONFIG, lbpPerUsd: 110_000 });
+  await harness.startSignedIn(DRIVER_USER);
+
+  await openEarnings();
+
+  expect(screen.getByText(/≈ \$2\.50/)).toBeOnTheScreen();
 });
 
 describe("a busy area", () => {
