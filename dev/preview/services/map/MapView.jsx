@@ -73,6 +73,8 @@ export default function MapView({
     map.on("render", () => (container.dataset.mapState = "drawing"));
     map.on("idle", () => (container.dataset.mapState = "idle"));
     map.on("error", ({ error }) => console.info(`Map resource failed: ${error.message}`));
+    // A failed tile schedules no frame, and MapLibre reports `idle` only after one.
+    map.on("error", () => map.triggerRepaint());
     return map;
   });
 
