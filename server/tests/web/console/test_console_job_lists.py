@@ -57,6 +57,13 @@ def test_declined_request_is_listed_as_unanswered(console, tab, expected_count):
     assert len(get_listed_ids(console, f"/console/rides?state={tab}")) == expected_count
 
 
+def test_order_without_driver_is_not_listed_as_cancelled(console):
+    create_delivery(state="cancelled", cancel_reason="no_driver")
+    order = create_delivery(state="cancelled", cancel_reason="store_cancelled")
+
+    assert get_listed_ids(console, "/console/deliveries?state=cancelled") == get_ids([order])
+
+
 def test_ride_list_applies_deadlines_without_worker(console):
     ride = create_ride()
     advance_clock(minutes=5)

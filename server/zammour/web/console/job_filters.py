@@ -22,7 +22,8 @@ RIDE_STATE_CONDITIONS = {
 ORDER_STATE_CONDITIONS = {
     "active": DeliveryOrder.ended_at.is_(None),
     "completed": DeliveryOrder.state == DeliveryState.DELIVERED,
-    "cancelled": DeliveryOrder.state.in_([DeliveryState.CANCELLED, DeliveryState.DECLINED]),
+    "cancelled": DeliveryOrder.state.in_([DeliveryState.CANCELLED, DeliveryState.DECLINED])
+    & DeliveryOrder.cancel_reason.is_distinct_from(DeliveryCancelReason.NO_DRIVER),
     "unanswered": DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER,
 }
 

@@ -153,7 +153,7 @@ textarea.input {
 .search {
   position: relative;
   flex: auto;
-  inline-size: 300px;
+  inline-size: 340px;
 }
 
 .search .input {

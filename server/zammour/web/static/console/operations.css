@@ -101,6 +101,10 @@ tr:has(.row-link) {
 
 /* On a phone, each row becomes a block whose cells are labelled by their `data-label`. */
 @media (width < 640px) {
+  .tab-row {
+    inline-size: 100%;
+  }
+
   .table-stacked {
     min-inline-size: 0;
   }

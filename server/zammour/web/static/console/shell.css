@@ -21,7 +21,7 @@
   inline-size: auto;
   block-size: 100dvh;
   margin: 0;
-  padding: 28px 14px var(--gutter);
+  padding: 28px 14px var(--gap);
   border: 0;
   border-inline-end: 1px solid var(--color-border);
   background: var(--color-surface);
@@ -64,7 +64,7 @@
   display: grid;
   gap: 8px;
   margin-block-start: auto;
-  padding: var(--gutter) 8px 0;
+  padding: var(--gap) 8px 0;
 }
 
 .page {

@@ -22,7 +22,10 @@
     {% if job.destination_name %}<p class="secondary"><bdi>{{ job.destination_name[locale] }}</bdi></p>{% endif %}
   </td>
   <td data-label="{{ _('Driver') }}">{{ jobs.render_driver_cell(job.driver) if job.driver else "–" }}</td>
-  <td data-label="{{ _('Status') }}">{{ display.render_state_badge(job.state, labels.DELIVERY_STATES) }}</td>
+  <td data-label="{{ _('Status') }}">
+    {{ display.render_badge("neutral", _("Not answered")) if job.cancel_reason == "no_driver"
+      else display.render_state_badge(job.state, labels.DELIVERY_STATES) }}
+  </td>
   <td class="numeric" data-label="{{ _('Fee, LBP') }}">
     {{ job.fee_lbp | format_number if job.fee_lbp and job.state not in ("cancelled", "declined") else "–" }}
   </td>

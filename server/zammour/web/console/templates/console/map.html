@@ -12,7 +12,7 @@
 {% block main %}
   <main class="map-page" id="live-map">
     <h1 class="visually-hidden">{{ labels.SECTIONS[section] }}</h1>
-    <div class="job-map">
+    <div class="job-map" data-map-state="drawing">
       <div class="map" dir="ltr" data-labels='{{ {"Map.Title": _("Map")} | tojson }}'></div>
       <div class="marker-filters">
         {% for state, label in labels.MARKER_STATES.items() %}

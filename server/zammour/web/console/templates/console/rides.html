@@ -20,7 +20,8 @@
   <td data-label="{{ _('Rider') }}">{{ display.render_user_name(job.rider) }}</td>
   <td data-label="{{ _('Driver') }}">{{ jobs.render_driver_cell(job.driver) }}</td>
   <td data-label="{{ _('Status') }}">
-    {{ display.render_state_badge(job.state, labels.RIDE_STATES) }}
+    {{ display.render_badge("neutral", _("Not answered")) if job.cancelled_by == "driver" and not job.assigned_at
+      else display.render_state_badge(job.state, labels.RIDE_STATES) }}
     {{ display.render_badge("danger", _("Rider left")) if job.rider_left_at }}
   </td>
   <td class="numeric" data-label="{{ _('Fare, LBP') }}">

@@ -8,7 +8,7 @@
 
 {# Draws the result of build_job_map at `url`. The page's head needs render_map_assets. #}
 {% macro render_job_map(url) -%}
-  <div class="job-map" data-job-map="{{ url }}">
+  <div class="job-map" data-job-map="{{ url }}" data-map-state="drawing">
     <div class="map" dir="ltr" data-labels='{{ {"Map.Title": _("Map")} | tojson }}'></div>
     <ul class="map-legend" hidden>
       <li class="legend-driven">{{ _("Driven") }}</li>
