@@ -1,3 +1,4 @@
+import re
 from uuid import uuid4
 
 import pytest
@@ -12,12 +13,16 @@ from zammour.core.runtime.config import get_settings
 from zammour.web.console.routes import blueprint
 
 
+def build_path(rule):
+    """Fill each `any` parameter with its first choice, and each other one with a UUID."""
+    return re.sub(r"<(?:any\((\w+))?[^>]*>", lambda match: match[1] or str(uuid4()), rule)
+
+
 @pytest.fixture
 def protected_requests(app):
     """The method and a path of every console route but the sign-in pages."""
-    values = {"kind": "selfie", "role": "reviewer", "outcome": "cancel"}
     return [
-        (method, rule.build({name: values.get(name, uuid4()) for name in rule.arguments})[1])
+        (method, build_path(rule.rule))
         for rule in app.url_map.iter_rules()
         if rule.rule.startswith("/console") and not rule.rule.startswith("/console/sign-in")
         for method in rule.methods & {"GET", "POST"}

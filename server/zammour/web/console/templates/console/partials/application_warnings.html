@@ -5,8 +5,7 @@
   {% set message %}
     {{ _("This plate is also on another account:") if field == "plate" else _("This licence is also on another account:") }}
     {% for user in users %}
-      {{ display.render_user_link(user) }}
-      {%- if user.suspended_at %} <strong>{{ _("(suspended)") }}</strong>{% endif %}{{ " · " if not loop.last }}
+      {{ display.render_user_link(user) }}{{ " · " if not loop.last }}
     {% endfor %}
   {% endset %}
   {{ display.render_notice("danger" if users | selectattr("suspended_at") | list else "warning", message) }}
