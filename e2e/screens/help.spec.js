@@ -163,6 +163,7 @@ describeEachLanguage(() => {
     await waitUntilTappable(findButton(page, t("actions.retry")));
     await captureScreen(page, "help-ride-picker-load-failed");
 
+    await page.unroute("**/tickets/jobs");
     await tapDialogButton(page, t("actions.retry"));
     await waitUntilTappable(findButton(page, t("actions.continue")));
     await captureScreen(page, "help-ride-picker-empty");

@@ -21,6 +21,9 @@ import {
   reserveGift,
 } from "../support/rewards.js";
 
+// A new sheet's backdrop ignores taps for this long, and nothing in the page shows when that ends.
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 /** Adds a gift with an uploaded picture through the reviewer console, and resolves to its ID. */
 async function uploadGift(fixtures) {
   const page = await openConsole(fixtures, "gifts/new");
@@ -36,6 +39,7 @@ async function uploadGift(fixtures) {
 }
 
 async function closeSheet(page, t) {
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await findButton(page, t("actions.close"))
     .last()
     .click({ position: { x: 10, y: 10 } });
