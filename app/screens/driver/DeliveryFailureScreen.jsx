@@ -51,7 +51,7 @@ export default function DeliveryFailureScreen({ route }) {
       }
     >
       {!hasEnded && (
-        <Card variant="panel">
+        <Card>
           <CustomerDetails delivery={job} />
         </Card>
       )}

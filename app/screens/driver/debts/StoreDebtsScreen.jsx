@@ -19,6 +19,8 @@ import Screen from "../../../components/screen/Screen";
 import Banner from "../../../components/status/Banner";
 import EmptyState from "../../../components/status/EmptyState";
 import QueryContent from "../../../components/status/QueryContent";
+import MoneyFigure from "../../../components/text/MoneyFigure";
+import Text from "../../../components/text/Text";
 import { useBalances } from "../../../hooks/useBalances";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfirm } from "../../../hooks/useConfirm";
@@ -26,16 +28,21 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { useServices } from "../../../hooks/useServices";
 import { selectUnreportedCash } from "../../../store/cash/selectors";
 import { formatDayAndTime } from "../../../utils/dates";
-import { formatMoney, getGoodsAmount, sumMoney } from "../../../utils/money";
+import { formatMoney, getGoodsAmount, isZeroAmount, sumMoney } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 
 /** @import { Balance } from "../../../api/generated/types" */
+
+function isHeld({ handedOverAt }) {
+  return !handedOverAt;
+}
 
 function StoreRow({ store, subtitle }) {
   const { t } = useTranslation("courier");
   const { links } = useServices();
   return (
     <ListRow
+      icon="storefront"
       title={store.name}
       subtitle={subtitle}
       trailing={
@@ -88,7 +95,7 @@ function HandoverButton({ kind, store, orders, isPrimary }) {
 function DebtCard({ kind, balance: { store, orders, ownerDeletedAt }, isPrimary }) {
   const { t } = useTranslation("courier");
   const nowMs = useServerNow();
-  const heldOrders = orders.filter(({ handedOverAt }) => !handedOverAt);
+  const heldOrders = orders.filter(isHeld);
   const isCash = kind === DebtKind.CASH;
 
   return (
@@ -136,9 +143,17 @@ export default function StoreDebtsScreen() {
     ...cash.map((balance) => ({ kind: DebtKind.CASH, balance })),
     ...packages.map((balance) => ({ kind: DebtKind.PACKAGE, balance })),
   ];
+  const heldOrders = cash.flatMap(({ orders }) => orders.filter(isHeld));
+  const heldCash = sumMoney([...heldOrders.map(getGoodsAmount), ...unreportedCash]);
 
   return (
     <Screen header={{ title: t("debt.title") }}>
+      {query.currentData && !isZeroAmount(heldCash) && (
+        <Column accessible>
+          <Text variant="secondary">{t("debt.total")}</Text>
+          <MoneyFigure money={heldCash} />
+        </Column>
+      )}
       {unreportedCash.map((debt) => (
         <Card key={debt.store.id}>
           <StoreRow store={debt.store} subtitle={t("debt.unreported")} />
