@@ -62,7 +62,7 @@ test("acceptance check 9: store, customer and driver follow an order to its deli
 
   await tapButton(customerPage, "Share my location");
   await expectState("awaiting_acceptance", "250,000 LBP");
-  const total = await customerPage.locator(".payment-total dd").innerText();
+  const total = await customerPage.locator(".payment-total dd strong").innerText();
   await tapButton(customerPage, "Accept");
   await expectState("searching", "Finding a driver");
 

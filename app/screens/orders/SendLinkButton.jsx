@@ -7,6 +7,10 @@ import { isAwaitingCustomer } from "./orderStatus";
 
 /** @import { StoreDelivery } from "../../api/generated/types" */
 
+export function hasMobileCustomer({ customerPhone }) {
+  return normalizePhone(customerPhone) !== null;
+}
+
 /** @param {StoreDelivery} order */
 export function buildLinkMessage(order) {
   const step = isAwaitingCustomer(order) ? order.state : "tracking";
@@ -21,7 +25,7 @@ export function buildLinkMessage(order) {
 export default function SendLinkButton({ order, ...buttonProps }) {
   const { t } = useTranslation("orders");
   const { links } = useServices();
-  const isMobile = normalizePhone(order.customerPhone) !== null;
+  const isMobile = hasMobileCustomer(order);
 
   function sendLink() {
     const message = buildLinkMessage(order);

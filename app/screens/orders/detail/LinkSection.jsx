@@ -7,7 +7,7 @@ import Text from "../../../components/text/Text";
 import { useServices } from "../../../hooks/useServices";
 import { formatDate, formatTime } from "../../../utils/dates";
 import { showToast } from "../../../utils/toast";
-import SendLinkButton, { buildLinkMessage } from "../SendLinkButton";
+import SendLinkButton, { buildLinkMessage, hasMobileCustomer } from "../SendLinkButton";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
 
@@ -37,12 +37,14 @@ export default function LinkSection({ order }) {
       </Column>
       <Row gap="small" canWrap>
         {order.acceptedAt && <SendLinkButton order={order} {...BUTTON_PROPS} />}
-        <Button
-          title={t("link.sms")}
-          icon="chatbubble"
-          onPress={() => links.composeSms([order.customerPhone], buildLinkMessage(order))}
-          {...BUTTON_PROPS}
-        />
+        {hasMobileCustomer(order) && (
+          <Button
+            title={t("link.sms")}
+            icon="chatbubble"
+            onPress={() => links.composeSms([order.customerPhone], buildLinkMessage(order))}
+            {...BUTTON_PROPS}
+          />
+        )}
         <Button title={t("link.copy")} icon="copy" onPress={copyLink} {...BUTTON_PROPS} />
       </Row>
     </Column>

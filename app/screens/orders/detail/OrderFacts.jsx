@@ -7,8 +7,8 @@ import ListRow from "../../../components/lists/ListRow";
 import RowList from "../../../components/lists/RowList";
 import CustomerRow from "../../../components/people/CustomerRow";
 import IconParagraph from "../../../components/text/IconParagraph";
-import { formatAddress } from "../../../utils/format";
-import { isolateText } from "../../../utils/text";
+import { getLocalizedText } from "../../../utils/format";
+import { isolateText, joinDetails } from "../../../utils/text";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
 
@@ -45,10 +45,11 @@ export default function OrderFacts({ order }) {
       {order.destinationName && (
         <ListRow
           icon="location"
-          title={formatAddress(order.destinationName, order.destinationArea)}
-          subtitle={
-            order.buildingNote ? isolateText(order.buildingNote) : t("detail.noBuildingNote")
-          }
+          title={getLocalizedText(order.destinationName)}
+          subtitle={joinDetails(
+            order.buildingNote ? isolateText(order.buildingNote) : t("detail.noBuildingNote"),
+            getLocalizedText(order.destinationArea),
+          )}
           trailing={
             isFeeUnanswered && (
               <IconButton

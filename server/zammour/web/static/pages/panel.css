@@ -27,19 +27,25 @@
   display: block;
   color: var(--color-text-secondary);
   font-size: var(--font-size-caption);
+  font-weight: 400;
 }
 
 dd {
   font-weight: 600;
 }
 
-.payment-total dd {
+.payment dd {
+  flex: auto;
+  text-align: end;
+}
+
+.payment-total dd strong {
   font-size: var(--font-size-heading);
   font-weight: 700;
 }
 
 /* The total is the panel's one large figure, unless it shows an arrival time. */
-#panel:not(:has(.eta)) .payment-total dd {
+#panel:not(:has(.eta)) .payment-total dd strong {
   font-size: var(--font-size-title);
 }
 

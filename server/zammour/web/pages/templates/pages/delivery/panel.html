@@ -26,12 +26,12 @@
   <div class="payment-total">
     <dt>
       <strong>{{ _("Total") if has_goods else _("Delivery fee") }}</strong>
-      <small>
-        {{- _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}
-        {%- if order.lbp_per_usd and not goods_usd_cents %} {{ total_lbp | format_dollar_equivalent(order.lbp_per_usd) }}{% endif -%}
-      </small>
+      <small>{{ _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}</small>
     </dt>
-    <dd>{{ total_lbp | format_cash(goods_usd_cents) }}</dd>
+    <dd>
+      <strong>{{ total_lbp | format_cash(goods_usd_cents) }}</strong>
+      <small>{{ total_lbp | format_dollar_equivalent(order.lbp_per_usd) if not goods_usd_cents }}</small>
+    </dd>
   </div>
 </dl>
 {%- endmacro -%}
