@@ -60,7 +60,8 @@ describeEachLanguage(() => {
     const page = await openSettings({ api, openApp, language, t });
 
     await tapButton(page, t("settings:privacy.title"));
-    await expect(findText(page, t("settings:privacy.afterDays", { count: 90 }))).toBeVisible();
+    // Alert positions, application photos and ride traces.
+    await expect(findText(page, t("settings:privacy.afterDays", { count: 90 }))).toHaveCount(3);
     await captureScreen(page, "settings-privacy");
   });
 
