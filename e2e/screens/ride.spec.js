@@ -43,7 +43,8 @@ async function openLiveRide({ api, openApp, t }, stage, name) {
   const driver = await createOnlineDriver(api, DRIVER_START, { name });
   const request = await requestRide(rider, driver, { destinationName: LONG_DESTINATION_NAME });
   const ride = await advanceRide({ rider, driver, ride: request }, stage);
-  await expect(findRiderHeading(page, t, stage, name)).toBeVisible();
+  const headingName = name === LONG_DRIVER_NAME ? t("ride:roles.driver") : name;
+  await expect(findRiderHeading(page, t, stage, headingName)).toBeVisible();
   return { rider, driver, ride, page };
 }
 
