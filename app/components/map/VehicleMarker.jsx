@@ -32,14 +32,14 @@ const Vehicle = memo(function Vehicle({ color, isFacingWest }) {
 });
 
 /** A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. */
-export default function VehicleMarker({ position, color, label, onPress }) {
+export default function VehicleMarker({ position, color, label, zIndex = 2, onPress }) {
   const isFacingWest = useIsFacingWest(position.heading);
   return (
     <LabelledMarker
       coordinate={position}
       label={label}
       appearanceKey={`${color}:${isFacingWest}`}
-      zIndex={2}
+      zIndex={zIndex}
       onPress={onPress}
     >
       <Vehicle color={color} isFacingWest={isFacingWest} />

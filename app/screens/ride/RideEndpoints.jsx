@@ -13,21 +13,21 @@ function renderTime(time) {
 
 /**
  * The ride's two addresses, each with the time at which the trip started or ended there.
- * @param {{ ride: Ride | RideSummary }} props
+ * @param {{ ride: Ride | RideSummary, hasAreas?: boolean }} props
  */
-export default function RideEndpoints({ ride }) {
+export default function RideEndpoints({ ride, hasAreas = true }) {
   return (
     <Column gap="small">
       <EndpointRow
         kind="start"
         title={getLocalizedText(ride.pickupName)}
-        subtitle={getLocalizedText(ride.pickupArea)}
+        subtitle={hasAreas && getLocalizedText(ride.pickupArea)}
         trailing={renderTime(ride.startedAt)}
       />
       <EndpointRow
         kind="end"
         title={getLocalizedText(ride.destinationName)}
-        subtitle={getLocalizedText(ride.destinationArea)}
+        subtitle={hasAreas && getLocalizedText(ride.destinationArea)}
         trailing={renderTime(ride.droppedOffAt)}
       />
     </Column>

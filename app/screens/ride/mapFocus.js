@@ -20,6 +20,6 @@ export function getMapFocus(ride) {
     case "dropped_off":
       return [destination, ride.driverPosition];
     default:
-      return [pickup, destination, ride.driverPosition, ...getTripLeg(ride).route];
+      return [destination, ride.driverPosition, ...getTripLeg(ride).route];
   }
 }

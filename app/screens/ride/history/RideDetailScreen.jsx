@@ -20,7 +20,6 @@ import { getRideEndpoints, hasChatExpired, isRideRedacted } from "../../../utils
 import { isolateText } from "../../../utils/text";
 import RideEndpoints from "../RideEndpoints";
 import RideRoute from "../RideRoute";
-import { getMapFocus } from "../mapFocus";
 import FareBreakdown from "../receipt/FareBreakdown";
 import LostItemRow from "../receipt/LostItemRow";
 import ReceiptActions, { ReceiptButton } from "../receipt/ReceiptActions";
@@ -87,7 +86,7 @@ function RideDetailScreen({ ride, navigation }) {
       }
     >
       <View style={styles.map}>
-        <MapCanvas focus={getMapFocus(ride)} topInset={MAP_TOP_INSET} isInteractive={false}>
+        <MapCanvas focus={ride.route} topInset={MAP_TOP_INSET} isInteractive={false}>
           <RideRoute ride={ride} />
         </MapCanvas>
       </View>

@@ -11,7 +11,6 @@ import Row from "../../../components/layout/Row";
 import Screen from "../../../components/screen/Screen";
 import { withRide } from "../../../components/screen/withRide";
 import Amount from "../../../components/text/Amount";
-import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import Text from "../../../components/text/Text";
 import { SPACING } from "../../../constants/theme";
 import { useWindowSizes } from "../../../hooks/useWindowSizes";
@@ -66,14 +65,13 @@ function ReceiptScreen({ ride, navigation }) {
 
   return (
     <Screen header={{ navigationButton: "none", title: t("receipt.title") }} footer={footer}>
-      <Column gap={isTall ? "gap" : "small"}>
+      <Column gap="small">
         <Column align="center">
           {isTall && <TukTukSide color={ride.driver.vehicleColour} width={104} />}
           <Text variant="secondary" isCentered>
             {t("receipt.paidTo", { name: getDriverName(ride) })}
           </Text>
           <Amount amountLbp={ride.finalFareLbp} variant={isTall ? "display" : "amount"} />
-          <DollarEquivalent amountLbp={ride.finalFareLbp} lbpPerUsd={ride.lbpPerUsd} />
           <Text variant="secondary" isCentered>
             {describeTrip(ride)}
           </Text>
@@ -84,7 +82,7 @@ function ReceiptScreen({ ride, navigation }) {
         </Card>
         {isTall && (
           <>
-            <RideEndpoints ride={ride} />
+            <RideEndpoints ride={ride} hasAreas={false} />
             <Divider />
           </>
         )}

@@ -2,6 +2,7 @@ import { i18n } from "../../../locales/i18n";
 import { formatDateWithYear, formatTime } from "../../../utils/dates";
 import {
   formatCurrency,
+  formatDollarEquivalent,
   formatDuration,
   formatKilometers,
   formatNumber,
@@ -21,10 +22,14 @@ export function describeFareLines({ distanceKm, fareBreakdown }) {
   }));
 }
 
-/** Returns a completed ride's distance and duration, such as "4.9 km · 12 min". */
-export function describeTrip({ distanceKm, startedAt, droppedOffAt }) {
+/** Returns a completed ride's dollars, distance and duration, such as "≈ $2.80 · 4.9 km · 12 min". */
+export function describeTrip({ finalFareLbp, lbpPerUsd, distanceKm, startedAt, droppedOffAt }) {
   const durationSeconds = (Date.parse(droppedOffAt) - Date.parse(startedAt)) / 1000;
-  return joinDetails(formatKilometers(distanceKm), formatDuration(durationSeconds));
+  return joinDetails(
+    formatDollarEquivalent(finalFareLbp, lbpPerUsd),
+    formatKilometers(distanceKm),
+    formatDuration(durationSeconds),
+  );
 }
 
 /** Returns a completed ride's receipt as plain text, for the share sheet. */
