@@ -36,6 +36,15 @@ async function recordSounds(page) {
   await page.locator("h1").click();
 }
 
+/** Completes a ride while its rider's app is open. Resolves to `{ page, driver }`. */
+async function openReceipt({ api, openApp }) {
+  const trip = await createRide(api, "in_progress");
+  const page = await openApp(trip.rider);
+  await findText(page, trip.ride.driver.plate).waitFor();
+  await advanceRide(trip, "completed");
+  return { page, driver: trip.driver };
+}
+
 describeEachLanguage(() => {
   test("an alert goes from the rider's tap to the reviewer's map and back", async ({
     api,
@@ -171,15 +180,21 @@ describeEachLanguage(() => {
   });
 
   test("one star offers reasons", async ({ api, openApp, captureScreen, t }) => {
-    const trip = await createRide(api, "in_progress");
-    const page = await openApp(trip.rider);
-    await findText(page, trip.ride.driver.plate).waitFor();
-    await advanceRide(trip, "completed");
+    const { page } = await openReceipt({ api, openApp });
 
     await page.getByRole("radio", { name: t("ride:rating.stars", { count: 1 }) }).click();
     await page.getByRole("checkbox").first().click();
 
     await expect(findText(page, t("help:ratingReasons.blockNotice"))).toBeVisible();
     await captureScreen(page, "safety-rating-reasons");
+  });
+
+  test("a rider calls the driver about a lost item", async ({ api, openApp, captureScreen, t }) => {
+    const { page, driver } = await openReceipt({ api, openApp });
+
+    await findRow(page, t("help:lostItem.hint")).click();
+
+    expect(await readHandoff(page, "dialer")).toBe(driver.user.phone);
+    await captureScreen(page, "safety-lost-item");
   });
 });

@@ -12,6 +12,7 @@ import ListRow from "../../components/lists/ListRow";
 import ModalSheet from "../../components/overlays/ModalSheet";
 import Avatar from "../../components/people/Avatar";
 import Plate from "../../components/people/Plate";
+import { getCoordinate, isSamePlace } from "../../components/places/places";
 import Banner from "../../components/status/Banner";
 import { useServices } from "../../hooks/useServices";
 import {
@@ -31,19 +32,16 @@ import LeaveRideRow from "./LeaveRideRow";
 import { useTrustedContacts } from "./contacts/useTrustedContacts";
 import { buildEmergencyMessage, describeLocation } from "./emergencyLocation";
 
-/** Rounds to about 100 m, so that a moving phone does not look up every fix. */
-function roundDegrees(degrees) {
-  return Number(degrees.toFixed(3));
-}
-
 /** Returns the phone's `position`, and its `address` when the server can provide one. */
 function useOwnLocation() {
   const position = useSelector(selectOwnPosition);
+  // The equality function spares a moving phone a `reverseGeocode` request for every fix.
+  const geocodedPosition = useSelector(selectOwnPosition, (previous, next) =>
+    previous && next ? isSamePlace(previous, next) : previous === next,
+  );
   const isRegistered = Boolean(useSelector(selectUser)?.name);
   const { currentData: place } = useReverseGeocodeQuery(
-    position && isRegistered
-      ? { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) }
-      : skipToken,
+    geocodedPosition && isRegistered ? getCoordinate(geocodedPosition) : skipToken,
   );
   const address = formatAddress(place?.names, place?.areas);
   return { position, address };

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
+import { buildPlace } from "../../../dev/testing/bookingScripts";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
 import { buildPage, CONFIG } from "../../../dev/testing/factories";
+import { POSITION } from "../../../dev/testing/fakeServices";
 import { buildRiderRide, buildTime } from "../../../dev/testing/rideFactories";
 import { publishRide } from "../../../dev/testing/rideScripts";
 import { restartOffline, startWithRide } from "../../../dev/testing/riderActions";
@@ -18,6 +20,18 @@ test("an emergency service's name opens the dialer", async () => {
   await tapText("Red Cross");
 
   expect(harness.services.links.openDialer).toHaveBeenCalledWith("140");
+});
+
+test("SOS names the street at the phone's exact position", async () => {
+  harness.server.setResponse("GET /places/reverse", ({ query }) => {
+    const name = Number(query.lat) === POSITION.lat ? "Hamra Street" : "Makdisi Street";
+    return { ...buildPlace(name, POSITION), isCovered: true };
+  });
+  await harness.startSignedIn();
+
+  await tapText("SOS");
+
+  expect(await screen.findByText(/Hamra Street.*33\.8959/)).toBeOnTheScreen();
 });
 
 test("SOS opens above another sheet", async () => {
