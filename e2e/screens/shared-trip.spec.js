@@ -88,6 +88,7 @@ describeEachLanguage(() => {
     await page.goto(shareUrl);
 
     await waitForPanelState(page, "expired");
+    await waitForMap(page);
     await captureScreen(page, "shared-trip-expired");
   });
 

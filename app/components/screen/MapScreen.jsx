@@ -20,7 +20,7 @@ const PIN_TOP_INSET = 28;
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
  * `map` holds MapCanvas's props, `mapContent` its markers and routes, and `notice` floats under
  * the header. A collapsed sheet expands when `contentKey` changes. The sheet leaves the header, and
- * at least `minMapHeight`, uncovered.
+ * at least `minMapFraction` of the window's height, uncovered.
  */
 export default function MapScreen({
   header,
@@ -30,7 +30,7 @@ export default function MapScreen({
   footer,
   contentKey,
   isCollapsible = true,
-  minMapHeight = 0,
+  minMapFraction = 0,
   children,
 }) {
   const { colors } = useTheme();
@@ -44,7 +44,7 @@ export default function MapScreen({
   const [contentHeight, measureContent] = useLayoutHeight();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
-  const maxSheetHeight = (screenHeight || windowHeight) - Math.max(headerHeight, minMapHeight);
+  const minMapHeight = Math.max(headerHeight, Math.round(windowHeight * minMapFraction));
 
   // An expanded sheet resizes by itself, and `expand()` before the new content is measured would
   // animate it to the previous content's height.
@@ -81,7 +81,7 @@ export default function MapScreen({
           onChange={(index) => setIsCollapsed(index === 0)}
         >
           <SheetContent
-            maxHeight={maxSheetHeight - SHEET_HANDLE_HEIGHT}
+            maxHeight={(screenHeight || windowHeight) - minMapHeight - SHEET_HANDLE_HEIGHT}
             minHeight={COLLAPSED_HEIGHT}
             footer={footer}
             onLayout={measureContent}

@@ -47,8 +47,8 @@ const { useQueryState, useQuerySubscription } = api.endpoints.getActiveRide;
 
 const PULSE_DURATION_MS = 1800;
 const DISC_SIZE = 96;
-// On a 640-point screen, the sheet's optional rows would otherwise cover the approaching driver.
-const MIN_MAP_HEIGHT = 230;
+// The sheet's optional rows would otherwise cover the approaching driver.
+const MIN_MAP_FRACTION = 0.36;
 
 /**
  * Polls `getActiveRide` while the socket is disconnected, the offer is past `offerExpiresAt`, the
@@ -156,7 +156,7 @@ function RideStage({ ride }) {
       notice={<PositionAgeNotice job={ride} />}
       footer={<RideActions ride={ride} />}
       contentKey={getRideStage(ride)}
-      minMapHeight={MIN_MAP_HEIGHT}
+      minMapFraction={MIN_MAP_FRACTION}
     >
       <RideStatus ride={ride} />
     </MapScreen>

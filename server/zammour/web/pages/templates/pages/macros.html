@@ -69,7 +69,7 @@
     <p class="secondary">
       {{- _("%(colour)s tuk-tuk", colour=vehicle_colours[driver.vehicle_colour]) }}
       {%- if driver.rating %} <span class="rating">{{ render_icon("star") }} {{ "%.1f" % driver.rating }}</span>{% endif -%}
-      {%- if driver.ride_count %} <span class="rating">{{ ngettext("%(rides)s ride", "%(rides)s rides", driver.ride_count, rides=driver.ride_count | format_number) }}</span>{% endif -%}
+      {%- if driver.ride_count %} ·<span class="rating">{{ ngettext("%(rides)s ride", "%(rides)s rides", driver.ride_count, rides=driver.ride_count | format_number) }}</span>{% endif -%}
     </p>
   </div>
   <p><span class="visually-hidden">{{ _("Plate") }}</span> <span class="plate" dir="ltr">{{ driver.plate }}</span></p>
