@@ -78,7 +78,8 @@ test("Android offers the app for geo: URIs", () => {
   expect(manifest.application[0].activity[0]["intent-filter"]).toContainEqual(
     expect.objectContaining({
       action: [{ $: { "android:name": "android.intent.action.VIEW" } }],
-      data: [{ $: { "android:scheme": "geo" } }],
+      // expo-dev-client adds its own scheme to every VIEW filter.
+      data: expect.arrayContaining([{ $: { "android:scheme": "geo" } }]),
     }),
   );
 });
