@@ -86,7 +86,7 @@ test("a trip of over 25 km asks first, with its duration", async () => {
 
   await tapText("Choose a driver");
 
-  expect(await screen.findByText(/about 1\sh\s15\smin by tuk-tuk/)).toBeOnTheScreen();
+  expect(await screen.findByText(/about 1\sh\s15\smin to cover 38\.0\skm/)).toBeOnTheScreen();
 });
 
 test("a restart on the picker returns to it", async () => {
