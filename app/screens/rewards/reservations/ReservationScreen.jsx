@@ -1,7 +1,8 @@
+import QRCode from "qrcode";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
-import { Line, Svg } from "react-native-svg";
+import { Line, Svg, SvgXml } from "react-native-svg";
 import { useSelector } from "react-redux";
 import {
   useCancelReservationMutation,
@@ -35,14 +36,20 @@ import { getReservationState } from "../rewardRules";
 import ReservationSummary from "./ReservationSummary";
 
 const CODE_SIZE = 224;
-const QUIET_ZONE = 20;
+const CODE_OPTIONS = { type: "svg", errorCorrectionLevel: "Q", margin: 2 };
 
 function ReservationCode({ qrToken }) {
   const { t } = useTranslation("rewards");
+  const [codeXml, setCodeXml] = useState(null);
+
+  useEffect(() => {
+    QRCode.toString(qrToken, CODE_OPTIONS, (_error, xml) => setCodeXml(xml));
+  }, [qrToken]);
+
   return (
     <Column align="center">
-      <View accessible role="img" aria-label={t("reservation.qrCode")}>
-        <QRCode value={qrToken} size={CODE_SIZE} quietZone={QUIET_ZONE} ecl="Q" />
+      <View accessible role="img" aria-label={t("reservation.qrCode")} style={styles.code}>
+        <SvgXml xml={codeXml} width={CODE_SIZE} height={CODE_SIZE} />
       </View>
       <Text variant="heading" isLeftToRight isCentered selectable style={styles.token}>
         {formatQrToken(qrToken)}
@@ -172,6 +179,7 @@ export default function ReservationScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  code: { width: CODE_SIZE, height: CODE_SIZE },
   token: { letterSpacing: 2 },
   details: { paddingVertical: SPACING.medium, borderRadius: RADII.banner },
 });
