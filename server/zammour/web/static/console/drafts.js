@@ -15,7 +15,8 @@ function getDraftControls(form) {
 }
 
 function restoreForm({ path, body }) {
-  const form = [...document.forms].find((candidate) => getActionPath(candidate) === path);
+  const forms = [...document.querySelectorAll("main form")];
+  const form = forms.find((candidate) => getActionPath(candidate) === path);
   if (!form) return;
 
   const values = new URLSearchParams(body);
