@@ -20,6 +20,8 @@ import { getTripLeg, trimRoute } from "../../utils/routeProgress";
 import { useBusyAreas } from "./useBusyAreas";
 
 const METERS_PER_DEGREE = 100_000;
+// On a small phone, a delivery's sheet would otherwise cover the route that is being driven.
+const MIN_MAP_FRACTION = 0.36;
 
 function buildPin({ pinKind, label }, coordinate) {
   return { kind: pinKind, label, coordinate };
@@ -147,6 +149,7 @@ export default function StageMap({ stage, ...screenProps }) {
         </>
       }
       notice={<LocationNotice />}
+      minMapFraction={stage.job && route.length > 0 ? MIN_MAP_FRACTION : 0}
       {...screenProps}
     />
   );
