@@ -1,4 +1,4 @@
-import { dragMap, planRide } from "../support/booking.js";
+import { dragMap, planRide, waitForIdleMap } from "../support/booking.js";
 import { findButton, findRow, findText, tapButton, tapDialogButton } from "../support/controls.js";
 import {
   blockRequests,
@@ -216,6 +216,7 @@ describeEachLanguage(() => {
   test("offline, Home asks for a connection", async ({ api, openApp, captureWithText, t }) => {
     const page = await openApp(await api.createUser());
     await findText(page, t("booking:drivers.emptyTitle")).waitFor();
+    await waitForIdleMap(page);
 
     await setOffline(page, true);
     await captureWithText(page, "rider-home-offline", "booking:connectToBook");

@@ -36,10 +36,15 @@ export async function bookRide(page, t, driver) {
   return pickDriver(page, driver);
 }
 
+/** Waits until the current screen's map has loaded and stopped moving. */
+export function waitForIdleMap(page) {
+  return expect(page.locator("[data-map-state]").last()).toHaveAttribute("data-map-state", "idle");
+}
+
 /** Drags the current screen's map by `x` and `y` pixels. */
 export async function dragMap(page, { x, y }) {
   const start = { x: page.viewportSize().width / 2, y: 200 };
-  await expect(page.locator("[data-map-state]").last()).toHaveAttribute("data-map-state", "idle");
+  await waitForIdleMap(page);
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(start.x + x, start.y + y, { steps: 4 });
