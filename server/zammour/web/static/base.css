@@ -138,7 +138,7 @@ textarea {
 }
 
 /* A system font, so that an English page downloads no Arabic font for this one word. */
-.language-toggle:lang(ar) {
+.language-toggle[lang="ar"] {
   font-family: system-ui, sans-serif;
 }
 

@@ -50,7 +50,8 @@
 
 .filters .input {
   min-block-size: var(--touch-target);
-  padding-block: 0;
+  /* With more padding, the two dates do not fit on one line at 360px. */
+  padding: 0 10px;
 }
 
 .field-pair {
