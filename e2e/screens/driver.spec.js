@@ -1,3 +1,4 @@
+import { waitForIdleMap } from "../support/booking.js";
 import { confirmDialog, openConsole } from "../support/console.js";
 import {
   findButton,
@@ -94,6 +95,7 @@ describeEachLanguage(() => {
     t,
   }) => {
     const { page } = await openOnlineDriverApp({ api, openApp, t });
+    await waitForIdleMap(page);
 
     await setOffline(page, true);
     await captureWithText(page, "driver-home-no-connection", "driver:status.noConnection");
@@ -262,6 +264,7 @@ describeEachLanguage(() => {
     const { driver } = await createRide(api, "dropped_off");
     const page = await openApp(driver, { position: DRIVER_START });
     await findDriverStep(page, t, "dropped_off").waitFor();
+    await waitForIdleMap(page);
 
     await setOffline(page, true);
     await completeJob(page, t);
