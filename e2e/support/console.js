@@ -42,12 +42,17 @@ export async function approveApplication(page) {
   await tapDialogButton(page, "Approve");
 }
 
-/** Confirms the open dialog in either language, and waits for the notice of success. */
-export async function confirmDialog(page) {
+/** Waits for the next page's scripts too, which run after its notice of success has appeared. */
+async function submitForm(page, button) {
   const loadPromise = page.waitForEvent("load");
-  await page.getByRole("dialog").getByRole("button").last().click();
+  await button.click();
   await loadPromise;
   await page.getByRole("status").waitFor();
+}
+
+/** Confirms the open dialog in either language. */
+export function confirmDialog(page) {
+  return submitForm(page, page.getByRole("dialog").getByRole("button").last());
 }
 
 /** Flags one field or photo of the open application by its English label, and sends it back. */
@@ -55,15 +60,13 @@ export async function requestChange(page, itemLabel, note) {
   const item = page.getByRole("group", { name: itemLabel });
   await item.getByLabel("Flag").check();
   await page.keyboard.insertText(note); // Flagging focuses the note.
-  await page.getByRole("button", { name: "Request changes" }).click();
-  await page.getByRole("status").waitFor();
+  await submitForm(page, page.getByRole("button", { name: "Request changes" }));
 }
 
 /** Replies to the ticket that `consolePage` shows, in either language. */
 export async function replyToTicket(consolePage, reply) {
   await consolePage.locator("textarea").fill(reply);
-  await consolePage.locator("[form=answer]:visible").click();
-  await consolePage.getByRole("status").waitFor();
+  await submitForm(consolePage, consolePage.locator("[form=answer]:visible"));
 }
 
 export async function closeTicket(consolePage) {
