@@ -1,5 +1,6 @@
 """Builds, opens and queries the two OSRM datasets of a map version."""
 
+import atexit
 import os
 import subprocess
 import sys
@@ -113,6 +114,10 @@ def _open_road_graph(profile: Profile, map_directory: Path) -> osrm.OSRM:
         use_shared_memory=False,
         use_mmap=True,
     )
+
+
+# The bindings print a leak warning for each dataset that is still open when Python exits.
+atexit.register(_open_road_graph.cache_clear)
 
 
 def _get_graph_path(profile: Profile, map_directory: Path) -> Path:
