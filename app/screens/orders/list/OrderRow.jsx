@@ -108,7 +108,7 @@ function OrderRow({ order, nowMs, showsBranch, hasActions }) {
         </Column>
       </Touchable>
       {hasSilentCourier(order) && <SilentCourierNotice order={order} />}
-      {hasActions && <OrderRowActions order={order} style={styles.actions} />}
+      {hasActions && <OrderRowActions order={order} />}
     </Column>
   );
 }
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
   },
   amount: { flexShrink: 0 },
-  actions: { paddingStart: SIZES.touchTarget + SPACING.gap },
 });

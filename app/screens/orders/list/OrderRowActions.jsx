@@ -13,8 +13,8 @@ import { isAwaitingCustomer } from "../orderStatus";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
 
-const MAIN_BUTTON = { variant: "tinted", isCompact: true };
-const SECOND_BUTTON = { variant: "secondary", isCompact: true };
+const MAIN_BUTTON = { variant: "tinted", isCompact: true, style: { flexGrow: 1 } };
+const SECOND_BUTTON = { ...MAIN_BUTTON, variant: "secondary" };
 
 function UnansweredActions({ order }) {
   const { t } = useTranslation("orders");
@@ -71,11 +71,11 @@ function renderActions(order) {
  * The next steps of an order that is waiting for its store, if it is.
  * @param {{ order: StoreDelivery }} props
  */
-export default function OrderRowActions({ order, style }) {
+export default function OrderRowActions({ order }) {
   const actions = renderActions(order);
   return (
     actions && (
-      <Row gap="small" canWrap style={style}>
+      <Row gap="small" canWrap>
         {actions}
       </Row>
     )
