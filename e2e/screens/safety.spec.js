@@ -191,10 +191,12 @@ describeEachLanguage(() => {
 
   test("a rider calls the driver about a lost item", async ({ api, openApp, captureScreen, t }) => {
     const { page, driver } = await openReceipt({ api, openApp });
+    const callRow = findRow(page, t("help:lostItem.hint"));
+    await waitUntilTappable(callRow);
+    await captureScreen(page, "safety-lost-item");
 
-    await findRow(page, t("help:lostItem.hint")).click();
+    await callRow.click();
 
     expect(await readHandoff(page, "dialer")).toBe(driver.user.phone);
-    await captureScreen(page, "safety-lost-item");
   });
 });
