@@ -22,7 +22,7 @@ from zammour.core.auth.tokens import verify_request_token
 from zammour.core.http.api import SPEC_OPTIONS, Api
 from zammour.core.http.error_handlers import register_error_handlers
 from zammour.core.http.proxies import ProxyMonitor
-from zammour.core.http.rate_limits import limiter
+from zammour.core.http.rate_limits import limiter, throttle_anonymous_request
 from zammour.core.http.request_logging import assign_request_id, log_response
 from zammour.core.locales import get_request_locale
 from zammour.core.realtime.event_queue import create_client_manager
@@ -156,6 +156,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
     JWTManager(app)
     app.before_request(verify_request_token)  # The limiter counts by the token's user ID.
+    app.before_request(throttle_anonymous_request)
     limiter.init_app(app)
     _register_blueprints(app)
     register_error_handlers(app)

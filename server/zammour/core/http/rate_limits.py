@@ -13,6 +13,9 @@ from limits import parse
 
 from zammour.core.errors import ApiError, RateLimitError
 from zammour.core.runtime.config import get_settings
+from zammour.core.runtime.process_locks import get_process_lock
+
+ANONYMOUS_INTERVAL_SECONDS = 0.001
 
 
 def _get_caller_key() -> str:
@@ -33,6 +36,17 @@ def _handle_breach(request_limit: RequestLimit) -> NoReturn:
 limiter = Limiter(
     _get_caller_key, application_limits=[_get_application_limit], on_breach=_handle_breach
 )
+
+
+def throttle_anonymous_request() -> None:
+    """Admit one anonymous request per client address in each iteration of the event loop.
+
+    Otherwise 300 simultaneous code requests all run in one iteration, and other users' requests
+    wait about 300 ms for it to end.
+    """
+    if g.token_claims is None:
+        with get_process_lock("anonymous_request", get_remote_address()):
+            time.sleep(ANONYMOUS_INTERVAL_SECONDS)
 
 
 def enforce_limit(limit: str, scope: str, key: object = "all", cost: int = 1) -> None:
