@@ -1,7 +1,7 @@
 import pytest
 
 from dev.factories.rides import HAMRA, create_ride
-from tests.helpers.clients import create_client, get_error
+from tests.helpers.clients import create_app_client, create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import (
     DAMASCUS,
@@ -111,6 +111,41 @@ def test_completion_without_count_bills_acknowledged_estimate(ride):
     assert change_destination(ride).json["acknowledgedFareLbp"] == acknowledged_fare_lbp
 
     assert post_as_driver(ride, "complete").json["finalFareLbp"] == acknowledged_fare_lbp
+
+
+def test_driver_receives_new_estimate_before_acknowledging(ride):
+    new_fare_lbp = change_destination(ride).json["estFareLbp"]
+
+    state = create_app_client(ride.driver.user).get("/driver/state").json
+
+    assert state["ride"]["estFareLbp"] == new_fare_lbp
+
+
+def test_push_states_new_estimate(ride):
+    enable_pushes(ride.driver.user)
+    create_app_client(ride.driver.user).get("/driver/state")
+
+    new_fare_lbp = change_destination(ride).json["estFareLbp"]
+
+    assert f"{new_fare_lbp:,}" in list_pushes(ride.driver.user)[0]["body"]
+
+
+def test_offline_completion_bills_estimate_that_app_1_1_0_received(ride):
+    change_destination(ride)
+    state = create_client(ride.driver.user).get("/driver/state").json
+
+    post_as_driver(ride, "complete")
+
+    assert fetch_ride(ride, ride.rider)["finalFareLbp"] == state["ride"]["estFareLbp"]
+
+
+def test_push_to_app_1_1_0_omits_new_estimate(ride):
+    enable_pushes(ride.driver.user)
+    create_client(ride.driver.user).get("/driver/state")
+
+    change_destination(ride)
+
+    assert list_pushes(ride.driver.user)[0]["body"] == "Open Zammour for the details."
 
 
 def test_leaving_bills_estimate_on_driver_phone(ride):

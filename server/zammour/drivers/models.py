@@ -71,6 +71,11 @@ class DriverProfile(Versioned, Base):
         return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None
 
     @property
+    def can_acknowledge_destination(self) -> bool:
+        """Only app 1.1.0 cannot, and `is_usd_supported` is False for that version alone."""
+        return self.is_usd_supported
+
+    @property
     def has_expired_licence(self) -> bool:
         return self.licence_expires_on is not None and self.licence_expires_on < get_local_date()
 

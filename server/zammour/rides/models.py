@@ -284,6 +284,16 @@ class Ride(StateMachine, SilenceColumns, Entity):
         return self.replaced_quotes[self.acknowledged_change_count].est_fare_lbp
 
     @property
+    def driver_est_fare_lbp(self) -> int:
+        """The estimate sent to the driver, who collects it after an offline arrival.
+
+        An app that cannot acknowledge a new estimate keeps the one that its completion bills.
+        """
+        if self.driver.can_acknowledge_destination:
+            return self.est_fare_lbp
+        return self.acknowledged_fare_lbp
+
+    @property
     def traveler_name(self) -> str | None:
         return self.passenger_name or self.rider.name
 

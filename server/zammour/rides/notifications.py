@@ -50,9 +50,7 @@ def notify_destination_changed(ride: Ride) -> None:
     enqueue_push(
         ride.driver_id,
         lambda: _build_push_payload(
-            ride,
-            gettext("The destination has changed"),
-            gettext("The new estimate is %(fare)s LBP.", fare=f"{ride.est_fare_lbp:,}"),
+            ride, gettext("The destination has changed"), _describe_new_estimate(ride)
         ),
     )
 
@@ -123,6 +121,12 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
             return gettext("The driver can't take your ride"), gettext("Choose another driver.")
         case _:
             return gettext("The ride was cancelled"), gettext("Open Zammour for the details.")
+
+
+def _describe_new_estimate(ride: Ride) -> str:
+    if not ride.driver.can_acknowledge_destination:
+        return gettext("Open Zammour for the details.")
+    return gettext("The new estimate is %(fare)s LBP.", fare=f"{ride.est_fare_lbp:,}")
 
 
 def _describe_fare(ride: Ride) -> str:

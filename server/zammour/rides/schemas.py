@@ -212,6 +212,7 @@ class RiderRideSchema(ParticipantRideSchema):
 
 class DriverRideSchema(ParticipantRideSchema, DriverRideSummarySchema):
     viewer_role = ViewerRole("driver")
+    est_fare_lbp = fields.Integer(required=True, attribute="driver_est_fare_lbp")
     chat_expires_at = fields.DateTime(
         required=True, allow_none=True, attribute="driver_chat_expires_at"
     )
