@@ -22,6 +22,11 @@ export function formatDollarEquivalent(amountLbp, lbpPerUsd) {
   return isolateLeftToRight(`≈ ${dollarFormat.format(stepCount / DOLLAR_ROUNDING_STEPS)}`);
 }
 
+/** Formats 250,000 at 89,500 as "250,000 LBP · ≈ $2.80", or as LBP alone without a rate. */
+export function formatFare(amountLbp, lbpPerUsd) {
+  return joinDetails(formatCurrency(amountLbp), formatDollarEquivalent(amountLbp, lbpPerUsd));
+}
+
 /** Formats 1250 as "$12.50", and 1200 as "$12". */
 export function formatDollars(amountUsdCents) {
   return isolateLeftToRight(dollarFormat.format(amountUsdCents / 100).replace(/\.00$/, ""));

@@ -18,6 +18,12 @@ function startWithRide(stage, overrides) {
   return harness.startSignedIn(DRIVER_USER);
 }
 
+test("the estimate before the arrival also shows dollars", async () => {
+  await startWithRide("in_progress", { estFareLbp: 250_000, lbpPerUsd: 89_500 });
+
+  expect(await screen.findByText(/Estimate 250,000.+≈ \$2\.80/)).toBeOnTheScreen();
+});
+
 test("Arrived near the destination fixes the fare without a question", async () => {
   await startWithRide("in_progress", NEAR_DESTINATION);
 

@@ -19,7 +19,7 @@ import { useServices } from "../../../hooks/useServices";
 import { playHaptic } from "../../../services/haptics";
 import { destinationReached, returnNoticeClosed } from "../../../store/driver/driverSlice";
 import { getDropCoordinate } from "../../../utils/deliveries";
-import { formatCurrency, getLocalizedText } from "../../../utils/format";
+import { formatFare, getLocalizedText } from "../../../utils/format";
 import { formatMoney, getGoodsAmount, isZeroAmount } from "../../../utils/money";
 import { getTripLeg } from "../../../utils/routeProgress";
 import { isolateText, joinDetails } from "../../../utils/text";
@@ -40,7 +40,7 @@ function DeliveryAmounts({ delivery }) {
   const goodsAmount = isZeroAmount(goods) ? t("amounts.nothingDue") : formatMoney(goods);
   return (
     <Column gap="tiny">
-      <DetailRow label={t("amounts.fee")} value={formatCurrency(delivery.feeLbp)} />
+      <DetailRow label={t("amounts.fee")} value={formatFare(delivery.feeLbp, delivery.lbpPerUsd)} />
       <DetailRow label={t("amounts.goods")} value={goodsAmount} />
     </Column>
   );

@@ -17,9 +17,16 @@ import { selectIsOnline } from "../../../store/core/connectionSlice";
 import { requestFinalFare } from "../../../store/driver/finalFare";
 import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
 import { isNetworkOrServerError } from "../../../utils/errors";
-import { formatCurrency, formatKilometers, getLocalizedText } from "../../../utils/format";
+import {
+  formatCurrency,
+  formatDollarEquivalent,
+  formatFare,
+  formatKilometers,
+  getLocalizedText,
+} from "../../../utils/format";
 import { getRideEndpoints } from "../../../utils/rides";
 import { getTripLeg } from "../../../utils/routeProgress";
+import { joinDetails } from "../../../utils/text";
 import { showErrorToast } from "../../../utils/toast";
 import { useOpenRideCancellation } from "../../ride/RideCancellationProvider";
 import ArrivalLinks from "./ArrivalLinks";
@@ -136,7 +143,7 @@ export function PinEntryPanel({ job: ride }) {
 /** @param {{ job: DriverRide }} props */
 export function ToDestinationPanel({ job: ride }) {
   const { t } = useTranslation("driver");
-  const amount = formatCurrency(ride.estFareLbp);
+  const amount = formatFare(ride.estFareLbp, ride.lbpPerUsd);
   return (
     <>
       {ride.destinationChangeCount > 0 && (
@@ -188,6 +195,10 @@ export function ToDestinationActions({ job: ride }) {
  */
 function UnknownFareNotice({ ride }) {
   const { t } = useTranslation("driver");
+  const buildStat = (label, amountLbp) => ({
+    label: joinDetails(label, formatDollarEquivalent(amountLbp, ride.lbpPerUsd)),
+    value: formatCurrency(amountLbp),
+  });
   return (
     <>
       <Banner
@@ -197,8 +208,8 @@ function UnknownFareNotice({ ride }) {
       />
       <StatRow
         stats={[
-          { label: t("ride.unknownFare.estimate"), value: formatCurrency(ride.estFareLbp) },
-          { label: t("ride.unknownFare.maximum"), value: formatCurrency(ride.maxFareLbp) },
+          buildStat(t("ride.unknownFare.estimate"), ride.estFareLbp),
+          buildStat(t("ride.unknownFare.maximum"), ride.maxFareLbp),
         ]}
       />
     </>

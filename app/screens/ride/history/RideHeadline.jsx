@@ -19,8 +19,12 @@ const STATUS_TONES = {
   [RideState.EXPIRED]: "neutral",
 };
 
+function hasFare(ride) {
+  return !ride.endedAt || ride.state === RideState.COMPLETED;
+}
+
 function describeFare(t, ride) {
-  if (ride.endedAt && ride.state !== RideState.COMPLETED) return t("history.noCharge");
+  if (!hasFare(ride)) return t("history.noCharge");
   if (ride.finalFareLbp !== null) return formatCurrency(ride.finalFareLbp);
   return t("history.estimatedFare", { amount: formatCurrency(ride.estFareLbp) });
 }
@@ -34,7 +38,7 @@ export default function RideHeadline({ ride }) {
   const nowMs = useServerNow();
   const status = ride.endedAt ? ride.state : "active";
   const dollarEquivalent =
-    ride.state === RideState.COMPLETED && formatDollarEquivalent(ride.finalFareLbp, ride.lbpPerUsd);
+    hasFare(ride) && formatDollarEquivalent(ride.finalFareLbp ?? ride.estFareLbp, ride.lbpPerUsd);
   return (
     <Row>
       <Column isFlexible>

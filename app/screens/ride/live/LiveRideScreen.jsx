@@ -13,6 +13,7 @@ import { RideState } from "../../../api/generated/enums";
 import TukTukSide from "../../../components/art/TukTukSide";
 import Button from "../../../components/buttons/Button";
 import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import DriverMarker from "../../../components/map/DriverMarker";
 import DriverSummary from "../../../components/people/DriverSummary";
@@ -20,6 +21,7 @@ import MapScreen from "../../../components/screen/MapScreen";
 import Badge from "../../../components/status/Badge";
 import ProgressBar from "../../../components/status/ProgressBar";
 import Skeleton from "../../../components/status/Skeleton";
+import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import Text from "../../../components/text/Text";
 import PositionAgeNotice from "../../../components/trip/PositionAgeNotice";
 import { RADII, SPACING } from "../../../constants/theme";
@@ -95,7 +97,15 @@ function RequestStatus({ ride }) {
   const remainingSeconds = Math.min(useCountdown(ride.offerExpiresAt), offerTimeoutSeconds);
   return (
     <>
-      <StageHeading ride={ride} trailing={<Badge title={formatCurrency(ride.estFareLbp)} />} />
+      <StageHeading
+        ride={ride}
+        trailing={
+          <Column gap="tiny" align="center">
+            <Badge title={formatCurrency(ride.estFareLbp)} />
+            <DollarEquivalent amountLbp={ride.estFareLbp} lbpPerUsd={ride.lbpPerUsd} />
+          </Column>
+        }
+      />
       <Card variant="panel">
         <DriverSummary driver={ride.driver} />
         <ProgressBar fraction={remainingSeconds / offerTimeoutSeconds} />
