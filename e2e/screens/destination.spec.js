@@ -3,7 +3,7 @@ import { findButton, findText, tapButton } from "../support/controls.js";
 import { readHandoff, setOffline } from "../support/device.js";
 import { arriveAtDestination, completeJob } from "../support/driver.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { findAmount, openRideOnBothPhones } from "../support/trip.js";
+import { findAmount, findRiderHeading, openRideOnBothPhones } from "../support/trip.js";
 
 async function openNewEstimate(riderPage, t) {
   await tapButton(riderPage, t("booking:change.destination"));
@@ -35,6 +35,26 @@ describeEachLanguage(() => {
     const { dropLat, dropLng } = await rider.get(`/rides/${ride.id}`);
     expect(await readHandoff(driverPage, "maps")).toBe(`${dropLat},${dropLng}`);
     await expect(findText(sharedPage, DESTINATION_SEARCH.name).first()).toBeVisible();
+  });
+
+  test("both phones end a ride with its new destination's fare", async ({ api, openApp, t }) => {
+    const { rider, ride, riderPage, driverPage } = await openRideOnBothPhones(
+      { api, openApp, t },
+      "in_progress",
+    );
+    await openNewEstimate(riderPage, t);
+    await tapButton(riderPage, t("ride:destinationChange.confirm"));
+    await findText(driverPage, t("ride:destinationChange.changed")).waitFor();
+    const { estFareLbp } = await rider.get(`/rides/${ride.id}`);
+    expect(estFareLbp).not.toBe(ride.estFareLbp);
+
+    await arriveAtDestination(driverPage, t);
+    await expect(findAmount(driverPage, estFareLbp)).toBeVisible();
+    await completeJob(driverPage, t);
+
+    await expect(findRiderHeading(riderPage, t, "completed")).toBeVisible();
+    await expect(findAmount(riderPage, estFareLbp)).toBeVisible();
+    await expect(findText(riderPage, DESTINATION_SEARCH.name).first()).toBeVisible();
   });
 
   test("a change that an offline driver misses leaves both with the first estimate", async ({

@@ -1,10 +1,17 @@
-import { planRide } from "../support/booking.js";
-import { findButton, findText, tapButton, tapDialogButton } from "../support/controls.js";
+import { bookRide, planRide } from "../support/booking.js";
+import {
+  findButton,
+  findRow,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+} from "../support/controls.js";
 import { readHandoff, readStorage, restartApp } from "../support/device.js";
 import { acceptOffer, openOnlineDriverApp } from "../support/driver.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { createOnlineDriver, PICKUP, postMessage } from "../support/rides.js";
-import { findRiderHeading, openRideOnBothPhones } from "../support/trip.js";
+import { createOnlineDriver, DRIVER_START, PICKUP, postMessage } from "../support/rides.js";
+import { findRiderHeading, openRideOnBothPhones, sendMessage } from "../support/trip.js";
 
 const NOTES = { en: "Blue gate, behind the bakery", ar: "البوابة الزرقاء، خلف الفرن" };
 const DISTANT_SEARCH = { query: "jbeil", name: /Jbeil|Byblos|جبيل/ };
@@ -58,6 +65,70 @@ describeEachLanguage(() => {
     expect(await readHandoff(riderPage, "share")).toMatch(
       new RegExp(`${ride.driver.plate}.+${ride.pin}.+/t/`, "s"),
     );
+  });
+
+  test("a saved place's note reaches the driver of a later booking", async ({
+    api,
+    openApp,
+    language,
+    t,
+  }) => {
+    const rider = await api.createUser();
+    await rider.post("/me/saved-places", { kind: "home", ...PICKUP });
+    const firstPage = await openApp(rider, { position: PICKUP });
+    await planRide(firstPage, t);
+    await tapButton(firstPage, t("booking:note.title"));
+    await firstPage.getByRole("textbox", { name: t("booking:note.title") }).fill(NOTES[language]);
+    await tapButton(firstPage, t("actions.save"));
+    await findButton(firstPage, t("booking:estimate.submit")).waitFor();
+    await firstPage.close();
+    const { driver, page: driverPage } = await openOnlineDriverApp({ api, openApp, t });
+
+    await bookRide(await openApp(rider, { position: PICKUP }), t, driver);
+    await acceptOffer(driverPage, t);
+
+    await expect(findText(driverPage, NOTES[language])).toBeVisible();
+  });
+
+  test("cancelling a request for the nearest driver ends the search", async ({
+    api,
+    openApp,
+    t,
+  }) => {
+    const riderPage = await openApp(await api.createUser(), { position: PICKUP });
+    await planRide(riderPage, t);
+    const { page: driverPage } = await openOnlineDriverApp(
+      { api, openApp, t },
+      { position: PICKUP },
+    );
+    const nextDriver = await createOnlineDriver(api, DRIVER_START, { name: "Ali Saad" });
+    await tapButton(riderPage, t("booking:estimate.submit"));
+    await tapButton(riderPage, t("booking:drivers.requestNearest"));
+    await findButton(driverPage, t("driver:offer.accept")).waitFor();
+
+    await tapButton(riderPage, t("ride:request.cancel"));
+    await tapDialogButton(riderPage, t("ride:cancel.confirm"));
+
+    await expect(findText(driverPage, t("driver:offer.withdrawn"))).toBeVisible();
+    const riderNotice = t("ride:outcomes.withdrawn", { name: "Karim" });
+    await expect(findText(riderPage, riderNotice)).toBeVisible();
+    expect((await nextDriver.get("/driver/state")).offer).toBeNull();
+  });
+
+  test("a message's preview reaches a driver on another screen", async ({
+    api,
+    openApp,
+    language,
+    t,
+  }) => {
+    const { riderPage, driverPage } = await openRideOnBothPhones({ api, openApp, t }, "accepted");
+    const body = NOTES[language];
+    await openMenuEntry(driverPage, t, "settings:title");
+    await findRow(riderPage, t("chat:title")).click();
+
+    await sendMessage(riderPage, t, body);
+
+    await expect(findText(driverPage, t("chat:preview", { name: "Maya", body }))).toBeVisible();
   });
 
   test("a waiting driver calls the rider, and then reports a no-show", async ({
