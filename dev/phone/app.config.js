@@ -1,3 +1,3 @@
-const { name, slug, version, scheme, platforms, orientation } = require("../../app.config");
+const { name, slug, version, scheme, platforms, orientation, extra } = require("../../app.config");
 
-module.exports = { name, slug, version, scheme, platforms, orientation };
+module.exports = { name, slug, version, scheme, platforms, orientation, extra };
