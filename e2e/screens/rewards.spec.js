@@ -40,9 +40,9 @@ async function uploadGift(fixtures) {
 
 async function closeSheet(page, t) {
   await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-  await findButton(page, t("actions.close"))
-    .last()
-    .click({ position: { x: 10, y: 10 } });
+  // SOS covers a top corner of the backdrop: the right one in English, the left one in Arabic.
+  const position = { x: page.viewportSize().width / 2, y: 10 };
+  await findButton(page, t("actions.close")).last().click({ position });
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
