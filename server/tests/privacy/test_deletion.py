@@ -22,9 +22,9 @@ from zammour.core.storage.database import db, metadata
 from zammour.core.storage.transactions import insert_row
 from zammour.gifts.catalogue import list_gifts
 from zammour.gifts.counter import collect_reservation
+from zammour.metering.models import JobFix
 from zammour.photos.storage import get_photo_storage
 from zammour.points.service import award_ride_points
-from zammour.rides.models import RideFix
 from zammour.stores.service import list_counter_staff
 from zammour.support.review import reply_to_ticket
 
@@ -55,9 +55,7 @@ def test_deletion_leaves_no_personal_value_of_rider_in_any_table():
         destination_area=area,
     )
     send_message(ride.id, rider, uuid4(), "Third floor")
-    insert_row(
-        RideFix(ride_id=ride.id, recorded_at=get_now(), accuracy_meters=5, **HAMRA._asdict())
-    )
+    insert_row(JobFix(job_id=ride.id, recorded_at=get_now(), accuracy_meters=5, **HAMRA._asdict()))
     post_as_driver(ride, "complete")
     ticket = create_client(rider).post(
         "/tickets", json={"body": "Lost passport"}, headers={"Idempotency-Key": "tap-1"}

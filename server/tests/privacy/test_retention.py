@@ -12,8 +12,8 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.dispatch.models import Offer, OfferState
+from zammour.metering.models import JobFix
 from zammour.privacy.tasks import delete_expired_rows, delete_expired_traces
-from zammour.rides.models import RideFix
 
 RETENTION_DAYS_BY_MODEL = {
     SignInCode: 7,
@@ -21,7 +21,7 @@ RETENTION_DAYS_BY_MODEL = {
     IdempotencyRecord: 7,
     Offer: 7,
     AuthSession: 30 + 7,
-    RideFix: 90,
+    JobFix: 90,
 }
 
 
@@ -33,7 +33,7 @@ def create_row_of_each_model():
     insert_row(
         Offer(driver_id=ride.driver_id, ride_id=ride.id, state=OfferState.FINISHED, expires_at=now)
     )
-    insert_row(RideFix(ride_id=ride.id, recorded_at=now, accuracy_meters=5, **HAMRA._asdict()))
+    insert_row(JobFix(job_id=ride.id, recorded_at=now, accuracy_meters=5, **HAMRA._asdict()))
 
 
 def run_retention_tasks():

@@ -5,9 +5,9 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.trips import AIRPORT, move_south, post_as_driver
 from zammour.core.runtime.clock import get_now
 from zammour.geo.routing import Route
+from zammour.metering.traces import store_traces
 from zammour.pricing.fixes import Fix
-from zammour.rides.metering import store_ride_fixes
-from zammour.rides.retention import anonymize_rides, delete_fixes_before
+from zammour.rides.retention import anonymize_rides, erase_driven_paths_before
 
 METERS_PER_SECOND = 8
 
@@ -26,7 +26,7 @@ def record_fixes(ride, coordinates, accuracy_meters=10):
         for index, coordinate in enumerate(coordinates, start=1)
     ]
     advance_clock(seconds=5 * len(fixes))
-    store_ride_fixes({ride.id: fixes})
+    store_traces({ride.id: fixes})
 
 
 def drive_south(ride, meters):
@@ -66,7 +66,7 @@ def test_airport_after_six_minute_outage_does_not_raise_fare():
 
 
 def test_trace_over_fix_limit_is_measured_to_its_last_fix(monkeypatch):
-    monkeypatch.setattr("zammour.rides.metering.MAX_MEASURED_FIX_COUNT", 20)
+    monkeypatch.setattr("zammour.metering.traces.MAX_FETCHED_FIX_COUNT", 20)
     ride = start_ride(6_300)
     drive_south(ride, 3_000)
 
@@ -98,6 +98,6 @@ def test_anonymize_rides_erases_driven_path():
 def test_driven_path_expires_with_fixes():
     old_ride, recent_ride = create_measured_ride(), create_measured_ride()
 
-    delete_fixes_before(recent_ride.started_at - timedelta(seconds=1))
+    erase_driven_paths_before(recent_ride.started_at - timedelta(seconds=1))
 
     assert (old_ride.driven_path, recent_ride.driven_path) == (None, recent_ride.trip.path)

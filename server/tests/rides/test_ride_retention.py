@@ -4,8 +4,9 @@ from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.trips import build_location, fetch_ride, post_as_driver, upload_locations
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
-from zammour.rides.models import RideFix
-from zammour.rides.retention import anonymize_rides, delete_fixes_before
+from zammour.metering.models import JobFix
+from zammour.metering.traces import delete_fixes_before
+from zammour.rides.retention import anonymize_rides
 
 
 def create_traced_ride():
@@ -16,7 +17,7 @@ def create_traced_ride():
 
 
 def list_traced_ride_ids():
-    return db.session.scalars(select(RideFix.ride_id)).all()
+    return db.session.scalars(select(JobFix.job_id)).all()
 
 
 def test_anonymize_rides_deletes_only_traces_of_user():

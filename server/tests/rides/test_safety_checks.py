@@ -7,8 +7,8 @@ from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from tests.helpers.clock import advance_clock
 from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
+from zammour.metering.traces import store_traces
 from zammour.pricing.fixes import Fix
-from zammour.rides.metering import store_ride_fixes
 from zammour.rides.safety_checks import check_ride_safety
 
 AIRPORT = Coordinate(33.8209, 35.4884)
@@ -42,7 +42,7 @@ def check_trace(ride, coordinates, accuracy_meters=10):
         Fix(ride.started_at.timestamp() + index * FIX_INTERVAL_SECONDS, coordinate, accuracy_meters)
         for index, coordinate in enumerate(coordinates)
     ]
-    store_ride_fixes({ride.id: fixes})
+    store_traces({ride.id: fixes})
     db.session.commit()
     advance_clock(seconds=len(fixes) * FIX_INTERVAL_SECONDS)
     check_ride_safety()

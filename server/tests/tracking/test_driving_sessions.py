@@ -8,7 +8,7 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.trips import build_location, list_nearby_drivers
 from zammour.accounts.sessions import issue_token
 from zammour.core.storage.database import db
-from zammour.rides.models import RideFix
+from zammour.metering.models import JobFix
 
 
 def upload_fix(phone, coordinate):
@@ -56,7 +56,7 @@ def test_fix_of_idle_phone_is_not_billed(driver, idle_phone):
 
     upload_fix(idle_phone, HAMRA)
 
-    assert db.session.scalars(select(RideFix)).all() == []
+    assert db.session.scalars(select(JobFix)).all() == []
 
 
 def test_sign_out_of_idle_phone_leaves_driver_listed(idle_phone):

@@ -23,7 +23,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import get_redis
 from zammour.dispatch.assignment_cache import Assignment, cache_assignments
-from zammour.rides.models import RideFix
+from zammour.metering.models import JobFix
 
 parametrize_unusable_fixes = pytest.mark.parametrize(
     ("coordinate", "options"),
@@ -36,8 +36,8 @@ parametrize_unusable_fixes = pytest.mark.parametrize(
 )
 
 
-def list_stored_ride_ids():
-    return sorted(db.session.scalars(select(RideFix.ride_id)))
+def list_stored_job_ids():
+    return sorted(db.session.scalars(select(JobFix.job_id)))
 
 
 @parametrize_unusable_fixes
@@ -92,13 +92,24 @@ def test_store_receives_courier_position_with_eta(event_log):
     assert position["etaSeconds"] == order.trip.duration_seconds
 
 
+@pytest.mark.parametrize(
+    ("state", "expected_count"), [("assigned", 0), ("picked_up", 1), ("delivered", 0)]
+)
+def test_delivery_stores_fixes_between_pickup_and_end(state, expected_count):
+    order = create_delivery(state=state)
+
+    upload_locations(order.driver.user, build_location(HAMRA))
+
+    assert list_stored_job_ids() == [order.id] * expected_count
+
+
 def test_repeated_upload_stores_fix_once():
     ride, location = create_ride(state="in_progress"), build_location(HAMRA)
 
     for _ in range(2):
         upload_locations(ride.driver.user, location)
 
-    assert list_stored_ride_ids() == [ride.id]
+    assert list_stored_job_ids() == [ride.id]
 
 
 def test_stale_cache_write_does_not_hide_started_ride():
@@ -108,7 +119,7 @@ def test_stale_cache_write_does_not_hide_started_ride():
 
     upload_locations(ride.driver.user, build_location(HAMRA))
 
-    assert list_stored_ride_ids() == [ride.id]
+    assert list_stored_job_ids() == [ride.id]
 
 
 def test_fix_is_stored_after_redis_loses_data():
@@ -118,7 +129,7 @@ def test_fix_is_stored_after_redis_loses_data():
 
     upload_locations(ride.driver.user, build_location(HAMRA))
 
-    assert list_stored_ride_ids() == [ride.id]
+    assert list_stored_job_ids() == [ride.id]
 
 
 def test_socket_fix_reaches_rider(connect_socket):
@@ -141,7 +152,7 @@ def test_acknowledged_fixes_of_concurrent_sockets_are_committed(connect_socket):
     )
 
     assert acknowledgements == [{"error": None}] * 4
-    assert list_stored_ride_ids() == sorted(ride.id for ride in rides)
+    assert list_stored_job_ids() == sorted(ride.id for ride in rides)
 
 
 def test_socket_rejects_fix_of_rider(connect_socket):

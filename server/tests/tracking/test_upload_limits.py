@@ -11,7 +11,7 @@ from zammour.accounts.sessions import issue_token
 from zammour.core.auth.access import Role
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows
-from zammour.rides.models import RideFix
+from zammour.metering.models import JobFix
 
 # The app buffers at most 720 fixes, and uploads them 100 at a time.
 BACKLOG_FIX_COUNT = 720
@@ -68,7 +68,7 @@ def test_backlog_of_eight_hours_is_stored_whole(create_uploader):
     for offset in range(0, BACKLOG_FIX_COUNT, 100):
         upload(locations[offset : offset + 100])
 
-    assert count_rows(RideFix) == BACKLOG_FIX_COUNT
+    assert count_rows(JobFix) == BACKLOG_FIX_COUNT
 
 
 def test_ride_stores_one_fix_per_second():
@@ -80,7 +80,7 @@ def test_ride_stores_one_fix_per_second():
         driver, *(location | {"recordedAt": f"{second}.{ms:03}Z"} for ms in range(100))
     )
 
-    assert count_rows(RideFix) == 1
+    assert count_rows(JobFix) == 1
 
 
 def test_fix_from_before_ride_start_is_not_stored():
@@ -88,7 +88,7 @@ def test_fix_from_before_ride_start_is_not_stored():
 
     upload_locations(driver, build_location(HAMRA, age_seconds=60))
 
-    assert count_rows(RideFix) == 0
+    assert count_rows(JobFix) == 0
 
 
 def test_socket_accepts_fix_after_driver_role_is_granted(connect_socket):

@@ -9,7 +9,7 @@ from zipfile import ZipFile
 
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import MetaData, NullPool, create_engine, select
+from sqlalchemy import MetaData, NullPool, create_engine, select, text
 
 from dev.databases import create_temporary_database
 from tests.helpers.clients import create_client
@@ -77,12 +77,23 @@ def list_changes(value, expected, path):
 
 def test_migrations_keep_every_stored_value():
     metadata = MetaData()
-    metadata.reflect(db.engine, only=lambda name, _: name != "alembic_version")
+    metadata.reflect(db.engine, only=lambda name, _: name not in ("alembic_version", "ride_fixes"))
     expected_rows = list(map(read_rows, metadata.tables.values()))
 
     upgrade()
 
     assert list(map(read_rows, metadata.tables.values())) == expected_rows
+
+
+def test_migrations_keep_ride_traces():
+    columns = "recorded_at, lat, lng, accuracy_meters"
+    expected_rows = set(db.session.execute(text(f"SELECT ride_id, {columns} FROM ride_fixes")))
+    db.session.commit()
+
+    upgrade()
+
+    rows = set(db.session.execute(text(f"SELECT job_id, {columns} FROM job_fixes")))
+    assert rows == expected_rows != set()
 
 
 @pytest.mark.parametrize("role", SESSIONS)

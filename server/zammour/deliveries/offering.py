@@ -76,5 +76,8 @@ def build_delivery_request(order: DeliveryOrder, offer: Offer) -> JobRequest:
 
 def build_delivery_assignment(order: DeliveryOrder) -> Assignment:
     return Assignment(
-        delivery_id=str(order.id), watcher_id=str(order.owner_id), tracked_route=order.tracked_route
+        delivery_id=str(order.id),
+        trace_start_timestamp=order.picked_up_at.timestamp() if order.picked_up_at else None,
+        watcher_id=str(order.owner_id),
+        tracked_route=order.tracked_route,
     )

@@ -1,15 +1,18 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, select, update
 
 from zammour.accounts.models import User
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
+from zammour.metering.traces import delete_traces
 
 
-def anonymize_deliveries(owner: User) -> None:
-    _erase_customers(DeliveryOrder.owner_id == owner.id)
+def anonymize_deliveries(user: User) -> None:
+    """Erase the traces of `user` as a courier, and the customers of `user` as an owner."""
+    delete_traces(select(DeliveryOrder.id).where(DeliveryOrder.driver_id == user.id))
+    _erase_customers(DeliveryOrder.owner_id == user.id)
 
 
 def anonymize_deliveries_before(cutoff: datetime) -> None:
@@ -18,9 +21,12 @@ def anonymize_deliveries_before(cutoff: datetime) -> None:
 
 def _erase_customers(condition: ColumnElement[bool]) -> None:
     """Erase the customers of the finished orders that match `condition`, and expire their links."""
+    condition &= DeliveryOrder.ended_at.is_not(None) & (DeliveryOrder.customer_phone != "")
+    # A trace ends at the customer's address.
+    delete_traces(select(DeliveryOrder.id).where(condition))
     db.session.execute(
         update(DeliveryOrder)
-        .where(condition, DeliveryOrder.ended_at.is_not(None), DeliveryOrder.customer_phone != "")
+        .where(condition)
         .values(
             customer_name="",
             customer_phone="",

@@ -28,7 +28,8 @@ class Assignment:
     has_pending_offer: bool = False
     ride_id: str | None = None
     delivery_id: str | None = None
-    is_metered: bool = False
+    # The time of the PIN or of the pickup. Fixes are stored from then on.
+    trace_start_timestamp: float | None = None
     has_rider_left: bool = False
     has_new_destination: bool = False
     watcher_id: str | None = None
@@ -90,4 +91,4 @@ def _parse_route_line(line: str) -> Route | None:
 
 
 def _get_key(driver_id: UUID) -> str:
-    return f"drivers:assignments:{driver_id.hex}"
+    return f"dispatch:assignments:{driver_id.hex}"

@@ -11,6 +11,7 @@ from zammour.deliveries.driver_steps import decline_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import publish_delivery
 from zammour.deliveries.offering import build_delivery_assignment, build_delivery_request
+from zammour.deliveries.traces import fetch_courier_path
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import JobType, Offer, OfferState
@@ -50,7 +51,7 @@ JOB_HANDLERS: Mapping[JobType, JobHandler[Any]] = {
         decline_job=decline_delivery,
         publish_job=publish_delivery,
         summarize_job=summarize_delivery,
-        fetch_driven_path=lambda _order: [],  # An order stores no trace.
+        fetch_driven_path=fetch_courier_path,
     ),
 }
 

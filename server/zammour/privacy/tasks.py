@@ -16,7 +16,8 @@ from zammour.core.storage.database import db
 from zammour.core.storage.transactions import run_after_commit
 from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
-from zammour.rides.retention import delete_fixes_before, erase_booking_details_before
+from zammour.metering.traces import delete_fixes_before
+from zammour.rides.retention import erase_booking_details_before, erase_driven_paths_before
 from zammour.support.alerts import erase_alert_positions_before
 
 
@@ -24,6 +25,7 @@ from zammour.support.alerts import erase_alert_positions_before
 def delete_expired_traces() -> None:
     cutoff = get_now() - timedelta(days=get_settings().trace_retention_days)
     delete_fixes_before(cutoff)
+    erase_driven_paths_before(cutoff)
     erase_alert_positions_before(cutoff)
 
 

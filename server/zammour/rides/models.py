@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
@@ -316,18 +316,3 @@ class ReplacedQuote(Base):
     trip: Mapped[Route] = mapped_column(RouteType)
     distance_meters: Mapped[int]
     est_fare_lbp: Mapped[int]
-
-
-class RideFix(Base):
-    """A GPS fix that the driver's phone recorded during a ride."""
-
-    __tablename__ = "ride_fixes"
-    __table_args__ = (UniqueConstraint("ride_id", "epoch_second"),)
-
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
-    recorded_at: Mapped[datetime] = mapped_column(primary_key=True, index=True)
-    # `recorded_at` in whole seconds. It is null in the rows that release 1.1.0 stored.
-    epoch_second: Mapped[int | None] = mapped_column(BigInteger)
-    lat: Mapped[float]
-    lng: Mapped[float]
-    accuracy_meters: Mapped[float]

@@ -4,7 +4,7 @@ from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_area
-from zammour.rides.models import Ride, RideState
+from zammour.rides.models import Ride
 
 
 def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
@@ -26,7 +26,7 @@ def build_ride_request(ride: Ride, offer: Offer) -> JobRequest:
 def build_ride_assignment(ride: Ride) -> Assignment:
     return Assignment(
         ride_id=str(ride.id),
-        is_metered=ride.state == RideState.IN_PROGRESS,
+        trace_start_timestamp=ride.started_at.timestamp() if ride.started_at else None,
         has_rider_left=ride.rider_left_at is not None,
         has_new_destination=ride.destination_change_count > ride.acknowledged_change_count,
         watcher_id=str(ride.rider_id),

@@ -1,13 +1,14 @@
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, select, update
 
 from zammour.accounts.models import User
 from zammour.core.locales import LocalizedText
 from zammour.core.storage.database import db
 from zammour.dispatch.redaction import anonymize_coordinate
-from zammour.rides.models import Ride, RideFix
+from zammour.metering.traces import delete_traces
+from zammour.rides.models import Ride
 from zammour.rides.queries import build_participant_condition
 
 ERASED_NAME: LocalizedText = {"en": "—", "ar": "—"}
@@ -15,8 +16,7 @@ ERASED_NAME: LocalizedText = {"en": "—", "ar": "—"}
 
 def anonymize_rides(user: User) -> None:
     """Erase the traces and notes of `user`'s rides, and the addresses where `user` was rider."""
-    ride_ids = select(Ride.id).where(build_participant_condition(user))
-    db.session.execute(delete(RideFix).where(RideFix.ride_id.in_(ride_ids)))
+    delete_traces(select(Ride.id).where(build_participant_condition(user)))
     _erase_driven_paths(build_participant_condition(user))
     has_note = build_participant_condition(user) & Ride.cancel_note.is_not(None)
     db.session.execute(update(Ride).where(has_note).values(cancel_note=None))
@@ -30,8 +30,7 @@ def anonymize_rides(user: User) -> None:
         ride.share_token = None
 
 
-def delete_fixes_before(cutoff: datetime) -> None:
-    db.session.execute(delete(RideFix).where(RideFix.recorded_at < cutoff))
+def erase_driven_paths_before(cutoff: datetime) -> None:
     _erase_driven_paths(Ride.started_at < cutoff)
 
 

@@ -4,7 +4,6 @@ from collections import defaultdict
 from uuid import UUID
 
 from flask import Flask
-from sqlalchemy import select
 
 from zammour.core.auth.tokens import TokenClaims
 from zammour.core.http.rate_limits import enforce_limit
@@ -16,9 +15,8 @@ from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.progress import build_driver_position, is_off_route
 from zammour.drivers.live_positions import load_tracks, save_tracks
 from zammour.drivers.tracks import Track, advance_idle_track, advance_track
+from zammour.metering.traces import store_traces
 from zammour.pricing.fixes import Fix, get_gps_limits
-from zammour.rides.metering import store_ride_fixes
-from zammour.rides.models import Ride
 from zammour.tracking.assignments import load_assignments
 from zammour.tracking.driving_sessions import claim_driving_session
 from zammour.tracking.rerouting import request_reroute
@@ -29,7 +27,7 @@ MAX_FIX_AGE_SECONDS = 86_400
 # The Redis geospatial index rejects latitudes nearer to the poles.
 MAX_LATITUDE = 85
 
-# Fixes, with the claims of their sender or the ID of their ride.
+# Fixes, with the claims of their sender or the ID of their job.
 type Upload[KeyT] = tuple[KeyT, list[Fix]]
 
 position_schema = JobPositionSchema()
@@ -45,8 +43,11 @@ def submit_fixes(app: Flask, claims: TokenClaims, fixes: list[Fix]) -> Assignmen
         with app.app_context():
             claim_driving_session(claims)
             db.session.commit()
-    if assignment.is_metered:
-        trace_batcher.submit_item(app, (UUID(assignment.ride_id), fixes))
+    if assignment.trace_start_timestamp is not None:
+        # Earlier fixes are omitted, so that a trip's duration bounds its fix count.
+        min_timestamp = assignment.trace_start_timestamp - MAX_CLOCK_SKEW_SECONDS
+        trace = [fix for fix in fixes if fix.timestamp >= min_timestamp]
+        trace_batcher.submit_item(app, (UUID(assignment.ride_id or assignment.delivery_id), trace))
     return assignment
 
 
@@ -83,20 +84,8 @@ def update_positions(uploads: list[Upload[TokenClaims]]) -> dict[TokenClaims, As
     return accepted_assignments
 
 
-def _store_traces(ride_uploads: list[Upload[UUID]]) -> None:
-    """Omit the fixes from before a ride's start, so that its duration bounds its fix count."""
-    fixes_by_ride_id = _group_valid_fixes(ride_uploads)
-    statement = select(Ride.id, Ride.started_at).where(Ride.id.in_(fixes_by_ride_id))
-    traces = {
-        ride_id: [
-            fix
-            for fix in fixes_by_ride_id[ride_id]
-            if fix.timestamp >= started_at.timestamp() - MAX_CLOCK_SKEW_SECONDS
-        ]
-        for ride_id, started_at in db.session.execute(statement)
-        if started_at
-    }
-    store_ride_fixes(traces)
+def _store_traces(uploads: list[Upload[UUID]]) -> None:
+    store_traces(_group_valid_fixes(uploads))
 
 
 position_batcher = Batcher(update_positions, window_seconds=0.01)

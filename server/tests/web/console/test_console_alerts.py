@@ -7,8 +7,8 @@ from tests.helpers.console import list_audit_entries
 from tests.helpers.outages import simulate_redis_outage
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
+from zammour.metering.traces import store_traces
 from zammour.pricing.fixes import Fix
-from zammour.rides.metering import store_ride_fixes
 from zammour.support.alerts import mark_alert_safe
 
 
@@ -63,11 +63,20 @@ def test_courier_alert_page_has_customer_phone(console):
 
 def test_alert_map_has_driven_route(console):
     ride = create_ride(state="in_progress")
-    store_ride_fixes({ride.id: [Fix(get_now().timestamp(), HAMRA, 5)]})
+    store_traces({ride.id: [Fix(get_now().timestamp(), HAMRA, 5)]})
 
     content = console.get(f"/console/alerts/{create_alert(ride.rider).id}/map").json
 
     assert content["drivenRoute"] == [HAMRA._asdict()]
+
+
+def test_courier_alert_map_has_driven_route(console):
+    order = create_delivery(state="picked_up")
+    store_traces({order.id: [Fix(get_now().timestamp(), order.pickup, 5)]})
+
+    content = console.get(f"/console/alerts/{create_alert(order.driver.user).id}/map").json
+
+    assert content["drivenRoute"] == [order.pickup._asdict()]
 
 
 def test_reviewer_takes_alert_while_redis_is_down(console):
