@@ -1,5 +1,5 @@
 import { i18n } from "../locales/i18n";
-import { isolateLeftToRight, joinDetails } from "./text";
+import { appendNote, isolateLeftToRight, joinDetails } from "./text";
 
 // en-US gives Western digits and comma grouping, which both languages use.
 const numberFormat = new Intl.NumberFormat("en-US");
@@ -15,16 +15,20 @@ export function formatCurrency(amountLbp) {
   return i18n.t("units.amount", { amount: formatNumber(amountLbp) });
 }
 
-/** Formats 250,000 at 89,500 as "≈ $2.80". Returns null without an amount or a rate. */
-export function formatDollarEquivalent(amountLbp, lbpPerUsd) {
+/**
+ * Formats 250,000 at 89,500 as "≈ $2.80". `amountUsdCents` is a total's part that is already in
+ * dollars. Returns null without an `amountLbp` or a rate.
+ */
+export function formatDollarEquivalent(amountLbp, lbpPerUsd, amountUsdCents = 0) {
   if (!amountLbp || !lbpPerUsd) return null;
   const stepCount = Math.round((amountLbp * DOLLAR_ROUNDING_STEPS) / lbpPerUsd);
-  return isolateLeftToRight(`≈ ${dollarFormat.format(stepCount / DOLLAR_ROUNDING_STEPS)}`);
+  const dollars = stepCount / DOLLAR_ROUNDING_STEPS + amountUsdCents / 100;
+  return isolateLeftToRight(`≈ ${dollarFormat.format(dollars)}`);
 }
 
-/** Formats 250,000 at 89,500 as "250,000 LBP · ≈ $2.80", or as LBP alone without a rate. */
+/** Formats 250,000 at 89,500 as "250,000 LBP (≈ $2.80)", or as LBP alone without a rate. */
 export function formatFare(amountLbp, lbpPerUsd) {
-  return joinDetails(formatCurrency(amountLbp), formatDollarEquivalent(amountLbp, lbpPerUsd));
+  return appendNote(formatCurrency(amountLbp), formatDollarEquivalent(amountLbp, lbpPerUsd));
 }
 
 /** Formats 1250 as "$12.50", and 1200 as "$12". */

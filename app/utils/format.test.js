@@ -52,6 +52,10 @@ test("a dollar equivalent is rounded to 5 cents", () => {
   expect(formatDollarEquivalent(250_000, 89_500)).toContain("≈ $2.80");
 });
 
+test("a dollar equivalent includes a total's dollars unrounded", () => {
+  expect(formatDollarEquivalent(250_000, 89_500, 1249)).toContain("≈ $15.29");
+});
+
 test("an amount without a rate has no dollar equivalent", () => {
   expect(formatDollarEquivalent(250_000, null)).toBeNull();
 });

@@ -91,6 +91,11 @@ export function truncateText(text, maxLength) {
   return characters.length <= maxLength ? text : `${characters.slice(0, maxLength).join("")}…`;
 }
 
+/** Adds `note` in parentheses, if there is one. */
+export function appendNote(text, note) {
+  return note ? `${text} (${note})` : text;
+}
+
 /** Joins the parts that are present, as in "4.2 km · 11 min". */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(" · ");

@@ -1,9 +1,9 @@
 import { formatDollarEquivalent } from "../../utils/format";
 import Text from "./Text";
 
-/** "≈ $2.80" for `amountLbp` at the rate `lbpPerUsd`. Renders nothing without a rate. */
-export default function DollarEquivalent({ amountLbp, lbpPerUsd, ...textProps }) {
-  const text = formatDollarEquivalent(amountLbp, lbpPerUsd);
+/** The text of formatDollarEquivalent, such as "≈ $2.80". Renders nothing without a rate. */
+export default function DollarEquivalent({ amountLbp, lbpPerUsd, amountUsdCents, ...textProps }) {
+  const text = formatDollarEquivalent(amountLbp, lbpPerUsd, amountUsdCents);
   if (!text) return null;
   return (
     <Text variant="secondary" {...textProps}>

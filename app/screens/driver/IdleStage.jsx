@@ -10,8 +10,10 @@ import Banner from "../../components/status/Banner";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Amount from "../../components/text/Amount";
+import DollarEquivalent from "../../components/text/DollarEquivalent";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
+import { useConfig } from "../../hooks/useConfig";
 import { useServerNow } from "../../hooks/useServerNow";
 import { selectDriverProfile, selectPendingCompletion } from "../../store/driver/driverSlice";
 import { formatDay, isSameDay } from "../../utils/dates";
@@ -28,6 +30,7 @@ function EarningsCard({ earnings, onOutdated }) {
   const { t } = useTranslation("driver");
   const navigation = useNavigation();
   const nowMs = useServerNow();
+  const { lbpPerUsd } = useConfig();
   const jobCounts = t("earnings.jobCounts", {
     rides: t("earnings.rideCount", { count: earnings.rideCount }),
     deliveries: t("earnings.deliveryCount", { count: earnings.deliveryCount }),
@@ -48,7 +51,10 @@ function EarningsCard({ earnings, onOutdated }) {
         <Column isFlexible>
           {/* Offline, `earnings` is the last cached response, whose `date` can be before today. */}
           <Text variant="secondary">{joinDetails(formatDay(earnings.date, nowMs), jobCounts)}</Text>
-          <Amount amountLbp={earnings.cashLbp} />
+          <Row gap="small" align="baseline" canWrap>
+            <Amount amountLbp={earnings.cashLbp} />
+            <DollarEquivalent amountLbp={earnings.cashLbp} lbpPerUsd={lbpPerUsd} />
+          </Row>
         </Column>
         <Icon name="chevron-forward" size={20} />
       </Row>

@@ -1,7 +1,7 @@
 import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
 import { playHaptic } from "../../services/haptics";
-import { formatCurrency, getLocalizedText } from "../../utils/format";
+import { formatFare, getLocalizedText } from "../../utils/format";
 import { showToast } from "../../utils/toast";
 import { selectIsForeground } from "../core/connectionSlice";
 import { notifyInBackground } from "../core/localNotifications";
@@ -12,7 +12,7 @@ import { selectCurrentJob } from "./selectors";
 function alertDriver(ride, { dispatch, getState }) {
   const body = i18n.t("ride:destinationChange.alert", {
     destination: getLocalizedText(ride.destinationName),
-    amount: formatCurrency(ride.estFareLbp),
+    amount: formatFare(ride.estFareLbp, ride.lbpPerUsd),
   });
   playHaptic("warning");
   if (selectIsForeground(getState())) showToast("info", body);

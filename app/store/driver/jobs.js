@@ -4,7 +4,7 @@ import { OfferState, Role, UnassignmentReason } from "../../api/generated/enums"
 import { i18n } from "../../locales/i18n";
 import { playHaptic } from "../../services/haptics";
 import { isRetryableError } from "../../utils/errors";
-import { formatCurrency } from "../../utils/format";
+import { formatFare } from "../../utils/format";
 import {
   calculateCashDueLbp,
   describeCancellation,
@@ -100,7 +100,7 @@ function reportChangedAmount(completion, job) {
   // The amounts differ when the server fixed the fare at a drop-off whose response was lost.
   const cashDueLbp = calculateCashDueLbp({ ...job, type: completion.type });
   if (cashDueLbp === completion.cashDueLbp) return;
-  const amount = formatCurrency(cashDueLbp);
+  const amount = formatFare(cashDueLbp, job.lbpPerUsd);
   showToast("info", i18n.t("driver:completion.fareDiffers", { amount }));
 }
 

@@ -1,7 +1,7 @@
 import { OfferState } from "../../api/generated/enums";
 import { i18n } from "../../locales/i18n";
 import { playHaptic } from "../../services/haptics";
-import { formatCurrency, getLocalizedText } from "../../utils/format";
+import { formatFare, getLocalizedText } from "../../utils/format";
 import { getOfferedJob } from "../../utils/jobs";
 import { joinDetails } from "../../utils/text";
 import { showToast } from "../../utils/toast";
@@ -73,7 +73,10 @@ async function notifyOfferInBackground(offer, { getState, condition, extra }) {
     id: offer.id,
     channelId: "requests",
     title: i18n.t(`driver:offer.title.${offer.type}`),
-    body: joinDetails(formatCurrency(offer.fareLbp), getLocalizedText(offer.pickupName)),
+    body: joinDetails(
+      formatFare(offer.fareLbp, offer.lbpPerUsd),
+      getLocalizedText(offer.pickupName),
+    ),
   });
   await condition((_action, state) => hasEnded(state), { checkCurrent: true });
   await notifications.dismissNotification(offer.id);

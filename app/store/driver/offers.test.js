@@ -129,6 +129,13 @@ describe("in the background", () => {
     ]);
   });
 
+  test("the notification has the fare's dollar value", async () => {
+    await uploadFix(buildOffer({ lbpPerUsd: 88_000 }));
+
+    await waitFor(() => expect(notifications.showNotification).toHaveBeenCalled());
+    expect(notifications.listVisibleNotifications()[0].body).toContain("≈ $2.50");
+  });
+
   test("an offer that arrives by socket and by HTTP raises one notification", async () => {
     const offer = buildOffer();
 

@@ -88,6 +88,12 @@ def test_store_ticket_refers_to_order():
     assert ticket["job"]["orderNumber"] == order.number
 
 
+def test_listed_job_has_its_dollar_rate():
+    ride = create_ride(state="completed", lbp_per_usd=88_000)
+
+    assert create_client(ride.rider).get("/tickets/jobs").json["items"][0]["lbpPerUsd"] == 88_000
+
+
 def test_job_list_has_rides_and_orders_newest_first():
     order = create_delivery()
     ride = create_ride(state="completed", rider=order.store.owner)

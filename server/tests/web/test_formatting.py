@@ -18,6 +18,8 @@ def apply_filter(filter_name, value, language):
     [
         ("format_money", 220_000, "en", "220,000 LBP"),
         ("format_money", 220_000, "ar", "220,000 ل.ل."),
+        ("format_fare(89500)", 250_000, "en", "250,000 LBP (\u2066≈ $2.80\u2069)"),
+        ("format_fare(none)", 250_000, "en", "250,000 LBP"),
         ("format_distance", 4_200, "ar", "4.2 كم"),
         ("format_phone", "+96170123456", "ar", "+961 70 123 456"),
         ("format_time", SUMMER_NIGHT, "ar", "00:30"),

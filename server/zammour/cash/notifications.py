@@ -12,7 +12,8 @@ from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
-from zammour.deliveries.money import format_cash, sum_goods
+from zammour.deliveries.money import sum_goods
+from zammour.pricing.formatting import format_money
 from zammour.push.service import enqueue_push
 
 debt_update_schema = DebtUpdateSchema()
@@ -80,7 +81,7 @@ def _describe_debts(orders: Sequence[DeliveryOrder]) -> str:
     ]
     if delivered_orders := [order for order in orders if order.state == DeliveryState.DELIVERED]:
         goods = sum_goods(delivered_orders)
-        parts.insert(0, format_cash(goods.amount_lbp, goods.amount_usd_cents))
+        parts.insert(0, format_money(goods.amount_lbp, goods.amount_usd_cents))
     return " + ".join(parts)
 
 

@@ -11,6 +11,7 @@ from zammour.core.runtime.adapters import PushPayload
 from zammour.dispatch.models import JobType, Offer
 from zammour.dispatch.schemas import JobRequestSchema
 from zammour.geo.routing import Route
+from zammour.pricing.formatting import format_fare
 from zammour.push.service import enqueue_push
 
 job_request_schema = JobRequestSchema()
@@ -48,12 +49,13 @@ def publish_job_request(job_request: JobRequest) -> None:
 
 def _build_push_payload(job_request: JobRequest) -> PushPayload:
     offer = job_request.offer
+    fare = format_fare(job_request.fare_lbp, job_request.lbp_per_usd)
     titles = {
         JobType.RIDE: gettext("New ride request"),
         JobType.DELIVERY: gettext("New delivery request"),
     }
     return {
         "title": titles[offer.type],
-        "body": gettext("%(fare)s LBP. Open Zammour to answer.", fare=f"{job_request.fare_lbp:,}"),
+        "body": gettext("%(fare)s. Open Zammour to answer.", fare=fare),
         "data": {"type": "request", "offerId": str(offer.id)},
     }

@@ -18,6 +18,7 @@ class JobSummary:
     state: str
     driver_name: str | None
     fare_lbp: int | None
+    lbp_per_usd: int | None
     created_at: datetime
     ended_at: datetime | None
     destination_name: LocalizedText | None = None
@@ -33,6 +34,7 @@ def summarize_ride(ride: Ride, viewer_id: UUID) -> JobSummary:
         state=ride.state,
         driver_name=ride.driver.user.name,
         fare_lbp=ride.final_fare_lbp or ride.est_fare_lbp,
+        lbp_per_usd=ride.lbp_per_usd,
         created_at=ride.created_at,
         ended_at=ride.ended_at,
         destination_name=describe_area(ride.destination) if is_driver else ride.destination_name,
@@ -46,6 +48,7 @@ def summarize_delivery(order: DeliveryOrder, _viewer_id: UUID) -> JobSummary:
         state=order.state,
         driver_name=order.driver.user.name if order.driver else None,
         fare_lbp=order.fee_lbp,
+        lbp_per_usd=order.lbp_per_usd,
         created_at=order.created_at,
         ended_at=order.ended_at,
         order_number=order.number,

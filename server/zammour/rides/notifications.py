@@ -3,6 +3,7 @@ from flask_babel import gettext
 from zammour.core.realtime.events import publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.pricing.fares import METERS_PER_KM
+from zammour.pricing.formatting import format_fare
 from zammour.push.service import enqueue_push
 from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.schemas import DriverRideSchema, RiderRideSchema
@@ -126,8 +127,10 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
 def _describe_new_estimate(ride: Ride) -> str:
     if not ride.driver.can_acknowledge_destination:
         return gettext("Open Zammour for the details.")
-    return gettext("The new estimate is %(fare)s LBP.", fare=f"{ride.est_fare_lbp:,}")
+    fare = format_fare(ride.est_fare_lbp, ride.lbp_per_usd)
+    return gettext("The new estimate is %(fare)s.", fare=fare)
 
 
 def _describe_fare(ride: Ride) -> str:
-    return gettext("The fare was %(fare)s LBP.", fare=f"{ride.final_fare_lbp:,}")
+    fare = format_fare(ride.final_fare_lbp, ride.lbp_per_usd)
+    return gettext("The fare was %(fare)s.", fare=fare)

@@ -64,6 +64,7 @@ class TicketJobSchema(Schema):
     order_number = fields.Integer(required=True, allow_none=True)
     driver_name = fields.String(required=True, allow_none=True)
     fare_lbp = fields.Integer(required=True, allow_none=True)
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
     ended_at = fields.DateTime(required=True, allow_none=True)
 

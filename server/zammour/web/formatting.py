@@ -11,14 +11,12 @@ from zammour.accounts.names import get_first_name, get_initial
 from zammour.core.locales import Locale, get_request_locale
 from zammour.core.runtime.clock import get_now
 from zammour.core.text import isolate_phone_numbers
-from zammour.deliveries.money import format_cash
 from zammour.pricing.fares import METERS_PER_KM
+from zammour.pricing.formatting import format_dollar_equivalent, format_fare, format_money
 
 # ar_LB has the month names that Lebanon uses.
 DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
 MIN_COMPACT_NUMBER = 1_000_000
-# A dollar equivalent is rounded to 5 cents, as in the app.
-DOLLAR_ROUNDING_STEPS = 20
 RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=1))
 
 
@@ -35,18 +33,6 @@ def format_compact_number(number: int) -> str:
 
 def format_percent(percent: int | None) -> str:
     return "–" if percent is None else f"{percent}%"
-
-
-def format_money(amount_lbp: int) -> str:
-    return gettext("%(amount)s LBP", amount=format_number(amount_lbp))
-
-
-def format_dollar_equivalent(amount_lbp: int | None, lbp_per_usd: int | None) -> str:
-    """Format 250,000 at 89,500 as "≈ $2.80", left to right. Return "" without an amount or rate."""
-    if not (amount_lbp and lbp_per_usd):
-        return ""
-    step_count = int(amount_lbp * DOLLAR_ROUNDING_STEPS / lbp_per_usd + 0.5)
-    return f"\u2066≈ ${step_count / DOLLAR_ROUNDING_STEPS:,.2f}\u2069"
 
 
 def format_distance(distance_meters: int) -> str:
@@ -101,7 +87,7 @@ TEMPLATE_FILTERS = (
     format_compact_number,
     format_percent,
     format_money,
-    format_cash,
+    format_fare,
     format_dollar_equivalent,
     format_distance,
     format_phone,

@@ -14,10 +14,11 @@ import Banner from "../../../components/status/Banner";
 import EmptyState from "../../../components/status/EmptyState";
 import ErrorState from "../../../components/status/ErrorState";
 import Skeleton from "../../../components/status/Skeleton";
+import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import Text from "../../../components/text/Text";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfig } from "../../../hooks/useConfig";
-import { formatCurrency } from "../../../utils/format";
+import { formatCurrency, formatFare } from "../../../utils/format";
 import { showErrorToast } from "../../../utils/toast";
 import { useEditEndpoint } from "../tripNavigation";
 import { buildTripBody, useEstimate } from "../useEstimate";
@@ -153,13 +154,18 @@ export default function DriverPickerScreen({ route }) {
             </Text>
             <Text variant="secondary">{t("drivers.hint")}</Text>
           </Column>
-          {estimate && <Badge title={formatCurrency(estimate.estFareLbp)} />}
+          {estimate && (
+            <Column align="center">
+              <Badge title={formatCurrency(estimate.estFareLbp)} />
+              <DollarEquivalent amountLbp={estimate.estFareLbp} lbpPerUsd={estimate.lbpPerUsd} />
+            </Column>
+          )}
         </Row>
         {changedFare && (
           <Banner
             icon="alert-circle"
             title={t("drivers.fareChangedTitle", {
-              amount: formatCurrency(changedFare.estFareLbp),
+              amount: formatFare(changedFare.estFareLbp, estimate?.lbpPerUsd),
             })}
             message={t("drivers.fareChangedMessage", {
               amount: formatCurrency(changedFare.maxFareLbp),

@@ -37,17 +37,28 @@ function sumField(items, fieldName) {
   return items.reduce((sum, item) => sum + item[fieldName], 0);
 }
 
-/** Returns the rate that values each of `jobs` at its own `lbpPerUsd`, or else at `defaultRate`. */
-function calculateAverageRate(jobs, defaultRate) {
-  const convertToUsd = ({ amountLbp, lbpPerUsd }) => amountLbp / (lbpPerUsd ?? defaultRate);
-  return sumField(jobs, "amountLbp") / jobs.reduce((sum, job) => sum + convertToUsd(job), 0);
+/** The dollar value of `jobs`, each at its own `lbpPerUsd`, or else at the current rate. */
+function DollarTotal({ jobs }) {
+  const { lbpPerUsd: currentRate } = useConfig();
+  if (!currentRate) return null;
+  const totalLbp = sumField(jobs, "amountLbp");
+  const convertToUsd = ({ amountLbp, lbpPerUsd }) => amountLbp / (lbpPerUsd ?? currentRate);
+  const totalUsd = jobs.reduce((sum, job) => sum + convertToUsd(job), 0);
+  return <DollarEquivalent amountLbp={totalLbp} lbpPerUsd={totalLbp / totalUsd} />;
+}
+
+function JobsTotal({ jobs, variant }) {
+  return (
+    <Column align="flex-end">
+      <Text variant={variant}>{formatNumber(sumField(jobs, "amountLbp"))}</Text>
+      <DollarTotal jobs={jobs} />
+    </Column>
+  );
 }
 
 /** The week's dates and total between the arrows. `week` is undefined until it has loaded. */
 function WeekHeader({ dateRange, week, isCurrent, onShift }) {
   const { t } = useTranslation("driver");
-  const { lbpPerUsd } = useConfig();
-  const cashLbp = week && sumField(week.days, "cashLbp");
   return (
     <Row gap="tiny" style={styles.weekHeader}>
       <IconButton
@@ -60,13 +71,8 @@ function WeekHeader({ dateRange, week, isCurrent, onShift }) {
         <Text variant="secondary" isCentered>
           {`${formatDate(dateRange.from)} – ${formatDate(dateRange.to)}`}
         </Text>
-        {week && <Amount amountLbp={cashLbp} isCentered />}
-        {week && lbpPerUsd && (
-          <DollarEquivalent
-            amountLbp={cashLbp}
-            lbpPerUsd={calculateAverageRate(week.jobs, lbpPerUsd)}
-          />
-        )}
+        {week && <Amount amountLbp={sumField(week.days, "cashLbp")} isCentered />}
+        {week && <DollarTotal jobs={week.jobs} />}
       </Column>
       <IconButton
         icon="chevron-forward"
@@ -103,7 +109,7 @@ function JobRow({ job }) {
       icon={getJobPresentation(job).icon}
       title={title}
       subtitle={joinDetails(formatTime(job.endedAt), detail)}
-      trailing={<Text variant="label">{formatNumber(job.amountLbp)}</Text>}
+      trailing={<JobsTotal jobs={[job]} variant="label" />}
     />
   );
 }
@@ -116,9 +122,7 @@ function DayJobs({ title, jobs }) {
         <Text role="heading" variant="subheading">
           {title}
         </Text>
-        {jobs.length > 0 && (
-          <Text variant="subheading">{formatNumber(sumField(jobs, "amountLbp"))}</Text>
-        )}
+        {jobs.length > 0 && <JobsTotal jobs={jobs} variant="subheading" />}
       </Row>
       {jobs.map((job) => (
         <JobRow key={job.id} job={job} />

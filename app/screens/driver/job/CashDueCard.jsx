@@ -18,10 +18,7 @@ export default function CashDueCard({ job, details, children }) {
           {t("job.collectCash")}
         </Text>
         <MoneyFigure money={cashDue} variant="display" isCentered />
-        {/* Beside goods in dollars, the equivalent of the LBP alone would read as the total. */}
-        {!cashDue.amountUsdCents && (
-          <DollarEquivalent amountLbp={cashDue.amountLbp} lbpPerUsd={job.lbpPerUsd} />
-        )}
+        <DollarEquivalent {...cashDue} lbpPerUsd={job.lbpPerUsd} />
         <Text variant="secondary" isCentered>
           {details}
         </Text>

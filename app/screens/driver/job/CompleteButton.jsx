@@ -4,8 +4,10 @@ import Button from "../../../components/buttons/Button";
 import { playHaptic } from "../../../services/haptics";
 import { completeJob } from "../../../store/driver/jobs";
 import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
+import { formatDollarEquivalent } from "../../../utils/format";
 import { calculateCashDue } from "../../../utils/jobs";
 import { formatMoney } from "../../../utils/money";
+import { appendNote } from "../../../utils/text";
 import { showToast } from "../../../utils/toast";
 
 /** Completes `job` on the phone. A listener sends the completion once the server is reachable. */
@@ -15,7 +17,11 @@ export default function CompleteButton({ job, isDisabled }) {
   const isAmountUnknown = useSelector(selectIsDropoffUnconfirmed);
 
   function confirmPayment() {
-    const amount = formatMoney(calculateCashDue(job));
+    const cashDue = calculateCashDue(job);
+    const amount = appendNote(
+      formatMoney(cashDue),
+      formatDollarEquivalent(cashDue.amountLbp, job.lbpPerUsd, cashDue.amountUsdCents),
+    );
     dispatch(completeJob(job));
     playHaptic("success");
     showToast(

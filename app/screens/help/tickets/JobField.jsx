@@ -16,7 +16,7 @@ import QueryContent from "../../../components/status/QueryContent";
 import Skeleton from "../../../components/status/Skeleton";
 import Icon from "../../../components/text/Icon";
 import { selectHasRole } from "../../../store/core/sessionSlice";
-import { formatCurrency } from "../../../utils/format";
+import { formatFare } from "../../../utils/format";
 import { getFirstName, isolateText, joinDetails } from "../../../utils/text";
 import JobRow from "./JobRow";
 
@@ -30,7 +30,8 @@ function getJobStatus({ state, endedAt }) {
 function JobOption({ job, onPress }) {
   const { t } = useTranslation("ride");
   const status = getJobStatus(job);
-  const fare = status !== "cancelled" && job.fareLbp !== null && formatCurrency(job.fareLbp);
+  const fare =
+    status !== "cancelled" && job.fareLbp !== null && formatFare(job.fareLbp, job.lbpPerUsd);
   return (
     <JobRow
       job={job}

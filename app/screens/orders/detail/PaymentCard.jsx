@@ -9,7 +9,7 @@ import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import MoneyFigure from "../../../components/text/MoneyFigure";
 import Text from "../../../components/text/Text";
 import { isDeliveryOpen } from "../../../utils/deliveries";
-import { formatCurrency, formatKilometers } from "../../../utils/format";
+import { formatFare, formatKilometers } from "../../../utils/format";
 import { calculateDeliveryTotal } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { describeGoods } from "../orderStatus";
@@ -34,16 +34,14 @@ function Breakdown({ order }) {
       {goodsRow}
       <DetailRow
         label={joinDetails(t("payment.fee"), formatKilometers(order.distanceKm))}
-        value={formatCurrency(order.feeLbp)}
+        value={formatFare(order.feeLbp, order.lbpPerUsd)}
       />
       <Divider />
       <Row accessible justify="space-between">
         <Text variant="label">{t(order.endedAt ? "payment.paid" : "payment.total")}</Text>
         <Column align="flex-end">
           <MoneyFigure money={total} variant="heading" />
-          {total.amountUsdCents === 0 && (
-            <DollarEquivalent amountLbp={total.amountLbp} lbpPerUsd={order.lbpPerUsd} />
-          )}
+          <DollarEquivalent {...total} lbpPerUsd={order.lbpPerUsd} />
         </Column>
       </Row>
     </>

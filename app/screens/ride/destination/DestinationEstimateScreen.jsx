@@ -17,7 +17,7 @@ import Text from "../../../components/text/Text";
 import EndpointRow from "../../../components/trip/EndpointRow";
 import { useCommand } from "../../../hooks/useCommand";
 import { selectRide } from "../../../store/rides/ridesSlice";
-import { formatCurrency, getLocalizedText } from "../../../utils/format";
+import { formatFare, getLocalizedText } from "../../../utils/format";
 import { getRideEndpoints } from "../../../utils/rides";
 import { showToast } from "../../../utils/toast";
 import FareSummary from "../../booking/FareSummary";
@@ -81,7 +81,9 @@ export default function DestinationEstimateScreen({ navigation, route }) {
           <>
             <FareSummary estimate={estimate} />
             <Text variant="secondary">
-              {t("destinationChange.explanation", { amount: formatCurrency(ride.estFareLbp) })}
+              {t("destinationChange.explanation", {
+                amount: formatFare(ride.estFareLbp, ride.lbpPerUsd),
+              })}
             </Text>
           </>
         )}

@@ -19,7 +19,7 @@ import WaitingTime from "../../../components/trip/WaitingTime";
 import { useCommand } from "../../../hooks/useCommand";
 import { useCountdown } from "../../../hooks/useCountdown";
 import { useServices } from "../../../hooks/useServices";
-import { formatCountdown, formatCurrency } from "../../../utils/format";
+import { formatCountdown, formatCurrency, formatFare } from "../../../utils/format";
 import { describeVehicle, getDriverName } from "../../../utils/rideText";
 import { getRideStage } from "../../../utils/rides";
 import { getFirstName, isolateLeftToRight } from "../../../utils/text";
@@ -44,7 +44,7 @@ function SendDetailsButton({ ride }) {
           vehicle: describeVehicle(ride.driver),
           plate: isolateLeftToRight(ride.driver.plate),
           pin: ride.pin,
-          amount: formatCurrency(ride.estFareLbp),
+          amount: formatFare(ride.estFareLbp, ride.lbpPerUsd),
           url,
         }),
       ),
@@ -129,7 +129,7 @@ function FareCard({ ride }) {
         <Text variant="secondary" weight="medium" color="warningText">
           {t("destinationChange.unacknowledged", {
             name: getDriverName(ride),
-            amount: formatCurrency(ride.acknowledgedFareLbp),
+            amount: formatFare(ride.acknowledgedFareLbp, ride.lbpPerUsd),
           })}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import { RideCancelReason, RideState, Role } from "../../../api/generated/enums";
 import { i18n } from "../../../locales/i18n";
-import { formatCurrency } from "../../../utils/format";
+import { formatFare } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 
@@ -53,7 +53,7 @@ export function getOutcomePresentation(ride, nowMs) {
   if (outcome === "active") return { routes: [{ name: "LiveRide" }] };
   if (outcome === "completed") return { routes: [{ name: "Receipt", params }] };
   if (outcome === "left") {
-    const amount = formatCurrency(ride.fareBreakdown.totalLbp);
+    const amount = formatFare(ride.fareBreakdown.totalLbp, ride.lbpPerUsd);
     return { message: i18n.t("ride:outcomes.left", { amount }) };
   }
 

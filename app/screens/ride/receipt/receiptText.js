@@ -1,12 +1,12 @@
 import { i18n } from "../../../locales/i18n";
 import { formatDateWithYear, formatTime } from "../../../utils/dates";
 import {
-  formatCurrency,
+  formatAddress,
   formatDollarEquivalent,
   formatDuration,
+  formatFare,
   formatKilometers,
   formatNumber,
-  getLocalizedText,
 } from "../../../utils/format";
 import { getDriverName } from "../../../utils/rideText";
 import { isolateLeftToRight, joinDetails } from "../../../utils/text";
@@ -38,12 +38,12 @@ export function buildReceiptText(ride) {
     date: formatDateWithYear(ride.startedAt),
     startTime: formatTime(ride.startedAt),
     endTime: formatTime(ride.droppedOffAt),
-    pickup: getLocalizedText(ride.pickupName),
-    destination: getLocalizedText(ride.destinationName),
+    pickup: formatAddress(ride.pickupName, ride.pickupArea),
+    destination: formatAddress(ride.destinationName, ride.destinationArea),
     fareLines: describeFareLines(ride)
       .map(({ label, value }) => `${label}: ${value}`)
       .join("\n"),
-    amount: formatCurrency(ride.finalFareLbp),
+    amount: formatFare(ride.finalFareLbp, ride.lbpPerUsd),
     name: getDriverName(ride),
   });
 }

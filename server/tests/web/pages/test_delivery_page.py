@@ -49,6 +49,21 @@ def test_total_adds_amount_to_collect_to_fee():
     assert "390,000 LBP" in get_page(order).text
 
 
+@pytest.mark.parametrize("expected_text", ["≈ $1.40", "140,000 LBP + $12.49", "≈ $13.89"])
+def test_dollar_order_shows_dollar_values_of_fee_and_total(expected_text):
+    order = create_delivery(state=DeliveryState.SEARCHING, collect_amount_usd_cents=1249)
+    order.fee_lbp, order.lbp_per_usd = 140_000, 100_000
+
+    assert expected_text in get_page(order).text
+
+
+def test_address_has_its_area():
+    order = create_delivery(state=DeliveryState.AWAITING_ACCEPTANCE)
+    order.destination_area = {"en": "Near Sassine Square", "ar": "قرب ساحة ساسين"}
+
+    assert "Near Sassine Square" in get_page(order).text
+
+
 @pytest.mark.parametrize("state", list(DeliveryState))
 def test_markup_is_escaped(state):
     order = create_delivery(
@@ -57,6 +72,7 @@ def test_markup_is_escaped(state):
         driver=create_driver(name=MARKUP),
         building_note=MARKUP,
         destination_name={"en": MARKUP, "ar": MARKUP},
+        destination_area={"en": MARKUP, "ar": MARKUP},
     )
 
     page_text = get_page(order).text

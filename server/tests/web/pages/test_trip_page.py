@@ -36,6 +36,13 @@ def test_page_describes_trip(expected_text):
     assert expected_text in get_page().text
 
 
+@pytest.mark.parametrize("column_name", ["pickup_area", "destination_area"])
+def test_address_has_its_area(column_name):
+    create_shared_ride(**{column_name: {"en": "Near Sassine Square", "ar": "قرب ساحة ساسين"}})
+
+    assert "Near Sassine Square" in get_page().text
+
+
 @pytest.mark.parametrize("state", list(RideState))
 def test_position_is_shown_only_while_driver_is_assigned(state):
     create_shared_ride(state)

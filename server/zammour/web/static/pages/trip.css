@@ -16,10 +16,14 @@
   padding-inline-start: 28px;
 }
 
+.endpoints .secondary {
+  font-weight: 400;
+}
+
 .endpoints div::before {
   content: "";
   position: absolute;
-  inset-block-start: 18px;
+  inset-block-start: 6px;
   inset-inline-start: 2px;
   inline-size: 14px;
   block-size: 14px;
@@ -35,7 +39,7 @@
 .endpoints div:first-child::after {
   content: "";
   position: absolute;
-  inset-block: 36px -14px;
+  inset-block: 23px -3px;
   inset-inline-start: 8px;
   border-inline-start: 2px dotted var(--color-input-border);
 }

@@ -18,7 +18,7 @@
           {{ jobs.render_detail(
             _("Delivery fee"), order.fee_lbp | format_money if order.fee_lbp else "–", order.fee_lbp | format_dollar_equivalent(order.lbp_per_usd)
           ) }}
-          {{ jobs.render_detail(_("Cash for goods"), order.collect_amount_lbp | format_cash(order.collect_amount_usd_cents)) }}
+          {{ jobs.render_detail(_("Cash for goods"), order.collect_amount_lbp | format_money(order.collect_amount_usd_cents)) }}
           {{ jobs.render_detail(_("Settled with the store"), order.settled_at | format_datetime) if order.settled_at }}
         </dl>
         {% if order.debt %}

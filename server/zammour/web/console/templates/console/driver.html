@@ -59,7 +59,7 @@
                 {% endfor %}
               </p>
             </div>
-            <strong>{{ balance.goods.amount_lbp | format_cash(balance.goods.amount_usd_cents) }}</strong>
+            <strong>{{ balance.goods.amount_lbp | format_money(balance.goods.amount_usd_cents) }}</strong>
           </div>
         {% else %}
           <p class="secondary">{{ _("This driver owes no store any cash.") }}</p>

@@ -32,7 +32,7 @@
                   <bdi dir="ltr">{{ driver.plate }}</bdi> ·
                   {% if driver.user_id in debts_by_driver %}
                     {% set debt = debts_by_driver[driver.user_id] %}
-                    {{ debt.goods.amount_lbp | format_cash(debt.goods.amount_usd_cents) }} · {{ debt.oldest_delivery_at | format_relative_time }}
+                    {{ debt.goods.amount_lbp | format_money(debt.goods.amount_usd_cents) }} · {{ debt.oldest_delivery_at | format_relative_time }}
                   {% elif tab == "expiring" %}
                     {{ _("Licence valid until") }} {{ driver.licence_expires_on | format_day }}
                   {% else %}

@@ -14,8 +14,9 @@
     {{ jobs.render_ride_route(ride, locale) }}
     <dl class="fare">
       <dt class="secondary">{{ _("Final fare") if ride.final_fare_lbp else _("Estimated fare") }}</dt>
-      <dd class="title">{{ (ride.final_fare_lbp or ride.est_fare_lbp) | format_money }}</dd>
-      <dd class="secondary">{{ ride.distance_meters | format_distance }}</dd>
+      {% set fare_lbp = ride.final_fare_lbp or ride.est_fare_lbp %}
+      <dd class="title">{{ fare_lbp | format_money }}</dd>
+      <dd class="secondary">{{ [fare_lbp | format_dollar_equivalent(ride.lbp_per_usd), ride.distance_meters | format_distance] | select | join(" · ") }}</dd>
     </dl>
   </div>
   <div class="columns divided">

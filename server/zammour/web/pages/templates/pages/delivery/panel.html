@@ -6,7 +6,11 @@
   {{ render_icon("location") }}
   <div class="row-text">
     <strong><bdi>{{ order.destination_name[get_request_locale()] }}</bdi></strong>
-    <p class="secondary"><bdi>{{ details }}</bdi></p>
+    <p class="secondary">
+      {%- for part in (order.destination_area and order.destination_area[get_request_locale()], details) if part -%}
+      <bdi>{{ part }}</bdi>{{ " · " if not loop.last }}
+      {%- endfor -%}
+    </p>
   </div>
   {%- if is_editable %}
   <button class="button button-compact button-link" data-open-view="methods">{{ _("Change") }}</button>
@@ -20,8 +24,8 @@
 {% set total_lbp = order.fee_lbp + (order.collect_amount_lbp or 0) -%}
 <dl id="payment" class="payment" data-fee-lbp="{{ order.fee_lbp }}">
   {%- if has_goods %}
-  <div><dt>{{ _("Delivery fee") }}</dt><dd>{{ order.fee_lbp | format_money }}</dd></div>
-  <div><dt>{{ _("Your order") }}</dt><dd>{{ order.collect_amount_lbp | format_cash(goods_usd_cents) }}</dd></div>
+  <div><dt>{{ _("Delivery fee") }}</dt><dd>{{ order.fee_lbp | format_fare(order.lbp_per_usd) }}</dd></div>
+  <div><dt>{{ _("Your order") }}</dt><dd>{{ order.collect_amount_lbp | format_money(goods_usd_cents) }}</dd></div>
   {%- endif %}
   <div class="payment-total">
     <dt>
@@ -29,8 +33,8 @@
       <small>{{ _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}</small>
     </dt>
     <dd>
-      <strong>{{ total_lbp | format_cash(goods_usd_cents) }}</strong>
-      <small>{{ total_lbp | format_dollar_equivalent(order.lbp_per_usd) if not goods_usd_cents }}</small>
+      <strong>{{ total_lbp | format_money(goods_usd_cents) }}</strong>
+      <small>{{ total_lbp | format_dollar_equivalent(order.lbp_per_usd, goods_usd_cents) }}</small>
     </dd>
   </div>
 </dl>

@@ -1,5 +1,16 @@
 {% from "pages/macros.html" import render_driver, render_panel, render_steps with context -%}
 
+{% macro render_endpoint(label, name, area) -%}
+{% set locale = get_request_locale() -%}
+<div>
+  <dt class="visually-hidden">{{ label }}</dt>
+  <dd><bdi>{{ name[locale] }}</bdi></dd>
+  {%- if area and area[locale] %}
+  <dd class="secondary"><bdi>{{ area[locale] }}</bdi></dd>
+  {%- endif %}
+</div>
+{%- endmacro -%}
+
 {% call render_panel(ride) %}
   {% include "pages/trip/progress.html" %}
   {%- if not ride.ended_at and not ride.rider_left_at %}
@@ -7,7 +18,7 @@
   {%- endif %}
   {{ render_driver(ride.driver) }}
   <dl class="endpoints">
-    <div><dt class="secondary">{{ _("Pickup") }}</dt><dd><bdi>{{ ride.pickup_name[get_request_locale()] }}</bdi></dd></div>
-    <div><dt class="secondary">{{ _("Destination") }}</dt><dd><bdi>{{ ride.destination_name[get_request_locale()] }}</bdi></dd></div>
+    {{ render_endpoint(_("Pickup"), ride.pickup_name, ride.pickup_area) }}
+    {{ render_endpoint(_("Destination"), ride.destination_name, ride.destination_area) }}
   </dl>
 {% endcall %}

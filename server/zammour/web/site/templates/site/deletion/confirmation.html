@@ -21,7 +21,7 @@
       {{ render_icon("cash") }}
       <div>
         <strong>{{ get_app_text("deletion.debts.title") }}</strong>
-        {% for balance in balances.cash %}{{ render_debt(balance, balance.goods.amount_lbp | format_cash(balance.goods.amount_usd_cents)) }}{% endfor %}
+        {% for balance in balances.cash %}{{ render_debt(balance, balance.goods.amount_lbp | format_money(balance.goods.amount_usd_cents)) }}{% endfor %}
         {% for balance in balances.packages %}
           {{ render_debt(balance, get_app_text("deletion.debts.packageCount", count=balance.orders | length)) }}
         {% endfor %}
