@@ -9,6 +9,10 @@ import {
 import { createHttpClient } from "./httpClient";
 import { createSocketClient } from "./socketClient";
 
+function buildAuthHeaders(token) {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
 /**
  * The connection to the server. It holds the session token, and keeps the socket open while there
  * is a token and a network. It reports connectivity and app state as actions.
@@ -55,12 +59,8 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
     if (shouldRefreshConnectivity) connectivity.refreshStatus();
   }
 
-  function getAuthHeaders() {
-    return token ? { Authorization: `Bearer ${token}` } : {};
-  }
-
   return {
-    getAuthHeaders,
+    getAuthHeaders: () => buildAuthHeaders(token),
     emitEvent: socketClient.emitEvent,
 
     /** Starts watching connectivity and app state. Returns the function that stops it. */
@@ -85,6 +85,12 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
       resumeSession();
     },
 
+    /** Signs out the session of `formerToken`. A 401 says nothing about the current session. */
+    revokeToken(formerToken) {
+      const headers = buildAuthHeaders(formerToken);
+      return httpClient.sendRequest({ method: "POST", url: "/auth/sign-out", headers });
+    },
+
     /** Takes an axios `config`. Resolves to `{ data }` or `{ error }`, at once when offline. */
     async sendRequest(config) {
       // Android stops timers in the background, and the reachability check with them. There the
@@ -92,7 +98,7 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
       if (!isOnline && isForeground) return { error: { code: "offline" } };
 
       const requestToken = token;
-      const headers = { ...getAuthHeaders(), ...config.headers };
+      const headers = { ...buildAuthHeaders(token), ...config.headers };
       const result = await httpClient.sendRequest({ ...config, headers });
       reconcileConnectivity(!result.error || Boolean(result.error.status));
 

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 const TOKEN_KEY = "sessionToken";
+const TOKENS_TO_REVOKE_KEY = "tokensToRevoke";
 // The iOS keychain survives a reinstall and AsyncStorage does not, so a token without this
 // marker belongs to an earlier installation.
 const MARKER_KEY = "hasSessionToken";
@@ -22,4 +23,13 @@ export async function saveToken(token) {
 export async function clearToken() {
   await AsyncStorage.removeItem(MARKER_KEY);
   await SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS);
+}
+
+/** The tokens of sessions that were signed out on this phone, and still exist on the server. */
+export async function loadTokensToRevoke() {
+  return JSON.parse(await SecureStore.getItemAsync(TOKENS_TO_REVOKE_KEY, STORE_OPTIONS)) ?? [];
+}
+
+export function saveTokensToRevoke(tokens) {
+  return SecureStore.setItemAsync(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens), STORE_OPTIONS);
 }

@@ -1,6 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
-import { clearToken, loadToken, saveToken } from "./tokenStorage";
+import {
+  clearToken,
+  loadToken,
+  loadTokensToRevoke,
+  saveToken,
+  saveTokensToRevoke,
+} from "./tokenStorage";
 
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
@@ -34,4 +40,12 @@ test("a token from an earlier installation is discarded", async () => {
   await AsyncStorage.clear();
 
   expect(await loadToken()).toBeNull();
+});
+
+test("clearing the session's token keeps the tokens to revoke", async () => {
+  await saveTokensToRevoke(["token"]);
+
+  await clearToken();
+
+  expect(await loadTokensToRevoke()).toEqual(["token"]);
 });

@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { setupListeners } from "@reduxjs/toolkit/query/react";
 import {
+  connectivityChanged,
   foregroundChanged,
   socketEventReceived,
   syncRequested,
@@ -12,11 +13,12 @@ import { photoStored, selectLocalPhotos } from "./application/applicationSlice";
 import { preparationFailed, uploadsRetried } from "./application/photoStatusSlice";
 import { deleteRemovedPhotos, uploadQueuedPhotos } from "./application/photoUploads";
 import { sendStoredReminders } from "./cash/cashApi";
-import { messageQueued, messageReceived, messagesListed } from "./chat/chatSlice";
-import { sendQueuedMessages } from "./chat/outbox";
+import { chatSeen, messageQueued, messageReceived, messagesListed } from "./chat/chatSlice";
+import { reportReadMessages, sendQueuedMessages } from "./chat/outbox";
 import { confirmCommands, responseLost } from "./commands";
 import { refreshLocationPermission, selectCanLocate, watchOwnPosition } from "./core/locationSlice";
-import { endRejectedSession } from "./core/sessionThunks";
+import { sessionEnded } from "./core/sessionSlice";
+import { endRejectedSession, revokeQueuedTokens } from "./core/sessionThunks";
 import { refetchSubscribedQueries } from "./core/sync";
 import { handleDestinationChange } from "./driver/destinationChanges";
 import { completionSettled, completionStored } from "./driver/driverSlice";
@@ -29,7 +31,8 @@ import { createTrackingListener } from "./driver/tracking";
 import { createExclusiveEffect } from "./effects";
 import { SOCKET_EVENT_ACTIONS } from "./resources";
 import { notifyNewMessages, notifyRiderOfProgress } from "./rides/notifications";
-import { rideReceived, selectActiveRide } from "./rides/ridesSlice";
+import { sendQueuedRatings } from "./rides/ridesApi";
+import { ratingQueued, rideReceived, selectActiveRide } from "./rides/ridesSlice";
 import { sendQueuedAlert, syncActiveAlert } from "./support/alerts";
 import { alertQueued } from "./support/safetySlice";
 import { ticketReceived, ticketsListed } from "./support/ticketsSlice";
@@ -71,6 +74,11 @@ export function startListeners(startListening, dispatch) {
       windowFocused.match(action) || (foregroundChanged.match(action) && action.payload),
     effect: () => dispatch(refreshLocationPermission()),
   });
+  // redux-persist writes from a timer, which Android stops in the background.
+  startListening({
+    actionCreator: foregroundChanged,
+    effect: (_action, { extra }) => extra.flushStorage(),
+  });
 
   startListening({
     matcher: isAnyOf(responseLost, syncRequested),
@@ -87,6 +95,19 @@ export function startListeners(startListening, dispatch) {
   startListening({
     matcher: isAnyOf(messageQueued, syncRequested),
     effect: createExclusiveEffect(sendQueuedMessages),
+  });
+  startListening({
+    matcher: isAnyOf(chatSeen, syncRequested),
+    effect: createExclusiveEffect(reportReadMessages),
+  });
+  startListening({
+    matcher: isAnyOf(ratingQueued, syncRequested),
+    effect: createExclusiveEffect(sendQueuedRatings),
+  });
+  // Without a session there is no syncRequested, and a launch dispatches sessionEnded.
+  startListening({
+    matcher: isAnyOf(sessionEnded, connectivityChanged, syncRequested),
+    effect: createExclusiveEffect(revokeQueuedTokens),
   });
   startListening({
     matcher: isAnyOf(completionStored, syncRequested),

@@ -26,7 +26,8 @@ import { ridesSlice } from "./rides/ridesSlice";
 import { safetySlice } from "./support/safetySlice";
 import { ticketsSlice } from "./support/ticketsSlice";
 
-// `isPersisted`: the slice survives a restart. `isDeviceState`: a sign-out does not reset it.
+// `isPersisted`: the slice survives a restart, except for the keys in its `blacklist`.
+// `isDeviceState`: a sign-out does not reset it.
 const SLICES = [
   { slice: clockSlice, isPersisted: true, isDeviceState: true },
   { slice: commandsSlice, isPersisted: true, isDeviceState: true },
@@ -42,6 +43,7 @@ const SLICES = [
   { slice: driverSlice, isPersisted: true },
   { slice: earningsSlice, isPersisted: true },
   { slice: fixBufferSlice, isPersisted: true },
+  { slice: positionsSlice, isPersisted: true, blacklist: ["live"] },
   { slice: reservationsSlice, isPersisted: true },
   { slice: ridesSlice, isPersisted: true },
   { slice: safetySlice, isPersisted: true },
@@ -49,7 +51,6 @@ const SLICES = [
   { slice: ticketsSlice, isPersisted: true },
   { slice: offersSlice },
   { slice: photoStatusSlice },
-  { slice: positionsSlice },
   { slice: pushSlice },
   { slice: trackingSlice },
 ];
@@ -60,9 +61,11 @@ function resetOnSignOut(reducer) {
 
 export function createRootReducer() {
   const reducers = { [api.reducerPath]: persistApiReducer(api.reducerPath, api.reducer) };
-  for (const { slice, isPersisted, isDeviceState } of SLICES) {
+  for (const { slice, isPersisted, isDeviceState, blacklist } of SLICES) {
     const reducer = isDeviceState ? slice.reducer : resetOnSignOut(slice.reducer);
-    reducers[slice.name] = isPersisted ? persistSliceReducer(slice.name, reducer) : reducer;
+    reducers[slice.name] = isPersisted
+      ? persistSliceReducer(slice.name, reducer, { blacklist })
+      : reducer;
   }
   return combineReducers(reducers);
 }

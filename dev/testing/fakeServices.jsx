@@ -29,10 +29,13 @@ function createFakeConnectivity() {
 
 function createFakeTokenStorage() {
   let token = null;
+  let tokensToRevoke = [];
   return {
     loadToken: async () => token,
     saveToken: async (value) => (token = value),
     clearToken: async () => (token = null),
+    loadTokensToRevoke: async () => tokensToRevoke,
+    saveTokensToRevoke: async (tokens) => (tokensToRevoke = tokens),
   };
 }
 

@@ -149,6 +149,7 @@ export function buildMessage(sequenceNumber, overrides) {
     sequenceNumber,
     body: `Message ${sequenceNumber}`,
     sentAt: buildTime(),
+    isRead: false,
     ...overrides,
   };
 }

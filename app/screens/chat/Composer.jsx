@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
@@ -8,7 +8,7 @@ import ChipRow from "../../components/buttons/ChipRow";
 import MessageField from "../../components/forms/MessageField";
 import Column from "../../components/layout/Column";
 import { SPACING } from "../../constants/theme";
-import { queueMessage, queueQuickReply } from "../../store/chat/outbox";
+import { queueMessage, queueQuickReply, storeDraftIfClosed } from "../../store/chat/outbox";
 
 /** @import { Ride } from "../../utils/rides" */
 
@@ -42,6 +42,10 @@ export default function Composer({ ride, onSend }) {
   const { t } = useTranslation("chat");
   const dispatch = useDispatch();
   const [draft, setDraft] = useState("");
+
+  // The end of the ride unmounts the composer, possibly while the user is typing.
+  const handleUnmount = useEffectEvent(() => dispatch(storeDraftIfClosed(ride.id, draft.trim())));
+  useEffect(() => () => handleUnmount(), []);
 
   function sendDraft(body) {
     dispatch(queueMessage(ride.id, body));

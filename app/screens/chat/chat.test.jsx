@@ -8,6 +8,7 @@ import { tapLabel, restartOffline, startWithRide } from "../../../dev/testing/ri
 import { ApiError } from "../../../dev/testing/scriptedServer";
 
 const SEND_ROUTE = "POST /rides/ride-1/messages";
+const READ_ROUTE = "POST /rides/ride-1/messages/read";
 
 const harness = setUpAppHarness();
 let storedMessages;
@@ -16,6 +17,7 @@ beforeEach(async () => {
   storedMessages = [];
   harness.server.setResponse("GET /rides/ride-1/messages", () => buildPage(storedMessages));
   harness.server.setResponse(SEND_ROUTE, storeMessage);
+  harness.server.setResponse(READ_ROUTE, {});
   await startWithRide(harness, "accepted");
   await openChat();
 });
@@ -190,4 +192,38 @@ test("a message that arrives in the open chat is not unread", async () => {
 
   await screen.findByText("Chat");
   expect(screen.queryByLabelText(/unread/)).toBeNull();
+});
+
+test("messages that were read on another phone are not unread", async () => {
+  await tapLabel("Back");
+  await harness.setOnline(false);
+  storedMessages.push(buildMessage(1, { isRead: true }), buildMessage(2));
+
+  await harness.setOnline(true);
+
+  expect(await screen.findByLabelText("1 unread message")).toBeOnTheScreen();
+});
+
+test("a message that was seen offline is reported as read on reconnection", async () => {
+  await tapLabel("Back");
+  harness.server.emitEvent("chat:message", buildMessage(1));
+  await screen.findByLabelText("1 unread message");
+  await harness.setOnline(false);
+  await openChat();
+
+  await harness.setOnline(true);
+
+  await waitFor(() =>
+    expect(harness.server.getRequests(READ_ROUTE)).toMatchObject([
+      { body: { messageIds: ["message-1"] } },
+    ]),
+  );
+});
+
+test("the user is told when the ride ends under a typed message", async () => {
+  fireEvent.changeText(screen.getByLabelText("Message"), "My bag");
+
+  publishRide(harness.server, buildRiderRide("completed"));
+
+  expect(await screen.findByText(/wasn't sent, because the ride has ended/)).toBeOnTheScreen();
 });

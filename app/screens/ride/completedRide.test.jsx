@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { serveBooking } from "../../../dev/testing/bookingScripts";
 import { openMenuEntry, tapText } from "../../../dev/testing/controls";
@@ -16,6 +16,11 @@ beforeEach(() => {
     buildRiderRide("completed", { rating, version: 7 }),
   );
 });
+
+function expectSentRatings(expectedBodies) {
+  const listBodies = () => harness.server.getRequests(RATING_ROUTE).map(({ body }) => body);
+  return waitFor(() => expect(listBodies()).toEqual(expectedBodies));
+}
 
 describe("the receipt", () => {
   async function openReceipt(overrides) {
@@ -72,8 +77,7 @@ describe("the receipt", () => {
     await tapText("Unsafe driving");
     await tapText("Send rating");
 
-    await screen.findByText("Thanks for rating your ride.");
-    expect(harness.server.getRequests(RATING_ROUTE)[0].body.reasons).toEqual(["unsafe_driving"]);
+    await expectSentRatings([{ rating: 3, reasons: ["unsafe_driving"] }]);
   });
 
   test("calls the driver about a lost item", async () => {
@@ -91,8 +95,29 @@ describe("the receipt", () => {
     await tapLabel("5 stars");
     await tapText("Send rating");
 
-    await screen.findByText("Thanks for rating your ride.");
-    expect(harness.server.getRequests(RATING_ROUTE)).toMatchObject([{ body: { rating: 5 } }]);
+    await expectSentRatings([{ rating: 5 }]);
+  });
+
+  test("sends a rating that was given offline after a restart", async () => {
+    await openReceipt();
+    await harness.setOnline(false);
+    await tapLabel("5 stars");
+    await tapText("Send rating");
+    await restartOffline(harness, "persist:rides", "body");
+
+    await harness.setOnline(true);
+
+    await expectSentRatings([{ rating: 5 }]);
+  });
+
+  test("reports a rating that the server rejects", async () => {
+    harness.server.setErrorResponse(RATING_ROUTE, 409, "already_rated");
+    await openReceipt();
+
+    await tapLabel("5 stars");
+    await tapText("Send rating");
+
+    expect(await screen.findByText(/already rated/)).toBeOnTheScreen();
   });
 });
 
@@ -121,6 +146,16 @@ describe("a past ride", () => {
     await openDetails();
 
     await tapLabel("4 stars");
+    await tapText("Send rating");
+
+    expect(await screen.findByRole("img", { name: "4 stars" })).toBeOnTheScreen();
+  });
+
+  test("shows a rating that is waiting for a connection", async () => {
+    await openDetails();
+    await tapLabel("4 stars");
+    await harness.setOnline(false);
+
     await tapText("Send rating");
 
     expect(await screen.findByRole("img", { name: "4 stars" })).toBeOnTheScreen();

@@ -25,7 +25,7 @@ import {
   selectUnsentReminders,
 } from "../../store/driver/driverSlice";
 import { selectAssignedJob } from "../../store/driver/selectors";
-import { selectActiveRide } from "../../store/rides/ridesSlice";
+import { selectActiveRide, selectNextQueuedRating } from "../../store/rides/ridesSlice";
 import { selectQueuedAlert } from "../../store/support/safetySlice";
 import { selectHasUnsentDraft } from "../../store/support/ticketsSlice";
 import { formatPhone } from "../../utils/phone";
@@ -40,6 +40,7 @@ const WARNING_SELECTORS = {
   storeDebts: selectUnsentReminders,
   unsentMessages: (state) =>
     selectNextQueuedMessage(state) || selectHasUnsentDraft(state) || selectQueuedAlert(state),
+  unsentRating: selectNextQueuedRating,
   unsentApplication: selectHasUnsentInput,
 };
 

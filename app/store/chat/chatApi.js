@@ -15,4 +15,5 @@ export const CHAT_ENDPOINTS = {
   listMessages: { onQueryStarted: dispatchResponse(({ items }) => messagesListed(items)) },
   // The response is the stored message, so listMessages needs no refetch.
   sendMessage: { onQueryStarted: dispatchResponse(messageReceived), invalidatesTags: [] },
+  markMessagesRead: { invalidatesTags: [] },
 };

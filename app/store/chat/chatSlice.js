@@ -6,7 +6,8 @@ import { MAX_STORED_RIDES, rideReceived } from "../rides/ridesSlice";
 
 /**
  * `messages` are those that the server has stored, by sequence number. `localMessages` exist only
- * on this phone, in the order of writing, with a `status` of `queued` or `unsent`.
+ * on this phone, in the order of writing, with a `status` of `queued` or `unsent`. A message is
+ * `isSeen` once the user has had it on a screen, and `isRead` once the server has recorded that.
  */
 const EMPTY_CHAT = { messages: [], localMessages: [] };
 
@@ -29,9 +30,13 @@ function ensureChat(state, rideId) {
 
 function storeMessage(state, message) {
   const chat = ensureChat(state, message.rideId);
-  if (chat.messages.some(({ id }) => id === message.id)) return;
+  const storedMessage = chat.messages.find(({ id }) => id === message.id);
+  if (storedMessage) {
+    if (message.isRead) Object.assign(storedMessage, { isRead: true, isSeen: true });
+    return;
+  }
   chat.localMessages = chat.localMessages.filter(({ clientId }) => clientId !== message.clientId);
-  chat.messages.push({ ...message, isSeen: false });
+  chat.messages.push({ ...message, isSeen: message.isRead });
   chat.messages.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
 
@@ -47,8 +52,16 @@ export const chatSlice = createSlice({
       const rejectedMessage = localMessages.find((message) => message.clientId === clientId);
       if (rejectedMessage) rejectedMessage.status = "unsent";
     },
+    unsentDraftStored(state, { payload: message }) {
+      ensureChat(state, message.rideId).localMessages.push({ ...message, status: "unsent" });
+    },
     chatSeen(state, { payload: rideId }) {
       for (const message of (findChat(state, rideId) ?? EMPTY_CHAT).messages) message.isSeen = true;
+    },
+    readReportSettled(state, { payload: messageIds }) {
+      for (const message of state.chats.flatMap((chat) => chat.messages)) {
+        if (messageIds.includes(message.id)) message.isRead = true;
+      }
     },
     messageReceived: (state, { payload: message }) => storeMessage(state, message),
     messagesListed(state, { payload: messages }) {
@@ -70,12 +83,28 @@ export const chatSlice = createSlice({
   },
 });
 
-export const { messageQueued, messageRejected, chatSeen, messageReceived, messagesListed } =
-  chatSlice.actions;
+export const {
+  messageQueued,
+  messageRejected,
+  unsentDraftStored,
+  chatSeen,
+  readReportSettled,
+  messageReceived,
+  messagesListed,
+} = chatSlice.actions;
 export const { selectChat, selectNextQueuedMessage } = chatSlice.selectors;
 
 export function selectHasQueuedMessages(state, rideId) {
   return selectChat(state, rideId).localMessages.some(isQueued);
+}
+
+/** The received messages that the user has seen, and that the server still has as unread. */
+export function selectUnreportedReads(state) {
+  const userId = selectUser(state)?.id;
+  // Messages that an earlier release stored have no `isRead`, and are not reported.
+  return state.chat.chats
+    .flatMap((chat) => chat.messages)
+    .filter(({ isSeen, isRead, senderId }) => isSeen && isRead === false && senderId !== userId);
 }
 
 function listUnreadMessages(state, rideId) {

@@ -10,6 +10,7 @@ import {
   selectNextQueuedMessage,
   selectUnreadCount,
   messageReceived,
+  unsentDraftStored,
 } from "./chatSlice";
 
 const OWN_MESSAGE = { rideId: "ride-1", clientId: "own-1", senderId: "user-1", body: "I'm here" };
@@ -65,6 +66,21 @@ test("a late message is unread although a later one was seen", () => {
   );
 
   expect(selectUnreadCount(state, "ride-1")).toBe(1);
+});
+
+test("a stored message that was then read on another phone is not unread", () => {
+  const state = reduceActions(
+    messageReceived(buildMessage(1)),
+    messageReceived(buildMessage(1, { isRead: true })),
+  );
+
+  expect(selectUnreadCount(state, "ride-1")).toBe(0);
+});
+
+test("the draft of a closed chat is kept as unsent", () => {
+  const state = reduceActions(unsentDraftStored(OWN_MESSAGE));
+
+  expect(selectChat(state, "ride-1").localMessages).toEqual([{ ...OWN_MESSAGE, status: "unsent" }]);
 });
 
 test("the number of stored chats is bounded", () => {

@@ -1,27 +1,52 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { connectivityChanged, foregroundChanged, socketStatusChanged } from "../../api/actions";
+import { snapshotsPruned } from "../deliveries/deliveriesSlice";
+
+const CHECKPOINT_INTERVAL_MS = 30_000;
+const MAX_CHECKPOINT_AGE_MS = 24 * 3_600_000;
+
+function getTimeMs(position) {
+  return position ? Date.parse(position.recordedAt) : 0;
+}
 
 function pickLaterPosition(first, second) {
-  if (!first || !second) return first ?? second ?? null;
-  return Date.parse(second.recordedAt) > Date.parse(first.recordedAt) ? second : first;
+  return (getTimeMs(second) > getTimeMs(first) ? second : first) ?? null;
 }
 
 /**
- * Drivers' live positions by ride or delivery ID. They are kept apart from the snapshots, so that
- * a fix re-renders only the components that select it.
+ * Drivers' positions by ride or delivery ID. They are kept apart from the snapshots, so that a fix
+ * re-renders only the components that select it. Only `checkpoints` is persisted, so that most
+ * fixes cause no write.
  */
 export const positionsSlice = createSlice({
   name: "positions",
-  initialState: {},
+  initialState: { live: {}, checkpoints: {} },
   reducers: {
-    driverPositionReceived(state, { payload: position }) {
+    driverPositionReceived({ live, checkpoints }, { payload: position }) {
       const jobId = position.rideId ?? position.deliveryId;
-      state[jobId] = pickLaterPosition(state[jobId], position);
+      live[jobId] = pickLaterPosition(live[jobId], position);
+      const checkpointAgeMs = getTimeMs(position) - getTimeMs(checkpoints[jobId]);
+      if (checkpointAgeMs >= CHECKPOINT_INTERVAL_MS) checkpoints[jobId] = position;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(snapshotsPruned, ({ checkpoints }, { payload: nowMs }) => {
+      for (const [jobId, position] of Object.entries(checkpoints)) {
+        if (nowMs - getTimeMs(position) > MAX_CHECKPOINT_AGE_MS) delete checkpoints[jobId];
+      }
+    });
+    // After any of these actions, no further fix may arrive before the process ends.
+    builder.addMatcher(
+      isAnyOf(connectivityChanged, socketStatusChanged, foregroundChanged),
+      ({ live, checkpoints }) => {
+        Object.assign(checkpoints, live);
+      },
+    );
   },
   selectors: {
     /** Returns the later position, or at equal times the snapshot's, whose ETA is current. */
-    selectDriverPosition: (positions, jobId, snapshotPosition) =>
-      pickLaterPosition(snapshotPosition, positions[jobId]),
+    selectDriverPosition: ({ live, checkpoints }, jobId, snapshotPosition) =>
+      pickLaterPosition(snapshotPosition, live[jobId] ?? checkpoints[jobId]),
   },
 });
 

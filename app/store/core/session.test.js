@@ -70,6 +70,42 @@ test("signing out without a connection removes the token", async () => {
   expect(await harness.services.tokenStorage.loadToken()).toBeNull();
 });
 
+describe("after signing out without a connection", () => {
+  const SIGN_OUT_ROUTE = "POST /auth/sign-out";
+
+  beforeEach(async () => {
+    harness.server.setResponse(SIGN_OUT_ROUTE, {});
+    harness.setOnline(false);
+    await harness.dispatch(signOut());
+  });
+
+  function waitForEmptyQueue() {
+    const { loadTokensToRevoke } = harness.services.tokenStorage;
+    return waitFor(async () => expect(await loadTokensToRevoke()).toEqual([]));
+  }
+
+  test("the token is revoked on reconnection, also after a restart", async () => {
+    await harness.restart();
+
+    harness.setOnline(true);
+
+    await waitForEmptyQueue();
+    expect(harness.server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
+      { headers: { authorization: "Bearer session-token" } },
+    ]);
+  });
+
+  test("a 401 for the former token does not end the next session", async () => {
+    harness.server.setErrorResponse(SIGN_OUT_ROUTE, 401, "unauthorized");
+    await harness.dispatch(startSession({ token: "next-token", user: DRIVER_USER }));
+
+    harness.setOnline(true);
+
+    await waitForEmptyQueue();
+    expect(harness.select(selectIsSignedIn)).toBe(true);
+  });
+});
+
 test("an ended session leaves nothing of its user in storage", async () => {
   await harness.dispatch(endSession());
 

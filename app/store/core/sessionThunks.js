@@ -1,14 +1,18 @@
+import { connectivityChanged } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
+import { isRetryableError } from "../../utils/errors";
 import { showErrorToast, showToast } from "../../utils/toast";
 import { snapshotsPruned } from "../deliveries/deliveriesSlice";
 import { selectIsOnDuty } from "../driver/selectors";
 import { sendMutation } from "../requests";
 import { getServerTimeMs } from "./clockSlice";
+import { selectIsOnline } from "./connectionSlice";
 import { homeRouteSelected, selectUser, sessionEnded, sessionStarted } from "./sessionSlice";
 
 // These revoke the token, and the socket can report that before their response arrives.
 const REVOKING_ENDPOINTS = ["signOut", "deleteAccount"];
+const REVOCATION_RETRY_DELAY_MS = 10_000;
 
 export function startSession({ token, user }) {
   return async (dispatch, _getState, { services, connection }) => {
@@ -44,12 +48,36 @@ export function endSession(reason) {
   };
 }
 
-/** Revokes the token if the server is reachable, and clears the phone in any case. */
+async function queueRevocation(tokenStorage) {
+  const token = await tokenStorage.loadToken();
+  const queuedTokens = await tokenStorage.loadTokensToRevoke();
+  if (token) await tokenStorage.saveTokensToRevoke([...queuedTokens, token]);
+}
+
+/** Clears the phone, and revokes the token now or, through revokeQueuedTokens, later. */
 export function signOut() {
-  return async (dispatch) => {
-    await dispatch(sendMutation(api.endpoints.signOut));
+  return async (dispatch, _getState, { services }) => {
+    const { error } = await dispatch(sendMutation(api.endpoints.signOut));
+    if (error && isRetryableError(error)) {
+      await queueRevocation(services.tokenStorage).catch(console.error);
+    }
     await dispatch(endSession());
   };
+}
+
+/** Ends on the server the sessions that were signed out while it was unreachable. */
+export async function revokeQueuedTokens({ getState, condition, extra }) {
+  const { loadTokensToRevoke, saveTokensToRevoke } = extra.services.tokenStorage;
+  while (selectIsOnline(getState())) {
+    const [token] = await loadTokensToRevoke();
+    if (!token) return;
+    const { error } = await extra.connection.revokeToken(token);
+    if (error && isRetryableError(error)) {
+      await condition(connectivityChanged.match, REVOCATION_RETRY_DELAY_MS);
+    } else {
+      await saveTokensToRevoke((await loadTokensToRevoke()).slice(1));
+    }
+  }
 }
 
 /** Ends a session whose token the server has rejected, and tells the user why. */

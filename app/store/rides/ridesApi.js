@@ -1,23 +1,29 @@
+import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
 import { playHaptic } from "../../services/haptics";
-import { isStaleStateError } from "../../utils/errors";
+import { isRetryableError, isStaleStateError } from "../../utils/errors";
 import { isChatOpen, isRideActive } from "../../utils/rides";
+import { showErrorToast } from "../../utils/toast";
+import { selectIsOnline } from "../core/connectionSlice";
 import { requestPushPermission } from "../core/push";
-import { dispatchResponse, refetchQuery } from "../requests";
+import { dispatchResponse, refetchQuery, sendMutation } from "../requests";
 import { refetchOmittedSnapshots } from "../snapshots";
 import {
+  ratingSettled,
   rideNotFound,
   rideReceived,
   selectActiveRide,
   selectActiveRides,
   selectCurrentRide,
+  selectNextQueuedRating,
   selectRide,
 } from "./ridesSlice";
 
 /** @import { Ride } from "../../utils/rides" */
 
 const FAILED_STATES = [RideState.CANCELLED, RideState.EXPIRED];
+const RATING_RETRY_DELAY_MS = 10_000;
 
 function hasActiveDriver(ride) {
   return Boolean(ride?.acceptedAt) && isRideActive(ride);
@@ -63,6 +69,20 @@ export function receiveActiveRide(ride, viewerRole) {
       dispatch(refetchQuery(api.endpoints.listMessages, { rideId: ride.id }));
     }
   };
+}
+
+/** Sends each queued rating until the server accepts or rejects it. A repeated one counts once. */
+export async function sendQueuedRatings({ dispatch, getState, condition }) {
+  while (selectIsOnline(getState()) && selectNextQueuedRating(getState())) {
+    const rating = selectNextQueuedRating(getState());
+    const { error } = await dispatch(sendMutation(api.endpoints.rateRide, rating));
+    if (error && isRetryableError(error)) {
+      await condition(syncRequested.match, RATING_RETRY_DELAY_MS);
+    } else {
+      dispatch(ratingSettled(rating.rideId));
+      if (error && error.status !== 401) showErrorToast(error);
+    }
+  }
 }
 
 /**

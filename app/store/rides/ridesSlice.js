@@ -33,16 +33,23 @@ function storeRide(state, { payload: incomingRide }) {
  * `snapshots` holds the user's rides as a rider and as a driver, last received first.
  * `currentRideId` is the rider's active ride, and stays until the rider has seen how it ended.
  * `plannedTrip` is the `{ trip, plannedAtMs }` of the open driver picker.
+ * `queuedRatings` holds the `{ rideId, body }` of each rating that the server has not answered.
  */
 export const ridesSlice = createSlice({
   name: "rides",
-  initialState: { snapshots: [], currentRideId: null, plannedTrip: null },
+  initialState: { snapshots: [], currentRideId: null, plannedTrip: null, queuedRatings: [] },
   reducers: {
     rideOutcomeSeen(state, { payload: rideId }) {
       if (state.currentRideId === rideId) state.currentRideId = null;
     },
     plannedTripChanged(state, { payload: plannedTrip }) {
       state.plannedTrip = plannedTrip;
+    },
+    ratingQueued(state, { payload: rating }) {
+      state.queuedRatings.push(rating);
+    },
+    ratingSettled(state, { payload: rideId }) {
+      state.queuedRatings = state.queuedRatings.filter((rating) => rating.rideId !== rideId);
     },
     rideReceived: storeRide,
     rideNotFound(state, { payload: { rideId } }) {
@@ -57,15 +64,26 @@ export const ridesSlice = createSlice({
     selectActiveRide: (rides, viewerRole) => filterActiveRides(rides, viewerRole)[0] ?? null,
     /** Has several entries only when the phone missed the end of an earlier ride. */
     selectActiveRides: filterActiveRides,
+    selectNextQueuedRating: (rides) => rides.queuedRatings[0],
+    selectQueuedRating: (rides, rideId) =>
+      rides.queuedRatings.find((rating) => rating.rideId === rideId),
   },
 });
 
-export const { rideOutcomeSeen, plannedTripChanged, rideReceived, rideNotFound } =
-  ridesSlice.actions;
+export const {
+  rideOutcomeSeen,
+  plannedTripChanged,
+  ratingQueued,
+  ratingSettled,
+  rideReceived,
+  rideNotFound,
+} = ridesSlice.actions;
 export const {
   selectRide,
   selectPlannedTrip,
   selectCurrentRide,
   selectActiveRide,
   selectActiveRides,
+  selectNextQueuedRating,
+  selectQueuedRating,
 } = ridesSlice.selectors;

@@ -1,4 +1,5 @@
 const TOKEN_KEY = "sessionToken";
+const TOKENS_TO_REVOKE_KEY = "tokensToRevoke";
 
 export async function loadToken() {
   return localStorage.getItem(TOKEN_KEY);
@@ -10,4 +11,12 @@ export async function saveToken(token) {
 
 export async function clearToken() {
   localStorage.removeItem(TOKEN_KEY);
+}
+
+export async function loadTokensToRevoke() {
+  return JSON.parse(localStorage.getItem(TOKENS_TO_REVOKE_KEY)) ?? [];
+}
+
+export async function saveTokensToRevoke(tokens) {
+  localStorage.setItem(TOKENS_TO_REVOKE_KEY, JSON.stringify(tokens));
 }

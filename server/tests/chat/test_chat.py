@@ -148,3 +148,29 @@ def test_recipient_gets_push_in_own_language(ride):
 
     [payload] = get_adapters().push_sender.get_sent_payloads(ride.rider_id)
     assert (payload["title"], payload["body"]) == ("رسالة من السائق", "On my way")
+
+
+def test_recipient_marks_only_listed_messages_read(ride):
+    post_message(ride, ride.driver.user)
+    message = post_message(ride, ride.driver.user).json
+
+    post_as_rider(ride, "messages/read", messageIds=[message["id"]])
+
+    assert [message["isRead"] for message in fetch_messages(ride)] == [False, True]
+
+
+def test_sender_cannot_mark_own_message_read(ride):
+    message = post_message(ride, ride.rider).json
+
+    post_as_rider(ride, "messages/read", messageIds=[message["id"]])
+
+    assert fetch_messages(ride)[0]["isRead"] is False
+
+
+def test_message_of_another_ride_is_not_marked_read(ride):
+    message = post_message(ride, ride.driver.user).json
+    other_ride = create_ride(state=RideState.IN_PROGRESS)
+
+    post_as_rider(other_ride, "messages/read", messageIds=[message["id"]])
+
+    assert fetch_messages(ride)[0]["isRead"] is False

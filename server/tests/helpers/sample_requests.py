@@ -202,6 +202,9 @@ API_REQUEST_BUILDERS = {
     "cash.confirm_package_receipt": partial(build_package_request, "store"),
     "cash.import_debt_reminders": build_reminders_request,
     "cash.list_*": lambda: SampleRequest(create_store().owner),
+    "chat.mark_messages_read": partial(
+        build_ride_request, "accepted", "rider", messageIds=[str(uuid4())]
+    ),
     "chat.*": lambda: build_ride_request("accepted", "rider", clientId=str(uuid4()), body="Hi"),
     "deliveries.create_delivery": build_order_request,
     "deliveries.list_*": lambda: SampleRequest(create_store().owner),

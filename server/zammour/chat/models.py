@@ -5,6 +5,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from zammour.core.storage.database import Entity
 
+# The limit is per sender, so that a rider who reaches it does not block the driver's replies.
+MAX_MESSAGES_PER_SENDER = 250
+
 
 class Message(Entity):
     __tablename__ = "messages"
@@ -19,3 +22,4 @@ class Message(Entity):
     # Counts from 1 within a ride, so that the order does not depend on any clock.
     sequence_number: Mapped[int]
     body: Mapped[str]
+    is_read: Mapped[bool] = mapped_column(server_default="false")

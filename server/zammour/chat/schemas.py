@@ -1,7 +1,8 @@
 from marshmallow import fields
 
+from zammour.chat.models import MAX_MESSAGES_PER_SENDER
 from zammour.core.http.pagination import PageSchema
-from zammour.core.http.schemas import Schema, Text
+from zammour.core.http.schemas import BoundedList, Schema, Text
 
 MAX_BODY_LENGTH = 500
 
@@ -17,6 +18,11 @@ class MessageSchema(MessageRequestSchema):
     sender_id = fields.UUID(required=True)
     sequence_number = fields.Integer(required=True)
     sent_at = fields.DateTime(required=True, attribute="created_at")
+    is_read = fields.Boolean(required=True)
+
+
+class MessagesReadSchema(Schema):
+    message_ids = BoundedList(fields.UUID(), max_length=MAX_MESSAGES_PER_SENDER, required=True)
 
 
 class MessagePageSchema(PageSchema):

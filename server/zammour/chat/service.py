@@ -1,10 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 
 from zammour.accounts.models import User
-from zammour.chat.models import Message
+from zammour.chat.models import MAX_MESSAGES_PER_SENDER, Message
 from zammour.chat.notifications import notify_chat_participants
 from zammour.core.errors import ConflictError
 from zammour.core.runtime.clock import get_now
@@ -12,9 +12,6 @@ from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
 from zammour.rides.queries import get_ride, lock_ride
-
-# The limit is per sender, so that a rider who reaches it does not block the driver's replies.
-MAX_MESSAGES_PER_SENDER = 250
 
 
 def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Message:
@@ -41,6 +38,15 @@ def list_messages(ride_id: UUID, user: User) -> Sequence[Message]:
         return []
     statement = select(Message).where(Message.ride_id == ride.id)
     return db.session.scalars(statement.order_by(Message.sequence_number)).all()
+
+
+def mark_messages_read(ride_id: UUID, recipient: User, message_ids: list[UUID]) -> None:
+    """Ignore the IDs of messages that `recipient` has not received in this ride."""
+    ride = lock_ride(ride_id, recipient)
+    statement = update(Message).where(
+        Message.ride_id == ride.id, Message.sender_id != recipient.id, Message.id.in_(message_ids)
+    )
+    db.session.execute(statement.values(is_read=True))
 
 
 def delete_user_messages(user: User) -> None:

@@ -40,18 +40,12 @@ function getCancellationCause({ cancelReason, cancelledBy, viewerRole }) {
 
 function RatingCard({ ride }) {
   const { t } = useTranslation("ride");
-  const { starProps, canSend, isSending, sendRating } = useRideRating(ride);
+  const { starProps, canSend, sendRating } = useRideRating(ride);
   return (
     <Card variant="panel">
       <StarRating {...starProps} />
       {canSend && (
-        <Button
-          title={t("rating.send")}
-          variant="surface"
-          isCompact
-          isLoading={isSending}
-          onPress={sendRating}
-        />
+        <Button title={t("rating.send")} variant="surface" isCompact onPress={sendRating} />
       )}
     </Card>
   );

@@ -32,7 +32,7 @@ function ReceiptScreen({ ride, navigation }) {
   const { t } = useTranslation("ride");
   const { isTall } = useWindowSizes();
   const dispatch = useDispatch();
-  const { starProps, canSend, isSending, sendRating } = useRideRating(ride, closeReceipt);
+  const { starProps, canSend, sendRating } = useRideRating(ride, closeReceipt);
 
   useEffect(
     () => navigation.addListener("beforeRemove", () => dispatch(rideOutcomeSeen(ride.id))),
@@ -40,7 +40,7 @@ function ReceiptScreen({ ride, navigation }) {
   );
 
   function closeReceipt() {
-    // A slow rating response can arrive after the rider has closed the receipt.
+    // A second tap can arrive while the receipt is closing.
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -52,12 +52,7 @@ function ReceiptScreen({ ride, navigation }) {
         onPress={closeReceipt}
         style={styles.skip}
       />
-      <Button
-        title={t("rating.send")}
-        isLoading={isSending}
-        onPress={sendRating}
-        style={styles.send}
-      />
+      <Button title={t("rating.send")} onPress={sendRating} style={styles.send} />
     </Row>
   ) : (
     <Button title={t("common:actions.done")} onPress={closeReceipt} />
