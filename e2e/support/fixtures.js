@@ -9,7 +9,7 @@ import { createTranslator } from "./translations.js";
 
 const BROWSER_LOCALES = { en: "en-GB", ar: "ar-LB" };
 // One theme for each language covers both themes without running a test twice.
-const PHONE_COLOR_SCHEMES = { en: "light", ar: "dark" };
+const COLOR_SCHEMES = { en: "light", ar: "dark" };
 // Long enough for an earlier test's drivers, offers and delivery searches to expire.
 const ISOLATION_SECONDS = 21 * 60;
 
@@ -52,7 +52,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext({
         locale: BROWSER_LOCALES[language],
         viewport: DISPLAYS[isDesktop ? "desktop" : "390x844"].viewport,
-        colorScheme: isDesktop ? "light" : PHONE_COLOR_SCHEMES[language],
+        colorScheme: COLOR_SCHEMES[language],
         reducedMotion: "reduce",
         ...contextOptions,
       });

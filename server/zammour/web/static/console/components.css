@@ -103,6 +103,10 @@ img {
   text-align: center;
 }
 
+.artwork {
+  background: url("../arch.svg") center / contain no-repeat;
+}
+
 .empty-state .artwork {
   margin-block-end: var(--gap);
 }

@@ -37,8 +37,8 @@
 }
 
 .input[aria-invalid="true"] {
-  border-color: var(--color-danger);
-  outline-color: var(--color-danger);
+  border-color: var(--color-danger-text);
+  outline-color: var(--color-danger-text);
 }
 
 .field-error {
@@ -58,16 +58,21 @@ fieldset.field legend {
 }
 
 select.input {
-  background: url("../vendor/icons/chevron-down.svg") right 14px center / 16px no-repeat
-    var(--color-surface);
+  grid-area: 2 / 1;
   color: inherit;
   font-family: inherit;
   line-height: inherit;
   appearance: none;
 }
 
-[dir="rtl"] select.input {
-  background-position-x: 14px;
+.field:has(select)::after {
+  content: "";
+  grid-area: 2 / 1;
+  justify-self: end;
+  inline-size: 44px;
+  background: currentcolor;
+  mask: url("../vendor/icons/chevron-down.svg") center / 16px no-repeat;
+  pointer-events: none;
 }
 
 textarea.input {

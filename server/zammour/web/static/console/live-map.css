@@ -63,7 +63,7 @@
 }
 
 [data-state="waiting"] input {
-  color: var(--color-black);
+  color: var(--color-text);
 }
 
 .position-card {

@@ -111,7 +111,7 @@ dd {
   display: grid;
   inline-size: min(240px, 28vh);
   margin-block-end: 8px;
-  background: url("arch.svg") center / contain no-repeat;
+  background: url("../arch.svg") center / contain no-repeat;
 }
 
 .outcome p {

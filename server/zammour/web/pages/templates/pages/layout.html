@@ -2,7 +2,7 @@
 {% from "macros.html" import render_brand, render_language_toggle %}
 
 {% block head %}
-  {%- for name in ("layout", "sheet", "panel", "icons", "dark-theme") %}
+  {%- for name in ("layout", "sheet", "panel", "icons") %}
   <link rel="stylesheet" href="{{ url_for('static', filename='pages/%s.css' % name) }}">
   {%- endfor %}
 {% endblock %}

@@ -4,7 +4,7 @@
 {% block head %}
   <meta property="og:title" content="{{ self.title() }} · {{ _('Zammour') }}">
   <meta name="description" property="og:description" content="{{ _('Book a tuk-tuk, see the fare before you ride, and pay in cash.') }}">
-  {%- for name in ("pages/dark-theme", "site/site", "site/icons") %}
+  {%- for name in ("site/site", "site/icons") %}
   <link rel="stylesheet" href="{{ url_for('static', filename='%s.css' % name) }}">
   {%- endfor %}
 {% endblock %}
