@@ -10,7 +10,8 @@ const LEBANON_BOUNDS = [35.1, 33.05, 36.62, 34.69];
 
 const container = document.querySelector("#live-map .job-map");
 const panel = document.querySelector("#live-map .map-panel");
-const map = createBasemap(container.querySelector(".map"), { bounds: LEBANON_BOUNDS });
+// Fading labels would redraw the map on every frame for 300 ms after each poll.
+const map = createBasemap(container.querySelector(".map"), { bounds: LEBANON_BOUNDS, fadeDuration: 0 });
 await map.once("style.load");
 
 const camera = createFollowingCamera(map, container.querySelector(".recenter-button"));
@@ -21,6 +22,7 @@ const fleetLayer = createFleetLayer(map, {
 });
 let markers = [];
 let panelHtml;
+let drawnHash;
 
 async function refreshMarkers() {
   const body = await fetchJson("/console/map/markers");
@@ -30,26 +32,39 @@ async function refreshMarkers() {
   fleetLayer.setMarkers(markers);
 }
 
-/** With `isNewSelection`, a selected job is framed even if the reviewer has moved the map. */
-async function refreshSelection({ isNewSelection }) {
+/** With `isNewSelection`, a job is framed even if the reviewer has moved the map. */
+function drawSelection(jobMap, { isNewSelection }) {
+  if (jobMap) {
+    camera.setFocus(jobLayer.drawJob(jobMap));
+    if (isNewSelection) camera.setFollowing(true);
+    return;
+  }
+  if (isNewSelection) jobLayer.drawJob({});
+  // Framing the fleet at every poll would move the markers away from the pointer.
+  const viewBounds = map.getBounds();
+  if (isNewSelection || !markers.every((marker) => viewBounds.contains(marker))) {
+    camera.setFocus(markers);
+  }
+}
+
+async function refreshSelection() {
   const { hash } = location;
   const body = await fetchJson(`/console/map/panel/${encodeURIComponent(hash.slice(1))}`);
   if (!body || hash !== location.hash) return;
   // Replacing unchanged content would lose the focus and the selected text.
   if (body.html !== panelHtml) panel.innerHTML = panelHtml = body.html;
-  const jobCoordinates = jobLayer.drawJob(body.jobMap ?? {});
-  camera.setFocus(body.jobMap ? jobCoordinates : markers);
-  if (body.jobMap && isNewSelection) camera.setFollowing(true);
+  drawSelection(body.jobMap, { isNewSelection: hash !== drawnHash });
+  drawnHash = hash;
 }
 
 async function pollServer() {
   if (!document.hidden) {
     await refreshMarkers();
-    await refreshSelection({ isNewSelection: false });
+    await refreshSelection();
     map.once("idle", () => (container.dataset.mapState = "idle"));
   }
   setTimeout(pollServer, REFRESH_INTERVAL_MS);
 }
 
-window.addEventListener("hashchange", () => refreshSelection({ isNewSelection: true }));
+window.addEventListener("hashchange", refreshSelection);
 pollServer();
