@@ -47,7 +47,6 @@ from zammour.driver_photos.routes import blueprint as driver_photos_blueprint
 from zammour.drivers import tasks as driver_tasks
 from zammour.earnings.routes import blueprint as earnings_blueprint
 from zammour.geo.basemap.routes import blueprint as tiles_blueprint
-from zammour.geo.commands import blueprint as map_commands
 from zammour.geo.places.routes import blueprint as places_blueprint
 from zammour.gifts import tasks as gift_tasks
 from zammour.gifts.routes import blueprint as gifts_blueprint
@@ -72,6 +71,7 @@ from zammour.tracking.routes import blueprint as tracking_blueprint
 from zammour.tracking.sockets import register_location_handler
 from zammour.trusted_contacts.routes import blueprint as trusted_contacts_blueprint
 from zammour.web.console.commands import blueprint as reviewers_commands
+from zammour.web.console.map_commands import blueprint as map_commands
 from zammour.web.console.routes import blueprint as console_blueprint
 from zammour.web.pages.routes import blueprint as pages_blueprint
 from zammour.web.routes import blueprint as web_blueprint

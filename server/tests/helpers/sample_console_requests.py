@@ -9,8 +9,9 @@ from dev.factories.points import credit_points
 from dev.factories.rides import create_held_award, create_ride
 from dev.factories.stores import create_counter_staff, create_store
 from dev.factories.support import create_alert, create_ticket
-from tests.helpers.sample_requests import SampleRequest, create_complete_draft
+from tests.helpers.samples import SampleRequest, create_complete_draft
 from zammour.applications.service import submit_application
+from zammour.core.runtime.clock import get_now
 
 
 def build_reviewer_request(path_values=None, **values):
@@ -20,7 +21,7 @@ def build_reviewer_request(path_values=None, **values):
 def build_application_request():
     draft = create_complete_draft(create_user())
     application = submit_application(draft.id, draft.user)
-    add_driver_profile(application.user)
+    add_driver_profile(application.user).verified_at = None
     return build_reviewer_request(
         {"application_id": application.id, "kind": "selfie"},
         version=application.version,
@@ -103,6 +104,12 @@ CONSOLE_REQUEST_BUILDERS = {
     "console.sign_in.*": lambda: build_reviewer_request(phone=generate_phone(), code="123456"),
     "console.stores.*": build_store_request,
     "console.tickets.*": build_ticket_request,
+    "console.users.grant_role": lambda: build_reviewer_request(
+        {"user_id": create_user().id, "role": "reviewer"}
+    ),
+    "console.users.reinstate_user": lambda: build_reviewer_request(
+        {"user_id": create_user(suspended_at=get_now()).id}
+    ),
     "console.users.*": build_user_request,
     "console.*": lambda: build_reviewer_request({"unknown_path": "unknown"}),
 }

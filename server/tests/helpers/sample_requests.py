@@ -1,11 +1,10 @@
-"""A valid request for each route, on resources that exist."""
+"""A valid request for each route outside the console, on resources that exist."""
 
-from dataclasses import dataclass, field
 from functools import partial
 from uuid import uuid4
 
 from dev.factories.accounts import create_user, generate_phone
-from dev.factories.applications import DEFAULT_FIELD_VALUES, create_driver_with_photo
+from dev.factories.applications import create_driver_with_photo
 from dev.factories.deliveries import create_delivery, create_failed_delivery
 from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.gifts import create_gift, create_reservation
@@ -16,11 +15,10 @@ from dev.factories.saved_places import create_saved_place
 from dev.factories.stores import create_counter_staff, create_store
 from dev.factories.support import create_alert, create_ticket
 from tests.helpers.clock import advance_clock
+from tests.helpers.samples import SampleRequest, create_complete_draft
 from tests.helpers.trips import build_location, build_ride_body
-from zammour.accounts.models import User
 from zammour.accounts.sign_in_codes import send_code
-from zammour.applications.models import PhotoKind
-from zammour.applications.service import create_application, set_photo
+from zammour.applications.service import create_application
 from zammour.core.runtime.adapters import get_adapters
 from zammour.dispatch.link_tokens import generate_link_token
 from zammour.health.checks import record_worker_heartbeat
@@ -37,24 +35,6 @@ APP_ERROR = {
     "frames": ["HomeScreen:1:4807"],
 }
 SAVED_PLACE = {"kind": "other", "label": "Gym", "names": NAMES, "areas": NAMES, **HAMRA._asdict()}
-
-
-@dataclass(frozen=True)
-class SampleRequest:
-    """`values` is the query string of a GET request, and otherwise the body."""
-
-    user: User | None
-    path_values: dict = field(default_factory=dict)
-    values: dict = field(default_factory=dict)
-    is_private: bool = False  # The resource belongs to `user`.
-
-
-def create_complete_draft(user):
-    """Use tiny photos, because the tests create hundreds of drafts."""
-    application = create_application(user, **DEFAULT_FIELD_VALUES)
-    for kind in PhotoKind:
-        set_photo(application.id, user, kind, create_upload())
-    return application
 
 
 def build_user_request(create_caller=create_user, **values):

@@ -89,9 +89,10 @@ def test_suspension_opens_urgent_ticket_for_started_ride():
 
 def test_repeated_suspension_opens_one_ticket():
     ride = create_ride(state="in_progress")
+    suspend_user(ride.driver_id, create_reviewer())
 
-    suspend_user(ride.driver_id, create_reviewer())
-    suspend_user(ride.driver_id, create_reviewer())
+    with pytest.raises(ConflictError, match="already suspended"):
+        suspend_user(ride.driver_id, create_reviewer())
 
     assert len(list_tickets()) == 1
 

@@ -57,6 +57,8 @@ def reactivate_driver(driver_id: UUID, reviewer: User) -> None:
     """Approve the return of a driver whose identity the reviewer has checked outside the app."""
     _require_other_reviewer(driver_id, reviewer)
     profile = lock_driver_profile(driver_id)
+    if not profile.needs_reactivation:
+        raise ConflictError("invalid_transition", f"Driver {driver_id} needs no reactivation")
     profile.verified_at = get_now()
     publish_driver_profile(profile)
 

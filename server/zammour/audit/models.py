@@ -47,6 +47,7 @@ class AuditAction(StrEnum):
     POINTS_ADJUSTED = "user.points_adjusted"
     RESERVATION_CANCELLED = "user.reservation_cancelled"
     SETTINGS_UPDATED = "settings.updated"
+    MAP_IMPORTED = "map.imported"
 
     @property
     def subject_type(self) -> str:

@@ -1,5 +1,6 @@
 from collections.abc import Mapping
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import joinedload
@@ -14,11 +15,11 @@ from zammour.core.storage.transactions import insert_row
 def record_audit_entry(
     actor: User | None,
     action: AuditAction,
-    subject: Entity,
+    subject: Entity | None,
     affected_user: User | None = None,
     **details: Any,
 ) -> None:
-    """Record a change of `subject`.
+    """Record a change of `subject`, which is None for the road map.
 
     `details` holds JSON values, and no personal data except what erase_driver_changes removes.
     """
@@ -26,7 +27,7 @@ def record_audit_entry(
         AuditEntry(
             actor=actor,
             action=action,
-            subject_id=subject.id,
+            subject_id=subject.id if subject else UUID(int=0),
             affected_user=affected_user,
             details=details,
         )
@@ -52,6 +53,10 @@ def list_audit_entries(
     if affected_user:
         statement = statement.where(AuditEntry.affected_user_id == affected_user.id)
     return fetch_page(statement, cursor)
+
+
+def describe_creation(values: Mapping[str, Any]) -> dict[str, list[Any]]:
+    return describe_changes(dict.fromkeys(values), values)
 
 
 def describe_changes(

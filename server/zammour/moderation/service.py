@@ -29,19 +29,22 @@ def suspend_user(user_id: UUID, reviewer: User) -> User:
     """Sign the user out, cancel jobs that have not started, and open a ticket for the others."""
     user = _lock_existing_account(user_id)
     _require_other_account(user, reviewer)
+    if user.suspended_at:
+        raise ConflictError("invalid_transition", f"User {user.id} is already suspended")
     started_rides = cancel_unstarted_rides(user)
     started_orders = cancel_unstarted_deliveries(user)
     take_driver_offline(user)
 
-    if lock_user(user.id).suspended_at is None:
-        user.suspended_at = get_now()
-        revoke_user_sessions(user)
-        create_suspension_tickets(user, started_rides, started_orders)
+    lock_user(user.id).suspended_at = get_now()
+    revoke_user_sessions(user)
+    create_suspension_tickets(user, started_rides, started_orders)
     return user
 
 
 def reinstate_user(user_id: UUID) -> User:
     user = _lock_existing_account(user_id)
+    if not user.suspended_at:
+        raise ConflictError("invalid_transition", f"User {user.id} is not suspended")
     user.suspended_at = None
     return user
 
@@ -52,12 +55,16 @@ def add_role(user_id: UUID, role: Role) -> User:
         raise ConflictError("store_required", f"The {role} role is granted by assigning a store")
     if role == Role.DRIVER and db.session.get(DriverProfile, user.id) is None:
         raise ConflictError("driver_profile_required", f"User {user.id} has no driver profile")
+    if role in user.roles:
+        raise ConflictError("invalid_transition", f"User {user.id} already has the {role} role")
     grant_role(user, role)
     return user
 
 
 def remove_role(user_id: UUID, role: Role, reviewer: User) -> User:
     user = _lock_existing_account(user_id)
+    if role not in user.roles:
+        raise ConflictError("invalid_transition", f"User {user.id} does not have the {role} role")
     match role:
         case Role.RIDER:
             raise ConflictError("rider_role_fixed", "Every account has the rider role")

@@ -95,9 +95,13 @@ def list_counter_staff(store: Store) -> Sequence[User]:
     return db.session.scalars(statement.order_by(User.name)).all()
 
 
-def get_counter_store(user: User) -> Store:
+def find_counter_store(user: User) -> Store | None:
     statement = select(Store).join(StaffMembership).where(StaffMembership.user_id == user.id)
-    store = db.session.scalar(statement)
+    return db.session.scalar(statement)
+
+
+def get_counter_store(user: User) -> Store:
+    store = find_counter_store(user)
     if store is None:
         raise ForbiddenError("no_counter_store", f"User {user.id} is not staff of any store")
     return store

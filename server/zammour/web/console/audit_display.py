@@ -10,7 +10,45 @@ from zammour.audit.models import AuditAction, AuditEntry
 from zammour.core.storage.database import db
 from zammour.photos.service import get_photo_version
 from zammour.web.console import labels
+from zammour.web.console.field_labels import FIELDS
 from zammour.web.formatting import format_number, format_user_name
+
+ACTION_LABELS = {
+    "application.approved": lazy_gettext("Approved an application"),
+    "application.expiry_recorded": lazy_gettext("Recorded a licence's expiry date"),
+    "application.driver_reactivated": lazy_gettext("Approved a driver's return"),
+    "application.flagged": lazy_gettext("Requested changes"),
+    "application.rejected": lazy_gettext("Rejected an application"),
+    "ticket.alert_taken": lazy_gettext("Took a safety alert"),
+    "ticket.answered": lazy_gettext("Replied to a ticket"),
+    "ticket.closed": lazy_gettext("Closed a ticket"),
+    "ticket.delivery_completed": lazy_gettext("Marked an order as delivered"),
+    "ticket.delivery_cancelled": lazy_gettext("Cancelled an order"),
+    "delivery.completed": lazy_gettext("Marked an order as delivered"),
+    "delivery.cancelled": lazy_gettext("Cancelled an order"),
+    "ride.completed": lazy_gettext("Completed a ride"),
+    "ride.cancelled": lazy_gettext("Cancelled a ride"),
+    "ride.chat_opened": lazy_gettext("Opened a ride's chat"),
+    "driver.vehicle_updated": lazy_gettext("Edited a vehicle"),
+    "hold.released": lazy_gettext("Released points on hold"),
+    "hold.dropped": lazy_gettext("Dropped points on hold"),
+    "store.created": lazy_gettext("Added a store"),
+    "store.updated": lazy_gettext("Edited a store"),
+    "store.closed": lazy_gettext("Closed a store"),
+    "store.reopened": lazy_gettext("Reopened a store"),
+    "store.staff_added": lazy_gettext("Added counter staff"),
+    "store.staff_removed": lazy_gettext("Removed counter staff"),
+    "gift.created": lazy_gettext("Added a gift"),
+    "gift.updated": lazy_gettext("Edited a gift"),
+    "user.role_granted": lazy_gettext("Granted a role"),
+    "user.role_revoked": lazy_gettext("Removed a role"),
+    "user.points_adjusted": lazy_gettext("Adjusted points"),
+    "user.reservation_cancelled": lazy_gettext("Cancelled a reservation"),
+    "user.suspended": lazy_gettext("Suspended an account"),
+    "user.reinstated": lazy_gettext("Reinstated an account"),
+    "settings.updated": lazy_gettext("Changed the settings"),
+    "map.imported": lazy_gettext("Replaced the road map"),
+}
 
 LABELS_BY_FIELD: dict[str, dict[str, Any]] = {
     "vehicle_colour": labels.VEHICLE_COLOURS,
@@ -28,6 +66,8 @@ GRANTED, NOT_GRANTED = lazy_gettext("Granted"), lazy_gettext("Not granted")
 STATUS_CHANGES = {
     AuditAction.APPLICATION_APPROVED: (TO_REVIEW, labels.APPLICATION_STATES["approved"]),
     AuditAction.APPLICATION_FLAGGED: (TO_REVIEW, labels.APPLICATION_STATES["needs_changes"]),
+    AuditAction.DRIVER_REACTIVATED: (lazy_gettext("Away too long"), ACTIVE),
+    AuditAction.ALERT_TAKEN: (lazy_gettext("Not taken"), lazy_gettext("Taken")),
     AuditAction.TICKET_CLOSED: (OPEN, CLOSED),
     AuditAction.HOLD_RELEASED: (TO_REVIEW, labels.AWARD_STATES["released"]),
     AuditAction.HOLD_DROPPED: (TO_REVIEW, labels.AWARD_STATES["dropped"]),
@@ -47,15 +87,21 @@ class Change(NamedTuple):
     new_text: Any = None
 
 
+def get_action_label(entry: AuditEntry) -> str:
+    return str(ACTION_LABELS[entry.action])
+
+
 def get_subject_section(entry: AuditEntry) -> str:
     subject_type = entry.action.subject_type
-    return {"delivery": "deliveries", "settings": "settings"}.get(subject_type, f"{subject_type}s")
+    if subject_type in labels.SECTIONS:
+        return subject_type
+    return "deliveries" if subject_type == "delivery" else f"{subject_type}s"
 
 
 def list_changes(entry: AuditEntry) -> list[Change]:
     """Release 1.1.0 stored no values of text fields, so such a change has only a label."""
     changes = [
-        Change(labels.FIELDS[name], *(_format_value(name, value) for value in values))
+        Change(FIELDS[name], *(_format_value(name, value) for value in values))
         for name, values in entry.details.get("changes", {}).items()
     ]
     if entry.action in STATUS_CHANGES:

@@ -13,7 +13,7 @@ from zammour.core.locales import get_request_locale
 from zammour.photos.service import limit_upload_size
 from zammour.web.console import labels
 from zammour.web.console.access import authenticate_reviewer, require_reviewer
-from zammour.web.console.audit_display import get_subject_section, list_changes
+from zammour.web.console.audit_display import get_action_label, get_subject_section, list_changes
 from zammour.web.console.errors import register_error_pages
 from zammour.web.console.idempotency import record_submission, replay_submission
 from zammour.web.console.navigation import get_page_path, get_pending_counts, keep_list_parameters
@@ -45,7 +45,7 @@ for section in (
 ):
     blueprint.register_blueprint(section.blueprint)
 register_error_pages(blueprint)
-for template_global in (uuid4, get_subject_section, list_changes):
+for template_global in (uuid4, get_action_label, get_subject_section, list_changes):
     blueprint.add_app_template_global(template_global)
 blueprint.url_defaults(keep_list_parameters)
 

@@ -125,7 +125,10 @@ def record_licence_expiry(application_id: UUID) -> ResponseReturnValue:
             review.record_licence_expiry(
                 application.user_id, g.reviewer, form.licence_expires_on.data
             )
-            _audit_driver_changes(AuditAction.LICENCE_EXPIRY_RECORDED, application, previous_values)
+            if _read_driver_values(application) != previous_values:
+                _audit_driver_changes(
+                    AuditAction.LICENCE_EXPIRY_RECORDED, application, previous_values
+                )
             flash(gettext("The expiry date is saved."))
             return redirect(url_for(".show_applications", application_id=application_id))
     return _render_applications(application_id, expiry_form=form)

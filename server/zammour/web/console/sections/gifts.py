@@ -21,7 +21,7 @@ from wtforms.validators import NumberRange
 from wtforms.widgets import CheckboxInput, HiddenInput
 
 from zammour.audit.models import AuditAction
-from zammour.audit.service import describe_changes, record_audit_entry
+from zammour.audit.service import describe_changes, describe_creation, record_audit_entry
 from zammour.core.http.pagination import Page, fetch_page
 from zammour.core.locales import LocalizedText
 from zammour.core.storage.database import db
@@ -32,8 +32,9 @@ from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_api_error
+from zammour.web.console.field_labels import FIELDS
 from zammour.web.console.fields import TextField, WholeNumberField
-from zammour.web.console.labels import FIELDS, GIFT_ICONS
+from zammour.web.console.labels import GIFT_ICONS
 from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
 
 # Unlike the app, a browser uploads the picture uncompressed.
@@ -112,7 +113,10 @@ def create_gift() -> ResponseReturnValue:
     if form.validate_on_submit():
         with report_api_error(form.picture):
             gift = catalogue.create_gift(stock=form.stock.data, **form.build_gift_arguments())
-            record_audit_entry(g.reviewer, AuditAction.GIFT_CREATED, gift, name=gift.name)
+            changes = describe_creation(_get_audited_values(gift))
+            record_audit_entry(
+                g.reviewer, AuditAction.GIFT_CREATED, gift, name=gift.name, changes=changes
+            )
             flash(gettext("Gift added."))
             return redirect(url_for(".show_gifts", gift_id=gift.id))
     return _render_gifts(_list_gifts(), None, form)

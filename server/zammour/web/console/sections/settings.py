@@ -22,13 +22,13 @@ from zammour.pricing.fares import Tariff, calculate_fare, get_current_tariff
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import MESSAGES_BY_CODE, report_api_error
+from zammour.web.console.field_labels import FIELDS
 from zammour.web.console.fields import (
     REQUIRED_MESSAGE,
     MultilineTextField,
     PublicPhoneField,
     WholeNumberField,
 )
-from zammour.web.console.labels import FIELDS
 from zammour.web.console.pages import render_section
 from zammour.web.formatting import format_phone
 
@@ -135,8 +135,10 @@ def save_settings(group: str) -> ResponseReturnValue:
         require_shown_checksum(calculate_checksum(previous_values))
         if is_valid:
             revision = save_business_settings(**form.get_values())
-            changes = describe_changes(previous_values, form.get_values())
-            record_audit_entry(g.reviewer, AuditAction.SETTINGS_UPDATED, revision, changes=changes)
+            if changes := describe_changes(previous_values, form.get_values()):
+                record_audit_entry(
+                    g.reviewer, AuditAction.SETTINGS_UPDATED, revision, changes=changes
+                )
             flash(gettext("Changes saved."))
             return redirect(url_for(".show_settings"))
     return _render_settings(**{group: form})

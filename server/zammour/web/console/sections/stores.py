@@ -10,9 +10,9 @@ from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, Field, HiddenField, ValidationError
 
 from zammour.accounts.models import User
-from zammour.accounts.service import ensure_account, lock_account_by_phone
+from zammour.accounts.service import ensure_account, lock_account_by_phone, lock_user
 from zammour.audit.models import AuditAction
-from zammour.audit.service import describe_changes, record_audit_entry
+from zammour.audit.service import describe_changes, describe_creation, record_audit_entry
 from zammour.core.http.pagination import Page, fetch_page
 from zammour.core.storage.transactions import get_row, lock_row
 from zammour.geo.coverage import is_covered
@@ -22,8 +22,8 @@ from zammour.stores.models import Store
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.edit_conflicts import calculate_checksum, require_shown_checksum
 from zammour.web.console.errors import report_api_error
+from zammour.web.console.field_labels import FIELDS
 from zammour.web.console.fields import PhoneField, PublicPhoneField, TextField
-from zammour.web.console.labels import FIELDS
 from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
 from zammour.web.console.search import build_name_conditions, get_search_words
 from zammour.web.formatting import format_phone
@@ -75,7 +75,7 @@ def create_store() -> ResponseReturnValue:
 
     store = service.create_store(**_build_store_arguments(form))
     store.phone = form.public_phone.data
-    record_audit_entry(g.reviewer, AuditAction.STORE_CREATED, store, store.owner, name=store.name)
+    _audit_store(AuditAction.STORE_CREATED, store, describe_creation(_get_form_values(store)))
     return _redirect_to_store(store, gettext("Store added."))
 
 
@@ -116,9 +116,12 @@ def add_staff(store_id: UUID) -> ResponseReturnValue:
     if not form.validate():
         return _render_stores(store_id, staff_form=form)
 
-    user = ensure_account(form.phone.data)
-    service.add_counter_staff(store, user)
-    record_audit_entry(g.reviewer, AuditAction.STAFF_ADDED, store, user, name=store.name)
+    user = lock_user(ensure_account(form.phone.data).id)
+    previous_store = service.find_counter_store(user)
+    if previous_store != store:
+        service.add_counter_staff(store, user)
+        changes = {"counter_store": [previous_store and previous_store.name, store.name]}
+        record_audit_entry(g.reviewer, AuditAction.STAFF_ADDED, store, user, changes=changes)
     return _redirect_to_store(store, gettext("Staff member added."))
 
 
@@ -130,7 +133,8 @@ def remove_staff(store_id: UUID, user_id: UUID) -> ResponseReturnValue:
     # Another reviewer may have removed the user, or moved them to another store.
     if user in service.list_counter_staff(store):
         service.remove_counter_staff(user)
-        record_audit_entry(g.reviewer, AuditAction.STAFF_REMOVED, store, user, name=store.name)
+        changes = {"counter_store": [store.name, None]}
+        record_audit_entry(g.reviewer, AuditAction.STAFF_REMOVED, store, user, changes=changes)
     return _redirect_to_store(store, gettext("Staff member removed."))
 
 
@@ -146,17 +150,24 @@ def _save_store(store: Store, form: StoreForm) -> None:
     changes = describe_changes(_get_form_values(store), form.data)
     if not changes:
         return
-    previous_owner_id = store.owner_id
+    previous_owner_id = str(store.owner_id)
     service.update_store(store.id, **_build_store_arguments(form))
     store.phone = form.public_phone.data
-    # The log refers to people by ID and holds no number of theirs, so deletion anonymises them.
+    _audit_store(AuditAction.STORE_UPDATED, store, changes, previous_owner_id)
+
+
+def _audit_store(
+    action: AuditAction,
+    store: Store,
+    changes: dict[str, list[Any]],
+    previous_owner_id: str | None = None,
+) -> None:
+    """The log refers to people by ID and holds no number of theirs, so deletion anonymises them."""
     if "public_phone" in changes:
         changes["public_phone"] = [phone and f"…{phone[-3:]}" for phone in changes["public_phone"]]
     if changes.pop("owner_phone", None):
-        changes["owner_id"] = [str(previous_owner_id), str(store.owner.id)]
-    record_audit_entry(
-        g.reviewer, AuditAction.STORE_UPDATED, store, store.owner, name=store.name, changes=changes
-    )
+        changes["owner_id"] = [previous_owner_id, str(store.owner.id)]
+    record_audit_entry(g.reviewer, action, store, store.owner, name=store.name, changes=changes)
 
 
 def _list_stores() -> Page[Store]:

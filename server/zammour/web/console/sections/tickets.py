@@ -76,7 +76,10 @@ def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
     assign_alert_to_reviewer(ticket_id)
     if form.body.data:
         ticket = reply_to_ticket(ticket_id, g.reviewer, form.body.data)
-        record_audit_entry(g.reviewer, AuditAction.TICKET_ANSWERED, ticket, ticket.user)
+        changes = {"reply_count": [len(ticket.replies) - 1, len(ticket.replies)]}
+        record_audit_entry(
+            g.reviewer, AuditAction.TICKET_ANSWERED, ticket, ticket.user, changes=changes
+        )
     if not form.closes_ticket.data:
         flash(gettext("Reply sent."))
         return redirect(url_for(".show_tickets", ticket_id=ticket_id))

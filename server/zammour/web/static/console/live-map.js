@@ -11,7 +11,10 @@ const LEBANON_BOUNDS = [35.1, 33.05, 36.62, 34.69];
 const container = document.querySelector("#live-map .job-map");
 const panel = document.querySelector("#live-map .map-panel");
 // Fading labels would redraw the map on every frame for 300 ms after each poll.
-const map = createBasemap(container.querySelector(".map"), { bounds: LEBANON_BOUNDS, fadeDuration: 0 });
+const map = createBasemap(container.querySelector(".map"), {
+  bounds: LEBANON_BOUNDS,
+  fadeDuration: 0,
+});
 await map.once("style.load");
 
 const camera = createFollowingCamera(map, container.querySelector(".recenter-button"));

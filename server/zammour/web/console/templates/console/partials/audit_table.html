@@ -36,10 +36,10 @@
       {% set subject_section = get_subject_section(entry) %}
       <tr>
         <td>
-          <a class="row" href="/console/{{ subject_section }}{{ '/' ~ entry.subject_id if subject_section != 'settings' }}">
+          <a class="row" href="/console/{{ subject_section }}{{ '/' ~ entry.subject_id if subject_section not in ('settings', 'map') }}">
             <span class="icon-tile tone-neutral">{{ render_icon(subject_section) }}</span>
             <div>
-              <strong>{{ labels.AUDIT_ACTIONS[entry.action] }}</strong>
+              <strong>{{ get_action_label(entry) }}</strong>
               <p class="secondary">{{ render_details(entry) }}</p>
             </div>
           </a>
