@@ -10,8 +10,8 @@ from zammour.accounts.service import find_user_by_phone
 from zammour.accounts.sessions import issue_token
 from zammour.core.auth.access import Role, allow_anonymous
 from zammour.core.http.api import Blueprint
-from zammour.core.storage.transactions import get_row
-from zammour.dispatch.availability import find_available_driver
+from zammour.core.storage.transactions import count_rows, get_row
+from zammour.dispatch.availability import find_available_driver, find_available_drivers
 from zammour.drivers.live_positions import load_tracks
 from zammour.drivers.models import VehicleColour
 from zammour.drivers.service import create_driver_profile
@@ -49,6 +49,16 @@ def get_available_test_driver() -> dict[str, Any]:
     if track and find_available_driver(driver_id, track.fix.coordinate):
         return {"driver": {"id": driver_id, **track.fix.coordinate._asdict()}}
     return {"driver": None}
+
+
+@blueprint.get("/simulation/requests/<uuid:ride_id>")
+@allow_anonymous
+def get_scripted_response(ride_id: UUID) -> dict[str, Any]:
+    """The first driver of a search declines if another is available, so that it visibly goes on."""
+    ride = get_row(Ride, Ride.id == ride_id)
+    is_first_request = ride.search_id and count_rows(Ride, Ride.next_ride_id == ride.id) == 0
+    other_drivers = find_available_drivers(ride.pickup, excluded_ids={ride.rider_id})
+    return {"action": "decline" if is_first_request and other_drivers else "accept"}
 
 
 @blueprint.get("/rides/<uuid:ride_id>/pin")

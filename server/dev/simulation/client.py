@@ -31,7 +31,7 @@ class SimulatedClient(ABC):
         self.http.headers[APP_VERSION_HEADER] = APP_VERSION
         self.socket = socketio.Client(reconnection=False, handle_sigint=False)
         self.user_id: str | None = None
-        self.server_time: str | None = None
+        self.server_time = ""
 
     @abstractmethod
     def take_step(self) -> None:

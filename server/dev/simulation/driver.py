@@ -1,7 +1,9 @@
 """A driver who follows random routes near Hamra, completes every job and hands over cash."""
 
 import random
+import re
 import time
+from datetime import datetime
 from typing import Any
 
 from dev.simulation.accounts import SimulatedAccount
@@ -15,7 +17,8 @@ IDLE_METERS_PER_SECOND = 5
 JOB_METERS_PER_SECOND = 11
 PAUSE_STEPS = 2
 PIN_PAUSE_STEPS = 5
-ACCEPT_PATHS = {"ride": "/rides/{rideId}/accept", "delivery": "/deliveries/{deliveryId}/accept"}
+# Matches the quick reply "One minute, please" in both languages.
+WAIT_REQUEST = re.compile("minute|دقيقة", re.IGNORECASE)
 CHAT_REPLIES = ["Okay, no problem.", "Sure, got it.", "أكيد، تكرم عينك"]
 
 
@@ -33,7 +36,7 @@ class SimulatedDriver(SimulatedClient):
         if state["profile"]["status"] == "offline":
             self.call_api("PUT", "/driver/status", status="online")
         if state["offer"]:
-            self._accept_offer(state["offer"])
+            self._answer_offer(state["offer"])
         elif state["ride"]:
             self._advance_ride(state["ride"])
         elif state["delivery"]:
@@ -45,10 +48,20 @@ class SimulatedDriver(SimulatedClient):
         fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
         self.socket.emit("driver:location", {**fix, "recordedAt": self.server_time})
 
-    def _accept_offer(self, offer: dict[str, Any]) -> None:
+    def _answer_offer(self, offer: dict[str, Any]) -> None:
         self._enter_phase((offer["id"], "offered"), route=[])
-        if self._drive_then_wait(PAUSE_STEPS):
-            self.call_api("POST", ACCEPT_PATHS[offer["type"]].format_map(offer))
+        if not self._drive_then_wait(PAUSE_STEPS):
+            return
+        if offer["type"] == "delivery":
+            self.call_api("POST", f"/deliveries/{offer['deliveryId']}/accept")
+            return
+        action = self.call_api("GET", f"/dev/simulation/requests/{offer['rideId']}")["action"]
+        # A driver who declines receives neither the passenger nor the note.
+        ride = self.call_api("POST", f"/rides/{offer['rideId']}/{action}")
+        if ride["passengerName"]:
+            self.send_message(ride["id"], f"I'll pick up {ride['passengerName']}.")
+        if ride["pickupNote"]:
+            self.send_message(ride["id"], f"Got your note: {ride['pickupNote']}")
 
     def _advance_ride(self, ride: dict[str, Any]) -> None:
         path = f"/rides/{ride['id']}"
@@ -62,7 +75,7 @@ class SimulatedDriver(SimulatedClient):
                 self.call_api("POST", f"{path}/arrive")
         elif ride["state"] == "arriving":
             if self._drive_job(ride, [], PIN_PAUSE_STEPS):
-                self.call_api("POST", f"{path}/pin", **self.call_api("GET", f"/dev{path}/pin"))
+                self._pick_up_rider(ride)
         elif ride["finalFareLbp"] is None:
             if self._drive_job(ride, (ride["reroute"] or ride)["route"]):
                 self.call_api("POST", f"{path}/dropoff")
@@ -71,6 +84,17 @@ class SimulatedDriver(SimulatedClient):
             self._enter_phase((ride["id"], "payment"), route=[])
             if self._drive_then_wait(2 * PAUSE_STEPS):
                 self.call_api("POST", f"{path}/complete")
+
+    def _pick_up_rider(self, ride: dict[str, Any]) -> None:
+        """Start the trip. While the rider's last message is a WAIT_REQUEST, wait for a no-show."""
+        path = f"/rides/{ride['id']}"
+        messages = self.call_api("GET", f"{path}/messages")["items"]
+        bodies = [message["body"] for message in messages if message["senderId"] != self.user_id]
+        no_show_allowed_at = datetime.fromisoformat(ride["noShowAllowedAt"])
+        if not (bodies and WAIT_REQUEST.search(bodies[-1])):
+            self.call_api("POST", f"{path}/pin", **self.call_api("GET", f"/dev{path}/pin"))
+        elif datetime.fromisoformat(self.server_time) >= no_show_allowed_at:
+            self.call_api("POST", f"{path}/cancel", reason="no_show")
 
     def _advance_delivery(self, order: dict[str, Any]) -> None:
         is_picked_up = order["state"] == "picked_up"
