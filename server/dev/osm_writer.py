@@ -22,11 +22,17 @@ class TurnRestriction(NamedTuple):
     tags: dict[str, str]
 
 
+class Multipolygon(NamedTuple):
+    outer_ways: Sequence[Way]
+    tags: dict[str, str]
+
+
 def write_extract(
     path: Path,
     ways: Sequence[Way],
     node_tags: Mapping[Coordinate, dict[str, str]] | None = None,
     restrictions: Sequence[TurnRestriction] = (),
+    multipolygons: Sequence[Multipolygon] = (),
 ) -> None:
     """Write the format that the suffix of `path` names. Equal coordinates become one node."""
     node_tags = node_tags or {}
@@ -47,6 +53,12 @@ def write_extract(
                 ("w", ways.index(restriction.to_way) + 1, "to"),
             ]
             tags = {"type": "restriction", **restriction.tags}
+            writer.add_relation(
+                osmium.osm.mutable.Relation(id=relation_id, members=members, tags=tags)
+            )
+        for relation_id, multipolygon in enumerate(multipolygons, start=len(restrictions) + 1):
+            members = [("w", ways.index(way) + 1, "outer") for way in multipolygon.outer_ways]
+            tags = {"type": "multipolygon", **multipolygon.tags}
             writer.add_relation(
                 osmium.osm.mutable.Relation(id=relation_id, members=members, tags=tags)
             )

@@ -46,9 +46,9 @@ def demo_map(app_context, demo_map_directory):
 def import_ways(app_context, tmp_path):
     """Returns a function that imports a map of the given `Way` values and tagged nodes."""
 
-    def write_and_import(*ways, node_tags=None, restrictions=()):
+    def write_and_import(*ways, **options):
         extract_path = tmp_path / "ways.osm.pbf"
-        write_extract(extract_path, ways, node_tags, restrictions)
+        write_extract(extract_path, ways, **options)
         import_map(extract_path, report_progress=print, is_forced=True)
 
     yield write_and_import

@@ -22,6 +22,8 @@ BATROUN = Coordinate(34.25, 35.66)
         "34°26'12.1\"N 35°50'58.9\"E",
         "N 34º 26′ 12.1″, E 35º 50′ 58.9″",
         "34°26.202' 35°50.982'",
+        "34 26 12.1 N 35 50 58.9 E",
+        "N 34° 26.202 E 035° 50.982",
     ],
 )
 def test_parses_coordinates(text):
@@ -56,6 +58,7 @@ def test_parses_links(text):
         "https://www.google.com/maps/place/Port/data=!3d34.4!4d35.9!3m5!8m2!3d34.4367!4d35.8497",
         "https://www.google.com/maps/place/34.4367,35.8497/@34.4,35.9,14z",
         "https://www.google.com/maps/dir/33.89,35.51/34.4367,35.8497/@34.2,35.7,10z",
+        "https://www.google.com/maps/place/CRPX%2BMV+Tripoli/@34.4,35.9,14z",
         "https://www.google.com/maps/dir//34.4367,35.8497",
         "https://www.google.com/maps/dir/33.89,35.51/Port/data=!2m2!1d35.8497!2d34.4367",
         "https://www.google.com/maps/dir/?api=1&origin=33.89,35.51&destination=34.4367,35.8497",

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.osm_writer import Way
+from dev.osm_writer import Multipolygon, Way
 from tests.helpers.maps import build_coordinate, build_road
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import Locale
@@ -81,6 +81,17 @@ def test_building_is_located_at_its_centre(import_ways):
     corners = [(0, 100), (200, 100), (200, 300), (0, 300), (0, 100)]
     outline = [build_coordinate(*corner) for corner in corners]
     import_ways(ROAD, Way(outline, {"amenity": "hospital", "name": "Zanbak"}))
+
+    [result] = find_named("Zanbak")
+
+    assert (result.lat, result.lng) == pytest.approx(build_coordinate(100, 200), abs=1e-5)
+
+
+def test_multipolygon_is_located_at_its_centre(import_ways):
+    corners = [build_coordinate(*corner) for corner in [(0, 100), (200, 100), (200, 300), (0, 300)]]
+    halves = [Way(corners[:3], {}), Way([*corners[2:], corners[0]], {})]
+    campus = Multipolygon(halves, {"amenity": "university", "name": "Zanbak"})
+    import_ways(ROAD, *halves, multipolygons=[campus])
 
     [result] = find_named("Zanbak")
 

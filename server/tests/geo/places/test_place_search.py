@@ -100,6 +100,11 @@ def test_tolerates_one_typo(query):
     assert search_names(query)[0] == "Antelias"
 
 
+@pytest.mark.parametrize("query", ["Anreli", "Natelia", "انطبيا"])
+def test_tolerates_one_typo_in_prefix(query):
+    assert search_names(query)[0] == "Antelias"
+
+
 @pytest.mark.parametrize("query", ["Cjoueifat", "Xhoueifat", "Hcoueifat", "Coueifat"])
 def test_tolerates_typo_in_digraph(query):
     assert search_names(query)[0] == "Choueifat"
@@ -208,6 +213,13 @@ def test_good_match_excludes_only_distant_sound_alikes(other_place, is_listed):
     assert (other_place in find_places([build_place("Zanbak"), other_place], "zanbak")) == is_listed
 
 
+@pytest.mark.parametrize(("name_ar", "is_listed"), [("زنبق الشمال", True), ("زنبك", False)])
+def test_distant_spelling_variant_is_listed_only_with_same_arabic_name(name_ar, is_listed):
+    places = [build_place("Zanbak", "الزنبق"), build_place("Zanbaq", name_ar, TRIPOLI)]
+
+    assert (places[1] in find_places(places, "zanbak")) == is_listed
+
+
 def test_distant_sound_alike_is_listed_without_a_good_match():
     distant_place = build_place("Zounbek", coordinate=TRIPOLI)
 
@@ -257,7 +269,7 @@ def test_finds_name_with_repeated_letter(query):
 
 
 @pytest.mark.parametrize(
-    "query", ["xkqzvw", "asdfgh", "zzqxw", "ضصثقف", "xkqzvw street", "?!", "🛺"]
+    "query", ["xkqzvw", "asdfgh", "zzqxw", "zzzz", "ضصثقف", "xkqzvw street", "?!", "🛺"]
 )
 def test_gibberish_finds_nothing(query):
     assert search_names(query) == []

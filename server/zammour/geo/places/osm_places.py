@@ -77,13 +77,13 @@ class Names(NamedTuple):
 
 
 def read_osm_places(extract_path: Path) -> Iterator[tuple[Place, Polyline]]:
-    """Yield the places among the nodes and ways. Only a street has a polyline."""
+    """Yield the places among the nodes, ways and multipolygons. Only a street has a polyline."""
     processor = (
-        osmium.FileProcessor(extract_path, osmium.osm.NODE | osmium.osm.WAY)
-        .with_locations()
+        osmium.FileProcessor(extract_path)
+        .with_areas(osmium.filter.TagFilter(("type", "multipolygon")))
         .with_filter(osmium.filter.KeyFilter(*NAME_TAGS, "amenity"))
     )
-    for osm_object in processor:
+    for osm_object in filterfalse(_is_duplicate_object, processor):
         tags = dict(read_tag_items(osm_object))
         classification = _classify_tags(tags)
         categories = read_categories(tags)
@@ -129,8 +129,17 @@ def _classify_tags(tags: Tags) -> tuple[PlaceKind, float] | None:
     return None
 
 
-def read_polyline(node_or_way: Any) -> Polyline:
-    nodes = node_or_way.nodes if node_or_way.is_way() else [node_or_way]
+def _is_duplicate_object(osm_object: Any) -> bool:
+    """osmium yields a multipolygon relation, and a closed way, a second time as an area."""
+    return osm_object.is_relation() or (osm_object.is_area() and osm_object.from_way())
+
+
+def read_polyline(osm_object: Any) -> Polyline:
+    """Return the points of a node, a way, or an area's most detailed outer ring."""
+    if osm_object.is_area():
+        nodes = max(osm_object.outer_rings(), key=len, default=[])
+    else:
+        nodes = osm_object.nodes if osm_object.is_way() else [osm_object]
     locations = [node.location for node in nodes]
     # A way that crosses the edge of the extract refers to nodes that the file lacks.
     return [(location.lat, location.lon) for location in locations if location.valid()]

@@ -44,6 +44,7 @@ PIN_PATTERNS = [
 IGNORED_POSITION = re.compile(
     r"[?&](?:saddr|origin|source|from|sll|near)=[^&\s]*|/dir/[^?\s]+|geo:0(?:\.0+)?,0(?:\.0+)?\b"
 )
+MAP_CENTER = re.compile(rf"/@{PAIR}")
 
 # The lookaheads let matches overlap, so that an earlier number does not consume the latitude.
 DECIMAL_PAIRS = [
@@ -52,7 +53,14 @@ DECIMAL_PAIRS = [
 ]
 # Outside the service area, a pair with fewer decimals is more likely two prices or times.
 PRECISE_NUMBER = re.compile(r"[.,]\d{4}")
-ANGLE = re.compile(r"(\d{1,3})°[\s+]*(\d{1,2}(?:\.\d+)?)'(?:[\s+]*(\d{1,2}(?:\.\d+)?)(?![\d°]))?")
+MINUTES = SECONDS = r"(\d{1,2}(?:\.\d+)?)"
+SPACED_ANGLE = rf"(\d{{2,3}})(?:° ?| ){MINUTES}(?: {SECONDS})?"
+ANGLES = [
+    re.compile(rf"(\d{{1,3}})°[\s+]*{MINUTES}'(?:[\s+]*{SECONDS}(?![\d°]))?"),
+    # Without a minute sign, only its hemisphere distinguishes an angle from a phone number.
+    re.compile(rf"(?<![\d.]){SPACED_ANGLE} ?[NE]\b"),
+    re.compile(rf"\b[NE] ?{SPACED_ANGLE}"),
+]
 PLUS_CODE_DIGIT = f"[{openlocationcode.CODE_ALPHABET_}]"
 PLUS_CODE = re.compile(
     rf"(?<![\w.])(?:{PLUS_CODE_DIGIT}{{2}}){{2,4}}\+{PLUS_CODE_DIGIT}{{2,7}}\b",
@@ -70,10 +78,12 @@ def parse_pasted_location(pasted_text: str, origin: Coordinate | None = None) ->
     if not DIGIT_OR_PLUS.search(pasted_text):
         return None
     text = normalize_digits(unquote(pasted_text)).translate(PUNCTUATION_VARIANTS)
+    relevant_text = IGNORED_POSITION.sub(" ", text)
     point = (
         _parse_pin(text)
-        or _parse_coordinates(IGNORED_POSITION.sub(" ", text))
+        or _parse_coordinates(MAP_CENTER.sub(" ", relevant_text))
         or _parse_plus_code(text, origin)
+        or _parse_coordinates(relevant_text)
     )
     return Coordinate(*(round(angle, COORDINATE_DECIMALS) for angle in point)) if point else None
 
@@ -111,11 +121,11 @@ def _parse_coordinates(text: str) -> Coordinate | None:
 
 
 def _list_number_pairs(text: str) -> Iterator[tuple[str, str]]:
-    angles = [
-        f"{int(degrees) + float(minutes) / 60 + float(seconds or 0) / 3600:f}"
-        for degrees, minutes, seconds in ANGLE.findall(text)
-    ]
-    yield from pairwise(angles)
+    for pattern in ANGLES:
+        yield from pairwise(
+            f"{int(degrees) + float(minutes) / 60 + float(seconds or 0) / 3600:f}"
+            for degrees, minutes, seconds in pattern.findall(text)
+        )
     for pattern in DECIMAL_PAIRS:
         yield from pattern.findall(text)
 

@@ -1,6 +1,6 @@
 """Removes distant results that only sound like a query whose own spelling was found."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from functools import lru_cache
 from itertools import chain
 
@@ -39,8 +39,31 @@ def remove_distant_sound_alikes(
         place = gazetteer.places[index]
         # A shop that has the typed spelling must not hide the town that it is named after.
         is_better_known = place.importance >= best_place.importance + MIN_IMPORTANCE_GAP
-        if distance <= MAX_SOUND_ALIKE_METERS or is_better_known or _has_words(place, keys_by_word):
+        if (
+            distance <= MAX_SOUND_ALIKE_METERS
+            or is_better_known
+            or _is_namesake(place, best_place, keys_by_word)
+        ):
             yield index
+
+
+def _is_namesake(place: Place, best_place: Place, keys_by_word: dict[str, str]) -> bool:
+    """Return whether `place` has the name that was typed, in any spelling.
+
+    Latin spellings vary, so if only `best_place` has the typed one, the Arabic names decide: Taibe
+    and Taybeh are both الطيبة, but Sanaya is السنية and Sanayeh is الصنائع.
+    """
+    if not _has_words(place, keys_by_word):
+        return False
+    if _has_spelling(place, keys_by_word) or not _has_spelling(best_place, keys_by_word):
+        return True
+    words, best_words = (set(split_name(item.name_ar)) for item in (place, best_place))
+    return not (words and best_words and words.isdisjoint(best_words))
+
+
+def _has_spelling(place: Place, words: Iterable[str]) -> bool:
+    text, _ = _normalize_names(place.name_en, place.name_ar)
+    return all(word in text for word in words)
 
 
 def _has_words(place: Place, keys_by_word: dict[str, str]) -> bool:

@@ -49,6 +49,11 @@ class TermIndex:
     def name_count(self) -> int:
         return int(self.posting_names.max()) + 1
 
+    def has_prefix(self, prefix: str) -> bool:
+        """Return whether a term equals or starts with `prefix`."""
+        index = bisect_left(self.terms, prefix)
+        return index < len(self.terms) and self.terms[index].startswith(prefix)
+
     def find_by_prefix(self, prefix: str) -> np.ndarray:
         """Return the terms that start with `prefix` and are longer."""
         start = bisect_right(self.terms, prefix)

@@ -23,6 +23,8 @@ TermMatch = tuple[int, float]
 NumberT = TypeVar("NumberT", float, np.ndarray)
 
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
+# The phonetic key of "zzzz" is "z", which would match initials and the start of Zahle.
+REPEATED_LETTER = re.compile(r"(.)\1{3,}")
 VARIANT_FACTOR = 0.95
 TYPO_SIMILARITY = 0.8
 # The lowest and the highest similarity of another spelling, and of a prefix.
@@ -31,8 +33,9 @@ PREFIX_SIMILARITIES = (0.8, 0.95)
 MIN_SPELLING_RATIO = 0.6
 MIN_PREFIX_SPELLING_RATIO = 0.7
 MIN_PREFIX_LENGTH = 2
-# A shorter key, such as that of "zzzz", would match initials.
+# A shorter key would match initials.
 MIN_CORRECTED_KEY_LENGTH = 3
+MIN_CORRECTED_PREFIX_LENGTH = 5
 MIN_SKELETON_LENGTH = 2
 MIN_SKELETON_PREFIX_LENGTH = 3
 TYPO_WORD_LENGTHS = range(4, 21)
@@ -47,6 +50,8 @@ def match_word(
     """Return term indices and their similarities. A term may appear more than once."""
     if word.isdigit():
         return _convert_to_arrays(_match_terms(index, [word], 1))
+    if REPEATED_LETTER.fullmatch(word):
+        return _convert_to_arrays([])
 
     allows_prefix = allows_prefix and len(word) >= MIN_PREFIX_LENGTH
     variants = _list_variants(word)
@@ -59,7 +64,10 @@ def match_word(
             for term_index, similarity in _match_spellings(index, key, allows_prefix)
         ]
     if allows_typo and len(word) in TYPO_WORD_LENGTHS:
-        matches += _match_corrected_keys(index, _list_typo_keys(word), TYPO_SIMILARITY)
+        typo_keys = _list_typo_keys(word)
+        matches += _match_corrected_keys(index, typo_keys, TYPO_SIMILARITY)
+        if allows_prefix and not any(map(index.has_prefix, variants)):
+            matches += _match_corrected_prefixes(index, typo_keys)
 
     # The matches above are few, but a short prefix starts thousands of terms.
     arrays = [_convert_to_arrays(matches)]
@@ -91,6 +99,12 @@ def _match_corrected_keys(index: TermIndex, keys: set[str], similarity: float) -
         key for key in index.term_indices.keys() & keys if len(key) >= MIN_CORRECTED_KEY_LENGTH
     ]
     return _match_terms(index, terms, similarity)
+
+
+def _match_corrected_prefixes(index: TermIndex, keys: set[str]) -> Iterator[TermMatch]:
+    for key in keys:
+        if len(key) >= MIN_CORRECTED_PREFIX_LENGTH and index.has_prefix(key):
+            yield from zip(*_match_prefix(index, key, TYPO_SIMILARITY), strict=True)
 
 
 def _match_spellings(index: TermIndex, key: str, allows_prefix: bool) -> Iterator[TermMatch]:
