@@ -61,25 +61,28 @@ async function closeOfferAtDeadline(offer, { dispatch, getState, condition }) {
   }
 }
 
+/** The notification sounds the horn, so it is dismissed in the foreground, where playHorn does. */
 async function notifyOfferInBackground(offer, { getState, condition, extra }) {
   const { notifications } = extra.services;
   const hasEnded = (state) => selectOffer(state) !== offer;
+  const waitUntilEndedOr = (predicate) =>
+    condition((_action, state) => hasEnded(state) || predicate(state), { checkCurrent: true });
 
-  await condition((_action, state) => hasEnded(state) || !selectIsForeground(state), {
-    checkCurrent: true,
-  });
-  if (hasEnded(getState())) return;
-  await notifications.showNotification({
-    id: offer.id,
-    channelId: "requests",
-    title: i18n.t(`driver:offer.title.${offer.type}`),
-    body: joinDetails(
-      formatFare(offer.fareLbp, offer.lbpPerUsd),
-      getLocalizedText(offer.pickupName),
-    ),
-  });
-  await condition((_action, state) => hasEnded(state), { checkCurrent: true });
-  await notifications.dismissNotification(offer.id);
+  while (true) {
+    await waitUntilEndedOr((state) => !selectIsForeground(state));
+    if (hasEnded(getState())) return;
+    await notifications.showNotification({
+      id: offer.id,
+      channelId: "requests",
+      title: i18n.t(`driver:offer.title.${offer.type}`),
+      body: joinDetails(
+        formatFare(offer.fareLbp, offer.lbpPerUsd),
+        getLocalizedText(offer.pickupName),
+      ),
+    });
+    await waitUntilEndedOr(selectIsForeground);
+    await notifications.dismissNotification(offer.id);
+  }
 }
 
 /** A listener effect that runs until the pending offer ends. */

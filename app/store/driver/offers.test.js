@@ -152,4 +152,23 @@ describe("in the background", () => {
 
     await waitFor(() => expect(notifications.listVisibleNotifications()).toEqual([]));
   });
+
+  test("returning to the app dismisses the notification", async () => {
+    await uploadFix(buildOffer());
+    await waitFor(() => expect(notifications.listVisibleNotifications()).toHaveLength(1));
+
+    harness.setForeground(true);
+
+    await waitFor(() => expect(notifications.listVisibleNotifications()).toEqual([]));
+  });
+
+  test("leaving the app again raises the notification again", async () => {
+    await uploadFix(buildOffer());
+    await waitFor(() => expect(notifications.listVisibleNotifications()).toHaveLength(1));
+    harness.setForeground(true);
+
+    harness.setForeground(false);
+
+    await waitFor(() => expect(notifications.showNotification).toHaveBeenCalledTimes(2));
+  });
 });
