@@ -10,6 +10,7 @@ import requests
 
 from dev.faults.journal import Acknowledgement, Attempt, Journal
 from dev.faults.services import Service
+from zammour.core.http.app_version import APP_VERSION_HEADER
 from zammour.core.storage.database import Entity
 
 REQUEST_TIMEOUT_SECONDS = 10
@@ -29,7 +30,11 @@ class RetryingClient:
         self, method: str, path: str, idempotency_key: str | None = None, **options: Any
     ) -> requests.Response:
         """Retry until a server responds with a status below 500."""
-        headers = {"Authorization": f"Bearer {self.token}", "Idempotency-Key": idempotency_key}
+        headers = {
+            "Authorization": f"Bearer {self.token}",
+            "Idempotency-Key": idempotency_key,
+            APP_VERSION_HEADER: "1.2.0",
+        }
         for _ in range(MAX_ATTEMPT_COUNT):
             response = self._attempt_request(method, path, headers=headers, **options)
             if response is not None and response.status_code < 500:

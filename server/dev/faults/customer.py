@@ -22,8 +22,9 @@ CANCEL_PROBABILITY = 0.1
 ALERT_PROBABILITY = 0.3
 DESTINATION_CHANGE_PROBABILITY = 0.3
 NO_SHOW_PROBABILITY = 0.1
+HANDOVER_WAIT_PROBABILITY = 0.5
 GEMMAYZEH = Coordinate(33.8950, 35.5140)
-GOODS_AMOUNTS_LBP = (0, 250_000, 1_075_000)
+GOODS_AMOUNTS = ({}, {"collectAmountLbp": 1_075_000}, {"collectAmountUsdCents": 1250})
 
 
 @dataclass
@@ -56,6 +57,7 @@ class Customer:
 
         ride = self._wait_for_driver(ride["id"])
         path = f"/rides/{ride['id']}"
+        client.send_request("PUT", f"{path}/call-permission", json={"isCallAllowed": True})
         if client.random.random() < DESTINATION_CHANGE_PROBABILITY:
             client.send_command(Ride, f"{path}/destination", destination=GEMMAYZEH._asdict())
         if client.random.random() >= NO_SHOW_PROBABILITY:
@@ -81,9 +83,8 @@ class Customer:
         alert = self.client.send_command(Ticket, "/alerts", position=HAMRA._asdict())
         alert_path, ticket_path = f"/alerts/{alert['id']}", f"/tickets/{alert['id']}"
         self.client.send_request("PUT", f"{alert_path}/position", json=ACHRAFIEH._asdict())
-        self.client.send_request(
-            "POST", "/trusted-contacts", json={"name": "Mama", "phone": "03123456"}
-        )
+        contact = self.client.post_with_repeat("/trusted-contacts", name="Mama", phone="03123456")
+        self.client.send_request("DELETE", f"/trusted-contacts/{contact.json()['id']}")
         self.client.send_command(Ticket, f"{ticket_path}/replies", body="In Hamra.")
         self.client.send_command(Ticket, f"{ticket_path}/read", replyCount=1)
         self.client.send_command(Ticket, f"{alert_path}/safe")
@@ -96,7 +97,7 @@ class Customer:
             storeId=self.store_id,
             customerName="Nour Hamdan",
             customerPhone="03123456",
-            collectAmountLbp=choose(GOODS_AMOUNTS_LBP),
+            **choose(GOODS_AMOUNTS),
         )
         path, link_path = f"/deliveries/{order['id']}", f"/delivery-links/{order['linkToken']}"
         send_order_command = partial(client.send_command, DeliveryOrder, row_id=order["id"])
@@ -108,6 +109,9 @@ class Customer:
 
         order = self._wait_for_any_field(path, "endedAt")
         if order["debt"]:
+            # Waiting detects a lost handover. Otherwise the receipt races with the handover.
+            if client.random.random() < HANDOVER_WAIT_PROBABILITY:
+                self._wait_for_any_field(path, "handedOverAt")
             client.post_with_repeat(f"/{order['debt']}-receipts", deliveryIds=[order["id"]])
         if order["isFailurePending"]:
             send_order_command(f"{path}/dismiss")

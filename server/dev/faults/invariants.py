@@ -74,7 +74,8 @@ CONSISTENCY_QUERIES = {
     "Cash or package is not either owed or settled for order": """
         SELECT id FROM delivery_orders WHERE ended_at IS NOT NULL AND
             num_nonnulls(debt, settled_at) <> (picked_up_at IS NOT NULL AND
-                (state = 'cancelled' OR collect_amount_lbp IS NOT NULL))::int
+                (state = 'cancelled' OR
+                    coalesce(collect_amount_lbp, collect_amount_usd_cents) IS NOT NULL))::int
     """,
     "Two jobs overlapped for driver": """
         WITH jobs AS (
