@@ -43,20 +43,20 @@ test("acceptance check 7: only a friend's first ride earns the inviter 50 points
   await tapButton(inviterPage, "Share");
   const invitation = await readHandoff(inviterPage, "share");
 
-  const friendPage = await openApp();
-  await tapButton(friendPage, "Skip");
-  await signIn(friendPage, t, api);
-  await registerUser(friendPage, t, { name: "Nour Hamdan", inviteCode: invitation });
-  await findButton(friendPage, "0 points").waitFor();
-  const token = await friendPage.evaluate(() => localStorage.getItem("sessionToken"));
-  const friend = new ApiClient(api.url, { token });
-  await friendPage.close();
+  const inviteePage = await openApp();
+  await tapButton(inviteePage, "Skip");
+  await signIn(inviteePage, t, api);
+  await registerUser(inviteePage, t, { name: "Nour Hamdan", inviteCode: invitation });
+  await findButton(inviteePage, "0 points").waitFor();
+  const token = await inviteePage.evaluate(() => localStorage.getItem("sessionToken"));
+  const invitee = new ApiClient(api.url, { token });
+  await inviteePage.close();
 
-  await createRide(api, "completed", { rider: friend });
+  await createRide(api, "completed", { rider: invitee });
   await expect(findText(inviterPage, "A friend's first ride")).toBeVisible();
   await expect(findText(inviterPage, "+50")).toBeVisible();
 
-  await createRide(api, "completed", { rider: friend });
+  await createRide(api, "completed", { rider: invitee });
   expect((await inviter.get("/points/entries")).items).toMatchObject([{ reason: "referral" }]);
   await expect(inviterPage.getByTestId("points-balance")).toHaveText("50");
 });

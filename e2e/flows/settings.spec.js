@@ -1,11 +1,23 @@
 import { addPhoto, downloadSpecimenPhotos, openPhotosStep } from "../support/application.js";
-import { findRow, findText, openMenuEntry, tapButton } from "../support/controls.js";
+import { findRow, findText, openMenuEntry, tapButton, tapDialogButton } from "../support/controls.js";
 import { readStorage } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { sendTicket } from "../support/help.js";
 import { createRide } from "../support/rides.js";
-import { deleteAccount, signOut } from "../support/settings.js";
 import { registerUser, signIn } from "../support/signIn.js";
+
+async function signOut(page, t) {
+  await openMenuEntry(page, t, "settings:title");
+  await tapButton(page, t("settings:signOut.action"));
+  await tapDialogButton(page, t("settings:signOut.action"));
+}
+
+async function deleteAccount(page, t) {
+  await openMenuEntry(page, t, "settings:title");
+  await tapButton(page, t("settings:deletion.title"));
+  await tapButton(page, t("settings:deletion.action"));
+  await tapDialogButton(page, t("settings:deletion.confirm"));
+}
 
 test("the next user of the phone finds nothing of the previous one", async ({
   api,

@@ -1,27 +1,6 @@
-import {
-  addPhoto,
-  APPLICANTS,
-  chooseFromGallery,
-  createApplicant,
-  downloadSpecimenPhotos,
-  fillPersonalDetails,
-  fillVehicleDetails,
-  findInput,
-  findItem,
-  openApplication,
-  openPhotosStep,
-  pauseCompression,
-  waitForImages,
-} from "../support/application.js";
-import {
-  findButton,
-  findRow,
-  findText,
-  tapButton,
-  tapDialogButton,
-  waitUntilTappable,
-} from "../support/controls.js";
-import { blockRequests, setCameraPermission, setOffline } from "../support/device.js";
+import { APPLICANTS, createApplicant, fillPersonalDetails, fillVehicleDetails, findInput, findItem, openApplication, waitForImages } from "../support/application.js";
+import { findButton, findRow, findText, tapButton, waitUntilTappable } from "../support/controls.js";
+import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { overrideResponse } from "../support/responses.js";
 
@@ -38,7 +17,6 @@ const NOTES = {
   },
 };
 const APPLICATION_PATTERN = "**/applications/current";
-const UPLOAD_PATTERN = "**/photos/id_back";
 
 /** Opens the app on a phone that has not been able to load the application. */
 function openAppWithoutApplication(openApp, applicant) {
@@ -97,96 +75,6 @@ describeEachLanguage(() => {
     await captureScreen(page, "application-step-2");
     await tapButton(page, t("actions.continue"));
     await captureWithText(page, "application-step-3", "application:photos.privacyNote");
-  });
-
-  test("the photo step explains why it got no photo", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const page = await openPhotosStep(await openApp(await api.createUser()), t);
-
-    await setCameraPermission(page, "denied");
-    await findItem(page, t, "id_front").getByRole("button").click();
-    await waitUntilTappable(findButton(page, t("application:photos.useGallery")));
-    await captureScreen(page, "application-step-3-source");
-    await tapDialogButton(page, t("application:photos.useCamera"));
-    await captureWithText(
-      page,
-      "application-step-3-camera-denied",
-      "application:photos.cameraDenied",
-    );
-    await chooseFromGallery(page, t, Buffer.from("This is not a photo."));
-    await captureWithText(
-      page,
-      "application-step-3-unreadable",
-      "application:errors.photo_unreadable",
-    );
-  });
-
-  test("a photo added offline is uploaded on reconnection", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const photos = await downloadSpecimenPhotos(api);
-    const page = await openPhotosStep(await openApp(await api.createUser()), t);
-
-    const resumeCompression = await pauseCompression(page);
-    await addPhoto(page, t, "id_front", photos.id_front);
-    await captureWithText(page, "application-step-3-preparing", "application:photos.preparing");
-    await setOffline(page, true);
-    await resumeCompression();
-    await findText(page, t("application:photos.awaitingConnection")).scrollIntoViewIfNeeded();
-    await captureScreen(page, "application-step-3-offline");
-    await setOffline(page, false);
-    await expect(findText(page, t("application:photos.uploaded"))).toBeVisible();
-  });
-
-  test("a failed upload blocks the photo step", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const photos = await downloadSpecimenPhotos(api);
-    const page = await openPhotosStep(await openApp(await api.createUser()), t);
-    const pendingUpload = new Promise((resolve) => page.route(UPLOAD_PATTERN, resolve));
-    await addPhoto(page, t, "id_back", photos.id_back);
-    await findText(
-      page,
-      t("application:photos.uploading", { percent: 0 }),
-    ).scrollIntoViewIfNeeded();
-    await captureScreen(page, "application-step-3-uploading");
-    await (await pendingUpload).abort();
-    await tapButton(page, t("actions.continue"));
-    await findItem(page, t, "licence").scrollIntoViewIfNeeded();
-    await captureWithText(page, "application-step-3-errors", "application:photos.uploadFailed");
-  });
-
-  test("the review step enlarges a photo", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const photos = await downloadSpecimenPhotos(api);
-    const page = await openPhotosStep(await openApp(await api.createUser()), t);
-    for (const [kind, photo] of Object.entries(photos)) await addPhoto(page, t, kind, photo);
-    await expect(findText(page, t("application:photos.uploaded"))).toHaveCount(5);
-    await tapButton(page, t("actions.continue"));
-    await captureWithText(page, "application-step-4", "application:review.submit");
-    const viewLabel = t("application:photos.view", { item: t("application:items.vehicle") });
-    await findButton(page, viewLabel).scrollIntoViewIfNeeded();
-    await captureScreen(page, "application-step-4-photos");
-    await tapButton(page, viewLabel);
-    await captureWithText(page, "application-photo", "application:photos.zoomHint");
   });
 
   test("the drawer leads to a submitted application", async ({

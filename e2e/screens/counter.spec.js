@@ -75,8 +75,8 @@ describeEachLanguage(() => {
     const { member, gift, reservation: expired } = await createReservation(api, language);
     await api.advanceClock(RESERVATION_LIFETIME_SECONDS);
     const collected = await reserveGift(member, gift);
-    const colleague = await createCounterStaff(api, collected.storeId);
-    await colleague.post("/scan", { qrToken: collected.qrToken });
+    const otherStaff = await createCounterStaff(api, collected.storeId);
+    await otherStaff.post("/scan", { qrToken: collected.qrToken });
     const cancelled = await reserveGift(member, gift);
     await member.post(`/reservations/${cancelled.id}/cancel`);
     const atOtherStore = await reserveGift(member, gift, gift.pickupStores[1]);

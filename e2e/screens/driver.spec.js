@@ -31,7 +31,7 @@ import {
   createRide,
   DESTINATION,
   DRIVER_START,
-  getWrongPin,
+  getIncorrectPin,
   PICKUP,
   requestRide,
 } from "../support/rides.js";
@@ -181,7 +181,7 @@ describeEachLanguage(() => {
   test("three wrong PINs lock the form", async ({ api, openApp, captureScreen, t }) => {
     const { driver, ride } = await createRide(api, "arriving");
     const page = await openApp(driver, { position: offsetCoordinate(PICKUP) });
-    const wrongPin = getWrongPin(ride);
+    const wrongPin = getIncorrectPin(ride);
 
     await enterPin(page, t, wrongPin);
     await findPinInput(page, t).fill("48");

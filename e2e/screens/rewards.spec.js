@@ -195,35 +195,27 @@ describeEachLanguage(() => {
     await captureWithText(page, "rewards-reservations", "rewards:states.cancelled");
   });
 
-  test("both tabs recover from a failed load", async ({ api, openApp, captureScreen, t }) => {
-    const listUrl = /\/(points\/entries|gifts)$/;
+  for (const [tab, name, listUrl, emptyKey] of [
+    ["points", "points", /\/points\/entries$/, "rewards:ledger.emptyTitle"],
+    ["gifts", "catalogue", /\/gifts$/, "rewards:catalogue.emptyTitle"],
+  ]) {
+  test(`the ${tab} tab recovers from a failed load`, async ({ api, openApp, captureScreen, captureWithText, t }) => {
     let failRequests;
     const page = await openApp(await api.createUser(), {
       beforeStart: async (newPage) => (failRequests = await holdRequests(newPage, listUrl)),
     });
     await openMenuEntry(page, t, "rewards:drawerTitle");
-    await expect(findText(page, t("rewards:ledger.title"))).toBeVisible();
-    await captureScreen(page, "rewards-points-loading");
-    await selectTab(page, t("rewards:tabs.gifts"));
-    await captureScreen(page, "rewards-catalogue-loading");
-    await selectTab(page, t("rewards:tabs.points"));
-
+    await selectTab(page, t(`rewards:tabs.${tab}`));
+    await captureScreen(page, `rewards-${name}-loading`);
     await failRequests();
-    await expect(findText(page, t("loadFailure.title"))).toBeVisible();
-    await captureScreen(page, "rewards-points-error");
-    await selectTab(page, t("rewards:tabs.gifts"));
-    await captureScreen(page, "rewards-catalogue-error");
-
+    await captureWithText(page, `rewards-${name}-error`, "loadFailure.title");
     await page.route(listUrl, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
-    await tapButton(page, t("actions.retry"));
-    await expect(findText(page, t("rewards:catalogue.emptyTitle"))).toBeVisible();
-    await captureScreen(page, "rewards-catalogue-empty");
 
-    await selectTab(page, t("rewards:tabs.points"));
     await tapButton(page, t("actions.retry"));
-    await expect(findText(page, t("rewards:ledger.emptyTitle"))).toBeVisible();
-    await captureScreen(page, "rewards-points-empty");
+
+    await captureWithText(page, `rewards-${name}-empty`, emptyKey);
   });
+  }
 
   test("the reservation list recovers from a failed load", async ({
     api,

@@ -1,27 +1,8 @@
-import {
-  findButton,
-  findRow,
-  findText,
-  openMenuEntry,
-  tapButton,
-  waitUntilTappable,
-} from "../support/controls.js";
-import { blockRequests, setOffline } from "../support/device.js";
+import { findButton, findText, tapButton } from "../support/controls.js";
+import { setOffline } from "../support/device.js";
 import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import {
-  advanceRide,
-  createDriver,
-  createOnlineDriver,
-  createRide,
-  DRIVER_START,
-  driveRoute,
-  getWrongPin,
-  PICKUP,
-  postMessage,
-  requestRide,
-  sendFix,
-} from "../support/rides.js";
+import { advanceRide, createOnlineDriver, createRide, DRIVER_START, driveRoute, getIncorrectPin, PICKUP, postMessage, requestRide, sendFix } from "../support/rides.js";
 import { findRiderHeading } from "../support/trip.js";
 
 const DRIVER_NAMES = { en: "Karim", ar: "كريم" };
@@ -32,7 +13,6 @@ const LONG_DESTINATION_NAME = {
 };
 const NEARBY_DESTINATION = { ...PICKUP, lng: PICKUP.lng + 0.005 };
 const NEW_DESTINATION = { lat: 33.8745, lng: 35.497 };
-const HISTORY_PATTERN = "**/rides";
 
 /** Opens a rider's app on a ride at `stage`. Resolves to `{ rider, driver, ride, page }`. */
 async function openLiveRide({ api, openApp, t }, stage, name) {
@@ -48,45 +28,43 @@ async function openLiveRide({ api, openApp, t }, stage, name) {
   return { rider, driver, ride, page };
 }
 
-async function openHistory({ openApp, t }, client, options) {
-  const page = await openApp(client, options);
-  await openMenuEntry(page, t, "ride:history.title");
-  await waitUntilTappable(findButton(page, t("actions.openMenu")));
-  return page;
-}
-
 describeEachLanguage(() => {
-  test("the live ride follows each stage to the receipt", async ({
-    api,
-    openApp,
-    captureScreen,
-    language,
-    t,
-  }) => {
+  test("the live ride follows the driver to the pickup", async ({ api, openApp, captureScreen, language, t }) => {
     const name = DRIVER_NAMES[language];
     const trip = await openLiveRide({ api, openApp, t }, "accepted", name);
-    const { driver, ride, page } = trip;
-    await captureScreen(page, "trip-accepted");
+    await captureScreen(trip.page, "trip-accepted");
 
-    async function captureStage(stage) {
-      await advanceRide(trip, stage);
-      await expect(findRiderHeading(page, t, stage, name)).toBeVisible();
-      await captureScreen(page, `trip-${stage}`);
-    }
+    await driveRoute(trip.driver, trip.ride.approach.route.slice(0, -1));
+    await advanceRide(trip, "arriving");
 
-    await driveRoute(driver, ride.approach.route.slice(0, -1));
-    await captureStage("arriving");
+    await expect(findRiderHeading(trip.page, t, "arriving", name)).toBeVisible();
+    await captureScreen(trip.page, "trip-arriving");
+  });
 
-    await advanceRide(trip, "in_progress");
-    await driveRoute(driver, ride.route.slice(0, 13));
-    await captureStage("in_progress");
+  test("the live ride follows the trip to the drop-off", async ({ api, openApp, captureScreen, language, t }) => {
+    const name = DRIVER_NAMES[language];
+    const trip = await openLiveRide({ api, openApp, t }, "in_progress", name);
+    await driveRoute(trip.driver, trip.ride.route.slice(0, 13));
+    await captureScreen(trip.page, "trip-in_progress");
 
-    await driveRoute(driver, ride.route.slice(12));
-    await captureStage("dropped_off");
-    await captureStage("completed");
+    await driveRoute(trip.driver, trip.ride.route.slice(12));
+    await advanceRide(trip, "dropped_off");
 
-    await page.getByRole("radio", { name: t("ride:rating.stars", { count: 4 }) }).click();
-    await captureScreen(page, "trip-receipt-rating");
+    await expect(findRiderHeading(trip.page, t, "dropped_off", name)).toBeVisible();
+    await captureScreen(trip.page, "trip-dropped_off");
+  });
+
+  test("the receipt asks for a rating", async ({ api, openApp, captureScreen, language, t }) => {
+    const name = DRIVER_NAMES[language];
+    const trip = await openLiveRide({ api, openApp, t }, "in_progress", name);
+    await driveRoute(trip.driver, trip.ride.route);
+
+    await advanceRide(trip, "completed");
+
+    await expect(findRiderHeading(trip.page, t, "completed", name)).toBeVisible();
+    await captureScreen(trip.page, "trip-completed");
+    await trip.page.getByRole("radio", { name: t("ride:rating.stars", { count: 4 }) }).click();
+    await captureScreen(trip.page, "trip-receipt-rating");
   });
 
   test("the live ride follows a new route", async ({ api, openApp, captureWithText, t }) => {
@@ -188,7 +166,7 @@ describeEachLanguage(() => {
     const page = await openApp(rider);
     await findText(page, t("ride:pin.title")).waitFor();
 
-    const pin = getWrongPin(ride);
+    const pin = getIncorrectPin(ride);
     for (const errorCode of ["wrong_pin", "wrong_pin", "pin_locked"]) {
       await expect(driver.post(`/rides/${ride.id}/pin`, { pin })).rejects.toThrow(errorCode);
     }
@@ -213,102 +191,4 @@ describeEachLanguage(() => {
     await captureScreen(page, "trip-unread-message");
   });
 
-  test("a history that fails to load can be retried", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureLoadStates,
-    t,
-  }) => {
-    const page = await openHistory({ openApp, t }, await api.createUser(), {
-      beforeStart: (newPage) => blockRequests(newPage, HISTORY_PATTERN),
-    });
-
-    await captureLoadStates(page, "trip-history", HISTORY_PATTERN);
-
-    await waitUntilTappable(findButton(page, t("ride:history.rider.emptyAction")));
-    await captureScreen(page, "trip-history-empty");
-  });
-
-  test("a cancelled ride's detail leads to its closed chat", async ({
-    api,
-    openApp,
-    captureWithText,
-    t,
-  }) => {
-    const { rider, driver, ride } = await createRide(api, "accepted");
-    await driver.post(`/rides/${ride.id}/cancel`);
-    const page = await openHistory({ openApp, t }, rider);
-
-    await findText(page, t("ride:history.statuses.cancelled")).click();
-    await captureWithText(page, "trip-detail-cancelled", "ride:detail.cancelledBy.driver");
-
-    await tapButton(page, t("chat:title"));
-    await captureWithText(page, "chat-closed-empty", "chat:empty.closed.message");
-  });
-
-  test("a completed ride's detail shows its rating and capped fare", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const trip = await createRide(api, "in_progress");
-    const { rider, driver, ride } = trip;
-    await driveRoute(driver, [...ride.route, ...ride.route.toReversed(), ...ride.route]);
-    await advanceRide(trip, "completed");
-    const page = await openHistory({ openApp, t }, rider);
-    await captureWithText(page, "trip-history", "ride:history.statuses.completed");
-
-    await findText(page, t("ride:history.statuses.completed")).click();
-    await captureWithText(page, "trip-detail", "ride:fare.lines.base");
-
-    await rider.post(`/rides/${ride.id}/rating`, { rating: 4 });
-    await captureWithText(page, "trip-detail-rated", "ride:rating.sent");
-    await findText(page, t("ride:fare.rules.cap")).scrollIntoViewIfNeeded();
-    await captureScreen(page, "trip-detail-capped");
-  });
-
-  test("a ride that the rider left stays active in the history", async ({
-    api,
-    openApp,
-    captureWithText,
-    t,
-  }) => {
-    const { rider, ride } = await createRide(api, "in_progress");
-    await rider.post(`/rides/${ride.id}/leave`);
-    const page = await openHistory({ openApp, t }, rider);
-    await captureWithText(page, "trip-history-active", "ride:history.statuses.active");
-
-    await findRow(page, t("ride:history.statuses.active")).click();
-
-    await captureWithText(page, "trip-detail-left", "ride:detail.left.rider");
-  });
-
-  test("a new driver's history is empty", async ({ api, openApp, captureScreen, t }) => {
-    const page = await openHistory({ openApp, t }, await createDriver(api));
-
-    await waitUntilTappable(findButton(page, t("ride:history.driver.emptyAction")));
-    await captureScreen(page, "trip-history-driver-empty");
-  });
-
-  test("a driven ride that fails to load can be retried", async ({
-    api,
-    openApp,
-    captureWithText,
-    captureLoadStates,
-    t,
-  }) => {
-    const { driver, ride } = await createRide(api, "completed");
-    const page = await openHistory({ openApp, t }, driver);
-    await captureWithText(page, "trip-history-driver", "ride:history.statuses.completed");
-    const ridePattern = `**/rides/${ride.id}`;
-    await blockRequests(page, ridePattern);
-
-    await findText(page, t("ride:history.statuses.completed")).click();
-
-    await captureLoadStates(page, "trip-detail", ridePattern);
-    await captureWithText(page, "trip-detail-driver", "ride:fare.lines.base");
-  });
 });

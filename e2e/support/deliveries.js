@@ -43,10 +43,8 @@ export async function createCourier(api, options) {
 }
 
 async function waitForDeliveryOffer(courier, order) {
-  async function getOfferedDeliveryId() {
-    return (await sendFix(courier, COURIER_POSITION)).offer?.deliveryId;
-  }
-  await expect.poll(getOfferedDeliveryId, { timeout: 20_000 }).toBe(order.id);
+  await sendFix(courier, COURIER_POSITION);
+  await expect.poll(() => courier.get("/driver/state")).toMatchObject({ offer: { deliveryId: order.id } });
 }
 
 const NEXT_STEPS = {

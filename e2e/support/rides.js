@@ -115,6 +115,6 @@ export function postMessage(sender, ride, body) {
   return sender.post(`/rides/${ride.id}/messages`, { clientId: randomUUID(), body });
 }
 
-export function getWrongPin(ride) {
+export function getIncorrectPin(ride) {
   return ride.pin === "0000" ? "1111" : "0000";
 }

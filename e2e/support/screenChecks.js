@@ -8,11 +8,11 @@ const AXE_SOURCE = readFileSync(new URL(import.meta.resolve("axe-core/axe.min.js
 // Screens that the navigator keeps mounted are hidden from a phone's screen reader.
 const AXE_EXCLUSIONS = [TEST_LOGIN_PANEL, "#root [aria-hidden=true]"];
 // An unresolved i18next key or placeholder, or a missing value.
-const BROKEN_TEXT = /^[a-z]\w+(\.[a-z]\w+)+$|{{|\b(undefined|NaN|null)\b|\[object/m;
+const UNRESOLVED_TEXT_PATTERN = /^[a-z]\w+(\.[a-z]\w+)+$|{{|\b(undefined|NaN|null)\b|\[object/m;
 
 export async function checkLanguage(page, language) {
   const text = await page.locator("body").innerText();
-  expect.soft(text).not.toMatch(BROKEN_TEXT);
+  expect.soft(text).not.toMatch(UNRESOLVED_TEXT_PATTERN);
   expect.soft(text).not.toMatch(/[٠-٩]/);
   await expect
     .soft(page.locator("[dir]").first())
