@@ -32,11 +32,11 @@ test("a permission tells when location is switched off for the whole phone", asy
   expect(await getPermission()).toMatchObject({ status: "granted", isServiceEnabled: false });
 });
 
-test("a request resolves to the answer to the prompt", async () => {
-  const answer = { status: "denied", canAskAgain: false };
-  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(answer);
+test("a request resolves to the prompt's result", async () => {
+  const permission = { status: "denied", canAskAgain: false };
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(permission);
 
-  expect(await requestPermission()).toMatchObject(answer);
+  expect(await requestPermission()).toMatchObject(permission);
 });
 
 test("a recent position is reported before the first fix", async () => {

@@ -2,11 +2,11 @@ import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { i18n } from "../locales/i18n";
 import { resetWatchdog, restartTracking, startTracking, stopTracking } from "./locationTracker";
-import { cancelNotification, expediteNotification, showNotification } from "./notifications";
+import { cancelNotification, showScheduledNotification, showNotification } from "./notifications";
 
 jest.mock("./notifications", () => ({
   cancelNotification: jest.fn(),
-  expediteNotification: jest.fn(),
+  showScheduledNotification: jest.fn(),
   showNotification: jest.fn(),
 }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
@@ -155,5 +155,5 @@ test("a task that outlives the app stops itself", async () => {
 test("a task that outlives the app warns the driver at once", async () => {
   await runTask({ data: { locations: [buildLocation(0)] }, error: null });
 
-  expect(expediteNotification).toHaveBeenCalledWith("tracking-stopped");
+  expect(showScheduledNotification).toHaveBeenCalledWith("tracking-stopped");
 });

@@ -81,7 +81,7 @@ export async function showNotification({ id, channelId, title, body, data = {}, 
 }
 
 /** Shows the delayed notification `id` now, as an update. Does nothing if it is not scheduled. */
-export async function expediteNotification(id) {
+export async function showScheduledNotification(id) {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   const content = requests.find(({ identifier }) => identifier === id)?.content;
   if (!content) return;

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
 import {
-  expediteNotification,
+  showScheduledNotification,
   getPushToken,
   requestPermission,
   showNotification,
@@ -149,13 +149,13 @@ test("expediting shows a scheduled notification with its stored text", async () 
   const request = { identifier: "warning", content: { title: "توقف", body: "افتح التطبيق" } };
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([request]);
 
-  await expediteNotification("warning");
+  await showScheduledNotification("warning");
 
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([[request]]);
 });
 
 test("expediting a cancelled notification shows nothing", async () => {
-  await expediteNotification("warning");
+  await showScheduledNotification("warning");
 
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });

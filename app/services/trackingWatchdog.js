@@ -3,7 +3,7 @@
  * any reason, also if no JavaScript runs: after process death, or under Android's job quota.
  */
 import { i18n } from "../locales/i18n";
-import { cancelNotification, expediteNotification, showNotification } from "./notifications";
+import { cancelNotification, showScheduledNotification, showNotification } from "./notifications";
 
 const NOTIFICATION_ID = "tracking-stopped";
 // The server unlists a driver after this long without a fix.
@@ -34,5 +34,5 @@ export function cancelWarning() {
 
 /** Shows the warning now, if one is scheduled. Its text is already in the driver's language. */
 export function showScheduledWarning() {
-  return expediteNotification(NOTIFICATION_ID);
+  return showScheduledNotification(NOTIFICATION_ID);
 }

@@ -2,9 +2,9 @@
 
 from flask import Flask
 from flask_cors import CORS
-from werkzeug.utils import find_modules, import_string
 
 from dev.adapters import AdjustableClock, FakeCodeSender, FakePushSender
+from dev.routes import applications, clock, console, gifts, pages, point_holds, sign_in, simulation, stores, users
 from dev.settings import DevSettings
 from zammour.app import create_app
 from zammour.core.runtime.adapters import Adapters
@@ -12,6 +12,8 @@ from zammour.core.runtime.clock import SystemClock
 from zammour.core.runtime.config import Settings
 from zammour.core.runtime.log_format import configure_logging
 from zammour.core.storage.redis_client import create_redis_client
+
+DEV_BLUEPRINTS = (applications.blueprint, clock.blueprint, console.blueprint, gifts.blueprint, pages.blueprint, point_holds.blueprint, sign_in.blueprint, simulation.blueprint, stores.blueprint, users.blueprint,)
 
 
 def create_fake_adapters(settings: Settings) -> Adapters:
@@ -26,6 +28,6 @@ def create_dev_app() -> Flask:
     app = create_app(settings, create_fake_adapters(settings))
     # The browser preview is served from another port.
     CORS(app, expose_headers=["X-Server-Time"], max_age=600)
-    for module_name in find_modules("dev.routes"):
-        app.register_blueprint(import_string(module_name).blueprint, url_prefix="/dev")
+    for blueprint in DEV_BLUEPRINTS:
+        app.register_blueprint(blueprint, url_prefix="/dev")
     return app

@@ -17,7 +17,7 @@ function PhotoConsentSheet({ profile, onClose }) {
   const grant = useCommand(useSetPhotoConsentMutation());
   const deny = useCommand(useSetPhotoConsentMutation(), { onSuccess: onClose });
 
-  const answers = (
+  const buttons = (
     <>
       {profile.hasPhotoConsent ? (
         <Button title={t("common:actions.done")} onPress={onClose} />
@@ -40,7 +40,7 @@ function PhotoConsentSheet({ profile, onClose }) {
   return (
     <ModalSheet
       title={t(profile.hasPhotoConsent ? "photo.shown" : "photo.question")}
-      footer={answers}
+      footer={buttons}
       onClose={onClose}
     >
       <Card variant="panel">

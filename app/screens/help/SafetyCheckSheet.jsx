@@ -36,7 +36,7 @@ export default function SafetyCheckSheet() {
   }
 
   // The sheet opens by itself, possibly under a tap that was meant for the screen.
-  const answers = (
+  const buttons = (
     <DoubleTapGuard>
       <Column gap="small">
         <Button title={t("alert.raise")} icon="shield" variant="danger" onPress={raiseAlert} />
@@ -46,7 +46,7 @@ export default function SafetyCheckSheet() {
   );
 
   return (
-    <ModalSheet title={t("safetyCheck.title")} footer={answers} onClose={closeSheet}>
+    <ModalSheet title={t("safetyCheck.title")} footer={buttons} onClose={closeSheet}>
       <Text color="textSecondary">{t(`safetyCheck.reasons.${ride.safetyCheckReason}`)}</Text>
     </ModalSheet>
   );

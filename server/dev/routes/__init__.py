@@ -1,1 +1,1 @@
-"""Routes under /dev. The dev entry registers the `blueprint` of each module here."""
+"""Routes under /dev, which `dev.app` lists."""

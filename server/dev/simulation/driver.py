@@ -42,7 +42,7 @@ class SimulatedDriver(SimulatedClient):
         elif state["delivery"]:
             self._advance_delivery(state["delivery"])
         elif self.may_hold_cash:
-            self._bring_cash_to_store()
+            self._hand_over_cash()
         else:
             self._drive_random_routes()
         fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
@@ -104,7 +104,7 @@ class SimulatedDriver(SimulatedClient):
             self.call_api("POST", f"/deliveries/{order['id']}/{action}")
             self.may_hold_cash = True
 
-    def _bring_cash_to_store(self) -> None:
+    def _hand_over_cash(self) -> None:
         for balance in self.call_api("GET", "/cash-balances")["items"]:
             held_ids = [order["id"] for order in balance["orders"] if not order["handedOverAt"]]
             if not held_ids:

@@ -28,7 +28,7 @@ def verify_code(code, **options):
     return create_client().post("/auth/verify", json={"phone": PHONE, "code": code}, **options)
 
 
-def get_wrong_code(code):
+def get_incorrect_code(code):
     return "000000" if code != "000000" else "111111"
 
 
@@ -79,7 +79,7 @@ def test_code_expires_after_five_minutes():
 def test_correct_code_is_rejected_after_five_failed_attempts():
     code = request_code()
     for _ in range(5):
-        verify_code(get_wrong_code(code))
+        verify_code(get_incorrect_code(code))
 
     assert get_error(verify_code(code)) == (422, "code_locked")
 
@@ -118,7 +118,7 @@ def prepare_verification(code, address_index):
 def test_concurrent_wrong_codes_all_count():
     code = request_code()
 
-    run_concurrently([prepare_verification(get_wrong_code(code), index) for index in range(5)])
+    run_concurrently([prepare_verification(get_incorrect_code(code), index) for index in range(5)])
 
     assert get_error(verify_code(code)) == (422, "code_locked")
 

@@ -33,7 +33,7 @@ def request_nearest(rider, **fields):
     return create_client(rider).post("/rides", json=body | fields)
 
 
-def answer_offer(driver, action):
+def respond_to_offer(driver, action):
     ride_id = get_driver_state(driver)["offer"]["rideId"]
     return create_client(driver).post(f"/rides/{ride_id}/{action}").json
 
@@ -53,7 +53,7 @@ def test_search_without_drivers_is_rejected(rider):
 def test_decline_passes_same_booking_to_next_driver(rider, drivers):
     first_ride = request_nearest(rider, pickupNote="Blue gate").json
 
-    answer_offer(drivers[0], "decline")
+    respond_to_offer(drivers[0], "decline")
 
     ride = fetch_active_ride(rider)
     assert ride["driverId"] == str(drivers[1].id)
@@ -75,7 +75,7 @@ def test_search_ends_with_one_push_after_last_driver(rider, drivers):
     request_nearest(rider)
 
     for driver in drivers:
-        answer_offer(driver, "decline")
+        respond_to_offer(driver, "decline")
 
     assert fetch_active_ride(rider) is None
     assert [push["title"] for push in list_pushes(rider)] == ["No driver could take your ride"]
@@ -83,7 +83,7 @@ def test_search_ends_with_one_push_after_last_driver(rider, drivers):
 
 def test_cancelling_previous_ride_ends_search(rider, drivers):
     first_ride = request_nearest(rider).json
-    answer_offer(drivers[0], "decline")
+    respond_to_offer(drivers[0], "decline")
 
     create_client(rider).post(f"/rides/{first_ride['id']}/cancel")
 
@@ -92,7 +92,7 @@ def test_cancelling_previous_ride_ends_search(rider, drivers):
 
 def test_cancellation_after_acceptance_does_not_resume_search(rider, drivers):
     request_nearest(rider)
-    ride = answer_offer(drivers[0], "accept")
+    ride = respond_to_offer(drivers[0], "accept")
 
     create_client(drivers[0]).post(f"/rides/{ride['id']}/cancel")
 

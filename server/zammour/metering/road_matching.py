@@ -36,7 +36,7 @@ class Leg(NamedTuple):
 
 def match_trace(trace: list[Fix]) -> list[Leg]:
     """Return the legs driven between the fixes of `trace`, which is sorted and plausible."""
-    snapped_trace = _snap_trace(_thin_trace(_smooth_trace(trace)))
+    snapped_trace = _snap_trace(_downsample_trace(_smooth_trace(trace)))
     return [measure_leg(start, end) for start, end in pairwise(snapped_trace)]
 
 
@@ -66,7 +66,7 @@ def _smooth_trace(trace: list[Fix]) -> list[Fix]:
     return smoothed_trace
 
 
-def _thin_trace(trace: list[Fix]) -> list[Fix]:
+def _downsample_trace(trace: list[Fix]) -> list[Fix]:
     min_movement_meters = get_gps_limits().min_movement_meters
     kept_fixes = trace[:1]
     for fix in trace[1:]:

@@ -21,7 +21,7 @@ from zammour.dispatch.nearby_drivers import list_nearby_drivers
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.rides.deadlines import apply_ride_deadlines
 from zammour.rides.driver_requests import expire_overdue_rides, offer_ride
-from zammour.rides.estimates import price_booking
+from zammour.rides.estimates import estimate_booking
 from zammour.rides.models import ASSIGNED_RIDE_STATES, PIN_LENGTH, Ride, RideActor
 from zammour.rides.notifications import publish_ride
 from zammour.rides.queries import get_ride, list_active_rides, lock_ride_as
@@ -47,7 +47,7 @@ def request_ride(
         raise InvalidInputError("self_booking", "driverId must differ from the rider's ID")
     drivers = _list_candidate_drivers(rider, driver_id, pickup)
     _enforce_cooldowns(rider.id, drivers[0].id if drivers else driver_id)
-    estimate = price_booking(rider.id, pickup, destination, shown_fare)
+    estimate = estimate_booking(rider.id, pickup, destination, shown_fare)
     if find_active_ride(rider):
         raise _build_active_ride_error(rider.id)
 

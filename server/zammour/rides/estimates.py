@@ -47,14 +47,14 @@ def estimate_ride(pickup: Coordinate, destination: Coordinate) -> Estimate:
 
 
 def quote_ride(rider_id: UUID, pickup: Coordinate, destination: Coordinate) -> Estimate:
-    """Like estimate_ride, but store the tariff for `price_booking`."""
+    """Like estimate_ride, but store the tariff for `estimate_booking`."""
     estimate = estimate_ride(pickup, destination)
     key = _build_quote_key(rider_id, pickup, destination)
     get_redis().set(key, json.dumps(asdict(estimate.tariff)), ex=QUOTE_LIFETIME)
     return estimate
 
 
-def price_booking(
+def estimate_booking(
     rider_id: UUID, pickup: Coordinate, destination: Coordinate, shown_fare: dict[str, int] | None
 ) -> Estimate:
     """Raise ConflictError if the current estimate or cap exceeds `shown_fare`.

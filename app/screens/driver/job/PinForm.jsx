@@ -35,7 +35,7 @@ export default function PinForm({ ride }) {
   };
   const lockSeconds = useCountdown(lockedUntil);
   const isLocked = lockSeconds > 0;
-  const wasPinWrong = remainingAttempts < pinMaxAttempts;
+  const wasPinRejected = remainingAttempts < pinMaxAttempts;
 
   const submitPin = useCommand(useSubmitRidePinMutation(), {
     onSuccess: () => playHaptic("success"),
@@ -57,7 +57,7 @@ export default function PinForm({ ride }) {
         length={PIN_LENGTH}
         value={pin}
         onChange={setPin}
-        isInvalid={wasPinWrong && pin === ""}
+        isInvalid={wasPinRejected && pin === ""}
         isDisabled={isLocked}
         autoComplete="off"
       />
@@ -71,7 +71,7 @@ export default function PinForm({ ride }) {
       ) : (
         <>
           <FieldError
-            message={wasPinWrong && t("errors.wrong_pin", { count: remainingAttempts })}
+            message={wasPinRejected && t("errors.wrong_pin", { count: remainingAttempts })}
             isCentered
           />
           <Button

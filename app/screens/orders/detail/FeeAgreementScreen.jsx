@@ -31,9 +31,9 @@ export default function FeeAgreementScreen({ route }) {
     defaultValues: { buildingNote: order?.buildingNote },
   });
   const recordAgreement = useCommand(useRecordFeeAgreementMutation());
-  const isAnswered = order?.state !== DeliveryState.AWAITING_ACCEPTANCE;
-  useDiscardConfirmation(!isAnswered && formState.isDirty);
-  useAutoClose(isAnswered);
+  const isFeeDecided = order?.state !== DeliveryState.AWAITING_ACCEPTANCE;
+  useDiscardConfirmation(!isFeeDecided && formState.isDirty);
+  useAutoClose(isFeeDecided);
   if (!order) return null;
 
   const longTripWarning = getLongTripWarning(order);

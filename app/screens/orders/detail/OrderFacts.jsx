@@ -21,7 +21,7 @@ export default function OrderFacts({ order }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const openScreen = (name) => navigation.navigate(name, { deliveryId: order.id });
-  const isFeeUnanswered = order.state === DeliveryState.AWAITING_ACCEPTANCE;
+  const isAwaitingAcceptance = order.state === DeliveryState.AWAITING_ACCEPTANCE;
 
   return (
     <RowList>
@@ -51,7 +51,7 @@ export default function OrderFacts({ order }) {
             getLocalizedText(order.destinationArea),
           )}
           trailing={
-            isFeeUnanswered && (
+            isAwaitingAcceptance && (
               <IconButton
                 icon="pencil"
                 label={t("address.change")}
@@ -62,7 +62,7 @@ export default function OrderFacts({ order }) {
           }
         />
       )}
-      {isFeeUnanswered && (
+      {isAwaitingAcceptance && (
         <LinkRow
           icon="checkmark-done"
           title={t("agreement.title")}

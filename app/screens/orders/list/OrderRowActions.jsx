@@ -16,7 +16,7 @@ import { isAwaitingCustomer } from "../orderStatus";
 const MAIN_BUTTON = { variant: "tinted", isCompact: true, style: { flexGrow: 1 } };
 const SECOND_BUTTON = { ...MAIN_BUTTON, variant: "secondary" };
 
-function UnansweredActions({ order }) {
+function AwaitingCustomerActions({ order }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const hasFee = order.state === DeliveryState.AWAITING_ACCEPTANCE;
@@ -62,7 +62,7 @@ function FailureActions({ order }) {
 }
 
 function renderActions(order) {
-  if (isAwaitingCustomer(order)) return <UnansweredActions order={order} />;
+  if (isAwaitingCustomer(order)) return <AwaitingCustomerActions order={order} />;
   if (order.debt === DebtKind.PACKAGE) return <ReturnActions order={order} />;
   return order.isFailurePending ? <FailureActions order={order} /> : null;
 }

@@ -11,7 +11,6 @@ from itertools import pairwise
 
 import numpy as np
 
-from zammour.geo.arrays import expand_ranges
 from zammour.geo.places.normalization import (
     build_phonetic_key,
     build_skeleton,
@@ -68,7 +67,7 @@ class TermIndex:
     def find_postings(self, term_indices: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
         """Return the postings of all `term_indices`, and each one's position in `term_indices`."""
         offsets = self.posting_offsets
-        return expand_ranges(offsets[term_indices], offsets[term_indices + 1])
+        return _expand_ranges(offsets[term_indices], offsets[term_indices + 1])
 
     def _find_by_skeleton_range(self, first: str, last: str) -> list[int]:
         start, end = bisect_left(self.skeletons, first), bisect_right(self.skeletons, last)
@@ -121,3 +120,15 @@ def _extract_terms(name: str) -> dict[str, float]:
     if all_words != words and not any(map(str.isdigit, words)):
         coverages[build_phonetic_key("".join(all_words))] = 1
     return coverages
+
+
+def _expand_ranges(starts: np.ndarray, stops: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
+    """Return the values of each range(start, stop), concatenated, and each value's range index.
+
+    The starts [3, 8] and the stops [5, 9] give the values [3, 4, 8] and the indices [0, 0, 1].
+    """
+    lengths = stops - starts
+    range_indices = np.arange(len(lengths)).repeat(lengths)
+    # Within one range, each value exceeds its position in the output by the same amount.
+    shifts = stops - lengths.cumsum()
+    return np.arange(len(range_indices)) + shifts[range_indices], range_indices

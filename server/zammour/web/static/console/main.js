@@ -1,8 +1,19 @@
 import "./alert-banner.js";
-import "./dialogs.js";
 import "./forms.js";
 import "./live-fragments.js";
 import "./pending-counts.js";
+
+for (const button of document.querySelectorAll("[data-dialog]")) {
+  button.addEventListener("click", () =>
+    document.getElementById(button.dataset.dialog).showModal(),
+  );
+}
+
+for (const button of document.querySelectorAll("[data-dismiss]")) {
+  button.addEventListener("click", () => button.closest("dialog").close());
+}
+
+document.querySelector("dialog[data-open]")?.showModal();
 
 // A form with errors is rendered at its POST URL. Replace that history entry with the page's GET
 // URL, so that Reload and Back do not resubmit the form.

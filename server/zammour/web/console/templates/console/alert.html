@@ -16,7 +16,7 @@
       </div>
       {{ display.render_flashed_messages() }}
       {{ display.render_notice("warning", _("We kept what you typed. It is not saved yet."), id="restored-input-notice", hidden="") }}
-      {{ tickets.render_answer_form(ticket, form) }}
+      {{ tickets.render_response_form(ticket, form) }}
       {% if other_tickets %}
         <div class="alert-context divided">{{ tickets.render_other_tickets(other_tickets) }}</div>
       {% endif %}

@@ -15,11 +15,11 @@
   {% endfor %}
 {%- endmacro %}
 
-{% macro render_answer_form(ticket, form) -%}
-  {% set answer_url = url_for("console.tickets.answer_ticket", ticket_id=ticket.id) %}
+{% macro render_response_form(ticket, form) -%}
+  {% set response_url = url_for("console.tickets.answer_ticket", ticket_id=ticket.id) %}
   {# If another reviewer closed the ticket during the reply, the form stays with the unsent text. #}
   {% if ticket.state == "open" or form.body.data %}
-    {% call forms.render_form(answer_url, id="answer", warns_unsaved=true) %}
+    {% call forms.render_form(response_url, id="answer", warns_unsaved=true) %}
       {% if ticket.state == "closed" %}
         {% set hint = _("This reply was not sent.") %}
       {% elif not ticket.is_visible_to_user %}
@@ -40,7 +40,7 @@
         "close",
         _("Close ticket"),
         _("Close this ticket?"),
-        answer_url,
+        response_url,
         tone="neutral",
         form="answer",
         name=form.closes_ticket.name,

@@ -14,7 +14,7 @@
   {% endif %}
   {{ tickets.render_message(ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind], ticket.user, ticket.created_at, true) }}
   <div class="stack" data-refresh-url="{{ url_for('.show_replies', ticket_id=ticket.id) }}">{{ tickets.render_replies(ticket) }}</div>
-  {{ tickets.render_answer_form(ticket, form) }}
+  {{ tickets.render_response_form(ticket, form) }}
 </div>
 
 {% if ride %}
