@@ -22,7 +22,7 @@ def print_summary(simulation: Simulation) -> None:
 
 @click.command(context_settings={"show_default": True})
 @click.option("--seed", default=1, help="Seed of the faults and of each client's choices.")
-@click.option("--jobs", default=500, help="Minimum number of rides, deliveries and reservations.")
+@click.option("--jobs", default=500, help="Minimum number of jobs, reservations and alerts.")
 @click.option("--rounds", default=5, help="Minimum number of times that each service is killed.")
 @click.option("--log-file", type=click.File("w", lazy=False), default="faults.log")
 def main(seed: int, jobs: int, rounds: int, log_file: IO[str]) -> None:

@@ -28,4 +28,6 @@ class Journal:
     pins_by_ride_id: dict[str, str] = field(default_factory=dict)
 
     def list_creations(self) -> list[Acknowledgement]:
-        return [entry for entry in self.acknowledgements if entry.is_creation]
+        """Return one entry for each created row. A reply also returns its ticket with 201."""
+        creations = [entry for entry in self.acknowledgements if entry.is_creation]
+        return list({entry.snapshot["id"]: entry for entry in creations}.values())

@@ -8,7 +8,7 @@ from zammour.core.auth.access import Role
 from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.errors import InvalidInputError
 from zammour.core.locales import Locale, get_request_locale
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row, lock_row
 from zammour.core.text import generate_code
@@ -83,7 +83,7 @@ def revoke_role(user: User, role: Role) -> None:
 
 def publish_user(user: User) -> None:
     """Send the user's name, roles and points balance to their phones."""
-    publish_event(user.id, "user:update", user_schema, user)
+    publish_event(user.id, SocketEvent.USER_UPDATE, user_schema, user)
 
 
 def _find_user_by_invite_code(invite_code: str) -> User | None:

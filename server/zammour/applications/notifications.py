@@ -2,7 +2,7 @@ from flask_babel import gettext
 
 from zammour.applications.models import ApplicationState, DriverApplication
 from zammour.applications.schemas import ApplicationSchema
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.drivers.models import DriverProfile
 from zammour.push.service import enqueue_push
@@ -11,7 +11,7 @@ application_schema = ApplicationSchema()
 
 
 def publish_application(application: DriverApplication) -> None:
-    publish_event(application.user_id, "application:update", application_schema, application)
+    publish_event(application.user_id, SocketEvent.APPLICATION_UPDATE, application_schema, application)
 
 
 def notify_applicant(application: DriverApplication) -> None:

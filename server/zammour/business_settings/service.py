@@ -12,7 +12,7 @@ from zammour.business_settings.models import SettingsRevision
 from zammour.business_settings.schemas import ConfigSchema
 from zammour.core.errors import ConflictError
 from zammour.core.locales import LocalizedText
-from zammour.core.realtime.events import broadcast_event
+from zammour.core.realtime.events import SocketEvent, broadcast_event
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row
@@ -49,7 +49,7 @@ def lock_business_settings() -> BusinessSettings:
 def save_business_settings(**values: Any) -> SettingsRevision:
     lock_business_settings()
     revision = insert_row(SettingsRevision(saved_values=_get_saved_values() | values))
-    broadcast_event("config:update", config_schema, get_app_config())
+    broadcast_event(SocketEvent.CONFIG_UPDATE, config_schema, get_app_config())
     return revision
 
 

@@ -8,7 +8,7 @@ from zammour.accounts.models import User
 from zammour.cash.balances import group_orders
 from zammour.cash.schemas import DebtUpdateSchema
 from zammour.core.auth.access import Role
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
@@ -23,7 +23,7 @@ def publish_debts(orders: Sequence[DeliveryOrder]) -> None:
     for group in _group_by_parties(orders):
         update = {"delivery_ids": [order.id for order in group]}
         for role in (Role.STORE, Role.DRIVER):
-            publish_event(_get_party_id(group[0], role), "debt:update", debt_update_schema, update)
+            publish_event(_get_party_id(group[0], role), SocketEvent.DEBT_UPDATE, debt_update_schema, update)
 
 
 def notify_of_handover(orders: Sequence[DeliveryOrder]) -> None:

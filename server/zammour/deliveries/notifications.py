@@ -3,7 +3,7 @@ from uuid import UUID
 
 from flask_babel import gettext
 
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.deliveries.models import (
     DeliveryCancelReason,
@@ -46,9 +46,9 @@ def push_silence_warning(order: DeliveryOrder) -> None:
     _push_message(order, order.owner_id, lambda: _describe_silence(order))
 
 
-def _get_event_name(order: DeliveryOrder) -> str:
+def _get_event_name(order: DeliveryOrder) -> SocketEvent:
     """A dollar order has an event of its own, which an app without dollar amounts ignores."""
-    return "usd_delivery:update" if order.collect_amount_usd_cents else "delivery:update"
+    return SocketEvent.USD_DELIVERY_UPDATE if order.collect_amount_usd_cents else SocketEvent.DELIVERY_UPDATE
 
 
 def _push_message(order: DeliveryOrder, user_id: UUID, build_body: Callable[[], str]) -> None:

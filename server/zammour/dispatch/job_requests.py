@@ -6,7 +6,7 @@ from flask_babel import gettext
 
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.dispatch.models import JobType, Offer
 from zammour.dispatch.schemas import JobRequestSchema
@@ -43,7 +43,7 @@ class JobRequest:
 
 def publish_job_request(job_request: JobRequest) -> None:
     driver_id = job_request.offer.driver_id
-    publish_event(driver_id, "request:new", job_request_schema, job_request)
+    publish_event(driver_id, SocketEvent.REQUEST_NEW, job_request_schema, job_request)
     enqueue_push(driver_id, lambda: _build_push_payload(job_request))
 
 

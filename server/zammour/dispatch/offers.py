@@ -10,7 +10,7 @@ from zammour.accounts.models import User
 from zammour.core.auth.access import Role
 from zammour.core.auth.account_locks import try_lock_account
 from zammour.core.errors import ConflictError
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
@@ -78,7 +78,7 @@ def close_offer(condition: ColumnElement[bool], final_state: OfferState) -> Offe
     offer.apply_transition(final_state)
     invalidate_assignment(offer.driver_id)
     if was_pending:
-        publish_event(offer.driver_id, "request:closed", offer_status_schema, offer)
+        publish_event(offer.driver_id, SocketEvent.REQUEST_CLOSED, offer_status_schema, offer)
     else:
         _release_driver(offer.driver_id)
     if final_state in (OfferState.DECLINED, OfferState.EXPIRED):

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from zammour.accounts.models import User
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import insert_row, lock_row
 from zammour.drivers.live_positions import delete_live_position
@@ -30,7 +30,7 @@ def set_driver_status(profile: DriverProfile, status: DriverStatus) -> None:
 
 
 def publish_driver_profile(profile: DriverProfile) -> None:
-    publish_event(profile.user_id, "driver:update", profile_schema, profile)
+    publish_event(profile.user_id, SocketEvent.DRIVER_UPDATE, profile_schema, profile)
 
 
 def increment_ride_count(driver_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from flask_babel import gettext
 
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.gifts.models import Reservation
 from zammour.gifts.schemas import ReservationSchema
@@ -10,7 +10,7 @@ reservation_schema = ReservationSchema()
 
 
 def publish_reservation(reservation: Reservation) -> None:
-    publish_event(reservation.user_id, "reservation:update", reservation_schema, reservation)
+    publish_event(reservation.user_id, SocketEvent.RESERVATION_UPDATE, reservation_schema, reservation)
 
 
 def push_expiry(reservation: Reservation) -> None:

@@ -1,6 +1,6 @@
 from flask_babel import gettext
 
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.pricing.fares import METERS_PER_KM
 from zammour.pricing.formatting import format_fare
@@ -13,8 +13,8 @@ driver_ride_schema = DriverRideSchema()
 
 
 def publish_ride(ride: Ride) -> None:
-    publish_event(ride.rider_id, "ride:update", rider_ride_schema, ride)
-    publish_event(ride.driver_id, "ride:update", driver_ride_schema, ride)
+    publish_event(ride.rider_id, SocketEvent.RIDE_UPDATE, rider_ride_schema, ride)
+    publish_event(ride.driver_id, SocketEvent.RIDE_UPDATE, driver_ride_schema, ride)
 
 
 def notify_ride_participants(ride: Ride) -> None:
@@ -27,7 +27,7 @@ def notify_ride_participants(ride: Ride) -> None:
 
 
 def notify_safety_check(ride: Ride) -> None:
-    publish_event(ride.rider_id, "ride:update", rider_ride_schema, ride)
+    publish_event(ride.rider_id, SocketEvent.RIDE_UPDATE, rider_ride_schema, ride)
     enqueue_push(
         ride.rider_id,
         lambda: _build_push_payload(

@@ -1,6 +1,6 @@
 from flask_babel import gettext
 
-from zammour.core.realtime.events import publish_event
+from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.push.service import enqueue_push
 from zammour.support.models import Ticket
@@ -11,7 +11,7 @@ ticket_schema = TicketSchema()
 
 def publish_ticket(ticket: Ticket) -> None:
     if ticket.is_visible_to_user:
-        publish_event(ticket.user_id, "ticket:update", ticket_schema, ticket)
+        publish_event(ticket.user_id, SocketEvent.TICKET_UPDATE, ticket_schema, ticket)
 
 
 def notify_ticket_author(ticket: Ticket) -> None:

@@ -7,7 +7,7 @@ from flask import Flask
 
 from zammour.core.auth.tokens import TokenClaims
 from zammour.core.http.rate_limits import enforce_limit
-from zammour.core.realtime.events import emit_event
+from zammour.core.realtime.events import SocketEvent, emit_event
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.batching import Batcher
 from zammour.core.storage.database import db
@@ -112,4 +112,4 @@ def _relay_position(assignment: Assignment, track: Track) -> None:
         position = build_driver_position(track, assignment.tracked_route)
         job_ids = {"ride_id": assignment.ride_id, "delivery_id": assignment.delivery_id}
         payload = position_schema.dump(position._asdict() | job_ids)
-        emit_event(assignment.watcher_id, "driver:location", payload)
+        emit_event(assignment.watcher_id, SocketEvent.DRIVER_LOCATION, payload)

@@ -13,7 +13,7 @@ from zammour.accounts.sockets import get_socket_claims, has_socket_role
 from zammour.core.auth.access import Role
 from zammour.core.errors import ApiError
 from zammour.core.http.error_handlers import OUTAGE_ERRORS
-from zammour.core.realtime.events import socketio
+from zammour.core.realtime.events import SocketEvent, socketio
 from zammour.pricing.fixes import Fix
 from zammour.tracking.ingest import submit_fixes
 from zammour.tracking.schemas import FixSchema, FixUploadSchema
@@ -23,7 +23,7 @@ fix_upload_schema = FixUploadSchema()
 
 
 def register_location_handler(app: Flask) -> None:
-    socketio.server.on("driver:location", partial(_handle_location, app))
+    socketio.server.on(SocketEvent.DRIVER_LOCATION, partial(_handle_location, app))
 
 
 def load_fixes(payload: Any) -> list[Fix]:
