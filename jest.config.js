@@ -38,5 +38,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject("android"), { ...createProject("ios"), testMatch: IOS_TESTS }],
+  // The default of one fewer than the cores would run every file serially on two cores.
+  maxWorkers: "100%",
   testTimeout: 60_000,
 };
