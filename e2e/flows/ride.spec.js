@@ -64,7 +64,8 @@ test("acceptance check 3: three wrong PINs lock entry for 2 minutes", async ({
   const { ride, driverPage } = trip;
   await arriveAtPickup(driverPage, t);
 
-  for (let attempt = 0; attempt < 3; attempt++) await enterPin(driverPage, t, getIncorrectPin(ride));
+  for (let attempt = 0; attempt < 3; attempt++)
+    await enterPin(driverPage, t, getIncorrectPin(ride));
 
   await expect(findText(driverPage, /Try again in (2:00|1:[345]\d)/)).toBeVisible();
   await expect(findPinInput(driverPage, t)).not.toBeEditable();

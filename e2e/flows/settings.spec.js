@@ -1,5 +1,11 @@
 import { addPhoto, downloadSpecimenPhotos, openPhotosStep } from "../support/application.js";
-import { findRow, findText, openMenuEntry, tapButton, tapDialogButton } from "../support/controls.js";
+import {
+  findRow,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+} from "../support/controls.js";
 import { readStorage } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { sendTicket } from "../support/help.js";

@@ -1,5 +1,18 @@
-import { addPhoto, chooseFromGallery, downloadSpecimenPhotos, findItem, openPhotosStep, pauseCompression } from "../support/application.js";
-import { findButton, findText, tapButton, tapDialogButton, waitUntilTappable } from "../support/controls.js";
+import {
+  addPhoto,
+  chooseFromGallery,
+  downloadSpecimenPhotos,
+  findItem,
+  openPhotosStep,
+  pauseCompression,
+} from "../support/application.js";
+import {
+  findButton,
+  findText,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
 import { setCameraPermission, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 
@@ -95,5 +108,4 @@ describeEachLanguage(() => {
     await tapButton(page, viewLabel);
     await captureWithText(page, "application-photo", "application:photos.zoomHint");
   });
-
 });

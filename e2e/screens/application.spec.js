@@ -1,5 +1,20 @@
-import { APPLICANTS, createApplicant, fillPersonalDetails, fillVehicleDetails, findInput, findItem, openApplication, waitForImages } from "../support/application.js";
-import { findButton, findRow, findText, tapButton, waitUntilTappable } from "../support/controls.js";
+import {
+  APPLICANTS,
+  createApplicant,
+  fillPersonalDetails,
+  fillVehicleDetails,
+  findInput,
+  findItem,
+  openApplication,
+  waitForImages,
+} from "../support/application.js";
+import {
+  findButton,
+  findRow,
+  findText,
+  tapButton,
+  waitUntilTappable,
+} from "../support/controls.js";
 import { blockRequests, setOffline } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { overrideResponse } from "../support/responses.js";

@@ -199,22 +199,30 @@ describeEachLanguage(() => {
     ["points", "points", /\/points\/entries$/, "rewards:ledger.emptyTitle"],
     ["gifts", "catalogue", /\/gifts$/, "rewards:catalogue.emptyTitle"],
   ]) {
-  test(`the ${tab} tab recovers from a failed load`, async ({ api, openApp, captureScreen, captureWithText, t }) => {
-    let failRequests;
-    const page = await openApp(await api.createUser(), {
-      beforeStart: async (newPage) => (failRequests = await holdRequests(newPage, listUrl)),
+    test(`the ${tab} tab recovers from a failed load`, async ({
+      api,
+      openApp,
+      captureScreen,
+      captureWithText,
+      t,
+    }) => {
+      let failRequests;
+      const page = await openApp(await api.createUser(), {
+        beforeStart: async (newPage) => (failRequests = await holdRequests(newPage, listUrl)),
+      });
+      await openMenuEntry(page, t, "rewards:drawerTitle");
+      await selectTab(page, t(`rewards:tabs.${tab}`));
+      await captureScreen(page, `rewards-${name}-loading`);
+      await failRequests();
+      await captureWithText(page, `rewards-${name}-error`, "loadFailure.title");
+      await page.route(listUrl, (route) =>
+        route.fulfill({ json: { items: [], nextCursor: null } }),
+      );
+
+      await tapButton(page, t("actions.retry"));
+
+      await captureWithText(page, `rewards-${name}-empty`, emptyKey);
     });
-    await openMenuEntry(page, t, "rewards:drawerTitle");
-    await selectTab(page, t(`rewards:tabs.${tab}`));
-    await captureScreen(page, `rewards-${name}-loading`);
-    await failRequests();
-    await captureWithText(page, `rewards-${name}-error`, "loadFailure.title");
-    await page.route(listUrl, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
-
-    await tapButton(page, t("actions.retry"));
-
-    await captureWithText(page, `rewards-${name}-empty`, emptyKey);
-  });
   }
 
   test("the reservation list recovers from a failed load", async ({

@@ -1,4 +1,11 @@
-import { findButton, findRow, findText, openMenuEntry, tapButton, waitUntilTappable } from "../support/controls.js";
+import {
+  findButton,
+  findRow,
+  findText,
+  openMenuEntry,
+  tapButton,
+  waitUntilTappable,
+} from "../support/controls.js";
 import { blockRequests } from "../support/device.js";
 import { describeEachLanguage, test } from "../support/fixtures.js";
 import { advanceRide, createDriver, createRide, driveRoute } from "../support/rides.js";

@@ -2,7 +2,18 @@ import { findButton, findText, tapButton } from "../support/controls.js";
 import { setOffline } from "../support/device.js";
 import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { advanceRide, createOnlineDriver, createRide, DRIVER_START, driveRoute, getIncorrectPin, PICKUP, postMessage, requestRide, sendFix } from "../support/rides.js";
+import {
+  advanceRide,
+  createOnlineDriver,
+  createRide,
+  DRIVER_START,
+  driveRoute,
+  getIncorrectPin,
+  PICKUP,
+  postMessage,
+  requestRide,
+  sendFix,
+} from "../support/rides.js";
 import { findRiderHeading } from "../support/trip.js";
 
 const DRIVER_NAMES = { en: "Karim", ar: "كريم" };
@@ -29,7 +40,13 @@ async function openLiveRide({ api, openApp, t }, stage, name) {
 }
 
 describeEachLanguage(() => {
-  test("the live ride follows the driver to the pickup", async ({ api, openApp, captureScreen, language, t }) => {
+  test("the live ride follows the driver to the pickup", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
     const name = DRIVER_NAMES[language];
     const trip = await openLiveRide({ api, openApp, t }, "accepted", name);
     await captureScreen(trip.page, "trip-accepted");
@@ -41,7 +58,13 @@ describeEachLanguage(() => {
     await captureScreen(trip.page, "trip-arriving");
   });
 
-  test("the live ride follows the trip to the drop-off", async ({ api, openApp, captureScreen, language, t }) => {
+  test("the live ride follows the trip to the drop-off", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
     const name = DRIVER_NAMES[language];
     const trip = await openLiveRide({ api, openApp, t }, "in_progress", name);
     await driveRoute(trip.driver, trip.ride.route.slice(0, 13));
@@ -190,5 +213,4 @@ describeEachLanguage(() => {
     await expect(page.getByLabel(t("chat:unreadCount", { count: 1 })).last()).toBeVisible();
     await captureScreen(page, "trip-unread-message");
   });
-
 });

@@ -44,7 +44,9 @@ export async function createCourier(api, options) {
 
 async function waitForDeliveryOffer(courier, order) {
   await sendFix(courier, COURIER_POSITION);
-  await expect.poll(() => courier.get("/driver/state")).toMatchObject({ offer: { deliveryId: order.id } });
+  await expect
+    .poll(() => courier.get("/driver/state"))
+    .toMatchObject({ offer: { deliveryId: order.id } });
 }
 
 const NEXT_STEPS = {

@@ -4,7 +4,18 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev.adapters import AdjustableClock, FakeCodeSender, FakePushSender
-from dev.routes import applications, clock, console, gifts, pages, point_holds, sign_in, simulation, stores, users
+from dev.routes import (
+    applications,
+    clock,
+    console,
+    gifts,
+    pages,
+    point_holds,
+    sign_in,
+    simulation,
+    stores,
+    users,
+)
 from dev.settings import DevSettings
 from zammour.app import create_app
 from zammour.core.runtime.adapters import Adapters
@@ -13,7 +24,18 @@ from zammour.core.runtime.config import Settings
 from zammour.core.runtime.log_format import configure_logging
 from zammour.core.storage.redis_client import create_redis_client
 
-DEV_BLUEPRINTS = (applications.blueprint, clock.blueprint, console.blueprint, gifts.blueprint, pages.blueprint, point_holds.blueprint, sign_in.blueprint, simulation.blueprint, stores.blueprint, users.blueprint,)
+DEV_BLUEPRINTS = (
+    applications.blueprint,
+    clock.blueprint,
+    console.blueprint,
+    gifts.blueprint,
+    pages.blueprint,
+    point_holds.blueprint,
+    sign_in.blueprint,
+    simulation.blueprint,
+    stores.blueprint,
+    users.blueprint,
+)
 
 
 def create_fake_adapters(settings: Settings) -> Adapters:

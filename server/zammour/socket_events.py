@@ -34,7 +34,9 @@ SERVER_EVENTS: dict[SocketEvent, Any] = {
     SocketEvent.USD_DELIVERY_UPDATE: {"oneOf": [StoreDeliverySchema, CourierDeliverySchema]},
     SocketEvent.USER_UPDATE: UserSchema,
 }
-CLIENT_EVENTS: dict[SocketEvent, Any] = {SocketEvent.DRIVER_LOCATION: {"oneOf": [FixUploadSchema, FixSchema]}}
+CLIENT_EVENTS: dict[SocketEvent, Any] = {
+    SocketEvent.DRIVER_LOCATION: {"oneOf": [FixUploadSchema, FixSchema]}
+}
 
 
 def document_socket_events(api: Api) -> None:

@@ -11,7 +11,9 @@ application_schema = ApplicationSchema()
 
 
 def publish_application(application: DriverApplication) -> None:
-    publish_event(application.user_id, SocketEvent.APPLICATION_UPDATE, application_schema, application)
+    publish_event(
+        application.user_id, SocketEvent.APPLICATION_UPDATE, application_schema, application
+    )
 
 
 def notify_applicant(application: DriverApplication) -> None:

@@ -23,7 +23,9 @@ def publish_debts(orders: Sequence[DeliveryOrder]) -> None:
     for group in _group_by_parties(orders):
         update = {"delivery_ids": [order.id for order in group]}
         for role in (Role.STORE, Role.DRIVER):
-            publish_event(_get_party_id(group[0], role), SocketEvent.DEBT_UPDATE, debt_update_schema, update)
+            publish_event(
+                _get_party_id(group[0], role), SocketEvent.DEBT_UPDATE, debt_update_schema, update
+            )
 
 
 def notify_of_handover(orders: Sequence[DeliveryOrder]) -> None:

@@ -48,7 +48,11 @@ def push_silence_warning(order: DeliveryOrder) -> None:
 
 def _get_event_name(order: DeliveryOrder) -> SocketEvent:
     """A dollar order has an event of its own, which an app without dollar amounts ignores."""
-    return SocketEvent.USD_DELIVERY_UPDATE if order.collect_amount_usd_cents else SocketEvent.DELIVERY_UPDATE
+    return (
+        SocketEvent.USD_DELIVERY_UPDATE
+        if order.collect_amount_usd_cents
+        else SocketEvent.DELIVERY_UPDATE
+    )
 
 
 def _push_message(order: DeliveryOrder, user_id: UUID, build_body: Callable[[], str]) -> None:

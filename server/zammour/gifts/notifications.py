@@ -10,7 +10,9 @@ reservation_schema = ReservationSchema()
 
 
 def publish_reservation(reservation: Reservation) -> None:
-    publish_event(reservation.user_id, SocketEvent.RESERVATION_UPDATE, reservation_schema, reservation)
+    publish_event(
+        reservation.user_id, SocketEvent.RESERVATION_UPDATE, reservation_schema, reservation
+    )
 
 
 def push_expiry(reservation: Reservation) -> None:

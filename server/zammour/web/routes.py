@@ -5,7 +5,20 @@ from urllib.parse import urlencode
 
 from flask import Blueprint, Response, g, request
 
+from zammour.applications.models import ApplicationState
+from zammour.core.auth.access import Role
 from zammour.core.locales import Locale, get_request_locale
+from zammour.deliveries.models import (
+    DebtKind,
+    DeliveryCancelReason,
+    DeliveryState,
+    UnassignmentReason,
+)
+from zammour.drivers.models import DriverStatus
+from zammour.gifts.models import ReservationState
+from zammour.points.models import AwardState, PointsReason
+from zammour.rides.models import RideActor, RideState
+from zammour.support.models import TicketKind, TicketState
 from zammour.web.formatting import TEMPLATE_FILTERS
 
 # The name of both the query parameter and the cookie.
@@ -32,8 +45,16 @@ SECURITY_HEADERS = {
     "Cache-Control": "no-store",
 }
 
+TEMPLATE_ENUMS = (
+    *(RideActor, RideState, DeliveryState, DeliveryCancelReason, UnassignmentReason, DebtKind),
+    *(Role, DriverStatus, ApplicationState, TicketKind, TicketState),
+    *(PointsReason, AwardState, ReservationState),
+)
+
 blueprint = Blueprint("web", __name__, template_folder="templates")
 blueprint.add_app_template_global(get_request_locale)
+for enum_class in TEMPLATE_ENUMS:
+    blueprint.add_app_template_global(enum_class)
 for template_filter in TEMPLATE_FILTERS:
     blueprint.add_app_template_filter(template_filter)
 

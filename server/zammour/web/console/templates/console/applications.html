@@ -18,7 +18,7 @@
 {% endblock %}
 
 {% block empty_state %}
-  {% if state == "submitted" %}
+  {% if state == ApplicationState.SUBMITTED %}
     {{ display.render_empty_state("clipboard", _("All caught up"), _("New driver applications appear here, oldest first.")) }}
   {% else %}
     {{ display.render_empty_state("clipboard", _("No applications"), _("No application has this status yet.")) }}

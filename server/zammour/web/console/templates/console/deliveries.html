@@ -23,11 +23,11 @@
   </td>
   <td data-label="{{ _('Driver') }}">{{ jobs.render_driver_cell(job.driver) if job.driver else "–" }}</td>
   <td data-label="{{ _('Status') }}">
-    {{ display.render_badge("neutral", _("Not answered")) if job.cancel_reason == "no_driver"
+    {{ display.render_badge("neutral", _("Not answered")) if job.cancel_reason == DeliveryCancelReason.NO_DRIVER
       else display.render_state_badge(job.state, labels.DELIVERY_STATES) }}
   </td>
   <td class="numeric" data-label="{{ _('Fee, LBP') }}">
-    {{ job.fee_lbp | format_number if job.fee_lbp and job.state not in ("cancelled", "declined") else "–" }}
+    {{ job.fee_lbp | format_number if job.fee_lbp and job.state not in (DeliveryState.CANCELLED, DeliveryState.DECLINED) else "–" }}
   </td>
 {% endblock %}
 

@@ -24,7 +24,7 @@
         {% if order.debt %}
           <p class="notice tone-warning">
             {{ render_icon("alert-circle") }}
-            {{ _("The driver still owes the store this cash.") if order.debt == "cash" else _("The driver has not returned the package yet.") }}
+            {{ _("The driver still owes the store this cash.") if order.debt == DebtKind.CASH else _("The driver has not returned the package yet.") }}
           </p>
         {% endif %}
         <p class="notice tone-neutral">{{ render_icon("rides") }}{{ _("The fee is fixed by the planned route, before the customer accepts it.") }}</p>

@@ -29,7 +29,7 @@
         <dd class="title">{{ _("%(minutes)s min %(seconds)s s", minutes=trip_seconds // 60, seconds=trip_seconds % 60) }}</dd>
       </dl>
     </div>
-    {% if award.state == "held" %}
+    {% if award.state == AwardState.HELD %}
       <div class="row wrap">
         {{ points.render_hold_actions(award) }}
       </div>

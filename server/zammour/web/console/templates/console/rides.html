@@ -20,12 +20,12 @@
   <td data-label="{{ _('Rider') }}">{{ display.render_user_name(job.rider) }}</td>
   <td data-label="{{ _('Driver') }}">{{ jobs.render_driver_cell(job.driver) }}</td>
   <td data-label="{{ _('Status') }}">
-    {{ display.render_badge("neutral", _("Not answered")) if job.cancelled_by == "driver" and not job.assigned_at
+    {{ display.render_badge("neutral", _("Not answered")) if job.cancelled_by == RideActor.DRIVER and not job.assigned_at
       else display.render_state_badge(job.state, labels.RIDE_STATES) }}
     {{ display.render_badge("danger", _("Rider left")) if job.rider_left_at }}
   </td>
   <td class="numeric" data-label="{{ _('Fare, LBP') }}">
-    {{ (job.final_fare_lbp or job.est_fare_lbp) | format_number if job.state not in ("cancelled", "expired") else "–" }}
+    {{ (job.final_fare_lbp or job.est_fare_lbp) | format_number if job.state not in (RideState.CANCELLED, RideState.EXPIRED) else "–" }}
   </td>
 {% endblock %}
 

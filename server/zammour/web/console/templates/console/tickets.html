@@ -9,7 +9,7 @@
   {% call lists.render_item(
     url_for(".show_tickets", ticket_id=item.id), item.user | format_user_name, caption, item == ticket, item.created_at, user=item.user
   ) %}
-    {% if item.kind == "alert" %}
+    {% if item.kind == TicketKind.ALERT %}
       {{ display.render_badge("danger", _("Alert")) }}
     {% elif item.is_urgent %}
       {{ display.render_badge("danger", _("Urgent")) }}
@@ -24,7 +24,7 @@
 {% endblock %}
 
 {% block empty_state %}
-  {% if state == "open" %}
+  {% if state == TicketState.OPEN %}
     {{ display.render_empty_state("mail", _("All caught up"), _("New help tickets appear here, urgent ones first.")) }}
   {% else %}
     {{ display.render_empty_state("mail", _("No closed tickets"), _("The tickets that you close are kept here.")) }}

@@ -10,8 +10,8 @@
     {{ display.render_badge("danger", _("Suspended")) }}
   {% elif "driver" not in driver.user.roles %}
     {{ display.render_badge("neutral", _("Former driver")) }}
-  {% elif driver.status != "offline" %}
-    {{ display.render_badge("brand", _("On a job")) if driver.status == "busy" else display.render_badge("success", _("Online")) }}
+  {% elif driver.status != DriverStatus.OFFLINE %}
+    {{ display.render_badge("brand", _("On a job")) if driver.status == DriverStatus.BUSY else display.render_badge("success", _("Online")) }}
   {% endif %}
   {{ display.render_badge("warning", _("Licence expired")) if driver.has_expired_licence }}
 {%- endmacro %}

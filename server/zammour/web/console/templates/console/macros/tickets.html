@@ -18,9 +18,9 @@
 {% macro render_response_form(ticket, form) -%}
   {% set response_url = url_for("console.tickets.answer_ticket", ticket_id=ticket.id) %}
   {# If another reviewer closed the ticket during the reply, the form stays with the unsent text. #}
-  {% if ticket.state == "open" or form.body.data %}
+  {% if ticket.state == TicketState.OPEN or form.body.data %}
     {% call forms.render_form(response_url, id="answer", warns_unsaved=true) %}
-      {% if ticket.state == "closed" %}
+      {% if ticket.state == TicketState.CLOSED %}
         {% set hint = _("This reply was not sent.") %}
       {% elif not ticket.is_visible_to_user %}
         {% set hint = _("Only reviewers can read this ticket.") %}
@@ -34,7 +34,7 @@
       {{ forms.render_field(form.body, hint, rows=3, dir="auto") }}
     {% endcall %}
   {% endif %}
-  {% if ticket.state == "open" %}
+  {% if ticket.state == TicketState.OPEN %}
     <div class="row wrap end">
       {% call forms.render_confirmed_action(
         "close",
@@ -47,7 +47,7 @@
         value="y"
       ) %}
         <p>{{ _("A reply that you typed is sent first. They can reopen it by replying within 7 days.") }}</p>
-        {% if ticket.kind != "help" and ticket.job and not ticket.job.ended_at %}
+        {% if ticket.kind != TicketKind.HELP and ticket.job and not ticket.job.ended_at %}
           {{ display.render_notice("warning", _("Its ride or order has not ended. Close that first if the driver cannot.")) }}
         {% endif %}
       {% endcall %}

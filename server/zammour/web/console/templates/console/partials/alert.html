@@ -24,7 +24,7 @@
 <div>
   <div class="row spread">
     <h1 class="heading"><bdi>{{ ticket.user | format_user_name }}</bdi></h1>
-    {{ display.render_badge("danger", _("Alert")) if ticket.state == "open" else display.render_state_badge(ticket.state, labels.TICKET_STATES) }}
+    {{ display.render_badge("danger", _("Alert")) if ticket.state == TicketState.OPEN else display.render_state_badge(ticket.state, labels.TICKET_STATES) }}
   </div>
   <p class="secondary">
     {{ ticket.created_at | format_datetime }} ·

@@ -3,7 +3,7 @@
 {% from "macros.html" import render_icon %}
 
 {% set is_own = application.user == reviewer %}
-{% set is_in_review = application.state == "submitted" and not is_own %}
+{% set is_in_review = application.state == ApplicationState.SUBMITTED and not is_own %}
 {% set item_values = application.item_values %}
 {% set version_input = version_form.version(id=false, value=application.version) %}
 
@@ -79,7 +79,7 @@
 {% include "console/partials/application_warnings.html" %}
 {% if application.rejection_note %}
   {{ display.render_notice("danger", application.rejection_note | isolate_phone_numbers) }}
-{% elif is_own and application.state == "submitted" %}
+{% elif is_own and application.state == ApplicationState.SUBMITTED %}
   {{ display.render_notice("warning", _("Another reviewer must decide your own application.")) }}
 {% elif application.resolved_flags %}
   {% set changes %}
@@ -89,7 +89,7 @@
   {{ display.render_notice("success", changes) }}
 {% endif %}
 
-{% if driver and (application.update_kind or application.state == "approved") %}
+{% if driver and (application.update_kind or application.state == ApplicationState.APPROVED) %}
   {% include "console/partials/application_driver.html" %}
 {% endif %}
 
@@ -113,7 +113,7 @@
   {% endfor %}
 {% endcall %}
 
-{% if application.state in ["submitted", "needs_changes"] and not is_own %}
+{% if application.state in [ApplicationState.SUBMITTED, ApplicationState.NEEDS_CHANGES] and not is_own %}
   <div class="card row action-bar">
     {% call forms.render_confirmed_action(
       "reject",

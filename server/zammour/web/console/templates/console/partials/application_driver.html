@@ -28,7 +28,7 @@
         </a>
       {% endif %}
     </div>
-    {% if application.state == "approved" and not is_own %}
+    {% if application.state == ApplicationState.APPROVED and not is_own %}
       {% call forms.render_confirmed_action(
         "licence-expiry",
         _("Set expiry date"),

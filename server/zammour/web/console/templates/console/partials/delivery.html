@@ -31,7 +31,7 @@
     (_("Fee accepted"), order.fee_accepted_at),
     (_("Accepted by the driver"), order.assigned_at),
     (_("Picked up"), order.picked_up_at),
-    (labels.DELIVERY_CANCEL_REASONS[order.cancel_reason] if order.state == "cancelled" else labels.DELIVERY_STATES[order.state], order.ended_at),
+    (labels.DELIVERY_CANCEL_REASONS[order.cancel_reason] if order.state == DeliveryState.CANCELLED else labels.DELIVERY_STATES[order.state], order.ended_at),
   ]) }}
   {% if section != "deliveries" %}
     <a class="link-button" href="{{ url_for('console.deliveries.show_delivery', delivery_id=order.id) }}">{{ _("View order") }}</a>

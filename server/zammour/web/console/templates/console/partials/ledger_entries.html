@@ -2,7 +2,7 @@
   <div class="row">
     <div class="fill">
       <p>
-        {% if entry.reason == "ride" %}
+        {% if entry.reason == PointsReason.RIDE %}
           <a href="{{ url_for('console.rides.show_ride', ride_id=entry.ref_id) }}">{{ labels.POINTS_REASONS[entry.reason] }}</a>
         {% else %}
           {{ labels.POINTS_REASONS[entry.reason] }}

@@ -66,7 +66,7 @@
       ) %}
         <p>{{ _("The ride ends with no fare and no points, unless the driver completes it while offline.") }}</p>
       {% endcall %}
-      {% if ride.state == "in_progress" %}
+      {% if ride.state == RideState.IN_PROGRESS %}
         {% call forms.render_confirmed_action(
           "complete-ride",
           _("Complete ride"),

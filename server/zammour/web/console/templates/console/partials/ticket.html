@@ -9,7 +9,7 @@
 {% endcall %}
 
 <div class="card stack">
-  {% if ticket.kind == "alert" %}
+  {% if ticket.kind == TicketKind.ALERT %}
     <a class="button button-danger" href="{{ url_for('.show_tickets', ticket_id=ticket.id) }}">{{ _("Open the alert's map") }}</a>
   {% endif %}
   {{ tickets.render_message(ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind], ticket.user, ticket.created_at, true) }}

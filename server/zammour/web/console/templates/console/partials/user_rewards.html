@@ -51,7 +51,7 @@
             {{ points.render_points(reservation.cost_points) }} · <bdi>{{ reservation.store.name }}</bdi> · {{ reservation.created_at | format_datetime("d MMM y") }}
           </p>
         </div>
-        {% if reservation.state == "reserved" %}
+        {% if reservation.state == ReservationState.RESERVED %}
           {% call forms.render_confirmed_action(
             "cancel-" ~ reservation.id, _("Cancel reservation"), _("Cancel this reservation?"),
             url_for(".cancel_reservation", user_id=user.id, reservation_id=reservation.id)

@@ -1,7 +1,7 @@
 {% from "pages/macros.html" import render_confirmation -%}
 
 {# The form is outside the panel, so that an update keeps what the customer has typed. -#}
-<form id="acceptance-form" class="contents stack" data-views="fee"{{ " hidden" if order.state != "awaiting_acceptance" }}>
+<form id="acceptance-form" class="contents stack" data-views="fee"{{ " hidden" if order.state != DeliveryState.AWAITING_ACCEPTANCE }}>
   <label class="field">
     <span class="field-label">{{ _("Building and floor (optional)") }}</span>
     <textarea id="building-note" class="input" rows="1" maxlength="{{ max_note_length }}"

@@ -8,7 +8,7 @@
 </div>
 {%- endmacro -%}
 
-<section class="stack" data-views="methods"{{ " hidden" if order.state != "awaiting_location" }}>
+<section class="stack" data-views="methods"{{ " hidden" if order.state != DeliveryState.AWAITING_LOCATION }}>
   <div>
     <h2>{{ _("Where should we deliver?") }}</h2>
     <p class="secondary">{{ _("Share your location to see the delivery fee.") }}</p>

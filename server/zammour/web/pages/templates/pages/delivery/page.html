@@ -26,7 +26,7 @@
   </div>
   {% include "pages/delivery/alerts.html" %}
   {% include "pages/delivery/location.html" %}
-  <div class="contents stack" data-views="fee status"{{ " hidden" if order.state == "awaiting_location" }}>
+  <div class="contents stack" data-views="fee status"{{ " hidden" if order.state == DeliveryState.AWAITING_LOCATION }}>
     {%- include "pages/delivery/panel.html" -%}
   </div>
   {% include "pages/delivery/acceptance.html" %}

@@ -3,7 +3,7 @@
 
 {% macro render_debt(balance, items) -%}
   {% set order = balance.oldest_order %}
-  {% set name = order.driver.user | format_user_name if balance.viewer_role == "store" else order.store.name %}
+  {% set name = order.driver.user | format_user_name if balance.viewer_role == Role.STORE else order.store.name %}
   <p>{{ get_app_text("deletion.debts.%s" % balance.viewer_role, name=name, items=items) }}</p>
 {%- endmacro %}
 
