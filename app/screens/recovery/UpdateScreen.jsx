@@ -42,7 +42,7 @@ export default function UpdateScreen() {
   const isStoreOwner = useSelector((state) => selectHasRole(state, Role.STORE));
   const storeUrl = Platform.OS === "ios" ? appStoreUrl : playStoreUrl;
 
-  // A lowered minimum or an open order ends this screen.
+  // Keep both current: a lower minimum app version or an active order closes this screen.
   useGetConfigQuery();
   useListActiveDeliveriesQuery(undefined, { skip: !isStoreOwner });
   useEndDuty();

@@ -36,7 +36,7 @@ class SimulatedDriver(SimulatedClient):
         if state["profile"]["status"] == "offline":
             self.call_api("PUT", "/driver/status", status="online")
         if state["offer"]:
-            self._answer_offer(state["offer"])
+            self._respond_to_offer(state["offer"])
         elif state["ride"]:
             self._advance_ride(state["ride"])
         elif state["delivery"]:
@@ -48,7 +48,7 @@ class SimulatedDriver(SimulatedClient):
         fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
         self.socket.emit("driver:location", {**fix, "recordedAt": self.server_time})
 
-    def _answer_offer(self, offer: dict[str, Any]) -> None:
+    def _respond_to_offer(self, offer: dict[str, Any]) -> None:
         self._enter_phase((offer["id"], "offered"), route=[])
         if not self._drive_then_wait(PAUSE_STEPS):
             return

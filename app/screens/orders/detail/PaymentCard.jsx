@@ -50,15 +50,15 @@ function Breakdown({ order }) {
 
 function UndeliveredAmounts({ order }) {
   const { t } = useTranslation("orders");
-  const nothing = t("payment.nothing");
+  const noDebtText = t("payment.nothing");
   return (
     <>
-      <DetailRow label={t("payment.customerOwes")} value={nothing} />
-      <DetailRow label={t("payment.storeOwes")} value={nothing} />
+      <DetailRow label={t("payment.customerOwes")} value={noDebtText} />
+      <DetailRow label={t("payment.storeOwes")} value={noDebtText} />
       {order.pickedUpAt && (
         <DetailRow
           label={t("payment.driverOwes")}
-          value={order.debt ? t("payment.package") : nothing}
+          value={order.debt ? t("payment.package") : noDebtText}
           isTotal={Boolean(order.debt)}
         />
       )}

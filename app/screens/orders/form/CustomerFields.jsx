@@ -22,7 +22,7 @@ export default function CustomerFields({ form, customer, suggestions, autoFocus 
     if (!pastName) return undefined;
     if (getValues("customerName") === "")
       setValue("customerName", pastName, { shouldValidate: true });
-    // Another number must not keep this customer's name.
+    // When the phone number changes, clear `customerName` unless the user has edited it.
     return () => {
       if (getValues("customerName") === pastName) setValue("customerName", "");
     };

@@ -35,7 +35,7 @@ OTHER_TICKET_COUNT = 10
 blueprint = Blueprint("tickets", __name__, url_prefix="/tickets")
 
 
-class AnswerForm(FlaskForm):
+class TicketResponseForm(FlaskForm):
     """Both buttons submit this form, so closing a ticket also sends a reply that was typed."""
 
     body = MultilineTextField(lazy_gettext("Your reply"), MAX_BODY_LENGTH, is_required=False)
@@ -51,7 +51,7 @@ class AnswerForm(FlaskForm):
 @limiter.exempt  # An alert must open, and take a reply, while Redis is down.
 @require_reviewer
 def show_tickets(ticket_id: UUID | None = None) -> ResponseReturnValue:
-    return _render_tickets(ticket_id, AnswerForm())
+    return _render_tickets(ticket_id, TicketResponseForm())
 
 
 @blueprint.get("/<uuid:ticket_id>/replies")
@@ -64,15 +64,15 @@ def show_replies(ticket_id: UUID) -> str:
 @blueprint.post("/<uuid:ticket_id>")
 @limiter.exempt
 @require_reviewer
-def answer_ticket(ticket_id: UUID) -> ResponseReturnValue:
-    form = AnswerForm()
+def respond_to_ticket(ticket_id: UUID) -> ResponseReturnValue:
+    form = TicketResponseForm()
     if form.validate():
         with report_api_error():
-            return _apply_answer(ticket_id, form)
+            return _apply_response(ticket_id, form)
     return _render_tickets(ticket_id, form)
 
 
-def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
+def _apply_response(ticket_id: UUID, form: TicketResponseForm) -> ResponseReturnValue:
     assign_alert_to_reviewer(ticket_id)
     if form.body.data:
         ticket = reply_to_ticket(ticket_id, g.reviewer, form.body.data)
@@ -90,7 +90,7 @@ def _apply_answer(ticket_id: UUID, form: AnswerForm) -> ResponseReturnValue:
     return redirect(url_for(".show_tickets", cursor=None))
 
 
-def _render_tickets(ticket_id: UUID | None, form: AnswerForm) -> ResponseReturnValue:
+def _render_tickets(ticket_id: UUID | None, form: TicketResponseForm) -> ResponseReturnValue:
     statement = select(Ticket).options(
         joinedload(Ticket.user), selectinload(Ticket.replies).joinedload(TicketReply.author)
     )

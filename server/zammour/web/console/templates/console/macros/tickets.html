@@ -16,7 +16,7 @@
 {%- endmacro %}
 
 {% macro render_response_form(ticket, form) -%}
-  {% set response_url = url_for("console.tickets.answer_ticket", ticket_id=ticket.id) %}
+  {% set response_url = url_for("console.tickets.respond_to_ticket", ticket_id=ticket.id) %}
   {# If another reviewer closed the ticket during the reply, the form stays with the unsent text. #}
   {% if ticket.state == TicketState.OPEN or form.body.data %}
     {% call forms.render_form(response_url, id="answer", warns_unsaved=true) %}
