@@ -5,7 +5,8 @@ export const ShowDialogContext = createContext(null);
 /**
  * Returns `confirm({ icon, title, message, confirmLabel, cancelLabel, isDestructive })`, which
  * shows a dialog and resolves to whether the user confirmed. It resolves to false when the calling
- * component unmounts, or when the caller's previous dialog is still open.
+ * component unmounts, or when the caller's previous dialog is still open. With `hasTapGuard`, the
+ * double tap that opens the dialog cannot also confirm it.
  */
 export function useConfirm() {
   const showDialog = useContext(ShowDialogContext);

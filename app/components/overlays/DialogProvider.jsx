@@ -8,6 +8,7 @@ import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
 import Button from "../buttons/Button";
+import DoubleTapGuard from "../buttons/DoubleTapGuard";
 import Footer from "../layout/Footer";
 import IconDisc from "../text/IconDisc";
 import Text from "../text/Text";
@@ -16,13 +17,29 @@ import OverlaySosButton from "./OverlaySosButton";
 // iOS cannot present a dialog while the previous one fades out, as after a retry that fails at once.
 const ANIMATION_TYPE = Platform.OS === "ios" ? "none" : "fade";
 
-function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }) {
+function Dialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  hasTapGuard,
+  onAnswer,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const [hasOverflow, scrollProps] = useScrollOverflow();
   // A modal is a separate native root, which does not inherit the app's direction.
   const { DirectionRoot } = useServices().layoutDirection;
+  const confirmButton = (
+    <Button
+      title={confirmLabel}
+      variant={isDestructive ? "danger" : "primary"}
+      onPress={() => onAnswer(true)}
+    />
+  );
   return (
     <Modal
       aria-label={title}
@@ -60,11 +77,7 @@ function Dialog({ icon, title, message, confirmLabel, cancelLabel, isDestructive
               </Text>
             </ScrollView>
             <Footer hasDivider={hasOverflow}>
-              <Button
-                title={confirmLabel}
-                variant={isDestructive ? "danger" : "primary"}
-                onPress={() => onAnswer(true)}
-              />
+              {hasTapGuard ? <DoubleTapGuard>{confirmButton}</DoubleTapGuard> : confirmButton}
               <Button
                 title={cancelLabel ?? t("actions.cancel")}
                 variant="secondary"

@@ -17,16 +17,21 @@ function ReceiptButton({ mutation, orders, dialog, ...buttonProps }) {
   const sendReceipt = useCommand(mutation, { onSuccess: () => playHaptic("success") });
 
   async function confirmReceipt() {
-    const labels = { confirmLabel: t("receipt.confirm"), cancelLabel: t("receipt.notYet") };
+    const isConfirmed = await confirm({
+      ...dialog,
+      confirmLabel: t("receipt.confirm"),
+      cancelLabel: t("receipt.notYet"),
+      hasTapGuard: true,
+    });
     const deliveryIds = orders.map(({ id }) => id);
-    if (await confirm({ ...dialog, ...labels })) await sendReceipt.send({ body: { deliveryIds } });
+    if (isConfirmed) await sendReceipt.send({ body: { deliveryIds } });
   }
 
   return <Button isLoading={sendReceipt.isPending} onPress={confirmReceipt} {...buttonProps} />;
 }
 
-/** Settles the cash that one driver collected for `orders`. */
-export function CashReceiptButton({ orders, ...buttonProps }) {
+/** Settles the cash that `driver` collected for `orders`. */
+export function CashReceiptButton({ driver, orders, ...buttonProps }) {
   const { t } = useTranslation("orders");
   const money = sumMoney(orders.map(getGoodsAmount));
   return (
@@ -36,7 +41,10 @@ export function CashReceiptButton({ orders, ...buttonProps }) {
       title={t("receipt.cash.action", { amount: formatMoney(money, formatNumber) })}
       dialog={{
         icon: "cash",
-        title: t("receipt.cash.title", { amount: formatMoney(money) }),
+        title: t("receipt.cash.title", {
+          amount: formatMoney(money),
+          name: driver.name || t("deletedDriver"),
+        }),
         message: t("receipt.cash.message"),
       }}
       {...buttonProps}

@@ -75,6 +75,7 @@ function HandoverButton({ kind, store, orders, isPrimary }) {
       message: t("debt.confirmMessage", { store: store.name }),
       confirmLabel: t("debt.confirm"),
       cancelLabel: t("debt.notYet"),
+      hasTapGuard: true,
     });
     const deliveryIds = orders.map(({ id }) => id);
     if (isConfirmed) await reportHandover.send({ body: { deliveryIds } });

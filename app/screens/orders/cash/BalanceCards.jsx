@@ -64,41 +64,63 @@ export function CollapsedBalanceCard({ balance, onPress }) {
   );
 }
 
-/**
- * Settles all of a driver's orders. An order's row opens it, where it can be settled alone.
- * @param {{ balance: CashBalance }} props
- */
-export function ExpandedBalanceCard({ balance }) {
+/** An order's row opens it, where it can be settled alone. */
+function OrderRows({ orders }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   return (
+    <Column>
+      <Divider />
+      {orders.map((order) => (
+        <Touchable
+          key={order.id}
+          onPress={() => navigation.navigate("OrderDetail", { deliveryId: order.id })}
+        >
+          <DetailRow
+            label={joinDetails(
+              order.number,
+              isolateText(order.customerName || t("erasedCustomer.name")),
+            )}
+            value={describeGoods(order)}
+          />
+        </Touchable>
+      ))}
+    </Column>
+  );
+}
+
+/**
+ * Settles a driver's orders. A reported handover has its own receipt, which excludes the cash that
+ * the driver still holds.
+ * @param {{ balance: CashBalance }} props
+ */
+export function ExpandedBalanceCard({ balance: { driver, driverPhone, orders } }) {
+  const { t } = useTranslation("orders");
+  const reportedOrders = orders.filter(({ handedOverAt }) => handedOverAt);
+  const mainOrders = reportedOrders.length > 0 ? reportedOrders : orders;
+  const otherOrders = orders.filter((order) => !mainOrders.includes(order));
+  return (
     <Card style={styles.expandedCard}>
       <DriverRow
-        balance={balance}
-        trailing={<CallButton phone={balance.driverPhone} label={t("detail.callDriver")} />}
+        balance={{ driver, orders: mainOrders }}
+        trailing={<CallButton phone={driverPhone} label={t("detail.callDriver")} />}
       />
-      <Column>
-        <Divider />
-        {balance.orders.map((order) => (
-          <Touchable
-            key={order.id}
-            onPress={() => navigation.navigate("OrderDetail", { deliveryId: order.id })}
-          >
-            <DetailRow
-              label={joinDetails(
-                order.number,
-                isolateText(order.customerName || t("erasedCustomer.name")),
-              )}
-              value={describeGoods(order)}
-            />
-          </Touchable>
-        ))}
-      </Column>
-      <CashReceiptButton orders={balance.orders} />
+      <OrderRows orders={mainOrders} />
+      <CashReceiptButton driver={driver} orders={mainOrders} />
+      {otherOrders.length > 0 && (
+        <>
+          <Text role="heading" variant="label" style={styles.heading}>
+            {t("cash.stillHeld")}
+          </Text>
+          <OrderRows orders={otherOrders} />
+          <CashReceiptButton driver={driver} orders={otherOrders} variant="secondary" isCompact />
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   expandedCard: { gap: SPACING.small },
+  heading: { marginTop: SPACING.small },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../../dev/testing/appHarness";
 import {
   buildBalances,
@@ -41,6 +41,40 @@ test("one receipt settles a driver's pounds and dollars", async () => {
   expect(harness.server.getRequests("POST /cash-receipts")[0].body).toEqual({
     deliveryIds: ["delivery-1", "delivery-2"],
   });
+});
+
+test("the confirmation names the amount and the driver", async () => {
+  setUnsettledOrders(buildUnsettledOrder());
+  await openCashTab();
+
+  await tapText("Received 600,000");
+
+  expect(await screen.findByText(/Did you get 600,000 LBP from .Karim Haddad/)).toBeOnTheScreen();
+});
+
+test("a double tap leaves the confirmation open", async () => {
+  setUnsettledOrders(buildUnsettledOrder());
+  await openCashTab();
+  await tapText("Received 600,000");
+
+  fireEvent.press(screen.getByText("Yes, received"));
+
+  expect(screen.getByText("Not yet")).toBeOnTheScreen();
+});
+
+test("the receipt of a handover excludes cash that the driver still holds", async () => {
+  setUnsettledOrders(buildUnsettledOrder({ handedOverAt: new Date().toISOString() }), DOLLAR_ORDER);
+  harness.server.setResponse("POST /cash-receipts", buildBalances());
+  await openCashTab();
+  await tapText("Received 600,000");
+
+  await tapText("Yes, received");
+
+  await waitFor(() =>
+    expect(harness.server.getRequests("POST /cash-receipts")).toMatchObject([
+      { body: { deliveryIds: ["delivery-1"] } },
+    ]),
+  );
 });
 
 test("a driver's handover appears without a refresh", async () => {

@@ -99,7 +99,9 @@ function CancelOrderButton({ order }) {
 function renderNextStep(order) {
   if (isAwaitingCustomer(order)) return <SendLinkButton order={order} />;
   if (order.debt === DebtKind.PACKAGE) return <PackageReceiptButton order={order} />;
-  if (order.debt === DebtKind.CASH) return <CashReceiptButton orders={[order]} />;
+  if (order.debt === DebtKind.CASH) {
+    return <CashReceiptButton driver={order.driver} orders={[order]} />;
+  }
   return order.canSendAgain ? <SendAgainButton order={order} /> : null;
 }
 
