@@ -9,7 +9,13 @@ from dev.factories.drivers import create_online_driver
 from dev.factories.rides import HAMRA
 from dev.factories.stores import create_store
 from tests.helpers.clients import create_app_client, create_client
-from tests.helpers.trips import get_driver_state, post_to_delivery, run_task
+from tests.helpers.trips import (
+    enable_pushes,
+    get_driver_state,
+    list_pushes,
+    post_to_delivery,
+    run_task,
+)
 from zammour.core.storage.database import db
 from zammour.deliveries.tasks import dispatch_deliveries
 from zammour.dispatch.offers import find_open_offer
@@ -61,6 +67,16 @@ def test_offer_has_the_dollar_amount(courier):
     offer = create_app_client(courier).get("/driver/state").json["offer"]
 
     assert offer["collectAmountUsdCents"] == 1250
+
+
+def test_offer_push_has_the_dollar_value_of_the_fee(courier):
+    enable_pushes(courier)
+    order = create_dollar_order(state="searching")
+    order.fee_lbp, order.lbp_per_usd = 140_000, 100_000
+
+    run_task(dispatch_deliveries)
+
+    assert "≈ $1.40" in list_pushes(courier)[0]["body"]
 
 
 def test_driver_who_last_used_the_old_app_gets_no_offer(courier):

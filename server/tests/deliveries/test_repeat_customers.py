@@ -42,6 +42,19 @@ def test_wrong_address_is_not_suggested():
     assert customer["location"] is None
 
 
+@pytest.mark.parametrize(
+    ("reason", "expected_state"),
+    [
+        (FailureReason.CUSTOMER_UNREACHABLE, "awaiting_acceptance"),
+        (FailureReason.WRONG_ADDRESS, "awaiting_location"),
+    ],
+)
+def test_resent_order_keeps_its_address_unless_it_was_wrong(reason, expected_state):
+    order = create_failed_delivery(reason)
+
+    assert post_to_delivery(order, order.owner, "resend").json["state"] == expected_state
+
+
 def test_store_does_not_see_customers_of_another():
     create_delivery(state="delivered")
 

@@ -100,7 +100,8 @@ def resend_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
         order.note,
         order.collect_amount_lbp,
         order.collect_amount_usd_cents,
-        original_order_id=original_order_id,
+        _get_confirmed_location(order),
+        original_order_id,
     )
 
 
@@ -116,6 +117,18 @@ def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
     return lock_row(
         DeliveryOrder, DeliveryOrder.id == delivery_id, DeliveryOrder.owner_id == owner.id
     )
+
+
+def _get_confirmed_location(order: DeliveryOrder) -> dict[str, Any] | None:
+    """Return the drop-off whose fee the customer accepted, unless the courier found it wrong."""
+    if not (order.fee_accepted_at and order.has_reusable_address):
+        return None
+    return {
+        "lat": order.drop_lat,
+        "lng": order.drop_lng,
+        "building_note": order.building_note,
+        "destination_name": order.destination_name,
+    }
 
 
 def _find_open_copy(original_order_id: UUID, owner: User) -> DeliveryOrder | None:

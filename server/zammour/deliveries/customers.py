@@ -8,7 +8,7 @@ from sqlalchemy.orm import defer
 
 from zammour.accounts.models import User
 from zammour.core.storage.database import db
-from zammour.deliveries.models import DeliveryOrder, FailureReason
+from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.queries import build_phone_condition
 
 MAX_CUSTOMERS = 5
@@ -49,5 +49,5 @@ def list_customers(owner: User, phone: str) -> list[Customer]:
 
 
 def _build_customer(order: DeliveryOrder) -> Customer:
-    has_address = order.destination and order.failure_reason != FailureReason.WRONG_ADDRESS
-    return Customer(order.customer_name, order.customer_phone, order if has_address else None)
+    located_order = order if order.has_reusable_address else None
+    return Customer(order.customer_name, order.customer_phone, located_order)

@@ -214,6 +214,10 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
         return Coordinate(self.drop_lat, self.drop_lng)
 
     @property
+    def has_reusable_address(self) -> bool:
+        return self.destination is not None and self.failure_reason != FailureReason.WRONG_ADDRESS
+
+    @property
     def can_send_again(self) -> bool:
         return self.state in RESENDABLE_STATES and self.customer_phone != ""
 
