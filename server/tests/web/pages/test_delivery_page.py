@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from dev.factories.deliveries import create_delivery, create_failed_delivery
@@ -55,6 +57,14 @@ def test_dollar_order_shows_dollar_values_of_fee_and_total(expected_text):
     order.fee_lbp, order.lbp_per_usd = 140_000, 100_000
 
     assert expected_text in get_page(order).text
+
+
+@pytest.mark.parametrize("reason", list(DeliveryCancelReason))
+def test_undelivered_order_says_that_nothing_is_owed(reason):
+    order = create_delivery(state=DeliveryState.CANCELLED)
+    order.cancel_reason = reason
+
+    assert re.search("(nothing|no fee) to pay", get_page(order).text)
 
 
 def test_address_has_its_area():

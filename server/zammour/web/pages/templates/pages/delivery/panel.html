@@ -71,7 +71,7 @@
   {%- elif order.state == "declined" %}
     {{ render_outcome("cancelled-parcel", _("You declined this delivery"), _("There's no fee to pay. If you change your mind, ask the store for a new link.")) }}
   {%- elif order.cancel_reason == "no_driver" %}
-    {{ render_outcome("waiting-parcel", _("No driver was available"), _("We've told the store. If they send your order again, you'll see it here.")) }}
+    {{ render_outcome("waiting-parcel", _("No driver was available"), _("There's nothing to pay. If the store sends your order again, you'll see it here.")) }}
   {%- elif order.cancel_reason == "not_delivered" %}
     {{ render_outcome("returned-parcel", _("We couldn't deliver"), _("There's nothing to pay. Your order goes back to the store, who can arrange another delivery.")) }}
   {%- elif order.state == "cancelled" %}
