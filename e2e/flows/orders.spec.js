@@ -144,6 +144,26 @@ test("a location that the store pastes becomes the drop-off", async ({ api, open
   expect(await owner.get(`/deliveries/${order.id}`)).toMatchObject({ dropLat: lat, dropLng: lng });
 });
 
+for (const [markerName, { lat, lng }] of Object.entries({
+  customer: CUSTOMER_POSITION,
+  courier: COURIER_POSITION,
+})) {
+  test(`the number on a ${markerName}'s marker opens that order`, async ({ api, openApp, t }) => {
+    const owner = await createStoreOwner(api);
+    await createOrder(owner, { state: "awaiting_acceptance", location: { lat: 33.9, lng: 35.5 } });
+    const { number } = await createOrder(owner, {
+      state: "picked_up",
+      courier: await createCourier(api),
+    });
+    const page = await openApp(owner);
+    await tapButton(page, t("orders:map.open"));
+
+    await page.locator(`[data-coordinate="${lat},${lng}"]`).getByText(String(number)).click();
+
+    await expect(findText(page, t("orders:detail.title", { number }))).toBeVisible();
+  });
+}
+
 test("the customer's cancellation reaches the store", async ({ api, openApp, openPage, t }) => {
   const owner = await createStoreOwner(api);
   const order = await createOrder(owner, { state: "searching" });
