@@ -17,6 +17,7 @@ export default function SearchField({ value, onChangeText, style, ...inputProps 
       <Input
         value={value}
         onChangeText={onChangeText}
+        hasWesternDigits
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"

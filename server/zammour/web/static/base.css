@@ -190,6 +190,15 @@ textarea {
   background: var(--color-surface);
 }
 
+/* Keeps a phone number's groups in their typed order, also in Arabic-Indic digits. */
+.input[type="tel"] {
+  unicode-bidi: bidi-override;
+}
+
+.input[type="search"]:not(:placeholder-shown) {
+  unicode-bidi: plaintext;
+}
+
 .input::placeholder {
   color: var(--color-text-secondary);
 }
