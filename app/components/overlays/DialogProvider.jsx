@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SIZES, SPACING } from "../../constants/theme";
 import { ShowDialogContext } from "../../hooks/useConfirm";
@@ -108,6 +108,8 @@ export default function DialogProvider({ children }) {
         }
 
         abortSignal.addEventListener("abort", () => closeDialog(false));
+        // An open keyboard would cover the dialog's buttons.
+        Keyboard.dismiss();
         setDialogs((queue) => [...queue, dialog]);
       }),
     [],

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Fragment } from "react";
+import { Keyboard } from "react-native";
 import { useConfirm } from "../../hooks/useConfirm";
 import { ServicesContext } from "../../hooks/useServices";
 import DialogProvider from "./DialogProvider";
@@ -76,4 +77,12 @@ test("an unmounted caller opens no dialog", async () => {
 
   expect(screen.queryByText(DIALOG.title)).toBeNull();
   expect(caller.answers).toEqual([false]);
+});
+
+test("a dialog dismisses the keyboard", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  await renderCaller().requestDialog();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
