@@ -7,7 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 import { reportError } from "./app/api/errorReports";
-import ToastHost from "./app/components/overlays/ToastHost";
+import ToastProvider from "./app/components/overlays/ToastProvider";
 import ThemeProvider from "./app/components/screen/ThemeProvider";
 import { FONT_FILES } from "./app/constants/fonts";
 import { ServicesContext } from "./app/hooks/useServices";
@@ -56,8 +56,7 @@ export default function App({ services, children }) {
             <StoreProvider store={store}>
               <ThemeProvider>
                 <DirectionRoot>
-                  {status === "failed" ? recoveryScreen : screens}
-                  <ToastHost />
+                  <ToastProvider>{status === "failed" ? recoveryScreen : screens}</ToastProvider>
                 </DirectionRoot>
               </ThemeProvider>
             </StoreProvider>

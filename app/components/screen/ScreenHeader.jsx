@@ -1,9 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 import { RADII, SIZES, SPACING } from "../../constants/theme";
+import { useLayoutHeight } from "../../hooks/useLayoutHeight";
 import { useLiveRegion } from "../../hooks/useLiveRegion";
 import { useServerNow } from "../../hooks/useServerNow";
 import { useTheme } from "../../hooks/useTheme";
@@ -14,6 +16,7 @@ import { formatDayAndTime } from "../../utils/dates";
 import IconButton from "../buttons/IconButton";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
+import { SetHeaderHeightContext } from "../overlays/ToastProvider";
 import UnreadReplyDot from "../status/UnreadReplyDot";
 import Icon from "../text/Icon";
 import Text from "../text/Text";
@@ -73,9 +76,16 @@ export default function ScreenHeader({
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const button = NAVIGATION_BUTTONS[navigationButton];
+  const isFocused = useIsFocused();
+  const setHeaderHeight = useContext(SetHeaderHeightContext);
+  const [height, measureHeader] = useLayoutHeight();
+
+  useEffect(() => {
+    if (isFocused && height > 0) setHeaderHeight(height);
+  }, [isFocused, height, setHeaderHeight]);
 
   return (
-    <View style={[styles.passThrough, { paddingTop: top }]}>
+    <View style={[styles.passThrough, { marginTop: top }]} onLayout={measureHeader}>
       <Row gap="small" style={[styles.passThrough, styles.bar]}>
         {button && (
           <View style={!isFloating && styles.plainButton}>

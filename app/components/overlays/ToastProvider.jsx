@@ -1,5 +1,5 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { createContext, useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -38,24 +38,32 @@ const TOAST_CONFIG = {
 
 const NO_ANIMATION = { type: "timing", duration: 0 };
 
-/** Draws toasts below the header, so that they never cover SOS. */
-export default function ToastHost() {
+/** The focused screen's header reports its height, without the safe area, to this function. */
+export const SetHeaderHeightContext = createContext(() => {});
+
+/** Draws toasts over `children`. They are clipped below the header, also while they slide. */
+export default function ToastProvider({ children }) {
   const { top } = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(SIZES.header);
   const isMotionReduced = useReducedMotion();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={top + SIZES.header}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-    />
+    <SetHeaderHeightContext value={setHeaderHeight}>
+      {children}
+      <View style={[StyleSheet.absoluteFill, styles.viewport, { top: top + headerHeight }]}>
+        <Toast
+          config={TOAST_CONFIG}
+          topOffset={SPACING.small}
+          animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        />
+      </View>
+    </SetHeaderHeightContext>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { overflow: "hidden", pointerEvents: "box-none" },
   card: {
     alignSelf: "stretch",
-    // The offline banner has the same position, and would show below a shorter toast.
-    minHeight: 66,
     marginHorizontal: SPACING.gutter,
     padding: SPACING.medium,
     borderRadius: RADII.card,
