@@ -1,20 +1,26 @@
 import { MIN_MAP_SPAN_DEGREES } from "../constants/map";
 
-// Leaves room for the markers at the edges of the framed area.
-const MARGIN_FACTOR = 1.35;
+// In points: half of a marker's label, and half of a tuk-tuk above the map's credit.
+const HORIZONTAL_MARGIN = 60;
+const VERTICAL_MARGIN = 40;
+// The margins shrink in a frame that would otherwise have less than this for its coordinates.
+const MIN_CONTENT_FRACTION = 0.25;
 
-function calculateRange(values) {
+function calculateRange(values, frameSize, margin) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
+  const contentFraction = Math.max(1 - (2 * margin) / frameSize, MIN_CONTENT_FRACTION);
   return {
     center: (min + max) / 2,
-    span: Math.max((max - min) * MARGIN_FACTOR, MIN_MAP_SPAN_DEGREES),
+    span: Math.max((max - min) / contentFraction, MIN_MAP_SPAN_DEGREES),
   };
 }
 
-/** Returns the map region that contains every coordinate, with a margin. */
-export function calculateRegion(coordinates) {
-  const latRange = calculateRange(coordinates.map(({ lat }) => lat));
-  const lngRange = calculateRange(coordinates.map(({ lng }) => lng));
+/** Returns the region that fits a marker at every coordinate into `width` by `height` points. */
+export function calculateRegion(coordinates, { width, height }) {
+  const latitudes = coordinates.map(({ lat }) => lat);
+  const longitudes = coordinates.map(({ lng }) => lng);
+  const latRange = calculateRange(latitudes, height, VERTICAL_MARGIN);
+  const lngRange = calculateRange(longitudes, width, HORIZONTAL_MARGIN);
   return {
     latitude: latRange.center,
     longitude: lngRange.center,

@@ -7,15 +7,16 @@ import Text from "../text/Text";
 const LABEL_HEIGHT = 26;
 
 /**
- * Centres `children` on `coordinate`, under `label`. Without `children`, the label is centred.
- * `appearanceKey` must change whenever `children` look different.
+ * Centres `children` on `coordinate`, with `label` on its `labelSide`, `above` or `below`. Without
+ * `children`, the label is centred. `appearanceKey` must change with the look of `children`.
  *
  * Android clips a marker to its layout box, so the label is in the flow, and padding of the same
- * height under `children` keeps them at the centre.
+ * height opposite it keeps `children` at the centre.
  */
 export default function LabelledMarker({
   coordinate,
   label,
+  labelSide = "above",
   appearanceKey,
   zIndex,
   onPress,
@@ -27,11 +28,11 @@ export default function LabelledMarker({
   return (
     <Marker
       coordinate={coordinate}
-      appearanceKey={[appearanceKey, label, isDark].join(":")}
+      appearanceKey={[appearanceKey, label, labelSide, isDark].join(":")}
       zIndex={zIndex}
       onPress={onPress}
     >
-      <View aria-hidden style={styles.marker}>
+      <View aria-hidden style={[styles.marker, hasLabel && children && styles[labelSide]]}>
         {hasLabel && (
           <View style={[styles.label, { backgroundColor: colors.surfaceInverse }]}>
             <Text
@@ -45,14 +46,16 @@ export default function LabelledMarker({
             </Text>
           </View>
         )}
-        {children && <View style={hasLabel && styles.labelledSymbol}>{children}</View>}
+        {children}
       </View>
     </Marker>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: "center" },
+  marker: { alignItems: "center", gap: SPACING.tiny },
+  above: { paddingBottom: LABEL_HEIGHT + SPACING.tiny },
+  below: { flexDirection: "column-reverse", paddingTop: LABEL_HEIGHT + SPACING.tiny },
   label: {
     height: LABEL_HEIGHT,
     maxWidth: 220,
@@ -60,5 +63,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: RADII.pill,
   },
-  labelledSymbol: { paddingTop: SPACING.tiny, paddingBottom: SPACING.tiny + LABEL_HEIGHT },
 });

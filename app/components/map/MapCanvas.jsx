@@ -1,9 +1,10 @@
-import { useMemo, useState } from "react";
+import { createContext, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { DEFAULT_MAP_CENTER } from "../../constants/map";
 import { SPACING } from "../../constants/theme";
+import { useLayoutHeight } from "../../hooks/useLayoutHeight";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
 import { selectDriverPosition } from "../../store/core/positionsSlice";
@@ -13,6 +14,14 @@ import IconButton from "../buttons/IconButton";
 
 // Less than the margin of the smallest region, so a driver stays in view between two reframings.
 const REFRAME_DISTANCE_METERS = 50;
+// A street-level scale, until the map reports its own.
+const INITIAL_DEGREES_PER_POINT = 0.00003;
+
+/**
+ * Gives a map's children `degreesPerPoint`, its resting scale in longitude, and `frameHeight`, the
+ * points between its insets. After a pan there is no frame, and `frameHeight` is infinite.
+ */
+export const MapScaleContext = createContext(null);
 
 function arePositionsNear(previousPositions, positions) {
   return (
@@ -57,11 +66,16 @@ export default function MapCanvas({
   const theme = useTheme();
   const { MapView } = useServices().map;
   const [isFollowing, setIsFollowing] = useState(true);
+  const [degreesPerPoint, setDegreesPerPoint] = useState(INITIAL_DEGREES_PER_POINT);
   const driverPositions = useFramedDriverPositions(followedJobs);
+  const { width, height: windowHeight } = useWindowDimensions();
+  const [mapHeight, measureMap] = useLayoutHeight(windowHeight);
+  const frameHeight = Math.max(0, mapHeight - topInset - bottomInset);
 
   const coordinates = [...focus.filter(Boolean), ...driverPositions];
   const { latitude, longitude, latitudeDelta, longitudeDelta } = calculateRegion(
     coordinates.length > 0 ? coordinates : [DEFAULT_MAP_CENTER],
+    { width, height: frameHeight },
   );
   const region = useMemo(
     () => ({ latitude, longitude, latitudeDelta, longitudeDelta }),
@@ -69,7 +83,10 @@ export default function MapCanvas({
   );
 
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.mapLand }]}>
+    <View
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.mapLand }]}
+      onLayout={measureMap}
+    >
       <MapView
         theme={theme}
         region={region}
@@ -81,8 +98,13 @@ export default function MapCanvas({
         onPan={isInteractive ? () => setIsFollowing(false) : undefined}
         onMoveStart={onMoveStart}
         onCenterChange={onCenterChange}
+        onScaleChange={setDegreesPerPoint}
       >
-        {children}
+        <MapScaleContext
+          value={{ degreesPerPoint, frameHeight: isFollowing ? frameHeight : Infinity }}
+        >
+          {children}
+        </MapScaleContext>
       </MapView>
       <View
         style={[StyleSheet.absoluteFill, styles.overlay, { top: topInset, bottom: bottomInset }]}

@@ -32,15 +32,14 @@ const Vehicle = memo(function Vehicle({ color, isFacingWest }) {
 });
 
 /** A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. */
-export default function VehicleMarker({ position, color, label, zIndex = 2, onPress }) {
+export default function VehicleMarker({ position, color, zIndex = 2, ...markerProps }) {
   const isFacingWest = useIsFacingWest(position.heading);
   return (
     <LabelledMarker
       coordinate={position}
-      label={label}
       appearanceKey={`${color}:${isFacingWest}`}
       zIndex={zIndex}
-      onPress={onPress}
+      {...markerProps}
     >
       <Vehicle color={color} isFacingWest={isFacingWest} />
     </LabelledMarker>

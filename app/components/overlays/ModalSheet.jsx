@@ -8,10 +8,13 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "../../constants/theme";
+import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useIsNewlyMounted } from "../../hooks/useIsNewlyMounted";
+import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import { useTheme } from "../../hooks/useTheme";
 import Column from "../layout/Column";
+import Footer from "../layout/Footer";
 import Text from "../text/Text";
 import OverlaySosButton from "./OverlaySosButton";
 import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "./SheetContent";
@@ -62,13 +65,16 @@ function Backdrop(backdropProps) {
 
 /**
  * A sheet above the whole app, shown while it is mounted. The backdrop, a swipe down and
- * Android's back button call `onClose`.
+ * Android's back button call `onClose`. It dismisses the keyboard and does not avoid it, so
+ * `children` must have no text input.
  */
 export default function ModalSheet({ title, subtitle, footer, onClose, children }) {
   const sheetRef = useRef(null);
   const setSheetCount = useContext(SetSheetCountContext);
   const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -91,8 +97,9 @@ export default function ModalSheet({ title, subtitle, footer, onClose, children 
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        maxHeight={height - top - SHEET_HANDLE_HEIGHT - SIZES.header}
-        footer={footer}
+        style={{ maxHeight: height - top - SHEET_HANDLE_HEIGHT - SIZES.header, paddingBottom }}
+        scrollProps={scrollProps}
+        footer={footer && <Footer hasDivider={hasOverflow}>{footer}</Footer>}
       >
         <Column>
           <Text role="heading" variant="heading">

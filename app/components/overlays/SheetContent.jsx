@@ -1,20 +1,12 @@
 import { BottomSheetView } from "@gorhom/bottom-sheet";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { Easing, LinearTransition } from "react-native-reanimated";
+import { Easing } from "react-native-reanimated";
 import { RADII, SHADOWS, SPACING } from "../../constants/theme";
-import { useBottomPadding } from "../../hooks/useBottomPadding";
-import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import { useTheme } from "../../hooks/useTheme";
-import Footer from "../layout/Footer";
 
 export const SHEET_HANDLE_HEIGHT = 24;
 
 const SHEET_TIMING = { duration: 320, easing: Easing.bezier(0.2, 0, 0, 1) };
-// New content is laid out at once, while the sheet's top edge animates to the new height. The
-// footer's offset in the sheet animates with the same timing, to cancel that movement.
-const FOOTER_TRANSITION = LinearTransition.duration(SHEET_TIMING.duration).easing(
-  SHEET_TIMING.easing,
-);
 
 // The library's own handle and background carry English accessibility labels.
 function SheetHandle() {
@@ -43,21 +35,11 @@ export const SHEET_PROPS = {
   accessibilityLabel: null,
 };
 
-/** The inside of a bottom sheet. Beyond `maxHeight`, `children` scroll and `footer` stays. */
-export default function SheetContent({
-  minHeight,
-  maxHeight,
-  footer,
-  onLayout,
-  children,
-  ...viewProps
-}) {
-  const { colors } = useTheme();
-  const paddingBottom = useBottomPadding();
-  const [hasOverflow, scrollProps] = useScrollOverflow();
+/** The inside of a bottom sheet. Beyond its style's `maxHeight`, `children` scroll. */
+export default function SheetContent({ scrollProps, footer, onLayout, children, ...viewProps }) {
   return (
     <BottomSheetView onLayout={onLayout}>
-      <View style={[{ minHeight, maxHeight }, !footer && { paddingBottom }]} {...viewProps}>
+      <View {...viewProps}>
         <ScrollView
           {...scrollProps}
           tabIndex={0}
@@ -67,14 +49,7 @@ export default function SheetContent({
         >
           {children}
         </ScrollView>
-        {footer && (
-          <Animated.View
-            layout={FOOTER_TRANSITION}
-            style={{ paddingBottom, backgroundColor: colors.surface }}
-          >
-            <Footer hasDivider={hasOverflow}>{footer}</Footer>
-          </Animated.View>
-        )}
+        {footer}
       </View>
     </BottomSheetView>
   );

@@ -1,26 +1,38 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SPACING } from "../../constants/theme";
+import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useLayoutHeight } from "../../hooks/useLayoutHeight";
+import { useScrollOverflow } from "../../hooks/useScrollOverflow";
 import { useTheme } from "../../hooks/useTheme";
+import Footer from "../layout/Footer";
 import MapCanvas from "../map/MapCanvas";
 import SheetContent, { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from "../overlays/SheetContent";
 import ScreenHeader from "./ScreenHeader";
 
-// The sheet adds its content's height as a second snap point.
-const COLLAPSED_HEIGHT = 110;
-const SNAP_POINTS = [COLLAPSED_HEIGHT];
-// A pin extends above its coordinate, and would otherwise reach under the header's buttons.
-const PIN_TOP_INSET = 28;
+// The handle and a heading, above the footer.
+const COLLAPSED_HEIGHT = 76;
+// Room for two markers and the route between them.
+const REQUIRED_MAP_HEIGHT = 130;
+// Room for a heading and the ride's PIN, which have priority over the map.
+const REQUIRED_SCROLL_HEIGHT = 190;
+// With less map than this under the header, the camera also uses the gap between its buttons.
+const MIN_FRAME_HEIGHT = 80;
+
+/** `availableHeight` is what the map under the header and the sheet's scroll view share. */
+function calculateMaxScrollHeight(availableHeight, isMapRequired) {
+  if (!isMapRequired || availableHeight < REQUIRED_SCROLL_HEIGHT) return availableHeight;
+  return Math.max(availableHeight - REQUIRED_MAP_HEIGHT, REQUIRED_SCROLL_HEIGHT);
+}
 
 /**
  * A full-size map under a floating header and a bottom sheet that holds `children` and `footer`.
  * `map` holds MapCanvas's props, `mapContent` its markers and routes, and `notice` floats under
- * the header. A collapsed sheet expands when `contentKey` changes. The sheet leaves the header, and
- * at least `minMapFraction` of the window's height, uncovered.
+ * the header. A collapsed sheet expands when `contentKey` changes. The sheet leaves the header and
+ * the notice uncovered, and with `isMapRequired` also REQUIRED_MAP_HEIGHT below them.
  */
 export default function MapScreen({
   header,
@@ -30,7 +42,7 @@ export default function MapScreen({
   footer,
   contentKey,
   isCollapsible = true,
-  minMapFraction = 0,
+  isMapRequired,
   children,
 }) {
   const { colors } = useTheme();
@@ -39,12 +51,20 @@ export default function MapScreen({
   // An offset of -windowHeight gives an unfocused screen no keyboard padding.
   // `enabled={false}` would keep the last padding.
   const keyboardOffset = useIsFocused() ? 0 : -windowHeight;
-  const [screenHeight, measureScreen] = useLayoutHeight();
+  const [screenHeight, measureScreen] = useLayoutHeight(windowHeight);
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [contentHeight, measureContent] = useLayoutHeight();
+  const [footerHeight, measureFooter] = useLayoutHeight();
+  const [hasOverflow, scrollProps] = useScrollOverflow();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : contentHeight + SHEET_HANDLE_HEIGHT;
-  const minMapHeight = Math.max(headerHeight, Math.round(windowHeight * minMapFraction));
+  const paddingBottom = useBottomPadding();
+  const contentPadding = paddingBottom + (footer ? footerHeight : 0);
+  const collapsedHeight = COLLAPSED_HEIGHT + contentPadding;
+  // The sheet adds its content's height as a second snap point.
+  const snapPoints = useMemo(() => [collapsedHeight], [collapsedHeight]);
+  const sheetHeight = isCollapsed ? collapsedHeight : contentHeight + SHEET_HANDLE_HEIGHT;
+  const availableHeight = screenHeight - headerHeight - SHEET_HANDLE_HEIGHT - contentPadding;
+  const maxTopInset = Math.max(0, screenHeight - sheetHeight - MIN_FRAME_HEIGHT);
 
   // An expanded sheet resizes by itself, and `expand()` before the new content is measured would
   // animate it to the previous content's height.
@@ -62,7 +82,7 @@ export default function MapScreen({
       <View style={styles.screen} onLayout={measureScreen}>
         <MapCanvas
           {...map}
-          topInset={headerHeight + PIN_TOP_INSET}
+          topInset={Math.min(headerHeight, maxTopInset)}
           bottomInset={sheetHeight}
           isFullScreen
         >
@@ -77,18 +97,29 @@ export default function MapScreen({
           {...SHEET_PROPS}
           index={1}
           enableHandlePanningGesture={isCollapsible}
-          snapPoints={SNAP_POINTS}
+          snapPoints={snapPoints}
           onChange={(index) => setIsCollapsed(index === 0)}
         >
           <SheetContent
-            maxHeight={(screenHeight || windowHeight) - minMapHeight - SHEET_HANDLE_HEIGHT}
-            minHeight={COLLAPSED_HEIGHT}
-            footer={footer}
+            style={{
+              minHeight: collapsedHeight,
+              maxHeight: calculateMaxScrollHeight(availableHeight, isMapRequired) + contentPadding,
+              paddingBottom: contentPadding,
+            }}
+            scrollProps={scrollProps}
             onLayout={measureContent}
           >
             {children}
           </SheetContent>
         </BottomSheet>
+        {/* Inside the sheet, the footer would move while the sheet's height animates. */}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom, backgroundColor: colors.surface }]}>
+            <Footer hasDivider={hasOverflow || isCollapsed} onLayout={measureFooter}>
+              {footer}
+            </Footer>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -97,6 +128,7 @@ export default function MapScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { pointerEvents: "box-none" },
+  footer: { position: "absolute", start: 0, end: 0, bottom: 0 },
   notice: {
     gap: SPACING.small,
     paddingHorizontal: SPACING.gutter,

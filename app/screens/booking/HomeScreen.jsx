@@ -192,7 +192,10 @@ export default function HomeScreen() {
     <>
       <MapScreen
         header={{ navigationButton: "menu", actions: <PointsBadge /> }}
-        map={{ focus: activeRide ? getMapFocus(activeRide) : nearbyBounds }}
+        map={{
+          focus: activeRide ? getMapFocus(activeRide) : nearbyBounds,
+          followedJobs: activeRide && isFocused ? [activeRide] : [],
+        }}
         mapContent={
           <>
             <DriverMarkers drivers={drivers} />

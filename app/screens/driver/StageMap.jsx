@@ -14,23 +14,14 @@ import { requestLocationPermission, selectOwnPosition } from "../../store/core/l
 import { selectDriverProfile } from "../../store/driver/driverSlice";
 import { selectIsOnDuty, selectLocationProblem } from "../../store/driver/selectors";
 import { selectIsSignalLost, selectOwnHeading } from "../../store/driver/trackingSlice";
+import { calculateBounds } from "../../utils/distance";
 import { getJobEndpoints, getJobPresentation } from "../../utils/jobs";
 import { openSettingsForProblem } from "../../utils/locationPermission";
 import { getTripLeg, trimRoute } from "../../utils/routeProgress";
 import { useBusyAreas } from "./useBusyAreas";
 
-const METERS_PER_DEGREE = 100_000;
-// On a small phone, a delivery's sheet would otherwise cover the route that is being driven.
-const MIN_MAP_FRACTION = 0.36;
-
 function buildPin({ pinKind, label }, coordinate) {
   return { kind: pinKind, label, coordinate };
-}
-
-/** Returns two opposite corners of a box around a busy area, for the camera to fit. */
-function getAreaCorners({ lat, lng, radiusMeters }) {
-  const offset = radiusMeters / METERS_PER_DEGREE;
-  return [-offset, offset].map((degrees) => ({ lat: lat + degrees, lng: lng + degrees }));
 }
 
 /** Returns the map's `pins`, the solid `route` and the dashed `upcomingRoute`. */
@@ -122,7 +113,7 @@ export default function StageMap({ stage, ...screenProps }) {
     position,
     ...pins.map(({ coordinate }) => coordinate),
     ...route,
-    ...nearbyAreas.flatMap(getAreaCorners),
+    ...nearbyAreas.flatMap((area) => calculateBounds(area, area.radiusMeters)),
   ];
 
   return (
@@ -149,7 +140,7 @@ export default function StageMap({ stage, ...screenProps }) {
         </>
       }
       notice={<LocationNotice />}
-      minMapFraction={stage.job && route.length > 0 ? MIN_MAP_FRACTION : 0}
+      isMapRequired={Boolean(stage.job) && route.length > 0}
       {...screenProps}
     />
   );

@@ -26,7 +26,8 @@ function useMapPadding({ topInset, bottomInset, isFullScreen }) {
 /**
  * Fills its parent. The camera frames `region` between the insets whenever one of them changes,
  * unless `isFollowing` is false. `onPan` reports a gesture. Any movement of the camera begins
- * with `onMoveStart`, and ends with `onCenterChange`, which receives the resting centre.
+ * with `onMoveStart`, and ends with `onCenterChange`, which receives the resting centre, and
+ * `onScaleChange`, which receives the degrees of longitude per point.
  */
 export default function MapView({
   theme,
@@ -39,6 +40,7 @@ export default function MapView({
   onPan,
   onMoveStart,
   onCenterChange,
+  onScaleChange,
   children,
 }) {
   const mapRef = useRef(null);
@@ -77,6 +79,11 @@ export default function MapView({
     onMoveStart?.();
   }
 
+  function handleMoveEnd({ latitude, longitude, longitudeDelta }) {
+    onCenterChange?.({ lat: latitude, lng: longitude });
+    if (width > 0) onScaleChange?.(longitudeDelta / width);
+  }
+
   return (
     <NativeMapView
       ref={mapRef}
@@ -99,9 +106,7 @@ export default function MapView({
       onPanDrag={onPan}
       // Until it is ready, iOS reports the start of a movement but not its end.
       onRegionChangeStart={isReady ? handleMoveStart : undefined}
-      onRegionChangeComplete={({ latitude, longitude }) =>
-        onCenterChange?.({ lat: latitude, lng: longitude })
-      }
+      onRegionChangeComplete={handleMoveEnd}
     >
       {/* A restored map draws each line with its first coordinates, so the lines are replaced. */}
       {isReady && <Fragment key={readyCount}>{children}</Fragment>}

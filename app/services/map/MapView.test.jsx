@@ -183,3 +183,12 @@ test("the resting centre is reported as a coordinate", () => {
 
   expect(onCenterChange).toHaveBeenCalledWith({ lat: 33.9, lng: 35.5 });
 });
+
+test("the resting scale is reported in degrees per point", () => {
+  const onScaleChange = jest.fn();
+  renderReadyMap({ onScaleChange });
+
+  emitMapEvent("regionChangeComplete", { ...REGION, longitudeDelta: 0.36 });
+
+  expect(onScaleChange).toHaveBeenCalledWith(0.001);
+});

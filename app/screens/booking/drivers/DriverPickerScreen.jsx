@@ -191,7 +191,7 @@ export default function DriverPickerScreen({ route }) {
       map={{ focus: calculateDriverBounds(pickup, drivers) }}
       mapContent={
         <>
-          <DriverMarkers drivers={drivers} hasNames />
+          <DriverMarkers drivers={drivers} pickup={pickup} hasNames />
           <PinMarker kind="pickup" coordinate={pickup} />
         </>
       }

@@ -1,18 +1,24 @@
-import { calculateBounds, calculateDistanceMeters } from "../../../utils/distance";
+const FRAMED_DRIVER_COUNT = 3;
+// About 150 m.
+const FRAME_STEP_DEGREES = 0.0015;
 
-const FRAMED_DRIVER_COUNT = 2;
-const FRAME_STEP_METERS = 250;
+function calculateExtent(offsets) {
+  const maxOffset = Math.max(0, ...offsets.map(Math.abs));
+  return Math.ceil(maxOffset / FRAME_STEP_DEGREES) * FRAME_STEP_DEGREES;
+}
 
 /**
  * Returns bounds that are centred on `center` and contain the first few `drivers`. They grow in
  * steps, so that the camera does not follow every move of a driver.
  */
 export function calculateDriverBounds(center, drivers = []) {
-  const distances = drivers
-    .slice(0, FRAMED_DRIVER_COUNT)
-    .map((driver) => calculateDistanceMeters(center, driver));
-  const stepCount = Math.ceil(Math.max(1, ...distances) / FRAME_STEP_METERS);
-  return calculateBounds(center, stepCount * FRAME_STEP_METERS);
+  const framedDrivers = drivers.slice(0, FRAMED_DRIVER_COUNT);
+  const latExtent = calculateExtent(framedDrivers.map(({ lat }) => lat - center.lat));
+  const lngExtent = calculateExtent(framedDrivers.map(({ lng }) => lng - center.lng));
+  return [-1, 1].map((sign) => ({
+    lat: center.lat + sign * latExtent,
+    lng: center.lng + sign * lngExtent,
+  }));
 }
 
 export function moveDriverLast(drivers, driverId) {

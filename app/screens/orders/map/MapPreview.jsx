@@ -15,8 +15,7 @@ export default function MapPreview({ orders, onExpand }) {
       <MapCanvas
         focus={getMapFocus(orders)}
         followedJobs={orders}
-        topInset={SPACING.large + SPACING.small}
-        bottomInset={SPACING.small}
+        topInset={SPACING.gap}
         isInteractive={false}
       >
         <OrderMarkers orders={orders} />

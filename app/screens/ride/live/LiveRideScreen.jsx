@@ -49,8 +49,6 @@ const { useQueryState, useQuerySubscription } = api.endpoints.getActiveRide;
 
 const PULSE_DURATION_MS = 1800;
 const DISC_SIZE = 96;
-// The sheet's optional rows would otherwise cover the approaching driver.
-const MIN_MAP_FRACTION = 0.36;
 
 /**
  * Polls `getActiveRide` while the socket is disconnected, the offer is past `offerExpiresAt`, the
@@ -166,7 +164,7 @@ function RideStage({ ride }) {
       notice={<PositionAgeNotice job={ride} />}
       footer={<RideActions ride={ride} />}
       contentKey={getRideStage(ride)}
-      minMapFraction={MIN_MAP_FRACTION}
+      isMapRequired
     >
       <RideStatus ride={ride} />
     </MapScreen>

@@ -9,6 +9,8 @@ import { apiUrl } from "../apiUrl";
 import { MapContext } from "./MapContext";
 
 const MIN_VISIBLE_HEIGHT = 40;
+// MapLibre's world is this many pixels wide at zoom 0.
+const WORLD_WIDTH = 512;
 
 // MapLibre finds its worker beside its own module, so it is loaded from the server unbundled.
 const MAPLIBRE_URL = `${apiUrl}/static/vendor/maplibre/maplibre-gl.mjs`;
@@ -40,6 +42,7 @@ export default function MapView({
   onPan,
   onMoveStart,
   onCenterChange,
+  onScaleChange,
   children,
 }) {
   const { t, i18n } = useTranslation();
@@ -49,7 +52,11 @@ export default function MapView({
 
   const reportPan = useEffectEvent(() => onPan?.());
   const reportMoveStart = useEffectEvent(() => onMoveStart?.());
-  const reportCenter = useEffectEvent(({ lat, lng }) => onCenterChange?.({ lat, lng }));
+  const reportCamera = useEffectEvent((map) => {
+    const { lat, lng } = map.getCenter();
+    onCenterChange?.({ lat, lng });
+    onScaleChange(360 / WORLD_WIDTH / 2 ** map.getZoom());
+  });
 
   const createMap = useEffectEvent((maplibre) => {
     const container = containerRef.current;
@@ -68,7 +75,7 @@ export default function MapView({
     map.on("resize", () => setHeight(container.clientHeight));
     map.on("movestart", ({ originalEvent }) => originalEvent && reportPan());
     map.on("movestart", () => reportMoveStart());
-    map.on("moveend", () => reportCenter(map.getCenter()));
+    map.on("moveend", () => reportCamera(map));
     // Screenshots wait until no map is drawing.
     map.on("render", () => (container.dataset.mapState = "drawing"));
     map.on("idle", () => (container.dataset.mapState = "idle"));
