@@ -30,8 +30,8 @@ import RideHeadline from "./RideHeadline";
 
 /** @import { Ride } from "../../../utils/rides" */
 
-// A pin is drawn above its coordinate, so the map's top edge would clip it without this inset.
-const MAP_TOP_INSET = 36;
+// A label is drawn above its coordinate, so the map's top edge would clip it without this inset.
+const MAP_TOP_INSET = 8;
 
 function getCancellationCause({ cancelReason, cancelledBy, viewerRole }) {
   if (cancelReason === RideCancelReason.DRIVER_SILENT) return "silence";

@@ -1,8 +1,16 @@
 import { waitForIdleMap } from "../support/booking.js";
-import { findButton, findText, waitUntilTappable } from "../support/controls.js";
+import {
+  findButton,
+  findText,
+  openMenuEntry,
+  tapButton,
+  tapDialogButton,
+  waitUntilTappable,
+} from "../support/controls.js";
 import { setOffline } from "../support/device.js";
 import { DISPLAYS, emulateDisplay } from "../support/displays.js";
 import { expect, test } from "../support/fixtures.js";
+import { mockNextResponse } from "../support/responses.js";
 import { advanceRide, createOnlineDriver, createRide, DRIVER_START } from "../support/rides.js";
 
 /** Runs in the page. Adds the position of `element` in each frame to `window.recordedTops`. */
@@ -56,4 +64,22 @@ test("on a small phone, the tuk-tuk stays between stacked notices and the map's 
   const credit = page.locator(".maplibregl-ctrl-bottom-right").last();
   await expect.poll(() => measureGap(ageNotice, vehicle)).toBeGreaterThan(0);
   await expect.poll(() => measureGap(vehicle, credit)).toBeGreaterThan(0);
+});
+
+test("a toast moves below the offline banner", async ({ api, openApp, t }) => {
+  const page = await openApp(await api.createUser());
+  await openMenuEntry(page, t, "settings:title");
+  await tapButton(page, t("settings:deletion.title"));
+  await tapButton(page, t("settings:deletion.action"));
+  await mockNextResponse(page, "**/me", { status: 409, json: { error: { code: "active_ride" } } });
+  await tapDialogButton(page, t("settings:deletion.confirm"));
+  const toast = page.getByRole("alert").filter({ hasText: t("settings:errors.active_ride") });
+  // A toast does not time out while it is pressed.
+  await toast.hover();
+  await page.mouse.down();
+
+  await setOffline(page, true);
+
+  const banner = page.getByRole("alert").filter({ hasText: t("offline.title") });
+  await expect.poll(() => measureGap(banner, toast)).toBeGreaterThan(0);
 });
