@@ -5,7 +5,7 @@ from dev.factories.drivers import create_driver
 from dev.factories.rides import HAMRA, create_held_award, create_ride
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
-from tests.helpers.trips import post_as_driver
+from tests.helpers.trips import drive_route, move_south, post_as_driver
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError
 from zammour.core.runtime.config import get_settings
@@ -15,11 +15,17 @@ from zammour.rides.point_holds import resolve_hold
 
 # The fare is 3,770,000 LBP, which earns 85 points. At 90 km/h, 93 km take 62 minutes.
 TRIPOLI_TRIP = Route(93_000, 9_000, [HAMRA, Coordinate(34.4367, 35.8497)], is_approximate=False)
+SOUTHWARD_TRIP = Route(1_000, 100, [HAMRA, move_south(1_000)], is_approximate=False)
 
 
 @pytest.fixture(autouse=True)
 def use_production_limit(monkeypatch):
     monkeypatch.setattr(get_settings(), "implausible_ride_points_limit", 100)
+
+
+@pytest.fixture
+def exhausted_limit(monkeypatch):
+    monkeypatch.setattr(get_settings(), "implausible_ride_points_limit", 0)
 
 
 def complete_ride(rider, driver, minutes=0):
@@ -28,6 +34,14 @@ def complete_ride(rider, driver, minutes=0):
     advance_clock(minutes=minutes)
     snapshot = post_as_driver(ride, "complete").json
     return snapshot["pointsEarned"], snapshot["pointsOnHold"]
+
+
+def complete_traced_ride(rider, driver, meters):
+    """Return the points that the receipt shows as on hold."""
+    ride = create_ride(state="in_progress", rider=rider, driver=driver, trip=SOUTHWARD_TRIP)
+    drive_route(ride, 0, meters)
+    post_as_driver(ride, "dropoff")
+    return post_as_driver(ride, "complete").json["pointsOnHold"]
 
 
 def fetch_points_on_hold(user):
@@ -49,6 +63,32 @@ def test_limit_applies_only_above_90_kmh(minutes, expected_receipt):
     complete_ride(create_user(), driver)
 
     assert complete_ride(create_user(), driver, minutes) == expected_receipt
+
+
+@pytest.mark.usefixtures("exhausted_limit")
+@pytest.mark.parametrize(("meters", "expected_held_points"), [(100, 12), (200, 0)])
+def test_limit_applies_under_200_meters(meters, expected_held_points):
+    assert complete_traced_ride(create_user(), create_driver(), meters) == expected_held_points
+
+
+@pytest.mark.usefixtures("exhausted_limit")
+@pytest.mark.parametrize(("interval_hours", "expected_held_points"), [(5, 12), (7, 0)])
+def test_limit_applies_to_fifth_traced_ride_of_pair_in_a_day(interval_hours, expected_held_points):
+    rider, driver = create_user(), create_driver()
+    for _ in range(4):
+        complete_traced_ride(rider, driver, 500)
+        advance_clock(hours=interval_hours)
+
+    assert complete_traced_ride(rider, driver, 500) == expected_held_points
+
+
+@pytest.mark.usefixtures("exhausted_limit")
+def test_limit_applies_to_fifth_untraced_ride_of_pair():
+    rider, driver = create_user(), create_driver()
+
+    receipts = [complete_ride(rider, driver, minutes=600) for _ in range(5)]
+
+    assert receipts == [*[(85, 0)] * 4, (0, 85)]
 
 
 def test_limit_is_per_driver():

@@ -5,19 +5,34 @@ from uuid import UUID
 
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
-from zammour.core.storage.transactions import get_row, insert_row, lock_row
+from zammour.core.storage.transactions import count_rows, get_row, insert_row, lock_row
 from zammour.points.models import AwardState, ImplausibleAward, PointsReason
 from zammour.points.service import append_entry, prepare_ride_awards, sum_implausible_points
 from zammour.pricing.fixes import get_gps_limits
-from zammour.rides.models import Ride
+from zammour.rides.models import DistanceSource, Ride
 from zammour.rides.notifications import publish_ride
 
 LIMIT_PERIOD = timedelta(days=30)
+MIN_PLAUSIBLE_METERS = 200
+# One rider and one driver plausibly share this many rides in the period of their distance source.
+MAX_REPEAT_COUNT = 4
+REPEAT_PERIODS = {DistanceSource.GPS: timedelta(days=1), DistanceSource.ESTIMATE: LIMIT_PERIOD}
 
 
 def is_implausible(ride: Ride) -> bool:
-    """Return whether the billed distance needs more than MAX_PLAUSIBLE_SPEED_KMH."""
-    return ride.distance_meters > ride.trip_seconds * get_gps_limits().max_meters_per_second
+    """Return whether the completed `ride` is too short, too fast, or repeated too often."""
+    max_meters = ride.trip_seconds * get_gps_limits().max_meters_per_second
+    if not MIN_PLAUSIBLE_METERS <= ride.distance_meters <= max_meters:
+        return True
+    assert ride.distance_source, f"Ride {ride.id} in state {ride.state} has no final fare"
+    repeat_count = count_rows(
+        Ride,
+        Ride.rider_id == ride.rider_id,
+        Ride.driver_id == ride.driver_id,
+        Ride.distance_source == ride.distance_source,
+        Ride.ended_at > get_now() - REPEAT_PERIODS[ride.distance_source],
+    )
+    return repeat_count > MAX_REPEAT_COUNT
 
 
 def award_or_hold_points(ride: Ride) -> None:
