@@ -1,8 +1,9 @@
 import { DESTINATION_SEARCH, searchPlace } from "../support/booking.js";
-import { findButton, findText, tapButton } from "../support/controls.js";
+import { findButton, findText, tapButton, tapDialogButton } from "../support/controls.js";
 import { readHandoff, setOffline } from "../support/device.js";
 import { arriveAtDestination, completeJob } from "../support/driver.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+import { openSos } from "../support/help.js";
 import { findAmount, findRiderHeading, openRideOnBothPhones } from "../support/trip.js";
 
 async function openNewEstimate(riderPage, t) {
@@ -55,6 +56,31 @@ describeEachLanguage(() => {
     await expect(findRiderHeading(riderPage, t, "completed")).toBeVisible();
     await expect(findAmount(riderPage, estFareLbp)).toBeVisible();
     await expect(findText(riderPage, DESTINATION_SEARCH.name).first()).toBeVisible();
+  });
+
+  test("an offline driver ends with the fare of a rider who left", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { riderPage, driverPage } = await openRideOnBothPhones(
+      { api, openApp, t },
+      "in_progress",
+    );
+    await setOffline(driverPage, true);
+    await tapButton(await openSos(riderPage, t), t("help:leaveRide.action"));
+    await tapDialogButton(riderPage, t("help:leaveRide.confirm"));
+    await expect(findAmount(riderPage, 100_000)).toBeVisible();
+
+    await arriveAtDestination(driverPage, t);
+    await captureWithText(driverPage, "driver-ride-estimate-due", "driver:job.collectEstimate");
+    await completeJob(driverPage, t);
+    await setOffline(driverPage, false);
+
+    await captureWithText(driverPage, "driver-fare-corrected", "driver:completion.correctedTitle", {
+      amount: t("units.amount", { amount: "100,000" }),
+    });
   });
 
   test("a change that an offline driver misses leaves both with the first estimate", async ({

@@ -15,6 +15,10 @@ import { findRiderHeading, openRideOnBothPhones, sendMessage } from "../support/
 
 const NOTES = { en: "Blue gate, behind the bakery", ar: "البوابة الزرقاء، خلف الفرن" };
 const DISTANT_SEARCH = { query: "jbeil", name: /Jbeil|Byblos|جبيل/ };
+const PHARMACY_SEARCHES = {
+  en: { query: "nearest chemist", name: "Pharmacy" },
+  ar: { query: "أقرب فرمشية", name: "صيدلية" },
+};
 
 describeEachLanguage(() => {
   test("a long ride for someone else reaches the second nearest driver", async ({
@@ -90,6 +94,30 @@ describeEachLanguage(() => {
     await expect(findText(driverPage, NOTES[language])).toBeVisible();
   });
 
+  test("a request for the nearest driver goes on with the app closed", async ({
+    api,
+    openApp,
+    language,
+    t,
+  }) => {
+    const rider = await api.createUser();
+    const riderPage = await openApp(rider, { position: PICKUP });
+    await planRide(riderPage, t, PHARMACY_SEARCHES[language]);
+    const { page: driverPage } = await openOnlineDriverApp({ api, openApp, t });
+    await createOnlineDriver(api, PICKUP, { name: "Ali Saad" });
+    await tapButton(riderPage, t("booking:estimate.submit"));
+    await tapButton(riderPage, t("booking:drivers.requestNearest"));
+    await findRiderHeading(riderPage, t, "searching", "Ali").waitFor();
+
+    await riderPage.goto("about:blank");
+    await api.advanceClock(30);
+    await api.runPeriodicTasks();
+    await acceptOffer(driverPage, t);
+    await riderPage.goBack();
+
+    await expect(findRiderHeading(riderPage, t, "accepted")).toBeVisible();
+  });
+
   test("cancelling a request for the nearest driver ends the search", async ({
     api,
     openApp,
@@ -113,6 +141,20 @@ describeEachLanguage(() => {
     const riderNotice = t("ride:outcomes.withdrawn", { name: "Karim" });
     await expect(findText(riderPage, riderNotice)).toBeVisible();
     expect((await nextDriver.get("/driver/state")).offer).toBeNull();
+  });
+
+  test("a rider's cancellation records its reason", async ({ api, openApp, t }) => {
+    const { rider, ride, riderPage, driverPage } = await openRideOnBothPhones(
+      { api, openApp, t },
+      "accepted",
+    );
+    await tapButton(riderPage, t("actions.cancel"));
+
+    await riderPage.getByRole("radio", { name: t("ride:cancel.reasons.long_wait") }).click();
+    await tapDialogButton(riderPage, t("ride:cancel.confirm"));
+
+    await expect(findText(driverPage, t("driver:cancellation.byRider"))).toBeVisible();
+    expect((await rider.get(`/rides/${ride.id}`)).cancelReason).toBe("long_wait");
   });
 
   test("a message's preview reaches a driver on another screen", async ({

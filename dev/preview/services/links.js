@@ -24,9 +24,14 @@ export function openDirections({ lat, lng }) {
   return recordHandoff("maps", `${lat},${lng}`);
 }
 
-/** A browser tab receives no `geo:` URIs. */
-export function subscribeToGeoUris() {
-  return () => {};
+/** A fragment such as `#geo:33.8938,35.5018` stands for a location tapped in another app. */
+export function subscribeToGeoUris(listener) {
+  return subscribeToUrls((url) => {
+    const [pageUrl, uri] = url.split("#");
+    if (!uri?.startsWith("geo:")) return;
+    window.history.replaceState(null, "", pageUrl);
+    listener(uri);
+  });
 }
 
 export function openUrl(url) {
