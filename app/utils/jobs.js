@@ -183,3 +183,12 @@ export function buildJobReference(job) {
 export function calculateCashDue(job) {
   return { ...getGoodsAmount(job), amountLbp: calculateCashDueLbp(job) };
 }
+
+/**
+ * Tells whether `job` is a ride whose final fare this phone has not received.
+ *
+ * @param {Job} job
+ */
+export function isCashDueEstimated(job) {
+  return job.finalFareLbp === null;
+}

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { useGetDriverStateQuery, useGetTodayEarningsQuery } from "../../api/generated/endpoints";
+import IconButton from "../../components/buttons/IconButton";
 import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
@@ -15,8 +16,14 @@ import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { useConfig } from "../../hooks/useConfig";
 import { useServerNow } from "../../hooks/useServerNow";
-import { selectDriverProfile, selectPendingCompletion } from "../../store/driver/driverSlice";
+import {
+  fareCorrectionSeen,
+  selectDriverProfile,
+  selectFareCorrection,
+  selectPendingCompletion,
+} from "../../store/driver/driverSlice";
 import { formatDay, isSameDay } from "../../utils/dates";
+import { formatCurrency, formatFare } from "../../utils/format";
 import { joinDetails } from "../../utils/text";
 import EligibilityNotice from "../application/documents/EligibilityNotice";
 import PhotoConsentRow from "./PhotoConsentRow";
@@ -62,6 +69,28 @@ function EarningsCard({ earnings, onOutdated }) {
   );
 }
 
+function FareCorrectionNotice() {
+  const { t } = useTranslation("driver");
+  const dispatch = useDispatch();
+  const correction = useSelector(selectFareCorrection);
+  if (!correction) return null;
+  const { finalFareLbp, shownFareLbp, lbpPerUsd } = correction;
+  return (
+    <Banner
+      icon="cash"
+      title={t("completion.correctedTitle", { amount: formatFare(finalFareLbp, lbpPerUsd) })}
+      message={t("completion.correctedMessage", { amount: formatCurrency(shownFareLbp) })}
+      action={
+        <IconButton
+          icon="close"
+          aria-label={t("common:actions.close")}
+          onPress={() => dispatch(fareCorrectionSeen())}
+        />
+      }
+    />
+  );
+}
+
 export function IdlePanel() {
   const { t } = useTranslation("driver");
   const profile = useSelector(selectDriverProfile);
@@ -85,6 +114,7 @@ export function IdlePanel() {
       ) : (
         <StatusControl />
       )}
+      <FareCorrectionNotice />
       <EligibilityNotice />
       <PhotoConsentRow isPrompt />
       <QueryContent

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { tapText } from "../../../dev/testing/controls";
 import { buildDriverState, DRIVER_USER } from "../../../dev/testing/driverFactories";
@@ -69,4 +69,36 @@ test("a ride that the rider left cannot be continued", async () => {
 
   expect(await screen.findByText("The rider has left the ride")).toBeOnTheScreen();
   expect(screen.queryByText("Continue the trip")).toBeNull();
+});
+
+describe("an offline driver whose rider has left", () => {
+  beforeEach(async () => {
+    const completedRide = buildDriverRide("completed", { finalFareLbp: 100_000 });
+    harness.server.setResponse("POST /rides/ride-1/complete", completedRide);
+    await startWithRide("in_progress", NEAR_DESTINATION);
+    await screen.findByText("Arrived");
+    await harness.setOnline(false);
+    harness.server.setResponse("GET /driver/state", buildDriverState());
+    await tapText("Arrived");
+  });
+
+  test("sees the amount labelled as an estimate", async () => {
+    expect(await screen.findByText("Collect in cash (estimate)")).toBeOnTheScreen();
+  });
+
+  test("is not told that the estimate was collected", async () => {
+    await tapText("Complete, cash collected");
+
+    expect(await screen.findByText("Ride completed.")).toBeOnTheScreen();
+  });
+
+  test("sees the final fare from reconnection until closing its notice", async () => {
+    await tapText("Complete, cash collected");
+    await harness.setOnline(true);
+    const notice = await screen.findByText(/final fare: 100,000/);
+
+    fireEvent.press(screen.getByLabelText("Close"));
+
+    expect(notice).not.toBeOnTheScreen();
+  });
 });

@@ -33,7 +33,7 @@ async function startOffDuty(permissionOverrides) {
 async function arriveAtDestination() {
   await tapText("Arrived");
   await tapText("Yes, I've arrived");
-  await screen.findByText("Collect in cash");
+  await screen.findByText(/^Collect in cash/);
 }
 
 async function completeJobOffline() {
@@ -192,7 +192,7 @@ describe("after a drop-off request times out", () => {
   });
 
   test("the estimate is not stated as the amount to collect", () => {
-    expect(screen.queryByText("Collect in cash")).toBeNull();
+    expect(screen.queryByText(/^Collect in cash/)).toBeNull();
   });
 
   test("the completion states no collected amount", async () => {

@@ -7,7 +7,8 @@ import { selectIsForeground } from "../core/connectionSlice";
 import { notifyInBackground } from "../core/localNotifications";
 import { sendMutation } from "../requests";
 import { selectRide } from "../rides/ridesSlice";
-import { selectCurrentJob } from "./selectors";
+import { tripResumed } from "./driverSlice";
+import { selectCurrentJob, selectIsDropoffUnconfirmed } from "./selectors";
 
 function alertDriver(ride, { dispatch, getState }) {
   const body = i18n.t("ride:destinationChange.alert", {
@@ -30,7 +31,11 @@ export function handleDestinationChange(_action, listenerApi) {
   if (!ride?.destinationChangeCount) return;
   const { id: rideId, destinationChangeCount, acknowledgedChangeCount } = ride;
   const previousCount = selectRide(getOriginalState(), rideId)?.destinationChangeCount ?? 0;
-  if (destinationChangeCount > previousCount) alertDriver(ride, listenerApi);
+  if (destinationChangeCount > previousCount) {
+    alertDriver(ride, listenerApi);
+    // After an offline Arrived, the driver would collect the new estimate without driving there.
+    if (!selectIsDropoffUnconfirmed(getState())) dispatch(tripResumed());
+  }
   if (destinationChangeCount > acknowledgedChangeCount) {
     const body = { destinationChangeCount };
     dispatch(sendMutation(api.endpoints.acknowledgeDestination, { rideId, body }));

@@ -4,6 +4,7 @@ import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness
 import { buildDriverRide } from "../../../dev/testing/rideFactories";
 import { socketStatusChanged } from "../../api/actions";
 import { receiveRide } from "../rides/ridesApi";
+import { destinationReached, selectArrivedJobId } from "./driverSlice";
 
 const ACKNOWLEDGE_ROUTE = "POST /rides/ride-1/destination/acknowledge";
 const CHANGED_RIDE = buildDriverRide("in_progress", { version: 5, destinationChangeCount: 1 });
@@ -24,6 +25,14 @@ test("a received change is acknowledged", async () => {
       destinationChangeCount: 1,
     }),
   );
+});
+
+test("a change that follows an offline arrival resumes the trip", async () => {
+  harness.dispatch(destinationReached(CHANGED_RIDE.id));
+
+  harness.dispatch(receiveRide(CHANGED_RIDE));
+
+  await waitFor(() => expect(harness.select(selectArrivedJobId)).toBeNull());
 });
 
 test("a driver in the background is notified of a change", async () => {

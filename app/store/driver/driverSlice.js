@@ -12,6 +12,7 @@ import { offerClosed } from "./offersSlice";
  * - `arrivedJobId`: the job whose destination the driver has reported reaching.
  * - `sentDropoffRideId`: the last ride for which dropOffRider was sent.
  * - `pendingCompletion`: the `{ type, id, cashDueLbp }` of a completion that awaits its response.
+ * - `fareCorrection`: the last ride's final fare, if this phone had shown another amount.
  * - `cancelledJob`, `undeliveredOrder`: ended jobs whose notice the driver has not closed.
  * - `unsentReminders`: the `{ cash, packageIds }` that release 1.1.0 stored, until they are sent.
  */
@@ -23,6 +24,7 @@ export const driverSlice = createSlice({
     arrivedJobId: null,
     sentDropoffRideId: null,
     pendingCompletion: null,
+    fareCorrection: null,
     cancelledJob: null,
     undeliveredOrder: null,
     unsentReminders: null,
@@ -55,10 +57,18 @@ export const driverSlice = createSlice({
         cashDueLbp: calculateCashDueLbp(job),
         completedAt,
         destinationChangeCount: job.destinationChangeCount,
+        droppedOffAt: job.droppedOffAt,
       };
+      state.fareCorrection = null;
     },
     completionSettled(state, { payload: jobId }) {
       if (state.pendingCompletion?.id === jobId) state.pendingCompletion = null;
+    },
+    fareCorrected(state, { payload: { finalFareLbp, shownFareLbp, lbpPerUsd } }) {
+      state.fareCorrection = { finalFareLbp, shownFareLbp, lbpPerUsd };
+    },
+    fareCorrectionSeen(state) {
+      state.fareCorrection = null;
     },
     /** The rider, the store or a reviewer cancelled the job. */
     jobCancelled(state, { payload: job }) {
@@ -90,6 +100,7 @@ export const driverSlice = createSlice({
     selectArrivedJobId: (driver) => driver.arrivedJobId,
     selectSentDropoffRideId: (driver) => driver.sentDropoffRideId,
     selectPendingCompletion: (driver) => driver.pendingCompletion,
+    selectFareCorrection: (driver) => driver.fareCorrection,
     selectCancelledJob: (driver) => driver.cancelledJob,
     selectUndeliveredOrder: (driver) => driver.undeliveredOrder,
     selectUnsentReminders: (driver) => driver.unsentReminders,
@@ -105,6 +116,8 @@ export const {
   tripResumed,
   completionStored,
   completionSettled,
+  fareCorrected,
+  fareCorrectionSeen,
   jobCancelled,
   cancellationSeen,
   deliveryFailed,
@@ -117,6 +130,7 @@ export const {
   selectArrivedJobId,
   selectSentDropoffRideId,
   selectPendingCompletion,
+  selectFareCorrection,
   selectCancelledJob,
   selectUndeliveredOrder,
   selectUnsentReminders,

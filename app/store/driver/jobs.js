@@ -4,14 +4,8 @@ import { OfferState, Role, UnassignmentReason } from "../../api/generated/enums"
 import { i18n } from "../../locales/i18n";
 import { playHaptic } from "../../services/haptics";
 import { isRetryableError } from "../../utils/errors";
-import { formatFare } from "../../utils/format";
-import {
-  calculateCashDueLbp,
-  describeCancellation,
-  getJobCommand,
-  isJobCancelled,
-} from "../../utils/jobs";
-import { showErrorToast, showToast } from "../../utils/toast";
+import { describeCancellation, getJobCommand, isJobCancelled } from "../../utils/jobs";
+import { showErrorToast } from "../../utils/toast";
 import { selectHasQueuedMessages } from "../chat/chatSlice";
 import { getServerTimeMs } from "../core/clockSlice";
 import { notifyInBackground } from "../core/localNotifications";
@@ -24,6 +18,7 @@ import {
   completionSettled,
   completionStored,
   deliveryFailed,
+  fareCorrected,
   jobCancelled,
   jobStarted,
   selectPendingCompletion,
@@ -96,14 +91,6 @@ export function completeJob(job) {
   };
 }
 
-function reportChangedAmount(completion, job) {
-  // The amounts differ when the server fixed the fare at a drop-off whose response was lost.
-  const cashDueLbp = calculateCashDueLbp({ ...job, type: completion.type });
-  if (cashDueLbp === completion.cashDueLbp) return;
-  const amount = formatFare(cashDueLbp, job.lbpPerUsd);
-  showToast("info", i18n.t("driver:completion.fareDiffers", { amount }));
-}
-
 /** Sends the completion that is stored on the phone until the server accepts or rejects it. */
 export async function sendPendingCompletion({ dispatch, getState, condition, extra }) {
   while (selectPendingCompletion(getState())) {
@@ -114,8 +101,8 @@ export async function sendPendingCompletion({ dispatch, getState, condition, ext
       continue;
     }
     const { endpointName, args } = getJobCommand(completion, "complete");
-    const { completedAt, destinationChangeCount } = completion;
-    const body = { completedAt, destinationChangeCount };
+    const { completedAt, destinationChangeCount, droppedOffAt, cashDueLbp } = completion;
+    const body = { completedAt, destinationChangeCount, droppedOffAt };
     await extra.flushStorage();
     const { data: job, error } = await dispatch(
       sendMutation(api.endpoints[endpointName], { ...args, body }),
@@ -125,7 +112,11 @@ export async function sendPendingCompletion({ dispatch, getState, condition, ext
       continue;
     }
     dispatch(completionSettled(completion.id));
-    if (error) showErrorToast(error);
-    else reportChangedAmount(completion, job);
+    if (error) {
+      showErrorToast(error);
+    } else if (job.finalFareLbp && job.finalFareLbp !== cashDueLbp) {
+      // The rider left while this phone was offline, or the response to a drop-off was lost.
+      dispatch(fareCorrected({ ...job, shownFareLbp: cashDueLbp }));
+    }
   }
 }

@@ -93,6 +93,16 @@ def test_dropoff_after_resume_bills_whole_trip(ride):
     assert post_as_driver(ride, "dropoff").json["finalFareLbp"] == EST_FARE_LBP
 
 
+def test_completion_after_unanswered_resume_bills_fare_on_driver_phone(ride):
+    drive_route(ride, 0, 2_000)
+    snapshot = post_as_driver(ride, "dropoff").json
+    post_as_driver(ride, "resume")
+
+    post_as_driver(ride, "complete", droppedOffAt=snapshot["droppedOffAt"])
+
+    assert ride.final_fare_lbp == snapshot["finalFareLbp"] == 130_000
+
+
 def test_repeated_resume_returns_same_snapshot(ride):
     post_as_driver(ride, "dropoff")
 

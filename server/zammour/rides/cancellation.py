@@ -10,7 +10,10 @@ from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.models import OfferState
 from zammour.rides.billing import set_partial_fare
-from zammour.rides.destination_changes import discard_unacknowledged_changes
+from zammour.rides.destination_changes import (
+    discard_unacknowledged_changes,
+    restore_acknowledged_quote,
+)
 from zammour.rides.driver_requests import continue_search, expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
 from zammour.rides.ending import end_ride
@@ -85,6 +88,8 @@ def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
         require_job_state(ride, RideState.IN_PROGRESS)
         complete_locked_ride(ride, get_now())
     else:
+        if ride.final_fare_lbp is None:
+            restore_acknowledged_quote(ride)  # A completion stored on the phone can still bill it.
         cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
     return ride
 

@@ -92,6 +92,7 @@ def complete_ride(
     driver: User,
     completed_at: datetime | None = None,
     destination_change_count: int | None = None,
+    dropped_off_at: datetime | None = None,
 ) -> Ride:
     """Record the driver's completion, also of a ride that ended while the phone was offline."""
     ride = lock_ride_as(RideActor.DRIVER, ride_id, driver)
@@ -106,6 +107,11 @@ def complete_ride(
             ride.acknowledged_change_count = min(
                 destination_change_count, ride.destination_change_count
             )
+        if dropped_off_at and ride.final_fare_lbp is None:
+            # The response to resume_ride was lost, so the phone collected the drop-off's fare.
+            ride.dropped_off_at = clamp_completion_time(dropped_off_at, ride.started_at)
+            restore_acknowledged_quote(ride)
+            set_final_fare(ride, measure_ride_distance(ride, ride.dropped_off_at))
         complete_locked_ride(ride, completed_at)
     elif ride.ended_at and completed_at < ride.ended_at:
         ride.ended_at = completed_at  # It decides which day's earnings include the ride.

@@ -71,6 +71,7 @@ class DestinationAcknowledgementSchema(Schema):
 
 class RideCompletionSchema(JobCompletionSchema):
     destination_change_count = fields.Integer(validate=validate.Range(min=0))
+    dropped_off_at = fields.AwareDateTime(allow_none=True)
 
 
 class CallPermissionSchema(Schema):

@@ -5,7 +5,7 @@ import Divider from "../../../components/layout/Divider";
 import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import MoneyFigure from "../../../components/text/MoneyFigure";
 import Text from "../../../components/text/Text";
-import { calculateCashDue } from "../../../utils/jobs";
+import { calculateCashDue, isCashDueEstimated } from "../../../utils/jobs";
 
 /** The amount to collect. `children` are the lines of its breakdown. */
 export default function CashDueCard({ job, details, children }) {
@@ -15,7 +15,7 @@ export default function CashDueCard({ job, details, children }) {
     <Card variant="panel">
       <Column accessible align="center">
         <Text role="heading" variant="label">
-          {t("job.collectCash")}
+          {t(isCashDueEstimated(job) ? "job.collectEstimate" : "job.collectCash")}
         </Text>
         <MoneyFigure money={cashDue} variant="display" isCentered />
         <DollarEquivalent {...cashDue} lbpPerUsd={job.lbpPerUsd} />

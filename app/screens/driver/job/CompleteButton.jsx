@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import Button from "../../../components/buttons/Button";
 import { playHaptic } from "../../../services/haptics";
 import { completeJob } from "../../../store/driver/jobs";
-import { selectIsDropoffUnconfirmed } from "../../../store/driver/selectors";
 import { formatDollarEquivalent } from "../../../utils/format";
-import { calculateCashDue } from "../../../utils/jobs";
+import { calculateCashDue, isCashDueEstimated } from "../../../utils/jobs";
 import { formatMoney } from "../../../utils/money";
 import { appendNote } from "../../../utils/text";
 import { showToast } from "../../../utils/toast";
@@ -14,7 +13,6 @@ import { showToast } from "../../../utils/toast";
 export default function CompleteButton({ job, isDisabled }) {
   const { t } = useTranslation("driver");
   const dispatch = useDispatch();
-  const isAmountUnknown = useSelector(selectIsDropoffUnconfirmed);
 
   function confirmPayment() {
     const cashDue = calculateCashDue(job);
@@ -26,7 +24,7 @@ export default function CompleteButton({ job, isDisabled }) {
     playHaptic("success");
     showToast(
       "success",
-      t(isAmountUnknown ? "completion.done" : "completion.collected", { amount }),
+      t(isCashDueEstimated(job) ? "completion.done" : "completion.collected", { amount }),
     );
   }
 
