@@ -7,10 +7,15 @@ from dev.factories.rides import ACHRAFIEH, HAMRA
 from dev.factories.stores import create_store
 from dev.settings import DevSettings
 from tests.helpers.clients import create_client, get_error
-from tests.helpers.trips import post_to_link, request_ride
+from tests.helpers.clock import advance_clock
+from tests.helpers.trips import post_to_link, request_ride, run_task
 from zammour.business_settings.service import get_business_settings, save_business_settings
 from zammour.core.runtime.config import Settings, get_settings
 from zammour.core.storage.database import db
+from zammour.core.storage.redis_client import get_redis
+from zammour.core.storage.transactions import count_rows
+from zammour.privacy.tasks import delete_expired_rows
+from zammour.rides.quote_models import QuotedTariff
 
 PAUSE_MESSAGE = {"en": "Back after the storm.", "ar": "نعود بعد العاصفة."}
 
@@ -71,14 +76,47 @@ def test_booking_below_shown_fare_gets_lower_fare():
     assert ride["estFareLbp"] == shown_fare["estFareLbp"] - 10_000
 
 
-def test_client_without_shown_fare_keeps_its_last_quote():
+def test_client_without_shown_fare_keeps_its_last_quote_after_redis_restart():
     rider = create_user()
     shown_fare = fetch_shown_fare(rider)
     save_business_settings(base_fare_lbp=90_000)
+    get_redis().flushall()
 
     ride = request_ride(rider, create_online_driver(HAMRA)).json
 
     assert ride["estFareLbp"] == shown_fare["estFareLbp"]
+
+
+def test_repeated_quote_replaces_earlier_tariff():
+    rider = create_user()
+    fetch_shown_fare(rider)
+    save_business_settings(base_fare_lbp=90_000)
+    shown_fare = fetch_shown_fare(rider)
+
+    ride = request_ride(rider, create_online_driver(HAMRA)).json
+
+    assert ride["estFareLbp"] == shown_fare["estFareLbp"]
+
+
+def test_expired_quote_is_not_applied():
+    rider = create_user()
+    shown_fare = fetch_shown_fare(rider)
+    save_business_settings(base_fare_lbp=90_000)
+    advance_clock(hours=24)
+
+    ride = request_ride(rider, create_online_driver(HAMRA)).json
+
+    assert ride["estFareLbp"] == shown_fare["estFareLbp"] + 40_000
+
+
+def test_expired_quote_is_deleted():
+    fetch_shown_fare(create_user())
+    advance_clock(hours=24)
+    fetch_shown_fare(create_user())
+
+    run_task(delete_expired_rows)
+
+    assert count_rows(QuotedTariff) == 1
 
 
 def test_ride_keeps_its_dollar_rate():

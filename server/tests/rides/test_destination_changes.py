@@ -16,8 +16,9 @@ from tests.helpers.trips import (
 )
 from zammour.core.storage.transactions import count_rows
 from zammour.geo.routing import Route, find_route
+from zammour.rides.cancellation import close_ride
 from zammour.rides.destination_changes import MAX_DESTINATION_CHANGES
-from zammour.rides.models import ReplacedQuote
+from zammour.rides.quote_models import ReplacedQuote
 
 TRIP = Route(1_300, 130, [HAMRA, move_south(1_300)], is_approximate=False)
 FIRST_FARE_LBP = 105_000
@@ -111,6 +112,15 @@ def test_completion_without_count_bills_acknowledged_estimate(ride):
     assert change_destination(ride).json["acknowledgedFareLbp"] == acknowledged_fare_lbp
 
     assert post_as_driver(ride, "complete").json["finalFareLbp"] == acknowledged_fare_lbp
+
+
+def test_completion_after_closure_bills_estimate_on_driver_phone(ride):
+    change_destination(ride)
+    close_ride(ride.id, is_completed=False)
+
+    snapshot = post_as_driver(ride, "complete", destinationChangeCount=0).json
+
+    assert snapshot["finalFareLbp"] == FIRST_FARE_LBP
 
 
 def test_driver_receives_new_estimate_before_acknowledging(ride):

@@ -37,7 +37,7 @@ def offer_order(order: DeliveryOrder) -> Offer | None:
     offer_counts = Counter(offer.driver_id for offer in earlier_offers)
     drivers = find_available_drivers(order.store.coordinate, {order.owner_id, *declined_ids})
     if order.collect_amount_usd_cents:
-        drivers = [driver for driver in drivers if driver.profile.is_usd_supported]
+        drivers = [driver for driver in drivers if not driver.profile.has_legacy_app]
     # `drivers` is sorted by distance, which the stable sort keeps among equal offer counts.
     for driver in sorted(drivers, key=lambda driver: offer_counts[driver.id]):
         offer = create_offer(driver.id, calculate_offer_deadline(), delivery_id=order.id)

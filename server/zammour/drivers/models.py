@@ -50,8 +50,8 @@ class DriverProfile(Versioned, Base):
     verified_at: Mapped[datetime | None] = mapped_column(default=get_now)
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
-    # Whether the app that the driver used last can show a dollar order.
-    is_usd_supported: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # The version of the app that last fetched the driver's state.
+    app_version: Mapped[str | None]
     ride_count: Mapped[int] = mapped_column(server_default="0")
     # None until the driver has answered.
     has_photo_consent: Mapped[bool | None]
@@ -71,9 +71,9 @@ class DriverProfile(Versioned, Base):
         return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None
 
     @property
-    def can_acknowledge_destination(self) -> bool:
-        """Only app 1.1.0 cannot, and `is_usd_supported` is False for that version alone."""
-        return self.is_usd_supported
+    def has_legacy_app(self) -> bool:
+        """Whether the driver uses app 1.1.0, the last one that sends no version."""
+        return self.app_version is None
 
     @property
     def has_expired_licence(self) -> bool:

@@ -17,6 +17,7 @@ from zammour.core.storage.transactions import run_after_commit
 from zammour.deliveries.retention import anonymize_deliveries_before
 from zammour.dispatch.offers import delete_closed_offers_before
 from zammour.metering.traces import delete_fixes_before
+from zammour.rides.quote_models import QuotedTariff
 from zammour.rides.retention import erase_booking_details_before, erase_driven_paths_before
 from zammour.support.alerts import erase_alert_positions_before
 
@@ -48,6 +49,7 @@ def delete_expired_rows() -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.expires_at < cutoff))
     db.session.execute(delete(SignInCode).where(SignInCode.expires_at < cutoff))
     db.session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff))
+    db.session.execute(delete(QuotedTariff).where(QuotedTariff.expires_at < get_now()))
     delete_closed_offers_before(cutoff)
 
 

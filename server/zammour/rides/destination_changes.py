@@ -13,17 +13,12 @@ from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.geo.routing import Route, find_route, find_route_from_vehicle
 from zammour.rides.estimates import Estimate
 from zammour.rides.metering import measure_driven_route
-from zammour.rides.models import ASSIGNED_RIDE_STATES, ReplacedQuote, Ride, RideActor
+from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride, RideActor
 from zammour.rides.notifications import notify_destination_changed, publish_ride
 from zammour.rides.queries import get_ride, lock_ride_as
+from zammour.rides.quote_models import ReplacedQuote
 
 MAX_DESTINATION_CHANGES = 5
-
-# The attributes that Ride and ReplacedQuote share.
-QUOTE_ATTRIBUTES = (
-    *("drop_lat", "drop_lng", "destination_name", "destination_area"),
-    *("trip", "distance_meters", "est_fare_lbp"),
-)
 
 
 def estimate_destination_change(ride_id: UUID, user: User, destination: Coordinate) -> Estimate:
@@ -47,7 +42,7 @@ def change_destination(
     estimate = Estimate(trip, ride.tariff, ride.lbp_per_usd)
 
     replaced_quote = ReplacedQuote(change_count=ride.destination_change_count)
-    _copy_quote(ride, replaced_quote)
+    replaced_quote.copy_quote_from(ride)
     ride.replaced_quotes.append(replaced_quote)
     ride.destination_change_count += 1
     ride.drop_lat, ride.drop_lng = destination
@@ -75,7 +70,7 @@ def restore_acknowledged_quote(ride: Ride) -> None:
     """Restore the last destination and estimate that the driver's phone has received."""
     for quote in ride.replaced_quotes:
         if quote.change_count == ride.acknowledged_change_count:
-            _copy_quote(quote, ride)
+            ride.copy_quote_from(quote)
             ride.reroute = None
 
 
@@ -83,11 +78,6 @@ def discard_unacknowledged_changes(ride: Ride) -> None:
     """Like restore_acknowledged_quote, for an open ride whose driver must not be alerted later."""
     restore_acknowledged_quote(ride)
     ride.destination_change_count = ride.acknowledged_change_count
-
-
-def _copy_quote(source: Ride | ReplacedQuote, target: Ride | ReplacedQuote) -> None:
-    for name in QUOTE_ATTRIBUTES:
-        setattr(target, name, getattr(source, name))
 
 
 def _require_changeable_destination(ride: Ride) -> None:

@@ -1,18 +1,21 @@
 """Prices a trip, and keeps a booking at or below the estimate that its rider saw."""
 
-import json
 from dataclasses import asdict, dataclass, replace
 from datetime import timedelta
 from hashlib import sha256
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
+
 from zammour.business_settings.service import get_business_settings
 from zammour.core.coordinates import Coordinate
 from zammour.core.errors import ConflictError
-from zammour.core.storage.redis_client import get_redis
+from zammour.core.runtime.clock import get_now
+from zammour.core.storage.database import db
 from zammour.geo.coverage import require_coverage
 from zammour.geo.routing import Route, find_route
 from zammour.pricing.fares import Tariff, build_tariff, calculate_fare, calculate_fare_cap
+from zammour.rides.quote_models import QuotedTariff
 
 QUOTE_LIFETIME = timedelta(hours=24)
 
@@ -49,8 +52,10 @@ def estimate_ride(pickup: Coordinate, destination: Coordinate) -> Estimate:
 def quote_ride(rider_id: UUID, pickup: Coordinate, destination: Coordinate) -> Estimate:
     """Like estimate_ride, but store the tariff for `estimate_booking`."""
     estimate = estimate_ride(pickup, destination)
-    key = _build_quote_key(rider_id, pickup, destination)
-    get_redis().set(key, json.dumps(asdict(estimate.tariff)), ex=QUOTE_LIFETIME)
+    trip_hash = _hash_trip(rider_id, pickup, destination)
+    values = {"tariff_values": asdict(estimate.tariff), "expires_at": get_now() + QUOTE_LIFETIME}
+    statement = insert(QuotedTariff).values(trip_hash=trip_hash, **values)
+    db.session.execute(statement.on_conflict_do_update(index_elements=["trip_hash"], set_=values))
     return estimate
 
 
@@ -68,13 +73,13 @@ def estimate_booking(
             details = {"estFareLbp": estimate.est_fare_lbp, "maxFareLbp": estimate.max_fare_lbp}
             raise ConflictError("fare_changed", "The fare is higher than shownFare", details)
         return estimate
-    if quoted_tariff := get_redis().get(_build_quote_key(rider_id, pickup, destination)):
-        quote = replace(estimate, tariff=Tariff(**json.loads(str(quoted_tariff))))
+    quoted_tariff = db.session.get(QuotedTariff, _hash_trip(rider_id, pickup, destination))
+    if quoted_tariff and quoted_tariff.expires_at > get_now():
+        quote = replace(estimate, tariff=Tariff(**quoted_tariff.tariff_values))
         if estimate.exceeds_fare(quote.est_fare_lbp, quote.max_fare_lbp):
             return quote
     return estimate
 
 
-def _build_quote_key(rider_id: UUID, pickup: Coordinate, destination: Coordinate) -> str:
-    """Hash the trip, so that Redis holds no rider's places."""
-    return "quote:" + sha256(f"{rider_id} {pickup} {destination}".encode()).hexdigest()
+def _hash_trip(rider_id: UUID, pickup: Coordinate, destination: Coordinate) -> str:
+    return sha256(f"{rider_id} {pickup} {destination}".encode()).hexdigest()

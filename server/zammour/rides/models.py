@@ -11,7 +11,7 @@ from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.locales import LocalizedText
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
-from zammour.core.storage.database import Base, Entity
+from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.dispatch.models import JobType
 from zammour.dispatch.progress import DriverPosition, find_driver_position
@@ -22,6 +22,7 @@ from zammour.geo.routing import Route
 from zammour.metering.anomalies import TripAnomaly
 from zammour.metering.measurement import DistanceMethod
 from zammour.pricing.fares import Fare, Tariff, calculate_fare, calculate_fare_cap
+from zammour.rides.quote_models import QuoteColumns, ReplacedQuote
 
 PIN_LENGTH = 4
 LOST_ITEM_CALL_PERIOD = timedelta(hours=24)
@@ -89,7 +90,7 @@ RIDE_TRANSITIONS = {
 }
 
 
-class Ride(StateMachine, SilenceColumns, Entity):
+class Ride(StateMachine, QuoteColumns, SilenceColumns, Entity):
     __tablename__ = "rides"
     __table_args__ = (
         CheckConstraint("rider_id <> driver_id", name="rider_is_not_driver"),
@@ -131,14 +132,9 @@ class Ride(StateMachine, SilenceColumns, Entity):
 
     pickup_lat: Mapped[float]
     pickup_lng: Mapped[float]
-    drop_lat: Mapped[float]
-    drop_lng: Mapped[float]
     pickup_name: Mapped[LocalizedText] = mapped_column(JSONB)
-    destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
-    # The second line of each address. They are null in the rows that release 1.1.0 stored.
+    # An area is the second line of an address. It is null in the rows that release 1.1.0 stored.
     pickup_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
-    destination_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
-    trip: Mapped[Route] = mapped_column(RouteType)
     approach: Mapped[Route | None] = mapped_column(RouteType)
     # The rest of the trip, once the driver has left the quoted route.
     reroute: Mapped[Route | None] = mapped_column(RouteType)
@@ -149,13 +145,10 @@ class Ride(StateMachine, SilenceColumns, Entity):
 
     tariff: Mapped[Tariff] = composite(Tariff)
     lbp_per_usd: Mapped[int | None]
-    # The billed distance: estimated until drop-off, and actual afterwards.
-    distance_meters: Mapped[int]
     distance_source: Mapped[DistanceSource | None]
     # Evidence for a fare dispute. The path is erased with the ride's fixes.
     distance_method: Mapped[DistanceMethod | None]
     driven_path: Mapped[list[Coordinate] | None] = mapped_column(PathType, deferred=True)
-    est_fare_lbp: Mapped[int]
     final_fare_lbp: Mapped[int | None]
     points_earned: Mapped[int | None]
     points_on_hold: Mapped[int] = mapped_column(server_default="0")
@@ -187,17 +180,13 @@ class Ride(StateMachine, SilenceColumns, Entity):
 
     rider: Mapped[User] = relationship()
     driver: Mapped[DriverProfile] = relationship()
-    replaced_quotes: Mapped[list["ReplacedQuote"]] = relationship(
-        order_by="ReplacedQuote.change_count", cascade="all, delete-orphan"
+    replaced_quotes: Mapped[list[ReplacedQuote]] = relationship(
+        order_by=ReplacedQuote.change_count, cascade="all, delete-orphan"
     )
 
     @property
     def pickup(self) -> Coordinate:
         return Coordinate(self.pickup_lat, self.pickup_lng)
-
-    @property
-    def destination(self) -> Coordinate:
-        return Coordinate(self.drop_lat, self.drop_lng)
 
     @property
     def max_fare_lbp(self) -> int:
@@ -287,11 +276,9 @@ class Ride(StateMachine, SilenceColumns, Entity):
     def driver_est_fare_lbp(self) -> int:
         """The estimate sent to the driver, who collects it after an offline arrival.
 
-        An app that cannot acknowledge a new estimate keeps the one that its completion bills.
+        A legacy app cannot acknowledge an estimate, so it keeps the one that its completion bills.
         """
-        if self.driver.can_acknowledge_destination:
-            return self.est_fare_lbp
-        return self.acknowledged_fare_lbp
+        return self.acknowledged_fare_lbp if self.driver.has_legacy_app else self.est_fare_lbp
 
     @property
     def traveler_name(self) -> str | None:
@@ -300,19 +287,3 @@ class Ride(StateMachine, SilenceColumns, Entity):
     @property
     def remaining_pin_attempts(self) -> int:
         return get_settings().pin_max_attempts - self.failed_pin_count
-
-
-class ReplacedQuote(Base):
-    """An active ride's destination and estimate as they were after `change_count` changes."""
-
-    __tablename__ = "replaced_quotes"
-
-    ride_id: Mapped[UUID] = mapped_column(ForeignKey("rides.id"), primary_key=True)
-    change_count: Mapped[int] = mapped_column(primary_key=True)
-    drop_lat: Mapped[float]
-    drop_lng: Mapped[float]
-    destination_name: Mapped[LocalizedText] = mapped_column(JSONB)
-    destination_area: Mapped[LocalizedText | None] = mapped_column(JSONB(none_as_null=True))
-    trip: Mapped[Route] = mapped_column(RouteType)
-    distance_meters: Mapped[int]
-    est_fare_lbp: Mapped[int]

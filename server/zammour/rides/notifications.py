@@ -125,7 +125,7 @@ def _describe_state(ride: Ride) -> tuple[str, str]:
 
 
 def _describe_new_estimate(ride: Ride) -> str:
-    if not ride.driver.can_acknowledge_destination:
+    if ride.driver.has_legacy_app:
         return gettext("Open Zammour for the details.")
     fare = format_fare(ride.est_fare_lbp, ride.lbp_per_usd)
     return gettext("The new estimate is %(fare)s.", fare=fare)

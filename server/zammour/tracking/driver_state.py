@@ -11,7 +11,7 @@ from zammour.accounts.models import User
 from zammour.applications.eligibility import require_eligible_driver
 from zammour.core.auth.tokens import TokenClaims
 from zammour.core.errors import ConflictError
-from zammour.core.http.app_version import is_usd_supported
+from zammour.core.http.app_version import get_app_version, is_usd_supported
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import commit_open_session
@@ -46,10 +46,10 @@ class FixUploadResult:
 
 
 def get_driver_state(driver: User, session_id: UUID) -> DriverState:
-    """Also record whether the calling app can show dollar orders. If it cannot, omit them."""
+    """Also record the calling app's version, and omit a dollar order that it cannot show."""
     apply_user_deadlines(driver)
     profile = db.session.get_one(DriverProfile, driver.id)
-    profile.is_usd_supported = is_usd_supported()
+    profile.app_version = get_app_version()
     open_job = fetch_open_jobs([driver.id])[driver.id]
     job = open_job.job if open_job else None
     if isinstance(job, DeliveryOrder) and job.collect_amount_usd_cents and not is_usd_supported():

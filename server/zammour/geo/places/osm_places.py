@@ -137,7 +137,7 @@ def _is_duplicate_object(osm_object: Any) -> bool:
 def read_polyline(osm_object: Any) -> Polyline:
     """Return the points of a node, a way, or an area's most detailed outer ring."""
     if osm_object.is_area():
-        nodes = max(osm_object.outer_rings(), key=len, default=[])
+        nodes: Any = max(osm_object.outer_rings(), key=len, default=[])
     else:
         nodes = osm_object.nodes if osm_object.is_way() else [osm_object]
     locations = [node.location for node in nodes]
