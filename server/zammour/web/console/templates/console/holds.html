@@ -17,7 +17,7 @@
   {% endcall %}
   <div class="card stack">
     <h3 class="heading">{{ points.render_points(award.points) }}</h3>
-    <p class="secondary">{{ _("This ride was too fast for its distance, and its driver has reached the points limit for such rides.") }}</p>
+    <p class="secondary">{{ _("This ride was too short, too fast or repeated too often, and its driver has reached the points limit for such rides.") }}</p>
     <div class="columns">
       <dl>
         <dt class="secondary">{{ _("Billed distance") }}</dt>
@@ -39,5 +39,5 @@
 {% endblock %}
 
 {% block empty_state %}
-  {{ display.render_empty_state("gift", _("No points on hold"), _("Points from rides that were too fast for their distance wait here.")) }}
+  {{ display.render_empty_state("gift", _("No points on hold"), _("Points from rides that may not be real wait here.")) }}
 {% endblock %}

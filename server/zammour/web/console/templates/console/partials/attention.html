@@ -27,7 +27,7 @@
   {% endif %}
   {{ lists.render_link_item(
     url_for("console.holds.show_holds"), "flag", "warning",
-    ngettext("%(num)s award of points on hold", "%(num)s awards of points on hold", pending_counts.holds), _("Too fast to be real")
+    ngettext("%(num)s award of points on hold", "%(num)s awards of points on hold", pending_counts.holds), _("The rides may not be real")
   ) if pending_counts.holds }}
   {{ lists.render_link_item(
     url_for("console.drivers.show_drivers", state="owing"), "cash", "warning",
