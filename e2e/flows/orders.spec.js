@@ -127,7 +127,11 @@ test("a repeat customer's order goes from the form to a settled till", async ({
   await expect(findText(driverPage, t("courier:debt.emptyTitle"))).toBeVisible();
 });
 
-test(`the number on a ${markerName}'s marker opens that order`, async ({ api, openApp, t }) => {
+for (const [markerName, { lat, lng }] of Object.entries({
+  customer: CUSTOMER_POSITION,
+  courier: COURIER_POSITION,
+})) {
+  test(`the number on a ${markerName}'s marker opens that order`, async ({ api, openApp, t }) => {
     const owner = await createStoreOwner(api);
     await createOrder(owner, { state: "awaiting_acceptance", location: { lat: 33.9, lng: 35.5 } });
     const { number } = await createOrder(owner, {
