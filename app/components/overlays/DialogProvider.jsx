@@ -25,7 +25,7 @@ function Dialog({
   cancelLabel,
   isDestructive,
   hasTapGuard,
-  onAnswer,
+  onResolve,
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -37,7 +37,7 @@ function Dialog({
     <Button
       title={confirmLabel}
       variant={isDestructive ? "danger" : "primary"}
-      onPress={() => onAnswer(true)}
+      onPress={() => onResolve(true)}
     />
   );
   return (
@@ -47,7 +47,7 @@ function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={ANIMATION_TYPE}
-      onRequestClose={() => onAnswer(false)}
+      onRequestClose={() => onResolve(false)}
     >
       <DirectionRoot>
         <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
@@ -81,11 +81,11 @@ function Dialog({
               <Button
                 title={cancelLabel ?? t("actions.cancel")}
                 variant="secondary"
-                onPress={() => onAnswer(false)}
+                onPress={() => onResolve(false)}
               />
             </Footer>
           </View>
-          <OverlaySosButton onOpen={() => onAnswer(false)} />
+          <OverlaySosButton onOpen={() => onResolve(false)} />
         </View>
       </DirectionRoot>
     </Modal>
@@ -100,7 +100,7 @@ export default function DialogProvider({ children }) {
   const showDialog = useCallback(
     (dialogProps, abortSignal) =>
       new Promise((resolve) => {
-        const dialog = { ...dialogProps, onAnswer: closeDialog };
+        const dialog = { ...dialogProps, onResolve: closeDialog };
 
         function closeDialog(isConfirmed) {
           setDialogs((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));

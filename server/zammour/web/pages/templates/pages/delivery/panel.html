@@ -30,7 +30,7 @@
   <div class="payment-total">
     <dt>
       <strong>{{ _("Total") if has_goods else _("Delivery fee") }}</strong>
-      <small>{{ _("Paid in cash") if order.state == "delivered" else _("Cash to the driver") }}</small>
+      <small>{{ _("Paid in cash") if order.state == DeliveryState.DELIVERED else _("Cash to the driver") }}</small>
     </dt>
     <dd>
       <strong>{{ total_lbp | format_money(goods_usd_cents) }}</strong>
@@ -41,8 +41,8 @@
 {%- endmacro -%}
 
 {# The store can restart the search of an order that found no driver. -#}
-{% call render_panel(order, is_final=order.ended_at and order.cancel_reason != "no_driver") %}
-  {%- if order.state == "awaiting_acceptance" %}
+{% call render_panel(order, is_final=order.ended_at and order.cancel_reason != DeliveryCancelReason.NO_DRIVER) %}
+  {%- if order.state == DeliveryState.AWAITING_ACCEPTANCE %}
     {{ render_address(_("%(distance)s from the store", distance=order.distance_meters | format_distance), is_editable=true) }}
     {{ render_payment() }}
     {%- if order.distance_meters > settings.long_trip_meters %}
@@ -54,7 +54,7 @@
       is_destructive=false
     ) }}
     {%- endif %}
-  {%- elif order.state in ("searching", "assigned", "picked_up") %}
+  {%- elif order.state in (DeliveryState.SEARCHING, DeliveryState.ASSIGNED, DeliveryState.PICKED_UP) %}
     {% include "pages/delivery/progress.html" %}
     {{ render_steps({"searching": 1, "assigned": 2, "picked_up": 3}[order.state], 3) }}
     {{ render_driver(order.driver) if order.driver else render_address(order.building_note and order.building_note | isolate_phone_numbers) }}
@@ -62,19 +62,19 @@
     <a class="button button-compact" href="tel:{{ order.driver_phone }}">{{ render_icon("call") }}{{ _("Call the driver") }}</a>
     {%- endif %}
     {{ render_payment() }}
-    {%- if order.state != "picked_up" %}
+    {%- if order.state != DeliveryState.PICKED_UP %}
     <button class="button button-compact button-link" data-command="cancel">{{ _("Cancel this delivery") }}</button>
     {%- endif %}
-  {%- elif order.state == "delivered" %}
+  {%- elif order.state == DeliveryState.DELIVERED %}
     {{ render_outcome("doorstep", _("Delivered"), _("Your order arrived at %(time)s. Enjoy!", time=order.ended_at | format_time)) }}
     {{ render_payment() }}
-  {%- elif order.state == "declined" %}
+  {%- elif order.state == DeliveryState.DECLINED %}
     {{ render_outcome("cancelled-parcel", _("You declined this delivery"), _("There's no fee to pay. If you change your mind, ask the store for a new link.")) }}
-  {%- elif order.cancel_reason == "no_driver" %}
+  {%- elif order.cancel_reason == DeliveryCancelReason.NO_DRIVER %}
     {{ render_outcome("waiting-parcel", _("No driver was available"), _("There's nothing to pay. If the store sends your order again, you'll see it here.")) }}
-  {%- elif order.cancel_reason == "not_delivered" %}
+  {%- elif order.cancel_reason == DeliveryCancelReason.NOT_DELIVERED %}
     {{ render_outcome("returned-parcel", _("We couldn't deliver"), _("There's nothing to pay. Your order goes back to the store, who can arrange another delivery.")) }}
-  {%- elif order.state == "cancelled" %}
+  {%- elif order.state == DeliveryState.CANCELLED %}
     {{ render_outcome("cancelled-parcel", _("Delivery cancelled"), _("There's no fee to pay. Contact the store if you still want your order.")) }}
   {%- endif %}
 {% endcall %}
