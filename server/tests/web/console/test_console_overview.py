@@ -7,6 +7,7 @@ from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA, create_held_award, create_ride
 from dev.factories.support import create_alert
 from tests.helpers.clock import advance_clock
+from zammour.business_settings.service import save_business_settings
 from zammour.core.runtime.clock import get_local_date, get_now
 from zammour.drivers.service import lock_driver_profile
 from zammour.health.checks import record_worker_heartbeat
@@ -63,6 +64,14 @@ def test_silent_job_recorded_by_worker_needs_attention(console):
     record_worker_heartbeat()
 
     assert "1 silent job" in fetch_overview(console)
+
+
+@pytest.mark.parametrize(("phones", "is_expected"), [([], True), (["+96170111222"], False)])
+def test_missing_on_call_phones_need_attention_after_first_job(console, phones, is_expected):
+    save_business_settings(on_call_phones=phones)
+    create_ride()
+
+    assert ("No on-call phones" in fetch_overview(console)) == is_expected
 
 
 def test_held_points_need_attention(console):

@@ -71,7 +71,11 @@ def show_marker_panel(subject_id: UUID) -> dict[str, Any]:
         position=position,
         address=position and describe_location(position.coordinate),
     )
-    return {"html": html, "jobMap": job and build_job_map(job, is_live=not job.ended_at)}
+    return {
+        "html": html,
+        "jobMap": job and build_job_map(job, is_live=not job.ended_at),
+        "vehicleColour": driver and driver.vehicle_colour,
+    }
 
 
 def _load_active_jobs() -> dict[str, Any]:

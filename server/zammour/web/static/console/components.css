@@ -86,6 +86,13 @@ img {
   box-shadow: var(--shadow-control);
 }
 
+@media (width < 400px) {
+  .tabs a {
+    padding-inline: 4px;
+    font-size: var(--font-size-caption);
+  }
+}
+
 .pager {
   display: flex;
   justify-content: center;

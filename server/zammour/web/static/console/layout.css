@@ -2,6 +2,13 @@ body {
   background: var(--color-panel);
 }
 
+/* The page stays darker than its cards. */
+@media (prefers-color-scheme: dark) {
+  body {
+    background: color-mix(in srgb, var(--color-surface) 65%, black);
+  }
+}
+
 .stack {
   display: flex;
   flex-direction: column;

@@ -6,6 +6,12 @@
   border: 0;
 }
 
+@media (width < 1000px) {
+  #live-map .artwork {
+    display: none;
+  }
+}
+
 .marker-filters {
   position: absolute;
   inset: 16px 16px auto;

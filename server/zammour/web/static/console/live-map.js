@@ -36,13 +36,15 @@ async function refreshMarkers() {
 }
 
 /** With `isNewSelection`, a job is framed even if the reviewer has moved the map. */
-function drawSelection(jobMap, { isNewSelection }) {
+function drawSelection({ jobMap, vehicleColour }, { isNewSelection }) {
+  if (isNewSelection) jobLayer.drawJob({});
   if (jobMap) {
     camera.setFocus(jobLayer.drawJob(jobMap));
     if (isNewSelection) camera.setFollowing(true);
     return;
   }
-  if (isNewSelection) jobLayer.drawJob({});
+  const vehicle = markers.find(({ subjectId }) => `#${subjectId}` === location.hash);
+  if (location.hash) jobLayer.drawJob({ vehicle, vehicleColour });
   // Framing the fleet at every poll would move the markers away from the pointer.
   const viewBounds = map.getBounds();
   if (isNewSelection || !markers.every((marker) => viewBounds.contains(marker))) {
@@ -56,7 +58,7 @@ async function refreshSelection() {
   if (!body || hash !== location.hash) return;
   // Replacing unchanged content would lose the focus and the selected text.
   if (body.html !== panelHtml) panel.innerHTML = panelHtml = body.html;
-  drawSelection(body.jobMap, { isNewSelection: hash !== drawnHash });
+  drawSelection(body, { isNewSelection: hash !== drawnHash });
   drawnHash = hash;
 }
 

@@ -229,6 +229,11 @@ tr:has(.row-link) {
   font-weight: 600;
 }
 
+/* A message typed while the switch is off would not be saved. */
+#pause:not(:has(:checked)) .field {
+  display: none;
+}
+
 .points-credit {
   color: var(--color-success-text);
 }

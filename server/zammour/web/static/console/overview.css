@@ -34,7 +34,7 @@
 }
 
 @media (width < 1100px) {
-  .attention {
+  .attention:not(:has(.tone-success)) {
     order: -1;
   }
 }

@@ -189,10 +189,11 @@
 /* Stores and gifts */
 
 .store-map {
+  --sheet-overlap: 0px;
+
   min-block-size: 360px;
   border-radius: var(--radius-card);
   background: var(--color-panel);
-  font-family: inherit;
 }
 
 .gift-picture {

@@ -154,6 +154,11 @@
   }
 
   .page-actions:has(.tabs, .search) {
+    flex-wrap: wrap;
     inline-size: 100%;
+  }
+
+  .page-actions .search + .button {
+    flex: auto;
   }
 }

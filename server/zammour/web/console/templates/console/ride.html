@@ -45,7 +45,7 @@
         <h2 class="heading">{{ _("Tickets and chat") }}</h2>
         {% for item in tickets %}
           <p class="row spread">
-            <a href="{{ url_for('console.tickets.show_tickets', ticket_id=item.id) }}"><bdi>{{ item.user | format_user_name }}</bdi> · {{ item.created_at | format_datetime }}</a>
+            <a href="{{ url_for('console.tickets.show_tickets', ticket_id=item.id) }}">{{ display.render_user_name(item.user) }} · {{ item.created_at | format_datetime }}</a>
             {{ display.render_state_badge(item.state, labels.TICKET_STATES) }}
           </p>
         {% endfor %}

@@ -1,12 +1,13 @@
 {% extends "console/layouts/list_detail.html" %}
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
+{% import "console/macros/maps.html" as maps %}
 {% from "macros.html" import render_icon %}
 
 {% block head %}
   {{ super() }}
   {% if form %}
-    <link rel="stylesheet" href="{{ url_for('static', filename='vendor/maplibre/maplibre-gl.css') }}">
+    {{ maps.render_map_assets() }}
     <script type="module" src="{{ url_for('static', filename='console/store-map.js') }}"></script>
   {% endif %}
 {% endblock %}

@@ -32,6 +32,9 @@
 
 {% macro render_search(path, label) -%}
   <form class="search" role="search" action="{{ path }}">
+    {% for name in ("state", "sort", "order") if request.args[name] %}
+      <input type="hidden" name="{{ name }}" value="{{ request.args[name] }}">
+    {% endfor %}
     <input class="input" type="search" name="query" value="{{ request.args.get('query', '') }}" placeholder="{{ label }}" aria-label="{{ label }}">
     <button aria-label="{{ _('Search') }}">{{ render_icon("search") }}</button>
   </form>

@@ -1,9 +1,10 @@
+{% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
 
 {% set items %}
   {% if open_alerts %}
     {% set alert = open_alerts[0] %}
-    {% set caption %}<bdi>{{ alert.user | format_user_name }}</bdi> · {{ alert.created_at | format_age }}{% endset %}
+    {% set caption %}{{ display.render_user_name(alert.user) }} · {{ alert.created_at | format_age }}{% endset %}
     {{ lists.render_link_item(
       url_for("console.tickets.show_tickets", ticket_id=alert.id), "shield", "danger",
       ngettext("%(num)s safety alert", "%(num)s safety alerts", open_alerts | length), caption
@@ -37,6 +38,9 @@
     url_for("console.drivers.show_drivers", state="expiring"), "applications", "neutral",
     ngettext("%(num)s licence to renew", "%(num)s licences to renew", expiring_licence_count), _("Expired, or within 30 days of it")
   ) if expiring_licence_count }}
+  {{ lists.render_link_item(
+    url_for("console.settings.show_settings") ~ "#phones", "call", "warning", _("No on-call phones"), _("An unanswered alert texts nobody.")
+  ) if not settings.on_call_phones and not setup_steps }}
 {% endset %}
 
 <section class="card stack attention">

@@ -22,7 +22,7 @@
   {% for change in list_changes(entry) %}{{ separator() }}{{ render_change(change) }}{% endfor %}
 {% endmacro %}
 
-{% call display.render_table(labels.SECTIONS["audit"] if user) %}
+{% call display.render_table(labels.SECTIONS["audit"] if user, is_stacked=true) %}
   <thead>
     <tr>
       <th>{{ _("Action") }}</th>
@@ -44,8 +44,8 @@
             </div>
           </a>
         </td>
-        {% if not user %}<td>{{ display.render_user_link(entry.affected_user) if entry.affected_user }}</td>{% endif %}
-        <td>{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
+        {% if not user %}<td data-label="{{ _('Account') }}">{{ display.render_user_link(entry.affected_user) if entry.affected_user else "–" }}</td>{% endif %}
+        <td data-label="{{ _('Reviewer') }}">{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
         <td class="secondary numeric">{{ entry.created_at | format_datetime }}</td>
       </tr>
     {% endfor %}

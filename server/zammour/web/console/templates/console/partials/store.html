@@ -43,7 +43,7 @@
       {{ forms.render_checkbox(form.is_gift_pickup, _("Members can collect their gifts here.")) }}
     </div>
     <div
-      class="store-map"
+      class="map store-map"
       id="store-map"
       dir="ltr"
       data-labels='{{ {
