@@ -7,6 +7,7 @@ import {
   openConsole,
   requestChange,
   signInReviewer,
+  submitForm,
 } from "../support/console.js";
 import { tapButton } from "../support/controls.js";
 import { expect, test } from "../support/fixtures.js";
@@ -82,6 +83,20 @@ test("leaving a form with unsaved input asks first", async ({ api, openPage }) =
 
   await dialogPromise;
   await expect(page.getByLabel("Name in English")).toHaveValue("Notebook");
+});
+
+test("going back shows the stored values, not earlier input", async ({ api, openPage }) => {
+  const { user } = await api.createUser({ roles: ["driver"] });
+  const page = await openConsole({ api, openPage }, `drivers/${user.id}`);
+  for (const plate of ["M 111111", "M 222222"]) {
+    await page.getByLabel("Plate").fill(plate);
+    await submitForm(page, page.getByRole("button", { name: "Save changes" }));
+  }
+
+  await page.goBack();
+  await page.goBack();
+
+  await expect(page.getByLabel("Plate")).toHaveValue("M 222222");
 });
 
 test("a corrected application shows its change and is approved", async ({ api, openPage }) => {

@@ -43,7 +43,7 @@ export async function approveApplication(page) {
 }
 
 /** Waits for the next page's scripts too, which run after its notice of success has appeared. */
-async function submitForm(page, button) {
+export async function submitForm(page, button) {
   const loadPromise = page.waitForEvent("load");
   await button.click();
   await loadPromise;

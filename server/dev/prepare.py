@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 from dev.app import create_dev_app
 from dev.databases import ensure_database
 from dev.history.jobs import seed_history
+from dev.history.reviews import seed_reviews
 from dev.seeds import (
     accounts,
     applications,
@@ -62,6 +63,7 @@ def main() -> None:
     migrate_and_seed(app)
     with app.app_context():
         seed_history()
+        seed_reviews()
         db.session.commit()
 
 

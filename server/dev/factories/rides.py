@@ -69,7 +69,7 @@ def create_ride(
 
 def create_flagged_ride(driver: User | None = None) -> Ride:
     """Insert a ride whose driver has been silent since its start, an hour ago."""
-    time_columns = ("assigned_at", "arrived_at", "started_at", "driver_silent_since")
+    time_columns = ("created_at", "assigned_at", "arrived_at", "started_at", "driver_silent_since")
     times: dict[str, Any] = dict.fromkeys(time_columns, get_now() - timedelta(hours=1))
     return create_ride(state=RideState.IN_PROGRESS, driver=driver, is_flagged=True, **times)
 

@@ -12,6 +12,7 @@ from dev.factories.gifts import create_gift
 from dev.factories.rides import create_flagged_ride, create_held_award, create_ride
 from dev.factories.stores import create_store
 from dev.factories.support import create_ticket
+from dev.history.reviews import seed_reviews
 from tests.helpers.clients import count_queries
 from zammour.accounts.models import User
 from zammour.applications.models import APPLICATION_ITEMS
@@ -64,6 +65,13 @@ def test_section_without_rows_shows_only_empty_state(console, section):
 
     assert page_text.count("empty-state") == 1
     assert "list-pane" not in page_text
+
+
+@pytest.mark.parametrize("section", ["flags", "holds", "audit"])
+def test_development_seed_fills_section(console, section):
+    seed_reviews()
+
+    assert "empty-state" not in console.get(f"/console/{section}").text
 
 
 @pytest.mark.parametrize("section", SECTIONS)

@@ -86,10 +86,15 @@ img {
   box-shadow: var(--shadow-control);
 }
 
-@media (width < 400px) {
-  .tabs a {
-    padding-inline: 4px;
-    font-size: var(--font-size-caption);
+/* Five tabs take two rows. */
+@media (width < 440px) {
+  .tabs:has(:nth-child(5)) {
+    flex-wrap: wrap;
+    border-radius: 22px;
+  }
+
+  .tabs:has(:nth-child(5)) a {
+    flex-basis: 30%;
   }
 }
 
@@ -149,6 +154,7 @@ img {
 .table :is(th, td) {
   padding: 10px 0;
   text-align: start;
+  overflow-wrap: break-word;
 }
 
 .table :is(th, td):not(:last-child) {
@@ -173,7 +179,6 @@ img {
 
 .table td {
   border-block-start: 1px solid var(--color-border);
-  overflow-wrap: break-word;
 }
 
 .table a {

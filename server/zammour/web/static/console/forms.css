@@ -3,7 +3,7 @@
   white-space: nowrap;
 }
 
-.shell .button:not(.button-primary, .button-danger) {
+.shell .button:where(:not(.button-primary, .button-danger)) {
   border: 1px solid var(--color-border);
   background: var(--color-surface);
 }

@@ -42,6 +42,12 @@ body {
   flex-basis: 200px;
 }
 
+@media (width < 500px) {
+  .wrap > .button {
+    flex: auto;
+  }
+}
+
 .columns {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));

@@ -16,6 +16,8 @@ const map = createBasemap(container.querySelector(".map"), {
   fadeDuration: 0,
 });
 await map.once("style.load");
+// Their coloured discs look like markers.
+["landmarks", "major-landmarks"].forEach((layerId) => map.removeLayer(layerId));
 
 const camera = createFollowingCamera(map, container.querySelector(".recenter-button"));
 const jobLayer = createJobLayer(map);

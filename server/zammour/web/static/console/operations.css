@@ -131,6 +131,11 @@ tr:has(.row-link) {
     text-align: start;
   }
 
+  .table-stacked .badge {
+    border-radius: var(--radius-input);
+    white-space: normal;
+  }
+
   .table-stacked td:first-child {
     grid-column: 1 / -1;
   }

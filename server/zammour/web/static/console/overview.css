@@ -94,4 +94,9 @@
   .chart li {
     font-size: var(--font-size-attribution);
   }
+
+  /* Arabic month names would overlap. */
+  .chart-dense li:nth-child(12n + 9) .chart-day {
+    opacity: 0;
+  }
 }

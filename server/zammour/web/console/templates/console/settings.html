@@ -33,11 +33,11 @@
           {% include "console/partials/sample_fares.html" %}
         </div>
       {% endcall %}
+    </div>
+    <div class="stack">
       {% call(form) render_group("rate", _("Dollar rate"), _("Fares also show their value in dollars. A job keeps the rate that it was priced at.")) %}
         {{ forms.render_field(form.lbp_per_usd, _("Leave it empty to show no dollars.")) }}
       {% endcall %}
-    </div>
-    <div class="stack">
       {% call(form) render_group("pause", _("Bookings"), _("While bookings are paused, riders and stores see your message.")) %}
         {{ forms.render_checkbox(form.is_paused, _("Rides and orders that already exist continue."), role="switch") }}
         {{ forms.render_field(form.message_en, rows=2, dir="ltr", lang="en") }}

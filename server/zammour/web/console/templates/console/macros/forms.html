@@ -1,8 +1,9 @@
 {% from "macros.html" import render_icon %}
 
-{# A form that posts to `url`. The caller gives its content. Keyword arguments become attributes. #}
+{# A form that posts to `url`. The caller gives its content. Keyword arguments become attributes.
+   With `autocomplete`, going back would put old input beside a current checksum and a new `form_id`. #}
 {% macro render_form(url, class="stack", warns_unsaved=false) -%}
-  <form class="{{ class }}" method="post" action="{{ url }}"{{ kwargs | xmlattr }}{{ " data-warn-unsaved" if warns_unsaved }}>
+  <form class="{{ class }}" method="post" action="{{ url }}" autocomplete="off"{{ kwargs | xmlattr }}{{ " data-warn-unsaved" if warns_unsaved }}>
     <input type="hidden" name="csrf_token" value="{{ csrf_token() }}">
     <input type="hidden" name="form_id" value="{{ uuid4() }}">
     {{ caller() }}

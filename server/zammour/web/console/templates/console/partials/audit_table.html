@@ -19,7 +19,6 @@
   {% endif %}
   {% if details.role %}{{ separator() }}{{ labels.ROLES[details.role] }}{% endif %}
   {% for item in details.flagged_items %}{{ separator() }}{{ labels.APPLICATION_ITEMS[item] }}{% endfor %}
-  {% for change in list_changes(entry) %}{{ separator() }}{{ render_change(change) }}{% endfor %}
 {% endmacro %}
 
 {% call display.render_table(labels.SECTIONS["audit"] if user, is_stacked=true) %}
@@ -41,6 +40,7 @@
             <div>
               <strong>{{ get_action_label(entry) }}</strong>
               <p class="secondary">{{ render_details(entry) }}</p>
+              {% for change in list_changes(entry) %}<p class="secondary">{{ render_change(change) }}</p>{% endfor %}
             </div>
           </a>
         </td>
