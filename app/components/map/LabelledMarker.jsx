@@ -5,13 +5,15 @@ import { useTheme } from "../../hooks/useTheme";
 import Text from "../text/Text";
 
 const LABEL_HEIGHT = 26;
+const SIDE_SLOT_WIDTH = 140;
 
 /**
- * Centres `children` on `coordinate`, with `label` on its `labelSide`, `above` or `below`. Without
- * `children`, the label is centred. `appearanceKey` must change with the look of `children`.
+ * Centres `children` on `coordinate`, with `label` on its `labelSide`: `above`, `below`, `left` or
+ * `right`. Without `children`, the label is centred. `appearanceKey` must change whenever
+ * `children` look different.
  *
  * Android clips a marker to its layout box, so the label is in the flow, and padding of the same
- * height opposite it keeps `children` at the centre.
+ * size opposite it keeps `children` at the centre.
  */
 export default function LabelledMarker({
   coordinate,
@@ -34,16 +36,18 @@ export default function LabelledMarker({
     >
       <View aria-hidden style={[styles.marker, hasLabel && children && styles[labelSide]]}>
         {hasLabel && (
-          <View style={[styles.label, { backgroundColor: colors.surfaceInverse }]}>
-            <Text
-              variant="caption"
-              weight="semiBold"
-              color="textInverse"
-              maxScale={1.2}
-              numberOfLines={1}
-            >
-              {label}
-            </Text>
+          <View style={slotStyles[labelSide]}>
+            <View style={[styles.label, { backgroundColor: colors.surfaceInverse }]}>
+              <Text
+                variant="caption"
+                weight="semiBold"
+                color="textInverse"
+                maxScale={1.2}
+                numberOfLines={1}
+              >
+                {label}
+              </Text>
+            </View>
           </View>
         )}
         {children}
@@ -56,6 +60,8 @@ const styles = StyleSheet.create({
   marker: { alignItems: "center", gap: SPACING.tiny },
   above: { paddingBottom: LABEL_HEIGHT + SPACING.tiny },
   below: { flexDirection: "column-reverse", paddingTop: LABEL_HEIGHT + SPACING.tiny },
+  left: { flexDirection: "row", paddingRight: SIDE_SLOT_WIDTH + SPACING.tiny },
+  right: { flexDirection: "row-reverse", paddingLeft: SIDE_SLOT_WIDTH + SPACING.tiny },
   label: {
     height: LABEL_HEIGHT,
     maxWidth: 220,
@@ -63,4 +69,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: RADII.pill,
   },
+});
+
+const slotStyles = StyleSheet.create({
+  left: { width: SIDE_SLOT_WIDTH, alignItems: "flex-end" },
+  right: { width: SIDE_SLOT_WIDTH, alignItems: "flex-start" },
 });

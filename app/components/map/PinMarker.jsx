@@ -1,14 +1,29 @@
+import { useContext } from "react";
 import EndpointSymbol from "../trip/EndpointSymbol";
 import LabelledMarker from "./LabelledMarker";
+import { MapScaleContext } from "./MapCanvas";
 
 const SYMBOL_KINDS = { pickup: "start", store: "start", destination: "end", customer: "end" };
+// Ends that are fewer points apart from west to east have a route that runs under a label.
+const MAX_ALIGNED_DISTANCE = 50;
 
-/** One end of a trip. `kind` is a key of SYMBOL_KINDS. */
-export default function PinMarker({ coordinate, kind, label, onPress }) {
+function chooseLabelSide({ lat, lng }, otherEnd, degreesPerPoint) {
+  const isAligned = Math.abs(lng - otherEnd.lng) / degreesPerPoint < MAX_ALIGNED_DISTANCE;
+  if (!isAligned || lat >= otherEnd.lat) return "above";
+  return lng < otherEnd.lng ? "left" : "right";
+}
+
+/**
+ * One end of a trip. `kind` is a key of SYMBOL_KINDS. `label` keeps clear of the route to the
+ * optional coordinate `otherEnd`.
+ */
+export default function PinMarker({ coordinate, kind, label, otherEnd = coordinate, onPress }) {
+  const { degreesPerPoint } = useContext(MapScaleContext);
   return (
     <LabelledMarker
       coordinate={coordinate}
       label={label}
+      labelSide={chooseLabelSide(coordinate, otherEnd, degreesPerPoint)}
       appearanceKey={kind}
       zIndex={4}
       onPress={onPress}

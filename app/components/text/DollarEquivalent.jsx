@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { formatDollarEquivalent } from "../../utils/format";
 import Text from "./Text";
 
@@ -6,8 +7,10 @@ export default function DollarEquivalent({ amountLbp, lbpPerUsd, amountUsdCents,
   const text = formatDollarEquivalent(amountLbp, lbpPerUsd, amountUsdCents);
   if (!text) return null;
   return (
-    <Text variant="secondary" {...textProps}>
+    <Text variant="secondary" style={styles.text} {...textProps}>
       {text}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexShrink: 0 } });

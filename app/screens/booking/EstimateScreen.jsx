@@ -63,9 +63,15 @@ function EndpointMarkers({ trip, estimate, nearestDriver }) {
       <PinMarker
         kind="pickup"
         coordinate={trip.pickup}
+        otherEnd={trip.destination}
         label={nearestDriver && formatDuration(waitSeconds)}
       />
-      <PinMarker kind="destination" coordinate={trip.destination} label={arrivalTime} />
+      <PinMarker
+        kind="destination"
+        coordinate={trip.destination}
+        otherEnd={trip.pickup}
+        label={arrivalTime}
+      />
     </>
   );
 }

@@ -35,7 +35,14 @@ function buildMapFeatures({ name, offer, job }) {
 
   switch (name) {
     case "offer":
-      return { pins: [pickupPin, destinationPin], route, upcomingRoute: approach?.route };
+      return {
+        pins: [
+          { ...pickupPin, otherEnd: destination },
+          { ...destinationPin, otherEnd: pickup },
+        ],
+        route,
+        upcomingRoute: approach?.route,
+      };
     case "toPickup":
     case "toStore":
       return { pins: [pickupPin], route: approach?.route, upcomingRoute: route };

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AnimatedRegion, MarkerAnimated } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import { MARKER_ANIMATION_MS } from "../../constants/map";
@@ -58,7 +58,14 @@ export default function Marker({
       onPress={onPress}
       tracksViewChanges={renderedKey !== appearanceKey}
     >
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} style={styles.content}>
+        {children}
+      </View>
     </MarkerAnimated>
   );
 }
+
+const styles = StyleSheet.create({
+  // Arabic does not mirror the map, so a marker's left stays its west.
+  content: { direction: "ltr" },
+});

@@ -5,7 +5,9 @@ const CREDIT_HEIGHT = 14;
 const LABEL_HEIGHT = 26;
 const LABEL_PADDING = 20;
 const CHARACTER_WIDTH = 9;
-const LABEL_OFFSETS = { above: 35, below: -35 };
+const LABEL_GAP = 5;
+// Unit vectors as [east, north], in order of preference.
+const SIDE_DIRECTIONS = { above: [0, 1], below: [0, -1], right: [1, 0], left: [-1, 0] };
 
 function areBoxesOverlapping(first, second) {
   return (
@@ -16,13 +18,19 @@ function areBoxesOverlapping(first, second) {
 
 function buildLabelBox({ x, y }, label, side) {
   const width = LABEL_PADDING + CHARACTER_WIDTH * label.length;
-  return { x, y: y + LABEL_OFFSETS[side], width, height: LABEL_HEIGHT };
+  const [east, north] = SIDE_DIRECTIONS[side];
+  return {
+    x: x + east * ((VEHICLE_SIZE.width + width) / 2 + LABEL_GAP),
+    y: y + north * ((VEHICLE_SIZE.height + LABEL_HEIGHT) / 2 + LABEL_GAP),
+    width,
+    height: LABEL_HEIGHT,
+  };
 }
 
 /**
- * Returns `above` or `below` for each `{ lat, lng, label }` of `vehicles`, so that no label covers
+ * Returns a `labelSide` for each `{ lat, lng, label }` of `vehicles`, so that no label covers
  * another, a vehicle, `pickup` or the credit of a map that is centred on `pickup`. Earlier vehicles
- * have priority, and one with neither side free gets undefined.
+ * have priority, and one with no side free gets undefined.
  */
 export function chooseLabelSides(vehicles, pickup, { degreesPerPoint, frameHeight }) {
   const latitudePerPoint = degreesPerPoint * Math.cos((pickup.lat * Math.PI) / 180);
@@ -40,7 +48,7 @@ export function chooseLabelSides(vehicles, pickup, { degreesPerPoint, frameHeigh
   const occupiedBoxes = [PICKUP_BOX, creditBox, ...vehicleBoxes];
 
   return vehicles.map(({ label }, index) => {
-    for (const side of Object.keys(LABEL_OFFSETS)) {
+    for (const side of Object.keys(SIDE_DIRECTIONS)) {
       const labelBox = buildLabelBox(vehicleBoxes[index], label, side);
       if (!occupiedBoxes.some((box) => areBoxesOverlapping(box, labelBox))) {
         occupiedBoxes.push(labelBox);

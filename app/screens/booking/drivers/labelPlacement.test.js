@@ -31,14 +31,14 @@ test("a label that would cover the pickup goes below", () => {
   expect(chooseSides(buildVehicle(0, -35))).toEqual(["below"]);
 });
 
-test("the third vehicle at one position has no side", () => {
-  const vehicle = buildVehicle(100, 0);
+test("the fifth vehicle at one position has no side", () => {
+  const vehicles = Array(5).fill(buildVehicle(150, 0));
 
-  expect(chooseSides(vehicle, vehicle, vehicle)).toEqual(["above", "below", undefined]);
+  expect(chooseSides(...vehicles)).toEqual(["above", "below", "right", "left", undefined]);
 });
 
 test("a label does not go below onto the map's credit", () => {
   const vehicle = buildVehicle(100, -80);
 
-  expect(chooseSides(vehicle, vehicle)).toEqual(["above", undefined]);
+  expect(chooseSides(vehicle, vehicle)).toEqual(["above", "right"]);
 });
