@@ -46,10 +46,14 @@ function DayTotals({ day }) {
 function DriverBalances({ balances }) {
   const { t } = useTranslation("orders");
   const [selectedDriverId, setSelectedDriverId] = useState(null);
-  const expandedBalance =
+  const selectedBalance =
     balances.find(({ driverId }) => driverId === selectedDriverId) ??
-    balances.find(({ orders }) => orders.some(({ handedOverAt }) => handedOverAt)) ??
-    balances[0];
+    balances.find(({ orders }) => orders.some(({ handedOverAt }) => handedOverAt));
+  // Otherwise the receipt of a partial handover would put another driver's button in its place.
+  if (selectedBalance && selectedBalance.driverId !== selectedDriverId) {
+    setSelectedDriverId(selectedBalance.driverId);
+  }
+  const expandedBalance = selectedBalance ?? balances[0];
 
   return (
     <>

@@ -11,6 +11,7 @@ import { buildPage } from "../../../../dev/testing/factories";
 import { startStoreApp } from "../../../../dev/testing/storeScripts";
 
 const harness = setUpAppHarness();
+const REPORTED_ORDER = buildUnsettledOrder({ handedOverAt: new Date().toISOString() });
 const DOLLAR_ORDER = buildUnsettledOrder({
   id: "delivery-2",
   collectAmountLbp: null,
@@ -63,7 +64,7 @@ test("a double tap leaves the confirmation open", async () => {
 });
 
 test("the receipt of a handover excludes cash that the driver still holds", async () => {
-  setUnsettledOrders(buildUnsettledOrder({ handedOverAt: new Date().toISOString() }), DOLLAR_ORDER);
+  setUnsettledOrders(REPORTED_ORDER, DOLLAR_ORDER);
   harness.server.setResponse("POST /cash-receipts", buildBalances());
   await openCashTab();
   await tapText("Received 600,000");
@@ -77,12 +78,28 @@ test("the receipt of a handover excludes cash that the driver still holds", asyn
   );
 });
 
+test("a driver's card stays open after a partial receipt", async () => {
+  const otherBalance = buildCashBalance({ driverId: "another-driver" });
+  const buildBothBalances = (...orders) =>
+    buildBalances({ items: [otherBalance, buildCashBalance({ orders })] });
+  harness.server.setResponse("GET /cash-balances", buildBothBalances(REPORTED_ORDER, DOLLAR_ORDER));
+  await openCashTab();
+  await screen.findByText("Still with the driver");
+  await harness.waitForSocket();
+  harness.server.setResponse("GET /cash-balances", buildBothBalances(DOLLAR_ORDER));
+
+  harness.server.emitEvent("debt:update", { deliveryIds: [REPORTED_ORDER.id] });
+
+  await waitFor(() => expect(screen.queryByText("Still with the driver")).toBeNull());
+  expect(screen.getByText(/^Received .\$12/)).toBeOnTheScreen();
+});
+
 test("a driver's handover appears without a refresh", async () => {
   setUnsettledOrders(buildUnsettledOrder());
   await openCashTab();
   await screen.findByText("Received 600,000");
   await harness.waitForSocket();
-  setUnsettledOrders(buildUnsettledOrder({ handedOverAt: new Date().toISOString() }));
+  setUnsettledOrders(REPORTED_ORDER);
 
   harness.server.emitEvent("debt:update", { deliveryIds: ["delivery-1"] });
 
