@@ -48,6 +48,20 @@ test("active orders are sorted by failure, by delay, then by missing location", 
   expect(getIds(selectActiveOrders(state))).toEqual(["failed", "delayed", "unlocated", "assigned"]);
 });
 
+test("an order whose link expired is listed below open orders", () => {
+  const state = reduceSnapshots(
+    buildStoreOrder({
+      id: "expired",
+      state: "cancelled",
+      cancelReason: "link_expired",
+      isFailurePending: true,
+    }),
+    buildStoreOrder({ id: "assigned", state: "assigned" }),
+  );
+
+  expect(getIds(selectActiveOrders(state))).toEqual(["assigned", "expired"]);
+});
+
 test("the number of finished snapshots is bounded", () => {
   const state = reduceSnapshots(...buildFinishedOrders(MAX_FINISHED_SNAPSHOTS + 5));
 

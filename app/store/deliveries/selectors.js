@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { DeliveryState } from "../../api/generated/enums";
+import { DeliveryCancelReason, DeliveryState } from "../../api/generated/enums";
 import {
   hasActiveCourier,
   isCourierReturning,
@@ -8,9 +8,17 @@ import {
   isOrderDelayed,
 } from "../../utils/deliveries";
 
-/** Sorts failed orders first, then delayed ones, then those without a location, newest first. */
+function hasLinkExpired({ cancelReason }) {
+  return cancelReason === DeliveryCancelReason.LINK_EXPIRED;
+}
+
+/**
+ * Sorts failed orders first, then delayed ones, then those without a location, newest first.
+ * Orders with an expired link are a day old, so they come last.
+ */
 function compareActiveOrders(first, second) {
   return (
+    hasLinkExpired(first) - hasLinkExpired(second) ||
     isDeliveryOpen(first) - isDeliveryOpen(second) ||
     isOrderDelayed(second) - isOrderDelayed(first) ||
     (second.state === DeliveryState.AWAITING_LOCATION) -
