@@ -23,7 +23,8 @@ export function formatDollarEquivalent(amountLbp, lbpPerUsd, amountUsdCents = 0)
   if (!amountLbp || !lbpPerUsd) return null;
   const stepCount = Math.round((amountLbp * DOLLAR_ROUNDING_STEPS) / lbpPerUsd);
   const dollars = stepCount / DOLLAR_ROUNDING_STEPS + amountUsdCents / 100;
-  return isolateLeftToRight(`≈ ${dollarFormat.format(dollars)}`);
+  const amount = isolateLeftToRight(`≈\u00a0${dollarFormat.format(dollars)}`);
+  return amountUsdCents ? i18n.t("units.inTotal", { amount }) : amount;
 }
 
 /** Formats 250,000 at 89,500 as "250,000 LBP (≈ $2.80)", or as LBP alone without a rate. */

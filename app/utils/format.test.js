@@ -49,11 +49,11 @@ test("a countdown pads its seconds", () => {
 });
 
 test("a dollar equivalent is rounded to 5 cents", () => {
-  expect(formatDollarEquivalent(250_000, 89_500)).toContain("≈ $2.80");
+  expect(formatDollarEquivalent(250_000, 89_500)).toContain("≈\u00a0$2.80");
 });
 
 test("a dollar equivalent includes a total's dollars unrounded", () => {
-  expect(formatDollarEquivalent(250_000, 89_500, 1249)).toContain("≈ $15.29");
+  expect(formatDollarEquivalent(250_000, 89_500, 1249)).toContain("≈\u00a0$15.29");
 });
 
 test("an amount without a rate has no dollar equivalent", () => {

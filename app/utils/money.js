@@ -36,5 +36,5 @@ export function isZeroAmount({ amountLbp, amountUsdCents }) {
 export function formatMoney({ amountLbp, amountUsdCents }, formatPounds = formatCurrency) {
   if (!amountUsdCents) return formatPounds(amountLbp);
   const dollars = formatDollars(amountUsdCents);
-  return amountLbp ? `${formatPounds(amountLbp)} + ${dollars}` : dollars;
+  return amountLbp ? `${formatPounds(amountLbp)} +\u00a0${dollars}` : dollars;
 }

@@ -58,10 +58,8 @@ function EarningsCard({ earnings, onOutdated }) {
         <Column isFlexible>
           {/* Offline, `earnings` is the last cached response, whose `date` can be before today. */}
           <Text variant="secondary">{joinDetails(formatDay(earnings.date, nowMs), jobCounts)}</Text>
-          <Row gap="small" align="baseline" canWrap>
-            <Amount amountLbp={earnings.cashLbp} />
-            <DollarEquivalent amountLbp={earnings.cashLbp} lbpPerUsd={lbpPerUsd} />
-          </Row>
+          <Amount amountLbp={earnings.cashLbp} />
+          <DollarEquivalent amountLbp={earnings.cashLbp} lbpPerUsd={lbpPerUsd} />
         </Column>
         <Icon name="chevron-forward" size={20} />
       </Row>

@@ -56,7 +56,7 @@ describe("the receipt", () => {
     await tapText("Share");
 
     expect(harness.services.links.shareText).toHaveBeenCalledWith(
-      expect.stringMatching(/Total: 220,000\sLBP \(.≈ \$2\.50.\), paid in cash to Karim$/),
+      expect.stringMatching(/Total: 220,000\sLBP \(.≈\s\$2\.50.\), paid in cash to Karim$/),
     );
   });
 

@@ -133,7 +133,7 @@ describe("in the background", () => {
     await uploadFix(buildOffer({ lbpPerUsd: 88_000 }));
 
     await waitFor(() => expect(notifications.showNotification).toHaveBeenCalled());
-    expect(notifications.listVisibleNotifications()[0].body).toContain("≈ $2.50");
+    expect(notifications.listVisibleNotifications()[0].body).toContain("≈\u00a0$2.50");
   });
 
   test("an offer that arrives by socket and by HTTP raises one notification", async () => {

@@ -28,7 +28,8 @@ def format_dollar_equivalent(
         return ""
     step_count = int(amount_lbp * DOLLAR_ROUNDING_STEPS / lbp_per_usd + 0.5)
     dollars = step_count / DOLLAR_ROUNDING_STEPS + (amount_usd_cents or 0) / 100
-    return f"\u2066≈ ${dollars:,.2f}\u2069"
+    amount = f"\u2066≈ ${dollars:,.2f}\u2069"
+    return gettext("%(amount)s in total", amount=amount) if amount_usd_cents else amount
 
 
 def format_fare(amount_lbp: int | None, lbp_per_usd: int | None) -> str:

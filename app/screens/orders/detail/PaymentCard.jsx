@@ -9,7 +9,7 @@ import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import MoneyFigure from "../../../components/text/MoneyFigure";
 import Text from "../../../components/text/Text";
 import { isDeliveryOpen } from "../../../utils/deliveries";
-import { formatFare, formatKilometers } from "../../../utils/format";
+import { formatCurrency, formatKilometers } from "../../../utils/format";
 import { calculateDeliveryTotal } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 import { describeGoods } from "../orderStatus";
@@ -32,10 +32,15 @@ function Breakdown({ order }) {
   return (
     <>
       {goodsRow}
-      <DetailRow
-        label={joinDetails(t("payment.fee"), formatKilometers(order.distanceKm))}
-        value={formatFare(order.feeLbp, order.lbpPerUsd)}
-      />
+      <Column>
+        <DetailRow
+          label={joinDetails(t("payment.fee"), formatKilometers(order.distanceKm))}
+          value={formatCurrency(order.feeLbp)}
+        />
+        <Row justify="flex-end">
+          <DollarEquivalent amountLbp={order.feeLbp} lbpPerUsd={order.lbpPerUsd} />
+        </Row>
+      </Column>
       <Divider />
       <Row accessible justify="space-between">
         <Text variant="label">{t(order.endedAt ? "payment.paid" : "payment.total")}</Text>
