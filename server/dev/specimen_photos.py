@@ -7,6 +7,7 @@ from PIL import Image
 from PIL.ImageDraw import Draw, ImageDraw
 
 from dev.factories.photos import encode_image
+from dev.portraits import draw_portrait
 from zammour.applications.models import PhotoKind
 
 IMAGE_SIZE = (800, 600)
@@ -36,7 +37,9 @@ def draw_specimen_photo(
         case PhotoKind.VEHICLE:
             _draw_vehicle(draw, plate, vehicle_colour)
         case PhotoKind.SELFIE:
-            _draw_portrait(draw, centre_x=400, bottom=600, radius=135)
+            image.paste(draw_portrait(full_name, 800), (0, -60))
+    if kind in (PhotoKind.ID_FRONT, PhotoKind.ID_BACK, PhotoKind.LICENCE):
+        image.paste(draw_portrait(full_name, 200), (85, 220))
     draw.rectangle((0, 545, *IMAGE_SIZE), fill="#B91C1C")
     draw.text((400, 572), "SPECIMEN", fill="white", anchor="mm", font_size=34)
     return encode_image(image, quality=90)
@@ -46,23 +49,10 @@ def _draw_card(draw: ImageDraw, title: str, values_by_label: dict[str, str]) -> 
     draw.rounded_rectangle((50, 60, 750, 490), 28, fill="#FFFDF7")
     draw.rounded_rectangle((50, 60, 750, 150), 28, "#35605A", corners=(True, True, False, False))
     draw.text((85, 105), title, fill="white", anchor="lm", font_size=36)
-    draw.rectangle((85, 195, 285, 445), fill="#E5E7EB")
-    _draw_portrait(draw, centre_x=185, bottom=445, radius=55)
     for index, (label, value) in enumerate(values_by_label.items()):
         top = 220 + index * 110
         draw.text((320, top), label, fill="#5B6472", font_size=24)
         draw.text((320, top + 32), value, fill=TEXT_COLOUR, font_size=38)
-
-
-def _draw_portrait(draw: ImageDraw, centre_x: int, bottom: int, radius: int) -> None:
-    shoulder_box = (
-        centre_x - radius * 1.7,
-        bottom - radius * 1.5,
-        centre_x + radius * 1.7,
-        bottom + radius * 1.5,
-    )
-    draw.pieslice(shoulder_box, 180, 360, fill="#64748B")
-    draw.circle((centre_x, bottom - radius * 2.6), radius, fill="#94A3B8")
 
 
 def _draw_vehicle(draw: ImageDraw, plate: str, colour: str) -> None:

@@ -4,6 +4,7 @@ from uuid import UUID
 from marshmallow import fields
 
 from dev.factories.accounts import create_user
+from dev.factories.drivers import add_driver_photo
 from dev.seeds.accounts import ensure_test_user
 from zammour.accounts.schemas import PhoneSchema, SessionSchema
 from zammour.accounts.service import find_user_by_phone
@@ -37,7 +38,7 @@ def sign_in_simulated_user(body: dict[str, Any]) -> dict[str, Any]:
         roles = [Role.DRIVER] if body["plate"] else []
         user = create_user(name=body["name"], phone=body["phone"], roles=roles)
         if body["plate"]:
-            create_driver_profile(user, body["plate"], body["vehicle_colour"])
+            add_driver_photo(create_driver_profile(user, body["plate"], body["vehicle_colour"]))
     return {"token": issue_token(user), "user": user}
 
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from dev.factories.drivers import add_driver_profile
+from dev.factories.drivers import add_driver_photo, add_driver_profile
 from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from dev.seeds.accounts import ensure_test_user
 from zammour.accounts.models import User
@@ -33,7 +33,7 @@ def seed_data() -> None:
     rider, driver = ensure_test_user(Role.RIDER), ensure_test_user(Role.DRIVER)
     if db.session.get(DriverProfile, driver.id):
         return
-    add_driver_profile(driver)
+    add_driver_photo(add_driver_profile(driver))
     entries = select(PointsEntry).filter_by(user_id=rider.id, reason=PointsReason.RIDE)
     for entry in db.session.scalars(entries).all():
         _create_past_ride(entry, rider, driver)
