@@ -36,7 +36,9 @@ function watchAlerts(banner) {
   poller.addEventListener("message", ({ data }) => {
     failedPollCount = data ? 0 : failedPollCount + 1;
     document.getElementById("alert-outage").hidden = failedPollCount < MAX_FAILED_POLLS;
-    document.getElementById("enable-sound").hidden = audioContext.state === "running";
+    for (const button of document.querySelectorAll("[data-enable-sound]")) {
+      button.hidden = audioContext.state === "running";
+    }
     if (data) {
       if (data.alert) fillBanner(banner, data.alert);
       banner.hidden = !data.alert;

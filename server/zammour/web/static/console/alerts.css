@@ -31,6 +31,10 @@
   color: var(--color-danger);
 }
 
+.top-bar [data-enable-sound] {
+  margin-inline-start: auto;
+}
+
 /* The job is refreshed with the conversation, but is shown below the reply form. */
 .alert-details {
   display: contents;

@@ -12,6 +12,7 @@
     <header class="top-bar">
       <button class="button icon-button menu-button" popovertarget="sidebar" aria-label="{{ _('Menu') }}">{{ render_icon("menu") }}</button>
       {{ render_brand() }}
+      <button class="button icon-button tone-warning" aria-label="{{ _('Turn on alert sound') }}" data-enable-sound hidden>{{ render_icon("volume-mute") }}</button>
     </header>
     {% include "console/partials/alert_banner.html" %}
     <aside class="sidebar" id="sidebar" popover>
@@ -31,7 +32,7 @@
         {% endfor %}
       </nav>
       <div class="sidebar-footer">
-        <button class="language-toggle tone-warning" id="enable-sound" hidden>{{ render_icon("volume-mute") }}{{ _("Turn on alert sound") }}</button>
+        <button class="language-toggle tone-warning" data-enable-sound hidden>{{ render_icon("volume-mute") }}{{ _("Turn on alert sound") }}</button>
         {{ render_language_toggle(page_path) }}
         {% call forms.render_form(url_for("console.sign_in.sign_out"), class="row") %}
           {{ display.render_avatar(reviewer.name) }}
