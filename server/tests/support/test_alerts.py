@@ -10,6 +10,7 @@ from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
 from tests.helpers.outages import simulate_redis_outage
+from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows
 from zammour.privacy.deletion import delete_account
@@ -131,6 +132,34 @@ def test_alert_arrives_while_redis_is_down():
         client.post("/alerts")
 
     assert count_rows(Ticket) == 1
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("GET", "/tickets/{}", None),
+        ("PUT", "/alerts/{}/position", HAMRA._asdict()),
+        ("POST", "/tickets/{}/replies", {"body": "Near the bridge"}),
+        ("POST", "/alerts/{}/safe", None),
+    ],
+)
+def test_user_learns_that_alert_is_seen_while_redis_is_down(method, path, body):
+    alert = create_alert(create_ride(state="in_progress").rider)
+    assign_alert(alert.id, create_reviewer())
+    client = create_client(alert.user)
+
+    with simulate_redis_outage():
+        response = client.open(path.format(alert.id), method=method, json=body)
+
+    assert response.json["alert"]["seenAt"]
+
+
+def test_alert_requests_are_limited(monkeypatch):
+    monkeypatch.setattr(get_settings(), "requests_per_user_per_minute", 1)
+    user = create_user()
+    post_alert(user)
+
+    assert get_error(post_alert(user)) == (429, "rate_limited")
 
 
 def test_assigned_alert_gives_reviewer_first_name():

@@ -1,14 +1,11 @@
-from contextlib import suppress
 from typing import Any
 from uuid import UUID
-
-from redis import RedisError
 
 from zammour.core.auth.access import get_current_user, require_user
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.core.http.pagination import Page, PageQuerySchema
-from zammour.core.http.rate_limits import enforce_limit, limiter
+from zammour.core.http.rate_limits import allow_redis_outage
 from zammour.support import alerts, service, ticket_jobs
 from zammour.support.models import Ticket
 from zammour.support.schemas import (
@@ -23,6 +20,7 @@ from zammour.support.schemas import (
 )
 
 blueprint = Blueprint("support", __name__)
+allow_redis_outage(blueprint)
 
 
 @blueprint.post("/tickets")
@@ -80,17 +78,13 @@ def mark_ticket_read(body: dict[str, Any], ticket_id: UUID) -> Ticket:
 
 
 @blueprint.post("/alerts")
-@limiter.exempt  # The shared limit fails while Redis is down.
 @require_user
 @make_idempotent
 @blueprint.arguments(AlertRequestSchema, required=False)
 @blueprint.response(201, TicketSchema)
 def create_alert(body: dict[str, Any]) -> Ticket:
     """Open an urgent ticket with the user's active job. Repeating it returns the same ticket."""
-    user = get_current_user()
-    with suppress(RedisError):
-        enforce_limit("60/minute", "alert_requests", user.id)
-    return alerts.raise_alert(user, **body)
+    return alerts.raise_alert(get_current_user(), **body)
 
 
 @blueprint.put("/alerts/<uuid:ticket_id>/position")

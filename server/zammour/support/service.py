@@ -15,6 +15,7 @@ from zammour.core.storage.transactions import count_rows, get_row, insert_row, l
 from zammour.deliveries.models import DeliveryOrder
 from zammour.rides.cancellation import leave_ride
 from zammour.rides.models import Ride
+from zammour.support.escalation import ESCALATION_DELAY
 from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
 from zammour.support.notifications import publish_ticket
 from zammour.support.ticket_jobs import resolve_job
@@ -53,6 +54,10 @@ def add_user_reply(ticket_id: UUID, user: User, body: str) -> Ticket:
     if ticket.state == TicketState.CLOSED:
         ticket.apply_transition(TicketState.OPEN)
         ticket.closed_at = None
+        if ticket.is_active_alert:
+            # Its reviewer has left it, so it must sound again and no longer counts as seen.
+            ticket.assignee = ticket.assigned_at = None
+            ticket.escalation_due_at = get_now() + ESCALATION_DELAY
     ticket.replies.append(TicketReply(author=user, body=body, is_from_user=True))
     ticket.version += 1  # A new reply alone would not update the ticket's row.
     publish_ticket(ticket)

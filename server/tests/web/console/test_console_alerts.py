@@ -10,6 +10,7 @@ from zammour.core.storage.database import db
 from zammour.metering.traces import store_traces
 from zammour.pricing.fixes import Fix
 from zammour.support.alerts import mark_alert_safe
+from zammour.support.service import add_user_reply
 
 
 def fetch_banner(console):
@@ -42,6 +43,15 @@ def test_safe_alert_keeps_banner_until_taken(console):
     mark_alert_safe(alert.id, alert.user)
 
     assert "Says they are safe now" in fetch_banner(console)["details"]
+
+
+def test_reply_to_closed_alert_restores_banner(console):
+    alert = create_alert()
+    console.submit_form(f"/console/tickets/{alert.id}", {"closes_ticket": "y"})
+
+    add_user_reply(alert.id, alert.user, "He is back")
+
+    assert fetch_banner(console)["takeUrl"] == f"/console/alerts/{alert.id}/take"
 
 
 def test_alert_page_has_both_phones(console):
@@ -77,6 +87,11 @@ def test_courier_alert_map_has_driven_route(console):
     content = console.get(f"/console/alerts/{create_alert(order.driver.user).id}/map").json
 
     assert content["drivenRoute"] == [order.pickup._asdict()]
+
+
+def test_map_tile_loads_while_redis_is_down(console):
+    with simulate_redis_outage():
+        assert console.get("/tiles/14/9806/6550.mvt").status_code == 200
 
 
 def test_reviewer_takes_alert_while_redis_is_down(console):

@@ -2,14 +2,15 @@
 
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from math import ceil
 from typing import NoReturn
 
-from flask import g
+from flask import Blueprint, g
 from flask_limiter import Limiter, RequestLimit
 from flask_limiter.util import get_remote_address
 from limits import parse
+from redis import RedisError
 
 from zammour.core.errors import ApiError, RateLimitError
 from zammour.core.runtime.config import get_settings
@@ -36,6 +37,16 @@ def _handle_breach(request_limit: RequestLimit) -> NoReturn:
 limiter = Limiter(
     _get_caller_key, application_limits=[_get_application_limit], on_breach=_handle_breach
 )
+
+
+def allow_redis_outage(blueprint: Blueprint) -> None:
+    """Count the requests to `blueprint` separately, and admit them all while Redis is down."""
+    limiter.exempt(blueprint)
+
+    @blueprint.before_request
+    def enforce_request_limit() -> None:
+        with suppress(RedisError):
+            enforce_limit(_get_application_limit(), "requests", _get_caller_key())
 
 
 def throttle_anonymous_request() -> None:

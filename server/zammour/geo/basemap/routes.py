@@ -4,12 +4,14 @@ from flask import Blueprint, Response, request
 
 from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import NotFoundError
+from zammour.core.http.rate_limits import allow_redis_outage
 from zammour.geo.basemap.tile_cache import get_compressed_tile
 from zammour.geo.basemap.tiles import Tile, is_tile_served
 
 CACHE_SECONDS = 24 * 60 * 60
 
 blueprint = Blueprint("tiles", __name__)
+allow_redis_outage(blueprint)  # An alert's map needs the tiles.
 
 
 @blueprint.get("/tiles/<int:zoom>/<int:x>/<int:y>.mvt")

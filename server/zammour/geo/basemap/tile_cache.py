@@ -1,7 +1,10 @@
 """Keeps each rendered tile in the directory of its map version."""
 
+from contextlib import ExitStack, suppress
 from pathlib import Path
 from uuid import uuid4
+
+from redis import RedisError
 
 from zammour.core.runtime.process_locks import get_process_lock
 from zammour.core.storage.redis_client import get_redis
@@ -21,7 +24,9 @@ def get_compressed_tile(tile: Tile) -> bytes:
         # A process renders one tile at a time, and the Redis lock makes the other processes wait
         # for this tile instead of rendering it too.
         tile_lock = get_redis().lock(f"tiles:lock:{path.name}", timeout=LOCK_TIMEOUT_SECONDS)
-        with get_process_lock("tile_rendering"), tile_lock:
+        with get_process_lock("tile_rendering"), ExitStack() as locks:
+            with suppress(RedisError):
+                locks.enter_context(tile_lock)
             if not path.exists():
                 _write_atomically(path, render_tile(tile, map_directory))
     return path.read_bytes()
