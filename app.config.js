@@ -108,6 +108,7 @@ module.exports = {
     withoutForcedDarkMode,
     withOptionalCamera,
     "expo-asset",
+    "expo-background-task",
     "expo-font",
     "expo-image",
     "expo-status-bar",

@@ -134,8 +134,8 @@ test("iOS declares only the expected usage descriptions", () => {
   expect(usageKeys.sort()).toEqual(IOS_USAGE_KEYS);
 });
 
-test("iOS runs in the background only for location", () => {
-  expect(infoPlist.UIBackgroundModes).toEqual(["location"]);
+test("iOS runs in the background only for location and an unsent alert", () => {
+  expect(infoPlist.UIBackgroundModes.toSorted()).toEqual(["location", "processing"]);
 });
 
 test.each(IOS_USAGE_KEYS)("%s has our English text", (key) => {

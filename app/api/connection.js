@@ -56,7 +56,7 @@ export function createConnection({ apiUrl, connectivity }, dispatch) {
   function reconcileConnectivity(hasResponse) {
     const shouldRefreshConnectivity = isOnline ? hadLastResponse && !hasResponse : hasResponse;
     hadLastResponse = hasResponse;
-    if (shouldRefreshConnectivity) connectivity.refreshStatus();
+    if (isRunning && shouldRefreshConnectivity) connectivity.refreshStatus();
   }
 
   return {

@@ -1,4 +1,5 @@
 import * as appearance from "./appearance";
+import * as backgroundTask from "./backgroundTask";
 import { createConnectivity } from "./connectivity";
 import * as layoutDirection from "./layoutDirection";
 import * as links from "./links";
@@ -16,6 +17,7 @@ export function createPhoneServices(apiUrl) {
   return {
     apiUrl,
     appearance,
+    backgroundTask,
     connectivity: createConnectivity(apiUrl),
     layoutDirection,
     links,

@@ -26,14 +26,15 @@ import { bufferCleared } from "./driver/fixBufferSlice";
 import { handleJobChange, reportRiderLeft, sendPendingCompletion } from "./driver/jobs";
 import { playHorn, selectShouldPlayHorn, watchOffer } from "./driver/offers";
 import { selectOffer } from "./driver/offersSlice";
-import { selectAssignedJob, selectHasRiderLeft, selectMeteredRideId } from "./driver/selectors";
+import { selectAssignedJob, selectHasRiderLeft, selectTracedJobId } from "./driver/selectors";
 import { createTrackingListener } from "./driver/tracking";
 import { createExclusiveEffect } from "./effects";
 import { SOCKET_EVENT_ACTIONS } from "./resources";
 import { notifyNewMessages, notifyRiderOfProgress } from "./rides/notifications";
 import { sendQueuedRatings } from "./rides/ridesApi";
 import { ratingQueued, rideReceived, selectActiveRide } from "./rides/ridesSlice";
-import { sendQueuedAlert, syncActiveAlert } from "./support/alerts";
+import { sendQueuedAlert, updateAlertNotification } from "./support/alertQueue";
+import { syncActiveAlert } from "./support/alerts";
 import { alertQueued } from "./support/safetySlice";
 import { ticketReceived, ticketsListed } from "./support/ticketsSlice";
 
@@ -133,7 +134,7 @@ export function startListeners(startListening, dispatch) {
   startListening({ predicate: matchChangeToTrue(selectHasRiderLeft), effect: reportRiderLeft });
   startListening({ actionCreator: rideReceived, effect: handleDestinationChange });
   startListening({
-    predicate: matchChange(selectMeteredRideId),
+    predicate: matchChange(selectTracedJobId),
     effect: () => dispatch(bufferCleared()),
   });
   startListening({ matcher: isAnyOf(messageReceived, messagesListed), effect: notifyNewMessages });
@@ -141,5 +142,6 @@ export function startListeners(startListening, dispatch) {
     predicate: matchChange((state) => selectActiveRide(state, Role.RIDER)?.state),
     effect: notifyRiderOfProgress,
   });
+  startListening({ actionCreator: foregroundChanged, effect: updateAlertNotification });
   startListening(createTrackingListener());
 }

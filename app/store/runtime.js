@@ -1,15 +1,20 @@
 import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { FLUSH, PERSIST, persistStore, REHYDRATE } from "redux-persist";
+import { foregroundChanged } from "../api/actions";
 import { createConnection } from "../api/connection";
 import { api } from "../api/generated/endpoints";
+import { i18n } from "../locales/i18n";
 import { sendCommand } from "./commands";
 import { urlOpened } from "./core/invitationSlice";
 import { applyLanguage } from "./core/languageThunks";
 import { refreshLocationPermission } from "./core/locationSlice";
+import { selectLanguage } from "./core/preferencesSlice";
 import { restoreSession } from "./core/sessionThunks";
 import { startListeners } from "./listeners";
 import { ENDPOINT_OVERRIDES } from "./resources";
 import { createRootReducer } from "./rootReducer";
+
+let runningStore = null;
 
 function createStore(extra, listenerMiddleware) {
   api.enhanceEndpoints({ endpoints: ENDPOINT_OVERRIDES });
@@ -49,12 +54,17 @@ export function createRuntime(services) {
   let unsubscribeFromUrls;
   let isStopped = false;
 
+  function loadStoredState() {
+    return new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
+  }
+
   return {
     store,
 
     /** Resolves when stored state is loaded, without waiting for the network. */
     async start() {
-      await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
+      runningStore = store;
+      await loadStoredState();
       await store.dispatch(applyLanguage());
       // Android can destroy the activity during a launch, and keeps JavaScript running.
       if (isStopped) return;
@@ -65,7 +75,16 @@ export function createRuntime(services) {
       await store.dispatch(restoreSession());
     },
 
+    /** Allows requests, without starting the listeners or the socket. */
+    async startHeadless() {
+      await loadStoredState();
+      await i18n.changeLanguage(selectLanguage(store.getState()));
+      store.dispatch(foregroundChanged(false));
+      connection.setToken(await services.tokenStorage.loadToken());
+    },
+
     stop() {
+      if (runningStore === store) runningStore = null;
       isStopped = true;
       persistor.flush();
       persistor.pause();
@@ -75,4 +94,16 @@ export function createRuntime(services) {
       store.dispatch(api.util.resetApiState());
     },
   };
+}
+
+/** Dispatches `thunk` in the app's store or, while the app is closed, in a temporary one. */
+export async function dispatchInBackground(services, thunk) {
+  if (runningStore) return runningStore.dispatch(thunk);
+  const runtime = createRuntime(services);
+  try {
+    await runtime.startHeadless();
+    return await runtime.store.dispatch(thunk);
+  } finally {
+    runtime.stop();
+  }
 }

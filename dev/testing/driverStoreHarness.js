@@ -38,9 +38,20 @@ export function setUpDriverStoreHarness() {
       await harness.dispatch(refetchDriverState());
     },
 
-    async restart() {
+    /** Resolves when the requests that are now in flight have ended. */
+    waitForRequests() {
+      const { getRunningQueriesThunk, getRunningMutationsThunk } = api.util;
+      const thunks = [getRunningQueriesThunk(), getRunningMutationsThunk()];
+      return waitFor(() => expect(thunks.flatMap(harness.dispatch)).toHaveLength(0));
+    },
+
+    async stop() {
       await harness.dispatch((_dispatch, _getState, { flushStorage }) => flushStorage());
       runtime.stop();
+    },
+
+    async restart() {
+      await harness.stop();
       runtime = createRuntime(harness.services);
       await runtime.start();
     },

@@ -10,6 +10,15 @@ export const GRANTED_PERMISSION = {
   isServiceEnabled: true,
 };
 
+function createFakeBackgroundTask() {
+  let isScheduled = false;
+  return {
+    scheduleTask: async () => (isScheduled = true),
+    cancelTask: async () => (isScheduled = false),
+    isScheduled: () => isScheduled,
+  };
+}
+
 function createFakeConnectivity() {
   let isOnline = true;
   let listener;
@@ -93,6 +102,7 @@ export function createFakeServices(apiUrl) {
   return {
     apiUrl,
     appearance: { SystemAppearance: () => null },
+    backgroundTask: createFakeBackgroundTask(),
     connectivity: createFakeConnectivity(),
     tokenStorage: createFakeTokenStorage(),
     layoutDirection: { DirectionRoot, applyDirection: jest.fn() },

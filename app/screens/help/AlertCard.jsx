@@ -14,8 +14,9 @@ import { useCommand } from "../../hooks/useCommand";
 import { useConfig } from "../../hooks/useConfig";
 import { useLiveRegion } from "../../hooks/useLiveRegion";
 import { useServices } from "../../hooks/useServices";
-import { cancelQueuedAlert, queueAlert, selectActiveAlert } from "../../store/support/alerts";
-import { selectQueuedAlert } from "../../store/support/safetySlice";
+import { markQueuedAlertSafe, queueAlert } from "../../store/support/alertQueue";
+import { selectActiveAlert } from "../../store/support/alerts";
+import { selectHasUnsentAlert } from "../../store/support/safetySlice";
 import { formatTime } from "../../utils/dates";
 import { showToast } from "../../utils/toast";
 
@@ -40,7 +41,7 @@ function StatusAction(buttonProps) {
   return <Button variant="secondary" isCompact style={styles.action} {...buttonProps} />;
 }
 
-function QueuedAlertCard({ queuedAlert }) {
+function QueuedAlertCard() {
   const { t } = useTranslation("help");
   const dispatch = useDispatch();
   const { links } = useServices();
@@ -55,10 +56,7 @@ function QueuedAlertCard({ queuedAlert }) {
       {supportPhone && (
         <StatusAction title={t("alert.call")} onPress={() => links.openDialer(supportPhone)} />
       )}
-      <StatusAction
-        title={t("alert.safe")}
-        onPress={() => dispatch(cancelQueuedAlert(queuedAlert))}
-      />
+      <StatusAction title={t("alert.safe")} onPress={() => dispatch(markQueuedAlertSafe())} />
     </StatusCard>
   );
 }
@@ -101,10 +99,10 @@ export default function AlertCard({ onOpenTicket }) {
   const { t } = useTranslation("help");
   const dispatch = useDispatch();
   const ticket = useSelector(selectActiveAlert);
-  const queuedAlert = useSelector(selectQueuedAlert);
+  const hasUnsentAlert = useSelector(selectHasUnsentAlert);
 
   if (ticket) return <SentAlertCard ticket={ticket} onOpenTicket={onOpenTicket} />;
-  if (queuedAlert) return <QueuedAlertCard queuedAlert={queuedAlert} />;
+  if (hasUnsentAlert) return <QueuedAlertCard />;
   return (
     <Column gap="tiny">
       <Button

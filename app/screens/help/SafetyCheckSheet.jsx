@@ -8,7 +8,8 @@ import ModalSheet from "../../components/overlays/ModalSheet";
 import Text from "../../components/text/Text";
 import { useOpenSos } from "../../hooks/useOpenSos";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
-import { queueAlert, selectActiveAlert } from "../../store/support/alerts";
+import { queueAlert } from "../../store/support/alertQueue";
+import { selectActiveAlert } from "../../store/support/alerts";
 import { safetyCheckAnswered, selectAnsweredSafetyCheckAt } from "../../store/support/safetySlice";
 
 function selectRideToCheck(state) {

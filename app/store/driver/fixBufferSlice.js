@@ -3,7 +3,7 @@ import { createSlice } from "@reduxjs/toolkit";
 /** One hour of fixes at 5 s intervals. */
 export const MAX_BUFFERED_FIXES = 720;
 
-/** The fixes of the ride in progress that the server has not acknowledged, oldest first. */
+/** The fixes of the current trace that the server has not acknowledged, oldest first. */
 export const fixBufferSlice = createSlice({
   name: "fixBuffer",
   initialState: { fixes: [] },

@@ -7,7 +7,7 @@ import { refetchQuery } from "../requests";
 import { refetchDriverState } from "./driverSlice";
 import { fixesBuffered, selectBufferedFixes } from "./fixBufferSlice";
 import { uploadBufferedFixes, uploadFixes } from "./fixUploads";
-import { selectAssignedJob, selectIsDropoffUnconfirmed, selectMeteredRideId } from "./selectors";
+import { selectAssignedJob, selectIsDropoffUnconfirmed, selectTracedJobId } from "./selectors";
 import { fixesReceived } from "./trackingSlice";
 
 // The server's limits: for a job's marker and fare, and for listing an idle driver.
@@ -91,7 +91,7 @@ export function createFixReporter({ dispatch, getState, extra }) {
       const fixes = trackerFixes.map((fix) => convertToServerFix(fix, serverTimeMs));
       if (hasFixWithin(fixes, MAX_ACCURACY_METERS)) lastAccurateFixAtMs = Date.now();
       if (hasFixWithin(fixes, MAX_COARSE_ACCURACY_METERS)) lastUsableFixAtMs = Date.now();
-      if (selectMeteredRideId(getState())) dispatch(fixesBuffered(fixes));
+      if (selectTracedJobId(getState())) dispatch(fixesBuffered(fixes));
       dispatch(fixesReceived(trackerFixes));
       return uploadLatestFixes(fixes);
     },

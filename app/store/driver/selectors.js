@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { DriverStatus, JobType, RideState, Role } from "../../api/generated/enums";
+import { DeliveryState, DriverStatus, JobType, RideState, Role } from "../../api/generated/enums";
 import { getLocationProblem } from "../../utils/locationPermission";
 import { selectLocationPermission } from "../core/locationSlice";
 import { selectHasRole } from "../core/sessionSlice";
@@ -31,9 +31,15 @@ export function selectCurrentJob(state) {
 }
 
 /** The ID of the ride whose fare still depends on the driver's fixes, or null. */
-export function selectMeteredRideId(state) {
+function selectMeteredRideId(state) {
   const job = selectCurrentJob(state);
   return job?.state === RideState.IN_PROGRESS && job.finalFareLbp === null ? job.id : null;
+}
+
+/** The ID of the job whose trace the server stores, or null. */
+export function selectTracedJobId(state) {
+  const job = selectCurrentJob(state);
+  return job?.state === DeliveryState.PICKED_UP ? job.id : selectMeteredRideId(state);
 }
 
 /** Tells whether the server may have fixed a final fare that this phone has not received. */

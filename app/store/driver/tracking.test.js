@@ -1,4 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
+import { buildCourierDelivery } from "../../../dev/testing/deliveryFactories";
 import {
   buildDriverProfile,
   buildTrackerFixes,
@@ -156,6 +157,15 @@ test("a phone without new fixes sends an empty upload", async () => {
   await harness.start();
 
   await waitFor(() => expect(listSocketUploads()).toContainEqual([]));
+});
+
+test("a courier's fixes are buffered after the pickup", async () => {
+  await harness.start({ delivery: buildCourierDelivery({ state: "picked_up" }) });
+  harness.setOnline(false);
+
+  await reportFixes(2);
+
+  expect(harness.select(selectBufferedFixes)).toHaveLength(2);
 });
 
 describe("the fixes of a ride in progress", () => {

@@ -1,21 +1,19 @@
-import { randomUUID } from "expo-crypto";
+import { isAnyOf } from "@reduxjs/toolkit";
 import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { TicketState } from "../../api/generated/enums";
-import { isRetryableError } from "../../utils/errors";
-import { buildJobReference } from "../../utils/jobs";
-import { showErrorToast } from "../../utils/toast";
 import { getServerTimeMs } from "../core/clockSlice";
-import { buildCommandId, commandSettled } from "../core/commandsSlice";
 import { selectIsForeground } from "../core/connectionSlice";
 import { selectOwnPosition } from "../core/locationSlice";
+import { fixesReceived } from "../driver/trackingSlice";
 import { refetchQuery, sendMutation } from "../requests";
 import { selectActiveTicketJob } from "./activeJob";
-import { alertDequeued, alertQueued, selectQueuedAlert } from "./safetySlice";
-import { selectTickets, ticketReceived } from "./ticketsSlice";
+import { selectTickets } from "./ticketsSlice";
 
-const RETRY_INTERVAL_MS = 3000;
 const POSITION_INTERVAL_MS = 10_000;
+
+/** A driver's fixes arrive in the background too, where Android stops timers. */
+export const isSendTrigger = isAnyOf(syncRequested, fixesReceived);
 
 /** The alert that `POST /alerts` would return instead of opening a new one. */
 export function selectActiveAlert(state) {
@@ -29,56 +27,29 @@ export function selectActiveAlert(state) {
   );
 }
 
+function buildAlertPosition({ lat, lng, accuracyMeters }, state) {
+  return { lat, lng, accuracyMeters, recordedAt: new Date(getServerTimeMs(state)).toISOString() };
+}
+
 /** Returns null in the background too, where the phone's position is not updated. */
-function getCurrentPosition(state) {
+export function getCurrentPosition(state) {
   const position = selectOwnPosition(state);
-  if (!position || !selectIsForeground(state)) return null;
-  return { ...position, recordedAt: new Date(getServerTimeMs(state)).toISOString() };
-}
-
-/** Stores an alert with the current job, which may have ended by the time that it is sent. */
-export function queueAlert() {
-  return (dispatch, getState) => {
-    const job = selectActiveTicketJob(getState());
-    const body = { ...buildJobReference(job), position: getCurrentPosition(getState()) };
-    dispatch(alertQueued({ idempotencyKey: randomUUID(), body }));
-  };
-}
-
-/** Also forgets the command's key, under which the server would replay it for the next alert. */
-export function cancelQueuedAlert({ idempotencyKey }) {
-  return (dispatch) => {
-    dispatch(alertDequeued(idempotencyKey));
-    dispatch(commandSettled(buildCommandId("/alerts", "")));
-  };
-}
-
-export async function sendQueuedAlert({ dispatch, getState, condition }) {
-  while (selectQueuedAlert(getState())) {
-    const { idempotencyKey, body } = selectQueuedAlert(getState());
-    const position = getCurrentPosition(getState()) ?? body.position;
-    const args = { body: { ...body, position }, "Idempotency-Key": idempotencyKey };
-    const { data: ticket, error } = await dispatch(sendMutation(api.endpoints.createAlert, args));
-    if (error && isRetryableError(error)) {
-      await condition(syncRequested.match, RETRY_INTERVAL_MS);
-    } else {
-      if (ticket) dispatch(ticketReceived(ticket));
-      else if (error.status !== 401) showErrorToast(error);
-      dispatch(alertDequeued(idempotencyKey));
-    }
-  }
+  return position && selectIsForeground(state) ? buildAlertPosition(position, state) : null;
 }
 
 /** Reports the phone's position. The responses keep the alert's status current without a socket. */
-export async function syncActiveAlert({ dispatch, getState, condition }) {
+export async function syncActiveAlert({ dispatch, getState, take }) {
+  let trigger;
   while (selectActiveAlert(getState())) {
     const ticketId = selectActiveAlert(getState()).id;
-    const body = getCurrentPosition(getState());
+    const body = fixesReceived.match(trigger)
+      ? buildAlertPosition(trigger.payload.at(-1), getState())
+      : getCurrentPosition(getState());
     await dispatch(
       body
         ? sendMutation(api.endpoints.updateAlertPosition, { ticketId, body })
         : refetchQuery(api.endpoints.getTicket, { ticketId }),
     );
-    await condition(syncRequested.match, POSITION_INTERVAL_MS);
+    [trigger] = (await take(isSendTrigger, POSITION_INTERVAL_MS)) ?? [];
   }
 }

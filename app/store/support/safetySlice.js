@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 /**
- * `queuedAlert` is the `{ idempotencyKey, body }` of an alert that the server has not confirmed.
+ * `queuedAlert` is the `{ idempotencyKey, body, isMarkedSafe }` of an unconfirmed alert.
  * `tripLink` is the `{ rideId, url }` of the last shared trip, which can then be texted offline.
  */
 export const safetySlice = createSlice({
@@ -9,7 +9,10 @@ export const safetySlice = createSlice({
   initialState: { queuedAlert: null, tripLink: null, answeredSafetyCheckAt: null },
   reducers: {
     alertQueued(state, { payload: alert }) {
-      state.queuedAlert ??= alert;
+      state.queuedAlert = alert;
+    },
+    queuedAlertMarkedSafe({ queuedAlert }) {
+      queuedAlert.isMarkedSafe = true;
     },
     alertDequeued(state, { payload: idempotencyKey }) {
       if (state.queuedAlert?.idempotencyKey === idempotencyKey) state.queuedAlert = null;
@@ -25,10 +28,20 @@ export const safetySlice = createSlice({
     selectTripUrl: ({ tripLink }, rideId) => (tripLink?.rideId === rideId ? tripLink.url : null),
     selectAnsweredSafetyCheckAt: ({ answeredSafetyCheckAt }) => answeredSafetyCheckAt,
     selectQueuedAlert: ({ queuedAlert }) => queuedAlert,
+    selectHasUnsentAlert: ({ queuedAlert }) => queuedAlert !== null && !queuedAlert.isMarkedSafe,
   },
 });
 
-export const { alertQueued, alertDequeued, tripLinkReceived, safetyCheckAnswered } =
-  safetySlice.actions;
-export const { selectQueuedAlert, selectTripUrl, selectAnsweredSafetyCheckAt } =
-  safetySlice.selectors;
+export const {
+  alertQueued,
+  queuedAlertMarkedSafe,
+  alertDequeued,
+  tripLinkReceived,
+  safetyCheckAnswered,
+} = safetySlice.actions;
+export const {
+  selectQueuedAlert,
+  selectHasUnsentAlert,
+  selectTripUrl,
+  selectAnsweredSafetyCheckAt,
+} = safetySlice.selectors;

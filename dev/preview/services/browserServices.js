@@ -1,5 +1,6 @@
 import { apiUrl } from "./apiUrl";
 import * as appearance from "./appearance";
+import * as backgroundTask from "./backgroundTask";
 import * as connectivity from "./connectivity";
 import * as layoutDirection from "./layoutDirection";
 import * as links from "./links";
@@ -15,6 +16,7 @@ import * as tokenStorage from "./tokenStorage";
 export const browserServices = {
   apiUrl,
   appearance,
+  backgroundTask,
   connectivity,
   layoutDirection,
   links,

@@ -1,0 +1,102 @@
+// Keeps an alert on the phone, and repeats it with one Idempotency-Key until the server confirms it.
+import { randomUUID } from "expo-crypto";
+import { api } from "../../api/generated/endpoints";
+import { i18n } from "../../locales/i18n";
+import { isRetryableError } from "../../utils/errors";
+import { buildJobReference } from "../../utils/jobs";
+import { showErrorToast, showToast } from "../../utils/toast";
+import { buildCommandId, commandSettled, selectUnconfirmedCommand } from "../core/commandsSlice";
+import { notifyInBackground } from "../core/localNotifications";
+import { sendMutation } from "../requests";
+import { selectActiveTicketJob } from "./activeJob";
+import { getCurrentPosition, isSendTrigger } from "./alerts";
+import {
+  alertDequeued,
+  alertQueued,
+  queuedAlertMarkedSafe,
+  selectHasUnsentAlert,
+  selectQueuedAlert,
+} from "./safetySlice";
+import { ticketReceived } from "./ticketsSlice";
+
+const RETRY_INTERVAL_MS = 3000;
+const COMMAND_ID = buildCommandId("/alerts", "");
+const NOTIFICATION_ID = "queued-alert";
+
+/** Stores an alert with the current job, which may have ended by the time that it is sent. */
+export function queueAlert() {
+  return (dispatch, getState, { services }) => {
+    if (selectHasUnsentAlert(getState())) return;
+    const job = selectActiveTicketJob(getState());
+    const body = { ...buildJobReference(job), position: getCurrentPosition(getState()) };
+    // Under an earlier alert's key, the server would only replay that alert.
+    dispatch(commandSettled(COMMAND_ID));
+    dispatch(alertQueued({ idempotencyKey: randomUUID(), body }));
+    services.backgroundTask.scheduleTask();
+  };
+}
+
+/** Discards the queued alert, unless it may have arrived: then reviewers must be told. */
+export function markQueuedAlertSafe() {
+  return (dispatch, getState) => {
+    const alert = selectQueuedAlert(getState());
+    if (!alert) return;
+    if (selectUnconfirmedCommand(getState(), COMMAND_ID)) {
+      dispatch(queuedAlertMarkedSafe());
+      showToast("info", i18n.t("help:alert.safeQueued"));
+    } else {
+      dispatch(alertDequeued(alert.idempotencyKey));
+    }
+  };
+}
+
+/** The text does not mention an alert, because the other party may see the lock screen. */
+function notifyStatus(status) {
+  return notifyInBackground({
+    id: NOTIFICATION_ID,
+    title: i18n.t(`help:alert.notifications.${status}.title`),
+    body: i18n.t(`help:alert.notifications.${status}.body`),
+  });
+}
+
+/** The listener effect for foregroundChanged. */
+export function updateAlertNotification({ payload: isForeground }, { dispatch, getState, extra }) {
+  if (isForeground) extra.services.notifications.dismissNotification(NOTIFICATION_ID);
+  else if (selectHasUnsentAlert(getState())) dispatch(notifyStatus("notSent"));
+}
+
+async function attemptQueuedAlert({ dispatch, getState }) {
+  const { idempotencyKey, body } = selectQueuedAlert(getState());
+  const position = getCurrentPosition(getState()) ?? body.position;
+  const args = { body: { ...body, position }, "Idempotency-Key": idempotencyKey };
+  let result = await dispatch(sendMutation(api.endpoints.createAlert, args));
+  if (result.data && selectQueuedAlert(getState())?.isMarkedSafe) {
+    const ticketId = result.data.id;
+    result = await dispatch(sendMutation(api.endpoints.markAlertSafe, { ticketId }));
+  }
+
+  const { data: ticket, error } = result;
+  if (error && isRetryableError(error)) return;
+  if (ticket) {
+    dispatch(ticketReceived(ticket));
+    dispatch(notifyStatus("sent"));
+  } else if (error.status !== 401) showErrorToast(error);
+  dispatch(alertDequeued(idempotencyKey));
+}
+
+export async function sendQueuedAlert(listenerApi) {
+  const { getState, condition } = listenerApi;
+  while (selectQueuedAlert(getState())) {
+    await attemptQueuedAlert(listenerApi);
+    if (selectQueuedAlert(getState())) await condition(isSendTrigger, RETRY_INTERVAL_MS);
+  }
+}
+
+/** The thunk of the background task, which cancels that task once nothing is queued. */
+export function retryQueuedAlert() {
+  return async (dispatch, getState, { services, flushStorage }) => {
+    if (selectQueuedAlert(getState())) await attemptQueuedAlert({ dispatch, getState });
+    await flushStorage();
+    if (!selectQueuedAlert(getState())) await services.backgroundTask.cancelTask();
+  };
+}
