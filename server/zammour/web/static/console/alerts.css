@@ -23,7 +23,7 @@
   display: inline-block;
 }
 
-.alert-banner .button {
+#alert-banner .button {
   flex: none;
   padding-inline: 16px;
   outline-color: var(--color-white);
