@@ -1,7 +1,7 @@
 import { findText, tapButton } from "../support/controls.js";
 import { restartApp, setOffline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
-import { advanceRide } from "../support/rides.js";
+import { advanceRide, createRide, postMessage } from "../support/rides.js";
 import {
   findComposer,
   findMessage,
@@ -83,4 +83,32 @@ test("markup in a name and a message appears as text", async ({ api, openApp, t 
 
   await advanceRide(trip, "completed");
   await rider.deleteAccount();
+});
+
+test("a new phone counts only the messages that are still unread", async ({ api, openApp, t }) => {
+  const { rider, driver, ride } = await createRide(api, "in_progress");
+  await postMessage(driver, ride, "First");
+  const oldPage = await openApp(rider);
+  const readReport = oldPage.waitForResponse("**/messages/read");
+  await tapButton(oldPage, t("chat:title"));
+  await readReport;
+  await oldPage.close();
+  await postMessage(driver, ride, "Second");
+
+  const newPage = await openApp(rider);
+
+  await expect(newPage.getByLabel(t("chat:unreadCount", { count: 1 })).last()).toBeVisible();
+});
+
+test("a message that is being typed when the ride ends is kept", async ({ api, openApp, t }) => {
+  const trip = await createRide(api, "in_progress");
+  const page = await openApp(trip.rider);
+  await tapButton(page, t("chat:title"));
+  await findComposer(page, t).fill(BODY);
+
+  await advanceRide(trip, "completed");
+
+  await tapButton(page, t("actions.done"));
+  await openPastChat(page, t);
+  await expect(findMessage(page, BODY)).toContainText(t("chat:statuses.unsent"));
 });

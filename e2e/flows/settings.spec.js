@@ -6,7 +6,7 @@ import {
   tapButton,
   tapDialogButton,
 } from "../support/controls.js";
-import { readStorage } from "../support/device.js";
+import { readStorage, setOffline } from "../support/device.js";
 import { expect, test } from "../support/fixtures.js";
 import { sendTicket } from "../support/help.js";
 import { createRide } from "../support/rides.js";
@@ -56,6 +56,21 @@ test("the next user of the phone finds nothing of the previous one", async ({
   await expect(findText(page, t("help:tickets.emptyTitle"))).toBeVisible();
   await expect(page.locator("body")).not.toContainText(/Maya|Sassine|passport/);
   expect(await findStoredValues()).toEqual([]);
+});
+
+test("signing out offline ends the session on reconnection", async ({ api, openApp, t }) => {
+  const rider = await api.createUser();
+  const page = await openApp(rider);
+  await page.getByLabel("Open menu").waitFor();
+  await setOffline(page, true);
+  await signOut(page, t);
+  await findText(page, t("auth:onboarding.skip")).waitFor();
+  const revocation = page.waitForResponse("**/auth/sign-out");
+
+  await setOffline(page, false);
+
+  await revocation;
+  await expect(rider.get("/me")).rejects.toThrow("401");
 });
 
 test("signing out during a ride warns first", async ({ api, openApp, t }) => {
