@@ -196,6 +196,9 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
             "pool_timeout": 5,
             "hide_parameters": True,
         },
+        # Omit the unused `csrf` and `nbf` claims. Decoding time grows with the token's length.
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        "JWT_ENCODE_NBF": False,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
         "RATELIMIT_STORAGE_OPTIONS": {
             "connection_pool": create_connection_pool(settings.redis_url)

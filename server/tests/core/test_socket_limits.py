@@ -60,6 +60,19 @@ def test_message_count_restarts_each_minute(monkeypatch):
     assert not limited_socket.is_closed
 
 
+@pytest.mark.parametrize(("byte_count", "expects_yield"), [(170, False), (4096, True)])
+def test_only_large_read_yields_before_next_read(monkeypatch, byte_count, expects_yield):
+    clock = Mock(**{"monotonic.return_value": 0})
+    monkeypatch.setattr(socket_limits, "time", clock)
+    tcp_socket = Mock(socket.socket, **{"recv.return_value": bytes(byte_count)})
+    limited_socket = socket_limits.LimitedSocket(tcp_socket, messages_per_minute=120)
+
+    limited_socket.recv(4096)
+    limited_socket.recv(4096)
+
+    assert clock.sleep.called == expects_yield
+
+
 def test_eleventh_socket_of_user_disconnects_oldest(connect_socket):
     user = create_user()
 

@@ -1,4 +1,4 @@
-from dev.factories.accounts import create_reviewer
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.drivers import create_driver
 from dev.factories.rides import HAMRA
 from tests.helpers.clients import count_queries, create_client
@@ -94,9 +94,14 @@ def test_upload_with_expired_session_returns_401():
 
 
 def test_upload_renews_session():
-    client = create_client(create_driver())
+    client = create_reporting_client(create_driver())
     advance_clock(days=20)
+    get_redis().flushall()  # The cached assignment expires in real time.
     get_upload_status(client)
     advance_clock(days=20)
 
     assert get_upload_status(client) == 200
+
+
+def test_invalid_upload_without_driver_role_returns_403():
+    assert create_client(create_user()).post("/driver/locations", json={}).status_code == 403

@@ -5,6 +5,7 @@ from dataclasses import replace
 from uuid import UUID
 
 from zammour.accounts.models import AuthSession
+from zammour.accounts.sessions import load_users
 from zammour.dispatch.assignment_cache import Assignment, cache_assignments, read_cached_assignments
 from zammour.dispatch.models import OfferState
 from zammour.jobs.handlers import JOB_HANDLERS
@@ -18,6 +19,7 @@ def load_assignments(user_ids: Sequence[UUID]) -> dict[UUID, Assignment]:
     uncached_ids = [user_id for user_id in user_ids if user_id not in assignments]
     if uncached_ids:
         sessions = fetch_driving_sessions(uncached_ids)
+        load_users([session.id for session in sessions.values()])  # Renews the sessions.
         fetched_assignments = {
             driver_id: _add_session(_build_assignment(open_job), sessions.get(driver_id))
             for driver_id, open_job in fetch_open_jobs(uncached_ids).items()

@@ -14,7 +14,6 @@ from zammour.core.errors import ConflictError
 from zammour.core.http.app_version import get_app_version, is_usd_supported
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
-from zammour.core.storage.transactions import commit_open_session
 from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import OfferState
@@ -63,7 +62,6 @@ def get_driver_state(driver: User, session_id: UUID) -> DriverState:
 
 def upload_fixes(claims: TokenClaims, fixes: list[Fix]) -> FixUploadResult:
     """Record `fixes`, and return the changes that a phone without a socket would miss."""
-    commit_open_session()  # Returns the request's connection to the pool, as submit_fixes requires.
     assignment = submit_fixes(current_app, claims, fixes)
     if assignment.has_pending_offer:
         open_job = fetch_open_jobs([claims.user_id]).get(claims.user_id)

@@ -7,17 +7,18 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import lazyload
+from werkzeug.exceptions import HTTPException
 
 from zammour.accounts.models import AuthSession
 from zammour.accounts.sessions import load_user
-from zammour.core.auth.access import Role, View, require_role
+from zammour.core.auth.access import AccessRule, Role, View, attach_access_rule
 from zammour.core.auth.account_locks import LockMode, lock_account
 from zammour.core.auth.tokens import TokenClaims, get_token_claims
 from zammour.core.errors import ConflictError, ForbiddenError
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
-from zammour.dispatch.assignment_cache import invalidate_assignment, read_cached_assignments
+from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.drivers.live_positions import delete_live_position, find_seen_timestamp, save_tracks
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.service import lock_driver_profile, publish_driver_profile
@@ -26,18 +27,19 @@ IDLE_TAKEOVER_SECONDS = 3_600
 
 
 def require_driver_session(view: View) -> View:
-    """Like `require_role(Role.DRIVER)`, but without SQL for a cached driving session."""
-    checked_view = require_role(Role.DRIVER, lock_mode=None)(view)
+    """Like `require_role(Role.DRIVER)`, for a view whose `submit_fixes` checks session and role."""
 
-    @wraps(checked_view)
-    def authorize_request(*args: Any, **kwargs: Any) -> Any:
-        user_id, session_id = get_token_claims()
-        assignment = read_cached_assignments([user_id]).get(user_id)
-        if assignment and assignment.is_driving_session(session_id, get_now().timestamp()):
-            return view(*args, **kwargs)
-        return checked_view(*args, **kwargs)
+    @wraps(view)
+    def authorize_request() -> Any:
+        claims = get_token_claims()
+        try:
+            return view()
+        except HTTPException:
+            # The body is invalid, so submit_fixes did not run. A 401 or 403 precedes a 422.
+            _require_driver_role(claims)
+            raise
 
-    return authorize_request
+    return attach_access_rule(authorize_request, AccessRule(role=Role.DRIVER))
 
 
 def fetch_driving_sessions(driver_ids: Sequence[UUID]) -> dict[UUID, AuthSession]:
@@ -65,8 +67,7 @@ def set_driving_session(profile: DriverProfile, session_id: UUID) -> None:
 def claim_driving_session(claims: TokenClaims) -> None:
     """Make an uploading session the driving one, or raise ConflictError if another one drives."""
     lock_account(claims.user_id, LockMode.SHARED)
-    if Role.DRIVER not in load_user(claims.session_id, claims.user_id).roles:
-        raise ForbiddenError("role_required", "An upload of fixes requires the driver role")
+    _require_driver_role(claims)
 
     profile = lock_driver_profile(claims.user_id)
     driving_session = fetch_driving_sessions([claims.user_id]).get(claims.user_id)
@@ -77,6 +78,11 @@ def claim_driving_session(claims: TokenClaims) -> None:
         )
     set_driving_session(profile, session.id)
     publish_driver_profile(profile)
+
+
+def _require_driver_role(claims: TokenClaims) -> None:
+    if Role.DRIVER not in load_user(claims.session_id, claims.user_id).roles:
+        raise ForbiddenError("role_required", "An upload of fixes requires the driver role")
 
 
 def _replaces_lost_phone(session: AuthSession, profile: DriverProfile) -> bool:

@@ -15,6 +15,8 @@ SOCKET_KEY = "gunicorn.socket"
 WINDOW_SECONDS = 60
 # The byte limit is the message limit times this. One fix takes about 130 bytes, and 100 take 12 KB.
 MEAN_MESSAGE_BYTES = 4096
+# A read of this size holds more than the single fix that a phone normally sends.
+MIN_BURST_BYTES = 256
 
 
 class LimitedSocket:
@@ -22,6 +24,7 @@ class LimitedSocket:
 
     def __init__(self, tcp_socket: socket, messages_per_minute: int) -> None:
         self.is_closed = False
+        self._is_in_burst = False
         self._tcp_socket = tcp_socket
         self._messages_per_minute = messages_per_minute
         self._start_window()
@@ -30,11 +33,16 @@ class LimitedSocket:
         return getattr(self._tcp_socket, name)
 
     def recv(self, max_byte_count: int) -> bytes:
-        # gevent's recv yields only when no data is waiting, so a fast sender would block the loop.
-        time.sleep(0)
+        self.yield_during_burst()
         data = self._tcp_socket.recv(max_byte_count)
+        self._is_in_burst = len(data) >= MIN_BURST_BYTES
         self.record_usage(byte_count=len(data))
         return b"" if self.is_closed else data
+
+    def yield_during_burst(self) -> None:
+        """gevent yields only when no data is waiting, so a fast sender would block the loop."""
+        if self._is_in_burst:
+            time.sleep(0)
 
     def record_usage(self, *, message_count: int = 0, byte_count: int = 0) -> None:
         if time.monotonic() >= self._window_end_time:
@@ -69,7 +77,6 @@ class SocketLimiter:
         return self._wsgi_app(environ, start_response)
 
     def _handle_message(self, transport_id: str, data: str | bytes) -> None:
-        time.sleep(0)  # Yields to other connections between two buffered messages.
         environ = socketio.server.environ.get(transport_id)
         if environ is None:  # The transport closed while this message was buffered.
             return
@@ -77,3 +84,4 @@ class SocketLimiter:
         limited_socket.record_usage(message_count=1)
         if not limited_socket.is_closed:
             self._dispatch_message(transport_id, data)
+        limited_socket.yield_during_burst()
