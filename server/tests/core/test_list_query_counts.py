@@ -54,6 +54,7 @@ ITEM_FACTORIES = {
     "/reservations": create_paid_reservation,
     "/reservations/active": create_paid_reservation,
     "/stores": create_store,
+    "/tickets/jobs": lambda user: create_ride(state="completed", rider=user),
     "/tickets": lambda user: create_ticket(user, ride=create_ride(state="completed", rider=user)),
 }
 

@@ -1,4 +1,5 @@
 from datetime import datetime
+from unittest.mock import Mock
 
 import pytest
 
@@ -54,6 +55,19 @@ def test_rider_is_told_once_after_5_silent_minutes(state, event_log):
     [event] = event_log.get_payloads(ride.rider, "ride:update")
     assert event["driverSilentSince"] == event["acceptedAt"]
     assert [push["title"] for push in list_pushes(ride.rider)] == ["We can't reach your driver"]
+
+
+def test_deadline_task_skips_ride_of_recently_seen_driver(monkeypatch):
+    ride = create_ride(state="in_progress")
+    advance_clock(minutes=10)
+    upload_fix(ride)
+    run_task(persist_last_positions)
+    apply_deadlines = Mock()
+    monkeypatch.setattr("zammour.rides.deadlines.apply_ride_deadlines", apply_deadlines)
+
+    run_task(apply_job_deadlines)
+
+    apply_deadlines.assert_called_once_with([])
 
 
 def test_upload_ends_silence():

@@ -15,6 +15,8 @@ from zammour.applications.models import (
 from zammour.core.storage.database import db
 from zammour.drivers.models import DriverProfile
 
+MAX_DUPLICATE_ACCOUNTS = 10
+
 
 def find_approved_application(user_id: UUID, photo_kind: PhotoKind) -> DriverApplication | None:
     """Return the user's most recently approved application that has a photo of `photo_kind`."""
@@ -29,7 +31,10 @@ def find_approved_application(user_id: UUID, photo_kind: PhotoKind) -> DriverApp
 def list_duplicate_accounts(
     application: DriverApplication, field: ApplicationField
 ) -> Sequence[User]:
-    """Return the other users who drive with, or have submitted, the same plate or licence."""
+    """Return the other users who drive with, or have submitted, the same plate or licence.
+
+    The result has at most MAX_DUPLICATE_ACCOUNTS users, suspended ones first.
+    """
     column_name = field.name.lower()
     value = getattr(application, column_name)
     if value is None:
@@ -43,7 +48,8 @@ def list_duplicate_accounts(
     statement = select(User).where(
         User.id.in_(driver_ids.union(applicant_ids)), User.id != application.user_id
     )
-    return db.session.scalars(statement.order_by(User.created_at)).all()
+    statement = statement.order_by(User.suspended_at.is_(None), User.created_at)
+    return db.session.scalars(statement.limit(MAX_DUPLICATE_ACCOUNTS)).all()
 
 
 def list_earlier_rejections(application: DriverApplication) -> Sequence[DriverApplication]:

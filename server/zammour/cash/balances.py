@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import defer, joinedload
@@ -40,9 +41,7 @@ class Balances:
 
 @dataclass(frozen=True)
 class DriverDebt:
-    driver: User
     goods: Money
-    order_count: int
     oldest_delivery_at: datetime
 
 
@@ -74,27 +73,31 @@ def list_balances(user: User) -> Balances:
     )
 
 
-def list_driver_debts() -> list[DriverDebt]:
-    """Return the cash that each driver owes to all stores, the oldest debt first."""
-    oldest_delivery_at = func.min(DeliveryOrder.ended_at)
+def sum_driver_debts(driver_ids: Sequence[UUID]) -> dict[UUID, DriverDebt]:
+    """Return, by driver ID, the cash owed to all stores. Drivers who owe none are omitted."""
     statement = (
         select(
-            User,
+            DeliveryOrder.driver_id,
             func.sum(DeliveryOrder.collect_amount_lbp),
             func.sum(DeliveryOrder.collect_amount_usd_cents),
-            func.count(),
-            oldest_delivery_at,
+            func.min(DeliveryOrder.ended_at),
         )
-        .join(DeliveryOrder, DeliveryOrder.driver_id == User.id)
-        .where(DeliveryOrder.debt == DebtKind.CASH)
-        .group_by(User.id)
-        .order_by(oldest_delivery_at)
+        .where(DeliveryOrder.driver_id.in_(driver_ids), DeliveryOrder.debt == DebtKind.CASH)
+        .group_by(DeliveryOrder.driver_id)
     )
-    return [
-        DriverDebt(driver, Money(lbp or 0, usd_cents or 0), order_count, delivered_at)
-        for driver, lbp, usd_cents, order_count, delivered_at in db.session.execute(statement)
-        if delivered_at
-    ]
+    return {
+        driver_id: DriverDebt(Money(lbp or 0, usd_cents or 0), delivered_at)
+        for driver_id, lbp, usd_cents, delivered_at in db.session.execute(statement)
+        if driver_id and delivered_at
+    }
+
+
+def count_debtors(delivered_before: datetime) -> int:
+    """Count the drivers who still owe the cash of an order that ended before `delivered_before`."""
+    statement = select(func.count(DeliveryOrder.driver_id.distinct())).where(
+        DeliveryOrder.debt == DebtKind.CASH, DeliveryOrder.ended_at < delivered_before
+    )
+    return db.session.scalars(statement).one()
 
 
 def group_orders(

@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from typing import Any
 
 from sqlalchemy import func, or_, select
-from sqlalchemy.orm import load_only
 
 from zammour.accounts.models import User
 from zammour.core.http.pagination import Page
@@ -28,8 +28,8 @@ class CashDay:
     """Cash is collected on the day of its delivery, and received on the day of its receipt."""
 
     date: date
-    delivered_orders: list[DeliveryOrder] = field(default_factory=list)
-    settled_orders: list[DeliveryOrder] = field(default_factory=list)
+    delivered_orders: list[Any] = field(default_factory=list)
+    settled_orders: list[Any] = field(default_factory=list)
 
     @property
     def delivery_count(self) -> int:
@@ -70,14 +70,14 @@ def list_cash_days(owner: User, cursor: date | None) -> Page[CashDay]:
     return Page(days, convert_to_local_date(previous_time).isoformat() if previous_time else None)
 
 
-def _list_delivered_orders(owner: User, start: datetime, end: datetime) -> list[DeliveryOrder]:
+def _list_delivered_orders(owner: User, start: datetime, end: datetime) -> list[Any]:
+    """Return only the columns that the totals need, because a week has hundreds of orders."""
     statement = (
-        select(DeliveryOrder)
+        select(DeliveryOrder.debt, *TIME_COLUMNS, *AMOUNT_COLUMNS)
         .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.state == DeliveryState.DELIVERED)
         .where(or_(*(column.between(start, end) for column in TIME_COLUMNS)))
-        .options(load_only(DeliveryOrder.debt, *TIME_COLUMNS, *AMOUNT_COLUMNS))
     )
-    return list(db.session.scalars(statement))
+    return list(db.session.execute(statement))
 
 
 def _find_latest_activity(owner: User, before: datetime) -> datetime | None:

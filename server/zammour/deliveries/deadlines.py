@@ -3,6 +3,8 @@
 from collections.abc import Iterable
 from functools import partial
 
+from sqlalchemy import ColumnElement, or_
+
 from zammour.core.runtime.clock import get_now
 from zammour.deliveries.ending import cancel_locked_delivery
 from zammour.deliveries.models import (
@@ -13,12 +15,28 @@ from zammour.deliveries.models import (
 )
 from zammour.deliveries.notifications import notify_store, publish_delivery, push_silence_warning
 from zammour.deliveries.search import replace_courier
-from zammour.dispatch.deadlines import DueAction, run_due_actions
-from zammour.dispatch.silence import Silence, measure_silence
+from zammour.dispatch.deadlines import DueAction, fetch_open_rows, run_due_actions
+from zammour.dispatch.silence import Silence, build_possible_silence_condition, measure_silence
 
 
 def apply_order_deadlines(orders: Iterable[DeliveryOrder]) -> None:
     run_due_actions(DeliveryOrder, orders, _find_due_action)
+
+
+def apply_due_order_deadlines(*conditions: ColumnElement[bool]) -> None:
+    """Load only the orders that match `conditions` and for which an action may be due."""
+    apply_order_deadlines(fetch_open_rows(DeliveryOrder, _build_due_condition(), *conditions))
+
+
+def _build_due_condition() -> ColumnElement[bool]:
+    """Match at least the open orders for which _find_due_action returns an action."""
+    now = get_now()
+    return or_(
+        DeliveryOrder.fee_accepted_at.is_(None) & (DeliveryOrder.link_expires_at <= now),
+        (DeliveryOrder.state == DeliveryState.SEARCHING) & (DeliveryOrder.search_expires_at <= now),
+        DeliveryOrder.warning_due_at <= now,
+        build_possible_silence_condition(DeliveryOrder),
+    )
 
 
 def _find_due_action(order: DeliveryOrder) -> DueAction | None:

@@ -105,6 +105,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
         Index(None, "created_at", "id"),
         Index(None, "ended_at"),
         Index(None, "owner_id", "created_at", "id"),
+        Index(None, "driver_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
         Index(None, "owner_id", "ended_at"),
         Index(None, "owner_id", "settled_at", postgresql_where=text("settled_at IS NOT NULL")),
@@ -119,7 +120,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     JOB_TYPE = JobType.DELIVERY
     TRANSITIONS = DELIVERY_TRANSITIONS
 
-    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), index=True)
     # The store's owner at creation. One index on it serves the lists of all branches.
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))

@@ -17,7 +17,7 @@ from zammour.deliveries import (
     quoting,
     schemas,
 )
-from zammour.deliveries.deadlines import apply_order_deadlines
+from zammour.deliveries.deadlines import apply_due_order_deadlines, apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
 from zammour.dispatch.schemas import JobCompletionSchema
@@ -57,7 +57,7 @@ def list_active_deliveries() -> dict[str, Any]:
 def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
     """List ended orders, newest first. `query` is a name, a phone or an order's number."""
     owner = get_current_user()
-    apply_order_deadlines(queries.list_open_orders(owner))
+    apply_due_order_deadlines(DeliveryOrder.owner_id == owner.id)
     return queries.list_finished_orders(owner, **query)
 
 

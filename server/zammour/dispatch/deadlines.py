@@ -1,9 +1,22 @@
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
+from typing import Any
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import defer, selectinload
 
 from zammour.core.storage.database import Entity, db
 from zammour.core.storage.transactions import select_for_update
 
 type DueAction = Callable[[], None]
+
+
+def fetch_open_rows(model: Any, *conditions: ColumnElement[bool]) -> Sequence[Any]:
+    """Return the unfinished rides or orders that match `conditions`, with their drivers."""
+    routes = (model.trip, model.approach, model.reroute)
+    statement = select(model).where(model.ended_at.is_(None), *conditions)
+    return db.session.scalars(
+        statement.options(selectinload(model.driver), *map(defer, routes))
+    ).all()
 
 
 def run_due_actions[JobT: Entity](

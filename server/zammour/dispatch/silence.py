@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Any, NamedTuple
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped, mapped_column
 
 from zammour.core.errors import ConflictError
@@ -69,6 +70,17 @@ def measure_silence(
         return job.silence  # A contact clears a reported silence, and an outage does not.
     needs_warning = elapsed_minutes >= settings.silence_warning_minutes
     return Silence(last_contact_at if needs_warning else None, has_timed_out=False)
+
+
+def build_possible_silence_condition(model: Any) -> ColumnElement[bool]:
+    """Match at least the jobs of `model` that are silent, as reported or by measure_silence."""
+    settings = get_settings()
+    min_minutes = min(settings.silence_warning_minutes, settings.silence_timeout_minutes)
+    cutoff = get_now() - timedelta(minutes=min_minutes)
+    is_unseen = (model.assigned_at <= cutoff) & ~model.driver.has(
+        DriverProfile.last_seen_at > cutoff
+    )
+    return model.driver_silent_since.is_not(None) | model.is_flagged | is_unseen
 
 
 def require_silent_driver(job: SilenceColumns) -> None:

@@ -53,9 +53,9 @@ def list_driver_markers() -> list[Marker]:
         .outerjoin(Offer, is_current)
         .where((DriverProfile.status != DriverStatus.OFFLINE) | Offer.id.is_not(None))
     ).all()
-    driver_ids = [row.user_id for row in rows]
-    present_ids = set(filter_present_drivers(driver_ids))
-    tracks = load_tracks(driver_ids)
+    idle_ids = [row.user_id for row in rows if not (row.ride_id or row.delivery_id)]
+    present_ids = set(filter_present_drivers(idle_ids))
+    tracks = load_tracks([row.user_id for row in rows])
 
     markers = []
     for driver_id, lat, lng, ride_id, delivery_id in rows:

@@ -5,12 +5,19 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, or_
+
 from zammour.accounts.models import User
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
-from zammour.dispatch.deadlines import DueAction, run_due_actions
+from zammour.dispatch.deadlines import DueAction, fetch_open_rows, run_due_actions
 from zammour.dispatch.job_states import require_job_state
-from zammour.dispatch.silence import Silence, measure_silence, require_silent_driver
+from zammour.dispatch.silence import (
+    Silence,
+    build_possible_silence_condition,
+    measure_silence,
+    require_silent_driver,
+)
 from zammour.rides.cancellation import cancel_locked_ride
 from zammour.rides.driver_requests import expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
@@ -23,6 +30,11 @@ def apply_ride_deadlines(rides: Iterable[Ride]) -> None:
     run_due_actions(Ride, rides, _find_due_action)
 
 
+def apply_due_ride_deadlines(*conditions: ColumnElement[bool]) -> None:
+    """Load only the rides that match `conditions` and for which an action may be due."""
+    apply_ride_deadlines(fetch_open_rows(Ride, _build_due_condition(), *conditions))
+
+
 def release_silent_driver(ride_id: UUID, rider: User) -> Ride:
     """Cancel an unstarted ride whose driver is silent, without waiting for the timeout."""
     ride = lock_ride_as(RideActor.RIDER, ride_id, rider)
@@ -32,6 +44,15 @@ def release_silent_driver(ride_id: UUID, rider: User) -> Ride:
         require_silent_driver(ride)
         cancel_locked_ride(ride, RideActor.RIDER, RideCancelReason.DRIVER_SILENT)
     return ride
+
+
+def _build_due_condition() -> ColumnElement[bool]:
+    """Match at least the open rides for which _find_due_action returns an action."""
+    return or_(
+        (Ride.state == RideState.REQUESTED) & (Ride.offer_expires_at <= get_now()),
+        Ride.started_at <= get_now() - timedelta(hours=get_settings().max_ride_hours),
+        build_possible_silence_condition(Ride),
+    )
 
 
 def _find_due_action(ride: Ride) -> DueAction | None:

@@ -1,9 +1,10 @@
+from collections.abc import Sequence
 from typing import Any
 
 from marshmallow import fields, post_dump, validate
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
-from zammour.core.http.pagination import PageQuerySchema, PageSchema
+from zammour.core.http.pagination import Page, PageQuerySchema, PageSchema
 from zammour.core.http.schemas import (
     MAX_NOTE_LENGTH,
     BoundedList,
@@ -22,7 +23,7 @@ from zammour.dispatch.schemas import (
     ViewerRole,
 )
 from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
-from zammour.geo.places.reverse_geocoding import describe_area
+from zammour.geo.places.reverse_geocoding import describe_areas
 from zammour.metering.anomalies import TripAnomaly
 from zammour.rides.models import (
     ASSIGNED_RIDE_STATES,
@@ -139,20 +140,20 @@ class RideSummarySchema(Schema):
     ended_at = fields.DateTime(required=True, allow_none=True)
 
 
-class DriverRideSummarySchema(RideSummarySchema):
-    @post_dump(pass_original=True)
-    def redact_ended_ride(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
-        """Once `ride` has ended, its driver receives only its areas, times and amounts."""
-        if ride.ended_at is None:
-            return data
+def _redact_ended_rides(items: list[dict[str, Any]], rides: Sequence[Ride]) -> list[dict[str, Any]]:
+    """Once a ride has ended, its driver receives only its areas, times and amounts."""
+    ended_rides = [(item, ride) for item, ride in zip(items, rides, strict=True) if ride.ended_at]
+    coordinates = [point for _, ride in ended_rides for point in (ride.pickup, ride.destination)]
+    areas_by_coordinate = dict(zip(coordinates, describe_areas(coordinates), strict=True))
+    for item, ride in ended_rides:
         pickup, destination = map(anonymize_coordinate, (ride.pickup, ride.destination))
         replacements = {
             "pickupLat": pickup.lat,
             "pickupLng": pickup.lng,
             "dropLat": destination.lat,
             "dropLng": destination.lng,
-            "pickupName": describe_area(ride.pickup),
-            "destinationName": describe_area(ride.destination),
+            "pickupName": areas_by_coordinate[ride.pickup],
+            "destinationName": areas_by_coordinate[ride.destination],
             "pickupArea": None,
             "destinationArea": None,
             "route": [pickup._asdict(), destination._asdict()],
@@ -160,7 +161,8 @@ class DriverRideSummarySchema(RideSummarySchema):
             "riderLeftAt": None,
             "cancelNote": ride.cancel_note if ride.cancelled_by == RideActor.DRIVER else None,
         }
-        return {key: replacements.get(key, value) for key, value in data.items()}
+        item.update({key: value for key, value in replacements.items() if key in item})
+    return items
 
 
 class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
@@ -211,7 +213,7 @@ class RiderRideSchema(ParticipantRideSchema):
     share_expires_at = fields.DateTime(required=True, allow_none=True)
 
 
-class DriverRideSchema(ParticipantRideSchema, DriverRideSummarySchema):
+class DriverRideSchema(ParticipantRideSchema):
     viewer_role = ViewerRole("driver")
     est_fare_lbp = fields.Integer(required=True, attribute="driver_est_fare_lbp")
     chat_expires_at = fields.DateTime(
@@ -219,6 +221,10 @@ class DriverRideSchema(ParticipantRideSchema, DriverRideSummarySchema):
     )
     approach = fields.Nested(ApproachSchema, required=True, allow_none=True)
     rider_phone = fields.String(required=True, allow_none=True, attribute="rider.phone")
+
+    @post_dump(pass_original=True)
+    def redact_ended_ride(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
+        return _redact_ended_rides([data], [ride])[0]
 
     @post_dump(pass_original=True)
     def hide_contact_details(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
@@ -238,8 +244,10 @@ class RidePageSchema(PageSchema):
     items = fields.List(fields.Nested(RideSummarySchema), required=True)
 
 
-class DriverRidePageSchema(PageSchema):
-    items = fields.List(fields.Nested(DriverRideSummarySchema), required=True)
+class DriverRidePageSchema(RidePageSchema):
+    @post_dump(pass_original=True)
+    def redact_items(self, data: dict[str, Any], page: Page[Ride], **_: Any) -> dict[str, Any]:
+        return data | {"items": _redact_ended_rides(data["items"], page.items)}
 
 
 class ShareLinkSchema(Schema):

@@ -14,6 +14,7 @@ from dev.factories.applications import (
 from dev.factories.drivers import create_driver
 from tests.helpers.clients import create_client
 from tests.helpers.console import get_alerts, list_audit_entries
+from zammour.applications import queries
 from zammour.applications.models import UpdateKind
 from zammour.applications.retention import delete_documents_before
 from zammour.core.runtime.clock import get_now
@@ -49,6 +50,18 @@ def test_licence_of_suspended_driver_links_to_that_account(console, reviewer):
     warning = page_text.partition("This licence is also on another account")[2].partition("</p>")[0]
     assert f"/console/users/{driver.id}" in warning
     assert "suspended" in warning.lower()
+
+
+def test_capped_duplicates_include_suspended_account(console, reviewer, monkeypatch):
+    monkeypatch.setattr(queries, "MAX_DUPLICATE_ACCOUNTS", 1)
+    driver, suspended_driver = create_driver(), create_driver()
+    suspend_user(suspended_driver.id, reviewer)
+    plate = db.session.get(DriverProfile, driver.id).plate
+
+    page_text = get_page_text(console, create_application(plate=plate))
+
+    assert f"/console/users/{suspended_driver.id}" in page_text
+    assert f"/console/users/{driver.id}" not in page_text
 
 
 def test_plate_of_another_driver_is_reported(console):

@@ -6,6 +6,7 @@ from sqlalchemy import text
 from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.rides import create_ride
+from tests.helpers.clients import create_client
 from tests.helpers.console import get_alerts, get_ids, get_listed_ids, list_audit_entries
 from tests.helpers.trips import post_as_driver, post_as_rider
 from zammour.core.storage.database import db
@@ -56,6 +57,13 @@ def test_unrated_drivers_sort_last_by_rating(console, order, expected_indices):
     listed_ids = get_listed_ids(console, f"/console/drivers?sort=rating&order={order}")
 
     assert listed_ids == get_ids(drivers[index] for index in expected_indices)
+
+
+def test_deleted_driver_is_not_listed(console):
+    driver, deleted_driver = create_driver(), create_driver()
+    create_client(deleted_driver).delete("/me")
+
+    assert get_listed_ids(console, "/console/drivers?sort=name") == get_ids([driver])
 
 
 def test_pages_list_each_driver_once(console):

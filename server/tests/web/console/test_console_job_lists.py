@@ -12,7 +12,7 @@ from dev.factories.stores import create_store
 from tests.helpers.clock import advance_clock
 from tests.helpers.console import get_ids, get_listed_ids
 from tests.helpers.trips import post_as_driver
-from zammour.web.console import csv_export
+from zammour.web.console import csv_export, search
 
 
 def download_rows(console, path="/console/rides/export.csv"):
@@ -111,6 +111,14 @@ def test_orders_are_found_by_customer_or_store(console, query):
     order = create_delivery(store=store, customer_name="Dalia Rizk", customer_phone="+96176555666")
 
     assert get_listed_ids(console, f"/console/deliveries?query={query}") == get_ids([order])
+
+
+def test_search_with_many_matches_lists_only_matches(console, monkeypatch):
+    monkeypatch.setattr(search, "MAX_SORTED_MATCH_COUNT", 0)
+    create_delivery()
+    order = create_delivery(customer_name="Dalia Rizk")
+
+    assert get_listed_ids(console, "/console/deliveries?query=dalia") == get_ids([order])
 
 
 def test_export_marks_arabic_as_utf8(console):

@@ -1,8 +1,8 @@
 from zammour.health.checks import is_worker_silent
-from zammour.jobs.deadlines import refresh_open_jobs
+from zammour.jobs.deadlines import apply_due_deadlines
 
 
 def apply_missed_deadlines() -> None:
-    """Apply the deadlines of all open jobs, which is slow, unless the worker is applying them."""
+    """Apply the deadlines of all open jobs, unless the worker is applying them."""
     if is_worker_silent():
-        refresh_open_jobs()
+        apply_due_deadlines()

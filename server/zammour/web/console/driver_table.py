@@ -3,7 +3,7 @@
 from typing import Any
 
 from sqlalchemy import ColumnElement, Float, Integer, Select, cast, func, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import selectinload
 
 from zammour.accounts.models import User
 from zammour.applications.eligibility import build_expiring_licence_condition
@@ -20,7 +20,7 @@ CANCELLED_COUNT = func.coalesce(DriverStatistics.cancelled_count, 0)
 
 # The keys are those of labels.DRIVER_COLUMNS.
 SORT_KEYS: dict[str, Any] = {
-    "name": func.lower(User.name),
+    "name": select(func.lower(User.name)).where(User.id == DriverProfile.user_id).scalar_subquery(),
     "rating": cast(DriverProfile.rating_sum, Float) / func.nullif(DriverProfile.rating_count, 0),
     "jobs": JOB_COUNT,
     "acceptance": ACCEPTANCE_PERCENT,
@@ -30,6 +30,7 @@ SORT_KEYS: dict[str, Any] = {
 
 
 def select_driver_rows() -> Select[DriverProfile, int, int, int]:
+    """Load the users separately, because PostgreSQL reads every user to join all drivers."""
     return (
         select(
             DriverProfile,
@@ -37,10 +38,9 @@ def select_driver_rows() -> Select[DriverProfile, int, int, int]:
             ACCEPTANCE_PERCENT.label("acceptance_percent"),
             CANCELLED_COUNT.label("cancelled_count"),
         )
-        .join(DriverProfile.user)
         .outerjoin(DriverStatistics, DriverStatistics.driver_id == DriverProfile.user_id)
-        .where(User.deleted_at.is_(None))
-        .options(contains_eager(DriverProfile.user))
+        .where(DriverProfile.plate != "")  # Deleting an account erases its plate.
+        .options(selectinload(DriverProfile.user))
     )
 
 

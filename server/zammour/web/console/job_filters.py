@@ -3,7 +3,7 @@
 from datetime import date
 
 from flask import abort, request
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, select
 
 from zammour.core.runtime.clock import SUPPORTED_YEARS, get_day_end, get_day_start
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
@@ -32,27 +32,24 @@ def build_ride_conditions() -> list[ColumnElement[bool]]:
     conditions = _build_state_and_date_conditions(Ride, RIDE_STATE_CONDITIONS)
     conditions.append(build_booking_condition())
     if words := search.get_search_words():
-        user_ids = search.find_matching_user_ids(words)
-        conditions.append(Ride.rider_id.in_(user_ids) | Ride.driver_id.in_(user_ids))
+        user_ids = search.select_user_ids(words)
+        matches = (Ride.rider_id.in_(user_ids), Ride.driver_id.in_(user_ids))
+        conditions.append(search.combine_indexed_conditions(Ride, *matches))
     return conditions
 
 
 def build_order_conditions() -> list[ColumnElement[bool]]:
     conditions = _build_state_and_date_conditions(DeliveryOrder, ORDER_STATE_CONDITIONS)
     if words := search.get_search_words():
-        user_ids = search.find_matching_user_ids(words)
+        user_ids = search.select_user_ids(words)
         store_ids = select(Store.id).where(*search.build_name_conditions(Store.name, words))
-        phone_digits = search.parse_phone_digits(words)
-        conditions.append(
-            DeliveryOrder.owner_id.in_(user_ids)
-            | DeliveryOrder.driver_id.in_(user_ids)
-            | DeliveryOrder.store_id.in_(store_ids)
-            | (
-                DeliveryOrder.customer_phone.contains(phone_digits)
-                if phone_digits
-                else and_(*search.build_name_conditions(DeliveryOrder.customer_name, words))
-            )
+        matches = (
+            DeliveryOrder.owner_id.in_(user_ids),
+            DeliveryOrder.driver_id.in_(user_ids),
+            DeliveryOrder.store_id.in_(store_ids),
+            search.build_customer_condition(words),
         )
+        conditions.append(search.combine_indexed_conditions(DeliveryOrder, *matches))
     return conditions
 
 

@@ -8,11 +8,13 @@ import re
 from typing import Any
 
 from flask import request
+from sqlalchemy import ColumnElement, func, select
 
 from zammour.applications.models import ApplicationState, DriverApplication
-from zammour.core.storage.transactions import count_rows
-from zammour.jobs.deadlines import count_flagged_jobs
+from zammour.core.storage.database import Base, db
+from zammour.deliveries.models import DeliveryOrder
 from zammour.points.models import AwardState, ImplausibleAward
+from zammour.rides.models import Ride
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.labels import SECTIONS
 
@@ -38,10 +40,20 @@ def get_pending_counts() -> dict[str, int]:
     """Return the number of items in each queue, for the sidebar's badges."""
     is_submitted = DriverApplication.state == ApplicationState.SUBMITTED
     is_open = Ticket.state == TicketState.OPEN
-    return {
-        "applications": count_rows(DriverApplication, is_submitted),
-        "tickets": count_rows(Ticket, is_open),
-        "flags": count_flagged_jobs(),
-        "holds": count_rows(ImplausibleAward, ImplausibleAward.state == AwardState.HELD),
-        "urgentTickets": count_rows(Ticket, is_open & Ticket.is_urgent),
+    counts = {
+        "applications": _select_count(DriverApplication, is_submitted),
+        "tickets": _select_count(Ticket, is_open),
+        "flags": _select_flag_count(Ride) + _select_flag_count(DeliveryOrder),
+        "holds": _select_count(ImplausibleAward, ImplausibleAward.state == AwardState.HELD),
+        "urgentTickets": _select_count(Ticket, is_open & Ticket.is_urgent),
     }
+    statement = select(*(count.label(name) for name, count in counts.items()))
+    return db.session.execute(statement).one()._asdict()
+
+
+def _select_flag_count(model: type[Ride | DeliveryOrder]) -> ColumnElement[int]:
+    return _select_count(model, model.is_flagged & model.ended_at.is_(None))
+
+
+def _select_count(model: type[Base], condition: ColumnElement[bool]) -> ColumnElement[int]:
+    return select(func.count()).select_from(model).where(condition).scalar_subquery()

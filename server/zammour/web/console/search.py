@@ -1,41 +1,50 @@
 """Filters the console's lists by the `query` parameter."""
 
 import re
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import ColumnElement, CompoundSelect, Index, func, select, text
-from sqlalchemy.orm import aliased
+from sqlalchemy import (
+    ColumnElement,
+    Index,
+    Select,
+    any_,
+    func,
+    or_,
+    select,
+    text,
+    union_all,
+)
 
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_partial_phone
-from zammour.core.storage.database import db
+from zammour.core.storage.database import Entity, db
 from zammour.core.storage.text_search import ARABIC_VOWEL_MARKS, fold_arabic_letters
 from zammour.core.text import normalize_digits
+from zammour.deliveries.models import DeliveryOrder
 from zammour.drivers.models import DriverProfile
 
 MAX_QUERY_LENGTH = 80
-MAX_LISTED_ID_COUNT = 1_000
+MAX_SORTED_MATCH_COUNT = 1_000
 COUNTRY_CODE = "961"
 SEARCH_CONFIGURATION = text("'simple'")
-SEARCH_VECTOR = func.to_tsvector(
-    SEARCH_CONFIGURATION,
-    fold_arabic_letters(func.coalesce(User.name, "") + func.replace(User.phone, "+", " ")),
-)
-Index("ix_users_search", SEARCH_VECTOR, postgresql_using="gin")
+
+
+def _build_search_vector(name: Any, phone: Any) -> ColumnElement[Any]:
+    document = fold_arabic_letters(func.coalesce(name, "") + func.replace(phone, "+", " "))
+    return func.to_tsvector(SEARCH_CONFIGURATION, document)
+
+
+USER_VECTOR = _build_search_vector(User.name, User.phone)
+CUSTOMER_VECTOR = _build_search_vector(DeliveryOrder.customer_name, DeliveryOrder.customer_phone)
+Index("ix_users_search", USER_VECTOR, postgresql_using="gin")
+Index("ix_delivery_orders_search", CUSTOMER_VECTOR, postgresql_using="gin")
 
 
 def get_search_words() -> list[str]:
     query = normalize_digits(request.args.get("query", "")[:MAX_QUERY_LENGTH])
     return re.findall(rf"(?:[^\W_]|[{ARABIC_VOWEL_MARKS}])+", query)
-
-
-def parse_phone_digits(words: list[str]) -> str | None:
-    """Return the digits of `words` without a trunk prefix, or None if they contain a letter."""
-    digits = "".join(words).lstrip("0")
-    return normalize_partial_phone(digits) if digits.isdecimal() else None
 
 
 def build_name_conditions(column: Any, words: list[str]) -> list[ColumnElement[bool]]:
@@ -47,33 +56,42 @@ def build_code_condition(column: Any, words: list[str]) -> ColumnElement[bool]:
     return func.translate(column, " -/.", "").icontains("".join(words))
 
 
-def build_matching_users(words: list[str]) -> type[User]:
-    """Return an alias of User that has the accounts whose name or phone starts with `words`."""
-    matches = select(User).where(_build_user_condition(words))
-    # Without MATERIALIZED, PostgreSQL may walk the whole table in page order for a rare name.
-    return aliased(User, matches.cte().prefix_with("MATERIALIZED"))
+def build_user_condition(words: list[str]) -> ColumnElement[bool]:
+    return _build_prefix_condition(USER_VECTOR, words)
 
 
-def find_matching_user_ids(words: list[str]) -> Sequence[UUID] | CompoundSelect[UUID]:
-    """Match by name, phone or plate, and return an argument for `in_`.
+def build_customer_condition(words: list[str]) -> ColumnElement[bool]:
+    return _build_prefix_condition(CUSTOMER_VECTOR, words)
 
-    A few IDs are returned as a list, for which PostgreSQL uses the jobs' indexes by user.
+
+def select_user_ids(words: list[str]) -> Select[UUID]:
+    """Match by name, phone or plate. A statement that uses the result twice evaluates it once."""
+    user_ids = union_all(
+        select(User.id).where(build_user_condition(words)),
+        select(DriverProfile.user_id).where(build_code_condition(DriverProfile.plate, words)),
+    )
+    return select(user_ids.cte())
+
+
+def combine_indexed_conditions(
+    model: type[Entity], *conditions: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Return the equivalent of `or_(*conditions)` for a paged list of `model`.
+
+    For `or_`, PostgreSQL reads rows in page order until the page is full, which is the whole table
+    for a rare name. Up to MAX_SORTED_MATCH_COUNT matches are therefore selected by ID, and sorted.
     """
-    statement = (
-        select(User.id)
-        .where(_build_user_condition(words))
-        .union_all(
-            select(DriverProfile.user_id).where(build_code_condition(DriverProfile.plate, words))
-        )
-    )
-    user_ids = db.session.scalars(statement.limit(MAX_LISTED_ID_COUNT + 1)).all()
-    return user_ids if len(user_ids) <= MAX_LISTED_ID_COUNT else statement
+    ids = union_all(*(select(model.id).where(condition) for condition in conditions))
+    if db.session.scalar(ids.offset(MAX_SORTED_MATCH_COUNT).limit(1)):
+        return or_(*conditions)
+    # PostgreSQL evaluates an array before the outer query, whereas it plans `in_` as a join.
+    return model.id == any_(func.array(ids.scalar_subquery()))
 
 
-def _build_user_condition(words: list[str]) -> ColumnElement[bool]:
+def _build_prefix_condition(vector: ColumnElement[Any], words: list[str]) -> ColumnElement[bool]:
+    """Match a name whose words, or a phone whose digits, start with `words`."""
     terms = " & ".join(f"{word}:*" for word in words)
-    if digits := parse_phone_digits(words):
+    query = "".join(words)
+    if query.isdecimal() and (digits := normalize_partial_phone(query)):
         terms = f"{digits}:* | {COUNTRY_CODE}{digits}:*"
-    return SEARCH_VECTOR.bool_op("@@")(
-        func.to_tsquery(SEARCH_CONFIGURATION, fold_arabic_letters(terms))
-    )
+    return vector.bool_op("@@")(func.to_tsquery(SEARCH_CONFIGURATION, fold_arabic_letters(terms)))

@@ -14,7 +14,7 @@ from zammour.accounts.models import User
 from zammour.applications.schemas import ApplicationFieldsSchema
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
-from zammour.cash.balances import list_balances, list_driver_debts
+from zammour.cash.balances import list_balances, sum_driver_debts
 from zammour.core.auth.access import Role
 from zammour.core.http.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 from zammour.core.storage.database import db
@@ -67,7 +67,9 @@ def show_drivers() -> ResponseReturnValue:
     )
     if words := search.get_search_words():
         has_licence = search.build_code_condition(DriverProfile.licence_number, words)
-        statement = statement.where(User.id.in_(search.find_matching_user_ids(words)) | has_licence)
+        has_plate = search.build_code_condition(DriverProfile.plate, words)
+        user_ids = select(User.id).where(search.build_user_condition(words))
+        statement = statement.where(DriverProfile.user_id.in_(user_ids) | has_plate | has_licence)
 
     # The sort keys change with every job, so this list's cursor is a plain offset.
     offset = request.args.get("cursor", 0, type=int)
@@ -75,14 +77,14 @@ def show_drivers() -> ResponseReturnValue:
         abort(404)
     rows = db.session.execute(statement.offset(offset).limit(DEFAULT_PAGE_SIZE + 1)).all()
     next_cursor = str(offset + DEFAULT_PAGE_SIZE) if len(rows) > DEFAULT_PAGE_SIZE else None
-    debts = list_driver_debts() if tab == "owing" else []
+    driver_ids = [row.DriverProfile.user_id for row in rows]
     return render_section(
         "drivers",
         Page(rows[:DEFAULT_PAGE_SIZE], next_cursor),
         tab=tab,
         sort_key=sort_key,
         is_ascending=is_ascending,
-        debts_by_driver={debt.driver.id: debt for debt in debts},
+        debts_by_driver=sum_driver_debts(driver_ids) if tab == "owing" else {},
     )
 
 
@@ -118,7 +120,8 @@ def _get_form_values(driver: DriverProfile) -> dict[str, Any]:
 
 
 def _render_driver(driver_id: UUID, form: VehicleForm | None = None) -> ResponseReturnValue:
-    row = db.session.execute(driver_table.select_driver_rows().where(User.id == driver_id)).first()
+    statement = driver_table.select_driver_rows().where(DriverProfile.user_id == driver_id)
+    row = db.session.execute(statement).first()
     if row is None:
         return redirect(url_for("console.users.show_users", user_id=driver_id))
     driver = row.DriverProfile

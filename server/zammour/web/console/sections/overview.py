@@ -4,11 +4,11 @@ from typing import Any
 from flask import Blueprint
 from flask.typing import ResponseReturnValue
 from sqlalchemy import exists, select
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy.orm import joinedload
 
 from zammour.applications.eligibility import build_expiring_licence_condition
 from zammour.business_settings.service import BusinessSettings, get_business_settings
-from zammour.cash.balances import list_driver_debts
+from zammour.cash.balances import count_debtors
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import Base, db
 from zammour.core.storage.transactions import count_rows
@@ -16,7 +16,7 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.drivers.models import DriverProfile
 from zammour.gifts.models import Gift
 from zammour.health.checks import is_worker_silent
-from zammour.jobs.handlers import Job
+from zammour.jobs.deadlines import list_silent_jobs
 from zammour.reports.overview import build_overview
 from zammour.rides.models import Ride
 from zammour.stores.models import Store
@@ -57,25 +57,13 @@ def _load_attention_items() -> dict[str, Any]:
         .options(joinedload(Ticket.user))
         .order_by(Ticket.created_at.desc())
     )
-    overdue_at = get_now() - CASH_OVERDUE_AGE
     return {
         "open_alerts": db.session.scalars(alerts).all(),
-        "silent_jobs": _find_silent_jobs(),
+        "silent_jobs": list_silent_jobs(),
         "is_worker_silent": is_worker_silent(),
-        "overdue_debt_count": sum(
-            debt.oldest_delivery_at < overdue_at for debt in list_driver_debts()
-        ),
+        "overdue_debt_count": count_debtors(delivered_before=get_now() - CASH_OVERDUE_AGE),
         "expiring_licence_count": count_rows(DriverProfile, build_expiring_licence_condition()),
     }
-
-
-def _find_silent_jobs() -> list[Job]:
-    """Read the stored silences, because measuring every open job is slow."""
-    jobs: list[Any] = []
-    for model in (Ride, DeliveryOrder):
-        is_silent = model.ended_at.is_(None) & model.driver_silent_since.is_not(None)
-        jobs += db.session.scalars(select(model).where(is_silent).options(defer(model.trip)))
-    return sorted(jobs, key=lambda job: job.driver_silent_since)
 
 
 def _check_setup_steps(settings: BusinessSettings) -> dict[str, bool]:

@@ -36,7 +36,11 @@ from zammour.web.console.pages import (
     render_item_page,
     render_section,
 )
-from zammour.web.console.search import build_matching_users, get_search_words
+from zammour.web.console.search import (
+    build_user_condition,
+    combine_indexed_conditions,
+    get_search_words,
+)
 
 # The store and counter roles are not listed: editing a store's owner or staff assigns them.
 ROLE_PATH = "/<uuid:user_id>/roles/<any(driver, reviewer):role>"
@@ -142,9 +146,10 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
 
 
 def _render_users(user_id: UUID | None, form: AdjustmentForm | None = None) -> ResponseReturnValue:
-    words = get_search_words()
-    model = build_matching_users(words) if words else User
-    page = fetch_page(select(model).where(model.deleted_at.is_(None)), get_request_cursor())
+    statement = select(User).where(User.deleted_at.is_(None))
+    if words := get_search_words():
+        statement = statement.where(combine_indexed_conditions(User, build_user_condition(words)))
+    page = fetch_page(statement, get_request_cursor())
     user = get_row(User, User.id == user_id) if user_id else get_first_item(page)
     details = _load_user_details(user) | _load_rewards(user) if user else {}
     return render_section("users", page, user=user, form=form or AdjustmentForm(), **details)
