@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { DeliveryState } from "../../../api/generated/enums";
 import Card from "../../../components/layout/Card";
 import Column from "../../../components/layout/Column";
@@ -42,9 +43,9 @@ function Breakdown({ order }) {
         </Row>
       </Column>
       <Divider />
-      <Row accessible justify="space-between">
+      <Row accessible gap="tiny" canWrap>
         <Text variant="label">{t(order.endedAt ? "payment.paid" : "payment.total")}</Text>
-        <Column align="flex-end">
+        <Column align="flex-end" style={styles.total}>
           <MoneyFigure money={total} variant="heading" />
           <DollarEquivalent {...total} lbpPerUsd={order.lbpPerUsd} />
         </Column>
@@ -85,3 +86,7 @@ export default function PaymentCard({ order }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1 },
+});

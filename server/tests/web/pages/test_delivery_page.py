@@ -20,7 +20,7 @@ def get_page(order, suffix="", **options):
 @pytest.mark.parametrize(
     ("state", "expected_text"),
     [
-        (DeliveryState.AWAITING_ACCEPTANCE, "km from the store"),
+        (DeliveryState.AWAITING_ACCEPTANCE, "Change</button>"),
         (DeliveryState.SEARCHING, "Finding a driver"),
         (DeliveryState.ASSIGNED, "Driver found"),
         (DeliveryState.PICKED_UP, "Your order is on the way"),

@@ -43,7 +43,7 @@
 {# The store can restart the search of an order that found no driver. -#}
 {% call render_panel(order, is_final=order.ended_at and order.cancel_reason != DeliveryCancelReason.NO_DRIVER) %}
   {%- if order.state == DeliveryState.AWAITING_ACCEPTANCE %}
-    {{ render_address(_("%(distance)s from the store", distance=order.distance_meters | format_distance), is_editable=true) }}
+    {{ render_address(order.distance_meters | format_distance, is_editable=true) }}
     {{ render_payment() }}
     {%- if order.distance_meters > settings.long_trip_meters %}
     {{ render_confirmation(
