@@ -1,12 +1,24 @@
 from sqlalchemy import select
 
 from dev.factories.rides import HAMRA, create_ride
-from tests.helpers.trips import build_location, fetch_ride, post_as_driver, upload_locations
+from tests.helpers.trips import (
+    build_location,
+    drive_route,
+    fetch_ride,
+    move_south,
+    post_as_driver,
+    post_as_rider,
+    upload_locations,
+)
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.metering.models import JobFix
 from zammour.metering.traces import delete_fixes_before
-from zammour.rides.retention import anonymize_rides
+from zammour.rides.retention import (
+    anonymize_rides,
+    erase_booking_details_before,
+    erase_driven_paths_before,
+)
 
 
 def create_traced_ride():
@@ -55,3 +67,23 @@ def test_delete_fixes_before_keeps_later_fixes():
     delete_fixes_before(cutoff)
 
     assert list_traced_ride_ids() == [later_ride.id]
+
+
+def test_cancellation_note_is_erased_after_retention_period():
+    ride = create_ride(state="accepted")
+    post_as_rider(ride, "cancel", note="I am at the clinic")
+
+    erase_booking_details_before(get_now())
+
+    assert fetch_ride(ride, ride.rider)["cancelNote"] is None
+
+
+def test_path_driven_before_change_of_destination_is_erased_after_retention_period():
+    ride, destination = create_ride(state="in_progress"), move_south(300)._asdict()
+    drive_route(ride, 0, 1_000)
+    post_as_rider(ride, "destination", destination=destination)
+    post_as_driver(ride, "complete", destinationChangeCount=1)
+
+    erase_driven_paths_before(get_now())
+
+    assert fetch_ride(ride, ride.rider)["route"] == [HAMRA._asdict(), destination]
