@@ -6,6 +6,7 @@ from tests.helpers.clients import create_client, get_error
 from tests.helpers.trips import DAMASCUS
 from zammour.core.auth.access import Role
 from zammour.core.errors import InvalidInputError
+from zammour.core.storage.database import db
 from zammour.stores.service import (
     add_counter_staff,
     list_counter_staff,
@@ -56,6 +57,26 @@ def test_owner_of_another_branch_keeps_store_role_after_transfer():
     transfer_store(create_store(owner), create_user())
 
     assert Role.STORE in owner.roles
+
+
+@pytest.mark.parametrize(
+    "change_branches",
+    [
+        pytest.param(lambda store: create_store(store.owner), id="added"),
+        pytest.param(lambda store: transfer_store(create_store(), store.owner), id="received"),
+        pytest.param(lambda store: transfer_store(store, create_user()), id="transferred"),
+    ],
+)
+def test_change_of_branches_is_published_to_owner_who_keeps_role(change_branches, event_log):
+    owner = create_store().owner
+    store = create_store(owner)
+    db.session.commit()
+    previous_count = len(event_log.get_payloads(owner, "user:update"))
+
+    change_branches(store)
+    db.session.commit()
+
+    assert len(event_log.get_payloads(owner, "user:update")) == previous_count + 1
 
 
 def test_counter_staff_get_their_store():

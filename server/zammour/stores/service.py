@@ -21,6 +21,7 @@ from zammour.stores.models import StaffMembership, Store
 def create_store(owner: User, name: str, coordinate: Coordinate, is_gift_pickup: bool) -> Store:
     require_coverage(coordinate)
     grant_role(owner, Role.STORE)
+    _publish_store_change(owner)
     lat, lng = coordinate
     return insert_row(
         Store(owner=owner, name=name, lat=lat, lng=lng, is_gift_pickup=is_gift_pickup)
@@ -37,6 +38,7 @@ def update_store(
     store.is_gift_pickup = is_gift_pickup
     if store.owner_id != owner.id:
         _transfer_store(store, owner)
+    _publish_store_change(owner)
     return store
 
 
@@ -73,7 +75,7 @@ def set_store_closed(store_id: UUID, is_closed: bool) -> Store:
     if is_closed == bool(store.closed_at):
         raise ConflictError("invalid_transition", f"Store {store_id} has is_closed={is_closed}")
     store.closed_at = get_now() if is_closed else None
-    publish_user(store.owner)  # Makes the owner's app refetch its branches.
+    _publish_store_change(store.owner)
     return store
 
 
@@ -81,8 +83,7 @@ def add_counter_staff(store: Store, user: User) -> None:
     """Make `user` counter staff of `store`, in place of any other store."""
     grant_role(user, Role.COUNTER)
     db.session.merge(StaffMembership(user_id=user.id, store_id=store.id))
-    # A move between stores changes no role, and this event makes the app refetch its store.
-    publish_user(user)
+    _publish_store_change(user)
 
 
 def remove_counter_staff(user: User) -> None:
@@ -115,3 +116,9 @@ def _transfer_store(store: Store, new_owner: User) -> None:
     grant_role(new_owner, Role.STORE)
     if not list_owned_stores(previous_owner):
         revoke_role(previous_owner, Role.STORE)
+    _publish_store_change(previous_owner)
+
+
+def _publish_store_change(user: User) -> None:
+    """Stores have no event of their own: the app refetches them on each `user:update`."""
+    publish_user(user)
