@@ -7,11 +7,11 @@ import pytest
 
 from dev.factories.accounts import create_user
 from dev.factories.deliveries import create_delivery
-from dev.factories.drivers import create_online_driver
+from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import SAMPLE_TRIP, create_ride
 from dev.factories.stores import TRIPOLI
 from tests.helpers.clock import advance_clock, set_clock
-from tests.helpers.trips import list_nearby_drivers, run_task
+from tests.helpers.trips import list_nearby_drivers, request_ride, run_task
 from zammour.core.runtime.clock import get_now
 from zammour.reports.daily_reports import store_daily_reports
 from zammour.reports.fleet import store_online_counts
@@ -147,6 +147,15 @@ def test_repeated_empty_search_counts_once_per_rider():
         list_nearby_drivers(searcher, TRIPOLI)
 
     assert build_overview(1).totals.empty_search_count == 2
+
+
+def test_empty_search_counts_after_rejected_booking():
+    rider = create_user()
+    request_ride(rider, create_driver(), driverId=None)
+
+    list_nearby_drivers(rider)
+
+    assert build_overview(1).totals.empty_search_count == 1
 
 
 def test_search_that_finds_driver_is_not_counted():

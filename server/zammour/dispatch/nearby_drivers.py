@@ -28,6 +28,18 @@ class NearbyDriver(AvailableDriver):
         return round(self.coordinate.lng, PUBLIC_COORDINATE_DECIMALS)
 
 
+def search_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
+    """Like list_nearby_drivers, but record an empty result for the reports.
+
+    A booking must not call this. Its 409 would roll back the EmptySearch row, and the Redis key
+    that deduplicates the rider's searches would remain.
+    """
+    drivers = list_nearby_drivers(rider, pickup)
+    if not drivers and is_covered(pickup):
+        record_empty_search(rider.id, pickup)
+    return drivers
+
+
 def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
     """Return the drivers whom `rider` can request, sorted by road ETA."""
     if not is_covered(pickup):
@@ -36,8 +48,6 @@ def list_nearby_drivers(rider: User, pickup: Coordinate) -> list[NearbyDriver]:
     drivers = find_available_drivers(
         pickup, excluded_ids={rider.id, *fetch_blocked_driver_ids(rider.id)}
     )
-    if not drivers:
-        record_empty_search(rider.id, pickup)
     durations = estimate_durations([driver.coordinate for driver in drivers], pickup)
     nearby_drivers = [
         NearbyDriver(**vars(driver), eta_seconds=duration_seconds)

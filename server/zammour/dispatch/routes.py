@@ -15,7 +15,7 @@ blueprint = Blueprint("dispatch", __name__)
 @blueprint.response(200, NearbyDriverPageSchema)
 def list_nearby_drivers(pickup: Coordinate) -> Page[nearby_drivers.NearbyDriver]:
     """List up to 20 available drivers, by road ETA, with positions rounded to about 100 m."""
-    return Page(nearby_drivers.list_nearby_drivers(get_current_user(), pickup))
+    return Page(nearby_drivers.search_nearby_drivers(get_current_user(), pickup))
 
 
 @blueprint.get("/driver/busy-areas")
