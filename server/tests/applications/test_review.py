@@ -5,11 +5,14 @@ from dev.factories.applications import (
     approve_application,
     create_application,
     create_draft_application,
+    create_driver_update,
+    flag_application,
     reject_application,
 )
+from dev.factories.drivers import create_driver
 from tests.helpers.clients import create_client
 from zammour.applications import review
-from zammour.core.errors import ConflictError, ForbiddenError
+from zammour.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from zammour.core.locales import Locale
 from zammour.core.runtime.adapters import get_adapters
 from zammour.core.storage.database import db
@@ -77,3 +80,10 @@ def test_decision_on_stale_version_is_rejected():
 
     with pytest.raises(ConflictError, match="version"):
         review.approve_application(application.id, create_reviewer(), application.version - 1)
+
+
+def test_flag_on_item_outside_update_is_rejected():
+    update = create_driver_update(create_driver(), "licence", licence_number="445566")
+
+    with pytest.raises(InvalidInputError, check=lambda error: error.code == "flag_required"):
+        flag_application(update, {"plate": "Unreadable"})

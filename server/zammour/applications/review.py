@@ -67,8 +67,10 @@ def flag_application(
     application_id: UUID, reviewer: User, version: int, notes_by_item: Mapping[str, str]
 ) -> DriverApplication:
     application = _lock_for_review(application_id, reviewer, version)
-    if not notes_by_item:
-        raise InvalidInputError("flag_required", "notes_by_item must have at least one item")
+    if not notes_by_item or notes_by_item.keys() - application.required_items:
+        raise InvalidInputError(
+            "flag_required", "notes_by_item must have a non-empty subset of required_items"
+        )
     application.flags = [
         Flag(field=item, note=note, flagged_value=application.item_values[item])
         for item, note in notes_by_item.items()
