@@ -49,6 +49,12 @@ def create_failed_delivery(
     return driver_steps.fail_delivery(order.id, order.driver.user, reason)
 
 
+def replace_courier(order: DeliveryOrder, next_courier: User | None = None) -> None:
+    """Let the courier of the assigned `order` cancel, and `next_courier` accept it."""
+    driver_steps.decline_delivery(order.id, order.driver.user)
+    _advance_order(order, next_courier, order.destination)
+
+
 def _advance_order(order: DeliveryOrder, driver: User | None, destination: Coordinate) -> None:
     match order.state:
         case DeliveryState.AWAITING_LOCATION:

@@ -7,8 +7,9 @@ from uuid import uuid4
 import pytest
 
 from dev.factories.accounts import create_user
-from dev.factories.deliveries import create_delivery
+from dev.factories.deliveries import create_delivery, replace_courier
 from dev.factories.rides import SAMPLE_TRIP, create_ride
+from dev.factories.support import create_ticket
 from tests.helpers.clients import create_client
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import (
@@ -169,3 +170,13 @@ def test_cancellation_push_to_courier_is_redacted():
     post_to_delivery(order, order.store.owner, "cancel")
 
     assert find_private_values(list_pushes(order.driver.user)) == []
+
+
+def test_ticket_of_former_courier_omits_name_of_next_courier():
+    order = create_delivery(state="assigned")
+    ticket = create_ticket(order.driver.user)
+    replace_courier(order)
+
+    body = create_client(ticket.user).get(f"/tickets/{ticket.id}").json
+
+    assert body["job"]["driverName"] is None

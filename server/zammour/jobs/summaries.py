@@ -41,12 +41,14 @@ def summarize_ride(ride: Ride, viewer_id: UUID) -> JobSummary:
     )
 
 
-def summarize_delivery(order: DeliveryOrder, _viewer_id: UUID) -> JobSummary:
+def summarize_delivery(order: DeliveryOrder, viewer_id: UUID) -> JobSummary:
+    # A courier who was unassigned keeps their ticket, but must not learn who replaced them.
+    driver = order.driver if viewer_id in (order.owner_id, order.driver_id) else None
     return JobSummary(
         type=order.JOB_TYPE,
         id=order.id,
         state=order.state,
-        driver_name=order.driver.user.name if order.driver else None,
+        driver_name=driver.user.name if driver else None,
         fare_lbp=order.fee_lbp,
         lbp_per_usd=order.lbp_per_usd,
         created_at=order.created_at,

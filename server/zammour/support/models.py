@@ -113,6 +113,12 @@ class Ticket(StateMachine, Entity):
         self.delivery_order = job if isinstance(job, DeliveryOrder) else None
 
     @property
+    def is_from_former_courier(self) -> bool:
+        """Whether the user was unassigned from the ticket's order after opening the ticket."""
+        order = self.delivery_order
+        return order is not None and self.user_id not in (order.owner_id, order.driver_id)
+
+    @property
     def unread_reply_count(self) -> int:
         return sum(not reply.is_from_user for reply in self.replies[self.read_reply_count :])
 

@@ -1,6 +1,8 @@
 import pytest
 
-from dev.factories.deliveries import create_delivery
+from dev.factories.accounts import create_user
+from dev.factories.deliveries import create_delivery, replace_courier
+from dev.factories.drivers import create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from dev.factories.support import create_alert
 from tests.helpers.console import list_audit_entries
@@ -87,6 +89,23 @@ def test_courier_alert_map_has_driven_route(console):
     content = console.get(f"/console/alerts/{create_alert(order.driver.user).id}/map").json
 
     assert content["drivenRoute"] == [order.pickup._asdict()]
+
+
+def test_alert_map_of_former_courier_omits_vehicle_of_next_courier(console):
+    order = create_delivery(state="assigned")
+    alert = create_alert(order.driver.user)
+    replace_courier(order, create_online_driver(HAMRA))
+
+    assert console.get(f"/console/alerts/{alert.id}/map").json["vehicle"] is None
+
+
+def test_alert_page_has_phone_of_order_owner_after_store_transfer(console):
+    order = create_delivery(state="picked_up")
+    order.store.owner = create_user()
+
+    page = console.get(f"/console/tickets/{create_alert(order.driver.user).id}").text
+
+    assert f"tel:{order.owner.phone}" in page
 
 
 def test_map_tile_loads_while_redis_is_down(console):

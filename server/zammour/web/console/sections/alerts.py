@@ -104,6 +104,8 @@ def _get_alert(ticket_id: UUID) -> Ticket:
 
 def _is_vehicle_tracked(alert: Ticket) -> bool:
     """A driver cannot leave the map by ending the job while the alert is active."""
+    if alert.is_from_former_courier:
+        return False  # The order's vehicle is now another courier's.
     return alert.is_active_alert or (alert.job is not None and alert.job.ended_at is None)
 
 

@@ -59,7 +59,7 @@ def close_delivery(delivery_id: UUID, outcome: str) -> ResponseReturnValue:
         order = cancellation.close_delivery(delivery_id, is_delivered)
         action = AuditAction.ORDER_DELIVERED if is_delivered else AuditAction.ORDER_CANCELLED
         changes = {"delivery_state": [previous_state, order.state]}
-        record_audit_entry(g.reviewer, action, order, order.store.owner, changes=changes)
+        record_audit_entry(g.reviewer, action, order, order.owner, changes=changes)
         flash(gettext("Order closed."))
 
     if ticket_id := request.args.get("ticket_id", type=UUID):

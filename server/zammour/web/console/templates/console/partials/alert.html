@@ -53,9 +53,9 @@
 {% if ride %}
   {{ render_contact(ride.rider, _("Rider")) }}
 {% elif order %}
-  {{ render_contact(order.store.owner, _("Store owner")) }}
+  {{ render_contact(order.owner, _("Store owner")) }}
 {% endif %}
-{% if not job or (order and ticket.user_id not in (order.owner_id, order.driver_id)) %}
+{% if not job or ticket.is_from_former_courier %}
   {{ render_contact(ticket.user) }}
 {% endif %}
 {% if job and job.driver %}

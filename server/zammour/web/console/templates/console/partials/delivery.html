@@ -14,7 +14,7 @@
   </div>
   {{ jobs.render_order_route(order, locale) }}
   <div class="columns divided">
-    {{ display.render_person(order.store.owner, _("Store owner")) }}
+    {{ display.render_person(order.owner, _("Store owner")) }}
     {{ display.render_person(order.driver.user, _("Driver")) if order.driver }}
     {% if order.customer_phone %}
       <div class="row">

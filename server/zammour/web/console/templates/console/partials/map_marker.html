@@ -36,7 +36,7 @@
 {% endif %}
 
 {{ render_contact(ride.rider, _("Rider")) if ride }}
-{{ render_contact(order.store.owner, _("Store owner")) if order }}
+{{ render_contact(order.owner, _("Store owner")) if order }}
 {% if driver %}
   <div>
     {{ render_contact(driver.user, _("Driver")) }}
