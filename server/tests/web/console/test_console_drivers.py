@@ -7,7 +7,13 @@ from dev.factories.deliveries import create_delivery
 from dev.factories.drivers import create_driver
 from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client
-from tests.helpers.console import get_alerts, get_ids, get_listed_ids, list_audit_entries
+from tests.helpers.console import (
+    get_alerts,
+    get_hidden_value,
+    get_ids,
+    get_listed_ids,
+    list_audit_entries,
+)
 from tests.helpers.trips import post_as_driver, post_as_rider
 from zammour.core.storage.database import db
 from zammour.drivers.service import add_driver_rating, lock_driver_profile
@@ -79,6 +85,10 @@ def test_drivers_are_found_by_plate_or_licence(console, query):
     profile.plate, profile.licence_number = "B 204817", "5550123"
 
     assert get_listed_ids(console, f"/console/drivers?query={query}") == get_ids([driver])
+
+
+def test_search_form_keeps_selected_tab(console):
+    assert get_hidden_value(console.get("/console/drivers?state=owing"), "state") == "owing"
 
 
 def test_vehicle_edit_is_normalized_and_audited(console):
