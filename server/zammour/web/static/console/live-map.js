@@ -17,7 +17,9 @@ const map = createBasemap(container.querySelector(".map"), {
 });
 await map.once("style.load");
 // Their coloured discs look like markers.
-["landmarks", "major-landmarks"].forEach((layerId) => map.removeLayer(layerId));
+["landmarks", "major-landmarks"].forEach((layerId) =>
+  map.setLayoutProperty(layerId, "visibility", "none"),
+);
 
 const camera = createFollowingCamera(map, container.querySelector(".recenter-button"));
 const jobLayer = createJobLayer(map);
