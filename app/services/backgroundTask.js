@@ -1,4 +1,7 @@
-/** A task that the system repeats while there is a network, also after it has closed the app. */
+/**
+ * A task that the system repeats while there is a network. Android runs it also after the app has
+ * closed. iOS runs it only in a suspended app, because Expo starts JavaScript when a scene connects.
+ */
 import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
 
@@ -6,7 +9,7 @@ const TASK_NAME = "queued-alert";
 // The shortest interval that expo-background-task supports. iOS can wait much longer.
 const INTERVAL_MINUTES = 15;
 
-/** Call at the top level of an entry point, because the system runs the task without any screen. */
+/** Call at the top level of an entry point, because Android runs the task without any screen. */
 export function defineTask(runTask) {
   TaskManager.defineTask(TASK_NAME, async () => {
     await runTask();

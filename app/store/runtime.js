@@ -14,6 +14,7 @@ import { startListeners } from "./listeners";
 import { ENDPOINT_OVERRIDES } from "./resources";
 import { createRootReducer } from "./rootReducer";
 
+// The app's store, from the moment that it has its stored state and its token until it stops.
 let runningStore = null;
 
 function createStore(extra, listenerMiddleware) {
@@ -63,7 +64,6 @@ export function createRuntime(services) {
 
     /** Resolves when stored state is loaded, without waiting for the network. */
     async start() {
-      runningStore = store;
       await loadStoredState();
       await store.dispatch(applyLanguage());
       // Android can destroy the activity during a launch, and keeps JavaScript running.
@@ -73,6 +73,7 @@ export function createRuntime(services) {
       unsubscribeFromUrls = services.links.subscribeToUrls((url) => store.dispatch(urlOpened(url)));
       await store.dispatch(refreshLocationPermission());
       await store.dispatch(restoreSession());
+      if (!isStopped) runningStore = store;
     },
 
     /** Allows requests, without starting the listeners or the socket. */
@@ -96,7 +97,7 @@ export function createRuntime(services) {
   };
 }
 
-/** Dispatches `thunk` in the app's store or, while the app is closed, in a temporary one. */
+/** Dispatches `thunk` in the app's store or, until the app has started, in a temporary one. */
 export async function dispatchInBackground(services, thunk) {
   if (runningStore) return runningStore.dispatch(thunk);
   const runtime = createRuntime(services);

@@ -4,7 +4,7 @@ import { setUpDriverStoreHarness } from "../../../dev/testing/driverStoreHarness
 import { buildTime } from "../../../dev/testing/rideFactories";
 import { buildAlert } from "../../../dev/testing/ticketFactories";
 import { syncRequested } from "../../api/actions";
-import { dispatchInBackground } from "../runtime";
+import { createRuntime, dispatchInBackground } from "../runtime";
 import { markQueuedAlertSafe, queueAlert, retryQueuedAlert } from "./alertQueue";
 import { selectQueuedAlert } from "./safetySlice";
 
@@ -104,6 +104,18 @@ describe("an alert whose response was lost", () => {
     await runBackgroundTask();
 
     expect(harness.services.backgroundTask.isScheduled()).toBe(true);
+  });
+
+  test("is sent by a background task that runs while the app launches", async () => {
+    await harness.stop();
+    harness.server.setResponse(ALERT_ROUTE, buildAlert());
+    // Only the app reads this status, so it leaves the alert to the task.
+    harness.setOnline(false);
+    const runtime = createRuntime(harness.services);
+
+    await Promise.all([runtime.start(), runBackgroundTask()]).finally(runtime.stop);
+
+    expect(listNotificationTitles()).toEqual(["Your message is sent"]);
   });
 
   describe("and whose background task ran while the app was closed", () => {
