@@ -8,6 +8,9 @@ import { buildGoogleMapStyle } from "./googleMapStyle";
 import { isAppleMaps } from "./provider";
 
 const CAMERA_ANIMATION_MS = 450;
+// Within one frame, Android runs view commands before it applies props, and a new `mapPadding`
+// cancels a camera animation. So the command waits until the padding has been applied.
+const CAMERA_DELAY_MS = 50;
 // A keyboard under a sheet can leave no room for a region.
 const MIN_FRAME_HEIGHT = 40;
 
@@ -56,11 +59,14 @@ export default function MapView({
 
   useEffect(() => {
     const frameHeight = height - topInset - bottomInset;
-    if (!isReady || !isFollowing || frameHeight < MIN_FRAME_HEIGHT) return;
+    if (!isReady || !isFollowing || frameHeight < MIN_FRAME_HEIGHT) return undefined;
     const camera = calculateCamera(region, { width, height, frameHeight });
-    // `animateCamera` replaces a duration of 0 with its default.
-    if (isMotionReduced) mapRef.current.setCamera(camera);
-    else mapRef.current.animateCamera(camera, { duration: CAMERA_ANIMATION_MS });
+    const timer = setTimeout(() => {
+      // `animateCamera` replaces a duration of 0 with its default.
+      if (isMotionReduced) mapRef.current?.setCamera(camera);
+      else mapRef.current?.animateCamera(camera, { duration: CAMERA_ANIMATION_MS });
+    }, CAMERA_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [
     isReady,
     readyCount,

@@ -12,12 +12,14 @@ import { calculateCamera } from "./camera";
 jest.mock("react-native-maps", () => jest.requireActual("../../../dev/testing/nativeMapsMock"));
 jest.mock("react-native-reanimated", () => ({ useReducedMotion: jest.fn() }));
 jest.mock("expo-constants", () => ({ expoConfig: {} }));
+jest.useFakeTimers();
 
 const REGION = { latitude: 33.9, longitude: 35.5, latitudeDelta: 0.01, longitudeDelta: 0.01 };
 const SAFE_AREA = { top: 59, bottom: 34, left: 0, right: 0 };
 
 function emitMapEvent(eventName, ...payload) {
   fireEvent(screen.getByTestId("native-map"), eventName, ...payload);
+  jest.runOnlyPendingTimers();
 }
 
 function getMapPadding() {
@@ -114,6 +116,15 @@ test("the camera waits until the map is ready", () => {
   renderMap();
 
   layOutMap();
+
+  expect(animateCamera).not.toHaveBeenCalled();
+});
+
+test("the camera does not move in the frame that changes the padding", () => {
+  renderMap();
+  layOutMap();
+
+  fireEvent(screen.getByTestId("native-map"), "mapReady");
 
   expect(animateCamera).not.toHaveBeenCalled();
 });

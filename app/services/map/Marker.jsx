@@ -43,7 +43,7 @@ export default function Marker({
   useEffect(() => {
     const timer = setTimeout(() => {
       // Android stops tracking a marker that stands still, even if its children change.
-      markerRef.current.redraw();
+      markerRef.current?.redraw();
       setRenderedKey(appearanceKey);
     }, MARKER_ANIMATION_MS);
     return () => clearTimeout(timer);
