@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetModalProvider,
 } from "@gorhom/bottom-sheet";
+import { NavigationContext } from "@react-navigation/native";
 import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -64,13 +65,15 @@ function Backdrop(backdropProps) {
 }
 
 /**
- * A sheet above the whole app, shown while it is mounted. The backdrop, a swipe down and
- * Android's back button call `onClose`. It dismisses the keyboard and does not avoid it, so
- * `children` must have no text input.
+ * A sheet above the whole app, shown while it is mounted. The backdrop, a swipe down, Android's
+ * back button and the opening of another screen call `onClose`. It dismisses the keyboard and does
+ * not avoid it, so `children` must have no text input.
  */
 export default function ModalSheet({ title, subtitle, footer, onClose, children }) {
   const sheetRef = useRef(null);
   const setSheetCount = useContext(SetSheetCountContext);
+  // Undefined for the sheets of OverlayProvider, which belong to no screen.
+  const navigation = useContext(NavigationContext);
   const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -83,6 +86,7 @@ export default function ModalSheet({ title, subtitle, footer, onClose, children 
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);
 
+  useEffect(() => navigation?.addListener("blur", onClose), [navigation, onClose]);
   useHardwareBack(() => sheetRef.current.dismiss());
 
   return (

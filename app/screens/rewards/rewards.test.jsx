@@ -98,3 +98,12 @@ test("a reservation that was collected while offline updates on reconnection", a
 
   expect(await screen.findByText("Enjoy your gift!")).toBeOnTheScreen();
 });
+
+test("the gift's sheet closes when SOS opens Help", async () => {
+  fireEvent.press(screen.getAllByText("SOS", { includeHiddenElements: true })[0]);
+
+  await tapText("Get help");
+
+  // An open sheet would hide this screen from the query.
+  expect(await screen.findByText("How can we help?")).toBeOnTheScreen();
+});
