@@ -1,12 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useDispatch, useSelector } from "react-redux";
-import { Role } from "../api/generated/enums";
+import { useDispatch } from "react-redux";
 import { useServices } from "../hooks/useServices";
 import { useRestorePlannedTrip } from "../screens/booking/drivers/plannedTrip";
 import { useRideNavigation } from "../screens/ride/live/useRideNavigation";
 import { recoverPhoto } from "../store/application/photoThunks";
-import { selectHasRole } from "../store/core/sessionSlice";
 import { getNotificationRoute } from "./notificationRoutes";
 
 /** Reopens the application form if Android killed the app while its camera was open. */
@@ -22,15 +20,14 @@ function useRecoveredPhotoNavigation() {
 function useNotificationNavigation() {
   const navigation = useNavigation();
   const { notifications } = useServices();
-  const isStoreOwner = useSelector((state) => selectHasRole(state, Role.STORE));
 
   useEffect(
     () =>
       notifications.subscribeToTaps((data) => {
-        const route = getNotificationRoute(data, isStoreOwner);
+        const route = getNotificationRoute(data);
         if (route) navigation.navigate(route.name, route.params);
       }),
-    [notifications, navigation, isStoreOwner],
+    [notifications, navigation],
   );
 }
 

@@ -4,8 +4,7 @@ import { Role } from "../api/generated/enums";
  * Returns the screen for a push message's `data`. Rides, requests and a courier's deliveries have
  * none, because their observers open the screen for the current state.
  */
-export function getNotificationRoute(data, isStoreOwner) {
-  const { type, rideId, ticketId, reservationId, deliveryId } = data;
+export function getNotificationRoute({ type, role, rideId, ticketId, reservationId, deliveryId }) {
   switch (type) {
     case "chat":
       return { name: "Chat", params: { rideId } };
@@ -18,9 +17,9 @@ export function getNotificationRoute(data, isStoreOwner) {
     case "application":
       return { name: "Application" };
     case "delivery":
-      return isStoreOwner ? { name: "OrderDetail", params: { deliveryId } } : null;
+      return role === Role.STORE ? { name: "OrderDetail", params: { deliveryId } } : null;
     case "debt":
-      return data.role === Role.STORE
+      return role === Role.STORE
         ? { name: "Menu", params: { screen: "Orders", params: { tab: "cash" } } }
         : { name: "StoreDebts" };
     default:

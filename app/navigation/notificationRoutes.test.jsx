@@ -12,11 +12,11 @@ test.each([
   ["licence", "Documents"],
   ["delivery", "OrderDetail"],
 ])("a store owner's %s notification opens %s", (type, routeName) => {
-  expect(getNotificationRoute({ type }, true).name).toBe(routeName);
+  expect(getNotificationRoute({ type, role: "store" }).name).toBe(routeName);
 });
 
 test.each(["ride", "request", "delivery"])("a driver's %s notification has no route", (type) => {
-  expect(getNotificationRoute({ type }, false)).toBeNull();
+  expect(getNotificationRoute({ type, role: "driver" })).toBeNull();
 });
 
 test("a launch from a ticket's notification opens that ticket", async () => {

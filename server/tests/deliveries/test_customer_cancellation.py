@@ -33,6 +33,17 @@ def test_repeated_cancellation_pushes_once_to_store_and_courier():
     assert bodies == ["The customer cancelled the delivery."] * 2
 
 
+def test_push_names_the_role_of_its_recipient():
+    order = create_delivery(state="assigned")
+    users = order.owner, order.driver.user
+    for user in users:
+        enable_pushes(user)
+
+    post_to_link(order, "cancel")
+
+    assert [list_pushes(user)[0]["data"]["role"] for user in users] == ["store", "driver"]
+
+
 def test_customer_cannot_cancel_after_pickup():
     response = post_to_link(create_delivery(state="picked_up"), "cancel")
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from flask_babel import gettext
 
+from zammour.core.auth.access import Role
 from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.deliveries.models import (
@@ -56,12 +57,13 @@ def _get_event_name(order: DeliveryOrder) -> SocketEvent:
 
 
 def _push_message(order: DeliveryOrder, user_id: UUID, build_body: Callable[[], str]) -> None:
+    role = Role.STORE if user_id == order.owner_id else Role.DRIVER
     enqueue_push(
         user_id,
         lambda: PushPayload(
             title=_build_title(order, user_id),
             body=build_body(),
-            data={"type": "delivery", "deliveryId": str(order.id)},
+            data={"type": "delivery", "deliveryId": str(order.id), "role": role.value},
         ),
     )
 
