@@ -10,6 +10,7 @@ import { useCommand } from "../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { selectUser } from "../../store/core/sessionSlice";
 import { getErrorMessage } from "../../utils/errors";
+import { leaveWhenFocused } from "../../utils/navigation";
 import { buildFieldRules } from "../../utils/validation";
 
 export default function EditNameScreen({ navigation }) {
@@ -19,7 +20,8 @@ export default function EditNameScreen({ navigation }) {
   useDiscardConfirmation(formState.isDirty);
 
   const updateProfile = useCommand(useUpdateProfileMutation(), {
-    onSuccess: () => navigation.popTo("Menu", { screen: "Settings" }),
+    onSuccess: () =>
+      leaveWhenFocused(navigation, () => navigation.popTo("Menu", { screen: "Settings" })),
     onError: (error) => setError("name", { message: getErrorMessage(error) }),
   });
   const submitForm = handleSubmit((body) => updateProfile.send({ body }));

@@ -7,6 +7,7 @@ import { useAutoClose } from "../../../hooks/useAutoClose";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfirm } from "../../../hooks/useConfirm";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
+import { leaveWhenFocused } from "../../../utils/navigation";
 import { showErrorToast } from "../../../utils/toast";
 import { isAwaitingCustomer } from "../orderStatus";
 import { useLongTripWarning } from "../useLongTripWarning";
@@ -23,10 +24,11 @@ export function useOrderAddress(deliveryId) {
   const order = useSelector((state) => selectStoreOrder(state, deliveryId));
   const [estimateTrip, { isFetching }] = api.endpoints.estimateRide.useLazyQuery();
   const setLocation = useCommand(useSetOrderLocationMutation(), {
-    onSuccess: () => {
-      navigation.popToTop();
-      navigation.navigate("OrderDetail", { deliveryId });
-    },
+    onSuccess: () =>
+      leaveWhenFocused(navigation, () => {
+        navigation.popToTop();
+        navigation.navigate("OrderDetail", { deliveryId });
+      }),
   });
   // The customer can accept or decline while the store is searching.
   useAutoClose(!order || !isAwaitingCustomer(order));

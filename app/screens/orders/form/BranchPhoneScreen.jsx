@@ -8,6 +8,7 @@ import Screen from "../../../components/screen/Screen";
 import IconParagraph from "../../../components/text/IconParagraph";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
+import { leaveWhenFocused } from "../../../utils/navigation";
 import { formatPhone } from "../../../utils/phone";
 import { showErrorToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
@@ -21,7 +22,8 @@ export default function BranchPhoneScreen({ navigation, route }) {
   });
   useDiscardConfirmation(formState.isDirty);
   const savePhone = useCommand(useSetStorePhoneMutation(), {
-    onSuccess: () => navigation.popTo("NewOrder", undefined, { merge: true }),
+    onSuccess: () =>
+      leaveWhenFocused(navigation, () => navigation.popTo("NewOrder", undefined, { merge: true })),
     onError: (error) =>
       error.code === "invalid_phone"
         ? setError("phone", { message: t("form.phoneInvalid") }, { shouldFocus: true })

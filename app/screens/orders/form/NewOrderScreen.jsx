@@ -20,6 +20,7 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { selectLastBranchId, selectLastCurrency } from "../../../store/deliveries/selectors";
 import { getLocalizedText } from "../../../utils/format";
+import { leaveWhenFocused } from "../../../utils/navigation";
 import { formatPhone } from "../../../utils/phone";
 import { isolateLeftToRight, isolateText } from "../../../utils/text";
 import { showErrorToast } from "../../../utils/toast";
@@ -96,7 +97,8 @@ function OrderForm({ branches, storeId, customer: initialCustomer }) {
   useDiscardConfirmation(formState.isDirty);
 
   const createOrder = useCommand(useCreateDeliveryMutation(), {
-    onSuccess: ({ id }) => navigation.replace("OrderDetail", { deliveryId: id }),
+    onSuccess: ({ id }) =>
+      leaveWhenFocused(navigation, () => navigation.replace("OrderDetail", { deliveryId: id })),
     onError: (error) =>
       error.code === "invalid_phone"
         ? setError("customerPhone", { message: t("form.phoneInvalid") }, { shouldFocus: true })

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../../dev/testing/appHarness";
+import { tapText } from "../../../../dev/testing/controls";
 import {
+  buildActiveOrderPage,
   buildBranch,
   buildCustomer,
   buildStoreOrder,
@@ -119,4 +121,23 @@ test("saving the store's phone returns to the unchanged form", async () => {
   fireEvent.press(screen.getByText("Save number"));
 
   expect(await screen.findByLabelText("Customer's name")).toHaveDisplayValue("Rami Aoun");
+});
+
+test("a response that arrives after leaving the form keeps the order list open", async () => {
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  harness.server.setResponse("POST /deliveries", () => response);
+  const order = buildStoreOrder({ customerName: "Rami Aoun" });
+  await fillNewCustomer();
+  harness.server.setResponse("GET /deliveries/active", buildActiveOrderPage([order]));
+  await tapText("Create order");
+  await waitFor(() => expect(harness.server.getRequests("POST /deliveries")).toHaveLength(1));
+  fireEvent.press(screen.getByLabelText("Back"));
+  await tapText("Discard");
+  await screen.findByText("No active orders");
+
+  sendResponse(order);
+
+  await screen.findByText("Rami Aoun");
+  expect(screen.getByLabelText("Open menu")).toBeOnTheScreen();
 });
