@@ -48,7 +48,9 @@ SECTIONS = [
 
 def create_row_in_each_section(text="Sample"):
     user = create_user(name=text)
-    create_application(user, full_name=text, town=text)
+    # A shared plate or licence would load the other applicants as duplicates, hiding lazy loads.
+    number = user.phone[-6:]
+    create_application(user, full_name=text, town=text, plate=f"M {number}", licence_number=number)
     create_ticket(body=text, ride=create_ride(rider=user))
     create_flagged_ride(create_driver(name=text))
     create_held_award(user)

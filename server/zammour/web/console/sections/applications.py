@@ -6,6 +6,7 @@ from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 from wtforms import BooleanField, DateField, Field, IntegerField, ValidationError
 from wtforms.validators import DataRequired
 from wtforms.widgets import HiddenInput
@@ -271,7 +272,7 @@ def _list_applications(state: ApplicationState) -> Page[DriverApplication]:
         DriverApplication.state == state, DriverApplication.submitted_at.is_not(None)
     )
     return fetch_page(
-        statement,
+        statement.options(joinedload(DriverApplication.user)),
         get_request_cursor(),
         oldest_first=state == ApplicationState.SUBMITTED,
         time_column=DriverApplication.submitted_at,
