@@ -152,6 +152,13 @@ def test_ranks_whole_name_above_longer_name():
     assert search_names("baabda")[:2] == ["Baabda", "Baabdat"]
 
 
+def test_ranks_exact_compound_name_above_better_known_typo():
+    village = build_place("Dahr el Zanbak", importance=0.45)
+    town = build_place("Deir el Zanbak", importance=0.7)._replace(aliases=("Der el Zanbak",))
+
+    assert find_first_place([village, town], "dahr el zanbak") == village
+
+
 def test_ranks_important_place_first():
     minor = build_place("Yasmine", coordinate=build_coordinate(-1000, 0))
     major = build_place("Yasmine", coordinate=build_coordinate(1100, 0), importance=0.45)

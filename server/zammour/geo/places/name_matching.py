@@ -145,8 +145,10 @@ def _build_matrices(
     for row in range(word_count):
         row_cells = compress(cells, [span.start <= row < span.end for span in spans])
         columns, similarities, coverages = map(np.concatenate, zip(*row_cells, strict=True))
+        # Uncapped, "dahr" in "dahr ahmar" would match the start of that compound instead of "Dahr".
+        capped_coverages = np.minimum(coverages, 1 / word_count)
         # Where a column repeats, NumPy assigns the last value, which this order makes the best.
-        order = (similarities + COVERAGE_WEIGHT * coverages).argsort()
+        order = (similarities + COVERAGE_WEIGHT * capped_coverages).argsort()
         similarity_matrix[row, columns[order]] = similarities[order]
         coverage_matrix[row, columns[order]] = coverages[order]
     return similarity_matrix, coverage_matrix
