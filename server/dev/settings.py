@@ -13,6 +13,7 @@ class DevSettings(Settings):
     data_directory: Path = Path(__file__).parent.parent / ".data"
     app_store_url: str | None = "https://app-store.example/zammour"
     play_store_url: str | None = "https://play-store.example/zammour"
+    support_phone: str | None = "+9611000000"
     sign_in_requests_per_ip_per_hour: int = 1_000_000
     requests_per_user_per_minute: int = 1_000_000
     requests_per_ip_per_minute: int = 1_000_000
