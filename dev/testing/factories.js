@@ -46,3 +46,8 @@ export const CONFIG = {
   lbpPerUsd: null,
   pauseMessage: null,
 };
+
+export const PAUSED_CONFIG = {
+  ...CONFIG,
+  pauseMessage: { en: "Back after the storm.", ar: "نعود بعد العاصفة." },
+};

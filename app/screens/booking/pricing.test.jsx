@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { setUpAppHarness } from "../../../dev/testing/appHarness";
 import { serveBooking } from "../../../dev/testing/bookingScripts";
 import { tapText } from "../../../dev/testing/controls";
-import { CONFIG } from "../../../dev/testing/factories";
+import { CONFIG, PAUSED_CONFIG } from "../../../dev/testing/factories";
 import { buildRiderRide } from "../../../dev/testing/rideFactories";
 import { serveRide } from "../../../dev/testing/rideScripts";
 import { ApiError } from "../../../dev/testing/scriptedServer";
@@ -68,10 +68,20 @@ test("a second request accepts the announced fare", async () => {
 
 test("a pause shows its message and disables booking", async () => {
   await openEstimate();
-  const pauseMessage = { en: "Back after the storm.", ar: "نعود بعد العاصفة." };
 
-  harness.server.emitEvent("config:update", { ...CONFIG, pauseMessage });
+  harness.server.emitEvent("config:update", PAUSED_CONFIG);
 
   expect(await screen.findByText("Back after the storm.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Choose a driver" })).toBeDisabled();
+});
+
+test("a pause reaches a rider who is choosing a driver", async () => {
+  await openEstimate();
+  await tapText("Choose a driver");
+  await screen.findByText("Request the nearest");
+
+  harness.server.emitEvent("config:update", PAUSED_CONFIG);
+
+  expect(await screen.findByText("Back after the storm.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Request the nearest" })).toBeDisabled();
 });

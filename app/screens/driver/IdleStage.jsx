@@ -8,6 +8,7 @@ import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
 import Banner from "../../components/status/Banner";
+import BookingPauseNotice from "../../components/status/BookingPauseNotice";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Amount from "../../components/text/Amount";
@@ -112,6 +113,7 @@ export function IdlePanel() {
       ) : (
         <StatusControl />
       )}
+      <BookingPauseNotice />
       <FareCorrectionNotice />
       <EligibilityNotice />
       <PhotoConsentRow isPrompt />

@@ -9,6 +9,7 @@ import {
   buildOffer,
   DRIVER_USER,
 } from "../../../dev/testing/driverFactories";
+import { PAUSED_CONFIG } from "../../../dev/testing/factories";
 import { buildDriverRide, buildTime } from "../../../dev/testing/rideFactories";
 
 const harness = setUpAppHarness();
@@ -41,6 +42,14 @@ async function completeJobOffline() {
   await tapText("Complete, cash collected");
   await screen.findByText("Saved on this phone");
 }
+
+test("an idle driver is told that bookings are paused", async () => {
+  harness.server.setResponse("GET /config", PAUSED_CONFIG);
+
+  await startDriverApp();
+
+  expect(await screen.findByText("Back after the storm.")).toBeOnTheScreen();
+});
 
 test("earnings that failed to load are not shown as zero", async () => {
   await startDriverApp();

@@ -11,6 +11,7 @@ import PinMarker from "../../../components/map/PinMarker";
 import MapScreen from "../../../components/screen/MapScreen";
 import Badge from "../../../components/status/Badge";
 import Banner from "../../../components/status/Banner";
+import BookingPauseNotice from "../../../components/status/BookingPauseNotice";
 import EmptyState from "../../../components/status/EmptyState";
 import ErrorState from "../../../components/status/ErrorState";
 import Skeleton from "../../../components/status/Skeleton";
@@ -108,7 +109,7 @@ export default function DriverPickerScreen({ route }) {
   const { pickup, destination, details, notice, previousDriverId } = route.params;
   const trip = { pickup, destination, details };
   useStorePlannedTrip(trip);
-  const { searchRadiusMeters } = useConfig();
+  const { searchRadiusMeters, pauseMessage } = useConfig();
   const estimateQuery = useEstimate(trip);
   const estimate = estimateQuery.currentData;
   const { drivers, error, refetch } = useNearbyDrivers(pickup, POLLING_INTERVAL_MS);
@@ -124,6 +125,7 @@ export default function DriverPickerScreen({ route }) {
       <DoubleTapGuard>
         <Button
           title={t("drivers.requestNearest")}
+          isDisabled={Boolean(pauseMessage)}
           isLoading={requestedDriverId === null}
           onPress={() => requestDriver(null)}
         />
@@ -199,6 +201,7 @@ export default function DriverPickerScreen({ route }) {
       footer={renderFooter()}
       contentKey={isEmpty}
     >
+      <BookingPauseNotice />
       {renderContent()}
     </MapScreen>
   );
