@@ -42,8 +42,15 @@ export function blockRequests(page, pattern) {
   return page.route(pattern, (route) => route.abort());
 }
 
+/** Runs in the page. On a slow machine, the app's 10 s timeout would end a loading state early. */
+function disableRequestTimeout() {
+  Object.defineProperty(XMLHttpRequest.prototype, "timeout", { set() {} });
+}
+
 /** Leaves the requests that match `pattern` pending. Resolves to a function that blocks them. */
 export async function holdRequests(page, pattern) {
+  await page.addInitScript(disableRequestTimeout);
+  await page.evaluate(disableRequestTimeout);
   const pendingRoutes = [];
   await page.route(pattern, (route) => pendingRoutes.push(route));
   return async () => {
