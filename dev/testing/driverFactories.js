@@ -75,6 +75,7 @@ export function buildEarnings(monday) {
   const days = Array.from({ length: 7 }, (_, index) => ({
     date: addDays(monday, index),
     cashLbp: index === 0 ? 220_000 : 0,
+    lbpPerUsd: index === 0 ? 88_000 : null,
     rideCount: index === 0 ? 1 : 0,
     deliveryCount: 0,
   }));
@@ -90,5 +91,5 @@ export function buildEarnings(monday) {
     storeName: null,
     orderNumber: null,
   };
-  return { days, jobs: [ride] };
+  return { days, jobs: [ride], lbpPerUsd: 88_000 };
 }

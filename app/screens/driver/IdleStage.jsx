@@ -15,7 +15,6 @@ import Amount from "../../components/text/Amount";
 import DollarEquivalent from "../../components/text/DollarEquivalent";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import { useConfig } from "../../hooks/useConfig";
 import { useServerNow } from "../../hooks/useServerNow";
 import {
   fareCorrectionSeen,
@@ -38,7 +37,6 @@ function EarningsCard({ earnings, onOutdated }) {
   const { t } = useTranslation("driver");
   const navigation = useNavigation();
   const nowMs = useServerNow();
-  const { lbpPerUsd } = useConfig();
   const jobCounts = t("earnings.jobCounts", {
     rides: t("earnings.rideCount", { count: earnings.rideCount }),
     deliveries: t("earnings.deliveryCount", { count: earnings.deliveryCount }),
@@ -60,7 +58,7 @@ function EarningsCard({ earnings, onOutdated }) {
           {/* Offline, `earnings` is the last cached response, whose `date` can be before today. */}
           <Text variant="secondary">{joinDetails(formatDay(earnings.date, nowMs), jobCounts)}</Text>
           <Amount amountLbp={earnings.cashLbp} />
-          <DollarEquivalent amountLbp={earnings.cashLbp} lbpPerUsd={lbpPerUsd} />
+          <DollarEquivalent amountLbp={earnings.cashLbp} lbpPerUsd={earnings.lbpPerUsd} />
         </Column>
         <Icon name="chevron-forward" size={20} />
       </Row>

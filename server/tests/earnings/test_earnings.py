@@ -7,6 +7,7 @@ from dev.factories.drivers import create_driver
 from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
+from zammour.business_settings.service import save_business_settings
 from zammour.core.runtime.clock import get_now
 
 BEIRUT_MIDNIGHT = datetime(2030, 1, 14, 22, tzinfo=UTC)
@@ -109,6 +110,18 @@ def test_each_job_has_its_own_dollar_rate():
     jobs = request_range(driver, "2030-01-15", "2030-01-15").json["jobs"]
 
     assert {job["type"]: job["lbpPerUsd"] for job in jobs} == {"ride": 80_000, "delivery": 100_000}
+
+
+@pytest.mark.parametrize(("second_rate", "expected_rate"), [(120_000, 80_000), (None, 75_000)])
+def test_totals_convert_each_job_at_its_own_rate_or_else_the_current(second_rate, expected_rate):
+    driver = create_driver()
+    for rate in (60_000, second_rate):
+        create_ride(state="completed", driver=driver, ended_at=BEIRUT_MIDNIGHT, lbp_per_usd=rate)
+    save_business_settings(lbp_per_usd=100_000)
+
+    earnings = request_range(driver, "2030-01-15", "2030-01-15").json
+
+    assert earnings["lbpPerUsd"] == earnings["days"][0]["lbpPerUsd"] == expected_rate
 
 
 def test_range_omits_jobs_of_other_drivers():

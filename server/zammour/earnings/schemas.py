@@ -26,6 +26,7 @@ class DateRangeSchema(Schema):
 class DailyEarningsSchema(Schema):
     date = fields.Date(required=True)
     cash_lbp = fields.Integer(required=True)
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)
     ride_count = fields.Integer(required=True)
     delivery_count = fields.Integer(required=True)
 
@@ -46,3 +47,4 @@ class PaidJobSchema(Schema):
 class EarningsSchema(Schema):
     days = fields.List(fields.Nested(DailyEarningsSchema), required=True)
     jobs = fields.List(fields.Nested(PaidJobSchema), required=True)
+    lbp_per_usd = fields.Integer(required=True, allow_none=True)

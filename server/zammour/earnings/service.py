@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from zammour.accounts.models import User
+from zammour.business_settings.service import get_business_settings
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
 from zammour.core.runtime.clock import (
@@ -47,6 +48,7 @@ class PaidJob:
 class DailyEarnings:
     date: date
     cash_lbp: int
+    lbp_per_usd: int | None
     ride_count: int
     delivery_count: int
 
@@ -55,6 +57,7 @@ class DailyEarnings:
 class Earnings:
     days: list[DailyEarnings]
     jobs: list[PaidJob]
+    lbp_per_usd: int | None
 
 
 def calculate_today_earnings(driver: User) -> DailyEarnings:
@@ -74,13 +77,29 @@ def calculate_earnings(driver: User, first_date: date, last_date: date) -> Earni
     }
     for job in jobs:
         jobs_by_date[job.date].append(job)
-    return Earnings([_sum_day(day, day_jobs) for day, day_jobs in jobs_by_date.items()], jobs)
+    current_rate = get_business_settings().lbp_per_usd
+    days = [_sum_day(day, day_jobs, current_rate) for day, day_jobs in jobs_by_date.items()]
+    return Earnings(days, jobs, _calculate_average_rate(jobs, current_rate))
 
 
-def _sum_day(day: date, jobs: list[PaidJob]) -> DailyEarnings:
+def _sum_day(day: date, jobs: list[PaidJob], current_rate: int | None) -> DailyEarnings:
     job_counts = Counter(job.type for job in jobs)
-    cash_lbp = sum(job.amount_lbp for job in jobs)
-    return DailyEarnings(day, cash_lbp, job_counts[JobType.RIDE], job_counts[JobType.DELIVERY])
+    return DailyEarnings(
+        date=day,
+        cash_lbp=sum(job.amount_lbp for job in jobs),
+        lbp_per_usd=_calculate_average_rate(jobs, current_rate),
+        ride_count=job_counts[JobType.RIDE],
+        delivery_count=job_counts[JobType.DELIVERY],
+    )
+
+
+def _calculate_average_rate(jobs: list[PaidJob], current_rate: int | None) -> int | None:
+    """Return LBP per dollar for the total of `jobs`. A job without a rate takes `current_rate`."""
+    total_lbp = sum(job.amount_lbp for job in jobs)
+    if not (current_rate and total_lbp):
+        return None
+    total_usd = sum(job.amount_lbp / (job.lbp_per_usd or current_rate) for job in jobs)
+    return round(total_lbp / total_usd)
 
 
 def _fetch_rides(driver: User, start: datetime, end: datetime) -> list[PaidJob]:

@@ -15,7 +15,6 @@ import QueryContent from "../../../components/status/QueryContent";
 import Amount from "../../../components/text/Amount";
 import DollarEquivalent from "../../../components/text/DollarEquivalent";
 import Text from "../../../components/text/Text";
-import { useConfig } from "../../../hooks/useConfig";
 import { useServerNow } from "../../../hooks/useServerNow";
 import { selectEarningsWeek } from "../../../store/driver/earningsSlice";
 import {
@@ -37,21 +36,11 @@ function sumField(items, fieldName) {
   return items.reduce((sum, item) => sum + item[fieldName], 0);
 }
 
-/** The dollar value of `jobs`, each at its own `lbpPerUsd`, or else at the current rate. */
-function DollarTotal({ jobs }) {
-  const { lbpPerUsd: currentRate } = useConfig();
-  if (!currentRate) return null;
-  const totalLbp = sumField(jobs, "amountLbp");
-  const convertToUsd = ({ amountLbp, lbpPerUsd }) => amountLbp / (lbpPerUsd ?? currentRate);
-  const totalUsd = jobs.reduce((sum, job) => sum + convertToUsd(job), 0);
-  return <DollarEquivalent amountLbp={totalLbp} lbpPerUsd={totalLbp / totalUsd} />;
-}
-
-function JobsTotal({ jobs, variant }) {
+function CashAmount({ amountLbp, lbpPerUsd, variant }) {
   return (
     <Column align="flex-end">
-      <Text variant={variant}>{formatNumber(sumField(jobs, "amountLbp"))}</Text>
-      <DollarTotal jobs={jobs} />
+      <Text variant={variant}>{formatNumber(amountLbp)}</Text>
+      <DollarEquivalent amountLbp={amountLbp} lbpPerUsd={lbpPerUsd} />
     </Column>
   );
 }
@@ -59,6 +48,7 @@ function JobsTotal({ jobs, variant }) {
 /** The week's dates and total between the arrows. `week` is undefined until it has loaded. */
 function WeekHeader({ dateRange, week, isCurrent, onShift }) {
   const { t } = useTranslation("driver");
+  const totalLbp = week && sumField(week.days, "cashLbp");
   return (
     <Row gap="tiny" style={styles.weekHeader}>
       <IconButton
@@ -71,8 +61,8 @@ function WeekHeader({ dateRange, week, isCurrent, onShift }) {
         <Text variant="secondary" isCentered>
           {`${formatDate(dateRange.from)} – ${formatDate(dateRange.to)}`}
         </Text>
-        {week && <Amount amountLbp={sumField(week.days, "cashLbp")} isCentered />}
-        {week && <DollarTotal jobs={week.jobs} />}
+        {week && <Amount amountLbp={totalLbp} isCentered />}
+        {week && <DollarEquivalent amountLbp={totalLbp} lbpPerUsd={week.lbpPerUsd} />}
       </Column>
       <IconButton
         icon="chevron-forward"
@@ -109,12 +99,12 @@ function JobRow({ job }) {
       icon={getJobPresentation(job).icon}
       title={title}
       subtitle={joinDetails(formatTime(job.endedAt), detail)}
-      trailing={<JobsTotal jobs={[job]} variant="label" />}
+      trailing={<CashAmount amountLbp={job.amountLbp} lbpPerUsd={job.lbpPerUsd} variant="label" />}
     />
   );
 }
 
-function DayJobs({ title, jobs }) {
+function DayJobs({ title, day, jobs }) {
   const { t } = useTranslation("driver");
   return (
     <Column gap="gap" style={styles.dayJobs}>
@@ -122,7 +112,9 @@ function DayJobs({ title, jobs }) {
         <Text role="heading" variant="subheading">
           {title}
         </Text>
-        {jobs.length > 0 && <JobsTotal jobs={jobs} variant="subheading" />}
+        {jobs.length > 0 && (
+          <CashAmount amountLbp={day.cashLbp} lbpPerUsd={day.lbpPerUsd} variant="subheading" />
+        )}
       </Row>
       {jobs.map((job) => (
         <JobRow key={job.id} job={job} />
@@ -174,6 +166,7 @@ export default function EarningsScreen() {
             <WeekStats week={week} />
             <DayJobs
               title={formatDay(selectedDate, nowMs)}
+              day={days.find(({ date }) => date === selectedDate)}
               jobs={jobs.filter(({ date }) => date === selectedDate)}
             />
           </>

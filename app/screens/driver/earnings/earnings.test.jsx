@@ -75,6 +75,15 @@ test("the week's dollar value uses its jobs' rate, and not today's", async () =>
   expect(screen.getByText(/≈ \$2\.50/)).toBeOnTheScreen();
 });
 
+test("the home card's dollar value uses its jobs' rate, and not today's", async () => {
+  harness.server.setResponse("GET /config", { ...CONFIG, lbpPerUsd: 110_000 });
+  harness.server.setResponse("GET /driver/earnings/today", buildEarnings(TODAY).days[0]);
+
+  await harness.startSignedIn(DRIVER_USER);
+
+  expect(await screen.findByText(/≈ \$2\.50/)).toBeOnTheScreen();
+});
+
 describe("a busy area", () => {
   beforeEach(() => {
     const items = [{ lat: 33.895, lng: 35.4825, radiusMeters: 325 }];
