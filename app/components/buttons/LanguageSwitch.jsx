@@ -28,5 +28,5 @@ export default function LanguageSwitch() {
 }
 
 const styles = StyleSheet.create({
-  control: { width: 116 },
+  control: { width: 124 },
 });

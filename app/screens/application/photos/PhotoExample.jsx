@@ -3,6 +3,7 @@ import { PhotoKind } from "../../../api/generated/enums";
 import Artwork from "../../../components/art/Artwork";
 import TukTukShape from "../../../components/art/TukTukShape";
 import { ART_COLORS } from "../../../constants/theme";
+import { useTheme } from "../../../hooks/useTheme";
 
 /** A head and shoulders in a 32 by 36 box, placed by `transform`. */
 function Portrait({ transform }) {
@@ -76,9 +77,10 @@ const SUBJECTS = {
 
 /** A drawing of a well-framed photo of `kind`. */
 export default function PhotoExample({ kind, width }) {
+  const { colors } = useTheme();
   return (
     <Artwork viewWidth={160} viewHeight={100} width={width}>
-      <Rect width="160" height="100" rx="12" fill={ART_COLORS.peach} />
+      <Rect width="160" height="100" rx="12" fill={colors.artMountain} />
       {SUBJECTS[kind]}
       <Path
         d="M9 22v-7q0-7 7-7h7M137 8h7q7 0 7 7v7M151 78v7q0 7-7 7h-7M23 92h-7q-7 0-7-7v-7"
