@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createMigrate, getStoredState } from "redux-persist";
-import { Role } from "../api/generated/enums";
+import { JobType, Role } from "../api/generated/enums";
 import { isRideActive } from "../utils/rides";
 import { isQueued } from "./chat/chatSlice";
 import { buildCommandId } from "./core/commandsSlice";
@@ -57,7 +57,7 @@ function migrateTickets({ draftBody, unreadIds, ...state }) {
     ticket.id,
     {
       ...ticket,
-      job: ticket.ride && { ...ticket.ride, type: "ride" },
+      job: ticket.ride && { ...ticket.ride, type: JobType.RIDE },
       unreadReplyCount: unreadIds.includes(ticket.id) ? 1 : 0,
     },
   ]);

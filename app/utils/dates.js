@@ -1,7 +1,7 @@
 import { i18n } from "../locales/i18n";
 import { normalizeDigits } from "./text";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 const NIGHT_START_HOUR = 21;
 const NIGHT_END_HOUR = 6;
 
@@ -10,7 +10,11 @@ function createFormat(locale, options) {
 }
 
 const timeFormat = createFormat("en-GB", { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
-const calendarDayFormat = createFormat("en-GB", {});
+const calendarDayFormat = createFormat("en-GB", {
+  day: "2-digit",
+  month: "2-digit",
+  year: "numeric",
+});
 const yearFormat = createFormat("en-GB", { year: "numeric" });
 // ar-LB has the Levantine month names, and Arabic-Indic digits that formatDate converts.
 const dateFormats = {
@@ -56,9 +60,7 @@ export function getWeekdayIndex(date) {
 }
 
 export function isSameDay(firstTime, secondTime) {
-  return (
-    calendarDayFormat.format(new Date(firstTime)) === calendarDayFormat.format(new Date(secondTime))
-  );
+  return getCalendarDate(firstTime) === getCalendarDate(secondTime);
 }
 
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */

@@ -54,3 +54,8 @@ export function hasSilentCourier({ state, driverSilentSince, isFlagged }) {
   if (state === DeliveryState.ASSIGNED) return Boolean(driverSilentSince);
   return state === DeliveryState.PICKED_UP && Boolean(isFlagged);
 }
+
+/** Tells whether the courier has not yet reported handing over the order's cash or package. */
+export function isHeldByCourier({ handedOverAt }) {
+  return !handedOverAt;
+}

@@ -29,7 +29,6 @@ const JOB_DEFINITIONS = {
     commands: {
       accept: "acceptRideOffer",
       decline: "declineRideOffer",
-      cancel: "cancelBookedRide",
       complete: "completeRide",
     },
     cancellableStates: [RideState.ACCEPTED, RideState.ARRIVING],
@@ -61,7 +60,6 @@ const JOB_DEFINITIONS = {
     commands: {
       accept: "acceptDelivery",
       decline: "declineDelivery",
-      cancel: "declineDelivery",
       complete: "completeDelivery",
     },
     cancellableStates: [DeliveryState.ASSIGNED],
@@ -109,7 +107,7 @@ export function getOfferedJob(offer) {
  * Returns the `endpointName` and `args` of the mutation that applies `commandName` to `job`.
  *
  * @param {Pick<Job, "type" | "id">} job
- * @param {"accept" | "decline" | "cancel" | "complete"} commandName
+ * @param {"accept" | "decline" | "complete"} commandName
  */
 export function getJobCommand(job, commandName) {
   const endpointName = getJobDefinition(job).commands[commandName];

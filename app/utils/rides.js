@@ -3,6 +3,7 @@ import { RideState, Role } from "../api/generated/enums";
 /** @import { DriverRide, RideSummary, RiderRide } from "../api/generated/types" */
 /** @typedef {RiderRide | DriverRide} Ride */
 
+export const DROPPED_OFF_STAGE = "dropped_off";
 const ASSIGNED_STATES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS];
 
 /**
@@ -42,11 +43,11 @@ export function getRideEndpoints(ride) {
 }
 
 /**
- * Returns the ride's state, or `dropped_off` for a ride in progress whose fare is fixed.
+ * Returns the ride's state, or DROPPED_OFF_STAGE for a ride in progress whose fare is fixed.
  * @param {Ride} ride
  */
 export function getRideStage(ride) {
-  return ride.state === RideState.IN_PROGRESS && ride.droppedOffAt ? "dropped_off" : ride.state;
+  return ride.state === RideState.IN_PROGRESS && ride.droppedOffAt ? DROPPED_OFF_STAGE : ride.state;
 }
 
 /**

@@ -1,6 +1,4 @@
-import { useTranslation } from "react-i18next";
-import { describeVehicle } from "../../utils/rideText";
-import { getFirstName } from "../../utils/text";
+import { describeVehicle, getDriverName } from "../../utils/rideText";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
 import Text from "../text/Text";
@@ -11,13 +9,12 @@ import Rating from "./Rating";
 import RideCount from "./RideCount";
 
 export default function DriverSummary({ driver }) {
-  const { t } = useTranslation();
   return (
     <Row>
       <Avatar name={driver.name} photoUrl={driver.photoUrl} size={52} />
       <Column isFlexible>
         <Row gap="small">
-          <PersonName name={getFirstName(driver.name) || t("ride:roles.driver")} />
+          <PersonName name={getDriverName({ driver })} />
           <Rating rating={driver.rating} />
         </Row>
         <Text variant="secondary">{describeVehicle(driver)}</Text>

@@ -1,8 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 import { useDebounce } from "use-debounce";
-import { SPACING } from "../../constants/theme";
 import { getLocalizedText } from "../../utils/format";
 import { CountryIllustration } from "../art/placeIllustrations";
 import Chip from "../buttons/Chip";
@@ -49,7 +48,7 @@ export default function PlaceSuggestions({
 
   return (
     <>
-      <ChipRow style={styles.chipRow}>
+      <ChipRow>
         <Chip icon="map" title={t("chooseOnMap")} onPress={onOpenMap} />
         {chips}
       </ChipRow>
@@ -92,7 +91,3 @@ export default function PlaceSuggestions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chipRow: { marginHorizontal: -SPACING.gutter },
-});

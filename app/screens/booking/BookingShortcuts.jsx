@@ -9,7 +9,7 @@ import ListRow from "../../components/lists/ListRow";
 import RecentPlaceList from "../../components/places/RecentPlaceList";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
-import { SIZES, SPACING } from "../../constants/theme";
+import { SIZES } from "../../constants/theme";
 import { useWindowSizes } from "../../hooks/useWindowSizes";
 import {
   getSavedPlaceTitle,
@@ -45,7 +45,7 @@ function SavedPlaceShortcuts({ isDisabled, onSelect }) {
       isCompact
     >
       {({ items }) => (
-        <ChipRow style={styles.chipRow}>
+        <ChipRow>
           {includeUnsetPlaces(items).map(renderChip)}
           <IconButton
             icon="add"
@@ -102,5 +102,4 @@ export default function BookingShortcuts({ location, isDisabled }) {
 
 const styles = StyleSheet.create({
   searchButton: { justifyContent: "flex-start" },
-  chipRow: { marginHorizontal: -SPACING.gutter },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { BarrierIllustration } from "../../components/art/rideIllustrations";
 import Button from "../../components/buttons/Button";
@@ -18,7 +17,6 @@ import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Icon from "../../components/text/Icon";
 import EndpointRow from "../../components/trip/EndpointRow";
-import { SPACING } from "../../constants/theme";
 import { useConfig } from "../../hooks/useConfig";
 import { useServerNow } from "../../hooks/useServerNow";
 import { selectIsOnline } from "../../store/core/connectionSlice";
@@ -81,7 +79,7 @@ function DetailChips({ trip }) {
   const navigation = useNavigation();
   const { passenger, pickupNote } = trip.details;
   return (
-    <ChipRow style={styles.chipRow}>
+    <ChipRow>
       <Chip
         icon="person"
         trailingIcon="chevron-down"
@@ -189,7 +187,3 @@ export default function EstimateScreen({ navigation, route }) {
     </MapScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  chipRow: { marginHorizontal: -SPACING.gutter },
-});

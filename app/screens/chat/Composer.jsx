@@ -1,20 +1,19 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
+import { Role } from "../../api/generated/enums";
 import { INPUT_RULES } from "../../api/generated/inputRules";
 import Chip from "../../components/buttons/Chip";
 import ChipRow from "../../components/buttons/ChipRow";
 import MessageField from "../../components/forms/MessageField";
 import Column from "../../components/layout/Column";
-import { SPACING } from "../../constants/theme";
 import { queueMessage, queueQuickReply, storeDraftIfClosed } from "../../store/chat/outbox";
 
 /** @import { Ride } from "../../utils/rides" */
 
 const REPLY_KEYS = {
-  rider: ["here", "coming", "whereAreYou", "pleaseWait"],
-  driver: ["onMyWay", "arrived", "whereAreYou", "traffic"],
+  [Role.RIDER]: ["here", "coming", "whereAreYou", "pleaseWait"],
+  [Role.DRIVER]: ["onMyWay", "arrived", "whereAreYou", "traffic"],
 };
 
 /** Replies for meeting at the pickup. */
@@ -29,7 +28,7 @@ function QuickReplies({ ride, onSend }) {
   }
 
   return (
-    <ChipRow style={styles.quickReplies}>
+    <ChipRow>
       {replies.map((reply) => (
         <Chip key={reply} title={reply} onPress={() => sendReply(reply)} />
       ))}
@@ -66,7 +65,3 @@ export default function Composer({ ride, onSend }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  quickReplies: { marginHorizontal: -SPACING.gutter },
-});

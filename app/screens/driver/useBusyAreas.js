@@ -9,7 +9,7 @@ const NEARBY_RADIUS_METERS = 2000;
 
 /**
  * Returns the busy `areas`, busiest first, and the `nearbyAreas` among them. Both are empty unless
- * `isIdle`, and after a failed request, because an old area would send the driver there in vain.
+ * `isIdle`, and after a failed request, because the cached areas may no longer be busy.
  */
 export function useBusyAreas(position, isIdle) {
   const isForeground = useSelector(selectIsForeground);

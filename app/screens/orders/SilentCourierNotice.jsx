@@ -62,11 +62,11 @@ function CloseOrderButton({ order, isDelivered }) {
  * Offers another courier before pickup, and closing the order afterwards.
  * @param {{ order: Order }} props An order for which hasSilentCourier is true.
  */
-export default function SilentCourierNotice({ order, style }) {
+export default function SilentCourierNotice({ order }) {
   const { t } = useTranslation("orders");
   const time = formatDayAndTime(order.driverSilentSince, useServerNow());
   return (
-    <Column gap="small" style={style}>
+    <Column gap="small">
       <Banner
         icon="cloud-offline"
         title={t("silence.title")}

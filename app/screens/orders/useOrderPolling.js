@@ -1,7 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { useFallbackPolling } from "../../hooks/useFallbackPolling";
-import { selectIsForeground } from "../../store/core/connectionSlice";
 import { selectActiveOrders } from "../../store/deliveries/selectors";
 import { isCourierReturning } from "../../utils/deliveries";
 
@@ -13,10 +11,8 @@ const POLLING_INTERVAL_MS = 15_000;
  * a courier is returning a package, whose position no event carries.
  */
 export function useOrderPolling() {
-  const fallbackInterval = useFallbackPolling(POLLING_INTERVAL_MS);
-  const isFocused = useIsFocused();
-  const isFollowingReturn = useSelector(
-    (state) => selectIsForeground(state) && selectActiveOrders(state).some(isCourierReturning),
+  const hasReturningCourier = useSelector((state) =>
+    selectActiveOrders(state).some(isCourierReturning),
   );
-  return isFocused && isFollowingReturn ? POLLING_INTERVAL_MS : fallbackInterval;
+  return useFallbackPolling(POLLING_INTERVAL_MS, hasReturningCourier);
 }

@@ -1,5 +1,5 @@
 import { RideState } from "../../api/generated/enums";
-import { getRideEndpoints, getRideStage } from "../../utils/rides";
+import { DROPPED_OFF_STAGE, getRideEndpoints, getRideStage } from "../../utils/rides";
 import { getTripLeg } from "../../utils/routeProgress";
 
 /** @import { Ride } from "../../utils/rides" */
@@ -17,7 +17,7 @@ export function getMapFocus(ride) {
       return [pickup, ride.driverPosition, ...ride.approach.route];
     case RideState.ARRIVING:
       return [pickup, ride.driverPosition];
-    case "dropped_off":
+    case DROPPED_OFF_STAGE:
       return [destination, ride.driverPosition];
     default:
       return [destination, ride.driverPosition, ...getTripLeg(ride).route];

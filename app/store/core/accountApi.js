@@ -1,6 +1,5 @@
 import { api } from "../../api/generated/endpoints";
 import { dispatchResponse } from "../requests";
-import { configReceived } from "./configSlice";
 import { uploadLanguage } from "./languageThunks";
 import { registerPushToken } from "./push";
 import { selectUser, userReceived } from "./sessionSlice";
@@ -41,7 +40,6 @@ export const ACCOUNT_ENDPOINTS = {
   verifyCode: { extraOptions: { getSubject: () => "", skipLookup: true } },
   // After a lost response, the 401 of getProfile's refetch tells that the account was deleted.
   deleteAccount: { invalidatesTags: (_result, error) => (error ? ["accounts"] : []) },
-  getConfig: { onQueryStarted: dispatchResponse(configReceived) },
   getProfile: { onQueryStarted: dispatchResponse(receiveProfile) },
   changePhone: { onQueryStarted: dispatchResponse(receiveUser) },
   registerUser: { onQueryStarted: dispatchResponse(receiveUser) },

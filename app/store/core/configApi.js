@@ -1,4 +1,5 @@
 import { api } from "../../api/generated/endpoints";
+import { dispatchResponse } from "../requests";
 import { configReceived } from "./configSlice";
 
 const TARIFF_TAG = { type: "config", id: "tariff" };
@@ -11,4 +12,7 @@ export function receiveConfigEvent(config) {
   };
 }
 
-export const CONFIG_ENDPOINTS = { estimateRide: { providesTags: [TARIFF_TAG] } };
+export const CONFIG_ENDPOINTS = {
+  getConfig: { onQueryStarted: dispatchResponse(configReceived) },
+  estimateRide: { providesTags: [TARIFF_TAG] },
+};

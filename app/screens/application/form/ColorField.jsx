@@ -58,10 +58,7 @@ export default function ColorField({ control, name, rules, ...groupProps }) {
       <Card
         variant="panel"
         style={
-          fieldState.error && [
-            styles.invalid,
-            { borderColor: colors.dangerText, backgroundColor: colors.surface },
-          ]
+          fieldState.error && { borderColor: colors.dangerText, backgroundColor: colors.surface }
         }
       >
         <View role="radiogroup" aria-label={groupProps.label} style={styles.swatches}>
@@ -104,6 +101,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  invalid: { borderWidth: 1 },
   swatches: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.tiny },
 });

@@ -1,4 +1,5 @@
 /** The form holds a date as the text `day/month/year`, any part of which may be unfinished. */
+import { DAY_MS, getCalendarDate } from "../../../utils/dates";
 import { normalizeDigits } from "../../../utils/text";
 
 export const DATE_PARTS = [
@@ -6,15 +7,6 @@ export const DATE_PARTS = [
   { name: "month", length: 2, maxFirstDigit: 1 },
   { name: "year", length: 4 },
 ];
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-const beirutDateFormat = new Intl.DateTimeFormat("en-GB", {
-  timeZone: "Asia/Beirut",
-  day: "2-digit",
-  month: "2-digit",
-  year: "numeric",
-});
 
 export function convertToDateText(isoDate) {
   return isoDate ? isoDate.split("-").reverse().join("/") : "//";
@@ -60,13 +52,13 @@ export function parseDateText(dateText) {
 
 /** Counts the days from the date in Beirut to `isoDate`. A past date gives a negative count. */
 export function countDaysUntil(isoDate, nowMs) {
-  return (Date.parse(isoDate) - Date.parse(parseDateText(beirutDateFormat.format(nowMs)))) / DAY_MS;
+  return (Date.parse(isoDate) - Date.parse(getCalendarDate(nowMs))) / DAY_MS;
 }
 
 /** Counts whole years up to the date in Beirut, as the server does. */
 export function calculateAge(isoDate, nowMs) {
   const [birthYear, birthMonth, birthDay] = isoDate.split("-").map(Number);
-  const [day, month, year] = beirutDateFormat.format(nowMs).split("/").map(Number);
+  const [year, month, day] = getCalendarDate(nowMs).split("-").map(Number);
   const isBeforeBirthday = month < birthMonth || (month === birthMonth && day < birthDay);
   return year - birthYear - (isBeforeBirthday ? 1 : 0);
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
-import Touchable from "../../../components/buttons/Touchable";
+import Checkbox from "../../../components/forms/Checkbox";
 import FieldError from "../../../components/forms/FieldError";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
@@ -52,28 +52,6 @@ function FlaggedItem({ name, note, isChanged, children }) {
       </Column>
       {children}
     </Column>
-  );
-}
-
-/** Lets the applicant state that a flagged field is right as it is. */
-function ConfirmationCheckbox({ isChecked, onPress }) {
-  const { t } = useTranslation("application");
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      label={t("corrections.confirm")}
-      onPress={onPress}
-    >
-      <Row gap="small">
-        <Icon
-          name={isChecked ? "checkbox" : "square-outline"}
-          size={24}
-          color={isChecked ? "brand" : "textSecondary"}
-        />
-        <Text>{t("corrections.confirm")}</Text>
-      </Row>
-    </Touchable>
   );
 }
 
@@ -160,9 +138,10 @@ export default function CorrectionsView({ application }) {
       <FlaggedItem key={name} name={name} note={note} isChanged={isChanged || isEdited}>
         <ApplicationField control={control} name={name} isLabelHidden />
         {!isChanged && !isEdited && (
-          <ConfirmationCheckbox
+          <Checkbox
+            title={t("corrections.confirm")}
             isChecked={confirmedFields.includes(name)}
-            onPress={() => toggleConfirmation(name)}
+            onChange={() => toggleConfirmation(name)}
           />
         )}
       </FlaggedItem>

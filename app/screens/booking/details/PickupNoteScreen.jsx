@@ -3,10 +3,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useUpdateSavedPlaceMutation } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
-import ListRow from "../../../components/lists/ListRow";
+import Checkbox from "../../../components/forms/Checkbox";
 import { getPlaceName } from "../../../components/places/places";
 import Screen from "../../../components/screen/Screen";
-import Icon from "../../../components/text/Icon";
 import EndpointRow from "../../../components/trip/EndpointRow";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
@@ -57,18 +56,10 @@ export default function PickupNoteScreen({ navigation, route: { params: trip } }
       />
       <NoteField control={control} isLabelHidden autoFocus />
       {savedPlace && (
-        <ListRow
-          role="checkbox"
-          aria-checked={shouldRemember}
-          leading={
-            <Icon
-              name={shouldRemember ? "checkbox" : "square-outline"}
-              size={24}
-              color={shouldRemember ? "brand" : "muted"}
-            />
-          }
+        <Checkbox
           title={t("note.remember", { place: getSavedPlaceTitle(savedPlace) })}
-          onPress={() => setShouldRemember(!shouldRemember)}
+          isChecked={shouldRemember}
+          onChange={setShouldRemember}
         />
       )}
     </Screen>

@@ -5,6 +5,7 @@ import { Role } from "../../../api/generated/enums";
 import LinkRow from "../../../components/lists/LinkRow";
 import { useBalances } from "../../../hooks/useBalances";
 import { selectUnreportedCash } from "../../../store/cash/selectors";
+import { isHeldByCourier } from "../../../utils/deliveries";
 import { formatMoney, getGoodsAmount, sumMoney } from "../../../utils/money";
 
 /** Returns the name of the one store of `debts`, or the number of their stores. */
@@ -26,9 +27,8 @@ export default function StoreDebtRows() {
   // QueryObserver keeps the result current.
   const { cash, packages } = useBalances(Role.DRIVER, { refetchOnMountOrArgChange: false });
   const unreportedCash = useSelector(selectUnreportedCash);
-  const isHeld = ({ handedOverAt }) => !handedOverAt;
-  const heldCash = [...listDebts(cash).filter(isHeld), ...unreportedCash];
-  const heldPackages = listDebts(packages).filter(isHeld);
+  const heldCash = [...listDebts(cash).filter(isHeldByCourier), ...unreportedCash];
+  const heldPackages = listDebts(packages).filter(isHeldByCourier);
   const balances = [...cash, ...packages];
   const openDebts = () => navigation.navigate("StoreDebts");
 

@@ -28,14 +28,11 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { useServices } from "../../../hooks/useServices";
 import { selectUnreportedCash } from "../../../store/cash/selectors";
 import { formatDayAndTime } from "../../../utils/dates";
+import { isHeldByCourier } from "../../../utils/deliveries";
 import { formatMoney, getGoodsAmount, isZeroAmount, sumMoney } from "../../../utils/money";
 import { joinDetails } from "../../../utils/text";
 
 /** @import { Balance } from "../../../api/generated/types" */
-
-function isHeld({ handedOverAt }) {
-  return !handedOverAt;
-}
 
 function StoreRow({ store, subtitle }) {
   const { t } = useTranslation("courier");
@@ -96,7 +93,7 @@ function HandoverButton({ kind, store, orders, isPrimary }) {
 function DebtCard({ kind, balance: { store, orders, ownerDeletedAt }, isPrimary }) {
   const { t } = useTranslation("courier");
   const nowMs = useServerNow();
-  const heldOrders = orders.filter(isHeld);
+  const heldOrders = orders.filter(isHeldByCourier);
   const isCash = kind === DebtKind.CASH;
 
   return (
@@ -144,7 +141,7 @@ export default function StoreDebtsScreen() {
     ...cash.map((balance) => ({ kind: DebtKind.CASH, balance })),
     ...packages.map((balance) => ({ kind: DebtKind.PACKAGE, balance })),
   ];
-  const heldOrders = cash.flatMap(({ orders }) => orders.filter(isHeld));
+  const heldOrders = cash.flatMap(({ orders }) => orders.filter(isHeldByCourier));
   const heldCash = sumMoney([...heldOrders.map(getGoodsAmount), ...unreportedCash]);
 
   return (

@@ -24,7 +24,7 @@ import { formatMoney, getGoodsAmount, isZeroAmount } from "../../../utils/money"
 import { getTripLeg } from "../../../utils/routeProgress";
 import { isolateText, joinDetails } from "../../../utils/text";
 import ArrivalLinks from "./ArrivalLinks";
-import CancelJobButton from "./CancelJobButton";
+import CancelDeliveryButton from "./CancelDeliveryButton";
 import CashDueCard from "./CashDueCard";
 import CompleteButton from "./CompleteButton";
 import CustomerDetails, { DeliveryNote } from "./CustomerDetails";
@@ -118,7 +118,7 @@ export function ToStoreActions({ job: delivery }) {
         isLoading={pickUpDelivery.isPending}
         onPress={() => pickUpDelivery.send({ deliveryId: delivery.id })}
       />
-      <CancelJobButton job={delivery} />
+      <CancelDeliveryButton delivery={delivery} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Button from "../../../components/buttons/Button";
+import CallButton from "../../../components/buttons/CallButton";
 import IconButton from "../../../components/buttons/IconButton";
 import Card from "../../../components/layout/Card";
 import Row from "../../../components/layout/Row";
@@ -72,14 +73,7 @@ export default function RiderRow({ ride, subtitle }) {
         }
         trailing={
           <Row gap="small">
-            {phone && (
-              <IconButton
-                icon="call"
-                label={t("calls.call", { name: getFirstName(name) })}
-                variant="neutral"
-                onPress={() => links.openDialer(phone)}
-              />
-            )}
+            <CallButton phone={phone} label={t("calls.call", { name: getFirstName(name) })} />
             <ChatButton rideId={ride.id} />
           </Row>
         }

@@ -7,10 +7,9 @@ import { useDispatch, useSelector } from "react-redux";
 import { useCreateTicketMutation } from "../../../api/generated/endpoints";
 import { INPUT_RULES } from "../../../api/generated/inputRules";
 import Button from "../../../components/buttons/Button";
+import Checkbox from "../../../components/forms/Checkbox";
 import FormField from "../../../components/forms/FormField";
 import Column from "../../../components/layout/Column";
-import ListRow from "../../../components/lists/ListRow";
-import Icon from "../../../components/text/Icon";
 import { useCommand } from "../../../hooks/useCommand";
 import { selectActiveTicketJob } from "../../../store/support/activeJob";
 import {
@@ -22,26 +21,6 @@ import {
 import { buildJobReference } from "../../../utils/jobs";
 import { buildFieldRules } from "../../../utils/validation";
 import JobField from "./JobField";
-
-function UrgencyField({ isUrgent, onChange }) {
-  const { t } = useTranslation("help");
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isUrgent}
-      leading={
-        <Icon
-          name={isUrgent ? "checkbox" : "square-outline"}
-          size={26}
-          color={isUrgent ? "brandText" : "textSecondary"}
-        />
-      }
-      title={t("form.urgentLabel")}
-      subtitle={t("form.urgentHint")}
-      onPress={() => onChange(!isUrgent)}
-    />
-  );
-}
 
 /**
  * The input is stored on the phone until it is sent, in a separate draft for each `initialJob`.
@@ -87,7 +66,12 @@ export default function TicketForm({ initialJob = null, onSent }) {
         isRequired={activeJob !== null}
         onChange={(value) => updateDraft({ job: value })}
       />
-      <UrgencyField isUrgent={isUrgent} onChange={(value) => updateDraft({ isUrgent: value })} />
+      <Checkbox
+        title={t("form.urgentLabel")}
+        subtitle={t("form.urgentHint")}
+        isChecked={isUrgent}
+        onChange={(value) => updateDraft({ isUrgent: value })}
+      />
       <Button
         title={t("form.submit")}
         isLoading={createTicket.isPending}

@@ -21,13 +21,13 @@ import { describeGoods, getCourierName } from "../orderStatus";
 /** @import { CashBalance } from "../../../api/generated/types" */
 
 function describeOrders(t, orders, nowMs) {
-  const formatMoment = (time) => (isSameDay(time, nowMs) ? formatTime(time) : formatDate(time));
+  const formatTimeOrDate = (time) => (isSameDay(time, nowMs) ? formatTime(time) : formatDate(time));
   if (orders.every(({ handedOverAt }) => handedOverAt)) {
-    return joinDetails(t("cash.handedOver"), formatMoment(orders.at(-1).handedOverAt));
+    return joinDetails(t("cash.handedOver"), formatTimeOrDate(orders.at(-1).handedOverAt));
   }
   return joinDetails(
     t("cash.orderCount", { count: orders.length }),
-    t("cash.since", { time: formatMoment(orders[0].endedAt) }),
+    t("cash.since", { time: formatTimeOrDate(orders[0].endedAt) }),
   );
 }
 

@@ -49,7 +49,8 @@ function DriverBalances({ balances }) {
   const selectedBalance =
     balances.find(({ driverId }) => driverId === selectedDriverId) ??
     balances.find(({ orders }) => orders.some(({ handedOverAt }) => handedOverAt));
-  // Otherwise the receipt of a partial handover would put another driver's button in its place.
+  // Store an automatic selection too. The receipt of a partial handover leaves the driver no order
+  // with `handedOverAt`, so another driver's button would appear where the user has just tapped.
   if (selectedBalance && selectedBalance.driverId !== selectedDriverId) {
     setSelectedDriverId(selectedBalance.driverId);
   }

@@ -7,7 +7,6 @@ import Chip from "../../../components/buttons/Chip";
 import ChipRow from "../../../components/buttons/ChipRow";
 import SearchField from "../../../components/forms/SearchField";
 import Row from "../../../components/layout/Row";
-import { SPACING } from "../../../constants/theme";
 import { selectLocatedOrders } from "../../../store/deliveries/selectors";
 
 /** The search field with the map's button, and a chip for each of several `branches`. */
@@ -36,7 +35,7 @@ export default function OrderFilters({ filter, branches, onChange }) {
         )}
       </Row>
       {branches.length > 1 && (
-        <ChipRow style={styles.branches}>
+        <ChipRow>
           {[{ name: t("list.allBranches") }, ...branches].map(({ id, name }) => (
             <Chip
               key={id ?? "all"}
@@ -55,5 +54,4 @@ export default function OrderFilters({ filter, branches, onChange }) {
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  branches: { marginHorizontal: -SPACING.gutter },
 });

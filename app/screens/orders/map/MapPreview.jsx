@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../../../components/buttons/IconButton";
 import MapCanvas from "../../../components/map/MapCanvas";
-import { RADII, SIZES, SPACING } from "../../../constants/theme";
+import { RADII, SPACING } from "../../../constants/theme";
 import OrderMarkers, { getMapFocus } from "./OrderMarkers";
 
 /** @import { StoreDelivery } from "../../../api/generated/types" */
@@ -24,7 +24,6 @@ export default function MapPreview({ orders, onExpand }) {
         icon="expand"
         label={t("map.expand")}
         variant="floating"
-        size={SIZES.touchTarget}
         onPress={onExpand}
         style={styles.expandButton}
       />

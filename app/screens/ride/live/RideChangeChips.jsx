@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useSetCallPermissionMutation } from "../../../api/generated/endpoints";
 import Chip from "../../../components/buttons/Chip";
 import ChipRow from "../../../components/buttons/ChipRow";
-import { SPACING } from "../../../constants/theme";
 import { useCommand } from "../../../hooks/useCommand";
 import { getDriverName } from "../../../utils/rideText";
 import { showToast } from "../../../utils/toast";
@@ -46,7 +44,7 @@ export default function RideChangeChips({ ride }) {
   const { t } = useTranslation("booking");
   const navigation = useNavigation();
   return (
-    <ChipRow style={styles.chipRow}>
+    <ChipRow>
       <CallPermissionChip ride={ride} />
       <Chip
         icon="flag"
@@ -56,7 +54,3 @@ export default function RideChangeChips({ ride }) {
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chipRow: { marginHorizontal: -SPACING.gutter },
-});

@@ -21,7 +21,7 @@ import { useCountdown } from "../../../hooks/useCountdown";
 import { useServices } from "../../../hooks/useServices";
 import { formatCountdown, formatCurrency, formatFare } from "../../../utils/format";
 import { describeVehicle, getDriverName } from "../../../utils/rideText";
-import { getRideStage } from "../../../utils/rides";
+import { DROPPED_OFF_STAGE, getRideStage } from "../../../utils/rides";
 import { getFirstName, isolateLeftToRight } from "../../../utils/text";
 import RideChangeChips from "./RideChangeChips";
 import ShareSuggestion from "./ShareSuggestion";
@@ -30,7 +30,7 @@ import StageHeading from "./StageHeading";
 
 /** @import { RiderRide } from "../../../api/generated/types" */
 
-const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, "dropped_off"];
+const STAGES = [RideState.ACCEPTED, RideState.ARRIVING, RideState.IN_PROGRESS, DROPPED_OFF_STAGE];
 
 /** Opens the share sheet with the plate, the PIN and the trip link, for the ride's passenger. */
 function SendDetailsButton({ ride }) {
@@ -154,7 +154,7 @@ export default function RideStatus({ ride }) {
       {ride.startedAt ? <FareCard ride={ride} /> : <PinCard ride={ride} />}
       <DriverSummary driver={ride.driver} />
       {!ride.passengerName && <ShareSuggestion ride={ride} />}
-      {stage !== "dropped_off" && <RideChangeChips ride={ride} />}
+      {stage !== DROPPED_OFF_STAGE && <RideChangeChips ride={ride} />}
       <Divider />
     </>
   );

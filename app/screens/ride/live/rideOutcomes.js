@@ -11,7 +11,7 @@ import { getRideEndpoints, isRideActive } from "../../../utils/rides";
 const MAX_REBOOKING_AGE_MS = 15 * 60_000;
 
 const REBOOKABLE_OUTCOMES = [
-  "expired",
+  RideState.EXPIRED,
   "declined",
   "withdrawn",
   "cancelledByDriver",
@@ -51,7 +51,7 @@ export function getOutcomePresentation(ride, nowMs) {
   const outcome = getRideOutcome(ride);
   const params = { rideId: ride.id };
   if (outcome === "active") return { routes: [{ name: "LiveRide" }] };
-  if (outcome === "completed") return { routes: [{ name: "Receipt", params }] };
+  if (outcome === RideState.COMPLETED) return { routes: [{ name: "Receipt", params }] };
   if (outcome === "left") {
     const amount = formatFare(ride.fareBreakdown.totalLbp, ride.lbpPerUsd);
     return { message: i18n.t("ride:outcomes.left", { amount }) };

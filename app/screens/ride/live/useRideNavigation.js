@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { RideState } from "../../../api/generated/enums";
 import { selectClockOffsetMs } from "../../../store/core/clockSlice";
 import { selectIsForeground } from "../../../store/core/connectionSlice";
 import { rideOutcomeSeen, selectCurrentRide } from "../../../store/rides/ridesSlice";
@@ -32,6 +33,6 @@ export function useRideNavigation() {
     });
     if (message) showToast("info", message);
     // A receipt counts as seen only when the rider closes it.
-    if (outcome !== "active" && outcome !== "completed") dispatch(rideOutcomeSeen(ride.id));
+    if (outcome !== "active" && outcome !== RideState.COMPLETED) dispatch(rideOutcomeSeen(ride.id));
   }, [ride, isForeground, clockOffsetMs, navigation, dispatch]);
 }

@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { api } from "../../../api/generated/endpoints";
+import { useDeclineDeliveryMutation } from "../../../api/generated/endpoints";
 import Button from "../../../components/buttons/Button";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
-import { getJobCommand } from "../../../utils/jobs";
 import { showToast } from "../../../utils/toast";
 
 /** Returns a delivery to the search before the pickup. */
-export default function CancelJobButton({ job }) {
+export default function CancelDeliveryButton({ delivery }) {
   const { t } = useTranslation("driver");
-  const { endpointName, args } = getJobCommand(job, "cancel");
   const title = t("cancel.delivery.action");
-  const cancelJob = useDestructiveCommand(api.endpoints[endpointName].useMutation(), {
+  const declineDelivery = useDestructiveCommand(useDeclineDeliveryMutation(), {
     dialog: {
       icon: "close-circle",
       title: t("cancel.delivery.title"),
@@ -26,8 +24,8 @@ export default function CancelJobButton({ job }) {
       title={title}
       variant="dangerLink"
       isCompact
-      isLoading={cancelJob.isPending}
-      onPress={() => cancelJob.send(args)}
+      isLoading={declineDelivery.isPending}
+      onPress={() => declineDelivery.send({ deliveryId: delivery.id })}
     />
   );
 }
