@@ -33,7 +33,22 @@ import StoreDebtRows from "./debts/StoreDebtRows";
 // QueryObserver keeps both results current.
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
-function EarningsCard({ earnings, onOutdated }) {
+/** After midnight, requests the new day at each tick of the clock until it has loaded. */
+function useTodayEarnings() {
+  const query = useGetTodayEarningsQuery(undefined, QUERY_OPTIONS);
+  const nowMs = useServerNow();
+  const { refetch } = query;
+  const date = query.data?.date;
+
+  // `refetch` throws until the query hook's own effect has run, so no child's effect may call it.
+  useEffect(() => {
+    if (date && !isSameDay(date, nowMs)) refetch();
+  }, [date, nowMs, refetch]);
+
+  return query;
+}
+
+function EarningsCard({ earnings }) {
   const { t } = useTranslation("driver");
   const navigation = useNavigation();
   const nowMs = useServerNow();
@@ -41,11 +56,6 @@ function EarningsCard({ earnings, onOutdated }) {
     rides: t("earnings.rideCount", { count: earnings.rideCount }),
     deliveries: t("earnings.deliveryCount", { count: earnings.deliveryCount }),
   });
-
-  // After midnight, the new day is requested at each tick of `nowMs` until it has loaded.
-  useEffect(() => {
-    if (!isSameDay(earnings.date, nowMs)) onOutdated();
-  }, [earnings.date, nowMs, onOutdated]);
 
   return (
     <Card
@@ -93,7 +103,7 @@ export function IdlePanel() {
   const profile = useSelector(selectDriverProfile);
   const pendingCompletion = useSelector(selectPendingCompletion);
   const stateQuery = useGetDriverStateQuery(undefined, QUERY_OPTIONS);
-  const earningsQuery = useGetTodayEarningsQuery(undefined, QUERY_OPTIONS);
+  const earningsQuery = useTodayEarnings();
 
   if (!profile) {
     return <QueryContent query={stateQuery}>{() => <Skeleton />}</QueryContent>;
@@ -120,7 +130,7 @@ export function IdlePanel() {
         skeleton={<Skeleton rowCount={1} rowHeight={90} />}
         isCompact
       >
-        {(earnings) => <EarningsCard earnings={earnings} onOutdated={earningsQuery.refetch} />}
+        {(earnings) => <EarningsCard earnings={earnings} />}
       </QueryContent>
       <StoreDebtRows />
     </>

@@ -59,11 +59,13 @@ test("earnings that failed to load are not shown as zero", async () => {
   expect(screen.queryByText("0 LBP")).toBeNull();
 });
 
-test("earnings of an earlier day are labelled with their date", async () => {
+test("the app restarts with an earlier day's earnings, labelled with their date", async () => {
   const earnings = { date: "2024-03-14", cashLbp: 900_000, rideCount: 4, deliveryCount: 0 };
   harness.server.setResponse("GET /driver/earnings/today", earnings);
-
   await startDriverApp();
+  await screen.findByText(/4 rides/);
+
+  await harness.restartApp();
 
   expect(await screen.findByText("14 Mar 2024 · 4 rides, 0 deliveries")).toBeOnTheScreen();
 });
