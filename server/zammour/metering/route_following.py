@@ -13,8 +13,8 @@ from zammour.pricing.fixes import Fix
 SAMPLE_SPACING_METERS = 5
 # A rider often gets in or out a short walk from the pin.
 PIN_RADIUS_METERS = 100
-# Fixes that stray for no longer than this are reflections between buildings, not a detour.
-MAX_STRAY_SECONDS = 15
+# Fixes that are off the route for no longer than this are multipath errors, not a detour.
+MAX_OFF_ROUTE_SECONDS = 15
 ROAD_WIDTH_METERS = 30
 ACCURACY_MARGIN_RATIO = 1.5
 FIXES_PER_YIELD = 200
@@ -62,7 +62,7 @@ def follow_route(
             # If the route passes the fix twice, the first pass is the lower distance.
             is_first_pass = kept_offsets <= kept_offsets[0] + 2 * calculate_corridor_meters(fix)
             driven_meters = kept_offsets[distances[is_near][is_first_pass].argmin()]
-        elif fix.timestamp - kept_timestamp > MAX_STRAY_SECONDS and not _is_near_pin(fix, path):
+        elif fix.timestamp - kept_timestamp > MAX_OFF_ROUTE_SECONDS and not _is_near_pin(fix, path):
             return None
 
     [last_position] = _interpolate_rows(np.array(path), vertex_offsets, np.array([driven_meters]))

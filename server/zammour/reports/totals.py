@@ -14,7 +14,7 @@ from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, Deliv
 from zammour.dispatch.empty_searches import EmptySearch
 from zammour.geo.places.reverse_geocoding import find_main_towns
 from zammour.rides.models import Ride, RideState
-from zammour.rides.queries import build_unanswered_condition
+from zammour.rides.queries import build_unaccepted_condition
 from zammour.stores.models import Store
 
 # PostgreSQL groups jobs into cells of about a kilometre, and each cell is then assigned to a town.
@@ -36,7 +36,7 @@ class Totals:
     converted_fare_usd: float = 0
     accepted_count: int = 0
     # Requests that ended because no driver accepted. Those withdrawn earlier count nowhere.
-    unanswered_count: int = 0
+    unaccepted_count: int = 0
     empty_search_count: int = 0
     # The number of rides for each rounded time from the acceptance to the arrival.
     counts_by_pickup_minutes: dict[int, int] = field(default_factory=dict)
@@ -47,7 +47,7 @@ class Totals:
 
     @property
     def acceptance_percent(self) -> int | None:
-        request_count = self.accepted_count + self.unanswered_count
+        request_count = self.accepted_count + self.unaccepted_count
         return round(100 * self.accepted_count / request_count) if request_count else None
 
     @property
@@ -110,7 +110,7 @@ def _select_ride_cells() -> Select[Any]:
         Ride.pickup_lng,
         ride_count=func.count().filter(is_completed),
         accepted_count=func.count(Ride.assigned_at),
-        unanswered_count=func.count().filter(build_unanswered_condition()),
+        unaccepted_count=func.count().filter(build_unaccepted_condition()),
         pickup_minutes=func.array_remove(func.array_agg(pickup_minutes), null()),
         **_sum_fares(case((is_completed, Ride.final_fare_lbp)), Ride.lbp_per_usd),
     )
@@ -124,7 +124,7 @@ def _select_order_cells() -> Select[Any]:
         Store.lng,
         delivery_count=func.count().filter(is_delivered),
         accepted_count=func.count(DeliveryOrder.assigned_at),
-        unanswered_count=func.count().filter(has_no_driver),
+        unaccepted_count=func.count().filter(has_no_driver),
         **_sum_fares(case((is_delivered, DeliveryOrder.fee_lbp)), DeliveryOrder.lbp_per_usd),
     ).join_from(DeliveryOrder, Store)
 

@@ -52,7 +52,7 @@ def decline_ride(ride_id: UUID, driver: User) -> Ride:
 def cancel_ride(
     ride_id: UUID, user: User, reason: RideCancelReason | None = None, note: str | None = None
 ) -> Ride:
-    """Cancel the ride. If the rider's search has moved on, cancel its current ride."""
+    """Cancel the ride. For its rider, follow `next_ride_id` to the search's current ride."""
     ride = lock_ride(ride_id, user)
     actor = get_actor(ride, user)
     while actor == RideActor.RIDER and ride.next_ride_id:
@@ -119,6 +119,6 @@ def _validate_reason(ride: Ride, actor: RideActor, reason: RideCancelReason) -> 
         raise InvalidInputError(
             "invalid_input", f"A {actor}'s reason must be one of {expected_reasons}, got {reason}"
         )
-    has_waited = ride.no_show_allowed_at and ride.no_show_allowed_at <= get_now()
-    if reason == RideCancelReason.NO_SHOW and not has_waited:
+    is_no_show_allowed = ride.no_show_allowed_at and ride.no_show_allowed_at <= get_now()
+    if reason == RideCancelReason.NO_SHOW and not is_no_show_allowed:
         raise ConflictError("no_show_too_early", "reason no_show is valid from noShowAllowedAt")

@@ -54,19 +54,19 @@ def offer_ride(ride: Ride, drivers: Iterable[AvailableDriver]) -> bool:
 
 
 def continue_search(ended_ride: Ride) -> None:
-    """If `ended_ride` belongs to a search, request the nearest driver whom it has not asked."""
+    """If `ended_ride` belongs to a search, request the nearest driver whom it has not tried."""
     is_recent = get_now() - ended_ride.offer_expires_at < MAX_SEARCH_DELAY
     if not (ended_ride.search_id and is_recent and try_lock_account(ended_ride.rider_id)):
         return
     statement = select(Ride.driver_id).filter_by(
         rider_id=ended_ride.rider_id, search_id=ended_ride.search_id
     )
-    asked_ids = set(db.session.scalars(statement))
-    if len(asked_ids) >= MAX_NEARBY_DRIVERS:
+    requested_ids = set(db.session.scalars(statement))
+    if len(requested_ids) >= MAX_NEARBY_DRIVERS:
         return
     drivers = list_nearby_drivers(ended_ride.rider, ended_ride.pickup)
     next_ride = Ride(**{name: getattr(ended_ride, name) for name in BOOKING_ATTRIBUTES})
-    if offer_ride(next_ride, [driver for driver in drivers if driver.id not in asked_ids]):
+    if offer_ride(next_ride, [driver for driver in drivers if driver.id not in requested_ids]):
         ended_ride.next_ride_id = next_ride.id
 
 

@@ -63,7 +63,7 @@ def build_booking_condition() -> ColumnElement[bool]:
     return Ride.next_ride_id.is_(None)
 
 
-def build_unanswered_condition() -> ColumnElement[bool]:
+def build_unaccepted_condition() -> ColumnElement[bool]:
     """Match the bookings that ended because no driver accepted them."""
     is_missed = (Ride.state == RideState.EXPIRED) | (Ride.cancelled_by == RideActor.DRIVER)
     return build_booking_condition() & is_missed & Ride.assigned_at.is_(None)

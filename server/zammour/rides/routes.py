@@ -37,7 +37,7 @@ driver_page_schema = schemas.DriverRidePageSchema()
 
 
 @blueprint.post("/estimates")
-@require_role(None, lock_mode=None)
+@require_role(None, lock_mode=None)  # Its only write, a QuotedTariff, does not refer to the user.
 @blueprint.arguments(schemas.EstimateRequestSchema)
 @blueprint.response(200, schemas.EstimateSchema)
 def estimate_ride(body: dict[str, Any]) -> estimates.Estimate:

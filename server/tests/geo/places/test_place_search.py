@@ -209,14 +209,14 @@ def test_name_with_a_junction_word_outranks_the_name_without_it():
 @pytest.mark.parametrize(
     ("other_place", "is_listed"),
     [
-        pytest.param(build_place("Zounbek", coordinate=TRIPOLI), False, id="distant_sound_alike"),
-        pytest.param(build_place("Zounbek Market"), True, id="nearby_sound_alike"),
+        pytest.param(build_place("Zounbek", coordinate=TRIPOLI), False, id="distant_homophone"),
+        pytest.param(build_place("Zounbek Market"), True, id="nearby_homophone"),
         pytest.param(build_place("Zanbaq", coordinate=TRIPOLI), True, id="distant_namesake"),
         pytest.param(build_place("Zanbakiye", coordinate=TRIPOLI), True, id="distant_completion"),
         pytest.param(build_place("Zounbek", "", TRIPOLI, 0.6), True, id="much_better_known"),
     ],
 )
-def test_good_match_excludes_only_distant_sound_alikes(other_place, is_listed):
+def test_good_match_excludes_only_distant_homophones(other_place, is_listed):
     assert (other_place in find_places([build_place("Zanbak"), other_place], "zanbak")) == is_listed
 
 
@@ -227,7 +227,7 @@ def test_distant_spelling_variant_is_listed_only_with_same_arabic_name(name_ar, 
     assert (places[1] in find_places(places, "zanbak")) == is_listed
 
 
-def test_distant_sound_alike_is_listed_without_a_good_match():
+def test_distant_homophone_is_listed_without_a_good_match():
     distant_place = build_place("Zounbek", coordinate=TRIPOLI)
 
     assert distant_place in find_places([build_place("Zinbak"), distant_place], "zanbak")

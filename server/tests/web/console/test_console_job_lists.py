@@ -32,7 +32,7 @@ def test_rides_are_listed_newest_first(console):
         ("active", "accepted"),
         ("completed", "completed"),
         ("cancelled", "cancelled"),
-        ("unanswered", "expired"),
+        ("unaccepted", "expired"),
     ],
 )
 def test_rides_are_filtered_by_state(console, tab, state):
@@ -50,8 +50,8 @@ def test_search_for_nearest_driver_is_listed_once(console):
     assert get_listed_ids(console, "/console/rides") == get_ids([last_ride])
 
 
-@pytest.mark.parametrize(("tab", "expected_count"), [("unanswered", 1), ("cancelled", 0)])
-def test_declined_request_is_listed_as_unanswered(console, tab, expected_count):
+@pytest.mark.parametrize(("tab", "expected_count"), [("unaccepted", 1), ("cancelled", 0)])
+def test_declined_request_is_listed_as_unaccepted(console, tab, expected_count):
     post_as_driver(create_ride(), "decline")
 
     assert len(get_listed_ids(console, f"/console/rides?state={tab}")) == expected_count
@@ -68,14 +68,14 @@ def test_ride_list_applies_deadlines_without_worker(console):
     ride = create_ride()
     advance_clock(minutes=5)
 
-    assert get_listed_ids(console, "/console/rides?state=unanswered") == get_ids([ride])
+    assert get_listed_ids(console, "/console/rides?state=unaccepted") == get_ids([ride])
 
 
 def test_order_list_applies_deadlines_without_worker(console):
     order = create_delivery(state="searching")
     advance_clock(minutes=40)
 
-    assert get_listed_ids(console, "/console/deliveries?state=unanswered") == get_ids([order])
+    assert get_listed_ids(console, "/console/deliveries?state=unaccepted") == get_ids([order])
 
 
 def test_export_applies_deadlines_without_worker(console):

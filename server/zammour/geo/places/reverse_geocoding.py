@@ -81,10 +81,12 @@ def reverse_geocode(
     if (
         landmark
         and landmark.importance >= MAIN_LANDMARK_IMPORTANCE
-        and _is_at(landmark, coordinate)
+        and _is_at_place(landmark, coordinate)
     ):
         place, detail = landmark, None
-    name = chosen_name or (place.name if _is_at(place, coordinate) else format_near(place.name))
+    name = chosen_name or (
+        place.name if _is_at_place(place, coordinate) else format_near(place.name)
+    )
 
     if name in (settlement.name, format_near(settlement.name)):
         area = gazetteer.describe_area(settlement_index)
@@ -111,7 +113,7 @@ def _select_detail(
     return {"en": f"By {landmark.name['en']}", "ar": f"قرب {landmark.name['ar']}"}
 
 
-def _is_at(place: Place, coordinate: Coordinate) -> bool:
+def _is_at_place(place: Place, coordinate: Coordinate) -> bool:
     distance_meters = calculate_distance_meters(coordinate, place.coordinate)
     if place.is_settlement:
         return bool(distance_meters <= estimate_radius_meters(np.array(place.importance)))

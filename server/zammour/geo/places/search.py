@@ -10,11 +10,11 @@ from zammour.core.coordinates import Coordinate
 from zammour.geo.places.areas import estimate_radius_meters
 from zammour.geo.places.categories import list_named_categories, parse_category
 from zammour.geo.places.gazetteer import Gazetteer
+from zammour.geo.places.homophones import MAX_HOMOPHONE_METERS, remove_distant_homophones
 from zammour.geo.places.name_matching import NameMatches, match_names
 from zammour.geo.places.normalization import is_junction_word, split_name, split_words
 from zammour.geo.places.place import Place
 from zammour.geo.places.projection import project_to_meters
-from zammour.geo.places.sound_alikes import MAX_SOUND_ALIKE_METERS, remove_distant_sound_alikes
 
 
 class RankWeights(NamedTuple):
@@ -92,7 +92,7 @@ def _find_named_after_category(
         int,
     )
     distances = gazetteer.measure_distances(place_indices, position)
-    return place_indices[distances <= MAX_SOUND_ALIKE_METERS]
+    return place_indices[distances <= MAX_HOMOPHONE_METERS]
 
 
 def _rank_names(gazetteer: Gazetteer, query: str, position: np.ndarray | None) -> Iterator[int]:
@@ -106,7 +106,7 @@ def _rank_names(gazetteer: Gazetteer, query: str, position: np.ndarray | None) -
     place_indices, scores = map(np.concatenate, zip(*variants, strict=True))
     best_first = np.argsort(-scores)[:MAX_RANKED_NAME_COUNT]
     if ranked_indices := list(dict.fromkeys(place_indices[best_first].tolist())):
-        yield from remove_distant_sound_alikes(gazetteer, ranked_indices, query, position)
+        yield from remove_distant_homophones(gazetteer, ranked_indices, query, position)
 
 
 def _score_places(gazetteer: Gazetteer, query: str, position: np.ndarray | None) -> ScoredPlaces:

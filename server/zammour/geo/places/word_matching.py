@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterable, Iterator
-from typing import TypeVar
 
 import numpy as np
 from rapidfuzz.distance import Indel
@@ -20,7 +19,6 @@ from zammour.geo.places.term_index import TermIndex
 
 # A term's index and its similarity.
 TermMatch = tuple[int, float]
-NumberT = TypeVar("NumberT", float, np.ndarray)
 
 ATTACHED_LATIN_ARTICLE = re.compile("^[ae]l(?=...)")
 # The phonetic key of "zzzz" is "z", which would match initials and the start of Zahle.

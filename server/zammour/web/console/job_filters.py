@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, select
 from zammour.core.runtime.clock import SUPPORTED_YEARS, get_day_end, get_day_start
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
 from zammour.rides.models import Ride, RideState
-from zammour.rides.queries import build_booking_condition, build_unanswered_condition
+from zammour.rides.queries import build_booking_condition, build_unaccepted_condition
 from zammour.stores.models import Store
 from zammour.web.console import search
 
@@ -16,15 +16,15 @@ from zammour.web.console import search
 RIDE_STATE_CONDITIONS = {
     "active": Ride.ended_at.is_(None),
     "completed": Ride.state == RideState.COMPLETED,
-    "cancelled": (Ride.state == RideState.CANCELLED) & build_unanswered_condition().is_not(True),
-    "unanswered": build_unanswered_condition(),
+    "cancelled": (Ride.state == RideState.CANCELLED) & build_unaccepted_condition().is_not(True),
+    "unaccepted": build_unaccepted_condition(),
 }
 ORDER_STATE_CONDITIONS = {
     "active": DeliveryOrder.ended_at.is_(None),
     "completed": DeliveryOrder.state == DeliveryState.DELIVERED,
     "cancelled": DeliveryOrder.state.in_([DeliveryState.CANCELLED, DeliveryState.DECLINED])
     & DeliveryOrder.cancel_reason.is_distinct_from(DeliveryCancelReason.NO_DRIVER),
-    "unanswered": DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER,
+    "unaccepted": DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER,
 }
 
 

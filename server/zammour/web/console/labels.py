@@ -145,7 +145,7 @@ JOB_FILTERS = {
     "active": lazy_gettext("Active"),
     "completed": lazy_gettext("Completed"),
     "cancelled": lazy_gettext("Cancelled"),
-    "unanswered": lazy_gettext("Not answered"),
+    "unaccepted": lazy_gettext("Not answered"),
 }
 
 # A ride from release 1.1.0 has no DistanceMethod, so its DistanceSource selects the text.

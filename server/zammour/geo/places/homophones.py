@@ -16,11 +16,11 @@ from zammour.geo.places.normalization import (
 )
 from zammour.geo.places.place import Place
 
-MAX_SOUND_ALIKE_METERS = 5_000
+MAX_HOMOPHONE_METERS = 5_000
 MIN_IMPORTANCE_GAP = 0.35
 
 
-def remove_distant_sound_alikes(
+def remove_distant_homophones(
     gazetteer: Gazetteer, ranked_indices: list[int], query: str, position: np.ndarray | None
 ) -> Iterator[int]:
     """Yield `ranked_indices` without other spellings far from the first and from `position`."""
@@ -38,16 +38,16 @@ def remove_distant_sound_alikes(
     for index, distance in zip(ranked_indices, distances.tolist(), strict=True):
         place = gazetteer.places[index]
         # A shop that has the typed spelling must not hide the town that it is named after.
-        is_better_known = place.importance >= best_place.importance + MIN_IMPORTANCE_GAP
+        is_more_important = place.importance >= best_place.importance + MIN_IMPORTANCE_GAP
         if (
-            distance <= MAX_SOUND_ALIKE_METERS
-            or is_better_known
-            or _is_namesake(place, best_place, keys_by_word)
+            distance <= MAX_HOMOPHONE_METERS
+            or is_more_important
+            or _has_query_name(place, best_place, keys_by_word)
         ):
             yield index
 
 
-def _is_namesake(place: Place, best_place: Place, keys_by_word: dict[str, str]) -> bool:
+def _has_query_name(place: Place, best_place: Place, keys_by_word: dict[str, str]) -> bool:
     """Return whether `place` has the name that was typed, in any spelling.
 
     Latin spellings vary, so if only `best_place` has the typed one, the Arabic names decide: Taibe
