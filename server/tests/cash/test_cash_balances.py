@@ -7,7 +7,7 @@ from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import enable_pushes, fetch_delivery, list_pushes
 from zammour.cash.balances import DriverDebt, sum_driver_debts
-from zammour.deliveries.money import Money
+from zammour.cash.money import Money
 
 
 def fetch_days(owner, **query):

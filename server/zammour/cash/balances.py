@@ -10,10 +10,10 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import defer, joinedload
 
 from zammour.accounts.models import User
+from zammour.cash.money import Money, sum_goods
 from zammour.core.auth.access import Role
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DebtKind, DeliveryOrder
-from zammour.deliveries.money import Money, sum_goods
 from zammour.deliveries.queries import build_participant_condition
 
 

@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import func, or_, select
 
 from zammour.accounts.models import User
+from zammour.cash.money import Money, sum_goods
 from zammour.core.http.pagination import Page
 from zammour.core.runtime.clock import (
     convert_to_local_date,
@@ -16,7 +17,6 @@ from zammour.core.runtime.clock import (
 )
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
-from zammour.deliveries.money import Money, sum_goods
 
 DAYS_PER_PAGE = 7
 TIME_COLUMNS = (DeliveryOrder.ended_at, DeliveryOrder.settled_at)

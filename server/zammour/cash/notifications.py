@@ -6,13 +6,13 @@ from flask_babel import gettext
 
 from zammour.accounts.models import User
 from zammour.cash.balances import group_orders
+from zammour.cash.money import sum_goods
 from zammour.cash.schemas import DebtUpdateSchema
 from zammour.core.auth.access import Role
 from zammour.core.realtime.events import SocketEvent, publish_event
 from zammour.core.runtime.adapters import PushPayload
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder, DeliveryState
-from zammour.deliveries.money import sum_goods
 from zammour.pricing.formatting import format_money
 from zammour.push.service import enqueue_push
 

@@ -5,7 +5,13 @@ from marshmallow import ValidationError, fields, post_dump, validate, validates_
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
 from zammour.core.http.app_version import APP_VERSION_HEADER, is_usd_supported
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
-from zammour.core.http.schemas import LatLngSchema, LocalizedTextSchema, Schema, Text
+from zammour.core.http.schemas import (
+    MAX_NOTE_LENGTH,
+    LatLngSchema,
+    LocalizedTextSchema,
+    Schema,
+    Text,
+)
 from zammour.deliveries.models import (
     ASSIGNED_DELIVERY_STATES,
     DebtKind,
@@ -21,7 +27,6 @@ from zammour.drivers.schemas import DriverCardSchema, DriverPositionSchema
 from zammour.geo.places.reverse_geocoding import describe_area
 from zammour.stores.schemas import StoreSchema
 
-MAX_NOTE_LENGTH = 200
 MAX_AMOUNT_LBP = 1_000_000_000
 MAX_AMOUNT_USD_CENTS = 1_000_000
 

@@ -29,7 +29,6 @@ def set_photo_consent(driver: User, has_photo_consent: bool) -> DriverProfile:
     elif profile.photo_path:
         delete_photo(profile.photo_path)
         profile.photo_path = None
-    db.session.flush()
     return profile
 
 

@@ -20,7 +20,7 @@ def list_gifts() -> Sequence[Gift]:
     """Return the listed gifts that have a pickup store, cheapest first."""
     statement = (
         select(Gift)
-        .where(Gift.is_listed, Gift.stores.any(Store.is_gift_pickup & Store.closed_at.is_(None)))
+        .where(Gift.is_listed, Gift.stores.any(Store.accepts_reservations))
         .options(selectinload(Gift.stores))
         .order_by(Gift.cost_points, Gift.created_at)
     )

@@ -76,7 +76,7 @@ class Gift(Entity):
 
     @property
     def pickup_stores(self) -> list[Store]:
-        return [store for store in self.stores if store.is_gift_pickup and not store.closed_at]
+        return [store for store in self.stores if store.accepts_reservations]
 
     @property
     def picture_url(self) -> str | None:

@@ -10,7 +10,11 @@ EXPIRY_BATCH_SIZE = 200
 
 @shared_task
 def expire_overdue_reservations() -> None:
-    """Commit each refund, because a second one would lock a gift while holding a user's lock."""
+    """Enqueue one task per reservation.
+
+    A refund locks its gift and then its user. In one transaction, the second refund would lock a
+    gift while the first user is still locked, which could deadlock with reserve_gift.
+    """
     for reservation_id in queries.find_overdue_reservation_ids(EXPIRY_BATCH_SIZE):
         enqueue_task(expire_reservation, reservation_id)
 

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
@@ -26,6 +27,10 @@ class Store(Entity):
     closed_at: Mapped[datetime | None]
 
     owner: Mapped[User] = relationship()
+
+    @hybrid_property
+    def accepts_reservations(self) -> bool:
+        return self.is_gift_pickup & (self.closed_at == None)  # noqa: E711
 
     @property
     def coordinate(self) -> Coordinate:

@@ -8,11 +8,11 @@ from flask.typing import ResponseReturnValue
 from zammour.core.auth.access import allow_anonymous
 from zammour.core.errors import NotFoundError
 from zammour.core.http.error_handlers import OUTAGE_ERRORS, handle_outage
+from zammour.core.http.schemas import MAX_NOTE_LENGTH
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.deliveries.links.service import get_linked_order
 from zammour.deliveries.models import DeliveryOrder
-from zammour.deliveries.schemas import MAX_NOTE_LENGTH
 from zammour.dispatch.link_tokens import remove_trailing_punctuation
 from zammour.geo.places.schemas import MAX_QUERY_LENGTH
 from zammour.rides.models import Ride

@@ -22,7 +22,7 @@ from zammour.applications.models import (
 from zammour.applications.schemas import calculate_age
 from zammour.applications.service import get_photo_path
 from zammour.audit.models import AuditAction
-from zammour.audit.service import record_audit_entry
+from zammour.audit.service import describe_changes, record_audit_entry
 from zammour.core.http.pagination import Page, fetch_page
 from zammour.core.runtime.clock import get_local_date
 from zammour.core.storage.database import db
@@ -201,22 +201,17 @@ def _finish_decision(
     return redirect(url_for(".show_applications", cursor=None))
 
 
-def _read_driver_values(application: DriverApplication) -> dict[str, str]:
-    """Return the audited columns that the applicant's profile has, as text."""
+def _read_driver_values(application: DriverApplication) -> dict[str, str | None]:
+    """Return the audited columns of the applicant's profile as text, or as None without a value."""
     profile = db.session.get(DriverProfile, application.user_id)
-    if profile is None:
-        return {}
-    return {name: str(value) for name in AUDITED_COLUMN_NAMES if (value := getattr(profile, name))}
+    values = {name: getattr(profile, name, None) for name in AUDITED_COLUMN_NAMES}
+    return {name: str(value) if value else None for name, value in values.items()}
 
 
 def _audit_driver_changes(
-    action: AuditAction, application: DriverApplication, previous_values: dict[str, str]
+    action: AuditAction, application: DriverApplication, previous_values: dict[str, str | None]
 ) -> None:
-    changes = {
-        name: [previous_values.get(name), value]
-        for name, value in _read_driver_values(application).items()
-        if value != previous_values.get(name)
-    }
+    changes = describe_changes(previous_values, _read_driver_values(application))
     record_audit_entry(g.reviewer, action, application, application.user, changes=changes)
 
 

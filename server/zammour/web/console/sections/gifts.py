@@ -75,7 +75,7 @@ class GiftForm(FlaskForm):
 
     def __init__(self, **options: Any) -> None:
         super().__init__(**options)
-        statement = select(Store).where(Store.is_gift_pickup, Store.closed_at.is_(None))
+        statement = select(Store).where(Store.accepts_reservations)
         stores = db.session.scalars(statement.order_by(Store.name))
         self.store_ids.choices = [SelectChoice(str(store.id), store.name) for store in stores]
 

@@ -21,11 +21,10 @@ from zammour.support.schemas import MAX_BODY_LENGTH
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
 from zammour.web.console.fields import MultilineTextField
-from zammour.web.console.navigation import get_pending_counts
 from zammour.web.console.pages import (
     get_first_item,
     get_request_cursor,
-    render_page,
+    render_item_page,
     render_section,
 )
 from zammour.web.console.sections.alerts import assign_alert_to_reviewer, describe_positions
@@ -107,14 +106,8 @@ def _render_tickets(ticket_id: UUID | None, form: TicketResponseForm) -> Respons
     ticket = ticket or get_first_item(page)
     context = {"ticket": ticket, "form": form, "other_tickets": _list_other_tickets(ticket)}
     if ticket_id and ticket and ticket.kind == TicketKind.ALERT:
-        return render_page(
-            "alert.html",
-            section="tickets",
-            reviewer=g.reviewer,
-            pending_counts=get_pending_counts(),
-            positions=describe_positions(ticket),
-            **context,
-        )
+        positions = describe_positions(ticket)
+        return render_item_page("tickets", "alert.html", positions=positions, **context)
     return render_section("tickets", page, state=state, **context)
 
 

@@ -24,8 +24,7 @@ from zammour.points import service as points
 from zammour.points.models import AwardState, ImplausibleAward
 from zammour.rides.models import Ride
 from zammour.rides.queries import build_participant_condition
-from zammour.stores.models import StaffMembership, Store
-from zammour.stores.service import list_owned_stores
+from zammour.stores.service import find_counter_store, list_owned_stores
 from zammour.support.models import Ticket, TicketState
 from zammour.web.console.access import require_reviewer
 from zammour.web.console.errors import report_api_error
@@ -188,8 +187,6 @@ def _load_user_details(user: User) -> dict[str, Any]:
         "active_ride": db.session.scalar(active_rides),
         "open_ticket": db.session.scalar(open_tickets),
         "owned_stores": list_owned_stores(user),
-        "counter_stores": db.session.scalars(
-            select(Store).join(StaffMembership).where(StaffMembership.user_id == user.id)
-        ).all(),
+        "counter_store": find_counter_store(user),
         "audit_page": list_audit_entries(user),
     }

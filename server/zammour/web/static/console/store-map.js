@@ -1,5 +1,6 @@
 import { createBasemap } from "../basemap.js";
 import { Marker, NavigationControl } from "../vendor/maplibre/maplibre-gl.mjs";
+import { fetchJson } from "./requests.js";
 
 const COUNTRY_CAMERA = { center: [35.85, 33.88], zoom: 7 };
 const STREET_ZOOM = 14;
@@ -24,11 +25,9 @@ function selectCoordinate({ lat, lng }) {
 
 async function showTypedCoordinate() {
   const text = input.value;
-  const url = `/console/stores/coordinate?${new URLSearchParams({ text })}`;
-  const response = await fetch(url, { redirect: "error" }).catch(() => null);
-  if (!response?.ok) return;
-  const { coordinate } = await response.json();
-  if (text !== input.value) return;
+  const body = await fetchJson(`/console/stores/coordinate?${new URLSearchParams({ text })}`);
+  if (!body || text !== input.value) return;
+  const { coordinate } = body;
 
   if (coordinate) {
     marker.setLngLat(coordinate).addTo(map);

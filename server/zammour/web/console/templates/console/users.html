@@ -11,7 +11,7 @@
   ) %}
     {% if item.suspended_at %}
       {{ display.render_badge("danger", _("Suspended")) }}
-    {% elif item.roles[-1] != "rider" %}
+    {% elif item.roles[-1] != Role.RIDER %}
       {{ display.render_badge("neutral", labels.ROLES[item.roles[-1]]) }}
     {% endif %}
   {% endcall %}

@@ -59,10 +59,6 @@ export function createVehicleMarker(map) {
       element.style.color = VEHICLE_COLORS[vehicleColor];
     },
 
-    setLabel(label = "") {
-      element.dataset.label = label;
-    },
-
     /** A `position` of null removes the marker. */
     moveTo(position) {
       cancelAnimation?.();

@@ -72,6 +72,16 @@
   </div>
 {%- endmacro %}
 
+{# Like render_person, with a button that calls `user`. #}
+{% macro render_contact(user, role_label=none, photo_url=none) -%}
+  <div class="row">
+    {{ render_person(user, role_label, photo_url) }}
+    {% if user.phone %}
+      <a class="icon-tile tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
+    {% endif %}
+  </div>
+{%- endmacro %}
+
 {# The heading of an item that `user` sent. The caller gives its badges. #}
 {% macro render_item_header(title, user, note=none) -%}
   <div class="row wrap">

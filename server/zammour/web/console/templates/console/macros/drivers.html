@@ -8,7 +8,7 @@
 {% macro render_status_badges(driver) -%}
   {% if driver.user.suspended_at %}
     {{ display.render_badge("danger", _("Suspended")) }}
-  {% elif "driver" not in driver.user.roles %}
+  {% elif Role.DRIVER not in driver.user.roles %}
     {{ display.render_badge("neutral", _("Former driver")) }}
   {% elif driver.status != DriverStatus.OFFLINE %}
     {{ display.render_badge("brand", _("On a job")) if driver.status == DriverStatus.BUSY else display.render_badge("success", _("Online")) }}

@@ -5,15 +5,6 @@
 
 {% set ride, order, job = ticket.ride, ticket.delivery_order, ticket.job %}
 
-{% macro render_contact(user, role_label=none, photo_url=none) -%}
-  <div class="row">
-    {{ display.render_person(user, role_label, photo_url) }}
-    {% if user.phone %}
-      <a class="icon-tile tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
-    {% endif %}
-  </div>
-{%- endmacro %}
-
 {% macro render_endpoint(name, caption) -%}
   <div>
     <dt><strong><bdi>{{ name }}</bdi></strong></dt>
@@ -51,16 +42,16 @@
 {% endfor %}
 
 {% if ride %}
-  {{ render_contact(ride.rider, _("Rider")) }}
+  {{ display.render_contact(ride.rider, _("Rider")) }}
 {% elif order %}
-  {{ render_contact(order.owner, _("Store owner")) }}
+  {{ display.render_contact(order.owner, _("Store owner")) }}
 {% endif %}
 {% if not job or ticket.is_from_former_courier %}
-  {{ render_contact(ticket.user) }}
+  {{ display.render_contact(ticket.user) }}
 {% endif %}
 {% if job and job.driver %}
   <div>
-    {{ render_contact(job.driver.user, _("Driver"), job.driver.photo_url) }}
+    {{ display.render_contact(job.driver.user, _("Driver"), job.driver.photo_url) }}
     <p class="driver-details secondary">
       <span><bdi class="plate" dir="ltr">{{ job.driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[job.driver.vehicle_colour] }}</span>
     </p>

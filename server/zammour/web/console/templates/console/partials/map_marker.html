@@ -4,15 +4,6 @@
 {% import "console/macros/jobs.html" as jobs %}
 {% from "macros.html" import render_icon %}
 
-{% macro render_contact(user, role_label) %}
-  <div class="row">
-    {{ display.render_person(user, role_label) }}
-    {% if user.phone %}
-      <a class="icon-tile tone-brand" href="tel:{{ user.phone }}" aria-label="{{ _('Call %(name)s', name=user | format_user_name) }}">{{ render_icon("call") }}</a>
-    {% endif %}
-  </div>
-{% endmacro %}
-
 <div class="row">
   <a class="button icon-button" href="#" aria-label="{{ _('Back to the list') }}">{{ render_icon("arrow-back") }}</a>
   {% if ride %}
@@ -35,11 +26,11 @@
   </div>
 {% endif %}
 
-{{ render_contact(ride.rider, _("Rider")) if ride }}
-{{ render_contact(order.owner, _("Store owner")) if order }}
+{{ display.render_contact(ride.rider, _("Rider")) if ride }}
+{{ display.render_contact(order.owner, _("Store owner")) if order }}
 {% if driver %}
   <div>
-    {{ render_contact(driver.user, _("Driver")) }}
+    {{ display.render_contact(driver.user, _("Driver")) }}
     <p class="driver-details secondary"><span><bdi class="plate" dir="ltr">{{ driver.plate }}</bdi> {{ labels.VEHICLE_COLOURS[driver.vehicle_colour] }}</span></p>
   </div>
 {% endif %}

@@ -103,7 +103,7 @@
   {% endset %}
   {{ render_role("driver", "rides", vehicle, is_editable=driver is not none) }}
   {{ render_role("store", "stores", render_store_links(owned_stores)) }}
-  {{ render_role("counter", "gifts", render_store_links(counter_stores)) }}
+  {{ render_role("counter", "gifts", render_store_links([counter_store] if counter_store else [])) }}
   {{ render_role("reviewer", "applications", _("Can use this whole console, and see applicants' documents."), is_editable=user.id != reviewer.id) }}
 </div>
 
