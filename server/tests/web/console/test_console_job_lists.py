@@ -1,5 +1,6 @@
 import csv
 import io
+import re
 from datetime import datetime
 
 import pytest
@@ -92,6 +93,20 @@ def test_date_filter_covers_whole_beirut_days(console):
     listed_ids = get_listed_ids(console, "/console/rides?from=2026-06-09&to=2026-06-09")
 
     assert listed_ids == get_ids([rides[2], rides[1]])
+
+
+@pytest.mark.parametrize("day", ["tomorrow", "1999-12-31", "9999-12-31"])
+def test_date_filter_rejects_unsupported_day(console, day):
+    assert console.get(f"/console/rides?to={day}").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("name", "value"), [("state", "completed"), ("query", "maya"), ("from", "2026-06-09")]
+)
+def test_filter_form_shows_submitted_value(console, name, value):
+    page = console.get(f"/console/rides?{name}={value}").text
+
+    assert re.search(f'name="{name}"[^>]* value="{value}"', page)
 
 
 @pytest.mark.parametrize("query", ["احمد", "walid", "03 555 666", "b204817", "٢٠٤٨١٧"])

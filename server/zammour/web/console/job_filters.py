@@ -2,8 +2,11 @@
 
 from datetime import date
 
-from flask import abort, request
+from flask import abort
+from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, select
+from wtforms import DateField, SearchField
+from wtforms.validators import DateRange, Optional
 
 from zammour.core.runtime.clock import SUPPORTED_YEARS, get_day_end, get_day_start
 from zammour.deliveries.models import DeliveryCancelReason, DeliveryOrder, DeliveryState
@@ -26,6 +29,16 @@ ORDER_STATE_CONDITIONS = {
     & DeliveryOrder.cancel_reason.is_distinct_from(DeliveryCancelReason.NO_DRIVER),
     "unaccepted": DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER,
 }
+DATE_VALIDATORS = (
+    Optional(),
+    DateRange(date(SUPPORTED_YEARS[0], 1, 1), date(SUPPORTED_YEARS[-1], 12, 31)),
+)
+
+
+class JobFilterForm(search.SearchForm):
+    query = SearchField(lazy_gettext("Name, phone or plate"))
+    first_day = DateField(lazy_gettext("From"), DATE_VALIDATORS, name="from")
+    last_day = DateField(lazy_gettext("To"), DATE_VALIDATORS, name="to")
 
 
 def build_ride_conditions() -> list[ColumnElement[bool]]:
@@ -56,18 +69,14 @@ def build_order_conditions() -> list[ColumnElement[bool]]:
 def _build_state_and_date_conditions(
     model: type[Ride | DeliveryOrder], conditions_by_state: dict[str, ColumnElement[bool]]
 ) -> list[ColumnElement[bool]]:
+    form = JobFilterForm()
+    if not form.validate():
+        abort(404)
     conditions = []
-    if (state := request.args.get("state", "")) in conditions_by_state:
-        conditions.append(conditions_by_state[state])
-    if first_day := _parse_date_parameter("from"):
-        conditions.append(model.created_at >= get_day_start(first_day))
-    if last_day := _parse_date_parameter("to"):
-        conditions.append(model.created_at < get_day_end(last_day))
+    if form.state.data in conditions_by_state:
+        conditions.append(conditions_by_state[form.state.data])
+    if form.first_day.data:
+        conditions.append(model.created_at >= get_day_start(form.first_day.data))
+    if form.last_day.data:
+        conditions.append(model.created_at < get_day_end(form.last_day.data))
     return conditions
-
-
-def _parse_date_parameter(name: str) -> date | None:
-    if not request.args.get(name):
-        return None
-    day = request.args.get(name, type=date.fromisoformat)
-    return day if day and day.year in SUPPORTED_YEARS else abort(404)

@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import request
+from flask_wtf import FlaskForm
 from sqlalchemy import (
     ColumnElement,
     Index,
@@ -16,6 +17,7 @@ from sqlalchemy import (
     text,
     union_all,
 )
+from wtforms import HiddenField, SearchField
 
 from zammour.accounts.models import User
 from zammour.accounts.phone_numbers import normalize_partial_phone
@@ -42,8 +44,20 @@ Index("ix_users_search", USER_VECTOR, postgresql_using="gin")
 Index("ix_delivery_orders_search", CUSTOMER_VECTOR, postgresql_using="gin")
 
 
+class SearchForm(FlaskForm):
+    """A list's query string. The hidden fields keep its tab and its order across a search."""
+
+    query = SearchField(default="")
+    state = HiddenField()
+    sort = HiddenField()
+    order = HiddenField()
+
+    def __init__(self) -> None:
+        super().__init__(request.args, meta={"csrf": False})
+
+
 def get_search_words() -> list[str]:
-    query = normalize_digits(request.args.get("query", "")[:MAX_QUERY_LENGTH])
+    query = normalize_digits(SearchForm().query.data[:MAX_QUERY_LENGTH])
     return re.findall(rf"(?:[^\W_]|[{ARABIC_VOWEL_MARKS}])+", query)
 
 

@@ -20,7 +20,7 @@ from zammour.web.console.access import require_reviewer
 from zammour.web.console.csv_export import Columns, format_phone_cell, stream_csv
 from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.job_filters import build_order_conditions
+from zammour.web.console.job_filters import JobFilterForm, build_order_conditions
 from zammour.web.console.pages import get_request_cursor, render_item_page, render_section
 
 CENTS_PER_DOLLAR = 100
@@ -32,7 +32,8 @@ blueprint = Blueprint("deliveries", __name__, url_prefix="/deliveries")
 @require_reviewer
 def show_deliveries() -> ResponseReturnValue:
     apply_missed_deadlines()
-    return render_section("deliveries", fetch_page(_select_orders(), get_request_cursor()))
+    page = fetch_page(_select_orders(), get_request_cursor())
+    return render_section("deliveries", page, filter_form=JobFilterForm())
 
 
 @blueprint.get("/export.csv")

@@ -8,7 +8,7 @@ from flask_babel import gettext
 from flask_wtf import FlaskForm
 from sqlalchemy import func, select
 from sqlalchemy.orm import defer, joinedload
-from wtforms import Field, SelectChoice, SelectField, ValidationError
+from wtforms import Field, HiddenField, SelectChoice, SelectField, ValidationError
 
 from zammour.accounts.models import User
 from zammour.applications.schemas import ApplicationFieldsSchema
@@ -46,6 +46,7 @@ class VehicleForm(FlaskForm):
         labels.APPLICATION_ITEMS["vehicleColour"],
         choices=[SelectChoice(colour, label) for colour, label in labels.VEHICLE_COLOURS.items()],
     )
+    checksum = HiddenField()
 
     def validate_plate(self, field: Field) -> None:
         try:
@@ -81,6 +82,7 @@ def show_drivers() -> ResponseReturnValue:
     return render_section(
         "drivers",
         Page(rows[:DEFAULT_PAGE_SIZE], next_cursor),
+        search_form=search.SearchForm(),
         tab=tab,
         sort_key=sort_key,
         is_ascending=is_ascending,

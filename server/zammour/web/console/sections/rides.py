@@ -24,7 +24,7 @@ from zammour.web.console.access import require_reviewer
 from zammour.web.console.csv_export import Columns, format_phone_cell, stream_csv
 from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.job_filters import build_ride_conditions
+from zammour.web.console.job_filters import JobFilterForm, build_ride_conditions
 from zammour.web.console.pages import get_request_cursor, render_item_page, render_section
 
 blueprint = Blueprint("rides", __name__, url_prefix="/rides")
@@ -34,7 +34,8 @@ blueprint = Blueprint("rides", __name__, url_prefix="/rides")
 @require_reviewer
 def show_rides() -> ResponseReturnValue:
     apply_missed_deadlines()
-    return render_section("rides", fetch_page(_select_rides(), get_request_cursor()))
+    page = fetch_page(_select_rides(), get_request_cursor())
+    return render_section("rides", page, filter_form=JobFilterForm())
 
 
 @blueprint.get("/export.csv")

@@ -6,7 +6,7 @@ from flask import Blueprint, flash, g, redirect, render_template, request, url_f
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
-from wtforms import BooleanField, Field, ValidationError
+from wtforms import BooleanField, Field, HiddenField, ValidationError
 
 from zammour.accounts.phone_numbers import normalize_phone
 from zammour.audit.models import AuditAction
@@ -45,6 +45,7 @@ class SettingsForm(FlaskForm):
     """Edits the fields of BusinessSettings that `setting_names` lists."""
 
     setting_names: tuple[str, ...]
+    checksum = HiddenField()
 
     @classmethod
     def select_values(cls, settings: BusinessSettings) -> dict[str, Any]:

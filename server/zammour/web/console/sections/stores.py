@@ -25,7 +25,7 @@ from zammour.web.console.errors import report_api_error
 from zammour.web.console.field_labels import FIELDS
 from zammour.web.console.fields import PhoneField, PublicPhoneField, TextField
 from zammour.web.console.pages import get_first_item, get_request_cursor, render_section
-from zammour.web.console.search import build_name_conditions, get_search_words
+from zammour.web.console.search import SearchForm, build_name_conditions, get_search_words
 from zammour.web.formatting import format_phone
 
 MAX_NAME_LENGTH = 80
@@ -71,7 +71,7 @@ def show_stores(store_id: UUID | None = None) -> ResponseReturnValue:
 def create_store() -> ResponseReturnValue:
     form = StoreForm()
     if not form.validate_on_submit():
-        return render_section("stores", _list_stores(), store=None, form=form)
+        return _render_store_list(_list_stores(), store=None, form=form)
 
     store = service.create_store(**_build_store_arguments(form))
     store.phone = form.public_phone.data
@@ -206,14 +206,13 @@ def _render_stores(
     page = _list_stores()
     store = get_row(Store, Store.id == store_id) if store_id else get_first_item(page)
     if store is None:
-        return render_section("stores", page, store=None, form=None)
+        return _render_store_list(page, store=None, form=None)
     owner_phone = store.owner.phone and format_phone(store.owner.phone)
     shown_values = _get_form_values(store) | {
         "owner_phone": owner_phone,
         "public_phone": store.phone and format_phone(store.phone),
     }
-    return render_section(
-        "stores",
+    return _render_store_list(
         page,
         store=store,
         checksum=calculate_checksum(_get_form_values(store)),
@@ -221,3 +220,7 @@ def _render_stores(
         form=form or StoreForm(formdata=None, data=shown_values),
         staff_form=staff_form or StaffForm(),
     )
+
+
+def _render_store_list(page: Page[Store], **context: Any) -> ResponseReturnValue:
+    return render_section("stores", page, search_form=SearchForm(), **context)

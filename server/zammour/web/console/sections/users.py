@@ -36,6 +36,7 @@ from zammour.web.console.pages import (
     render_section,
 )
 from zammour.web.console.search import (
+    SearchForm,
     build_user_condition,
     combine_indexed_conditions,
     get_search_words,
@@ -151,7 +152,9 @@ def _render_users(user_id: UUID | None, form: AdjustmentForm | None = None) -> R
     page = fetch_page(statement, get_request_cursor())
     user = get_row(User, User.id == user_id) if user_id else get_first_item(page)
     details = _load_user_details(user) | _load_rewards(user) if user else {}
-    return render_section("users", page, user=user, form=form or AdjustmentForm(), **details)
+    return render_section(
+        "users", page, search_form=SearchForm(), user=user, form=form or AdjustmentForm(), **details
+    )
 
 
 def _load_rewards(user: User) -> dict[str, Any]:

@@ -44,7 +44,7 @@
   flex: 1 1 140px;
 }
 
-.filters .filter-query {
+.filters > :has([type="search"]) {
   flex: 100 1 260px;
 }
 

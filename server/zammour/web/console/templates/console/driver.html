@@ -38,7 +38,7 @@
 
       {% call forms.render_form(url_for(".update_vehicle", driver_id=driver.user_id), class="card stack", warns_unsaved=true) %}
         <h2 class="heading">{{ _("Vehicle") }}</h2>
-        <input type="hidden" name="checksum" value="{{ checksum }}">
+        {{ form.checksum(value=checksum) }}
         <div class="field-pair">
           {{ forms.render_field(form.plate, dir="ltr") }}
           {{ forms.render_field(form.vehicle_colour) }}

@@ -4,7 +4,7 @@
 {% import "console/macros/lists.html" as lists %}
 {% from "macros.html" import render_icon %}
 
-{% block page_actions %}{{ lists.render_search(page_path, _("Name, phone, plate or licence")) }}{% endblock %}
+{% block page_actions %}{{ lists.render_search(search_form, page_path, _("Name, phone, plate or licence")) }}{% endblock %}
 
 {% block content %}
   {% set columns = labels.DRIVER_COLUMNS %}

@@ -6,7 +6,7 @@
 {% macro render_group(group, title, description) %}
   {% set content = caller(forms_by_group[group]) %}
   {% call forms.render_form(url_for(".save_settings", group=group), class="card stack", warns_unsaved=true, id=group) %}
-    <input type="hidden" name="checksum" value="{{ checksums[group] }}">
+    {{ forms_by_group[group].checksum(id=false, value=checksums[group]) }}
     <div>
       <h2 class="heading">{{ title }}</h2>
       <p class="secondary">{{ description }}</p>

@@ -13,7 +13,7 @@
 {% endblock %}
 
 {% block page_actions %}
-  {{ lists.render_search(list_path, _("Search by name")) }}
+  {{ lists.render_search(search_form, list_path, _("Search by name")) }}
   <a class="button" href="{{ url_for('.create_store', query=none, cursor=none) }}">{{ render_icon("add") }}{{ _("New store") }}</a>
 {% endblock %}
 

@@ -2,7 +2,7 @@
 {% import "console/macros/display.html" as display %}
 {% import "console/macros/lists.html" as lists %}
 
-{% block page_actions %}{{ lists.render_search(list_path, _("Name or phone number")) }}{% endblock %}
+{% block page_actions %}{{ lists.render_search(search_form, list_path, _("Name or phone number")) }}{% endblock %}
 
 {% block list_item %}
   {% set caption = item.phone | format_phone if item.name else _("Not registered yet") %}

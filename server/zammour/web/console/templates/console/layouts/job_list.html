@@ -1,26 +1,20 @@
 {# A filtered table of jobs. A page defines `headings`, `cells` for each `job` of `page`, and `empty_state`. #}
 {% extends "console/layouts/navigation.html" %}
 {% import "console/macros/display.html" as display %}
+{% import "console/macros/forms.html" as forms %}
 {% import "console/macros/lists.html" as lists %}
 {% from "macros.html" import render_icon %}
 
 {% block page_actions %}
-  {{ lists.render_parameter_tabs(_("Status"), "state", labels.JOB_FILTERS, request.args.get("state", "all")) }}
+  {{ lists.render_parameter_tabs(_("Status"), "state", labels.JOB_FILTERS, filter_form.state.data or "all") }}
 {% endblock %}
 
 {% block content %}
   <form class="filters" role="search" action="{{ page_path }}">
-    {% if request.args.state %}<input type="hidden" name="state" value="{{ request.args.state }}">{% endif %}
-    <label class="field filter-query">
-      <span class="field-label">{{ _("Name, phone or plate") }}</span>
-      <input class="input" type="search" name="query" value="{{ request.args.query }}">
-    </label>
-    {% for name, label in [("from", _("From")), ("to", _("To"))] %}
-      <label class="field">
-        <span class="field-label">{{ label }}</span>
-        <input class="input" type="date" name="{{ name }}" value="{{ request.args[name] }}" min="2000-01-01" max="2099-12-31">
-      </label>
-    {% endfor %}
+    {{ lists.render_hidden_fields(filter_form) }}
+    {{ forms.render_field(filter_form.query) }}
+    {{ forms.render_field(filter_form.first_day) }}
+    {{ forms.render_field(filter_form.last_day) }}
     <button class="button">{{ render_icon("search") }}{{ _("Search") }}</button>
     {% if page.items %}
       <a class="button" href="{{ page_path }}/export.csv{{ build_query_string(cursor=none) }}">{{ render_icon("download") }}{{ _("Export CSV") }}</a>

@@ -30,12 +30,15 @@
   </li>
 {%- endmacro %}
 
-{% macro render_search(path, label) -%}
+{# Unlike `form.hidden_tag()`, this omits empty fields, which would add "sort=" to the URL. #}
+{% macro render_hidden_fields(form) -%}
+  {% for field in form if field.flags.hidden and field.data %}{{ field() }}{% endfor %}
+{%- endmacro %}
+
+{% macro render_search(form, path, label) -%}
   <form class="search" role="search" action="{{ path }}">
-    {% for name in ("state", "sort", "order") if request.args[name] %}
-      <input type="hidden" name="{{ name }}" value="{{ request.args[name] }}">
-    {% endfor %}
-    <input class="input" type="search" name="query" value="{{ request.args.get('query', '') }}" placeholder="{{ label }}" aria-label="{{ label }}">
+    {{ render_hidden_fields(form) }}
+    {{ form.query(class="input", placeholder=label, aria_label=label) }}
     <button aria-label="{{ _('Search') }}">{{ render_icon("search") }}</button>
   </form>
 {%- endmacro %}
