@@ -8,6 +8,8 @@ const WEB_DIRECTORY = path.join(SERVER_DIRECTORY, "zammour/web");
 const STATIC_DIRECTORY = path.join(WEB_DIRECTORY, "static");
 const VENDOR_DIRECTORY = path.join(STATIC_DIRECTORY, "vendor");
 const FONT_SUBSETS = { poppins: "latin", "readex-pro": "arabic" };
+// The link pages get only these enums, because the delivery page must load in 60 KB.
+const PAGE_ENUM_PATTERN = /export const (?:DeliveryState|RideState) = \{[^}]*\};\n/g;
 
 function listFiles(directory) {
   return readdirSync(directory, { recursive: true, withFileTypes: true })
@@ -26,6 +28,8 @@ function listUsedIcons() {
 /** Maps each path in VENDOR_DIRECTORY to its source in node_modules. */
 function getVendorSources() {
   const sources = {
+    "debounce/index.js": "debounce/index.js",
+    "debounce/LICENSE": "debounce/license",
     "icons/LICENSE": "ionicons/LICENSE",
     "maplibre/LICENSE": "maplibre-gl/LICENSE.txt",
   };
@@ -45,9 +49,15 @@ function getVendorSources() {
   return sources;
 }
 
+function buildPageEnums() {
+  const source = readFileSync(path.join(ROOT_DIRECTORY, "app/api/generated/enums.js"), "utf8");
+  const header = "// Copied from the app's enums by `npm run build:web`. Do not edit.\n";
+  return Buffer.from([header, ...source.match(PAGE_ENUM_PATTERN)].join("\n"));
+}
+
 /** Returns the content of each copy, by its path. */
 function buildCopies() {
-  const copies = new Map();
+  const copies = new Map([[path.join(STATIC_DIRECTORY, "pages/enums.js"), buildPageEnums()]]);
   for (const [vendorPath, packagePath] of Object.entries(getVendorSources())) {
     const content = readFileSync(path.join(ROOT_DIRECTORY, "node_modules", packagePath));
     copies.set(path.join(VENDOR_DIRECTORY, vendorPath), content);

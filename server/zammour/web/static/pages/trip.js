@@ -1,10 +1,11 @@
 import { loadDeferredAssets } from "./deferred-assets.js";
+import { RideState } from "./enums.js";
 import { startPolling } from "./panel.js";
 import { LINK_TOKEN } from "./requests.js";
 
 function buildMapContent(ride, labels) {
   const { pickup, destination, route, approach, reroute, state, startedAt } = ride;
-  const approachRoute = state === "accepted" ? (approach?.route ?? []) : [];
+  const approachRoute = state === RideState.ACCEPTED ? (approach?.route ?? []) : [];
   return {
     pins: [
       { kind: "start", coordinate: pickup, label: labels.pickup },

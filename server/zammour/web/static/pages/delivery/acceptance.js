@@ -1,3 +1,4 @@
+import { DeliveryState } from "../enums.js";
 import { getPanelData, isPanelFinal } from "../panel.js";
 import { sendCommand } from "./commands.js";
 
@@ -28,7 +29,7 @@ async function handleCommandClick({ target }) {
 
 function warnOfUnsentNote(event) {
   const isEdited = noteInput.value !== noteInput.defaultValue;
-  const canAccept = getPanelData().state === "awaiting_acceptance" && !isPanelFinal();
+  const canAccept = getPanelData().state === DeliveryState.AWAITING_ACCEPTANCE && !isPanelFinal();
   if (isEdited && canAccept) event.preventDefault();
 }
 

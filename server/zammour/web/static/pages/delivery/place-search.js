@@ -1,3 +1,4 @@
+import debounce from "../../vendor/debounce/index.js";
 import { addUpdateListener } from "../panel.js";
 import { callApi } from "../requests.js";
 import { hideAlerts, showAlert } from "./alerts.js";
@@ -10,7 +11,7 @@ const DEBOUNCE_MS = 300;
 const input = document.getElementById("place-query");
 const list = document.getElementById("places");
 const noPlacesNotice = document.getElementById("no-places");
-let debounceTimer;
+const debouncedSearch = debounce(searchPlaces, DEBOUNCE_MS);
 let hasSearchFailed = false;
 
 function createPlaceItem({ name, names, area, lat, lng }) {
@@ -47,8 +48,7 @@ async function searchPlaces() {
 
 function scheduleSearch() {
   hideAlerts();
-  clearTimeout(debounceTimer);
-  debounceTimer = setTimeout(searchPlaces, DEBOUNCE_MS);
+  debouncedSearch();
 }
 
 export function setUpPlaceSearch() {

@@ -1,9 +1,13 @@
 // The sheet shows one view: methods, search, pin, fee or status. An element's `data-views` lists
 // the views that include it.
+import { DeliveryState } from "../enums.js";
 import { addUpdateListener, getPanelData } from "../panel.js";
 import { hideAlerts } from "./alerts.js";
 
-const VIEWS_BY_STATE = { awaiting_location: "methods", awaiting_acceptance: "fee" };
+const VIEWS_BY_STATE = {
+  [DeliveryState.AWAITING_LOCATION]: "methods",
+  [DeliveryState.AWAITING_ACCEPTANCE]: "fee",
+};
 
 const sheet = document.getElementById("sheet");
 const page = document.getElementById("page");

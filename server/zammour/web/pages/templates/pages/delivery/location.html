@@ -19,8 +19,8 @@
     <button id="open-pin" class="button button-compact" disabled aria-busy="true">{{ render_icon("map") }}{{ _("Choose on map") }}</button>
   </div>
   <p id="map-failure" class="secondary" hidden>{{ _("The map can't be shown here. Share your location or search instead.") }}</p>
-  <button class="button button-compact button-link" data-command="decline" data-order-state="awaiting_location">{{ _("Decline this delivery") }}</button>
-  <button class="button button-compact button-link" data-close-view data-order-state="awaiting_acceptance" hidden>{{ _("Keep the same place") }}</button>
+  <button class="button button-compact button-link" data-command="decline" data-order-state="{{ DeliveryState.AWAITING_LOCATION }}">{{ _("Decline this delivery") }}</button>
+  <button class="button button-compact button-link" data-close-view data-order-state="{{ DeliveryState.AWAITING_ACCEPTANCE }}" hidden>{{ _("Keep the same place") }}</button>
 </section>
 
 <section class="stack" data-views="search" hidden>

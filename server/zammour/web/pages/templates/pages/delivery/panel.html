@@ -56,7 +56,7 @@
     {%- endif %}
   {%- elif order.state in (DeliveryState.SEARCHING, DeliveryState.ASSIGNED, DeliveryState.PICKED_UP) %}
     {% include "pages/delivery/progress.html" %}
-    {{ render_steps({"searching": 1, "assigned": 2, "picked_up": 3}[order.state], 3) }}
+    {{ render_steps({DeliveryState.SEARCHING: 1, DeliveryState.ASSIGNED: 2, DeliveryState.PICKED_UP: 3}[order.state], 3) }}
     {{ render_driver(order.driver) if order.driver else render_address(order.building_note and order.building_note | isolate_phone_numbers) }}
     {%- if order.driver_phone %}
     <a class="button button-compact" href="tel:{{ order.driver_phone }}">{{ render_icon("call") }}{{ _("Call the driver") }}</a>

@@ -14,7 +14,7 @@
 {% call render_panel(ride) %}
   {% include "pages/trip/progress.html" %}
   {%- if not ride.ended_at and not ride.rider_left_at %}
-  {{ render_steps({"requested": 1, "accepted": 2, "arriving": 3, "in_progress": 4}[ride.state], 4) }}
+  {{ render_steps({RideState.REQUESTED: 1, RideState.ACCEPTED: 2, RideState.ARRIVING: 3, RideState.IN_PROGRESS: 4}[ride.state], 4) }}
   {%- endif %}
   {{ render_driver(ride.driver) }}
   <dl class="endpoints">
