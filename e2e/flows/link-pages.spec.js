@@ -224,6 +224,8 @@ test("a short map link says what to paste instead", async ({ openLink }) => {
 
 test("a failed search is repeated when the connection returns", async ({ openLink }) => {
   const { page } = await openLink({ beforeLoad: disableWebGl });
+  // The page imports this module after its load event, and that import must not fail too.
+  await page.evaluate('import("/static/pages/delivery/place-search.js")');
   await setOffline(page, true);
   await tapButton(page, "Search");
   await page.getByRole("searchbox").fill("jounieh");
