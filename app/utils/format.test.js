@@ -28,10 +28,10 @@ test.each([
 });
 
 test.each([
-  [234, "230 m"],
-  [996, "1.0 km"],
-  [2440, "2.4 km"],
-  [14_400, "14 km"],
+  [234, "230\u00a0m"],
+  [996, "1.0\u00a0km"],
+  [2440, "2.4\u00a0km"],
+  [14_400, "14\u00a0km"],
 ])("a distance of %i m is shown as %s", (distanceMeters, expectedText) => {
   expect(formatDistance(distanceMeters)).toBe(expectedText);
 });

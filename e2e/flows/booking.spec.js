@@ -40,7 +40,7 @@ test("acceptance check 2: 4.2 km is estimated at 220,000 LBP", async ({ api, ope
 
   await planRide(page, t);
 
-  await expect(findText(page, / · 4\.2 km · \d+ min$/)).toBeVisible();
+  await expect(findText(page, / · 4\.2\skm · \d+ min$/)).toBeVisible();
   await expect(findText(page, `220,000 ${t("units.currency")}`)).toBeVisible();
   await expect(findText(page, "Never more than 286,000 LBP")).toBeVisible();
 });

@@ -7,6 +7,7 @@ import Button from "../../../components/buttons/Button";
 import Column from "../../../components/layout/Column";
 import Divider from "../../../components/layout/Divider";
 import Row from "../../../components/layout/Row";
+import ListRow from "../../../components/lists/ListRow";
 import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
 import Text from "../../../components/text/Text";
@@ -226,10 +227,12 @@ export function RidePaymentPanel({ job: ride }) {
   return (
     <>
       {ride.riderLeftAt ? (
-        <Banner
+        <ListRow
+          role="status"
           icon="exit"
+          tone="warning"
           title={t("ride.riderLeft.title")}
-          message={t("ride.riderLeft.message")}
+          subtitle={t("ride.riderLeft.message")}
         />
       ) : (
         <RiderRow ride={ride} subtitle={getLocalizedText(ride.destinationName)} />
