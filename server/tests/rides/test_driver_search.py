@@ -1,6 +1,6 @@
 import pytest
 
-from dev.factories.accounts import create_user
+from dev.factories.accounts import create_reviewer, create_user
 from dev.factories.drivers import create_online_driver
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from tests.helpers.clients import create_client, get_error
@@ -14,6 +14,7 @@ from tests.helpers.trips import (
     run_task,
     upload_locations,
 )
+from zammour.moderation.service import suspend_user
 from zammour.rides.driver_requests import expire_ride_requests
 
 
@@ -59,6 +60,14 @@ def test_decline_passes_same_booking_to_next_driver(rider, drivers):
     assert ride["driverId"] == str(drivers[1].id)
     for key in ("searchId", "pickupNote", "estFareLbp", "route"):
         assert ride[key] == first_ride[key]
+
+
+def test_suspending_requested_driver_passes_request_to_next_driver(rider, drivers):
+    request_nearest(rider)
+
+    suspend_user(drivers[0].id, create_reviewer())
+
+    assert fetch_active_ride(rider)["driverId"] == str(drivers[1].id)
 
 
 def test_worker_passes_expired_request_to_next_driver(rider, drivers):

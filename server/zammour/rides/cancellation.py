@@ -98,7 +98,9 @@ def cancel_unstarted_rides(suspended_user: User) -> list[Ride]:
     """Cancel the user's rides that have not started, and return those in progress."""
     rides = [lock_ride(ride.id, suspended_user) for ride in list_active_rides(suspended_user)]
     for ride in rides:
-        if ride.state in UNSTARTED_RIDE_STATES:
+        if ride.state == RideState.REQUESTED and ride.driver_id == suspended_user.id:
+            decline_ride(ride.id, suspended_user)  # A search continues with the next driver.
+        elif ride.state in UNSTARTED_RIDE_STATES:
             cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.SUSPENDED)
     return [ride for ride in rides if ride.state == RideState.IN_PROGRESS]
 
