@@ -115,6 +115,19 @@ test("without WebGL, the customer sets the location by search", async ({ openLin
   await expect(page.locator("#panel")).toContainText("Jounieh");
 });
 
+test("search works after its script failed to download once", async ({ openLink }) => {
+  const failDownload = (page) =>
+    page.route("**/place-search.js", (route) => route.abort(), { times: 1 });
+  const { page } = await openLink({ beforeLoad: failDownload });
+
+  await tapButton(page, "Search");
+  await page.waitForEvent("load");
+  await tapButton(page, "Search");
+  await page.getByRole("searchbox").fill("jounieh");
+
+  await expect(page.getByRole("listitem").first()).toContainText("Jounieh");
+});
+
 test("accepting an outdated fee is rejected and shows the new fee", async ({ api, openLink }) => {
   const { page, order, getOrder } = await openLink({
     state: "awaiting_acceptance",

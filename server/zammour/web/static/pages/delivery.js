@@ -3,8 +3,8 @@ import { setUpAcceptance } from "./delivery/acceptance.js";
 import { API_PATH } from "./delivery/commands.js";
 import { setUpGeolocation } from "./delivery/geolocation.js";
 import { setUpPinPicker } from "./delivery/pin-picker.js";
-import { setUpViews } from "./delivery/views.js";
-import { startPolling } from "./panel.js";
+import { getView, setUpViews } from "./delivery/views.js";
+import { addUpdateListener, startPolling } from "./panel.js";
 
 function buildMapContent({ store, dropLat, dropLng, route, approach, reroute }, labels) {
   const storePin = { kind: "start", coordinate: store, label: store.name };
@@ -21,8 +21,13 @@ function buildMapContent({ store, dropLat, dropLng, route, approach, reroute }, 
 }
 
 async function loadPlaceSearch() {
-  const { setUpPlaceSearch } = await import("./delivery/place-search.js");
-  setUpPlaceSearch();
+  try {
+    const { setUpPlaceSearch } = await import("./delivery/place-search.js");
+    setUpPlaceSearch();
+  } catch {
+    // A browser caches a failed import, so only a reload can retry it once a poll succeeds.
+    addUpdateListener(() => getView() === "search" && location.reload());
+  }
 }
 
 setUpViews();
