@@ -1,7 +1,7 @@
 """One advisory lock per account, held until the transaction ends and taken before any row lock.
 
 A request that writes for an account takes the lock in shared mode, and only then checks the
-session. Deletion, suspension, sign-out and role removal take it exclusively. The request therefore
+session. Deletion, suspension, sign-out and `remove_role` take it exclusively. The request therefore
 either commits first, so that they see and clean up its rows, or runs later and is rejected.
 """
 

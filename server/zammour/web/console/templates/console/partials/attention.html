@@ -36,7 +36,7 @@
   ) if overdue_debt_count }}
   {{ lists.render_link_item(
     url_for("console.drivers.show_drivers", state="expiring"), "applications", "neutral",
-    ngettext("%(num)s licence to renew", "%(num)s licences to renew", expiring_licence_count), _("Expired, or within 30 days of it")
+    ngettext("%(num)s licence to renew", "%(num)s licences to renew", expiring_licence_count), _("Expired, or expiring soon")
   ) if expiring_licence_count }}
   {{ lists.render_link_item(
     url_for("console.settings.show_settings") ~ "#phones", "call", "warning", _("No on-call phones"), _("An unanswered alert texts nobody.")
