@@ -17,6 +17,7 @@ const VARIANTS = {
   link: { background: "transparent", foreground: "brandText" },
   dangerLink: { background: "transparent", foreground: "dangerText" },
 };
+const DISABLED_PRIMARY = { background: "borderStrong", foreground: "text" };
 
 /**
  * A pill button. `variant` is a key of VARIANTS, and `isFloating` replaces its fill for use above
@@ -29,17 +30,19 @@ export default function Button({
   isCompact,
   isFloating,
   isLoading,
+  isDisabled,
   onPress,
   style,
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANTS[variant];
   const isPrimary = variant === "primary";
+  const { background, foreground } = isPrimary && isDisabled ? DISABLED_PRIMARY : VARIANTS[variant];
   return (
     <Touchable
       label={title}
       aria-busy={isLoading}
+      isDisabled={isDisabled}
       onPress={isLoading ? undefined : onPress}
       style={[
         styles.button,
@@ -51,7 +54,7 @@ export default function Button({
       ]}
       {...touchableProps}
     >
-      {isPrimary && <GradientFill borderRadius={SIZES.button / 2} />}
+      {isPrimary && !isDisabled && <GradientFill borderRadius={SIZES.button / 2} />}
       {isLoading && <Spinner color={foreground} />}
       {icon && !isLoading && <Icon name={icon} size={isPrimary ? 22 : 18} color={foreground} />}
       <Text variant={isPrimary ? "heading" : "label"} color={foreground} isCentered>

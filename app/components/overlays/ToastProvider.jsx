@@ -20,10 +20,10 @@ function ToastCard({ icon, color, text1: message, isVisible }) {
     <Row
       role="alert"
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.floating }]}
+      style={[styles.card, { backgroundColor: colors.surfaceInverse }]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="secondary" weight="medium" color="text">
+      <Text variant="secondary" weight="medium" color="textInverse">
         {message}
       </Text>
     </Row>
@@ -31,9 +31,9 @@ function ToastCard({ icon, color, text1: message, isVisible }) {
 }
 
 const TOAST_CONFIG = {
-  success: (toast) => <ToastCard {...toast} icon="checkmark-circle" color="successText" />,
-  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="dangerText" />,
-  info: (toast) => <ToastCard {...toast} icon="information-circle" color="infoText" />,
+  success: (toast) => <ToastCard {...toast} icon="checkmark-circle" color="success" />,
+  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="danger" />,
+  info: (toast) => <ToastCard {...toast} icon="information-circle" color="textInverse" />,
 };
 
 const NO_ANIMATION = { type: "timing", duration: 0 };

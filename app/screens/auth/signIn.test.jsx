@@ -124,7 +124,7 @@ describe("a suspended user", () => {
     });
     await signIn();
 
-    await tapText("Call Zammour support");
+    await tapText("Call support");
 
     expect(harness.services.links.openDialer).toHaveBeenCalledWith(supportPhone);
   });
@@ -137,7 +137,7 @@ describe("a suspended user", () => {
     await signIn();
 
     await screen.findByText("This account is suspended");
-    expect(screen.queryByText("Call Zammour support")).toBeNull();
+    expect(screen.queryByText("Call support")).toBeNull();
   });
 });
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ClipboardIllustration } from "../../../components/art/applicationIllustrations";
 import Button from "../../../components/buttons/Button";
+import Divider from "../../../components/layout/Divider";
 import RowList from "../../../components/lists/RowList";
 import Headline from "../../../components/text/Headline";
 import IconParagraph from "../../../components/text/IconParagraph";
@@ -42,7 +43,10 @@ export default function SubmittedView({ application }) {
         />
       </RowList>
       {isSummaryShown ? (
-        <ApplicationSummary application={application} fields={application.fields} />
+        <>
+          <Divider />
+          <ApplicationSummary application={application} fields={application.fields} />
+        </>
       ) : (
         <Button
           title={t("submitted.showSummary")}
