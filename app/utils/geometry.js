@@ -1,10 +1,16 @@
 import { MIN_MAP_SPAN_DEGREES } from "../constants/map";
 
 // In points: half of a marker's label, and half of a tuk-tuk above the map's credit.
-const HORIZONTAL_MARGIN = 60;
-const VERTICAL_MARGIN = 40;
+const MARGINS = { horizontal: 60, vertical: 40 };
+// A compact frame has smaller tuk-tuks, and may extend between the header's buttons.
+const COMPACT_MARGINS = { horizontal: 120, vertical: 28 };
+const MAX_COMPACT_HEIGHT = 125;
 // The margins shrink in a frame that would otherwise have less than this for its coordinates.
 const MIN_CONTENT_FRACTION = 0.25;
+
+export function isCompactFrame(height) {
+  return height <= MAX_COMPACT_HEIGHT;
+}
 
 function calculateRange(values, frameSize, margin) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
@@ -19,8 +25,9 @@ function calculateRange(values, frameSize, margin) {
 export function calculateRegion(coordinates, { width, height }) {
   const latitudes = coordinates.map(({ lat }) => lat);
   const longitudes = coordinates.map(({ lng }) => lng);
-  const latRange = calculateRange(latitudes, height, VERTICAL_MARGIN);
-  const lngRange = calculateRange(longitudes, width, HORIZONTAL_MARGIN);
+  const margins = isCompactFrame(height) ? COMPACT_MARGINS : MARGINS;
+  const latRange = calculateRange(latitudes, height, margins.vertical);
+  const lngRange = calculateRange(longitudes, width, margins.horizontal);
   return {
     latitude: latRange.center,
     longitude: lngRange.center,

@@ -17,7 +17,8 @@ test("a region is centred between its extreme coordinates", () => {
 
 test.each([
   [400, 40],
-  [120, 40],
+  [130, 40],
+  [100, 28],
   [64, 24],
 ])("a frame of %i points has a vertical margin of %i", (height, expectedMargin) => {
   const coordinates = [33, 34].map((lat) => ({ lat, lng: 35 }));

@@ -9,17 +9,18 @@ import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
 import { selectDriverPosition } from "../../store/core/positionsSlice";
 import { calculateDistanceMeters } from "../../utils/distance";
-import { calculateRegion } from "../../utils/geometry";
+import { calculateRegion, isCompactFrame } from "../../utils/geometry";
 import IconButton from "../buttons/IconButton";
 
 // Less than the margin of the smallest region, so a driver stays in view between two reframings.
 const REFRAME_DISTANCE_METERS = 50;
 // A street-level scale, until the map reports its own.
 const INITIAL_DEGREES_PER_POINT = 0.00003;
+const INFINITE_FRAME = { width: Infinity, height: Infinity };
 
 /**
- * Gives a map's children `degreesPerPoint`, its resting scale in longitude, and `frameHeight`, the
- * points between its insets. After a pan there is no frame, and `frameHeight` is infinite.
+ * Gives a map's children `degreesPerPoint`, its resting scale in longitude, `isCompact`, and
+ * `frame`, its size in points between the insets. After a pan, `frame` is infinite.
  */
 export const MapScaleContext = createContext(null);
 
@@ -101,7 +102,11 @@ export default function MapCanvas({
         onScaleChange={setDegreesPerPoint}
       >
         <MapScaleContext
-          value={{ degreesPerPoint, frameHeight: isFollowing ? frameHeight : Infinity }}
+          value={{
+            degreesPerPoint,
+            isCompact: isCompactFrame(frameHeight),
+            frame: isFollowing ? { width, height: frameHeight } : INFINITE_FRAME,
+          }}
         >
           {children}
         </MapScaleContext>

@@ -1,9 +1,10 @@
-import { memo, useState } from "react";
+import { memo, useContext, useState } from "react";
 import { View } from "react-native";
 import { G } from "react-native-svg";
 import Artwork from "../art/Artwork";
 import TukTukShape from "../art/TukTukShape";
 import LabelledMarker from "./LabelledMarker";
+import { MapScaleContext } from "./MapCanvas";
 
 // Within about 12° of north or south, GPS noise would mirror the tuk-tuk with every fix.
 const MIN_EASTWARD_COMPONENT = 0.2;
@@ -19,10 +20,10 @@ function useIsFacingWest(heading) {
   return isFacingWest;
 }
 
-const Vehicle = memo(function Vehicle({ color, isFacingWest }) {
+const Vehicle = memo(function Vehicle({ color, isFacingWest, isCompact }) {
   return (
     <View testID="vehicle-marker">
-      <Artwork viewWidth={320} viewHeight={220} width={54}>
+      <Artwork viewWidth={320} viewHeight={220} width={isCompact ? 36 : 54}>
         <G transform={isFacingWest ? "translate(320 0) scale(-1 1)" : "scale(1)"}>
           <TukTukShape color={color} />
         </G>
@@ -34,14 +35,15 @@ const Vehicle = memo(function Vehicle({ color, isFacingWest }) {
 /** A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. */
 export default function VehicleMarker({ position, color, zIndex = 2, ...markerProps }) {
   const isFacingWest = useIsFacingWest(position.heading);
+  const { isCompact } = useContext(MapScaleContext);
   return (
     <LabelledMarker
       coordinate={position}
-      appearanceKey={`${color}:${isFacingWest}`}
+      appearanceKey={`${color}:${isFacingWest}:${isCompact}`}
       zIndex={zIndex}
       {...markerProps}
     >
-      <Vehicle color={color} isFacingWest={isFacingWest} />
+      <Vehicle color={color} isFacingWest={isFacingWest} isCompact={isCompact} />
     </LabelledMarker>
   );
 }

@@ -3,6 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useLayoutHeight } from "../../hooks/useLayoutHeight";
@@ -20,7 +21,7 @@ const REQUIRED_MAP_HEIGHT = 130;
 // Room for a heading and the ride's PIN, which have priority over the map.
 const REQUIRED_SCROLL_HEIGHT = 190;
 // With less map than this under the header, the camera also uses the gap between its buttons.
-const MIN_FRAME_HEIGHT = 80;
+const MIN_FRAME_HEIGHT = 100;
 
 /** `availableHeight` is what the map under the header and the sheet's scroll view share. */
 function calculateMaxScrollHeight(availableHeight, isMapRequired) {
@@ -57,6 +58,7 @@ export default function MapScreen({
   const [footerHeight, measureFooter] = useLayoutHeight();
   const [hasOverflow, scrollProps] = useScrollOverflow();
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const { top: statusBarHeight } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const contentPadding = paddingBottom + (footer ? footerHeight : 0);
   const collapsedHeight = COLLAPSED_HEIGHT + contentPadding;
@@ -64,7 +66,7 @@ export default function MapScreen({
   const snapPoints = useMemo(() => [collapsedHeight], [collapsedHeight]);
   const sheetHeight = isCollapsed ? collapsedHeight : contentHeight + SHEET_HANDLE_HEIGHT;
   const availableHeight = screenHeight - headerHeight - SHEET_HANDLE_HEIGHT - contentPadding;
-  const maxTopInset = Math.max(0, screenHeight - sheetHeight - MIN_FRAME_HEIGHT);
+  const maxTopInset = Math.max(statusBarHeight, screenHeight - sheetHeight - MIN_FRAME_HEIGHT);
 
   // An expanded sheet resizes by itself, and `expand()` before the new content is measured would
   // animate it to the previous content's height.

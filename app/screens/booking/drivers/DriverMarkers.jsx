@@ -15,7 +15,8 @@ export default function DriverMarkers({ drivers = [], pickup, hasNames }) {
     ...driver,
     label: truncateText(getFirstName(driver.name), MAX_NAME_LENGTH),
   }));
-  const labelSides = hasNames ? chooseLabelSides(vehicles, pickup, mapScale) : [];
+  const labelSides =
+    hasNames && !mapScale.isCompact ? chooseLabelSides(vehicles, pickup, mapScale) : [];
   return vehicles.map((vehicle, index) => (
     <VehicleMarker
       key={vehicle.id}

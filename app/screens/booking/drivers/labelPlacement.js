@@ -6,6 +6,7 @@ const LABEL_HEIGHT = 26;
 const LABEL_PADDING = 20;
 const CHARACTER_WIDTH = 9;
 const LABEL_GAP = 5;
+const EDGE_MARGIN = 4;
 // Unit vectors as [east, north], in order of preference.
 const SIDE_DIRECTIONS = { above: [0, 1], below: [0, -1], right: [1, 0], left: [-1, 0] };
 
@@ -29,10 +30,10 @@ function buildLabelBox({ x, y }, label, side) {
 
 /**
  * Returns a `labelSide` for each `{ lat, lng, label }` of `vehicles`, so that no label covers
- * another, a vehicle, `pickup` or the credit of a map that is centred on `pickup`. Earlier vehicles
- * have priority, and one with no side free gets undefined.
+ * another, a vehicle, `pickup`, or the credit or a side edge of a map that is centred on `pickup`.
+ * Earlier vehicles have priority, and one with no side free gets undefined.
  */
-export function chooseLabelSides(vehicles, pickup, { degreesPerPoint, frameHeight }) {
+export function chooseLabelSides(vehicles, pickup, { degreesPerPoint, frame }) {
   const latitudePerPoint = degreesPerPoint * Math.cos((pickup.lat * Math.PI) / 180);
   const vehicleBoxes = vehicles.map(({ lat, lng }) => ({
     x: (lng - pickup.lng) / degreesPerPoint,
@@ -41,7 +42,7 @@ export function chooseLabelSides(vehicles, pickup, { degreesPerPoint, frameHeigh
   }));
   const creditBox = {
     x: 0,
-    y: (CREDIT_HEIGHT - frameHeight) / 2,
+    y: (CREDIT_HEIGHT - frame.height) / 2,
     width: Infinity,
     height: CREDIT_HEIGHT,
   };
@@ -50,7 +51,8 @@ export function chooseLabelSides(vehicles, pickup, { degreesPerPoint, frameHeigh
   return vehicles.map(({ label }, index) => {
     for (const side of Object.keys(SIDE_DIRECTIONS)) {
       const labelBox = buildLabelBox(vehicleBoxes[index], label, side);
-      if (!occupiedBoxes.some((box) => areBoxesOverlapping(box, labelBox))) {
+      const isInFrame = Math.abs(labelBox.x) + labelBox.width / 2 + EDGE_MARGIN <= frame.width / 2;
+      if (isInFrame && !occupiedBoxes.some((box) => areBoxesOverlapping(box, labelBox))) {
         occupiedBoxes.push(labelBox);
         return side;
       }

@@ -11,7 +11,7 @@ function buildVehicle(x, y) {
 function chooseSides(...vehicles) {
   return chooseLabelSides(vehicles, PICKUP, {
     degreesPerPoint: DEGREES_PER_POINT,
-    frameHeight: 240,
+    frame: { width: 500, height: 240 },
   });
 }
 
@@ -41,4 +41,8 @@ test("a label does not go below onto the map's credit", () => {
   const vehicle = buildVehicle(100, -80);
 
   expect(chooseSides(vehicle, vehicle)).toEqual(["above", "right"]);
+});
+
+test("a label that would cross the map's edge goes to the inner side", () => {
+  expect(chooseSides(buildVehicle(220, 0))).toEqual(["left"]);
 });

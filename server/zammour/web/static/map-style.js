@@ -139,6 +139,8 @@ function buildLabelLayer({ language, colors, layout, ...layer }) {
 // Where labels collide, the later layer wins, and within a layer the more important place.
 function buildLabelLayers(options) {
   const placeLayout = { "symbol-sort-key": ["-", ["get", "importance"]], "text-padding": 12 };
+  // An area's name is below its coordinate, where a trip to that area has its marker.
+  const areaLayout = { ...placeLayout, "text-anchor": "top", "text-offset": [0, 1] };
   return [
     buildLabelLayer({
       id: "road-labels",
@@ -178,7 +180,7 @@ function buildLabelLayers(options) {
       ...options,
       filter: ["==", ["get", "kind"], "neighbourhood"],
       layout: {
-        ...placeLayout,
+        ...areaLayout,
         "text-size": ["interpolate", ["linear"], ["zoom"], 12, 11, 16, 14],
       },
     }),
@@ -187,7 +189,7 @@ function buildLabelLayers(options) {
       ...options,
       filter: ["==", ["get", "kind"], "town"],
       layout: {
-        ...placeLayout,
+        ...areaLayout,
         "text-size": ["step", ["get", "importance"], 11, 0.7, 12, 0.9, 15],
       },
     }),
