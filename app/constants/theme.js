@@ -48,7 +48,7 @@ const LIGHT_COLORS = {
   artCloud: "#FFFFFF",
   artMountain: "#FFD2AE",
   artHill: "#FFC293",
-  artGround: "#1F2937",
+  artLine: "#1F2937",
   artOutline: "transparent",
   white: "#FFFFFF",
   black: "#111827",
@@ -96,7 +96,7 @@ const DARK_COLORS = {
   artCloud: "#66759F",
   artMountain: "#4A5880",
   artHill: "#5F6E99",
-  artGround: "#8C99B8",
+  artLine: "#B4BED6",
   artOutline: "#A3ACBA",
 };
 
@@ -181,18 +181,22 @@ const MAX_LARGE_FONT_SCALE = 1.15;
 
 const NUMERIC_TEXT = { weight: "bold", isNumeric: true, maxScale: MAX_LARGE_FONT_SCALE };
 
+/** Each variant has its own pair of `fontSize` and `weight`. */
 export const TEXT_VARIANTS = {
   display: { fontSize: 38, lineHeight: 50, ...NUMERIC_TEXT },
   amount: { fontSize: 32, lineHeight: 44, ...NUMERIC_TEXT },
   title: { fontSize: 25, lineHeight: 36, weight: "bold", maxScale: MAX_LARGE_FONT_SCALE },
   figure: { fontSize: 22, lineHeight: 30, ...NUMERIC_TEXT },
   heading: { fontSize: 19, lineHeight: 28, weight: "bold", maxScale: 1.2 },
+  screenTitle: { fontSize: 18, lineHeight: 26, weight: "bold", maxScale: 1.1 },
   subheading: { fontSize: 17, lineHeight: 25, weight: "semiBold", maxScale: 1.2 },
   label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
   chip: { fontSize: 14, lineHeight: 21, weight: "semiBold" },
+  unit: { fontSize: 14, lineHeight: 21, weight: "bold", maxScale: MAX_LARGE_FONT_SCALE },
   body: { fontSize: 15, lineHeight: 23, weight: "regular" },
   secondary: { fontSize: 13, lineHeight: 20, weight: "regular", color: "textSecondary" },
   caption: { fontSize: 12, lineHeight: 18, weight: "regular", color: "textSecondary" },
+  tag: { fontSize: 12, lineHeight: 18, weight: "semiBold", maxScale: 1.15 },
 };
 
 /** Readex Pro's final letters descend half an em, and a shorter line clips their tails and dots. */

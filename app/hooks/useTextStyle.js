@@ -7,15 +7,16 @@ function getLineHeight({ fontSize, lineHeight, isNumeric }, language) {
   return Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO);
 }
 
-/** Returns the style of a TEXT_VARIANTS entry in the current language's typeface. */
-export function useTextStyle(variantName, { weight, color } = {}) {
+/** Returns the style of a TEXT_VARIANTS entry in the current language's or the Arabic typeface. */
+export function useTextStyle(variantName, { weight, color, isArabic } = {}) {
   const { i18n } = useTranslation();
   const { colors } = useTheme();
   const variant = TEXT_VARIANTS[variantName];
+  const language = isArabic ? "ar" : i18n.language;
   return {
-    fontFamily: FONTS[i18n.language][weight ?? variant.weight],
+    fontFamily: FONTS[language][weight ?? variant.weight],
     fontSize: variant.fontSize,
-    lineHeight: getLineHeight(variant, i18n.language),
+    lineHeight: getLineHeight(variant, language),
     color: colors[color ?? variant.color ?? "text"],
   };
 }

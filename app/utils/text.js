@@ -39,6 +39,10 @@ export function normalizeSpelling(text) {
   return text.normalize("NFD").replace(SPELLING_MARKS, "").replaceAll("ة", "ه").toLowerCase();
 }
 
+export function isArabicOnly(text) {
+  return ARABIC_LETTER.test(text) && !LATIN_LETTER.test(text);
+}
+
 export function extractDigits(text) {
   return normalizeDigits(text).replace(/\D/g, "");
 }

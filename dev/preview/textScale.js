@@ -1,4 +1,4 @@
-import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../../app/constants/theme";
+import { FONTS, MAX_FONT_SCALE, TEXT_VARIANTS } from "../../app/constants/theme";
 
 const MAX_LINE_HEIGHT = 60;
 
@@ -7,8 +7,13 @@ function buildSelector(property, pixels) {
   return `[style*="${property}: ${pixels}px"]:not([style*="ionicons"])`;
 }
 
-function buildFontSizeRule({ fontSize, maxScale = MAX_FONT_SCALE }) {
-  return `${buildSelector("font-size", fontSize)} {
+/** Of two variants with one `fontSize`, the one whose `weight` also matches is more specific. */
+function buildFontSizeRule({ fontSize, weight, maxScale = MAX_FONT_SCALE }) {
+  const sizeSelector = buildSelector("font-size", fontSize);
+  const weightSelectors = Object.values(FONTS).map(
+    (families) => `${sizeSelector}[style*="${families[weight]}"]`,
+  );
+  return `${[sizeSelector, ...weightSelectors].join(", ")} {
     --variant-scale: min(var(--text-scale, 1), ${maxScale});
     font-size: calc(${fontSize}px * var(--variant-scale)) !important;
   }`;

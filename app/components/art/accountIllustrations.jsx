@@ -117,7 +117,7 @@ export function LockedIllustration() {
       <Path
         d="M218 186v-34a33 33 0 0 1 66 0v34"
         fill="none"
-        stroke={ART_COLORS.ink}
+        stroke="currentColor"
         strokeWidth="15"
       />
       <Rect x="190" y="180" width="122" height="108" rx="18" fill={ART_COLORS.roof} />

@@ -33,7 +33,7 @@ export function GiftIllustration({ width }) {
       <Path
         d="M268 226v-12a15 15 0 0 1 30 0v12"
         fill="none"
-        stroke={ART_COLORS.charcoal}
+        stroke="currentColor"
         strokeWidth="5"
       />
       <Path d="M254 222h58l6 68h-70z" fill={ART_COLORS.cedar} />

@@ -15,7 +15,7 @@ export function BarrierIllustration() {
       <G transform="translate(12 169) scale(.58)">
         <TukTukShape />
       </G>
-      <Path d="M228 288v-76m76 76v-76m-38 0v-50" stroke={ART_COLORS.charcoal} strokeWidth="8" />
+      <Path d="M228 288v-76m76 76v-76m-38 0v-50" stroke="currentColor" strokeWidth="8" />
       <Rect x="208" y="208" width="116" height="34" rx="5" fill={ART_COLORS.white} />
       <Path
         d="M230 208h18l-16 34h-18zm36 0h18l-16 34h-18zm36 0h18l-16 34h-18z"
@@ -30,7 +30,7 @@ export function BarrierIllustration() {
 export function EmptyStandIllustration() {
   return (
     <VillageFrame>
-      <Rect x="226" y="170" width="7" height="120" fill={ART_COLORS.charcoal} />
+      <Rect x="226" y="170" width="7" height="120" fill="currentColor" />
       <Circle
         cx="229"
         cy="152"
@@ -42,7 +42,7 @@ export function EmptyStandIllustration() {
       <G transform="translate(203 134) scale(.16)">
         <TukTukShape />
       </G>
-      <Path d="M114 222v68M196 222v68" stroke={ART_COLORS.charcoal} strokeWidth="6" />
+      <Path d="M114 222v68M196 222v68" stroke="currentColor" strokeWidth="6" />
       <Path
         d="M104 226h102M104 241h102M98 263h114"
         stroke={ART_COLORS.leather}
@@ -130,7 +130,7 @@ export function UTurnIllustration({ vehicleColor }) {
   return (
     <ArchFrame>
       <Landscape />
-      <Rect x="256" y="170" width="8" height="120" fill={ART_COLORS.charcoal} />
+      <Rect x="256" y="170" width="8" height="120" fill="currentColor" />
       <Circle
         cx="260"
         cy="140"

@@ -92,7 +92,7 @@ export function NoSignalIllustration() {
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path
           d="M133 288l42-162 42 162M161 180h28l-41 52h54l-67 52"
-          stroke={ART_COLORS.charcoal}
+          stroke="currentColor"
           strokeWidth="7"
         />
         <Path
@@ -101,7 +101,7 @@ export function NoSignalIllustration() {
           strokeWidth="7"
         />
       </G>
-      <Circle cx="175" cy="116" r="14" fill={ART_COLORS.charcoal} />
+      <Circle cx="175" cy="116" r="14" fill="currentColor" />
       <StatusMark kind="cross" transform="translate(250 178) scale(.9)" />
     </ArchFrame>
   );

@@ -38,13 +38,7 @@ export default function LabelledMarker({
         {hasLabel && (
           <View style={slotStyles[labelSide]}>
             <View style={[styles.label, { backgroundColor: colors.surfaceInverse }]}>
-              <Text
-                variant="caption"
-                weight="semiBold"
-                color="textInverse"
-                maxScale={1.2}
-                numberOfLines={1}
-              >
+              <Text variant="tag" color="textInverse" numberOfLines={1}>
                 {label}
               </Text>
             </View>

@@ -19,8 +19,7 @@ export default function Avatar({ name, photoUrl, size = 48 }) {
     >
       {initial ? (
         <Text
-          variant={size < SIZES.touchTarget ? "secondary" : "heading"}
-          maxScale={1}
+          variant={size < SIZES.touchTarget ? "tag" : "heading"}
           weight="semiBold"
           color="infoText"
         >

@@ -18,8 +18,7 @@ export default function Plate({ plate, isLarge }) {
     >
       <View style={[styles.band, { backgroundColor: colors.info }]} />
       <Text
-        variant={isLarge ? "subheading" : "caption"}
-        weight="semiBold"
+        variant={isLarge ? "subheading" : "tag"}
         color="black"
         isLeftToRight
         numberOfLines={1}

@@ -101,7 +101,7 @@ export default function ScreenHeader({
         <Row style={[styles.passThrough, styles.title]}>
           {content}
           {Boolean(title) && (
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text role="heading" variant="screenTitle" numberOfLines={2}>
               {title}
             </Text>
           )}

@@ -9,7 +9,7 @@ export default function Badge({ title, tone = "brand" }) {
   const { background, foreground } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Text variant="caption" weight="semiBold" color={foreground}>
+      <Text variant="tag" color={foreground}>
         {title}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export default function UnreadBadge({ rideId }) {
       {...liveRegionProps}
       style={[styles.badge, { borderColor: colors.surface, backgroundColor: colors.danger }]}
     >
-      <Text variant="caption" weight="semiBold" color="white" maxScale={1} isCentered>
+      <Text variant="tag" color="white" isCentered>
         {count}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { Platform, StyleSheet, Text as NativeText } from "react-native";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../../constants/theme";
 import { useIsRtl } from "../../hooks/useIsRtl";
 import { useTextStyle } from "../../hooks/useTextStyle";
-import { isolatePhoneNumbers, markDirection } from "../../utils/text";
+import { isArabicOnly, isolatePhoneNumbers, markDirection } from "../../utils/text";
 
 /**
  * `variant`, `weight` and `color` are keys of TEXT_VARIANTS, FONTS and the theme's colours.
@@ -12,20 +12,21 @@ export default function Text({
   variant = "body",
   weight,
   color,
-  maxScale = TEXT_VARIANTS[variant].maxScale ?? MAX_FONT_SCALE,
   isCentered,
   isLeftToRight,
   style,
   children,
   ...textProps
 }) {
-  const textStyle = useTextStyle(variant, { weight, color });
+  // Poppins has no Arabic letters, so an Arabic name or message needs its own typeface in English.
+  const isArabic = typeof children === "string" && isArabicOnly(children);
+  const textStyle = useTextStyle(variant, { weight, color, isArabic });
   const defaultDirection = useIsRtl() && !isLeftToRight ? "rtl" : "ltr";
   const writingDirection = StyleSheet.flatten(style)?.writingDirection ?? defaultDirection;
   const text = isolatePhoneNumbers(children, writingDirection);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale ?? MAX_FONT_SCALE}
       style={[styles.text, textStyle, { writingDirection }, isCentered && styles.centered, style]}
       {...textProps}
     >

@@ -37,3 +37,14 @@ test.each([
 
   expect(screen.root).toHaveStyle({ lineHeight });
 });
+
+test.each([
+  ["علي", "ReadexPro_600SemiBold"],
+  ["علي is on the way", "Poppins_600SemiBold"],
+])("in English, %s is set in %s", async (text, fontFamily) => {
+  await i18n.changeLanguage("en");
+
+  render(<Text variant="label">{text}</Text>);
+
+  expect(screen.root).toHaveStyle({ fontFamily });
+});

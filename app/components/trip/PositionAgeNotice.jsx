@@ -30,7 +30,7 @@ export default function PositionAgeNotice({ job }) {
   return (
     <Row gap="small" style={[styles.pill, { backgroundColor: colors.warningFill }]}>
       <Icon name="time" size={16} color="warningText" />
-      <Text variant="caption" weight="semiBold" color="warningText" maxScale={1.15}>
+      <Text variant="tag" color="warningText">
         {describeAge(t, ageSeconds)}
       </Text>
     </Row>

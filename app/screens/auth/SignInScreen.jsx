@@ -56,7 +56,7 @@ export default function SignInScreen({ navigation }) {
           <Touchable role="link" onPress={() => navigation.navigate("PrivacyNotice")}>
             <Text variant="caption" isCentered>
               {t("signIn.consent")}{" "}
-              <Text variant="caption" weight="semiBold" color="brandText">
+              <Text variant="caption" weight="medium" color="brandText">
                 {t("signIn.privacyNotice")}
               </Text>
             </Text>

@@ -151,7 +151,7 @@ export default function DriverPickerScreen({ route }) {
       <>
         <Row gap="small">
           <Column isFlexible>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="screenTitle">
               {t("drivers.title")}
             </Text>
             <Text variant="secondary">{t("drivers.hint")}</Text>

@@ -37,10 +37,8 @@ export default function WeekChart({ days, selectedDate, today, onSelect }) {
               <View style={[styles.bar, { height, backgroundColor }]} />
             </View>
             <Text
-              variant="caption"
-              weight={isSelected ? "semiBold" : "regular"}
+              variant="tag"
               color={isSelected ? "text" : "textSecondary"}
-              maxScale={1.15}
               numberOfLines={1}
               isCentered
             >

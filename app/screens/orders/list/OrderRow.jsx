@@ -78,9 +78,7 @@ function OrderRow({ order, nowMs, showsBranch, hasActions }) {
         style={styles.summary}
       >
         <View style={[styles.number, { backgroundColor: colors.panel }]}>
-          <Text variant="label" maxScale={1.2}>
-            {order.number}
-          </Text>
+          <Text variant="subheading">{order.number}</Text>
         </View>
         <Column isFlexible>
           <Row gap="small" justify="space-between">

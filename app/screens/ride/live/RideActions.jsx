@@ -31,7 +31,7 @@ function ActionButton({ title, icon, badge, isLoading, onPress }) {
         {isLoading ? <Spinner /> : <IconDisc name={icon} size={DISC_SIZE} />}
         {badge}
       </View>
-      <Text variant="caption" weight="semiBold" color="text" maxScale={1.15} isCentered>
+      <Text variant="tag" isCentered>
         {title}
       </Text>
     </Touchable>

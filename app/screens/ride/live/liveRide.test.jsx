@@ -77,7 +77,7 @@ test("a location event re-renders only the marker, the current leg and the ETA",
   emitPosition(10, { etaSeconds: 300 });
 
   await screen.findByLabelText("Arriving in 5 min");
-  expect(Text.mock.calls.map(([props]) => props.variant)).toEqual(["amount", "chip"]);
+  expect(Text.mock.calls.map(([props]) => props.variant)).toEqual(["amount", "unit"]);
   expect(map.Marker).toHaveBeenCalledTimes(1);
   expect(map.MapView).not.toHaveBeenCalled();
   expect(map.Polyline).toHaveBeenCalledTimes(1);
