@@ -5,6 +5,7 @@ import {
   createStoreOwner,
 } from "../support/deliveries.js";
 import { setOffline } from "../support/device.js";
+import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   disableWebGl,
@@ -105,6 +106,25 @@ describeEachLanguage(() => {
 
     await waitForPanelState(page, "awaiting_acceptance");
     await captureScreen(page, "link-fee");
+  });
+
+  test("a total in two currencies leaves the note in view", async ({
+    api,
+    openPage,
+    captureScreen,
+  }) => {
+    const { page } = await openNewOrderPage(
+      { api, openPage },
+      { state: "awaiting_acceptance", collectAmountUsdCents: 1250 },
+    );
+    await page.setViewportSize(DISPLAYS["360x640"].viewport);
+    await waitForMap(page);
+
+    const noteBox = await page.locator("#building-note").boundingBox();
+    const acceptBox = await page.locator("#accept").boundingBox();
+
+    expect(noteBox.y + noteBox.height).toBeLessThanOrEqual(acceptBox.y);
+    await captureScreen(page, "link-fee-with-dollars");
   });
 
   test("accepting an outdated fee shows an alert", async ({ api, openPage, captureScreen }) => {

@@ -45,8 +45,17 @@ dd {
 }
 
 /* The total is the panel's one large figure, unless it shows an arrival time. */
-#panel:not(:has(.eta)) .payment-total dd strong {
+#panel:not(:has(.eta)) .payment-total:not(.payment-mixed) dd strong {
   font-size: var(--font-size-title);
+}
+
+/* A total in two currencies is long, so its label wraps instead of taking a line of its own. */
+.payment-mixed dt {
+  flex: 1;
+}
+
+.payment .payment-mixed dd {
+  flex: initial;
 }
 
 .eta {

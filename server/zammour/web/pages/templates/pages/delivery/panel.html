@@ -27,7 +27,7 @@
   <div><dt>{{ _("Delivery fee") }}</dt><dd>{{ order.fee_lbp | format_fare(order.lbp_per_usd) }}</dd></div>
   <div><dt>{{ _("Your order") }}</dt><dd>{{ order.collect_amount_lbp | format_money(goods_usd_cents) }}</dd></div>
   {%- endif %}
-  <div class="payment-total">
+  <div class="payment-total{{ ' payment-mixed' if goods_usd_cents }}">
     <dt>
       <strong>{{ _("Total") if has_goods else _("Delivery fee") }}</strong>
       <small>{{ _("Paid in cash") if order.state == DeliveryState.DELIVERED else _("Cash to the driver") }}</small>
