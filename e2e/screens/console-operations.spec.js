@@ -66,6 +66,14 @@ describeEachLanguage(() => {
     await captureBothSizes(captureScreen, page, "console-drivers-item");
   });
 
+  test("a searched phone number keeps the order of its groups", async ({ api, openPage }) => {
+    const page = await openConsole({ api, openPage }, "drivers");
+
+    await page.getByRole("searchbox").fill("٧٠ ١٢٣ ٤٥٦");
+
+    await expect(page.getByRole("searchbox")).toHaveCSS("unicode-bidi", "bidi-override");
+  });
+
   test("sample fares follow the typed tariff", async ({ api, openPage, captureScreen }) => {
     const page = await openConsole({ api, openPage }, "settings");
 

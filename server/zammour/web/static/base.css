@@ -191,11 +191,12 @@ textarea {
 }
 
 /* Keeps a phone number's groups in their typed order, also in Arabic-Indic digits. */
-.input[type="tel"] {
+.input:is([type="tel"], [data-phone-number]) {
+  direction: ltr;
   unicode-bidi: bidi-override;
 }
 
-.input[type="search"]:not(:placeholder-shown) {
+.input[type="search"]:not(:placeholder-shown, [data-phone-number]) {
   unicode-bidi: plaintext;
 }
 

@@ -147,7 +147,6 @@ img {
   --tile-size: 36px;
 
   inline-size: 100%;
-  min-inline-size: 520px;
   border-collapse: collapse;
 }
 
@@ -161,8 +160,9 @@ img {
   padding-inline-end: 16px;
 }
 
+/* A number's units are at its right end in Arabic too. */
 .table .numeric {
-  text-align: end;
+  text-align: right;
   white-space: nowrap;
 }
 

@@ -168,6 +168,15 @@ textarea.input {
   border-radius: var(--radius-pill);
 }
 
+/* A phone number reverses the input's direction, but not the side of its button. */
+[dir="rtl"] .search [data-phone-number] {
+  padding-inline: 48px 18px;
+}
+
+.input::-webkit-search-cancel-button {
+  display: none;
+}
+
 .search button {
   position: absolute;
   inset-block: 0;

@@ -26,5 +26,12 @@ for (const checkbox of document.querySelectorAll(".flag-toggle input")) {
   );
 }
 
+for (const input of document.querySelectorAll("[type=search]")) {
+  const markPhoneNumber = () =>
+    input.toggleAttribute("data-phone-number", /^\P{Letter}+$/u.test(input.value));
+  input.addEventListener("input", markPhoneNumber);
+  markPhoneNumber();
+}
+
 document.querySelector(".list-item[aria-current]")?.scrollIntoView({ block: "nearest" });
 document.querySelector("[aria-invalid]")?.focus();

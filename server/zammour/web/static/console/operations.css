@@ -106,11 +106,7 @@ tr:has(.row-link) {
     inline-size: 100%;
   }
 
-  .table-stacked {
-    min-inline-size: 0;
-  }
-
-  .table-stacked thead {
+  .table-stacked thead:not(:has(a)) {
     display: none;
   }
 
@@ -121,11 +117,34 @@ tr:has(.row-link) {
     padding-block: 14px;
   }
 
+  /* Headings that sort the table stay, as a row of pills. */
+  .table-stacked thead tr {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+  }
+
+  .table-stacked th a {
+    display: block;
+    padding: 8px 10px;
+    border-radius: var(--radius-pill);
+    background: var(--color-panel);
+  }
+
+  /* Five or more numbers take three columns. */
+  .table-stacked tr:has(> :nth-child(5 of td.numeric)) {
+    grid-template-columns: repeat(3, auto);
+  }
+
+  .table-stacked td:nth-child(n + 5 of .numeric):last-child {
+    grid-column: span 2;
+  }
+
   .table-stacked tr + tr {
     border-block-start: 1px solid var(--color-border);
   }
 
-  .table.table-stacked tr td {
+  .table.table-stacked tr :is(th, td) {
     padding: 0;
     border: 0;
     text-align: start;
@@ -223,10 +242,6 @@ tr:has(.row-link) {
 
 .sample-fares[aria-busy] {
   opacity: 0.4;
-}
-
-.sample-fares .table {
-  min-inline-size: 0;
 }
 
 .changed-fare {

@@ -91,6 +91,10 @@
 }
 
 @media (width < 500px) {
+  .card.stat {
+    padding-inline: var(--gap);
+  }
+
   .chart li {
     font-size: var(--font-size-attribution);
   }

@@ -41,11 +41,11 @@
                 </span>
               </a>
             </td>
-            <td class="numeric">{{ drivers.render_rating(driver.rating) if driver.rating else "–" }}</td>
-            <td class="numeric">{{ job_count | format_number }}</td>
-            <td class="numeric">{{ acceptance_percent | format_percent }}</td>
-            <td class="numeric">{{ cancelled_count | format_number }}</td>
-            <td class="numeric secondary">{{ driver.last_seen_at | format_relative_time if driver.last_seen_at else "–" }}</td>
+            <td class="numeric" data-label="{{ columns.rating }}">{{ drivers.render_rating(driver.rating) if driver.rating else "–" }}</td>
+            <td class="numeric" data-label="{{ columns.jobs }}">{{ job_count | format_number }}</td>
+            <td class="numeric" data-label="{{ columns.acceptance }}">{{ acceptance_percent | format_percent }}</td>
+            <td class="numeric" data-label="{{ columns.cancellations }}">{{ cancelled_count | format_number }}</td>
+            <td class="numeric secondary" data-label="{{ columns.last_seen }}">{{ driver.last_seen_at | format_relative_time if driver.last_seen_at else "–" }}</td>
           </tr>
         {% endfor %}
       </tbody>

@@ -54,11 +54,12 @@
   </div>
 
   {% if overview.totals_by_town %}
+    {% set headings = [_("Online now"), _("Rides"), _("Deliveries"), _("Fares and fees, LBP"), _("Accepted"), _("Pickup, min"), _("Found no tuk-tuk")] %}
     {% call display.render_table(_("By town")) %}
       <thead>
         <tr>
           <th>{{ _("Town") }}</th>
-          {% for heading in [_("Online now"), _("Rides"), _("Deliveries"), _("Fares and fees, LBP"), _("Accepted"), _("Pickup, min"), _("Found no tuk-tuk")] %}
+          {% for heading in headings %}
             <th class="numeric">{{ heading }}</th>
           {% endfor %}
         </tr>
@@ -67,13 +68,17 @@
         {% for town, town_totals in overview.totals_by_town.items() %}
           <tr>
             <td class="unbroken"><strong>{{ town | attr(locale) }}</strong></td>
-            <td class="numeric">{{ overview.online_counts_by_town[town] | format_number }}</td>
-            <td class="numeric">{{ town_totals.ride_count | format_number }}</td>
-            <td class="numeric">{{ town_totals.delivery_count | format_number }}</td>
-            <td class="numeric">{{ town_totals.fare_lbp | format_number }}</td>
-            <td class="numeric">{{ town_totals.acceptance_percent | format_percent }}</td>
-            <td class="numeric">{{ "–" if town_totals.median_pickup_minutes is none else town_totals.median_pickup_minutes }}</td>
-            <td class="numeric">{{ town_totals.empty_search_count | format_number }}</td>
+            {% for value in [
+              overview.online_counts_by_town[town] | format_number,
+              town_totals.ride_count | format_number,
+              town_totals.delivery_count | format_number,
+              town_totals.fare_lbp | format_number,
+              town_totals.acceptance_percent | format_percent,
+              "–" if town_totals.median_pickup_minutes is none else town_totals.median_pickup_minutes,
+              town_totals.empty_search_count | format_number,
+            ] %}
+              <td class="numeric" data-label="{{ headings[loop.index0] }}">{{ value }}</td>
+            {% endfor %}
           </tr>
         {% endfor %}
       </tbody>

@@ -45,7 +45,7 @@
       {% endcall %}
       {% call(form) render_group("phones", _("Phones"), _("How users reach you, and who hears of an emergency.")) %}
         {{ forms.render_field(form.support_phone, _("Users call it from Help."), dir="ltr", inputmode="tel") }}
-        {{ forms.render_field(form.on_call_phones, _("One mobile number a line. They get a text when nobody takes a safety alert."), rows=3, dir="ltr") }}
+        {{ forms.render_field(form.on_call_phones, _("One mobile number a line. They get a text when nobody takes a safety alert."), rows=3, data_phone_number=true) }}
       {% endcall %}
     </div>
   </div>

@@ -21,7 +21,7 @@
     {% endif %}
   </form>
   {% if page.items %}
-    {% call display.render_table(is_stacked=true) %}
+    {% call display.render_table() %}
       <thead>
         <tr>{% block headings %}{% endblock %}</tr>
       </thead>

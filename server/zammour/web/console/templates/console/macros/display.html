@@ -109,10 +109,10 @@
 {%- endmacro %}
 
 {# The caller gives the <thead> and <tbody>. A cell with a number takes the class "numeric".
-   On a phone the table scrolls, or with `is_stacked` shows each row as a block. #}
-{% macro render_table(title=none, is_stacked=false) -%}
+   On a phone each row is a block, and a cell shows its `data-label`. #}
+{% macro render_table(title=none) -%}
   <div class="card table-card" tabindex="0">
-    <table class="table{{ ' table-stacked' if is_stacked }}">
+    <table class="table table-stacked">
       {% if title %}<caption class="heading">{{ title }}</caption>{% endif %}
       {{ caller() }}
     </table>

@@ -21,7 +21,7 @@
   {% for item in details.flagged_items %}{{ separator() }}{{ labels.APPLICATION_ITEMS[item] }}{% endfor %}
 {% endmacro %}
 
-{% call display.render_table(labels.SECTIONS["audit"] if user, is_stacked=true) %}
+{% call display.render_table(labels.SECTIONS["audit"] if user) %}
   <thead>
     <tr>
       <th>{{ _("Action") }}</th>
