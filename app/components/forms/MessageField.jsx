@@ -47,7 +47,7 @@ export default function MessageField({
         <IconButton
           icon="send"
           label={t("composer.send")}
-          variant="primary"
+          variant={isValid ? "primary" : "neutral"}
           size={CONTROL_HEIGHT}
           aria-busy={isSending}
           isDisabled={!isValid || isSending}

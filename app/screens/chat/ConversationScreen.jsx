@@ -50,7 +50,7 @@ function ChatTitle({ ride }) {
         </View>
         <Text variant="caption" numberOfLines={1}>
           {ride.viewerRole === Role.RIDER
-            ? joinDetails(describeVehicle(ride.driver), eta)
+            ? joinDetails(eta, describeVehicle(ride.driver))
             : t("riderSubtitle", { destination: getLocalizedText(ride.destinationName) })}
         </Text>
       </Column>
