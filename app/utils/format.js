@@ -60,6 +60,7 @@ export function roundToMinutes(durationSeconds) {
 export function formatDuration(durationSeconds) {
   const minutes = roundToMinutes(durationSeconds);
   if (minutes < 60) return i18n.t("units.minutes", { count: minutes });
+  if (minutes % 60 === 0) return i18n.t("units.hours", { hours: minutes / 60 });
   return i18n.t("units.hoursAndMinutes", {
     hours: Math.floor(minutes / 60),
     minutes: minutes % 60,

@@ -39,6 +39,7 @@ test.each([
 test.each([
   [5, "1 min"],
   [660, "11 min"],
+  [3600, "1 h"],
   [4500, "1 h 15 min"],
 ])("a duration of %i s is shown as %s", (durationSeconds, expectedText) => {
   expect(formatDuration(durationSeconds)).toBe(expectedText);

@@ -76,3 +76,9 @@ def test_address_keeps_the_exact_coordinate():
     address = describe_location(Coordinate(33.88691, 35.51982))
 
     assert (address.lat, address.lng) == (33.88691, 35.51982)
+
+
+def test_chosen_town_is_not_described_by_its_own_neighbourhood():
+    address = describe_location(Coordinate(33.9808, 35.6178), {"en": "Jounieh", "ar": "جونية"})
+
+    assert address.area["en"] == "Lebanon"

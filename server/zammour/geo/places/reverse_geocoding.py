@@ -88,8 +88,11 @@ def reverse_geocode(
         place.name if _is_at_place(place, coordinate) else format_near(place.name)
     )
 
+    parent_index = gazetteer.parents[settlement_index]
     if name in (settlement.name, format_near(settlement.name)):
         area = gazetteer.describe_area(settlement_index)
+    elif name == gazetteer.places[parent_index].name:  # A town's centre is in a neighbourhood.
+        area = gazetteer.describe_area(parent_index)
     elif detail:
         area = {
             "en": f"{detail['en']} · {settlement.name['en']}",
