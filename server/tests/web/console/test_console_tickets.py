@@ -9,6 +9,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.deliveries.models import DeliveryState
 from zammour.privacy.deletion import delete_account
 from zammour.rides.models import RideState
+from zammour.support.models import TicketKind
 from zammour.support.review import close_ticket
 
 
@@ -40,6 +41,13 @@ def test_ticket_of_suspended_user_says_that_reply_cannot_be_read(console):
     ticket.user.suspended_at = get_now()
 
     assert "they cannot read a reply" in console.get(f"/console/tickets/{ticket.id}").text
+
+
+def test_generated_description_is_not_attributed_to_user(console):
+    ticket = create_ticket()
+    ticket.kind, ticket.body = TicketKind.LEFT_RIDE, None
+
+    assert "<bdi>Zammour</bdi>" in console.get(f"/console/tickets/{ticket.id}").text
 
 
 def test_link_to_closed_ticket_lists_closed_tickets(console):

@@ -142,7 +142,7 @@ RIDE_CANCELLATIONS = {
 
 JOB_FILTERS = {
     "all": lazy_gettext("All"),
-    "active": lazy_gettext("Active"),
+    "active": lazy_gettext("Ongoing"),
     "completed": lazy_gettext("Completed"),
     "cancelled": lazy_gettext("Cancelled"),
     "unaccepted": lazy_gettext("Not answered"),

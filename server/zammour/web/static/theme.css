@@ -52,6 +52,8 @@
   --color-text: #111827;
   --color-text-secondary: #5b6472;
   --color-surface: #fff;
+  --color-floating: #fff;
+  --color-thumb: #fff;
   --color-panel: #f4f5f7;
   --color-border: #e5e7eb;
   --color-input-border: #8b93a1;
@@ -103,6 +105,8 @@
     --color-text: #f3f4f6;
     --color-text-secondary: #a3acba;
     --color-surface: #151a23;
+    --color-floating: #2a3242;
+    --color-thumb: #465267;
     --color-panel: #212835;
     --color-border: #2e3747;
     --color-input-border: #7c8799;

@@ -82,7 +82,7 @@ img {
 }
 
 .tabs a[aria-current] {
-  background: var(--color-surface);
+  background: var(--color-thumb);
   box-shadow: var(--shadow-control);
 }
 

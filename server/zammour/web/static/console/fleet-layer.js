@@ -7,6 +7,7 @@ const CLICKABLE_LAYER_IDS = ["fleet-markers", "fleet-clusters"];
 const CLICK_TOLERANCE_PIXELS = 10;
 const CLUSTER_OPTIONS = { cluster: true, clusterMinPoints: 10, clusterMaxZoom: 14 };
 const CLUSTER_ZOOM_STEP = 2;
+const IS_CLUSTER = ["has", "point_count"];
 
 function buildFeatureCollection(markers) {
   return {
@@ -21,14 +22,13 @@ function buildFeatureCollection(markers) {
 
 function addLayers(map) {
   const data = buildFeatureCollection([]);
-  const isCluster = ["has", "point_count"];
   const scaleByZoom = (far, near) => ["interpolate", ["linear"], ["zoom"], 8, far, 14, near];
   map.addSource(SOURCE_ID, { type: "geojson", data, ...CLUSTER_OPTIONS });
   map.addLayer({
     id: "fleet-markers",
     type: "circle",
     source: SOURCE_ID,
-    filter: ["!", isCluster],
+    filter: ["!", IS_CLUSTER],
     paint: {
       "circle-radius": scaleByZoom(4, 7),
       "circle-stroke-color": "white",
@@ -39,7 +39,7 @@ function addLayers(map) {
     id: "fleet-clusters",
     type: "circle",
     source: SOURCE_ID,
-    filter: isCluster,
+    filter: IS_CLUSTER,
     paint: {
       "circle-color": "#3B4658",
       "circle-radius": ["step", ["get", "point_count"], 13, 100, 17, 1000, 21],
@@ -51,7 +51,7 @@ function addLayers(map) {
     id: "fleet-cluster-counts",
     type: "symbol",
     source: SOURCE_ID,
-    filter: isCluster,
+    filter: IS_CLUSTER,
     layout: {
       "text-field": ["number-format", ["get", "point_count"], { locale: "en-US" }],
       "text-font": ["Poppins"],
@@ -115,6 +115,14 @@ export function createFleetLayer(map, { filters, onSelect }) {
   map.on("mouseleave", CLICKABLE_LAYER_IDS, () => (map.getCanvas().style.cursor = ""));
 
   return {
+    /** Hides only the marker of `subjectId`, which the job layer draws as a tuk-tuk or a pin. */
+    setSelection(subjectId) {
+      map.setFilter("fleet-markers", [
+        "all",
+        ["!", IS_CLUSTER],
+        ["!=", ["get", "subjectId"], subjectId],
+      ]);
+    },
     setMarkers(newMarkers) {
       markers = newMarkers;
       drawMarkers();

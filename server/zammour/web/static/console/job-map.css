@@ -25,7 +25,7 @@
   gap: 16px;
   padding: 8px 14px;
   border-radius: var(--radius-pill);
-  background: var(--color-surface);
+  background: var(--color-floating);
   box-shadow: var(--shadow-control);
   font-size: var(--font-size-secondary);
   font-weight: 600;

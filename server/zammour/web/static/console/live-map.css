@@ -30,7 +30,7 @@
   min-block-size: 38px;
   padding-inline: 14px;
   border-radius: var(--radius-pill);
-  background: var(--color-surface);
+  background: var(--color-floating);
   box-shadow: var(--shadow-control);
   font-weight: 600;
   cursor: pointer;

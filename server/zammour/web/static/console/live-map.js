@@ -41,6 +41,7 @@ async function refreshMarkers() {
 
 /** With `isNewSelection`, a job is framed even if the reviewer has moved the map. */
 function drawSelection({ jobMap, vehicleColour }, { isNewSelection }) {
+  fleetLayer.setSelection(location.hash.slice(1));
   if (isNewSelection) jobLayer.drawJob({});
   if (jobMap) {
     camera.setFocus(jobLayer.drawJob(jobMap));

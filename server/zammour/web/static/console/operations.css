@@ -245,8 +245,7 @@ tr:has(.row-link) {
 }
 
 .changed-fare {
-  color: var(--color-brand-text);
-  font-weight: 600;
+  font-weight: 700;
 }
 
 /* A message typed while the switch is off would not be saved. */

@@ -188,6 +188,13 @@
 
 /* Stores and gifts */
 
+/* MapLibre's zoom buttons have fixed colours. */
+@media (prefers-color-scheme: dark) {
+  .maplibregl-ctrl-group {
+    filter: invert(0.82);
+  }
+}
+
 .store-map {
   --sheet-overlap: 0px;
 

@@ -33,7 +33,7 @@
   position: absolute;
   inset-block-start: var(--gap);
   inset-inline-end: var(--gutter);
-  background: var(--color-surface);
+  background: var(--color-floating);
   box-shadow: var(--shadow-raised);
 }
 

@@ -3,6 +3,8 @@ import { runAnimation } from "./animation.js";
 
 const MARKER_ANIMATION_MS = 1500;
 const ARTWORK_URL = new URL("../../tuk-tuk-side.svg#vehicle", import.meta.url);
+// Keeps streets and their names from showing through the open cabin.
+const CABIN_FILL = '<path d="M70 40h170l22 80-12 55H70z" fill="#EAF6FD"/>';
 const VEHICLE_COLORS = {
   orange: "#F8600A",
   red: "#DC3131",
@@ -34,7 +36,7 @@ export function addEndpointMarker(map, { kind, coordinate, label }) {
 /** Creates a tuk-tuk that animates to each new position, mirrored while it travels west. */
 export function createVehicleMarker(map) {
   const element = createMarkerElement("vehicle-marker");
-  element.innerHTML = `<svg viewBox="0 0 320 220"><use href="${ARTWORK_URL}"/></svg>`;
+  element.innerHTML = `<svg viewBox="0 0 320 220">${CABIN_FILL}<use href="${ARTWORK_URL}"/></svg>`;
   const marker = new Marker({ element, subpixelPositioning: true });
   let cancelAnimation;
 

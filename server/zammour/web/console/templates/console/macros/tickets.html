@@ -5,7 +5,7 @@
 {% macro render_message(text, author, time, is_from_user) -%}
   <div class="message {{ 'message-reply' if not is_from_user }}">
     <p dir="auto">{{ text | string | isolate_phone_numbers }}</p>
-    <span class="secondary"><bdi>{{ author | format_user_name }}</bdi> · {{ time | format_datetime }}</span>
+    <span class="secondary"><bdi>{{ author | format_user_name if author else _("Zammour") }}</bdi> · {{ time | format_datetime }}</span>
   </div>
 {%- endmacro %}
 

@@ -15,10 +15,11 @@
   {% set message %}
     {{ _("This person was rejected before:") }}
     {% for rejection in earlier_rejections %}
+      <br>
       <a href="{{ url_for('.show_applications', application_id=rejection.id, state='rejected', cursor=none) }}">
         {{- rejection.reviewed_at | format_datetime("d MMM y") -}}
       </a>
-      (<bdi>{{ rejection.rejection_note | isolate_phone_numbers }}</bdi>){{ " · " if not loop.last }}
+      · <bdi>{{ rejection.rejection_note | isolate_phone_numbers }}</bdi>
     {% endfor %}
   {% endset %}
   {{ display.render_notice("warning", message) }}

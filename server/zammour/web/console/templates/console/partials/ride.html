@@ -56,8 +56,8 @@
     <p>{{ _("Booked for:") }} <bdi>{{ ride.passenger_name }}</bdi> <a href="tel:{{ ride.passenger_phone }}">{{ display.render_phone(ride.passenger_phone) }}</a></p>
   {% endif %}
   {% if not ride.ended_at %}
+    <p class="secondary">{{ _("Close a ride only if its driver cannot.") }}</p>
     <div class="row wrap end">
-      <p class="secondary fill">{{ _("Close a ride only if its driver cannot.") }}</p>
       {% call forms.render_confirmed_action(
         "cancel-ride",
         _("Cancel ride"),

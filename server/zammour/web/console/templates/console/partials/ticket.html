@@ -4,15 +4,17 @@
 {% set ride, order = ticket.ride, ticket.delivery_order %}
 
 {% call display.render_item_header(ticket.user | format_user_name, ticket.user) %}
-  {{ display.render_badge("danger", _("Urgent")) if ticket.is_urgent }}
-  {{ display.render_state_badge(ticket.state, labels.TICKET_STATES) }}
+  <div class="row">
+    {{ display.render_badge("danger", _("Urgent")) if ticket.is_urgent }}
+    {{ display.render_state_badge(ticket.state, labels.TICKET_STATES) }}
+  </div>
 {% endcall %}
 
 <div class="card stack">
   {% if ticket.kind == TicketKind.ALERT %}
     <a class="button button-danger" href="{{ url_for('.show_tickets', ticket_id=ticket.id) }}">{{ _("Open the alert's map") }}</a>
   {% endif %}
-  {{ tickets.render_message(ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind], ticket.user, ticket.created_at, true) }}
+  {{ tickets.render_message(ticket.body or labels.TICKET_DESCRIPTIONS[ticket.kind], ticket.user if ticket.body else none, ticket.created_at, true) }}
   <div class="stack" data-refresh-url="{{ url_for('.show_replies', ticket_id=ticket.id) }}">{{ tickets.render_replies(ticket) }}</div>
   {{ tickets.render_response_form(ticket, form) }}
 </div>
