@@ -15,14 +15,21 @@ function chooseLabelSide({ lat, lng }, otherEnd, degreesPerPoint) {
 
 /**
  * One end of a trip. `kind` is a key of SYMBOL_KINDS. `label` keeps clear of the route to the
- * optional coordinate `otherEnd`.
+ * optional coordinate `otherEnd`. A compact map omits it, unless `isLabelRequired`.
  */
-export default function PinMarker({ coordinate, kind, label, otherEnd = coordinate, onPress }) {
-  const { degreesPerPoint } = useContext(MapScaleContext);
+export default function PinMarker({
+  coordinate,
+  kind,
+  label,
+  isLabelRequired,
+  otherEnd = coordinate,
+  onPress,
+}) {
+  const { degreesPerPoint, isCompact } = useContext(MapScaleContext);
   return (
     <LabelledMarker
       coordinate={coordinate}
-      label={label}
+      label={isCompact && !isLabelRequired ? undefined : label}
       labelSide={chooseLabelSide(coordinate, otherEnd, degreesPerPoint)}
       appearanceKey={kind}
       zIndex={4}

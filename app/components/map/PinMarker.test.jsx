@@ -19,3 +19,24 @@ test.each([
 
   expect(screen.root).toHaveProp("labelSide", expectedSide);
 });
+
+test.each([
+  [false, undefined],
+  [true, "2 min"],
+])(
+  "on a compact map with isLabelRequired %s, the label is %s",
+  (isLabelRequired, expectedLabel) => {
+    render(
+      <MapScaleContext value={{ degreesPerPoint: 0.0001, isCompact: true }}>
+        <PinMarker
+          kind="pickup"
+          coordinate={{ lat: 0, lng: 0 }}
+          label="2 min"
+          isLabelRequired={isLabelRequired}
+        />
+      </MapScaleContext>,
+    );
+
+    expect(screen.root.props.label).toBe(expectedLabel);
+  },
+);

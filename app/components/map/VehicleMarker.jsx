@@ -1,6 +1,7 @@
 import { memo, useContext, useState } from "react";
 import { View } from "react-native";
-import { G } from "react-native-svg";
+import { G, Path } from "react-native-svg";
+import { ART_COLORS } from "../../constants/theme";
 import Artwork from "../art/Artwork";
 import TukTukShape from "../art/TukTukShape";
 import LabelledMarker from "./LabelledMarker";
@@ -25,6 +26,8 @@ const Vehicle = memo(function Vehicle({ color, isFacingWest, isCompact }) {
     <View testID="vehicle-marker">
       <Artwork viewWidth={320} viewHeight={220} width={isCompact ? 36 : 54}>
         <G transform={isFacingWest ? "translate(320 0) scale(-1 1)" : "scale(1)"}>
+          {/* Fills the open cabin, so that streets and their names do not show through it. */}
+          <Path d="M70 40h170l22 80-12 55H70z" fill={ART_COLORS.paleGlass} />
           <TukTukShape color={color} />
         </G>
       </Artwork>

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING } from "../../constants/theme";
+import { SIZES, SPACING } from "../../constants/theme";
 import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { useLayoutHeight } from "../../hooks/useLayoutHeight";
 import { useScrollOverflow } from "../../hooks/useScrollOverflow";
@@ -22,6 +22,8 @@ const REQUIRED_MAP_HEIGHT = 130;
 const REQUIRED_SCROLL_HEIGHT = 190;
 // With less map than this under the header, the camera also uses the gap between its buttons.
 const MIN_FRAME_HEIGHT = 100;
+// A notice has no such gap, so only the margin of the frame extends behind it.
+const MIN_FRAME_HEIGHT_WITH_NOTICE = 80;
 
 /** `availableHeight` is what the map under the header and the sheet's scroll view share. */
 function calculateMaxScrollHeight(availableHeight, isMapRequired) {
@@ -66,7 +68,9 @@ export default function MapScreen({
   const snapPoints = useMemo(() => [collapsedHeight], [collapsedHeight]);
   const sheetHeight = isCollapsed ? collapsedHeight : contentHeight + SHEET_HANDLE_HEIGHT;
   const availableHeight = screenHeight - headerHeight - SHEET_HANDLE_HEIGHT - contentPadding;
-  const maxTopInset = Math.max(statusBarHeight, screenHeight - sheetHeight - MIN_FRAME_HEIGHT);
+  const hasNotice = Math.round(headerHeight - statusBarHeight) > SIZES.header + SPACING.small;
+  const minFrameHeight = hasNotice ? MIN_FRAME_HEIGHT_WITH_NOTICE : MIN_FRAME_HEIGHT;
+  const maxTopInset = Math.max(statusBarHeight, screenHeight - sheetHeight - minFrameHeight);
 
   // An expanded sheet resizes by itself, and `expand()` before the new content is measured would
   // animate it to the previous content's height.

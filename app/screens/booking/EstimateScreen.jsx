@@ -63,12 +63,14 @@ function EndpointMarkers({ trip, estimate, nearestDriver }) {
         coordinate={trip.pickup}
         otherEnd={trip.destination}
         label={nearestDriver && formatDuration(waitSeconds)}
+        isLabelRequired
       />
       <PinMarker
         kind="destination"
         coordinate={trip.destination}
         otherEnd={trip.pickup}
         label={arrivalTime}
+        isLabelRequired
       />
     </>
   );
