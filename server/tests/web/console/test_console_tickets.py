@@ -45,7 +45,7 @@ def test_ticket_of_suspended_user_says_that_reply_cannot_be_read(console):
 
 def test_generated_description_is_not_attributed_to_user(console):
     ticket = create_ticket()
-    ticket.kind, ticket.body = TicketKind.LEFT_RIDE, None
+    ticket.kind, ticket.body = TicketKind.LEFT_RIDE, ""
 
     assert "<bdi>Zammour</bdi>" in console.get(f"/console/tickets/{ticket.id}").text
 
