@@ -216,13 +216,14 @@ export const SPACING = { tiny: 4, small: 8, gap: 12, medium: 16, gutter: 20, lar
 
 export const SIZES = { button: 56, touchTarget: 44, header: 68 };
 
-/** Components read these through useWindowSizes. */
-export function calculateWindowSizes() {
+/** Components read these through useWindowSizes. Illustrations shrink to fit larger text. */
+export function calculateWindowSizes(fontScale) {
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   return {
     isTall: responsiveHeight(100) >= 760,
     drawerWidth: Math.min(responsiveWidth(80), 320),
-    illustrationWidth: Math.min(responsiveHeight(24), 200),
-    heroIllustrationWidth: Math.min(responsiveWidth(88), responsiveHeight(44)),
+    illustrationWidth: Math.min(responsiveHeight(24) / textScale, 200),
+    heroIllustrationWidth: Math.min(responsiveWidth(88), responsiveHeight(44) / textScale),
   };
 }
 

@@ -1,4 +1,4 @@
-import { BRAND_GRADIENT, THEMES, TONES } from "./theme";
+import { BRAND_GRADIENT, calculateWindowSizes, THEMES, TONES } from "./theme";
 
 const TEXT_COLORS = ["text", "textSecondary", "brandText", "successText", "dangerText"];
 const TEXT_PAIRS = [
@@ -33,4 +33,10 @@ describe.each(Object.entries(THEMES))("in the %s theme", (_scheme, { colors }) =
 
 test.each(BRAND_GRADIENT)("white on %s meets WCAG AA for large text", (color) => {
   expect(calculateContrast("#FFFFFF", color)).toBeGreaterThanOrEqual(3);
+});
+
+test("larger text shrinks the intro's illustration", () => {
+  const { heroIllustrationWidth: normalWidth } = calculateWindowSizes(1);
+
+  expect(calculateWindowSizes(1.3).heroIllustrationWidth).toBeLessThan(normalWidth);
 });
