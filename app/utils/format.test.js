@@ -11,7 +11,7 @@ import {
 test("an Arabic amount has Western digits and comma grouping", async () => {
   await i18n.changeLanguage("ar");
 
-  expect(formatCurrency(220_000)).toBe("220,000 ل.ل.");
+  expect(formatCurrency(220_000)).toBe("220,000\u00a0ل.ل.");
 });
 
 test.each([

@@ -48,7 +48,7 @@ test("a drop-off is undone on the server", async () => {
   harness.server.setResponse("POST /rides/ride-1/resume", resumedRide);
   await startWithRide("dropped_off");
 
-  await tapText("Continue the trip");
+  await tapText("Resume trip");
 
   expect(await screen.findByText("Trip in progress")).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test("an offline arrival is undone without a connection", async () => {
   await harness.setOnline(false);
   await tapText("Arrived");
 
-  await tapText("Continue the trip");
+  await tapText("Resume trip");
 
   expect(await screen.findByText("Trip in progress")).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test("a ride that the rider left cannot be continued", async () => {
   await startWithRide("dropped_off", { riderLeftAt: buildTime() });
 
   expect(await screen.findByText("The rider has left the ride")).toBeOnTheScreen();
-  expect(screen.queryByText("Continue the trip")).toBeNull();
+  expect(screen.queryByText("Resume trip")).toBeNull();
 });
 
 describe("an offline driver whose rider has left", () => {

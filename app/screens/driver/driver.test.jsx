@@ -159,7 +159,7 @@ test("another screen of the drawer leads back to the current ride", async () => 
 
 test("a courier is told when the store cancels", async () => {
   await startDriverApp({ delivery: buildCourierDelivery() });
-  await screen.findByText("Confirm pickup");
+  await screen.findByText("Picked up");
 
   harness.server.emitEvent("delivery:update", buildCourierDelivery({ state: "cancelled" }));
 

@@ -124,7 +124,7 @@ describe("in the background", () => {
         id: "offer-1",
         channelId: "requests",
         title: "New ride request",
-        body: "220,000 LBP · Hamra Street",
+        body: "220,000\u00a0LBP · Hamra Street",
       },
     ]);
   });

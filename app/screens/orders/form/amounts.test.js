@@ -28,7 +28,7 @@ test.each(["250", "2.5", "250,00", "25,0000", "1,250.500", "250k", "$5000", "-50
 );
 
 test("validateAmount reports an amount above the server's limit", () => {
-  expect(validateAmount("1,000,000,001", { currency: "lbp" })).toMatch("1,000,000,000 LBP");
+  expect(validateAmount("1,000,000,001", { currency: "lbp" })).toMatch("1,000,000,000\u00a0LBP");
 });
 
 test.each([

@@ -58,7 +58,7 @@ export default function DestinationEstimateScreen({ navigation, route }) {
         <>
           <RouteLine coordinates={estimate?.route} />
           <PinMarker kind="pickup" coordinate={getRideEndpoints(ride).pickup} />
-          <PinMarker kind="destination" coordinate={destination} />
+          <PinMarker kind="destination" coordinate={destination} label={t("common:destination")} />
           <DriverMarker job={ride} />
         </>
       }
