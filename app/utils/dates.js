@@ -40,6 +40,12 @@ export function formatDate(time) {
   return normalizeDigits(dateFormats[i18n.language].format(new Date(time)));
 }
 
+/** Formats two calendar dates of one month as "4 – 10 Jan". */
+export function formatDateRange({ from, to }) {
+  const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
+  return `${isSameMonth ? Number(from.slice(8)) : formatDate(from)} – ${formatDate(to)}`;
+}
+
 export function formatDateWithYear(time) {
   return `${formatDate(time)} ${yearFormat.format(new Date(time))}`;
 }

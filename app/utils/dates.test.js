@@ -1,5 +1,5 @@
 import { i18n } from "../locales/i18n";
-import { formatDate, formatDay, formatDayAndTime, isNight } from "./dates";
+import { formatDate, formatDateRange, formatDay, formatDayAndTime, isNight } from "./dates";
 
 const NOW_MS = Date.parse("2027-01-09T10:00:00+02:00");
 
@@ -32,4 +32,11 @@ test.each([
   ["06:00", false],
 ])("isNight at %s in Beirut is %s", (time, expected) => {
   expect(isNight(`2027-01-09T${time}:00+02:00`)).toBe(expected);
+});
+
+test.each([
+  ["2027-01-04", "2027-01-10", "4 – 10 Jan"],
+  ["2026-12-28", "2027-01-03", "28 Dec – 3 Jan"],
+])("the range from %s to %s is shown as %s", (from, to, expectedText) => {
+  expect(formatDateRange({ from, to })).toBe(expectedText);
 });

@@ -1,9 +1,6 @@
 import { useDriverPosition } from "../../hooks/useDriverPosition";
 import VehicleMarker from "./VehicleMarker";
 
-// Above PinMarker, which would otherwise be drawn across a tuk-tuk that has arrived.
-const Z_INDEX = 5;
-
 export default function DriverMarker({ job, ...markerProps }) {
   const position = useDriverPosition(job);
   if (!position) return null;
@@ -11,7 +8,7 @@ export default function DriverMarker({ job, ...markerProps }) {
     <VehicleMarker
       position={position}
       color={job.driver.vehicleColour}
-      zIndex={Z_INDEX}
+      isAbovePins
       {...markerProps}
     />
   );

@@ -35,15 +35,18 @@ const Vehicle = memo(function Vehicle({ color, isFacingWest, isCompact }) {
   );
 });
 
-/** A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. */
-export default function VehicleMarker({ position, color, zIndex = 2, ...markerProps }) {
+/**
+ * A tuk-tuk that animates to each new `position`, a `{ lat, lng, heading }`. `isAbovePins` keeps a
+ * PinMarker from being drawn across a tuk-tuk that has arrived.
+ */
+export default function VehicleMarker({ position, color, isAbovePins, ...markerProps }) {
   const isFacingWest = useIsFacingWest(position.heading);
   const { isCompact } = useContext(MapScaleContext);
   return (
     <LabelledMarker
       coordinate={position}
       appearanceKey={`${color}:${isFacingWest}:${isCompact}`}
-      zIndex={zIndex}
+      zIndex={isAbovePins ? 5 : 2}
       {...markerProps}
     >
       <Vehicle color={color} isFacingWest={isFacingWest} isCompact={isCompact} />

@@ -4,7 +4,7 @@ import IconDisc from "./IconDisc";
 import Text from "./Text";
 
 /** A titled explanation beside an icon disc. Unlike ListRow, it never truncates its text. */
-export default function IconParagraph({ icon, tone, title, text }) {
+export default function IconParagraph({ icon, tone, title, text, trailing }) {
   return (
     <Row align="flex-start">
       <IconDisc name={icon} tone={tone} />
@@ -14,6 +14,7 @@ export default function IconParagraph({ icon, tone, title, text }) {
         </Text>
         <Text variant="secondary">{text}</Text>
       </Column>
+      {trailing}
     </Row>
   );
 }

@@ -7,13 +7,13 @@ import IconButton from "../../components/buttons/IconButton";
 import Card from "../../components/layout/Card";
 import Column from "../../components/layout/Column";
 import Row from "../../components/layout/Row";
-import Banner from "../../components/status/Banner";
 import BookingPauseNotice from "../../components/status/BookingPauseNotice";
 import QueryContent from "../../components/status/QueryContent";
 import Skeleton from "../../components/status/Skeleton";
 import Amount from "../../components/text/Amount";
 import DollarEquivalent from "../../components/text/DollarEquivalent";
 import Icon from "../../components/text/Icon";
+import IconParagraph from "../../components/text/IconParagraph";
 import Text from "../../components/text/Text";
 import { useServerNow } from "../../hooks/useServerNow";
 import {
@@ -83,11 +83,12 @@ function FareCorrectionNotice() {
   if (!correction) return null;
   const { finalFareLbp, shownFareLbp, lbpPerUsd } = correction;
   return (
-    <Banner
+    <IconParagraph
       icon="cash"
+      tone="warning"
       title={t("completion.correctedTitle", { amount: formatFare(finalFareLbp, lbpPerUsd) })}
-      message={t("completion.correctedMessage", { amount: formatCurrency(shownFareLbp) })}
-      action={
+      text={t("completion.correctedMessage", { amount: formatCurrency(shownFareLbp) })}
+      trailing={
         <IconButton
           icon="close"
           aria-label={t("common:actions.close")}
@@ -112,11 +113,11 @@ export function IdlePanel() {
   return (
     <>
       {pendingCompletion ? (
-        <Banner
+        <IconParagraph
           icon="cloud-upload"
           tone="info"
           title={t("completion.savedTitle")}
-          message={t("completion.savedMessage")}
+          text={t("completion.savedMessage")}
         />
       ) : (
         <StatusControl />

@@ -142,7 +142,11 @@ export default function StageMap({ stage, ...screenProps }) {
             <PinMarker key={pin.kind} {...pin} />
           ))}
           {position && profile && (
-            <VehicleMarker position={{ ...position, heading }} color={profile.vehicleColour} />
+            <VehicleMarker
+              position={{ ...position, heading }}
+              color={profile.vehicleColour}
+              isAbovePins={Boolean(stage.job)}
+            />
           )}
         </>
       }

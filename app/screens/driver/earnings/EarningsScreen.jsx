@@ -19,7 +19,7 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { selectEarningsWeek } from "../../../store/driver/earningsSlice";
 import {
   addDays,
-  formatDate,
+  formatDateRange,
   formatDay,
   formatTime,
   getCalendarDate,
@@ -59,7 +59,7 @@ function WeekHeader({ dateRange, week, isCurrent, onShift }) {
       />
       <Column accessible isFlexible align="center">
         <Text variant="secondary" isCentered>
-          {`${formatDate(dateRange.from)} – ${formatDate(dateRange.to)}`}
+          {formatDateRange(dateRange)}
         </Text>
         {week && <Amount amountLbp={totalLbp} isCentered />}
         {week && <DollarEquivalent amountLbp={totalLbp} lbpPerUsd={week.lbpPerUsd} />}

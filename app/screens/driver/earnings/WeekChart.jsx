@@ -33,9 +33,7 @@ export default function WeekChart({ days, selectedDate, today, onSelect }) {
             onPress={() => onSelect(date)}
             style={styles.day}
           >
-            <View style={styles.barArea}>
-              <View style={[styles.bar, { height, backgroundColor }]} />
-            </View>
+            <View style={[styles.bar, { height, backgroundColor }]} />
             <Text
               variant="tag"
               color={isSelected ? "text" : "textSecondary"}
@@ -54,7 +52,6 @@ export default function WeekChart({ days, selectedDate, today, onSelect }) {
 const styles = StyleSheet.create({
   // The gaps are inside the touch targets, which keeps seven of them 44 points wide on any phone.
   chart: { flexDirection: "row", marginHorizontal: -SPACING.tiny },
-  day: { flex: 1, gap: SPACING.tiny },
-  barArea: { height: MAX_BAR_HEIGHT, justifyContent: "flex-end", paddingHorizontal: SPACING.tiny },
-  bar: { borderRadius: SPACING.small },
+  day: { flex: 1, justifyContent: "flex-end", gap: SPACING.tiny },
+  bar: { marginHorizontal: SPACING.tiny, borderRadius: SPACING.small },
 });

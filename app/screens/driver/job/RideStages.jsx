@@ -10,6 +10,7 @@ import Row from "../../../components/layout/Row";
 import ListRow from "../../../components/lists/ListRow";
 import StatRow from "../../../components/lists/StatRow";
 import Banner from "../../../components/status/Banner";
+import IconParagraph from "../../../components/text/IconParagraph";
 import Text from "../../../components/text/Text";
 import WaitingTime from "../../../components/trip/WaitingTime";
 import { useCommand } from "../../../hooks/useCommand";
@@ -202,10 +203,11 @@ function UnknownFareNotice({ ride }) {
   });
   return (
     <>
-      <Banner
+      <IconParagraph
         icon="phone-portrait"
+        tone="warning"
         title={t("ride.unknownFare.title")}
-        message={t("ride.unknownFare.message")}
+        text={t("ride.unknownFare.message")}
       />
       <StatRow
         stats={[

@@ -12,9 +12,10 @@ export default function Marker({ coordinate: { lat, lng }, zIndex, onPress, chil
   const [marker] = useState(() => {
     const element = document.createElement("div");
     element.inert = !onPress;
-    element.style.zIndex = zIndex;
     return new maplibre.Marker({ element }).setLngLat([lng, lat]);
   });
+
+  useEffect(() => marker.getElement().style.setProperty("z-index", zIndex), [marker, zIndex]);
 
   useEffect(() => {
     marker.addTo(map);
