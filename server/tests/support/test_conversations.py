@@ -104,3 +104,12 @@ def test_job_list_has_rides_and_orders_newest_first():
         ("completed", ride.driver.user.name, ride.final_fare_lbp),
         ("awaiting_location", None, None),
     ]
+
+
+def test_driver_jobs_omit_the_drivers_own_name():
+    driver = create_ride(state="completed").driver.user
+    create_delivery(state="delivered", driver=driver)
+
+    jobs = create_client(driver).get("/tickets/jobs").json["items"]
+
+    assert [job["driverName"] for job in jobs] == [None, None]

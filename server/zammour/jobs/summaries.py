@@ -32,7 +32,7 @@ def summarize_ride(ride: Ride, viewer_id: UUID) -> JobSummary:
         type=ride.JOB_TYPE,
         id=ride.id,
         state=ride.state,
-        driver_name=ride.driver.user.name,
+        driver_name=None if is_driver else ride.driver.user.name,
         fare_lbp=ride.final_fare_lbp or ride.est_fare_lbp,
         lbp_per_usd=ride.lbp_per_usd,
         created_at=ride.created_at,
@@ -43,7 +43,7 @@ def summarize_ride(ride: Ride, viewer_id: UUID) -> JobSummary:
 
 def summarize_delivery(order: DeliveryOrder, viewer_id: UUID) -> JobSummary:
     # A courier who was unassigned keeps their ticket, but must not learn who replaced them.
-    driver = order.driver if viewer_id in (order.owner_id, order.driver_id) else None
+    driver = order.driver if viewer_id == order.owner_id else None
     return JobSummary(
         type=order.JOB_TYPE,
         id=order.id,
