@@ -98,7 +98,7 @@ describeEachLanguage(() => {
     await waitForIdleMap(page);
 
     await setOffline(page, true);
-    await captureWithText(page, "driver-home-no-connection", "driver:status.noConnection");
+    await captureWithText(page, "driver-home-no-connection", "driver:status.noConnection.title");
   });
 
   test("a retried driver state reveals that the location is lost", async ({
@@ -112,7 +112,7 @@ describeEachLanguage(() => {
       beforeStart: (newPage) => blockRequests(newPage, "**/driver/state"),
     });
     await captureLoadStates(page, "driver-home", "**/driver/state");
-    await captureWithText(page, "driver-location-lost", "driver:status.noLocation");
+    await captureWithText(page, "driver-location-lost", "driver:status.noLocation.message");
   });
 
   test("each location problem prevents going online", async ({
@@ -271,6 +271,6 @@ describeEachLanguage(() => {
     await captureWithText(page, "driver-home-completion-saved", "driver:completion.savedTitle");
 
     await setOffline(page, false);
-    await captureWithText(page, "driver-home-online", "driver:status.waiting");
+    await captureWithText(page, "driver-home-online", "driver:status.waiting.message");
   });
 });

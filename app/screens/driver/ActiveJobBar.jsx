@@ -36,15 +36,15 @@ export default function ActiveJobBar() {
 
   return (
     <ListRow
-      leading={<Icon name="speedometer" color="textInverse" />}
+      leading={<Icon name="speedometer" color="brandText" />}
       title={t(offer ? `offer.title.${offer.type}` : `job.resume.${job.type}`)}
-      titleColor="textInverse"
-      trailing={<Icon name="chevron-up" color="textInverse" />}
+      titleColor="brandText"
+      trailing={<Icon name="chevron-up" color="brandText" />}
       onPress={() => rootNavigation.navigate("DriverJob")}
       // The screen above already pads by the `bottom` inset, so overlap that padding.
       style={[
         styles.bar,
-        { backgroundColor: colors.surfaceInverse },
+        { backgroundColor: colors.brandFill },
         { marginTop: -bottom, paddingBottom: bottom + SPACING.gap },
       ]}
     />

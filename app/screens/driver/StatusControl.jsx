@@ -112,8 +112,8 @@ export default function StatusControl() {
     <>
       <StatusSwitch
         label={t("status.switchLabel")}
-        title={t(isOnDuty ? "status.onlineTitle" : "status.offlineTitle")}
-        message={t(`status.${status}`)}
+        title={t(`status.${status}.title`)}
+        message={t(`status.${status}.message`)}
         status={status}
         isOn={isOnDuty}
         isLoading={changeStatus.isPending}
