@@ -169,6 +169,11 @@ textarea {
   font-weight: 700;
 }
 
+.button-primary:disabled {
+  background: var(--color-border);
+  color: var(--color-text);
+}
+
 .button-danger {
   background: var(--color-danger-fill);
   color: var(--color-danger-text);
@@ -198,6 +203,11 @@ textarea {
 
 .input[type="search"]:not(:placeholder-shown, [data-phone-number]) {
   unicode-bidi: plaintext;
+}
+
+/* In Arabic, a Latin query ends up on the button's side. */
+.input::-webkit-search-cancel-button {
+  margin-inline-start: var(--gap);
 }
 
 .input::placeholder {

@@ -26,8 +26,8 @@
 .page-banner {
   justify-content: center;
   border-radius: 0;
-  background: var(--color-text);
-  color: var(--color-surface);
+  background: var(--color-warning-fill);
+  color: var(--color-warning-text);
 }
 
 .page-content {

@@ -49,7 +49,7 @@
 </section>
 
 <section class="stack" data-views="pin" hidden>
-  {{ render_view_header(_("Move the map to your door")) }}
+  {{ render_view_header(_("Put the pin on your door")) }}
   <p class="card row address" role="status">
     {{- render_icon("location") -}}
     <strong id="pin-address" data-unnamed="{{ _('The place under the pin') }}" data-unmoved="{{ _('The pin is still on the store') }}"
