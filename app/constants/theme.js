@@ -191,7 +191,7 @@ export const TEXT_VARIANTS = {
   screenTitle: { fontSize: 18, lineHeight: 26, weight: "bold", maxScale: 1.1 },
   subheading: { fontSize: 17, lineHeight: 25, weight: "semiBold", maxScale: 1.2 },
   label: { fontSize: 15, lineHeight: 23, weight: "semiBold" },
-  chip: { fontSize: 14, lineHeight: 21, weight: "semiBold" },
+  chip: { fontSize: 14, lineHeight: 21, weight: "semiBold", maxScale: 1.15 },
   unit: { fontSize: 14, lineHeight: 21, weight: "bold", maxScale: MAX_LARGE_FONT_SCALE },
   body: { fontSize: 15, lineHeight: 23, weight: "regular" },
   secondary: { fontSize: 13, lineHeight: 20, weight: "regular", color: "textSecondary" },

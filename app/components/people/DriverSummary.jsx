@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { describeVehicle, getDriverName } from "../../utils/rideText";
 import Column from "../layout/Column";
 import Row from "../layout/Row";
@@ -13,7 +14,7 @@ export default function DriverSummary({ driver }) {
     <Row>
       <Avatar name={driver.name} photoUrl={driver.photoUrl} size={52} />
       <Column isFlexible>
-        <Row gap="small">
+        <Row gap="small" canWrap style={styles.nameRow}>
           <PersonName name={getDriverName({ driver })} />
           <Rating rating={driver.rating} />
         </Row>
@@ -24,3 +25,5 @@ export default function DriverSummary({ driver }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ nameRow: { rowGap: 0 } });

@@ -10,7 +10,7 @@ export default function OrderAddressScreen({ navigation, route }) {
 
   return (
     <PlaceSearch
-      title={t("address.title")}
+      title={t("address.set")}
       label={t("address.title")}
       placeholder={t("address.placeholder")}
       origin={store}

@@ -44,7 +44,7 @@ test("an agreement by phone sends the fee that was shown", async () => {
   await startStoreApp(harness, buildStoreOrder({ state: "awaiting_acceptance" }));
   await tapText("By phone");
 
-  await tapText("They agreed, find a driver");
+  await tapText("Customer agreed");
 
   await screen.findByText("Finding driver");
   expect(harness.server.getRequests(route)[0].body.feeLbp).toBe(150_000);

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../../components/buttons/Button";
-import Card from "../../../components/layout/Card";
+import Column from "../../../components/layout/Column";
+import Divider from "../../../components/layout/Divider";
 import DriverSummary from "../../../components/people/DriverSummary";
 import { useServices } from "../../../hooks/useServices";
 
@@ -11,12 +12,12 @@ import { useServices } from "../../../hooks/useServices";
  * `driverPhone` is null once the order has ended, and the button then opens a ticket.
  * @param {{ order: StoreDelivery }} props
  */
-export default function CourierCard({ order }) {
+export default function CourierSection({ order }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const { links } = useServices();
   return (
-    <Card>
+    <Column gap="gap">
       <DriverSummary driver={order.driver} />
       {order.driverPhone ? (
         <Button
@@ -35,6 +36,7 @@ export default function CourierCard({ order }) {
           onPress={() => navigation.navigate("NewTicket", { deliveryId: order.id })}
         />
       )}
-    </Card>
+      <Divider />
+    </Column>
   );
 }

@@ -53,6 +53,7 @@ export default function FeeAgreementScreen({ route }) {
       }
     >
       <Text color="textSecondary">{t("agreement.message")}</Text>
+      <PaymentCard order={order} />
       <RowList>
         <CustomerRow delivery={order} icon="person" />
         <ListRow
@@ -62,7 +63,6 @@ export default function FeeAgreementScreen({ route }) {
         />
       </RowList>
       {longTripWarning && <Banner icon="time" {...longTripWarning} />}
-      <PaymentCard order={order} />
       <FormField
         control={control}
         name="buildingNote"

@@ -30,7 +30,7 @@ import {
   OPEN_STATES,
 } from "../orderStatus";
 import { useOrderPolling } from "../useOrderPolling";
-import CourierCard from "./CourierCard";
+import CourierSection from "./CourierSection";
 import LinkSection from "./LinkSection";
 import OrderAgainButton from "./OrderAgainButton";
 import OrderFacts from "./OrderFacts";
@@ -152,7 +152,7 @@ export default function OrderDetailScreen({ navigation, route }) {
         />
       )}
       {hasActiveCourier(order) && <PositionAgeNotice job={order} />}
-      {order.driver && <CourierCard order={order} />}
+      {order.driver && <CourierSection order={order} />}
       <OrderFacts order={order} />
       {isDeliveryOpen(order) && <PaymentCard order={order} />}
       {isDeliveryOpen(order) && <LinkSection order={order} />}

@@ -53,7 +53,7 @@ export default function OrderFacts({ order }) {
           trailing={
             isAwaitingAcceptance && (
               <IconButton
-                icon="pencil"
+                icon="create-outline"
                 label={t("address.change")}
                 variant="neutral"
                 onPress={() => openScreen("OrderAddress")}

@@ -27,7 +27,7 @@ import OrderRowActions from "./OrderRowActions";
 
 function Detail({ children }) {
   return (
-    <Text variant="secondary" numberOfLines={1}>
+    <Text variant="secondary" numberOfLines={2}>
       {children}
     </Text>
   );
@@ -85,7 +85,7 @@ function OrderRow({ order, nowMs, showsBranch, hasActions }) {
             <PersonName name={order.customerName || t("erasedCustomer.name")} />
             <Badge title={badge} tone={tone} />
           </Row>
-          <Row gap="small" justify="space-between">
+          <Row gap="small" align="flex-start" justify="space-between">
             {hasActiveCourier(order) || isCourierReturning(order) ? (
               <CourierProgress order={order} />
             ) : (
