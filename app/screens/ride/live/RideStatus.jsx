@@ -112,18 +112,16 @@ function FareCard({ ride }) {
   return (
     <Card variant="panel">
       <Column>
-        <Row justify="space-between">
-          <Text variant="label">{t("live.estimatedFare")}</Text>
+        <Text variant="label">{t("live.estimatedFare")}</Text>
+        <Row gap="small">
           <Column>
             <Amount amountLbp={ride.estFareLbp} variant="figure" />
           </Column>
-        </Row>
-        <Row justify="space-between">
-          <Text variant="secondary">
-            {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
-          </Text>
           <DollarEquivalent amountLbp={ride.estFareLbp} lbpPerUsd={ride.lbpPerUsd} />
         </Row>
+        <Text variant="secondary">
+          {t("live.fareCap", { amount: formatCurrency(ride.maxFareLbp) })}
+        </Text>
       </Column>
       {ride.destinationChangeCount > ride.acknowledgedChangeCount && (
         <Text variant="secondary" weight="medium" color="warningText">
