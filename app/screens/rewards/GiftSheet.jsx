@@ -5,8 +5,8 @@ import { useReserveGiftMutation } from "../../api/generated/endpoints";
 import GiftPicture from "../../components/art/GiftPicture";
 import Button from "../../components/buttons/Button";
 import RadioGroup from "../../components/forms/RadioGroup";
+import ListRow from "../../components/lists/ListRow";
 import ModalSheet from "../../components/overlays/ModalSheet";
-import Banner from "../../components/status/Banner";
 import Text from "../../components/text/Text";
 import { useCommand } from "../../hooks/useCommand";
 import { useConfig } from "../../hooks/useConfig";
@@ -90,19 +90,19 @@ export default function GiftSheet({ gift, pointsBalance, onReserved, onClose }) 
     >
       <GiftPicture gift={gift} variant="hero" />
       {status === "unaffordable" && (
-        <Banner
+        <ListRow
           icon="lock-closed"
-          tone="neutral"
+          role="status"
           title={t("gift.missingPoints", { points: formatPoints(costPoints - pointsBalance) })}
-          message={t("gift.missingPointsMessage")}
+          subtitle={t("gift.missingPointsMessage")}
         />
       )}
       {status === "outOfStock" ? (
-        <Banner
+        <ListRow
           icon="cube"
-          tone="neutral"
+          role="status"
           title={t("gift.outOfStock")}
-          message={t("gift.outOfStockMessage")}
+          subtitle={t("gift.outOfStockMessage")}
         />
       ) : (
         <PickupStoreChoice

@@ -46,7 +46,7 @@ export default function RideHeadline({ ride }) {
           {describeFare(t, ride)}
         </Text>
         <Text variant="secondary">
-          {joinDetails(formatDayAndTime(ride.createdAt, nowMs), dollarEquivalent)}
+          {joinDetails(dollarEquivalent, formatDayAndTime(ride.createdAt, nowMs))}
         </Text>
       </Column>
       <Badge title={t(`history.statuses.${status}`)} tone={STATUS_TONES[status]} />
