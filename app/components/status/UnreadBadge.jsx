@@ -23,7 +23,7 @@ export default function UnreadBadge({ rideId }) {
       {...liveRegionProps}
       style={[styles.badge, { borderColor: colors.surface, backgroundColor: colors.danger }]}
     >
-      <Text variant="tag" color="white" isCentered>
+      <Text variant="tag" color="white" isCentered style={styles.count}>
         {count}
       </Text>
     </View>
@@ -41,4 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     pointerEvents: "none",
   },
+  // The Arabic line height would stretch the disc into an oval.
+  count: { lineHeight: 18 },
 });

@@ -179,7 +179,13 @@ export default function ReservationScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  code: { width: CODE_SIZE, height: CODE_SIZE },
+  code: {
+    width: CODE_SIZE,
+    height: CODE_SIZE,
+    marginBottom: SPACING.small,
+    borderRadius: RADII.card,
+    overflow: "hidden",
+  },
   token: { letterSpacing: 2 },
   details: { paddingVertical: SPACING.medium, borderRadius: RADII.banner },
 });

@@ -68,7 +68,9 @@ h2,
   position: sticky;
   inset-block-end: 0;
   background: var(--color-surface);
-  box-shadow: 0 var(--gap) 0 var(--gutter) var(--color-surface);
+  box-shadow:
+    0 var(--gap) 0 var(--gutter) var(--color-surface),
+    0 var(--button-height) 0 var(--gutter) var(--color-surface);
 }
 
 /* Accept appears where Deliver here was, and must not receive the second tap of a double tap. */

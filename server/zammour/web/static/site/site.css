@@ -73,7 +73,7 @@ h1 + .lead {
 }
 
 .hero .illustration {
-  inline-size: min(100%, 300px);
+  inline-size: clamp(140px, 60svh - 200px, 300px);
 }
 
 .hero h1 {
