@@ -20,10 +20,10 @@ function ToastCard({ icon, color, text1: message, isVisible }) {
     <Row
       role="alert"
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.surfaceInverse }]}
+      style={[styles.card, { backgroundColor: colors.toast }]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="secondary" weight="medium" color="textInverse">
+      <Text variant="secondary" weight="medium" color="white">
         {message}
       </Text>
     </Row>
@@ -32,8 +32,8 @@ function ToastCard({ icon, color, text1: message, isVisible }) {
 
 const TOAST_CONFIG = {
   success: (toast) => <ToastCard {...toast} icon="checkmark-circle" color="success" />,
-  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="danger" />,
-  info: (toast) => <ToastCard {...toast} icon="information-circle" color="textInverse" />,
+  error: (toast) => <ToastCard {...toast} icon="alert-circle" color="warning" />,
+  info: (toast) => <ToastCard {...toast} icon="information-circle" color="white" />,
 };
 
 const NO_ANIMATION = { type: "timing", duration: 0 };
