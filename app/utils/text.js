@@ -39,8 +39,12 @@ export function normalizeSpelling(text) {
   return text.normalize("NFD").replace(SPELLING_MARKS, "").replaceAll("ة", "ه").toLowerCase();
 }
 
+export function hasArabicLetters(text) {
+  return ARABIC_LETTER.test(text);
+}
+
 export function isArabicOnly(text) {
-  return ARABIC_LETTER.test(text) && !LATIN_LETTER.test(text);
+  return hasArabicLetters(text) && !LATIN_LETTER.test(text);
 }
 
 export function extractDigits(text) {

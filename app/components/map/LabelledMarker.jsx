@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
+import { hasArabicLetters } from "../../utils/text";
 import Text from "../text/Text";
 
 const LABEL_HEIGHT = 26;
@@ -38,7 +39,12 @@ export default function LabelledMarker({
         {hasLabel && (
           <View style={slotStyles[labelSide]}>
             <View style={[styles.label, { backgroundColor: colors.surfaceInverse }]}>
-              <Text variant="tag" color="textInverse" numberOfLines={1}>
+              <Text
+                variant="tag"
+                color="textInverse"
+                numberOfLines={1}
+                isLeftToRight={!hasArabicLetters(label)}
+              >
                 {label}
               </Text>
             </View>

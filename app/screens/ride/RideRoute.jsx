@@ -33,6 +33,7 @@ export default function RideRoute({ ride }) {
       <PinMarker
         coordinate={destination}
         kind="destination"
+        otherEnd={isInProgress ? route[0] : undefined}
         label={isInProgress ? t("destination") : undefined}
       />
     </>
