@@ -13,10 +13,6 @@
   inset: 0;
 }
 
-.job-map .vehicle-marker {
-  z-index: 2;
-}
-
 .map-legend {
   position: absolute;
   inset-block-start: var(--gap);

@@ -112,6 +112,8 @@
 
 .vehicle-marker {
   --label-gap: 4px;
+
+  z-index: 2;
 }
 
 .vehicle-marker svg {

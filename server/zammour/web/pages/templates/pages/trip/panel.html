@@ -14,7 +14,8 @@
 {% call render_panel(ride) %}
   {% include "pages/trip/progress.html" %}
   {%- if not ride.ended_at and not ride.rider_left_at %}
-  {{ render_steps({RideState.REQUESTED: 1, RideState.ACCEPTED: 2, RideState.ARRIVING: 3, RideState.IN_PROGRESS: 4}[ride.state], 4) }}
+  {%- set state_steps = {RideState.REQUESTED: 1, RideState.ACCEPTED: 2, RideState.ARRIVING: 3, RideState.IN_PROGRESS: 4} %}
+  {{ render_steps(5 if ride.dropped_off_at else state_steps[ride.state], 5) }}
   {%- endif %}
   {{ render_driver(ride.driver) }}
   <dl class="endpoints">
