@@ -1,6 +1,6 @@
+import { selectDisplay } from "../support/captureScreen.js";
 import { findButton, findText, tapButton } from "../support/controls.js";
 import { setOffline } from "../support/device.js";
-import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import {
   advanceRide,
@@ -116,7 +116,7 @@ describeEachLanguage(() => {
     async function captureReceipt(trip, rule) {
       await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
       await advanceRide(trip, "completed");
-      await page.setViewportSize(DISPLAYS["360x640"].viewport);
+      await selectDisplay(page, "360x640");
       await findText(page, t(`ride:fare.rules.${rule}`)).waitFor();
       await expect(findButton(page, t("ride:detail.getHelp"))).toBeInViewport({ ratio: 1 });
       await captureScreen(page, `trip-receipt-${rule}`);

@@ -17,7 +17,7 @@ const LAYOUT_DELAY_MS = 500;
 /** The name of the display that each page was last captured on. */
 const currentDisplayNames = new WeakMap();
 
-async function selectDisplay(page, displayName) {
+export async function selectDisplay(page, displayName) {
   const display = DISPLAYS[displayName];
   const isResized = page.viewportSize().width !== display.viewport.width;
   if (currentDisplayNames.get(page) === displayName && !isResized) return;
