@@ -112,6 +112,7 @@ def test_flag_survives_api_outage():
     ride = create_silent_ride("in_progress", minutes=15)
 
     simulate_api_outage(minutes=2)
+    run_task(apply_job_deadlines)
 
     assert list_flagged_jobs() == [ride]
 
@@ -180,6 +181,7 @@ def test_started_ride_is_flagged_after_15_silent_minutes(minutes, is_flagged):
 
 def test_upload_removes_flag():
     upload_fix(create_silent_ride("in_progress", minutes=15))
+    run_task(apply_job_deadlines)
 
     assert list_flagged_jobs() == []
 

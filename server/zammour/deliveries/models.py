@@ -113,6 +113,11 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
         Index(None, "driver_id", "debt", postgresql_where=text("debt IS NOT NULL")),
         Index(None, "owner_id", "customer_phone", postgresql_where=text("customer_phone <> ''")),
         Index("ix_delivery_orders_failed", "owner_id", postgresql_where=text("is_failure_pending")),
+        Index(
+            "ix_delivery_orders_silent",
+            "ended_at",
+            postgresql_where=text("is_flagged OR driver_silent_since IS NOT NULL"),
+        ),
         CheckConstraint(
             "collect_amount_lbp IS NULL OR collect_amount_usd_cents IS NULL", name="one_currency"
         ),

@@ -41,5 +41,4 @@ def list_silent_jobs() -> list[Job]:
 
 def list_flagged_jobs() -> list[Job]:
     """Return the silent jobs that have started and reached the timeout, so need a person."""
-    apply_due_deadlines()
     return [job for job in list_silent_jobs() if job.is_flagged]

@@ -2,9 +2,10 @@
 
 from datetime import date, datetime, timedelta
 
+import babel
 import phonenumbers
 from babel import dates, numbers
-from flask_babel import get_timezone, gettext
+from flask_babel import get_locale, get_timezone, gettext
 
 from zammour.accounts.models import User
 from zammour.accounts.names import get_first_name, get_initial
@@ -15,7 +16,7 @@ from zammour.pricing.fares import METERS_PER_KM
 from zammour.pricing.formatting import format_dollar_equivalent, format_fare, format_money
 
 # ar_LB has the month names that Lebanon uses.
-DATE_LOCALES = {Locale.EN: "en", Locale.AR: "ar_LB"}
+DATE_LOCALES = {Locale.EN: babel.Locale("en"), Locale.AR: babel.Locale("ar", "LB")}
 MIN_COMPACT_NUMBER = 1_000_000
 RELATIVE_TIME_UNITS = (timedelta(days=1), timedelta(hours=1), timedelta(minutes=1))
 
@@ -55,17 +56,17 @@ def format_time(value: datetime) -> str:
 
 
 def format_datetime(value: datetime, pattern: str = "d MMM y · HH:mm") -> str:
-    return dates.format_datetime(value, pattern, get_timezone(), DATE_LOCALES[get_request_locale()])
+    return dates.format_datetime(value, pattern, get_timezone(), _get_date_locale())
 
 
 def format_day(day: date, pattern: str = "d MMM y") -> str:
-    return dates.format_date(day, pattern, DATE_LOCALES[get_request_locale()])
+    return dates.format_date(day, pattern, _get_date_locale())
 
 
 def format_relative_time(past_time: datetime) -> str:
     """Round down to the largest unit, so that 110 minutes read "1 hour ago"."""
     elapsed_time = get_now() - past_time
-    locale = DATE_LOCALES[get_request_locale()]
+    locale = _get_date_locale()
     for unit in RELATIVE_TIME_UNITS:
         if elapsed_time >= unit:
             offset = -(elapsed_time // unit) * unit
@@ -79,6 +80,10 @@ def format_age(past_time: datetime) -> str:
     if seconds < 60:
         return gettext("%(seconds)s s ago", seconds=seconds)
     return format_relative_time(past_time)
+
+
+def _get_date_locale() -> babel.Locale:
+    return DATE_LOCALES[Locale(get_locale().language)]
 
 
 TEMPLATE_FILTERS = (

@@ -119,6 +119,13 @@ def test_rides_are_found_by_name_phone_or_plate(console, query):
     assert get_listed_ids(console, f"/console/rides?query={query}") == get_ids([ride])
 
 
+def test_query_without_digit_does_not_match_plate(console):
+    ride = create_ride()
+    ride.driver.plate = "X 204817"
+
+    assert get_listed_ids(console, "/console/rides?query=x") == []
+
+
 @pytest.mark.parametrize("query", ["dalia", "76 555 666", "cedar"])
 def test_orders_are_found_by_customer_or_store(console, query):
     create_delivery()

@@ -32,8 +32,9 @@ def get_page_path() -> str:
 def keep_list_parameters(endpoint: str, values: dict[str, Any]) -> None:
     """Give URLs within a section the list's tab, search and page, so that an action keeps them."""
     if request.query_string and endpoint.startswith(f"{request.blueprint}."):
+        parameters = request.args.to_dict()
         for name in LIST_PARAMETERS:
-            values.setdefault(name, request.args.get(name))
+            values.setdefault(name, parameters.get(name))
 
 
 def get_pending_counts() -> dict[str, int]:

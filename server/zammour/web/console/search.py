@@ -80,11 +80,12 @@ def build_customer_condition(words: list[str]) -> ColumnElement[bool]:
 
 def select_user_ids(words: list[str]) -> Select[UUID]:
     """Match by name, phone or plate. A statement that uses the result twice evaluates it once."""
-    user_ids = union_all(
-        select(User.id).where(build_user_condition(words)),
-        select(DriverProfile.user_id).where(build_code_condition(DriverProfile.plate, words)),
-    )
-    return select(user_ids.cte())
+    statements = [select(User.id).where(build_user_condition(words))]
+    # Matching plates reads every driver, so `words` without a digit are only matched as a name.
+    if re.search(r"\d", "".join(words)):
+        has_plate = build_code_condition(DriverProfile.plate, words)
+        statements.append(select(DriverProfile.user_id).where(has_plate))
+    return select(union_all(*statements).cte())
 
 
 def combine_indexed_conditions(

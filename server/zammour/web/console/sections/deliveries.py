@@ -76,6 +76,8 @@ def _select_orders() -> Select[DeliveryOrder]:
             joinedload(DeliveryOrder.store),
             joinedload(DeliveryOrder.driver),
             defer(DeliveryOrder.trip),
+            defer(DeliveryOrder.approach),
+            defer(DeliveryOrder.reroute),
         )
     )
 

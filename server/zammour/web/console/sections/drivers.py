@@ -128,7 +128,12 @@ def _render_driver(driver_id: UUID, form: VehicleForm | None = None) -> Response
         return redirect(url_for("console.users.show_users", user_id=driver_id))
     driver = row.DriverProfile
     is_rated = (Ride.driver_id == driver_id) & Ride.rating.is_not(None)
-    rated_rides = select(Ride).where(is_rated).options(joinedload(Ride.rider), defer(Ride.trip))
+    rated_rides = (
+        select(Ride)
+        .where(is_rated)
+        .options(joinedload(Ride.rider))
+        .options(defer(Ride.trip), defer(Ride.approach), defer(Ride.reroute))
+    )
     rating_counts = select(Ride.rating, func.count()).where(is_rated).group_by(Ride.rating)
     balances = list_balances(driver.user).cash
     return render_item_page(

@@ -10,6 +10,7 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.jobs.deadlines import list_flagged_jobs
 from zammour.rides.models import Ride
 from zammour.web.console.access import require_reviewer
+from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.pages import get_first_item, render_section
 
 blueprint = Blueprint("flags", __name__, url_prefix="/flags")
@@ -19,6 +20,7 @@ blueprint = Blueprint("flags", __name__, url_prefix="/flags")
 @blueprint.get("/<uuid:job_id>")
 @require_reviewer
 def show_flags(job_id: UUID | None = None) -> ResponseReturnValue:
+    apply_missed_deadlines()
     page = Page(list_flagged_jobs())
     job = get_first_item(page)
     if job_id:

@@ -86,7 +86,8 @@ def _select_rides() -> Select[Ride]:
     return (
         select(Ride)
         .where(*build_ride_conditions())
-        .options(joinedload(Ride.rider), joinedload(Ride.driver), defer(Ride.trip))
+        .options(joinedload(Ride.rider), joinedload(Ride.driver))
+        .options(defer(Ride.trip), defer(Ride.approach), defer(Ride.reroute))
     )
 
 

@@ -8,6 +8,11 @@
 
 {% block content %}
   {% set columns = labels.DRIVER_COLUMNS %}
+  {% set rating_label = columns.rating | escape %}
+  {% set jobs_label = columns.jobs | escape %}
+  {% set acceptance_label = columns.acceptance | escape %}
+  {% set cancellations_label = columns.cancellations | escape %}
+  {% set last_seen_label = columns.last_seen | escape %}
   <div class="tab-row">{{ lists.render_parameter_tabs(_("Status"), "state", labels.DRIVER_FILTERS, tab) }}</div>
   {% if page.items %}
     {% call display.render_table() %}
@@ -41,11 +46,11 @@
                 </span>
               </a>
             </td>
-            <td class="numeric" data-label="{{ columns.rating }}">{{ drivers.render_rating(driver.rating) if driver.rating else "–" }}</td>
-            <td class="numeric" data-label="{{ columns.jobs }}">{{ job_count | format_number }}</td>
-            <td class="numeric" data-label="{{ columns.acceptance }}">{{ acceptance_percent | format_percent }}</td>
-            <td class="numeric" data-label="{{ columns.cancellations }}">{{ cancelled_count | format_number }}</td>
-            <td class="numeric secondary" data-label="{{ columns.last_seen }}">{{ driver.last_seen_at | format_relative_time if driver.last_seen_at else "–" }}</td>
+            <td class="numeric" data-label="{{ rating_label }}">{{ drivers.render_rating(driver.rating) if driver.rating else "–" }}</td>
+            <td class="numeric" data-label="{{ jobs_label }}">{{ job_count | format_number }}</td>
+            <td class="numeric" data-label="{{ acceptance_label }}">{{ acceptance_percent | format_percent }}</td>
+            <td class="numeric" data-label="{{ cancellations_label }}">{{ cancelled_count | format_number }}</td>
+            <td class="numeric secondary" data-label="{{ last_seen_label }}">{{ driver.last_seen_at | format_relative_time if driver.last_seen_at else "–" }}</td>
           </tr>
         {% endfor %}
       </tbody>

@@ -2,6 +2,9 @@
 {% import "console/macros/display.html" as display %}
 {% from "macros.html" import render_icon %}
 
+{% set account_label = _("Account") %}
+{% set reviewer_label = _("Reviewer") %}
+
 {% macro render_value(text) %}<bdi>{{ text }}</bdi>{% endmacro %}
 
 {% macro render_change(change) %}
@@ -25,8 +28,8 @@
   <thead>
     <tr>
       <th>{{ _("Action") }}</th>
-      {% if not user %}<th>{{ _("Account") }}</th>{% endif %}
-      <th>{{ _("Reviewer") }}</th>
+      {% if not user %}<th>{{ account_label }}</th>{% endif %}
+      <th>{{ reviewer_label }}</th>
       <th class="numeric">{{ _("Time") }}</th>
     </tr>
   </thead>
@@ -44,8 +47,8 @@
             </div>
           </a>
         </td>
-        {% if not user %}<td data-label="{{ _('Account') }}">{{ display.render_user_link(entry.affected_user) if entry.affected_user else "–" }}</td>{% endif %}
-        <td data-label="{{ _('Reviewer') }}">{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
+        {% if not user %}<td data-label="{{ account_label }}">{{ display.render_user_link(entry.affected_user) if entry.affected_user else "–" }}</td>{% endif %}
+        <td data-label="{{ reviewer_label }}">{{ display.render_user_link(entry.actor) if entry.actor else _("Server command") }}</td>
         <td class="secondary numeric">{{ entry.created_at | format_datetime }}</td>
       </tr>
     {% endfor %}
