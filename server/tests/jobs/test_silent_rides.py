@@ -193,7 +193,9 @@ def test_ride_completes_at_estimate_after_24_hours():
 
 
 def test_ride_completes_at_fixed_fare_after_24_hours_without_worker():
-    ride = create_ride(state="in_progress", distance_meters=2_000, final_fare_lbp=130_000)
+    ride = create_ride(
+        state="in_progress", distance_meters=2_000, distance_source="gps", final_fare_lbp=130_000
+    )
     advance_clock(hours=24)
 
     body = fetch_ride(ride, ride.rider)
