@@ -67,6 +67,7 @@ describeEachLanguage(() => {
     t,
   }) => {
     const { owner, order } = await createSilentOrder(api, "picked_up", TIMEOUT_SECONDS);
+    await api.runPeriodicTasks();
     await captureScreen(await openConsole({ api, openPage }, `flags/${order.id}`), "console-flags");
     const page = await openApp(owner);
     await findOrderRow(page, order.customerName).getByText(order.customerName).click();

@@ -32,11 +32,13 @@ export async function openConsole({ api, openPage }, path) {
 
 /** Clicks the button `name`, and then the button of the same name in the dialog that it opens. */
 export async function confirmAction(page, name) {
+  await page.waitForLoadState(); // The page's script opens the dialog.
   await tapButton(page, name);
   await tapDialogButton(page, name);
 }
 
 export async function approveApplication(page) {
+  await page.waitForLoadState();
   await tapButton(page, "Approve");
   await page.getByLabel("Licence expiry date").fill("2099-01-31");
   await tapDialogButton(page, "Approve");
@@ -70,6 +72,7 @@ export async function replyToTicket(consolePage, reply) {
 }
 
 export async function closeTicket(consolePage) {
+  await consolePage.waitForLoadState();
   await consolePage.locator("[data-dialog=close]").click();
   await confirmDialog(consolePage);
 }
