@@ -16,7 +16,8 @@ const STEPS = [
   [runServerCommand, "ruff check && ruff format --check && lint-imports --no-logo && mypy"],
   [runCommand, "node scripts/generate-api.mjs --check"],
   [runCommand, "npm run --silent lint"],
-  [runServerCommand, "pytest --quiet --numprocesses=auto --maxprocesses=3"],
+  // Many server tests wait for other processes, so three workers also suit two cores.
+  [runServerCommand, "pytest --quiet --numprocesses=3 --dist=worksteal"],
   [runCommand, "jest"],
   [runCommand, "node scripts/check-bundles.mjs"],
   [runCommand, "node scripts/build-preview.mjs && playwright test"],
