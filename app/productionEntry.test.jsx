@@ -32,6 +32,11 @@ jest.mock("expo-notifications", () => ({
   getPermissionsAsync: async () => ({ granted: false }),
   setNotificationHandler: jest.fn(),
 }));
+// The preset's mock resolves to undefined for a missing key, and the library to null.
+jest.mock("expo-secure-store", () => ({
+  ...jest.requireActual("expo-secure-store"),
+  getItemAsync: async () => null,
+}));
 jest.mock("react-native-maps", () => jest.requireActual("../dev/testing/nativeMapsMock"));
 
 let server, RootComponent;
