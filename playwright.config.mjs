@@ -1,10 +1,12 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { LAUNCH_OPTIONS } from "./scripts/chromium.mjs";
 
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  workers: "100%",
+  // "100%" would also count the cores that this process may not use.
+  workers: availableParallelism(),
   retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   timeout: 180_000,
