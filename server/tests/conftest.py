@@ -81,9 +81,13 @@ def event_log(monkeypatch):
     return EventLog(events)
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="module")
 def server_url(app, environment):
-    """A gunicorn server on the tests' database, Redis and clock."""
+    """A gunicorn server on the tests' database, Redis and clock offset.
+
+    It stops with the module, because its heartbeat and alert escalation write at the real time,
+    which is ahead of SteppingClock and would change the results of later tests.
+    """
     with run_api_server(environment) as url:
         yield url
 
