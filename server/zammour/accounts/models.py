@@ -9,6 +9,7 @@ from zammour.core.auth.access import Role
 from zammour.core.locales import Locale
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import Versioned
+from zammour.core.storage.text_search import define_search_vector
 
 
 class User(Versioned, Entity):
@@ -18,10 +19,12 @@ class User(Versioned, Entity):
     __table_args__ = (
         CheckConstraint("points_balance >= 0", name="points_balance_not_negative"),
         Index(None, "created_at", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
     )
 
     phone: Mapped[str | None] = mapped_column(unique=True)
     name: Mapped[str | None]
+    search_vector: Mapped[str | None] = define_search_vector("name", "phone")
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
     roles: Mapped[list[str]] = mapped_column(ARRAY(Text), default=lambda: [Role.RIDER])
     invite_code: Mapped[str] = mapped_column(unique=True)

@@ -14,6 +14,7 @@ from zammour.core.locales import LocalizedText
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
+from zammour.core.storage.text_search import define_search_vector
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token
 from zammour.dispatch.models import JobType
 from zammour.dispatch.progress import DriverPosition, find_driver_position
@@ -103,6 +104,8 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     __table_args__ = (
         Index("ix_delivery_orders_active", "owner_id", postgresql_where=text("ended_at IS NULL")),
         Index(None, "created_at", "id"),
+        Index(None, "state", "created_at", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "ended_at"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
@@ -136,6 +139,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
 
     customer_name: Mapped[str]
     customer_phone: Mapped[str]
+    search_vector: Mapped[str | None] = define_search_vector("customer_name", "customer_phone")
     note: Mapped[str]
     collect_amount_lbp: Mapped[int | None]
     collect_amount_usd_cents: Mapped[int | None]

@@ -143,6 +143,47 @@ def test_search_with_many_matches_lists_only_matches(console, monkeypatch):
     assert get_listed_ids(console, "/console/deliveries?query=dalia") == get_ids([order])
 
 
+def test_search_for_common_name_lists_only_matches(console, monkeypatch):
+    monkeypatch.setattr(search, "MAX_RARE_NAME_USER_COUNT", 0)
+    create_ride()
+    ride = create_ride(rider=create_user(name="Dalia Rizk"))
+
+    assert get_listed_ids(console, "/console/rides?query=dalia") == get_ids([ride])
+
+
+def test_search_lists_ride_once_when_rider_and_driver_match(console):
+    ride = create_ride(rider=create_user(name="Dalia Rizk"), driver=create_driver(name="Ali Rizk"))
+
+    rows = download_rows(console, "/console/rides/export.csv?query=rizk")
+
+    assert [row["Reference"] for row in rows] == get_ids([ride])
+
+
+def test_search_pages_through_matches_newest_first(console, monkeypatch):
+    monkeypatch.setattr(csv_export, "BATCH_SIZE", 2)
+    rides = [create_ride(rider=create_user(name="Dalia Rizk")) for _ in range(5)]
+
+    rows = download_rows(console, "/console/rides/export.csv?query=rizk")
+
+    assert [row["Reference"] for row in rows] == get_ids(reversed(rides))
+
+
+def test_search_applies_state_filter(console):
+    rider = create_user(name="Dalia Rizk")
+    rides = [create_ride(rider=rider, state=state) for state in ("completed", "cancelled")]
+
+    listed_ids = get_listed_ids(console, "/console/rides?query=rizk&state=completed")
+
+    assert listed_ids == get_ids(rides[:1])
+
+
+def test_search_omits_erased_customer(console):
+    order = create_delivery(customer_name="Dalia Rizk")
+    order.customer_name = ""
+
+    assert get_listed_ids(console, "/console/deliveries?query=dalia") == []
+
+
 def test_export_marks_arabic_as_utf8(console):
     create_ride(rider=create_user(name="فاطمة حيدر"))
 

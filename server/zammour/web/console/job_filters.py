@@ -4,7 +4,7 @@ from datetime import date
 
 from flask import abort
 from flask_babel import lazy_gettext
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 from wtforms import DateField, SearchField
 from wtforms.validators import DateRange, Optional
 
@@ -27,7 +27,8 @@ ORDER_STATE_CONDITIONS = {
     "completed": DeliveryOrder.state == DeliveryState.DELIVERED,
     "cancelled": DeliveryOrder.state.in_([DeliveryState.CANCELLED, DeliveryState.DECLINED])
     & DeliveryOrder.cancel_reason.is_distinct_from(DeliveryCancelReason.NO_DRIVER),
-    "unaccepted": DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER,
+    "unaccepted": (DeliveryOrder.state == DeliveryState.CANCELLED)
+    & (DeliveryOrder.cancel_reason == DeliveryCancelReason.NO_DRIVER),
 }
 DATE_VALIDATORS = (
     Optional(),
@@ -41,29 +42,34 @@ class JobFilterForm(search.SearchForm):
     last_day = DateField(lazy_gettext("To"), DATE_VALIDATORS, name="to")
 
 
-def build_ride_conditions() -> list[ColumnElement[bool]]:
+def select_filtered_rides() -> Select[Ride]:
     conditions = _build_state_and_date_conditions(Ride, RIDE_STATE_CONDITIONS)
-    conditions.append(build_booking_condition())
-    if words := search.get_search_words():
-        user_ids = search.select_user_ids(words)
-        matches = (Ride.rider_id.in_(user_ids), Ride.driver_id.in_(user_ids))
-        conditions.append(search.combine_indexed_conditions(Ride, *matches))
-    return conditions
+    statement = select(Ride).where(build_booking_condition(), *conditions)
+    words = search.get_search_words()
+    if not words:
+        return statement
+    user_ids = search.select_user_ids(words)
+    return search.apply_search(
+        statement, words, Ride.rider_id.in_(user_ids), Ride.driver_id.in_(user_ids)
+    )
 
 
-def build_order_conditions() -> list[ColumnElement[bool]]:
+def select_filtered_orders() -> Select[DeliveryOrder]:
     conditions = _build_state_and_date_conditions(DeliveryOrder, ORDER_STATE_CONDITIONS)
-    if words := search.get_search_words():
-        user_ids = search.select_user_ids(words)
-        store_ids = select(Store.id).where(*search.build_name_conditions(Store.name, words))
-        matches = (
-            DeliveryOrder.owner_id.in_(user_ids),
-            DeliveryOrder.driver_id.in_(user_ids),
-            DeliveryOrder.store_id.in_(store_ids),
-            search.build_customer_condition(words),
-        )
-        conditions.append(search.combine_indexed_conditions(DeliveryOrder, *matches))
-    return conditions
+    statement = select(DeliveryOrder).where(*conditions)
+    words = search.get_search_words()
+    if not words:
+        return statement
+    user_ids = search.select_user_ids(words)
+    store_ids = select(Store.id).where(*search.build_name_conditions(Store.name, words))
+    return search.apply_search(
+        statement,
+        words,
+        DeliveryOrder.owner_id.in_(user_ids),
+        DeliveryOrder.driver_id.in_(user_ids),
+        DeliveryOrder.store_id.in_(store_ids),
+        search.build_customer_condition(words),
+    )
 
 
 def _build_state_and_date_conditions(

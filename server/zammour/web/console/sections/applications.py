@@ -243,9 +243,8 @@ def _render_applications(
 def _load_related_records(application: DriverApplication) -> dict[str, Any]:
     return {
         "driver": db.session.get(DriverProfile, application.user_id),
-        "identity_application": queries.find_approved_application(
-            application.user_id, PhotoKind.ID_FRONT
-        ),
+        "identity_application": application.update_kind
+        and queries.find_approved_application(application.user_id, PhotoKind.ID_FRONT),
         "earlier_rejections": queries.list_earlier_rejections(application),
         "duplicate_accounts": {
             field: queries.list_duplicate_accounts(application, field)

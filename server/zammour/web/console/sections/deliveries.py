@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Blueprint, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext
-from sqlalchemy import Select, select
+from sqlalchemy import Select
 from sqlalchemy.orm import defer, joinedload
 
 from zammour.audit.models import AuditAction
@@ -20,7 +20,7 @@ from zammour.web.console.access import require_reviewer
 from zammour.web.console.csv_export import Columns, format_phone_cell, stream_csv
 from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.job_filters import JobFilterForm, build_order_conditions
+from zammour.web.console.job_filters import JobFilterForm, select_filtered_orders
 from zammour.web.console.pages import get_request_cursor, render_item_page, render_section
 
 CENTS_PER_DOLLAR = 100
@@ -69,16 +69,12 @@ def close_delivery(delivery_id: UUID, outcome: str) -> ResponseReturnValue:
 
 
 def _select_orders() -> Select[DeliveryOrder]:
-    return (
-        select(DeliveryOrder)
-        .where(*build_order_conditions())
-        .options(
-            joinedload(DeliveryOrder.store),
-            joinedload(DeliveryOrder.driver),
-            defer(DeliveryOrder.trip),
-            defer(DeliveryOrder.approach),
-            defer(DeliveryOrder.reroute),
-        )
+    return select_filtered_orders().options(
+        joinedload(DeliveryOrder.store),
+        joinedload(DeliveryOrder.driver),
+        defer(DeliveryOrder.trip),
+        defer(DeliveryOrder.approach),
+        defer(DeliveryOrder.reroute),
     )
 
 

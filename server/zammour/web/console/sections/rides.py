@@ -24,7 +24,7 @@ from zammour.web.console.access import require_reviewer
 from zammour.web.console.csv_export import Columns, format_phone_cell, stream_csv
 from zammour.web.console.deadlines import apply_missed_deadlines
 from zammour.web.console.errors import report_api_error
-from zammour.web.console.job_filters import JobFilterForm, build_ride_conditions
+from zammour.web.console.job_filters import JobFilterForm, select_filtered_rides
 from zammour.web.console.pages import get_request_cursor, render_item_page, render_section
 
 blueprint = Blueprint("rides", __name__, url_prefix="/rides")
@@ -84,8 +84,7 @@ def close_ride(ride_id: UUID, outcome: str) -> ResponseReturnValue:
 
 def _select_rides() -> Select[Ride]:
     return (
-        select(Ride)
-        .where(*build_ride_conditions())
+        select_filtered_rides()
         .options(joinedload(Ride.rider), joinedload(Ride.driver))
         .options(defer(Ride.trip), defer(Ride.approach), defer(Ride.reroute))
     )

@@ -37,8 +37,8 @@ from zammour.web.console.pages import (
 )
 from zammour.web.console.search import (
     SearchForm,
+    apply_search,
     build_user_condition,
-    combine_indexed_conditions,
     get_search_words,
 )
 
@@ -148,7 +148,7 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
 def _render_users(user_id: UUID | None, form: AdjustmentForm | None = None) -> ResponseReturnValue:
     statement = select(User).where(User.deleted_at.is_(None))
     if words := get_search_words():
-        statement = statement.where(combine_indexed_conditions(User, build_user_condition(words)))
+        statement = apply_search(statement, words, build_user_condition(words))
     page = fetch_page(statement, get_request_cursor())
     user = get_row(User, User.id == user_id) if user_id else get_first_item(page)
     details = _load_user_details(user) | _load_rewards(user) if user else {}
