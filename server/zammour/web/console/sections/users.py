@@ -189,7 +189,7 @@ def _load_user_details(user: User) -> dict[str, Any]:
         "application": db.session.scalar(applications),
         "active_ride": db.session.scalar(active_rides),
         "open_ticket": db.session.scalar(open_tickets),
-        "owned_stores": list_owned_stores(user),
-        "counter_store": find_counter_store(user),
+        "owned_stores": list_owned_stores(user) if Role.STORE in user.roles else [],
+        "counter_store": find_counter_store(user) if Role.COUNTER in user.roles else None,
         "audit_page": list_audit_entries(user),
     }
