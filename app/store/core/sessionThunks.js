@@ -5,6 +5,7 @@ import { isRetryableError } from "../../utils/errors";
 import { showErrorToast, showToast } from "../../utils/toast";
 import { snapshotsPruned } from "../deliveries/deliveriesSlice";
 import { selectIsOnDuty } from "../driver/selectors";
+import { drainQueue } from "../queues";
 import { sendMutation } from "../requests";
 import { getServerTimeMs } from "./clockSlice";
 import { selectIsOnline } from "./connectionSlice";
@@ -12,7 +13,6 @@ import { homeRouteSelected, selectUser, sessionEnded, sessionStarted } from "./s
 
 // These revoke the token, and the socket can report that before their response arrives.
 const REVOKING_ENDPOINTS = ["signOut", "deleteAccount"];
-const REVOCATION_RETRY_DELAY_MS = 10_000;
 
 export function startSession({ token, user }) {
   return async (dispatch, _getState, { services, connection }) => {
@@ -65,19 +65,24 @@ export function signOut() {
   };
 }
 
+const REVOCATION_QUEUE = {
+  async findNextItem({ getState, extra }) {
+    if (!selectIsOnline(getState())) return null;
+    const [token] = await extra.services.tokenStorage.loadTokensToRevoke();
+    return token;
+  },
+  sendItem: (token, { extra }) => extra.connection.revokeToken(token),
+  async settleItem(_token, _result, { extra }) {
+    const { loadTokensToRevoke, saveTokensToRevoke } = extra.services.tokenStorage;
+    await saveTokensToRevoke((await loadTokensToRevoke()).slice(1));
+  },
+  isRetryTrigger: connectivityChanged.match,
+  retryDelayMs: 10_000,
+};
+
 /** Ends on the server the sessions that were signed out while it was unreachable. */
-export async function revokeQueuedTokens({ getState, condition, extra }) {
-  const { loadTokensToRevoke, saveTokensToRevoke } = extra.services.tokenStorage;
-  while (selectIsOnline(getState())) {
-    const [token] = await loadTokensToRevoke();
-    if (!token) return;
-    const { error } = await extra.connection.revokeToken(token);
-    if (error && isRetryableError(error)) {
-      await condition(connectivityChanged.match, REVOCATION_RETRY_DELAY_MS);
-    } else {
-      await saveTokensToRevoke((await loadTokensToRevoke()).slice(1));
-    }
-  }
+export function revokeQueuedTokens(listenerApi) {
+  return drainQueue(REVOCATION_QUEUE, listenerApi);
 }
 
 /** Ends a session whose token the server has rejected, and tells the user why. */

@@ -2,11 +2,12 @@ import { syncRequested } from "../../api/actions";
 import { api } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
 import { playHaptic } from "../../services/haptics";
-import { isRetryableError, isStaleStateError } from "../../utils/errors";
+import { isStaleStateError } from "../../utils/errors";
 import { isChatOpen, isRideActive } from "../../utils/rides";
 import { showErrorToast } from "../../utils/toast";
 import { selectIsOnline } from "../core/connectionSlice";
 import { requestPushPermission } from "../core/push";
+import { drainQueue } from "../queues";
 import { dispatchResponse, refetchQuery, sendMutation } from "../requests";
 import { refetchOmittedSnapshots } from "../snapshots";
 import {
@@ -23,7 +24,6 @@ import {
 /** @import { Ride } from "../../utils/rides" */
 
 const FAILED_STATES = [RideState.CANCELLED, RideState.EXPIRED];
-const RATING_RETRY_DELAY_MS = 10_000;
 
 function hasActiveDriver(ride) {
   return Boolean(ride?.acceptedAt) && isRideActive(ride);
@@ -71,18 +71,20 @@ export function receiveActiveRide(ride, viewerRole) {
   };
 }
 
+const RATING_QUEUE = {
+  findNextItem: ({ getState }) => selectIsOnline(getState()) && selectNextQueuedRating(getState()),
+  sendItem: (rating, { dispatch }) => dispatch(sendMutation(api.endpoints.rateRide, rating)),
+  settleItem({ rideId }, { error }, { dispatch }) {
+    dispatch(ratingSettled(rideId));
+    if (error && error.status !== 401) showErrorToast(error);
+  },
+  isRetryTrigger: syncRequested.match,
+  retryDelayMs: 10_000,
+};
+
 /** Sends each queued rating until the server accepts or rejects it. A repeated one counts once. */
-export async function sendQueuedRatings({ dispatch, getState, condition }) {
-  while (selectIsOnline(getState()) && selectNextQueuedRating(getState())) {
-    const rating = selectNextQueuedRating(getState());
-    const { error } = await dispatch(sendMutation(api.endpoints.rateRide, rating));
-    if (error && isRetryableError(error)) {
-      await condition(syncRequested.match, RATING_RETRY_DELAY_MS);
-    } else {
-      dispatch(ratingSettled(rating.rideId));
-      if (error && error.status !== 401) showErrorToast(error);
-    }
-  }
+export function sendQueuedRatings(listenerApi) {
+  return drainQueue(RATING_QUEUE, listenerApi);
 }
 
 /**

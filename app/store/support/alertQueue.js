@@ -2,11 +2,11 @@
 import { randomUUID } from "expo-crypto";
 import { api } from "../../api/generated/endpoints";
 import { i18n } from "../../locales/i18n";
-import { isRetryableError } from "../../utils/errors";
 import { buildJobReference } from "../../utils/jobs";
 import { showErrorToast, showToast } from "../../utils/toast";
 import { buildCommandId, commandSettled, selectUnconfirmedCommand } from "../core/commandsSlice";
 import { notifyInBackground } from "../core/localNotifications";
+import { attemptItem, drainQueue } from "../queues";
 import { sendMutation } from "../requests";
 import { selectActiveTicketJob } from "./activeJob";
 import { getCurrentPosition, isSendTrigger } from "./alerts";
@@ -19,7 +19,6 @@ import {
 } from "./safetySlice";
 import { ticketReceived } from "./ticketsSlice";
 
-const RETRY_INTERVAL_MS = 3000;
 const COMMAND_ID = buildCommandId("/alerts", "");
 const NOTIFICATION_ID = "queued-alert";
 
@@ -65,37 +64,35 @@ export function updateAlertNotification({ payload: isForeground }, { dispatch, g
   else if (selectHasUnsentAlert(getState())) dispatch(notifyStatus("notSent"));
 }
 
-async function attemptQueuedAlert({ dispatch, getState }) {
-  const { idempotencyKey, body } = selectQueuedAlert(getState());
-  const position = getCurrentPosition(getState()) ?? body.position;
-  const args = { body: { ...body, position }, "Idempotency-Key": idempotencyKey };
-  let result = await dispatch(sendMutation(api.endpoints.createAlert, args));
-  if (result.data && selectQueuedAlert(getState())?.isMarkedSafe) {
-    const ticketId = result.data.id;
-    result = await dispatch(sendMutation(api.endpoints.markAlertSafe, { ticketId }));
-  }
+const ALERT_QUEUE = {
+  findNextItem: ({ getState }) => selectQueuedAlert(getState()),
+  async sendItem({ idempotencyKey, body }, { dispatch, getState }) {
+    const position = getCurrentPosition(getState()) ?? body.position;
+    const args = { body: { ...body, position }, "Idempotency-Key": idempotencyKey };
+    const result = await dispatch(sendMutation(api.endpoints.createAlert, args));
+    if (!result.data || !selectQueuedAlert(getState())?.isMarkedSafe) return result;
+    return dispatch(sendMutation(api.endpoints.markAlertSafe, { ticketId: result.data.id }));
+  },
+  settleItem({ idempotencyKey }, { data: ticket, error }, { dispatch }) {
+    if (ticket) {
+      dispatch(ticketReceived(ticket));
+      dispatch(notifyStatus("sent"));
+    } else if (error.status !== 401) showErrorToast(error);
+    dispatch(alertDequeued(idempotencyKey));
+  },
+  isRetryTrigger: isSendTrigger,
+  retryDelayMs: 3000,
+};
 
-  const { data: ticket, error } = result;
-  if (error && isRetryableError(error)) return;
-  if (ticket) {
-    dispatch(ticketReceived(ticket));
-    dispatch(notifyStatus("sent"));
-  } else if (error.status !== 401) showErrorToast(error);
-  dispatch(alertDequeued(idempotencyKey));
-}
-
-export async function sendQueuedAlert(listenerApi) {
-  const { getState, condition } = listenerApi;
-  while (selectQueuedAlert(getState())) {
-    await attemptQueuedAlert(listenerApi);
-    if (selectQueuedAlert(getState())) await condition(isSendTrigger, RETRY_INTERVAL_MS);
-  }
+export function sendQueuedAlert(listenerApi) {
+  return drainQueue(ALERT_QUEUE, listenerApi);
 }
 
 /** The thunk of the background task, which cancels that task once nothing is queued. */
 export function retryQueuedAlert() {
   return async (dispatch, getState, { services, flushStorage }) => {
-    if (selectQueuedAlert(getState())) await attemptQueuedAlert({ dispatch, getState });
+    const alert = selectQueuedAlert(getState());
+    if (alert) await attemptItem(ALERT_QUEUE, alert, { dispatch, getState });
     await flushStorage();
     if (!selectQueuedAlert(getState())) await services.backgroundTask.cancelTask();
   };
