@@ -1,8 +1,19 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "react-redux";
+import { selectCourierDelivery, selectStoreOrder } from "../store/deliveries/selectors";
+import { selectRide } from "../store/rides/ridesSlice";
 import { getErrorMessage, isNetworkOrServerError } from "../utils/errors";
-import { showErrorToast } from "../utils/toast";
+import { showErrorToast, showToast } from "../utils/toast";
 import { useConfirm } from "./useConfirm";
+
+/** Tells whether the job that a command's arguments name has another version in `state`. */
+function hasJobChanged(previousState, state, { rideId, deliveryId }) {
+  const jobId = rideId ?? deliveryId;
+  return [selectRide, selectStoreOrder, selectCourierDelivery].some(
+    (selectJob) => selectJob(previousState, jobId)?.version !== selectJob(state, jobId)?.version,
+  );
+}
 
 /**
  * Wraps a generated mutation for a user's action: `useCommand(useRateRideMutation())`.
@@ -13,16 +24,17 @@ import { useConfirm } from "./useConfirm";
 export function useCommand([trigger, { isLoading }], { onSuccess, onError = showErrorToast } = {}) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const store = useStore();
   const isSendingRef = useRef(false);
   const pendingRequestRef = useRef(null);
-  const isMountedRef = useRef(false);
+  const stateAtUnmountRef = useRef(null);
 
   useEffect(() => {
-    isMountedRef.current = true;
+    stateAtUnmountRef.current = null;
     return () => {
-      isMountedRef.current = false;
+      stateAtUnmountRef.current = store.getState();
     };
-  }, []);
+  }, [store]);
 
   function confirmRetry(error) {
     return confirm({
@@ -41,6 +53,7 @@ export function useCommand([trigger, { isLoading }], { onSuccess, onError = show
     const serializedArgs = JSON.stringify(args);
     const isRetry = pendingRequestRef.current?.serializedArgs === serializedArgs;
     const idempotencyKey = isRetry ? pendingRequestRef.current.idempotencyKey : undefined;
+    const stateAtSend = store.getState();
     const { data, error } = await trigger({ ...args, "Idempotency-Key": idempotencyKey });
     pendingRequestRef.current = { serializedArgs, idempotencyKey: error?.idempotencyKey };
     isSendingRef.current = false;
@@ -48,8 +61,12 @@ export function useCommand([trigger, { isLoading }], { onSuccess, onError = show
     if (error?.code === "offline") {
       showErrorToast(error);
     } else if (error && isNetworkOrServerError(error)) {
-      if (!isMountedRef.current) showErrorToast(error);
-      else if (await confirmRetry(error)) await send(args);
+      if (!stateAtUnmountRef.current) {
+        if (await confirmRetry(error)) await send(args);
+      } else if (!hasJobChanged(stateAtSend, stateAtUnmountRef.current, args)) {
+        // If an update of the job removed the component, the screen already shows the result.
+        showToast("error", t("commandFailure.toast"));
+      }
     } else if (error?.status !== 401) {
       // After a 401, endRejectedSession tells the user why the session ended.
       await (error ? onError(error, args) : onSuccess?.(data, args));
