@@ -77,7 +77,7 @@ describeEachLanguage(() => {
     await captureScreen(page, "trip-detail-capped");
   });
 
-  test("a ride that the rider left stays active in the history", async ({
+  test("the history says that the rider left a ride", async ({
     api,
     openApp,
     captureWithText,
@@ -86,9 +86,9 @@ describeEachLanguage(() => {
     const { rider, ride } = await createRide(api, "in_progress");
     await rider.post(`/rides/${ride.id}/leave`);
     const page = await openHistory({ openApp, t }, rider);
-    await captureWithText(page, "trip-history-active", "ride:history.statuses.active");
+    await captureWithText(page, "trip-history-left", "ride:history.statuses.viewerLeft");
 
-    await findRow(page, t("ride:history.statuses.active")).click();
+    await findRow(page, t("ride:history.statuses.viewerLeft")).click();
 
     await captureWithText(page, "trip-detail-left", "ride:detail.left.rider");
   });

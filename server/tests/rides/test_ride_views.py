@@ -18,6 +18,15 @@ def get_push_titles(user):
     return [payload["title"] for payload in get_adapters().push_sender.get_sent_payloads(user.id)]
 
 
+def test_history_says_when_rider_left():
+    ride = create_ride(state="in_progress")
+    create_client(ride.rider).post(f"/rides/{ride.id}/leave")
+
+    [item] = create_client(ride.rider).get("/rides").json["items"]
+
+    assert item["riderLeftAt"] is not None
+
+
 def test_only_rider_receives_pin():
     ride = create_ride(state="accepted")
 

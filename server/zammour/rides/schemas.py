@@ -137,6 +137,7 @@ class RideSummarySchema(Schema):
     points_on_hold = fields.Integer(required=True)
     cancelled_by = fields.Enum(RideActor, by_value=True, required=True, allow_none=True)
     created_at = fields.DateTime(required=True)
+    rider_left_at = fields.DateTime(required=True, allow_none=True)
     ended_at = fields.DateTime(required=True, allow_none=True)
 
 
@@ -191,7 +192,6 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
     no_show_allowed_at = fields.DateTime(required=True, allow_none=True)
     started_at = fields.DateTime(required=True, allow_none=True)
     dropped_off_at = fields.DateTime(required=True, allow_none=True)
-    rider_left_at = fields.DateTime(required=True, allow_none=True)
     driver_silent_since = fields.DateTime(required=True, allow_none=True)
 
 

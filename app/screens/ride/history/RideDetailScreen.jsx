@@ -84,7 +84,7 @@ function RideDetailScreen({ ride, navigation }) {
           <RideRoute ride={ride} />
         </MapCanvas>
       </View>
-      <RideHeadline ride={ride} />
+      <RideHeadline ride={ride} viewerRole={ride.viewerRole} />
       {ride.cancelledBy && (
         <Banner
           icon="close-circle"

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { RideState } from "../../../api/generated/enums";
+import { RideState, Role } from "../../../api/generated/enums";
 import Column from "../../../components/layout/Column";
 import Row from "../../../components/layout/Row";
 import Badge from "../../../components/status/Badge";
@@ -14,10 +14,18 @@ import { joinDetails } from "../../../utils/text";
 
 const STATUS_TONES = {
   active: "brand",
+  viewerLeft: "warning",
+  riderLeft: "warning",
   [RideState.COMPLETED]: "success",
   [RideState.CANCELLED]: "danger",
   [RideState.EXPIRED]: "neutral",
 };
+
+function getStatus(ride, viewerRole) {
+  if (ride.endedAt) return ride.state;
+  if (!ride.riderLeftAt) return "active";
+  return viewerRole === Role.RIDER ? "viewerLeft" : "riderLeft";
+}
 
 function hasFare(ride) {
   return !ride.endedAt || ride.state === RideState.COMPLETED;
@@ -31,12 +39,12 @@ function describeFare(t, ride) {
 
 /**
  * A ride's fare, date and status.
- * @param {{ ride: Ride | RideSummary }} props
+ * @param {{ ride: Ride | RideSummary, viewerRole: "rider" | "driver" }} props
  */
-export default function RideHeadline({ ride }) {
+export default function RideHeadline({ ride, viewerRole }) {
   const { t } = useTranslation("ride");
   const nowMs = useServerNow();
-  const status = ride.endedAt ? ride.state : "active";
+  const status = getStatus(ride, viewerRole);
   const dollarEquivalent =
     hasFare(ride) && formatDollarEquivalent(ride.finalFareLbp ?? ride.estFareLbp, ride.lbpPerUsd);
   return (

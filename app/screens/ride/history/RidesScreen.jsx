@@ -24,7 +24,7 @@ const ROLES = {
   [Role.RIDER]: { homeRouteName: "Home", Illustration: RoadIllustration },
 };
 
-const RideRow = memo(function RideRow({ ride }) {
+const RideRow = memo(function RideRow({ ride, viewerRole }) {
   const navigation = useNavigation();
   const isLive = useSelector((state) => selectActiveRide(state, Role.RIDER)?.id === ride.id);
   return (
@@ -32,7 +32,7 @@ const RideRow = memo(function RideRow({ ride }) {
       onPress={() => navigation.navigate(isLive ? "LiveRide" : "RideDetail", { rideId: ride.id })}
       style={styles.rideRow}
     >
-      <RideHeadline ride={ride} />
+      <RideHeadline ride={ride} viewerRole={viewerRole} />
       <RideEndpoints ride={ride} />
     </Touchable>
   );
@@ -82,7 +82,7 @@ export default function RidesScreen({ navigation }) {
         list={history}
         emptyState={emptyState}
         hasDividers
-        renderItem={({ item }) => <RideRow ride={item} />}
+        renderItem={({ item }) => <RideRow ride={item} viewerRole={role} />}
       />
     </Screen>
   );
