@@ -89,6 +89,20 @@ describeEachLanguage(() => {
     await captureWithText(page, "application-step-3-errors", "application:photos.uploadFailed");
   });
 
+  test("the photo step scrolls to a missing photo", async ({ api, openApp, captureScreen, t }) => {
+    const photos = await downloadSpecimenPhotos(api);
+    const page = await openPhotosStep(await openApp(await api.createUser()), t);
+    for (const kind of ["id_front", "id_back", "licence"]) {
+      await addPhoto(page, t, kind, photos[kind]);
+    }
+    await findText(page, t("application:photos.privacyNote")).scrollIntoViewIfNeeded();
+
+    await tapButton(page, t("actions.continue"));
+
+    await expect(findItem(page, t, "vehicle")).toBeInViewport({ ratio: 1 });
+    await captureScreen(page, "application-step-3-missing");
+  });
+
   test("the review step enlarges a photo", async ({
     api,
     openApp,

@@ -15,7 +15,7 @@ const CARET_OFFSET = 72;
  * A screen without a full-size map. `header` holds ScreenHeader's props, and `footer` stays above
  * the keyboard. Pass `isScrollable={false}` when the content is a list, which pads itself.
  */
-export default function Screen({ header, footer, isScrollable = true, children }) {
+export default function Screen({ header, footer, isScrollable = true, scrollRef, children }) {
   const { colors } = useTheme();
   const bottomPadding = useBottomPadding();
   const [footerHeight, measureFooter] = useLayoutHeight();
@@ -27,6 +27,7 @@ export default function Screen({ header, footer, isScrollable = true, children }
       <ScreenHeader {...header} />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           {...scrollProps}
           tabIndex={0}
           bottomOffset={footerHeight + CARET_OFFSET}

@@ -16,6 +16,7 @@ import { showErrorToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
 import { parseField } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
+import { useItemScroll } from "../form/useItemScroll";
 import { useSubmission } from "../form/useSubmission";
 import {
   FIELD_GROUPS,
@@ -29,11 +30,11 @@ import ApplicationLayout from "./ApplicationLayout";
 import SupportLink from "./SupportLink";
 
 /** The reviewer's `note` on the item `name`, above the control that changes the item. */
-function FlaggedItem({ name, note, isChanged, children }) {
+function FlaggedItem({ ref, name, note, isChanged, children }) {
   const { t } = useTranslation("application");
   const title = t(`items.${name}`);
   return (
-    <Column role="group" aria-label={title} gap="small">
+    <Column ref={ref} role="group" aria-label={title} gap="small">
       <Column>
         <Row justify="space-between">
           <Text role="heading" variant="label">
@@ -99,6 +100,7 @@ export default function CorrectionsView({ application }) {
   const { t } = useTranslation("application");
   const { control, handleSubmit, setError, clearErrors } = useApplicationForm(application);
   const formValues = useWatch({ control });
+  const { layoutRefs, getItemRef, scrollToItem } = useItemScroll();
   const [unchangedItems, setUnchangedItems] = useState([]);
   const [confirmedFields, setConfirmedFields] = useState([]);
 
@@ -112,6 +114,7 @@ export default function CorrectionsView({ application }) {
     showErrorToast(error);
     if (error.code !== "flagged_items_unchanged") return;
     setUnchangedItems(error.details.items);
+    scrollToItem(error.details.items[0]);
     for (const name of error.details.items.filter((item) => FIELD_NAMES.includes(item))) {
       setError(name, { message: t("corrections.unchangedField") });
     }
@@ -125,7 +128,13 @@ export default function CorrectionsView({ application }) {
   function renderFlag({ field: name, note, isChanged }) {
     if (PHOTO_KINDS.includes(name)) {
       return (
-        <FlaggedItem key={name} name={name} note={note} isChanged={isChanged}>
+        <FlaggedItem
+          key={name}
+          ref={getItemRef(name)}
+          name={name}
+          note={note}
+          isChanged={isChanged}
+        >
           <PhotoSlot kind={name} />
           {unchangedItems.includes(name) && !isChanged && (
             <FieldError message={t("corrections.unchangedPhoto")} />
@@ -135,7 +144,13 @@ export default function CorrectionsView({ application }) {
     }
     const isEdited = parseField(name, formValues[name]) !== application.fields[name];
     return (
-      <FlaggedItem key={name} name={name} note={note} isChanged={isChanged || isEdited}>
+      <FlaggedItem
+        key={name}
+        ref={getItemRef(name)}
+        name={name}
+        note={note}
+        isChanged={isChanged || isEdited}
+      >
         <ApplicationField control={control} name={name} isLabelHidden />
         {!isChanged && !isEdited && (
           <Checkbox
@@ -150,6 +165,7 @@ export default function CorrectionsView({ application }) {
 
   return (
     <ApplicationLayout
+      {...layoutRefs}
       footer={
         <Button
           title={t("corrections.submit")}

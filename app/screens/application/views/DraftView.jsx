@@ -16,6 +16,7 @@ import { showToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
 import { convertToApiFields } from "../form/fieldValues";
 import { useApplicationForm } from "../form/useApplicationForm";
+import { useItemScroll } from "../form/useItemScroll";
 import { useSubmission } from "../form/useSubmission";
 import { FIELD_GROUPS, PHOTO_KINDS, STEP_NAMES } from "../items";
 import PhotoSlot from "../photos/PhotoSlot";
@@ -63,13 +64,19 @@ function FieldsStep({ form: { control, setFocus }, fieldNames }) {
   });
 }
 
-function PhotosStep({ areMissingPhotosMarked }) {
+function PhotosStep({ areMissingPhotosMarked, getItemRef }) {
   const { t } = useTranslation("application");
   return (
     <>
       <Banner icon="lock-closed" tone="neutral" message={t("photos.privacyNote")} />
       {PHOTO_KINDS.map((kind) => (
-        <Column key={kind} role="group" aria-label={t(`items.${kind}`)} gap="small">
+        <Column
+          key={kind}
+          ref={getItemRef(kind)}
+          role="group"
+          aria-label={t(`items.${kind}`)}
+          gap="small"
+        >
           <Text variant="label">{t(`items.${kind}`)}</Text>
           <PhotoSlot kind={kind} isMarkedWhenEmpty={areMissingPhotosMarked} />
         </Column>
@@ -92,6 +99,7 @@ export default function DraftView({ application }) {
   const [isEditingFromReview, setIsEditingFromReview] = useState(false);
   const form = useApplicationForm(application);
   const { submitValues, isPending } = useSubmission(application);
+  const { layoutRefs, getItemRef, scrollToItem } = useItemScroll();
   const stepName = STEP_NAMES[stepIndex];
   const fieldGroup = FIELD_GROUPS[stepIndex];
 
@@ -108,6 +116,7 @@ export default function DraftView({ application }) {
   function reportMissingPhoto() {
     openStep("photos");
     setAreMissingPhotosMarked(true);
+    scrollToItem(missingKind);
     showToast("error", t("photos.missingNotice", { item: t(`items.${missingKind}`) }));
   }
 
@@ -131,6 +140,7 @@ export default function DraftView({ application }) {
   return (
     <ApplicationLayout
       key={stepName}
+      {...layoutRefs}
       footer={
         <Button
           title={t(stepName === "review" ? "review.submit" : "common:actions.continue")}
@@ -141,7 +151,9 @@ export default function DraftView({ application }) {
     >
       <StepHeading stepIndex={stepIndex} />
       {fieldGroup && <FieldsStep form={form} fieldNames={fieldGroup.fieldNames} />}
-      {stepName === "photos" && <PhotosStep areMissingPhotosMarked={areMissingPhotosMarked} />}
+      {stepName === "photos" && (
+        <PhotosStep areMissingPhotosMarked={areMissingPhotosMarked} getItemRef={getItemRef} />
+      )}
       {stepName === "review" && (
         <ApplicationSummary
           application={application}

@@ -9,6 +9,7 @@ import { showToast } from "../../../utils/toast";
 import ApplicationField from "../form/ApplicationField";
 import FieldGroup from "../form/FieldGroup";
 import { useApplicationForm } from "../form/useApplicationForm";
+import { useItemScroll } from "../form/useItemScroll";
 import { useSubmission } from "../form/useSubmission";
 import { FIELD_NAMES, filterRequiredItems, PHOTO_KINDS } from "../items";
 import PhotoSlot from "../photos/PhotoSlot";
@@ -19,25 +20,27 @@ export default function UpdateDraftView({ application }) {
   const { t } = useTranslation("application");
   const { control, handleSubmit } = useApplicationForm(application);
   const { submitValues, isPending } = useSubmission(application);
+  const { layoutRefs, getItemRef, scrollToItem } = useItemScroll();
   const [areMissingPhotosMarked, setAreMissingPhotosMarked] = useState(false);
   const photoKinds = filterRequiredItems(application, PHOTO_KINDS);
   const missingKind = useSelector((state) =>
     photoKinds.find((kind) => selectPhotoStatus(state, kind) === "empty"),
   );
 
-  function submitUpdate(formValues) {
+  function reportMissingPhoto() {
     setAreMissingPhotosMarked(true);
-    if (!missingKind) submitValues(formValues);
-    else showToast("error", t("photos.missingNotice", { item: t(`items.${missingKind}`) }));
+    scrollToItem(missingKind);
+    showToast("error", t("photos.missingNotice", { item: t(`items.${missingKind}`) }));
   }
 
   return (
     <ApplicationLayout
+      {...layoutRefs}
       footer={
         <Button
           title={t("update.submit")}
           isLoading={isPending}
-          onPress={handleSubmit(submitUpdate)}
+          onPress={handleSubmit(missingKind ? reportMissingPhoto : submitValues)}
         />
       }
     >
@@ -51,7 +54,7 @@ export default function UpdateDraftView({ application }) {
         <ApplicationField key={name} control={control} name={name} />
       ))}
       {photoKinds.map((kind) => (
-        <FieldGroup key={kind} label={t(`items.${kind}`)}>
+        <FieldGroup key={kind} ref={getItemRef(kind)} label={t(`items.${kind}`)}>
           <PhotoSlot kind={kind} isMarkedWhenEmpty={areMissingPhotosMarked} />
         </FieldGroup>
       ))}
