@@ -1,15 +1,15 @@
 /**
- * Calls `leaveScreen` once the screen of `navigation` is on top, and never if it has closed. Use it
- * after a response: `replace` and `popTo` remove whichever screen is on top by then, such as the
- * menu or a driver's offer.
+ * Calls `changeScreen` once the screen of `navigation` is on top, and never if it has closed. Use it
+ * after a response: another screen may be on top by then, such as a driver's offer, which
+ * `navigate` would cover, and `replace` and `popTo` would remove.
  */
-export function leaveWhenFocused(navigation, leaveScreen) {
+export function navigateWhenFocused(navigation, changeScreen) {
   if (navigation.isFocused()) {
-    leaveScreen();
+    changeScreen();
     return;
   }
   const unsubscribe = navigation.addListener("focus", () => {
     unsubscribe();
-    leaveScreen();
+    changeScreen();
   });
 }

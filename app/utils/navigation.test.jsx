@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render } from "@testing-library/react-native";
-import { leaveWhenFocused } from "./navigation";
+import { navigateWhenFocused } from "./navigation";
 
 const Stack = createNativeStackNavigator();
 const rootNavigation = createNavigationContainerRef();
@@ -13,7 +13,7 @@ function listRouteNames() {
 
 function receiveResponse() {
   const [{ navigation }] = renderForm.mock.lastCall;
-  act(() => leaveWhenFocused(navigation, () => navigation.replace("Result")));
+  act(() => navigateWhenFocused(navigation, () => navigation.replace("Result")));
 }
 
 beforeEach(() => {

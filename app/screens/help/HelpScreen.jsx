@@ -22,6 +22,7 @@ import { useServices } from "../../hooks/useServices";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { selectHasUnreadReply } from "../../store/support/ticketsSlice";
 import { formatCurrency, formatPoints } from "../../utils/format";
+import { navigateWhenFocused } from "../../utils/navigation";
 import { formatPhone } from "../../utils/phone";
 import { isolateLeftToRight } from "../../utils/text";
 import EmergencyNumbers from "./EmergencyNumbers";
@@ -111,7 +112,8 @@ function CommonQuestions() {
 
 export default function HelpScreen({ navigation, route }) {
   const { t } = useTranslation("help");
-  const openTicket = (ticket) => navigation.navigate("Ticket", { ticketId: ticket.id });
+  const openTicket = (ticket) =>
+    navigateWhenFocused(navigation, () => navigation.navigate("Ticket", { ticketId: ticket.id }));
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useResendDeliveryMutation } from "../../api/generated/endpoints";
 import Button from "../../components/buttons/Button";
 import { useCommand } from "../../hooks/useCommand";
+import { navigateWhenFocused } from "../../utils/navigation";
 
 /** @import { Order } from "../../utils/deliveries" */
 
@@ -14,7 +15,8 @@ export default function SendAgainButton({ order, ...buttonProps }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const resendOrder = useCommand(useResendDeliveryMutation(), {
-    onSuccess: ({ id }) => navigation.navigate("OrderDetail", { deliveryId: id }),
+    onSuccess: ({ id }) =>
+      navigateWhenFocused(navigation, () => navigation.navigate("OrderDetail", { deliveryId: id })),
   });
 
   return (

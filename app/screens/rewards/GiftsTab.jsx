@@ -13,6 +13,7 @@ import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
 import { OPACITY, RADII, SPACING } from "../../constants/theme";
 import { formatPoints, getLocalizedText } from "../../utils/format";
+import { navigateWhenFocused } from "../../utils/navigation";
 import { joinDetails } from "../../utils/text";
 import GiftSheet from "./GiftSheet";
 import ListHeading from "./ListHeading";
@@ -66,7 +67,7 @@ export default function GiftsTab({ catalogue, pointsBalance }) {
 
   function openReservation({ id: reservationId }) {
     setSelectedGiftId(null);
-    navigation.navigate("Reservation", { reservationId });
+    navigateWhenFocused(navigation, () => navigation.navigate("Reservation", { reservationId }));
   }
 
   return (

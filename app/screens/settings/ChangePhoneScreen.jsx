@@ -6,6 +6,7 @@ import PhoneField from "../../components/forms/PhoneField";
 import Screen from "../../components/screen/Screen";
 import Text from "../../components/text/Text";
 import { selectUser } from "../../store/core/sessionSlice";
+import { navigateWhenFocused } from "../../utils/navigation";
 import { normalizePhone } from "../../utils/phone";
 import { buildFieldRules } from "../../utils/validation";
 import { useCodeRequestForm } from "../auth/useCodeRequestForm";
@@ -14,7 +15,7 @@ export default function ChangePhoneScreen({ navigation }) {
   const { t } = useTranslation("settings");
   const user = useSelector(selectUser);
   const { control, submitForm, isPending } = useCodeRequestForm((codeRequest) =>
-    navigation.navigate("ConfirmPhone", codeRequest),
+    navigateWhenFocused(navigation, () => navigation.navigate("ConfirmPhone", codeRequest)),
   );
 
   function validatePhone(text) {

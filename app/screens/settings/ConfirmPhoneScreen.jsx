@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useChangePhoneMutation } from "../../api/generated/endpoints";
-import { leaveWhenFocused } from "../../utils/navigation";
+import { navigateWhenFocused } from "../../utils/navigation";
 import { showToast } from "../../utils/toast";
 import CodeForm from "../auth/CodeForm";
 
@@ -10,7 +10,7 @@ export default function ConfirmPhoneScreen({ navigation, route }) {
 
   function returnToSettings() {
     showToast("success", t("phone.changed"));
-    leaveWhenFocused(navigation, () => navigation.popTo("Menu", { screen: "Settings" }));
+    navigateWhenFocused(navigation, () => navigation.popTo("Menu", { screen: "Settings" }));
   }
 
   return <CodeForm codeRequest={route.params} mutation={mutation} onSuccess={returnToSettings} />;

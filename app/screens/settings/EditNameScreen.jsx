@@ -10,7 +10,7 @@ import { useCommand } from "../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { selectUser } from "../../store/core/sessionSlice";
 import { getErrorMessage } from "../../utils/errors";
-import { leaveWhenFocused } from "../../utils/navigation";
+import { navigateWhenFocused } from "../../utils/navigation";
 import { buildFieldRules } from "../../utils/validation";
 
 export default function EditNameScreen({ navigation }) {
@@ -21,7 +21,7 @@ export default function EditNameScreen({ navigation }) {
 
   const updateProfile = useCommand(useUpdateProfileMutation(), {
     onSuccess: () =>
-      leaveWhenFocused(navigation, () => navigation.popTo("Menu", { screen: "Settings" })),
+      navigateWhenFocused(navigation, () => navigation.popTo("Menu", { screen: "Settings" })),
     onError: (error) => setError("name", { message: getErrorMessage(error) }),
   });
   const submitForm = handleSubmit((body) => updateProfile.send({ body }));

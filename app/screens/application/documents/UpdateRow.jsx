@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useStartDriverUpdateMutation } from "../../../api/generated/endpoints";
@@ -17,7 +18,17 @@ export default function UpdateRow({ kind, subtitle, ...rowProps }) {
   const navigation = useNavigation();
   const application = useSelector(selectApplication);
   const isSent = application?.updateKind === kind && SENT_STATES.includes(application.state);
-  const openApplication = () => navigation.navigate("Application");
+  const [shouldOpen, setShouldOpen] = useState(false);
+  const openApplication = () => setShouldOpen(true);
+
+  // navigateWhenFocused would cover an offer that has replaced this row on the driver's screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!shouldOpen) return;
+      setShouldOpen(false);
+      navigation.navigate("Application");
+    }, [shouldOpen, navigation]),
+  );
 
   const startUpdate = useCommand(useStartDriverUpdateMutation(), {
     onSuccess: openApplication,

@@ -10,7 +10,7 @@ import EndpointRow from "../../../components/trip/EndpointRow";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { getLocalizedText } from "../../../utils/format";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { getSavedPlaceTitle, useSavedPlaceAt } from "../saved/savedPlaces";
 import NoteField from "./NoteField";
 
@@ -29,7 +29,7 @@ export default function PickupNoteScreen({ navigation, route: { params: trip } }
 
   function applyNote(note) {
     const details = { ...trip.details, pickupNote: note.trim() };
-    leaveWhenFocused(navigation, () => navigation.popTo("Estimate", { ...trip, details }));
+    navigateWhenFocused(navigation, () => navigation.popTo("Estimate", { ...trip, details }));
   }
 
   const submitForm = handleSubmit(({ note }) =>

@@ -21,7 +21,7 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useDestructiveCommand } from "../../../hooks/useDestructiveCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { getLocalizedText } from "../../../utils/format";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { showToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
 import NoteField from "../details/NoteField";
@@ -63,7 +63,9 @@ export default function SavedPlaceFormScreen({ navigation, route }) {
   function closeForm(message) {
     showToast("success", message);
     // useDiscardConfirmation intercepts `goBack` but not `popTo`, and saved input needs no prompt.
-    leaveWhenFocused(navigation, () => navigation.popTo(navigation.getState().routes.at(-2).name));
+    navigateWhenFocused(navigation, () =>
+      navigation.popTo(navigation.getState().routes.at(-2).name),
+    );
   }
 
   const saveOptions = { onSuccess: () => closeForm(t("saved.savedToast")) };

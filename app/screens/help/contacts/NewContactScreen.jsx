@@ -9,7 +9,7 @@ import Screen from "../../../components/screen/Screen";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { getErrorMessage } from "../../../utils/errors";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { buildFieldRules } from "../../../utils/validation";
 
 const RULES = INPUT_RULES.createTrustedContact;
@@ -22,7 +22,7 @@ export default function NewContactScreen({ navigation }) {
   useDiscardConfirmation(formState.isDirty);
 
   const createContact = useCommand(useCreateTrustedContactMutation(), {
-    onSuccess: () => leaveWhenFocused(navigation, () => navigation.popTo("TrustedContacts")),
+    onSuccess: () => navigateWhenFocused(navigation, () => navigation.popTo("TrustedContacts")),
     onError: (error) => setError("phone", { message: getErrorMessage(error) }),
   });
   const submitForm = handleSubmit((body) => createContact.send({ body }));

@@ -7,7 +7,7 @@ import Text from "../../../components/text/Text";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
 import { selectRide } from "../../../store/rides/ridesSlice";
 import { buildTicketJob } from "../../../utils/jobs";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import TicketForm from "./TicketForm";
 
 /** The route has a TicketJob, the ID of a stored ride or order, or none of these. */
@@ -29,7 +29,9 @@ export default function NewTicketScreen({ navigation, route }) {
       <TicketForm
         initialJob={initialJob}
         onSent={(ticket) =>
-          leaveWhenFocused(navigation, () => navigation.replace("Ticket", { ticketId: ticket.id }))
+          navigateWhenFocused(navigation, () =>
+            navigation.replace("Ticket", { ticketId: ticket.id }),
+          )
         }
       />
     </Screen>

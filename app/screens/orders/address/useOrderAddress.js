@@ -7,7 +7,7 @@ import { useAutoClose } from "../../../hooks/useAutoClose";
 import { useCommand } from "../../../hooks/useCommand";
 import { useConfirm } from "../../../hooks/useConfirm";
 import { selectStoreOrder } from "../../../store/deliveries/selectors";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { showErrorToast } from "../../../utils/toast";
 import { isAwaitingCustomer } from "../orderStatus";
 import { useLongTripWarning } from "../useLongTripWarning";
@@ -25,7 +25,7 @@ export function useOrderAddress(deliveryId) {
   const [estimateTrip, { isFetching }] = api.endpoints.estimateRide.useLazyQuery();
   const setLocation = useCommand(useSetOrderLocationMutation(), {
     onSuccess: () =>
-      leaveWhenFocused(navigation, () => {
+      navigateWhenFocused(navigation, () => {
         navigation.popToTop();
         navigation.navigate("OrderDetail", { deliveryId });
       }),

@@ -8,7 +8,7 @@ import Screen from "../../../components/screen/Screen";
 import IconParagraph from "../../../components/text/IconParagraph";
 import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { formatPhone } from "../../../utils/phone";
 import { showErrorToast } from "../../../utils/toast";
 import { buildFieldRules } from "../../../utils/validation";
@@ -23,7 +23,9 @@ export default function BranchPhoneScreen({ navigation, route }) {
   useDiscardConfirmation(formState.isDirty);
   const savePhone = useCommand(useSetStorePhoneMutation(), {
     onSuccess: () =>
-      leaveWhenFocused(navigation, () => navigation.popTo("NewOrder", undefined, { merge: true })),
+      navigateWhenFocused(navigation, () =>
+        navigation.popTo("NewOrder", undefined, { merge: true }),
+      ),
     onError: (error) =>
       error.code === "invalid_phone"
         ? setError("phone", { message: t("form.phoneInvalid") }, { shouldFocus: true })

@@ -20,7 +20,7 @@ import { useCommand } from "../../../hooks/useCommand";
 import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { selectLastBranchId, selectLastCurrency } from "../../../store/deliveries/selectors";
 import { getLocalizedText } from "../../../utils/format";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { formatPhone } from "../../../utils/phone";
 import { isolateLeftToRight, isolateText } from "../../../utils/text";
 import { showErrorToast } from "../../../utils/toast";
@@ -98,7 +98,7 @@ function OrderForm({ branches, storeId, customer: initialCustomer }) {
 
   const createOrder = useCommand(useCreateDeliveryMutation(), {
     onSuccess: ({ id }) =>
-      leaveWhenFocused(navigation, () => navigation.replace("OrderDetail", { deliveryId: id })),
+      navigateWhenFocused(navigation, () => navigation.replace("OrderDetail", { deliveryId: id })),
     onError: (error) =>
       error.code === "invalid_phone"
         ? setError("customerPhone", { message: t("form.phoneInvalid") }, { shouldFocus: true })

@@ -18,7 +18,7 @@ import EndpointRow from "../../../components/trip/EndpointRow";
 import { useCommand } from "../../../hooks/useCommand";
 import { selectRide } from "../../../store/rides/ridesSlice";
 import { formatFare, getLocalizedText } from "../../../utils/format";
-import { leaveWhenFocused } from "../../../utils/navigation";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { getRideEndpoints } from "../../../utils/rides";
 import { showToast } from "../../../utils/toast";
 import FareSummary from "../../booking/FareSummary";
@@ -42,7 +42,7 @@ export default function DestinationEstimateScreen({ navigation, route }) {
   const changeDestination = useCommand(useChangeRideDestinationMutation(), {
     onSuccess: () => {
       showToast("success", t("destinationChange.changed"));
-      leaveWhenFocused(navigation, () => navigation.popTo("LiveRide"));
+      navigateWhenFocused(navigation, () => navigation.popTo("LiveRide"));
     },
   });
 
