@@ -9,6 +9,7 @@ from zammour.core.auth.access import Role
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import get_redis
 from zammour.moderation.service import remove_role, suspend_user
+from zammour.tracking.routes import submit_uploaded_fixes
 
 
 def get_upload_status(client):
@@ -105,3 +106,10 @@ def test_upload_renews_session():
 
 def test_invalid_upload_without_driver_role_returns_403():
     assert create_client(create_user()).post("/driver/locations", json={}).status_code == 403
+
+
+def test_upload_rule_protects_view_that_checks_nothing(app, monkeypatch):
+    view = submit_uploaded_fixes(lambda driver_id, assignment: {})
+    monkeypatch.setitem(app.view_functions, "tracking.upload_driver_locations", view)
+
+    assert get_upload_status(create_client(create_user())) == 403

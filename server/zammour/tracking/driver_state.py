@@ -5,16 +5,14 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from flask import current_app
-
 from zammour.accounts.models import User
 from zammour.applications.eligibility import require_eligible_driver
-from zammour.core.auth.tokens import TokenClaims
 from zammour.core.errors import ConflictError
 from zammour.core.http.app_version import get_app_version, is_usd_supported
 from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
+from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import OfferState
 from zammour.drivers.models import DriverProfile, DriverStatus
@@ -22,10 +20,8 @@ from zammour.drivers.service import lock_driver_profile, publish_driver_profile,
 from zammour.jobs.deadlines import apply_user_deadlines
 from zammour.jobs.handlers import JOB_HANDLERS, decline_pending_offer
 from zammour.jobs.queries import OpenJob, fetch_open_jobs
-from zammour.pricing.fixes import Fix
 from zammour.rides.models import Ride
 from zammour.tracking.driving_sessions import fetch_driving_sessions, set_driving_session
-from zammour.tracking.ingest import submit_fixes
 
 
 @dataclass(frozen=True)
@@ -60,11 +56,10 @@ def get_driver_state(driver: User, session_id: UUID) -> DriverState:
     return DriverState(session_id, profile, offer=_build_pending_request(open_job))
 
 
-def upload_fixes(claims: TokenClaims, fixes: list[Fix]) -> FixUploadResult:
-    """Record `fixes`, and return the changes that a phone without a socket would miss."""
-    assignment = submit_fixes(current_app, claims, fixes)
+def build_upload_result(driver_id: UUID, assignment: Assignment) -> FixUploadResult:
+    """Return the changes that a phone without a socket would miss."""
     if assignment.has_pending_offer:
-        open_job = fetch_open_jobs([claims.user_id]).get(claims.user_id)
+        open_job = fetch_open_jobs([driver_id]).get(driver_id)
         return FixUploadResult(_build_pending_request(open_job))
     return FixUploadResult(
         has_rider_left=assignment.has_rider_left, has_new_destination=assignment.has_new_destination

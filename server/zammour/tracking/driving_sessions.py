@@ -1,19 +1,16 @@
 """A driver may be signed in on several phones. Only the driving session reports positions."""
 
 from collections.abc import Sequence
-from functools import wraps
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import lazyload
-from werkzeug.exceptions import HTTPException
 
 from zammour.accounts.models import AuthSession
 from zammour.accounts.sessions import load_user
-from zammour.core.auth.access import AccessRule, Role, View, attach_access_rule
+from zammour.core.auth.access import Role
 from zammour.core.auth.account_locks import LockMode, lock_account
-from zammour.core.auth.tokens import TokenClaims, get_token_claims
+from zammour.core.auth.tokens import TokenClaims
 from zammour.core.errors import ConflictError, ForbiddenError
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
@@ -24,22 +21,6 @@ from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.service import lock_driver_profile, publish_driver_profile
 
 IDLE_TAKEOVER_SECONDS = 3_600
-
-
-def require_driver_session(view: View) -> View:
-    """Like `require_role(Role.DRIVER)`, for a view whose `submit_fixes` checks session and role."""
-
-    @wraps(view)
-    def authorize_request() -> Any:
-        claims = get_token_claims()
-        try:
-            return view()
-        except HTTPException:
-            # The body is invalid, so submit_fixes did not run. A 401 or 403 precedes a 422.
-            _require_driver_role(claims)
-            raise
-
-    return attach_access_rule(authorize_request, AccessRule(role=Role.DRIVER))
 
 
 def fetch_driving_sessions(driver_ids: Sequence[UUID]) -> dict[UUID, AuthSession]:
@@ -67,7 +48,7 @@ def set_driving_session(profile: DriverProfile, session_id: UUID) -> None:
 def claim_driving_session(claims: TokenClaims) -> None:
     """Make an uploading session the driving one, or raise ConflictError if another one drives."""
     lock_account(claims.user_id, LockMode.SHARED)
-    _require_driver_role(claims)
+    require_driver_role(claims)
 
     profile = lock_driver_profile(claims.user_id)
     driving_session = fetch_driving_sessions([claims.user_id]).get(claims.user_id)
@@ -80,7 +61,7 @@ def claim_driving_session(claims: TokenClaims) -> None:
     publish_driver_profile(profile)
 
 
-def _require_driver_role(claims: TokenClaims) -> None:
+def require_driver_role(claims: TokenClaims) -> None:
     if Role.DRIVER not in load_user(claims.session_id, claims.user_id).roles:
         raise ForbiddenError("role_required", "An upload of fixes requires the driver role")
 

@@ -1,17 +1,57 @@
+from collections.abc import Callable
+from functools import wraps
 from typing import Any
+from uuid import UUID
+
+from flask import current_app
+from werkzeug.exceptions import HTTPException
 
 from zammour.accounts.sessions import revoke_current_session
-from zammour.core.auth.access import Role, get_current_user, require_role
+from zammour.core.auth.access import (
+    AccessRule,
+    Role,
+    View,
+    attach_access_rule,
+    get_current_user,
+    require_role,
+)
 from zammour.core.auth.account_locks import LockMode
-from zammour.core.auth.tokens import get_token_claims
+from zammour.core.auth.tokens import TokenClaims, get_token_claims
 from zammour.core.http.api import Blueprint
 from zammour.core.http.request_logging import skip_access_log
+from zammour.dispatch.assignment_cache import Assignment
 from zammour.drivers.models import DriverProfile, DriverStatus
 from zammour.drivers.schemas import DriverProfileSchema
 from zammour.tracking import driver_state, schemas
-from zammour.tracking.driving_sessions import require_driver_session
+from zammour.tracking.driving_sessions import require_driver_role
+from zammour.tracking.ingest import submit_fixes
 
 blueprint = Blueprint("tracking", __name__)
+
+
+def submit_uploaded_fixes(view: Callable[[UUID, Assignment], Any]) -> View:
+    """Pass the body's fixes to `submit_fixes`, then call `view(driver_id, assignment)`.
+
+    This is the view's access rule: `submit_fixes` admits only a driver's driving session, and
+    unlike `require_role` it needs no SQL query while that session is cached.
+    """
+
+    @blueprint.arguments(schemas.FixUploadSchema)
+    @wraps(view)
+    def submit_body(claims: TokenClaims, body: dict[str, Any]) -> Any:
+        return view(claims.user_id, submit_fixes(current_app, claims, body["locations"]))
+
+    @wraps(submit_body)
+    def authorize_request() -> Any:
+        claims = get_token_claims()
+        try:
+            return submit_body(claims)
+        except HTTPException:
+            # The body is invalid, so submit_fixes did not run. A 401 or 403 precedes a 422.
+            require_driver_role(claims)
+            raise
+
+    return attach_access_rule(authorize_request, AccessRule(role=Role.DRIVER))
 
 
 @blueprint.get("/driver/state")
@@ -34,13 +74,14 @@ def change_driver_status(body: dict[str, Any]) -> DriverProfile:
 
 
 @blueprint.post("/driver/locations")
-@require_driver_session
+@submit_uploaded_fixes
 @skip_access_log
-@blueprint.arguments(schemas.FixUploadSchema)
 @blueprint.response(200, schemas.FixUploadResultSchema)
-def upload_driver_locations(body: dict[str, Any]) -> driver_state.FixUploadResult:
+def upload_driver_locations(
+    driver_id: UUID, assignment: Assignment
+) -> driver_state.FixUploadResult:
     """Upload up to 100 fixes, and get the pending offer. An empty list only marks presence."""
-    return driver_state.upload_fixes(get_token_claims(), body["locations"])
+    return driver_state.build_upload_result(driver_id, assignment)
 
 
 @blueprint.post("/auth/sign-out", tags=["accounts"])
