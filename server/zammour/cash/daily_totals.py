@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
-from typing import Any
+from typing import NamedTuple
 
 from sqlalchemy import func, or_, select
 
@@ -16,11 +16,19 @@ from zammour.core.runtime.clock import (
     get_local_date,
 )
 from zammour.core.storage.database import db
-from zammour.deliveries.models import DeliveryOrder, DeliveryState
+from zammour.deliveries.models import DebtKind, DeliveryOrder, DeliveryState
 
 DAYS_PER_PAGE = 7
 TIME_COLUMNS = (DeliveryOrder.ended_at, DeliveryOrder.settled_at)
 AMOUNT_COLUMNS = (DeliveryOrder.collect_amount_lbp, DeliveryOrder.collect_amount_usd_cents)
+
+
+class OrderRow(NamedTuple):
+    debt: DebtKind | None
+    ended_at: datetime | None
+    settled_at: datetime | None
+    collect_amount_lbp: int | None
+    collect_amount_usd_cents: int | None
 
 
 @dataclass(frozen=True)
@@ -28,8 +36,8 @@ class CashDay:
     """Cash is collected on the day of its delivery, and received on the day of its receipt."""
 
     date: date
-    delivered_orders: list[Any] = field(default_factory=list)
-    settled_orders: list[Any] = field(default_factory=list)
+    delivered_orders: list[OrderRow] = field(default_factory=list)
+    settled_orders: list[OrderRow] = field(default_factory=list)
 
     @property
     def delivery_count(self) -> int:
@@ -70,14 +78,14 @@ def list_cash_days(owner: User, cursor: date | None) -> Page[CashDay]:
     return Page(days, convert_to_local_date(previous_time).isoformat() if previous_time else None)
 
 
-def _list_delivered_orders(owner: User, start: datetime, end: datetime) -> list[Any]:
+def _list_delivered_orders(owner: User, start: datetime, end: datetime) -> list[OrderRow]:
     """Return only the columns that the totals need, because a week has hundreds of orders."""
     statement = (
         select(DeliveryOrder.debt, *TIME_COLUMNS, *AMOUNT_COLUMNS)
         .where(DeliveryOrder.owner_id == owner.id, DeliveryOrder.state == DeliveryState.DELIVERED)
         .where(or_(*(column.between(start, end) for column in TIME_COLUMNS)))
     )
-    return list(db.session.execute(statement))
+    return [OrderRow(*row) for row in db.session.execute(statement)]
 
 
 def _find_latest_activity(owner: User, before: datetime) -> datetime | None:

@@ -1,7 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-
-from zammour.deliveries.models import DeliveryOrder
+from typing import Protocol
 
 
 @dataclass(frozen=True)
@@ -12,7 +11,15 @@ class Money:
     amount_usd_cents: int
 
 
-def sum_goods(orders: Sequence[DeliveryOrder]) -> Money:
+class OrderAmounts(Protocol):
+    @property
+    def collect_amount_lbp(self) -> int | None: ...
+
+    @property
+    def collect_amount_usd_cents(self) -> int | None: ...
+
+
+def sum_goods(orders: Sequence[OrderAmounts]) -> Money:
     return Money(
         sum(order.collect_amount_lbp or 0 for order in orders),
         sum(order.collect_amount_usd_cents or 0 for order in orders),

@@ -10,12 +10,15 @@ from zammour.core.storage.transactions import select_for_update
 type DueAction = Callable[[], None]
 
 
-def fetch_open_rows(model: Any, *conditions: ColumnElement[bool]) -> Sequence[Any]:
+def fetch_open_rows[JobT: Entity](
+    model: type[JobT], *conditions: ColumnElement[bool]
+) -> Sequence[JobT]:
     """Return the unfinished rides or orders that match `conditions`, with their drivers."""
-    routes = (model.trip, model.approach, model.reroute)
-    statement = select(model).where(model.ended_at.is_(None), *conditions)
+    columns: Any = model  # Ride and DeliveryOrder declare these, in packages above this one.
+    routes = (columns.trip, columns.approach, columns.reroute)
+    statement = select(model).where(columns.ended_at.is_(None), *conditions)
     return db.session.scalars(
-        statement.options(selectinload(model.driver), *map(defer, routes))
+        statement.options(selectinload(columns.driver), *map(defer, routes))
     ).all()
 
 

@@ -33,9 +33,10 @@ def apply_user_deadlines(user: User) -> None:
 
 def list_silent_jobs() -> list[Job]:
     """Return the open jobs whose driver has been reported as silent, longest silence first."""
-    jobs: list[Job] = []
-    for model in (Ride, DeliveryOrder):
-        jobs += fetch_open_rows(model, model.driver_silent_since.is_not(None))
+    jobs: list[Job] = [
+        *fetch_open_rows(Ride, Ride.driver_silent_since.is_not(None)),
+        *fetch_open_rows(DeliveryOrder, DeliveryOrder.driver_silent_since.is_not(None)),
+    ]
     return sorted(jobs, key=attrgetter("driver_silent_since"))
 
 
