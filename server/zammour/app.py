@@ -155,7 +155,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
     JWTManager(app)
-    app.before_request(verify_request_token)  # The limiter counts by the token's user ID.
+    app.before_request(verify_request_token)  # The limiter counts by the token's session ID.
     app.before_request(throttle_anonymous_request)
     limiter.init_app(app)
     _register_blueprints(app)

@@ -3,6 +3,7 @@ import pytest
 
 from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client, get_error
+from zammour.accounts.sessions import revoke_user_sessions
 from zammour.core.runtime.config import get_settings
 
 
@@ -34,6 +35,28 @@ def test_user_limit_spans_routes_and_sessions():
     exhaust_limit(create_client(user))
 
     assert get_error(create_client(user).get("/gifts")) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize("path", ["/me", "/config", "/tickets"])
+def test_revoked_token_does_not_count_against_its_user(path):
+    user = create_user()
+    revoked_client = create_client(user)
+    revoke_user_sessions(user)
+
+    for _ in range(2):
+        revoked_client.get(path)
+
+    assert create_client(user).get(path).status_code == 200
+
+
+def test_revoked_token_is_limited():
+    user = create_user()
+    revoked_client = create_client(user)
+    revoke_user_sessions(user)
+
+    exhaust_limit(revoked_client)
+
+    assert get_error(revoked_client.get("/me")) == (429, "rate_limited")
 
 
 def test_429_response_has_retry_after_header():

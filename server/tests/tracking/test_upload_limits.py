@@ -3,11 +3,11 @@ import pytest
 from dev.factories.accounts import create_user
 from dev.factories.drivers import add_driver_profile, create_driver
 from dev.factories.rides import HAMRA, create_ride
-from tests.helpers.clients import get_error
+from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.trips import build_location, upload_locations
 from zammour.accounts.service import grant_role
-from zammour.accounts.sessions import issue_token
+from zammour.accounts.sessions import issue_token, revoke_user_sessions
 from zammour.core.auth.access import Role
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows
@@ -57,6 +57,18 @@ def test_upload_is_rate_limited_after_3000_fixes(create_uploader):
 
     assert errors == [None] * 30
     assert last_error["code"] == "rate_limited"
+
+
+def test_revoked_token_does_not_use_fix_limit_of_its_driver():
+    driver = create_driver()
+    revoked_client = create_client(driver)
+    revoke_user_sessions(driver)
+    locations = [build_location(HAMRA)] * 100
+
+    for _ in range(30):
+        revoked_client.post("/driver/locations", json={"locations": locations})
+
+    assert upload_locations(driver, *locations).status_code == 200
 
 
 def test_backlog_of_eight_hours_is_stored_whole(create_uploader):

@@ -38,7 +38,8 @@ def submit_fixes(app: Flask, claims: TokenClaims, fixes: list[Fix]) -> Assignmen
     # The limits on requests and socket messages already bound the uploads of a single fix.
     if len(fixes) > 1:
         fix_count = app.extensions["settings"].backlog_fixes_per_driver_per_minute
-        enforce_limit(f"{fix_count}/minute", "fixes", claims.user_id, cost=len(fixes))
+        # The session may be revoked, so its fixes must not count for the driver's other sessions.
+        enforce_limit(f"{fix_count}/minute", "fixes", claims.session_id, cost=len(fixes))
     while (assignment := position_batcher.submit_item(app, (claims, fixes)).get(claims)) is None:
         with app.app_context():
             claim_driving_session(claims)

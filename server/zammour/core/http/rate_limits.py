@@ -1,10 +1,15 @@
-"""Rate limits. All routes share one counter per user, or per address for anonymous callers."""
+"""Rate limits. All routes share one counter per session, or per address for anonymous callers.
+
+A request also counts for its user, but only once its session has proved valid. Otherwise a
+revoked token, whose signature stays correct, could exhaust its owner's limit.
+"""
 
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import contextmanager
 from math import ceil
 from typing import NoReturn
+from uuid import UUID
 
 from flask import Blueprint, g
 from flask_limiter import Limiter, RequestLimit
@@ -20,7 +25,7 @@ ANONYMOUS_INTERVAL_SECONDS = 0.001
 
 
 def _get_caller_key() -> str:
-    return str(g.token_claims.user_id) if g.token_claims else get_remote_address()
+    return str(g.token_claims.session_id) if g.token_claims else get_remote_address()
 
 
 def _get_application_limit() -> str:
@@ -39,14 +44,31 @@ limiter = Limiter(
 )
 
 
+def enforce_user_limit(user_id: UUID) -> None:
+    """Count an authenticated request towards the limit that the user's sessions share."""
+    if g.get("has_separate_limit"):
+        _enforce_separate_limit(user_id)
+    else:
+        enforce_limit(_get_application_limit(), "requests", user_id)
+
+
 def allow_redis_outage(blueprint: Blueprint) -> None:
     """Count the requests to `blueprint` separately, and admit them all while Redis is down."""
     limiter.exempt(blueprint)
 
     @blueprint.before_request
     def enforce_request_limit() -> None:
-        with suppress(RedisError):
-            enforce_limit(_get_application_limit(), "requests", _get_caller_key())
+        g.has_separate_limit = True
+        _enforce_separate_limit(_get_caller_key())
+
+
+def _enforce_separate_limit(key: object) -> None:
+    if g.get("is_redis_down"):
+        return  # An alert must not wait for a second timeout.
+    try:
+        enforce_limit(_get_application_limit(), "requests", f"separate:{key}")
+    except RedisError:
+        g.is_redis_down = True
 
 
 def throttle_anonymous_request() -> None:
