@@ -32,8 +32,18 @@ def raise_open_file_limit() -> None:
     resource.setrlimit(resource.RLIMIT_NOFILE, (limit, hard_limit))
 
 
-def post_fork(_server: object, _worker: object) -> None:
+def enable_batched_accepts(worker: Any) -> None:
+    """Keep gevent's default of accepting up to 100 connections per turn of the event loop.
+
+    A worker lowers that to 1 if its copy of the settings has several workers. When thousands of
+    sockets reconnect, HTTP requests would then wait behind them in the listen queue, and time out.
+    """
+    worker.cfg.set("workers", 1)
+
+
+def post_fork(_server: object, worker: Any) -> None:
     raise_open_file_limit()
+    enable_batched_accepts(worker)
     set_wait_callback(_wait_for_postgres)
     # Each socket has four greenlets, and each would keep a copy of the stack that spawned it.
     gevent.config.track_greenlet_tree = False
