@@ -46,16 +46,22 @@ def app(environment):
     return app
 
 
+def delete_all_rows():
+    # The ledger rejects DELETE, and TRUNCATE is slow even on an empty table.
+    if db.session.scalar(text("SELECT EXISTS (SELECT FROM points_entries)")):
+        db.session.execute(text("TRUNCATE points_entries"))
+    statements = [f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables)]
+    db.session.execute(text("; ".join(statements)))
+    db.session.commit()
+
+
 @pytest.fixture(autouse=True)
 def app_context(app):
     with app.app_context():
         get_adapters().clock.base_clock = SteppingClock()
         yield
         db.session.rollback()
-        db.session.execute(text("TRUNCATE points_entries"))  # The ledger rejects DELETE.
-        for table in reversed(metadata.sorted_tables):
-            db.session.execute(table.delete())
-        db.session.commit()
+        delete_all_rows()
         get_redis().flushall()
 
 
