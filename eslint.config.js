@@ -94,6 +94,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ["**/*.test.*", "dev/testing/**"], languageOptions: { globals: globals.jest } },
+  // Nothing imports a test, and the rule would traverse the whole app again for each one.
+  { files: ["**/*.{spec,test}.*"], rules: { "import/no-cycle": "off" } },
   // Playwright's fixtures take a `use` callback and an object pattern, which may be empty.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
   {
