@@ -1,4 +1,4 @@
-// Runs every check, the quickest first, and stops at the first failure.
+// Runs the static checks and the builds, then the tests, and stops at the first failure.
 import { CHROMIUM_PATH } from "./chromium.mjs";
 import {
   requireProgram,
@@ -11,16 +11,18 @@ requireServerPackages();
 requireProgram("redis-server", "Redis");
 requireProgram(CHROMIUM_PATH, "Chromium (or CHROMIUM_PATH)");
 
+// On two cores, each of these uses only one, so they run side by side.
+const CONCURRENT_COMMANDS = [
+  "node scripts/check-static.mjs && node scripts/build-preview.mjs",
+  "node scripts/check-bundles.mjs",
+].map((command) => `"${command}"`);
+
 const STEPS = [
-  [runCommand, "node scripts/build-web.mjs --check"],
-  [runServerCommand, "ruff check && ruff format --check && lint-imports --no-logo && mypy"],
-  [runCommand, "node scripts/generate-api.mjs --check"],
-  [runCommand, "npm run --silent lint"],
+  [runCommand, `concurrently --raw --kill-others-on-fail ${CONCURRENT_COMMANDS.join(" ")}`],
   // Many server tests wait for other processes, so three workers also suit two cores.
   [runServerCommand, "pytest --quiet --numprocesses=3 --dist=worksteal"],
   [runCommand, "jest"],
-  [runCommand, "node scripts/check-bundles.mjs"],
-  [runCommand, "node scripts/build-preview.mjs && playwright test"],
+  [runCommand, "playwright test"],
 ];
 
 for (const [runStep, command] of STEPS) {
