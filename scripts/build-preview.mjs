@@ -2,6 +2,4 @@
 import path from "node:path";
 import { ROOT_DIRECTORY, runCommand } from "./commands.mjs";
 
-runCommand("expo export --platform web --no-minify", {
-  cwd: path.join(ROOT_DIRECTORY, "dev/preview"),
-});
+runCommand("expo export --platform web", { cwd: path.join(ROOT_DIRECTORY, "dev/preview") });
