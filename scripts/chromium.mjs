@@ -30,6 +30,8 @@ export const LAUNCH_OPTIONS = {
     // MapLibre needs WebGL, which SwiftShader provides without a GPU.
     "--enable-unsafe-swiftshader",
     "--disable-gpu-compositing",
+    // A page closes before V8's optimizing compilers repay their CPU time.
+    "--js-flags=--no-maglev --no-turbofan",
     `--disable-features=${DISABLED_FEATURES.join(",")}`,
   ],
 };
