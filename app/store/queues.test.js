@@ -16,7 +16,7 @@ function listSentItems(queue) {
   return queue.sendItem.mock.calls.map(([item]) => item);
 }
 
-test("an unanswered item is repeated before the next one", async () => {
+test("an item that times out is retried before the next one", async () => {
   const queue = buildQueue(["first", "second"]);
   queue.sendItem.mockResolvedValueOnce({ error: { code: "timeout" } });
 
@@ -25,7 +25,7 @@ test("an unanswered item is repeated before the next one", async () => {
   expect(listSentItems(queue)).toEqual(["first", "first", "second"]);
 });
 
-test("a rejected item is not repeated", async () => {
+test("a rejected item is not retried", async () => {
   const queue = buildQueue(["first", "second"]);
   queue.sendItem.mockResolvedValueOnce({ error: { status: 404, code: "not_found" } });
 

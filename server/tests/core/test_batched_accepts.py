@@ -9,7 +9,7 @@ from gunicorn.workers.ggevent import GeventWorker
 from zammour.gunicorn_config import enable_batched_accepts
 
 
-def test_one_of_two_workers_accepts_several_connections_per_turn():
+def test_one_of_two_workers_accepts_several_connections_per_loop_iteration():
     config = Config()
     config.set("workers", 2)
     with (

@@ -18,7 +18,7 @@ def get_push_titles(user):
     return [payload["title"] for payload in get_adapters().push_sender.get_sent_payloads(user.id)]
 
 
-def test_history_says_when_rider_left():
+def test_ride_summary_includes_rider_left_at():
     ride = create_ride(state="in_progress")
     create_client(ride.rider).post(f"/rides/{ride.id}/leave")
 

@@ -30,7 +30,7 @@ COUNTRY_CODE = "961"
 class SearchForm(Form):
     """A list's query string. The hidden fields keep its tab and its order across a search."""
 
-    query = SearchField(default="")
+    query = SearchField()
     state = HiddenField()
     sort = HiddenField()
     order = HiddenField()
