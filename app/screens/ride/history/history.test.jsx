@@ -20,3 +20,12 @@ test.each([
 
   expect(await screen.findByText(status)).toBeOnTheScreen();
 });
+
+test("a ride in progress is listed as under way", async () => {
+  harness.server.setResponse("GET /rides", buildPage([buildRiderRide("in_progress")]));
+  await harness.startSignedIn(buildUser());
+
+  openMenuEntry("My rides");
+
+  expect(await screen.findByText("Under way")).toBeOnTheScreen();
+});
