@@ -8,6 +8,7 @@ from flask_babel import Babel
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from gevent.monkey import is_module_patched
+from sqlalchemy import event
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from zammour.accounts.routes import blueprint as accounts_blueprint
@@ -33,7 +34,7 @@ from zammour.core.runtime.adapters import Adapters
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import Settings
 from zammour.core.runtime.task_queue import create_celery
-from zammour.core.storage.database import db, parse_database_url
+from zammour.core.storage.database import db, disable_jit, parse_database_url
 from zammour.core.storage.redis_client import create_connection_pool, create_redis_client
 from zammour.core.storage.transactions import finish_request_transaction
 from zammour.deliveries import tasks as delivery_tasks
@@ -152,6 +153,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app.before_request(ProxyMonitor(settings.trusted_proxy_count).check_request)
     app.after_request(log_response)
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", disable_jit)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     Babel(app, locale_selector=get_request_locale, default_timezone=settings.time_zone)
     JWTManager(app)

@@ -50,3 +50,12 @@ class Entity(Base):
 def parse_database_url(database_url: str) -> URL:
     """Select psycopg2, which SQLAlchemy does not infer from a plain postgresql:// URL."""
     return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def disable_jit(connection: Any, _pool_record: object) -> None:
+    """Turn off PostgreSQL's JIT compiler on a new DBAPI `connection`.
+
+    An overestimated row count triggers it, and it then spends 50 ms on a search that takes 2 ms.
+    """
+    with connection, connection.cursor() as cursor:
+        cursor.execute("SET jit = off")
