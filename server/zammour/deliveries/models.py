@@ -103,10 +103,17 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     __tablename__ = "delivery_orders"
     __table_args__ = (
         Index("ix_delivery_orders_active", "owner_id", postgresql_where=text("ended_at IS NULL")),
+        Index(
+            "ix_delivery_orders_active_created_at",
+            "created_at",
+            "id",
+            postgresql_where=text("ended_at IS NULL"),
+        ),
         Index(None, "created_at", "id"),
         Index(None, "state", "created_at", "id"),
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "ended_at"),
+        Index(None, "store_id", "created_at", "id"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
@@ -128,7 +135,7 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     JOB_TYPE = JobType.DELIVERY
     TRANSITIONS = DELIVERY_TRANSITIONS
 
-    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), index=True)
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     # The store's owner at creation. One index on it serves the lists of all branches.
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("driver_profiles.user_id"))

@@ -102,6 +102,12 @@ class Ride(StateMachine, QuoteColumns, SilenceColumns, Entity):
         ),
         Index("ix_rides_active", "created_at", "id", postgresql_where=text("ended_at IS NULL")),
         Index(
+            "ix_rides_cancelled", "created_at", "id", postgresql_where=text("state = 'cancelled'")
+        ),
+        Index(
+            "ix_rides_unassigned", "created_at", "id", postgresql_where=text("accepted_at IS NULL")
+        ),
+        Index(
             "ix_rides_with_driven_path",
             "started_at",
             postgresql_where=text("driven_path IS NOT NULL"),
@@ -111,6 +117,7 @@ class Ride(StateMachine, QuoteColumns, SilenceColumns, Entity):
         Index(None, "rider_id", "created_at", "id"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "driver_id", "ended_at"),
+        Index(None, "driver_id", "rating", postgresql_where=text("rating IS NOT NULL")),
         Index(None, "next_ride_id", postgresql_where=text("next_ride_id IS NOT NULL")),
     )
     JOB_TYPE = JobType.RIDE
