@@ -1,3 +1,5 @@
+import csv
+import io
 import re
 from html import unescape
 from uuid import uuid4
@@ -80,3 +82,8 @@ def get_form_action(response, path):
 
 def list_audit_entries():
     return db.session.scalars(select(AuditEntry).order_by(AuditEntry.created_at)).all()
+
+
+def download_rows(console, path="/console/rides/export.csv"):
+    text = console.get(path, buffered=True).data.decode("utf-8-sig")
+    return list(csv.DictReader(io.StringIO(text, newline="")))

@@ -1,5 +1,3 @@
-import csv
-import io
 import re
 from datetime import datetime
 
@@ -7,18 +5,11 @@ import pytest
 
 from dev.factories.accounts import create_user
 from dev.factories.deliveries import create_delivery
-from dev.factories.drivers import create_driver
-from dev.factories.rides import HAMRA, create_ride
-from dev.factories.stores import create_store
+from dev.factories.rides import create_ride
 from tests.helpers.clock import advance_clock
-from tests.helpers.console import get_ids, get_listed_ids
+from tests.helpers.console import download_rows, get_ids, get_listed_ids
 from tests.helpers.trips import post_as_driver
-from zammour.web.console import csv_export, search
-
-
-def download_rows(console, path="/console/rides/export.csv"):
-    text = console.get(path, buffered=True).data.decode("utf-8-sig")
-    return list(csv.DictReader(io.StringIO(text, newline="")))
+from zammour.web.console import csv_export
 
 
 def test_rides_are_listed_newest_first(console):
@@ -107,81 +98,6 @@ def test_filter_form_shows_submitted_value(console, name, value):
     page = console.get(f"/console/rides?{name}={value}").text
 
     assert re.search(f'name="{name}"[^>]* value="{value}"', page)
-
-
-@pytest.mark.parametrize("query", ["احمد", "walid", "03 555 666", "b204817", "٢٠٤٨١٧"])
-def test_rides_are_found_by_name_phone_or_plate(console, query):
-    create_ride()
-    rider = create_user(name="أحمد حيدر", phone="+9613555666")
-    ride = create_ride(rider=rider, driver=create_driver(name="Walid Karam"))
-    ride.driver.plate = "B 204817"
-
-    assert get_listed_ids(console, f"/console/rides?query={query}") == get_ids([ride])
-
-
-def test_query_without_digit_does_not_match_plate(console):
-    ride = create_ride()
-    ride.driver.plate = "X 204817"
-
-    assert get_listed_ids(console, "/console/rides?query=x") == []
-
-
-@pytest.mark.parametrize("query", ["dalia", "76 555 666", "cedar"])
-def test_orders_are_found_by_customer_or_store(console, query):
-    create_delivery()
-    store = create_store(name="Cedar Books", coordinate=HAMRA)
-    order = create_delivery(store=store, customer_name="Dalia Rizk", customer_phone="+96176555666")
-
-    assert get_listed_ids(console, f"/console/deliveries?query={query}") == get_ids([order])
-
-
-def test_search_with_many_matches_lists_only_matches(console, monkeypatch):
-    monkeypatch.setattr(search, "MAX_SORTED_MATCH_COUNT", 0)
-    create_delivery()
-    order = create_delivery(customer_name="Dalia Rizk")
-
-    assert get_listed_ids(console, "/console/deliveries?query=dalia") == get_ids([order])
-
-
-def test_search_for_common_name_lists_only_matches(console, monkeypatch):
-    monkeypatch.setattr(search, "MAX_RARE_NAME_USER_COUNT", 0)
-    create_ride()
-    ride = create_ride(rider=create_user(name="Dalia Rizk"))
-
-    assert get_listed_ids(console, "/console/rides?query=dalia") == get_ids([ride])
-
-
-def test_search_lists_ride_once_when_rider_and_driver_match(console):
-    ride = create_ride(rider=create_user(name="Dalia Rizk"), driver=create_driver(name="Ali Rizk"))
-
-    rows = download_rows(console, "/console/rides/export.csv?query=rizk")
-
-    assert [row["Reference"] for row in rows] == get_ids([ride])
-
-
-def test_search_pages_through_matches_newest_first(console, monkeypatch):
-    monkeypatch.setattr(csv_export, "BATCH_SIZE", 2)
-    rides = [create_ride(rider=create_user(name="Dalia Rizk")) for _ in range(5)]
-
-    rows = download_rows(console, "/console/rides/export.csv?query=rizk")
-
-    assert [row["Reference"] for row in rows] == get_ids(reversed(rides))
-
-
-def test_search_applies_state_filter(console):
-    rider = create_user(name="Dalia Rizk")
-    rides = [create_ride(rider=rider, state=state) for state in ("completed", "cancelled")]
-
-    listed_ids = get_listed_ids(console, "/console/rides?query=rizk&state=completed")
-
-    assert listed_ids == get_ids(rides[:1])
-
-
-def test_search_omits_erased_customer(console):
-    order = create_delivery(customer_name="Dalia Rizk")
-    order.customer_name = ""
-
-    assert get_listed_ids(console, "/console/deliveries?query=dalia") == []
 
 
 def test_export_marks_arabic_as_utf8(console):

@@ -4,7 +4,7 @@ from datetime import date
 
 from flask import abort
 from flask_babel import lazy_gettext
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, select, true
 from wtforms import DateField, SearchField
 from wtforms.validators import DateRange, Optional
 
@@ -14,6 +14,7 @@ from zammour.rides.models import Ride, RideState
 from zammour.rides.queries import build_booking_condition, build_unaccepted_condition
 from zammour.stores.models import Store
 from zammour.web.console import search
+from zammour.web.console.search_plan import SearchPlan
 
 # The keys are those of labels.JOB_FILTERS.
 RIDE_STATE_CONDITIONS = {
@@ -43,44 +44,51 @@ class JobFilterForm(search.SearchForm):
 
 
 def select_filtered_rides() -> Select[Ride]:
-    conditions = _build_state_and_date_conditions(Ride, RIDE_STATE_CONDITIONS)
-    statement = select(Ride).where(build_booking_condition(), *conditions)
+    form = _load_filter_form()
+    period = _build_period_conditions(Ride, form)
+    has_state = RIDE_STATE_CONDITIONS.get(form.state.data or "", true())
+    statement = select(Ride).where(build_booking_condition(), has_state, *period)
     words = search.get_search_words()
     if not words:
         return statement
-    user_ids = search.select_user_ids(words)
-    return search.apply_search(
-        statement, words, Ride.rider_id.in_(user_ids), Ride.driver_id.in_(user_ids)
-    )
+    plan = SearchPlan(words)
+    conditions = [
+        plan.build_participant_condition(Ride.rider_id),
+        plan.build_participant_condition(Ride.driver_id),
+    ]
+    return plan.filter_rows(statement, conditions, period)
 
 
 def select_filtered_orders() -> Select[DeliveryOrder]:
-    conditions = _build_state_and_date_conditions(DeliveryOrder, ORDER_STATE_CONDITIONS)
-    statement = select(DeliveryOrder).where(*conditions)
+    form = _load_filter_form()
+    period = _build_period_conditions(DeliveryOrder, form)
+    has_state = ORDER_STATE_CONDITIONS.get(form.state.data or "", true())
+    statement = select(DeliveryOrder).where(has_state, *period)
     words = search.get_search_words()
     if not words:
         return statement
-    user_ids = search.select_user_ids(words)
+    plan = SearchPlan(words)
     store_ids = select(Store.id).where(*search.build_name_conditions(Store.name, words))
-    return search.apply_search(
-        statement,
-        words,
-        DeliveryOrder.owner_id.in_(user_ids),
-        DeliveryOrder.driver_id.in_(user_ids),
-        DeliveryOrder.store_id.in_(store_ids),
+    conditions = [
         search.build_customer_condition(words),
-    )
+        DeliveryOrder.store_id.in_(store_ids),
+        plan.build_participant_condition(DeliveryOrder.owner_id),
+        plan.build_participant_condition(DeliveryOrder.driver_id),
+    ]
+    return plan.filter_rows(statement, conditions, period)
 
 
-def _build_state_and_date_conditions(
-    model: type[Ride | DeliveryOrder], conditions_by_state: dict[str, ColumnElement[bool]]
-) -> list[ColumnElement[bool]]:
+def _load_filter_form() -> JobFilterForm:
     form = JobFilterForm()
     if not form.validate():
         abort(404)
+    return form
+
+
+def _build_period_conditions(
+    model: type[Ride | DeliveryOrder], form: JobFilterForm
+) -> list[ColumnElement[bool]]:
     conditions = []
-    if form.state.data in conditions_by_state:
-        conditions.append(conditions_by_state[form.state.data])
     if form.first_day.data:
         conditions.append(model.created_at >= get_day_start(form.first_day.data))
     if form.last_day.data:

@@ -10,7 +10,6 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import defer, joinedload
 from wtforms import Field, HiddenField, SelectChoice, SelectField, ValidationError
 
-from zammour.accounts.models import User
 from zammour.applications.schemas import ApplicationFieldsSchema
 from zammour.audit.models import AuditAction
 from zammour.audit.service import describe_changes, record_audit_entry
@@ -32,6 +31,7 @@ from zammour.web.console.pages import (
     render_item_page,
     render_section,
 )
+from zammour.web.console.search_plan import SearchPlan
 
 MAX_PLATE_INPUT_LENGTH = 20
 MAX_OFFSET = 1_000_000
@@ -69,8 +69,8 @@ def show_drivers() -> ResponseReturnValue:
     if words := search.get_search_words():
         has_licence = search.build_code_condition(DriverProfile.licence_number, words)
         has_plate = search.build_code_condition(DriverProfile.plate, words)
-        user_ids = select(User.id).where(search.build_user_condition(words))
-        statement = statement.where(DriverProfile.user_id.in_(user_ids) | has_plate | has_licence)
+        has_user = SearchPlan(words).build_participant_condition(DriverProfile.user_id)
+        statement = statement.where(has_plate | has_licence | has_user)
 
     # The sort keys change with every job, so this list's cursor is a plain offset.
     offset = request.args.get("cursor", 0, type=int)

@@ -35,12 +35,8 @@ from zammour.web.console.pages import (
     render_item_page,
     render_section,
 )
-from zammour.web.console.search import (
-    SearchForm,
-    apply_search,
-    build_user_condition,
-    get_search_words,
-)
+from zammour.web.console.search import SearchForm, build_user_condition, get_search_words
+from zammour.web.console.search_plan import SearchPlan
 
 # The store and counter roles are not listed: editing a store's owner or staff assigns them.
 ROLE_PATH = "/<uuid:user_id>/roles/<any(driver, reviewer):role>"
@@ -148,7 +144,7 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
 def _render_users(user_id: UUID | None, form: AdjustmentForm | None = None) -> ResponseReturnValue:
     statement = select(User).where(User.deleted_at.is_(None))
     if words := get_search_words():
-        statement = apply_search(statement, words, build_user_condition(words))
+        statement = SearchPlan(words).filter_rows(statement, [build_user_condition(words)])
     page = fetch_page(statement, get_request_cursor())
     user = get_row(User, User.id == user_id) if user_id else get_first_item(page)
     details = _load_user_details(user) | _load_rewards(user) if user else {}
