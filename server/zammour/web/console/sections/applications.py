@@ -53,6 +53,9 @@ class VersionForm(FlaskForm):
 class FlagForm(FlaskForm):
     """The flag on one of APPLICATION_ITEMS, which is the form's prefix."""
 
+    class Meta:
+        csrf = False  # All flags are in one HTML form, whose token the blueprint checks.
+
     is_flagged = BooleanField(lazy_gettext("Flag"))
     note = MultilineTextField(
         lazy_gettext("What should the applicant change?"), MAX_NOTE_LENGTH, is_required=False
@@ -241,8 +244,9 @@ def _render_applications(
 
 
 def _load_related_records(application: DriverApplication) -> dict[str, Any]:
+    is_from_driver = application.update_kind or application.state == ApplicationState.APPROVED
     return {
-        "driver": db.session.get(DriverProfile, application.user_id),
+        "driver": db.session.get(DriverProfile, application.user_id) if is_from_driver else None,
         "identity_application": application.update_kind
         and queries.find_approved_application(application.user_id, PhotoKind.ID_FRONT),
         "earlier_rejections": queries.list_earlier_rejections(application),

@@ -6,7 +6,7 @@ from flask.typing import ResponseReturnValue
 from flask_babel import gettext, lazy_gettext
 from flask_wtf import FlaskForm
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import defaultload, joinedload, selectinload
 from wtforms import BooleanField, Field, ValidationError
 
 from zammour.audit.models import AuditAction
@@ -15,6 +15,7 @@ from zammour.core.http.pagination import fetch_page
 from zammour.core.http.rate_limits import limiter
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import get_row
+from zammour.rides.models import Ride
 from zammour.support.models import Ticket, TicketKind, TicketReply, TicketState
 from zammour.support.review import close_ticket, reply_to_ticket
 from zammour.support.schemas import MAX_BODY_LENGTH
@@ -91,7 +92,9 @@ def _apply_response(ticket_id: UUID, form: TicketResponseForm) -> ResponseReturn
 
 def _render_tickets(ticket_id: UUID | None, form: TicketResponseForm) -> ResponseReturnValue:
     statement = select(Ticket).options(
-        joinedload(Ticket.user), selectinload(Ticket.replies).joinedload(TicketReply.author)
+        joinedload(Ticket.user),
+        selectinload(Ticket.replies).joinedload(TicketReply.author),
+        defaultload(Ticket.ride).options(joinedload(Ride.rider), joinedload(Ride.driver)),
     )
     ticket = db.one_or_404(statement.where(Ticket.id == ticket_id)) if ticket_id else None
     default_state = ticket.state if ticket else TicketState.OPEN

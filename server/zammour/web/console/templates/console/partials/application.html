@@ -89,7 +89,7 @@
   {{ display.render_notice("success", changes) }}
 {% endif %}
 
-{% if driver and (application.update_kind or application.state == ApplicationState.APPROVED) %}
+{% if driver %}
   {% include "console/partials/application_driver.html" %}
 {% endif %}
 
