@@ -21,7 +21,8 @@ from zammour.core.errors import ApiError, RateLimitError
 from zammour.core.runtime.config import get_settings
 from zammour.core.runtime.process_locks import get_process_lock
 
-ANONYMOUS_INTERVAL_SECONDS = 0.001
+# gevent resumes a sleep of 0 within the same iteration of its loop, and any other in a later one.
+ANONYMOUS_INTERVAL_SECONDS = 0.000_001
 
 
 def _get_caller_key() -> str:
