@@ -37,6 +37,8 @@ export function useCurrentLocation() {
   const setIsFixOverdueDebounced = useDebouncedCallback(setIsFixOverdue, FIRST_FIX_TIMEOUT_MS);
   useEffect(() => {
     setIsFixOverdueDebounced(isAwaitingFix);
+    // use-debounce leaves its timer running after an unmount.
+    return setIsFixOverdueDebounced.cancel;
   }, [isAwaitingFix, setIsFixOverdueDebounced]);
 
   const problem = findPickupProblem({ permission, position, address, isFixOverdue });
