@@ -1,20 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useDispatch } from "react-redux";
+import { useStore } from "react-redux";
 import { useServices } from "../hooks/useServices";
 import { useRestorePlannedTrip } from "../screens/booking/drivers/plannedTrip";
 import { useRideNavigation } from "../screens/ride/live/useRideNavigation";
 import { recoverPhoto } from "../store/application/photoThunks";
+import { selectOffer } from "../store/driver/offersSlice";
+import { getTopRoute } from "../utils/navigation";
 import { getNotificationRoute } from "./notificationRoutes";
 
-/** Reopens the application form if Android killed the app while its camera was open. */
+/** Tells whether the user has opened the drawer, or any screen after `launchRoute`. */
+function hasLeftRoute(navigation, launchRoute) {
+  const { key, state: drawerState } = getTopRoute(navigation);
+  return key !== launchRoute.key || drawerState?.history.length > 1;
+}
+
+/**
+ * Reopens the application form if Android killed the app while its camera was open. If the user has
+ * navigated or an offer has arrived before recoverPhoto resolves, the photo is only uploaded.
+ */
 function useRecoveredPhotoNavigation() {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const store = useStore();
 
   useEffect(() => {
-    dispatch(recoverPhoto()).then((hasPhoto) => hasPhoto && navigation.navigate("Application"));
-  }, [dispatch, navigation]);
+    const launchRoute = getTopRoute(navigation);
+    store.dispatch(recoverPhoto()).then((hasPhoto) => {
+      if (!hasPhoto || selectOffer(store.getState())) return;
+      if (!hasLeftRoute(navigation, launchRoute)) navigation.navigate("Application");
+    });
+  }, [store, navigation]);
 }
 
 function useNotificationNavigation() {

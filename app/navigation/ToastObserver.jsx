@@ -9,16 +9,13 @@ import { REVIEW_STATES, selectApplication } from "../store/application/applicati
 import { selectLastUnreadMessage } from "../store/chat/chatSlice";
 import { selectActiveRide } from "../store/rides/ridesSlice";
 import { selectUnreadTicket } from "../store/support/ticketsSlice";
+import { getTopRoute } from "../utils/navigation";
 import { getCounterpartName } from "../utils/rideText";
 import { truncateText } from "../utils/text";
 import { showToast } from "../utils/toast";
 
 const MAX_PREVIEW_LENGTH = 60;
 const { APPROVED, NEEDS_CHANGES, REJECTED } = ApplicationState;
-
-function getTopRoute(navigation) {
-  return navigation.getState().routes.at(-1);
-}
 
 /** Shows `text` in a toast when it or `eventId` changes, unless the screen `routeName` is on top. */
 function useToastOutside(routeName, text, eventId) {

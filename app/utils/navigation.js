@@ -13,3 +13,7 @@ export function navigateWhenFocused(navigation, changeScreen) {
     changeScreen();
   });
 }
+
+export function getTopRoute(navigation) {
+  return navigation.getState().routes.at(-1);
+}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch, useSelector, useStore } from "react-redux";
 import { useReverseGeocodeQuery } from "../../api/generated/endpoints";
 import { RideState, Role } from "../../api/generated/enums";
 import Button from "../../components/buttons/Button";
@@ -14,6 +14,7 @@ import Avatar from "../../components/people/Avatar";
 import Plate from "../../components/people/Plate";
 import { getCoordinate, isSamePlace } from "../../components/places/places";
 import Banner from "../../components/status/Banner";
+import { useIsMounted } from "../../hooks/useIsMounted";
 import { useServices } from "../../hooks/useServices";
 import {
   requestLocationPermission,
@@ -22,6 +23,7 @@ import {
   selectOwnPosition,
 } from "../../store/core/locationSlice";
 import { selectUser } from "../../store/core/sessionSlice";
+import { selectOffer } from "../../store/driver/offersSlice";
 import { selectActiveRide } from "../../store/rides/ridesSlice";
 import { fetchTripUrl } from "../../store/support/tripLink";
 import { formatAddress } from "../../utils/format";
@@ -107,6 +109,8 @@ function selectRideDriver(state) {
 export default function SosSheet({ onClose }) {
   const { t } = useTranslation("help");
   const navigation = useNavigation();
+  const store = useStore();
+  const isMounted = useIsMounted();
   const { position, address } = useOwnLocation();
   const canLocate = useSelector(selectCanLocate);
   const ride = useSelector((state) => selectActiveRide(state, Role.RIDER));
@@ -120,6 +124,13 @@ export default function SosSheet({ onClose }) {
 
   function openTicket(ticket) {
     openScreen("Ticket", { ticketId: ticket.id });
+  }
+
+  // Before leaveRide responds, the user can close this sheet, and an offer can open under it.
+  function handleRideLeft(ticket) {
+    if (!isMounted()) return;
+    if (selectOffer(store.getState())) onClose();
+    else openTicket(ticket);
   }
 
   return (
@@ -139,7 +150,7 @@ export default function SosSheet({ onClose }) {
         />
       )}
       {ride?.state === RideState.IN_PROGRESS && (
-        <LeaveRideRow rideId={ride.id} onLeft={openTicket} />
+        <LeaveRideRow rideId={ride.id} onLeft={handleRideLeft} />
       )}
       {isRegistered && (
         <LinkRow

@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { useStartDriverUpdateMutation } from "../../../api/generated/endpoints";
@@ -7,7 +6,9 @@ import { ApplicationState } from "../../../api/generated/enums";
 import LinkRow from "../../../components/lists/LinkRow";
 import Spinner from "../../../components/status/Spinner";
 import { useCommand } from "../../../hooks/useCommand";
+import { useIsMounted } from "../../../hooks/useIsMounted";
 import { REVIEW_STATES, selectApplication } from "../../../store/application/applicationSlice";
+import { navigateWhenFocused } from "../../../utils/navigation";
 import { showErrorToast } from "../../../utils/toast";
 
 const SENT_STATES = [...REVIEW_STATES, ApplicationState.REJECTED];
@@ -18,17 +19,12 @@ export default function UpdateRow({ kind, subtitle, ...rowProps }) {
   const navigation = useNavigation();
   const application = useSelector(selectApplication);
   const isSent = application?.updateKind === kind && SENT_STATES.includes(application.state);
-  const [shouldOpen, setShouldOpen] = useState(false);
-  const openApplication = () => setShouldOpen(true);
+  const isMounted = useIsMounted();
 
-  // navigateWhenFocused would cover an offer that has replaced this row on the driver's screen.
-  useFocusEffect(
-    useCallback(() => {
-      if (!shouldOpen) return;
-      setShouldOpen(false);
-      navigation.navigate("Application");
-    }, [shouldOpen, navigation]),
-  );
+  // On DriverHome, an offer unmounts this row and the screen keeps its focus.
+  function openApplication() {
+    navigateWhenFocused(navigation, () => isMounted() && navigation.navigate("Application"));
+  }
 
   const startUpdate = useCommand(useStartDriverUpdateMutation(), {
     onSuccess: openApplication,
