@@ -4,11 +4,29 @@ import {
   createApprovedDriver,
   downloadSpecimenPhotos,
   findInput,
+  findItem,
   getApplication,
 } from "../support/application.js";
+import { selectDisplay } from "../support/captureScreen.js";
 import { confirmDialog, openConsole } from "../support/console.js";
 import { findRow, findText, openMenuEntry, tapButton } from "../support/controls.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
+
+async function openDocuments({ api, openApp, t }) {
+  const page = await openApp(await createApprovedDriver(api, 400));
+  await openMenuEntry(page, t, "settings:title");
+  await findRow(page, t("application:documents.title")).click();
+  return page;
+}
+
+/** Opens the form for a new vehicle on a small phone, and fills in its plate. */
+async function openVehicleForm({ api, openApp, t }) {
+  const page = await openDocuments({ api, openApp, t });
+  await selectDisplay(page, "360x640");
+  await findRow(page, t("application:documents.vehicleHint")).click();
+  await findInput(page, t, "items.plate").fill("M 730214");
+  return page;
+}
 
 describeEachLanguage(() => {
   test("a driver renews an expiring licence, and a reviewer approves it", async ({
@@ -54,14 +72,47 @@ describeEachLanguage(() => {
     captureWithText,
     t,
   }) => {
-    const page = await openApp(await createApprovedDriver(api, 400));
-    await openMenuEntry(page, t, "settings:title");
-    await findRow(page, t("application:documents.title")).click();
+    const page = await openDocuments({ api, openApp, t });
     await captureWithText(page, "documents", "application:documents.expiryDate");
 
     await findRow(page, t("application:documents.vehicleHint")).click();
 
     await expect(findInput(page, t, "items.plate")).toBeVisible();
     await captureScreen(page, "documents-new-vehicle");
+  });
+
+  test("the vehicle form scrolls up to a missing colour", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const page = await openVehicleForm({ api, openApp, t });
+    await addPhoto(page, t, "vehicle", (await downloadSpecimenPhotos(api)).vehicle);
+    await findText(page, t("application:photos.uploaded")).waitFor();
+    await findItem(page, t, "vehicle").scrollIntoViewIfNeeded();
+    await expect(findItem(page, t, "vehicleColour")).not.toBeInViewport({ ratio: 1 });
+
+    await tapButton(page, t("application:update.submit"));
+
+    await expect(findText(page, t("application:validation.chooseColor"))).toBeVisible();
+    await expect(findItem(page, t, "vehicleColour")).toBeInViewport({ ratio: 1 });
+    await captureScreen(page, "documents-missing-colour");
+  });
+
+  test("the vehicle form scrolls down to a missing photo", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const page = await openVehicleForm({ api, openApp, t });
+    await page.getByRole("radio", { name: t("vehicleColors.red") }).click();
+    await expect(findItem(page, t, "vehicle")).not.toBeInViewport({ ratio: 1 });
+
+    await tapButton(page, t("application:update.submit"));
+
+    await expect(findItem(page, t, "vehicle")).toBeInViewport({ ratio: 1 });
+    await captureScreen(page, "documents-missing-photo");
   });
 });

@@ -22,6 +22,7 @@ export default function UpdateDraftView({ application }) {
   const { submitValues, isPending } = useSubmission(application);
   const { layoutRefs, getItemRef, scrollToItem } = useItemScroll();
   const [areMissingPhotosMarked, setAreMissingPhotosMarked] = useState(false);
+  const fieldNames = filterRequiredItems(application, FIELD_NAMES);
   const photoKinds = filterRequiredItems(application, PHOTO_KINDS);
   const missingKind = useSelector((state) =>
     photoKinds.find((kind) => selectPhotoStatus(state, kind) === "empty"),
@@ -33,6 +34,11 @@ export default function UpdateDraftView({ application }) {
     showToast("error", t("photos.missingNotice", { item: t(`items.${missingKind}`) }));
   }
 
+  // handleSubmit focuses only a text field, so a missing `vehicleColour` could stay off screen.
+  function scrollToInvalidField(errors) {
+    scrollToItem(fieldNames.find((name) => name in errors));
+  }
+
   return (
     <ApplicationLayout
       {...layoutRefs}
@@ -40,7 +46,10 @@ export default function UpdateDraftView({ application }) {
         <Button
           title={t("update.submit")}
           isLoading={isPending}
-          onPress={handleSubmit(missingKind ? reportMissingPhoto : submitValues)}
+          onPress={handleSubmit(
+            missingKind ? reportMissingPhoto : submitValues,
+            scrollToInvalidField,
+          )}
         />
       }
     >
@@ -50,8 +59,10 @@ export default function UpdateDraftView({ application }) {
         </Text>
         <Text color="textSecondary">{t(`update.kinds.${application.updateKind}.message`)}</Text>
       </Column>
-      {filterRequiredItems(application, FIELD_NAMES).map((name) => (
-        <ApplicationField key={name} control={control} name={name} />
+      {fieldNames.map((name) => (
+        <Column key={name} ref={getItemRef(name)}>
+          <ApplicationField control={control} name={name} />
+        </Column>
       ))}
       {photoKinds.map((kind) => (
         <FieldGroup key={kind} ref={getItemRef(kind)} label={t(`items.${kind}`)}>
