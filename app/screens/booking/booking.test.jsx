@@ -283,6 +283,19 @@ describe("ride request", () => {
     expect(await screen.findByText(/Choose another one/)).toBeOnTheScreen();
   });
 
+  test("driver_unavailable refetches the drivers without waiting for a poll", async () => {
+    harness.server.setErrorResponse("POST /rides", 409, "driver_unavailable");
+    await openDriverPicker();
+    await waitUntilTappable("Karim");
+    const requestCount = harness.server.getRequests("GET /drivers/nearby").length;
+
+    await tapText("Karim");
+
+    await screen.findByText(/Choose another one/);
+    await waitForRunningQueries();
+    expect(harness.server.getRequests("GET /drivers/nearby").length).toBeGreaterThan(requestCount);
+  });
+
   test("ride_already_active opens the existing ride", async () => {
     harness.server.setErrorResponse("POST /rides", 409, "ride_already_active");
     await openDriverPicker();

@@ -106,7 +106,13 @@ export const RIDE_ENDPOINTS = {
   getActiveRide: {
     onQueryStarted: dispatchResponse(({ ride }) => receiveActiveRide(ride, Role.RIDER)),
   },
-  createRide: RIDE_COMMAND,
+  createRide: {
+    ...RIDE_COMMAND,
+    invalidatesTags(ride, error) {
+      const tags = listInvalidatedTags(ride, error);
+      return error?.code === "driver_unavailable" ? [...tags, "dispatch"] : tags;
+    },
+  },
   acceptRideOffer: RIDE_COMMAND,
   declineRideOffer: RIDE_COMMAND,
   arriveAtPickup: RIDE_COMMAND,

@@ -1,7 +1,6 @@
 import { useState, useTransition } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
-import { api, useCreateRideMutation } from "../../../api/generated/endpoints";
+import { useCreateRideMutation } from "../../../api/generated/endpoints";
 import { EmptyStandIllustration } from "../../../components/art/rideIllustrations";
 import Button from "../../../components/buttons/Button";
 import DoubleTapGuard from "../../../components/buttons/DoubleTapGuard";
@@ -40,7 +39,6 @@ const POLLING_INTERVAL_MS = 5000;
  * the new fare, which the next request accepts.
  */
 function useRideRequest(trip, estimateQuery) {
-  const dispatch = useDispatch();
   const [firstEstimate, setFirstEstimate] = useState(estimateQuery.currentData);
   if (!firstEstimate && estimateQuery.currentData) setFirstEstimate(estimateQuery.currentData);
   const [changedFare, setChangedFare] = useState();
@@ -51,10 +49,9 @@ function useRideRequest(trip, estimateQuery) {
       if (error.code === "fare_changed") {
         setChangedFare(error.details);
         estimateQuery.refetch();
-        return;
+      } else {
+        showErrorToast(error);
       }
-      showErrorToast(error);
-      if (error.code === "driver_unavailable") dispatch(api.util.invalidateTags(["dispatch"]));
     },
   });
 
