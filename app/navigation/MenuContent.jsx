@@ -1,10 +1,13 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
-import { Role } from "../api/generated/enums";
+import { ApplicationState, Role } from "../api/generated/enums";
+import TukTukSide from "../components/art/TukTukSide";
 import LanguageSwitch from "../components/buttons/LanguageSwitch";
 import Touchable from "../components/buttons/Touchable";
+import ArtworkCard from "../components/layout/ArtworkCard";
 import Column from "../components/layout/Column";
 import Divider from "../components/layout/Divider";
 import Row from "../components/layout/Row";
@@ -16,7 +19,7 @@ import Text from "../components/text/Text";
 import { RADII, SPACING } from "../constants/theme";
 import { useBottomPadding } from "../hooks/useBottomPadding";
 import { useTheme } from "../hooks/useTheme";
-import ApplicationCard from "../screens/application/ApplicationCard";
+import { selectApplication } from "../store/application/applicationSlice";
 import { homeRouteSelected, selectUser } from "../store/core/sessionSlice";
 import { selectDriverProfile } from "../store/driver/driverSlice";
 import { formatPhone } from "../utils/phone";
@@ -35,6 +38,20 @@ export function findHomeRouteName(roles, lastRouteName) {
     roles.includes(HOME_ROUTE_ROLES[name]),
   );
   return names.includes(lastRouteName) ? lastRouteName : names[0];
+}
+
+/** The drawer's link to the application, with its state. */
+function ApplicationCard({ onPress }) {
+  const { t } = useTranslation("application");
+  const state = useSelector(selectApplication)?.state;
+  return (
+    <ArtworkCard artwork={<TukTukSide width={84} />} onPress={onPress}>
+      <Text variant="label">{t("common:drawer.driveWithUs")}</Text>
+      {state && state !== ApplicationState.APPROVED && (
+        <Text variant="secondary">{t(`states.${state}`)}</Text>
+      )}
+    </ArtworkCard>
+  );
 }
 
 function MenuItem({ title, icon, badge, isActive, onPress }) {

@@ -16,12 +16,24 @@ import { useCurrentLocation } from "../../components/places/useCurrentLocation";
 import Screen from "../../components/screen/Screen";
 import Icon from "../../components/text/Icon";
 import Text from "../../components/text/Text";
-import TripConnector from "../../components/trip/TripConnector";
-import { SIZES, SPACING } from "../../constants/theme";
+import EndpointSymbol from "../../components/trip/EndpointSymbol";
+import { RADII, SIZES, SPACING } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import SavedPlaceChips from "./saved/SavedPlaceChips";
 import { useSavedPlaces } from "./saved/savedPlaces";
 import { continuePlanning } from "./tripNavigation";
+
+/** The two endpoint symbols and the line between them, drawn beside a trip's two inputs. */
+function TripConnector() {
+  const { colors } = useTheme();
+  return (
+    <Column gap="tiny" align="center" style={styles.connector}>
+      <EndpointSymbol kind="start" />
+      <View style={[styles.connectorLine, { backgroundColor: colors.borderStrong }]} />
+      <EndpointSymbol kind="end" />
+    </Column>
+  );
+}
 
 function ClearButton({ onPress }) {
   const { t } = useTranslation("places");
@@ -155,6 +167,8 @@ export default function PlanRideScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  connector: { alignSelf: "stretch", paddingVertical: SPACING.gap },
+  connectorLine: { flex: 1, width: 2, borderRadius: RADII.pill },
   field: { flex: 1 },
   // The input extends over its label, so that a tap on either focuses it.
   input: { minHeight: SIZES.touchTarget, marginTop: -SPACING.medium, paddingTop: SPACING.medium },
