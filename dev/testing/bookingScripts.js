@@ -2,18 +2,32 @@ import { buildPage } from "./factories";
 import { POSITION } from "./fakeServices";
 import { buildRiderRide } from "./rideFactories";
 
-export const BADARO = buildPlace("Badaro", { lat: 33.874, lng: 35.516 });
+const AREAS = { en: "Beirut", ar: "بيروت" };
+
 export const WORK = {
   id: "place-1",
   kind: "work",
   label: null,
   note: null,
-  ...buildPlace("Sassine Square"),
+  lat: 33.8868,
+  lng: 35.5197,
+  names: { en: "Sassine Square", ar: "Sassine Square" },
+  areas: AREAS,
 };
+export const BADARO = buildPlace("Badaro", { lat: 33.874, lng: 35.516 });
 
-export function buildPlace(name, coordinate = { lat: 33.8868, lng: 35.5197 }) {
-  const areas = { en: "Beirut", ar: "بيروت" };
-  return { ...coordinate, name, names: { en: name, ar: name }, area: "Beirut", areas };
+export function buildPlace(name, { lat, lng } = WORK) {
+  const names = { en: name, ar: name };
+  return {
+    lat,
+    lng,
+    kind: "street",
+    distanceMeters: null,
+    name,
+    names,
+    area: AREAS.en,
+    areas: AREAS,
+  };
 }
 
 /** An entry of the driver picker. By default it is the driver of buildRiderRide. */

@@ -2,6 +2,7 @@ import Ajv from "ajv";
 import addFormats from "ajv-formats";
 import openApi from "../../server/openapi.json";
 import { buildApplication } from "./applicationFactories";
+import { BADARO, buildNearbyDriver, WORK } from "./bookingScripts";
 import {
   buildBalances,
   buildCashBalance,
@@ -64,7 +65,10 @@ test.each([
   ["JobPosition", buildDriverLocationEvent()],
   ["JobRequest", buildOffer()],
   ["Message", buildMessage(1)],
+  ["NearbyDriver", buildNearbyDriver()],
+  ["Place", BADARO],
   ["Reservation", buildReservation()],
+  ["SavedPlace", WORK],
   ["Store", buildBranch()],
   ["TicketPage", buildPage([buildTicket(), buildTicketWithReply(), buildAlert()])],
   ["User", buildUser()],
