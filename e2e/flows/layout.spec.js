@@ -3,6 +3,7 @@ import {
   findButton,
   findText,
   openMenuEntry,
+  pauseToastTimeout,
   tapButton,
   tapDialogButton,
   waitUntilTappable,
@@ -74,9 +75,7 @@ test("a toast moves below the offline banner", async ({ api, openApp, t }) => {
   await mockNextResponse(page, "**/me", { status: 409, json: { error: { code: "active_ride" } } });
   await tapDialogButton(page, t("settings:deletion.confirm"));
   const toast = page.getByRole("alert").filter({ hasText: t("settings:errors.active_ride") });
-  // A toast does not time out while it is pressed.
-  await toast.hover();
-  await page.mouse.down();
+  await pauseToastTimeout(toast);
 
   await setOffline(page, true);
 

@@ -122,7 +122,7 @@ test("a repeat customer's order goes from the form to a settled till", async ({
   await tapDialogButton(storePage, t("orders:receipt.confirm"));
 
   await expect(findText(storePage, t("orders:cash.settled.title"))).toBeVisible();
-  // Both the day's collected and its received total.
+  // The day's row shows $12.50 twice: as its collected and as its received total.
   await expect(findText(storePage, "$12.50")).toHaveCount(2);
   await expect(findText(driverPage, t("courier:debt.emptyTitle"))).toBeVisible();
 });

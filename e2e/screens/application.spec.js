@@ -8,6 +8,7 @@ import {
   openApplication,
   waitForImages,
 } from "../support/application.js";
+import { selectDisplay } from "../support/captureScreen.js";
 import {
   findButton,
   findRow,
@@ -48,6 +49,13 @@ async function openReviewedApplication({ api, openApp, language, t }, decision, 
   return page;
 }
 
+async function openPersonalStep({ api, openApp, t }) {
+  const page = await openApp(await api.createUser());
+  await openApplication(page, t);
+  await tapButton(page, t("application:introduction.start"));
+  return page;
+}
+
 describeEachLanguage(() => {
   test("the introduction loads when the connection returns", async ({
     api,
@@ -66,7 +74,7 @@ describeEachLanguage(() => {
     await captureWithText(page, "application-introduction", "application:introduction.start");
   });
 
-  test("the detail steps validate their fields", async ({
+  test("the personal step validates its fields", async ({
     api,
     openApp,
     captureScreen,
@@ -74,21 +82,33 @@ describeEachLanguage(() => {
     language,
     t,
   }) => {
-    const page = await openApp(await api.createUser());
-    await openApplication(page, t);
+    const page = await openPersonalStep({ api, openApp, t });
 
-    await tapButton(page, t("application:introduction.start"));
     await tapButton(page, t("actions.continue"));
+
     await captureWithText(page, "application-step-1-errors", "application:validation.invalidDate");
     await fillPersonalDetails(page, t, APPLICANTS[language]);
     await captureScreen(page, "application-step-1");
+  });
+
+  test("the vehicle step continues once its fields are valid", async ({
+    api,
+    openApp,
+    captureScreen,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openPersonalStep({ api, openApp, t });
+    await fillPersonalDetails(page, t);
     await tapButton(page, t("actions.continue"));
     await findInput(page, t, "items.plate").waitFor();
     await tapButton(page, t("actions.continue"));
     await captureWithText(page, "application-step-2-errors", "application:validation.chooseColor");
     await fillVehicleDetails(page, t);
     await captureScreen(page, "application-step-2");
+
     await tapButton(page, t("actions.continue"));
+
     await captureWithText(page, "application-step-3", "application:photos.privacyNote");
   });
 
@@ -144,6 +164,26 @@ describeEachLanguage(() => {
     await tapButton(page, t("application:corrections.submit"));
     await expect(findText(page, t("application:corrections.unchangedField"))).toBeVisible();
     await captureScreen(page, "application-needs-changes-fields");
+  });
+
+  test("the corrections scroll to the first unchanged item", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { mismatch, vehicle } = NOTES[language];
+    const flags = { plate: mismatch, vehicle, selfie: mismatch };
+    const page = await openReviewedApplication({ api, openApp, language, t }, { flags });
+    await selectDisplay(page, "360x640");
+    await findItem(page, t, "selfie").scrollIntoViewIfNeeded();
+    await expect(findItem(page, t, "plate")).not.toBeInViewport();
+
+    await tapButton(page, t("application:corrections.submit"));
+
+    await expect(findItem(page, t, "plate")).toBeInViewport({ ratio: 1 });
+    await captureScreen(page, "application-needs-changes-scrolled");
   });
 
   test("a flagged photo that fails to load must still be retaken", async ({

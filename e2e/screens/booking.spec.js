@@ -45,6 +45,20 @@ async function openHomeWithDrivers({ api, openApp }) {
   });
 }
 
+async function openDestinationSearch({ api, openApp, t }) {
+  const page = await openApp(await api.createUser());
+  await tapButton(page, t("booking:plan.placeholders.destination"));
+  return { page, input: page.getByRole("textbox", { name: t("destination") }) };
+}
+
+async function openDriverPicker({ api, openApp, t }) {
+  const page = await openHomeWithDrivers({ api, openApp });
+  await planRide(page, t);
+  await tapButton(page, t("booking:estimate.submit"));
+  await findText(page, DRIVERS[1].plate).waitFor();
+  return page;
+}
+
 describeEachLanguage(() => {
   test("Home leads to the trip plan", async ({ api, openApp, captureWithText, t }) => {
     const page = await openHomeWithDrivers({ api, openApp });
@@ -56,25 +70,31 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-plan", "places:chooseOnMap");
   });
 
-  test("the place search shows each outcome", async ({
+  test("a place search without a match says so", async ({ api, openApp, captureWithText, t }) => {
+    const { page, input } = await openDestinationSearch({ api, openApp, t });
+
+    await input.fill("xxxxzzzz");
+
+    await captureWithText(page, "rider-search-empty", "places:search.emptyTitle");
+  });
+
+  test("a failed place search can be retried", async ({
     api,
     openApp,
     captureWithText,
     language,
     t,
   }) => {
-    const page = await openApp(await api.createUser());
-    await tapButton(page, t("booking:plan.placeholders.destination"));
-    const input = page.getByRole("textbox", { name: t("destination") });
-    await input.fill("xxxxzzzz");
-    await captureWithText(page, "rider-search-empty", "places:search.emptyTitle");
+    const { page, input } = await openDestinationSearch({ api, openApp, t });
     const failSearch = await holdRequests(page, "**/places?*");
     await input.fill(language === "ar" ? "بيروت" : "beirut");
     await captureWithText(page, "rider-search-loading", "places:chooseOnMap");
     await failSearch();
     await captureWithText(page, "rider-search-error", "loadFailure.title");
     await page.unroute("**/places?*");
+
     await tapButton(page, t("actions.retry"));
+
     await captureWithText(page, "rider-search", "places:search.results");
   });
 
@@ -92,24 +112,45 @@ describeEachLanguage(() => {
     await captureWithText(page, "rider-estimate-offline", "booking:connectToBook");
   });
 
-  test("the driver picker follows the available drivers", async ({
+  test("the driver picker marks a driver who became unavailable", async ({
     api,
     openApp,
     captureWithText,
     t,
   }) => {
-    const page = await openHomeWithDrivers({ api, openApp });
-    await planRide(page, t);
-    await tapButton(page, t("booking:estimate.submit"));
+    const page = await openDriverPicker({ api, openApp, t });
     await captureWithText(page, "rider-drivers", "booking:drivers.searching");
+
     await mockNearbyDrivers(page, DRIVERS.slice(1));
+
     await captureWithText(page, "rider-drivers-unavailable", "booking:drivers.unavailable");
-    await mockNearbyDrivers(page, []);
+  });
+
+  test("offline, the driver picker asks for a connection", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openDriverPicker({ api, openApp, t });
+
     await setOffline(page, true);
+
     await captureWithText(page, "rider-drivers-offline", "loadFailure.offlineTitle");
-    await setOffline(page, false);
+  });
+
+  test("an empty driver picker lists a driver who comes online", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const page = await openDriverPicker({ api, openApp, t });
+    await mockNearbyDrivers(page, []);
     await captureWithText(page, "rider-drivers-empty", "booking:drivers.emptyTitle");
+
     await mockNearbyDrivers(page, DRIVERS.slice(0, 1));
+
     await captureWithText(page, "rider-drivers-one", "booking:drivers.searching");
   });
 

@@ -10,63 +10,138 @@ import {
 import { readHandoff, readStorage, restartApp } from "../support/device.js";
 import { acceptOffer, openOnlineDriverApp } from "../support/driver.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { createOnlineDriver, DRIVER_START, PICKUP, postMessage } from "../support/rides.js";
+import {
+  advanceRide,
+  createOnlineDriver,
+  DRIVER_START,
+  PICKUP,
+  postMessage,
+  requestRide,
+} from "../support/rides.js";
 import { findRiderHeading, openRideOnBothPhones, sendMessage } from "../support/trip.js";
 
 const NOTES = { en: "Blue gate, behind the bakery", ar: "البوابة الزرقاء، خلف الفرن" };
+const PASSENGER = { name: "Teta", phone: "+96171000111" };
 const DISTANT_SEARCH = { query: "jbeil", name: /Jbeil|Byblos|جبيل/ };
 const PHARMACY_SEARCHES = {
   en: { query: "nearest chemist", name: "Pharmacy" },
   ar: { query: "أقرب فرمشية", name: "صيدلية" },
 };
 
+async function fillPassenger(page, t) {
+  await tapButton(page, t("booking:passenger.forSelf"));
+  await page.getByRole("radio", { name: t("booking:passenger.other") }).click();
+  await page.getByRole("textbox", { name: t("booking:passenger.name") }).fill(PASSENGER.name);
+  await page.getByRole("textbox", { name: t("booking:passenger.phone") }).fill("71 000 111");
+}
+
+/** Resolves to `{ rider, driver, ride }`: an accepted ride that Maya booked for PASSENGER. */
+async function createPassengerRide(api, pickupNote) {
+  const rider = await api.createUser({ name: "Maya Khoury" });
+  const driver = await createOnlineDriver(api);
+  const request = await requestRide(rider, driver, { passenger: PASSENGER, pickupNote });
+  return { rider, driver, ride: await advanceRide({ rider, driver, ride: request }, "accepted") };
+}
+
 describeEachLanguage(() => {
-  test("a long ride for someone else reaches the second nearest driver", async ({
+  test("a trip's passenger and note are booked after a restart", async ({
     api,
     openApp,
     captureWithText,
     language,
     t,
   }) => {
-    const rider = await api.createUser({ name: "Maya Khoury" });
-    const riderPage = await openApp(rider, { position: PICKUP });
-    await planRide(riderPage, t, DISTANT_SEARCH);
-    await tapButton(riderPage, t("booking:passenger.forSelf"));
-    await riderPage.getByRole("radio", { name: t("booking:passenger.other") }).click();
-    await riderPage.getByRole("textbox", { name: t("booking:passenger.name") }).fill("Teta");
-    await riderPage.getByRole("textbox", { name: t("booking:passenger.phone") }).fill("71 000 111");
-    await captureWithText(riderPage, "rider-passenger", "booking:passenger.helpTitle");
-    await tapButton(riderPage, t("actions.save"));
-    await tapButton(riderPage, t("booking:note.title"));
-    await riderPage.getByRole("textbox", { name: t("booking:note.title") }).fill(NOTES[language]);
-    await captureWithText(riderPage, "rider-note", "booking:note.hint");
-    await tapButton(riderPage, t("actions.save"));
-    await tapButton(riderPage, t("booking:estimate.submit"));
-    await captureWithText(riderPage, "rider-long-trip", "booking:longTrip.title");
-    await tapDialogButton(riderPage, t("actions.continue"));
-    await expect.poll(() => readStorage(riderPage)).toContain("plannedAtMs");
-    await restartApp(riderPage);
+    const rider = await api.createUser();
+    const page = await openApp(rider, { position: PICKUP });
+    await planRide(page, t);
+    await fillPassenger(page, t);
+    await captureWithText(page, "rider-passenger", "booking:passenger.helpTitle");
+    await tapButton(page, t("actions.save"));
+    await tapButton(page, t("booking:note.title"));
+    await page.getByRole("textbox", { name: t("booking:note.title") }).fill(NOTES[language]);
+    await captureWithText(page, "rider-note", "booking:note.hint");
+    await tapButton(page, t("actions.save"));
+    await tapButton(page, t("booking:estimate.submit"));
+    await expect.poll(() => readStorage(page)).toContain("plannedAtMs");
+    await restartApp(page);
+    await createOnlineDriver(api);
 
-    const { page: driverPage } = await openOnlineDriverApp({ api, openApp, t });
+    await tapButton(page, t("booking:drivers.requestNearest"));
+
+    await expect
+      .poll(() => rider.get("/rides/active"))
+      .toMatchObject({
+        ride: {
+          passengerName: PASSENGER.name,
+          passengerPhone: PASSENGER.phone,
+          pickupNote: NOTES[language],
+        },
+      });
+  });
+
+  test("a long trip needs a confirmation", async ({ api, openApp, captureWithText, t }) => {
+    const page = await openApp(await api.createUser(), { position: PICKUP });
+    await createOnlineDriver(api);
+    await planRide(page, t, DISTANT_SEARCH);
+    await tapButton(page, t("booking:estimate.submit"));
+    await captureWithText(page, "rider-long-trip", "booking:longTrip.title");
+
+    await tapDialogButton(page, t("actions.continue"));
+
+    await expect(findButton(page, t("booking:drivers.requestNearest"))).toBeVisible();
+  });
+
+  test("a search asks the second nearest driver after a decline", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const rider = await api.createUser();
+    const page = await openApp(rider, { position: PICKUP });
+    await planRide(page, t);
+    await createOnlineDriver(api);
     const nearestDriver = await createOnlineDriver(api, PICKUP, { name: "Ali Saad" });
-    await tapButton(riderPage, t("booking:drivers.requestNearest"));
-    await captureWithText(riderPage, "trip-searching", "ride:stages.searching.title", {
-      name: "Ali",
-    });
+    await tapButton(page, t("booking:estimate.submit"));
+    await tapButton(page, t("booking:drivers.requestNearest"));
+    await captureWithText(page, "trip-searching", "ride:stages.searching.title", { name: "Ali" });
     const { ride } = await rider.get("/rides/active");
-    await nearestDriver.post(`/rides/${ride.id}/decline`);
-    await expect(findRiderHeading(riderPage, t, "searching")).toBeVisible();
-    await acceptOffer(driverPage, t);
 
-    await expect(findText(driverPage, NOTES[language])).toBeVisible();
-    await captureWithText(driverPage, "driver-passenger", "ride:passenger.bookedBy", {
-      name: "Maya",
-    });
-    await tapButton(driverPage, t("ride:calls.call", { name: "Teta" }));
-    expect(await readHandoff(driverPage, "dialer")).toBe("+96171000111");
-    await captureWithText(riderPage, "trip-passenger", "ride:passenger.pinHint");
-    await tapButton(riderPage, t("ride:passenger.send", { name: "Teta" }));
-    expect(await readHandoff(riderPage, "share")).toMatch(
+    await nearestDriver.post(`/rides/${ride.id}/decline`);
+
+    await expect(findRiderHeading(page, t, "searching")).toBeVisible();
+  });
+
+  test("the driver sees the note and calls the passenger", async ({
+    api,
+    openApp,
+    captureWithText,
+    language,
+    t,
+  }) => {
+    const { driver } = await createPassengerRide(api, NOTES[language]);
+    const page = await openApp(driver, { position: DRIVER_START });
+    await expect(findText(page, NOTES[language])).toBeVisible();
+    await captureWithText(page, "driver-passenger", "ride:passenger.bookedBy", { name: "Maya" });
+
+    await tapButton(page, t("ride:calls.call", { name: PASSENGER.name }));
+
+    expect(await readHandoff(page, "dialer")).toBe(PASSENGER.phone);
+  });
+
+  test("the rider sends the passenger the plate, the PIN and the trip link", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { rider, ride } = await createPassengerRide(api);
+    const page = await openApp(rider);
+    await captureWithText(page, "trip-passenger", "ride:passenger.pinHint");
+
+    await tapButton(page, t("ride:passenger.send", { name: PASSENGER.name }));
+
+    expect(await readHandoff(page, "share")).toMatch(
       new RegExp(`${ride.driver.plate}.+${ride.pin}.+/t/`, "s"),
     );
   });

@@ -93,6 +93,20 @@ describeEachLanguage(() => {
     await captureWithText(page, "trip-detail-left", "ride:detail.left.rider");
   });
 
+  test("a driver's history says that the rider left the ride in progress", async ({
+    api,
+    openApp,
+    captureWithText,
+    t,
+  }) => {
+    const { rider, driver, ride } = await createRide(api, "in_progress");
+    await rider.post(`/rides/${ride.id}/leave`);
+
+    const page = await openHistory({ openApp, t }, driver);
+
+    await captureWithText(page, "trip-history-driver-left", "ride:history.statuses.riderLeft");
+  });
+
   test("a new driver's history is empty", async ({ api, openApp, captureScreen, t }) => {
     const page = await openHistory({ openApp, t }, await createDriver(api));
 

@@ -39,6 +39,15 @@ async function openLiveRide({ api, openApp, t }, stage, name) {
   return { rider, driver, ride, page };
 }
 
+/** Completes `trip` while its rider's app is open, and resolves to that page on a small phone. */
+async function openReceipt({ openApp, t }, trip) {
+  const page = await openApp(trip.rider);
+  await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
+  await advanceRide(trip, "completed");
+  await selectDisplay(page, "360x640");
+  return page;
+}
+
 describeEachLanguage(() => {
   test("the live ride follows the driver to the pickup", async ({
     api,
@@ -108,27 +117,38 @@ describeEachLanguage(() => {
     });
   });
 
-  test("receipts with the estimate and the minimum", async ({ api, openApp, captureScreen, t }) => {
-    const untracedTrip = await createRide(api, "in_progress");
-    const { rider } = untracedTrip;
-    const page = await openApp(rider);
+  test("the receipt of a ride without a trace names the estimate", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const trip = await createRide(api, "in_progress");
 
-    async function captureReceipt(trip, rule) {
-      await expect(findRiderHeading(page, t, "in_progress")).toBeVisible();
-      await advanceRide(trip, "completed");
-      await selectDisplay(page, "360x640");
-      await findText(page, t(`ride:fare.rules.${rule}`)).waitFor();
-      await expect(findButton(page, t("ride:detail.getHelp"))).toBeInViewport({ ratio: 1 });
-      await captureScreen(page, `trip-receipt-${rule}`);
-    }
+    const page = await openReceipt({ openApp, t }, trip);
 
-    await captureReceipt(untracedTrip, "estimate");
+    await expect(findText(page, t("ride:fare.rules.estimate"))).toBeVisible();
+    await expect(findButton(page, t("ride:detail.getHelp"))).toBeInViewport({ ratio: 1 });
+    await captureScreen(page, "trip-receipt-estimate");
+  });
 
+  test("the receipt of a short ride names the minimum", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const rider = await api.createUser();
     const driver = await createOnlineDriver(api, PICKUP);
     const ride = await requestRide(rider, driver, { destination: NEARBY_DESTINATION });
     await advanceRide({ rider, driver, ride }, "in_progress");
     await driveRoute(driver, ride.route);
-    await captureReceipt({ rider, driver, ride }, "minimum");
+
+    const page = await openReceipt({ openApp, t }, { rider, driver, ride });
+
+    await expect(findText(page, t("ride:fare.rules.minimum"))).toBeVisible();
+    await expect(findButton(page, t("ride:detail.getHelp"))).toBeInViewport({ ratio: 1 });
+    await captureScreen(page, "trip-receipt-minimum");
   });
 
   test("cancelling a live ride needs a confirmation", async ({

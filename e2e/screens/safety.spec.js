@@ -45,8 +45,67 @@ async function openReceipt({ api, openApp }) {
   return { page, driver: trip.driver };
 }
 
+/** Opens the SOS sheet of a rider who is halfway through a ride. */
+async function openSosDuringRide({ api, openApp, t }) {
+  const { rider, driver, ride } = await createRide(api, "in_progress");
+  const drivenRoute = ride.route.slice(0, ride.route.length / 2);
+  await driveRoute(driver, drivenRoute);
+  const page = await openApp(rider, { position: drivenRoute.at(-1) });
+  await findText(page, ride.driver.plate).waitFor();
+  return { rider, page, sheet: await openSos(page, t) };
+}
+
+/**
+ * Sends the alert of `rider` from the SOS `sheet`, and resolves to its ticket. The test must take
+ * it in the console, whose banner shows only the oldest unassigned alert of all tests.
+ */
+async function raiseAlert({ rider, sheet }, t) {
+  await tapButton(sheet, t("help:alert.raise"));
+  await expect(sheet).toContainText(t("help:alert.status.sent.title"));
+  return (await rider.get("/tickets")).items[0];
+}
+
 describeEachLanguage(() => {
-  test("an alert goes from the rider's tap to the reviewer's map and back", async ({
+  test("an alert that is raised offline is shown as not sent", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const { page, sheet } = await openSosDuringRide({ api, openApp, t });
+    await captureScreen(page, "safety-sos");
+    await setOffline(page, true);
+
+    await tapButton(sheet, t("help:alert.raise"));
+
+    await expect(sheet).toContainText(t("help:alert.notSent"));
+    await captureScreen(page, "safety-alert-not-sent");
+  });
+
+  test("a reviewer hears an alert, and takes it from the console's banner", async ({
+    api,
+    openApp,
+    openPage,
+    captureScreen,
+    t,
+  }) => {
+    const { rider, page, sheet } = await openSosDuringRide({ api, openApp, t });
+    const consolePage = await openConsole({ api, openPage }, "gifts");
+    await recordSounds(consolePage);
+    const alert = await raiseAlert({ rider, sheet }, t);
+    const takeButton = consolePage.locator(`#alert-banner[action*="${alert.id}"] button`);
+    await takeButton.waitFor();
+    await expect.poll(() => consolePage.evaluate(() => window.hasPlayedSound)).toBe(true);
+    await captureScreen(consolePage, "console-alert-banner");
+
+    await takeButton.click();
+
+    await expect(consolePage.locator(".alert-marker")).toBeVisible();
+    await expect(sheet).toContainText(t("help:alert.status.seen.title"));
+    await captureScreen(page, "safety-alert-seen");
+  });
+
+  test("the rider replies to a reviewer's question about an alert", async ({
     api,
     openApp,
     openPage,
@@ -55,38 +114,16 @@ describeEachLanguage(() => {
     t,
   }) => {
     const { question, answer } = CONVERSATIONS[language];
-    const { rider, driver, ride } = await createRide(api, "in_progress");
-    const drivenRoute = ride.route.slice(0, ride.route.length / 2);
-    await driveRoute(driver, drivenRoute);
+    const { rider, page, sheet } = await openSosDuringRide({ api, openApp, t });
+    const alert = await raiseAlert({ rider, sheet }, t);
     const consolePage = await openConsole({ api, openPage }, "gifts");
-    await recordSounds(consolePage);
-    const page = await openApp(rider, { position: drivenRoute.at(-1) });
-    await findText(page, ride.driver.plate).waitFor();
-    const sheet = await openSos(page, t);
-    await captureScreen(page, "safety-sos");
-
-    await setOffline(page, true);
-    await tapButton(sheet, t("help:alert.raise"));
-    await expect(sheet).toContainText(t("help:alert.notSent"));
-    await captureScreen(page, "safety-alert-not-sent");
-
-    await setOffline(page, false);
-    await expect(sheet).toContainText(t("help:alert.status.sent.title"));
-    const [alert] = (await rider.get("/tickets")).items;
-    const takeButton = consolePage.locator(`#alert-banner[action*="${alert.id}"] button`);
-    await takeButton.waitFor();
-    await expect.poll(() => consolePage.evaluate(() => window.hasPlayedSound)).toBe(true);
-    await captureScreen(consolePage, "console-alert-banner");
-
-    await takeButton.click();
-    await expect(consolePage.locator(".alert-marker")).toBeVisible();
-    await expect(sheet).toContainText(t("help:alert.status.seen.title"));
-    await captureScreen(page, "safety-alert-seen");
-
+    await consolePage.locator(`#alert-banner[action*="${alert.id}"] button`).click();
     await replyToTicket(consolePage, question);
     await tapButton(sheet, t("help:alert.read"));
     await page.getByRole("textbox", { name: t("help:ticket.reply") }).fill(answer);
+
     await tapButton(page, t("chat:composer.send"));
+
     await expect(consolePage.getByText(answer)).toBeVisible();
     await captureScreen(page, "safety-conversation");
     await captureScreen(consolePage, "console-alert");
@@ -94,15 +131,8 @@ describeEachLanguage(() => {
     await captureScreen(consolePage, "console-alert");
   });
 
-  test("a rider adds a contact and texts them the trip", async ({
-    api,
-    openApp,
-    captureScreen,
-    language,
-    t,
-  }) => {
-    const rider = await api.createUser();
-    const page = await openApp(rider);
+  test("a rider adds a trusted contact", async ({ api, openApp, captureScreen, language, t }) => {
+    const page = await openApp(await api.createUser());
     await openMenuEntry(page, t, "help:title");
     await findRow(page, t("help:contacts.title")).click();
     await findText(page, t("help:contacts.emptyTitle")).waitFor();
@@ -114,15 +144,29 @@ describeEachLanguage(() => {
       .fill(CONTACT_NAMES[language]);
     await page.getByRole("textbox", { name: t("help:contacts.phone") }).fill("03 123 456");
     await captureScreen(page, "safety-contact-form");
-    await tapButton(page, t("actions.save"));
-    await findText(page, "+961 3 123 456").waitFor();
-    await captureScreen(page, "safety-contacts");
 
-    await createRide(api, "in_progress", { rider });
+    await tapButton(page, t("actions.save"));
+
+    await expect(findText(page, "+961 3 123 456")).toBeVisible();
+    await captureScreen(page, "safety-contacts");
+  });
+
+  test("a rider texts the trip to a trusted contact", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const { rider } = await createRide(api, "in_progress");
+    await rider.post("/trusted-contacts", { name: CONTACT_NAMES[language], phone: "+9613123456" });
+    const page = await openApp(rider);
     const sendRow = findRow(page, t("help:sos.sendTo.trip", { names: "" }).trim());
     await waitUntilTappable(sendRow);
     await captureScreen(page, "safety-share-suggestion");
+
     await sendRow.click();
+
     expect(await readHandoff(page, "sms")).toMatch(/^\+9613123456 .*\/t\//s);
   });
 

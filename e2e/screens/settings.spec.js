@@ -3,10 +3,12 @@ import {
   findRow,
   findText,
   openMenuEntry,
+  pauseToastTimeout,
   tapButton,
   tapDialogButton,
   waitUntilTappable,
 } from "../support/controls.js";
+import { holdRequests } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { mockNextResponse } from "../support/responses.js";
 
@@ -36,6 +38,30 @@ describeEachLanguage(() => {
     await captureWithText(page, "settings-phone-code", "auth:code.title");
   });
 
+  test("a response that is lost after its screen has closed is reported as unconfirmed", async ({
+    api,
+    openApp,
+    captureScreen,
+    language,
+    t,
+  }) => {
+    const page = await openSettings({ api, openApp, language, t });
+    await findRow(page, t("settings:phone.title")).click();
+    await page.getByRole("textbox").fill("03 654 321");
+    const failRequests = await holdRequests(page, "**/auth/code");
+    const request = page.waitForRequest("**/auth/code");
+    await tapButton(page, t("auth:signIn.submit"));
+    await request;
+    await tapButton(page, t("actions.back"));
+
+    await failRequests();
+
+    const toast = findText(page, t("commandFailure.toast"));
+    await pauseToastTimeout(toast);
+    await captureScreen(page, "settings-unconfirmed-request");
+    await expect(toast).toBeVisible();
+  });
+
   test("the name cannot be blank", async ({ api, openApp, captureScreen, language, t }) => {
     const page = await openSettings({ api, openApp, language, t });
     await captureScreen(page, "settings-home");
@@ -60,7 +86,7 @@ describeEachLanguage(() => {
     const page = await openSettings({ api, openApp, language, t });
 
     await tapButton(page, t("settings:privacy.title"));
-    // Alert positions, application photos and ride traces.
+    // The notice states 90 days three times: for alert positions, application photos and traces.
     await expect(findText(page, t("settings:privacy.afterDays", { count: 90 }))).toHaveCount(3);
     await captureScreen(page, "settings-privacy");
   });
@@ -93,9 +119,7 @@ describeEachLanguage(() => {
     await mockNextResponse(page, "**/me", ACTIVE_RIDE_RESPONSE);
     await tapDialogButton(page, t("settings:deletion.confirm"));
     const toast = findText(page, t("settings:errors.active_ride"));
-    // A toast does not time out while it is pressed.
-    await toast.hover();
-    await page.mouse.down();
+    await pauseToastTimeout(toast);
     await captureScreen(page, "settings-delete-rejected");
     await expect(toast).toBeVisible();
     await page.mouse.move(0, 0, { steps: 5 });

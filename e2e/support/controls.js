@@ -31,6 +31,12 @@ export function tapDialogButton(page, name) {
   return tapButton(page.getByRole("dialog").last(), name);
 }
 
+/** Presses `toast`, whose timeout is paused until `page.mouse.up()`. */
+export async function pauseToastTimeout(toast) {
+  await toast.hover();
+  await toast.page().mouse.down();
+}
+
 export function selectTab(page, name) {
   return page.getByRole("tab", { name, exact: true }).click();
 }

@@ -30,7 +30,7 @@ function areOverlaysOpaque() {
     .every(isOpaque);
 }
 
-/** Runs in the page. */
+/** Runs in the page, where `window.axe` has been injected. */
 async function listAxeViolations(context) {
   const { violations } = await window.axe.run(context, {
     runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
@@ -44,12 +44,12 @@ export async function checkAccessibility(page, name) {
   await expect(page.locator("[aria-modal]:not([role])")).toHaveCount(0);
   await page.waitForFunction(areOverlaysOpaque);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE_SOURCE);
-  const findings = await page.evaluate(listAxeViolations, { exclude: AXE_EXCLUSIONS });
-  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+  const violations = await page.evaluate(listAxeViolations, { exclude: AXE_EXCLUSIONS });
+  expect.soft(violations, `accessibility of ${name}`).toEqual([]);
 }
 
 /** Runs in the page. Lists text that crosses a side of the window, and the app's small controls. */
-function listLayoutFaults() {
+function listLayoutViolations() {
   const MIN_TARGET_SIZE = 44;
   const isExposed = (element) =>
     element.checkVisibility() && !element.closest("[aria-hidden=true], [data-map-state]");
@@ -81,6 +81,9 @@ function listLayoutFaults() {
 export async function checkLayout(page, name) {
   await expect
     .configure({ soft: true })
-    .poll(() => page.evaluate(listLayoutFaults), { message: `layout of ${name}`, timeout: 5000 })
+    .poll(() => page.evaluate(listLayoutViolations), {
+      message: `layout of ${name}`,
+      timeout: 5000,
+    })
     .toEqual([]);
 }
