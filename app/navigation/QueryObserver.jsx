@@ -20,7 +20,7 @@ import { selectMayBeUnderReview } from "../store/application/applicationSlice";
 import { selectHasRole } from "../store/core/sessionSlice";
 import { selectMayHaveOpenTicket } from "../store/support/ticketsSlice";
 
-// Saves mobile data on lists that their screen refetches when it opens.
+// No refetch on reconnection, which saves mobile data. The Rewards screen refetches these lists.
 const LOAD_ONCE = { refetchOnReconnect: false };
 
 /** Subscribes to the queries that must be current on every screen, or available offline. */

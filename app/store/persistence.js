@@ -5,7 +5,7 @@ import { MIGRATIONS } from "./migrations";
 // A release that changes stored shapes raises this once, and adds each change to MIGRATIONS.
 const STORAGE_VERSION = 2;
 
-// These results describe one moment, and would mislead after a restart.
+// These queries are not persisted: after a restart, a stored result would be shown as current.
 const TRANSIENT_ENDPOINTS = [
   "searchPlaces",
   "listCustomers",

@@ -4,7 +4,8 @@ import LabelledMarker from "./LabelledMarker";
 import { MapScaleContext } from "./MapCanvas";
 
 const SYMBOL_KINDS = { pickup: "start", store: "start", destination: "end", customer: "end" };
-// Ends that are fewer points apart from west to east have a route that runs under a label.
+// In points, from west to east. Between ends that are nearer, the route is almost vertical, and
+// runs under a label above the southern end.
 const MAX_ALIGNED_DISTANCE = 50;
 
 function chooseLabelSide({ lat, lng }, otherEnd, degreesPerPoint) {

@@ -41,7 +41,7 @@ import DriverMarkers from "./drivers/DriverMarkers";
 import { calculateDriverBounds } from "./drivers/nearbyDrivers";
 import { useNearbyDrivers } from "./drivers/useNearbyDrivers";
 
-// A longer name would push the wait out of the marker's label.
+// A longer pickup name would push the driver's ETA out of the marker's label.
 const MAX_PICKUP_NAME_LENGTH = 20;
 
 function OwnPositionMarker({ coordinate, label }) {

@@ -51,13 +51,13 @@ test("an open estimate follows a change of the tariff and the dollar rate", asyn
   expect(screen.getByText(/≈ \$2\.80/)).toBeOnTheScreen();
 });
 
-test("a fare that rose while choosing a driver is announced, and not booked", async () => {
+test("a fare that rose while choosing a driver is shown, and not booked", async () => {
   await requestAfterRaise();
 
   expect(await screen.findByText(/The fare is now 250,000 LBP \(.≈ \$2\.80/)).toBeOnTheScreen();
 });
 
-test("a second request accepts the announced fare", async () => {
+test("a second request accepts the changed fare", async () => {
   await requestAfterRaise();
   await screen.findByText(/The fare is now 250,000 LBP/);
 

@@ -25,7 +25,7 @@ const STATUS_COLORS = {
   offDuty: { dot: "muted", halo: "panel" },
   waiting: { dot: "success", halo: "successFill" },
 };
-// For every other status: the driver is online, and cannot get requests.
+// For a status that STATUS_COLORS lacks: the driver is online, but cannot receive offers.
 const WARNING_COLORS = { dot: "warning", halo: "warningFill", text: "warningText" };
 
 /** A switch whose whole row is the touch target. */

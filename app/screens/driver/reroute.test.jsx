@@ -6,7 +6,7 @@ import { buildDriverRide } from "../../../dev/testing/rideFactories";
 
 const harness = setUpAppHarness();
 
-// It leads away from the phone's position, so all of it remains.
+// `route` starts north of the phone's position and leads north, so trimRoute keeps all of it.
 const reroute = {
   route: [33.95, 33.99].map((lat) => ({ lat, lng: 35.6 })),
   distanceKm: 7.3,

@@ -20,7 +20,7 @@ export function describeLocation({ position, address }) {
   return joinDetails(address, describeCoordinates(position));
 }
 
-/** Each of the values may be missing. */
+/** Returns the SOS text. `position`, `address`, `plate` and `tripUrl` are each optional. */
 export function buildEmergencyMessage({ position, address, plate, tripUrl }) {
   const lines = [
     position

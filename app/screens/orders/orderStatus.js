@@ -55,6 +55,7 @@ export function describeOrderStatus(order) {
   };
 }
 
+/** @param {Order} order */
 export function describeGoods(order) {
   const goods = getGoodsAmount(order);
   return isZeroAmount(goods) ? i18n.t("orders:payment.prepaid") : formatMoney(goods);

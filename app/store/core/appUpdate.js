@@ -13,7 +13,7 @@ function isVersionBelow(version, minimumVersion) {
   return differences.find((difference) => difference !== 0) < 0;
 }
 
-/** A job counts from its offer until the user has seen how it ended. */
+/** True from the offer or request of a job until the user has closed the notice of its end. */
 function selectHasJob(state) {
   const selectors = [selectCurrentRide, selectOffer, selectAssignedJob, selectCancelledJob];
   return (

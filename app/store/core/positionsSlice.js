@@ -35,7 +35,8 @@ export const positionsSlice = createSlice({
         if (nowMs - getTimeMs(position) > MAX_CHECKPOINT_AGE_MS) delete checkpoints[jobId];
       }
     });
-    // After any of these actions, no further fix may arrive before the process ends.
+    // Going offline or into the background can stop the fixes until the process ends, so the latest
+    // `live` positions are copied to the persisted `checkpoints`.
     builder.addMatcher(
       isAnyOf(connectivityChanged, socketStatusChanged, foregroundChanged),
       ({ live, checkpoints }) => {

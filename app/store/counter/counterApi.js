@@ -9,7 +9,8 @@ export const COUNTER_ENDPOINTS = {
     onQueryStarted: dispatchResponse(handoverRecorded),
     // A scan changes a member's reservation, which no query on the counter's phone contains.
     invalidatesTags: [],
-    // Staff hand the gift over when the scanner shows success, so the result must arrive there.
+    // Staff hand the gift over only when the scanner shows success. A background lookup would
+    // settle the command unseen, so `skipLookup` leaves that to a second scan.
     extraOptions: { getSubject: ({ qrToken }) => qrToken, skipLookup: true },
   },
 };

@@ -77,7 +77,8 @@ export const DELIVERY_ENDPOINTS = {
   createDelivery: {
     onQueryStarted: dispatchResponse(orderCreated),
     extraOptions: {
-      // A lookup that finishes between two attempts adds `location` to the same order.
+      // listCustomers can respond between two attempts and add the past customer's `location`. Both
+      // attempts are one order, so the subject omits it.
       getSubject: (body) => JSON.stringify({ ...body, location: undefined }),
       onConfirmed: reportConfirmedOrder,
     },

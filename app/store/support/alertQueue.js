@@ -28,7 +28,8 @@ export function queueAlert() {
     if (selectHasUnsentAlert(getState())) return;
     const job = selectActiveTicketJob(getState());
     const body = { ...buildJobReference(job), position: getCurrentPosition(getState()) };
-    // Under an earlier alert's key, the server would only replay that alert.
+    // sendCommand reuses the key of an unconfirmed COMMAND_ID, and the server would then replay the
+    // earlier alert instead of opening this one.
     dispatch(commandSettled(COMMAND_ID));
     dispatch(alertQueued({ idempotencyKey: randomUUID(), body }));
     services.backgroundTask.scheduleTask();

@@ -12,7 +12,7 @@ import { selectTickets } from "./ticketsSlice";
 
 const POSITION_INTERVAL_MS = 10_000;
 
-/** A driver's fixes arrive in the background too, where Android stops timers. */
+/** Matches `fixesReceived` too, because in the background Android stops the retry timers. */
 export const isSendTrigger = isAnyOf(syncRequested, fixesReceived);
 
 /** The alert that `POST /alerts` would return instead of opening a new one. */

@@ -109,7 +109,7 @@ describe("an alert whose response was lost", () => {
   test("is sent by a background task that runs while the app launches", async () => {
     await harness.stop();
     harness.server.setResponse(ALERT_ROUTE, buildAlert());
-    // Only the app reads this status, so it leaves the alert to the task.
+    // A headless runtime ignores connectivity, so only the background task can send the alert.
     harness.setOnline(false);
     const runtime = createRuntime(harness.services);
 

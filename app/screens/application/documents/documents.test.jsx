@@ -37,13 +37,13 @@ async function openLicenceForm() {
   fireEvent.changeText(await screen.findByLabelText("Licence number"), "٥٥١٢٠٩٣");
 }
 
-test("a licence that expires within 30 days is announced", async () => {
+test("a licence that expires within 30 days shows a notice", async () => {
   await startDriverApp({ licenceExpiresOn: buildDate(29) });
 
   expect(screen.getByText(/Licence expires \d/)).toBeOnTheScreen();
 });
 
-test("a licence that expires later is not mentioned", async () => {
+test("a licence that expires later shows no notice", async () => {
   await startDriverApp({ licenceExpiresOn: buildDate(32) });
 
   expect(screen.queryByText(/Your licence/)).toBeNull();

@@ -12,7 +12,7 @@ import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { normalizePhone } from "../../../utils/phone";
 import { buildFieldRules } from "../../../utils/validation";
 
-// The server gives a passenger's name the limit of an account's.
+// The server validates `passenger.name` with the same length limit as updateProfile's `name`.
 const NAME_RULES = buildFieldRules({ ...INPUT_RULES.updateProfile.name, isRequired: true });
 
 /** Edits `details.passenger` of the Trip in the route params. */

@@ -3,7 +3,11 @@ import { SavedPlaceKind } from "../../../api/generated/enums";
 import { isSamePlace } from "../../../components/places/places";
 import { i18n } from "../../../locales/i18n";
 
-export const SAVED_PLACE_ICONS = { home: "home", work: "briefcase", other: "star" };
+export const SAVED_PLACE_ICONS = {
+  [SavedPlaceKind.HOME]: "home",
+  [SavedPlaceKind.WORK]: "briefcase",
+  [SavedPlaceKind.OTHER]: "star",
+};
 
 /** Does not refetch on mount, because QueryObserver keeps the list current. */
 export function useSavedPlaces() {

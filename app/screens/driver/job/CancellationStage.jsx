@@ -6,6 +6,7 @@ import EmptyState from "../../../components/status/EmptyState";
 import { cancellationSeen } from "../../../store/driver/driverSlice";
 import { describeCancellation } from "../../../utils/jobs";
 
+/** @param {{ job: import("../../../utils/jobs").Job }} props */
 export function CancellationPanel({ job }) {
   const { t } = useTranslation("driver");
   return (

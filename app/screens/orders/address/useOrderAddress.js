@@ -30,7 +30,8 @@ export function useOrderAddress(deliveryId) {
         navigation.navigate("OrderDetail", { deliveryId });
       }),
   });
-  // The customer can accept or decline while the store is searching.
+  // The customer can accept or decline on the link page while this screen is open, after which the
+  // address cannot change.
   useAutoClose(!order || !isAwaitingCustomer(order));
 
   async function selectPlace(place) {
@@ -45,7 +46,7 @@ export function useOrderAddress(deliveryId) {
     const warning = getLongTripWarning(estimate);
     const labels = { confirmLabel: t("longTrip.confirm"), cancelLabel: t("longTrip.change") };
     if (warning && !(await confirm({ icon: "time", ...warning, ...labels }))) return;
-    // The building of the previous address does not apply to this one.
+    // `buildingNote` is cleared, because it describes the previous address.
     const body = { ...destination, destinationName: place.names, buildingNote: "" };
     await setLocation.send({ deliveryId, body });
   }

@@ -64,7 +64,7 @@ export function CollapsedBalanceCard({ balance, onPress }) {
   );
 }
 
-/** An order's row opens it, where it can be settled alone. */
+/** Each row opens OrderDetail, where that order can be settled without the other `orders`. */
 function OrderRows({ orders }) {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();

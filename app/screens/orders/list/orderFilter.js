@@ -1,6 +1,6 @@
 import { extractDigits, normalizeSpelling } from "../../../utils/text";
 
-// Fewer digits occur in most phone numbers, so they match only an order's number.
+// One or two digits occur in most phone numbers, so such a query matches only an order's `number`.
 const MIN_PHONE_DIGITS = 3;
 
 export const EMPTY_FILTER = { query: "", storeId: undefined };

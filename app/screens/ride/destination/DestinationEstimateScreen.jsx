@@ -24,7 +24,7 @@ import { showToast } from "../../../utils/toast";
 import FareSummary from "../../booking/FareSummary";
 import { useLongTripConfirmation } from "../../booking/useLongTripConfirmation";
 
-// The estimate includes the distance driven, which grows while the rider decides.
+// The estimate includes the distance driven so far, so it is refetched while the tuk-tuk moves.
 const POLLING_INTERVAL_MS = 10_000;
 
 /** Shows what the ride `rideId` would cost to `destination`, both route params, and changes it. */

@@ -21,7 +21,7 @@ export default function ShareSuggestion({ ride }) {
   const sendLink = (url) => sendMessage(buildShareMessage(ride, url));
   const shareRide = useCommand(useShareRideMutation(), { onSuccess: ({ url }) => sendLink(url) });
 
-  // A text needs no mobile data, so the link is stored while there is a connection.
+  // Stores the link in advance, so that the rider can send it by SMS after losing mobile data.
   useEffect(() => {
     if (names) dispatch(fetchTripUrl(ride.id));
   }, [dispatch, names, ride]);

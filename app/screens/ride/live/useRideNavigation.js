@@ -21,7 +21,8 @@ export function useRideNavigation() {
   useEffect(() => {
     if (!ride || !isForeground) return;
     const outcome = getRideOutcome(ride);
-    // The rides of one search share a screen.
+    // A search creates a ride for each driver that it asks. `searchId` keeps each of those from
+    // resetting the stack.
     const key = `${ride.searchId ?? ride.id}:${outcome}`;
     if (presentedKeyRef.current === key) return;
     presentedKeyRef.current = key;

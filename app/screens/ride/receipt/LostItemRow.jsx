@@ -4,7 +4,7 @@ import { useServerNow } from "../../../hooks/useServerNow";
 import { useServices } from "../../../hooks/useServices";
 import { getDriverName } from "../../../utils/rideText";
 
-// The server omits the number after this time, but a stored ride still has it.
+// The server omits `driverPhone` this long after `endedAt`, but a stored snapshot still has it.
 const CALL_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 /** Lets the rider of an ended ride call its driver. */

@@ -40,7 +40,7 @@ function ReceiptScreen({ ride, navigation }) {
   );
 
   function closeReceipt() {
-    // A second tap can arrive while the receipt is closing.
+    // A second tap during the closing animation would call `goBack` on the screen below.
     if (navigation.isFocused()) navigation.goBack();
   }
 
