@@ -1,9 +1,14 @@
+from unittest.mock import Mock
+
 import jwt
 import pytest
+from redis import RedisError
 
 from dev.factories.accounts import create_user
 from tests.helpers.clients import create_client, get_error
+from tests.helpers.outages import simulate_redis_outage
 from zammour.accounts.sessions import revoke_user_sessions
+from zammour.core.http.rate_limits import limiter
 from zammour.core.runtime.config import get_settings
 
 
@@ -49,14 +54,37 @@ def test_revoked_token_does_not_count_against_its_user(path):
     assert create_client(user).get(path).status_code == 200
 
 
-def test_revoked_token_is_limited():
+@pytest.mark.parametrize("path", ["/me", "/tickets"])
+def test_revoked_token_is_limited(path):
     user = create_user()
     revoked_client = create_client(user)
     revoke_user_sessions(user)
 
-    exhaust_limit(revoked_client)
+    statuses = [revoked_client.get(path).status_code for _ in range(3)]
 
-    assert get_error(revoked_client.get("/me")) == (429, "rate_limited")
+    assert statuses == [401, 401, 429]
+
+
+def test_alert_is_accepted_after_other_routes_exhaust_limit():
+    client = create_client(create_user())
+    exhaust_limit(client)
+
+    assert client.post("/alerts").status_code == 201
+
+
+def test_ticket_request_tries_redis_once_while_it_is_down():
+    client = create_client(create_user())
+
+    with simulate_redis_outage() as execute_command:
+        response = client.get("/tickets")
+
+    assert (response.status_code, execute_command.call_count) == (200, 1)
+
+
+def test_alert_is_accepted_when_redis_fails_after_session_count(monkeypatch):
+    monkeypatch.setattr(limiter.limiter, "hit", Mock(side_effect=[True, RedisError]))
+
+    assert create_client(create_user()).post("/alerts").status_code == 201
 
 
 def test_429_response_has_retry_after_header():

@@ -12,13 +12,16 @@ from zammour.dispatch.silence import UPTIME_START_KEY
 
 @contextmanager
 def simulate_redis_outage():
-    """Fail every Redis command. The clock keeps running, because production's needs no Redis."""
+    """Fail every Redis command, and yield the mock that receives them.
+
+    The clock keeps running, because production's needs no Redis.
+    """
     clock = get_adapters().clock
     with (
         patch.object(clock, "get_now", clock.base_clock.get_now),
-        patch.object(Redis, "execute_command", side_effect=RedisConnectionError),
+        patch.object(Redis, "execute_command", side_effect=RedisConnectionError) as execute_command,
     ):
-        yield
+        yield execute_command
 
 
 def simulate_api_outage(**duration):

@@ -67,7 +67,7 @@ def require_role(
             # create_app supplies accounts.sessions.load_user, because core cannot import accounts.
             load_user = current_app.extensions["user_loader"]
             g.current_user = load_user(claims.session_id, claims.user_id)
-            enforce_user_limit(claims.user_id)
+            enforce_user_limit()
             if role and role not in g.current_user.roles:
                 raise ForbiddenError("role_required", f"This call requires the {role} role")
             return view(*args, **kwargs)

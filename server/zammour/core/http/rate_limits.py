@@ -6,12 +6,11 @@ revoked token, whose signature stays correct, could exhaust its owner's limit.
 
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from math import ceil
 from typing import NoReturn
-from uuid import UUID
 
-from flask import Blueprint, g
+from flask import Blueprint, g, request
 from flask_limiter import Limiter, RequestLimit
 from flask_limiter.util import get_remote_address
 from limits import parse
@@ -28,6 +27,14 @@ def _get_caller_key() -> str:
     return str(g.token_claims.session_id) if g.token_claims else get_remote_address()
 
 
+def _get_user_key() -> str:
+    return str(g.token_claims.user_id)
+
+
+def _get_scope(_endpoint: str) -> str:
+    return "separate" if request.blueprint in _separate_blueprint_names else "global"
+
+
 def _get_application_limit() -> str:
     if g.token_claims:
         return f"{get_settings().requests_per_user_per_minute}/minute"
@@ -42,33 +49,37 @@ def _handle_breach(request_limit: RequestLimit) -> NoReturn:
 limiter = Limiter(
     _get_caller_key, application_limits=[_get_application_limit], on_breach=_handle_breach
 )
+_separate_blueprint_names: set[str] = set()
 
 
-def enforce_user_limit(user_id: UUID) -> None:
-    """Count an authenticated request towards the limit that the user's sessions share."""
-    if g.get("has_separate_limit"):
-        _enforce_separate_limit(user_id)
-    else:
-        enforce_limit(_get_application_limit(), "requests", user_id)
+@limiter.shared_limit(_get_application_limit, _get_scope)
+def _count_caller_request() -> None:
+    """Count the request for its session or address, as `application_limits` does elsewhere."""
+
+
+@limiter.shared_limit(_get_application_limit, _get_scope, key_func=_get_user_key)
+def _count_user_request() -> None:
+    """Count the request towards the limit that the user's sessions share."""
+
+
+def enforce_user_limit() -> None:
+    """Call once the request's session has proved valid."""
+    # current_limit is None if Redis failed during the session's count on an allow_redis_outage
+    # route. Counting again would make an alert wait for a second REDIS_TIMEOUT_SECONDS.
+    if limiter.current_limit:
+        with suppress(RedisError):
+            _count_user_request()
 
 
 def allow_redis_outage(blueprint: Blueprint) -> None:
     """Count the requests to `blueprint` separately, and admit them all while Redis is down."""
+    _separate_blueprint_names.add(blueprint.name)
     limiter.exempt(blueprint)
 
     @blueprint.before_request
-    def enforce_request_limit() -> None:
-        g.has_separate_limit = True
-        _enforce_separate_limit(_get_caller_key())
-
-
-def _enforce_separate_limit(key: object) -> None:
-    if g.get("is_redis_down"):
-        return  # An alert must not wait for a second timeout.
-    try:
-        enforce_limit(_get_application_limit(), "requests", f"separate:{key}")
-    except RedisError:
-        g.is_redis_down = True
+    def enforce_caller_limit() -> None:
+        with suppress(RedisError):
+            _count_caller_request()
 
 
 def throttle_anonymous_request() -> None:
