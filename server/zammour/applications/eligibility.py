@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 from celery import shared_task
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, func, select
 
 from zammour.accounts.models import User
 from zammour.applications.notifications import notify_licence_expiry
@@ -62,13 +62,13 @@ def _warn_of_expiring_licences() -> None:
 
 
 def _take_unlicensed_drivers_offline() -> None:
-    is_expired = DriverProfile.licence_expires_on < get_local_date()
-    for profile in _lock_profiles(DriverProfile.status == DriverStatus.ONLINE, is_expired):
+    is_online = DriverProfile.status == DriverStatus.ONLINE
+    for profile in _lock_profiles(is_online, DriverProfile.has_expired_licence):
         set_driver_status(profile, DriverStatus.OFFLINE)
         notify_licence_expiry(profile)
 
 
-def _lock_profiles(*conditions: ColumnElement[bool]) -> Sequence[DriverProfile]:
+def _lock_profiles(*conditions: ColumnExpressionArgument[bool]) -> Sequence[DriverProfile]:
     """A profile that another transaction has locked is left for the next run."""
     statement = select(DriverProfile).where(*conditions)
     return db.session.scalars(statement.with_for_update(of=DriverProfile, skip_locked=True)).all()

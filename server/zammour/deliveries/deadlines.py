@@ -5,7 +5,6 @@ from functools import partial
 
 from sqlalchemy import ColumnElement, or_
 
-from zammour.core.runtime.clock import get_now
 from zammour.deliveries.ending import cancel_locked_delivery
 from zammour.deliveries.models import (
     DeliveryCancelReason,
@@ -29,12 +28,10 @@ def apply_due_order_deadlines(*conditions: ColumnElement[bool]) -> None:
 
 
 def _build_due_condition() -> ColumnElement[bool]:
-    """Match at least the open orders for which _find_due_action returns an action."""
-    now = get_now()
     return or_(
-        DeliveryOrder.fee_accepted_at.is_(None) & (DeliveryOrder.link_expires_at <= now),
-        (DeliveryOrder.state == DeliveryState.SEARCHING) & (DeliveryOrder.search_expires_at <= now),
-        DeliveryOrder.warning_due_at <= now,
+        DeliveryOrder.has_link_expired,
+        DeliveryOrder.has_search_expired,
+        DeliveryOrder.is_warning_due,
         build_possible_silence_condition(DeliveryOrder),
     )
 
@@ -46,7 +43,7 @@ def _find_due_action(order: DeliveryOrder) -> DueAction | None:
         return partial(cancel_locked_delivery, order, DeliveryCancelReason.LINK_EXPIRED)
     if order.has_search_expired:
         return partial(cancel_locked_delivery, order, DeliveryCancelReason.NO_DRIVER)
-    if order.warning_due_at and order.warning_due_at <= get_now():
+    if order.is_warning_due:
         return partial(_report_delay, order)
     return _find_silence_action(order)
 

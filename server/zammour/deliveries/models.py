@@ -6,12 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate
 from zammour.core.locales import LocalizedText
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import get_now, has_passed
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
 from zammour.core.storage.text_search import define_search_vector
@@ -192,16 +193,19 @@ class DeliveryOrder(StateMachine, SilenceColumns, Entity):
     def link_url(self) -> str:
         return build_public_url(f"/d/{self.link_token}")
 
-    @property
+    @hybrid_property
     def has_link_expired(self) -> bool:
         """The link does not expire between the customer's acceptance and the order's end."""
-        is_in_progress = self.fee_accepted_at is not None and self.ended_at is None
-        return not is_in_progress and self.link_expires_at <= get_now()
+        can_expire = (self.fee_accepted_at == None) | (self.ended_at != None)  # noqa: E711
+        return can_expire & has_passed(self.link_expires_at)
 
-    @property
+    @hybrid_property
     def has_search_expired(self) -> bool:
-        is_overdue = self.search_expires_at is not None and self.search_expires_at <= get_now()
-        return self.state == DeliveryState.SEARCHING and is_overdue
+        return (self.state == DeliveryState.SEARCHING) & has_passed(self.search_expires_at)
+
+    @hybrid_property
+    def is_warning_due(self) -> bool:
+        return has_passed(self.warning_due_at)
 
     @property
     def replacement_reason(self) -> UnassignmentReason | None:

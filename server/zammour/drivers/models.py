@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
@@ -75,7 +76,7 @@ class DriverProfile(Versioned, Base):
         """Whether the driver uses app 1.1.0, the last one that sends no version."""
         return self.app_version is None
 
-    @property
+    @hybrid_property
     def has_expired_licence(self) -> bool:
         return self.licence_expires_on is not None and self.licence_expires_on < get_local_date()
 

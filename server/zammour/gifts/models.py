@@ -4,11 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from zammour.accounts.models import User
 from zammour.core.locales import LocalizedText
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import has_passed
 from zammour.core.storage.database import Entity, metadata
 from zammour.core.storage.state_machine import StateMachine
 from zammour.photos.service import get_photo_version
@@ -109,6 +110,6 @@ class Reservation(StateMachine, Entity):
     store: Mapped[Store] = relationship(lazy="joined", innerjoin=True)
     user: Mapped[User] = relationship(foreign_keys=user_id)
 
-    @property
+    @hybrid_property
     def is_overdue(self) -> bool:
-        return self.state == ReservationState.RESERVED and self.expires_at <= get_now()
+        return (self.state == ReservationState.RESERVED) & has_passed(self.expires_at)

@@ -29,7 +29,5 @@ def list_active_reservations(user: User) -> Sequence[Reservation]:
 
 
 def find_overdue_reservation_ids(limit: int) -> Sequence[UUID]:
-    statement = select(Reservation.id).where(
-        Reservation.state == ReservationState.RESERVED, Reservation.expires_at <= get_now()
-    )
+    statement = select(Reservation.id).where(Reservation.is_overdue)
     return db.session.scalars(statement.order_by(Reservation.expires_at).limit(limit)).all()

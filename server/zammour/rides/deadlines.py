@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_
 
 from zammour.accounts.models import User
-from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.dispatch.deadlines import DueAction, fetch_open_rows, run_due_actions
 from zammour.dispatch.job_states import require_job_state
@@ -47,23 +46,19 @@ def release_silent_driver(ride_id: UUID, rider: User) -> Ride:
 
 
 def _build_due_condition() -> ColumnElement[bool]:
-    """Match at least the open rides for which _find_due_action returns an action."""
     return or_(
-        (Ride.state == RideState.REQUESTED) & (Ride.offer_expires_at <= get_now()),
-        Ride.started_at <= get_now() - timedelta(hours=get_settings().max_ride_hours),
-        build_possible_silence_condition(Ride),
+        Ride.is_request_overdue, Ride.is_trip_overdue, build_possible_silence_condition(Ride)
     )
 
 
 def _find_due_action(ride: Ride) -> DueAction | None:
-    if ride.state == RideState.REQUESTED and ride.offer_expires_at <= get_now():
+    if ride.is_request_overdue:
         return partial(expire_overdue_rides, Ride.id == ride.id)
     if ride.state not in ASSIGNED_RIDE_STATES:
         return None
-    if ride.started_at:
+    if ride.started_at and ride.is_trip_overdue:
         completion_deadline = ride.started_at + timedelta(hours=get_settings().max_ride_hours)
-        if completion_deadline <= get_now():
-            return partial(complete_locked_ride, ride, completion_deadline)
+        return partial(complete_locked_ride, ride, completion_deadline)
 
     silence = measure_silence(ride, ride.driver, ride.assigned_at, ride.arrived_at, ride.started_at)
     if silence.has_timed_out and ride.started_at is None:

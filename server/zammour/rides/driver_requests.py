@@ -77,8 +77,7 @@ def expire_overdue_rides(*conditions: ColumnElement[bool], skip_locked: bool = F
         .where(
             *conditions,
             Ride.ended_at.is_(None),  # Lets PostgreSQL use the index ix_rides_active.
-            Ride.state == RideState.REQUESTED,
-            Ride.offer_expires_at <= get_now(),
+            Ride.is_request_overdue,
         )
         .order_by(Ride.id)
     )

@@ -4,12 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
 
 from zammour.accounts.models import User
 from zammour.core.coordinates import Coordinate, calculate_distance_meters
 from zammour.core.locales import LocalizedText
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import get_now, has_passed
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import Entity
 from zammour.core.storage.state_machine import StateMachine
@@ -195,6 +196,14 @@ class Ride(StateMachine, QuoteColumns, SilenceColumns, Entity):
     @property
     def fare(self) -> Fare:
         return calculate_fare(self.distance_meters, self.tariff, self.max_fare_lbp)
+
+    @hybrid_property
+    def is_request_overdue(self) -> bool:
+        return (self.state == RideState.REQUESTED) & has_passed(self.offer_expires_at)
+
+    @hybrid_property
+    def is_trip_overdue(self) -> bool:
+        return has_passed(self.started_at, timedelta(hours=get_settings().max_ride_hours))
 
     @property
     def tracked_route(self) -> Route | None:

@@ -18,6 +18,14 @@ def get_now() -> datetime:
     return get_adapters().clock.get_now()
 
 
+def has_passed(moment: datetime | None, delay: timedelta = timedelta(0)) -> bool:
+    """Return whether `moment` is set and `moment + delay` has been reached.
+
+    In a hybrid property that is read on its class, `moment` is a column and the result is SQL.
+    """
+    return moment is not None and moment <= get_now() - delay
+
+
 def get_local_date() -> date:
     """Return today's date in the configured time zone."""
     return convert_to_local_date(get_now())
