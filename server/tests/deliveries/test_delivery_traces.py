@@ -8,7 +8,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.transactions import count_rows
 from zammour.deliveries.driver_steps import complete_delivery
 from zammour.deliveries.retention import anonymize_deliveries_before
-from zammour.deliveries.traces import fetch_courier_path
+from zammour.deliveries.traces import fetch_delivery_path
 from zammour.metering.models import JobFix
 
 
@@ -23,7 +23,7 @@ def order():
 
 
 def test_courier_path_omits_spoofed_fix(order):
-    assert fetch_courier_path(order) == [order.pickup]
+    assert fetch_delivery_path(order) == [order.pickup]
 
 
 @pytest.mark.parametrize("role", ["courier", "owner"])

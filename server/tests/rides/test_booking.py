@@ -16,8 +16,8 @@ from tests.helpers.trips import (
 from zammour.core.storage.transactions import count_rows
 from zammour.dispatch.models import Offer
 from zammour.geo.places.reverse_geocoding import describe_location
-from zammour.rides.driver_requests import expire_ride_requests
 from zammour.rides.models import Ride
+from zammour.rides.offering import expire_ride_requests
 
 
 def test_request_sends_offer_to_driver(event_log):

@@ -15,7 +15,7 @@ from tests.helpers.trips import (
     upload_locations,
 )
 from zammour.moderation.service import suspend_user
-from zammour.rides.driver_requests import expire_ride_requests
+from zammour.rides.offering import expire_ride_requests
 
 
 @pytest.fixture

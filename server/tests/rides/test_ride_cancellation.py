@@ -10,7 +10,7 @@ from tests.helpers.concurrency import run_concurrently
 from tests.helpers.trips import fetch_ride, post_as_driver, post_as_rider, request_ride, run_task
 from zammour.core.runtime.adapters import get_adapters
 from zammour.rides.cancellation import close_ride, leave_ride
-from zammour.rides.driver_requests import expire_ride_requests
+from zammour.rides.offering import expire_ride_requests
 
 RACE_REPETITIONS = range(5)
 

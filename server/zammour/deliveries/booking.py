@@ -14,7 +14,7 @@ from zammour.core.errors import ConflictError
 from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
-from zammour.core.storage.transactions import count_rows, insert_row, lock_row
+from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.deliveries.ending import calculate_warning_deadline
 from zammour.deliveries.models import (
     RESENDABLE_STATES,
@@ -23,6 +23,7 @@ from zammour.deliveries.models import (
     DeliveryState,
 )
 from zammour.deliveries.notifications import publish_delivery
+from zammour.deliveries.queries import lock_owned_order
 from zammour.deliveries.quoting import set_drop_location
 from zammour.deliveries.search import start_search
 from zammour.dispatch.cooldown import enforce_cooldown
@@ -111,12 +112,6 @@ def dismiss_failure(order: DeliveryOrder) -> DeliveryOrder:
         order.is_failure_pending = False
         publish_delivery(order)
     return order
-
-
-def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
-    return lock_row(
-        DeliveryOrder, DeliveryOrder.id == delivery_id, DeliveryOrder.owner_id == owner.id
-    )
 
 
 def _get_confirmed_location(order: DeliveryOrder) -> dict[str, Any] | None:

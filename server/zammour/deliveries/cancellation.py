@@ -1,11 +1,10 @@
-"""How a store or a reviewer ends an order, or takes it from its courier."""
+"""How a store or a reviewer ends an order."""
 
 from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError
 from zammour.core.storage.transactions import lock_row
-from zammour.deliveries.booking import lock_owned_order
 from zammour.deliveries.deadlines import apply_order_deadlines
 from zammour.deliveries.driver_steps import decline_delivery
 from zammour.deliveries.ending import cancel_locked_delivery, end_delivery
@@ -13,14 +12,15 @@ from zammour.deliveries.models import (
     DeliveryCancelReason,
     DeliveryOrder,
     DeliveryState,
-    UnassignmentReason,
 )
 from zammour.deliveries.notifications import notify_store
-from zammour.deliveries.queries import build_participant_condition, lock_open_orders
-from zammour.deliveries.search import replace_courier
+from zammour.deliveries.queries import (
+    build_participant_condition,
+    lock_open_orders,
+    lock_owned_order,
+)
 from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.offers import find_open_offer
-from zammour.dispatch.silence import require_silent_driver
 
 
 def cancel_delivery_as_store(delivery_id: UUID, owner: User) -> DeliveryOrder:
@@ -34,17 +34,6 @@ def cancel_before_pickup(order: DeliveryOrder, reason: DeliveryCancelReason) -> 
         raise ConflictError("already_picked_up", f"Order {order.id} has been picked up")
     if order.state != DeliveryState.CANCELLED:
         cancel_locked_delivery(order, reason)
-    return order
-
-
-def release_silent_courier(delivery_id: UUID, owner: User) -> DeliveryOrder:
-    """Replace a courier who is silent before pickup, without waiting for the timeout."""
-    order = lock_owned_order(delivery_id, owner)
-    apply_order_deadlines([order])
-    if order.state != DeliveryState.SEARCHING:
-        require_job_state(order, DeliveryState.ASSIGNED)
-        require_silent_driver(order)
-        replace_courier(order, UnassignmentReason.COURIER_SILENT)
     return order
 
 

@@ -2,9 +2,11 @@
 
 from collections.abc import Iterable
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_
 
+from zammour.accounts.models import User
 from zammour.deliveries.ending import cancel_locked_delivery
 from zammour.deliveries.models import (
     DeliveryCancelReason,
@@ -13,9 +15,16 @@ from zammour.deliveries.models import (
     UnassignmentReason,
 )
 from zammour.deliveries.notifications import notify_store, publish_delivery, push_silence_warning
+from zammour.deliveries.queries import lock_owned_order
 from zammour.deliveries.search import replace_courier
 from zammour.dispatch.deadlines import DueAction, fetch_open_rows, run_due_actions
-from zammour.dispatch.silence import Silence, build_possible_silence_condition, measure_silence
+from zammour.dispatch.job_states import require_job_state
+from zammour.dispatch.silence import (
+    Silence,
+    build_possible_silence_condition,
+    measure_silence,
+    require_silent_driver,
+)
 
 
 def apply_order_deadlines(orders: Iterable[DeliveryOrder]) -> None:
@@ -25,6 +34,17 @@ def apply_order_deadlines(orders: Iterable[DeliveryOrder]) -> None:
 def apply_due_order_deadlines(*conditions: ColumnElement[bool]) -> None:
     """Load only the orders that match `conditions` and for which an action may be due."""
     apply_order_deadlines(fetch_open_rows(DeliveryOrder, _build_due_condition(), *conditions))
+
+
+def release_silent_courier(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    """Replace a courier who is silent before pickup, without waiting for the timeout."""
+    order = lock_owned_order(delivery_id, owner)
+    apply_order_deadlines([order])
+    if order.state != DeliveryState.SEARCHING:
+        require_job_state(order, DeliveryState.ASSIGNED)
+        require_silent_driver(order)
+        replace_courier(order, UnassignmentReason.COURIER_SILENT)
+    return order
 
 
 def _build_due_condition() -> ColumnElement[bool]:

@@ -11,7 +11,7 @@ from zammour.core.http.app_version import is_usd_supported
 from zammour.core.http.pagination import Cursor, Page, fetch_page
 from zammour.core.storage.database import db
 from zammour.core.storage.text_search import fold_arabic_letters
-from zammour.core.storage.transactions import get_row, select_for_update
+from zammour.core.storage.transactions import get_row, lock_row, select_for_update
 from zammour.core.text import normalize_digits
 from zammour.deliveries.models import DebtKind, DeliveryOrder, DeliveryState
 
@@ -27,6 +27,12 @@ def get_delivery(delivery_id: UUID, user: User) -> DeliveryOrder:
         DeliveryOrder.id == delivery_id,
         build_participant_condition(user),
         build_currency_condition(),
+    )
+
+
+def lock_owned_order(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    return lock_row(
+        DeliveryOrder, DeliveryOrder.id == delivery_id, DeliveryOrder.owner_id == owner.id
     )
 
 

@@ -12,12 +12,12 @@ from zammour.deliveries import (
     booking,
     cancellation,
     customers,
+    deadlines,
     driver_steps,
     queries,
     quoting,
     schemas,
 )
-from zammour.deliveries.deadlines import apply_due_order_deadlines, apply_order_deadlines
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import courier_delivery_schema, store_delivery_schema
 from zammour.dispatch.schemas import JobCompletionSchema
@@ -42,7 +42,7 @@ def list_active_deliveries() -> dict[str, Any]:
     """List the caller's open orders, delayed ones first, and the unresolved failed orders."""
     owner = get_current_user()
     orders = queries.list_open_orders(owner)
-    apply_order_deadlines(orders)
+    deadlines.apply_order_deadlines(orders)
     return {
         "items": [order for order in orders if order.ended_at is None],
         "failed_items": queries.list_failed_orders(owner),
@@ -57,7 +57,7 @@ def list_active_deliveries() -> dict[str, Any]:
 def list_finished_deliveries(query: dict[str, Any]) -> Page[DeliveryOrder]:
     """List ended orders, newest first. `query` is a name, a phone or an order's number."""
     owner = get_current_user()
-    apply_due_order_deadlines(DeliveryOrder.owner_id == owner.id)
+    deadlines.apply_due_order_deadlines(DeliveryOrder.owner_id == owner.id)
     return queries.list_finished_orders(owner, **query)
 
 
@@ -77,7 +77,7 @@ def get_delivery(delivery_id: UUID) -> Response:
     """Get an order as its store or its courier."""
     user = get_current_user()
     order = queries.get_delivery(delivery_id, user)
-    apply_order_deadlines([order])
+    deadlines.apply_order_deadlines([order])
     schema = store_delivery_schema if order.owner_id == user.id else courier_delivery_schema
     return jsonify(schema.dump(order))
 
@@ -88,7 +88,7 @@ def get_delivery(delivery_id: UUID) -> Response:
 @blueprint.response(200, schemas.StoreDeliverySchema)
 def set_order_location(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
     """Set or change the drop-off location as the store, which determines the fee."""
-    order = booking.lock_owned_order(delivery_id, get_current_user())
+    order = queries.lock_owned_order(delivery_id, get_current_user())
     return quoting.set_drop_location(order, **body)
 
 
@@ -98,7 +98,7 @@ def set_order_location(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder
 @blueprint.response(200, schemas.StoreDeliverySchema)
 def record_fee_agreement(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrder:
     """Record that the customer agreed to the fee by phone, and start the search for a driver."""
-    order = booking.lock_owned_order(delivery_id, get_current_user())
+    order = queries.lock_owned_order(delivery_id, get_current_user())
     return quoting.accept_fee(order, **body, is_agreed_by_phone=True)
 
 
@@ -107,7 +107,7 @@ def record_fee_agreement(body: dict[str, Any], delivery_id: UUID) -> DeliveryOrd
 @blueprint.response(200, schemas.StoreDeliverySchema)
 def dismiss_failed_order(delivery_id: UUID) -> DeliveryOrder:
     """Remove a failed order from the active list. An unreturned package keeps it there."""
-    return booking.dismiss_failure(booking.lock_owned_order(delivery_id, get_current_user()))
+    return booking.dismiss_failure(queries.lock_owned_order(delivery_id, get_current_user()))
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/cancel")
@@ -123,7 +123,7 @@ def cancel_delivery(delivery_id: UUID) -> DeliveryOrder:
 @blueprint.response(200, schemas.StoreDeliverySchema)
 def release_delivery_driver(delivery_id: UUID) -> DeliveryOrder:
     """Search for another courier, when the assigned one is silent before pickup."""
-    return cancellation.release_silent_courier(delivery_id, get_current_user())
+    return deadlines.release_silent_courier(delivery_id, get_current_user())
 
 
 @blueprint.post("/deliveries/<uuid:delivery_id>/close")

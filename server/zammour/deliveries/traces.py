@@ -9,7 +9,7 @@ from zammour.metering.traces import fetch_trace
 from zammour.pricing.fixes import Fix
 
 
-def fetch_courier_path(order: DeliveryOrder) -> list[Coordinate]:
+def fetch_delivery_path(order: DeliveryOrder) -> list[Coordinate]:
     """Return the path driven since the pickup, without jumps and spoofed positions."""
     if order.picked_up_at is None or order.trip is None:
         return []

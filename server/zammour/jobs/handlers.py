@@ -11,17 +11,17 @@ from zammour.deliveries.driver_steps import decline_delivery
 from zammour.deliveries.models import DeliveryOrder
 from zammour.deliveries.notifications import publish_delivery
 from zammour.deliveries.offering import build_delivery_assignment, build_delivery_request
-from zammour.deliveries.traces import fetch_courier_path
+from zammour.deliveries.traces import fetch_delivery_path
 from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.job_requests import JobRequest
 from zammour.dispatch.models import JobType, Offer, OfferState
 from zammour.dispatch.offers import find_open_offer
 from zammour.jobs.summaries import JobSummary, summarize_delivery, summarize_ride
 from zammour.rides.cancellation import decline_ride
-from zammour.rides.metering import fetch_driven_path
 from zammour.rides.models import Ride
 from zammour.rides.notifications import publish_ride
 from zammour.rides.offering import build_ride_assignment, build_ride_request
+from zammour.rides.traces import fetch_ride_path
 
 type Job = Ride | DeliveryOrder
 
@@ -43,7 +43,7 @@ JOB_HANDLERS: Mapping[JobType, JobHandler[Any]] = {
         decline_job=decline_ride,
         publish_job=publish_ride,
         summarize_job=summarize_ride,
-        fetch_driven_path=fetch_driven_path,
+        fetch_driven_path=fetch_ride_path,
     ),
     JobType.DELIVERY: JobHandler(
         build_request=build_delivery_request,
@@ -51,7 +51,7 @@ JOB_HANDLERS: Mapping[JobType, JobHandler[Any]] = {
         decline_job=decline_delivery,
         publish_job=publish_delivery,
         summarize_job=summarize_delivery,
-        fetch_driven_path=fetch_courier_path,
+        fetch_driven_path=fetch_delivery_path,
     ),
 }
 

@@ -18,8 +18,8 @@ from zammour.drivers.models import DriverProfile
 from zammour.drivers.service import take_driver_offline
 from zammour.jobs.handlers import decline_pending_offer
 from zammour.rides.cancellation import cancel_unstarted_rides
-from zammour.rides.driver_requests import expire_overdue_rides
 from zammour.rides.models import Ride
+from zammour.rides.offering import expire_overdue_rides
 from zammour.rides.queries import list_active_rides
 from zammour.stores.service import list_owned_stores, remove_counter_staff
 from zammour.support.review import create_suspension_tickets

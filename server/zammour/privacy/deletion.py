@@ -22,7 +22,7 @@ from zammour.drivers.service import erase_driver_profile
 from zammour.gifts.reservations import cancel_user_reservations
 from zammour.jobs.handlers import decline_pending_offer
 from zammour.points.service import drop_held_points, erase_entry_subjects
-from zammour.rides.driver_requests import expire_overdue_rides
+from zammour.rides.offering import expire_overdue_rides
 from zammour.rides.queries import build_participant_condition, has_unfinished_ride
 from zammour.rides.retention import anonymize_rides
 from zammour.saved_places.service import delete_user_places

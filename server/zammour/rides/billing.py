@@ -4,8 +4,8 @@ from datetime import datetime
 
 from zammour.metering.measurement import DistanceMethod, Measurement
 from zammour.pricing.fares import calculate_fare
-from zammour.rides.metering import measure_ride_distance
 from zammour.rides.models import DistanceSource, Ride
+from zammour.rides.traces import measure_ride_distance
 
 
 def set_final_fare(ride: Ride, measurement: Measurement | None) -> None:

@@ -20,10 +20,10 @@ from zammour.dispatch.job_states import require_job_state
 from zammour.dispatch.nearby_drivers import list_nearby_drivers
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.rides.deadlines import apply_ride_deadlines
-from zammour.rides.driver_requests import expire_overdue_rides, offer_ride
 from zammour.rides.estimates import estimate_booking
 from zammour.rides.models import ASSIGNED_RIDE_STATES, PIN_LENGTH, Ride, RideActor
 from zammour.rides.notifications import publish_ride
+from zammour.rides.offering import expire_overdue_rides, offer_ride
 from zammour.rides.queries import get_ride, list_active_rides, lock_ride_as
 
 MAX_CANCELLATIONS = 12

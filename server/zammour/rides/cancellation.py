@@ -14,11 +14,11 @@ from zammour.rides.destination_changes import (
     discard_unacknowledged_changes,
     restore_acknowledged_quote,
 )
-from zammour.rides.driver_requests import continue_search, expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
 from zammour.rides.ending import end_ride
 from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import notify_ride_participants, notify_rider_left
+from zammour.rides.offering import continue_search, expire_overdue_rides
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
 
 STATED_REASONS = {

@@ -18,10 +18,10 @@ from zammour.dispatch.silence import (
     require_silent_driver,
 )
 from zammour.rides.cancellation import cancel_locked_ride
-from zammour.rides.driver_requests import expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import publish_ride, push_silence_warning
+from zammour.rides.offering import expire_overdue_rides
 from zammour.rides.queries import lock_ride_as
 
 

@@ -12,11 +12,11 @@ from zammour.geo.coverage import require_coverage
 from zammour.geo.places.reverse_geocoding import describe_location
 from zammour.geo.routing import Route, find_route, find_route_from_vehicle
 from zammour.rides.estimates import Estimate
-from zammour.rides.metering import measure_driven_route
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride, RideActor
 from zammour.rides.notifications import notify_destination_changed, publish_ride
 from zammour.rides.queries import get_ride, lock_ride_as
 from zammour.rides.quote_models import ReplacedQuote
+from zammour.rides.traces import measure_driven_route
 
 MAX_DESTINATION_CHANGES = 5
 

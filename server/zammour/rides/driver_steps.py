@@ -17,11 +17,11 @@ from zammour.points.service import award_ride_points
 from zammour.rides.billing import clear_final_fare, set_final_fare
 from zammour.rides.destination_changes import restore_acknowledged_quote
 from zammour.rides.ending import end_ride
-from zammour.rides.metering import measure_ride_distance
 from zammour.rides.models import Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import notify_ride_participants, publish_ride
 from zammour.rides.point_holds import award_or_hold_points, is_implausible
 from zammour.rides.queries import lock_ride_as
+from zammour.rides.traces import measure_ride_distance
 
 
 def accept_ride(ride_id: UUID, driver: User) -> Ride:

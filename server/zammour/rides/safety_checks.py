@@ -9,9 +9,9 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import select_for_update
 from zammour.metering.anomalies import STOP_SECONDS, detect_anomaly
-from zammour.rides.metering import fetch_plausible_fixes
 from zammour.rides.models import Ride
 from zammour.rides.notifications import notify_safety_check
+from zammour.rides.traces import fetch_plausible_fixes
 
 IS_ON_TRIP = Ride.ended_at.is_(None) & Ride.started_at.is_not(None) & Ride.dropped_off_at.is_(None)
 

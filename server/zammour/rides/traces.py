@@ -38,7 +38,7 @@ def measure_driven_route(ride: Ride) -> Route | None:
     return Route(measurement.meters, duration_seconds, measurement.path, is_approximate=False)
 
 
-def fetch_driven_path(ride: Ride) -> list[Coordinate]:
+def fetch_ride_path(ride: Ride) -> list[Coordinate]:
     """Return the billed path or, before the drop-off, the trace so far."""
     if ride.started_at is None:
         return []
