@@ -3,6 +3,7 @@
 import os
 from pathlib import Path
 from urllib.parse import urlsplit
+from uuid import UUID
 from zoneinfo import available_timezones
 
 from flask import Flask
@@ -11,17 +12,26 @@ from pydantic_settings import BaseSettings
 
 from zammour.accounts.mail_code_sender import MailCodeSender, MailSettings
 from zammour.app import PACKAGE_DIRECTORY, create_app
-from zammour.core.runtime.adapters import Adapters
+from zammour.core.runtime.adapters import Adapters, PushPayload
 from zammour.core.runtime.clock import SystemClock
 from zammour.core.runtime.config import Settings
 from zammour.core.runtime.log_format import configure_logging
 from zammour.geo.manifest import describe_map_error
 from zammour.geo.map_storage import find_map_directory
-from zammour.push.null_push_sender import NullPushSender
 from zammour.web.assets import list_missing_assets
 
 MIN_SECRET_KEY_LENGTH = 32
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
+
+
+class NullPushSender:
+    """Discards push messages. The app still gets socket events, and refetches when opened."""
+
+    def register(self, token: str) -> None:
+        pass
+
+    def send(self, user_id: UUID, payload: PushPayload) -> None:
+        pass
 
 
 class ProductionSettings(Settings):

@@ -3,10 +3,14 @@ from typing import Any
 from zammour.core.auth.access import require_user
 from zammour.core.auth.tokens import get_token_claims
 from zammour.core.http.api import Blueprint
+from zammour.core.http.schemas import Schema, Text
 from zammour.push import tokens
-from zammour.push.schemas import PushTokenSchema
 
 blueprint = Blueprint("push", __name__)
+
+
+class PushTokenSchema(Schema):
+    token = Text(required=True, max_length=500)
 
 
 @blueprint.put("/me/push-token")
