@@ -58,8 +58,10 @@ from zammour.points.routes import blueprint as points_blueprint
 from zammour.privacy import tasks as privacy_tasks
 from zammour.privacy.routes import blueprint as privacy_blueprint
 from zammour.push.routes import blueprint as push_blueprint
+from zammour.push.tasks import send_push
 from zammour.reports.daily_reports import store_daily_reports
 from zammour.reports.fleet import ONLINE_COUNTS_INTERVAL_SECONDS, store_online_counts
+from zammour.rides.offering import expire_ride_requests
 from zammour.rides.routes import blueprint as rides_blueprint
 from zammour.rides.safety_checks import check_ride_safety
 from zammour.saved_places.routes import blueprint as saved_places_blueprint
@@ -67,6 +69,7 @@ from zammour.socket_events import document_socket_events
 from zammour.stores.routes import blueprint as stores_blueprint
 from zammour.support import escalation
 from zammour.support.routes import blueprint as support_blueprint
+from zammour.tracking.rerouting import reroute_job
 from zammour.tracking.routes import blueprint as tracking_blueprint
 from zammour.tracking.sockets import register_location_handler
 from zammour.trusted_contacts.routes import blueprint as trusted_contacts_blueprint
@@ -114,8 +117,13 @@ WEB_BLUEPRINTS = (
 )
 COMMAND_BLUEPRINTS = (map_commands, reviewers_commands)
 
-# Pairs of an idempotent task and its interval in seconds.
-PERIODIC_TASKS = (
+# Pairs of a task and its interval in seconds. A task without one runs only when it is enqueued.
+# A task with an interval must be idempotent.
+TASKS = (
+    (send_push, None),
+    (reroute_job, None),
+    (expire_ride_requests, None),
+    (gift_tasks.expire_reservation, None),
     (delivery_tasks.dispatch_deliveries, 5),
     (record_worker_heartbeat, 5),
     (apply_job_deadlines, 10),
@@ -162,7 +170,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     register_error_handlers(app)
     app.after_request(_add_server_time_header)
     app.after_request(finish_request_transaction)
-    app.extensions["celery"] = create_celery(app, settings.redis_url, PERIODIC_TASKS)
+    app.extensions["celery"] = create_celery(app, settings.redis_url, TASKS)
     socketio.init_app(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",

@@ -32,7 +32,7 @@ def enqueue_task(task: Task, *arguments: Any, countdown_seconds: float | None = 
     run_after_commit(lambda: bound_task.apply_async(arguments, **options))
 
 
-def create_celery(app: Flask, redis_url: str, periodic_tasks: Iterable[tuple[Task, int]]) -> Celery:
+def create_celery(app: Flask, redis_url: str, tasks: Iterable[tuple[Task, int | None]]) -> Celery:
     class TransactionalTask(Task):
         def __call__(self, *args: Any, **kwargs: Any) -> None:
             with app.app_context():
@@ -56,6 +56,7 @@ def create_celery(app: Flask, redis_url: str, periodic_tasks: Iterable[tuple[Tas
             # Discards the runs that accumulate in the queue while no worker is running.
             "options": {"expires": interval_seconds * 2},
         }
-        for task, interval_seconds in periodic_tasks
+        for task, interval_seconds in tasks
+        if interval_seconds
     }
     return celery
