@@ -12,7 +12,7 @@ from dev.processes import wait_until
 from zammour.core.coordinates import Coordinate
 from zammour.deliveries.models import DeliveryOrder
 from zammour.gifts.models import Reservation
-from zammour.rides.models import Ride
+from zammour.rides.models import Ride, RideState
 from zammour.support.alerts import MAX_RECENT_ALERTS
 from zammour.support.models import Ticket
 
@@ -62,7 +62,7 @@ class Customer:
             client.send_command(Ride, f"{path}/destination", destination=GEMMAYZEH._asdict())
         if client.random.random() >= NO_SHOW_PROBABILITY:
             client.journal.pins_by_ride_id[ride["id"]] = ride["pin"]
-        if self._wait_for_any_field(path, "endedAt")["state"] == "completed":
+        if self._wait_for_any_field(path, "endedAt")["state"] == RideState.COMPLETED:
             # One star would soon leave this customer without any of the few drivers.
             client.send_command(Ride, f"{path}/rating", rating=client.random.randint(2, 5))
 

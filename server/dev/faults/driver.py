@@ -8,15 +8,16 @@ from typing import Any
 from dev.factories.rides import HAMRA
 from dev.faults.client import RetryingClient
 from dev.faults.customer import CANCEL_PROBABILITY, POLL_INTERVAL_SECONDS
-from zammour.deliveries.models import DeliveryOrder
-from zammour.rides.models import Ride
+from zammour.deliveries.models import DeliveryOrder, DeliveryState
+from zammour.dispatch.models import JobType
+from zammour.rides.models import Ride, RideState
 
 OFFER_ACTIONS = [*["accept"] * 8, "decline", "ignore"]
 RESUME_PROBABILITY = 0.2
 OFFLINE_COMPLETION_PROBABILITY = 0.3
 JOB_RESOURCES = {
-    "ride": (Ride, "/rides/{rideId}"),
-    "delivery": (DeliveryOrder, "/deliveries/{deliveryId}"),
+    JobType.RIDE: (Ride, "/rides/{rideId}"),
+    JobType.DELIVERY: (DeliveryOrder, "/deliveries/{deliveryId}"),
 }
 
 
@@ -47,14 +48,14 @@ class Driver:
     def _advance_ride(self, ride: dict[str, Any]) -> None:
         client, path = self.client, f"/rides/{ride['id']}"
         change_count = ride["destinationChangeCount"]
-        if ride["state"] == "accepted":
+        if ride["state"] == RideState.ACCEPTED:
             action = "cancel" if client.random.random() < CANCEL_PROBABILITY else "arrive"
             client.send_command(Ride, f"{path}/{action}")
         elif ride["acknowledgedChangeCount"] < change_count:
             client.send_command(
                 Ride, f"{path}/destination/acknowledge", destinationChangeCount=change_count
             )
-        elif ride["state"] == "in_progress":
+        elif ride["state"] == RideState.IN_PROGRESS:
             self._finish_ride(path, change_count)
         elif pin := client.journal.pins_by_ride_id.get(ride["id"]):
             client.send_command(Ride, f"{path}/pin", pin=pin)
@@ -78,7 +79,7 @@ class Driver:
     def _advance_delivery(self, order: dict[str, Any]) -> None:
         client, path = self.client, f"/deliveries/{order['id']}"
         should_cancel = client.random.random() < CANCEL_PROBABILITY
-        if order["state"] == "assigned":
+        if order["state"] == DeliveryState.ASSIGNED:
             client.send_command(DeliveryOrder, f"{path}/{'decline' if should_cancel else 'pickup'}")
         elif should_cancel:
             client.send_command(DeliveryOrder, f"{path}/fail", reason="other")

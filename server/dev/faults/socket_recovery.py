@@ -8,6 +8,7 @@ import socketio
 from dev.faults.client import RetryingClient
 from dev.faults.cluster import Cluster
 from dev.processes import wait_until
+from zammour.core.realtime.events import SocketEvent
 
 
 def find_socket_failures(cluster: Cluster, client: RetryingClient) -> Iterator[str]:
@@ -15,7 +16,7 @@ def find_socket_failures(cluster: Cluster, client: RetryingClient) -> Iterator[s
     client = replace(client, servers=[cluster.second_server])
     payloads = []
     socket = socketio.Client(reconnection=False, handle_sigint=False)
-    socket.on("user:update", payloads.append)
+    socket.on(SocketEvent.USER_UPDATE, payloads.append)
 
     def ensure_connection() -> None:
         if not socket.connected:
@@ -24,6 +25,7 @@ def find_socket_failures(cluster: Cluster, client: RetryingClient) -> Iterator[s
 
     def is_event_relayed() -> bool:
         ensure_connection()  # A server closes its sockets after it has missed events.
+        # Each attempt sends an event, because Redis drops those that precede the subscription.
         client.send_request("PATCH", "/me", json={"name": "Maya"})
         return bool(payloads)
 

@@ -10,6 +10,11 @@ from dev.simulation.accounts import SimulatedAccount
 from dev.simulation.client import STEP_SECONDS, SimulatedClient
 from dev.simulation.vehicle import Vehicle, choose_coordinate
 from zammour.core.coordinates import Coordinate
+from zammour.core.realtime.events import SocketEvent
+from zammour.deliveries.models import DeliveryState
+from zammour.dispatch.models import JobType
+from zammour.drivers.models import DriverStatus
+from zammour.rides.models import RideState
 
 IDLE_AREA_CENTER = Coordinate(33.8935, 35.4865)
 IDLE_AREA_RADIUS_METERS = 550
@@ -29,12 +34,12 @@ class SimulatedDriver(SimulatedClient):
         self.phase: tuple[str, str] | None = None
         self.waited_step_count = 0
         self.may_hold_cash = True
-        self.socket.on("chat:message", self._reply_to_message)
+        self.socket.on(SocketEvent.CHAT_MESSAGE, self._reply_to_message)
 
     def take_step(self) -> None:
         state = self.call_api("GET", "/driver/state")
-        if state["profile"]["status"] == "offline":
-            self.call_api("PUT", "/driver/status", status="online")
+        if state["profile"]["status"] == DriverStatus.OFFLINE:
+            self.call_api("PUT", "/driver/status", status=DriverStatus.ONLINE)
         if state["offer"]:
             self._respond_to_offer(state["offer"])
         elif state["ride"]:
@@ -46,13 +51,13 @@ class SimulatedDriver(SimulatedClient):
         else:
             self._drive_random_routes()
         fix = {**self.vehicle.position._asdict(), "accuracyMeters": 8}
-        self.socket.emit("driver:location", {**fix, "recordedAt": self.server_time})
+        self.socket.emit(SocketEvent.DRIVER_LOCATION, {**fix, "recordedAt": self.server_time})
 
     def _respond_to_offer(self, offer: dict[str, Any]) -> None:
         self._enter_phase((offer["id"], "offered"), route=[])
         if not self._drive_then_wait(PAUSE_STEPS):
             return
-        if offer["type"] == "delivery":
+        if offer["type"] == JobType.DELIVERY:
             self.call_api("POST", f"/deliveries/{offer['deliveryId']}/accept")
             return
         action = self.call_api("GET", f"/dev/simulation/requests/{offer['rideId']}")["action"]
@@ -70,10 +75,10 @@ class SimulatedDriver(SimulatedClient):
             self.call_api(
                 "POST", f"{path}/destination/acknowledge", destinationChangeCount=change_count
             )
-        if ride["state"] == "accepted":
+        if ride["state"] == RideState.ACCEPTED:
             if self._drive_job(ride, ride["approach"]["route"]):
                 self.call_api("POST", f"{path}/arrive")
-        elif ride["state"] == "arriving":
+        elif ride["state"] == RideState.ARRIVING:
             if self._drive_job(ride, [], PIN_PAUSE_STEPS):
                 self._pick_up_rider(ride)
         elif ride["finalFareLbp"] is None:
@@ -97,7 +102,7 @@ class SimulatedDriver(SimulatedClient):
             self.call_api("POST", f"{path}/cancel", reason="no_show")
 
     def _advance_delivery(self, order: dict[str, Any]) -> None:
-        is_picked_up = order["state"] == "picked_up"
+        is_picked_up = order["state"] == DeliveryState.PICKED_UP
         route = order["route"] if is_picked_up else order["approach"]["route"]
         if self._drive_job(order, route, PAUSE_STEPS):
             action = "complete" if is_picked_up else "pickup"

@@ -65,7 +65,7 @@ class UnsettledOrderSchema(Schema):
 
 
 class BalanceSchema(Schema):
-    viewer_role = fields.String(required=True, validate=validate.OneOf(["store", "driver"]))
+    viewer_role = fields.String(required=True, validate=validate.OneOf([Role.STORE, Role.DRIVER]))
     driver_id = fields.UUID(required=True, attribute="oldest_order.driver_id")
     driver = fields.Nested(DriverCardSchema, required=True, attribute="oldest_order.driver")
     driver_phone = fields.String(

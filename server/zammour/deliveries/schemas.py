@@ -3,6 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_dump, validate, validates_schema
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
+from zammour.core.auth.access import Role
 from zammour.core.http.app_version import APP_VERSION_HEADER, is_usd_supported
 from zammour.core.http.pagination import PageQuerySchema, PageSchema
 from zammour.core.http.schemas import (
@@ -158,7 +159,7 @@ class DeliverySummarySchema(ParticipantDeliverySchema):
 
 
 class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
-    viewer_role = ViewerRole("store")
+    viewer_role = ViewerRole(Role.STORE)
     link_token = fields.String(required=True)
     link_url = fields.String(required=True)
     link_expires_at = fields.DateTime(required=True)
@@ -170,7 +171,7 @@ class StoreDeliverySchema(DeliverySummarySchema, DeliveryMapSchema):
 
 
 class CourierDeliverySchema(ParticipantDeliverySchema, DeliveryMapSchema):
-    viewer_role = ViewerRole("driver")
+    viewer_role = ViewerRole(Role.DRIVER)
     customer_phone = fields.String(required=True, allow_none=True)
 
     @post_dump(pass_original=True)
@@ -201,7 +202,7 @@ class DeclinedDeliverySchema(Schema):
     number = fields.Integer(required=True)
     state = fields.Enum(DeliveryState, by_value=True, required=True)
     driver_id = fields.UUID(required=True, allow_none=True)
-    viewer_role = ViewerRole("driver")
+    viewer_role = ViewerRole(Role.DRIVER)
 
 
 class PublicDeliverySchema(DeliveryProgressSchema, DeliveryMapSchema):

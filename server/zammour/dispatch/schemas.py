@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from zammour.core.auth.access import Role
 from zammour.core.http.pagination import PageSchema
 from zammour.core.http.schemas import CoordinateSchema, LatLngSchema, LocalizedTextSchema, Schema
 from zammour.dispatch.models import JobType, OfferState
@@ -29,7 +30,7 @@ class Path(fields.List):
 class ViewerRole(fields.String):
     """A constant that names a schema's audience, so a response matches only one oneOf branch."""
 
-    def __init__(self, role: str) -> None:
+    def __init__(self, role: Role) -> None:
         super().__init__(required=True, dump_default=role, validate=validate.Equal(role))
 
 

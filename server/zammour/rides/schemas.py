@@ -4,6 +4,7 @@ from typing import Any
 from marshmallow import fields, post_dump, validate
 
 from zammour.accounts.schemas import MAX_NAME_LENGTH, MAX_PHONE_LENGTH
+from zammour.core.auth.access import Role
 from zammour.core.http.pagination import Page, PageQuerySchema, PageSchema
 from zammour.core.http.schemas import (
     MAX_NOTE_LENGTH,
@@ -94,7 +95,9 @@ class RideRatingSchema(Schema):
 
 
 class RideHistoryQuerySchema(PageQuerySchema):
-    role = fields.String(load_default="rider", validate=validate.OneOf(["rider", "driver"]))
+    role = fields.String(
+        load_default=Role.RIDER, validate=validate.OneOf([Role.RIDER, Role.DRIVER])
+    )
 
 
 class EstimateSchema(Schema):
@@ -196,7 +199,7 @@ class ParticipantRideSchema(RideSummarySchema, EstimateSchema):
 
 
 class RiderRideSchema(ParticipantRideSchema):
-    viewer_role = ViewerRole("rider")
+    viewer_role = ViewerRole(Role.RIDER)
     search_id = fields.UUID(required=True, allow_none=True)
     next_ride_id = fields.UUID(required=True, allow_none=True)
     is_call_allowed = fields.Boolean(required=True)
@@ -214,7 +217,7 @@ class RiderRideSchema(ParticipantRideSchema):
 
 
 class DriverRideSchema(ParticipantRideSchema):
-    viewer_role = ViewerRole("driver")
+    viewer_role = ViewerRole(Role.DRIVER)
     est_fare_lbp = fields.Integer(required=True, attribute="driver_est_fare_lbp")
     chat_expires_at = fields.DateTime(
         required=True, allow_none=True, attribute="driver_chat_expires_at"

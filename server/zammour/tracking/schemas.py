@@ -6,6 +6,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.http.schemas import BoundedList, LatLngSchema, Schema
 from zammour.deliveries.schemas import CourierDeliverySchema
 from zammour.dispatch.schemas import JobRequestSchema
+from zammour.drivers.models import DriverStatus
 from zammour.drivers.schemas import DriverPositionSchema, DriverProfileSchema
 from zammour.pricing.fixes import Fix
 from zammour.rides.schemas import DriverRideSchema
@@ -51,4 +52,6 @@ class DriverStateSchema(PendingOfferSchema):
 
 
 class DriverStatusUpdateSchema(Schema):
-    status = fields.String(required=True, validate=validate.OneOf(["online", "offline"]))
+    status = fields.String(
+        required=True, validate=validate.OneOf([DriverStatus.ONLINE, DriverStatus.OFFLINE])
+    )
