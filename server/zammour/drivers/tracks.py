@@ -63,7 +63,7 @@ def advance_idle_track(track: Track | None, fix: Fix, limits: GpsLimits) -> Trac
 
 
 def _continue_outlier_run(track: Track, run: OutlierRun, fix: Fix, limits: GpsLimits) -> Track:
-    # Travel time stops accruing, or a spoofed position would become reachable by waiting.
+    # Without a cap of max_gap_seconds, a spoofed position would become reachable as time passes.
     capped_timestamp = min(fix.timestamp, run.start_timestamp + limits.max_gap_seconds)
     if is_reachable(track.fix, fix._replace(timestamp=capped_timestamp), limits):
         return _accept_fix(track, fix)

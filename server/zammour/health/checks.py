@@ -1,4 +1,4 @@
-"""The faults that a request to the API would not reveal by itself."""
+"""Checks of the worker and the data directory, whose failures most requests do not reveal."""
 
 from datetime import datetime, timedelta
 from tempfile import TemporaryFile

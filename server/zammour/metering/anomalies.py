@@ -26,7 +26,7 @@ class TripAnomaly(StrEnum):
 def detect_anomaly(
     plausible_fixes: list[Fix], route_path: list[Coordinate], now_timestamp: float
 ) -> TripAnomaly | None:
-    """Judge only an unbroken trace that leads from near the route to the present.
+    """Return None unless the fixes run from near the route to `now_timestamp` without a gap.
 
     A position that first appears after a jump or an outage, far from the route, may be spoofed.
     """

@@ -129,7 +129,8 @@ def _has_ride_award(user_id: UUID) -> bool:
     has_entry = exists().where(
         PointsEntry.user_id == user_id, PointsEntry.reason == PointsReason.RIDE
     )
-    # A ride whose points were held has no entry. ReferredPhone misses it after a change of number.
+    # A ride whose points were held has an ImplausibleAward and no PointsEntry. Without this check,
+    # an invitee who then changes phone number would earn the inviter a second reward.
     has_award = exists().where(
         ImplausibleAward.user_id == user_id, ImplausibleAward.reason == PointsReason.RIDE
     )

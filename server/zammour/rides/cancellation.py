@@ -89,7 +89,8 @@ def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
         complete_locked_ride(ride, get_now())
     else:
         if ride.final_fare_lbp is None:
-            restore_acknowledged_quote(ride)  # A completion stored on the phone can still bill it.
+            # If the phone later uploads an offline completion, complete_ride bills this quote.
+            restore_acknowledged_quote(ride)
         cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
     return ride
 

@@ -103,7 +103,7 @@ def complete_ride(
             require_job_state(ride, RideState.IN_PROGRESS)
         ride.cancelled_by = ride.cancel_reason = None
         if destination_change_count is not None and ride.final_fare_lbp is None:
-            # The phone collected the estimate that it had, whatever it acknowledged.
+            # Bill the estimate that the phone displayed, even if its acknowledgement was lost.
             ride.acknowledged_change_count = min(
                 destination_change_count, ride.destination_change_count
             )

@@ -18,7 +18,7 @@ IS_ON_TRIP = Ride.ended_at.is_(None) & Ride.started_at.is_not(None) & Ride.dropp
 
 @shared_task
 def check_ride_safety() -> None:
-    """The same anomaly is not reported twice in a row, so a long errand asks only once."""
+    """Notify riders of a trip's anomaly, unless it equals the last `safety_check_reason`."""
     now = get_now()
     may_have_stopped = Ride.started_at <= now - timedelta(seconds=STOP_SECONDS)
     statement = select(Ride).where(IS_ON_TRIP, may_have_stopped | Ride.reroute.is_not(None))

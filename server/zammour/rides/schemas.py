@@ -231,7 +231,7 @@ class DriverRideSchema(ParticipantRideSchema):
 
     @post_dump(pass_original=True)
     def hide_contact_details(self, data: dict[str, Any], ride: Ride, **_: Any) -> dict[str, Any]:
-        """The driver has them from acceptance to the end, and the rider's phone only by consent."""
+        """Send these fields only while assigned, and `riderPhone` only if `is_call_allowed`."""
         if ride.state not in ASSIGNED_RIDE_STATES or ride.rider_left_at:
             return data | dict.fromkeys(
                 ["riderPhone", "passengerName", "passengerPhone", "pickupNote"]

@@ -19,7 +19,7 @@ from zammour.support.models import ALERT_LIFETIME, Ticket, TicketKind
 from zammour.support.notifications import publish_ticket
 from zammour.support.ticket_jobs import find_active_job, resolve_job
 
-# Within ALERT_LIFETIME. Each alert can cause text messages at the operator's cost.
+# The most alerts of one user within ALERT_LIFETIME. An escalated alert sends paid text messages.
 MAX_RECENT_ALERTS = 10
 # An alert's `recorded_at` that is older than this comes from a phone with a wrong clock.
 MAX_POSITION_AGE = timedelta(days=30)

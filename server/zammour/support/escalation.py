@@ -26,7 +26,7 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def escalate_overdue_alerts() -> None:
-    """Postponing the deadline claims an alert. It falls due again unless a text is accepted."""
+    """Text the on-call phones. If no text is accepted, the alerts are due after RETRY_DELAY."""
     now = get_now()
     statement = (
         update(Ticket)

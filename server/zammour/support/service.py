@@ -55,7 +55,7 @@ def add_user_reply(ticket_id: UUID, user: User, body: str) -> Ticket:
         ticket.apply_transition(TicketState.OPEN)
         ticket.closed_at = None
         if ticket.is_active_alert:
-            # Its reviewer has left it, so it must sound again and no longer counts as seen.
+            # The console's alarm sounds only for an open alert whose `assigned_at` is None.
             ticket.assignee = ticket.assigned_at = None
             ticket.escalation_due_at = get_now() + ESCALATION_DELAY
     ticket.replies.append(TicketReply(author=user, body=body, is_from_user=True))

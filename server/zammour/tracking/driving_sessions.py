@@ -53,7 +53,7 @@ def claim_driving_session(claims: TokenClaims) -> None:
     profile = lock_driver_profile(claims.user_id)
     driving_session = fetch_driving_sessions([claims.user_id]).get(claims.user_id)
     session = db.session.get_one(AuthSession, claims.session_id)
-    if driving_session not in (None, session) and not _replaces_lost_phone(session, profile):
+    if driving_session not in (None, session) and not _can_take_over(session, profile):
         raise ConflictError(
             "other_session_driving", "Another session drives. PUT /driver/status takes over"
         )
@@ -66,7 +66,7 @@ def require_driver_role(claims: TokenClaims) -> None:
         raise ForbiddenError("role_required", "An upload of fixes requires the driver role")
 
 
-def _replaces_lost_phone(session: AuthSession, profile: DriverProfile) -> bool:
+def _can_take_over(session: AuthSession, profile: DriverProfile) -> bool:
     """Return whether `session` takes over from a silent phone without the driver's command."""
     stored_timestamp = profile.last_seen_at.timestamp() if profile.last_seen_at else 0
     seen_timestamp = find_seen_timestamp(profile.user_id) or stored_timestamp

@@ -23,7 +23,7 @@ class RankWeights(NamedTuple):
 
 
 DEFAULT_WEIGHTS = RankWeights(importance=0.25, proximity=0.08)
-# Hundreds of names match a short prefix about equally well.
+# Hundreds of names match a short prefix equally well, so importance and proximity weigh more.
 SHORT_PREFIX_WEIGHTS = RankWeights(importance=0.35, proximity=0.16)
 HALF_PROXIMITY_METERS = 5_000
 DISPLAYED_PREFIX_BONUS = 0.12
