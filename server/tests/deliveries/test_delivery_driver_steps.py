@@ -68,7 +68,10 @@ def test_courier_receives_customer_phone_only_during_job(state, expected):
 def test_courier_never_receives_link_token():
     order = create_delivery(state="assigned")
 
-    assert order.link_token not in str(fetch_delivery(order, order.driver.user))
+    snapshot = fetch_delivery(order, order.driver.user)
+
+    assert snapshot["id"] == str(order.id)
+    assert order.link_token not in str(snapshot)
 
 
 def test_events_equal_refetched_snapshots(event_log):

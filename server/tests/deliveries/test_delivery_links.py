@@ -103,7 +103,7 @@ def test_link_stops_working_after_24_hours():
     assert set(map(get_error, responses)) == {(404, "link_expired")}
 
 
-def test_unanswered_link_cancels_order():
+def test_expired_link_cancels_order():
     order = create_delivery()
     advance_clock(hours=24)
 

@@ -69,11 +69,21 @@ def test_order_searches_again_after_15_silent_minutes():
     assert (body["driver"], body["driverSilentSince"]) == (None, None)
 
 
-def test_picked_up_order_is_flagged_for_reviewers_and_store():
+def test_picked_up_order_is_flagged_for_reviewers():
     order = create_silent_order("picked_up", minutes=15)
 
     assert list_flagged_jobs() == [order]
+
+
+def test_picked_up_order_is_flagged_for_store():
+    order = create_silent_order("picked_up", minutes=15)
+
     assert fetch_delivery(order, order.store.owner)["isFlagged"]
+
+
+def test_store_gets_push_about_flagged_order():
+    order = create_silent_order("picked_up", minutes=15)
+
     assert "Try calling" in list_pushes(order.store.owner)[-1]["body"]
 
 

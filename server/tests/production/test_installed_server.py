@@ -62,7 +62,7 @@ def ride(deployment):
 
 
 @pytest.fixture
-def frozen_redis(deployment):
+def suspended_redis(deployment):
     with Redis.from_url(deployment.variables["REDIS_URL"]) as redis:
         process = psutil.Process(redis.info()["process_id"])
     process.suspend()
@@ -86,7 +86,7 @@ def test_server_is_ready_except_for_worker(deployment):
     assert "no heartbeat" in deployment.send_request("GET", "/ready").text
 
 
-def test_request_gets_503_while_redis_is_frozen(deployment, frozen_redis):
+def test_request_gets_503_while_redis_is_suspended(deployment, suspended_redis):
     assert deployment.send_request("GET", "/config").status_code == 503
 
 

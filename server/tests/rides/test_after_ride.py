@@ -5,7 +5,7 @@ from dev.factories.drivers import create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
-from tests.helpers.trips import build_ride_body, post_as_rider
+from tests.helpers.trips import build_ride_body, fetch_ride, list_nearby_drivers, post_as_rider
 
 
 def create_rated_ride(rating, **fields):
@@ -14,28 +14,19 @@ def create_rated_ride(rating, **fields):
     return ride
 
 
-def count_nearby_drivers(rider):
-    response = create_client(rider).get("/drivers/nearby", query_string=HAMRA._asdict())
-    return len(response.json["items"])
-
-
-def fetch_ride(ride):
-    return create_client(ride.rider).get(f"/rides/{ride.id}").json
-
-
 def test_rating_stores_reasons():
     assert create_rated_ride(2, reasons=["late", "late"]).rating_reasons == ["late"]
 
 
 @pytest.mark.parametrize(("rating", "expected_count"), [(1, 0), (2, 1)])
 def test_only_one_star_hides_driver(rating, expected_count):
-    assert count_nearby_drivers(create_rated_ride(rating).rider) == expected_count
+    assert len(list_nearby_drivers(create_rated_ride(rating).rider)) == expected_count
 
 
 def test_one_star_driver_is_offered_to_other_riders():
     create_rated_ride(1)
 
-    assert count_nearby_drivers(create_user()) == 1
+    assert len(list_nearby_drivers(create_user())) == 1
 
 
 @pytest.mark.parametrize("overrides", [{}, {"driverId": None}], ids=["by ID", "nearest"])
@@ -56,7 +47,7 @@ def test_repeated_completion_counts_one_ride():
 
     client.post(f"/rides/{ride.id}/complete")
 
-    assert fetch_ride(ride)["driver"]["rideCount"] == 1
+    assert fetch_ride(ride, ride.rider)["driver"]["rideCount"] == 1
 
 
 @pytest.mark.parametrize(("elapsed_hours", "has_phone"), [(23, True), (24, False)])
@@ -65,9 +56,11 @@ def test_rider_has_driver_phone_for_a_day(elapsed_hours, has_phone):
 
     advance_clock(hours=elapsed_hours)
 
-    assert bool(fetch_ride(ride)["driverPhone"]) is has_phone
+    assert bool(fetch_ride(ride, ride.rider)["driverPhone"]) is has_phone
 
 
 @pytest.mark.parametrize("state", ["requested", "cancelled"])
 def test_rider_has_no_driver_phone_without_trip(state):
-    assert fetch_ride(create_ride(state=state))["driverPhone"] is None
+    ride = create_ride(state=state)
+
+    assert fetch_ride(ride, ride.rider)["driverPhone"] is None

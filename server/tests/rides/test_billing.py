@@ -93,7 +93,7 @@ def test_dropoff_after_resume_bills_whole_trip(ride):
     assert post_as_driver(ride, "dropoff").json["finalFareLbp"] == EST_FARE_LBP
 
 
-def test_completion_after_unanswered_resume_bills_fare_on_driver_phone(ride):
+def test_completion_after_lost_resume_response_bills_fare_on_driver_phone(ride):
     drive_route(ride, 0, 2_000)
     snapshot = post_as_driver(ride, "dropoff").json
     post_as_driver(ride, "resume")

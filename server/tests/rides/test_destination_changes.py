@@ -64,7 +64,10 @@ def test_cap_follows_new_estimate(ride):
     change_destination(ride)
     drive_route(ride, 1_000, 4_000)
 
-    assert post_as_driver(ride, "dropoff").json["finalFareLbp"] >= 210_000
+    snapshot = post_as_driver(ride, "dropoff").json
+
+    assert snapshot["maxFareLbp"] == snapshot["estFareLbp"] * 130 // 100
+    assert snapshot["finalFareLbp"] > FIRST_FARE_LBP * 130 // 100
 
 
 def test_repeated_change_alerts_driver_once(ride):

@@ -6,7 +6,10 @@ from dev.factories.rides import create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
 from tests.helpers.concurrency import run_concurrently
-from tests.helpers.trips import build_location, move_south, post_as_driver, upload_locations
+from tests.helpers.trips import (
+    drive_route,
+    post_as_driver,
+)
 from zammour.core.runtime.config import get_settings
 
 WRONG_PIN = "0000"
@@ -26,12 +29,7 @@ def post_concurrently(ride, action, request_count, **body):
 def drive_ride(distance_meters):
     """Return a ride in progress whose driver has uploaded a trace at 10 m/s."""
     ride = create_ride(state="in_progress")
-    advance_clock(seconds=distance_meters / 10)
-    locations = [
-        build_location(move_south(meters), age_seconds=(distance_meters - meters) / 10)
-        for meters in range(0, distance_meters + 1, 100)
-    ]
-    upload_locations(ride.driver.user, *locations)
+    drive_route(ride, 0, distance_meters)
     return ride
 
 

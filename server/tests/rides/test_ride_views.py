@@ -5,8 +5,7 @@ from dev.factories.drivers import create_driver, create_online_driver
 from dev.factories.rides import HAMRA, create_ride
 from tests.helpers.clients import create_client, get_error
 from tests.helpers.clock import advance_clock
-from tests.helpers.trips import fetch_ride, move_south, post_as_driver, post_as_rider
-from zammour.core.runtime.adapters import get_adapters
+from tests.helpers.trips import fetch_ride, list_pushes, move_south, post_as_driver, post_as_rider
 
 
 def list_ride_ids(user, **query):
@@ -15,7 +14,7 @@ def list_ride_ids(user, **query):
 
 
 def get_push_titles(user):
-    return [payload["title"] for payload in get_adapters().push_sender.get_sent_payloads(user.id)]
+    return [payload["title"] for payload in list_pushes(user)]
 
 
 def test_ride_summary_includes_rider_left_at():
@@ -34,10 +33,13 @@ def test_only_rider_receives_pin():
     assert "pin" not in fetch_ride(ride, ride.driver.user)
 
 
-def test_driver_never_receives_rider_phone():
+def test_driver_receives_no_rider_phone_without_consent():
     ride = create_ride(state="accepted")
 
-    assert ride.rider.phone not in str(fetch_ride(ride, ride.driver.user))
+    snapshot = fetch_ride(ride, ride.driver.user)
+
+    assert snapshot["riderPhone"] is None
+    assert ride.rider.phone not in str(snapshot)
 
 
 @pytest.mark.parametrize("field_name", ["driverPosition", "approach"])

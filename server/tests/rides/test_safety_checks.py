@@ -5,15 +5,13 @@ import pytest
 
 from dev.factories.rides import ACHRAFIEH, HAMRA, create_ride
 from tests.helpers.clock import advance_clock
-from zammour.core.coordinates import Coordinate
+from tests.helpers.trips import AIRPORT, move_south
 from zammour.core.storage.database import db
 from zammour.metering.traces import store_traces
 from zammour.pricing.fixes import Fix
 from zammour.rides.safety_checks import check_ride_safety
 
-AIRPORT = Coordinate(33.8209, 35.4884)
 FIX_INTERVAL_SECONDS = 5
-METERS_PER_DEGREE = 111_000
 
 
 @pytest.fixture
@@ -23,18 +21,14 @@ def ride():
     return ride
 
 
-def offset_south(coordinate, meters):
-    return coordinate._replace(lat=coordinate.lat - meters / METERS_PER_DEGREE)
-
-
 def build_stop(coordinate, minutes):
     random = Random(1)
     fix_count = minutes * 60 // FIX_INTERVAL_SECONDS + 1
-    return [offset_south(coordinate, random.gauss(0, 10)) for _ in range(fix_count)]
+    return [move_south(random.gauss(0, 10), coordinate) for _ in range(fix_count)]
 
 
 def build_departure(meters):
-    return [offset_south(HAMRA, offset_meters) for offset_meters in range(0, meters, 40)]
+    return [move_south(offset_meters) for offset_meters in range(0, meters, 40)]
 
 
 def check_trace(ride, coordinates, accuracy_meters=10):

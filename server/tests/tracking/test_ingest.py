@@ -23,6 +23,7 @@ from zammour.core.coordinates import Coordinate
 from zammour.core.storage.database import db
 from zammour.core.storage.redis_client import get_redis
 from zammour.dispatch.assignment_cache import Assignment, cache_assignments
+from zammour.drivers.live_positions import load_tracks
 from zammour.metering.models import JobFix
 
 parametrize_unusable_fixes = pytest.mark.parametrize(
@@ -61,7 +62,12 @@ def test_unusable_fix_is_not_relayed(coordinate, options, event_log):
 
 
 def test_fix_at_pole_is_ignored():
-    assert upload_locations(create_driver(), build_location(Coordinate(90, 0))).status_code == 200
+    driver = create_driver()
+
+    response = upload_locations(driver, build_location(Coordinate(90, 0)))
+
+    assert response.status_code == 200
+    assert load_tracks([driver.id]) == {}
 
 
 def test_upload_of_over_100_fixes_is_rejected():

@@ -278,7 +278,7 @@ def test_finds_name_with_repeated_letter(query):
 @pytest.mark.parametrize(
     "query", ["xkqzvw", "asdfgh", "zzqxw", "zzzz", "ضصثقف", "xkqzvw street", "?!", "🛺"]
 )
-def test_gibberish_finds_nothing(query):
+def test_meaningless_query_finds_nothing(query):
     assert search_names(query) == []
 
 
