@@ -3,9 +3,8 @@ import pytest
 
 from dev.factories.rides import ACHRAFIEH, HAMRA
 from dev.osm_writer import write_extract
-from dev.seeds.demo_map import seed_data
+from dev.seeds.demo_map import is_extract_imported, seed_data
 from tests.helpers.maps import approx_meters, build_coordinate, build_road
-from zammour.geo.importer import is_extract_imported
 from zammour.geo.manifest import (
     FORMAT_1_LINK_LENGTHS_PATH,
     MANIFEST_FILE_NAME,

@@ -21,9 +21,8 @@ from tests.helpers.clock import advance_clock
 from tests.helpers.trips import run_task
 from zammour.core.errors import ConflictError
 from zammour.core.storage.database import db
-from zammour.gifts.counter import collect_reservation
 from zammour.gifts.models import Reservation, ReservationState
-from zammour.gifts.reservations import cancel_reservation, reserve_gift
+from zammour.gifts.reservations import cancel_reservation, collect_reservation, reserve_gift
 from zammour.gifts.tasks import expire_overdue_reservations
 from zammour.points.models import PointsEntry
 from zammour.points.service import award_ride_points

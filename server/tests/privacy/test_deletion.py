@@ -21,7 +21,7 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db, metadata
 from zammour.core.storage.transactions import insert_row
 from zammour.gifts.catalogue import list_gifts
-from zammour.gifts.counter import collect_reservation
+from zammour.gifts.reservations import collect_reservation
 from zammour.metering.models import JobFix
 from zammour.photos.storage import get_photo_storage
 from zammour.points.service import award_ride_points

@@ -54,7 +54,7 @@ def import_map(
         manifest = Manifest(
             map_format=MAP_FORMAT,
             extract_path=str(extract_path.relative_to(map_directory)),
-            extract_sha256=_calculate_checksum(extract_path),
+            extract_sha256=calculate_checksum(extract_path),
             road_meters=road_meters,
         )
         write_manifest(map_directory, manifest)
@@ -73,17 +73,6 @@ def find_stored_extract() -> Path | None:
     return None
 
 
-def is_extract_imported(extract_path: Path) -> bool:
-    """Return whether the current map has this release's format and this file's content."""
-    map_directory = get_map_directory()
-    manifest = read_manifest(map_directory) if map_directory else None
-    return (
-        manifest is not None
-        and manifest.map_format == MAP_FORMAT
-        and manifest.extract_sha256 == _calculate_checksum(extract_path)
-    )
-
-
 def _require_similar_road_length(road_meters: int) -> None:
     map_directory = get_map_directory()
     current_meters = read_road_meters(map_directory) if map_directory else 0
@@ -94,6 +83,6 @@ def _require_similar_road_length(road_meters: int) -> None:
         )
 
 
-def _calculate_checksum(path: Path) -> str:
+def calculate_checksum(path: Path) -> str:
     with path.open("rb") as file:
         return hashlib.file_digest(file, "sha256").hexdigest()

@@ -10,6 +10,7 @@ from zammour.core.coordinates import EARTH_RADIUS_METERS, Coordinate
 WORLD_SIZE = 2 * np.pi * EARTH_RADIUS_METERS
 METERS_PER_DEGREE = WORLD_SIZE / 360
 COORDINATE_DECIMALS = 6
+LEBANON_GROUND_SCALE = cos(radians(33.9))
 
 
 def project_lng_lat(positions: ArrayLike) -> np.ndarray:
@@ -29,6 +30,11 @@ def unproject_points(points: np.ndarray) -> list[Coordinate]:
     angles[:, 1] = np.arctan(np.sinh(angles[:, 1]))
     positions = np.degrees(angles).round(COORDINATE_DECIMALS)
     return [Coordinate(lat, lng) for lng, lat in positions.tolist()]
+
+
+def project_to_meters(coordinates: ArrayLike) -> np.ndarray:
+    """Convert (lat, lng) pairs to a plane whose distances are within 1% throughout Lebanon."""
+    return project_lat_lng(np.reshape(coordinates, (-1, 2))) * LEBANON_GROUND_SCALE
 
 
 def project_to_local_meters(coordinates: ArrayLike, origin: Coordinate) -> np.ndarray:

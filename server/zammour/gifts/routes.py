@@ -13,7 +13,7 @@ from zammour.core.auth.access import (
 from zammour.core.http.api import Blueprint
 from zammour.core.http.idempotency import make_idempotent
 from zammour.core.http.pagination import Page, PageQuerySchema
-from zammour.gifts import catalogue, counter, queries, reservations
+from zammour.gifts import catalogue, queries, reservations
 from zammour.gifts.models import Gift, Reservation
 from zammour.gifts.schemas import (
     GiftPageSchema,
@@ -97,5 +97,5 @@ def cancel_reservation(reservation_id: UUID) -> Reservation:
 @blueprint.response(200, ScanResultSchema)
 def scan_reservation(body: dict[str, Any]) -> dict[str, Any]:
     """Mark the reservation of a scanned or typed token as collected."""
-    reservation = counter.collect_reservation(body["qr_token"], get_current_user())
+    reservation = reservations.collect_reservation(body["qr_token"], get_current_user())
     return {"reservation": reservation, "member": reservation.user}

@@ -1,5 +1,5 @@
 from zammour.geo.coverage import is_covered
-from zammour.geo.places.bundled_places import read_bundled_places
+from zammour.geo.places.gazetteer import read_bundled_places
 from zammour.geo.places.indexing import get_gazetteer
 from zammour.geo.places.normalization import is_arabic
 from zammour.geo.places.search import rank_places

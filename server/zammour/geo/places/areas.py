@@ -5,7 +5,7 @@ from scipy.spatial import KDTree
 
 from zammour.core.locales import LocalizedText
 from zammour.geo.places.place import Place, PlaceKind
-from zammour.geo.places.projection import project_to_meters
+from zammour.geo.projection import project_to_meters
 
 COUNTRY_NAME: LocalizedText = {"en": "Lebanon", "ar": "لبنان"}
 RADIUS_METERS_BY_IMPORTANCE = {0.45: 1_000, 0.7: 1_500, 0.9: 2_500, 1: 4_000}

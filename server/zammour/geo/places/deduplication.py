@@ -17,7 +17,7 @@ from zammour.geo.places.normalization import (
     split_words,
 )
 from zammour.geo.places.place import Place, PlaceKind
-from zammour.geo.places.projection import project_to_meters
+from zammour.geo.projection import project_to_meters
 
 SETTLEMENT_RADIUS_METERS = 3_000
 STREET_RADIUS_METERS = 1_500

@@ -1,8 +1,10 @@
 """All known places, with the structures that search and reverse geocoding read."""
 
+import csv
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property
+from pathlib import Path
 
 import numpy as np
 import shapely
@@ -15,13 +17,14 @@ from zammour.geo.places.areas import (
     format_near,
     reclassify_city_districts,
 )
-from zammour.geo.places.bundled_places import read_bundled_places
 from zammour.geo.places.categories import CATEGORIES, infer_categories
 from zammour.geo.places.deduplication import merge_duplicates
 from zammour.geo.places.osm_places import Polyline
 from zammour.geo.places.place import Place, PlaceKind
-from zammour.geo.places.projection import project_to_meters
 from zammour.geo.places.term_index import TermIndex, build_term_index
+from zammour.geo.projection import project_to_meters
+
+BUNDLED_PLACES_PATH = Path(__file__).parent / "data" / "lebanon_places.csv"
 
 
 @dataclass
@@ -107,3 +110,20 @@ def build_gazetteer(imported_records: Iterable[tuple[Place, Polyline]] = ()) -> 
         way_vertex_counts=vertex_counts[vertex_counts > 0],
         way_vertices=project_to_meters([vertex for _, polyline in records for vertex in polyline]),
     )
+
+
+def read_bundled_places() -> list[Place]:
+    """Return the well-known places. The list is model-labelled, with approximate coordinates."""
+    with BUNDLED_PLACES_PATH.open(encoding="utf-8", newline="") as file:
+        return [
+            Place(
+                name_en=row["name_en"],
+                name_ar=row["name_ar"],
+                kind=PlaceKind(row["kind"]),
+                importance=float(row["importance"]),
+                lat=float(row["lat"]),
+                lng=float(row["lng"]),
+                aliases=tuple(filter(None, row["aliases"].split("|"))),
+            )
+            for row in csv.DictReader(file)
+        ]

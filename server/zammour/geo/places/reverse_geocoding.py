@@ -12,7 +12,7 @@ from zammour.geo.places.areas import estimate_radius_meters, format_near
 from zammour.geo.places.gazetteer import Gazetteer
 from zammour.geo.places.indexing import get_gazetteer
 from zammour.geo.places.place import Place, PlaceKind
-from zammour.geo.places.projection import project_to_meters
+from zammour.geo.projection import project_to_meters
 
 AT_LANDMARK_METERS = 25
 ON_STREET_METERS = 50

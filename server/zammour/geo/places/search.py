@@ -14,7 +14,7 @@ from zammour.geo.places.homophones import MAX_HOMOPHONE_METERS, remove_distant_h
 from zammour.geo.places.name_matching import NameMatches, match_names
 from zammour.geo.places.normalization import is_junction_word, split_name, split_words
 from zammour.geo.places.place import Place
-from zammour.geo.places.projection import project_to_meters
+from zammour.geo.projection import project_to_meters
 
 
 class RankWeights(NamedTuple):
