@@ -89,10 +89,6 @@ def revoke_session(session_id: UUID) -> None:
     _revoke_sessions(AuthSession.id == session_id)
 
 
-def revoke_current_session() -> None:
-    revoke_session(get_token_claims().session_id)
-
-
 def revoke_user_sessions(user: User) -> None:
     _revoke_sessions(AuthSession.user_id == user.id)
 

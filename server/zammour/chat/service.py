@@ -7,7 +7,7 @@ from zammour.accounts.models import User
 from zammour.chat.models import MAX_MESSAGES_PER_SENDER, Message
 from zammour.chat.notifications import notify_chat_participants
 from zammour.core.errors import ConflictError
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import has_passed
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, insert_row
 from zammour.rides.models import ASSIGNED_RIDE_STATES, Ride
@@ -33,8 +33,7 @@ def send_message(ride_id: UUID, sender: User, client_id: UUID, body: str) -> Mes
 
 def list_messages(ride_id: UUID, user: User) -> Sequence[Message]:
     ride = get_ride(ride_id, user)
-    expires_at = ride.driver_chat_expires_at if user.id == ride.driver_id else None
-    if expires_at and expires_at <= get_now():
+    if user.id == ride.driver_id and has_passed(ride.driver_chat_expires_at):
         return []
     statement = select(Message).where(Message.ride_id == ride.id)
     return db.session.scalars(statement.order_by(Message.sequence_number)).all()

@@ -10,19 +10,14 @@ from zammour.dispatch.assignment_cache import Assignment
 from zammour.dispatch.availability import find_available_drivers
 from zammour.dispatch.job_requests import JobRequest, publish_job_request
 from zammour.dispatch.models import Offer, OfferState
-from zammour.dispatch.offers import (
-    build_overdue_condition,
-    calculate_offer_deadline,
-    close_offer,
-    create_offer,
-)
+from zammour.dispatch.offers import calculate_offer_deadline, close_offer, create_offer
 from zammour.geo.places.reverse_geocoding import describe_area, describe_location
 from zammour.geo.routing import find_route
 
 
 def offer_order(order: DeliveryOrder) -> Offer | None:
     """Offer the locked `order`. Return None if an offer is pending or no driver is available."""
-    close_offer((Offer.delivery_id == order.id) & build_overdue_condition(), OfferState.EXPIRED)
+    close_offer((Offer.delivery_id == order.id) & Offer.is_overdue, OfferState.EXPIRED)
     # An order that the store has sent again is also offered to those who declined it before.
     statement = select(Offer).where(
         Offer.delivery_id == order.id, Offer.created_at >= (order.resent_at or order.created_at)

@@ -14,7 +14,6 @@ from zammour.core.runtime.clock import get_now
 from zammour.core.runtime.config import get_settings
 from zammour.core.storage.database import db
 from zammour.dispatch.models import OPEN_OFFER_STATES, Offer
-from zammour.dispatch.offers import build_overdue_condition
 from zammour.drivers.live_positions import (
     filter_located_drivers,
     find_nearest_driver_ids,
@@ -86,7 +85,7 @@ def _fetch_idle_profiles(driver_ids: Sequence[UUID]) -> dict[UUID, DriverProfile
     has_open_offer = exists().where(
         Offer.driver_id == DriverProfile.user_id,
         Offer.state.in_(OPEN_OFFER_STATES),
-        ~build_overdue_condition(),
+        ~Offer.is_overdue,
     )
     statement = (
         select(DriverProfile)

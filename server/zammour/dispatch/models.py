@@ -3,8 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, column
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
+from zammour.core.runtime.clock import has_passed
 from zammour.core.storage.database import Base, Entity
 from zammour.core.storage.state_machine import StateMachine
 
@@ -62,6 +64,10 @@ class Offer(StateMachine, Entity):
     delivery_id: Mapped[UUID | None] = mapped_column(ForeignKey("delivery_orders.id"), index=True)
     state: Mapped[OfferState] = mapped_column(default=OfferState.PENDING)
     expires_at: Mapped[datetime]
+
+    @hybrid_property
+    def is_overdue(self) -> bool:
+        return (self.state == OfferState.PENDING) & has_passed(self.expires_at)
 
     @property
     def type(self) -> JobType:

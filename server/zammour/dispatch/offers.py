@@ -28,14 +28,10 @@ def calculate_offer_deadline() -> datetime:
     return get_now() + timedelta(seconds=get_settings().offer_timeout_seconds)
 
 
-def build_overdue_condition() -> ColumnElement[bool]:
-    return (Offer.state == OfferState.PENDING) & (Offer.expires_at <= get_now())
-
-
 def find_open_offer(driver_id: UUID) -> Offer | None:
     """Return the driver's accepted offer, or the pending one unless it is overdue."""
     statement = select(Offer).where(
-        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~build_overdue_condition()
+        Offer.driver_id == driver_id, Offer.state.in_(OPEN_OFFER_STATES), ~Offer.is_overdue
     )
     return db.session.scalar(statement)
 
@@ -50,7 +46,7 @@ def create_offer(
     """Return the new offer, or None if the driver has an open offer or is no longer active."""
     if not (try_lock_account(driver_id) and _is_active_driver(driver_id)):
         return None
-    close_offer((Offer.driver_id == driver_id) & build_overdue_condition(), OfferState.EXPIRED)
+    close_offer((Offer.driver_id == driver_id) & Offer.is_overdue, OfferState.EXPIRED)
     invalidate_assignment(driver_id)
     statement = insert(Offer).values(
         driver_id=driver_id, expires_at=expires_at, ride_id=ride_id, delivery_id=delivery_id

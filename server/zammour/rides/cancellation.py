@@ -4,7 +4,7 @@ from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError, InvalidInputError
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import get_now, has_passed
 from zammour.core.storage.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
@@ -122,6 +122,5 @@ def _validate_reason(ride: Ride, actor: RideActor, reason: RideCancelReason) -> 
         raise InvalidInputError(
             "invalid_input", f"A {actor}'s reason must be one of {expected_reasons}, got {reason}"
         )
-    is_no_show_allowed = ride.no_show_allowed_at and ride.no_show_allowed_at <= get_now()
-    if reason == RideCancelReason.NO_SHOW and not is_no_show_allowed:
+    if reason == RideCancelReason.NO_SHOW and not has_passed(ride.no_show_allowed_at):
         raise ConflictError("no_show_too_early", "reason no_show is valid from noShowAllowedAt")

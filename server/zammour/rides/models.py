@@ -225,15 +225,12 @@ class Ride(StateMachine, QuoteColumns, SilenceColumns, Entity):
     @property
     def has_position_sharing_expired(self) -> bool:
         """Whether the ride has been open for so long that its share link hides the driver."""
-        stage_started_at = self.started_at or self.assigned_at
-        if stage_started_at is None:
-            return False
         settings = get_settings()
         max_duration = max(
             timedelta(seconds=self.trip.duration_seconds * settings.share_position_duration_factor),
             timedelta(hours=settings.share_position_min_hours),
         )
-        return get_now() >= stage_started_at + max_duration
+        return has_passed(self.started_at or self.assigned_at, max_duration)
 
     @property
     def unconfirmed_arrival_meters(self) -> int | None:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError, NotFoundError
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import has_passed
 from zammour.core.storage.transactions import get_row
 from zammour.dispatch.link_tokens import build_public_url, generate_link_token, validate_link_token
 from zammour.rides.deadlines import apply_ride_deadlines
@@ -24,6 +24,6 @@ def get_shared_ride(token: str) -> Ride:
     validate_link_token(token)
     ride = get_row(Ride, Ride.share_token == token)
     apply_ride_deadlines([ride])
-    if ride.share_expires_at and ride.share_expires_at <= get_now():
+    if has_passed(ride.share_expires_at):
         raise NotFoundError("trip_ended", "The share link has expired")
     return ride

@@ -9,7 +9,7 @@ from zammour.accounts.models import User
 from zammour.accounts.service import lock_user
 from zammour.core.errors import ConflictError
 from zammour.core.http.pagination import Cursor, Page, fetch_page
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import get_now, has_passed
 from zammour.core.storage.database import db
 from zammour.core.storage.transactions import count_rows, get_row, insert_row, lock_row
 from zammour.deliveries.models import DeliveryOrder
@@ -45,7 +45,7 @@ def create_ticket(
 def add_user_reply(ticket_id: UUID, user: User, body: str) -> Ticket:
     """Append the user's reply, which reopens a ticket that was closed within REOPEN_PERIOD."""
     ticket = lock_ticket(ticket_id, user)
-    if ticket.reopenable_until and ticket.reopenable_until <= get_now():
+    if has_passed(ticket.reopenable_until):
         raise ConflictError("ticket_closed", f"Ticket {ticket.id} can no longer be reopened")
     if sum(reply.is_from_user for reply in ticket.replies) >= MAX_USER_REPLIES:
         raise ConflictError(

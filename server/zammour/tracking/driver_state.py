@@ -9,7 +9,6 @@ from zammour.accounts.models import User
 from zammour.applications.eligibility import require_eligible_driver
 from zammour.core.errors import ConflictError
 from zammour.core.http.app_version import get_app_version, is_usd_supported
-from zammour.core.runtime.clock import get_now
 from zammour.core.storage.database import db
 from zammour.deliveries.models import DeliveryOrder
 from zammour.dispatch.assignment_cache import Assignment
@@ -104,6 +103,6 @@ def _build_pending_request(open_job: OpenJob | None) -> JobRequest | None:
     if open_job is None:
         return None
     offer, job = open_job
-    if offer.state != OfferState.PENDING or offer.expires_at <= get_now():
+    if offer.state != OfferState.PENDING or offer.is_overdue:
         return None
     return JOB_HANDLERS[offer.type].build_request(job, offer)

@@ -6,7 +6,7 @@ from uuid import UUID
 from flask import current_app
 from werkzeug.exceptions import HTTPException
 
-from zammour.accounts.sessions import revoke_current_session
+from zammour.accounts.sessions import revoke_session
 from zammour.core.auth.access import (
     AccessRule,
     Role,
@@ -90,5 +90,6 @@ def upload_driver_locations(
 def sign_out() -> None:
     """Revoke the session token, and its push token."""
     # The accounts package cannot import driver_state, which is why this route is in tracking.
-    driver_state.stop_driving(get_current_user(), get_token_claims().session_id)
-    revoke_current_session()
+    session_id = get_token_claims().session_id
+    driver_state.stop_driving(get_current_user(), session_id)
+    revoke_session(session_id)

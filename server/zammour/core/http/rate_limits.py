@@ -27,10 +27,6 @@ def _get_caller_key() -> str:
     return str(g.token_claims.session_id) if g.token_claims else get_remote_address()
 
 
-def _get_user_key() -> str:
-    return str(g.token_claims.user_id)
-
-
 def _get_scope(_endpoint: str) -> str:
     return "separate" if request.blueprint in _separate_blueprint_names else "global"
 
@@ -57,7 +53,9 @@ def _count_caller_request() -> None:
     """Count the request for its session or address, as `application_limits` does elsewhere."""
 
 
-@limiter.shared_limit(_get_application_limit, _get_scope, key_func=_get_user_key)
+@limiter.shared_limit(
+    _get_application_limit, _get_scope, key_func=lambda: str(g.token_claims.user_id)
+)
 def _count_user_request() -> None:
     """Count the request towards the limit that the user's sessions share."""
 
