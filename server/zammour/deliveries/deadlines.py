@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_
 
-from zammour.core.runtime.clock import get_now
+from zammour.accounts.models import User
 from zammour.deliveries.ending import cancel_locked_delivery
 from zammour.deliveries.models import (
     DeliveryCancelReason,
@@ -14,9 +15,16 @@ from zammour.deliveries.models import (
     UnassignmentReason,
 )
 from zammour.deliveries.notifications import notify_store, publish_delivery, push_silence_warning
+from zammour.deliveries.queries import lock_owned_order
 from zammour.deliveries.search import replace_courier
 from zammour.dispatch.deadlines import DueAction, fetch_open_rows, run_due_actions
-from zammour.dispatch.silence import Silence, build_possible_silence_condition, measure_silence
+from zammour.dispatch.job_states import require_job_state
+from zammour.dispatch.silence import (
+    Silence,
+    build_possible_silence_condition,
+    measure_silence,
+    require_silent_driver,
+)
 
 
 def apply_order_deadlines(orders: Iterable[DeliveryOrder]) -> None:
@@ -28,13 +36,22 @@ def apply_due_order_deadlines(*conditions: ColumnElement[bool]) -> None:
     apply_order_deadlines(fetch_open_rows(DeliveryOrder, _build_due_condition(), *conditions))
 
 
+def release_silent_courier(delivery_id: UUID, owner: User) -> DeliveryOrder:
+    """Replace a courier who is silent before pickup, without waiting for the timeout."""
+    order = lock_owned_order(delivery_id, owner)
+    apply_order_deadlines([order])
+    if order.state != DeliveryState.SEARCHING:
+        require_job_state(order, DeliveryState.ASSIGNED)
+        require_silent_driver(order)
+        replace_courier(order, UnassignmentReason.COURIER_SILENT)
+    return order
+
+
 def _build_due_condition() -> ColumnElement[bool]:
-    """Match at least the open orders for which _find_due_action returns an action."""
-    now = get_now()
     return or_(
-        DeliveryOrder.fee_accepted_at.is_(None) & (DeliveryOrder.link_expires_at <= now),
-        (DeliveryOrder.state == DeliveryState.SEARCHING) & (DeliveryOrder.search_expires_at <= now),
-        DeliveryOrder.warning_due_at <= now,
+        DeliveryOrder.has_link_expired,
+        DeliveryOrder.has_search_expired,
+        DeliveryOrder.is_warning_due,
         build_possible_silence_condition(DeliveryOrder),
     )
 
@@ -46,7 +63,7 @@ def _find_due_action(order: DeliveryOrder) -> DueAction | None:
         return partial(cancel_locked_delivery, order, DeliveryCancelReason.LINK_EXPIRED)
     if order.has_search_expired:
         return partial(cancel_locked_delivery, order, DeliveryCancelReason.NO_DRIVER)
-    if order.warning_due_at and order.warning_due_at <= get_now():
+    if order.is_warning_due:
         return partial(_report_delay, order)
     return _find_silence_action(order)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from zammour.accounts.models import User
 from zammour.core.errors import ConflictError, InvalidInputError
-from zammour.core.runtime.clock import get_now
+from zammour.core.runtime.clock import get_now, has_passed
 from zammour.core.storage.transactions import lock_row
 from zammour.dispatch.assignment_cache import invalidate_assignment
 from zammour.dispatch.job_states import require_job_state
@@ -14,11 +14,11 @@ from zammour.rides.destination_changes import (
     discard_unacknowledged_changes,
     restore_acknowledged_quote,
 )
-from zammour.rides.driver_requests import continue_search, expire_overdue_rides
 from zammour.rides.driver_steps import complete_locked_ride
 from zammour.rides.ending import end_ride
 from zammour.rides.models import UNSTARTED_RIDE_STATES, Ride, RideActor, RideCancelReason, RideState
 from zammour.rides.notifications import notify_ride_participants, notify_rider_left
+from zammour.rides.offering import continue_search, expire_overdue_rides
 from zammour.rides.queries import get_actor, list_active_rides, lock_ride, lock_ride_as
 
 STATED_REASONS = {
@@ -89,7 +89,8 @@ def close_ride(ride_id: UUID, is_completed: bool) -> Ride:
         complete_locked_ride(ride, get_now())
     else:
         if ride.final_fare_lbp is None:
-            restore_acknowledged_quote(ride)  # A completion stored on the phone can still bill it.
+            # If the phone later uploads an offline completion, complete_ride bills this quote.
+            restore_acknowledged_quote(ride)
         cancel_locked_ride(ride, RideActor.REVIEWER, RideCancelReason.CLOSED)
     return ride
 
@@ -121,6 +122,5 @@ def _validate_reason(ride: Ride, actor: RideActor, reason: RideCancelReason) -> 
         raise InvalidInputError(
             "invalid_input", f"A {actor}'s reason must be one of {expected_reasons}, got {reason}"
         )
-    is_no_show_allowed = ride.no_show_allowed_at and ride.no_show_allowed_at <= get_now()
-    if reason == RideCancelReason.NO_SHOW and not is_no_show_allowed:
+    if reason == RideCancelReason.NO_SHOW and not has_passed(ride.no_show_allowed_at):
         raise ConflictError("no_show_too_early", "reason no_show is valid from noShowAllowedAt")

@@ -14,7 +14,7 @@ from zammour.geo.places.homophones import MAX_HOMOPHONE_METERS, remove_distant_h
 from zammour.geo.places.name_matching import NameMatches, match_names
 from zammour.geo.places.normalization import is_junction_word, split_name, split_words
 from zammour.geo.places.place import Place
-from zammour.geo.places.projection import project_to_meters
+from zammour.geo.projection import project_to_meters
 
 
 class RankWeights(NamedTuple):
@@ -23,7 +23,7 @@ class RankWeights(NamedTuple):
 
 
 DEFAULT_WEIGHTS = RankWeights(importance=0.25, proximity=0.08)
-# Hundreds of names match a short prefix about equally well.
+# Hundreds of names match a short prefix equally well, so importance and proximity weigh more.
 SHORT_PREFIX_WEIGHTS = RankWeights(importance=0.35, proximity=0.16)
 HALF_PROXIMITY_METERS = 5_000
 DISPLAYED_PREFIX_BONUS = 0.12
