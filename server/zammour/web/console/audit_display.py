@@ -14,40 +14,54 @@ from zammour.web.console.field_labels import FIELDS
 from zammour.web.formatting import format_number, format_user_name
 
 ACTION_LABELS = {
-    "application.approved": lazy_gettext("Approved an application"),
-    "application.expiry_recorded": lazy_gettext("Recorded a licence's expiry date"),
-    "application.driver_reactivated": lazy_gettext("Approved a driver's return"),
-    "application.flagged": lazy_gettext("Requested changes"),
-    "application.rejected": lazy_gettext("Rejected an application"),
-    "ticket.alert_taken": lazy_gettext("Took a safety alert"),
-    "ticket.answered": lazy_gettext("Replied to a ticket"),
-    "ticket.closed": lazy_gettext("Closed a ticket"),
-    "ticket.delivery_completed": lazy_gettext("Marked an order as delivered"),
-    "ticket.delivery_cancelled": lazy_gettext("Cancelled an order"),
-    "delivery.completed": lazy_gettext("Marked an order as delivered"),
-    "delivery.cancelled": lazy_gettext("Cancelled an order"),
-    "ride.completed": lazy_gettext("Completed a ride"),
-    "ride.cancelled": lazy_gettext("Cancelled a ride"),
-    "ride.chat_opened": lazy_gettext("Opened a ride's chat"),
-    "driver.vehicle_updated": lazy_gettext("Edited a vehicle"),
-    "hold.released": lazy_gettext("Released points on hold"),
-    "hold.dropped": lazy_gettext("Dropped points on hold"),
-    "store.created": lazy_gettext("Added a store"),
-    "store.updated": lazy_gettext("Edited a store"),
-    "store.closed": lazy_gettext("Closed a store"),
-    "store.reopened": lazy_gettext("Reopened a store"),
-    "store.staff_added": lazy_gettext("Added counter staff"),
-    "store.staff_removed": lazy_gettext("Removed counter staff"),
-    "gift.created": lazy_gettext("Added a gift"),
-    "gift.updated": lazy_gettext("Edited a gift"),
-    "user.role_granted": lazy_gettext("Granted a role"),
-    "user.role_revoked": lazy_gettext("Removed a role"),
-    "user.points_adjusted": lazy_gettext("Adjusted points"),
-    "user.reservation_cancelled": lazy_gettext("Cancelled a reservation"),
-    "user.suspended": lazy_gettext("Suspended an account"),
-    "user.reinstated": lazy_gettext("Reinstated an account"),
-    "settings.updated": lazy_gettext("Changed the settings"),
-    "map.imported": lazy_gettext("Replaced the road map"),
+    AuditAction.APPLICATION_APPROVED: lazy_gettext("Approved an application"),
+    AuditAction.LICENCE_EXPIRY_RECORDED: lazy_gettext("Recorded a licence's expiry date"),
+    AuditAction.DRIVER_REACTIVATED: lazy_gettext("Approved a driver's return"),
+    AuditAction.APPLICATION_FLAGGED: lazy_gettext("Requested changes"),
+    AuditAction.APPLICATION_REJECTED: lazy_gettext("Rejected an application"),
+    AuditAction.ALERT_TAKEN: lazy_gettext("Took a safety alert"),
+    AuditAction.TICKET_ANSWERED: lazy_gettext("Replied to a ticket"),
+    AuditAction.TICKET_CLOSED: lazy_gettext("Closed a ticket"),
+    AuditAction.DELIVERY_COMPLETED: lazy_gettext("Marked an order as delivered"),
+    AuditAction.DELIVERY_CANCELLED: lazy_gettext("Cancelled an order"),
+    AuditAction.ORDER_DELIVERED: lazy_gettext("Marked an order as delivered"),
+    AuditAction.ORDER_CANCELLED: lazy_gettext("Cancelled an order"),
+    AuditAction.RIDE_COMPLETED: lazy_gettext("Completed a ride"),
+    AuditAction.RIDE_CANCELLED: lazy_gettext("Cancelled a ride"),
+    AuditAction.CHAT_OPENED: lazy_gettext("Opened a ride's chat"),
+    AuditAction.VEHICLE_UPDATED: lazy_gettext("Edited a vehicle"),
+    AuditAction.HOLD_RELEASED: lazy_gettext("Released points on hold"),
+    AuditAction.HOLD_DROPPED: lazy_gettext("Dropped points on hold"),
+    AuditAction.STORE_CREATED: lazy_gettext("Added a store"),
+    AuditAction.STORE_UPDATED: lazy_gettext("Edited a store"),
+    AuditAction.STORE_CLOSED: lazy_gettext("Closed a store"),
+    AuditAction.STORE_REOPENED: lazy_gettext("Reopened a store"),
+    AuditAction.STAFF_ADDED: lazy_gettext("Added counter staff"),
+    AuditAction.STAFF_REMOVED: lazy_gettext("Removed counter staff"),
+    AuditAction.GIFT_CREATED: lazy_gettext("Added a gift"),
+    AuditAction.GIFT_UPDATED: lazy_gettext("Edited a gift"),
+    AuditAction.ROLE_GRANTED: lazy_gettext("Granted a role"),
+    AuditAction.ROLE_REVOKED: lazy_gettext("Removed a role"),
+    AuditAction.POINTS_ADJUSTED: lazy_gettext("Adjusted points"),
+    AuditAction.RESERVATION_CANCELLED: lazy_gettext("Cancelled a reservation"),
+    AuditAction.USER_SUSPENDED: lazy_gettext("Suspended an account"),
+    AuditAction.USER_REINSTATED: lazy_gettext("Reinstated an account"),
+    AuditAction.SETTINGS_UPDATED: lazy_gettext("Changed the settings"),
+    AuditAction.MAP_IMPORTED: lazy_gettext("Replaced the road map"),
+}
+
+SECTIONS_BY_SUBJECT_TYPE = {
+    "application": "applications",
+    "delivery": "deliveries",
+    "driver": "drivers",
+    "gift": "gifts",
+    "hold": "holds",
+    "map": "map",
+    "ride": "rides",
+    "settings": "settings",
+    "store": "stores",
+    "ticket": "tickets",
+    "user": "users",
 }
 
 LABELS_BY_FIELD: dict[str, dict[str, Any]] = {
@@ -92,10 +106,7 @@ def get_action_label(entry: AuditEntry) -> str:
 
 
 def get_subject_section(entry: AuditEntry) -> str:
-    subject_type = entry.action.subject_type
-    if subject_type in labels.SECTIONS:
-        return subject_type
-    return "deliveries" if subject_type == "delivery" else f"{subject_type}s"
+    return SECTIONS_BY_SUBJECT_TYPE[entry.action.subject_type]
 
 
 def list_changes(entry: AuditEntry) -> list[Change]:
