@@ -36,7 +36,7 @@ def test_first_job_replaces_checklist_with_chart(console):
     assert "Completed jobs by day" in fetch_overview(console)
 
 
-def test_healthy_installation_needs_no_attention(console):
+def test_installation_without_faults_shows_no_warning(console):
     record_worker_heartbeat()
 
     assert "Nothing right now" in fetch_overview(console)

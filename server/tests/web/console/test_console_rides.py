@@ -81,7 +81,7 @@ def test_reviewer_cancels_order_before_pickup(console):
 @pytest.mark.parametrize(
     ("outcome", "expected_state"), [("complete", "completed"), ("cancel", "cancelled")]
 )
-def test_reviewer_closes_stuck_ride(console, outcome, expected_state):
+def test_reviewer_closes_ride_in_progress(console, outcome, expected_state):
     ride = create_ride(state=RideState.IN_PROGRESS)
 
     console.submit_form(f"/console/rides/{ride.id}/{outcome}")

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped
 from wtforms import Form, HiddenField, SearchField
 
 from zammour.accounts.models import User
-from zammour.accounts.phone_numbers import normalize_partial_phone
+from zammour.accounts.phone_numbers import DEFAULT_CALLING_CODE, normalize_partial_phone
 from zammour.core.storage.text_search import (
     ARABIC_VOWEL_MARKS,
     SEARCH_CONFIGURATION,
@@ -21,7 +21,6 @@ from zammour.deliveries.models import DeliveryOrder
 from zammour.drivers.models import DriverProfile
 
 MAX_QUERY_LENGTH = 80
-COUNTRY_CODE = "961"
 
 
 class SearchForm(Form):
@@ -73,5 +72,5 @@ def _build_prefix_condition(vector: Mapped[str | None], words: list[str]) -> Col
     terms = " & ".join(f"{word}:*" for word in words)
     query = "".join(words)
     if query.isdecimal() and (digits := normalize_partial_phone(query)):
-        terms = f"{digits}:* | {COUNTRY_CODE}{digits}:*"
+        terms = f"{digits}:* | {DEFAULT_CALLING_CODE.lstrip('+')}{digits}:*"
     return vector.bool_op("@@")(func.to_tsquery(SEARCH_CONFIGURATION, fold_arabic_letters(terms)))
