@@ -68,6 +68,8 @@ describe("the earnings screen", () => {
 
 test("the week's dollar value uses its jobs' rate, and not today's", async () => {
   harness.server.setResponse("GET /config", { ...CONFIG, lbpPerUsd: 110_000 });
+  // On a Monday, the day's total and its job would show the same dollar value as the week.
+  harness.server.setResponse(EARNINGS_ROUTE, { ...buildEarnings(MONDAY), jobs: [] });
   await harness.startSignedIn(DRIVER_USER);
 
   await openEarnings();
