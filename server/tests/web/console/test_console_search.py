@@ -25,7 +25,7 @@ def select_plan(request, monkeypatch):
         monkeypatch.setattr(search_plan, name, value)
 
 
-@pytest.mark.parametrize("query", ["احمد", "walid", "03 555 666", "b204817", "٢٠٤٨١٧"])
+@pytest.mark.parametrize("query", ["احمد", "walid", "03 555 666", "03 555", "b204817", "٢٠٤٨١٧"])
 def test_rides_are_found_by_name_phone_or_plate(console, query):
     create_ride()
     rider = create_user(name="أحمد حيدر", phone="+9613555666")
@@ -42,7 +42,7 @@ def test_query_without_digit_does_not_match_plate(console):
     assert get_listed_ids(console, "/console/rides?query=x") == []
 
 
-@pytest.mark.parametrize("query", ["dalia", "76 555 666", "cedar"])
+@pytest.mark.parametrize("query", ["dalia", "76 555 666", "76 555", "cedar"])
 def test_orders_are_found_by_customer_or_store(console, query):
     create_delivery()
     store = create_store(name="Cedar Books", coordinate=HAMRA)

@@ -6,11 +6,24 @@ million rides in page order for a rare name, and collects every user for a singl
 
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, desc, func, or_, select, true, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    desc,
+    func,
+    or_,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from zammour.accounts.models import User
+from zammour.accounts.phone_numbers import normalize_phone
+from zammour.core.errors import InvalidInputError
 from zammour.core.storage.database import Entity, db
 from zammour.web.console.search import build_user_condition, select_user_ids
 
@@ -24,9 +37,8 @@ MAX_SORTED_MATCH_COUNT = 10_000
 
 class SearchPlan:
     def __init__(self, words: list[str]) -> None:
-        # IDs are random, so the users with the lowest ones are an unbiased sample.
-        user_results = select(build_user_condition(words)).order_by(User.id)
-        self._sampled_user_count = _count_sampled_matches(user_results)
+        self._is_full_phone = _is_full_phone(words)
+        self._sampled_user_count = 0 if self._is_full_phone else _count_sampled_users(words)
         self._user_ids = select_user_ids(words)
         # A statement that uses the CTE for both a rider and a driver evaluates it once.
         self._user_id_cte = self._user_ids.cte()
@@ -51,19 +63,12 @@ class SearchPlan:
         """
         model = statement.column_descriptions[0]["entity"]
         is_match = or_(*conditions)
-        if self._sampled_user_count >= MIN_SCAN_MATCH_COUNT:
-            return _filter_by_scan(statement, is_match)
-
         key_select = select(model.created_at, model.id).where(*period)
         keys = union_all(*(key_select.where(condition) for condition in conditions))
-        # A part of a plate or of a store's name can match few users, but many recent rows. A
-        # driver who left long ago has many rows, but a scan would take seconds to reach them.
         row_results = select(is_match).where(*period).order_by(model.created_at.desc())
-        if (
-            _count_sampled_matches(row_results) >= MIN_SCAN_MATCH_COUNT
-            and db.session.scalar(keys.offset(MAX_SORTED_MATCH_COUNT).limit(1)) is not None
-        ):
-            return _filter_by_scan(statement, is_match)
+        if self._is_scan_faster(row_results, keys):
+            # No index applies to COALESCE, so PostgreSQL reads rows in page order.
+            return statement.where(func.coalesce(is_match, False))
 
         # The keys are sorted before the join, so that only the page's rows are read from the table.
         columns = keys.subquery().c
@@ -71,10 +76,32 @@ class SearchPlan:
         matches = unique_keys.order_by(*map(desc, columns)).subquery()
         return statement.join(matches, matches.c.id == model.id).order_by(*map(desc, matches.c))
 
+    def _is_scan_faster(self, row_results: Select[bool], keys: CompoundSelect[Any, UUID]) -> bool:
+        """`row_results` has whether each row matches, newest first, and `keys` the matches."""
+        if self._is_full_phone:
+            return False
+        if self._sampled_user_count >= MIN_SCAN_MATCH_COUNT:
+            return True
+        # A part of a plate or of a store's name can match few users, but many recent rows. A
+        # driver who left long ago has many rows too, but a scan would take seconds to reach them.
+        return (
+            _count_sampled_matches(row_results) >= MIN_SCAN_MATCH_COUNT
+            and db.session.scalar(keys.offset(MAX_SORTED_MATCH_COUNT).limit(1)) is not None
+        )
 
-def _filter_by_scan[RowT](statement: Select[RowT], is_match: ColumnElement[bool]) -> Select[RowT]:
-    """No index applies to COALESCE, so PostgreSQL reads in page order until the page is full."""
-    return statement.where(func.coalesce(is_match, False))
+
+def _is_full_phone(words: list[str]) -> bool:
+    """A full number matches one person, which needs no sample."""
+    try:
+        normalize_phone("".join(words), allow_landline=True)
+    except InvalidInputError:
+        return False
+    return True
+
+
+def _count_sampled_users(words: list[str]) -> int:
+    """IDs are random, so the users with the lowest ones are an unbiased sample."""
+    return _count_sampled_matches(select(build_user_condition(words)).order_by(User.id))
 
 
 def _count_sampled_matches(results: Select[bool]) -> int:
