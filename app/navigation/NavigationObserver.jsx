@@ -12,7 +12,7 @@ import { getNotificationRoute } from "./notificationRoutes";
 /** Tells whether the user has opened the drawer, or any screen after `launchRoute`. */
 function hasLeftRoute(navigation, launchRoute) {
   const { key, state: drawerState } = getTopRoute(navigation);
-  return key !== launchRoute.key || drawerState?.history.length > 1;
+  return key !== launchRoute.key || drawerState?.history?.length > 1;
 }
 
 /**
