@@ -14,7 +14,8 @@ class IsolatedClient(FlaskClient):
         if is_test_thread:
             db.session.commit()
         with self.application.app_context():
-            response = super().open(*args, **kwargs)
+            # An unread stream keeps its contexts, and pops them whenever it is garbage-collected.
+            response = super().open(*args, **kwargs | {"buffered": True})
         if is_test_thread:
             db.session.expire_all()
         return response

@@ -85,5 +85,5 @@ def list_audit_entries():
 
 
 def download_rows(console, path="/console/rides/export.csv"):
-    text = console.get(path, buffered=True).data.decode("utf-8-sig")
+    text = console.get(path).data.decode("utf-8-sig")
     return list(csv.DictReader(io.StringIO(text, newline="")))

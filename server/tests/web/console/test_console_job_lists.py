@@ -2,6 +2,7 @@ import re
 from datetime import datetime
 
 import pytest
+from flask import has_request_context
 
 from dev.factories.accounts import create_user
 from dev.factories.deliveries import create_delivery
@@ -100,10 +101,16 @@ def test_filter_form_shows_submitted_value(console, name, value):
     assert re.search(f'name="{name}"[^>]* value="{value}"', page)
 
 
+def test_unread_export_leaves_no_request_context(console):
+    response = console.get("/console/rides/export.csv")
+
+    assert (response.status_code, has_request_context()) == (200, False)
+
+
 def test_export_marks_arabic_as_utf8(console):
     create_ride(rider=create_user(name="فاطمة حيدر"))
 
-    data = console.get("/console/rides/export.csv", buffered=True).data
+    data = console.get("/console/rides/export.csv").data
 
     assert data.startswith(b"\xef\xbb\xbf")
     assert "فاطمة حيدر".encode() in data
