@@ -13,9 +13,9 @@ from tests.helpers.console import download_rows, get_ids, get_listed_ids
 from zammour.web.console import csv_export, search_plan
 
 THRESHOLDS_BY_PLAN = {
-    "sorted_keys": {"MIN_SCAN_MATCH_COUNT": 1_000},
-    "scan": {"MIN_SCAN_MATCH_COUNT": 1, "MAX_SORTED_MATCH_COUNT": 0},
-    "scan_with_lookups": {"MIN_SCAN_MATCH_COUNT": 0, "MIN_LOOKUP_MATCH_COUNT": 0},
+    "sorted_keys": {"SAMPLE_SIZE": 1},
+    "scan": {"SAMPLE_SIZE": 1_000},
+    "scan_with_lookups": {"SAMPLE_SIZE": 1_000, "MIN_LOOKUP_MATCH_COUNT": 0},
 }
 
 
@@ -99,6 +99,12 @@ def test_orders_are_found_by_driver(console):
     order = create_delivery(state="delivered", driver=create_driver(name="Walid Karam"))
 
     assert get_listed_ids(console, "/console/deliveries?query=walid") == get_ids([order])
+
+
+def test_search_omits_deleted_user(console):
+    create_user(name="Dalia Rizk", deleted_at=datetime.fromisoformat("2026-06-07T12:00Z"))
+
+    assert get_listed_ids(console, "/console/users?query=rizk") == []
 
 
 @pytest.mark.parametrize("section", ["users", "drivers"])

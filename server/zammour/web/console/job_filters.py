@@ -47,35 +47,33 @@ def select_filtered_rides() -> Select[Ride]:
     form = _load_filter_form()
     period = _build_period_conditions(Ride, form)
     has_state = RIDE_STATE_CONDITIONS.get(form.state.data or "", true())
-    statement = select(Ride).where(build_booking_condition(), has_state, *period)
+    statement = select(Ride).where(build_booking_condition())
     words = search.get_search_words()
     if not words:
-        return statement
-    plan = SearchPlan(words)
-    conditions = [
-        plan.build_participant_condition(Ride.rider_id),
-        plan.build_participant_condition(Ride.driver_id),
-    ]
-    return plan.filter_rows(statement, conditions, period)
+        return statement.where(has_state, *period)
+    return SearchPlan(words).filter_rows(
+        statement,
+        user_id_columns=[Ride.rider_id, Ride.driver_id],
+        has_state=has_state,
+        period=period,
+    )
 
 
 def select_filtered_orders() -> Select[DeliveryOrder]:
     form = _load_filter_form()
     period = _build_period_conditions(DeliveryOrder, form)
     has_state = ORDER_STATE_CONDITIONS.get(form.state.data or "", true())
-    statement = select(DeliveryOrder).where(has_state, *period)
     words = search.get_search_words()
     if not words:
-        return statement
-    plan = SearchPlan(words)
+        return select(DeliveryOrder).where(has_state, *period)
     store_ids = select(Store.id).where(*search.build_name_conditions(Store.name, words))
-    conditions = [
-        search.build_customer_condition(words),
-        DeliveryOrder.store_id.in_(store_ids),
-        plan.build_participant_condition(DeliveryOrder.owner_id),
-        plan.build_participant_condition(DeliveryOrder.driver_id),
-    ]
-    return plan.filter_rows(statement, conditions, period)
+    return SearchPlan(words).filter_rows(
+        select(DeliveryOrder),
+        conditions=[search.build_customer_condition(words), DeliveryOrder.store_id.in_(store_ids)],
+        user_id_columns=[DeliveryOrder.owner_id, DeliveryOrder.driver_id],
+        has_state=has_state,
+        period=period,
+    )
 
 
 def _load_filter_form() -> JobFilterForm:

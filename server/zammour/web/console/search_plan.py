@@ -32,7 +32,8 @@ SAMPLE_SIZE = 2_000
 MIN_SCAN_MATCH_COUNT = 5
 # With this many users in a sample, looking up each row's users is faster than collecting them all.
 MIN_LOOKUP_MATCH_COUNT = 50
-MAX_SORTED_MATCH_COUNT = 10_000
+# Collecting and sorting this many keys takes about 5 ms.
+MIN_SCAN_KEY_COUNT = 10_000
 
 
 class SearchPlan:
@@ -46,7 +47,7 @@ class SearchPlan:
     def build_participant_condition(self, user_id_column: Any) -> ColumnElement[bool]:
         """Match the rows whose `user_id_column` refers to a user who matches the words."""
         if self._sampled_user_count < MIN_LOOKUP_MATCH_COUNT:
-            return user_id_column.in_(select(self._user_id_cte))
+            return self._build_membership_condition(user_id_column)
         # A scalar subquery runs once for each row. EXISTS could collect all users, as IN does.
         users = self._user_ids.subquery()
         return select(true()).where(users.c.id == user_id_column).limit(1).scalar_subquery()
@@ -54,40 +55,52 @@ class SearchPlan:
     def filter_rows[RowT: Entity](
         self,
         statement: Select[RowT],
-        conditions: Sequence[ColumnElement[bool]],
+        *,
+        conditions: Sequence[ColumnElement[bool]] = (),
+        user_id_columns: Sequence[Any] = (),
+        has_state: ColumnElement[bool],
         period: Sequence[ColumnElement[bool]] = (),
     ) -> Select[RowT]:
-        """Keep the rows that meet any of the indexed `conditions`, newest first.
+        """Keep the matching rows that meet `has_state` and `period`, newest first.
 
-        `period` repeats the statement's bounds on `created_at`, which the indexes can apply.
+        A row matches if it meets any of the indexed `conditions`, or if any of its
+        `user_id_columns` refers to a matching user. `period` holds the bounds on `created_at`.
         """
         model = statement.column_descriptions[0]["entity"]
-        is_match = or_(*conditions)
+        is_match = or_(*conditions, *map(self.build_participant_condition, user_id_columns))
+        key_conditions = [*conditions, *map(self._build_membership_condition, user_id_columns)]
         key_select = select(model.created_at, model.id).where(*period)
-        keys = union_all(*(key_select.where(condition) for condition in conditions))
-        row_results = select(is_match).where(*period).order_by(model.created_at.desc())
-        if self._is_scan_faster(row_results, keys):
-            # No index applies to COALESCE, so PostgreSQL reads rows in page order.
-            return statement.where(func.coalesce(is_match, False))
+        keys = union_all(*map(key_select.where, key_conditions))
+        rows = select(model.id).where(has_state, *period).order_by(model.created_at.desc())
+        if self._is_scan_faster(rows, is_match, keys):
+            return statement.where(has_state, *period, _exclude_indexes(is_match))
 
         # The keys are sorted before the join, so that only the page's rows are read from the table.
         columns = keys.subquery().c
         unique_keys = select(*columns).ext(distinct_on(*columns))
         matches = unique_keys.order_by(*map(desc, columns)).subquery()
-        return statement.join(matches, matches.c.id == model.id).order_by(*map(desc, matches.c))
+        statement = statement.join(matches, matches.c.id == model.id)
+        # With an index for `has_state`, PostgreSQL would read all its rows before the join.
+        return statement.where(_exclude_indexes(has_state)).order_by(*map(desc, matches.c))
 
-    def _is_scan_faster(self, row_results: Select[bool], keys: CompoundSelect[Any, UUID]) -> bool:
-        """`row_results` has whether each row matches, newest first, and `keys` the matches."""
+    def _build_membership_condition(self, user_id_column: Any) -> ColumnElement[bool]:
+        return user_id_column.in_(select(self._user_id_cte))
+
+    def _is_scan_faster(
+        self, rows: Select[UUID], is_match: ColumnElement[bool], keys: CompoundSelect[Any, UUID]
+    ) -> bool:
+        """`rows` are those that a scan would test with `is_match`, and `keys` are the matches."""
+        if not _has_min_rows(rows, SAMPLE_SIZE):
+            return True
         if self._is_full_phone:
             return False
-        if self._sampled_user_count >= MIN_SCAN_MATCH_COUNT:
-            return True
-        # A part of a plate or of a store's name can match few users, but many recent rows. A
-        # driver who left long ago has many rows too, but a scan would take seconds to reach them.
-        return (
-            _count_sampled_matches(row_results) >= MIN_SCAN_MATCH_COUNT
-            and db.session.scalar(keys.offset(MAX_SORTED_MATCH_COUNT).limit(1)) is not None
-        )
+        # A scan would take seconds to find the rides of a driver who left long ago, or to find that
+        # the matching users have none.
+        if not _has_min_rows(_select_sampled_matches(rows, is_match), MIN_SCAN_MATCH_COUNT):
+            return False
+        # A new driver with 6 rides passes that test, and a scan for 20 would read the whole table.
+        has_many_users = self._sampled_user_count >= MIN_SCAN_MATCH_COUNT
+        return has_many_users or _has_min_rows(keys, MIN_SCAN_KEY_COUNT)
 
 
 def _is_full_phone(words: list[str]) -> bool:
@@ -101,10 +114,21 @@ def _is_full_phone(words: list[str]) -> bool:
 
 def _count_sampled_users(words: list[str]) -> int:
     """IDs are random, so the users with the lowest ones are an unbiased sample."""
-    return _count_sampled_matches(select(build_user_condition(words)).order_by(User.id))
+    users = select(User.id).order_by(User.id)
+    matches = _select_sampled_matches(users, build_user_condition(words))
+    return db.session.execute(select(func.count()).select_from(matches.subquery())).scalar_one()
 
 
-def _count_sampled_matches(results: Select[bool]) -> int:
-    """Count the true values among the first SAMPLE_SIZE `results`."""
-    [is_match] = results.limit(SAMPLE_SIZE).subquery().c
-    return db.session.execute(select(func.count()).where(is_match)).scalar_one()
+def _select_sampled_matches(rows: Select[UUID], is_match: ColumnElement[bool]) -> Select[UUID]:
+    """Select those of the first SAMPLE_SIZE `rows` that meet `is_match`."""
+    sample = rows.add_columns(is_match.label("is_match")).limit(SAMPLE_SIZE).subquery()
+    return select(sample.c.id).where(sample.c.is_match)
+
+
+def _has_min_rows(statement: Select[UUID] | CompoundSelect[Any, UUID], min_count: int) -> bool:
+    return db.session.scalar(statement.offset(min_count - 1).limit(1)) is not None
+
+
+def _exclude_indexes(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """No index applies to COALESCE, so PostgreSQL tests `condition` on rows in page order."""
+    return func.coalesce(condition, False)

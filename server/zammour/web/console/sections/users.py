@@ -142,9 +142,13 @@ def reinstate_user(user_id: UUID) -> ResponseReturnValue:
 
 
 def _render_users(user_id: UUID | None, form: AdjustmentForm | None = None) -> ResponseReturnValue:
-    statement = select(User).where(User.deleted_at.is_(None))
+    has_account = User.deleted_at.is_(None)
     if words := get_search_words():
-        statement = SearchPlan(words).filter_rows(statement, [build_user_condition(words)])
+        statement = SearchPlan(words).filter_rows(
+            select(User), conditions=[build_user_condition(words)], has_state=has_account
+        )
+    else:
+        statement = select(User).where(has_account)
     page = fetch_page(statement, get_request_cursor())
     user = get_row(User, User.id == user_id) if user_id else get_first_item(page)
     details = _load_user_details(user) | _load_rewards(user) if user else {}
