@@ -72,7 +72,8 @@ class SearchPlan:
         key_select = select(model.created_at, model.id).where(*period)
         keys = union_all(*map(key_select.where, key_conditions))
         rows = select(model.id).where(has_state, *period).order_by(model.created_at.desc())
-        if self._is_scan_faster(rows, is_match, keys):
+        # A list with fewer rows than a sample, such as the active rides, is always quick to scan.
+        if self._has_frequent_matches(rows, is_match, keys) or not _has_min_rows(rows, SAMPLE_SIZE):
             return statement.where(has_state, *period, _exclude_indexes(is_match))
 
         # The keys are sorted before the join, so that only the page's rows are read from the table.
@@ -86,12 +87,10 @@ class SearchPlan:
     def _build_membership_condition(self, user_id_column: Any) -> ColumnElement[bool]:
         return user_id_column.in_(select(self._user_id_cte))
 
-    def _is_scan_faster(
+    def _has_frequent_matches(
         self, rows: Select[UUID], is_match: ColumnElement[bool], keys: CompoundSelect[Any, UUID]
     ) -> bool:
         """`rows` are those that a scan would test with `is_match`, and `keys` are the matches."""
-        if not _has_min_rows(rows, SAMPLE_SIZE):
-            return True
         if self._is_full_phone:
             return False
         # A scan would take seconds to find the rides of a driver who left long ago, or to find that
