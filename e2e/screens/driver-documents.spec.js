@@ -28,35 +28,61 @@ async function openVehicleForm({ api, openApp, t }) {
   return page;
 }
 
+/** Submits a renewal for a driver whose licence expires in 12 days. Resolves to `{ page, driver }`. */
+async function submitLicence({ api, openApp, t }, licenceNumber) {
+  const photos = await downloadSpecimenPhotos(api);
+  const driver = await createApprovedDriver(api, 12);
+  const page = await openApp(driver);
+  await findRow(page, t("application:eligibility.licenceMessage")).click();
+  await findInput(page, t, "items.licenceNumber").fill(licenceNumber);
+  await addPhoto(page, t, "licence", photos.licence);
+  await findText(page, t("application:photos.uploaded")).waitFor();
+  await tapButton(page, t("application:update.submit"));
+  return { page, driver };
+}
+
 describeEachLanguage(() => {
-  test("a driver renews an expiring licence, and a reviewer approves it", async ({
+  test("an expiring licence's warning opens the renewal form", async ({
     api,
     openApp,
-    openPage,
     captureScreen,
     captureWithText,
     t,
   }) => {
-    const photos = await downloadSpecimenPhotos(api);
-    const driver = await createApprovedDriver(api, 12);
-    await createApplicant(api, { licenceNumber: "5512093" });
-    const page = await openApp(driver);
+    const page = await openApp(await createApprovedDriver(api, 12));
     await captureWithText(
       page,
       "driver-licence-expiring",
       "application:eligibility.licenceMessage",
     );
-    await findRow(page, t("application:eligibility.licenceMessage")).click();
-    await findInput(page, t, "items.licenceNumber").fill("5512093");
-    await captureScreen(page, "documents-new-licence");
-    await addPhoto(page, t, "licence", photos.licence);
-    await findText(page, t("application:photos.uploaded")).waitFor();
-    await tapButton(page, t("application:update.submit"));
-    await captureWithText(page, "documents-submitted", "application:update.submittedTitle");
 
+    await findRow(page, t("application:eligibility.licenceMessage")).click();
+
+    await expect(findInput(page, t, "items.licenceNumber")).toBeVisible();
+    await captureScreen(page, "documents-new-licence");
+  });
+
+  test("a submitted licence awaits its review", async ({ api, openApp, captureScreen, t }) => {
+    const { page } = await submitLicence({ api, openApp, t }, "5512094");
+
+    await expect(findText(page, t("application:update.submittedTitle"))).toBeVisible();
+    await captureScreen(page, "documents-submitted");
+  });
+
+  test("a reviewer's approval of a licence reaches the driver", async ({
+    api,
+    openApp,
+    openPage,
+    captureScreen,
+    t,
+  }) => {
+    await createApplicant(api, { licenceNumber: "5512093" });
+    const { page, driver } = await submitLicence({ api, openApp, t }, "5512093");
+    await findText(page, t("application:update.submittedTitle")).waitFor();
     const { id } = await getApplication(driver);
     const consolePage = await openConsole({ api, openPage }, `applications/${id}`);
     await captureScreen(consolePage, "console-application-update");
+
     await consolePage.locator("[data-dialog=approve]").click();
     await consolePage.locator("#licence_expires_on").fill("2099-01-31");
     await captureScreen(consolePage, "console-application-expiry-date");

@@ -48,6 +48,16 @@ function offsetCoordinate({ lat, lng }) {
   return { lat, lng: lng - 0.0005 };
 }
 
+async function arriveOffline({ api, openApp, t }) {
+  const { driver } = await createRide(api, "in_progress");
+  const page = await openApp(driver, { position: PICKUP });
+  await findText(page, t("driver:ride.toDestination")).waitFor();
+  await setPosition(page, offsetCoordinate(DESTINATION));
+  await setOffline(page, true);
+  await arriveAtDestination(page, t);
+  return page;
+}
+
 describeEachLanguage(() => {
   test("earnings that fail to load can be retried", async ({
     api,
@@ -228,29 +238,52 @@ describeEachLanguage(() => {
     );
   });
 
+  test("a started ride leads the driver to the destination", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const { driver } = await createRide(api, "in_progress");
+
+    const page = await openApp(driver, { position: PICKUP });
+
+    await expect(findText(page, t("driver:ride.toDestination"))).toBeVisible();
+    await captureScreen(page, "driver-ride-to-destination");
+  });
+
+  test("a failed request for the final fare is reported", async ({
+    api,
+    openApp,
+    captureScreen,
+    t,
+  }) => {
+    const page = await arriveOffline({ api, openApp, t });
+    await blockRequests(page, "**/dropoff");
+    await setOffline(page, false);
+
+    await tapButton(page, t("driver:ride.getFinalFare"));
+
+    await expect(findText(page, t("driver:ride.unknownFare.title"))).toBeVisible();
+    await captureScreen(page, "driver-ride-payment-unknown");
+  });
+
   test("the final fare replaces the estimate of an offline arrival", async ({
     api,
     openApp,
     captureScreen,
-    captureWithText,
     t,
   }) => {
-    const { driver } = await createRide(api, "in_progress");
-    const page = await openApp(driver, { position: PICKUP });
-    await captureWithText(page, "driver-ride-to-destination", "driver:ride.toDestination");
-
-    await setPosition(page, offsetCoordinate(DESTINATION));
-    await setOffline(page, true);
-    await arriveAtDestination(page, t);
+    const page = await arriveOffline({ api, openApp, t });
     await captureScreen(page, "driver-ride-payment-estimate");
-
     await blockRequests(page, "**/dropoff");
     await setOffline(page, false);
     await tapButton(page, t("driver:ride.getFinalFare"));
-    await captureWithText(page, "driver-ride-payment-unknown", "driver:ride.unknownFare.title");
-
+    await findText(page, t("driver:ride.unknownFare.title")).waitFor();
     await page.unroute("**/dropoff");
+
     await tapButton(page, t("driver:ride.getFinalFare"));
+
     await expect(findButton(page, t("driver:ride.getFinalFare"))).toBeHidden();
     await captureScreen(page, "driver-ride-payment");
   });

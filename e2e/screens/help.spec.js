@@ -38,6 +38,13 @@ async function openHelp({ openApp, t }, client, options) {
   return page;
 }
 
+async function openSosDuringRide({ api, openApp, t }) {
+  const { rider, ride } = await createRide(api, "in_progress");
+  const page = await openApp(rider);
+  await findText(page, ride.driver.plate).waitFor();
+  return { page, ride, sheet: await openSos(page, t) };
+}
+
 describeEachLanguage(() => {
   test("SOS locates the phone before sign-in", async ({ openApp, captureScreen, t }) => {
     const page = await openApp(null, { locationPermission: "undetermined" });
@@ -61,23 +68,33 @@ describeEachLanguage(() => {
     await captureScreen(page, "help-sos-location-off");
   });
 
-  test("SOS leads to leaving the ride", async ({ api, openApp, captureScreen, t }) => {
-    const { rider, ride } = await createRide(api, "in_progress");
-    const page = await openApp(rider);
-    await findText(page, ride.driver.plate).waitFor();
-    const sheet = await openSos(page, t);
+  test("SOS shows the ride's plate", async ({ api, openApp, captureScreen, t }) => {
+    const { page, sheet, ride } = await openSosDuringRide({ api, openApp, t });
+
     await expect(sheet).toContainText(ride.driver.plate);
     await captureScreen(page, "help-sos-ride");
+  });
+
+  test("SOS leads to Help during a ride", async ({ api, openApp, captureScreen, t }) => {
+    const { page, sheet } = await openSosDuringRide({ api, openApp, t });
 
     await tapButton(sheet, t("help:sos.getHelp"));
-    await expect(sheet).toBeHidden();
-    await captureScreen(page, "help-during-ride");
 
+    await expect(sheet).toBeHidden();
+    await expect(findButton(page, t("help:leaveRide.action"))).toBeVisible();
+    await captureScreen(page, "help-during-ride");
+  });
+
+  test("leaving a ride opens its ticket", async ({ api, openApp, captureScreen, t }) => {
+    const { page, sheet } = await openSosDuringRide({ api, openApp, t });
+    await tapButton(sheet, t("help:sos.getHelp"));
+    await sheet.waitFor({ state: "hidden" });
     await tapButton(page, t("help:leaveRide.action"));
     await waitUntilTappable(findButton(page, t("help:leaveRide.confirm")));
     await captureScreen(page, "help-leave-ride-dialog");
 
     await tapDialogButton(page, t("help:leaveRide.confirm"));
+
     await expect(findText(page, t("help:ticket.receivedTitle"))).toBeVisible();
     await captureScreen(page, "help-ticket-left-ride");
   });

@@ -7,7 +7,7 @@ import {
   waitUntilTappable,
 } from "../support/controls.js";
 import { blockRequests } from "../support/device.js";
-import { describeEachLanguage, test } from "../support/fixtures.js";
+import { describeEachLanguage, expect, test } from "../support/fixtures.js";
 import { advanceRide, createDriver, createRide, driveRoute } from "../support/rides.js";
 
 const HISTORY_PATTERN = "**/rides";
@@ -17,6 +17,15 @@ async function openHistory({ openApp, t }, client, options) {
   await openMenuEntry(page, t, "ride:history.title");
   await waitUntilTappable(findButton(page, t("actions.openMenu")));
   return page;
+}
+
+/** Completes a ride over three times its route, which exceeds the fare's cap. */
+async function completeRideWithDetour(api) {
+  const trip = await createRide(api, "in_progress");
+  const { driver, ride } = trip;
+  await driveRoute(driver, [...ride.route, ...ride.route.toReversed(), ...ride.route]);
+  await advanceRide(trip, "completed");
+  return trip;
 }
 
 describeEachLanguage(() => {
@@ -54,26 +63,35 @@ describeEachLanguage(() => {
     await captureWithText(page, "chat-closed-empty", "chat:empty.closed.message");
   });
 
-  test("a completed ride's detail shows its rating and capped fare", async ({
-    api,
-    openApp,
-    captureScreen,
-    captureWithText,
-    t,
-  }) => {
-    const trip = await createRide(api, "in_progress");
-    const { rider, driver, ride } = trip;
-    await driveRoute(driver, [...ride.route, ...ride.route.toReversed(), ...ride.route]);
-    await advanceRide(trip, "completed");
+  test("a completed ride opens its fare's lines", async ({ api, openApp, captureWithText, t }) => {
+    const { rider } = await completeRideWithDetour(api);
     const page = await openHistory({ openApp, t }, rider);
     await captureWithText(page, "trip-history", "ride:history.statuses.completed");
 
     await findText(page, t("ride:history.statuses.completed")).click();
+
     await captureWithText(page, "trip-detail", "ride:fare.lines.base");
+  });
+
+  test("a ride's open detail shows a new rating", async ({ api, openApp, captureWithText, t }) => {
+    const { rider, ride } = await completeRideWithDetour(api);
+    const page = await openHistory({ openApp, t }, rider);
+    await findText(page, t("ride:history.statuses.completed")).click();
+    await findText(page, t("ride:fare.lines.base")).waitFor();
 
     await rider.post(`/rides/${ride.id}/rating`, { rating: 4 });
+
     await captureWithText(page, "trip-detail-rated", "ride:rating.sent");
+  });
+
+  test("a ride's detail explains a capped fare", async ({ api, openApp, captureScreen, t }) => {
+    const { rider } = await completeRideWithDetour(api);
+    const page = await openHistory({ openApp, t }, rider);
+
+    await findText(page, t("ride:history.statuses.completed")).click();
     await findText(page, t("ride:fare.rules.cap")).scrollIntoViewIfNeeded();
+
+    await expect(findText(page, t("ride:fare.rules.cap"))).toBeInViewport();
     await captureScreen(page, "trip-detail-capped");
   });
 
