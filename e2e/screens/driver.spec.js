@@ -58,6 +58,12 @@ async function arriveOffline({ api, openApp, t }) {
   return page;
 }
 
+async function failFinalFareRequest(page, t) {
+  await blockRequests(page, "**/dropoff");
+  await setOffline(page, false);
+  await tapButton(page, t("driver:ride.getFinalFare"));
+}
+
 describeEachLanguage(() => {
   test("earnings that fail to load can be retried", async ({
     api,
@@ -259,10 +265,8 @@ describeEachLanguage(() => {
     t,
   }) => {
     const page = await arriveOffline({ api, openApp, t });
-    await blockRequests(page, "**/dropoff");
-    await setOffline(page, false);
 
-    await tapButton(page, t("driver:ride.getFinalFare"));
+    await failFinalFareRequest(page, t);
 
     await expect(findText(page, t("driver:ride.unknownFare.title"))).toBeVisible();
     await captureScreen(page, "driver-ride-payment-unknown");
@@ -276,9 +280,7 @@ describeEachLanguage(() => {
   }) => {
     const page = await arriveOffline({ api, openApp, t });
     await captureScreen(page, "driver-ride-payment-estimate");
-    await blockRequests(page, "**/dropoff");
-    await setOffline(page, false);
-    await tapButton(page, t("driver:ride.getFinalFare"));
+    await failFinalFareRequest(page, t);
     await findText(page, t("driver:ride.unknownFare.title")).waitFor();
     await page.unroute("**/dropoff");
 

@@ -16,7 +16,7 @@ import {
   tapNotification,
 } from "../support/device.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { openSos } from "../support/help.js";
+import { openSos, openSosDuringRide } from "../support/help.js";
 import { overrideResponse } from "../support/responses.js";
 import { createRide } from "../support/rides.js";
 
@@ -36,13 +36,6 @@ async function openHelp({ openApp, t }, client, options) {
   await openMenuEntry(page, t, "help:title");
   await waitUntilTappable(findButton(page, t("actions.openMenu")));
   return page;
-}
-
-async function openSosDuringRide({ api, openApp, t }) {
-  const { rider, ride } = await createRide(api, "in_progress");
-  const page = await openApp(rider);
-  await findText(page, ride.driver.plate).waitFor();
-  return { page, ride, sheet: await openSos(page, t) };
 }
 
 describeEachLanguage(() => {

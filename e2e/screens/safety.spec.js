@@ -12,15 +12,8 @@ import {
 import { readHandoff, setOffline } from "../support/device.js";
 import { DISPLAYS } from "../support/displays.js";
 import { describeEachLanguage, expect, test } from "../support/fixtures.js";
-import { openSos } from "../support/help.js";
-import {
-  advanceRide,
-  createRide,
-  driveRoute,
-  moveDriver,
-  PICKUP,
-  sendFix,
-} from "../support/rides.js";
+import { openSosDuringRide } from "../support/help.js";
+import { advanceRide, createRide, moveDriver, PICKUP, sendFix } from "../support/rides.js";
 
 const CONTACT_NAMES = { en: "Mama", ar: "ماما" };
 const CONVERSATIONS = {
@@ -45,16 +38,6 @@ async function openReceipt({ api, openApp }) {
   return { page, driver: trip.driver };
 }
 
-/** Opens the SOS sheet of a rider who is halfway through a ride. */
-async function openSosDuringRide({ api, openApp, t }) {
-  const { rider, driver, ride } = await createRide(api, "in_progress");
-  const drivenRoute = ride.route.slice(0, ride.route.length / 2);
-  await driveRoute(driver, drivenRoute);
-  const page = await openApp(rider, { position: drivenRoute.at(-1) });
-  await findText(page, ride.driver.plate).waitFor();
-  return { rider, page, sheet: await openSos(page, t) };
-}
-
 /**
  * Sends the alert of `rider` from the SOS `sheet`, and resolves to its ticket. The test must take
  * it in the console, whose banner shows only the oldest unassigned alert of all tests.
@@ -63,6 +46,10 @@ async function raiseAlert({ rider, sheet }, t) {
   await tapButton(sheet, t("help:alert.raise"));
   await expect(sheet).toContainText(t("help:alert.status.sent.title"));
   return (await rider.get("/tickets")).items[0];
+}
+
+function findTakeButton(consolePage, alert) {
+  return consolePage.locator(`#alert-banner[action*="${alert.id}"] button`);
 }
 
 describeEachLanguage(() => {
@@ -82,6 +69,26 @@ describeEachLanguage(() => {
     await captureScreen(page, "safety-alert-not-sent");
   });
 
+  test("an alert that is raised offline reaches the console after reconnection", async ({
+    api,
+    openApp,
+    openPage,
+    t,
+  }) => {
+    const { rider, page, sheet } = await openSosDuringRide({ api, openApp, t });
+    const consolePage = await openConsole({ api, openPage }, "gifts");
+    await setOffline(page, true);
+    await tapButton(sheet, t("help:alert.raise"));
+    await expect(sheet).toContainText(t("help:alert.notSent"));
+
+    await setOffline(page, false);
+
+    await expect(sheet).toContainText(t("help:alert.status.sent.title"));
+    const [alert] = (await rider.get("/tickets")).items;
+    await findTakeButton(consolePage, alert).click();
+    await expect(consolePage.locator(".alert-marker")).toBeVisible();
+  });
+
   test("a reviewer hears an alert, and takes it from the console's banner", async ({
     api,
     openApp,
@@ -93,7 +100,7 @@ describeEachLanguage(() => {
     const consolePage = await openConsole({ api, openPage }, "gifts");
     await recordSounds(consolePage);
     const alert = await raiseAlert({ rider, sheet }, t);
-    const takeButton = consolePage.locator(`#alert-banner[action*="${alert.id}"] button`);
+    const takeButton = findTakeButton(consolePage, alert);
     await takeButton.waitFor();
     await expect.poll(() => consolePage.evaluate(() => window.hasPlayedSound)).toBe(true);
     await captureScreen(consolePage, "console-alert-banner");
@@ -117,7 +124,7 @@ describeEachLanguage(() => {
     const { rider, page, sheet } = await openSosDuringRide({ api, openApp, t });
     const alert = await raiseAlert({ rider, sheet }, t);
     const consolePage = await openConsole({ api, openPage }, "gifts");
-    await consolePage.locator(`#alert-banner[action*="${alert.id}"] button`).click();
+    await findTakeButton(consolePage, alert).click();
     await replyToTicket(consolePage, question);
     await tapButton(sheet, t("help:alert.read"));
     await page.getByRole("textbox", { name: t("help:ticket.reply") }).fill(answer);
